@@ -1,0 +1,48 @@
+import * as z from 'zod'
+import { Email, Id } from '../common'
+import { Role } from '../roster'
+
+export const CODE_LENGTH = 6
+
+export const CodeRequest = z.object({ email: Email })
+export const CodeCheck = z.object({
+  email: Email,
+  code: z
+    .string()
+    .trim()
+    .regex(/^\d{6}$/, `The code has ${CODE_LENGTH} digits.`),
+})
+
+export const Membership = z.object({ networkId: Id, schoolId: Id.nullable(), role: Role })
+export type Membership = z.infer<typeof Membership>
+
+export const Identity = z.object({
+  user: z.object({ id: Id, email: z.string(), displayName: z.string() }),
+  membership: Membership.nullable(),
+  networkName: z.string().nullable(),
+  schoolName: z.string().nullable(),
+})
+export type Identity = z.infer<typeof Identity>
+
+export const SignedIn = Identity.extend({ token: z.string() })
+export type SignedIn = z.infer<typeof SignedIn>
+
+/** What anyone may know of a server. The app tells ours from a Wi-Fi sign-in page by `product`. */
+export const Health = z.object({
+  product: z.literal('hybrid-school'),
+  status: z.literal('ok'),
+  demo: z.boolean(),
+})
+export type Health = z.infer<typeof Health>
+
+/** Carries the server's clock, in epoch milliseconds, on every reply. */
+export const SERVER_TIME_HEADER = 'x-server-time'
+
+/** The one-tap accounts of `hybrid-school demo`. */
+export const DemoAccount = z.object({
+  email: z.string(),
+  displayName: z.string(),
+  role: Role,
+  description: z.string(),
+})
+export type DemoAccount = z.infer<typeof DemoAccount>

@@ -1,0 +1,32 @@
+import * as z from 'zod'
+
+/** Every refusal the API can give, with its HTTP status. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  unauthenticated: 401,
+  wrong_code: 401,
+  link_expired: 401,
+  forbidden: 403,
+  no_membership: 403,
+  not_found: 404,
+  conflict: 409,
+  already_submitted: 409,
+  edited_elsewhere: 409,
+  upload_pending: 409,
+  closed: 410,
+  too_large: 413,
+  unsupported_type: 415,
+  rate_limited: 429,
+  internal: 500,
+  report_failed: 500,
+  unavailable: 503,
+  storage_full: 507,
+} as const
+
+export type ErrorCode = keyof typeof ERROR_STATUS
+
+export const ErrorReply = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  message: z.string(),
+})
+export type ErrorReply = z.infer<typeof ErrorReply>

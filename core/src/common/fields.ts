@@ -1,0 +1,37 @@
+import * as z from 'zod'
+
+/** Ids are UUIDs, but any short token passes, so that an unknown one answers 404 and not 400. */
+export const Id = z.string().regex(/^[\w-]{1,64}$/, 'This is not an id.')
+
+export const IdParams = z.object({ id: Id })
+
+export const Instant = z.iso.datetime({
+  offset: true,
+  error: 'Give an ISO 8601 date and time, such as 2027-01-31T09:00:00Z.',
+})
+
+/** Text kept exactly as typed. NUL is refused because PostgreSQL cannot store it. */
+export const typedText = (maxLength: number) =>
+  z
+    .string()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine((text) => !text.includes('\0'), 'Remove the NUL character.')
+
+export const optionalText = (maxLength: number) => typedText(maxLength).trim()
+
+export const requiredText = (maxLength: number) => optionalText(maxLength).min(1, 'Fill this in.')
+
+export const Email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter an e-mail address, such as name@school.org.'))
+
+export const toInstant = (epochMs: number) => new Date(epochMs).toISOString()
+
+export const toInstantOrNull = (epochMs: number | null) =>
+  epochMs === null ? null : toInstant(epochMs)
+
+export const toEpochOrNull = (instant: string | null | undefined) =>
+  instant ? Date.parse(instant) : null

@@ -1,0 +1,5 @@
+export * from './errors'
+export * from './fields'
+export * from './fold'
+export * from './paging'
+export * from './rounding'

@@ -1,0 +1,84 @@
+import * as z from 'zod'
+import { Id, Instant } from '../common'
+
+/** A class and a test are both *items*: content that is owned, shared, published and assigned. */
+export const ItemType = z.enum(['class', 'test'])
+export type ItemType = z.infer<typeof ItemType>
+
+export const Visibility = z.enum(['private', 'shared'])
+export type Visibility = z.infer<typeof Visibility>
+
+export const ItemStatus = z.enum(['draft', 'published', 'closed', 'archived'])
+export type ItemStatus = z.infer<typeof ItemStatus>
+
+export const QuestionKind = z.enum(['single', 'multi', 'essay'])
+export type QuestionKind = z.infer<typeof QuestionKind>
+
+export const Keyword = z.object({ term: z.string(), weight: z.number() })
+export type Keyword = z.infer<typeof Keyword>
+
+export const Question = z.object({
+  id: Id,
+  kind: QuestionKind,
+  prompt: z.string(),
+  options: z.array(z.string()),
+  correct: z.array(z.int()),
+  points: z.number(),
+  topic: z.string(),
+  keywords: z.array(Keyword),
+  modelAnswer: z.string().nullable(),
+})
+export type Question = z.infer<typeof Question>
+
+/** A test's question as it is sent. Students get no key until the answers are released. */
+export const ShownQuestion = Question.partial({ correct: true, keywords: true, modelAnswer: true })
+export type ShownQuestion = z.infer<typeof ShownQuestion>
+
+export const BlockType = z.enum(['video', 'text', 'question', 'file'])
+export type BlockType = z.infer<typeof BlockType>
+
+export const Block = z.object({
+  id: Id,
+  type: BlockType,
+  order: z.int(),
+  mediaUrl: z.string().nullable(),
+  html: z.string().nullable(),
+  questionId: Id.nullable(),
+})
+export type Block = z.infer<typeof Block>
+
+const itemFields = {
+  id: Id,
+  ownerId: Id,
+  networkId: Id,
+  title: z.string(),
+  subject: z.string(),
+  gradeLevel: z.string(),
+  topics: z.array(z.string()),
+  visibility: Visibility,
+  status: ItemStatus,
+  dueAt: Instant.nullable(),
+  groupIds: z.array(Id),
+  /** Rises with every edit. */
+  revision: z.int(),
+  updatedAt: Instant,
+}
+
+export const Class = z.object({
+  ...itemFields,
+  sourceClassId: Id.nullable(),
+  blocks: z.array(Block),
+  /** Practice questions keep their keys, so that feedback is instant offline. */
+  questions: z.array(Question),
+})
+export type Class = z.infer<typeof Class>
+
+export const Test = z.object({
+  ...itemFields,
+  sourceTestId: Id.nullable(),
+  questions: z.array(ShownQuestion),
+  timeLimitMin: z.int().nullable(),
+  passThreshold: z.int(),
+  answersReleasedAt: Instant.nullable(),
+})
+export type Test = z.infer<typeof Test>

@@ -1,0 +1,112 @@
+import * as z from 'zod'
+import { ErrorReply, Id, Instant, typedText } from '../common'
+
+export const MAX_ESSAY_CHARACTERS = 5000
+
+export const Answer = z.object({
+  questionId: Id,
+  choice: z.array(z.int().min(0)).max(100).optional(),
+  /** An essay, as HTML or plain text. The limit that students meet counts visible characters. */
+  text: typedText(200_000).optional(),
+})
+export type Answer = z.infer<typeof Answer>
+
+const Answers = z.array(Answer).max(500)
+
+export const AttemptState = z.enum(['inProgress', 'submitted', 'awaitingReview', 'graded'])
+export type AttemptState = z.infer<typeof AttemptState>
+
+/** Why an attempt in state `submitted` waits for a teacher, outside all figures. */
+export const HoldReason = z.enum([
+  'provisional',
+  'finishedLate',
+  'timeUnverified',
+  'answersReleased',
+  'timedAndLate',
+  'setAside',
+])
+export type HoldReason = z.infer<typeof HoldReason>
+
+export const Attempt = z.object({
+  id: Id,
+  testId: Id,
+  studentId: Id,
+  answers: z.array(Answer),
+  /** In the order of the test's questions; null for an essay that awaits review. */
+  scorePerQuestion: z.array(z.number().nullable()),
+  totalPercent: z.number().nullable(),
+  state: AttemptState,
+  startedAt: Instant,
+  deadlineAt: Instant.nullable(),
+  /** When the student finished, which offline can be long before the server received it. */
+  finishedAt: Instant.nullable(),
+  submittedAt: Instant.nullable(),
+  syncedLate: z.boolean(),
+  holdReason: HoldReason.nullable(),
+})
+export type Attempt = z.infer<typeof Attempt>
+
+export const AttemptStart = z.object({
+  testId: Id,
+  id: z.uuid().optional(),
+  startedAt: Instant.optional(),
+})
+
+export const Submission = z.object({
+  answers: Answers,
+  startedAt: Instant.optional(),
+  finishedAt: Instant.optional(),
+  timeUnverified: z.boolean().optional(),
+})
+export type Submission = z.infer<typeof Submission>
+
+export const Progress = z.object({
+  id: Id,
+  classId: Id,
+  studentId: Id,
+  completedBlockIds: z.array(Id),
+  answers: z.array(Answer),
+  percent: z.number(),
+  downloaded: z.boolean(),
+})
+export type Progress = z.infer<typeof Progress>
+
+export const ProgressWrite = z.object({
+  classId: Id,
+  completedBlockIds: z.array(Id).max(500),
+  answers: Answers.optional(),
+})
+export type ProgressWrite = z.infer<typeof ProgressWrite>
+
+const entry = <Kind extends string, Body extends z.ZodType>(kind: Kind, body: Body) =>
+  z.object({ id: Id, kind: z.literal(kind), body })
+
+/** One write from a student's queue. Attempts are named by their test: offline they have no id. */
+export const SyncEntry = z.discriminatedUnion('kind', [
+  entry('progress', ProgressWrite),
+  entry('attempt.start', AttemptStart),
+  entry('attempt.save', z.object({ testId: Id, answers: Answers, startedAt: Instant.optional() })),
+  entry('attempt.submit', Submission.extend({ testId: Id })),
+  entry('download', z.object({ itemId: Id, downloaded: z.boolean() })),
+])
+export type SyncEntry = z.infer<typeof SyncEntry>
+
+export const MAX_SYNC_ENTRIES = 200
+
+/** Bodies are checked one by one, so that a bad entry cannot block those behind it. */
+export const SyncRequest = z.object({
+  deviceId: Id,
+  entries: z.array(z.object({ id: Id, kind: z.string(), body: z.unknown() })).max(MAX_SYNC_ENTRIES),
+})
+
+export const SyncResult = z.object({
+  id: Id,
+  status: z.int(),
+  error: ErrorReply.optional(),
+  attempt: Attempt.optional(),
+  progress: Progress.optional(),
+})
+export type SyncResult = z.infer<typeof SyncResult>
+
+export const SyncReply = z.object({ results: z.array(SyncResult) })
+export type SyncReply = z.infer<typeof SyncReply>
