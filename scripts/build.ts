@@ -1,0 +1,4 @@
+import { buildAll } from './lib/build'
+import { main } from './lib/shell.js'
+
+main(buildAll)

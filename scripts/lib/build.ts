@@ -1,0 +1,64 @@
+import { readFileSync, rmSync } from 'node:fs'
+import { basename, join } from 'node:path'
+import { globSync } from 'tinyglobby'
+import { buildIfChanged } from './fingerprint'
+import { npm, ROOT, runSlowStep, say } from './shell.js'
+
+/** The built `hybrid-school` command. */
+export const CLI = join(ROOT, 'dist/server/main.js')
+
+/** Keeps Expo's commands from calling its hosted services. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
+
+const COMMON_SOURCES = ['core/src/**', 'package.json', 'package-lock.json']
+
+async function bundleServer() {
+  say('Building the server.')
+  const esbuild = await import('esbuild')
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
+  const entries = [
+    'server/src/cli/main.ts',
+    ...globSync('server/src/**/*.worker.ts', { cwd: ROOT }),
+  ]
+  rmSync(join(ROOT, 'dist/server'), { recursive: true, force: true })
+  await esbuild.build({
+    absWorkingDir: ROOT,
+    // One flat folder, so that any module finds a worker beside itself, as it does in the source.
+    entryPoints: entries.map((entry) => ({ in: entry, out: basename(entry, '.ts') })),
+    outdir: 'dist/server',
+    bundle: true,
+    // Without chunks, a lazy import's own packages would all be loaded at start-up.
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  })
+}
+
+export const buildServer = () =>
+  buildIfChanged(ROOT, {
+    sources: [...COMMON_SOURCES, 'server/src/**', 'scripts/lib/build.ts'],
+    output: 'dist/server/main.js',
+    stamp: '.cache/built/server',
+    build: bundleServer,
+  })
+
+export const buildWebApp = () =>
+  buildIfChanged(ROOT, {
+    sources: [...COMMON_SOURCES, 'app/**', '!app/{android,ios}/**'],
+    output: 'dist/web/index.html',
+    stamp: '.cache/built/web',
+    build: () =>
+      runSlowStep(
+        'Building the web app. The first time, this takes a minute or two.',
+        npm('run', '--silent', 'build:web', '--workspace', 'app'),
+        { env: EXPO_ENV },
+      ),
+  })
+
+export async function buildAll() {
+  await buildServer()
+  await buildWebApp()
+}

@@ -1,0 +1,18 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { buildAll, CLI } from './lib/build'
+import { ensurePrograms, FFMPEG } from './lib/programs'
+import { main, say } from './lib/shell.js'
+
+main(async () => {
+  const advice = await ensurePrograms([FFMPEG])
+  if (advice) say(`The demo starts without ffmpeg, so it has no lesson video. ${advice}`)
+  await buildAll()
+
+  const demo = spawn(process.execPath, [CLI, 'demo', ...process.argv.slice(2)], {
+    stdio: 'inherit',
+  })
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => demo.kill(signal))
+  const [code] = await once(demo, 'exit')
+  process.exitCode = code ?? 1
+})

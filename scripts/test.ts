@@ -1,0 +1,24 @@
+import { buildAll } from './lib/build'
+import { CHROMIUM, ensurePrograms, FFMPEG, POPPLER, POSTGRESQL } from './lib/programs'
+import { main, npm, run, say } from './lib/shell.js'
+
+const SUITES = {
+  'Unit tests, and API tests on SQLite and PostgreSQL': npm('run', '--silent', 'test:node'),
+  'App tests under the iOS and Android presets': npm('test', '--silent', '--workspace', 'app'),
+  'Browser tests against the real server': npm('run', '--silent', 'test:browser'),
+}
+
+main(async () => {
+  const advice = await ensurePrograms([CHROMIUM, POSTGRESQL, FFMPEG, POPPLER])
+  if (advice) throw new Error(`The tests need programs that are not here. ${advice}`)
+  await buildAll()
+
+  // Every suite runs even after one has failed, so that one run shows all that is wrong.
+  const failed: string[] = []
+  for (const [name, command] of Object.entries(SUITES)) {
+    say(name)
+    await run(command).catch(() => failed.push(name))
+  }
+  if (failed.length > 0) throw new Error(`Failed:\n${failed.map((name) => `  ${name}`).join('\n')}`)
+  say('Every suite passed.')
+})
