@@ -1,0 +1,37 @@
+import { mkdtempSync } from 'node:fs'
+import { rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import type { BrowserContext } from '@playwright/test'
+
+type Launch = (profile: string, options: { offline: boolean }) => Promise<BrowserContext>
+
+/** A browser whose storage, downloads and service worker outlive it, as a phone's do its apps. */
+export class Device {
+  private readonly profile = mkdtempSync(join(tmpdir(), 'hybrid-school-profile-'))
+  private context: BrowserContext | undefined
+
+  constructor(
+    private readonly url: string,
+    private readonly launch: Launch,
+  ) {}
+
+  /** Starts the browser, closing it first if it is open, and opens the app. */
+  async open({ offline = false } = {}) {
+    await this.close()
+    this.context = await this.launch(this.profile, { offline })
+    const page = this.context.pages()[0] ?? (await this.context.newPage())
+    await page.goto(this.url)
+    return page
+  }
+
+  async close() {
+    await this.context?.close()
+    this.context = undefined
+  }
+
+  async dispose() {
+    await this.close()
+    await rm(this.profile, { recursive: true, force: true, maxRetries: 5 })
+  }
+}

@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test'
+export { ApiUser } from '../../scripts/lib/api-user'
+export { LAPTOP, PHONE, SMALL_PHONE } from '../../scripts/lib/chromium'
+export * from '../../scripts/lib/sample-school'
+export { ServerProcess } from '../../scripts/lib/server-process'
+export { expectAccessible } from './accessibility'
+export { test } from './fixtures'
+export { requestCode, signIn } from './sign-in'

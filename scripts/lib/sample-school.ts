@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto'
+import {
+  type Answer,
+  type Attempt,
+  type Class,
+  fold,
+  type Group,
+  type Keyword,
+  type Role,
+  type School,
+  type Test,
+} from '@hybrid-school/core'
+import { ApiUser } from './api-user'
+import type { ServerProcess } from './server-process'
+
+type Fields = Record<string, unknown>
+
+const question = (fields: Fields) => ({
+  id: randomUUID(),
+  points: 1,
+  topic: 'fractions',
+  ...fields,
+})
+
+/** Each is worth 1 point on "fractions", unless `fields` says otherwise. */
+export const singleChoice = (prompt: string, options: string[], correct: number, fields?: Fields) =>
+  question({ kind: 'single', prompt, options, correct: [correct], ...fields })
+
+export const multiChoice = (
+  prompt: string,
+  options: string[],
+  correct: number[],
+  fields?: Fields,
+) => question({ kind: 'multi', prompt, options, correct, ...fields })
+
+export const essay = (prompt: string, keywords: Keyword[] = [], fields?: Fields) =>
+  question({ kind: 'essay', prompt, keywords, ...fields })
+
+export const textBlock = (html: string) => ({ type: 'text', html })
+
+export const questionBlock = ({ id }: { id: string }) => ({ type: 'question', questionId: id })
+
+/** Options picked, or an essay's text. */
+export type Reply = number[] | string
+
+export async function takeTest(student: ApiUser, test: Test, replies: Reply[]) {
+  const answers = test.questions.flatMap(({ id: questionId }, index): Answer[] => {
+    const reply = replies[index]
+    if (reply === undefined) return []
+    return [typeof reply === 'string' ? { questionId, text: reply } : { questionId, choice: reply }]
+  })
+  const attempt = await student.post<Attempt>('/attempts', { testId: test.id })
+  return student.post<Attempt>(`/attempts/${attempt.id}/submit`, { answers })
+}
+
+export interface SampleSchoolOptions {
+  /** Another name gives another network on the same server. */
+  network?: string
+  /** Names, or how many. */
+  students?: string[] | number
+}
+
+/** A network of one school, one teacher and one group, built through the CLI and the API. */
+export async function createSampleSchool(server: ServerProcess, options: SampleSchoolOptions = {}) {
+  const { network = 'Riverside', students: wanted = ['Amara Okafor', 'Ben Carter'] } = options
+  const slug = (name: string) => fold(name).replace(/[^a-z0-9]+/g, '-')
+  const emailOf = (name: string) => `${slug(name)}@${slug(network)}.example`
+
+  await server.cli('init', '--network', network, '--admin', emailOf('admin'))
+  const admin = await ApiUser.signIn(server, emailOf('admin'))
+  const school = await admin.post<School>('/schools', { name: `${network} School` })
+
+  async function addUser(role: Role, displayName: string, schoolId = school.id) {
+    const email = emailOf(displayName)
+    await admin.post('/users', { email, displayName, role, schoolId })
+    return ApiUser.signIn(server, email)
+  }
+
+  const addGroup = (name: string, teachers: ApiUser[], members: ApiUser[], schoolId = school.id) =>
+    admin.post<Group>('/groups', {
+      schoolId,
+      name,
+      gradeLevel: 'Grade 6',
+      teacherIds: teachers.map(({ id }) => id),
+      studentIds: members.map(({ id }) => id),
+    })
+
+  const teacher = await addUser('teacher', 'Grace Mensah')
+  const names =
+    typeof wanted === 'number'
+      ? Array.from({ length: wanted }, (_, n) => `Student ${n + 1}`)
+      : wanted
+  const students: ApiUser[] = []
+  for (let from = 0; from < names.length; from += 50) {
+    const batch = names.slice(from, from + 50).map((name) => addUser('student', name))
+    students.push(...(await Promise.all(batch)))
+  }
+  const group = await addGroup('6A', [teacher], students)
+
+  /** Published to the group, unless `groupIds` is given. */
+  async function publish<Item extends { id: string }>(path: string, fields: Fields, by: ApiUser) {
+    const { groupIds = [group.id], ...content } = fields
+    const draft = await by.post<Item>(path, { subject: 'Maths', gradeLevel: 'Grade 6', ...content })
+    return by.patch<Item>(`${path}/${draft.id}`, { status: 'published', groupIds })
+  }
+
+  const publishClass = (fields: Fields = {}, by = teacher) =>
+    publish<Class>(
+      '/classes',
+      {
+        title: 'Adding fractions',
+        topics: ['fractions'],
+        blocks: [textBlock('<p>Add the numerators and keep the denominator.</p>')],
+        ...fields,
+      },
+      by,
+    )
+
+  const publishTest = (fields: Fields = {}, by = teacher) =>
+    publish<Test>(
+      '/tests',
+      {
+        title: 'Fractions check',
+        questions: [singleChoice('What is 1/4 + 2/4?', ['3/8', '3/4'], 1)],
+        ...fields,
+      },
+      by,
+    )
+
+  return {
+    id: school.id,
+    admin,
+    teacher,
+    students,
+    student: students[0] as ApiUser,
+    group,
+    addUser,
+    addGroup,
+    publishClass,
+    publishTest,
+  }
+}
+
+export type SampleSchool = Awaited<ReturnType<typeof createSampleSchool>>

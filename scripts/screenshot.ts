@@ -1,0 +1,65 @@
+// npm run screenshot -- --as teacher --width 390,1280 --tap Analytics --tap 6A --out /tmp/group
+import { parseArgs } from 'node:util'
+import type { DemoAccount, Page as ListPage } from '@hybrid-school/core'
+import { chromium, type Page } from '@playwright/test'
+import { buildAll } from './lib/build'
+import { CHROMIUM_LAUNCH, PHONE } from './lib/chromium'
+import { ServerProcess } from './lib/server-process'
+import { main } from './lib/shell.js'
+
+const SETTLE_MS = 1200
+
+const { values: options } = parseArgs({
+  options: {
+    as: { type: 'string' },
+    tap: { type: 'string', multiple: true, default: [] },
+    width: { type: 'string', default: String(PHONE.width) },
+    height: { type: 'string', default: String(PHONE.height) },
+    dark: { type: 'boolean', default: false },
+    out: { type: 'string', default: 'test-results/screenshot' },
+  },
+})
+
+async function tap(page: Page, name: string) {
+  await page.getByLabel(name).or(page.getByText(name)).filter({ visible: true }).first().click()
+  await page.waitForTimeout(SETTLE_MS)
+}
+
+async function demoAccountName(url: string, role: string) {
+  const { items }: ListPage<DemoAccount> = await (await fetch(`${url}/demo/accounts`)).json()
+  const account = items.find((candidate) => candidate.role === role)
+  if (!account) throw new Error('--as takes student, teacher or admin.')
+  return account.displayName
+}
+
+main(async () => {
+  await buildAll()
+  const server = await ServerProcess.create({ command: 'demo' })
+  const browser = await chromium.launch(CHROMIUM_LAUNCH)
+  try {
+    await server.start()
+    const signIn = options.as ? [await demoAccountName(server.url, options.as)] : []
+    for (const width of options.width.split(',')) {
+      const page = await browser.newPage({
+        viewport: { width: Number(width), height: Number(options.height) },
+        colorScheme: options.dark ? 'dark' : 'light',
+        locale: 'en-GB',
+      })
+      page.on('pageerror', (error) => console.error(error))
+      await page.goto(server.url)
+      const path = `${options.out}-${width}.png`
+      try {
+        await page.waitForTimeout(SETTLE_MS)
+        for (const name of [...signIn, ...options.tap]) await tap(page, name)
+      } finally {
+        // After a tap that found nothing, the picture shows why.
+        await page.screenshot({ path })
+        console.log(path)
+      }
+      await page.close()
+    }
+  } finally {
+    await browser.close()
+    await server.dispose()
+  }
+})
