@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react'
+import { DownloadsProvider } from './offline/downloads/DownloadsProvider'
+import { StudentWorkProvider } from './offline/StudentWorkProvider'
+import type { Account } from './stores/accounts'
+import { SessionProvider } from './stores/session'
+
+/** All that belongs to one account. It is torn down, whole, when another is opened. */
+export function AccountScope({ account, children }: { account: Account; children: ReactNode }) {
+  const { role } = account.membership
+  return (
+    <SessionProvider key={`${account.key} ${role}`} account={account}>
+      {role === 'student' ? (
+        <StudentWorkProvider>
+          <DownloadsProvider>{children}</DownloadsProvider>
+        </StudentWorkProvider>
+      ) : (
+        children
+      )}
+    </SessionProvider>
+  )
+}

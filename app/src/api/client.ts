@@ -1,0 +1,104 @@
+import { ErrorReply, SERVER_TIME_HEADER } from '@hybrid-school/core'
+import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios'
+import { noteContact } from './connectivity'
+import { ApiFailure, OFFLINE_MESSAGE } from './failure'
+
+const TIMEOUT_MS = 30_000
+
+export type ApiClient = ReturnType<typeof createApiClient>
+
+function channel<Args extends unknown[]>() {
+  const listeners = new Set<(...args: Args) => void>()
+  return {
+    emit: (...args: Args) => listeners.forEach((listener) => listener(...args)),
+    listen(listener: (...args: Args) => void) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+  }
+}
+
+/**
+ * A client for one account on one server. `readToken` only ever gives that account's token, so a
+ * request that outlives a switch of accounts cannot go out as somebody else.
+ */
+export function createApiClient(
+  serverUrl: string,
+  readToken: () => string | undefined = () => undefined,
+) {
+  const serverTimes = channel<[serverTimeMs: number]>()
+  const refusals = channel<[failure: ApiFailure, request: { path: string; token?: string }]>()
+
+  async function send<Reply>(method: string, path: string, config?: AxiosRequestConfig) {
+    const token = readToken()
+    const response = await axios
+      .request<Reply>({
+        timeout: TIMEOUT_MS,
+        ...config,
+        method,
+        baseURL: serverUrl,
+        url: path,
+        // The token never follows an address in a reply to another host.
+        allowAbsoluteUrls: false,
+        headers: { ...config?.headers, ...bearer(token) },
+        validateStatus: null,
+      })
+      .catch((error: unknown) => {
+        if (isCancel(error) || !isAxiosError(error)) throw error
+        noteContact(false)
+        throw transportFailure(error.code)
+      })
+
+    // Only our server stamps its replies, which is what tells it from a Wi-Fi sign-in page.
+    const serverTime = Number(response.headers[SERVER_TIME_HEADER])
+    const ours = serverTime > 0
+    noteContact(ours)
+    if (ours) serverTimes.emit(serverTime)
+    if (ours && response.status < 300) return response.data
+
+    const failure = replyFailure(response, ours)
+    if (failure.kind === 'refused') refusals.emit(failure, { path, token })
+    throw failure
+  }
+
+  return {
+    serverUrl,
+    get: <Reply>(path: string, params?: object, config?: AxiosRequestConfig) =>
+      send<Reply>('GET', path, { ...config, params }),
+    post: <Reply>(path: string, data: unknown = {}, config?: AxiosRequestConfig) =>
+      send<Reply>('POST', path, { ...config, data }),
+    patch: <Reply>(path: string, data: unknown, config?: AxiosRequestConfig) =>
+      send<Reply>('PATCH', path, { ...config, data }),
+    delete: <Reply = void>(path: string, config?: AxiosRequestConfig) =>
+      send<Reply>('DELETE', path, config),
+    /** The full address of a path, for a player, a download or a socket. */
+    url: (path: string) => (path.startsWith('/') ? serverUrl + path : path),
+    token: readToken,
+    authHeaders: () => bearer(readToken()),
+    onServerTime: serverTimes.listen,
+    onRefusal: refusals.listen,
+  }
+}
+
+const bearer = (token?: string): Record<string, string> =>
+  token ? { Authorization: `Bearer ${token}` } : {}
+
+const transportFailure = (axiosCode?: string) =>
+  axiosCode === 'ECONNABORTED' || axiosCode === 'ETIMEDOUT'
+    ? new ApiFailure('timeout', 'The server took too long to answer. Try again.')
+    : new ApiFailure('unreachable', OFFLINE_MESSAGE)
+
+function replyFailure({ status, data }: AxiosResponse<unknown>, ours: boolean) {
+  const reply = ours ? ErrorReply.safeParse(data).data : undefined
+  if (reply)
+    return new ApiFailure(status < 500 ? 'refused' : 'server', reply.message, status, reply.code)
+  // 511 is how a well-behaved Wi-Fi sign-in page answers.
+  if (ours || (status >= 500 && status !== 511)) {
+    return new ApiFailure('server', 'The server has a problem. Try again in a moment.', status)
+  }
+  return new ApiFailure(
+    'intercepted',
+    `${OFFLINE_MESSAGE} This Wi-Fi may need you to sign in.`,
+    status,
+  )
+}

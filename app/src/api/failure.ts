@@ -1,0 +1,42 @@
+import type { ErrorCode } from '@hybrid-school/core'
+
+export const OFFLINE_MESSAGE = 'You are offline.'
+
+/**
+ * - `refused`: our own API said no (4xx), and `code` says why. Only this kind is a verdict.
+ * - `server`: a 5xx, from our server (with a `code`) or from a proxy before it.
+ * - `intercepted`: something else answered, such as a Wi-Fi sign-in page.
+ */
+export type FailureKind = 'refused' | 'server' | 'timeout' | 'unreachable' | 'intercepted'
+
+export class ApiFailure extends Error {
+  override name = 'ApiFailure'
+
+  constructor(
+    readonly kind: FailureKind,
+    message: string,
+    readonly status?: number,
+    readonly code?: ErrorCode,
+  ) {
+    super(message)
+  }
+}
+
+/** Whether our own API refused: with one of `codes`, if any are given. */
+export function isRefusal(
+  error: unknown,
+  ...codes: ErrorCode[]
+): error is ApiFailure & { kind: 'refused'; code: ErrorCode } {
+  if (!(error instanceof ApiFailure) || error.kind !== 'refused') return false
+  return codes.length === 0 || codes.some((code) => code === error.code)
+}
+
+/** The item is no longer this account's to see. */
+export const isGone = (error: unknown): boolean => isRefusal(error, 'forbidden', 'not_found')
+
+export const isOffline = (error: unknown): boolean =>
+  error instanceof ApiFailure && (error.kind === 'unreachable' || error.kind === 'intercepted')
+
+/** A sentence to show for whatever was thrown. */
+export const failureMessage = (error: unknown) =>
+  error instanceof ApiFailure ? error.message : 'Something went wrong. Try again.'

@@ -1,0 +1,86 @@
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import { colors, radius, sizes, space, tones } from '../../theme'
+import { Icon, type IconName } from './Icon'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+const VARIANTS = {
+  primary: { fill: colors.navy, border: colors.navy, text: 'onNavy' },
+  accent: { fill: colors.accent, border: colors.accent, text: 'navy' },
+  secondary: { fill: colors.surface, border: colors.border, text: 'text' },
+  danger: { fill: tones.bad.fill, border: tones.bad.border, text: 'bad' },
+  link: { fill: 'transparent', border: 'transparent', text: 'accentText' },
+  linkOnNavy: { fill: 'transparent', border: 'transparent', text: 'onNavy' },
+} as const
+
+export interface ButtonProps {
+  label: string
+  onPress: () => void
+  variant?: keyof typeof VARIANTS
+  icon?: IconName
+  iconAfter?: IconName
+  busy?: boolean
+  disabled?: boolean
+  compact?: boolean
+  /** Takes the spare width of its row. */
+  grow?: boolean
+  /** For screen readers, where the label alone would be ambiguous. */
+  accessibilityLabel?: string
+  style?: StyleProp<ViewStyle>
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  busy = false,
+  disabled,
+  ...props
+}: ButtonProps) {
+  const look = VARIANTS[variant]
+  const isLink = look.fill === 'transparent'
+  const small = props.compact || isLink
+  const glyph = { size: small ? 16 : 18, color: colors[look.text] }
+  return (
+    <Tappable
+      aria-label={props.accessibilityLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => props.onPress()}
+      style={[
+        styles.button,
+        { backgroundColor: look.fill, borderColor: look.border },
+        small && styles.compact,
+        isLink && styles.link,
+        props.grow && styles.grow,
+        disabled && styles.disabled,
+        props.style,
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden size="small" color={glyph.color} />}
+      {!busy && props.icon && <Icon name={props.icon} {...glyph} />}
+      <Text variant={small ? 'strong' : 'button'} color={look.text} centered>
+        {label}
+      </Text>
+      {!busy && props.iconAfter && <Icon name={props.iconAfter} {...glyph} />}
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    maxWidth: '100%',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  compact: { minHeight: sizes.touch, paddingHorizontal: space.lg, borderRadius: radius.md },
+  link: { paddingHorizontal: space.xs, gap: space.xs },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  disabled: { opacity: 0.45 },
+})

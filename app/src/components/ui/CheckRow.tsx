@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { colors, sizes, space } from '../../theme'
+import { Icon } from './Icon'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+const MARKS = {
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+} as const
+
+interface CheckRowProps {
+  label: string
+  detail?: string
+  checked: boolean
+  onChange: (checked: boolean) => void
+  kind?: keyof typeof MARKS
+  disabled?: boolean
+  trailing?: ReactNode
+}
+
+export function CheckRow({
+  label,
+  detail,
+  checked,
+  onChange,
+  kind = 'checkbox',
+  disabled,
+  trailing,
+}: CheckRowProps) {
+  return (
+    <Tappable
+      role={kind}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(kind === 'radio' || !checked)}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      <Icon
+        name={MARKS[kind][checked ? 'on' : 'off']}
+        size={24}
+        color={checked ? colors.navy : colors.muted}
+      />
+      <View style={styles.words}>
+        <Text variant="strong">{label}</Text>
+        {!!detail && <Text variant="caption">{detail}</Text>}
+      </View>
+      {trailing}
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  disabled: { opacity: 0.55 },
+})

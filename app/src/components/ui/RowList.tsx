@@ -1,0 +1,88 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { colors, radius, space, type Tone } from '../../theme'
+import { Card } from './Card'
+
+const Divider = () => <View style={styles.divider} />
+
+/** Rows in one white card. */
+export function RowList({ children, tone }: { children: ReactNode; tone?: Tone }) {
+  const rows = Children.toArray(children).filter(isValidElement)
+  if (rows.length === 0) return null
+  return (
+    <Card tone={tone} style={styles.card}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  )
+}
+
+interface LongRowListProps<Item> {
+  items: readonly Item[]
+  keyOf: (item: Item) => string
+  renderRow: (item: Item) => ReactElement
+  header?: ReactNode
+  footer?: ReactNode
+  empty?: ReactElement
+  onEndReached?: () => void
+}
+
+/** Draws only the rows in view. It scrolls by itself: give its Page or Sheet `scroll={false}`. */
+export function LongRowList<Item>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  footer,
+  ...props
+}: LongRowListProps<Item>) {
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      initialNumToRender={16}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={props.onEndReached}
+      ListEmptyComponent={props.empty}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.slice,
+            index === 0 && styles.first,
+            index === items.length - 1 && styles.last,
+          ]}
+        >
+          {index > 0 && <Divider />}
+          {renderRow(item)}
+        </View>
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xs, gap: 0 },
+  divider: { height: 1, backgroundColor: colors.divider },
+  header: { gap: space.md, paddingBottom: space.md },
+  footer: { gap: space.md, paddingVertical: space.md },
+  slice: {
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+})

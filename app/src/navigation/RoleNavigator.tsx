@@ -1,0 +1,85 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useContext, useMemo, type ReactNode } from 'react'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ChromeContext } from '../components/ui'
+import { useReducedMotion } from '../components/ui/reducedMotion'
+import { useAccount } from '../stores/session'
+import { colors, sizes } from '../theme'
+import { routeTableOf, type RouteTable } from './routeTable'
+import { TabBar } from './TabBar'
+import type { StackParamList } from './types'
+
+const Stack = createNativeStackNavigator()
+const Tab = createBottomTabNavigator()
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }
+const documentTitle = { formatter: () => 'Hybrid School' }
+
+export const navigationRef = createNavigationContainerRef<StackParamList>()
+
+/** The open account's tabs, under a stack of the screens that hide the tab bar. */
+export function RoleNavigator({ notice }: { notice: ReactNode }) {
+  const { membership, sampleData } = useAccount()
+  const routes = useMemo(() => routeTableOf(membership.role), [membership.role])
+  const isStudent = membership.role === 'student'
+  const wide = useWindowDimensions().width >= sizes.wideFrom && !isStudent
+  const chrome = useMemo(() => ({ wide, sampleData }), [wide, sampleData])
+  const still = useReducedMotion()
+
+  return (
+    <ChromeContext value={chrome}>
+      <View style={[styles.frame, isStudent && Platform.OS === 'web' && styles.column]}>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={theme}
+          linking={routes.linking}
+          documentTitle={documentTitle}
+        >
+          <Stack.Navigator
+            screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+          >
+            <Stack.Screen name="Tabs">
+              {() => <Tabs tabs={routes.tabs} notice={notice} />}
+            </Stack.Screen>
+            {routes.screens.map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+          {routes.companions.map((Companion, index) => (
+            <Companion key={index} />
+          ))}
+        </NavigationContainer>
+      </View>
+    </ChromeContext>
+  )
+}
+
+function Tabs({ tabs, notice }: { tabs: RouteTable['tabs']; notice: ReactNode }) {
+  const outer = useContext(ChromeContext)
+  const chrome = useMemo(() => ({ ...outer, aboveTabBar: !outer.wide, notice }), [outer, notice])
+  return (
+    <ChromeContext value={chrome}>
+      <Tab.Navigator
+        backBehavior="history"
+        detachInactiveScreens
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: outer.wide ? 'left' : 'bottom' }}
+      >
+        {tabs.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </ChromeContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, width: '100%', alignSelf: 'center' },
+  column: { maxWidth: sizes.column },
+})

@@ -1,0 +1,34 @@
+import { analyticsRoutes } from '../screens/analytics/routes'
+import { consoleRoutes } from '../screens/console/routes'
+import { dashboardRoutes } from '../screens/dashboard/routes'
+import { downloadsRoutes } from '../screens/downloads/routes'
+import { editorsRoutes } from '../screens/editors/routes'
+import { homeRoutes } from '../screens/home/routes'
+import { libraryRoutes } from '../screens/library/routes'
+import { liveRoutes } from '../screens/live/routes'
+import { notificationsRoutes } from '../screens/notifications/routes'
+import { offlineRoutes } from '../screens/offline/routes'
+import { playerRoutes } from '../screens/player/routes'
+import { profileRoutes } from '../screens/profile/routes'
+import { reportsRoutes } from '../screens/reports/routes'
+import { reviewRoutes } from '../screens/review/routes'
+import { runnerRoutes } from '../screens/runner/routes'
+import type { DomainRoutes } from './types'
+
+export const domains: DomainRoutes[] = [
+  analyticsRoutes,
+  consoleRoutes,
+  dashboardRoutes,
+  downloadsRoutes,
+  editorsRoutes,
+  homeRoutes,
+  libraryRoutes,
+  liveRoutes,
+  notificationsRoutes,
+  offlineRoutes,
+  playerRoutes,
+  profileRoutes,
+  reportsRoutes,
+  reviewRoutes,
+  runnerRoutes,
+]

@@ -1,0 +1,47 @@
+import { useEffect, useState, type FunctionComponent } from 'react'
+import { useOnline } from '../api/connectivity'
+import { CrashGuard } from '../components/CrashGuard'
+import { OfflineNote, Page, Skeleton } from '../components/ui'
+import type { Loader } from './types'
+
+/**
+ * A screen whose code is fetched when it is first shown. Unlike `React.lazy`, it tries again after
+ * a failed fetch, and does not hold a loaded screen back behind Suspense's 300 ms throttle.
+ */
+export function onDemand(load: Loader<never>, { unseen = false } = {}) {
+  let loaded: FunctionComponent | undefined
+
+  return function OnDemand(props: object) {
+    const [Screen, setScreen] = useState(() => loaded)
+    const [failed, setFailed] = useState(false)
+    const [tries, setTries] = useState(0)
+    const online = useOnline()
+
+    useEffect(() => {
+      load().then(
+        (component) => {
+          loaded = component as FunctionComponent
+          setScreen(() => loaded)
+        },
+        (error: unknown) => {
+          console.warn(error)
+          setFailed(true)
+        },
+      )
+    }, [online, tries])
+
+    if (unseen) return Screen ? <Screen /> : null
+    if (Screen) {
+      return (
+        <CrashGuard>
+          <Screen {...props} />
+        </CrashGuard>
+      )
+    }
+    return (
+      <Page title={failed ? 'Not loaded' : 'Loading'} back={failed}>
+        {failed ? <OfflineNote onRetry={() => setTries(tries + 1)} /> : <Skeleton />}
+      </Page>
+    )
+  }
+}

@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store'
+import type { Secrets } from './secrets.types'
+
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
+export const secrets: Secrets = {
+  read: (name) => SecureStore.getItemAsync(name, options),
+  write: (name, value) => SecureStore.setItemAsync(name, value, options),
+  remove: (name) => SecureStore.deleteItemAsync(name, options),
+}

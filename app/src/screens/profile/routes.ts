@@ -1,0 +1,5 @@
+import type { DomainRoutes } from '../../navigation/types'
+
+export const profileRoutes: DomainRoutes = {
+  tabs: { Profile: async () => (await import('./ProfileScreen')).ProfileScreen },
+}

@@ -1,0 +1,3 @@
+import type { DomainRoutes } from '../../navigation/types'
+
+export const reportsRoutes: DomainRoutes = {}

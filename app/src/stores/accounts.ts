@@ -1,0 +1,105 @@
+import type { Identity, Membership } from '@hybrid-school/core'
+import { sha256 } from '@noble/hashes/sha2.js'
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { create } from 'zustand'
+import { forgetSavedQueries } from '../api/queryCache'
+import { defaultServerUrl } from '../platform/defaultServer'
+import { secrets } from '../platform/secrets'
+
+export interface Account extends Identity {
+  /** Names this person on this server in everything stored. Safe in a file name. */
+  key: string
+  serverUrl: string
+  membership: Membership
+  /** The server is a demo. */
+  sampleData: boolean
+  /** The server refused the token. Offline study goes on, and work waits to be sent. */
+  needsSignIn: boolean
+  hasPin: boolean
+}
+
+interface Device {
+  /** Where the next sign-in goes. */
+  serverUrl: string | null
+  accounts: Account[]
+  /** The account in use; null on the sign-in and account screens. */
+  activeKey: string | null
+}
+
+const STORAGE_KEY = 'device.v1'
+const NEW_DEVICE: Device = { serverUrl: defaultServerUrl, accounts: [], activeKey: null }
+
+export const useDevice = create<Device>(() => NEW_DEVICE)
+
+const tokens = new Map<string, string>()
+const tokenName = (key: string) => `token.${key}`
+
+export const tokenOf = (key: string) => tokens.get(key)
+
+export const accountKeyOf = (serverUrl: string, userId: string) =>
+  `${bytesToHex(sha256(utf8ToBytes(serverUrl))).slice(0, 16)}-${userId}`
+
+export const findAccount = (key: string) =>
+  useDevice.getState().accounts.find((account) => account.key === key)
+
+async function readDevice(): Promise<Device> {
+  const stored = await AsyncStorage.getItem(STORAGE_KEY)
+  return stored ? (JSON.parse(stored) as Device) : NEW_DEVICE
+}
+
+async function change(changes: (device: Device) => Partial<Device>) {
+  useDevice.setState(changes)
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useDevice.getState()))
+}
+
+/** Reads what the device holds. An account with a PIN starts locked. */
+export async function loadDevice() {
+  const device = await readDevice()
+  tokens.clear()
+  const accounts = await Promise.all(
+    device.accounts.map(async (account) => {
+      const token = await secrets.read(tokenName(account.key))
+      if (token) tokens.set(account.key, token)
+      return token ? account : { ...account, needsSignIn: true }
+    }),
+  )
+  const open = accounts.find(({ key, hasPin }) => key === device.activeKey && !hasPin)
+  useDevice.setState({ ...device, accounts, activeKey: open?.key ?? null })
+}
+
+export const chooseServer = (serverUrl: string) => change(() => ({ serverUrl }))
+
+export const openAccount = (key: string | null) => change(() => ({ activeKey: key }))
+
+export const updateAccount = (key: string, fields: Partial<Account>) =>
+  change(({ accounts }) => ({
+    accounts: accounts.map((account) =>
+      account.key === key ? { ...account, ...fields } : account,
+    ),
+  }))
+
+type NewAccount = Omit<Account, 'key' | 'needsSignIn' | 'hasPin'>
+
+/** Adds and opens an account. Signing in again finds the same key, and so the same queue. */
+export async function addAccount(details: NewAccount, token: string) {
+  const key = accountKeyOf(details.serverUrl, details.user.id)
+  await secrets.write(tokenName(key), token)
+  tokens.set(key, token)
+  const account = { ...details, key, needsSignIn: false, hasPin: findAccount(key)?.hasPin ?? false }
+  await change(({ accounts }) => ({
+    accounts: [...accounts.filter((other) => other.key !== key), account],
+    activeKey: key,
+  }))
+  return account
+}
+
+/** Forgets the token and the saved replies. The queue and downloads stay for the next sign-in. */
+export async function removeAccount(key: string) {
+  tokens.delete(key)
+  await change(({ accounts, activeKey }) => ({
+    accounts: accounts.filter((account) => account.key !== key),
+    activeKey: activeKey === key ? null : activeKey,
+  }))
+  await Promise.all([secrets.remove(tokenName(key)), forgetSavedQueries(key)])
+}
