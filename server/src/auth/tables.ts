@@ -1,0 +1,3 @@
+export interface AuthTables {
+  tokens: { hash: string; email: string; expiresAt: number }
+}

@@ -1,0 +1,58 @@
+import { sql, type CreateTableBuilder, type Kysely, type RawBuilder } from 'kysely'
+import type { Database } from './database'
+
+/** The three column types in use. Booleans are 0 or 1, and instants are epoch milliseconds. */
+type ColumnType = 'text' | 'integer' | 'real'
+
+const COLUMN_TYPES: Record<Database['engine'], Record<ColumnType, RawBuilder<unknown>>> = {
+  sqlite: { text: sql`text`, integer: sql`integer`, real: sql`real` },
+  // Byte order, so that both engines sort and page alike.
+  postgres: { text: sql`text collate "C"`, integer: sql`bigint`, real: sql`double precision` },
+}
+
+interface Column {
+  type: ColumnType
+  nullable?: boolean
+  /** The table whose `id` this column holds. */
+  references?: string
+  onDelete?: 'cascade' | 'set null'
+}
+
+export const text: Column = { type: 'text' }
+export const integer: Column = { type: 'integer' }
+export const real: Column = { type: 'real' }
+export const nullable = (column: Column): Column => ({ ...column, nullable: true })
+export const idOf = (references: string, onDelete?: Column['onDelete']): Column => ({
+  type: 'text',
+  references,
+  onDelete,
+})
+
+/** What a migration may do, in terms that hold on both engines. */
+export class SchemaEditor {
+  constructor(
+    readonly queries: Kysely<unknown>,
+    private readonly engine: Database['engine'],
+  ) {}
+
+  async table(name: string, columns: Record<string, Column>, primaryKey = ['id']) {
+    let table: CreateTableBuilder<string, string> = this.queries.schema.createTable(name)
+    for (const [columnName, column] of Object.entries(columns)) {
+      table = table.addColumn(columnName, COLUMN_TYPES[this.engine][column.type], (definition) => {
+        if (!column.nullable) definition = definition.notNull()
+        if (column.references) definition = definition.references(`${column.references}.id`)
+        return column.onDelete ? definition.onDelete(column.onDelete) : definition
+      })
+    }
+    table = table.addPrimaryKeyConstraint(`${name}_key`, primaryKey)
+    await (this.engine === 'sqlite' ? table.modifyEnd(sql`strict`) : table).execute()
+  }
+
+  async index(table: string, columns: string[], { unique = false } = {}) {
+    const name = [table, ...columns].join('_')
+    const index = this.queries.schema.createIndex(name).on(table).columns(columns)
+    await (unique ? index.unique() : index).execute()
+  }
+}
+
+export type Migration = (schema: SchemaEditor) => Promise<void>

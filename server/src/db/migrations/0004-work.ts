@@ -1,0 +1,43 @@
+import { idOf, integer, nullable, real, text, type Migration } from '../migration'
+
+export const work: Migration = async (schema) => {
+  const networkId = idOf('networks')
+  const studentId = idOf('users')
+
+  await schema.table('attempts', {
+    id: text,
+    networkId,
+    testId: idOf('items'),
+    studentId,
+    state: text,
+    holdReason: nullable(text),
+    totalPercent: nullable(real),
+    startedAt: integer,
+    finishedAt: nullable(integer),
+    submittedAt: nullable(integer),
+    syncedLate: integer,
+    scores: text,
+    overrides: text,
+    answers: text,
+  })
+  await schema.index('attempts', ['studentId', 'testId'], { unique: true })
+  await schema.index('attempts', ['testId', 'state'])
+
+  await schema.table('progress', {
+    id: text,
+    networkId,
+    classId: idOf('items'),
+    studentId,
+    updatedAt: integer,
+    completedBlockIds: text,
+    answers: text,
+  })
+  await schema.index('progress', ['studentId', 'classId'], { unique: true })
+  await schema.index('progress', ['classId'])
+
+  await schema.table(
+    'devices',
+    { studentId: idOf('users', 'cascade'), deviceId: text, networkId, lastSyncAt: integer },
+    ['studentId', 'deviceId'],
+  )
+}

@@ -1,0 +1,17 @@
+import type { Migration } from '../migration'
+import { roster } from './0001-roster'
+import { auth } from './0002-auth'
+import { content } from './0003-content'
+import { work } from './0004-work'
+import { analytics } from './0005-analytics'
+import { media } from './0006-media'
+
+/** Applied in the order of their names. A released migration is never edited. */
+export const migrations: Record<string, Migration> = {
+  '0001-roster': roster,
+  '0002-auth': auth,
+  '0003-content': content,
+  '0004-work': work,
+  '0005-analytics': analytics,
+  '0006-media': media,
+}

@@ -1,0 +1,123 @@
+import type { Role } from '@hybrid-school/core'
+import type {
+  DeleteQueryBuilder,
+  DeleteResult,
+  Insertable,
+  InsertQueryBuilder,
+  InsertResult,
+  SelectQueryBuilder,
+  UpdateQueryBuilder,
+  UpdateResult,
+} from 'kysely'
+import type { Services } from '../services'
+import type { Queries, WriteLock } from './database'
+import type { NetworkTable, Tables } from './tables'
+
+export type NewRow<Table extends NetworkTable> = Omit<Insertable<Tables[Table]>, 'networkId'>
+
+/** Keeps a multi-row insert under SQLite's limit of 32,766 parameters. */
+const ROWS_PER_INSERT = 500
+
+/**
+ * The way to one network's rows: every query it starts is already limited to that network.
+ * Background work holds one of these; a request holds a `Scope`, which also knows its caller.
+ */
+export class NetworkScope {
+  private queries: Queries
+  private whenCommitted: (() => void)[] | null = null
+
+  constructor(
+    readonly services: Services,
+    readonly networkId: string,
+  ) {
+    this.queries = services.database.queries
+  }
+
+  now() {
+    return this.services.now()
+  }
+
+  // Kysely cannot type a query on a table that is a type parameter, so each is built as if on
+  // `users`, which has the `networkId` that every NetworkTable has.
+
+  from<Table extends NetworkTable>(table: Table) {
+    const name = table as 'users'
+    const query = this.queries.selectFrom(name).where(`${name}.networkId`, '=', this.networkId)
+    return query as unknown as SelectQueryBuilder<Tables, Table, object>
+  }
+
+  update<Table extends NetworkTable>(table: Table) {
+    const name = table as 'users'
+    const query = this.queries.updateTable(name).where(`${name}.networkId`, '=', this.networkId)
+    return query as unknown as UpdateQueryBuilder<Tables, Table, Table, UpdateResult>
+  }
+
+  deleteFrom<Table extends NetworkTable>(table: Table) {
+    const name = table as 'users'
+    const query = this.queries.deleteFrom(name).where(`${name}.networkId`, '=', this.networkId)
+    return query as unknown as DeleteQueryBuilder<Tables, Table, DeleteResult>
+  }
+
+  insert<Table extends NetworkTable>(table: Table, ...rows: NewRow<Table>[]) {
+    const values = rows.map((row) => ({ ...row, networkId: this.networkId }))
+    const query = this.queries.insertInto(table as 'users').values(values as never)
+    return query as unknown as InsertQueryBuilder<Tables, Table, InsertResult>
+  }
+
+  /** Inserts any number of rows, none included. */
+  async insertAll<Table extends NetworkTable>(table: Table, rows: NewRow<Table>[]) {
+    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+      await this.insert(table, ...rows.slice(start, start + ROWS_PER_INSERT)).execute()
+    }
+  }
+
+  /** For tables that belong to no network, and checks that must look across all of them. */
+  get acrossNetworks() {
+    return this.queries
+  }
+
+  /**
+   * Runs `work` atomically, joining the write in progress if there is one. `work` must use only the
+   * scope that it is given, and wait on nothing but the database: other writes queue behind it.
+   */
+  async write<Result>(work: (scope: this) => Promise<Result>): Promise<Result> {
+    if (this.whenCommitted) return work(this)
+    const whenCommitted: (() => void)[] = []
+    const result = await this.services.database.write(this.lock(), (queries) =>
+      work(Object.assign(Object.create(this), { queries, whenCommitted })),
+    )
+    for (const step of whenCommitted) step()
+    return result
+  }
+
+  /** Puts off a side effect until the write in progress is on disk, and drops it if that fails. */
+  afterCommit(step: () => void) {
+    if (this.whenCommitted) this.whenCommitted.push(step)
+    else step()
+  }
+
+  protected lock(): WriteLock {
+    return { realm: this.networkId }
+  }
+}
+
+export interface Caller {
+  id: string
+  networkId: string
+  schoolId: string | null
+  role: Role
+}
+
+export class Scope extends NetworkScope {
+  constructor(
+    services: Services,
+    readonly user: Caller,
+  ) {
+    super(services, user.networkId)
+  }
+
+  protected override lock(): WriteLock {
+    const studentId = this.user.role === 'student' ? this.user.id : undefined
+    return { realm: this.networkId, studentId }
+  }
+}

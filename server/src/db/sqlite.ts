@@ -1,0 +1,63 @@
+import Sqlite from 'better-sqlite3'
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDialectConfig,
+} from 'kysely'
+import { LRUCache } from 'lru-cache'
+import type { Database } from './database'
+import { shareCommits } from './sharedCommits'
+import type { Tables } from './tables'
+
+class ImmediateDriver extends SqliteDriver {
+  // A deferred transaction fails at once, without waiting, if another process wrote first.
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'))
+  }
+}
+
+class TransactionalDdlAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true
+  }
+}
+
+class DurableDialect extends SqliteDialect {
+  constructor(private readonly config: SqliteDialectConfig) {
+    super(config)
+  }
+  override createDriver = () => new ImmediateDriver(this.config)
+  override createAdapter = () => new TransactionalDdlAdapter()
+}
+
+export function openSqlite(file: string): Database {
+  const connection = new Sqlite(file, { timeout: 10_000 })
+  connection.pragma('journal_mode = WAL')
+  connection.pragma('synchronous = FULL')
+  connection.pragma('foreign_keys = ON')
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (text) => connection.prepare(text),
+  })
+  const queries = new Kysely<Tables>({
+    dialect: new DurableDialect({
+      database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
+    }),
+  })
+  const commit = shareCommits(queries, connection)
+
+  return {
+    engine: 'sqlite',
+    queries,
+    write: (_lock, work) => commit(work),
+    async close() {
+      await queries.destroy()
+      connection.close()
+    },
+  }
+}

@@ -1,0 +1,14 @@
+import type { AnalyticsTables } from '../analytics/tables'
+import type { WorkTables } from '../attempts/tables'
+import type { AuthTables } from '../auth/tables'
+import type { ContentTables } from '../items/tables'
+import type { MediaTables } from '../media/tables'
+import type { RosterTables } from '../roster/tables'
+
+export interface Tables
+  extends RosterTables, AuthTables, ContentTables, WorkTables, AnalyticsTables, MediaTables {}
+
+/** The tables whose rows belong to one network. */
+export type NetworkTable = {
+  [Name in keyof Tables]: Tables[Name] extends { networkId: string } ? Name : never
+}[keyof Tables]

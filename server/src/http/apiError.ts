@@ -1,0 +1,25 @@
+import { ERROR_STATUS, type ErrorCode, type ErrorReply } from '@hybrid-school/core'
+
+/** A refusal whose message is fit to show to the user. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message)
+  }
+
+  get status() {
+    return ERROR_STATUS[this.code]
+  }
+
+  toReply(): ErrorReply {
+    return { code: this.code, message: this.message }
+  }
+}
+
+/** Another network's rows are never found, so they answer 404 like those that don't exist. */
+export function found<Row>(row: Row | undefined, noun: string): Row {
+  if (row === undefined) throw new ApiError('not_found', `There is no such ${noun}.`)
+  return row
+}

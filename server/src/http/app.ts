@@ -1,0 +1,74 @@
+import swagger from '@fastify/swagger'
+import { Health, SERVER_TIME_HEADER } from '@hybrid-school/core'
+import fastify, { type FastifyServerOptions } from 'fastify'
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod'
+import { analyticsRoutes } from '../analytics/routes'
+import { attemptRoutes } from '../attempts/routes'
+import { guardRoutes } from '../auth/guard'
+import { authRoutes } from '../auth/routes'
+import { itemRoutes } from '../items/routes'
+import { assignmentRoutes } from '../assignments/routes'
+import { mediaRoutes } from '../media/routes'
+import { progressRoutes } from '../progress/routes'
+import { rosterRoutes } from '../roster/routes'
+import type { Services } from '../services'
+import { syncRoutes } from '../sync/routes'
+import { ApiError } from './apiError'
+import { handleError } from './errorHandler'
+
+const MAX_BODY_BYTES = 2 * 1024 * 1024
+
+export interface AppOptions {
+  logger?: FastifyServerOptions['logger']
+  demo?: boolean
+}
+
+/** Builds the API without starting it. More routes can be registered until it is ready. */
+export function buildApp(services: Services, { logger, demo = false }: AppOptions = {}) {
+  const app = fastify({ logger, bodyLimit: MAX_BODY_BYTES, frameworkErrors: handleError })
+  app.decorate('services', services)
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(handleError)
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'There is no such address on this server.')
+  })
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, services.now())
+    done()
+  })
+  guardRoutes(app)
+
+  app.register(swagger, {
+    openapi: {
+      info: { title: 'Hybrid School', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      security: [{ bearer: [] }],
+    },
+    transform: jsonSchemaTransform,
+  })
+  app.register(async (open) => {
+    const config = { access: 'public' } as const
+    const health: Health = { product: 'hybrid-school', status: 'ok', demo }
+    open.get('/health', { config, schema: { response: { 200: Health } } }, () => health)
+    open.get('/openapi.json', { config }, () => app.swagger())
+  })
+  for (const routes of [
+    authRoutes,
+    rosterRoutes,
+    itemRoutes,
+    assignmentRoutes,
+    attemptRoutes,
+    progressRoutes,
+    syncRoutes,
+    analyticsRoutes,
+    mediaRoutes,
+  ]) {
+    app.register(routes)
+  }
+  return app
+}

@@ -1,0 +1,4 @@
+export interface Settings {
+  dataDir: string
+  databaseUrl?: string
+}

@@ -1,0 +1,63 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import type { FastifyInstance } from 'fastify'
+import { migrate } from '../db/migrate'
+import { openDatabase } from '../db/open'
+import { openSqlite } from '../db/sqlite'
+import { buildApp } from '../http/app'
+import type { Services } from '../services'
+import type { Settings } from '../settings'
+import { apiCaller } from './apiCaller'
+import { addNetwork } from './people'
+
+export interface HarnessOptions {
+  settings?: Partial<Settings>
+  /** Keeps SQLite in memory, where worker threads cannot reach it. */
+  inMemory?: boolean
+  /** Runs before the app is ready, while hooks and routes can still be added. */
+  prepare?(app: FastifyInstance): void
+}
+
+/** The real app on an empty database, with a clock that tests can move. Needs no test runner. */
+export async function createHarness(options: HarnessOptions = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'hybrid-school-test-'))
+  const settings: Settings = { dataDir, ...options.settings }
+  const database = options.inMemory ? openSqlite(':memory:') : await openDatabase(settings)
+  await migrate(database)
+
+  let time = Date.now()
+  const clock = {
+    now: () => time,
+    set: (epochMs: number) => void (time = epochMs),
+    advance: (ms: number) => void (time += ms),
+    /** The ISO form of the moment `ms` from now. */
+    in: (ms: number) => new Date(time + ms).toISOString(),
+  }
+  const printed: string[] = []
+  const services: Services = {
+    settings,
+    database,
+    now: clock.now,
+    print: (line) => printed.push(line),
+  }
+  const app = buildApp(services, { logger: { level: 'error' } })
+  options.prepare?.(app)
+  await app.ready()
+
+  return {
+    app,
+    services,
+    clock,
+    printed,
+    anonymous: apiCaller(app),
+    addNetwork: (name = 'Riverside Schools') => addNetwork(app, name),
+    async close() {
+      await app.close()
+      await database.close()
+      rmSync(dataDir, { recursive: true })
+    },
+  }
+}
+
+export type Harness = Awaited<ReturnType<typeof createHarness>>

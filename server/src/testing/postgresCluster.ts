@@ -1,0 +1,50 @@
+import { execFileSync } from 'node:child_process'
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { delimiter, join } from 'node:path'
+import getPort from 'get-port'
+
+/** Debian keeps the server's programs off the PATH, in a folder for each version. */
+const DEBIAN_HOME = '/usr/lib/postgresql'
+
+export function findPostgresPrograms() {
+  const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME) : []
+  return [
+    ...(process.env.PATH ?? '').split(delimiter),
+    ...versions.map((version) => join(DEBIAN_HOME, version, 'bin')),
+  ].find((folder) => existsSync(join(folder, 'initdb')))
+}
+
+/** PostgreSQL refuses to run as root. */
+function unprivilegedUser() {
+  if (process.getuid?.() !== 0) return undefined
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody']))
+  return { uid: id('-u'), gid: id('-g') }
+}
+
+/** Starts a throw-away PostgreSQL on loopback. Only benchmarks need `durable`. */
+export async function startPostgresCluster({ durable = false } = {}) {
+  const programs = findPostgresPrograms()
+  if (!programs) throw new Error('PostgreSQL is not installed; `npm test` installs it.')
+  const folder = mkdtempSync(join(tmpdir(), 'hybrid-school-postgres-'))
+  const user = unprivilegedUser()
+  if (user) chownSync(folder, user.uid, user.gid)
+  const run = (program: string, ...args: string[]) =>
+    execFileSync(join(programs, program), ['-D', 'data', ...args], { ...user, cwd: folder })
+
+  const port = await getPort({ host: '127.0.0.1' })
+  const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=${durable} -c max_connections=200`
+  const start = () => run('pg_ctl', '-l', 'log', '-o', options, '-w', 'start')
+  const stop = () => run('pg_ctl', '-m', 'immediate', '-w', 'stop')
+  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync')
+  start()
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    stop,
+    remove() {
+      stop()
+      rmSync(folder, { recursive: true })
+    },
+  }
+}

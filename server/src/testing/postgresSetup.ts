@@ -1,0 +1,14 @@
+import { startPostgresCluster } from './postgresCluster'
+import type { TestProject } from 'vitest/node'
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    postgresUrl?: string
+  }
+}
+
+export async function setup(project: TestProject) {
+  const cluster = await startPostgresCluster()
+  project.provide('postgresUrl', cluster.url)
+  return cluster.remove
+}

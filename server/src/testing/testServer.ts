@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto'
+import pg from 'pg'
+import { inject, onTestFinished } from 'vitest'
+import { createHarness, type HarnessOptions } from './harness'
+
+/** The address of a new, empty database when this run is on PostgreSQL; undefined on SQLite. */
+export async function emptyDatabaseUrl() {
+  const clusterUrl = inject('postgresUrl')
+  if (!clusterUrl) return undefined
+  const name = `test_${randomUUID().replaceAll('-', '')}`
+  const client = new pg.Client(clusterUrl)
+  await client.connect()
+  await client.query(`create database ${name}`)
+  await client.end()
+  return new URL(name, clusterUrl).href
+}
+
+/** The real app on this run's database engine, closed when the calling test ends. */
+export async function startTestServer(options: HarnessOptions = {}) {
+  const databaseUrl = await emptyDatabaseUrl()
+  const harness = await createHarness({
+    ...options,
+    settings: { databaseUrl, ...options.settings },
+  })
+  onTestFinished(harness.close)
+  return harness
+}
