@@ -1,0 +1,68 @@
+import type { HoldReason } from './schemas'
+
+// Every moment in this file is in epoch milliseconds.
+
+const MINUTE = 60_000
+
+/** Work that arrives, or was finished, this soon after its deadline is on time. */
+export const GRACE_MS = MINUTE
+
+/** Beyond this, only a teacher can vouch that a timed test took no longer than its limit. */
+export const TIMED_SYNC_LIMIT_MS = 10 * MINUTE
+
+export interface TestWindow {
+  dueAt: number | null
+  /** When its teacher closed or archived the test. */
+  closedAt?: number | null
+  timeLimitMin?: number | null
+}
+
+function earliest(...moments: (number | null | undefined)[]) {
+  const known = moments.filter((moment) => typeof moment === 'number')
+  return known.length > 0 ? Math.min(...known) : null
+}
+
+/** When a test stops taking new attempts; null if it never does. */
+export const closingTime = ({ dueAt, closedAt }: TestWindow) => earliest(dueAt, closedAt)
+
+export function isTestClosed({ dueAt, closedAt }: TestWindow, now: number): boolean {
+  return typeof closedAt === 'number' || (dueAt !== null && now > dueAt)
+}
+
+/** The earlier of the start plus the time limit and the test's closing; null if it has neither. */
+export function attemptDeadline(test: TestWindow, startedAt: number): number | null {
+  const limitEnds = test.timeLimitMin ? startedAt + test.timeLimitMin * MINUTE : null
+  return earliest(limitEnds, closingTime(test))
+}
+
+export const isPastGrace = (deadline: number | null, moment: number) =>
+  deadline !== null && moment > deadline + GRACE_MS
+
+export interface Arrival {
+  deadline: number | null
+  finishedAt: number
+  receivedAt: number
+  timed: boolean
+  timeUnverified: boolean
+  answersReleased: boolean
+}
+
+export interface Verdict {
+  syncedLate: boolean
+  /** Null when the work counts at once. */
+  holdReason: HoldReason | null
+}
+
+/** Decides whether a submission counts or waits for a teacher. None is ever thrown away. */
+export function judgeArrival(arrival: Arrival): Verdict {
+  const { deadline, finishedAt, receivedAt } = arrival
+  if (deadline === null || !isPastGrace(deadline, receivedAt)) {
+    return { syncedLate: false, holdReason: null }
+  }
+  const late = (holdReason: HoldReason | null) => ({ syncedLate: true, holdReason })
+  if (isPastGrace(deadline, finishedAt)) return late('finishedLate')
+  if (arrival.timeUnverified) return late('timeUnverified')
+  if (arrival.answersReleased) return late('answersReleased')
+  if (arrival.timed && receivedAt > deadline + TIMED_SYNC_LIMIT_MS) return late('timedAndLate')
+  return late(null)
+}

@@ -1,0 +1,47 @@
+import { Parser } from 'htmlparser2'
+
+const BLOCK_TAGS = 'p|div|br|hr|li|ul|ol|h[1-6]|blockquote|pre|table|tr|td|th'
+const INLINE_TAGS = 'a|b|i|u|s|em|strong|span|code|mark|sub|sup'
+const BLOCK_TAG = new RegExp(`^(?:${BLOCK_TAGS})$`)
+const HIDDEN_TAG = /^(?:script|style)$/
+
+// An opening tag proves nothing: "a<b and c>d" is ordinary mathematics.
+const RICH_TEXT = new RegExp(`</(?:${BLOCK_TAGS}|${INLINE_TAGS})>|<br ?/?>`, 'i')
+
+/** Whether an essay came from a rich-text box. Any other is plain text, to be shown as typed. */
+export const isRichText = (essay: string) => RICH_TEXT.test(essay)
+
+/** What a reader sees of an essay, one paragraph to a line. */
+export function essayPlainText(essay: string): string {
+  if (!isRichText(essay)) return essay
+  const lines: string[] = []
+  let line = ''
+  let hidden = false
+  const endLine = () => {
+    if (line.trim()) lines.push(line)
+    line = ''
+  }
+  const meetTag = (opens: boolean) => (name: string) => {
+    if (BLOCK_TAG.test(name)) endLine()
+    else if (HIDDEN_TAG.test(name)) hidden = opens
+  }
+  new Parser({
+    onopentagname: meetTag(true),
+    onclosetag: meetTag(false),
+    ontext(text) {
+      if (!hidden) line += text
+    },
+  }).end(essay)
+  endLine()
+  return lines.join('\n')
+}
+
+// Hermes has no Intl.Segmenter, and the app must count exactly as the server does.
+const FLAG = /[\u{1f1e6}-\u{1f1ff}]{2}/gu
+const TAKES_NO_PLACE = /\u200d\p{So}|[\u{1f3fb}-\u{1f3ff}]|[\p{M}\p{Cf}\r\n]/gu
+
+/** An essay's length as its writer sees it: no markup or line breaks, and an emoji counts once. */
+export function countVisibleCharacters(essay: string): number {
+  const text = essayPlainText(essay).normalize('NFC')
+  return [...text.replace(FLAG, '#').replace(TAKES_NO_PLACE, '')].length
+}
