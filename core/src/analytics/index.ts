@@ -1,1 +1,7 @@
-export {}
+export * from './itemSchemas'
+export * from './questionStatistics'
+export * from './reportSchemas'
+export * from './schemas'
+export * from './sentences'
+export * from './standing'
+export * from './tally'
