@@ -12,10 +12,12 @@ import { guardRoutes } from '../auth/guard'
 import { authRoutes } from '../auth/routes'
 import { itemRoutes } from '../items/routes'
 import { assignmentRoutes } from '../assignments/routes'
+import { addJobs } from '../jobs/plugin'
 import { mediaRoutes } from '../media/routes'
 import { progressRoutes } from '../progress/routes'
 import { rosterRoutes } from '../roster/routes'
 import type { Services } from '../services'
+import { addSigner } from '../storage/signer'
 import { syncRoutes } from '../sync/routes'
 import { ApiError } from './apiError'
 import { handleError } from './errorHandler'
@@ -42,6 +44,8 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
     done()
   })
   guardRoutes(app)
+  addJobs(app)
+  addSigner(app)
 
   app.register(swagger, {
     openapi: {

@@ -1,1 +1,4 @@
-export type MediaTables = object
+import type { JobTables } from '../jobs/tables'
+import type { StorageTables } from '../storage/tables'
+
+export interface MediaTables extends JobTables, StorageTables {}

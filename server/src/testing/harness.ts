@@ -8,6 +8,7 @@ import { openSqlite } from '../db/sqlite'
 import { buildApp } from '../http/app'
 import type { Services } from '../services'
 import type { Settings } from '../settings'
+import { diskStorage } from '../storage/diskStorage'
 import { apiCaller } from './apiCaller'
 import { addNetwork } from './people'
 
@@ -38,6 +39,7 @@ export async function createHarness(options: HarnessOptions = {}) {
   const services: Services = {
     settings,
     database,
+    storage: diskStorage(dataDir),
     now: clock.now,
     print: (line) => printed.push(line),
   }

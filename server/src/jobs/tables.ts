@@ -1,0 +1,15 @@
+export interface JobRow {
+  id: string
+  kind: string
+  /** JSON. */
+  payload: string
+  /** When it may next be claimed. A claim moves this on by one lease. */
+  runAt: number
+  tries: number
+  /** Tells the process that holds the lease from one that has lost it. */
+  claim: string | null
+}
+
+export interface JobTables {
+  jobs: JobRow
+}

@@ -1,0 +1,3 @@
+export interface StorageTables {
+  secrets: { id: string; value: string }
+}
