@@ -4,8 +4,10 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 import { forgetSavedQueries } from '../api/queryCache'
+import { browser } from '../platform/browser'
 import { defaultServerUrl } from '../platform/defaultServer'
 import { secrets } from '../platform/secrets'
+import { checkPin, forgetPin, savePin } from './pins'
 
 export interface Account extends Identity {
   /** Names this person on this server in everything stored. Safe in a file name. */
@@ -56,21 +58,35 @@ async function change(changes: (device: Device) => Partial<Device>) {
 /** Reads what the device holds. An account with a PIN starts locked. */
 export async function loadDevice() {
   const device = await readDevice()
+  const found = await Promise.all(device.accounts.map(({ key }) => secrets.read(tokenName(key))))
   tokens.clear()
-  const accounts = await Promise.all(
-    device.accounts.map(async (account) => {
-      const token = await secrets.read(tokenName(account.key))
-      if (token) tokens.set(account.key, token)
-      return token ? account : { ...account, needsSignIn: true }
-    }),
+  const accounts = device.accounts.map((account, index) => {
+    const token = found[index]
+    if (token) tokens.set(account.key, token)
+    return token ? account : { ...account, needsSignIn: true }
+  })
+  const unlocked = useDevice.getState().activeKey
+  const open = accounts.find(
+    ({ key, hasPin }) => key === device.activeKey && (!hasPin || key === unlocked),
   )
-  const open = accounts.find(({ key, hasPin }) => key === device.activeKey && !hasPin)
   useDevice.setState({ ...device, accounts, activeKey: open?.key ?? null })
 }
 
+/** Signing out or switching in one browser tab does so in all of them. */
+export const followOtherTabs = () => browser.onOtherTabWrite(STORAGE_KEY, () => void loadDevice())
+
 export const chooseServer = (serverUrl: string) => change(() => ({ serverUrl }))
 
-export const openAccount = (key: string | null) => change(() => ({ activeKey: key }))
+export async function unlockAccount(key: string, pin: string) {
+  const verdict = await checkPin(key, pin)
+  if (verdict.opens) await change(() => ({ activeKey: key }))
+  return verdict
+}
+
+export async function lockAccount() {
+  await change(() => ({ activeKey: null }))
+  browser.resetAddress()
+}
 
 export const updateAccount = (key: string, fields: Partial<Account>) =>
   change(({ accounts }) => ({
@@ -79,18 +95,28 @@ export const updateAccount = (key: string, fields: Partial<Account>) =>
     ),
   }))
 
+export async function setPin(key: string, pin: string) {
+  await savePin(key, pin)
+  await updateAccount(key, { hasPin: true })
+}
+
 type NewAccount = Omit<Account, 'key' | 'needsSignIn' | 'hasPin'>
 
-/** Adds and opens an account. Signing in again finds the same key, and so the same queue. */
+/**
+ * Adds and opens an account. Signing in again finds the same key, and so the same queue. Doing so
+ * for a locked account is how a forgotten PIN is reset.
+ */
 export async function addAccount(details: NewAccount, token: string) {
   const key = accountKeyOf(details.serverUrl, details.user.id)
   await secrets.write(tokenName(key), token)
   tokens.set(key, token)
-  const account = { ...details, key, needsSignIn: false, hasPin: findAccount(key)?.hasPin ?? false }
+  const hasPin = useDevice.getState().activeKey === key && !!findAccount(key)?.hasPin
+  const account = { ...details, key, needsSignIn: false, hasPin }
   await change(({ accounts }) => ({
     accounts: [...accounts.filter((other) => other.key !== key), account],
     activeKey: key,
   }))
+  if (!hasPin) await forgetPin(key)
   return account
 }
 
@@ -101,5 +127,6 @@ export async function removeAccount(key: string) {
     accounts: accounts.filter((account) => account.key !== key),
     activeKey: activeKey === key ? null : activeKey,
   }))
-  await Promise.all([secrets.remove(tokenName(key)), forgetSavedQueries(key)])
+  browser.resetAddress()
+  await Promise.all([secrets.remove(tokenName(key)), forgetPin(key), forgetSavedQueries(key)])
 }

@@ -1,5 +1,14 @@
+import { Role } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
+import { SignInAgain } from '../auth/SignInAgain'
+
+declare module '../../navigation/types' {
+  interface ScreenParams {
+    SignInAgain: undefined
+  }
+}
 
 export const profileRoutes: DomainRoutes = {
   tabs: { Profile: async () => (await import('./ProfileScreen')).ProfileScreen },
+  screens: { SignInAgain: { path: 'sign-in', roles: Role.options, load: async () => SignInAgain } },
 }

@@ -1,0 +1,78 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query'
+import { loadAsync } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState } from 'react'
+import { AppState } from 'react-native'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { AccountScope } from './AccountScope'
+import { checkConnection, watchServer } from './api/connectivity'
+import { createQueryClient } from './api/queryCache'
+import { CrashGuard } from './components/CrashGuard'
+import { PromptHost } from './components/ui/PromptHost'
+import { watchReducedMotion } from './components/ui/reducedMotion'
+import { RoleNavigator } from './navigation/RoleNavigator'
+import { browser } from './platform/browser'
+import { Entrance } from './screens/auth/Entrance'
+import { RequiredPin } from './screens/auth/NewPin'
+import { SignInNotice } from './screens/auth/SignInAgain'
+import { followOtherTabs, loadDevice, useDevice } from './stores/accounts'
+import { fontFiles } from './theme/fontFiles'
+
+void SplashScreen.preventAutoHideAsync()
+
+export function App() {
+  const ready = useStartUp()
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <CrashGuard>{ready && <OpenAccountOrEntrance />}</CrashGuard>
+      <PromptHost />
+    </SafeAreaProvider>
+  )
+}
+
+/** Nothing here waits for the server, so the app starts as fast offline as online. */
+function useStartUp() {
+  const [ready, setReady] = useState(false)
+  useEffect(() => {
+    void Promise.allSettled([loadDevice(), loadAsync(fontFiles)]).then(() => {
+      setReady(true)
+      SplashScreen.hide()
+      // Registering needs the server. Offline it fails, and the stored shell stays in place.
+      browser.installOfflineShell().catch(() => undefined)
+    })
+    const appState = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active')
+      if (state === 'active') checkConnection()
+    })
+    const stops = [followOtherTabs(), watchReducedMotion(), () => appState.remove()]
+    return () => stops.forEach((stop) => stop())
+  }, [])
+  return ready
+}
+
+function OpenAccountOrEntrance() {
+  const { accounts, activeKey, serverUrl: chosenServer } = useDevice()
+  const [signedOutQueries] = useState(createQueryClient)
+  const account = accounts.find(({ key }) => key === activeKey)
+
+  const serverUrl = account?.serverUrl ?? chosenServer
+  useEffect(() => {
+    if (serverUrl) watchServer(serverUrl)
+  }, [serverUrl])
+
+  if (!account) {
+    return (
+      <QueryClientProvider client={signedOutQueries}>
+        <Entrance />
+      </QueryClientProvider>
+    )
+  }
+  const needsPin = accounts.length > 1 && !account.hasPin
+  return (
+    <AccountScope account={account}>
+      {needsPin ? <RequiredPin /> : <RoleNavigator notice={<SignInNotice />} />}
+    </AccountScope>
+  )
+}

@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { failureMessage } from '../../api/failure'
+import { Button } from '../../components/ui'
+import { unlockAccount, type Account } from '../../stores/accounts'
+import { PIN_LENGTH, type PinVerdict } from '../../stores/pins'
+import { AuthFrame } from './AuthFrame'
+import { DigitBoxes } from './DigitBoxes'
+
+interface UnlockProps {
+  account: Account
+  onForgot: () => void
+  onBack: () => void
+}
+
+function refusalOf(verdict?: PinVerdict) {
+  if (!verdict || verdict.opens) return undefined
+  if (verdict.waitMs === 0) return 'That is not the PIN.'
+  const minutes = Math.ceil(verdict.waitMs / 60_000)
+  return `Too many wrong tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`
+}
+
+export function Unlock({ account, onForgot, onBack }: UnlockProps) {
+  const [pin, setPin] = useState('')
+  const unlock = useMutation({
+    mutationFn: (digits: string) => unlockAccount(account.key, digits),
+    onSettled: () => setPin(''),
+  })
+
+  function type(digits: string) {
+    if (unlock.isPending) return
+    setPin(digits)
+    if (digits.length === PIN_LENGTH) unlock.mutate(digits)
+  }
+
+  return (
+    <AuthFrame
+      title={account.user.displayName}
+      detail="Enter your PIN. It works with no connection."
+    >
+      <DigitBoxes
+        onNavy
+        secret
+        label="PIN"
+        length={PIN_LENGTH}
+        value={pin}
+        onChange={type}
+        error={unlock.error ? failureMessage(unlock.error) : refusalOf(unlock.data)}
+      />
+      <Button variant="linkOnNavy" label="I forgot my PIN" onPress={onForgot} />
+      <Button variant="linkOnNavy" label="Back" onPress={onBack} />
+    </AuthFrame>
+  )
+}
