@@ -1,0 +1,123 @@
+'use dom'
+
+import { isRichText } from '@hybrid-school/core'
+import { EditorContent, useEditor, useEditorState, type Editor } from '@tiptap/react'
+import { StarterKit } from '@tiptap/starter-kit'
+import type { DOMProps } from 'expo/dom'
+import { useEffect, useRef } from 'react'
+import { editorStyles } from './editorStyles'
+
+interface Tool {
+  label: string
+  /** The mark or node that it switches, which also styles its sign. */
+  name: string
+  sign: string
+  toggle: (chain: ReturnType<Editor['chain']>) => { run(): boolean }
+}
+
+const TOOLS: Tool[] = [
+  { label: 'Bold', name: 'bold', sign: 'B', toggle: (chain) => chain.toggleBold() },
+  { label: 'Italic', name: 'italic', sign: 'I', toggle: (chain) => chain.toggleItalic() },
+  { label: 'Underline', name: 'underline', sign: 'U', toggle: (chain) => chain.toggleUnderline() },
+  {
+    label: 'Heading',
+    name: 'heading',
+    sign: 'H',
+    toggle: (chain) => chain.toggleHeading({ level: 2 }),
+  },
+  { label: 'Bullets', name: 'bulletList', sign: '•', toggle: (chain) => chain.toggleBulletList() },
+  {
+    label: 'Numbered list',
+    name: 'orderedList',
+    sign: '1.',
+    toggle: (chain) => chain.toggleOrderedList(),
+  },
+]
+
+const EXTENSIONS = [
+  StarterKit.configure({
+    heading: { levels: [2, 3] },
+    link: { autolink: false, openOnClick: false },
+    horizontalRule: false,
+    trailingNode: false,
+  }),
+]
+const KEEP_SPACES = { preserveWhitespace: true }
+
+interface EditorPageProps {
+  label: string
+  value: string
+  invalid: boolean
+  onChange: (html: string) => void
+  dom?: DOMProps
+}
+
+/** An essay written through the API may be plain text, in which "a<b" is no tag. */
+function contentOf(value: string) {
+  if (isRichText(value)) return value
+  const paragraphs = value
+    .split('\n')
+    .map((text) => ({ type: 'paragraph', content: text ? [{ type: 'text', text }] : [] }))
+  return { type: 'doc', content: paragraphs }
+}
+
+const htmlOf = (editor: Editor) => (editor.isEmpty ? '' : editor.getHTML())
+
+/** On a phone this runs in a web view: props arrive late, as JSON. Expo needs a default export. */
+export default function EditorPage({ label, value, invalid, onChange }: EditorPageProps) {
+  const shown = useRef(value)
+  const editor = useEditor({
+    extensions: EXTENSIONS,
+    content: contentOf(value),
+    parseOptions: KEEP_SPACES,
+    // Shortcuts would turn "2 *3* 4" into italics and "- 5" into a list.
+    enableInputRules: false,
+    enablePasteRules: false,
+    editorProps: {
+      attributes: {
+        role: 'textbox',
+        'aria-label': label,
+        'aria-multiline': 'true',
+        'aria-invalid': String(invalid),
+      },
+    },
+    onUpdate({ editor }) {
+      shown.current = htmlOf(editor)
+      onChange(shown.current)
+    },
+  })
+  const active = useEditorState({
+    editor,
+    selector: ({ editor }) => TOOLS.map(({ name }) => editor.isActive(name)),
+  })
+
+  // While someone types, a different value is only the echo of an earlier letter.
+  useEffect(() => {
+    if (editor.isFocused || value === shown.current) return
+    shown.current = value
+    editor.commands.setContent(contentOf(value), { emitUpdate: false, parseOptions: KEEP_SPACES })
+  }, [editor, value])
+
+  return (
+    <div className="rich-text">
+      <style>{editorStyles}</style>
+      <div role="toolbar" aria-label={`Formatting for ${label}`}>
+        {TOOLS.map((tool, index) => (
+          <button
+            key={tool.name}
+            type="button"
+            className={tool.name}
+            aria-label={tool.label}
+            aria-pressed={active[index]}
+            // Taking the focus would close the phone's keyboard.
+            onMouseDown={(event) => event.preventDefault()}
+            onClick={() => tool.toggle(editor.chain().focus()).run()}
+          >
+            {tool.sign}
+          </button>
+        ))}
+      </div>
+      <EditorContent editor={editor} className="sheet" />
+    </div>
+  )
+}

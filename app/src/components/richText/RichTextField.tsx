@@ -1,0 +1,85 @@
+import { countVisibleCharacters } from '@hybrid-school/core'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { colors, space } from '../../theme'
+import { Button, Text } from '../ui'
+import { Field, fieldStyles } from '../ui/Field'
+import { onDemandModule } from './onDemandModule'
+
+const editor = onDemandModule(() => import('./EditorPage'))
+
+export const preloadRichTextField = editor.preload
+
+/** Fits above the keyboard of a small phone. Longer text scrolls inside the box. */
+const HEIGHT = 280
+
+const WEB_VIEW = {
+  scrollEnabled: false,
+  nestedScrollEnabled: true,
+  contentInsetAdjustmentBehavior: 'never',
+  containerStyle: { flex: 1 },
+  style: { flex: 1 },
+} as const
+
+const count = (number: number) => number.toLocaleString('en')
+
+interface RichTextFieldProps {
+  label: string
+  /** HTML; empty when nothing is written. */
+  value: string
+  onChange: (html: string) => void
+  /** In visible characters. Going over is shown as an error, and nothing is cut. */
+  maxCharacters?: number
+  error?: string
+}
+
+export function RichTextField({
+  label,
+  value,
+  onChange,
+  maxCharacters,
+  error,
+}: RichTextFieldProps) {
+  const { module, failed, retry } = editor.useModule()
+  const used = countVisibleCharacters(value)
+  const excess = used - (maxCharacters ?? Infinity)
+  const tally = `${count(used)}${maxCharacters ? ` of ${count(maxCharacters)}` : ''} characters`
+  const problem = excess > 0 ? `${tally}. Remove ${count(excess)}.` : error
+
+  return (
+    <Field label={label} hint={tally} error={problem}>
+      <View style={[fieldStyles.box, styles.box, !!problem && fieldStyles.invalid]}>
+        {module ? (
+          <module.default
+            label={label}
+            value={value}
+            invalid={!!problem}
+            onChange={onChange}
+            dom={WEB_VIEW}
+          />
+        ) : (
+          <View style={styles.waiting}>
+            {failed ? (
+              <>
+                <Text centered>The editor did not load. What you wrote before is kept.</Text>
+                <Button compact variant="secondary" label="Retry" onPress={retry} />
+              </>
+            ) : (
+              <ActivityIndicator aria-label="Loading the editor" color={colors.muted} />
+            )}
+          </View>
+        )}
+      </View>
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: { height: HEIGHT, paddingHorizontal: 0, overflow: 'hidden' },
+  waiting: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.lg,
+  },
+})
