@@ -1,0 +1,63 @@
+import {
+  mergeAnswers,
+  mergeProgress,
+  toEpochOrNull,
+  type Answer,
+  type Attempt,
+  type ErrorReply,
+  type ProgressParts,
+} from '@hybrid-school/core'
+import { queuedFor } from './queue'
+import type { WorkRecords } from './records'
+
+export type ClassWork = Required<ProgressParts>
+
+/** What the server last said of a class, with everything done here since laid over it. */
+export function classWork(records: WorkRecords, classId: string): ClassWork {
+  let work = mergeProgress(records.receipt[classId]?.progress, { completedBlockIds: [] })
+  for (const { entry } of queuedFor(records, classId)) {
+    if (entry.kind === 'progress') work = mergeProgress(work, entry.body)
+  }
+  return work
+}
+
+/** A provisional submission is the server's stand-in for the student's own, which may still come. */
+export const isHandedIn = (attempt: Attempt | undefined) =>
+  attempt !== undefined && attempt.state !== 'inProgress' && attempt.holdReason !== 'provisional'
+
+export type TestWork = { answers: Answer[] } & (
+  | { stage: 'notStarted' }
+  | { stage: 'startedElsewhere'; attempt: Attempt }
+  | { stage: 'sitting'; deadlineAt: number | null }
+  | { stage: 'unsent'; finishedAt: number; refusal: ErrorReply | undefined }
+  | { stage: 'received'; attempt: Attempt }
+)
+
+/** Where the student stands with a test, counting what has not left this device. */
+export function testWork(records: WorkRecords, testId: string): TestWork {
+  const attempt = records.receipt[testId]?.attempt
+  if (attempt && isHandedIn(attempt))
+    return { stage: 'received', attempt, answers: attempt.answers }
+
+  let answers = attempt?.answers ?? []
+  for (const { entry, queuedAt, refusal } of queuedFor(records, testId)) {
+    if (entry.kind === 'attempt.save') answers = mergeAnswers(answers, entry.body.answers)
+    if (entry.kind === 'attempt.submit') {
+      const finishedAt = toEpochOrNull(entry.body.finishedAt) ?? queuedAt
+      return { stage: 'unsent', finishedAt, refusal, answers: entry.body.answers }
+    }
+  }
+
+  const sitting = records.sitting[testId]
+  if (sitting) {
+    // The server's deadline is the newer one: the teacher may have moved the due date.
+    const deadlineAt = attempt ? toEpochOrNull(attempt.deadlineAt) : sitting.deadlineAt
+    return { stage: 'sitting', deadlineAt, answers }
+  }
+  if (!attempt) return { stage: 'notStarted', answers }
+  return {
+    stage: attempt.state === 'inProgress' ? 'startedElsewhere' : 'received',
+    attempt,
+    answers,
+  }
+}

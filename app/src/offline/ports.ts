@@ -1,0 +1,24 @@
+import type { Attempt, ErrorReply, Progress, SyncEntry, SyncReply, Test } from '@hybrid-school/core'
+
+/** The part of AsyncStorage that a student's work is kept in. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>
+  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>
+  multiSet(pairs: [string, string][]): Promise<void>
+  multiRemove(keys: string[]): Promise<void>
+}
+
+/** The server, as one account reaches it. A call rejects if our own API did not answer it. */
+export interface WorkServer {
+  sync(entries: SyncEntry[]): Promise<SyncReply | ErrorReply>
+  startAttempt(testId: string): Promise<Attempt>
+  fetchTest(testId: string): Promise<Test>
+  fetchAttempt(testId: string): Promise<Attempt | null>
+  fetchProgress(classId: string): Promise<Progress | null>
+}
+
+/** Runs `task` after a delay, and returns what cancels it. */
+export type Schedule = (task: () => Promise<void>, delayMs: number) => () => void
+
+/** Runs `task` while no other browser tab runs one of the same name. */
+export type Exclusive = (name: string, task: () => Promise<void>) => Promise<void>

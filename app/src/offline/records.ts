@@ -1,0 +1,84 @@
+import {
+  ItemType,
+  type Answer,
+  type Attempt,
+  type ErrorReply,
+  type Progress,
+  type SyncEntry,
+  type Test,
+} from '@hybrid-school/core'
+import * as z from 'zod'
+
+/** The API's shapes are kept as they came. Checking them would lose work when one gains a field. */
+const kept = <Shape>() => z.custom<Shape>((value) => typeof value === 'object' && value !== null)
+
+const ItemRef = z.object({ itemType: ItemType, itemId: z.string(), title: z.string() })
+export type ItemRef = z.infer<typeof ItemRef>
+
+/** A write that the server has not confirmed. Its body never changes: a newer one replaces it. */
+const Queued = z.object({
+  entry: kept<SyncEntry>(),
+  item: ItemRef,
+  /** Its place in the queue. A counter, since the device's clock can be changed. */
+  order: z.int(),
+  queuedAt: z.number(),
+  refusal: kept<ErrorReply>().optional(),
+})
+export type Queued = z.infer<typeof Queued>
+
+/** What the server last said of the student's work on an item. */
+const Receipt = z.object({
+  item: ItemRef,
+  progress: kept<Progress>().optional(),
+  attempt: kept<Attempt>().optional(),
+  heardAt: z.number(),
+  /** When work from this device last arrived; absent if all of it was done elsewhere. */
+  sentAt: z.number().optional(),
+})
+export type Receipt = z.infer<typeof Receipt>
+
+/** A test being taken on this device, with all that is needed to finish it offline. */
+const Sitting = z.object({
+  test: kept<Test>(),
+  startedAt: z.number(),
+  deadlineAt: z.number().nullable(),
+  timeUnverified: z.boolean(),
+})
+export type Sitting = z.infer<typeof Sitting>
+
+const Viewing = z.object({
+  seconds: z.number(),
+  played: z.array(z.tuple([z.number(), z.number()])),
+})
+export type Viewing = z.infer<typeof Viewing>
+
+/** Where the student stopped in an item. It stays on the device. */
+const Place = z.object({
+  /** The block or question that was open. */
+  partId: z.string().optional(),
+  videos: z.record(z.string(), Viewing).optional(),
+  /** Practice answers that have not been checked yet. */
+  drafts: z.array(kept<Answer>()).optional(),
+})
+export type Place = z.infer<typeof Place>
+
+/** The queue is keyed by entry id, and the other shelves by item id. */
+export const SHELVES = { queue: Queued, receipt: Receipt, sitting: Sitting, place: Place }
+export type Shelf = keyof typeof SHELVES
+
+export type WorkRecords = { [Name in Shelf]: Record<string, z.infer<(typeof SHELVES)[Name]>> }
+
+/** New values by shelf and key. Null removes one. */
+export type Changes = { [Name in Shelf]?: Record<string, WorkRecords[Name][string] | null> }
+
+export const testRef = (test: Pick<Test, 'id' | 'title'>): ItemRef => ({
+  itemType: 'test',
+  itemId: test.id,
+  title: test.title,
+})
+
+export const classRef = (lesson: { id: string; title: string }): ItemRef => ({
+  itemType: 'class',
+  itemId: lesson.id,
+  title: lesson.title,
+})

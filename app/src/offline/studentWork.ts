@@ -1,0 +1,225 @@
+import {
+  attemptDeadline,
+  mergeAnswers,
+  toEpochOrNull,
+  toInstant,
+  type Answer,
+  type Class,
+  type SyncEntry,
+  type Test,
+} from '@hybrid-school/core'
+import type { Clock } from './clock'
+import { classWork, isHandedIn, testWork } from './overlay'
+import type { KeyValueStorage } from './ports'
+import { enqueue, queuedFor, removing } from './queue'
+import { withRoomFor } from './receipts'
+import {
+  classRef,
+  testRef,
+  type Changes,
+  type ItemRef,
+  type Place,
+  type Receipt,
+  type WorkRecords,
+} from './records'
+import { RecordStore } from './recordStore'
+import { Sender, type SenderParts } from './sender'
+
+export interface StudentWorkParts extends SenderParts {
+  storage: KeyValueStorage
+  clock: Clock
+  newId(): string
+}
+
+type Write = SyncEntry extends infer Entry
+  ? Entry extends SyncEntry
+    ? Omit<Entry, 'id'>
+    : never
+  : never
+
+/**
+ * Everything that one student does on this device. Each write resolves once it is stored, rejects
+ * if it could not be, and is then sent in the background, the same way online and offline.
+ */
+export class StudentWork {
+  readonly records: RecordStore
+  readonly sender: Sender
+  readonly clock: Clock
+
+  constructor(private readonly parts: StudentWorkParts) {
+    this.clock = parts.clock
+    this.records = new RecordStore(parts.storage, parts.accountId)
+    this.sender = new Sender(this.records, () => parts.clock.now(), parts)
+  }
+
+  async load(): Promise<void> {
+    await Promise.all([this.clock.load(), this.records.reload()])
+  }
+
+  /** For each time that the app starts, comes to the front or regains its connection. */
+  async catchUp(): Promise<void> {
+    await this.records.reload()
+    try {
+      await this.submitOverdueTests()
+    } finally {
+      await this.sender.sendNow()
+    }
+  }
+
+  /** Hands in each test whose time ran out while it was not on the screen. */
+  async submitOverdueTests(): Promise<void> {
+    for (const { test } of Object.values(this.records.state.getState().sitting)) {
+      if (!this.isOutOfTime(test.id)) continue
+      // The due date may have been moved. Asking first costs nothing: the finishing time is fixed.
+      await this.refresh(testRef(test)).catch(() => undefined)
+      if (this.isOutOfTime(test.id)) await this.submitTest(test.id)
+    }
+  }
+
+  completeBlock(lesson: Pick<Class, 'id' | 'title'>, blockId: string, answer?: Answer) {
+    return this.write((records) => {
+      if (!answer && classWork(records, lesson.id).completedBlockIds.includes(blockId)) return {}
+      const answers = answer ? [answer] : []
+      const body = { classId: lesson.id, completedBlockIds: [blockId], answers }
+      return { queue: this.queued(records, classRef(lesson), { kind: 'progress', body }) }
+    })
+  }
+
+  recordDownload(item: ItemRef, downloaded: boolean): Promise<void> {
+    const { itemType, itemId, title } = item
+    const write: Write = { kind: 'download', body: { itemId, downloaded } }
+    return this.writeAndSend((records) => ({
+      queue: this.queued(records, { itemType, itemId, title }, write),
+    }))
+  }
+
+  /** `move` gives the fields of the place that change. */
+  keepPlace(itemId: string, move: (place: Place) => Place): Promise<void> {
+    return this.records.change((records) => {
+      const place = records.place[itemId] ?? {}
+      return { place: { [itemId]: { ...place, ...move(place) } } }
+    })
+  }
+
+  /** Starts the test on the server, or takes over the attempt that it has. Needs a connection. */
+  async startTest(testId: string): Promise<Test> {
+    const attempt = await this.parts.server.startAttempt(testId)
+    // A timed test's questions are withheld until its timer runs.
+    const test = await this.parts.server.fetchTest(testId)
+    const startedAt = Date.parse(attempt.startedAt)
+    const deadlineAt = toEpochOrNull(attempt.deadlineAt)
+    const open = attempt.state === 'inProgress'
+    await this.records.change((records) => ({
+      receipt: this.heard(records, testRef(test), { attempt }),
+      sitting: open ? { [test.id]: { test, startedAt, deadlineAt, timeUnverified: false } } : {},
+    }))
+    return test
+  }
+
+  /** For an untimed test that was downloaded, which needs no connection. */
+  startDownloadedTest(test: Test): Promise<void> {
+    const startedAt = this.clock.now()
+    const deadlineAt = attemptDeadline({ dueAt: toEpochOrNull(test.dueAt) }, startedAt)
+    const timeUnverified = !this.clock.isVerified()
+    const body = { testId: test.id, startedAt: toInstant(startedAt) }
+    return this.write((records) => {
+      if (records.sitting[test.id]) return {}
+      return {
+        queue: this.queued(records, testRef(test), { kind: 'attempt.start', body }),
+        sitting: { [test.id]: { test, startedAt, deadlineAt, timeUnverified } },
+      }
+    })
+  }
+
+  saveAnswers(testId: string, changed: Answer[]): Promise<void> {
+    return this.write((records) => {
+      const work = testWork(records, testId)
+      const sitting = records.sitting[testId]
+      if (!sitting || work.stage !== 'sitting') return {}
+      const answers = mergeAnswers(work.answers, changed)
+      const body = { testId, answers, startedAt: toInstant(sitting.startedAt) }
+      const newlyDoubtful = !sitting.timeUnverified && !this.clock.isVerified()
+      return {
+        queue: this.queued(records, testRef(sitting.test), { kind: 'attempt.save', body }),
+        sitting: newlyDoubtful ? { [testId]: { ...sitting, timeUnverified: true } } : {},
+      }
+    })
+  }
+
+  /** `unsaved` are answers on the screen whose own store failed. */
+  submitTest(testId: string, unsaved: Answer[] = []): Promise<void> {
+    return this.writeAndSend((records) => {
+      const work = testWork(records, testId)
+      const sitting = records.sitting[testId]
+      if (!sitting || work.stage !== 'sitting') return {}
+      const body = {
+        testId,
+        answers: mergeAnswers(work.answers, unsaved),
+        startedAt: toInstant(sitting.startedAt),
+        // Nothing can be typed after the deadline, however much later the app is next opened.
+        finishedAt: toInstant(Math.min(this.clock.now(), work.deadlineAt ?? Infinity)),
+        timeUnverified: sitting.timeUnverified || !this.clock.isVerified(),
+      }
+      const write: Write = { kind: 'attempt.submit', body }
+      return { queue: this.queued(records, testRef(sitting.test), write) }
+    })
+  }
+
+  /** Asks the server for the student's work on an item, which another device may have added to. */
+  async refresh(item: ItemRef): Promise<void> {
+    const { server } = this.parts
+    const before = this.records.state.getState().receipt[item.itemId]
+    const said: Pick<Receipt, 'progress' | 'attempt'> =
+      item.itemType === 'class'
+        ? { progress: (await server.fetchProgress(item.itemId)) ?? undefined }
+        : { attempt: (await server.fetchAttempt(item.itemId)) ?? undefined }
+    if (!said.progress && !said.attempt) return
+    await this.records.change((records) => {
+      // A send that was confirmed in the meantime may be newer than this reply.
+      if (records.receipt[item.itemId] !== before) return {}
+      const sitting = isHandedIn(said.attempt) ? { [item.itemId]: null } : {}
+      return { receipt: this.heard(records, item, said), sitting }
+    })
+  }
+
+  /** Puts an item's refused entries back in line. */
+  retry(itemId: string): Promise<void> {
+    return this.writeAndSend((records) => ({
+      queue: Object.fromEntries(
+        queuedFor(records, itemId).map(({ refusal, ...queued }) => [queued.entry.id, queued]),
+      ),
+    }))
+  }
+
+  /** Gives up on an item's refused work. Only the student may ask for this. */
+  discard(itemId: string): Promise<void> {
+    return this.records.change((records) => ({
+      queue: removing(queuedFor(records, itemId).filter(({ refusal }) => refusal)),
+      sitting: { [itemId]: null },
+    }))
+  }
+
+  private isOutOfTime(testId: string): boolean {
+    const work = testWork(this.records.state.getState(), testId)
+    return work.stage === 'sitting' && this.clock.now() >= (work.deadlineAt ?? Infinity)
+  }
+
+  private heard(records: WorkRecords, item: ItemRef, said: Pick<Receipt, 'progress' | 'attempt'>) {
+    const receipt = { ...records.receipt[item.itemId], ...said, item, heardAt: this.clock.now() }
+    return withRoomFor(records, { [item.itemId]: receipt })
+  }
+
+  private queued(records: WorkRecords, item: ItemRef, write: Write) {
+    return enqueue(records, item, { ...write, id: this.parts.newId() }, this.clock.now())
+  }
+
+  private async write(plan: (records: WorkRecords) => Changes): Promise<void> {
+    await this.records.change(plan)
+    this.sender.sendSoon()
+  }
+
+  private async writeAndSend(plan: (records: WorkRecords) => Changes): Promise<void> {
+    await this.records.change(plan)
+    void this.sender.sendNow()
+  }
+}

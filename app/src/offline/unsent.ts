@@ -1,0 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { unsentItemIds } from './queue'
+import { RecordStore } from './recordStore'
+
+/** How many classes and tests have work on this device that the server has not confirmed. */
+export async function countUnsent(accountId: string): Promise<number> {
+  const records = new RecordStore(AsyncStorage, accountId)
+  await records.reload()
+  return unsentItemIds(records.state.getState()).size
+}
