@@ -1,1 +1,4 @@
+export * from './inputs'
+export * from './library'
+export * from './publishing'
 export * from './schemas'

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Id, Instant } from '../common'
+import { Id, Instant, optionalText, PageQuery } from '../common'
 
 /** A class and a test are both *items*: content that is owned, shared, published and assigned. */
 export const ItemType = z.enum(['class', 'test'])
@@ -76,9 +76,50 @@ export type Class = z.infer<typeof Class>
 export const Test = z.object({
   ...itemFields,
   sourceTestId: Id.nullable(),
+  /** Empty for a student who has not started a timed test. */
   questions: z.array(ShownQuestion),
+  questionCount: z.int(),
   timeLimitMin: z.int().nullable(),
   passThreshold: z.int(),
+  /** When its teacher closed it, which can be before `dueAt`. */
+  closedAt: Instant.nullable(),
   answersReleasedAt: Instant.nullable(),
 })
 export type Test = z.infer<typeof Test>
+
+/** An item as lists show it, without its content. */
+export const ItemSummary = z.object({
+  ...itemFields,
+  itemType: ItemType,
+  /** How many blocks a class has, or how many questions a test has. */
+  partCount: z.int(),
+})
+export type ItemSummary = z.infer<typeof ItemSummary>
+
+export const ItemListQuery = PageQuery.extend({
+  q: optionalText(200).optional(),
+  status: ItemStatus.optional(),
+})
+export type ItemListQuery = z.infer<typeof ItemListQuery>
+
+/** An item that reached a student is archived, not deleted. */
+export const Removal = z.object({ id: Id, status: z.enum(['deleted', 'archived']) })
+export type Removal = z.infer<typeof Removal>
+
+export const Topic = z.object({ id: Id, name: z.string() })
+export type Topic = z.infer<typeof Topic>
+
+/** Who may still hold answers on a phone: what a teacher sees before releasing a test's key. */
+export const UnsyncedStudents = z.object({
+  total: z.int(),
+  /** Those of them whom the caller may see by name. */
+  students: z.array(
+    z.object({
+      id: Id,
+      displayName: z.string(),
+      started: z.boolean(),
+      lastSyncAt: Instant.nullable(),
+    }),
+  ),
+})
+export type UnsyncedStudents = z.infer<typeof UnsyncedStudents>

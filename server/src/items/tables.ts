@@ -44,6 +44,7 @@ export interface ItemRow {
 export interface ContentTables {
   topics: { id: string; networkId: string; name: string; search: string }
   items: ItemRow
+  itemTopics: { itemId: string; topicId: string; networkId: string }
   assignments: {
     id: string
     networkId: string

@@ -33,6 +33,26 @@ export const content: Migration = async (schema) => {
     blocks: text,
   })
   await schema.index('items', ['ownerId', 'itemType', 'updatedAt'])
+  await schema.index('items', ['sourceId'])
+  // Holds all that the Library filters by, so that a search reads only the rows that it returns.
+  await schema.index('items', [
+    'networkId',
+    'visibility',
+    'updatedAt',
+    'id',
+    'status',
+    'itemType',
+    'subject',
+    'gradeLevel',
+    'search',
+  ])
+
+  await schema.table(
+    'itemTopics',
+    { itemId: idOf('items', 'cascade'), topicId: idOf('topics'), networkId },
+    ['itemId', 'topicId'],
+  )
+  await schema.index('itemTopics', ['topicId'])
 
   await schema.table('assignments', {
     id: text,

@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto'
+import type { QuestionInput } from '@hybrid-school/core'
+import type { StoredQuestion } from './tables'
+import type { TopicFinder } from './topics'
+
+/** Gives a question every field, and empties those that its kind does not use. */
+export function toStoredQuestion(question: QuestionInput, findTopic: TopicFinder): StoredQuestion {
+  const { id = randomUUID(), kind, prompt, points } = question
+  const isEssay = kind === 'essay'
+  const topic = findTopic(question.topic)
+  return {
+    id,
+    kind,
+    prompt,
+    options: isEssay ? [] : question.options,
+    correct: isEssay ? [] : [...new Set(question.correct)].sort((a, b) => a - b),
+    points,
+    topic: topic?.name ?? '',
+    topicId: topic?.id ?? null,
+    keywords: isEssay ? question.keywords : [],
+    modelAnswer: question.modelAnswer || null,
+  }
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto'
+import { fold, type Topic } from '@hybrid-school/core'
+import type { NetworkScope } from '../db/scope'
+
+export type TopicFinder = (name: string | null | undefined) => Topic | undefined
+
+/**
+ * Adds to the network's list the names that it lacks. The first spelling of a topic stands for all
+ * that differ only in case, accents or spaces. Call inside a write.
+ */
+export async function registerTopics(
+  scope: NetworkScope,
+  names: (string | null | undefined)[],
+): Promise<TopicFinder> {
+  const wanted = new Map<string, string>()
+  for (const name of names) {
+    const search = fold(name ?? '')
+    if (name && search && !wanted.has(search)) wanted.set(search, name)
+  }
+  if (wanted.size === 0) return () => undefined
+
+  const listed = await scope
+    .from('topics')
+    .select(['id', 'name', 'search'])
+    .where('search', 'in', [...wanted.keys()])
+    .execute()
+  for (const { search } of listed) wanted.delete(search)
+  const added = [...wanted].map(([search, name]) => ({ id: randomUUID(), name, search }))
+  await scope.insertAll('topics', added)
+
+  const bySearch = new Map([...listed, ...added].map((topic) => [topic.search, topic]))
+  return (name) => bySearch.get(fold(name ?? ''))
+}
+
+export async function setItemTopics(scope: NetworkScope, itemId: string, topics: Topic[]) {
+  await scope.deleteFrom('itemTopics').where('itemId', '=', itemId).execute()
+  await scope.insertAll(
+    'itemTopics',
+    topics.map(({ id }) => ({ itemId, topicId: id })),
+  )
+}
