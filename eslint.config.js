@@ -47,7 +47,7 @@ const ONLY_API_SPEAKS_HTTP = 'Only app/src/api talks to the server.'
 const forbid = (target, from, message) => ({ target, from, message })
 
 export default defineConfig(
-  globalIgnores(['dist', 'data', '.cache', 'test-results', 'app/{android,ios,.expo}/**']),
+  globalIgnores(['dist', 'data', '.cache', 'test-results', 'app/{android,ios,dist,.expo}/**']),
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -5,7 +5,7 @@ const api = { include: ['server/src/**/*.test.ts'], testTimeout: 60_000, hookTim
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'core', include: ['core/src/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { name: 'core', include: ['{core/src,scripts}/**/*.test.ts'], testTimeout: 60_000 } },
       { test: { ...api, name: 'sqlite' } },
       { test: { ...api, name: 'postgres', globalSetup: 'server/src/testing/postgresSetup.ts' } },
     ],

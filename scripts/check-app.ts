@@ -8,7 +8,7 @@ import { main, ROOT, runSlowStep } from './lib/shell.js'
 
 const APP = join(ROOT, 'app')
 const EXPO = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli')
-const GENERATED = new Set(['node_modules', 'android', 'ios', '.expo'])
+const GENERATED = new Set(['node_modules', 'android', 'ios', 'dist', '.expo'])
 
 const expo = (description: string, cwd: string, args: string[]) =>
   runSlowStep(description, [process.execPath, EXPO, ...args], {

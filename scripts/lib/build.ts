@@ -47,7 +47,7 @@ export const buildServer = () =>
 
 export const buildWebApp = () =>
   buildIfChanged(ROOT, {
-    sources: [...COMMON_SOURCES, 'app/**', '!app/{android,ios}/**'],
+    sources: [...COMMON_SOURCES, 'app/**', '!app/{android,ios,dist}/**'],
     output: 'dist/web/index.html',
     stamp: '.cache/built/web',
     build: () =>

@@ -1,44 +1,20 @@
-import { randomUUID } from 'node:crypto'
 import {
   type Answer,
   type Attempt,
   type Class,
   fold,
   type Group,
-  type Keyword,
   type Role,
   type School,
   type Test,
 } from '@hybrid-school/core'
+import { singleChoice, textBlock } from '../../server/src/testing/parts'
 import { ApiUser } from './api-user'
 import type { ServerProcess } from './server-process'
 
+export * from '../../server/src/testing/parts'
+
 type Fields = Record<string, unknown>
-
-const question = (fields: Fields) => ({
-  id: randomUUID(),
-  points: 1,
-  topic: 'fractions',
-  ...fields,
-})
-
-/** Each is worth 1 point on "fractions", unless `fields` says otherwise. */
-export const singleChoice = (prompt: string, options: string[], correct: number, fields?: Fields) =>
-  question({ kind: 'single', prompt, options, correct: [correct], ...fields })
-
-export const multiChoice = (
-  prompt: string,
-  options: string[],
-  correct: number[],
-  fields?: Fields,
-) => question({ kind: 'multi', prompt, options, correct, ...fields })
-
-export const essay = (prompt: string, keywords: Keyword[] = [], fields?: Fields) =>
-  question({ kind: 'essay', prompt, keywords, ...fields })
-
-export const textBlock = (html: string) => ({ type: 'text', html })
-
-export const questionBlock = ({ id }: { id: string }) => ({ type: 'question', questionId: id })
 
 /** Options picked, or an essay's text. */
 export type Reply = number[] | string
