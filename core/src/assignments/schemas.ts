@@ -1,6 +1,6 @@
 import * as z from 'zod'
-import { Id, Instant, optionalText } from '../common'
-import { ItemType } from '../content'
+import { Id, Instant, PageQuery } from '../common'
+import { ItemType, LibraryQuery, TopicName } from '../content'
 import { AttemptState } from '../work'
 
 export const AssignmentReason = z.enum(['regular', 'remedial'])
@@ -21,17 +21,43 @@ export const Assignment = z.object({
 })
 export type Assignment = z.infer<typeof Assignment>
 
-export const RemedialRequest = z.object({
+const StudentIds = z.array(Id).max(20_000)
+
+/** An assignment goes to one group, to students by name, or to both. */
+export const NewAssignment = z.object({
   itemType: ItemType,
   itemId: Id,
-  studentIds: z.array(Id).min(1, 'Choose at least one student.').max(20_000),
-  topic: optionalText(100).optional(),
-  sourceTestId: Id.optional(),
+  groupId: Id.nullish(),
+  studentIds: StudentIds.optional(),
+  reason: AssignmentReason.optional(),
+  topic: TopicName.nullish(),
+  sourceTestId: Id.nullish(),
+})
+export type NewAssignment = z.infer<typeof NewAssignment>
+
+export const AssignmentChange = NewAssignment.partial()
+export type AssignmentChange = z.infer<typeof AssignmentChange>
+
+export const AssignmentQuery = PageQuery.extend({
+  itemId: Id.optional(),
+  groupId: Id.optional(),
+  reason: AssignmentReason.optional(),
+})
+
+export const RemedialRequest = NewAssignment.omit({ groupId: true, reason: true }).extend({
+  studentIds: StudentIds.min(1, 'Choose at least one student.'),
 })
 export type RemedialRequest = z.infer<typeof RemedialRequest>
 
-export const RemedialReply = z.object({ assigned: z.array(Id), skipped: z.array(Id) })
+export const RemedialReply = z.object({
+  assigned: z.array(Id),
+  /** Those who have the item already, or whose account is deactivated. */
+  skipped: z.array(Id),
+})
 export type RemedialReply = z.infer<typeof RemedialReply>
+
+export const RemedialChoicesQuery = LibraryQuery.extend({ topic: TopicName.optional() })
+export type RemedialChoicesQuery = z.infer<typeof RemedialChoicesQuery>
 
 export const HomeItem = z.object({
   itemType: ItemType,

@@ -19,6 +19,7 @@ import { presentClass } from '../classes/present'
 import { readPage } from '../db/paging'
 import type { Scope } from '../db/scope'
 import { STAFF, type Routes } from '../http/routes'
+import { libraryRoutes } from '../library/routes'
 import { presentTest } from '../tests/present'
 import { releaseRoutes } from '../tests/releaseRoutes'
 import { findItem } from './access'
@@ -119,4 +120,5 @@ export const itemRoutes: Routes = async (app) => {
   )
 
   app.register(releaseRoutes)
+  app.register(libraryRoutes)
 }

@@ -1,0 +1,157 @@
+import { describe, expect, test } from 'vitest'
+import { DAY, startClassroom } from '../testing/classroom'
+import { publishClass, publishTest } from '../testing/content'
+
+const titles = (items) => items.map(({ title }) => title)
+const remedial = (teacher, itemType, item, students, fields = {}) =>
+  teacher.send('POST', '/assignments/remedial', {
+    itemType,
+    itemId: item.id,
+    studentIds: students.map(({ id }) => id),
+    ...fields,
+  })
+
+describe('remedial work', () => {
+  test('is recommended to the chosen students, beside their regular work', async () => {
+    const {
+      teacher,
+      students: [ana, ben],
+      group,
+    } = await startClassroom(2)
+    await publishClass(teacher, [group], { title: 'Regular' })
+    const extra = await publishClass(teacher, [], { title: 'Extra' })
+
+    const { body } = await remedial(teacher, 'class', extra, [ana], { topic: ' FRACTIONS ' })
+
+    expect(body).toEqual({ assigned: [ana.id], skipped: [] })
+    const home = await ana.get('/home')
+    expect(titles(home.todo)).toEqual(['Regular'])
+    expect(home.recommended).toMatchObject([{ itemId: extra.id, remedialTopic: 'fractions' }])
+    expect((await ben.get('/home')).recommended).toEqual([])
+    expect((await ben.send('GET', `/classes/${extra.id}`)).status).toBe(403)
+  })
+
+  test('skips students who have the item by name or through a group, even when sent twice at once', async () => {
+    const {
+      network,
+      teacher,
+      students: [ana, ben],
+    } = await startClassroom(2)
+    const item = await publishClass(teacher, [await network.addGroup('Club', [teacher, ana])])
+
+    const replies = await Promise.all(
+      [1, 2].map(() => remedial(teacher, 'class', item, [ana, ben, ben])),
+    )
+
+    expect(replies.map(({ body }) => body)).toEqual(
+      expect.arrayContaining([
+        { assigned: [ben.id], skipped: [ana.id] },
+        { assigned: [], skipped: [ana.id, ben.id] },
+      ]),
+    )
+    expect((await teacher.get('/assignments?reason=remedial')).items).toHaveLength(1)
+  })
+
+  test("copies a colleague's test to the assigner once, undated", async () => {
+    const {
+      clock,
+      colleague,
+      teacher,
+      students: [ana, ben],
+    } = await startClassroom(2)
+    const shared = await publishTest(colleague, [], { visibility: 'shared', dueAt: clock.in(DAY) })
+
+    await remedial(teacher, 'test', shared, [ana])
+    const { body } = await remedial(teacher, 'test', shared, [ana, ben])
+
+    expect(body).toEqual({ assigned: [ben.id], skipped: [ana.id] })
+    const { items: copies } = await teacher.get('/tests')
+    expect(copies).toMatchObject([{ dueAt: null, status: 'published', visibility: 'private' }])
+    expect((await ben.get('/home')).recommended).toMatchObject([{ itemId: copies[0].id }])
+  })
+
+  test("refuses drafts, closed tests, a colleague's private item and others' students", async () => {
+    const { clock, network, colleague, teacher, student } = await startClassroom()
+    const stranger = await network.addUser('student', 'Stranger')
+    const draft = await teacher.post('/classes', { title: 'Draft' })
+    const closed = await publishTest(teacher, [], { dueAt: clock.in(-DAY) })
+
+    expect((await remedial(teacher, 'class', draft, [student])).status).toBe(409)
+    expect((await remedial(teacher, 'test', closed, [student])).status).toBe(410)
+    expect(
+      (await remedial(teacher, 'class', await publishClass(colleague, []), [student])).status,
+    ).toBe(403)
+    expect(
+      (await remedial(teacher, 'class', await publishClass(teacher, []), [stranger])).status,
+    ).toBe(403)
+    expect((await teacher.get('/assignments')).items).toEqual([])
+  })
+
+  test('is chosen from own and shared items on the topic that are published and open', async () => {
+    const { clock, colleague, teacher } = await startClassroom()
+    await publishClass(teacher, [], { title: 'Mine', dueAt: clock.in(-DAY) })
+    await publishTest(colleague, [], { title: 'Shared', visibility: 'shared' })
+    await publishClass(colleague, [], { title: 'Private' })
+    await publishClass(teacher, [], { title: 'Other topic', topics: ['angles'] })
+    await publishTest(teacher, [], { title: 'Closed', dueAt: clock.in(-DAY) })
+    await teacher.post('/classes', { title: 'Draft', topics: ['fractions'] })
+
+    const { items } = await teacher.get('/assignments/remedial/choices?topic=Fractións')
+
+    expect(titles(items).sort()).toEqual(['Mine', 'Shared'])
+  })
+})
+
+describe('assignments', () => {
+  test('can be made, changed and withdrawn', async () => {
+    const {
+      teacher,
+      students: [ana, ben],
+      group,
+    } = await startClassroom(2)
+    const item = await publishClass(teacher, [])
+    const todoCounts = () =>
+      Promise.all([ana, ben].map(async (who) => (await who.get('/home')).todo.length))
+
+    const made = await teacher.post('/assignments', {
+      itemType: 'class',
+      itemId: item.id,
+      studentIds: [ana.id],
+    })
+    expect(await todoCounts()).toEqual([1, 0])
+    expect(await teacher.patch(`/assignments/${made.id}`, made)).toEqual(made)
+
+    await teacher.patch(`/assignments/${made.id}`, { studentIds: [ben.id] })
+    expect(await todoCounts()).toEqual([0, 1])
+    await teacher.patch(`/assignments/${made.id}`, { groupId: group.id })
+    expect(await todoCounts()).toEqual([1, 1])
+    await teacher.delete(`/assignments/${made.id}`)
+    expect(await todoCounts()).toEqual([0, 0])
+  })
+
+  test('never tell a student who else was given remedial work', async () => {
+    const { colleague, teacher, students } = await startClassroom(3)
+    const [ana, ben, cy] = students
+    await remedial(teacher, 'class', await publishClass(teacher, []), [ana, ben])
+
+    const { items } = await ana.get('/assignments')
+
+    expect(items).toMatchObject([{ studentIds: [ana.id] }])
+    for (const outsider of [cy, colleague]) {
+      expect((await outsider.send('GET', `/assignments/${items[0].id}`)).status).toBe(403)
+      expect((await outsider.send('DELETE', `/assignments/${items[0].id}`)).status).toBe(403)
+    }
+  })
+
+  test("to a colleague's group outlive the owner's next save", async () => {
+    const { network, colleague, teacher, student, group } = await startClassroom()
+    const shared = await publishClass(colleague, [await network.addGroup('8B', [colleague])], {
+      visibility: 'shared',
+    })
+    await teacher.post('/assignments', { itemType: 'class', itemId: shared.id, groupId: group.id })
+
+    await colleague.patch(`/classes/${shared.id}`, { ...shared, title: 'Renamed' })
+
+    expect(titles((await student.get('/home')).todo)).toEqual(['Renamed'])
+  })
+})
