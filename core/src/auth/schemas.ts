@@ -1,8 +1,10 @@
 import * as z from 'zod'
-import { Email, Id } from '../common'
+import { Email, Id, Instant } from '../common'
 import { Role } from '../roster'
 
 export const CODE_LENGTH = 6
+export const CODE_LIFETIME_MIN = 10
+export const NO_MEMBERSHIP_MESSAGE = 'Your account is not linked to a school yet.'
 
 export const CodeRequest = z.object({ email: Email })
 export const CodeCheck = z.object({
@@ -12,6 +14,18 @@ export const CodeCheck = z.object({
     .trim()
     .regex(/^\d{6}$/, `The code has ${CODE_LENGTH} digits.`),
 })
+
+/** The reply to `POST /users/:id/sign-in-codes`: the only time that the code is shown. */
+export const IssuedCode = z.object({ code: z.string(), email: z.string(), expiresAt: Instant })
+export type IssuedCode = z.infer<typeof IssuedCode>
+
+export const IssuedCodeRecord = z.object({
+  id: Id,
+  issuedBy: Id,
+  issuedByName: z.string(),
+  issuedAt: Instant,
+})
+export type IssuedCodeRecord = z.infer<typeof IssuedCodeRecord>
 
 export const Membership = z.object({ networkId: Id, schoolId: Id.nullable(), role: Role })
 export type Membership = z.infer<typeof Membership>

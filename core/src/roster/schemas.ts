@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Id } from '../common'
+import { Email, Id, optionalText, PageQuery, requiredText } from '../common'
 
 export const Role = z.enum(['student', 'teacher', 'admin'])
 export type Role = z.infer<typeof Role>
@@ -29,3 +29,91 @@ export const Group = z.object({
   studentIds: z.array(Id),
 })
 export type Group = z.infer<typeof Group>
+
+export const MAX_GROUP_MEMBERS = 10_000
+
+/** The name of a network, school, group or person. */
+export const RosterName = requiredText(200)
+export const GroupGradeLevel = optionalText(60)
+const MemberIds = z.array(Id).max(MAX_GROUP_MEMBERS)
+
+export const NewSchool = z.object({ name: RosterName })
+export type NewSchool = z.infer<typeof NewSchool>
+
+export const NewUser = z.object({
+  email: Email,
+  displayName: RosterName,
+  role: Role,
+  /** Only an administrator can do without one. */
+  schoolId: Id.nullish(),
+  active: z.boolean().optional(),
+})
+export type NewUser = z.infer<typeof NewUser>
+
+export const UserChanges = NewUser.partial()
+export type UserChanges = z.infer<typeof UserChanges>
+
+export const NewGroup = z.object({
+  schoolId: Id,
+  name: RosterName,
+  gradeLevel: GroupGradeLevel.optional(),
+  teacherIds: MemberIds.optional(),
+  studentIds: MemberIds.optional(),
+})
+export type NewGroup = z.infer<typeof NewGroup>
+
+export const GroupChanges = NewGroup.partial()
+export type GroupChanges = z.infer<typeof GroupChanges>
+
+/** Unlike a whole new list of members, this cannot undo another administrator's change. */
+export const Enrolment = z.object({ add: MemberIds.optional(), remove: MemberIds.optional() })
+export type Enrolment = z.infer<typeof Enrolment>
+
+export const SchoolQuery = PageQuery.extend({ q: optionalText(200).optional() })
+export type SchoolQuery = z.infer<typeof SchoolQuery>
+
+export const GroupQuery = SchoolQuery.extend({ schoolId: Id.optional(), userId: Id.optional() })
+export type GroupQuery = z.infer<typeof GroupQuery>
+
+export const UserQuery = SchoolQuery.extend({
+  schoolId: Id.optional(),
+  groupId: Id.optional(),
+  role: Role.optional(),
+  active: z.stringbool().optional(),
+})
+export type UserQuery = z.infer<typeof UserQuery>
+
+export const MAX_ROSTER_BYTES = 20 * 1024 * 1024
+
+export const RosterImportQuery = z.object({
+  schoolId: z.union([Id, z.literal('').transform(() => undefined)]).optional(),
+  role: z
+    .union([Role, z.literal('').transform(() => undefined)], 'Use student, teacher or admin.')
+    .optional(),
+  dryRun: z.stringbool({ falsy: ['false', '0', 'no', ''] }).default(false),
+})
+export type RosterImportQuery = z.infer<typeof RosterImportQuery>
+
+export const RosterProblem = z.object({
+  /** As a spreadsheet numbers it. */
+  row: z.int(),
+  /** The heading, as the file spells it. */
+  column: z.string(),
+  value: z.string(),
+  message: z.string(),
+})
+export type RosterProblem = z.infer<typeof RosterProblem>
+
+/** The counts are of users. */
+export const RosterImport = z.object({
+  created: z.int(),
+  updated: z.int(),
+  unchanged: z.int(),
+  problems: z.array(RosterProblem),
+  newSchools: z.array(z.string()),
+  newGroups: z.array(z.string()),
+  /** The addresses that the file makes administrators, for the preview to point out. */
+  newAdmins: z.array(z.string()),
+  ignoredColumns: z.array(z.string()),
+})
+export type RosterImport = z.infer<typeof RosterImport>

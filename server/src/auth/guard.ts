@@ -1,27 +1,71 @@
+import type { IncomingHttpHeaders } from 'node:http'
+import { NO_MEMBERSHIP_MESSAGE } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
+import { sql } from 'kysely'
 import { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
-import { hashToken } from './tokens'
+import type { Services } from '../services'
+import { hashSecret } from './tokens'
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that needs a token. */
+    session: { email: string; hash: string }
+  }
+}
+
+/** A browser's WebSocket cannot send headers, so it offers the subprotocols `bearer` and its token. */
+function tokenOf(headers: IncomingHttpHeaders) {
+  const offered = headers.authorization ?? headers['sec-websocket-protocol'] ?? ''
+  return /^bearer[ ,]+([\w-]+)$/i.exec(offered)?.[1]
+}
+
+/** This runs on every request, so its query is compiled once. */
+function sessionFinder({ database: { queries }, now }: Services) {
+  const query = queries
+    .selectFrom('tokens')
+    .leftJoin('users', (join) =>
+      join.onRef('users.email', '=', 'tokens.email').on('active', '=', sql.lit(1)),
+    )
+    .select(['hash', 'tokens.email', 'users.id', 'networkId', 'schoolId', 'role'])
+    .where('hash', '=', '')
+    .where('expiresAt', '>', 0)
+    .compile()
+  return async (token: string) => {
+    const bound: typeof query = { ...query, parameters: [hashSecret(token), now()] }
+    return (await queries.executeQuery(bound)).rows[0]
+  }
+}
 
 /** Makes every route need sign-in unless its `access` says otherwise. */
 export function guardRoutes(app: FastifyInstance) {
-  const { services } = app
+  const findSession = sessionFinder(app.services)
   app.decorateRequest('scope')
+  app.decorateRequest('session')
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config
     if (access === 'public' || request.is404) return
-    const user = await services.database.queries
-      .selectFrom('tokens')
-      .innerJoin('users', 'users.email', 'tokens.email')
-      .select(['users.id', 'networkId', 'schoolId', 'role'])
-      .where('hash', '=', hashToken(request.headers.authorization?.slice('Bearer '.length) ?? ''))
-      .where('expiresAt', '>', services.now())
-      .where('active', '=', 1)
-      .executeTakeFirst()
-    if (!user) throw new ApiError('unauthenticated', 'Sign in to go on.')
-    if (Array.isArray(access) && !access.includes(user.role)) {
+    const token = tokenOf(request.headers)
+    const session = token && (await findSession(token))
+    if (!session) throw new ApiError('unauthenticated', 'Sign in to go on.')
+    request.session = session
+    if (access === 'token') return
+
+    const { id, networkId, schoolId, role } = session
+    if (!id || !networkId || !role) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
+    if (access && !access.includes(role))
       throw new ApiError('forbidden', 'Your role cannot do this.')
-    }
-    request.scope = new Scope(services, user)
+    request.scope = new Scope(app.services, { id, networkId, schoolId, role })
   })
+}
+
+/** The scope of a user who is known by other means, such as a signed URL. None if they are deactivated. */
+export async function scopeForUser(services: Services, userId: string) {
+  const user = await services.database.queries
+    .selectFrom('users')
+    .select(['id', 'networkId', 'schoolId', 'role'])
+    .where('id', '=', userId)
+    .where('active', '=', 1)
+    .executeTakeFirst()
+  return user && new Scope(services, user)
 }

@@ -1,3 +1,24 @@
+export type CodeSource = 'mail' | 'administrator'
+
+/** Sign-in proves an address, which need not belong to any user, so these are keyed by address. */
 export interface AuthTables {
   tokens: { hash: string; email: string; expiresAt: number }
+  /** One live code from each source, so that asking for mail cannot cancel an administrator's code. */
+  signInCodes: {
+    email: string
+    source: CodeSource
+    hash: string
+    wrongTries: number
+    expiresAt: number
+  }
+  signInCounts: { subject: string; kind: string; count: number; expiresAt: number }
+  /** The issuer's name is copied, so that the record outlives their account. */
+  issuedCodes: {
+    id: string
+    networkId: string
+    userId: string
+    issuedBy: string
+    issuedByName: string
+    issuedAt: number
+  }
 }

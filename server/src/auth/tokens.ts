@@ -1,15 +1,34 @@
 import { createHash, randomBytes } from 'node:crypto'
+import type { Queries } from '../db/database'
 import type { Services } from '../services'
 
 const TOKEN_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000
 
-export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url')
+export const hashSecret = (secret: string) =>
+  createHash('sha256').update(secret).digest('base64url')
 
-export async function issueToken({ database, now }: Services, email: string) {
+export async function storeToken(queries: Queries, email: string, now: number) {
   const token = randomBytes(32).toString('base64url')
-  const row = { hash: hashToken(token), email, expiresAt: now() + TOKEN_LIFETIME_MS }
-  await database.write({ realm: email }, (queries) =>
-    queries.insertInto('tokens').values(row).execute(),
-  )
+  const row = { hash: hashSecret(token), email, expiresAt: now + TOKEN_LIFETIME_MS }
+  await queries.insertInto('tokens').values(row).execute()
   return token
+}
+
+/** Signs an address in without a code. */
+export const issueToken = ({ database, now }: Services, email: string) =>
+  database.write({ realm: email }, (queries) => storeToken(queries, email, now()))
+
+/** Signs an address out everywhere, and cancels its codes. */
+export async function endSignIns(queries: Queries, email: string) {
+  await queries.deleteFrom('signInCodes').where('email', '=', email).execute()
+  await queries.deleteFrom('tokens').where('email', '=', email).execute()
+}
+
+/** Only frees space: every reader checks `expiresAt` itself. */
+export async function deleteExpired({ database, now }: Services) {
+  for (const table of ['tokens', 'signInCodes', 'signInCounts'] as const) {
+    await database.write({ realm: table }, (queries) =>
+      queries.deleteFrom(table).where('expiresAt', '<=', now()).execute(),
+    )
+  }
 }

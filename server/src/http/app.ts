@@ -1,3 +1,4 @@
+import cors from '@fastify/cors'
 import swagger from '@fastify/swagger'
 import { Health, SERVER_TIME_HEADER } from '@hybrid-school/core'
 import fastify, { type FastifyServerOptions } from 'fastify'
@@ -20,6 +21,7 @@ import type { Services } from '../services'
 import { addSigner } from '../storage/signer'
 import { syncRoutes } from '../sync/routes'
 import { ApiError } from './apiError'
+import { developmentCors } from './cors'
 import { handleError } from './errorHandler'
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024
@@ -31,7 +33,14 @@ export interface AppOptions {
 
 /** Builds the API without starting it. More routes can be registered until it is ready. */
 export function buildApp(services: Services, { logger, demo = false }: AppOptions = {}) {
-  const app = fastify({ logger, bodyLimit: MAX_BODY_BYTES, frameworkErrors: handleError })
+  const app = fastify({
+    logger,
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: handleError,
+    // The app takes only our own error shape for ours, so requests are served until the end.
+    return503OnClosing: false,
+  })
   app.decorate('services', services)
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)
@@ -41,8 +50,12 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
   })
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header(SERVER_TIME_HEADER, services.now())
+    reply.header('x-content-type-options', 'nosniff')
+    // Phones are shared, so no browser keeps a reply unless its route says that it may.
+    reply.header('cache-control', 'no-store')
     done()
   })
+  app.register(cors, developmentCors)
   guardRoutes(app)
   addJobs(app)
   addSigner(app)

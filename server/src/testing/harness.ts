@@ -7,7 +7,7 @@ import { openDatabase } from '../db/open'
 import { openSqlite } from '../db/sqlite'
 import { buildApp } from '../http/app'
 import type { Services } from '../services'
-import type { Settings } from '../settings'
+import { readSettings, type Settings } from '../settings'
 import { diskStorage } from '../storage/diskStorage'
 import { apiCaller } from './apiCaller'
 import { addNetwork } from './people'
@@ -23,7 +23,7 @@ export interface HarnessOptions {
 /** The real app on an empty database, with a clock that tests can move. Needs no test runner. */
 export async function createHarness(options: HarnessOptions = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'hybrid-school-test-'))
-  const settings: Settings = { dataDir, ...options.settings }
+  const settings: Settings = { ...readSettings({ DATA_DIR: dataDir }), ...options.settings }
   const database = options.inMemory ? openSqlite(':memory:') : await openDatabase(settings)
   await migrate(database)
 

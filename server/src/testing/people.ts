@@ -1,60 +1,52 @@
 import { randomUUID } from 'node:crypto'
-import { fold, type Role } from '@hybrid-school/core'
+import type { Role, User } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { issueToken } from '../auth/tokens'
-import { NetworkScope } from '../db/scope'
+import { createGroup } from '../roster/groups'
+import { createNetwork } from '../roster/networks'
+import { createSchool } from '../roster/schools'
+import { changeUser, createUser } from '../roster/users'
 import { apiCaller } from './apiCaller'
+
+const newAddress = () => `${randomUUID()}@example.org`
 
 /** A network with one school and its administrator, and ways to add to it. */
 export async function addNetwork(app: FastifyInstance, name: string) {
   const { services } = app
-  const id = randomUUID()
-  await services.database.queries
-    .insertInto('networks')
-    .values({ id, name, createdAt: 0 })
-    .execute()
-  const scope = new NetworkScope(services, id)
-
-  async function addSchool(name: string) {
-    const school = { id: randomUUID(), name, search: fold(name) }
-    await scope.insert('schools', school).execute()
-    return school
-  }
+  const { id, scope, admin } = await createNetwork(services, {
+    name,
+    adminEmail: newAddress(),
+    adminName: 'Ada Admin',
+  })
+  const addSchool = (name: string) => createSchool(scope, { name })
   const school = await addSchool('Hillside School')
 
-  async function addUser(role: Role, displayName: string, schoolId: string = school.id) {
-    const id = randomUUID()
-    const user = { id, authId: id, email: `${id}@example.org`, displayName, role, schoolId }
-    await scope
-      .insert('users', { ...user, active: 1, search: fold(displayName), createdAt: 0 })
-      .execute()
+  async function signIn(user: User, schoolId: string) {
     const token = await issueToken(services, user.email)
-    return { ...user, token, ...apiCaller(app, token) }
+    return { ...user, schoolId, token, ...apiCaller(app, token) }
   }
 
-  async function addGroup(
+  const addUser = async (role: Role, displayName: string, schoolId: string = school.id) =>
+    signIn(await createUser(scope, { email: newAddress(), displayName, role, schoolId }), schoolId)
+
+  const addGroup = (
     name: string,
     members: { id: string; role: Role }[],
     schoolId: string = school.id,
-  ) {
-    const group = { id: randomUUID(), schoolId, name, gradeLevel: '7', search: fold(name) }
-    await scope.insert('groups', group).execute()
-    await scope.insertAll(
-      'groupMembers',
-      members.map(({ id, role }) => ({
-        groupId: group.id,
-        userId: id,
-        role: role === 'student' ? role : ('teacher' as const),
-      })),
-    )
-    return group
-  }
+  ) =>
+    createGroup(scope, {
+      schoolId,
+      name,
+      gradeLevel: '7',
+      teacherIds: members.filter(({ role }) => role !== 'student').map(({ id }) => id),
+      studentIds: members.filter(({ role }) => role === 'student').map(({ id }) => id),
+    })
 
   return {
     id,
     scope,
     school,
-    admin: await addUser('admin', 'Ada Admin'),
+    admin: await signIn(await changeUser(scope, admin.id, { schoolId: school.id }), school.id),
     addSchool,
     addUser,
     addGroup,

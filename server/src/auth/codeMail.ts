@@ -1,0 +1,35 @@
+import { CODE_LIFETIME_MIN } from '@hybrid-school/core'
+import type { FastifyInstance } from 'fastify'
+import { ApiError } from '../http/apiError'
+import { isRefusedRecipient, openMailer } from '../mail/mailer'
+
+type SendCode = (email: string, code: string) => Promise<void>
+
+/** Codes go by mail, or with no mail server to standard output. */
+export function codeSender(app: FastifyInstance): SendCode {
+  const { settings, print } = app.services
+  if (!settings.smtpUrl) return async (email, code) => print(`Sign-in code for ${email}: ${code}`)
+
+  const mailer = openMailer(settings.smtpUrl, settings)
+  app.addHook('onClose', mailer.close)
+  return async (email, code) => {
+    try {
+      await mailer.send({
+        to: email,
+        subject: `${code} is your Hybrid School sign-in code`,
+        text:
+          `Your sign-in code is ${code}\n\n` +
+          `It works once, for ${CODE_LIFETIME_MIN} minutes. Do not give it to anyone.\n` +
+          'If you did not ask for it, you can ignore this message.\n',
+      })
+    } catch (error) {
+      app.log.error({ reason: String(error) }, 'a sign-in code could not be mailed')
+      // The reply must not tell which mailboxes exist.
+      if (isRefusedRecipient(error)) return
+      throw new ApiError(
+        'unavailable',
+        "The code could not be sent, because the school's mail server is not working. Try again, or ask your administrator for a code.",
+      )
+    }
+  }
+}

@@ -1,0 +1,84 @@
+import { randomInt } from 'node:crypto'
+import { CODE_LENGTH, CODE_LIFETIME_MIN } from '@hybrid-school/core'
+import type { Queries } from '../db/database'
+import { ApiError } from '../http/apiError'
+import type { Services } from '../services'
+import { countOne, isUsedUp } from './limits'
+import type { CodeSource } from './tables'
+import { hashSecret, storeToken } from './tokens'
+
+const MAX_WRONG_TRIES = 5
+
+const hashCode = (email: string, code: string) => hashSecret(`${email} ${code}`)
+
+/** Makes a code, in place of the address's last one from the same source. */
+export async function storeCode(queries: Queries, email: string, source: CodeSource, now: number) {
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0')
+  const expiresAt = now + CODE_LIFETIME_MIN * 60_000
+  const fresh = { hash: hashCode(email, code), wrongTries: 0, expiresAt }
+  await queries
+    .insertInto('signInCodes')
+    .values({ email, source, ...fresh })
+    .onConflict((conflict) => conflict.columns(['email', 'source']).doUpdateSet(fresh))
+    .execute()
+  return { code, expiresAt }
+}
+
+/** The code to mail to an address, or null when no more strangers may be mailed. */
+export function codeToMail({ database, now }: Services, email: string) {
+  return database.write({ realm: email }, async (queries) => {
+    if (!(await countOne(queries, 'codesAsked', email, now()))) {
+      throw new ApiError(
+        'rate_limited',
+        'Too many codes were asked for this address. Use the newest one, or try again in 15 minutes.',
+      )
+    }
+    const user = await queries
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', email)
+      .executeTakeFirst()
+    if (!user && !(await countOne(queries, 'strangersMailed', 'server', now()))) return null
+    return (await storeCode(queries, email, 'mail', now())).code
+  })
+}
+
+/** Exchanges a right code for a token. */
+export async function redeemCode({ database, now }: Services, email: string, code: string) {
+  // A refusal is returned and not thrown, since throwing would undo the count of wrong tries.
+  const outcome = await database.write({ realm: email }, async (queries) => {
+    const capped = await isUsedUp(queries, 'wrongTries', email, now())
+    const live = await queries
+      .selectFrom('signInCodes')
+      .select(['hash', 'source'])
+      .where('email', '=', email)
+      .where('expiresAt', '>', now())
+      .where('wrongTries', '<', MAX_WRONG_TRIES)
+      .execute()
+    const usable = live.filter(({ source }) => !capped || source === 'administrator')
+
+    if (usable.some(({ hash }) => hash === hashCode(email, code))) {
+      await queries.deleteFrom('signInCodes').where('email', '=', email).execute()
+      return storeToken(queries, email, now())
+    }
+    if (usable.length > 0) {
+      await queries
+        .updateTable('signInCodes')
+        .set((row) => ({ wrongTries: row('wrongTries', '+', 1) }))
+        .where('email', '=', email)
+        .execute()
+      await countOne(queries, 'wrongTries', email, now())
+    }
+    return capped && usable.length === 0
+      ? new ApiError(
+          'rate_limited',
+          'Too many wrong codes were tried today. Ask your administrator for a code, or try again tomorrow.',
+        )
+      : new ApiError(
+          'wrong_code',
+          'That code is wrong or has expired. Check it, or ask for a new one.',
+        )
+  })
+  if (outcome instanceof ApiError) throw outcome
+  return outcome
+}

@@ -1,0 +1,43 @@
+import type { Queries } from '../db/database'
+
+const MINUTE_MS = 60_000
+
+/** A whole school shares one IP address, so these count by e-mail address. */
+const LIMITS = {
+  codesAsked: { most: 10, periodMs: 15 * MINUTE_MS },
+  wrongTries: { most: 20, periodMs: 24 * 60 * MINUTE_MS },
+  /** Counted for the whole server, so that it cannot be made to mail strangers without end. */
+  strangersMailed: { most: 2000, periodMs: 60 * MINUTE_MS },
+}
+
+type Limit = keyof typeof LIMITS
+
+/** Counts one more in the period that began with the first. True while within the limit. */
+export async function countOne(queries: Queries, kind: Limit, subject: string, now: number) {
+  await queries
+    .deleteFrom('signInCounts')
+    .where((row) => row.and({ subject, kind }))
+    .where('expiresAt', '<=', now)
+    .execute()
+  const { count } = await queries
+    .insertInto('signInCounts')
+    .values({ subject, kind, count: 1, expiresAt: now + LIMITS[kind].periodMs })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['subject', 'kind'])
+        .doUpdateSet((row) => ({ count: row('signInCounts.count', '+', 1) })),
+    )
+    .returning('count')
+    .executeTakeFirstOrThrow()
+  return count <= LIMITS[kind].most
+}
+
+export async function isUsedUp(queries: Queries, kind: Limit, subject: string, now: number) {
+  const row = await queries
+    .selectFrom('signInCounts')
+    .select('count')
+    .where((row) => row.and({ subject, kind }))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst()
+  return (row?.count ?? 0) >= LIMITS[kind].most
+}

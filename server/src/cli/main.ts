@@ -1,0 +1,46 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs'
+import { Command } from 'commander'
+import { packagePath } from '../paths'
+import { SetupError } from '../settings'
+
+const SETTINGS_HELP = `
+Settings come from the environment, or from .env in the working folder:
+  HOST, PORT     where to listen (127.0.0.1, 3000)
+  PUBLIC_URL     the address that people type, if a proxy stands in front
+  DATA_DIR       the folder for the database and media (./data)
+  DATABASE_URL   PostgreSQL, in place of SQLite in DATA_DIR
+  SMTP_URL       the mail server for sign-in codes; needed unless HOST is loopback
+  MAIL_FROM      the sender of those mails
+  LOG_LEVEL      error, warn, info or debug (info)`
+
+const { version } = JSON.parse(readFileSync(packagePath('package.json'), 'utf8'))
+
+// Each command is loaded only when it runs, so that none pays for the others' libraries.
+const program = new Command('hybrid-school')
+  .description('A teaching platform for a school network.')
+  .version(version)
+  .showHelpAfterError('Add --help to see the commands and their options.')
+  .addHelpText('after', SETTINGS_HELP)
+
+program
+  .command('init')
+  .description('add an empty network and its first administrator')
+  .requiredOption('--network <name>', "the network's name")
+  .requiredOption('--admin <email>', "the administrator's e-mail address")
+  .option('--name <name>', "the administrator's name")
+  .action(async (options) => (await import('./init')).init(options))
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(async () => (await import('./serve')).serve())
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error
+  console.error(error.message)
+  process.exitCode = 1
+}

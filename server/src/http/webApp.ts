@@ -1,0 +1,62 @@
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
+import helmet from '@fastify/helmet'
+import staticFiles from '@fastify/static'
+import type { FastifyInstance } from 'fastify'
+import { ApiError } from './apiError'
+
+/** The bundler puts a hash of the content in these files' names, so they never change. */
+const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/
+
+const SELF = "'self'"
+
+/** Serves the web build in `root`: its page at `/` and under `/app`, and its files by their paths. */
+export async function webApp(app: FastifyInstance, { root }: { root: string }) {
+  // A school's own network may have no certificate, and browsers ignore these without one.
+  const https = app.services.settings.publicUrl?.startsWith('https:') ?? false
+  await app.register(helmet, {
+    strictTransportSecurity: https && { includeSubDomains: false },
+    crossOriginOpenerPolicy: https,
+    originAgentCluster: https,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: [SELF, 'blob:', 'data:'],
+        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+        workerSrc: [SELF, 'blob:'],
+        frameSrc: [SELF, 'blob:'],
+        styleSrc: [SELF, "'unsafe-inline'"],
+        objectSrc: ['blob:'],
+        baseUri: [SELF],
+        formAction: [SELF],
+        frameAncestors: [SELF],
+      },
+    },
+  })
+  await app.register(staticFiles, {
+    root,
+    serve: false,
+    preCompressed: true,
+    cacheControl: false,
+    dotfiles: 'allow',
+    suppressWarning: true,
+  })
+
+  const options = { config: { access: 'public' }, schema: { hide: true } } as const
+  for (const path of ['/', '/app', '/app/*']) {
+    app.get(path, options, (_request, reply) => {
+      if (!existsSync(join(root, 'index.html'))) {
+        throw new ApiError('unavailable', 'The web app is not built. Run: npm run build')
+      }
+      return reply.headers(caching('no-cache')).sendFile('index.html')
+    })
+  }
+  app.get<{ Params: { '*': string } }>('/*', options, ({ params: { '*': file } }, reply) => {
+    const lasting = HASHED_FILE.test(file) && existsSync(join(root, file))
+    return reply
+      .headers(caching(lasting ? 'public, max-age=31536000, immutable' : 'no-cache'))
+      .sendFile(file)
+  })
+}
+
+const caching = (rule: string) => ({ 'cache-control': rule, vary: 'accept-encoding' })
