@@ -4,6 +4,7 @@ import { migrate } from './db/migrate'
 import { migrations } from './db/migrations'
 import { openDatabase } from './db/open'
 import { SetupError, type Settings } from './settings'
+import { diskStorage } from './storage/diskStorage'
 import type { Storage } from './storage/storage'
 
 /** The outside world, handed to the app so that tests and the demo can choose their own. */
@@ -47,5 +48,11 @@ export async function openServices(settings: Settings): Promise<Services> {
     const place = settings.databaseUrl ? 'of DATABASE_URL' : `in DATA_DIR (${settings.dataDir})`
     throw new SetupError(`Could not open the database ${place}: ${error.message || error.code}`)
   })
-  return { settings, database, now: Date.now, print: console.log }
+  return {
+    settings,
+    database,
+    storage: diskStorage(settings.dataDir),
+    now: Date.now,
+    print: console.log,
+  }
 }

@@ -39,7 +39,6 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }) {
     preCompressed: true,
     cacheControl: false,
     dotfiles: 'allow',
-    suppressWarning: true,
   })
 
   const options = { config: { access: 'public' }, schema: { hide: true } } as const
