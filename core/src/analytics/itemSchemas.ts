@@ -59,7 +59,7 @@ export type TestAnalysis = z.infer<typeof TestAnalysis>
 /** GET /tests/:id/participation : who was given the test or took it, and where each stands. */
 export const Participation = z.object({
   students: z.int(),
-  /** Graded, awaiting review or held. */
+  /** Graded, awaiting review, held or set aside. */
   submitted: z.int(),
   counts: z.record(TestStatus, z.int()),
   /** Those that the viewer may see, by name. */

@@ -150,6 +150,7 @@ export const TestStatus = z.enum([
   'graded',
   'awaitingReview',
   'held',
+  'setAside',
   'inProgress',
   'downloaded',
   'notStarted',

@@ -1,16 +1,108 @@
-import type { NetworkScope } from '../db/scope'
+import {
+  essayPlainText,
+  marksByTopic,
+  type Answer,
+  type Chosen,
+  type Question,
+  type Responses,
+  type TestResult,
+} from '@hybrid-school/core'
 import type { AttemptRow } from '../attempts/tables'
+import { fromJson, toJson } from '../db/columns'
+import type { NetworkScope } from '../db/scope'
 import type { ItemRow } from '../items/tables'
+import { chunks } from './chunks'
+import { keyOf, topicKeyOf } from './keys'
+
+// These run inside students' writes, side by side, so they touch only those students' own rows.
+// Sums over many students are left to rollUp.ts.
+
+const ROWS_PER_STATEMENT = 500
+
+const counts = ({ state }: AttemptRow) => state === 'graded' || state === 'awaitingReview'
+
+/** The order of stored responses, which holds however a test's questions are rearranged. */
+export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
+  questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
+
+export function chosenIn({ kind, options }: Question, answer: Answer | undefined): Chosen {
+  if (kind === 'essay') return essayPlainText(answer?.text ?? '').trim() ? [] : null
+  const picks = [...new Set(answer?.choice)].filter((option) => option < options.length)
+  return picks.length > 1 ? picks : (picks[0] ?? null)
+}
+
+function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
+  const scoreOf = fromJson(attempt.scores)
+  const overrides = fromJson(attempt.overrides)
+  const answerTo = new Map(fromJson(attempt.answers).map((answer) => [answer.questionId, answer]))
+  const picks = questions.map((question) => chosenIn(question, answerTo.get(question.id)))
+  const marked = questions.map(({ id, kind, topic, points }, at) => ({
+    topic: topicKeyOf(topic),
+    points,
+    score: scoreOf[id] ?? null,
+    unconfirmed: kind === 'essay' && picks[at] !== null && !Object.hasOwn(overrides, id),
+  }))
+  return {
+    studentId: attempt.studentId,
+    testId: test.id,
+    result: toJson<TestResult>([
+      attempt.finishedAt ?? attempt.submittedAt ?? attempt.startedAt,
+      keyOf(test.subject),
+      test.passThreshold,
+      marksByTopic(marked),
+    ]),
+    responses:
+      attempt.state === 'graded'
+        ? toJson<Responses>([marked.map(({ score }) => score ?? 0), picks])
+        : null,
+  }
+}
 
 /** Call in the write that changed these attempts' state or scores, or their test's topics, subject or threshold. */
-export async function recordAttempts(
-  _scope: NetworkScope,
-  _test: ItemRow,
-  _attempts: AttemptRow[],
-) {}
+export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempts: AttemptRow[]) {
+  await forgetAttempts(
+    scope,
+    attempts.filter((attempt) => !counts(attempt)),
+  )
+  const questions = inIdOrder(fromJson(test.questions))
+  for (const counted of chunks(attempts.filter(counts), ROWS_PER_STATEMENT)) {
+    await scope
+      .insert('results', ...counted.map((attempt) => resultRow(test, questions, attempt)))
+      .onConflict((conflict) =>
+        conflict.columns(['studentId', 'testId']).doUpdateSet(({ ref }) => ({
+          result: ref('excluded.result'),
+          responses: ref('excluded.responses'),
+        })),
+      )
+      .execute()
+    await markStale(
+      scope,
+      counted.map(({ studentId }) => studentId),
+    )
+  }
+}
 
 /** Call in the write that deletes these attempts, before deleting them. */
-export async function forgetAttempts(_scope: NetworkScope, _attempts: AttemptRow[]) {}
+export async function forgetAttempts(scope: NetworkScope, attempts: AttemptRow[]) {
+  for (const { studentId, testId } of attempts) {
+    const { numDeletedRows } = await scope
+      .deleteFrom('results')
+      .where('studentId', '=', studentId)
+      .where('testId', '=', testId)
+      .executeTakeFirstOrThrow()
+    if (numDeletedRows > 0) await markStale(scope, [studentId])
+  }
+}
 
 /** Call in the write that changed these users' school, role or active flag, or deletes them. */
-export async function recordRosterChange(_scope: NetworkScope, _userIds: string[]) {}
+export const recordRosterChange = (scope: NetworkScope, userIds: string[]) =>
+  markStale(scope, userIds)
+
+async function markStale(scope: NetworkScope, studentIds: string[]) {
+  for (const ids of chunks(studentIds, ROWS_PER_STATEMENT)) {
+    await scope
+      .insert('staleStudents', ...ids.map((studentId) => ({ studentId })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute()
+  }
+}

@@ -1,3 +1,116 @@
-import type { Routes } from '../http/routes'
+import {
+  Analytics,
+  AnalyticsFilter,
+  AnalyticsParams,
+  ClassAnalysis,
+  DifficultyPage,
+  FilterChoices,
+  FollowUpPage,
+  HeatMap,
+  IdParams,
+  ItemAnalysisQuery,
+  Participation,
+  SilencePage,
+  StudentTestPage,
+  TestAnalysis,
+  TopicPageQuery,
+  WeakestTopics,
+  type ItemType,
+} from '@hybrid-school/core'
+import * as z from 'zod'
+import type { Scope } from '../db/scope'
+import { STAFF, type Routes } from '../http/routes'
+import { loadReadableItem } from '../items/access'
+import { assertTeachesGroups } from '../roster/visibility'
+import { addReaders } from '../workers/readers'
+import { openView } from './openView'
+import { isRolledUp } from './overview'
+import { rollUpEveryNetwork } from './rollUp'
+import { audienceWithin, countStudents, type ItemView } from './view'
+import { ownStudents } from './weakestTopics'
 
-export const analyticsRoutes: Routes = async () => {}
+const ROLL_UP_EVERY_MS = 5000
+
+const tags = ['analytics']
+
+async function openItemView(scope: Scope, type: ItemType, itemId: string, groupId?: string) {
+  await loadReadableItem(scope, itemId, type)
+  if (groupId) await assertTeachesGroups(scope, [groupId])
+  const view: ItemView = {
+    itemId,
+    within: groupId ? { scope: 'group', scopeId: groupId } : undefined,
+  }
+  return { view, students: await countStudents(audienceWithin(scope, view)) }
+}
+
+export const analyticsRoutes: Routes = async (app) => {
+  addReaders(app)
+  app.jobs.every('roll up results', ROLL_UP_EVERY_MS, (signal) =>
+    rollUpEveryNetwork(app.services, signal),
+  )
+
+  const filtered = <Params extends z.ZodType>(params: Params, reply: z.ZodType) => ({
+    schema: { tags, params, querystring: AnalyticsFilter, response: { 200: reply } },
+  })
+
+  app.get('/analytics/:scope/:scopeId', filtered(AnalyticsParams, Analytics), async (request) => {
+    const view = await openView(request.scope, request.params, request.query)
+    return app.readers.run(
+      request.scope,
+      isRolledUp(view) ? 0 : view.students,
+      'readOverview',
+      view,
+    )
+  })
+
+  const NamedScope = AnalyticsParams.extend({ scope: z.enum(['student', 'group']) })
+  for (const [path, task, params, reply] of [
+    ['filters', 'readFilterChoices', AnalyticsParams, FilterChoices],
+    ['heat-map', 'readHeatMap', NamedScope, HeatMap],
+  ] as const) {
+    app.get(`/analytics/:scope/:scopeId/${path}`, filtered(params, reply), async (request) => {
+      const view = await openView(request.scope, request.params, request.query)
+      return app.readers.run(request.scope, view.students, task, view)
+    })
+  }
+
+  const OneStudent = AnalyticsParams.extend({ scope: z.enum(['student']) })
+  for (const [path, task, params, reply] of [
+    ['difficulty', 'readDifficulty', AnalyticsParams, DifficultyPage],
+    ['silence', 'readSilence', AnalyticsParams, SilencePage],
+    ['remedial', 'readFollowUps', AnalyticsParams, FollowUpPage],
+    ['tests', 'readStudentTests', OneStudent, StudentTestPage],
+  ] as const) {
+    const schema = { tags, params, querystring: TopicPageQuery, response: { 200: reply } }
+    app.get(`/analytics/:scope/:scopeId/${path}`, { schema }, async (request) => {
+      const view = await openView(request.scope, request.params, request.query)
+      return app.readers.run(request.scope, view.students, task, view, request.query)
+    })
+  }
+
+  const config = { access: STAFF }
+
+  app.get(
+    '/analytics/weakest-topics',
+    { config, schema: { tags, response: { 200: WeakestTopics } } },
+    async ({ scope }) =>
+      app.readers.run(scope, await countStudents(ownStudents(scope)), 'readWeakestTopics'),
+  )
+
+  for (const [path, type, task, reply] of [
+    ['/tests/:id/analysis', 'test', 'readTestAnalysis', TestAnalysis],
+    ['/tests/:id/participation', 'test', 'readParticipation', Participation],
+    ['/classes/:id/analysis', 'class', 'readClassAnalysis', ClassAnalysis],
+  ] as const) {
+    const schema = {
+      tags,
+      params: IdParams,
+      querystring: ItemAnalysisQuery,
+      response: { 200: reply },
+    }
+    app.get(path, { config, schema }, async ({ scope, params, query }) => {
+      const { view, students } = await openItemView(scope, type, params.id, query.groupId)
+      return app.readers.run(scope, students, task, view)
+    })
+  }
+}

@@ -1,1 +1,38 @@
-export type AnalyticsTables = object
+import type { AnalyticsScope, Responses, Role, Sums, Tally, TestResult } from '@hybrid-school/core'
+import type { Json } from '../db/columns'
+
+export interface ReportRow {
+  id: string
+  networkId: string
+  createdBy: string
+  creatorRole: Role
+  scope: AnalyticsScope
+  scopeId: string
+  testId: string | null
+  title: string
+  createdAt: number
+}
+
+/** Topics and subjects are stored as their `keyOf`. All but `reports` can be rebuilt from attempts. */
+export interface AnalyticsTables {
+  /** A row for each attempt that counts, written with the attempt. */
+  results: {
+    studentId: string
+    testId: string
+    networkId: string
+    result: Json<TestResult>
+    /** In the order of the questions' ids. Null until the attempt is graded. */
+    responses: Json<Responses> | null
+  }
+  /** Students whose results or school have changed since they were last tallied. */
+  staleStudents: { networkId: string; studentId: string }
+  /** What each student adds to their school's tally, so that it can be taken out again. */
+  talliedStudents: Sums & {
+    studentId: string
+    networkId: string
+    schoolId: string
+    results: Json<TestResult[]>
+  }
+  schoolTallies: { networkId: string; schoolId: string; tally: Json<Tally> }
+  reports: ReportRow
+}

@@ -1,0 +1,72 @@
+import {
+  analyseQuestions,
+  describeTotals,
+  NO_TOPIC,
+  TestStatus,
+  type Participation,
+  type TestAnalysis,
+} from '@hybrid-school/core'
+import { fromJson } from '../db/columns'
+import type { Scope } from '../db/scope'
+import { findItem } from '../items/access'
+import { inIdOrder } from './record'
+import { readTestWork } from './testWork'
+import { audienceWithin, countEach, readNames, type ItemView } from './view'
+
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0)
+
+export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<TestAnalysis> {
+  const test = await findItem(scope, view.itemId, 'test')
+  const rows = await scope
+    .from('results')
+    .select(['result', 'responses'])
+    .where('testId', '=', test.id)
+    .where('studentId', 'in', audienceWithin(scope, view).select('users.id'))
+    .execute()
+  const { from, to } = view.period ?? { from: -Infinity, to: Infinity }
+  const attempts = rows.flatMap(({ result, responses }) => {
+    const [finishedAt] = fromJson(result)
+    return responses && finishedAt >= from && finishedAt <= to ? [fromJson(responses)] : []
+  })
+
+  const questions = inIdOrder(
+    fromJson(test.questions).map((question, at) => ({ ...question, number: at + 1 })),
+  )
+  const { statistics, alpha } = analyseQuestions(questions, attempts)
+  const possible = sum(questions.map(({ points }) => points))
+  const totals = possible > 0 ? attempts.map(([scores]) => (sum(scores) / possible) * 100) : []
+  return {
+    testId: test.id,
+    title: test.title,
+    passThreshold: test.passThreshold,
+    canEdit: test.ownerId === scope.user.id || scope.user.role === 'admin',
+    attempts: attempts.length,
+    ...describeTotals(totals, test.passThreshold),
+    alpha,
+    questions: questions
+      .map(({ id, number, kind, prompt, options, correct, topic, points }, at) => ({
+        ...{ questionId: id, number, kind, prompt, options, correct, points },
+        topic: topic || NO_TOPIC,
+        ...statistics[at]!,
+      }))
+      .sort((a, b) => a.number - b.number),
+  }
+}
+
+export async function readParticipation(scope: Scope, view: ItemView): Promise<Participation> {
+  const test = await findItem(scope, view.itemId, 'test')
+  const students = audienceWithin(scope, view)
+  const studentIds = students.select('users.id')
+  const { workOf } = await readTestWork(scope, studentIds, test.id)
+  const statuses = (await studentIds.execute()).map(({ id }) => workOf(id, test).status)
+  const counts = countEach(TestStatus.options, statuses)
+  return {
+    students: statuses.length,
+    submitted: counts.graded + counts.awaitingReview + counts.held + counts.setAside,
+    counts,
+    items: (await readNames(scope, students)).map((student) => ({
+      ...student,
+      ...workOf(student.studentId, test),
+    })),
+  }
+}

@@ -1,0 +1,127 @@
+import type { AnalyticsParams, TopicFilter } from '@hybrid-school/core'
+import type { NetworkScope, Scope } from '../db/scope'
+import { visibleStudentIds } from '../roster/visibility'
+
+/** A set of students that the caller may look at, and the results that count. Plain data, for workers. */
+export interface View extends AnalyticsParams {
+  name: string
+  students: number
+  filter: {
+    testId?: string
+    subjectKey?: string
+    topicKey?: string
+    /** Epoch milliseconds, both included; infinite when open. */
+    from: number
+    to: number
+  }
+  /** The filter as it was asked for. */
+  asked: TopicFilter
+}
+
+export const isFiltered = ({ filter }: View) =>
+  Boolean(filter.testId ?? filter.subjectKey) || filter.from > -Infinity || filter.to < Infinity
+
+export const activeStudents = (scope: NetworkScope) =>
+  scope.from('users').where('users.role', '=', 'student').where('users.active', '=', 1)
+
+export const membersOf = (scope: NetworkScope) =>
+  scope
+    .from('groupMembers')
+    .select('groupMembers.userId')
+    .where('groupMembers.role', '=', 'student')
+
+/** Two queries of who was given what: through a group, and by name. */
+export function recipients(scope: NetworkScope) {
+  const assignments = scope.from('assignments')
+  return [
+    assignments
+      .innerJoin('groupMembers', 'groupMembers.groupId', 'assignments.groupId')
+      .where('groupMembers.role', '=', 'student')
+      .select('groupMembers.userId as studentId'),
+    assignments
+      .innerJoin('assignmentStudents', 'assignmentStudents.assignmentId', 'assignments.id')
+      .select('assignmentStudents.studentId'),
+  ] as const
+}
+
+/** Whoever was given an item or worked on it, as far as the caller may see them even in totals. */
+export function audienceOf(scope: Scope, itemId: string) {
+  const [inGroups, byName] = recipients(scope)
+  const everyone = inGroups
+    .where('assignments.itemId', '=', itemId)
+    .union(byName.where('assignments.itemId', '=', itemId))
+    .union(scope.from('attempts').select('attempts.studentId').where('testId', '=', itemId))
+    .union(scope.from('progress').select('progress.studentId').where('classId', '=', itemId))
+  const students = activeStudents(scope).where('users.id', 'in', everyone)
+  if (scope.user.role === 'admin') return students
+  return students.where((user) =>
+    user.or([
+      user('users.schoolId', '=', scope.user.schoolId),
+      user('users.id', 'in', visibleStudentIds(scope)),
+    ]),
+  )
+}
+
+/** A query of users. Only a student's own view still shows them once they are deactivated. */
+export function studentsIn(scope: Scope, { scope: kind, scopeId }: AnalyticsParams) {
+  switch (kind) {
+    case 'student':
+      return scope.from('users').where('users.id', '=', scopeId)
+    case 'group':
+      return activeStudents(scope).where(
+        'users.id',
+        'in',
+        membersOf(scope).where('groupMembers.groupId', '=', scopeId),
+      )
+    case 'school':
+      return activeStudents(scope).where('users.schoolId', '=', scopeId)
+    case 'network':
+      return activeStudents(scope)
+    case 'test':
+      return audienceOf(scope, scopeId)
+  }
+}
+
+export type Students = ReturnType<typeof activeStudents>
+
+export const studentIdsIn = (scope: Scope, view: AnalyticsParams) =>
+  studentsIn(scope, view).select('users.id')
+
+/** A list that is not empty, or a subquery. */
+export type StudentIds = string[] | ReturnType<typeof studentIdsIn>
+
+export const onlyVisible = (scope: Scope, students: Students) =>
+  scope.user.role === 'admin'
+    ? students
+    : students.where('users.id', 'in', visibleStudentIds(scope))
+
+/** Those of `students` whom the caller may see by name, in the order of their names. */
+export const readNames = (scope: Scope, students: Students) =>
+  onlyVisible(scope, students)
+    .select(['users.id as studentId', 'users.displayName'])
+    .orderBy('users.search')
+    .orderBy('users.id')
+    .execute()
+
+export async function countStudents(students: Students) {
+  const counting = students.select(({ fn }) => fn.countAll<number>().as('count'))
+  return (await counting.executeTakeFirstOrThrow()).count
+}
+
+export function countEach<Status extends string>(kinds: readonly Status[], statuses: Status[]) {
+  const counts = Object.fromEntries(kinds.map((kind) => [kind, 0])) as Record<Status, number>
+  for (const status of statuses) counts[status] += 1
+  return counts
+}
+
+/** One class or test, over its whole audience or the part of it that is `within` a scope. */
+export interface ItemView {
+  itemId: string
+  within?: AnalyticsParams
+  period?: { from: number; to: number }
+}
+
+export function audienceWithin(scope: Scope, { itemId, within }: ItemView) {
+  const audience = audienceOf(scope, itemId)
+  return within ? audience.where('users.id', 'in', studentIdsIn(scope, within)) : audience
+}

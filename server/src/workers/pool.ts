@@ -1,0 +1,37 @@
+import type { ErrorReply } from '@hybrid-school/core'
+import { Piscina } from 'piscina'
+import type { DatabaseLocation } from '../db/open'
+import type { Caller } from '../db/scope'
+import type { TaskArguments, TaskName } from './tasks'
+
+export interface TaskRequest {
+  name: TaskName
+  rest: TaskArguments<TaskName>
+  caller: Caller
+  now: number
+}
+
+export interface TaskOutcome {
+  result?: unknown
+  refusal?: ErrorReply
+}
+
+/** Two, so that one long report does not hold up every teacher's view. */
+const THREADS = 2
+const IDLE_MS = 10 * 60_000
+
+export function openPool({ dataDir, databaseUrl }: DatabaseLocation) {
+  const fromSource = import.meta.url.endsWith('.ts')
+  return new Piscina<TaskRequest, TaskOutcome>({
+    filename: new URL(fromSource ? './reader.worker.ts' : './reader.worker.js', import.meta.url)
+      .href,
+    name: 'read',
+    execArgv: fromSource ? ['--import', 'tsx'] : [],
+    workerData: { dataDir, databaseUrl },
+    minThreads: 0,
+    maxThreads: THREADS,
+    idleTimeout: IDLE_MS,
+    // A thread that sleeps between tasks would not notice its database connections closing.
+    atomics: 'disabled',
+  })
+}
