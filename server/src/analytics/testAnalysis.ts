@@ -8,7 +8,7 @@ import {
 } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
-import { findItem } from '../items/access'
+import { findItem, mayChange } from '../items/access'
 import { inIdOrder } from './record'
 import { readTestWork } from './testWork'
 import { audienceWithin, countEach, readNames, type ItemView } from './view'
@@ -39,7 +39,7 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
     testId: test.id,
     title: test.title,
     passThreshold: test.passThreshold,
-    canEdit: test.ownerId === scope.user.id || scope.user.role === 'admin',
+    canEdit: mayChange(scope, test),
     attempts: attempts.length,
     ...describeTotals(totals, test.passThreshold),
     alpha,

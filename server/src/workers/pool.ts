@@ -2,11 +2,11 @@ import type { ErrorReply } from '@hybrid-school/core'
 import { Piscina } from 'piscina'
 import type { DatabaseLocation } from '../db/open'
 import type { Caller } from '../db/scope'
-import type { TaskArguments, TaskName } from './tasks'
+import type { TaskName } from './tasks'
 
 export interface TaskRequest {
   name: TaskName
-  rest: TaskArguments<TaskName>
+  rest: unknown[]
   caller: Caller
   now: number
 }

@@ -32,11 +32,7 @@ export type TaskArguments<Name extends TaskName> = (typeof TASKS)[Name] extends 
   : never
 export type TaskResult<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>
 
-export function runTask<Name extends TaskName>(
-  scope: Scope,
-  name: Name,
-  rest: TaskArguments<Name>,
-) {
+export function runTask<Name extends TaskName>(scope: Scope, name: Name, rest: unknown[]) {
   const task = TASKS[name] as (scope: Scope, ...rest: unknown[]) => Promise<TaskResult<Name>>
   return task(scope, ...rest)
 }
