@@ -1,10 +1,13 @@
 'use dom'
 
-import { isRichText } from '@hybrid-school/core'
+import { countVisibleCharacters, isRichText } from '@hybrid-school/core'
+import { Extension, getHTMLFromFragment } from '@tiptap/core'
+import type { Node } from '@tiptap/pm/model'
+import { Plugin } from '@tiptap/pm/state'
 import { EditorContent, useEditor, useEditorState, type Editor } from '@tiptap/react'
 import { StarterKit } from '@tiptap/starter-kit'
 import type { DOMProps } from 'expo/dom'
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { editorStyles } from './editorStyles'
 
 interface Tool {
@@ -34,21 +37,35 @@ const TOOLS: Tool[] = [
   },
 ]
 
-const EXTENSIONS = [
-  StarterKit.configure({
-    heading: { levels: [2, 3] },
-    link: { autolink: false, openOnClick: false },
-    horizontalRule: false,
-    trailingNode: false,
-  }),
-]
+const FORMATS = StarterKit.configure({
+  heading: { levels: [2, 3] },
+  link: { autolink: false, openOnClick: false },
+  horizontalRule: false,
+  trailingNode: false,
+})
 const KEEP_SPACES = { preserveWhitespace: true }
+
+/** Turns down, whole, an edit that would take the text over the limit, so that none is cut. */
+function lengthLimit(maxCharacters: number, onRefused: () => void) {
+  const lengthOf = (text: Node) =>
+    countVisibleCharacters(getHTMLFromFragment(text.content, text.type.schema))
+  const plugin = new Plugin({
+    filterTransaction({ docChanged, doc }, before) {
+      const fits = !docChanged || lengthOf(doc) <= Math.max(maxCharacters, lengthOf(before.doc))
+      if (!fits) onRefused()
+      return fits
+    },
+  })
+  return Extension.create({ name: 'lengthLimit', addProseMirrorPlugins: () => [plugin] })
+}
 
 interface EditorPageProps {
   label: string
   value: string
   invalid: boolean
+  maxCharacters?: number
   onChange: (html: string) => void
+  onTooLong: () => void
   dom?: DOMProps
 }
 
@@ -64,10 +81,13 @@ function contentOf(value: string) {
 const htmlOf = (editor: Editor) => (editor.isEmpty ? '' : editor.getHTML())
 
 /** On a phone this runs in a web view: props arrive late, as JSON. Expo needs a default export. */
-export default function EditorPage({ label, value, invalid, onChange }: EditorPageProps) {
+export default function EditorPage({ label, value, invalid, onChange, ...limit }: EditorPageProps) {
+  const [extensions] = useState(() =>
+    limit.maxCharacters ? [FORMATS, lengthLimit(limit.maxCharacters, limit.onTooLong)] : [FORMATS],
+  )
   const shown = useRef(value)
   const editor = useEditor({
-    extensions: EXTENSIONS,
+    extensions,
     content: contentOf(value),
     parseOptions: KEEP_SPACES,
     // Shortcuts would turn "2 *3* 4" into italics and "- 5" into a list.

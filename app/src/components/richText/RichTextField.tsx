@@ -1,4 +1,5 @@
 import { countVisibleCharacters } from '@hybrid-school/core'
+import { useState } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { colors, space } from '../../theme'
 import { Button, Text } from '../ui'
@@ -27,7 +28,7 @@ interface RichTextFieldProps {
   /** HTML; empty when nothing is written. */
   value: string
   onChange: (html: string) => void
-  /** In visible characters. Going over is shown as an error, and nothing is cut. */
+  /** In visible characters. An edit that would go over is turned down, with a message. */
   maxCharacters?: number
   error?: string
 }
@@ -41,9 +42,9 @@ export function RichTextField({
 }: RichTextFieldProps) {
   const { module, failed, retry } = editor.useModule()
   const used = countVisibleCharacters(value)
-  const excess = used - (maxCharacters ?? Infinity)
+  const [tooLong, setTooLong] = useState(false)
   const tally = `${count(used)}${maxCharacters ? ` of ${count(maxCharacters)}` : ''} characters`
-  const problem = excess > 0 ? `${tally}. Remove ${count(excess)}.` : error
+  const problem = tooLong ? `${tally}. That would go over the limit, so it was not added.` : error
 
   return (
     <Field label={label} hint={tally} error={problem}>
@@ -53,7 +54,12 @@ export function RichTextField({
             label={label}
             value={value}
             invalid={!!problem}
-            onChange={onChange}
+            maxCharacters={maxCharacters}
+            onChange={(html) => {
+              setTooLong(false)
+              onChange(html)
+            }}
+            onTooLong={() => setTooLong(true)}
             dom={WEB_VIEW}
           />
         ) : (

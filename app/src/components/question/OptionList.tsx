@@ -1,0 +1,104 @@
+import { optionLetter, type ShownQuestion } from '@hybrid-school/core'
+import { StyleSheet, View } from 'react-native'
+import { colors, radius, space, tones } from '../../theme'
+import { Icon, Stack, Tappable, Text, type IconName } from '../ui'
+
+const LOOKS = {
+  plain: { fill: colors.surface, line: colors.border },
+  chosen: { fill: colors.accentTint, line: colors.navy, icon: 'checkmark' },
+  right: { fill: tones.good.fill, line: colors.good, icon: 'checkmark-circle', says: 'right' },
+  wrong: { fill: tones.bad.fill, line: colors.bad, icon: 'close-circle', says: 'wrong' },
+  missed: {
+    fill: colors.surface,
+    line: colors.good,
+    icon: 'checkmark-circle-outline',
+    says: 'right, but not chosen',
+  },
+} satisfies Record<string, Look>
+
+interface Look {
+  fill: string
+  line: string
+  icon?: IconName
+  says?: string
+}
+
+function lookOf(chosen: boolean, isRight: boolean | undefined): Look {
+  if (isRight === undefined) return chosen ? LOOKS.chosen : LOOKS.plain
+  if (isRight) return chosen ? LOOKS.right : LOOKS.missed
+  return chosen ? LOOKS.wrong : LOOKS.plain
+}
+
+interface OptionListProps {
+  question: Pick<ShownQuestion, 'kind' | 'prompt' | 'options'>
+  choice: number[]
+  /** Without it the options can only be read. */
+  onChange?: (choice: number[]) => void
+  /** Marks each option as right or wrong. */
+  correct?: number[]
+}
+
+export function OptionList({ question, choice, onChange, correct }: OptionListProps) {
+  const single = question.kind === 'single'
+
+  function pick(option: number) {
+    if (single) return onChange?.([option])
+    const others = choice.filter((each) => each !== option)
+    onChange?.(choice.includes(option) ? others : [...others, option].sort((a, b) => a - b))
+  }
+
+  return (
+    <Stack gap="sm" role={single ? 'radiogroup' : 'group'} aria-label={question.prompt}>
+      {question.options.map((text, option) => {
+        const chosen = choice.includes(option)
+        const { fill, line, icon, says } = lookOf(chosen, correct?.includes(option))
+        return (
+          <Tappable
+            key={option}
+            role={single ? 'radio' : 'checkbox'}
+            aria-label={says ? `${text}, ${says}` : text}
+            aria-checked={chosen}
+            disabled={!onChange}
+            onPress={() => pick(option)}
+            style={[styles.option, { backgroundColor: fill, borderColor: line }]}
+          >
+            <View
+              style={[styles.letter, !single && styles.square, chosen && { backgroundColor: line }]}
+            >
+              <Text variant="label" color={chosen ? 'onNavy' : 'text'}>
+                {optionLetter(option)}
+              </Text>
+            </View>
+            <Text variant="button" style={styles.words}>
+              {text}
+            </Text>
+            {icon && <Icon name={icon} size={22} color={line} />}
+          </Tappable>
+        )
+      })}
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  option: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  letter: {
+    minWidth: 30,
+    minHeight: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.canvas,
+  },
+  square: { borderRadius: radius.sm },
+  words: { flex: 1 },
+})

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native'
+import { colors, radius } from '../../theme'
+
+/** With more steps than this, the gaps would take up the line. */
+const MAX_SEPARATED = 24
+
+interface StepsProps {
+  done: boolean[]
+  current: number
+  label: string
+}
+
+/** One segment for each block or question: dark when done, orange where the student is. */
+export function Steps({ done, current, label }: StepsProps) {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={done.length}
+      aria-valuenow={done.filter(Boolean).length}
+      style={[styles.line, done.length <= MAX_SEPARATED && styles.separated]}
+    >
+      {done.map((isDone, index) => (
+        <View
+          key={index}
+          style={[styles.step, isDone && styles.done, index === current && styles.current]}
+        />
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  separated: { gap: 5 },
+  step: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.track },
+  done: { backgroundColor: colors.navy },
+  current: { backgroundColor: colors.accent },
+})
