@@ -18,6 +18,7 @@ import * as z from 'zod'
 import { ADMINS, STAFF, type Routes } from '../http/routes'
 import { changeGroup, createGroup, deleteGroup, enrol, listGroups, readGroup } from './groups'
 import { changeSchool, createSchool, deleteSchool, listSchools, readSchool } from './schools'
+import { transferRoutes } from './transfer/routes'
 import { changeUser, createUser, deleteUser, listUsers, readUser } from './users'
 
 const staff = { access: STAFF }
@@ -114,5 +115,5 @@ const groupRoutes: Routes = async (app) => {
 }
 
 export const rosterRoutes: Routes = async (app) => {
-  for (const routes of [schoolRoutes, userRoutes, groupRoutes]) app.register(routes)
+  for (const routes of [schoolRoutes, userRoutes, groupRoutes, transferRoutes]) app.register(routes)
 }

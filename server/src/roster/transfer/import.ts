@@ -1,0 +1,74 @@
+import { setImmediate } from 'node:timers/promises'
+import type { RosterImport, RosterImportQuery, RosterProblem } from '@hybrid-school/core'
+import { recordRosterChange } from '../../analytics/record'
+import type { Scope } from '../../db/scope'
+import { findSchool } from '../schools'
+import { assertAdminRemains, storeUser } from '../users'
+import { readEntry, type Entry } from './entries'
+import { ImportPlan } from './plan'
+import { readSheet } from './sheet'
+import { readSnapshot } from './snapshot'
+
+const BATCH = 1000
+
+function* batches<Item>(items: Item[]) {
+  for (let start = 0; start < items.length; start += BATCH) yield items.slice(start, start + BATCH)
+}
+
+async function makePlan(scope: Scope, entries: Entry[], defaults: RosterImportQuery) {
+  if (defaults.schoolId) await findSchool(scope, defaults.schoolId)
+  const taken = new Set<string>()
+  for (const emails of batches(entries.map(({ email }) => email))) {
+    const holders = scope.acrossNetworks
+      .selectFrom('users')
+      .select('email')
+      .where('email', 'in', emails)
+    for (const { email } of await holders.execute()) taken.add(email)
+  }
+  const plan = new ImportPlan(scope, await readSnapshot(scope), defaults, taken)
+  for (const entry of entries) plan.add(entry)
+  return plan
+}
+
+async function carryOut(scope: Scope, plan: ImportPlan) {
+  await scope.insertAll('schools', plan.schools)
+  await scope.insertAll('groups', [...plan.groups.values()])
+  await scope.insertAll('users', plan.users)
+  for (const { before, after } of plan.changes) await storeUser(scope, before, after)
+  await scope.insertAll('groupMembers', plan.members)
+  await assertAdminRemains(scope)
+  const touched = [...plan.users, ...plan.changes.map(({ after }) => after)].map(({ id }) => id)
+  for (const userIds of batches(touched)) await recordRosterChange(scope, userIds)
+  return plan
+}
+
+/** The good rows go in together, in one write. A dry run reports the same and writes nothing. */
+export async function importRoster(
+  scope: Scope,
+  file: Buffer,
+  query: RosterImportQuery,
+): Promise<RosterImport> {
+  const { rows, ignoredColumns } = readSheet(file)
+  const entries: Entry[] = []
+  const problems: RosterProblem[] = []
+  for (const batch of batches(rows)) {
+    for (const outcome of batch.map(readEntry)) {
+      if (Array.isArray(outcome)) problems.push(...outcome)
+      else entries.push(outcome)
+    }
+    // Lets other people's requests through while a long file is checked.
+    await setImmediate()
+  }
+
+  const plan = query.dryRun
+    ? await makePlan(scope, entries, query)
+    : await scope.write(async (scope) => carryOut(scope, await makePlan(scope, entries, query)))
+  return {
+    ...plan.counts,
+    problems: [...problems, ...plan.problems].sort((a, b) => a.row - b.row),
+    newSchools: plan.schools.map(({ name }) => name),
+    newGroups: [...plan.groups.values()].map(({ name }) => name),
+    newAdmins: plan.newAdmins,
+    ignoredColumns,
+  }
+}

@@ -1,0 +1,45 @@
+import { Id, MAX_ROSTER_BYTES, RosterImport, RosterImportQuery } from '@hybrid-school/core'
+import * as z from 'zod'
+import { sendCsv } from '../../csv/write'
+import { ApiError } from '../../http/apiError'
+import { ADMINS, type Routes } from '../../http/routes'
+
+export const transferRoutes: Routes = async (app) => {
+  // Devices label a CSV file in many ways, so the bytes are taken whatever their type.
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes))
+  app.setErrorHandler((error: { statusCode?: number }) => {
+    if (error.statusCode !== 413) throw error
+    throw new ApiError(
+      'too_large',
+      `A roster can be ${MAX_ROSTER_BYTES / 2 ** 20} MB. Split this one.`,
+    )
+  })
+
+  app.post(
+    '/roster/import',
+    {
+      config: { access: ADMINS },
+      bodyLimit: MAX_ROSTER_BYTES,
+      schema: {
+        description: "The body is the file's bytes, as text/csv.",
+        querystring: RosterImportQuery,
+        response: { 200: RosterImport },
+      },
+    },
+    async ({ scope, body, query }) => {
+      // Loaded on first use: its tables of character sets would slow every start.
+      const { importRoster } = await import('./import')
+      return importRoster(scope, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query)
+    },
+  )
+
+  app.get(
+    '/roster/export',
+    { config: { access: ADMINS }, schema: { querystring: z.object({ schoolId: Id.optional() }) } },
+    async ({ scope, query }, reply) => {
+      const { exportRoster } = await import('./export')
+      return sendCsv(reply, 'roster.csv', await exportRoster(scope, query.schoolId))
+    },
+  )
+}

@@ -1,0 +1,234 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import fc from 'fast-check'
+import { describe, expect, test } from 'vitest'
+import { startTestServer } from '../../testing/testServer'
+
+async function setUp() {
+  const server = await startTestServer()
+  const network = await server.addNetwork()
+  const { admin } = network
+  async function upload(file, query = {}) {
+    const headers = { ...admin.headers, 'content-type': 'text/csv' }
+    const reply = await server.app.inject({
+      method: 'POST',
+      url: '/roster/import',
+      query,
+      headers,
+      payload: Buffer.from(file),
+    })
+    return { status: reply.statusCode, ...reply.json() }
+  }
+  const person = async (q) => (await admin.get(`/users?q=${encodeURIComponent(q)}`)).items[0]
+  return { server, network, admin, upload, person, download: () => admin.get('/roster/export') }
+}
+
+const ROWS = [
+  ['E-mail', 'Name', 'Role', 'School', 'Groups', 'Grade level'],
+  ['sarka@x.org', 'Šárka O’Neil', 'Teacher', 'École Nord', '6A|6B', ''],
+  ['joao@x.org', 'João Conceição', 'student', 'École Nord', '6A', '6'],
+]
+const sheet = (rows, separator = ',', end = '\r\n') =>
+  rows.map((row) => row.join(separator)).join(end)
+const CLEAN = sheet(ROWS)
+
+test('a preview writes nothing, and the import then does what it said', async () => {
+  const { upload, admin, person } = await setUp()
+  const preview = await upload(CLEAN, { dryRun: 'true' })
+  expect(preview).toMatchObject({
+    created: 2,
+    problems: [],
+    newSchools: ['École Nord'],
+    newGroups: ['6A', '6B'],
+  })
+  expect(await person('joao')).toBeUndefined()
+
+  expect(await upload(CLEAN)).toEqual(preview)
+  expect((await admin.get('/groups?q=6a')).items).toMatchObject([
+    {
+      gradeLevel: '6',
+      teacherIds: [(await person('sarka')).id],
+      studentIds: [(await person('joao')).id],
+    },
+  ])
+})
+
+test("a spreadsheet's ways of saving a file all mean the same", async () => {
+  const { upload } = await setUp()
+  await upload(CLEAN)
+  const forms = {
+    semicolons: sheet(ROWS, ';'),
+    'named separator': `sep=;\r\n${sheet(ROWS, ';')}`,
+    'UTF-8 with a mark': `\ufeff${CLEAN}`,
+    'UTF-16 with tabs': Buffer.from(`\ufeff${sheet(ROWS, '\t')}`, 'utf16le'),
+    'Windows-1252': Buffer.from(CLEAN.replace('Š', '\x8a').replace('’', '\x92'), 'latin1'),
+    'separate accents': CLEAN.normalize('NFD'),
+    'title and empty rows': sheet(
+      [['Roster, by name'], [], ROWS[0], ['', '', ''], ...ROWS.slice(1), []],
+      ';',
+      '\n',
+    ),
+    'stray spaces': sheet(ROWS.map((row) => row.map((cell) => ` "${cell}\u00a0"`))),
+    'other order': sheet(ROWS.map((row) => [...row].reverse())),
+    'other headings': sheet([
+      ['STUDENT_EMAIL', 'Full name*', 'user type', 'School Name', 'Class', 'Year'],
+      ...ROWS.slice(1),
+    ]),
+    'split names':
+      'Surname,First name,Username,Email,Parent email\nO’Neil,Šárka,s,SARKA@x.org,p@x.org\nConceição,João,j,joao@x.org,',
+  }
+  for (const [form, file] of Object.entries(forms)) {
+    expect(await upload(file), form).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: 2,
+      problems: [],
+    })
+  }
+})
+
+test('one address twice, in different case, gives one user and names both rows', async () => {
+  const { upload } = await setUp()
+  const result = await upload(`${CLEAN}\nJOAO@X.org,João,student,Other School,,`)
+  expect(result).toMatchObject({
+    created: 2,
+    newSchools: ['École Nord'],
+    problems: [{ row: 4, column: 'E-mail' }],
+  })
+  expect(result.problems[0].message).toContain('Row 3')
+})
+
+test('a bad value deep in a file is named by row, column and value, and the rest goes in', async () => {
+  const { upload, network } = await setUp()
+  const rows = Array.from({ length: 1500 }, (_, n) => [`s${n}@x.org`, `"Student\n${n}"`, 'student'])
+  rows[1200][2] = 'head of year'
+  rows[1300][0] = 'no-address'
+  rows[1400] = ['late@x.org', 'Lee', 'student', 'Jr']
+  const result = await upload(sheet([['Autumn'], [], ['Mail', 'Name', 'User role'], ...rows]), {
+    schoolId: network.school.id,
+  })
+  expect(result).toMatchObject({
+    created: 1497,
+    problems: [
+      {
+        row: 1204,
+        column: 'User role',
+        value: 'head of year',
+        message: expect.stringContaining('head of year'),
+      },
+      { row: 1304, column: 'Mail', value: 'no-address' },
+      { row: 1404, message: expect.stringContaining('more cells') },
+    ],
+  })
+})
+
+test('an export imports twice without changing anything, whatever the names', async () => {
+  const { upload, download, network, admin } = await setUp()
+  const letters = fc.constantFrom(...'aÉ ,;|"\'=+-@\n\t李')
+  const names = fc
+    .sample(fc.string({ unit: letters, minLength: 1 }), { seed: 7, numRuns: 60 })
+    .map((name) => name.trim())
+    .filter(Boolean)
+  const twinSchool = await network.addSchool(network.school.name)
+  for (const [index, name] of names.entries()) {
+    const user = await network.addUser('student', name, index % 2 ? twinSchool.id : undefined)
+    await network.addGroup(name, [user])
+    await network.addGroup('7A', [user])
+    if (index % 5 === 0) await admin.patch(`/users/${user.id}`, { active: false })
+  }
+  const file = await download()
+  const nothing = {
+    created: 0,
+    updated: 0,
+    unchanged: names.length + 1,
+    problems: [],
+    newGroups: [],
+    newSchools: [],
+  }
+  expect(await upload(file)).toMatchObject(nothing)
+  expect(await upload(file)).toMatchObject(nothing)
+  expect(await download()).toBe(file)
+})
+
+test('an export opens in Excel with its accents, and runs no formula', async () => {
+  const { upload, download, network } = await setUp()
+  await upload(CLEAN)
+  await network.addUser('student', '=1+1')
+  const file = await download()
+  expect(file).toMatch(/^\ufeffE-mail,Name/)
+  expect(file).toContain('sarka@x.org,Šárka O’Neil,teacher,École Nord,"6A; 6B"')
+  expect(file).toContain(",'=1+1,")
+})
+
+test("choices for the whole file never change people who exist, and nobody's own access is lost", async () => {
+  const { upload, network, admin, person } = await setUp()
+  const student = await network.addUser('student', 'Sam')
+  const file = `email,name\n${student.email},Sam Lee\nnew@x.org,New`
+  expect((await upload(file)).problems).toMatchObject([{ row: 3, column: 'role' }])
+  expect(await upload(file, { role: 'admin' })).toMatchObject({
+    created: 1,
+    newAdmins: ['new@x.org'],
+  })
+  expect(await person('Sam Lee')).toMatchObject({ role: 'student' })
+  expect((await upload(`email,role\n${admin.email},student`)).problems[0].message).toContain(
+    'your own access',
+  )
+})
+
+test("another network's address is a problem that tells nothing of it", async () => {
+  const { upload, server } = await setUp()
+  const { admin } = await server.addNetwork('Lakeside')
+  const result = await upload(`email,name,role,school\n${admin.email},Eve,student,New`)
+  expect(result).toMatchObject({ created: 0, updated: 0, newSchools: [], problems: [{ row: 2 }] })
+  expect(JSON.stringify(result)).not.toMatch(/Lakeside|Ada/)
+})
+
+test('a file that cannot be a roster is refused with the cause', async () => {
+  const { upload } = await setUp()
+  for (const [file, cause] of [
+    ['', 'empty'],
+    ['PK\x03\x04\0\0', 'not a CSV'],
+    ['name,role\nAna,student', 'headed "E-mail"'],
+    ['email,name\n', 'no people'],
+    ['email,E-mail\na@x.org,b@x.org', 'mean the same'],
+    ['email,name\na@x.org,Ana\nb@x.org,"Bo\nc@x.org,Cy', 'Row 3'],
+    ['\n'.repeat(100_001) + 'x', '100,000 rows'],
+    [Buffer.alloc(21 * 2 ** 20), '20 MB'],
+  ]) {
+    expect((await upload(file)).message).toContain(cause)
+  }
+})
+
+const samples = join(process.env.REFERENCE_DATA ?? '', 'rosters')
+describe.skipIf(!existsSync(samples))("other products' sample rosters", () => {
+  const sample = (name) => readFileSync(join(samples, name))
+
+  test('School Data Sync: addresses in "username", and no guess at "aide" or "staff"', async () => {
+    const { upload, network, admin } = await setUp()
+    const result = await upload(sample('school-data-sync-users.csv'), {
+      schoolId: network.school.id,
+    })
+    expect(result.created).toBe(27)
+    expect(result.problems.map(({ value }) => value).sort()).toEqual(['aide', 'staff'])
+    expect(result.ignoredColumns).toContain('password')
+    expect((await admin.get('/users?role=teacher')).items).toHaveLength(5)
+  })
+
+  test('Moodle: names in two columns, and cohorts as groups', async () => {
+    const { upload, network, person } = await setUp()
+    const result = await upload(sample('moodle-users.csv'), {
+      schoolId: network.school.id,
+      role: 'student',
+    })
+    expect(result).toMatchObject({ created: 4, problems: [], newGroups: ['ASD', 'DSA'] })
+    expect((await person('tomjones@')).displayName).toBe('Tom Jones')
+  })
+
+  test('Kolibri: says that there are no e-mail addresses', async () => {
+    const { upload } = await setUp()
+    expect(await upload(sample('kolibri-users.csv'))).toMatchObject({
+      status: 400,
+      message: expect.stringContaining('no e-mail addresses'),
+    })
+  })
+})
