@@ -1,0 +1,29 @@
+/** Packages that ship only ES modules or untranspiled source, beyond those that jest-expo knows. */
+const UNTRANSPILED = [
+  '@native-html',
+  '@noble',
+  'stringify-entities',
+  'character-entities',
+  'htmlparser2',
+  'dom',
+  'entities',
+]
+
+function project(platform) {
+  const { watchPlugins: _onlyForTheRoot, ...preset } = require(`jest-expo/${platform}/jest-preset`)
+  const [packages, ...neverTransformed] = preset.transformIgnorePatterns
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    testEnvironment: '<rootDir>/src/testing/environment.mjs',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transformIgnorePatterns: [
+      packages.replace('(?!(', `(?!(${UNTRANSPILED.join('|')}|`),
+      ...neverTransformed,
+    ],
+  }
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 }

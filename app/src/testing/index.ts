@@ -1,0 +1,3 @@
+export { setNetInfo } from './netInfo'
+export * from './render'
+export * from './standIn'

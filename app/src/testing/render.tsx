@@ -1,0 +1,56 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { AccountScope } from '../AccountScope'
+import { App } from '../App'
+import { PromptHost } from '../components/ui/PromptHost'
+import { navigationRef } from '../navigation/RoleNavigator'
+import { addAccount, useDevice } from '../stores/accounts'
+import { SERVER_URL } from './standIn'
+
+interface User {
+  token: string
+  get(path: string): Promise<never>
+}
+
+/** Leaves the device as a sign-in through the screens would. */
+export async function storeSignIn(user: User) {
+  const identity: object = await user.get('/auth/me')
+  return addAccount({ ...identity, serverUrl: SERVER_URL, sampleData: false } as never, user.token)
+}
+
+/** Kills the app if it is running, and starts it from what the device has stored. */
+export async function launchApp() {
+  cleanup()
+  useDevice.setState(useDevice.getInitialState())
+  render(<App />)
+  await screen.findAllByRole('heading')
+}
+
+export async function navigate(name: string, params?: object) {
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true))
+  await act(async () => navigationRef.navigate(...([name, params] as never)))
+}
+
+/** The whole app, signed in as `user`, on their first tab or on the screen named. */
+export async function renderApp(user: User, screenName?: string, params?: object) {
+  const account = await storeSignIn(user)
+  await launchApp()
+  if (screenName) await navigate(screenName, params)
+  return account
+}
+
+/** One component, inside `user`'s session. */
+export async function renderAs(user: User, element: ReactElement) {
+  const account = await storeSignIn(user)
+  render(
+    <AccountScope account={account}>
+      <NavigationContainer>{element}</NavigationContainer>
+      <PromptHost />
+      <View testID="session-ready" />
+    </AccountScope>,
+  )
+  await screen.findByTestId('session-ready')
+  return account
+}

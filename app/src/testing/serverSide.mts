@@ -1,0 +1,3 @@
+export * from '../../../server/src/testing/content'
+export * from '../../../server/src/testing/harness'
+export * from '../../../server/src/testing/people'

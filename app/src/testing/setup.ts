@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { onlineManager } from '@tanstack/react-query'
+import { cleanup, configure } from '@testing-library/react-native'
+import { cleanUpTest } from './cleanup'
+import { setNetInfo } from './netInfo'
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('@react-native-community/netinfo', () => ({
+  __esModule: true,
+  NetInfoStateType: { none: 'none', wifi: 'wifi', cellular: 'cellular', unknown: 'unknown' },
+  ...require('./netInfo').netInfoStandIn,
+  default: require('./netInfo').netInfoStandIn,
+}))
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  getRandomValues: (bytes: Uint8Array) => require('node:crypto').randomFillSync(bytes),
+}))
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map<string, string>()
+  return {
+    keychain,
+    getItemAsync: async (name: string) => keychain.get(name) ?? null,
+    deleteItemAsync: async (name: string) => void keychain.delete(name),
+    async setItemAsync(name: string, value: string) {
+      // The real module's rule.
+      if (!/^[\w.-]+$/.test(name)) throw new Error(`Invalid key provided to SecureStore: ${name}`)
+      keychain.set(name, value)
+    },
+  }
+})
+
+// The first screen of a file is compiled while the test waits for it.
+configure({ asyncUtilTimeout: 20_000 })
+
+afterEach(async () => {
+  cleanup()
+  jest.useRealTimers()
+  await cleanUpTest()
+  await AsyncStorage.clear()
+  require('expo-secure-store').keychain.clear()
+  const { useDevice } = require('../stores/accounts')
+  useDevice.setState(useDevice.getInitialState())
+  setNetInfo()
+  onlineManager.setOnline(true)
+})
