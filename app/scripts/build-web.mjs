@@ -1,10 +1,11 @@
 // Exports the web app to dist/web at the repository's root, with its service worker.
 import { execFileSync } from 'node:child_process'
-import { mkdirSync, renameSync, rmSync } from 'node:fs'
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { dirname, join } from 'node:path'
 import process from 'node:process'
 import { fileURLToPath, URL } from 'node:url'
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
 import { generateSW } from 'workbox-build'
 
 const app = fileURLToPath(new URL('..', import.meta.url))
@@ -42,6 +43,18 @@ const { warnings } = await generateSW({
 })
 // Workbox only warns of a file that it leaves out, and the app would then fail offline.
 if (warnings.length > 0) throw new Error(warnings.join('\n'))
+
+// The server sends these as they are, so that a school opening the app at once costs it no CPU.
+for (const name of readdirSync(staging, { recursive: true })) {
+  if (!/\.(m?js|html|css|ttf|json|wasm)$/.test(name)) continue
+  const file = join(staging, name)
+  const bytes = readFileSync(file)
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }))
+  writeFileSync(
+    `${file}.br`,
+    brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  )
+}
 
 rmSync(target, { recursive: true, force: true })
 mkdirSync(dirname(target), { recursive: true })

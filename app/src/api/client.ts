@@ -29,7 +29,7 @@ export function createApiClient(
   const serverTimes = channel<[serverTimeMs: number]>()
   const refusals = channel<[failure: ApiFailure, request: { path: string; token?: string }]>()
 
-  async function send<Reply>(method: string, path: string, config?: AxiosRequestConfig) {
+  async function exchange<Reply>(method: string, path: string, config?: AxiosRequestConfig) {
     const token = readToken()
     const response = await axios
       .request<Reply>({
@@ -54,15 +54,20 @@ export function createApiClient(
     const ours = serverTime > 0
     noteContact(ours)
     if (ours) serverTimes.emit(serverTime)
-    if (ours && response.status < 300) return response.data
+    if (ours && response.status < 300) return response
 
     const failure = replyFailure(response, ours)
     if (failure.kind === 'refused') refusals.emit(failure, { path, token })
     throw failure
   }
 
+  const send = async <Reply>(method: string, path: string, config?: AxiosRequestConfig) =>
+    (await exchange<Reply>(method, path, config)).data
+
   return {
     serverUrl,
+    /** For a caller that needs the reply's status or headers. */
+    exchange,
     get: <Reply>(path: string, params?: object, config?: AxiosRequestConfig) =>
       send<Reply>('GET', path, { ...config, params }),
     post: <Reply>(path: string, data: unknown = {}, config?: AxiosRequestConfig) =>

@@ -2,8 +2,12 @@ import { Health } from '@hybrid-school/core'
 import NetInfo from '@react-native-community/netinfo'
 import { onlineManager } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
+import { create } from 'zustand'
 
 let watching = false
+
+/** Whether the device is on mobile data. NetInfo allows us only the one subscription below. */
+export const useMobileData = create(() => false)
 
 /** "Online" means that this server answered, not that the device has a network. */
 export function watchServer(serverUrl: string) {
@@ -19,7 +23,8 @@ export function watchServer(serverUrl: string) {
   })
   watching = true
   onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isInternetReachable }) => {
+    NetInfo.addEventListener(({ type, isInternetReachable }) => {
+      useMobileData.setState(type === 'cellular', true)
       if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable)
     }),
   )

@@ -1,12 +1,13 @@
 import { revokeToken } from '../../api/auth'
 import { createApiClient } from '../../api/client'
 import { confirm } from '../../components/ui'
+import { countUnsent } from '../../offline/unsent'
 import { removeAccount, tokenOf, type Account } from '../../stores/accounts'
 
-export async function confirmSignOut({ key, serverUrl, membership }: Account) {
+export async function confirmSignOut({ key, serverUrl }: Account) {
   const kept =
-    membership.role === 'student'
-      ? ' Work that has not been sent stays on this device, and is sent when you do.'
+    (await countUnsent(key)) > 0
+      ? ' Some of your work has not been sent. It stays on this device, and is sent when you sign in here again.'
       : ''
   const confirmed = await confirm({
     title: 'Sign out?',
