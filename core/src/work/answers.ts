@@ -1,5 +1,7 @@
 import type { Answer } from './schemas'
 
+export const hasContent = ({ choice, text }: Answer) => Boolean(choice?.length || text)
+
 /** One answer to each question: the last given. */
 export function mergeAnswers(...lists: Answer[][]): Answer[] {
   return [...new Map(lists.flat().map((answer) => [answer.questionId, answer])).values()]
@@ -9,7 +11,7 @@ export function mergeAnswers(...lists: Answer[][]): Answer[] {
 export function sameAnswers(first: Answer[], second: Answer[]): boolean {
   const canonical = (answers: Answer[]) =>
     mergeAnswers(answers)
-      .filter(({ choice, text }) => choice?.length || text)
+      .filter(hasContent)
       .map(({ questionId, choice, text }) =>
         JSON.stringify([questionId, [...new Set(choice)].sort(), text ?? '']),
       )

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { ErrorReply, Id, Instant, typedText } from '../common'
+import { ErrorReply, Id, Instant, PageQuery, typedText } from '../common'
 
 export const MAX_ESSAY_CHARACTERS = 5000
 
@@ -30,10 +30,12 @@ export type HoldReason = z.infer<typeof HoldReason>
 export const Attempt = z.object({
   id: Id,
   testId: Id,
+  testTitle: z.string(),
   studentId: Id,
   answers: z.array(Answer),
-  /** In the order of the test's questions; null for an essay that awaits review. */
+  /** In the order of the test's questions; null for an essay that awaits review, and until it counts. */
   scorePerQuestion: z.array(z.number().nullable()),
+  pointsPerQuestion: z.array(z.number()),
   totalPercent: z.number().nullable(),
   state: AttemptState,
   startedAt: Instant,
@@ -51,6 +53,21 @@ export const AttemptStart = z.object({
   id: z.uuid().optional(),
   startedAt: Instant.optional(),
 })
+export type AttemptStart = z.infer<typeof AttemptStart>
+
+export const AttemptQuery = PageQuery.extend({
+  testId: Id.optional(),
+  studentId: Id.optional(),
+  state: AttemptState.optional(),
+})
+export type AttemptQuery = z.infer<typeof AttemptQuery>
+
+/** A student saves `answers`; a teacher changes the essays' places in `scorePerQuestion`. */
+export const AttemptChange = z.object({
+  answers: Answers.optional(),
+  scorePerQuestion: z.array(z.number().nullable()).max(500).optional(),
+})
+export type AttemptChange = z.infer<typeof AttemptChange>
 
 export const Submission = z.object({
   answers: Answers,
@@ -75,8 +92,14 @@ export const ProgressWrite = z.object({
   classId: Id,
   completedBlockIds: z.array(Id).max(500),
   answers: Answers.optional(),
+  downloaded: z.boolean().optional(),
 })
 export type ProgressWrite = z.infer<typeof ProgressWrite>
+
+export const ProgressChange = ProgressWrite.omit({ classId: true }).partial()
+
+export const ProgressQuery = PageQuery.extend({ classId: Id.optional(), studentId: Id.optional() })
+export type ProgressQuery = z.infer<typeof ProgressQuery>
 
 const entry = <Kind extends string, Body extends z.ZodType>(kind: Kind, body: Body) =>
   z.object({ id: Id, kind: z.literal(kind), body })
@@ -98,6 +121,7 @@ export const SyncRequest = z.object({
   deviceId: Id,
   entries: z.array(z.object({ id: Id, kind: z.string(), body: z.unknown() })).max(MAX_SYNC_ENTRIES),
 })
+export type SyncRequest = z.infer<typeof SyncRequest>
 
 export const SyncResult = z.object({
   id: Id,

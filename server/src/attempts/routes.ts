@@ -1,3 +1,77 @@
-import type { Routes } from '../http/routes'
+import {
+  Attempt,
+  AttemptChange,
+  AttemptQuery,
+  AttemptStart,
+  IdParams,
+  pageOf,
+  Submission,
+} from '@hybrid-school/core'
+import { forgetAttempts } from '../analytics/record'
+import { STAFF, STUDENTS, type Routes } from '../http/routes'
+import { decide } from './decisions'
+import { listAttempts } from './list'
+import { changeScores } from './overrides'
+import { SWEEP_EVERY_MS, sweepAttempts } from './provisional'
+import { reviewRoutes } from './reviewRoutes'
+import { loadAttempt, toAttempt } from './store'
+import { saveAnswers, startAttempt, submitAttempt, type Outcome } from './studentWrites'
 
-export const attemptRoutes: Routes = async () => {}
+function attemptOrRefusal(outcome: Outcome) {
+  if (outcome.refusal) throw outcome.refusal
+  return toAttempt(outcome)
+}
+
+export const attemptRoutes: Routes = async (app) => {
+  const response = { 200: Attempt }
+  app.register(reviewRoutes)
+  app.jobs.every('attempts.sweep', SWEEP_EVERY_MS, (signal) => sweepAttempts(app.services, signal))
+
+  app.get(
+    '/attempts',
+    { schema: { querystring: AttemptQuery, response: { 200: pageOf(Attempt) } } },
+    ({ scope, query }) => listAttempts(scope, query),
+  )
+
+  app.get('/attempts/:id', { schema: { params: IdParams, response } }, async ({ scope, params }) =>
+    toAttempt(await loadAttempt(scope, params.id)),
+  )
+
+  app.post(
+    '/attempts',
+    { config: { access: STUDENTS }, schema: { body: AttemptStart, response } },
+    async ({ scope, body }) => toAttempt(await scope.write((scope) => startAttempt(scope, body))),
+  )
+
+  app.patch(
+    '/attempts/:id',
+    { schema: { params: IdParams, body: AttemptChange, response } },
+    async ({ scope, params, body }) => {
+      if (scope.user.role !== 'student') {
+        return toAttempt(await decide(scope, params.id, changeScores(body)))
+      }
+      const answers = body.answers ?? []
+      return attemptOrRefusal(await scope.write((scope) => saveAnswers(scope, params, { answers })))
+    },
+  )
+
+  app.post(
+    '/attempts/:id/submit',
+    { config: { access: STUDENTS }, schema: { params: IdParams, body: Submission, response } },
+    async ({ scope, params, body }) =>
+      attemptOrRefusal(await scope.write((scope) => submitAttempt(scope, params, body))),
+  )
+
+  app.delete(
+    '/attempts/:id',
+    { config: { access: STAFF }, schema: { params: IdParams } },
+    async ({ scope, params }, reply) => {
+      await scope.write(async (scope) => {
+        const { attempt } = await loadAttempt(scope, params.id)
+        await forgetAttempts(scope, [attempt])
+        await scope.deleteFrom('attempts').where('id', '=', attempt.id).execute()
+      })
+      return reply.status(204).send()
+    },
+  )
+}

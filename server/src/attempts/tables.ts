@@ -1,8 +1,16 @@
-import type { Answer, AttemptState, HoldReason } from '@hybrid-school/core'
+import type { Answer, AttemptState, HoldReason, OtherAnswers } from '@hybrid-school/core'
 import type { Flag, Json } from '../db/columns'
 
 /** Points by question id; null for an essay that awaits review. */
 export type Scores = Record<string, number | null>
+
+/** Answers that do not count, kept for the teacher to see. */
+export interface KeptAnswers {
+  source: OtherAnswers['source']
+  deviceId: string | null
+  receivedAt: number
+  answers: Answer[]
+}
 
 export interface AttemptRow {
   id: string
@@ -14,26 +22,36 @@ export interface AttemptRow {
   holdReason: HoldReason | null
   totalPercent: number | null
   startedAt: number
+  /** The deadline that it was judged by. Until then the test's dates decide, and they can change. */
+  deadlineAt: number | null
+  /** Null until the student's own submission arrives. */
   finishedAt: number | null
   submittedAt: number | null
   syncedLate: Flag
+  /** The device whose queue handed it in. */
+  deviceId: string | null
   /** The scores that stand, overrides included. */
   scores: Json<Scores>
   /** The essay scores that a teacher gave or confirmed. They outlive a regrade. */
   overrides: Json<Record<string, number>>
   answers: Json<Answer[]>
+  /** What declining late work falls back to; null if the server held no attempt at the deadline. */
+  answersAtDeadline: Json<Answer[]> | null
+  otherAnswers: Json<KeptAnswers[]> | null
+}
+
+export interface ProgressRow {
+  id: string
+  networkId: string
+  classId: string
+  studentId: string
+  updatedAt: number
+  completedBlockIds: Json<string[]>
+  answers: Json<Answer[]>
 }
 
 export interface WorkTables {
   attempts: AttemptRow
-  progress: {
-    id: string
-    networkId: string
-    classId: string
-    studentId: string
-    updatedAt: number
-    completedBlockIds: Json<string[]>
-    answers: Json<Answer[]>
-  }
+  progress: ProgressRow
   devices: { studentId: string; deviceId: string; networkId: string; lastSyncAt: number }
 }

@@ -13,15 +13,20 @@ export const work: Migration = async (schema) => {
     holdReason: nullable(text),
     totalPercent: nullable(real),
     startedAt: integer,
+    deadlineAt: nullable(integer),
     finishedAt: nullable(integer),
     submittedAt: nullable(integer),
     syncedLate: integer,
+    deviceId: nullable(text),
     scores: text,
     overrides: text,
     answers: text,
+    answersAtDeadline: nullable(text),
+    otherAnswers: nullable(text),
   })
   await schema.index('attempts', ['studentId', 'testId'], { unique: true })
   await schema.index('attempts', ['testId', 'state'])
+  await schema.index('attempts', ['state', 'holdReason'])
 
   await schema.table('progress', {
     id: text,

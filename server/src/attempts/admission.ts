@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto'
+import { closingTime, isTestClosed } from '@hybrid-school/core'
+import { toJson } from '../db/columns'
+import type { Scope } from '../db/scope'
+import { ApiError } from '../http/apiError'
+import { isAssigned } from '../items/access'
+import { findReceipt } from '../items/receipts'
+import type { ItemRow } from '../items/tables'
+import { asOf } from './provisional'
+import type { AttemptRow } from './tables'
+
+export const clamp = (moment: number, earliest: number, latest: number) =>
+  Math.min(Math.max(moment, earliest), latest)
+
+/** Answers 403 unless the item is the caller's to work on today. */
+export async function assertAssigned(scope: Scope, item: ItemRow) {
+  const withdrawn = item.status === 'draft' || item.status === 'archived'
+  if (withdrawn || !(await isAssigned(scope, item.id, scope.user.id))) {
+    throw new ApiError('forbidden', `This ${item.itemType} is not assigned to you.`)
+  }
+}
+
+export interface Beginning {
+  id?: string
+  /** Set when the work may have begun before this request, on a device that was offline. */
+  earlier?: { startedAt: number | null }
+}
+
+const closed = () => new ApiError('closed', 'Closed. This test takes no new attempts.')
+
+/** When the attempt began, as far as the server can believe it. */
+async function admittedStart(scope: Scope, test: ItemRow, { earlier }: Beginning) {
+  const now = scope.now()
+  // A timed test's questions are sent only once it has started, so its clock is always the server's.
+  const receipt = earlier && !test.timeLimitMin ? await findReceipt(scope, test.id) : undefined
+  if (!earlier || !receipt) {
+    await assertAssigned(scope, test)
+    if (isTestClosed(test, now)) throw closed()
+    return now
+  }
+  const claimed = earlier.startedAt
+  const startedAt = clamp(claimed ?? now, receipt.firstFetchedAt, now)
+  const closesAt = closingTime(test)
+  if (closesAt === null || !isTestClosed(test, now) || startedAt <= closesAt) return startedAt
+  if (receipt.downloadedAt === null || receipt.firstFetchedAt > closesAt) throw closed()
+  return startedAt
+}
+
+async function assertUnusedId(scope: Scope, id: string) {
+  const attempts = scope.acrossNetworks.selectFrom('attempts').select('id')
+  if (await attempts.where('id', '=', id).executeTakeFirst()) {
+    throw new ApiError('invalid_request', 'id: Another attempt has this id.')
+  }
+}
+
+/** The caller's new attempt, not yet stored, or the reason why they may not have one. */
+export async function admitAttempt(scope: Scope, test: ItemRow, beginning: Beginning) {
+  const startedAt = await admittedStart(scope, test, beginning)
+  if (beginning.id) await assertUnusedId(scope, beginning.id)
+  const attempt: AttemptRow = {
+    id: beginning.id ?? randomUUID(),
+    networkId: scope.networkId,
+    testId: test.id,
+    studentId: scope.user.id,
+    state: 'inProgress',
+    holdReason: null,
+    totalPercent: null,
+    startedAt,
+    deadlineAt: null,
+    finishedAt: null,
+    submittedAt: null,
+    syncedLate: 0,
+    deviceId: null,
+    scores: toJson({}),
+    overrides: toJson({}),
+    answers: toJson([]),
+    answersAtDeadline: null,
+    otherAnswers: null,
+  }
+  return { ...asOf(scope.now(), attempt, test), answersAtDeadline: null }
+}

@@ -1,0 +1,128 @@
+import {
+  attemptDeadline,
+  markAttempt,
+  toInstant,
+  toInstantOrNull,
+  type Attempt,
+  type TestWindow,
+} from '@hybrid-school/core'
+import { recordAttempts } from '../analytics/record'
+import { fromJson, toJson } from '../db/columns'
+import type { NetworkScope, Scope } from '../db/scope'
+import { ApiError, found } from '../http/apiError'
+import { findItem } from '../items/access'
+import type { ItemRow } from '../items/tables'
+import { assertSeesStudents } from '../roster/visibility'
+import type { AttemptRow } from './tables'
+
+export interface AttemptOnTest {
+  attempt: AttemptRow
+  test: ItemRow
+}
+
+/** Whether an attempt is part of the figures. */
+export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
+  state === 'graded' || state === 'awaitingReview'
+
+/** Answers 403 unless the caller is the student, or staff who may see them. */
+export async function assertSeesWorkOf(scope: Scope, studentId: string) {
+  if (scope.user.role !== 'student') return assertSeesStudents(scope, [studentId])
+  if (studentId !== scope.user.id) throw new ApiError('forbidden', 'This work is not yours.')
+}
+
+export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTest> {
+  const row = await scope.from('attempts').selectAll().where('id', '=', id).executeTakeFirst()
+  const attempt = found(row, 'attempt')
+  await assertSeesWorkOf(scope, attempt.studentId)
+  return { attempt, test: await findItem(scope, attempt.testId) }
+}
+
+/** The attempt as it stands once it counts, marked by the test's present key. */
+export function marked(attempt: AttemptRow, test: ItemRow): AttemptRow {
+  const { scores, totalPercent, state } = markAttempt(
+    fromJson(test.questions),
+    fromJson(attempt.answers),
+    fromJson(attempt.overrides),
+  )
+  return { ...attempt, state, holdReason: null, totalPercent, scores: toJson(scores) }
+}
+
+/** The attempt as it stands while it waits for a teacher: without marks, outside all figures. */
+export const held = (attempt: AttemptRow, holdReason: AttemptRow['holdReason']): AttemptRow => ({
+  ...attempt,
+  state: 'submitted',
+  holdReason,
+  totalPercent: null,
+  scores: toJson({}),
+})
+
+/** Writes the columns that differ, and tells whether any did. */
+export async function writeChanges(scope: NetworkScope, before: AttemptRow, after: AttemptRow) {
+  const changes = Object.entries(after).filter(
+    ([column, value]) => value !== before[column as keyof AttemptRow],
+  )
+  if (changes.length === 0) return false
+  await scope
+    .update('attempts')
+    .set(Object.fromEntries(changes))
+    .where('id', '=', before.id)
+    .execute()
+  return true
+}
+
+/** Stores a new or changed attempt, and keeps the analytics in step with it. */
+export async function storeAttempt(
+  scope: NetworkScope,
+  test: ItemRow,
+  before: AttemptRow | undefined,
+  after: AttemptRow,
+): Promise<AttemptOnTest> {
+  if (!before) await scope.insert('attempts', after).execute()
+  const changed = !before || (await writeChanges(scope, before, after))
+  const inFigures = counts(after) || (before && counts(before))
+  if (changed && inFigures) await recordAttempts(scope, test, [after])
+  return { attempt: after, test }
+}
+
+type Summarised = Omit<
+  AttemptRow,
+  | 'scores'
+  | 'overrides'
+  | 'answers'
+  | 'answersAtDeadline'
+  | 'otherAnswers'
+  | 'deviceId'
+  | 'networkId'
+>
+
+/** The fields of an attempt that need neither its answers nor its test's questions. */
+export function summarise(attempt: Summarised, test: TestWindow & { title: string }) {
+  const { id, testId, studentId, state, holdReason, totalPercent, startedAt } = attempt
+  return {
+    id,
+    testId,
+    testTitle: test.title,
+    studentId,
+    state,
+    holdReason,
+    totalPercent,
+    startedAt: toInstant(startedAt),
+    deadlineAt: toInstantOrNull(
+      state === 'inProgress' ? attemptDeadline(test, startedAt) : attempt.deadlineAt,
+    ),
+    finishedAt: toInstantOrNull(attempt.finishedAt),
+    submittedAt: toInstantOrNull(attempt.submittedAt),
+    syncedLate: attempt.syncedLate === 1,
+  }
+}
+
+export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
+  const questions = fromJson(test.questions)
+  const scores = new Map(Object.entries(fromJson(attempt.scores)))
+  return {
+    ...summarise(attempt, test),
+    answers: fromJson(attempt.answers),
+    scorePerQuestion: questions.map(({ id }) => scores.get(id) ?? null),
+    pointsPerQuestion: questions.map(({ points }) => points),
+  }
+}

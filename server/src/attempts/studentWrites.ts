@@ -1,0 +1,158 @@
+import {
+  attemptDeadline,
+  GRACE_MS,
+  judgeArrival,
+  mergeAnswers,
+  sameAnswers,
+  toEpochOrNull,
+  type Answer,
+  type Arrival,
+  type AttemptStart,
+  type Submission,
+} from '@hybrid-school/core'
+import { fromJson, toFlag } from '../db/columns'
+import type { Scope } from '../db/scope'
+import { ApiError } from '../http/apiError'
+import { findItem } from '../items/access'
+import { findReceipt, recordReceipt } from '../items/receipts'
+import type { ItemRow } from '../items/tables'
+import { admitAttempt, clamp, type Beginning } from './admission'
+import { checkAnswers } from './checkAnswers'
+import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
+import { asOf, isUnfinished } from './provisional'
+import { held, loadAttempt, marked, storeAttempt, type AttemptOnTest } from './store'
+import type { AttemptRow } from './tables'
+
+// A student's writes, the same whether they come alone or from a device's queue. Each runs inside
+// a write, and throws any refusal before it changes a row, so that a batch can go on after it.
+
+/** A route names an attempt by its id; a queue, which may never have learnt that, by its test. */
+export type Target = { id: string } | { testId: string; deviceId: string }
+
+export interface Outcome extends AttemptOnTest {
+  /** Returned, not thrown, because the answers that came with it are kept. */
+  refusal?: ApiError
+}
+
+interface Opened extends AttemptOnTest {
+  stored: AttemptRow | undefined
+}
+
+const deviceOf = (target: Target) => ('deviceId' in target ? target.deviceId : null)
+
+async function open(scope: Scope, target: { id: string } | { testId: string }, how: Beginning) {
+  if ('id' in target) {
+    const { attempt, test } = await loadAttempt(scope, target.id)
+    return { test, stored: attempt, attempt: asOf(scope.now(), attempt, test) }
+  }
+  const test = await findItem(scope, target.testId, 'test')
+  const stored = await scope
+    .from('attempts')
+    .selectAll()
+    .where('studentId', '=', scope.user.id)
+    .where('testId', '=', test.id)
+    .executeTakeFirst()
+  const attempt = stored ? asOf(scope.now(), stored, test) : await admitAttempt(scope, test, how)
+  return { test, stored, attempt }
+}
+
+async function store(scope: Scope, { test, stored }: Opened, attempt: AttemptRow) {
+  if (!stored) await recordReceipt(scope, test.id)
+  return storeAttempt(scope, test, stored, attempt)
+}
+
+function keeping(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
+  const from = { source: 'secondDevice', deviceId: deviceOf(target) } as const
+  return keepOtherAnswers(attempt, { ...from, receivedAt: scope.now(), answers })
+}
+
+const alreadySubmitted = () =>
+  new ApiError('already_submitted', 'This test has already been submitted.')
+
+const adding = (attempt: AttemptRow, answers: Answer[]) =>
+  withAnswers(attempt, mergeAnswers(fromJson(attempt.answers), answers))
+
+/** Gives the student's one attempt, starting it if there is none. */
+export async function startAttempt(scope: Scope, { testId, id, startedAt }: AttemptStart) {
+  const earlier = startedAt ? { startedAt: Date.parse(startedAt) } : undefined
+  const opened = await open(scope, { testId }, { id, earlier })
+  return store(scope, opened, opened.attempt)
+}
+
+export async function saveAnswers(
+  scope: Scope,
+  target: Target,
+  { answers, startedAt }: Pick<Submission, 'answers' | 'startedAt'>,
+): Promise<Outcome> {
+  const opened = await open(scope, target, { earlier: { startedAt: toEpochOrNull(startedAt) } })
+  const { attempt, test } = opened
+  checkAnswers(fromJson(test.questions), answers)
+  if (!isUnfinished(attempt)) {
+    // A queue that lost its reply sends its drafts again, and they are no second device's.
+    const replayed = attempt.deviceId !== null && attempt.deviceId === deviceOf(target)
+    const kept = replayed ? attempt : keeping(scope, attempt, target, answers)
+    const outcome = await store(scope, opened, kept)
+    // If a teacher ruled on a provisional attempt, the student's own submission is still welcome.
+    return attempt.finishedAt === null ? outcome : { ...outcome, refusal: alreadySubmitted() }
+  }
+  const saved = adding(attempt, answers)
+  const addsLateWork =
+    attempt.state === 'submitted' &&
+    !sameAnswers(fromJson(attempt.answers), fromJson(saved.answers))
+  return store(scope, opened, addsLateWork ? { ...saved, syncedLate: 1 } : saved)
+}
+
+/** A claimed finish cannot be in the future, nor before the questions reached the student. */
+async function believableFinish(scope: Scope, { attempt, test }: AttemptOnTest, claimed: number) {
+  const mayBeEarlier = claimed < attempt.startedAt && !test.timeLimitMin
+  const receipt = mayBeEarlier ? await findReceipt(scope, test.id) : undefined
+  const earliest = receipt?.firstFetchedAt ?? attempt.startedAt
+  return {
+    finishedAt: clamp(claimed, earliest, scope.now()),
+    impossible: claimed < earliest - GRACE_MS,
+  }
+}
+
+type Times = Pick<Arrival, 'finishedAt' | 'receivedAt' | 'timeUnverified'>
+
+function judge(test: ItemRow, attempt: AttemptRow, times: Times): AttemptRow {
+  const deadlineAt = attemptDeadline(test, attempt.startedAt)
+  const { syncedLate, holdReason } = judgeArrival({
+    ...times,
+    deadline: deadlineAt,
+    timed: test.timeLimitMin !== null,
+    answersReleased: test.answersReleasedAt !== null,
+  })
+  const judged = {
+    ...attempt,
+    startedAt: Math.min(attempt.startedAt, times.finishedAt),
+    deadlineAt,
+    finishedAt: times.finishedAt,
+    submittedAt: times.receivedAt,
+    syncedLate: toFlag(syncedLate),
+  }
+  return holdReason ? held(judged, holdReason) : marked(judged, test)
+}
+
+/** The student's own submission. It replaces a provisional one, even if the teacher accepted that. */
+export async function submitAttempt(
+  scope: Scope,
+  target: Target,
+  submission: Submission,
+): Promise<Outcome> {
+  const startedAt = toEpochOrNull(submission.startedAt ?? submission.finishedAt)
+  const opened = await open(scope, target, { earlier: { startedAt } })
+  const { attempt, test } = opened
+  checkAnswers(fromJson(test.questions), submission.answers)
+  if (attempt.finishedAt !== null) {
+    const kept = keeping(scope, attempt, target, submission.answers)
+    return { ...(await store(scope, opened, kept)), refusal: alreadySubmitted() }
+  }
+
+  const receivedAt = scope.now()
+  const claimed = toEpochOrNull(submission.finishedAt) ?? receivedAt
+  const { finishedAt, impossible } = await believableFinish(scope, opened, claimed)
+  const timeUnverified = impossible || submission.timeUnverified === true
+  const handedIn = handedInBy(deviceOf(target), adding(attempt, submission.answers))
+  return store(scope, opened, judge(test, handedIn, { finishedAt, receivedAt, timeUnverified }))
+}

@@ -1,0 +1,27 @@
+import { assertAssigned } from '../attempts/admission'
+import type { Scope } from '../db/scope'
+import { findReceipt, recordReceipt } from '../items/receipts'
+import type { ItemRow } from '../items/tables'
+
+/**
+ * Lets a student report on an item that is theirs, or that reached them while it was, since the
+ * report may have waited in a queue. Tells whether they hold a download of it.
+ */
+export async function admitReport(scope: Scope, item: ItemRow) {
+  const receipt = await findReceipt(scope, item.id)
+  if (receipt) return { downloaded: receipt.downloadedAt !== null }
+  await assertAssigned(scope, item)
+  await recordReceipt(scope, item.id)
+  return { downloaded: false }
+}
+
+/** Records that the student has finished or removed a download. A repeat keeps the first time. */
+export async function recordDownload(scope: Scope, itemId: string, downloaded: boolean) {
+  await scope
+    .update('receipts')
+    .set({ downloadedAt: downloaded ? scope.now() : null })
+    .where('studentId', '=', scope.user.id)
+    .where('itemId', '=', itemId)
+    .where('downloadedAt', downloaded ? 'is' : 'is not', null)
+    .execute()
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto'
+import {
+  mergeProgress,
+  type Progress,
+  type ProgressWrite,
+  type Question,
+} from '@hybrid-school/core'
+import { checkAnswers } from '../attempts/checkAnswers'
+import { fromJson, toJson } from '../db/columns'
+import type { Scope } from '../db/scope'
+import { findItem } from '../items/access'
+import { admitReport, recordDownload } from './downloads'
+import { overBlocks } from './read'
+
+interface OpenClass {
+  blockIds: string[]
+  questions: Question[]
+  progress: Omit<Progress, 'percent'>
+  changed: boolean
+}
+
+/**
+ * Applies a student's progress writes, one or hundreds, reading and storing each class once.
+ * Use it inside a write, and end with `flush`.
+ */
+export class ProgressWriter {
+  private readonly classes = new Map<string, OpenClass>()
+
+  constructor(private readonly scope: Scope) {}
+
+  async add(write: ProgressWrite): Promise<Progress> {
+    const open = this.classes.get(write.classId) ?? (await this.open(write.classId))
+    const { blockIds, questions } = open
+    // The class may have been edited while the write waited. What has gone from it is passed over.
+    const completedBlockIds = write.completedBlockIds.filter((id) => blockIds.includes(id))
+    const answers = (write.answers ?? []).filter(({ questionId }) =>
+      questions.some(({ id }) => id === questionId),
+    )
+    // So may a question's options, so only an essay's length is held against the write.
+    checkAnswers(
+      questions,
+      answers.map(({ questionId, text }) => ({ questionId, text })),
+    )
+    Object.assign(open.progress, mergeProgress(open.progress, { completedBlockIds, answers }))
+    open.changed = true
+    if (write.downloaded !== undefined) await this.setDownloaded(write.classId, write.downloaded)
+    return overBlocks(blockIds, open.progress)
+  }
+
+  /** For a class or a test. */
+  async addDownload(itemId: string, downloaded: boolean) {
+    await admitReport(this.scope, await findItem(this.scope, itemId))
+    await this.setDownloaded(itemId, downloaded)
+  }
+
+  async flush() {
+    const rows = [...this.classes.values()]
+      .filter(({ changed }) => changed)
+      .map(({ progress: { id, classId, studentId, completedBlockIds, answers } }) => ({
+        id,
+        classId,
+        studentId,
+        updatedAt: this.scope.now(),
+        completedBlockIds: toJson(completedBlockIds),
+        answers: toJson(answers),
+      }))
+    if (rows.length === 0) return
+    await this.scope
+      .insert('progress', ...rows)
+      .onConflict((conflict) =>
+        conflict.columns(['studentId', 'classId']).doUpdateSet(({ ref }) => ({
+          updatedAt: ref('excluded.updatedAt'),
+          completedBlockIds: ref('excluded.completedBlockIds'),
+          answers: ref('excluded.answers'),
+        })),
+      )
+      .execute()
+  }
+
+  private async setDownloaded(itemId: string, downloaded: boolean) {
+    await recordDownload(this.scope, itemId, downloaded)
+    const open = this.classes.get(itemId)
+    if (open) open.progress.downloaded = downloaded
+  }
+
+  private async open(classId: string) {
+    const { scope } = this
+    const item = await findItem(scope, classId, 'class')
+    const { downloaded } = await admitReport(scope, item)
+    const row = await scope
+      .from('progress')
+      .select(['id', 'completedBlockIds', 'answers'])
+      .where('studentId', '=', scope.user.id)
+      .where('classId', '=', classId)
+      .executeTakeFirst()
+    const open: OpenClass = {
+      blockIds: fromJson(item.partIds),
+      questions: fromJson(item.questions),
+      changed: false,
+      progress: {
+        id: row?.id ?? randomUUID(),
+        classId,
+        studentId: scope.user.id,
+        completedBlockIds: row ? fromJson(row.completedBlockIds) : [],
+        answers: row ? fromJson(row.answers) : [],
+        downloaded,
+      },
+    }
+    this.classes.set(classId, open)
+    return open
+  }
+}
