@@ -1,1 +1,4 @@
-export {}
+export * from './contentTypes'
+export * from './limits'
+export * from './schemas'
+export * from './urls'

@@ -1,6 +1,49 @@
-import type { ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
+import { AppState } from 'react-native'
+import { useMobileData, useOnline } from '../../api/connectivity'
+import { createDownloadServer } from '../../api/media'
+import { sha256 } from '../../platform/sha256'
+import { useAccount, useApi } from '../../stores/session'
+import { useStudentWork } from '../StudentWorkProvider'
+import { deviceStorage } from './device'
+import { Downloader } from './downloader'
+import { DownloaderContext } from './hooks'
 
 /** Mounted once for the student whose account is open. */
 export function DownloadsProvider({ children }: { children: ReactNode }) {
-  return children
+  const { key, needsSignIn } = useAccount()
+  const api = useApi()
+  const work = useStudentWork()
+  const [downloader] = useState(
+    () =>
+      new Downloader({
+        storage: deviceStorage(key),
+        server: createDownloadServer(api),
+        sha256,
+        now: () => performance.now(),
+        schedule(task, delayMs) {
+          const timer = setTimeout(() => void task(), delayMs)
+          return () => clearTimeout(timer)
+        },
+        onHeld: (target, held) => work.recordDownload(target, held),
+      }),
+  )
+
+  const online = useOnline() && !needsSignIn
+  const onMobileData = useMobileData()
+  useEffect(() => {
+    downloader.setConnection(!online ? 'offline' : onMobileData ? 'mobileData' : 'wifi')
+  }, [downloader, online, onMobileData])
+
+  useEffect(() => {
+    const start = () => void downloader.start().catch(console.warn)
+    start()
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && start())
+    return () => {
+      appState.remove()
+      downloader.stop()
+    }
+  }, [downloader])
+
+  return <DownloaderContext value={downloader}>{children}</DownloaderContext>
 }

@@ -1,0 +1,35 @@
+import type { MediaKind } from '@hybrid-school/core'
+import { failureMessage, isOffline, OFFLINE_MESSAGE } from '../../api/failure'
+import { EmptyNote } from '../ui'
+
+interface MediaUnavailableProps {
+  kind: MediaKind
+  error: unknown
+  onRetry(): void
+}
+
+/** Stands in for a video or file that is neither on the device nor to be had from the server. */
+export function MediaUnavailable({ kind, error, onRetry }: MediaUnavailableProps) {
+  const action = { label: 'Retry', variant: 'secondary', onPress: onRetry } as const
+  return isOffline(error) ? (
+    <EmptyNote
+      icon="cloud-offline-outline"
+      tone="waiting"
+      title={OFFLINE_MESSAGE}
+      detail={`This ${kind} is not on this device. Download the class when you have a connection.`}
+      action={action}
+    />
+  ) : (
+    <EmptyNote
+      icon="alert-circle-outline"
+      tone="bad"
+      title={`This ${kind} could not be opened`}
+      detail={error ? failureMessage(error) : 'This device may not support its format.'}
+      action={action}
+    />
+  )
+}
+
+export const NoMediaYet = ({ kind }: { kind: MediaKind }) => (
+  <EmptyNote icon="cloud-upload-outline" tone="neutral" title={`No ${kind} has been added yet`} />
+)

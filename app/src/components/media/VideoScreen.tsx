@@ -1,0 +1,140 @@
+import { useVideoPlayer, VideoView } from 'expo-video'
+import { useEffectEvent, useLayoutEffect, useState, type ReactNode, type RefObject } from 'react'
+import { Image, StyleSheet, View } from 'react-native'
+import { colors, radius } from '../../theme'
+import { Icon, Tappable } from '../ui'
+import { PlaybackMeter, type Playback } from './playbackMeter'
+
+const READING_EVERY_SECONDS = 0.5
+const FULLSCREEN = { enable: true }
+
+/** Where the viewer is. It outlives a player, whose source may have to be replaced. */
+export interface Place {
+  position: number
+  playing: boolean
+}
+
+interface VideoScreenProps {
+  uri: string
+  posterUri: string | null
+  place: RefObject<Place>
+  onPlayback(playback: Playback): void
+  onError(): void
+}
+
+export const VideoFrame = ({ children }: { children?: ReactNode }) => (
+  <View style={styles.frame}>{children}</View>
+)
+
+/** Plays one source. Give it the source as its key. */
+export function VideoScreen({ uri, posterUri, place, onPlayback, onError }: VideoScreenProps) {
+  const player = useVideoPlayer(uri)
+  const [started, setStarted] = useState(false)
+  const report = useEffectEvent(onPlayback)
+  const fail = useEffectEvent(onError)
+
+  // A layout effect ends before the player is released, after which it throws when touched.
+  useLayoutEffect(() => {
+    const meter = new PlaybackMeter((playback) => report(playback))
+    let placed = false
+    let failed = false
+    let playing = false
+
+    function read(position = player.currentTime) {
+      if (!placed || failed) return
+      place.current = { position, playing }
+      const { duration, playbackRate: rate } = player
+      meter.note({ at: performance.now(), position, duration, rate, playing })
+    }
+
+    function takePlace() {
+      if (placed) return
+      placed = true
+      const { position, playing: wasPlaying } = place.current
+      // A video that was watched to its end starts again.
+      const start = position < player.duration - 1 ? position : 0
+      if (start > 0) player.currentTime = start
+      if (wasPlaying && start === position) player.play()
+      read(start)
+    }
+
+    const listeners = [
+      player.addListener('statusChange', ({ status }) => {
+        if (status === 'readyToPlay') takePlace()
+        if (status !== 'error') return
+        failed = true
+        meter.flush()
+        fail()
+      }),
+      player.addListener('playingChange', ({ isPlaying }) => {
+        playing = isPlaying
+        if (isPlaying) setStarted(true)
+        read()
+      }),
+      player.addListener('timeUpdate', () => read()),
+      player.addListener('playToEnd', () => {
+        read(player.duration)
+        meter.flush()
+      }),
+    ]
+    if (player.status === 'readyToPlay') takePlace()
+    player.timeUpdateEventInterval = READING_EVERY_SECONDS
+    return () => {
+      for (const listener of listeners) listener.remove()
+      player.timeUpdateEventInterval = 0
+      meter.flush()
+    }
+  }, [player, place])
+
+  return (
+    <VideoFrame>
+      <VideoView
+        player={player}
+        style={styles.fill}
+        contentFit="contain"
+        nativeControls={started}
+        fullscreenOptions={FULLSCREEN}
+        playsInline
+      />
+      {!started && (
+        <Tappable aria-label="Play video" onPress={() => player.play()} style={styles.cover}>
+          {!!posterUri && (
+            <Image
+              aria-hidden
+              source={{ uri: posterUri }}
+              resizeMode="contain"
+              style={styles.poster}
+            />
+          )}
+          <View style={styles.play}>
+            <Icon name="play" size={28} color={colors.navy} />
+          </View>
+        </Tappable>
+      )}
+    </VideoFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.navy,
+    overflow: 'hidden',
+  },
+  fill: { position: 'absolute', width: '100%', height: '100%' },
+  cover: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  poster: { ...StyleSheet.absoluteFill, backgroundColor: colors.navy },
+  play: {
+    width: 64,
+    height: 64,
+    paddingLeft: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+})

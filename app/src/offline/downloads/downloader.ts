@@ -1,0 +1,272 @@
+import type { DownloadManifest } from '@hybrid-school/core'
+import { createStore } from 'zustand/vanilla'
+import { ApiFailure, isRefusal } from '../../api/failure'
+import {
+  DownloadProblem,
+  failedToWrite,
+  FileFetcher,
+  FileMismatch,
+  WriteFailed,
+} from './fileFetcher'
+import type { DownloadPorts } from './ports'
+import { DownloadTarget, filesOf, HeldMedia, storedBytes, totalBytes } from './records'
+import type { Download } from './records'
+import { Shelf } from './shelf'
+import { mustWaitForWifi, type Conditions, type Connection } from './status'
+
+const FIRST_RETRY_MS = 2_000
+const LAST_RETRY_MS = 60_000
+const MAX_MISMATCHES = 3
+
+const PROBLEMS = {
+  write: 'This device is full. Free some space and try again.',
+  mismatch: 'A file did not arrive as it was sent. Try again, or on another Wi-Fi.',
+  timed: 'A timed test needs a connection to start, so it cannot be downloaded.',
+  unknown: 'This could not be downloaded. Try again.',
+}
+
+type Activity = Pick<Conditions, 'connection' | 'activeId' | 'retrying'>
+
+const dueTime = ({ target }: Download) =>
+  target.dueAt ? Date.parse(target.dueAt) : Number.MAX_SAFE_INTEGER
+
+/** No verdict on the item: the network, the server or the sign-in is at fault, and may recover. */
+const mayPass = (error: unknown) =>
+  error instanceof ApiFailure &&
+  (!isRefusal(error) || isRefusal(error, 'unauthenticated', 'no_membership', 'rate_limited'))
+
+/** Fetches one account's downloads, one at a time and earliest due first. */
+export class Downloader {
+  readonly shelf: Shelf
+  readonly activity = createStore<Activity>(() => ({
+    connection: 'offline',
+    activeId: null,
+    retrying: false,
+  }))
+  private readonly fetcher: FileFetcher
+  /** How much of each file has been checked since the app started. */
+  private readonly verified = new Map<string, number>()
+  /** Items that failed in this round. They wait for the next, so that none holds up the rest. */
+  private readonly deferred = new Set<string>()
+  private running = false
+  private failedRounds = 0
+  private active?: { stop: AbortController; done: Promise<void> }
+  private cancelRetry?: () => void
+
+  constructor(readonly ports: DownloadPorts) {
+    this.shelf = new Shelf(ports.storage)
+    this.fetcher = new FileFetcher(ports, (name, bytes) => {
+      this.failedRounds = 0
+      this.verified.set(name, bytes)
+      this.shelf.noteSize(name, bytes)
+    })
+  }
+
+  /** Checks the stored files and goes on with what is queued. Call it on each return to the app. */
+  async start() {
+    this.running = true
+    for (const { target } of await this.shelf.inspect()) {
+      this.verified.clear()
+      await this.ports.onHeld(target, false)
+    }
+    this.tryNow()
+  }
+
+  stop() {
+    this.running = false
+    this.cancelRetry?.()
+    this.advance()
+  }
+
+  setConnection(connection: Connection) {
+    this.activity.setState({ connection })
+    this.tryNow()
+  }
+
+  async setWifiOnly(wifiOnly: boolean) {
+    await this.shelf.change((index) => void (index.wifiOnly = wifiOnly))
+    this.advance()
+  }
+
+  /** Starts, resumes, retries or updates each of these. */
+  async download(targets: DownloadTarget[]) {
+    await this.shelf.change(({ downloads }) => {
+      for (const target of targets) {
+        const { copy, transfer } = downloads[target.itemId] ?? {}
+        downloads[target.itemId] = {
+          target: DownloadTarget.parse(target),
+          copy,
+          transfer: { state: 'queued', media: transfer?.media },
+        }
+      }
+    })
+    this.tryNow()
+  }
+
+  async pause(itemId: string) {
+    await this.editTransfer(itemId, { state: 'paused' })
+    this.advance()
+  }
+
+  /** Drops what has been fetched so far. A copy that was being updated stays. */
+  async cancel(itemId: string) {
+    await this.shelf.change(({ downloads }) => {
+      if (downloads[itemId]?.copy) delete downloads[itemId].transfer
+      else delete downloads[itemId]
+    })
+    this.advance()
+  }
+
+  async remove(itemId: string) {
+    let removed: Download | undefined
+    await this.shelf.change(({ downloads }) => {
+      removed = downloads[itemId]
+      delete downloads[itemId]
+    })
+    this.advance()
+    if (removed?.copy && !removed.copy.damaged) await this.ports.onHeld(removed.target, false)
+  }
+
+  /** Resolves when nothing is being fetched. */
+  async idle() {
+    while (this.active) await this.active.done
+  }
+
+  conditions(): Conditions {
+    return { ...this.shelf.state.getState(), ...this.activity.getState() }
+  }
+
+  private tryNow() {
+    this.cancelRetry?.()
+    this.cancelRetry = undefined
+    this.deferred.clear()
+    this.activity.setState({ retrying: false })
+    this.advance()
+  }
+
+  private allowed() {
+    const conditions = this.conditions()
+    if (!this.running || conditions.connection === 'offline') return []
+    return Object.values(this.shelf.state.getState().downloads).filter(
+      (download) => download.transfer?.state === 'queued' && !mustWaitForWifi(download, conditions),
+    )
+  }
+
+  /** Brings what is running into line with what should be. */
+  private advance() {
+    const allowed = this.allowed()
+    if (this.active) {
+      const { activeId } = this.activity.getState()
+      if (!allowed.some(({ target }) => target.itemId === activeId)) this.active.stop.abort()
+      return
+    }
+    const [next] = allowed
+      .filter(({ target }) => !this.deferred.has(target.itemId))
+      .sort((a, b) => dueTime(a) - dueTime(b))
+    if (next) this.begin(next.target)
+    else if (allowed.length > 0 && !this.cancelRetry) this.retryLater()
+  }
+
+  private retryLater() {
+    const delayMs = Math.min(FIRST_RETRY_MS * 2 ** this.failedRounds++, LAST_RETRY_MS)
+    this.cancelRetry = this.ports.schedule(async () => this.tryNow(), delayMs)
+    this.activity.setState({ retrying: true })
+  }
+
+  private begin(target: DownloadTarget) {
+    const stop = new AbortController()
+    this.activity.setState({ activeId: target.itemId })
+    const done = this.fetchLatest(target, stop.signal)
+      .catch((error) => (stop.signal.aborted ? undefined : this.fail(target.itemId, error)))
+      .catch(() => void this.deferred.add(target.itemId))
+      .then(() => {
+        this.active = undefined
+        this.activity.setState({ activeId: null })
+        this.advance()
+      })
+    this.active = { stop, done }
+  }
+
+  /** A class that changes in mid-download is planned afresh, keeping the files that it still has. */
+  private async fetchLatest(target: DownloadTarget, signal: AbortSignal) {
+    for (let tries = 1; ; tries++) {
+      try {
+        return await this.fetchItem(target, signal)
+      } catch (error) {
+        if (!(error instanceof FileMismatch)) throw error
+        if (tries === MAX_MISMATCHES) throw new DownloadProblem(PROBLEMS.mismatch)
+      }
+    }
+  }
+
+  private async fetchItem({ itemType, itemId }: DownloadTarget, signal: AbortSignal) {
+    const { server } = this.ports
+    const [item, manifest] = await Promise.all([
+      server.fetchItem(itemType, itemId, signal),
+      itemType === 'class' ? server.fetchManifest(itemId, signal) : undefined,
+    ])
+    if ('timeLimitMin' in item && item.timeLimitMin) throw new DownloadProblem(PROBLEMS.timed)
+    if (manifest && manifest.revision !== item.revision) throw new FileMismatch()
+
+    const media = HeldMedia.array().parse(manifest?.media ?? [])
+    await this.editTransfer(itemId, { media }).catch(failedToWrite)
+    this.advance()
+    if (manifest) await this.fetchFiles(manifest, signal)
+
+    let held: DownloadTarget | undefined
+    await this.shelf
+      .change(async ({ downloads }) => {
+        const download = downloads[itemId]
+        if (signal.aborted || !download?.transfer) return
+        const files = filesOf(media)
+        const sizes = await this.ports.storage.files.sizes()
+        if (storedBytes(files, sizes) < totalBytes(files)) throw new FileMismatch()
+        await this.shelf.writeContent(item)
+        held = { ...download.target, title: item.title }
+        const copy = { revision: item.revision, media, damaged: false }
+        downloads[itemId] = { target: held, copy }
+      })
+      .catch((error) =>
+        error instanceof FileMismatch ? Promise.reject(error) : failedToWrite(error),
+      )
+    if (held) await this.ports.onHeld(held, true)
+  }
+
+  private async fetchFiles({ media }: DownloadManifest, signal: AbortSignal) {
+    const { sizes, downloads } = this.shelf.state.getState()
+    const files = filesOf(media)
+    await this.fetcher.requireSpace(totalBytes(files) - storedBytes(files, sizes))
+    const inWholeCopies = Object.values(downloads).flatMap(({ copy }) =>
+      copy?.damaged === false ? filesOf(copy.media).map(({ name }) => name) : [],
+    )
+    for (const file of files) {
+      const stored = sizes[file.name] ?? 0
+      const isChecked = inWholeCopies.includes(file.name) || this.verified.get(file.name) === stored
+      const start = isChecked ? stored : await this.fetcher.verifiedBytes(file, stored, signal)
+      await this.fetcher.fetchFrom(file, start, signal)
+    }
+  }
+
+  private async fail(itemId: string, error: unknown) {
+    if (isRefusal(error, 'forbidden')) return this.remove(itemId)
+    if (mayPass(error)) return void this.deferred.add(itemId)
+    // Giving up the unfinished files leaves room for the student's answers.
+    if (error instanceof WriteFailed) {
+      return this.editTransfer(itemId, {
+        state: 'failed',
+        problem: PROBLEMS.write,
+        media: undefined,
+      })
+    }
+    const explained = error instanceof DownloadProblem || error instanceof ApiFailure
+    const problem = explained ? error.message : PROBLEMS.unknown
+    return this.editTransfer(itemId, { state: 'failed', problem })
+  }
+
+  private editTransfer(itemId: string, changes: Partial<Download['transfer']>) {
+    return this.shelf.change(({ downloads }) => {
+      const transfer = downloads[itemId]?.transfer
+      if (transfer) Object.assign(transfer, changes)
+    })
+  }
+}

@@ -1,0 +1,37 @@
+import type { Class, DownloadManifest, ItemType, Test } from '@hybrid-school/core'
+import type { MediaStore } from '../../platform/mediaStore.types'
+import type { Sha256 } from '../../platform/sha256.types'
+import type { Exclusive, Schedule } from '../ports'
+import type { DownloadTarget } from './records'
+
+/** A call rejects with an `ApiFailure` unless our own server answered it. */
+export interface DownloadServer {
+  fetchItem(itemType: ItemType, itemId: string, signal: AbortSignal): Promise<Class | Test>
+  fetchManifest(classId: string, signal: AbortSignal): Promise<DownloadManifest>
+  fetchBytes(
+    url: string,
+    offset: number,
+    length: number,
+    signal: AbortSignal,
+  ): Promise<Uint8Array<ArrayBuffer>>
+}
+
+/** Where one account keeps its downloads. */
+export interface DownloadStorage {
+  files: MediaStore
+  readText(name: string): Promise<string | null>
+  writeText(name: string, text: string): Promise<void>
+  removeText(name: string): Promise<void>
+  exclusive: Exclusive
+}
+
+export interface DownloadPorts {
+  storage: DownloadStorage
+  server: DownloadServer
+  sha256: Sha256
+  /** Milliseconds, from any start. */
+  now(): number
+  schedule: Schedule
+  /** Told when the device gains or loses a whole copy of an item. */
+  onHeld(target: DownloadTarget, held: boolean): Promise<void>
+}

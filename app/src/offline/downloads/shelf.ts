@@ -1,0 +1,111 @@
+import { Class, Test } from '@hybrid-school/core'
+import * as z from 'zod'
+import { createStore } from 'zustand/vanilla'
+import { readStored, toStored } from '../storedFormat'
+import type { DownloadStorage } from './ports'
+import { DownloadIndex, filesOf, isWhole, type Download, type FileSizes } from './records'
+
+const INDEX = 'downloads'
+const Content = z.union([Class, Test])
+
+export interface ShelfState extends DownloadIndex {
+  loaded: boolean
+  sizes: FileSizes
+  freeBytes: number | null
+}
+
+const contentName = (itemId: string, revision: number) => `download-${itemId}-${revision}`
+
+const contentNames = ({ downloads }: DownloadIndex) =>
+  Object.values(downloads).flatMap(({ target, copy }) =>
+    copy ? [contentName(target.itemId, copy.revision)] : [],
+  )
+
+const emptyIndex = (): DownloadIndex => ({ wifiOnly: true, downloads: {} })
+
+export const emptyShelf = (): ShelfState => ({
+  ...emptyIndex(),
+  loaded: false,
+  sizes: {},
+  freeBytes: null,
+})
+
+/** What one account holds on the device: an index, each item's content, and the files they name. */
+export class Shelf {
+  readonly state = createStore(emptyShelf)
+  private lastChange: Promise<unknown> = Promise.resolve()
+
+  constructor(private readonly storage: DownloadStorage) {}
+
+  /** Marks the copies that have lost a file, as when a browser evicts one, and returns them. */
+  async inspect(): Promise<Download[]> {
+    const damaged: Download[] = []
+    await this.change(async ({ downloads }) => {
+      const sizes = await this.storage.files.sizes()
+      for (const download of Object.values(downloads)) {
+        const { target, copy } = download
+        if (!copy || copy.damaged) continue
+        const content = await this.storage.readText(contentName(target.itemId, copy.revision))
+        copy.damaged = !content || !filesOf(copy.media).every((file) => isWhole(file, sizes))
+        if (copy.damaged) damaged.push(download)
+      }
+    })
+    return damaged
+  }
+
+  /** Edits the index as it is stored, since another tab may have changed it, one edit at a time. */
+  change(edit: (index: DownloadIndex) => void | Promise<void>): Promise<void> {
+    const changed = this.lastChange
+      .then(() => this.storage.exclusive(INDEX, () => this.applyChange(edit)))
+      // Storage that cannot even be read must not keep a class from opening online.
+      .finally(() => this.state.setState({ loaded: true }))
+    this.lastChange = changed.catch(() => undefined)
+    return changed
+  }
+
+  noteSize(name: string, bytes: number) {
+    this.state.setState(({ sizes }) => ({ sizes: { ...sizes, [name]: bytes } }))
+  }
+
+  async readContent(itemId: string, revision: number) {
+    return readStored(Content, await this.storage.readText(contentName(itemId, revision)))
+  }
+
+  writeContent(item: Class | Test) {
+    return this.storage.writeText(contentName(item.id, item.revision), toStored(item))
+  }
+
+  private async applyChange(edit: (index: DownloadIndex) => void | Promise<void>) {
+    const { files, readText, writeText, removeText } = this.storage
+    const index = readStored(DownloadIndex, await readText(INDEX)) ?? emptyIndex()
+    const before = { text: toStored(index), contents: contentNames(index) }
+    await edit(index)
+
+    // Deleting comes first, so that a download can be removed from a disk too full to write to.
+    const sizes = await this.removeUnusedFiles(index)
+    const text = toStored(index)
+    try {
+      if (text !== before.text) await writeText(INDEX, text)
+    } finally {
+      const freeBytes = await files.freeBytes()
+      this.state.setState({ ...index, sizes, freeBytes })
+    }
+    const kept = new Set(contentNames(index))
+    for (const name of before.contents) if (!kept.has(name)) await removeText(name)
+  }
+
+  private async removeUnusedFiles({ downloads }: DownloadIndex) {
+    const media = Object.values(downloads).flatMap(({ copy, transfer }) => [
+      ...(copy?.media ?? []),
+      ...(transfer?.media ?? []),
+    ])
+    const used = new Set(filesOf(media).map(({ name }) => name))
+    const sizes = await this.storage.files.sizes()
+    for (const name of Object.keys(sizes)) {
+      if (used.has(name)) continue
+      await this.storage.files.remove(name)
+      delete sizes[name]
+    }
+    return sizes
+  }
+}

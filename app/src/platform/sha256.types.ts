@@ -1,0 +1,1 @@
+export type Sha256 = (bytes: Uint8Array<ArrayBuffer>) => Promise<Uint8Array>

@@ -1,0 +1,97 @@
+import { formatBytes } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { homeQuery } from '../../api/home'
+import {
+  CheckRow,
+  EmptyNote,
+  IconButton,
+  Row,
+  RowList,
+  SectionTitle,
+  Skeleton,
+} from '../../components/ui'
+import { useDownloadStatus, useShelf } from '../../offline/downloads/hooks'
+import type { DownloadTarget } from '../../offline/downloads/records'
+import { useApi } from '../../stores/session'
+import { DownloadControl } from './DownloadControl'
+import { describeStatus, isInTransfer } from './downloadWords'
+import { TransferRow } from './TransferRow'
+import { useDownloadActions } from './useDownloadActions'
+
+/** The storage list: all that is on the device or on its way, with sizes and removal. */
+export function DownloadsSection() {
+  const { loaded, downloads, sizes, freeBytes, wifiOnly } = useShelf((shelf) => shelf)
+  const actions = useDownloadActions()
+  const home = useQuery(homeQuery(useApi())).data
+  const listed = home ? [...home.todo, ...home.recommended, ...home.done] : []
+  const items = Object.values(downloads).map(
+    ({ target }) => listed.find(({ itemId }) => itemId === target.itemId) ?? target,
+  )
+  const used = `${formatBytes(Object.values(sizes).reduce((sum, bytes) => sum + bytes, 0))} used`
+
+  return (
+    <>
+      <SectionTitle
+        title="Downloads"
+        note={freeBytes === null ? used : `${used} · ${formatBytes(freeBytes)} free`}
+      />
+      {!loaded && <Skeleton rows={2} />}
+      {loaded && items.length === 0 && (
+        <EmptyNote
+          icon="download-outline"
+          title="Nothing on this device yet"
+          detail="On Wi-Fi, tap “Download all” on Home. Then you can study with no connection."
+        />
+      )}
+      <RowList>
+        {items.map((item) => (
+          <DownloadRow key={item.itemId} item={item} />
+        ))}
+      </RowList>
+      <RowList>
+        <CheckRow
+          label="Download on Wi-Fi only"
+          detail="Videos and files wait for Wi-Fi. Your answers are sent on any connection."
+          checked={wifiOnly}
+          onChange={actions.setWifiOnly}
+        />
+      </RowList>
+    </>
+  )
+}
+
+function DownloadRow({ item }: { item: DownloadTarget }) {
+  const navigation = useNavigation()
+  const status = useDownloadStatus(item)
+  const actions = useDownloadActions()
+  const isClass = item.itemType === 'class'
+  const row = {
+    title: item.title,
+    icon: isClass ? 'play-outline' : 'create-outline',
+    onPress: () =>
+      isClass
+        ? navigation.navigate('ClassPlayer', { classId: item.itemId })
+        : navigation.navigate('TestRunner', { testId: item.itemId }),
+  } as const
+  if (isInTransfer(status)) return <TransferRow {...row} item={item} status={status} />
+  return (
+    <Row
+      {...row}
+      detail={describeStatus(status)}
+      detailColor={status.phase === 'damaged' ? 'bad' : undefined}
+      action={
+        <>
+          {status.phase !== 'downloaded' && <DownloadControl item={item} compact />}
+          <IconButton
+            plain
+            color="muted"
+            icon="trash-outline"
+            label={`Remove ${item.title}`}
+            onPress={() => actions.remove(item)}
+          />
+        </>
+      }
+    />
+  )
+}

@@ -1,0 +1,55 @@
+import { IconButton, Inline, ProgressBar, Row, type RowProps } from '../../components/ui'
+import type { DownloadTarget } from '../../offline/downloads/records'
+import type { DownloadStatus } from '../../offline/downloads/status'
+import { describeStatus, isUnderWay, percentStored } from './downloadWords'
+import { useDownloadActions } from './useDownloadActions'
+
+interface TransferRowProps extends Pick<RowProps, 'title' | 'icon' | 'onPress'> {
+  item: DownloadTarget
+  status: DownloadStatus
+}
+
+/** An unfinished download, with its progress and its buttons. */
+export function TransferRow({ item, status, ...row }: TransferRowProps) {
+  const actions = useDownloadActions()
+  const failed = status.phase === 'failed'
+  const main = isUnderWay(status)
+    ? ({
+        icon: 'pause-circle-outline',
+        label: 'Pause',
+        onPress: () => actions.pause(item),
+      } as const)
+    : ({
+        icon: failed ? 'refresh-outline' : 'play-circle-outline',
+        label: failed ? 'Retry' : 'Resume',
+        onPress: () => actions.download([item]),
+      } as const)
+  return (
+    <Row
+      {...row}
+      detail={describeStatus(status)}
+      detailColor={failed ? 'bad' : undefined}
+      action={
+        <Inline style={{ gap: 0 }}>
+          <IconButton
+            plain
+            color="accentText"
+            {...main}
+            label={`${main.label} downloading ${item.title}`}
+          />
+          <IconButton
+            plain
+            color="muted"
+            icon="close-outline"
+            label={`Cancel downloading ${item.title}`}
+            onPress={() => actions.cancel(item)}
+          />
+        </Inline>
+      }
+    >
+      {!failed && (
+        <ProgressBar percent={percentStored(status)} label={`Download of ${item.title}`} />
+      )}
+    </Row>
+  )
+}

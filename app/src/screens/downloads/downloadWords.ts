@@ -1,0 +1,42 @@
+import { formatBytes } from '@hybrid-school/core'
+import type { DownloadPhase, DownloadStatus } from '../../offline/downloads/status'
+
+const IN_TRANSFER: DownloadPhase[] = [
+  'queued',
+  'waitingForConnection',
+  'waitingForWifi',
+  'fetching',
+  'paused',
+  'failed',
+]
+
+export const isInTransfer = ({ phase }: DownloadStatus) => IN_TRANSFER.includes(phase)
+
+/** In the queue, and will go on without the student. */
+export const isUnderWay = (status: DownloadStatus) =>
+  isInTransfer(status) && status.phase !== 'paused' && status.phase !== 'failed'
+
+export const percentStored = ({ storedBytes, totalBytes }: DownloadStatus) =>
+  totalBytes === 0 ? 0 : Math.floor((storedBytes / totalBytes) * 100)
+
+export const withSize = (label: string, bytes: number) =>
+  bytes > 0 ? `${label} · ${formatBytes(bytes)}` : label
+
+export function describeStatus({ phase, storedBytes, totalBytes, problem }: DownloadStatus) {
+  const sofar = `${formatBytes(storedBytes)} of ${formatBytes(totalBytes)}`
+  const waiting = (words: string) =>
+    storedBytes > 0 ? `${words} · ${sofar}` : withSize(words, totalBytes)
+  const words: Record<DownloadPhase, string> = {
+    absent: withSize('Not downloaded', totalBytes),
+    queued: waiting('Waiting its turn'),
+    waitingForConnection: waiting('Waiting for a connection'),
+    waitingForWifi: waiting('Waiting for Wi-Fi'),
+    fetching: totalBytes > 0 ? `Downloading · ${sofar}` : 'Downloading',
+    paused: waiting('Paused'),
+    failed: problem ?? '',
+    downloaded: totalBytes > 0 ? formatBytes(totalBytes) : 'No videos or files',
+    outdated: 'Changed since you downloaded it',
+    damaged: 'Part of it is missing. Download it again.',
+  }
+  return words[phase]
+}

@@ -1,0 +1,37 @@
+import { confirm, toast } from '../../components/ui'
+import { useDownloader } from '../../offline/downloads/hooks'
+import type { DownloadTarget } from '../../offline/downloads/records'
+
+const orSaySo = (change: Promise<void>) =>
+  change.catch(() => toast('This could not be saved. The device may be full.', 'bad'))
+
+export function useDownloadActions() {
+  const downloader = useDownloader()
+
+  async function download(items: DownloadTarget[]) {
+    await downloader.download(items)
+    const { connection, wifiOnly } = downloader.conditions()
+    if (connection === 'offline') toast('It will download when you are back online.')
+    else if (connection === 'mobileData' && wifiOnly && items.some((item) => item.mediaBytes)) {
+      toast('It will download on Wi-Fi. You can allow mobile data on the Offline tab.')
+    }
+  }
+
+  async function remove({ itemId, title }: DownloadTarget) {
+    const confirmed = await confirm({
+      title: `Remove “${title}” from this device?`,
+      message: 'Your progress and answers are kept. You will need a connection to open it again.',
+      confirmLabel: 'Remove',
+      destructive: true,
+    })
+    if (confirmed) await downloader.remove(itemId)
+  }
+
+  return {
+    download: (items: DownloadTarget[]) => orSaySo(download(items)),
+    pause: ({ itemId }: DownloadTarget) => orSaySo(downloader.pause(itemId)),
+    cancel: ({ itemId }: DownloadTarget) => orSaySo(downloader.cancel(itemId)),
+    remove: (item: DownloadTarget) => orSaySo(remove(item)),
+    setWifiOnly: (wifiOnly: boolean) => orSaySo(downloader.setWifiOnly(wifiOnly)),
+  }
+}
