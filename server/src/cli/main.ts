@@ -24,6 +24,14 @@ const program = new Command('hybrid-school')
   .addHelpText('after', SETTINGS_HELP)
 
 program
+  .command('demo')
+  .description('run a sample network, with one-tap sign-in for each role')
+  .option('--host <address>', 'where to listen; HOST is not read', '127.0.0.1')
+  .option('--port <number>', 'the port (default: PORT, or 3000)')
+  .option('--data-dir <folder>', 'its own folder (default: "demo" inside DATA_DIR, or data/demo)')
+  .action(async (options) => (await import('../demo')).runDemo(options))
+
+program
   .command('init')
   .description('add an empty network and its first administrator')
   .requiredOption('--network <name>', "the network's name")
