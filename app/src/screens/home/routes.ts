@@ -1,3 +1,5 @@
 import type { DomainRoutes } from '../../navigation/types'
 
-export const homeRoutes: DomainRoutes = {}
+export const homeRoutes: DomainRoutes = {
+  tabs: { Home: async () => (await import('./HomeScreen')).HomeScreen },
+}

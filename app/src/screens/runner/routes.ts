@@ -1,3 +1,17 @@
 import type { DomainRoutes } from '../../navigation/types'
 
-export const runnerRoutes: DomainRoutes = {}
+declare module '../../navigation/types' {
+  interface ScreenParams {
+    TestRunner: { testId: string }
+  }
+}
+
+export const runnerRoutes: DomainRoutes = {
+  screens: {
+    TestRunner: {
+      path: 'take/:testId',
+      roles: ['student'],
+      load: async () => (await import('./TestRunnerScreen')).TestRunnerScreen,
+    },
+  },
+}

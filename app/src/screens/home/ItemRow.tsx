@@ -1,0 +1,44 @@
+import type { HomeItem } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
+import { ProgressBar, Row, type IconName } from '../../components/ui'
+import { DownloadControl } from '../downloads/DownloadControl'
+import type { HomeEntry } from './homeModel'
+
+type Named = Pick<HomeItem, 'itemType' | 'itemId'>
+
+export const ITEM_ICONS = { class: 'play-outline', test: 'create-outline' } as const
+
+export function useOpenItem() {
+  const navigation = useNavigation()
+  return ({ itemType, itemId }: Named) =>
+    itemType === 'class'
+      ? navigation.navigate('ClassPlayer', { classId: itemId })
+      : navigation.navigate('TestRunner', { testId: itemId })
+}
+
+/** A timed test starts online, so there is nothing to gain from downloading it. */
+export const canDownload = ({ item, finished, closed }: HomeEntry) =>
+  !finished && !closed && item.timeLimitMin === null
+
+function iconOf({ item, finished }: HomeEntry): IconName {
+  if (finished) return 'checkmark'
+  return item.reason === 'remedial' ? 'bulb-outline' : ITEM_ICONS[item.itemType]
+}
+
+export function ItemRow({ entry }: { entry: HomeEntry }) {
+  const open = useOpenItem()
+  const { item, finished, late, percent } = entry
+  return (
+    <Row
+      title={item.title}
+      detail={entry.detail}
+      detailColor={late ? 'bad' : undefined}
+      icon={iconOf(entry)}
+      tone={late ? 'bad' : finished ? 'good' : 'accent'}
+      onPress={() => open(item)}
+      action={canDownload(entry) ? <DownloadControl item={item} compact /> : undefined}
+    >
+      {percent !== undefined && <ProgressBar percent={percent} label="Progress" />}
+    </Row>
+  )
+}

@@ -1,0 +1,118 @@
+import {
+  counted,
+  formatPercent,
+  mergeProgress,
+  progressPercent,
+  toEpochOrNull,
+  type Home,
+  type HomeItem,
+} from '@hybrid-school/core'
+import { differenceInCalendarDays } from 'date-fns'
+import { classWork, testWork } from '../../offline/overlay'
+import type { WorkRecords } from '../../offline/records'
+import { dayAndTime, dayName } from '../../offline/timeWords'
+
+/** An item as the student left it on this device, which may be further than the server knows. */
+export interface HomeEntry {
+  item: HomeItem
+  finished: boolean
+  /** Past its due date and unfinished. */
+  late: boolean
+  closed: boolean
+  detail: string
+  /** Of a class that is under way. */
+  percent?: number
+}
+
+const join = (...facts: (string | false | null | undefined)[]) => facts.filter(Boolean).join(' · ')
+
+function due(item: HomeItem, now: number): string | undefined {
+  const dueAt = toEpochOrNull(item.dueAt)
+  if (dueAt === null) return undefined
+  const soon = differenceInCalendarDays(dueAt, now) <= 1
+  return `due ${soon ? dayAndTime(dueAt, now) : dayName(dueAt, now)}`
+}
+
+function overdue(dueAt: number, now: number): string {
+  const days = differenceInCalendarDays(now, dueAt)
+  return days === 0 ? 'Overdue today' : `Overdue by ${counted(days, 'day')}`
+}
+
+const lead = ({ itemType, remedialTopic }: HomeItem) =>
+  remedialTopic ? `More practice on ${remedialTopic}` : itemType === 'class' ? 'Class' : 'Test'
+
+function classEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry {
+  const { completedBlockIds } = mergeProgress(item, classWork(records, item.itemId))
+  const percent = progressPercent(item.partIds, completedBlockIds)
+  const entry = { item, finished: percent === 100, late: false, closed: false }
+  if (entry.finished) return { ...entry, detail: 'Class · 100% done' }
+
+  const done = item.partIds.filter((id) => completedBlockIds.includes(id)).length
+  const underWay = done > 0 ? { percent } : {}
+  const count = done > 0 && `${done} of ${item.partIds.length} done`
+  const dueAt = toEpochOrNull(item.dueAt) ?? Infinity
+  return now > dueAt
+    ? { ...entry, ...underWay, late: true, detail: join(overdue(dueAt, now), count) }
+    : { ...entry, ...underWay, detail: join(lead(item), count, due(item, now)) }
+}
+
+function resultOf({ attemptState, totalPercent }: Pick<HomeItem, 'attemptState' | 'totalPercent'>) {
+  if (attemptState === 'graded') return `Score ${formatPercent(totalPercent)}`
+  return attemptState === 'awaitingReview' ? 'Awaiting review' : 'Received'
+}
+
+function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry {
+  const work = testWork(records, item.itemId)
+  const entry = { item, finished: false, late: false, closed: false }
+  const finishedAs = (result: string) => ({ ...entry, finished: true, detail: `Test · ${result}` })
+
+  if (work.stage === 'received') {
+    const { state, totalPercent } = work.attempt
+    return finishedAs(resultOf({ attemptState: state, totalPercent }))
+  }
+  if (work.stage === 'unsent') return finishedAs(work.refusal ? 'Not sent' : 'On this phone')
+  if (item.attemptState && item.attemptState !== 'inProgress') return finishedAs(resultOf(item))
+  if (work.stage === 'sitting' || item.attemptState) {
+    const deadlineAt = work.stage === 'sitting' ? work.deadlineAt : null
+    const ends = deadlineAt !== null && `ends ${dayAndTime(deadlineAt, now)}`
+    return { ...entry, detail: join('Test', 'started', ends) }
+  }
+  if (item.closed || now > (toEpochOrNull(item.dueAt) ?? Infinity)) {
+    return { ...entry, late: true, closed: true, detail: 'Closed' }
+  }
+  const limit = item.timeLimitMin !== null && `${item.timeLimitMin} min`
+  return { ...entry, detail: join(lead(item), due(item, now), limit) }
+}
+
+export function homeSections(home: Home, records: WorkRecords, now: number) {
+  const entriesOf = (items: HomeItem[]) =>
+    items.map((item) => (item.itemType === 'class' ? classEntry : testEntry)(item, records, now))
+  const todo = entriesOf(home.todo)
+  const recommended = entriesOf(home.recommended)
+  return {
+    live: home.live.filter(
+      ({ state, startAt, durationMin }) =>
+        state === 'live' || now < Date.parse(startAt) + durationMin * 60_000,
+    ),
+    todo: todo.filter(({ finished }) => !finished),
+    recommended: recommended.filter(({ finished }) => !finished),
+    done: [
+      ...[...todo, ...recommended].filter(({ finished }) => finished),
+      ...entriesOf(home.done),
+    ],
+  }
+}
+
+/** The tests whose stored result is not what Home now says, as after a teacher's review. */
+export function outdatedResults(home: Home, records: WorkRecords): HomeItem[] {
+  return [...home.todo, ...home.recommended, ...home.done].filter((item) => {
+    const attempt = records.receipt[item.itemId]?.attempt
+    if (!attempt) return false
+    return attempt.state !== item.attemptState || attempt.totalPercent !== item.totalPercent
+  })
+}
+
+export function greeting(now: number): string {
+  const hour = new Date(now).getHours()
+  return hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening'
+}

@@ -1,0 +1,173 @@
+import { counted } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useOnline } from '../../api/connectivity'
+import { homeQuery } from '../../api/home'
+import {
+  Badge,
+  Button,
+  confirm,
+  FocusCard,
+  Inline,
+  Page,
+  Row,
+  RowList,
+  SectionTitle,
+  Stack,
+  Text,
+} from '../../components/ui'
+import type { SendProblem } from '../../offline/sender'
+import {
+  useNow,
+  useSenderStatus,
+  useStudentWork,
+  useWorkRecords,
+} from '../../offline/StudentWorkProvider'
+import { dayAndTime } from '../../offline/timeWords'
+import { useSaving } from '../../offline/useSaving'
+import { useApi } from '../../stores/session'
+import type { Tone } from '../../theme'
+import { DownloadsSection } from '../downloads/DownloadsSection'
+import { ITEM_ICONS, useOpenItem } from '../home/ItemRow'
+import { lastSentAt, workLines, type Whereabouts, type WorkLine } from './workList'
+
+/** All unsent work is always listed. Of the rest, this many show until more are asked for. */
+const RECENT = 5
+
+const TONES: Record<Whereabouts, Tone> = {
+  'Not sent': 'bad',
+  'On this phone': 'waiting',
+  Received: 'neutral',
+  Marked: 'good',
+}
+
+const WHY_WAITING: Record<SendProblem, string> = {
+  unreachable: 'The school could not be reached. They go by themselves when you are back online.',
+  serverBusy: "The school's server has a problem. They go by themselves when it is back.",
+  signInNeeded: 'Sign in again to send them. Nothing is lost.',
+}
+
+export function OfflineScreen() {
+  const work = useStudentWork()
+  const records = useWorkRecords()
+  const now = useNow(60_000)
+  const home = useQuery({ ...homeQuery(useApi()), enabled: false }).data
+  const [showAll, setShowAll] = useState(false)
+  const lines = workLines(
+    records,
+    home ? [...home.todo, ...home.recommended, ...home.done] : [],
+    now,
+  )
+  const count = (where: Whereabouts) => lines.filter((line) => line.whereabouts === where).length
+  const waiting = count('On this phone')
+  const refused = count('Not sent')
+  const shown = showAll ? lines : lines.slice(0, waiting + refused + RECENT)
+  const sentAt = lastSentAt(records)
+
+  return (
+    <Page eyebrow="Your phone" title="Ready for offline" onRefresh={() => work.sender.sendNow()}>
+      <SendCard
+        waiting={waiting}
+        refused={refused}
+        lastSent={sentAt ? `Last sent ${dayAndTime(sentAt, now)}` : 'Nothing sent yet'}
+      />
+      <Stack role="region" aria-label="Your work">
+        <SectionTitle title="Your work" />
+        <RowList>
+          {shown.map((line) => (
+            <WorkRow key={line.item.itemId} line={line} />
+          ))}
+        </RowList>
+        {lines.length === 0 && (
+          <Text color="muted">Open a class or a test, and you can follow your work here.</Text>
+        )}
+        {shown.length < lines.length && (
+          <Button variant="link" label="Show earlier work" onPress={() => setShowAll(true)} />
+        )}
+      </Stack>
+      <DownloadsSection />
+    </Page>
+  )
+}
+
+function SendCard(props: { waiting: number; refused: number; lastSent: string }) {
+  const { waiting, refused, lastSent } = props
+  const { sender } = useStudentWork()
+  const { sending, problem } = useSenderStatus()
+  const online = useOnline()
+
+  if (waiting > 0) {
+    const usual = online
+      ? 'They are on their way.'
+      : 'They go by themselves when you are back online.'
+    return (
+      <FocusCard
+        eyebrow={lastSent}
+        title={`${counted(waiting, 'thing')} waiting to send`}
+        detail={problem ? WHY_WAITING[problem] : usual}
+        action={{ label: 'Send now', busy: sending, onPress: () => void sender.sendNow() }}
+      />
+    )
+  }
+  return refused > 0 ? (
+    <FocusCard
+      eyebrow={lastSent}
+      title={`${counted(refused, 'thing')} could not be sent`}
+      detail="Your work is kept on this phone. The reason is below."
+    />
+  ) : (
+    <FocusCard
+      eyebrow={lastSent}
+      title="Nothing waiting to send"
+      detail="Work that you do offline is kept here until you are back online."
+    />
+  )
+}
+
+function WorkRow({ line: { item, whereabouts, detail } }: { line: WorkLine }) {
+  const work = useStudentWork()
+  const open = useOpenItem()
+  const { save, failure } = useSaving()
+  const refused = whereabouts === 'Not sent'
+
+  async function discard() {
+    const sure = await confirm({
+      title: `Delete your unsent work on "${item.title}"?`,
+      message: 'Your teacher will never receive it.',
+      confirmLabel: 'Delete my work',
+      destructive: true,
+    })
+    if (sure) save('discard', () => work.discard(item.itemId))
+  }
+
+  return (
+    <>
+      <Row
+        title={item.title}
+        detail={detail}
+        detailColor={refused ? 'bad' : undefined}
+        icon={ITEM_ICONS[item.itemType]}
+        onPress={() => open(item)}
+        trailing={<Badge label={whereabouts} tone={TONES[whereabouts]} />}
+      />
+      {refused && (
+        <Inline spread>
+          <Button
+            variant="link"
+            icon="refresh"
+            label="Retry"
+            accessibilityLabel={`Retry ${item.title}`}
+            onPress={() => save('retry', () => work.retry(item.itemId))}
+          />
+          <Button
+            variant="link"
+            label="Delete"
+            accessibilityLabel={`Delete unsent work on ${item.title}`}
+            onPress={() => void discard()}
+          />
+        </Inline>
+      )}
+      {failure}
+    </>
+  )
+}

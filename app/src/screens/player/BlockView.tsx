@@ -1,0 +1,35 @@
+import type { Block, Class } from '@hybrid-school/core'
+import type { ComponentProps } from 'react'
+import { FileBlock } from '../../components/media/FileBlock'
+import { VideoBlock } from '../../components/media/VideoBlock'
+import { RichText } from '../../components/richText'
+import { Card } from '../../components/ui'
+import { PracticeQuestion, type PracticeProps } from './PracticeQuestion'
+
+interface BlockViewProps {
+  item: Pick<Class, 'questions'>
+  block: Block
+  practice?: PracticeProps
+  video?: Omit<ComponentProps<typeof VideoBlock>, 'block'>
+  onFileOpened?: () => void
+}
+
+/** One block as a student sees it. It records nothing itself, so a teacher's preview can use it. */
+export function BlockView({ item, block, practice, video, onFileOpened }: BlockViewProps) {
+  switch (block.type) {
+    case 'video':
+      return <VideoBlock key={block.id} block={block} {...video} />
+    case 'file':
+      return <FileBlock key={block.id} block={block} onOpened={onFileOpened} />
+    case 'text':
+      return (
+        <Card>
+          <RichText html={block.html ?? ''} />
+        </Card>
+      )
+    case 'question': {
+      const question = item.questions.find(({ id }) => id === block.questionId)
+      return question && <PracticeQuestion key={block.id} question={question} {...practice} />
+    }
+  }
+}

@@ -1,0 +1,115 @@
+import { mergeProgress, type Block, type Class, type HomeItem } from '@hybrid-school/core'
+import { useRef, useState } from 'react'
+import type { ScrollView } from 'react-native'
+import { isGone } from '../../api/failure'
+import { Steps } from '../../components/question'
+import { Button, Inline, OfflineBanner, Page, QueryView, Skeleton, Text } from '../../components/ui'
+import type { ScreenProps } from '../../navigation/types'
+import { classWork } from '../../offline/overlay'
+import { classRef } from '../../offline/records'
+import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
+import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
+import { useSaving } from '../../offline/useSaving'
+import { DownloadControl } from '../downloads/DownloadControl'
+import { ClassSummary } from './ClassSummary'
+import { RecordedBlock } from './RecordedBlock'
+
+export function ClassPlayerScreen({ route, navigation }: ScreenProps<'ClassPlayer'>) {
+  const { classId } = route.params
+  const { query, reading } = useAssignedItem('class', classId)
+  const listed = useHomeItem(classId)
+
+  if (query.data && !isGone(query.error)) {
+    return <Player key={classId} lesson={query.data} listed={listed} leave={navigation.goBack} />
+  }
+  return (
+    <Page back title={listed?.title ?? 'Class'}>
+      {reading ? <Skeleton /> : <QueryView query={query}>{() => null}</QueryView>}
+    </Page>
+  )
+}
+
+const eyebrowOf = ({ subject, gradeLevel }: Class) =>
+  [subject, /^\d/.test(gradeLevel) ? `Grade ${gradeLevel}` : gradeLevel].filter(Boolean).join(' · ')
+
+interface PlayerProps {
+  lesson: Class
+  listed: HomeItem | undefined
+  leave: () => void
+}
+
+function Player({ lesson, listed, leave }: PlayerProps) {
+  const work = useStudentWork()
+  const records = useWorkRecords()
+  const { save, failure } = useSaving()
+  const scroll = useRef<ScrollView>(null)
+  const { blocks } = lesson
+  const completedIds = mergeProgress(listed, classWork(records, lesson.id)).completedBlockIds
+  const done = blocks.map(({ id }) => completedIds.includes(id))
+
+  // By id, since the class can be edited while it is open. With no such block, the summary shows.
+  const [blockId, setBlockId] = useState(() => {
+    const stoppedAt = blocks.find(({ id }) => id === records.place[lesson.id]?.partId)
+    return (stoppedAt ?? blocks[done.indexOf(false)] ?? blocks[0])?.id
+  })
+  const block = blocks.find(({ id }) => id === blockId)
+  const index = block ? blocks.indexOf(block) : blocks.length
+
+  function open(target: Block | undefined) {
+    setBlockId(target?.id)
+    scroll.current?.scrollTo({ y: 0, animated: false })
+    save('place', () => work.keepPlace(lesson.id, () => ({ partId: target?.id })))
+  }
+
+  function next() {
+    if (block?.type === 'text')
+      save(`block ${block.id}`, () => work.completeBlock(lesson, block.id))
+    open(blocks[index + 1])
+  }
+
+  const footer = (
+    <>
+      {index > 0 && (
+        <Button variant="secondary" label="Back" onPress={() => open(blocks[index - 1])} />
+      )}
+      {block ? (
+        <Button
+          grow
+          label={index === blocks.length - 1 ? 'Finish' : 'Next'}
+          iconAfter="arrow-forward"
+          onPress={next}
+        />
+      ) : (
+        <Button grow label="Close" onPress={leave} />
+      )}
+    </>
+  )
+  const download = {
+    ...(listed ?? classRef(lesson)),
+    revision: Math.max(lesson.revision, listed?.revision ?? 0),
+  }
+
+  return (
+    <Page back eyebrow={eyebrowOf(lesson)} title={lesson.title} footer={footer} scrollRef={scroll}>
+      {failure ?? <OfflineBanner message="Offline. Your work is saved on this phone." />}
+      <Inline spread>
+        <Text variant="caption">
+          {block ? `Block ${index + 1} of ${blocks.length}` : 'End of the class'}
+        </Text>
+        <DownloadControl item={download} />
+      </Inline>
+      <Steps done={done} current={index} label="Blocks completed" />
+      {block ? (
+        <RecordedBlock
+          key={`${block.id} ${block.mediaUrl}`}
+          lesson={lesson}
+          block={block}
+          completed={completedIds.includes(block.id)}
+          save={save}
+        />
+      ) : (
+        <ClassSummary lesson={lesson} completedIds={completedIds} onOpen={open} />
+      )}
+    </Page>
+  )
+}

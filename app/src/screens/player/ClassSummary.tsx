@@ -1,0 +1,52 @@
+import { progressPercent, type Block, type BlockType, type Class } from '@hybrid-school/core'
+import { FocusCard, Row, RowList, SectionTitle, type IconName } from '../../components/ui'
+import { unsentItemIds } from '../../offline/queue'
+import { useWorkRecords } from '../../offline/StudentWorkProvider'
+
+const KINDS: Record<BlockType, { task: string; icon: IconName }> = {
+  video: { task: 'Watch the video', icon: 'play-outline' },
+  text: { task: 'Read the text', icon: 'reader-outline' },
+  question: { task: 'Answer the question', icon: 'help-outline' },
+  file: { task: 'Open the file', icon: 'document-outline' },
+}
+
+interface ClassSummaryProps {
+  lesson: Class
+  completedIds: string[]
+  onOpen: (block: Block) => void
+}
+
+/** The page after the last block: how far the student got, and what is left. */
+export function ClassSummary({ lesson, completedIds, onOpen }: ClassSummaryProps) {
+  const unsent = unsentItemIds(useWorkRecords()).has(lesson.id)
+  const blockIds = lesson.blocks.map(({ id }) => id)
+  const percent = progressPercent(blockIds, completedIds)
+  const where = unsent
+    ? 'Your progress is saved on this phone, and is sent by itself.'
+    : 'Your teacher has your progress.'
+  return (
+    <>
+      <FocusCard
+        eyebrow={percent === 100 ? 'Class complete' : 'Not finished yet'}
+        title={`${percent}% done`}
+        detail={percent > 0 ? where : undefined}
+        icon={percent === 100 ? 'checkmark-circle' : undefined}
+      />
+      {percent < 100 && lesson.blocks.length > 0 && <SectionTitle title="Still to do" />}
+      <RowList>
+        {lesson.blocks.map(
+          (block, index) =>
+            !completedIds.includes(block.id) && (
+              <Row
+                key={block.id}
+                title={KINDS[block.type].task}
+                detail={`Block ${index + 1}`}
+                icon={KINDS[block.type].icon}
+                onPress={() => onOpen(block)}
+              />
+            ),
+        )}
+      </RowList>
+    </>
+  )
+}

@@ -1,0 +1,145 @@
+import { counted, mergeAnswers, type Answer, type Test } from '@hybrid-school/core'
+import { useEffect, useRef, useState } from 'react'
+import type { ScrollView } from 'react-native'
+import { AnswerField, answerTo, isAnswered, QuestionPrompt, Steps } from '../../components/question'
+import {
+  Badge,
+  Button,
+  confirm,
+  FocusCard,
+  Inline,
+  OfflineBanner,
+  Page,
+  Row,
+  RowList,
+  Sheet,
+  Text,
+} from '../../components/ui'
+import { usePrompts } from '../../components/ui/prompts'
+import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
+import { useSaving } from '../../offline/useSaving'
+import { Countdown } from './Countdown'
+
+interface QuestionPagesProps {
+  test: Test
+  stored: Answer[]
+  deadlineAt: number | null
+}
+
+export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) {
+  const work = useStudentWork()
+  const stoppedAt = useWorkRecords().place[test.id]?.partId
+  const { save, failure } = useSaving()
+  const scroll = useRef<ScrollView>(null)
+  const { questions } = test
+  const [index, setIndex] = useState(() =>
+    Math.max(
+      0,
+      questions.findIndex(({ id }) => id === stoppedAt),
+    ),
+  )
+  const [listing, setListing] = useState(false)
+  const [timeUp, setTimeUp] = useState(() => work.clock.now() >= (deadlineAt ?? Infinity))
+  // What was given on this screen stays on it, and is submitted, even if storing it failed.
+  const [given, setGiven] = useState<Answer[]>([])
+  const answers = mergeAnswers(stored, given)
+  const answered = questions.map(({ id }) => isAnswered(answerTo(id, answers)))
+  const question = questions[index]
+  const isLast = index >= questions.length - 1
+
+  useEffect(() => {
+    if (!timeUp) return
+    usePrompts.getState().question?.answer(false)
+    save('submit', () => work.submitTest(test.id, given))
+  }, [timeUp, given, save, work, test.id])
+
+  function change(answer: Answer) {
+    setGiven((earlier) => mergeAnswers(earlier, [answer]))
+    save(answer.questionId, () => work.saveAnswers(test.id, [answer]))
+  }
+
+  function open(target: number) {
+    setIndex(target)
+    setListing(false)
+    scroll.current?.scrollTo({ y: 0, animated: false })
+    save('place', () => work.keepPlace(test.id, () => ({ partId: questions[target]?.id })))
+  }
+
+  async function submit() {
+    const blank = answered.filter((isGiven) => !isGiven).length
+    const warning =
+      blank > 0 ? `${counted(blank, 'question has', 'questions have')} no answer. ` : ''
+    const sure = await confirm({
+      title: 'Submit your answers?',
+      message: `${warning}You cannot change them afterwards.`,
+      confirmLabel: 'Submit answers',
+      cancelLabel: 'Keep working',
+    })
+    if (sure) save('submit', () => work.submitTest(test.id, given))
+  }
+
+  const footer = (
+    <>
+      {index > 0 && <Button variant="secondary" label="Back" onPress={() => open(index - 1)} />}
+      {isLast ? (
+        <Button grow variant="accent" label="Submit" onPress={() => void submit()} />
+      ) : (
+        <Button grow label="Next" iconAfter="arrow-forward" onPress={() => open(index + 1)} />
+      )}
+    </>
+  )
+  const timer = deadlineAt !== null && (
+    <Countdown test={test} deadlineAt={deadlineAt} onTimeUp={setTimeUp} />
+  )
+
+  if (timeUp || !question) {
+    return (
+      <Page back eyebrow={test.subject} title={test.title} action={timer}>
+        {failure}
+        <FocusCard title="Time is up" detail="Your answers are being submitted." />
+      </Page>
+    )
+  }
+  return (
+    <Page
+      back
+      eyebrow={test.subject}
+      title={test.title}
+      action={timer}
+      footer={footer}
+      scrollRef={scroll}
+    >
+      {failure ?? <OfflineBanner message="Offline. Your work is saved on this phone." />}
+      <Inline spread>
+        <Text variant="caption">{`Question ${index + 1} of ${questions.length}`}</Text>
+        <Button variant="link" label="All questions" onPress={() => setListing(true)} />
+      </Inline>
+      <Steps done={answered} current={index} label="Questions answered" />
+      <QuestionPrompt question={question} lead={counted(question.points, 'point')} />
+      <AnswerField
+        key={question.id}
+        question={question}
+        answer={answerTo(question.id, answers)}
+        onChange={change}
+      />
+      <Sheet visible={listing} title="All questions" onClose={() => setListing(false)}>
+        <RowList>
+          {questions.map(({ id, prompt }, at) => (
+            <Row
+              key={id}
+              title={`Question ${at + 1}`}
+              detail={prompt.length > 80 ? `${prompt.slice(0, 80)}…` : prompt}
+              onPress={() => open(at)}
+              trailing={
+                <Badge
+                  label={answered[at] ? 'Answered' : 'No answer'}
+                  tone={answered[at] ? 'good' : 'waiting'}
+                />
+              }
+            />
+          ))}
+        </RowList>
+      </Sheet>
+    </Page>
+  )
+}

@@ -1,0 +1,104 @@
+import { counted, type Test } from '@hybrid-school/core'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { useOnline } from '../../api/connectivity'
+import { ApiFailure, failureMessage, isRefusal } from '../../api/failure'
+import { assignedItemQuery } from '../../api/home'
+import { preloadRichTextField } from '../../components/richText'
+import { Banner, EmptyNote, FocusCard, OfflineBanner, Row, RowList } from '../../components/ui'
+import { testRef } from '../../offline/records'
+import { useNow, useStudentWork } from '../../offline/StudentWorkProvider'
+import { dayAndTime } from '../../offline/timeWords'
+import { STORE_FAILED } from '../../offline/useSaving'
+import { useApi } from '../../stores/session'
+import { DownloadControl } from '../downloads/DownloadControl'
+import { isClosed, timeOnOffer } from './runnerModel'
+
+interface TestIntroProps {
+  test: Test
+  isDownloaded: boolean
+  /** The server has an attempt under way that this device has not been part of. */
+  resuming: boolean
+}
+
+export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
+  const work = useStudentWork()
+  const api = useApi()
+  const queries = useQueryClient()
+  const now = useNow(5_000)
+  const timed = test.timeLimitMin !== null
+  const startsOffline = isDownloaded && !timed && !resuming
+  const canStart = useOnline() || startsOffline
+  const start = useMutation({
+    async mutationFn() {
+      if (startsOffline) return work.startDownloadedTest(test)
+      const started = await work.startTest(test.id)
+      queries.setQueryData(assignedItemQuery(api, 'test', test.id).queryKey, started)
+    },
+  })
+  useEffect(preloadRichTextField, [])
+
+  if ((isClosed(test, now) && !resuming) || isRefusal(start.error, 'closed')) {
+    const closedAt = test.closedAt ?? test.dueAt
+    const when = closedAt ? ` ${dayAndTime(Date.parse(closedAt), now)}` : ''
+    return (
+      <EmptyNote
+        icon="lock-closed-outline"
+        tone="bad"
+        title="Closed"
+        detail={`This test closed${when}, and can no longer be started.`}
+      />
+    )
+  }
+
+  const whyNot = timed
+    ? 'A timed test starts online, and can then be finished offline.'
+    : 'To take a test offline, download it first.'
+  const offer = resuming
+    ? { title: 'You have started this test', detail: 'Your saved answers are waiting for you.' }
+    : timeOnOffer(test, now)
+  return (
+    <>
+      <OfflineBanner
+        message={canStart ? 'Offline. You can take this test now.' : `You are offline. ${whyNot}`}
+      />
+      {start.error && (
+        <Banner
+          tone="bad"
+          message={start.error instanceof ApiFailure ? failureMessage(start.error) : STORE_FAILED}
+        />
+      )}
+      <FocusCard
+        eyebrow={counted(test.questionCount, 'question')}
+        icon={timed ? 'timer-outline' : 'create-outline'}
+        {...offer}
+        action={{
+          label: resuming ? 'Continue test' : 'Start test',
+          iconAfter: 'arrow-forward',
+          busy: start.isPending,
+          disabled: !canStart,
+          onPress: start.mutate,
+        }}
+      />
+      <RowList>
+        <Row icon="flag-outline" title="One attempt" detail="Change any answer until you submit." />
+        {timed ? (
+          <Row
+            icon="timer-outline"
+            title="The timer keeps running"
+            detail="Also if you leave the app or lose the connection."
+          />
+        ) : (
+          <Row
+            icon="cloud-offline-outline"
+            title="Works offline"
+            detail="Once downloaded or started."
+            action={
+              <DownloadControl compact item={{ ...testRef(test), revision: test.revision }} />
+            }
+          />
+        )}
+      </RowList>
+    </>
+  )
+}

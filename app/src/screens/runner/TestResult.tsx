@@ -1,0 +1,140 @@
+import {
+  counted,
+  formatPercent,
+  roundHalfUp,
+  type Answer,
+  type Attempt,
+  type Test,
+} from '@hybrid-school/core'
+import { answerTo, GivenAnswer } from '../../components/question'
+import { Badge, Banner, FocusCard, Inline, SectionTitle, Stack, Text } from '../../components/ui'
+import type { TestWork } from '../../offline/overlay'
+import { useNow, useSenderStatus, useStudentWork } from '../../offline/StudentWorkProvider'
+import { dayAndTime } from '../../offline/timeWords'
+import { useSaving } from '../../offline/useSaving'
+import { HOLD_WORDS } from './runnerModel'
+
+export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) {
+  const now = useNow(60_000)
+  const { finishedAt, submittedAt } = attempt
+  const when = (instant: string) => dayAndTime(Date.parse(instant), now)
+  return (
+    <>
+      <Outcome test={test} attempt={attempt} />
+      {attempt.syncedLate && finishedAt && submittedAt && (
+        <Banner
+          tone="neutral"
+          message={`Synced late: finished ${when(finishedAt)}, received ${when(submittedAt)}.`}
+        />
+      )}
+      <Answers
+        test={test}
+        answers={attempt.answers}
+        scores={attempt.holdReason ? undefined : attempt.scorePerQuestion}
+      />
+    </>
+  )
+}
+
+function Outcome({ test, attempt }: { test: Test; attempt: Attempt }) {
+  if (attempt.holdReason) {
+    const title = attempt.holdReason === 'setAside' ? 'Set aside' : 'Waiting for your teacher'
+    return <FocusCard eyebrow="Received" title={title} detail={HOLD_WORDS[attempt.holdReason]} />
+  }
+  if (attempt.state !== 'graded') {
+    return (
+      <FocusCard
+        eyebrow="Received"
+        icon="time-outline"
+        title="Awaiting review"
+        detail="Your teacher will read your written answer. Your score shows here afterwards."
+      />
+    )
+  }
+  const sum = (points: (number | null)[]) =>
+    roundHalfUp(
+      points.reduce<number>((total, each) => total + (each ?? 0), 0),
+      2,
+    )
+  const possible = counted(sum(attempt.pointsPerQuestion), 'point')
+  return (
+    <FocusCard
+      eyebrow="Marked"
+      icon="checkmark-circle"
+      title={`Score ${formatPercent(attempt.totalPercent)}`}
+      detail={`${sum(attempt.scorePerQuestion)} of ${possible} in all. The pass mark is ${test.passThreshold}%.`}
+    />
+  )
+}
+
+/** A finished test that the server does not have yet. */
+export function UnsentResult({
+  test,
+  state,
+}: {
+  test: Test
+  state: TestWork & { stage: 'unsent' }
+}) {
+  const work = useStudentWork()
+  const now = useNow(60_000)
+  const { sending, problem } = useSenderStatus()
+  const { save, failure } = useSaving()
+  const finished = `Finished ${dayAndTime(state.finishedAt, now)}`
+  return (
+    <>
+      {failure}
+      {state.refusal ? (
+        <FocusCard
+          eyebrow={finished}
+          icon="alert-circle-outline"
+          title="Not sent"
+          detail={`${state.refusal.message} Your answers are kept on this phone: show them to your teacher.`}
+          action={{ label: 'Retry', onPress: () => save('retry', () => work.retry(test.id)) }}
+        />
+      ) : (
+        <FocusCard
+          eyebrow={finished}
+          icon="phone-portrait-outline"
+          title={sending && !problem ? 'Sending your answers' : 'On this phone'}
+          detail="Your answers are saved. They go by themselves when there is a connection, and your score shows here."
+        />
+      )}
+      <Answers test={test} answers={state.answers} />
+    </>
+  )
+}
+
+interface AnswersProps {
+  test: Test
+  answers: Answer[]
+  scores?: (number | null)[]
+}
+
+function Answers({ test, answers, scores }: AnswersProps) {
+  if (test.questions.length === 0) return null
+  return (
+    <>
+      <SectionTitle title="Your answers" />
+      {test.questions.map((question, index) => (
+        <Stack key={question.id} gap="sm" role="region" aria-label={`Question ${index + 1}`}>
+          <Inline spread>
+            <Text variant="eyebrow">{`Question ${index + 1}`}</Text>
+            {scores && <Mark score={scores[index] ?? null} points={question.points} />}
+          </Inline>
+          <Text variant="button">{question.prompt}</Text>
+          <GivenAnswer question={question} answer={answerTo(question.id, answers)} />
+        </Stack>
+      ))}
+    </>
+  )
+}
+
+function Mark({ score, points }: { score: number | null; points: number }) {
+  if (score === null) return <Badge label="Not marked yet" tone="waiting" icon="time-outline" />
+  return (
+    <Badge
+      label={`${roundHalfUp(score, 2)} of ${counted(points, 'point')}`}
+      tone={score >= points ? 'good' : score > 0 ? 'waiting' : 'bad'}
+    />
+  )
+}

@@ -1,0 +1,60 @@
+import { isGone } from '../../api/failure'
+import { Button, Page, QueryView, Skeleton } from '../../components/ui'
+import type { ScreenProps } from '../../navigation/types'
+import { testWork } from '../../offline/overlay'
+import { useWorkRecords } from '../../offline/StudentWorkProvider'
+import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
+import { QuestionPages } from './QuestionPages'
+import { TestIntro } from './TestIntro'
+import { TestResult, UnsentResult } from './TestResult'
+
+export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'>) {
+  const { testId } = route.params
+  const { query, reading, isDownloaded, workQuery } = useAssignedItem('test', testId)
+  const listed = useHomeItem(testId)
+  const records = useWorkRecords()
+  const state = testWork(records, testId)
+
+  // The copy kept at the start has a timed test's questions, and outlasts a withdrawal.
+  const kept = records.sitting[testId]?.test
+  const loaded = isGone(query.error) ? undefined : query.data
+  const isNewer = !!loaded?.questions.length && loaded.revision >= (kept?.revision ?? 0)
+  const test = isNewer ? loaded : (kept ?? loaded)
+
+  if (!test) {
+    return (
+      <Page back title={listed?.title ?? 'Test'}>
+        {reading ? <Skeleton /> : <QueryView query={query}>{() => null}</QueryView>}
+      </Page>
+    )
+  }
+  if (state.stage === 'sitting') {
+    return (
+      <QuestionPages
+        key={testId}
+        test={test}
+        stored={state.answers}
+        deadlineAt={state.deadlineAt}
+      />
+    )
+  }
+
+  const finished = state.stage === 'received' || state.stage === 'unsent'
+  const intro = (
+    <TestIntro test={test} isDownloaded={isDownloaded} resuming={state.stage !== 'notStarted'} />
+  )
+  return (
+    <Page
+      back
+      eyebrow={test.subject}
+      title={test.title}
+      footer={finished && <Button grow label="Close" onPress={navigation.goBack} />}
+    >
+      {state.stage === 'received' && <TestResult test={test} attempt={state.attempt} />}
+      {state.stage === 'unsent' && <UnsentResult test={test} state={state} />}
+      {/* An attempt made on another device is fetched before "Start" can be offered. */}
+      {!finished &&
+        (listed?.attemptState ? <QueryView query={workQuery}>{() => intro}</QueryView> : intro)}
+    </Page>
+  )
+}

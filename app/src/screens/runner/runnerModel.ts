@@ -1,0 +1,61 @@
+import {
+  attemptDeadline,
+  counted,
+  isTestClosed,
+  toEpochOrNull,
+  type HoldReason,
+  type Test,
+} from '@hybrid-school/core'
+import { dayAndTime } from '../../offline/timeWords'
+
+const MINUTE = 60_000
+const HOUR = 60 * MINUTE
+
+const windowOf = (test: Test) => ({
+  dueAt: toEpochOrNull(test.dueAt),
+  closedAt: toEpochOrNull(test.closedAt),
+  timeLimitMin: test.timeLimitMin,
+})
+
+export const isClosed = (test: Test, now: number) =>
+  test.status !== 'published' || isTestClosed(windowOf(test), now)
+
+/** What a student must know before starting: the time that they would really have. */
+export function timeOnOffer(test: Test, now: number): { title: string; detail: string } {
+  const deadline = attemptDeadline(windowOf(test), now)
+  if (deadline === null) {
+    return { title: 'No time limit', detail: 'You can leave and come back before you submit.' }
+  }
+  const then = 'Your answers are submitted by themselves then.'
+  const ends = dayAndTime(deadline, now)
+  const limit = test.timeLimitMin
+  if (limit === null && deadline - now > HOUR) return { title: `Due ${ends}`, detail: then }
+
+  const minutes = Math.round((deadline - now) / MINUTE)
+  const title = `You have ${minutes < 1 ? 'less than a minute' : counted(minutes, 'minute')}`
+  const cut = limit !== null && minutes < limit ? `This test allows ${limit} minutes, but it` : 'It'
+  return { title, detail: `${cut} ends ${ends}. ${then}` }
+}
+
+/** A timed test always shows its timer; one with only a due date, in its last hour. */
+export const showsTimer = (test: Test, leftMs: number) =>
+  test.timeLimitMin !== null || leftMs <= HOUR
+
+export function formatTimeLeft(leftMs: number): string {
+  const seconds = Math.max(0, Math.ceil(leftMs / 1000))
+  const two = (number: number) => String(number).padStart(2, '0')
+  const minutes = Math.floor(seconds / 60)
+  const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${two(minutes % 60)}`
+  return `${lead}:${two(seconds % 60)}`
+}
+
+export const HOLD_WORDS: Record<HoldReason, string> = {
+  provisional:
+    'Time ran out before the test was submitted. If you took it on another phone, connect that phone to send your answers.',
+  finishedLate: 'It was finished after the deadline, so your teacher decides whether it counts.',
+  timeUnverified: "The phone's clock was changed, so your teacher decides whether it counts.",
+  answersReleased:
+    'It arrived after the answers were released, so your teacher decides whether it counts.',
+  timedAndLate: 'It arrived well after the timer ended, so your teacher decides whether it counts.',
+  setAside: 'Your teacher has set it aside, so it does not count.',
+}
