@@ -139,10 +139,13 @@ export class Sender {
       const replies = await this.pair(batch, results)
       await this.records.change((records) => settle(records, replies, this.now()))
       for (const { queued, result } of replies) {
-        untried.delete(queued.entry.id)
-        if (!isPassing(result.status)) continue
-        heldItems.add(queued.item.itemId)
-        problem = problemOf(result.status)
+        if (!isPassing(result.status)) untried.delete(queued.entry.id)
+      }
+      // The server stops at an entry that it fails on. Only that item waits; the others go again.
+      const failed = replies.find(({ result }) => isPassing(result.status))
+      if (failed) {
+        heldItems.add(failed.queued.item.itemId)
+        problem = problemOf(failed.result.status)
       }
       for (const listener of this.listeners) listener(replies)
     }

@@ -1,0 +1,113 @@
+import fc from 'fast-check'
+import { Clock } from './clock'
+import { MemoryStorage } from './testing/memoryStorage'
+
+const MINUTE = 60_000
+const DAY = 24 * 60 * MINUTE
+
+async function device(skew = 0) {
+  const storage = new MemoryStorage()
+  const time = { real: Date.UTC(2027, 0, 6, 9), skew, monotonic: 0 }
+  async function launch() {
+    time.monotonic = 0
+    const clock = new Clock(storage, {
+      wall: () => time.real + time.skew,
+      monotonic: () => time.monotonic,
+    })
+    await clock.load()
+    return clock
+  }
+  const clock = await launch()
+  clock.observeServerTime(time.real)
+  const stayAwake = (ms: number) => {
+    time.real += ms
+    time.monotonic += ms
+  }
+  return { clock, time, storage, launch, stayAwake }
+}
+
+test.each([DAY, -DAY])(
+  "a device clock %i ms out still gives the server's time, after a restart too",
+  async (skew) => {
+    const { clock, time, launch, stayAwake } = await device(skew)
+    stayAwake(5 * MINUTE)
+    expect(clock.now()).toBe(time.real)
+
+    time.real += DAY
+    const restarted = await launch()
+    expect(restarted.now()).toBe(time.real)
+    expect(restarted.isVerified()).toBe(true)
+  },
+)
+
+test('time asleep counts, although the monotonic clock stood still', async () => {
+  const { clock, time } = await device()
+  time.real += 10 * MINUTE
+  expect(clock.now()).toBe(time.real)
+})
+
+test('a clock wound back while the app is open gains no time, and time goes on passing', async () => {
+  const { clock, time, stayAwake } = await device()
+  stayAwake(3 * MINUTE)
+  time.skew -= 60 * MINUTE
+  expect(clock.now()).toBe(time.real)
+  stayAwake(2 * MINUTE)
+  expect(clock.now()).toBe(time.real)
+  expect(clock.isVerified()).toBe(false)
+})
+
+test('a clock wound back while the app is closed goes on from the last time seen', async () => {
+  const { clock, time, launch, stayAwake } = await device()
+  stayAwake(3 * MINUTE)
+  const lastSeen = clock.now()
+  time.skew -= DAY
+
+  const restarted = await launch()
+  expect(restarted.now()).toBe(lastSeen)
+  expect((await launch()).isVerified()).toBe(false)
+})
+
+test('a correction of a few seconds is not taken for tampering', async () => {
+  const { clock, time } = await device()
+  const before = clock.now()
+  time.skew -= 3000
+  expect(clock.now()).toBe(before)
+  expect(clock.isVerified()).toBe(true)
+})
+
+test('the server mends a clock that was set ahead, and vouches for one that was wound back', async () => {
+  const { clock, time } = await device()
+  time.skew += DAY
+  clock.now()
+  time.skew -= DAY
+  expect(clock.isVerified()).toBe(false)
+
+  const corrected = jest.fn()
+  clock.onCorrected(corrected)
+  clock.observeServerTime(time.real)
+  expect(clock.now()).toBe(time.real)
+  expect(clock.isVerified()).toBe(true)
+  expect(corrected).toHaveBeenCalledTimes(1)
+})
+
+test('a full disk does not stop the clock', async () => {
+  const { clock, time, storage, stayAwake } = await device()
+  storage.full = true
+  stayAwake(MINUTE)
+  expect(clock.now()).toBe(time.real)
+})
+
+test('however the clock is wound back, an open app keeps the true time', async () => {
+  const step = fc.record({ wait: fc.nat(10 * MINUTE), back: fc.constantFrom(0, MINUTE, DAY) })
+  await fc.assert(
+    fc.asyncProperty(fc.array(step), async (steps) => {
+      const { clock, time, stayAwake } = await device()
+      for (const { wait, back } of steps) {
+        stayAwake(wait)
+        time.skew -= back
+        expect(clock.now()).toBe(time.real)
+      }
+    }),
+    { seed: 17 },
+  )
+})

@@ -1,0 +1,10 @@
+import { simulateMonth } from './testing/simulation'
+
+// For a long run: SIMULATION_SEEDS=1000 npx jest --selectProjects ios simulation
+const FIRST = Number(process.env.SIMULATION_FIRST_SEED ?? 1)
+const seeds = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, n) => FIRST + n)
+
+test.each(seeds)(
+  '25 devices over 30 days of lost requests, lost replies and kills lose nothing and count nothing twice (seed %i)',
+  simulateMonth,
+)

@@ -1,0 +1,212 @@
+import { markAttempt, mergeAnswers, type Answer, type Class, type Test } from '@hybrid-school/core'
+import { startStandIn, type StandIn } from '../../testing/standIn'
+import { classWork, testWork } from '../overlay'
+import { classRef, testRef } from '../records'
+import { downloadTest } from './downloadTest'
+import { DAY, Killed, MINUTE, Phone, type Fate } from './phone'
+
+const DEVICES = 25
+/** Five students have a second device, on which they only follow classes. */
+const STUDENTS = 20
+const DAYS = 30
+
+/** A linear congruential generator: the same seed gives the same month. */
+function dice(seed: number) {
+  let state = Math.imul(seed, 0x9e3779b1)
+  const next = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32
+  const below = (limit: number) => Math.floor(next() * limit)
+  return { next, below, pick: <Item>(items: Item[]) => items[below(items.length)]! }
+}
+type Dice = ReturnType<typeof dice>
+
+/** A student on one device, with a record of all that the app told them was saved. */
+interface Learner {
+  phone: Phone
+  student: StandIn['student']
+  takesTests: boolean
+  completed: Map<string, Set<string>>
+  practice: Map<string, Answer[]>
+  answers: Map<string, Answer[]>
+}
+
+async function publishMonth(server: StandIn) {
+  const { teacher, group, singleChoice, essay, textBlock, questionBlock } = server
+  const choice = () => singleChoice('Which is larger?', ['1/2', '1/3', '1/4'], 0)
+  const classes: Class[] = []
+  for (const title of ['Halves', 'Thirds']) {
+    const questions = [choice(), choice()]
+    const texts = ['One', 'Two', 'Three'].map((word) => textBlock(`<p>${word}</p>`))
+    const blocks = [...texts, ...questions.map(questionBlock)]
+    classes.push(await server.publishClass(teacher, [group], { title, blocks, questions }))
+  }
+  const tests: Test[] = []
+  for (const timing of [{ dueAt: server.clock.in(14 * DAY) }, {}, { timeLimitMin: 20 }]) {
+    const questions = [choice(), choice(), essay('Why?', [{ term: 'equal', weight: 1 }])]
+    tests.push(await server.publishTest(teacher, [group], { questions, ...timing }))
+  }
+  return { classes, tests }
+}
+
+/** Does something as a student would: if the app dies first, they open it and do it again. */
+async function persist(phone: Phone, action: () => Promise<unknown>) {
+  await action().catch(async (error: unknown) => {
+    if (!(error instanceof Killed)) throw error
+    await phone.launch()
+    await action()
+  })
+}
+
+async function followClass(learner: Learner, lesson: Class, roll: Dice) {
+  const { phone, completed, practice } = learner
+  const done = completed.get(lesson.id) ?? new Set()
+  const block = roll.pick(lesson.blocks)
+  if (done.has(block.id) || (block.questionId && !learner.takesTests)) return
+  const answer = block.questionId
+    ? { questionId: block.questionId, choice: [roll.below(3)] }
+    : undefined
+  await persist(phone, () => phone.work.completeBlock(lesson, block.id, answer))
+  completed.set(lesson.id, done.add(block.id))
+  if (answer) practice.set(lesson.id, [...(practice.get(lesson.id) ?? []), answer])
+}
+
+async function takeTest(learner: Learner, test: Test, roll: Dice) {
+  const { phone, answers } = learner
+  const state = testWork(phone.records, test.id)
+  const now = phone.work.clock.now()
+  if (state.stage === 'notStarted' || state.stage === 'startedElsewhere') {
+    if (test.dueAt && now >= Date.parse(test.dueAt)) return
+    // A timed start can fail on the way, and the student then tries another day.
+    if (test.timeLimitMin) return phone.work.startTest(test.id).catch(() => undefined)
+    return persist(phone, () => phone.work.startDownloadedTest(test))
+  }
+  if (state.stage !== 'sitting' || now >= (state.deadlineAt ?? Infinity)) return
+  if (roll.next() < 0.2) return persist(phone, () => phone.work.submitTest(test.id))
+
+  const { id: questionId, kind } = roll.pick(test.questions)
+  const text = `<p>${roll.pick(['equal', 'other'])} parts ${roll.below(1000)}</p>`
+  const answer = kind === 'essay' ? { questionId, text } : { questionId, choice: [roll.below(3)] }
+  await persist(phone, () => phone.work.saveAnswers(test.id, [answer]))
+  answers.set(test.id, mergeAnswers(answers.get(test.id) ?? [], [answer]))
+}
+
+const byQuestion = (answers: Answer[] = []) =>
+  Object.fromEntries(answers.map(({ questionId, choice, text }) => [questionId, text ?? choice]))
+
+function expectNothingMissingOnScreen({ phone, completed, answers }: Learner) {
+  for (const [classId, blockIds] of completed) {
+    const shown = classWork(phone.records, classId).completedBlockIds
+    expect([...blockIds].filter((id) => !shown.includes(id))).toEqual([])
+  }
+  for (const [testId, given] of answers) {
+    expect(byQuestion(testWork(phone.records, testId).answers)).toEqual(byQuestion(given))
+  }
+}
+
+async function expectServerHasItOnce(server: StandIn, learners: Learner[], month: Month) {
+  for (const lesson of month.classes) {
+    const { items } = await server.teacher.get(`/progress?classId=${lesson.id}`)
+    for (const { id } of server.students) {
+      const own = learners.filter(({ student }) => student.id === id)
+      const done = new Set(own.flatMap(({ completed }) => [...(completed.get(lesson.id) ?? [])]))
+      const rows = items.filter((row: { studentId: string }) => row.studentId === id)
+      expect(rows).toHaveLength(done.size > 0 ? 1 : 0)
+      expect([...(rows[0]?.completedBlockIds ?? [])].sort()).toEqual([...done].sort())
+      expect(byQuestion(rows[0]?.answers)).toEqual(byQuestion(own[0]?.practice.get(lesson.id)))
+    }
+  }
+  for (const test of month.tests) {
+    const { items } = await server.teacher.get(`/attempts?testId=${test.id}`)
+    for (const { student, answers, takesTests } of learners) {
+      const given = answers.get(test.id)
+      const rows = items.filter((row: { studentId: string }) => row.studentId === student.id)
+      if (!takesTests || !given) continue
+      expect(rows).toHaveLength(1)
+      expect(byQuestion(rows[0].answers)).toEqual(byQuestion(given))
+      // Only a timed test that arrived long after its timer may wait for the teacher.
+      if (rows[0].holdReason === 'timedAndLate' && test.timeLimitMin) continue
+      const { state, totalPercent } = markAttempt(test.questions as never, given)
+      expect(rows[0]).toMatchObject({ state, totalPercent, holdReason: null })
+    }
+    const graded = items.filter((row: { state: string }) => row.state === 'graded').length
+    expect((await server.teacher.get(`/tests/${test.id}/analysis`)).attempts).toBe(graded)
+  }
+}
+
+type Month = Awaited<ReturnType<typeof publishMonth>>
+
+async function study(
+  learner: Learner,
+  month: Month,
+  downloads: Test[],
+  roll: Dice,
+  tick: () => void,
+) {
+  const { phone } = learner
+  const weather = roll.pick<Fate[]>([
+    ['requestLost'],
+    ['requestLost'],
+    ['requestLost', 'replyLost', 'delivered'],
+    ['delivered'],
+  ])
+  phone.fate = () => roll.pick(weather)
+  if (roll.next() < 0.3) await phone.launch()
+  if (roll.next() < 0.4) phone.writesLeft = roll.below(10)
+  await persist(phone, () => phone.work.catchUp())
+
+  const lesson = roll.pick(month.classes)
+  const test = learner.takesTests && roll.next() < 0.5 ? roll.pick(downloads) : undefined
+  if (roll.next() < 0.2) {
+    await phone.work.refresh(test ? testRef(test) : classRef(lesson)).catch(() => undefined)
+  }
+  for (let steps = 1 + roll.below(5); steps > 0; steps--) {
+    await (test ? takeTest(learner, test, roll) : followClass(learner, lesson, roll))
+    if (roll.next() < 0.4) tick()
+    await phone.idle()
+    if (!phone.alive) await phone.launch()
+  }
+  phone.writesLeft = Infinity
+  expectNothingMissingOnScreen(learner)
+}
+
+/** One month of a group's work over a bad network, checked against what each student was shown. */
+export async function simulateMonth(seed: number) {
+  const roll = dice(seed)
+  const server = await startStandIn({ students: STUDENTS })
+  const month = await publishMonth(server)
+  const learners: Learner[] = []
+  let shown: Test[] = []
+  for (let index = 0; index < DEVICES; index++) {
+    const student = server.students[index % STUDENTS]!
+    const phone = new Phone(server, student, undefined, roll.next)
+    phone.skew = roll.pick([0, 0, DAY, -DAY, 7 * MINUTE])
+    await phone.launch()
+    const takesTests = index < STUDENTS
+    if (takesTests) {
+      shown = []
+      for (const test of month.tests) {
+        shown.push(test.timeLimitMin ? test : await downloadTest(phone, student, test.id))
+      }
+    }
+    const memory = { completed: new Map(), practice: new Map(), answers: new Map() }
+    learners.push({ phone, student, takesTests, ...memory })
+  }
+
+  for (let day = 0; day < DAYS; day++) {
+    const midnight = server.clock.now() + DAY
+    for (const learner of learners) {
+      if (roll.next() > 0.3) continue
+      await study(learner, month, shown, roll, () => server.clock.advance(2 * MINUTE))
+    }
+    server.clock.set(midnight)
+    await server.app.jobs.runDue()
+  }
+
+  for (const learner of learners) {
+    const { phone } = learner
+    for (const testId of Object.keys(phone.records.sitting)) await phone.work.submitTest(testId)
+    await phone.goOnline()
+    expect([...phone.storage.texts.keys()].filter((key) => key.startsWith('queue/'))).toEqual([])
+    expectNothingMissingOnScreen(learner)
+  }
+  await expectServerHasItOnce(server, learners, month)
+}
