@@ -54,7 +54,8 @@ export const buildWebApp = () =>
       runSlowStep(
         'Building the web app. The first time, this takes a minute or two.',
         npm('run', '--silent', 'build:web', '--workspace', 'app'),
-        { env: EXPO_ENV },
+        // Its standard output is a list of every file; errors still show.
+        { env: EXPO_ENV, stdio: ['ignore', 'ignore', 2] },
       ),
   })
 
