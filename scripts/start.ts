@@ -4,6 +4,8 @@ import { buildAll, CLI } from './lib/build'
 import { ensurePrograms, FFMPEG } from './lib/programs'
 import { main, say } from './lib/shell.js'
 
+const startedBy = process.ppid
+
 main(async () => {
   const advice = await ensurePrograms([FFMPEG])
   if (advice) say(`The demo starts without ffmpeg, so it has no lesson video. ${advice}`)
@@ -13,6 +15,8 @@ main(async () => {
     stdio: 'inherit',
   })
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => demo.kill(signal))
+  // npm passes a SIGTERM only to its shell, which dies and leaves this process to another parent.
+  setInterval(() => process.ppid !== startedBy && demo.kill(), 250).unref()
   const [code] = await once(demo, 'exit')
   process.exitCode = code ?? 1
 })
