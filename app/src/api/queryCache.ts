@@ -33,7 +33,7 @@ export function createQueryClient() {
         retry: (failures, error) => failures < 2 && !isRefusal(error),
       },
       // A save fails where the user can see it, rather than waiting in memory for a connection.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   })
   return client

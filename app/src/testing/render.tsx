@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native'
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native'
+import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { AccountScope } from '../AccountScope'
@@ -22,7 +22,7 @@ export async function storeSignIn(user: User) {
 
 /** Kills the app if it is running, and starts it from what the device has stored. */
 export async function launchApp() {
-  cleanup()
+  await cleanupAsync()
   useDevice.setState(useDevice.getInitialState())
   render(<App />)
   await screen.findAllByRole('heading')

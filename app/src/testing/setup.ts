@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { onlineManager } from '@tanstack/react-query'
-import { cleanup, configure } from '@testing-library/react-native'
+import { onlineManager, timeoutManager } from '@tanstack/react-query'
+import { cleanupAsync, configure } from '@testing-library/react-native'
+import { usePrompts } from '../components/ui/prompts'
 import { cleanUpTest } from './cleanup'
 import { setNetInfo } from './netInfo'
 
@@ -38,14 +39,26 @@ jest.mock('expo-secure-store', () => {
 // The first screen of a file is compiled while the test waits for it.
 configure({ asyncUtilTimeout: 20_000 })
 
+// TanStack forgets finished work minutes later, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (task, ms) => setTimeout(task, ms).unref(),
+  clearTimeout: (id) => clearTimeout(id),
+  setInterval: (task, ms) => setInterval(task, ms).unref(),
+  clearInterval: (id) => clearInterval(id),
+})
+
+// Replies come from a real server in their own time, so tests wait for what is on the screen.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }))
+
 afterEach(async () => {
-  cleanup()
   jest.useRealTimers()
+  await cleanupAsync()
   await cleanUpTest()
   await AsyncStorage.clear()
   require('expo-secure-store').keychain.clear()
   const { useDevice } = require('../stores/accounts')
   useDevice.setState(useDevice.getInitialState())
+  usePrompts.setState(usePrompts.getInitialState())
   setNetInfo()
   onlineManager.setOnline(true)
 })
