@@ -21,9 +21,8 @@ export function classWork(records: WorkRecords, classId: string): ClassWork {
   return work
 }
 
-/** A provisional submission is the server's stand-in for the student's own, which may still come. */
-export const isHandedIn = (attempt: Attempt | undefined) =>
-  attempt !== undefined && attempt.state !== 'inProgress' && attempt.holdReason !== 'provisional'
+/** What the server submits at the deadline has no finishing time, and yields to the student's own. */
+export const isHandedIn = (attempt: Attempt | undefined) => !!attempt?.finishedAt
 
 export type TestWork = { answers: Answer[] } & (
   | { stage: 'notStarted' }

@@ -1,5 +1,5 @@
-import { toInstant, type SyncResult } from '@hybrid-school/core'
-import { isHandedIn } from './overlay'
+import { mergeAnswers, type Attempt, type SyncResult } from '@hybrid-school/core'
+import { isHandedIn, testWork } from './overlay'
 import { queuedFor, removing } from './queue'
 import type { Changes, Queued, Receipt, WorkRecords } from './records'
 
@@ -33,28 +33,31 @@ export function settle(records: WorkRecords, replies: Reply[], now: number): Cha
       if (records.queue[entry.id]) queue[entry.id] = { ...queued, refusal: result.error }
     } else {
       queue[entry.id] = null
-      const { progress, attempt } = result
-      receipts[item.itemId] = { item, progress, attempt, heardAt: now, sentAt: now }
+      const attempt = withOwnAnswers(records, result.attempt)
+      receipts[item.itemId] = {
+        item,
+        progress: result.progress,
+        attempt,
+        heardAt: now,
+        sentAt: now,
+      }
       if (entry.kind === 'attempt.submit')
         Object.assign(queue, removing(refusedOf(records, queued)))
-      if (isHandedIn(attempt)) {
-        sitting[item.itemId] = null
-        if (records.queue[entry.id]) Object.assign(queue, asSecondSubmission(queued))
-      }
+      if (isHandedIn(attempt)) sitting[item.itemId] = null
     }
   }
   return { queue, sitting, receipt: withRoomFor(records, receipts) }
 }
 
 /**
- * Answers saved here for a test that was handed in elsewhere go again as a submission, since the
- * server keeps a second submission for the teacher to see and would ignore a save.
+ * Once a teacher has ruled on a provisional attempt, the server sets later saves apart and does not
+ * echo them. They must stay here, for the student's own submission to carry.
  */
-function asSecondSubmission(queued: Queued): Changes['queue'] {
-  if (queued.entry.kind !== 'attempt.save') return {}
-  const id = `${queued.entry.id}-again`
-  const body = { ...queued.entry.body, finishedAt: toInstant(queued.queuedAt) }
-  return { [id]: { ...queued, entry: { id, kind: 'attempt.submit', body } } }
+export function withOwnAnswers(records: WorkRecords, attempt: Attempt | undefined) {
+  if (!attempt || attempt.state === 'inProgress' || isHandedIn(attempt)) return attempt
+  const own = testWork(records, attempt.testId)
+  if (own.stage !== 'sitting') return attempt
+  return { ...attempt, answers: mergeAnswers(attempt.answers, own.answers) }
 }
 
 const refusedOf = (records: WorkRecords, { item }: Queued) =>

@@ -57,6 +57,8 @@ const Place = z.object({
   /** The block or question that was open. */
   partId: z.string().optional(),
   videos: z.record(z.string(), Viewing).optional(),
+  /** When a test's answers last changed. */
+  answeredAt: z.number().optional(),
   /** Practice answers that have not been checked yet. */
   drafts: z.array(kept<Answer>()).optional(),
 })

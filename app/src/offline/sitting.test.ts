@@ -91,6 +91,41 @@ test('a device that only looks at a provisional attempt does not submit over the
   expect(await onServer()).toMatchObject([{ state: 'graded', totalPercent: 50 }])
 })
 
+test("the student's own answers replace a provisional attempt that the teacher accepted", async () => {
+  const { server, phone, id, pick, onServer } = await setUp(dueInAnHour)
+  await phone.work.startTest(id)
+  phone.goOffline()
+  await phone.work.saveAnswers(id, pick(1))
+  server.clock.advance(2 * HOUR)
+  await server.app.jobs.runDue()
+  await server.teacher.post(`/attempts/${(await onServer())[0].id}/accept`, {})
+
+  phone.fate = () => 'delivered'
+  await phone.work.sender.sendNow()
+  await phone.goOnline()
+  expect(await onServer()).toMatchObject([{ state: 'graded', totalPercent: 50 }])
+})
+
+test.each([
+  ['before', 0, null],
+  ['after', 30 * MINUTE, 'finishedLate'],
+])(
+  'an answer given offline %s the teacher closed the test early is dated so',
+  async (_when, wait, holdReason) => {
+    const { server, phone, id, pick, onServer } = await setUp()
+    await phone.work.startTest(id)
+    await server.teacher.patch(`/tests/${id}`, { status: 'closed' })
+    phone.goOffline()
+    server.clock.advance(wait)
+    await phone.work.saveAnswers(id, pick(1))
+
+    server.clock.advance(DAY)
+    await phone.goOnline()
+    await phone.goOnline()
+    expect(await onServer()).toMatchObject([{ syncedLate: true, holdReason, answers: pick(1) }])
+  },
+)
+
 test('a due date that the teacher moved is learnt before the test is handed in', async () => {
   const { server, phone, id } = await setUp(dueInAnHour)
   await phone.work.startTest(id)
@@ -146,7 +181,7 @@ test('a submission whose reply was lost is sent again, dropped, and its result s
   expect(await onServer()).toHaveLength(1)
 })
 
-test('answers saved on one device for a test handed in on another reach the server as a second submission', async () => {
+test('answers saved on one device for a test handed in on another are kept for the teacher', async () => {
   const { server, phone, id, pick, write } = await setUp()
   await phone.work.startTest(id)
   await phone.work.saveAnswers(id, write('Only on the first phone'))
@@ -155,12 +190,12 @@ test('answers saved on one device for a test handed in on another reach the serv
   })
 
   await phone.goOnline()
-  await phone.goOnline()
   expect(phone.queue).toEqual([])
   expect(testWork(phone.records, id)).toMatchObject({ attempt: { totalPercent: 50 } })
-  expect(JSON.parse(server.requests.at(-1)!.data).entries).toMatchObject([
-    { kind: 'attempt.submit', body: { answers: write('Only on the first phone') } },
-  ])
+  const review = await server.teacher.get(
+    `/attempts/${phone.records.receipt[id]!.attempt!.id}/review`,
+  )
+  expect(JSON.stringify(review.otherAnswers)).toContain('Only on the first phone')
 })
 
 test('the same work done online and offline gives the same marks, figures and review list', async () => {

@@ -12,7 +12,7 @@ import type { Clock } from './clock'
 import { classWork, isHandedIn, testWork } from './overlay'
 import type { KeyValueStorage } from './ports'
 import { enqueue, queuedFor, removing } from './queue'
-import { withRoomFor } from './receipts'
+import { withOwnAnswers, withRoomFor } from './receipts'
 import {
   classRef,
   testRef,
@@ -141,6 +141,7 @@ export class StudentWork {
       const newlyDoubtful = !sitting.timeUnverified && !this.clock.isVerified()
       return {
         queue: this.queued(records, testRef(sitting.test), { kind: 'attempt.save', body }),
+        place: { [testId]: { ...records.place[testId], answeredAt: this.clock.now() } },
         sitting: newlyDoubtful ? { [testId]: { ...sitting, timeUnverified: true } } : {},
       }
     })
@@ -152,12 +153,17 @@ export class StudentWork {
       const work = testWork(records, testId)
       const sitting = records.sitting[testId]
       if (!sitting || work.stage !== 'sitting') return {}
+      // Work ends at the deadline, however much later the app is next opened. But the test may have
+      // been closed early while the student went on offline, and then the last answer tells.
+      const workEnded = Math.max(
+        work.deadlineAt ?? Infinity,
+        records.place[testId]?.answeredAt ?? 0,
+      )
       const body = {
         testId,
         answers: mergeAnswers(work.answers, unsaved),
         startedAt: toInstant(sitting.startedAt),
-        // Nothing can be typed after the deadline, however much later the app is next opened.
-        finishedAt: toInstant(Math.min(this.clock.now(), work.deadlineAt ?? Infinity)),
+        finishedAt: toInstant(Math.min(this.clock.now(), workEnded)),
         timeUnverified: sitting.timeUnverified || !this.clock.isVerified(),
       }
       const write: Write = { kind: 'attempt.submit', body }
@@ -205,7 +211,14 @@ export class StudentWork {
   }
 
   private heard(records: WorkRecords, item: ItemRef, said: Pick<Receipt, 'progress' | 'attempt'>) {
-    const receipt = { ...records.receipt[item.itemId], ...said, item, heardAt: this.clock.now() }
+    const attempt = withOwnAnswers(records, said.attempt)
+    const receipt = {
+      ...records.receipt[item.itemId],
+      ...said,
+      attempt,
+      item,
+      heardAt: this.clock.now(),
+    }
     return withRoomFor(records, { [item.itemId]: receipt })
   }
 
