@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { AccountScope } from './AccountScope'
-import { checkConnection, watchServer } from './api/connectivity'
+import { checkConnection, useOnline, watchServer } from './api/connectivity'
 import { createQueryClient } from './api/queryCache'
 import { CrashGuard } from './components/CrashGuard'
 import { PromptHost } from './components/ui/PromptHost'
@@ -23,6 +23,13 @@ void SplashScreen.preventAutoHideAsync()
 
 export function App() {
   const ready = useStartUp()
+  const online = useOnline()
+
+  // If this fails, what is stored stays in place, and it is tried at the next reconnection.
+  useEffect(() => {
+    if (ready && online) browser.storeApp().catch(() => undefined)
+  }, [ready, online])
+
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
@@ -36,11 +43,9 @@ export function App() {
 function useStartUp() {
   const [ready, setReady] = useState(false)
   useEffect(() => {
-    void Promise.allSettled([loadDevice(), loadAsync(fontFiles)]).then(() => {
+    void Promise.allSettled([loadDevice(), loadAsync(fontFiles), browser.takeUpdate()]).then(() => {
       setReady(true)
       SplashScreen.hide()
-      // Registering needs the server. Offline it fails, and the stored shell stays in place.
-      browser.installOfflineShell().catch(() => undefined)
     })
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active')

@@ -1,7 +1,8 @@
 import type { Browser } from './browser.types'
 
 export const browser: Browser = {
-  installOfflineShell: async () => undefined,
+  storeApp: async () => undefined,
+  whenAppStored: async () => true,
+  takeUpdate: async () => undefined,
   resetAddress: () => undefined,
-  onOtherTabWrite: () => () => undefined,
 }

@@ -1,8 +1,11 @@
 /** What only a browser needs. On a phone these do nothing. */
 export interface Browser {
-  /** Stores the app itself, so that it starts with no connection. */
-  installOfflineShell(): Promise<void>
+  /** Stores the app itself, or its newer release, so that it starts with no connection. */
+  storeApp(): Promise<void>
+  /** True once the app is stored; false where it cannot be. */
+  whenAppStored(): Promise<boolean>
+  /** Moves to a release that was stored earlier. Only for start-up, since it reloads the page. */
+  takeUpdate(): Promise<void>
   /** So that the next person does not land on the last one's screen. */
   resetAddress(): void
-  onOtherTabWrite(storageKey: string, listener: () => void): () => void
 }

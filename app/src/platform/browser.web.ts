@@ -1,25 +1,28 @@
 import type { Browser } from './browser.types'
 
-export const browser: Browser = {
-  async installOfflineShell() {
-    // Browsers offer service workers only on HTTPS and localhost.
-    if (__DEV__ || !('serviceWorker' in navigator)) return
-    const workers = navigator.serviceWorker
+// Browsers offer service workers only on HTTPS and localhost.
+const workers = !__DEV__ && 'serviceWorker' in navigator ? navigator.serviceWorker : undefined
 
-    // A release that was fetched earlier takes over now, at the start, and never in mid-use.
-    const waiting = (await workers.getRegistration())?.waiting
-    if (waiting && workers.controller) {
-      workers.addEventListener('controllerchange', () => location.reload(), { once: true })
-      waiting.postMessage('take-over-if-alone')
-    }
-    await workers.register('/sw.js')
+/** Past this, somebody may be typing, and the page is left as it is. */
+const STILL_STARTING_MS = 10_000
+
+export const browser: Browser = {
+  async storeApp() {
+    const registration = await workers?.register('/sw.js')
+    await registration?.update()
+  },
+
+  whenAppStored: async () => !!(await workers?.ready),
+
+  async takeUpdate() {
+    const waiting = (await workers?.getRegistration())?.waiting
+    if (!waiting) return
+    const startedAt = performance.now()
+    workers?.addEventListener('controllerchange', () => {
+      if (performance.now() - startedAt < STILL_STARTING_MS) location.reload()
+    })
+    waiting.postMessage('take-over-if-alone')
   },
 
   resetAddress: () => history.replaceState(null, '', '/'),
-
-  onOtherTabWrite(storageKey, listener) {
-    const onStorage = ({ key }: StorageEvent) => key === storageKey && listener()
-    addEventListener('storage', onStorage)
-    return () => removeEventListener('storage', onStorage)
-  },
 }

@@ -6,6 +6,7 @@ import { create } from 'zustand'
 import { forgetSavedQueries } from '../api/queryCache'
 import { browser } from '../platform/browser'
 import { defaultServerUrl } from '../platform/defaultServer'
+import { otherTabs } from '../platform/otherTabs'
 import { secrets } from '../platform/secrets'
 import { checkPin, forgetPin, savePin } from './pins'
 
@@ -45,14 +46,17 @@ export const accountKeyOf = (serverUrl: string, userId: string) =>
 export const findAccount = (key: string) =>
   useDevice.getState().accounts.find((account) => account.key === key)
 
+let lastSeen: string | null = null
+
 async function readDevice(): Promise<Device> {
-  const stored = await AsyncStorage.getItem(STORAGE_KEY)
-  return stored ? (JSON.parse(stored) as Device) : NEW_DEVICE
+  lastSeen = await AsyncStorage.getItem(STORAGE_KEY)
+  return lastSeen ? (JSON.parse(lastSeen) as Device) : NEW_DEVICE
 }
 
 async function change(changes: (device: Device) => Partial<Device>) {
   useDevice.setState(changes)
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useDevice.getState()))
+  lastSeen = JSON.stringify(useDevice.getState())
+  await AsyncStorage.setItem(STORAGE_KEY, lastSeen)
 }
 
 /** Reads what the device holds. An account with a PIN starts locked. */
@@ -73,7 +77,10 @@ export async function loadDevice() {
 }
 
 /** Signing out or switching in one browser tab does so in all of them. */
-export const followOtherTabs = () => browser.onOtherTabWrite(STORAGE_KEY, () => void loadDevice())
+export const followOtherTabs = () =>
+  otherTabs.onStorageChange(async () => {
+    if ((await AsyncStorage.getItem(STORAGE_KEY)) !== lastSeen) await loadDevice()
+  })
 
 export const chooseServer = (serverUrl: string) => change(() => ({ serverUrl }))
 
@@ -120,7 +127,7 @@ export async function addAccount(details: NewAccount, token: string) {
   return account
 }
 
-/** Forgets the token and the saved replies. The queue and downloads stay for the next sign-in. */
+/** Forgets the token and the saved replies. The queue stays for the next sign-in. */
 export async function removeAccount(key: string) {
   tokens.delete(key)
   await change(({ accounts, activeKey }) => ({

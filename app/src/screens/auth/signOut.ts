@@ -1,17 +1,19 @@
 import { revokeToken } from '../../api/auth'
 import { createApiClient } from '../../api/client'
 import { confirm } from '../../components/ui'
+import { forgetDownloads } from '../../offline/downloads/device'
 import { countUnsent } from '../../offline/unsent'
 import { removeAccount, tokenOf, type Account } from '../../stores/accounts'
 
-export async function confirmSignOut({ key, serverUrl }: Account) {
+export async function confirmSignOut({ key, serverUrl, membership }: Account) {
   const kept =
     (await countUnsent(key)) > 0
       ? ' Some of your work has not been sent. It stays on this device, and is sent when you sign in here again.'
       : ''
+  const removed = membership.role === 'student' ? ' Your downloads are removed.' : ''
   const confirmed = await confirm({
     title: 'Sign out?',
-    message: `You will need a connection and a new code to sign in again.${kept}`,
+    message: `You will need a connection and a new code to sign in again.${removed}${kept}`,
     confirmLabel: 'Sign out',
     destructive: true,
   })
@@ -21,4 +23,6 @@ export async function confirmSignOut({ key, serverUrl }: Account) {
   await removeAccount(key)
   // Offline, the server cannot be told; the token is gone from the device all the same.
   revokeToken(createApiClient(serverUrl, () => token)).catch(() => undefined)
+  // Nobody else on a shared phone could see them, or free their space.
+  await forgetDownloads(key)
 }

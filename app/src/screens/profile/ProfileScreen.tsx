@@ -1,5 +1,6 @@
 import Constants from 'expo-constants'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
+import { Platform } from 'react-native'
 import { useOnline } from '../../api/connectivity'
 import {
   Badge,
@@ -12,6 +13,7 @@ import {
   Text,
   toast,
 } from '../../components/ui'
+import { browser } from '../../platform/browser'
 import { lockAccount } from '../../stores/accounts'
 import { useAccount } from '../../stores/session'
 import { NewPin } from '../auth/NewPin'
@@ -59,6 +61,7 @@ export function ProfileScreen() {
 
       <SectionTitle title="On this device" />
       <RowList>
+        {Platform.OS === 'web' && <OfflineStartRow />}
         <Row
           icon="people-outline"
           title="Switch account"
@@ -89,5 +92,28 @@ export function ProfileScreen() {
         <NewPin onSaved={onPinSaved} />
       </Sheet>
     </Page>
+  )
+}
+
+/** A phone always holds the app. A browser has to store it first, and may not be allowed to. */
+function OfflineStartRow() {
+  const [stored, setStored] = useState<boolean>()
+  useEffect(() => void browser.whenAppStored().then(setStored), [])
+  if (stored === false) {
+    return (
+      <Row
+        icon="cloud-offline-outline"
+        tone="waiting"
+        title="Needs a connection to start"
+        detail="A browser can only store the app from an https address. Keep this tab open, or use the phone app."
+      />
+    )
+  }
+  return (
+    <Row
+      icon="cloud-offline-outline"
+      title="Starts with no connection"
+      trailing={<Badge tone={stored ? 'good' : 'waiting'} label={stored ? 'Ready' : 'Preparing'} />}
+    />
   )
 }
