@@ -1,3 +1,4 @@
+export * from './decimal'
 export * from './errors'
 export * from './fields'
 export * from './fold'

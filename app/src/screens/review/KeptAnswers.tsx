@@ -1,0 +1,33 @@
+import type { AttemptReview, OtherAnswers, ReviewedAnswer } from '@hybrid-school/core'
+import { useState } from 'react'
+import { SectionTitle, Stack, Text } from '../../components/ui'
+import { dayAndTime } from '../../offline/timeWords'
+import { AnswerCard } from './AnswerCard'
+import { pairUp } from './reviewModel'
+
+const TITLES: Record<OtherAnswers['source'], string> = {
+  secondDevice: 'Answers from a second device',
+  declined: 'Declined late answers',
+}
+
+const said = ({ choice, text }: ReviewedAnswer) => `${[...new Set(choice)].sort().join()} ${text}`
+
+/** Answers that do not count, shown where they differ from those that do. */
+export function KeptAnswers({ review, kept }: { review: AttemptReview; kept: OtherAnswers }) {
+  const [now] = useState(Date.now)
+  const differing = pairUp(review.questions, kept.answers).filter(
+    ({ answer }, place) => said(answer).trim() && said(answer) !== said(review.answers[place]!),
+  )
+  const received = dayAndTime(Date.parse(kept.receivedAt), now)
+  return (
+    <Stack role="group" aria-label={TITLES[kept.source]}>
+      <SectionTitle title={TITLES[kept.source]} />
+      <Text color="muted">
+        {`Received ${received}. They do not count, and only those that differ are shown.`}
+      </Text>
+      {differing.map((item) => (
+        <AnswerCard key={item.question.id} item={item} />
+      ))}
+    </Stack>
+  )
+}

@@ -1,0 +1,144 @@
+import { counted, formatPercent, type AttemptReview } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { failureMessage } from '../../api/failure'
+import { attemptReviewQuery, saveEssayScores } from '../../api/review'
+import {
+  Banner,
+  Button,
+  OfflineBanner,
+  Page,
+  QueryView,
+  SectionTitle,
+  TextField,
+  toast,
+  useWideLayout,
+} from '../../components/ui'
+import type { ScreenProps } from '../../navigation/types'
+import { useLeaveGuard } from '../../navigation/useLeaveGuard'
+import { useApi } from '../../stores/session'
+import { AnswerCard } from './AnswerCard'
+import { useAttemptChange, useReviewList } from './hooks'
+import { KeptAnswers } from './KeptAnswers'
+import {
+  canBeMarked,
+  hasChanges,
+  isEssay,
+  pairUp,
+  readScores,
+  showScore,
+  type AnsweredQuestion,
+  type TypedScores,
+} from './reviewModel'
+import { Standing } from './Standing'
+
+export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
+  const query = useQuery(attemptReviewQuery(useApi(), route.params.attemptId))
+  const open = (attemptId: string) => navigation.setParams({ attemptId })
+  if (query.data) return <Marking key={query.data.id} review={query.data} onNext={open} />
+  return (
+    <Page title="Review" back>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Page>
+  )
+}
+
+function scoreHint({ answer }: AnsweredQuestion) {
+  if (answer.automaticScore === null) return undefined
+  const byKeywords = `The keywords give ${showScore(answer.automaticScore)}.`
+  return answer.teacherScore === null ? `${byKeywords} Saving confirms the score.` : byKeywords
+}
+
+function Marking({ review, onNext }: { review: AttemptReview; onNext: (id: string) => void }) {
+  const api = useApi()
+  const wide = useWideLayout()
+  const [typed, setTyped] = useState<TypedScores>({})
+  const [tried, setTried] = useState(false)
+  const saving = useAttemptChange((scores: Record<string, number>) =>
+    saveEssayScores(api, review.id, scores),
+  )
+  const items = pairUp(review.questions, review.answers)
+  const essays = items.filter(isEssay)
+  const choices = items.filter((item) => !isEssay(item))
+  const marking = canBeMarked(review) && essays.length > 0
+  const { scores, problems } = readScores(essays, typed)
+  useLeaveGuard(marking && hasChanges(essays, typed), 'The scores that you typed are not saved.')
+
+  // Marking is quickest, and fairest, one test at a time.
+  const waiting = useReviewList('essays').data?.entries.filter(({ id }) => id !== review.id) ?? []
+  const next = waiting.find(({ testId }) => testId === review.testId) ?? waiting[0]
+
+  function save(then?: () => void) {
+    setTried(true)
+    const unmarked = essays.find(({ question }) => problems[question.id])
+    if (unmarked) return toast(`Question ${unmarked.number} needs a score.`, 'bad')
+    saving.mutate(scores, {
+      onSuccess({ studentName, totalPercent }) {
+        setTyped({})
+        toast(`Saved. ${studentName} has ${formatPercent(totalPercent)}.`)
+        then?.()
+      },
+      onError: (error) => toast(`Not saved. ${failureMessage(error)}`, 'bad'),
+    })
+  }
+
+  const footer = marking && (
+    <>
+      <Button
+        variant={next ? 'secondary' : 'primary'}
+        grow={!next}
+        label="Save"
+        busy={saving.isPending}
+        onPress={() => save()}
+      />
+      {next && (
+        <Button
+          grow
+          label="Save and next"
+          disabled={saving.isPending}
+          onPress={() => save(() => onNext(next.id))}
+        />
+      )}
+    </>
+  )
+
+  return (
+    <Page eyebrow={review.testTitle} title={review.studentName} back narrow={!wide} footer={footer}>
+      <OfflineBanner message="You are offline. Saving needs a connection." />
+      <Standing review={review} />
+      {review.otherAnswers.some(({ source }) => source === 'secondDevice') && (
+        <Banner tone="neutral" message="A second device sent other answers. They are at the end." />
+      )}
+      {essays.length > 0 && <SectionTitle title="Written answers" />}
+      {essays.map((item) => {
+        const { id, points } = item.question
+        return (
+          <AnswerCard key={id} item={item}>
+            {marking && (
+              <TextField
+                label={`Score for question ${item.number}, out of ${counted(points, 'point')}`}
+                inputMode="decimal"
+                selectTextOnFocus
+                value={typed[id] ?? showScore(item.score)}
+                onChangeText={(text) => setTyped((before) => ({ ...before, [id]: text }))}
+                hint={scoreHint(item)}
+                error={tried ? problems[id] : undefined}
+                style={styles.score}
+              />
+            )}
+          </AnswerCard>
+        )
+      })}
+      {choices.length > 0 && <SectionTitle title="Choice questions" />}
+      {choices.map((item) => (
+        <AnswerCard key={item.question.id} item={item} />
+      ))}
+      {review.otherAnswers.map((kept, place) => (
+        <KeptAnswers key={place} review={review} kept={kept} />
+      ))}
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({ score: { maxWidth: 360 } })

@@ -1,0 +1,75 @@
+import {
+  parseDecimal,
+  roundHalfUp,
+  type AttemptReview,
+  type Question,
+  type ReviewedAnswer,
+} from '@hybrid-school/core'
+
+export interface AnsweredQuestion {
+  /** From 1, as the student saw it. */
+  number: number
+  question: Question
+  answer: ReviewedAnswer
+  /** Null for an essay that nobody has marked. */
+  score: number | null
+}
+
+export const pairUp = (questions: Question[], answers: ReviewedAnswer[]): AnsweredQuestion[] =>
+  questions.map((question, place) => {
+    const answer = answers[place]!
+    return {
+      number: place + 1,
+      question,
+      answer,
+      score: answer.teacherScore ?? answer.automaticScore,
+    }
+  })
+
+export const isEssay = ({ question }: AnsweredQuestion) => question.kind === 'essay'
+
+export const canBeMarked = ({ state }: AttemptReview) =>
+  state === 'graded' || state === 'awaitingReview'
+
+export const showScore = (score: number | null) =>
+  score === null ? '' : String(roundHalfUp(score, 2))
+
+/** What the teacher has typed, by question id. A box that they have not touched is absent. */
+export type TypedScores = Partial<Record<string, string>>
+
+export const hasChanges = (essays: AnsweredQuestion[], typed: TypedScores) =>
+  essays.some(
+    ({ question, score }) => (typed[question.id] ?? showScore(score)) !== showScore(score),
+  )
+
+/** Every essay's score, ready to save, or the problem with it. */
+export function readScores(essays: AnsweredQuestion[], typed: TypedScores) {
+  const scores: Record<string, number> = {}
+  const problems: Record<string, string> = {}
+  for (const { question, score: standing } of essays) {
+    const text = typed[question.id] ?? showScore(standing)
+    // An untouched 3.33 confirms the exact third that it stands for.
+    const score = text === showScore(standing) ? standing : parseDecimal(text)
+    if (score !== null && score >= 0 && score <= question.points) scores[question.id] = score
+    else problems[question.id] = `Give a score from 0 to ${question.points}.`
+  }
+  return { scores, problems }
+}
+
+/** An essay cut into stretches, with those that matched a keyword told apart. */
+export function markKeywords({ text, keywords }: ReviewedAnswer) {
+  const spans = keywords.flatMap(({ spans }) => spans).sort((a, b) => a.start - b.start)
+  const pieces: { text: string; matched: boolean }[] = []
+  let done = 0
+  const takeUpTo = (end: number, matched: boolean) => {
+    if (end <= done) return
+    pieces.push({ text: text.slice(done, end), matched })
+    done = end
+  }
+  for (const { start, end } of spans) {
+    takeUpTo(start, false)
+    takeUpTo(end, true)
+  }
+  takeUpTo(text.length, false)
+  return pieces
+}
