@@ -98,6 +98,7 @@ export type ItemSummary = z.infer<typeof ItemSummary>
 
 export const ItemListQuery = PageQuery.extend({
   q: optionalText(200).optional(),
+  /** Without one, all but the archived. */
   status: ItemStatus.optional(),
 })
 export type ItemListQuery = z.infer<typeof ItemListQuery>

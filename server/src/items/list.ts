@@ -48,7 +48,9 @@ export async function listItems(
   const now = scope.now()
   let items = listedFor(scope).select(SUMMARY_COLUMNS).where('itemType', '=', type)
   if (q) items = items.where(containsWords('search', q))
-  if (status) items = items.where(statusColumn(now), '=', status)
+  items = status
+    ? items.where(statusColumn(now), '=', status)
+    : items.where('status', '!=', 'archived')
   const page = await readPage(items, paging, NEWEST_FIRST)
   const groupIdsOf = await readGroupIds(
     scope,

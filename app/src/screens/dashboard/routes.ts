@@ -1,3 +1,19 @@
+import type { ItemType } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 
-export const dashboardRoutes: DomainRoutes = {}
+declare module '../../navigation/types' {
+  interface ScreenParams {
+    ItemList: { itemType: ItemType }
+  }
+}
+
+export const dashboardRoutes: DomainRoutes = {
+  tabs: { Dashboard: async () => (await import('./DashboardScreen')).DashboardScreen },
+  screens: {
+    ItemList: {
+      path: 'all/:itemType',
+      roles: ['teacher', 'admin'],
+      load: async () => (await import('./ItemListScreen')).ItemListScreen,
+    },
+  },
+}

@@ -1,3 +1,19 @@
+import type { ItemType } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 
-export const libraryRoutes: DomainRoutes = {}
+declare module '../../navigation/types' {
+  interface ScreenParams {
+    LibraryItem: { itemType: ItemType; itemId: string }
+  }
+}
+
+export const libraryRoutes: DomainRoutes = {
+  tabs: { Library: async () => (await import('./LibraryScreen')).LibraryScreen },
+  screens: {
+    LibraryItem: {
+      path: 'shared/:itemType/:itemId',
+      roles: ['teacher', 'admin'],
+      load: async () => (await import('./LibraryItemScreen')).LibraryItemScreen,
+    },
+  },
+}

@@ -1,0 +1,118 @@
+import {
+  type ClassChange,
+  type Group,
+  type ItemListQuery,
+  type ItemSummary,
+  type ItemType,
+  MAX_PAGE_SIZE,
+  type Page,
+  type Removal,
+  type Test,
+  type TestChange,
+  type Topic,
+  type UnsyncedStudents,
+} from '@hybrid-school/core'
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  type QueryClient,
+  queryOptions,
+} from '@tanstack/react-query'
+import type { ApiClient } from './client'
+import type { ItemOf } from './home'
+
+export type Item = ItemOf[ItemType]
+export type ItemChange = TestChange & Pick<ClassChange, 'blocks'>
+
+export const ITEM_PATHS = { class: '/classes', test: '/tests' }
+
+const pathOf = (type: ItemType, id: string) => `${ITEM_PATHS[type]}/${id}`
+
+/** A class or a test as staff see it, with its keys. */
+export const itemQuery = (api: ApiClient, type: ItemType, id: string) =>
+  queryOptions({
+    queryKey: ['item', type, id],
+    queryFn: () => api.get<Item>(pathOf(type, id)),
+    staleTime: 0,
+  })
+
+export const itemListQuery = (
+  api: ApiClient,
+  type: ItemType,
+  filters: Partial<ItemListQuery> = {},
+) =>
+  infiniteQueryOptions({
+    queryKey: ['items', type, filters],
+    queryFn: ({ pageParam }) =>
+      api.get<Page<ItemSummary>>(ITEM_PATHS[type], { ...filters, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
+    meta: { persist: !filters.q },
+  })
+
+async function readAll<Row>(api: ApiClient, path: string) {
+  const rows: Row[] = []
+  let cursor: string | undefined
+  do {
+    const page = await api.get<Page<Row>>(path, { cursor, limit: MAX_PAGE_SIZE })
+    rows.push(...page.items)
+    cursor = page.nextCursor ?? undefined
+  } while (cursor)
+  return rows
+}
+
+/** The groups that the account can publish to. */
+export const taughtGroupsQuery = (api: ApiClient) =>
+  queryOptions({
+    queryKey: ['taught-groups'],
+    queryFn: async () =>
+      (await readAll<Group>(api, '/groups')).map(({ id, name, gradeLevel }) => ({
+        id,
+        name,
+        gradeLevel,
+      })),
+  })
+
+export const topicNamesQuery = (api: ApiClient) =>
+  queryOptions({
+    queryKey: ['topic-names'],
+    queryFn: async () => (await readAll<Topic>(api, '/topics')).map(({ name }) => name),
+  })
+
+export const unsyncedQuery = (api: ApiClient, testId: string) =>
+  queryOptions({
+    queryKey: ['unsynced', testId],
+    queryFn: () => api.get<UnsyncedStudents>(`${pathOf('test', testId)}/unsynced`),
+    // The teacher decides by this list, so an old copy of it must never show.
+    gcTime: 0,
+    staleTime: 0,
+    meta: { persist: false },
+  })
+
+export const createItem = (api: ApiClient, type: ItemType, fields: ItemChange & { id: string }) =>
+  api.post<Item>(ITEM_PATHS[type], fields)
+
+export const changeItem = (api: ApiClient, type: ItemType, id: string, change: ItemChange) =>
+  api.patch<Item>(pathOf(type, id), change)
+
+export const copyItem = (api: ApiClient, type: ItemType, id: string) =>
+  api.post<Item>(`${pathOf(type, id)}/copy`)
+
+export const removeItem = (api: ApiClient, type: ItemType, id: string) =>
+  api.delete<Removal>(pathOf(type, id))
+
+export const releaseAnswers = (api: ApiClient, testId: string) =>
+  api.post<Test>(`${pathOf('test', testId)}/release-answers`)
+
+/** A saved item can change any list, and by a regrade any figure, so all else is fetched again. */
+export async function noteItemSaved(queries: QueryClient, type: ItemType, item: Item) {
+  const queryKey = ['item', type, item.id]
+  await queries.cancelQueries({ queryKey })
+  queries.setQueryData(queryKey, item)
+  refreshLists(queries)
+}
+
+export const refreshLists = (queries: QueryClient) =>
+  void queries.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'item' })

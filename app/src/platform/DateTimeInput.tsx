@@ -1,0 +1,52 @@
+import { addHours, format, startOfHour } from 'date-fns'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import DatePicker from 'react-native-date-picker'
+import { Icon, Tappable, Text } from '../components/ui'
+import { fieldStyles } from '../components/ui/Field'
+import { colors, space } from '../theme'
+import type { DateTimeInputProps } from './DateTimeInput.types'
+
+export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInputProps) {
+  const [openedAt, setOpenedAt] = useState<Date>()
+  const shown = value ? format(new Date(value), 'EEE d MMM yyyy, HH:mm') : 'Not set'
+  return (
+    <>
+      <Tappable
+        aria-label={label}
+        aria-valuetext={shown}
+        onPress={() => setOpenedAt(value ? new Date(value) : startOfHour(addHours(new Date(), 1)))}
+        style={[fieldStyles.box, styles.opener, invalid && fieldStyles.invalid]}
+      >
+        <Text variant="reading" color={value ? 'text' : 'muted'}>
+          {shown}
+        </Text>
+        <Icon name="calendar-outline" color={colors.muted} />
+      </Tappable>
+      {/* Mounted only while open: each picker removes every other picker's listeners when it renders. */}
+      {openedAt && (
+        <DatePicker
+          modal
+          open
+          mode="datetime"
+          title={label}
+          date={openedAt}
+          onCancel={() => setOpenedAt(undefined)}
+          onConfirm={(date) => {
+            setOpenedAt(undefined)
+            onChange(date.toISOString())
+          }}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  opener: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+})

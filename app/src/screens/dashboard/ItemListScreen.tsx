@@ -1,0 +1,90 @@
+import { ItemStatus } from '@hybrid-school/core'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { itemListQuery } from '../../api/items'
+import {
+  Chips,
+  EmptyNote,
+  IconButton,
+  LongRowList,
+  OfflineBanner,
+  Page,
+  QueryView,
+  TextField,
+} from '../../components/ui'
+import type { ScreenProps } from '../../navigation/types'
+import { useAccount, useApi } from '../../stores/session'
+import { STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
+import { openEditor } from '../library/useCopyItem'
+import { listTitle } from './listTitle'
+import { OwnItemRow } from './OwnItemRow'
+
+export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
+  const type = route.params.itemType === 'test' ? 'test' : 'class'
+  const { membership } = useAccount()
+  const [q, setQ] = useState('')
+  const [status, setStatus] = useState<ItemStatus | ''>('')
+  const query = useInfiniteQuery(
+    itemListQuery(useApi(), type, { q: q || undefined, status: status || undefined }),
+  )
+  const { icon, plural } = TYPE_LOOKS[type]
+  const statuses = ItemStatus.options.filter((value) => type === 'test' || value !== 'closed')
+
+  return (
+    <Page
+      back
+      narrow
+      scroll={false}
+      title={listTitle(type, membership.role)}
+      action={
+        <IconButton
+          icon="add"
+          label={`New ${type}`}
+          onPress={() => navigation.dispatch(openEditor(type))}
+        />
+      }
+    >
+      <LongRowList
+        items={query.data ?? []}
+        keyOf={({ id }) => id}
+        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        renderRow={(item) => <OwnItemRow item={item} now={query.dataUpdatedAt} />}
+        header={
+          <>
+            <OfflineBanner />
+            <TextField
+              hideLabel
+              label={`Search ${plural}`}
+              placeholder={`Search ${plural}`}
+              inputMode="search"
+              maxLength={200}
+              value={q}
+              onChangeText={setQ}
+            />
+            <Chips
+              hideLabel
+              label="State"
+              options={[
+                { value: '', label: 'Current' },
+                ...statuses.map((value) => ({ value, label: STATUS_LOOKS[value].label })),
+              ]}
+              value={status}
+              onChange={setStatus}
+            />
+            <QueryView query={query}>
+              {(items) =>
+                items.length === 0 && (
+                  <EmptyNote
+                    icon={icon}
+                    title={`No ${plural} here`}
+                    detail="Try another search or state, or add one with the + button."
+                  />
+                )
+              }
+            </QueryView>
+          </>
+        }
+      />
+    </Page>
+  )
+}

@@ -1,0 +1,33 @@
+import { counted, type ItemSummary } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
+import { Badge, Inline, Row } from '../../components/ui'
+import { dayName } from '../../offline/timeWords'
+import { countParts, joinFacts, STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
+import { openEditor } from '../library/useCopyItem'
+
+export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
+  const navigation = useNavigation()
+  const { id, itemType, status, dueAt, groupIds } = item
+  const detail = joinFacts(
+    item.subject,
+    countParts(itemType, item.partCount),
+    status === 'published' &&
+      (groupIds.length > 0 ? counted(groupIds.length, 'group') : 'no group'),
+    status === 'published' && dueAt && `due ${dayName(Date.parse(dueAt), now)}`,
+  )
+  return (
+    <Row
+      icon={TYPE_LOOKS[itemType].icon}
+      title={item.title}
+      detail={detail}
+      onPress={() => navigation.dispatch(openEditor(itemType, id))}
+    >
+      <Inline gap="xs">
+        <Badge {...STATUS_LOOKS[status]} />
+        {item.visibility === 'shared' && status !== 'archived' && (
+          <Badge label="Shared" icon="people-outline" />
+        )}
+      </Inline>
+    </Row>
+  )
+}

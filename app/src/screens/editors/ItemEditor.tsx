@@ -1,0 +1,236 @@
+import type { ItemStatus, ItemType } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useRef, useState } from 'react'
+import { FormProvider, type FieldErrors } from 'react-hook-form'
+import { StyleSheet, View, type ScrollView } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useAnimatedRef } from 'react-native-reanimated'
+import { failureMessage, isRefusal } from '../../api/failure'
+import type { Item } from '../../api/items'
+import {
+  Banner,
+  Button,
+  Columns,
+  confirm,
+  IconButton,
+  Inline,
+  OfflineBanner,
+  Page,
+  Sheet,
+  toast,
+} from '../../components/ui'
+import { useLeaveGuard } from '../../navigation/useLeaveGuard'
+import { ItemPreview } from '../library/ItemPreview'
+import { STATUS_LOOKS } from '../library/itemLabels'
+import { ConflictSheet } from './ConflictSheet'
+import { DetailsCard } from './DetailsCard'
+import { toPreview, type ItemValues } from './formModel'
+import { ItemMenu } from './ItemMenu'
+import type { KeptEdits } from './keptEdits'
+import { PartList } from './PartList'
+import { PublishingCard } from './PublishingCard'
+import { publishingProblem } from './publishingProblem'
+import { useItemForm } from './useItemForm'
+import { useItemSave } from './useItemSave'
+import { usePartStates } from './usePartStates'
+
+export const EDITOR_NAMES = { class: 'Class editor', test: 'Test editor' }
+
+interface ItemEditorProps {
+  type: ItemType
+  /** Undefined until it is first saved. */
+  item: Item | undefined
+  kept: KeptEdits | undefined
+  onSaved: (item: Item) => void
+}
+
+export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
+  const navigation = useNavigation()
+  const itemForm = useItemForm(type, item, kept)
+  const { form, unsaved, show } = itemForm
+  const { saving, fetchLatest } = useItemSave(type, itemForm, onSaved)
+  const scrollRef = useAnimatedRef<ScrollView>()
+  const top = useRef<View>(null)
+  const partStates = usePartStates((part) =>
+    top.current?.measureInWindow((_x, topY) =>
+      part.measureInWindow((_x, y) => scrollRef.current?.scrollTo({ y: y - topY })),
+    ),
+  )
+  const [sheet, setSheet] = useState<'preview' | 'menu'>()
+  const status = item?.status ?? 'draft'
+  const conflict = isRefusal(saving.error, 'edited_elsewhere') ? saving.variables : undefined
+
+  useLeaveGuard(
+    partStates.uploading.length > 0 || (unsaved && itemForm.keepingFailed),
+    itemForm.keepingFailed
+      ? 'Your changes will be lost.'
+      : 'An upload has not finished, and will stop.',
+  )
+  useEffect(() => {
+    if (!unsaved || itemForm.keepingFailed) return
+    return navigation.addListener('beforeRemove', () =>
+      toast('Not saved yet. Your changes are kept on this device.'),
+    )
+  }, [navigation, unsaved, itemForm.keepingFailed])
+
+  function pointOut({ parts, ...others }: FieldErrors<ItemValues>) {
+    toast('Not saved. Check the fields marked in red.', 'bad')
+    const invalidPart = form.getValues('parts').find((_, index) => parts?.[index])
+    if (invalidPart && Object.keys(others).length === 0) partStates.reveal(invalidPart.id)
+  }
+
+  function save(wanted?: ItemStatus) {
+    setSheet(undefined)
+    void form.handleSubmit(async (checked) => {
+      const problem = publishingProblem(
+        type,
+        form.getValues(),
+        { status, wanted, uploading: partStates.uploading },
+        Date.now(),
+      )
+      if (problem) {
+        if (problem.partId) partStates.reveal(problem.partId)
+        if (problem.field) form.setError(problem.field, { message: problem.message })
+        return toast(problem.message, 'bad')
+      }
+      if (wanted === 'published' && checked.groupIds.length === 0 && !(await confirmNoGroups(type)))
+        return
+      saving.mutate({ checked, status: wanted })
+    }, pointOut)()
+  }
+
+  async function discard() {
+    const question = {
+      title: 'Discard your changes?',
+      confirmLabel: 'Discard changes',
+      destructive: true,
+    }
+    if (await confirm(question)) show(item)
+  }
+
+  const busyWith = (wanted?: ItemStatus) => ({
+    busy: saving.isPending && saving.variables.status === wanted,
+    disabled: saving.isPending && saving.variables.status !== wanted,
+  })
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <Page
+        back
+        eyebrow={`${STATUS_LOOKS[status].label}${unsaved ? ' · Not saved' : ''}`}
+        title={EDITOR_NAMES[type]}
+        scrollRef={scrollRef}
+        action={
+          <Inline gap="xs">
+            <IconButton icon="eye-outline" label="Preview" onPress={() => setSheet('preview')} />
+            {item && (
+              <IconButton
+                icon="ellipsis-horizontal"
+                label="More actions"
+                onPress={() => setSheet('menu')}
+              />
+            )}
+          </Inline>
+        }
+        footer={
+          <>
+            {saving.error && !conflict && (
+              <View style={styles.line}>
+                <Banner tone="bad" message={`Not saved. ${failureMessage(saving.error)}`} />
+              </View>
+            )}
+            {status === 'draft' ? (
+              <>
+                <Button
+                  grow
+                  variant="secondary"
+                  label="Save draft"
+                  onPress={save}
+                  {...busyWith()}
+                />
+                <Button
+                  grow
+                  label="Publish"
+                  onPress={() => save('published')}
+                  {...busyWith('published')}
+                />
+              </>
+            ) : (
+              <Button grow label="Save changes" onPress={save} busy={saving.isPending} />
+            )}
+          </>
+        }
+      >
+        <View ref={top} collapsable={false} style={styles.marker} />
+        <OfflineBanner message="You are offline. Your typing is kept on this device; save it when you are back online." />
+        {itemForm.restored && (
+          <Banner
+            message="These changes were kept from last time, and are not saved yet."
+            action={{ label: 'Discard', onPress: () => void discard() }}
+          />
+        )}
+        {itemForm.keepingFailed && (
+          <Banner
+            tone="bad"
+            message="This device cannot keep your typing. Save before you leave."
+          />
+        )}
+        <FormProvider {...form}>
+          <Columns>
+            <>
+              <DetailsCard type={type} />
+              <PartList
+                type={type}
+                locked={type === 'test' && status !== 'draft'}
+                states={partStates}
+                scrollRef={scrollRef}
+              />
+            </>
+            <PublishingCard type={type} />
+          </Columns>
+        </FormProvider>
+      </Page>
+
+      {sheet === 'preview' && (
+        <Sheet title={form.getValues('title') || 'Preview'} onClose={() => setSheet(undefined)}>
+          <ItemPreview item={toPreview(type, form.getValues('parts'))} />
+        </Sheet>
+      )}
+      {sheet === 'menu' && item && (
+        <ItemMenu
+          type={type}
+          item={item}
+          unsaved={unsaved}
+          onStatus={save}
+          onRemoved={() => show(item)}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+      {conflict && (
+        <ConflictSheet
+          type={type}
+          onClose={saving.reset}
+          onKeepMine={() => saving.mutate({ ...conflict, overwrite: true })}
+          onUseTheirs={async () => {
+            const latest = await fetchLatest()
+            show(latest)
+            onSaved(latest)
+          }}
+        />
+      )}
+    </GestureHandlerRootView>
+  )
+}
+
+const confirmNoGroups = (type: ItemType) =>
+  confirm({
+    title: 'Publish to no group?',
+    message: `Students get this ${type} only if you send it to them as remedial work, or choose groups later.`,
+    confirmLabel: 'Publish anyway',
+  })
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  line: { width: '100%' },
+  marker: { position: 'absolute', top: 0 },
+})

@@ -1,0 +1,114 @@
+import type { ItemStatus, ItemType } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useState } from 'react'
+import { failureMessage } from '../../api/failure'
+import { refreshLists, removeItem, type Item } from '../../api/items'
+import { Banner, confirm, Row, RowList, Sheet, toast } from '../../components/ui'
+import { useApi } from '../../stores/session'
+import { useCopyItem } from '../library/useCopyItem'
+import { ReleaseAnswersSheet } from './ReleaseAnswersSheet'
+
+interface ItemMenuProps {
+  type: ItemType
+  item: Item
+  unsaved: boolean
+  /** Saves the form with this status. */
+  onStatus: (status: ItemStatus) => void
+  onRemoved: () => void
+  onClose: () => void
+}
+
+export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: ItemMenuProps) {
+  const api = useApi()
+  const queries = useQueryClient()
+  const navigation = useNavigation()
+  const [releasing, setReleasing] = useState(false)
+  const copying = useCopyItem(type, item.id, onClose)
+  const removing = useMutation({
+    mutationFn: () => removeItem(api, type, item.id),
+    onSuccess({ status }) {
+      onRemoved()
+      refreshLists(queries)
+      navigation.goBack()
+      toast(status === 'deleted' ? 'Deleted.' : 'Archived, because students have opened it.')
+    },
+  })
+  if (releasing) return <ReleaseAnswersSheet testId={item.id} onClose={onClose} />
+
+  const { status } = item
+  const released = 'answersReleasedAt' in item && item.answersReleasedAt !== null
+  const error = copying.error ?? removing.error
+  const onceSaved = (detail: string, onPress: () => void) =>
+    unsaved ? { detail: 'Save your changes first.', tone: 'neutral' as const } : { detail, onPress }
+
+  async function close() {
+    const message = 'Nobody can start it after this, and the time ends for those who are taking it.'
+    if (await confirm({ title: 'Close this test now?', message, confirmLabel: 'Close test' }))
+      onStatus('closed')
+  }
+
+  async function remove() {
+    const message =
+      status === 'draft'
+        ? 'This cannot be undone.'
+        : 'If any student has opened it, it is archived instead and their work is kept.'
+    if (
+      await confirm({
+        title: `Delete this ${type}?`,
+        message,
+        confirmLabel: 'Delete',
+        destructive: true,
+      })
+    )
+      removing.mutate()
+  }
+
+  return (
+    <Sheet title={item.title} onClose={onClose}>
+      {error && <Banner tone="bad" message={failureMessage(error)} />}
+      {released && <Banner tone="good" message="The answers are released." />}
+      <RowList>
+        {type === 'test' && status === 'published' && (
+          <Row
+            icon="lock-closed-outline"
+            title="Close test"
+            detail="Stop taking new attempts."
+            onPress={() => void close()}
+          />
+        )}
+        {(status === 'closed' || status === 'archived') && !released && (
+          <Row
+            icon="lock-open-outline"
+            title={status === 'closed' ? 'Reopen test' : 'Publish again'}
+            detail="Its students can open it again."
+            onPress={() => onStatus('published')}
+          />
+        )}
+        {type === 'test' && status !== 'draft' && !released && (
+          <Row
+            icon="key-outline"
+            title="Release answers"
+            {...onceSaved('Show students the right answers.', () => setReleasing(true))}
+          />
+        )}
+        <Row
+          icon="copy-outline"
+          title="Make a copy"
+          {...onceSaved(
+            'A private draft, without groups or dates.',
+            () => !copying.isPending && copying.mutate(),
+          )}
+        />
+        {status !== 'archived' && (
+          <Row
+            icon="trash-outline"
+            tone="bad"
+            title={`Delete ${type}`}
+            onPress={() => void remove()}
+          />
+        )}
+      </RowList>
+    </Sheet>
+  )
+}

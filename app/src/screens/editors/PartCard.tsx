@@ -1,0 +1,150 @@
+import { memo, type Ref } from 'react'
+import type { FieldErrors } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import Sortable from 'react-native-sortables'
+import { RichTextField } from '../../components/richText'
+import { Button, Card, Icon, IconButton, Inline, Stack, Tappable, Text } from '../../components/ui'
+import { colors, sizes, space } from '../../theme'
+import { KIND_NAMES, partSummary, type PartValues } from './formModel'
+import { QuestionFields } from './QuestionFields'
+
+export interface PartActions {
+  toggle(id: string): void
+  change(id: string, change: Partial<PartValues>): void
+  move(id: string, by: -1 | 1): void
+  remove(part: PartValues, name: string): Promise<void>
+  setPending(id: string, pending: boolean): void
+}
+
+interface PartCardProps {
+  ref?: Ref<View>
+  part: PartValues
+  /** Such as "block 2". */
+  name: string
+  errors: FieldErrors<PartValues> | undefined
+  actions: PartActions
+  inTest: boolean
+  locked: boolean
+  open: boolean
+  uploading: boolean
+  first: boolean
+  last: boolean
+}
+
+export const PartCard = memo(function PartCard({
+  ref,
+  part,
+  name,
+  errors,
+  actions,
+  open,
+  locked,
+  ...props
+}: PartCardProps) {
+  const { id, type, question } = part
+  const change = (fields: Partial<PartValues>) => actions.change(id, fields)
+  const summary = props.uploading ? 'Upload not finished' : partSummary(part).slice(0, 200).trim()
+
+  return (
+    <View ref={ref} collapsable={false} role="group" aria-label={name}>
+      <Card style={[styles.card, errors && styles.invalid]}>
+        <View style={styles.header}>
+          <Sortable.Handle>
+            <View aria-hidden testID="drag-handle" style={styles.handle}>
+              <Icon name="reorder-two-outline" size={24} color={colors.muted} />
+            </View>
+          </Sortable.Handle>
+          <Tappable aria-expanded={open} onPress={() => actions.toggle(id)} style={styles.opener}>
+            <View style={styles.fill}>
+              <Text variant="eyebrow">{`${name} · ${KIND_NAMES[question?.kind ?? type]}`}</Text>
+              <Text
+                variant="strong"
+                color={summary ? 'text' : 'muted'}
+                numberOfLines={open ? 1 : 2}
+              >
+                {summary || 'Empty'}
+              </Text>
+              {errors && !open && (
+                <Text variant="label" color="bad">
+                  Needs attention
+                </Text>
+              )}
+            </View>
+            <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color={colors.muted} />
+          </Tappable>
+        </View>
+
+        {/* Hidden, not removed, so that an upload goes on while its block is folded. */}
+        <Stack style={[styles.body, !open && styles.hidden]}>
+          {open && type === 'text' && (
+            <RichTextField
+              label="Text"
+              value={part.html}
+              onChange={(html) => change({ html })}
+              error={errors?.html?.message}
+            />
+          )}
+          {open && question && (
+            <QuestionFields
+              question={question}
+              errors={errors?.question}
+              inTest={props.inTest}
+              locked={locked}
+              onChange={(fields) => change({ question: { ...question, ...fields } })}
+            />
+          )}
+          {open && (
+            <Inline spread>
+              <Inline>
+                <IconButton
+                  icon="arrow-up"
+                  label={`Move ${name} up`}
+                  disabled={props.first}
+                  onPress={() => actions.move(id, -1)}
+                />
+                <IconButton
+                  icon="arrow-down"
+                  label={`Move ${name} down`}
+                  disabled={props.last}
+                  onPress={() => actions.move(id, 1)}
+                />
+              </Inline>
+              {!locked && (
+                <Button
+                  compact
+                  variant="danger"
+                  label="Remove"
+                  accessibilityLabel={`Remove ${name}`}
+                  onPress={() => void actions.remove(part, name)}
+                />
+              )}
+            </Inline>
+          )}
+        </Stack>
+      </Card>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  invalid: { borderColor: colors.bad },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  handle: {
+    width: sizes.touch,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingRight: space.lg,
+  },
+  fill: { flex: 1 },
+  body: { padding: space.lg, paddingTop: 0 },
+  hidden: { display: 'none' },
+})

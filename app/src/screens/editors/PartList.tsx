@@ -1,0 +1,182 @@
+import {
+  CONTENT_LIMITS,
+  counted,
+  type ItemType,
+  parseDecimal,
+  roundHalfUp,
+} from '@hybrid-school/core'
+import { createContext, use, useCallback, useMemo } from 'react'
+import { useController, useFormContext, type FieldErrors } from 'react-hook-form'
+import type { ScrollView } from 'react-native'
+import type { AnimatedRef } from 'react-native-reanimated'
+import Sortable from 'react-native-sortables'
+import { Banner, Button, confirm, Inline, SectionTitle, Text } from '../../components/ui'
+import { newId } from '../../platform/ids'
+import { space } from '../../theme'
+import { TYPE_LOOKS } from '../library/itemLabels'
+import {
+  KIND_NAMES,
+  moved,
+  newPart,
+  partSummary,
+  type ItemValues,
+  type PartValues,
+} from './formModel'
+import { PartCard, type PartActions } from './PartCard'
+import type { PartStates } from './usePartStates'
+
+const ADDABLE = {
+  class: ['text', 'video', 'file', 'question'],
+  test: ['single', 'multi', 'essay'],
+} as const
+
+const WORDS = {
+  class: { title: 'Blocks', empty: 'Students play the blocks in order. Add the first one.' },
+  test: { title: 'Questions', empty: 'Students see one question a page. Add the first one.' },
+}
+
+interface PartListProps {
+  type: ItemType
+  /** A published test keeps its questions, options and points. */
+  locked: boolean
+  states: PartStates
+  scrollRef: AnimatedRef<ScrollView>
+}
+
+interface Listing extends Omit<PartListProps, 'scrollRef'> {
+  parts: PartValues[]
+  errors: FieldErrors<ItemValues>['parts']
+  actions: PartActions
+}
+
+// The sortable list redraws its rows a moment late, which would move the caret. Context is at once.
+const ListingContext = createContext<Listing | null>(null)
+
+function ListedPart({ id }: { id: string }) {
+  const { type, locked, states, parts, errors, actions } = use(ListingContext)!
+  const index = parts.findIndex((part) => part.id === id)
+  const part = parts[index]
+  if (!part) return null
+  const open = states.openId === id
+  return (
+    <PartCard
+      ref={open ? states.openView : undefined}
+      name={`${TYPE_LOOKS[type].part} ${index + 1}`}
+      inTest={type === 'test'}
+      first={index === 0}
+      last={index === parts.length - 1}
+      uploading={states.uploading.includes(id)}
+      errors={errors?.[index] as FieldErrors<PartValues> | undefined}
+      {...{ part, open, locked, actions }}
+    />
+  )
+}
+
+const renderPart = ({ item }: { item: string }) => <ListedPart id={item} />
+
+function totalPoints(parts: PartValues[]) {
+  const sum = parts.reduce(
+    (total, { question }) => total + (parseDecimal(question?.points ?? '') ?? 0),
+    0,
+  )
+  return counted(roundHalfUp(sum, 2), 'point')
+}
+
+export function PartList({ type, locked, states, scrollRef }: PartListProps) {
+  const { getValues } = useFormContext<ItemValues>()
+  const {
+    field: { value: parts, onChange },
+    formState,
+  } = useController<ItemValues, 'parts'>({ name: 'parts' })
+  const { setOpenId, setPending } = states
+  const order = parts.map(({ id }) => id).join(' ')
+  const ids = useMemo(() => (order ? order.split(' ') : []), [order])
+
+  // Always from the latest values: an upload or the text editor can report long after it was drawn.
+  const edit = useCallback(
+    (change: (current: PartValues[]) => PartValues[]) => onChange(change(getValues('parts'))),
+    [onChange, getValues],
+  )
+
+  const actions = useMemo<PartActions>(
+    () => ({
+      setPending,
+      toggle: (id) => setOpenId((openId) => (openId === id ? undefined : id)),
+      change: (id, change) =>
+        edit((all) => all.map((part) => (part.id === id ? { ...part, ...change } : part))),
+      move: (id, by) =>
+        edit((all) => {
+          const from = all.findIndex((part) => part.id === id)
+          return moved(all, from, from + by)
+        }),
+      async remove(part, name) {
+        const question = { title: `Remove ${name}?`, confirmLabel: 'Remove', destructive: true }
+        if (partSummary(part) && !(await confirm(question))) return
+        setPending(part.id, false)
+        edit((all) => all.filter(({ id }) => id !== part.id))
+      },
+    }),
+    [edit, setOpenId, setPending],
+  )
+
+  function add(kind: (typeof ADDABLE)[ItemType][number]) {
+    const id = newId()
+    edit((all) => [...all, newPart(id, kind === 'question' ? 'single' : kind, all)])
+    states.reveal(id)
+  }
+
+  return (
+    <>
+      <SectionTitle
+        title={WORDS[type].title}
+        note={type === 'test' && parts.length > 0 ? totalPoints(parts) : undefined}
+      />
+      {locked && (
+        <Banner
+          tone="neutral"
+          message="A published test keeps its questions, options and points. You can fix wording, keys and keywords; a fixed key regrades every attempt."
+        />
+      )}
+      {parts.length === 0 ? (
+        <Text color="muted">{WORDS[type].empty}</Text>
+      ) : (
+        <ListingContext
+          value={{ type, locked, states, parts, errors: formState.errors.parts, actions }}
+        >
+          <Sortable.Grid
+            customHandle
+            data={ids}
+            renderItem={renderPart}
+            rowGap={space.sm}
+            overDrag="vertical"
+            activeItemScale={1.02}
+            dragActivationDelay={0}
+            itemEntering={null}
+            itemExiting={null}
+            itemsLayoutTransitionMode="reorder"
+            scrollableRef={scrollRef}
+            onDragEnd={({ fromIndex, toIndex }) =>
+              fromIndex !== toIndex && edit((all) => moved(all, fromIndex, toIndex))
+            }
+          />
+        </ListingContext>
+      )}
+      {!locked && parts.length < CONTENT_LIMITS.parts && (
+        <Inline>
+          {ADDABLE[type].map((kind) => (
+            <Button
+              key={kind}
+              compact
+              grow
+              variant="secondary"
+              icon="add"
+              label={KIND_NAMES[kind]}
+              accessibilityLabel={`Add ${KIND_NAMES[kind].toLowerCase()}`}
+              onPress={() => add(kind)}
+            />
+          ))}
+        </Inline>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,106 @@
+import { fold, type ItemType } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useController } from 'react-hook-form'
+import { taughtGroupsQuery } from '../../api/items'
+import { DateTimeField } from '../../components/DateTimeField'
+import { Card, Chips, QueryView, SectionTitle, Text, TextField } from '../../components/ui'
+import { useApi } from '../../stores/session'
+import { FormText } from './fields'
+import type { ItemValues } from './formModel'
+
+const MAX_GROUPS_OFFERED = 12
+
+const VISIBILITIES = [
+  { value: 'private', label: 'Private' },
+  { value: 'shared', label: 'Shared with the network' },
+] as const
+
+const DUE_HINTS = {
+  class: 'Optional. The class stays open after it.',
+  test: 'Optional. The test closes at this time.',
+}
+
+export function PublishingCard({ type }: { type: ItemType }) {
+  const { field: dueAt, fieldState: due } = useController<ItemValues, 'dueAt'>({ name: 'dueAt' })
+  const { field: visibility } = useController<ItemValues, 'visibility'>({ name: 'visibility' })
+  return (
+    <>
+      <SectionTitle title="Publishing" />
+      <Card>
+        <Groups />
+        <DateTimeField
+          optional
+          label="Due date"
+          hint={DUE_HINTS[type]}
+          error={due.error?.message}
+          value={dueAt.value}
+          onChange={dueAt.onChange}
+        />
+        {type === 'test' && (
+          <>
+            <FormText
+              name="timeLimitMin"
+              label="Time limit (minutes)"
+              hint="Optional. Students need a connection to start a timed test."
+              inputMode="numeric"
+            />
+            <FormText
+              name="passThreshold"
+              label="Pass threshold (%)"
+              hint="A student below this on a topic is in difficulty."
+              inputMode="numeric"
+            />
+          </>
+        )}
+        <Chips
+          label="Visibility"
+          hint={
+            visibility.value === 'shared'
+              ? 'Once saved, staff in your network can find it in the Library and copy it.'
+              : 'It stays out of the Library.'
+          }
+          options={VISIBILITIES}
+          value={visibility.value}
+          onChange={visibility.onChange}
+        />
+      </Card>
+    </>
+  )
+}
+
+function Groups() {
+  const query = useQuery(taughtGroupsQuery(useApi()))
+  const { field } = useController<ItemValues, 'groupIds'>({ name: 'groupIds' })
+  const [search, setSearch] = useState('')
+  return (
+    <QueryView query={query} skeleton={<Text variant="caption">Loading your groups…</Text>}>
+      {(groups) => {
+        if (groups.length === 0) {
+          return (
+            <Text color="muted">You teach no group yet. An administrator can add you to one.</Text>
+          )
+        }
+        const matches = groups
+          .filter(({ name }) => fold(name).includes(fold(search)))
+          .slice(0, MAX_GROUPS_OFFERED)
+        const offered = groups.filter(
+          (group) => matches.includes(group) || field.value.includes(group.id),
+        )
+        return (
+          <>
+            {groups.length > MAX_GROUPS_OFFERED && (
+              <TextField label="Find a group" value={search} onChangeText={setSearch} />
+            )}
+            <Chips
+              label="Groups"
+              options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+              values={field.value}
+              onChange={field.onChange}
+            />
+          </>
+        )
+      }}
+    </QueryView>
+  )
+}

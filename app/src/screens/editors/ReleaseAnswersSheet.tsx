@@ -1,0 +1,72 @@
+import { counted, type UnsyncedStudents } from '@hybrid-school/core'
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { failureMessage } from '../../api/failure'
+import { noteItemSaved, releaseAnswers, unsyncedQuery } from '../../api/items'
+import { Banner, Button, QueryView, Row, RowList, Sheet, Text, toast } from '../../components/ui'
+import { dayAndTime } from '../../offline/timeWords'
+import { useApi } from '../../stores/session'
+
+export function ReleaseAnswersSheet({ testId, onClose }: { testId: string; onClose: () => void }) {
+  const api = useApi()
+  const queries = useQueryClient()
+  const unsynced = useQuery(unsyncedQuery(api, testId))
+  const releasing = useMutation({
+    mutationFn: () => releaseAnswers(api, testId),
+    async onSuccess(test) {
+      await noteItemSaved(queries, 'test', test)
+      onClose()
+      toast('Answers released.')
+    },
+  })
+  return (
+    <Sheet
+      title="Release answers"
+      onClose={onClose}
+      footer={
+        <Button
+          grow
+          label="Close test and release"
+          disabled={!unsynced.data}
+          busy={releasing.isPending}
+          onPress={releasing.mutate}
+        />
+      }
+    >
+      <Text color="muted">
+        Students who have submitted will see the right answers beside their own. The test closes,
+        and cannot be reopened.
+      </Text>
+      {releasing.error && <Banner tone="bad" message={failureMessage(releasing.error)} />}
+      <QueryView query={unsynced} needsConnection>
+        {(waiting) => <Waiting {...waiting} now={unsynced.dataUpdatedAt} />}
+      </QueryView>
+    </Sheet>
+  )
+}
+
+function Waiting({ total, students, now }: UnsyncedStudents & { now: number }) {
+  if (total === 0)
+    return <Banner tone="good" message="Everyone who opened the test has sent their answers." />
+  const unnamed = total - students.length
+  return (
+    <>
+      <Banner
+        message={`${counted(total, 'student')} may still have answers on a phone. What arrives after the release waits for you in "Needs review".`}
+      />
+      <RowList>
+        {students.map(({ id, displayName, started, lastSyncAt }) => (
+          <Row
+            key={id}
+            icon="cloud-offline-outline"
+            tone="waiting"
+            title={displayName}
+            detail={`${started ? 'Started' : 'Opened'} · ${lastSyncAt ? `last synced ${dayAndTime(Date.parse(lastSyncAt), now)}` : 'never synced'}`}
+          />
+        ))}
+      </RowList>
+      {unnamed > 0 && (
+        <Text variant="caption">{`${unnamed} more in groups that you do not teach.`}</Text>
+      )}
+    </>
+  )
+}

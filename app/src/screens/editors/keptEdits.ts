@@ -1,0 +1,19 @@
+import type { ItemType } from '@hybrid-school/core'
+import * as z from 'zod'
+import { readStored, toStored } from '../../offline/storedFormat'
+import { documents } from '../../platform/documents'
+import { ItemValues } from './formModel'
+
+/** Typing that the server does not have yet, and the revision that it started from. */
+const KeptEdits = z.object({ id: z.string(), revision: z.int().nullable(), values: ItemValues })
+export type KeptEdits = z.infer<typeof KeptEdits>
+
+/** Where one item's unsaved typing is kept on this device. A new item has no id yet. */
+export function keptEditsOf(accountKey: string, type: ItemType, itemId = 'new') {
+  const name = `edits-${type}-${itemId}`
+  return {
+    read: async () => readStored(KeptEdits, await documents.read(accountKey, name)),
+    write: (edits: KeptEdits) => documents.write(accountKey, name, toStored(edits)),
+    forget: () => documents.remove(accountKey, name),
+  }
+}

@@ -1,0 +1,132 @@
+import type { ItemType, LibraryItem } from '@hybrid-school/core'
+import { useFocusEffect } from '@react-navigation/native'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useCallback, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useOnline } from '../../api/connectivity'
+import { libraryQuery } from '../../api/library'
+import {
+  EmptyNote,
+  Inline,
+  LongRowList,
+  Page,
+  PickerField,
+  QueryView,
+  Row,
+  Segments,
+  TextField,
+} from '../../components/ui'
+import type { TabProps } from '../../navigation/types'
+import { useApi } from '../../stores/session'
+import { countParts, joinFacts, TYPE_LOOKS } from './itemLabels'
+
+const TYPES = [
+  { value: '', label: 'All' },
+  { value: 'class', label: 'Classes' },
+  { value: 'test', label: 'Tests' },
+] as const
+
+const NO_FILTERS = { q: '', subject: '', gradeLevel: '', type: '' as ItemType | '' }
+
+const anyOr = (values: string[] = []) => [
+  { value: '', label: 'Any' },
+  ...values.map((value) => ({ value, label: value })),
+]
+
+const describe = ({ itemType, subject, gradeLevel, partCount, ownerName }: LibraryItem) =>
+  joinFacts(
+    TYPE_LOOKS[itemType].name,
+    subject,
+    gradeLevel,
+    countParts(itemType, partCount),
+    `by ${ownerName}`,
+  )
+
+export function LibraryScreen({ navigation }: TabProps<'Library'>) {
+  const [filters, setFilters] = useState(NO_FILTERS)
+  const filter = (change: Partial<typeof filters>) => setFilters({ ...filters, ...change })
+  const query = useInfiniteQuery(libraryQuery(useApi(), filters))
+  const { data, refetch } = query
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
+  const online = useOnline()
+
+  const nothingFound = Object.values(filters).some(Boolean) ? (
+    <EmptyNote
+      icon="search-outline"
+      title="Nothing matches."
+      detail="Try fewer words, or clear the filters."
+      action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
+    />
+  ) : (
+    <EmptyNote
+      icon="library-outline"
+      title="Nothing is shared yet."
+      detail={
+        'Set a class or a test to "Shared with the network" in its editor, and your colleagues will find it here.'
+      }
+    />
+  )
+
+  return (
+    <Page eyebrow="Shared in your network" title="Library" scroll={false}>
+      <LongRowList
+        items={online ? (data?.items ?? []) : []}
+        keyOf={({ itemId }) => itemId}
+        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        header={
+          <>
+            <TextField
+              hideLabel
+              label="Search the Library"
+              placeholder="Search titles, subjects and topics"
+              inputMode="search"
+              maxLength={200}
+              value={filters.q}
+              onChangeText={(q) => filter({ q })}
+            />
+            <Inline style={styles.filters}>
+              <PickerField
+                label="Subject"
+                style={styles.filter}
+                options={anyOr(data?.subjects)}
+                value={filters.subject}
+                onChange={(subject) => filter({ subject })}
+              />
+              <PickerField
+                label="Grade level"
+                style={styles.filter}
+                options={anyOr(data?.gradeLevels)}
+                value={filters.gradeLevel}
+                onChange={(gradeLevel) => filter({ gradeLevel })}
+              />
+            </Inline>
+            <Segments
+              label="Type"
+              options={TYPES}
+              value={filters.type}
+              onChange={(type) => filter({ type })}
+            />
+            <QueryView query={query} needsConnection>
+              {({ items }) => items.length === 0 && nothingFound}
+            </QueryView>
+          </>
+        }
+        renderRow={(item) => (
+          <Row
+            icon={TYPE_LOOKS[item.itemType].icon}
+            title={item.title}
+            detail={describe(item)}
+            onPress={() =>
+              navigation.navigate('LibraryItem', { itemType: item.itemType, itemId: item.itemId })
+            }
+          />
+        )}
+      />
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  filters: { alignItems: 'flex-start' },
+  filter: { flex: 1 },
+})
