@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { DateTimeInput } from '../platform/DateTimeInput'
 import type { DateTimeInputProps } from '../platform/DateTimeInput.types'
@@ -9,11 +10,18 @@ type DateTimeFieldProps = FieldProps &
 
 /** The platform's own date and time picker. An optional one can be cleared. */
 export function DateTimeField({ value, onChange, optional, ...field }: DateTimeFieldProps) {
+  // Only drawing the input afresh empties a half-typed date in a browser.
+  const [timesCleared, setTimesCleared] = useState(0)
+  function clear() {
+    onChange(null)
+    setTimesCleared(timesCleared + 1)
+  }
   return (
     <Field {...field}>
       <Inline gap="xs">
         <View style={styles.input}>
           <DateTimeInput
+ key={timesCleared}
             label={field.label}
             value={value}
             onChange={onChange}
@@ -25,7 +33,7 @@ export function DateTimeField({ value, onChange, optional, ...field }: DateTimeF
             plain
             icon="close"
             label={`Clear ${field.label.toLowerCase()}`}
-            onPress={() => onChange(null)}
+            onPress={clear}
           />
         )}
       </Inline>

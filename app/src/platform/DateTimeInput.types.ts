@@ -1,6 +1,9 @@
+/** The value of a field that is half filled in, which must not pass for an empty one. */
+export const UNFINISHED_DATE = 'unfinished'
+
 export interface DateTimeInputProps {
   label: string
-  /** ISO 8601. It is shown and chosen in the device's time zone. */
+  /** ISO 8601, or `UNFINISHED_DATE`. It is shown and chosen in the device's time zone. */
   value: string | null
   onChange: (value: string | null) => void
   invalid: boolean

@@ -1,7 +1,7 @@
 import { format } from 'date-fns'
 import type { CSSProperties } from 'react'
 import { colors, radius, sizes, space, typeScale } from '../theme'
-import type { DateTimeInputProps } from './DateTimeInput.types'
+import { UNFINISHED_DATE, type DateTimeInputProps } from './DateTimeInput.types'
 
 const box: CSSProperties = {
   boxSizing: 'border-box',
@@ -20,6 +20,11 @@ const box: CSSProperties = {
 }
 
 export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInputProps) {
+  function report({ target }: { target: HTMLInputElement }) {
+    const empty = target.validity.badInput ? UNFINISHED_DATE : null
+    const entered = target.value ? new Date(target.value).toISOString() : empty
+    if (entered !== value) onChange(entered)
+  }
   return (
     <input
       type="datetime-local"
@@ -27,10 +32,10 @@ export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInput
       aria-invalid={invalid}
       // Without a maximum, browsers take six digits for the year.
       max="9999-12-30T23:59"
-      value={value ? format(new Date(value), "yyyy-MM-dd'T'HH:mm") : ''}
-      onChange={({ target }) =>
-        onChange(target.value ? new Date(target.value).toISOString() : null)
-      }
+      value={value && value !== UNFINISHED_DATE ? format(new Date(value), "yyyy-MM-dd'T'HH:mm") : ''}
+      onChange={report}
+      // Typing a date with no time changes nothing that the browser reports.
+      onBlur={(event) => event.target.value === '' && report(event)}
       style={{ ...box, borderColor: invalid ? colors.bad : colors.fieldBorder }}
     />
   )

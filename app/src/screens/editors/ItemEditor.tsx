@@ -18,6 +18,7 @@ import {
   Page,
   Sheet,
   toast,
+  useWideLayout,
 } from '../../components/ui'
 import { useLeaveGuard } from '../../navigation/useLeaveGuard'
 import { ItemPreview } from '../library/ItemPreview'
@@ -46,6 +47,7 @@ interface ItemEditorProps {
 
 export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
   const navigation = useNavigation()
+  const wide = useWideLayout()
   const itemForm = useItemForm(type, item, kept)
   const { form, unsaved, show } = itemForm
   const { saving, fetchLatest } = useItemSave(type, itemForm, onSaved)
@@ -179,15 +181,13 @@ export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
           <Columns>
             <>
               <DetailsCard type={type} />
-              <PartList
-                type={type}
-                locked={type === 'test' && status !== 'draft'}
-                states={partStates}
-                scrollRef={scrollRef}
-              />
+              {wide && <PublishingCard type={type} />}
             </>
-            <PublishingCard type={type} />
-          </Columns>
+            <>
+              <PartList type={type} locked={type === 'test' && status !== 'draft'} states={partStates} scrollRef={scrollRef} />
+              {!wide && <PublishingCard type={type} />}
+            </>
+</Columns>
         </FormProvider>
       </Page>
 

@@ -151,6 +151,8 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
             overDrag="vertical"
             activeItemScale={1.02}
             dragActivationDelay={0}
+            // A quick first move on the handle is a drag too, never a scroll.
+            dragActivationFailOffset={1000}
             itemEntering={null}
             itemExiting={null}
             itemsLayoutTransitionMode="reorder"

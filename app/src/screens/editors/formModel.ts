@@ -177,6 +177,7 @@ export const CheckedItem = ItemValues.extend({
   subject: rules.subject,
   gradeLevel: rules.gradeLevel,
   newTopic: TopicName,
+  dueAt: z.iso.datetime('Give both a date and a time, or clear the field.').nullable(),
   timeLimitMin: z
     .string()
     .transform((text) => (text.trim() ? toNumber(text) : null))

@@ -1,0 +1,203 @@
+import type { Class, ItemSummary, Page as List, Test } from '@hybrid-school/core'
+import type { Page } from '@playwright/test'
+import {
+  type ApiUser,
+  expect,
+  expectAccessible,
+  LAPTOP,
+  singleChoice,
+  takeTest,
+  test,
+  textBlock,
+} from './support'
+
+const tap = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click()
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
+const toast = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text })
+
+async function onlyItem<Item>(teacher: ApiUser, path: string) {
+  const { items } = await teacher.get<List<ItemSummary>>(path)
+  expect(items).toHaveLength(1)
+  return teacher.get<Item>(`${path}/${items[0]?.id}`)
+}
+
+test('Acceptance 1: empty start', async ({ school, pageFor }) => {
+  const page = await pageFor(school.teacher)
+
+  await expect(page.getByText('No classes yet')).toBeVisible()
+  await expect(page.getByText('No tests yet')).toBeVisible()
+  await expectAccessible(page)
+
+  await page.getByRole('button', { name: 'Create class' }).click()
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeEmpty()
+  await expectAccessible(page)
+})
+
+test('a class built in the editor reaches its group', async ({ school, pageFor }) => {
+  const page = await pageFor(school.teacher)
+  await tap(page, 'Create class')
+  await field(page, 'Title').fill('Halves and quarters')
+  await field(page, 'Subject').fill('Maths')
+  await tap(page, 'Use Grade 6')
+  await field(page, 'Add a topic').fill('Fractions')
+  await tap(page, 'Add text')
+  await field(page, 'Text').pressSequentially('Two quarters make a half.')
+  await tap(page, 'Add question')
+  await field(page, 'Question').fill('What is 2/4?')
+  await field(page, 'Option A').fill('A third')
+  await field(page, 'Option B').fill('A half')
+  await page.getByRole('radio', { name: 'Option B is correct' }).click()
+  await page.getByRole('checkbox', { name: '6A' }).click()
+  await expectAccessible(page)
+
+  await tap(page, 'Preview')
+  await page.getByRole('dialog').getByRole('radio', { name: 'A half' }).click()
+  await expect(page.getByText("That's right.")).toBeVisible()
+  await tap(page, 'Close')
+  await tap(page, 'Publish')
+  await expect(toast(page, 'Published.')).toBeVisible()
+
+  expect(await onlyItem<Class>(school.student, '/classes')).toMatchObject({
+    title: 'Halves and quarters',
+    gradeLevel: 'Grade 6',
+    topics: ['Fractions'],
+    blocks: [{ html: '<p>Two quarters make a half.</p>' }, { type: 'question' }],
+    questions: [{ options: ['A third', 'A half'], correct: [1] }],
+  })
+  await tap(page, 'Go back')
+  await expect(
+    page.getByRole('button', { name: /Halves and quarters.*1 group.*Published/ }),
+  ).toBeVisible()
+})
+
+test('the test editor names problems beside their fields, and takes decimal commas', async ({
+  school,
+  pageFor,
+}) => {
+  const page = await pageFor(school.teacher, { timezoneId: 'America/Sao_Paulo' })
+  await tap(page, 'Create test')
+  await tap(page, 'Add essay')
+  await field(page, 'Points').fill('lots')
+  await page.getByLabel('Due date', { exact: true }).pressSequentially('0301')
+  await field(page, 'Time limit (minutes)').fill('7,5')
+  await tap(page, 'Publish')
+  await expect(field(page, 'Title')).toHaveAttribute('aria-invalid', 'true')
+  await expect(field(page, 'Question')).toHaveAttribute('aria-invalid', 'true')
+  await expect(page.getByText('Enter a number from 0.01 to 1000.')).toBeVisible()
+  await expect(page.getByText('Enter a whole number.')).toBeVisible()
+  await expect(page.getByText('Give both a date and a time')).toBeVisible()
+
+  await field(page, 'Title').fill('Plants')
+  await field(page, 'Question').fill('How do plants feed?')
+  await expect(field(page, 'Question')).toHaveAttribute('aria-invalid', 'false')
+  await field(page, 'Points').fill('2,5')
+  await field(page, 'Topic').fill('Photosynthesis')
+  await tap(page, 'Add keyword')
+  await field(page, 'Keyword 1').fill('light')
+  await field(page, 'Weight 1').fill('0,75')
+  await field(page, 'Model answer').fill('They make sugar with light.')
+  await field(page, 'Time limit (minutes)').fill('20')
+  await page.getByLabel('Due date', { exact: true }).fill('2099-03-01T09:30')
+  await page.getByRole('checkbox', { name: '6A' }).click()
+  await expectAccessible(page)
+  await tap(page, 'Publish')
+  await expect(toast(page, 'Published.')).toBeVisible()
+
+  expect(await onlyItem<Test>(school.teacher, '/tests')).toMatchObject({
+    status: 'published',
+    groupIds: [school.group.id],
+    dueAt: '2099-03-01T12:30:00.000Z',
+    timeLimitMin: 20,
+    questions: [
+      { points: 2.5, topic: 'Photosynthesis', keywords: [{ term: 'light', weight: 0.75 }] },
+    ],
+  })
+  await expect(field(page, 'Points')).not.toBeEditable()
+})
+
+test('blocks are reordered by dragging and by buttons', async ({ school, pageFor }) => {
+  const blocks = ['One', 'Two', 'Three'].map((word) => textBlock(`<p>${word}</p>`))
+  await school.publishClass({ blocks })
+  const page = await pageFor(school.teacher, {
+    viewport: { ...LAPTOP, height: 1100 },
+    hasTouch: false,
+    isMobile: false,
+  })
+  const block = (number: number) => page.getByRole('group', { name: `block ${number}` })
+  await tap(page, /^Adding fractions/)
+
+  await block(1).getByTestId('drag-handle').hover()
+  const target = (await block(3).getByTestId('drag-handle').boundingBox())!
+  await page.mouse.down()
+  await expect(async () => {
+    await page.mouse.move(target.x + 20, target.y + 40, { steps: 10 })
+    await page.mouse.move(target.x + 20, target.y + 50, { steps: 10 })
+    expect((await block(3).boundingBox())!.y).toBeLessThan(target.y - 40)
+  }).toPass()
+  await page.mouse.up()
+  await expect(block(3)).toContainText('One')
+
+  await tap(page, /^block 2.*Three/i)
+  await tap(page, 'Move block 2 up')
+  await tap(page, 'Save changes')
+  await expect(toast(page, 'Saved.')).toBeVisible()
+  const saved = await onlyItem<Class>(school.teacher, '/classes')
+  expect(saved.blocks.map(({ html }) => html)).toEqual(['<p>Three</p>', '<p>Two</p>', '<p>One</p>'])
+})
+
+test('typing outlives Back, a reload and a lost connection', async ({
+  school,
+  server,
+  pageFor,
+}) => {
+  const page = await pageFor(school.teacher)
+  await tap(page, 'Create class')
+  await field(page, 'Title').fill('Angles')
+  await page.goBack()
+  await tap(page, 'Create class')
+  await expect(field(page, 'Title')).toHaveValue('Angles')
+  await field(page, 'Subject').fill('Geometry')
+
+  await server.stop()
+  await tap(page, 'Save draft')
+  await expect(page.getByText('Not saved. You are offline.')).toBeVisible()
+  await server.start()
+  await page.reload()
+  await expect(field(page, 'Subject')).toHaveValue('Geometry')
+  await tap(page, 'Save draft')
+  await expect(toast(page, 'Saved.')).toBeVisible()
+  expect(await onlyItem(school.teacher, '/classes')).toMatchObject({
+    title: 'Angles',
+    subject: 'Geometry',
+  })
+
+  await page.reload()
+  await expect(field(page, 'Title')).toHaveValue('Angles')
+  await tap(page, 'Go back')
+  await tap(page, 'Create class')
+  await expect(field(page, 'Title')).toBeEmpty()
+})
+
+test('a teacher sees who has not synced before releasing the answers', async ({
+  school,
+  pageFor,
+}) => {
+  const quiz = await school.publishTest({ questions: [singleChoice('1 + 1?', ['2', '3'], 0)] })
+  await takeTest(school.student, quiz, [[1]])
+  await school.students[1]?.get(`/tests/${quiz.id}`)
+  const page = await pageFor(school.teacher)
+  await tap(page, /^Fractions check/)
+  await tap(page, 'More actions')
+  await tap(page, /^Release answers/)
+  await expect(page.getByText('Ben Carter')).toBeVisible()
+  await expect(page.getByRole('dialog').getByText('Amara Okafor')).toBeHidden()
+  await expectAccessible(page)
+  await tap(page, 'Close test and release')
+  await expect(toast(page, 'Answers released.')).toBeVisible()
+
+  expect(await school.student.get(`/tests/${quiz.id}`)).toMatchObject({
+    status: 'closed',
+    questions: [{ correct: [0] }],
+  })
+})
