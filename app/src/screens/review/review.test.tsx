@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { renderApp, renderAs, startStandIn } from '../../testing'
+import { NeedsReview } from './NeedsReview'
+import { markKeywords } from './reviewModel'
+
+const HOUR = 3_600_000
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const scoreBox = () => screen.findByLabelText(/Score for question 1/)
+
+async function setUp({ students = 1, keywords = [], submitAfter = 0 } = {}) {
+  const server = await startStandIn({ students })
+  const question = server.essay('What does a plant need?', keywords, { points: 10 })
+  const { id: testId } = await server.publishTest(server.teacher, [server.group], {
+    questions: [question],
+    dueAt: server.clock.in(HOUR),
+  })
+  const ids = []
+  for (const student of server.students) ids.push((await student.post('/attempts', { testId })).id)
+  server.clock.advance(submitAfter)
+  const submit = (place) =>
+    server.students[place].post(`/attempts/${ids[place]}/submit`, {
+      answers: [{ questionId: question.id, text: '<p>Light &amp; <b>Water</b></p>' }],
+    })
+  await submit(0)
+  const stored = (place = 0) => server.teacher.get(`/attempts/${ids[place]}`)
+  return { ...server, attemptId: ids[0], submit, stored }
+}
+
+test('an essay is marked with a decimal comma, and the next one opens', async () => {
+  const { teacher, attemptId, submit, stored } = await setUp({ students: 2 })
+  await submit(1)
+  await renderApp(teacher, 'Review', { attemptId })
+  fireEvent.changeText(await scoreBox(), '10,5')
+  await press('Save and next')
+  await screen.findByText('Give a score from 0 to 10.')
+  fireEvent.changeText(await scoreBox(), '7,5')
+  await press('Save and next')
+  await screen.findByRole('heading', { name: 'Student 2' })
+  expect((await scoreBox()).props.value).toBe('')
+  expect((await stored()).totalPercent).toBe(75)
+})
+
+test('saving confirms a keyword score exactly, not as rounded for the screen', async () => {
+  const keywords = ['water', 'soil', 'air'].map((term) => ({ term, weight: 1 }))
+  const { teacher, attemptId } = await setUp({ keywords })
+  await renderApp(teacher, 'Review', { attemptId })
+  expect((await scoreBox()).props.value).toBe('3.33')
+  expect(screen.getByTestId('matched-keyword')).toHaveTextContent('Water')
+  await press('Save')
+  await screen.findByText('Saved. Student 1 has 33.3%.')
+  const { answers } = await teacher.get(`/attempts/${attemptId}/review`)
+  expect(answers[0].teacherScore).toBeCloseTo(10 / 3, 10)
+})
+
+test('a typed score survives a failed save and a stray Back', async () => {
+  const { teacher, attemptId, goOffline, goOnline, stored } = await setUp()
+  await renderApp(teacher, 'Review', { attemptId })
+  fireEvent.changeText(await scoreBox(), '6')
+  await goOffline()
+  await press('Save')
+  await screen.findByText(/^Not saved/)
+  await press('Go back')
+  await press('Stay')
+  await goOnline()
+  await press('Save')
+  await screen.findByText('Score 60.0%')
+  expect((await stored()).totalPercent).toBe(60)
+})
+
+test('"Accept all" takes late work, and leaves what was never handed in', async () => {
+  const keywords = [{ term: 'water', weight: 1 }]
+  const { teacher, app, stored } = await setUp({ students: 2, keywords, submitAfter: 2 * HOUR })
+  await app.jobs.runDue()
+  await renderAs(teacher, <NeedsReview />)
+  await screen.findByText('Finished late')
+  await screen.findByText('Not handed in')
+  await press('Accept all late work (1)')
+  await screen.findByText('1 late test accepted.')
+  expect(await stored(0)).toMatchObject({ state: 'graded', totalPercent: 100 })
+  expect(await stored(1)).toMatchObject({ holdReason: 'provisional' })
+})
+
+test('keywords that overlap are marked without repeating any text', () => {
+  const keywords = [{ spans: [{ start: 2, end: 16 }] }, { spans: [{ start: 2, end: 8 }] }]
+  expect(markKeywords({ text: 'a carbon dioxide.', keywords })).toEqual([
+    { text: 'a ', matched: false },
+    { text: 'carbon dioxide', matched: true },
+    { text: '.', matched: false },
+  ])
+})
