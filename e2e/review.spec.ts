@@ -94,7 +94,7 @@ test('late work waits with its times and reason, to be declined or accepted', as
 
   const page = await pageFor(school.teacher)
   const row = needsReview(page).getByRole('button', { name: /Ben Carter/ })
-  await expect(row).toContainText(/Finished late.*Due .*Finished .*Received /)
+  await expect(row).toContainText(/Finished late.*Due .*Finished .*Received /s)
   await row.click()
   await expectAccessible(page)
   await button(page, 'Decline').click()

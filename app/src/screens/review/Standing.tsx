@@ -70,10 +70,10 @@ export function Standing({ review }: { review: AttemptReview }) {
           <Inline>
             {holdReason && <Button variant="accent" compact grow {...button('accept', 'Accept')} />}
             {waits && syncedLate && (
-              <Button variant="secondary" compact {...button('decline', 'Decline')} />
+              <Button variant="secondary" compact grow {...button('decline', 'Decline')} />
             )}
             {holdReason !== 'setAside' && (
-              <Button variant="secondary" compact {...button('set-aside', 'Set aside')} />
+              <Button variant="secondary" compact grow {...button('set-aside', 'Set aside')} />
             )}
           </Inline>
         )}

@@ -42,7 +42,7 @@ export function describeTimes(entry: ReviewEntry, now: number): string {
   return Object.entries(moments)
     .filter((moment): moment is [string, string] => !!moment[1])
     .map(([name, instant]) => `${name} ${dayAndTime(Date.parse(instant), now)}`)
-    .join(' · ')
+    .join('\n')
 }
 
 /** "Accept all" leaves out what was never handed in: its blanks would count as zeros. */
