@@ -6,12 +6,14 @@ import {
   type Attempt,
   type TestWindow,
 } from '@hybrid-school/core'
+import { LRUCache } from 'lru-cache'
 import { recordAttempts } from '../analytics/record'
 import { fromJson, toJson } from '../db/columns'
+import { prepared } from '../db/prepared'
 import type { NetworkScope, Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { findItem } from '../items/access'
-import type { ItemRow } from '../items/tables'
+import type { ItemRow, StoredQuestion } from '../items/tables'
 import { assertSeesStudents } from '../roster/visibility'
 import type { AttemptRow } from './tables'
 
@@ -30,8 +32,29 @@ export async function assertSeesWorkOf(scope: Scope, studentId: string) {
   if (studentId !== scope.user.id) throw new ApiError('forbidden', 'This work is not yours.')
 }
 
+const attemptWithId = prepared((scope, id: string) =>
+  scope.from('attempts').selectAll().where('id', '=', id),
+)
+
+export const attemptOfStudent = prepared((scope, studentId: string, testId: string) =>
+  scope
+    .from('attempts')
+    .selectAll()
+    .where('studentId', '=', studentId)
+    .where('testId', '=', testId),
+)
+
+const parsedQuestions = new LRUCache<ItemRow['questions'], StoredQuestion[]>({
+  maxSize: 2_000_000,
+  sizeCalculation: (_questions, json) => json.length,
+  memoMethod: (json) => fromJson(json),
+})
+
+/** A whole group submits the same test at once, so its questions are parsed once for all. */
+export const questionsOf = (test: ItemRow) => parsedQuestions.memo(test.questions)
+
 export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTest> {
-  const row = await scope.from('attempts').selectAll().where('id', '=', id).executeTakeFirst()
+  const [row] = await attemptWithId(scope, id)
   const attempt = found(row, 'attempt')
   await assertSeesWorkOf(scope, attempt.studentId)
   return { attempt, test: await findItem(scope, attempt.testId) }
@@ -40,7 +63,7 @@ export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTe
 /** The attempt as it stands once it counts, marked by the test's present key. */
 export function marked(attempt: AttemptRow, test: ItemRow): AttemptRow {
   const { scores, totalPercent, state } = markAttempt(
-    fromJson(test.questions),
+    questionsOf(test),
     fromJson(attempt.answers),
     fromJson(attempt.overrides),
   )
@@ -117,7 +140,7 @@ export function summarise(attempt: Summarised, test: TestWindow & { title: strin
 }
 
 export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
-  const questions = fromJson(test.questions)
+  const questions = questionsOf(test)
   const scores = new Map(Object.entries(fromJson(attempt.scores)))
   return {
     ...summarise(attempt, test),

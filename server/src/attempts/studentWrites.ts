@@ -14,13 +14,21 @@ import { fromJson, toFlag } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { findItem } from '../items/access'
-import { findReceipt, recordReceipt } from '../items/receipts'
+import { findReceipt } from '../items/receipts'
 import type { ItemRow } from '../items/tables'
 import { admitAttempt, clamp, type Beginning } from './admission'
 import { checkAnswers } from './checkAnswers'
 import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
 import { asOf, isUnfinished } from './provisional'
-import { held, loadAttempt, marked, storeAttempt, type AttemptOnTest } from './store'
+import {
+  attemptOfStudent,
+  held,
+  loadAttempt,
+  marked,
+  questionsOf,
+  storeAttempt,
+  type AttemptOnTest,
+} from './store'
 import type { AttemptRow } from './tables'
 
 // A student's writes, the same whether they come alone or from a device's queue. Each runs inside
@@ -46,20 +54,13 @@ async function open(scope: Scope, target: { id: string } | { testId: string }, h
     return { test, stored: attempt, attempt: asOf(scope.now(), attempt, test) }
   }
   const test = await findItem(scope, target.testId, 'test')
-  const stored = await scope
-    .from('attempts')
-    .selectAll()
-    .where('studentId', '=', scope.user.id)
-    .where('testId', '=', test.id)
-    .executeTakeFirst()
+  const [stored] = await attemptOfStudent(scope, scope.user.id, test.id)
   const attempt = stored ? asOf(scope.now(), stored, test) : await admitAttempt(scope, test, how)
   return { test, stored, attempt }
 }
 
-async function store(scope: Scope, { test, stored }: Opened, attempt: AttemptRow) {
-  if (!stored) await recordReceipt(scope, test.id)
-  return storeAttempt(scope, test, stored, attempt)
-}
+const store = (scope: Scope, { test, stored }: Opened, attempt: AttemptRow) =>
+  storeAttempt(scope, test, stored, attempt)
 
 function keeping(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
   const from = { source: 'secondDevice', deviceId: deviceOf(target) } as const
@@ -86,7 +87,7 @@ export async function saveAnswers(
 ): Promise<Outcome> {
   const opened = await open(scope, target, { earlier: { startedAt: toEpochOrNull(startedAt) } })
   const { attempt, test } = opened
-  checkAnswers(fromJson(test.questions), answers)
+  checkAnswers(questionsOf(test), answers)
   if (!isUnfinished(attempt)) {
     // A queue that lost its reply sends its drafts again, and they are no second device's.
     const replayed = attempt.deviceId !== null && attempt.deviceId === deviceOf(target)
@@ -143,7 +144,7 @@ export async function submitAttempt(
   const startedAt = toEpochOrNull(submission.startedAt ?? submission.finishedAt)
   const opened = await open(scope, target, { earlier: { startedAt } })
   const { attempt, test } = opened
-  checkAnswers(fromJson(test.questions), submission.answers)
+  checkAnswers(questionsOf(test), submission.answers)
   if (attempt.finishedAt !== null) {
     const kept = keeping(scope, attempt, target, submission.answers)
     return { ...(await store(scope, opened, kept)), refusal: alreadySubmitted() }
