@@ -33,3 +33,9 @@ test.each([
 ])('%j has %d visible characters', (essay, count) => {
   expect(countVisibleCharacters(essay)).toBe(count)
 })
+
+test('markup that is deeply nested, in capitals or cut short still gives its text', () => {
+  expect(essayPlainText(`${'<b>'.repeat(30_000)}deep${'</i>'.repeat(25_000)}`)).toBe('deep')
+  expect(essayPlainText('<P>caf&eacute; &#x1F642;</P><!-- note --><p>end')).toBe('café 🙂\nend')
+  expect(essayPlainText('<p>cut</p><b class="sho')).toBe('cut')
+})

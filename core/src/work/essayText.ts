@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2'
+import { Tokenizer } from 'htmlparser2'
 
 const BLOCK_TAGS = 'p|div|br|hr|li|ul|ol|h[1-6]|blockquote|pre|table|tr|td|th'
 const INLINE_TAGS = 'a|b|i|u|s|em|strong|span|code|mark|sub|sup'
@@ -11,6 +11,21 @@ const RICH_TEXT = new RegExp(`</(?:${BLOCK_TAGS}|${INLINE_TAGS})>|<br ?/?>`, 'i'
 /** Whether an essay came from a rich-text box. Any other is plain text, to be shown as typed. */
 export const isRichText = (essay: string) => RICH_TEXT.test(essay)
 
+const skip = () => {}
+const UNUSED_TOKENS = {
+  onattribdata: skip,
+  onattribentity: skip,
+  onattribend: skip,
+  onattribname: skip,
+  oncdata: skip,
+  oncomment: skip,
+  ondeclaration: skip,
+  onend: skip,
+  onopentagend: skip,
+  onprocessinginstruction: skip,
+  onselfclosingtag: skip,
+}
+
 /** What a reader sees of an essay, one paragraph to a line. */
 export function essayPlainText(essay: string): string {
   if (!isRichText(essay)) return essay
@@ -21,17 +36,27 @@ export function essayPlainText(essay: string): string {
     if (line.trim()) lines.push(line)
     line = ''
   }
-  const meetTag = (opens: boolean) => (name: string) => {
+  const meetTag = (opens: boolean) => (start: number, end: number) => {
+    const name = essay.slice(start, end).toLowerCase()
     if (BLOCK_TAG.test(name)) endLine()
     else if (HIDDEN_TAG.test(name)) hidden = opens
   }
-  new Parser({
-    onopentagname: meetTag(true),
-    onclosetag: meetTag(false),
-    ontext(text) {
-      if (!hidden) line += text
+  const addText = (text: string) => {
+    if (!hidden) line += text
+  }
+  // The library's Parser keeps a stack of open tags, which takes quadratic time on deep nesting.
+  const tokenizer = new Tokenizer(
+    {},
+    {
+      ...UNUSED_TOKENS,
+      onopentagname: meetTag(true),
+      onclosetag: meetTag(false),
+      ontext: (start, end) => addText(essay.slice(start, end)),
+      ontextentity: (codePoint) => addText(String.fromCodePoint(codePoint)),
     },
-  }).end(essay)
+  )
+  tokenizer.write(essay)
+  tokenizer.end()
   endLine()
   return lines.join('\n')
 }
@@ -42,6 +67,6 @@ const TAKES_NO_PLACE = /\u200d\p{So}|[\u{1f3fb}-\u{1f3ff}]|[\p{M}\p{Cf}\r\n]/gu
 
 /** An essay's length as its writer sees it: no markup or line breaks, and an emoji counts once. */
 export function countVisibleCharacters(essay: string): number {
-  const text = essayPlainText(essay).normalize('NFC')
-  return [...text.replace(FLAG, '#').replace(TAKES_NO_PLACE, '')].length
+  const text = essayPlainText(essay).replace(FLAG, '#').replace(TAKES_NO_PLACE, '')
+  return [...text.normalize('NFC')].length
 }

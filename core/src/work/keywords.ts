@@ -30,8 +30,10 @@ const PLAIN_WORD = /^[a-z\d]+$/i
 
 function comparable(word: string) {
   if (PLAIN_WORD.test(word)) return word.toLowerCase()
+  // No script stacks this many marks on a letter, and normalising a long run takes quadratic time.
+  const unstacked = word.replace(/(\p{M}{30})\p{M}+/gu, '$1')
   // Folding alone would turn 3² into 32.
-  const powersApart = word.replace(/(\d)(?=\p{No})/gu, '$1^')
+  const powersApart = unstacked.replace(/(\d)(?=\p{No})/gu, '$1^')
   return fold(powersApart).replace(/[−–]/g, '-').replace(/⁄/g, '/')
 }
 

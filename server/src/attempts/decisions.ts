@@ -8,7 +8,7 @@ import { keepOtherAnswers, withAnswers } from './otherAnswers'
 import { held, loadAttempt, marked, storeAttempt } from './store'
 import type { AttemptRow } from './tables'
 
-// What a teacher can do with late work. Asking for what is already so changes nothing.
+// What a teacher can do with late work.
 
 export type Decision = (attempt: AttemptRow, test: ItemRow) => AttemptRow
 
