@@ -1,6 +1,6 @@
 import { simulateMonth } from './testing/simulation'
 
-// For a long run: SIMULATION_SEEDS=1000 npx jest --selectProjects ios simulation
+// For a long run: SIMULATION_SEEDS=1000 npx jest simulation --selectProjects iOS
 const FIRST = Number(process.env.SIMULATION_FIRST_SEED ?? 1)
 const seeds = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, n) => FIRST + n)
 

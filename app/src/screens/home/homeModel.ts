@@ -53,7 +53,11 @@ function classEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntr
   const dueAt = toEpochOrNull(item.dueAt) ?? Infinity
   return now > dueAt
     ? { ...entry, ...underWay, late: true, detail: join(overdue(dueAt, now), count) }
-    : { ...entry, ...underWay, detail: join(lead(item), count, due(item, now)) }
+    : {
+        ...entry,
+        ...underWay,
+        detail: join(lead(item), !item.remedialTopic && count, due(item, now)),
+      }
 }
 
 function resultOf({ attemptState, totalPercent }: Pick<HomeItem, 'attemptState' | 'totalPercent'>) {
