@@ -1,5 +1,7 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors, radius } from '../../theme'
+import { colors, radius, sizes, space } from '../../theme'
+import { Inline, Text } from '../ui'
 
 /** With more steps than this, the gaps would take up the line. */
 const MAX_SEPARATED = 24
@@ -7,32 +9,44 @@ const MAX_SEPARATED = 24
 interface StepsProps {
   done: boolean[]
   current: number
+  /** Names the line for screen readers. */
   label: string
+  caption: string
+  /** Goes beside the caption. */
+  children: ReactNode
 }
 
 /** One segment for each block or question: dark when done, orange where the student is. */
-export function Steps({ done, current, label }: StepsProps) {
+export function Steps({ done, current, label, caption, children }: StepsProps) {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={done.length}
-      aria-valuenow={done.filter(Boolean).length}
-      style={[styles.line, done.length <= MAX_SEPARATED && styles.separated]}
-    >
-      {done.map((isDone, index) => (
-        <View
-          key={index}
-          style={[styles.step, isDone && styles.done, index === current && styles.current]}
-        />
-      ))}
+    <View style={styles.whole}>
+      <Inline spread style={styles.top}>
+        <Text variant="caption">{caption}</Text>
+        {children}
+      </Inline>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={done.length}
+        aria-valuenow={done.filter(Boolean).length}
+        style={[styles.line, done.length <= MAX_SEPARATED && styles.separated]}
+      >
+        {done.map((isDone, index) => (
+          <View
+            key={index}
+            style={[styles.step, isDone && styles.done, index === current && styles.current]}
+          />
+        ))}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
+  whole: { gap: space.xs, marginTop: -space.xs, marginBottom: space.sm },
+  top: { minHeight: sizes.touch },
   line: { flexDirection: 'row' },
   separated: { gap: 5 },
   step: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.track },

@@ -1,5 +1,6 @@
 export * from './AnswerField'
 export * from './GivenAnswer'
+export * from './Mark'
 export * from './OptionList'
 export * from './QuestionPrompt'
 export * from './Steps'

@@ -20,7 +20,7 @@ import {
 } from '../../components/ui'
 import { useNow, useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useApi } from '../../stores/session'
-import { space } from '../../theme'
+import { sizes, space } from '../../theme'
 import { DownloadAll } from '../downloads/DownloadAll'
 import { greeting, homeSections, outdatedResults, type HomeEntry } from './homeModel'
 import { canDownload, ItemRow } from './ItemRow'
@@ -119,6 +119,6 @@ function DoneList({ entries }: { entries: HomeEntry[] }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'baseline', rowGap: 0, marginBottom: -space.sm },
+  heading: { alignItems: 'baseline', rowGap: 0, minHeight: sizes.touch, marginBottom: -space.sm },
   toggle: { alignSelf: 'flex-start', marginVertical: -space.xs },
 })

@@ -42,9 +42,10 @@ const TONES: Record<Whereabouts, Tone> = {
 }
 
 const WHY_WAITING: Record<SendProblem, string> = {
-  unreachable: 'The school could not be reached. They go by themselves when you are back online.',
-  serverBusy: "The school's server has a problem. They go by themselves when it is back.",
-  signInNeeded: 'Sign in again to send them. Nothing is lost.',
+  unreachable:
+    'The school could not be reached. Your work goes by itself when you are back online.',
+  serverBusy: "The school's server has a problem. Your work goes by itself when it is back.",
+  signInNeeded: 'Sign in again to send your work. Nothing is lost.',
 }
 
 export function OfflineScreen() {
@@ -98,8 +99,8 @@ function SendCard(props: { waiting: number; refused: number; lastSent: string })
 
   if (waiting > 0) {
     const usual = online
-      ? 'They are on their way.'
-      : 'They go by themselves when you are back online.'
+      ? 'Your work is on its way.'
+      : 'Your work goes by itself when you are back online.'
     return (
       <FocusCard
         eyebrow={lastSent}

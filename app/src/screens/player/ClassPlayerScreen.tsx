@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import { isGone } from '../../api/failure'
 import { Steps } from '../../components/question'
-import { Button, Inline, OfflineBanner, Page, QueryView, Skeleton, Text } from '../../components/ui'
+import { Button, OfflineBanner, Page, QueryView, Skeleton } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { classWork } from '../../offline/overlay'
 import { classRef } from '../../offline/records'
@@ -92,13 +92,14 @@ function Player({ lesson, listed, leave }: PlayerProps) {
   return (
     <Page back eyebrow={eyebrowOf(lesson)} title={lesson.title} footer={footer} scrollRef={scroll}>
       {failure ?? <OfflineBanner message="Offline. Your work is saved on this phone." />}
-      <Inline spread>
-        <Text variant="caption">
-          {block ? `Block ${index + 1} of ${blocks.length}` : 'End of the class'}
-        </Text>
+      <Steps
+        done={done}
+        current={index}
+        label="Blocks completed"
+        caption={block ? `Block ${index + 1} of ${blocks.length}` : 'End of the class'}
+      >
         <DownloadControl item={download} />
-      </Inline>
-      <Steps done={done} current={index} label="Blocks completed" />
+      </Steps>
       {block ? (
         <RecordedBlock
           key={`${block.id} ${block.mediaUrl}`}

@@ -7,13 +7,11 @@ import {
   Button,
   confirm,
   FocusCard,
-  Inline,
   OfflineBanner,
   Page,
   Row,
   RowList,
   Sheet,
-  Text,
 } from '../../components/ui'
 import { usePrompts } from '../../components/ui/prompts'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
@@ -110,11 +108,14 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
       scrollRef={scroll}
     >
       {failure ?? <OfflineBanner message="Offline. Your work is saved on this phone." />}
-      <Inline spread>
-        <Text variant="caption">{`Question ${index + 1} of ${questions.length}`}</Text>
+      <Steps
+        done={answered}
+        current={index}
+        label="Questions answered"
+        caption={`Question ${index + 1} of ${questions.length}`}
+      >
         <Button variant="link" label="All questions" onPress={() => setListing(true)} />
-      </Inline>
-      <Steps done={answered} current={index} label="Questions answered" />
+      </Steps>
       <QuestionPrompt question={question} lead={counted(question.points, 'point')} />
       <AnswerField
         key={question.id}

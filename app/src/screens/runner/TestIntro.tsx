@@ -5,13 +5,13 @@ import { useOnline } from '../../api/connectivity'
 import { ApiFailure, failureMessage, isRefusal } from '../../api/failure'
 import { assignedItemQuery } from '../../api/home'
 import { preloadRichTextField } from '../../components/richText'
-import { Banner, EmptyNote, FocusCard, OfflineBanner, Row, RowList } from '../../components/ui'
+import { Banner, FocusCard, OfflineBanner, Row, RowList } from '../../components/ui'
 import { testRef } from '../../offline/records'
 import { useNow, useStudentWork } from '../../offline/StudentWorkProvider'
-import { dayAndTime } from '../../offline/timeWords'
 import { STORE_FAILED } from '../../offline/useSaving'
 import { useApi } from '../../stores/session'
 import { DownloadControl } from '../downloads/DownloadControl'
+import { ClosedNote } from './ClosedNote'
 import { isClosed, timeOnOffer } from './runnerModel'
 
 interface TestIntroProps {
@@ -39,16 +39,7 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
   useEffect(preloadRichTextField, [])
 
   if ((isClosed(test, now) && !resuming) || isRefusal(start.error, 'closed')) {
-    const closedAt = test.closedAt ?? test.dueAt
-    const when = closedAt ? ` ${dayAndTime(Date.parse(closedAt), now)}` : ''
-    return (
-      <EmptyNote
-        icon="lock-closed-outline"
-        tone="bad"
-        title="Closed"
-        detail={`This test closed${when}, and can no longer be started.`}
-      />
-    )
+    return <ClosedNote />
   }
 
   const whyNot = timed

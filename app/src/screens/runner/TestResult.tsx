@@ -6,8 +6,8 @@ import {
   type Attempt,
   type Test,
 } from '@hybrid-school/core'
-import { answerTo, GivenAnswer } from '../../components/question'
-import { Badge, Banner, FocusCard, Inline, SectionTitle, Stack, Text } from '../../components/ui'
+import { answerTo, GivenAnswer, Mark } from '../../components/question'
+import { Banner, FocusCard, Inline, SectionTitle, Stack, Text } from '../../components/ui'
 import type { TestWork } from '../../offline/overlay'
 import { useNow, useSenderStatus, useStudentWork } from '../../offline/StudentWorkProvider'
 import { dayAndTime } from '../../offline/timeWords'
@@ -126,15 +126,5 @@ function Answers({ test, answers, scores }: AnswersProps) {
         </Stack>
       ))}
     </>
-  )
-}
-
-function Mark({ score, points }: { score: number | null; points: number }) {
-  if (score === null) return <Badge label="Not marked yet" tone="waiting" icon="time-outline" />
-  return (
-    <Badge
-      label={`${roundHalfUp(score, 2)} of ${counted(points, 'point')}`}
-      tone={score >= points ? 'good' : score > 0 ? 'waiting' : 'bad'}
-    />
   )
 }

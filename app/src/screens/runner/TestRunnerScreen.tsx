@@ -1,9 +1,10 @@
-import { isGone } from '../../api/failure'
+import { isGone, isRefusal } from '../../api/failure'
 import { Button, Page, QueryView, Skeleton } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { testWork } from '../../offline/overlay'
 import { useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
+import { ClosedNote } from './ClosedNote'
 import { QuestionPages } from './QuestionPages'
 import { TestIntro } from './TestIntro'
 import { TestResult, UnsentResult } from './TestResult'
@@ -21,6 +22,14 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
   const isNewer = !!loaded?.questions.length && loaded.revision >= (kept?.revision ?? 0)
   const test = isNewer ? loaded : (kept ?? loaded)
 
+  // The server shows a closed test only to those who took it.
+  if (state.stage === 'notStarted' && isRefusal(query.error, 'closed')) {
+    return (
+      <Page back title={test?.title ?? listed?.title ?? 'Test'}>
+        <ClosedNote />
+      </Page>
+    )
+  }
   if (!test) {
     return (
       <Page back title={listed?.title ?? 'Test'}>
