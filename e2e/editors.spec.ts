@@ -5,6 +5,7 @@ import {
   expect,
   expectAccessible,
   LAPTOP,
+  PHONE,
   singleChoice,
   takeTest,
   test,
@@ -20,6 +21,24 @@ async function onlyItem<Item>(teacher: ApiUser, path: string) {
   const { items } = await teacher.get<List<ItemSummary>>(path)
   expect(items).toHaveLength(1)
   return teacher.get<Item>(`${path}/${items[0]?.id}`)
+}
+
+async function pressAt(page: Page, byTouch: boolean, x: number, y: number) {
+  if (!byTouch) {
+    await page.mouse.move(x, y)
+    await page.mouse.down()
+    return {
+      moveTo: (y: number) => page.mouse.move(x, y, { steps: 5 }),
+      release: () => page.mouse.up(),
+    }
+  }
+  const input = await page.context().newCDPSession(page)
+  await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] })
+  return {
+    moveTo: (y: number) =>
+      input.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] }),
+    release: () => input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  }
 }
 
 test('Acceptance 1: empty start', async ({ school, pageFor }) => {
@@ -116,35 +135,47 @@ test('the test editor names problems beside their fields, and takes decimal comm
   await expect(field(page, 'Points')).not.toBeEditable()
 })
 
-test('blocks are reordered by dragging and by buttons', async ({ school, pageFor }) => {
-  const blocks = ['One', 'Two', 'Three'].map((word) => textBlock(`<p>${word}</p>`))
-  await school.publishClass({ blocks })
-  const page = await pageFor(school.teacher, {
-    viewport: { ...LAPTOP, height: 1100 },
-    hasTouch: false,
-    isMobile: false,
+for (const pointer of ['mouse', 'finger']) {
+  test(`blocks are reordered by dragging with a ${pointer}, and by buttons`, async ({
+    school,
+    pageFor,
+  }) => {
+    await school.publishClass({
+      blocks: ['One', 'Two', 'Three'].map((word) => textBlock(`<p>${word}</p>`)),
+    })
+    const hasTouch = pointer === 'finger'
+    const page = await pageFor(school.teacher, { viewport: hasTouch ? PHONE : LAPTOP, hasTouch })
+    const block = (number: number) => page.getByRole('group', { name: `block ${number}` })
+    await tap(page, /^Adding fractions/)
+    await page.getByRole('button', { name: 'Add text' }).scrollIntoViewIfNeeded()
+    // The list takes a drag once it has measured its rows and placed them itself.
+    await expect(
+      block(1).locator('xpath=ancestor::*[contains(@style, "position: absolute")]').first(),
+    ).toBeAttached()
+
+    const { x, y } = (await block(1).getByTestId('drag-handle').boundingBox())!
+    const last = (await block(3).boundingBox())!
+    const drag = await pressAt(page, hasTouch, x + 20, y + 20)
+    let wobble = 0
+    await expect(async () => {
+      await drag.moveTo(last.y + last.height - (wobble++ % 8))
+      expect((await block(3).boundingBox())!.y).toBeLessThan(last.y - 40)
+    }).toPass({ intervals: [50] })
+    await drag.release()
+    await expect(block(3)).toContainText('One')
+
+    await tap(page, /^block 2.*Three/i)
+    await tap(page, 'Move block 2 up')
+    await tap(page, 'Save changes')
+    await expect(toast(page, 'Saved.')).toBeVisible()
+    const saved = await onlyItem<Class>(school.teacher, '/classes')
+    expect(saved.blocks.map(({ html }) => html)).toEqual([
+      '<p>Three</p>',
+      '<p>Two</p>',
+      '<p>One</p>',
+    ])
   })
-  const block = (number: number) => page.getByRole('group', { name: `block ${number}` })
-  await tap(page, /^Adding fractions/)
-
-  await block(1).getByTestId('drag-handle').hover()
-  const target = (await block(3).getByTestId('drag-handle').boundingBox())!
-  await page.mouse.down()
-  await expect(async () => {
-    await page.mouse.move(target.x + 20, target.y + 40, { steps: 10 })
-    await page.mouse.move(target.x + 20, target.y + 50, { steps: 10 })
-    expect((await block(3).boundingBox())!.y).toBeLessThan(target.y - 40)
-  }).toPass()
-  await page.mouse.up()
-  await expect(block(3)).toContainText('One')
-
-  await tap(page, /^block 2.*Three/i)
-  await tap(page, 'Move block 2 up')
-  await tap(page, 'Save changes')
-  await expect(toast(page, 'Saved.')).toBeVisible()
-  const saved = await onlyItem<Class>(school.teacher, '/classes')
-  expect(saved.blocks.map(({ html }) => html)).toEqual(['<p>Three</p>', '<p>Two</p>', '<p>One</p>'])
-})
+}
 
 test('typing outlives Back, a reload and a lost connection', async ({
   school,

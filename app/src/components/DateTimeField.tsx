@@ -21,7 +21,7 @@ export function DateTimeField({ value, onChange, optional, ...field }: DateTimeF
       <Inline gap="xs">
         <View style={styles.input}>
           <DateTimeInput
- key={timesCleared}
+            key={timesCleared}
             label={field.label}
             value={value}
             onChange={onChange}

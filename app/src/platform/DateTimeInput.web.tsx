@@ -32,7 +32,9 @@ export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInput
       aria-invalid={invalid}
       // Without a maximum, browsers take six digits for the year.
       max="9999-12-30T23:59"
-      value={value && value !== UNFINISHED_DATE ? format(new Date(value), "yyyy-MM-dd'T'HH:mm") : ''}
+      value={
+        value && value !== UNFINISHED_DATE ? format(new Date(value), "yyyy-MM-dd'T'HH:mm") : ''
+      }
       onChange={report}
       // Typing a date with no time changes nothing that the browser reports.
       onBlur={(event) => event.target.value === '' && report(event)}

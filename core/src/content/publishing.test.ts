@@ -2,7 +2,12 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { forbiddenTestEdit } from './publishing'
 
-const question = (options: string[], id = 'q') => ({ id, kind: 'single' as const, points: 1, options })
+const question = (options: string[], id = 'q') => ({
+  id,
+  kind: 'single' as const,
+  points: 1,
+  options,
+})
 const distinctOptions = fc.uniqueArray(fc.string({ minLength: 1 }), { minLength: 2, maxLength: 6 })
 
 test('any new order of the options is refused', () => {
@@ -20,5 +25,7 @@ test('any new order of the options is refused', () => {
 
 test('options can be reworded, and questions put in another order', () => {
   const [first, second] = [question(['teh', 'an'], 'a'), question(['1', '2'], 'b')]
-  expect(forbiddenTestEdit([first, second], [second, { ...first, options: ['the', 'an'] }])).toBeNull()
+  expect(
+    forbiddenTestEdit([first, second], [second, { ...first, options: ['the', 'an'] }]),
+  ).toBeNull()
 })

@@ -33,8 +33,12 @@ test('a missed test stays for 14 days, closed', async () => {
   expect((await student.get('/home')).todo).toEqual([])
 })
 
-test("finished work moves to Done, and a class comes back when it grows", async () => {
-  const { teacher, students: [student, classmate], group } = await startClassroom(2)
+test('finished work moves to Done, and a class comes back when it grows', async () => {
+  const {
+    teacher,
+    students: [student, classmate],
+    group,
+  } = await startClassroom(2)
   const lesson = await publishClass(teacher, [group])
   const quiz = await publishTest(teacher, [group])
   const completedBlockIds = lesson.blocks.map(({ id }) => id)
@@ -42,11 +46,15 @@ test("finished work moves to Done, and a class comes back when it grows", async 
   expect((await student.get('/home')).done).toEqual([])
 
   await student.post('/progress', { classId: lesson.id, completedBlockIds })
-  await student.post(`/attempts/${attempt.id}/submit`, { answers: [{ questionId: quiz.questions[0].id, choice: [1] }] })
+  await student.post(`/attempts/${attempt.id}/submit`, {
+    answers: [{ questionId: quiz.questions[0].id, choice: [1] }],
+  })
   expect((await student.get('/home')).todo).toEqual([])
   expect((await classmate.get('/home')).todo).toHaveLength(2)
 
-  await teacher.patch(`/classes/${lesson.id}`, { blocks: [lesson.blocks[1], { type: 'text', html: 'More' }] })
+  await teacher.patch(`/classes/${lesson.id}`, {
+    blocks: [lesson.blocks[1], { type: 'text', html: 'More' }],
+  })
   expect(await student.get('/home')).toMatchObject({
     todo: [{ itemId: lesson.id, completedBlockIds: [lesson.blocks[1].id] }],
     done: [{ itemId: quiz.id, attemptState: 'graded', totalPercent: 100 }],

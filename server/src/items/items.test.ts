@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
 import { DAY, startClassroom } from '../testing/classroom'
-import { essay, publishClass, publishTest, questionBlock, singleChoice, textBlock } from '../testing/content'
+import {
+  essay,
+  publishClass,
+  publishTest,
+  questionBlock,
+  singleChoice,
+  textBlock,
+} from '../testing/content'
 
 describe.each([
   ['/classes', publishClass],
@@ -11,19 +18,36 @@ describe.each([
     const { teacher, student, group } = await startClassroom()
     const draft = await teacher.post(path, { title: ' Fractions ', groupIds: [group.id] })
 
-    expect(draft).toMatchObject({ title: 'Fractions', status: 'draft', visibility: 'private', ownerId: teacher.id, revision: 1 })
+    expect(draft).toMatchObject({
+      title: 'Fractions',
+      status: 'draft',
+      visibility: 'private',
+      ownerId: teacher.id,
+      revision: 1,
+    })
     expect((await student.send('GET', `${path}/${draft.id}`)).status).toBe(403)
     expect((await student.get(path)).items).toEqual([])
     expect((await student.get('/assignments')).items).toEqual([])
-    expect((await teacher.send('PATCH', `${path}/${draft.id}`, { status: 'published' })).body.message).toMatch(/needs at least one/)
+    expect(
+      (await teacher.send('PATCH', `${path}/${draft.id}`, { status: 'published' })).body.message,
+    ).toMatch(/needs at least one/)
   })
 
   test('keep the fields that a change leaves out, and take back what was read', async () => {
     const { clock, teacher, group } = await startClassroom()
-    const item = await publish(teacher, [group], { visibility: 'shared', dueAt: clock.in(DAY), passThreshold: 75, timeLimitMin: 10 })
+    const item = await publish(teacher, [group], {
+      visibility: 'shared',
+      dueAt: clock.in(DAY),
+      passThreshold: 75,
+      timeLimitMin: 10,
+    })
 
     expect(await teacher.patch(`${path}/${item.id}`, item)).toEqual(item)
-    expect(await teacher.patch(`${path}/${item.id}`, { title: 'New' })).toEqual({ ...item, title: 'New', revision: item.revision + 1 })
+    expect(await teacher.patch(`${path}/${item.id}`, { title: 'New' })).toEqual({
+      ...item,
+      title: 'New',
+      revision: item.revision + 1,
+    })
   })
 
   test('refuse an edit of an old revision, but not a save that is sent twice', async () => {
@@ -60,10 +84,13 @@ describe.each([
     expect((await outsider.send('POST', path, { id, title: 'Taken' })).status).toBe(409)
   })
 
-  test("can be read, but not passed on, by another teacher of their students", async () => {
+  test('can be read, but not passed on, by another teacher of their students', async () => {
     const { network, teacher, colleague, student, group } = await startClassroom()
     await network.addGroup('Club', [colleague, student])
-    const { id } = await publish(teacher, [await network.addGroup('Both', [teacher, colleague]), group])
+    const { id } = await publish(teacher, [
+      await network.addGroup('Both', [teacher, colleague]),
+      group,
+    ])
 
     expect((await colleague.send('GET', `${path}/${id}`)).status).toBe(200)
     expect((await colleague.send('POST', `${path}/${id}/copy`)).status).toBe(403)
@@ -74,7 +101,9 @@ describe.each([
     const { id } = await publish(teacher, [group])
     const others = await network.addGroup('8B', [])
 
-    expect((await teacher.send('PATCH', `${path}/${id}`, { groupIds: [others.id] })).status).toBe(403)
+    expect((await teacher.send('PATCH', `${path}/${id}`, { groupIds: [others.id] })).status).toBe(
+      403,
+    )
     expect((await student.send('GET', `${path}/${id}`)).status).toBe(200)
     await teacher.patch(`${path}/${id}`, { groupIds: [] })
     expect((await student.send('GET', `${path}/${id}`)).body.code).toBe('forbidden')
@@ -86,7 +115,9 @@ describe.each([
     const opened = await publish(teacher, [group])
     await student.get(`${path}/${opened.id}`)
 
-    expect((await teacher.send('PATCH', `${path}/${opened.id}`, { status: 'draft' })).status).toBe(409)
+    expect((await teacher.send('PATCH', `${path}/${opened.id}`, { status: 'draft' })).status).toBe(
+      409,
+    )
     expect((await teacher.delete(`${path}/${unopened.id}`)).status).toBe('deleted')
     expect((await teacher.delete(`${path}/${opened.id}`)).status).toBe('archived')
 
@@ -106,7 +137,15 @@ describe.each([
     await teacher.patch(`${path}/${original.id}`, { title: 'Changed' })
     await teacher.delete(`${path}/${original.id}`)
 
-    expect(copy).toMatchObject({ title: original.title, ownerId: colleague.id, status: 'draft', visibility: 'private', groupIds: [], dueAt: null, topics: ['fractions'] })
+    expect(copy).toMatchObject({
+      title: original.title,
+      ownerId: colleague.id,
+      status: 'draft',
+      visibility: 'private',
+      groupIds: [],
+      dueAt: null,
+      topics: ['fractions'],
+    })
     expect(copy.sourceClassId ?? copy.sourceTestId).toBe(original.id)
     expect(await colleague.get(`${path}/${copy.id}`)).toEqual(copy)
   })
@@ -115,17 +154,24 @@ describe.each([
 describe('blocks', () => {
   test('keep their ids whether they are moved or renumbered', async () => {
     const { teacher } = await startClassroom()
-    const { id, blocks: [first, second] } = await publishClass(teacher, [])
+    const {
+      id,
+      blocks: [first, second],
+    } = await publishClass(teacher, [])
     const save = async (blocks) => (await teacher.patch(`/classes/${id}`, { blocks })).blocks
 
     const moved = await save([second, first])
-    expect(moved).toEqual([{ ...second, order: 0 }, { ...first, order: 1 }])
+    expect(moved).toEqual([
+      { ...second, order: 0 },
+      { ...first, order: 1 },
+    ])
     expect(await save([{ ...moved[0], order: 9 }, moved[1]])).toEqual([first, second])
   })
 
   test('lose script, handlers and outside images, and keep their formatting', async () => {
     const { teacher } = await startClassroom()
-    const html = '<p onclick="x()"><b>1 &lt; 2</b><script>x()</script><img src="a.png"><a href="javascript:x()">link</a></p>'
+    const html =
+      '<p onclick="x()"><b>1 &lt; 2</b><script>x()</script><img src="a.png"><a href="javascript:x()">link</a></p>'
     const item = await publishClass(teacher, [], { blocks: [textBlock(html)] })
 
     expect(item.blocks[0].html).toBe('<p><b>1 &lt; 2</b><a>link</a></p>')
@@ -135,7 +181,10 @@ describe('blocks', () => {
   test('name their own question, in a copy too', async () => {
     const { teacher } = await startClassroom()
     const question = singleChoice('1 + 1?', ['2', '3'], 0)
-    const item = await publishClass(teacher, [], { questions: [question], blocks: [questionBlock(question)] })
+    const item = await publishClass(teacher, [], {
+      questions: [question],
+      blocks: [questionBlock(question)],
+    })
 
     const copy = await teacher.post(`/classes/${item.id}/copy`)
     expect(copy.blocks[0].questionId).toBe(copy.questions[0].id)
@@ -157,13 +206,20 @@ describe('blocks', () => {
 test("topics are one list per network, and a test's follow its questions", async () => {
   const { teacher, colleague } = await startClassroom()
   await publishClass(colleague, [], { topics: ['Frações'] })
-  const questions = [essay('Why?', [], { topic: ' FRACOES ' }), essay('How?', [], { topic: 'Angels' }), essay('When?', [], { topic: undefined })]
+  const questions = [
+    essay('Why?', [], { topic: ' FRACOES ' }),
+    essay('How?', [], { topic: 'Angels' }),
+    essay('When?', [], { topic: undefined }),
+  ]
   const draft = await teacher.post('/tests', { title: 'Quiz', questions })
   expect(draft.questions.map(({ topic }) => topic)).toEqual(['Frações', 'Angels', ''])
 
   draft.questions[1].topic = 'Angles'
   expect((await teacher.patch(`/tests/${draft.id}`, draft)).topics).toEqual(['Frações', 'Angles'])
-  expect((await teacher.get('/topics')).items.map(({ name }) => name)).toEqual(['Angles', 'Frações'])
+  expect((await teacher.get('/topics')).items.map(({ name }) => name)).toEqual([
+    'Angles',
+    'Frações',
+  ])
 })
 
 test.each([
@@ -176,5 +232,8 @@ test.each([
 ])('a question with %j is refused by name', async (fields, message) => {
   const { teacher } = await startClassroom()
   const questions = [singleChoice('1 + 1?', ['2', '3'], 0, fields)]
-  expect(await teacher.send('POST', '/tests', { title: 'Quiz', questions })).toEqual({ status: 400, body: { code: 'invalid_request', message } })
+  expect(await teacher.send('POST', '/tests', { title: 'Quiz', questions })).toEqual({
+    status: 400,
+    body: { code: 'invalid_request', message },
+  })
 })

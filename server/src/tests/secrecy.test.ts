@@ -18,11 +18,16 @@ test("no route gives a student a test's key before it is released", async () => 
   const { teacher, student, group } = await addClassroom(network)
   const questions = [
     singleChoice('Which gas?', ['Oxygen', 'Argon'], 0),
-    essay('How do plants feed?', [{ term: 'chlorophyll', weight: 1 }], { modelAnswer: 'Sunlight feeds them.' }),
+    essay('How do plants feed?', [{ term: 'chlorophyll', weight: 1 }], {
+      modelAnswer: 'Sunlight feeds them.',
+    }),
   ]
   const quiz = await publishTest(teacher, [group], { questions, visibility: 'shared' })
   const [assignment] = (await teacher.get('/assignments')).items
-  const answers = [{ questionId: questions[0].id, choice: [1] }, { questionId: questions[1].id, text: 'With roots.' }]
+  const answers = [
+    { questionId: questions[0].id, choice: [1] },
+    { questionId: questions[1].id, text: 'With roots.' },
+  ]
   const ids = [quiz.id, student.id, group.id, assignment.id]
 
   /** Reads every address with every id that the student knows. */

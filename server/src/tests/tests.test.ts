@@ -4,7 +4,9 @@ import { essay, publishTest, singleChoice } from '../testing/content'
 
 async function submit(student, quiz, choice) {
   const { id } = await student.post('/attempts', { testId: quiz.id })
-  return student.post(`/attempts/${id}/submit`, { answers: [{ questionId: quiz.questions[0].id, choice }] })
+  return student.post(`/attempts/${id}/submit`, {
+    answers: [{ questionId: quiz.questions[0].id, choice }],
+  })
 }
 
 describe('a published test', () => {
@@ -24,16 +26,22 @@ describe('a published test', () => {
     ]) {
       expect(refused.body.code).toBe('conflict')
     }
-    expect((await edit({ ...question, prompt: 'Reworded', options: ['3/8', '¾'] })).status).toBe(200)
+    expect((await edit({ ...question, prompt: 'Reworded', options: ['3/8', '¾'] })).status).toBe(
+      200,
+    )
   })
 
   test('is regraded when its key is fixed, even for a question with no topic', async () => {
     const { teacher, student, group } = await startClassroom()
-    const quiz = await publishTest(teacher, [group], { questions: [singleChoice('1 + 1?', ['2', '3'], 1, { topic: undefined })] })
+    const quiz = await publishTest(teacher, [group], {
+      questions: [singleChoice('1 + 1?', ['2', '3'], 1, { topic: undefined })],
+    })
     const attempt = await submit(student, quiz, [0])
     expect(attempt.totalPercent).toBe(0)
 
-    await teacher.patch(`/tests/${quiz.id}`, { questions: [{ ...quiz.questions[0], correct: [0] }] })
+    await teacher.patch(`/tests/${quiz.id}`, {
+      questions: [{ ...quiz.questions[0], correct: [0] }],
+    })
 
     expect((await student.get(`/attempts/${attempt.id}`)).totalPercent).toBe(100)
   })
@@ -42,7 +50,11 @@ describe('a published test', () => {
     const { teacher, student, group } = await startClassroom()
     const { id } = await publishTest(teacher, [group], { timeLimitMin: 20 })
 
-    expect(await student.get(`/tests/${id}`)).toMatchObject({ questions: [], questionCount: 1, timeLimitMin: 20 })
+    expect(await student.get(`/tests/${id}`)).toMatchObject({
+      questions: [],
+      questionCount: 1,
+      timeLimitMin: 20,
+    })
     await student.post('/attempts', { testId: id })
     expect((await student.get(`/tests/${id}`)).questions).toHaveLength(1)
     expect((await teacher.send('PATCH', `/tests/${id}`, { timeLimitMin: null })).status).toBe(409)
@@ -51,7 +63,12 @@ describe('a published test', () => {
 
 describe('a closed test', () => {
   test('answers 410 unless the student has an attempt, and is not noted as received', async () => {
-    const { clock, teacher, students: [early, late], group } = await startClassroom(2)
+    const {
+      clock,
+      teacher,
+      students: [early, late],
+      group,
+    } = await startClassroom(2)
     const quiz = await publishTest(teacher, [group], { dueAt: clock.in(DAY) })
     await submit(early, quiz, [1])
     clock.advance(DAY + 1)
@@ -67,7 +84,9 @@ describe('a closed test', () => {
     const overdue = await publishTest(teacher, [group], { dueAt: clock.in(-DAY) })
     const path = `/tests/${overdue.id}`
 
-    expect((await teacher.patch(path, { ...overdue, dueAt: clock.in(DAY) })).status).toBe('published')
+    expect((await teacher.patch(path, { ...overdue, dueAt: clock.in(DAY) })).status).toBe(
+      'published',
+    )
     await teacher.patch(path, { status: 'closed' })
     expect((await student.send('POST', '/attempts', { testId: overdue.id })).status).toBe(410)
     expect((await teacher.patch(path, { status: 'published' })).closedAt).toBeNull()
@@ -86,7 +105,10 @@ test('releasing the answers closes a test for good, and shows the key only to th
 
   expect(await teacher.get(`${path}/unsynced`)).toMatchObject({
     total: 2,
-    students: [{ id: started.id, started: true }, { id: opened.id, started: false, lastSyncAt: null }],
+    students: [
+      { id: started.id, started: true },
+      { id: opened.id, started: false, lastSyncAt: null },
+    ],
   })
   expect((await teacher.post(`${path}/release-answers`)).status).toBe('closed')
 

@@ -71,7 +71,7 @@ export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
   useEffect(() => {
     if (!unsaved || itemForm.keepingFailed) return
     return navigation.addListener('beforeRemove', () =>
-      toast('Not saved yet. Your changes are kept on this device.'),
+      toast('Your changes are kept on this device until you save them.'),
     )
   }, [navigation, unsaved, itemForm.keepingFailed])
 
@@ -184,10 +184,15 @@ export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
               {wide && <PublishingCard type={type} />}
             </>
             <>
-              <PartList type={type} locked={type === 'test' && status !== 'draft'} states={partStates} scrollRef={scrollRef} />
+              <PartList
+                type={type}
+                locked={type === 'test' && status !== 'draft'}
+                states={partStates}
+                scrollRef={scrollRef}
+              />
               {!wide && <PublishingCard type={type} />}
             </>
-</Columns>
+          </Columns>
         </FormProvider>
       </Page>
 

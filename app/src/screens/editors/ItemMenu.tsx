@@ -44,7 +44,7 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
 
   async function close() {
     const message = 'Nobody can start it after this, and the time ends for those who are taking it.'
-    if (await confirm({ title: 'Close this test now?', message, confirmLabel: 'Close test' }))
+    if (await confirm({ title: 'Close this test now?', message, confirmLabel: 'Close now' }))
       onStatus('closed')
   }
 

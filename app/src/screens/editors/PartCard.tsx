@@ -1,12 +1,15 @@
 import { memo, type Ref } from 'react'
 import type { FieldErrors } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import Sortable from 'react-native-sortables'
 import { RichTextField } from '../../components/richText'
 import { Button, Card, Icon, IconButton, Inline, Stack, Tappable, Text } from '../../components/ui'
 import { colors, sizes, space } from '../../theme'
 import { KIND_NAMES, partSummary, type PartValues } from './formModel'
 import { QuestionFields } from './QuestionFields'
+
+/** Otherwise a browser takes a quick drag by finger for a scroll. */
+const NEVER_SCROLLS = Platform.select({ web: { touchAction: 'none' } as ViewStyle })
 
 export interface PartActions {
   toggle(id: string): void
@@ -50,7 +53,7 @@ export const PartCard = memo(function PartCard({
       <Card style={[styles.card, errors && styles.invalid]}>
         <View style={styles.header}>
           <Sortable.Handle>
-            <View aria-hidden testID="drag-handle" style={styles.handle}>
+            <View aria-hidden testID="drag-handle" style={[styles.handle, NEVER_SCROLLS]}>
               <Icon name="reorder-two-outline" size={24} color={colors.muted} />
             </View>
           </Sortable.Handle>

@@ -7,7 +7,7 @@ import {
 } from '@hybrid-school/core'
 import { createContext, use, useCallback, useMemo } from 'react'
 import { useController, useFormContext, type FieldErrors } from 'react-hook-form'
-import type { ScrollView } from 'react-native'
+import { StyleSheet, type ScrollView } from 'react-native'
 import type { AnimatedRef } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
 import { Banner, Button, confirm, Inline, SectionTitle, Text } from '../../components/ui'
@@ -170,6 +170,7 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
               key={kind}
               compact
               grow
+              style={type === 'class' && styles.half}
               variant="secondary"
               icon="add"
               label={KIND_NAMES[kind]}
@@ -182,3 +183,5 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
     </>
   )
 }
+
+const styles = StyleSheet.create({ half: { flexBasis: '40%' } })

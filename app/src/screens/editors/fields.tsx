@@ -1,5 +1,6 @@
 import { fold } from '@hybrid-school/core'
 import { useController, type FieldPathByValue } from 'react-hook-form'
+import { StyleSheet } from 'react-native'
 import { Button, Inline, Stack, TextField, type TextFieldProps } from '../../components/ui'
 import type { ItemValues } from './formModel'
 
@@ -25,7 +26,7 @@ export function SuggestingField({
     <Stack gap="xs" style={style}>
       <TextField {...field} />
       {offered.length > 0 && (
-        <Inline>
+        <Inline style={styles.suggestions}>
           {offered.map((suggestion) => (
             <Button
               key={suggestion}
@@ -60,3 +61,5 @@ export function FormText({
     />
   )
 }
+
+const styles = StyleSheet.create({ suggestions: { rowGap: 0 } })

@@ -31,7 +31,7 @@ function KeyedQuestion({ question, number }: { question: ShownQuestion; number: 
     <Stack>
       <QuestionPrompt
         question={question}
-        lead={joinFacts(String(number), points > 0 && counted(points, 'point'))}
+        lead={joinFacts(`Question ${number}`, points > 0 && counted(points, 'point'))}
       />
       {question.kind === 'essay' ? (
         <Card>

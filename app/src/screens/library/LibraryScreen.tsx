@@ -78,7 +78,7 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>) {
             <TextField
               hideLabel
               label="Search the Library"
-              placeholder="Search titles, subjects and topics"
+              placeholder="Title, subject or topic"
               inputMode="search"
               maxLength={200}
               value={filters.q}
