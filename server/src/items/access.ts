@@ -1,12 +1,17 @@
 import type { ItemType } from '@hybrid-school/core'
+import { prepared } from '../db/prepared'
 import type { NetworkScope, Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { enrolledGroupIds, taughtGroupIds, visibleStudentIds } from '../roster/visibility'
 import type { ItemRow } from './tables'
 
+const itemWithId = prepared((scope, id: string) =>
+  scope.from('items').selectAll().where('id', '=', id),
+)
+
 /** The network's item with this id, whoever may see it. */
 export async function findItem(scope: NetworkScope, id: string, type?: ItemType): Promise<ItemRow> {
-  const item = await scope.from('items').selectAll().where('id', '=', id).executeTakeFirst()
+  const [item] = await itemWithId(scope, id)
   return found(type && item?.itemType !== type ? undefined : item, type ?? 'class or test')
 }
 
@@ -39,8 +44,8 @@ export function assignedStudents(scope: NetworkScope, ...itemIds: string[]) {
     .where('users.active', '=', 1)
 }
 
-/** Whether any of the item's assignments is to one of these groups or students. */
-async function reaches(
+/** One of the item's assignments to any of these groups or students, if there is one. */
+function reaching(
   scope: NetworkScope,
   itemId: string,
   groupIds: ReturnType<typeof enrolledGroupIds> | ReturnType<typeof taughtGroupIds>,
@@ -50,19 +55,21 @@ async function reaches(
     .from('assignmentStudents')
     .select('assignmentStudents.assignmentId')
     .where('assignmentStudents.studentId', 'in', studentIds)
-  const assignment = await scope
+  return scope
     .from('assignments')
     .select('id')
     .where('itemId', '=', itemId)
     .where((is) => is('groupId', 'in', groupIds).or('id', 'in', byName))
     .limit(1)
-    .executeTakeFirst()
-  return assignment !== undefined
 }
 
+const reachingStudent = prepared((scope, itemId: string, studentId: string) =>
+  reaching(scope, itemId, enrolledGroupIds(scope as Scope, studentId), [studentId]),
+)
+
 /** Says nothing of the item's status: a draft can already have its groups. */
-export const isAssigned = (scope: Scope, itemId: string, studentId = scope.user.id) =>
-  reaches(scope, itemId, enrolledGroupIds(scope, studentId), [studentId])
+export const isAssigned = async (scope: Scope, itemId: string, studentId = scope.user.id) =>
+  (await reachingStudent(scope, itemId, studentId)).length > 0
 
 export const findOwnAttempt = (scope: Scope, testId: string) =>
   scope
@@ -88,7 +95,8 @@ async function mayRead(scope: Scope, item: ItemRow) {
   // Teachers see what their students were given, whoever gave it.
   return (
     item.status !== 'draft' &&
-    reaches(scope, item.id, taughtGroupIds(scope), visibleStudentIds(scope))
+    (await reaching(scope, item.id, taughtGroupIds(scope), visibleStudentIds(scope)).execute())
+      .length > 0
   )
 }
 

@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { NativeModules, DeviceEventEmitter, Platform } from 'react-native'
 import { launchApp, navigate, noConnection, renderApp, startStandIn } from '../../testing'
 
-// The preview can draw videos, but none is played here.
+// The preview can hold videos and files, but none is opened here.
 jest.mock('expo-video', () => ({}))
+jest.mock('expo-intent-launcher', () => ({}))
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
 const press = async (name, role = 'button') =>

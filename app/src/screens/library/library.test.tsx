@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { renderApp, startStandIn } from '../../testing'
 
-// The preview can draw videos, but none is played here.
+// The preview can hold videos and files, but none is opened here.
 jest.mock('expo-video', () => ({}))
+jest.mock('expo-intent-launcher', () => ({}))
 
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }))
