@@ -81,7 +81,12 @@ export class StudentWork {
       if (!answer && classWork(records, lesson.id).completedBlockIds.includes(blockId)) return {}
       const answers = answer ? [answer] : []
       const body = { classId: lesson.id, completedBlockIds: [blockId], answers }
-      return { queue: this.queued(records, classRef(lesson), { kind: 'progress', body }) }
+      const place = records.place[lesson.id]
+      const drafts = place?.drafts?.filter(({ questionId }) => questionId !== answer?.questionId)
+      return {
+        queue: this.queued(records, classRef(lesson), { kind: 'progress', body }),
+        place: answer && drafts ? { [lesson.id]: { ...place, drafts } } : {},
+      }
     })
   }
 

@@ -1,5 +1,5 @@
 import RenderHtml, { type MixedStyleRecord } from '@native-html/render'
-import { useMemo } from 'react'
+import { memo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { colors, fonts, space, typeScale } from '../../theme'
 
@@ -34,11 +34,10 @@ const FONTS = Object.values(fonts)
 /** Showing a text must never reach another host. */
 const IGNORED_TAGS = ['img', 'picture']
 
-export function HtmlView({ html }: { html: string }) {
-  const source = useMemo(() => ({ html }), [html])
+export const HtmlView = memo(function HtmlView({ html }: { html: string }) {
   return (
     <RenderHtml
-      source={source}
+      source={{ html }}
       contentWidth={useWindowDimensions().width}
       baseStyle={BASE_STYLE}
       tagsStyles={TAG_STYLES}
@@ -47,4 +46,4 @@ export function HtmlView({ html }: { html: string }) {
       enableCSSInlineProcessing={false}
     />
   )
-}
+})

@@ -1,5 +1,5 @@
 import { counted, mergeAnswers, type Answer, type Test } from '@hybrid-school/core'
-import { useEffect, useRef, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import { AnswerField, answerTo, isAnswered, QuestionPrompt, Steps } from '../../components/question'
 import {
@@ -45,14 +45,22 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
   const question = questions[index]
   const isLast = index >= questions.length - 1
 
+  // A submission that is retried must carry the answers as they are by then.
+  const newest = useRef(given)
+  const handIn = useCallback(
+    () => save('submit', () => work.submitTest(test.id, newest.current)),
+    [save, work, test.id],
+  )
+
   useEffect(() => {
     if (!timeUp) return
     usePrompts.getState().question?.answer(false)
-    save('submit', () => work.submitTest(test.id, given))
-  }, [timeUp, given, save, work, test.id])
+    handIn()
+  }, [timeUp, handIn])
 
   function change(answer: Answer) {
-    setGiven((earlier) => mergeAnswers(earlier, [answer]))
+    newest.current = mergeAnswers(newest.current, [answer])
+    setGiven(newest.current)
     save(answer.questionId, () => work.saveAnswers(test.id, [answer]))
   }
 
@@ -73,7 +81,7 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
       confirmLabel: 'Submit answers',
       cancelLabel: 'Keep working',
     })
-    if (sure) save('submit', () => work.submitTest(test.id, given))
+    if (sure) handIn()
   }
 
   const footer = (

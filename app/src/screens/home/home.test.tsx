@@ -1,0 +1,38 @@
+import { screen, waitFor, within } from '@testing-library/react-native'
+import { documents } from '../../platform/documents'
+import { launchApp, renderApp, startStandIn } from '../../testing'
+import { colors } from '../../theme'
+
+const DAY = 24 * 60 * 60_000
+
+test('a student with no work reads "Nothing pending."', async () => {
+  const server = await startStandIn()
+  await renderApp(server.student)
+  expect(await screen.findByText('Nothing pending.')).toBeVisible()
+})
+
+test('work is listed by due date, late work in red and remedial work apart, also offline', async () => {
+  const server = await startStandIn()
+  const { teacher, group, student } = server
+  await server.publishClass(teacher, [group], { title: 'Undated' })
+  await server.publishClass(teacher, [group], { title: 'Late', dueAt: server.clock.in(DAY) })
+  await server.publishTest(teacher, [group], { title: 'Missed', dueAt: server.clock.in(2 * DAY) })
+  const extra = await server.publishClass(teacher, [], { title: 'Extra' })
+  const remedial = { itemType: 'class', itemId: extra.id, topic: 'fractions' }
+  await teacher.post('/assignments/remedial', { ...remedial, studentIds: [student.id] })
+  server.clock.advance(3 * DAY)
+
+  const { key } = await renderApp(student)
+  await waitFor(async () => expect(await documents.read(key, 'queries')).toContain('Undated'))
+  await server.goOffline()
+  await launchApp()
+
+  const todo = within(await screen.findByLabelText('To do'))
+  expect(
+    todo.getAllByText(/^(Undated|Late|Missed|Extra)$/).map(({ props }) => props.children),
+  ).toEqual(['Late', 'Missed', 'Undated'])
+  expect(todo.getByText(/^Overdue by \d days?$/)).toHaveStyle({ color: colors.bad })
+  expect(todo.getByText('Closed')).toHaveStyle({ color: colors.bad })
+  const recommended = within(screen.getByLabelText('Recommended for you'))
+  expect(recommended.getByText('More practice on fractions')).toBeVisible()
+})

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native'
+import { launchApp, navigate, renderApp, startStandIn } from '../../testing'
+import { press } from '../../testing/press'
+
+jest.mock('../../components/media/VideoBlock', () => ({}))
+
+const openOfflineTab = () => navigate('Tabs', { screen: 'Offline' })
+
+test('a downloaded test taken offline is "On this phone", then "Marked"', async () => {
+  const server = await startStandIn()
+  const { id } = await server.publishTest(server.teacher, [server.group])
+  await renderApp(server.student)
+  await press('Download all')
+  await screen.findByText('Downloaded')
+  await server.goOffline()
+
+  await launchApp()
+  await navigate('TestRunner', { testId: id })
+  await press('Start test')
+  await press('3/4', 'radio')
+  await press('Submit')
+  await press('Submit answers')
+  await press('Close')
+  await openOfflineTab()
+  await screen.findByText('1 thing waiting to send')
+  expect(screen.getByText('On this phone')).toBeVisible()
+
+  server.meddle()
+  await press('Send now')
+  await screen.findByText('Marked')
+  expect(screen.getByText('Score 100.0%')).toBeVisible()
+  expect(screen.getByText(/^Last sent today/)).toBeVisible()
+})
+
+test('refused work shows as "Not sent" with the reason, and Retry sends it', async () => {
+  const server = await startStandIn()
+  const { id } = await server.publishClass(server.teacher, [server.group])
+  await renderApp(server.student, 'ClassPlayer', { classId: id })
+  server.meddle((request, forward) => {
+    if (request.url === '/sync') request.data = request.data.replaceAll(id, 'another-class')
+    return forward()
+  })
+  await press('Next')
+  await press('Go back')
+  await openOfflineTab()
+  await screen.findByText('Not sent')
+  expect(screen.getByText(/not found|does not exist|no such/i)).toBeVisible()
+
+  server.meddle()
+  await press('Retry Adding fractions')
+  await screen.findByText('Received')
+  expect(screen.getByText('1 of 2 done')).toBeVisible()
+})

@@ -1,0 +1,141 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, screen } from '@testing-library/react-native'
+import { editorProps, typeInEditor } from '../../components/richText/testing/editor'
+import { launchApp, navigate, renderApp, startStandIn, type StandIn } from '../../testing'
+import { press } from '../../testing/press'
+
+const MINUTE = 60_000
+
+afterEach(() => jest.restoreAllMocks())
+
+async function openTest(fields: (server: StandIn) => object = () => ({})) {
+  const server = await startStandIn()
+  // The phone's clock follows the server's, which the test moves.
+  jest.spyOn(Date, 'now').mockImplementation(server.clock.now)
+  jest.spyOn(performance, 'now').mockReturnValue(0)
+  const { id } = await server.publishTest(server.teacher, [server.group], fields(server))
+  await renderApp(server.student, 'TestRunner', { testId: id })
+  const reopen = async () => {
+    await launchApp()
+    await navigate('TestRunner', { testId: id })
+  }
+  return { server, id, reopen }
+}
+
+const withEssay = (server: StandIn) => ({
+  questions: [server.essay('Why?', [{ term: 'light', weight: 1 }])],
+  timeLimitMin: 20,
+})
+
+async function submit() {
+  await press('Submit')
+  await press('Submit answers')
+}
+
+test('a 90-minute test opened 10 minutes before it is due says so before it starts', async () => {
+  await openTest((server) => ({ timeLimitMin: 90, dueAt: server.clock.in(10 * MINUTE) }))
+  expect(await screen.findByText('You have 10 minutes')).toBeVisible()
+  await press('Start test')
+  expect(await screen.findByRole('timer')).toHaveTextContent(/10:00/)
+})
+
+test('ten minutes in the background take ten minutes off the timer', async () => {
+  const { server } = await openTest(() => ({ timeLimitMin: 30 }))
+  await press('Start test')
+  await screen.findByText('30:00')
+  await server.goOffline()
+  server.clock.advance(10 * MINUTE)
+  expect(await screen.findByText('20:00')).toBeVisible()
+})
+
+test('typed text survives going back, a kill and the end of the time', async () => {
+  const { server, id, reopen } = await openTest(withEssay)
+  await press('Start test')
+  await editorProps()
+  await server.goOffline()
+  await typeInEditor('<p>They</p>')
+  await press('Go back')
+  await navigate('TestRunner', { testId: id })
+  expect((await editorProps()).value).toBe('<p>They</p>')
+
+  await typeInEditor('<p>They need</p>')
+  await reopen()
+  expect((await editorProps()).value).toBe('<p>They need</p>')
+
+  await typeInEditor('<p>They need light</p>')
+  server.clock.advance(20 * MINUTE)
+  await screen.findByText('On this phone')
+  await server.goOnline()
+  expect(await screen.findByText('Score 100.0%')).toBeVisible()
+})
+
+test('an app reopened after the deadline hands the test in without opening it', async () => {
+  const { server } = await openTest(withEssay)
+  await press('Start test')
+  await editorProps()
+  await server.goOffline()
+  await typeInEditor('<p>light</p>')
+  screen.unmount()
+  server.clock.advance(25 * MINUTE)
+
+  await launchApp()
+  await server.goOnline()
+  await press(/^Done \(1\)/)
+  expect(await screen.findByText('Test · Score 100.0%')).toBeVisible()
+})
+
+test('an answer that could not be stored is reported, and still goes with the submission', async () => {
+  await openTest()
+  await press('Start test')
+  await screen.findByRole('radio', { name: '3/4' })
+  const store = jest.mocked(AsyncStorage.multiSet)
+  const working = store.getMockImplementation()!
+  store.mockRejectedValue(new Error('database or disk is full'))
+  await press('3/4', 'radio')
+  expect(await screen.findByText(/^Not saved/)).toBeVisible()
+
+  store.mockImplementation(working)
+  await submit()
+  expect(await screen.findByText('Score 100.0%')).toBeVisible()
+})
+
+test('a timed test cannot be started offline', async () => {
+  const { server } = await openTest(() => ({ timeLimitMin: 20 }))
+  await screen.findByText('You have 20 minutes')
+  await server.goOffline()
+  expect(screen.getByRole('button', { name: 'Start test' })).toBeDisabled()
+  expect(screen.getByText(/^You are offline\. A timed test starts online/)).toBeVisible()
+})
+
+test('a test closes at its due time, also offline', async () => {
+  const { server } = await openTest((server) => ({ dueAt: server.clock.in(MINUTE) }))
+  await screen.findByText('Start test')
+  await server.goOffline()
+  server.clock.advance(2 * MINUTE)
+  expect(await screen.findByText(/can no longer be started/)).toBeVisible()
+  expect(screen.queryByText('Start test')).toBeNull()
+})
+
+test('an essay awaits review, then shows its mark, and the key once it is released', async () => {
+  const { server, id, reopen } = await openTest((server) => ({
+    questions: [server.singleChoice('Half of 6?', ['2', '3'], 1), server.essay('Why?')],
+  }))
+  await press('Start test')
+  await press('2', 'radio')
+  await press('Next')
+  await typeInEditor('<p>Because</p>')
+  await submit()
+  await screen.findByText('Awaiting review')
+  expect(screen.queryByLabelText(/right/)).toBeNull()
+
+  const [attempt] = (await server.teacher.get(`/attempts?testId=${id}`)).items
+  const scores = { [attempt.answers[1].questionId]: 1 }
+  await act(async () => {
+    await server.teacher.post(`/attempts/${attempt.id}/review`, { scores })
+    await server.teacher.post(`/tests/${id}/release-answers`, {})
+  })
+  server.clock.advance(MINUTE)
+  await reopen()
+  expect(await screen.findByText('Score 50.0%')).toBeVisible()
+  expect(await screen.findByLabelText('3, right, but not chosen')).toBeVisible()
+})
