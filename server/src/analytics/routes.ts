@@ -21,6 +21,7 @@ import * as z from 'zod'
 import type { Scope } from '../db/scope'
 import { STAFF, type Routes } from '../http/routes'
 import { loadReadableItem } from '../items/access'
+import { reportRoutes } from '../reports/routes'
 import { assertTeachesGroups } from '../roster/visibility'
 import { addReaders } from '../workers/readers'
 import { openView } from './openView'
@@ -45,6 +46,7 @@ async function openItemView(scope: Scope, type: ItemType, itemId: string, groupI
 
 export const analyticsRoutes: Routes = async (app) => {
   addReaders(app)
+  app.register(reportRoutes)
   app.jobs.every('roll up results', ROLL_UP_EVERY_MS, (signal) =>
     rollUpEveryNetwork(app.services, signal),
   )

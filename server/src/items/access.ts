@@ -85,7 +85,7 @@ export const mayChange = ({ user }: Scope, item: ItemRow) =>
 export const isInLibrary = (item: ItemRow) =>
   item.visibility === 'shared' && item.status !== 'archived'
 
-async function mayRead(scope: Scope, item: ItemRow) {
+export async function mayRead(scope: Scope, item: ItemRow) {
   if (scope.user.role === 'student') {
     if (item.status === 'draft' || !(await isAssigned(scope, item.id))) return false
     // Archiving a test does not take a student's result away.

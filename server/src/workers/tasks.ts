@@ -7,9 +7,12 @@ import { readSilence, readStudentTests } from '../analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
 import { readWeakestTopics } from '../analytics/weakestTopics'
 import type { Scope } from '../db/scope'
+import { makeCsv, makePdf } from '../reports/make'
 
 /** Reads that can be long. Each takes a scope and plain data, gives plain data, and writes nothing. */
 const TASKS = {
+  makeCsv,
+  makePdf,
   readClassAnalysis,
   readDifficulty,
   readFilterChoices,

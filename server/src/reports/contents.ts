@@ -1,0 +1,93 @@
+import { describeStatus, type ReportOptions, type Silence } from '@hybrid-school/core'
+import { readDifficulty } from '../analytics/difficulty'
+import { readFollowUps } from '../analytics/followUp'
+import { readOverview } from '../analytics/overview'
+import { readSilence, readStudentTests } from '../analytics/studentTests'
+import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
+import type { ItemView, View } from '../analytics/view'
+import type { Scope } from '../db/scope'
+import { ApiError } from '../http/apiError'
+import { findItem, mayRead } from '../items/access'
+
+const EVERYTHING = { limit: Infinity }
+const MAX_SILENT_STUDENTS = 500
+const MAX_FOLLOW_UPS = 30
+
+const KINDS = {
+  student: 'Student report',
+  group: 'Group report',
+  school: 'School report',
+  network: 'Network report',
+  test: 'Test report',
+}
+
+export function dateWriter(timeZone: ReportOptions['timeZone']) {
+  try {
+    const style = { day: 'numeric', month: 'short', year: 'numeric' } as const
+    const local = new Intl.DateTimeFormat('en-GB', { ...style, timeZone: timeZone || undefined })
+    const plain = new Intl.DateTimeFormat('en-GB', { ...style, timeZone: 'UTC' })
+    // A date with no time belongs to no zone.
+    return (date: string) => (date.includes('T') ? local : plain).format(new Date(date))
+  } catch {
+    throw new ApiError('invalid_request', 'timeZone: Give an IANA zone, such as Europe/Lisbon.')
+  }
+}
+
+function describePeriod({ from, to }: View['asked'], writeDate: (date: string) => string) {
+  if (from && to) return `${writeDate(from)} to ${writeDate(to)}`
+  if (from) return `Since ${writeDate(from)}`
+  return to ? `Up to ${writeDate(to)}` : 'All time'
+}
+
+async function readTest(scope: Scope, view: View, hasResults: boolean) {
+  if (!view.filter.testId) return {}
+  const test = await findItem(scope, view.filter.testId, 'test')
+  const readable = await mayRead(scope, test)
+  const testTitle = readable || hasResults ? test.title : 'One test'
+  // The analysis shows the key, and one student's says nothing of the questions.
+  if (!readable || view.scope === 'student') return { testTitle }
+  const itemView: ItemView = { itemId: test.id, within: view, period: view.filter }
+  return {
+    testTitle,
+    analysis: await readTestAnalysis(scope, itemView),
+    participation: await readParticipation(scope, itemView),
+  }
+}
+
+/** All that a PDF or a CSV says, read by the same code that answers the screens. */
+export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone']) {
+  const writeDate = dateWriter(timeZone)
+  const overview = await readOverview(scope, view)
+  const { testTitle, analysis, participation } = await readTest(scope, view, overview.assessed > 0)
+  const alone = view.scope === 'student'
+  const explainsSilence = !alone && !participation && overview.notAssessed > 0
+  const filters = [
+    view.scope === 'test' ? undefined : testTitle,
+    view.asked.subject,
+    describePeriod(view.asked, writeDate),
+  ]
+  return {
+    kind: KINDS[view.scope],
+    covers: filters.filter(Boolean).join(' · '),
+    madeOn: writeDate(new Date(scope.now()).toISOString()),
+    writeDate,
+    writeStatus: ({ status, lastSyncAt }: Pick<Silence, 'status' | 'lastSyncAt'>) =>
+      describeStatus(status, lastSyncAt && writeDate(lastSyncAt)),
+    overview,
+    difficulty: await readDifficulty(scope, view, EVERYTHING),
+    silence: explainsSilence
+      ? await readSilence(scope, view, { limit: MAX_SILENT_STUDENTS })
+      : undefined,
+    tests: alone ? (await readStudentTests(scope, view, EVERYTHING)).items : [],
+    followUps: await readFollowUps(scope, view, { limit: MAX_FOLLOW_UPS }),
+    analysis,
+    participation,
+  }
+}
+
+export type Contents = Awaited<ReturnType<typeof readContents>>
+
+export const titleOf = ({ kind, overview }: Contents) => `${kind}: ${overview.name}`
+
+export const writeMonth = (month: string) =>
+  new Date(month).toLocaleDateString('en-GB', { month: 'short', year: 'numeric', timeZone: 'UTC' })

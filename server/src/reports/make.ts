@@ -1,0 +1,20 @@
+import type { ReportOptions } from '@hybrid-school/core'
+import type { View } from '../analytics/view'
+import type { Scope } from '../db/scope'
+import { readContents, titleOf } from './contents'
+import { writeCsv } from './csv'
+
+type TimeZone = ReportOptions['timeZone']
+
+export async function makePdf(scope: Scope, view: View, timeZone: TimeZone) {
+  // pdfkit and the font tools are loaded only by the thread that draws.
+  const { drawReport } = await import('./pdf')
+  const contents = await readContents(scope, view, timeZone)
+  const bytes: Uint8Array = await drawReport(contents)
+  return { title: titleOf(contents), bytes }
+}
+
+export async function makeCsv(scope: Scope, view: View, timeZone: TimeZone) {
+  const contents = await readContents(scope, view, timeZone)
+  return { title: titleOf(contents), text: writeCsv(contents) }
+}

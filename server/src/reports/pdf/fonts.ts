@@ -1,0 +1,85 @@
+import { readFile } from 'node:fs/promises'
+import { createRequire } from 'node:module'
+import { dirname, join } from 'node:path'
+import { create, type Font } from 'fontkit'
+import subsetFont from 'subset-font'
+
+export const FACES = {
+  body: { family: 'manrope', weight: 500 },
+  bold: { family: 'manrope', weight: 700 },
+  title: { family: 'space-grotesk', weight: 700 },
+}
+export type Face = keyof typeof FACES
+
+/** Tried in turn for a character that the app's own typefaces lack. */
+const FALLBACKS = [
+  'noto-sans',
+  'noto-sans-arabic',
+  'noto-sans-hebrew',
+  'noto-sans-thai',
+  'noto-sans-bengali',
+  'noto-sans-tamil',
+  'noto-sans-ethiopic',
+  'noto-sans-armenian',
+  'noto-sans-georgian',
+  'noto-sans-sc',
+  'noto-sans-jp',
+  'noto-sans-kr',
+]
+const FALLBACK_WEIGHT = 450
+
+/** A family is published as many small variable fonts, each with the characters that it holds. */
+interface Slice {
+  file: string
+  ranges: [first: number, last: number][]
+}
+
+function remembered<Key extends unknown[], Value>(make: (...key: Key) => Value) {
+  const made = new Map<string, Value>()
+  return (...key: Key) => {
+    const id = JSON.stringify(key)
+    if (!made.has(id)) made.set(id, make(...key))
+    return made.get(id) as Value
+  }
+}
+
+const slicesOf = remembered(async (family: string): Promise<Slice[]> => {
+  const sheet = createRequire(import.meta.url).resolve(`@fontsource-variable/${family}/wght.css`)
+  const faces = (await readFile(sheet, 'utf8')).matchAll(/url\((.+?)\)[^}]*unicode-range:(.+?);/g)
+  // As in CSS, the last one declared comes first.
+  return [...faces].reverse().map(([, file = '', ranges = '']) => ({
+    file: join(dirname(sheet), file),
+    ranges: [...ranges.matchAll(/U\+(\w+)(?:-(\w+))?/g)].map(([, first = '', last = first]) => [
+      parseInt(first, 16),
+      parseInt(last, 16),
+    ]),
+  }))
+})
+
+/** PDF has no variable fonts, so the slice is fixed at one weight. */
+const openSlice = remembered(async ({ file, ranges }: Slice, weight: number) => {
+  let characters = ''
+  for (const [first, last] of ranges) {
+    for (let code = first; code <= last; code++) characters += String.fromCodePoint(code)
+  }
+  const options = { targetFormat: 'sfnt', variationAxes: { wght: weight } } as const
+  return create(await subsetFont(await readFile(file), characters, options)) as Font
+})
+
+async function findFont(face: Face, codes: number[]) {
+  const choices = [FACES[face], ...FALLBACKS.map((family) => ({ family, weight: FALLBACK_WEIGHT }))]
+  for (const { family, weight } of choices) {
+    for (const slice of await slicesOf(family)) {
+      const holds = (code: number) => slice.ranges.some(([from, to]) => code >= from && code <= to)
+      if (!codes.every(holds)) continue
+      const font = await openSlice(slice, weight)
+      if (codes.every((code) => font.hasGlyphForCodePoint(code))) return font
+    }
+  }
+}
+
+/** The font for a letter with its marks, or failing that for the letter. Undefined if none has it. */
+export async function fontFor(face: Face, grapheme: string) {
+  const codes = [...grapheme].map((character) => character.codePointAt(0)!)
+  return (await findFont(face, codes)) ?? (await findFont(face, codes.slice(0, 1)))
+}

@@ -1,0 +1,141 @@
+import {
+  counted,
+  formatPercent,
+  MIN_SOLID_QUESTIONS,
+  type Difficulty,
+  type Silence,
+} from '@hybrid-school/core'
+import type { Contents } from '../contents'
+import { TYPE } from './look'
+import { figureColumn, shortPercent } from './overviewSections'
+import type { Sheets } from './sheets'
+import { drawTable } from './table'
+
+/** A longer list is no use on paper. The CSV holds them all. */
+const MAX_STUDENTS_LISTED = 1000
+/** Above this many students, only the lowest topics of each are named. */
+const MAX_STUDENTS_IN_FULL = 200
+const TOPICS_NAMED = { inFull: 30, inBrief: 2 }
+
+const NAME_COLUMN = { heading: 'Student', width: 170 }
+
+const describeFlag = ({ topic, averagePercent, thinEvidence, unconfirmed }: Difficulty) =>
+  `${topic}: ${formatPercent(averagePercent)}${thinEvidence ? '*' : ''}${unconfirmed ? '°' : ''}`
+
+export async function drawDifficulty(sheets: Sheets, { overview, difficulty }: Contents) {
+  if (overview.scope === 'student' || overview.inDifficulty === 0) return
+  const flagsOf = new Map<string, Difficulty[]>()
+  for (const flag of difficulty.items) {
+    const flags = flagsOf.get(flag.studentId) ?? []
+    flags.push(flag)
+    flagsOf.set(flag.studentId, flags)
+  }
+  // The sort is stable, so among equals the lowest average stays first.
+  const students = [...flagsOf.values()].sort((a, b) => b.length - a.length)
+  const listed = students.slice(0, MAX_STUDENTS_LISTED)
+  const named = TOPICS_NAMED[listed.length > MAX_STUDENTS_IN_FULL ? 'inBrief' : 'inFull']
+  const unnamed = overview.inDifficulty - students.length
+  const notes = [
+    `${counted(overview.inDifficulty, 'student')}, those with the most topics below the threshold first.`,
+    unnamed > 0 && `${unnamed} in groups that you do not teach are counted but not named.`,
+    listed.length < students.length &&
+      `The first ${listed.length} are listed; the CSV has them all.`,
+    difficulty.items.some((flag) => flag.thinEvidence) &&
+      `* Thin evidence: fewer than ${MIN_SOLID_QUESTIONS} questions.`,
+    difficulty.items.some((flag) => flag.unconfirmed) && '° Rests on unconfirmed essay scores.',
+  ]
+  await sheets.section('Students in difficulty', notes.filter(Boolean).join(' '))
+  await drawTable(
+    sheets,
+    [NAME_COLUMN, figureColumn('Topics', 42), { heading: 'Average on each, lowest first' }],
+    listed.map((flags) => [
+      { text: flags[0]!.displayName, style: TYPE.strong },
+      String(flags.length),
+      [
+        ...flags.slice(0, named).map(describeFlag),
+        ...(flags.length > named
+          ? [{ text: `and ${flags.length - named} more`, style: TYPE.note }]
+          : []),
+      ],
+    ]),
+  )
+}
+
+type Unheard = Pick<Silence, 'displayName' | 'status' | 'lastSyncAt'> & {
+  testTitle?: string | null
+}
+
+export async function drawSilence(sheets: Sheets, contents: Contents) {
+  const { overview, silence, participation } = contents
+  const ungraded = participation?.items.filter(({ status }) => status !== 'graded')
+  const students: Unheard[] = (ungraded ?? silence?.items ?? []).slice(0, MAX_STUDENTS_LISTED)
+  if (students.length === 0) return
+  const total = participation
+    ? participation.students - participation.counts.graded
+    : overview.notAssessed
+  await sheets.section(
+    participation ? 'Students with no grade on this test' : 'Students not assessed',
+    `${counted(total, 'student')}${students.length < total ? `, of whom ${students.length} are listed` : ''}. A missing result is never counted as 0.`,
+  )
+  await drawTable(
+    sheets,
+    [NAME_COLUMN, { heading: 'Why' }, ...(participation ? [] : [{ heading: 'Test', width: 150 }])],
+    students.map((student) => [
+      { text: student.displayName, style: TYPE.strong },
+      contents.writeStatus(student),
+      ...(participation ? [] : [student.testTitle ?? '']),
+    ]),
+  )
+}
+
+export async function drawTests(sheets: Sheets, { tests, writeDate, writeStatus }: Contents) {
+  if (tests.length === 0) return
+  await sheets.section('Tests', 'Newest first.')
+  await drawTable(
+    sheets,
+    [
+      { heading: 'Test' },
+      { heading: 'Finished', width: 74 },
+      { heading: 'Status', width: 120 },
+      figureColumn('Score', 48),
+      figureColumn('Threshold'),
+    ],
+    tests.map((test) => [
+      [test.title, { text: test.subject, style: TYPE.note }],
+      test.finishedAt ? writeDate(test.finishedAt) : '–',
+      writeStatus(test) + (test.syncedLate ? ', synced late' : ''),
+      {
+        text: shortPercent(test.totalPercent),
+        style: (test.totalPercent ?? 100) < test.passThreshold ? TYPE.alarm : TYPE.strong,
+      },
+      formatPercent(test.passThreshold),
+    ]),
+  )
+}
+
+export async function drawFollowUps(sheets: Sheets, { followUps, writeDate }: Contents) {
+  if (followUps.items.length === 0) return
+  await sheets.section(
+    'Remedial work',
+    `${followUps.nextCursor ? `The latest ${followUps.items.length}` : 'Newest first'}. Before and since are topic averages, over the students assessed at both times once there are any.`,
+  )
+  await drawTable(
+    sheets,
+    [
+      { heading: 'Work' },
+      { heading: 'Sent', width: 74 },
+      figureColumn('Finished', 62),
+      figureColumn('Reassessed', 60),
+      figureColumn('Before', 48),
+      figureColumn('Since', 48),
+    ],
+    followUps.items.map((work) => [
+      [work.title, { text: work.topic ?? 'All of its topics', style: TYPE.note }],
+      writeDate(work.sentAt),
+      `${work.finished} of ${work.sent}`,
+      String(work.reassessed),
+      shortPercent(work.beforePercent),
+      { text: shortPercent(work.afterPercent), style: TYPE.strong },
+    ]),
+  )
+}

@@ -1,0 +1,98 @@
+import { INK, TYPE } from './look'
+import { heightOf, type Paragraph, type Sheets } from './sheets'
+import type { TextStyle } from './typesetter'
+
+export interface Column {
+  heading: string
+  /** In points. Columns without one share what is left. */
+  width?: number
+  align?: 'right'
+}
+
+/** A bar on a scale of 0 to 100, with an optional tick for the threshold. */
+export interface Bar {
+  percent: number | null
+  threshold?: number
+  color: string
+}
+
+export type Text = string | { text: string; style: TextStyle }
+
+/** A list of texts is drawn one under another. */
+export type Cell = Text | Text[] | Bar
+
+const PADDING = { x: 6, y: 4.5 }
+const BAR_HEIGHT = 8
+/** So that no row can outgrow a page, however long its text. */
+const MAX_LINES_PER_CELL = 45
+
+function barOf({ pdf }: Sheets, { percent, threshold, color }: Bar, width: number): Paragraph {
+  return {
+    height: TYPE.body.size * 1.4,
+    draw(x, y) {
+      const top = y + 2.5
+      pdf.roundedRect(x, top, width, BAR_HEIGHT, 2).fill(INK.track)
+      const length = (width * (percent ?? 0)) / 100
+      if (length > 0)
+        pdf.roundedRect(x, top, length, BAR_HEIGHT, Math.min(2, length / 2)).fill(color)
+      if (threshold === undefined) return
+      const at = x + (width * threshold) / 100
+      // The white edge keeps the tick visible on a navy bar.
+      pdf.rect(at - 1.5, top, 3, BAR_HEIGHT).fill(INK.onNavy)
+      pdf.rect(at - 0.6, top - 2.5, 1.2, BAR_HEIGHT + 5).fill(INK.accentText)
+    },
+  }
+}
+
+async function layOutCell(sheets: Sheets, cell: Cell, width: number, align: Column['align']) {
+  if (typeof cell === 'object' && 'percent' in cell) return [barOf(sheets, cell, width)]
+  const texts = [cell].flat()
+  const maxLines = Math.max(1, Math.floor(MAX_LINES_PER_CELL / texts.length))
+  const paragraphs: Paragraph[] = []
+  for (const part of texts) {
+    const { text, style } = typeof part === 'string' ? { text: part, style: TYPE.body } : part
+    paragraphs.push(await sheets.paragraph(text, style, { width, align, maxLines }))
+  }
+  return paragraphs
+}
+
+/** A row is never split, and the headings come again on each page. */
+export async function drawTable(sheets: Sheets, columns: Column[], rows: Cell[][]) {
+  const fixed = columns.reduce((total, { width = 0 }) => total + width, 0)
+  const share = (sheets.width - fixed) / columns.filter(({ width }) => !width).length
+  const widths = columns.map(({ width = share }) => width)
+
+  async function layOut(cells: Cell[]) {
+    const laid: Paragraph[][] = []
+    for (const [at, cell] of cells.entries()) {
+      laid.push(await layOutCell(sheets, cell, widths[at]! - 2 * PADDING.x, columns[at]!.align))
+    }
+    const height = Math.max(...laid.map(heightOf)) + 2 * PADDING.y
+    function draw() {
+      let x = sheets.left + PADDING.x
+      laid.forEach((paragraphs, at) => {
+        sheets.stack(paragraphs, x, sheets.y + PADDING.y)
+        x += widths[at]!
+      })
+      sheets.y += height
+    }
+    return { height, draw }
+  }
+
+  const headings = await layOut(
+    columns.map(({ heading }) => ({ text: heading, style: TYPE.label })),
+  )
+  for (const [at, cells] of rows.entries()) {
+    const row = await layOut(cells)
+    const turned = sheets.makeRoom(row.height + (at === 0 ? headings.height : 0))
+    if (turned || at === 0) {
+      sheets.pdf
+        .roundedRect(sheets.left, sheets.y, sheets.width, headings.height, 4)
+        .fill(INK.cream)
+      headings.draw()
+    }
+    row.draw()
+    sheets.rule(sheets.y)
+  }
+  sheets.y += 5
+}

@@ -1,0 +1,124 @@
+import { parse } from 'csv-parse/sync'
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs'
+import { expect, test, vi } from 'vitest'
+import { FULL_MARKS, startSitting } from '../attempts/testing/sitting'
+import { DAY } from '../testing/classroom'
+import type { Harness } from '../testing/harness'
+import type { TestUser } from '../testing/people'
+import { pdfKey } from './store'
+
+async function pdfPages(app: Harness['app'], user: TestUser, request: object) {
+  const reply = await app.inject((await user.post('/reports', request)).pdfUrl)
+  expect(reply.headers['content-type']).toBe('application/pdf')
+  const pdf = await getDocument({ data: new Uint8Array(reply.rawPayload), verbosity: 0 }).promise
+  const pages: string[] = []
+  for (let number = 1; number <= pdf.numPages; number++) {
+    const { items } = await (await pdf.getPage(number)).getTextContent()
+    const texts = items.map((item) => ('str' in item ? item.str : ''))
+    pages.push(texts.join(' ').replace(/\s+/g, ' '))
+  }
+  return pages
+}
+
+const csvRows = async (user: TestUser, path: string) =>
+  parse<Record<string, string>>(await user.get(`${path}/csv`), { bom: true, columns: true })
+
+test('screen, PDF and CSV agree after a submission and after an override', async () => {
+  const { app, teacher, group, test, take, answers, figures } = await startSitting()
+  async function expectEverywhere(percent: number) {
+    expect((await figures())[0].averagePercent).toBe(percent)
+    const [page] = await pdfPages(app, teacher, { scope: 'group', scopeId: group.id })
+    expect(page).toContain(`fractions ${percent.toFixed(1)}%`)
+    expect(await csvRows(teacher, `/analytics/group/${group.id}`)).toContainEqual(
+      expect.objectContaining({ Section: 'Topic', 'Average %': String(percent) }),
+    )
+  }
+  const attempt = await take(answers([0], [0, 2], 'water'))
+  await expectEverywhere(32.5)
+  await teacher.post(`/attempts/${attempt.id}/review`, { scores: { [test.questions[2]!.id]: 9 } })
+  await expectEverywhere(65)
+})
+
+test('every student in difficulty is named, in any script, over pages with headings', async () => {
+  const { app, admin, network, students, take, answers } = await startSitting({
+    students: 70,
+  }).then((room) => ({ ...room, admin: room.network.admin }))
+  const names = ['Nguyễn', 'Σοφία', 'Дмитрий', '王芳', '김민준', 'שרה', 'محمد', 'สมชาย', '=1+1']
+  for (const [at, student] of students.entries()) {
+    if (names[at]) await admin.patch(`/users/${student.id}`, { displayName: names[at] })
+    await take(answers([0], [], ''), student)
+  }
+  const pages = await pdfPages(app, admin, { scope: 'network', scopeId: network.id })
+  const text = pages.join(' ')
+  for (const name of names) expect(text).toContain(name)
+  for (let number = 10; number <= 70; number++) expect(text).toContain(`Student ${number} `)
+  const listing = pages.filter((page) => /Student \d/.test(page))
+  expect(listing.length).toBeGreaterThan(1)
+  for (const page of listing) expect(page).toContain('Average on each')
+
+  const rows = await csvRows(admin, `/analytics/network/${network.id}`)
+  const flagged = rows.filter((row) => row.Section === 'Student in difficulty')
+  expect(flagged).toHaveLength(70)
+  expect(flagged.map((row) => row.Name)).toEqual(expect.arrayContaining(['王芳', "'=1+1"]))
+})
+
+test('a report names only whom its maker may see, and shows a student no key', async () => {
+  const room = await startSitting()
+  const { app, network, colleague, student, teacher, testId } = room
+  await room.take(room.answers([0], [], ''))
+  const school = { scope: 'school', scopeId: network.school.id }
+  const totals = (await pdfPages(app, colleague, { ...school, testId })).join(' ')
+  expect(totals).toContain('1 of 1 in difficulty')
+  expect(totals).not.toMatch(/Student 1|· Key/)
+  expect(await colleague.get(`/analytics/school/${school.scopeId}/csv`)).not.toContain('Student 1')
+
+  const own = await pdfPages(app, student, { scope: 'student', scopeId: student.id, testId })
+  expect(own.join(' ')).not.toContain('· Key')
+  const ofTest = await pdfPages(app, teacher, { scope: 'test', scopeId: testId })
+  expect(ofTest.join(' ')).toContain('B · 0% · Key · 3/4')
+
+  const { id } = await network.admin.post('/reports', school)
+  const outsider = (await room.addNetwork('Elsewhere')).admin
+  for (const path of [`/reports/${id}`, `/reports/${id}/pdf`]) {
+    expect((await teacher.send('GET', path)).status).toBe(403)
+    expect((await student.send('GET', path)).status).toBe(403)
+    expect((await outsider.send('GET', path)).status).toBe(404)
+    expect((await room.anonymous.send('GET', path)).status).toBe(401)
+  }
+})
+
+test('a report can be renamed and deleted; its link and then its file expire', async () => {
+  const { teacher, group, anonymous, services, wait, take, answers } = await startSitting()
+  await take(answers(...FULL_MARKS))
+  const make = () => teacher.post('/reports', { scope: 'group', scopeId: group.id })
+  const [kept, dropped] = [await make(), await make()]
+  const renamed = await teacher.patch(`/reports/${kept.id}`, { ...kept, title: '../Term 1' })
+  expect(renamed.fileName).toMatch(/^Term-1-[\d-]+\.pdf$/)
+  await teacher.delete(`/reports/${dropped.id}`)
+  expect(await services.storage.read(pdfKey(dropped.id))).toBeUndefined()
+  expect((await teacher.get('/reports')).items).toMatchObject([{ title: '../Term 1' }])
+
+  await wait(DAY)
+  expect((await anonymous.send('GET', kept.pdfUrl)).body.code).toBe('link_expired')
+  expect(await teacher.get(`/reports/${kept.id}/pdf`)).toMatch(/^%PDF/)
+  await wait(30 * DAY)
+  expect(await services.storage.read(pdfKey(kept.id))).toBeUndefined()
+})
+
+test('a report that cannot be made says so, and is not listed', async () => {
+  const { app, teacher, group, services } = await startSitting()
+  const request = { scope: 'group', scopeId: group.id }
+  const misplaced = await teacher.send('POST', '/reports', { ...request, timeZone: 'Mars/Base' })
+  expect(misplaced.body).toMatchObject({
+    code: 'invalid_request',
+    message: expect.stringContaining('timeZone'),
+  })
+
+  app.log.level = 'silent'
+  vi.spyOn(services.storage, 'put').mockRejectedValue(new Error('broken'))
+  expect(await teacher.send('POST', '/reports', request)).toEqual({
+    status: 500,
+    body: { code: 'report_failed', message: 'Report failed, try again.' },
+  })
+  expect((await teacher.get('/reports')).items).toEqual([])
+})

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto'
+import type { PageQuery } from '@hybrid-school/core'
+import { checkScope } from '../analytics/openView'
+import type { ReportRow } from '../analytics/tables'
+import type { View } from '../analytics/view'
+import { readPage } from '../db/paging'
+import { NetworkScope, type Scope } from '../db/scope'
+import { ApiError, found } from '../http/apiError'
+import { enqueueJob, type JobKind } from '../jobs/queue'
+import type { Services } from '../services'
+
+const HOUR_MS = 3_600_000
+export const REPORT_LIFETIME_MS = 30 * 24 * HOUR_MS
+const MAX_REPORTS_AN_HOUR = 200
+
+type ReportRef = Pick<ReportRow, 'id' | 'networkId'>
+
+export const expireReport: JobKind<ReportRef> = 'expire report'
+
+export const pdfKey = (id: string) => `reports/${id}.pdf`
+
+const currentReports = (scope: Scope) =>
+  scope.from('reports').where('createdAt', '>', scope.now() - REPORT_LIFETIME_MS)
+
+export async function assertBelowRateLimit(scope: Scope) {
+  const { count } = await scope
+    .from('reports')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('createdBy', '=', scope.user.id)
+    .where('createdAt', '>', scope.now() - HOUR_MS)
+    .executeTakeFirstOrThrow()
+  if (count >= MAX_REPORTS_AN_HOUR) {
+    throw new ApiError('rate_limited', `You can make ${MAX_REPORTS_AN_HOUR} reports an hour.`)
+  }
+}
+
+export async function saveReport(scope: Scope, view: View, title: string, pdf: Uint8Array) {
+  const report: ReportRow = {
+    id: randomUUID(),
+    networkId: scope.networkId,
+    createdBy: scope.user.id,
+    creatorRole: scope.user.role,
+    scope: view.scope,
+    scopeId: view.scopeId,
+    testId: view.filter.testId ?? null,
+    title,
+    createdAt: scope.now(),
+  }
+  const { id, networkId, createdAt } = report
+  // First, so that the file goes in the end whatever becomes of its row.
+  await enqueueJob(scope, expireReport, { id, networkId }, createdAt + REPORT_LIFETIME_MS)
+  await scope.services.storage.put(pdfKey(id), pdf)
+  await scope.write((scope) => scope.insert('reports', report).execute())
+  return report
+}
+
+export async function removeReport(services: Services, { id, networkId }: ReportRef) {
+  await new NetworkScope(services, networkId).write((scope) =>
+    scope.deleteFrom('reports').where('id', '=', id).execute(),
+  )
+  await services.storage.remove(pdfKey(id))
+}
+
+export const listOwnReports = (scope: Scope, page: PageQuery) =>
+  readPage(
+    currentReports(scope)
+      .selectAll()
+      .where('createdBy', '=', scope.user.id)
+      .where('creatorRole', '=', scope.user.role),
+    page,
+    { by: 'createdAt', holds: 'number', id: 'id', direction: 'desc' },
+  )
+
+const isOwn = ({ user }: Scope, report: ReportRow) =>
+  user.role === 'admin' || (report.createdBy === user.id && report.creatorRole === user.role)
+
+export async function loadReport(scope: Scope, id: string) {
+  const row = await currentReports(scope).selectAll().where('id', '=', id).executeTakeFirst()
+  const report = found(row, 'report')
+  if (scope.user.role === 'admin') return report
+  await checkScope(scope, report)
+  // Any wider report names the students that its maker may see, who are not everybody's.
+  if (report.scope === 'student' || report.scope === 'group' || isOwn(scope, report)) return report
+  throw new ApiError('forbidden', 'This report is not yours to see. Export your own.')
+}
+
+export async function loadOwnReport(scope: Scope, id: string) {
+  const report = await loadReport(scope, id)
+  if (isOwn(scope, report)) return report
+  throw new ApiError('forbidden', 'Only its maker can change this report.')
+}
