@@ -22,11 +22,11 @@ const IDLE_MS = 10 * 60_000
 
 export function openPool({ dataDir, databaseUrl }: DatabaseLocation) {
   const fromSource = import.meta.url.endsWith('.ts')
-  return new Piscina<TaskRequest, TaskOutcome>({
+  const pool = new Piscina<TaskRequest, TaskOutcome>({
     filename: new URL(fromSource ? './reader.worker.ts' : './reader.worker.js', import.meta.url)
       .href,
     name: 'read',
-    execArgv: fromSource ? ['--import', 'tsx'] : [],
+    execArgv: fromSource ? ['--import', new URL('./registerTsx.js', import.meta.url).href] : [],
     workerData: { dataDir, databaseUrl },
     minThreads: 0,
     maxThreads: THREADS,
@@ -34,4 +34,6 @@ export function openPool({ dataDir, databaseUrl }: DatabaseLocation) {
     // A thread that sleeps between tasks would not notice its database connections closing.
     atomics: 'disabled',
   })
+  // A thread that dies fails its own task and is replaced; unheard, it would end the process.
+  return pool.on('error', () => {})
 }

@@ -17,10 +17,10 @@ const MAX_STUDENTS_LISTED = 1000
 const MAX_STUDENTS_IN_FULL = 200
 const TOPICS_NAMED = { inFull: 30, inBrief: 2 }
 
-const NAME_COLUMN = { heading: 'Student', width: 170 }
+const NAME_COLUMN = { heading: 'Student', width: 150 }
 
 const describeFlag = ({ topic, averagePercent, thinEvidence, unconfirmed }: Difficulty) =>
-  `${topic}: ${formatPercent(averagePercent)}${thinEvidence ? '*' : ''}${unconfirmed ? '°' : ''}`
+  `${formatPercent(averagePercent)}${thinEvidence ? '*' : ''}${unconfirmed ? '°' : ''} · ${topic}`
 
 export async function drawDifficulty(sheets: Sheets, { overview, difficulty }: Contents) {
   if (overview.scope === 'student' || overview.inDifficulty === 0) return

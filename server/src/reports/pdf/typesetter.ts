@@ -106,7 +106,7 @@ export class Typesetter {
 
   /** From left to right. fontkit turns each right-to-left word around as it shapes it. */
   private runsOf(line: string, face: Face) {
-    const embedding = RIGHT_TO_LEFT.test(line) ? bidi.getEmbeddingLevels(line) : undefined
+    const embedding = RIGHT_TO_LEFT.test(line) ? bidi.getEmbeddingLevels(line, 'ltr') : undefined
     const runs: Run[] = []
     let start = 0
     for (const grapheme of split(line)) {
