@@ -1,0 +1,147 @@
+import type {
+  Analytics,
+  AnalyticsParams,
+  ClassAnalysis,
+  Difficulty,
+  DifficultyPage,
+  FilterChoices,
+  FollowUpPage,
+  HeatMap,
+  Page,
+  Participation,
+  SilencePage,
+  StudentTest,
+  Test,
+  TestAnalysis,
+  TopicFilter,
+  WeakestTopics,
+} from '@hybrid-school/core'
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
+import type { ApiClient } from './client'
+import { readAllPages } from './paging'
+
+export const ANALYTICS_KEY = ['analytics']
+
+/** Whose results, and which of them. */
+export type Selection = AnalyticsParams & TopicFilter
+
+/** Filters combine without end, so only unfiltered replies are saved for offline use. */
+const PASSING = { meta: { persist: false }, gcTime: 5 * 60_000 }
+
+function locate({ scope, scopeId, ...filter }: Selection, part: string) {
+  const path = `/analytics/${scope}/${scopeId}${part}`
+  const filtered = filter.subject || filter.testId || filter.from || filter.to
+  const cache = { queryKey: [...ANALYTICS_KEY, path, filter], ...(filtered && PASSING) }
+  return { path, filter, cache }
+}
+
+const replyOf =
+  <Reply>(part: string) =>
+  (api: ApiClient, selection: Selection) => {
+    const { path, filter, cache } = locate(selection, part)
+    return queryOptions({ ...cache, queryFn: () => api.get<Reply>(path, filter) })
+  }
+
+const pagesOf =
+  <Reply extends Page<unknown>>(part: string) =>
+  (api: ApiClient, selection: Selection) => {
+    const { path, filter, cache } = locate(selection, part)
+    return infiniteQueryOptions({
+      ...cache,
+      queryFn: ({ pageParam }) =>
+        api.get<Reply>(path, { ...filter, cursor: pageParam ?? undefined }),
+      initialPageParam: null as string | null,
+      getNextPageParam: (page) => page.nextCursor,
+    })
+  }
+
+const everyItemOf =
+  <Item>(part: string) =>
+  (api: ApiClient, selection: Selection) => {
+    const { path, filter, cache } = locate(selection, part)
+    return queryOptions({
+      ...cache,
+      queryKey: [...cache.queryKey, 'all'],
+      queryFn: () => readAllPages<Item>(api, path, filter),
+    })
+  }
+
+export const overviewQuery = replyOf<Analytics>('')
+export const heatMapQuery = replyOf<HeatMap>('/heat-map')
+export const filterChoicesQuery = replyOf<FilterChoices>('/filters')
+export const difficultyPages = pagesOf<DifficultyPage>('/difficulty')
+export const silencePages = pagesOf<SilencePage>('/silence')
+export const followUpPages = pagesOf<FollowUpPage>('/remedial')
+export const allDifficultyQuery = everyItemOf<Difficulty>('/difficulty')
+export const studentTestsQuery = everyItemOf<StudentTest>('/tests')
+
+export const weakestTopicsQuery = (api: ApiClient) =>
+  queryOptions({
+    queryKey: [...ANALYTICS_KEY, 'weakest-topics'],
+    queryFn: () => api.get<WeakestTopics>('/analytics/weakest-topics'),
+  })
+
+const itemReplyOf =
+  <Reply>(collection: string, part: string) =>
+  (api: ApiClient, itemId: string, groupId?: string) =>
+    queryOptions({
+      ...PASSING,
+      queryKey: [...ANALYTICS_KEY, collection, itemId, part, { groupId }],
+      queryFn: () => api.get<Reply>(`/${collection}/${itemId}/${part}`, { groupId }),
+    })
+
+export const testAnalysisQuery = itemReplyOf<TestAnalysis>('tests', 'analysis')
+export const participationQuery = itemReplyOf<Participation>('tests', 'participation')
+export const classAnalysisQuery = itemReplyOf<ClassAnalysis>('classes', 'analysis')
+
+export type ChoosableScope = 'student' | 'group' | 'school'
+
+export interface ScopeChoice {
+  id: string
+  name: string
+  /** What tells namesakes apart. */
+  email?: string
+  schoolId?: string | null
+}
+
+const CHOICE_PATHS = {
+  student: '/users?role=student&active=true',
+  group: '/groups',
+  school: '/schools',
+}
+
+/** The first page of the students, groups or schools that the caller may open. */
+export const scopeChoicesQuery = (api: ApiClient, scope: ChoosableScope, q = '') =>
+  queryOptions({
+    ...(q && PASSING),
+    queryKey: [...ANALYTICS_KEY, 'choices', scope, q],
+    async queryFn(): Promise<Page<ScopeChoice>> {
+      const page = await api.get<Page<ScopeChoice & { displayName?: string }>>(
+        CHOICE_PATHS[scope],
+        { q },
+      )
+      const items = page.items.map(({ id, name, displayName, email, schoolId }) => ({
+        id,
+        name: displayName ?? name,
+        email,
+        schoolId,
+      }))
+      return { ...page, items }
+    },
+  })
+
+/** The server regrades every attempt. The revision keeps this from undoing an edit made meanwhile. */
+export async function fixKey(
+  api: ApiClient,
+  testId: string,
+  questionId: string,
+  correct: number[],
+) {
+  const { revision, questions } = await api.get<Test>(`/tests/${testId}`)
+  await api.patch(`/tests/${testId}`, {
+    revision,
+    questions: questions.map((question) =>
+      question.id === questionId ? { ...question, correct } : question,
+    ),
+  })
+}

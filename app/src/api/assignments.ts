@@ -1,0 +1,14 @@
+import type { LibraryPage, RemedialReply, RemedialRequest } from '@hybrid-school/core'
+import { queryOptions } from '@tanstack/react-query'
+import type { ApiClient } from './client'
+
+export const remedialChoicesQuery = (api: ApiClient, search: { topic?: string; q: string }) =>
+  queryOptions({
+    queryKey: ['remedial-choices', search],
+    queryFn: () => api.get<LibraryPage>('/assignments/remedial/choices', search),
+    staleTime: 0,
+    meta: { persist: false },
+  })
+
+export const assignRemedial = (api: ApiClient, request: RemedialRequest) =>
+  api.post<RemedialReply>('/assignments/remedial', request)

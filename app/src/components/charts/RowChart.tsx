@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native'
+import { BarChart } from 'react-native-chart-kit/v2'
+import { G, Line, Rect } from 'react-native-svg'
+import { colors, sizes, space } from '../../theme'
+import { Text } from '../ui'
+import { BarTarget } from './BarTarget'
+import { chartTheme, fillOf, PLOT_INSET, thresholdStroke, type Bar } from './chartStyle'
+
+const LANE = 16
+const THICKNESS = 8
+
+/** Percentages as level bars, each under its label, which can then be of any length. */
+export function RowChart({ bars, width }: { bars: readonly Bar[]; width: number }) {
+  return (
+    <View>
+      {bars.map((bar) => (
+        <BarTarget key={bar.key} bar={bar} style={styles.row}>
+          <View style={styles.words}>
+            <Text variant="strong" style={styles.label}>
+              {bar.label}
+            </Text>
+            <Text variant="strong" color={bar.low ? 'bad' : 'text'} style={styles.value}>
+              {bar.shown}
+            </Text>
+          </View>
+          <View aria-hidden style={styles.lane}>
+            {width > 0 && <Lane bar={bar} width={width} />}
+          </View>
+          {!!bar.detail && <Text variant="caption">{bar.detail}</Text>}
+        </BarTarget>
+      ))}
+    </View>
+  )
+}
+
+function Lane({ bar, width }: { bar: Bar; width: number }) {
+  const { top, left, right, bottom } = PLOT_INSET
+  const pill = { x: left, y: top + (LANE - THICKNESS) / 2, height: THICKNESS, rx: THICKNESS / 2 }
+  const mark = left + (width * (bar.threshold ?? 0)) / 100
+  return (
+    <View style={styles.drawing}>
+      <BarChart
+        orientation="horizontal"
+        data={[{ key: bar.key, value: bar.value }]}
+        xKey="key"
+        yKey="value"
+        width={width + left + right}
+        height={LANE + top + bottom}
+        theme={chartTheme}
+        yDomain={[0, 100]}
+        showXAxisLabels={false}
+        showYAxisLabels={false}
+        showHorizontalGridLines={false}
+        formatXLabel={() => ''}
+        renderBar={(drawn) => (
+          <G>
+            <Rect {...pill} width={width} fill={colors.track} />
+            <Rect {...pill} width={drawn.bar.width} fill={fillOf(bar)} />
+            {bar.threshold !== undefined && (
+              <Line x1={mark} x2={mark} y1={top} y2={top + LANE} {...thresholdStroke} />
+            )}
+          </G>
+        )}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touch, justifyContent: 'center', paddingVertical: space.xs },
+  words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  label: { flex: 1, fontSize: 13, lineHeight: 18 },
+  value: { flexShrink: 0, fontSize: 13, lineHeight: 18 },
+  lane: { height: LANE, overflow: 'hidden', pointerEvents: 'none' },
+  drawing: { position: 'absolute', top: -PLOT_INSET.top, left: -PLOT_INSET.left },
+})

@@ -1,0 +1,3 @@
+export { ChartCard } from './ChartCard'
+export type { Bar } from './chartStyle'
+export { HeatGrid } from './HeatGrid'

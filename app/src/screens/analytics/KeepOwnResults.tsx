@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query'
+import { overviewQuery, studentTestsQuery } from '../../api/analytics'
+import { useAccount, useApi } from '../../stores/session'
+
+const FRESH_FOR_MS = 10 * 60_000
+
+/** Fetches a student's results while there is a connection, so that they open at home without one. */
+export function KeepOwnResults() {
+  const api = useApi()
+  const own = { scope: 'student', scopeId: useAccount().user.id } as const
+  useQuery({ ...overviewQuery(api, own), staleTime: FRESH_FOR_MS })
+  useQuery({ ...studentTestsQuery(api, own), staleTime: FRESH_FOR_MS })
+  return null
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { weakestTopicsQuery } from '../../api/analytics'
+import { EmptyNote, QueryView, Row, RowList } from '../../components/ui'
+import { useApi } from '../../stores/session'
+import { Score, Section } from './parts'
+import { useLive } from './useLive'
+import { useWidestView } from './useWidestView'
+import { describeCoverage, joinFacts } from './words'
+
+const GROUPS_NAMED = 3
+
+/** The Dashboard's section on the weakest topics of all the groups that one teaches. */
+export function WeakestTopics() {
+  const navigation = useNavigation()
+  const widest = useWidestView()
+  const query = useQuery({ ...weakestTopicsQuery(useApi()), ...useLive(), refetchInterval: 60_000 })
+  const openAnalytics = () => navigation.navigate('Tabs', { screen: 'Analytics' })
+  return (
+    <Section
+      title="Weakest topics"
+      action={{ label: 'See all', accessibilityLabel: 'See all topics', onPress: openAnalytics }}
+    >
+      <QueryView query={query}>
+        {({ topics, assessed, students }) =>
+          topics.length === 0 ? (
+            <EmptyNote
+              icon="bar-chart-outline"
+              title={assessed > 0 ? 'No assessed student is in difficulty' : 'No results yet'}
+              detail={
+                assessed > 0
+                  ? `${assessed} of ${students} assessed.`
+                  : 'Weak topics appear as soon as a test is marked.'
+              }
+            />
+          ) : (
+            <RowList>
+              {topics.map(({ groups, ...topic }) => (
+                <Row
+                  key={topic.topic}
+                  icon="trending-down-outline"
+                  title={topic.topic}
+                  detail={joinFacts(
+                    describeCoverage(topic),
+                    groups
+                      .slice(0, GROUPS_NAMED)
+                      .map(({ name, inDifficulty }) => `${inDifficulty} in ${name}`)
+                      .join(', '),
+                  )}
+                  trailing={<Score percent={topic.averagePercent} threshold={topic.threshold} />}
+                  onPress={() =>
+                    navigation.navigate('TopicResults', {
+                      ...(groups.length === 1
+                        ? { scope: 'group', scopeId: groups[0]!.groupId }
+                        : widest),
+                      topic: topic.topic,
+                    })
+                  }
+                />
+              ))}
+            </RowList>
+          )
+        }
+      </QueryView>
+    </Section>
+  )
+}

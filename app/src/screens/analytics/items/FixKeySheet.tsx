@@ -1,0 +1,80 @@
+import { optionLetter, type QuestionAnalysis } from '@hybrid-school/core'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { fixKey } from '../../../api/analytics'
+import { failureMessage } from '../../../api/failure'
+import { Banner, Button, CheckRow, RowList, Sheet, Text, toast } from '../../../components/ui'
+import { useApi } from '../../../stores/session'
+
+interface FixKeySheetProps {
+  testId: string
+  question: QuestionAnalysis
+  onClose: () => void
+}
+
+export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
+  const { questionId, number, kind, prompt, options, correct, likelyKey } = question
+  const api = useApi()
+  const queries = useQueryClient()
+  // The statistics only raise a doubt, so the teacher picks the new key.
+  const [key, setKey] = useState(correct)
+  const changed = key.length !== correct.length || key.some((option) => !correct.includes(option))
+  const regrade = useMutation({
+    mutationFn: () => fixKey(api, testId, questionId, key),
+    async onSuccess() {
+      await queries.invalidateQueries()
+      onClose()
+      toast('Key fixed. Every attempt is regraded.')
+    },
+  })
+
+  function pick(option: number, on: boolean) {
+    if (kind === 'single') setKey([option])
+    else
+      setKey(on ? [...key, option].sort((a, b) => a - b) : key.filter((other) => other !== option))
+  }
+
+  return (
+    <Sheet
+      title={`Key of question ${number}`}
+      onClose={onClose}
+      footer={
+        <Button
+          grow
+          label="Save and regrade"
+          disabled={!changed || key.length === 0}
+          busy={regrade.isPending}
+          onPress={regrade.mutate}
+        />
+      }
+    >
+      <Text variant="strong">{prompt}</Text>
+      <View role={kind === 'single' ? 'radiogroup' : 'group'} aria-label="Correct answer">
+        <RowList>
+          {options.map((text, option) => (
+            <CheckRow
+              key={option}
+              kind={kind === 'single' ? 'radio' : 'checkbox'}
+              label={`${optionLetter(option)}  ${text}`}
+              detail={
+                correct.includes(option)
+                  ? 'The key now'
+                  : option === likelyKey
+                    ? 'Chosen by the stronger students'
+                    : undefined
+              }
+              checked={key.includes(option)}
+              onChange={(on) => pick(option, on)}
+            />
+          ))}
+        </RowList>
+      </View>
+      <Text color="muted">
+        Every attempt at this test is marked again, and so is work that syncs later. Scores set by a
+        teacher are kept.
+      </Text>
+      {regrade.isError && <Banner tone="bad" message={failureMessage(regrade.error)} />}
+    </Sheet>
+  )
+}

@@ -1,0 +1,118 @@
+import {
+  describeChoices,
+  describeDiscrimination,
+  describeFacility,
+  formatCoefficient,
+  formatShare,
+  type QuestionAnalysis,
+  type TestAnalysis,
+} from '@hybrid-school/core'
+import { useState } from 'react'
+import { Badge, Button, Card, Inline, Row, Sheet, Text } from '../../../components/ui'
+import { Section, ShortList } from '../parts'
+import { joinFacts } from '../words'
+import { FixKeySheet } from './FixKeySheet'
+import { OptionShares } from './OptionShares'
+
+const nameOf = ({ number, topic }: QuestionAnalysis) => joinFacts(`Question ${number}`, topic)
+
+function QuestionDetail({ question }: { question: QuestionAnalysis }) {
+  const { facility, discrimination, blankShare } = question
+  const choices = describeChoices(question)
+  return (
+    <>
+      <Text variant="button">{question.prompt}</Text>
+      <OptionShares {...question} />
+      {!!choices && <Text color="muted">{choices}</Text>}
+      <Text variant="caption">
+        {joinFacts(
+          facility === null
+            ? 'Facility not available'
+            : `${describeFacility(facility)}: ${formatShare(facility)} of the points earned`,
+          discrimination === null
+            ? 'Discrimination not available'
+            : `${describeDiscrimination(discrimination)} (${formatCoefficient(discrimination)})`,
+          !!blankShare && `${formatShare(blankShare)} left it blank`,
+        )}
+      </Text>
+    </>
+  )
+}
+
+/** Doubtful keys in full, then the other questions from the hardest down. */
+export function Questions({ analysis }: { analysis: TestAnalysis }) {
+  const { testId, canEdit, passThreshold } = analysis
+  const [sheet, setSheet] = useState<{ questionId: string; fixing: boolean }>()
+  const close = () => setSheet(undefined)
+  const hardestFirst = [...analysis.questions].sort((a, b) => (a.facility ?? 2) - (b.facility ?? 2))
+  const opened = hardestFirst.find(({ questionId }) => questionId === sheet?.questionId)
+
+  const fixButton = ({ questionId, kind }: QuestionAnalysis) =>
+    canEdit &&
+    kind !== 'essay' && (
+      <Button
+        grow
+        variant="secondary"
+        label="Fix key and regrade"
+        onPress={() => setSheet({ questionId, fixing: true })}
+      />
+    )
+
+  return (
+    <Section title="Questions" note="Hardest first">
+      {hardestFirst
+        .filter(({ suspectKey }) => suspectKey)
+        .map((question) => (
+          <Card key={question.questionId}>
+            <Inline spread>
+              <Text variant="eyebrow">{nameOf(question)}</Text>
+              <Badge tone="waiting" icon="alert-circle" label="Check the key" />
+            </Inline>
+            <QuestionDetail question={question} />
+            {fixButton(question) || (
+              <Text variant="caption">Only the test’s owner can fix its key.</Text>
+            )}
+          </Card>
+        ))}
+      <ShortList
+        items={hardestFirst.filter(({ suspectKey }) => !suspectKey)}
+        noun="questions"
+        first={12}
+      >
+        {(question) => (
+          <Row
+            key={question.questionId}
+            icon={question.kind === 'essay' ? 'create-outline' : 'help-outline'}
+            title={nameOf(question)}
+            detail={
+              question.facility === null
+                ? 'No graded answers yet'
+                : joinFacts(describeFacility(question.facility), describeChoices(question))
+            }
+            trailing={
+              question.facility !== null && (
+                <Text
+                  variant="button"
+                  color={question.facility * 100 < passThreshold ? 'bad' : 'text'}
+                >
+                  {formatShare(question.facility)}
+                </Text>
+              )
+            }
+            onPress={() => setSheet({ questionId: question.questionId, fixing: false })}
+          />
+        )}
+      </ShortList>
+      {opened &&
+        (sheet?.fixing ? (
+          <FixKeySheet testId={testId} question={opened} onClose={close} />
+        ) : (
+          <Sheet title={nameOf(opened)} onClose={close} footer={fixButton(opened)}>
+            <Card>
+              <QuestionDetail question={opened} />
+            </Card>
+          </Sheet>
+        ))}
+    </Section>
+  )
+}

@@ -1,0 +1,144 @@
+import {
+  counted,
+  describeReliability,
+  formatCoefficient,
+  formatPercent,
+  type TestAnalysis,
+} from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { overviewQuery, participationQuery, testAnalysisQuery } from '../../../api/analytics'
+import { ChartCard } from '../../../components/charts'
+import {
+  Button,
+  Columns,
+  Figures,
+  OfflineBanner,
+  Page,
+  QueryView,
+  Text,
+} from '../../../components/ui'
+import type { ScreenProps } from '../../../navigation/types'
+import { useApi } from '../../../stores/session'
+import { TopicChart } from '../scope/charts'
+import { useLive, useRefreshAnalytics } from '../useLive'
+import { selectionOf, viewOfTest } from '../viewParams'
+import { joinFacts } from '../words'
+import { GroupFilter } from './GroupFilter'
+import { Participants } from './Participants'
+import { Questions } from './Questions'
+
+function Distribution({ analysis }: { analysis: TestAnalysis }) {
+  const { distribution, passThreshold, medianPercent, belowThreshold, attempts, alpha } = analysis
+  const bars = distribution.map((count, band) => {
+    const from = band * 10
+    const last = band === distribution.length - 1
+    return {
+      key: String(band),
+      label: `Students with ${from} to ${last ? '' : 'under '}${from + 10}%`,
+      tick: String(from),
+      value: count,
+      shown: String(count),
+      low: !last && from + 10 <= passThreshold,
+    }
+  })
+  return (
+    <ChartCard title="Students by score, in tens" layout="counts" bars={bars}>
+      <Text color="muted">
+        {joinFacts(
+          `Median ${formatPercent(medianPercent)}`,
+          `${belowThreshold} of ${counted(attempts, 'graded attempt')} below ${passThreshold}%`,
+        )}
+      </Text>
+      <Text color="muted">
+        {alpha === null
+          ? 'Reliability not available'
+          : `Reliability ${formatCoefficient(alpha)}. ${describeReliability(alpha)}.`}
+      </Text>
+    </ChartCard>
+  )
+}
+
+export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResults'>) {
+  const { testId, groupId } = route.params
+  const api = useApi()
+  const live = useLive()
+  const view = viewOfTest(testId, groupId)
+  const query = useQuery({ ...testAnalysisQuery(api, testId, groupId), ...live })
+  const participation = useQuery({ ...participationQuery(api, testId, groupId), ...live })
+  const overview = useQuery({ ...overviewQuery(api, selectionOf(view)), ...live }).data
+  const topics = overview?.topics ?? []
+  const taken = participation.data
+
+  return (
+    <Page
+      back
+      title={query.data?.title ?? 'Test'}
+      eyebrow={joinFacts('Test results', groupId && overview?.name)}
+      onRefresh={useRefreshAnalytics()}
+      footer={
+        query.data && (
+          <>
+            <Button
+              grow
+              compact
+              variant="secondary"
+              label="Export PDF"
+              onPress={() => navigation.navigate('Report', view)}
+            />
+            <Button
+              grow
+              compact
+              label="Assign remedial"
+              disabled={!overview}
+              onPress={() =>
+                navigation.navigate('AssignRemedial', { ...view, topic: topics[0]?.topic })
+              }
+            />
+          </>
+        )
+      }
+    >
+      <GroupFilter groupId={groupId} onChange={(change) => navigation.setParams(change)} />
+      <QueryView query={query}>
+        {(analysis) => (
+          <>
+            <OfflineBanner />
+            <Columns>
+              <>
+                <Figures
+                  items={[
+                    {
+                      label: 'Average',
+                      value:
+                        analysis.averagePercent === null
+                          ? '–'
+                          : formatPercent(analysis.averagePercent),
+                    },
+                    {
+                      label: 'Submitted',
+                      value: taken ? `${taken.submitted}/${taken.students}` : '–',
+                    },
+                    {
+                      label: 'To review',
+                      value: taken ? String(taken.counts.awaitingReview + taken.counts.held) : '–',
+                    },
+                  ]}
+                />
+                <Questions analysis={analysis} />
+              </>
+              <>
+                {analysis.attempts > 0 && <Distribution analysis={analysis} />}
+                {topics.length > 0 && <TopicChart view={view} topics={topics} />}
+                <QueryView query={participation}>
+                  {(data) => (
+                    <Participants participation={data} threshold={analysis.passThreshold} />
+                  )}
+                </QueryView>
+              </>
+            </Columns>
+          </>
+        )}
+      </QueryView>
+    </Page>
+  )
+}

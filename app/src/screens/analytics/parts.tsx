@@ -1,0 +1,76 @@
+import { formatPercent } from '@hybrid-school/core'
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
+import { Button, Card, RowList, SectionTitle, Stack, Text } from '../../components/ui'
+
+export function Section({
+  children,
+  ...heading
+}: ComponentProps<typeof SectionTitle> & { children: ReactNode }) {
+  return (
+    <Stack role="region" aria-label={heading.title}>
+      <SectionTitle {...heading} />
+      {children}
+    </Stack>
+  )
+}
+
+/** A percentage at the end of a row, in red when it is under `threshold`. */
+export function Score({ percent, threshold = 0 }: { percent: number; threshold?: number }) {
+  return (
+    <Text variant="button" color={percent < threshold ? 'bad' : 'text'}>
+      {formatPercent(percent)}
+    </Text>
+  )
+}
+
+export function Remark({ children }: { children: string }) {
+  return (
+    <Card>
+      <Text color="muted">{children}</Text>
+    </Card>
+  )
+}
+
+const STEP = 40
+
+interface Growth {
+  /** What the rows are, for a screen reader. */
+  noun: string
+  first?: number
+  /** Fetches further items, if the server has any. */
+  fetchMore?: false | (() => unknown)
+}
+
+/** The first few items, and a button that shows more. */
+export function useFirstFew<Item>(items: readonly Item[], { noun, first = 6, fetchMore }: Growth) {
+  const [count, setCount] = useState(first)
+  function showMore() {
+    setCount(count + STEP)
+    if (fetchMore && count + STEP > items.length) void fetchMore()
+  }
+  const more = (items.length > count || !!fetchMore) && (
+    <Button
+      variant="link"
+      label="Show more"
+      accessibilityLabel={`Show more ${noun}`}
+      iconAfter="chevron-down"
+      onPress={showMore}
+    />
+  )
+  return { shown: items.slice(0, count), more }
+}
+
+interface ShortListProps<Item> extends Growth {
+  items: readonly Item[]
+  children: (item: Item) => ReactElement
+}
+
+export function ShortList<Item>({ items, children, ...growth }: ShortListProps<Item>) {
+  const { shown, more } = useFirstFew(items, growth)
+  return (
+    <RowList>
+      {shown.map(children)}
+      {more}
+    </RowList>
+  )
+}

@@ -1,0 +1,171 @@
+import { counted, type LibraryItem, type RemedialReply } from '@hybrid-school/core'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { overviewQuery } from '../../../api/analytics'
+import { assignRemedial } from '../../../api/assignments'
+import { failureMessage } from '../../../api/failure'
+import {
+  Banner,
+  Button,
+  Columns,
+  FocusCard,
+  Page,
+  PickerField,
+  QueryView,
+  Row,
+  Stack,
+} from '../../../components/ui'
+import type { ScreenProps } from '../../../navigation/types'
+import { useApi } from '../../../stores/session'
+import { Section, ShortList } from '../parts'
+import { useRefreshAnalytics } from '../useLive'
+import { selectionOf } from '../viewParams'
+import { StudentPicker } from './StudentPicker'
+import { useCandidates, type Candidate } from './useCandidates'
+import { WorkPicker } from './WorkPicker'
+
+export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignRemedial'>) {
+  const { topic, classId, ...view } = route.params
+  const api = useApi()
+  const refresh = useRefreshAnalytics()
+  const overview = useQuery(overviewQuery(api, selectionOf(view))).data
+  const query = useCandidates(view, topic, classId)
+  const candidates = query.data ?? []
+
+  const [item, setItem] = useState<LibraryItem>()
+  const [ticked, setTicked] = useState<ReadonlySet<string>>()
+  const preselected = candidates.filter(({ difficulty }) => difficulty || view.scope === 'student')
+  const selected = ticked ?? new Set(preselected.map(({ studentId }) => studentId))
+
+  const send = useMutation({
+    mutationFn: ({ itemType, itemId }: LibraryItem) =>
+      assignRemedial(api, {
+        itemType,
+        itemId,
+        topic,
+        studentIds: [...selected],
+        sourceTestId: view.scope === 'test' ? view.scopeId : view.testId,
+      }),
+    onSuccess: () => void refresh(),
+  })
+
+  function changeTopic(next: string) {
+    setItem(undefined)
+    setTicked(undefined)
+    navigation.setParams({ topic: next })
+  }
+
+  function sendAnother() {
+    setItem(undefined)
+    send.reset()
+  }
+
+  const heading = {
+    back: true,
+    title: 'Assign remedial',
+    eyebrow: classId ? undefined : overview?.name,
+  }
+  if (send.data) {
+    return (
+      <Page
+        {...heading}
+        narrow
+        footer={
+          <>
+            <Button grow variant="secondary" label="Send another" onPress={sendAnother} />
+            <Button grow label="Done" onPress={navigation.goBack} />
+          </>
+        }
+      >
+        <Outcome reply={send.data} title={send.variables.title} candidates={candidates} />
+      </Page>
+    )
+  }
+
+  const topics = new Set([
+    ...(topic ? [topic] : []),
+    ...(overview?.topics.map((each) => each.topic) ?? []),
+  ])
+  return (
+    <Page
+      {...heading}
+      footer={
+        <Stack style={{ flex: 1 }}>
+          {send.isError && <Banner tone="bad" message={failureMessage(send.error)} />}
+          <Button
+            label={item ? `Send to ${counted(selected.size, 'student')}` : 'Choose what to send'}
+            disabled={!item || selected.size === 0}
+            busy={send.isPending}
+            onPress={() => item && send.mutate(item)}
+          />
+        </Stack>
+      }
+    >
+      <Columns>
+        <>
+          {!!topic && (
+            <PickerField
+              label="Topic"
+              options={[...topics].map((value) => ({ value, label: value }))}
+              value={topic}
+              onChange={changeTopic}
+            />
+          )}
+          <WorkPicker key={topic} topic={topic} chosen={item} onChoose={setItem} />
+        </>
+        <QueryView query={query}>
+          {() => (
+            <StudentPicker
+              key={topic}
+              candidates={candidates}
+              selected={selected}
+              onChange={setTicked}
+            />
+          )}
+        </QueryView>
+      </Columns>
+    </Page>
+  )
+}
+
+interface OutcomeProps {
+  reply: RemedialReply
+  title: string
+  candidates: Candidate[]
+}
+
+function Outcome({ reply: { assigned, skipped }, title, candidates }: OutcomeProps) {
+  const skippedIds = new Set(skipped)
+  return (
+    <>
+      <Stack role="status">
+        <FocusCard
+          eyebrow={title}
+          title={
+            assigned.length > 0
+              ? `Sent to ${counted(assigned.length, 'student')}`
+              : 'Nothing was sent'
+          }
+          detail={
+            assigned.length > 0
+              ? 'It is under “Recommended for you” on their home screen. Follow it in Analytics, under “Did the help work?”'
+              : 'Everyone that you chose has this already.'
+          }
+        />
+      </Stack>
+      {skipped.length > 0 && (
+        <Section title="Skipped" note="They have it already">
+          <ShortList
+            items={candidates.filter(({ studentId }) => skippedIds.has(studentId))}
+            noun="skipped students"
+            first={30}
+          >
+            {({ studentId, displayName }) => (
+              <Row key={studentId} icon="person-outline" tone="neutral" title={displayName} />
+            )}
+          </ShortList>
+        </Section>
+      )}
+    </>
+  )
+}

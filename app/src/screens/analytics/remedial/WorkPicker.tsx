@@ -1,0 +1,87 @@
+import { counted, type LibraryItem } from '@hybrid-school/core'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { remedialChoicesQuery } from '../../../api/assignments'
+import { CheckRow, QueryView, Text, TextField } from '../../../components/ui'
+import { useAccount, useApi } from '../../../stores/session'
+import { Remark, Section, ShortList } from '../parts'
+import { useSearch } from '../useSearch'
+import { joinFacts } from '../words'
+
+const SHORT_ENOUGH_TO_SCAN = 6
+
+interface WorkPickerProps {
+  topic?: string
+  chosen?: LibraryItem
+  onChoose: (item: LibraryItem) => void
+}
+
+export function WorkPicker({ topic, chosen, onChoose }: WorkPickerProps) {
+  const { user } = useAccount()
+  const [anyTopic, setAnyTopic] = useState(false)
+  const only = anyTopic ? undefined : topic
+  const { q, field } = useSearch()
+  const query = useQuery({
+    ...remedialChoicesQuery(useApi(), { topic: only, q }),
+    placeholderData: keepPreviousData,
+  })
+  const searchable = !!field.value || !!q || (query.data?.items.length ?? 0) > SHORT_ENOUGH_TO_SCAN
+
+  const describe = ({ itemType, partCount, ownerId, ownerName }: LibraryItem) =>
+    joinFacts(
+      itemType === 'class' ? 'Class' : 'Exercise',
+      counted(partCount, itemType === 'class' ? 'block' : 'question'),
+      ownerId === user.id ? 'yours' : `shared by ${ownerName}`,
+    )
+
+  return (
+    <Section
+      title="What to send"
+      action={
+        topic
+          ? {
+              label: anyTopic ? 'This topic only' : 'Any topic',
+              onPress: () => setAnyTopic(!anyTopic),
+            }
+          : undefined
+      }
+    >
+      {searchable && (
+        <TextField label="Search classes and exercises" placeholder="Search" {...field} />
+      )}
+      <QueryView query={query} needsConnection>
+        {({ items, nextCursor }) => {
+          // What is about to be sent stays in sight, whatever is searched for.
+          const listed =
+            !chosen || items.some(({ itemId }) => itemId === chosen.itemId)
+              ? items
+              : [chosen, ...items]
+          return listed.length === 0 ? (
+            <Remark>
+              {q
+                ? 'Nothing matches that.'
+                : `No published class or open exercise${only ? ` covers ${only}` : ' yet'}. Publish one to no group to keep it for remedial work.`}
+            </Remark>
+          ) : (
+            <View role="radiogroup" aria-label="What to send">
+              <ShortList items={listed} noun="classes and exercises" first={SHORT_ENOUGH_TO_SCAN}>
+                {(item) => (
+                  <CheckRow
+                    key={item.itemId}
+                    kind="radio"
+                    label={item.title}
+                    detail={describe(item)}
+                    checked={item.itemId === chosen?.itemId}
+                    onChange={() => onChoose(item)}
+                  />
+                )}
+              </ShortList>
+              {!!nextCursor && <Text variant="caption">There are more. Search to find them.</Text>}
+            </View>
+          )
+        }}
+      </QueryView>
+    </Section>
+  )
+}

@@ -1,0 +1,107 @@
+import type { AnalyticsScope } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { scopeChoicesQuery } from '../../../api/analytics'
+import { Button, EmptyNote, Page, QueryView, Segments, Sheet } from '../../../components/ui'
+import type { TabProps } from '../../../navigation/types'
+import { useAccount, useApi } from '../../../stores/session'
+import { ScopeChooser } from './ScopeChooser'
+import { ScopePage } from './ScopePage'
+
+const SCOPES = [
+  { value: 'student', label: 'Student' },
+  { value: 'group', label: 'Group' },
+  { value: 'school', label: 'School' },
+  { value: 'network', label: 'Network' },
+] as const
+
+export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
+  const api = useApi()
+  const { role, schoolId, networkId } = useAccount().membership
+  const { scope: asked, scopeId: askedId, ...filter } = route.params ?? {}
+  const tabs = SCOPES.filter(({ value }) => value !== 'network' || role === 'admin')
+  const scope =
+    tabs.find(({ value }) => value === asked)?.value ?? (role === 'admin' ? 'network' : 'group')
+
+  const [lastOpened, setLastOpened] = useState<Partial<Record<AnalyticsScope, string>>>({})
+  const [choosing, setChoosing] = useState(false)
+  const choosable = scope === 'network' ? 'school' : scope
+  const choices = useQuery(scopeChoicesQuery(api, choosable))
+  const first = choices.data?.items[0]?.id
+  const usual = { student: undefined, group: first, school: schoolId ?? first, network: networkId }
+  const scopeId = (asked === scope ? askedId : undefined) ?? usual[scope]
+
+  function choose(id: string) {
+    setChoosing(false)
+    navigation.setParams({ scope, scopeId: id })
+  }
+
+  const segments = (
+    <Segments
+      label="Whose results"
+      options={tabs}
+      value={scope}
+      onChange={(next) => {
+        setLastOpened({ ...lastOpened, [scope]: scopeId })
+        if (next !== scope) navigation.setParams({ scope: next, scopeId: lastOpened[next] })
+      }}
+    />
+  )
+
+  if (!scopeId) {
+    return (
+      <Page title="Analytics" eyebrow={scope === 'student' ? 'Choose a student' : undefined}>
+        {segments}
+        <QueryView query={choices}>
+          {({ items }) =>
+            items.length > 0 ? (
+              <ScopeChooser scope={choosable} onChoose={choose} />
+            ) : (
+              <EmptyNote
+                icon="people-outline"
+                title={`No ${scope}s yet`}
+                detail={
+                  role === 'admin'
+                    ? 'Add them in the Console. Their results appear here.'
+                    : 'Ask your administrator to add you to a group that has students.'
+                }
+              />
+            )
+          }
+        </QueryView>
+      </Page>
+    )
+  }
+
+  const hasOthers = scope !== 'network' && (choices.data?.items.length ?? 0) > 1
+  return (
+    <ScopePage
+      title="Analytics"
+      view={{ ...filter, scope, scopeId }}
+      onFilter={(change) => navigation.setParams(change)}
+      above={segments}
+      chooser={(name) =>
+        hasOthers && (
+          <>
+            <Button
+              compact
+              grow
+              variant="secondary"
+              label={name ?? `Choose a ${scope}`}
+              accessibilityLabel={`${name ?? 'None'}: change ${scope}`}
+              iconAfter="chevron-down"
+              onPress={() => setChoosing(true)}
+            />
+            <Sheet
+              visible={choosing}
+              title={`Choose a ${scope}`}
+              onClose={() => setChoosing(false)}
+            >
+              <ScopeChooser scope={choosable} onChoose={choose} />
+            </Sheet>
+          </>
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,143 @@
+import { useQuery } from '@tanstack/react-query'
+import { format, subMonths } from 'date-fns'
+import { useState } from 'react'
+import { filterChoicesQuery } from '../../../api/analytics'
+import { Button, PickerField, Sheet } from '../../../components/ui'
+import { useApi } from '../../../stores/session'
+import {
+  describePeriod,
+  isFiltered,
+  monthName,
+  monthsOf,
+  monthsPeriod,
+  NO_FILTER,
+  type FilterParams,
+  type ViewParams,
+} from '../viewParams'
+import { joinFacts } from '../words'
+
+const MONTHS_OFFERED = 60
+const BY_MONTH = 'months'
+const PERIODS = [
+  ...['', '7', '30', '90', '365'].map((value) => ({ value, label: describePeriod(value) })),
+  { value: BY_MONTH, label: 'Choose months' },
+]
+
+const recentMonths = () =>
+  Array.from({ length: MONTHS_OFFERED }, (_, ago) => format(subMonths(Date.now(), ago), 'yyyy-MM'))
+
+export const useFilterChoices = ({ scope, scopeId }: ViewParams) =>
+  useQuery(filterChoicesQuery(useApi(), { scope, scopeId })).data
+
+export function useFilterWords(view: ViewParams) {
+  const test = useFilterChoices(view)?.tests.find(({ testId }) => testId === view.testId)
+  return joinFacts(
+    view.subject,
+    view.testId && (test?.title ?? 'One test'),
+    describePeriod(view.period),
+  )
+}
+
+interface FiltersProps {
+  view: ViewParams
+  onFilter: (change: FilterParams) => void
+}
+
+export function Filters({ view, onFilter }: FiltersProps) {
+  const [open, setOpen] = useState(false)
+  const close = () => setOpen(false)
+  const count = [view.subject, view.testId, view.period].filter(Boolean).length
+  return (
+    <>
+      <Button
+        compact
+        variant={count > 0 ? 'primary' : 'secondary'}
+        icon="options-outline"
+        label={count > 0 ? `Filters (${count})` : 'Filters'}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={open}
+        title="Filters"
+        onClose={close}
+        footer={
+          <>
+            <Button
+              grow
+              variant="secondary"
+              label="Clear"
+              disabled={!isFiltered(view)}
+              onPress={() => onFilter(NO_FILTER)}
+            />
+            <Button grow label="Done" onPress={close} />
+          </>
+        }
+      >
+        <FilterFields view={view} onFilter={onFilter} />
+      </Sheet>
+    </>
+  )
+}
+
+function FilterFields({ view, onFilter }: FiltersProps) {
+  const { subjects = [], tests = [] } = useFilterChoices(view) ?? {}
+  const { subject = '', testId = '', period = '' } = view
+  const months = monthsOf(period)
+  const [recent] = useState(recentMonths)
+  const monthOptions = recent.map((value) => ({ value, label: monthName(value) }))
+
+  // A filter outlives a change of group, so what is chosen is offered even where it has no results.
+  const subjectOptions = [...new Set(['', ...subjects, subject])].map((value) => ({
+    value,
+    label: value || 'All subjects',
+  }))
+  const testOptions = tests
+    .filter((test) => !subject || test.subject === subject || test.testId === testId)
+    .map((test) => ({ value: test.testId, label: test.title }))
+  if (testId && !testOptions.some(({ value }) => value === testId)) {
+    testOptions.push({ value: testId, label: 'A test with no results here' })
+  }
+
+  return (
+    <>
+      <PickerField
+        label="Subject"
+        options={subjectOptions}
+        value={subject}
+        onChange={(value) => onFilter({ subject: value || undefined, testId: undefined })}
+      />
+      <PickerField
+        label="Test"
+        options={[{ value: '', label: 'All tests' }, ...testOptions]}
+        value={testId}
+        onChange={(value) => onFilter({ testId: value || undefined })}
+      />
+      <PickerField
+        label="Period"
+        options={PERIODS}
+        value={months ? BY_MONTH : period}
+        onChange={(value) =>
+          onFilter({ period: value === BY_MONTH ? monthsPeriod(recent[0]!) : value || undefined })
+        }
+      />
+      {months && (
+        <>
+          <PickerField
+            label="First month"
+            options={monthOptions}
+            value={months.first}
+            onChange={(first) =>
+              onFilter({ period: monthsPeriod(first, first > months.last ? first : months.last) })
+            }
+          />
+          <PickerField
+            label="Last month"
+            options={monthOptions.filter(({ value }) => value >= months.first)}
+            value={months.last}
+            onChange={(last) => onFilter({ period: monthsPeriod(months.first, last) })}
+          />
+        </>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,111 @@
+import { formatPercent, leadingFinding, type Analytics } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
+import { Columns, Figures, FocusCard } from '../../../components/ui'
+import { FollowUps } from '../remedial/FollowUps'
+import {
+  isFiltered,
+  monthsPeriod,
+  NO_FILTER,
+  type FilterParams,
+  type ViewParams,
+} from '../viewParams'
+import { Comparison, DifficultyChart, TopicChart, TrendChart } from './charts'
+import { GroupHeatMap } from './GroupHeatMap'
+import { BelowThreshold, NotAssessed } from './studentLists'
+import { StudentTests, TestsTaken } from './testLists'
+
+interface OverviewProps {
+  view: ViewParams
+  analytics: Analytics
+  onFilter: (change: FilterParams) => void
+}
+
+export function Overview({ view, analytics, onFilter }: OverviewProps) {
+  const navigation = useNavigation()
+  const { eyebrow, headline, detail, topic, tone } = leadingFinding(analytics)
+  const alone = view.scope === 'student'
+  const assign = topic && {
+    label: 'Assign remedial',
+    onPress: () => navigation.navigate('AssignRemedial', { ...view, topic }),
+  }
+  const clear = tone === 'empty' &&
+    isFiltered(view) && {
+      label: 'Clear filters',
+      onPress: () => onFilter(NO_FILTER),
+    }
+  const finding = (
+    <FocusCard
+      eyebrow={eyebrow}
+      title={headline}
+      detail={detail}
+      action={assign || clear || undefined}
+    />
+  )
+  const tests = alone ? <StudentTests view={view} /> : <TestsTaken view={view} />
+  const silence = !alone && analytics.notAssessed > 0 && <NotAssessed view={view} />
+
+  if (tone === 'empty') {
+    return (
+      <Columns>
+        {finding}
+        {alone ? tests : silence}
+      </Columns>
+    )
+  }
+
+  const trend = (
+    <TrendChart
+      trend={analytics.trend}
+      onOpen={(month) => onFilter({ period: monthsPeriod(month) })}
+    />
+  )
+  const topics = <TopicChart view={view} topics={analytics.topics} />
+  if (alone) {
+    return (
+      <Columns>
+        <>
+          {finding}
+          {topics}
+          {trend}
+        </>
+        <>
+          {tests}
+          <FollowUps view={view} />
+        </>
+      </Columns>
+    )
+  }
+
+  return (
+    <>
+      <Columns>
+        <>
+          {finding}
+          {topics}
+          {analytics.comparison.length > 0 && (
+            <Comparison view={view} rows={analytics.comparison} />
+          )}
+          {!!topic && <BelowThreshold view={view} topic={topic} />}
+          {silence}
+        </>
+        <>
+          <Figures
+            items={[
+              { label: 'Average', value: formatPercent(analytics.averagePercent) },
+              {
+                label: 'In difficulty on any topic',
+                value: `${analytics.inDifficulty}/${analytics.students}`,
+              },
+              { label: 'Assessed', value: `${analytics.assessed}/${analytics.students}` },
+            ]}
+          />
+          <DifficultyChart view={view} topics={analytics.topics} />
+          {trend}
+          <FollowUps view={view} />
+          {tests}
+        </>
+      </Columns>
+      {view.scope === 'group' && <GroupHeatMap view={view} />}
+    </>
+  )
+}

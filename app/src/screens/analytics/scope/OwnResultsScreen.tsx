@@ -1,0 +1,71 @@
+import { counted, formatPercent, type Analytics } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { overviewQuery } from '../../../api/analytics'
+import { FocusCard, IconButton, OfflineBanner, Page, QueryView } from '../../../components/ui'
+import type { TabProps } from '../../../navigation/types'
+import { useAccount, useApi } from '../../../stores/session'
+import { useLive, useRefreshAnalytics } from '../useLive'
+import { joinFacts } from '../words'
+import { TopicChart, TrendChart } from './charts'
+import { StudentTests } from './testLists'
+
+/** Written for the student: what went well, and one thing to practise. */
+function OwnFinding({
+  analytics: { topics, averagePercent, waitingEssays },
+}: {
+  analytics: Analytics
+}) {
+  const waiting = waitingEssays > 0 && `${counted(waitingEssays, 'essay')} awaiting review`
+  const [weakest] = topics
+  if (!weakest) {
+    return (
+      <FocusCard
+        eyebrow="Your results"
+        title="No results yet"
+        detail={waiting || 'Your scores appear here as soon as a test is marked.'}
+      />
+    )
+  }
+  const best = topics.reduce((a, b) => (b.averagePercent > a.averagePercent ? b : a))
+  return (
+    <FocusCard
+      eyebrow={`Your average is ${formatPercent(averagePercent)}`}
+      title={
+        weakest.inDifficulty > 0
+          ? `Practise next: ${weakest.topic}`
+          : 'You are on track in every topic'
+      }
+      detail={joinFacts(best.inDifficulty === 0 && `Your best topic is ${best.topic}`, waiting)}
+    />
+  )
+}
+
+export function OwnResultsScreen({ navigation }: TabProps<'Results'>) {
+  const view = { scope: 'student', scopeId: useAccount().user.id } as const
+  const query = useQuery({ ...overviewQuery(useApi(), view), ...useLive() })
+  return (
+    <Page
+      title="Results"
+      onRefresh={useRefreshAnalytics()}
+      action={
+        <IconButton
+          icon="document-text-outline"
+          label="Export PDF"
+          onPress={() => navigation.navigate('Report', view)}
+        />
+      }
+    >
+      <QueryView query={query}>
+        {(analytics) => (
+          <>
+            <OfflineBanner />
+            <OwnFinding analytics={analytics} />
+            {analytics.topics.length > 0 && <TopicChart view={view} topics={analytics.topics} />}
+            {analytics.trend.length > 1 && <TrendChart trend={analytics.trend} />}
+            <StudentTests view={view} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  )
+}

@@ -1,0 +1,55 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { scopeChoicesQuery, type ChoosableScope, type ScopeChoice } from '../../../api/analytics'
+import { QueryView, Row, Text, TextField } from '../../../components/ui'
+import { useApi } from '../../../stores/session'
+import { Remark, ShortList } from '../parts'
+import { useSearch } from '../useSearch'
+
+const SCOPE_ICONS = {
+  student: 'person-outline',
+  group: 'people-outline',
+  school: 'school-outline',
+} as const
+
+/** Names a group's school, where the viewer has more than one. */
+export function useSchoolNames() {
+  const schools = useQuery(scopeChoicesQuery(useApi(), 'school')).data?.items ?? []
+  return ({ schoolId }: ScopeChoice) =>
+    schools.length > 1 ? schools.find(({ id }) => id === schoolId)?.name : undefined
+}
+
+interface ScopeChooserProps {
+  scope: ChoosableScope
+  onChoose: (id: string) => void
+}
+
+export function ScopeChooser({ scope, onChoose }: ScopeChooserProps) {
+  const api = useApi()
+  const { q, field } = useSearch()
+  const query = useQuery({ ...scopeChoicesQuery(api, scope, q), placeholderData: keepPreviousData })
+  const schoolOf = useSchoolNames()
+  return (
+    <>
+      <TextField label={`Search ${scope}s`} placeholder={`Search ${scope}s`} {...field} />
+      <QueryView query={query}>
+        {({ items, nextCursor }) => (
+          <>
+            {items.length === 0 && <Remark>{`No ${scope} matches that.`}</Remark>}
+            <ShortList items={items} noun={`${scope}s`} first={30}>
+              {(choice) => (
+                <Row
+                  key={choice.id}
+                  icon={SCOPE_ICONS[scope]}
+                  title={choice.name}
+                  detail={choice.email ?? schoolOf(choice)}
+                  onPress={() => onChoose(choice.id)}
+                />
+              )}
+            </ShortList>
+            {!!nextCursor && <Text variant="caption">There are more. Search to find them.</Text>}
+          </>
+        )}
+      </QueryView>
+    </>
+  )
+}

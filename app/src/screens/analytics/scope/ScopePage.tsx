@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { overviewQuery } from '../../../api/analytics'
+import {
+  IconButton,
+  Inline,
+  OfflineBanner,
+  Page,
+  QueryView,
+  useWideLayout,
+} from '../../../components/ui'
+import { StyleSheet, View } from 'react-native'
+import { useApi } from '../../../stores/session'
+import { useLive, useRefreshAnalytics } from '../useLive'
+import { selectionOf, type FilterParams, type ViewParams } from '../viewParams'
+import { joinFacts } from '../words'
+import { Filters, useFilterWords } from './Filters'
+import { Overview } from './Overview'
+
+interface ScopePageProps {
+  view: ViewParams
+  onFilter: (change: FilterParams) => void
+  /** A tab's title. Without one, the page is named after its scope and has a way back. */
+  title?: string
+  above?: ReactNode
+  chooser?: (name?: string) => ReactNode
+}
+
+export function ScopePage({ view, onFilter, title, above, chooser }: ScopePageProps) {
+  const navigation = useNavigation()
+  const wide = useWideLayout()
+  const query = useQuery({ ...overviewQuery(useApi(), selectionOf(view)), ...useLive() })
+  const name = query.data?.name
+  return (
+    <Page
+      back={!title}
+      title={title ?? name ?? 'Results'}
+      eyebrow={joinFacts(title ? name : view.scope, useFilterWords(view))}
+      onRefresh={useRefreshAnalytics()}
+      action={
+        <IconButton
+          icon="document-text-outline"
+          label="Export PDF"
+          onPress={() => navigation.navigate('Report', view)}
+        />
+      }
+    >
+      <Inline gap="md">
+        {!!above && <View style={wide ? styles.beside : styles.over}>{above}</View>}
+        <Inline style={styles.beside}>
+          {chooser?.(name)}
+          <Filters view={view} onFilter={onFilter} />
+        </Inline>
+      </Inline>
+      <QueryView query={query}>
+        {(analytics) => (
+          <>
+            <OfflineBanner />
+            <Overview key={view.scopeId} view={view} analytics={analytics} onFilter={onFilter} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({ over: { width: '100%' }, beside: { flex: 1 } })

@@ -1,0 +1,108 @@
+import { fold, formatPercent, type TopicPerformance } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { overviewQuery } from '../../../api/analytics'
+import {
+  Button,
+  Columns,
+  Figures,
+  OfflineBanner,
+  Page,
+  QueryView,
+  Text,
+} from '../../../components/ui'
+import type { ScreenProps } from '../../../navigation/types'
+import { useAccount, useApi } from '../../../stores/session'
+import { Remark } from '../parts'
+import { FollowUps } from '../remedial/FollowUps'
+import { useLive, useRefreshAnalytics } from '../useLive'
+import { isFiltered, selectionOf } from '../viewParams'
+import { joinFacts } from '../words'
+import { useFilterWords } from './Filters'
+import { BelowThreshold, NotAssessed } from './studentLists'
+import { StudentTests } from './testLists'
+
+function TopicFigures({ topic, alone }: { topic: TopicPerformance; alone: boolean }) {
+  const { averagePercent, threshold, inDifficulty, assessed, notAssessed } = topic
+  const doubts = joinFacts(
+    topic.thinEvidence > 0 &&
+      (alone ? 'Based on few questions' : `Thin evidence for ${topic.thinEvidence}`),
+    topic.unconfirmed > 0 &&
+      `${alone ? 'Rests' : `${topic.unconfirmed} flagged`} on unconfirmed essay scores`,
+  )
+  const average = {
+    label: 'Average',
+    value: formatPercent(averagePercent),
+    color: averagePercent < threshold ? 'bad' : 'text',
+  } as const
+  const others = alone
+    ? [{ label: 'Threshold', value: formatPercent(threshold) }]
+    : [
+        { label: 'In difficulty', value: `${inDifficulty}/${assessed + notAssessed}` },
+        { label: 'Not assessed', value: String(notAssessed) },
+      ]
+  return (
+    <>
+      <Figures items={[average, ...others]} />
+      {!!doubts && <Text variant="caption">{doubts}</Text>}
+    </>
+  )
+}
+
+/** What is behind one topic's bar: its students or, for one student, their tests. */
+export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) {
+  const { topic, ...view } = route.params
+  const staff = useAccount().membership.role !== 'student'
+  const alone = view.scope === 'student'
+  const query = useQuery({ ...overviewQuery(useApi(), selectionOf(view)), ...useLive() })
+  const filterWords = useFilterWords(view)
+  return (
+    <Page
+      back
+      title={topic}
+      eyebrow={joinFacts(
+        staff ? query.data?.name : 'Your results',
+        isFiltered(view) && filterWords,
+      )}
+      onRefresh={useRefreshAnalytics()}
+      footer={
+        staff &&
+        query.data && (
+          <Button
+            grow
+            label="Assign remedial"
+            onPress={() => navigation.navigate('AssignRemedial', route.params)}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {({ topics }) => {
+          const figures = topics.find((each) => fold(each.topic) === fold(topic))
+          return (
+            <>
+              <OfflineBanner />
+              {figures ? (
+                <TopicFigures topic={figures} alone={alone} />
+              ) : (
+                <Remark>No results on this topic yet.</Remark>
+              )}
+              <Columns>
+                {alone ? (
+                  <StudentTests view={view} topic={topic} />
+                ) : (
+                  <BelowThreshold view={view} topic={topic} first={30} />
+                )}
+                {staff && (
+                  <>
+                    {!alone && <NotAssessed view={view} topic={topic} />}
+                    <FollowUps view={view} topic={topic} />
+                  </>
+                )}
+              </Columns>
+            </>
+          )
+        }}
+      </QueryView>
+    </Page>
+  )
+}

@@ -1,0 +1,7 @@
+export { ClassResultsScreen } from './items/ClassResultsScreen'
+export { TestResultsScreen } from './items/TestResultsScreen'
+export { AssignRemedialScreen } from './remedial/AssignRemedialScreen'
+export { AnalyticsScreen } from './scope/AnalyticsScreen'
+export { InsightScreen } from './scope/InsightScreen'
+export { OwnResultsScreen } from './scope/OwnResultsScreen'
+export { TopicScreen } from './scope/TopicScreen'

@@ -1,0 +1,59 @@
+import type { AnalyticsParams } from '@hybrid-school/core'
+import { endOfMonth, format, parseISO, subDays } from 'date-fns'
+import type { Selection } from '../../api/analytics'
+
+export interface FilterParams {
+  subject?: string
+  testId?: string
+  /** A number of days up to today, such as "30", or a run of months, such as "2026-09_2026-12". */
+  period?: string
+}
+
+/** A view as its web address holds it. */
+export type ViewParams = AnalyticsParams & FilterParams
+
+export const monthsPeriod = (first: string, last = first) => `${first}_${last}`
+
+export function monthsOf(period = '') {
+  const [, first, last] = /^(\d{4}-(?:0[1-9]|1[0-2]))_(\d{4}-(?:0[1-9]|1[0-2]))$/.exec(period) ?? []
+  return first && last ? { first, last } : undefined
+}
+
+const daysOf = (period = '') => (/^[1-9]\d{0,3}$/.test(period) ? Number(period) : undefined)
+
+export const monthName = (month: string, pattern = 'MMMM yyyy') => format(parseISO(month), pattern)
+
+export function describePeriod(period?: string) {
+  const days = daysOf(period)
+  if (days) return `Last ${days} days`
+  const months = monthsOf(period)
+  if (!months) return 'All time'
+  const names = new Set([months.first, months.last].map((month) => monthName(month, 'MMM yyyy')))
+  return [...names].join(' to ')
+}
+
+/** Whole days, so that the same period is the same request all day long. */
+function datesOf(period: string | undefined, now: number) {
+  const day = (date: Date) => format(date, 'yyyy-MM-dd')
+  const days = daysOf(period)
+  if (days) return { from: day(subDays(now, days - 1)) }
+  const months = monthsOf(period)
+  return months && { from: `${months.first}-01`, to: day(endOfMonth(parseISO(months.last))) }
+}
+
+export const selectionOf = (
+  { scope, scopeId, subject, testId, period }: ViewParams,
+  now = Date.now(),
+): Selection => ({ scope, scopeId, subject, testId, ...datesOf(period, now) })
+
+export const isFiltered = ({ subject, testId, period }: FilterParams) =>
+  Boolean(subject || testId || period)
+
+export const NO_FILTER: FilterParams = { subject: undefined, testId: undefined, period: undefined }
+
+/** One test's results, in one group or everywhere. */
+export const viewOfTest = (testId: string, groupId?: string): ViewParams =>
+  groupId ? { scope: 'group', scopeId: groupId, testId } : { scope: 'test', scopeId: testId }
+
+export const groupIdOf = ({ scope, scopeId }: AnalyticsParams) =>
+  scope === 'group' ? scopeId : undefined
