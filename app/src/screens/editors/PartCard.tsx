@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { memo, type Ref } from 'react'
 import type { FieldErrors } from 'react-hook-form'
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
@@ -34,16 +35,7 @@ interface PartCardProps {
   last: boolean
 }
 
-export const PartCard = memo(function PartCard({
-  ref,
-  part,
-  name,
-  errors,
-  actions,
-  open,
-  locked,
-  ...props
-}: PartCardProps) {
+function PartCardView({ ref, part, name, errors, actions, open, locked, ...props }: PartCardProps) {
   const { id, type, question } = part
   const change = (fields: Partial<PartValues>) => actions.change(id, fields)
   const summary = props.uploading ? 'Upload not finished' : partSummary(part).slice(0, 200).trim()
@@ -127,7 +119,10 @@ export const PartCard = memo(function PartCard({
       </Card>
     </View>
   )
-})
+}
+
+// The form hands out fresh copies of all its values on every keystroke, so compare by content.
+export const PartCard = memo(PartCardView, (old, next) => replaceEqualDeep(old, next) === old)
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },

@@ -5,7 +5,7 @@ import {
   parseDecimal,
   roundHalfUp,
 } from '@hybrid-school/core'
-import { createContext, use, useCallback, useMemo } from 'react'
+import { createContext, memo, use, useCallback, useMemo } from 'react'
 import { useController, useFormContext, type FieldErrors } from 'react-hook-form'
 import { StyleSheet, type ScrollView } from 'react-native'
 import type { AnimatedRef } from 'react-native-reanimated'
@@ -74,6 +74,41 @@ function ListedPart({ id }: { id: string }) {
 
 const renderPart = ({ item }: { item: string }) => <ListedPart id={item} />
 
+type Edit = (change: (current: PartValues[]) => PartValues[]) => void
+
+interface DraggablePartsProps extends Pick<PartListProps, 'scrollRef'> {
+  /** The parts' ids as one string, so that typing in a part does not redraw the whole list. */
+  order: string
+  edit: Edit
+}
+
+const DraggableParts = memo(function DraggableParts({
+  order,
+  edit,
+  scrollRef,
+}: DraggablePartsProps) {
+  return (
+    <Sortable.Grid
+      customHandle
+      data={order.split(' ')}
+      renderItem={renderPart}
+      rowGap={space.sm}
+      overDrag="vertical"
+      activeItemScale={1.02}
+      dragActivationDelay={0}
+      // A quick first move on the handle is a drag too, never a scroll.
+      dragActivationFailOffset={1000}
+      itemEntering={null}
+      itemExiting={null}
+      itemsLayoutTransitionMode="reorder"
+      scrollableRef={scrollRef}
+      onDragEnd={({ fromIndex, toIndex }) =>
+        fromIndex !== toIndex && edit((all) => moved(all, fromIndex, toIndex))
+      }
+    />
+  )
+})
+
 function totalPoints(parts: PartValues[]) {
   const sum = parts.reduce(
     (total, { question }) => total + (parseDecimal(question?.points ?? '') ?? 0),
@@ -89,12 +124,10 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
     formState,
   } = useController<ItemValues, 'parts'>({ name: 'parts' })
   const { setOpenId, setPending } = states
-  const order = parts.map(({ id }) => id).join(' ')
-  const ids = useMemo(() => (order ? order.split(' ') : []), [order])
 
   // Always from the latest values: an upload or the text editor can report long after it was drawn.
-  const edit = useCallback(
-    (change: (current: PartValues[]) => PartValues[]) => onChange(change(getValues('parts'))),
+  const edit = useCallback<Edit>(
+    (change) => onChange(change(getValues('parts'))),
     [onChange, getValues],
   )
 
@@ -143,23 +176,10 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
         <ListingContext
           value={{ type, locked, states, parts, errors: formState.errors.parts, actions }}
         >
-          <Sortable.Grid
-            customHandle
-            data={ids}
-            renderItem={renderPart}
-            rowGap={space.sm}
-            overDrag="vertical"
-            activeItemScale={1.02}
-            dragActivationDelay={0}
-            // A quick first move on the handle is a drag too, never a scroll.
-            dragActivationFailOffset={1000}
-            itemEntering={null}
-            itemExiting={null}
-            itemsLayoutTransitionMode="reorder"
-            scrollableRef={scrollRef}
-            onDragEnd={({ fromIndex, toIndex }) =>
-              fromIndex !== toIndex && edit((all) => moved(all, fromIndex, toIndex))
-            }
+          <DraggableParts
+            order={parts.map(({ id }) => id).join(' ')}
+            edit={edit}
+            scrollRef={scrollRef}
           />
         </ListingContext>
       )}

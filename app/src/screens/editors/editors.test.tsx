@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { NativeModules, DeviceEventEmitter, Platform } from 'react-native'
 import { launchApp, navigate, noConnection, renderApp, startStandIn } from '../../testing'
+// Compiled here, and not while a test waits for the screen.
+import './EditorScreens'
 
 // The preview can hold videos and files, but none is opened here.
 jest.mock('expo-video', () => ({}))
