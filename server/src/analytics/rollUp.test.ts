@@ -1,0 +1,141 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { HOUR, sync } from '../attempts/testing/sitting'
+import { fromJson } from '../db/columns'
+import { essay, publishTest, singleChoice } from '../testing/content'
+import { addClassroom, type TestNetwork } from '../testing/people'
+import { startTestServer } from '../testing/testServer'
+
+const upTo = (max: number) => fc.integer({ min: 0, max })
+const step = fc.record({
+  kind: fc.constantFrom(
+    ...['submit', 'submit', 'submit', 'late', 'override', 'rekey', 'setAside', 'accept'],
+    ...['move', 'toggle', 'look', 'look', 'wait'],
+  ),
+  student: upTo(3),
+  test: upTo(1),
+  value: upTo(3),
+})
+
+const rounded = (value: number) => Math.round(value * 10 + 1e-7) / 10
+
+/** Counts from the attempts themselves, with none of the product's own rules. */
+async function recount({ scope }: TestNetwork, schoolId?: string) {
+  const rows = await scope
+    .from('attempts')
+    .innerJoin('users', 'users.id', 'studentId')
+    .innerJoin('items', 'items.id', 'testId')
+    .select(['studentId', 'schoolId', 'scores', 'questions', 'passThreshold'])
+    .where('active', '=', 1)
+    .where('state', 'in', ['graded', 'awaitingReview'])
+    .execute()
+  const topics: Record<string, Record<string, [number, number, number]>> = {}
+  for (const row of rows.filter((row) => !schoolId || row.schoolId === schoolId)) {
+    for (const { id, topic, points } of fromJson(row.questions)) {
+      const score = fromJson(row.scores)[id]
+      if (typeof score !== 'number') continue
+      const [earned, possible, pass] = (topics[topic] ??= {})[row.studentId] ?? [0, 0, 0]
+      const weighted = pass + row.passThreshold * points
+      topics[topic][row.studentId] = [earned + score, possible + points, weighted]
+    }
+  }
+  return Object.entries(topics)
+    .sort(([a], [b]) => a.localeCompare(b))
+    .map(([topic, students]) => {
+      const all = Object.values(students)
+      return {
+        topic,
+        assessed: all.length,
+        averagePercent: rounded(all.reduce((sum, [e, p]) => sum + (100 * e) / p, 0) / all.length),
+        inDifficulty: all.filter(([e, p, pass]) => rounded((100 * e) / p) < rounded(pass / p))
+          .length,
+      }
+    })
+}
+
+test('stored roll-ups equal a plain recount after any mix of changes', async () => {
+  const { addNetwork, clock, app } = await startTestServer()
+  let topicsCompared = 0
+  const holds = fc.asyncProperty(
+    fc.array(step, { minLength: 20, maxLength: 30 }),
+    async (steps) => {
+      const network = await addNetwork()
+      const { admin } = network
+      const schools = [network.school, await network.addSchool('Valley School')]
+      const { teacher, students, group } = await addClassroom(network, 4)
+      const tests = []
+      for (const keywords of [[], [{ term: 'half', weight: 1 }]]) {
+        const questions = [
+          singleChoice('Which?', ['a', 'b'], 1, { topic: 'angles', points: 2 }),
+          essay('Why?', keywords, { topic: 'ratios', points: 3 }),
+        ]
+        tests.push(await publishTest(teacher, [group], { questions, dueAt: clock.in(3 * HOUR) }))
+        for (const student of students) await student.get(`/tests/${tests.at(-1)!.id}`)
+      }
+      const began = clock.in(0)
+
+      async function compare() {
+        for (const schoolId of [undefined, ...schools.map(({ id }) => id)]) {
+          const path = schoolId
+            ? `/analytics/school/${schoolId}`
+            : `/analytics/network/${network.id}`
+          const view = await admin.get(path)
+          expect(await admin.get(`${path}?from=2000-01-01`)).toEqual(view)
+          const topics: { topic: string; inDifficulty: number }[] = view.topics
+          topics.sort((a, b) => a.topic.localeCompare(b.topic))
+          expect(topics).toMatchObject(await recount(network, schoolId))
+          const flags = topics.reduce((sum, { inDifficulty }) => sum + inDifficulty, 0)
+          expect((await admin.get(`${path}/difficulty`)).items).toHaveLength(flags)
+          topicsCompared += topics.length
+        }
+      }
+
+      for (const { kind, value, ...which } of steps) {
+        const [student, { id: testId, questions }] = [students[which.student]!, tests[which.test]!]
+        const [objective, written] = [questions[0]!, questions[1]!]
+        const attempts = await network.scope
+          .from('attempts')
+          .select('id')
+          .orderBy('startedAt')
+          .execute()
+        const attempt = `/attempts/${attempts[which.student % attempts.length]?.id}`
+        // A refusal, such as for an attempt that does not exist, is part of the mix.
+        const change = async (method: 'POST' | 'PATCH', path: string, body = {}) =>
+          expect((await admin.send(method, path, body)).status).toBeLessThan(500)
+        if (kind === 'submit' || kind === 'late') {
+          const answers = [
+            { questionId: objective.id, choice: [value % 2] },
+            { questionId: written.id, text: value > 1 ? 'half' : 'whole' },
+          ]
+          const finishedAt = kind === 'late' ? began : clock.in(0)
+          const entry = { testId, answers, startedAt: began, finishedAt }
+          const { status } = await student.send('GET', '/home')
+          if (status === 200) await sync(student, [['attempt.submit', entry]])
+        } else if (kind === 'override') {
+          await change('POST', `${attempt}/review`, { scores: { [written.id]: value } })
+        } else if (kind === 'rekey') {
+          const fixed = {
+            ...objective,
+            correct: [value % 2],
+            topic: value > 1 ? 'ratios' : 'angles',
+          }
+          const fields = { questions: [fixed, written], passThreshold: 40 + 10 * value }
+          await teacher.patch(`/tests/${testId}`, fields)
+        } else if (kind === 'setAside') await change('POST', `${attempt}/set-aside`)
+        else if (kind === 'accept') await change('POST', `${attempt}/accept`)
+        else if (kind === 'move') {
+          await change('PATCH', `/users/${student.id}`, { schoolId: schools[value % 2]!.id })
+        } else if (kind === 'toggle')
+          await admin.patch(`/users/${student.id}`, { active: value > 0 })
+        else if (kind === 'look') await compare()
+        else {
+          clock.advance(2 * HOUR)
+          await app.jobs.runDue()
+        }
+      }
+      await compare()
+    },
+  )
+  await fc.assert(holds, { seed: 11, numRuns: 12, endOnFailure: true })
+  expect(topicsCompared).toBeGreaterThan(50)
+}, 180_000)
