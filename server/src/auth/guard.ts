@@ -43,8 +43,16 @@ export function guardRoutes(app: FastifyInstance) {
   app.decorateRequest('scope')
   app.decorateRequest('session')
   app.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config
+    const { access, signedLinks } = request.routeOptions.config
     if (access === 'public' || request.is404) return
+    const { signature } = request.query as { signature?: unknown }
+    if (signedLinks && typeof signature === 'string') {
+      const [path = ''] = request.url.split('?')
+      const scope = await scopeForUser(app.services, app.signer.verify(path, signature))
+      if (!scope) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
+      request.scope = scope
+      return
+    }
     const token = tokenOf(request.headers)
     const session = token && (await findSession(token))
     if (!session) throw new ApiError('unauthenticated', 'Sign in to go on.')

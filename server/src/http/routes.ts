@@ -25,5 +25,7 @@ declare module 'fastify' {
   }
   interface FastifyContextConfig {
     access?: Access
+    /** Lets a `signature` in the query, made for the address's path, stand in for the token. */
+    signedLinks?: boolean
   }
 }
