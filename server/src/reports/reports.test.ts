@@ -14,8 +14,8 @@ async function pdfPages(app: Harness['app'], user: TestUser, request: object) {
   const pages: string[] = []
   for (let number = 1; number <= pdf.numPages; number++) {
     const { items } = await (await pdf.getPage(number)).getTextContent()
-    const texts = items.map((item) => ('str' in item ? item.str : ''))
-    pages.push(texts.join(' ').replace(/\s+/g, ' '))
+    const texts = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''))
+    pages.push(texts.join('').replace(/\s+/g, ' '))
   }
   return pages
 }

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path'
 import { create, type Font } from 'fontkit'
 import subsetFont from 'subset-font'
 
-export const FACES = {
+const FACES = {
   body: { family: 'manrope', weight: 500 },
   bold: { family: 'manrope', weight: 700 },
   title: { family: 'space-grotesk', weight: 700 },
@@ -26,7 +26,6 @@ const FALLBACKS = [
   'noto-sans-jp',
   'noto-sans-kr',
 ]
-const FALLBACK_WEIGHT = 450
 
 /** A family is published as many small variable fonts, each with the characters that it holds. */
 interface Slice {
@@ -67,8 +66,8 @@ const openSlice = remembered(async ({ file, ranges }: Slice, weight: number) => 
 })
 
 async function findFont(face: Face, codes: number[]) {
-  const choices = [FACES[face], ...FALLBACKS.map((family) => ({ family, weight: FALLBACK_WEIGHT }))]
-  for (const { family, weight } of choices) {
+  const { family: own, weight } = FACES[face]
+  for (const family of [own, ...FALLBACKS]) {
     for (const slice of await slicesOf(family)) {
       const holds = (code: number) => slice.ranges.some(([from, to]) => code >= from && code <= to)
       if (!codes.every(holds)) continue
