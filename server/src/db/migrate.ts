@@ -2,6 +2,7 @@ import { Migrator } from 'kysely'
 import type { Database } from './database'
 import { SchemaEditor } from './migration'
 import { migrations } from './migrations'
+import { hintSqlitePlans } from './planHints'
 
 export async function migrate({ queries, engine }: Database) {
   const steps = Object.entries(migrations).map(([name, migration]) => [
@@ -11,4 +12,5 @@ export async function migrate({ queries, engine }: Database) {
   const provider = { getMigrations: async () => Object.fromEntries(steps) }
   const { error } = await new Migrator({ db: queries, provider }).migrateToLatest()
   if (error) throw error
+  if (engine === 'sqlite') await hintSqlitePlans(queries)
 }
