@@ -1,10 +1,10 @@
 import {
+  type Class,
   type ClassChange,
   type Group,
   type ItemListQuery,
   type ItemSummary,
   type ItemType,
-  MAX_PAGE_SIZE,
   type Page,
   type Removal,
   type Test,
@@ -19,9 +19,9 @@ import {
   queryOptions,
 } from '@tanstack/react-query'
 import type { ApiClient } from './client'
-import type { ItemOf } from './home'
+import { readAllPages } from './paging'
 
-export type Item = ItemOf[ItemType]
+export type Item = Class | Test
 export type ItemChange = TestChange & Pick<ClassChange, 'blocks'>
 
 export const ITEM_PATHS = { class: '/classes', test: '/tests' }
@@ -52,23 +52,12 @@ export const itemListQuery = (
     meta: { persist: !filters.q },
   })
 
-async function readAll<Row>(api: ApiClient, path: string) {
-  const rows: Row[] = []
-  let cursor: string | undefined
-  do {
-    const page = await api.get<Page<Row>>(path, { cursor, limit: MAX_PAGE_SIZE })
-    rows.push(...page.items)
-    cursor = page.nextCursor ?? undefined
-  } while (cursor)
-  return rows
-}
-
 /** The groups that the account can publish to. */
 export const taughtGroupsQuery = (api: ApiClient) =>
   queryOptions({
     queryKey: ['taught-groups'],
     queryFn: async () =>
-      (await readAll<Group>(api, '/groups')).map(({ id, name, gradeLevel }) => ({
+      (await readAllPages<Group>(api, '/groups')).map(({ id, name, gradeLevel }) => ({
         id,
         name,
         gradeLevel,
@@ -78,7 +67,7 @@ export const taughtGroupsQuery = (api: ApiClient) =>
 export const topicNamesQuery = (api: ApiClient) =>
   queryOptions({
     queryKey: ['topic-names'],
-    queryFn: async () => (await readAll<Topic>(api, '/topics')).map(({ name }) => name),
+    queryFn: async () => (await readAllPages<Topic>(api, '/topics')).map(({ name }) => name),
   })
 
 export const unsyncedQuery = (api: ApiClient, testId: string) =>

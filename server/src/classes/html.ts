@@ -1,3 +1,4 @@
+import { isRichText } from '@hybrid-school/core'
 import sanitizeHtml from 'sanitize-html'
 
 const RULES: sanitizeHtml.IOptions = {
@@ -15,4 +16,8 @@ const RULES: sanitizeHtml.IOptions = {
 }
 
 /** Keeps text and its formatting; drops whatever could run, or fetch from another server. */
-export const cleanHtml = (html: string) => sanitizeHtml(html, RULES)
+export function cleanHtml(html: string) {
+  const clean = sanitizeHtml(html, RULES)
+  // Text with no tags is shown as typed, so its escapes would show too.
+  return /[&<]/.test(clean) && !isRichText(clean) ? `<p>${clean}</p>` : clean
+}

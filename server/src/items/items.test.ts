@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { essayPlainText } from '@hybrid-school/core'
 import { describe, expect, test } from 'vitest'
 import { DAY, startClassroom } from '../testing/classroom'
 import {
@@ -176,6 +177,13 @@ describe('blocks', () => {
 
     expect(item.blocks[0].html).toBe('<p><b>1 &lt; 2</b><a>link</a></p>')
     expect(await teacher.patch(`/classes/${item.id}`, item)).toEqual(item)
+  })
+
+  test('of bare text keep their signs', async () => {
+    const { teacher } = await startClassroom()
+    const item = await publishClass(teacher, [], { blocks: [textBlock('1 < 2 & 3 > 2')] })
+
+    expect(essayPlainText(item.blocks[0].html).trim()).toBe('1 < 2 & 3 > 2')
   })
 
   test('name their own question, in a copy too', async () => {

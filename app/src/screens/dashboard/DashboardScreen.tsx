@@ -17,6 +17,7 @@ import {
 } from '../../components/ui'
 import type { TabProps } from '../../navigation/types'
 import { useAccount, useApi } from '../../stores/session'
+import { WeakestTopics } from '../analytics/WeakestTopics'
 import { TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 import { NeedsReview } from '../review/NeedsReview'
@@ -70,6 +71,7 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
             </Inline>
           </FocusCard>
           <NeedsReview />
+          <WeakestTopics />
         </>
         <>
           <RecentItems type="class" />

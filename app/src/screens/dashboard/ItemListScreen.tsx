@@ -14,6 +14,7 @@ import {
 } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { useAccount, useApi } from '../../stores/session'
+import { useSearch } from '../analytics/useSearch'
 import { STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 import { listTitle } from './listTitle'
@@ -22,7 +23,7 @@ import { OwnItemRow } from './OwnItemRow'
 export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
   const type = route.params.itemType === 'test' ? 'test' : 'class'
   const { membership } = useAccount()
-  const [q, setQ] = useState('')
+  const { q, field } = useSearch()
   const [status, setStatus] = useState<ItemStatus | ''>('')
   const query = useInfiniteQuery(
     itemListQuery(useApi(), type, { q: q || undefined, status: status || undefined }),
@@ -53,13 +54,10 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
           <>
             <OfflineBanner />
             <TextField
-              hideLabel
+              {...field}
               label={`Search ${plural}`}
               placeholder={`Search ${plural}`}
               inputMode="search"
-              maxLength={200}
-              value={q}
-              onChangeText={setQ}
             />
             <Chips
               hideLabel

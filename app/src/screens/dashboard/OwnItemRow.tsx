@@ -1,8 +1,9 @@
 import { counted, type ItemSummary } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
-import { Badge, Inline, Row } from '../../components/ui'
+import { Badge, IconButton, Inline, Row } from '../../components/ui'
 import { dayName } from '../../offline/timeWords'
-import { countParts, joinFacts, STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
+import { joinFacts } from '../analytics/words'
+import { countParts, STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 
 export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
@@ -15,11 +16,24 @@ export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
       (groupIds.length > 0 ? counted(groupIds.length, 'group') : 'no group'),
     status === 'published' && dueAt && `due ${dayName(Date.parse(dueAt), now)}`,
   )
+  const openResults = () =>
+    itemType === 'class'
+      ? navigation.navigate('ClassResults', { classId: id })
+      : navigation.navigate('TestResults', { testId: id })
   return (
     <Row
       icon={TYPE_LOOKS[itemType].icon}
       title={item.title}
       detail={detail}
+      action={
+        status !== 'draft' && (
+          <IconButton
+            icon="bar-chart-outline"
+            label={`Results of ${item.title}`}
+            onPress={openResults}
+          />
+        )
+      }
       onPress={() => navigation.dispatch(openEditor(itemType, id))}
     >
       <Inline gap="xs">

@@ -1,8 +1,8 @@
 import { type Class, counted, type Question, type ShownQuestion } from '@hybrid-school/core'
 import { OptionList, QuestionPrompt } from '../../components/question'
 import { Card, Stack, Text } from '../../components/ui'
+import { joinFacts } from '../analytics/words'
 import { BlockView } from '../player/BlockView'
-import { joinFacts } from './itemLabels'
 
 type Previewed = Pick<Class, 'blocks' | 'questions'> | { questions: ShownQuestion[] }
 

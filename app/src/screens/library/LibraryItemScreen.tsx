@@ -15,7 +15,8 @@ import {
 } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
-import { countParts, joinFacts, TYPE_LOOKS } from './itemLabels'
+import { joinFacts } from '../analytics/words'
+import { countParts, TYPE_LOOKS } from './itemLabels'
 import { ItemPreview } from './ItemPreview'
 import { useCopyItem } from './useCopyItem'
 

@@ -18,7 +18,9 @@ import {
 } from '../../components/ui'
 import type { TabProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
-import { countParts, joinFacts, TYPE_LOOKS } from './itemLabels'
+import { useSearch } from '../analytics/useSearch'
+import { joinFacts } from '../analytics/words'
+import { countParts, TYPE_LOOKS } from './itemLabels'
 
 const TYPES = [
   { value: '', label: 'All' },
@@ -26,7 +28,7 @@ const TYPES = [
   { value: 'test', label: 'Tests' },
 ] as const
 
-const NO_FILTERS = { q: '', subject: '', gradeLevel: '', type: '' as ItemType | '' }
+const NO_FILTERS = { subject: '', gradeLevel: '', type: '' as ItemType | '' }
 
 const anyOr = (values: string[] = []) => [
   { value: '', label: 'Any' },
@@ -43,19 +45,25 @@ const describe = ({ itemType, subject, gradeLevel, partCount, ownerName }: Libra
   )
 
 export function LibraryScreen({ navigation }: TabProps<'Library'>) {
+  const { q, field } = useSearch()
   const [filters, setFilters] = useState(NO_FILTERS)
   const filter = (change: Partial<typeof filters>) => setFilters({ ...filters, ...change })
-  const query = useInfiniteQuery(libraryQuery(useApi(), filters))
+  const query = useInfiniteQuery(libraryQuery(useApi(), { ...filters, q }))
   const { data, refetch } = query
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
   const online = useOnline()
 
-  const nothingFound = Object.values(filters).some(Boolean) ? (
+  function clearFilters() {
+    field.onChangeText('')
+    setFilters(NO_FILTERS)
+  }
+
+  const nothingFound = [q, ...Object.values(filters)].some(Boolean) ? (
     <EmptyNote
       icon="search-outline"
       title="Nothing matches."
       detail="Try fewer words, or clear the filters."
-      action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
+      action={{ label: 'Clear filters', onPress: clearFilters }}
     />
   ) : (
     <EmptyNote
@@ -76,13 +84,10 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>) {
         header={
           <>
             <TextField
-              hideLabel
+              {...field}
               label="Search the Library"
               placeholder="Title, subject or topic"
               inputMode="search"
-              maxLength={200}
-              value={filters.q}
-              onChangeText={(q) => filter({ q })}
             />
             <Inline style={styles.filters}>
               <PickerField

@@ -18,6 +18,3 @@ export const TYPE_LOOKS: Record<
 }
 
 export const countParts = (type: ItemType, count: number) => counted(count, TYPE_LOOKS[type].part)
-
-export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
-  facts.filter(Boolean).join(' · ')
