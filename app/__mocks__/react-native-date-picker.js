@@ -1,3 +1,4 @@
+/* global jest */
 // The library's own JavaScript runs; only its native module is stood in for.
 const { NativeModules } = require('react-native')
 
