@@ -29,6 +29,12 @@ import { LiveCard } from './LiveCard'
 /** The "Done" list grows all year, and opens this many rows at a time. */
 const DONE_STEP = 20
 
+/** Has the player's code ready by the time that a class is tapped. Opening it tries again. */
+function preloadPlayer() {
+  import('../player/ClassPlayerScreen').catch(() => undefined)
+  preloadRichText()
+}
+
 export function HomeScreen() {
   const work = useStudentWork()
   const now = useNow(15_000)
@@ -36,7 +42,7 @@ export function HomeScreen() {
   const { data, dataUpdatedAt, refetch } = home
 
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
-  useEffect(preloadRichText, [])
+  useEffect(preloadPlayer, [])
   useEffect(() => {
     for (const item of data ? outdatedResults(data, work.records.state.getState()) : []) {
       const { itemType, itemId, title } = item
