@@ -1,0 +1,146 @@
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { foreignPage, launchApp, navigate, renderApp, startStandIn } from '../../testing'
+import { press } from '../../testing/press'
+
+// The player and the file opener have tests of their own. Here they only report.
+const mockVideo = jest.fn().mockReturnValue(null)
+const mockFile = jest.fn().mockReturnValue(null)
+jest.mock('../../components/media/VideoBlock', () => ({
+  VideoBlock: (props: object) => mockVideo(props),
+}))
+jest.mock('../../components/media/FileBlock', () => ({
+  FileBlock: (props: object) => mockFile(props),
+}))
+
+const play = (from: number, to: number) =>
+  act(async () => mockVideo.mock.lastCall[0].onPlayback({ from, to, duration: 100 }))
+
+async function setUp({ media = false } = {}) {
+  const server = await startStandIn()
+  const question = server.singleChoice('Which equals 3/4?', ['4/5', '6/8'], 1)
+  const blocks: object[] = [server.textBlock('<p>Same amount.</p>'), server.questionBlock(question)]
+  if (media) {
+    // The server treats every block's progress alike, so two texts can stand in for real uploads.
+    blocks.unshift(server.textBlock('<p>video</p>'))
+    blocks.push(server.textBlock('<p>file</p>'))
+    server.meddle(async (_request, forward) => {
+      const reply = await forward()
+      if (!reply.config.url?.startsWith('/classes/')) return reply
+      const data = JSON.parse(reply.data)
+      data.blocks[0].type = 'video'
+      data.blocks[3].type = 'file'
+      return { ...reply, data }
+    })
+  }
+  const lesson = await server.publishClass(server.teacher, [server.group], {
+    blocks,
+    questions: [question],
+  })
+  const open = () => navigate('ClassPlayer', { classId: lesson.id })
+  const progress = async () => (await server.student.get(`/progress?classId=${lesson.id}`)).items[0]
+  return { server, lesson, open, progress }
+}
+
+test('video, text, question and file blocks finished offline all arrive: 100%', async () => {
+  const { server, open, progress } = await setUp({ media: true })
+  await renderApp(server.student)
+  await open()
+  await screen.findByText('Block 1 of 4')
+  await server.goOffline()
+
+  await play(0, 90)
+  await press('Next')
+  await press('Next')
+  await press('4/5', 'radio')
+  expect(screen.getByText('Not quite. The right answer is: 6/8')).toBeVisible()
+  await press('Next')
+  await act(async () => mockFile.mock.lastCall[0].onOpened())
+  await press('Finish')
+  await screen.findByText('100% done')
+  expect(await progress()).toBeUndefined()
+
+  await server.goOnline()
+  await screen.findByText('Your teacher has your progress.')
+  expect(await progress()).toMatchObject({ percent: 100, answers: [{ choice: [0] }] })
+})
+
+test('watching the first half twice, or jumping to the end, does not complete a video', async () => {
+  const { server, open } = await setUp({ media: true })
+  await renderApp(server.student)
+  await open()
+  await screen.findByText('Block 1 of 4')
+  await play(0, 50)
+  await play(0, 50)
+  await play(98, 100)
+  await play(50, 60)
+  expect(screen.getByText('Watch the video to complete this block.')).toBeVisible()
+
+  await launchApp()
+  await open()
+  await screen.findByText('Block 1 of 4')
+  expect(mockVideo.mock.lastCall[0].startAt).toBe(60)
+  await play(60, 88)
+  expect(await screen.findByText('Completed.')).toBeVisible()
+})
+
+test('a class reopens where the student stopped, and its summary leads to what is left', async () => {
+  const { server, open } = await setUp()
+  await renderApp(server.student)
+  await open()
+  await press('Next')
+  await screen.findByLabelText('Blocks completed')
+  await waitFor(() =>
+    expect(screen.getByLabelText('Blocks completed')).toHaveProp('aria-valuenow', 1),
+  )
+  await launchApp()
+  await open()
+  await screen.findByText('Block 2 of 2')
+
+  await press('Finish')
+  await screen.findByText('50% done')
+  await press(/Answer the question/)
+  await press('6/8', 'radio')
+  expect(screen.getByText("That's right.")).toBeVisible()
+})
+
+test('a fresh install shows the progress made elsewhere, and opens at the first block left', async () => {
+  const { server, lesson, progress } = await setUp()
+  await server.student.post('/progress', {
+    classId: lesson.id,
+    completedBlockIds: [lesson.blocks[0]!.id],
+  })
+  await renderApp(server.student)
+  await press(/1 of 2 done/)
+  expect(await screen.findByText('Block 2 of 2')).toBeVisible()
+  expect((await progress()).percent).toBe(50)
+})
+
+test("a Wi-Fi sign-in page's 403 hides nothing; our own hides the class until it is assigned again", async () => {
+  const { server, lesson, open } = await setUp()
+  await renderApp(server.student)
+  await open()
+  await press('Next')
+  await press('Download')
+  await screen.findAllByText('Downloaded')
+  await press('Go back')
+
+  server.meddle(foreignPage(403))
+  await open()
+  await screen.findByText('Block 2 of 2')
+  await press('Go back')
+  expect(await screen.findByText('Downloaded')).toBeVisible()
+
+  server.meddle()
+  await server.teacher.patch(`/classes/${lesson.id}`, { groupIds: [] })
+  await open()
+  await screen.findByText('This is not available.')
+  await press('Go back')
+  await screen.findByText('Nothing pending.')
+
+  await server.teacher.patch(`/classes/${lesson.id}`, { groupIds: [server.group.id] })
+  await navigate('Tabs', { screen: 'Offline' })
+  await screen.findByText('Received')
+  await navigate('Tabs', { screen: 'Home' })
+  expect(await screen.findByText('Class · 1 of 2 done')).toBeVisible()
+  expect(screen.queryByText('Downloaded')).toBeNull()
+})
