@@ -18,6 +18,7 @@ import type {
 } from '@hybrid-school/core'
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import type { ApiClient } from './client'
+import { changeItem } from './items'
 import { readAllPages } from './paging'
 
 export const ANALYTICS_KEY = ['analytics']
@@ -138,7 +139,7 @@ export async function fixKey(
   correct: number[],
 ) {
   const { revision, questions } = await api.get<Test>(`/tests/${testId}`)
-  await api.patch(`/tests/${testId}`, {
+  return changeItem(api, 'test', testId, {
     revision,
     questions: questions.map((question) =>
       question.id === questionId ? { ...question, correct } : question,

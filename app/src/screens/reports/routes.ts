@@ -1,3 +1,4 @@
+import { Role } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 import type { ViewParams } from '../analytics/viewParams'
 
@@ -7,4 +8,12 @@ declare module '../../navigation/types' {
   }
 }
 
-export const reportsRoutes: DomainRoutes = {}
+export const reportsRoutes: DomainRoutes = {
+  screens: {
+    Report: {
+      path: 'report/:scope/:scopeId',
+      roles: Role.options,
+      load: async () => (await import('./ReportScreen')).ReportScreen,
+    },
+  },
+}

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { fixKey } from '../../../api/analytics'
 import { failureMessage } from '../../../api/failure'
+import { noteItemSaved } from '../../../api/items'
 import { Banner, Button, CheckRow, RowList, Sheet, Text, toast } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 
@@ -22,8 +23,8 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
   const changed = key.length !== correct.length || key.some((option) => !correct.includes(option))
   const regrade = useMutation({
     mutationFn: () => fixKey(api, testId, questionId, key),
-    async onSuccess() {
-      await queries.invalidateQueries()
+    async onSuccess(saved) {
+      await noteItemSaved(queries, 'test', saved)
       onClose()
       toast('Key fixed. Every attempt is regraded.')
     },

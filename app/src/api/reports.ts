@@ -1,0 +1,45 @@
+import type { Report } from '@hybrid-school/core'
+import { queryOptions } from '@tanstack/react-query'
+import type { Selection } from './analytics'
+import type { ApiClient } from './client'
+
+/** A whole network's report takes longer than an ordinary request. */
+const TIMEOUT_MS = 120_000
+
+const ownTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone
+
+async function readFile(api: ApiClient, path: string, params?: object) {
+  const config = { responseType: 'arraybuffer', timeout: TIMEOUT_MS } as const
+  return new Uint8Array(await api.get<ArrayBuffer>(path, params, config))
+}
+
+/** Makes a report anew each time that it is opened, so that it agrees with the screen. */
+export const reportQuery = (api: ApiClient, selection: Selection) =>
+  queryOptions({
+    queryKey: ['report', selection],
+    async queryFn() {
+      const request = { ...selection, timeZone: ownTimeZone() }
+      const { id, title, fileName } = await api.post<Report>('/reports', request, {
+        timeout: TIMEOUT_MS,
+      })
+      const bytes = await readFile(api, `/reports/${id}/pdf`)
+      return { title, file: { bytes, filename: fileName, contentType: 'application/pdf' } }
+    },
+    staleTime: 'static',
+    gcTime: 0,
+    retry: false,
+    meta: { persist: false },
+  })
+
+/** As bytes, since reading it as text would drop the mark by which Excel knows UTF-8. */
+export async function readCsv(
+  api: ApiClient,
+  { scope, scopeId, ...filter }: Selection,
+  name: string,
+) {
+  const bytes = await readFile(api, `/analytics/${scope}/${scopeId}/csv`, {
+    ...filter,
+    timeZone: ownTimeZone(),
+  })
+  return { bytes, filename: `${name}.csv`, contentType: 'text/csv' }
+}

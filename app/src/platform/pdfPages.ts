@@ -1,0 +1,78 @@
+import { getDocument, TextLayer, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
+// Loaded like this, pdf.js parses in the page and fetches no script of its own.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs'
+
+/** Wide enough to stay sharp when zoomed in. */
+const CANVAS_WIDTH = 1600
+
+async function draw(page: PDFPageProxy, sheet: HTMLElement) {
+  const natural = page.getViewport({ scale: 1 })
+  const viewport = page.getViewport({ scale: CANVAS_WIDTH / natural.width })
+  const canvas = document.createElement('canvas')
+  canvas.width = viewport.width
+  canvas.height = viewport.height
+  const text = document.createElement('div')
+  text.style.setProperty('--total-scale-factor', `calc(var(--sheet-width) / ${natural.width})`)
+  sheet.replaceChildren(canvas, text)
+  await page.render({ canvas, viewport }).promise
+  await new TextLayer({
+    textContentSource: page.streamTextContent(),
+    container: text,
+    viewport: natural,
+  }).render()
+}
+
+/** Lays out every page, and keeps only those near the screen drawn. Returns how to stop. */
+export function showPdf(
+  bytes: Uint8Array,
+  scroller: HTMLElement,
+  into: HTMLElement,
+  onError: () => void,
+) {
+  // pdf.js takes the buffer for its own, so it gets a copy.
+  const loading = getDocument({ data: bytes.slice(), isEvalSupported: false })
+  const sheets: Element[] = []
+  const fail = () => {
+    if (!loading.destroyed) onError()
+  }
+
+  const nearby = new IntersectionObserver(
+    async (entries) => {
+      for (const { target, isIntersecting } of entries) {
+        if (!isIntersecting) target.replaceChildren()
+        else {
+          await loading.promise
+            .then((pdf) => pdf.getPage(sheets.indexOf(target) + 1))
+            .then((page) => draw(page, target as HTMLElement))
+            .catch(fail)
+        }
+      }
+    },
+    { root: scroller, rootMargin: '100% 0px' },
+  )
+  const resized = new ResizeObserver(() =>
+    into.style.setProperty('--sheet-width', String(into.clientWidth)),
+  )
+  resized.observe(into)
+
+  async function layOut() {
+    const pdf = await loading.promise
+    const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 })
+    for (let number = 1; number <= pdf.numPages; number++) {
+      const sheet = document.createElement('section')
+      sheet.ariaLabel = `Page ${number} of ${pdf.numPages}`
+      sheet.style.aspectRatio = `${width} / ${height}`
+      sheets.push(sheet)
+      into.append(sheet)
+      nearby.observe(sheet)
+    }
+  }
+  layOut().catch(fail)
+
+  return () => {
+    nearby.disconnect()
+    resized.disconnect()
+    into.replaceChildren()
+    void loading.destroy()
+  }
+}

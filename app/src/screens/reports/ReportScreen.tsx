@@ -1,0 +1,102 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useCallback, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useOnline } from '../../api/connectivity'
+import { failureMessage, isRefusal } from '../../api/failure'
+import { readCsv, reportQuery } from '../../api/reports'
+import { Button, EmptyNote, OfflineNote, Page, Skeleton, toast } from '../../components/ui'
+import type { ScreenProps } from '../../navigation/types'
+import { PdfView } from '../../platform/PdfView'
+import { printFile, saveFile, shareFile } from '../../platform/saveFile'
+import { useApi } from '../../stores/session'
+import { space } from '../../theme'
+import { selectionOf } from '../analytics/viewParams'
+
+const FAILED = 'Report failed, try again.'
+
+const ACTIONS = [
+  { label: 'Download', handOver: saveFile, done: 'Report saved.' },
+  { label: 'Print', handOver: printFile },
+  { label: 'Share', handOver: shareFile },
+]
+
+export function ReportScreen({ route }: ScreenProps<'Report'>) {
+  const api = useApi()
+  const queries = useQueryClient()
+  const online = useOnline()
+  const selection = selectionOf(route.params)
+  const options = reportQuery(api, selection)
+  const { data: report, error } = useQuery(options)
+  const [unreadable, setUnreadable] = useState(false)
+  const noteUnreadable = useCallback(() => setUnreadable(true), [])
+
+  const action = useMutation({
+    mutationFn: ({ handOver }: (typeof ACTIONS)[number]) => handOver(report!.file),
+    onSuccess: (finished, { done }) => finished && done && toast(done),
+    onError: (_, { label }) => toast(`${label} failed, try again.`, 'bad'),
+  })
+  const csv = useMutation({
+    mutationFn: async () =>
+      saveFile(
+        await readCsv(api, selection, report?.file.filename.replace(/\.pdf$/, '') ?? 'Report'),
+      ),
+    onSuccess: (finished) => finished && toast('CSV saved.'),
+    onError: () => toast(FAILED, 'bad'),
+  })
+
+  function retry() {
+    setUnreadable(false)
+    void queries.resetQueries({ queryKey: options.queryKey })
+  }
+
+  function content() {
+    if (report && !unreadable) return <PdfView file={report.file} onError={noteUnreadable} />
+    if (!error && !unreadable) return <Skeleton />
+    if (!online) return <OfflineNote onRetry={retry} />
+    return (
+      <EmptyNote
+        icon="alert-circle-outline"
+        tone="bad"
+        title={FAILED}
+        detail={isRefusal(error) ? failureMessage(error) : undefined}
+        action={{ label: 'Retry', onPress: retry }}
+      />
+    )
+  }
+
+  return (
+    <Page
+      back
+      narrow
+      scroll={false}
+      title="Report"
+      eyebrow={report?.title}
+      action={
+        <Button
+          compact
+          variant="secondary"
+          label="CSV"
+          accessibilityLabel="Export CSV"
+          icon="grid-outline"
+          busy={csv.isPending}
+          onPress={csv.mutate}
+        />
+      }
+      footer={ACTIONS.map((each) => (
+        <Button
+          key={each.label}
+          grow
+          variant={each.label === 'Share' ? 'primary' : 'secondary'}
+          label={each.label}
+          disabled={!report}
+          style={styles.action}
+          onPress={() => action.mutate(each)}
+        />
+      ))}
+    >
+      {content()}
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({ action: { paddingHorizontal: space.md } })
