@@ -16,6 +16,7 @@ import type {
   TopicFilter,
   WeakestTopics,
 } from '@hybrid-school/core'
+import { QuestionInput } from '@hybrid-school/core'
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import type { ApiClient } from './client'
 import { changeItem } from './items'
@@ -142,7 +143,7 @@ export async function fixKey(
   return changeItem(api, 'test', testId, {
     revision,
     questions: questions.map((question) =>
-      question.id === questionId ? { ...question, correct } : question,
+      QuestionInput.parse(question.id === questionId ? { ...question, correct } : question),
     ),
   })
 }
