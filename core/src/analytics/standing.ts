@@ -79,9 +79,18 @@ export interface Standing extends Points {
   months: Map<number, Points>
 }
 
+const DAY_MS = 86_400_000
+const monthByDay = new Map<number, number>()
+
+/** Remembered, because making a Date for each of a network's results is slow. */
 function monthOf(epochMs: number) {
-  const date = new Date(epochMs)
-  return date.getUTCFullYear() * 12 + date.getUTCMonth()
+  const day = Math.floor(epochMs / DAY_MS)
+  let month = monthByDay.get(day)
+  if (month === undefined) {
+    const date = new Date(epochMs)
+    monthByDay.set(day, (month = date.getUTCFullYear() * 12 + date.getUTCMonth()))
+  }
+  return month
 }
 
 export function standingOf(results: TestResult[]): Standing {

@@ -1,6 +1,7 @@
 import { standingOf, type Standing, type TestResult } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { NetworkScope, Scope } from '../db/scope'
+import { unpackResults } from './packedResults'
 import { studentIdsIn, type StudentIds, type View } from './view'
 
 /** Each student's results, for those who have any. */
@@ -58,7 +59,7 @@ export async function eachStanding(
       .where('schoolId', '=', schoolId)
       .execute()
     for (const { studentId, results } of rows) {
-      visit(filteredStanding(fromJson(results), view.filter), studentId)
+      visit(filteredStanding(unpackResults(fromJson(results)), view.filter), studentId)
     }
   }
 }

@@ -3,6 +3,7 @@ import { fromJson, toJson } from '../db/columns'
 import { NetworkScope, type NewRow } from '../db/scope'
 import type { Services } from '../services'
 import { chunks } from './chunks'
+import { packResults, unpackResults } from './packedResults'
 import { readResults } from './results'
 
 /** Few enough that a submission queued behind one of these writes waits only milliseconds. */
@@ -81,14 +82,14 @@ async function retally(scope: NetworkScope, candidates: string[]) {
 
   const tallies = await readSchoolTallies(scope, schoolIds)
   for (const { schoolId, results } of before) {
-    countStudent(tallyFor(tallies, schoolId), standingOf(fromJson(results)), -1)
+    countStudent(tallyFor(tallies, schoolId), standingOf(unpackResults(fromJson(results))), -1)
   }
   const tallied: NewRow<'talliedStudents'>[] = []
   for (const student of after) {
     const results = resultsOf.get(student.studentId) ?? []
     const standing = standingOf(results)
     countStudent(tallyFor(tallies, student.schoolId), standing)
-    tallied.push({ ...student, ...overallSums(standing), results: toJson(results) })
+    tallied.push({ ...student, ...overallSums(standing), results: toJson(packResults(results)) })
   }
   await scope.insertAll('talliedStudents', tallied)
   await scope.deleteFrom('schoolTallies').where('schoolId', 'in', schoolIds).execute()

@@ -1,5 +1,6 @@
 import type { AnalyticsScope, Responses, Role, Sums, Tally, TestResult } from '@hybrid-school/core'
 import type { Json } from '../db/columns'
+import type { PackedResults } from './packedResults'
 
 export interface ReportRow {
   id: string
@@ -31,7 +32,7 @@ export interface AnalyticsTables {
     studentId: string
     networkId: string
     schoolId: string
-    results: Json<TestResult[]>
+    results: Json<PackedResults>
   }
   schoolTallies: { networkId: string; schoolId: string; tally: Json<Tally> }
   reports: ReportRow
