@@ -2,17 +2,13 @@ import { randomUUID } from 'node:crypto'
 import { link, mkdir, open, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import type { Storage } from './storage'
+import { syncFile, syncFolder } from './syncToDisk'
 
 const KEY_PATTERN = /^[\w-]+(\/[\w-][\w.-]*)*$/
 const READ_BUFFER_BYTES = 256 * 1024
 
 /** The stored objects: all that a backup needs beside the database. */
 export const storageFolder = (dataDir: string) => join(dataDir, 'storage')
-
-async function syncToDisk(path: string) {
-  const handle = await open(path, 'r')
-  await handle.sync().finally(() => handle.close())
-}
 
 export function diskStorage(dataDir: string): Storage {
   const uploadsFolder = join(dataDir, 'uploads')
@@ -29,13 +25,12 @@ export function diskStorage(dataDir: string): Storage {
     await mkdir(dirname(path), { recursive: true, mode: 0o700 })
     try {
       await make(partial)
-      await syncToDisk(partial)
+      await syncFile(partial)
       await rename(partial, path)
     } finally {
       await rm(partial, { force: true })
     }
-    // Windows cannot sync a folder, and has no need to.
-    if (process.platform !== 'win32') await syncToDisk(dirname(path))
+    await syncFolder(dirname(path))
   }
 
   return {
@@ -55,9 +50,9 @@ export function diskStorage(dataDir: string): Storage {
     withFile: (key, use) => use(pathOf(key)),
 
     async openUploads() {
-      const { FileStore } = await import('@tus/file-store')
+      const { DiskUploads } = await import('./diskUploads')
       await mkdir(uploadsFolder, { recursive: true, mode: 0o700 })
-      return new FileStore({ directory: uploadsFolder })
+      return new DiskUploads({ directory: uploadsFolder })
     },
 
     keepUpload: (uploadId, key) => place(key, (path) => link(join(uploadsFolder, uploadId), path)),
