@@ -1,8 +1,9 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
-import { memo, type Ref } from 'react'
+import { memo, useCallback, type Ref } from 'react'
 import type { FieldErrors } from 'react-hook-form'
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import Sortable from 'react-native-sortables'
+import { UploadField } from '../../components/media/UploadField'
 import { RichTextField } from '../../components/richText'
 import { Button, Card, Icon, IconButton, Inline, Stack, Tappable, Text } from '../../components/ui'
 import { colors, sizes, space } from '../../theme'
@@ -38,6 +39,10 @@ interface PartCardProps {
 function PartCardView({ ref, part, name, errors, actions, open, locked, ...props }: PartCardProps) {
   const { id, type, question } = part
   const change = (fields: Partial<PartValues>) => actions.change(id, fields)
+  const onPendingChange = useCallback(
+    (pending: boolean) => actions.setPending(id, pending),
+    [actions, id],
+  )
   const summary = props.uploading ? 'Upload not finished' : partSummary(part).slice(0, 200).trim()
 
   return (
@@ -71,6 +76,14 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
 
         {/* Hidden, not removed, so that an upload goes on while its block is folded. */}
         <Stack style={[styles.body, !open && styles.hidden]}>
+          {(type === 'video' || type === 'file') && (
+            <UploadField
+              kind={type}
+              mediaUrl={part.mediaUrl}
+              onChange={(mediaUrl) => change({ mediaUrl })}
+              onPendingChange={onPendingChange}
+            />
+          )}
           {open && type === 'text' && (
             <RichTextField
               label="Text"

@@ -1,0 +1,95 @@
+import { formatBytes, MAX_UPLOAD_BYTES, type MediaInfo, type MediaKind } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { useEffect, useEffectEvent } from 'react'
+import { failureMessage } from '../../api/failure'
+import { mediaInfoQuery } from '../../api/media'
+import { useApi } from '../../stores/session'
+import { Banner, Button, Inline, ProgressBar, Row, Stack, Text } from '../ui'
+import { useUpload } from './useUpload'
+
+const CONVERSION_POLL_MS = 3000
+const ICONS = { video: 'videocam-outline', file: 'document-text-outline' } as const
+
+const AS_IT_IS = 'Students get this video at full size, and it may not play on every phone.'
+const WARNINGS: Partial<Record<MediaInfo['state'], string>> = {
+  noConverter: `${AS_IT_IS} Ask whoever runs the server to install ffmpeg.`,
+  conversionFailed: `A small copy could not be made. ${AS_IT_IS}`,
+}
+
+interface UploadFieldProps {
+  kind: MediaKind
+  mediaUrl?: string | null
+  /** Called once an upload has finished. Until then the block keeps what it had. */
+  onChange(mediaUrl: string): void
+  onPendingChange(pending: boolean): void
+}
+
+export function UploadField({ kind, mediaUrl, onChange, onPendingChange }: UploadFieldProps) {
+  const { file, sentBytes, problem, choose, retry, cancel } = useUpload(kind, onChange)
+  const pending = file !== undefined
+  const tellPending = useEffectEvent(onPendingChange)
+  useEffect(() => {
+    if (!pending) return
+    tellPending(true)
+    return () => tellPending(false)
+  }, [pending])
+
+  return (
+    <Stack gap="sm">
+      {file ? (
+        <Row
+          icon="cloud-upload-outline"
+          title={file.name}
+          detail={`${problem ? 'Stopped' : 'Uploading'} · ${formatBytes(sentBytes)} of ${formatBytes(file.bytes)}`}
+        >
+          <ProgressBar percent={(sentBytes / file.bytes) * 100} label={`Upload of ${file.name}`} />
+        </Row>
+      ) : (
+        !!mediaUrl && <Uploaded kind={kind} mediaUrl={mediaUrl} />
+      )}
+      {!!problem && <Banner tone="bad" message={problem} />}
+      {file ? (
+        <Inline>
+          {!!problem && <Button compact label="Retry upload" onPress={retry} />}
+          <Button compact variant="secondary" label="Cancel upload" onPress={cancel} />
+        </Inline>
+      ) : (
+        <Inline>
+          <Button
+            compact
+            variant="secondary"
+            icon="cloud-upload-outline"
+            label={mediaUrl ? `Replace ${kind}` : `Choose a ${kind}`}
+            onPress={choose}
+          />
+          <Text variant="caption">Up to {formatBytes(MAX_UPLOAD_BYTES[kind])}</Text>
+        </Inline>
+      )}
+    </Stack>
+  )
+}
+
+function describeUpload({ state, bytes }: MediaInfo) {
+  if (state === 'uploading') return 'This upload did not finish. Choose it again.'
+  if (state === 'converting') return 'Uploaded · Making a small copy for phones'
+  return `Uploaded · Students download ${formatBytes(bytes)}`
+}
+
+function Uploaded({ kind, mediaUrl }: { kind: MediaKind; mediaUrl: string }) {
+  const { data, failureReason } = useQuery({
+    ...mediaInfoQuery(useApi(), mediaUrl),
+    refetchInterval: ({ state }) => state.data?.state === 'converting' && CONVERSION_POLL_MS,
+  })
+  const warning = data && WARNINGS[data.state]
+  const unknown = failureReason ? failureMessage(failureReason) : undefined
+  return (
+    <>
+      <Row
+        icon={ICONS[kind]}
+        title={data?.filename ?? `Your ${kind}`}
+        detail={data ? describeUpload(data) : unknown}
+      />
+      {!!warning && <Banner icon="warning-outline" message={warning} />}
+    </>
+  )
+}
