@@ -12,6 +12,10 @@ export const inOrder = (records: WorkRecords): Queued[] =>
 export const queuedFor = (records: WorkRecords, itemId: string) =>
   inOrder(records).filter((queued) => queued.item.itemId === itemId)
 
+/** Why the server turned down work on an item that is still on this device. */
+export const refusalOf = (records: WorkRecords, itemId: string) =>
+  queuedFor(records, itemId).findLast(({ refusal }) => refusal)?.refusal
+
 export const removing = (entries: Queued[]): NonNullable<Changes['queue']> =>
   Object.fromEntries(entries.map(({ entry }) => [entry.id, null]))
 

@@ -7,7 +7,7 @@ import type { Changes, Queued, Receipt, WorkRecords } from './records'
 const MAX_RECEIPT_CHARACTERS = 200_000
 
 /** A fault of the moment or of the sign-in, which says nothing about the work itself. */
-export const isPassing = (status: number) => status === 401 || status === 429 || status >= 500
+export const isTemporary = (status: number) => status === 401 || status === 429 || status >= 500
 
 export const isAccepted = (result: SyncResult) =>
   result.status < 300 || result.error?.code === 'already_submitted'
@@ -25,7 +25,7 @@ export function settle(records: WorkRecords, replies: Reply[], now: number): Cha
 
   for (const { queued, result } of replies) {
     const { entry, item } = queued
-    if (isPassing(result.status)) continue
+    if (isTemporary(result.status)) continue
     if (entry.kind === 'download') {
       queue[entry.id] = null
     } else if (!isAccepted(result)) {

@@ -2,7 +2,7 @@ import { ERROR_STATUS, MAX_SYNC_ENTRIES, type SyncResult } from '@hybrid-school/
 import { createStore } from 'zustand/vanilla'
 import type { Exclusive, Schedule, WorkServer } from './ports'
 import { inOrder, takeBatch } from './queue'
-import { isAccepted, isPassing, settle, type Reply } from './receipts'
+import { isAccepted, isTemporary, settle, type Reply } from './receipts'
 import type { Queued } from './records'
 import type { RecordStore } from './recordStore'
 
@@ -139,10 +139,10 @@ export class Sender {
       const replies = await this.pair(batch, results)
       await this.records.change((records) => settle(records, replies, this.now()))
       for (const { queued, result } of replies) {
-        if (!isPassing(result.status)) untried.delete(queued.entry.id)
+        if (!isTemporary(result.status)) untried.delete(queued.entry.id)
       }
       // The server stops at an entry that it fails on. Only that item waits; the others go again.
-      const failed = replies.find(({ result }) => isPassing(result.status))
+      const failed = replies.find(({ result }) => isTemporary(result.status))
       if (failed) {
         heldItems.add(failed.queued.item.itemId)
         problem = problemOf(failed.result.status)

@@ -19,6 +19,7 @@ import {
   Text,
 } from '../../components/ui'
 import { useNow, useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
+import { SAVED_OFFLINE } from '../../offline/WorkBanner'
 import { useApi } from '../../stores/session'
 import { sizes, space } from '../../theme'
 import { DownloadAll } from '../downloads/DownloadAll'
@@ -53,7 +54,7 @@ export function HomeScreen() {
 
   return (
     <Page eyebrow={format(now, 'EEEE d MMMM')} title={greeting(now)} onRefresh={refetch}>
-      {data && <OfflineBanner message="Offline. Your work is saved on this phone." />}
+      {data && <OfflineBanner message={SAVED_OFFLINE} />}
       <QueryView query={home}>{(loaded) => <Sections home={loaded} now={now} />}</QueryView>
     </Page>
   )

@@ -1,6 +1,6 @@
 import { counted, formatPercent, type Attempt, type HomeItem } from '@hybrid-school/core'
 import { classWork, testWork } from '../../offline/overlay'
-import { queuedFor } from '../../offline/queue'
+import { refusalOf } from '../../offline/queue'
 import type { ItemRef, WorkRecords } from '../../offline/records'
 import { dayAndTime } from '../../offline/timeWords'
 
@@ -48,7 +48,7 @@ export function workLines(records: WorkRecords, listed: HomeItem[], now: number)
   }
   for (const { item, entry, queuedAt } of Object.values(records.queue)) {
     if (entry.kind === 'download') continue
-    const refusal = queuedFor(records, item.itemId).findLast((queued) => queued.refusal)?.refusal
+    const refusal = refusalOf(records, item.itemId)
     add(item, refusal ? 'Not sent' : 'On this phone', queuedAt, refusal?.message)
   }
 

@@ -3,13 +3,14 @@ import { useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import { isGone } from '../../api/failure'
 import { Steps } from '../../components/question'
-import { Button, OfflineBanner, Page, QueryView, Skeleton } from '../../components/ui'
+import { Button, Page, QueryView, Skeleton } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { classWork } from '../../offline/overlay'
 import { classRef } from '../../offline/records'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
 import { useSaving } from '../../offline/useSaving'
+import { WorkBanner } from '../../offline/WorkBanner'
 import { DownloadControl } from '../downloads/DownloadControl'
 import { ClassSummary } from './ClassSummary'
 import { RecordedBlock } from './RecordedBlock'
@@ -91,7 +92,7 @@ function Player({ lesson, listed, leave }: PlayerProps) {
 
   return (
     <Page back eyebrow={eyebrowOf(lesson)} title={lesson.title} footer={footer} scrollRef={scroll}>
-      {failure ?? <OfflineBanner message="Offline. Your work is saved on this phone." />}
+      {failure ?? <WorkBanner itemId={lesson.id} />}
       <Steps
         done={done}
         current={index}

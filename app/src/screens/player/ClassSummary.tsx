@@ -22,7 +22,7 @@ export function ClassSummary({ lesson, completedIds, onOpen }: ClassSummaryProps
   const blockIds = lesson.blocks.map(({ id }) => id)
   const percent = progressPercent(blockIds, completedIds)
   const where = unsent
-    ? 'Your progress is saved on this phone, and is sent by itself.'
+    ? 'Your progress is saved on this phone until the school has it.'
     : 'Your teacher has your progress.'
   return (
     <>

@@ -2,20 +2,11 @@ import { counted, mergeAnswers, type Answer, type Test } from '@hybrid-school/co
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import { AnswerField, answerTo, isAnswered, QuestionPrompt, Steps } from '../../components/question'
-import {
-  Badge,
-  Button,
-  confirm,
-  FocusCard,
-  OfflineBanner,
-  Page,
-  Row,
-  RowList,
-  Sheet,
-} from '../../components/ui'
+import { Badge, Button, confirm, FocusCard, Page, Row, RowList, Sheet } from '../../components/ui'
 import { usePrompts } from '../../components/ui/prompts'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useSaving } from '../../offline/useSaving'
+import { WorkBanner } from '../../offline/WorkBanner'
 import { Countdown } from './Countdown'
 
 interface QuestionPagesProps {
@@ -115,7 +106,7 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
       footer={footer}
       scrollRef={scroll}
     >
-      {failure ?? <OfflineBanner message="Offline. Your work is saved on this phone." />}
+      {failure ?? <WorkBanner itemId={test.id} />}
       <Steps
         done={answered}
         current={index}

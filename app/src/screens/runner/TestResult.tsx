@@ -6,12 +6,14 @@ import {
   type Attempt,
   type Test,
 } from '@hybrid-school/core'
+import { StyleSheet } from 'react-native'
 import { answerTo, GivenAnswer, Mark } from '../../components/question'
 import { Banner, FocusCard, Inline, SectionTitle, Stack, Text } from '../../components/ui'
 import type { TestWork } from '../../offline/overlay'
 import { useNow, useSenderStatus, useStudentWork } from '../../offline/StudentWorkProvider'
 import { dayAndTime } from '../../offline/timeWords'
 import { useSaving } from '../../offline/useSaving'
+import { space } from '../../theme'
 import { HOLD_WORDS } from './runnerModel'
 
 export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) {
@@ -116,7 +118,13 @@ function Answers({ test, answers, scores }: AnswersProps) {
     <>
       <SectionTitle title="Your answers" />
       {test.questions.map((question, index) => (
-        <Stack key={question.id} gap="sm" role="region" aria-label={`Question ${index + 1}`}>
+        <Stack
+          key={question.id}
+          gap="sm"
+          style={styles.question}
+          role="region"
+          aria-label={`Question ${index + 1}`}
+        >
           <Inline spread>
             <Text variant="eyebrow">{`Question ${index + 1}`}</Text>
             {scores && <Mark score={scores[index] ?? null} points={question.points} />}
@@ -128,3 +136,5 @@ function Answers({ test, answers, scores }: AnswersProps) {
     </>
   )
 }
+
+const styles = StyleSheet.create({ question: { marginBottom: space.md } })

@@ -1,0 +1,21 @@
+import { Banner, OfflineBanner } from '../components/ui'
+import { refusalOf } from './queue'
+import { useStudentWork, useWorkRecords } from './StudentWorkProvider'
+
+export const SAVED_OFFLINE = 'Offline. Your work is saved on this phone.'
+
+/** Tells a student who is working on an item when that work is not reaching the server. */
+export function WorkBanner({ itemId }: { itemId: string }) {
+  const work = useStudentWork()
+  const refusal = refusalOf(useWorkRecords(), itemId)
+  if (!refusal) return <OfflineBanner message={SAVED_OFFLINE} />
+  // If the retry cannot be stored, this banner simply stays.
+  const retry = () => void work.retry(itemId).catch(() => undefined)
+  return (
+    <Banner
+      tone="bad"
+      message={`Not sent. ${refusal.message}`}
+      action={{ label: 'Retry', onPress: retry }}
+    />
+  )
+}
