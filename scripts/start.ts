@@ -8,7 +8,7 @@ const startedBy = process.ppid
 
 main(async () => {
   const advice = await ensurePrograms([FFMPEG])
-  if (advice) say(`The demo starts without ffmpeg, so it has no lesson video. ${advice}`)
+  if (advice) say(`The demo starts without ffmpeg. ${advice}`)
   await buildAll()
 
   const demo = spawn(process.execPath, [CLI, 'demo', ...process.argv.slice(2)], {
