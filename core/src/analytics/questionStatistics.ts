@@ -1,4 +1,4 @@
-import { roundHalfUp } from '../common'
+import { roundHalfUp, sum } from '../common'
 import type { Question } from '../content'
 import type { QuestionStatistics } from './itemSchemas'
 import { isBelow } from './standing'
@@ -16,12 +16,6 @@ type AnalysedQuestion = Pick<Question, 'kind' | 'options' | 'correct' | 'points'
 
 /** Below this share of its size, a spread is only the error of binary fractions. */
 const NOISE = 1e-9
-
-function sum(values: number[]) {
-  let total = 0
-  for (const value of values) total += value
-  return total
-}
 
 /** The sum of the products of two series' distances from their means. */
 function coSpread(xs: number[], ys: number[]) {

@@ -1,4 +1,4 @@
-import { percentOf } from '../common'
+import { percentOf, sum } from '../common'
 import type { Keyword, Question } from '../content'
 import { essayPlainText } from './essayText'
 import { matchKeywords } from './keywords'
@@ -6,7 +6,6 @@ import type { Answer } from './schemas'
 
 type KeyedQuestion = Pick<Question, 'id' | 'kind' | 'points' | 'correct' | 'keywords'>
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0)
 const weightOf = (keywords: Keyword[]) => sum(keywords.map(({ weight }) => weight))
 
 function objectiveShare({ kind, correct }: KeyedQuestion, choice: number[]) {

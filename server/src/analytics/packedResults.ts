@@ -21,7 +21,8 @@ export function packResults(results: TestResult[]): PackedResults {
   return [keys, numbers]
 }
 
-export function unpackResults([keys, numbers]: PackedResults) {
+/** With `onlyTopic`, the marks on other topics are passed over. */
+export function unpackResults([keys, numbers]: PackedResults, onlyTopic?: string) {
   const results: TestResult[] = []
   let at = 0
   const next = () => numbers[at++]!
@@ -30,7 +31,12 @@ export function unpackResults([keys, numbers]: PackedResults) {
     results.push([next(), keys[next()]!, next(), topics])
     for (let left = next(); left > 0; left--) {
       const count = next()
-      const marks: TopicMarks = [keys[next()]!, next(), next(), next()]
+      const topic = keys[next()]!
+      if (onlyTopic && topic !== onlyTopic) {
+        at += count
+        continue
+      }
+      const marks: TopicMarks = [topic, next(), next(), next()]
       while (marks.length <= count) marks.push(next())
       topics.push(marks)
     }

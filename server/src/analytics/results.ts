@@ -42,7 +42,10 @@ export async function readStandings(
   return standings
 }
 
-/** Visits each student of a view who has results, without holding a whole network's in memory. */
+/**
+ * Visits each student of a view who has results, without holding a whole network's in memory.
+ * If the view names a topic, the standings may cover that topic alone.
+ */
 export async function eachStanding(
   scope: Scope,
   view: View,
@@ -52,6 +55,7 @@ export async function eachStanding(
     return (await readStandings(scope, studentIdsIn(scope, view), view.filter)).forEach(visit)
   }
   // The roll-up keeps a student's results in one row, which is many times quicker to read.
+  const { topicKey } = view.filter
   for (const { schoolId } of await scope.from('schoolTallies').select('schoolId').execute()) {
     const rows = await scope
       .from('talliedStudents')
@@ -59,7 +63,7 @@ export async function eachStanding(
       .where('schoolId', '=', schoolId)
       .execute()
     for (const { studentId, results } of rows) {
-      visit(filteredStanding(unpackResults(fromJson(results)), view.filter), studentId)
+      visit(filteredStanding(unpackResults(fromJson(results), topicKey), view.filter), studentId)
     }
   }
 }

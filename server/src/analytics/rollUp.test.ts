@@ -86,6 +86,9 @@ test('stored roll-ups equal a plain recount after any mix of changes', async () 
           expect(topics).toMatchObject(await recount(network, schoolId))
           const flags = topics.reduce((sum, { inDifficulty }) => sum + inDifficulty, 0)
           expect((await admin.get(`${path}/difficulty`)).items).toHaveLength(flags)
+          for (const { topic, inDifficulty } of topics) {
+            expect((await admin.get(`${path}/difficulty?topic=${topic}`)).total).toBe(inDifficulty)
+          }
           topicsCompared += topics.length
         }
       }

@@ -2,6 +2,7 @@ import {
   analyseQuestions,
   describeTotals,
   NO_TOPIC,
+  sum,
   TestStatus,
   type Participation,
   type TestAnalysis,
@@ -12,8 +13,6 @@ import { findItem, mayChange } from '../items/access'
 import { inIdOrder } from './record'
 import { readTestWork } from './testWork'
 import { audienceWithin, countEach, readNames, type ItemView } from './view'
-
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0)
 
 export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<TestAnalysis> {
   const test = await findItem(scope, view.itemId, 'test')
