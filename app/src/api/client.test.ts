@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios'
+import axios, { AxiosError } from 'axios'
 import { foreignPage, noConnection, startStandIn } from '../testing'
 import { createApiClient } from './client'
 import { isGone } from './failure'
@@ -67,6 +67,7 @@ test('the token is not sent to another host named in a path', async () => {
   const server = await startStandIn()
   const failure = await failureOf(server.clientFor(server.student).get('http://elsewhere.test/x'))
   expect(failure).toMatchObject({ kind: 'refused', code: 'not_found' })
+  expect(axios.getUri(server.requests[0])).toMatch(/^http:\/\/school\.test\//)
 })
 
 test('a client with no account sends no token', async () => {

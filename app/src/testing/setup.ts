@@ -37,7 +37,7 @@ jest.mock('expo-secure-store', () => {
 })
 
 // The first screen of a file is compiled while the test waits for it.
-configure({ asyncUtilTimeout: 20_000 })
+configure({ asyncUtilTimeout: 60_000 })
 
 // TanStack forgets finished work minutes later, which must not keep Jest running.
 timeoutManager.setTimeoutProvider({

@@ -1,0 +1,106 @@
+import { useQuery } from '@tanstack/react-query'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Text } from 'react-native'
+import { documents } from '../../platform/documents'
+import { chooseServer, lockAccount, removeAccount, setPin, useDevice } from '../../stores/accounts'
+import { useApi } from '../../stores/session'
+import { launchApp, navigate, renderAs, SERVER_URL, startStandIn, storeSignIn } from '../../testing'
+import { press, signInThroughScreens } from './testing/steps'
+
+const type = async (label: string, digits: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), digits)
+
+async function choosePin(pin: string) {
+  await type('New PIN', pin)
+  await type('Repeat the PIN', pin)
+}
+
+/** The first student has a PIN and has handed the phone on. */
+async function handedOn() {
+  const server = await startStandIn({ students: 2 })
+  await chooseServer(SERVER_URL)
+  const { key } = await storeSignIn(server.student)
+  await setPin(key, '1111')
+  await lockAccount()
+  return { server, key }
+}
+
+test('a second student must choose a PIN; each then opens offline with their own saved screens', async () => {
+  const { server } = await handedOn()
+  const second = server.students[1]
+  const group = await server.network.addGroup('Extra', [server.teacher, second])
+  await server.publishClass(server.teacher, [group], { title: 'Only for the second' })
+  await launchApp()
+  await press('Add an account')
+  await signInThroughScreens(server, second)
+  await type('New PIN', '2222')
+  await type('Repeat the PIN', '2223')
+  await screen.findByText('The two PINs were different. Start again.')
+  await choosePin('2222')
+  await screen.findByText('Only for the second')
+  await waitFor(async () =>
+    expect(await documents.read(useDevice.getState().activeKey, 'queries')).toContain(
+      'Only for the second',
+    ),
+  )
+
+  await server.goOffline()
+  await launchApp()
+  await press(/Student 1/)
+  await type('PIN', '2222')
+  await screen.findByText('That is not the PIN.')
+  await type('PIN', '1111')
+  await screen.findByText('You are offline.')
+  expect(screen.queryByText('Only for the second')).toBeNull()
+
+  await navigate('Tabs', { screen: 'Profile' })
+  await press(/Switch account/)
+  await press(/Student 2/)
+  await type('PIN', '2222')
+  await screen.findByText('Only for the second')
+})
+
+test('a forgotten PIN is cleared by signing in, to the same stored account', async () => {
+  const { server, key } = await handedOn()
+  await launchApp()
+  await press(/Student 1/)
+  await press('I forgot my PIN')
+  await signInThroughScreens(server, server.student)
+  await screen.findByRole('tab', { name: 'Home' })
+  expect(useDevice.getState().accounts).toMatchObject([{ key, hasPin: false }])
+})
+
+test("a client that outlives its account never sends the next account's token", async () => {
+  const server = await startStandIn({ students: 2 })
+  let api
+  function KeepClient() {
+    api = useApi()
+    return null
+  }
+  const { key } = await renderAs(server.student, <KeepClient />)
+  await storeSignIn(server.students[1])
+  expect((await api.get('/auth/me')).user.id).toBe(server.student.id)
+
+  await removeAccount(key)
+  await expect(api.get('/auth/me')).rejects.toMatchObject({ code: 'unauthenticated' })
+})
+
+test("our API's 403 removes the saved copy of an item", async () => {
+  const server = await startStandIn()
+  const lesson = await server.publishClass(server.teacher, [server.group], { title: 'Angles' })
+  function Title() {
+    const api = useApi()
+    const { data, refetch } = useQuery({
+      queryKey: ['lesson'],
+      queryFn: () => api.get(`/classes/${lesson.id}`),
+    })
+    return <Text onPress={() => refetch()}>{data?.title ?? 'Nothing'}</Text>
+  }
+  const { key } = await renderAs(server.student, <Title />)
+  await waitFor(async () => expect(await documents.read(key, 'queries')).toContain('Angles'))
+
+  await server.teacher.patch(`/classes/${lesson.id}`, { groupIds: [] })
+  fireEvent.press(screen.getByText('Angles'))
+  await screen.findByText('Nothing')
+  await waitFor(async () => expect(await documents.read(key, 'queries')).not.toContain('Angles'))
+})
