@@ -1,22 +1,22 @@
-import type {
-  Analytics,
-  AnalyticsParams,
-  ClassAnalysis,
-  Difficulty,
-  DifficultyPage,
-  FilterChoices,
-  FollowUpPage,
-  HeatMap,
-  Page,
-  Participation,
-  SilencePage,
-  StudentTest,
-  Test,
-  TestAnalysis,
-  TopicFilter,
-  WeakestTopics,
+import {
+  type Analytics,
+  type AnalyticsParams,
+  type ClassAnalysis,
+  type Difficulty,
+  type DifficultyPage,
+  type FilterChoices,
+  type FollowUpPage,
+  type HeatMap,
+  type Page,
+  type Participation,
+  QuestionInput,
+  type SilencePage,
+  type StudentTest,
+  type Test,
+  type TestAnalysis,
+  type TopicFilter,
+  type WeakestTopics,
 } from '@hybrid-school/core'
-import { QuestionInput } from '@hybrid-school/core'
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import type { ApiClient } from './client'
 import { changeItem } from './items'

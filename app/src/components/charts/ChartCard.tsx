@@ -8,11 +8,12 @@ import { AXIS_WIDTH, ColumnChart } from './ColumnChart'
 import { RowChart } from './RowChart'
 import { useWidth } from './useWidth'
 
-const NARROWEST_COLUMN = 44
+/** Room for "100.0%" inside a bar. */
+const NARROWEST_COLUMN = 50
 const CHARACTER_WIDTH = 6
 
 /** Whether every label fits under an upright bar, on two lines and with no word broken. */
-export function fitsUpright(labels: readonly string[], width: number, fontScale: number) {
+function fitsUpright(labels: readonly string[], width: number, fontScale: number) {
   const step = (width - AXIS_WIDTH) / labels.length
   const perLine = step / (CHARACTER_WIDTH * fontScale)
   const fits = (label: string) =>

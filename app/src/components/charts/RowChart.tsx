@@ -37,6 +37,7 @@ function Lane({ bar, width }: { bar: Bar; width: number }) {
   const { top, left, right, bottom } = PLOT_INSET
   const pill = { x: left, y: top + (LANE - THICKNESS) / 2, height: THICKNESS, rx: THICKNESS / 2 }
   const mark = left + (width * (bar.threshold ?? 0)) / 100
+  const tick = { x1: mark, x2: mark, y1: top, y2: top + LANE }
   return (
     <View style={styles.drawing}>
       <BarChart
@@ -57,7 +58,10 @@ function Lane({ bar, width }: { bar: Bar; width: number }) {
             <Rect {...pill} width={width} fill={colors.track} />
             <Rect {...pill} width={drawn.bar.width} fill={fillOf(bar)} />
             {bar.threshold !== undefined && (
-              <Line x1={mark} x2={mark} y1={top} y2={top + LANE} {...thresholdStroke} />
+              <>
+                <Line {...tick} stroke={colors.surface} strokeWidth={5} />
+                <Line {...tick} {...thresholdStroke} />
+              </>
             )}
           </G>
         )}

@@ -5,7 +5,7 @@ export const STATUS_LOOKS: Record<
   Silence['status'] | ClassStatus,
   Pick<RowProps, 'icon' | 'tone'>
 > = {
-  graded: { icon: 'checkmark-done-outline', tone: 'good' },
+  graded: { icon: 'clipboard-outline', tone: 'accent' },
   finished: { icon: 'checkmark-done-outline', tone: 'good' },
   awaitingReview: { icon: 'create-outline', tone: 'waiting' },
   held: { icon: 'time-outline', tone: 'waiting' },

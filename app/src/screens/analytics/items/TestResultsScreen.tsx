@@ -38,7 +38,7 @@ function Distribution({ analysis }: { analysis: TestAnalysis }) {
       tick: String(from),
       value: count,
       shown: String(count),
-      low: !last && from + 10 <= passThreshold,
+      low: count > 0 && !last && from + 10 <= passThreshold,
     }
   })
   return (

@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { navigate, renderApp, startStandIn } from '../../testing'
+import { selectionOf } from './viewParams'
+import { describeWork } from './words'
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }))
+
+async function startWithWrongAnswer() {
+  const server = await startStandIn({ students: 2 })
+  const { teacher, student, group } = server
+  const question = server.singleChoice('What is 1/2 + 1/3?', ['2/5', '5/6'], 1)
+  const check = await server.publishTest(teacher, [group], { title: 'Sums', questions: [question] })
+  const attempt = await student.post('/attempts', { testId: check.id })
+  await student.post(`/attempts/${attempt.id}/submit`, {
+    answers: [{ questionId: question.id, choice: [0] }],
+  })
+  return { ...server, check }
+}
+
+test('remedial work is sent in three taps from Analytics', async () => {
+  const { teacher, student, publishClass } = await startWithWrongAnswer()
+  await publishClass(teacher, [], { title: 'Step by step', topics: ['fractions'] })
+  await renderApp(teacher, 'Tabs', { screen: 'Analytics' })
+  await screen.findByText('fractions: 1 of 2 in difficulty')
+  await screen.findByText('Not started · Sums')
+  for (const plot of screen.getAllByTestId('plot')) {
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300 } } })
+  }
+  await screen.findByRole('button', { name: 'fractions: 0.0%, below the threshold' })
+
+  await press('Assign remedial')
+  await press(/Step by step/, 'radio')
+  await press('Send to 1 student')
+  await screen.findByText('Sent to 1 student')
+  expect((await student.get('/home')).recommended).toMatchObject([{ title: 'Step by step' }])
+})
+
+test('a key is fixed from the test’s results', async () => {
+  const { teacher, student, check } = await startWithWrongAnswer()
+  await renderApp(teacher, 'TestResults', { testId: check.id })
+  await press(/Question 1/)
+  await press('Fix key and regrade')
+  await press(/2\/5/, 'radio')
+  await press('Save and regrade')
+  await screen.findByText('Key fixed. Every attempt is regraded.')
+  expect((await student.get('/attempts')).items).toMatchObject([{ totalPercent: 100 }])
+})
+
+test('a student sees their own results', async () => {
+  const { student } = await startWithWrongAnswer()
+  await renderApp(student)
+  await navigate('Tabs', { screen: 'Results' })
+  await screen.findByText('Practise next: fractions')
+  expect(await screen.findByRole('button', { name: /Sums/ })).toHaveTextContent(/0\.0%/)
+})
+
+const wednesday = new Date(2028, 2, 1, 12).getTime()
+
+test.each([
+  ['7', { from: '2028-02-24' }],
+  ['2027-12_2028-02', { from: '2027-12-01', to: '2028-02-29' }],
+  ['2027-13_2028-02', {}],
+  ['soon', {}],
+])('the period %s is asked for as %o', (period, dates) => {
+  const view = { scope: 'group', scopeId: 'g' }
+  expect(selectionOf({ ...view, period }, wednesday)).toEqual({ ...view, ...dates })
+})
+
+test('a download says since when its phone has been silent', () => {
+  const lastSyncAt = new Date(2028, 1, 25, 15).toISOString()
+  expect(describeWork({ status: 'downloaded', lastSyncAt }, wednesday)).toBe(
+    'Downloaded, not synced since Friday',
+  )
+})

@@ -1,0 +1,82 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Directory, File, Paths } from 'expo-file-system'
+import { printAsync } from 'expo-print'
+import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
+import * as reports from '../../api/reports'
+import { printFile, saveFile } from '../../platform/saveFile'
+import { renderApp, startStandIn } from '../../testing'
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }))
+jest.mock('../../api/reports', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../api/reports'),
+}))
+
+const file = {
+  bytes: new TextEncoder().encode('%PDF-1.7'),
+  filename: '6A.pdf',
+  contentType: 'application/pdf',
+}
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const failure = (code) => Object.assign(new Error(code), { code })
+
+afterEach(() => jest.restoreAllMocks())
+
+test('a report is viewed, printed and shared as a local file, after a failed first try', async () => {
+  // The server's PDF tools do not load under Jest. The browser tests open a real report.
+  const queryFn = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('No PDF'))
+    .mockResolvedValue({ title: '6A', file })
+  const { reportQuery } = reports
+  jest
+    .spyOn(reports, 'reportQuery')
+    .mockImplementation((...args) => ({ ...reportQuery(...args), queryFn }))
+  const { teacher, group } = await startStandIn()
+  await renderApp(teacher, 'Report', { scope: 'group', scopeId: group.id })
+  await screen.findByText('Report failed, try again.')
+  await press('Retry')
+
+  const { source, trustAllCerts } = (await screen.findByTestId('pdf')).props
+  expect(trustAllCerts).toBe(false)
+  expect(await new File(source.uri).text()).toBe('%PDF-1.7')
+
+  await press('Print')
+  await waitFor(() =>
+    expect(printAsync).toHaveBeenCalledWith({ uri: expect.stringMatching(/^file:.*\/6A\.pdf$/) }),
+  )
+  await press('Share')
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1))
+  const [uri, options] = shareAsync.mock.calls[0]
+  expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' })
+  expect(await new File(uri).text()).toBe('%PDF-1.7')
+})
+
+test('a download goes to the chosen folder, and replaces nothing there', async () => {
+  const folder = new Directory(Paths.document, 'chosen')
+  folder.create()
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder)
+  expect(await saveFile(file)).toBe(true)
+  expect(await new File(folder, '6A.pdf').text()).toBe('%PDF-1.7')
+  // On Android the system's document provider numbers the second copy.
+  if (Platform.OS !== 'ios') return
+  await saveFile(file)
+  expect(
+    folder
+      .list()
+      .map(({ name }) => decodeURIComponent(name))
+      .sort(),
+  ).toEqual(['6A (2).pdf', '6A.pdf'])
+})
+
+test('closing a system dialog is not a failure, but a failed print is', async () => {
+  const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED'
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(failure(code))
+  expect(await saveFile(file)).toBe(false)
+  printAsync.mockRejectedValueOnce(failure('ERR_PRINT_INCOMPLETE'))
+  expect(await printFile(file)).toBe(false)
+  printAsync.mockRejectedValueOnce(failure('ERR_PRINTING_JOB_FAILED'))
+  await expect(printFile(file)).rejects.toThrow('ERR_PRINTING_JOB_FAILED')
+})
