@@ -26,7 +26,7 @@ const unlessCancelled = (work: Promise<unknown>) =>
 function freeName(folder: Directory, filename: string) {
   let name = filename
   for (let copy = 2; Platform.OS === 'ios' && new File(folder, name).exists; copy++) {
-    name = filename.replace(/(\.\w+)?$/, ` (${copy})$1`)
+    name = filename.replace(/(\.\w+)?$/, `-${copy}$1`)
   }
   return name
 }

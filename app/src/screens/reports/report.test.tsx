@@ -66,9 +66,9 @@ test('a download goes to the chosen folder, and replaces nothing there', async (
   expect(
     folder
       .list()
-      .map(({ name }) => decodeURIComponent(name))
+      .map(({ name }) => name)
       .sort(),
-  ).toEqual(['6A (2).pdf', '6A.pdf'])
+  ).toEqual(['6A-2.pdf', '6A.pdf'])
 })
 
 test('closing a system dialog is not a failure, but a failed print is', async () => {
