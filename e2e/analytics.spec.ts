@@ -19,6 +19,16 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 const region = (page: Page, name: string) => page.getByRole('region', { name, exact: true })
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
 
+const savedDocuments = (page: Page) =>
+  page.evaluate<string>(`new Promise((resolve) => {
+    indexedDB.open('hybrid-school-documents').onsuccess = ({ target: { result: db } }) => {
+      db.transaction('documents').objectStore('documents').getAll().onsuccess = ({ target }) => {
+        db.close()
+        resolve(target.result.join())
+      }
+    }
+  })`)
+
 /** Amara scores 40% on fractions, and Ben 60%, which is the threshold. */
 async function gradeFractions(school: SampleSchool) {
   const questions = [1, 2, 3, 4, 5].map((n) =>
@@ -123,6 +133,41 @@ test('figures open what is behind them, from the network down to the answers', a
   await expect(page.getByText('What is 3/7 + 1/7?')).toBeVisible()
 })
 
+test('a filter narrows the figures, and outlasts a reload and a change of tab', async ({
+  school,
+  pageFor,
+}) => {
+  await gradeFractions(school)
+  const question = singleChoice('What do roots take in?', ['Water', 'Light'], 0, {
+    topic: 'plants',
+  })
+  const plants = await school.publishTest({
+    title: 'Plants',
+    subject: 'Science',
+    questions: [question],
+  })
+  await takeTest(school.students[1]!, plants, [[1]])
+  const page = await pageFor(school.teacher)
+  await openTab(page, 'Analytics')
+  await button(page, 'Filters').click()
+  await page.getByRole('combobox', { name: 'Subject' }).selectOption('Science')
+  await page.getByRole('combobox', { name: 'Period' }).selectOption('Last 7 days')
+  await expectAccessible(page)
+  await page.reload()
+  await expect(page.getByText('plants: 1 of 2 in difficulty')).toBeVisible()
+  await expect(region(page, 'Not assessed')).toContainText(/Amara Okafor\s*Not started · Plants/)
+
+  await openTab(page, 'Student')
+  await button(page, 'Ben Carter').click()
+  await expect(button(page, 'plants: 0.0%')).toBeVisible()
+  await expect(button(page, 'fractions: 60.0%')).toHaveCount(0)
+  await expectAccessible(page)
+  await button(page, 'Filters').click()
+  await button(page, 'Clear').click()
+  await page.reload()
+  await expect(button(page, 'fractions: 60.0%')).toBeVisible()
+})
+
 test('a fixed key regrades the test, and the open screen takes in later work', async ({
   school,
   pageFor,
@@ -212,12 +257,11 @@ test('a student’s results open offline, though the tab was never opened online
 }) => {
   await gradeFractions(school)
   const page = await device.open()
-  const fetched = page.waitForResponse(/\/analytics\/student\/.*\/tests/)
   await signIn(page, server, school.student)
-  await fetched
   await page.evaluate('navigator.serviceWorker.ready.then(() => null)')
-  await expect(region(page, 'To do')).toBeVisible()
-  await expectAccessible(page)
+  await expect
+    .poll(() => savedDocuments(page))
+    .toMatch(/^(?=.*averagePercent)(?=.*answersReleased")/s)
   await device.close()
 
   const offline = await device.open({ offline: true })
