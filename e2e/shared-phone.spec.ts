@@ -1,0 +1,88 @@
+import type { Attempt } from '@hybrid-school/core'
+import type { Page } from '@playwright/test'
+import { expect, expectAccessible, signIn, test } from './support'
+
+const tap = (page: Page, name: string) => page.getByRole('button', { name }).click()
+
+async function choosePin(page: Page, pin: string) {
+  await page.getByLabel('New PIN').fill(pin)
+  await page.getByLabel('Repeat the PIN').fill(pin)
+}
+
+async function switchAccount(page: Page) {
+  await page.getByRole('tab', { name: 'Profile' }).click()
+  await expect(page.getByText('Ready', { exact: true })).toBeVisible()
+  await tap(page, 'Switch account')
+}
+
+async function unlock(page: Page, name: string, pin: string) {
+  await tap(page, name)
+  await page.getByLabel('PIN', { exact: true }).fill(pin)
+}
+
+test('two students share a phone with the server stopped, and each sends only their own work', async ({
+  device,
+  server,
+  school,
+}) => {
+  const amara = school.student
+  const ben = school.students[1]!
+  const exam = await school.publishTest()
+  const scoresOf = async (student: typeof amara) =>
+    (await student.get<{ items: Attempt[] }>('/attempts')).items.map(
+      ({ totalPercent }) => totalPercent,
+    )
+
+  let page = await device.open()
+  await signIn(page, server, amara)
+  await page.getByRole('button', { name: `Download ${exam.title}` }).click()
+  await expect(page.getByText('Downloaded', { exact: true })).toBeVisible()
+  await switchAccount(page)
+  await expectAccessible(page)
+  await choosePin(page, '1111')
+  await tap(page, 'Add an account')
+  await signIn(page, server, ben)
+  await choosePin(page, '2222')
+  await expect(page.getByText(exam.title)).toBeVisible()
+  await expect(page.getByText('Downloaded', { exact: true })).toBeHidden()
+  await switchAccount(page)
+
+  await server.stop()
+  page = await device.open()
+  await expect(page.getByRole('heading', { name: 'Who are you?' })).toBeVisible()
+  await expectAccessible(page)
+  await unlock(page, 'Amara Okafor', '2222')
+  await expect(page.getByRole('alert')).toHaveText('That is not the PIN.')
+  await expectAccessible(page)
+  await page.getByLabel('PIN', { exact: true }).fill('1111')
+  await page.getByText(exam.title).click()
+  await tap(page, 'Start test')
+  await page.getByRole('radio', { name: '3/4' }).click()
+  await page.getByRole('button', { name: 'Submit', exact: true }).click()
+  await tap(page, 'Submit answers')
+  await expect(page.getByText('Your answers are saved.')).toBeVisible()
+  await tap(page, 'Go back')
+  await page.getByRole('tab', { name: 'Offline' }).click()
+  await expect(page.getByText('1 thing waiting to send')).toBeVisible()
+
+  await switchAccount(page)
+  await unlock(page, 'Ben Carter', '2222')
+  await expect(page.getByText(exam.title)).toBeVisible()
+  await page.getByRole('tab', { name: 'Offline' }).click()
+  await expect(page.getByRole('heading', { name: 'Ready for offline' })).toBeVisible()
+  await expect(page.getByText('Nothing waiting to send')).toBeVisible()
+  await server.start()
+  await page.getByRole('tab', { name: 'Profile' }).click()
+  await expect(page.getByText('Connected')).toBeVisible()
+  await switchAccount(page)
+  expect([...(await scoresOf(amara)), ...(await scoresOf(ben))]).toEqual([])
+
+  await tap(page, 'Amara Okafor')
+  await tap(page, 'I forgot my PIN')
+  const code = await server.signInCode(amara.email, () => tap(page, 'Send code'))
+  await page.getByLabel('Code', { exact: true }).fill(code)
+  await tap(page, 'Sign in')
+  await choosePin(page, '3333')
+  await expect.poll(() => scoresOf(amara)).toEqual([100])
+  expect(await scoresOf(ben)).toEqual([])
+})
