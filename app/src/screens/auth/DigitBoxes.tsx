@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.control,
+    borderRadius: radius.md,
     borderWidth: 2,
     borderColor: colors.canvas,
     backgroundColor: colors.canvas,
