@@ -21,6 +21,8 @@ jest.mock(
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomValues: (bytes: Uint8Array) => require('node:crypto').randomFillSync(bytes),
+  digest: async (_algorithm: string, bytes: Uint8Array) =>
+    new Uint8Array(require('node:crypto').createHash('sha256').update(bytes).digest()).buffer,
 }))
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>()

@@ -10,7 +10,11 @@ import { syncFile } from './syncToDisk'
 const SPARE_BYTES = 256 * 1024 * 1024
 
 /** tus's file store, which by itself neither syncs to disk nor tells a full disk from other faults. */
+// @ts-expect-error: it replaces a private method.
 export class DiskUploads extends FileStore {
+  /** The folder is made beforehand. tus would do it unawaited, where an error ends the process. */
+  override checkOrCreateDirectory() {}
+
   override async create(upload: Upload) {
     await this.requireSpace(upload.size ?? 0)
     return super.create(upload)
