@@ -2,7 +2,7 @@ import { standingOf, type Standing, type TestResult } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { NetworkScope, Scope } from '../db/scope'
 import { unpackResults } from './packedResults'
-import { studentIdsIn, type StudentIds, type View } from './view'
+import { isWithin, studentIdsIn, type StudentIds, type View } from './view'
 
 /** Each student's results, for those who have any. */
 export async function readResults(scope: NetworkScope, studentIds: StudentIds, testId?: string) {
@@ -21,11 +21,12 @@ export async function readResults(scope: NetworkScope, studentIds: StudentIds, t
   return resultsOf
 }
 
-function filteredStanding(results: TestResult[], { from, to, subjectKey }: View['filter']) {
+function filteredStanding(results: TestResult[], filter: View['filter']) {
+  const { subjectKey } = filter
   return standingOf(
     results.filter(
       ([finishedAt, subject]) =>
-        finishedAt >= from && finishedAt <= to && (!subjectKey || subject === subjectKey),
+        isWithin(finishedAt, filter) && (!subjectKey || subject === subjectKey),
     ),
   )
 }

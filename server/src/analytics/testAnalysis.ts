@@ -12,21 +12,20 @@ import type { Scope } from '../db/scope'
 import { findItem, mayChange } from '../items/access'
 import { inIdOrder } from './record'
 import { readTestWork } from './testWork'
-import { audienceWithin, countEach, readNames, type ItemView } from './view'
+import { audienceWithin, countEach, isWithin, readNames, type ItemView } from './view'
 
 export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<TestAnalysis> {
   const test = await findItem(scope, view.itemId, 'test')
   const rows = await scope
     .from('results')
-    .select(['result', 'responses'])
+    .select('responses')
+    .$if(view.period !== undefined, (query) => query.select('result'))
     .where('testId', '=', test.id)
     .where('studentId', 'in', audienceWithin(scope, view).select('users.id'))
     .execute()
-  const { from, to } = view.period ?? { from: -Infinity, to: Infinity }
-  const attempts = rows.flatMap(({ result, responses }) => {
-    const [finishedAt] = fromJson(result)
-    return responses && finishedAt >= from && finishedAt <= to ? [fromJson(responses)] : []
-  })
+  const attempts = rows
+    .filter(({ result }) => !result || !view.period || isWithin(fromJson(result)[0], view.period))
+    .flatMap(({ responses }) => (responses ? [fromJson(responses)] : []))
 
   const questions = inIdOrder(
     fromJson(test.questions).map((question, at) => ({ ...question, number: at + 1 })),

@@ -18,6 +18,13 @@ export interface View extends AnalyticsParams {
   asked: TopicFilter
 }
 
+export interface Period {
+  from: number
+  to: number
+}
+
+export const isWithin = (moment: number, { from, to }: Period) => moment >= from && moment <= to
+
 export const isFiltered = ({ filter }: View) =>
   Boolean(filter.testId ?? filter.subjectKey) || filter.from > -Infinity || filter.to < Infinity
 
@@ -118,7 +125,7 @@ export function countEach<Status extends string>(kinds: readonly Status[], statu
 export interface ItemView {
   itemId: string
   within?: AnalyticsParams
-  period?: { from: number; to: number }
+  period?: Period
 }
 
 export function audienceWithin(scope: Scope, { itemId, within }: ItemView) {
