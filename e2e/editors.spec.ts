@@ -235,3 +235,36 @@ test('a teacher sees who has not synced before releasing the answers', async ({
     questions: [{ correct: [0] }],
   })
 })
+
+test('an upload holds back publishing, and goes on while its block is moved and folded', async ({
+  school,
+  pageFor,
+}) => {
+  await school.publishClass()
+  const page = await pageFor(school.teacher, { serviceWorkers: 'block' })
+  let letThrough = () => {}
+  const held = new Promise<void>((resolve) => (letThrough = resolve))
+  await page.route('**/uploads', (route) => held.then(() => route.continue()))
+  await tap(page, /^Adding fractions/)
+  await tap(page, 'Add file')
+  const choosing = page.waitForEvent('filechooser')
+  await tap(page, 'Choose a file')
+  await (
+    await choosing
+  ).setFiles({ name: 'Worksheet.txt', mimeType: 'text/plain', buffer: Buffer.from('1/2 + 1/4') })
+  await expect(page.getByText('Upload not finished')).toBeVisible()
+
+  await tap(page, 'Move block 2 up')
+  await tap(page, 'Save changes')
+  await expect(toast(page, 'Block 1 has not finished uploading.')).toBeVisible()
+  await tap(page, /^block 2.*Add the numerators/i)
+  letThrough()
+  await expect(page.getByRole('button', { name: /^block 1.*Uploaded/i })).toBeVisible()
+  await tap(page, 'Save changes')
+  await expect(toast(page, 'Saved.')).toBeVisible()
+
+  expect((await onlyItem<Class>(school.student, '/classes')).blocks).toMatchObject([
+    { type: 'file', mediaUrl: expect.stringContaining('/media/') },
+    { type: 'text' },
+  ])
+})
