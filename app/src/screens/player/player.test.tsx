@@ -20,17 +20,9 @@ async function setUp({ media = false } = {}) {
   const question = server.singleChoice('Which equals 3/4?', ['4/5', '6/8'], 1)
   const blocks: object[] = [server.textBlock('<p>Same amount.</p>'), server.questionBlock(question)]
   if (media) {
-    // The server treats every block's progress alike, so two texts can stand in for real uploads.
-    blocks.unshift(server.textBlock('<p>video</p>'))
-    blocks.push(server.textBlock('<p>file</p>'))
-    server.meddle(async (_request, forward) => {
-      const reply = await forward()
-      if (!reply.config.url?.startsWith('/classes/')) return reply
-      const data = JSON.parse(reply.data)
-      data.blocks[0].type = 'video'
-      data.blocks[3].type = 'file'
-      return { ...reply, data }
-    })
+    const { app, teacher, upload } = server
+    blocks.unshift(server.videoBlock(await upload(app, teacher, await server.makeVideo())))
+    blocks.push(server.fileBlock(await upload(app, teacher, server.noise(100), server.AS_PDF)))
   }
   const lesson = await server.publishClass(server.teacher, [server.group], {
     blocks,
