@@ -2,12 +2,14 @@ import { getDocument, TextLayer, type PDFPageProxy } from 'pdfjs-dist/legacy/bui
 // Loaded like this, pdf.js parses in the page and fetches no script of its own.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs'
 
-/** Wide enough to stay sharp when zoomed in. */
-const CANVAS_WIDTH = 1600
+/** Pages are drawn larger than they are shown, to stay sharp when zoomed in. */
+const OVERSIZE = 2
+const WIDEST_CANVAS = 2000
 
 async function draw(page: PDFPageProxy, sheet: HTMLElement) {
   const natural = page.getViewport({ scale: 1 })
-  const viewport = page.getViewport({ scale: CANVAS_WIDTH / natural.width })
+  const pixels = Math.min(WIDEST_CANVAS, sheet.clientWidth * devicePixelRatio * OVERSIZE)
+  const viewport = page.getViewport({ scale: pixels / natural.width })
   const canvas = document.createElement('canvas')
   canvas.width = viewport.width
   canvas.height = viewport.height

@@ -1,12 +1,12 @@
 import { counted, formatPercent, type Analytics } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { overviewQuery } from '../../../api/analytics'
-import { FocusCard, IconButton, OfflineBanner, Page, QueryView } from '../../../components/ui'
-import type { TabProps } from '../../../navigation/types'
+import { FocusCard, OfflineBanner, Page, QueryView } from '../../../components/ui'
 import { useAccount, useApi } from '../../../stores/session'
 import { useLive, useRefreshAnalytics } from '../useLive'
 import { joinFacts } from '../words'
 import { TopicChart, TrendChart } from './charts'
+import { ExportButton } from './ExportButton'
 import { StudentTests } from './testLists'
 
 /** Written for the student: what went well, and one thing to practise. */
@@ -40,21 +40,11 @@ function OwnFinding({
   )
 }
 
-export function OwnResultsScreen({ navigation }: TabProps<'Results'>) {
+export function OwnResultsScreen() {
   const view = { scope: 'student', scopeId: useAccount().user.id } as const
   const query = useQuery({ ...overviewQuery(useApi(), view), ...useLive() })
   return (
-    <Page
-      title="Results"
-      onRefresh={useRefreshAnalytics()}
-      action={
-        <IconButton
-          icon="document-text-outline"
-          label="Export PDF"
-          onPress={() => navigation.navigate('Report', view)}
-        />
-      }
-    >
+    <Page title="Results" onRefresh={useRefreshAnalytics()} action={<ExportButton view={view} />}>
       <QueryView query={query}>
         {(analytics) => (
           <>

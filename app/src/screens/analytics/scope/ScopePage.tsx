@@ -1,20 +1,13 @@
-import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { overviewQuery } from '../../../api/analytics'
-import {
-  IconButton,
-  Inline,
-  OfflineBanner,
-  Page,
-  QueryView,
-  useWideLayout,
-} from '../../../components/ui'
+import { Inline, OfflineBanner, Page, QueryView, useWideLayout } from '../../../components/ui'
 import { StyleSheet, View } from 'react-native'
 import { useApi } from '../../../stores/session'
 import { useLive, useRefreshAnalytics } from '../useLive'
 import { selectionOf, type FilterParams, type ViewParams } from '../viewParams'
 import { joinFacts } from '../words'
+import { ExportButton } from './ExportButton'
 import { Filters, useFilterWords } from './Filters'
 import { Overview } from './Overview'
 
@@ -28,7 +21,6 @@ interface ScopePageProps {
 }
 
 export function ScopePage({ view, onFilter, title, above, chooser }: ScopePageProps) {
-  const navigation = useNavigation()
   const wide = useWideLayout()
   const query = useQuery({ ...overviewQuery(useApi(), selectionOf(view)), ...useLive() })
   const name = query.data?.name
@@ -38,13 +30,7 @@ export function ScopePage({ view, onFilter, title, above, chooser }: ScopePagePr
       title={title ?? name ?? 'Results'}
       eyebrow={joinFacts(title ? name : view.scope, useFilterWords(view))}
       onRefresh={useRefreshAnalytics()}
-      action={
-        <IconButton
-          icon="document-text-outline"
-          label="Export PDF"
-          onPress={() => navigation.navigate('Report', view)}
-        />
-      }
+      action={<ExportButton view={view} />}
     >
       <Inline gap="md">
         {!!above && <View style={wide ? styles.beside : styles.over}>{above}</View>}
