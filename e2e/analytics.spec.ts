@@ -112,6 +112,12 @@ test('Acceptance 10: PDF report', async ({ school, pageFor }) => {
   }
   expect(await download('Download')).toMatch(/^%PDF-/)
   expect(await download('Export CSV')).toMatch(/^\uFEFF.*Amara Okafor/s)
+
+  const pages = await page.getByRole('region', { name: /^Page \d/ }).count()
+  await button(page, 'Print').click()
+  await expect(page.frameLocator('#print-frame').locator('img')).toHaveCount(pages)
+  await expect(button(page, 'Print')).toBeEnabled()
+  await expect(page.getByText('Print failed')).toHaveCount(0)
 })
 
 test('figures open what is behind them, from the network down to the answers', async ({

@@ -6,6 +6,32 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs'
 const OVERSIZE = 2
 const WIDEST_CANVAS = 2000
 
+const PRINT_SCALE = 200 / 72
+
+// pdf.js takes the buffer for its own, so it gets a copy.
+const load = (bytes: Uint8Array) => getDocument({ data: bytes.slice(), isEvalSupported: false })
+
+/** Every page as a picture of 200 dots an inch. */
+export async function drawForPrint(bytes: Uint8Array) {
+  const loading = load(bytes)
+  try {
+    const pdf = await loading.promise
+    const canvas = document.createElement('canvas')
+    const pictures: string[] = []
+    for (let number = 1; number <= pdf.numPages; number++) {
+      const page = await pdf.getPage(number)
+      const viewport = page.getViewport({ scale: PRINT_SCALE })
+      canvas.width = viewport.width
+      canvas.height = viewport.height
+      await page.render({ canvas, viewport, intent: 'print' }).promise
+      pictures.push(canvas.toDataURL())
+    }
+    return pictures
+  } finally {
+    void loading.destroy()
+  }
+}
+
 async function draw(page: PDFPageProxy, sheet: HTMLElement) {
   const natural = page.getViewport({ scale: 1 })
   const pixels = Math.min(WIDEST_CANVAS, sheet.clientWidth * devicePixelRatio * OVERSIZE)
@@ -31,8 +57,7 @@ export function showPdf(
   into: HTMLElement,
   onError: () => void,
 ) {
-  // pdf.js takes the buffer for its own, so it gets a copy.
-  const loading = getDocument({ data: bytes.slice(), isEvalSupported: false })
+  const loading = load(bytes)
   const sheets: Element[] = []
   const fail = () => {
     if (!loading.destroyed) onError()

@@ -28,18 +28,18 @@ export const shareFile: HandOver = async (file) => {
   }
 }
 
-/** Prints the PDF itself, from a frame. A browser that cannot show PDFs downloads it instead. */
-export const printFile: HandOver = async (file) => {
-  if (!navigator.pdfViewerEnabled) return saveFile(file)
-  // Nothing tells when the dialog has closed, so a frame stays until the next one replaces it.
-  const last = document.querySelector<HTMLIFrameElement>(`#${PRINT_FRAME}`)
-  if (last) URL.revokeObjectURL(last.src)
-  last?.remove()
+const PRINT_CSS = `@page { size: A4; margin: 0 } body { margin: 0 }
+img { display: block; width: 100%; height: 99vh; object-fit: contain; break-inside: avoid }`
 
+/** Prints pictures of the pages, which needs no PDF viewer in the browser. */
+export const printFile: HandOver = async ({ bytes }) => {
+  const pictures = await (await import('./pdfPages')).drawForPrint(bytes)
+  // Not every browser tells when its dialog has closed, so a frame stays until the next replaces it.
+  document.getElementById(PRINT_FRAME)?.remove()
   const frame = document.createElement('iframe')
   frame.id = PRINT_FRAME
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden'
-  frame.src = URL.createObjectURL(toFile(file))
+  frame.srcdoc = `<!doctype html><style>${PRINT_CSS}</style>${pictures.map((src) => `<img alt="" src="${src}">`).join('')}`
   await new Promise((loaded) => {
     frame.onload = loaded
     document.body.append(frame)

@@ -89,6 +89,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
           variant={each.label === 'Share' ? 'primary' : 'secondary'}
           label={each.label}
           disabled={!report}
+          busy={action.isPending && action.variables === each}
           style={styles.action}
           onPress={() => action.mutate(each)}
         />
