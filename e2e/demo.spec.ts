@@ -53,6 +53,11 @@ test.describe('the demo', () => {
     expect(titles(home.recommended)).toEqual(['Fractions, step by step'])
 
     const teacher = await ApiUser.signIn(server, TEACHER)
+    const lesson = await teacher.get(`/classes/${home.todo[1].itemId}`)
+    expect(new Set(lesson.blocks.map(({ type }) => type))).toEqual(
+      new Set(['video', 'text', 'question', 'file']),
+    )
+
     const group = (await teacher.get('/groups')).items.find(({ name }) => name === '6A')
     const analytics = await teacher.get(`/analytics/group/${group.id}`)
     expect(analytics.topics[0].topic).toBe('Fractions')
