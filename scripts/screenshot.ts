@@ -1,4 +1,4 @@
-// npm run screenshot -- --as teacher --width 390,1280 --tap Analytics --tap 6A --out /tmp/group
+// npm run screenshot -- --as teacher --width 390,1280 --tap Analytics --out /tmp/group
 import { parseArgs } from 'node:util'
 import type { DemoAccount, Page as ListPage } from '@hybrid-school/core'
 import { chromium, type Page } from '@playwright/test'

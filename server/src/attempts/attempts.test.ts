@@ -154,6 +154,18 @@ test("a second device's differing answers are kept for the teacher, once", async
   ])
 })
 
+test("answers that another device's old draft replaces are kept for the teacher", async () => {
+  const { student, teacher, answers, finishOffline, download, testId } = await startSitting()
+  await download()
+  const oneLine = answers([1], [0, 2], 'One line')
+  await sync(student, [['attempt.save', { testId, answers: answers(...FULL_MARKS) }]], 'school')
+  await sync(student, [['attempt.save', { testId, answers: oneLine }]], 'phone')
+  const [{ attempt }] = await sync(student, [finishOffline(oneLine)], 'school')
+  expect((await teacher.get(`/attempts/${attempt.id}/review`)).otherAnswers).toMatchObject([
+    { source: 'secondDevice', answers: [{}, {}, { text: FULL_MARKS[2] }] },
+  ])
+})
+
 test('a teacher who deletes an attempt takes it out of the figures, and allows another', async () => {
   const { take, answers, teacher, figures } = await startSitting()
   const { id } = await take(answers([0]))

@@ -1,3 +1,4 @@
+import { hasContent } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
@@ -34,8 +35,9 @@ export const decline: Decision = (attempt, test) => {
   if (attempt.state !== 'submitted') {
     throw new ApiError('conflict', 'This work is not waiting for a decision.')
   }
-  if (attempt.answersAtDeadline === null) return held(attempt, 'setAside')
-  const fallenBack = withAnswers(attempt, fromJson(attempt.answersAtDeadline))
+  const inTime = attempt.answersAtDeadline ? fromJson(attempt.answersAtDeadline) : []
+  if (!inTime.some(hasContent)) return held(attempt, 'setAside')
+  const fallenBack = withAnswers(attempt, inTime)
   const declined = keepOtherAnswers(fallenBack, {
     source: 'declined',
     deviceId: attempt.deviceId,

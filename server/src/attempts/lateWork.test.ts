@@ -197,6 +197,18 @@ test('one call accepts all that waits, and declining work never held invents no 
   expect((await teacher.get('/needs-review')).total).toBe(0)
 })
 
+test('declining a test that was started but never saved in time invents no zero', async () => {
+  const room = await startSitting({ timeLimitMin: 20 })
+  const path = `/attempts/${(await room.start()).id}`
+  await room.wait(2 * HOUR)
+  await room.student.post(`${path}/submit`, { answers: room.answers(...FULL_MARKS) })
+  expect(await room.teacher.post(`${path}/decline`)).toMatchObject({
+    holdReason: 'setAside',
+    totalPercent: null,
+  })
+  expect(await room.figures()).toEqual([])
+})
+
 test('work that arrived on time cannot be set aside or declined', async () => {
   const { take, teacher } = await startSitting()
   const { id } = await take([])

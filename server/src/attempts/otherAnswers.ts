@@ -26,7 +26,7 @@ export function keepOtherAnswers(attempt: AttemptRow, added: KeptAnswers): Attem
 /** Notes the device that submitted an attempt. Its own kept drafts are no longer other answers. */
 export function handedInBy(deviceId: string | null, attempt: AttemptRow): AttemptRow {
   const others = keptAnswersOf(attempt).filter(
-    (kept) => kept.source === 'declined' || kept.deviceId !== deviceId,
+    (kept) => kept.source === 'declined' || kept.deviceId === null || kept.deviceId !== deviceId,
   )
   return { ...attempt, deviceId, otherAnswers: others.length > 0 ? toJson(others) : null }
 }

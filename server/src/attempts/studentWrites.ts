@@ -70,8 +70,16 @@ function keeping(scope: Scope, attempt: AttemptRow, target: Target, answers: Ans
 const alreadySubmitted = () =>
   new ApiError('already_submitted', 'This test has already been submitted.')
 
-const adding = (attempt: AttemptRow, answers: Answer[]) =>
-  withAnswers(attempt, mergeAnswers(fromJson(attempt.answers), answers))
+/** The last to arrive counts, but it may be another device's old draft, so what it replaces is kept. */
+function adding(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
+  const before = fromJson(attempt.answers)
+  const deviceId = deviceOf(target)
+  const merged = { ...withAnswers(attempt, mergeAnswers(before, answers)), deviceId }
+  if (attempt.deviceId === deviceId) return merged
+  // Kept under no device, so that nothing its own device sends later can stand in for it.
+  const from = { source: 'secondDevice', deviceId: null } as const
+  return keepOtherAnswers(merged, { ...from, receivedAt: scope.now(), answers: before })
+}
 
 /** Gives the student's one attempt, starting it if there is none. */
 export async function startAttempt(scope: Scope, { testId, id, startedAt }: AttemptStart) {
@@ -90,13 +98,14 @@ export async function saveAnswers(
   checkAnswers(questionsOf(test), answers)
   if (!isUnfinished(attempt)) {
     // A queue that lost its reply sends its drafts again, and they are no second device's.
-    const replayed = attempt.deviceId !== null && attempt.deviceId === deviceOf(target)
+    const sameDevice = attempt.deviceId !== null && attempt.deviceId === deviceOf(target)
+    const replayed = sameDevice && attempt.finishedAt !== null
     const kept = replayed ? attempt : keeping(scope, attempt, target, answers)
     const outcome = await store(scope, opened, kept)
     // If a teacher ruled on a provisional attempt, the student's own submission is still welcome.
     return attempt.finishedAt === null ? outcome : { ...outcome, refusal: alreadySubmitted() }
   }
-  const saved = adding(attempt, answers)
+  const saved = adding(scope, attempt, target, answers)
   const addsLateWork =
     attempt.state === 'submitted' &&
     !sameAnswers(fromJson(attempt.answers), fromJson(saved.answers))
@@ -154,6 +163,6 @@ export async function submitAttempt(
   const claimed = toEpochOrNull(submission.finishedAt) ?? receivedAt
   const { finishedAt, impossible } = await believableFinish(scope, opened, claimed)
   const timeUnverified = impossible || submission.timeUnverified === true
-  const handedIn = handedInBy(deviceOf(target), adding(attempt, submission.answers))
+  const handedIn = handedInBy(deviceOf(target), adding(scope, attempt, target, submission.answers))
   return store(scope, opened, judge(test, handedIn, { finishedAt, receivedAt, timeUnverified }))
 }

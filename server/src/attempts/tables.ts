@@ -28,7 +28,7 @@ export interface AttemptRow {
   finishedAt: number | null
   submittedAt: number | null
   syncedLate: Flag
-  /** The device whose queue handed it in. */
+  /** The device whose queue last saved it, or handed it in. */
   deviceId: string | null
   /** The scores that stand, overrides included. */
   scores: Json<Scores>
