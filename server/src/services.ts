@@ -3,6 +3,8 @@ import type { Database } from './db/database'
 import { migrate } from './db/migrate'
 import { migrations } from './db/migrations'
 import { openDatabase } from './db/open'
+import type { Events } from './events/events'
+import { openEvents } from './events/open'
 import { SetupError, type Settings } from './settings'
 import { diskStorage } from './storage/diskStorage'
 import type { Storage } from './storage/storage'
@@ -12,6 +14,7 @@ export interface Services {
   settings: Settings
   database: Database
   storage: Storage
+  events: Events
   /** Epoch milliseconds. Nothing else in the server reads the clock. */
   now(): number
   /** Writes a line for the operator on standard output. */
@@ -52,6 +55,7 @@ export async function openServices(settings: Settings): Promise<Services> {
     settings,
     database,
     storage: diskStorage(settings.dataDir),
+    events: openEvents(settings),
     now: Date.now,
     print: console.log,
   }

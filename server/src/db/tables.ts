@@ -2,11 +2,21 @@ import type { AnalyticsTables } from '../analytics/tables'
 import type { WorkTables } from '../attempts/tables'
 import type { AuthTables } from '../auth/tables'
 import type { ContentTables } from '../items/tables'
+import type { LiveTables } from '../live/tables'
 import type { MediaTables } from '../media/tables'
+import type { NotificationTables } from '../notifications/tables'
 import type { RosterTables } from '../roster/tables'
 
 export interface Tables
-  extends RosterTables, AuthTables, ContentTables, WorkTables, AnalyticsTables, MediaTables {}
+  extends
+    RosterTables,
+    AuthTables,
+    ContentTables,
+    WorkTables,
+    AnalyticsTables,
+    MediaTables,
+    LiveTables,
+    NotificationTables {}
 
 /** The tables whose rows belong to one network. */
 export type NetworkTable = {

@@ -57,6 +57,8 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
   })
   app.register(cors, developmentCors)
   guardRoutes(app)
+  app.addHook('onReady', () => services.events.connect())
+  app.addHook('onClose', () => services.events.close())
   addJobs(app)
   addSigner(app)
 

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify'
 import { migrate } from '../db/migrate'
 import { openDatabase } from '../db/open'
 import { openSqlite } from '../db/sqlite'
+import { openEvents } from '../events/open'
 import { buildApp } from '../http/app'
 import type { Services } from '../services'
 import { readSettings, type Settings } from '../settings'
@@ -40,6 +41,7 @@ export async function createHarness(options: HarnessOptions = {}) {
     settings,
     database,
     storage: diskStorage(dataDir),
+    events: openEvents(settings),
     now: clock.now,
     print: (line) => printed.push(line),
   }

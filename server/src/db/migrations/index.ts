@@ -5,6 +5,7 @@ import { content } from './0003-content'
 import { work } from './0004-work'
 import { analytics } from './0005-analytics'
 import { media } from './0006-media'
+import { live } from './0007-live'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '0004-work': work,
   '0005-analytics': analytics,
   '0006-media': media,
+  '0007-live': live,
 }

@@ -1,0 +1,63 @@
+import * as z from 'zod'
+import { Id, Instant, optionalText, PageQuery } from '../common'
+
+export const MIN_LIVE_MINUTES = 15
+export const MAX_LIVE_MINUTES = 180
+
+export const LiveState = z.enum(['scheduled', 'live', 'ended', 'cancelled'])
+export type LiveState = z.infer<typeof LiveState>
+
+export const LiveSession = z.object({
+  id: Id,
+  classId: Id.nullable(),
+  groupId: Id,
+  teacherId: Id,
+  startAt: Instant,
+  durationMin: z.int(),
+  /** A session has one room, so this is the session's own id. */
+  roomId: Id,
+  state: LiveState,
+  title: z.string(),
+  groupName: z.string(),
+  teacherName: z.string(),
+})
+export type LiveSession = z.infer<typeof LiveSession>
+
+const DURATION_ADVICE = `Choose ${MIN_LIVE_MINUTES} to ${MAX_LIVE_MINUTES} minutes.`
+
+export const NewLiveSession = z.object({
+  groupId: Id,
+  startAt: Instant,
+  durationMin: z
+    .int(DURATION_ADVICE)
+    .min(MIN_LIVE_MINUTES, DURATION_ADVICE)
+    .max(MAX_LIVE_MINUTES, DURATION_ADVICE),
+  classId: Id.nullish(),
+  /** Left empty, the session takes the title of its class, or else the name of its group. */
+  title: optionalText(200).optional(),
+})
+export type NewLiveSession = z.infer<typeof NewLiveSession>
+
+/** `state` starts, ends or cancels. The other fields can change only until the session starts. */
+export const LiveSessionChange = NewLiveSession.partial().extend({ state: LiveState.optional() })
+export type LiveSessionChange = z.infer<typeof LiveSessionChange>
+
+export const LiveSessionQuery = PageQuery.extend({
+  /** Upcoming sessions, those on now included, come soonest first; past ones latest first. */
+  when: z.enum(['upcoming', 'past']).default('upcoming'),
+  groupId: Id.optional(),
+})
+export type LiveSessionQuery = z.infer<typeof LiveSessionQuery>
+
+export const ChatMessage = z.object({
+  id: Id,
+  sessionId: Id,
+  /** Counts a session's messages from 1, with no gaps. */
+  seq: z.int(),
+  userId: Id,
+  displayName: z.string(),
+  fromStaff: z.boolean(),
+  text: z.string(),
+  sentAt: Instant,
+})
+export type ChatMessage = z.infer<typeof ChatMessage>

@@ -1,0 +1,50 @@
+import * as z from 'zod'
+import { Id, Instant, MAX_PAGE_SIZE, pageOf } from '../common'
+import { ItemType } from '../content'
+
+export const NOTIFICATION_DAYS = 30
+
+export const NotificationKind = z.enum([
+  'live_scheduled',
+  'live_moved',
+  'live_cancelled',
+  'new_work',
+  'remedial_work',
+  'essay_marked',
+])
+export type NotificationKind = z.infer<typeof NotificationKind>
+
+export const NOTIFICATION_HEADINGS: Record<NotificationKind, string> = {
+  live_scheduled: 'Live class scheduled',
+  live_moved: 'Live class moved',
+  live_cancelled: 'Live class cancelled',
+  new_work: 'New work',
+  remedial_work: 'Recommended for you',
+  essay_marked: 'Your essay was marked',
+}
+
+export const InboxNotification = z.object({
+  id: Id,
+  kind: NotificationKind,
+  /** The title of the live session, class or test that it is about. */
+  title: z.string(),
+  sessionId: Id.nullable(),
+  itemType: ItemType.nullable(),
+  itemId: Id.nullable(),
+  /** When the session starts, or the work is due. The device words it, in its own time zone. */
+  at: Instant.nullable(),
+  createdAt: Instant,
+  read: z.boolean(),
+})
+export type InboxNotification = z.infer<typeof InboxNotification>
+
+export const UnreadCount = z.object({ unread: z.int() })
+export type UnreadCount = z.infer<typeof UnreadCount>
+
+/** Newest first. `unread` counts the whole inbox, not just this page. */
+export const Inbox = pageOf(InboxNotification).extend(UnreadCount.shape)
+export type Inbox = z.infer<typeof Inbox>
+
+/** Without `ids`, marks everything read. */
+export const MarkRead = z.object({ ids: z.array(Id).max(MAX_PAGE_SIZE).optional() })
+export type MarkRead = z.infer<typeof MarkRead>

@@ -1,0 +1,42 @@
+import type { LiveState } from '@hybrid-school/core'
+import type { Flag, Json } from '../db/columns'
+
+export interface LiveSessionRow {
+  id: string
+  networkId: string
+  groupId: string
+  teacherId: string
+  classId: string | null
+  title: string
+  startAt: number
+  durationMin: number
+  /** When it ends by itself, or when it was ended or cancelled. */
+  endsAt: number
+  state: LiveState
+  muted: Flag
+  streamId: string | null
+  /** The `seq` of its latest chat message. */
+  lastSeq: number
+}
+
+export interface LiveTables {
+  liveSessions: LiveSessionRow
+  chatMessages: {
+    sessionId: string
+    seq: number
+    id: string
+    networkId: string
+    userId: string
+    text: string
+    sentAt: number
+  }
+  /** Who is in a room through one server process. The row lapses unless that process renews it. */
+  roomPresence: {
+    sessionId: string
+    processId: string
+    networkId: string
+    userIds: Json<string[]>
+    expiresAt: number
+  }
+  raisedHands: { sessionId: string; userId: string; networkId: string; raisedAt: number }
+}
