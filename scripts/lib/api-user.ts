@@ -1,7 +1,7 @@
 import type { SignedIn } from '@hybrid-school/core'
 import type { ServerProcess } from './server-process'
 
-async function call<Reply>(url: string, method: string, body?: unknown, token?: string) {
+async function exchange(url: string, method: string, body?: unknown, token?: string) {
   const response = await fetch(url, {
     method,
     headers: {
@@ -10,8 +10,12 @@ async function call<Reply>(url: string, method: string, body?: unknown, token?: 
     },
     body: body === undefined ? undefined : JSON.stringify(body),
   })
-  const text = await response.text()
-  if (!response.ok) throw new Error(`${method} ${url} answered ${response.status}: ${text}`)
+  return { status: response.status, text: await response.text() }
+}
+
+async function call<Reply>(url: string, method: string, body?: unknown, token?: string) {
+  const { status, text } = await exchange(url, method, body, token)
+  if (status >= 400) throw new Error(`${method} ${url} answered ${status}: ${text}`)
   return (text ? JSON.parse(text) : undefined) as Reply
 }
 
@@ -31,14 +35,24 @@ export class ApiUser {
   }
 
   private constructor(
-    private readonly url: string,
-    { user, token, membership }: SignedIn,
+    readonly url: string,
+    private readonly signedIn: SignedIn,
   ) {
+    const { user, token, membership } = signedIn
     this.id = user.id
     this.email = user.email
     this.displayName = user.displayName
     this.token = token
     this.membership = membership
+  }
+
+  /** The same person and token, talking to another process of the same installation. */
+  on = (server: ServerProcess) => new ApiUser(server.url, this.signedIn)
+
+  /** Gives the status and body, whatever they are. Throws only when no reply comes. */
+  send = async (method: string, path: string, body?: unknown) => {
+    const { status, text } = await exchange(this.url + path, method, body, this.token)
+    return { status, body: text ? JSON.parse(text) : undefined }
   }
 
   get = <Reply>(path: string) => call<Reply>(this.url + path, 'GET', undefined, this.token)

@@ -45,6 +45,8 @@ export class ServerProcess {
   /** The working folder, which holds no `.env`. */
   readonly folder = mkdtempSync(join(tmpdir(), 'hybrid-school-'))
   readonly dataDir: string
+  /** The settings that it was given. */
+  readonly settings: Record<string, string>
   /** Every line printed, across restarts. */
   readonly output: string[] = []
   child: ChildProcess | undefined
@@ -60,6 +62,7 @@ export class ServerProcess {
     private readonly options: ServerOptions,
   ) {
     this.url = `http://127.0.0.1:${port}`
+    this.settings = options.env ?? {}
     this.dataDir = options.env?.DATA_DIR ?? join(this.folder, 'data')
     this.env = {
       ...Object.fromEntries(Object.entries(process.env).filter(([key]) => !OWN_SETTINGS.test(key))),

@@ -3,6 +3,8 @@ import pg from 'pg'
 import { inject, onTestFinished } from 'vitest'
 import { createHarness, type HarnessOptions } from './harness'
 
+export const onPostgres = () => inject('postgresUrl') !== undefined
+
 /** The address of a new, empty database when this run is on PostgreSQL; undefined on SQLite. */
 export async function emptyDatabaseUrl() {
   const clusterUrl = inject('postgresUrl')
