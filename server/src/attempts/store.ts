@@ -9,7 +9,7 @@ import {
 import { LRUCache } from 'lru-cache'
 import { recordAttempts } from '../analytics/record'
 import { fromJson, toJson } from '../db/columns'
-import { prepared } from '../db/prepared'
+import { prepared, preparedWrite } from '../db/prepared'
 import type { NetworkScope, Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { findItem } from '../items/access'
@@ -79,17 +79,22 @@ export const held = (attempt: AttemptRow, holdReason: AttemptRow['holdReason']):
   scores: toJson({}),
 })
 
+const insertAttempt = preparedWrite((scope, attempt: AttemptRow) =>
+  scope.insert('attempts', attempt),
+)
+
+const updateAttempt = preparedWrite(
+  (scope, { id, ...changes }: Partial<AttemptRow> & { id: string }) =>
+    scope.update('attempts').set(changes).where('id', '=', id),
+)
+
 /** Writes the columns that differ, and tells whether any did. */
 export async function writeChanges(scope: NetworkScope, before: AttemptRow, after: AttemptRow) {
   const changes = Object.entries(after).filter(
     ([column, value]) => value !== before[column as keyof AttemptRow],
   )
   if (changes.length === 0) return false
-  await scope
-    .update('attempts')
-    .set(Object.fromEntries(changes))
-    .where('id', '=', before.id)
-    .execute()
+  await updateAttempt(scope, { ...Object.fromEntries(changes), id: before.id })
   return true
 }
 
@@ -100,7 +105,7 @@ export async function storeAttempt(
   before: AttemptRow | undefined,
   after: AttemptRow,
 ): Promise<AttemptOnTest> {
-  if (!before) await scope.insert('attempts', after).execute()
+  if (!before) await insertAttempt(scope, after)
   const changed = !before || (await writeChanges(scope, before, after))
   const inFigures = counts(after) || (before && counts(before))
   if (changed && inFigures) await recordAttempts(scope, test, [after])

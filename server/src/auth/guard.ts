@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http'
 import { NO_MEMBERSHIP_MESSAGE } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
-import { sql } from 'kysely'
+import { preparedAcrossNetworks } from '../db/prepared'
 import { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import type { Services } from '../services'
@@ -20,26 +20,22 @@ function tokenOf(headers: IncomingHttpHeaders) {
   return /^bearer[ ,]+([\w-]+)$/i.exec(offered)?.[1]
 }
 
-/** This runs on every request, so its query is compiled once. */
-function sessionFinder({ database: { queries }, now }: Services) {
-  const query = queries
+const sessionWithHash = preparedAcrossNetworks((queries, hash: string, now: number) =>
+  queries
     .selectFrom('tokens')
     .leftJoin('users', (join) =>
-      join.onRef('users.email', '=', 'tokens.email').on('active', '=', sql.lit(1)),
+      join.onRef('users.email', '=', 'tokens.email').on('active', '=', 1),
     )
     .select(['hash', 'tokens.email', 'users.id', 'networkId', 'schoolId', 'role'])
-    .where('hash', '=', '')
-    .where('expiresAt', '>', 0)
-    .compile()
-  return async (token: string) => {
-    const bound: typeof query = { ...query, parameters: [hashSecret(token), now()] }
-    return (await queries.executeQuery(bound)).rows[0]
-  }
-}
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', now),
+)
+
+const findSession = async ({ database, now }: Services, token: string) =>
+  (await sessionWithHash(database, hashSecret(token), now()))[0]
 
 /** Makes every route need sign-in unless its `access` says otherwise. */
 export function guardRoutes(app: FastifyInstance) {
-  const findSession = sessionFinder(app.services)
   app.decorateRequest('scope')
   app.decorateRequest('session')
   app.addHook('onRequest', async (request) => {
@@ -54,7 +50,7 @@ export function guardRoutes(app: FastifyInstance) {
       return
     }
     const token = tokenOf(request.headers)
-    const session = token && (await findSession(token))
+    const session = token && (await findSession(app.services, token))
     if (!session) throw new ApiError('unauthenticated', 'Sign in to go on.')
     request.session = session
     if (access === 'token') return
@@ -67,13 +63,16 @@ export function guardRoutes(app: FastifyInstance) {
   })
 }
 
-/** The scope of a user who is known by other means, such as a signed URL. None if they are deactivated. */
-export async function scopeForUser(services: Services, userId: string) {
-  const user = await services.database.queries
+const activeUser = preparedAcrossNetworks((queries, id: string) =>
+  queries
     .selectFrom('users')
     .select(['id', 'networkId', 'schoolId', 'role'])
-    .where('id', '=', userId)
-    .where('active', '=', 1)
-    .executeTakeFirst()
+    .where('id', '=', id)
+    .where('active', '=', 1),
+)
+
+/** The scope of a user who is known by other means, such as a signed URL. None if they are deactivated. */
+export async function scopeForUser(services: Services, userId: string) {
+  const [user] = await activeUser(services.database, userId)
   return user && new Scope(services, user)
 }

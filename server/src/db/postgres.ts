@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
 import type { Database, WriteLock } from './database'
+import { withNamedStatements } from './namedStatements'
 import type { Tables } from './tables'
 
 // Epoch milliseconds, counts and sums all fit a double; pg would hand them over as strings.
@@ -20,7 +21,9 @@ export function openPostgres(connectionString: string): Database {
   // A dropped connection fails its own query and leaves the pool; unheard, it would end the process.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
-  const queries = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) })
+  const queries = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: withNamedStatements(pool) }),
+  })
 
   return {
     engine: 'postgres',

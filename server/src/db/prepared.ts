@@ -1,10 +1,35 @@
 import type { Compilable, CompiledQuery } from 'kysely'
-import type { Database } from './database'
+import type { Database, Queries } from './database'
 import type { NetworkScope } from './scope'
+
+/** The text of every query compiled here. PostgreSQL keeps these parsed, under their names. */
+export const statementNames = new Map<string, string>()
 
 /** Stands for the value at `place` while a query is compiled. */
 class Slot {
   constructor(readonly place: number) {}
+}
+
+/** Gives a way to run one query many times, building it only the first time on each engine. */
+function compiledOnce<Row>() {
+  const compiledFor = new Map<Database['engine'], CompiledQuery<Row>>()
+
+  return async (
+    { engine, queries }: Pick<Database, 'engine' | 'queries'>,
+    values: unknown[],
+    build: (slots: Slot[]) => Compilable<Row>,
+  ) => {
+    let query = compiledFor.get(engine)
+    if (!query) {
+      query = build(values.map((_, place) => new Slot(place))).compile()
+      compiledFor.set(engine, query)
+      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`)
+    }
+    const parameters = query.parameters.map((value) =>
+      value instanceof Slot ? values[value.place] : value,
+    )
+    return (await queries.executeQuery<Row>({ ...query, parameters })).rows
+  }
 }
 
 /**
@@ -15,22 +40,43 @@ class Slot {
 export function prepared<Values extends unknown[], Row>(
   build: (scope: NetworkScope, ...values: Values) => Compilable<Row>,
 ) {
-  const compiledFor = new WeakMap<Database, CompiledQuery<Row>>()
-
-  function compile(scope: NetworkScope, values: Values) {
-    const blank = Object.assign(Object.create(scope), { networkId: new Slot(0), user: undefined })
-    const slots = values.map((_, place) => new Slot(place + 1))
-    const query = build(blank, ...(slots as Values)).compile()
-    compiledFor.set(scope.services.database, query)
-    return query
-  }
-
-  return async (scope: NetworkScope, ...values: Values): Promise<Row[]> => {
-    const query = compiledFor.get(scope.services.database) ?? compile(scope, values)
-    const given = [scope.networkId, ...values]
-    const parameters = query.parameters.map((value) =>
-      value instanceof Slot ? given[value.place] : value,
+  const run = compiledOnce<Row>()
+  return (scope: NetworkScope, ...values: Values) =>
+    run(
+      { engine: scope.services.database.engine, queries: scope.acrossNetworks },
+      [scope.networkId, ...values],
+      ([networkId, ...slots]) =>
+        build(
+          Object.assign(Object.create(scope), { networkId, user: undefined }),
+          ...(slots as Values),
+        ),
     )
-    return (await scope.acrossNetworks.executeQuery<Row>({ ...query, parameters })).rows
+}
+
+/** As `prepared`, for a query that is asked before any network is known. */
+export function preparedAcrossNetworks<Values extends unknown[], Row>(
+  build: (queries: Queries, ...values: Values) => Compilable<Row>,
+) {
+  const run = compiledOnce<Row>()
+  return (database: Database, ...values: Values) =>
+    run(database, values, (slots) => build(database.queries, ...(slots as Values)))
+}
+
+/** As `prepared`, for a write of one row. It is compiled once for each set of columns given. */
+export function preparedWrite<Columns extends object>(
+  build: (scope: NetworkScope, columns: Columns) => Compilable,
+) {
+  const byNames = new Map<string, (scope: NetworkScope, ...values: unknown[]) => Promise<unknown>>()
+  return async (scope: NetworkScope, columns: Columns) => {
+    const names = Object.keys(columns)
+    const key = names.join()
+    let write = byNames.get(key)
+    if (!write) {
+      write = prepared((blank, ...slots: unknown[]) =>
+        build(blank, Object.fromEntries(names.map((name, at) => [name, slots[at]])) as Columns),
+      )
+      byNames.set(key, write)
+    }
+    await write(scope, ...Object.values(columns))
   }
 }

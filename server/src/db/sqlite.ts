@@ -13,6 +13,8 @@ import type { Database } from './database'
 import { shareCommits } from './sharedCommits'
 import type { Tables } from './tables'
 
+const PAGE_CACHE_KIB = 4096
+
 class ImmediateDriver extends SqliteDriver {
   // A deferred transaction fails at once, without waiting, if another process wrote first.
   override async beginTransaction(connection: DatabaseConnection) {
@@ -39,6 +41,8 @@ export function openSqlite(file: string): Database {
   connection.pragma('journal_mode = WAL')
   connection.pragma('synchronous = FULL')
   connection.pragma('foreign_keys = ON')
+  // The system keeps the file's pages too, once for all threads, so a large cache here only doubles them.
+  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`)
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,

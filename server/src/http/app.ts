@@ -2,11 +2,7 @@ import cors from '@fastify/cors'
 import swagger from '@fastify/swagger'
 import { Health, SERVER_TIME_HEADER } from '@hybrid-school/core'
 import fastify, { LogController, type FastifyServerOptions } from 'fastify'
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { analyticsRoutes } from '../analytics/routes'
 import { attemptRoutes } from '../attempts/routes'
 import { guardRoutes } from '../auth/guard'
@@ -23,6 +19,7 @@ import { syncRoutes } from '../sync/routes'
 import { ApiError } from './apiError'
 import { developmentCors } from './cors'
 import { handleError } from './errorHandler'
+import { compileSerializer, compileValidator } from './schemaCompilers'
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024
 
@@ -42,8 +39,8 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
     return503OnClosing: false,
   })
   app.decorate('services', services)
-  app.setValidatorCompiler(validatorCompiler)
-  app.setSerializerCompiler(serializerCompiler)
+  app.setValidatorCompiler(compileValidator)
+  app.setSerializerCompiler(compileSerializer)
   app.setErrorHandler(handleError)
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is no such address on this server.')

@@ -2,7 +2,7 @@ import type { ItemType } from '@hybrid-school/core'
 import { prepared } from '../db/prepared'
 import type { NetworkScope, Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
-import { enrolledGroupIds, taughtGroupIds, visibleStudentIds } from '../roster/visibility'
+import { taughtGroupIds, visibleStudentIds } from '../roster/visibility'
 import type { ItemRow } from './tables'
 
 const itemWithId = prepared((scope, id: string) =>
@@ -15,18 +15,25 @@ export async function findItem(scope: NetworkScope, id: string, type?: ItemType)
   return found(type && item?.itemType !== type ? undefined : item, type ?? 'class or test')
 }
 
-/** The assignments that reach one student, by a group or by name. Add a `select`. */
-export function assignmentsOf(scope: Scope, studentId = scope.user.id) {
-  const byGroup = scope
+/** The ids of the assignments that reach one student, by a group or by name, of one item or of all. */
+function assignmentIdsOf(scope: NetworkScope, studentId: string, itemId?: string) {
+  const assignments = scope
     .from('assignments')
+    .$if(itemId !== undefined, (query) => query.where('assignments.itemId', '=', itemId!))
     .select('assignments.id')
-    .where('assignments.groupId', 'in', enrolledGroupIds(scope, studentId))
-  const byName = scope
-    .from('assignmentStudents')
-    .select('assignmentStudents.assignmentId as id')
+  const byGroup = assignments
+    .innerJoin('groupMembers', 'groupMembers.groupId', 'assignments.groupId')
+    .where('groupMembers.userId', '=', studentId)
+    .where('groupMembers.role', '=', 'student')
+  const byName = assignments
+    .innerJoin('assignmentStudents', 'assignmentStudents.assignmentId', 'assignments.id')
     .where('assignmentStudents.studentId', '=', studentId)
-  return scope.from('assignments').where('assignments.id', 'in', byGroup.unionAll(byName))
+  return byGroup.unionAll(byName)
 }
+
+/** The assignments that reach one student. Add a `select`. */
+export const assignmentsOf = (scope: Scope, studentId = scope.user.id) =>
+  scope.from('assignments').where('assignments.id', 'in', assignmentIdsOf(scope, studentId))
 
 /** The active students who are assigned any of these items, by a group or by name. Add a `select`. */
 export function assignedStudents(scope: NetworkScope, ...itemIds: string[]) {
@@ -44,40 +51,40 @@ export function assignedStudents(scope: NetworkScope, ...itemIds: string[]) {
     .where('users.active', '=', 1)
 }
 
-/** One of the item's assignments to any of these groups or students, if there is one. */
-function reaching(
-  scope: NetworkScope,
-  itemId: string,
-  groupIds: ReturnType<typeof enrolledGroupIds> | ReturnType<typeof taughtGroupIds>,
-  studentIds: string[] | ReturnType<typeof visibleStudentIds>,
-) {
+/** Whether the item was given to any group that the caller teaches, or any student in one. */
+async function reachesTaught(scope: Scope, itemId: string) {
   const byName = scope
     .from('assignmentStudents')
     .select('assignmentStudents.assignmentId')
-    .where('assignmentStudents.studentId', 'in', studentIds)
-  return scope
+    .where('assignmentStudents.studentId', 'in', visibleStudentIds(scope))
+  const assignment = await scope
     .from('assignments')
     .select('id')
     .where('itemId', '=', itemId)
-    .where((is) => is('groupId', 'in', groupIds).or('id', 'in', byName))
+    .where((is) => is('groupId', 'in', taughtGroupIds(scope)).or('id', 'in', byName))
     .limit(1)
+    .executeTakeFirst()
+  return assignment !== undefined
 }
 
 const reachingStudent = prepared((scope, itemId: string, studentId: string) =>
-  reaching(scope, itemId, enrolledGroupIds(scope as Scope, studentId), [studentId]),
+  assignmentIdsOf(scope, studentId, itemId),
 )
 
 /** Says nothing of the item's status: a draft can already have its groups. */
 export const isAssigned = async (scope: Scope, itemId: string, studentId = scope.user.id) =>
   (await reachingStudent(scope, itemId, studentId)).length > 0
 
-export const findOwnAttempt = (scope: Scope, testId: string) =>
+const stateOfAttempt = prepared((scope, studentId: string, testId: string) =>
   scope
     .from('attempts')
     .select(['state', 'holdReason'])
-    .where('studentId', '=', scope.user.id)
-    .where('testId', '=', testId)
-    .executeTakeFirst()
+    .where('studentId', '=', studentId)
+    .where('testId', '=', testId),
+)
+
+export const findOwnAttempt = async (scope: Scope, testId: string) =>
+  (await stateOfAttempt(scope, scope.user.id, testId))[0]
 
 export const mayChange = ({ user }: Scope, item: ItemRow) =>
   user.role === 'admin' || (user.role === 'teacher' && item.ownerId === user.id)
@@ -93,11 +100,7 @@ export async function mayRead(scope: Scope, item: ItemRow) {
   }
   if (mayChange(scope, item) || isInLibrary(item)) return true
   // Teachers see what their students were given, whoever gave it.
-  return (
-    item.status !== 'draft' &&
-    (await reaching(scope, item.id, taughtGroupIds(scope), visibleStudentIds(scope)).execute())
-      .length > 0
-  )
+  return item.status !== 'draft' && reachesTaught(scope, item.id)
 }
 
 /** Answers 404 for an item of another network, and 403 for one that is not the caller's to see. */

@@ -65,7 +65,7 @@ export const content: Migration = async (schema) => {
     createdBy: idOf('users'),
     createdAt: integer,
   })
-  await schema.index('assignments', ['itemId'])
+  await schema.index('assignments', ['itemId', 'groupId'])
   await schema.index('assignments', ['groupId'])
 
   await schema.table(
