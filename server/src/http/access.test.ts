@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest'
-import { essay, publishClass, publishTest, singleChoice } from '../testing/content'
-import { AS_PDF, fileBlock, noise, TUS_BODY, upload } from '../testing/media'
 import { addClassroom } from '../testing/people'
+import { sampleRequests, watchRoutes } from '../testing/sampleRequests'
 import { startTestServer } from '../testing/testServer'
 
 // Who may call what is written out here, not read from the routes, so that a slip in either shows.
@@ -15,75 +14,20 @@ const ANY_MEMBER = [
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,
   /^PATCH \/attempts\/:id$/,
 ]
+const ANSWERED_BY_ENTRY = /^POST \/sync$/
 
 /** A network that holds one of everything, and a way to aim any route at it. */
 async function startWalk() {
-  const registered = []
-  const server = await startTestServer({
-    prepare: (app) =>
-      app.addHook('onRoute', ({ method, url }) => {
-        for (const verb of [method].flat()) registered.push(`${verb} ${url}`)
-      }),
-  })
+  const routes = new Map()
+  const server = await startTestServer({ prepare: (app) => watchRoutes(app, routes) })
   const network = await server.addNetwork()
   const { teacher, student, group } = await addClassroom(network)
-  const visibility = 'shared'
-  const mediaUrl = await upload(server.app, teacher, noise(100), AS_PDF)
-  const blocks = [fileBlock(mediaUrl)]
-  const classId = (await publishClass(teacher, [group], { blocks, visibility })).id
-  const question = essay('Explain.')
-  const questions = [singleChoice('Pick.', ['a', 'b'], 1), question]
-  const testId = (await publishTest(teacher, [group], { questions, visibility })).id
-  const attempt = await student.post('/attempts', { testId })
-  await student.post(`/attempts/${attempt.id}/submit`, { answers: [] })
-  const groupScope = { scope: 'group', scopeId: group.id }
-
-  const ids = {
-    schools: network.school.id,
-    users: student.id,
-    groups: group.id,
-    classes: classId,
-    tests: testId,
-    assignments: (await teacher.get('/assignments')).items[0].id,
-    attempts: attempt.id,
-    progress: (await student.post('/progress', { classId, completedBlockIds: [] })).id,
-    reports: (await teacher.post('/reports', groupScope)).id,
-    media: mediaUrl.split('/').at(-1),
-    uploads: mediaUrl.split('/').at(-1),
-  }
-  const item = { itemType: 'class', itemId: classId }
-  const bodies = {
-    'POST /users': {
-      email: 'new@example.org',
-      displayName: 'New',
-      role: 'student',
-      schoolId: ids.schools,
-    },
-    'POST /groups': { name: '8B', gradeLevel: '8', schoolId: ids.schools },
-    'POST /assignments': { ...item, groupId: group.id },
-    'POST /assignments/remedial': { ...item, studentIds: [student.id] },
-    'POST /attempts': { testId },
-    'POST /attempts/:id/submit': { answers: [] },
-    'POST /attempts/:id/review': { scores: { [question.id]: 1 } },
-    'PATCH /attempts/:id': { answers: [] },
-    'POST /progress': { classId, completedBlockIds: [] },
-    'PATCH /progress/:id': { completedBlockIds: [] },
-    'POST /reports': groupScope,
-  }
+  const cast = { admin: network.admin, teacher, student, group }
+  const { ids, requestTo } = await sampleRequests(server.app, cast)
 
   function call(route, caller) {
-    const [method, path] = route.split(' ')
-    const url = path
-      .replace(':scope/:scopeId/tests', `student/${student.id}/tests`)
-      .replace(':scope/:scopeId', `group/${group.id}`)
-      .replace(':id', () => ids[path.split('/')[1]] ?? expect.unreachable(`No id for ${route}`))
-    if (path.startsWith('/uploads')) {
-      const tus = { 'tus-resumable': '1.0.0', 'upload-offset': '0' }
-      const headers = { ...caller.headers, ...tus, ...(method === 'PATCH' && TUS_BODY) }
-      return server.app.inject({ method, url, headers })
-    }
-    const payload = method === 'POST' || method === 'PATCH' ? (bodies[route] ?? {}) : undefined
-    return server.app.inject({ method, url, payload, headers: caller.headers })
+    const request = requestTo(route)
+    return server.app.inject({ ...request, headers: { ...request.headers, ...caller.headers } })
   }
 
   /** The routes that answer `caller` with anything but `status`. */
@@ -97,11 +41,11 @@ async function startWalk() {
     return wrong
   }
 
-  // HEAD runs its GET's handler, and OPTIONS is the browser's preflight.
-  const routes = registered.filter((route) => !/^(HEAD (?!\/uploads)|OPTIONS)/.test(route))
-  const guarded = routes.filter((route) => !PUBLIC.test(route))
+  const guarded = [...routes.keys()].filter((route) => !PUBLIC.test(route))
   const ourIds = [network.id, teacher.id, ...Object.values(ids)]
-  const namesOurs = (route) => route.includes(':') || route in bodies
+  const namesOurs = (route) =>
+    !ANSWERED_BY_ENTRY.test(route) &&
+    ourIds.some((id) => JSON.stringify(requestTo(route)).includes(id))
   return { server, network, teacher, student, guarded, ourIds, namesOurs, call, exceptions }
 }
 
