@@ -1,10 +1,21 @@
-import type { Class, Home, ItemType, Test } from '@hybrid-school/core'
-import { queryOptions } from '@tanstack/react-query'
+import type { Class, Home, HomeItem, ItemType, Page, Test } from '@hybrid-school/core'
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import type { ApiClient } from './client'
 import { ITEM_PATHS } from './items'
 
 export const homeQuery = (api: ApiClient) =>
   queryOptions({ queryKey: ['home'], queryFn: () => api.get<Home>('/home') })
+
+/** All of a student's finished work, latest first. Home itself carries only the latest few. */
+export const doneQuery = (api: ApiClient) =>
+  infiniteQueryOptions({
+    queryKey: ['done'],
+    queryFn: ({ pageParam: cursor }) =>
+      api.get<Page<HomeItem>>('/home/done', { cursor, limit: 30 }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
+    staleTime: 0,
+  })
 
 export interface ItemOf {
   class: Class

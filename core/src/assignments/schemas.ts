@@ -94,6 +94,8 @@ export const Home = z.object({
   live: z.array(HomeLiveSession),
   todo: z.array(HomeItem),
   recommended: z.array(HomeItem),
+  /** Only the work finished last, latest first. `GET /home/done` lists all of it. */
   done: z.array(HomeItem),
+  doneCount: z.int(),
 })
 export type Home = z.infer<typeof Home>

@@ -46,6 +46,8 @@ export interface ProgressRow {
   classId: string
   studentId: string
   updatedAt: number
+  /** Null unless all the blocks that the class has now are complete. */
+  finishedAt: number | null
   completedBlockIds: Json<string[]>
   answers: Json<Answer[]>
 }

@@ -6,7 +6,13 @@ const titles = (items) => items.map(({ title }) => title)
 
 test('a new student has nothing pending', async () => {
   const { student } = await startClassroom()
-  expect(await student.get('/home')).toEqual({ live: [], todo: [], recommended: [], done: [] })
+  expect(await student.get('/home')).toEqual({
+    live: [],
+    todo: [],
+    recommended: [],
+    done: [],
+    doneCount: 0,
+  })
 })
 
 test('work is listed once, by due date, with the undated last', async () => {
@@ -59,4 +65,43 @@ test('finished work moves to Done, and a class comes back when it grows', async 
     todo: [{ itemId: lesson.id, completedBlockIds: [lesson.blocks[1].id] }],
     done: [{ itemId: quiz.id, attemptState: 'graded', totalPercent: 100 }],
   })
+})
+
+test('a class is done once the block that was left is removed from it', async () => {
+  const { teacher, student, group } = await startClassroom()
+  const lesson = await publishClass(teacher, [group])
+  const [first] = lesson.blocks
+  await student.post('/progress', { classId: lesson.id, completedBlockIds: [first.id] })
+  expect((await student.get('/home')).doneCount).toBe(0)
+
+  await teacher.patch(`/classes/${lesson.id}`, { blocks: [first] })
+
+  expect(await student.get('/home')).toMatchObject({ todo: [], done: [{ itemId: lesson.id }] })
+})
+
+test('Home carries the ten items finished last, and the pages of Done hold them all', async () => {
+  const { clock, network, teacher, student, group } = await startClassroom()
+  const club = await network.addGroup('Club', [teacher, student])
+  const latestFirst = []
+  for (let number = 1; number <= 13; number++) {
+    const title = `Item ${number}`
+    if (number % 2) {
+      const { id, blocks } = await publishClass(teacher, [group, club], { title })
+      await student.post('/progress', { classId: id, completedBlockIds: blocks.map((b) => b.id) })
+    } else {
+      const quiz = await publishTest(teacher, [group], { title, dueAt: clock.in(DAY) })
+      const { id } = await student.post('/attempts', { testId: quiz.id })
+      await student.post(`/attempts/${id}/submit`, { answers: [] })
+    }
+    latestFirst.unshift(title)
+    clock.advance(2 * DAY)
+  }
+
+  const home = await student.get('/home')
+  expect(titles(home.done)).toEqual(latestFirst.slice(0, 10))
+  expect(home).toMatchObject({ todo: [], doneCount: 13 })
+  const first = await student.get('/home/done?limit=8')
+  const second = await student.get(`/home/done?limit=8&cursor=${first.nextCursor}`)
+  expect(titles([...first.items, ...second.items])).toEqual(latestFirst)
+  expect(second.nextCursor).toBeNull()
 })

@@ -1,12 +1,21 @@
-import { Home } from '@hybrid-school/core'
+import { Home, HomeItem, pageOf, PageQuery } from '@hybrid-school/core'
 import { STUDENTS, type Routes } from '../http/routes'
 import { liveSessionsFor } from './live'
-import { workFor } from './work'
+import { listDone, workFor } from './work'
 
 export const homeRoutes: Routes = async (app) => {
   app.get(
     '/home',
     { config: { access: STUDENTS }, schema: { response: { 200: Home } } },
     async ({ scope }) => ({ live: await liveSessionsFor(scope), ...(await workFor(scope)) }),
+  )
+
+  app.get(
+    '/home/done',
+    {
+      config: { access: STUDENTS },
+      schema: { querystring: PageQuery, response: { 200: pageOf(HomeItem) } },
+    },
+    ({ scope, query }) => listDone(scope, query),
   )
 }

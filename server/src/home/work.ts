@@ -1,21 +1,57 @@
-import { closingTime, type Home, type HomeItem, toInstantOrNull } from '@hybrid-school/core'
-import { fromJson } from '../db/columns'
+import { type Home, type HomeItem, type PageQuery, toInstantOrNull } from '@hybrid-school/core'
+import { slicePage } from '../analytics/slicePage'
+import { fromJson, type Json, toJson } from '../db/columns'
+import { listed } from '../db/lists'
+import { prepared } from '../db/prepared'
 import type { Scope } from '../db/scope'
-import { assignmentsOf } from '../items/access'
+import { selectAssigned } from '../items/access'
 import { statusAt } from '../items/status'
 
 const MISSED_TEST_STAYS_MS = 14 * 24 * 60 * 60 * 1000
 
-/** One row for each assignment that reaches the student, oldest first, with their work on it. */
-const readAssignedWork = (scope: Scope) =>
-  assignmentsOf(scope)
+/** Finished work piles up all year, so Home carries only the latest. */
+const DONE_ON_HOME = 10
+
+/** The least that tells pending work from finished, for every assignment that reaches the student. */
+const assignedWork = prepared((scope, studentId: string, missedSince: number) =>
+  selectAssigned(scope, studentId, (assignments) =>
+    assignments
+      .leftJoin('attempts', (on) =>
+        on.on('attempts.studentId', '=', studentId).onRef('testId', '=', 'assignments.itemId'),
+      )
+      .leftJoin('progress', (on) =>
+        on.on('progress.studentId', '=', studentId).onRef('classId', '=', 'assignments.itemId'),
+      )
+      .innerJoin('items', 'items.id', 'assignments.itemId')
+      .select(({ fn }) => [
+        'assignments.id',
+        'assignments.itemId',
+        fn.coalesce('attempts.submittedAt', 'progress.finishedAt').as('finishedAt'),
+      ])
+      .where('status', 'in', ['published', 'closed'])
+      .where((is) => {
+        const notLongAgo = (column: 'dueAt' | 'closedAt') =>
+          is(column, 'is', null).or(column, '>=', missedSince)
+        return is.or([
+          is('itemType', '=', 'class'),
+          is('attempts.submittedAt', 'is not', null),
+          is.and([notLongAgo('dueAt'), notLongAgo('closedAt')]),
+        ])
+      }),
+  ),
+)
+
+/** One row for each of these assignments, oldest first, with the student's work on it. */
+const detailsOf = prepared((scope, studentId: string, assignmentIds: Json<string[]>) =>
+  scope
+    .from('assignments')
     .innerJoin('items', 'items.id', 'assignments.itemId')
     .leftJoin('topics', 'topics.id', 'assignments.topicId')
     .leftJoin('attempts', (on) =>
-      on.on('attempts.studentId', '=', scope.user.id).onRef('attempts.testId', '=', 'items.id'),
+      on.on('attempts.studentId', '=', studentId).onRef('attempts.testId', '=', 'items.id'),
     )
     .leftJoin('progress', (on) =>
-      on.on('progress.studentId', '=', scope.user.id).onRef('progress.classId', '=', 'items.id'),
+      on.on('progress.studentId', '=', studentId).onRef('progress.classId', '=', 'items.id'),
     )
     .select([
       'items.id',
@@ -35,14 +71,14 @@ const readAssignedWork = (scope: Scope) =>
       'totalPercent',
       'completedBlockIds',
     ])
-    .where('status', 'in', ['published', 'closed'])
+    .where('assignments.id', 'in', listed(scope, assignmentIds))
     .orderBy('assignments.createdAt')
-    .orderBy('items.search')
-    .execute()
+    .orderBy('items.search'),
+)
 
-type WorkRow = Awaited<ReturnType<typeof readAssignedWork>>[number]
+type DetailRow = Awaited<ReturnType<typeof detailsOf>>[number]
 
-function toHomeItem(row: WorkRow, now: number): HomeItem {
+function toHomeItem(row: DetailRow, now: number): HomeItem {
   const partIds = fromJson(row.partIds)
   const completed = new Set(row.completedBlockIds && fromJson(row.completedBlockIds))
   return {
@@ -65,29 +101,63 @@ function toHomeItem(row: WorkRow, now: number): HomeItem {
   }
 }
 
-const isFinished = ({ itemType, attemptState, partIds, completedBlockIds }: HomeItem) =>
-  itemType === 'class'
-    ? completedBlockIds.length === partIds.length
-    : attemptState !== null && attemptState !== 'inProgress'
+/** The ids of the student's pending items, and of the finished ones, latest first. */
+async function sortWork(scope: Scope) {
+  const assigned = await assignedWork(scope, scope.user.id, scope.now() - MISSED_TEST_STAYS_MS)
+  const pending: string[] = []
+  const finished = new Map<string, number>()
+  for (const { itemId, finishedAt } of assigned) {
+    if (finishedAt === null) pending.push(itemId)
+    else finished.set(itemId, finishedAt)
+  }
+  const done = [...finished]
+    .sort(([a, finishedA], [b, finishedB]) => finishedB - finishedA || (a < b ? -1 : 1))
+    .map(([itemId]) => itemId)
+  return { assigned, pending, done }
+}
 
-const dueTime = ({ dueAt }: WorkRow) => dueAt ?? Number.MAX_SAFE_INTEGER
-
-/** Pending work by due date, undated last; finished work in the opposite order. */
-export async function workFor(scope: Scope) {
-  const byItem = new Map<string, WorkRow>()
-  for (const row of await readAssignedWork(scope)) {
+/** Each of these items once, by its id. */
+async function readDetails(
+  scope: Scope,
+  assigned: { id: string; itemId: string }[],
+  itemIds: string[],
+) {
+  const wanted = new Set(itemIds)
+  const assignmentIds = assigned.filter(({ itemId }) => wanted.has(itemId)).map(({ id }) => id)
+  const byItem = new Map<string, DetailRow>()
+  for (const row of await detailsOf(scope, scope.user.id, toJson(assignmentIds))) {
     // Remedial work that is later set for the whole group is no longer just a recommendation.
     if (row.reason === 'regular' || !byItem.has(row.id)) byItem.set(row.id, row)
   }
+  return byItem
+}
 
+const inOrder = (details: Map<string, DetailRow>, itemIds: string[], now: number) =>
+  itemIds.flatMap((id) => details.get(id) ?? []).map((row) => toHomeItem(row, now))
+
+const dueTime = ({ dueAt }: DetailRow) => dueAt ?? Number.MAX_SAFE_INTEGER
+
+/** Pending work by due date, undated last, and the work that was finished last. */
+export async function workFor(scope: Scope): Promise<Omit<Home, 'live'>> {
+  const { assigned, pending, done } = await sortWork(scope)
+  const latest = done.slice(0, DONE_ON_HOME)
+  const details = await readDetails(scope, assigned, [...pending, ...latest])
   const now = scope.now()
-  const lists: Omit<Home, 'live'> = { todo: [], recommended: [], done: [] }
-  for (const row of [...byItem.values()].sort((a, b) => dueTime(a) - dueTime(b))) {
-    const item = toHomeItem(row, now)
-    if (isFinished(item)) lists.done.push(item)
-    else if (item.closed && now - (closingTime(row) ?? now) > MISSED_TEST_STAYS_MS) continue
-    else lists[item.reason === 'remedial' ? 'recommended' : 'todo'].push(item)
+  const waiting = [...details.values()]
+    .filter(({ id }) => !latest.includes(id))
+    .sort((a, b) => dueTime(a) - dueTime(b))
+    .map((row) => toHomeItem(row, now))
+  return {
+    todo: waiting.filter(({ reason }) => reason === 'regular'),
+    recommended: waiting.filter(({ reason }) => reason === 'remedial'),
+    done: inOrder(details, latest, now),
+    doneCount: done.length,
   }
-  lists.done.reverse()
-  return lists
+}
+
+export async function listDone(scope: Scope, query: PageQuery) {
+  const { assigned, done } = await sortWork(scope)
+  const { items, nextCursor } = slicePage(done, query)
+  const details = await readDetails(scope, assigned, items)
+  return { items: inOrder(details, items, scope.now()), nextCursor }
 }

@@ -8,7 +8,7 @@ import { startTestServer } from '../testing/testServer'
 const PUBLIC = /^(GET \/(health|openapi\.json)|POST \/auth\/(request-code|verify))$/
 const ADMINS_ONLY = /\/roster\/|sign-in-codes|^(POST|PATCH|DELETE) \/(schools|users|groups)/
 const STUDENTS_ONLY =
-  /^(GET \/home|POST \/(sync|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
+  /^(GET \/home(\/done)?|POST \/(sync|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [
   /\/auth\/|\/reports|\/media\/|\/analytics\/:scope/,
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,

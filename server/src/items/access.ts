@@ -1,6 +1,8 @@
 import type { ItemType } from '@hybrid-school/core'
+import type { SelectQueryBuilder } from 'kysely'
 import { prepared } from '../db/prepared'
 import type { NetworkScope, Scope } from '../db/scope'
+import type { Tables } from '../db/tables'
 import { ApiError, found } from '../http/apiError'
 import { taughtGroupIds, visibleStudentIds } from '../roster/visibility'
 import type { ItemRow } from './tables'
@@ -15,25 +17,31 @@ export async function findItem(scope: NetworkScope, id: string, type?: ItemType)
   return found(type && item?.itemType !== type ? undefined : item, type ?? 'class or test')
 }
 
-/** The ids of the assignments that reach one student, by a group or by name, of one item or of all. */
-function assignmentIdsOf(scope: NetworkScope, studentId: string, itemId?: string) {
-  const assignments = scope
+type Assignments = SelectQueryBuilder<Tables, 'assignments', object>
+
+/** One `select` over the assignments that reach a student by a group, and those that name them. */
+export function selectAssigned<Row>(
+  scope: NetworkScope,
+  studentId: string,
+  select: (assignments: Assignments) => SelectQueryBuilder<Tables, never, Row>,
+) {
+  const byGroup = scope
     .from('assignments')
-    .$if(itemId !== undefined, (query) => query.where('assignments.itemId', '=', itemId!))
-    .select('assignments.id')
-  const byGroup = assignments
     .innerJoin('groupMembers', 'groupMembers.groupId', 'assignments.groupId')
     .where('groupMembers.userId', '=', studentId)
     .where('groupMembers.role', '=', 'student')
-  const byName = assignments
+  const byName = scope
+    .from('assignments')
     .innerJoin('assignmentStudents', 'assignmentStudents.assignmentId', 'assignments.id')
     .where('assignmentStudents.studentId', '=', studentId)
-  return byGroup.unionAll(byName)
+  return select(byGroup as Assignments).unionAll(select(byName as Assignments))
 }
 
 /** The assignments that reach one student. Add a `select`. */
-export const assignmentsOf = (scope: Scope, studentId = scope.user.id) =>
-  scope.from('assignments').where('assignments.id', 'in', assignmentIdsOf(scope, studentId))
+export function assignmentsOf(scope: Scope, studentId = scope.user.id) {
+  const ids = selectAssigned(scope, studentId, (reaching) => reaching.select('assignments.id'))
+  return scope.from('assignments').where('assignments.id', 'in', ids)
+}
 
 /** The active students who are assigned any of these items, by a group or by name. Add a `select`. */
 export function assignedStudents(scope: NetworkScope, ...itemIds: string[]) {
@@ -68,7 +76,9 @@ async function reachesTaught(scope: Scope, itemId: string) {
 }
 
 const reachingStudent = prepared((scope, itemId: string, studentId: string) =>
-  assignmentIdsOf(scope, studentId, itemId),
+  selectAssigned(scope, studentId, (reaching) =>
+    reaching.select('assignments.id').where('assignments.itemId', '=', itemId),
+  ),
 )
 
 /** Says nothing of the item's status: a draft can already have its groups. */

@@ -14,6 +14,7 @@ import { fromJson, toJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { linkMedia } from '../media/links'
+import { reconsiderFinished } from '../progress/finishing'
 import { checkTestEdit, needsRegrade } from '../tests/edits'
 import { loadOwnItem } from './access'
 import { applyGroups, planGroups } from './groups'
@@ -139,6 +140,8 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   await applyGroups(scope, id, groups)
   if (item.itemType === 'class') await linkMedia(scope, id, blocks, saved.status === 'published')
   else if (needsRegrade(item, saved)) await regradeTest(scope, saved)
+  if (item.itemType === 'class' && saved.partIds !== item.partIds)
+    await reconsiderFinished(scope, saved)
   return saved
 }
 

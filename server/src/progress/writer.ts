@@ -7,17 +7,39 @@ import {
 } from '@hybrid-school/core'
 import { checkAnswers } from '../attempts/checkAnswers'
 import { fromJson, toJson } from '../db/columns'
-import type { Scope } from '../db/scope'
+import { prepared, preparedWrite } from '../db/prepared'
+import type { NewRow, Scope } from '../db/scope'
 import { findItem } from '../items/access'
 import { admitReport, recordDownload } from './downloads'
+import { completesAll } from './finishing'
 import { overBlocks } from './read'
 
 interface OpenClass {
   blockIds: string[]
   questions: Question[]
   progress: Omit<Progress, 'percent'>
+  finishedAt: number | null
   changed: boolean
 }
+
+const progressOfStudent = prepared((scope, studentId: string, classId: string) =>
+  scope
+    .from('progress')
+    .select(['id', 'finishedAt', 'completedBlockIds', 'answers'])
+    .where('studentId', '=', studentId)
+    .where('classId', '=', classId),
+)
+
+const storeProgress = preparedWrite((scope, row: NewRow<'progress'>) =>
+  scope.insert('progress', row).onConflict((conflict) =>
+    conflict.columns(['studentId', 'classId']).doUpdateSet(({ ref }) => ({
+      updatedAt: ref('excluded.updatedAt'),
+      finishedAt: ref('excluded.finishedAt'),
+      completedBlockIds: ref('excluded.completedBlockIds'),
+      answers: ref('excluded.answers'),
+    })),
+  ),
+)
 
 /**
  * Applies a student's progress writes, one or hundreds, reading and storing each class once.
@@ -43,6 +65,8 @@ export class ProgressWriter {
     )
     Object.assign(open.progress, mergeProgress(open.progress, { completedBlockIds, answers }))
     open.changed = true
+    if (completesAll(blockIds, open.progress.completedBlockIds))
+      open.finishedAt ??= this.scope.now()
     if (write.downloaded !== undefined) await this.setDownloaded(write.classId, write.downloaded)
     return overBlocks(blockIds, open.progress)
   }
@@ -54,27 +78,19 @@ export class ProgressWriter {
   }
 
   async flush() {
-    const rows = [...this.classes.values()]
-      .filter(({ changed }) => changed)
-      .map(({ progress: { id, classId, studentId, completedBlockIds, answers } }) => ({
+    for (const { changed, finishedAt, progress } of this.classes.values()) {
+      if (!changed) continue
+      const { id, classId, studentId, completedBlockIds, answers } = progress
+      await storeProgress(this.scope, {
         id,
         classId,
         studentId,
         updatedAt: this.scope.now(),
+        finishedAt,
         completedBlockIds: toJson(completedBlockIds),
         answers: toJson(answers),
-      }))
-    if (rows.length === 0) return
-    await this.scope
-      .insert('progress', ...rows)
-      .onConflict((conflict) =>
-        conflict.columns(['studentId', 'classId']).doUpdateSet(({ ref }) => ({
-          updatedAt: ref('excluded.updatedAt'),
-          completedBlockIds: ref('excluded.completedBlockIds'),
-          answers: ref('excluded.answers'),
-        })),
-      )
-      .execute()
+      })
+    }
   }
 
   private async setDownloaded(itemId: string, downloaded: boolean) {
@@ -87,15 +103,11 @@ export class ProgressWriter {
     const { scope } = this
     const item = await findItem(scope, classId, 'class')
     const { downloaded } = await admitReport(scope, item)
-    const row = await scope
-      .from('progress')
-      .select(['id', 'completedBlockIds', 'answers'])
-      .where('studentId', '=', scope.user.id)
-      .where('classId', '=', classId)
-      .executeTakeFirst()
+    const [row] = await progressOfStudent(scope, scope.user.id, classId)
     const open: OpenClass = {
       blockIds: fromJson(item.partIds),
       questions: fromJson(item.questions),
+      finishedAt: row?.finishedAt ?? null,
       changed: false,
       progress: {
         id: row?.id ?? randomUUID(),

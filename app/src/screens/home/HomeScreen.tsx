@@ -2,12 +2,11 @@ import type { Home } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { format } from 'date-fns'
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import { homeQuery } from '../../api/home'
 import { preloadRichText } from '../../components/richText'
 import {
-  Button,
   EmptyNote,
   Inline,
   OfflineBanner,
@@ -18,17 +17,16 @@ import {
   Stack,
   Text,
 } from '../../components/ui'
-import { useNow, useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
+import { useNow, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { SAVED_OFFLINE } from '../../offline/WorkBanner'
 import { useApi } from '../../stores/session'
 import { sizes, space } from '../../theme'
 import { DownloadAll } from '../downloads/DownloadAll'
-import { greeting, homeSections, outdatedResults, type HomeEntry } from './homeModel'
+import { DoneList } from './DoneList'
+import { greeting, homeSections, itemsOn, type HomeEntry } from './homeModel'
 import { canDownload, ItemRow } from './ItemRow'
 import { LiveCard } from './LiveCard'
-
-/** The "Done" list grows all year, and opens this many rows at a time. */
-const DONE_STEP = 20
+import { useFreshResults } from './useFreshResults'
 
 /** Has the player's code ready by the time that a class is tapped. Opening it tries again. */
 function preloadPlayer() {
@@ -37,20 +35,16 @@ function preloadPlayer() {
 }
 
 export function HomeScreen() {
-  const work = useStudentWork()
   const now = useNow(15_000)
   const home = useQuery({ ...homeQuery(useApi()), refetchInterval: 60_000 })
   const { data, dataUpdatedAt, refetch } = home
 
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
   useEffect(preloadPlayer, [])
-  useEffect(() => {
-    for (const item of data ? outdatedResults(data, work.records.state.getState()) : []) {
-      const { itemType, itemId, title } = item
-      // Failing leaves the older result, and the next Home asks again.
-      work.refresh({ itemType, itemId, title }).catch(() => undefined)
-    }
-  }, [data, dataUpdatedAt, work])
+  useFreshResults(
+    useMemo(() => (data ? itemsOn(data) : []), [data]),
+    dataUpdatedAt,
+  )
 
   return (
     <Page eyebrow={format(now, 'EEEE d MMMM')} title={greeting(now)} onRefresh={refetch}>
@@ -91,7 +85,7 @@ function Sections({ home, now }: { home: Home; now: number }) {
           />
         )}
       </Stack>
-      {done.length > 0 && <DoneList entries={done} />}
+      {done.length > 0 && <DoneList home={home} latest={done} now={now} />}
 
       <Stack role="region" aria-label="Recommended for you">
         <SectionTitle title="Recommended for you" />
@@ -104,28 +98,6 @@ function Sections({ home, now }: { home: Home; now: number }) {
   )
 }
 
-function DoneList({ entries }: { entries: HomeEntry[] }) {
-  const [shown, setShown] = useState(0)
-  const open = shown > 0
-  return (
-    <Stack role="region" aria-label="Done" gap="xs">
-      <Button
-        variant="link"
-        label={`Done (${entries.length})`}
-        accessibilityLabel={`Done (${entries.length}), ${open ? 'hide' : 'show'}`}
-        iconAfter={open ? 'chevron-up' : 'chevron-down'}
-        onPress={() => setShown(open ? 0 : DONE_STEP)}
-        style={styles.toggle}
-      />
-      <RowList>{rowsOf(entries.slice(0, shown))}</RowList>
-      {open && shown < entries.length && (
-        <Button variant="link" label="Show more" onPress={() => setShown(shown + DONE_STEP)} />
-      )}
-    </Stack>
-  )
-}
-
 const styles = StyleSheet.create({
   heading: { alignItems: 'baseline', rowGap: 0, minHeight: sizes.touch, marginBottom: -space.sm },
-  toggle: { alignSelf: 'flex-start', marginVertical: -space.xs },
 })

@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { documents } from '../../platform/documents'
 import { launchApp, renderApp, startStandIn } from '../../testing'
 import { colors } from '../../theme'
@@ -35,4 +35,24 @@ test('work is listed by due date, late work in red and remedial work apart, also
   expect(todo.getByText('Closed')).toHaveStyle({ color: colors.bad })
   const recommended = within(screen.getByLabelText('Recommended for you'))
   expect(recommended.getByText('More practice on fractions')).toBeVisible()
+})
+
+test('Done counts all finished work, and shows what is older than Home on request', async () => {
+  const server = await startStandIn()
+  const { teacher, group, student } = server
+  for (let number = 1; number <= 12; number++) {
+    const { id, blocks } = await server.publishClass(teacher, [group], {
+      title: `Lesson ${number}`,
+    })
+    await student.post('/progress', { classId: id, completedBlockIds: blocks.map((b) => b.id) })
+    server.clock.advance(1000)
+  }
+  await renderApp(student)
+
+  fireEvent.press(await screen.findByText('Done (12)'))
+  expect(screen.getAllByText(/^Lesson/)).toHaveLength(10)
+  fireEvent.press(screen.getByText('Show older work'))
+
+  expect(await screen.findByText('Lesson 1')).toBeVisible()
+  expect(screen.getAllByText(/^Lesson/)).toHaveLength(12)
 })

@@ -88,9 +88,11 @@ function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry
   return { ...entry, detail: join(lead(item), due(item, now), limit) }
 }
 
+export const entryOf = (item: HomeItem, records: WorkRecords, now: number) =>
+  (item.itemType === 'class' ? classEntry : testEntry)(item, records, now)
+
 export function homeSections(home: Home, records: WorkRecords, now: number) {
-  const entriesOf = (items: HomeItem[]) =>
-    items.map((item) => (item.itemType === 'class' ? classEntry : testEntry)(item, records, now))
+  const entriesOf = (items: HomeItem[]) => items.map((item) => entryOf(item, records, now))
   const todo = entriesOf(home.todo)
   const recommended = entriesOf(home.recommended)
   return {
@@ -107,9 +109,11 @@ export function homeSections(home: Home, records: WorkRecords, now: number) {
   }
 }
 
-/** The tests whose stored result is not what Home now says, as after a teacher's review. */
-export function outdatedResults(home: Home, records: WorkRecords): HomeItem[] {
-  return [...home.todo, ...home.recommended, ...home.done].filter((item) => {
+export const itemsOn = ({ todo, recommended, done }: Home) => [...todo, ...recommended, ...done]
+
+/** The tests whose stored result is not what the server now says, as after a teacher's review. */
+export function outdatedResults(items: HomeItem[], records: WorkRecords): HomeItem[] {
+  return items.filter((item) => {
     const attempt = records.receipt[item.itemId]?.attempt
     if (!attempt) return false
     return attempt.state !== item.attemptState || attempt.totalPercent !== item.totalPercent

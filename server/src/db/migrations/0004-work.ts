@@ -34,6 +34,7 @@ export const work: Migration = async (schema) => {
     classId: idOf('items'),
     studentId,
     updatedAt: integer,
+    finishedAt: nullable(integer),
     completedBlockIds: text,
     answers: text,
   })
