@@ -1,3 +1,4 @@
 export * from './schemas'
 export * from './socketEvents'
+export * from './stream'
 export * from './timing'

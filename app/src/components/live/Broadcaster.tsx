@@ -1,0 +1,94 @@
+import { NO_ENCODER_MESSAGE } from '@hybrid-school/core'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useKeepAwake } from 'expo-keep-awake'
+import { useState } from 'react'
+import { liveStreamQuery, sendClip } from '../../api/liveStream'
+import { CameraRecorder } from '../../platform/CameraRecorder'
+import type { CameraProblem, CameraRecorderProps } from '../../platform/CameraRecorder.types'
+import { newId } from '../../platform/ids'
+import { useApi } from '../../stores/session'
+import { Banner, IconButton } from '../ui'
+import { createClipSender } from './clipSender'
+import { StageBar, StageFrame, StageNote } from './Stage'
+import { CAPTURE_DENIED_KEY } from './useCaptureDenied'
+
+const PROBLEMS: Record<CameraProblem, string> = {
+  denied: 'Students cannot see or hear you. Allow the camera and microphone in your settings.',
+  missing: 'No camera or microphone was found. Connect one to be seen and heard.',
+  insecure: 'A browser shares its camera only over HTTPS. Use the phone app, or ask for HTTPS.',
+  failed: 'The camera has stopped. Close any other app that uses it.',
+}
+
+/** The teacher's side of a live class: it records and sends for as long as it is mounted. */
+export function Broadcaster({ sessionId }: { sessionId: string }) {
+  const api = useApi()
+  const queries = useQueryClient()
+  const stream = useQuery(liveStreamQuery(api, sessionId, 0)).data
+  const [facing, setFacing] = useState<CameraRecorderProps['facing']>('front')
+  const [muted, setMuted] = useState(false)
+  const [camera, setCamera] = useState<{ canFlip: boolean }>()
+  const [problem, setProblem] = useState<CameraProblem>()
+  const [trouble, setTrouble] = useState<string | null>(null)
+  const [send] = useState(() => {
+    const takeId = newId()
+    return createClipSender(
+      ({ bytes, capturedAt }) =>
+        sendClip(api, sessionId, { takeId, capturedAt: Math.round(capturedAt) }, bytes),
+      setTrouble,
+    )
+  })
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  const readPermission = () => void queries.invalidateQueries({ queryKey: CAPTURE_DENIED_KEY })
+
+  if (stream?.state === 'noEncoder' || problem) {
+    return (
+      <StageFrame>
+        <StageNote
+          icon="videocam-off-outline"
+          message={problem ? PROBLEMS[problem] : NO_ENCODER_MESSAGE}
+          action={problem && { label: 'Try again', onPress: () => setProblem(undefined) }}
+        />
+      </StageFrame>
+    )
+  }
+  const notice = trouble ?? (muted && 'Your microphone is off.')
+  return (
+    <StageFrame>
+      <CameraRecorder
+        key={facing}
+        facing={facing}
+        muted={muted}
+        onClip={send}
+        onReady={(opened) => {
+          setCamera(opened)
+          readPermission()
+        }}
+        onProblem={(met) => {
+          setProblem(met)
+          readPermission()
+        }}
+      />
+      {!camera && <StageNote icon="videocam-outline" message="Starting your camera…" />}
+      {!!notice && (
+        <StageBar edge="top">
+          <Banner message={notice} icon={trouble ? 'warning-outline' : 'mic-off-outline'} />
+        </StageBar>
+      )}
+      <StageBar edge="bottom">
+        {camera?.canFlip && (
+          <IconButton
+            icon="camera-reverse-outline"
+            label="Switch camera"
+            onPress={() => setFacing(facing === 'front' ? 'back' : 'front')}
+          />
+        )}
+        <IconButton
+          icon={muted ? 'mic-off-outline' : 'mic-outline'}
+          label={muted ? 'Turn microphone on' : 'Turn microphone off'}
+          color={muted ? 'bad' : 'text'}
+          onPress={() => setMuted(!muted)}
+        />
+      </StageBar>
+    </StageFrame>
+  )
+}

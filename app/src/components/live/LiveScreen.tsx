@@ -1,0 +1,85 @@
+import { useVideoPlayer, VideoView } from 'expo-video'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { AppState, StyleSheet } from 'react-native'
+import { playHls } from '../../platform/playHls'
+import { Button, IconButton } from '../ui'
+import { createEdgeKeeper, READING_EVERY_MS } from './liveEdge'
+import { StageBar, StageNote } from './Stage'
+
+const FULLSCREEN = { enable: true }
+
+/** Plays one address. Give it the address as its key. */
+export function LiveScreen({ uri, onBroken }: { uri: string; onBroken(): void }) {
+  const player = useVideoPlayer(null)
+  const view = useRef<VideoView>(null)
+  const [started, setStarted] = useState(false)
+  const [soundBlocked, setSoundBlocked] = useState(false)
+  const giveUp = useEffectEvent(onBroken)
+
+  useEffect(() => {
+    if (!view.current) return
+    const stop = playHls({
+      player,
+      view: view.current,
+      uri,
+      onBroken: () => giveUp(),
+      onSoundBlocked: () => setSoundBlocked(true),
+    })
+    const steer = createEdgeKeeper()
+    let rate = 1
+    const readings = setInterval(() => {
+      if (AppState.currentState === 'background') return
+      const steering = steer(player.currentTime, player.bufferedPosition)
+      if (steering === 'stuck' || player.status === 'error') return giveUp()
+      if (steering.moving) setStarted(true)
+      if (steering.skip) player.seekBy(steering.skip)
+      if (steering.rate !== rate) player.playbackRate = rate = steering.rate
+    }, READING_EVERY_MS)
+    return () => {
+      clearInterval(readings)
+      stop()
+    }
+  }, [player, uri])
+
+  function turnOnSound() {
+    player.muted = false
+    setSoundBlocked(false)
+  }
+
+  return (
+    <>
+      <VideoView
+        ref={view}
+        player={player}
+        style={styles.picture}
+        contentFit="contain"
+        nativeControls={false}
+        fullscreenOptions={FULLSCREEN}
+        playsInline
+      />
+      {!started && <StageNote icon="videocam-outline" message="Connecting to the video…" />}
+      <StageBar edge="bottom">
+        {soundBlocked && (
+          <Button
+            label="Turn on sound"
+            icon="volume-high-outline"
+            variant="accent"
+            compact
+            onPress={turnOnSound}
+          />
+        )}
+        {started && (
+          <IconButton
+            icon="expand-outline"
+            label="Full screen"
+            onPress={() => void view.current?.enterFullscreen()}
+          />
+        )}
+      </StageBar>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  picture: { position: 'absolute', width: '100%', height: '100%' },
+})

@@ -1,0 +1,17 @@
+export interface Clip {
+  bytes: Uint8Array
+  /** By `performance.now()`, which nobody can set. */
+  capturedAt: number
+}
+
+export type CameraProblem = 'denied' | 'missing' | 'insecure' | 'failed'
+
+/** Asks for the camera and microphone, shows a preview, and records until it is unmounted. */
+export interface CameraRecorderProps {
+  /** Read once: give it as the key too. */
+  facing: 'front' | 'back'
+  muted: boolean
+  onReady(camera: { canFlip: boolean }): void
+  onClip(clip: Clip): void
+  onProblem(problem: CameraProblem): void
+}

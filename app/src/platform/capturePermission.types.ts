@@ -1,0 +1,2 @@
+/** Whether the camera or the microphone has been refused. It never asks the user. */
+export type IsCaptureDenied = () => Promise<boolean>

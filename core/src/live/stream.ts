@@ -1,0 +1,32 @@
+import * as z from 'zod'
+import { Id } from '../common'
+
+/** The length of the standalone clips that a teacher's device records. */
+export const CLIP_MS = 2000
+/** A phone that ignores the bit rate asked of it still stays well below this. */
+export const MAX_CLIP_BYTES = 4 * 1024 * 1024
+export const CLIP_BITS_PER_SECOND = 800_000
+export const CLIP_CONTENT_TYPE = 'application/octet-stream'
+/** Behind a slow line or encoder the oldest clips are dropped, so that the class stays live. */
+export const MAX_WAITING_CLIPS = 4
+
+export const STREAM_PICTURE = { width: 640, height: 480 }
+
+export const NO_ENCODER_MESSAGE =
+  'There is no sound or picture, because ffmpeg is not installed on the server. Chat still works.'
+
+export const ClipQuery = z.object({
+  /** Names one run of one device's camera. */
+  takeId: Id,
+  /** When the clip begins, in milliseconds on any clock that runs steadily through the take. */
+  capturedAt: z.coerce.number().int().nonnegative(),
+})
+export type ClipQuery = z.infer<typeof ClipQuery>
+
+export const LiveStream = z.object({
+  /** `waiting`: the teacher is not sending. `noEncoder`: the server lacks ffmpeg. */
+  state: z.enum(['playing', 'waiting', 'noEncoder']),
+  /** A signed HLS playlist, while playing. Ask again when it stops or fails. */
+  url: z.string().nullable(),
+})
+export type LiveStream = z.infer<typeof LiveStream>
