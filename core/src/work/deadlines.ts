@@ -45,6 +45,8 @@ export interface Arrival {
   timed: boolean
   timeUnverified: boolean
   answersReleased: boolean
+  /** When the test was taken from the student, if it is no longer theirs. */
+  unassignedAt?: number | null
 }
 
 export interface Verdict {
@@ -55,11 +57,14 @@ export interface Verdict {
 
 /** Decides whether a submission counts or waits for a teacher. None is ever thrown away. */
 export function judgeArrival(arrival: Arrival): Verdict {
-  const { deadline, finishedAt, receivedAt } = arrival
-  if (deadline === null || !isPastGrace(deadline, receivedAt)) {
-    return { syncedLate: false, holdReason: null }
+  const { deadline, finishedAt, receivedAt, unassignedAt = null } = arrival
+  const syncedLate = isPastGrace(deadline, receivedAt)
+  if (isPastGrace(unassignedAt, finishedAt)) return { syncedLate, holdReason: 'unassigned' }
+  if (deadline === null || !syncedLate) {
+    const doubtful = arrival.timeUnverified && isPastGrace(unassignedAt, receivedAt)
+    return { syncedLate, holdReason: doubtful ? 'timeUnverified' : null }
   }
-  const late = (holdReason: HoldReason | null) => ({ syncedLate: true, holdReason })
+  const late = (holdReason: HoldReason | null) => ({ syncedLate, holdReason })
   if (isPastGrace(deadline, finishedAt)) return late('finishedLate')
   if (arrival.timeUnverified) return late('timeUnverified')
   if (arrival.answersReleased) return late('answersReleased')

@@ -23,6 +23,7 @@ export const HoldReason = z.enum([
   'timeUnverified',
   'answersReleased',
   'timedAndLate',
+  'unassigned',
   'setAside',
 ])
 export type HoldReason = z.infer<typeof HoldReason>

@@ -9,6 +9,7 @@ import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { assignmentsOf, findItem } from '../items/access'
 import { registerTopics } from '../items/topics'
+import { beforeUnassigning } from '../items/unassigning'
 import {
   assertSeesStudents,
   assertTeachesGroups,
@@ -158,6 +159,7 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
       await assertSeesStudents(scope, newStudentIds)
     }
 
+    await beforeUnassigning(scope, current.itemId)
     await scope
       .update('assignments')
       .set(await toColumns(scope, edited))
@@ -175,6 +177,6 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
 /** Students keep their work and receipts, so an item that is assigned again returns as they left it. */
 export const deleteAssignment = (outer: Scope, id: string) =>
   outer.write(async (scope) => {
-    await readAssignment(scope, id)
+    await beforeUnassigning(scope, (await readAssignment(scope, id)).itemId)
     await scope.deleteFrom('assignments').where('id', '=', id).execute()
   })

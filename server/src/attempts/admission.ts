@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { closingTime, isTestClosed } from '@hybrid-school/core'
+import { closingTime, isPastGrace, isTestClosed } from '@hybrid-school/core'
 import { toJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { isAssigned } from '../items/access'
 import { findReceipt } from '../items/receipts'
-import type { ItemRow } from '../items/tables'
+import type { ItemRow, ReceiptRow } from '../items/tables'
 import { asOf } from './provisional'
 import type { AttemptRow } from './tables'
 
@@ -26,6 +26,12 @@ export interface Beginning {
   earlier?: { startedAt: number | null }
 }
 
+/** Whether the server saw the student download a test before it closed. */
+export function wasDownloadedInTime(test: ItemRow, receipt: ReceiptRow | undefined) {
+  const downloadedAt = receipt?.firstDownloadedAt ?? null
+  return downloadedAt !== null && !isPastGrace(closingTime(test), downloadedAt)
+}
+
 const closed = () => new ApiError('closed', 'Closed. This test takes no new attempts.')
 
 /** When the attempt began, as far as the server can believe it. */
@@ -42,7 +48,7 @@ async function admittedStart(scope: Scope, test: ItemRow, { earlier }: Beginning
   const startedAt = clamp(claimed ?? now, receipt.firstFetchedAt, now)
   const closesAt = closingTime(test)
   if (closesAt === null || !isTestClosed(test, now) || startedAt <= closesAt) return startedAt
-  if (receipt.downloadedAt === null || receipt.firstFetchedAt > closesAt) throw closed()
+  if (!wasDownloadedInTime(test, receipt)) throw closed()
   return startedAt
 }
 

@@ -16,7 +16,8 @@ import { ApiError } from '../http/apiError'
 import { findItem } from '../items/access'
 import { findReceipt } from '../items/receipts'
 import type { ItemRow } from '../items/tables'
-import { admitAttempt, clamp, type Beginning } from './admission'
+import { unassignedAt } from '../items/unassigning'
+import { admitAttempt, clamp, wasDownloadedInTime, type Beginning } from './admission'
 import { checkAnswers } from './checkAnswers'
 import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
 import { asOf, isUnfinished } from './provisional'
@@ -112,18 +113,31 @@ export async function saveAnswers(
   return store(scope, opened, addsLateWork ? { ...saved, syncedLate: 1 } : saved)
 }
 
-/** A claimed finish cannot be in the future, nor before the questions reached the student. */
-async function believableFinish(scope: Scope, { attempt, test }: AttemptOnTest, claimed: number) {
-  const mayBeEarlier = claimed < attempt.startedAt && !test.timeLimitMin
-  const receipt = mayBeEarlier ? await findReceipt(scope, test.id) : undefined
-  const earliest = receipt?.firstFetchedAt ?? attempt.startedAt
+type Times = Pick<Arrival, 'finishedAt' | 'receivedAt' | 'timeUnverified' | 'unassignedAt'>
+
+/** A submission's times, as far as the server can believe them. */
+async function timesOf(
+  scope: Scope,
+  { attempt, test }: AttemptOnTest,
+  submission: Submission,
+): Promise<Times> {
+  const receivedAt = scope.now()
+  const receipt = await findReceipt(scope, test.id)
+  // A finish cannot be in the future, nor before the questions reached the student.
+  const claimed = toEpochOrNull(submission.finishedAt) ?? receivedAt
+  const fetchedAt = test.timeLimitMin ? undefined : receipt?.firstFetchedAt
+  const earliest =
+    claimed < attempt.startedAt ? (fetchedAt ?? attempt.startedAt) : attempt.startedAt
+  // With neither a start nor a download on record by the deadline, there is only the phone's word.
+  const startedInTime = attempt.state === 'inProgress' || attempt.answersAtDeadline !== null
+  const unwitnessed = !startedInTime && !wasDownloadedInTime(test, receipt)
   return {
-    finishedAt: clamp(claimed, earliest, scope.now()),
-    impossible: claimed < earliest - GRACE_MS,
+    receivedAt,
+    finishedAt: clamp(claimed, earliest, receivedAt),
+    timeUnverified: unwitnessed || claimed < earliest - GRACE_MS || !!submission.timeUnverified,
+    unassignedAt: receipt ? await unassignedAt(scope, receipt) : null,
   }
 }
-
-type Times = Pick<Arrival, 'finishedAt' | 'receivedAt' | 'timeUnverified'>
 
 function judge(test: ItemRow, attempt: AttemptRow, times: Times): AttemptRow {
   const deadlineAt = attemptDeadline(test, attempt.startedAt)
@@ -159,10 +173,7 @@ export async function submitAttempt(
     return { ...(await store(scope, opened, kept)), refusal: alreadySubmitted() }
   }
 
-  const receivedAt = scope.now()
-  const claimed = toEpochOrNull(submission.finishedAt) ?? receivedAt
-  const { finishedAt, impossible } = await believableFinish(scope, opened, claimed)
-  const timeUnverified = impossible || submission.timeUnverified === true
+  const times = await timesOf(scope, opened, submission)
   const handedIn = handedInBy(deviceOf(target), adding(scope, attempt, target, submission.answers))
-  return store(scope, opened, judge(test, handedIn, { finishedAt, receivedAt, timeUnverified }))
+  return store(scope, opened, judge(test, handedIn, times))
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { NetworkScope, Scope } from '../db/scope'
 import { assertTeachesGroups, taughtGroupIds } from '../roster/visibility'
+import { beforeUnassigning } from './unassigning'
 
 /** Gives a way to look up the groups that each of these items is published to. */
 export async function readGroupIds(scope: NetworkScope, itemIds: string[]) {
@@ -41,6 +42,7 @@ export async function applyGroups(
   { added, removed }: { added: string[]; removed: string[] },
 ) {
   if (removed.length > 0) {
+    await beforeUnassigning(scope, itemId)
     await scope
       .deleteFrom('assignments')
       .where('itemId', '=', itemId)

@@ -1,25 +1,24 @@
-import type { NetworkScope, Scope } from '../db/scope'
+import { prepared, preparedWrite } from '../db/prepared'
+import type { NetworkScope, NewRow, Scope } from '../db/scope'
 
-export const findReceipt = (scope: Scope, itemId: string) =>
+const receiptOf = prepared((scope, studentId: string, itemId: string) =>
   scope
     .from('receipts')
     .selectAll()
-    .where('studentId', '=', scope.user.id)
-    .where('itemId', '=', itemId)
-    .executeTakeFirst()
+    .where('studentId', '=', studentId)
+    .where('itemId', '=', itemId),
+)
+
+export const findReceipt = async (scope: Scope, itemId: string) =>
+  (await receiptOf(scope, scope.user.id, itemId))[0]
+
+const insertReceipt = preparedWrite((scope, receipt: NewRow<'receipts'>) =>
+  scope.insert('receipts', receipt).onConflict((conflict) => conflict.doNothing()),
+)
 
 /** Notes that the item reached the calling student. The first time stands. Call inside a write. */
-export async function recordReceipt(scope: Scope, itemId: string) {
-  await scope
-    .insert('receipts', {
-      studentId: scope.user.id,
-      itemId,
-      firstFetchedAt: scope.now(),
-      downloadedAt: null,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute()
-}
+export const recordReceipt = (scope: Scope, itemId: string) =>
+  insertReceipt(scope, { studentId: scope.user.id, itemId, firstFetchedAt: scope.now() })
 
 /** Whether any student has opened the item or worked on it. */
 export async function hasReachedStudents(scope: NetworkScope, itemId: string) {

@@ -41,6 +41,20 @@ export interface ItemRow {
   blocks: Json<Block[]>
 }
 
+/** An item reached a student's device, so work on it may be waiting there. */
+export interface ReceiptRow {
+  studentId: string
+  itemId: string
+  networkId: string
+  firstFetchedAt: number
+  /** Null unless the student holds a finished download. */
+  downloadedAt: number | null
+  /** It stays when the download is removed, since work done on it may still be on its way. */
+  firstDownloadedAt: number | null
+  /** The last moment at which the item is known to have been assigned. See unassigning.ts. */
+  lastAssignedAt: number | null
+}
+
 export interface ContentTables {
   topics: { id: string; networkId: string; name: string; search: string }
   items: ItemRow
@@ -57,13 +71,5 @@ export interface ContentTables {
     createdAt: number
   }
   assignmentStudents: { assignmentId: string; studentId: string; networkId: string }
-  /** An item reached a student's device, so work on it may be waiting there. */
-  receipts: {
-    studentId: string
-    itemId: string
-    networkId: string
-    firstFetchedAt: number
-    /** Null unless the student holds a finished download. */
-    downloadedAt: number | null
-  }
+  receipts: ReceiptRow
 }

@@ -19,7 +19,10 @@ export async function admitReport(scope: Scope, item: ItemRow) {
 export async function recordDownload(scope: Scope, itemId: string, downloaded: boolean) {
   await scope
     .update('receipts')
-    .set({ downloadedAt: downloaded ? scope.now() : null })
+    .set(({ fn, val }) => ({
+      downloadedAt: downloaded ? scope.now() : null,
+      firstDownloadedAt: fn.coalesce('firstDownloadedAt', val(scope.now())),
+    }))
     .where('studentId', '=', scope.user.id)
     .where('itemId', '=', itemId)
     .where('downloadedAt', downloaded ? 'is' : 'is not', null)

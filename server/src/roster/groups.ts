@@ -9,6 +9,7 @@ import {
 } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
+import { beforeLeavingGroup } from '../items/unassigning'
 import { pageByName } from './lists'
 import { deleteUnlessUsed } from './removal'
 import { findSchool } from './schools'
@@ -134,6 +135,8 @@ export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChang
   scope.write(async (scope) => {
     const group = { ...(await findGroup(scope, id)), ...changes }
     await findSchool(scope, group.schoolId)
+    const staying = new Set(group.studentIds)
+    await beforeLeavingGroup(scope, id, (studentId) => !staying.has(studentId))
     await scope.update('groups').set(editableColumns(group)).where('id', '=', id).execute()
     await replaceMembers(scope, id, changes)
     return findGroup(scope, id)
@@ -142,6 +145,7 @@ export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChang
 export const enrol = (scope: NetworkScope, id: string, { add = [], remove = [] }: Enrolment) =>
   scope.write(async (scope) => {
     await findGroup(scope, id)
+    await beforeLeavingGroup(scope, id, (studentId) => remove.includes(studentId))
     await removeMembers(scope, id, remove)
     await addMembers(scope, id, add)
     return findGroup(scope, id)
@@ -158,6 +162,7 @@ export const deleteGroup = (scope: NetworkScope, id: string, unassign: boolean) 
         `${name} has classes or tests assigned. Deleting it takes them off its students' lists; their results are kept.`,
       )
     }
+    await beforeLeavingGroup(scope, id, () => true)
     await deleteUnlessUsed(
       scope.deleteFrom('groups').where('id', '=', id),
       `${name} has records that would be lost with it. Remove its members instead.`,

@@ -10,7 +10,7 @@ export const HOLD_REASONS: Record<HoldReason, { label: string; why: string }> = 
   finishedLate: { label: 'Finished late', why: 'The student finished after the deadline.' },
   timeUnverified: {
     label: 'Time unverified',
-    why: "The phone's clock was changed, so the time of finishing cannot be trusted.",
+    why: "The time of finishing cannot be trusted: the phone's clock was changed, or the test was neither started nor downloaded online before it closed.",
   },
   answersReleased: {
     label: 'Arrived after the answers',
@@ -19,6 +19,10 @@ export const HOLD_REASONS: Record<HoldReason, { label: string; why: string }> = 
   timedAndLate: {
     label: 'Timed test, synced late',
     why: 'The phone says that it was finished in time, but it arrived over 10 minutes after the timer ended.',
+  },
+  unassigned: {
+    label: 'No longer assigned',
+    why: 'The student finished after the test was taken off their list. Their phone may have been offline.',
   },
   setAside: { label: 'Set aside', why: 'This work is kept, but is outside all figures.' },
 }

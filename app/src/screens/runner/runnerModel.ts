@@ -53,9 +53,12 @@ export const HOLD_WORDS: Record<HoldReason, string> = {
   provisional:
     'Time ran out before the test was submitted. If you took it on another phone, connect that phone to send your answers.',
   finishedLate: 'It was finished after the deadline, so your teacher decides whether it counts.',
-  timeUnverified: "The phone's clock was changed, so your teacher decides whether it counts.",
+  timeUnverified:
+    'The time that you finished could not be checked, so your teacher decides whether it counts.',
   answersReleased:
     'It arrived after the answers were released, so your teacher decides whether it counts.',
   timedAndLate: 'It arrived well after the timer ended, so your teacher decides whether it counts.',
+  unassigned:
+    'It was finished after it was taken off your list, so your teacher decides whether it counts.',
   setAside: 'Your teacher has set it aside, so it does not count.',
 }

@@ -87,6 +87,8 @@ export const content: Migration = async (schema) => {
       networkId,
       firstFetchedAt: integer,
       downloadedAt: nullable(integer),
+      firstDownloadedAt: nullable(integer),
+      lastAssignedAt: nullable(integer),
     },
     ['studentId', 'itemId'],
   )

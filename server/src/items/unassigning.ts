@@ -1,0 +1,48 @@
+import { toJson } from '../db/columns'
+import { listed } from '../db/lists'
+import type { NetworkScope, Scope } from '../db/scope'
+import { assignedStudents, isAssigned } from './access'
+import type { ReceiptRow } from './tables'
+
+// Before any change that may take an item from students, their receipts note that it was still
+// theirs. So for one who no longer has it, the last note is the moment at which they lost it.
+
+const noteStillAssigned = (scope: NetworkScope) =>
+  scope.update('receipts').set({ lastAssignedAt: scope.now() })
+
+/** Call before changing or deleting any assignment of the item. */
+export async function beforeUnassigning(scope: NetworkScope, itemId: string) {
+  await noteStillAssigned(scope)
+    .where('itemId', '=', itemId)
+    .where('studentId', 'in', assignedStudents(scope, itemId).select('users.id'))
+    .execute()
+}
+
+/** Call before taking students out of a group, or deleting it. */
+export async function beforeLeavingGroup(
+  scope: NetworkScope,
+  groupId: string,
+  leaves: (studentId: string) => boolean,
+) {
+  const members = await scope
+    .from('groupMembers')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .where('role', '=', 'student')
+    .execute()
+  const leavers = members.map(({ userId }) => userId).filter(leaves)
+  if (leavers.length === 0) return
+  await noteStillAssigned(scope)
+    .where('studentId', 'in', listed(scope, toJson(leavers)))
+    .where(
+      'itemId',
+      'in',
+      scope.from('assignments').select('itemId').where('groupId', '=', groupId),
+    )
+    .execute()
+}
+
+/** When the calling student lost an item that had reached them; null while it is theirs. */
+export async function unassignedAt(scope: Scope, { itemId, lastAssignedAt }: ReceiptRow) {
+  return lastAssignedAt === null || (await isAssigned(scope, itemId)) ? null : lastAssignedAt
+}
