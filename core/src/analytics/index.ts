@@ -1,4 +1,5 @@
 export * from './itemSchemas'
+export * from './markSheet'
 export * from './questionStatistics'
 export * from './reportSchemas'
 export * from './schemas'

@@ -1,9 +1,10 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { roundHalfUp } from '../common'
+import { standingOf } from './markSheet'
 import { analyseQuestions, describeTotals, type Responses } from './questionStatistics'
 import { leadingFinding } from './sentences'
-import { describeTopic, isBelow, marksByTopic, standingOf, type TestResult } from './standing'
+import { describeTopic, isBelow, marksByTopic, type TestResult } from './standing'
 import { countStudent, mergeTallies, summarize, tallyOf } from './tally'
 
 const seeded = { seed: 7, numRuns: 200 }
@@ -14,8 +15,7 @@ const result = (earned: number, possible: number, threshold = 60): TestResult =>
   threshold,
   [['fractions', earned, possible, 3]],
 ]
-const onFractions = (...results: TestResult[]) =>
-  describeTopic(standingOf(results).topics.get('fractions')!)
+const onFractions = (...results: TestResult[]) => describeTopic(standingOf(results).topics[0]!)
 
 const question = fc.record({
   topic: fc.constantFrom('a', 'b', 'c'),

@@ -10,7 +10,7 @@ export const MIN_SOLID_QUESTIONS = 3
 /**
  * What one attempt scored on one topic. Essays that await review are only counted, in `waiting`.
  * `unconfirmed` is the points lost on essays that only keywords have scored.
- * These are tuples because a network's view reads millions of them.
+ * These are tuples because a network stores millions of them.
  */
 export type TopicMarks = [
   topic: string,
@@ -62,6 +62,7 @@ export interface Points {
 }
 
 export interface TopicTotals extends Points {
+  topic: string
   /** Each test's threshold times the points possible on it. */
   thresholdPoints: number
   tests: number
@@ -70,74 +71,21 @@ export interface TopicTotals extends Points {
   waiting: number
 }
 
+export interface MonthPoints extends Points {
+  /** Months since the year 0, in UTC. */
+  month: number
+}
+
 /** One student's results, added up. */
 export interface Standing extends Points {
   waiting: number
   /** Only topics with a scored question. */
-  topics: Map<string, TopicTotals>
-  /** By months since the year 0, in UTC. */
-  months: Map<number, Points>
+  topics: TopicTotals[]
+  months: MonthPoints[]
 }
 
-const DAY_MS = 86_400_000
-const monthByDay = new Map<number, number>()
-
-/** Remembered, because making a Date for each of a network's results is slow. */
-function monthOf(epochMs: number) {
-  const day = Math.floor(epochMs / DAY_MS)
-  let month = monthByDay.get(day)
-  if (month === undefined) {
-    const date = new Date(epochMs)
-    monthByDay.set(day, (month = date.getUTCFullYear() * 12 + date.getUTCMonth()))
-  }
-  return month
-}
-
-export function standingOf(results: TestResult[]): Standing {
-  const topics = new Map<string, TopicTotals>()
-  const months = new Map<number, Points>()
-  const standing = { earned: 0, possible: 0, waiting: 0, topics, months }
-  for (const [finishedAt, , threshold, marks] of results) {
-    const test = { earned: 0, possible: 0 }
-    for (const [topic, earned, possible, questions, unconfirmed = 0, waiting = 0] of marks) {
-      let totals = topics.get(topic)
-      if (!totals) topics.set(topic, (totals = emptyTotals()))
-      totals.earned += earned
-      totals.possible += possible
-      totals.thresholdPoints += threshold * possible
-      totals.tests += questions > 0 ? 1 : 0
-      totals.questions += questions
-      totals.unconfirmed += unconfirmed
-      totals.waiting += waiting
-      standing.waiting += waiting
-      test.earned += earned
-      test.possible += possible
-    }
-    if (test.possible === 0) continue
-    addPoints(standing, test)
-    const month = monthOf(finishedAt)
-    const earlier = months.get(month)
-    if (earlier) addPoints(earlier, test)
-    else months.set(month, test)
-  }
-  topics.forEach((totals, topic) => totals.possible === 0 && topics.delete(topic))
-  return standing
-}
-
-const emptyTotals = (): TopicTotals => ({
-  earned: 0,
-  possible: 0,
-  thresholdPoints: 0,
-  tests: 0,
-  questions: 0,
-  unconfirmed: 0,
-  waiting: 0,
-})
-
-function addPoints(total: Points, { earned, possible }: Points) {
-  total.earned += earned
-  total.possible += possible
-}
+export const totalsOn = (standing: Standing | undefined, topic: string) =>
+  standing?.topics.find((totals) => totals.topic === topic)
 
 /** Unrounded, so that a mean of averages is rounded only once. */
 export const exactAverage = ({ earned, possible }: Points) => (earned / possible) * 100

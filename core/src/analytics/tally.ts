@@ -59,7 +59,7 @@ export const emptyTally = (): Tally => ({
 /** What one student adds to the overall figures: in difficulty on any topic is in difficulty. */
 export function overallSums(standing: Standing): Sums {
   if (standing.possible === 0) return emptySums()
-  const inDifficulty = [...standing.topics.values()].some(isInDifficulty)
+  const inDifficulty = standing.topics.some(isInDifficulty)
   return { assessed: 1, averages: toUnits(exactAverage(standing)), inDifficulty: +inDifficulty }
 }
 
@@ -72,22 +72,22 @@ export function addSums<Kind extends Sums>(total: Kind, part: Kind, sign = 1) {
 export function countStudent(tally: Tally, standing: Standing, sign: 1 | -1 = 1) {
   addSums(tally.overall, overallSums(standing), sign)
   tally.waitingEssays += sign * standing.waiting
-  standing.topics.forEach((totals, topic) => {
-    const sums = (tally.topics[topic] ??= emptyTopicSums())
+  for (const totals of standing.topics) {
+    const sums = (tally.topics[totals.topic] ??= emptyTopicSums())
     sums.assessed += sign
     sums.averages += sign * toUnits(exactAverage(totals))
     sums.thresholds += sign * toUnits(exactThreshold(totals))
     if (isInDifficulty(totals)) sums.inDifficulty += sign
     if (isThin(totals)) sums.thinEvidence += sign
     if (restsOnUnconfirmed(totals)) sums.unconfirmed += sign
-    if (sums.assessed === 0) delete tally.topics[topic]
-  })
-  standing.months.forEach((points, month) => {
-    const sums = (tally.months[month] ??= emptySums())
+    if (sums.assessed === 0) delete tally.topics[totals.topic]
+  }
+  for (const points of standing.months) {
+    const sums = (tally.months[points.month] ??= emptySums())
     sums.assessed += sign
     sums.averages += sign * toUnits(exactAverage(points))
-    if (sums.assessed === 0) delete tally.months[month]
-  })
+    if (sums.assessed === 0) delete tally.months[points.month]
+  }
 }
 
 export function tallyOf(standings: Iterable<Standing>) {

@@ -5,49 +5,100 @@ import {
   shownAverage,
   summarize,
   tallyOf,
+  totalsOn,
+  type Difficulty,
   type DifficultyPage,
   type HeatMap,
   type PageQuery,
+  type StudentName,
   type TopicTotals,
 } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { keyOf, readTopicNames } from './keys'
+import { Leaders } from './leaders'
 import { eachStanding, readStandings } from './results'
-import { slicePage } from './slicePage'
+import { boundsOf, slicePage } from './slicePage'
 import { readNames, studentIdsIn, studentsIn, type View } from './view'
+
+/** A student on a topic. `rank` is their place in the order of names. */
+interface Flag {
+  rank: number
+  average: number
+  totals: TopicTotals
+}
+
+/**
+ * Visits each student of a view who is in difficulty and may be named, with flags that hold only
+ * until the visit returns. The flags of the others are counted in `unnamed`.
+ */
+async function eachFlagged(scope: Scope, view: View, visit: (flags: Flag[]) => void) {
+  const names = await readNames(scope, studentsIn(scope, view))
+  const rankOf = new Map<string, number>()
+  names.forEach(({ studentId }, rank) => rankOf.set(studentId, rank))
+  const { topicKey } = view.filter
+  let unnamed = 0
+  await eachStanding(scope, view, ({ topics }, studentId) => {
+    const weak = topics.filter(
+      (totals) => (!topicKey || totals.topic === topicKey) && isInDifficulty(totals),
+    )
+    if (weak.length === 0) return
+    const rank = rankOf.get(studentId)
+    if (rank === undefined) unnamed += weak.length
+    else visit(weak.map((totals) => ({ rank, average: exactAverage(totals), totals })))
+  })
+  return { names, unnamed }
+}
+
+const kept = (flag: Flag): Flag => ({ ...flag, totals: { ...flag.totals } })
+
+type TopicName = Awaited<ReturnType<typeof readTopicNames>>
+
+const lowestFirst = (nameOf: TopicName) => (a: Flag, b: Flag) =>
+  a.average - b.average ||
+  a.rank - b.rank ||
+  (nameOf(a.totals.topic) < nameOf(b.totals.topic) ? -1 : 1)
+
+const describer =
+  (names: StudentName[], nameOf: TopicName) =>
+  ({ rank, totals }: Flag): Difficulty => {
+    const { studentId, displayName } = names[rank]!
+    return { studentId, displayName, topic: nameOf(totals.topic), ...describeTopic(totals) }
+  }
 
 export async function readDifficulty(
   scope: Scope,
   view: View,
   page: PageQuery,
 ): Promise<DifficultyPage> {
-  const names = await readNames(scope, studentsIn(scope, view))
-  const rankOf = new Map(names.map(({ studentId }, rank) => [studentId, rank]))
-  const topicName = await readTopicNames(scope)
-  const { topicKey } = view.filter
-  const flags: { rank: number; topic: string; average: number; totals: TopicTotals }[] = []
-  let unnamed = 0
-  await eachStanding(scope, view, ({ topics }, studentId) => {
-    const rank = rankOf.get(studentId)
-    topics.forEach((totals, key) => {
-      if ((topicKey && key !== topicKey) || !isInDifficulty(totals)) return
-      if (rank === undefined) unnamed += 1
-      else flags.push({ rank, topic: topicName(key), average: exactAverage(totals), totals })
-    })
+  const nameOf = await readTopicNames(scope)
+  const lowest = new Leaders(boundsOf(page).end, lowestFirst(nameOf))
+  let total = 0
+  const { names, unnamed } = await eachFlagged(scope, view, (flags) => {
+    total += flags.length
+    for (const flag of flags) if (lowest.admits(flag)) lowest.add(kept(flag))
   })
-  flags.sort((a, b) => a.average - b.average || a.rank - b.rank || (a.topic < b.topic ? -1 : 1))
-  const { items, nextCursor } = slicePage(flags, page)
-  return {
-    items: items.map(({ rank, topic, totals }) => ({
-      ...names[rank]!,
-      topic,
-      ...describeTopic(totals),
-    })),
-    nextCursor,
-    total: flags.length,
-    unnamed,
-  }
+  const { items, nextCursor } = slicePage(lowest.inOrder(), page, total)
+  return { items: items.map(describer(names, nameOf)), nextCursor, total, unnamed }
 }
+
+/** Up to `count` students, those with the most topics below the threshold first. */
+export async function readNeediest(scope: Scope, view: View, count: number) {
+  const nameOf = await readTopicNames(scope)
+  const byAverage = lowestFirst(nameOf)
+  const neediest = new Leaders<Flag[]>(
+    count,
+    (a, b) => b.length - a.length || byAverage(a[0]!, b[0]!),
+  )
+  let named = 0
+  const { names } = await eachFlagged(scope, view, (flags) => {
+    named += 1
+    if (neediest.admits(flags.sort(byAverage))) neediest.add(flags.map(kept))
+  })
+  const describe = describer(names, nameOf)
+  return { named, listed: neediest.inOrder().map((flags) => flags.map(describe)) }
+}
+
+export type Neediest = Awaited<ReturnType<typeof readNeediest>>
 
 export async function readHeatMap(scope: Scope, view: View): Promise<HeatMap> {
   const names = await readNames(scope, studentsIn(scope, view))
@@ -62,7 +113,7 @@ export async function readHeatMap(scope: Scope, view: View): Promise<HeatMap> {
         ...student,
         averagePercent: standing ? shownAverage(standing) : null,
         cells: topics.map(({ topic }) => {
-          const totals = standing?.topics.get(keyOf(topic))
+          const totals = totalsOn(standing, keyOf(topic))
           return totals ? describeTopic(totals) : null
         }),
       }

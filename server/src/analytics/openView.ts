@@ -5,7 +5,7 @@ import { findItem, loadReadableItem } from '../items/access'
 import { assertSeesStudents, assertTeachesGroups } from '../roster/visibility'
 import { keyOf } from './keys'
 import { rollUp } from './rollUp'
-import { countStudents, studentsIn, type View } from './view'
+import { countStudents, isWide, studentsIn, type View } from './view'
 
 const DAY_MS = 86_400_000
 
@@ -70,7 +70,7 @@ export async function openView(
     topicKey: topic ? keyOf(topic) : undefined,
     ...periodOf({ from, to }),
   }
-  if (kind === 'school' || kind === 'network') await rollUp(scope)
+  if (isWide(params)) await rollUp(scope)
   const students = await countStudents(studentsIn(scope, params))
   return { ...params, name, students, filter, asked: { subject, testId, from, to, topic } }
 }

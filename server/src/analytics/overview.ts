@@ -15,23 +15,29 @@ import {
 import type { Scope } from '../db/scope'
 import { taughtGroupIds } from '../roster/visibility'
 import { readTopicNames } from './keys'
-import { eachStanding, readStandings } from './results'
+import { eachStanding, eachStandingBySchool, eachStandingOf } from './results'
 import { NO_SCHOOL, readSchoolTallies, tallyFor } from './rollUp'
-import { activeStudents, isFiltered, type View } from './view'
+import { activeStudents, isFiltered, isWide, type View } from './view'
 
 /** Whether the schools' stored tallies answer a view, so that no result need be read. */
-export const isRolledUp = (view: View) =>
-  (view.scope === 'school' || view.scope === 'network') && !isFiltered(view)
+export const isRolledUp = (view: View) => isWide(view) && !isFiltered(view)
 
 /** A network's tallies by school; for any other scope, a single one. */
 async function readTallies(scope: Scope, view: View) {
   if (isRolledUp(view)) {
     return readSchoolTallies(scope, view.scope === 'school' ? [view.scopeId] : undefined)
   }
+  const tallies = new Map<string, Tally>()
+  if (view.scope === 'network' && !view.filter.testId) {
+    await eachStandingBySchool(scope, view.filter, (schoolId) => {
+      const tally = tallyFor(tallies, schoolId)
+      return (standing) => countStudent(tally, standing)
+    })
+    return tallies
+  }
   const students =
     view.scope === 'network' ? await activeStudents(scope).select(['id', 'schoolId']).execute() : []
   const schoolOf = new Map(students.map(({ id, schoolId }) => [id, schoolId]))
-  const tallies = new Map<string, Tally>()
   await eachStanding(scope, view, (standing, studentId) =>
     countStudent(tallyFor(tallies, schoolOf.get(studentId) ?? NO_SCHOOL), standing),
   )
@@ -65,8 +71,9 @@ async function compareGroups(scope: Scope, view: View) {
 
   const sumsOf = new Map<string, Sums>()
   if (isFiltered(view)) {
-    const standings = await readStandings(scope, memberIds, view.filter)
-    standings.forEach((standing, studentId) => sumsOf.set(studentId, overallSums(standing)))
+    await eachStandingOf(scope, view, memberIds, (standing, studentId) =>
+      sumsOf.set(studentId, overallSums(standing)),
+    )
   } else {
     const tallied = await scope
       .from('talliedStudents')

@@ -1,8 +1,15 @@
-import { standingOf, type Standing, type TestResult } from '@hybrid-school/core'
+import { MarkSheet, standingOf, type Standing, type TestResult } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { NetworkScope, Scope } from '../db/scope'
-import { unpackResults } from './packedResults'
-import { isWithin, studentIdsIn, type StudentIds, type View } from './view'
+import { unpackOnto } from './packedResults'
+import {
+  isWide,
+  isWithin,
+  studentIdsIn,
+  type ResultFilter,
+  type StudentIds,
+  type View,
+} from './view'
 
 /** Each student's results, for those who have any. */
 export async function readResults(scope: NetworkScope, studentIds: StudentIds, testId?: string) {
@@ -21,50 +28,55 @@ export async function readResults(scope: NetworkScope, studentIds: StudentIds, t
   return resultsOf
 }
 
-function filteredStanding(results: TestResult[], filter: View['filter']) {
-  const { subjectKey } = filter
-  return standingOf(
-    results.filter(
-      ([finishedAt, subject]) =>
-        isWithin(finishedAt, filter) && (!subjectKey || subject === subjectKey),
-    ),
-  )
-}
-
 export async function readStandings(
   scope: NetworkScope,
   studentIds: StudentIds,
-  filter: View['filter'],
+  filter: ResultFilter,
 ) {
+  const passes = ([finishedAt, subject]: TestResult) =>
+    isWithin(finishedAt, filter) && (!filter.subjectKey || subject === filter.subjectKey)
   const standings = new Map<string, Standing>()
   for (const [studentId, results] of await readResults(scope, studentIds, filter.testId)) {
-    standings.set(studentId, filteredStanding(results, filter))
+    standings.set(studentId, standingOf(results.filter(passes)))
   }
   return standings
 }
 
-/**
- * Visits each student of a view who has results, without holding a whole network's in memory.
- * If the view names a topic, the standings may cover that topic alone.
- */
-export async function eachStanding(
-  scope: Scope,
-  view: View,
-  visit: (standing: Standing, studentId: string) => void,
-) {
-  if (view.scope !== 'network' || view.filter.testId) {
-    return (await readStandings(scope, studentIdsIn(scope, view), view.filter)).forEach(visit)
-  }
-  // The roll-up keeps a student's results in one row, which is many times quicker to read.
-  const { topicKey } = view.filter
-  for (const { schoolId } of await scope.from('schoolTallies').select('schoolId').execute()) {
-    const rows = await scope
-      .from('talliedStudents')
-      .select(['studentId', 'results'])
-      .where('schoolId', '=', schoolId)
-      .execute()
-    for (const { studentId, results } of rows) {
-      visit(filteredStanding(unpackResults(fromJson(results), topicKey), view.filter), studentId)
-    }
+/** `standing` holds only until the visit returns. If a topic is named, it may cover that alone. */
+type Visit = (standing: Standing, studentId: string) => void
+
+const tallied = (scope: NetworkScope) =>
+  scope.from('talliedStudents').select(['studentId', 'results'])
+
+/** The roll-up keeps a student's results in one row, which is many times quicker to read. */
+async function eachTallied(query: ReturnType<typeof tallied>, filter: ResultFilter, visit: Visit) {
+  const sheet = new MarkSheet()
+  for (const { studentId, results } of await query.execute()) {
+    visit(unpackOnto(sheet, fromJson(results), filter), studentId)
   }
 }
+
+/** Visits each of these students who has results that the view may count. */
+export async function eachStandingOf(scope: Scope, view: View, ids: StudentIds, visit: Visit) {
+  const { filter } = view
+  if (isWide(view) && !filter.testId) {
+    return eachTallied(tallied(scope).where('studentId', 'in', ids), filter, visit)
+  }
+  return (await readStandings(scope, ids, filter)).forEach(visit)
+}
+
+/** Visits a network's students a school at a time, so that it is never all in memory. */
+export async function eachStandingBySchool(
+  scope: Scope,
+  filter: ResultFilter,
+  visitorOf: (schoolId: string) => Visit,
+) {
+  for (const { schoolId } of await scope.from('schoolTallies').select('schoolId').execute()) {
+    await eachTallied(tallied(scope).where('schoolId', '=', schoolId), filter, visitorOf(schoolId))
+  }
+}
+
+export const eachStanding = (scope: Scope, view: View, visit: Visit) =>
+  view.scope === 'network' && !view.filter.testId
+    ? eachStandingBySchool(scope, view.filter, () => visit)
+    : eachStandingOf(scope, view, studentIdsIn(scope, view), visit)

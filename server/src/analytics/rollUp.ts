@@ -1,10 +1,18 @@
-import { countStudent, emptyTally, overallSums, standingOf, type Tally } from '@hybrid-school/core'
+import {
+  countStudent,
+  emptyTally,
+  MarkSheet,
+  overallSums,
+  standingOf,
+  type Tally,
+} from '@hybrid-school/core'
 import { fromJson, toJson } from '../db/columns'
 import { NetworkScope, type NewRow } from '../db/scope'
 import type { Services } from '../services'
 import { chunks } from './chunks'
-import { packResults, unpackResults } from './packedResults'
+import { packResults, unpackOnto } from './packedResults'
 import { readResults } from './results'
+import { ALL_TIME } from './view'
 
 /** Few enough that a submission queued behind one of these writes waits only milliseconds. */
 const STUDENTS_PER_WRITE = 40
@@ -82,7 +90,8 @@ async function retally(scope: NetworkScope, candidates: string[]) {
 
   const tallies = await readSchoolTallies(scope, schoolIds)
   for (const { schoolId, results } of before) {
-    countStudent(tallyFor(tallies, schoolId), standingOf(unpackResults(fromJson(results))), -1)
+    const standing = unpackOnto(new MarkSheet(), fromJson(results), ALL_TIME)
+    countStudent(tallyFor(tallies, schoolId), standing, -1)
   }
   const tallied: NewRow<'talliedStudents'>[] = []
   for (const student of after) {

@@ -1,6 +1,7 @@
 import {
   closingTime,
   toInstantOrNull,
+  totalsOn,
   type PageQuery,
   type Silence,
   type SilencePage,
@@ -134,8 +135,8 @@ const NEAREST_FIRST: TestStatus[] = [
 export async function readSilence(scope: Scope, view: View, page: PageQuery): Promise<SilencePage> {
   const { topicKey } = view.filter
   const assessed = new Set<string>()
-  await eachStanding(scope, view, ({ topics }, studentId) => {
-    if (topicKey ? topics.has(topicKey) : topics.size > 0) assessed.add(studentId)
+  await eachStanding(scope, view, (standing, studentId) => {
+    if (topicKey ? totalsOn(standing, topicKey) : standing.possible > 0) assessed.add(studentId)
   })
   const names = await readNames(scope, studentsIn(scope, view))
   const silent = names.filter(({ studentId }) => !assessed.has(studentId))

@@ -6,24 +6,29 @@ import { visibleStudentIds } from '../roster/visibility'
 export interface View extends AnalyticsParams {
   name: string
   students: number
-  filter: {
-    testId?: string
-    subjectKey?: string
-    topicKey?: string
-    /** Epoch milliseconds, both included; infinite when open. */
-    from: number
-    to: number
-  }
+  filter: ResultFilter
   /** The filter as it was asked for. */
   asked: TopicFilter
 }
 
+/** Epoch milliseconds, both included; infinite when open. */
 export interface Period {
   from: number
   to: number
 }
 
+export const ALL_TIME: Period = { from: -Infinity, to: Infinity }
+
+export interface ResultFilter extends Period {
+  testId?: string
+  subjectKey?: string
+  topicKey?: string
+}
+
 export const isWithin = (moment: number, { from, to }: Period) => moment >= from && moment <= to
+
+/** The scopes whose views begin by bringing the roll-up up to date, and so may read from it. */
+export const isWide = ({ scope }: AnalyticsParams) => scope === 'school' || scope === 'network'
 
 export const isFiltered = ({ filter }: View) =>
   Boolean(filter.testId ?? filter.subjectKey) || filter.from > -Infinity || filter.to < Infinity
@@ -51,15 +56,9 @@ export function recipients(scope: NetworkScope) {
   ] as const
 }
 
-/** Whoever was given an item or worked on it, as far as the caller may see them even in totals. */
-export function audienceOf(scope: Scope, itemId: string) {
-  const [inGroups, byName] = recipients(scope)
-  const everyone = inGroups
-    .where('assignments.itemId', '=', itemId)
-    .union(byName.where('assignments.itemId', '=', itemId))
-    .union(scope.from('attempts').select('attempts.studentId').where('testId', '=', itemId))
-    .union(scope.from('progress').select('progress.studentId').where('classId', '=', itemId))
-  const students = activeStudents(scope).where('users.id', 'in', everyone)
+/** The students whom the caller may see even in totals. */
+export function countableStudents(scope: Scope) {
+  const students = activeStudents(scope)
   if (scope.user.role === 'admin') return students
   return students.where((user) =>
     user.or([
@@ -67,6 +66,17 @@ export function audienceOf(scope: Scope, itemId: string) {
       user('users.id', 'in', visibleStudentIds(scope)),
     ]),
   )
+}
+
+/** Whoever was given an item or worked on it, of those whom the caller may count. */
+export function audienceOf(scope: Scope, itemId: string) {
+  const [inGroups, byName] = recipients(scope)
+  const everyone = inGroups
+    .where('assignments.itemId', '=', itemId)
+    .union(byName.where('assignments.itemId', '=', itemId))
+    .union(scope.from('attempts').select('attempts.studentId').where('testId', '=', itemId))
+    .union(scope.from('progress').select('progress.studentId').where('classId', '=', itemId))
+  return countableStudents(scope).where('users.id', 'in', everyone)
 }
 
 /** A query of users. Only a student's own view still shows them once they are deactivated. */

@@ -3,6 +3,7 @@ import {
   standingOf,
   summarize,
   tallyOf,
+  totalsOn,
   type WeakestTopics,
 } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
@@ -48,7 +49,7 @@ export async function readWeakestTopics(scope: Scope): Promise<WeakestTopics> {
     const groups = new Map<string, WeakestTopics['topics'][number]['groups'][number]>()
     for (const { groupId, name, userId } of members) {
       const group = groups.get(groupId) ?? { groupId, name, students: 0, inDifficulty: 0 }
-      const totals = standings.get(userId)?.topics.get(keyOf(topic))
+      const totals = totalsOn(standings.get(userId), keyOf(topic))
       group.students += 1
       if (totals && isInDifficulty(totals)) group.inDifficulty += 1
       groups.set(groupId, group)

@@ -1,5 +1,4 @@
 import { describeStatus, type ReportOptions, type Silence } from '@hybrid-school/core'
-import { readDifficulty } from '../analytics/difficulty'
 import { readFollowUps } from '../analytics/followUp'
 import { readOverview } from '../analytics/overview'
 import { readSilence, readStudentTests } from '../analytics/studentTests'
@@ -9,7 +8,9 @@ import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { findItem, mayRead } from '../items/access'
 
-const EVERYTHING = { limit: Infinity }
+export const EVERYTHING = { limit: Infinity }
+/** A longer list is no use on paper. The CSV holds them all. */
+export const MAX_STUDENTS_LISTED = 1000
 const MAX_SILENT_STUDENTS = 500
 const MAX_FOLLOW_UPS = 30
 
@@ -54,7 +55,7 @@ async function readTest(scope: Scope, view: View, hasResults: boolean) {
   }
 }
 
-/** All that a PDF or a CSV says, read by the same code that answers the screens. */
+/** What a PDF and a CSV both say, read by the same code that answers the screens. */
 export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone']) {
   const writeDate = dateWriter(timeZone)
   const overview = await readOverview(scope, view)
@@ -74,7 +75,6 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
     writeStatus: ({ status, lastSyncAt }: Pick<Silence, 'status' | 'lastSyncAt'>) =>
       describeStatus(status, lastSyncAt && writeDate(lastSyncAt)),
     overview,
-    difficulty: await readDifficulty(scope, view, EVERYTHING),
     silence: explainsSilence
       ? await readSilence(scope, view, { limit: MAX_SILENT_STUDENTS })
       : undefined,

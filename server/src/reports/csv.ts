@@ -6,6 +6,7 @@ import {
   describeReliability,
   optionLetter,
   roundHalfUp,
+  type Difficulty,
   type Performance,
   type QuestionAnalysis,
   type TestAnalysis,
@@ -97,8 +98,8 @@ const analysisRows = (analysis: TestAnalysis): Row[] => [
   ...analysis.questions.flatMap(questionRows),
 ]
 
-function rowsOf(contents: Contents): Row[] {
-  const { overview, difficulty, silence, followUps, analysis, participation, writeDate } = contents
+function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
+  const { overview, silence, followUps, analysis, participation, writeDate } = contents
   const unlisted = (Section: string, Students: number, Note: string) =>
     Students > 0 ? [{ Section, Students, Note }] : []
   return [
@@ -126,7 +127,7 @@ function rowsOf(contents: Contents): Row[] {
       Name: row.name,
       ...performance(row),
     })),
-    ...difficulty.items.map((flag) => ({
+    ...flags.map((flag) => ({
       Section: 'Student in difficulty',
       Name: flag.displayName,
       Topic: flag.topic,
@@ -175,8 +176,8 @@ function rowsOf(contents: Contents): Row[] {
 /** The first columns are always there; the rest only when a row uses them. */
 const FIXED_COLUMNS = COLUMNS.indexOf('Finished')
 
-export function writeCsv(contents: Contents) {
-  const rows = rowsOf(contents)
+export function writeCsv(contents: Contents, flags: Difficulty[]) {
+  const rows = rowsOf(contents, flags)
   const columns = COLUMNS.filter(
     (column, at) => at < FIXED_COLUMNS || rows.some((row) => column in row),
   )

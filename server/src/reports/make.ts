@@ -1,7 +1,8 @@
 import type { ReportOptions } from '@hybrid-school/core'
+import { readDifficulty, readNeediest } from '../analytics/difficulty'
 import type { View } from '../analytics/view'
 import type { Scope } from '../db/scope'
-import { readContents, titleOf } from './contents'
+import { EVERYTHING, MAX_STUDENTS_LISTED, readContents, titleOf } from './contents'
 import { writeCsv } from './csv'
 
 type TimeZone = ReportOptions['timeZone']
@@ -10,11 +11,13 @@ export async function makePdf(scope: Scope, view: View, timeZone: TimeZone) {
   // pdfkit and the font tools are loaded only by the thread that draws.
   const { drawReport } = await import('./pdf')
   const contents = await readContents(scope, view, timeZone)
-  const bytes: Uint8Array = await drawReport(contents)
+  const neediest = await readNeediest(scope, view, MAX_STUDENTS_LISTED)
+  const bytes: Uint8Array = await drawReport(contents, neediest)
   return { title: titleOf(contents), bytes }
 }
 
 export async function makeCsv(scope: Scope, view: View, timeZone: TimeZone) {
   const contents = await readContents(scope, view, timeZone)
-  return { title: titleOf(contents), text: writeCsv(contents) }
+  const difficulty = await readDifficulty(scope, view, EVERYTHING)
+  return { title: titleOf(contents), text: writeCsv(contents, difficulty.items) }
 }

@@ -1,4 +1,5 @@
 import { MIN_SOLID_QUESTIONS } from '@hybrid-school/core'
+import type { Neediest } from '../../analytics/difficulty'
 import { titleOf, type Contents } from '../contents'
 import { TYPE } from './look'
 import { drawComparison, drawOpening, drawTopics, drawTrend } from './overviewSections'
@@ -46,7 +47,7 @@ async function drawDefinitions(sheets: Sheets, { overview, analysis }: Contents)
   )
 }
 
-export async function drawReport(contents: Contents) {
+export async function drawReport(contents: Contents, neediest: Neediest) {
   const sheets = new Sheets(titleOf(contents))
   await drawOpening(sheets, contents)
   await drawScores(sheets, contents)
@@ -56,7 +57,7 @@ export async function drawReport(contents: Contents) {
   await drawQuestions(sheets, contents)
   await drawTests(sheets, contents)
   await drawFollowUps(sheets, contents)
-  await drawDifficulty(sheets, contents)
+  await drawDifficulty(sheets, contents, neediest)
   await drawSilence(sheets, contents)
   await drawDefinitions(sheets, contents)
   return sheets.finish(contents.covers)

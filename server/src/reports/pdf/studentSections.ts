@@ -5,14 +5,13 @@ import {
   type Difficulty,
   type Silence,
 } from '@hybrid-school/core'
-import type { Contents } from '../contents'
+import type { Neediest } from '../../analytics/difficulty'
+import { MAX_STUDENTS_LISTED, type Contents } from '../contents'
 import { TYPE } from './look'
 import { figureColumn, shortPercent } from './overviewSections'
 import type { Sheets } from './sheets'
 import { drawTable } from './table'
 
-/** A longer list is no use on paper. The CSV holds them all. */
-const MAX_STUDENTS_LISTED = 1000
 /** Above this many students, only the lowest topics of each are named. */
 const MAX_STUDENTS_IN_FULL = 200
 const TOPICS_NAMED = { inFull: 30, inBrief: 2 }
@@ -22,27 +21,19 @@ const NAME_COLUMN = { heading: 'Student', width: 150 }
 const describeFlag = ({ topic, averagePercent, thinEvidence, unconfirmed }: Difficulty) =>
   `${formatPercent(averagePercent)}${thinEvidence ? '*' : ''}${unconfirmed ? '°' : ''} · ${topic}`
 
-export async function drawDifficulty(sheets: Sheets, { overview, difficulty }: Contents) {
+export async function drawDifficulty(sheets: Sheets, { overview }: Contents, neediest: Neediest) {
   if (overview.scope === 'student' || overview.inDifficulty === 0) return
-  const flagsOf = new Map<string, Difficulty[]>()
-  for (const flag of difficulty.items) {
-    const flags = flagsOf.get(flag.studentId) ?? []
-    flags.push(flag)
-    flagsOf.set(flag.studentId, flags)
-  }
-  // The sort is stable, so among equals the lowest average stays first.
-  const students = [...flagsOf.values()].sort((a, b) => b.length - a.length)
-  const listed = students.slice(0, MAX_STUDENTS_LISTED)
+  const { listed } = neediest
   const named = TOPICS_NAMED[listed.length > MAX_STUDENTS_IN_FULL ? 'inBrief' : 'inFull']
-  const unnamed = overview.inDifficulty - students.length
+  const unnamed = overview.inDifficulty - neediest.named
   const notes = [
     `${counted(overview.inDifficulty, 'student')}, those with the most topics below the threshold first.`,
     unnamed > 0 && `${unnamed} in groups that you do not teach are counted but not named.`,
-    listed.length < students.length &&
+    listed.length < neediest.named &&
       `The first ${listed.length} are listed; the CSV has them all.`,
-    difficulty.items.some((flag) => flag.thinEvidence) &&
+    listed.flat().some((flag) => flag.thinEvidence) &&
       `* Thin evidence: fewer than ${MIN_SOLID_QUESTIONS} questions.`,
-    difficulty.items.some((flag) => flag.unconfirmed) && '° Rests on unconfirmed essay scores.',
+    listed.flat().some((flag) => flag.unconfirmed) && '° Rests on unconfirmed essay scores.',
   ]
   await sheets.section('Students in difficulty', notes.filter(Boolean).join(' '))
   await drawTable(
