@@ -11,9 +11,9 @@ const PRIORITY = 10
  * ffmpeg goes by content, and would follow a playlist to other files or hosts. It is allowed only
  * the one file, in containers that name no others, with pictures of up to 8K.
  */
-const input = (path: string) => [
+export const input = (path: string, formats = 'mov,matroska,avi,mpegts,mpeg,ogg,flv,asf') => [
   ...['-protocol_whitelist', 'file'],
-  ...['-format_whitelist', 'mov,matroska,avi,mpegts,mpeg,ogg,flv,asf'],
+  ...['-format_whitelist', formats],
   ...['-max_pixels', String(8192 * 4352)],
   ...['-i', `file:${path}`],
 ]
@@ -41,7 +41,10 @@ export const isNotInstalled = (error: unknown) =>
   (error as NodeJS.ErrnoException).code === 'ENOENT' &&
   !!(error as NodeJS.ErrnoException).syscall?.startsWith('spawn')
 
-const run = (program: string, args: string[], timeout: number, signal?: AbortSignal) =>
+/** Only an exit code is a verdict on the file. A timeout or a kill is the machine's trouble. */
+export const isBadInput = (error: unknown) => typeof (error as { code: unknown }).code === 'number'
+
+export const run = (program: string, args: string[], timeout: number, signal?: AbortSignal) =>
   promisify(execFile)(program, args, { timeout, signal, killSignal: 'SIGKILL' })
 
 async function ffmpeg(source: string, options: string[], target: string, signal: AbortSignal) {
@@ -74,8 +77,7 @@ export async function holdsVideo(path: string) {
     return stdout.trim() !== ''
   } catch (error) {
     if (isNotInstalled(error)) return undefined
-    // Only an exit code is a verdict on the file. A timeout or a kill is the machine's trouble.
-    if (typeof (error as { code: unknown }).code === 'number') return false
+    if (isBadInput(error)) return false
     throw error
   }
 }
