@@ -52,7 +52,7 @@ export type LiveSessionQuery = z.infer<typeof LiveSessionQuery>
 export const ChatMessage = z.object({
   id: Id,
   sessionId: Id,
-  /** Counts a session's messages from 1, with no gaps. */
+  /** Rises with each of a session's messages. */
   seq: z.int(),
   userId: Id,
   displayName: z.string(),

@@ -133,5 +133,9 @@ export const SyncResult = z.object({
 })
 export type SyncResult = z.infer<typeof SyncResult>
 
-export const SyncReply = z.object({ results: z.array(SyncResult) })
+export const SyncReply = z.object({
+  results: z.array(SyncResult),
+  /** How many of the student's notifications are unread. */
+  unread: z.int().optional(),
+})
 export type SyncReply = z.infer<typeof SyncReply>

@@ -10,6 +10,7 @@ import { ApiError, found } from '../http/apiError'
 import { assignmentsOf, findItem } from '../items/access'
 import { registerTopics } from '../items/topics'
 import { beforeUnassigning } from '../items/unassigning'
+import { notifyOfWork } from '../notifications/notify'
 import {
   assertSeesStudents,
   assertTeachesGroups,
@@ -124,7 +125,9 @@ export async function insertAssignment(scope: Scope, fields: NewAssignment) {
       createdAt: scope.now(),
     })
     .execute()
-  await nameStudents(scope, id, fields.studentIds ?? [])
+  const { itemId, groupId, studentIds = [], reason } = fields
+  await nameStudents(scope, id, studentIds)
+  await notifyOfWork(scope, await findItem(scope, itemId), [groupId, ...studentIds], reason)
   return id
 }
 
@@ -157,6 +160,7 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
         throw new ApiError('forbidden', 'Only its owner can give this test to others.')
       await assertTeachesGroups(scope, newGroupIds)
       await assertSeesStudents(scope, newStudentIds)
+      await notifyOfWork(scope, item, [...newGroupIds, ...newStudentIds], edited.reason)
     }
 
     await beforeUnassigning(scope, current.itemId)

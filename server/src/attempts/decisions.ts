@@ -4,6 +4,7 @@ import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
+import { notifyOfMarkedEssay } from '../notifications/notify'
 import { assertSeesStudents } from '../roster/visibility'
 import { keepOtherAnswers, withAnswers } from './otherAnswers'
 import { held, loadAttempt, marked, storeAttempt } from './store'
@@ -51,7 +52,11 @@ export const decline: Decision = (attempt, test) => {
 export const decide = (scope: Scope, id: string, decision: Decision) =>
   scope.write(async (scope) => {
     const { attempt, test } = await loadAttempt(scope, id)
-    return storeAttempt(scope, test, attempt, decision(attempt, test))
+    const decided = decision(attempt, test)
+    if (decided.state === 'graded' && decided.overrides !== attempt.overrides) {
+      await notifyOfMarkedEssay(scope, test, attempt.studentId)
+    }
+    return storeAttempt(scope, test, attempt, decided)
   })
 
 /** Accepts those of the attempts that still wait, and gives their ids. */

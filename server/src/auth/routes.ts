@@ -1,6 +1,7 @@
 import { CodeCheck, CodeRequest, Identity, SignedIn } from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Routes } from '../http/routes'
+import { SIGNED_OUT } from './accessEvents'
 import { codeSender } from './codeMail'
 import { codeToMail, redeemCode } from './codes'
 import { identityOf } from './identity'
@@ -52,6 +53,7 @@ export const authRoutes: Routes = async (app) => {
     await services.database.write({ realm: session.email }, (queries) =>
       queries.deleteFrom('tokens').where('hash', '=', session.hash).execute(),
     )
+    services.events.publish(SIGNED_OUT, { tokenHash: session.hash })
     return reply.status(204).send()
   })
 

@@ -13,6 +13,7 @@ const ANY_MEMBER = [
   /\/auth\/|\/reports|\/media\/|\/analytics\/:scope/,
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,
   /^PATCH \/attempts\/:id$/,
+  /\/notifications|^GET \/(ws|live-sessions(\/:id(\/chat)?)?)$/,
 ]
 const ANSWERED_BY_ENTRY = /^POST \/sync$/
 

@@ -10,10 +10,14 @@ import { authRoutes } from '../auth/routes'
 import { itemRoutes } from '../items/routes'
 import { assignmentRoutes } from '../assignments/routes'
 import { addJobs } from '../jobs/plugin'
+import { liveRoutes } from '../live/routes'
 import { mediaRoutes } from '../media/routes'
+import { notificationRoutes } from '../notifications/routes'
 import { progressRoutes } from '../progress/routes'
 import { rosterRoutes } from '../roster/routes'
 import type { Services } from '../services'
+import { socketRoutes } from '../socket/routes'
+import { UpgradableRequest } from '../socket/upgradable'
 import { addSigner } from '../storage/signer'
 import { syncRoutes } from '../sync/routes'
 import { ApiError } from './apiError'
@@ -32,6 +36,7 @@ export interface AppOptions {
 export function buildApp(services: Services, { logger, demo = false }: AppOptions = {}) {
   const app = fastify({
     logger,
+    http: { IncomingMessage: UpgradableRequest },
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
@@ -83,6 +88,9 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
     syncRoutes,
     analyticsRoutes,
     mediaRoutes,
+    liveRoutes,
+    notificationRoutes,
+    socketRoutes,
   ]) {
     app.register(routes)
   }

@@ -14,10 +14,11 @@ import { fromJson, toJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { linkMedia } from '../media/links'
+import { notifyOfWork } from '../notifications/notify'
 import { reconsiderFinished } from '../progress/finishing'
 import { checkTestEdit, needsRegrade } from '../tests/edits'
 import { loadOwnItem } from './access'
-import { applyGroups, planGroups } from './groups'
+import { applyGroups, planGroups, readGroupIds } from './groups'
 import { toStoredQuestion } from './questions'
 import { moveStatus } from './status'
 import type { ItemRow } from './tables'
@@ -138,6 +139,9 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
     : scope.update('items').set(columns).where('id', '=', id).execute())
   if (saved.topics !== item.topics) await setItemTopics(scope, id, topics)
   await applyGroups(scope, id, groups)
+  const isFirstPublished = item.status === 'draft' && saved.status === 'published'
+  const newTo = isFirstPublished ? (await readGroupIds(scope, [id]))(id) : groups.added
+  await notifyOfWork(scope, saved, newTo)
   if (item.itemType === 'class') await linkMedia(scope, id, blocks, saved.status === 'published')
   else if (needsRegrade(item, saved)) await regradeTest(scope, saved)
   if (item.itemType === 'class' && saved.partIds !== item.partIds)

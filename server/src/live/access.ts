@@ -41,3 +41,10 @@ export async function loadSession(scope: Scope, id: string): Promise<NamedSessio
   }
   throw new ApiError('forbidden', 'This live class is for a group that you are not in.')
 }
+
+const members = prepared((scope, groupId: string) =>
+  scope.from('groupMembers').select('userId').where('groupId', '=', groupId),
+)
+
+export const memberIdsOf = async (scope: NetworkScope, groupId: string) =>
+  new Set((await members(scope, groupId)).map(({ userId }) => userId))

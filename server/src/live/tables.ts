@@ -1,4 +1,4 @@
-import type { LiveState } from '@hybrid-school/core'
+import type { LiveState, Participant } from '@hybrid-school/core'
 import type { Flag, Json } from '../db/columns'
 
 export interface LiveSessionRow {
@@ -19,6 +19,8 @@ export interface LiveSessionRow {
   lastSeq: number
 }
 
+export type Attendee = Omit<Participant, 'handRaisedAt'>
+
 export interface LiveTables {
   liveSessions: LiveSessionRow
   chatMessages: {
@@ -33,9 +35,9 @@ export interface LiveTables {
   /** Who is in a room through one server process. The row lapses unless that process renews it. */
   roomPresence: {
     sessionId: string
-    processId: string
+    holderId: string
     networkId: string
-    userIds: Json<string[]>
+    attendees: Json<Attendee[]>
     expiresAt: number
   }
   raisedHands: { sessionId: string; userId: string; networkId: string; raisedAt: number }

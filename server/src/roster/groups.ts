@@ -7,6 +7,7 @@ import {
   type GroupQuery,
   type NewGroup,
 } from '@hybrid-school/core'
+import { announceAccessChange } from '../auth/accessEvents'
 import type { NetworkScope, Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { beforeLeavingGroup } from '../items/unassigning'
@@ -139,6 +140,7 @@ export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChang
     await beforeLeavingGroup(scope, id, (studentId) => !staying.has(studentId))
     await scope.update('groups').set(editableColumns(group)).where('id', '=', id).execute()
     await replaceMembers(scope, id, changes)
+    announceAccessChange(scope)
     return findGroup(scope, id)
   })
 
@@ -148,6 +150,7 @@ export const enrol = (scope: NetworkScope, id: string, { add = [], remove = [] }
     await beforeLeavingGroup(scope, id, (studentId) => remove.includes(studentId))
     await removeMembers(scope, id, remove)
     await addMembers(scope, id, add)
+    announceAccessChange(scope)
     return findGroup(scope, id)
   })
 
@@ -167,4 +170,5 @@ export const deleteGroup = (scope: NetworkScope, id: string, unassign: boolean) 
       scope.deleteFrom('groups').where('id', '=', id),
       `${name} has records that would be lost with it. Remove its members instead.`,
     )
+    announceAccessChange(scope)
   })

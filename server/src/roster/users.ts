@@ -8,6 +8,7 @@ import {
   type UserQuery,
 } from '@hybrid-school/core'
 import { recordRosterChange } from '../analytics/record'
+import { announceAccessChange } from '../auth/accessEvents'
 import { endSignIns } from '../auth/tokens'
 import { toFlag } from '../db/columns'
 import type { NetworkScope, Scope } from '../db/scope'
@@ -124,7 +125,9 @@ export async function storeUser(scope: NetworkScope, before: User, after: User) 
   await scope.update('users').set(editableColumns(after)).where('id', '=', before.id).execute()
   if (after.email !== before.email || (before.active && !after.active)) {
     await endSignIns(scope.acrossNetworks, before.email)
+    announceAccessChange(scope)
   }
+  if (after.role !== before.role) announceAccessChange(scope)
   // A student who becomes a teacher must not find themself teaching their classmates.
   if (memberRole(after.role) !== memberRole(before.role)) {
     await scope.deleteFrom('groupMembers').where('userId', '=', before.id).execute()

@@ -21,7 +21,6 @@ export const live: Migration = async (schema) => {
     lastSeq: integer,
   })
   await schema.index('liveSessions', ['groupId', 'endsAt'])
-  await schema.index('liveSessions', ['state', 'endsAt'])
   await schema.index('liveSessions', ['teacherId'])
   await schema.index('liveSessions', ['classId'])
 
@@ -31,12 +30,12 @@ export const live: Migration = async (schema) => {
     ['sessionId', 'seq'],
   )
   await schema.index('chatMessages', ['sessionId', 'id'], { unique: true })
-  await schema.index('chatMessages', ['userId'])
+  await schema.index('chatMessages', ['userId', 'sentAt'])
 
   await schema.table(
     'roomPresence',
-    { sessionId, processId: text, networkId, userIds: text, expiresAt: integer },
-    ['sessionId', 'processId'],
+    { sessionId, holderId: text, networkId, attendees: text, expiresAt: integer },
+    ['sessionId', 'holderId'],
   )
   await schema.table('raisedHands', { sessionId, userId, networkId, raisedAt: integer }, [
     'sessionId',

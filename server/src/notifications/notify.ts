@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto'
+import type { AssignmentReason, NotificationKind } from '@hybrid-school/core'
+import type { NetworkScope } from '../db/scope'
+import type { Topic } from '../events/events'
+import { statusAt } from '../items/status'
+import type { ItemRow } from '../items/tables'
+import type { LiveSessionRow } from '../live/tables'
+import type { NotificationRow } from './tables'
+
+export const NOTIFIED: Topic<{ networkId: string; id: string }> = 'notifications.new'
+
+type Content = Omit<NotificationRow, 'id' | 'networkId' | 'createdAt'>
+
+/** Call inside the write that it tells of. `targetIds` are ids of groups or of students. */
+async function notify(scope: NetworkScope, content: Content, targetIds: string[]) {
+  if (targetIds.length === 0) return
+  const id = randomUUID()
+  await scope.insert('notifications', { ...content, id, createdAt: scope.now() }).execute()
+  await scope.insertAll(
+    'notificationTargets',
+    [...new Set(targetIds)].map((targetId) => ({ targetId, notificationId: id })),
+  )
+  const { networkId, services } = scope
+  scope.afterCommit(() => services.events.publish(NOTIFIED, { networkId, id }))
+}
+
+export function notifyOfSession(
+  scope: NetworkScope,
+  kind: Extract<NotificationKind, `live_${string}`>,
+  { id, title, startAt, groupId }: Pick<LiveSessionRow, 'id' | 'title' | 'startAt' | 'groupId'>,
+) {
+  const content = { kind, title, sessionId: id, itemId: null, itemType: null, at: startAt }
+  return notify(scope, content, [groupId])
+}
+
+const about = ({ id, itemType, title }: ItemRow) => ({
+  title,
+  itemId: id,
+  itemType,
+  sessionId: null,
+})
+
+/** Says nothing of an item that students cannot work on: a draft, or a test that has closed. */
+export async function notifyOfWork(
+  scope: NetworkScope,
+  item: ItemRow,
+  targetIds: (string | null | undefined)[],
+  reason: AssignmentReason = 'regular',
+) {
+  if (statusAt(item, scope.now()) !== 'published') return
+  const kind = reason === 'remedial' ? 'remedial_work' : 'new_work'
+  const given = targetIds.filter((id) => typeof id === 'string')
+  await notify(scope, { ...about(item), kind, at: item.dueAt }, given)
+}
+
+export const notifyOfMarkedEssay = (scope: NetworkScope, test: ItemRow, studentId: string) =>
+  notify(scope, { ...about(test), kind: 'essay_marked', at: null }, [studentId])

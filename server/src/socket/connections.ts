@@ -1,0 +1,101 @@
+import { HEARTBEAT_MS } from '@hybrid-school/core'
+import type { FastifyBaseLogger } from 'fastify'
+import { chunks } from '../analytics/chunks'
+import { ACCESS_CHANGED, SIGNED_OUT } from '../auth/accessEvents'
+import { MISSED_EVENTS } from '../events/events'
+import type { Services } from '../services'
+import { coalesce } from './coalesce'
+import type { Connection } from './connection'
+
+const TOKENS_PER_QUERY = 500
+
+const signOut = (connection: Connection) => connection.close('signedOut', 'Sign in to go on.')
+
+/** This process's open sockets. It closes those that are dead, or whose user has lost their sign-in. */
+export class Connections {
+  private readonly byUser = new Map<string, Set<Connection>>()
+  private readonly doubtedNetworks = new Set<string>()
+  private readonly heart = setInterval(() => this.beat(), HEARTBEAT_MS).unref()
+
+  constructor(
+    private readonly services: Services,
+    private readonly log: FastifyBaseLogger,
+  ) {
+    const { events } = services
+    events.subscribe(SIGNED_OUT, ({ tokenHash }) =>
+      this.all()
+        .filter((connection) => connection.tokenHash === tokenHash)
+        .forEach(signOut),
+    )
+    events.subscribe(ACCESS_CHANGED, ({ networkId }) => this.doubt([networkId]))
+    events.subscribe(MISSED_EVENTS, () => this.doubt())
+  }
+
+  get isEmpty() {
+    return this.byUser.size === 0
+  }
+
+  all = () => [...this.byUser.values()].flatMap((connections) => [...connections])
+
+  of = (userId: string) => [...(this.byUser.get(userId) ?? [])]
+
+  add(connection: Connection) {
+    const { id } = connection.user
+    this.byUser.set(id, (this.byUser.get(id) ?? new Set()).add(connection))
+  }
+
+  remove(connection: Connection) {
+    const { id } = connection.user
+    const others = this.byUser.get(id)
+    others?.delete(connection)
+    if (others?.size === 0) this.byUser.delete(id)
+  }
+
+  async shutDown() {
+    clearInterval(this.heart)
+    for (const connection of this.all()) connection.close('goingAway', 'The server is stopping.')
+    await this.checkSignIns()
+  }
+
+  beat() {
+    for (const connection of this.all()) connection.beat()
+    // Tokens expire, and events can be lost.
+    this.doubt()
+  }
+
+  private doubt(networkIds = this.all().map(({ user }) => user.networkId)) {
+    for (const networkId of networkIds) this.doubtedNetworks.add(networkId)
+    void this.checkSignIns()
+  }
+
+  private readonly checkSignIns = coalesce(async () => {
+    const doubted = this.all().filter(
+      ({ isOpen, user }) => isOpen && this.doubtedNetworks.has(user.networkId),
+    )
+    this.doubtedNetworks.clear()
+    try {
+      for (const some of chunks(doubted, TOKENS_PER_QUERY)) await this.check(some)
+    } catch (err) {
+      this.log.error({ err }, 'could not check the sign-ins of open sockets')
+    }
+  })
+
+  private async check(connections: Connection[]) {
+    const { database, now } = this.services
+    const hashes = connections.map(({ tokenHash }) => tokenHash)
+    const signIns = await database.queries
+      .selectFrom('tokens')
+      .innerJoin('users', 'users.email', 'tokens.email')
+      .select(['hash', 'role'])
+      .where('hash', 'in', hashes)
+      .where('expiresAt', '>', now())
+      .where('active', '=', 1)
+      .execute()
+    const roles = new Map(signIns.map(({ hash, role }) => [hash, role]))
+    for (const connection of connections) {
+      const role = roles.get(connection.tokenHash)
+      if (!role) signOut(connection)
+      else if (role !== connection.user.role) connection.close('goingAway', 'Your role changed.')
+    }
+  }
+}
