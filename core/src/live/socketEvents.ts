@@ -38,12 +38,7 @@ export const Participant = z.object({
 export type Participant = z.infer<typeof Participant>
 
 export const ServerEvent = z.discriminatedUnion('type', [
-  event('state', {
-    session: LiveSession,
-    muted: z.boolean(),
-    /** Changes whenever the teacher's picture starts afresh, and is null while there is none. */
-    streamId: z.string().nullable(),
-  }),
+  event('state', { session: LiveSession, muted: z.boolean() }),
   /** When `complete`, the whole list. Otherwise those who have come, and the ids of those who left. */
   event('participants', {
     complete: z.boolean(),

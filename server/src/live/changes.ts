@@ -8,10 +8,3 @@ export type RoomPart = 'session' | 'chat' | 'people'
 export function announceRoomChange(scope: NetworkScope, sessionId: string, part: RoomPart) {
   scope.afterCommit(() => scope.services.events.publish(ROOM_CHANGED, { sessionId, part }))
 }
-
-/** Tells the room that the teacher's picture has started afresh or, with null, that there is none. */
-export const announceStream = (outer: NetworkScope, sessionId: string, streamId: string | null) =>
-  outer.write(async (scope) => {
-    await scope.update('liveSessions').set({ streamId }).where('id', '=', sessionId).execute()
-    announceRoomChange(scope, sessionId, 'session')
-  })

@@ -68,9 +68,7 @@ export const scheduleSession = (outer: Scope, fields: NewLiveSession) =>
     if (earlier) return loadSession(scope, earlier.id)
 
     const session = { ...wanted, id: randomUUID(), classId, state: 'scheduled' as const }
-    await scope
-      .insert('liveSessions', { ...session, muted: 0, streamId: null, lastSeq: 0 })
-      .execute()
+    await scope.insert('liveSessions', { ...session, muted: 0, lastSeq: 0 }).execute()
     await planEnd(scope, session.id, session.endsAt)
     await notifyOfSession(scope, 'live_scheduled', session)
     return loadSession(scope, session.id)
@@ -101,7 +99,7 @@ async function edit(scope: Scope, session: NamedSession, change: LiveSessionChan
 }
 
 async function finish(scope: NetworkScope, { id, endsAt }: NamedSession, state: LiveState) {
-  await store(scope, id, { state, endsAt: Math.min(endsAt, scope.now()), streamId: null })
+  await store(scope, id, { state, endsAt: Math.min(endsAt, scope.now()) })
   await scope.deleteFrom('raisedHands').where('sessionId', '=', id).execute()
   await scope.deleteFrom('roomPresence').where('sessionId', '=', id).execute()
 }

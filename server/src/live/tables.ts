@@ -14,7 +14,6 @@ export interface LiveSessionRow {
   endsAt: number
   state: LiveState
   muted: Flag
-  streamId: string | null
   /** The `seq` of its latest chat message. */
   lastSeq: number
 }

@@ -17,7 +17,6 @@ export const live: Migration = async (schema) => {
     endsAt: integer,
     state: text,
     muted: integer,
-    streamId: nullable(text),
     lastSeq: integer,
   })
   await schema.index('liveSessions', ['groupId', 'endsAt'])

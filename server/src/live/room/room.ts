@@ -127,13 +127,8 @@ export class Room {
     const now = this.scope.now()
     const session = await findSession(this.scope, this.session.id)
     if (session) {
-      const { muted, streamId } = session
-      const event: ServerEvent = {
-        type: 'state',
-        session: toLiveSession(session, now),
-        muted: muted === 1,
-        streamId,
-      }
+      const muted = session.muted === 1
+      const event: ServerEvent = { type: 'state', session: toLiveSession(session, now), muted }
       if (!isDeepStrictEqual(event, this.state)) this.tell(event)
       this.state = event
     }
