@@ -2,6 +2,7 @@ import type { AnalyticsTables } from '../analytics/tables'
 import type { WorkTables } from '../attempts/tables'
 import type { AuthTables } from '../auth/tables'
 import type { ContentTables } from '../items/tables'
+import type { StreamTables } from '../live/stream/tables'
 import type { LiveTables } from '../live/tables'
 import type { MediaTables } from '../media/tables'
 import type { NotificationTables } from '../notifications/tables'
@@ -16,6 +17,7 @@ export interface Tables
     AnalyticsTables,
     MediaTables,
     LiveTables,
+    StreamTables,
     NotificationTables {}
 
 /** The tables whose rows belong to one network. */

@@ -11,7 +11,10 @@ interface Host {
 /** Schedules a class for `startAt`, and starts it. */
 export async function startLiveClass(teacher: Host, group: { id: string }, startAt = Date.now()) {
   const times = { startAt: new Date(startAt + 60_000).toISOString(), durationMin: 180 }
-  const { id } = (await teacher.post('/live-sessions', { groupId: group.id, ...times })) as LiveSession
+  const { id } = (await teacher.post('/live-sessions', {
+    groupId: group.id,
+    ...times,
+  })) as LiveSession
   return (await teacher.patch(`/live-sessions/${id}`, { state: 'live' })) as LiveSession
 }
 

@@ -6,6 +6,7 @@ import { work } from './0004-work'
 import { analytics } from './0005-analytics'
 import { media } from './0006-media'
 import { live } from './0007-live'
+import { liveStream } from './0008-live-stream'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '0005-analytics': analytics,
   '0006-media': media,
   '0007-live': live,
+  '0008-live-stream': liveStream,
 }

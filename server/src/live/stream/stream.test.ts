@@ -35,7 +35,9 @@ async function setUp() {
   }
   const stream = () => student.get(`/live-sessions/${id}/stream`)
   const encoded = (seconds) =>
-    until(async () => expect((await findStream(network.scope, id)).segments).toBeGreaterThanOrEqual(seconds))
+    until(async () =>
+      expect((await findStream(network.scope, id)).segments).toBeGreaterThanOrEqual(seconds),
+    )
   const fetchSegment = (url, number) => app.inject(url.replace('index.m3u8', `${number}.ts`))
 
   /** Posts a clip that follows the last, and waits until the stream holds most of it. */
@@ -64,7 +66,9 @@ async function setUp() {
 async function soundOf(stream) {
   const samples = await decodeStream(stream, ['-ar', '8000', '-f', 's8'])
   const tenths = Array.from({ length: samples.length / 800 }, (_, tenth) =>
-    new Int8Array(samples.subarray(tenth * 800 + 400, tenth * 800 + 600)).some((level) => level > 4),
+    new Int8Array(samples.subarray(tenth * 800 + 400, tenth * 800 + 600)).some(
+      (level) => level > 4,
+    ),
   )
   return tenths.map((loud) => (loud ? '#' : '.')).join('')
 }
@@ -92,7 +96,8 @@ describe('a live stream', PATIENCE, () => {
     await teach(0, 2300, 5100, 7400)
     const video = await watch(9)
 
-    const sound = heard(2) + silent(0.3) + heard(2) + silent(0.8) + heard(2) + silent(0.3) + heard(1.5)
+    const sound =
+      heard(2) + silent(0.3) + heard(2) + silent(0.8) + heard(2) + silent(0.3) + heard(1.5)
     expect((await soundOf(video)).slice(0, sound.length)).toBe(sound)
 
     const frames = await framesOf(video)
@@ -107,12 +112,16 @@ describe('a live stream', PATIENCE, () => {
 
     const listing = await decodeStream(video, ['-map', '0:v', '-c', 'copy', '-f', 'framecrc'])
     const times = [...String(listing).matchAll(/^0,\s*(-?\d+),/gm)].map(([, time]) => Number(time))
-    expect(new Set(times.slice(1).map((time, index) => time - times[index]))).toEqual(new Set([6000]))
+    expect(new Set(times.slice(1).map((time, index) => time - times[index]))).toEqual(
+      new Set([6000]),
+    )
 
     const playlist = await app.inject((await stream()).url)
     expect(playlist.headers['content-type']).toContain('application/vnd.apple.mpegurl')
     expect(playlist.body).toContain('#EXT-X-MEDIA-SEQUENCE:1\n')
-    expect(playlist.body.match(/^\d+\.ts$/gm).join()).toBe('1.ts,2.ts,3.ts,4.ts,5.ts,6.ts,7.ts,8.ts')
+    expect(playlist.body.match(/^\d+\.ts$/gm).join()).toBe(
+      '1.ts,2.ts,3.ts,4.ts,5.ts,6.ts,7.ts,8.ts',
+    )
   })
 
   test('goes on through a stall, and through bad, repeated, overtaken and silent clips', async () => {

@@ -33,18 +33,21 @@ test('whatever the gaps, overlaps and lost clips, the stream never drifts from t
     lengthMs: fc.integer({ min: 1800, max: 2200 }),
     gapMs: fc.oneof(fc.integer({ min: -200, max: 600 }), fc.integer({ min: 600, max: 12_000 })),
   })
-  const property = fc.property(fc.array(step, { minLength: 1, maxLength: 300, size: 'max' }), (steps) => {
-    const timeline = new Timeline()
-    let capturedAt = 0
-    let playedMs = 0
-    for (const { lengthMs, gapMs } of steps) {
-      const arrivesAt = capturedAt + lengthMs
-      for (let ms; (ms = timeline.takeFilling(arrivesAt)); ) playedMs += ms
-      const { fillMs, skipMs } = timeline.place(clip(capturedAt), lengthMs, arrivesAt)
-      playedMs += fillMs + lengthMs - skipMs
-      expect(Math.abs(playedMs - arrivesAt)).toBeLessThanOrEqual(30)
-      capturedAt += lengthMs + gapMs
-    }
-  })
+  const property = fc.property(
+    fc.array(step, { minLength: 1, maxLength: 300, size: 'max' }),
+    (steps) => {
+      const timeline = new Timeline()
+      let capturedAt = 0
+      let playedMs = 0
+      for (const { lengthMs, gapMs } of steps) {
+        const arrivesAt = capturedAt + lengthMs
+        for (let ms; (ms = timeline.takeFilling(arrivesAt));) playedMs += ms
+        const { fillMs, skipMs } = timeline.place(clip(capturedAt), lengthMs, arrivesAt)
+        playedMs += fillMs + lengthMs - skipMs
+        expect(Math.abs(playedMs - arrivesAt)).toBeLessThanOrEqual(30)
+        capturedAt += lengthMs + gapMs
+      }
+    },
+  )
   fc.assert(property, { seed: 6, numRuns: 50 })
 })
