@@ -1,34 +1,19 @@
 import { type ChildProcess, execFile, spawn } from 'node:child_process'
-import { randomInt } from 'node:crypto'
 import { once } from 'node:events'
 import { mkdtempSync } from 'node:fs'
 import { rm } from 'node:fs/promises'
-import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { promisify } from 'node:util'
 import { CLI } from './build'
+import { freePort } from './free-port'
 
 const PATIENCE_MS = 90_000
 
 /** A developer's own settings must never reach a throw-away server. */
 const OWN_SETTINGS = /^(PORT|HOST|PUBLIC_URL|DATA_DIR|DATABASE_URL|SMTP_URL|MAIL_FROM|S3_.*)$/
-
-/** Below the range lent to outgoing connections, one of which could take it during a restart. */
-async function freePort(): Promise<number> {
-  const port = randomInt(20_000, 32_000)
-  const probe = createServer().listen(port, '127.0.0.1')
-  try {
-    await once(probe, 'listening')
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return freePort()
-    throw error
-  }
-  await once(probe.close(), 'close')
-  return port
-}
 
 export interface ServerOptions {
   command?: 'serve' | 'demo'

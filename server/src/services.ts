@@ -6,7 +6,7 @@ import { openDatabase } from './db/open'
 import type { Events } from './events/events'
 import { openEvents } from './events/open'
 import { SetupError, type Settings } from './settings'
-import { diskStorage } from './storage/diskStorage'
+import { openStorage } from './storage/open'
 import type { Storage } from './storage/storage'
 
 /** The outside world, handed to the app so that tests and the demo can choose their own. */
@@ -46,6 +46,7 @@ async function openMigrated(settings: Settings) {
 
 /** The real clock and output, and the configured database, brought up to date. */
 export async function openServices(settings: Settings): Promise<Services> {
+  const storage = await openStorage(settings)
   const database = await openMigrated(settings).catch((error: NodeJS.ErrnoException) => {
     if (error instanceof SetupError) throw error
     const place = settings.databaseUrl ? 'of DATABASE_URL' : `in DATA_DIR (${settings.dataDir})`
@@ -54,7 +55,7 @@ export async function openServices(settings: Settings): Promise<Services> {
   return {
     settings,
     database,
-    storage: diskStorage(settings.dataDir),
+    storage,
     events: openEvents(settings),
     now: Date.now,
     print: console.log,

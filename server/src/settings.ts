@@ -3,6 +3,14 @@ import { resolve } from 'node:path'
 import { parseEnv } from 'node:util'
 import * as z from 'zod'
 
+export interface S3Settings {
+  endpoint: string
+  bucket: string
+  region: string
+  accessKeyId: string
+  secretAccessKey: string
+}
+
 export interface Settings {
   host: string
   port: number
@@ -10,6 +18,7 @@ export interface Settings {
   publicUrl?: string
   dataDir: string
   databaseUrl?: string
+  s3?: S3Settings
   smtpUrl?: string
   mailFrom?: string
   logLevel: string
@@ -34,7 +43,10 @@ const Variables = z.object({
     .min(0, PORT_RULE)
     .max(65535, PORT_RULE)
     .default(3000),
-  PUBLIC_URL: address(/^https?$/, 'https://learn.school.org'),
+  PUBLIC_URL: address(/^https?$/, 'https://learn.school.org').refine(
+    (url) => !url || !URL.canParse(url) || new URL(url).pathname === '/',
+    'must have no path: the server lives at the root of its host name',
+  ),
   DATA_DIR: z.string().default('data'),
   // Not read as a URL: PostgreSQL allows one with no host, for a local socket.
   DATABASE_URL: z
@@ -44,10 +56,32 @@ const Variables = z.object({
       'must be an address such as postgres://user:password@host/database',
     )
     .optional(),
+  S3_ENDPOINT: address(/^https?$/, 'https://store.school.org:9000'),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be a bucket's name alone, such as hybrid-school")
+    .optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.school.org:465'),
   MAIL_FROM: z.string().includes('@', 'must hold an address such as learn@school.org').optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 })
+
+const S3_NEEDS = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const
+
+/** A store that is half set is refused, or media would go to the local disk unnoticed. */
+function readS3(data: z.infer<typeof Variables>, givenNames: string[]): S3Settings | undefined {
+  const given = givenNames.find((name) => name.startsWith('S3_') && name in Variables.shape)
+  if (!given) return undefined
+  const [endpoint, bucket, accessKeyId, secretAccessKey] = S3_NEEDS.map((name) => data[name])
+  if (endpoint && bucket && accessKeyId && secretAccessKey) {
+    return { endpoint, bucket, region: data.S3_REGION, accessKeyId, secretAccessKey }
+  }
+  const missing = S3_NEEDS.filter((name) => !data[name])
+  throw new SetupError(missing.map((name) => `${name} must be set, as ${given} is.`).join('\n'))
+}
 
 /** An empty variable counts as unset. Errors never repeat a value, which may hold a password. */
 export function readSettings(environment: Environment): Settings {
@@ -63,6 +97,10 @@ export function readSettings(environment: Environment): Settings {
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    s3: readS3(
+      data,
+      given.map(([name]) => name),
+    ),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     logLevel: data.LOG_LEVEL,

@@ -10,6 +10,8 @@ Settings come from the environment, or from .env in the working folder:
   PUBLIC_URL     the address that people type, if a proxy stands in front
   DATA_DIR       the folder for the database and media (./data)
   DATABASE_URL   PostgreSQL, in place of SQLite in DATA_DIR
+  S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION
+                 an S3-compatible store for media, in place of DATA_DIR
   SMTP_URL       the mail server for sign-in codes; needed unless HOST is loopback
   MAIL_FROM      the sender of those mails
   LOG_LEVEL      error, warn, info or debug (info)`

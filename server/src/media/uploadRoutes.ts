@@ -109,9 +109,15 @@ export const uploadRoutes =
           )
         }
         // HEAD finishes too, since the server may have died between the last byte and the checks.
-        if (await finishIfWhole(scope, media, await passToTus(request, reply))) {
-          return sendFinished(reply, media)
-        }
+        const finished = await passToTus(request, reply)
+          .then((headers) => finishIfWhole(scope, media, headers))
+          .catch(async (error: unknown) => {
+            // Another process may have finished it, and cleared its parts, under this request.
+            if (((await findMedia(scope, media.id))?.state ?? 'uploading') !== 'uploading')
+              return true
+            throw error
+          })
+        if (finished) return sendFinished(reply, media)
         return reply.status(request.method === 'HEAD' ? 200 : 204).send()
       },
     })

@@ -100,8 +100,16 @@ export class Uploads {
   /** Removes an unfinished upload and all trace of it. */
   async discard(scope: NetworkScope, id: string) {
     await this.dropParts(id)
-    await scope.services.storage.remove(originalKey(id))
-    await scope.write((scope) => scope.deleteFrom('media').where('id', '=', id).execute())
+    // Another process may have finished it meanwhile, and then its file must stay.
+    const removed = await scope.write((scope) =>
+      scope
+        .deleteFrom('media')
+        .where('id', '=', id)
+        .where('state', '=', 'uploading')
+        .returning('id')
+        .executeTakeFirst(),
+    )
+    if (removed) await scope.services.storage.remove(originalKey(id))
   }
 
   private async keep(scope: NetworkScope, id: string) {

@@ -1,27 +1,35 @@
 import { randomUUID } from 'node:crypto'
-import { link, mkdir, open, rename, rm, writeFile } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { link, mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
-import type { Storage } from './storage'
+import { isStorageKey, type Storage } from './storage'
 import { syncFile, syncFolder } from './syncToDisk'
 
-const KEY_PATTERN = /^[\w-]+(\/[\w-][\w.-]*)*$/
 const READ_BUFFER_BYTES = 256 * 1024
+const PARTIAL = '.partial'
 
-/** The stored objects: all that a backup needs beside the database. */
-export const storageFolder = (dataDir: string) => join(dataDir, 'storage')
+async function* filesUnder(folder: string, prefix = ''): AsyncIterable<string> {
+  for (const entry of existsSync(folder) ? await readdir(folder, { withFileTypes: true }) : []) {
+    const path = prefix + entry.name
+    if (entry.isFile()) yield path
+    // A link is followed: an operator may have moved a folder to a larger disk.
+    else if (isStorageKey(path)) yield* filesUnder(join(folder, entry.name), `${path}/`)
+  }
+}
 
 export function diskStorage(dataDir: string): Storage {
+  const storageFolder = join(dataDir, 'storage')
   const uploadsFolder = join(dataDir, 'uploads')
 
   function pathOf(key: string) {
-    if (!KEY_PATTERN.test(key)) throw new Error(`Not a storage key: ${key}`)
-    return join(storageFolder(dataDir), key)
+    if (!isStorageKey(key)) throw new Error(`Not a storage key: ${key}`)
+    return join(storageFolder, key)
   }
 
   /** Makes the file beside its place and renames it, so that a crash leaves all of it or none. */
   async function place(key: string, make: (path: string) => Promise<void>) {
     const path = pathOf(key)
-    const partial = `${path}.${randomUUID()}.partial`
+    const partial = `${path}.${randomUUID()}${PARTIAL}`
     await mkdir(dirname(path), { recursive: true, mode: 0o700 })
     try {
       await make(partial)
@@ -46,6 +54,12 @@ export function diskStorage(dataDir: string): Storage {
     },
 
     remove: (key) => rm(pathOf(key), { force: true }),
+
+    async *keys() {
+      for await (const key of filesUnder(storageFolder)) {
+        if (isStorageKey(key) && !key.endsWith(PARTIAL)) yield key
+      }
+    },
 
     withFile: (key, use) => use(pathOf(key)),
 

@@ -9,7 +9,7 @@ import { openEvents } from '../events/open'
 import { buildApp } from '../http/app'
 import type { Services } from '../services'
 import { readSettings, type Settings } from '../settings'
-import { diskStorage } from '../storage/diskStorage'
+import { openStorage } from '../storage/open'
 import { apiCaller } from './apiCaller'
 import { addNetwork } from './people'
 
@@ -40,7 +40,7 @@ export async function createHarness(options: HarnessOptions = {}) {
   const services: Services = {
     settings,
     database,
-    storage: diskStorage(dataDir),
+    storage: await openStorage(settings),
     events: openEvents(settings),
     now: clock.now,
     print: (line) => printed.push(line),
