@@ -11,6 +11,7 @@ import { itemRoutes } from '../items/routes'
 import { assignmentRoutes } from '../assignments/routes'
 import { addJobs } from '../jobs/plugin'
 import { liveRoutes } from '../live/routes'
+import { liveStreamRoutes } from '../live/stream/routes'
 import { mediaRoutes } from '../media/routes'
 import { notificationRoutes } from '../notifications/routes'
 import { progressRoutes } from '../progress/routes'
@@ -89,6 +90,7 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
     analyticsRoutes,
     mediaRoutes,
     liveRoutes,
+    liveStreamRoutes,
     notificationRoutes,
     socketRoutes,
   ]) {

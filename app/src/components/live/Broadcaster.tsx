@@ -13,9 +13,9 @@ import { StageBar, StageFrame, StageNote } from './Stage'
 import { CAPTURE_DENIED_KEY } from './useCaptureDenied'
 
 const PROBLEMS: Record<CameraProblem, string> = {
-  denied: 'Students cannot see or hear you. Allow the camera and microphone in your settings.',
-  missing: 'No camera or microphone was found. Connect one to be seen and heard.',
-  insecure: 'A browser shares its camera only over HTTPS. Use the phone app, or ask for HTTPS.',
+  denied: 'Allow the camera and microphone in your settings.',
+  missing: 'Connect a camera and a microphone to be seen and heard.',
+  insecure: 'A browser needs HTTPS for its camera. Use the phone app.',
   failed: 'The camera has stopped. Close any other app that uses it.',
 }
 
@@ -44,7 +44,6 @@ export function Broadcaster({ sessionId }: { sessionId: string }) {
     return (
       <StageFrame>
         <StageNote
-          icon="videocam-off-outline"
           message={problem ? PROBLEMS[problem] : NO_ENCODER_MESSAGE}
           action={problem && { label: 'Try again', onPress: () => setProblem(undefined) }}
         />

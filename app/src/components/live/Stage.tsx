@@ -10,7 +10,8 @@ export const StageFrame = ({ children }: { children?: ReactNode }) => (
 )
 
 interface StageNoteProps {
-  icon: IconName
+  /** Leave it out for a long message: the frame can be as small as 200 by 150. */
+  icon?: IconName
   message: string
   action?: ButtonProps
 }
@@ -18,7 +19,7 @@ interface StageNoteProps {
 /** Goes inside a `StageFrame`, in place of the picture. */
 export const StageNote = ({ icon, message, action }: StageNoteProps) => (
   <View role="status" aria-live="polite" style={styles.note}>
-    <Icon name={icon} size={28} color={colors.onNavyMuted} />
+    {icon && <Icon name={icon} size={28} color={colors.onNavyMuted} />}
     <Text variant="strong" color="onNavy" centered maxFontSizeMultiplier={1.3}>
       {message}
     </Text>
@@ -44,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.lg,
+    padding: space.sm,
     backgroundColor: colors.navy,
   },
   bar: { position: 'absolute', left: space.sm, right: space.sm, gap: space.sm },

@@ -28,7 +28,7 @@ export function StreamPlayer({ sessionId }: { sessionId: string }) {
   return (
     <StageFrame>
       {data?.state === 'noEncoder' ? (
-        <StageNote icon="videocam-off-outline" message={NO_ENCODER_MESSAGE} />
+        <StageNote message={NO_ENCODER_MESSAGE} />
       ) : failureReason ? (
         <StageNote icon="cloud-offline-outline" message={failureMessage(failureReason)} />
       ) : (

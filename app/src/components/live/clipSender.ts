@@ -1,12 +1,12 @@
 import { MAX_WAITING_CLIPS } from '@hybrid-school/core'
-import { isRefusal } from '../../api/failure'
+import { ApiFailure } from '../../api/failure'
 import type { Clip } from '../../platform/CameraRecorder.types'
 
 const SLOW_MESSAGE = 'Your connection is weak. Students are missing parts of the class.'
 
 /**
  * Sends clips in order, one at a time. After each it reports what the teacher should know: the
- * server's refusal, a loss, or null when all is well.
+ * server's own words, a loss, or null when all is well.
  */
 export function createClipSender(
   send: (clip: Clip) => Promise<unknown>,
@@ -24,7 +24,7 @@ export function createClipSender(
         await send(clip)
         report(dropped ? SLOW_MESSAGE : null)
       } catch (error) {
-        report(isRefusal(error) ? error.message : SLOW_MESSAGE)
+        report(error instanceof ApiFailure && error.code ? error.message : SLOW_MESSAGE)
       }
     }
     sending = false

@@ -151,7 +151,7 @@ describe('a live stream', PATIENCE, () => {
     const { url } = await stream()
     clock.advance(IDLE_MS)
     await until(() => expect(encoders()).toEqual([]))
-    expect((await stream()).state).toBe('waiting')
+    await until(async () => expect((await stream()).state).toBe('waiting'))
 
     await post(60_000)
     await post(62_000)
