@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Id, Instant, optionalText, pageOf, PageQuery } from '../common'
+import { GivenInstant, Id, Instant, optionalText, pageOf, PageQuery } from '../common'
 import { ItemType } from '../content'
 
 /** Whose results a view covers. `test` is everyone who was given one test, on that test alone. */
@@ -9,7 +9,7 @@ export type AnalyticsScope = z.infer<typeof AnalyticsScope>
 export const AnalyticsParams = z.object({ scope: AnalyticsScope, scopeId: Id })
 export type AnalyticsParams = z.infer<typeof AnalyticsParams>
 
-const PeriodEdge = z.union([Instant, z.iso.date()], 'Give a date, such as 2027-01-31.')
+const PeriodEdge = z.union([GivenInstant, z.iso.date()], 'Give a date, such as 2027-01-31.')
 
 /** The query of every route under /analytics/:scope/:scopeId. */
 export const AnalyticsFilter = z.object({

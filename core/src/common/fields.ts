@@ -10,12 +10,24 @@ export const Instant = z.iso.datetime({
   error: 'Give an ISO 8601 date and time, such as 2027-01-31T09:00:00Z.',
 })
 
-/** Text kept exactly as typed. NUL is refused because PostgreSQL cannot store it. */
+/** An instant in a request. In another zone, a year nearer the edge might not have four digits. */
+export const GivenInstant = Instant.max(40).refine(
+  (instant) => /^[1-8]/.test(instant),
+  'Give a year from 1000 to 8999.',
+)
+
+const HALF_A_CHARACTER = /[\ud800-\udfff]/gu
+
+/**
+ * Text kept as typed. NUL is refused because PostgreSQL cannot store it. Half an emoji, which no
+ * database can store, is no reason to refuse an essay: it becomes the replacement character.
+ */
 export const typedText = (maxLength: number) =>
   z
     .string()
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .refine((text) => !text.includes('\0'), 'Remove the NUL character.')
+    .overwrite((text) => text.replace(HALF_A_CHARACTER, '\ufffd'))
 
 export const optionalText = (maxLength: number) => typedText(maxLength).trim()
 

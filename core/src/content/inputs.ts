@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Id, Instant, optionalText, requiredText, typedText } from '../common'
+import { GivenInstant, Id, optionalText, requiredText, typedText } from '../common'
 import { BlockType, ItemStatus, QuestionKind, Visibility } from './schemas'
 
 export const CONTENT_LIMITS = {
@@ -25,6 +25,9 @@ const wholeNumberFrom = (least: number, most: number) =>
 
 export const TopicName = optionalText(100)
 
+/** Scores are kept in objects under these ids, where `constructor` and its like are already taken. */
+const PartId = Id.refine((id) => !(id in {}), 'Choose another id, such as a UUID.')
+
 const KeywordInput = z.object({
   term: requiredText(200),
   weight: numberFrom(0, 1000).default(1),
@@ -32,7 +35,7 @@ const KeywordInput = z.object({
 
 export const QuestionInput = z
   .object({
-    id: Id.optional(),
+    id: PartId.optional(),
     kind: QuestionKind,
     prompt: requiredText(10_000),
     options: listOf(requiredText(1000), CONTENT_LIMITS.options, 'options').default([]),
@@ -57,7 +60,7 @@ export const QuestionInput = z
 export type QuestionInput = z.infer<typeof QuestionInput>
 
 export const BlockInput = z.object({
-  id: Id.optional(),
+  id: PartId.optional(),
   type: BlockType,
   order: z.int().optional(),
   /** A draft's video or file block may still wait for its upload. */
@@ -85,7 +88,7 @@ const sharedFields = {
   gradeLevel: optionalText(40),
   topics: listOf(TopicName, 1000, 'topics'),
   questions: partsOf(QuestionInput, 'questions'),
-  dueAt: Instant.nullable(),
+  dueAt: GivenInstant.nullable(),
   visibility: Visibility,
   groupIds: listOf(Id, 2000, 'groups'),
   /** The revision that was edited. If the item has changed since, the change is refused. */

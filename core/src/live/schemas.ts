@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Id, Instant, optionalText, PageQuery } from '../common'
+import { GivenInstant, Id, Instant, optionalText, PageQuery } from '../common'
 
 export const MIN_LIVE_MINUTES = 15
 export const MAX_LIVE_MINUTES = 180
@@ -27,7 +27,7 @@ const DURATION_ADVICE = `Choose ${MIN_LIVE_MINUTES} to ${MAX_LIVE_MINUTES} minut
 
 export const NewLiveSession = z.object({
   groupId: Id,
-  startAt: Instant,
+  startAt: GivenInstant,
   durationMin: z
     .int(DURATION_ADVICE)
     .min(MIN_LIVE_MINUTES, DURATION_ADVICE)

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { Id, Instant, MAX_PAGE_SIZE, PageQuery, pageOf } from '../common'
-import { Keyword, Question } from '../content'
+import { CONTENT_LIMITS, Keyword, Question } from '../content'
 import { Attempt } from './schemas'
 
 /**
@@ -55,7 +55,15 @@ export const AttemptReview = ReviewEntry.extend({
 export type AttemptReview = z.infer<typeof AttemptReview>
 
 /** Essay scores by question id. */
-export const EssayScores = z.object({ scores: z.record(Id, z.number()) })
+export const EssayScores = z.object({
+  scores: z
+    .record(Id, z.number())
+    .refine(
+      (scores) => Object.keys(scores).length <= CONTENT_LIMITS.parts,
+      `Give at most ${CONTENT_LIMITS.parts} scores.`,
+    )
+    .meta({ maxProperties: CONTENT_LIMITS.parts }),
+})
 
 export const AcceptRequest = z.object({ attemptIds: z.array(Id).min(1).max(MAX_PAGE_SIZE) })
 export const AcceptReply = z.object({ accepted: z.array(Id) })

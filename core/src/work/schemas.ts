@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { ErrorReply, Id, Instant, PageQuery, typedText } from '../common'
+import { ErrorReply, GivenInstant, Id, Instant, PageQuery, typedText } from '../common'
 
 export const MAX_ESSAY_CHARACTERS = 5000
 
@@ -52,7 +52,7 @@ export type Attempt = z.infer<typeof Attempt>
 export const AttemptStart = z.object({
   testId: Id,
   id: z.uuid().optional(),
-  startedAt: Instant.optional(),
+  startedAt: GivenInstant.optional(),
 })
 export type AttemptStart = z.infer<typeof AttemptStart>
 
@@ -72,8 +72,8 @@ export type AttemptChange = z.infer<typeof AttemptChange>
 
 export const Submission = z.object({
   answers: Answers,
-  startedAt: Instant.optional(),
-  finishedAt: Instant.optional(),
+  startedAt: GivenInstant.optional(),
+  finishedAt: GivenInstant.optional(),
   timeUnverified: z.boolean().optional(),
 })
 export type Submission = z.infer<typeof Submission>
@@ -109,7 +109,10 @@ const entry = <Kind extends string, Body extends z.ZodType>(kind: Kind, body: Bo
 export const SyncEntry = z.discriminatedUnion('kind', [
   entry('progress', ProgressWrite),
   entry('attempt.start', AttemptStart),
-  entry('attempt.save', z.object({ testId: Id, answers: Answers, startedAt: Instant.optional() })),
+  entry(
+    'attempt.save',
+    z.object({ testId: Id, answers: Answers, startedAt: GivenInstant.optional() }),
+  ),
   entry('attempt.submit', Submission.extend({ testId: Id })),
   entry('download', z.object({ itemId: Id, downloaded: z.boolean() })),
 ])
@@ -120,7 +123,9 @@ export const MAX_SYNC_ENTRIES = 200
 /** Bodies are checked one by one, so that a bad entry cannot block those behind it. */
 export const SyncRequest = z.object({
   deviceId: Id,
-  entries: z.array(z.object({ id: Id, kind: z.string(), body: z.unknown() })).max(MAX_SYNC_ENTRIES),
+  entries: z
+    .array(z.object({ id: Id, kind: z.string().max(64), body: z.unknown() }))
+    .max(MAX_SYNC_ENTRIES),
 })
 export type SyncRequest = z.infer<typeof SyncRequest>
 

@@ -25,7 +25,7 @@ const SWEEP_EVERY_MS = 60 * 60 * 1000
 
 const MediaQuery = z.object({
   version: MediaVersion.default('original'),
-  signature: z.string().optional(),
+  signature: z.string().max(200).optional(),
 })
 
 async function loadWithFiles(scope: Scope, id: string) {
