@@ -3,7 +3,8 @@ import { CODE_LENGTH, CODE_LIFETIME_MIN } from '@hybrid-school/core'
 import type { Queries } from '../db/database'
 import { ApiError } from '../http/apiError'
 import type { Services } from '../services'
-import { countOne, isUsedUp } from './limits'
+import type { CodeSender } from './codeMail'
+import { countOne, isUsedUp, uncountOne } from './limits'
 import type { CodeSource } from './tables'
 import { hashSecret, storeToken } from './tokens'
 
@@ -11,9 +12,16 @@ const MAX_WRONG_TRIES = 5
 
 const hashCode = (email: string, code: string) => hashSecret(`${email} ${code}`)
 
-/** Makes a code, in place of the address's last one from the same source. */
-export async function storeCode(queries: Queries, email: string, source: CodeSource, now: number) {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0')
+const newCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0')
+
+/** Stores a code, in place of the address's last one from the same source. */
+export async function storeCode(
+  queries: Queries,
+  email: string,
+  source: CodeSource,
+  now: number,
+  code = newCode(),
+) {
   const expiresAt = now + CODE_LIFETIME_MIN * 60_000
   const fresh = { hash: hashCode(email, code), wrongTries: 0, expiresAt }
   await queries
@@ -24,23 +32,33 @@ export async function storeCode(queries: Queries, email: string, source: CodeSou
   return { code, expiresAt }
 }
 
-/** The code to mail to an address, or null when no more strangers may be mailed. */
-export function codeToMail({ database, now }: Services, email: string) {
-  return database.write({ realm: email }, async (queries) => {
-    if (!(await countOne(queries, 'codesAsked', email, now()))) {
-      throw new ApiError(
-        'rate_limited',
-        'Too many codes were asked for this address. Use the newest one, or try again in 15 minutes.',
-      )
-    }
-    const user = await queries
-      .selectFrom('users')
-      .select('id')
-      .where('email', '=', email)
-      .executeTakeFirst()
-    if (!user && !(await countOne(queries, 'strangersMailed', 'server', now()))) return null
-    return (await storeCode(queries, email, 'mail', now())).code
-  })
+/** Counts a request for a code. False when it is a stranger's, and no more of them may be mailed. */
+async function admitRequest(queries: Queries, email: string, now: number) {
+  if (!(await countOne(queries, 'codesAsked', email, now))) {
+    throw new ApiError(
+      'rate_limited',
+      'Too many codes were asked for this address. Use the newest one, or try again in 15 minutes.',
+    )
+  }
+  const user = queries.selectFrom('users').select('id').where('email', '=', email)
+  return !!(await user.executeTakeFirst()) || countOne(queries, 'strangersMailed', 'server', now)
+}
+
+/**
+ * Mails a code. One that cannot be sent is neither stored nor counted, so the last one still works.
+ * A stranger who is not mailed goes through the same steps, so that no reply tells them from a user.
+ */
+export async function mailCode({ database, now }: Services, sender: CodeSender, email: string) {
+  const lock = { realm: email }
+  const mayMail = await database.write(lock, (queries) => admitRequest(queries, email, now()))
+  const code = newCode()
+  try {
+    await (mayMail ? sender.send(email, code) : sender.check())
+  } catch (error) {
+    await database.write(lock, (queries) => uncountOne(queries, 'codesAsked', email))
+    throw error
+  }
+  await database.write(lock, (queries) => storeCode(queries, email, 'mail', now(), code))
 }
 
 /** Exchanges a right code for a token. */

@@ -32,6 +32,15 @@ export async function countOne(queries: Queries, kind: Limit, subject: string, n
   return count <= LIMITS[kind].most
 }
 
+/** Takes back a count for something that then did not happen. */
+export const uncountOne = (queries: Queries, kind: Limit, subject: string) =>
+  queries
+    .updateTable('signInCounts')
+    .set((row) => ({ count: row('count', '-', 1) }))
+    .where((row) => row.and({ subject, kind }))
+    .where('count', '>', 0)
+    .execute()
+
 export async function isUsedUp(queries: Queries, kind: Limit, subject: string, now: number) {
   const row = await queries
     .selectFrom('signInCounts')

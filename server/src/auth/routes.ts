@@ -3,30 +3,29 @@ import * as z from 'zod'
 import type { Routes } from '../http/routes'
 import { SIGNED_OUT } from './accessEvents'
 import { codeSender } from './codeMail'
-import { codeToMail, redeemCode } from './codes'
+import { mailCode, redeemCode } from './codes'
 import { identityOf } from './identity'
 import { issuedCodeRoutes } from './issuedCodes'
 import { deleteExpired } from './tokens'
 
 const SWEEP_EVERY_MS = 60 * 60 * 1000
 
+/** With no token needed, the body is kept to little more than an address. */
+const FOR_ANYONE = { config: { access: 'public' }, bodyLimit: 4096 } as const
+
 export const authRoutes: Routes = async (app) => {
   const { services } = app
-  const sendCode = codeSender(app)
-
-  const sweep = () => deleteExpired(services).catch((err) => app.log.error({ err }, 'sweep failed'))
-  const sweeper = setInterval(sweep, SWEEP_EVERY_MS).unref()
-  app.addHook('onClose', async () => clearInterval(sweeper))
+  const sender = codeSender(app)
+  app.jobs.every('auth.sweep', SWEEP_EVERY_MS, () => deleteExpired(services))
 
   app.post(
     '/auth/request-code',
     {
-      config: { access: 'public' },
+      ...FOR_ANYONE,
       schema: { body: CodeRequest, security: [], response: { 200: z.object({}) } },
     },
     async ({ body: { email } }) => {
-      const code = await codeToMail(services, email)
-      if (code) await sendCode(email, code)
+      await mailCode(services, sender, email)
       return {}
     },
   )
@@ -34,7 +33,7 @@ export const authRoutes: Routes = async (app) => {
   app.post(
     '/auth/verify',
     {
-      config: { access: 'public' },
+      ...FOR_ANYONE,
       schema: { body: CodeCheck, security: [], response: { 200: SignedIn } },
     },
     async ({ body: { email, code } }) => {

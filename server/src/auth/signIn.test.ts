@@ -5,7 +5,6 @@ import { expect, onTestFinished, test } from 'vitest'
 import { startTestServer } from '../testing/testServer'
 import { apiCaller } from '../testing/apiCaller'
 import { scopeForUser } from './guard'
-import { deleteExpired } from './tokens'
 
 const MINUTE = 60_000
 const DAY = 24 * 60 * MINUTE
@@ -111,15 +110,15 @@ test('unknown and deactivated users are answered alike, and can read nothing', a
 })
 
 test('signing out ends that token alone, and the others end after 180 days', async () => {
-  const { student, network, clock, services } = await setUp()
+  const { student, network, clock, services, app } = await setUp()
   await student.post('/auth/sign-out')
   expect((await student.send('GET', '/auth/me')).status).toBe(401)
-  await deleteExpired(services)
+  await app.jobs.runDue()
   expect((await network.admin.get('/auth/me')).schoolName).toBe('Hillside School')
 
   clock.advance(180 * DAY)
   expect((await network.admin.send('GET', '/auth/me')).status).toBe(401)
-  await deleteExpired(services)
+  await app.jobs.runDue()
   expect(await services.database.queries.selectFrom('tokens').selectAll().execute()).toEqual([])
 })
 

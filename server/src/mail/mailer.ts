@@ -27,14 +27,32 @@ export function openMailer(smtpUrl: string, { mailFrom, publicUrl }: Settings) {
   const account = url.username.replace('%40', '@')
   const { hostname } = new URL(publicUrl ?? smtpUrl)
   const from = mailFrom ?? (account.includes('@') ? account : `no-reply@${hostname}`)
-  let transport: Promise<Transporter> | undefined
+  let current: Promise<Transporter> | undefined
+  let checking: Promise<unknown> | undefined
+
+  async function withTransport(use: (transport: Transporter) => Promise<unknown>) {
+    const opened = (current ??= import('nodemailer').then((m) => m.createTransport(url.href)))
+    const transport = await opened
+    try {
+      await use(transport)
+    } catch (error) {
+      // Closing fails the mails that wait, each of which would sit out the same silence in its turn.
+      if ((error as NodeJS.ErrnoException).code === 'ETIMEDOUT' && current === opened) {
+        current = undefined
+        transport.close()
+      }
+      throw error
+    }
+  }
 
   return {
-    async send(mail: Mail) {
-      transport ??= import('nodemailer').then(({ createTransport }) => createTransport(url.href))
-      await (await transport).sendMail({ from, ...mail })
-    },
-    close: async () => (await transport)?.close(),
+    send: (mail: Mail) => withTransport((transport) => transport.sendMail({ from, ...mail })),
+    /** Connects and signs in. That takes a connection of its own, so callers share one check. */
+    check: () =>
+      (checking ??= withTransport((transport) => transport.verify()).finally(
+        () => (checking = undefined),
+      )),
+    close: async () => (await current)?.close(),
   }
 }
 
