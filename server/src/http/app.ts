@@ -1,6 +1,6 @@
 import cors from '@fastify/cors'
 import swagger from '@fastify/swagger'
-import { Health, SERVER_TIME_HEADER } from '@hybrid-school/core'
+import { Health } from '@hybrid-school/core'
 import fastify, { LogController, type FastifyServerOptions } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { analyticsRoutes } from '../analytics/routes'
@@ -22,11 +22,13 @@ import { UpgradableRequest } from '../socket/upgradable'
 import { addSigner } from '../storage/signer'
 import { syncRoutes } from '../sync/routes'
 import { ApiError } from './apiError'
+import { CONNECTION_LIMITS } from './connections'
 import { developmentCors } from './cors'
 import { handleError } from './errorHandler'
+import { acceptJson } from './jsonBodies'
+import { limitWrites } from './rateLimit'
+import { replyStamper } from './replyHeaders'
 import { compileSerializer, compileValidator } from './schemaCompilers'
-
-const MAX_BODY_BYTES = 2 * 1024 * 1024
 
 export interface AppOptions {
   logger?: FastifyServerOptions['logger']
@@ -35,12 +37,13 @@ export interface AppOptions {
 
 /** Builds the API without starting it. More routes can be registered until it is ready. */
 export function buildApp(services: Services, { logger, demo = false }: AppOptions = {}) {
+  const stampReply = replyStamper(services)
   const app = fastify({
     logger,
     http: { IncomingMessage: UpgradableRequest },
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: MAX_BODY_BYTES,
-    frameworkErrors: handleError,
+    ...CONNECTION_LIMITS,
+    frameworkErrors: (error, request, reply) => handleError(error, request, stampReply(reply)),
     // The app takes only our own error shape for ours, so requests are served until the end.
     return503OnClosing: false,
   })
@@ -52,14 +55,13 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
     throw new ApiError('not_found', 'There is no such address on this server.')
   })
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, services.now())
-    reply.header('x-content-type-options', 'nosniff')
-    // Phones are shared, so no browser keeps a reply unless its route says that it may.
-    reply.header('cache-control', 'no-store')
+    stampReply(reply)
     done()
   })
+  acceptJson(app)
   app.register(cors, developmentCors)
   guardRoutes(app)
+  limitWrites(app)
   app.addHook('onReady', () => services.events.connect())
   app.addHook('onClose', () => services.events.close())
   addJobs(app)

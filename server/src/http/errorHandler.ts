@@ -1,9 +1,11 @@
-import type { ErrorCode } from '@hybrid-school/core'
+import { formatBytes, type ErrorCode } from '@hybrid-school/core'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { ZodError } from 'zod'
 import { ApiError } from './apiError'
+import { asOutage } from './outages'
 
 const MAX_PROBLEMS_NAMED = 5
+const MAX_PATH_SHOWN = 100
 
 const CODE_BY_STATUS: Record<number, ErrorCode> = {
   403: 'forbidden',
@@ -13,12 +15,17 @@ const CODE_BY_STATUS: Record<number, ErrorCode> = {
   429: 'rate_limited',
 }
 
-const DISK_FULL_CODES = new Set(['ENOSPC', 'SQLITE_FULL', '53100'])
+/** The framework's own words for these repeat the whole address, or don't say what to do. */
+const MESSAGE_BY_CODE: Record<string, string> = {
+  FST_ERR_BAD_URL: 'The address is not percent-encoded properly.',
+  FST_ERR_MAX_PARAM_LENGTH: 'A part of the address is too long.',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'This Content-Type is not accepted here.',
+}
 
 function invalid(problems: { path: string; message?: string }[]) {
   const named = problems
     .slice(0, MAX_PROBLEMS_NAMED)
-    .map(({ path, message }) => (path ? `${path}: ${message}` : message))
+    .map(({ path, message }) => (path ? `${path.slice(0, MAX_PATH_SHOWN)}: ${message}` : message))
   return new ApiError('invalid_request', named.join('; '))
 }
 
@@ -37,16 +44,26 @@ export function toApiError(thrown: unknown): ApiError {
       })),
     )
   }
-  if (statusCode < 500)
-    return new ApiError(CODE_BY_STATUS[statusCode] ?? 'invalid_request', message)
-  if (DISK_FULL_CODES.has(code)) {
-    return new ApiError('storage_full', "The server's disk is full, so this was not saved.")
+  if (statusCode < 500) {
+    return new ApiError(
+      CODE_BY_STATUS[statusCode] ?? 'invalid_request',
+      MESSAGE_BY_CODE[code] ?? message,
+    )
   }
-  return new ApiError('internal', 'Something went wrong on the server. Try again.')
+  return (
+    asOutage(code, message) ??
+    new ApiError('internal', 'Something went wrong on the server. Try again.')
+  )
 }
 
 export function handleError(thrown: unknown, request: FastifyRequest, reply: FastifyReply) {
-  const error = toApiError(thrown)
+  const error =
+    (thrown as FastifyError).code === 'FST_ERR_CTP_BODY_TOO_LARGE'
+      ? new ApiError(
+          'too_large',
+          `This request is over the limit of ${formatBytes(request.routeOptions.bodyLimit)}.`,
+        )
+      : toApiError(thrown)
   if (error.status >= 500) request.log.error({ err: thrown }, 'request failed')
   return reply.status(error.status).type('application/json').send(error.toReply())
 }

@@ -1,0 +1,28 @@
+import { ApiError } from './apiError'
+
+/** SQLite reports a quota or a limit on file size as a failed write, and PostgreSQL's is 53100. */
+const NO_ROOM = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/
+
+const NETWORK_FAULT =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/
+/** Locked by another program, stopping, starting, or out of connections. */
+const DATABASE_AWAY = /^(SQLITE_BUSY\w*|57P0[123]|53300|0800[0-6])$/
+/** The errors of the PostgreSQL client itself have no code. */
+const CONNECTION_LOST =
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)/
+
+/** A failure of something that the server depends on, which passes without the request changing. */
+export function asOutage(code: string, message: string) {
+  if (NO_ROOM.test(code)) {
+    return new ApiError(
+      'storage_full',
+      "The server's disk is full or cannot be written to, so this was not saved. Tell your administrator.",
+    )
+  }
+  if (NETWORK_FAULT.test(code) || DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
+    return new ApiError(
+      'unavailable',
+      'The server cannot reach its database or file store just now. Try again in a moment.',
+    )
+  }
+}
