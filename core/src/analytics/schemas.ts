@@ -135,7 +135,7 @@ export const HeatMap = z.object({
 })
 export type HeatMap = z.infer<typeof HeatMap>
 
-/** GET /analytics/:scope/:scopeId/filters?subject= : the choices that have results, newest test first. */
+/** GET /analytics/:scope/:scopeId/filters?subject=&from=&to= : the choices that have results, newest test first. */
 export const FilterChoices = z.object({
   subjects: z.array(z.string()),
   tests: z.array(z.object({ testId: Id, title: z.string(), subject: z.string() })),
@@ -164,7 +164,7 @@ export const TestWork = z.object({
   totalPercent: z.number().nullable(),
   finishedAt: Instant.nullable(),
   syncedLate: z.boolean(),
-  /** When any device of the student's last reached the server. */
+  /** The last sync of the device that holds the test, or else of any of the student's. */
   lastSyncAt: Instant.nullable(),
 })
 export type TestWork = z.infer<typeof TestWork>

@@ -189,3 +189,44 @@ test('a class shows who finished, where students stop and what they answered', a
   })
   expect(await figures()).toMatchObject([{ assessed: 1, averagePercent: 100 }])
 })
+
+test('a download is unsynced until the device that holds it is heard from', async () => {
+  const room = await startSitting({ students: 1, dueIn: HOUR })
+  const { teacher, student, testId, clock } = room
+  const downloadedAt = clock.in(0)
+  await room.download()
+  const onTablet = (downloaded: boolean) =>
+    sync(student, [['download', { itemId: testId, downloaded }]], 'tablet')
+  await onTablet(true)
+  await room.wait(2 * HOUR)
+  await onTablet(false)
+
+  const participation = async () => (await teacher.get(`/tests/${testId}/participation`)).items
+  const waiting = [{ status: 'downloaded', lastSyncAt: downloadedAt }]
+  expect(await participation()).toMatchObject(waiting)
+  const silence = await teacher.get(`/analytics/group/${room.group.id}/silence`)
+  expect(silence.items).toMatchObject(waiting)
+  const unsynced = await teacher.get(`/tests/${testId}/unsynced`)
+  expect(unsynced.students).toMatchObject([{ lastSyncAt: downloadedAt }])
+
+  await sync(student, [])
+  expect(await participation()).toMatchObject([{ status: 'missed', lastSyncAt: clock.in(0) }])
+})
+
+test('the tests behind a view are those with results in its period', async () => {
+  const room = await startSitting({ students: 1 })
+  const { teacher, student, network, clock } = room
+  await room.take(room.answers(...FULL_MARKS))
+  const between = clock.in(HOUR)
+  clock.advance(2 * HOUR)
+  const later = await publishTest(teacher, [room.group])
+  const { id } = await student.post('/attempts', { testId: later.id })
+  await student.post(`/attempts/${id}/submit`, { answers: [] })
+  for (const view of [`group/${room.group.id}`, `network/${network.id}`]) {
+    const tests = async (query: string) =>
+      (await network.admin.get(`/analytics/${view}/filters?${query}`)).tests
+    expect(await tests(`from=${between}`)).toMatchObject([{ testId: later.id }])
+    expect(await tests(`to=${between}`)).toMatchObject([{ testId: room.testId }])
+    expect(await tests('')).toHaveLength(2)
+  }
+})

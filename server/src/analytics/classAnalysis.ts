@@ -81,7 +81,7 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
     const unstarted = hasDownloaded(studentId, item.id) ? 'downloaded' : 'notStarted'
     const status: ClassStatus =
       percent === 100 ? 'finished' : percent > 0 ? 'inProgress' : unstarted
-    return { status, percent, lastSyncAt: toInstantOrNull(lastSyncOf(studentId)) }
+    return { status, percent, lastSyncAt: toInstantOrNull(lastSyncOf(studentId, item.id)) }
   }
 
   const completions = [...completedBy.values()].map((ids) => new Set(ids))

@@ -1,12 +1,12 @@
 import { fold, type FilterChoices } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { keyOf } from './keys'
-import { studentIdsIn, type View } from './view'
+import { resultsIn, studentIdsIn, type View } from './view'
 
 const MAX_TEST_CHOICES = 300
 
 export async function readFilterChoices(scope: Scope, view: View): Promise<FilterChoices> {
-  const results = scope.from('results').select('results.testId')
+  const results = resultsIn(scope, view.filter).select('results.testId')
   const items = scope.from('items').select(['items.id as testId', 'title', 'subject'])
   const withResults =
     view.scope === 'network'

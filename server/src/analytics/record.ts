@@ -7,9 +7,12 @@ import {
   type Responses,
   type TestResult,
 } from '@hybrid-school/core'
+import type { Compilable } from 'kysely'
+import { LRUCache } from 'lru-cache'
 import type { AttemptRow } from '../attempts/tables'
 import { fromJson, toJson } from '../db/columns'
-import type { NetworkScope } from '../db/scope'
+import { preparedWrite } from '../db/prepared'
+import type { NetworkScope, NewRow } from '../db/scope'
 import type { ItemRow } from '../items/tables'
 import { chunks } from './chunks'
 import { keyOf, topicKeyOf } from './keys'
@@ -25,6 +28,14 @@ const counts = ({ state }: AttemptRow) => state === 'graded' || state === 'await
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
   questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
 
+/** A whole group submits the same test at once, so its questions are ordered and keyed once for all. */
+const keyedQuestions = new LRUCache<ItemRow['questions'], Question[]>({
+  maxSize: 2_000_000,
+  sizeCalculation: (_questions, json) => json.length,
+  memoMethod: (json) =>
+    inIdOrder(fromJson(json)).map((q) => ({ ...q, topic: topicKeyOf(q.topic) })),
+})
+
 export function chosenIn({ kind, options }: Question, answer: Answer | undefined): Chosen {
   if (kind === 'essay') return essayPlainText(answer?.text ?? '').trim() ? [] : null
   const picks = [...new Set(answer?.choice)].filter((option) => option < options.length)
@@ -37,16 +48,18 @@ function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
   const answerTo = new Map(fromJson(attempt.answers).map((answer) => [answer.questionId, answer]))
   const picks = questions.map((question) => chosenIn(question, answerTo.get(question.id)))
   const marked = questions.map(({ id, kind, topic, points }, at) => ({
-    topic: topicKeyOf(topic),
+    topic,
     points,
     score: scoreOf[id] ?? null,
     unconfirmed: kind === 'essay' && picks[at] !== null && !Object.hasOwn(overrides, id),
   }))
+  const finishedAt = attempt.finishedAt ?? attempt.submittedAt ?? attempt.startedAt
   return {
     studentId: attempt.studentId,
     testId: test.id,
+    finishedAt,
     result: toJson<TestResult>([
-      attempt.finishedAt ?? attempt.submittedAt ?? attempt.startedAt,
+      finishedAt,
       keyOf(test.subject),
       test.passThreshold,
       marksByTopic(marked),
@@ -58,28 +71,50 @@ function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
   }
 }
 
+type Insert<Row> = (scope: NetworkScope, ...rows: Row[]) => Compilable & { execute(): unknown }
+
+/** A submission writes one row, by a statement that is built once; a regrade writes thousands. */
+function writerOf<Row extends object>(insert: Insert<Row>) {
+  const writeOne = preparedWrite<Row>(insert)
+  return async (scope: NetworkScope, rows: Row[]) => {
+    if (rows.length === 1) return writeOne(scope, rows[0]!)
+    for (const some of chunks(rows, ROWS_PER_STATEMENT)) await insert(scope, ...some).execute()
+  }
+}
+
+const writeResults = writerOf<NewRow<'results'>>((scope, ...rows) =>
+  scope.insert('results', ...rows).onConflict((conflict) =>
+    conflict.columns(['studentId', 'testId']).doUpdateSet(({ ref }) => ({
+      finishedAt: ref('excluded.finishedAt'),
+      result: ref('excluded.result'),
+      responses: ref('excluded.responses'),
+    })),
+  ),
+)
+
+const writeStale = writerOf<NewRow<'staleStudents'>>((scope, ...rows) =>
+  scope.insert('staleStudents', ...rows).onConflict((conflict) => conflict.doNothing()),
+)
+
+const markStale = (scope: NetworkScope, studentIds: string[]) =>
+  writeStale(
+    scope,
+    studentIds.map((studentId) => ({ studentId })),
+  )
+
 /** Call in the write that changed these attempts' state or scores, or their test's topics, subject or threshold. */
 export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempts: AttemptRow[]) {
   await forgetAttempts(
     scope,
     attempts.filter((attempt) => !counts(attempt)),
   )
-  const questions = inIdOrder(fromJson(test.questions))
-  for (const counted of chunks(attempts.filter(counts), ROWS_PER_STATEMENT)) {
-    await scope
-      .insert('results', ...counted.map((attempt) => resultRow(test, questions, attempt)))
-      .onConflict((conflict) =>
-        conflict.columns(['studentId', 'testId']).doUpdateSet(({ ref }) => ({
-          result: ref('excluded.result'),
-          responses: ref('excluded.responses'),
-        })),
-      )
-      .execute()
-    await markStale(
-      scope,
-      counted.map(({ studentId }) => studentId),
-    )
-  }
+  const questions = keyedQuestions.memo(test.questions)
+  const rows = attempts.filter(counts).map((attempt) => resultRow(test, questions, attempt))
+  await writeResults(scope, rows)
+  await markStale(
+    scope,
+    rows.map(({ studentId }) => studentId),
+  )
 }
 
 /** Call in the write that deletes these attempts, before deleting them. */
@@ -97,12 +132,3 @@ export async function forgetAttempts(scope: NetworkScope, attempts: AttemptRow[]
 /** Call in the write that changed these users' school, role or active flag, or deletes them. */
 export const recordRosterChange = (scope: NetworkScope, userIds: string[]) =>
   markStale(scope, userIds)
-
-async function markStale(scope: NetworkScope, studentIds: string[]) {
-  for (const ids of chunks(studentIds, ROWS_PER_STATEMENT)) {
-    await scope
-      .insert('staleStudents', ...ids.map((studentId) => ({ studentId })))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute()
-  }
-}

@@ -23,7 +23,8 @@ import { STAFF, type Routes } from '../http/routes'
 import { loadReadableItem } from '../items/access'
 import { reportRoutes } from '../reports/routes'
 import { assertTeachesGroups } from '../roster/visibility'
-import { addReaders } from '../workers/readers'
+import { addReaders, MAX_STUDENTS_IN_PLACE } from '../workers/readers'
+import type { TaskName } from '../workers/tasks'
 import { openView } from './openView'
 import { isRolledUp } from './overview'
 import { rollUpEveryNetwork } from './rollUp'
@@ -41,7 +42,14 @@ async function openItemView(scope: Scope, type: ItemType, itemId: string, groupI
     itemId,
     within: groupId ? { scope: 'group', scopeId: groupId } : undefined,
   }
-  return { view, students: await countStudents(audienceWithin(scope, view)) }
+  return view
+}
+
+/** How many students' work a task will read, as far as that decides where it runs. */
+async function sizeOf(scope: Scope, task: TaskName, view: ItemView) {
+  if (task !== 'readTestAnalysis' || view.within) return countStudents(audienceWithin(scope, view))
+  const results = scope.from('results').select('testId').where('testId', '=', view.itemId)
+  return (await results.limit(MAX_STUDENTS_IN_PLACE + 1).execute()).length
 }
 
 export const analyticsRoutes: Routes = async (app) => {
@@ -111,8 +119,8 @@ export const analyticsRoutes: Routes = async (app) => {
       response: { 200: reply },
     }
     app.get(path, { config, schema }, async ({ scope, params, query }) => {
-      const { view, students } = await openItemView(scope, type, params.id, query.groupId)
-      return app.readers.run(scope, students, task, view)
+      const view = await openItemView(scope, type, params.id, query.groupId)
+      return app.readers.run(scope, await sizeOf(scope, task, view), task, view)
     })
   }
 }

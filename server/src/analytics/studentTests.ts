@@ -158,7 +158,7 @@ export async function readSilence(scope: Scope, view: View, page: PageQuery): Pr
         status: nearest?.work.status ?? 'notAssigned',
         testId: nearest?.test.id ?? null,
         testTitle: nearest?.test.title ?? null,
-        lastSyncAt: toInstantOrNull(lastSyncOf(student.studentId)),
+        lastSyncAt: toInstantOrNull(lastSyncOf(student.studentId, nearest?.test.id)),
       }
     }),
   }

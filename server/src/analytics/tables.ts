@@ -14,13 +14,15 @@ export interface ReportRow {
   createdAt: number
 }
 
-/** Topics and subjects are stored as their `keyOf`. All but `reports` can be rebuilt from attempts. */
+/** Topics and subjects are stored as their `keyOf`. All but the last two can be rebuilt from attempts. */
 export interface AnalyticsTables {
   /** A row for each attempt that counts, written with the attempt. */
   results: {
     studentId: string
     testId: string
     networkId: string
+    /** As in `result`, for queries by period. */
+    finishedAt: number
     result: Json<TestResult>
     /** In the order of the questions' ids. Null until the attempt is graded. */
     responses: Json<Responses> | null
@@ -35,5 +37,7 @@ export interface AnalyticsTables {
     results: Json<PackedResults>
   }
   schoolTallies: { networkId: string; schoolId: string; tally: Json<Tally> }
+  /** Which of a student's devices hold an item, and so may hold work on it. */
+  deviceDownloads: { studentId: string; itemId: string; deviceId: string; networkId: string }
   reports: ReportRow
 }

@@ -7,25 +7,41 @@ import {
   type Participation,
   type TestAnalysis,
 } from '@hybrid-school/core'
+import { sql } from 'kysely'
 import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { findItem, mayChange } from '../items/access'
 import { inIdOrder } from './record'
 import { readTestWork } from './testWork'
-import { audienceWithin, countEach, isWithin, readNames, type ItemView } from './view'
+import {
+  ALL_TIME,
+  audienceWithin,
+  countableStudents,
+  countEach,
+  readNames,
+  resultsIn,
+  studentIdsIn,
+  type ItemView,
+} from './view'
 
 export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<TestAnalysis> {
   const test = await findItem(scope, view.itemId, 'test')
-  const rows = await scope
-    .from('results')
+  // Whoever has a result is in the audience, which is slow to work out.
+  const counted = countableStudents(scope).where(
+    'users.id',
+    '=',
+    sql.ref<string>('results.studentId'),
+  )
+  const { within, period = ALL_TIME } = view
+  const rows = await resultsIn(scope, period)
     .select('responses')
-    .$if(view.period !== undefined, (query) => query.select('result'))
     .where('testId', '=', test.id)
-    .where('studentId', 'in', audienceWithin(scope, view).select('users.id'))
+    .where(({ exists }) => exists(counted.select('users.id')))
+    .$if(within !== undefined, (query) =>
+      query.where('studentId', 'in', studentIdsIn(scope, within!)),
+    )
     .execute()
-  const attempts = rows
-    .filter(({ result }) => !result || !view.period || isWithin(fromJson(result)[0], view.period))
-    .flatMap(({ responses }) => (responses ? [fromJson(responses)] : []))
+  const attempts = rows.flatMap(({ responses }) => (responses ? [fromJson(responses)] : []))
 
   const questions = inIdOrder(
     fromJson(test.questions).map((question, at) => ({ ...question, number: at + 1 })),

@@ -31,10 +31,25 @@ export async function readDevices(scope: NetworkScope, studentIds: StudentIds, i
     .where('downloadedAt', 'is not', null)
     .$if(itemId !== undefined, (query) => query.where('itemId', '=', itemId!))
     .execute()
+  const onDevices = await scope
+    .from('deviceDownloads')
+    .innerJoin('devices', (on) =>
+      on
+        .onRef('devices.studentId', '=', 'deviceDownloads.studentId')
+        .onRef('devices.deviceId', '=', 'deviceDownloads.deviceId'),
+    )
+    .select(({ fn }) => ['devices.studentId', 'itemId', fn.min('lastSyncAt').as('lastSyncAt')])
+    .where('deviceDownloads.studentId', 'in', studentIds)
+    .$if(itemId !== undefined, (query) => query.where('itemId', '=', itemId!))
+    .groupBy(['devices.studentId', 'itemId'])
+    .execute()
   const lastSyncs = new Map(syncs.map(({ studentId, lastSyncAt }) => [studentId, lastSyncAt]))
-  const held = new Set(downloads.map(({ studentId, itemId }) => pair(studentId, itemId)))
+  const holders = new Map(onDevices.map((row) => [pair(row.studentId, row.itemId), row.lastSyncAt]))
+  const held = new Set([...downloads, ...onDevices].map((row) => pair(row.studentId, row.itemId)))
   return {
-    lastSyncOf: (studentId: string) => lastSyncs.get(studentId) ?? null,
+    /** Of the longest silent device that holds the item, or else of the student's latest. */
+    lastSyncOf: (studentId: string, itemId = '') =>
+      holders.get(pair(studentId, itemId)) ?? lastSyncs.get(studentId) ?? null,
     hasDownloaded: (studentId: string, itemId: string) => held.has(pair(studentId, itemId)),
   }
 }
@@ -59,7 +74,7 @@ export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, 
   function statusWithoutAttempt(studentId: string, test: TestDates): TestStatus {
     // A device that has synced since the test closed would have handed in any work that it held.
     const heardSinceClosing =
-      (lastSyncOf(studentId) ?? 0) > (closingTime(test) ?? Infinity) + GRACE_MS
+      (lastSyncOf(studentId, test.id) ?? 0) > (closingTime(test) ?? Infinity) + GRACE_MS
     if (hasDownloaded(studentId, test.id) && !heardSinceClosing) return 'downloaded'
     return isTestClosed(test, scope.now()) ? 'missed' : 'notStarted'
   }
@@ -72,7 +87,7 @@ export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, 
       totalPercent: attempt?.state === 'graded' ? attempt.totalPercent : null,
       finishedAt: toInstantOrNull(attempt?.finishedAt ?? null),
       syncedLate: Boolean(attempt?.syncedLate),
-      lastSyncAt: toInstantOrNull(lastSyncOf(studentId)),
+      lastSyncAt: toInstantOrNull(lastSyncOf(studentId, test.id)),
     }
   }
   return { attempts, workOf, lastSyncOf }

@@ -27,6 +27,13 @@ export interface ResultFilter extends Period {
 
 export const isWithin = (moment: number, { from, to }: Period) => moment >= from && moment <= to
 
+/** A query of the results that were finished in a period. */
+export const resultsIn = (scope: NetworkScope, { from, to }: Period) =>
+  scope
+    .from('results')
+    .$if(from > -Infinity, (query) => query.where('results.finishedAt', '>=', from))
+    .$if(to < Infinity, (query) => query.where('results.finishedAt', '<=', to))
+
 /** The scopes whose views begin by bringing the roll-up up to date, and so may read from it. */
 export const isWide = ({ scope }: AnalyticsParams) => scope === 'school' || scope === 'network'
 

@@ -28,3 +28,16 @@ export async function recordDownload(scope: Scope, itemId: string, downloaded: b
     .where('downloadedAt', downloaded ? 'is' : 'is not', null)
     .execute()
 }
+
+/** Records it for one device, so that another's sync is not taken for news of this one. */
+export async function recordDeviceDownload(
+  scope: Scope,
+  download: { itemId: string; deviceId: string },
+  downloaded: boolean,
+) {
+  const row = { ...download, studentId: scope.user.id }
+  const change = downloaded
+    ? scope.insert('deviceDownloads', row).onConflict((conflict) => conflict.doNothing())
+    : scope.deleteFrom('deviceDownloads').where((where) => where.and(row))
+  await change.execute()
+}

@@ -10,7 +10,7 @@ import { fromJson, toJson } from '../db/columns'
 import { prepared, preparedWrite } from '../db/prepared'
 import type { NewRow, Scope } from '../db/scope'
 import { findItem } from '../items/access'
-import { admitReport, recordDownload } from './downloads'
+import { admitReport, recordDeviceDownload, recordDownload } from './downloads'
 import { completesAll } from './finishing'
 import { overBlocks } from './read'
 
@@ -48,7 +48,10 @@ const storeProgress = preparedWrite((scope, row: NewRow<'progress'>) =>
 export class ProgressWriter {
   private readonly classes = new Map<string, OpenClass>()
 
-  constructor(private readonly scope: Scope) {}
+  constructor(
+    private readonly scope: Scope,
+    private readonly deviceId?: string,
+  ) {}
 
   async add(write: ProgressWrite): Promise<Progress> {
     const open = this.classes.get(write.classId) ?? (await this.open(write.classId))
@@ -94,7 +97,9 @@ export class ProgressWriter {
   }
 
   private async setDownloaded(itemId: string, downloaded: boolean) {
-    await recordDownload(this.scope, itemId, downloaded)
+    const { scope, deviceId } = this
+    await recordDownload(scope, itemId, downloaded)
+    if (deviceId) await recordDeviceDownload(scope, { itemId, deviceId }, downloaded)
     const open = this.classes.get(itemId)
     if (open) open.progress.downloaded = downloaded
   }

@@ -48,7 +48,7 @@ class EntryFailure extends Error {
 }
 
 async function applyEntries(scope: Scope, { deviceId, entries }: SyncRequest) {
-  const progress = new ProgressWriter(scope)
+  const progress = new ProgressWriter(scope, deviceId)
   const results: SyncResult[] = []
   for (const entry of entries) {
     try {

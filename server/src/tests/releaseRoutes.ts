@@ -1,4 +1,5 @@
 import { IdParams, Test, toInstantOrNull, UnsyncedStudents } from '@hybrid-school/core'
+import { readDevices } from '../analytics/testWork'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { STAFF, type Routes } from '../http/routes'
@@ -25,23 +26,23 @@ async function unsyncedStudents(scope: Scope, testId: string): Promise<UnsyncedS
       'users.displayName',
       'attempts.state',
       sql('users.id', 'in', visibleStudentIds(scope)).as('visible'),
-      sql
-        .selectFrom('devices')
-        .select(({ fn }) => fn.max('devices.lastSyncAt').as('latest'))
-        .whereRef('devices.studentId', '=', 'users.id')
-        .as('lastSyncAt'),
     ])
     .orderBy('users.search')
     .execute()
+  const { lastSyncOf } = await readDevices(
+    scope,
+    assignedStudents(scope, testId).select('users.id'),
+    testId,
+  )
   return {
     total: rows.length,
     students: rows
       .filter(({ visible }) => visible)
-      .map(({ id, displayName, state, lastSyncAt }) => ({
+      .map(({ id, displayName, state }) => ({
         id,
         displayName,
         started: state !== null,
-        lastSyncAt: toInstantOrNull(lastSyncAt),
+        lastSyncAt: toInstantOrNull(lastSyncOf(id, testId)),
       })),
   }
 }

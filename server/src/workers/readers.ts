@@ -8,7 +8,7 @@ import type { openPool } from './pool'
 import { runTask, type TaskArguments, type TaskName, type TaskResult } from './tasks'
 
 /** The results of this many students are read in a few milliseconds, which is not worth a thread. */
-const MAX_STUDENTS_IN_PLACE = 60
+export const MAX_STUDENTS_IN_PLACE = 60
 
 const MAX_WAITING_TASKS = 200
 

@@ -9,12 +9,25 @@ export const analytics: Migration = async (schema) => {
       studentId: idOf('users', 'cascade'),
       testId: idOf('items', 'cascade'),
       networkId,
+      finishedAt: integer,
       result: text,
       responses: nullable(text),
     },
     ['studentId', 'testId'],
   )
-  await schema.index('results', ['testId'])
+  await schema.index('results', ['testId', 'finishedAt'])
+
+  await schema.table(
+    'deviceDownloads',
+    {
+      studentId: idOf('users', 'cascade'),
+      itemId: idOf('items', 'cascade'),
+      deviceId: text,
+      networkId,
+    },
+    ['studentId', 'itemId', 'deviceId'],
+  )
+  await schema.index('deviceDownloads', ['itemId'])
 
   // The roll-up names students and schools without foreign keys: it must outlive a deleted one
   // for long enough to subtract them.

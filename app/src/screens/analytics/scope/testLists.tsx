@@ -13,9 +13,8 @@ import { describeWork, joinFacts, pastDay } from '../words'
 /** The tests behind a view's figures, each opening its question analysis. */
 export function TestsTaken({ view }: { view: ViewParams }) {
   const navigation = useNavigation()
-  const { scope, scopeId, subject } = view
   const query = useQuery({
-    ...filterChoicesQuery(useApi(), { scope, scopeId, subject }),
+    ...filterChoicesQuery(useApi(), selectionOf(view)),
     ...useLive(),
   })
   return (
