@@ -1,4 +1,4 @@
-import { type ServerEvent, SOCKET_CLOSE } from '@hybrid-school/core'
+import { HEARTBEAT_MS, type ServerEvent, SOCKET_CLOSE } from '@hybrid-school/core'
 import type { WebSocket } from 'ws'
 import type { Scope } from '../db/scope'
 
@@ -24,6 +24,9 @@ export class Connection {
   ) {
     this.allowanceAt = scope.now()
     socket.on('pong', () => (this.answeredPing = true))
+    // Each socket keeps its own time, so that thousands of them never beat together.
+    const heart = setInterval(() => this.beat(), HEARTBEAT_MS).unref()
+    socket.on('close', () => clearInterval(heart))
   }
 
   get user() {
@@ -52,7 +55,7 @@ export class Connection {
   }
 
   /** A page cannot see pings, so it gets an event too. */
-  beat() {
+  private beat() {
     if (!this.answeredPing) return this.socket.terminate()
     this.answeredPing = false
     this.socket.ping()

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { HEARTBEAT_MS } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
 import { chunks } from '../analytics/chunks'
@@ -11,11 +12,12 @@ const TOKENS_PER_QUERY = 500
 
 const signOut = (connection: Connection) => connection.close('signedOut', 'Sign in to go on.')
 
-/** This process's open sockets. It closes those that are dead, or whose user has lost their sign-in. */
+/** This process's open sockets. It closes those whose user has lost their sign-in. */
 export class Connections {
   private readonly byUser = new Map<string, Set<Connection>>()
   private readonly doubtedNetworks = new Set<string>()
-  private readonly heart = setInterval(() => this.beat(), HEARTBEAT_MS).unref()
+  // Tokens expire, and events can be lost.
+  private readonly doubting = setInterval(() => this.doubt(), HEARTBEAT_MS).unref()
 
   constructor(
     private readonly services: Services,
@@ -52,15 +54,9 @@ export class Connections {
   }
 
   async shutDown() {
-    clearInterval(this.heart)
+    clearInterval(this.doubting)
     for (const connection of this.all()) connection.close('goingAway', 'The server is stopping.')
     await this.checkSignIns()
-  }
-
-  beat() {
-    for (const connection of this.all()) connection.beat()
-    // Tokens expire, and events can be lost.
-    this.doubt()
   }
 
   private doubt(networkIds = this.all().map(({ user }) => user.networkId)) {
@@ -74,7 +70,11 @@ export class Connections {
     )
     this.doubtedNetworks.clear()
     try {
-      for (const some of chunks(doubted, TOKENS_PER_QUERY)) await this.check(some)
+      for (const some of chunks(doubted, TOKENS_PER_QUERY)) {
+        await this.check(some)
+        // SQLite never yields by itself.
+        await setImmediate()
+      }
     } catch (err) {
       this.log.error({ err }, 'could not check the sign-ins of open sockets')
     }

@@ -3,7 +3,7 @@ import { request } from 'node:http'
 import { json } from 'node:stream/consumers'
 import { HEARTBEAT_MS, MAX_SOCKET_MESSAGE_BYTES, SOCKET_CLOSE } from '@hybrid-school/core'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { WebSocket } from 'ws'
+import { WebSocket, WebSocketServer } from 'ws'
 import { startLiveClass } from '../live/testing/liveClass'
 import { DAY } from '../testing/classroom'
 import { TestSocket } from '../testing/socket'
@@ -15,7 +15,9 @@ const connectionCount = (app) =>
 test('the handshake takes the token as a header or a subprotocol, and refuses any other', async () => {
   const { app, url, student, connect } = await startLiveClass()
   await expect(connect({ token: 'made-up' })).rejects.toThrow(/401/)
-  await expect(once(new WebSocket(`${url}/ws?token=${student.token}`), 'open')).rejects.toThrow(/401/)
+  await expect(once(new WebSocket(`${url}/ws?token=${student.token}`), 'open')).rejects.toThrow(
+    /401/,
+  )
   await expect.poll(() => connectionCount(app), { timeout: 30_000 }).toBe(0)
 
   expect((await connect(student)).raw.protocol).toBe('bearer')
@@ -93,11 +95,13 @@ test('heartbeats drop a socket that has gone silent, and one whose token has exp
 })
 
 test('a socket that has stopped reading is cut off before it fills the server’s memory', async () => {
-  const { app, network, student, connect } = await startLiveClass()
-  const client = await connect(student)
+  const server = new WebSocketServer({ host: '127.0.0.1', port: 0 })
+  onTestFinished(() => server.close())
+  await once(server, 'listening')
+  const client = await TestSocket.open(`ws://127.0.0.1:${server.address().port}`, { token: 'any' })
   client.raw.pause()
-  const [socket] = app.websocketServer.clients
-  const connection = new Connection(socket, network.scope, '')
+  const [socket] = server.clients
+  const connection = new Connection(socket, { now: Date.now }, '')
   const block = Buffer.alloc(64 * 1024, ' ')
   let mostHeld = 0
   for (let count = 0; count < 1000 && connection.isOpen; count++) {

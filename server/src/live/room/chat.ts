@@ -57,7 +57,7 @@ export async function loadOpenSession(scope: RoomScope) {
 
 /** Stores a message, unless it is there already: then it gives that one. */
 export const storeChat = (outer: RoomScope, sender: Caller, id: string, text: string) =>
-  outer.write(async (scope) => {
+  outer.writeInTurn(async (scope) => {
     const { sessionId } = scope
     const [stored] = await messageWithId(scope, sessionId, id)
     if (stored?.userId === sender.id) return toChatMessage(stored)

@@ -7,7 +7,7 @@ import type { RoomScope } from './roomScope'
 
 /** A hand that is up already keeps its place in the queue. */
 export const setHand = (outer: RoomScope, by: Caller, raised: boolean, userId = by.id) =>
-  outer.write(async (scope) => {
+  outer.writeInTurn(async (scope) => {
     if (userId !== by.id && (raised || by.role === 'student')) {
       throw new ApiError('forbidden', 'This hand is not yours.')
     }
@@ -28,7 +28,7 @@ export const setHand = (outer: RoomScope, by: Caller, raised: boolean, userId = 
   })
 
 export const setMuted = (outer: RoomScope, by: Caller, muted: boolean) =>
-  outer.write(async (scope) => {
+  outer.writeInTurn(async (scope) => {
     if (by.role === 'student') throw new ApiError('forbidden', 'Only a teacher can mute the chat.')
     const { id } = await loadOpenSession(scope)
     await scope

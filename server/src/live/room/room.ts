@@ -48,7 +48,7 @@ export class Room {
   ) {
     this.presence = new Presence(scope)
     this.lastSeq = session.lastSeq - CHAT_HISTORY
-    this.stale.add('session').add('chat')
+    this.stale.add('chat')
   }
 
   has = (connection: Connection) => this.seats.has(connection)
@@ -56,8 +56,8 @@ export class Room {
   enter(connection: Connection, displayName: string, afterSeq: number) {
     const { id: userId, role } = connection.user
     this.seats.set(connection, { userId, displayName, isStaff: role !== 'student', afterSeq })
-    // They may have been taken out of the group since their right to join was read.
-    this.stale.add('members')
+    // The class may have ended, or the group changed, since their right to join was read.
+    this.stale.add('session').add('members')
     this.changed('people')
   }
 

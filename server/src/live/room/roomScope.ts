@@ -1,9 +1,21 @@
 import type { WriteLock } from '../../db/database'
 import { NetworkScope } from '../../db/scope'
+import { ApiError } from '../../http/apiError'
 import type { Services } from '../../services'
+
+const MAX_WRITES_PER_COMMIT = 50
+
+interface WaitingWrite {
+  /** Does the work, and returns the step that tells its caller, to be taken after the commit. */
+  run(scope: RoomScope): Promise<() => void>
+  reject(error: unknown): void
+}
 
 /** A room's writes wait for each other, and hold up nothing else in the network. */
 export class RoomScope extends NetworkScope {
+  private readonly waiting: WaitingWrite[] = []
+  private isWriting = false
+
   constructor(
     services: Services,
     networkId: string,
@@ -12,7 +24,43 @@ export class RoomScope extends NetworkScope {
     super(services, networkId)
   }
 
+  /**
+   * Writes that arrive together share a transaction, so that a class that all answers at once takes
+   * one database connection and not the whole pool. `work` may refuse only before it changes anything.
+   */
+  writeInTurn<Result>(work: (scope: RoomScope) => Promise<Result>) {
+    return new Promise<Result>((resolve, reject) => {
+      const run: WaitingWrite['run'] = (scope) =>
+        work(scope).then(
+          (result) => () => resolve(result),
+          (error: unknown) => {
+            if (error instanceof ApiError) return () => reject(error)
+            throw error
+          },
+        )
+      this.waiting.push({ run, reject })
+      if (!this.isWriting) void this.drain()
+    })
+  }
+
   protected override lock(): WriteLock {
     return { realm: this.sessionId }
+  }
+
+  private async drain() {
+    this.isWriting = true
+    while (this.waiting.length > 0) {
+      const writes = this.waiting.splice(0, MAX_WRITES_PER_COMMIT)
+      const settlers: (() => void)[] = []
+      try {
+        await this.write(async (scope) => {
+          for (const { run } of writes) settlers.push(await run(scope))
+        })
+        for (const settle of settlers) settle()
+      } catch (error) {
+        for (const { reject } of writes) reject(error)
+      }
+    }
+    this.isWriting = false
   }
 }
