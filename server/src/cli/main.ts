@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs'
 import { Command } from 'commander'
 import { packagePath } from '../paths'
 import { SetupError } from '../settings'
+import { keepHeapSmall } from './heap'
 
 const SETTINGS_HELP = `
 Settings come from the environment, or from .env in the working folder:
@@ -45,7 +46,10 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .addHelpText('after', SETTINGS_HELP)
-  .action(async () => (await import('./serve')).serve())
+  .action(async () => {
+    keepHeapSmall()
+    await (await import('./serve')).serve()
+  })
 
 try {
   await program.parseAsync()

@@ -6,8 +6,10 @@ import { statementNames } from './prepared'
 export const withNamedStatements = (pool: pg.Pool): PostgresPool => ({
   async connect() {
     const client = await pool.connect()
-    const query = (text: string, values: unknown[]) =>
-      client.query({ name: statementNames.get(text), text, values })
+    function query(text: string, values: unknown[]) {
+      const name = statementNames.get(text)
+      return name ? client.query({ name, text, values }) : client.query(text, values)
+    }
     // Kysely's type also asks for cursors, which only its `stream` uses.
     return { query, release: client.release } as unknown as PostgresPoolClient
   },

@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql } from 'kysely'
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely'
 import pg from 'pg'
 import type { Database, WriteLock } from './database'
 import { withNamedStatements } from './namedStatements'
@@ -9,11 +9,18 @@ const types = new pg.TypeOverrides()
 types.setTypeParser(pg.types.builtins.INT8, Number)
 types.setTypeParser(pg.types.builtins.NUMERIC, Number)
 
-function takeLock({ realm, studentId }: WriteLock) {
-  const key = (name: string) => sql`hashtextextended(${name}, 0)`
-  return studentId
-    ? sql`select pg_advisory_xact_lock_shared(${key(realm)}), pg_advisory_xact_lock(${key(studentId)})`
-    : sql`select pg_advisory_xact_lock(${key(realm)})`
+/** Saves each write a round trip. Text with two statements can have no parameters. */
+function beginAndLock({ realm, studentId }: WriteLock) {
+  const key = (name: string) => `hashtextextended(${pg.escapeLiteral(name)}, 0)`
+  const locks = studentId
+    ? `pg_advisory_xact_lock_shared(${key(realm)}), pg_advisory_xact_lock(${key(studentId)})`
+    : `pg_advisory_xact_lock(${key(realm)})`
+  return CompiledQuery.raw(`begin; select ${locks}`)
+}
+
+/** Leaves the start of a transaction to `beginAndLock`. */
+class WritingDialect extends PostgresDialect {
+  override createDriver = () => Object.assign(super.createDriver(), { async beginTransaction() {} })
 }
 
 export function openPostgres(connectionString: string): Database {
@@ -21,16 +28,16 @@ export function openPostgres(connectionString: string): Database {
   // A dropped connection fails its own query and leaves the pool; unheard, it would end the process.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
-  const queries = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withNamedStatements(pool) }),
-  })
+  const config = { pool: withNamedStatements(pool) }
+  const queries = new Kysely<Tables>({ dialect: new PostgresDialect(config) })
+  const writes = new Kysely<Tables>({ dialect: new WritingDialect(config) })
 
   return {
     engine: 'postgres',
     queries,
     write: (lock, work) =>
-      queries.transaction().execute(async (transaction) => {
-        await takeLock(lock).execute(transaction)
+      writes.transaction().execute(async (transaction) => {
+        await transaction.executeQuery(beginAndLock(lock))
         return work(transaction)
       }),
     close: () => queries.destroy(),

@@ -84,7 +84,10 @@ export class NetworkScope {
     if (this.whenCommitted) return work(this)
     const whenCommitted: (() => void)[] = []
     const result = await this.services.database.write(this.lock(), (queries) =>
-      work(Object.assign(Object.create(this), { queries, whenCommitted })),
+      // A copy: an object that inherited from this one would cost V8 a new class for each write.
+      work(
+        Object.assign(Object.create(Object.getPrototypeOf(this)), this, { queries, whenCommitted }),
+      ),
     )
     for (const step of whenCommitted) step()
     return result

@@ -3,6 +3,9 @@ import type Sqlite from 'better-sqlite3'
 import type { Queries } from './database'
 
 const MAX_WRITES_PER_COMMIT = 100
+const MAX_GATHER_MS = 20
+/** One to accept a connection, and one to read its request. */
+const QUIET_TURNS = 2
 
 interface WaitingWrite {
   /** Does the work, and returns the step that tells its caller, to be taken after the commit. */
@@ -51,10 +54,24 @@ export function shareCommits(queries: Queries, connection: Sqlite.Database) {
     }
   }
 
+  /**
+   * Waits while more writes keep coming. Node accepts one connection in each turn of its loop, so
+   * committing at every turn would flush the disk once for each student who connects at the bell.
+   */
+  async function gather() {
+    const until = performance.now() + MAX_GATHER_MS
+    for (let quietTurns = 0; quietTurns < QUIET_TURNS;) {
+      const before = waiting.length
+      await setImmediate()
+      if (waiting.length >= MAX_WRITES_PER_COMMIT || performance.now() > until) return
+      quietTurns = waiting.length === before ? quietTurns + 1 : 0
+    }
+  }
+
   async function drain() {
     draining = true
     while (waiting.length > 0) {
-      await setImmediate()
+      await gather()
       await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT))
     }
     draining = false
