@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto'
+import { NO_ENCODER_MESSAGE } from '@hybrid-school/core'
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { File, Paths } from 'expo-file-system'
+import { AppState } from 'react-native'
+import { noConnection, renderAs, SERVER_URL, startStandIn } from '../../testing'
+import { Broadcaster } from './Broadcaster'
+import { StreamPlayer } from './StreamPlayer'
+
+const mockCamera = { granted: true, props: undefined, recordings: [], stopRecording: jest.fn() }
+jest.mock('expo-camera', () => {
+  const ask = async () => ({ granted: mockCamera.granted })
+  class CameraView extends require('react').Component {
+    recordAsync = (options) =>
+      new Promise((resolve, reject) => mockCamera.recordings.push({ options, resolve, reject }))
+    stopRecording = mockCamera.stopRecording
+    componentDidMount = () => this.props.onCameraReady()
+    render = () => void (mockCamera.props = this.props)
+  }
+  const Camera = { requestCameraPermissionsAsync: ask, requestMicrophonePermissionsAsync: ask }
+  return { Camera, CameraView }
+})
+
+const mockPlayers = []
+jest.mock('expo-video', () => ({
+  VideoView: require('react-native').View,
+  useVideoPlayer: () =>
+    require('react').useState(() => {
+      let position = 0
+      const player = {
+        status: 'readyToPlay',
+        bufferedPosition: 0,
+        play: jest.fn(),
+        get currentTime() {
+          return (position += 0.25)
+        },
+      }
+      mockPlayers.push(Object.assign(player, { replaceAsync: jest.fn(async () => undefined) }))
+      return player
+    })[0],
+}))
+
+beforeEach(() => {
+  Object.assign(mockCamera, { granted: true, recordings: [] })
+  mockPlayers.length = 0
+})
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }))
+
+async function setUp() {
+  const server = await startStandIn()
+  const { id } = await server.startLiveClass(server.teacher, server.group, server.clock.now())
+  return { ...server, id, clip: await server.phoneClip() }
+}
+
+async function nextRecording() {
+  await waitFor(() => expect(mockCamera.recordings).toHaveLength(1))
+  return mockCamera.recordings.pop()
+}
+
+async function finishRecording(clip: Uint8Array) {
+  const file = new File(Paths.cache, `${randomUUID()}.mp4`)
+  file.create()
+  file.write(new Uint8Array(clip))
+  const { options, resolve } = await nextRecording()
+  expect(options).toEqual({ maxDuration: 2, codec: 'avc1' })
+  resolve({ uri: file.uri })
+  await waitFor(() => expect(file.exists).toBe(false))
+}
+
+test("a phone's clips become a stream, through a failed recording and a lost connection", async () => {
+  const { teacher, student, id, clip, meddle } = await setUp()
+  await renderAs(teacher as never, <Broadcaster sessionId={id} />)
+  ;(await nextRecording()).reject(new Error('Interrupted'))
+  expect(mockCamera.props).toMatchObject({ mode: 'video', facing: 'front', mute: false })
+
+  meddle(noConnection)
+  await finishRecording(clip)
+  await screen.findByText(/Students are missing parts/)
+  meddle()
+  for (let count = 0; count < 4; count++) await finishRecording(clip)
+  await waitFor(async () =>
+    expect((await student.get(`/live-sessions/${id}/stream`)).state).toBe('playing'),
+  )
+  expect(screen.queryByText(/Students are missing parts/)).toBeNull()
+
+  mockCamera.stopRecording.mockClear()
+  await press('Turn microphone off')
+  await waitFor(() => expect(mockCamera.stopRecording).toHaveBeenCalledTimes(1))
+  await nextRecording()
+  await press('Switch camera')
+  await nextRecording()
+  expect(mockCamera.props).toMatchObject({ facing: 'back', mute: true })
+})
+
+test('a teacher who refused the camera is told, and can try again', async () => {
+  const { teacher, id } = await setUp()
+  mockCamera.granted = false
+  await renderAs(teacher as never, <Broadcaster sessionId={id} />)
+  await screen.findByText(/Allow the camera and microphone/)
+  expect(mockCamera.recordings).toEqual([])
+  mockCamera.granted = true
+  await press('Try again')
+  await nextRecording()
+})
+
+test('a student waits for the stream, and gets it again after an error or a spell in another app', async () => {
+  const { app, clock, teacher, student, id, clip, clipRequest } = await setUp()
+  await renderAs(student as never, <StreamPlayer sessionId={id} />)
+  await screen.findByText(/Waiting for the teacher’s video/)
+  const takeId = randomUUID()
+  for (const capturedAt of [0, 2000]) {
+    await app.inject({ ...clipRequest(teacher, id, { takeId, capturedAt }), payload: clip })
+  }
+  async function playing(number: number) {
+    await waitFor(() => expect(mockPlayers[number]?.play).toHaveBeenCalled())
+    const [{ uri, contentType }] = mockPlayers[number].replaceAsync.mock.lastCall
+    expect(contentType).toBe('hls')
+    expect((await app.inject(uri.slice(SERVER_URL.length))).body).toContain('#EXTM3U')
+    return uri
+  }
+  const firstLink = await playing(0)
+  await screen.findByRole('button', { name: 'Full screen' })
+
+  clock.advance(1)
+  mockPlayers[0].status = 'error'
+  expect(await playing(1)).not.toBe(firstLink)
+
+  const [, onChange] = (AppState.addEventListener as jest.Mock).mock.lastCall
+  act(() => ['background', 'active'].forEach((state) => onChange(state)))
+  await playing(2)
+})
+
+test('both sides are told when the server has no ffmpeg', async () => {
+  const { teacher, student, id, meddle } = await setUp()
+  meddle(async (request, forward) => {
+    const reply = await forward()
+    if (!request.url?.endsWith('/stream')) return reply
+    return { ...reply, data: { state: 'noEncoder', url: null } }
+  })
+  await renderAs(student as never, <StreamPlayer sessionId={id} />)
+  await screen.findByText(NO_ENCODER_MESSAGE)
+  await cleanupAsync()
+  await renderAs(teacher as never, <Broadcaster sessionId={id} />)
+  await screen.findByText(NO_ENCODER_MESSAGE)
+})
