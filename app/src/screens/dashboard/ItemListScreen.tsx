@@ -14,7 +14,7 @@ import {
 } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { useAccount, useApi } from '../../stores/session'
-import { useSearch } from '../analytics/useSearch'
+import { useSearch } from '../../components/useSearch'
 import { STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 import { listTitle } from './listTitle'

@@ -18,7 +18,7 @@ import {
 } from '../../components/ui'
 import type { TabProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
-import { useSearch } from '../analytics/useSearch'
+import { useSearch } from '../../components/useSearch'
 import { joinFacts } from '../analytics/words'
 import { countParts, TYPE_LOOKS } from './itemLabels'
 

@@ -6,7 +6,7 @@ import { remedialChoicesQuery } from '../../../api/assignments'
 import { CheckRow, QueryView, Text, TextField } from '../../../components/ui'
 import { useAccount, useApi } from '../../../stores/session'
 import { Remark, Section, ShortList } from '../parts'
-import { useSearch } from '../useSearch'
+import { useSearch } from '../../../components/useSearch'
 import { joinFacts } from '../words'
 
 const SHORT_ENOUGH_TO_SCAN = 6

@@ -3,7 +3,7 @@ import { scopeChoicesQuery, type ChoosableScope, type ScopeChoice } from '../../
 import { QueryView, Row, Text, TextField } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 import { Remark, ShortList } from '../parts'
-import { useSearch } from '../useSearch'
+import { useSearch } from '../../../components/useSearch'
 
 const SCOPE_ICONS = {
   student: 'person-outline',
