@@ -82,7 +82,10 @@ export const liveStreamRoutes: Routes = async (app) => {
       },
     },
     async ({ scope, params, query, body }, reply) => {
-      const { id, state } = await loadSession(scope, params.id)
+      const { id, state, teacherId } = await loadSession(scope, params.id)
+      if (teacherId !== scope.user.id) {
+        throw new ApiError('forbidden', 'Only the teacher who started this class sends its video.')
+      }
       if (state !== 'live') throw new ApiError('conflict', 'This class is not live.')
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
       await assertVideo(bytes)

@@ -3,7 +3,6 @@ import { existsSync, mkdirSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { MAX_CLIP_BYTES, NO_ENCODER_MESSAGE } from '@hybrid-school/core'
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest'
-import { storageFolder } from '../../storage/diskStorage'
 import { clipRequest, decodeStream, phoneClip, startLiveClass } from '../../testing/liveVideo'
 import { addClassroom } from '../../testing/people'
 import { PATIENCE } from '../../testing/processes'
@@ -57,7 +56,7 @@ async function setUp() {
   }
 
   const encoders = () => filesIn(encodingFolder(services))
-  const stored = () => filesIn(join(storageFolder(services.settings.dataDir), 'live'))
+  const stored = () => filesIn(join(services.settings.dataDir, 'storage', 'live'))
   const helpers = { post, stream, encoded, fetchSegment, teach, watch, encoders, stored }
   return { ...server, network, teacher, student, group, id, ...helpers }
 }
@@ -194,8 +193,9 @@ describe('a live stream', PATIENCE, () => {
 
     const outsider = await network.addUser('teacher', 'Otto Other')
     expect((await outsider.send('GET', `/live-sessions/${id}/stream`)).status).toBe(403)
-    expect((await live.post(4000, clip, { by: outsider })).statusCode).toBe(403)
-    expect((await live.post(4000, clip, { by: student })).statusCode).toBe(403)
+    for (const by of [outsider, student, network.admin]) {
+      expect((await live.post(4000, clip, { by })).statusCode).toBe(403)
+    }
     expect(await statuses(url.replace(student.id, network.admin.id))).toEqual([401, 401])
 
     await network.admin.patch(`/groups/${group.id}`, { studentIds: [] })
