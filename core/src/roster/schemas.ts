@@ -115,5 +115,7 @@ export const RosterImport = z.object({
   /** The addresses that the file makes administrators, for the preview to point out. */
   newAdmins: z.array(z.string()),
   ignoredColumns: z.array(z.string()),
+  /** A few of the names that the file adds or changes, as they are stored: those beyond ASCII first. */
+  sampleNames: z.array(z.string()),
 })
 export type RosterImport = z.infer<typeof RosterImport>

@@ -10,6 +10,7 @@ import { readSheet } from './sheet'
 import { readSnapshot } from './snapshot'
 
 const BATCH = 1000
+const SAMPLE_NAMES = 12
 
 function* batches<Item>(items: Item[]) {
   for (let start = 0; start < items.length; start += BATCH) yield items.slice(start, start + BATCH)
@@ -42,6 +43,15 @@ async function carryOut(scope: Scope, plan: ImportPlan) {
   return plan
 }
 
+/** A file in an old code page cannot be told from Windows-1252, except by a person who reads its names. */
+function sampleNames({ users, changes }: ImportPlan) {
+  const renamed = changes.filter(({ before, after }) => before.displayName !== after.displayName)
+  const names = [...renamed.map(({ after }) => after), ...users].map((user) => user.displayName)
+  // Excel writes "?" for a letter that its code page lacks.
+  const atRisk = names.filter((name) => /[^ -~]|\?/.test(name))
+  return [...new Set([...atRisk, ...names])].slice(0, SAMPLE_NAMES)
+}
+
 /** The good rows go in together, in one write. A dry run reports the same and writes nothing. */
 export async function importRoster(
   scope: Scope,
@@ -70,5 +80,6 @@ export async function importRoster(
     newGroups: [...plan.groups.values()].map(({ name }) => name),
     newAdmins: plan.newAdmins,
     ignoredColumns,
+    sampleNames: sampleNames(plan),
   }
 }

@@ -53,6 +53,27 @@ test('a preview writes nothing, and the import then does what it said', async ()
   ])
 })
 
+test('the preview shows the names that a wrong code page has garbled, as they would be stored', async () => {
+  const { upload, person } = await setUp()
+  const plain = Array.from({ length: 50 }, (_, n) => [`p${n}@x.org`, `Pat ${n}`, 'admin'])
+  // "Łukasz" as Windows-1250 writes it, and as Excel does in a code page without that letter.
+  const garbled = [
+    ['a@x.org', '\xa3ukasz', 'admin'],
+    ['b@x.org', '?ukasz', 'admin'],
+  ]
+  const file = Buffer.from(sheet([['E-mail', 'Name', 'Role'], ...plain, ...garbled]), 'latin1')
+
+  const { sampleNames } = await upload(file, { dryRun: 'true' })
+
+  expect(sampleNames).toHaveLength(12)
+  expect(sampleNames.slice(0, 3)).toEqual(['£ukasz', '?ukasz', 'Pat 0'])
+  await upload(file)
+  expect(await person('£ukasz')).toMatchObject({ displayName: '£ukasz' })
+  expect((await upload('E-mail,Name\na@x.org,Łukasz\np1@x.org,Pat 1')).sampleNames).toEqual([
+    'Łukasz',
+  ])
+})
+
 test("a spreadsheet's ways of saving a file all mean the same", async () => {
   const { upload } = await setUp()
   await upload(CLEAN)
