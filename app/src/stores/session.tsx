@@ -28,6 +28,14 @@ export const useAccount = () => useSession().account
 /** The same object for as long as the account stays open. */
 export const useApi = () => useSession().api
 
+/** A name, a school or a role may have changed since the sign-in. Failing to ask changes nothing. */
+export const refreshIdentity = (api: ApiClient, accountKey: string) =>
+  fetchIdentity(api).then(
+    ({ membership, ...identity }) =>
+      updateAccount(accountKey, membership ? { ...identity, membership } : { needsSignIn: true }),
+    () => undefined,
+  )
+
 function startSession({ key, serverUrl }: Account) {
   const api = createApiClient(serverUrl, () => tokenOf(key))
   api.onRefusal(({ code }, { token }) => {
@@ -46,14 +54,9 @@ export function SessionProvider({ account, children }: { account: Account; child
   const { key, needsSignIn } = account
   const online = useOnline()
 
-  // A name, a school or a role may have changed since the sign-in. Failing to ask changes nothing.
   useEffect(() => {
     if (!online || needsSignIn) return
-    fetchIdentity(api).then(
-      ({ membership, ...identity }) =>
-        updateAccount(key, membership ? { ...identity, membership } : { needsSignIn: true }),
-      () => undefined,
-    )
+    void refreshIdentity(api, key)
   }, [api, key, online, needsSignIn])
 
   const wasSignedOut = useRef(needsSignIn)

@@ -1,3 +1,27 @@
 import type { DomainRoutes } from '../../navigation/types'
 
-export const consoleRoutes: DomainRoutes = {}
+declare module '../../navigation/types' {
+  interface ScreenParams {
+    RosterUser: { userId: string }
+    RosterGroup: { groupId: string }
+    RosterImport: undefined
+  }
+}
+
+const roles = ['admin'] as const
+
+// One module for them all, or the parts that they share would be moved into the web app's first load.
+const screens = () => import('./screens')
+
+export const consoleRoutes: DomainRoutes = {
+  tabs: { Console: async () => (await screens()).ConsoleScreen },
+  screens: {
+    RosterUser: { path: 'people/:userId', roles, load: async () => (await screens()).UserScreen },
+    RosterGroup: {
+      path: 'groups/:groupId',
+      roles,
+      load: async () => (await screens()).GroupScreen,
+    },
+    RosterImport: { path: 'import', roles, load: async () => (await screens()).ImportScreen },
+  },
+}

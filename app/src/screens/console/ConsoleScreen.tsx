@@ -1,0 +1,147 @@
+import type { School } from '@hybrid-school/core'
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { failureMessage } from '../../api/failure'
+import { exportRoster, type RosterKind } from '../../api/roster'
+import {
+  Button,
+  EmptyNote,
+  FocusCard,
+  IconButton,
+  Inline,
+  Page,
+  Row,
+  Segments,
+  toast,
+} from '../../components/ui'
+import type { TabProps } from '../../navigation/types'
+import { saveFile } from '../../platform/saveFile'
+import { useAccount, useApi } from '../../stores/session'
+import { GroupSheet, SchoolSheet, UserSheet } from './forms'
+import { useSchools } from './hooks'
+import { GroupRow, UserRow } from './parts'
+import { RosterList } from './RosterList'
+import { useFilters } from './useFilters'
+
+const KINDS = [
+  { value: 'users', label: 'People' },
+  { value: 'groups', label: 'Groups' },
+  { value: 'schools', label: 'Schools' },
+] as const
+
+const LOOKS = {
+  users: { add: 'Add person', none: 'Nobody here yet', icon: 'person-outline' },
+  groups: { add: 'Add group', none: 'No groups here yet', icon: 'people-outline' },
+  schools: { add: 'Add school', none: 'No schools yet', icon: 'school-outline' },
+} as const
+
+export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
+  const api = useApi()
+  const { networkName } = useAccount()
+  const schools = useSchools()
+  const { schoolId, role, pickers } = useFilters()
+  const [kind, setKind] = useState<RosterKind>('users')
+  const [sheet, setSheet] = useState<{ kind: RosterKind; school?: School }>()
+  const onClose = () => setSheet(undefined)
+  const openImport = () => navigation.navigate('RosterImport')
+  const exporting = useMutation({
+    mutationFn: async () => saveFile(await exportRoster(api)),
+    onSuccess: (saved) => saved && toast('The roster is saved as roster.csv.'),
+    onError: (error) => toast(failureMessage(error), 'bad'),
+  })
+  const { add, none, icon } = LOOKS[kind]
+
+  const start = (
+    <FocusCard
+      eyebrow="Start here"
+      title="Bring in your schools and people"
+      detail="One spreadsheet, saved as CSV, creates your schools, groups, teachers and students. They then sign in with their e-mail address."
+      action={{ label: 'Import roster', onPress: openImport }}
+    >
+      <Button
+        variant="linkOnNavy"
+        label="No spreadsheet? Add a school first"
+        iconAfter="arrow-forward"
+        onPress={() => setSheet({ kind: 'schools' })}
+      />
+    </FocusCard>
+  )
+  const transfers = (
+    <Inline>
+      <Button grow compact variant="secondary" label="Import roster" onPress={openImport} />
+      <Button
+        grow
+        compact
+        variant="secondary"
+        label="Export roster"
+        busy={exporting.isPending}
+        onPress={() => exporting.mutate()}
+      />
+    </Inline>
+  )
+  const list = {
+    header: (
+      <>
+        {schools.query.data && (schools.query.data.length === 0 ? start : transfers)}
+        <Segments label="Roster" options={KINDS} value={kind} onChange={setKind} />
+      </>
+    ),
+    controls: kind !== 'schools' && pickers(kind),
+    empty: (
+      <EmptyNote icon={icon} title={none} detail="Add one with the + button, or import a roster." />
+    ),
+  }
+
+  return (
+    <Page
+      eyebrow={networkName ?? undefined}
+      title="Console"
+      scroll={false}
+      action={<IconButton icon="add" label={add} onPress={() => setSheet({ kind })} />}
+    >
+      {kind === 'users' && (
+        <RosterList
+          {...list}
+          kind="users"
+          filters={{ schoolId, role }}
+          renderRow={(user) => <UserRow user={user} schoolName={schools.nameOf(user.schoolId)} />}
+        />
+      )}
+      {kind === 'groups' && (
+        <RosterList
+          {...list}
+          kind="groups"
+          filters={{ schoolId }}
+          renderRow={(group) => (
+            <GroupRow group={group} schoolName={schools.nameOf(group.schoolId)} />
+          )}
+        />
+      )}
+      {kind === 'schools' && (
+        <RosterList
+          {...list}
+          kind="schools"
+          filters={{}}
+          renderRow={(school) => (
+            <Row icon={icon} title={school.name} onPress={() => setSheet({ kind, school })} />
+          )}
+        />
+      )}
+      {sheet?.kind === 'schools' && <SchoolSheet school={sheet.school} onClose={onClose} />}
+      {sheet?.kind === 'groups' && (
+        <GroupSheet
+          schoolId={schoolId}
+          onClose={onClose}
+          onSaved={({ id }) => navigation.navigate('RosterGroup', { groupId: id })}
+        />
+      )}
+      {sheet?.kind === 'users' && (
+        <UserSheet
+          schoolId={schoolId}
+          onClose={onClose}
+          onSaved={({ id }) => navigation.navigate('RosterUser', { userId: id })}
+        />
+      )}
+    </Page>
+  )
+}

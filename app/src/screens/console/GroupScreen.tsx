@@ -1,0 +1,83 @@
+import type { Group } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { isRefusal } from '../../api/failure'
+import { rosterRecordQuery } from '../../api/roster'
+import { Button, EmptyNote, FocusCard, Inline, Page, QueryView } from '../../components/ui'
+import type { ScreenProps } from '../../navigation/types'
+import { useApi } from '../../stores/session'
+import { EnrolPeopleSheet } from './enrolment'
+import { GroupSheet } from './forms'
+import { useDeletion, useSchools } from './hooks'
+import { Refusal, RemoveMember, UserRow } from './parts'
+import { RosterList } from './RosterList'
+import { describeGroup } from './words'
+
+export function GroupScreen({ route, navigation }: ScreenProps<'RosterGroup'>) {
+  const query = useQuery(rosterRecordQuery(useApi(), 'groups', route.params.groupId))
+  return (
+    <Page back narrow scroll={false} eyebrow="Group" title={query.data?.name ?? 'Group'}>
+      <QueryView query={query}>
+        {(group) => <Members group={group} onDeleted={() => navigation.goBack()} />}
+      </QueryView>
+    </Page>
+  )
+}
+
+function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) {
+  const { nameOf } = useSchools()
+  const [sheet, setSheet] = useState<'edit' | 'enrol'>()
+  const onClose = () => setSheet(undefined)
+  const { ask, error, isPending } = useDeletion('groups', group.id, onDeleted)
+  // The first refusal says that work is assigned to the group, and what deleting it does.
+  const unassign = isRefusal(error, 'conflict')
+  const message = unassign ? error.message : 'Its people keep their accounts and their results.'
+
+  return (
+    <>
+      <RosterList
+        kind="users"
+        filters={{ groupId: group.id }}
+        header={
+          <>
+            <FocusCard
+              eyebrow={nameOf(group.schoolId)}
+              title={describeGroup(group)}
+              action={{ label: 'Enrol people', onPress: () => setSheet('enrol') }}
+            />
+            <Inline>
+              <Button
+                grow
+                compact
+                variant="secondary"
+                label="Edit group"
+                onPress={() => setSheet('edit')}
+              />
+              <Button
+                grow
+                compact
+                variant="danger"
+                label={unassign ? 'Delete anyway' : 'Delete group'}
+                busy={isPending}
+                onPress={() => void ask(`Delete ${group.name}?`, message, { unassign })}
+              />
+            </Inline>
+            <Refusal error={error} />
+          </>
+        }
+        empty={
+          <EmptyNote
+            icon="people-outline"
+            title="Nobody is enrolled yet"
+            detail="Enrol a teacher and the students. The teacher can then publish to this group."
+          />
+        }
+        renderRow={(user) => (
+          <UserRow user={user} action={<RemoveMember group={group} user={user} />} />
+        )}
+      />
+      {sheet === 'edit' && <GroupSheet group={group} onClose={onClose} />}
+      {sheet === 'enrol' && <EnrolPeopleSheet group={group} onClose={onClose} />}
+    </>
+  )
+}

@@ -1,0 +1,177 @@
+import { counted, formatBytes, MAX_ROSTER_BYTES, type Role } from '@hybrid-school/core'
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { ApiFailure, isRefusal, failureMessage } from '../../api/failure'
+import { importRoster } from '../../api/roster'
+import {
+  Banner,
+  Button,
+  Card,
+  FocusCard,
+  LongRowList,
+  OfflineBanner,
+  Page,
+  PickerField,
+  Row,
+  Skeleton,
+  Text,
+} from '../../components/ui'
+import type { ScreenProps } from '../../navigation/types'
+import { pickFile } from '../../platform/pickFile'
+import { useApi } from '../../stores/session'
+import { joinFacts } from '../analytics/words'
+import { useRosterChange, useSchools } from './hooks'
+import { ImportSummary } from './ImportSummary'
+import { Refusal } from './parts'
+import { ROLE_CHOICES } from './words'
+
+const ROLES = [{ value: '', label: 'Leave those rows out' } as const, ...ROLE_CHOICES]
+
+/** The bytes are read once, so that what is imported is what was previewed. */
+interface Request {
+  name: string
+  bytes: Uint8Array
+  schoolId: string
+  role: Role | ''
+}
+
+async function readRosterFile() {
+  const file = await pickFile('file')
+  if (!file) return undefined
+  if (file.bytes > MAX_ROSTER_BYTES) {
+    const message = `A roster can be ${formatBytes(MAX_ROSTER_BYTES)}. Split ${file.name}.`
+    throw new ApiFailure('refused', message)
+  }
+  return { name: file.name, bytes: await file.read(0, file.bytes) }
+}
+
+export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
+  const api = useApi()
+  const schools = useSchools()
+  const [request, setRequest] = useState<Request>()
+  const send = ({ bytes, schoolId, role }: Request, dryRun: boolean) =>
+    importRoster(api, bytes, { schoolId: schoolId || undefined, role: role || undefined, dryRun })
+  const preview = useMutation({ mutationFn: (next: Request) => send(next, true) })
+  const importing = useRosterChange((next: Request) => send(next, false))
+  const picking = useMutation({
+    mutationFn: readRosterFile,
+    onSuccess: (file) => file && check({ ...file, schoolId: '', role: '' }),
+  })
+
+  function check(next: Request) {
+    setRequest(next)
+    importing.reset()
+    preview.mutate(next)
+  }
+
+  const done = importing.isSuccess
+  const report = importing.data ?? preview.data
+  const people = report ? report.created + report.updated : 0
+  const choose = { onPress: () => picking.mutate(), disabled: importing.isPending }
+  const asksForBlanks =
+    request &&
+    !done &&
+    (request.role || request.schoolId || !!report?.problems.some(({ value }) => !value))
+
+  const footer = done ? (
+    <Button grow label="Done" onPress={() => navigation.goBack()} />
+  ) : (
+    request &&
+    report && (
+      <Button
+        grow
+        variant="accent"
+        label={people > 0 ? `Import ${counted(people, 'person', 'people')}` : 'Nothing to change'}
+        disabled={people === 0}
+        busy={importing.isPending}
+        onPress={() => importing.mutate(request)}
+      />
+    )
+  )
+
+  const header = (
+    <>
+      <OfflineBanner message="You are offline. Importing needs a connection." />
+      {request ? (
+        <FocusCard
+          eyebrow={done ? 'Imported' : 'Preview: nothing is saved yet'}
+          title={request.name}
+          detail={done ? 'They can now sign in with their e-mail address.' : undefined}
+        >
+          <Button
+            variant="linkOnNavy"
+            icon="document-outline"
+            label="Choose another file"
+            {...choose}
+          />
+        </FocusCard>
+      ) : (
+        <>
+          <FocusCard
+            title="Choose your spreadsheet, saved as CSV"
+            detail="You see what it would change before anything is saved. An import never deletes anyone."
+            action={{ label: 'Choose a file', ...choose }}
+          />
+          <Card>
+            <Text variant="strong">
+              One row for each person, under these headings, in any order
+            </Text>
+            <Text>E-mail, Name, Role, School, Groups, Grade level</Text>
+            <Text variant="caption">
+              The role is student, teacher or admin. Write several groups as “6A; 6B”. Schools and
+              groups that are missing are created, and other columns are ignored.
+            </Text>
+          </Card>
+        </>
+      )}
+      <Refusal error={picking.error ?? importing.error} />
+      {request && preview.error && (
+        <Banner
+          tone="bad"
+          message={failureMessage(preview.error)}
+          action={
+            isRefusal(preview.error) ? undefined : { label: 'Retry', onPress: () => check(request) }
+          }
+        />
+      )}
+      {asksForBlanks && (
+        <Card>
+          <PickerField
+            label="Role for new people with none"
+            options={ROLES}
+            value={request.role}
+            disabled={importing.isPending}
+            onChange={(role) => check({ ...request, role })}
+          />
+          <PickerField
+            label="School for new people with none"
+            options={schools.choices('Leave those rows out')}
+            value={request.schoolId}
+            disabled={importing.isPending}
+            onChange={(schoolId) => check({ ...request, schoolId })}
+          />
+        </Card>
+      )}
+      {preview.isPending && <Skeleton />}
+      {report && <ImportSummary report={report} done={done} />}
+    </>
+  )
+
+  return (
+    <Page back narrow scroll={false} title="Import roster" footer={footer}>
+      <LongRowList
+        header={header}
+        items={report?.problems ?? []}
+        keyOf={({ row, column, message }) => `${row} ${column} ${message}`}
+        renderRow={({ row, column, value, message }) => (
+          <Row
+            icon="alert-circle-outline"
+            tone="bad"
+            title={joinFacts(`Row ${row}`, column, value ? `“${value}”` : 'empty')}
+            detail={message}
+          />
+        )}
+      />
+    </Page>
+  )
+}

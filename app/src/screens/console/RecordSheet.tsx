@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react'
+import type * as z from 'zod'
+import { saveRecord, type RosterKind, type RosterRecords } from '../../api/roster'
+import { Button, confirm, Sheet, toast } from '../../components/ui'
+import { useApi } from '../../stores/session'
+import { useRosterChange } from './hooks'
+import { Refusal } from './parts'
+
+/** A field's value, its error and its setter, as the kit's controls take them. */
+type Bind<Values> = <Name extends keyof Values>(
+  name: Name,
+) => { value: Values[Name]; error?: string; onChange: (value: Values[Name]) => void }
+
+export interface RecordSheetEvents<Kind extends RosterKind> {
+  onClose: () => void
+  onSaved?: (record: RosterRecords[Kind]) => void
+}
+
+interface RecordSheetProps<Kind extends RosterKind, Values> extends RecordSheetEvents<Kind> {
+  kind: Kind
+  /** None for a new record. */
+  id?: string
+  title: string
+  initial: Values
+  schema: z.ZodType<Record<string, unknown>>
+  children: (bind: Bind<Values>) => ReactNode
+}
+
+/** The form for a school, a group or a person. It keeps the typing through a failed save. */
+export function RecordSheet<Kind extends RosterKind, Values extends Record<string, string>>({
+  kind,
+  id,
+  schema,
+  onClose,
+  ...props
+}: RecordSheetProps<Kind, Values>) {
+  const api = useApi()
+  const [initial] = useState(props.initial)
+  const [values, setValues] = useState(initial)
+  const [tried, setTried] = useState(false)
+  const parsed = schema.safeParse(values)
+  const edited = Object.keys(values).filter((name) => values[name] !== initial[name])
+  const saving = useRosterChange(
+    (fields: object) => saveRecord(api, kind, id, fields),
+    (record) => {
+      onClose()
+      toast('Saved.')
+      props.onSaved?.(record)
+    },
+  )
+
+  function save() {
+    setTried(true)
+    const { data } = parsed
+    // Only what was edited is sent, so that another administrator's change to the rest stands.
+    if (data)
+      saving.mutate(id ? Object.fromEntries(edited.map((name) => [name, data[name]])) : data)
+  }
+
+  async function close() {
+    const question = {
+      title: 'Close without saving?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Stay',
+    }
+    if (edited.length === 0 || (await confirm({ ...question, destructive: true }))) onClose()
+  }
+
+  const problems = tried ? parsed.error?.issues : undefined
+  return (
+    <Sheet
+      title={props.title}
+      onClose={() => void close()}
+      footer={<Button grow label="Save" busy={saving.isPending} onPress={save} />}
+    >
+      <Refusal error={saving.error} />
+      {props.children((name) => ({
+        value: values[name],
+        error: problems?.find(({ path }) => path[0] === name)?.message,
+        onChange: (value) => setValues((before) => ({ ...before, [name]: value })),
+      }))}
+    </Sheet>
+  )
+}

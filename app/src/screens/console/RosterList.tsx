@@ -1,0 +1,68 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
+import type { ReactElement, ReactNode } from 'react'
+import { useOnline } from '../../api/connectivity'
+import {
+  rosterListQuery,
+  type RosterFilters,
+  type RosterKind,
+  type RosterRecords,
+} from '../../api/roster'
+import { EmptyNote, LongRowList, QueryView, Skeleton, TextField } from '../../components/ui'
+import { useSearch } from '../../components/useSearch'
+import { useApi } from '../../stores/session'
+
+const SEARCH_LABELS = {
+  schools: 'Search schools',
+  groups: 'Search groups',
+  users: 'Search by name or e-mail',
+}
+
+interface RosterListProps<Kind extends RosterKind> {
+  kind: Kind
+  filters: RosterFilters[Kind]
+  /** Over the search box. */
+  header?: ReactNode
+  /** Under the search box. */
+  controls?: ReactNode
+  /** Shown when there is nothing, and nothing is being searched for. */
+  empty: ReactNode
+  renderRow: (record: RosterRecords[Kind]) => ReactElement
+}
+
+/** Searched on the server, fetched a page at a time, and drawn only where it is in view. */
+export function RosterList<Kind extends RosterKind>(props: RosterListProps<Kind>) {
+  const { kind, filters, renderRow } = props
+  const { q, field } = useSearch()
+  const query = useInfiniteQuery(rosterListQuery(useApi(), kind, { ...filters, q }))
+  const online = useOnline()
+  const nothing = q ? (
+    <EmptyNote icon="search-outline" title="Nothing matches." detail="Try fewer words." />
+  ) : (
+    props.empty
+  )
+  return (
+    <LongRowList
+      items={online ? (query.data ?? []) : []}
+      keyOf={({ id }) => id}
+      renderRow={renderRow}
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      footer={query.isFetchingNextPage && <Skeleton rows={1} />}
+      header={
+        <>
+          {props.header}
+          <TextField
+            {...field}
+            label={SEARCH_LABELS[kind]}
+            placeholder={SEARCH_LABELS[kind]}
+            inputMode="search"
+            autoCapitalize="none"
+          />
+          {props.controls}
+          <QueryView query={query} needsConnection>
+            {(records) => records.length === 0 && nothing}
+          </QueryView>
+        </>
+      }
+    />
+  )
+}

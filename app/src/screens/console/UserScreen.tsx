@@ -1,0 +1,144 @@
+import type { User } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { groupsOfUserQuery, rosterRecordQuery, saveRecord } from '../../api/roster'
+import {
+  Button,
+  Card,
+  Columns,
+  confirm,
+  FocusCard,
+  Inline,
+  OfflineBanner,
+  Page,
+  QueryView,
+  RowList,
+  SectionTitle,
+  Text,
+} from '../../components/ui'
+import type { ScreenProps } from '../../navigation/types'
+import { useApi } from '../../stores/session'
+import { joinFacts } from '../analytics/words'
+import { ROLE_NAMES } from '../auth/roles'
+import { JoinGroupsSheet } from './enrolment'
+import { UserSheet } from './forms'
+import { useDeletion, useRosterChange, useSchools } from './hooks'
+import { GroupRow, Refusal, RemoveMember } from './parts'
+import { SignInCodes } from './SignInCodes'
+
+export function UserScreen({ route, navigation }: ScreenProps<'RosterUser'>) {
+  const query = useQuery(rosterRecordQuery(useApi(), 'users', route.params.userId))
+  const { nameOf } = useSchools()
+  const [editing, setEditing] = useState(false)
+  return (
+    <Page back eyebrow="Person" title={query.data?.displayName ?? 'Person'}>
+      <OfflineBanner />
+      <QueryView query={query}>
+        {(user) => (
+          <>
+            <Columns>
+              <>
+                <FocusCard
+                  eyebrow={user.active ? 'Active' : 'Deactivated'}
+                  title={joinFacts(ROLE_NAMES[user.role], nameOf(user.schoolId))}
+                  detail={user.email}
+                  action={{ label: 'Edit person', onPress: () => setEditing(true) }}
+                />
+                <Groups user={user} />
+              </>
+              <>
+                {user.active && <SignInCodes user={user} />}
+                <Access
+                  key={String(user.active)}
+                  user={user}
+                  onDeleted={() => navigation.goBack()}
+                />
+              </>
+            </Columns>
+            {editing && <UserSheet user={user} onClose={() => setEditing(false)} />}
+          </>
+        )}
+      </QueryView>
+    </Page>
+  )
+}
+
+function Groups({ user }: { user: User }) {
+  const query = useQuery(groupsOfUserQuery(useApi(), user.id))
+  const { nameOf } = useSchools()
+  const [joining, setJoining] = useState(false)
+  return (
+    <>
+      <SectionTitle
+        title="Groups"
+        action={{ label: 'Enrol in groups', onPress: () => setJoining(true) }}
+      />
+      <QueryView query={query}>
+        {(groups) => (
+          <>
+            {groups.length === 0 && <Text color="muted">Not in any group yet.</Text>}
+            <RowList>
+              {groups.map((group) => (
+                <GroupRow
+                  key={group.id}
+                  group={group}
+                  schoolName={nameOf(group.schoolId)}
+                  action={<RemoveMember group={group} user={user} />}
+                />
+              ))}
+            </RowList>
+          </>
+        )}
+      </QueryView>
+      {joining && <JoinGroupsSheet user={user} onClose={() => setJoining(false)} />}
+    </>
+  )
+}
+
+function Access({ user, onDeleted }: { user: User; onDeleted: () => void }) {
+  const api = useApi()
+  const { id, displayName, active } = user
+  const deletion = useDeletion('users', id, onDeleted)
+  const switching = useRosterChange(() => saveRecord(api, 'users', id, { active: !active }))
+
+  async function switchAccess() {
+    const question = {
+      title: `Deactivate ${displayName}?`,
+      message: 'They are signed out on every device. You can reactivate them later.',
+      confirmLabel: 'Deactivate',
+      destructive: true,
+    }
+    if (!active || (await confirm(question))) switching.mutate()
+  }
+
+  return (
+    <>
+      <SectionTitle title="Access" />
+      <Card>
+        <Text color="muted">
+          A deactivated person cannot sign in, and their work is kept. Only someone with no work can
+          be deleted.
+        </Text>
+        <Refusal error={switching.error ?? deletion.error} />
+        <Inline>
+          <Button
+            grow
+            compact
+            variant="secondary"
+            label={active ? 'Deactivate person' : 'Reactivate person'}
+            busy={switching.isPending}
+            onPress={() => void switchAccess()}
+          />
+          <Button
+            grow
+            compact
+            variant="danger"
+            label="Delete person"
+            busy={deletion.isPending}
+            onPress={() => void deletion.ask(`Delete ${displayName}?`, 'This cannot be undone.')}
+          />
+        </Inline>
+      </Card>
+    </>
+  )
+}

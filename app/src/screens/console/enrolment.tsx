@@ -1,0 +1,71 @@
+import type { Group, User } from '@hybrid-school/core'
+import type { ReactNode } from 'react'
+import { Button, EmptyNote, Sheet } from '../../components/ui'
+import { joinFacts } from '../analytics/words'
+import { ROLE_NAMES } from '../auth/roles'
+import { useSchools } from './hooks'
+import { EnrolmentRow } from './parts'
+import { RosterList } from './RosterList'
+import { useFilters } from './useFilters'
+import { describeGroup } from './words'
+
+interface Closable {
+  onClose: () => void
+}
+
+const TickSheet = (props: Closable & { title: string; children: ReactNode }) => (
+  <Sheet {...props} scroll={false} footer={<Button grow label="Done" onPress={props.onClose} />} />
+)
+
+const NONE_TO_OFFER = (
+  <EmptyNote
+    icon="people-outline"
+    title="None to choose from"
+    detail="Try another school, or add them in the Console first."
+  />
+)
+
+export function EnrolPeopleSheet({ group, onClose }: Closable & { group: Group }) {
+  const { schoolId, role, pickers } = useFilters(group.schoolId)
+  return (
+    <TickSheet title={`Enrol in ${group.name}`} onClose={onClose}>
+      <RosterList
+        kind="users"
+        filters={{ schoolId, role, active: true }}
+        controls={pickers('users')}
+        empty={NONE_TO_OFFER}
+        renderRow={(user) => (
+          <EnrolmentRow
+            group={group}
+            user={user}
+            label={user.displayName}
+            detail={joinFacts(ROLE_NAMES[user.role], user.email)}
+          />
+        )}
+      />
+    </TickSheet>
+  )
+}
+
+export function JoinGroupsSheet({ user, onClose }: Closable & { user: User }) {
+  const { nameOf } = useSchools()
+  const { schoolId, pickers } = useFilters(user.schoolId)
+  return (
+    <TickSheet title={`Groups of ${user.displayName}`} onClose={onClose}>
+      <RosterList
+        kind="groups"
+        filters={{ schoolId }}
+        controls={pickers('groups')}
+        empty={NONE_TO_OFFER}
+        renderRow={(group) => (
+          <EnrolmentRow
+            group={group}
+            user={user}
+            label={group.name}
+            detail={describeGroup(group, nameOf(group.schoolId))}
+          />
+        )}
+      />
+    </TickSheet>
+  )
+}

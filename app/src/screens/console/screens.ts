@@ -1,0 +1,4 @@
+export { ConsoleScreen } from './ConsoleScreen'
+export { GroupScreen } from './GroupScreen'
+export { ImportScreen } from './ImportScreen'
+export { UserScreen } from './UserScreen'

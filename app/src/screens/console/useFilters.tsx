@@ -1,0 +1,43 @@
+import type { Role } from '@hybrid-school/core'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { Inline, PickerField } from '../../components/ui'
+import { useSchools } from './hooks'
+import { ROLE_CHOICES } from './words'
+
+const ROLES = [{ value: '', label: 'Any' } as const, ...ROLE_CHOICES]
+
+/** The pickers over a list of people or groups, and what they are set to. */
+export function useFilters(firstSchoolId: string | null = null) {
+  const schools = useSchools()
+  const [picked, setSchoolId] = useState(firstSchoolId ?? '')
+  const [role, setRole] = useState<Role | ''>('')
+  // The school that was picked may have been deleted since.
+  const schoolId = schools.nameOf(picked) ? picked : ''
+  const pickers = (kind: 'users' | 'groups') => (
+    <Inline style={styles.pickers}>
+      <PickerField
+        label="In school"
+        style={styles.picker}
+        options={schools.choices('Any')}
+        value={schoolId}
+        onChange={setSchoolId}
+      />
+      {kind === 'users' && (
+        <PickerField
+          label="With role"
+          style={styles.picker}
+          options={ROLES}
+          value={role}
+          onChange={setRole}
+        />
+      )}
+    </Inline>
+  )
+  return { schoolId: schoolId || undefined, role: role || undefined, pickers }
+}
+
+const styles = StyleSheet.create({
+  pickers: { alignItems: 'flex-start' },
+  picker: { flex: 1 },
+})
