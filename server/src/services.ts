@@ -1,8 +1,8 @@
-import { sql } from 'kysely'
 import type { Database } from './db/database'
 import { migrate } from './db/migrate'
 import { migrations } from './db/migrations'
 import { openDatabase } from './db/open'
+import { appliedMigrations } from './db/schema'
 import type { Events } from './events/events'
 import { openEvents } from './events/open'
 import { SetupError, type Settings } from './settings'
@@ -21,36 +21,42 @@ export interface Services {
   print(line: string): void
 }
 
-async function assertNotNewer({ queries }: Database) {
-  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(queries)
-  const unknown = rows.find(({ name }) => !(name in migrations))
-  if (!unknown) return
+/** The last migration that the database has had, if any. Refuses one from a newer release. */
+export async function databaseVersion(database: Database) {
+  const applied = await appliedMigrations(database)
+  const unknown = applied.find((name) => !(name in migrations))
+  if (!unknown) return applied.at(-1)
   throw new SetupError(
-    `A newer release of hybrid-school has upgraded this database (${unknown.name}). ` +
+    `A newer release of hybrid-school has upgraded this database (${unknown}). ` +
       'Install that release or a later one. Nothing was changed.',
   )
 }
 
-async function openMigrated(settings: Settings) {
-  const database = await openDatabase(settings)
+/** Connects and runs `firstUse`. A failure of either is told as a fault of the setting behind it. */
+export async function openConfiguredDatabase(
+  settings: Settings,
+  firstUse: (database: Database) => Promise<unknown> = databaseVersion,
+) {
+  let database: Database | undefined
   try {
-    await migrate(database)
+    database = await openDatabase(settings)
+    await firstUse(database)
     return database
   } catch (error) {
-    if (String(error).includes('corrupted migrations')) {
-      await assertNotNewer(database).finally(() => database.close())
-    } else await database.close()
-    throw error
+    await database?.close()
+    if (error instanceof SetupError) throw error
+    const { message, code } = error as NodeJS.ErrnoException
+    const place = settings.databaseUrl ? 'of DATABASE_URL' : `in DATA_DIR (${settings.dataDir})`
+    throw new SetupError(`Could not open the database ${place}: ${message || code}`)
   }
 }
 
 /** The real clock and output, and the configured database, brought up to date. */
 export async function openServices(settings: Settings): Promise<Services> {
   const storage = await openStorage(settings)
-  const database = await openMigrated(settings).catch((error: NodeJS.ErrnoException) => {
-    if (error instanceof SetupError) throw error
-    const place = settings.databaseUrl ? 'of DATABASE_URL' : `in DATA_DIR (${settings.dataDir})`
-    throw new SetupError(`Could not open the database ${place}: ${error.message || error.code}`)
+  const database = await openConfiguredDatabase(settings, async (database) => {
+    await databaseVersion(database)
+    await migrate(database)
   })
   return {
     settings,

@@ -51,6 +51,21 @@ program
     await (await import('./serve')).serve()
   })
 
+program
+  .command('backup')
+  .description('copy the database and media, as they are at one moment; the server may be running')
+  .argument('<folder>', 'a new or empty folder')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(async (folder) => (await import('./backup')).backup(folder))
+
+program
+  .command('restore')
+  .description('load a backup into an empty database, SQLite or PostgreSQL, and its media store')
+  .argument('<folder>', 'a folder that "backup" made')
+  .option('--check', 'only check that the backup is whole')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(async (folder, options) => (await import('./backup')).restore(folder, options))
+
 try {
   await program.parseAsync()
 } catch (error) {

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { link, mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
+import { link, mkdir, open, readdir, rm, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
 import { isStorageKey, type Storage } from './storage'
-import { syncFile, syncFolder } from './syncToDisk'
+import { PARTIAL, placeFile } from './syncToDisk'
 
 const READ_BUFFER_BYTES = 256 * 1024
-const PARTIAL = '.partial'
 
 async function* filesUnder(folder: string, prefix = ''): AsyncIterable<string> {
   for (const entry of existsSync(folder) ? await readdir(folder, { withFileTypes: true }) : []) {
@@ -26,23 +24,8 @@ export function diskStorage(dataDir: string): Storage {
     return join(storageFolder, key)
   }
 
-  /** Makes the file beside its place and renames it, so that a crash leaves all of it or none. */
-  async function place(key: string, make: (path: string) => Promise<void>) {
-    const path = pathOf(key)
-    const partial = `${path}.${randomUUID()}${PARTIAL}`
-    await mkdir(dirname(path), { recursive: true, mode: 0o700 })
-    try {
-      await make(partial)
-      await syncFile(partial)
-      await rename(partial, path)
-    } finally {
-      await rm(partial, { force: true })
-    }
-    await syncFolder(dirname(path))
-  }
-
   return {
-    put: (key, content) => place(key, (path) => writeFile(path, content)),
+    put: async (key, content) => placeFile(pathOf(key), (path) => writeFile(path, content)),
 
     async read(key, range) {
       try {
@@ -69,6 +52,7 @@ export function diskStorage(dataDir: string): Storage {
       return new DiskUploads({ directory: uploadsFolder })
     },
 
-    keepUpload: (uploadId, key) => place(key, (path) => link(join(uploadsFolder, uploadId), path)),
+    keepUpload: (uploadId, key) =>
+      placeFile(pathOf(key), (path) => link(join(uploadsFolder, uploadId), path)),
   }
 }
