@@ -92,11 +92,7 @@ export async function restoreBackup(settings: Settings, folder: string) {
 
     // An older backup is loaded into the tables of its own day, and then upgraded like any database.
     if (version && version > contents.database) {
-      const newer = await tablesAt(version)
-      await database.queries.transaction().execute(async (queries) => {
-        await assertNoNetwork(queries)
-        await dropTables(queries, database.engine, newer)
-      })
+      await dropTables(database, await tablesAt(version), assertNoNetwork)
     }
     await migrate(database, contents.database)
     await loadTables(folder, contents, database, tables)

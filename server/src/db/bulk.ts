@@ -57,7 +57,7 @@ export async function insertRows(queries: Queries, table: TableShape, rows: Asyn
 
 type Work = (queries: Queries) => Promise<void>
 
-async function onSqlite({ queries }: Database, _tables: TableShape[], work: Work) {
+async function onSqlite({ queries }: Database, work: Work) {
   await sql`pragma foreign_keys = off`.execute(queries)
   try {
     await queries.transaction().execute(async (transaction) => {
@@ -94,18 +94,19 @@ async function onPostgres({ queries }: Database, tables: TableShape[], work: Wor
 
 /** One transaction in which tables can be filled in any order: references are checked at its end. */
 export const loadAtomically = (database: Database, tables: TableShape[], work: Work) =>
-  (database.engine === 'sqlite' ? onSqlite : onPostgres)(database, tables, work)
+  database.engine === 'sqlite' ? onSqlite(database, work) : onPostgres(database, tables, work)
 
-/** Takes the database back to before its first migration. */
-export async function dropTables(
-  queries: Queries,
-  engine: Database['engine'],
-  tables: TableShape[],
-) {
+/** Takes the database back to before its first migration, unless `check` throws. */
+export function dropTables(database: Database, tables: TableShape[], check: Work) {
   const names = tables.map(({ name }) => name)
   // PostgreSQL drops tables that refer to each other only together, and SQLite only one at a time.
-  for (const group of engine === 'postgres' ? [names] : names.map((name) => [name])) {
-    await sql`drop table ${idList(group)}`.execute(queries)
+  const groups = database.engine === 'postgres' ? [names] : names.map((name) => [name])
+  const drop: Work = async (queries) => {
+    await check(queries)
+    for (const group of groups) await sql`drop table ${idList(group)}`.execute(queries)
+    await sql`delete from kysely_migration`.execute(queries)
   }
-  await sql`delete from kysely_migration`.execute(queries)
+  return database.engine === 'sqlite'
+    ? onSqlite(database, drop)
+    : database.queries.transaction().execute(drop)
 }
