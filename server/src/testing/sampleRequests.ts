@@ -30,15 +30,19 @@ export interface SampleRequest {
 export const fillPath = (path: string, params: Record<string, string>) =>
   path.replace(/:(\w+)/g, (_, name: string) => params[name]!)
 
-type Cast = Record<Role, TestUser> & { group: { id: string } }
+type Member = Pick<TestUser, 'id' | 'token' | 'get' | 'post' | 'patch'>
+type Cast<Person> = Record<Role, Person> & { group: { id: string } }
 
 /**
  * Gives a group one of everything, and makes a well-formed request to any route that names those
  * things. `server` is an app in process, or a server's address. A new route's id or body goes here.
  */
-export async function sampleRequests(server: FastifyInstance | string, cast: Cast) {
+export async function sampleRequests<Person extends Member>(
+  server: FastifyInstance | string,
+  cast: Cast<Person>,
+) {
   const { teacher, student, group } = cast
-  const { schoolId } = teacher
+  const { schoolId } = (await teacher.get('/auth/me')).membership
   const visibility = 'shared'
   const mediaUrl = await upload(server, teacher, noise(100), AS_PDF)
   const choice = singleChoice('Pick.', ['a', 'b'], 1)
