@@ -29,13 +29,13 @@ const { warnings } = await generateSW({
   // Every chunk, so that a tab opened before an upgrade can still load the rest of its own release.
   globPatterns: ['**/*'],
   // This replaces the default, which would leave out the fonts: they sit under assets/…/node_modules.
-  globIgnores: ['metadata.json', 'sw-update.js', '**/*.map'],
+  globIgnores: ['metadata.json', 'sw-*.js', '**/*.map'],
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/index.html',
   // Anything else, the whole API included, goes to the network untouched.
   navigateFallbackAllowlist: [/^\/(app(\/.*)?)?(\?.*)?$/],
-  importScripts: ['/sw-update.js'],
+  importScripts: ['/sw-update.js', '/sw-notices.js'],
   clientsClaim: true,
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,

@@ -3,19 +3,22 @@ import { DownloadsProvider } from './offline/downloads/DownloadsProvider'
 import { StudentWorkProvider } from './offline/StudentWorkProvider'
 import type { Account } from './stores/accounts'
 import { SessionProvider } from './stores/session'
+import { SocketProvider } from './stores/socket'
 
 /** All that belongs to one account. It is torn down, whole, when another is opened. */
 export function AccountScope({ account, children }: { account: Account; children: ReactNode }) {
   const { role } = account.membership
   return (
     <SessionProvider key={`${account.key} ${role}`} account={account}>
-      {role === 'student' ? (
-        <StudentWorkProvider>
-          <DownloadsProvider>{children}</DownloadsProvider>
-        </StudentWorkProvider>
-      ) : (
-        children
-      )}
+      <SocketProvider>
+        {role === 'student' ? (
+          <StudentWorkProvider>
+            <DownloadsProvider>{children}</DownloadsProvider>
+          </StudentWorkProvider>
+        ) : (
+          children
+        )}
+      </SocketProvider>
     </SessionProvider>
   )
 }

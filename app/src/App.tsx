@@ -17,6 +17,7 @@ import { Entrance } from './screens/auth/Entrance'
 import { RequiredPin } from './screens/auth/NewPin'
 import { SignInNotice } from './screens/auth/SignInAgain'
 import { followOtherTabs, loadDevice, useDevice } from './stores/accounts'
+import { withdrawOthersNotices } from './stores/notices'
 import { fontFiles } from './theme/fontFiles'
 
 void SplashScreen.preventAutoHideAsync()
@@ -66,6 +67,8 @@ function OpenAccountOrEntrance() {
   useEffect(() => {
     if (serverUrl) watchServer(serverUrl)
   }, [serverUrl])
+
+  useEffect(() => withdrawOthersNotices(activeKey), [activeKey])
 
   if (!account) {
     return (

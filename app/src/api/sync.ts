@@ -7,12 +7,18 @@ import { ApiFailure } from './failure'
 const SYNC_TIMEOUT_MS = 60_000
 
 /** The calls behind a student's queue, always made as the account that `api` belongs to. */
-export function createWorkServer(api: ApiClient, deviceId: () => Promise<string>): WorkServer {
+export function createWorkServer(
+  api: ApiClient,
+  deviceId: () => Promise<string>,
+  onUnread?: (count: number) => void,
+): WorkServer {
   return {
     async sync(entries) {
       const request = { deviceId: await deviceId(), entries }
       try {
-        return await api.post<SyncReply>('/sync', request, { timeout: SYNC_TIMEOUT_MS })
+        const reply = await api.post<SyncReply>('/sync', request, { timeout: SYNC_TIMEOUT_MS })
+        if (reply.unread !== undefined) onUnread?.(reply.unread)
+        return reply
       } catch (error) {
         if (!(error instanceof ApiFailure) || !error.code) throw error
         return { code: error.code, message: error.message }

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useContext, useMemo, type ReactNode } from 'react'
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
 import { ChromeContext } from '../components/ui'
 import { useReducedMotion } from '../components/ui/reducedMotion'
 import { useAccount } from '../stores/session'
@@ -31,31 +31,35 @@ export function RoleNavigator({ notice }: { notice: ReactNode }) {
   const wide = useWindowDimensions().width >= sizes.wideFrom && !isStudent
   const chrome = useMemo(() => ({ wide, sampleData }), [wide, sampleData])
   const still = useReducedMotion()
+  const column = isStudent && Platform.OS === 'web' && styles.column
 
   return (
     <ChromeContext value={chrome}>
-      <View style={[styles.frame, isStudent && Platform.OS === 'web' && styles.column]}>
-        <NavigationContainer
-          ref={navigationRef}
-          theme={theme}
-          linking={routes.linking}
-          documentTitle={documentTitle}
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        linking={routes.linking}
+        documentTitle={documentTitle}
+      >
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
         >
-          <Stack.Navigator
-            screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
-          >
-            <Stack.Screen name="Tabs">
-              {() => <Tabs tabs={routes.tabs} notice={notice} />}
-            </Stack.Screen>
-            {routes.screens.map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
-          {routes.companions.map((Companion, index) => (
-            <Companion key={index} />
+          <Stack.Screen name="Tabs" options={{ contentStyle: column }}>
+            {() => <Tabs tabs={routes.tabs} notice={notice} />}
+          </Stack.Screen>
+          {routes.screens.map(({ name, component, fullWidth }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ contentStyle: !fullWidth && column }}
+            />
           ))}
-        </NavigationContainer>
-      </View>
+        </Stack.Navigator>
+        {routes.companions.map((Companion, index) => (
+          <Companion key={index} />
+        ))}
+      </NavigationContainer>
     </ChromeContext>
   )
 }
@@ -80,6 +84,5 @@ function Tabs({ tabs, notice }: { tabs: RouteTable['tabs']; notice: ReactNode })
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, width: '100%', alignSelf: 'center' },
-  column: { maxWidth: sizes.column },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
 })

@@ -21,7 +21,7 @@ export function routeTableOf(role: Role) {
   const screens = domains
     .flatMap((domain) => Object.entries(domain.screens ?? {}))
     .filter(([, screen]) => screen.roles.includes(role))
-    .map(([name, { path, load }]) => ({ name, path, component: onDemand(load) }))
+    .map(([name, { load, ...screen }]) => ({ name, ...screen, component: onDemand(load) }))
   const companions = domains.flatMap(({ companion }) =>
     companion?.roles.includes(role) ? [onDemand(companion.load, { unseen: true })] : [],
   )

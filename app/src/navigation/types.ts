@@ -53,6 +53,8 @@ export interface DomainRoutes {
       /** Under /app/, such as `classes/:classId`. */
       path: string
       roles: readonly Role[]
+      /** Leaves the narrow column that students get in a browser. */
+      fullWidth?: boolean
       load: Loader<ScreenProps<Name>>
     }
   }

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { onlineManager } from '@tanstack/react-query'
+import { onlineManager, useQueryClient, type QueryClient } from '@tanstack/react-query'
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react'
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
 import type { ApiClient } from '../api/client'
+import { noteUnreadCount } from '../api/notifications'
 import { createWorkServer } from '../api/sync'
 import { newId } from '../platform/ids'
 import { otherTabs } from '../platform/otherTabs'
@@ -53,11 +54,11 @@ async function readDeviceId(): Promise<string> {
   return created
 }
 
-const createWork = (accountId: string, api: ApiClient) =>
+const createWork = (accountId: string, api: ApiClient, queries: QueryClient) =>
   new StudentWork({
     accountId,
     storage: AsyncStorage,
-    server: createWorkServer(api, readDeviceId),
+    server: createWorkServer(api, readDeviceId, (unread) => noteUnreadCount(queries, unread)),
     clock: new Clock(AsyncStorage, { wall: () => Date.now(), monotonic: () => performance.now() }),
     exclusive: otherTabs.exclusive,
     schedule(task, delayMs) {
@@ -75,7 +76,8 @@ const inBackground = (task: Promise<unknown>) => void task.catch(console.warn)
 export function StudentWorkProvider({ children }: { children: ReactNode }) {
   const { key, needsSignIn } = useAccount()
   const api = useApi()
-  const [work] = useState(() => createWork(key, api))
+  const queries = useQueryClient()
+  const [work] = useState(() => createWork(key, api, queries))
   const [loaded, setLoaded] = useState<{ error?: unknown }>()
 
   useEffect(() => api.onServerTime((time) => work.clock.observeServerTime(time)), [api, work])

@@ -1,3 +1,4 @@
 export { setNetInfo } from './netInfo'
+export { tray } from './notificationTray'
 export * from './render'
 export * from './standIn'

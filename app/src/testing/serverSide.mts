@@ -1,3 +1,4 @@
+export { WebSocket } from 'ws'
 export * from '../../../server/src/testing/content'
 export * from '../../../server/src/testing/harness'
 export * from '../../../server/src/testing/people'

@@ -4,6 +4,7 @@ import { cleanupAsync, configure } from '@testing-library/react-native'
 import { usePrompts } from '../components/ui/prompts'
 import { cleanUpTest } from './cleanup'
 import { setNetInfo } from './netInfo'
+import { resetTray } from './notificationTray'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -24,6 +25,7 @@ jest.mock('expo-crypto', () => ({
   digest: async (_algorithm: string, bytes: Uint8Array) =>
     new Uint8Array(require('node:crypto').createHash('sha256').update(bytes).digest()).buffer,
 }))
+jest.mock('expo-notifications', () => require('./notificationTray').notificationsStandIn)
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>()
   return {
@@ -62,5 +64,6 @@ afterEach(async () => {
   useDevice.setState(useDevice.getInitialState())
   usePrompts.setState(usePrompts.getInitialState())
   setNetInfo()
+  resetTray()
   onlineManager.setOnline(true)
 })

@@ -5,6 +5,7 @@ import type { HarnessOptions } from '../../../server/src/testing/harness'
 import { createApiClient } from '../api/client'
 import { afterThisTest } from './cleanup'
 import { setNetInfo } from './netInfo'
+import { serveSockets } from './sockets'
 
 declare function loadServerSide(): Promise<typeof import('./serverSide.mts')>
 
@@ -44,6 +45,7 @@ export async function startStandIn({
     createHarness,
     addClassroom,
     addNetwork: _onHarness,
+    WebSocket,
     ...builders
   } = await loadServerSide()
   const harness = await createHarness({ inMemory: true, ...options })
@@ -77,8 +79,10 @@ export async function startStandIn({
     requests.push(config)
     return meddler ? meddler(config, () => forward(config)) : forward(config)
   }
+  const sockets = await serveSockets(harness.app, WebSocket, SERVER_URL)
   afterThisTest(async () => {
     meddler = noConnection
+    sockets.cut()
     await Promise.all(inFlight)
     await harness.close()
   })
@@ -86,6 +90,8 @@ export async function startStandIn({
   const setConnected = (connected: boolean) =>
     act(async () => {
       meddler = connected ? undefined : noConnection
+      if (connected) sockets.restore()
+      else sockets.cut()
       setNetInfo(connected ? {} : { type: 'none', isConnected: false, isInternetReachable: false })
       onlineManager.setOnline(connected)
     })
@@ -98,6 +104,7 @@ export async function startStandIn({
     admin: network.admin,
     /** Every request that the app has made, in order. */
     requests,
+    sockets,
     clientFor: ({ token }: { token: string }) => createApiClient(SERVER_URL, () => token),
     meddle: (next?: Meddler) => void (meddler = next),
     goOffline: () => setConnected(false),

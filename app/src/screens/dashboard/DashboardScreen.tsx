@@ -20,6 +20,7 @@ import { useAccount, useApi } from '../../stores/session'
 import { WeakestTopics } from '../analytics/WeakestTopics'
 import { TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
+import { UpcomingSessions } from '../live/UpcomingSessions'
 import { NeedsReview } from '../review/NeedsReview'
 import { listTitle } from './listTitle'
 import { OwnItemRow } from './OwnItemRow'
@@ -71,6 +72,14 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
             </Inline>
           </FocusCard>
           <NeedsReview />
+          <UpcomingSessions
+            rows={2}
+            action={{
+              label: 'Schedule',
+              accessibilityLabel: 'Schedule a live class',
+              onPress: () => navigation.navigate('ScheduleLive'),
+            }}
+          />
           <WeakestTopics />
         </>
         <>

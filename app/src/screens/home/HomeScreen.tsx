@@ -23,9 +23,10 @@ import { useApi } from '../../stores/session'
 import { sizes, space } from '../../theme'
 import { DownloadAll } from '../downloads/DownloadAll'
 import { DoneList } from './DoneList'
+import { InboxBell } from '../notifications/InboxBell'
 import { greeting, homeSections, itemsOn, type HomeEntry } from './homeModel'
 import { canDownload, ItemRow } from './ItemRow'
-import { LiveCard } from './LiveCard'
+import { LiveSessions } from './LiveSessions'
 import { useFreshResults } from './useFreshResults'
 
 /** Has the player's code ready by the time that a class is tapped. Opening it tries again. */
@@ -47,7 +48,12 @@ export function HomeScreen() {
   )
 
   return (
-    <Page eyebrow={format(now, 'EEEE d MMMM')} title={greeting(now)} onRefresh={refetch}>
+    <Page
+      eyebrow={format(now, 'EEEE d MMMM')}
+      title={greeting(now)}
+      action={<InboxBell />}
+      onRefresh={refetch}
+    >
       {data && <OfflineBanner message={SAVED_OFFLINE} />}
       <QueryView query={home}>{(loaded) => <Sections home={loaded} now={now} />}</QueryView>
     </Page>
@@ -58,16 +64,13 @@ const rowsOf = (entries: HomeEntry[]) =>
   entries.map((entry) => <ItemRow key={entry.item.itemId} entry={entry} />)
 
 function Sections({ home, now }: { home: Home; now: number }) {
-  const { live, todo, recommended, done } = homeSections(home, useWorkRecords(), now)
+  const { todo, recommended, done } = homeSections(home, useWorkRecords(), now)
   const downloadable = [...todo, ...recommended].filter(canDownload).map(({ item }) => item)
   return (
     <>
       <Stack role="region" aria-label="Live now / next">
         <SectionTitle title="Live now / next" />
-        {live.map((session) => (
-          <LiveCard key={session.id} session={session} now={now} />
-        ))}
-        {live.length === 0 && <Text color="muted">No live classes are planned.</Text>}
+        <LiveSessions sessions={home.live} />
       </Stack>
 
       <Stack role="region" aria-label="To do">

@@ -96,10 +96,6 @@ export function homeSections(home: Home, records: WorkRecords, now: number) {
   const todo = entriesOf(home.todo)
   const recommended = entriesOf(home.recommended)
   return {
-    live: home.live.filter(
-      ({ state, startAt, durationMin }) =>
-        state === 'live' || now < Date.parse(startAt) + durationMin * 60_000,
-    ),
     todo: todo.filter(({ finished }) => !finished),
     recommended: recommended.filter(({ finished }) => !finished),
     done: [

@@ -1,3 +1,16 @@
 import type { DomainRoutes } from '../../navigation/types'
 
-export const notificationsRoutes: DomainRoutes = {}
+declare module '../../navigation/types' {
+  interface ScreenParams {
+    Inbox: undefined
+  }
+}
+
+const roles = ['student'] as const
+
+export const notificationsRoutes: DomainRoutes = {
+  screens: {
+    Inbox: { path: 'inbox', roles, load: async () => (await import('./InboxScreen')).InboxScreen },
+  },
+  companion: { roles, load: async () => (await import('./KeepInformed')).KeepInformed },
+}

@@ -1,0 +1,53 @@
+import { canJoin, isOver, liveStateAt, type HomeLiveSession } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
+import { Button, FocusCard, Row, RowList, Text } from '../../components/ui'
+import { useNow } from '../../offline/StudentWorkProvider'
+import { openingWords, sessionTiming } from '../live/sessionWords'
+import { AlertsOffer } from '../notifications/AlertsOffer'
+
+/** A term's timetable must not push "To do" off the screen. Any that can be joined shows too. */
+const LATER_SHOWN = 2
+
+export function LiveSessions({ sessions }: { sessions: HomeLiveSession[] }) {
+  const navigation = useNavigation()
+  const now = useNow(2_000)
+  const [first, ...later] = sessions
+    .filter((session) => !isOver(liveStateAt(session, now)))
+    .sort((a, b) => Number(b.state === 'live') - Number(a.state === 'live'))
+  if (!first) return <Text color="muted">No live classes are planned.</Text>
+
+  const enter = (sessionId: string) => () => navigation.navigate('LiveRoom', { sessionId })
+  const join = ({ id, title }: HomeLiveSession) => ({
+    label: 'Join',
+    accessibilityLabel: `Join ${title}`,
+    onPress: enter(id),
+  })
+  const open = canJoin(first, now)
+  const opening = open ? '' : ` · Join opens ${openingWords(first, now)}`
+  return (
+    <>
+      <FocusCard
+        icon="videocam"
+        eyebrow={sessionTiming(first, now)}
+        title={first.title}
+        detail={`With ${first.teacherName}${opening}`}
+        action={{ ...join(first), iconAfter: 'arrow-forward', disabled: !open }}
+      />
+      <RowList>
+        {later
+          .filter((session, index) => index < LATER_SHOWN || canJoin(session, now))
+          .map((session) => (
+            <Row
+              key={session.id}
+              icon="videocam-outline"
+              title={session.title}
+              detail={sessionTiming(session, now)}
+              onPress={enter(session.id)}
+              action={canJoin(session, now) && <Button compact {...join(session)} />}
+            />
+          ))}
+      </RowList>
+      {!open && <AlertsOffer message="Get a reminder 10 minutes before." />}
+    </>
+  )
+}

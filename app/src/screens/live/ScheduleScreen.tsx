@@ -1,0 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query'
+import { useOnline } from '../../api/connectivity'
+import { upcomingSessionsQuery } from '../../api/live'
+import { Columns, FocusCard, OfflineNote, Page } from '../../components/ui'
+import type { TabProps } from '../../navigation/types'
+import { useApi } from '../../stores/session'
+import { UpcomingSessions } from './UpcomingSessions'
+
+export function ScheduleScreen({ navigation }: TabProps<'Schedule'>) {
+  const queries = useQueryClient()
+  const { queryKey } = upcomingSessionsQuery(useApi())
+  const online = useOnline()
+  return (
+    <Page
+      eyebrow="Live classes"
+      title="Schedule"
+      onRefresh={() => queries.refetchQueries({ queryKey })}
+    >
+      <Columns>
+        {online ? (
+          <FocusCard
+            icon="videocam"
+            eyebrow="Teach live"
+            title="Meet a group, wherever they are"
+            detail="They see and hear you, chat and raise their hands. The room opens 10 minutes before the start."
+            action={{
+              label: 'Schedule live class',
+              onPress: () => navigation.navigate('ScheduleLive'),
+            }}
+          />
+        ) : (
+          <OfflineNote />
+        )}
+        <UpcomingSessions rows={20} />
+      </Columns>
+    </Page>
+  )
+}

@@ -1,0 +1,66 @@
+import type { LiveSession } from '@hybrid-school/core'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
+import { failureMessage } from '../../api/failure'
+import { changeSessionState, noteSession } from '../../api/live'
+import { confirm, toast } from '../../components/ui'
+import { useApi } from '../../stores/session'
+
+const TICK_MS = 5_000
+
+/** The time by the server's latest reply, for screens that need a connection anyway. */
+export function useServerNow(): number {
+  const api = useApi()
+  const [now, setNow] = useState(Date.now)
+  useEffect(() => {
+    let offset = 0
+    const timer = setInterval(() => setNow(Date.now() + offset), TICK_MS)
+    const stopListening = api.onServerTime((serverTime) => {
+      const corrected = Math.abs(serverTime - Date.now() - offset) > TICK_MS
+      offset = serverTime - Date.now()
+      if (corrected) setNow(serverTime)
+    })
+    return () => {
+      clearInterval(timer)
+      stopListening()
+    }
+  }, [api])
+  return now
+}
+
+export function useSessionActions({ id, title, groupName }: LiveSession) {
+  const api = useApi()
+  const queries = useQueryClient()
+  const { mutate, isPending } = useMutation({
+    mutationFn: (state: LiveSession['state']) => changeSessionState(api, id, state),
+    onSuccess(changed) {
+      noteSession(queries, changed)
+      if (changed.state === 'cancelled') toast('Live class cancelled.')
+    },
+    onError: (error) => toast(failureMessage(error), 'bad'),
+  })
+  return {
+    busy: isPending,
+    start: () => mutate('live'),
+    async end() {
+      const sure = await confirm({
+        title: 'End the class for everyone?',
+        message: 'It cannot be started again.',
+        confirmLabel: 'End for everyone',
+        cancelLabel: 'Go on teaching',
+        destructive: true,
+      })
+      if (sure) mutate('ended')
+    },
+    async cancel() {
+      const sure = await confirm({
+        title: `Cancel “${title}”?`,
+        message: `The students of ${groupName} are told.`,
+        confirmLabel: 'Cancel class',
+        cancelLabel: 'Keep it',
+        destructive: true,
+      })
+      if (sure) mutate('cancelled')
+    },
+  }
+}

@@ -1,0 +1,207 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { renderApp, startStandIn } from '../../testing'
+import { chooseDate } from '../../testing/chooseDate'
+import { press } from '../../testing/press'
+// Compiled here, and not while a test waits for the screen.
+import '../dashboard/DashboardScreen'
+import './room/LiveRoomScreen'
+import './ScheduleLiveScreen'
+
+const MINUTE = 60_000
+
+let mockCamera = 'undetermined'
+jest.mock('expo-camera', () => {
+  const read = async () => ({ status: mockCamera, granted: false, canAskAgain: true })
+  return {
+    ...jest.requireActual('expo-camera'),
+    Camera: {
+      getCameraPermissionsAsync: read,
+      getMicrophonePermissionsAsync: read,
+      requestCameraPermissionsAsync: read,
+      requestMicrophonePermissionsAsync: read,
+    },
+  }
+})
+jest.mock('../../components/live/LiveScreen', () => ({ LiveScreen: () => null }))
+beforeEach(() => void (mockCamera = 'undetermined'))
+
+async function planClass(startsIn = 5 * MINUTE) {
+  const server = await startStandIn({ students: 2 })
+  const { id } = await server.teacher.post('/live-sessions', {
+    groupId: server.group.id,
+    startAt: server.clock.in(startsIn),
+    durationMin: 30,
+    title: 'Ratios',
+  })
+  const setState = (state) => server.teacher.patch(`/live-sessions/${id}`, { state })
+  return { server, sessionId: id, setState }
+}
+
+async function enterAsStudent() {
+  const planned = await planClass()
+  const teacher = await planned.server.sockets.join(planned.server.teacher, planned.sessionId)
+  await renderApp(planned.server.student)
+  await press('Join Ratios')
+  await screen.findByText('People (2)')
+  return { ...planned, teacher }
+}
+
+const type = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text)
+
+describe('scheduling', () => {
+  test('the form names what is wrong, keeps what was typed, and lists the class once saved', async () => {
+    const server = await startStandIn()
+    await renderApp(server.teacher)
+    await press('Schedule', 'tab')
+    await press('Schedule live class')
+    fireEvent.changeText(await screen.findByLabelText('Duration (minutes)'), '181')
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Ratios')
+    await press('Schedule and notify')
+    expect(await screen.findByText('Choose 15 to 180 minutes.')).toBeVisible()
+    expect(screen.getByText('Choose a day and a time.')).toBeVisible()
+
+    const startAt = server.clock.in(120 * MINUTE)
+    fireEvent.changeText(screen.getByLabelText('Duration (minutes)'), '180')
+    await chooseDate('Start time', server.clock.in(-60 * MINUTE))
+    await press('Schedule and notify')
+    expect(await screen.findByText('This time has passed. Choose a later one.')).toBeVisible()
+
+    await chooseDate('Start time', startAt)
+    await server.goOffline()
+    await press('Schedule and notify')
+    expect(await screen.findByText('Not scheduled. You are offline.')).toBeVisible()
+
+    await server.goOnline()
+    await press('Schedule and notify')
+    expect(await screen.findByRole('button', { name: 'Cancel Ratios' })).toBeVisible()
+    expect((await server.student.get('/live-sessions')).items).toMatchObject([
+      { title: 'Ratios', groupId: server.group.id, startAt, durationMin: 180 },
+    ])
+  })
+
+  test('a class is cancelled from the Dashboard, after a question', async () => {
+    const { server, sessionId } = await planClass(120 * MINUTE)
+    await renderApp(server.teacher)
+    await press('Cancel Ratios')
+    await press('Cancel class')
+    expect(await screen.findByText('No live classes are planned.')).toBeVisible()
+    expect((await server.teacher.get(`/live-sessions/${sessionId}`)).state).toBe('cancelled')
+  })
+})
+
+describe('the room', () => {
+  test('Join turns active by itself ten minutes before the start', async () => {
+    const { server } = await planClass(11 * MINUTE)
+    await renderApp(server.student)
+    const join = () => screen.getByRole('button', { name: 'Join Ratios' })
+    await waitFor(() => expect(join()).toBeDisabled())
+
+    await server.goOffline()
+    const later = Date.now() + 2 * MINUTE
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(later)
+    await waitFor(() => expect(join()).toBeEnabled()).finally(() => clock.mockRestore())
+    fireEvent.press(join())
+    expect(await screen.findByText('You are offline.')).toBeVisible()
+  })
+
+  test('a student waits for the teacher, cannot start, and is led Home when it ends', async () => {
+    const { setState } = await enterAsStudent()
+    expect(screen.getByText(/^Waiting for .* to start\.$/)).toBeVisible()
+    expect(screen.queryByRole('button', { name: /Start class|Mute all|Cancel/ })).toBeNull()
+    expect(screen.queryByText(/Listen-only/)).toBeNull()
+
+    await setState('live')
+    expect(await screen.findByText('Live now · 30 min')).toBeVisible()
+    await setState('ended')
+    expect(await screen.findByText('This class has ended.')).toBeVisible()
+    await press('Back to Home')
+    expect(await screen.findByText('No live classes are planned.')).toBeVisible()
+  })
+
+  test('those who are waiting are told of a cancellation', async () => {
+    const { setState } = await enterAsStudent()
+    await setState('cancelled')
+    expect(await screen.findByText('This class was cancelled.')).toBeVisible()
+  })
+
+  test('with the camera denied, a student is in the room listen-only', async () => {
+    mockCamera = 'denied'
+    await enterAsStudent()
+    expect(await screen.findByText(/^Listen-only/)).toBeVisible()
+  })
+
+  test('a drop loses nothing that was typed, sent or said meanwhile, and repeats nothing', async () => {
+    const { server, teacher } = await enterAsStudent()
+    teacher.send({ type: 'chat', text: 'Before' })
+    await screen.findByText('Before')
+
+    server.sockets.cut()
+    expect(await screen.findByText('Reconnecting…')).toBeVisible()
+    teacher.send({ type: 'chat', text: 'Missed' })
+    type('Is 2 < 3 & 4?')
+    await press('Send')
+    expect(await screen.findByText('Sending…')).toBeVisible()
+    type('Half a thou')
+    await server.goOffline()
+    expect(await screen.findByText('You are offline. Reconnecting…')).toBeVisible()
+
+    await server.goOnline()
+    expect(await screen.findByText('Missed')).toBeVisible()
+    await waitFor(() => expect(screen.queryByText(/Sending…|Reconnecting/)).toBeNull())
+    expect(screen.getAllByText(/^(Before|Missed|Is 2 < 3 & 4\?)$/)).toHaveLength(3)
+    await waitFor(() => expect(teacher.heard()).toEqual(['Before', 'Missed', 'Is 2 < 3 & 4?']))
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thou')
+  })
+
+  test('a message is not cut to 500 characters: it waits until it fits', async () => {
+    const { teacher } = await enterAsStudent()
+    type('a'.repeat(503))
+    expect(await screen.findByText('3 over the limit of 500 characters.')).toBeVisible()
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
+    type('a'.repeat(500))
+    await press('Send')
+    await waitFor(() => expect(teacher.heard()).toEqual(['a'.repeat(500)]))
+  })
+
+  test('a message that mute-all overtook is kept, and a hand still goes up', async () => {
+    const { server, teacher } = await enterAsStudent()
+    await server.goOffline()
+    type('One question')
+    await press('Send')
+    teacher.send({ type: 'mute_all' })
+    await waitFor(() => expect(teacher.events.some(({ muted }) => muted)).toBe(true))
+    await server.goOnline()
+    expect(await screen.findByText(/^Not sent\./)).toBeVisible()
+    await press('Raise hand')
+    expect(await screen.findByRole('button', { name: 'Lower hand' })).toBeVisible()
+
+    teacher.send({ type: 'mute_all', muted: false })
+    await screen.findByPlaceholderText('Write a message')
+    await press('Send again')
+    await waitFor(() => expect(teacher.heard()).toEqual(['One question']))
+  })
+
+  test('a teacher with no camera starts listen-only, lowers a hand, mutes all and ends', async () => {
+    mockCamera = 'denied'
+    const { server, sessionId } = await planClass()
+    const student = await server.sockets.join(server.student, sessionId)
+    await renderApp(server.teacher)
+    await press('Join Ratios')
+    await press('Start class')
+    expect(await screen.findByText(/^Students cannot see or hear you/)).toBeVisible()
+    expect(await screen.findByText(/^Listen-only/)).toBeVisible()
+
+    student.send({ type: 'raise_hand' })
+    await press('People (2) · 1 raised', 'tab')
+    expect(within(screen.getByLabelText('Participants')).getByText('Hand raised')).toBeVisible()
+    await press(/^Lower the hand of/)
+    await screen.findByText('People (2)')
+    await press('Mute all')
+    await screen.findByRole('button', { name: 'Unmute all' })
+
+    await press('End class')
+    await press('End for everyone')
+    expect(await screen.findByText('This class has ended.')).toBeVisible()
+    await waitFor(() => expect(student.events.map((event) => event.type)).toContain('ended'))
+  })
+})

@@ -1,0 +1,131 @@
+import { MAX_CHAT_LENGTH, type ChatMessage } from '@hybrid-school/core'
+import { format } from 'date-fns'
+import { memo, useMemo, useState, type ReactNode } from 'react'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { Button, IconButton, Inline, Text, TextField } from '../../../components/ui'
+import { useLeaveGuard } from '../../../navigation/useLeaveGuard'
+import { space } from '../../../theme'
+import type { Room, UnsentMessage } from './roomModel'
+import type { RoomActions } from './useRoom'
+
+/** The count of characters shows from here on. */
+const COUNT_FROM = MAX_CHAT_LENGTH - 100
+
+type ChatProps = Pick<Room, 'messages' | 'unsent'> & { actions: RoomActions }
+
+export const Chat = memo(function Chat({ messages, unsent, actions }: ChatProps) {
+  const lines = useMemo(() => [...unsent, ...messages], [unsent, messages])
+  if (lines.length === 0) {
+    return (
+      <View style={styles.empty}>
+        <Text color="muted" centered>
+          No messages yet. Everyone in the room sees what you write.
+        </Text>
+      </View>
+    )
+  }
+  return (
+    <FlatList
+      inverted
+      role="log"
+      aria-label="Chat"
+      tabIndex={0}
+      data={lines}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={20}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      // Whoever has scrolled back keeps their place as messages arrive.
+      maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
+      contentContainerStyle={styles.lines}
+      renderItem={({ item }) =>
+        'seq' in item ? <Line message={item} /> : <UnsentLine message={item} actions={actions} />
+      }
+    />
+  )
+})
+
+const Line = memo(function Line({ message }: { message: ChatMessage }) {
+  const { displayName, fromStaff, sentAt, text } = message
+  return (
+    <View style={styles.line}>
+      <Text variant="label" color={fromStaff ? 'accentText' : 'muted'}>
+        {displayName}
+        {fromStaff && ' · Teacher'} · {format(sentAt, 'HH:mm')}
+      </Text>
+      <Text>{text}</Text>
+    </View>
+  )
+})
+
+function UnsentLine({ message, actions }: { message: UnsentMessage; actions: RoomActions }) {
+  const { id, text, refusal } = message
+  return (
+    <View style={styles.line}>
+      <Text variant="label" color={refusal ? 'bad' : 'waiting'}>
+        {refusal ? `Not sent. ${refusal}` : 'Sending…'}
+      </Text>
+      <Text color="muted">{text}</Text>
+      {!!refusal && (
+        <Inline>
+          <Button variant="link" label="Send again" onPress={() => actions.say(text, id)} />
+          <Button variant="link" label="Remove" onPress={() => actions.discard(id)} />
+        </Inline>
+      )}
+    </View>
+  )
+}
+
+interface ComposerProps {
+  /** A button beside Send. */
+  extra: ReactNode
+  silenced: boolean
+  hasUnsent: boolean
+  onSend: (text: string) => void
+}
+
+export function Composer({ extra, silenced, hasUnsent, onSend }: ComposerProps) {
+  const [draft, setDraft] = useState('')
+  const text = draft.trim()
+  const excess = text.length - MAX_CHAT_LENGTH
+  const sendable = text !== '' && excess <= 0 && !silenced
+  useLeaveGuard(text !== '' || hasUnsent, 'A message of yours has not been sent.')
+
+  function send() {
+    if (!sendable) return
+    onSend(text)
+    setDraft('')
+  }
+  return (
+    <View style={styles.composer}>
+      <TextField
+        hideLabel
+        label="Message"
+        placeholder={silenced ? 'Chat is muted' : 'Write a message'}
+        hint={text.length >= COUNT_FROM ? `${text.length} of ${MAX_CHAT_LENGTH}` : undefined}
+        error={excess > 0 ? `${excess} over the limit of ${MAX_CHAT_LENGTH} characters.` : ''}
+        value={draft}
+        onChangeText={setDraft}
+        enterKeyHint="send"
+        // The browser build does not know `submitBehavior`, which replaces this.
+        blurOnSubmit={false}
+        onSubmitEditing={send}
+        style={styles.field}
+      />
+      <View style={styles.buttons}>
+        <IconButton icon="send" label="Send" disabled={!sendable} onPress={send} />
+        {extra}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  empty: { flex: 1, justifyContent: 'center', paddingHorizontal: space.lg },
+  lines: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  line: { paddingVertical: space.xs },
+  composer: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  field: { flex: 1 },
+  // Level with the middle of the field, whatever is written under it.
+  buttons: { flexDirection: 'row', gap: space.xs, marginTop: 5 },
+})

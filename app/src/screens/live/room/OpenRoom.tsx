@@ -1,0 +1,162 @@
+import type { LiveSession } from '@hybrid-school/core'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useOnline } from '../../../api/connectivity'
+import { OFFLINE_MESSAGE } from '../../../api/failure'
+import { Broadcaster } from '../../../components/live/Broadcaster'
+import { StageFrame, StageNote } from '../../../components/live/Stage'
+import { StreamPlayer } from '../../../components/live/StreamPlayer'
+import { useCaptureDenied } from '../../../components/live/useCaptureDenied'
+import { Banner, Button, Card, IconButton, Segments } from '../../../components/ui'
+import { useAccount } from '../../../stores/session'
+import { space } from '../../../theme'
+import { SignInNotice } from '../../auth/SignInAgain'
+import { useSessionActions } from '../hooks'
+import { Chat, Composer } from './Chat'
+import { People } from './People'
+import { RoomLayout } from './RoomLayout'
+import { raisedHands, type Room } from './roomModel'
+import { useRoom, type RoomActions } from './useRoom'
+
+interface RoomProps {
+  room: Room
+  actions: RoomActions
+}
+
+export function OpenRoom({ session }: { session: LiveSession }) {
+  const { user, membership } = useAccount()
+  const isStaff = membership.role !== 'student'
+  const { room, actions } = useRoom(session.id)
+  const [tab, setTab] = useState<'chat' | 'people'>('chat')
+  const hands = raisedHands(room.participants).length
+  const people = `People (${room.participants.size})`
+
+  return (
+    <>
+      <SignInNotice />
+      <LinkBanner room={room} actions={actions} />
+      <RoomLayout
+        notice={<ListenOnlyBanner />}
+        picture={<Picture session={session} hosting={session.teacherId === user.id} />}
+        controls={isStaff && <StaffControls session={session} room={room} actions={actions} />}
+        tabs={
+          <Segments
+            label="In the room"
+            value={tab}
+            onChange={setTab}
+            options={[
+              { value: 'chat', label: room.muted ? 'Chat (muted)' : 'Chat' },
+              { value: 'people', label: hands > 0 ? `${people} · ${hands} raised` : people },
+            ]}
+          />
+        }
+      >
+        <Card style={styles.panel}>
+          {tab === 'chat' ? (
+            <Chat messages={room.messages} unsent={room.unsent} actions={actions} />
+          ) : (
+            <People
+              participants={room.participants}
+              ownId={user.id}
+              setHand={isStaff ? actions.setHand : undefined}
+            />
+          )}
+        </Card>
+        <Composer
+          extra={!isStaff && <HandButton room={room} actions={actions} />}
+          silenced={room.muted && !isStaff}
+          hasUnsent={room.unsent.length > 0}
+          onSend={(text) => {
+            actions.say(text)
+            setTab('chat')
+          }}
+        />
+      </RoomLayout>
+    </>
+  )
+}
+
+function LinkBanner({ room: { link, refusal }, actions }: RoomProps) {
+  const online = useOnline()
+  if (!online) {
+    return <Banner icon="cloud-offline-outline" message={`${OFFLINE_MESSAGE} Reconnecting…`} />
+  }
+  if (refusal) {
+    return (
+      <Banner tone="bad" message={refusal} action={{ label: 'Retry', onPress: actions.join }} />
+    )
+  }
+  if (link === 'joined') return null
+  return <Banner icon="sync-outline" message={link === 'joining' ? 'Joining…' : 'Reconnecting…'} />
+}
+
+function ListenOnlyBanner() {
+  const [understood, setUnderstood] = useState(false)
+  if (!useCaptureDenied() || understood) return null
+  return (
+    <View style={styles.notice}>
+      <Banner
+        icon="headset-outline"
+        message="Listen-only. The camera or microphone is blocked."
+        action={{ label: 'Got it', onPress: () => setUnderstood(true) }}
+      />
+    </View>
+  )
+}
+
+function Picture({ session, hosting }: { session: LiveSession; hosting: boolean }) {
+  if (session.state === 'live') {
+    return hosting ? (
+      <Broadcaster sessionId={session.id} />
+    ) : (
+      <StreamPlayer sessionId={session.id} />
+    )
+  }
+  const message = hosting
+    ? 'Your camera stays off until you start.'
+    : `Waiting for ${session.teacherName} to start.`
+  return (
+    <StageFrame>
+      <StageNote icon="time-outline" message={message} />
+    </StageFrame>
+  )
+}
+
+function HandButton({ room, actions }: RoomProps) {
+  const raised = !!room.participants.get(useAccount().user.id)?.handRaisedAt
+  return (
+    <IconButton
+      color={raised ? 'accentText' : 'text'}
+      icon={raised ? 'hand-left' : 'hand-left-outline'}
+      label={raised ? 'Lower hand' : 'Raise hand'}
+      disabled={room.link !== 'joined'}
+      onPress={() => actions.setHand(!raised)}
+    />
+  )
+}
+
+function StaffControls({ session, room, actions }: RoomProps & { session: LiveSession }) {
+  const { start, end, busy } = useSessionActions(session)
+  return (
+    <>
+      <Button
+        grow
+        compact
+        variant="secondary"
+        label={room.muted ? 'Unmute all' : 'Mute all'}
+        disabled={room.link !== 'joined'}
+        onPress={() => actions.setMuted(!room.muted)}
+      />
+      {session.state === 'live' ? (
+        <Button grow compact variant="danger" label="End class" busy={busy} onPress={end} />
+      ) : (
+        <Button grow compact variant="accent" label="Start class" busy={busy} onPress={start} />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: space.sm },
+  panel: { flex: 1, padding: 0, overflow: 'hidden' },
+})

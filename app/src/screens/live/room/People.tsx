@@ -1,0 +1,52 @@
+import { memo, useMemo } from 'react'
+import { FlatList, StyleSheet } from 'react-native'
+import { Badge, Button, Row } from '../../../components/ui'
+import { space } from '../../../theme'
+import { listParticipants, type Room } from './roomModel'
+
+interface PeopleProps {
+  participants: Room['participants']
+  ownId: string
+  /** Given to staff, who may lower anyone's hand. */
+  setHand?: (raised: boolean, userId: string) => void
+}
+
+export const People = memo(function People({ participants, ownId, setHand }: PeopleProps) {
+  const people = useMemo(() => listParticipants(participants), [participants])
+  return (
+    <FlatList
+      role="region"
+      aria-label="Participants"
+      tabIndex={0}
+      data={people}
+      keyExtractor={({ userId }) => userId}
+      initialNumToRender={12}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      renderItem={({ item: { userId, displayName, isStaff, handRaisedAt } }) => (
+        <Row
+          icon={handRaisedAt ? 'hand-left-outline' : 'person-outline'}
+          tone={handRaisedAt ? 'waiting' : 'neutral'}
+          title={userId === ownId ? `${displayName} (you)` : displayName}
+          detail={handRaisedAt ? 'Hand raised' : undefined}
+          detailColor="waiting"
+          trailing={isStaff && <Badge label="Teacher" tone="accent" />}
+          action={
+            !!handRaisedAt &&
+            setHand && (
+              <Button
+                variant="link"
+                label="Lower"
+                accessibilityLabel={`Lower the hand of ${displayName}`}
+                onPress={() => setHand(false, userId)}
+              />
+            )
+          }
+        />
+      )}
+    />
+  )
+})
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: space.lg } })

@@ -1,0 +1,95 @@
+import {
+  NOTIFICATION_DAYS,
+  NOTIFICATION_HEADINGS,
+  type InboxNotification,
+  type NotificationKind,
+} from '@hybrid-school/core'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { inboxQuery, markRead, unreadOf } from '../../api/notifications'
+import {
+  Badge,
+  EmptyNote,
+  LongRowList,
+  OfflineBanner,
+  Page,
+  QueryView,
+  Row,
+  SectionTitle,
+  Text,
+  type IconName,
+} from '../../components/ui'
+import { useApi } from '../../stores/session'
+import { AlertsOffer } from './AlertsOffer'
+import { useNoticePermission, useOpenNotification } from './hooks'
+import { describeTime } from './noticeModel'
+
+const ICONS: Record<NotificationKind, IconName> = {
+  live_scheduled: 'videocam-outline',
+  live_moved: 'time-outline',
+  live_cancelled: 'videocam-off-outline',
+  new_work: 'book-outline',
+  remedial_work: 'bulb-outline',
+  essay_marked: 'checkmark-done-outline',
+}
+
+export function InboxScreen() {
+  const query = useQuery({ ...inboxQuery(useApi()), staleTime: 0 })
+  return (
+    <Page back title="Notifications" scroll={false}>
+      <QueryView query={query}>{(inbox) => <InboxList inbox={inbox} />}</QueryView>
+    </Page>
+  )
+}
+
+function InboxList({ inbox }: { inbox: InboxNotification[] }) {
+  const api = useApi()
+  const queries = useQueryClient()
+  const open = useOpenNotification()
+  const { permission } = useNoticePermission()
+  const unreadIds = unreadOf(inbox).map(({ id }) => id)
+  return (
+    <LongRowList
+      items={inbox}
+      keyOf={({ id }) => id}
+      header={
+        <>
+          <OfflineBanner />
+          <AlertsOffer message="Hear of new work and live classes on this device." />
+          {unreadIds.length > 0 && (
+            <SectionTitle
+              title={`${unreadIds.length} new`}
+              action={{ label: 'Mark all read', onPress: () => markRead(api, queries, unreadIds) }}
+            />
+          )}
+        </>
+      }
+      renderRow={(entry) => (
+        <Row
+          title={entry.title}
+          detail={[NOTIFICATION_HEADINGS[entry.kind], describeTime(entry)]
+            .filter(Boolean)
+            .join(' · ')}
+          icon={ICONS[entry.kind]}
+          tone={entry.read ? 'neutral' : 'accent'}
+          trailing={!entry.read && <Badge label="New" tone="accent" />}
+          onPress={() => open(entry)}
+        />
+      )}
+      empty={
+        <EmptyNote
+          icon="notifications-outline"
+          title="No notifications"
+          detail={`Live classes, new work and marked essays show here for ${NOTIFICATION_DAYS} days.`}
+        />
+      }
+      footer={
+        permission === 'denied' && (
+          <Text variant="caption">
+            Notifications are turned off in this device’s settings. Everything still shows here, and
+            on the bell.
+          </Text>
+        )
+      }
+    />
+  )
+}

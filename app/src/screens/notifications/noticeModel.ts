@@ -1,0 +1,49 @@
+import {
+  joinOpensAt,
+  NOTIFICATION_HEADINGS,
+  type HomeLiveSession,
+  type InboxNotification,
+} from '@hybrid-school/core'
+import { format } from 'date-fns'
+import type { Notice } from '../../platform/notifier.types'
+
+/** More than this at once, as after a week away, are shown as one. */
+const MOST_SHOWN_APART = 3
+/** iOS keeps only 64 scheduled notifications. */
+const MOST_REMINDERS = 50
+
+export const SUMMARY_ID = 'inbox/all'
+
+/** A date in full, since "tomorrow" goes stale in the tray. */
+export function describeTime({ at, sessionId }: InboxNotification): string | undefined {
+  if (!at) return undefined
+  const time = format(at, 'EEE d MMM, HH:mm')
+  return sessionId ? time : `due ${time}`
+}
+
+export const noticeIdOf = ({ id }: InboxNotification) => `inbox/${id}`
+
+export function noticesFor(arrived: InboxNotification[]): Notice[] {
+  if (arrived.length > MOST_SHOWN_APART) {
+    const title = `${arrived.length} new notifications`
+    return [{ id: SUMMARY_ID, title, body: 'Open your inbox to read them.' }]
+  }
+  return arrived.map((entry) => ({
+    id: noticeIdOf(entry),
+    title: NOTIFICATION_HEADINGS[entry.kind],
+    body: [entry.title, describeTime(entry)].filter(Boolean).join(' · '),
+  }))
+}
+
+/** One for each class, at the moment that Join turns active. A class that is moved gets a new id. */
+export const remindersFor = (sessions: HomeLiveSession[]) =>
+  sessions.slice(0, MOST_REMINDERS).map((session) => ({
+    at: joinOpensAt(session),
+    notice: {
+      id: `reminder/${session.id}/${Date.parse(session.startAt)}`,
+      title: `Live class at ${format(session.startAt, 'HH:mm')}`,
+      body: `${session.title}, with ${session.teacherName}. You can join now.`,
+    },
+  }))
+
+export const remindedSessionId = (noticeId: string) => /^reminder\/([^/]+)/.exec(noticeId)?.[1]

@@ -1,0 +1,73 @@
+import type { Inbox } from '@hybrid-school/core'
+import type { Page } from '@playwright/test'
+import { expect, expectAccessible, test } from './support'
+import { MINUTE, scheduleLiveClass } from './support/live'
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true })
+
+const shownByBrowser = (page: Page) =>
+  page.evaluate(async () => {
+    const shown = await (await navigator.serviceWorker.ready).getNotifications()
+    return shown.map(({ title }) => title).sort()
+  })
+
+test('with no permission, the bell counts, Home follows, and the inbox opens items, offline too', async ({
+  school,
+  pageFor,
+}) => {
+  const page = await pageFor(school.student)
+  await expect(page.getByText('Nothing pending.')).toBeVisible()
+  const session = await scheduleLiveClass(school, 120 * MINUTE)
+  await school.publishClass({ title: 'Angles' })
+  await expect(button(page, 'Notifications, 2 new')).toBeVisible()
+  await expect(button(page, 'Join Ratios')).toBeDisabled()
+  await expect(button(page, /^.?Angles/)).toBeVisible()
+  await expectAccessible(page)
+
+  await school.teacher.patch(`/live-sessions/${session.id}`, { state: 'cancelled' })
+  await expect(page.getByText('No live classes are planned.')).toBeVisible()
+  await button(page, 'Notifications, 3 new').click()
+  await expectAccessible(page)
+  await button(page, /Live class cancelled/).click()
+  await expect(page.getByText('This class was cancelled.')).toBeVisible()
+  await button(page, 'Back to Home').click()
+
+  await button(page, 'Notifications, 2 new').click()
+  await button(page, /Angles.*New work/).click()
+  await expect(page.getByRole('heading', { name: 'Angles' })).toBeVisible()
+  await button(page, 'Go back').click()
+  const unread = async () => (await school.student.get<Inbox>('/notifications')).unread
+  await expect.poll(unread).toBe(1)
+
+  await page.context().setOffline(true)
+  await expect(page.getByText('This is the last saved copy.')).toBeVisible()
+  await button(page, 'Mark all read').click()
+  await button(page, 'Go back').click()
+  await expect(button(page, 'Notifications')).toBeVisible()
+  await page.context().setOffline(false)
+  await expect.poll(unread).toBe(0)
+})
+
+test('with permission, the browser shows news and the reminder, until the student signs out', async ({
+  school,
+  pageFor,
+}) => {
+  const page = await pageFor(school.student, { permissions: ['notifications'] })
+  await expect(page.getByText('Nothing pending.')).toBeVisible()
+  expect(await shownByBrowser(page)).toEqual([])
+  await page.clock.install()
+  await scheduleLiveClass(school, 12 * MINUTE)
+  await expect(button(page, 'Join Ratios')).toBeDisabled()
+  await expect.poll(() => shownByBrowser(page)).toEqual(['Live class scheduled'])
+
+  await page.clock.fastForward(3 * MINUTE)
+  await expect
+    .poll(() => shownByBrowser(page))
+    .toEqual([expect.stringMatching(/^Live class at \d\d:\d\d$/), 'Live class scheduled'])
+
+  await page.getByRole('tab', { name: 'Profile' }).click()
+  await page.getByRole('button', { name: 'Sign out' }).click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
+  await expect.poll(() => shownByBrowser(page)).toEqual([])
+})
