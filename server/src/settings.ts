@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
 import { parseEnv } from 'node:util'
 import * as z from 'zod'
@@ -32,6 +32,10 @@ type Environment = Record<string, string | undefined>
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` }).optional()
 
+/** Such a password would be cut there, and its start taken for a port or a host. */
+const hasWholePassword = (url = '') => !/^\w+:\/\/[^/?#@]*:[^/?#@]*([/#][^?]*|\?[^=]*)@/.test(url)
+const PASSWORD_RULE = 'has a /, ? or # in its password. Write them as %2F, %3F and %23'
+
 const LOG_LEVELS = ['error', 'warn', 'info', 'debug']
 const PORT_RULE = 'must be a whole number from 0 to 65535'
 
@@ -55,6 +59,7 @@ const Variables = z.object({
       /^postgres(ql)?:\/\//,
       'must be an address such as postgres://user:password@host/database',
     )
+    .refine(hasWholePassword, PASSWORD_RULE)
     .optional(),
   S3_ENDPOINT: address(/^https?$/, 'https://store.school.org:9000'),
   S3_BUCKET: z
@@ -64,7 +69,10 @@ const Variables = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
-  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.school.org:465'),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.school.org:465').refine(
+    hasWholePassword,
+    PASSWORD_RULE,
+  ),
   MAIL_FROM: z.string().includes('@', 'must hold an address such as learn@school.org').optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 })
@@ -107,10 +115,20 @@ export function readSettings(environment: Environment): Settings {
   }
 }
 
+function readEnvFile() {
+  try {
+    // Trimming also drops the byte order mark that Windows editors add.
+    return parseEnv(readFileSync('.env', 'utf8').trimStart())
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException
+    if (code === 'ENOENT') return {}
+    throw new SetupError(`Could not read .env: ${message}`)
+  }
+}
+
 /** The environment, over the `.env` file of the working folder. */
 export function loadSettings() {
-  const file = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8').trimStart()) : {}
-  return readSettings({ ...file, ...process.env })
+  return readSettings({ ...readEnvFile(), ...process.env })
 }
 
 export const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host)

@@ -3,18 +3,14 @@ import { formatBytes } from '@hybrid-school/core'
 import { checkBackup, partsOf, type Contents } from '../backup/format'
 import { restoreBackup } from '../backup/restore'
 import { takeBackup } from '../backup/take'
-import { loadSettings, SetupError, type Settings } from '../settings'
+import { loadSettings, SetupError } from '../settings'
+import { placesOf } from './places'
 
 function describe(contents: Contents) {
   const rows = contents.tables.reduce((sum, table) => sum + table.rows, 0)
   const bytes = partsOf(contents).reduce((sum, part) => sum + part.bytes, 0)
   const [rowCount, fileCount] = [rows, contents.files.length].map((n) => n.toLocaleString('en'))
   return `  as of ${contents.createdAt}; rows: ${rowCount}; files: ${fileCount}; size: ${formatBytes(bytes)}`
-}
-
-function placesOf({ databaseUrl, dataDir, s3 }: Settings) {
-  const database = databaseUrl ? 'PostgreSQL' : `SQLite in ${dataDir}`
-  return `  database: ${database}; media: ${s3 ? `the bucket ${s3.bucket}` : dataDir}`
 }
 
 /** A full disk or a lost connection is the operator's to mend, so it is told without a stack. */

@@ -1,20 +1,16 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
-import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { pathToFileURL } from 'node:url'
 import { sql } from 'kysely'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { packagePath } from '../paths'
+import { CLI } from '../../../scripts/lib/build'
 import { openServices } from '../services'
 import { readSettings } from '../settings'
+import { PATIENCE } from '../testing/processes'
 import { emptyDatabaseUrl } from '../testing/testServer'
 import { startServer } from './startServer'
-
-const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href
-const PATIENCE = { timeout: 120_000 }
 
 async function setUp() {
   const folder = mkdtempSync(join(tmpdir(), 'hybrid-school-cli-'))
@@ -22,7 +18,7 @@ async function setUp() {
   const variables = { PORT: '0', DATA_DIR: folder, DATABASE_URL: await emptyDatabaseUrl() }
 
   function run(args, env = {}) {
-    const command = ['--import', TSX, packagePath('server/src/cli/main.ts'), ...args]
+    const command = [CLI, ...args]
     const child = spawn(process.execPath, command, { cwd: folder, env: { ...variables, ...env } })
     onTestFinished(() => void child.kill('SIGKILL'))
     let output = ''
@@ -93,6 +89,22 @@ test('every bad setting is named, without its value', () => {
   expect(read).toThrow(/^PORT must.*\nDATABASE_URL must.*\nSMTP_URL must/)
   expect(read).not.toThrow(/secret/)
   expect(readSettings({ HOST: '', PORT: ' ' })).toMatchObject({ host: '127.0.0.1', port: 3000 })
+})
+
+test('a password that would cut its address short is refused, and never shown', () => {
+  for (const password of ['12#secret', '12/secret', '12?secret']) {
+    const read = () =>
+      readSettings({
+        DATABASE_URL: `postgres://user:${password}@db/school`,
+        SMTP_URL: `smtps://user:${password}@mail`,
+      })
+    expect(read).toThrow(/^DATABASE_URL has a .* in its password.*\nSMTP_URL has a/)
+    expect(read).not.toThrow(/secret/)
+  }
+  for (const url of ['postgres://u:p%23@db/school', 'postgres://db:5432/school?user=a@b']) {
+    expect(readSettings({ DATABASE_URL: url }).databaseUrl).toBe(url)
+  }
+  expect(() => readSettings({ PUBLIC_URL: 'https://school.org/learn' })).toThrow('no path')
 })
 
 test('a port in use is named', async () => {

@@ -1,4 +1,5 @@
 import { isLoopback, loadSettings, SetupError } from '../settings'
+import { placesOf } from './places'
 import { closeOnSignal, startServer } from './startServer'
 
 export async function serve() {
@@ -14,6 +15,7 @@ export async function serve() {
 
   const { print, database } = server.services
   print(`Hybrid School is running at ${server.url}`)
+  print(placesOf(settings))
   if (settings.publicUrl) print(`People reach it at ${settings.publicUrl}`)
   if (!settings.smtpUrl) print('SMTP_URL is not set, so sign-in codes are printed here.')
   if (!(await database.queries.selectFrom('networks').select('id').limit(1).executeTakeFirst())) {

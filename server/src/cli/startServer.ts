@@ -1,4 +1,5 @@
 import { isIPv6, type AddressInfo } from 'node:net'
+import { setTimeout as sleep } from 'node:timers/promises'
 import type { FastifyInstance } from 'fastify'
 import { buildApp } from '../http/app'
 import { logRequests } from '../http/requestLog'
@@ -6,9 +7,12 @@ import { webApp } from '../http/webApp'
 import { packagePath } from '../paths'
 import { openServices } from '../services'
 import { SetupError, type Settings } from '../settings'
+import { describeError } from './logFormat'
 
 /** How long requests in progress may take to finish once the server is told to stop. */
 const STOP_GRACE_MS = 5000
+/** When the server ends even if a database or store that has gone silent holds it up. */
+const STOP_DEADLINE_MS = 25_000
 /** Room for a whole school connecting at once. The system may cap it lower. */
 const LISTEN_BACKLOG = 4096
 
@@ -29,7 +33,10 @@ export interface StartOptions {
 export async function startServer(settings: Settings, { demo, prepare }: StartOptions = {}) {
   const { host, port, logLevel } = settings
   const services = await openServices(settings)
-  const app = buildApp(services, { demo, logger: { level: logLevel, stream: process.stderr } })
+  const app = buildApp(services, {
+    demo,
+    logger: { level: logLevel, serializers: { err: describeError }, stream: process.stderr },
+  })
   logRequests(app)
   app.register(webApp, { root: packagePath('dist/web') })
 
@@ -54,9 +61,19 @@ export async function startServer(settings: Settings, { demo, prepare }: StartOp
 
 /** Finishes the work in hand on Ctrl-C or SIGTERM, then exits. */
 export function closeOnSignal({ close }: { close(): Promise<void> }) {
+  async function closeAndExit() {
+    const overdue = sleep(STOP_DEADLINE_MS).then(() => {
+      throw new Error(`it was still waiting after ${STOP_DEADLINE_MS / 1000} seconds`)
+    })
+    await Promise.race([close(), overdue]).catch((error: Error) => {
+      console.error(`The server did not stop cleanly: ${error.message}. Saved work is safe.`)
+      process.exitCode = 1
+    })
+    process.exit()
+  }
   // npm passes on the signal that the terminal has already sent, so one stop can arrive twice.
   let closing: Promise<void> | undefined
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (closing ??= close().then(() => process.exit())))
+    process.on(signal, () => (closing ??= closeAndExit()))
   }
 }

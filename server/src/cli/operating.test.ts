@@ -1,0 +1,56 @@
+import { once } from 'node:events'
+import { request } from 'node:http'
+import { json } from 'node:stream/consumers'
+import pg from 'pg'
+import { expect, test, vi } from 'vitest'
+import { createProcess, onPostgres, PATIENCE, startProcess } from '../testing/processes'
+import { TestSocket } from '../testing/socket'
+
+test('on SIGTERM a request in progress is finished and saved', PATIENCE, async () => {
+  const { server, school } = await startProcess()
+  const socket = await TestSocket.open(server.url, school.student)
+  const slow = request(`${server.url}/schools`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${school.admin.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  })
+  await once(slow, 'continue')
+  const stopped = server.stop('SIGTERM')
+  await socket.closed
+  const [response] = await once(slow.end(JSON.stringify({ name: 'Last in' })), 'response')
+  const { id } = await json(response)
+  await stopped
+  expect(server.child.exitCode).toBe(0)
+
+  await server.start()
+  expect(await school.admin.get(`/schools/${id}`)).toMatchObject({ name: 'Last in' })
+})
+
+test('commands that start at once on a new database all succeed', PATIENCE, async () => {
+  const server = await createProcess()
+  const init = (name) => server.cli('init', '--network', name, '--admin', `${name}@example.org`)
+  const printed = await Promise.all(['a', 'b', 'c', 'd'].map(init))
+  for (const text of printed) expect(text).toContain('Added the network')
+})
+
+test.runIf(onPostgres())("a database's error is logged without its row", PATIENCE, async () => {
+  const { server, school } = await startProcess()
+  const client = new pg.Client(server.settings.DATABASE_URL)
+  await client.connect()
+  await client
+    .query('alter table schools add constraint refuses_all check (false) not valid')
+    .finally(() => client.end())
+
+  const reply = await school.admin.send('POST', '/schools', { name: 'Private words' })
+  expect(reply.status).toBe(500)
+  const isError = (line) => line.includes('"err"')
+  const line = await vi.waitUntil(() => server.output.find(isError), PATIENCE)
+  expect(JSON.parse(line).err).toMatchObject({
+    code: '23514',
+    message: expect.stringContaining('refuses_all'),
+  })
+  expect(server.output.join('\n')).not.toContain('Private words')
+})
