@@ -33,6 +33,8 @@ export interface StartOptions {
 export async function startServer(settings: Settings, { demo, prepare }: StartOptions = {}) {
   const { host, port, logLevel } = settings
   const services = await openServices(settings)
+  // A log that cannot be written, as on a full disk, must not end the process.
+  process.stderr.on('error', () => {})
   const app = buildApp(services, {
     demo,
     logger: { level: logLevel, serializers: { err: describeError }, stream: process.stderr },

@@ -11,14 +11,15 @@ const DATABASE_AWAY = /^(SQLITE_BUSY\w*|57P0[123]|53300|0800[0-6])$/
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)/
 
+export const diskFull = () =>
+  new ApiError(
+    'storage_full',
+    "The server's disk is full or cannot be written to, so this was not saved. Tell your administrator.",
+  )
+
 /** A failure of something that the server depends on, which passes without the request changing. */
 export function asOutage(code: string, message: string) {
-  if (NO_ROOM.test(code)) {
-    return new ApiError(
-      'storage_full',
-      "The server's disk is full or cannot be written to, so this was not saved. Tell your administrator.",
-    )
-  }
+  if (NO_ROOM.test(code)) return diskFull()
   if (NETWORK_FAULT.test(code) || DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
     return new ApiError(
       'unavailable',

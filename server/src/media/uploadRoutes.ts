@@ -58,7 +58,8 @@ export const uploadRoutes =
       })
       if (!response.ok) {
         const message = (await response.text()).trim()
-        if (response.status >= 500) throw new Error(`The upload could not be stored: ${message}`)
+        // 501 is for an extension of the protocol that we don't offer.
+        if (response.status === 500) throw new Error(`The upload could not be stored: ${message}`)
         throw new ApiError(CODE_BY_STATUS[response.status] ?? 'invalid_request', message)
       }
       for (const [name, value] of response.headers) {

@@ -4,6 +4,7 @@ import type { Readable } from 'node:stream'
 import { FileStore } from '@tus/file-store'
 import type { Upload } from '@tus/server'
 import { ApiError } from '../http/apiError'
+import { diskFull } from '../http/outages'
 import { syncFile } from './syncToDisk'
 
 /** Uploads never take the last of the disk, where the database must still save answers. */
@@ -22,7 +23,11 @@ export class DiskUploads extends FileStore {
 
   override async write(content: Readable, id: string, offset: number) {
     // No waiting may come first: an error in `content` would have nobody to hear it.
-    const end = await super.write(content, id, offset).finally(() => this.requireSpace(0))
+    const end = await super.write(content, id, offset).catch((error: unknown) => {
+      // tus hides the cause. Unless the request itself broke off, it was the file that failed.
+      throw content.errored && !('syscall' in content.errored) ? error : diskFull()
+    })
+    await this.requireSpace(0)
     await syncFile(join(this.directory, id))
     return end
   }

@@ -3,6 +3,7 @@ import { openDatabase } from '../db/open'
 import { Scope } from '../db/scope'
 import { inSnapshot } from '../db/snapshot'
 import { ApiError } from '../http/apiError'
+import { asOutage } from '../http/outages'
 import type { Services } from '../services'
 import type { TaskOutcome, TaskRequest } from './pool'
 import { runTask } from './tasks'
@@ -18,8 +19,10 @@ export async function read({ name, rest, caller, now }: TaskRequest): Promise<Ta
     })
     return { result }
   } catch (error) {
-    // An error's class does not cross to the other thread.
-    if (error instanceof ApiError) return { refusal: error.toReply() }
+    // An error's class and code do not cross to the other thread.
+    const { code = '', message } = error as NodeJS.ErrnoException
+    const refusal = error instanceof ApiError ? error : asOutage(code, message)
+    if (refusal) return { refusal: refusal.toReply() }
     throw error
   }
 }
