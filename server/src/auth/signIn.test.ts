@@ -1,7 +1,5 @@
-import { once } from 'node:events'
-import { simpleParser } from 'mailparser'
-import { SMTPServer } from 'smtp-server'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, test } from 'vitest'
+import { startMailServer } from '../testing/mailServer'
 import { startTestServer } from '../testing/testServer'
 import { apiCaller } from '../testing/apiCaller'
 import { scopeForUser } from './guard'
@@ -130,28 +128,12 @@ test("a token is taken as a WebSocket's subprotocol, but never from the URL", as
 })
 
 test('codes go by SMTP and are not printed, and a dead mail server is named', async () => {
-  const inbox = []
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    closeTimeout: 10,
-    onAuth: ({ username, password }, _session, done) =>
-      done(password === 'p@ss' ? null : new Error('No'), { user: username }),
-    onRcptTo: ({ address }, _session, done) =>
-      done(address.startsWith('gone') ? new Error('No mailbox') : null),
-    onData: (stream, _session, done) =>
-      void simpleParser(stream).then((mail) => (inbox.push(mail), done())),
-  })
-  await once(smtp.listen(0, '127.0.0.1'), 'listening')
-  const stop = () => new Promise((stopped) => smtp.close(stopped))
-  onTestFinished(stop)
-  const smtpUrl = `smtp://mailer:p%40ss@127.0.0.1:${smtp.server.address().port}`
+  const { url: smtpUrl, inbox, lastCode, stop } = await startMailServer()
   const { ask, verify, printed, student } = await setUp({ smtpUrl, mailFrom: 'learn@school.org' })
 
   expect(await ask()).toEqual(await ask('gone@x.org'))
   expect(inbox).toMatchObject([{ to: { text: student.email }, from: { text: 'learn@school.org' } }])
-  expect((await verify(/\d{6}/.exec(inbox[0].text)![0])).status).toBe(200)
+  expect((await verify(lastCode())).status).toBe(200)
   expect(printed).toEqual([])
 
   await stop()
