@@ -1,7 +1,7 @@
-import type { LiveSession } from '@hybrid-school/core'
+import type { LiveSession, ServerEvent } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support'
-import { localTime, MINUTE, scheduleLiveClass } from './support/live'
+import { crowdOf, localTime, MINUTE, scheduleLiveClass } from './support/live'
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 const messageField = (page: Page) => page.getByRole('textbox', { name: 'Message' })
@@ -130,4 +130,28 @@ test('under a keyboard, a small phone still shows the latest message and the fie
   for (const text of ['One', 'Two', 'Three', 'Four']) await say(page, text)
   await expect(chat(page).getByText('Four')).toBeInViewport({ ratio: 1 })
   await expect(messageField(page)).toBeInViewport({ ratio: 1 })
+})
+
+test('a room of 500 with a long chat draws only what is in view', async ({ school, pageFor }) => {
+  const session = await scheduleLiveClass(school, 5 * MINUTE)
+  const page = await pageFor(school.teacher, { viewport: LAPTOP })
+  const { participants, messages } = crowdOf(session, 500, 5000)
+  await page.routeWebSocket('**/ws', (socket) =>
+    socket.onMessage(() => {
+      const events: ServerEvent[] = [
+        { type: 'state', session, muted: false },
+        { type: 'participants', complete: true, participants, left: [] },
+        { type: 'chat', messages },
+        { type: 'hand', userId: 'user-499', raised: true, raisedAt: session.startAt },
+      ]
+      for (const event of events) socket.send(JSON.stringify(event))
+    }),
+  )
+  await page.goto(`/app/live/${session.id}`)
+
+  await expect(chat(page).getByText('Message 5000')).toBeInViewport()
+  expect(await page.getByText(/^Message \d+$/).count()).toBeLessThan(200)
+  await page.getByRole('tab', { name: 'People (500) · 1 raised' }).click()
+  await expect(button(page, 'Lower the hand of Student 499')).toBeInViewport()
+  expect(await page.getByText(/^Student \d+$/).count()).toBeLessThan(200)
 })

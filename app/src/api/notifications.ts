@@ -43,7 +43,7 @@ export function markRead(api: ApiClient, queries: QueryClient, ids: string[]) {
 
 /** A reply that is already on its way may be older than what the caller knows. */
 async function fetchInboxAgain(queries: QueryClient) {
-  await queries.cancelQueries({ queryKey: INBOX_KEY }, { revert: false })
+  await queries.cancelQueries({ queryKey: INBOX_KEY })
   await queries.invalidateQueries({ queryKey: INBOX_KEY })
 }
 

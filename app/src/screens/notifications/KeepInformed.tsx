@@ -13,6 +13,7 @@ import { noticeIdOf, noticesFor, remindedSessionId, remindersFor, SUMMARY_ID } f
 
 /** Phones that are told at the same moment ask for their Home over this long. */
 const SPREAD_MS = 3_000
+const RECENT_MS = 60_000
 /** For a network that lets no WebSocket through. */
 const POLL_MS = 2 * 60_000
 
@@ -47,16 +48,17 @@ function useListenedInbox() {
 
 type Inbox = InboxNotification[] | undefined
 
-/** What is in the first inbox that we see is old news. Whatever joins it later has just arrived. */
+/** Whatever joins the inbox has just arrived. In the first one that we see, only its age can tell. */
 function useArrivals(inbox: Inbox, notices: Notices, allowed: boolean) {
   const api = useApi()
   const queries = useQueryClient()
+  const { clock } = useStudentWork()
   const known = useRef<Set<string>>(undefined)
 
   useEffect(() => {
     if (!inbox) return
     const unread = unreadOf(inbox)
-    const arrived = unread.filter(({ id }) => known.current?.has(id) === false)
+    const arrived = unread.filter(({ id, createdAt }) => known.current ? !known.current.has(id) : clock.now() - Date.parse(createdAt) < RECENT_MS)
     known.current = new Set(inbox.map(({ id }) => id))
     if (arrived.length > 0) {
       const { queryKey } = homeQuery(api)
@@ -67,7 +69,7 @@ function useArrivals(inbox: Inbox, notices: Notices, allowed: boolean) {
     notices.withdraw((id) => id.startsWith('inbox/') && !kept.has(id))
     noticesFor(arrived).forEach((notice) => notices.post(notice))
     notices.setBadge(unread.length)
-  }, [inbox, notices, allowed, api, queries])
+  }, [inbox, notices, allowed, api, queries, clock])
 }
 
 function useReminders(inbox: Inbox, notices: Notices, allowed: boolean) {

@@ -41,7 +41,7 @@ test('with permission denied, the bell counts, Home refreshes and a row opens it
   await publish('Angles')
   expect(await screen.findByText('Angles')).toBeVisible()
   await press('Notifications, 1 new')
-  await press(/Angles.*New work/)
+  await press('New work')
   expect(await screen.findByRole('heading', { name: 'Angles' })).toBeVisible()
   await waitFor(async () => expect((await server.student.get('/notifications')).unread).toBe(0))
   expect(tray.shown.size).toBe(0)
