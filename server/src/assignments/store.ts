@@ -14,8 +14,8 @@ import { notifyOfWork } from '../notifications/notify'
 import {
   assertSeesStudents,
   assertTeachesGroups,
+  isVisibleStudent,
   taughtGroupIds,
-  visibleStudentIds,
 } from '../roster/visibility'
 import { idToAssign, loadAssignable, needsOwnCopy } from './assignable'
 
@@ -31,9 +31,11 @@ function visibleTo(scope: Scope) {
       ),
     )
   }
-  return scope
-    .from('assignments')
-    .where((is) => is('createdBy', '=', id).or('groupId', 'in', taughtGroupIds(scope)))
+  // A union, because PostgreSQL reads the whole table for an `or` with a subquery.
+  const ids = scope.from('assignments').select('assignments.id')
+  const made = ids.where('createdBy', '=', id)
+  const taught = ids.where('groupId', 'in', taughtGroupIds(scope))
+  return scope.from('assignments').where('assignments.id', 'in', made.unionAll(taught))
 }
 
 /** A student's own assignments; for a teacher, those that they made or that go to their groups. */
@@ -67,7 +69,7 @@ export async function presentAssignments(
     .from('assignmentStudents')
     .select(['assignmentId', 'studentId'])
     .where('assignmentId', 'in', [...studentIds.keys()])
-    .where('studentId', 'in', visibleStudentIds(scope))
+    .where(isVisibleStudent(scope, 'assignmentStudents.studentId'))
     .execute()
   for (const { assignmentId, studentId } of named) studentIds.get(assignmentId)?.push(studentId)
   return rows.map((row) => ({
@@ -172,7 +174,7 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
     await scope
       .deleteFrom('assignmentStudents')
       .where('assignmentId', '=', id)
-      .where('studentId', 'in', visibleStudentIds(scope))
+      .where(isVisibleStudent(scope, 'assignmentStudents.studentId'))
       .execute()
     await nameStudents(scope, id, edited.studentIds)
     return readAssignment(scope, id)

@@ -1,13 +1,13 @@
 import type { Attempt, AttemptQuery, Page } from '@hybrid-school/core'
 import { readPage } from '../db/paging'
 import type { Scope } from '../db/scope'
-import { visibleStudentIds } from '../roster/visibility'
+import { isVisibleStudent } from '../roster/visibility'
 import { toAttempt } from './store'
 
 /** The attempts that the caller may see, the latest started first. */
 export async function listAttempts(scope: Scope, query: AttemptQuery): Promise<Page<Attempt>> {
   const { testId, studentId, state } = query
-  let rows = scope.from('attempts').selectAll().where('studentId', 'in', visibleStudentIds(scope))
+  let rows = scope.from('attempts').selectAll().where(isVisibleStudent(scope, 'attempts.studentId'))
   if (testId) rows = rows.where('testId', '=', testId)
   if (studentId) rows = rows.where('studentId', '=', studentId)
   if (state) rows = rows.where('state', '=', state)

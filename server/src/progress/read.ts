@@ -4,7 +4,7 @@ import { fromJson } from '../db/columns'
 import { readPage } from '../db/paging'
 import type { Scope } from '../db/scope'
 import { found } from '../http/apiError'
-import { visibleStudentIds } from '../roster/visibility'
+import { isVisibleStudent } from '../roster/visibility'
 
 /** Progress as it is shown: over the blocks that the class has today. */
 export function overBlocks(blockIds: string[], progress: Omit<Progress, 'percent'>): Progress {
@@ -45,7 +45,7 @@ export async function loadProgress(scope: Scope, id: string): Promise<Progress> 
 }
 
 export async function listProgress(scope: Scope, query: ProgressQuery): Promise<Page<Progress>> {
-  let rows = progressRows(scope).where('progress.studentId', 'in', visibleStudentIds(scope))
+  let rows = progressRows(scope).where(isVisibleStudent(scope, 'progress.studentId'))
   if (query.classId) rows = rows.where('progress.classId', '=', query.classId)
   if (query.studentId) rows = rows.where('progress.studentId', '=', query.studentId)
   const page = await readPage(rows, query, {

@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 
@@ -37,6 +38,17 @@ export function visibleStudentIds(scope: Scope) {
     .select('groupMembers.userId')
     .where('groupMembers.groupId', 'in', taughtGroupIds(scope))
   return students.where('users.id', 'in', enrolled)
+}
+
+/**
+ * The condition that `column` holds one of `visibleStudentIds`. For an administrator it looks up
+ * each row's student, as listing the whole network first would cost more than most queries do.
+ */
+export function isVisibleStudent(scope: Scope, column: `${string}.studentId`) {
+  const students = visibleStudentIds(scope)
+  return scope.user.role === 'admin'
+    ? sql<SqlBool>`${students.where('users.id', '=', sql.ref<string>(column))} is not null`
+    : sql<SqlBool>`${sql.ref(column)} in ${students}`
 }
 
 async function holdsAll(query: { execute(): Promise<unknown[]> }, ids: string[]) {

@@ -67,6 +67,9 @@ export const content: Migration = async (schema) => {
   })
   await schema.index('assignments', ['itemId', 'groupId'])
   await schema.index('assignments', ['groupId'])
+  await schema.index('assignments', ['createdBy'])
+  await schema.index('assignments', ['createdAt'])
+  await schema.index('assignments', ['sourceTestId'])
 
   await schema.table(
     'assignmentStudents',

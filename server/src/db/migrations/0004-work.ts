@@ -27,6 +27,7 @@ export const work: Migration = async (schema) => {
   await schema.index('attempts', ['studentId', 'testId'], { unique: true })
   await schema.index('attempts', ['testId', 'state'])
   await schema.index('attempts', ['state', 'holdReason'])
+  await schema.index('attempts', ['startedAt'])
 
   await schema.table('progress', {
     id: text,
@@ -39,7 +40,7 @@ export const work: Migration = async (schema) => {
     answers: text,
   })
   await schema.index('progress', ['studentId', 'classId'], { unique: true })
-  await schema.index('progress', ['classId'])
+  await schema.index('progress', ['classId', 'id'])
 
   await schema.table(
     'devices',
