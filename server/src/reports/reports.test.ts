@@ -62,6 +62,25 @@ test('every student in difficulty is named, in any script, over pages with headi
   expect(flagged.map((row) => row.Name)).toEqual(expect.arrayContaining(['王芳', "'=1+1"]))
 })
 
+test('a name in any national script has a glyph for every letter', async () => {
+  const names = [
+    ...['प्रिया शर्मा', 'শ্রীকৃষ্ণ', 'கௌசல்யா', 'శ్రీలక్ష్మి', 'ಕೃಷ್ಣಮೂರ್ತಿ', 'മേനോൻ', 'કીર્તિ'],
+    ...['ਹਰਪ੍ਰੀਤ', 'ସୌମ୍ୟ', 'ශ්‍රියානි', 'ស្រីពៅ', 'ແກ້ວມະນີ', 'အောင်မြင့်', 'ފާތިމަތު'],
+    ...['བསྟན་འཛིན', 'ⵜⴰⵏⵉⵔⵜ', 'አበበ', 'Անի', 'ნინო'],
+  ]
+  const room = await startSitting({ students: names.length })
+  for (const [at, { id }] of room.students.entries()) {
+    await room.network.admin.patch(`/users/${id}`, { displayName: names[at] })
+  }
+  const pages = await pdfPages(room.app, room.teacher, { scope: 'group', scopeId: room.group.id })
+  const text = pages.join(' ')
+  expect(text).not.toMatch(/[?\0]/)
+  // Shaping reorders and joins letters, so the text layer is searched for the script alone.
+  const blockOf = (letter: string) => letter.charCodeAt(0) >> 7
+  const drawn = new Set([...text].map(blockOf))
+  expect(names.filter((name) => !drawn.has(blockOf(name)))).toEqual([])
+})
+
 test('a report names only whom its maker may see, and shows a student no key', async () => {
   const room = await startSitting()
   const { app, network, colleague, student, teacher, testId } = room

@@ -14,22 +14,21 @@ export type Face = keyof typeof FACES
 /** Tried in turn for a character that the app's own typefaces lack. */
 const FALLBACKS = [
   'noto-sans',
-  'noto-sans-arabic',
-  'noto-sans-hebrew',
-  'noto-sans-thai',
-  'noto-sans-bengali',
-  'noto-sans-tamil',
-  'noto-sans-ethiopic',
-  'noto-sans-armenian',
-  'noto-sans-georgian',
-  'noto-sans-sc',
-  'noto-sans-jp',
-  'noto-sans-kr',
+  ...[
+    ...['arabic', 'hebrew', 'thaana', 'ethiopic', 'tifinagh', 'armenian', 'georgian'],
+    ...['bengali', 'gujarati', 'gurmukhi', 'kannada', 'malayalam', 'oriya', 'sinhala', 'tamil'],
+    ...['telugu', 'thai', 'lao', 'khmer', 'myanmar', 'sc', 'jp', 'kr'],
+  ].map((script) => `noto-sans-${script}`),
+  'noto-serif-tibetan',
 ]
 
-/** A family is published as many small variable fonts, each with the characters that it holds. */
+/** Published in one weight alone, and so not among the variable fonts. */
+const ONE_WEIGHT = ['noto-sans-tifinagh']
+
+/** A family is published as many small fonts, each with the characters that it holds. */
 interface Slice {
   file: string
+  variable: boolean
   ranges: [first: number, last: number][]
 }
 
@@ -43,11 +42,16 @@ function remembered<Key extends unknown[], Value>(make: (...key: Key) => Value) 
 }
 
 const slicesOf = remembered(async (family: string): Promise<Slice[]> => {
-  const sheet = createRequire(import.meta.url).resolve(`@fontsource-variable/${family}/wght.css`)
+  const variable = !ONE_WEIGHT.includes(family)
+  const name = variable
+    ? `@fontsource-variable/${family}/wght.css`
+    : `@fontsource/${family}/index.css`
+  const sheet = createRequire(import.meta.url).resolve(name)
   const faces = (await readFile(sheet, 'utf8')).matchAll(/url\((.+?)\)[^}]*unicode-range:(.+?);/g)
   // As in CSS, the last one declared comes first.
   return [...faces].reverse().map(([, file = '', ranges = '']) => ({
     file: join(dirname(sheet), file),
+    variable,
     ranges: [...ranges.matchAll(/U\+(\w+)(?:-(\w+))?/g)].map(([, first = '', last = first]) => [
       parseInt(first, 16),
       parseInt(last, 16),
@@ -56,12 +60,15 @@ const slicesOf = remembered(async (family: string): Promise<Slice[]> => {
 })
 
 /** PDF has no variable fonts, so the slice is fixed at one weight. */
-const openSlice = remembered(async ({ file, ranges }: Slice, weight: number) => {
+const openSlice = remembered(async ({ file, variable, ranges }: Slice, weight: number) => {
   let characters = ''
   for (const [first, last] of ranges) {
     for (let code = first; code <= last; code++) characters += String.fromCodePoint(code)
   }
-  const options = { targetFormat: 'sfnt', variationAxes: { wght: weight } } as const
+  const options = {
+    targetFormat: 'sfnt',
+    ...(variable && { variationAxes: { wght: weight } }),
+  } as const
   return create(await subsetFont(await readFile(file), characters, options)) as Font
 })
 

@@ -20,7 +20,7 @@ const bidi = bidiFactory()
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' })
 const words = new Intl.Segmenter('en', { granularity: 'word' })
 
-const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u
+const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Thaana}]/u
 /** Text in which each character stands alone, and which can be spared the slow segmenter. */
 const SIMPLE = /^[ -~\u00a0-\u017f]*$/
 const NO_GLYPH = '?'
