@@ -1,10 +1,18 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import type { MadeFile } from './saveFile.types'
 
-/** The system takes files, not bytes. Each folder keeps only its last one, since reports name students. */
-export function cacheFile(folderName: 'viewed' | 'handed-over', { bytes, filename }: MadeFile) {
-  const folder = new Directory(Paths.cache, folderName)
+export const CACHE_FOLDERS = ['viewed', 'handed-over'] as const
+type FolderName = (typeof CACHE_FOLDERS)[number]
+
+export function clearFolder(name: FolderName) {
+  const folder = new Directory(Paths.cache, name)
   if (folder.exists) folder.delete()
+  return folder
+}
+
+/** The system takes files, not bytes. Each folder keeps only its last one, since reports name students. */
+export function cacheFile(folderName: FolderName, { bytes, filename }: MadeFile) {
+  const folder = clearFolder(folderName)
   folder.create()
   const file = new File(folder, filename)
   file.write(bytes)

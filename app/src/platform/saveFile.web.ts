@@ -1,7 +1,7 @@
+import { clearLeftovers, PRINT_FRAME } from './leftovers.web'
 import type { HandOver, MadeFile } from './saveFile.types'
 
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000
-const PRINT_FRAME = 'print-frame'
 
 const toFile = ({ bytes, filename, contentType }: MadeFile) =>
   new File([bytes], filename, { type: contentType })
@@ -35,7 +35,7 @@ img { display: block; width: 100%; height: 99vh; object-fit: contain; break-insi
 export const printFile: HandOver = async ({ bytes }) => {
   const pictures = await (await import('./pdfPages')).drawForPrint(bytes)
   // Not every browser tells when its dialog has closed, so a frame stays until the next replaces it.
-  document.getElementById(PRINT_FRAME)?.remove()
+  clearLeftovers()
   const frame = document.createElement('iframe')
   frame.id = PRINT_FRAME
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden'

@@ -6,6 +6,7 @@ import { create } from 'zustand'
 import { forgetSavedQueries } from '../api/queryCache'
 import { browser } from '../platform/browser'
 import { defaultServerUrl } from '../platform/defaultServer'
+import { clearLeftovers } from '../platform/leftovers'
 import { otherTabs } from '../platform/otherTabs'
 import { secrets } from '../platform/secrets'
 import { checkPin, forgetPin, savePin } from './pins'
@@ -74,6 +75,7 @@ export async function loadDevice() {
     ({ key, hasPin }) => key === device.activeKey && (!hasPin || key === unlocked),
   )
   useDevice.setState({ ...device, accounts, activeKey: open?.key ?? null })
+  if (!open || open.key !== unlocked) clearLeftovers()
 }
 
 /** Signing out or switching in one browser tab does so in all of them. */
@@ -93,6 +95,7 @@ export async function unlockAccount(key: string, pin: string) {
 export async function lockAccount() {
   await change(() => ({ activeKey: null }))
   browser.resetAddress()
+  clearLeftovers()
 }
 
 export const updateAccount = (key: string, fields: Partial<Account>) =>
@@ -136,4 +139,5 @@ export async function removeAccount(key: string) {
   }))
   browser.resetAddress()
   await Promise.all([secrets.remove(tokenName(key)), forgetPin(key), forgetSavedQueries(key)])
+  clearLeftovers()
 }

@@ -4,7 +4,8 @@ import { printAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 import * as reports from '../../api/reports'
-import { printFile, saveFile } from '../../platform/saveFile'
+import { printFile, saveFile, shareFile } from '../../platform/saveFile'
+import { loadDevice, lockAccount, removeAccount } from '../../stores/accounts'
 import { renderApp, startStandIn } from '../../testing'
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }))
@@ -69,6 +70,18 @@ test('a download goes to the chosen folder, and replaces nothing there', async (
       .map(({ name }) => name)
       .sort(),
   ).toEqual(['6A-2.pdf', '6A.pdf'])
+})
+
+test.each([
+  ['signing out', () => removeAccount('teacher')],
+  ['switching account', lockAccount],
+  ['starting the app again', loadDevice],
+])('%s removes the last shared report from the phone', async (_name, leave) => {
+  await shareFile(file)
+  const [uri] = shareAsync.mock.lastCall
+  expect(new File(uri).exists).toBe(true)
+  await leave()
+  expect(new File(uri).exists).toBe(false)
 })
 
 test('closing a system dialog is not a failure, but a failed print is', async () => {
