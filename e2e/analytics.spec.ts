@@ -17,6 +17,7 @@ import {
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 const region = (page: Page, name: string) => page.getByRole('region', { name, exact: true })
+const rowsIn = (page: Page, name: string) => region(page, name).getByRole('button')
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
 
 const savedDocuments = (page: Page) =>
@@ -139,6 +140,29 @@ test('figures open what is behind them, from the network down to the answers', a
   await expect(page.getByText('What is 3/7 + 1/7?')).toBeVisible()
 })
 
+test('headline figures and score bands open their students', async ({ school, pageFor }) => {
+  await gradeFractions(school)
+  const page = await pageFor(school.teacher)
+  await openTab(page, 'Analytics')
+  await button(page, '50.0% Average').click()
+  await expect(rowsIn(page, 'Assessed')).toHaveText([/Amara.*40\.0%/s, /Ben.*On track.*60\.0%/s])
+  await expectAccessible(page)
+  await page.goBack()
+  await button(page, '1/2 In difficulty on any topic').click()
+  await page.reload()
+  await expect(rowsIn(page, 'In difficulty')).toHaveText([/Amara.*on 1 topic/s])
+  await button(page, 'Back').click()
+
+  await openTab(page, 'Analytics')
+  await button(page, 'Fractions check').click()
+  await button(page, 'Students with 60 to under 70%').click()
+  const inBand = rowsIn(page, 'Scored 60 to under 70%')
+  await expect(inBand).toHaveText([/Ben Carter.*60\.0%/s])
+  await expectAccessible(page)
+  await inBand.click()
+  await expect(page.getByText('What is 4/7 + 1/7?').filter({ visible: true })).toBeVisible()
+})
+
 test('a filter narrows the figures, and outlasts a reload and a change of tab', async ({
   school,
   pageFor,
@@ -218,7 +242,14 @@ test('a class shows where students stop and what they answered', async ({
   })
   const page = await pageFor(school.teacher)
   await page.goto(`${server.url}/app/class-results/${lesson.id}`)
-  await expect(page.getByRole('img', { name: /^2\. Text.*1 stopped here/ })).toBeVisible()
+  await button(page, /^2\. Text.*1 stopped here/).click()
+  await expect(rowsIn(page, 'Stopped at block 2')).toHaveText([/Amara Okafor/])
+  await expectAccessible(page)
+  await page.goBack()
+  await button(page, '1 Not started').click()
+  await expect(rowsIn(page, 'Not started')).toHaveText([/Ben Carter/])
+  await page.goBack()
+  await expect(button(page, 'See answers')).toBeVisible()
   await expectAccessible(page)
   await button(page, 'See answers').click()
   await expect(page.getByRole('dialog')).toContainText(/Amara Okafor\s*A 1\/3\s*Not right/)

@@ -1,6 +1,8 @@
 import {
   type Analytics,
   type AnalyticsParams,
+  type AssessedPage,
+  type AssessedQuery,
   type ClassAnalysis,
   type Difficulty,
   type DifficultyPage,
@@ -25,7 +27,7 @@ import { readAllPages } from './paging'
 export const ANALYTICS_KEY = ['analytics']
 
 /** Whose results, and which of them. */
-export type Selection = AnalyticsParams & TopicFilter
+export type Selection = AnalyticsParams & TopicFilter & Pick<AssessedQuery, 'only'>
 
 /** Filters combine without end, so only unfiltered replies are saved for offline use. */
 const PASSING = { meta: { persist: false }, gcTime: 5 * 60_000 }
@@ -72,6 +74,7 @@ export const overviewQuery = replyOf<Analytics>('')
 export const heatMapQuery = replyOf<HeatMap>('/heat-map')
 export const filterChoicesQuery = replyOf<FilterChoices>('/filters')
 export const difficultyPages = pagesOf<DifficultyPage>('/difficulty')
+export const assessedPages = pagesOf<AssessedPage>('/students')
 export const silencePages = pagesOf<SilencePage>('/silence')
 export const followUpPages = pagesOf<FollowUpPage>('/remedial')
 export const allDifficultyQuery = everyItemOf<Difficulty>('/difficulty')

@@ -110,6 +110,8 @@ export const ClassAnalysis = z.object({
     StudentName.extend({
       status: ClassStatus,
       percent: z.number(),
+      /** The block in whose `stoppedHere` they are counted. */
+      stoppedAt: Id.nullable(),
       lastSyncAt: Instant.nullable(),
     }),
   ),

@@ -103,13 +103,18 @@ export function analyseQuestions(questions: AnalysedQuestion[], attempts: Respon
 
 const BANDS = 10
 
+/** The place in a distribution of a total, as it is shown. */
+export const scoreBandOf = (percent: number) =>
+  Math.min(BANDS - 1, Math.floor(roundHalfUp(percent, 1) / BANDS))
+
+export const describeScoreBand = (band: number) =>
+  `${band * 10} to ${band === BANDS - 1 ? '' : 'under '}${band * 10 + 10}%`
+
 /** How the totals of graded attempts, as unrounded percentages, are spread. */
 export function describeTotals(percents: number[], passThreshold: number) {
   const sorted = [...percents].sort((a, b) => a - b)
   const distribution = Array<number>(BANDS).fill(0)
-  for (const percent of percents) {
-    distribution[Math.min(BANDS - 1, Math.floor(roundHalfUp(percent, 1) / BANDS))]! += 1
-  }
+  for (const percent of percents) distribution[scoreBandOf(percent)]! += 1
   const middle = sorted.slice((sorted.length - 1) >> 1, (sorted.length >> 1) + 1)
   return {
     averagePercent: meanPercent(percents),

@@ -122,6 +122,15 @@ export const DifficultyPage = pageOf(Difficulty).extend({
 })
 export type DifficultyPage = z.infer<typeof DifficultyPage>
 
+export const AssessedQuery = TopicPageQuery.extend({ only: z.enum(['inDifficulty']).optional() })
+export type AssessedQuery = z.infer<typeof AssessedQuery>
+
+/** GET /analytics/:scope/:scopeId/students?topic=&only= : the students behind an average, lowest first. */
+export const AssessedPage = pageOf(
+  StudentName.extend({ averagePercent: z.number(), topicsBelow: z.int() }),
+).extend({ total: DifficultyPage.shape.total, unnamed: DifficultyPage.shape.unnamed })
+export type AssessedPage = z.infer<typeof AssessedPage>
+
 /** GET /analytics/:scope/:scopeId/heat-map, for a group or a student. */
 export const HeatMap = z.object({
   topics: z.array(z.string()),

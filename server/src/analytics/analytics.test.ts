@@ -103,6 +103,10 @@ test('a teacher sees the school in totals, and names only in their own groups', 
     items: [{ studentId: student.id }],
     unnamed: 1,
   })
+  expect(await colleague.get(`${school}/students?topic=Fractions`)).toMatchObject({
+    items: [{ studentId: student.id, averagePercent: 0, topicsBelow: 1 }],
+    unnamed: 1,
+  })
   const participation = `/tests/${room.testId}/participation`
   expect((await colleague.send('GET', participation)).status).toBe(403)
   await teacher.patch(`/tests/${room.testId}`, { visibility: 'shared' })

@@ -76,18 +76,23 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
   const completedBy = new Map(rows.map((row) => [row.studentId, fromJson(row.completedBlockIds)]))
   const answersOf = new Map(rows.map((row) => [row.studentId, fromJson(row.answers)]))
 
+  function stopOf(studentId: string) {
+    const done = new Set(completedBy.get(studentId))
+    const began = blockIds.some((id) => done.has(id))
+    return (began && blockIds.find((id) => !done.has(id))) || null
+  }
+
   function progressOf(studentId: string) {
     const percent = progressPercent(blockIds, completedBy.get(studentId) ?? [])
     const unstarted = hasDownloaded(studentId, item.id) ? 'downloaded' : 'notStarted'
     const status: ClassStatus =
       percent === 100 ? 'finished' : percent > 0 ? 'inProgress' : unstarted
-    return { status, percent, lastSyncAt: toInstantOrNull(lastSyncOf(studentId, item.id)) }
+    const lastSyncAt = toInstantOrNull(lastSyncOf(studentId, item.id))
+    return { status, percent, stoppedAt: stopOf(studentId), lastSyncAt }
   }
 
   const completions = [...completedBy.values()].map((ids) => new Set(ids))
-  const stops = completions
-    .filter((done) => blockIds.some((id) => done.has(id)))
-    .map((done) => blockIds.find((id) => !done.has(id)))
+  const stops = [...completedBy.keys()].map(stopOf)
   const statuses = (await studentIds.execute()).map(({ id }) => progressOf(id).status)
   const questionIn = (block: (typeof blocks)[number]) => questionOf.get(block.questionId ?? '')
   return {

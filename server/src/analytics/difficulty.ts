@@ -10,6 +10,7 @@ import {
   type DifficultyPage,
   type HeatMap,
   type PageQuery,
+  type Standing,
   type StudentName,
   type TopicTotals,
 } from '@hybrid-school/core'
@@ -18,7 +19,10 @@ import { keyOf, readTopicNames } from './keys'
 import { Leaders } from './leaders'
 import { eachStanding, readStandings } from './results'
 import { boundsOf, slicePage } from './slicePage'
-import { readNames, studentIdsIn, studentsIn, type View } from './view'
+import { readNames, readRankedNames, studentIdsIn, studentsIn, type View } from './view'
+
+export const weakTopicsOf = ({ topics }: Standing, onlyTopic?: string) =>
+  topics.filter((totals) => (!onlyTopic || totals.topic === onlyTopic) && isInDifficulty(totals))
 
 /** A student on a topic. `rank` is their place in the order of names. */
 interface Flag {
@@ -32,15 +36,11 @@ interface Flag {
  * until the visit returns. The flags of the others are counted in `unnamed`.
  */
 async function eachFlagged(scope: Scope, view: View, visit: (flags: Flag[]) => void) {
-  const names = await readNames(scope, studentsIn(scope, view))
-  const rankOf = new Map<string, number>()
-  names.forEach(({ studentId }, rank) => rankOf.set(studentId, rank))
+  const { names, rankOf } = await readRankedNames(scope, studentsIn(scope, view))
   const { topicKey } = view.filter
   let unnamed = 0
-  await eachStanding(scope, view, ({ topics }, studentId) => {
-    const weak = topics.filter(
-      (totals) => (!topicKey || totals.topic === topicKey) && isInDifficulty(totals),
-    )
+  await eachStanding(scope, view, (standing, studentId) => {
+    const weak = weakTopicsOf(standing, topicKey)
     if (weak.length === 0) return
     const rank = rankOf.get(studentId)
     if (rank === undefined) unnamed += weak.length

@@ -1,4 +1,4 @@
-import type { Test } from '@hybrid-school/core'
+import type { Analytics, Test } from '@hybrid-school/core'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { HOUR, sync } from '../attempts/testing/sitting'
@@ -102,9 +102,11 @@ test('stored roll-ups equal a plain recount after any mix of changes', async () 
 
       async function compareView(path: string, schoolId: string | undefined, filter: Filter) {
         const query = new URLSearchParams(filter)
-        const topics: { topic: string; inDifficulty: number }[] = (
-          await admin.get(`${path}?${query}`)
-        ).topics
+        const view: Analytics = await admin.get(`${path}?${query}`)
+        const { topics } = view
+        const students = `${path}/students?${query}`
+        expect((await admin.get(students)).total).toBe(view.assessed)
+        expect((await admin.get(`${students}&only=inDifficulty`)).total).toBe(view.inDifficulty)
         topics.sort((a, b) => a.topic.localeCompare(b.topic))
         expect(topics).toMatchObject(await recount(network, schoolId, filter))
         const difficulty = `${path}/difficulty?${query}`

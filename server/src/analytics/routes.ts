@@ -2,6 +2,8 @@ import {
   Analytics,
   AnalyticsFilter,
   AnalyticsParams,
+  AssessedPage,
+  AssessedQuery,
   ClassAnalysis,
   DifficultyPage,
   FilterChoices,
@@ -87,11 +89,13 @@ export const analyticsRoutes: Routes = async (app) => {
   const OneStudent = AnalyticsParams.extend({ scope: z.enum(['student']) })
   for (const [path, task, params, reply] of [
     ['difficulty', 'readDifficulty', AnalyticsParams, DifficultyPage],
+    ['students', 'readAssessed', AnalyticsParams, AssessedPage],
     ['silence', 'readSilence', AnalyticsParams, SilencePage],
     ['remedial', 'readFollowUps', AnalyticsParams, FollowUpPage],
     ['tests', 'readStudentTests', OneStudent, StudentTestPage],
   ] as const) {
-    const schema = { tags, params, querystring: TopicPageQuery, response: { 200: reply } }
+    const querystring = path === 'students' ? AssessedQuery : TopicPageQuery
+    const schema = { tags, params, querystring, response: { 200: reply } }
     app.get(`/analytics/:scope/:scopeId/${path}`, { schema }, async (request) => {
       const view = await openView(request.scope, request.params, request.query)
       return app.readers.run(request.scope, view.students, task, view, request.query)

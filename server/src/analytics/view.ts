@@ -127,6 +127,14 @@ export const readNames = (scope: Scope, students: Students) =>
     .orderBy('users.id')
     .execute()
 
+/** As `readNames`, with the way from a student to their place in that order. */
+export async function readRankedNames(scope: Scope, students: Students) {
+  const names = await readNames(scope, students)
+  const rankOf = new Map<string, number>()
+  names.forEach(({ studentId }, rank) => rankOf.set(studentId, rank))
+  return { names, rankOf }
+}
+
 export async function countStudents(students: Students) {
   const counting = students.select(({ fn }) => fn.countAll<number>().as('count'))
   return (await counting.executeTakeFirstOrThrow()).count

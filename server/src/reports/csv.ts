@@ -4,6 +4,7 @@ import {
   describeEvidence,
   describeFacility,
   describeReliability,
+  describeScoreBand,
   optionLetter,
   roundHalfUp,
   type Difficulty,
@@ -77,9 +78,6 @@ function questionRows(question: QuestionAnalysis): Row[] {
   ]
 }
 
-const bandName = (band: number) =>
-  band === 9 ? '90 to 100%' : `${band * 10} to under ${band * 10 + 10}%`
-
 const analysisRows = (analysis: TestAnalysis): Row[] => [
   {
     Section: 'Graded attempts',
@@ -92,7 +90,7 @@ const analysisRows = (analysis: TestAnalysis): Row[] => [
   },
   ...analysis.distribution.map((count, band) => ({
     Section: 'Score distribution',
-    Name: bandName(band),
+    Name: describeScoreBand(band),
     Students: count,
   })),
   ...analysis.questions.flatMap(questionRows),

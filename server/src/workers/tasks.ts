@@ -1,3 +1,4 @@
+import { readAssessed } from '../analytics/assessed'
 import { readClassAnalysis } from '../analytics/classAnalysis'
 import { readDifficulty, readHeatMap } from '../analytics/difficulty'
 import { readFilterChoices } from '../analytics/filterChoices'
@@ -13,6 +14,7 @@ import { makeCsv, makePdf } from '../reports/make'
 const TASKS = {
   makeCsv,
   makePdf,
+  readAssessed,
   readClassAnalysis,
   readDifficulty,
   readFilterChoices,

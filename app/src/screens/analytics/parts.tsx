@@ -1,6 +1,7 @@
-import { formatPercent } from '@hybrid-school/core'
+import { counted, formatPercent } from '@hybrid-school/core'
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { Button, Card, RowList, SectionTitle, Stack, Text } from '../../components/ui'
+import { describeUnnamed } from './words'
 
 export function Section({
   children,
@@ -31,7 +32,29 @@ export function Remark({ children }: { children: string }) {
   )
 }
 
+interface SomeStudentsProps {
+  title: string
+  count: number
+  /** How many of them the list names. */
+  named: number
+  children: ReactNode
+}
+
+/** A list of the students whom a figure counts, which accounts for any that it may not name. */
+export function SomeStudents({ title, count, named, children }: SomeStudentsProps) {
+  return (
+    <Section title={title} note={counted(count, 'student')}>
+      {count === 0 && <Remark>No students here at the moment.</Remark>}
+      {children}
+      {count > named && <Text variant="caption">{describeUnnamed(count - named)}</Text>}
+    </Section>
+  )
+}
+
 const STEP = 40
+
+/** How many rows a list shows at first when it has a screen to itself. */
+export const WHOLE_PAGE = 30
 
 interface Growth {
   /** What the rows are, for a screen reader. */

@@ -9,10 +9,15 @@ declare module '../../navigation/types' {
   interface ScreenParams {
     Insight: ViewParams
     TopicResults: ViewParams & { topic: string }
+    ViewStudents: ViewParams & { topic?: string; show: 'assessed' | 'inDifficulty' | 'coverage' }
     /** With `classId`, the students offered are those who were given that class. */
     AssignRemedial: ViewParams & { topic?: string; classId?: string }
     TestResults: { testId: string; groupId?: string }
+    /** `show` is `graded`, `toReview`, a band of the distribution, or nothing for everyone. */
+    TestStudents: { testId: string; groupId?: string; show?: string }
     ClassResults: { classId: string; groupId?: string }
+    /** `show` is a status, or the block at which they stopped. */
+    ClassStudents: { classId: string; groupId?: string; show: string }
   }
 }
 
@@ -37,6 +42,11 @@ export const analyticsRoutes: DomainRoutes = {
       roles: [...staff, 'student'],
       load: async () => (await screens()).TopicScreen,
     },
+    ViewStudents: {
+      path: 'results/:scope/:scopeId/students',
+      roles: staff,
+      load: async () => (await screens()).ViewStudentsScreen,
+    },
     AssignRemedial: {
       path: 'remedial/:scope/:scopeId',
       roles: staff,
@@ -46,6 +56,16 @@ export const analyticsRoutes: DomainRoutes = {
       path: 'test-results/:testId',
       roles: staff,
       load: async () => (await screens()).TestResultsScreen,
+    },
+    TestStudents: {
+      path: 'test-results/:testId/students',
+      roles: staff,
+      load: async () => (await screens()).TestStudentsScreen,
+    },
+    ClassStudents: {
+      path: 'class-results/:classId/students',
+      roles: staff,
+      load: async () => (await screens()).ClassStudentsScreen,
     },
     ClassResults: {
       path: 'class-results/:classId',

@@ -1,4 +1,4 @@
-import { counted, type BlockType, type ClassAnalysis, type ClassStatus } from '@hybrid-school/core'
+import { counted, type BlockType, type ClassAnalysis } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { classAnalysisQuery } from '../../../api/analytics'
 import { ChartCard } from '../../../components/charts'
@@ -10,17 +10,14 @@ import {
   OfflineBanner,
   Page,
   QueryView,
-  Row,
-  Text,
 } from '../../../components/ui'
 import type { ScreenProps } from '../../../navigation/types'
 import { useApi } from '../../../stores/session'
-import { Score, Section, ShortList, useFirstFew } from '../parts'
-import { useOpenStudent } from '../scope/useOpenStudent'
-import { STATUS_LOOKS } from '../statusLooks'
+import { Section, SomeStudents, useFirstFew } from '../parts'
 import { useLive, useRefreshAnalytics } from '../useLive'
 import { useWidestView } from '../useWidestView'
-import { describeUnnamed, describeWork, joinFacts } from '../words'
+import { joinFacts } from '../words'
+import { ClassStudentList } from './ClassStudents'
 import { GroupFilter } from './GroupFilter'
 import { PracticeAnswers } from './PracticeAnswers'
 
@@ -30,7 +27,6 @@ const BLOCK_NAMES: Record<BlockType, string> = {
   question: 'Question',
   file: 'File',
 }
-const UNFINISHED_FIRST: ClassStatus[] = ['notStarted', 'downloaded', 'inProgress', 'finished']
 
 function describeStop({ blocks }: ClassAnalysis) {
   const most = Math.max(0, ...blocks.map(({ stoppedHere }) => stoppedHere))
@@ -40,7 +36,12 @@ function describeStop({ blocks }: ClassAnalysis) {
   )
 }
 
-function BlockChart({ analysis: { blocks, students } }: { analysis: ClassAnalysis }) {
+interface BlockChartProps {
+  analysis: ClassAnalysis
+  opens: (blockId: string) => () => void
+}
+
+function BlockChart({ analysis: { blocks, students }, opens }: BlockChartProps) {
   const { shown, more } = useFirstFew(blocks, { noun: 'blocks', first: 12 })
   const bars = shown.map(({ blockId, type, excerpt, completed, stoppedHere }, index) => ({
     key: blockId,
@@ -48,6 +49,7 @@ function BlockChart({ analysis: { blocks, students } }: { analysis: ClassAnalysi
     value: (100 * completed) / students,
     shown: `${completed}/${students}`,
     detail: stoppedHere > 0 ? `${stoppedHere} stopped here` : undefined,
+    onPress: stoppedHere > 0 ? opens(blockId) : undefined,
   }))
   return (
     <ChartCard title="Students who finished each block" layout="rows" bars={bars}>
@@ -56,37 +58,13 @@ function BlockChart({ analysis: { blocks, students } }: { analysis: ClassAnalysi
   )
 }
 
-function Students({ analysis: { items, students } }: { analysis: ClassAnalysis }) {
-  const open = useOpenStudent()
-  const ordered = UNFINISHED_FIRST.flatMap((status) =>
-    items.filter((item) => item.status === status),
-  )
-  return (
-    <Section title="Students" note="Unfinished first">
-      <ShortList items={ordered} noun="students">
-        {(student) => (
-          <Row
-            key={student.studentId}
-            {...STATUS_LOOKS[student.status]}
-            title={student.displayName}
-            detail={describeWork(student)}
-            trailing={student.status === 'inProgress' && <Score percent={student.percent} />}
-            onPress={() => open(student.studentId)}
-          />
-        )}
-      </ShortList>
-      {students > items.length && (
-        <Text variant="caption">{describeUnnamed(students - items.length)}</Text>
-      )}
-    </Section>
-  )
-}
-
 export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResults'>) {
   const { classId, groupId } = route.params
   const query = useQuery({ ...classAnalysisQuery(useApi(), classId, groupId), ...useLive() })
   const widest = useWidestView()
   const view = groupId ? ({ scope: 'group', scopeId: groupId } as const) : widest
+  const opens = (show: string) => () =>
+    navigation.navigate('ClassStudents', { classId, groupId, show })
 
   function results(analysis: ClassAnalysis) {
     const { counts, students, questions, topics } = analysis
@@ -114,13 +92,27 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
           />
           <Figures
             items={[
-              { label: 'In progress', value: String(counts.inProgress) },
-              { label: 'Downloaded only', value: String(counts.downloaded) },
-              { label: 'Not started', value: String(counts.notStarted) },
+              {
+                label: 'In progress',
+                value: String(counts.inProgress),
+                onPress: opens('inProgress'),
+              },
+              {
+                label: 'Downloaded only',
+                value: String(counts.downloaded),
+                onPress: opens('downloaded'),
+              },
+              {
+                label: 'Not started',
+                value: String(counts.notStarted),
+                onPress: opens('notStarted'),
+              },
             ]}
           />
-          <BlockChart analysis={analysis} />
-          <Students analysis={analysis} />
+          <BlockChart analysis={analysis} opens={opens} />
+          <SomeStudents title="Students" count={students} named={analysis.items.length}>
+            <ClassStudentList students={analysis.items} />
+          </SomeStudents>
         </>
         {questions.length > 0 && (
           <Section title="Practice questions" note="Not counted toward difficulty">

@@ -6,68 +6,81 @@ import { useOpenStudent } from '../scope/useOpenStudent'
 import { STATUS_LOOKS } from '../statusLooks'
 import { describeUnnamed, describeWork, joinFacts, pastDay } from '../words'
 
-type Participant = Participation['items'][number]
+export type Participant = Participation['items'][number]
 
 const hasSubmitted = ({ status }: Participant) =>
   ['graded', 'awaitingReview', 'held', 'setAside'].includes(status)
 
+interface ParticipantListProps {
+  students: Participant[]
+  threshold: number
+  noun: string
+  first?: number
+}
+
+/** Lowest total first. Each opens their answers, or else their results. */
+export function ParticipantList({ students, threshold, ...growth }: ParticipantListProps) {
+  const navigation = useNavigation()
+  const openStudent = useOpenStudent()
+  const lowestFirst = [...students].sort((a, b) => (a.totalPercent ?? -1) - (b.totalPercent ?? -1))
+  return (
+    <ShortList items={lowestFirst} {...growth}>
+      {(student) => (
+        <Row
+          key={student.studentId}
+          {...STATUS_LOOKS[student.status]}
+          title={student.displayName}
+          detail={joinFacts(
+            describeWork(student),
+            student.finishedAt && pastDay(student.finishedAt),
+            student.syncedLate && 'Synced late',
+          )}
+          trailing={
+            student.totalPercent !== null && (
+              <Score percent={student.totalPercent} threshold={threshold} />
+            )
+          }
+          onPress={() =>
+            student.attemptId && hasSubmitted(student)
+              ? navigation.navigate('Review', { attemptId: student.attemptId })
+              : openStudent(student.studentId)
+          }
+        />
+      )}
+    </ShortList>
+  )
+}
+
 interface ParticipantsProps {
   participation: Participation
   threshold: number
+  first?: number
 }
 
 export function Participants({
   participation: { items, students, submitted },
-  threshold,
+  ...list
 }: ParticipantsProps) {
-  const navigation = useNavigation()
-  const openStudent = useOpenStudent()
   const unnamed = students - items.length
-  const lowestFirst = items
-    .filter(hasSubmitted)
-    .sort((a, b) => (a.totalPercent ?? -1) - (b.totalPercent ?? -1))
-
-  const rowOf = (student: Participant) => (
-    <Row
-      key={student.studentId}
-      {...STATUS_LOOKS[student.status]}
-      title={student.displayName}
-      detail={joinFacts(
-        describeWork(student),
-        student.finishedAt && pastDay(student.finishedAt),
-        student.syncedLate && 'Synced late',
-      )}
-      trailing={
-        student.totalPercent !== null && (
-          <Score percent={student.totalPercent} threshold={threshold} />
-        )
-      }
-      onPress={() =>
-        student.attemptId && hasSubmitted(student)
-          ? navigation.navigate('Review', { attemptId: student.attemptId })
-          : openStudent(student.studentId)
-      }
-    />
-  )
-
   return (
     <>
       {students === 0 && <Remark>This test has not been given to anyone here.</Remark>}
       {submitted < students && (
         <Section title="Not submitted" note={counted(students - submitted, 'student')}>
-          <ShortList
-            items={items.filter((student) => !hasSubmitted(student))}
+          <ParticipantList
+            students={items.filter((student) => !hasSubmitted(student))}
             noun="students who have not submitted"
-          >
-            {rowOf}
-          </ShortList>
+            {...list}
+          />
         </Section>
       )}
       {submitted > 0 && (
         <Section title="Submitted" note="Lowest first">
-          <ShortList items={lowestFirst} noun="students who have submitted">
-            {rowOf}
-          </ShortList>
+          <ParticipantList
+            students={items.filter(hasSubmitted)}
+            noun="students who have submitted"
+            {...list}
+          />
         </Section>
       )}
       {unnamed > 0 && <Text variant="caption">{describeUnnamed(unnamed)}</Text>}

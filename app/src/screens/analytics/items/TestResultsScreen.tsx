@@ -1,6 +1,7 @@
 import {
   counted,
   describeReliability,
+  describeScoreBand,
   formatCoefficient,
   formatPercent,
   type TestAnalysis,
@@ -26,19 +27,26 @@ import { joinFacts } from '../words'
 import { GroupFilter } from './GroupFilter'
 import { Participants } from './Participants'
 import { Questions } from './Questions'
+import { countToReview } from './TestStudentsScreen'
 
-function Distribution({ analysis }: { analysis: TestAnalysis }) {
+interface DistributionProps {
+  analysis: TestAnalysis
+  opens: (band: string) => () => void
+}
+
+function Distribution({ analysis, opens }: DistributionProps) {
   const { distribution, passThreshold, medianPercent, belowThreshold, attempts, alpha } = analysis
   const bars = distribution.map((count, band) => {
     const from = band * 10
     const last = band === distribution.length - 1
     return {
       key: String(band),
-      label: `Students with ${from} to ${last ? '' : 'under '}${from + 10}%`,
+      label: `Students with ${describeScoreBand(band)}`,
       tick: String(from),
       value: count,
       shown: String(count),
       low: count > 0 && !last && from + 10 <= passThreshold,
+      onPress: count > 0 ? opens(String(band)) : undefined,
     }
   })
   return (
@@ -68,6 +76,8 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
   const overview = useQuery({ ...overviewQuery(api, selectionOf(view)), ...live }).data
   const topics = overview?.topics ?? []
   const taken = participation.data
+  const opens = (show?: string) => () =>
+    navigation.navigate('TestStudents', { testId, groupId, show })
 
   return (
     <Page
@@ -113,21 +123,24 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                         analysis.averagePercent === null
                           ? '–'
                           : formatPercent(analysis.averagePercent),
+                      onPress: opens('graded'),
                     },
                     {
                       label: 'Submitted',
                       value: taken ? `${taken.submitted}/${taken.students}` : '–',
+                      onPress: opens(),
                     },
                     {
                       label: 'To review',
-                      value: taken ? String(taken.counts.awaitingReview + taken.counts.held) : '–',
+                      value: taken ? String(countToReview(taken)) : '–',
+                      onPress: opens('toReview'),
                     },
                   ]}
                 />
                 <Questions analysis={analysis} />
               </>
               <>
-                {analysis.attempts > 0 && <Distribution analysis={analysis} />}
+                {analysis.attempts > 0 && <Distribution analysis={analysis} opens={opens} />}
                 {topics.length > 0 && <TopicChart view={view} topics={topics} />}
                 <QueryView query={participation}>
                   {(data) => (

@@ -13,6 +13,7 @@ import { Comparison, DifficultyChart, TopicChart, TrendChart } from './charts'
 import { GroupHeatMap } from './GroupHeatMap'
 import { BelowThreshold, NotAssessed } from './studentLists'
 import { StudentTests, TestsTaken } from './testLists'
+import { useOpenFigure } from './useOpenFigure'
 
 interface OverviewProps {
   view: ViewParams
@@ -22,6 +23,7 @@ interface OverviewProps {
 
 export function Overview({ view, analytics, onFilter }: OverviewProps) {
   const navigation = useNavigation()
+  const opens = useOpenFigure(view)
   const { eyebrow, headline, detail, topic, tone } = leadingFinding(analytics)
   const alone = view.scope === 'student'
   const assign = topic && {
@@ -91,12 +93,21 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
         <>
           <Figures
             items={[
-              { label: 'Average', value: formatPercent(analytics.averagePercent) },
+              {
+                label: 'Average',
+                value: formatPercent(analytics.averagePercent),
+                onPress: opens('assessed'),
+              },
               {
                 label: 'In difficulty on any topic',
                 value: `${analytics.inDifficulty}/${analytics.students}`,
+                onPress: opens('inDifficulty'),
               },
-              { label: 'Assessed', value: `${analytics.assessed}/${analytics.students}` },
+              {
+                label: 'Assessed',
+                value: `${analytics.assessed}/${analytics.students}`,
+                onPress: opens('coverage'),
+              },
             ]}
           />
           <DifficultyChart view={view} topics={analytics.topics} />

@@ -12,16 +12,19 @@ import {
 } from '../../../components/ui'
 import type { ScreenProps } from '../../../navigation/types'
 import { useAccount, useApi } from '../../../stores/session'
-import { Remark } from '../parts'
+import { Remark, WHOLE_PAGE } from '../parts'
 import { FollowUps } from '../remedial/FollowUps'
 import { useLive, useRefreshAnalytics } from '../useLive'
-import { isFiltered, selectionOf } from '../viewParams'
+import { isFiltered, selectionOf, type ViewParams } from '../viewParams'
 import { joinFacts } from '../words'
 import { useFilterWords } from './Filters'
 import { BelowThreshold, NotAssessed } from './studentLists'
 import { StudentTests } from './testLists'
+import { useOpenFigure } from './useOpenFigure'
 
-function TopicFigures({ topic, alone }: { topic: TopicPerformance; alone: boolean }) {
+function TopicFigures({ topic, view }: { topic: TopicPerformance; view: ViewParams }) {
+  const alone = view.scope === 'student'
+  const opens = useOpenFigure(view, topic.topic)
   const { averagePercent, threshold, inDifficulty, assessed, notAssessed } = topic
   const doubts = joinFacts(
     topic.thinEvidence > 0 &&
@@ -33,12 +36,21 @@ function TopicFigures({ topic, alone }: { topic: TopicPerformance; alone: boolea
     label: 'Average',
     value: formatPercent(averagePercent),
     color: averagePercent < threshold ? 'bad' : 'text',
+    onPress: alone ? undefined : opens('assessed'),
   } as const
   const others = alone
     ? [{ label: 'Threshold', value: formatPercent(threshold) }]
     : [
-        { label: 'In difficulty', value: `${inDifficulty}/${assessed + notAssessed}` },
-        { label: 'Not assessed', value: String(notAssessed) },
+        {
+          label: 'In difficulty',
+          value: `${inDifficulty}/${assessed + notAssessed}`,
+          onPress: opens('inDifficulty'),
+        },
+        {
+          label: 'Not assessed',
+          value: String(notAssessed),
+          onPress: notAssessed > 0 ? opens('coverage') : undefined,
+        },
       ]
   return (
     <>
@@ -82,7 +94,7 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
             <>
               <OfflineBanner />
               {figures ? (
-                <TopicFigures topic={figures} alone={alone} />
+                <TopicFigures topic={figures} view={view} />
               ) : (
                 <Remark>No results on this topic yet.</Remark>
               )}
@@ -90,7 +102,7 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
                 {alone ? (
                   <StudentTests view={view} topic={topic} />
                 ) : (
-                  <BelowThreshold view={view} topic={topic} first={30} />
+                  <BelowThreshold view={view} topic={topic} first={WHOLE_PAGE} />
                 )}
                 {staff && (
                   <>
