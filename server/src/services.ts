@@ -2,7 +2,7 @@ import type { Database } from './db/database'
 import { migrate } from './db/migrate'
 import { migrations } from './db/migrations'
 import { openDatabase } from './db/open'
-import { appliedMigrations } from './db/schema'
+import { appliedMigrations, narrowEncoding } from './db/schema'
 import type { Events } from './events/events'
 import { openEvents } from './events/open'
 import { SetupError, type Settings } from './settings'
@@ -40,6 +40,8 @@ export async function openConfiguredDatabase(
   let database: Database | undefined
   try {
     database = await openDatabase(settings)
+    const encoding = await narrowEncoding(database)
+    if (encoding) throw new Error(`its encoding is ${encoding}. Create it with UTF8.`)
     await firstUse(database)
     return database
   } catch (error) {

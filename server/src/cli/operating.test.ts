@@ -1,10 +1,10 @@
 import { once } from 'node:events'
 import { request } from 'node:http'
 import { json } from 'node:stream/consumers'
-import pg from 'pg'
 import { expect, test, vi } from 'vitest'
 import { createProcess, onPostgres, PATIENCE, startProcess } from '../testing/processes'
 import { TestSocket } from '../testing/socket'
+import { runSql } from '../testing/testServer'
 
 test('on SIGTERM a request in progress is finished and saved', PATIENCE, async () => {
   const { server, school } = await startProcess()
@@ -29,20 +29,27 @@ test('on SIGTERM a request in progress is finished and saved', PATIENCE, async (
   expect(await school.admin.get(`/schools/${id}`)).toMatchObject({ name: 'Last in' })
 })
 
-test('commands that start at once on a new database all succeed', PATIENCE, async () => {
+test.runIf(onPostgres())('commands that migrate at once all succeed', PATIENCE, async () => {
   const server = await createProcess()
   const init = (name) => server.cli('init', '--network', name, '--admin', `${name}@example.org`)
   const printed = await Promise.all(['a', 'b', 'c', 'd'].map(init))
   for (const text of printed) expect(text).toContain('Added the network')
 })
 
+test.runIf(onPostgres())('a database that cannot hold all text is refused', PATIENCE, async () => {
+  const { DATABASE_URL } = (await createProcess()).settings
+  const narrow = `${new URL(DATABASE_URL).pathname.slice(1)}_latin`
+  await runSql(DATABASE_URL, `create database ${narrow} encoding 'LATIN1' template template0`)
+  const server = await createProcess({ env: { DATABASE_URL: new URL(narrow, DATABASE_URL).href } })
+  await expect(server.cli('backup', 'copy')).rejects.toThrow(
+    'of DATABASE_URL: its encoding is LATIN1',
+  )
+})
+
 test.runIf(onPostgres())("a database's error is logged without its row", PATIENCE, async () => {
   const { server, school } = await startProcess()
-  const client = new pg.Client(server.settings.DATABASE_URL)
-  await client.connect()
-  await client
-    .query('alter table schools add constraint refuses_all check (false) not valid')
-    .finally(() => client.end())
+  const refuseAll = 'alter table schools add constraint refuses_all check (false) not valid'
+  await runSql(server.settings.DATABASE_URL, refuseAll)
 
   const reply = await school.admin.send('POST', '/schools', { name: 'Private words' })
   expect(reply.status).toBe(500)

@@ -1,6 +1,5 @@
 import { request } from 'node:http'
-import pg from 'pg'
-import { describe, expect, onTestFinished, test, vi } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 import {
   AS_PDF,
   creationHeaders,
@@ -12,16 +11,10 @@ import {
 } from '../testing/media'
 import { onPostgres, PATIENCE, startTwoProcesses, takeTest } from '../testing/processes'
 import { emptyBucket, hasS3 } from '../testing/s3'
+import { runSql } from '../testing/testServer'
 
 const MIB = 1024 * 1024
 const SLOWLY = { ...PATIENCE, interval: 100 }
-
-async function connect({ settings }) {
-  const client = new pg.Client(settings.DATABASE_URL)
-  await client.connect()
-  onTestFinished(() => client.end())
-  return async (text) => (await client.query(text)).rows
-}
 
 const post = (server, path, body) =>
   fetch(server.url + path, {
@@ -90,7 +83,7 @@ describe.runIf(onPostgres())('two processes', PATIENCE, () => {
 
   test('run each job once', async () => {
     const { first } = await startTwoProcesses()
-    const query = await connect(first)
+    const query = (text) => runSql(first.settings.DATABASE_URL, text)
     // Each claim is slowed, so that both processes are sure to be at work on the same queue.
     await query(`
       create table claims (id text);
@@ -164,9 +157,10 @@ describe.runIf(onPostgres()).each(['a shared folder', 'S3'])('two processes on %
     const videoUrl = await upload(first.url, teacher, await makeVideo())
     await first.stop('SIGKILL')
     // In place of waiting a minute for the lease of a conversion that the dead process had begun.
-    await (
-      await connect(second)
-    )(`update jobs set "runAt" = 0 where kind = 'convertVideo'`)
+    await runSql(
+      second.settings.DATABASE_URL,
+      `update jobs set "runAt" = 0 where kind = 'convertVideo'`,
+    )
     const stateOf = async () => (await teacher.on(second).get(`${videoUrl}/info`)).state
     await vi.waitUntil(async () => (await stateOf()) === 'ready', SLOWLY)
   })

@@ -13,6 +13,15 @@ const MIGRATIONS_TABLE = {
   postgres: sql`select 1 where to_regclass('kysely_migration') is not null`,
 }
 
+/** PostgreSQL's encoding, if it is one that cannot hold every name and essay. */
+export async function narrowEncoding({ queries, engine }: Database) {
+  if (engine === 'sqlite') return undefined
+  const { rows } = await sql<{ name: string }>`
+    select name from current_setting('server_encoding') name
+    where name not in ('UTF8', 'SQL_ASCII')`.execute(queries)
+  return rows[0]?.name
+}
+
 /** In order. None, if the database is new. */
 export async function appliedMigrations({ queries, engine }: Database) {
   if ((await MIGRATIONS_TABLE[engine].execute(queries)).rows.length === 0) return []

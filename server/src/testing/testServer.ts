@@ -5,15 +5,19 @@ import { createHarness, type HarnessOptions } from './harness'
 
 export const onPostgres = () => inject('postgresUrl') !== undefined
 
+/** Speaks to PostgreSQL behind the server's back. */
+export async function runSql(databaseUrl: string, text: string) {
+  const client = new pg.Client(databaseUrl)
+  await client.connect()
+  return (await client.query(text).finally(() => client.end())).rows
+}
+
 /** The address of a new, empty database when this run is on PostgreSQL; undefined on SQLite. */
 export async function emptyDatabaseUrl() {
   const clusterUrl = inject('postgresUrl')
   if (!clusterUrl) return undefined
   const name = `test_${randomUUID().replaceAll('-', '')}`
-  const client = new pg.Client(clusterUrl)
-  await client.connect()
-  await client.query(`create database ${name}`)
-  await client.end()
+  await runSql(clusterUrl, `create database ${name}`)
   return new URL(name, clusterUrl).href
 }
 
