@@ -4,8 +4,9 @@ import { describe, expect, test } from 'vitest'
 import which from 'which'
 import { startSitting, sync } from '../attempts/testing/sitting'
 import { AS_PDF, creationHeaders, noise, TUS_BODY, tusHeaders } from '../testing/media'
-import { onPostgres, PATIENCE, startProcess } from '../testing/processes'
+import { onPostgres, startProcess } from '../testing/processes'
 import { studentLoad } from './testing/load'
+import { PATIENCE } from './testing/patience'
 
 const DISK_IS_FULL = { code: 'storage_full', message: expect.stringContaining("server's disk") }
 

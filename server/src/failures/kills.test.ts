@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
-import { onPostgres, PATIENCE, startProcess } from '../testing/processes'
+import { onPostgres, startProcess } from '../testing/processes'
 import { studentLoad } from './testing/load'
+import { PATIENCE } from './testing/patience'
 
 test(
   'killing the server under load loses no acknowledged answer and leaves the figures right',
