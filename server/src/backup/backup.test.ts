@@ -86,6 +86,19 @@ test('every value comes back as it was, however long or odd, and from every page
   await expect(queries.insertInto('schools').values(orphan).execute()).rejects.toThrow(/foreign/i)
 })
 
+test('a restored database has the indexes and references of a new one', async () => {
+  const { settings, folder, take } = await setUp()
+  await take()
+  const target = await emptyPlace()
+  await restoreBackup(target, folder)
+  const definitions = target.databaseUrl
+    ? sql`select indexdef from pg_indexes where schemaname = 'public'
+        union all select conname || pg_get_constraintdef(oid) from pg_constraint order by 1`
+    : sql`select sql from sqlite_schema order by 1`
+  const schemaOf = async (place) => (await definitions.execute((await connect(place)).queries)).rows
+  expect(await schemaOf(target)).toEqual(await schemaOf(settings))
+})
+
 test('work saved in mid-backup is left out whole', async () => {
   const { teacher, student, group, folder, take } = await setUp()
   inMidBackup(async () => {

@@ -57,7 +57,9 @@ export async function insertRows(queries: Queries, table: TableShape, rows: Asyn
 
 type Work = (queries: Queries) => Promise<void>
 
-async function onSqlite({ queries }: Database, work: Work) {
+/** A transaction in which SQLite checks references only at the end. PostgreSQL cannot put them off. */
+async function inBulk({ queries, engine }: Database, work: Work) {
+  if (engine === 'postgres') return queries.transaction().execute(work)
   await sql`pragma foreign_keys = off`.execute(queries)
   try {
     await queries.transaction().execute(async (transaction) => {
@@ -71,42 +73,46 @@ async function onSqlite({ queries }: Database, work: Work) {
   }
 }
 
-async function onPostgres({ queries }: Database, tables: TableShape[], work: Work) {
-  const names = tables.map(({ name }) => name)
-  await queries.transaction().execute(async (transaction) => {
-    const { rows: keys } = await sql<{ table: string; name: string; definition: string }>`
-      select relname as "table", conname as name, pg_get_constraintdef(k.oid) as definition
-      from pg_constraint k join pg_class t on t.oid = conrelid
-      where contype = 'f' and relname = any(${names}) and pg_table_is_visible(t.oid)
-    `.execute(transaction)
-    for (const { table, name } of keys) {
-      await sql`alter table ${sql.id(table)} drop constraint ${sql.id(name)}`.execute(transaction)
-    }
-    await work(transaction)
-    await sql`analyze ${idList(names)}`.execute(transaction)
-    for (const { table, name, definition } of keys) {
-      await sql`alter table ${sql.id(table)} add constraint ${sql.id(name)} ${sql.raw(definition)}`.execute(
-        transaction,
-      )
-    }
-  })
+/** Statements that drop and make again the tables' indexes and, on PostgreSQL, their foreign keys. */
+const SET_ASIDE = {
+  sqlite: (tables: string[]) => sql<{ undo: string; redo: string }>`
+    select format('drop index "%w"', name) as undo, sql as redo from sqlite_schema
+    where type = 'index' and sql is not null and tbl_name in (${sql.join(tables)})`,
+  postgres: (tables: string[]) => sql<{ undo: string; redo: string }>`
+    with ours as (
+      select oid from pg_class where relname in (${sql.join(tables)}) and pg_table_is_visible(oid)
+    )
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as undo,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as redo
+    from pg_constraint where contype = 'f' and conrelid in (table ours)
+    union all
+    select format('drop index %s', indexrelid::regclass), pg_get_indexdef(indexrelid)
+    from pg_index where not indisunique and indrelid in (table ours)`,
 }
 
-/** One transaction in which tables can be filled in any order: references are checked at its end. */
-export const loadAtomically = (database: Database, tables: TableShape[], work: Work) =>
-  database.engine === 'sqlite' ? onSqlite(database, work) : onPostgres(database, tables, work)
+/**
+ * One transaction in which tables can be filled in any order. Indexes are built, and references
+ * checked, at its end, which is far quicker than row by row.
+ */
+export function loadAtomically(database: Database, tables: TableShape[], work: Work) {
+  const names = tables.map(({ name }) => name)
+  return inBulk(database, async (queries) => {
+    const { rows: setAside } = await SET_ASIDE[database.engine](names).execute(queries)
+    for (const { undo } of setAside) await sql.raw(undo).execute(queries)
+    await work(queries)
+    if (database.engine === 'postgres') await sql`analyze ${idList(names)}`.execute(queries)
+    for (const { redo } of setAside) await sql.raw(redo).execute(queries)
+  })
+}
 
 /** Takes the database back to before its first migration, unless `check` throws. */
 export function dropTables(database: Database, tables: TableShape[], check: Work) {
   const names = tables.map(({ name }) => name)
   // PostgreSQL drops tables that refer to each other only together, and SQLite only one at a time.
   const groups = database.engine === 'postgres' ? [names] : names.map((name) => [name])
-  const drop: Work = async (queries) => {
+  return inBulk(database, async (queries) => {
     await check(queries)
     for (const group of groups) await sql`drop table ${idList(group)}`.execute(queries)
     await sql`delete from kysely_migration`.execute(queries)
-  }
-  return database.engine === 'sqlite'
-    ? onSqlite(database, drop)
-    : database.queries.transaction().execute(drop)
+  })
 }
