@@ -60,7 +60,7 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
     >
       <Button
         variant="linkOnNavy"
-        label="No spreadsheet? Add a school first"
+        label="Or add a school by hand"
         iconAfter="arrow-forward"
         onPress={() => setSheet({ kind: 'schools' })}
       />

@@ -163,11 +163,11 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
         header={header}
         items={report?.problems ?? []}
         keyOf={({ row, column, message }) => `${row} ${column} ${message}`}
-        renderRow={({ row, column, value, message }) => (
+        renderRow={({ row, column, message }) => (
           <Row
             icon="alert-circle-outline"
             tone="bad"
-            title={joinFacts(`Row ${row}`, column, value ? `“${value}”` : 'empty')}
+            title={joinFacts(`Row ${row}`, column)}
             detail={message}
           />
         )}

@@ -46,7 +46,7 @@ export function ImportSummary({ report, done }: { report: RosterImport; done: bo
       {badRows > 0 && (
         <SectionTitle
           title={`${counted(badRows, 'row')} left out`}
-          note="Fix them, and import the file again"
+          note="Fix the file, and import it again"
         />
       )}
     </>

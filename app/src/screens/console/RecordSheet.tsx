@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import type * as z from 'zod'
 import { saveRecord, type RosterKind, type RosterRecords } from '../../api/roster'
-import { Button, confirm, Sheet, toast } from '../../components/ui'
+import { Banner, Button, confirm, Sheet, Stack, toast } from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { useRosterChange } from './hooks'
 import { Refusal } from './parts'
@@ -44,8 +45,8 @@ export function RecordSheet<Kind extends RosterKind, Values extends Record<strin
     (fields: object) => saveRecord(api, kind, id, fields),
     (record) => {
       onClose()
-      toast('Saved.')
-      props.onSaved?.(record)
+      if (props.onSaved) props.onSaved(record)
+      else toast('Saved.')
     },
   )
 
@@ -71,9 +72,18 @@ export function RecordSheet<Kind extends RosterKind, Values extends Record<strin
     <Sheet
       title={props.title}
       onClose={() => void close()}
-      footer={<Button grow label="Save" busy={saving.isPending} onPress={save} />}
+      footer={
+        // Beside the button, since on a small phone the rest may be scrolled out of sight.
+        <Stack style={styles.footer}>
+          {problems ? (
+            <Banner tone="bad" message="Check the marked fields." />
+          ) : (
+            <Refusal error={saving.error} />
+          )}
+          <Button label="Save" busy={saving.isPending} onPress={save} />
+        </Stack>
+      }
     >
-      <Refusal error={saving.error} />
       {props.children((name) => ({
         value: values[name],
         error: problems?.find(({ path }) => path[0] === name)?.message,
@@ -82,3 +92,5 @@ export function RecordSheet<Kind extends RosterKind, Values extends Record<strin
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({ footer: { flex: 1 } })

@@ -1,0 +1,115 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { getDocumentAsync } from 'expo-document-picker'
+import { Directory, File, Paths } from 'expo-file-system'
+import { noConnection, renderApp, startStandIn } from '../../testing'
+import { press } from '../../testing/press'
+// Compiled here, and not while a test waits for the screen.
+import './screens'
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
+jest.mock('expo-image-picker', () => ({}))
+jest.mock('expo-print', () => ({}))
+jest.mock('expo-sharing', () => ({}))
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+
+test('a new person is kept through a refusal and a lost connection, then enrolled', async () => {
+  const { admin, teacher, group, meddle } = await startStandIn()
+  await renderApp(admin)
+  await screen.findByRole('button', { name: 'Export roster' })
+  await press('Add person')
+  await type('Name', 'João Conceição')
+  await type('E-mail', teacher.email)
+  await press('Save')
+  await screen.findByText('This e-mail address already has an account.')
+  await type('E-mail', 'joao@x.org')
+  meddle((request, forward) =>
+    request.method === 'post' ? noConnection(request, forward) : forward(),
+  )
+  await press('Save')
+  await waitFor(() => expect(screen.queryByText(/already has an account/)).toBeNull())
+  await screen.findAllByText('You are offline.')
+  meddle()
+  await press('Close')
+  await press('Stay')
+  await press('Save')
+
+  await press('Enrol in groups')
+  await press(new RegExp(group.name), 'checkbox')
+  await screen.findByRole('button', { name: `Remove João Conceição from ${group.name}` })
+  expect((await admin.get(`/users?groupId=${group.id}&q=joao`)).items).toMatchObject([
+    { displayName: 'João Conceição', email: 'joao@x.org', role: 'student' },
+  ])
+})
+
+test("an edit leaves another administrator's change to the other fields standing", async () => {
+  const { admin, group } = await startStandIn()
+  await renderApp(admin, 'RosterGroup', { groupId: group.id })
+  await press('Edit group')
+  await type('Name', '6 Blue')
+  await admin.patch(`/groups/${group.id}`, { gradeLevel: 'Year 7' })
+  await press('Save')
+
+  await screen.findByRole('heading', { name: '6 Blue' })
+  expect(await admin.get(`/groups/${group.id}`)).toMatchObject({
+    name: '6 Blue',
+    gradeLevel: 'Year 7',
+  })
+})
+
+test('the last administrator cannot step down, and another who does gets the tabs of a teacher', async () => {
+  const { admin, teacher, network } = await startStandIn()
+  await admin.patch(`/users/${admin.id}`, {
+    schoolId: (await admin.get(`/users/${teacher.id}`)).schoolId,
+  })
+  await renderApp(admin, 'RosterUser', { userId: admin.id })
+  await press('Edit person')
+  await press('Teacher', 'radio')
+  await press('Save')
+  await screen.findByText(/last administrator/)
+
+  await network.addUser('admin', 'Second')
+  await press('Save')
+  await screen.findByRole('heading', { name: 'Dashboard' })
+  expect(screen.queryByRole('tab', { name: 'Console' })).toBeNull()
+})
+
+test("a file on the phone is previewed and imported, and the export is saved with Excel's mark", async () => {
+  const { admin } = await startStandIn()
+  const picked = new File(Paths.cache, 'term.csv')
+  picked.create({ overwrite: true })
+  picked.write('E-mail,Name,Role,School\nzoe@x.org,Zoë,student,North\nsam@x.org,Sam,cook,North')
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: picked.uri, name: 'term.csv' }] })
+  const folder = new Directory(Paths.document, 'chosen')
+  folder.create()
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder)
+  await renderApp(admin)
+
+  await screen.findByRole('button', { name: 'Export roster' })
+  await press('Import roster')
+  await press('Choose a file')
+  await screen.findByText('Row 3 · Role')
+  await screen.findByText(/^"cook": This is not a role/)
+  expect((await admin.get('/users?q=zoe')).items).toEqual([])
+  await press('Import 1 person')
+  await press('Done')
+  await screen.findByText('Student · North · zoe@x.org')
+
+  await press('Export roster')
+  await screen.findByText('The roster is saved as roster.csv.')
+  const saved = Buffer.from(await new File(folder, 'roster.csv').bytes()).toString()
+  expect(saved).toMatch(/^\ufeff.*Zoë/s)
+})
+
+test('the console needs a connection', async () => {
+  const { admin, goOffline, goOnline } = await startStandIn()
+  await renderApp(admin)
+  await screen.findByText('Tess Teacher')
+
+  await goOffline()
+  await screen.findByText('You are offline.')
+  expect(screen.queryByText('Tess Teacher')).toBeNull()
+
+  await goOnline()
+  await screen.findByText('Tess Teacher')
+})
