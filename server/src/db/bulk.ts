@@ -92,7 +92,7 @@ const SET_ASIDE = {
 
 /**
  * One transaction in which tables can be filled in any order. Indexes are built, and references
- * checked, at its end, which is far quicker than row by row.
+ * checked, at its end, which is quicker than row by row.
  */
 export function loadAtomically(database: Database, tables: TableShape[], work: Work) {
   const names = tables.map(({ name }) => name)
