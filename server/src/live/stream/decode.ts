@@ -23,7 +23,8 @@ const ONE_THREAD = ['-threads', '1']
 // ffmpeg has turned the picture upright before these filters see it.
 const FIT_PICTURE = [
   `fps=${RAW.framesPerSecond}:start_time=0`,
-  `scale=${width}:${height}:force_original_aspect_ratio=decrease:force_divisible_by=2`,
+  `scale=${width}:${height}:force_original_aspect_ratio=decrease:force_divisible_by=2` +
+    ':out_color_matrix=bt601:out_range=tv',
   `pad=${width}:${height}:-1:-1`,
 ].join()
 const PICTURE = ['-map', '0:V:0', '-vf', FIT_PICTURE, '-pix_fmt', 'yuv420p', '-f', 'rawvideo']

@@ -21,6 +21,8 @@ const ARGUMENTS = [
   ...[...NO_PROBING, '-f', 's16le', '-ar', String(RAW.samplesPerSecond), '-i', 'pipe:3'],
   ...['-c:v', 'libx264', '-profile:v', 'baseline', '-preset', 'veryfast', '-tune', 'zerolatency'],
   ...['-threads', '1', '-crf', '26', '-maxrate', '600k', '-bufsize', '600k'],
+  // Left unsaid, browsers take the colours for high-definition ones, and shift them.
+  ...['-colorspace', 'smpte170m', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
   ...['-g', FPS, '-sc_threshold', '0', '-c:a', 'aac', '-b:a', '48k'],
   ...['-f', 'segment', '-segment_time', '1', '-segment_time_delta', '0.1'],
   // Each segment is whole on disk by the time that its name is written to the list.
