@@ -58,7 +58,9 @@ function useArrivals(inbox: Inbox, notices: Notices, allowed: boolean) {
   useEffect(() => {
     if (!inbox) return
     const unread = unreadOf(inbox)
-    const arrived = unread.filter(({ id, createdAt }) => known.current ? !known.current.has(id) : clock.now() - Date.parse(createdAt) < RECENT_MS)
+    const arrived = unread.filter(({ id, createdAt }) =>
+      known.current ? !known.current.has(id) : clock.now() - Date.parse(createdAt) < RECENT_MS,
+    )
     known.current = new Set(inbox.map(({ id }) => id))
     if (arrived.length > 0) {
       const { queryKey } = homeQuery(api)

@@ -9,8 +9,6 @@ import type { Notice } from '../../platform/notifier.types'
 
 /** More than this at once, as after a week away, are shown as one. */
 const MOST_SHOWN_APART = 3
-/** iOS keeps only 64 scheduled notifications. */
-const MOST_REMINDERS = 50
 
 export const SUMMARY_ID = 'inbox/all'
 
@@ -37,7 +35,7 @@ export function noticesFor(arrived: InboxNotification[]): Notice[] {
 
 /** One for each class, at the moment that Join turns active. A class that is moved gets a new id. */
 export const remindersFor = (sessions: HomeLiveSession[]) =>
-  sessions.slice(0, MOST_REMINDERS).map((session) => ({
+  sessions.map((session) => ({
     at: joinOpensAt(session),
     notice: {
       id: `reminder/${session.id}/${Date.parse(session.startAt)}`,

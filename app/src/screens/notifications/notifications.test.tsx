@@ -4,6 +4,7 @@ import { documents } from '../../platform/documents'
 import { lockAccount } from '../../stores/accounts'
 import { launchApp, renderApp, startStandIn, storeSignIn, tray } from '../../testing'
 import { press } from '../../testing/press'
+import { press as pressTopmost } from '../auth/testing/steps'
 // Compiled here, and not while a test waits for the screen.
 import '../live/room/LiveRoomScreen'
 import '../player/ClassPlayerScreen'
@@ -127,7 +128,7 @@ describe('on a shared phone', () => {
     await press('Profile', 'tab')
     await press('Sign out')
     await screen.findByText('Sign out?')
-    await press('Sign out')
+    await pressTopmost('Sign out')
     await expectNothingLeft()
     const stillOpen = () => server.sockets.opened.filter(({ readyState }) => readyState < 2)
     await waitFor(() => expect(stillOpen()).toHaveLength(0))
