@@ -12,6 +12,7 @@ import '../player/ClassPlayerScreen'
 jest.mock('../../components/live/LiveScreen', () => ({ LiveScreen: () => null }))
 
 jest.mock('../../components/media/VideoBlock', () => ({ VideoBlock: () => null }))
+jest.mock('../../components/media/FileBlock', () => ({ FileBlock: () => null }))
 
 const MINUTE = 60_000
 
