@@ -2,7 +2,6 @@
 import { readFileSync } from 'node:fs'
 import { Command } from 'commander'
 import { packagePath } from '../paths'
-import { SetupError } from '../settings'
 import { keepHeapSmall } from './heap'
 
 const SETTINGS_HELP = `
@@ -69,6 +68,8 @@ program
 try {
   await program.parseAsync()
 } catch (error) {
+  // Not imported above: its libraries would grow the heap before `keepHeapSmall` could hold it.
+  const { SetupError } = await import('../settings')
   if (!(error instanceof SetupError)) throw error
   console.error(error.message)
   process.exitCode = 1
