@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs'
 import { Command } from 'commander'
 import { packagePath } from '../paths'
-import { keepHeapSmall } from './heap'
+import { withSmallHeap } from './heap'
 
 const SETTINGS_HELP = `
 Settings come from the environment, or from .env in the working folder:
@@ -45,10 +45,7 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .addHelpText('after', SETTINGS_HELP)
-  .action(async () => {
-    keepHeapSmall()
-    await (await import('./serve')).serve()
-  })
+  .action(() => withSmallHeap(async () => (await import('./serve')).serve()))
 
 program
   .command('backup')
@@ -68,7 +65,7 @@ program
 try {
   await program.parseAsync()
 } catch (error) {
-  // Not imported above: its libraries would grow the heap before `keepHeapSmall` could hold it.
+  // Not imported above: its libraries would grow the heap before `withSmallHeap` could hold it.
   const { SetupError } = await import('../settings')
   if (!(error instanceof SetupError)) throw error
   console.error(error.message)
