@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { startLiveClass } from '../server/src/testing/liveVideo'
+import { goLive } from '../server/src/testing/liveVideo'
 import { expect, expectAccessible, LAPTOP, test } from './support'
 import { MINUTE, scheduleLiveClass } from './support/live'
 
@@ -85,7 +85,7 @@ test('blocked sound takes one tap, and the video comes back after the server is 
   school,
   pageFor,
 }) => {
-  await startLiveClass(school.teacher, school.group)
+  await goLive(school.teacher, school.group)
   const teacher = await pageFor(school.teacher, CAMERA)
   const student = await pageFor(school.student)
   // A test browser counts every script as a tap, so its refusal is acted here, once.

@@ -45,7 +45,7 @@ export const buildServer = () =>
     build: bundleServer,
   })
 
-export const buildWebApp = () =>
+const buildWebApp = () =>
   buildIfChanged(ROOT, {
     sources: [...COMMON_SOURCES, 'app/**', '!app/{android,ios,dist}/**'],
     output: 'dist/web/index.html',

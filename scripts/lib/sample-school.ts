@@ -1,4 +1,5 @@
 import {
+  chunks,
   type Answer,
   type Attempt,
   type Class,
@@ -67,8 +68,8 @@ export async function createSampleSchool(server: ServerProcess, options: SampleS
       ? Array.from({ length: wanted }, (_, n) => `Student ${n + 1}`)
       : wanted
   const students: ApiUser[] = []
-  for (let from = 0; from < names.length; from += 50) {
-    const batch = names.slice(from, from + 50).map((name) => addUser('student', name))
+  for (const some of chunks(names, 50)) {
+    const batch = some.map((name) => addUser('student', name))
     students.push(...(await Promise.all(batch)))
   }
   const group = await addGroup('6A', [teacher], students)

@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   type Analytics,
   type AnalyticsParams,
   type AssessedPage,
@@ -30,7 +31,7 @@ export const ANALYTICS_KEY = ['analytics']
 export type Selection = AnalyticsParams & TopicFilter & Pick<AssessedQuery, 'only'>
 
 /** Filters combine without end, so only unfiltered replies are saved for offline use. */
-const PASSING = { meta: { persist: false }, gcTime: 5 * 60_000 }
+const PASSING = { meta: { persist: false }, gcTime: 5 * MINUTE_MS }
 
 function locate({ scope, scopeId, ...filter }: Selection, part: string) {
   const path = `/analytics/${scope}/${scopeId}${part}`

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hybrid-school/core'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query'
 import type {
@@ -10,7 +11,7 @@ import { isGone, isRefusal } from './failure'
 const DOCUMENT = 'queries'
 /** Raise this when a reply's shape changes: the saved copies are then dropped and fetched again. */
 const FORMAT = '1'
-const KEEP_MS = 120 * 24 * 60 * 60 * 1000
+const KEEP_MS = 120 * DAY_MS
 
 export function createQueryClient() {
   const client: QueryClient = new QueryClient({

@@ -1,4 +1,4 @@
-import type { MediaKind, UploadReply } from '@hybrid-school/core'
+import { MINUTE_MS, type MediaKind, type UploadReply } from '@hybrid-school/core'
 import { utf8ToBytes } from '@noble/hashes/utils.js'
 import type { AxiosRequestConfig, AxiosResponse } from 'axios'
 import type { PickedFile } from '../platform/pickFile.types'
@@ -10,7 +10,7 @@ import { ApiFailure } from './failure'
 
 /** The most of a file that is ever in memory. */
 export const CHUNK_BYTES = 4 * 1024 * 1024
-const CHUNK_TIMEOUT_MS = 5 * 60 * 1000
+const CHUNK_TIMEOUT_MS = 5 * MINUTE_MS
 const TUS = { 'Tus-Resumable': '1.0.0' }
 
 export interface BegunUpload extends UploadReply {

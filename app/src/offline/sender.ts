@@ -1,4 +1,4 @@
-import { ERROR_STATUS, MAX_SYNC_ENTRIES, type SyncResult } from '@hybrid-school/core'
+import { ERROR_STATUS, MAX_SYNC_ENTRIES, MINUTE_MS, type SyncResult } from '@hybrid-school/core'
 import { createStore } from 'zustand/vanilla'
 import type { Exclusive, Schedule, WorkServer } from './ports'
 import { inOrder, takeBatch } from './queue'
@@ -9,7 +9,7 @@ import type { RecordStore } from './recordStore'
 /** Writes made within this time, such as the letters of a sentence, go in one request. */
 const GATHER_MS = 2_000
 const FIRST_RETRY_MS = 2_000
-const LONGEST_RETRY_MS = 5 * 60_000
+const LONGEST_RETRY_MS = 5 * MINUTE_MS
 
 /** Why the last try left work waiting. */
 export type SendProblem = 'unreachable' | 'signInNeeded' | 'serverBusy'

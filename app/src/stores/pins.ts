@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@hybrid-school/core'
 import { pbkdf2Async } from '@noble/hashes/pbkdf2.js'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex } from '@noble/hashes/utils.js'
@@ -7,7 +8,7 @@ import { secrets } from '../platform/secrets'
 export const PIN_LENGTH = 4
 const FREE_TRIES = 5
 const FIRST_WAIT_MS = 60_000
-const LONGEST_WAIT_MS = 60 * 60_000
+const LONGEST_WAIT_MS = HOUR_MS
 /** Few, for old phones: with 10,000 possible PINs it is the limit on tries that protects. */
 const ROUNDS = 2_000
 

@@ -1,6 +1,6 @@
+import { DAY_MS } from '../common'
 import type { MonthPoints, Standing, TestResult, TopicTotals } from './standing'
 
-const DAY_MS = 86_400_000
 const monthByDay = new Map<number, number>()
 
 /** Remembered, because making a Date for each of a network's results is slow. */

@@ -4,7 +4,7 @@ import type { QuestionStatistics } from './itemSchemas'
 import { isBelow } from './standing'
 import { meanPercent } from './tally'
 
-export const KEY_CHECK = { minAttempts: 20, maxDiscrimination: 0.1, minRivalCorrelation: 0.15 }
+const KEY_CHECK = { minAttempts: 20, maxDiscrimination: 0.1, minRivalCorrelation: 0.15 }
 
 /** One graded attempt, with an entry for each question. */
 export type Responses = [scores: number[], picks: Chosen[]]

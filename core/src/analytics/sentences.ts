@@ -1,10 +1,10 @@
-import { roundHalfUp } from '../common'
+import { joinFacts, roundHalfUp } from '../common'
 import type { ClassStatus, QuestionAnalysis } from './itemSchemas'
 import type { Analytics, FollowUp, Silence, TopicStanding } from './schemas'
 
 // The words that the screens, the PDF and the CSV share, so that they cannot disagree.
 
-export const NOT_AVAILABLE = 'Not available'
+const NOT_AVAILABLE = 'Not available'
 
 export const formatPercent = (percent: number | null) =>
   percent === null ? NOT_AVAILABLE : `${roundHalfUp(percent, 1).toFixed(1)}%`
@@ -22,8 +22,6 @@ export const counted = (count: number, noun: string, plural = `${noun}s`) =>
 
 export const optionLetter = (option: number) =>
   option < 26 ? String.fromCharCode(65 + option) : String(option + 1)
-
-const joinFacts = (...facts: (string | false)[]) => facts.filter(Boolean).join(' · ')
 
 export interface Finding {
   tone: 'attention' | 'good' | 'empty'

@@ -125,7 +125,7 @@ export const byNeed = (a: Performance, b: Performance) =>
   (b.difficultyPercent ?? 0) - (a.difficultyPercent ?? 0) ||
   (a.averagePercent ?? 101) - (b.averagePercent ?? 101)
 
-const monthName = (month: number) =>
+const isoMonth = (month: number) =>
   `${Math.floor(month / 12)}-${String((month % 12) + 1).padStart(2, '0')}`
 
 /** `students` is everyone in scope, assessed or not. */
@@ -152,7 +152,7 @@ export function summarize(
     ),
     // Whole-number keys are listed in rising order.
     trend: Object.entries(tally.months).map(([month, { averages, assessed }]) => ({
-      month: monthName(Number(month)),
+      month: isoMonth(Number(month)),
       averagePercent: meanOf(averages, assessed),
       assessed,
     })),

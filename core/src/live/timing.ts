@@ -1,11 +1,10 @@
+import { MINUTE_MS } from '../common'
 import type { LiveSession, LiveState } from './schemas'
-
-const MINUTE_MS = 60_000
 
 /** How long before its start a session can be joined, or started. */
 export const JOIN_EARLY_MS = 10 * MINUTE_MS
 /** How long a session may run past its duration before it ends by itself. */
-export const OVERRUN_MS = 15 * MINUTE_MS
+const OVERRUN_MS = 15 * MINUTE_MS
 
 /** The start is as the API gives it, or in epoch milliseconds. */
 type Timed = Pick<LiveSession, 'durationMin' | 'state'> & { startAt: string | number }

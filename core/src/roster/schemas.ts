@@ -4,6 +4,8 @@ import { Email, Id, optionalText, PageQuery, requiredText } from '../common'
 export const Role = z.enum(['student', 'teacher', 'admin'])
 export type Role = z.infer<typeof Role>
 
+export const STAFF_ROLES: readonly Role[] = ['teacher', 'admin']
+
 export const School = z.object({ id: Id, networkId: Id, name: z.string() })
 export type School = z.infer<typeof School>
 
@@ -30,7 +32,7 @@ export const Group = z.object({
 })
 export type Group = z.infer<typeof Group>
 
-export const MAX_GROUP_MEMBERS = 10_000
+const MAX_GROUP_MEMBERS = 10_000
 
 /** The name of a network, school, group or person. */
 export const RosterName = requiredText(200)

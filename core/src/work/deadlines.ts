@@ -1,14 +1,13 @@
+import { MINUTE_MS } from '../common'
 import type { HoldReason } from './schemas'
 
 // Every moment in this file is in epoch milliseconds.
 
-const MINUTE = 60_000
-
 /** Work that arrives, or was finished, this soon after its deadline is on time. */
-export const GRACE_MS = MINUTE
+export const GRACE_MS = MINUTE_MS
 
 /** Beyond this, only a teacher can vouch that a timed test took no longer than its limit. */
-export const TIMED_SYNC_LIMIT_MS = 10 * MINUTE
+const TIMED_SYNC_LIMIT_MS = 10 * MINUTE_MS
 
 export interface TestWindow {
   dueAt: number | null
@@ -31,7 +30,7 @@ export function isTestClosed({ dueAt, closedAt }: TestWindow, now: number): bool
 
 /** The earlier of the start plus the time limit and the test's closing; null if it has neither. */
 export function attemptDeadline(test: TestWindow, startedAt: number): number | null {
-  const limitEnds = test.timeLimitMin ? startedAt + test.timeLimitMin * MINUTE : null
+  const limitEnds = test.timeLimitMin ? startedAt + test.timeLimitMin * MINUTE_MS : null
   return earliest(limitEnds, closingTime(test))
 }
 

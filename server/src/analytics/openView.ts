@@ -1,4 +1,4 @@
-import type { AnalyticsParams, TopicFilter } from '@hybrid-school/core'
+import { DAY_MS, type AnalyticsParams, type TopicFilter } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { findItem, loadReadableItem } from '../items/access'
@@ -6,8 +6,6 @@ import { assertSeesStudents, assertTeachesGroups } from '../roster/visibility'
 import { keyOf } from './keys'
 import { rollUp } from './rollUp'
 import { countStudents, isWide, studentsIn, type View } from './view'
-
-const DAY_MS = 86_400_000
 
 const forbid = (message: string) => new ApiError('forbidden', message)
 

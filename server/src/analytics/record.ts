@@ -1,4 +1,5 @@
 import {
+  chunks,
   essayPlainText,
   marksByTopic,
   type Answer,
@@ -14,7 +15,6 @@ import { fromJson, toJson } from '../db/columns'
 import { preparedWrite } from '../db/prepared'
 import type { NetworkScope, NewRow } from '../db/scope'
 import type { ItemRow } from '../items/tables'
-import { chunks } from './chunks'
 import { keyOf, topicKeyOf } from './keys'
 
 // These run inside students' writes, side by side, so they touch only those students' own rows.
@@ -22,7 +22,9 @@ import { keyOf, topicKeyOf } from './keys'
 
 const ROWS_PER_STATEMENT = 500
 
-const counts = ({ state }: AttemptRow) => state === 'graded' || state === 'awaitingReview'
+/** Whether an attempt is part of the figures. */
+export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
+  state === 'graded' || state === 'awaitingReview'
 
 /** The order of stored responses, which holds however a test's questions are rearranged. */
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { chunks } from '@hybrid-school/core'
 import { parse } from 'csv-parse/sync'
 import { expect, test } from 'vitest'
 import { startSitting } from '../attempts/testing/sitting'
 import { singleChoice } from '../testing/content'
-import { chunks } from './chunks'
 
 const folder = process.env.REFERENCE_DATA
 const OPTIONS = ['1', '2', '3', '4', '5']

@@ -1,4 +1,5 @@
 import {
+  chunks,
   countStudent,
   emptyTally,
   MarkSheet,
@@ -9,7 +10,6 @@ import {
 import { fromJson, toJson } from '../db/columns'
 import { NetworkScope, type NewRow } from '../db/scope'
 import type { Services } from '../services'
-import { chunks } from './chunks'
 import { packResults, unpackOnto } from './packedResults'
 import { readResults } from './results'
 import { ALL_TIME } from './view'

@@ -1,4 +1,5 @@
 import {
+  chunks,
   closingTime,
   toInstantOrNull,
   totalsOn,
@@ -11,7 +12,6 @@ import {
 } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
-import { chunks } from './chunks'
 import { keyOf, readTopicNames, topicKeyOf } from './keys'
 import { eachStanding } from './results'
 import { slicePage } from './slicePage'

@@ -54,7 +54,7 @@ export async function readDevices(scope: NetworkScope, studentIds: StudentIds, i
   }
 }
 
-export function attemptStatus({ state, holdReason }: AttemptState): TestStatus {
+function attemptStatus({ state, holdReason }: AttemptState): TestStatus {
   if (state !== 'submitted') return state
   return holdReason === 'setAside' ? 'setAside' : 'held'
 }

@@ -76,7 +76,7 @@ export function countableStudents(scope: Scope) {
 }
 
 /** Whoever was given an item or worked on it, of those whom the caller may count. */
-export function audienceOf(scope: Scope, itemId: string) {
+function audienceOf(scope: Scope, itemId: string) {
   const [inGroups, byName] = recipients(scope)
   const everyone = inGroups
     .where('assignments.itemId', '=', itemId)

@@ -1,8 +1,9 @@
 import { sameAnswers, type AttemptChange } from '@hybrid-school/core'
+import { counts } from '../analytics/record'
 import { fromJson, toJson } from '../db/columns'
 import { ApiError } from '../http/apiError'
 import type { Decision } from './decisions'
-import { counts, marked, toAttempt } from './store'
+import { marked, toAttempt } from './store'
 
 const invalid = (message: string) => new ApiError('invalid_request', message)
 

@@ -1,3 +1,4 @@
+import { chunks } from '@hybrid-school/core'
 import { recordAttempts } from '../analytics/record'
 import type { NetworkScope } from '../db/scope'
 import type { ItemRow } from '../items/tables'
@@ -13,8 +14,8 @@ export async function regradeTest(scope: NetworkScope, test: ItemRow) {
     .where('testId', '=', test.id)
     .where('state', 'in', ['graded', 'awaitingReview'])
     .execute()
-  for (let start = 0; start < ids.length; start += ATTEMPTS_AT_A_TIME) {
-    const some = ids.slice(start, start + ATTEMPTS_AT_A_TIME).map(({ id }) => id)
+  for (const rows of chunks(ids, ATTEMPTS_AT_A_TIME)) {
+    const some = rows.map(({ id }) => id)
     const attempts = await scope.from('attempts').selectAll().where('id', 'in', some).execute()
     const regraded = []
     for (const attempt of attempts) {

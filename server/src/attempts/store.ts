@@ -7,7 +7,7 @@ import {
   type TestWindow,
 } from '@hybrid-school/core'
 import { LRUCache } from 'lru-cache'
-import { recordAttempts } from '../analytics/record'
+import { counts, recordAttempts } from '../analytics/record'
 import { fromJson, toJson } from '../db/columns'
 import { prepared, preparedWrite } from '../db/prepared'
 import type { NetworkScope, Scope } from '../db/scope'
@@ -21,10 +21,6 @@ export interface AttemptOnTest {
   attempt: AttemptRow
   test: ItemRow
 }
-
-/** Whether an attempt is part of the figures. */
-export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
-  state === 'graded' || state === 'awaitingReview'
 
 /** Answers 403 unless the caller is the student, or staff who may see them. */
 export async function assertSeesWorkOf(scope: Scope, studentId: string) {

@@ -10,7 +10,7 @@ import { hashSecret } from './tokens'
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that needs a token. */
-    session: { email: string; hash: string }
+    bearer: { email: string; hash: string }
   }
 }
 
@@ -20,7 +20,7 @@ function tokenOf(headers: IncomingHttpHeaders) {
   return /^bearer[ ,]+([\w-]+)$/i.exec(offered)?.[1]
 }
 
-const sessionWithHash = preparedAcrossNetworks((queries, hash: string, now: number) =>
+const bearerWithHash = preparedAcrossNetworks((queries, hash: string, now: number) =>
   queries
     .selectFrom('tokens')
     .leftJoin('users', (join) =>
@@ -31,13 +31,13 @@ const sessionWithHash = preparedAcrossNetworks((queries, hash: string, now: numb
     .where('expiresAt', '>', now),
 )
 
-const findSession = async ({ database, now }: Services, token: string) =>
-  (await sessionWithHash(database, hashSecret(token), now()))[0]
+const findBearer = async ({ database, now }: Services, token: string) =>
+  (await bearerWithHash(database, hashSecret(token), now()))[0]
 
 /** Makes every route need sign-in unless its `access` says otherwise. */
 export function guardRoutes(app: FastifyInstance) {
   app.decorateRequest('scope')
-  app.decorateRequest('session')
+  app.decorateRequest('bearer')
   app.addHook('onRequest', async (request) => {
     const { access, signedLinks } = request.routeOptions.config
     if (access === 'public' || request.is404) return
@@ -50,12 +50,12 @@ export function guardRoutes(app: FastifyInstance) {
       return
     }
     const token = tokenOf(request.headers)
-    const session = token && (await findSession(app.services, token))
-    if (!session) throw new ApiError('unauthenticated', 'Sign in to go on.')
-    request.session = session
+    const bearer = token && (await findBearer(app.services, token))
+    if (!bearer) throw new ApiError('unauthenticated', 'Sign in to go on.')
+    request.bearer = bearer
     if (access === 'token') return
 
-    const { id, networkId, schoolId, role } = session
+    const { id, networkId, schoolId, role } = bearer
     if (!id || !networkId || !role) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
     if (access && !access.includes(role))
       throw new ApiError('forbidden', 'Your role cannot do this.')

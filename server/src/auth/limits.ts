@@ -1,11 +1,10 @@
+import { DAY_MS, MINUTE_MS } from '@hybrid-school/core'
 import type { Queries } from '../db/database'
-
-const MINUTE_MS = 60_000
 
 /** A whole school shares one IP address, so these count by e-mail address. */
 const LIMITS = {
   codesAsked: { most: 10, periodMs: 15 * MINUTE_MS },
-  wrongTries: { most: 20, periodMs: 24 * 60 * MINUTE_MS },
+  wrongTries: { most: 20, periodMs: DAY_MS },
   /** Counted for the whole server, so that it cannot be made to mail strangers without end. */
   strangersMailed: { most: 2000, periodMs: 60 * MINUTE_MS },
 }

@@ -1,4 +1,4 @@
-import { CodeCheck, CodeRequest, Identity, SignedIn } from '@hybrid-school/core'
+import { CodeCheck, CodeRequest, HOUR_MS, Identity, SignedIn } from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Routes } from '../http/routes'
 import { SIGNED_OUT } from './accessEvents'
@@ -8,7 +8,7 @@ import { identityOf } from './identity'
 import { issuedCodeRoutes } from './issuedCodes'
 import { deleteExpired } from './tokens'
 
-const SWEEP_EVERY_MS = 60 * 60 * 1000
+const SWEEP_EVERY_MS = HOUR_MS
 
 /** With no token needed, the body is kept to little more than an address. */
 const FOR_ANYONE = { config: { access: 'public' }, bodyLimit: 4096 } as const
@@ -45,14 +45,14 @@ export const authRoutes: Routes = async (app) => {
   app.get(
     '/auth/me',
     { config: { access: 'token' }, schema: { response: { 200: Identity } } },
-    ({ session }) => identityOf(services, session.email),
+    ({ bearer }) => identityOf(services, bearer.email),
   )
 
-  app.post('/auth/sign-out', { config: { access: 'token' } }, async ({ session }, reply) => {
-    await services.database.write({ realm: session.email }, (queries) =>
-      queries.deleteFrom('tokens').where('hash', '=', session.hash).execute(),
+  app.post('/auth/sign-out', { config: { access: 'token' } }, async ({ bearer }, reply) => {
+    await services.database.write({ realm: bearer.email }, (queries) =>
+      queries.deleteFrom('tokens').where('hash', '=', bearer.hash).execute(),
     )
-    services.events.publish(SIGNED_OUT, { tokenHash: session.hash })
+    services.events.publish(SIGNED_OUT, { tokenHash: bearer.hash })
     return reply.status(204).send()
   })
 

@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto'
+import { DAY_MS } from '@hybrid-school/core'
 import type { Queries } from '../db/database'
 import type { Services } from '../services'
 
-const TOKEN_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000
+const TOKEN_LIFETIME_MS = 180 * DAY_MS
 
 export const hashSecret = (secret: string) =>
   createHash('sha256').update(secret).digest('base64url')

@@ -1,5 +1,5 @@
 import { resolve } from 'node:path'
-import { formatBytes } from '@hybrid-school/core'
+import { formatBytes, sum } from '@hybrid-school/core'
 import { checkBackup, partsOf, type Contents } from '../backup/format'
 import { restoreBackup } from '../backup/restore'
 import { takeBackup } from '../backup/take'
@@ -7,8 +7,8 @@ import { loadSettings, SetupError } from '../settings'
 import { placesOf } from './places'
 
 function describe(contents: Contents) {
-  const rows = contents.tables.reduce((sum, table) => sum + table.rows, 0)
-  const bytes = partsOf(contents).reduce((sum, part) => sum + part.bytes, 0)
+  const rows = sum(contents.tables.map((table) => table.rows))
+  const bytes = sum(partsOf(contents).map((part) => part.bytes))
   const [rowCount, fileCount] = [rows, contents.files.length].map((n) => n.toLocaleString('en'))
   return `  as of ${contents.createdAt}; rows: ${rowCount}; files: ${fileCount}; size: ${formatBytes(bytes)}`
 }

@@ -1,4 +1,4 @@
-import type { Role } from '@hybrid-school/core'
+import { chunks, type Role } from '@hybrid-school/core'
 import type {
   DeleteQueryBuilder,
   DeleteResult,
@@ -66,9 +66,7 @@ export class NetworkScope {
 
   /** Inserts any number of rows, none included. */
   async insertAll<Table extends NetworkTable>(table: Table, rows: NewRow<Table>[]) {
-    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-      await this.insert(table, ...rows.slice(start, start + ROWS_PER_INSERT)).execute()
-    }
+    for (const some of chunks(rows, ROWS_PER_INSERT)) await this.insert(table, ...some).execute()
   }
 
   /** For tables that belong to no network, and checks that must look across all of them. */

@@ -1,4 +1,10 @@
-import { type Home, type HomeItem, type PageQuery, toInstantOrNull } from '@hybrid-school/core'
+import {
+  DAY_MS,
+  type Home,
+  type HomeItem,
+  type PageQuery,
+  toInstantOrNull,
+} from '@hybrid-school/core'
 import { slicePage } from '../analytics/slicePage'
 import { fromJson, type Json, toJson } from '../db/columns'
 import { listed } from '../db/lists'
@@ -7,7 +13,7 @@ import type { Scope } from '../db/scope'
 import { selectAssigned } from '../items/access'
 import { statusAt } from '../items/status'
 
-const MISSED_TEST_STAYS_MS = 14 * 24 * 60 * 60 * 1000
+const MISSED_TEST_STAYS_MS = 14 * DAY_MS
 
 /** Finished work piles up all year, so Home carries only the latest. */
 const DONE_ON_HOME = 10

@@ -1,9 +1,7 @@
 import { STATUS_CODES } from 'node:http'
 import type { Socket } from 'node:net'
-import type { ErrorReply } from '@hybrid-school/core'
+import { MINUTE_MS, type ErrorReply } from '@hybrid-school/core'
 import type { ConnectionError, FastifyServerOptions } from 'fastify'
-
-const MINUTE_MS = 60_000
 
 type Refusal = ErrorReply & { status: number }
 

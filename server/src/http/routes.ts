@@ -1,4 +1,4 @@
-import type { Role } from '@hybrid-school/core'
+import { STAFF_ROLES, type Role } from '@hybrid-school/core'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import type { Scope } from '../db/scope'
 import type { Services } from '../services'
@@ -10,7 +10,7 @@ import type { Services } from '../services'
 export type Access = 'public' | 'token' | readonly Role[]
 
 export const STUDENTS: Access = ['student']
-export const STAFF: Access = ['teacher', 'admin']
+export const STAFF: Access = STAFF_ROLES
 export const ADMINS: Access = ['admin']
 
 export type Routes = FastifyPluginAsyncZod

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto'
 import {
   automaticEndAt,
   canJoin,
+  DAY_MS,
   isOver,
   JOIN_EARLY_MS,
+  MINUTE_MS,
   type LiveSessionChange,
   type LiveState,
   type NewLiveSession,
@@ -23,8 +25,8 @@ import type { LiveSessionRow } from './tables'
 export const END_SESSION: JobKind<{ networkId: string; id: string }> = 'live.end'
 
 /** A teacher who chooses "now" takes a while to fill in the rest of the form. */
-const MAX_BEHIND_MS = 10 * 60_000
-const MAX_AHEAD_MS = 366 * 24 * 60 * 60_000
+const MAX_BEHIND_MS = 10 * MINUTE_MS
+const MAX_AHEAD_MS = 366 * DAY_MS
 
 function checkedTimes(scope: Scope, startAt: number, durationMin: number) {
   const ahead = startAt - scope.now()

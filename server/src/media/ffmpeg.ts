@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process'
 import { setPriority } from 'node:os'
 import { promisify } from 'node:util'
+import { HOUR_MS } from '@hybrid-school/core'
 
 const PROBE_TIMEOUT_MS = 60_000
-const CONVERT_TIMEOUT_MS = 6 * 60 * 60 * 1000
+const CONVERT_TIMEOUT_MS = 6 * HOUR_MS
 /** Below the server's own, so that a conversion never slows a lesson. */
 const PRIORITY = 10
 

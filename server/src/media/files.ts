@@ -5,14 +5,7 @@ import { toJson } from '../db/columns'
 import type { NetworkScope } from '../db/scope'
 
 /** All but the piece hashes, which can run to half a megabyte. */
-export const FILE_COLUMNS = [
-  'mediaId',
-  'version',
-  'storageKey',
-  'name',
-  'contentType',
-  'bytes',
-] as const
+const FILE_COLUMNS = ['mediaId', 'version', 'storageKey', 'name', 'contentType', 'bytes'] as const
 
 export const filesOfMedia = (scope: NetworkScope, mediaId: string) =>
   scope.from('mediaFiles').select(FILE_COLUMNS).where('mediaId', '=', mediaId).execute()

@@ -1,4 +1,4 @@
-import { mediaIdOf, uploadSizeProblem, type Block } from '@hybrid-school/core'
+import { mediaIdOf, sum, uploadSizeProblem, type Block } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { findMedia, mayUseMedia } from './access'
@@ -75,7 +75,7 @@ async function countMediaBytes(scope: NetworkScope, classId: string) {
     const { file, poster } = servedVersions(files.filter(({ mediaId }) => mediaId === id))
     for (const served of [file, poster]) if (served) sizes.set(served.name, served.bytes)
   }
-  const mediaBytes = [...sizes.values()].reduce((sum, bytes) => sum + bytes, 0)
+  const mediaBytes = sum([...sizes.values()])
   await scope.update('items').set({ mediaBytes }).where('id', '=', classId).execute()
 }
 

@@ -1,6 +1,7 @@
 import { parse } from 'node:path'
 import {
   DownloadManifest,
+  HOUR_MS,
   IdParams,
   MediaInfo,
   mediaUrlOf,
@@ -20,8 +21,8 @@ import { sweepMedia } from './sweep'
 import { uploadRoutes } from './uploadRoutes'
 import type { Uploads } from './uploads'
 
-export const LINK_LIFETIME_MS = 2 * 60 * 60 * 1000
-const SWEEP_EVERY_MS = 60 * 60 * 1000
+export const LINK_LIFETIME_MS = 2 * HOUR_MS
+const SWEEP_EVERY_MS = HOUR_MS
 
 const MediaQuery = z.object({
   version: MediaVersion.default('original'),

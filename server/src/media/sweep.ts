@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hybrid-school/core'
 import { NetworkScope } from '../db/scope'
 import type { Services } from '../services'
 import { moveState, queueConversion } from './convert'
@@ -5,7 +6,6 @@ import { isFfmpegInstalled } from './ffmpeg'
 import { filesOfMedia } from './files'
 import type { LoadUploads } from './uploadRoutes'
 
-const DAY_MS = 24 * 60 * 60 * 1000
 export const UNFINISHED_KEPT_MS = 7 * DAY_MS
 /** Long enough for a class that is still unsaved on a teacher's device. */
 export const UNUSED_KEPT_MS = 60 * DAY_MS

@@ -1,5 +1,5 @@
 import { ReadableStream } from 'node:stream/web'
-import { IdParams, mediaUrlOf, UploadReply, type ErrorCode } from '@hybrid-school/core'
+import { HOUR_MS, IdParams, mediaUrlOf, UploadReply, type ErrorCode } from '@hybrid-school/core'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
@@ -9,7 +9,7 @@ import type { MediaRow } from './tables'
 import type { Uploads } from './uploads'
 
 const TUS_VERSION = '1.0.0'
-const TOUCH_EVERY_MS = 60 * 60 * 1000
+const TOUCH_EVERY_MS = HOUR_MS
 const TUS_HEADER = /^(tus-|upload-|location$)/
 
 const CODE_BY_STATUS: Record<number, ErrorCode> = {

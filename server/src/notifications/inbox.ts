@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   type Inbox,
   type InboxNotification,
   NOTIFICATION_DAYS,
@@ -16,7 +17,7 @@ import type { NotificationRow } from './tables'
 
 export const INBOX_READ: Topic<{ userId: string }> = 'notifications.read'
 
-const KEPT_MS = NOTIFICATION_DAYS * 24 * 60 * 60 * 1000
+const KEPT_MS = NOTIFICATION_DAYS * DAY_MS
 
 /** The ids of what is addressed to a student, or to a group that they are in now. */
 function addressedTo(scope: NetworkScope, userId: string) {

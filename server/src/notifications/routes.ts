@@ -1,8 +1,8 @@
-import { Inbox, MarkRead, PageQuery, UnreadCount } from '@hybrid-school/core'
+import { HOUR_MS, Inbox, MarkRead, PageQuery, UnreadCount } from '@hybrid-school/core'
 import type { Routes } from '../http/routes'
 import { deleteOldNotifications, markRead, readInbox } from './inbox'
 
-const SWEEP_EVERY_MS = 60 * 60 * 1000
+const SWEEP_EVERY_MS = HOUR_MS
 
 export const notificationRoutes: Routes = async (app) => {
   app.jobs.every('notifications.sweep', SWEEP_EVERY_MS, (signal) =>

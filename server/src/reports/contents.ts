@@ -1,4 +1,4 @@
-import { describeStatus, type ReportOptions, type Silence } from '@hybrid-school/core'
+import { describeStatus, joinFacts, type ReportOptions, type Silence } from '@hybrid-school/core'
 import { readFollowUps } from '../analytics/followUp'
 import { readOverview } from '../analytics/overview'
 import { readSilence, readStudentTests } from '../analytics/studentTests'
@@ -22,7 +22,7 @@ const KINDS = {
   test: 'Test report',
 }
 
-export function dateWriter(timeZone: ReportOptions['timeZone']) {
+function dateWriter(timeZone: ReportOptions['timeZone']) {
   try {
     const style = { day: 'numeric', month: 'short', year: 'numeric' } as const
     const local = new Intl.DateTimeFormat('en-GB', { ...style, timeZone: timeZone || undefined })
@@ -69,7 +69,7 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
   ]
   return {
     kind: KINDS[view.scope],
-    covers: filters.filter(Boolean).join(' · '),
+    covers: joinFacts(...filters),
     madeOn: writeDate(new Date(scope.now()).toISOString()),
     writeDate,
     writeStatus: ({ status, lastSyncAt }: Pick<Silence, 'status' | 'lastSyncAt'>) =>

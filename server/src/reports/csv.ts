@@ -5,6 +5,7 @@ import {
   describeFacility,
   describeReliability,
   describeScoreBand,
+  joinFacts,
   optionLetter,
   roundHalfUp,
   type Difficulty,
@@ -65,7 +66,7 @@ function questionRows(question: QuestionAnalysis): Row[] {
       Topic: topic,
       Facility: fraction(facility),
       Discrimination: fraction(discrimination),
-      Note: notes.filter(Boolean).join(' · '),
+      Note: joinFacts(...notes),
     },
     // The words in front stop a spreadsheet from reading an option such as 1/2 as a date.
     ...question.optionShares.map((share, option) => ({

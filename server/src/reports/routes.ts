@@ -1,6 +1,7 @@
 import {
   AnalyticsParams,
   IdParams,
+  MINUTE_MS,
   pageOf,
   PageQuery,
   Report,
@@ -28,7 +29,7 @@ import {
   saveReport,
 } from './store'
 
-const LINK_LIFETIME_MS = 15 * 60_000
+const LINK_LIFETIME_MS = 15 * MINUTE_MS
 const MAX_FILE_NAME_LETTERS = 50
 
 const tags = ['reports']

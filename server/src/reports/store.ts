@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { PageQuery } from '@hybrid-school/core'
+import { HOUR_MS, type PageQuery } from '@hybrid-school/core'
 import { checkScope } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import type { View } from '../analytics/view'
@@ -9,7 +9,6 @@ import { ApiError, found } from '../http/apiError'
 import { enqueueJob, type JobKind } from '../jobs/queue'
 import type { Services } from '../services'
 
-const HOUR_MS = 3_600_000
 export const REPORT_LIFETIME_MS = 30 * 24 * HOUR_MS
 const MAX_REPORTS_AN_HOUR = 200
 

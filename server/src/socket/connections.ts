@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises'
-import { HEARTBEAT_MS } from '@hybrid-school/core'
+import { chunks, HEARTBEAT_MS } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
-import { chunks } from '../analytics/chunks'
 import { ACCESS_CHANGED, SIGNED_OUT } from '../auth/accessEvents'
 import { MISSED_EVENTS } from '../events/events'
 import type { Services } from '../services'

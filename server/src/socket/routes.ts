@@ -67,8 +67,8 @@ export const socketRoutes: Routes = async (app) => {
     }
   }
 
-  function serve(socket: WebSocket, { scope, session }: FastifyRequest) {
-    const connection = new Connection(socket, scope, session.hash)
+  function serve(socket: WebSocket, { scope, bearer }: FastifyRequest) {
+    const connection = new Connection(socket, scope, bearer.hash)
     if (connections.of(scope.user.id).length >= MAX_SOCKETS_PER_USER) {
       return connection.close('rateLimited', 'This account has too many connections.')
     }

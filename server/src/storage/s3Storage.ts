@@ -1,12 +1,13 @@
 import { mkdir, mkdtemp, readdir, rm, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { DAY_MS } from '@hybrid-school/core'
 import type { S3Settings } from '../settings'
 import { S3Bucket } from './s3Bucket'
 import { S3Uploads, UPLOADS_PREFIX } from './s3Uploads'
 import { isStorageKey, type Storage } from './storage'
 
 /** Longer than any conversion takes. */
-const LONGEST_LOAN_MS = 24 * 60 * 60 * 1000
+const LONGEST_LOAN_MS = DAY_MS
 
 /** Clears the copies that a killed process left. Newer ones may belong to a living one. */
 async function clearOldCopies(folder: string) {

@@ -12,7 +12,7 @@ async function sync(path: string, flags: string) {
 
 export const syncFile = (path: string) => sync(path, 'r+')
 
-export async function syncFolder(path: string) {
+async function syncFolder(path: string) {
   // Windows cannot sync a folder, and has no need to.
   if (process.platform !== 'win32') await sync(path, 'r')
 }

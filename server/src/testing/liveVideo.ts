@@ -9,7 +9,7 @@ interface Host {
 }
 
 /** Schedules a class for `startAt`, and starts it. */
-export async function startLiveClass(teacher: Host, group: { id: string }, startAt = Date.now()) {
+export async function goLive(teacher: Host, group: { id: string }, startAt = Date.now()) {
   const times = { startAt: new Date(startAt + 60_000).toISOString(), durationMin: 180 }
   const { id } = (await teacher.post('/live-sessions', {
     groupId: group.id,

@@ -4,9 +4,8 @@ import { type ServerOptions, ServerProcess } from '../../../scripts/lib/server-p
 import { emptyDatabaseUrl } from './testServer'
 
 export { ApiUser } from '../../../scripts/lib/api-user'
-export { createSampleSchool, takeTest } from '../../../scripts/lib/sample-school'
+export { takeTest } from '../../../scripts/lib/sample-school'
 export { onPostgres } from './testServer'
-export type { ServerProcess }
 
 /** For a test that starts processes, on a machine that may be busy. */
 export const PATIENCE = { timeout: 240_000 }

@@ -1,4 +1,4 @@
-import type { ErrorReply } from '@hybrid-school/core'
+import { MINUTE_MS, type ErrorReply } from '@hybrid-school/core'
 import { Piscina } from 'piscina'
 import type { DatabaseLocation } from '../db/open'
 import type { Caller } from '../db/scope'
@@ -18,7 +18,7 @@ export interface TaskOutcome {
 
 /** Two, so that one long report does not hold up every teacher's view. */
 const THREADS = 2
-const IDLE_MS = 10 * 60_000
+const IDLE_MS = 10 * MINUTE_MS
 
 export function openPool({ dataDir, databaseUrl }: DatabaseLocation) {
   const fromSource = import.meta.url.endsWith('.ts')

@@ -1,4 +1,4 @@
-import { Id, ItemType, MediaFile } from '@hybrid-school/core'
+import { Id, ItemType, MediaFile, sum } from '@hybrid-school/core'
 import * as z from 'zod'
 
 /** An item as it was listed when the student asked for it. */
@@ -51,9 +51,9 @@ export function filesOf<File extends MediaFile>(
   return [...new Map(files.map((file) => [file.name, file])).values()]
 }
 
-export const totalBytes = (files: MediaFile[]) => files.reduce((sum, { bytes }) => sum + bytes, 0)
+export const totalBytes = (files: MediaFile[]) => sum(files.map(({ bytes }) => bytes))
 
 export const storedBytes = (files: MediaFile[], sizes: FileSizes) =>
-  files.reduce((sum, { name, bytes }) => sum + Math.min(bytes, sizes[name] ?? 0), 0)
+  sum(files.map(({ name, bytes }) => Math.min(bytes, sizes[name] ?? 0)))
 
 export const isWhole = (file: MediaFile, sizes: FileSizes) => sizes[file.name] === file.bytes

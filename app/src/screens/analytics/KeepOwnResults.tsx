@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { overviewQuery, studentTestsQuery } from '../../api/analytics'
 import { useAccount, useApi } from '../../stores/session'
 
-const FRESH_FOR_MS = 10 * 60_000
+const FRESH_FOR_MS = 10 * MINUTE_MS
 
 /** Fetches a student's results while there is a connection, so that they open at home without one. */
 export function KeepOwnResults() {

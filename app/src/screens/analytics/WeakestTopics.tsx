@@ -1,3 +1,4 @@
+import { joinFacts } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { weakestTopicsQuery } from '../../api/analytics'
@@ -6,7 +7,7 @@ import { useApi } from '../../stores/session'
 import { Score, Section } from './parts'
 import { useLive } from './useLive'
 import { useWidestView } from './useWidestView'
-import { describeCoverage, joinFacts } from './words'
+import { describeCoverage } from './words'
 
 const GROUPS_NAMED = 3
 

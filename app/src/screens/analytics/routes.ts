@@ -1,4 +1,4 @@
-import type { AnalyticsScope } from '@hybrid-school/core'
+import { STAFF_ROLES, type AnalyticsScope } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 import type { FilterParams, ViewParams } from './viewParams'
 
@@ -21,8 +21,6 @@ declare module '../../navigation/types' {
   }
 }
 
-const staff = ['teacher', 'admin'] as const
-
 // One module for them all, or the chart library would be moved into the web app's first load.
 const screens = () => import('./screens')
 
@@ -34,42 +32,42 @@ export const analyticsRoutes: DomainRoutes = {
   screens: {
     Insight: {
       path: 'results/:scope/:scopeId',
-      roles: staff,
+      roles: STAFF_ROLES,
       load: async () => (await screens()).InsightScreen,
     },
     TopicResults: {
       path: 'results/:scope/:scopeId/topic',
-      roles: [...staff, 'student'],
+      roles: [...STAFF_ROLES, 'student'],
       load: async () => (await screens()).TopicScreen,
     },
     ViewStudents: {
       path: 'results/:scope/:scopeId/students',
-      roles: staff,
+      roles: STAFF_ROLES,
       load: async () => (await screens()).ViewStudentsScreen,
     },
     AssignRemedial: {
       path: 'remedial/:scope/:scopeId',
-      roles: staff,
+      roles: STAFF_ROLES,
       load: async () => (await screens()).AssignRemedialScreen,
     },
     TestResults: {
       path: 'test-results/:testId',
-      roles: staff,
+      roles: STAFF_ROLES,
       load: async () => (await screens()).TestResultsScreen,
     },
     TestStudents: {
       path: 'test-results/:testId/students',
-      roles: staff,
+      roles: STAFF_ROLES,
       load: async () => (await screens()).TestStudentsScreen,
     },
     ClassStudents: {
       path: 'class-results/:classId/students',
-      roles: staff,
+      roles: STAFF_ROLES,
       load: async () => (await screens()).ClassStudentsScreen,
     },
     ClassResults: {
       path: 'class-results/:classId',
-      roles: staff,
+      roles: STAFF_ROLES,
       load: async () => (await screens()).ClassResultsScreen,
     },
   },

@@ -1,9 +1,6 @@
-import { counted, describeStatus, type Performance } from '@hybrid-school/core'
+import { counted, describeStatus, joinFacts, type Performance } from '@hybrid-school/core'
 import { differenceInCalendarDays, format } from 'date-fns'
 import { dayName } from '../../offline/timeWords'
-
-export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
-  facts.filter(Boolean).join(' · ')
 
 /** "today", "yesterday", "Friday" for the past week, and a date before it. */
 export function pastDay(instant: string, now = Date.now()) {

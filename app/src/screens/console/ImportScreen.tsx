@@ -1,4 +1,4 @@
-import { counted, formatBytes, MAX_ROSTER_BYTES, type Role } from '@hybrid-school/core'
+import { counted, formatBytes, joinFacts, MAX_ROSTER_BYTES, type Role } from '@hybrid-school/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { ApiFailure, isRefusal, failureMessage } from '../../api/failure'
@@ -19,7 +19,6 @@ import {
 import type { ScreenProps } from '../../navigation/types'
 import { pickFile } from '../../platform/pickFile'
 import { useApi } from '../../stores/session'
-import { joinFacts } from '../analytics/words'
 import { useRosterChange, useSchools } from './hooks'
 import { ImportSummary } from './ImportSummary'
 import { Refusal } from './parts'

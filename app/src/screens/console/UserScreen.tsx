@@ -1,4 +1,4 @@
-import type { User } from '@hybrid-school/core'
+import { joinFacts, type User } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { groupsOfUserQuery, rosterRecordQuery, saveRecord } from '../../api/roster'
@@ -18,7 +18,6 @@ import {
 } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
-import { joinFacts } from '../analytics/words'
 import { ROLE_NAMES } from '../auth/roles'
 import { JoinGroupsSheet } from './enrolment'
 import { UserSheet } from './forms'

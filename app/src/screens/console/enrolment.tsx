@@ -1,7 +1,6 @@
-import type { Group, User } from '@hybrid-school/core'
+import { joinFacts, type Group, type User } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { Button, EmptyNote, Sheet } from '../../components/ui'
-import { joinFacts } from '../analytics/words'
 import { ROLE_NAMES } from '../auth/roles'
 import { useSchools } from './hooks'
 import { EnrolmentRow } from './parts'

@@ -1,5 +1,4 @@
-import { counted, Role, type Group } from '@hybrid-school/core'
-import { joinFacts } from '../analytics/words'
+import { counted, joinFacts, Role, type Group } from '@hybrid-school/core'
 import { ROLE_NAMES } from '../auth/roles'
 
 export const ROLE_CHOICES = Role.options.map((value) => ({ value, label: ROLE_NAMES[value] }))

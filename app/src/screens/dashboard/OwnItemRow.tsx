@@ -1,8 +1,7 @@
-import { counted, type ItemSummary } from '@hybrid-school/core'
+import { counted, joinFacts, type ItemSummary } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Badge, IconButton, Inline, Row } from '../../components/ui'
 import { dayName } from '../../offline/timeWords'
-import { joinFacts } from '../analytics/words'
 import { countParts, STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 

@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { STAFF_ROLES, type ItemType } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 
 declare module '../../navigation/types' {
@@ -12,7 +12,7 @@ export const dashboardRoutes: DomainRoutes = {
   screens: {
     ItemList: {
       path: 'all/:itemType',
-      roles: ['teacher', 'admin'],
+      roles: STAFF_ROLES,
       load: async () => (await import('./ItemListScreen')).ItemListScreen,
     },
   },

@@ -5,7 +5,13 @@ import { useDownloadStatus, useShelf } from '../../offline/downloads/hooks'
 import type { DownloadTarget } from '../../offline/downloads/records'
 import type { DownloadStatus } from '../../offline/downloads/status'
 import { colors, sizes } from '../../theme'
-import { describeStatus, isInTransfer, isUnderWay, percentStored, withSize } from './downloadWords'
+import {
+  describeDownload,
+  isInTransfer,
+  isUnderWay,
+  percentStored,
+  withSize,
+} from './downloadWords'
 import { TransferRow } from './TransferRow'
 import { useDownloadActions } from './useDownloadActions'
 
@@ -28,7 +34,7 @@ export function DownloadControl({ item, compact }: DownloadControlProps) {
     const color = status.phase === 'failed' || status.phase === 'damaged' ? 'bad' : 'accentText'
     return (
       <Tappable
-        aria-label={`${verb} ${item.title}. ${describeStatus(status)}`}
+        aria-label={`${verb} ${item.title}. ${describeDownload(status)}`}
         onPress={() => (isUnderWay(status) ? actions.pause(item) : actions.download([item]))}
         style={styles.compact}
       >

@@ -1,4 +1,4 @@
-import { formatBytes } from '@hybrid-school/core'
+import { formatBytes, sum } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { homeQuery } from '../../api/home'
@@ -15,7 +15,7 @@ import { useDownloadStatus, useShelf } from '../../offline/downloads/hooks'
 import type { DownloadTarget } from '../../offline/downloads/records'
 import { useApi } from '../../stores/session'
 import { DownloadControl } from './DownloadControl'
-import { describeStatus, isInTransfer } from './downloadWords'
+import { describeDownload, isInTransfer } from './downloadWords'
 import { TransferRow } from './TransferRow'
 import { useDownloadActions } from './useDownloadActions'
 
@@ -28,7 +28,7 @@ export function DownloadsSection() {
   const items = Object.values(downloads).map(
     ({ target }) => listed.find(({ itemId }) => itemId === target.itemId) ?? target,
   )
-  const used = `${formatBytes(Object.values(sizes).reduce((sum, bytes) => sum + bytes, 0))} used`
+  const used = `${formatBytes(sum(Object.values(sizes)))} used`
 
   return (
     <>
@@ -78,7 +78,7 @@ function DownloadRow({ item }: { item: DownloadTarget }) {
   return (
     <Row
       {...row}
-      detail={describeStatus(status)}
+      detail={describeDownload(status)}
       detailColor={status.phase === 'damaged' ? 'bad' : undefined}
       action={
         <>

@@ -1,7 +1,7 @@
 import { IconButton, Inline, ProgressBar, Row, type RowProps } from '../../components/ui'
 import type { DownloadTarget } from '../../offline/downloads/records'
 import type { DownloadStatus } from '../../offline/downloads/status'
-import { describeStatus, isUnderWay, percentStored } from './downloadWords'
+import { describeDownload, isUnderWay, percentStored } from './downloadWords'
 import { useDownloadActions } from './useDownloadActions'
 
 interface TransferRowProps extends Pick<RowProps, 'title' | 'icon' | 'onPress'> {
@@ -27,7 +27,7 @@ export function TransferRow({ item, status, ...row }: TransferRowProps) {
   return (
     <Row
       {...row}
-      detail={describeStatus(status)}
+      detail={describeDownload(status)}
       detailColor={failed ? 'bad' : undefined}
       action={
         <Inline style={{ gap: 0 }}>

@@ -22,7 +22,7 @@ export const percentStored = ({ storedBytes, totalBytes }: DownloadStatus) =>
 export const withSize = (label: string, bytes: number) =>
   bytes > 0 ? `${label} · ${formatBytes(bytes)}` : label
 
-export function describeStatus({ phase, storedBytes, totalBytes, problem }: DownloadStatus) {
+export function describeDownload({ phase, storedBytes, totalBytes, problem }: DownloadStatus) {
   const sofar = `${formatBytes(storedBytes)} of ${formatBytes(totalBytes)}`
   const waiting = (words: string) =>
     storedBytes > 0 ? `${words} · ${sofar}` : withSize(words, totalBytes)

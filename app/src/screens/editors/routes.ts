@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 
 declare module '../../navigation/types' {
@@ -8,8 +9,6 @@ declare module '../../navigation/types' {
   }
 }
 
-const roles = ['teacher', 'admin'] as const
-
 // One module for both, so that the drag library stays out of the web app's first load.
 const editors = () => import('./EditorScreens')
 
@@ -17,12 +16,12 @@ export const editorsRoutes: DomainRoutes = {
   screens: {
     ClassEditor: {
       path: 'edit/class/:classId?',
-      roles,
+      roles: STAFF_ROLES,
       load: async () => (await editors()).ClassEditorScreen,
     },
     TestEditor: {
       path: 'edit/test/:testId?',
-      roles,
+      roles: STAFF_ROLES,
       load: async () => (await editors()).TestEditorScreen,
     },
   },

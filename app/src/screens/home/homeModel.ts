@@ -1,6 +1,7 @@
 import {
   counted,
   formatPercent,
+  joinFacts,
   mergeProgress,
   progressPercent,
   toEpochOrNull,
@@ -23,8 +24,6 @@ export interface HomeEntry {
   /** Of a class that is under way. */
   percent?: number
 }
-
-const join = (...facts: (string | false | null | undefined)[]) => facts.filter(Boolean).join(' · ')
 
 function due(item: HomeItem, now: number): string | undefined {
   const dueAt = toEpochOrNull(item.dueAt)
@@ -52,11 +51,11 @@ function classEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntr
   const count = done > 0 && `${done} of ${item.partIds.length} done`
   const dueAt = toEpochOrNull(item.dueAt) ?? Infinity
   return now > dueAt
-    ? { ...entry, ...underWay, late: true, detail: join(overdue(dueAt, now), count) }
+    ? { ...entry, ...underWay, late: true, detail: joinFacts(overdue(dueAt, now), count) }
     : {
         ...entry,
         ...underWay,
-        detail: join(lead(item), !item.remedialTopic && count, due(item, now)),
+        detail: joinFacts(lead(item), !item.remedialTopic && count, due(item, now)),
       }
 }
 
@@ -79,13 +78,13 @@ function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry
   if (work.stage === 'sitting' || item.attemptState) {
     const deadlineAt = work.stage === 'sitting' ? work.deadlineAt : null
     const ends = deadlineAt !== null && `ends ${dayAndTime(deadlineAt, now)}`
-    return { ...entry, detail: join('Test', 'started', ends) }
+    return { ...entry, detail: joinFacts('Test', 'started', ends) }
   }
   if (item.closed || now > (toEpochOrNull(item.dueAt) ?? Infinity)) {
     return { ...entry, late: true, closed: true, detail: 'Closed' }
   }
   const limit = item.timeLimitMin !== null && `${item.timeLimitMin} min`
-  return { ...entry, detail: join(lead(item), due(item, now), limit) }
+  return { ...entry, detail: joinFacts(lead(item), due(item, now), limit) }
 }
 
 export const entryOf = (item: HomeItem, records: WorkRecords, now: number) =>

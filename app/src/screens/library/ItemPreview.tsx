@@ -1,7 +1,12 @@
-import { type Class, counted, type Question, type ShownQuestion } from '@hybrid-school/core'
+import {
+  joinFacts,
+  type Class,
+  counted,
+  type Question,
+  type ShownQuestion,
+} from '@hybrid-school/core'
 import { OptionList, QuestionPrompt } from '../../components/question'
 import { Card, Stack, Text } from '../../components/ui'
-import { joinFacts } from '../analytics/words'
 import { BlockView } from '../player/BlockView'
 
 type Previewed = Pick<Class, 'blocks' | 'questions'> | { questions: ShownQuestion[] }

@@ -1,4 +1,4 @@
-import { counted, type ItemType } from '@hybrid-school/core'
+import { counted, joinFacts, type ItemType } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -15,7 +15,6 @@ import {
 } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
-import { joinFacts } from '../analytics/words'
 import { countParts, TYPE_LOOKS } from './itemLabels'
 import { ItemPreview } from './ItemPreview'
 import { useCopyItem } from './useCopyItem'

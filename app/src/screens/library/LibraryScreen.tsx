@@ -1,4 +1,4 @@
-import type { ItemType, LibraryItem } from '@hybrid-school/core'
+import { joinFacts, type ItemType, type LibraryItem } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useCallback, useState } from 'react'
@@ -19,7 +19,6 @@ import {
 import type { TabProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
 import { useSearch } from '../../components/useSearch'
-import { joinFacts } from '../analytics/words'
 import { countParts, TYPE_LOOKS } from './itemLabels'
 
 const TYPES = [

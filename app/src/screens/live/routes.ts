@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 
 declare module '../../navigation/types' {
@@ -7,20 +8,18 @@ declare module '../../navigation/types' {
   }
 }
 
-const staff = ['teacher', 'admin'] as const
-
 export const liveRoutes: DomainRoutes = {
   tabs: { Schedule: async () => (await import('./ScheduleScreen')).ScheduleScreen },
   screens: {
     LiveRoom: {
       path: 'live/:sessionId',
-      roles: [...staff, 'student'],
+      roles: [...STAFF_ROLES, 'student'],
       fullWidth: true,
       load: async () => (await import('./room/LiveRoomScreen')).LiveRoomScreen,
     },
     ScheduleLive: {
       path: 'schedule-live-class',
-      roles: staff,
+      roles: STAFF_ROLES,
       load: async () => (await import('./ScheduleLiveScreen')).ScheduleLiveScreen,
     },
   },

@@ -1,4 +1,4 @@
-import type { InboxNotification } from '@hybrid-school/core'
+import { MINUTE_MS, type InboxNotification } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
@@ -15,7 +15,7 @@ import { noticeIdOf, noticesFor, remindedSessionId, remindersFor, SUMMARY_ID } f
 const SPREAD_MS = 3_000
 const RECENT_MS = 60_000
 /** For a network that lets no WebSocket through. */
-const POLL_MS = 2 * 60_000
+const POLL_MS = 2 * MINUTE_MS
 
 /** Keeps a student's inbox, the system's notifications and the reminders up to date. */
 export function KeepInformed() {

@@ -1,4 +1,5 @@
 import {
+  joinFacts,
   joinOpensAt,
   NOTIFICATION_HEADINGS,
   type HomeLiveSession,
@@ -29,7 +30,7 @@ export function noticesFor(arrived: InboxNotification[]): Notice[] {
   return arrived.map((entry) => ({
     id: noticeIdOf(entry),
     title: NOTIFICATION_HEADINGS[entry.kind],
-    body: [entry.title, describeTime(entry)].filter(Boolean).join(' · '),
+    body: joinFacts(entry.title, describeTime(entry)),
   }))
 }
 

@@ -1,4 +1,10 @@
-import { mergeProgress, type Block, type Class, type HomeItem } from '@hybrid-school/core'
+import {
+  joinFacts,
+  mergeProgress,
+  type Block,
+  type Class,
+  type HomeItem,
+} from '@hybrid-school/core'
 import { useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import { isGone } from '../../api/failure'
@@ -31,7 +37,7 @@ export function ClassPlayerScreen({ route, navigation }: ScreenProps<'ClassPlaye
 }
 
 const eyebrowOf = ({ subject, gradeLevel }: Class) =>
-  [subject, /^\d/.test(gradeLevel) ? `Grade ${gradeLevel}` : gradeLevel].filter(Boolean).join(' · ')
+  joinFacts(subject, /^\d/.test(gradeLevel) ? `Grade ${gradeLevel}` : gradeLevel)
 
 interface PlayerProps {
   lesson: Class

@@ -1,4 +1,4 @@
-import { essayPlainText, type ReviewedAnswer } from '@hybrid-school/core'
+import { essayPlainText, joinFacts, type ReviewedAnswer } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Mark } from '../../components/question/Mark'
@@ -10,7 +10,7 @@ import { isEssay, markKeywords, type AnsweredQuestion } from './reviewModel'
 /** One answer with its marks. `children` go at its foot. */
 export function AnswerCard({ item, children }: { item: AnsweredQuestion; children?: ReactNode }) {
   const { number, question, answer, score } = item
-  const heading = [`Question ${number}`, question.topic].filter(Boolean).join(' · ')
+  const heading = joinFacts(`Question ${number}`, question.topic)
   return (
     <Card role="group" aria-label={`Question ${number}`}>
       <Inline spread>

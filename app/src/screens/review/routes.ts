@@ -1,4 +1,4 @@
-import type { ReviewKind } from '@hybrid-school/core'
+import { STAFF_ROLES, type ReviewKind } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 
 declare module '../../navigation/types' {
@@ -8,18 +8,16 @@ declare module '../../navigation/types' {
   }
 }
 
-const roles = ['teacher', 'admin'] as const
-
 export const reviewRoutes: DomainRoutes = {
   screens: {
     Review: {
       path: 'review/:attemptId',
-      roles,
+      roles: STAFF_ROLES,
       load: async () => (await import('./ReviewScreen')).ReviewScreen,
     },
     ReviewList: {
       path: 'needs-review/:kind',
-      roles,
+      roles: STAFF_ROLES,
       load: async () => (await import('./ReviewListScreen')).ReviewListScreen,
     },
   },

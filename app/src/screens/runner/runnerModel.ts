@@ -1,15 +1,14 @@
 import {
   attemptDeadline,
   counted,
+  HOUR_MS,
   isTestClosed,
+  MINUTE_MS,
   toEpochOrNull,
   type HoldReason,
   type Test,
 } from '@hybrid-school/core'
 import { dayAndTime } from '../../offline/timeWords'
-
-const MINUTE = 60_000
-const HOUR = 60 * MINUTE
 
 const windowOf = (test: Test) => ({
   dueAt: toEpochOrNull(test.dueAt),
@@ -29,9 +28,9 @@ export function timeOnOffer(test: Test, now: number): { title: string; detail: s
   const then = 'Your answers are submitted by themselves then.'
   const ends = dayAndTime(deadline, now)
   const limit = test.timeLimitMin
-  if (limit === null && deadline - now > HOUR) return { title: `Due ${ends}`, detail: then }
+  if (limit === null && deadline - now > HOUR_MS) return { title: `Due ${ends}`, detail: then }
 
-  const minutes = Math.round((deadline - now) / MINUTE)
+  const minutes = Math.round((deadline - now) / MINUTE_MS)
   const title = `You have ${minutes < 1 ? 'less than a minute' : counted(minutes, 'minute')}`
   const cut = limit !== null && minutes < limit ? `This test allows ${limit} minutes, but it` : 'It'
   return { title, detail: `${cut} ends ${ends}. ${then}` }
@@ -39,7 +38,7 @@ export function timeOnOffer(test: Test, now: number): { title: string; detail: s
 
 /** A timed test always shows its timer; one with only a due date, in its last hour. */
 export const showsTimer = (test: Test, leftMs: number) =>
-  test.timeLimitMin !== null || leftMs <= HOUR
+  test.timeLimitMin !== null || leftMs <= HOUR_MS
 
 export function formatTimeLeft(leftMs: number): string {
   const seconds = Math.max(0, Math.ceil(leftMs / 1000))

@@ -7,7 +7,7 @@ import type { Attendee } from '../tables'
 import type { RoomScope } from './roomScope'
 
 /** Those who were in a room through a process that has died are listed for this long. */
-export const PRESENCE_LEASE_MS = 30_000
+const PRESENCE_LEASE_MS = 30_000
 
 const presentIn = prepared((scope, sessionId: string, now: number) =>
   scope

@@ -3,13 +3,7 @@ import { existsSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { CLIP_MS } from '@hybrid-school/core'
 import { describe, expect, test, vi } from 'vitest'
-import {
-  clipRequest,
-  decodeStream,
-  phoneClip,
-  postClip,
-  startLiveClass,
-} from '../../testing/liveVideo'
+import { clipRequest, decodeStream, phoneClip, postClip, goLive } from '../../testing/liveVideo'
 import { onPostgres, PATIENCE, startTwoProcesses } from '../../testing/processes'
 import { emptyBucket, hasS3 } from '../../testing/s3'
 
@@ -22,7 +16,7 @@ describe.runIf(onPostgres() && hasS3())(
     test('is served by the one that has no encoder, which takes over when the other is killed', async () => {
       const { first, second, school } = await startTwoProcesses({ env: await emptyBucket() })
       const clip = await phoneClip()
-      const { id } = await startLiveClass(school.teacher, school.group)
+      const { id } = await goLive(school.teacher, school.group)
       const student = school.student.on(second)
       const takeId = randomUUID()
       let capturedAt = 0

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers'
 import {
   CLIP_CONTENT_TYPE,
   ClipQuery,
+  HOUR_MS,
   Id,
   IdParams,
   LiveStream,
@@ -22,7 +23,7 @@ import { isPlayable, isServed, playlistOf } from './playlist'
 import { findStream, FILES_KEPT_MS, segmentKey, sweepStreams } from './store'
 
 /** Outlasts the longest class. Membership is checked on every request all the same. */
-export const STREAM_LINK_MS = 4 * 60 * 60 * 1000
+export const STREAM_LINK_MS = 4 * HOUR_MS
 const PLAYLIST = 'index.m3u8'
 const CACHED_SEGMENT_BYTES = 4 * 1024 * 1024
 const LOOK_FOR_FFMPEG_EVERY_MS = 15_000

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { MAX_CLIP_BYTES, NO_ENCODER_MESSAGE } from '@hybrid-school/core'
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest'
-import { clipRequest, decodeStream, phoneClip, startLiveClass } from '../../testing/liveVideo'
+import { clipRequest, decodeStream, phoneClip, goLive } from '../../testing/liveVideo'
 import { addClassroom } from '../../testing/people'
 import { PATIENCE } from '../../testing/processes'
 import { startTestServer } from '../../testing/testServer'
@@ -24,7 +24,7 @@ async function setUp() {
   const { app, clock, services } = server
   const network = await server.addNetwork()
   const { teacher, student, group } = await addClassroom(network)
-  const { id } = await startLiveClass(teacher, group, clock.now())
+  const { id } = await goLive(teacher, group, clock.now())
   const phone = randomUUID()
   const startedAt = clock.now()
 

@@ -1,11 +1,12 @@
 import {
+  chunks,
   counted,
   formatPercent,
+  joinFacts,
   leadingFinding,
   type Analytics,
   type Performance,
 } from '@hybrid-school/core'
-import { chunks } from '../../analytics/chunks'
 import { writeMonth, type Contents } from '../contents'
 import { INK, TYPE } from './look'
 import { COLUMNS_HEIGHT, drawColumns, drawFigures, drawFinding } from './panels'
@@ -90,9 +91,7 @@ export async function drawTopics(sheets: Sheets, { scope, topics }: Analytics) {
         topic.topic,
         { percent: averagePercent, threshold, color: below ? INK.accent : INK.navy },
         { text: formatPercent(averagePercent), style: below ? TYPE.alarm : TYPE.strong },
-        ...(alone
-          ? [formatPercent(threshold), notes.filter(Boolean).join(' · ')]
-          : difficultyCells(topic)),
+        ...(alone ? [formatPercent(threshold), joinFacts(...notes)] : difficultyCells(topic)),
       ]
     }),
   )

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers'
+import { sum } from '@hybrid-school/core'
 import PDFDocument from 'pdfkit'
 import { INK, TYPE } from './look'
 import { LINE_HEIGHT, Typesetter, type TextStyle } from './typesetter'
@@ -114,5 +115,4 @@ export class Sheets {
   }
 }
 
-export const heightOf = (paragraphs: Paragraph[]) =>
-  paragraphs.reduce((total, { height }) => total + height, 0)
+export const heightOf = (paragraphs: Paragraph[]) => sum(paragraphs.map(({ height }) => height))

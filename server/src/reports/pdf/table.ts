@@ -1,3 +1,4 @@
+import { sum } from '@hybrid-school/core'
 import { INK, TYPE } from './look'
 import { heightOf, type Paragraph, type Sheets } from './sheets'
 import type { TextStyle } from './typesetter'
@@ -58,7 +59,7 @@ async function layOutCell(sheets: Sheets, cell: Cell, width: number, align: Colu
 
 /** A row is never split, and the headings come again on each page. */
 export async function drawTable(sheets: Sheets, columns: Column[], rows: Cell[][]) {
-  const fixed = columns.reduce((total, { width = 0 }) => total + width, 0)
+  const fixed = sum(columns.map(({ width = 0 }) => width))
   const share = (sheets.width - fixed) / columns.filter(({ width }) => !width).length
   const widths = columns.map(({ width = share }) => width)
 

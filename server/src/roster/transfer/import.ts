@@ -1,5 +1,10 @@
 import { setImmediate } from 'node:timers/promises'
-import type { RosterImport, RosterImportQuery, RosterProblem } from '@hybrid-school/core'
+import {
+  chunks,
+  type RosterImport,
+  type RosterImportQuery,
+  type RosterProblem,
+} from '@hybrid-school/core'
 import { recordRosterChange } from '../../analytics/record'
 import type { Scope } from '../../db/scope'
 import { findSchool } from '../schools'
@@ -12,9 +17,7 @@ import { readSnapshot } from './snapshot'
 const BATCH = 1000
 const SAMPLE_NAMES = 12
 
-function* batches<Item>(items: Item[]) {
-  for (let start = 0; start < items.length; start += BATCH) yield items.slice(start, start + BATCH)
-}
+const batches = <Item>(items: Item[]) => chunks(items, BATCH)
 
 async function makePlan(scope: Scope, entries: Entry[], defaults: RosterImportQuery) {
   if (defaults.schoolId) await findSchool(scope, defaults.schoolId)

@@ -1,9 +1,9 @@
+import { joinFacts } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { scopeChoicesQuery } from '../../../api/analytics'
 import { PickerField } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 import { useSchoolNames } from '../scope/ScopeChooser'
-import { joinFacts } from '../words'
 
 interface GroupFilterProps {
   groupId?: string

@@ -1,10 +1,10 @@
-import { counted, type Participation } from '@hybrid-school/core'
+import { counted, joinFacts, type Participation } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Row, Text } from '../../../components/ui'
 import { Remark, Score, Section, ShortList } from '../parts'
 import { useOpenStudent } from '../scope/useOpenStudent'
 import { STATUS_LOOKS } from '../statusLooks'
-import { describeUnnamed, describeWork, joinFacts, pastDay } from '../words'
+import { describeUnnamed, describeWork, pastDay } from '../words'
 
 export type Participant = Participation['items'][number]
 

@@ -2,13 +2,13 @@ import {
   counted,
   describeChoices,
   formatShare,
+  joinFacts,
   optionLetter,
   type ClassAnalysis,
 } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Badge, Button, Card, Row, Sheet, Text } from '../../../components/ui'
 import { ShortList } from '../parts'
-import { joinFacts } from '../words'
 import { OptionShares } from './OptionShares'
 
 /** One of a class's question blocks, and what was answered. */

@@ -4,13 +4,13 @@ import {
   describeFacility,
   formatCoefficient,
   formatShare,
+  joinFacts,
   type QuestionAnalysis,
   type TestAnalysis,
 } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Badge, Button, Card, Inline, Row, Sheet, Text } from '../../../components/ui'
 import { Section, ShortList } from '../parts'
-import { joinFacts } from '../words'
 import { FixKeySheet } from './FixKeySheet'
 import { OptionShares } from './OptionShares'
 

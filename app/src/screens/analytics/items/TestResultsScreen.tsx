@@ -4,6 +4,7 @@ import {
   describeScoreBand,
   formatCoefficient,
   formatPercent,
+  joinFacts,
   type TestAnalysis,
 } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
@@ -23,7 +24,6 @@ import { useApi } from '../../../stores/session'
 import { TopicChart } from '../scope/charts'
 import { useLive, useRefreshAnalytics } from '../useLive'
 import { selectionOf, viewOfTest } from '../viewParams'
-import { joinFacts } from '../words'
 import { GroupFilter } from './GroupFilter'
 import { Participants } from './Participants'
 import { Questions } from './Questions'

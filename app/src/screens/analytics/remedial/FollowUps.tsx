@@ -1,4 +1,4 @@
-import { describeChange, type FollowUp } from '@hybrid-school/core'
+import { describeChange, joinFacts, type FollowUp } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -10,7 +10,7 @@ import { useOpenStudent } from '../scope/useOpenStudent'
 import { STATUS_LOOKS } from '../statusLooks'
 import { useLive } from '../useLive'
 import { selectionOf, type ViewParams } from '../viewParams'
-import { joinFacts, pastDay } from '../words'
+import { pastDay } from '../words'
 
 const ITEM_ICONS = { class: 'book-outline', test: 'clipboard-outline' } as const
 

@@ -1,4 +1,4 @@
-import { counted, type LibraryItem } from '@hybrid-school/core'
+import { counted, joinFacts, type LibraryItem } from '@hybrid-school/core'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { View } from 'react-native'
@@ -7,7 +7,6 @@ import { CheckRow, QueryView, Text, TextField } from '../../../components/ui'
 import { useAccount, useApi } from '../../../stores/session'
 import { Remark, Section, ShortList } from '../parts'
 import { useSearch } from '../../../components/useSearch'
-import { joinFacts } from '../words'
 
 const SHORT_ENOUGH_TO_SCAN = 6
 

@@ -14,7 +14,7 @@ export interface Candidate extends StudentName {
 }
 
 /** Those in difficulty, lowest first, then the rest of the roster. With no roster, only the first. */
-export function candidatesOf(flagged: Difficulty[], roster?: StudentName[]): Candidate[] {
+function candidatesOf(flagged: Difficulty[], roster?: StudentName[]): Candidate[] {
   const others = new Map(roster?.map((student) => [student.studentId, student]))
   const first = flagged.filter(({ studentId }) => !roster || others.delete(studentId))
   return [...first.map((difficulty) => ({ ...difficulty, difficulty })), ...others.values()]

@@ -1,3 +1,4 @@
+import { joinFacts } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { format, subMonths } from 'date-fns'
 import { useState } from 'react'
@@ -14,7 +15,6 @@ import {
   type FilterParams,
   type ViewParams,
 } from '../viewParams'
-import { joinFacts } from '../words'
 
 const MONTHS_OFFERED = 60
 const BY_MONTH = 'months'
@@ -26,7 +26,7 @@ const PERIODS = [
 const recentMonths = () =>
   Array.from({ length: MONTHS_OFFERED }, (_, ago) => format(subMonths(Date.now(), ago), 'yyyy-MM'))
 
-export const useFilterChoices = ({ scope, scopeId }: ViewParams) =>
+const useFilterChoices = ({ scope, scopeId }: ViewParams) =>
   useQuery(filterChoicesQuery(useApi(), { scope, scopeId })).data
 
 export function useFilterWords(view: ViewParams) {

@@ -1,4 +1,4 @@
-import { fold, formatPercent, type TopicPerformance } from '@hybrid-school/core'
+import { fold, formatPercent, joinFacts, type TopicPerformance } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { overviewQuery } from '../../../api/analytics'
 import {
@@ -16,7 +16,6 @@ import { Remark, WHOLE_PAGE } from '../parts'
 import { FollowUps } from '../remedial/FollowUps'
 import { useLive, useRefreshAnalytics } from '../useLive'
 import { isFiltered, selectionOf, type ViewParams } from '../viewParams'
-import { joinFacts } from '../words'
 import { useFilterWords } from './Filters'
 import { BelowThreshold, NotAssessed } from './studentLists'
 import { StudentTests } from './testLists'

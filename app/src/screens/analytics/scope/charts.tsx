@@ -1,6 +1,7 @@
 import {
   counted,
   formatPercent,
+  joinFacts,
   type ComparisonRow,
   type TopicPerformance,
   type TrendPoint,
@@ -9,7 +10,7 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { ChartCard } from '../../../components/charts'
 import { useFirstFew } from '../parts'
 import { monthName, type ViewParams } from '../viewParams'
-import { describeCoverage, joinFacts } from '../words'
+import { describeCoverage } from '../words'
 
 const percentBar = (label: string, value: number) => ({
   key: label,

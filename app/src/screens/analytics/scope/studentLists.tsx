@@ -1,4 +1,4 @@
-import { counted, describeChange, describeEvidence } from '@hybrid-school/core'
+import { counted, describeChange, describeEvidence, joinFacts } from '@hybrid-school/core'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { difficultyPages, followUpPages, silencePages } from '../../../api/analytics'
 import { QueryView, Row, Text } from '../../../components/ui'
@@ -7,7 +7,7 @@ import { Remark, Score, Section, ShortList } from '../parts'
 import { useLive } from '../useLive'
 import { selectionOf, type ViewParams } from '../viewParams'
 import { STATUS_LOOKS } from '../statusLooks'
-import { describeUnnamed, describeWork, joinFacts } from '../words'
+import { describeUnnamed, describeWork } from '../words'
 import { useOpenStudent } from './useOpenStudent'
 
 interface ListProps {

@@ -1,4 +1,4 @@
-import { counted, fold, roundHalfUp, type StudentTest } from '@hybrid-school/core'
+import { counted, fold, joinFacts, roundHalfUp, type StudentTest } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { filterChoicesQuery, studentTestsQuery } from '../../../api/analytics'
@@ -8,7 +8,7 @@ import { Remark, Score, Section, ShortList } from '../parts'
 import { STATUS_LOOKS } from '../statusLooks'
 import { useLive } from '../useLive'
 import { groupIdOf, selectionOf, type ViewParams } from '../viewParams'
-import { describeWork, joinFacts, pastDay } from '../words'
+import { describeWork, pastDay } from '../words'
 
 /** The tests behind a view's figures, each opening its question analysis. */
 export function TestsTaken({ view }: { view: ViewParams }) {
