@@ -5,6 +5,8 @@ const api = { include: ['server/src/**/*.test.ts'], testTimeout: 60_000, hookTim
 
 export default defineConfig({
   test: {
+    // Removing the PostgreSQL cluster counts toward this, and can be slow on a busy disk.
+    teardownTimeout: 120_000,
     projects: [
       { test: { name: 'core', include: ['{core/src,scripts}/**/*.test.ts'], testTimeout: 60_000 } },
       { test: { ...api, name: 'sqlite', globalSetup: BUILD } },

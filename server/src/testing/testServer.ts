@@ -12,12 +12,16 @@ export async function runSql(databaseUrl: string, text: string) {
   return (await client.query(text).finally(() => client.end())).rows
 }
 
-/** The address of a new, empty database when this run is on PostgreSQL; undefined on SQLite. */
+/** On PostgreSQL, the address of an empty database that lasts for the calling test; else undefined. */
 export async function emptyDatabaseUrl() {
   const clusterUrl = inject('postgresUrl')
   if (!clusterUrl) return undefined
   const name = `test_${randomUUID().replaceAll('-', '')}`
   await runSql(clusterUrl, `create database ${name}`)
+  // Each is 9 MB in hundreds of files. One that will not go now goes with the cluster.
+  onTestFinished(async () => {
+    await runSql(clusterUrl, `drop database ${name} with (force)`).catch(() => {})
+  })
   return new URL(name, clusterUrl).href
 }
 
