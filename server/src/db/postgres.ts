@@ -9,13 +9,20 @@ const types = new pg.TypeOverrides()
 types.setTypeParser(pg.types.builtins.INT8, Number)
 types.setTypeParser(pg.types.builtins.NUMERIC, Number)
 
+/**
+ * A machine that loses its power closes no connection, and PostgreSQL would keep its lock on a whole
+ * network for hours. So a write that has sent nothing for this long is rolled back.
+ */
+const ABANDONED_AFTER_MS = 60_000
+
 /** Saves each write a round trip. Text with two statements can have no parameters. */
-function beginAndLock({ realm, studentId }: WriteLock) {
+function beginAndLock({ realm, studentId }: WriteLock, abandonedAfterMs: number) {
   const key = (name: string) => `hashtextextended(${pg.escapeLiteral(name)}, 0)`
   const locks = studentId
     ? `pg_advisory_xact_lock_shared(${key(realm)}), pg_advisory_xact_lock(${key(studentId)})`
     : `pg_advisory_xact_lock(${key(realm)})`
-  return CompiledQuery.raw(`begin; select ${locks}`)
+  const patience = `set local idle_in_transaction_session_timeout = ${abandonedAfterMs}`
+  return CompiledQuery.raw(`begin; ${patience}; select ${locks}`)
 }
 
 /** Leaves the start of a transaction to `beginAndLock`. */
@@ -23,8 +30,18 @@ class WritingDialect extends PostgresDialect {
   override createDriver = () => Object.assign(super.createDriver(), { async beginTransaction() {} })
 }
 
-export function openPostgres(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 })
+export function openPostgres(
+  connectionString: string,
+  abandonedAfterMs = ABANDONED_AFTER_MS,
+): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // Without probes, a query would wait for ever on a database whose machine has died.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  })
   // A dropped connection fails its own query and leaves the pool; unheard, it would end the process.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
@@ -37,7 +54,7 @@ export function openPostgres(connectionString: string): Database {
     queries,
     write: (lock, work) =>
       writes.transaction().execute(async (transaction) => {
-        await transaction.executeQuery(beginAndLock(lock))
+        await transaction.executeQuery(beginAndLock(lock, abandonedAfterMs))
         return work(transaction)
       }),
     close: () => queries.destroy(),

@@ -5,8 +5,8 @@ const NO_ROOM = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|
 
 const NETWORK_FAULT =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/
-/** Locked by another program, stopping, starting, or out of connections. */
-const DATABASE_AWAY = /^(SQLITE_BUSY\w*|57P0[123]|53300|0800[0-6])$/
+/** Locked by another program, stopping, starting, out of connections, or tired of waiting for us. */
+const DATABASE_AWAY = /^(SQLITE_BUSY\w*|57P0[123]|53300|25P03|0800[0-6])$/
 /** The errors of the PostgreSQL client itself have no code. */
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)/
