@@ -20,6 +20,7 @@ import { assertTeachesGroups } from '../roster/visibility'
 import type { Services } from '../services'
 import { findSession, loadSession, type NamedSession } from './access'
 import { announceRoomChange } from './changes'
+import { RoomScope } from './room/roomScope'
 import type { LiveSessionRow } from './tables'
 
 export const END_SESSION: JobKind<{ networkId: string; id: string }> = 'live.end'
@@ -100,11 +101,8 @@ async function edit(scope: Scope, session: NamedSession, change: LiveSessionChan
   }
 }
 
-async function finish(scope: NetworkScope, { id, endsAt }: NamedSession, state: LiveState) {
-  await store(scope, id, { state, endsAt: Math.min(endsAt, scope.now()) })
-  await scope.deleteFrom('raisedHands').where('sessionId', '=', id).execute()
-  await scope.deleteFrom('roomPresence').where('sessionId', '=', id).execute()
-}
+const finish = (scope: NetworkScope, { id, endsAt }: NamedSession, state: LiveState) =>
+  store(scope, id, { state, endsAt: Math.min(endsAt, scope.now()) })
 
 async function moveState(scope: Scope, session: NamedSession, wanted: LiveState) {
   const refusal = (message: string) => new ApiError('conflict', message)
@@ -137,8 +135,16 @@ export const changeSession = (outer: Scope, id: string, change: LiveSessionChang
   })
 
 /** Readers go by the clock, so this only records the end. A session that was moved has a later job. */
-export const endIfDue = (services: Services, networkId: string, id: string) =>
-  new NetworkScope(services, networkId).write(async (scope) => {
+export async function endIfDue(services: Services, networkId: string, id: string) {
+  const over = await new NetworkScope(services, networkId).write(async (scope) => {
     const session = await findSession(scope, id)
     if (session?.state === 'ended') await finish(scope, session, 'ended')
+    return session && isOver(session.state)
   })
+  if (!over) return
+  // Under the room's own lock: its writes take these rows and the session's in either order.
+  await new RoomScope(services, networkId, id).write(async (scope) => {
+    await scope.deleteFrom('raisedHands').where('sessionId', '=', id).execute()
+    await scope.deleteFrom('roomPresence').where('sessionId', '=', id).execute()
+  })
+}

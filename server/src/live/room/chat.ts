@@ -1,7 +1,7 @@
 import { type ChatMessage, isOver, type PageQuery, toInstant } from '@hybrid-school/core'
 import { readPage } from '../../db/paging'
-import { prepared } from '../../db/prepared'
-import type { Caller, NetworkScope } from '../../db/scope'
+import { prepared, preparedWrite } from '../../db/prepared'
+import type { Caller, NetworkScope, NewRow } from '../../db/scope'
 import { ApiError } from '../../http/apiError'
 import { findSession } from '../access'
 import { announceRoomChange } from '../changes'
@@ -27,6 +27,14 @@ const messageWithId = prepared((scope, sessionId: string, id: string) =>
 
 const sentSince = prepared((scope, userId: string, since: number) =>
   scope.from('chatMessages').select('seq').where('userId', '=', userId).where('sentAt', '>', since),
+)
+
+const setLastSeq = prepared((scope, sessionId: string, lastSeq: number) =>
+  scope.update('liveSessions').set({ lastSeq }).where('id', '=', sessionId),
+)
+
+const insertMessage = preparedWrite((scope, row: NewRow<'chatMessages'>) =>
+  scope.insert('chatMessages', row),
 )
 
 type MessageRow = Awaited<ReturnType<typeof messagesAfter>>[number]
@@ -75,10 +83,8 @@ export const storeChat = (outer: RoomScope, sender: Caller, id: string, text: st
     }
     // The room's lock makes messages commit in the order of `seq`, so that no reader skips one.
     const seq = lastSeq + 1
-    await scope.update('liveSessions').set({ lastSeq: seq }).where('id', '=', sessionId).execute()
-    await scope
-      .insert('chatMessages', { sessionId, seq, id, userId: sender.id, text, sentAt })
-      .execute()
+    await setLastSeq(scope, sessionId, seq)
+    await insertMessage(scope, { sessionId, seq, id, userId: sender.id, text, sentAt })
     announceRoomChange(scope, sessionId, 'chat')
     return undefined
   })

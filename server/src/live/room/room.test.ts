@@ -1,7 +1,10 @@
 import { SOCKET_CLOSE } from '@hybrid-school/core'
 import { expect, test } from 'vitest'
+import { onPostgres } from '../../testing/testServer'
 import { MINUTE, startLiveClass } from '../testing/liveClass'
+import { storeChat } from './chat'
 import { CHAT_HISTORY } from './room'
+import { RoomScope } from './roomScope'
 
 test('those who wait see the class start, each other, and its end', async () => {
   const { teacher, students, session, path, enter } = await startLiveClass()
@@ -213,12 +216,46 @@ test('a student’s 31st message in a minute is refused, on any socket', async (
 })
 
 test('a student who has chatted can be deleted, and their messages go too', async () => {
-  const { network, teacher, student, path, enter } = await startLiveClass()
-  const phone = await enter(student)
+  const { network, teacher, students, path, enter } = await startLiveClass()
+  const [host, phone] = [await enter(teacher), await enter(students[0])]
   phone.send({ type: 'raise_hand' })
   phone.send({ type: 'chat', text: 'Hello' })
-  await phone.next('chat')
-  await network.admin.delete(`/users/${student.id}`)
+  await host.next('chat')
+  await network.admin.delete(`/users/${students[0].id}`)
   expect(await phone.closed).toBe(SOCKET_CLOSE.signedOut)
   expect((await teacher.get(`${path}/chat`)).items).toEqual([])
+  expect((await enter(students[1])).texts).toEqual([])
 })
+
+test('a message that cannot be stored takes no other with it', async () => {
+  const { services, network, teacher, student, session, path } = await startLiveClass()
+  const room = new RoomScope(services, network.id, session.id)
+  await network.admin.delete(`/users/${student.id}`)
+  // The first is written at once, and the rest gather behind it.
+  const senders = [teacher, teacher, student, teacher]
+  const outcomes = await Promise.allSettled(
+    senders.map((sender, place) => storeChat(room, sender, `m${place}`, 'Hello')),
+  )
+  expect(outcomes.map(({ status }) => status === 'fulfilled')).toEqual([true, true, false, true])
+  expect((await teacher.get(`${path}/chat`)).items.map(({ id }) => id)).toEqual(['m0', 'm1', 'm3'])
+})
+
+test.runIf(onPostgres())(
+  'a class ends while a hand is going down, and its hands go later',
+  async () => {
+    const { app, services, network, teacher, students, session, path, clock } =
+      await startLiveClass()
+    await teacher.patch(path, { state: 'live' })
+    const hands = students.map(({ id }) => ({ sessionId: session.id, userId: id, raisedAt: 0 }))
+    await network.scope.insertAll('raisedHands', hands)
+
+    // Were the end to wait for this write, a chat message in the same commit would deadlock with it.
+    await new RoomScope(services, network.id, session.id).writeInTurn(async (scope) => {
+      await scope.deleteFrom('raisedHands').where('userId', '=', students[0].id).execute()
+      expect((await teacher.patch(path, { state: 'ended' })).state).toBe('ended')
+    })
+    clock.advance(50 * MINUTE)
+    await app.jobs.runDue()
+    expect(await network.scope.from('raisedHands').selectAll().execute()).toEqual([])
+  },
+)

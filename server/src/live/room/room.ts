@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util'
-import type { ChatMessage, ServerEvent } from '@hybrid-school/core'
+import type { ServerEvent } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
 import { coalesce } from '../../socket/coalesce'
 import { broadcast, type Connection, encode } from '../../socket/connection'
@@ -35,7 +35,6 @@ export class Room {
   private readonly presence: Presence
   private readonly looking = setInterval(() => void this.look(), LOOK_EVERY_MS).unref()
   private gathering?: NodeJS.Timeout
-  private history: ChatMessage[] = []
   private lastSeq: number
   private state?: ServerEvent
   private isClosed = false
@@ -47,7 +46,7 @@ export class Room {
     private readonly onClose: () => void,
   ) {
     this.presence = new Presence(scope)
-    this.lastSeq = session.lastSeq - CHAT_HISTORY
+    this.lastSeq = session.lastSeq
     this.stale.add('chat')
   }
 
@@ -119,7 +118,6 @@ export class Room {
     const latest = messages.at(-1)
     if (!latest) return
     this.lastSeq = latest.seq
-    this.history = [...this.history, ...messages].slice(-CHAT_HISTORY)
     this.tell({ type: 'chat', messages })
   }
 
@@ -150,19 +148,24 @@ export class Room {
       seated.map(([, { userId, displayName, isStaff }]) => ({ userId, displayName, isStaff })),
     )
     for (const event of await this.presence.refresh()) this.tell(event)
-    this.welcome(seated.filter(([it, seat]) => this.seats.get(it) === seat && 'afterSeq' in seat))
+    await this.welcome(seated.filter(([, seat]) => 'afterSeq' in seat))
     if (seated.length + this.seats.size === 0) this.close()
   }
 
-  private welcome(newcomers: [Connection, Seat][]) {
-    if (newcomers.length === 0 || !this.state) return
+  private async welcome(arrivals: [Connection, Seat][]) {
+    if (arrivals.length === 0 || !this.state) return
+    // Read afresh, since messages go with a deleted sender. Later ones are yet to be passed on.
+    const recent = await readChatAfter(this.scope, this.lastSeq - CHAT_HISTORY)
+    const history = recent.filter(({ seq }) => seq <= this.lastSeq)
+
+    const newcomers = arrivals.filter(([connection, seat]) => this.seats.get(connection) === seat)
     const connections = newcomers.map(([connection]) => connection)
     const { participants } = this.presence
     broadcast(connections, this.state)
     broadcast(connections, { type: 'participants', complete: true, participants, left: [] })
     for (const [connection, seat] of newcomers) {
       const { afterSeq = 0 } = seat
-      connection.send({ type: 'chat', messages: this.history.filter(({ seq }) => seq > afterSeq) })
+      connection.send({ type: 'chat', messages: history.filter(({ seq }) => seq > afterSeq) })
       delete seat.afterSeq
     }
   }

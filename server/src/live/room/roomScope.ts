@@ -1,6 +1,7 @@
 import type { WriteLock } from '../../db/database'
 import { NetworkScope } from '../../db/scope'
 import { ApiError } from '../../http/apiError'
+import { toApiError } from '../../http/errorHandler'
 import type { Services } from '../../services'
 
 const MAX_WRITES_PER_COMMIT = 50
@@ -49,18 +50,22 @@ export class RoomScope extends NetworkScope {
 
   private async drain() {
     this.isWriting = true
-    while (this.waiting.length > 0) {
-      const writes = this.waiting.splice(0, MAX_WRITES_PER_COMMIT)
-      const settlers: (() => void)[] = []
-      try {
-        await this.write(async (scope) => {
-          for (const { run } of writes) settlers.push(await run(scope))
-        })
-        for (const settle of settlers) settle()
-      } catch (error) {
-        for (const { reject } of writes) reject(error)
-      }
-    }
+    while (this.waiting.length > 0) await this.commit(this.waiting.splice(0, MAX_WRITES_PER_COMMIT))
     this.isWriting = false
+  }
+
+  private async commit(writes: WaitingWrite[]) {
+    const settlers: (() => void)[] = []
+    try {
+      await this.write(async (scope) => {
+        for (const { run } of writes) settlers.push(await run(scope))
+      })
+      for (const settle of settlers) settle()
+    } catch (error) {
+      // Unless it is an outage, one may be at fault, as when its sender has just been deleted.
+      const isOutage = toApiError(error).code !== 'internal'
+      if (isOutage || writes.length === 1) for (const { reject } of writes) reject(error)
+      else for (const write of writes) await this.commit([write])
+    }
   }
 }
