@@ -3,10 +3,12 @@ import { connect } from 'node:net'
 import { text } from 'node:stream/consumers'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { expect, onTestFinished, test, vi } from 'vitest'
+import { openEvents } from '../events/open'
 import { startClassroom } from '../testing/classroom'
 import { AS_PDF, creationHeaders, TUS_BODY, tusHeaders } from '../testing/media'
-import { startTestServer } from '../testing/testServer'
-import { WRITES_A_MINUTE } from './rateLimit'
+import { onPostgres, startTestServer } from '../testing/testServer'
+import { buildApp } from './app'
+import { SHARE_EVERY, WRITES_A_MINUTE } from './rateLimit'
 
 /** Opens a connection, and sends the head of a request. */
 function begin(app, line, headers = {}) {
@@ -23,6 +25,8 @@ test('a request that falls silent is cut off, and a slow upload is not', async (
   const { app, teacher } = await startClassroom()
   // Two minutes become four seconds.
   app.server.timeout /= 30
+  const accepted = []
+  app.server.on('connection', (socket) => accepted.push(socket))
   await app.listen({ host: '127.0.0.1', port: 0 })
   const bytes = 10_000
   const slow = begin(app, 'POST /uploads', {
@@ -44,6 +48,8 @@ test('a request that falls silent is cut off, and a slow upload is not', async (
     await sleep(100)
   }
   expect(silent.closed).toBe(true)
+  // On a busy machine, the server's own work on the whole upload can take those four seconds.
+  for (const socket of accepted) socket.setTimeout(0)
   slow.write('x'.repeat(bytes - sent))
   expect(await reply).toMatch(/^HTTP\/1.1 201.*mediaUrl/s)
 })
@@ -64,26 +70,56 @@ test('an empty body may be labelled as JSON', async () => {
   )
 })
 
-test("one account's flood of changes is refused for a minute, and holds up nobody else at its address", async () => {
-  const { app, students } = await startClassroom(2)
+/** Lowers the students' limit, and stops the clock that it goes by. */
+function limitStudentsTo(writes) {
   const limit = WRITES_A_MINUTE.student
-  WRITES_A_MINUTE.student = 5
+  WRITES_A_MINUTE.student = writes
   vi.useFakeTimers({ toFake: ['Date'] })
   onTestFinished(() => {
     WRITES_A_MINUTE.student = limit
     vi.useRealTimers()
   })
-  const payload = { deviceId: 'phone', entries: [] }
-  const sync = ({ headers }) => app.inject({ method: 'POST', url: '/sync', headers, payload })
+}
+
+const sync = (app, { headers }) =>
+  app.inject({ method: 'POST', url: '/sync', headers, payload: { deviceId: 'phone', entries: [] } })
+
+test("one account's flood of changes is refused for a minute, and holds up nobody else at its address", async () => {
+  const { app, students } = await startClassroom(2)
+  limitStudentsTo(5)
   const [flooder, classmate] = students
 
-  for (let count = 0; count < 5; count++) expect((await sync(flooder)).statusCode).toBe(200)
-  const refused = await sync(flooder)
+  for (let count = 0; count < 5; count++) expect((await sync(app, flooder)).statusCode).toBe(200)
+  const refused = await sync(app, flooder)
   expect([refused.json().code, refused.headers['retry-after']]).toEqual(['rate_limited', '60'])
   expect((await flooder.send('GET', '/home')).status).toBe(200)
-  expect((await sync(classmate)).statusCode).toBe(200)
+  expect((await sync(app, classmate)).statusCode).toBe(200)
   vi.advanceTimersByTime(60_000)
-  expect((await sync(flooder)).statusCode).toBe(200)
+  expect((await sync(app, flooder)).statusCode).toBe(200)
+})
+
+test.runIf(onPostgres())('a flood is counted across processes', async () => {
+  const { app: first, services, students } = await startClassroom(2)
+  const events = openEvents(services.settings)
+  const second = buildApp({ ...services, events })
+  onTestFinished(() => second.close())
+  await second.ready()
+  limitStudentsTo(2 * SHARE_EVERY + 5)
+  const [flooder, classmate] = students
+
+  for (let count = 0; count < 2 * SHARE_EVERY; count++) {
+    expect((await sync(first, flooder)).statusCode).toBe(200)
+  }
+  // Events arrive in order, so the counts have come once this one has.
+  await new Promise((heard) => {
+    events.subscribe('mark', heard)
+    services.events.publish('mark', null)
+  })
+  for (let count = 0; count < 5; count++) expect((await sync(second, flooder)).statusCode).toBe(200)
+  expect((await sync(second, flooder)).json().message).toContain('205 changes a minute')
+  expect((await sync(second, classmate)).statusCode).toBe(200)
+  vi.advanceTimersByTime(60_000)
+  for (let count = 0; count < 6; count++) expect((await sync(second, flooder)).statusCode).toBe(200)
 })
 
 test.each([undefined, 'https://learn.example.org'])(

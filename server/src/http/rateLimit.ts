@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto'
 import rateLimit from '@fastify/rate-limit'
 import type { Role } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
+import { LRUCache } from 'lru-cache'
+import type { Events, Topic } from '../events/events'
 import { ApiError } from './apiError'
 
 /** Only a program gone wrong gets here. An administrator's scripts may well add a whole network. */
@@ -10,28 +13,57 @@ export const WRITES_A_MINUTE: Record<Role, number> = {
   admin: 60_000,
 }
 
+/** No person makes this many changes in a minute, so a submission never pays for an event. */
+export const SHARE_EVERY = 100
+
+/** How many writes one process has taken from an account, in a minute that has `leftMs` to run. */
+const COUNTED: Topic<{ by: string; userId: string; count: number; leftMs: number }> = 'http.counted'
+
+/** Lets processes tell each other of busy accounts. Each count is whole, so a lost one is no harm. */
+function shareCounts(events: Events) {
+  const self = randomUUID()
+  const heard = new LRUCache<string, Map<string, { count: number; until: number }>>({ max: 5000 })
+  // Minutes go by the same clock as in the library that does the counting.
+  events.subscribe(COUNTED, ({ by, userId, count, leftMs }) => {
+    if (by === self) return
+    const byProcess = heard.get(userId) ?? new Map()
+    heard.set(userId, byProcess.set(by, { count, until: Date.now() + leftMs }))
+  })
+  return {
+    tell(userId: string, count: number, leftMs: number) {
+      if (count % SHARE_EVERY === 0) events.publish(COUNTED, { by: self, userId, count, leftMs })
+    },
+    elsewhere: (userId: string) =>
+      [...(heard.get(userId)?.values() ?? [])]
+        .filter(({ until }) => until > Date.now())
+        .reduce((sum, { count }) => sum + count, 0),
+  }
+}
+
 /**
  * Keeps one account from filling the queue of writes that everyone shares. It counts by user, as a
- * whole school has one IP address, and in memory, as it guards this process.
+ * whole school has one IP address.
  */
 export function limitWrites(app: FastifyInstance) {
+  const counts = shareCounts(app.services.events)
   app.register(rateLimit, { global: false }).after(() => {
     const count = app.createRateLimit({
       keyGenerator: ({ scope }) => scope.user.id,
-      max: ({ scope }) => WRITES_A_MINUTE[scope.user.role],
+      max: ({ scope: { user } }) => WRITES_A_MINUTE[user.role] - counts.elsewhere(user.id),
       timeWindow: 60_000,
     })
     app.addHook('onRequest', (request, reply, done) => {
       if (!request.scope || request.method === 'GET' || request.method === 'HEAD') return done()
+      const { id, role } = request.scope.user
       count(request).then((limit) => {
-        if (limit.isAllowed || !limit.isExceeded) return done()
+        if (limit.isAllowed) return done()
+        if (!limit.isExceeded) {
+          counts.tell(id, limit.max - limit.remaining, limit.ttl)
+          return done()
+        }
         reply.header('retry-after', limit.ttlInSeconds)
-        done(
-          new ApiError(
-            'rate_limited',
-            `Your account can make ${limit.max} changes a minute. Wait a moment.`,
-          ),
-        )
+        const advice = `Your account can make ${WRITES_A_MINUTE[role]} changes a minute. Wait a moment.`
+        done(new ApiError('rate_limited', advice))
       }, done)
     })
   })
