@@ -1,6 +1,5 @@
 import { Role } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
-import { SignInAgain } from '../auth/SignInAgain'
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -10,5 +9,11 @@ declare module '../../navigation/types' {
 
 export const profileRoutes: DomainRoutes = {
   tabs: { Profile: async () => (await import('./ProfileScreen')).ProfileScreen },
-  screens: { SignInAgain: { path: 'sign-in', roles: Role.options, load: async () => SignInAgain } },
+  screens: {
+    SignInAgain: {
+      path: 'sign-in',
+      roles: Role.options,
+      load: async () => (await import('../auth/SignInAgain')).SignInAgain,
+    },
+  },
 }

@@ -1,0 +1,82 @@
+import { execFileSync } from 'node:child_process'
+import type { Role } from '@hybrid-school/core'
+import { expect, type Page } from '@playwright/test'
+import { SMALL_PHONE } from '../../scripts/lib/chromium'
+import { expectAccessible } from './accessibility'
+
+/** Read by another process, because Playwright's loader cannot load the app's modules. */
+function appRoutes() {
+  const script = `const { domains } = require('./app/src/navigation/domains')
+    console.log(JSON.stringify(domains.flatMap(({ screens = {} }) => Object.values(screens))))`
+  const printed = execFileSync(process.execPath, ['--import', 'tsx', '--eval', script], {
+    cwd: new URL('../..', import.meta.url),
+  })
+  return JSON.parse(printed.toString()) as { path: string; roles: Role[] }[]
+}
+
+/** Chromium's own line about a request made while a test has cut the connection. */
+const NO_CONNECTION = /net::ERR_INTERNET_DISCONNECTED/
+
+/** The text that pokes out of the window, unless it is in a strip made to scroll sideways. */
+function textOutsideWindow() {
+  const scrolls = (element: Element | null): boolean =>
+    element !== null &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrolls(element.parentElement))
+  const outside = [...document.body.querySelectorAll('*')].filter((element) => {
+    const hasText = [...element.childNodes].some((node) => node instanceof Text && node.data.trim())
+    if (!hasText && !element.matches('input, select, textarea, button')) return false
+    const { left, right, width } = element.getBoundingClientRect()
+    const cutShort = element.parentElement && getComputedStyle(element.parentElement).textOverflow
+    if (width === 0 || cutShort === 'ellipsis' || !element.checkVisibility()) return false
+    return (left < -1 || right > innerWidth + 1) && !scrolls(element)
+  })
+  const found = outside.map((element) => element.textContent || element.outerHTML.slice(0, 200))
+  return document.documentElement.scrollWidth > innerWidth ? ['the page', ...found] : found
+}
+
+/**
+ * Checks screens one by one, and knows which of the app's routes have not been seen yet.
+ * Requests to other hosts and uncaught errors are the `watch` fixture's business.
+ */
+export class ScreenTour {
+  private readonly seen = new Set<string>()
+  private readonly tabs = new Set<string>()
+
+  /** Call it once the screen has its content. `refusals` are statuses that the test provoked. */
+  async check(page: Page, { refusals = [] as number[] } = {}) {
+    const { pathname } = new URL(page.url())
+    const size = page.viewportSize() ?? SMALL_PHONE
+    await expectAccessible(page)
+    await page.setViewportSize(SMALL_PHONE)
+    await expect
+      .poll(() => page.evaluate(textOutsideWindow), { message: `too wide at 320: ${pathname}` })
+      .toEqual([])
+    await page.setViewportSize(size)
+
+    const errors = (await page.consoleMessages())
+      .filter((message) => message.type() === 'error')
+      .map((message) => `${message.text()} ${message.location().url}`)
+      .filter((text) => !NO_CONNECTION.test(text))
+      .filter((text) => !refusals.some((status) => text.includes(`status of ${status}`)))
+    expect(errors, `console errors at ${pathname}`).toEqual([])
+    await page.clearConsoleMessages()
+
+    this.seen.add(pathname)
+    for (const tab of await page.getByRole('navigation').getByRole('tab').all()) {
+      this.tabs.add(String(await tab.getAttribute('aria-label')))
+    }
+  }
+
+  /** Fails if a tab that was on offer, or any route open to one of these roles, went unchecked. */
+  expectComplete(...roles: Role[]) {
+    const paths = appRoutes()
+      .filter((screen) => roles.some((role) => screen.roles.includes(role)))
+      .map(({ path }) => path)
+    expect(this.tabs.size, 'tabs seen').toBeGreaterThan(0)
+    const missed = [...[...this.tabs].map((tab) => tab.toLowerCase()), ...paths].filter((path) => {
+      const pattern = path.replace(/\/:\w+\?/g, '(/[^/]+)?').replace(/:\w+/g, '[^/]+')
+      return ![...this.seen].some((address) => new RegExp(`^/app/${pattern}$`).test(address))
+    })
+    expect(missed, 'screens that were never checked').toEqual([])
+  }
+}
