@@ -1,8 +1,8 @@
-import { Health } from '@hybrid-school/core'
 import NetInfo from '@react-native-community/netinfo'
 import { onlineManager } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
 import { create } from 'zustand'
+import { probeServer } from './healthProbe'
 
 let watching = false
 
@@ -11,23 +11,23 @@ export const useMobileData = create(() => false)
 
 /** "Online" means that this server answered, not that the device has a network. */
 export function watchServer(serverUrl: string) {
-  // Configuring drops earlier subscriptions, and without it iOS would probe a Google host.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => Health.safeParse(await response.json()).success,
-    reachabilityShortTimeout: 3_000,
-    reachabilityLongTimeout: 60_000,
-    reachabilityRequestTimeout: 10_000,
-    useNativeReachability: false,
-  })
+  // NetInfo's own verdict is about the internet: iOS would probe a Google host, and Android reports
+  // the system's, which is "no" on a school's closed Wi-Fi. Configuring drops earlier subscriptions.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
   watching = true
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ type, isInternetReachable }) => {
+  onlineManager.setEventListener((setOnline) => {
+    let stopProbing: (() => void) | undefined
+    const unsubscribe = NetInfo.addEventListener(({ type, isConnected }) => {
       useMobileData.setState(type === 'cellular', true)
-      if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable)
-    }),
-  )
+      stopProbing?.()
+      if (isConnected) stopProbing = probeServer(serverUrl, setOnline)
+      else setOnline(false)
+    })
+    return () => {
+      unsubscribe()
+      stopProbing?.()
+    }
+  })
 }
 
 /** Probes the server now, not at the next interval. */

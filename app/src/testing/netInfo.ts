@@ -2,7 +2,6 @@ const listeners = new Set<(state: object) => void>()
 const CONNECTED = {
   type: 'wifi',
   isConnected: true,
-  isInternetReachable: true,
   details: { isConnectionExpensive: false },
 }
 let state: object = CONNECTED
@@ -11,6 +10,12 @@ let state: object = CONNECTED
 export function setNetInfo(changes: object = {}) {
   state = { ...CONNECTED, ...changes }
   listeners.forEach((listener) => listener(state))
+}
+
+/** The server answers whenever the phone has a network. */
+export function probeServer(_serverUrl: string, report: (answered: boolean) => void) {
+  report(true)
+  return () => undefined
 }
 
 export const netInfoStandIn = {

@@ -15,6 +15,7 @@ jest.mock('@react-native-community/netinfo', () => ({
   ...require('./netInfo').netInfoStandIn,
   default: require('./netInfo').netInfoStandIn,
 }))
+jest.mock('../api/healthProbe', () => ({ probeServer: require('./netInfo').probeServer }))
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

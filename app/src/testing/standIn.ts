@@ -92,7 +92,7 @@ export async function startStandIn({
       meddler = connected ? undefined : noConnection
       if (connected) sockets.restore()
       else sockets.cut()
-      setNetInfo(connected ? {} : { type: 'none', isConnected: false, isInternetReachable: false })
+      setNetInfo(connected ? {} : { type: 'none', isConnected: false })
       onlineManager.setOnline(connected)
     })
 
