@@ -6,6 +6,9 @@ const CAMERA = 'Hybrid School uses the camera to show a teacher to the students 
 const MICROPHONE =
   'Hybrid School uses the microphone so that students hear a teacher in a live class.'
 
+/** Apple gives an id to one developer only, so each school that builds the app names its own. */
+const APP_ID = process.env.APP_ID || 'org.hybridschool.app'
+
 const config: ExpoConfig = {
   name: 'Hybrid School',
   slug: 'hybrid-school',
@@ -14,7 +17,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: 'org.hybridschool.app',
+    bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
       // A school's own server often has no certificate, and its address is not known at build time.
@@ -24,9 +27,17 @@ const config: ExpoConfig = {
     },
   },
   android: {
-    package: 'org.hybridschool.app',
+    package: APP_ID,
     // A restored backup would bring another phone's queue and accounts without their tokens.
     allowBackup: false,
+    // Libraries ask for these. The system's pickers need no access to storage, and there is no push.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -35,9 +46,13 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // First, since the first plugin has the last word.
+    './plugins/withPrivateIos',
     'expo-font',
     'expo-video',
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // Android 12 copies an app to a new phone despite `allowBackup`. These rules leave our data out.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
+    // The ready-built camera module has Google's ML Kit in it, so package.json asks for its source.
     [
       'expo-camera',
       { cameraPermission: CAMERA, microphonePermission: MICROPHONE, barcodeScannerEnabled: false },
@@ -55,7 +70,14 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: CANVAS },
     ],
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: true },
+        // An app built with Xcode 27 does not start without scenes.
+        ios: { enableSceneSupport: true },
+      },
+    ],
   ],
   extra: { serverUrl: process.env.SERVER_URL },
 }
