@@ -1,7 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import type { MadeFile } from './saveFile.types'
 
-export const CACHE_FOLDERS = ['viewed', 'handed-over'] as const
+/** The last two are where Expo's pickers copy what was chosen, such as a roster or a long video. */
+export const CACHE_FOLDERS = [
+  'viewed',
+  'handed-over',
+  'opened',
+  'DocumentPicker',
+  'ImagePicker',
+] as const
 type FolderName = (typeof CACHE_FOLDERS)[number]
 
 export function clearFolder(name: FolderName) {

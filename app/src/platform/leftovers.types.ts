@@ -1,2 +1,2 @@
-/** Removes what viewing, sharing or printing a report left behind. Reports name students. */
+/** Removes what picking, opening, sharing or printing a file left behind. Reports name students. */
 export type ClearLeftovers = () => void

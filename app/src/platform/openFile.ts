@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import { startActivityAsync } from 'expo-intent-launcher'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
+import { clearFolder } from './cachedFile'
 import type { OpenFile } from './openFile.types'
 
 const GRANT_READ_URI_PERMISSION = 1
@@ -17,8 +18,7 @@ const toFileName = (filename: string) =>
 
 export const openFile: OpenFile = async ({ uri, filename, contentType }) => {
   // Other apps show a file under its own name, so they get a copy. Only the last one is kept.
-  const folder = new Directory(Paths.cache, 'opened')
-  if (folder.exists) folder.delete()
+  const folder = clearFolder('opened')
   folder.create()
   const copy = new File(folder, toFileName(filename))
   if (uri.startsWith('file:')) await new File(uri).copy(copy)

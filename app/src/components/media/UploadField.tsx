@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useEffect, useEffectEvent } from 'react'
 import { failureMessage } from '../../api/failure'
 import { mediaInfoQuery } from '../../api/media'
+import { KeepAwake } from '../../platform/KeepAwake'
 import { useApi } from '../../stores/session'
 import { Banner, Button, Inline, ProgressBar, Row, Stack, Text } from '../ui'
 import { useUpload } from './useUpload'
@@ -47,6 +48,7 @@ export function UploadField({ kind, mediaUrl, onChange, onPendingChange }: Uploa
       ) : (
         !!mediaUrl && <Uploaded kind={kind} mediaUrl={mediaUrl} />
       )}
+      {pending && !problem && <KeepAwake />}
       {!!problem && <Banner tone="bad" message={problem} />}
       {file ? (
         <Inline>

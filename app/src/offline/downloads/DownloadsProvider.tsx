@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react'
 import { AppState } from 'react-native'
+import { useStore } from 'zustand'
 import { useMobileData, useOnline } from '../../api/connectivity'
 import { createDownloadServer } from '../../api/media'
+import { KeepAwake } from '../../platform/KeepAwake'
 import { sha256 } from '../../platform/sha256'
 import { useAccount, useApi } from '../../stores/session'
 import { useStudentWork } from '../StudentWorkProvider'
@@ -45,5 +47,11 @@ export function DownloadsProvider({ children }: { children: ReactNode }) {
     }
   }, [downloader])
 
-  return <DownloaderContext value={downloader}>{children}</DownloaderContext>
+  const fetching = useStore(downloader.activity, ({ activeId }) => activeId !== null)
+  return (
+    <DownloaderContext value={downloader}>
+      {children}
+      {fetching && <KeepAwake />}
+    </DownloaderContext>
+  )
 }

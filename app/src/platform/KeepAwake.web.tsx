@@ -1,0 +1,2 @@
+/** A browser goes on with its transfers behind a dark screen. */
+export const KeepAwake = () => null
