@@ -8,7 +8,7 @@ import { EditorContent, useEditor, useEditorState, type Editor } from '@tiptap/r
 import { StarterKit } from '@tiptap/starter-kit'
 import type { DOMProps } from 'expo/dom'
 import { useEffect, useRef, useState } from 'react'
-import { editorStyles } from './editorStyles'
+import { editorStyles, scaledText } from './editorStyles'
 
 interface Tool {
   label: string
@@ -66,6 +66,9 @@ interface EditorPageProps {
   maxCharacters?: number
   onChange: (html: string) => void
   onTooLong: () => void
+  onFocus: () => void
+  /** How much larger than usual the text is drawn. */
+  textScale: number
   dom?: DOMProps
 }
 
@@ -81,7 +84,15 @@ function contentOf(value: string) {
 const htmlOf = (editor: Editor) => (editor.isEmpty ? '' : editor.getHTML())
 
 /** On a phone this runs in a web view: props arrive late, as JSON. Expo needs a default export. */
-export default function EditorPage({ label, value, invalid, onChange, ...limit }: EditorPageProps) {
+export default function EditorPage({
+  label,
+  value,
+  invalid,
+  onChange,
+  onFocus,
+  textScale,
+  ...limit
+}: EditorPageProps) {
   const [extensions] = useState(() =>
     limit.maxCharacters ? [FORMATS, lengthLimit(limit.maxCharacters, limit.onTooLong)] : [FORMATS],
   )
@@ -101,6 +112,7 @@ export default function EditorPage({ label, value, invalid, onChange, ...limit }
         'aria-invalid': String(invalid),
       },
     },
+    onFocus: () => onFocus(),
     onUpdate({ editor }) {
       shown.current = htmlOf(editor)
       onChange(shown.current)
@@ -137,7 +149,7 @@ export default function EditorPage({ label, value, invalid, onChange, ...limit }
           </button>
         ))}
       </div>
-      <EditorContent editor={editor} className="sheet" />
+      <EditorContent editor={editor} className="sheet" style={scaledText(textScale)} />
     </div>
   )
 }

@@ -1,9 +1,10 @@
 import { countVisibleCharacters } from '@hybrid-school/core'
-import { useState } from 'react'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { useRef, useState } from 'react'
+import { ActivityIndicator, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, space } from '../../theme'
 import { Button, Text } from '../ui'
 import { Field, fieldStyles } from '../ui/Field'
+import { focusedWebField } from '../ui/FormScroll'
 import { onDemandModule } from './onDemandModule'
 
 const editor = onDemandModule(() => import('./EditorPage'))
@@ -43,14 +44,19 @@ export function RichTextField({
   const { module, failed, retry } = editor.useModule()
   const used = countVisibleCharacters(value)
   const [tooLong, setTooLong] = useState(false)
+  const box = useRef<View>(null)
+  // Android may end a web view in the background, and that one can never be used again.
+  const [restarts, setRestarts] = useState(0)
+  const { fontScale } = useWindowDimensions()
   const tally = `${count(used)}${maxCharacters ? ` of ${count(maxCharacters)}` : ''} characters`
   const problem = tooLong ? `${tally}. That would go over the limit, so it was not added.` : error
 
   return (
     <Field label={label} hint={tally} error={problem}>
-      <View style={[fieldStyles.box, styles.box, !!problem && fieldStyles.invalid]}>
+      <View ref={box} style={[fieldStyles.box, styles.box, !!problem && fieldStyles.invalid]}>
         {module ? (
           <module.default
+            key={restarts}
             label={label}
             value={value}
             invalid={!!problem}
@@ -60,7 +66,10 @@ export function RichTextField({
               onChange(html)
             }}
             onTooLong={() => setTooLong(true)}
-            dom={WEB_VIEW}
+            onFocus={() => void (focusedWebField.current = box.current)}
+            // Other web views follow the system's text size by themselves.
+            textScale={Platform.OS === 'ios' ? fontScale : 1}
+            dom={{ ...WEB_VIEW, onRenderProcessGone: () => setRestarts(restarts + 1) }}
           />
         ) : (
           <View style={styles.waiting}>

@@ -2,6 +2,11 @@ import { colors, fonts, radius, sizes, space, typeScale } from '../../theme'
 
 const { fontSize, lineHeight } = typeScale.reading
 
+export const scaledText = (scale: number) => ({
+  fontSize: `${fontSize * scale}px`,
+  lineHeight: `${lineHeight * scale}px`,
+})
+
 // A phone's web view does not have the app's fonts, and uses the system's.
 export const editorStyles = `
 .rich-text { position: absolute; inset: 0; display: flex; flex-direction: column;
@@ -21,5 +26,5 @@ export const editorStyles = `
   outline-offset: -2px; outline-color: ${colors.accent};
   border-radius: 0 0 ${radius.control}px ${radius.control}px }
 .rich-text .tiptap :is(p, ul, ol, h2, h3) { margin: 0 0 ${space.sm}px }
-.rich-text .tiptap :is(h2, h3) { font-size: ${typeScale.heading.fontSize}px }
+.rich-text .tiptap :is(h2, h3) { font-size: ${typeScale.heading.fontSize / fontSize}em }
 `

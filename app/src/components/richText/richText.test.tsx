@@ -1,7 +1,10 @@
-import { render, screen } from '@testing-library/react-native'
-import { useState } from 'react'
+import { act, render, screen } from '@testing-library/react-native'
+import { createRef, useState } from 'react'
+import { DeviceEventEmitter, Platform, type ScrollView } from 'react-native'
+import { space } from '../../theme'
+import { focusedWebField, FormScroll } from '../ui/FormScroll'
 import { RichText, RichTextField } from '.'
-import { editorProps, sendFromEditor, typeInEditor } from './testing/editor'
+import { editorProps, findWebView, sendFromEditor, typeInEditor } from './testing/editor'
 
 function Essay() {
   const [value, setValue] = useState('<p>Half</p>')
@@ -17,6 +20,35 @@ test('the editor in its web view gets the text, and its changes are counted as t
 
   await sendFromEditor('onTooLong')
   expect(screen.getByRole('alert')).toHaveTextContent(/not added/)
+})
+
+test('a web view that the system ended is replaced by one with the latest text', async () => {
+  render(<Essay />)
+  await typeInEditor('<p>Half of</p>')
+  const { onRenderProcessGone } = (await findWebView()).props
+  await act(async () => onRenderProcessGone())
+  expect(await editorProps()).toMatchObject({ value: '<p>Half of</p>' })
+})
+
+test('iOS is told to scroll an editor out from under the keyboard, which Android does by itself', async () => {
+  const scroll = createRef<ScrollView>()
+  render(
+    <FormScroll ref={scroll}>
+      <Essay />
+    </FormScroll>,
+  )
+  const scrollTo = jest.fn()
+  const port = { measureInWindow: (answer) => answer(0, 100, 390, 350) }
+  Object.assign(scroll.current, { scrollTo, getNativeScrollRef: () => port })
+  await sendFromEditor('onFocus')
+  Object.assign(focusedWebField.current, {
+    measureInWindow: (answer) => answer(0, 400, 350, 280),
+    measureLayout: (_port, answer) => answer(0, 500, 350, 280),
+  })
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }))
+  const endInView = { y: 500 + 280 + space.xxl - 350 }
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[endInView]] : [])
 })
 
 test('formatted text is drawn without its scripts and pictures', async () => {

@@ -1,8 +1,15 @@
 import { NavigationContext } from '@react-navigation/native'
 import { useContext, useState, type ReactNode, type Ref } from 'react'
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ScrollView,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, sizes, space } from '../../theme'
+import { FormScroll } from './FormScroll'
 import { IconButton } from './IconButton'
 import { ChromeContext, Inline } from './layout'
 import { Text } from './Text'
@@ -61,10 +68,9 @@ export function Page({
           <PageHeading {...heading} />
         </View>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}
             refreshControl={
               onRefresh && (
@@ -74,7 +80,7 @@ export function Page({
           >
             {notice}
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[column, styles.fill]}>
             {notice}

@@ -3,13 +3,13 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radius, space } from '../../theme'
+import { FormScroll } from './FormScroll'
 import { IconButton } from './IconButton'
 import { ChromeContext, Inline } from './layout'
 import { Text } from './Text'
@@ -67,12 +67,7 @@ export function SheetFrame({
           </View>
           <ChromeContext value={ONE_COLUMN}>
             {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
             ) : (
               <View style={[styles.content, styles.fill]}>{children}</View>
             )}

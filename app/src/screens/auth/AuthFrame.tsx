@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import {
+  Keyboard,
   KeyboardAvoidingView,
-  ScrollView,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -9,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { BrandMark } from '../../components/BrandMark'
 import { Stack, Text } from '../../components/ui'
+import { FormScroll } from '../../components/ui/FormScroll'
 import { colors, sizes, space } from '../../theme'
 
 const CURVE = 120
@@ -21,18 +23,32 @@ interface AuthFrameProps {
   children: ReactNode
 }
 
+/** A phone's window keeps its height under the keyboard. */
+function useKeyboardHeight() {
+  const [height, setHeight] = useState(0)
+  useEffect(() => {
+    const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow'
+    const listeners = [
+      Keyboard.addListener(shown, ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ]
+    return () => listeners.forEach((listener) => listener.remove())
+  }, [])
+  return height
+}
+
 /** A cream curve over a navy form. */
 export function AuthFrame({ title, detail, children }: AuthFrameProps) {
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
-  const roomy = height >= ROOM_FOR_LOGO
+  const roomy = height - useKeyboardHeight() >= ROOM_FOR_LOGO
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} style={styles.scroll}>
+      <FormScroll bounces={false} style={styles.scroll}>
         <View style={styles.curveRoom}>
           <View style={[styles.curve, { transform: [{ scaleX: (width * 1.12) / CURVE }] }]} />
           <View style={[styles.brand, roomy && { paddingTop: height / 16 }]}>
@@ -54,7 +70,7 @@ export function AuthFrame({ title, detail, children }: AuthFrameProps) {
           </Stack>
           {children}
         </Stack>
-      </ScrollView>
+      </FormScroll>
     </KeyboardAvoidingView>
   )
 }

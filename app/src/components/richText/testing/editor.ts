@@ -6,7 +6,7 @@ jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'file:///www.bundle' }
 
 // On a phone the editor is a web view. These speak to it as its page would, over Expo's bridge.
 
-const findWebView = () =>
+export const findWebView = () =>
   waitFor(() => {
     const [view] = screen.root.findAll(({ props }) => props.injectedJavaScriptObject?.initialProps)
     if (!view) throw new Error('The editor is not on the screen.')
