@@ -2,11 +2,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { confirm } from '../components/ui'
 
 /** Asks before a screen with unsaved typing is left. */
-export function useLeaveGuard(unsaved: boolean, message: string) {
+export function useLeaveGuard(unsaved: boolean, message: string, title = 'Leave without saving?') {
   const navigation = useNavigation()
   usePreventRemove(unsaved, async ({ data }) => {
     const leave = await confirm({
-      title: 'Leave without saving?',
+      title,
       message,
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { navigationRef } from '../../navigation/RoleNavigator'
 import { renderApp, startStandIn } from '../../testing'
 import { chooseDate } from '../../testing/chooseDate'
 import { press } from '../../testing/press'
@@ -181,6 +182,17 @@ describe('the room', () => {
     await screen.findByPlaceholderText('Write a message')
     await press('Send again')
     await waitFor(() => expect(teacher.heard()).toEqual(['One question']))
+  })
+
+  test("a teacher's Back asks before it takes them off the air", async () => {
+    const { server, sessionId, setState } = await planClass()
+    await setState('live')
+    await renderApp(server.teacher, 'LiveRoom', { sessionId })
+    await screen.findByText('People (1)')
+    act(() => navigationRef.goBack())
+    await screen.findByText('Leave the live class?')
+    await press('Stay')
+    expect(screen.getByRole('button', { name: 'End class' })).toBeVisible()
   })
 
   test('a teacher with no camera starts listen-only, lowers a hand, mutes all and ends', async () => {

@@ -81,15 +81,23 @@ interface ComposerProps {
   extra: ReactNode
   silenced: boolean
   hasUnsent: boolean
+  /** This person's camera is what the room sees. */
+  onAir: boolean
   onSend: (text: string) => void
 }
 
-export function Composer({ extra, silenced, hasUnsent, onSend }: ComposerProps) {
+export function Composer({ extra, silenced, hasUnsent, onAir, onSend }: ComposerProps) {
   const [draft, setDraft] = useState('')
   const text = draft.trim()
   const excess = text.length - MAX_CHAT_LENGTH
   const sendable = text !== '' && excess <= 0 && !silenced
-  useLeaveGuard(text !== '' || hasUnsent, 'A message of yours has not been sent.')
+  useLeaveGuard(
+    onAir || text !== '' || hasUnsent,
+    onAir
+      ? 'Students will not see or hear you until you come back.'
+      : 'A message of yours has not been sent.',
+    onAir ? 'Leave the live class?' : undefined,
+  )
 
   function send() {
     if (!sendable) return

@@ -26,6 +26,7 @@ interface RoomProps {
 export function OpenRoom({ session }: { session: LiveSession }) {
   const { user, membership } = useAccount()
   const isStaff = membership.role !== 'student'
+  const hosting = session.teacherId === user.id
   const { room, actions } = useRoom(session.id)
   const [tab, setTab] = useState<'chat' | 'people'>('chat')
   const hands = raisedHands(room.participants).length
@@ -37,7 +38,7 @@ export function OpenRoom({ session }: { session: LiveSession }) {
       <LinkBanner room={room} actions={actions} />
       <RoomLayout
         notice={<ListenOnlyBanner />}
-        picture={<Picture session={session} hosting={session.teacherId === user.id} />}
+        picture={<Picture session={session} hosting={hosting} />}
         controls={isStaff && <StaffControls session={session} room={room} actions={actions} />}
         tabs={
           <Segments
@@ -66,6 +67,7 @@ export function OpenRoom({ session }: { session: LiveSession }) {
           extra={!isStaff && <HandButton room={room} actions={actions} />}
           silenced={room.muted && !isStaff}
           hasUnsent={room.unsent.length > 0}
+          onAir={hosting && session.state === 'live'}
           onSend={(text) => {
             actions.say(text)
             setTab('chat')
