@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import type { FastifyInstance } from 'fastify'
 import { sqliteFile } from '../db/open'
-import type { Scope } from '../db/scope'
+import type { Caller, Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import type { Settings } from '../settings'
 import type { openPool } from './pool'
@@ -11,6 +11,8 @@ import { runTask, type TaskArguments, type TaskName, type TaskResult } from './t
 export const MAX_STUDENTS_IN_PLACE = 60
 
 const MAX_WAITING_TASKS = 200
+/** Several screens' worth, so that one account cannot keep everyone else from their figures. */
+const MAX_TASKS_PER_USER = 30
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -21,6 +23,8 @@ declare module 'fastify' {
 /** Keeps long reads off the thread that takes students' submissions. Threads start when first needed. */
 export class Readers {
   private pool?: Promise<ReturnType<typeof openPool>>
+  /** The caller of each task that is waiting or running. */
+  private readonly inHand = new Set<Caller>()
 
   constructor(private readonly settings: Settings) {}
 
@@ -36,7 +40,17 @@ export class Readers {
     if (pool.queueSize >= MAX_WAITING_TASKS) {
       throw new ApiError('unavailable', 'The server is busy with reports. Try again in a moment.')
     }
-    const { result, refusal } = await pool.run({ name, rest, caller: scope.user, now: scope.now() })
+    const caller = { ...scope.user }
+    if ([...this.inHand].filter(({ id }) => id === caller.id).length >= MAX_TASKS_PER_USER) {
+      throw new ApiError(
+        'rate_limited',
+        `${MAX_TASKS_PER_USER} of your views and reports are still being made. Wait a moment.`,
+      )
+    }
+    this.inHand.add(caller)
+    const { result, refusal } = await pool
+      .run({ name, rest, caller, now: scope.now() })
+      .finally(() => this.inHand.delete(caller))
     if (refusal) throw new ApiError(refusal.code, refusal.message)
     return result as TaskResult<Name>
   }

@@ -1,0 +1,21 @@
+import { expect, onTestFinished, test } from 'vitest'
+import { Scope } from '../db/scope'
+import { startClassroom } from '../testing/classroom'
+import { Readers } from './readers'
+
+test('one account cannot take every place in the queue for long reads', async () => {
+  const { services, teacher, colleague } = await startClassroom()
+  const readers = new Readers(services.settings)
+  onTestFinished(() => readers.close())
+  const read = ({ id, networkId, schoolId, role }) =>
+    readers
+      .run(new Scope(services, { id, networkId, schoolId, role }), Infinity, 'readWeakestTopics')
+      .then(
+        () => 'read',
+        (error) => error.code,
+      )
+  const flood = Array.from({ length: 250 }, () => read(colleague))
+  expect(await read(teacher)).toBe('read')
+  expect(new Set(await Promise.all(flood))).toEqual(new Set(['read', 'rate_limited']))
+  expect(await read(colleague)).toBe('read')
+})
