@@ -14,11 +14,11 @@ import {
   textBlock,
   type SampleSchool,
 } from './support'
+import { openTab } from './support/controls'
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 const region = (page: Page, name: string) => page.getByRole('region', { name, exact: true })
 const rowsIn = (page: Page, name: string) => region(page, name).getByRole('button')
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
 
 const savedDocuments = (page: Page) =>
   page.evaluate<string>(`new Promise((resolve) => {

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
 import { expect, expectAccessible, LAPTOP, SMALL_PHONE, takeTest, test } from './support'
+import { openTab } from './support/controls'
 import { chooseFile, field } from './support/staff'
 import { openItem, press } from './support/student'
 
 const dialog = (page: Page) => page.getByRole('dialog').last()
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
 const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) })
 const refusal = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text })
 

@@ -11,10 +11,9 @@ import {
   test,
   textBlock,
 } from './support'
+import { field } from './support/staff'
+import { press } from './support/student'
 
-const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click()
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 const toast = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text })
 
 async function onlyItem<Item>(teacher: ApiUser, path: string) {
@@ -55,14 +54,14 @@ test('Acceptance 1: empty start', async ({ school, pageFor }) => {
 
 test('a class built in the editor reaches its group', async ({ school, pageFor }) => {
   const page = await pageFor(school.teacher)
-  await tap(page, 'Create class')
+  await press(page, 'Create class')
   await field(page, 'Title').fill('Halves and quarters')
   await field(page, 'Subject').fill('Maths')
-  await tap(page, 'Use Grade 6')
+  await press(page, 'Use Grade 6')
   await field(page, 'Add a topic').fill('Fractions')
-  await tap(page, 'Add text')
+  await press(page, 'Add text')
   await field(page, 'Text').pressSequentially('Two quarters make a half.')
-  await tap(page, 'Add question')
+  await press(page, 'Add question')
   await field(page, 'Question').fill('What is 2/4?')
   await field(page, 'Option A').fill('A third')
   await field(page, 'Option B').fill('A half')
@@ -70,11 +69,11 @@ test('a class built in the editor reaches its group', async ({ school, pageFor }
   await page.getByRole('checkbox', { name: '6A' }).click()
   await expectAccessible(page)
 
-  await tap(page, 'Preview')
+  await press(page, 'Preview')
   await page.getByRole('dialog').getByRole('radio', { name: 'A half' }).click()
   await expect(page.getByText("That's right.")).toBeVisible()
-  await tap(page, 'Close')
-  await tap(page, 'Publish')
+  await press(page, 'Close')
+  await press(page, 'Publish')
   await expect(toast(page, 'Published.')).toBeVisible()
 
   expect(await onlyItem<Class>(school.student, '/classes')).toMatchObject({
@@ -84,7 +83,7 @@ test('a class built in the editor reaches its group', async ({ school, pageFor }
     blocks: [{ html: '<p>Two quarters make a half.</p>' }, { type: 'question' }],
     questions: [{ options: ['A third', 'A half'], correct: [1] }],
   })
-  await tap(page, 'Go back')
+  await press(page, 'Go back')
   await expect(
     page.getByRole('button', { name: /Halves and quarters.*1 group.*Published/ }),
   ).toBeVisible()
@@ -95,12 +94,12 @@ test('the test editor names problems beside their fields, and takes decimal comm
   pageFor,
 }) => {
   const page = await pageFor(school.teacher, { timezoneId: 'America/Sao_Paulo' })
-  await tap(page, 'Create test')
-  await tap(page, 'Add essay')
+  await press(page, 'Create test')
+  await press(page, 'Add essay')
   await field(page, 'Points').fill('lots')
   await page.getByLabel('Due date', { exact: true }).pressSequentially('0301')
   await field(page, 'Time limit (minutes)').fill('7,5')
-  await tap(page, 'Publish')
+  await press(page, 'Publish')
   await expect(field(page, 'Title')).toHaveAttribute('aria-invalid', 'true')
   await expect(field(page, 'Question')).toHaveAttribute('aria-invalid', 'true')
   await expect(page.getByText('Enter a number from 0.01 to 1000.')).toBeVisible()
@@ -112,7 +111,7 @@ test('the test editor names problems beside their fields, and takes decimal comm
   await expect(field(page, 'Question')).toHaveAttribute('aria-invalid', 'false')
   await field(page, 'Points').fill('2,5')
   await field(page, 'Topic').fill('Photosynthesis')
-  await tap(page, 'Add keyword')
+  await press(page, 'Add keyword')
   await field(page, 'Keyword 1').fill('light')
   await field(page, 'Weight 1').fill('0,75')
   await field(page, 'Model answer').fill('They make sugar with light.')
@@ -120,7 +119,7 @@ test('the test editor names problems beside their fields, and takes decimal comm
   await page.getByLabel('Due date', { exact: true }).fill('2099-03-01T09:30')
   await page.getByRole('checkbox', { name: '6A' }).click()
   await expectAccessible(page)
-  await tap(page, 'Publish')
+  await press(page, 'Publish')
   await expect(toast(page, 'Published.')).toBeVisible()
 
   expect(await onlyItem<Test>(school.teacher, '/tests')).toMatchObject({
@@ -146,7 +145,7 @@ for (const pointer of ['mouse', 'finger']) {
     const hasTouch = pointer === 'finger'
     const page = await pageFor(school.teacher, { viewport: hasTouch ? PHONE : LAPTOP, hasTouch })
     const block = (number: number) => page.getByRole('group', { name: `block ${number}` })
-    await tap(page, /^Adding fractions/)
+    await press(page, /^Adding fractions/)
     await page.getByRole('button', { name: 'Add text' }).scrollIntoViewIfNeeded()
     // The list takes a drag once it has measured its rows and placed them itself.
     await expect(
@@ -164,9 +163,9 @@ for (const pointer of ['mouse', 'finger']) {
     await drag.release()
     await expect(block(3)).toContainText('One')
 
-    await tap(page, /^block 2.*Three/i)
-    await tap(page, 'Move block 2 up')
-    await tap(page, 'Save changes')
+    await press(page, /^block 2.*Three/i)
+    await press(page, 'Move block 2 up')
+    await press(page, 'Save changes')
     await expect(toast(page, 'Saved.')).toBeVisible()
     const saved = await onlyItem<Class>(school.teacher, '/classes')
     expect(saved.blocks.map(({ html }) => html)).toEqual([
@@ -183,20 +182,20 @@ test('typing outlives Back, a reload and a lost connection', async ({
   pageFor,
 }) => {
   const page = await pageFor(school.teacher)
-  await tap(page, 'Create class')
+  await press(page, 'Create class')
   await field(page, 'Title').fill('Angles')
   await page.goBack()
-  await tap(page, 'Create class')
+  await press(page, 'Create class')
   await expect(field(page, 'Title')).toHaveValue('Angles')
   await field(page, 'Subject').fill('Geometry')
 
   await server.stop()
-  await tap(page, 'Save draft')
+  await press(page, 'Save draft')
   await expect(page.getByText('Not saved. You are offline.')).toBeVisible()
   await server.start()
   await page.reload()
   await expect(field(page, 'Subject')).toHaveValue('Geometry')
-  await tap(page, 'Save draft')
+  await press(page, 'Save draft')
   await expect(toast(page, 'Saved.')).toBeVisible()
   expect(await onlyItem(school.teacher, '/classes')).toMatchObject({
     title: 'Angles',
@@ -205,8 +204,8 @@ test('typing outlives Back, a reload and a lost connection', async ({
 
   await page.reload()
   await expect(field(page, 'Title')).toHaveValue('Angles')
-  await tap(page, 'Go back')
-  await tap(page, 'Create class')
+  await press(page, 'Go back')
+  await press(page, 'Create class')
   await expect(field(page, 'Title')).toBeEmpty()
 })
 
@@ -218,16 +217,16 @@ test('a teacher sees who has not synced before releasing the answers', async ({
   await takeTest(school.student, quiz, [[1]])
   await school.students[1]?.get(`/tests/${quiz.id}`)
   const page = await pageFor(school.teacher)
-  await tap(page, 'Results of Fractions check')
+  await press(page, 'Results of Fractions check')
   await expect(page).toHaveURL(new RegExp(`test-results/${quiz.id}`))
-  await tap(page, 'Go back')
-  await tap(page, /^Fractions check/)
-  await tap(page, 'More actions')
-  await tap(page, /^Release answers/)
+  await press(page, 'Go back')
+  await press(page, /^Fractions check/)
+  await press(page, 'More actions')
+  await press(page, /^Release answers/)
   await expect(page.getByText('Ben Carter')).toBeVisible()
   await expect(page.getByRole('dialog').getByText('Amara Okafor')).toBeHidden()
   await expectAccessible(page)
-  await tap(page, 'Close test and release')
+  await press(page, 'Close test and release')
   await expect(toast(page, 'Answers released.')).toBeVisible()
 
   expect(await school.student.get(`/tests/${quiz.id}`)).toMatchObject({
@@ -245,22 +244,22 @@ test('an upload holds back publishing, and goes on while its block is moved and 
   let letThrough = () => {}
   const held = new Promise<void>((resolve) => (letThrough = resolve))
   await page.route('**/uploads', (route) => held.then(() => route.continue()))
-  await tap(page, /^Adding fractions/)
-  await tap(page, 'Add file')
+  await press(page, /^Adding fractions/)
+  await press(page, 'Add file')
   const choosing = page.waitForEvent('filechooser')
-  await tap(page, 'Choose a file')
+  await press(page, 'Choose a file')
   await (
     await choosing
   ).setFiles({ name: 'Worksheet.txt', mimeType: 'text/plain', buffer: Buffer.from('1/2 + 1/4') })
   await expect(page.getByText('Upload not finished')).toBeVisible()
 
-  await tap(page, 'Move block 2 up')
-  await tap(page, 'Save changes')
+  await press(page, 'Move block 2 up')
+  await press(page, 'Save changes')
   await expect(toast(page, 'Block 1 has not finished uploading.')).toBeVisible()
-  await tap(page, /^block 2.*Add the numerators/i)
+  await press(page, /^block 2.*Add the numerators/i)
   letThrough()
   await expect(page.getByRole('button', { name: /^block 1.*Uploaded/i })).toBeVisible()
-  await tap(page, 'Save changes')
+  await press(page, 'Save changes')
   await expect(toast(page, 'Saved.')).toBeVisible()
 
   expect((await onlyItem<Class>(school.student, '/classes')).blocks).toMatchObject([

@@ -1,9 +1,9 @@
 import type { LiveSession, ServerEvent } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support'
+import { button } from './support/controls'
 import { crowdOf, localTime, MINUTE, scheduleLiveClass } from './support/live'
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 const messageField = (page: Page) => page.getByRole('textbox', { name: 'Message' })
 const chat = (page: Page) => page.getByRole('log', { name: 'Chat' })
 

@@ -3,14 +3,12 @@ import { NOT_A_VIDEO, PIECE_BYTES } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { fileBlock, makeVideo, noise, upload, videoBlock } from '../server/src/testing/media'
 import { expect, expectAccessible, test } from './support'
+import { press } from './support/student'
 
 const AS_ZIP = { filename: 'pictures.zip', filetype: 'application/zip' }
 
 // A service worker would hide requests from `page.route`.
 const ROUTABLE = { serviceWorkers: 'block' } as const
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click()
 
 async function chooseVideo(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser')

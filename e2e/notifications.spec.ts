@@ -1,10 +1,8 @@
 import type { Inbox } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { expect, expectAccessible, test } from './support'
+import { button } from './support/controls'
 import { MINUTE, scheduleLiveClass } from './support/live'
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
 
 const shownByBrowser = (page: Page) =>
   page.evaluate(async () => {

@@ -18,9 +18,8 @@ import {
   test,
   textBlock,
 } from './support'
+import { openTab } from './support/controls'
 import { openItem, press, submitTest } from './support/student'
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
 
 const videoSeconds = (page: Page) =>
   page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)

@@ -9,9 +9,9 @@ import {
   takeTest,
   test,
 } from './support'
+import { button } from './support/controls'
 
 const needsReview = (page: Page) => page.getByRole('region', { name: 'Needs review' })
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 
 test('Acceptance 5: essay review', async ({ school, pageFor }) => {
   await school.publishTest({

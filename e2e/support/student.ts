@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test'
+import { button } from './controls'
 
-/** Presses the button with exactly this name on the screen that is in front. */
-export const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click()
+export const press = (page: Page, name: string | RegExp) => button(page, name).click()
 
 /** Opens a class or a test from a list, whose rows are named by its title and then its details. */
 export const openItem = (page: Page, title: string) =>

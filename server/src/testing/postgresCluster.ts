@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process'
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
-import getPort from 'get-port'
+import { freePort } from '../../../scripts/lib/free-port'
 
 /** Debian keeps the server's programs off the PATH, in a folder for each version. */
 const DEBIAN_HOME = '/usr/lib/postgresql'
@@ -32,7 +32,7 @@ export async function startPostgresCluster({ durable = false } = {}) {
   const run = (program: string, ...args: string[]) =>
     execFileSync(join(programs, program), ['-D', 'data', ...args], { ...user, cwd: folder })
 
-  const port = await getPort({ host: '127.0.0.1' })
+  const port = await freePort()
   const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=${durable} -c max_connections=200`
   const start = () => run('pg_ctl', '-l', 'log', '-o', options, '-w', 'start')
   const stop = () => run('pg_ctl', '-m', 'immediate', '-w', 'stop')

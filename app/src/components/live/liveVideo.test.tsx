@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { NO_ENCODER_MESSAGE } from '@hybrid-school/core'
-import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native'
 import { File, Paths } from 'expo-file-system'
 import { AppState } from 'react-native'
 import { noConnection, renderAs, SERVER_URL, startStandIn } from '../../testing'
+import { press } from '../../testing/press'
 import { Broadcaster } from './Broadcaster'
 import { StreamPlayer } from './StreamPlayer'
 
@@ -44,8 +45,6 @@ beforeEach(() => {
   Object.assign(mockCamera, { granted: true, recordings: [] })
   mockPlayers.length = 0
 })
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }))
 
 async function setUp() {
   const server = await startStandIn()

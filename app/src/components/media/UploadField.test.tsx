@@ -1,10 +1,11 @@
 import { NOT_A_VIDEO } from '@hybrid-school/core'
-import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { cleanup, screen, waitFor } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, Paths } from 'expo-file-system'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import { CHUNK_BYTES } from '../../api/uploads'
 import { foreignPage, noConnection, renderAs, startStandIn } from '../../testing'
+import { press } from '../../testing/press'
 import { UploadField } from './UploadField'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
@@ -16,8 +17,6 @@ function offerFile(picker: unknown, name: string, content: Uint8Array) {
   file.write(new Uint8Array(content))
   ;(picker as jest.Mock).mockResolvedValue({ assets: [{ uri: file.uri, name, fileName: name }] })
 }
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }))
 
 test('an upload goes in chunks, and on from where it stopped after a retry or a restart', async () => {
   const { app, teacher, noise, meddle, requests } = await startStandIn()

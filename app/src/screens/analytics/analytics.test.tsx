@@ -1,10 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { navigate, renderApp, startStandIn } from '../../testing'
+import { press } from '../../testing/press'
 import { selectionOf } from './viewParams'
 import { describeWork } from './words'
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }))
 
 async function startWithWrongAnswer() {
   const server = await startStandIn({ students: 2 })

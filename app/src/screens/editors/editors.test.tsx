@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { launchApp, navigate, noConnection, renderApp, startStandIn } from '../../testing'
 import { chooseDate } from '../../testing/chooseDate'
 // Compiled here, and not while a test waits for the screen.
+import { press } from '../../testing/press'
 import './EditorScreens'
 
 // The preview can hold videos and files, but none is opened here.
@@ -9,8 +10,6 @@ jest.mock('expo-video', () => ({}))
 jest.mock('expo-intent-launcher', () => ({}))
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }))
 const shown = async (label) => (await screen.findByLabelText(label)).props.value
 
 test('a test is built and published, with its key following a removed option', async () => {

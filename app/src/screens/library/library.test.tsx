@@ -1,14 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { renderApp, startStandIn } from '../../testing'
 // Compiled here, and not while a test waits for the screen.
+import { press } from '../../testing/press'
 import '../editors/EditorScreens'
 
 // The preview can hold videos and files, but none is opened here.
 jest.mock('expo-video', () => ({}))
 jest.mock('expo-intent-launcher', () => ({}))
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }))
 
 test("a colleague's test is previewed with its key, and its copy opens in the editor", async () => {
   const { network, teacher, publishTest } = await startStandIn()

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { Directory, File, Paths } from 'expo-file-system'
 import { printAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
@@ -7,6 +7,7 @@ import * as reports from '../../api/reports'
 import { printFile, saveFile, shareFile } from '../../platform/saveFile'
 import { loadDevice, lockAccount, removeAccount } from '../../stores/accounts'
 import { renderApp, startStandIn } from '../../testing'
+import { press } from '../../testing/press'
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }))
@@ -20,7 +21,6 @@ const file = {
   filename: '6A.pdf',
   contentType: 'application/pdf',
 }
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
 const failure = (code) => Object.assign(new Error(code), { code })
 
 afterEach(() => jest.restoreAllMocks())

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { renderApp, renderAs, startStandIn } from '../../testing'
+import { press } from '../../testing/press'
 import { NeedsReview } from './NeedsReview'
 import { markKeywords } from './reviewModel'
 
 const HOUR = 3_600_000
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
 const scoreBox = () => screen.findByLabelText(/Score for question 1/)
 
 async function setUp({ students = 1, keywords = [], submitAfter = 0 } = {}) {
