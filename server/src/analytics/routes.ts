@@ -57,7 +57,7 @@ async function sizeOf(scope: Scope, task: TaskName, view: ItemView) {
 export const analyticsRoutes: Routes = async (app) => {
   addReaders(app)
   app.register(reportRoutes)
-  app.jobs.every('roll up results', ROLL_UP_EVERY_MS, (signal) =>
+  app.jobs.every('analytics.rollUp', ROLL_UP_EVERY_MS, (signal) =>
     rollUpEveryNetwork(app.services, signal),
   )
 

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@hybrid-school/core'
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hybrid-school/core'
 import type { Queries } from '../db/database'
 
 /** A whole school shares one IP address, so these count by e-mail address. */
@@ -6,7 +6,7 @@ const LIMITS = {
   codesAsked: { most: 10, periodMs: 15 * MINUTE_MS },
   wrongTries: { most: 20, periodMs: DAY_MS },
   /** Counted for the whole server, so that it cannot be made to mail strangers without end. */
-  strangersMailed: { most: 2000, periodMs: 60 * MINUTE_MS },
+  strangersMailed: { most: 2000, periodMs: HOUR_MS },
 }
 
 type Limit = keyof typeof LIMITS

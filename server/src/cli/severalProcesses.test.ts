@@ -95,7 +95,7 @@ describe.runIf(onPostgres())('two processes', PATIENCE, () => {
       create trigger note_claim after update on jobs for each row
         when (new.tries > old.tries) execute function note_claim();
       insert into jobs (id, kind, payload, "runAt", tries)
-        select 'job ' || n, 'expire report', '{"id": "none", "networkId": "none"}', 0, 0
+        select 'job ' || n, 'reports.expire', '{"id": "none", "networkId": "none"}', 0, 0
         from generate_series(1, 100) n`)
     const waiting = () => query(`select id from jobs where id like 'job %'`)
     await vi.waitUntil(async () => (await waiting()).length === 0, SLOWLY)
@@ -159,7 +159,7 @@ describe.runIf(onPostgres()).each(['a shared folder', 'S3'])('two processes on %
     // In place of waiting a minute for the lease of a conversion that the dead process had begun.
     await runSql(
       second.settings.DATABASE_URL,
-      `update jobs set "runAt" = 0 where kind = 'convertVideo'`,
+      `update jobs set "runAt" = 0 where kind = 'media.convert'`,
     )
     const stateOf = async () => (await teacher.on(second).get(`${videoUrl}/info`)).state
     await vi.waitUntil(async () => (await stateOf()) === 'ready', SLOWLY)

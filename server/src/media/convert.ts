@@ -16,7 +16,7 @@ interface Conversion {
   mediaId: string
 }
 
-export const CONVERT_VIDEO: JobKind<Conversion> = 'convertVideo'
+export const CONVERT_VIDEO: JobKind<Conversion> = 'media.convert'
 
 const OUTPUTS = [
   { version: 'small', extension: 'mp4', contentType: 'video/mp4' },

@@ -49,7 +49,7 @@ export const mediaRoutes: Routes = async (app) => {
   }
   app.register(uploadRoutes(loadUploads))
   app.jobs.handle(CONVERT_VIDEO, videoConverter(services))
-  app.jobs.every('sweepMedia', SWEEP_EVERY_MS, () => sweepMedia(services, loadUploads))
+  app.jobs.every('media.sweep', SWEEP_EVERY_MS, () => sweepMedia(services, loadUploads))
 
   app.route({
     method: ['GET', 'HEAD'],

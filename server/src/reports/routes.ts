@@ -19,7 +19,7 @@ import { ApiError, found } from '../http/apiError'
 import type { Routes } from '../http/routes'
 import {
   assertBelowRateLimit,
-  expireReport,
+  EXPIRE_REPORT,
   listOwnReports,
   loadOwnReport,
   loadReport,
@@ -54,7 +54,7 @@ async function orReportFailed<Result>(request: FastifyRequest, make: () => Promi
 }
 
 export const reportRoutes: Routes = async (app) => {
-  app.jobs.handle(expireReport, { run: (report) => removeReport(app.services, report) })
+  app.jobs.handle(EXPIRE_REPORT, { run: (report) => removeReport(app.services, report) })
 
   function present({ user }: Scope, report: ReportRow): Report {
     const { id, scope, scopeId, testId, title, createdAt } = report

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { HOUR_MS, type PageQuery } from '@hybrid-school/core'
+import { DAY_MS, HOUR_MS, type PageQuery } from '@hybrid-school/core'
 import { checkScope } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import type { View } from '../analytics/view'
@@ -9,12 +9,12 @@ import { ApiError, found } from '../http/apiError'
 import { enqueueJob, type JobKind } from '../jobs/queue'
 import type { Services } from '../services'
 
-export const REPORT_LIFETIME_MS = 30 * 24 * HOUR_MS
+export const REPORT_LIFETIME_MS = 30 * DAY_MS
 const MAX_REPORTS_AN_HOUR = 200
 
 type ReportRef = Pick<ReportRow, 'id' | 'networkId'>
 
-export const expireReport: JobKind<ReportRef> = 'expire report'
+export const EXPIRE_REPORT: JobKind<ReportRef> = 'reports.expire'
 
 export const pdfKey = (id: string) => `reports/${id}.pdf`
 
@@ -47,7 +47,7 @@ export async function saveReport(scope: Scope, view: View, title: string, pdf: U
   }
   const { id, networkId, createdAt } = report
   // First, so that the file goes in the end whatever becomes of its row.
-  await enqueueJob(scope, expireReport, { id, networkId }, createdAt + REPORT_LIFETIME_MS)
+  await enqueueJob(scope, EXPIRE_REPORT, { id, networkId }, createdAt + REPORT_LIFETIME_MS)
   await scope.services.storage.put(pdfKey(id), pdf)
   await scope.write((scope) => scope.insert('reports', report).execute())
   return report

@@ -45,7 +45,7 @@ export const liveStreamRoutes: Routes = async (app) => {
   const { services } = app
   const broadcasts = new Broadcasts(services, app.log)
   app.addHook('onClose', () => broadcasts.close())
-  app.jobs.every('sweepStreams', FILES_KEPT_MS, () => sweepStreams(services))
+  app.jobs.every('streams.sweep', FILES_KEPT_MS, () => sweepStreams(services))
 
   // While ffmpeg is missing it is looked for again, so that installing it needs no restart.
   let ffmpeg: { installed: Promise<boolean>; lookAgainAt: number } | undefined
