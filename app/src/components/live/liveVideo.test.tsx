@@ -48,7 +48,7 @@ beforeEach(() => {
 
 async function setUp() {
   const server = await startStandIn()
-  const { id } = await server.startLiveClass(server.teacher, server.group, server.clock.now())
+  const { id } = await server.goLive(server.teacher, server.group, server.clock.now())
   return { ...server, id, clip: await server.phoneClip() }
 }
 
