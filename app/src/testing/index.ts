@@ -1,4 +1,3 @@
-export { setNetInfo } from './netInfo'
 export { tray } from './notificationTray'
 export * from './render'
 export * from './standIn'
