@@ -1,3 +1,4 @@
 export * from './colors'
 export * from './metrics'
+export * from './textScale'
 export * from './typography'

@@ -1,4 +1,5 @@
 import type { TextStyle } from 'react-native'
+import { TEXT_SCALE } from './textScale'
 
 export const fonts = {
   heading: 'SpaceGrotesk_700Bold',
@@ -6,21 +7,25 @@ export const fonts = {
   bold: 'Manrope_700Bold',
 } as const
 
+export const textSize = (fontSize: number, lineHeight: number) => ({
+  fontSize: fontSize * TEXT_SCALE,
+  lineHeight: lineHeight * TEXT_SCALE,
+})
+
 export const typeScale = {
-  title: { fontFamily: fonts.heading, fontSize: 28, lineHeight: 34 },
-  heading: { fontFamily: fonts.heading, fontSize: 20, lineHeight: 26 },
-  section: { fontFamily: fonts.heading, fontSize: 18, lineHeight: 24 },
+  title: { fontFamily: fonts.heading, ...textSize(28, 34) },
+  heading: { fontFamily: fonts.heading, ...textSize(20, 26) },
+  section: { fontFamily: fonts.heading, ...textSize(18, 24) },
   /** Lesson text, options and what people type: at 16, iOS Safari does not zoom in on a field. */
-  reading: { fontFamily: fonts.body, fontSize: 16, lineHeight: 24 },
-  button: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
-  body: { fontFamily: fonts.body, fontSize: 14, lineHeight: 21 },
-  strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 21 },
-  caption: { fontFamily: fonts.body, fontSize: 12, lineHeight: 17 },
-  label: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  reading: { fontFamily: fonts.body, ...textSize(16, 24) },
+  button: { fontFamily: fonts.bold, ...textSize(15, 21) },
+  body: { fontFamily: fonts.body, ...textSize(14, 21) },
+  strong: { fontFamily: fonts.bold, ...textSize(14, 21) },
+  caption: { fontFamily: fonts.body, ...textSize(12, 17) },
+  label: { fontFamily: fonts.bold, ...textSize(12, 16) },
   eyebrow: {
     fontFamily: fonts.bold,
-    fontSize: 11,
-    lineHeight: 16,
+    ...textSize(11, 16),
     letterSpacing: 1.2,
     textTransform: 'uppercase',
   },

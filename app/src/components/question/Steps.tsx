@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, useRef, type ReactNode } from 'react'
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 import { colors, radius, sizes, space } from '../../theme'
 import { Inline, Text } from '../ui'
 
@@ -18,10 +18,22 @@ interface StepsProps {
 
 /** One segment for each block or question: dark when done, orange where the student is. */
 export function Steps({ done, current, label, caption, children }: StepsProps) {
+  // Turning the page takes the keyboard and the screen reader from its foot back to its top.
+  const top = useRef<View>(null)
+  const shown = useRef(current)
+  useEffect(() => {
+    if (shown.current === current || !top.current) return
+    shown.current = current
+    if (Platform.OS === 'web') top.current.focus()
+    else AccessibilityInfo.sendAccessibilityEvent(top.current, 'focus')
+  }, [current])
+
   return (
     <View style={styles.whole}>
       <Inline spread style={styles.top}>
-        <Text variant="caption">{caption}</Text>
+        <View ref={top} accessible tabIndex={-1}>
+          <Text variant="caption">{caption}</Text>
+        </View>
         {children}
       </Inline>
       <View

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { radius, sizes, space, tones, type Tone } from '../../theme'
+import { radius, sizes, space, textSize, tones, type Tone } from '../../theme'
 import { Button, type ButtonProps } from './Button'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -40,11 +40,13 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: sizes.touch,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  message: { flex: 1, paddingVertical: space.sm, fontSize: 13, lineHeight: 19 },
+  // The action goes under the message, rather than leave it a word to a line.
+  message: { flex: 1, minWidth: '55%', paddingVertical: space.sm, ...textSize(13, 19) },
 })

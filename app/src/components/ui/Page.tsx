@@ -108,12 +108,12 @@ function PageHeading({
       <View style={styles.fill}>
         <Inline style={styles.eyebrow}>
           {!!eyebrow && (
-            <Text variant="eyebrow" numberOfLines={2}>
+            <Text variant="eyebrow" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {eyebrow}
             </Text>
           )}
           {sampleData && !back && (
-            <Text variant="eyebrow" color="muted">
+            <Text variant="eyebrow" color="muted" maxFontSizeMultiplier={1.3}>
               Sample data
             </Text>
           )}
@@ -122,7 +122,7 @@ function PageHeading({
           variant={back ? 'heading' : 'title'}
           level={1}
           numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.2}
         >
           {title}
         </Text>

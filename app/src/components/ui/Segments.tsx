@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { colors, radius, sizes, space } from '../../theme'
+import { colors, radius, sizes, space, textSize } from '../../theme'
 import type { Choice } from './choice'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   on: { backgroundColor: colors.navy },
-  label: { fontSize: 13 },
+  label: textSize(13, 21),
 })

@@ -1,4 +1,6 @@
+import type { KeyboardEvent } from 'react'
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -12,12 +14,20 @@ interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
 }
 
+/** react-native-web gives the space bar to buttons only; radios, checkboxes and tabs need it too. */
+function pressOnSpace(event: KeyboardEvent<HTMLElement>) {
+  if (event.key !== ' ' || event.target !== event.currentTarget) return
+  event.preventDefault()
+  if (!event.repeat) event.currentTarget.click()
+}
+
 /** The base of every control: a button by default, and it shows that it was pressed. */
 export function Tappable({ style, role = 'button', ...rest }: TappableProps) {
   const still = useReducedMotion()
   return (
     <Pressable
       role={role}
+      {...(role !== 'button' && Platform.OS === 'web' && { onKeyDown: pressOnSpace })}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.dimmed, pressed && !still && styles.shrunk]}
     />

@@ -1,10 +1,13 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { colors, typeScale, type ColorName, type TextVariant } from '../../theme'
+import { colors, TEXT_SCALE, typeScale, type ColorName, type TextVariant } from '../../theme'
 
 const DEFAULT_COLOR: Partial<Record<TextVariant, ColorName>> = {
   caption: 'muted',
   eyebrow: 'accentText',
 }
+
+/** Large type grows less than body text, or one word would be wider than a phone. */
+const MOST_GROWTH: Partial<Record<TextVariant, number>> = { title: 1.3, heading: 1.6, section: 1.7 }
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -14,15 +17,25 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3
 }
 
+/** Browsers ignore `maxFontSizeMultiplier`, so there the limit is applied here. */
+function limited(variant: TextVariant, most?: number) {
+  if (!most || most >= TEXT_SCALE) return null
+  const { fontSize, lineHeight } = typeScale[variant]
+  return { fontSize: (fontSize * most) / TEXT_SCALE, lineHeight: (lineHeight * most) / TEXT_SCALE }
+}
+
 export function Text({ variant = 'body', color, centered, level, style, ...rest }: TextProps) {
+  const most = rest.maxFontSizeMultiplier ?? MOST_GROWTH[variant]
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
+      maxFontSizeMultiplier={most}
       style={[
         typeScale[variant],
         { color: colors[color ?? DEFAULT_COLOR[variant] ?? 'text'], flexShrink: 1 },
         centered && { textAlign: 'center' },
+        limited(variant, most),
         style,
       ]}
     />
