@@ -2,6 +2,7 @@ import type { MediaInfo } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { fileBlock, upload } from '../server/src/testing/media'
 import { essay, expect, LAPTOP, takeTest, test, textBlock } from './support'
+import { scheduleLiveClass } from './support/live'
 import { chooseFile, field } from './support/staff'
 import { press, submitTest } from './support/student'
 
@@ -99,6 +100,34 @@ test('script in an essay and a name stays text in the test, review, analytics an
   const roster = `E-mail,Name,Role\na@x.org,Ada ${SCRIPT},admin\nb@x.org,Bo,${FILE_NAME}`
   await chooseFile(admin, 'Choose a file', FILE_NAME, Buffer.from(roster))
   await expectAsText(admin, `Ada ${SCRIPT}`, `"${FILE_NAME}": This is not a role.`)
+})
+
+test('script in chat, a name and a title stays text in the live room and the inbox', async ({
+  school,
+  pageFor,
+}) => {
+  await school.admin.patch(`/users/${school.student.id}`, { displayName: NAME })
+  await school.publishClass({ title: `Work ${SCRIPT}` })
+  const session = await scheduleLiveClass(school, 0, `Live ${SCRIPT}`)
+
+  const student = await pageFor(school.student)
+  await student.goto('/app/inbox')
+  await expectAsText(student, `Work ${SCRIPT}`, `Live ${SCRIPT}`)
+  await student.goto(`/app/live/${session.id}`)
+  await field(student, 'Message').fill(`Asked ${SCRIPT}`)
+  await field(student, 'Message').press('Enter')
+  await expect(student.getByRole('log', { name: 'Chat' })).toContainText(`Asked ${SCRIPT}`)
+
+  // The teacher gets the first message from the room's history, and the student the second as it is said.
+  const teacher = await pageFor(school.teacher, { viewport: LAPTOP })
+  await expectAsText(teacher, `Live ${SCRIPT}`)
+  await open(teacher, 'Join Live')
+  await expectAsText(teacher, `Live ${SCRIPT}`, NAME, `Asked ${SCRIPT}`)
+  await field(teacher, 'Message').fill(`Answered ${SCRIPT}`)
+  await field(teacher, 'Message').press('Enter')
+  await expectAsText(student, `Asked ${SCRIPT}`, `Answered ${SCRIPT}`)
+  await teacher.getByRole('tab', { name: 'People (2)' }).click()
+  await expectAsText(teacher, NAME)
 })
 
 const MARK_STORAGE = `<script>localStorage.setItem('ran', '1')</script>`

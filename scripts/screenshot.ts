@@ -1,9 +1,9 @@
 // npm run screenshot -- --as teacher --width 390,1280 --tap Analytics --out /tmp/group
 import { parseArgs } from 'node:util'
-import type { DemoAccount, Page as ListPage } from '@hybrid-school/core'
 import { chromium, type Page } from '@playwright/test'
 import { buildAll } from './lib/build'
 import { CHROMIUM_LAUNCH, PHONE } from './lib/chromium'
+import { demoAccount } from './lib/demo-tour'
 import { ServerProcess } from './lib/server-process'
 import { main } from './lib/shell.js'
 
@@ -25,20 +25,13 @@ async function tap(page: Page, name: string) {
   await page.waitForTimeout(SETTLE_MS)
 }
 
-async function demoAccountName(url: string, role: string) {
-  const { items }: ListPage<DemoAccount> = await (await fetch(`${url}/demo/accounts`)).json()
-  const account = items.find((candidate) => candidate.role === role)
-  if (!account) throw new Error('--as takes student, teacher or admin.')
-  return account.displayName
-}
-
 main(async () => {
   await buildAll()
   const server = await ServerProcess.create({ command: 'demo' })
   const browser = await chromium.launch(CHROMIUM_LAUNCH)
   try {
     await server.start()
-    const signIn = options.as ? [await demoAccountName(server.url, options.as)] : []
+    const signIn = options.as ? [(await demoAccount(server, options.as)).displayName] : []
     for (const width of options.width.split(',')) {
       const page = await browser.newPage({
         viewport: { width: Number(width), height: Number(options.height) },

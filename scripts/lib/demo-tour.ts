@@ -1,0 +1,122 @@
+import type { DemoAccount, Page as ListPage, Role } from '@hybrid-school/core'
+import { expect, type Page } from '@playwright/test'
+import { ApiUser } from './api-user'
+import type { ServerProcess } from './server-process'
+
+export async function demoAccount(server: ServerProcess, role: string) {
+  const { items }: ListPage<DemoAccount> = await (await fetch(`${server.url}/demo/accounts`)).json()
+  const account = items.find((candidate) => candidate.role === role)
+  if (!account) throw new Error('The demo’s roles are student, teacher and admin.')
+  return account
+}
+
+export async function enterDemo(page: Page, server: ServerProcess, role: Role) {
+  const { displayName } = await demoAccount(server, role)
+  await page.goto(server.url)
+  await page.getByRole('button', { name: displayName }).click()
+  await page.getByRole('navigation').waitFor()
+}
+
+/** A screen of the demo: its address under /app/, the buttons to press there, and a text on it. */
+export interface Stop {
+  as: Role
+  path: string
+  press?: (string | RegExp)[]
+  shows: string | RegExp
+}
+
+export async function goTo(page: Page, server: ServerProcess, { path, press = [], shows }: Stop) {
+  await page.goto(`${server.url}/app/${path}`)
+  for (const name of press) {
+    const controls = page.getByRole('button', { name }).or(page.getByRole('tab', { name }))
+    await controls.first().click()
+  }
+  await page.getByText(shows).filter({ visible: true }).first().waitFor()
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0, {
+    timeout: 60_000,
+  })
+}
+
+/** The ids in the demo's addresses, which differ with each seeding. */
+export async function demoIds(server: ServerProcess) {
+  const signIn = async (role: Role) =>
+    ApiUser.signIn(server, (await demoAccount(server, role)).email)
+  const teacher = await signIn('teacher')
+  async function first(list: string) {
+    const { items } = await teacher.get<ListPage<{ id: string }>>(list)
+    if (!items[0]) throw new Error(`The demo has nothing at ${list}.`)
+    return items[0].id
+  }
+  return {
+    student: (await signIn('student')).id,
+    group: await first('/groups?q=6A'),
+    lesson: await first('/classes?q=Adding fractions'),
+    openTest: await first('/tests?q=Fractions in everyday life'),
+    /** The one with a wrong key. */
+    gradedTest: await first('/tests?q=Money and measures'),
+    essay: await first('/needs-review?kind=essays'),
+  }
+}
+
+export type DemoIds = Awaited<ReturnType<typeof demoIds>>
+
+const stopFor =
+  (as: Role) =>
+  (path: string, shows: Stop['shows'], ...press: (string | RegExp)[]): Stop => ({
+    as,
+    path,
+    press,
+    shows,
+  })
+
+export const asStudent = stopFor('student')
+const asTeacher = stopFor('teacher')
+const asAdmin = stopFor('admin')
+
+/** Every screen that staff have, and the main sheets over them. */
+export function staffStops(ids: DemoIds) {
+  const group = `group/${ids.group}`
+  const classEditor = `edit/class/${ids.lesson}`
+  const testEditor = `edit/test/${ids.openTest}`
+  const testResults = `test-results/${ids.gradedTest}`
+  return {
+    dashboard: asTeacher('dashboard', 'My classes'),
+    allTests: asTeacher('all/test', 'Money and measures'),
+    newClass: asTeacher('edit/class', 'Save draft'),
+    classEditor: asTeacher(classEditor, 'Remove', /block 1/i),
+    testEditor: asTeacher(testEditor, 'mark the correct one', /question 1/i),
+    itemMenu: asTeacher(testEditor, 'Make a copy', 'More actions'),
+    release: asTeacher(testEditor, 'Close test and release', 'More actions', 'Release answers'),
+    reviewList: asTeacher('needs-review/essays', /essay/i),
+    review: asTeacher(`review/${ids.essay}`, /question 1/i),
+    library: asTeacher('library', 'Commas that change the meaning'),
+    libraryItem: asTeacher(`shared/class/${ids.lesson}`, 'Same-sized pieces first', 'Preview'),
+    schedule: asTeacher('schedule', 'Fractions: your questions'),
+    scheduleLive: asTeacher('schedule-live-class', 'Duration (minutes)'),
+    liveRoom: asTeacher('schedule', 'Start class', /^Join/),
+    profile: asTeacher('profile', 'Sign out'),
+    signInAgain: asTeacher('sign-in', /code/i),
+    analytics: asTeacher('analytics', 'Average score per topic'),
+    filters: asTeacher('analytics', 'Period', 'Filters'),
+    chooseStudent: asTeacher('analytics', 'Amara Okafor', /^Student$/),
+    student: asTeacher(`results/student/${ids.student}`, 'Average score per topic'),
+    topic: asTeacher(`results/${group}/topic?topic=Fractions`, 'Assign remedial'),
+    students: asTeacher(`results/${group}/students?show=assessed`, 'Lowest average first'),
+    remedial: asTeacher(`remedial/${group}?topic=Fractions`, 'Fractions, step by step'),
+    testResults: asTeacher(testResults, 'Check the key'),
+    fixKey: asTeacher(testResults, 'Save and regrade', 'Fix key and regrade'),
+    testStudents: asTeacher(`${testResults}/students`, 'Amara Okafor'),
+    classResults: asTeacher(`class-results/${ids.lesson}`, 'Students who finished each block'),
+    classStudents: asTeacher(`class-results/${ids.lesson}/students?show=finished`, 'students'),
+    report: asTeacher(`report/${group}`, 'Amara Okafor'),
+    console: asAdmin('console', 'Abel Girma'),
+    groups: asAdmin('console', '6 East', /^Groups$/),
+    addPerson: asAdmin('console', 'Save', 'Add person'),
+    person: asAdmin(`people/${ids.student}`, 'Issue a one-time code'),
+    group: asAdmin(`groups/${ids.group}`, 'Amara Okafor'),
+    enrol: asAdmin(`groups/${ids.group}`, 'Done', 'Enrol people'),
+    import: asAdmin('import', 'Choose a file'),
+    network: asAdmin('analytics', 'Average score per school'),
+    allContent: asAdmin('dashboard', 'Needs review'),
+  }
+}
