@@ -258,7 +258,7 @@ test('an upload holds back publishing, and goes on while its block is moved and 
   await expect(toast(page, 'Block 1 has not finished uploading.')).toBeVisible()
   await press(page, /^block 2.*Add the numerators/i)
   letThrough()
-  await expect(page.getByRole('button', { name: /^block 1.*Uploaded/i })).toBeVisible()
+  await expect(page.getByRole('button', { name: /^block 1.*Worksheet\.txt/i })).toBeVisible()
   await press(page, 'Save changes')
   await expect(toast(page, 'Saved.')).toBeVisible()
 

@@ -1,5 +1,5 @@
 import { demoIds, enterDemo, goTo, staffStops } from '../scripts/lib/demo-tour'
-import { LAPTOP, test } from './support'
+import { expect, LAPTOP, SMALL_PHONE, test } from './support'
 import { ScreenTour } from './support/screens'
 
 test.use({ serverOptions: { command: 'demo' }, viewport: LAPTOP })
@@ -25,4 +25,27 @@ test('every staff screen is accessible, fits a small phone and logs no error', a
     await context.close()
   }
   await tour.expectComplete('teacher', 'admin')
+})
+
+test('going back returns the keyboard to the row that was opened', async ({ server, page }) => {
+  await enterDemo(page, server, 'teacher')
+  const results = page.getByRole('button', { name: 'Results of Money and measures' })
+  await results.press('Enter')
+  await expect(page.getByText('Check the key')).toBeVisible()
+  await page.getByRole('button', { name: 'Go back' }).press('Enter')
+  await expect(results).toBeFocused()
+})
+
+test('a test’s score bands are large enough for a thumb on a small phone', async ({
+  server,
+  page,
+}) => {
+  await enterDemo(page, server, 'teacher')
+  await page.setViewportSize(SMALL_PHONE)
+  await goTo(page, server, staffStops(await demoIds(server)).testResults)
+  const band = page.getByRole('button', { name: 'Students with 60 to under 70%' })
+  await expect(async () => {
+    const { width, height } = (await band.boundingBox())!
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(44)
+  }).toPass({ timeout: 20_000 })
 })

@@ -9,6 +9,7 @@ import { useContext, useMemo, type ReactNode } from 'react'
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
 import { ChromeContext } from '../components/ui'
 import { useReducedMotion } from '../components/ui/reducedMotion'
+import { restoreFocus } from '../platform/focus'
 import { useAccount } from '../stores/session'
 import { colors, sizes } from '../theme'
 import { routeTableOf, type RouteTable } from './routeTable'
@@ -40,6 +41,7 @@ export function RoleNavigator({ notice }: { notice: ReactNode }) {
         theme={theme}
         linking={routes.linking}
         documentTitle={documentTitle}
+        onStateChange={restoreFocus}
       >
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}

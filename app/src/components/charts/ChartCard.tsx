@@ -1,7 +1,7 @@
 import { formatPercent } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { colors, space } from '../../theme'
+import { colors, sizes, space, TEXT_SCALE } from '../../theme'
 import { Card, Inline, Text } from '../ui'
 import type { Bar } from './chartStyle'
 import { AXIS_WIDTH, ColumnChart } from './ColumnChart'
@@ -11,6 +11,8 @@ import { useWidth } from './useWidth'
 /** Room for "100.0%" inside a bar. */
 const NARROWEST_COLUMN = 50
 const CHARACTER_WIDTH = 6
+/** A value inside an upright bar cannot grow, so from this text size the bars lie down. */
+const LARGE_TEXT = 1.25
 
 /** Whether every label fits under an upright bar, on two lines and with no word broken. */
 function fitsUpright(labels: readonly string[], width: number, fontScale: number) {
@@ -30,17 +32,18 @@ function describeThresholds(bars: readonly Bar[]) {
 interface ChartCardProps {
   title: string
   bars: readonly Bar[]
-  /** `auto` stands percentages upright while their labels fit. */
+  /** Bars stand upright while their labels fit (`auto`), or a finger can tell them apart (`counts`). */
   layout?: 'auto' | 'rows' | 'counts'
   children?: ReactNode
 }
 
 export function ChartCard({ title, bars, layout = 'auto', children }: ChartCardProps) {
   const [width, onLayout] = useWidth()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useWindowDimensions().fontScale * TEXT_SCALE
   const labels = bars.map((bar) => bar.tick ?? bar.label)
-  const upright =
-    layout === 'counts' || (layout === 'auto' && fitsUpright(labels, width, fontScale))
+  const fits =
+    layout === 'counts' ? width / bars.length >= sizes.touch : fitsUpright(labels, width, fontScale)
+  const upright = layout !== 'rows' && fontScale < LARGE_TEXT && fits
   const most = layout === 'counts' ? Math.max(...bars.map(({ value }) => value)) : undefined
   const thresholds = describeThresholds(bars)
 
@@ -60,10 +63,10 @@ export function ChartCard({ title, bars, layout = 'auto', children }: ChartCardP
         )}
       </Inline>
       <View testID="plot" onLayout={onLayout}>
-        {upright && width > 0 ? (
+        {upright ? (
           <ColumnChart bars={bars} width={width} most={most} />
         ) : (
-          <RowChart bars={bars} width={width} />
+          <RowChart bars={bars} width={width} most={most} />
         )}
       </View>
       {children}

@@ -5,7 +5,7 @@ import {
   type TopicStanding,
 } from '@hybrid-school/core'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { colors, radius, sizes, space, tones } from '../../theme'
+import { colors, radius, sizes, space, TEXT_SCALE, textSize, tones } from '../../theme'
 import { Icon, Tappable, Text } from '../ui'
 
 const NAME_WIDTH = 104
@@ -31,7 +31,7 @@ interface HeatGridProps extends HeatMap {
 /** Students by topics. The names stay in view while the topics scroll sideways. */
 export function HeatGrid({ topics, rows, onOpen }: HeatGridProps) {
   const { fontScale } = useWindowDimensions()
-  const scale = Math.max(1, fontScale)
+  const scale = Math.max(1, fontScale * TEXT_SCALE)
   const head = { height: HEAD_HEIGHT * scale }
   const line = { height: sizes.touch * scale }
   return (
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   topics: { flexGrow: 1 },
   topic: { flexGrow: 1 },
   head: { justifyContent: 'flex-end', paddingBottom: space.xs },
-  topicName: { fontSize: 11, lineHeight: 14 },
+  topicName: textSize(11, 14),
   cell: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { BarChart } from 'react-native-chart-kit/v2'
 import { G, Line, Rect } from 'react-native-svg'
-import { colors, sizes, space } from '../../theme'
+import { colors, sizes, space, textSize } from '../../theme'
 import { Text } from '../ui'
 import { BarTarget } from './BarTarget'
 import { chartTheme, fillOf, PLOT_INSET, thresholdStroke, type Bar } from './chartStyle'
@@ -9,8 +9,15 @@ import { chartTheme, fillOf, PLOT_INSET, thresholdStroke, type Bar } from './cha
 const LANE = 16
 const THICKNESS = 8
 
-/** Percentages as level bars, each under its label, which can then be of any length. */
-export function RowChart({ bars, width }: { bars: readonly Bar[]; width: number }) {
+interface RowChartProps {
+  bars: readonly Bar[]
+  width: number
+  /** Counts are drawn up to this. Without it, the bars are percentages. */
+  most?: number
+}
+
+/** Level bars, each under its label, which can then be of any length. */
+export function RowChart({ bars, width, most = 100 }: RowChartProps) {
   return (
     <View>
       {bars.map((bar) => (
@@ -24,7 +31,7 @@ export function RowChart({ bars, width }: { bars: readonly Bar[]; width: number 
             </Text>
           </View>
           <View aria-hidden style={styles.lane}>
-            {width > 0 && <Lane bar={bar} width={width} />}
+            {width > 0 && <Lane bar={bar} width={width} most={Math.max(1, most)} />}
           </View>
           {!!bar.detail && <Text variant="caption">{bar.detail}</Text>}
         </BarTarget>
@@ -33,10 +40,10 @@ export function RowChart({ bars, width }: { bars: readonly Bar[]; width: number 
   )
 }
 
-function Lane({ bar, width }: { bar: Bar; width: number }) {
+function Lane({ bar, width, most }: { bar: Bar; width: number; most: number }) {
   const { top, left, right, bottom } = PLOT_INSET
   const pill = { x: left, y: top + (LANE - THICKNESS) / 2, height: THICKNESS, rx: THICKNESS / 2 }
-  const mark = left + (width * (bar.threshold ?? 0)) / 100
+  const mark = left + (width * (bar.threshold ?? 0)) / most
   const tick = { x1: mark, x2: mark, y1: top, y2: top + LANE }
   return (
     <View style={styles.drawing}>
@@ -48,7 +55,7 @@ function Lane({ bar, width }: { bar: Bar; width: number }) {
         width={width + left + right}
         height={LANE + top + bottom}
         theme={chartTheme}
-        yDomain={[0, 100]}
+        yDomain={[0, most]}
         showXAxisLabels={false}
         showYAxisLabels={false}
         showHorizontalGridLines={false}
@@ -73,8 +80,8 @@ function Lane({ bar, width }: { bar: Bar; width: number }) {
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touch, justifyContent: 'center', paddingVertical: space.xs },
   words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
-  label: { flex: 1, fontSize: 13, lineHeight: 18 },
-  value: { flexShrink: 0, fontSize: 13, lineHeight: 18 },
+  label: { flex: 1, ...textSize(13, 18) },
+  value: { flexShrink: 0, ...textSize(13, 18) },
   lane: { height: LANE, overflow: 'hidden', pointerEvents: 'none' },
   drawing: { position: 'absolute', top: -PLOT_INSET.top, left: -PLOT_INSET.left },
 })

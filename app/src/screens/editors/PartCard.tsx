@@ -1,11 +1,13 @@
-import { replaceEqualDeep } from '@tanstack/react-query'
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query'
 import { memo, useCallback, type Ref } from 'react'
 import type { FieldErrors } from 'react-hook-form'
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import Sortable from 'react-native-sortables'
+import { mediaInfoQuery } from '../../api/media'
 import { UploadField } from '../../components/media/UploadField'
 import { RichTextField } from '../../components/richText'
 import { Button, Card, Icon, IconButton, Inline, Stack, Tappable, Text } from '../../components/ui'
+import { useApi } from '../../stores/session'
 import { colors, sizes, space } from '../../theme'
 import { KIND_NAMES, partSummary, type PartValues } from './formModel'
 import { QuestionFields } from './QuestionFields'
@@ -43,7 +45,11 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
     (pending: boolean) => actions.setPending(id, pending),
     [actions, id],
   )
-  const summary = props.uploading ? 'Upload not finished' : partSummary(part).slice(0, 200).trim()
+  // The upload field below fetches this; here it is only read.
+  const media = useQuery({ ...mediaInfoQuery(useApi(), part.mediaUrl ?? ''), enabled: false }).data
+  const summary = props.uploading
+    ? 'Upload not finished'
+    : partSummary(part, media?.filename).slice(0, 200).trim()
 
   return (
     <View ref={ref} collapsable={false} role="group" aria-label={name}>

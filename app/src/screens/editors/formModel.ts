@@ -218,5 +218,7 @@ export const KIND_NAMES = {
 }
 
 /** The line that stands for a part while it is folded; empty if nothing is written. */
-export const partSummary = ({ type, html, mediaUrl, question }: PartValues) =>
-  question?.prompt ?? (type === 'text' ? essayPlainText(html) : mediaUrl ? 'Uploaded' : '')
+export const partSummary = (
+  { type, html, mediaUrl, question }: PartValues,
+  filename = 'Uploaded',
+) => question?.prompt ?? (type === 'text' ? essayPlainText(html) : mediaUrl ? filename : '')

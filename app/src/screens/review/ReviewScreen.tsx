@@ -87,7 +87,7 @@ function Marking({ review, onNext }: { review: AttemptReview; onNext: (id: strin
     <>
       <Button
         variant={next ? 'secondary' : 'primary'}
-        grow={!next}
+        grow
         label="Save"
         busy={saving.isPending}
         onPress={() => save()}
