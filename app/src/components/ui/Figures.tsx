@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native'
-import { colors, space, type ColorName } from '../../theme'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { colors, space, TEXT_SCALE, type ColorName } from '../../theme'
 import { Card } from './Card'
 import { Icon } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
+
+/** Four fit a small phone. With larger text they go on to a second line. */
+const LEAST_WIDTH = 64
 
 interface Figure {
   label: string
@@ -15,10 +18,11 @@ interface Figure {
 
 /** Two to four headline numbers, side by side. */
 export function Figures({ items }: { items: readonly Figure[] }) {
+  const minWidth = LEAST_WIDTH * useWindowDimensions().fontScale * TEXT_SCALE
   return (
     <Card style={styles.card}>
       {items.map(({ label, value, color, onPress }, index) => {
-        const style = [styles.figure, index > 0 && styles.divided]
+        const style = [styles.figure, { minWidth }, index > 0 && styles.divided]
         const words = (
           <>
             <View style={styles.value}>
@@ -47,7 +51,7 @@ export function Figures({ items }: { items: readonly Figure[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, paddingHorizontal: space.xs },
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: space.xs },
   figure: { flex: 1, minHeight: 44, paddingHorizontal: space.xs },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
