@@ -142,6 +142,7 @@ export default defineConfig(
           message: ONLY_API_SPEAKS_HTTP,
           allowTypeImports: true,
         })),
+        { name: 'date-fns', message: 'That bundles all of it. Import from date-fns/<function>.' },
       ],
     },
   },

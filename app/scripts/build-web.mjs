@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process'
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
-import { dirname, join } from 'node:path'
+import { dirname, join, sep } from 'node:path'
 import process from 'node:process'
 import { fileURLToPath, URL } from 'node:url'
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
@@ -22,6 +22,24 @@ execFileSync(
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   },
 )
+
+const read = (name) => readFileSync(join(staging, name), 'utf8')
+
+function rewrite(name, pattern, replacement) {
+  const text = read(name)
+  if (!pattern.test(text)) throw new Error(`${name} no longer has ${pattern}.`)
+  writeFileSync(join(staging, name), text.replace(pattern, replacement))
+}
+
+// Started from the script's top level, any stack trace makes V8 parse the whole script again.
+const [, mainScript] = /src="(\S+\/index-\w+\.js)"/.exec(read('index.html'))
+rewrite(mainScript, /(\n__r\(\d+\);)+/, '\nqueueMicrotask(() => {$&\n});')
+
+// The first screen waits for its fonts, so they are fetched while the script runs.
+const preloads = readdirSync(staging, { recursive: true })
+  .filter((name) => name.endsWith('.ttf'))
+  .map((name) => `<link rel="preload" href="/${name.replaceAll(sep, '/')}" as="font" crossorigin>`)
+rewrite('index.html', /<\/head>/, `${preloads.join('')}$&`)
 
 const { warnings } = await generateSW({
   swDest: join(staging, 'sw.js'),

@@ -10,8 +10,7 @@ export const homeQuery = (api: ApiClient) =>
 export const doneQuery = (api: ApiClient) =>
   infiniteQueryOptions({
     queryKey: ['done'],
-    queryFn: ({ pageParam: cursor }) =>
-      api.get<Page<HomeItem>>('/home/done', { cursor, limit: 30 }),
+    queryFn: ({ pageParam: cursor }) => api.get<Page<HomeItem>>('/home/done', { cursor }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
     staleTime: 0,

@@ -4,6 +4,17 @@ import { CrashGuard } from '../components/CrashGuard'
 import { OfflineNote, Page, Skeleton } from '../components/ui'
 import type { Loader } from './types'
 
+/** A screen whose crash leaves the rest of the app in use. */
+export function guarded(Screen: FunctionComponent) {
+  return function Guarded() {
+    return (
+      <CrashGuard>
+        <Screen />
+      </CrashGuard>
+    )
+  }
+}
+
 /**
  * A screen whose code is fetched when it is first shown. Unlike `React.lazy`, it tries again after
  * a failed fetch, and does not hold a loaded screen back behind Suspense's 300 ms throttle.

@@ -1,7 +1,7 @@
 import type { Role } from '@hybrid-school/core'
 import type { LinkingOptions } from '@react-navigation/native'
 import { domains } from './domains'
-import { onDemand } from './onDemand'
+import { guarded, onDemand } from './onDemand'
 import type { StackParamList, TabName } from './types'
 
 const TABS_BY_ROLE: Record<Role, TabName[]> = {
@@ -15,8 +15,10 @@ export type RouteTable = ReturnType<typeof routeTableOf>
 /** What one role can reach. Another role's address simply opens the first tab. */
 export function routeTableOf(role: Role) {
   const tabs = TABS_BY_ROLE[role].flatMap((name) => {
-    const load = domains.find((domain) => domain.tabs?.[name])?.tabs?.[name]
-    return load ? [{ name, path: name.toLowerCase(), component: onDemand(load) }] : []
+    const tab = domains.find((domain) => domain.tabs?.[name])?.tabs?.[name]
+    if (!tab) return []
+    const component = 'component' in tab ? guarded(tab.component) : onDemand(tab)
+    return [{ name, path: name.toLowerCase(), component }]
   })
   const screens = domains
     .flatMap((domain) => Object.entries(domain.screens ?? {}))

@@ -47,7 +47,8 @@ export type TabProps<Name extends TabName> = CompositeScreenProps<
 export type Loader<Props> = () => Promise<FunctionComponent<Props>>
 
 export interface DomainRoutes {
-  tabs?: { [Name in TabName]?: Loader<TabProps<Name>> }
+  /** A tab given as its `component` is part of the first load, and shows with no wait. */
+  tabs?: { [Name in TabName]?: Loader<TabProps<Name>> | { component: FunctionComponent } }
   screens?: {
     [Name in keyof ScreenParams]?: {
       /** Under /app/, such as `classes/:classId`. */

@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, format, isSameYear } from 'date-fns'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { format } from 'date-fns/format'
+import { isSameYear } from 'date-fns/isSameYear'
 
 /** "today", "tomorrow", "Friday" for the coming week, and a date beyond it. */
 export function dayName(moment: number, now: number): string {

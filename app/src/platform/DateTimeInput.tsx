@@ -1,4 +1,6 @@
-import { addHours, format, startOfHour } from 'date-fns'
+import { addHours } from 'date-fns/addHours'
+import { format } from 'date-fns/format'
+import { startOfHour } from 'date-fns/startOfHour'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import DatePicker from 'react-native-date-picker'

@@ -1,4 +1,4 @@
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import type { CSSProperties } from 'react'
 import { colors, radius, sizes, space, typeScale } from '../theme'
 import { UNFINISHED_DATE, type DateTimeInputProps } from './DateTimeInput.types'

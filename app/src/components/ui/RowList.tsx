@@ -1,4 +1,12 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react'
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  memo,
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { colors, radius, space, type Tone } from '../../theme'
 import { Card } from './Card'
@@ -35,37 +43,53 @@ interface LongRowListProps<Item> {
 export function LongRowList<Item>({
   items,
   keyOf,
-  renderRow,
   header,
   footer,
   ...props
 }: LongRowListProps<Item>) {
+  // A screen makes this anew whenever a page arrives. Deferred, redrawing the rows holds up no scroll.
+  const renderRow = useDeferredValue(props.renderRow)
   return (
     <FlatList
       data={items}
       keyExtractor={keyOf}
       initialNumToRender={16}
-      windowSize={7}
+      windowSize={5}
+      maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       onEndReached={props.onEndReached}
       ListEmptyComponent={props.empty}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.slice,
-            index === 0 && styles.first,
-            index === items.length - 1 && styles.last,
-          ]}
-        >
-          {index > 0 && <Divider />}
-          {renderRow(item)}
-        </View>
+        <Slice
+          item={item}
+          renderRow={renderRow}
+          first={index === 0}
+          last={index === items.length - 1}
+        />
       )}
     />
   )
 }
+
+interface SliceProps<Item> extends Pick<LongRowListProps<Item>, 'renderRow'> {
+  item: Item
+  first: boolean
+  last: boolean
+}
+
+function PlainSlice<Item>({ item, renderRow, first, last }: SliceProps<Item>) {
+  return (
+    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+      {!first && <Divider />}
+      {renderRow(item)}
+    </View>
+  )
+}
+
+/** The list asks for every row again at each step of a scroll. */
+const Slice = memo(PlainSlice) as typeof PlainSlice
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.xs, gap: 0 },

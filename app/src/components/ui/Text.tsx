@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { colors, TEXT_SCALE, typeScale, type ColorName, type TextVariant } from '../../theme'
 
 const DEFAULT_COLOR: Partial<Record<TextVariant, ColorName>> = {
@@ -32,12 +32,20 @@ export function Text({ variant = 'body', color, centered, level, style, ...rest 
       {...rest}
       maxFontSizeMultiplier={most}
       style={[
-        typeScale[variant],
-        { color: colors[color ?? DEFAULT_COLOR[variant] ?? 'text'], flexShrink: 1 },
-        centered && { textAlign: 'center' },
+        variants[variant],
+        inks[color ?? DEFAULT_COLOR[variant] ?? 'text'],
+        styles.text,
+        centered && styles.centered,
         limited(variant, most),
         style,
       ]}
     />
   )
 }
+
+// In a browser, a style that is not in a sheet is worked out again for every text that has it.
+const variants = StyleSheet.create(typeScale)
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+)
+const styles = StyleSheet.create({ text: { flexShrink: 1 }, centered: { textAlign: 'center' } })

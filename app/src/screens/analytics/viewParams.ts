@@ -1,5 +1,8 @@
 import type { AnalyticsParams } from '@hybrid-school/core'
-import { endOfMonth, format, parseISO, subDays } from 'date-fns'
+import { endOfMonth } from 'date-fns/endOfMonth'
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
+import { subDays } from 'date-fns/subDays'
 import type { Selection } from '../../api/analytics'
 
 export interface FilterParams {

@@ -1,5 +1,6 @@
 import { counted, describeStatus, joinFacts, type Performance } from '@hybrid-school/core'
-import { differenceInCalendarDays, format } from 'date-fns'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { format } from 'date-fns/format'
 import { dayName } from '../../offline/timeWords'
 
 /** "today", "yesterday", "Friday" for the past week, and a date before it. */

@@ -1,6 +1,6 @@
 import type { User } from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { issueCode, latestCodesQuery } from '../../api/roster'
 import { Button, Card, SectionTitle, Sheet, Text } from '../../components/ui'
 import { dayAndTime } from '../../offline/timeWords'

@@ -1,7 +1,7 @@
 import type { Home } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { useCallback, useEffect, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import { homeQuery } from '../../api/home'
@@ -88,7 +88,7 @@ function Sections({ home, now }: { home: Home; now: number }) {
           />
         )}
       </Stack>
-      {done.length > 0 && <DoneList home={home} latest={done} now={now} />}
+      {done.length > 0 && <DoneList home={home} latest={done} />}
 
       <Stack role="region" aria-label="Recommended for you">
         <SectionTitle title="Recommended for you" />

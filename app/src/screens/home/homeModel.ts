@@ -8,7 +8,7 @@ import {
   type Home,
   type HomeItem,
 } from '@hybrid-school/core'
-import { differenceInCalendarDays } from 'date-fns'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { classWork, testWork } from '../../offline/overlay'
 import type { WorkRecords } from '../../offline/records'
 import { dayAndTime, dayName } from '../../offline/timeWords'

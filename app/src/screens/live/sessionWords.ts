@@ -1,5 +1,6 @@
 import { joinOpensAt, type LiveSession } from '@hybrid-school/core'
-import { format, isSameDay } from 'date-fns'
+import { format } from 'date-fns/format'
+import { isSameDay } from 'date-fns/isSameDay'
 import { dayAndTime } from '../../offline/timeWords'
 
 type Timed = Pick<LiveSession, 'state' | 'startAt' | 'durationMin'>

@@ -5,7 +5,7 @@ import {
   type HomeLiveSession,
   type InboxNotification,
 } from '@hybrid-school/core'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import type { Notice } from '../../platform/notifier.types'
 
 /** More than this at once, as after a week away, are shown as one. */

@@ -1,6 +1,7 @@
 import { joinFacts } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
-import { format, subMonths } from 'date-fns'
+import { format } from 'date-fns/format'
+import { subMonths } from 'date-fns/subMonths'
 import { useState } from 'react'
 import { filterChoicesQuery } from '../../../api/analytics'
 import { Button, PickerField, Sheet } from '../../../components/ui'

@@ -1,11 +1,21 @@
 import { counted, joinFacts } from '@hybrid-school/core'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { assessedPages, overviewQuery } from '../../../api/analytics'
-import { OfflineBanner, Page, QueryView, Row, Text } from '../../../components/ui'
+import {
+  LongRowList,
+  OfflineBanner,
+  Page,
+  QueryView,
+  Row,
+  SectionTitle,
+  Text,
+} from '../../../components/ui'
 import type { ScreenProps } from '../../../navigation/types'
 import { useApi } from '../../../stores/session'
-import { Remark, Score, Section, ShortList, WHOLE_PAGE } from '../parts'
-import { useLive, useRefreshAnalytics } from '../useLive'
+import { Remark, Score } from '../parts'
+import { useLive } from '../useLive'
 import { isFiltered, selectionOf, type ViewParams } from '../viewParams'
 import { describeUnnamed } from '../words'
 import { useFilterWords } from './Filters'
@@ -16,9 +26,10 @@ interface AssessedProps {
   view: ViewParams
   topic?: string
   only?: 'inDifficulty'
+  above: ReactNode
 }
 
-function Assessed({ view, topic, only }: AssessedProps) {
+function Assessed({ view, topic, only, above }: AssessedProps) {
   const open = useOpenStudent(view)
   const query = useInfiniteQuery({
     ...assessedPages(useApi(), { ...selectionOf(view), topic, only }),
@@ -29,38 +40,47 @@ function Assessed({ view, topic, only }: AssessedProps) {
     topicsBelow === 0
       ? 'On track'
       : `Below the threshold${topic ? '' : ` on ${counted(topicsBelow, 'topic')}`}`
+  const title = only ? 'In difficulty' : 'Assessed'
   return (
-    <Section title={only ? 'In difficulty' : 'Assessed'} note="Lowest average first">
-      <QueryView query={query}>
-        {({ pages }) => (
+    <View role="region" aria-label={title} style={styles.list}>
+      <LongRowList
+        items={query.data?.pages.flatMap(({ items }) => items) ?? []}
+        keyOf={({ studentId }) => studentId}
+        onEndReached={() =>
+          query.hasNextPage &&
+          void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
+        }
+        header={
           <>
-            <OfflineBanner />
-            {total + unnamed === 0 && (
-              <Remark>{only ? 'No assessed student is in difficulty.' : 'No results yet.'}</Remark>
-            )}
-            <ShortList
-              items={pages.flatMap(({ items }) => items)}
-              noun="students"
-              first={WHOLE_PAGE}
-              fetchMore={query.hasNextPage && query.fetchNextPage}
-            >
-              {({ studentId, displayName, averagePercent, topicsBelow }) => (
-                <Row
-                  key={studentId}
-                  icon="person-outline"
-                  tone={topicsBelow > 0 ? 'bad' : 'good'}
-                  title={displayName}
-                  detail={describeNeed(topicsBelow)}
-                  trailing={<Score percent={averagePercent} />}
-                  onPress={() => open(studentId, topic)}
-                />
+            {above}
+            <SectionTitle title={title} note="Lowest average first" />
+            <QueryView query={query}>
+              {() => (
+                <>
+                  <OfflineBanner />
+                  {total + unnamed === 0 && (
+                    <Remark>
+                      {only ? 'No assessed student is in difficulty.' : 'No results yet.'}
+                    </Remark>
+                  )}
+                </>
               )}
-            </ShortList>
-            {unnamed > 0 && <Text variant="caption">{describeUnnamed(unnamed)}</Text>}
+            </QueryView>
           </>
+        }
+        footer={unnamed > 0 && <Text variant="caption">{describeUnnamed(unnamed)}</Text>}
+        renderRow={({ studentId, displayName, averagePercent, topicsBelow }) => (
+          <Row
+            icon="person-outline"
+            tone={topicsBelow > 0 ? 'bad' : 'good'}
+            title={displayName}
+            detail={describeNeed(topicsBelow)}
+            trailing={<Score percent={averagePercent} />}
+            onPress={() => open(studentId, topic)}
+          />
         )}
-      </QueryView>
-    </Section>
+      />
+    </View>
   )
 }
 
@@ -74,10 +94,16 @@ export function ViewStudentsScreen({ route }: ScreenProps<'ViewStudents'>) {
       back
       title={topic ?? 'Students'}
       eyebrow={joinFacts(name, isFiltered(view) && filterWords)}
-      onRefresh={useRefreshAnalytics()}
+      scroll={false}
     >
-      {show === 'coverage' && <NotAssessed view={view} topic={topic} />}
-      <Assessed view={view} topic={topic} only={show === 'inDifficulty' ? show : undefined} />
+      <Assessed
+        view={view}
+        topic={topic}
+        only={show === 'inDifficulty' ? show : undefined}
+        above={show === 'coverage' && <NotAssessed view={view} topic={topic} />}
+      />
     </Page>
   )
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } })

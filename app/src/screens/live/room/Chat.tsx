@@ -1,5 +1,5 @@
 import { MAX_CHAT_LENGTH, type ChatMessage } from '@hybrid-school/core'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { memo, useMemo, useState, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Button, IconButton, Inline, Text, TextField } from '../../../components/ui'
