@@ -193,7 +193,7 @@ test('every screen of a student is accessible, quiet and fits a small phone', as
     await see('Nothing pending.')
   })
 
-  tour.expectComplete('student')
+  await tour.expectComplete('student')
 })
 
 test('a whole test is taken with the keyboard alone', async ({ school, pageFor }) => {

@@ -1,17 +1,35 @@
-import { execFileSync } from 'node:child_process'
+import { fileURLToPath } from 'node:url'
 import type { Role } from '@hybrid-school/core'
 import { expect, type Page } from '@playwright/test'
+import { build } from 'esbuild'
 import { SMALL_PHONE } from '../../scripts/lib/chromium'
 import { expectAccessible } from './accessibility'
 
-/** Read by another process, because Playwright's loader cannot load the app's modules. */
-function appRoutes() {
-  const script = `const { domains } = require('./app/src/navigation/domains')
-    console.log(JSON.stringify(domains.flatMap(({ screens = {} }) => Object.values(screens))))`
-  const printed = execFileSync(process.execPath, ['--import', 'tsx', '--eval', script], {
-    cwd: new URL('../..', import.meta.url),
+interface RouteTables {
+  domains: { screens?: Record<string, { path: string; roles: Role[] }> }[]
+}
+
+/** The app's route tables, bundled without the screens themselves, which Node cannot load. */
+async function appRoutes() {
+  const { outputFiles } = await build({
+    entryPoints: [fileURLToPath(new URL('../../app/src/navigation/domains.ts', import.meta.url))],
+    bundle: true,
+    write: false,
+    format: 'esm',
+    plugins: [
+      {
+        name: 'route tables only',
+        setup: (bundler) =>
+          bundler.onLoad({ filter: /[\\/]app[\\/]src[\\/]/ }, ({ path }) =>
+            /(domains|routes)\.ts$/.test(path) ? undefined : { contents: 'module.exports = {}' },
+          ),
+      },
+    ],
   })
-  return JSON.parse(printed.toString()) as { path: string; roles: Role[] }[]
+  const { domains }: RouteTables = await import(
+    `data:text/javascript,${encodeURIComponent(outputFiles[0]!.text)}`
+  )
+  return domains.flatMap(({ screens = {} }) => Object.values(screens))
 }
 
 /** Chromium's own line about a request made while a test has cut the connection. */
@@ -68,8 +86,8 @@ export class ScreenTour {
   }
 
   /** Fails if a tab that was on offer, or any route open to one of these roles, went unchecked. */
-  expectComplete(...roles: Role[]) {
-    const paths = appRoutes()
+  async expectComplete(...roles: Role[]) {
+    const paths = (await appRoutes())
       .filter((screen) => roles.some((role) => screen.roles.includes(role)))
       .map(({ path }) => path)
     expect(this.tabs.size, 'tabs seen').toBeGreaterThan(0)
