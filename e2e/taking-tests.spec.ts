@@ -137,3 +137,23 @@ test('when the timer ends offline, the last letters typed are submitted', async 
   await server.start()
   await expect(page.getByText('Score 100.0%', { exact: true })).toBeVisible()
 })
+
+test('a timed test opens by itself when the reply to its start is lost', async ({
+  school,
+  pageFor,
+}) => {
+  await school.publishTest({ timeLimitMin: 30 })
+  const page = await pageFor(school.student)
+  await openItem(page, 'Fractions check')
+  let lost = false
+  await page.context().route('**/attempts', async (route) => {
+    if (lost || route.request().method() !== 'POST') return route.continue()
+    lost = true
+    await route.fetch()
+    await route.abort()
+  })
+  await press(page, 'Start test')
+
+  await expect(page.getByRole('radio', { name: '3/4' })).toBeVisible()
+  expect(lost).toBe(true)
+})

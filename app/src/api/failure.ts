@@ -31,6 +31,9 @@ export function isRefusal(
   return codes.length === 0 || codes.some((code) => code === error.code)
 }
 
+/** Twice more, unless our own API has given its verdict. */
+export const worthRetrying = (failures: number, error: unknown) => failures < 2 && !isRefusal(error)
+
 /** The item is no longer this account's to see. */
 export const isGone = (error: unknown): boolean => isRefusal(error, 'forbidden', 'not_found')
 

@@ -6,7 +6,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client'
 import { documents } from '../platform/documents'
-import { isGone, isRefusal } from './failure'
+import { isGone, worthRetrying } from './failure'
 
 const DOCUMENT = 'queries'
 /** Raise this when a reply's shape changes: the saved copies are then dropped and fetched again. */
@@ -31,7 +31,7 @@ export function createQueryClient() {
         networkMode: 'offlineFirst',
         staleTime: 10_000,
         gcTime: Infinity,
-        retry: (failures, error) => failures < 2 && !isRefusal(error),
+        retry: worthRetrying,
       },
       // A save fails where the user can see it, rather than waiting in memory for a connection.
       mutations: { networkMode: 'always' },

@@ -2,7 +2,7 @@ import { counted, type Test } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useOnline } from '../../api/connectivity'
-import { ApiFailure, failureMessage, isRefusal } from '../../api/failure'
+import { ApiFailure, failureMessage, isRefusal, worthRetrying } from '../../api/failure'
 import { assignedItemQuery } from '../../api/home'
 import { preloadRichTextField } from '../../components/richText'
 import { Banner, FocusCard, OfflineBanner, Row, RowList } from '../../components/ui'
@@ -35,6 +35,8 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
       const started = await work.startTest(test.id)
       queries.setQueryData(assignedItemQuery(api, 'test', test.id).queryKey, started)
     },
+    // If only the reply was lost the timer is already running. Asking again gives the same attempt.
+    retry: worthRetrying,
   })
   useEffect(preloadRichTextField, [])
 
