@@ -2,7 +2,7 @@ import type { Home } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { format } from 'date-fns/format'
-import { useCallback, useEffect, useMemo } from 'react'
+import { useCallback, useDeferredValue, useEffect, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import { homeQuery } from '../../api/home'
 import { preloadRichText } from '../../components/richText'
@@ -60,11 +60,15 @@ export function HomeScreen() {
   )
 }
 
+const ROWS_IN_VIEW = 7
+
 const rowsOf = (entries: HomeEntry[]) =>
   entries.map((entry) => <ItemRow key={entry.item.itemId} entry={entry} />)
 
 function Sections({ home, now }: { home: Home; now: number }) {
   const { todo, recommended, done } = homeSections(home, useWorkRecords(), now)
+  // A slow phone shows the rows in view first, and then draws those below them.
+  const drawn = useDeferredValue(Infinity, ROWS_IN_VIEW)
   const downloadable = [...todo, ...recommended].filter(canDownload).map(({ item }) => item)
   return (
     <>
@@ -78,7 +82,7 @@ function Sections({ home, now }: { home: Home; now: number }) {
           <SectionTitle title="To do" />
           <DownloadAll items={downloadable} />
         </Inline>
-        <RowList>{rowsOf(todo)}</RowList>
+        <RowList>{rowsOf(todo.slice(0, drawn))}</RowList>
         {todo.length === 0 && (
           <EmptyNote
             icon="checkmark-done-outline"
@@ -92,7 +96,7 @@ function Sections({ home, now }: { home: Home; now: number }) {
 
       <Stack role="region" aria-label="Recommended for you">
         <SectionTitle title="Recommended for you" />
-        <RowList tone="accent">{rowsOf(recommended)}</RowList>
+        <RowList tone="accent">{rowsOf(recommended.slice(0, drawn))}</RowList>
         {recommended.length === 0 && (
           <Text color="muted">Extra practice from your teachers appears here.</Text>
         )}
