@@ -43,7 +43,10 @@ export function leadingFinding(view: Omit<Analytics, 'comparison' | 'trend'>): F
       tone: 'empty',
       eyebrow: 'Nothing to show yet',
       headline: students === 0 ? 'No students yet' : 'No results yet',
-      detail: waiting || 'Figures appear as soon as a test is marked.',
+      detail:
+        students === 0
+          ? 'An administrator enrols students in the Console.'
+          : waiting || 'Figures appear as soon as a test is marked.',
       topic: null,
     }
   }
