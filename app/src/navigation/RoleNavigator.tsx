@@ -12,6 +12,7 @@ import { useReducedMotion } from '../components/ui/reducedMotion'
 import { restoreFocus } from '../platform/focus'
 import { useAccount } from '../stores/session'
 import { colors, sizes } from '../theme'
+import { browserTitle } from './browserTitle'
 import { routeTableOf, type RouteTable } from './routeTable'
 import { TabBar } from './TabBar'
 import type { StackParamList } from './types'
@@ -20,7 +21,7 @@ const Stack = createNativeStackNavigator()
 const Tab = createBottomTabNavigator()
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }
-const documentTitle = { formatter: () => 'Hybrid School' }
+const documentTitle = { formatter: browserTitle }
 
 export const navigationRef = createNavigationContainerRef<StackParamList>()
 

@@ -6,6 +6,8 @@ const workers = !__DEV__ && 'serviceWorker' in navigator ? navigator.serviceWork
 /** Past this, somebody may be typing, and the page is left as it is. */
 const STILL_STARTING_MS = 10_000
 
+const FIRST_TITLE = document.title
+
 export const browser: Browser = {
   async storeApp() {
     const registration = await workers?.register('/sw.js')
@@ -24,5 +26,8 @@ export const browser: Browser = {
     waiting.postMessage('take-over-if-alone')
   },
 
-  resetAddress: () => history.replaceState(null, '', '/'),
+  resetAddress() {
+    history.replaceState(null, '', '/')
+    document.title = FIRST_TITLE
+  },
 }

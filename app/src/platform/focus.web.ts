@@ -8,12 +8,24 @@ document.addEventListener('focusin', ({ target }) => {
   visited = [target, ...visited.filter((button) => button !== target && button.isConnected)]
 })
 
-const isShown = (button: HTMLElement) => button.offsetParent !== null
+const isShown = (element: HTMLElement) => element.offsetParent !== null
 
-/** A screen takes the focus with it when it goes, and Tab would start again from the top. */
+function pageHeading() {
+  const heading = [...document.querySelectorAll('h1')].find(isShown)
+  if (!heading) return undefined
+  heading.tabIndex = -1
+  heading.style.outline = 'none'
+  return heading
+}
+
+/**
+ * A screen takes the focus with it when it goes. It returns to the button that led away or, on a new
+ * screen, moves to the heading, which a screen reader then reads out.
+ */
 export const restoreFocus: typeof nativeRestoreFocus = () => {
   requestAnimationFrame(() => {
     if (document.activeElement !== document.body) return
-    visited.find(isShown)?.focus({ preventScroll: true })
+    const target = visited.find(isShown) ?? pageHeading()
+    target?.focus({ preventScroll: true })
   })
 }

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native'
-import { useContext, useState, type ReactNode, type Ref } from 'react'
+import { useContext, useEffect, useState, type ReactNode, type Ref } from 'react'
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -8,6 +8,7 @@ import {
   type ScrollView,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { restoreFocus } from '../../platform/focus'
 import { colors, sizes, space } from '../../theme'
 import { FormScroll } from './FormScroll'
 import { IconButton } from './IconButton'
@@ -51,6 +52,9 @@ export function Page({
     paddingRight: insets.right,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
   }
+
+  // A screen that was loading puts a new page in the place of the one that had the focus.
+  useEffect(restoreFocus, [])
 
   async function refresh() {
     setRefreshing(true)
