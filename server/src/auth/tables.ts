@@ -11,7 +11,8 @@ export interface AuthTables {
     wrongTries: number
     expiresAt: number
   }
-  signInCounts: { subject: string; kind: string; count: number; expiresAt: number }
+  /** For `http/countedLimits.ts`. */
+  limitCounts: { subject: string; kind: string; count: number; expiresAt: number }
   /** The issuer's name is copied, so that the record outlives their account. */
   issuedCodes: {
     id: string

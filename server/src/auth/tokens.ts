@@ -27,7 +27,7 @@ export async function endSignIns(queries: Queries, email: string) {
 
 /** Only frees space: every reader checks `expiresAt` itself. */
 export async function deleteExpired({ database, now }: Services) {
-  for (const table of ['tokens', 'signInCodes', 'signInCounts'] as const) {
+  for (const table of ['tokens', 'signInCodes', 'limitCounts'] as const) {
     await database.write({ realm: table }, (queries) =>
       queries.deleteFrom(table).where('expiresAt', '<=', now()).execute(),
     )

@@ -48,7 +48,7 @@ test('users and strangers are answered alike, with mail up or down, even once st
   expect(await repliesTo('first@example.org')).toEqual(expected)
 
   await queries
-    .updateTable('signInCounts')
+    .updateTable('limitCounts')
     .set({ count: 2000 })
     .where('kind', '=', 'strangersMailed')
     .execute()

@@ -1,7 +1,8 @@
+import { execFileSync } from 'node:child_process'
 import { parse } from 'csv-parse/sync'
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs'
 import { expect, test, vi } from 'vitest'
 import { FULL_MARKS, startSitting } from '../attempts/testing/sitting'
+import { LIMITS } from '../http/countedLimits'
 import { DAY } from '../testing/classroom'
 import type { Harness } from '../testing/harness'
 import type { TestUser } from '../testing/people'
@@ -10,14 +11,10 @@ import { pdfKey } from './store'
 async function pdfPages(app: Harness['app'], user: TestUser, request: object) {
   const reply = await app.inject((await user.post('/reports', request)).pdfUrl)
   expect(reply.headers['content-type']).toBe('application/pdf')
-  const pdf = await getDocument({ data: new Uint8Array(reply.rawPayload), verbosity: 0 }).promise
-  const pages: string[] = []
-  for (let number = 1; number <= pdf.numPages; number++) {
-    const { items } = await (await pdf.getPage(number)).getTextContent()
-    const texts = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''))
-    pages.push(texts.join('').replace(/\s+/g, ' '))
-  }
-  return pages
+  const text = execFileSync('pdftotext', ['-raw', '-', '-'], { input: reply.rawPayload })
+  // Each page ends in a form feed.
+  const pages = String(text).split('\f').slice(0, -1)
+  return pages.map((page) => page.replace(/\s+/g, ' '))
 }
 
 const csvRows = async (user: TestUser, path: string) =>
@@ -122,6 +119,25 @@ test('a report can be renamed and deleted; its link and then its file expire', a
   expect(await teacher.get(`/reports/${kept.id}/pdf`)).toMatch(/^%PDF/)
   await wait(30 * DAY)
   expect(await services.storage.read(pdfKey(kept.id))).toBeUndefined()
+})
+
+test("deleting reports does not give back the hour's allowance", async () => {
+  const { teacher, network, group, services, clock } = await startSitting()
+  const request = { scope: 'group', scopeId: group.id }
+  const makeAndDelete = async () =>
+    teacher.delete(`/reports/${(await teacher.post('/reports', request)).id}`)
+  await makeAndDelete()
+  await services.database.queries
+    .updateTable('limitCounts')
+    .set({ count: LIMITS.reportsMade.most - 1 })
+    .where('subject', '=', teacher.id)
+    .execute()
+  await makeAndDelete()
+
+  expect((await teacher.send('POST', '/reports', request)).body.code).toBe('rate_limited')
+  expect((await network.admin.send('POST', '/reports', request)).status).toBe(201)
+  clock.advance(LIMITS.reportsMade.periodMs)
+  expect((await teacher.send('POST', '/reports', request)).status).toBe(201)
 })
 
 test('a report that cannot be made says so, and is not listed', async () => {

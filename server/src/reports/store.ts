@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto'
-import { DAY_MS, HOUR_MS, type PageQuery } from '@hybrid-school/core'
+import { DAY_MS, type PageQuery } from '@hybrid-school/core'
 import { checkScope } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import type { View } from '../analytics/view'
 import { readPage } from '../db/paging'
 import { NetworkScope, type Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
+import { countOne, isUsedUp, LIMITS } from '../http/countedLimits'
 import { enqueueJob, type JobKind } from '../jobs/queue'
 import type { Services } from '../services'
 
 export const REPORT_LIFETIME_MS = 30 * DAY_MS
-const MAX_REPORTS_AN_HOUR = 200
 
 type ReportRef = Pick<ReportRow, 'id' | 'networkId'>
 
@@ -22,14 +22,8 @@ const currentReports = (scope: Scope) =>
   scope.from('reports').where('createdAt', '>', scope.now() - REPORT_LIFETIME_MS)
 
 export async function assertBelowRateLimit(scope: Scope) {
-  const { count } = await scope
-    .from('reports')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('createdBy', '=', scope.user.id)
-    .where('createdAt', '>', scope.now() - HOUR_MS)
-    .executeTakeFirstOrThrow()
-  if (count >= MAX_REPORTS_AN_HOUR) {
-    throw new ApiError('rate_limited', `You can make ${MAX_REPORTS_AN_HOUR} reports an hour.`)
+  if (await isUsedUp(scope.acrossNetworks, 'reportsMade', scope.user.id, scope.now())) {
+    throw new ApiError('rate_limited', `You can make ${LIMITS.reportsMade.most} reports an hour.`)
   }
 }
 
@@ -49,7 +43,10 @@ export async function saveReport(scope: Scope, view: View, title: string, pdf: U
   // First, so that the file goes in the end whatever becomes of its row.
   await enqueueJob(scope, EXPIRE_REPORT, { id, networkId }, createdAt + REPORT_LIFETIME_MS)
   await scope.services.storage.put(pdfKey(id), pdf)
-  await scope.write((scope) => scope.insert('reports', report).execute())
+  await scope.write(async (scope) => {
+    await scope.insert('reports', report).execute()
+    await countOne(scope.acrossNetworks, 'reportsMade', scope.user.id, createdAt)
+  })
   return report
 }
 

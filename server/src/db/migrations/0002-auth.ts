@@ -10,7 +10,7 @@ export const auth: Migration = async (schema) => {
     ['email', 'source'],
   )
   await schema.table(
-    'signInCounts',
+    'limitCounts',
     { subject: text, kind: text, count: integer, expiresAt: integer },
     ['subject', 'kind'],
   )

@@ -1,12 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hybrid-school/core'
 import type { Queries } from '../db/database'
 
-/** A whole school shares one IP address, so these count by e-mail address. */
-const LIMITS = {
+/** Kept in the database. A whole school shares one IP address, so they count by e-mail or by user. */
+export const LIMITS = {
   codesAsked: { most: 10, periodMs: 15 * MINUTE_MS },
   wrongTries: { most: 20, periodMs: DAY_MS },
   /** Counted for the whole server, so that it cannot be made to mail strangers without end. */
   strangersMailed: { most: 2000, periodMs: HOUR_MS },
+  reportsMade: { most: 200, periodMs: HOUR_MS },
 }
 
 type Limit = keyof typeof LIMITS
@@ -14,17 +15,17 @@ type Limit = keyof typeof LIMITS
 /** Counts one more in the period that began with the first. True while within the limit. */
 export async function countOne(queries: Queries, kind: Limit, subject: string, now: number) {
   await queries
-    .deleteFrom('signInCounts')
+    .deleteFrom('limitCounts')
     .where((row) => row.and({ subject, kind }))
     .where('expiresAt', '<=', now)
     .execute()
   const { count } = await queries
-    .insertInto('signInCounts')
+    .insertInto('limitCounts')
     .values({ subject, kind, count: 1, expiresAt: now + LIMITS[kind].periodMs })
     .onConflict((conflict) =>
       conflict
         .columns(['subject', 'kind'])
-        .doUpdateSet((row) => ({ count: row('signInCounts.count', '+', 1) })),
+        .doUpdateSet((row) => ({ count: row('limitCounts.count', '+', 1) })),
     )
     .returning('count')
     .executeTakeFirstOrThrow()
@@ -34,7 +35,7 @@ export async function countOne(queries: Queries, kind: Limit, subject: string, n
 /** Takes back a count for something that then did not happen. */
 export const uncountOne = (queries: Queries, kind: Limit, subject: string) =>
   queries
-    .updateTable('signInCounts')
+    .updateTable('limitCounts')
     .set((row) => ({ count: row('count', '-', 1) }))
     .where((row) => row.and({ subject, kind }))
     .where('count', '>', 0)
@@ -42,7 +43,7 @@ export const uncountOne = (queries: Queries, kind: Limit, subject: string) =>
 
 export async function isUsedUp(queries: Queries, kind: Limit, subject: string, now: number) {
   const row = await queries
-    .selectFrom('signInCounts')
+    .selectFrom('limitCounts')
     .select('count')
     .where((row) => row.and({ subject, kind }))
     .where('expiresAt', '>', now)
