@@ -13,6 +13,7 @@ import { addJobs } from '../jobs/plugin'
 import { liveRoutes } from '../live/routes'
 import { liveStreamRoutes } from '../live/stream/routes'
 import { mediaRoutes } from '../media/routes'
+import { takeMethodOverride } from '../media/uploadRoutes'
 import { notificationRoutes } from '../notifications/routes'
 import { progressRoutes } from '../progress/routes'
 import { rosterRoutes } from '../roster/routes'
@@ -43,6 +44,11 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
     http: { IncomingMessage: UpgradableRequest },
     logController: new LogController({ disableRequestLogging: true }),
     ...CONNECTION_LIMITS,
+    // The only step that comes before a route is chosen.
+    rewriteUrl(request) {
+      takeMethodOverride(request)
+      return request.url!
+    },
     frameworkErrors: (error, request, reply) => handleError(error, request, stampReply(reply)),
     // The app takes only our own error shape for ours, so requests are served until the end.
     return503OnClosing: false,

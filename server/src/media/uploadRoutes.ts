@@ -1,5 +1,13 @@
+import type { IncomingMessage } from 'node:http'
 import { ReadableStream } from 'node:stream/web'
-import { HOUR_MS, IdParams, mediaUrlOf, UploadReply, type ErrorCode } from '@hybrid-school/core'
+import {
+  HOUR_MS,
+  IdParams,
+  MAX_UPLOAD_BYTES,
+  mediaUrlOf,
+  UploadReply,
+  type ErrorCode,
+} from '@hybrid-school/core'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
@@ -9,6 +17,11 @@ import type { MediaRow } from './tables'
 import type { Uploads } from './uploads'
 
 const TUS_VERSION = '1.0.0'
+const TUS_FEATURES = {
+  'tus-version': TUS_VERSION,
+  'tus-extension': 'creation,creation-with-upload,termination',
+  'tus-max-size': MAX_UPLOAD_BYTES.video,
+}
 const TOUCH_EVERY_MS = HOUR_MS
 const TUS_HEADER = /^(tus-|upload-|location$)/
 
@@ -20,6 +33,13 @@ const CODE_BY_STATUS: Record<number, ErrorCode> = {
 }
 
 export type LoadUploads = () => Promise<Uploads>
+
+/** A tus client that cannot send PATCH, as on Java, sends POST and names the method that it means. */
+export function takeMethodOverride(request: IncomingMessage) {
+  const meant = request.headers['x-http-method-override']
+  const toUpload = request.method === 'POST' && request.url?.startsWith('/uploads/')
+  if (toUpload && (meant === 'PATCH' || meant === 'DELETE')) request.method = meant
+}
 
 function toWebRequest({ method, url, headers, raw }: FastifyRequest) {
   const forTus = Object.entries(headers).filter(([name]) => /^(tus|upload|content)-/.test(name))
@@ -36,10 +56,13 @@ async function loadOwnUpload(scope: Scope, id: string) {
   throw new ApiError('forbidden', 'Only the person who began this upload can go on with it.')
 }
 
-/** What a client that never heard the last reply is told, however it asks. */
+/**
+ * The last reply, and what a client that never heard it is told, however it asks. It is a 200 where
+ * tus has 204, which can have no body.
+ */
 const sendFinished = (reply: FastifyReply, { id, bytes }: MediaRow) =>
   reply
-    .headers({ 'tus-resumable': TUS_VERSION, 'upload-offset': bytes, 'upload-length': bytes })
+    .headers({ 'upload-offset': bytes, 'upload-length': bytes })
     .send({ mediaUrl: mediaUrlOf(id) })
 
 export const uploadRoutes =
@@ -48,6 +71,16 @@ export const uploadRoutes =
     const config = { access: STAFF }
     app.removeAllContentTypeParsers()
     app.addContentTypeParser('*', (_request, _body, done) => done(null))
+    app.addHook(
+      'onSend',
+      async (_request, reply) => void reply.header('tus-resumable', TUS_VERSION),
+    )
+
+    app.options(
+      '/uploads',
+      { config: { access: 'public' }, schema: { summary: 'What of tus is offered', security: [] } },
+      (_request, reply) => reply.status(204).headers(TUS_FEATURES).send(),
+    )
 
     /** Hands a request to tus, and gives the headers of its answer. */
     async function passToTus(request: FastifyRequest, reply: FastifyReply) {
@@ -132,7 +165,7 @@ export const uploadRoutes =
           throw new ApiError('conflict', 'This upload has finished. Remove its block instead.')
         }
         await (await loadUploads()).discard(scope, media.id)
-        return reply.status(204).header('tus-resumable', TUS_VERSION).send()
+        return reply.status(204).send()
       },
     )
   }

@@ -56,21 +56,47 @@ async function setUp() {
 
 const mediaUrlFor = (uploadUrl: string) => uploadUrl.replace('uploads', 'media')
 
-test('a standard tus client uploads in chunks, and its last reply holds the address', async () => {
-  const { app, teacher, read } = await setUp()
-  const content = noise(700_000)
-  const endpoint = `${await app.listen({ host: '127.0.0.1', port: 0 })}/uploads`
-  const body = await new Promise<string>((resolve, onError) =>
-    new Upload(content, {
-      endpoint,
-      chunkSize: 300_000,
-      headers: teacher.headers as Record<string, string>,
-      metadata: { ...AS_PDF },
-      onError,
-      onSuccess: ({ lastResponse }) => resolve(lastResponse.getBody()),
-    }).start(),
-  )
-  expect((await read(JSON.parse(body).mediaUrl)).equals(content)).toBe(true)
+test.each(['PATCH', 'POST'])(
+  'a standard tus client sends chunks by %s, and its last reply holds the address',
+  async (method) => {
+    const { app, teacher, read } = await setUp()
+    const content = noise(700_000)
+    const endpoint = `${await app.listen({ host: '127.0.0.1', port: 0 })}/uploads`
+    const body = await new Promise<string>((resolve, onError) =>
+      new Upload(content, {
+        endpoint,
+        chunkSize: 300_000,
+        overridePatchMethod: method === 'POST',
+        headers: teacher.headers as Record<string, string>,
+        metadata: { ...AS_PDF },
+        onError,
+        onSuccess: ({ lastResponse }) => resolve(lastResponse.getBody()),
+      }).start(),
+    )
+    expect((await read(JSON.parse(body).mediaUrl)).equals(content)).toBe(true)
+  },
+)
+
+test('a tus client can ask what is offered, and a browser whether it may upload', async () => {
+  const { app, begin, student } = await setUp()
+  const offer = await app.inject({ method: 'OPTIONS', url: '/uploads' })
+  expect(offer.statusCode).toBe(204)
+  expect(offer.headers).toMatchObject({
+    'tus-version': '1.0.0',
+    'tus-extension': 'creation,creation-with-upload,termination',
+    'tus-max-size': String(MAX_UPLOAD_BYTES.video),
+  })
+  for (const refusal of [await begin(0), await begin(10, AS_PDF, student)]) {
+    expect(refusal.headers['tus-resumable']).toBe('1.0.0')
+  }
+
+  async function allowedFor(origin: string) {
+    const headers = { origin, 'access-control-request-method': 'POST' }
+    const reply = await app.inject({ method: 'OPTIONS', url: '/uploads', headers })
+    return reply.headers['access-control-allow-origin']
+  }
+  expect(await allowedFor('http://localhost:8081')).toBe('http://localhost:8081')
+  expect(await allowedFor('https://example.org')).toBeUndefined()
 })
 
 test('an upload cut in mid-request goes on from the bytes that arrived', async () => {
