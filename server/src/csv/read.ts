@@ -1,11 +1,20 @@
 import { isUtf8 } from 'node:buffer'
-import { legacyHookDecode } from '@exodus/bytes/encoding.js'
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js'
 import { CsvError, parse } from 'csv-parse/sync'
 import { ApiError } from '../http/apiError'
 
-/** Excel saves UTF-16 with a byte-order mark, UTF-8, or Windows-1252. */
-export const decodeSheet = (bytes: Buffer) =>
-  legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
+/**
+ * Excel saves UTF-16 with a byte-order mark, UTF-8, or a code page that only its sender can name.
+ * Many clients say UTF-8 or Latin-1 of any text, so between those two the bytes decide.
+ */
+export function decodeSheet(bytes: Buffer, charset = 'utf-8') {
+  const named = normalizeEncoding(charset)
+  if (!named || named === 'replacement') {
+    throw new ApiError('unsupported_type', 'This charset is unknown. Save the file as "CSV UTF-8".')
+  }
+  if (named !== 'utf-8' && named !== 'windows-1252') return legacyHookDecode(bytes, named)
+  return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
+}
 
 /** The first `most` rows, empty ones included, so that a row's index gives its number in a spreadsheet. */
 export function parseRows(text: string, delimiter: string | string[], most?: number): string[][] {

@@ -22,6 +22,7 @@ export interface Entry {
   role?: Role
   active?: boolean
   school?: string
+  schoolId: string
   gradeLevel: string
   /** For each cell of groups: its whole text, which may be one name with a comma in it, and its parts. */
   groups: { whole: string; names: string[] }[]
@@ -106,6 +107,7 @@ export function readEntry(row: SheetRow): Entry | RosterProblem[] {
     role: word('role', roleOf, 'This is not a role. Use student, teacher or admin.'),
     active: word('active', yesOrNo, 'Use yes or no.'),
     school: row.get('school') ? checked('school', RosterName) : undefined,
+    schoolId: row.get('schoolId'),
     gradeLevel: checked('gradeLevel', GroupGradeLevel) ?? '',
     groups: row.all('groups').flatMap(groupsIn),
   }

@@ -11,7 +11,7 @@ import { findSchool } from '../schools'
 import { assertAdminRemains, storeUser } from '../users'
 import { readEntry, type Entry } from './entries'
 import { ImportPlan } from './plan'
-import { readSheet } from './sheet'
+import { readSheet, type SheetFile } from './sheet'
 import { readSnapshot } from './snapshot'
 
 const BATCH = 1000
@@ -58,7 +58,7 @@ function sampleNames({ users, changes }: ImportPlan) {
 /** The good rows go in together, in one write. A dry run reports the same and writes nothing. */
 export async function importRoster(
   scope: Scope,
-  file: Buffer,
+  file: SheetFile,
   query: RosterImportQuery,
 ): Promise<RosterImport> {
   const { rows, ignoredColumns } = readSheet(file)

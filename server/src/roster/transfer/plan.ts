@@ -82,6 +82,8 @@ export class ImportPlan {
     const schoolIds = this.schoolsFor(entry, before)
     if (schoolIds.length > 1)
       return ['school', 'Several schools have this name. Rename one of them first.']
+    if (entry.schoolId && !entry.school && schoolIds.length === 0)
+      return ['schoolId', 'No school has this id. Give its name in a column headed "School".']
     const newSchool =
       entry.school && schoolIds.length === 0 ? newSchoolRow(entry.school) : undefined
     const schoolId = newSchool?.id ?? schoolIds[0] ?? null
@@ -113,7 +115,9 @@ export class ImportPlan {
   }
 
   /** The schools that the row could mean. The one that the person is in settles a tie. */
-  private schoolsFor({ school }: Entry, before?: User) {
+  private schoolsFor({ school, schoolId }: Entry, before?: User) {
+    if (schoolId && !school)
+      return this.snapshot.schools.some(({ id }) => id === schoolId) ? [schoolId] : []
     const current = before ? before.schoolId : this.defaults.schoolId
     if (!school) return current ? [current] : []
     const named = this.schoolIds.get(keyOf(school)) ?? []

@@ -22,15 +22,17 @@ export const transferRoutes: Routes = async (app) => {
       config: { access: ADMINS },
       bodyLimit: MAX_ROSTER_BYTES,
       schema: {
-        description: "The body is the file's bytes, as text/csv.",
+        description: "The body is the file's bytes, as text/csv, which may name a charset.",
         querystring: RosterImportQuery,
         response: { 200: RosterImport },
       },
     },
-    async ({ scope, body, query }) => {
+    async ({ scope, body, query, headers }) => {
       // Loaded on first use: its tables of character sets would slow every start.
       const { importRoster } = await import('./import')
-      return importRoster(scope, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query)
+      const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
+      const charset = /;\s*charset="?([^";]+)/i.exec(headers['content-type'] ?? '')?.[1]
+      return importRoster(scope, { bytes, charset }, query)
     },
   )
 

@@ -9,6 +9,8 @@ const DELIMITERS = [',', ';', '\t', '|']
 /** The headings are looked for in this much of the file, whatever its size. */
 const HEAD_CHARACTERS = 32_000
 
+const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/
+
 const refusal = (message: string) => new ApiError('invalid_request', message)
 
 /** The positions of each field's columns. Only groups can have several. */
@@ -76,10 +78,16 @@ export class SheetRow {
   }
 }
 
+export interface SheetFile {
+  bytes: Buffer
+  /** As the request's Content-Type names it. */
+  charset?: string
+}
+
 /** Reads a roster as a spreadsheet saves it. A file that cannot be one is refused whole. */
-export function readSheet(bytes: Buffer) {
+export function readSheet({ bytes, charset }: SheetFile) {
   // Excel does not show a first line that names the separator, so it is not counted as a row.
-  const text = decodeSheet(bytes).replace(/^"?sep=."?\r?\n/i, '')
+  const text = decodeSheet(bytes, charset).replace(/^"?sep=."?\r?\n/i, '')
   if (text.includes('\0') || text.startsWith('%PDF')) {
     throw refusal('This is not a CSV file. In your spreadsheet choose Save As, then "CSV UTF-8".')
   }
@@ -98,6 +106,9 @@ export function readSheet(bytes: Buffer) {
       'No column is headed "E-mail". Everyone signs in with an e-mail address, so add one.',
     )
   const columns = columnsOf(headings)
+  // Other systems' numbers for their schools go under the same heading, and mean nothing here.
+  const holdsIds = (at: number) => rows.some((cells) => UUID.test(cells[at] ?? ''))
+  if (!columns.schoolId?.some(holdsIds)) delete columns.schoolId
   for (const [field, positions] of Object.entries(columns)) {
     if (field === 'groups' || positions.length === 1) continue
     const names = positions

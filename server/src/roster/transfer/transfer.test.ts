@@ -8,8 +8,8 @@ async function setUp() {
   const server = await startTestServer()
   const network = await server.addNetwork()
   const { admin } = network
-  async function upload(file, query = {}) {
-    const headers = { ...admin.headers, 'content-type': 'text/csv' }
+  async function upload(file, query = {}, type = 'text/csv') {
+    const headers = { ...admin.headers, 'content-type': type }
     const reply = await server.app.inject({
       method: 'POST',
       url: '/roster/import',
@@ -72,6 +72,48 @@ test('the preview shows the names that a wrong code page has garbled, as they wo
   expect((await upload('E-mail,Name\na@x.org,Łukasz\np1@x.org,Pat 1')).sampleNames).toEqual([
     'Łukasz',
   ])
+})
+
+test('a file is read in the charset that its Content-Type names', async () => {
+  const { upload } = await setUp()
+  const preview = (name, encoding, charset) =>
+    upload(
+      Buffer.from(`E-mail,Name,Role\na@x.org,${name},admin`, encoding),
+      { dryRun: 'true' },
+      `text/csv; charset=${charset}`,
+    )
+  for (const [name, ...sent] of [
+    ['Łukasz', '\xa3ukasz', 'latin1', 'windows-1250'],
+    ['Иван', '\xc8\xe2\xe0\xed', 'latin1', '"CP1251"; header=present'],
+    ['山田', '\x8eR\x93c', 'latin1', 'Shift_JIS'],
+    ['João', 'João', 'utf16le', 'utf-16le'],
+    ['João', 'João', 'latin1', 'UTF-8'],
+    ['João', 'João', 'utf8', 'ISO-8859-1'],
+  ]) {
+    expect((await preview(...sent)).sampleNames).toEqual([name])
+  }
+  expect((await preview('Pat', 'latin1', 'klingon')).status).toBe(415)
+})
+
+test("a schoolId column places people by our ids, and another system's numbers are ignored", async () => {
+  const { server, network, admin, upload, person } = await setUp()
+  const north = await admin.post('/schools', { name: 'North' })
+  const foreign = (await server.addNetwork('Elsewhere')).school
+  const defaults = { schoolId: network.school.id, role: 'student' }
+  const file = (...ids) =>
+    sheet([['email', 'displayName', 'schoolId'], ...ids.map((id, n) => [`p${n}@x.org`, 'Pat', id])])
+
+  expect(await upload(file(north.id, '', foreign.id), defaults)).toMatchObject({
+    created: 2,
+    problems: [{ row: 4, column: 'schoolId' }],
+  })
+  expect((await person('p0@')).schoolId).toBe(north.id)
+  expect((await person('p1@')).schoolId).toBe(network.school.id)
+  expect(await upload(file('101', '102'), defaults)).toMatchObject({
+    unchanged: 2,
+    problems: [],
+    ignoredColumns: ['schoolId'],
+  })
 })
 
 test("a spreadsheet's ways of saving a file all mean the same", async () => {

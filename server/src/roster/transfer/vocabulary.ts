@@ -7,6 +7,7 @@ export type Field =
   | 'lastName'
   | 'role'
   | 'school'
+  | 'schoolId'
   | 'groups'
   | 'gradeLevel'
   | 'active'
@@ -32,6 +33,7 @@ const HEADINGS: Record<Field, RegExp[]> = {
   lastName: [/^(last|family|sur)names?$|^(last|sobrenome|apellidos?|nachname)$/],
   role: [/^(role(name)?\d*|usertype|accounttype|papel|funcao|perfil|rol|rolle)$/, /^type$/],
   school: [/^(school(name)?|escola|escuela|ecole|schule)$/, /^(campus|institution)$/],
+  schoolId: [/^schoolid$/],
   groups: [
     /^(groups?|class(es)?|cohorts?|sections?|homeroom|turmas?|grupos?|groupes?|klassen?)(names?)?\d*$/,
   ],
