@@ -1,7 +1,7 @@
 import type { ItemType } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
-import { findItem, mayChange } from '../items/access'
+import { assignedStudents, findItem, mayChange } from '../items/access'
 import { assertReusable, copyItem } from '../items/copy'
 import { statusAt } from '../items/status'
 import type { ItemRow } from '../items/tables'
@@ -33,10 +33,25 @@ export async function idToAssign(scope: Scope, item: ItemRow) {
 }
 
 /** The copies that assigning made. One made in the Library starts as a draft, so is never among them. */
-export const untouchedCopies = (scope: Scope, item: ItemRow) =>
+const untouchedCopies = (scope: Scope, item: ItemRow) =>
   scope
     .from('items')
     .select('id')
     .where('sourceId', '=', item.id)
     .where('status', '=', 'published')
     .where('revision', '=', 1)
+
+/** Those of these students who are active, and have neither the item nor a copy that assigning made. */
+export async function studentsWithout(scope: Scope, item: ItemRow, studentIds: string[]) {
+  if (studentIds.length === 0) return []
+  const copyIds = (await untouchedCopies(scope, item).execute()).map(({ id }) => id)
+  const lacking = await scope
+    .from('users')
+    .select('id')
+    .where('id', 'in', studentIds)
+    .where('active', '=', 1)
+    .where('id', 'not in', assignedStudents(scope, item.id, ...copyIds).select('users.id'))
+    .execute()
+  const lackingIds = new Set(lacking.map(({ id }) => id))
+  return studentIds.filter((id) => lackingIds.has(id))
+}

@@ -52,6 +52,26 @@ describe('remedial work', () => {
     expect((await teacher.get('/assignments?reason=remedial')).items).toHaveLength(1)
   })
 
+  test('is not given twice through /assignments either, nor is a group listed twice', async () => {
+    const { teacher, students, group } = await startClassroom(3)
+    const [ana, ben, cy] = students.map(({ id }) => id)
+    const { id: itemId } = await publishClass(teacher, [])
+    const item = { itemType: 'class', itemId }
+    const give = (...studentIds) =>
+      teacher.send('POST', '/assignments', { ...item, reason: 'remedial', studentIds })
+
+    await give(ana)
+    expect((await give(ana)).status).toBe(409)
+    const { body: second } = await give(ana, ben)
+    expect(second.studentIds).toEqual([ben])
+    const changed = await teacher.patch(`/assignments/${second.id}`, { studentIds: [ana, ben, cy] })
+    expect(changed.studentIds.sort()).toEqual([ben, cy].sort())
+
+    await teacher.post('/assignments', { ...item, groupId: group.id })
+    await teacher.post('/assignments', { ...item, groupId: group.id })
+    expect((await teacher.get(`/classes/${itemId}`)).groupIds).toEqual([group.id])
+  })
+
   test("copies a colleague's test to the assigner once, undated", async () => {
     const {
       clock,

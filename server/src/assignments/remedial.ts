@@ -5,11 +5,10 @@ import {
   type RemedialRequest,
 } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
-import { assignedStudents } from '../items/access'
 import { statusColumn } from '../items/list'
 import { searchItems } from '../library/search'
 import { assertSeesStudents } from '../roster/visibility'
-import { idToAssign, loadAssignable, untouchedCopies } from './assignable'
+import { idToAssign, loadAssignable, studentsWithout } from './assignable'
 import { insertAssignment } from './store'
 
 /** Gives the item to those of the students who do not have it yet. */
@@ -19,17 +18,7 @@ export const assignRemedial = (outer: Scope, request: RemedialRequest) =>
     const studentIds = [...new Set(request.studentIds)]
     await assertSeesStudents(scope, studentIds)
 
-    const copyIds = (await untouchedCopies(scope, item).execute()).map(({ id }) => id)
-    const lacking = await scope
-      .from('users')
-      .select('id')
-      .where('id', 'in', studentIds)
-      .where('active', '=', 1)
-      .where('id', 'not in', assignedStudents(scope, item.id, ...copyIds).select('users.id'))
-      .execute()
-    const lackingIds = new Set(lacking.map(({ id }) => id))
-    const assigned = studentIds.filter((id) => lackingIds.has(id))
-
+    const assigned = await studentsWithout(scope, item, studentIds)
     if (assigned.length > 0) {
       const itemId = await idToAssign(scope, item)
       await insertAssignment(scope, {
@@ -39,7 +28,8 @@ export const assignRemedial = (outer: Scope, request: RemedialRequest) =>
         reason: 'remedial',
       })
     }
-    return { assigned, skipped: studentIds.filter((id) => !lackingIds.has(id)) }
+    const given = new Set(assigned)
+    return { assigned, skipped: studentIds.filter((id) => !given.has(id)) }
   })
 
 /** What can be sent as remedial work: the caller's own and shared items that are published and open. */

@@ -8,6 +8,7 @@ import {
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { assignmentsOf, findItem } from '../items/access'
+import type { ItemRow } from '../items/tables'
 import { registerTopics } from '../items/topics'
 import { beforeUnassigning } from '../items/unassigning'
 import { notifyOfWork } from '../notifications/notify'
@@ -17,7 +18,7 @@ import {
   isVisibleStudent,
   taughtGroupIds,
 } from '../roster/visibility'
-import { idToAssign, loadAssignable, needsOwnCopy } from './assignable'
+import { idToAssign, loadAssignable, needsOwnCopy, studentsWithout } from './assignable'
 
 function visibleTo(scope: Scope) {
   const { id, role } = scope.user
@@ -133,13 +134,23 @@ export async function insertAssignment(scope: Scope, fields: NewAssignment) {
   return id
 }
 
+/** Whom of those newly named an assignment reaches. Remedial work is never given twice. */
+async function toAdd(scope: Scope, item: ItemRow, { reason, studentIds = [] }: NewAssignment) {
+  await assertSeesStudents(scope, studentIds)
+  return reason === 'remedial' ? studentsWithout(scope, item, studentIds) : studentIds
+}
+
 export const createAssignment = (outer: Scope, fields: NewAssignment) =>
   outer.write(async (scope) => {
     const item = await loadAssignable(scope, fields.itemType, fields.itemId)
     await assertTeachesGroups(scope, fields.groupId ? [fields.groupId] : [])
-    await assertSeesStudents(scope, fields.studentIds ?? [])
+    const studentIds = await toAdd(scope, item, fields)
+    if (!fields.groupId && fields.studentIds?.length && studentIds.length === 0) {
+      const message = `studentIds: Each has this ${item.itemType} already, or is deactivated.`
+      throw new ApiError('conflict', message)
+    }
     const itemId = await idToAssign(scope, item)
-    return readAssignment(scope, await insertAssignment(scope, { ...fields, itemId }))
+    return readAssignment(scope, await insertAssignment(scope, { ...fields, itemId, studentIds }))
   })
 
 export const changeAssignment = (outer: Scope, id: string, change: AssignmentChange) =>
@@ -161,8 +172,9 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
       if (needsOwnCopy(scope, item))
         throw new ApiError('forbidden', 'Only its owner can give this test to others.')
       await assertTeachesGroups(scope, newGroupIds)
-      await assertSeesStudents(scope, newStudentIds)
-      await notifyOfWork(scope, item, [...newGroupIds, ...newStudentIds], edited.reason)
+      const added = await toAdd(scope, item, { ...edited, studentIds: newStudentIds })
+      edited.studentIds = [...edited.studentIds.filter((id) => named.has(id)), ...added]
+      await notifyOfWork(scope, item, [...newGroupIds, ...added], edited.reason)
     }
 
     await beforeUnassigning(scope, current.itemId)

@@ -10,6 +10,7 @@ export async function readGroupIds(scope: NetworkScope, itemIds: string[]) {
     const assignments = await scope
       .from('assignments')
       .select(['itemId', 'groupId'])
+      .distinct()
       .where('itemId', 'in', itemIds)
       .where('reason', '=', 'regular')
       .orderBy('groupId')
