@@ -1,4 +1,11 @@
-import { CodeCheck, CodeRequest, HOUR_MS, Identity, SignedIn } from '@hybrid-school/core'
+import {
+  CodeCheck,
+  CodeRequest,
+  HOUR_MS,
+  Identity,
+  optionalText,
+  SignedIn,
+} from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Routes } from '../http/routes'
 import { SIGNED_OUT } from './accessEvents'
@@ -12,6 +19,9 @@ const SWEEP_EVERY_MS = HOUR_MS
 
 /** With no token needed, the body is kept to little more than an address. */
 const FOR_ANYONE = { config: { access: 'public' }, bodyLimit: 4096 } as const
+
+/** A code of the wrong form is a wrong code like any other, and answers 401. */
+const CodeTry = CodeCheck.extend({ code: optionalText(100) })
 
 export const authRoutes: Routes = async (app) => {
   const { services } = app
@@ -34,7 +44,7 @@ export const authRoutes: Routes = async (app) => {
     '/auth/verify',
     {
       ...FOR_ANYONE,
-      schema: { body: CodeCheck, security: [], response: { 200: SignedIn } },
+      schema: { body: CodeTry, security: [], response: { 200: SignedIn } },
     },
     async ({ body: { email, code } }) => {
       const token = await redeemCode(services, email, code)

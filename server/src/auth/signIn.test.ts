@@ -44,6 +44,15 @@ test('a code signs in once, whatever the case of the address, and is stored hash
   expect(JSON.stringify(await rows('tokens'))).not.toContain(body.token)
 })
 
+test('a code of the wrong form answers 401, as any wrong code does', async () => {
+  const { newCode, verify } = await setUp()
+  const code = await newCode()
+  for (const typed of ['wrong', code.slice(1), '']) {
+    expect(await verify(typed)).toMatchObject({ status: 401, body: { code: 'wrong_code' } })
+  }
+  expect((await verify(` ${code} `)).status).toBe(200)
+})
+
 test('a code lasts 10 minutes and survives 4 wrong tries, not 5', async () => {
   const { newCode, verify, guess, clock } = await setUp()
   let code = await newCode()
