@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Id, Instant, optionalText, requiredText } from '../common'
+import { absentIfNull, Id, Instant, optionalText, requiredText } from '../common'
 import { AnalyticsFilter, AnalyticsParams } from './schemas'
 
 /** The query of GET /analytics/:scope/:scopeId/csv, which answers with the report's figures as a file. */
@@ -10,7 +10,10 @@ export const ReportOptions = AnalyticsFilter.extend({
 export type ReportOptions = z.infer<typeof ReportOptions>
 
 /** POST /reports. A report on one test, by `testId` or the scope `test`, adds its question analysis. */
-export const ReportRequest = ReportOptions.extend(AnalyticsParams.shape)
+export const ReportRequest = ReportOptions.extend({
+  ...AnalyticsParams.shape,
+  testId: absentIfNull(Id),
+})
 export type ReportRequest = z.infer<typeof ReportRequest>
 
 /** PATCH /reports/:id */

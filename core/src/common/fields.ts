@@ -33,6 +33,13 @@ export const optionalText = (maxLength: number) => typedText(maxLength).trim()
 
 export const requiredText = (maxLength: number) => optionalText(maxLength).min(1, 'Fill this in.')
 
+/** An optional field of a request. Many languages write a missing value as null. */
+export const absentIfNull = <Value extends z.ZodType>(value: Value) =>
+  value
+    .nullable()
+    .transform((given) => given ?? undefined)
+    .optional()
+
 export const Email = z
   .string()
   .trim()

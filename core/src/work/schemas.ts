@@ -1,5 +1,13 @@
 import * as z from 'zod'
-import { ErrorReply, GivenInstant, Id, Instant, PageQuery, typedText } from '../common'
+import {
+  absentIfNull,
+  ErrorReply,
+  GivenInstant,
+  Id,
+  Instant,
+  PageQuery,
+  typedText,
+} from '../common'
 
 export const MAX_ESSAY_CHARACTERS = 5000
 
@@ -11,7 +19,12 @@ export const Answer = z.object({
 })
 export type Answer = z.infer<typeof Answer>
 
-const Answers = z.array(Answer).max(500)
+const GivenAnswer = Answer.extend({
+  choice: absentIfNull(Answer.shape.choice.unwrap()),
+  text: absentIfNull(Answer.shape.text.unwrap()),
+})
+
+const Answers = z.array(GivenAnswer).max(500)
 
 export const AttemptState = z.enum(['inProgress', 'submitted', 'awaitingReview', 'graded'])
 export type AttemptState = z.infer<typeof AttemptState>
@@ -51,8 +64,8 @@ export type Attempt = z.infer<typeof Attempt>
 
 export const AttemptStart = z.object({
   testId: Id,
-  id: z.uuid().optional(),
-  startedAt: GivenInstant.optional(),
+  id: absentIfNull(z.uuid()),
+  startedAt: absentIfNull(GivenInstant),
 })
 export type AttemptStart = z.infer<typeof AttemptStart>
 
@@ -72,8 +85,8 @@ export type AttemptChange = z.infer<typeof AttemptChange>
 
 export const Submission = z.object({
   answers: Answers,
-  startedAt: GivenInstant.optional(),
-  finishedAt: GivenInstant.optional(),
+  startedAt: absentIfNull(GivenInstant),
+  finishedAt: absentIfNull(GivenInstant),
   timeUnverified: z.boolean().optional(),
 })
 export type Submission = z.infer<typeof Submission>
@@ -92,7 +105,7 @@ export type Progress = z.infer<typeof Progress>
 export const ProgressWrite = z.object({
   classId: Id,
   completedBlockIds: z.array(Id).max(500),
-  answers: Answers.optional(),
+  answers: absentIfNull(Answers),
   downloaded: z.boolean().optional(),
 })
 export type ProgressWrite = z.infer<typeof ProgressWrite>
@@ -111,7 +124,7 @@ export const SyncEntry = z.discriminatedUnion('kind', [
   entry('attempt.start', AttemptStart),
   entry(
     'attempt.save',
-    z.object({ testId: Id, answers: Answers, startedAt: GivenInstant.optional() }),
+    z.object({ testId: Id, answers: Answers, startedAt: absentIfNull(GivenInstant) }),
   ),
   entry('attempt.submit', Submission.extend({ testId: Id })),
   entry('download', z.object({ itemId: Id, downloaded: z.boolean() })),

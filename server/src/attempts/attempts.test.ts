@@ -45,6 +45,20 @@ test('saved answers count when a submission leaves them out, and a blank clears 
   expect(submitted.scorePerQuestion).toEqual([0, 4, 0])
 })
 
+test('an optional field can be sent as null', async () => {
+  const { student, teacher, group, testId, answers } = await startSitting()
+  const { id } = await student.post('/attempts', { testId, id: null, startedAt: null })
+  const given = answers([1], [], 'water')
+  const attempt = await student.post(`/attempts/${id}/submit`, {
+    answers: given.map((answer) => ({ choice: null, text: null, ...answer })),
+    finishedAt: null,
+  })
+  expect(attempt.answers).toEqual(given)
+  expect(attempt.scorePerQuestion).toEqual([6, 0, 2.5])
+  const report = { scope: 'group', scopeId: group.id, testId: null }
+  expect(await teacher.post('/reports', report)).toMatchObject(report)
+})
+
 test('a student can write no score, and can neither reopen nor delete an attempt', async () => {
   const { start, student, answers } = await startSitting()
   const attempt = await start()
