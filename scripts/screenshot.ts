@@ -1,4 +1,4 @@
-// npm run screenshot -- --as teacher --width 390,1280 --tap Analytics --out /tmp/group
+// npm run screenshot -- --as teacher --width 390,1280 --text-size 200 --tap Analytics --out /tmp/group
 import { parseArgs } from 'node:util'
 import { chromium, type Page } from '@playwright/test'
 import { buildAll } from './lib/build'
@@ -8,6 +8,7 @@ import { ServerProcess } from './lib/server-process'
 import { main } from './lib/shell.js'
 
 const SETTLE_MS = 1200
+const DEFAULT_FONT_PX = 16
 
 const { values: options } = parseArgs({
   options: {
@@ -15,6 +16,7 @@ const { values: options } = parseArgs({
     tap: { type: 'string', multiple: true, default: [] },
     width: { type: 'string', default: String(PHONE.width) },
     height: { type: 'string', default: String(PHONE.height) },
+    'text-size': { type: 'string', default: '100' },
     dark: { type: 'boolean', default: false },
     out: { type: 'string', default: 'test-results/screenshot' },
   },
@@ -39,6 +41,9 @@ main(async () => {
         locale: 'en-GB',
       })
       page.on('pageerror', (error) => console.error(error))
+      const standard = (DEFAULT_FONT_PX * Number(options['text-size'])) / 100
+      const devTools = await page.context().newCDPSession(page)
+      await devTools.send('Page.setFontSizes', { fontSizes: { standard: Math.round(standard) } })
       await page.goto(server.url)
       const path = `${options.out}-${width}.png`
       try {

@@ -3,6 +3,11 @@ import type { CSSProperties } from 'react'
 import { colors, radius, sizes, space, typeScale } from '../theme'
 import { UNFINISHED_DATE, type DateTimeInputProps } from './DateTimeInput.types'
 
+/** A date, a time and the browser's calendar button, in letter heights. */
+const CONTENT_EMS = 13.25
+/** This input cannot wrap, so large text grows only as far as still shows the time. */
+const FITTING_SIZE = `calc((100cqi - ${2 * space.md}px) / ${CONTENT_EMS})`
+
 const box: CSSProperties = {
   boxSizing: 'border-box',
   width: '100%',
@@ -16,7 +21,7 @@ const box: CSSProperties = {
   color: colors.text,
   outlineColor: colors.accent,
   fontFamily: typeScale.reading.fontFamily,
-  fontSize: typeScale.reading.fontSize,
+  fontSize: `clamp(16px, ${FITTING_SIZE}, ${typeScale.reading.fontSize}px)`,
 }
 
 export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInputProps) {
@@ -26,19 +31,21 @@ export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInput
     if (entered !== value) onChange(entered)
   }
   return (
-    <input
-      type="datetime-local"
-      aria-label={label}
-      aria-invalid={invalid}
-      // Without a maximum, browsers take six digits for the year.
-      max="9999-12-30T23:59"
-      value={
-        value && value !== UNFINISHED_DATE ? format(new Date(value), "yyyy-MM-dd'T'HH:mm") : ''
-      }
-      onChange={report}
-      // Typing a date with no time changes nothing that the browser reports.
-      onBlur={(event) => event.target.value === '' && report(event)}
-      style={{ ...box, borderColor: invalid ? colors.bad : colors.fieldBorder }}
-    />
+    <div style={{ containerType: 'inline-size' }}>
+      <input
+        type="datetime-local"
+        aria-label={label}
+        aria-invalid={invalid}
+        // Without a maximum, browsers take six digits for the year.
+        max="9999-12-30T23:59"
+        value={
+          value && value !== UNFINISHED_DATE ? format(new Date(value), "yyyy-MM-dd'T'HH:mm") : ''
+        }
+        onChange={report}
+        // Typing a date with no time changes nothing that the browser reports.
+        onBlur={(event) => event.target.value === '' && report(event)}
+        style={{ ...box, borderColor: invalid ? colors.bad : colors.fieldBorder }}
+      />
+    </div>
   )
 }

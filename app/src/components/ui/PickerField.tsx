@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     color: colors.text,
     outlineColor: colors.accent,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
   spinner: { color: colors.text },
   wheelItem: { color: colors.text },
