@@ -1,4 +1,4 @@
-import type { Class, ItemSummary, Page as List, Test } from '@hybrid-school/core'
+import type { Class, ItemSummary, Page as List, School, Test } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import {
   type ApiUser,
@@ -87,6 +87,22 @@ test('a class built in the editor reaches its group', async ({ school, pageFor }
   await expect(
     page.getByRole('button', { name: /Halves and quarters.*1 group.*Published/ }),
   ).toBeVisible()
+})
+
+test('groups of one name are told apart by their school', async ({ school, pageFor }) => {
+  const hillside = await school.admin.post<School>('/schools', { name: 'Hillside' })
+  const namesake = await school.addGroup('6A', [school.teacher], [], hillside.id)
+  await school.publishClass({ groupIds: [] })
+  const page = await pageFor(school.teacher)
+  await press(page, /^Adding fractions/)
+  await expect(page.getByRole('checkbox', { name: '6A · Riverside School' })).toBeVisible()
+  await page.getByRole('checkbox', { name: '6A · Hillside' }).click()
+  await press(page, 'Save changes')
+  await expect(toast(page, 'Saved.')).toBeVisible()
+  expect((await onlyItem<Class>(school.teacher, '/classes')).groupIds).toEqual([namesake.id])
+
+  await page.goto('/app/schedule-live-class')
+  await expect(page.getByRole('combobox', { name: 'Group' })).toContainText('6A · Hillside')
 })
 
 test('the test editor names problems beside their fields, and takes decimal commas', async ({

@@ -5,8 +5,10 @@ import {
   type ItemListQuery,
   type ItemSummary,
   type ItemType,
+  joinFacts,
   type Page,
   type Removal,
+  type School,
   type Test,
   type TestChange,
   type Topic,
@@ -52,16 +54,21 @@ export const itemListQuery = (
     meta: { persist: !filters.q },
   })
 
-/** The groups that the account can publish to. */
+/** The groups that the account can publish to. Many schools have a 6A, so `label` says whose. */
 export const taughtGroupsQuery = (api: ApiClient) =>
   queryOptions({
     queryKey: ['taught-groups'],
-    queryFn: async () =>
-      (await readAllPages<Group>(api, '/groups')).map(({ id, name, gradeLevel }) => ({
+    async queryFn() {
+      const groups = await readAllPages<Group>(api, '/groups')
+      const inOneSchool = groups.every(({ schoolId }) => schoolId === groups[0]?.schoolId)
+      const schools = inOneSchool ? [] : await readAllPages<School>(api, '/schools')
+      const schoolNames = new Map(schools.map(({ id, name }) => [id, name]))
+      return groups.map(({ id, name, schoolId, gradeLevel }) => ({
         id,
-        name,
+        label: joinFacts(name, schoolNames.get(schoolId)),
         gradeLevel,
-      })),
+      }))
+    },
   })
 
 export const topicNamesQuery = (api: ApiClient) =>

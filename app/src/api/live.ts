@@ -1,4 +1,9 @@
-import type { ItemSummary, LiveSession, LiveState, NewLiveSession } from '@hybrid-school/core'
+import type {
+  ItemSummary,
+  LiveSession,
+  LiveSessionChange,
+  NewLiveSession,
+} from '@hybrid-school/core'
 import { queryOptions, type QueryClient } from '@tanstack/react-query'
 import type { ApiClient } from './client'
 import { readAllPages } from './paging'
@@ -35,8 +40,8 @@ export const publishedClassesQuery = (api: ApiClient) =>
 export const scheduleSession = (api: ApiClient, fields: NewLiveSession) =>
   api.post<LiveSession>('/live-sessions', fields)
 
-export const changeSessionState = (api: ApiClient, id: string, state: LiveState) =>
-  api.patch<LiveSession>(`/live-sessions/${id}`, { state })
+export const changeSession = (api: ApiClient, id: string, change: LiveSessionChange) =>
+  api.patch<LiveSession>(`/live-sessions/${id}`, change)
 
 /** Shows the session as the server has just given it. */
 export function noteSession(queries: QueryClient, session: LiveSession) {

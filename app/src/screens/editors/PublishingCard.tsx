@@ -82,7 +82,7 @@ function Groups() {
           )
         }
         const matches = groups
-          .filter(({ name }) => fold(name).includes(fold(search)))
+          .filter(({ label }) => fold(label).includes(fold(search)))
           .slice(0, MAX_GROUPS_OFFERED)
         const offered = groups.filter(
           (group) => matches.includes(group) || field.value.includes(group.id),
@@ -94,7 +94,7 @@ function Groups() {
             )}
             <Chips
               label="Groups"
-              options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+              options={offered.map(({ id, label }) => ({ value: id, label }))}
               values={field.value}
               onChange={field.onChange}
             />

@@ -1,12 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { MAX_LIVE_MINUTES, MIN_LIVE_MINUTES, NewLiveSession } from '@hybrid-school/core'
+import {
+  type LiveSession,
+  MAX_LIVE_MINUTES,
+  MIN_LIVE_MINUTES,
+  NewLiveSession,
+} from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import * as z from 'zod'
 import { failureMessage, OFFLINE_MESSAGE } from '../../api/failure'
 import { taughtGroupsQuery } from '../../api/items'
-import { noteSession, publishedClassesQuery, scheduleSession } from '../../api/live'
+import {
+  changeSession,
+  liveSessionQuery,
+  noteSession,
+  publishedClassesQuery,
+  scheduleSession,
+} from '../../api/live'
 import { DateTimeField } from '../../components/DateTimeField'
 import {
   Button,
@@ -37,46 +49,96 @@ const ScheduleForm = z.object({
 
 const BLANK = { groupId: '', startAt: null, durationMin: '45', classId: '', title: '' }
 
-export function ScheduleLiveScreen({ navigation }: ScreenProps<'ScheduleLive'>) {
+const toValues = ({ groupId, startAt, durationMin, classId, title }: LiveSession) => ({
+  groupId,
+  startAt,
+  durationMin: String(durationMin),
+  classId: classId ?? '',
+  title,
+})
+
+const WORDS = {
+  scheduling: {
+    title: 'Schedule live class',
+    save: 'Schedule and notify',
+    unsaved: 'This live class is not scheduled yet.',
+    failed: 'Not scheduled.',
+    titleHint: 'Optional. Without one, it is named after the class or the group.',
+  },
+  changing: {
+    title: 'Change live class',
+    save: 'Save changes',
+    unsaved: 'Your changes to this live class are not saved.',
+    failed: 'Not saved.',
+    titleHint: undefined,
+  },
+}
+
+function describeSaved({ startAt, groupName }: LiveSession, before?: LiveSession) {
+  if (startAt === before?.startAt) return 'Saved.'
+  return `${before ? 'Moved' : 'Scheduled'}. The students of ${groupName} are told.`
+}
+
+export function ScheduleLiveScreen({ route }: ScreenProps<'ScheduleLive'>) {
+  const sessionId = route.params?.sessionId
+  const query = useQuery({ ...liveSessionQuery(useApi(), sessionId ?? ''), enabled: !!sessionId })
+  if (!sessionId || query.data) return <SessionForm key={sessionId} session={query.data} />
+  return (
+    <Page back narrow title={WORDS.changing.title}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Page>
+  )
+}
+
+function SessionForm({ session }: { session?: LiveSession }) {
   const api = useApi()
+  const navigation = useNavigation()
+  const [before] = useState(session)
+  const words = before ? WORDS.changing : WORDS.scheduling
   const queries = useQueryClient()
   const groups = useQuery(taughtGroupsQuery(api))
   const classes = useQuery(publishedClassesQuery(api)).data ?? []
   const onlyGroup = groups.data?.length === 1 ? groups.data[0] : undefined
   const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(ScheduleForm),
-    values: { ...BLANK, groupId: onlyGroup?.id ?? '' },
+    values: before ? toValues(before) : { ...BLANK, groupId: onlyGroup?.id ?? '' },
     resetOptions: { keepDirtyValues: true },
   })
   const save = useMutation({
-    mutationFn: (fields: NewLiveSession) => scheduleSession(api, fields),
-    onSuccess(session) {
-      noteSession(queries, session)
-      toast(`Scheduled. The students of ${session.groupName} are told.`)
+    mutationFn: (fields: NewLiveSession) =>
+      before ? changeSession(api, before.id, fields) : scheduleSession(api, fields),
+    onSuccess(saved) {
+      noteSession(queries, saved)
+      toast(describeSaved(saved, before))
     },
     onError(error) {
       // Only the server's clock can say whether a time has passed.
       const [, message] = /^startAt: (.+)/.exec(error.message) ?? []
       if (message) setError('startAt', { message })
-      else toast(`Not scheduled. ${failureMessage(error)}`, 'bad')
+      else toast(`${words.failed} ${failureMessage(error)}`, 'bad')
     },
   })
 
-  useLeaveGuard(formState.isDirty && !save.isSuccess, 'This live class is not scheduled yet.')
+  useLeaveGuard(formState.isDirty && !save.isSuccess, words.unsaved)
   useEffect(() => {
     if (save.isSuccess) navigation.goBack()
   }, [save.isSuccess, navigation])
 
+  const classOptions = classes.map(({ id, title }) => ({ value: id, label: title }))
+  if (before?.classId && !classes.some(({ id }) => id === before.classId)) {
+    classOptions.unshift({ value: before.classId, label: 'The class chosen before' })
+  }
+
   const footer = !!groups.data?.length && (
     <Button
       grow
-      label="Schedule and notify"
+      label={words.save}
       busy={save.isPending}
       onPress={handleSubmit((fields) => save.mutate(fields))}
     />
   )
   return (
-    <Page back narrow title="Schedule live class" footer={footer}>
+    <Page back narrow title={words.title} footer={footer}>
       {groups.data && <OfflineBanner message={OFFLINE_MESSAGE} />}
       <QueryView query={groups}>
         {(taught) =>
@@ -94,9 +156,11 @@ export function ScheduleLiveScreen({ navigation }: ScreenProps<'ScheduleLive'>) 
                 render={({ field, fieldState }) => (
                   <PickerField
                     label="Group"
+                    disabled={!!before}
+                    hint={before && 'For another group, schedule another live class.'}
                     options={[
                       { value: '', label: 'Choose a group' },
-                      ...taught.map(({ id, name }) => ({ value: id, label: name })),
+                      ...taught.map(({ id, label }) => ({ value: id, label })),
                     ]}
                     value={field.value}
                     onChange={field.onChange}
@@ -137,10 +201,7 @@ export function ScheduleLiveScreen({ navigation }: ScreenProps<'ScheduleLive'>) 
                   <PickerField
                     label="Class"
                     hint="Optional. The class that you will go through."
-                    options={[
-                      { value: '', label: 'None' },
-                      ...classes.map(({ id, title }) => ({ value: id, label: title })),
-                    ]}
+                    options={[{ value: '', label: 'None' }, ...classOptions]}
                     value={field.value}
                     onChange={field.onChange}
                   />
@@ -152,7 +213,7 @@ export function ScheduleLiveScreen({ navigation }: ScreenProps<'ScheduleLive'>) 
                 render={({ field, fieldState }) => (
                   <TextField
                     label="Title"
-                    hint="Optional. Without one, it is named after the class or the group."
+                    hint={words.titleHint}
                     value={field.value}
                     onChangeText={field.onChange}
                     error={fieldState.error?.message}

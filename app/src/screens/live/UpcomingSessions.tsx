@@ -69,6 +69,7 @@ function SessionRow({ session, now }: { session: LiveSession; now: number }) {
   const { cancel, busy } = useSessionActions(session)
   const { id, title, groupName } = session
   const enter = () => navigation.navigate('LiveRoom', { sessionId: id })
+  const change = () => navigation.navigate('ScheduleLive', { sessionId: id })
   const open = canJoin(session, now)
   return (
     <Row
@@ -76,7 +77,7 @@ function SessionRow({ session, now }: { session: LiveSession; now: number }) {
       tone={open ? 'good' : 'accent'}
       title={title}
       detail={`${groupName} · ${sessionTiming(session, now)}`}
-      onPress={enter}
+      onPress={open ? enter : change}
       action={
         open ? (
           <Button compact label="Join" accessibilityLabel={`Join ${title}`} onPress={enter} />

@@ -2,7 +2,7 @@ import type { LiveSession } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { failureMessage } from '../../api/failure'
-import { changeSessionState, noteSession } from '../../api/live'
+import { changeSession, noteSession } from '../../api/live'
 import { confirm, toast } from '../../components/ui'
 import { useApi } from '../../stores/session'
 
@@ -32,7 +32,7 @@ export function useSessionActions({ id, title, groupName }: LiveSession) {
   const api = useApi()
   const queries = useQueryClient()
   const { mutate, isPending } = useMutation({
-    mutationFn: (state: LiveSession['state']) => changeSessionState(api, id, state),
+    mutationFn: (state: LiveSession['state']) => changeSession(api, id, { state }),
     onSuccess(changed) {
       noteSession(queries, changed)
       if (changed.state === 'cancelled') toast('Live class cancelled.')

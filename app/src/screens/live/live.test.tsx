@@ -80,6 +80,21 @@ describe('scheduling', () => {
     ])
   })
 
+  test('a class is moved from its row, and its students are told', async () => {
+    const { server, sessionId } = await planClass(120 * MINUTE)
+    await renderApp(server.teacher)
+    await press(/^Ratios/)
+    await screen.findByDisplayValue('30')
+    const startAt = server.clock.in(240 * MINUTE)
+    await chooseDate('Start time', startAt)
+    await press('Save changes')
+    expect(await screen.findByText('Moved. The students of 7A are told.')).toBeVisible()
+    expect((await server.student.get('/live-sessions')).items).toMatchObject([
+      { id: sessionId, title: 'Ratios', startAt, durationMin: 30 },
+    ])
+    expect((await server.student.get('/notifications')).items[0].kind).toBe('live_moved')
+  })
+
   test('a class is cancelled from the Dashboard, after a question', async () => {
     const { server, sessionId } = await planClass(120 * MINUTE)
     await renderApp(server.teacher)

@@ -4,7 +4,8 @@ import type { DomainRoutes } from '../../navigation/types'
 declare module '../../navigation/types' {
   interface ScreenParams {
     LiveRoom: { sessionId: string }
-    ScheduleLive: undefined
+    /** With an id, the form changes that session. */
+    ScheduleLive: { sessionId?: string } | undefined
   }
 }
 
@@ -18,7 +19,7 @@ export const liveRoutes: DomainRoutes = {
       load: async () => (await import('./room/LiveRoomScreen')).LiveRoomScreen,
     },
     ScheduleLive: {
-      path: 'schedule-live-class',
+      path: 'schedule-live-class/:sessionId?',
       roles: STAFF_ROLES,
       load: async () => (await import('./ScheduleLiveScreen')).ScheduleLiveScreen,
     },

@@ -1,9 +1,7 @@
-import { joinFacts } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
-import { scopeChoicesQuery } from '../../../api/analytics'
+import { taughtGroupsQuery } from '../../../api/items'
 import { PickerField } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
-import { useSchoolNames } from '../scope/ScopeChooser'
 
 interface GroupFilterProps {
   groupId?: string
@@ -11,13 +9,9 @@ interface GroupFilterProps {
 }
 
 export function GroupFilter({ groupId = '', onChange }: GroupFilterProps) {
-  const groups = useQuery(scopeChoicesQuery(useApi(), 'group')).data?.items ?? []
-  const schoolOf = useSchoolNames()
+  const groups = useQuery(taughtGroupsQuery(useApi())).data ?? []
   if (groups.length < 2 && !groupId) return null
-  const options = groups.map((group) => ({
-    value: group.id,
-    label: joinFacts(group.name, schoolOf(group)),
-  }))
+  const options = groups.map(({ id, label }) => ({ value: id, label }))
   if (groupId && !groups.some(({ id }) => id === groupId))
     options.push({ value: groupId, label: 'One group' })
   return (
