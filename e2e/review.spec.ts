@@ -61,7 +61,7 @@ test('a teacher sees the keywords found, overrides a score and goes to the next'
   for (const student of school.students) {
     await takeTest(student, quiz, ['<p>Light from the sun, and <b>WATER</b>.</p>', 'To grow.', [1]])
   }
-  const page = await pageFor(school.teacher, LAPTOP)
+  const page = await pageFor(school.teacher, { viewport: LAPTOP })
   await needsReview(page).getByText('Amara Okafor').click()
   await expect(page.getByTestId('matched-keyword')).toHaveText(['WATER'])
   await expect(page.getByText('Missing: sunlight')).toBeVisible()
@@ -72,6 +72,24 @@ test('a teacher sees the keywords found, overrides a score and goes to the next'
   await expect(page.getByRole('heading', { name: 'Ben Carter' })).toBeVisible()
   await expect(page.getByRole('textbox', { name: /Score for question 2/ })).toHaveValue('')
   expect(await school.student.get('/attempts')).toMatchObject({ items: [{ totalPercent: 90 }] })
+})
+
+test('on a laptop, essays are marked one after another from the keyboard', async ({
+  school,
+  pageFor,
+}) => {
+  const quiz = await school.publishTest({ questions: [essay('Why?', [], { points: 4 })] })
+  for (const student of school.students) await takeTest(student, quiz, ['To grow.'])
+  const page = await pageFor(school.teacher, { viewport: LAPTOP })
+  await needsReview(page).getByText('Amara Okafor').click()
+  const score = page.getByRole('textbox', { name: /Score for question 1/ })
+  await score.fill('3')
+  await score.press('Enter')
+  await expect(page.getByRole('heading', { name: 'Ben Carter' })).toBeVisible()
+  await expect(score).toBeFocused()
+  await page.keyboard.type('1\n')
+  await expect(page.getByText('Score 25.0%')).toBeVisible()
+  expect(await school.student.get('/attempts')).toMatchObject({ items: [{ totalPercent: 75 }] })
 })
 
 test('late work waits with its times and reason, to be declined or accepted', async ({

@@ -12,6 +12,8 @@ export function NeedsReview() {
   const navigation = useNavigation()
   const essays = useReviewList('essays')
   const held = useReviewList('held')
+  const both = [essays, held]
+  const leastReady = both.find(({ data }) => !data) ?? both.find(({ error }) => error) ?? essays
   const open = (kind: ReviewKind) => () => navigation.navigate('ReviewList', { kind })
 
   const list = (kind: ReviewKind, { data }: typeof essays, noun: string) =>
@@ -36,7 +38,7 @@ export function NeedsReview() {
           onPress: open(essays.data?.total === 0 && held.data?.total ? 'held' : 'essays'),
         }}
       />
-      <QueryView query={essays.data && !essays.error ? held : essays}>
+      <QueryView query={leastReady}>
         {() => (
           <>
             {essays.data?.total === 0 && held.data?.total === 0 && (

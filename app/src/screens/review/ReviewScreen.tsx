@@ -35,8 +35,13 @@ import { Standing } from './Standing'
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const query = useQuery(attemptReviewQuery(useApi(), route.params.attemptId))
-  const open = (attemptId: string) => navigation.setParams({ attemptId })
-  if (query.data) return <Marking key={query.data.id} review={query.data} onNext={open} />
+  const [byKeyboard, setByKeyboard] = useState(false)
+  function open(attemptId: string, withEnter: boolean) {
+    setByKeyboard(withEnter)
+    navigation.setParams({ attemptId })
+  }
+  if (query.data)
+    return <Marking key={query.data.id} review={query.data} byKeyboard={byKeyboard} onNext={open} />
   return (
     <Page title="Review" back>
       <QueryView query={query}>{() => null}</QueryView>
@@ -50,7 +55,14 @@ function scoreHint({ answer }: AnsweredQuestion) {
   return answer.teacherScore === null ? `${byKeywords} Saving confirms the score.` : byKeywords
 }
 
-function Marking({ review, onNext }: { review: AttemptReview; onNext: (id: string) => void }) {
+interface MarkingProps {
+  review: AttemptReview
+  /** The attempt before was saved with Enter, so the caret starts in the first empty score. */
+  byKeyboard: boolean
+  onNext: (attemptId: string, withEnter: boolean) => void
+}
+
+function Marking({ review, byKeyboard, onNext }: MarkingProps) {
   const api = useApi()
   const wide = useWideLayout()
   const [typed, setTyped] = useState<TypedScores>({})
@@ -83,6 +95,10 @@ function Marking({ review, onNext }: { review: AttemptReview; onNext: (id: strin
     })
   }
 
+  // On a phone, the keypad's Done key only puts the keypad away.
+  const saveWithEnter = wide ? () => save(next && (() => onNext(next.id, true))) : undefined
+  const firstUnmarked = essays.find(({ score }) => score === null)
+
   const footer = marking && (
     <>
       <Button
@@ -97,7 +113,7 @@ function Marking({ review, onNext }: { review: AttemptReview; onNext: (id: strin
           grow
           label="Save and next"
           disabled={saving.isPending}
-          onPress={() => save(() => onNext(next.id))}
+          onPress={() => save(() => onNext(next.id, false))}
         />
       )}
     </>
@@ -120,6 +136,8 @@ function Marking({ review, onNext }: { review: AttemptReview; onNext: (id: strin
                 label={`Score for question ${item.number}, out of ${counted(points, 'point')}`}
                 inputMode="decimal"
                 selectTextOnFocus
+                autoFocus={byKeyboard && item === firstUnmarked}
+                onSubmitEditing={saveWithEnter}
                 value={typed[id] ?? showScore(item.score)}
                 onChangeText={(text) => setTyped((before) => ({ ...before, [id]: text }))}
                 hint={scoreHint(item)}

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { Button } from '../../components/ui'
 import { renderApp, renderAs, startStandIn } from '../../testing'
 import { press } from '../../testing/press'
+import { useReviewList } from './hooks'
 import { NeedsReview } from './NeedsReview'
 import { markKeywords } from './reviewModel'
 
@@ -78,6 +80,32 @@ test('"Accept all" takes late work, and leaves what was never handed in', async 
   await screen.findByText('1 late test accepted.')
   expect(await stored(0)).toMatchObject({ state: 'graded', totalPercent: 100 })
   expect(await stored(1)).toMatchObject({ holdReason: 'provisional' })
+})
+
+test('"Needs review" is not left blank when only one of its lists has ever loaded', async () => {
+  const { teacher, meddle } = await startStandIn()
+  const refuse = (kinds) =>
+    meddle((request, forward) => {
+      if (kinds.includes(request.params?.kind)) request.params.kind = 'unknown'
+      return forward()
+    })
+  function UpdateEssays() {
+    const { status, refetch } = useReviewList('essays')
+    return <Button label={`Essays: ${status}`} onPress={refetch} />
+  }
+  refuse(['held'])
+  await renderAs(
+    teacher,
+    <>
+      <NeedsReview />
+      <UpdateEssays />
+    </>,
+  )
+  await screen.findByText('Essays: success')
+  refuse(['held', 'essays'])
+  await press('Essays: success')
+  await screen.findByText('Essays: error')
+  expect(await screen.findByText('This did not load.')).toBeVisible()
 })
 
 test('keywords that overlap are marked without repeating any text', () => {
