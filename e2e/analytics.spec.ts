@@ -140,6 +140,15 @@ test('figures open what is behind them, from the network down to the answers', a
   await expect(page.getByText('What is 3/7 + 1/7?')).toBeVisible()
 })
 
+test('an administrator is told which school’s group is shown', async ({ school, pageFor }) => {
+  await school.admin.post('/schools', { name: 'Hillside' })
+  await school.addGroup('6B', [], [])
+  const page = await pageFor(school.admin)
+  await openTab(page, 'Analytics')
+  await page.getByRole('tab', { name: 'Group', exact: true }).click()
+  await expect(button(page, 'change group')).toContainText('6A · Riverside School')
+})
+
 test('headline figures and score bands open their students', async ({ school, pageFor }) => {
   await gradeFractions(school)
   const page = await pageFor(school.teacher)

@@ -6,9 +6,9 @@ import {
 } from '@hybrid-school/core'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, radius, sizes, space, TEXT_SCALE, textSize, tones } from '../../theme'
-import { Icon, Tappable, Text } from '../ui'
+import { Icon, Tappable, Text, useWideLayout } from '../ui'
 
-const NAME_WIDTH = 104
+const NAME_WIDTH = { phone: 104, laptop: 220 }
 const CELL_WIDTH = 68
 const HEAD_HEIGHT = 46
 /** Points over the threshold from which a student is safely above it. */
@@ -32,12 +32,13 @@ interface HeatGridProps extends HeatMap {
 export function HeatGrid({ topics, rows, onOpen }: HeatGridProps) {
   const { fontScale } = useWindowDimensions()
   const scale = Math.max(1, fontScale * TEXT_SCALE)
+  const nameWidth = NAME_WIDTH[useWideLayout() ? 'laptop' : 'phone']
   const head = { height: HEAD_HEIGHT * scale }
   const line = { height: sizes.touch * scale }
   return (
     <>
       <View style={styles.grid}>
-        <View style={{ width: NAME_WIDTH * Math.min(scale, 1.3) }}>
+        <View style={{ width: nameWidth * Math.min(scale, 1.3) }}>
           <View style={head} />
           {rows.map(({ studentId, displayName }) => (
             <Tappable key={studentId} onPress={() => onOpen(studentId)} style={[styles.name, line]}>

@@ -80,7 +80,7 @@ function Lane({ bar, width, most }: { bar: Bar; width: number; most: number }) {
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touch, justifyContent: 'center', paddingVertical: space.xs },
   words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
-  label: { flex: 1, ...textSize(13, 18) },
+  label: { flex: 1, minWidth: 0, ...textSize(13, 18) },
   value: { flexShrink: 0, ...textSize(13, 18) },
   lane: { height: LANE, overflow: 'hidden', pointerEvents: 'none' },
   drawing: { position: 'absolute', top: -PLOT_INSET.top, left: -PLOT_INSET.left },

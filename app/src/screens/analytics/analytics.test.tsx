@@ -4,10 +4,10 @@ import { press } from '../../testing/press'
 import { selectionOf } from './viewParams'
 import { describeWork } from './words'
 
-async function startWithWrongAnswer() {
+async function startWithWrongAnswer(fields = {}) {
   const server = await startStandIn({ students: 2 })
   const { teacher, student, group } = server
-  const question = server.singleChoice('What is 1/2 + 1/3?', ['2/5', '5/6'], 1)
+  const question = server.singleChoice('What is 1/2 + 1/3?', ['2/5', '5/6'], 1, fields)
   const check = await server.publishTest(teacher, [group], { title: 'Sums', questions: [question] })
   const attempt = await student.post('/attempts', { testId: check.id })
   await student.post(`/attempts/${attempt.id}/submit`, {
@@ -32,6 +32,44 @@ test('remedial work is sent in three taps from Analytics', async () => {
   await press('Send to 1 student')
   await screen.findByText('Sent to 1 student')
   expect((await student.get('/home')).recommended).toMatchObject([{ title: 'Step by step' }])
+})
+
+test('for questions with no topic, work on any topic is offered', async () => {
+  const { teacher, publishClass } = await startWithWrongAnswer({ topic: '' })
+  await publishClass(teacher, [], { title: 'Step by step', topics: ['fractions'] })
+  await renderApp(teacher, 'Tabs', { screen: 'Analytics' })
+  await press('Assign remedial')
+  await press(/Step by step/, 'radio')
+  await press('Send to 1 student')
+  expect(await screen.findByText('Sent to 1 student')).toBeVisible()
+})
+
+test('a test is not offered as remedial work on itself', async () => {
+  const { teacher, check, publishClass } = await startWithWrongAnswer()
+  await publishClass(teacher, [], { title: 'Step by step', topics: ['fractions'] })
+  await renderApp(teacher, 'AssignRemedial', {
+    scope: 'test',
+    scopeId: check.id,
+    topic: 'fractions',
+  })
+  await screen.findByRole('radio', { name: /Step by step/ })
+  expect(screen.queryByRole('radio', { name: /Sums/ })).toBeNull()
+})
+
+test('a test’s results say how many attempts they cover while essays wait', async () => {
+  const server = await startStandIn({ students: 3 })
+  const question = server.essay('Why?', [])
+  const quiz = await server.publishTest(server.teacher, [server.group], { questions: [question] })
+  let attempt
+  for (const student of server.students) {
+    attempt = await student.post('/attempts', { testId: quiz.id })
+    await student.post(`/attempts/${attempt.id}/submit`, {
+      answers: [{ questionId: question.id, text: 'To grow.' }],
+    })
+  }
+  await server.teacher.post(`/attempts/${attempt.id}/review`, { scores: { [question.id]: 0 } })
+  await renderApp(server.teacher, 'TestResults', { testId: quiz.id })
+  expect(await screen.findByText(/figures cover 1 of 3 attempts/)).toBeVisible()
 })
 
 test('a key is fixed from the test’s results', async () => {

@@ -62,7 +62,7 @@ export function QuestionFields(props: QuestionProps) {
           />
           <SuggestingField
             label="Topic"
-            hint="Difficulty is reported by topic, so a question without one is left out of it."
+            hint="Difficulty is reported by topic, and remedial work is found by it."
             suggestions={topics}
             value={question.topic}
             onChangeText={(topic) => onChange({ topic })}

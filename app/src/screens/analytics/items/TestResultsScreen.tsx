@@ -11,6 +11,7 @@ import { useQuery } from '@tanstack/react-query'
 import { overviewQuery, participationQuery, testAnalysisQuery } from '../../../api/analytics'
 import { ChartCard } from '../../../components/charts'
 import {
+  Banner,
   Button,
   Columns,
   Figures,
@@ -65,6 +66,10 @@ function Distribution({ analysis, opens }: DistributionProps) {
     </ChartCard>
   )
 }
+
+/** The first few attempts to be marked must not pass for the whole test. */
+const describeUnmarked = (graded: number, awaiting: number) =>
+  `The average and the question figures cover ${graded} of ${counted(graded + awaiting, 'attempt')}. The rest join when their essays are marked.`
 
 export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResults'>) {
   const { testId, groupId } = route.params
@@ -137,6 +142,11 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                     },
                   ]}
                 />
+                {!!taken?.counts.awaitingReview && (
+                  <Banner
+                    message={describeUnmarked(analysis.attempts, taken.counts.awaitingReview)}
+                  />
+                )}
                 <Questions analysis={analysis} />
               </>
               <>

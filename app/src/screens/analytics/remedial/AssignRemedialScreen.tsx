@@ -37,6 +37,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
   const preselected = candidates.filter(({ difficulty }) => difficulty || view.scope === 'student')
   const selected = ticked ?? new Set(preselected.map(({ studentId }) => studentId))
 
+  const sourceTestId = view.scope === 'test' ? view.scopeId : view.testId
   const send = useMutation({
     mutationFn: ({ itemType, itemId }: LibraryItem) =>
       assignRemedial(api, {
@@ -44,7 +45,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
         itemId,
         topic,
         studentIds: [...selected],
-        sourceTestId: view.scope === 'test' ? view.scopeId : view.testId,
+        sourceTestId,
       }),
     onSuccess: () => void refresh(),
   })
@@ -111,7 +112,13 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
               onChange={changeTopic}
             />
           )}
-          <WorkPicker key={topic} topic={topic} chosen={item} onChoose={setItem} />
+          <WorkPicker
+            key={topic}
+            topic={topic}
+            sourceId={classId ?? sourceTestId}
+            chosen={item}
+            onChoose={setItem}
+          />
         </>
         <QueryView query={query}>
           {() => (

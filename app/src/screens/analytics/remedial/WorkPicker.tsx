@@ -1,4 +1,4 @@
-import { counted, joinFacts, type LibraryItem } from '@hybrid-school/core'
+import { counted, joinFacts, NO_TOPIC, type LibraryItem } from '@hybrid-school/core'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { View } from 'react-native'
@@ -12,14 +12,17 @@ const SHORT_ENOUGH_TO_SCAN = 6
 
 interface WorkPickerProps {
   topic?: string
+  /** The class or test whose results led here. Its students have it already. */
+  sourceId?: string
   chosen?: LibraryItem
   onChoose: (item: LibraryItem) => void
 }
 
-export function WorkPicker({ topic, chosen, onChoose }: WorkPickerProps) {
+export function WorkPicker({ topic, sourceId, chosen, onChoose }: WorkPickerProps) {
   const { user } = useAccount()
   const [anyTopic, setAnyTopic] = useState(false)
-  const only = anyTopic ? undefined : topic
+  const hasTopic = !!topic && topic !== NO_TOPIC
+  const only = hasTopic && !anyTopic ? topic : undefined
   const { q, field } = useSearch()
   const query = useQuery({
     ...remedialChoicesQuery(useApi(), { topic: only, q }),
@@ -38,7 +41,7 @@ export function WorkPicker({ topic, chosen, onChoose }: WorkPickerProps) {
     <Section
       title="What to send"
       action={
-        topic
+        hasTopic
           ? {
               label: anyTopic ? 'This topic only' : 'Any topic',
               onPress: () => setAnyTopic(!anyTopic),
@@ -50,7 +53,8 @@ export function WorkPicker({ topic, chosen, onChoose }: WorkPickerProps) {
         <TextField label="Search classes and exercises" placeholder="Search" {...field} />
       )}
       <QueryView query={query} needsConnection>
-        {({ items, nextCursor }) => {
+        {({ items: found, nextCursor }) => {
+          const items = found.filter(({ itemId }) => itemId !== sourceId)
           // What is about to be sent stays in sight, whatever is searched for.
           const listed =
             !chosen || items.some(({ itemId }) => itemId === chosen.itemId)
@@ -60,7 +64,7 @@ export function WorkPicker({ topic, chosen, onChoose }: WorkPickerProps) {
             <Remark>
               {q
                 ? 'Nothing matches that.'
-                : `No published class or open exercise${only ? ` covers ${only}` : ' yet'}. Publish one to no group to keep it for remedial work.`}
+                : `No ${items.length < found.length ? 'other ' : ''}published class or open exercise${only ? ` covers ${only}` : ' yet'}. Publish one to no group to keep it for remedial work.`}
             </Remark>
           ) : (
             <View role="radiogroup" aria-label="What to send">

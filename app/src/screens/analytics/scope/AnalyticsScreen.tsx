@@ -1,11 +1,11 @@
-import type { AnalyticsScope } from '@hybrid-school/core'
+import { joinFacts, type AnalyticsScope } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { scopeChoicesQuery } from '../../../api/analytics'
 import { Button, EmptyNote, Page, QueryView, Segments, Sheet } from '../../../components/ui'
 import type { TabProps } from '../../../navigation/types'
 import { useAccount, useApi } from '../../../stores/session'
-import { ScopeChooser } from './ScopeChooser'
+import { ScopeChooser, useSchoolNames } from './ScopeChooser'
 import { ScopePage } from './ScopePage'
 
 const SCOPES = [
@@ -30,6 +30,10 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
   const first = choices.data?.items[0]?.id
   const usual = { student: undefined, group: first, school: schoolId ?? first, network: networkId }
   const scopeId = (asked === scope ? askedId : undefined) ?? usual[scope]
+
+  const schoolOf = useSchoolNames()
+  const chosen = choices.data?.items.find(({ id }) => id === scopeId)
+  const chosenName = chosen && joinFacts(chosen.name, scope === 'group' && schoolOf(chosen))
 
   function choose(id: string) {
     setChoosing(false)
@@ -87,8 +91,8 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
               compact
               grow
               variant="secondary"
-              label={name ?? `Choose a ${scope}`}
-              accessibilityLabel={`${name ?? 'None'}: change ${scope}`}
+              label={chosenName ?? name ?? `Choose a ${scope}`}
+              accessibilityLabel={`${chosenName ?? name ?? 'None'}: change ${scope}`}
               iconAfter="chevron-down"
               onPress={() => setChoosing(true)}
             />

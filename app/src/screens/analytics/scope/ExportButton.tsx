@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
-import { IconButton } from '../../../components/ui'
+import { Button, IconButton, useWideLayout } from '../../../components/ui'
 import type { ViewParams } from '../viewParams'
 
 export function ExportButton({ view }: { view: ViewParams }) {
   const navigation = useNavigation()
-  return (
-    <IconButton
-      icon="document-text-outline"
-      label="Export PDF"
-      onPress={() => navigation.navigate('Report', view)}
-    />
+  const action = {
+    icon: 'document-text-outline',
+    label: 'Export PDF',
+    onPress: () => navigation.navigate('Report', view),
+  } as const
+  return useWideLayout() ? (
+    <Button compact variant="secondary" {...action} />
+  ) : (
+    <IconButton {...action} />
   )
 }
