@@ -56,8 +56,8 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
       eyebrow="Start here"
       title="Bring in your schools and people"
       detail="One spreadsheet, saved as CSV, creates your schools, groups, teachers and students. They then sign in with their e-mail address."
-      action={{ label: 'Import roster', onPress: openImport }}
     >
+      <Button variant="accent" label="Import roster" onPress={openImport} />
       <Button
         variant="linkOnNavy"
         label="Or add a school by hand"

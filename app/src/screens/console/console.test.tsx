@@ -5,6 +5,7 @@ import { noConnection, renderApp, startStandIn } from '../../testing'
 import { press } from '../../testing/press'
 // Compiled here, and not while a test waits for the screen.
 import './screens'
+import { nameSome } from './words'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-image-picker', () => ({}))
@@ -40,6 +41,10 @@ test('a new person is kept through a refusal and a lost connection, then enrolle
   expect((await admin.get(`/users?groupId=${group.id}&q=joao`)).items).toMatchObject([
     { displayName: 'João Conceição', email: 'joao@x.org', role: 'student' },
   ])
+})
+
+test('an import’s preview counts a name that repeats', () => {
+  expect(nameSome(['6A', '6B', '6A'])).toBe('6A (×2), 6B')
 })
 
 test("an edit leaves another administrator's change to the other fields standing", async () => {

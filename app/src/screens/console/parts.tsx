@@ -32,9 +32,12 @@ export function UserRow({ user, schoolName, action }: RecordRowProps & { user: U
 
 export function GroupRow({ group, schoolName, action }: RecordRowProps & { group: Group }) {
   const navigation = useNavigation()
+  const untaught = group.teacherIds.length === 0
   return (
     <Row
       icon="people-outline"
+      tone={untaught ? 'waiting' : 'accent'}
+      detailColor={untaught ? 'waiting' : undefined}
       title={group.name}
       detail={describeGroup(group, schoolName)}
       action={action}

@@ -16,7 +16,11 @@ export const isMember = ({ studentIds, teacherIds }: Group, userId: string) =>
 
 const MOST_NAMED = 20
 
-export function nameSome(names: string[]) {
+/** A name that repeats, as 6A does in every school, is given once with its count. */
+export function nameSome(all: string[]) {
+  const counts = new Map<string, number>()
+  for (const name of all) counts.set(name, (counts.get(name) ?? 0) + 1)
+  const names = [...counts].map(([name, count]) => (count > 1 ? `${name} (×${count})` : name))
   const more = names.length - MOST_NAMED
   return names.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '')
 }

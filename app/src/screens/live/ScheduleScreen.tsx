@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useOnline } from '../../api/connectivity'
+import { OFFLINE_MESSAGE } from '../../api/failure'
 import { upcomingSessionsQuery } from '../../api/live'
-import { Columns, FocusCard, OfflineNote, Page } from '../../components/ui'
+import { Columns, FocusCard, OfflineBanner, Page } from '../../components/ui'
 import type { TabProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
 import { UpcomingSessions } from './UpcomingSessions'
@@ -29,7 +30,7 @@ export function ScheduleScreen({ navigation }: TabProps<'Schedule'>) {
             }}
           />
         ) : (
-          <OfflineNote />
+          <OfflineBanner message={`${OFFLINE_MESSAGE} Scheduling needs a connection.`} />
         )}
         <UpcomingSessions rows={20} />
       </Columns>

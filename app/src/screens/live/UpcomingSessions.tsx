@@ -1,4 +1,4 @@
-import { canJoin, isOver, liveStateAt, type LiveSession } from '@hybrid-school/core'
+import { canJoin, isOver, joinFacts, liveStateAt, type LiveSession } from '@hybrid-school/core'
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -76,7 +76,7 @@ function SessionRow({ session, now }: { session: LiveSession; now: number }) {
       icon="videocam-outline"
       tone={open ? 'good' : 'accent'}
       title={title}
-      detail={`${groupName} · ${sessionTiming(session, now)}`}
+      detail={joinFacts(groupName !== title && groupName, sessionTiming(session, now))}
       onPress={open ? enter : change}
       action={
         open ? (
