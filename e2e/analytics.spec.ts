@@ -296,6 +296,21 @@ test('thirty long topics are written in full on a small phone', async ({ school,
   expect(clipped).toBe(0)
 })
 
+test('a word too long for its row does not push a bar’s value out', async ({ school, pageFor }) => {
+  const topic = 'Wahrscheinlichkeitsverteilungsfunktionsaufgaben'
+  const check = await school.publishTest({
+    questions: [singleChoice('Which?', ['This', 'That'], 0, { topic })],
+  })
+  await takeTest(school.student, check, [[0]])
+  const page = await pageFor(school.teacher, { viewport: SMALL_PHONE })
+  await openTab(page, 'Analytics')
+  const value = page.getByRole('group', { name: 'Average score per topic' }).getByText('100.0%')
+  await expect(async () => {
+    await value.evaluate((text) => text.closest('[role=group]')!.scrollIntoView())
+    await expect(value).toBeInViewport({ ratio: 0.95, timeout: 1000 })
+  }).toPass({ timeout: 20_000 })
+})
+
 test('a student’s results open offline, though the tab was never opened online', async ({
   school,
   server,

@@ -105,10 +105,7 @@ test('deleting takes no results, and never the last administrator', async ({ sch
   expect(await school.admin.get('/attempts')).toMatchObject({ items: [{ totalPercent: 100 }] })
 
   await openTab(page, 'Schools')
-  await page
-    .getByRole('button', { name: /school$/i })
-    .last()
-    .click()
+  await press(page, 'Riverside School')
   await deleteWith(page, 'Delete school')
   await expect(refusal(page, 'still has users or groups')).toBeVisible()
 })
