@@ -7,6 +7,7 @@ import { LINE_HEIGHT, Typesetter, type TextStyle } from './typesetter'
 const MARGIN = 42
 const FOOTER_HEIGHT = 24
 const SECTION_GAP = 22
+const HEADING_GAP = 7
 
 /** Text that has been broken into lines, and so knows its height before it is drawn. */
 export interface Paragraph {
@@ -30,6 +31,7 @@ export class Sheets {
   /** Where the next thing goes. */
   y = MARGIN
   private readonly typesetter: Typesetter
+  private waiting?: { heading: string; paragraphs: Paragraph[]; keepWith: number }
 
   constructor(private readonly title: string) {
     this.pdf = new PDFDocument({
@@ -58,8 +60,21 @@ export class Sheets {
     } satisfies Paragraph
   }
 
-  /** Starts a new page unless `height` fits on this one. Says whether it did. */
+  /** Starts a new page unless `height` fits on this one, under any heading that waits. Says whether it did. */
   makeRoom(height: number) {
+    if (!this.waiting) return this.turnUnlessFits(height)
+    const { heading, paragraphs, keepWith } = this.waiting
+    this.waiting = undefined
+    const headingHeight = heightOf(paragraphs) + HEADING_GAP
+    this.y += SECTION_GAP
+    const turned = this.turnUnlessFits(headingHeight + Math.max(height, keepWith))
+    this.pdf.outline.addItem(heading)
+    this.stack(paragraphs, this.left, this.y)
+    this.y += headingHeight
+    return turned
+  }
+
+  private turnUnlessFits(height: number) {
     if (this.y + height <= this.pdf.page.height - MARGIN - FOOTER_HEIGHT) return false
     this.pdf.addPage()
     this.y = MARGIN
@@ -81,15 +96,14 @@ export class Sheets {
     this.y += paragraph.height
   }
 
-  /** A heading stays on the page of the first `keepWith` points of what follows it. */
-  async section(heading: string, note?: string, keepWith = 70) {
+  /**
+   * The heading waits for the next `makeRoom`, so that it is on the page of what follows it, however
+   * tall that is. `keepWith` asks for more room, where several things belong together.
+   */
+  async section(heading: string, note?: string, keepWith = 0) {
     const paragraphs = [await this.paragraph(heading, TYPE.heading)]
     if (note) paragraphs.push(await this.paragraph(note, TYPE.note))
-    this.y += SECTION_GAP
-    this.makeRoom(heightOf(paragraphs) + keepWith)
-    this.pdf.outline.addItem(heading)
-    this.stack(paragraphs, this.left, this.y)
-    this.y += heightOf(paragraphs) + 7
+    this.waiting = { heading, paragraphs, keepWith }
   }
 
   rule(y: number, x = this.left, width = this.width) {

@@ -83,6 +83,8 @@ export async function drawTable(sheets: Sheets, columns: Column[], rows: Cell[][
   const headings = await layOut(
     columns.map(({ heading }) => ({ text: heading, style: TYPE.label })),
   )
+  // With no rows, the section's heading and note are all that it has to say.
+  if (rows.length === 0) sheets.makeRoom(0)
   for (const [at, cells] of rows.entries()) {
     const row = await layOut(cells)
     const turned = sheets.makeRoom(row.height + (at === 0 ? headings.height : 0))

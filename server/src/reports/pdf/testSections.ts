@@ -76,7 +76,6 @@ export async function drawQuestions(sheets: Sheets, { analysis }: Contents) {
   await sheets.section(
     'Questions',
     `${suspects.length > 0 ? warning : ''}Each option shows the share of graded attempts that chose it.`,
-    130,
   )
   await drawTable(
     sheets,
