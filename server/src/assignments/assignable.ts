@@ -5,6 +5,7 @@ import { assignedStudents, findItem, mayChange } from '../items/access'
 import { assertReusable, copyItem } from '../items/copy'
 import { statusAt } from '../items/status'
 import type { ItemRow } from '../items/tables'
+import type { Items } from '../library/search'
 
 /** An item of the caller's or from the Library, if it is published and open. */
 export async function loadAssignable(scope: Scope, type: ItemType, id: string) {
@@ -25,7 +26,8 @@ export const needsOwnCopy = (scope: Scope, item: ItemRow) =>
 /** The item's own id or a copy's. An untouched copy of the same version is used again. */
 export async function idToAssign(scope: Scope, item: ItemRow) {
   if (!needsOwnCopy(scope, item)) return item.id
-  const earlier = await untouchedCopies(scope, item)
+  const earlier = await untouchedCopies(scope.from('items'))
+    .where('sourceId', '=', item.id)
     .where('ownerId', '=', scope.user.id)
     .where('createdAt', '>=', item.updatedAt)
     .executeTakeFirst()
@@ -33,24 +35,33 @@ export async function idToAssign(scope: Scope, item: ItemRow) {
 }
 
 /** The copies that assigning made. One made in the Library starts as a draft, so is never among them. */
-const untouchedCopies = (scope: Scope, item: ItemRow) =>
-  scope
-    .from('items')
-    .select('id')
-    .where('sourceId', '=', item.id)
+export const untouchedCopies = (items: Items) =>
+  items
+    .select(['id', 'sourceId'])
+    .where('sourceId', 'is not', null)
     .where('status', '=', 'published')
     .where('revision', '=', 1)
+    .$narrowType<{ sourceId: string }>()
 
-/** Those of these students who are active, and have neither the item nor a copy that assigning made. */
+/** An original and the copies that assigning made of it are one piece of work, whichever is `item`. */
+async function idsOfSameWork(scope: Scope, item: ItemRow) {
+  const copies = untouchedCopies(scope.from('items'))
+  const asCopy = await copies.where('id', '=', item.id).executeTakeFirst()
+  const originalId = asCopy?.sourceId ?? item.id
+  const ofOriginal = await copies.where('sourceId', '=', originalId).execute()
+  return [originalId, ...ofOriginal.map(({ id }) => id)]
+}
+
+/** Those of these students who are active, and do not have this piece of work. */
 export async function studentsWithout(scope: Scope, item: ItemRow, studentIds: string[]) {
   if (studentIds.length === 0) return []
-  const copyIds = (await untouchedCopies(scope, item).execute()).map(({ id }) => id)
+  const itemIds = await idsOfSameWork(scope, item)
   const lacking = await scope
     .from('users')
     .select('id')
     .where('id', 'in', studentIds)
     .where('active', '=', 1)
-    .where('id', 'not in', assignedStudents(scope, item.id, ...copyIds).select('users.id'))
+    .where('id', 'not in', assignedStudents(scope, ...itemIds).select('users.id'))
     .execute()
   const lackingIds = new Set(lacking.map(({ id }) => id))
   return studentIds.filter((id) => lackingIds.has(id))

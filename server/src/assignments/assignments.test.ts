@@ -90,6 +90,45 @@ describe('remedial work', () => {
     expect((await ben.get('/home')).recommended).toMatchObject([{ itemId: copies[0].id }])
   })
 
+  test("offers a colleague's test once, however many copies sending it has made", async () => {
+    const { clock, colleague, teacher, students } = await startClassroom(2)
+    const shared = await publishTest(colleague, [], { visibility: 'shared' })
+    const offered = async () =>
+      (await teacher.get('/assignments/remedial/choices')).items.map(({ itemId }) => itemId)
+
+    await remedial(teacher, 'test', shared, [students[0]])
+    expect(await offered()).toEqual([shared.id])
+    clock.advance(1000)
+    await colleague.patch(`/tests/${shared.id}`, { title: 'Reworded' })
+    await remedial(teacher, 'test', shared, students)
+    const { items: copies } = await teacher.get('/tests')
+    expect(titles(copies)).toEqual(['Reworded', 'Fractions check'])
+    expect(await offered()).toEqual([shared.id])
+
+    await colleague.patch(`/tests/${shared.id}`, { visibility: 'private' })
+    expect(await offered()).toEqual([copies[0].id])
+    await teacher.patch(`/tests/${copies[1].id}`, { title: 'My own version' })
+    expect((await offered()).sort()).toEqual(copies.map(({ id }) => id).sort())
+  })
+
+  test('sent as a copy skips students who have the original, or another copy of it', async () => {
+    const { network, colleague, teacher, students } = await startClassroom(4)
+    const [ana, ben, cy, dee] = students
+    const third = await network.addUser('teacher', 'Thea Third')
+    await network.addGroup('Choir', [third, ben])
+    const club = await network.addGroup('Club', [colleague, ana])
+    const shared = await publishTest(colleague, [club], { visibility: 'shared' })
+    await remedial(third, 'test', shared, [ben])
+    await remedial(teacher, 'test', shared, [cy])
+    const [copy] = (await teacher.get('/tests')).items.filter(
+      ({ ownerId }) => ownerId === teacher.id,
+    )
+
+    const { body } = await remedial(teacher, 'test', copy, students)
+
+    expect(body).toEqual({ assigned: [dee.id], skipped: [ana.id, ben.id, cy.id] })
+  })
+
   test("refuses drafts, closed tests, a colleague's private item and others' students", async () => {
     const { clock, network, colleague, teacher, student } = await startClassroom()
     const stranger = await network.addUser('student', 'Stranger')

@@ -6,9 +6,9 @@ import {
 } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { statusColumn } from '../items/list'
-import { searchItems } from '../library/search'
+import { searchItems, type Items } from '../library/search'
 import { assertSeesStudents } from '../roster/visibility'
-import { idToAssign, loadAssignable, studentsWithout } from './assignable'
+import { idToAssign, loadAssignable, studentsWithout, untouchedCopies } from './assignable'
 import { insertAssignment } from './store'
 
 /** Gives the item to those of the students who do not have it yet. */
@@ -32,8 +32,27 @@ export const assignRemedial = (outer: Scope, request: RemedialRequest) =>
     return { assigned, skipped: studentIds.filter((id) => !given.has(id)) }
   })
 
+/** The caller's copies that repeat an original among `items`, or a newer copy of it. */
+async function repeatsAmong(scope: Scope, items: Items) {
+  const copies = await untouchedCopies(items)
+    .where('ownerId', '=', scope.user.id)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute()
+  if (copies.length === 0) return []
+  const sourceIds = copies.map(({ sourceId }) => sourceId)
+  const originals = await items.select('id').where('id', 'in', sourceIds).execute()
+  const offered = new Set(originals.map(({ id }) => id))
+  const repeats: string[] = []
+  for (const { id, sourceId } of copies) {
+    if (offered.has(sourceId)) repeats.push(id)
+    offered.add(sourceId)
+  }
+  return repeats
+}
+
 /** What can be sent as remedial work: the caller's own and shared items that are published and open. */
-export function remedialChoices(scope: Scope, { topic, ...query }: RemedialChoicesQuery) {
+export async function remedialChoices(scope: Scope, { topic, ...query }: RemedialChoicesQuery) {
   let items = scope
     .from('items')
     .where((is) => is('ownerId', '=', scope.user.id).or('visibility', '=', 'shared'))
@@ -46,5 +65,7 @@ export function remedialChoices(scope: Scope, { topic, ...query }: RemedialChoic
       .where('topics.search', '=', fold(topic))
     items = items.where('items.id', 'in', onTopic)
   }
+  const repeats = await repeatsAmong(scope, items)
+  if (repeats.length > 0) items = items.where('items.id', 'not in', repeats)
   return searchItems(items, query)
 }

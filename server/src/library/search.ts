@@ -14,7 +14,7 @@ import { NEWEST_FIRST } from '../items/list'
 export const sharedItems = (scope: NetworkScope) =>
   scope.from('items').where('visibility', '=', 'shared').where('status', '!=', 'archived')
 
-type Items = ReturnType<typeof sharedItems>
+export type Items = ReturnType<typeof sharedItems>
 
 const byName = new Intl.Collator('en', { numeric: true }).compare
 
