@@ -1,7 +1,7 @@
 import * as z from 'zod'
 import { Id, Instant } from '../common'
 import { BlockType, QuestionKind } from '../content'
-import { StudentName, TestStatus, TestWork } from './schemas'
+import { ListedStudent, StudentName, TestStatus, TestWork } from './schemas'
 
 /** The query of the three routes below. */
 export const ItemAnalysisQuery = z.object({ groupId: Id.optional() })
@@ -63,7 +63,7 @@ export const Participation = z.object({
   submitted: z.int(),
   counts: z.record(TestStatus, z.int()),
   /** Those that the viewer may see, by name. */
-  items: z.array(StudentName.extend(TestWork.shape)),
+  items: z.array(ListedStudent.extend(TestWork.shape)),
 })
 export type Participation = z.infer<typeof Participation>
 

@@ -84,6 +84,8 @@ export type ComparisonRow = z.infer<typeof ComparisonRow>
 export const Analytics = Summary.extend({
   ...AnalyticsParams.shape,
   name: z.string(),
+  /** The name of a group's or a student's school. */
+  school: z.string().optional(),
   /** A network's schools or a school's groups, most in difficulty first. Otherwise empty. */
   comparison: z.array(ComparisonRow),
 })
@@ -91,6 +93,17 @@ export type Analytics = z.infer<typeof Analytics>
 
 export const StudentName = z.object({ studentId: Id, displayName: z.string() })
 export type StudentName = z.infer<typeof StudentName>
+
+/** Where to find a student in a list wider than a group. A school's own lists leave out `school`. */
+export const Whereabouts = z.object({
+  school: z.string().optional(),
+  /** For a teacher, only the groups that they teach. */
+  groups: z.array(z.string()).optional(),
+})
+export type Whereabouts = z.infer<typeof Whereabouts>
+
+export const ListedStudent = StudentName.extend(Whereabouts.shape)
+export type ListedStudent = z.infer<typeof ListedStudent>
 
 /** One student on one topic. */
 export const TopicStanding = z.object({
@@ -107,7 +120,7 @@ export const TopicStanding = z.object({
 export type TopicStanding = z.infer<typeof TopicStanding>
 
 export const Difficulty = z.object({
-  ...StudentName.shape,
+  ...ListedStudent.shape,
   topic: z.string(),
   ...TopicStanding.shape,
 })
@@ -127,7 +140,7 @@ export type AssessedQuery = z.infer<typeof AssessedQuery>
 
 /** GET /analytics/:scope/:scopeId/students?topic=&only= : the students behind an average, lowest first. */
 export const AssessedPage = pageOf(
-  StudentName.extend({ averagePercent: z.number(), topicsBelow: z.int() }),
+  ListedStudent.extend({ averagePercent: z.number(), topicsBelow: z.int() }),
 ).extend({ total: DifficultyPage.shape.total, unnamed: DifficultyPage.shape.unnamed })
 export type AssessedPage = z.infer<typeof AssessedPage>
 
@@ -178,7 +191,7 @@ export const TestWork = z.object({
 })
 export type TestWork = z.infer<typeof TestWork>
 
-export const Silence = StudentName.extend({
+export const Silence = ListedStudent.extend({
   status: z.enum([...TestStatus.options, 'notAssigned']),
   /** The test that the status speaks of; null when they were given none. */
   testId: Id.nullable(),

@@ -1,6 +1,6 @@
 import { joinFacts, roundHalfUp } from '../common'
 import type { ClassStatus, QuestionAnalysis } from './itemSchemas'
-import type { Analytics, FollowUp, Silence, TopicStanding } from './schemas'
+import type { Analytics, FollowUp, Silence, TopicStanding, Whereabouts } from './schemas'
 
 // The words that the screens, the PDF and the CSV share, so that they cannot disagree.
 
@@ -103,6 +103,9 @@ export const describeEvidence = (standing: TopicStanding) =>
     standing.unconfirmed && 'rests on unconfirmed essay scores',
     standing.waitingEssays > 0 && `${counted(standing.waitingEssays, 'essay')} awaiting review`,
   )
+
+export const describeWhereabouts = ({ school, groups }: Whereabouts) =>
+  joinFacts(school, groups?.join(', '))
 
 const STATUS_LABELS: Record<Silence['status'] | ClassStatus, string> = {
   graded: 'Graded',

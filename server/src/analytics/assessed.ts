@@ -10,6 +10,7 @@ import { weakTopicsOf } from './difficulty'
 import { eachStanding } from './results'
 import { slicePage } from './slicePage'
 import { readRankedNames, studentsIn, type View } from './view'
+import { addWhereabouts } from './whereabouts'
 
 /** The students whose averages make up a view's, overall or on its topic. */
 export async function readAssessed(
@@ -32,12 +33,13 @@ export async function readAssessed(
   })
   rows.sort((a, b) => a.average - b.average || a.rank - b.rank)
   const { items, nextCursor } = slicePage(rows, query)
+  const students = items.map(({ rank, average, topicsBelow }) => ({
+    ...names[rank]!,
+    averagePercent: roundHalfUp(average, 1),
+    topicsBelow,
+  }))
   return {
-    items: items.map(({ rank, average, topicsBelow }) => ({
-      ...names[rank]!,
-      averagePercent: roundHalfUp(average, 1),
-      topicsBelow,
-    })),
+    items: await addWhereabouts(scope, view.scope, students),
     nextCursor,
     total: rows.length,
     unnamed,

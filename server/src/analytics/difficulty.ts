@@ -20,6 +20,7 @@ import { Leaders } from './leaders'
 import { eachStanding, readStandings } from './results'
 import { boundsOf, slicePage } from './slicePage'
 import { readNames, readRankedNames, studentIdsIn, studentsIn, type View } from './view'
+import { addWhereabouts } from './whereabouts'
 
 export const weakTopicsOf = ({ topics }: Standing, onlyTopic?: string) =>
   topics.filter((totals) => (!onlyTopic || totals.topic === onlyTopic) && isInDifficulty(totals))
@@ -78,7 +79,8 @@ export async function readDifficulty(
     for (const flag of flags) if (lowest.admits(flag)) lowest.add(kept(flag))
   })
   const { items, nextCursor } = slicePage(lowest.inOrder(), page, total)
-  return { items: items.map(describer(names, nameOf)), nextCursor, total, unnamed }
+  const rows = items.map(describer(names, nameOf))
+  return { items: await addWhereabouts(scope, view.scope, rows), nextCursor, total, unnamed }
 }
 
 /** Up to `count` students, those with the most topics below the threshold first. */
@@ -95,7 +97,9 @@ export async function readNeediest(scope: Scope, view: View, count: number) {
     if (neediest.admits(flags.sort(byAverage))) neediest.add(flags.map(kept))
   })
   const describe = describer(names, nameOf)
-  return { named, listed: neediest.inOrder().map((flags) => flags.map(describe)) }
+  const listed = neediest.inOrder().map((flags) => flags.map(describe))
+  await addWhereabouts(scope, view.scope, listed.flat())
+  return { named, listed }
 }
 
 export type Neediest = Awaited<ReturnType<typeof readNeediest>>

@@ -10,6 +10,7 @@ import {
 } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
+import { findItem } from '../items/access'
 import { keyOf, topicKeyOf } from './keys'
 import { readResults } from './results'
 import { slicePage } from './slicePage'
@@ -22,6 +23,11 @@ function sentTo(scope: Scope, students: Students, assignmentIds: string[]) {
     .where('assignments.id', 'in', assignmentIds)
     .union(byName.where('assignments.id', 'in', assignmentIds))
   return students.where('users.id', 'in', sent)
+}
+
+async function readTopicKeys(scope: Scope, testId: string) {
+  const { questions } = await findItem(scope, testId, 'test')
+  return fromJson(questions).map(({ topic }) => topicKeyOf(topic))
 }
 
 async function readAssignments(scope: Scope, students: Students, { filter }: View) {
@@ -44,11 +50,12 @@ async function readAssignments(scope: Scope, students: Students, { filter }: Vie
     .innerJoin('items', 'items.id', 'assignments.itemId')
     .leftJoin('topics', 'topics.id', 'assignments.topicId')
     .select(['assignments.id', 'assignments.createdAt', 'topics.name as topic'])
-    .select(['itemId', 'itemType', 'title', 'subject', 'items.topics', 'partIds'])
+    .select(['itemId', 'itemType', 'title', 'subject', 'items.topics', 'partIds', 'sourceTestId'])
     .where('assignments.id', 'in', reaching)
     .orderBy('assignments.createdAt', 'desc')
     .orderBy('assignments.id')
     .execute()
+  const tested = filter.testId ? await readTopicKeys(scope, filter.testId) : undefined
   return rows
     .map((row) => {
       const topics = row.topic ? [row.topic] : fromJson(row.topics)
@@ -60,6 +67,13 @@ async function readAssignments(scope: Scope, students: Students, { filter }: Vie
         (!filter.subjectKey || keyOf(subject) === filter.subjectKey) &&
         createdAt >= filter.from &&
         createdAt <= filter.to,
+    )
+    .filter(
+      ({ itemId, sourceTestId, topicKeys }) =>
+        !tested ||
+        topicKeys.some((key) => tested.includes(key)) ||
+        sourceTestId === filter.testId ||
+        itemId === filter.testId,
     )
 }
 

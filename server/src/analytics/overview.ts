@@ -18,6 +18,7 @@ import { readTopicNames } from './keys'
 import { eachStanding, eachStandingBySchool, eachStandingOf } from './results'
 import { NO_SCHOOL, readSchoolTallies, tallyFor } from './rollUp'
 import { activeStudents, isFiltered, isWide, type View } from './view'
+import { readSchoolOf } from './whereabouts'
 
 /** Whether the schools' stored tallies answer a view, so that no result need be read. */
 export const isRolledUp = (view: View) => isWide(view) && !isFiltered(view)
@@ -117,6 +118,7 @@ export async function readOverview(scope: Scope, view: View): Promise<Analytics>
     scope: view.scope,
     scopeId: view.scopeId,
     name: view.name,
+    school: await readSchoolOf(scope, view),
     ...summarize(mergeTallies(tallies.values()), view.students, await readTopicNames(scope)),
     comparison: comparison.sort(byNeed),
   }

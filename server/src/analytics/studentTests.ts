@@ -17,6 +17,7 @@ import { eachStanding } from './results'
 import { slicePage } from './slicePage'
 import { readTestWork } from './testWork'
 import { readNames, recipients, studentsIn, type View } from './view'
+import { addWhereabouts } from './whereabouts'
 
 const TESTS_PER_QUERY = 500
 
@@ -143,6 +144,7 @@ export async function readSilence(scope: Scope, view: View, page: PageQuery): Pr
   const { items, nextCursor } = slicePage(silent, page)
   if (items.length === 0) return { items: [], nextCursor, total: silent.length }
 
+  await addWhereabouts(scope, view.scope, items)
   const studentIds = items.map(({ studentId }) => studentId)
   const { testsOf, lastSyncOf } = await readTestsGiven(scope, view, studentIds)
   return {

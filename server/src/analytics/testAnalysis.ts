@@ -23,6 +23,7 @@ import {
   studentIdsIn,
   type ItemView,
 } from './view'
+import { addWhereabouts } from './whereabouts'
 
 export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<TestAnalysis> {
   const test = await findItem(scope, view.itemId, 'test')
@@ -74,11 +75,13 @@ export async function readParticipation(scope: Scope, view: ItemView): Promise<P
   const { workOf } = await readTestWork(scope, studentIds, test.id)
   const statuses = (await studentIds.execute()).map(({ id }) => workOf(id, test).status)
   const counts = countEach(TestStatus.options, statuses)
+  const names = await readNames(scope, students)
+  await addWhereabouts(scope, view.within?.scope ?? 'test', names)
   return {
     students: statuses.length,
     submitted: counts.graded + counts.awaitingReview + counts.held + counts.setAside,
     counts,
-    items: (await readNames(scope, students)).map((student) => ({
+    items: names.map((student) => ({
       ...student,
       ...workOf(student.studentId, test),
     })),

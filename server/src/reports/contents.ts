@@ -87,7 +87,8 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
 
 export type Contents = Awaited<ReturnType<typeof readContents>>
 
-export const titleOf = ({ kind, overview }: Contents) => `${kind}: ${overview.name}`
+export const titleOf = ({ kind, overview }: Contents) =>
+  `${kind}: ${joinFacts(overview.name, overview.school)}`
 
 export const writeMonth = (month: string) =>
   new Date(month).toLocaleDateString('en-GB', { month: 'short', year: 'numeric', timeZone: 'UTC' })

@@ -9,6 +9,7 @@ import {
   optionLetter,
   roundHalfUp,
   type Difficulty,
+  type ListedStudent,
   type Performance,
   type QuestionAnalysis,
   type TestAnalysis,
@@ -20,6 +21,8 @@ import { writeMonth, type Contents } from './contents'
 const COLUMNS = [
   'Section',
   'Name',
+  'School',
+  'Groups',
   'Topic',
   'Average %',
   'Threshold %',
@@ -50,6 +53,8 @@ const performance = (figures: Performance): Row => ({
   'In difficulty': figures.inDifficulty,
   'Difficulty %': figures.difficultyPercent,
 })
+
+const groupsOf = ({ groups }: ListedStudent) => groups?.join(', ')
 
 function questionRows(question: QuestionAnalysis): Row[] {
   const { number, topic, facility, discrimination } = question
@@ -105,6 +110,7 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
     {
       Section: 'Overall',
       Name: overview.name,
+      School: overview.school,
       ...performance(overview),
       Note: `${contents.kind} · ${contents.covers} · Made on ${contents.madeOn}`,
     },
@@ -129,6 +135,8 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
     ...flags.map((flag) => ({
       Section: 'Student in difficulty',
       Name: flag.displayName,
+      School: flag.school,
+      Groups: groupsOf(flag),
       Topic: flag.topic,
       'Average %': flag.averagePercent,
       'Threshold %': flag.threshold,
@@ -137,6 +145,8 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
     ...(silence?.items ?? []).map((student) => ({
       Section: 'Student not assessed',
       Name: student.displayName,
+      School: student.school,
+      Groups: groupsOf(student),
       Note: contents.writeStatus(student),
     })),
     ...unlisted(
@@ -166,6 +176,8 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
     ...(participation?.items ?? []).map((student) => ({
       Section: 'Student on the test',
       Name: student.displayName,
+      School: student.school,
+      Groups: groupsOf(student),
       'Average %': student.totalPercent,
       Note: contents.writeStatus(student),
     })),

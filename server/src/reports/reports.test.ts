@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process'
+import { describeWhereabouts } from '@hybrid-school/core'
 import { parse } from 'csv-parse/sync'
 import { expect, test, vi } from 'vitest'
 import { FULL_MARKS, startSitting } from '../attempts/testing/sitting'
 import { LIMITS } from '../http/countedLimits'
 import { DAY } from '../testing/classroom'
+import { publishClass } from '../testing/content'
 import type { Harness } from '../testing/harness'
 import type { TestUser } from '../testing/people'
 import { pdfKey } from './store'
@@ -101,6 +103,94 @@ test('a report names only whom its maker may see, and shows a student no key', a
     expect((await outsider.send('GET', path)).status).toBe(404)
     expect((await room.anonymous.send('GET', path)).status).toBe(401)
   }
+})
+
+test('screen, PDF and CSV say where each student is found, as far as the reader may know', async () => {
+  const room = await startSitting({ students: 2 })
+  const { app, network, teacher, group, student, testId } = room
+  const { admin } = network
+  await network.addGroup('Choir', [student])
+  await network.addGroup('Band', [student], (await network.addSchool('Lakeside')).id)
+  await room.take(room.answers([0], [], ''))
+  const school = 'Hillside School'
+  const all = ['7A', 'Band (Lakeside)', 'Choir']
+
+  for (const [user, scope, scopeId, flagged, silent] of [
+    [admin, 'network', network.id, { school, groups: all }, { school, groups: ['7A'] }],
+    [admin, 'school', network.school.id, { groups: all }, { groups: ['7A'] }],
+    [teacher, 'school', network.school.id, { groups: ['7A'] }, { groups: ['7A'] }],
+    [teacher, 'test', testId, { school, groups: ['7A'] }, { school, groups: ['7A'] }],
+    [admin, 'group', group.id, {}, {}],
+  ]) {
+    const path = `/analytics/${scope}/${scopeId}`
+    const text = (await pdfPages(app, user, { scope, scopeId })).join(' ')
+    const rows = await csvRows(user, path)
+    for (const [name, place, lists] of [
+      ['Student 1', flagged, ['difficulty', 'students']],
+      ['Student 2', silent, ['silence']],
+    ]) {
+      for (const list of lists) {
+        const [{ displayName, school, groups }] = (await user.get(`${path}/${list}`)).items
+        expect({ displayName, school, groups }).toEqual({ displayName: name, ...place })
+      }
+      expect(text).toContain(`${name} ${describeWhereabouts(place)}`)
+      const cells = rows.filter((row) => row.Name === name).map((row) => [row.School, row.Groups])
+      expect(cells).toContainEqual([place.school ?? '', place.groups?.join(', ') ?? ''])
+      expect(new Set(cells.map(String)).size).toBe(1)
+    }
+    if (user === teacher) expect(text).not.toMatch(/7A, (Band|Choir)/)
+  }
+})
+
+test("a group's report and a student's name their school", async () => {
+  const { app, teacher, group, student } = await startSitting()
+  for (const [scope, scopeId, name] of [
+    ['group', group.id, '7A'],
+    ['student', student.id, 'Student 1'],
+  ]) {
+    const path = `/analytics/${scope}/${scopeId}`
+    expect(await teacher.get(path)).toMatchObject({ name, school: 'Hillside School' })
+    const [page] = await pdfPages(app, teacher, { scope, scopeId })
+    expect(page).toContain(`REPORT ${name} Hillside School`)
+    expect(page).toContain(`report: ${name} · Hillside School`)
+    expect((await csvRows(teacher, path))[0]).toMatchObject({
+      Name: name,
+      School: 'Hillside School',
+    })
+  }
+})
+
+test('a report on one test lists only the remedial work that bears on it', async () => {
+  const { app, teacher, group, student, testId } = await startSitting()
+  for (const [title, topics, sentFor] of [
+    ['Sent for its topic', ['angles'], { topic: 'Fractions' }],
+    ['Covers its topic', ['angles', 'fractions'], {}],
+    ['Sent from its results', ['angles'], { sourceTestId: testId }],
+    ['Unrelated topic', ['angles'], {}],
+    ['Unrelated purpose', ['angles', 'fractions'], { topic: 'angles' }],
+  ]) {
+    const { id: itemId } = await publishClass(teacher, [], { title, topics })
+    const work = { itemType: 'class', itemId, studentIds: [student.id] }
+    await teacher.post('/assignments/remedial', { ...work, ...sentFor })
+  }
+  const related = ['Covers its topic', 'Sent for its topic', 'Sent from its results']
+
+  for (const [scope, scopeId] of [
+    ['test', testId],
+    ['group', group.id],
+    ['student', student.id],
+  ]) {
+    const path = `/analytics/${scope}/${scopeId}`
+    const query = scope === 'test' ? '' : `?testId=${testId}`
+    const { items } = await teacher.get(`${path}/remedial${query}`)
+    expect(items.map(({ title }) => title).sort()).toEqual(related)
+    const text = (await pdfPages(app, teacher, { scope, scopeId, testId })).join(' ')
+    for (const report of [text, await teacher.get(`${path}/csv${query}`)]) {
+      for (const title of related) expect(report).toContain(title)
+      expect(report).not.toContain('Unrelated')
+    }
+  }
+  expect((await teacher.get(`/analytics/group/${group.id}/remedial`)).items).toHaveLength(5)
 })
 
 test('a report can be renamed and deleted; its link and then its file expire', async () => {

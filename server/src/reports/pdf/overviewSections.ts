@@ -9,7 +9,7 @@ import {
 } from '@hybrid-school/core'
 import { writeMonth, type Contents } from '../contents'
 import { INK, TYPE } from './look'
-import { COLUMNS_HEIGHT, drawColumns, drawFigures, drawFinding } from './panels'
+import { drawColumns, drawFigures, drawFinding } from './panels'
 import type { Sheets } from './sheets'
 import { drawTable, type Cell, type Column } from './table'
 
@@ -28,6 +28,7 @@ export const figureColumn = (heading: string, width = 56): Column => ({
 export async function drawOpening(sheets: Sheets, { kind, covers, madeOn, overview }: Contents) {
   await sheets.write(kind.toUpperCase(), TYPE.eyebrow)
   await sheets.write(overview.name, TYPE.title, { maxLines: 3 })
+  if (overview.school) await sheets.write(overview.school, TYPE.heading, { maxLines: 2 })
   await sheets.write(`${covers} · Made on ${madeOn}`, { ...TYPE.body, color: INK.muted })
   sheets.y += 14
   await drawFinding(sheets, leadingFinding(overview))
@@ -100,7 +101,7 @@ export async function drawTopics(sheets: Sheets, { scope, topics }: Analytics) {
 export async function drawTrend(sheets: Sheets, { scope, trend }: Analytics) {
   if (trend.length < 2) return
   const note = 'The average over the tests finished in each month. Months with none are left out.'
-  await sheets.section('Trend by month', note, COLUMNS_HEIGHT)
+  await sheets.section('Trend by month', note)
   const charts = Math.ceil(trend.length / MONTHS_PER_CHART)
   for (const months of chunks(trend, Math.ceil(trend.length / charts))) {
     await drawColumns(

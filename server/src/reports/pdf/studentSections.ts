@@ -1,8 +1,10 @@
 import {
   counted,
+  describeWhereabouts,
   formatPercent,
   MIN_SOLID_QUESTIONS,
   type Difficulty,
+  type ListedStudent,
   type Silence,
 } from '@hybrid-school/core'
 import type { Neediest } from '../../analytics/difficulty'
@@ -10,13 +12,19 @@ import { MAX_STUDENTS_LISTED, type Contents } from '../contents'
 import { TYPE } from './look'
 import { figureColumn, shortPercent } from './overviewSections'
 import type { Sheets } from './sheets'
-import { drawTable } from './table'
+import { drawTable, type Cell } from './table'
 
 /** Above this many students, only the lowest topics of each are named. */
 const MAX_STUDENTS_IN_FULL = 200
 const TOPICS_NAMED = { inFull: 30, inBrief: 2 }
 
-const NAME_COLUMN = { heading: 'Student', width: 150 }
+const NAME_COLUMN = { heading: 'Student', width: 190 }
+
+function nameCell(student: ListedStudent): Cell {
+  const name = { text: student.displayName, style: TYPE.strong }
+  const whereabouts = describeWhereabouts(student)
+  return whereabouts ? [name, { text: whereabouts, style: TYPE.note }] : name
+}
 
 const describeFlag = ({ topic, averagePercent, thinEvidence, unconfirmed }: Difficulty) =>
   `${formatPercent(averagePercent)}${thinEvidence ? '*' : ''}${unconfirmed ? '°' : ''} · ${topic}`
@@ -40,7 +48,7 @@ export async function drawDifficulty(sheets: Sheets, { overview }: Contents, nee
     sheets,
     [NAME_COLUMN, figureColumn('Topics', 42), { heading: 'Average on each, lowest first' }],
     listed.map((flags) => [
-      { text: flags[0]!.displayName, style: TYPE.strong },
+      nameCell(flags[0]!),
       String(flags.length),
       [
         ...flags.slice(0, named).map(describeFlag),
@@ -52,9 +60,8 @@ export async function drawDifficulty(sheets: Sheets, { overview }: Contents, nee
   )
 }
 
-type Unheard = Pick<Silence, 'displayName' | 'status' | 'lastSyncAt'> & {
-  testTitle?: string | null
-}
+type Unheard = ListedStudent &
+  Pick<Silence, 'status' | 'lastSyncAt'> & { testTitle?: string | null }
 
 export async function drawSilence(sheets: Sheets, contents: Contents) {
   const { overview, silence, participation } = contents
@@ -72,7 +79,7 @@ export async function drawSilence(sheets: Sheets, contents: Contents) {
     sheets,
     [NAME_COLUMN, { heading: 'Why' }, ...(participation ? [] : [{ heading: 'Test', width: 150 }])],
     students.map((student) => [
-      { text: student.displayName, style: TYPE.strong },
+      nameCell(student),
       contents.writeStatus(student),
       ...(participation ? [] : [student.testTitle ?? '']),
     ]),
