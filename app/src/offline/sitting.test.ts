@@ -136,6 +136,22 @@ test('a due date that the teacher moved is learnt before the test is handed in',
   expect(testWork(phone.records, id)).toMatchObject({ stage: 'sitting', deadlineAt: dueAt })
 })
 
+test('a moved due date is also learnt for a test that was begun offline', async () => {
+  const { server, phone, id, write, onServer } = await setUp(dueInAnHour)
+  const test = await downloadTest(phone, server.student, id)
+  phone.goOffline()
+  await phone.work.startDownloadedTest(test)
+  await phone.work.saveAnswers(id, write('Half an essay'))
+  const dueAt = server.clock.now() + DAY
+  await server.teacher.patch(`/tests/${id}`, { dueAt: toInstant(dueAt) })
+  server.clock.advance(2 * HOUR)
+
+  await phone.launch()
+  await phone.goOnline()
+  expect(testWork(phone.records, id)).toMatchObject({ stage: 'sitting', deadlineAt: dueAt })
+  expect(await onServer()).toMatchObject([{ state: 'inProgress', answers: write('Half an essay') }])
+})
+
 test('a device a day ahead gets the whole time limit, and no more', async () => {
   const { server, phone, id } = await setUp(timed)
   phone.skew = DAY

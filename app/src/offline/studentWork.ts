@@ -71,7 +71,7 @@ export class StudentWork {
     for (const { test } of Object.values(this.records.state.getState().sitting)) {
       if (!this.isOutOfTime(test.id)) continue
       // The due date may have been moved. Asking first costs nothing: the finishing time is fixed.
-      await this.refresh(testRef(test)).catch(() => undefined)
+      await this.learnDeadline(test).catch(() => undefined)
       if (this.isOutOfTime(test.id)) await this.submitTest(test.id)
     }
   }
@@ -208,6 +208,16 @@ export class StudentWork {
       queue: removing(queuedFor(records, itemId).filter(({ refusal }) => refusal)),
       sitting: { [itemId]: null },
     }))
+  }
+
+  private async learnDeadline(test: Test): Promise<void> {
+    await this.refresh(testRef(test))
+    if (this.records.state.getState().receipt[test.id]?.attempt) return
+    // It was begun offline, so it is untimed, and the server has no attempt with a deadline yet.
+    const deadlineAt = toEpochOrNull((await this.parts.server.fetchTest(test.id)).dueAt)
+    await this.records.change(({ sitting: { [test.id]: sitting } }) =>
+      sitting ? { sitting: { [test.id]: { ...sitting, deadlineAt } } } : {},
+    )
   }
 
   private isOutOfTime(testId: string): boolean {

@@ -29,8 +29,9 @@ export function useAssignedItem<Type extends ItemType>(itemType: Type, itemId: s
   const download = useDownloadedItem(itemId)
   const downloaded = download.item as ItemOf[Type] | undefined
   const fetched = query.data as ItemOf[Type] | undefined
-  // Offline, only the downloaded revision is sure to have its videos and files here.
-  const useFetched = online && fetched && fetched.revision >= (downloaded?.revision ?? 0)
+  // Offline, only a class's downloaded revision is sure to have its videos and files here.
+  const usable = online || itemType === 'test'
+  const useFetched = usable && fetched && fetched.revision >= (downloaded?.revision ?? 0)
   const item = useFetched ? fetched : (downloaded ?? (download.loading ? undefined : fetched))
 
   const title = item?.title

@@ -13,7 +13,7 @@ import { useNow, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useApi } from '../../stores/session'
 import { entryOf } from './homeModel'
 import { ItemRow } from './ItemRow'
-import { useFreshResults } from './useFreshResults'
+import { useFreshTests } from './useFreshTests'
 
 export function FinishedWorkScreen() {
   const now = useNow(60_000)
@@ -24,7 +24,7 @@ export function FinishedWorkScreen() {
     const loaded = query.data?.pages.flatMap((page) => page.items) ?? []
     return [...new Map(loaded.map((item) => [item.itemId, item])).values()]
   }, [query.data])
-  useFreshResults(items, query.dataUpdatedAt)
+  useFreshTests(items, query.dataUpdatedAt)
 
   return (
     <Page back eyebrow="Latest first" title="Finished work" scroll={false}>

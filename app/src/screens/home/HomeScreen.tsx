@@ -27,7 +27,7 @@ import { InboxBell } from '../notifications/InboxBell'
 import { greeting, homeSections, itemsOn, type HomeEntry } from './homeModel'
 import { canDownload, ItemRow } from './ItemRow'
 import { LiveSessions } from './LiveSessions'
-import { useFreshResults } from './useFreshResults'
+import { useFreshTests } from './useFreshTests'
 
 /** Has the player's code ready by the time that a class is tapped. Opening it tries again. */
 function preloadPlayer() {
@@ -42,7 +42,7 @@ export function HomeScreen() {
 
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
   useEffect(preloadPlayer, [])
-  useFreshResults(
+  useFreshTests(
     useMemo(() => (data ? itemsOn(data) : []), [data]),
     dataUpdatedAt,
   )

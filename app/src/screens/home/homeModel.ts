@@ -106,15 +106,6 @@ export function homeSections(home: Home, records: WorkRecords, now: number) {
 
 export const itemsOn = ({ todo, recommended, done }: Home) => [...todo, ...recommended, ...done]
 
-/** The tests whose stored result is not what the server now says, as after a teacher's review. */
-export function outdatedResults(items: HomeItem[], records: WorkRecords): HomeItem[] {
-  return items.filter((item) => {
-    const attempt = records.receipt[item.itemId]?.attempt
-    if (!attempt) return false
-    return attempt.state !== item.attemptState || attempt.totalPercent !== item.totalPercent
-  })
-}
-
 export function greeting(now: number): string {
   const hour = new Date(now).getHours()
   return hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening'

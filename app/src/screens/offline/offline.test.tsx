@@ -33,6 +33,31 @@ test('a downloaded test taken offline is "On this phone", then "Marked"', async 
   expect(screen.getByText(/^Last sent today/)).toBeVisible()
 })
 
+test('late work that the teacher sets aside no longer says that it is waiting', async () => {
+  const server = await startStandIn()
+  const { teacher } = server
+  const { id } = await server.publishTest(teacher, [server.group])
+  await renderApp(server.student, 'TestRunner', { testId: id })
+  await press('Start test')
+  await screen.findByRole('radio', { name: '3/4' })
+  await server.goOffline()
+  await press('3/4', 'radio')
+  await press('Submit')
+  await press('Submit answers')
+  await press('Close')
+  await teacher.post(`/tests/${id}/release-answers`, {})
+  server.clock.advance(60 * 60_000)
+  await server.goOnline()
+  await openOfflineTab()
+  await screen.findByText(/^Waiting for your teacher/)
+
+  const [attempt] = (await teacher.get(`/attempts?testId=${id}`)).items
+  await teacher.post(`/attempts/${attempt.id}/set-aside`, {})
+  await launchApp()
+  await openOfflineTab()
+  expect(await screen.findByText('Set aside by your teacher')).toBeVisible()
+})
+
 test('refused work shows as "Not sent" with the reason, and Retry sends it', async () => {
   const server = await startStandIn()
   const { id } = await server.publishClass(server.teacher, [server.group])

@@ -16,7 +16,8 @@ export interface WorkLine {
 
 const URGENCY: Whereabouts[] = ['Not sent', 'On this phone']
 
-function attemptDetail({ state, totalPercent, syncedLate }: Attempt): string {
+function attemptDetail({ state, totalPercent, syncedLate, holdReason }: Attempt): string {
+  if (holdReason === 'setAside') return 'Set aside by your teacher'
   const late = syncedLate ? ' · Synced late' : ''
   if (state === 'graded') return `Score ${formatPercent(totalPercent)}${late}`
   return `${state === 'awaitingReview' ? 'Awaiting review' : 'Waiting for your teacher'}${late}`

@@ -28,7 +28,8 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
     ),
   )
   const [listing, setListing] = useState(false)
-  const [timeUp, setTimeUp] = useState(() => work.clock.now() >= (deadlineAt ?? Infinity))
+  const [ranOut, setRanOut] = useState(() => work.clock.now() >= (deadlineAt ?? Infinity))
+  const timeUp = ranOut && deadlineAt !== null
   // What was given on this screen stays on it, and is submitted, even if storing it failed.
   const [given, setGiven] = useState<Answer[]>([])
   const answers = mergeAnswers(stored, given)
@@ -46,8 +47,10 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
   useEffect(() => {
     if (!timeUp) return
     usePrompts.getState().question?.answer(false)
-    handIn()
-  }, [timeUp, handIn])
+    // A test that is opened after its time may have been given more since.
+    if (newest.current.length === 0) save('submit', () => work.submitOverdueTests())
+    else handIn()
+  }, [timeUp, handIn, save, work])
 
   function change(answer: Answer) {
     newest.current = mergeAnswers(newest.current, [answer])
@@ -86,7 +89,7 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
     </>
   )
   const timer = deadlineAt !== null && (
-    <Countdown test={test} deadlineAt={deadlineAt} onTimeUp={setTimeUp} />
+    <Countdown test={test} deadlineAt={deadlineAt} onTimeUp={setRanOut} />
   )
 
   if (timeUp || !question) {

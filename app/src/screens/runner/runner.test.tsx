@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { editorProps, typeInEditor } from '../../components/richText/testing/editor'
 import { launchApp, navigate, renderApp, startStandIn, type StandIn } from '../../testing'
 import { press } from '../../testing/press'
@@ -114,6 +114,70 @@ test('a test closes at its due time, also offline', async () => {
   server.clock.advance(2 * MINUTE)
   expect(await screen.findByText(/can no longer be started/)).toBeVisible()
   expect(screen.queryByText('Start test')).toBeNull()
+})
+
+describe('a due date that the teacher moves', () => {
+  const dueSoon = (server: StandIn) => ({ dueAt: server.clock.in(10 * MINUTE) })
+
+  /** Opens only Home, until it has told the app all that has changed. */
+  async function visitHome(server: StandIn, awaited: string) {
+    let asked = false
+    server.meddle(async (request, forward) => {
+      const reply = await forward()
+      asked ||= request.url === awaited
+      return reply
+    })
+    await launchApp()
+    await waitFor(() => expect(asked).toBe(true))
+  }
+
+  test('reaches a downloaded test with no tap, so it can be started offline', async () => {
+    const { server, id, reopen } = await openTest(dueSoon)
+    await press(/^Download Fractions/)
+    await screen.findByText('Downloaded')
+    await server.teacher.patch(`/tests/${id}`, { dueAt: server.clock.in(60 * MINUTE) })
+    await visitHome(server, `/tests/${id}`)
+    await screen.findByText('Downloaded')
+
+    await server.goOffline()
+    server.clock.advance(30 * MINUTE)
+    await reopen()
+    expect(await screen.findByText('You have 30 minutes')).toBeVisible()
+  })
+
+  test('reaches a test under way from Home, so it is not handed in early offline', async () => {
+    const { server, id, reopen } = await openTest(dueSoon)
+    await press('Start test')
+    await screen.findByRole('timer')
+    await server.teacher.patch(`/tests/${id}`, { dueAt: server.clock.in(60 * MINUTE) })
+    await visitHome(server, '/attempts')
+    await screen.findByText(/^Test · started/)
+
+    await server.goOffline()
+    server.clock.advance(30 * MINUTE)
+    await reopen()
+    expect(await screen.findByRole('timer')).toHaveTextContent(/30:00/)
+  })
+
+  test('is asked for when a test is opened after its old one', async () => {
+    const { server, id, reopen } = await openTest(dueSoon)
+    await press('Start test')
+    await screen.findByRole('timer')
+    screen.unmount()
+    await server.teacher.patch(`/tests/${id}`, { dueAt: null })
+    server.clock.advance(30 * MINUTE)
+
+    let answer = () => {}
+    const answered = new Promise<void>((resolve) => (answer = resolve))
+    server.meddle(async (request, forward) => {
+      if (request.url === '/attempts') await answered
+      return forward()
+    })
+    await reopen()
+    await screen.findByText('Time is up')
+    answer()
+    expect(await screen.findByRole('radio', { name: '3/4' })).toBeVisible()
+  })
 })
 
 test('an essay awaits review, then shows its mark, and the key once it is released', async () => {

@@ -1,0 +1,30 @@
+import { attemptDeadline, toEpochOrNull, type Attempt, type HomeItem } from '@hybrid-school/core'
+import type { DownloadIndex } from '../../offline/downloads/records'
+import type { WorkRecords } from '../../offline/records'
+
+function hasNewDeadline({ dueAt, timeLimitMin, closed }: HomeItem, attempt: Attempt) {
+  const window = { dueAt: toEpochOrNull(dueAt), timeLimitMin }
+  const deadline = attemptDeadline(window, Date.parse(attempt.startedAt))
+  return closed || deadline !== toEpochOrNull(attempt.deadlineAt)
+}
+
+/** The tests whose stored attempt may not be the server's, as after a review or a new due date. */
+export const outdatedAttempts = (items: HomeItem[], records: WorkRecords) =>
+  items.filter((item) => {
+    const attempt = records.receipt[item.itemId]?.attempt
+    if (!attempt) return false
+    if (attempt.state !== item.attemptState) return true
+    if (attempt.state === 'inProgress') return hasNewDeadline(item, attempt)
+    // Setting held work aside changes nothing that a list shows.
+    if (attempt.holdReason) return attempt.holdReason !== 'setAside'
+    return attempt.totalPercent !== item.totalPercent
+  })
+
+/** The downloaded tests that have changed since. They have no files, so updating costs nothing. */
+export const outdatedTestDownloads = (items: HomeItem[], { downloads }: DownloadIndex) =>
+  items.filter(({ itemType, itemId, revision, closed, attemptState }) => {
+    const { copy, transfer } = downloads[itemId] ?? {}
+    // The server shows a closed test only to those who took it.
+    const readable = itemType === 'test' && (!closed || attemptState !== null)
+    return readable && !!copy && !transfer && copy.revision < revision
+  })
