@@ -48,6 +48,29 @@ test('the app starts with the server stopped, and an essay can be written in it'
     .toContain('Both are half.')
 })
 
+test('Home says "Ready for offline" only once the app is stored, which outlasts a lost file', async ({
+  page,
+  context,
+  server,
+  school,
+}) => {
+  await school.publishTest()
+  let losing = true
+  let lost = 0
+  await context.route('**/*.ttf', (route) => {
+    if (!losing || !route.request().serviceWorker()) return route.continue()
+    lost++
+    return route.abort()
+  })
+  await signIn(page, server, school.student)
+  await page.getByRole('button', { name: 'Download all' }).click()
+  await expect(page.getByText('Almost ready. Stay connected')).toBeVisible()
+  await expect.poll(() => lost).toBeGreaterThan(0)
+
+  losing = false
+  await expect(page.getByText('Ready for offline')).toBeVisible()
+})
+
 test('the service worker never answers for the API', async ({ pageFor, server, school }) => {
   const page = await pageFor(school.student)
   await waitUntilStored(page)

@@ -69,7 +69,7 @@ test('two students share a phone with the server stopped, and each sends only th
   await unlock(page, 'Ben Carter', '2222')
   await expect(page.getByText(exam.title)).toBeVisible()
   await page.getByRole('tab', { name: 'Offline' }).click()
-  await expect(page.getByRole('heading', { name: 'Ready for offline' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Offline study' })).toBeVisible()
   await expect(page.getByText('Nothing waiting to send')).toBeVisible()
   await server.start()
   await page.getByRole('tab', { name: 'Profile' }).click()

@@ -1,14 +1,24 @@
 import { Button, Text } from '../../components/ui'
 import { useDownloadStatuses, useShelf } from '../../offline/downloads/hooks'
 import type { DownloadTarget } from '../../offline/downloads/records'
+import { useAppStored } from '../../offline/useAppStored'
+import type { ColorName } from '../../theme'
 import { isUnderWay, withSize } from './downloadWords'
 import { useDownloadActions } from './useDownloadActions'
+
+/** Downloads are of no use at home unless the app itself starts there. */
+function readiness(ready: number, all: number, appStored?: boolean): [string, ColorName] {
+  if (ready < all) return [`${ready} of ${all} ready`, 'muted']
+  if (appStored === undefined) return ['Almost ready. Stay connected', 'muted']
+  return appStored ? ['Ready for offline', 'good'] : ['Downloaded. Keep this tab open', 'waiting']
+}
 
 /** One tap for all of `items` that the device lacks, or holds an old copy of. */
 export function DownloadAll({ items }: { items: DownloadTarget[] }) {
   const loaded = useShelf((shelf) => shelf.loaded)
   const statusOf = useDownloadStatuses()
   const actions = useDownloadActions()
+  const appStored = useAppStored()
   if (!loaded || items.length === 0) return null
 
   const unfinished = items
@@ -16,11 +26,10 @@ export function DownloadAll({ items }: { items: DownloadTarget[] }) {
     .filter(({ status }) => status.phase !== 'downloaded')
   const wanted = unfinished.filter(({ status }) => !isUnderWay(status))
   if (wanted.length === 0) {
+    const [words, color] = readiness(items.length - unfinished.length, items.length, appStored)
     return (
-      <Text role="status" variant="label" color={unfinished.length ? 'muted' : 'good'}>
-        {unfinished.length
-          ? `${items.length - unfinished.length} of ${items.length} ready`
-          : 'Ready for offline'}
+      <Text role="status" variant="label" color={color}>
+        {words}
       </Text>
     )
   }

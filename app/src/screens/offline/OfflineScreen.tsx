@@ -66,7 +66,7 @@ export function OfflineScreen() {
   const sentAt = lastSentAt(records)
 
   return (
-    <Page eyebrow="Your phone" title="Ready for offline" onRefresh={() => work.sender.sendNow()}>
+    <Page eyebrow="Your phone" title="Offline study" onRefresh={() => work.sender.sendNow()}>
       <SendCard
         waiting={waiting}
         refused={refused}

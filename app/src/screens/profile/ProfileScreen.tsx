@@ -1,5 +1,5 @@
 import Constants from 'expo-constants'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { Platform } from 'react-native'
 import { useOnline } from '../../api/connectivity'
 import {
@@ -13,7 +13,7 @@ import {
   Text,
   toast,
 } from '../../components/ui'
-import { browser } from '../../platform/browser'
+import { useAppStored } from '../../offline/useAppStored'
 import { lockAccount } from '../../stores/accounts'
 import { useAccount } from '../../stores/session'
 import { NewPin } from '../auth/NewPin'
@@ -97,8 +97,7 @@ export function ProfileScreen() {
 
 /** A phone always holds the app. A browser has to store it first, and may not be allowed to. */
 function OfflineStartRow() {
-  const [stored, setStored] = useState<boolean>()
-  useEffect(() => void browser.whenAppStored().then(setStored), [])
+  const stored = useAppStored()
   if (stored === false) {
     return (
       <Row
