@@ -53,16 +53,22 @@ function Player({ lesson, listed, leave }: PlayerProps) {
   const { blocks } = lesson
   const completedIds = mergeProgress(listed, classWork(records, lesson.id)).completedBlockIds
   const done = blocks.map(({ id }) => completedIds.includes(id))
+  const stoppedAt = blocks.find(({ id }) => id === records.place[lesson.id]?.partId)
+  const resumeAt = stoppedAt ?? blocks[done.indexOf(false)]
 
   // By id, since the class can be edited while it is open. With no such block, the summary shows.
-  const [blockId, setBlockId] = useState(() => {
-    const stoppedAt = blocks.find(({ id }) => id === records.place[lesson.id]?.partId)
-    return (stoppedAt ?? blocks[done.indexOf(false)] ?? blocks[0])?.id
-  })
+  const [blockId, setBlockId] = useState(resumeAt?.id ?? blocks[0]?.id)
+  // A finished copy may open first, and the server's then turn out to have a new block.
+  const [idle, setIdle] = useState(!resumeAt)
+  if (idle && resumeAt) {
+    setIdle(false)
+    setBlockId(resumeAt.id)
+  }
   const block = blocks.find(({ id }) => id === blockId)
   const index = block ? blocks.indexOf(block) : blocks.length
 
   function open(target: Block | undefined) {
+    setIdle(false)
     setBlockId(target?.id)
     scroll.current?.scrollTo({ y: 0, animated: false })
     save('place', () => work.keepPlace(lesson.id, () => ({ partId: target?.id })))

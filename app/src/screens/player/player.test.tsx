@@ -133,3 +133,20 @@ test("a Wi-Fi sign-in page's 403 hides nothing; our own hides the class until it
   await navigate('Tabs', { screen: 'Home' })
   expect(await screen.findByText('Class · 1 of 2 done')).toBeVisible()
 })
+
+test('a finished class to which the teacher adds a block opens at that block', async () => {
+  const server = await startStandIn()
+  const { teacher, student } = server
+  const first = { type: 'text', html: '<p>Old</p>' }
+  const { id, blocks } = await server.publishClass(teacher, [server.group], {
+    blocks: [first],
+    questions: [],
+  })
+  await renderApp(student, 'ClassPlayer', { classId: id })
+  await press('Finish')
+  await press('Close')
+  await teacher.patch(`/classes/${id}`, { blocks: [...blocks, { ...first, html: '<p>New</p>' }] })
+
+  await navigate('ClassPlayer', { classId: id })
+  expect(await screen.findByText('Block 2 of 2')).toBeVisible()
+})
