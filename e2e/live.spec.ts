@@ -73,7 +73,7 @@ test('a class is scheduled, waited for, held and ended', async ({ school, pageFo
   await expect(chat(teacher)).toContainText('<b>1 & 2</b> 🙂')
   await expect(messageField(student)).toBeFocused()
   await button(teacher, 'Mute all').click()
-  await expect(messageField(student)).toHaveAttribute('placeholder', 'Chat is muted')
+  await expect(messageField(student)).toHaveAttribute('placeholder', 'Muted')
   await button(student, 'Raise hand').click()
   await teacher.getByRole('tab', { name: 'People (2) · 1 raised' }).click()
   await expectAccessible(teacher)

@@ -58,7 +58,7 @@ export function Steps({ done, current, label, caption, children }: StepsProps) {
 
 const styles = StyleSheet.create({
   whole: { gap: space.xs, marginTop: -space.xs, marginBottom: space.sm },
-  top: { minHeight: sizes.touch },
+  top: { minHeight: sizes.touch, alignContent: 'center' },
   line: { flexDirection: 'row' },
   separated: { gap: 5 },
   step: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.track },

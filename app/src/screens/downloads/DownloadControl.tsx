@@ -40,7 +40,7 @@ export function DownloadControl({ item, compact }: DownloadControlProps) {
       >
         <Icon name={icon} size={22} color={colors[color]} />
         {!!caption && (
-          <Text variant="label" color={color}>
+          <Text variant="label" color={color} maxFontSizeMultiplier={1.2}>
             {caption}
           </Text>
         )}
@@ -72,6 +72,13 @@ export function DownloadControl({ item, compact }: DownloadControlProps) {
       onPress={() => actions.download([item])}
     />
   )
+}
+
+/** The control as a `Row`'s props. Once it is only a badge, it may go under a narrow row's title. */
+export function useRowDownload(item: DownloadTarget) {
+  const control = <DownloadControl item={item} compact />
+  const isBadge = useDownloadStatus(item).phase === 'downloaded'
+  return isBadge ? { trailing: control } : { action: control }
 }
 
 function compactLook(status: DownloadStatus): { icon: IconName; caption: string; verb: string } {

@@ -16,6 +16,7 @@ import type { DownloadTarget } from '../../offline/downloads/records'
 import { useApi } from '../../stores/session'
 import { DownloadControl } from './DownloadControl'
 import { describeDownload, isInTransfer } from './downloadWords'
+import { RowButtons } from './RowButtons'
 import { TransferRow } from './TransferRow'
 import { useDownloadActions } from './useDownloadActions'
 
@@ -81,7 +82,7 @@ function DownloadRow({ item }: { item: DownloadTarget }) {
       detail={describeDownload(status)}
       detailColor={status.phase === 'damaged' ? 'bad' : undefined}
       action={
-        <>
+        <RowButtons>
           {status.phase !== 'downloaded' && <DownloadControl item={item} compact />}
           <IconButton
             plain
@@ -90,7 +91,7 @@ function DownloadRow({ item }: { item: DownloadTarget }) {
             label={`Remove ${item.title}`}
             onPress={() => actions.remove(item)}
           />
-        </>
+        </RowButtons>
       }
     />
   )

@@ -1,7 +1,8 @@
-import { IconButton, Inline, ProgressBar, Row, type RowProps } from '../../components/ui'
+import { IconButton, ProgressBar, Row, type RowProps } from '../../components/ui'
 import type { DownloadTarget } from '../../offline/downloads/records'
 import type { DownloadStatus } from '../../offline/downloads/status'
 import { describeDownload, isUnderWay, percentStored } from './downloadWords'
+import { RowButtons } from './RowButtons'
 import { useDownloadActions } from './useDownloadActions'
 
 interface TransferRowProps extends Pick<RowProps, 'title' | 'icon' | 'onPress'> {
@@ -30,7 +31,7 @@ export function TransferRow({ item, status, ...row }: TransferRowProps) {
       detail={describeDownload(status)}
       detailColor={failed ? 'bad' : undefined}
       action={
-        <Inline style={{ gap: 0 }}>
+        <RowButtons>
           <IconButton
             plain
             color="accentText"
@@ -44,7 +45,7 @@ export function TransferRow({ item, status, ...row }: TransferRowProps) {
             label={`Cancel downloading ${item.title}`}
             onPress={() => actions.cancel(item)}
           />
-        </Inline>
+        </RowButtons>
       }
     >
       {!failed && (

@@ -1,8 +1,7 @@
 import type { HomeItem } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { ProgressBar, Row, type IconName } from '../../components/ui'
-import { useDownloadStatus } from '../../offline/downloads/hooks'
-import { DownloadControl } from '../downloads/DownloadControl'
+import { useRowDownload } from '../downloads/DownloadControl'
 import type { HomeEntry } from './homeModel'
 
 type Named = Pick<HomeItem, 'itemType' | 'itemId'>
@@ -29,9 +28,7 @@ function iconOf({ item, finished }: HomeEntry): IconName {
 export function ItemRow({ entry }: { entry: HomeEntry }) {
   const open = useOpenItem()
   const { item, finished, late, percent } = entry
-  const control = canDownload(entry) ? <DownloadControl item={item} compact /> : undefined
-  // Once it is only a badge, it may go under the title on a narrow screen.
-  const slot = useDownloadStatus(item).phase === 'downloaded' ? 'trailing' : 'action'
+  const download = useRowDownload(item)
   return (
     <Row
       title={item.title}
@@ -40,7 +37,7 @@ export function ItemRow({ entry }: { entry: HomeEntry }) {
       icon={iconOf(entry)}
       tone={late ? 'bad' : finished ? 'good' : 'accent'}
       onPress={() => open(item)}
-      {...{ [slot]: control }}
+      {...(canDownload(entry) && download)}
     >
       {percent !== undefined && <ProgressBar percent={percent} label="Progress" />}
     </Row>

@@ -194,7 +194,7 @@ describe('the room', () => {
     expect(await screen.findByRole('button', { name: 'Lower hand' })).toBeVisible()
 
     teacher.send({ type: 'mute_all', muted: false })
-    await screen.findByPlaceholderText('Write a message')
+    await screen.findByPlaceholderText('Message')
     await press('Send again')
     await waitFor(() => expect(teacher.heard()).toEqual(['One question']))
   })

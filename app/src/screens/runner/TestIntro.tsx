@@ -10,7 +10,7 @@ import { testRef } from '../../offline/records'
 import { useNow, useStudentWork } from '../../offline/StudentWorkProvider'
 import { STORE_FAILED } from '../../offline/useSaving'
 import { useApi } from '../../stores/session'
-import { DownloadControl } from '../downloads/DownloadControl'
+import { useRowDownload } from '../downloads/DownloadControl'
 import { ClosedNote } from './ClosedNote'
 import { isClosed, timeOnOffer } from './runnerModel'
 
@@ -39,6 +39,7 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
     retry: worthRetrying,
   })
   useEffect(preloadRichTextField, [])
+  const download = useRowDownload({ ...testRef(test), revision: test.revision })
 
   if ((isClosed(test, now) && !resuming) || isRefusal(start.error, 'closed')) {
     return <ClosedNote />
@@ -86,9 +87,7 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
             icon="cloud-offline-outline"
             title="Works offline"
             detail="Once downloaded or started."
-            action={
-              <DownloadControl compact item={{ ...testRef(test), revision: test.revision }} />
-            }
+            {...download}
           />
         )}
       </RowList>

@@ -18,7 +18,7 @@ export const Chat = memo(function Chat({ messages, unsent, actions }: ChatProps)
   if (lines.length === 0) {
     return (
       <View style={styles.empty}>
-        <Text color="muted" centered>
+        <Text color="muted" centered maxFontSizeMultiplier={1.3}>
           No messages yet. Everyone in the room sees what you write.
         </Text>
       </View>
@@ -109,7 +109,7 @@ export function Composer({ extra, silenced, hasUnsent, onAir, onSend }: Composer
       <TextField
         hideLabel
         label="Message"
-        placeholder={silenced ? 'Chat is muted' : 'Write a message'}
+        placeholder={silenced ? 'Muted' : 'Message'}
         hint={text.length >= COUNT_FROM ? `${text.length} of ${MAX_CHAT_LENGTH}` : undefined}
         error={excess > 0 ? `${excess} over the limit of ${MAX_CHAT_LENGTH} characters.` : ''}
         value={draft}
