@@ -1,12 +1,12 @@
 import { joinFacts } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 import { weakestTopicsQuery } from '../../api/analytics'
-import { EmptyNote, QueryView, Row, RowList } from '../../components/ui'
+import { EmptyNote, QueryView, Row, RowList, Sheet } from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { Score, Section } from './parts'
 import { useLive } from './useLive'
-import { useWidestView } from './useWidestView'
 import { describeCoverage } from './words'
 
 const GROUPS_NAMED = 3
@@ -14,9 +14,15 @@ const GROUPS_NAMED = 3
 /** The Dashboard's section on the weakest topics of all the groups that one teaches. */
 export function WeakestTopics() {
   const navigation = useNavigation()
-  const widest = useWidestView()
   const query = useQuery({ ...weakestTopicsQuery(useApi()), ...useLive(), refetchInterval: 60_000 })
   const openAnalytics = () => navigation.navigate('Tabs', { screen: 'Analytics' })
+  // No one view covers just a teacher's groups, and the school's would give other figures.
+  const [choosingFor, setChoosingFor] = useState<string>()
+  const choice = query.data?.topics.find(({ topic }) => topic === choosingFor)
+  function openTopic(topic: string, scopeId: string) {
+    setChoosingFor(undefined)
+    navigation.navigate('TopicResults', { scope: 'group', scopeId, topic })
+  }
   return (
     <Section
       title="Weakest topics"
@@ -50,12 +56,9 @@ export function WeakestTopics() {
                   )}
                   trailing={<Score percent={topic.averagePercent} threshold={topic.threshold} />}
                   onPress={() =>
-                    navigation.navigate('TopicResults', {
-                      ...(groups.length === 1
-                        ? { scope: 'group', scopeId: groups[0]!.groupId }
-                        : widest),
-                      topic: topic.topic,
-                    })
+                    groups.length === 1
+                      ? openTopic(topic.topic, groups[0]!.groupId)
+                      : setChoosingFor(topic.topic)
                   }
                 />
               ))}
@@ -63,6 +66,21 @@ export function WeakestTopics() {
           )
         }
       </QueryView>
+      {choice && (
+        <Sheet title={choice.topic} onClose={() => setChoosingFor(undefined)}>
+          <RowList>
+            {choice.groups.map(({ groupId, name, students, inDifficulty }) => (
+              <Row
+                key={groupId}
+                icon="people-outline"
+                title={name}
+                detail={`${inDifficulty} of ${students} in difficulty`}
+                onPress={() => openTopic(choice.topic, groupId)}
+              />
+            ))}
+          </RowList>
+        </Sheet>
+      )}
     </Section>
   )
 }

@@ -34,6 +34,22 @@ test('remedial work is sent in three taps from Analytics', async () => {
   expect((await student.get('/home')).recommended).toMatchObject([{ title: 'Step by step' }])
 })
 
+test('a topic that is weak in two groups opens the chosen group, with the same count', async () => {
+  const server = await startWithWrongAnswer()
+  const { teacher, network, check } = server
+  const other = await network.addUser('student', 'Olga Other')
+  await network.addGroup('7B', [teacher, other])
+  await teacher.post('/assignments', { itemType: 'test', itemId: check.id, studentIds: [other.id] })
+  const attempt = await other.post('/attempts', { testId: check.id })
+  await other.post(`/attempts/${attempt.id}/submit`, { answers: [] })
+  await renderApp(teacher)
+
+  await press(/2 of 3 in difficulty/)
+  await press(/^1 of 1 in difficulty/)
+  expect(await screen.findByText('Olga Other')).toBeVisible()
+  expect(screen.queryByText('Student 1')).toBeNull()
+})
+
 test('for questions with no topic, work on any topic is offered', async () => {
   const { teacher, publishClass } = await startWithWrongAnswer({ topic: '' })
   await publishClass(teacher, [], { title: 'Step by step', topics: ['fractions'] })
