@@ -4,6 +4,7 @@ import { colors, sizes, space } from '../../theme'
 import { Icon } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { useRowRoom } from './useRowRoom'
 
 const MARKS = {
   checkbox: { on: 'checkbox', off: 'square-outline' },
@@ -29,6 +30,7 @@ export function CheckRow({
   disabled,
   trailing,
 }: CheckRowProps) {
+  const { cramped } = useRowRoom()
   return (
     <Tappable
       role={kind}
@@ -45,8 +47,9 @@ export function CheckRow({
       <View style={styles.words}>
         <Text variant="strong">{label}</Text>
         {!!detail && <Text variant="caption">{detail}</Text>}
+        {cramped && !!trailing && <View style={styles.wrapped}>{trailing}</View>}
       </View>
-      {trailing}
+      {!cramped && trailing}
     </Tappable>
   )
 }
@@ -60,5 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
+  wrapped: { alignItems: 'flex-start', marginTop: space.xs },
   disabled: { opacity: 0.55 },
 })

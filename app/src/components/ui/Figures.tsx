@@ -7,6 +7,12 @@ import { Text } from './Text'
 
 /** Four fit a small phone. With larger text they go on to a second line. */
 const LEAST_WIDTH = 64
+/** A caption's letter, with its share of the padding. */
+const LETTER_WIDTH = 8
+
+/** So that no word of the label is broken. */
+const widthFor = (label: string) =>
+  Math.max(LEAST_WIDTH, ...label.split(' ').map((word) => word.length * LETTER_WIDTH))
 
 interface Figure {
   label: string
@@ -18,11 +24,15 @@ interface Figure {
 
 /** Two to four headline numbers, side by side. */
 export function Figures({ items }: { items: readonly Figure[] }) {
-  const minWidth = LEAST_WIDTH * useWindowDimensions().fontScale * TEXT_SCALE
+  const scale = useWindowDimensions().fontScale * TEXT_SCALE
   return (
     <Card style={styles.card}>
       {items.map(({ label, value, color, onPress }, index) => {
-        const style = [styles.figure, { minWidth }, index > 0 && styles.divided]
+        const style = [
+          styles.figure,
+          { minWidth: widthFor(label) * scale },
+          index > 0 && styles.divided,
+        ]
         const words = (
           <>
             <View style={styles.value}>

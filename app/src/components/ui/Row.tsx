@@ -1,23 +1,10 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import {
-  colors,
-  radius,
-  sizes,
-  space,
-  TEXT_SCALE,
-  tones,
-  type ColorName,
-  type Tone,
-} from '../../theme'
+import { StyleSheet, View } from 'react-native'
+import { colors, radius, space, tones, type ColorName, type Tone } from '../../theme'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
-
-/** Below this width, in units of the user's text size, a badge goes under the title. */
-const ROOM_FOR_TRAILING = 360
-/** Below this, the icon gives its place to the words. */
-const ROOM_FOR_ICON = 240
+import { useRowRoom } from './useRowRoom'
 
 export interface RowProps {
   title: string
@@ -44,12 +31,10 @@ export function Row({
   action,
   ...props
 }: RowProps) {
-  const { width, fontScale } = useWindowDimensions()
-  const room = Math.min(width, sizes.column) / (fontScale * TEXT_SCALE)
-  const cramped = room < ROOM_FOR_TRAILING
+  const { cramped, fitsIcon } = useRowRoom()
   const content = (
     <>
-      {icon && room >= ROOM_FOR_ICON && (
+      {icon && fitsIcon && (
         <View style={[styles.tile, { backgroundColor: tones[tone].fill }]}>
           <Icon name={icon} color={tones[tone].text} />
         </View>
