@@ -177,7 +177,7 @@ test('a class shows who finished, where students stop and what they answered', a
   const question = choice('fractions')
   const { id, blocks } = await publishClass(teacher, [group], {
     questions: [question],
-    blocks: [questionBlock(question), textBlock('<p>Well <b>done</b></p>')],
+    blocks: [questionBlock(question), textBlock('<h2>Well <b>done</b></h2><p>Rest.</p>')],
   })
   for (const [at, student] of students.slice(0, 2).entries()) {
     await student.post('/progress', {

@@ -20,8 +20,10 @@ import { audienceWithin, countEach, readNames, type ItemView } from './view'
 const EXCERPT_CHARACTERS = 80
 const MAX_NAMED_ANSWERS = 200
 
+/** Of the first line only, or a heading would run on into its paragraph. */
 function excerptOf(html: string) {
-  const characters = [...essayPlainText(html).replace(/\s+/g, ' ').trim()]
+  const [firstLine = ''] = essayPlainText(html).trim().split('\n', 1)
+  const characters = [...firstLine.replace(/\s+/g, ' ').trim()]
   const cut = characters.length > EXCERPT_CHARACTERS
   return characters.slice(0, EXCERPT_CHARACTERS).join('') + (cut ? '…' : '')
 }
