@@ -13,6 +13,9 @@ const VARIANTS = {
   linkOnNavy: { fill: 'transparent', border: 'transparent', text: 'onNavy' },
 } as const
 
+/** Faded, a strong fill turns muddy on navy and hides its label. */
+const GREYED = { fill: colors.onNavyMuted, border: colors.onNavyMuted, text: 'navy' } as const
+
 export interface ButtonProps {
   label: string
   onPress: () => void
@@ -36,7 +39,8 @@ export function Button({
   disabled,
   ...props
 }: ButtonProps) {
-  const look = VARIANTS[variant]
+  const greyed = disabled && (variant === 'primary' || variant === 'accent')
+  const look = greyed ? GREYED : VARIANTS[variant]
   const isLink = look.fill === 'transparent'
   const small = props.compact || isLink
   const glyph = { size: small ? 16 : 18, color: colors[look.text] }
@@ -52,7 +56,7 @@ export function Button({
         small && styles.compact,
         isLink && styles.link,
         props.grow && styles.grow,
-        disabled && styles.disabled,
+        disabled && !greyed && styles.disabled,
         props.style,
       ]}
     >
