@@ -1,6 +1,7 @@
 import type { Attempt } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { expect, expectAccessible, signIn, test } from './support'
+import { crash } from './support/device'
 
 const tap = (page: Page, name: string) => page.getByRole('button', { name }).click()
 
@@ -85,4 +86,25 @@ test('two students share a phone with the server stopped, and each sends only th
   await choosePin(page, '3333')
   await expect.poll(() => scoresOf(amara)).toEqual([100])
   expect(await scoresOf(ben)).toEqual([])
+})
+
+test('a browser that is killed keeps a new account, and both stay locked', async ({
+  device,
+  server,
+  school,
+}) => {
+  let page = await device.open()
+  await signIn(page, server, school.student)
+  await switchAccount(page)
+  await choosePin(page, '1111')
+  await tap(page, 'Add an account')
+  await signIn(page, server, school.students[1]!)
+  await choosePin(page, '2222')
+  await expect(page.getByText('Nothing pending.')).toBeVisible()
+  await crash(page)
+
+  page = await device.open()
+  await expect(page.getByRole('button', { name: 'Amara Okafor' })).toBeVisible()
+  await unlock(page, 'Ben Carter', '2222')
+  await expect(page.getByText('Nothing pending.')).toBeVisible()
 })

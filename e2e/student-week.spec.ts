@@ -1,18 +1,10 @@
 import { DAY_MS, type Attempt, type Page as List, type Progress } from '@hybrid-school/core'
-import type { Page } from '@playwright/test'
 import { essay, expect, signIn, test, textBlock } from './support'
 import { openTab } from './support/controls'
+import { crash } from './support/device'
 import { openItem, press, submitTest } from './support/student'
 
 const ESSAY = 'Both parts are the same size.'
-
-/** Ends the browser as a flat battery does, with no chance to write anything more. */
-async function crash(page: Page) {
-  const devTools = await page.context().newCDPSession(page)
-  const closed = page.context().waitForEvent('close')
-  devTools.send('Browser.crash').catch(() => undefined)
-  await closed
-}
 
 test('a week away: the browser is killed, the teacher changes things, and all arrives once', async ({
   server,

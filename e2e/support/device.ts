@@ -2,7 +2,7 @@ import { mkdtempSync } from 'node:fs'
 import { rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import type { BrowserContext } from '@playwright/test'
+import type { BrowserContext, Page } from '@playwright/test'
 
 type Launch = (profile: string, options: { offline: boolean }) => Promise<BrowserContext>
 
@@ -34,4 +34,12 @@ export class Device {
     await this.close()
     await rm(this.profile, { recursive: true, force: true, maxRetries: 5 })
   }
+}
+
+/** Ends the browser as a flat battery does, with no chance to write anything more. */
+export async function crash(page: Page) {
+  const devTools = await page.context().newCDPSession(page)
+  const closed = page.context().waitForEvent('close')
+  devTools.send('Browser.crash').catch(() => undefined)
+  await closed
 }

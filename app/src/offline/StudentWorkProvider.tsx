@@ -6,11 +6,11 @@ import type { ApiClient } from '../api/client'
 import { noteUnreadCount } from '../api/notifications'
 import { createWorkServer } from '../api/sync'
 import { newId } from '../platform/ids'
+import { keyValues } from '../platform/keyValues'
 import { otherTabs } from '../platform/otherTabs'
 import { useAccount, useApi } from '../stores/session'
 import { Clock } from './clock'
 import { StudentWork } from './studentWork'
-import { workStorage } from './workStorage'
 
 const DEVICE_ID_KEY = 'deviceId'
 const DEADLINE_CHECK_MS = 5_000
@@ -46,20 +46,20 @@ export function useNow(everyMs: number): number {
 }
 
 async function readDeviceId(): Promise<string> {
-  const stored = (await workStorage.multiGet([DEVICE_ID_KEY]))[0]?.[1]
+  const stored = await keyValues.getItem(DEVICE_ID_KEY)
   if (stored) return stored
   const created = newId()
   // A full disk must not keep the queue from being sent.
-  await workStorage.multiSet([[DEVICE_ID_KEY, created]]).catch(() => undefined)
+  await keyValues.setItem(DEVICE_ID_KEY, created).catch(() => undefined)
   return created
 }
 
 const createWork = (accountId: string, api: ApiClient, queries: QueryClient) =>
   new StudentWork({
     accountId,
-    storage: workStorage,
+    storage: keyValues,
     server: createWorkServer(api, readDeviceId, (unread) => noteUnreadCount(queries, unread)),
-    clock: new Clock(workStorage, { wall: () => Date.now(), monotonic: () => performance.now() }),
+    clock: new Clock(keyValues, { wall: () => Date.now(), monotonic: () => performance.now() }),
     exclusive: otherTabs.exclusive,
     schedule(task, delayMs) {
       const timer = setTimeout(() => void task(), delayMs)
@@ -97,7 +97,7 @@ export function StudentWorkProvider({ children }: { children: ReactNode }) {
     const appState = AppState.addEventListener('change', catchUp)
     const deadlines = setInterval(() => inBackground(work.submitOverdueTests()), DEADLINE_CHECK_MS)
     const stopOnline = onlineManager.subscribe((online) => online && catchUp())
-    const stopTabs = workStorage.onOtherTabWrite(() => inBackground(work.records.reload()))
+    const stopTabs = otherTabs.onStorageChange(() => inBackground(work.records.reload()))
     return () => {
       work.sender.stop()
       appState.remove()

@@ -8,10 +8,6 @@ export interface KeyValueStorage {
   multiRemove(keys: string[]): Promise<void>
 }
 
-export interface WorkStorage extends KeyValueStorage {
-  onOtherTabWrite(listener: () => void): () => void
-}
-
 /** The server, as one account reaches it. A call rejects if our own API did not answer it. */
 export interface WorkServer {
   sync(entries: SyncEntry[]): Promise<SyncReply | ErrorReply>

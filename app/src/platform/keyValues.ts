@@ -1,10 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import type { WorkStorage } from './ports'
+import type { KeyValues } from './keyValues.types'
 
-export const workStorage: WorkStorage = {
-  getAllKeys: () => AsyncStorage.getAllKeys(),
-  multiGet: (keys) => AsyncStorage.multiGet(keys),
-  multiSet: (pairs) => AsyncStorage.multiSet(pairs),
-  multiRemove: (keys) => AsyncStorage.multiRemove(keys),
-  onOtherTabWrite: () => () => undefined,
-}
+export const keyValues: KeyValues = AsyncStorage

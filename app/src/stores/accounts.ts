@@ -1,11 +1,11 @@
 import type { Identity, Membership } from '@hybrid-school/core'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 import { forgetSavedQueries } from '../api/queryCache'
 import { browser } from '../platform/browser'
 import { defaultServerUrl } from '../platform/defaultServer'
+import { keyValues } from '../platform/keyValues'
 import { clearLeftovers } from '../platform/leftovers'
 import { otherTabs } from '../platform/otherTabs'
 import { secrets } from '../platform/secrets'
@@ -48,22 +48,24 @@ export const findAccount = (key: string) =>
   useDevice.getState().accounts.find((account) => account.key === key)
 
 let lastSeen: string | null = null
-
-async function readDevice(): Promise<Device> {
-  lastSeen = await AsyncStorage.getItem(STORAGE_KEY)
-  return lastSeen ? (JSON.parse(lastSeen) as Device) : NEW_DEVICE
-}
+let changesMade = 0
 
 async function change(changes: (device: Device) => Partial<Device>) {
+  changesMade += 1
   useDevice.setState(changes)
   lastSeen = JSON.stringify(useDevice.getState())
-  await AsyncStorage.setItem(STORAGE_KEY, lastSeen)
+  await keyValues.setItem(STORAGE_KEY, lastSeen)
 }
 
 /** Reads what the device holds. An account with a PIN starts locked. */
 export async function loadDevice() {
-  const device = await readDevice()
+  const changesBefore = changesMade
+  const text = await keyValues.getItem(STORAGE_KEY)
+  const device = text ? (JSON.parse(text) as Device) : NEW_DEVICE
   const found = await Promise.all(device.accounts.map(({ key }) => secrets.read(tokenName(key))))
+  // A change made meanwhile is newer than what was read.
+  if (changesMade !== changesBefore) return
+  lastSeen = text
   tokens.clear()
   const accounts = device.accounts.map((account, index) => {
     const token = found[index]
@@ -81,7 +83,7 @@ export async function loadDevice() {
 /** Signing out or switching in one browser tab does so in all of them. */
 export const followOtherTabs = () =>
   otherTabs.onStorageChange(async () => {
-    if ((await AsyncStorage.getItem(STORAGE_KEY)) !== lastSeen) await loadDevice()
+    if ((await keyValues.getItem(STORAGE_KEY)) !== lastSeen) await loadDevice()
   })
 
 export const chooseServer = (serverUrl: string) => change(() => ({ serverUrl }))
