@@ -129,9 +129,11 @@ test('figures open what is behind them, from the network down to the answers', a
   const page = await pageFor(school.admin, { viewport: LAPTOP })
   await openTab(page, 'Analytics')
   await expect(button(page, 'Riverside School: 50.0%')).toBeVisible()
+  await expect(rowsIn(page, 'Below the threshold')).toContainText(['Riverside School · 6A'])
   await expectAccessible(page)
   await button(page, 'Riverside School: 50.0%').click()
   await button(page, '6A: 50.0%').click()
+  await expect(page.getByText(/^group · Riverside School/i)).toBeVisible()
   await button(page, 'Amara Okafor, fractions: 40.0%, below the threshold').click()
   const behind = button(page, /Fractions check.*2 of 5 points/s)
   await expect(behind).toBeVisible()
@@ -218,7 +220,9 @@ test('a fixed key regrades the test, and the open screen takes in later work', a
   await takeTest(school.student, check, [[1]])
   const page = await pageFor(school.teacher)
   await page.goto(`${server.url}/app/test-results/${check.id}`)
-  await expect(region(page, 'Not submitted')).toContainText(/Ben Carter\s*Not started/)
+  await expect(region(page, 'Not submitted')).toContainText(
+    /Ben Carter\s*Riverside School · 6A\s*Not started/,
+  )
   await expect(region(page, 'Submitted')).toContainText(/Amara Okafor.*[^0]0\.0%/s)
   await expectAccessible(page)
 

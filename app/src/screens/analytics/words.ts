@@ -1,4 +1,11 @@
-import { counted, describeStatus, joinFacts, type Performance } from '@hybrid-school/core'
+import {
+  counted,
+  describeStatus,
+  describeWhereabouts,
+  joinFacts,
+  type Performance,
+  type Whereabouts,
+} from '@hybrid-school/core'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { format } from 'date-fns/format'
 import { dayName } from '../../offline/timeWords'
@@ -24,3 +31,7 @@ export const describeCoverage = ({ inDifficulty, assessed, notAssessed }: Perfor
 
 export const describeUnnamed = (count: number) =>
   `Not named: ${counted(count, 'student')} in groups that you do not teach.`
+
+/** The detail of a student's row: where they are found, if the list says, above the other lines. */
+export const studentLines = (student: Whereabouts, ...lines: (string | null)[]) =>
+  [describeWhereabouts(student), ...lines].filter(Boolean).join('\n')

@@ -4,7 +4,7 @@ import { Row, Text } from '../../../components/ui'
 import { Remark, Score, Section, ShortList } from '../parts'
 import { useOpenStudent } from '../scope/useOpenStudent'
 import { STATUS_LOOKS } from '../statusLooks'
-import { describeUnnamed, describeWork, pastDay } from '../words'
+import { describeUnnamed, describeWork, pastDay, studentLines } from '../words'
 
 export type Participant = Participation['items'][number]
 
@@ -30,10 +30,13 @@ export function ParticipantList({ students, threshold, ...growth }: ParticipantL
           key={student.studentId}
           {...STATUS_LOOKS[student.status]}
           title={student.displayName}
-          detail={joinFacts(
-            describeWork(student),
-            student.finishedAt && pastDay(student.finishedAt),
-            student.syncedLate && 'Synced late',
+          detail={studentLines(
+            student,
+            joinFacts(
+              describeWork(student),
+              student.finishedAt && pastDay(student.finishedAt),
+              student.syncedLate && 'Synced late',
+            ),
           )}
           trailing={
             student.totalPercent !== null && (

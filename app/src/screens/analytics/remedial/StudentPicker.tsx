@@ -1,6 +1,7 @@
 import { describeEvidence } from '@hybrid-school/core'
 import { CheckRow } from '../../../components/ui'
 import { Remark, Score, Section, ShortList } from '../parts'
+import { studentLines } from '../words'
 import type { Candidate } from './useCandidates'
 
 const MOST_AT_FIRST = 40
@@ -35,7 +36,7 @@ export function StudentPicker({ candidates, selected, onChange }: StudentPickerP
           <CheckRow
             key={studentId}
             label={displayName}
-            detail={difficulty && describeEvidence(difficulty)}
+            detail={difficulty && studentLines(difficulty, describeEvidence(difficulty))}
             trailing={
               difficulty && (
                 <Score percent={difficulty.averagePercent} threshold={difficulty.threshold} />

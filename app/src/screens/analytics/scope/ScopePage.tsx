@@ -28,7 +28,7 @@ export function ScopePage({ view, onFilter, title, above, chooser }: ScopePagePr
     <Page
       back={!title}
       title={title ?? name ?? 'Results'}
-      eyebrow={joinFacts(title ? name : view.scope, useFilterWords(view))}
+      eyebrow={joinFacts(title ? name : view.scope, query.data?.school, useFilterWords(view))}
       onRefresh={useRefreshAnalytics()}
       action={<ExportButton view={view} />}
     >

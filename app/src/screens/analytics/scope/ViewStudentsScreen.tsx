@@ -17,7 +17,7 @@ import { useApi } from '../../../stores/session'
 import { Remark, Score } from '../parts'
 import { useLive } from '../useLive'
 import { isFiltered, selectionOf, type ViewParams } from '../viewParams'
-import { describeUnnamed } from '../words'
+import { describeUnnamed, studentLines } from '../words'
 import { useFilterWords } from './Filters'
 import { NotAssessed } from './studentLists'
 import { useOpenStudent } from './useOpenStudent'
@@ -69,12 +69,12 @@ function Assessed({ view, topic, only, above }: AssessedProps) {
           </>
         }
         footer={unnamed > 0 && <Text variant="caption">{describeUnnamed(unnamed)}</Text>}
-        renderRow={({ studentId, displayName, averagePercent, topicsBelow }) => (
+        renderRow={({ studentId, displayName, averagePercent, topicsBelow, ...place }) => (
           <Row
             icon="person-outline"
             tone={topicsBelow > 0 ? 'bad' : 'good'}
             title={displayName}
-            detail={describeNeed(topicsBelow)}
+            detail={studentLines(place, describeNeed(topicsBelow))}
             trailing={<Score percent={averagePercent} />}
             onPress={() => open(studentId, topic)}
           />

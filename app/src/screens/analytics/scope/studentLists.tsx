@@ -7,7 +7,7 @@ import { Remark, Score, Section, ShortList } from '../parts'
 import { useLive } from '../useLive'
 import { selectionOf, type ViewParams } from '../viewParams'
 import { STATUS_LOOKS } from '../statusLooks'
-import { describeUnnamed, describeWork } from '../words'
+import { describeUnnamed, describeWork, studentLines } from '../words'
 import { useOpenStudent } from './useOpenStudent'
 
 interface ListProps {
@@ -54,9 +54,11 @@ export function BelowThreshold({ view, topic, first }: ListProps) {
                     key={student.studentId}
                     icon="person-outline"
                     title={student.displayName}
-                    detail={[describeEvidence(student), describeHelp(student.studentId)]
-                      .filter(Boolean)
-                      .join('\n')}
+                    detail={studentLines(
+                      student,
+                      describeEvidence(student),
+                      describeHelp(student.studentId),
+                    )}
                     trailing={
                       <Score percent={student.averagePercent} threshold={student.threshold} />
                     }
@@ -96,7 +98,7 @@ export function NotAssessed({ view, topic }: ListProps) {
                 key={student.studentId}
                 {...STATUS_LOOKS[student.status]}
                 title={student.displayName}
-                detail={joinFacts(describeWork(student), student.testTitle)}
+                detail={studentLines(student, joinFacts(describeWork(student), student.testTitle))}
                 onPress={() => open(student.studentId)}
               />
             )}
