@@ -44,10 +44,12 @@ export function App() {
 function useStartUp() {
   const [ready, setReady] = useState(false)
   useEffect(() => {
-    void Promise.allSettled([loadDevice(), loadAsync(fontFiles), browser.takeUpdate()]).then(() => {
-      setReady(true)
-      SplashScreen.hide()
-    })
+    void Promise.allSettled([loadDevice(), loadAsync(fontFiles).finally(browser.takeUpdate)]).then(
+      () => {
+        setReady(true)
+        SplashScreen.hide()
+      },
+    )
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active')
       if (state === 'active') checkConnection()

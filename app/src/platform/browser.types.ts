@@ -4,7 +4,7 @@ export interface Browser {
   storeApp(): Promise<void>
   /** True once the app is stored; false where it cannot be. */
   whenAppStored(): Promise<boolean>
-  /** Moves to a release that was stored earlier. Only for start-up, since it reloads the page. */
+  /** Moves to a release that was stored earlier. It reloads the page: call it at start-up, with no request under way. */
   takeUpdate(): Promise<void>
   /** So that the next person does not land on the last one's screen. */
   resetAddress(): void

@@ -6,6 +6,8 @@ const workers = !__DEV__ && 'serviceWorker' in navigator ? navigator.serviceWork
 /** Past this, somebody may be typing, and the page is left as it is. */
 const STILL_STARTING_MS = 10_000
 
+const LONGEST_TAKE_OVER_MS = 5_000
+
 const FIRST_TITLE = document.title
 
 export const browser: Browser = {
@@ -23,7 +25,14 @@ export const browser: Browser = {
     workers?.addEventListener('controllerchange', () => {
       if (performance.now() - startedAt < STILL_STARTING_MS) location.reload()
     })
-    waiting.postMessage('take-over-if-alone')
+    // A request made now would wake the old release's worker as Chromium stops it, and put the
+    // change off for minutes. So the app waits: for a refusal, or else for the reload.
+    const { port1, port2 } = new MessageChannel()
+    await new Promise((goOn) => {
+      port1.onmessage = goOn
+      setTimeout(goOn, LONGEST_TAKE_OVER_MS)
+      waiting.postMessage('take-over-if-alone', [port2])
+    })
   },
 
   resetAddress() {
