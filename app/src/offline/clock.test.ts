@@ -56,6 +56,19 @@ test('a clock wound back while the app is open gains no time, and time goes on p
   expect(clock.isVerified()).toBe(false)
 })
 
+test('a clock wound back and then put right loses no time, and sleep still counts', async () => {
+  const { clock, time, stayAwake } = await device()
+  time.skew -= 60 * MINUTE
+  clock.now()
+  stayAwake(2 * MINUTE)
+  time.skew += 60 * MINUTE
+  expect(clock.now()).toBe(time.real)
+  expect(clock.isVerified()).toBe(false)
+
+  time.real += 60 * MINUTE
+  expect(clock.now()).toBe(time.real)
+})
+
 test('a clock wound back while the app is closed goes on from the last time seen', async () => {
   const { clock, time, launch, stayAwake } = await device()
   stayAwake(3 * MINUTE)

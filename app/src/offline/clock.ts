@@ -24,6 +24,8 @@ export class Clock {
   private lastReading = 0
   private lastMonotonic: number
   private storedHighWater = 0
+  /** How much of the offset makes up for the device's clock being wound back. */
+  private woundBackBy = 0
   private loading: Promise<void> | undefined
   private heardServer = false
   private loaded = false
@@ -53,14 +55,18 @@ export class Clock {
     const earliest = this.lastReading + (monotonic - this.lastMonotonic)
     const shortfall = earliest - (this.time.wall() + this.record.offset)
     const woundBack = shortfall > TOLERANCE_MS
+    // Taken for time asleep, the jump that puts such a clock right again would end a test.
+    const putRight = this.woundBackBy > 0 && Math.abs(this.woundBackBy + shortfall) <= TOLERANCE_MS
     // Holding at the high-water mark alone would stop a test's timer until the device caught up.
-    if (woundBack) {
+    const jumped = woundBack || putRight
+    if (jumped) {
+      this.woundBackBy = putRight ? 0 : this.woundBackBy + shortfall
       this.record = { ...this.record, offset: this.record.offset + shortfall, verified: false }
     }
     this.lastReading = Math.round(this.time.wall() + this.record.offset)
     this.lastMonotonic = monotonic
     this.record.highWater = Math.max(this.record.highWater, this.lastReading)
-    if (woundBack || this.record.highWater - this.storedHighWater >= STORE_EVERY_MS) this.store()
+    if (jumped || this.record.highWater - this.storedHighWater >= STORE_EVERY_MS) this.store()
     return this.record.highWater
   }
 
@@ -76,6 +82,7 @@ export class Clock {
     const agrees = ahead >= 0 && ahead <= TOLERANCE_MS
     if (agrees && this.heardServer && this.record.verified) return
     this.heardServer = true
+    this.woundBackBy = 0
     this.record = { offset: serverTime - this.time.wall(), highWater: serverTime, verified: true }
     this.lastReading = serverTime
     this.store()
