@@ -1,6 +1,7 @@
 import type { Inbox } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { expect, expectAccessible, test } from './support'
+import { installClock } from './support/device'
 import { button } from './support/controls'
 import { MINUTE, scheduleLiveClass } from './support/live'
 
@@ -52,9 +53,9 @@ test('with permission, the browser shows news and the reminder, until the studen
   pageFor,
 }) => {
   const page = await pageFor(school.student, { permissions: ['notifications'] })
+  await installClock(page)
   await expect(page.getByText('Nothing pending.')).toBeVisible()
   expect(await shownByBrowser(page)).toEqual([])
-  await page.clock.install()
   await scheduleLiveClass(school, 12 * MINUTE)
   await expect(button(page, 'Join Ratios')).toBeDisabled()
   await expect.poll(() => shownByBrowser(page)).toEqual(['Live class scheduled'])

@@ -1,5 +1,6 @@
 import type { Attempt, Page as List } from '@hybrid-school/core'
 import { essay, expect, expectAccessible, multiChoice, singleChoice, test } from './support'
+import { installClock } from './support/device'
 import { openItem, press, submitTest } from './support/student'
 
 const MINUTE = 60_000
@@ -121,6 +122,7 @@ test('when the timer ends offline, the last letters typed are submitted', async 
   const questions = [essay('What do plants need?', [{ term: 'light', weight: 1 }])]
   await school.publishTest({ questions, timeLimitMin: 20 })
   const page = await pageFor(school.student)
+  await installClock(page)
   await openItem(page, 'Fractions check')
   await expect(page.getByText('You have 20 minutes')).toBeVisible()
   await press(page, 'Start test')

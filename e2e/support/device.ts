@@ -43,3 +43,9 @@ export async function crash(page: Page) {
   devTools.send('Browser.crash').catch(() => undefined)
   await closed
 }
+
+/** Playwright's clock reads 1970 for a moment in a page that is already open, so start afresh. */
+export async function installClock(page: Page) {
+  await page.clock.install()
+  await page.reload()
+}

@@ -85,6 +85,7 @@ describe('scheduling', () => {
     await renderApp(server.teacher)
     await press(/^Ratios/)
     await screen.findByDisplayValue('30')
+    server.clock.advance(MINUTE)
     const startAt = server.clock.in(240 * MINUTE)
     await chooseDate('Start time', startAt)
     await press('Save changes')
