@@ -1,4 +1,5 @@
-import { createStore, del, get, set } from 'idb-keyval'
+import { createStore, get } from 'idb-keyval'
+import { commitAtOnce } from './commitAtOnce.web'
 import type { Documents } from './documents.types'
 
 // IndexedDB, unlike Cache Storage and OPFS, also works for a school server on plain HTTP.
@@ -6,6 +7,7 @@ const store = createStore('hybrid-school-documents', 'documents')
 
 export const documents: Documents = {
   read: async (accountKey, name) => (await get<string>([accountKey, name], store)) ?? null,
-  write: (accountKey, name, text) => set([accountKey, name], text, store),
-  remove: (accountKey, name) => del([accountKey, name], store),
+  write: (accountKey, name, text) =>
+    commitAtOnce(store, (texts) => texts.put(text, [accountKey, name])),
+  remove: (accountKey, name) => commitAtOnce(store, (texts) => texts.delete([accountKey, name])),
 }
