@@ -80,6 +80,20 @@ export default defineConfig(
     },
   },
   {
+    files: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':not(ExpressionStatement) > AwaitExpression > CallExpression[callee.property.name=/^find(All)?By/]',
+          message:
+            'What findBy returns may have been replaced already. Use testing/user, or getBy in waitFor.',
+        },
+      ],
+    },
+  },
+  {
     files: ['{core,server,app}/src/**'],
     ignores: TESTS,
     rules: {

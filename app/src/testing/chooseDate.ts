@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native'
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native'
-import { press } from './press'
+import { press } from './user'
 
 /** Opens a date field's picker and confirms `instant`, as the system's side of it would. */
 export async function chooseDate(label: string, instant: string) {

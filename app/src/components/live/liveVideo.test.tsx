@@ -4,7 +4,7 @@ import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-nativ
 import { File, Paths } from 'expo-file-system'
 import { AppState } from 'react-native'
 import { noConnection, renderAs, SERVER_URL, startStandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { press } from '../../testing/user'
 import { Broadcaster } from './Broadcaster'
 import { StreamPlayer } from './StreamPlayer'
 

@@ -5,7 +5,7 @@ import { File, Paths } from 'expo-file-system'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import { CHUNK_BYTES } from '../../api/uploads'
 import { foreignPage, noConnection, renderAs, startStandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { press } from '../../testing/user'
 import { UploadField } from './UploadField'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native'
+import { expectText } from '../../testing/user'
 import { createRef, useState } from 'react'
 import { DeviceEventEmitter, Platform, type ScrollView } from 'react-native'
 import { space } from '../../theme'
@@ -55,11 +56,11 @@ test('formatted text is drawn without its scripts and pictures', async () => {
   render(
     <RichText html='<p>One <b>half</b></p><script>run()</script><img src="http://other.test/a.png">' />,
   )
-  expect(await screen.findByText('half')).toBeVisible()
+  await expectText('half')
   expect(JSON.stringify(screen.toJSON())).not.toMatch(/run\(\)|other\.test/)
 })
 
 test('plain text with angle brackets shows as typed', async () => {
   render(<RichText html="a<b and c>d" />)
-  expect(await screen.findByText('a<b and c>d')).toBeVisible()
+  await expectText('a<b and c>d')
 })

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { navigate, renderApp, startStandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { expectText, press } from '../../testing/user'
 import { selectionOf } from './viewParams'
 import { describeWork } from './words'
 
@@ -46,7 +46,7 @@ test('a topic that is weak in two groups opens the chosen group, with the same c
 
   await press(/2 of 3 in difficulty/)
   await press(/^1 of 1 in difficulty/)
-  expect(await screen.findByText('Olga Other')).toBeVisible()
+  await expectText('Olga Other')
   expect(screen.queryByText('Student 1')).toBeNull()
 })
 
@@ -57,7 +57,7 @@ test('for questions with no topic, work on any topic is offered', async () => {
   await press('Assign remedial')
   await press(/Step by step/, 'radio')
   await press('Send to 1 student')
-  expect(await screen.findByText('Sent to 1 student')).toBeVisible()
+  await expectText('Sent to 1 student')
 })
 
 test('a test is not offered as remedial work on itself', async () => {
@@ -85,7 +85,7 @@ test('a test’s results say how many attempts they cover while essays wait', as
   }
   await server.teacher.post(`/attempts/${attempt.id}/review`, { scores: { [question.id]: 0 } })
   await renderApp(server.teacher, 'TestResults', { testId: quiz.id })
-  expect(await screen.findByText(/figures cover 1 of 3 attempts/)).toBeVisible()
+  await expectText(/figures cover 1 of 3 attempts/)
 })
 
 test('a key is fixed from the test’s results', async () => {
@@ -104,7 +104,8 @@ test('a student sees their own results', async () => {
   await renderApp(student)
   await navigate('Tabs', { screen: 'Results' })
   await screen.findByText('Practise next: fractions')
-  expect(await screen.findByRole('button', { name: /Sums/ })).toHaveTextContent(/0\.0%/)
+  await screen.findByRole('button', { name: /Sums/ })
+  expect(screen.getByRole('button', { name: /Sums/ })).toHaveTextContent(/0\.0%/)
 })
 
 const wednesday = new Date(2028, 2, 1, 12).getTime()

@@ -5,14 +5,12 @@ import { documents } from '../../platform/documents'
 import { chooseServer, lockAccount, removeAccount, setPin, useDevice } from '../../stores/accounts'
 import { useApi } from '../../stores/session'
 import { launchApp, navigate, renderAs, SERVER_URL, startStandIn, storeSignIn } from '../../testing'
+import { typeInto } from '../../testing/user'
 import { press, signInThroughScreens } from './testing/steps'
 
-const type = async (label: string, digits: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), digits)
-
 async function choosePin(pin: string) {
-  await type('New PIN', pin)
-  await type('Repeat the PIN', pin)
+  await typeInto('New PIN', pin)
+  await typeInto('Repeat the PIN', pin)
 }
 
 /** The first student has a PIN and has handed the phone on. */
@@ -33,8 +31,8 @@ test('a second student must choose a PIN; each then opens offline with their own
   await launchApp()
   await press('Add an account')
   await signInThroughScreens(server, second)
-  await type('New PIN', '2222')
-  await type('Repeat the PIN', '2223')
+  await typeInto('New PIN', '2222')
+  await typeInto('Repeat the PIN', '2223')
   await screen.findByText('The two PINs were different. Start again.')
   await choosePin('2222')
   await screen.findByText('Only for the second')
@@ -47,16 +45,16 @@ test('a second student must choose a PIN; each then opens offline with their own
   await server.goOffline()
   await launchApp()
   await press(/Student 1/)
-  await type('PIN', '2222')
+  await typeInto('PIN', '2222')
   await screen.findByText('That is not the PIN.')
-  await type('PIN', '1111')
+  await typeInto('PIN', '1111')
   await screen.findByText('You are offline.')
   expect(screen.queryByText('Only for the second')).toBeNull()
 
   await navigate('Tabs', { screen: 'Profile' })
   await press(/Switch account/)
   await press(/Student 2/)
-  await type('PIN', '2222')
+  await typeInto('PIN', '2222')
   await screen.findByText('Only for the second')
 })
 

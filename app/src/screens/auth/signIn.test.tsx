@@ -34,7 +34,7 @@ test('a new phone is pointed at a school, signs in, and is still signed in after
 
   await launchApp()
   await navigate('Tabs', { screen: 'Profile' })
-  expect(await screen.findByText('Tess Teacher')).toBeOnTheScreen()
+  await waitFor(() => expect(screen.getByText('Tess Teacher')).toBeOnTheScreen())
 })
 
 test('the token goes to the keychain and nowhere else', async () => {
@@ -57,7 +57,8 @@ test('a mistyped address and a wrong code are explained in place, and the right 
 
   const code = await askForCode(server, ` ${server.student.email.toUpperCase()} `)
   await enterCode(code === '000000' ? '111111' : '000000')
-  expect(await screen.findByRole('alert')).toHaveTextContent(/code/)
+  await screen.findByRole('alert')
+  expect(screen.getByRole('alert')).toHaveTextContent(/code/)
 
   await enterCode(`${code.slice(0, 3)} ${code.slice(3)}`)
   await screen.findByRole('tab', { name: 'Profile' })

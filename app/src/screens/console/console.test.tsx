@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import { noConnection, renderApp, startStandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { press, typeInto } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import './screens'
 import { nameSome } from './words'
@@ -12,18 +12,16 @@ jest.mock('expo-image-picker', () => ({}))
 jest.mock('expo-print', () => ({}))
 jest.mock('expo-sharing', () => ({}))
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
-
 test('a new person is kept through a refusal and a lost connection, then enrolled', async () => {
   const { admin, teacher, group, meddle } = await startStandIn()
   await renderApp(admin)
   await screen.findByRole('button', { name: 'Export roster' })
   await press('Add person')
-  await type('Name', 'João Conceição')
-  await type('E-mail', teacher.email)
+  await typeInto('Name', 'João Conceição')
+  await typeInto('E-mail', teacher.email)
   await press('Save')
   await screen.findByText('This e-mail address already has an account.')
-  await type('E-mail', 'joao@x.org')
+  await typeInto('E-mail', 'joao@x.org')
   meddle((request, forward) =>
     request.method === 'post' ? noConnection(request, forward) : forward(),
   )
@@ -51,7 +49,7 @@ test("an edit leaves another administrator's change to the other fields standing
   const { admin, group } = await startStandIn()
   await renderApp(admin, 'RosterGroup', { groupId: group.id })
   await press('Edit group')
-  await type('Name', '6 Blue')
+  await typeInto('Name', '6 Blue')
   await admin.patch(`/groups/${group.id}`, { gradeLevel: 'Year 7' })
   await press('Save')
 

@@ -1,30 +1,27 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { launchApp, navigate, noConnection, renderApp, startStandIn } from '../../testing'
 import { chooseDate } from '../../testing/chooseDate'
 // Compiled here, and not while a test waits for the screen.
-import { press } from '../../testing/press'
+import { press, typeInto, valueIn } from '../../testing/user'
 import './EditorScreens'
 
 // The preview can hold videos and files, but none is opened here.
 jest.mock('expo-video', () => ({}))
 jest.mock('expo-intent-launcher', () => ({}))
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
-const shown = async (label) => (await screen.findByLabelText(label)).props.value
-
 test('a test is built and published, with its key following a removed option', async () => {
   const { teacher, group } = await startStandIn()
   await renderApp(teacher)
   await screen.findByText('No tests yet')
   await press('Create test')
-  await type('Title', 'Primes')
+  await typeInto('Title', 'Primes')
   await press('Add multiple choice')
-  await type('Question', 'Which are prime?')
+  await typeInto('Question', 'Which are prime?')
   await press('Add option')
   await press('Add option')
   for (const [letter, text] of Object.entries({ A: 'typo', B: '2', C: '4', D: '5' }))
-    await type(`Option ${letter}`, text)
-  await type('Points', '1,5')
+    await typeInto(`Option ${letter}`, text)
+  await typeInto('Points', '1,5')
   await press('Publish')
   await screen.findByText('Mark the correct option.')
 
@@ -58,7 +55,7 @@ test("a due date is chosen with the phone's own picker", async () => {
 test('typing outlives a failed save and the app being killed', async () => {
   const { teacher, goOffline, goOnline } = await startStandIn()
   await renderApp(teacher, 'ClassEditor')
-  await type('Title', 'Angles')
+  await typeInto('Title', 'Angles')
   await goOffline()
   await press('Save draft')
   await screen.findByText('Not saved. You are offline.')
@@ -66,7 +63,7 @@ test('typing outlives a failed save and the app being killed', async () => {
   await goOnline()
   await launchApp()
   await navigate('ClassEditor')
-  expect(await shown('Title')).toBe('Angles')
+  expect(await valueIn('Title')).toBe('Angles')
   await press('Save draft')
   await screen.findByText('Saved.')
   expect((await teacher.get('/classes')).items).toMatchObject([{ title: 'Angles' }])
@@ -75,7 +72,7 @@ test('typing outlives a failed save and the app being killed', async () => {
 test('a save whose reply is lost makes one class when it is tried again', async () => {
   const { teacher, meddle } = await startStandIn()
   await renderApp(teacher, 'ClassEditor')
-  await type('Title', 'Angles')
+  await typeInto('Title', 'Angles')
   meddle(async (request, forward) => {
     const reply = await forward()
     return request.method === 'post' ? noConnection(request, forward) : reply
@@ -92,7 +89,7 @@ test('a save whose reply is lost makes one class when it is tried again', async 
 test('what is typed while a save is under way is not replaced by its reply', async () => {
   const { teacher, meddle } = await startStandIn()
   await renderApp(teacher, 'ClassEditor')
-  await type('Title', 'Angles')
+  await typeInto('Title', 'Angles')
   let answer
   meddle(async (request, forward) => {
     if (request.method === 'post') await new Promise((resolve) => (answer = resolve))
@@ -100,11 +97,11 @@ test('what is typed while a save is under way is not replaced by its reply', asy
   })
   await press('Save draft')
   await waitFor(() => expect(answer).toBeDefined())
-  await type('Title', 'Angles and lines')
+  await typeInto('Title', 'Angles and lines')
   answer()
   await screen.findByText('Saved.')
 
-  expect(await shown('Title')).toBe('Angles and lines')
+  expect(await valueIn('Title')).toBe('Angles and lines')
   await press('Save draft')
   await screen.findByText('Draft')
   expect((await teacher.get('/classes')).items).toMatchObject([{ title: 'Angles and lines' }])
@@ -117,7 +114,7 @@ test.each([
   const { teacher, publishClass } = await startStandIn()
   const { id } = await publishClass(teacher, [])
   await renderApp(teacher, 'ClassEditor', { classId: id })
-  await type('Title', 'Mine')
+  await typeInto('Title', 'Mine')
   await teacher.patch(`/classes/${id}`, { title: 'Theirs' })
   await launchApp()
   await navigate('ClassEditor', { classId: id })
@@ -128,7 +125,7 @@ test.each([
   await press(choice)
   await waitFor(() => expect(screen.queryByText(/Not saved/)).toBeNull())
 
-  expect(await shown('Title')).toBe(title)
+  expect(await valueIn('Title')).toBe(title)
   expect((await teacher.get(`/classes/${id}`)).title).toBe(title)
 })
 
@@ -136,7 +133,7 @@ test('a class that was deleted elsewhere is brought back by saving', async () =>
   const { teacher } = await startStandIn()
   const { id } = await teacher.post('/classes', { title: 'Angles' })
   await renderApp(teacher, 'ClassEditor', { classId: id })
-  await type('Subject', 'Geometry')
+  await typeInto('Subject', 'Geometry')
   await teacher.delete(`/classes/${id}`)
 
   await press('Save draft')
@@ -150,7 +147,7 @@ test('a class that was deleted elsewhere is brought back by saving', async () =>
 test('a class with an empty video block can be saved, but not published', async () => {
   const { teacher } = await startStandIn()
   await renderApp(teacher, 'ClassEditor')
-  await type('Title', 'Film')
+  await typeInto('Title', 'Film')
   await press('Add video')
   await press('Publish')
   await screen.findByText('Block 1 has no video yet. Add it, or remove the block.')

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { documents } from '../../platform/documents'
 import { launchApp, renderApp, startStandIn } from '../../testing'
+import { expectText } from '../../testing/user'
 import { colors } from '../../theme'
 
 const DAY = 24 * 60 * 60_000
@@ -8,7 +9,7 @@ const DAY = 24 * 60 * 60_000
 test('a student with no work reads "Nothing pending."', async () => {
   const server = await startStandIn()
   await renderApp(server.student)
-  expect(await screen.findByText('Nothing pending.')).toBeVisible()
+  await expectText('Nothing pending.')
 })
 
 test('work is listed by due date, late work in red and remedial work apart, also offline', async () => {
@@ -27,7 +28,8 @@ test('work is listed by due date, late work in red and remedial work apart, also
   await server.goOffline()
   await launchApp()
 
-  const todo = within(await screen.findByLabelText('To do'))
+  await screen.findByLabelText('To do')
+  const todo = within(screen.getByLabelText('To do'))
   expect(
     todo.getAllByText(/^(Undated|Late|Missed|Extra)$/).map(({ props }) => props.children),
   ).toEqual(['Late', 'Missed', 'Undated'])
@@ -49,10 +51,11 @@ test('Done counts all finished work, and shows what is older than Home on reques
   }
   await renderApp(student)
 
-  fireEvent.press(await screen.findByText('Done (12)'))
+  await screen.findByText('Done (12)')
+  fireEvent.press(screen.getByText('Done (12)'))
   expect(screen.getAllByText(/^Lesson/)).toHaveLength(10)
   fireEvent.press(screen.getByText('Show older work'))
 
-  expect(await screen.findByText('Lesson 1')).toBeVisible()
+  await expectText('Lesson 1')
   expect(screen.getAllByText(/^Lesson/)).toHaveLength(12)
 })

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { renderApp, startStandIn } from '../../testing'
 // Compiled here, and not while a test waits for the screen.
-import { press } from '../../testing/press'
+import { press, valueIn } from '../../testing/user'
 import '../editors/EditorScreens'
 
 // The preview can hold videos and files, but none is opened here.
@@ -19,7 +19,7 @@ test("a colleague's test is previewed with its key, and its copy opens in the ed
 
   await press('Copy to my tests')
 
-  expect((await screen.findByLabelText('Title')).props.value).toBe('Fractions check')
+  expect(await valueIn('Title')).toBe('Fractions check')
   expect((await teacher.get('/tests')).items).toMatchObject([
     { status: 'draft', visibility: 'private' },
   ])

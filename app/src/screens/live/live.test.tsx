@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { navigationRef } from '../../navigation/RoleNavigator'
 import { renderApp, startStandIn } from '../../testing'
 import { chooseDate } from '../../testing/chooseDate'
-import { press } from '../../testing/press'
+import { expectText, press, typeInto } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import '../dashboard/DashboardScreen'
 import './room/LiveRoomScreen'
@@ -55,26 +55,26 @@ describe('scheduling', () => {
     await renderApp(server.teacher)
     await press('Schedule', 'tab')
     await press('Schedule live class')
-    fireEvent.changeText(await screen.findByLabelText('Duration (minutes)'), '181')
+    await typeInto('Duration (minutes)', '181')
     fireEvent.changeText(screen.getByLabelText('Title'), 'Ratios')
     await press('Schedule and notify')
-    expect(await screen.findByText('Choose 15 to 180 minutes.')).toBeVisible()
+    await expectText('Choose 15 to 180 minutes.')
     expect(screen.getByText('Choose a day and a time.')).toBeVisible()
 
     const startAt = server.clock.in(120 * MINUTE)
     fireEvent.changeText(screen.getByLabelText('Duration (minutes)'), '180')
     await chooseDate('Start time', server.clock.in(-60 * MINUTE))
     await press('Schedule and notify')
-    expect(await screen.findByText('This time has passed. Choose a later one.')).toBeVisible()
+    await expectText('This time has passed. Choose a later one.')
 
     await chooseDate('Start time', startAt)
     await server.goOffline()
     await press('Schedule and notify')
-    expect(await screen.findByText('Not scheduled. You are offline.')).toBeVisible()
+    await expectText('Not scheduled. You are offline.')
 
     await server.goOnline()
     await press('Schedule and notify')
-    expect(await screen.findByRole('button', { name: 'Cancel Ratios' })).toBeVisible()
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Cancel Ratios' })).toBeVisible())
     expect((await server.student.get('/live-sessions')).items).toMatchObject([
       { title: 'Ratios', groupId: server.group.id, startAt, durationMin: 180 },
     ])
@@ -89,7 +89,7 @@ describe('scheduling', () => {
     const startAt = server.clock.in(240 * MINUTE)
     await chooseDate('Start time', startAt)
     await press('Save changes')
-    expect(await screen.findByText('Moved. The students of 7A are told.')).toBeVisible()
+    await expectText('Moved. The students of 7A are told.')
     expect((await server.student.get('/live-sessions')).items).toMatchObject([
       { id: sessionId, title: 'Ratios', startAt, durationMin: 30 },
     ])
@@ -101,7 +101,7 @@ describe('scheduling', () => {
     await renderApp(server.teacher)
     await press('Cancel Ratios')
     await press('Cancel class')
-    expect(await screen.findByText('No live classes are planned.')).toBeVisible()
+    await expectText('No live classes are planned.')
     expect((await server.teacher.get(`/live-sessions/${sessionId}`)).state).toBe('cancelled')
   })
 })
@@ -118,7 +118,7 @@ describe('the room', () => {
     const clock = jest.spyOn(Date, 'now').mockReturnValue(later)
     await waitFor(() => expect(join()).toBeEnabled()).finally(() => clock.mockRestore())
     fireEvent.press(join())
-    expect(await screen.findByText('You are offline.')).toBeVisible()
+    await expectText('You are offline.')
   })
 
   test('a student waits for the teacher, cannot start, and is led Home when it ends', async () => {
@@ -128,23 +128,23 @@ describe('the room', () => {
     expect(screen.queryByText(/Listen-only/)).toBeNull()
 
     await setState('live')
-    expect(await screen.findByText('Live now · 30 min')).toBeVisible()
+    await expectText('Live now · 30 min')
     await setState('ended')
-    expect(await screen.findByText('This class has ended.')).toBeVisible()
+    await expectText('This class has ended.')
     await press('Back to Home')
-    expect(await screen.findByText('No live classes are planned.')).toBeVisible()
+    await expectText('No live classes are planned.')
   })
 
   test('those who are waiting are told of a cancellation', async () => {
     const { setState } = await enterAsStudent()
     await setState('cancelled')
-    expect(await screen.findByText('This class was cancelled.')).toBeVisible()
+    await expectText('This class was cancelled.')
   })
 
   test('with the camera denied, a student is in the room listen-only', async () => {
     mockCamera = 'denied'
     await enterAsStudent()
-    expect(await screen.findByText(/^Listen-only/)).toBeVisible()
+    await expectText(/^Listen-only/)
     await press('Got it')
     await waitFor(() => expect(screen.queryByText(/^Listen-only/)).toBeNull())
   })
@@ -155,17 +155,17 @@ describe('the room', () => {
     await screen.findByText('Before')
 
     server.sockets.cut()
-    expect(await screen.findByText('Reconnecting…')).toBeVisible()
+    await expectText('Reconnecting…')
     teacher.send({ type: 'chat', text: 'Missed' })
     type('Is 2 < 3 & 4?')
     await press('Send')
-    expect(await screen.findByText('Sending…')).toBeVisible()
+    await expectText('Sending…')
     type('Half a thou')
     await server.goOffline()
-    expect(await screen.findByText('You are offline. Reconnecting…')).toBeVisible()
+    await expectText('You are offline. Reconnecting…')
 
     await server.goOnline()
-    expect(await screen.findByText('Missed')).toBeVisible()
+    await expectText('Missed')
     await waitFor(() => expect(screen.queryByText(/Sending…|Reconnecting/)).toBeNull())
     expect(screen.getAllByText(/^(Before|Missed|Is 2 < 3 & 4\?)$/)).toHaveLength(3)
     await waitFor(() => expect(teacher.heard()).toEqual(['Before', 'Missed', 'Is 2 < 3 & 4?']))
@@ -175,7 +175,7 @@ describe('the room', () => {
   test('a message is not cut to 500 characters: it waits until it fits', async () => {
     const { teacher } = await enterAsStudent()
     type('a'.repeat(503))
-    expect(await screen.findByText('3 over the limit of 500 characters.')).toBeVisible()
+    await expectText('3 over the limit of 500 characters.')
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
     type('a'.repeat(500))
     await press('Send')
@@ -190,9 +190,9 @@ describe('the room', () => {
     teacher.send({ type: 'mute_all' })
     await waitFor(() => expect(teacher.events.some(({ muted }) => muted)).toBe(true))
     await server.goOnline()
-    expect(await screen.findByText(/^Not sent\./)).toBeVisible()
+    await expectText(/^Not sent\./)
     await press('Raise hand')
-    expect(await screen.findByRole('button', { name: 'Lower hand' })).toBeVisible()
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Lower hand' })).toBeVisible())
 
     teacher.send({ type: 'mute_all', muted: false })
     await screen.findByPlaceholderText('Message')
@@ -218,8 +218,8 @@ describe('the room', () => {
     await renderApp(server.teacher)
     await press('Join Ratios')
     await press('Start class')
-    expect(await screen.findByText(/Allow the camera and microphone/)).toBeVisible()
-    expect(await screen.findByText(/^Listen-only/)).toBeVisible()
+    await expectText(/Allow the camera and microphone/)
+    await expectText(/^Listen-only/)
 
     student.send({ type: 'raise_hand' })
     await press('People (2) · 1 raised', 'tab')
@@ -231,7 +231,7 @@ describe('the room', () => {
 
     await press('End class')
     await press('End for everyone')
-    expect(await screen.findByText('This class has ended.')).toBeVisible()
+    await expectText('This class has ended.')
     await waitFor(() => expect(student.events.map((event) => event.type)).toContain('ended'))
   })
 })

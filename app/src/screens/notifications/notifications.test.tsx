@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 import { documents } from '../../platform/documents'
 import { lockAccount } from '../../stores/accounts'
 import { launchApp, renderApp, startStandIn, storeSignIn, tray } from '../../testing'
-import { press } from '../../testing/press'
+import { expectText, press } from '../../testing/user'
 import { press as pressTopmost } from '../auth/testing/steps'
 // Compiled here, and not while a test waits for the screen.
 import '../live/room/LiveRoomScreen'
@@ -41,10 +41,10 @@ const saved = (key, text) =>
 test('with permission denied, the bell counts, Home refreshes and a row opens its item', async () => {
   const { server, publish } = await openAsStudent('denied')
   await publish('Angles')
-  expect(await screen.findByText('Angles')).toBeVisible()
+  await expectText('Angles')
   await press('Notifications, 1 new')
   await press('New work')
-  expect(await screen.findByRole('heading', { name: 'Angles' })).toBeVisible()
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'Angles' })).toBeVisible())
   await waitFor(async () => expect((await server.student.get('/notifications')).unread).toBe(0))
   expect(tray.shown.size).toBe(0)
 })
@@ -71,7 +71,7 @@ test('a local notification is shown, opens its item, and goes once read', async 
   await waitFor(() => expect(titles(tray.shown)).toEqual(['New work']))
   if (Platform.OS === 'ios') await waitFor(() => expect(tray.badge).toBe(1))
   tray.tap([...tray.shown.values()][0])
-  expect(await screen.findByRole('heading', { name: 'Angles' })).toBeVisible()
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'Angles' })).toBeVisible())
   await waitFor(() => expect([tray.shown.size, tray.badge]).toEqual([0, 0]))
 })
 
@@ -110,7 +110,7 @@ test('a reminder outlives the app, and a tap on it starts the app in the room', 
   await cleanupAsync()
   tray.tap([...tray.scheduled.values()][0])
   await launchApp()
-  expect(await screen.findByText(/^The room opens/)).toBeVisible()
+  await expectText(/^The room opens/)
   expect(tray.scheduled.size).toBe(1)
 })
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { foreignPage, launchApp, navigate, renderApp, startStandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { expectText, press } from '../../testing/user'
 
 jest.mock('../../components/media/VideoBlock', () => ({}))
 jest.mock('../../components/media/FileBlock', () => ({}))
@@ -55,7 +55,7 @@ test('late work that the teacher sets aside no longer says that it is waiting', 
   await teacher.post(`/attempts/${attempt.id}/set-aside`, {})
   await launchApp()
   await openOfflineTab()
-  expect(await screen.findByText('Set aside by your teacher')).toBeVisible()
+  await expectText('Set aside by your teacher')
 })
 
 test('refused work shows as "Not sent" with the reason, and Retry sends it', async () => {
@@ -98,5 +98,5 @@ test("a download outlasts a Wi-Fi sign-in page's 403, and goes with our own", as
   await screen.findByText('This is not available.')
   await press('Go back')
   await openOfflineTab()
-  expect(await screen.findByText('Nothing on this device yet')).toBeVisible()
+  await expectText('Nothing on this device yet')
 })

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { foreignPage, launchApp, navigate, renderApp, startStandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { expectText, press } from '../../testing/user'
 
 // The player and the file opener have tests of their own. Here they only report.
 const mockVideo = jest.fn().mockReturnValue(null)
@@ -72,7 +72,7 @@ test('watching the first half twice, or jumping to the end, does not complete a 
   await screen.findByText('Block 1 of 4')
   expect(mockVideo.mock.lastCall[0].startAt).toBe(60)
   await play(60, 88)
-  expect(await screen.findByText('Completed.')).toBeVisible()
+  await expectText('Completed.')
 })
 
 test('a class reopens where the student stopped, and its summary leads to what is left', async () => {
@@ -103,7 +103,7 @@ test('a fresh install shows the progress made elsewhere, and opens at the first 
   })
   await renderApp(server.student)
   await press(/1 of 2 done/)
-  expect(await screen.findByText('Block 2 of 2')).toBeVisible()
+  await expectText('Block 2 of 2')
   expect((await progress()).percent).toBe(50)
 })
 
@@ -118,7 +118,7 @@ test("a Wi-Fi sign-in page's 403 hides nothing; our own hides the class until it
   await open()
   await screen.findByText('Block 2 of 2')
   await press('Go back')
-  expect(await screen.findByText('Class · 1 of 2 done')).toBeVisible()
+  await expectText('Class · 1 of 2 done')
 
   server.meddle()
   await server.teacher.patch(`/classes/${lesson.id}`, { groupIds: [] })
@@ -131,7 +131,7 @@ test("a Wi-Fi sign-in page's 403 hides nothing; our own hides the class until it
   await navigate('Tabs', { screen: 'Offline' })
   await screen.findByText('Received')
   await navigate('Tabs', { screen: 'Home' })
-  expect(await screen.findByText('Class · 1 of 2 done')).toBeVisible()
+  await expectText('Class · 1 of 2 done')
 })
 
 test('a finished class to which the teacher adds a block opens at that block', async () => {
@@ -148,5 +148,5 @@ test('a finished class to which the teacher adds a block opens at that block', a
   await teacher.patch(`/classes/${id}`, { blocks: [...blocks, { ...first, html: '<p>New</p>' }] })
 
   await navigate('ClassPlayer', { classId: id })
-  expect(await screen.findByText('Block 2 of 2')).toBeVisible()
+  await expectText('Block 2 of 2')
 })

@@ -7,7 +7,7 @@ import * as reports from '../../api/reports'
 import { printFile, saveFile, shareFile } from '../../platform/saveFile'
 import { loadDevice, lockAccount, removeAccount } from '../../stores/accounts'
 import { renderApp, startStandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { press } from '../../testing/user'
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }))
@@ -40,7 +40,8 @@ test('a report is viewed, printed and shared as a local file, after a failed fir
   await screen.findByText('Report failed, try again.')
   await press('Retry')
 
-  const { source, trustAllCerts } = (await screen.findByTestId('pdf')).props
+  await screen.findByTestId('pdf')
+  const { source, trustAllCerts } = screen.getByTestId('pdf').props
   expect(trustAllCerts).toBe(false)
   expect(await new File(source.uri).text()).toBe('%PDF-1.7')
 

@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { Button } from '../../components/ui'
 import { renderApp, renderAs, startStandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { expectText, press, typeInto, valueIn } from '../../testing/user'
 import { useReviewList } from './hooks'
 import { NeedsReview } from './NeedsReview'
 import { markKeywords } from './reviewModel'
 
 const HOUR = 3_600_000
-const scoreBox = () => screen.findByLabelText(/Score for question 1/)
+const SCORE = /Score for question 1/
 
 async function setUp({ students = 1, keywords = [], submitAfter = 0 } = {}) {
   const server = await startStandIn({ students })
@@ -32,13 +32,13 @@ test('an essay is marked with a decimal comma, and the next one opens', async ()
   const { teacher, attemptId, submit, stored } = await setUp({ students: 2 })
   await submit(1)
   await renderApp(teacher, 'Review', { attemptId })
-  fireEvent.changeText(await scoreBox(), '10,5')
+  await typeInto(SCORE, '10,5')
   await press('Save and next')
   await screen.findByText('Give a score from 0 to 10.')
-  fireEvent.changeText(await scoreBox(), '7,5')
+  await typeInto(SCORE, '7,5')
   await press('Save and next')
   await screen.findByRole('heading', { name: 'Student 2' })
-  expect((await scoreBox()).props.value).toBe('')
+  expect(await valueIn(SCORE)).toBe('')
   expect((await stored()).totalPercent).toBe(75)
 })
 
@@ -46,7 +46,7 @@ test('saving confirms a keyword score exactly, not as rounded for the screen', a
   const keywords = ['water', 'soil', 'air'].map((term) => ({ term, weight: 1 }))
   const { teacher, attemptId } = await setUp({ keywords })
   await renderApp(teacher, 'Review', { attemptId })
-  expect((await scoreBox()).props.value).toBe('3.33')
+  expect(await valueIn(SCORE)).toBe('3.33')
   expect(screen.getByTestId('matched-keyword')).toHaveTextContent('Water')
   await press('Save')
   await screen.findByText('Saved. Student 1 has 33.3%.')
@@ -57,7 +57,7 @@ test('saving confirms a keyword score exactly, not as rounded for the screen', a
 test('a typed score survives a failed save and a stray Back', async () => {
   const { teacher, attemptId, goOffline, goOnline, stored } = await setUp()
   await renderApp(teacher, 'Review', { attemptId })
-  fireEvent.changeText(await scoreBox(), '6')
+  await typeInto(SCORE, '6')
   await goOffline()
   await press('Save')
   await screen.findByText(/^Not saved/)
@@ -105,7 +105,7 @@ test('"Needs review" is not left blank when only one of its lists has ever loade
   refuse(['held', 'essays'])
   await press('Essays: success')
   await screen.findByText('Essays: error')
-  expect(await screen.findByText('This did not load.')).toBeVisible()
+  await expectText('This did not load.')
 })
 
 test('keywords that overlap are marked without repeating any text', () => {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { editorProps, typeInEditor } from '../../components/richText/testing/editor'
 import { launchApp, navigate, renderApp, startStandIn, type StandIn } from '../../testing'
-import { press } from '../../testing/press'
+import { expectText, press } from '../../testing/user'
 
 const MINUTE = 60_000
 
@@ -34,9 +34,10 @@ async function submit() {
 
 test('a 90-minute test opened 10 minutes before it is due says so before it starts', async () => {
   await openTest((server) => ({ timeLimitMin: 90, dueAt: server.clock.in(10 * MINUTE) }))
-  expect(await screen.findByText('You have 10 minutes')).toBeVisible()
+  await expectText('You have 10 minutes')
   await press('Start test')
-  expect(await screen.findByRole('timer')).toHaveTextContent(/10:00/)
+  await screen.findByRole('timer')
+  expect(screen.getByRole('timer')).toHaveTextContent(/10:00/)
 })
 
 test('ten minutes in the background take ten minutes off the timer', async () => {
@@ -45,7 +46,7 @@ test('ten minutes in the background take ten minutes off the timer', async () =>
   await screen.findByText('30:00')
   await server.goOffline()
   server.clock.advance(10 * MINUTE)
-  expect(await screen.findByText('20:00')).toBeVisible()
+  await expectText('20:00')
 })
 
 test('typed text survives going back, a kill and the end of the time', async () => {
@@ -66,7 +67,7 @@ test('typed text survives going back, a kill and the end of the time', async () 
   server.clock.advance(20 * MINUTE)
   await screen.findByText('On this phone')
   await server.goOnline()
-  expect(await screen.findByText('Score 100.0%')).toBeVisible()
+  await expectText('Score 100.0%')
 })
 
 test('an app reopened after the deadline hands the test in without opening it', async () => {
@@ -81,7 +82,7 @@ test('an app reopened after the deadline hands the test in without opening it', 
   await launchApp()
   await server.goOnline()
   await press(/^Done \(1\)/)
-  expect(await screen.findByText('Test · Score 100.0%')).toBeVisible()
+  await expectText('Test · Score 100.0%')
 })
 
 test('an answer that could not be stored is reported, and still goes with the submission', async () => {
@@ -92,11 +93,11 @@ test('an answer that could not be stored is reported, and still goes with the su
   const working = store.getMockImplementation()!
   store.mockRejectedValue(new Error('database or disk is full'))
   await press('3/4', 'radio')
-  expect(await screen.findByText(/^Not saved/)).toBeVisible()
+  await expectText(/^Not saved/)
 
   store.mockImplementation(working)
   await submit()
-  expect(await screen.findByText('Score 100.0%')).toBeVisible()
+  await expectText('Score 100.0%')
 })
 
 test('a timed test cannot be started offline', async () => {
@@ -112,7 +113,7 @@ test('a test closes at its due time, also offline', async () => {
   await screen.findByText('Start test')
   await server.goOffline()
   server.clock.advance(2 * MINUTE)
-  expect(await screen.findByText(/can no longer be started/)).toBeVisible()
+  await expectText(/can no longer be started/)
   expect(screen.queryByText('Start test')).toBeNull()
 })
 
@@ -142,7 +143,7 @@ describe('a due date that the teacher moves', () => {
     await server.goOffline()
     server.clock.advance(30 * MINUTE)
     await reopen()
-    expect(await screen.findByText('You have 30 minutes')).toBeVisible()
+    await expectText('You have 30 minutes')
   })
 
   test('reaches a test under way from Home, so it is not handed in early offline', async () => {
@@ -156,7 +157,8 @@ describe('a due date that the teacher moves', () => {
     await server.goOffline()
     server.clock.advance(30 * MINUTE)
     await reopen()
-    expect(await screen.findByRole('timer')).toHaveTextContent(/30:00/)
+    await screen.findByRole('timer')
+    expect(screen.getByRole('timer')).toHaveTextContent(/30:00/)
   })
 
   test('is asked for when a test is opened after its old one', async () => {
@@ -176,7 +178,7 @@ describe('a due date that the teacher moves', () => {
     await reopen()
     await screen.findByText('Time is up')
     answer()
-    expect(await screen.findByRole('radio', { name: '3/4' })).toBeVisible()
+    await waitFor(() => expect(screen.getByRole('radio', { name: '3/4' })).toBeVisible())
   })
 })
 
@@ -200,6 +202,6 @@ test('an essay awaits review, then shows its mark, and the key once it is releas
   })
   server.clock.advance(MINUTE)
   await reopen()
-  expect(await screen.findByText('Score 50.0%')).toBeVisible()
-  expect(await screen.findByLabelText('3, right, but not chosen')).toBeVisible()
+  await expectText('Score 50.0%')
+  await waitFor(() => expect(screen.getByLabelText('3, right, but not chosen')).toBeVisible())
 })

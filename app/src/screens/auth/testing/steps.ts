@@ -1,14 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import type { StandIn } from '../../../testing'
+import { typeInto } from '../../../testing/user'
 
 /** Presses the topmost button of that name. */
 export async function press(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name })
-  await act(async () => fireEvent.press(buttons.at(-1)!))
+  await screen.findAllByRole('button', { name })
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!))
 }
 
 export async function askForCode(server: StandIn, email: string) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email)
+  await typeInto('E-mail address', email)
   await press('Send code')
   await screen.findByLabelText('Code')
   return server.printed.at(-1)!.slice(-6)
