@@ -4,6 +4,7 @@ import { chromium, type Page } from '@playwright/test'
 import { buildAll } from './lib/build'
 import { CHROMIUM_LAUNCH, PHONE } from './lib/chromium'
 import { demoAccount } from './lib/demo-tour'
+import { CHROMIUM, requirePrograms } from './lib/programs'
 import { ServerProcess } from './lib/server-process'
 import { main } from './lib/shell.js'
 
@@ -28,6 +29,7 @@ async function tap(page: Page, name: string) {
 }
 
 main(async () => {
+  await requirePrograms([CHROMIUM])
   await buildAll()
   const server = await ServerProcess.create({ command: 'demo' })
   const browser = await chromium.launch(CHROMIUM_LAUNCH)

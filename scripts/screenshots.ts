@@ -14,6 +14,7 @@ import {
   type DemoIds,
   type Stop,
 } from './lib/demo-tour'
+import { CHROMIUM, FFMPEG, requirePrograms } from './lib/programs'
 import { ServerProcess } from './lib/server-process'
 import { main, ROOT, run } from './lib/shell.js'
 
@@ -43,6 +44,7 @@ function pictures(ids: DemoIds): Record<string, [Stop, ViewportSize]> {
 }
 
 main(async () => {
+  await requirePrograms([CHROMIUM, FFMPEG])
   await buildAll()
   const taken = await mkdtemp(join(tmpdir(), 'hybrid-school-screenshots-'))
   const server = await ServerProcess.create({ command: 'demo' })

@@ -2,11 +2,11 @@ import { mayNotSkip, NO_S3_SERVER } from '../server/src/testing/seaweed'
 import { buildAll } from './lib/build'
 import {
   CHROMIUM,
-  ensurePrograms,
   ensureS3Server,
   FFMPEG,
   POPPLER,
   POSTGRESQL,
+  requirePrograms,
 } from './lib/programs'
 import { main, npm, run, say } from './lib/shell.js'
 
@@ -17,8 +17,7 @@ const SUITES = {
 }
 
 main(async () => {
-  const advice = await ensurePrograms([CHROMIUM, POSTGRESQL, FFMPEG, POPPLER])
-  if (advice) throw new Error(`The tests need programs that are not here. ${advice}`)
+  await requirePrograms([CHROMIUM, POSTGRESQL, FFMPEG, POPPLER])
   const hasS3Server = await ensureS3Server()
   if (!hasS3Server && mayNotSkip()) throw new Error(`CI skips no tests. ${NO_S3_SERVER}`)
   await buildAll()

@@ -2,7 +2,10 @@ import { findChromium } from './programs'
 
 /** The system's own browser, kept from calling its maker's services. */
 export const CHROMIUM_LAUNCH = {
-  executablePath: findChromium(),
+  // Looked up at launch: a command may install it after this file has loaded.
+  get executablePath() {
+    return findChromium()
+  },
   args: [
     '--disable-background-networking',
     '--disable-component-update',

@@ -122,6 +122,11 @@ export async function ensurePrograms(programs: Program[]) {
   return `To install ${namesOf(missing)}, run:\n    ${line.join(' ')}`
 }
 
+export async function requirePrograms(programs: Program[]) {
+  const advice = await ensurePrograms(programs)
+  if (advice) throw new Error(`This command needs programs that are not here. ${advice}`)
+}
+
 /** Installs SeaweedFS where micromamba can, and tells whether the tests have an S3 server. */
 export async function ensureS3Server() {
   if (!findSeaweed() && onPath('micromamba')) {

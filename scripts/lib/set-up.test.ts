@@ -2,8 +2,10 @@ import { mkdirSync, mkdtempSync, rmSync, utimesSync, writeFileSync } from 'node:
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
+import { CHROMIUM_LAUNCH } from './chromium'
 import { buildIfChanged } from './fingerprint'
 import { packagesAreCurrent } from './packages.js'
+import { FFMPEG, requirePrograms } from './programs'
 
 let root
 beforeEach(() => void (root = mkdtempSync(join(tmpdir(), 'hybrid-school-set-up-'))))
@@ -71,5 +73,19 @@ describe('installed packages', () => {
     write('package-lock.json', JSON.stringify({ packages: wanted }))
     if (packages) write('node_modules/.package-lock.json', JSON.stringify({ packages }))
     expect(packagesAreCurrent(root)).toBe(current)
+  })
+})
+
+describe('programs', () => {
+  afterEach(() => vi.unstubAllEnvs())
+
+  test('a command stops and names one that cannot be installed', async () => {
+    vi.stubEnv('PATH', root)
+    await expect(requirePrograms([FFMPEG])).rejects.toThrow('Install ffmpeg')
+  })
+
+  test('a browser installed after the command began is the one launched', () => {
+    vi.stubEnv('CHROMIUM_PATH', join(root, 'chromium'))
+    expect(CHROMIUM_LAUNCH.executablePath).toBe(join(root, 'chromium'))
   })
 })
