@@ -10,6 +10,8 @@ import {
 import { FlatList, StyleSheet, View } from 'react-native'
 import { colors, radius, space, type Tone } from '../../theme'
 import { Card } from './Card'
+import { LONG_LIST } from './longList'
+import { nextPageOf, type PagedQuery } from './nextPage'
 
 const Divider = () => <View style={styles.divider} />
 
@@ -36,7 +38,8 @@ interface LongRowListProps<Item> {
   header?: ReactNode
   footer?: ReactNode
   empty?: ReactElement
-  onEndReached?: () => void
+  /** Asked for its next page as the end comes near. */
+  pages?: PagedQuery
 }
 
 /** Draws only the rows in view. It scrolls by itself: give its Page or Sheet `scroll={false}`. */
@@ -51,13 +54,12 @@ export function LongRowList<Item>({
   const renderRow = useDeferredValue(props.renderRow)
   return (
     <FlatList
+      {...LONG_LIST}
       data={items}
       keyExtractor={keyOf}
       initialNumToRender={16}
-      windowSize={5}
       maxToRenderPerBatch={4}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={props.onEndReached}
+      onEndReached={props.pages && nextPageOf(props.pages)}
       ListEmptyComponent={props.empty}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}

@@ -45,7 +45,7 @@ export function RosterList<Kind extends RosterKind>(props: RosterListProps<Kind>
       items={online ? (query.data ?? []) : []}
       keyOf={({ id }) => id}
       renderRow={renderRow}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      pages={query}
       footer={query.isFetchingNextPage && <Skeleton rows={1} />}
       header={
         <>

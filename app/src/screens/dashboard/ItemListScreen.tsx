@@ -48,7 +48,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
       <LongRowList
         items={query.data ?? []}
         keyOf={({ id }) => id}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        pages={query}
         renderRow={(item) => <OwnItemRow item={item} now={query.dataUpdatedAt} />}
         header={
           <>

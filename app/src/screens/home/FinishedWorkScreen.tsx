@@ -32,7 +32,7 @@ export function FinishedWorkScreen() {
         items={items}
         keyOf={({ itemId }) => itemId}
         renderRow={(item) => <ItemRow entry={entryOf(item, records, now)} />}
-        onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+        pages={query}
         footer={query.isFetchingNextPage && <Skeleton rows={1} />}
         header={
           <QueryView query={query}>

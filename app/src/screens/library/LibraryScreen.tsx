@@ -79,7 +79,7 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>) {
       <LongRowList
         items={online ? (data?.items ?? []) : []}
         keyOf={({ itemId }) => itemId}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        pages={query}
         header={
           <>
             <TextField

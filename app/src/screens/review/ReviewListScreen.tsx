@@ -57,7 +57,7 @@ export function ReviewListScreen({ route, navigation }: ScreenProps<'ReviewList'
             items={entries}
             keyOf={({ id }) => id}
             renderRow={(entry) => <ReviewRow entry={entry} />}
-            onEndReached={() => list.hasNextPage && !list.isFetching && void list.fetchNextPage()}
+            pages={list}
             empty={
               <EmptyNote icon="checkmark-done-outline" tone="good" title={none} detail={about} />
             }

@@ -46,10 +46,7 @@ function Assessed({ view, topic, only, above }: AssessedProps) {
       <LongRowList
         items={query.data?.pages.flatMap(({ items }) => items) ?? []}
         keyOf={({ studentId }) => studentId}
-        onEndReached={() =>
-          query.hasNextPage &&
-          void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
-        }
+        pages={query}
         header={
           <>
             {above}

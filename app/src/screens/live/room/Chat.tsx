@@ -2,7 +2,7 @@ import { MAX_CHAT_LENGTH, type ChatMessage } from '@hybrid-school/core'
 import { format } from 'date-fns/format'
 import { memo, useMemo, useState, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { Button, IconButton, Inline, Text, TextField } from '../../../components/ui'
+import { Button, IconButton, Inline, LONG_LIST, Text, TextField } from '../../../components/ui'
 import { useLeaveGuard } from '../../../navigation/useLeaveGuard'
 import { space } from '../../../theme'
 import type { Room, UnsentMessage } from './roomModel'
@@ -26,6 +26,7 @@ export const Chat = memo(function Chat({ messages, unsent, actions }: ChatProps)
   }
   return (
     <FlatList
+      {...LONG_LIST}
       inverted
       role="log"
       aria-label="Chat"
@@ -33,11 +34,9 @@ export const Chat = memo(function Chat({ messages, unsent, actions }: ChatProps)
       data={lines}
       keyExtractor={({ id }) => id}
       initialNumToRender={20}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
       // Whoever has scrolled back keeps their place as messages arrive.
       maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
-      contentContainerStyle={styles.lines}
+      contentContainerStyle={[LONG_LIST.contentContainerStyle, styles.lines]}
       renderItem={({ item }) =>
         'seq' in item ? <Line message={item} /> : <UnsentLine message={item} actions={actions} />
       }

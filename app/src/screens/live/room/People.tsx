@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
-import { Badge, Button, Row } from '../../../components/ui'
+import { Badge, Button, LONG_LIST, Row } from '../../../components/ui'
 import { space } from '../../../theme'
 import { listParticipants, type Room } from './roomModel'
 
@@ -15,15 +15,14 @@ export const People = memo(function People({ participants, ownId, setHand }: Peo
   const people = useMemo(() => listParticipants(participants), [participants])
   return (
     <FlatList
+      {...LONG_LIST}
       role="region"
       aria-label="Participants"
       tabIndex={0}
       data={people}
       keyExtractor={({ userId }) => userId}
       initialNumToRender={12}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
+      contentContainerStyle={[LONG_LIST.contentContainerStyle, styles.list]}
       renderItem={({ item: { userId, displayName, isStaff, handRaisedAt } }) => (
         <Row
           icon={handRaisedAt ? 'hand-left-outline' : 'person-outline'}
