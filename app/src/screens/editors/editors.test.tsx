@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { launchApp, navigate, noConnection, renderApp, startStandIn } from '../../testing'
 import { chooseDate } from '../../testing/chooseDate'
-// Compiled here, and not while a test waits for the screen.
 import { press, typeInto, valueIn } from '../../testing/user'
+// Compiled here, and not while a test waits for the screen.
 import './EditorScreens'
 
 // The preview can hold videos and files, but none is opened here.

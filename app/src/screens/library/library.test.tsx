@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { renderApp, startStandIn } from '../../testing'
-// Compiled here, and not while a test waits for the screen.
 import { press, valueIn } from '../../testing/user'
+// Compiled here, and not while a test waits for the screen.
 import '../editors/EditorScreens'
 
 // The preview can hold videos and files, but none is opened here.
