@@ -74,6 +74,10 @@ export class NetworkScope {
     return this.queries
   }
 
+  get isWriting() {
+    return this.whenCommitted !== null
+  }
+
   /**
    * Runs `work` atomically, joining the write in progress if there is one. `work` must use only the
    * scope that it is given, and wait on nothing but the database: other writes queue behind it.
