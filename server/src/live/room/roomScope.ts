@@ -15,7 +15,7 @@ interface WaitingWrite {
 /** A room's writes wait for each other, and hold up nothing else in the network. */
 export class RoomScope extends NetworkScope {
   private readonly waiting: WaitingWrite[] = []
-  private isWriting = false
+  private draining = false
 
   constructor(
     services: Services,
@@ -40,7 +40,7 @@ export class RoomScope extends NetworkScope {
           },
         )
       this.waiting.push({ run, reject })
-      if (!this.isWriting) void this.drain()
+      if (!this.draining) void this.drain()
     })
   }
 
@@ -49,9 +49,9 @@ export class RoomScope extends NetworkScope {
   }
 
   private async drain() {
-    this.isWriting = true
+    this.draining = true
     while (this.waiting.length > 0) await this.commit(this.waiting.splice(0, MAX_WRITES_PER_COMMIT))
-    this.isWriting = false
+    this.draining = false
   }
 
   private async commit(writes: WaitingWrite[]) {
