@@ -14,7 +14,7 @@ import {
   textBlock,
   type SampleSchool,
 } from './support'
-import { openTab } from './support/controls'
+import { openTab, doubleTap } from './support/controls'
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 const region = (page: Page, name: string) => page.getByRole('region', { name, exact: true })
@@ -69,7 +69,7 @@ test('Acceptance 2: remedial on the student home', async ({ school, pageFor }) =
   await expect(page.getByRole('checkbox', { name: 'Amara Okafor' })).toBeChecked()
   await expect(page.getByRole('checkbox', { name: 'Ben Carter' })).not.toBeChecked()
   await expectAccessible(page)
-  await button(page, 'Send to 1 student').click()
+  await doubleTap(button(page, 'Send to 1 student'), 0)
   await expect(page.getByText('Sent to 1 student')).toBeVisible()
 
   const home = await pageFor(school.student)

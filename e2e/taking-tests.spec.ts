@@ -1,5 +1,6 @@
 import type { Attempt, Page as List } from '@hybrid-school/core'
 import { essay, expect, expectAccessible, multiChoice, singleChoice, test } from './support'
+import { button, doubleTap } from './support/controls'
 import { installClock } from './support/device'
 import { openItem, press, submitTest } from './support/student'
 
@@ -21,6 +22,9 @@ test('Acceptance 3: objective scoring', async ({ school, pageFor }) => {
   await page.getByRole('checkbox', { name: '2/3' }).click()
   await expectAccessible(page)
   await press(page, 'Next')
+  await doubleTap(button(page, 'Submit'), 150)
+  await expect(page.getByText(/^1 question has no answer/)).toBeVisible()
+  await press(page, 'Keep working')
   await page.getByRole('radio', { name: '3/4' }).click()
   await submitTest(page)
 

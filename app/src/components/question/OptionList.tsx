@@ -59,6 +59,7 @@ export function OptionList({ question, choice, onChange, correct }: OptionListPr
             aria-label={says ? `${text}, ${says}` : text}
             aria-checked={chosen}
             disabled={!onChange}
+            repeatable
             onPress={() => pick(option)}
             style={[styles.option, { backgroundColor: fill, borderColor: line }]}
           >

@@ -24,6 +24,8 @@ export interface ButtonProps {
   iconAfter?: IconName
   busy?: boolean
   disabled?: boolean
+  /** Every tap counts, however quick, as on Next. Never for an action that writes. */
+  repeatable?: boolean
   compact?: boolean
   /** Takes the spare width of its row. */
   grow?: boolean
@@ -49,7 +51,8 @@ export function Button({
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => props.onPress()}
+      repeatable={props.repeatable}
+      onPress={props.onPress}
       style={[
         styles.button,
         { backgroundColor: look.fill, borderColor: look.border },

@@ -13,6 +13,8 @@ interface IconButtonProps {
   color?: ColorName
   count?: number
   disabled?: boolean
+  /** Every tap counts, however quick. */
+  repeatable?: boolean
 }
 
 export function IconButton({
@@ -23,12 +25,14 @@ export function IconButton({
   color = 'text',
   count,
   disabled,
+  repeatable,
 }: IconButtonProps) {
   return (
     <Tappable
       aria-label={count ? `${label}, ${count} new` : label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeatable={repeatable}
+      onPress={onPress}
       style={[styles.target, !plain && styles.disc, disabled && styles.disabled]}
     >
       <Icon name={icon} size={22} color={colors[color]} />

@@ -58,7 +58,7 @@ export function Row({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.main}>
+        <Tappable onPress={onPress} style={styles.main}>
           {content}
         </Tappable>
       ) : (

@@ -9,6 +9,7 @@ import {
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radius, space } from '../../theme'
+import { oncePerTap } from './doubleTap'
 import { FormScroll } from './FormScroll'
 import { IconButton } from './IconButton'
 import { ChromeContext, Inline } from './layout'
@@ -77,7 +78,7 @@ export function SheetFrame({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={oncePerTap(onClose)}
           style={[StyleSheet.absoluteFill, styles.outside]}
         />
       </KeyboardAvoidingView>

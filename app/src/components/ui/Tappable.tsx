@@ -8,9 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { motion } from '../../theme'
+import { oncePerTap } from './doubleTap'
 import { useReducedMotion } from './reducedMotion'
 
-interface TappableProps extends Omit<PressableProps, 'style'> {
+interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void
+  /** Every tap counts, however quick, as on Next. Otherwise a double tap is one tap. */
+  repeatable?: boolean
   style?: StyleProp<ViewStyle>
 }
 
@@ -22,13 +26,20 @@ function pressOnSpace(event: KeyboardEvent<HTMLElement>) {
 }
 
 /** The base of every control: a button by default, and it shows that it was pressed. */
-export function Tappable({ style, role = 'button', ...rest }: TappableProps) {
+export function Tappable({
+  style,
+  role = 'button',
+  repeatable = role === 'checkbox',
+  onPress,
+  ...rest
+}: TappableProps) {
   const still = useReducedMotion()
   return (
     <Pressable
       role={role}
       {...(role !== 'button' && Platform.OS === 'web' && { onKeyDown: pressOnSpace })}
       {...rest}
+      onPress={oncePerTap(onPress, repeatable)}
       style={({ pressed }) => [style, pressed && styles.dimmed, pressed && !still && styles.shrunk]}
     />
   )

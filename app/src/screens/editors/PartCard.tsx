@@ -114,12 +114,14 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
                   icon="arrow-up"
                   label={`Move ${name} up`}
                   disabled={props.first}
+                  repeatable
                   onPress={() => actions.move(id, -1)}
                 />
                 <IconButton
                   icon="arrow-down"
                   label={`Move ${name} down`}
                   disabled={props.last}
+                  repeatable
                   onPress={() => actions.move(id, 1)}
                 />
               </Inline>

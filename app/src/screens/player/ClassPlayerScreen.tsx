@@ -83,11 +83,17 @@ function Player({ lesson, listed, leave }: PlayerProps) {
   const footer = (
     <>
       {index > 0 && (
-        <Button variant="secondary" label="Back" onPress={() => open(blocks[index - 1])} />
+        <Button
+          repeatable
+          variant="secondary"
+          label="Back"
+          onPress={() => open(blocks[index - 1])}
+        />
       )}
       {block ? (
         <Button
           grow
+          repeatable={index < blocks.length - 1}
           label={index === blocks.length - 1 ? 'Finish' : 'Next'}
           iconAfter="arrow-forward"
           onPress={next}

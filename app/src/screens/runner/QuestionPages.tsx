@@ -80,11 +80,19 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
 
   const footer = (
     <>
-      {index > 0 && <Button variant="secondary" label="Back" onPress={() => open(index - 1)} />}
+      {index > 0 && (
+        <Button repeatable variant="secondary" label="Back" onPress={() => open(index - 1)} />
+      )}
       {isLast ? (
         <Button grow variant="accent" label="Submit" onPress={() => void submit()} />
       ) : (
-        <Button grow label="Next" iconAfter="arrow-forward" onPress={() => open(index + 1)} />
+        <Button
+          grow
+          repeatable
+          label="Next"
+          iconAfter="arrow-forward"
+          onPress={() => open(index + 1)}
+        />
       )}
     </>
   )
