@@ -1,4 +1,4 @@
-import { percentOf, roundHalfUp } from '../common'
+import { compareText, percentOf, roundHalfUp } from '../common'
 import type { Performance, Summary, TopicPerformance } from './schemas'
 import {
   exactAverage,
@@ -148,7 +148,7 @@ export function summarize(
     ...performanceOf(tally.overall, students),
     waitingEssays: tally.waitingEssays,
     topics: topics.sort(
-      (a, b) => b.inDifficulty - a.inDifficulty || byNeed(a, b) || (a.topic < b.topic ? -1 : 1),
+      (a, b) => b.inDifficulty - a.inDifficulty || byNeed(a, b) || compareText(a.topic, b.topic),
     ),
     // Whole-number keys are listed in rising order.
     trend: Object.entries(tally.months).map(([month, { averages, assessed }]) => ({

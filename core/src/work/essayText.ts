@@ -1,4 +1,5 @@
 import { Tokenizer } from 'htmlparser2'
+import { fold } from '../common'
 
 const BLOCK_TAGS = 'p|div|br|hr|li|ul|ol|h[1-6]|blockquote|pre|table|tr|td|th'
 const INLINE_TAGS = 'a|b|i|u|s|em|strong|span|code|mark|sub|sup'
@@ -10,6 +11,13 @@ const RICH_TEXT = new RegExp(`</(?:${BLOCK_TAGS}|${INLINE_TAGS})>|<br ?/?>`, 'i'
 
 /** Whether an essay came from a rich-text box. Any other is plain text, to be shown as typed. */
 export const isRichText = (essay: string) => RICH_TEXT.test(essay)
+
+// Without these, 3<sup>2</sup> would read as 32. Letters stay as they are, as in 1<sup>st</sup>.
+const ON_THE_LINE = '0123456789+-'
+const OFF_THE_LINE = { sup: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻', sub: '₀₁₂₃₄₅₆₇₈₉₊₋' }
+
+const shifted = (text: string, forms: string) =>
+  text.replace(/[\p{Nd}+−-]/gu, (each) => forms[ON_THE_LINE.indexOf(fold(each))] ?? each)
 
 const skip = () => {}
 const UNUSED_TOKENS = {
@@ -32,6 +40,7 @@ export function essayPlainText(essay: string): string {
   const lines: string[] = []
   let line = ''
   let hidden = false
+  let shift = ''
   const endLine = () => {
     if (line.trim()) lines.push(line)
     line = ''
@@ -40,9 +49,10 @@ export function essayPlainText(essay: string): string {
     const name = essay.slice(start, end).toLowerCase()
     if (BLOCK_TAG.test(name)) endLine()
     else if (HIDDEN_TAG.test(name)) hidden = opens
+    else if (name === 'sup' || name === 'sub') shift = opens ? OFF_THE_LINE[name] : ''
   }
   const addText = (text: string) => {
-    if (!hidden) line += text
+    if (!hidden) line += shift ? shifted(text, shift) : text
   }
   // The library's Parser keeps a stack of open tags, which takes quadratic time on deep nesting.
   const tokenizer = new Tokenizer(

@@ -1,5 +1,6 @@
-import { fold } from '../common'
+import { DEFAULT_LANGUAGE } from '../common'
 import type { Keyword } from '../content'
+import { DASH, foldTraceably, wordsOf, type SpacedDigits, type Word } from './words'
 
 /** A stretch of an essay's plain text, as offsets for `slice`. */
 export interface TextSpan {
@@ -12,49 +13,68 @@ export interface KeywordMatch extends Keyword {
   spans: TextSpan[]
 }
 
-// Chinese and Japanese are written without spaces, so each character stands as a word.
-const UNSPACED = String.raw`[\u3041-\u3096\u30a1-\u30fa\u3400-\u9fff]`
-const LETTERS = String.raw`(?:(?!${UNSPACED})[\p{L}\p{N}]\p{M}*)+`
-// A number keeps its sign, point and slash, so that 3 is not found in -3, 0.3 or 3/4.
-const SIGN = String.raw`(?<![\p{L}\p{N})])[-−–](?=\.?\d)`
-const LEADING_POINT = String.raw`(?<![\p{L}\p{N}.])\.(?=\d)`
-const NUMBER_JOINT = String.raw`(?<=\d)[.,:/⁄](?=\d)`
-// Symbols that carry meaning are words too: "50%" is not "50", nor "C++" "C".
-const SYMBOL = String.raw`[\p{Sm}\p{Sc}%#°^]`
-const WORD = new RegExp(
-  `(?:${SIGN})?(?:${LEADING_POINT})?${LETTERS}(?:${NUMBER_JOINT}${LETTERS})*|${UNSPACED}|${SYMBOL}`,
-  'gu',
-)
+const SPACED_DIGITS = /\d \d{3}/
+const LONG_WORD = /^\p{L}\p{M}*\p{L}/u
 
-const PLAIN_WORD = /^[a-z\d]+$/i
-
-function comparable(word: string) {
-  if (PLAIN_WORD.test(word)) return word.toLowerCase()
-  // No script stacks this many marks on a letter, and normalising a long run takes quadratic time.
-  const unstacked = word.replace(/(\p{M}{30})\p{M}+/gu, '$1')
-  // Folding alone would turn 3² into 32.
-  const powersApart = unstacked.replace(/(\d)(?=\p{No})/gu, '$1^')
-  return fold(powersApart).replace(/[−–]/g, '-').replace(/⁄/g, '/')
+/** The dash of "x-ray" may be left out, and that of "x-2" or "-x" may not. */
+function withoutHyphens(words: Word[]) {
+  return words.filter(({ key, isSign }, at) => {
+    const [before, after] = [words[at - 1], words[at + 1]]
+    if (key !== DASH || isSign || !before || !after) return true
+    return !LONG_WORD.test(before.key) && !LONG_WORD.test(after.key)
+  })
 }
 
-const wordsOf = (text: string) =>
-  Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
-    word: comparable(word),
-    start: index,
-    end: index + word.length,
-  }))
+/** The last word of `phrase`, if it is written from the word at `first` on. */
+function endOfPhrase(phrase: Word[], words: Word[], first: number) {
+  // Neither is 3 found in -3, nor -3 in 5-3.
+  if (words[first - 1]?.isSign || (phrase[0]!.isSign && !words[first]!.isSign)) return undefined
+  let next = first
+  for (const { key } of phrase) {
+    while (key !== DASH && words[next]?.key === DASH && !words[next]!.isSign) next++
+    if (words[next++]?.key !== key) return undefined
+  }
+  return words[next - 1]
+}
 
-/** Finds each keyword as whole, consecutive words, whatever their case and accents. */
-export function matchKeywords(plainText: string, keywords: Keyword[]): KeywordMatch[] {
-  const words = wordsOf(plainText)
-  return keywords.map(({ term, weight }) => {
-    const phrase = wordsOf(term)
+const isPhrase = (words: Word[]) => words.some(({ key }) => key !== DASH)
+
+/** Whether any essay could hold this keyword. One of nothing but punctuation is never found. */
+export const canMatch = (term: string) =>
+  isPhrase(wordsOf(foldTraceably(term).folded, DEFAULT_LANGUAGE, 'apart'))
+
+/** Finds each keyword as whole, consecutive words, however they and their numbers are written. */
+export function matchKeywords(
+  plainText: string,
+  keywords: Keyword[],
+  language = DEFAULT_LANGUAGE,
+): KeywordMatch[] {
+  if (keywords.length === 0) return []
+  const { folded, trace } = foldTraceably(plainText)
+  const essayHasSpacedDigits = SPACED_DIGITS.test(folded)
+  const apart = wordsOf(folded, language, 'apart')
+  const essay = {
+    apart,
+    joined: essayHasSpacedDigits ? wordsOf(folded, language, 'joined') : apart,
+  }
+
+  function find(term: string, reading: SpacedDigits) {
+    const words = essay[reading]
+    const phrase = withoutHyphens(wordsOf(term, language, reading))
     const spans: TextSpan[] = []
-    for (let first = 0; phrase.length > 0 && first + phrase.length <= words.length; first++) {
-      if (phrase.every(({ word }, offset) => words[first + offset]!.word === word)) {
-        spans.push({ start: words[first]!.start, end: words[first + phrase.length - 1]!.end })
-      }
+    if (!isPhrase(phrase)) return spans
+    for (let first = 0; first < words.length; first++) {
+      const last = words[first]!.key === phrase[0]!.key && endOfPhrase(phrase, words, first)
+      if (last) spans.push(trace(words[first]!.start, last.end))
     }
-    return { term, weight, spans }
+    return spans
+  }
+
+  return keywords.map(({ term, weight }) => {
+    const wanted = foldTraceably(term).folded
+    const spans = find(wanted, 'apart')
+    if (!essayHasSpacedDigits && !SPACED_DIGITS.test(wanted)) return { term, weight, spans }
+    const byStart = new Map([...spans, ...find(wanted, 'joined')].map((span) => [span.start, span]))
+    return { term, weight, spans: [...byStart.values()].sort((a, b) => a.start - b.start) }
   })
 }

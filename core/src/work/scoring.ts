@@ -1,4 +1,4 @@
-import { percentOf, sum } from '../common'
+import { DEFAULT_LANGUAGE, percentOf, sum } from '../common'
 import type { Keyword, Question } from '../content'
 import { essayPlainText } from './essayText'
 import { matchKeywords } from './keywords'
@@ -17,10 +17,11 @@ function objectiveShare({ kind, correct }: KeyedQuestion, choice: number[]) {
   return Math.max(0, (right - (picks.length - right)) / key.size)
 }
 
-function essayShare({ keywords }: KeyedQuestion, essay: string) {
+function essayShare({ keywords }: KeyedQuestion, essay: string, language: string) {
   const allWeight = weightOf(keywords)
   if (allWeight <= 0) return null
-  const matched = matchKeywords(essayPlainText(essay), keywords).filter(({ spans }) => spans.length)
+  const matches = matchKeywords(essayPlainText(essay), keywords, language)
+  const matched = matches.filter(({ spans }) => spans.length)
   return Math.min(1, weightOf(matched) / allWeight)
 }
 
@@ -28,10 +29,11 @@ function essayShare({ keywords }: KeyedQuestion, essay: string) {
 export function scoreAnswer(
   question: KeyedQuestion,
   answer: Pick<Answer, 'choice' | 'text'> | undefined,
+  language = DEFAULT_LANGUAGE,
 ): number | null {
   const share =
     question.kind === 'essay'
-      ? essayShare(question, answer?.text ?? '')
+      ? essayShare(question, answer?.text ?? '', language)
       : objectiveShare(question, answer?.choice ?? [])
   // Drops only the noise of binary fractions, as in 5.000000000000001.
   return share === null ? null : Number((question.points * share).toPrecision(14))
@@ -44,18 +46,22 @@ export interface Marks {
   state: 'graded' | 'awaitingReview'
 }
 
-/** Marks a whole attempt. `overrides` are the essay scores that a teacher gave, by question id. */
+/**
+ * Marks a whole attempt. `overrides` are the essay scores that a teacher gave, by question id, and
+ * `language` is the network's.
+ */
 export function markAttempt(
   questions: KeyedQuestion[],
   answers: Answer[],
   overrides: Record<string, number> = {},
+  language = DEFAULT_LANGUAGE,
 ): Marks {
   const answerTo = new Map(answers.map((answer) => [answer.questionId, answer]))
   const overrideOf = new Map(Object.entries(overrides))
   const scores = Object.fromEntries(
     questions.map((question) => [
       question.id,
-      overrideOf.get(question.id) ?? scoreAnswer(question, answerTo.get(question.id)),
+      overrideOf.get(question.id) ?? scoreAnswer(question, answerTo.get(question.id), language),
     ]),
   )
   const earned = Object.values(scores).filter((score) => score !== null)

@@ -1,4 +1,4 @@
-import { fold, type FilterChoices } from '@hybrid-school/core'
+import { compareText, fold, type FilterChoices } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { keyOf } from './keys'
 import { resultsIn, studentIdsIn, type View } from './view'
@@ -19,7 +19,7 @@ export async function readFilterChoices(scope: Scope, view: View): Promise<Filte
   const spellings = new Map(tests.map(({ subject }) => [fold(subject), subject]))
   const { subjectKey } = view.filter
   return {
-    subjects: [...spellings.values()].filter(Boolean).sort((a, b) => a.localeCompare(b)),
+    subjects: [...spellings.values()].filter(Boolean).sort(compareText),
     tests: tests
       .filter(({ subject }) => !subjectKey || keyOf(subject) === subjectKey)
       .slice(0, MAX_TEST_CHOICES),

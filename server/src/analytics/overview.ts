@@ -46,7 +46,7 @@ async function readTallies(scope: Scope, view: View) {
 }
 
 async function compareSchools(scope: Scope, tallies: Map<string, Tally>) {
-  const schools = await scope.from('schools').select(['id', 'name']).orderBy('search').execute()
+  const schools = await scope.from('schools').select(['id', 'name']).orderBy('sortKey').execute()
   const counts = await activeStudents(scope)
     .select(({ fn }) => ['schoolId', fn.countAll<number>().as('students')])
     .groupBy('schoolId')
@@ -61,7 +61,7 @@ async function compareSchools(scope: Scope, tallies: Map<string, Tally>) {
 
 async function compareGroups(scope: Scope, view: View) {
   const inSchool = scope.from('groups').where('groups.schoolId', '=', view.scopeId)
-  const groups = await inSchool.select(['id', 'name']).orderBy('search').execute()
+  const groups = await inSchool.select(['id', 'name']).orderBy('sortKey').execute()
   const taught = await taughtGroupIds(scope).where('groups.schoolId', '=', view.scopeId).execute()
   const members = inSchool
     .innerJoin('groupMembers', 'groupMembers.groupId', 'groups.id')

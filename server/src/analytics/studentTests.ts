@@ -1,6 +1,7 @@
 import {
   chunks,
   closingTime,
+  compareText,
   toInstantOrNull,
   totalsOn,
   type PageQuery,
@@ -117,7 +118,7 @@ export async function readStudentTests(
           possible,
           waitingEssays,
         }))
-        .sort((a, b) => a.topic.localeCompare(b.topic)),
+        .sort((a, b) => compareText(a.topic, b.topic)),
     })),
   }
 }

@@ -123,7 +123,7 @@ export const onlyVisible = (scope: Scope, students: Students) =>
 export const readNames = (scope: Scope, students: Students) =>
   onlyVisible(scope, students)
     .select(['users.id as studentId', 'users.displayName'])
-    .orderBy('users.search')
+    .orderBy('users.sortKey')
     .orderBy('users.id')
     .execute()
 

@@ -35,7 +35,7 @@ export async function readWeakestTopics(scope: Scope): Promise<WeakestTopics> {
     .select(['groupId', 'groups.name'])
     .where('groupMembers.groupId', 'in', ownGroupIds(scope))
     .where('groupMembers.userId', 'in', studentIds)
-    .orderBy('groups.search')
+    .orderBy('groups.sortKey')
     .execute()
   const resultsOf = await readResults(scope, studentIds)
   const standings = new Map([...resultsOf].map(([id, results]) => [id, standingOf(results)]))

@@ -27,7 +27,7 @@ async function readWhereabouts(scope: Scope, studentIds: string[], withSchool: b
   // Naming any other group would tell a teacher who is in it.
   const taught = await taughtGroupIds(scope)
     .select(['name', 'schoolId'])
-    .orderBy('search')
+    .orderBy('sortKey')
     .execute()
   const groups = new Map(taught.map((group, rank) => [group.id, { ...group, rank }]))
 

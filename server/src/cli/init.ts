@@ -1,16 +1,21 @@
-import { Email, RosterName } from '@hybrid-school/core'
-import * as z from 'zod'
+import { Email, NetworkLocale, RosterName } from '@hybrid-school/core'
 import { ApiError } from '../http/apiError'
 import { createNetwork } from '../roster/networks'
 import { openServices } from '../services'
 import { loadSettings, SetupError } from '../settings'
 
-const Options = z.object({ network: RosterName, admin: Email, name: RosterName.optional() })
+const Options = NetworkLocale.partial().extend({
+  network: RosterName,
+  admin: Email,
+  name: RosterName.optional(),
+})
+
+const flagOf = (option: unknown) => `--${String(option).replace(/[A-Z]/g, '-$&').toLowerCase()}`
 
 export async function init(options: unknown) {
   const { data, error } = Options.safeParse(options)
   if (error) {
-    const problems = error.issues.map(({ path, message }) => `--${String(path[0])}: ${message}`)
+    const problems = error.issues.map(({ path, message }) => `${flagOf(path[0])}: ${message}`)
     throw new SetupError(problems.join('\n'))
   }
   const services = await openServices(loadSettings())
@@ -19,6 +24,8 @@ export async function init(options: unknown) {
       name: data.network,
       adminEmail: data.admin,
       adminName: data.name,
+      timeZone: data.timeZone,
+      language: data.language,
     })
   } catch (error) {
     throw error instanceof ApiError ? new SetupError(`--admin: ${error.message}`) : error

@@ -39,6 +39,11 @@ program
   .requiredOption('--network <name>', "the network's name")
   .requiredOption('--admin <email>', "the administrator's e-mail address")
   .option('--name <name>', "the administrator's name")
+  .option('--language <tag>', "such as pt-BR (default: that of the administrator's device)")
+  .option(
+    '--time-zone <zone>',
+    "such as Europe/Lisbon (default: that of the administrator's device)",
+  )
   .action(async (options) => (await import('./init')).init(options))
 
 program

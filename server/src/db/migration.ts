@@ -1,4 +1,10 @@
-import { sql, type CreateTableBuilder, type Kysely, type RawBuilder } from 'kysely'
+import {
+  sql,
+  type ColumnDefinitionBuilder,
+  type CreateTableBuilder,
+  type Kysely,
+  type RawBuilder,
+} from 'kysely'
 import type { Database } from './database'
 
 /** The three column types in use. Booleans are 0 or 1, and instants are epoch milliseconds. */
@@ -28,6 +34,12 @@ export const idOf = (references: string, onDelete?: Column['onDelete']): Column 
   onDelete,
 })
 
+function constrained(definition: ColumnDefinitionBuilder, column: Column) {
+  if (!column.nullable) definition = definition.notNull()
+  if (column.references) definition = definition.references(`${column.references}.id`)
+  return column.onDelete ? definition.onDelete(column.onDelete) : definition
+}
+
 /** What a migration may do, in terms that hold on both engines. */
 export class SchemaEditor {
   constructor(
@@ -38,14 +50,22 @@ export class SchemaEditor {
   async table(name: string, columns: Record<string, Column>, primaryKey = ['id']) {
     let table: CreateTableBuilder<string, string> = this.queries.schema.createTable(name)
     for (const [columnName, column] of Object.entries(columns)) {
-      table = table.addColumn(columnName, COLUMN_TYPES[this.engine][column.type], (definition) => {
-        if (!column.nullable) definition = definition.notNull()
-        if (column.references) definition = definition.references(`${column.references}.id`)
-        return column.onDelete ? definition.onDelete(column.onDelete) : definition
-      })
+      table = table.addColumn(columnName, COLUMN_TYPES[this.engine][column.type], (definition) =>
+        constrained(definition, column),
+      )
     }
     table = table.addPrimaryKeyConstraint(`${name}_key`, primaryKey)
     await (this.engine === 'sqlite' ? table.modifyEnd(sql`strict`) : table).execute()
+  }
+
+  /** Rows that are there already get `initial`, which a column that is never null needs. */
+  async addColumn(table: string, name: string, column: Column, initial?: string | number) {
+    await this.queries.schema
+      .alterTable(table)
+      .addColumn(name, COLUMN_TYPES[this.engine][column.type], (definition) =>
+        constrained(initial === undefined ? definition : definition.defaultTo(initial), column),
+      )
+      .execute()
   }
 
   async index(table: string, columns: string[], { unique = false } = {}) {

@@ -1,5 +1,21 @@
-import { fold } from '@hybrid-school/core'
+import { fold, sortKeyOf } from '@hybrid-school/core'
 import { sql, type SqlBool } from 'kysely'
+
+export interface NameColumns {
+  /** The folded text that searches match. */
+  search: string
+  /** What lists are ordered and paged by. */
+  sortKey: string
+}
+
+/** Folding can make a name many times longer, and PostgreSQL limits the size of an index's entry. */
+const SORTED_START = /^.{0,200}/su
+
+/** The columns by which a row is found and sorted. */
+export const nameColumns = (name: string, ...alsoFoundBy: string[]): NameColumns => ({
+  search: fold([name, ...alsoFoundBy].join(' ')),
+  sortKey: SORTED_START.exec(sortKeyOf(name))![0],
+})
 
 /** Matches rows whose folded `column` holds every word of `phrase`, in any order. */
 export function containsWords(column: string, phrase: string) {

@@ -115,7 +115,7 @@ export const itemRoutes: Routes = async (app) => {
         .from('topics')
         .select(['id', 'name'])
         .where('id', 'in', scope.from('itemTopics').select('topicId'))
-      return readPage(inUse, query, { by: 'search', holds: 'text', id: 'id' })
+      return readPage(inUse, query, { by: 'sortKey', holds: 'text', id: 'id' })
     },
   )
 

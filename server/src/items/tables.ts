@@ -7,6 +7,7 @@ import type {
   Visibility,
 } from '@hybrid-school/core'
 import type { Json } from '../db/columns'
+import type { NameColumns } from '../db/search'
 
 /** A question as stored: its topic is one of the network's list. */
 export type StoredQuestion = Question & { topicId: string | null }
@@ -56,7 +57,7 @@ export interface ReceiptRow {
 }
 
 export interface ContentTables {
-  topics: { id: string; networkId: string; name: string; search: string }
+  topics: NameColumns & { id: string; networkId: string; name: string }
   items: ItemRow
   itemTopics: { itemId: string; topicId: string; networkId: string }
   assignments: {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { fold, type Topic } from '@hybrid-school/core'
 import type { NetworkScope } from '../db/scope'
+import { nameColumns } from '../db/search'
 
 export type TopicFinder = (name: string | null | undefined) => Topic | undefined
 
 /**
  * Adds to the network's list the names that it lacks. The first spelling of a topic stands for all
- * that differ only in case, accents or spaces. Call inside a write.
+ * that fold alike. Call inside a write.
  */
 export async function registerTopics(
   scope: NetworkScope,
@@ -25,7 +26,11 @@ export async function registerTopics(
     .where('search', 'in', [...wanted.keys()])
     .execute()
   for (const { search } of listed) wanted.delete(search)
-  const added = [...wanted].map(([search, name]) => ({ id: randomUUID(), name, search }))
+  const added = [...wanted.values()].map((name) => ({
+    id: randomUUID(),
+    name,
+    ...nameColumns(name),
+  }))
   await scope.insertAll('topics', added)
 
   const bySearch = new Map([...listed, ...added].map((topic) => [topic.search, topic]))

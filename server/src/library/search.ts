@@ -1,4 +1,5 @@
 import {
+  compareText,
   fold,
   type LibraryItem,
   type LibraryQuery,
@@ -16,8 +17,6 @@ export const sharedItems = (scope: NetworkScope) =>
 
 export type Items = ReturnType<typeof sharedItems>
 
-const byName = new Intl.Collator('en', { numeric: true }).compare
-
 /** One entry for all the spellings of a value, as teachers type "Maths" and "maths". */
 function distinctValues(values: string[]) {
   const spellings = new Map(
@@ -26,7 +25,7 @@ function distinctValues(values: string[]) {
       .toReversed()
       .map((value) => [fold(value), value]),
   )
-  return [...spellings.values()].filter(Boolean).sort(byName)
+  return [...spellings.values()].filter(Boolean).sort(compareText)
 }
 
 /** Searches `items`, newest first, and gives the subjects and grade levels that they have. */

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto'
 import {
-  fold,
   type Enrolment,
   type Group,
   type GroupChanges,
@@ -9,6 +8,7 @@ import {
 } from '@hybrid-school/core'
 import { announceAccessChange } from '../auth/accessEvents'
 import type { NetworkScope, Scope } from '../db/scope'
+import { nameColumns } from '../db/search'
 import { ApiError, found } from '../http/apiError'
 import { beforeLeavingGroup } from '../items/unassigning'
 import { pageByName } from './lists'
@@ -24,7 +24,7 @@ const editableColumns = ({ schoolId, name, gradeLevel = '' }: NewGroup) => ({
   schoolId,
   name,
   gradeLevel,
-  search: fold(name),
+  ...nameColumns(name),
 })
 
 export const newGroupRow = (group: NewGroup) => ({ id: randomUUID(), ...editableColumns(group) })

@@ -12,5 +12,5 @@ export function pageByName<Table extends 'schools' | 'users' | 'groups', Row>(
   const matching = query.q ? rows.where(containsWords('search', query.q)) : rows
   // Kysely cannot type the columns of a table that is a type parameter; all three have these.
   const named = matching as unknown as SelectQueryBuilder<Tables, 'schools', Row>
-  return readPage(named, query, { by: 'search', holds: 'text', id: 'id' })
+  return readPage(named, query, { by: 'sortKey', holds: 'text', id: 'id' })
 }

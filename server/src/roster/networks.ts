@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto'
+import {
+  DEFAULT_LANGUAGE,
+  DEFAULT_TIME_ZONE,
+  type Network,
+  type NetworkLocale,
+  type NetworkSettings,
+} from '@hybrid-school/core'
+import { prepared } from '../db/prepared'
 import { NetworkScope } from '../db/scope'
 import type { Services } from '../services'
+import type { RosterTables } from './tables'
 import { createUser } from './users'
 
-interface NewNetwork {
+interface NewNetwork extends Partial<NetworkLocale> {
   name: string
   adminEmail: string
   adminName?: string
@@ -12,14 +21,14 @@ interface NewNetwork {
 /** An empty network and its first administrator: both, or neither. */
 export async function createNetwork(
   services: Services,
-  { name, adminEmail, adminName }: NewNetwork,
+  { name, adminEmail, adminName, timeZone, language }: NewNetwork,
 ) {
   const id = randomUUID()
   const scope = new NetworkScope(services, id)
   const admin = await scope.write(async (scope) => {
     await scope.acrossNetworks
       .insertInto('networks')
-      .values({ id, name, createdAt: scope.now() })
+      .values({ id, name, timeZone, language, createdAt: scope.now() })
       .execute()
     return createUser(scope, {
       email: adminEmail,
@@ -29,3 +38,43 @@ export async function createNetwork(
   })
   return { id, scope, admin }
 }
+
+const ownNetwork = prepared((scope) =>
+  scope.acrossNetworks.selectFrom('networks').selectAll().where('id', '=', scope.networkId),
+)
+
+export async function readNetwork(scope: NetworkScope): Promise<Network> {
+  const { id, name, timeZone, language } = (await ownNetwork(scope))[0]!
+  return {
+    id,
+    name,
+    timeZone: timeZone ?? DEFAULT_TIME_ZONE,
+    language: language ?? DEFAULT_LANGUAGE,
+  }
+}
+
+/** Stores the settings that `choose` gives, once it has seen the present ones. */
+const updateNetwork = (
+  scope: NetworkScope,
+  choose: (stored: RosterTables['networks']) => Partial<RosterTables['networks']>,
+) =>
+  scope.write(async (scope) => {
+    const stored = (await ownNetwork(scope))[0]!
+    const { name, timeZone, language } = { ...stored, ...choose(stored) }
+    await scope.acrossNetworks
+      .updateTable('networks')
+      .set({ name, timeZone, language })
+      .where('id', '=', scope.networkId)
+      .execute()
+    return readNetwork(scope)
+  })
+
+export const changeNetwork = (scope: NetworkScope, changes: Partial<NetworkSettings>) =>
+  updateNetwork(scope, () => changes)
+
+/** Takes from an administrator's device whichever of the two nobody has given yet. */
+export const fillInLocale = (scope: NetworkScope, device: Partial<NetworkLocale>) =>
+  updateNetwork(scope, ({ timeZone, language }) => ({
+    timeZone: timeZone ?? device.timeZone,
+    language: language ?? device.language,
+  }))

@@ -17,6 +17,7 @@ import {
 import * as z from 'zod'
 import { ADMINS, STAFF, type Routes } from '../http/routes'
 import { changeGroup, createGroup, deleteGroup, enrol, listGroups, readGroup } from './groups'
+import { networkRoutes } from './networkRoutes'
 import { changeSchool, createSchool, deleteSchool, listSchools, readSchool } from './schools'
 import { transferRoutes } from './transfer/routes'
 import { changeUser, createUser, deleteUser, listUsers, readUser } from './users'
@@ -115,5 +116,6 @@ const groupRoutes: Routes = async (app) => {
 }
 
 export const rosterRoutes: Routes = async (app) => {
+  app.register(networkRoutes)
   for (const routes of [schoolRoutes, userRoutes, groupRoutes, transferRoutes]) app.register(routes)
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto'
-import { fold, type NewSchool, type School, type SchoolQuery } from '@hybrid-school/core'
+import { type NewSchool, type School, type SchoolQuery } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../db/scope'
+import { nameColumns } from '../db/search'
 import { ApiError, found } from '../http/apiError'
 import { pageByName } from './lists'
 import { deleteUnlessUsed } from './removal'
 import { taughtGroupIds } from './visibility'
 
-export const newSchoolRow = (name: string) => ({ id: randomUUID(), name, search: fold(name) })
+export const newSchoolRow = (name: string) => ({ id: randomUUID(), name, ...nameColumns(name) })
 
 export async function findSchool(scope: NetworkScope, id: string) {
   return found(
@@ -47,7 +48,7 @@ export const changeSchool = (scope: NetworkScope, id: string, changes: Partial<N
     const { name = school.name } = changes
     await scope
       .update('schools')
-      .set({ name, search: fold(name) })
+      .set({ name, ...nameColumns(name) })
       .where('id', '=', id)
       .execute()
     return { ...school, name }

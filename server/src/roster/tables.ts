@@ -1,11 +1,18 @@
 import type { Role } from '@hybrid-school/core'
 import type { Flag } from '../db/columns'
+import type { NameColumns } from '../db/search'
 
-/** Each `search` holds the folded text that searches match and lists are sorted by. */
 export interface RosterTables {
-  networks: { id: string; name: string; createdAt: number }
-  schools: { id: string; networkId: string; name: string; search: string }
-  users: {
+  networks: {
+    id: string
+    name: string
+    createdAt: number
+    /** Each is null until it is given, or taken from an administrator's device. */
+    timeZone: string | null
+    language: string | null
+  }
+  schools: NameColumns & { id: string; networkId: string; name: string }
+  users: NameColumns & {
     id: string
     networkId: string
     schoolId: string | null
@@ -14,16 +21,14 @@ export interface RosterTables {
     displayName: string
     role: Role
     active: Flag
-    search: string
     createdAt: number
   }
-  groups: {
+  groups: NameColumns & {
     id: string
     networkId: string
     schoolId: string
     name: string
     gradeLevel: string
-    search: string
   }
   groupMembers: { groupId: string; userId: string; networkId: string; role: 'student' | 'teacher' }
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto'
 import {
-  fold,
   type NewUser,
   type Role,
   type User,
@@ -12,6 +11,7 @@ import { announceAccessChange } from '../auth/accessEvents'
 import { endSignIns } from '../auth/tokens'
 import { toFlag } from '../db/columns'
 import type { NetworkScope, Scope } from '../db/scope'
+import { nameColumns } from '../db/search'
 import { ApiError, found } from '../http/apiError'
 import { pageByName } from './lists'
 import { deleteUnlessUsed } from './removal'
@@ -33,7 +33,7 @@ const editableColumns = ({ email, displayName, role, schoolId, active = true }: 
   role,
   schoolId: schoolId ?? null,
   active: toFlag(active),
-  search: fold(`${displayName} ${email}`),
+  ...nameColumns(displayName, email),
 })
 
 export const newUserRow = (user: NewUser, createdAt: number) => ({

@@ -88,6 +88,8 @@ export async function sampleRequests<Person extends Member>(
   const bodies = (): Record<string, object | string> => ({
     'POST /auth/request-code': { email: newAddress() },
     'POST /auth/verify': { email: newAddress(), code: '123456' },
+    'PATCH /network': { timeZone: 'UTC', language: 'en' },
+    'POST /network/defaults': { timeZone: 'UTC', language: 'en' },
     'POST /schools': { name: newName() },
     'POST /users': { email: newAddress(), displayName: 'New', role: 'student', schoolId },
     'POST /groups': { name: newName(), gradeLevel: '8', schoolId },

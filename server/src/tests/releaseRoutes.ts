@@ -27,7 +27,7 @@ async function unsyncedStudents(scope: Scope, testId: string): Promise<UnsyncedS
       'attempts.state',
       sql('users.id', 'in', visibleStudentIds(scope)).as('visible'),
     ])
-    .orderBy('users.search')
+    .orderBy('users.sortKey')
     .execute()
   const { lastSyncOf } = await readDevices(
     scope,

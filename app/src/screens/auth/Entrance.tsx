@@ -1,3 +1,4 @@
+import { compareText } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Button, Stack, Text } from '../../components/ui'
 import { serverIsFixed } from '../../platform/defaultServer'
@@ -38,9 +39,7 @@ export function Entrance() {
     )
   }
   if (step.name === 'people' && accounts.length > 0) {
-    const byName = [...accounts].sort((a, b) =>
-      a.user.displayName.localeCompare(b.user.displayName),
-    )
+    const byName = [...accounts].sort((a, b) => compareText(a.user.displayName, b.user.displayName))
     return (
       <AuthFrame title="Who are you?" detail="Each person's work stays separate on this device.">
         <Stack gap="sm">

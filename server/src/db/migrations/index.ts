@@ -7,6 +7,8 @@ import { analytics } from './0005-analytics'
 import { media } from './0006-media'
 import { live } from './0007-live'
 import { liveStream } from './0008-live-stream'
+import { networkLocale } from './0009-network-locale'
+import { refold } from './0009-refold'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +20,6 @@ export const migrations: Record<string, Migration> = {
   '0006-media': media,
   '0007-live': live,
   '0008-live-stream': liveStream,
+  '0009-network-locale': networkLocale,
+  '0009-refold': refold,
 }

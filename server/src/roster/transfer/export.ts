@@ -1,3 +1,4 @@
+import { compareText } from '@hybrid-school/core'
 import type { NetworkScope } from '../../db/scope'
 import { findSchool } from '../schools'
 import { joinGroups } from './entries'
@@ -20,7 +21,7 @@ export async function exportRoster(scope: NetworkScope, schoolId?: string) {
         user.displayName,
         user.role,
         schoolNames.get(user.schoolId) ?? '',
-        joinGroups(groups.map(({ name }) => name).sort()),
+        joinGroups(groups.map(({ name }) => name).sort(compareText)),
         otherLevel === undefined ? gradeLevel : '',
         user.active ? 'yes' : 'no',
       ]

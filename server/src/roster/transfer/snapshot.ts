@@ -14,7 +14,7 @@ export async function readSnapshot(scope: NetworkScope) {
     .from('groups')
     .select(['id', 'name', 'schoolId', 'gradeLevel'])
     .execute()
-  const users = await scope.from('users').selectAll().orderBy('search').execute()
+  const users = await scope.from('users').selectAll().orderBy('sortKey').execute()
 
   const groupsById = new Map(groups.map((group) => [group.id, group]))
   const groupsOfUser = new Map<string, typeof groups>()

@@ -1,4 +1,4 @@
-import type { ChatMessage, Participant } from '@hybrid-school/core'
+import { compareText, type ChatMessage, type Participant } from '@hybrid-school/core'
 import type { SocketEvent } from '../../../api/socket'
 
 /** A message of ours that the server has not echoed. */
@@ -70,8 +70,6 @@ export function applyEvent(room: Room, event: SocketEvent): Room {
   }
 }
 
-const compareNames = new Intl.Collator().compare
-
 /** Hands in the order that they went up. */
 export const raisedHands = (participants: Room['participants']) =>
   [...participants.values()]
@@ -83,7 +81,7 @@ export function listParticipants(participants: Room['participants']): Participan
   const others = [...participants.values()]
     .filter(({ handRaisedAt }) => !handRaisedAt)
     .sort(
-      (a, b) => Number(b.isStaff) - Number(a.isStaff) || compareNames(a.displayName, b.displayName),
+      (a, b) => Number(b.isStaff) - Number(a.isStaff) || compareText(a.displayName, b.displayName),
     )
   return [...raisedHands(participants), ...others]
 }

@@ -1,0 +1,14 @@
+const MOST_REMEMBERED = 10_000
+
+/** `work`, done once for each of a few thousand short texts. A phone is slow to do it again. */
+export function remembering(work: (text: string) => string) {
+  const results = new Map<string, string>()
+  return (text: string) => {
+    let result = results.get(text)
+    if (result === undefined) {
+      if (results.size === MOST_REMEMBERED) results.clear()
+      results.set(text, (result = work(text)))
+    }
+    return result
+  }
+}
