@@ -38,7 +38,7 @@ test('a request that hangs can be tried again after 15 seconds', async ({ page }
 
   await page.clock.fastForward(15_000)
   await page.getByRole('button', { name: 'Try again' }).click()
-  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Look where the server runs' })).toBeVisible()
 })
 
 test('screens have addresses under /app, which survive sign-in, reload and Back', async ({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { DownloadsProvider } from './offline/downloads/DownloadsProvider'
 import { StudentWorkProvider } from './offline/StudentWorkProvider'
+import { closeAccount } from './screens/auth/signOut'
 import type { Account } from './stores/accounts'
 import { SessionProvider } from './stores/session'
 import { SocketProvider } from './stores/socket'
@@ -9,7 +10,7 @@ import { SocketProvider } from './stores/socket'
 export function AccountScope({ account, children }: { account: Account; children: ReactNode }) {
   const { role } = account.membership
   return (
-    <SessionProvider key={`${account.key} ${role}`} account={account}>
+    <SessionProvider key={`${account.key} ${role}`} account={account} onClosed={closeAccount}>
       <SocketProvider>
         {role === 'student' ? (
           <StudentWorkProvider>

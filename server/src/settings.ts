@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
 import { parseEnv } from 'node:util'
+import type { CodeDelivery } from '@hybrid-school/core'
 import * as z from 'zod'
 
 export interface S3Settings {
@@ -132,3 +133,9 @@ export function loadSettings() {
 }
 
 export const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host)
+
+/** Codes are printed only where whoever asks is sitting at the server. */
+export function codeDeliveryOf({ smtpUrl, publicUrl, host }: Settings): CodeDelivery {
+  if (smtpUrl) return 'mailed'
+  return !publicUrl && isLoopback(host) ? 'printed' : 'none'
+}

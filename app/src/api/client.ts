@@ -95,8 +95,10 @@ const transportFailure = (axiosCode?: string) =>
 
 function replyFailure({ status, data }: AxiosResponse<unknown>, ours: boolean) {
   const reply = ours ? ErrorReply.safeParse(data).data : undefined
-  if (reply)
-    return new ApiFailure(status < 500 ? 'refused' : 'server', reply.message, status, reply.code)
+  if (reply) {
+    const { code, message, ...details } = reply
+    return new ApiFailure(status < 500 ? 'refused' : 'server', message, status, code, details)
+  }
   // 511 is how a well-behaved Wi-Fi sign-in page answers.
   if (ours || (status >= 500 && status !== 511)) {
     return new ApiFailure('server', 'The server has a problem. Try again in a moment.', status)

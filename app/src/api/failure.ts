@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@hybrid-school/core'
+import type { ErrorCode, ErrorReply } from '@hybrid-school/core'
 
 export const OFFLINE_MESSAGE = 'You are offline.'
 
@@ -17,6 +17,7 @@ export class ApiFailure extends Error {
     message: string,
     readonly status?: number,
     readonly code?: ErrorCode,
+    readonly details: Omit<ErrorReply, 'code' | 'message'> = {},
   ) {
     super(message)
   }

@@ -1,5 +1,6 @@
 import { Health } from '@hybrid-school/core'
 
+const OurServer = Health.pick({ product: true, status: true })
 const TIMEOUT_MS = 10_000
 const ASK_AGAIN_MS = { answered: 60_000, silent: 3_000 }
 
@@ -16,7 +17,7 @@ export function probeServer(serverUrl: string, report: (answered: boolean) => vo
       cache: 'no-cache',
       signal: request.signal,
     })
-      .then(async (response) => Health.safeParse(await response.json()).success)
+      .then(async (response) => OurServer.safeParse(await response.json()).success)
       .catch(() => false)
     if (stopped) return
     clearTimeout(timer)

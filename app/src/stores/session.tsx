@@ -12,7 +12,7 @@ import {
 import { fetchIdentity } from '../api/auth'
 import { createApiClient, type ApiClient } from '../api/client'
 import { useOnline } from '../api/connectivity'
-import { createQueryClient, savedQueries } from '../api/queryCache'
+import { createQueryClient, forgetSavedQueries, savedQueries } from '../api/queryCache'
 import { findAccount, tokenOf, updateAccount, type Account } from './accounts'
 
 const SessionContext = createContext<{ account: Account; api: ApiClient } | null>(null)
@@ -29,27 +29,41 @@ export const useAccount = () => useSession().account
 export const useApi = () => useSession().api
 
 /** A name, a school or a role may have changed since the sign-in. Failing to ask changes nothing. */
-export const refreshIdentity = (api: ApiClient, accountKey: string) =>
-  fetchIdentity(api).then(
-    ({ membership, ...identity }) =>
-      updateAccount(accountKey, membership ? { ...identity, membership } : { needsSignIn: true }),
-    () => undefined,
-  )
+export async function refreshIdentity(api: ApiClient, accountKey: string) {
+  const identity = await fetchIdentity(api).catch(() => undefined)
+  if (!identity) return
+  const { membership } = identity
+  if (!membership) return updateAccount(accountKey, { needsSignIn: true })
+  // What an administrator or a teacher was shown is not the new role's to read.
+  if (membership.role !== findAccount(accountKey)?.membership.role)
+    await forgetSavedQueries(accountKey)
+  await updateAccount(accountKey, { ...identity, membership })
+}
 
-function startSession({ key, serverUrl }: Account) {
+interface SessionProps {
+  account: Account
+  /** The school has deactivated or deleted the user. */
+  onClosed(accountKey: string): void
+  children: ReactNode
+}
+
+function startSession({ key, serverUrl, membership }: Account, onClosed: SessionProps['onClosed']) {
   const api = createApiClient(serverUrl, () => tokenOf(key))
-  api.onRefusal(({ code }, { token }) => {
+  api.onRefusal(({ code, details }, { token }) => {
     // A slow refusal of an old token says nothing about the one that has replaced it.
-    const ended = (code === 'unauthenticated' || code === 'no_membership') && token === tokenOf(key)
+    if (token !== tokenOf(key)) return
+    if (details.reason === 'account_closed') return onClosed(key)
+    const ended = code === 'unauthenticated' || code === 'no_membership'
     if (ended && findAccount(key)?.needsSignIn === false)
       void updateAccount(key, { needsSignIn: true })
   })
-  return { api, queries: createQueryClient(), saved: savedQueries(key, () => !!findAccount(key)) }
+  const isCurrent = () => findAccount(key)?.membership.role === membership.role
+  return { api, queries: createQueryClient(), saved: savedQueries(key, isCurrent) }
 }
 
-/** One account's client and query cache. Mount it with the account's key as its React key. */
-export function SessionProvider({ account, children }: { account: Account; children: ReactNode }) {
-  const [{ api, queries, saved }] = useState(() => startSession(account))
+/** One account's client and query cache. Mount it with the account's key and role as its React key. */
+export function SessionProvider({ account, onClosed, children }: SessionProps) {
+  const [{ api, queries, saved }] = useState(() => startSession(account, onClosed))
   const session = useMemo(() => ({ account, api }), [account, api])
   const { key, needsSignIn } = account
   const online = useOnline()

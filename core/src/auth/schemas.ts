@@ -41,11 +41,16 @@ export type Identity = z.infer<typeof Identity>
 export const SignedIn = Identity.extend({ token: z.string() })
 export type SignedIn = z.infer<typeof SignedIn>
 
+/** What becomes of a code that is asked for. With `none`, only an administrator can give one. */
+export const CodeDelivery = z.enum(['mailed', 'printed', 'none'])
+export type CodeDelivery = z.infer<typeof CodeDelivery>
+
 /** What anyone may know of a server. The app tells ours from a Wi-Fi sign-in page by `product`. */
 export const Health = z.object({
   product: z.literal('hybrid-school'),
   status: z.literal('ok'),
   demo: z.boolean(),
+  codes: CodeDelivery,
 })
 export type Health = z.infer<typeof Health>
 

@@ -28,5 +28,7 @@ export type ErrorCode = keyof typeof ERROR_STATUS
 export const ErrorReply = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
+  /** With `unauthenticated`: the user was deactivated or deleted, so signing in again cannot help. */
+  reason: z.literal('account_closed').optional(),
 })
 export type ErrorReply = z.infer<typeof ErrorReply>

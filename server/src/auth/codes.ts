@@ -3,6 +3,7 @@ import { CODE_LENGTH, CODE_LIFETIME_MIN } from '@hybrid-school/core'
 import type { Queries } from '../db/database'
 import { ApiError } from '../http/apiError'
 import { countOne, isUsedUp, uncountOne } from '../http/countedLimits'
+import type { Posted } from '../mail/outbox'
 import type { Services } from '../services'
 import type { CodeSender } from './codeMail'
 import type { CodeSource } from './tables'
@@ -48,17 +49,36 @@ async function admitRequest(queries: Queries, email: string, now: number) {
  * Mails a code. One that cannot be sent is neither stored nor counted, so the last one still works.
  * A stranger who is not mailed goes through the same steps, so that no reply tells them from a user.
  */
-export async function mailCode({ database, now }: Services, sender: CodeSender, email: string) {
+async function mailCode({ database, now }: Services, sender: CodeSender, email: string) {
   const lock = { realm: email }
   const mayMail = await database.write(lock, (queries) => admitRequest(queries, email, now()))
   const code = newCode()
+  let posted: Posted
   try {
-    await (mayMail ? sender.send(email, code) : sender.check())
+    posted = await (mayMail ? sender.send(email, code) : sender.check())
   } catch (error) {
     await database.write(lock, (queries) => uncountOne(queries, 'codesAsked', email))
     throw error
   }
   await database.write(lock, (queries) => storeCode(queries, email, 'mail', now(), code))
+  return posted
+}
+
+/** Takes requests for codes. Asking again while a mail is on its way sends no second one. */
+export function codeRequests(services: Services, sender: CodeSender) {
+  const onTheirWay = new Map<string, Promise<Posted>>()
+  return async (email: string) => {
+    const earlier = onTheirWay.get(email)
+    if (earlier) {
+      await earlier
+      return sender.assertWorking()
+    }
+    const forget = () => onTheirWay.delete(email)
+    const mailing = mailCode(services, sender, email)
+    onTheirWay.set(email, mailing)
+    mailing.then(({ left }) => left).then(forget, forget)
+    await mailing
+  }
 }
 
 /** Exchanges a right code for a token. */

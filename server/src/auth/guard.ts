@@ -5,7 +5,7 @@ import { preparedAcrossNetworks } from '../db/prepared'
 import { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import type { Services } from '../services'
-import { hashSecret } from './tokens'
+import { hashSecret, isOfClosedAccount } from './tokens'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -34,6 +34,13 @@ const bearerWithHash = preparedAcrossNetworks((queries, hash: string, now: numbe
 const findBearer = async ({ database, now }: Services, token: string) =>
   (await bearerWithHash(database, hashSecret(token), now()))[0]
 
+const refusalOf = async (services: Services, token?: string) =>
+  token && (await isOfClosedAccount(services, token))
+    ? new ApiError('unauthenticated', 'Your school has closed this account.', {
+        reason: 'account_closed',
+      })
+    : new ApiError('unauthenticated', 'Sign in to go on.')
+
 /** Makes every route need sign-in unless its `access` says otherwise. */
 export function guardRoutes(app: FastifyInstance) {
   app.decorateRequest('scope')
@@ -51,7 +58,7 @@ export function guardRoutes(app: FastifyInstance) {
     }
     const token = tokenOf(request.headers)
     const bearer = token && (await findBearer(app.services, token))
-    if (!bearer) throw new ApiError('unauthenticated', 'Sign in to go on.')
+    if (!bearer) throw await refusalOf(app.services, token)
     request.bearer = bearer
     if (access === 'token') return
 

@@ -10,7 +10,7 @@ import * as z from 'zod'
 import type { Routes } from '../http/routes'
 import { SIGNED_OUT } from './accessEvents'
 import { codeSender } from './codeMail'
-import { mailCode, redeemCode } from './codes'
+import { codeRequests, redeemCode } from './codes'
 import { identityOf } from './identity'
 import { issuedCodeRoutes } from './issuedCodes'
 import { deleteExpired } from './tokens'
@@ -25,7 +25,7 @@ const CodeTry = CodeCheck.extend({ code: optionalText(100) })
 
 export const authRoutes: Routes = async (app) => {
   const { services } = app
-  const sender = codeSender(app)
+  const requestCode = codeRequests(services, codeSender(app))
   app.jobs.every('auth.sweep', SWEEP_EVERY_MS, () => deleteExpired(services))
 
   app.post(
@@ -35,7 +35,7 @@ export const authRoutes: Routes = async (app) => {
       schema: { body: CodeRequest, security: [], response: { 200: z.object({}) } },
     },
     async ({ body: { email } }) => {
-      await mailCode(services, sender, email)
+      await requestCode(email)
       return {}
     },
   )

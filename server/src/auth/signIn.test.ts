@@ -151,3 +151,49 @@ test('codes go by SMTP and are not printed, and a dead mail server is named', as
     body: { message: expect.stringContaining('mail server') },
   })
 })
+
+test.each([{ publicUrl: 'https://learn.school.org' }, { host: '0.0.0.0' }])(
+  'with %o and no mail server, no code is printed or called sent',
+  async (settings) => {
+    const { ask, printed, anonymous } = await setUp(settings)
+    expect(await ask()).toMatchObject({
+      status: 503,
+      body: { message: expect.stringContaining('hybrid-school code') },
+    })
+    expect(printed).toEqual([])
+    expect((await anonymous.get('/health')).codes).toBe('none')
+  },
+)
+
+test('an ended token says that its account is closed, for as long as it is', async () => {
+  const { network, student, clock } = await setUp()
+  const refusal = async (user) => (await user.send('GET', '/auth/me')).body
+  const ended = { code: 'unauthenticated', message: expect.any(String) }
+  const closed = { ...ended, reason: 'account_closed' }
+  const change = (changes) => network.admin.patch(`/users/${student.id}`, changes)
+
+  await change({ email: 'corrected@x.org' })
+  expect(await refusal(student)).toEqual(ended)
+  await change({ active: false })
+  expect(await refusal(student)).toEqual(closed)
+  await change({ active: true })
+  expect(await refusal(student)).toEqual(ended)
+  await network.admin.delete(`/users/${student.id}`)
+  expect(await refusal(student)).toEqual(closed)
+
+  clock.advance(180 * DAY)
+  expect(await refusal(network.admin)).toEqual(ended)
+})
+
+test('only the latest 50 issued codes stay on record', async () => {
+  const { network, student, clock } = await setUp()
+  const path = `/users/${student.id}/sign-in-codes`
+  for (let count = 0; count < 55; count++) {
+    clock.advance(1)
+    await network.admin.post(path)
+  }
+  const { items } = await network.admin.get(`${path}?limit=100`)
+  expect(items.map(({ issuedAt }) => issuedAt)).toEqual(
+    Array.from({ length: 50 }, (_, age) => clock.in(-age)),
+  )
+})

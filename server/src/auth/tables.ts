@@ -3,6 +3,8 @@ export type CodeSource = 'mail' | 'administrator'
 /** Sign-in proves an address, which need not belong to any user, so these are keyed by address. */
 export interface AuthTables {
   tokens: { hash: string; email: string; expiresAt: number }
+  /** Tokens that an administrator's change ended, so that their devices can be told why. */
+  endedTokens: { hash: string; userId: string; expiresAt: number }
   /** One live code from each source, so that asking for mail cannot cancel an administrator's code. */
   signInCodes: {
     email: string

@@ -71,12 +71,24 @@ test(
   },
 )
 
-test('serve asks for a mail server before it lets other devices in', PATIENCE, async () => {
+test('a server with no mail starts, and `code` lets its administrator in', PATIENCE, async () => {
   const { run } = await setUp()
-  expect(await run(['serve'], { HOST: '0.0.0.0' }).ended).toEqual({
+  await run(['init', '--network', 'Riverside', '--admin', 'ada@x.org']).ended
+  const server = run(['serve'], { PUBLIC_URL: 'https://learn.school.org' })
+  const url = await server.printed(/running at (\S+)\n/)
+  await server.printed(/(hybrid-school code EMAIL)/)
+  expect(await run(['code', 'bob@x.org']).ended).toEqual({
     status: 1,
-    output: expect.stringMatching(/^Set SMTP_URL/),
+    output: 'No active user has the address bob@x.org.\n',
   })
+
+  const code = await run(['code', 'Ada@X.org']).printed(/Sign-in code for ada@x.org: (\d{6})/)
+  const reply = await fetch(`${url}/auth/verify`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ email: 'ada@x.org', code }),
+  })
+  expect((await reply.json()).membership.role).toBe('admin')
 })
 
 test('every bad setting is named, without its value', () => {

@@ -12,7 +12,7 @@ Settings come from the environment, or from .env in the working folder:
   DATABASE_URL   PostgreSQL, in place of SQLite in DATA_DIR
   S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION
                  an S3-compatible store for media, in place of DATA_DIR
-  SMTP_URL       the mail server for sign-in codes; needed unless HOST is loopback
+  SMTP_URL       the mail server for sign-in codes; without one, see the command "code"
   MAIL_FROM      the sender of those mails
   LOG_LEVEL      error, warn, info or debug (info)`
 
@@ -51,6 +51,13 @@ program
   .description('serve the API and the web app')
   .addHelpText('after', SETTINGS_HELP)
   .action(() => withSmallHeap(async () => (await import('./serve')).serve()))
+
+program
+  .command('code')
+  .description('print a one-time sign-in code, for a school with no mail server')
+  .argument('<email>', "an active user's address")
+  .addHelpText('after', SETTINGS_HELP)
+  .action(async (email) => (await import('./code')).printCode(email))
 
 program
   .command('backup')

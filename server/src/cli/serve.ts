@@ -1,15 +1,14 @@
-import { isLoopback, loadSettings, SetupError } from '../settings'
+import { codeDeliveryOf, loadSettings } from '../settings'
 import { placesOf } from './places'
 import { closeOnSignal, startServer } from './startServer'
 
+const WITHOUT_MAIL = {
+  printed: 'SMTP_URL is not set, so sign-in codes are printed here.',
+  none: 'SMTP_URL is not set, so no sign-in code is sent. For one, run: hybrid-school code EMAIL',
+}
+
 export async function serve() {
   const settings = loadSettings()
-  if (!settings.smtpUrl && !isLoopback(settings.host)) {
-    throw new SetupError(
-      `Set SMTP_URL. On ${settings.host} other devices can reach this server, ` +
-        'so sign-in codes must go by e-mail. Example: smtps://user:password@mail.school.org:465',
-    )
-  }
   const server = await startServer(settings)
   closeOnSignal(server)
 
@@ -17,7 +16,8 @@ export async function serve() {
   print(`Hybrid School is running at ${server.url}`)
   print(placesOf(settings))
   if (settings.publicUrl) print(`People reach it at ${settings.publicUrl}`)
-  if (!settings.smtpUrl) print('SMTP_URL is not set, so sign-in codes are printed here.')
+  const codes = codeDeliveryOf(settings)
+  if (codes !== 'mailed') print(WITHOUT_MAIL[codes])
   if (!(await database.queries.selectFrom('networks').select('id').limit(1).executeTakeFirst())) {
     print('There is no network yet. Run: hybrid-school init --network NAME --admin EMAIL')
   }

@@ -5,6 +5,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
+    readonly details: Omit<ErrorReply, 'code' | 'message'> = {},
   ) {
     super(message)
   }
@@ -14,7 +15,7 @@ export class ApiError extends Error {
   }
 
   toReply(): ErrorReply {
-    return { code: this.code, message: this.message }
+    return { code: this.code, message: this.message, ...this.details }
   }
 }
 

@@ -18,6 +18,7 @@ import { notificationRoutes } from '../notifications/routes'
 import { progressRoutes } from '../progress/routes'
 import { rosterRoutes } from '../roster/routes'
 import type { Services } from '../services'
+import { codeDeliveryOf } from '../settings'
 import { socketRoutes } from '../socket/routes'
 import { UpgradableRequest } from '../socket/upgradable'
 import { addSigner } from '../storage/signer'
@@ -83,7 +84,8 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
   })
   app.register(async (open) => {
     const config = { access: 'public' } as const
-    const health: Health = { product: 'hybrid-school', status: 'ok', demo }
+    const codes = codeDeliveryOf(services.settings)
+    const health: Health = { product: 'hybrid-school', status: 'ok', demo, codes }
     open.get('/health', { config, schema: { response: { 200: Health } } }, () => health)
     open.get('/openapi.json', { config }, () => app.swagger())
   })

@@ -124,7 +124,7 @@ export const createUser = (scope: NetworkScope, user: NewUser) =>
 export async function storeUser(scope: NetworkScope, before: User, after: User) {
   await scope.update('users').set(editableColumns(after)).where('id', '=', before.id).execute()
   if (after.email !== before.email || (before.active && !after.active)) {
-    await endSignIns(scope.acrossNetworks, before.email)
+    await endSignIns(scope.acrossNetworks, before)
     announceAccessChange(scope)
   }
   if (after.role !== before.role) announceAccessChange(scope)

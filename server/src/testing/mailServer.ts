@@ -1,27 +1,34 @@
 import { once } from 'node:events'
 import type { AddressInfo, Socket } from 'node:net'
 import { simpleParser, type ParsedMail } from 'mailparser'
-import { SMTPServer } from 'smtp-server'
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server'
 import { onTestFinished } from 'vitest'
 
-const PATIENCE = 'connectionTimeout=50000&greetingTimeout=50000&socketTimeout=50000'
+const PATIENCE = ['connection', 'greeting', 'socket', 'verdict'].map(
+  (wait) => `${wait}Timeout=50000`,
+)
 
 /** A real SMTP server on loopback, until the test ends. It has no mailbox that starts with `gone`. */
-export async function startMailServer() {
+export async function startMailServer(options: SMTPServerOptions = {}) {
   const inbox: ParsedMail[] = []
   const sockets: Socket[] = []
+  const passwords: unknown[] = []
+  let gate = Promise.resolve()
   let working = true
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     allowInsecureAuth: true,
     disableReverseLookup: true,
     closeTimeout: 10,
-    onAuth: ({ username, password }, _session, done) =>
-      done(password === 'p@ss' ? null : new Error('No'), { user: username }),
+    onAuth: ({ username, password }, _session, done) => {
+      passwords.push(password)
+      done(password === 'p@ss' ? null : new Error('No'), { user: username })
+    },
     onRcptTo: ({ address }, _session, done) =>
       done(address.startsWith('gone') ? new Error('No mailbox') : null),
     onData: (stream, _session, done) =>
-      void simpleParser(stream).then((mail) => (inbox.push(mail), done())),
+      void Promise.all([simpleParser(stream), gate]).then(([mail]) => (inbox.push(mail), done())),
+    ...options,
   }).on('error', () => {})
   const listener = smtp.listen(0, '127.0.0.1')
   listener.on('connection', (socket) => (working ? sockets.push(socket) : socket.destroy()))
@@ -30,8 +37,15 @@ export async function startMailServer() {
   onTestFinished(stop)
 
   return {
-    url: `smtp://mailer:p%40ss@127.0.0.1:${(listener.address() as AddressInfo).port}?${PATIENCE}`,
+    url: `smtp://mailer:p%40ss@127.0.0.1:${(listener.address() as AddressInfo).port}?requireTLS=false&${PATIENCE.join('&')}`,
     inbox,
+    passwords,
+    /** Gives no verdict on any mail until the function that it returns is called. */
+    hold() {
+      let release = () => {}
+      gate = new Promise((resolve) => (release = resolve))
+      return release
+    },
     lastCode: () => /\d{6}/.exec(inbox.at(-1)?.text ?? '')?.[0],
     /** While it is not, every connection is dropped. It keeps its port, which another could take. */
     setWorking(isWorking: boolean) {

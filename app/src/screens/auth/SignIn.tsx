@@ -1,21 +1,43 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { CODE_LENGTH, CodeCheck, CodeRequest, type SignedIn } from '@hybrid-school/core'
+import {
+  CODE_LENGTH,
+  CodeCheck,
+  CodeRequest,
+  type CodeDelivery,
+  type SignedIn,
+} from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo, useState, type ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { fetchHealth, requestCode, verifyCode } from '../../api/auth'
 import { createApiClient, type ApiClient } from '../../api/client'
 import { Button, OfflineBanner, TextField, toast } from '../../components/ui'
-import { addAccount } from '../../stores/accounts'
+import { addAccount, useDevice } from '../../stores/accounts'
 import { AuthFrame } from './AuthFrame'
 import { DemoAccounts } from './DemoAccounts'
 import { DigitBoxes } from './DigitBoxes'
+import { closeAccount } from './signOut'
 import { SubmitButton } from './SubmitButton'
 import { usePatientRequest } from './usePatientRequest'
 
+const CODE_WORDS: Record<CodeDelivery, { promise: string; whereToLook: string }> = {
+  mailed: {
+    promise: 'We will e-mail you a code. There is no password.',
+    whereToLook: 'Check your e-mail',
+  },
+  printed: {
+    promise: 'This server sends no e-mail. It prints your code where it was started.',
+    whereToLook: 'Look where the server runs',
+  },
+  none: {
+    promise: 'This server sends no e-mail. Ask your administrator for a code.',
+    whereToLook: 'Enter your code',
+  },
+}
+
 interface SignInProps {
   serverUrl: string
-  /** For an account that is already on this device. */
+  /** For an account that is already on this device. The school may have corrected it since. */
   knownEmail?: string
   onDone?: () => void
   /** Ways out, under the e-mail form. */
@@ -24,7 +46,7 @@ interface SignInProps {
 
 export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps) {
   const api = useMemo(() => createApiClient(serverUrl), [serverUrl])
-  const [step, setStep] = useState<'email' | 'code' | 'unlinked'>('email')
+  const [step, setStep] = useState<'email' | 'asked' | 'given' | 'unlinked'>('email')
   const [email, setEmail] = useState(knownEmail ?? '')
   const health = useQuery({
     queryKey: ['health', serverUrl],
@@ -32,9 +54,17 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
     meta: { persist: false },
   })
   const sampleData = health.data?.demo ?? false
+  const codes = health.data?.codes ?? 'mailed'
 
   async function finish({ token, membership, ...identity }: SignedIn) {
-    if (!membership) return setStep('unlinked')
+    if (!membership) {
+      setStep('unlinked')
+      // A token that merely expired has not told the device that its account was closed since.
+      const closed = useDevice
+        .getState()
+        .accounts.find((on) => on.serverUrl === serverUrl && on.user.email === identity.user.email)
+      return closed && closeAccount(closed.key)
+    }
     await addAccount({ ...identity, membership, serverUrl, sampleData }, token)
     onDone?.()
   }
@@ -49,22 +79,29 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
       </AuthFrame>
     )
   }
-  if (step === 'code')
-    return <CodeStep api={api} email={email} onSignedIn={finish} onBack={() => setStep('email')} />
+  if (step !== 'email') {
+    return (
+      <CodeStep
+        api={api}
+        email={email}
+        title={CODE_WORDS[step === 'asked' ? codes : 'none'].whereToLook}
+        codes={codes}
+        onSignedIn={finish}
+        onBack={() => setStep('email')}
+      />
+    )
+  }
   return (
-    <AuthFrame
-      title="Sign in"
-      detail={sampleData ? undefined : 'We will e-mail you a code. There is no password.'}
-    >
+    <AuthFrame title="Sign in" detail={sampleData ? undefined : CODE_WORDS[codes].promise}>
       <OfflineBanner message="You are offline. Signing in needs a connection." />
       {sampleData && <DemoAccounts api={api} onlyEmail={knownEmail} onSignedIn={finish} />}
       <EmailForm
         api={api}
         email={email}
-        fixed={!!knownEmail}
-        onNext={(address) => {
+        canAsk={codes !== 'none'}
+        onNext={(address, asked) => {
           setEmail(address)
-          setStep('code')
+          setStep(asked ? 'asked' : 'given')
         }}
       />
       {children}
@@ -75,11 +112,11 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
 interface EmailFormProps {
   api: ApiClient
   email: string
-  fixed: boolean
-  onNext: (email: string) => void
+  canAsk: boolean
+  onNext: (email: string, asked: boolean) => void
 }
 
-function EmailForm({ api, email, fixed, onNext }: EmailFormProps) {
+function EmailForm({ api, email, canAsk, onNext }: EmailFormProps) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(CodeRequest),
     defaultValues: { email },
@@ -87,9 +124,10 @@ function EmailForm({ api, email, fixed, onNext }: EmailFormProps) {
   const { field, fieldState } = useController({ control, name: 'email' })
   const request = usePatientRequest(async (address: string) => {
     await requestCode(api, address)
-    onNext(address)
+    onNext(address, true)
   })
   const send = () => void handleSubmit((form) => request.send(form.email))()
+  const goOn = () => void handleSubmit((form) => onNext(form.email, false))()
   return (
     <>
       <TextField
@@ -100,18 +138,17 @@ function EmailForm({ api, email, fixed, onNext }: EmailFormProps) {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        editable={!fixed}
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={send}
+        onSubmitEditing={canAsk ? send : goOn}
         error={fieldState.error?.message ?? request.error}
       />
-      <SubmitButton label="Send code" request={request} onPress={send} />
+      {canAsk && <SubmitButton label="Send code" request={request} onPress={send} />}
       {/* For a code from an administrator, which asking for another would only confuse. */}
       <Button
-        variant="linkOnNavy"
+        variant={canAsk ? 'linkOnNavy' : 'accent'}
         label="I already have a code"
-        onPress={() => void handleSubmit((form) => onNext(form.email))()}
+        onPress={goOn}
       />
     </>
   )
@@ -120,11 +157,13 @@ function EmailForm({ api, email, fixed, onNext }: EmailFormProps) {
 interface CodeStepProps {
   api: ApiClient
   email: string
+  title: string
+  codes: CodeDelivery
   onSignedIn: (reply: SignedIn) => Promise<void>
   onBack: () => void
 }
 
-function CodeStep({ api, email, onSignedIn, onBack }: CodeStepProps) {
+function CodeStep({ api, email, title, codes, onSignedIn, onBack }: CodeStepProps) {
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(CodeCheck),
     defaultValues: { email, code: '' },
@@ -137,14 +176,11 @@ function CodeStep({ api, email, onSignedIn, onBack }: CodeStepProps) {
     await requestCode(api, email)
     reset()
     verify.clearError()
-    toast('We sent a new code.')
+    toast(codes === 'printed' ? 'The server printed a new code.' : 'We sent a new code.')
   })
   const submit = () => void handleSubmit((form) => verify.send(form.code))()
   return (
-    <AuthFrame
-      title="Check your e-mail"
-      detail={`Enter the ${CODE_LENGTH}-digit code for ${email}.`}
-    >
+    <AuthFrame title={title} detail={`Enter the ${CODE_LENGTH}-digit code for ${email}.`}>
       <DigitBoxes
         onNavy
         label="Code"
@@ -159,12 +195,14 @@ function CodeStep({ api, email, onSignedIn, onBack }: CodeStepProps) {
         error={resend.error ?? fieldState.error?.message ?? verify.error}
       />
       <SubmitButton label="Sign in" request={verify} onPress={submit} />
-      <Button
-        variant="linkOnNavy"
-        label="Send a new code"
-        busy={resend.busy}
-        onPress={resend.send}
-      />
+      {codes !== 'none' && (
+        <Button
+          variant="linkOnNavy"
+          label="Send a new code"
+          busy={resend.busy}
+          onPress={resend.send}
+        />
+      )}
       <Button variant="linkOnNavy" label="Back" onPress={onBack} />
     </AuthFrame>
   )

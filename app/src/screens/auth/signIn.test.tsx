@@ -88,7 +88,7 @@ test('a slow request shows a spinner, and can be tried again after 15 seconds', 
   jest.useRealTimers()
   server.meddle()
   fireEvent.press(retry)
-  await screen.findByText('Check your e-mail')
+  await screen.findByText('Look where the server runs')
 })
 
 test('a Wi-Fi sign-in page is not taken for a sent code', async () => {

@@ -1,9 +1,16 @@
 import { revokeToken } from '../../api/auth'
 import { createApiClient } from '../../api/client'
-import { confirm } from '../../components/ui'
+import { confirm, toast } from '../../components/ui'
 import { forgetDownloads } from '../../offline/downloads/device'
 import { countUnsent } from '../../offline/unsent'
 import { removeAccount, tokenOf, type Account } from '../../stores/accounts'
+
+/** Unsent work stays. */
+async function leaveDevice(key: string) {
+  await removeAccount(key)
+  // Nobody else on a shared phone could see them, or free their space.
+  await forgetDownloads(key)
+}
 
 export async function confirmSignOut({ key, serverUrl, membership }: Account) {
   const kept =
@@ -20,9 +27,14 @@ export async function confirmSignOut({ key, serverUrl, membership }: Account) {
   if (!confirmed) return
 
   const token = tokenOf(key)
-  await removeAccount(key)
+  const leaving = leaveDevice(key)
   // Offline, the server cannot be told; the token is gone from the device all the same.
   revokeToken(createApiClient(serverUrl, () => token)).catch(() => undefined)
-  // Nobody else on a shared phone could see them, or free their space.
-  await forgetDownloads(key)
+  await leaving
+}
+
+/** For an account that its school has closed. What it was shown of other people goes with it. */
+export async function closeAccount(key: string) {
+  await leaveDevice(key)
+  toast('Your school has closed this account. Work that was not sent stays on this device.', 'bad')
 }

@@ -1,0 +1,95 @@
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { countUnsent } from '../../offline/unsent'
+import { documents } from '../../platform/documents'
+import { chooseServer, useDevice } from '../../stores/accounts'
+import { launchApp, renderApp, SERVER_URL, startStandIn } from '../../testing'
+import { expectText, press, typeInto } from '../../testing/user'
+import { enterCode, signInThroughScreens } from './testing/steps'
+
+jest.mock('../../components/media/VideoBlock', () => ({ VideoBlock: () => null }))
+
+const change = (server, user, changes) =>
+  act(() => server.admin.patch(`/users/${user.id}`, changes))
+const savedReplies = async (key) => (await documents.read(key, 'queries')) ?? ''
+
+async function teacherAtWork() {
+  const server = await startStandIn()
+  await server.publishClass(server.teacher, [server.group], { title: 'Angles' })
+  const { key } = await renderApp(server.teacher)
+  await waitFor(async () => expect(await savedReplies(key)).toContain('Angles'))
+  return { server, key }
+}
+
+test('deactivating a teacher whose app is open closes the account, and nothing is left to read', async () => {
+  const { server, key } = await teacherAtWork()
+  await change(server, server.teacher, { active: false })
+  await expectText(/Your school has closed this account/)
+  expect(screen.queryByText('Angles')).toBeNull()
+
+  await server.goOffline()
+  await launchApp()
+  expect(screen.queryByRole('tab')).toBeNull()
+  expect(await savedReplies(key)).toBe('')
+})
+
+test('a teacher who becomes a student keeps nothing that only staff may read', async () => {
+  const { server, key } = await teacherAtWork()
+  await change(server, server.teacher, { role: 'student' })
+  await launchApp()
+  await screen.findByRole('tab', { name: 'Home' })
+  expect(await savedReplies(key)).not.toContain('Angles')
+})
+
+test("a closed account's unsent work stays, and arrives once the student is let back in", async () => {
+  const server = await startStandIn()
+  const { student, teacher } = server
+  const lesson = await server.publishClass(teacher, [server.group], {
+    blocks: [{ type: 'text', html: '<p>Read this.</p>' }],
+  })
+  await chooseServer(SERVER_URL)
+  const { key } = await renderApp(student, 'ClassPlayer', { classId: lesson.id })
+  await expectText('Read this.')
+  await server.goOffline()
+  await press('Finish')
+  await waitFor(async () => expect(await countUnsent(key)).toBe(1))
+  await change(server, student, { active: false })
+  await server.goOnline()
+  await expectText(/Your school has closed this account/)
+
+  await change(server, student, { active: true })
+  await signInThroughScreens(server, student)
+  await waitFor(async () =>
+    expect((await teacher.get(`/progress?classId=${lesson.id}`)).items).toMatchObject([
+      { percent: 100 },
+    ]),
+  )
+})
+
+test('someone whose address was corrected signs in again with the new one', async () => {
+  const server = await startStandIn()
+  const { key } = await renderApp(server.student)
+  await change(server, server.student, { email: 'corrected@example.org' })
+  await expectText(/Sign in again to send your work/)
+  await press('Sign in')
+  await signInThroughScreens(server, { email: 'corrected@example.org' })
+
+  await waitFor(() =>
+    expect(useDevice.getState().accounts).toMatchObject([
+      { key, needsSignIn: false, user: { email: 'corrected@example.org' } },
+    ]),
+  )
+})
+
+test('a server with no mail says so, and takes a code from an administrator', async () => {
+  const server = await startStandIn({ settings: { publicUrl: SERVER_URL } })
+  await chooseServer(SERVER_URL)
+  await launchApp()
+  await expectText('This server sends no e-mail. Ask your administrator for a code.')
+  expect(screen.queryByRole('button', { name: 'Send code' })).toBeNull()
+
+  await typeInto('E-mail address', server.student.email)
+  await press('I already have a code')
+  await expectText('Enter your code')
+  await enterCode((await server.admin.post(`/users/${server.student.id}/sign-in-codes`)).code)
+  await screen.findByRole('tab', { name: 'Home' })
+})
