@@ -11,6 +11,14 @@ export const NotificationKind = z.enum([
   'new_work',
   'remedial_work',
   'essay_marked',
+  'test_stopped',
+  'test_resumed',
+  'test_withdrawn',
+  'work_accepted',
+  'work_declined',
+  'work_set_aside',
+  'work_regraded',
+  'work_removed',
 ])
 export type NotificationKind = z.infer<typeof NotificationKind>
 
@@ -21,6 +29,14 @@ export const NOTIFICATION_HEADINGS: Record<NotificationKind, string> = {
   new_work: 'New work',
   remedial_work: 'Recommended for you',
   essay_marked: 'Your essay was marked',
+  test_stopped: 'Test closed: your answers are kept',
+  test_resumed: 'You can go on with your test',
+  test_withdrawn: 'Taken off your list: your answers are kept',
+  work_accepted: 'Your work now counts',
+  work_declined: 'Your late answers were declined',
+  work_set_aside: 'Your work was set aside',
+  work_regraded: 'Your work was marked again',
+  work_removed: 'Your teacher removed your attempt',
 }
 
 export const InboxNotification = z.object({

@@ -16,6 +16,8 @@ export type ReviewQuery = z.infer<typeof ReviewQuery>
 
 export const ReviewEntry = Attempt.omit({
   answers: true,
+  declinedAnswers: true,
+  unassigned: true,
   scorePerQuestion: true,
   pointsPerQuestion: true,
 }).extend({ studentName: z.string(), hasOtherAnswers: z.boolean() })

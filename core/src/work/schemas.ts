@@ -41,6 +41,10 @@ export const HoldReason = z.enum([
 ])
 export type HoldReason = z.infer<typeof HoldReason>
 
+/** What was last decided about late work. `deadlineMoved`: it was held, and a later deadline freed it. */
+export const WorkDecision = z.enum(['accepted', 'declined', 'setAside', 'deadlineMoved'])
+export type WorkDecision = z.infer<typeof WorkDecision>
+
 export const Attempt = z.object({
   id: Id,
   testId: Id,
@@ -59,6 +63,13 @@ export const Attempt = z.object({
   submittedAt: Instant.nullable(),
   syncedLate: z.boolean(),
   holdReason: HoldReason.nullable(),
+  decision: WorkDecision.nullable(),
+  /** All that the student wrote, when `answers` has fallen back to what came by the deadline. */
+  declinedAnswers: z.array(Answer),
+  /** When a fixed key or keyword last changed a score. */
+  regradedAt: Instant.nullable(),
+  /** Told to a student who is still sitting a test that has been taken off their list. */
+  unassigned: z.literal(true).optional(),
 })
 export type Attempt = z.infer<typeof Attempt>
 
@@ -142,6 +153,7 @@ export const SyncRequest = z.object({
 })
 export type SyncRequest = z.infer<typeof SyncRequest>
 
+/** Of an item's results the last always has its `attempt` or `progress`, and others if these are small. */
 export const SyncResult = z.object({
   id: Id,
   status: z.int(),

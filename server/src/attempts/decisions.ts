@@ -1,24 +1,27 @@
-import { hasContent } from '@hybrid-school/core'
+import { hasContent, type WorkDecision } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
-import type { Scope } from '../db/scope'
+import type { NetworkScope, Scope } from '../db/scope'
+import { writeInSlices } from '../db/slices'
 import { ApiError } from '../http/apiError'
 import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
-import { notifyOfMarkedEssay } from '../notifications/notify'
+import { notifyOfDecision } from '../notifications/notify'
 import { assertSeesStudents } from '../roster/visibility'
-import { keepOtherAnswers, withAnswers } from './otherAnswers'
-import { held, loadAttempt, marked, storeAttempt } from './store'
+import { fallenBackTo, withDeclinedRestored } from './otherAnswers'
+import { attemptWithId, held, loadAttempt, marked, storeAttempt } from './store'
 import type { AttemptRow } from './tables'
 
 // What a teacher can do with late work.
 
 export type Decision = (attempt: AttemptRow, test: ItemRow) => AttemptRow
 
+/** Also undoes declining and setting aside. */
 export const accept: Decision = (attempt, test) => {
   if (attempt.state === 'inProgress') {
     throw new ApiError('conflict', 'The student is still taking this test.')
   }
-  return attempt.state === 'submitted' ? marked(attempt, test) : attempt
+  if (attempt.state !== 'submitted' && attempt.decision !== 'declined') return attempt
+  return { ...marked(withDeclinedRestored(attempt), test), decision: 'accepted' }
 }
 
 export const setAside: Decision = (attempt) => {
@@ -28,55 +31,74 @@ export const setAside: Decision = (attempt) => {
   if (attempt.state === 'inProgress') {
     throw new ApiError('conflict', 'The student is still taking this test.')
   }
-  return held(attempt, 'setAside')
+  return { ...held(attempt, 'setAside'), decision: 'setAside' }
 }
 
 /** Marks what the server held at the deadline. If it held nothing, no zero is invented. */
 export const decline: Decision = (attempt, test) => {
+  if (attempt.decision === 'declined') return attempt
   if (attempt.state !== 'submitted') {
     throw new ApiError('conflict', 'This work is not waiting for a decision.')
   }
   const inTime = attempt.answersAtDeadline ? fromJson(attempt.answersAtDeadline) : []
-  if (!inTime.some(hasContent)) return held(attempt, 'setAside')
-  const fallenBack = withAnswers(attempt, inTime)
-  const declined = keepOtherAnswers(fallenBack, {
-    source: 'declined',
-    deviceId: attempt.deviceId,
-    receivedAt: attempt.submittedAt ?? attempt.startedAt,
-    answers: fromJson(attempt.answers),
-  })
-  // What counts now arrived in time.
-  return marked({ ...declined, syncedLate: 0 }, test)
+  const declined = inTime.some(hasContent)
+    ? marked(fallenBackTo(inTime, attempt), test)
+    : held(attempt, 'setAside')
+  return { ...declined, decision: 'declined' }
+}
+
+const NOTICES = {
+  accepted: 'work_accepted',
+  deadlineMoved: 'work_accepted',
+  declined: 'work_declined',
+  setAside: 'work_set_aside',
+} as const satisfies Record<WorkDecision, string>
+
+function noticeOf(before: AttemptRow, after: AttemptRow) {
+  if (after.decision && after.decision !== before.decision) return NOTICES[after.decision]
+  return after.state === 'graded' && after.overrides !== before.overrides ? 'essay_marked' : null
+}
+
+/** Stores what was decided about an attempt, and tells its student. */
+export async function storeDecided(
+  scope: NetworkScope,
+  test: ItemRow,
+  before: AttemptRow,
+  after: AttemptRow,
+) {
+  const notice = noticeOf(before, after)
+  if (notice) await notifyOfDecision(scope, test, notice, [after.studentId])
+  return storeAttempt(scope, test, before, after)
 }
 
 export const decide = (scope: Scope, id: string, decision: Decision) =>
   scope.write(async (scope) => {
     const { attempt, test } = await loadAttempt(scope, id)
-    const decided = decision(attempt, test)
-    if (decided.state === 'graded' && decided.overrides !== attempt.overrides) {
-      await notifyOfMarkedEssay(scope, test, attempt.studentId)
-    }
-    return storeAttempt(scope, test, attempt, decided)
+    return storeDecided(scope, test, attempt, decision(attempt, test))
   })
 
 /** Accepts those of the attempts that still wait, and gives their ids. */
-export const acceptAll = (scope: Scope, ids: string[]) =>
-  scope.write(async (scope) => {
-    const attempts = await scope.from('attempts').selectAll().where('id', 'in', ids).execute()
-    if (attempts.length < new Set(ids).size) {
-      throw new ApiError('not_found', 'One of these attempts no longer exists.')
-    }
-    await assertSeesStudents(
-      scope,
-      attempts.map(({ studentId }) => studentId),
-    )
+export async function acceptAll(scope: Scope, ids: string[]) {
+  const named = await scope
+    .from('attempts')
+    .select(['id', 'studentId'])
+    .where('id', 'in', ids)
+    .execute()
+  if (named.length < new Set(ids).size) {
+    throw new ApiError('not_found', 'One of these attempts no longer exists.')
+  }
+  await assertSeesStudents(
+    scope,
+    named.map(({ studentId }) => studentId),
+  )
+  const accepted: string[] = []
+  await writeInSlices(scope, named, async (scope, { id }) => {
+    const [attempt] = await attemptWithId(scope, id)
     // A colleague may have set one aside since the list was shown.
-    const waiting = attempts.filter(({ holdReason }) => holdReason && holdReason !== 'setAside')
-    const tests = new Map<string, ItemRow>()
-    for (const attempt of waiting) {
-      const test = tests.get(attempt.testId) ?? (await findItem(scope, attempt.testId))
-      tests.set(test.id, test)
-      await storeAttempt(scope, test, attempt, accept(attempt, test))
-    }
-    return waiting.map(({ id }) => id)
+    if (!attempt?.holdReason || attempt.holdReason === 'setAside') return
+    const test = await findItem(scope, attempt.testId)
+    await storeDecided(scope, test, attempt, accept(attempt, test))
+    accepted.push(id)
   })
+  return accepted
+}

@@ -2,7 +2,7 @@ import type { Attempt, AttemptQuery, Page } from '@hybrid-school/core'
 import { readPage } from '../db/paging'
 import type { Scope } from '../db/scope'
 import { isVisibleStudent } from '../roster/visibility'
-import { toAttempt } from './store'
+import { presentAttempt } from './store'
 
 /** The attempts that the caller may see, the latest started first. */
 export async function listAttempts(scope: Scope, query: AttemptQuery): Promise<Page<Attempt>> {
@@ -22,8 +22,10 @@ export async function listAttempts(scope: Scope, query: AttemptQuery): Promise<P
   const testIds = [...new Set(page.items.map((attempt) => attempt.testId))]
   const tests = await scope.from('items').selectAll().where('id', 'in', testIds).execute()
   const testOf = new Map(tests.map((test) => [test.id, test]))
-  const items = page.items.map((attempt) =>
-    toAttempt({ attempt, test: testOf.get(attempt.testId)! }),
+  const items = await Promise.all(
+    page.items.map((attempt) =>
+      presentAttempt(scope, { attempt, test: testOf.get(attempt.testId)! }),
+    ),
   )
   return { ...page, items }
 }

@@ -7,6 +7,33 @@ const MAX_KEPT_FROM_DEVICES = 10
 export const keptAnswersOf = ({ otherAnswers }: AttemptRow) =>
   otherAnswers ? fromJson(otherAnswers) : []
 
+/** The late answers that a teacher declined, while that decision stands. */
+export const declinedOf = (attempt: AttemptRow) =>
+  attempt.decision === 'declined'
+    ? keptAnswersOf(attempt).findLast(({ source }) => source === 'declined')
+    : undefined
+
+/** Sets an attempt's answers apart as declined, and puts those that came in time in their place. */
+export function fallenBackTo(inTime: KeptAnswers['answers'], attempt: AttemptRow): AttemptRow {
+  const declined: KeptAnswers = {
+    source: 'declined',
+    deviceId: attempt.deviceId,
+    receivedAt: attempt.submittedAt ?? attempt.startedAt,
+    answers: fromJson(attempt.answers),
+  }
+  const otherAnswers = toJson([...keptAnswersOf(attempt), declined])
+  return { ...withAnswers(attempt, inTime), otherAnswers, syncedLate: 0 }
+}
+
+/** Undoes `fallenBackTo`. */
+export function withDeclinedRestored(attempt: AttemptRow): AttemptRow {
+  const declined = declinedOf(attempt)
+  if (!declined) return attempt
+  const others = keptAnswersOf(attempt).filter(({ source }) => source !== 'declined')
+  const otherAnswers = others.length > 0 ? toJson(others) : null
+  return { ...withAnswers(attempt, declined.answers), otherAnswers, syncedLate: 1 }
+}
+
 /** Keeps answers that will not count, unless the teacher can already see all that they say. */
 export function keepOtherAnswers(attempt: AttemptRow, added: KeptAnswers): AttemptRow {
   const kept = keptAnswersOf(attempt)

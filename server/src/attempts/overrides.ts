@@ -29,7 +29,7 @@ export const scoreEssays =
       }
     }
     const overrides = toJson({ ...fromJson(attempt.overrides), ...scores })
-    const reviewed = marked({ ...attempt, overrides }, test)
+    const reviewed = marked({ ...attempt, overrides }, test, [])
     const waiting = toAttempt({ attempt: reviewed, test }).scorePerQuestion.indexOf(null)
     if (waiting >= 0) throw invalid(`Question ${waiting + 1}: This essay needs a score too.`)
     return reviewed

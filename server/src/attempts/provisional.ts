@@ -1,19 +1,16 @@
 import { attemptDeadline, GRACE_MS, isPastGrace } from '@hybrid-school/core'
 import { sql, type SqlBool } from 'kysely'
 import { NetworkScope } from '../db/scope'
+import { writeInSlices } from '../db/slices'
 import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import type { Services } from '../services'
-import { held, storeAttempt } from './store'
+import { attemptWithId, held, storeAttempt } from './store'
 import type { AttemptRow } from './tables'
 
 export const SWEEP_EVERY_MS = 10_000
 
-const ATTEMPTS_PER_WRITE = 200
-
-/** Whether the student can still change an attempt's answers by saving. */
-export const isUnfinished = ({ state, holdReason }: AttemptRow) =>
-  state === 'inProgress' || holdReason === 'provisional'
+const ATTEMPTS_PER_SEARCH = 200
 
 /**
  * An unfinished attempt as the clock leaves it: submitted provisionally once its deadline has
@@ -26,7 +23,8 @@ export function asOf(now: number, attempt: AttemptRow, test: ItemRow): AttemptRo
     const provisional = held(attempt, 'provisional')
     return { ...provisional, deadlineAt, submittedAt: now, answersAtDeadline: attempt.answers }
   }
-  if (attempt.holdReason === 'provisional' && !overdue) {
+  if (attempt.holdReason === 'provisional') {
+    if (overdue) return { ...attempt, deadlineAt }
     return {
       ...attempt,
       state: 'inProgress',
@@ -58,7 +56,7 @@ function findOutOfDate({ database, now }: Services) {
       ]),
     )
     .orderBy('attempts.testId')
-    .limit(ATTEMPTS_PER_WRITE)
+    .limit(ATTEMPTS_PER_SEARCH)
     .execute()
 }
 
@@ -68,13 +66,16 @@ export async function sweepAttempts(services: Services, signal: AbortSignal) {
     const outOfDate = await findOutOfDate(services)
     const [first] = outOfDate
     if (!first) return
-    const ids = outOfDate.filter(({ testId }) => testId === first.testId).map(({ id }) => id)
-    await new NetworkScope(services, first.networkId).write(async (scope) => {
-      const test = await findItem(scope, first.testId)
-      const attempts = await scope.from('attempts').selectAll().where('id', 'in', ids).execute()
-      for (const attempt of attempts) {
+    const ofTest = outOfDate.filter(({ testId }) => testId === first.testId)
+    await writeInSlices(
+      new NetworkScope(services, first.networkId),
+      ofTest,
+      async (scope, { id }) => {
+        const [attempt] = await attemptWithId(scope, id)
+        if (!attempt) return
+        const test = await findItem(scope, attempt.testId)
         await storeAttempt(scope, test, attempt, asOf(scope.now(), attempt, test))
-      }
-    })
+      },
+    )
   }
 }

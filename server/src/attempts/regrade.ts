@@ -1,28 +1,44 @@
-import { chunks } from '@hybrid-school/core'
-import { recordAttempts } from '../analytics/record'
+import { counts, recordAttempts } from '../analytics/record'
+import { fromJson } from '../db/columns'
 import type { NetworkScope } from '../db/scope'
 import type { ItemRow } from '../items/tables'
+import { notifyOfDecision } from '../notifications/notify'
 import { marked, writeChanges } from './store'
+import type { AttemptRow, TestChangeRow } from './tables'
 
-const ATTEMPTS_AT_A_TIME = 500
+function scoresDiffer(before: AttemptRow, after: AttemptRow, questionIds: string[]) {
+  const [old, fresh] = [fromJson(before.scores), fromJson(after.scores)]
+  return questionIds.some((id) => old[id] !== fresh[id])
+}
 
-/** Call in the write that changed a test's keys, keywords, topics, subject or threshold. */
-export async function regradeTest(scope: NetworkScope, test: ItemRow) {
-  const ids = await scope
-    .from('attempts')
-    .select('id')
-    .where('testId', '=', test.id)
-    .where('state', 'in', ['graded', 'awaitingReview'])
-    .execute()
-  for (const rows of chunks(ids, ATTEMPTS_AT_A_TIME)) {
-    const some = rows.map(({ id }) => id)
-    const attempts = await scope.from('attempts').selectAll().where('id', 'in', some).execute()
-    const regraded = []
-    for (const attempt of attempts) {
-      const after = marked(attempt, test)
-      await writeChanges(scope, attempt, after)
-      regraded.push(after)
-    }
-    await recordAttempts(scope, test, regraded)
+/** Marks the changed questions of these attempts again, and keeps the figures in step. */
+export async function regrade(
+  scope: NetworkScope,
+  test: ItemRow,
+  change: TestChangeRow,
+  attempts: AttemptRow[],
+) {
+  const questionIds = fromJson(change.questionIds)
+  const moved: AttemptRow[] = []
+  for (const attempt of attempts.filter(counts)) {
+    const after = marked(attempt, test, questionIds)
+    if (scoresDiffer(attempt, after, questionIds)) {
+      await writeChanges(scope, attempt, { ...after, regradedAt: change.changedAt })
+      moved.push(after)
+    } else if (change.regroups) moved.push(attempt)
   }
+  await recordAttempts(scope, test, moved)
+}
+
+/** One notice, once the regrade is done, for all whose scores it changed. */
+export async function tellRegraded(scope: NetworkScope, test: ItemRow, change: TestChangeRow) {
+  if (fromJson(change.questionIds).length === 0) return
+  const regraded = await scope
+    .from('attempts')
+    .select('studentId')
+    .where('testId', '=', test.id)
+    .where('regradedAt', '=', change.changedAt)
+    .execute()
+  const studentIds = regraded.map(({ studentId }) => studentId)
+  await notifyOfDecision(scope, test, 'work_regraded', studentIds)
 }

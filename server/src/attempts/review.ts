@@ -54,6 +54,7 @@ export async function listForReview(scope: Scope, query: ReviewQuery): Promise<R
     .innerJoin('users', 'users.id', 'attempts.studentId')
     .select(['attempts.id', 'testId', 'studentId', 'state', 'holdReason', 'totalPercent'])
     .select(['startedAt', 'deadlineAt', 'finishedAt', 'submittedAt', 'syncedLate'])
+    .select(['decision', 'regradedAt'])
     .select(['title', 'dueAt', 'displayName'])
     .select((eb) => eb('otherAnswers', 'is not', null).as('hasOtherAnswers'))
   const page = await readPage(rows, query, {
@@ -77,17 +78,20 @@ function reviewAnswers(
   questions: Question[],
   answers: Answer[],
   overrides = new Map<string, number>(),
+  stored = new Map<string, number | null>(),
 ): ReviewedAnswer[] {
   const answerTo = new Map(answers.map((answer) => [answer.questionId, answer]))
   return questions.map((question) => {
     const answer = answerTo.get(question.id)
     const text = question.kind === 'essay' ? essayPlainText(answer?.text ?? '') : ''
+    // A stored score stands until its question is regraded, even if the rules have changed since.
+    const standing = overrides.has(question.id) ? undefined : stored.get(question.id)
     return {
       questionId: question.id,
       choice: answer?.choice ?? [],
       text,
       keywords: matchKeywords(text, question.keywords),
-      automaticScore: scoreAnswer(question, answer),
+      automaticScore: standing ?? scoreAnswer(question, answer),
       teacherScore: overrides.get(question.id) ?? null,
     }
   })
@@ -104,12 +108,13 @@ export async function toReview(
     .executeTakeFirstOrThrow()
   const questions = fromJson(test.questions)
   const overrides = new Map(Object.entries(fromJson(attempt.overrides)))
+  const scores = new Map(Object.entries(fromJson(attempt.scores)))
   const { answersAtDeadline } = attempt
   return {
     ...summarise(attempt, test),
     studentName: student.displayName,
     questions,
-    answers: reviewAnswers(questions, fromJson(attempt.answers), overrides),
+    answers: reviewAnswers(questions, fromJson(attempt.answers), overrides, scores),
     answeredAtDeadline:
       answersAtDeadline === null ? null : fromJson(answersAtDeadline).filter(hasContent).length,
     hasOtherAnswers: attempt.otherAnswers !== null,

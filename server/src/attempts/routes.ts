@@ -8,24 +8,30 @@ import {
   Submission,
 } from '@hybrid-school/core'
 import { forgetAttempts } from '../analytics/record'
+import type { Scope } from '../db/scope'
 import { STAFF, STUDENTS, type Routes } from '../http/routes'
+import { notifyOfDecision } from '../notifications/notify'
 import { decide } from './decisions'
 import { listAttempts } from './list'
 import { changeScores } from './overrides'
 import { SWEEP_EVERY_MS, sweepAttempts } from './provisional'
 import { reviewRoutes } from './reviewRoutes'
-import { loadAttempt, toAttempt } from './store'
+import { loadAttempt, presentAttempt, toAttempt } from './store'
 import { saveAnswers, startAttempt, submitAttempt, type Outcome } from './studentWrites'
+import { applyLeftTestChanges } from './testChanges'
 
-function attemptOrRefusal(outcome: Outcome) {
+function attemptOrRefusal(scope: Scope, outcome: Outcome) {
   if (outcome.refusal) throw outcome.refusal
-  return toAttempt(outcome)
+  return presentAttempt(scope, outcome)
 }
 
 export const attemptRoutes: Routes = async (app) => {
   const response = { 200: Attempt }
   app.register(reviewRoutes)
   app.jobs.every('attempts.sweep', SWEEP_EVERY_MS, (signal) => sweepAttempts(app.services, signal))
+  app.jobs.every('attempts.testChanges', SWEEP_EVERY_MS, (signal) =>
+    applyLeftTestChanges(app.services, signal),
+  )
 
   app.get(
     '/attempts',
@@ -34,13 +40,14 @@ export const attemptRoutes: Routes = async (app) => {
   )
 
   app.get('/attempts/:id', { schema: { params: IdParams, response } }, async ({ scope, params }) =>
-    toAttempt(await loadAttempt(scope, params.id)),
+    presentAttempt(scope, await loadAttempt(scope, params.id)),
   )
 
   app.post(
     '/attempts',
     { config: { access: STUDENTS }, schema: { body: AttemptStart, response } },
-    async ({ scope, body }) => toAttempt(await scope.write((scope) => startAttempt(scope, body))),
+    async ({ scope, body }) =>
+      presentAttempt(scope, await scope.write((scope) => startAttempt(scope, body))),
   )
 
   app.patch(
@@ -51,7 +58,10 @@ export const attemptRoutes: Routes = async (app) => {
         return toAttempt(await decide(scope, params.id, changeScores(body)))
       }
       const answers = body.answers ?? []
-      return attemptOrRefusal(await scope.write((scope) => saveAnswers(scope, params, { answers })))
+      return attemptOrRefusal(
+        scope,
+        await scope.write((scope) => saveAnswers(scope, params, { answers })),
+      )
     },
   )
 
@@ -59,7 +69,7 @@ export const attemptRoutes: Routes = async (app) => {
     '/attempts/:id/submit',
     { config: { access: STUDENTS }, schema: { params: IdParams, body: Submission, response } },
     async ({ scope, params, body }) =>
-      attemptOrRefusal(await scope.write((scope) => submitAttempt(scope, params, body))),
+      attemptOrRefusal(scope, await scope.write((scope) => submitAttempt(scope, params, body))),
   )
 
   app.delete(
@@ -67,7 +77,8 @@ export const attemptRoutes: Routes = async (app) => {
     { config: { access: STAFF }, schema: { params: IdParams } },
     async ({ scope, params }, reply) => {
       await scope.write(async (scope) => {
-        const { attempt } = await loadAttempt(scope, params.id)
+        const { attempt, test } = await loadAttempt(scope, params.id)
+        await notifyOfDecision(scope, test, 'work_removed', [attempt.studentId])
         await forgetAttempts(scope, [attempt])
         await scope.deleteFrom('attempts').where('id', '=', attempt.id).execute()
       })

@@ -12,9 +12,10 @@ import { fromJson, toJson } from '../db/columns'
 import { prepared, preparedWrite } from '../db/prepared'
 import type { NetworkScope, Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
-import { findItem } from '../items/access'
+import { findItem, isAssigned } from '../items/access'
 import type { ItemRow, StoredQuestion } from '../items/tables'
 import { assertSeesStudents } from '../roster/visibility'
+import { declinedOf } from './otherAnswers'
 import type { AttemptRow } from './tables'
 
 export interface AttemptOnTest {
@@ -22,13 +23,17 @@ export interface AttemptOnTest {
   test: ItemRow
 }
 
+/** Whether the student can still change an attempt's answers by saving. */
+export const isUnfinished = ({ state, holdReason }: AttemptRow) =>
+  state === 'inProgress' || holdReason === 'provisional'
+
 /** Answers 403 unless the caller is the student, or staff who may see them. */
 export async function assertSeesWorkOf(scope: Scope, studentId: string) {
   if (scope.user.role !== 'student') return assertSeesStudents(scope, [studentId])
   if (studentId !== scope.user.id) throw new ApiError('forbidden', 'This work is not yours.')
 }
 
-const attemptWithId = prepared((scope, id: string) =>
+export const attemptWithId = prepared((scope, id: string) =>
   scope.from('attempts').selectAll().where('id', '=', id),
 )
 
@@ -56,12 +61,18 @@ export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTe
   return { attempt, test: await findItem(scope, attempt.testId) }
 }
 
-/** The attempt as it stands once it counts, marked by the test's present key. */
-export function marked(attempt: AttemptRow, test: ItemRow): AttemptRow {
+/**
+ * The attempt as it stands once it counts. The test's present key marks the questions in `only`,
+ * or all of them, and the others keep their stored scores.
+ */
+export function marked(attempt: AttemptRow, test: ItemRow, only?: string[]): AttemptRow {
+  const standing = Object.entries(fromJson(attempt.scores)).flatMap(([id, score]) =>
+    only && !only.includes(id) && score !== null ? [[id, score] as const] : [],
+  )
   const { scores, totalPercent, state } = markAttempt(
     questionsOf(test),
     fromJson(attempt.answers),
-    fromJson(attempt.overrides),
+    { ...Object.fromEntries(standing), ...fromJson(attempt.overrides) },
   )
   return { ...attempt, state, holdReason: null, totalPercent, scores: toJson(scores) }
 }
@@ -116,6 +127,7 @@ type Summarised = Omit<
   | 'answersAtDeadline'
   | 'otherAnswers'
   | 'deviceId'
+  | 'timeUnverified'
   | 'networkId'
 >
 
@@ -137,6 +149,8 @@ export function summarise(attempt: Summarised, test: TestWindow & { title: strin
     finishedAt: toInstantOrNull(attempt.finishedAt),
     submittedAt: toInstantOrNull(attempt.submittedAt),
     syncedLate: attempt.syncedLate === 1,
+    decision: attempt.decision,
+    regradedAt: toInstantOrNull(attempt.regradedAt),
   }
 }
 
@@ -146,7 +160,15 @@ export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
   return {
     ...summarise(attempt, test),
     answers: fromJson(attempt.answers),
+    declinedAnswers: declinedOf(attempt)?.answers ?? [],
     scorePerQuestion: questions.map(({ id }) => scores.get(id) ?? null),
     pointsPerQuestion: questions.map(({ points }) => points),
   }
+}
+
+/** As `toAttempt`, and tells a student in mid-test if the test is no longer theirs. */
+export async function presentAttempt(scope: Scope, work: AttemptOnTest): Promise<Attempt> {
+  const isSitting = scope.user.role === 'student' && isUnfinished(work.attempt)
+  const unassigned = isSitting && !(await isAssigned(scope, work.test.id))
+  return { ...toAttempt(work), ...(unassigned && { unassigned }) }
 }

@@ -1,31 +1,27 @@
 import {
-  attemptDeadline,
   GRACE_MS,
-  judgeArrival,
   mergeAnswers,
   sameAnswers,
   toEpochOrNull,
   type Answer,
-  type Arrival,
   type AttemptStart,
   type Submission,
 } from '@hybrid-school/core'
-import { fromJson, toFlag } from '../db/columns'
+import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { findItem } from '../items/access'
 import { findReceipt } from '../items/receipts'
-import type { ItemRow } from '../items/tables'
 import { unassignedAt } from '../items/unassigning'
 import { admitAttempt, clamp, wasDownloadedInTime, type Beginning } from './admission'
 import { checkAnswers } from './checkAnswers'
+import { judge, type Times } from './judging'
 import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
-import { asOf, isUnfinished } from './provisional'
+import { asOf } from './provisional'
 import {
   attemptOfStudent,
-  held,
+  isUnfinished,
   loadAttempt,
-  marked,
   questionsOf,
   storeAttempt,
   type AttemptOnTest,
@@ -68,7 +64,7 @@ function keeping(scope: Scope, attempt: AttemptRow, target: Target, answers: Ans
   return keepOtherAnswers(attempt, { ...from, receivedAt: scope.now(), answers })
 }
 
-const alreadySubmitted = () =>
+export const alreadySubmitted = () =>
   new ApiError('already_submitted', 'This test has already been submitted.')
 
 /** The last to arrive counts, but it may be another device's old draft, so what it replaces is kept. */
@@ -113,8 +109,6 @@ export async function saveAnswers(
   return store(scope, opened, addsLateWork ? { ...saved, syncedLate: 1 } : saved)
 }
 
-type Times = Pick<Arrival, 'finishedAt' | 'receivedAt' | 'timeUnverified' | 'unassignedAt'>
-
 /** A submission's times, as far as the server can believe them. */
 async function timesOf(
   scope: Scope,
@@ -137,25 +131,6 @@ async function timesOf(
     timeUnverified: unwitnessed || claimed < earliest - GRACE_MS || !!submission.timeUnverified,
     unassignedAt: receipt ? await unassignedAt(scope, receipt) : null,
   }
-}
-
-function judge(test: ItemRow, attempt: AttemptRow, times: Times): AttemptRow {
-  const deadlineAt = attemptDeadline(test, attempt.startedAt)
-  const { syncedLate, holdReason } = judgeArrival({
-    ...times,
-    deadline: deadlineAt,
-    timed: test.timeLimitMin !== null,
-    answersReleased: test.answersReleasedAt !== null,
-  })
-  const judged = {
-    ...attempt,
-    startedAt: Math.min(attempt.startedAt, times.finishedAt),
-    deadlineAt,
-    finishedAt: times.finishedAt,
-    submittedAt: times.receivedAt,
-    syncedLate: toFlag(syncedLate),
-  }
-  return holdReason ? held(judged, holdReason) : marked(judged, test)
 }
 
 /** The student's own submission. It replaces a provisional one, even if the teacher accepted that. */

@@ -1,4 +1,10 @@
-import type { Answer, AttemptState, HoldReason, OtherAnswers } from '@hybrid-school/core'
+import type {
+  Answer,
+  AttemptState,
+  HoldReason,
+  OtherAnswers,
+  WorkDecision,
+} from '@hybrid-school/core'
 import type { Flag, Json } from '../db/columns'
 
 /** Points by question id; null for an essay that awaits review. */
@@ -28,6 +34,10 @@ export interface AttemptRow {
   finishedAt: number | null
   submittedAt: number | null
   syncedLate: Flag
+  /** Whether `finishedAt` was in doubt when it arrived; null where that is not on record. */
+  timeUnverified: Flag | null
+  decision: WorkDecision | null
+  regradedAt: number | null
   /** The device whose queue last saved it, or handed it in. */
   deviceId: string | null
   /** The scores that stand, overrides included. */
@@ -52,7 +62,21 @@ export interface ProgressRow {
   answers: Json<Answer[]>
 }
 
+/** Edits to a test that have yet to reach all its attempts. See testChanges.ts. */
+export interface TestChangeRow {
+  testId: string
+  networkId: string
+  changedAt: number
+  /** The questions to mark again. */
+  questionIds: Json<string[]>
+  /** Set when topics, subject or threshold changed, which moves figures without moving a score. */
+  regroups: Flag
+  /** Attempts are taken in the order of their ids. */
+  doneUpTo: string
+}
+
 export interface WorkTables {
+  testChanges: TestChangeRow
   attempts: AttemptRow
   progress: ProgressRow
   devices: { studentId: string; deviceId: string; networkId: string; lastSyncAt: number }

@@ -75,7 +75,7 @@ async function reachesTaught(scope: Scope, itemId: string) {
   return assignment !== undefined
 }
 
-const reachingStudent = prepared((scope, itemId: string, studentId: string) =>
+export const reachingStudent = prepared((scope, itemId: string, studentId: string) =>
   selectAssigned(scope, studentId, (reaching) =>
     reaching.select('assignments.id').where('assignments.itemId', '=', itemId),
   ),
@@ -104,9 +104,10 @@ export const isInLibrary = (item: ItemRow) =>
 
 export async function mayRead(scope: Scope, item: ItemRow) {
   if (scope.user.role === 'student') {
-    if (item.status === 'draft' || !(await isAssigned(scope, item.id))) return false
-    // Archiving a test does not take a student's result away.
-    return item.status !== 'archived' || (await findOwnAttempt(scope, item.id)) !== undefined
+    if (item.status === 'draft') return false
+    if (item.status !== 'archived' && (await isAssigned(scope, item.id))) return true
+    // Archiving or unassigning a test does not take a student's own work away.
+    return (await findOwnAttempt(scope, item.id)) !== undefined
   }
   if (mayChange(scope, item) || isInLibrary(item)) return true
   // Teachers see what their students were given, whoever gave it.

@@ -1,7 +1,7 @@
 import { prepared, preparedWrite } from '../db/prepared'
 import type { NetworkScope, NewRow, Scope } from '../db/scope'
 
-const receiptOf = prepared((scope, studentId: string, itemId: string) =>
+export const receiptOf = prepared((scope, studentId: string, itemId: string) =>
   scope
     .from('receipts')
     .selectAll()

@@ -15,6 +15,7 @@ import {
   Topic,
 } from '@hybrid-school/core'
 import type * as z from 'zod'
+import { applyTestChange } from '../attempts/testChanges'
 import { presentClass } from '../classes/present'
 import { readPage } from '../db/paging'
 import type { Scope } from '../db/scope'
@@ -85,8 +86,11 @@ export const itemRoutes: Routes = async (app) => {
     app.patch(
       `${path}/:id`,
       { config, schema: { params: IdParams, body: change, response: { 200: reply } } },
-      async ({ scope, params, body }) =>
-        present(scope, await changeItem(scope, type, params.id, body)),
+      async ({ scope, params, body }) => {
+        const item = await changeItem(scope, type, params.id, body)
+        await applyTestChange(scope, item.id)
+        return present(scope, item)
+      },
     )
 
     app.delete(

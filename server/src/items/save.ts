@@ -8,7 +8,7 @@ import {
   type TestChange,
   toEpochOrNull,
 } from '@hybrid-school/core'
-import { regradeTest } from '../attempts/regrade'
+import { noteTestChange } from '../attempts/testChanges'
 import { checkBlocks, toStoredBlocks } from '../classes/blocks'
 import { fromJson, toJson } from '../db/columns'
 import type { Scope } from '../db/scope'
@@ -16,7 +16,7 @@ import { ApiError } from '../http/apiError'
 import { linkMedia } from '../media/links'
 import { notifyOfWork } from '../notifications/notify'
 import { reconsiderFinished } from '../progress/finishing'
-import { checkTestEdit, needsRegrade } from '../tests/edits'
+import { checkTestEdit } from '../tests/edits'
 import { loadOwnItem } from './access'
 import { applyGroups, planGroups, readGroupIds } from './groups'
 import { toStoredQuestion } from './questions'
@@ -143,7 +143,7 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   const newTo = isFirstPublished ? (await readGroupIds(scope, [id]))(id) : groups.added
   await notifyOfWork(scope, saved, newTo)
   if (item.itemType === 'class') await linkMedia(scope, id, blocks, saved.status === 'published')
-  else if (needsRegrade(item, saved)) await regradeTest(scope, saved)
+  else await noteTestChange(scope, item, saved, groups.removed)
   if (item.itemType === 'class' && saved.partIds !== item.partIds)
     await reconsiderFinished(scope, saved)
   return saved

@@ -1,7 +1,7 @@
 import { toJson } from '../db/columns'
 import { listed } from '../db/lists'
-import type { NetworkScope, Scope } from '../db/scope'
-import { assignedStudents, isAssigned } from './access'
+import type { NetworkScope } from '../db/scope'
+import { assignedStudents, reachingStudent } from './access'
 import type { ReceiptRow } from './tables'
 
 // Before any change that may take an item from students, their receipts note that it was still
@@ -42,7 +42,9 @@ export async function beforeLeavingGroup(
     .execute()
 }
 
-/** When the calling student lost an item that had reached them; null while it is theirs. */
-export async function unassignedAt(scope: Scope, { itemId, lastAssignedAt }: ReceiptRow) {
-  return lastAssignedAt === null || (await isAssigned(scope, itemId)) ? null : lastAssignedAt
+/** When a student lost an item that had reached them; null while it is theirs. */
+export async function unassignedAt(scope: NetworkScope, receipt: ReceiptRow) {
+  const { itemId, studentId, lastAssignedAt } = receipt
+  if (lastAssignedAt === null) return null
+  return (await reachingStudent(scope, itemId, studentId)).length > 0 ? null : lastAssignedAt
 }

@@ -53,5 +53,10 @@ export async function notifyOfWork(
   await notify(scope, { ...about(item), kind, at: item.dueAt }, given)
 }
 
-export const notifyOfMarkedEssay = (scope: NetworkScope, test: ItemRow, studentId: string) =>
-  notify(scope, { ...about(test), kind: 'essay_marked', at: null }, [studentId])
+/** Tells students of something that was decided about their own attempts at a test. */
+export const notifyOfDecision = (
+  scope: NetworkScope,
+  test: ItemRow,
+  kind: Extract<NotificationKind, 'essay_marked' | `test_${string}` | `work_${string}`>,
+  studentIds: string[],
+) => notify(scope, { ...about(test), kind, at: null }, studentIds)

@@ -17,6 +17,8 @@ import { overBlocks } from './read'
 interface OpenClass {
   blockIds: string[]
   questions: Question[]
+  /** Of its blocks and its questions. */
+  known: { blocks: Set<string>; questions: Set<string> }
   progress: Omit<Progress, 'percent'>
   finishedAt: number | null
   changed: boolean
@@ -47,6 +49,8 @@ const storeProgress = preparedWrite((scope, row: NewRow<'progress'>) =>
  */
 export class ProgressWriter {
   private readonly classes = new Map<string, OpenClass>()
+  /** What this batch has already said of each item's download. */
+  private readonly downloads = new Map<string, boolean>()
 
   constructor(
     private readonly scope: Scope,
@@ -55,11 +59,11 @@ export class ProgressWriter {
 
   async add(write: ProgressWrite): Promise<Progress> {
     const open = this.classes.get(write.classId) ?? (await this.open(write.classId))
-    const { blockIds, questions } = open
+    const { blockIds, questions, known } = open
     // The class may have been edited while the write waited. What has gone from it is passed over.
-    const completedBlockIds = write.completedBlockIds.filter((id) => blockIds.includes(id))
+    const completedBlockIds = write.completedBlockIds.filter((id) => known.blocks.has(id))
     const answers = (write.answers ?? []).filter(({ questionId }) =>
-      questions.some(({ id }) => id === questionId),
+      known.questions.has(questionId),
     )
     // So may a question's options, so only an essay's length is held against the write.
     checkAnswers(
@@ -76,7 +80,8 @@ export class ProgressWriter {
 
   /** For a class or a test. */
   async addDownload(itemId: string, downloaded: boolean) {
-    await admitReport(this.scope, await findItem(this.scope, itemId))
+    if (!this.downloads.has(itemId))
+      await admitReport(this.scope, await findItem(this.scope, itemId))
     await this.setDownloaded(itemId, downloaded)
   }
 
@@ -98,6 +103,8 @@ export class ProgressWriter {
 
   private async setDownloaded(itemId: string, downloaded: boolean) {
     const { scope, deviceId } = this
+    if (this.downloads.get(itemId) === downloaded) return
+    this.downloads.set(itemId, downloaded)
     await recordDownload(scope, itemId, downloaded)
     if (deviceId) await recordDeviceDownload(scope, { itemId, deviceId }, downloaded)
     const open = this.classes.get(itemId)
@@ -109,9 +116,11 @@ export class ProgressWriter {
     const item = await findItem(scope, classId, 'class')
     const { downloaded } = await admitReport(scope, item)
     const [row] = await progressOfStudent(scope, scope.user.id, classId)
+    const [blockIds, questions] = [fromJson(item.partIds), fromJson(item.questions)]
     const open: OpenClass = {
-      blockIds: fromJson(item.partIds),
-      questions: fromJson(item.questions),
+      blockIds,
+      questions,
+      known: { blocks: new Set(blockIds), questions: new Set(questions.map(({ id }) => id)) },
       finishedAt: row?.finishedAt ?? null,
       changed: false,
       progress: {

@@ -1,9 +1,12 @@
-import { SyncReply, SyncRequest } from '@hybrid-school/core'
+import { DAY_MS, SyncReply, SyncRequest } from '@hybrid-school/core'
 import { STUDENTS, type Routes } from '../http/routes'
 import { countUnread } from '../notifications/inbox'
 import { applyBatch } from './batch'
+import { forgetSilentDevices } from './devices'
 
 export const syncRoutes: Routes = async (app) => {
+  app.jobs.every('devices.forget', DAY_MS, (signal) => forgetSilentDevices(app.services, signal))
+
   app.post(
     '/sync',
     { config: { access: STUDENTS }, schema: { body: SyncRequest, response: { 200: SyncReply } } },

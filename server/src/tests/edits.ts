@@ -1,9 +1,10 @@
-import { forbiddenTestEdit } from '@hybrid-school/core'
+import { isDeepStrictEqual } from 'node:util'
+import { closingTime, forbiddenTestEdit } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { hasReachedStudents } from '../items/receipts'
-import type { ItemRow } from '../items/tables'
+import type { ItemRow, StoredQuestion } from '../items/tables'
 
 /** Refuses edits that would change what students were asked, or how long they were given. */
 export async function checkTestEdit(scope: Scope, before: ItemRow, after: ItemRow) {
@@ -18,17 +19,23 @@ export async function checkTestEdit(scope: Scope, before: ItemRow, after: ItemRo
   }
 }
 
-const marking = ({ questions, subject, passThreshold }: ItemRow) =>
-  JSON.stringify([
-    subject,
-    passThreshold,
-    fromJson(questions).map(({ id, correct, keywords, topicId }) => [
-      id,
-      correct,
-      keywords,
-      topicId,
-    ]),
-  ])
-
-export const needsRegrade = (before: ItemRow, after: ItemRow) =>
-  before.status !== 'draft' && marking(before) !== marking(after)
+/** What an edit asks of the attempts that there are. */
+export function effectsOfEdit(before: ItemRow, after: ItemRow) {
+  const earlier = new Map(fromJson(before.questions).map((question) => [question.id, question]))
+  const changedIn = (...fields: (keyof StoredQuestion)[]) =>
+    fromJson(after.questions)
+      .filter((question) =>
+        fields.some(
+          (field) => !isDeepStrictEqual(question[field], earlier.get(question.id)?.[field]),
+        ),
+      )
+      .map(({ id }) => id)
+  return {
+    questionIds: changedIn('correct', 'keywords'),
+    regroups:
+      after.subject !== before.subject ||
+      after.passThreshold !== before.passThreshold ||
+      changedIn('topicId').length > 0,
+    closesLater: (closingTime(after) ?? Infinity) > (closingTime(before) ?? Infinity),
+  }
+}

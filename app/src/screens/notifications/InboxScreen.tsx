@@ -30,6 +30,14 @@ const ICONS: Record<NotificationKind, IconName> = {
   new_work: 'book-outline',
   remedial_work: 'bulb-outline',
   essay_marked: 'checkmark-done-outline',
+  test_stopped: 'lock-closed-outline',
+  test_resumed: 'create-outline',
+  test_withdrawn: 'information-circle-outline',
+  work_accepted: 'checkmark-circle-outline',
+  work_declined: 'alert-circle-outline',
+  work_set_aside: 'alert-circle-outline',
+  work_regraded: 'checkmark-done-outline',
+  work_removed: 'alert-circle-outline',
 }
 
 export function InboxScreen() {

@@ -90,6 +90,13 @@ export async function startSitting({ students, dueIn, ...fields }: SittingOption
       room.clock.advance(ms)
       await room.app.jobs.runDue()
     },
+    /** The kinds of the student's notifications, newest first, without the test's first. */
+    async notices(student = room.student): Promise<string[]> {
+      const { items } = await student.get('/notifications')
+      return items
+        .map(({ kind }: { kind: string }) => kind)
+        .filter((kind: string) => kind !== 'new_work')
+    },
     /** The group's topics as its teacher's analytics show them. */
     figures: async () => (await room.teacher.get(`/analytics/group/${room.group.id}`)).topics,
   }

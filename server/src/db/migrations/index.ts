@@ -9,6 +9,7 @@ import { live } from './0007-live'
 import { liveStream } from './0008-live-stream'
 import { networkLocale } from './0009-network-locale'
 import { refold } from './0009-refold'
+import { decisions } from './0010-decisions'
 import { endedTokens } from './0012-ended-tokens'
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -23,5 +24,6 @@ export const migrations: Record<string, Migration> = {
   '0008-live-stream': liveStream,
   '0009-network-locale': networkLocale,
   '0009-refold': refold,
+  '0010-decisions': decisions,
   '0012-ended-tokens': endedTokens,
 }
