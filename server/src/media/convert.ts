@@ -43,8 +43,10 @@ export async function moveState(scope: NetworkScope, id: string, from: MediaStat
 
 async function convert(scope: NetworkScope, mediaId: string, folder: string, signal: AbortSignal) {
   const { storage } = scope.services
-  await storage.withFile(originalKey(mediaId), (original) =>
-    makeSmallCopy(original, join(folder, 'small'), signal),
+  await storage.withFile(
+    originalKey(mediaId),
+    (original) => makeSmallCopy(original, join(folder, 'small'), signal),
+    signal,
   )
   await makePoster(join(folder, 'small'), join(folder, 'poster'), signal)
 

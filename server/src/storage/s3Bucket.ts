@@ -2,11 +2,15 @@ import type { Readable } from 'node:stream'
 import { paginateListObjectsV2, S3, S3ServiceException } from '@aws-sdk/client-s3'
 import { Upload } from '@aws-sdk/lib-storage'
 import { ApiError } from '../http/apiError'
+import { CONNECTION_LIMITS } from '../http/connections'
 import { SetupError, type S3Settings } from '../settings'
 import type { ByteRange } from './storage'
 
 /** S3 takes 10,000 parts, so this allows objects of 80 GB. */
 const PART_BYTES = 8 * 1024 * 1024
+
+/** A reply is also silent while the phone that it is passed on to has stopped reading. */
+const SILENCE_MS = CONNECTION_LIMITS.connectionTimeout
 
 const REFUSALS: Record<number, string> = {
   301: 'S3_REGION is not the region of this bucket',
@@ -23,7 +27,10 @@ function unavailable(error: Error): never {
   throw Object.assign(refusal, { cause: error })
 }
 
-export function connect({ endpoint, region, accessKeyId, secretAccessKey }: S3Settings) {
+export function connect(
+  { endpoint, region, accessKeyId, secretAccessKey }: S3Settings,
+  silenceMs = SILENCE_MS,
+) {
   // The release in use runs on Node 20. Its notice about later ones would break the JSON logs.
   process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true'
   // A phone holds a connection for as long as it plays a video, so the SDK's cap of 50 would stall all.
@@ -44,6 +51,8 @@ export function connect({ endpoint, region, accessKeyId, secretAccessKey }: S3Se
       connectionTimeout: 10_000,
       requestTimeout: 60_000,
       throwOnRequestTimeout: true,
+      // The time-out above ends with the reply's headers.
+      socketTimeout: silenceMs,
       httpAgent: agent,
       httpsAgent: agent,
     },
@@ -55,8 +64,8 @@ export class S3Bucket {
   private readonly client: S3
   private readonly name: string
 
-  constructor(settings: S3Settings) {
-    this.client = connect(settings)
+  constructor(settings: S3Settings, silenceMs?: number) {
+    this.client = connect(settings, silenceMs)
     this.name = settings.bucket
   }
 
@@ -77,9 +86,9 @@ export class S3Bucket {
       .catch(unavailable)
   }
 
-  read(key: string, range?: ByteRange) {
+  read(key: string, range?: ByteRange, abortSignal?: AbortSignal) {
     const Range = range && `bytes=${range.start}-${range.end}`
-    return this.client.getObject({ Bucket: this.name, Key: key, Range }).then(
+    return this.client.getObject({ Bucket: this.name, Key: key, Range }, { abortSignal }).then(
       ({ Body }) => Body as Readable,
       (error: Error) => (error.name === 'NoSuchKey' ? undefined : unavailable(error)),
     )

@@ -18,8 +18,12 @@ async function clearOldCopies(folder: string) {
   }
 }
 
-export async function openS3Storage(settings: S3Settings, dataDir: string): Promise<Storage> {
-  const bucket = new S3Bucket(settings)
+export async function openS3Storage(
+  settings: S3Settings,
+  dataDir: string,
+  silenceMs?: number,
+): Promise<Storage> {
+  const bucket = new S3Bucket(settings, silenceMs)
   await bucket.check()
   const uploads = new S3Uploads(bucket)
   // Not the system's temporary folder, which is often memory, and a video can be 2 GB.
@@ -36,12 +40,12 @@ export async function openS3Storage(settings: S3Settings, dataDir: string): Prom
       }
     },
 
-    async withFile(key, use) {
+    async withFile(key, use, signal) {
       await mkdir(copies, { recursive: true, mode: 0o700 })
       await clearOldCopies(copies)
       const folder = await mkdtemp(join(copies, 'copy-'))
       try {
-        const content = await bucket.read(key)
+        const content = await bucket.read(key, undefined, signal)
         if (!content) throw new Error(`${key} is not in the store.`)
         await writeFile(join(folder, 'file'), content)
         return await use(join(folder, 'file'))

@@ -23,7 +23,11 @@ export interface Storage {
   /** The keys of all whole objects, in no order. Unfinished uploads are not among them. */
   keys(): AsyncIterable<string>
   /** Lends the object as a file on this machine, for programs that must seek in it. */
-  withFile<Result>(key: string, use: (path: string) => Promise<Result>): Promise<Result>
+  withFile<Result>(
+    key: string,
+    use: (path: string) => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result>
   /**
    * Where unfinished uploads are gathered. Bytes are stored by their offset, so a request that is
    * still draining into one process does no harm to its retry in another, and no lock is shared.
