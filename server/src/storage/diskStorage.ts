@@ -4,7 +4,8 @@ import { join } from 'node:path'
 import { isStorageKey, type Storage } from './storage'
 import { PARTIAL, placeFile } from './syncToDisk'
 
-const READ_BUFFER_BYTES = 256 * 1024
+/** A slow reader holds two of these: one on its socket, and one read ahead. */
+const READ_BUFFER_BYTES = 64 * 1024
 
 async function* filesUnder(folder: string, prefix = ''): AsyncIterable<string> {
   for (const entry of existsSync(folder) ? await readdir(folder, { withFileTypes: true }) : []) {
