@@ -5,6 +5,7 @@ import { openDatabase } from './db/open'
 import { appliedMigrations, narrowEncoding } from './db/schema'
 import type { Events } from './events/events'
 import { openEvents } from './events/open'
+import { explainFullDisk } from './http/outages'
 import { SetupError, type Settings } from './settings'
 import { openStorage } from './storage/open'
 import type { Storage } from './storage/storage'
@@ -48,8 +49,9 @@ export async function openConfiguredDatabase(
     await database?.close()
     if (error instanceof SetupError) throw error
     const { message, code } = error as NodeJS.ErrnoException
+    const cause = explainFullDisk({ code }) ?? (message || code)
     const place = settings.databaseUrl ? 'of DATABASE_URL' : `in DATA_DIR (${settings.dataDir})`
-    throw new SetupError(`Could not open the database ${place}: ${message || code}`)
+    throw new SetupError(`Could not open the database ${place}: ${cause}`)
   }
 }
 

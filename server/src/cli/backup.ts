@@ -3,6 +3,7 @@ import { formatBytes, sum } from '@hybrid-school/core'
 import { checkBackup, partsOf, type Contents } from '../backup/format'
 import { restoreBackup } from '../backup/restore'
 import { takeBackup } from '../backup/take'
+import { explainFullDisk } from '../http/outages'
 import { loadSettings, SetupError } from '../settings'
 import { placesOf } from './places'
 
@@ -17,7 +18,7 @@ function describe(contents: Contents) {
 const failed = (outcome: string) => (error: Error) => {
   if (error instanceof SetupError) throw error
   const { message, code } = (error.cause ?? error) as NodeJS.ErrnoException
-  throw new SetupError(`${outcome}: ${message || code}`)
+  throw new SetupError(`${outcome}: ${explainFullDisk({ code }) ?? (message || code)}`)
 }
 
 export async function backup(given: string) {

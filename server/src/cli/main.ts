@@ -79,7 +79,9 @@ try {
 } catch (error) {
   // Not imported above: its libraries would grow the heap before `withSmallHeap` could hold it.
   const { SetupError } = await import('../settings')
-  if (!(error instanceof SetupError)) throw error
-  console.error(error.message)
+  const { explainFullDisk } = await import('../http/outages')
+  const cause = error instanceof SetupError ? error.message : explainFullDisk(Object(error))
+  if (!cause) throw error
+  console.error(cause)
   process.exitCode = 1
 }

@@ -15,10 +15,23 @@ import type { Tables } from './tables'
 
 const PAGE_CACHE_KIB = 4096
 
+interface DurableConfig extends SqliteDialectConfig {
+  inTransaction(): boolean
+}
+
 class ImmediateDriver extends SqliteDriver {
+  constructor(private readonly config: DurableConfig) {
+    super(config)
+  }
+
   // A deferred transaction fails at once, without waiting, if another process wrote first.
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'))
+  }
+
+  // A full disk ends the transaction by itself, and a failed rollback would hide that cause.
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.config.inTransaction()) await super.rollbackTransaction(connection)
   }
 }
 
@@ -29,7 +42,7 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 }
 
 class DurableDialect extends SqliteDialect {
-  constructor(private readonly config: SqliteDialectConfig) {
+  constructor(private readonly config: DurableConfig) {
     super(config)
   }
   override createDriver = () => new ImmediateDriver(this.config)
@@ -51,6 +64,7 @@ export function openSqlite(file: string): Database {
   const queries = new Kysely<Tables>({
     dialect: new DurableDialect({
       database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
+      inTransaction: () => connection.inTransaction,
     }),
   })
   const commit = shareCommits(queries, connection)

@@ -1,10 +1,15 @@
-import { execFileSync } from 'node:child_process'
+import { execFileSync, spawnSync } from 'node:child_process'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { sql } from 'kysely'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, onTestFinished, test } from 'vitest'
 import which from 'which'
+import { CLI } from '../../../scripts/lib/build'
 import { startSitting, sync } from '../attempts/testing/sitting'
 import { AS_PDF, creationHeaders, noise, TUS_BODY, tusHeaders } from '../testing/media'
 import { onPostgres, startProcess } from '../testing/processes'
+import { startTestServer } from '../testing/testServer'
 import { studentLoad } from './testing/load'
 import { PATIENCE } from './testing/patience'
 
@@ -31,6 +36,16 @@ test.skipIf(onPostgres())(
   },
 )
 
+test.skipIf(onPostgres())('a transaction that fills the disk fails with that cause', async () => {
+  const { queries } = (await startTestServer()).services.database
+  await sql`pragma max_page_count = 1`.execute(queries)
+  const filling = queries.transaction().execute(async (transaction) => {
+    await sql`insert into jobs (id, kind, payload, runAt, tries)
+      values ('id', 'kind', ${'x'.repeat(100_000)}, 0, 0)`.execute(transaction)
+  })
+  await expect(filling).rejects.toMatchObject({ code: 'SQLITE_FULL' })
+})
+
 // The system then fails that process's writes part-way, as a full disk does, and no disk is filled.
 describe.runIf(!onPostgres() && which.sync('prlimit', { nothrow: true }))(
   'with a limit on the size of its files',
@@ -51,6 +66,31 @@ describe.runIf(!onPostgres() && which.sync('prlimit', { nothrow: true }))(
       }
       await load.expectNothingLost()
     })
+
+    test('a PDF is refused with the cause, and made when the limit is lifted', async () => {
+      const { server, school } = await startProcess()
+      const report = () =>
+        school.teacher.send('POST', '/reports', { scope: 'group', scopeId: school.group.id })
+      limitFiles(server, 1000)
+      expect(await report()).toEqual({ status: 507, body: DISK_IS_FULL })
+      limitFiles(server, 'unlimited')
+      expect((await report()).status).toBe(201)
+    })
+
+    // Room for nothing, for SQLite's shared memory, and for some of the first tables.
+    test.each([1000, 33_000, 100_000])(
+      'a start with %i bytes says that the disk is full',
+      (bytes) => {
+        const cwd = mkdtempSync(join(tmpdir(), 'hybrid-school-'))
+        onTestFinished(() => rmSync(cwd, { recursive: true }))
+        const command = [`--fsize=${bytes}`, process.execPath, CLI, 'serve']
+        const options = { cwd, env: { PATH: process.env.PATH }, encoding: 'utf8' } as const
+        expect(spawnSync('prlimit', command, options)).toMatchObject({
+          status: 1,
+          stderr: expect.stringMatching(/^[^\n]*The disk is full[^\n]*\n$/),
+        })
+      },
+    )
 
     test('an upload is refused with the cause, and later goes on from the bytes that were stored', async () => {
       const { server, school } = await startProcess()

@@ -7,9 +7,15 @@ const NETWORK_FAULT =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/
 /** Locked by another program, stopping, starting, out of connections, or tired of waiting for us. */
 const DATABASE_AWAY = /^(SQLITE_BUSY\w*|57P0[123]|53300|25P03|0800[0-6])$/
-/** The errors of the PostgreSQL client itself have no code. */
+/** The errors of the PostgreSQL client itself have no code, nor has the S3 client's for silence. */
 const CONNECTION_LOST =
-  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)/
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)|socket timed out/
+
+/** Why a command could not write, in the operator's words; undefined for any other fault. */
+export const explainFullDisk = ({ code = '' }: { code?: string }) =>
+  NO_ROOM.test(code)
+    ? `The disk is full, or a quota is used up (${code}). Make room, then try again.`
+    : undefined
 
 export const diskFull = () =>
   new ApiError(

@@ -16,6 +16,7 @@ import { openView } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
+import { toApiError } from '../http/errorHandler'
 import type { Routes } from '../http/routes'
 import {
   assertBelowRateLimit,
@@ -47,7 +48,7 @@ async function orReportFailed<Result>(request: FastifyRequest, make: () => Promi
   try {
     return await make()
   } catch (error) {
-    if (error instanceof ApiError) throw error
+    if (toApiError(error).code !== 'internal') throw error
     request.log.error({ err: error }, 'could not make a report')
     throw new ApiError('report_failed', 'Report failed, try again.')
   }
