@@ -70,6 +70,7 @@ test('every value comes back as it was, however long or odd, and from every page
     kind: 'kept',
     payload: odd[n] ?? String(n),
     runAt: Number.MAX_SAFE_INTEGER - n,
+    waitingSince: n % 3 ? n : null,
     tries: -n || 0,
     claim: n % 2 ? null : 'null',
   }))

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hybrid-school/core'
+import { isRunning, latestStamp } from '../clock'
 import type { Queries } from '../db/database'
 
 /** Kept in the database. A whole school shares one IP address, so they count by e-mail or by user. */
@@ -14,14 +15,15 @@ type Limit = keyof typeof LIMITS
 
 /** Counts one more in the period that began with the first. True while within the limit. */
 export async function countOne(queries: Queries, kind: Limit, subject: string, now: number) {
+  const { most, periodMs } = LIMITS[kind]
   await queries
     .deleteFrom('limitCounts')
     .where((row) => row.and({ subject, kind }))
-    .where('expiresAt', '<=', now)
+    .where((row) => row('expiresAt', '<=', now).or('expiresAt', '>', latestStamp(now) + periodMs))
     .execute()
   const { count } = await queries
     .insertInto('limitCounts')
-    .values({ subject, kind, count: 1, expiresAt: now + LIMITS[kind].periodMs })
+    .values({ subject, kind, count: 1, expiresAt: now + periodMs })
     .onConflict((conflict) =>
       conflict
         .columns(['subject', 'kind'])
@@ -29,7 +31,7 @@ export async function countOne(queries: Queries, kind: Limit, subject: string, n
     )
     .returning('count')
     .executeTakeFirstOrThrow()
-  return count <= LIMITS[kind].most
+  return count <= most
 }
 
 /** Takes back a count for something that then did not happen. */
@@ -44,9 +46,9 @@ export const uncountOne = (queries: Queries, kind: Limit, subject: string) =>
 export async function isUsedUp(queries: Queries, kind: Limit, subject: string, now: number) {
   const row = await queries
     .selectFrom('limitCounts')
-    .select('count')
+    .select(['count', 'expiresAt'])
     .where((row) => row.and({ subject, kind }))
-    .where('expiresAt', '>', now)
     .executeTakeFirst()
-  return (row?.count ?? 0) >= LIMITS[kind].most
+  const { most, periodMs } = LIMITS[kind]
+  return !!row && row.count >= most && isRunning(periodMs, row.expiresAt, now)
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import { connect } from 'node:net'
 import { text } from 'node:stream/consumers'
 import { setTimeout as sleep } from 'node:timers/promises'
+import { DAY_MS } from '@hybrid-school/core'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { openEvents } from '../events/open'
 import { startClassroom } from '../testing/classroom'
@@ -96,6 +97,16 @@ test("one account's flood of changes is refused for a minute, and holds up nobod
   expect((await sync(app, classmate)).statusCode).toBe(200)
   vi.advanceTimersByTime(60_000)
   expect((await sync(app, flooder)).statusCode).toBe(200)
+})
+
+test('a flood while the clock was a day ahead is forgotten once it is put right', async () => {
+  const { app, student } = await startClassroom()
+  limitStudentsTo(1)
+  vi.setSystemTime(Date.now() + DAY_MS)
+  await sync(app, student)
+  expect((await sync(app, student)).statusCode).toBe(429)
+  vi.setSystemTime(Date.now() - DAY_MS)
+  expect((await sync(app, student)).statusCode).toBe(200)
 })
 
 test.runIf(onPostgres())('a flood is counted across processes', async () => {

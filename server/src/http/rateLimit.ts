@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import rateLimit from '@fastify/rate-limit'
-import type { Role } from '@hybrid-school/core'
+import { MINUTE_MS, type Role } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { LRUCache } from 'lru-cache'
+import { clockSetting, isRunning } from '../clock'
 import type { Events, Topic } from '../events/events'
 import { ApiError } from './apiError'
 
@@ -35,7 +36,7 @@ function shareCounts(events: Events) {
     },
     elsewhere: (userId: string) =>
       [...(heard.get(userId)?.values() ?? [])]
-        .filter(({ until }) => until > Date.now())
+        .filter(({ until }) => isRunning(MINUTE_MS, until, Date.now()))
         .reduce((sum, { count }) => sum + count, 0),
   }
 }
@@ -48,9 +49,10 @@ export function limitWrites(app: FastifyInstance) {
   const counts = shareCounts(app.services.events)
   app.register(rateLimit, { global: false }).after(() => {
     const count = app.createRateLimit({
-      keyGenerator: ({ scope }) => scope.user.id,
+      // The library would keep a minute that began by a wrong clock until that clock's time came.
+      keyGenerator: ({ scope }) => `${scope.user.id} ${clockSetting()}`,
       max: ({ scope: { user } }) => WRITES_A_MINUTE[user.role] - counts.elsewhere(user.id),
-      timeWindow: 60_000,
+      timeWindow: MINUTE_MS,
     })
     app.addHook('onRequest', (request, reply, done) => {
       if (!request.scope || request.method === 'GET' || request.method === 'HEAD') return done()

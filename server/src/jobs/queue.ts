@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import type { Updateable } from 'kysely'
+import type { ExpressionBuilder, Updateable } from 'kysely'
+import { latestStamp } from '../clock'
 import type { Queries } from '../db/database'
 import type { NetworkScope } from '../db/scope'
+import type { Tables } from '../db/tables'
 import type { Services } from '../services'
 import type { JobRow } from './tables'
 
@@ -11,14 +13,21 @@ export const LEASE_MS = 60_000
 /** The name of a kind of job, which remembers the type of its payload. */
 export type JobKind<Payload> = string & { readonly payload?: Payload }
 
-/** Inside a write, the job exists only if that write commits. */
+const waitFrom = (now: number, ms: number) => ({ runAt: now + ms, waitingSince: now })
+
+/** A wait that began in the future was set by a wrong clock, and is over. */
+const isDue = (now: number) => (job: ExpressionBuilder<Tables, 'jobs'>) =>
+  job('runAt', '<=', now).or('waitingSince', '>', latestStamp(now))
+
+/** Runs at once, unless `runAt` sets a date. Inside a write, the job exists only if that commits. */
 export async function enqueueJob<Payload>(
   scope: NetworkScope,
   kind: JobKind<Payload>,
   payload: Payload,
-  runAt = scope.now(),
+  runAt?: number,
 ) {
-  const job = { id: randomUUID(), kind, payload: JSON.stringify(payload), runAt, tries: 0 }
+  const when = runAt === undefined ? waitFrom(scope.now(), 0) : { runAt }
+  const job = { id: randomUUID(), kind, payload: JSON.stringify(payload), ...when, tries: 0 }
   await scope.write((scope) => scope.acrossNetworks.insertInto('jobs').values(job).execute())
 }
 
@@ -49,20 +58,24 @@ export class JobQueue {
     return this.write((queries) =>
       queries
         .updateTable('jobs')
-        .set((job) => ({ runAt: now + LEASE_MS, claim: randomUUID(), tries: job('tries', '+', 1) }))
+        .set((job) => ({
+          ...waitFrom(now, LEASE_MS),
+          claim: randomUUID(),
+          tries: job('tries', '+', 1),
+        }))
         .where('id', '=', oldest)
-        .where('runAt', '<=', now)
+        .where(isDue(now))
         .returningAll()
         .executeTakeFirst(),
     )
   }
 
-  /** False if another process has claimed the job since. */
-  async change({ id, claim }: JobRow, changes: Updateable<JobRow>) {
+  /** Puts a claimed job off by `ms` from now. False if another process has claimed it since. */
+  async putOff({ id, claim }: JobRow, ms: number, changes?: Updateable<JobRow>) {
     const { numUpdatedRows } = await this.write((queries) =>
       queries
         .updateTable('jobs')
-        .set(changes)
+        .set({ ...changes, ...waitFrom(this.services.now(), ms) })
         .where('id', '=', id)
         .where('claim', '=', claim)
         .executeTakeFirstOrThrow(),
@@ -76,7 +89,7 @@ export class JobQueue {
 
   private due() {
     const { database, now } = this.services
-    return database.queries.selectFrom('jobs').where('runAt', '<=', now())
+    return database.queries.selectFrom('jobs').where(isDue(now()))
   }
 
   private write<Result>(work: (queries: Queries) => Promise<Result>) {

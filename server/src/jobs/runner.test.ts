@@ -77,6 +77,21 @@ test('stopping interrupts a job and hands it straight to the next process', asyn
   expect(run).toHaveBeenCalledOnce()
 })
 
+test('stopping hands back a job that cannot be interrupted, and does not wait for it', async () => {
+  const { scope, newProcess } = await setUp()
+  await enqueueJob(scope, greet, { name: 'Ana' })
+  const [first, second] = [newProcess(), newProcess()]
+  await new Promise<void>((started) => {
+    first.handle(greet, { run: () => new Promise(() => started()) })
+    first.start()
+  })
+  await first.stop()
+  const run = vi.fn(async () => {})
+  second.handle(greet, { run })
+  await second.runDue()
+  expect(run).toHaveBeenCalledOnce()
+})
+
 test('a failing job is tried five times, then given up', async () => {
   const { scope, clock, newProcess } = await setUp()
   await enqueueJob(scope, greet, { name: 'Ana' })

@@ -6,6 +6,8 @@ import type { JobRow } from './tables'
 const POLL_MS = 1000
 const MAX_TRIES = 5
 const FIRST_RETRY_MS = 30_000
+/** How long an interrupted job has to tidy up. One that waits on a silent store is then left. */
+const TIDY_UP_MS = 3000
 
 export interface JobHandler<Payload> {
   /** Must be safe to repeat: a process can die after the work and before recording it. */
@@ -15,6 +17,12 @@ export interface JobHandler<Payload> {
 }
 
 type Registered = JobHandler<never> & { everyMs?: number }
+
+/** Fails a while after `signal` aborts. */
+const givenUp = (signal: AbortSignal) =>
+  new Promise<never>((_, reject) =>
+    signal.addEventListener('abort', () => setTimeout(reject, TIDY_UP_MS, signal.reason).unref()),
+  )
 
 /** Runs jobs of one kind in turn, and different kinds side by side, so that none holds up another. */
 export class JobRunner {
@@ -26,7 +34,7 @@ export class JobRunner {
   private polling: Promise<unknown> = Promise.resolve()
 
   constructor(
-    private readonly services: Services,
+    services: Services,
     private readonly log: FastifyBaseLogger,
   ) {
     this.queue = new JobQueue(services)
@@ -99,15 +107,16 @@ export class JobRunner {
     if (this.stopping.signal.aborted) return false
     this.stopping.signal.addEventListener('abort', interrupt)
     const renewal = setInterval(() => {
-      this.queue.change(job, { runAt: this.services.now() + LEASE_MS }).then(
+      this.queue.putOff(job, LEASE_MS).then(
         (stillOurs) => stillOurs || interrupt(),
         (err) => this.log.error({ err, kind: job.kind }, 'could not renew a job'),
       )
     }, LEASE_MS / 4)
     try {
       const payload = JSON.parse(job.payload) as never
-      if (job.tries > MAX_TRIES && !handler.everyMs) await handler.giveUp?.(payload)
-      else await handler.run(payload, interrupted.signal)
+      const isSpent = job.tries > MAX_TRIES && !handler.everyMs
+      const work = isSpent ? handler.giveUp?.(payload) : handler.run(payload, interrupted.signal)
+      await Promise.race([work, givenUp(interrupted.signal)])
       return true
     } catch (err) {
       if (!interrupted.signal.aborted) this.log.error({ err, kind: job.kind }, 'job failed')
@@ -120,7 +129,7 @@ export class JobRunner {
 
   private settle(job: JobRow, { everyMs }: Registered, done: boolean) {
     const again = (afterMs: number, tries: number) =>
-      this.queue.change(job, { runAt: this.services.now() + afterMs, tries, claim: null })
+      this.queue.putOff(job, afterMs, { tries, claim: null })
     if (!done && this.stopping.signal.aborted) return again(0, job.tries - 1)
     if (everyMs) return again(everyMs, 0)
     if (done) return this.queue.remove(job)

@@ -11,6 +11,7 @@ import { networkLocale } from './0009-network-locale'
 import { refold } from './0009-refold'
 import { decisions } from './0010-decisions'
 import { endedTokens } from './0012-ended-tokens'
+import { jobWaits } from './0016-job-waits'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '0009-refold': refold,
   '0010-decisions': decisions,
   '0012-ended-tokens': endedTokens,
+  '0016-job-waits': jobWaits,
 }

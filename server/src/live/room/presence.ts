@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { type Participant, type ServerEvent, toInstantOrNull } from '@hybrid-school/core'
+import { isRunning, isWithin } from '../../clock'
 import { fromJson, toJson } from '../../db/columns'
 import { prepared } from '../../db/prepared'
 import { announceRoomChange } from '../changes'
@@ -9,12 +10,8 @@ import type { RoomScope } from './roomScope'
 /** Those who were in a room through a process that has died are listed for this long. */
 const PRESENCE_LEASE_MS = 30_000
 
-const presentIn = prepared((scope, sessionId: string, now: number) =>
-  scope
-    .from('roomPresence')
-    .select('attendees')
-    .where('sessionId', '=', sessionId)
-    .where('expiresAt', '>', now),
+const presentIn = prepared((scope, sessionId: string) =>
+  scope.from('roomPresence').select(['attendees', 'expiresAt']).where('sessionId', '=', sessionId),
 )
 
 const handsIn = prepared((scope, sessionId: string) =>
@@ -24,7 +21,7 @@ const handsIn = prepared((scope, sessionId: string) =>
 /** Who is in one room, through this process and all others. */
 export class Presence {
   private readonly holderId = randomUUID()
-  private stored = { attendees: toJson<Attendee[]>([]), renewAt: Infinity }
+  private stored = { attendees: toJson<Attendee[]>([]), at: 0 }
   private known = new Map<string, Participant>()
 
   constructor(private readonly scope: RoomScope) {}
@@ -40,7 +37,8 @@ export class Presence {
     const attendees = toJson(here)
     const now = this.scope.now()
     const changed = attendees !== this.stored.attendees
-    if (!changed && now < this.stored.renewAt) return
+    const isFresh = here.length === 0 || isWithin(PRESENCE_LEASE_MS / 2, this.stored.at, now)
+    if (!changed && isFresh) return
     await this.scope.write(async (scope) => {
       await scope
         .deleteFrom('roomPresence')
@@ -51,7 +49,7 @@ export class Presence {
       if (here.length > 0) await scope.insert('roomPresence', row).execute()
       if (changed) announceRoomChange(scope, sessionId, 'people')
     })
-    this.stored = { attendees, renewAt: here.length > 0 ? now + PRESENCE_LEASE_MS / 2 : Infinity }
+    this.stored = { attendees, at: now }
   }
 
   /** Reads everyone again, and gives the events that tell what is different. */
@@ -73,7 +71,9 @@ export class Presence {
 
   private async read() {
     const { scope } = this
-    const holders = await presentIn(scope, scope.sessionId, scope.now())
+    const holders = (await presentIn(scope, scope.sessionId)).filter(({ expiresAt }) =>
+      isRunning(PRESENCE_LEASE_MS, expiresAt, scope.now()),
+    )
     const hands = await handsIn(scope, scope.sessionId)
     const raisedAt = new Map(hands.map((hand) => [hand.userId, hand.raisedAt]))
     const everyone = new Map<string, Participant>()

@@ -1,6 +1,7 @@
 import { mkdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { FastifyBaseLogger } from 'fastify'
+import { isWithin } from '../../clock'
 import { fromJson } from '../../db/columns'
 import type { NetworkScope } from '../../db/scope'
 import { findSession } from '../access'
@@ -74,8 +75,8 @@ export class Broadcast {
         const session = await findSession(scope, claim.sessionId)
         if (stream?.encoderId !== claim.encoderId || session?.state !== 'live') return
 
-        const recent = fromJson(stream.clips).filter(
-          ({ receivedAt }) => scope.now() - receivedAt < IDLE_MS,
+        const recent = fromJson(stream.clips).filter(({ receivedAt }) =>
+          isWithin(IDLE_MS, receivedAt, scope.now()),
         )
         if (recent.length === 0) return
         const clip = recent.find(({ number }) => number >= this.nextClip)

@@ -1,4 +1,5 @@
 import { CLIP_MS, MAX_WAITING_CLIPS, type ClipQuery } from '@hybrid-school/core'
+import { isWithin } from '../../clock'
 import { fromJson, toJson } from '../../db/columns'
 import type { NetworkScope } from '../../db/scope'
 import { ApiError } from '../../http/apiError'
@@ -24,7 +25,7 @@ export async function storeClip(
   const clips = fromJson(stream.clips)
   const last = clips.at(-1)
   if (last?.takeId === takeId && capturedAt <= last.capturedAt) return stream
-  if (last && last.takeId !== takeId && scope.now() - last.receivedAt < HAND_OVER_MS) {
+  if (last && last.takeId !== takeId && isWithin(HAND_OVER_MS, last.receivedAt, scope.now())) {
     throw new ApiError('conflict', 'Another device is sending this class’s video.')
   }
 

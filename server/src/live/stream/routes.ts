@@ -10,6 +10,7 @@ import {
   NO_ENCODER_MESSAGE,
   NO_MEMBERSHIP_MESSAGE,
 } from '@hybrid-school/core'
+import { isWithin } from '../../clock'
 import { LRUCache } from 'lru-cache'
 import * as z from 'zod'
 import { scopeForUser } from '../../auth/guard'
@@ -48,12 +49,13 @@ export const liveStreamRoutes: Routes = async (app) => {
   app.jobs.every('streams.sweep', FILES_KEPT_MS, () => sweepStreams(services))
 
   // While ffmpeg is missing it is looked for again, so that installing it needs no restart.
-  let ffmpeg: { installed: Promise<boolean>; lookAgainAt: number } | undefined
+  let ffmpeg: { installed: Promise<boolean>; missingAt?: number } | undefined
   function canEncode() {
-    if (!ffmpeg || services.now() >= ffmpeg.lookAgainAt) {
-      const look = { installed: isFfmpegInstalled(), lookAgainAt: Infinity }
+    const now = services.now()
+    if (!ffmpeg || !isWithin(LOOK_FOR_FFMPEG_EVERY_MS, ffmpeg.missingAt ?? now, now)) {
+      const look: typeof ffmpeg = { installed: isFfmpegInstalled() }
       void look.installed.then((installed) => {
-        if (!installed) look.lookAgainAt = services.now() + LOOK_FOR_FFMPEG_EVERY_MS
+        if (!installed) look.missingAt = services.now()
       })
       ffmpeg = look
     }

@@ -1,6 +1,7 @@
 import { readdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { Updateable } from 'kysely'
+import { isRunning, isWithin } from '../../clock'
 import type { Queries } from '../../db/database'
 import { prepared } from '../../db/prepared'
 import type { NetworkScope } from '../../db/scope'
@@ -30,7 +31,7 @@ const streamOf = prepared((scope, sessionId: string) =>
 export const findStream = async (scope: NetworkScope, sessionId: string) =>
   (await streamOf(scope, sessionId))[0]
 
-export const isHeld = (stream: StreamRow, now: number) => stream.heldUntil > now
+export const isHeld = (stream: StreamRow, now: number) => isRunning(CLAIM_MS, stream.heldUntil, now)
 
 /** A stream writes every second, so it takes a lock of its own and not its network's. */
 const write = <Result>(
@@ -88,7 +89,7 @@ export async function sweepStreams(services: Services) {
   }
 
   for (const { sessionId, lastClipAt } of streams) {
-    if (now() - lastClipAt < FILES_KEPT_MS) continue
+    if (isWithin(FILES_KEPT_MS, lastClipAt, now())) continue
     for (let slot = 0; slot < CLIP_SLOTS; slot++) await storage.remove(clipKey(sessionId, slot))
     for (let slot = 0; slot < SEGMENT_SLOTS; slot++) {
       await storage.remove(segmentKey(sessionId, slot))
