@@ -12,7 +12,6 @@ import { nameColumns } from '../db/search'
 import { ApiError, found } from '../http/apiError'
 import { beforeLeavingGroup } from '../items/unassigning'
 import { pageByName } from './lists'
-import { deleteUnlessUsed } from './removal'
 import { findSchool } from './schools'
 import type { RosterTables } from './tables'
 import { memberRole } from './users'
@@ -45,7 +44,7 @@ async function withMembers(scope: NetworkScope, rows: RosterTables['groups'][]) 
   return [...groups.values()]
 }
 
-async function findGroup(scope: NetworkScope, id: string) {
+export async function findGroup(scope: NetworkScope, id: string) {
   const [group] = await withMembers(
     scope,
     await scope.from('groups').selectAll().where('id', '=', id).execute(),
@@ -123,9 +122,25 @@ async function replaceMembers(scope: NetworkScope, groupId: string, lists: Group
   }
 }
 
+/** Pickers and imports know a group by its name, so no two in a school may have the same. */
+export async function assertGroupNameFree(scope: NetworkScope, { schoolId, name }: NewGroup) {
+  const school = await findSchool(scope, schoolId)
+  const twin = await scope
+    .from('groups')
+    .select('name')
+    .where('schoolId', '=', schoolId)
+    .where('search', '=', fold(name))
+    .executeTakeFirst()
+  if (!twin) return
+  throw new ApiError(
+    'conflict',
+    `${school.name} already has a group named ${twin.name}. Choose another name.`,
+  )
+}
+
 export const createGroup = (scope: NetworkScope, group: NewGroup) =>
   scope.write(async (scope) => {
-    await findSchool(scope, group.schoolId)
+    await assertGroupNameFree(scope, group)
     const row = newGroupRow(group)
     await scope.insert('groups', row).execute()
     await replaceMembers(scope, row.id, group)
@@ -134,8 +149,12 @@ export const createGroup = (scope: NetworkScope, group: NewGroup) =>
 
 export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChanges) =>
   scope.write(async (scope) => {
-    const group = { ...(await findGroup(scope, id)), ...changes }
-    await findSchool(scope, group.schoolId)
+    const before = await findGroup(scope, id)
+    const group = { ...before, ...changes }
+    // Groups that an earlier release let share a name can keep it.
+    if (group.schoolId !== before.schoolId || fold(group.name) !== fold(before.name)) {
+      await assertGroupNameFree(scope, group)
+    }
     const staying = new Set(group.studentIds)
     await beforeLeavingGroup(scope, id, (studentId) => !staying.has(studentId))
     await scope.update('groups').set(editableColumns(group)).where('id', '=', id).execute()
@@ -152,23 +171,4 @@ export const enrol = (scope: NetworkScope, id: string, { add = [], remove = [] }
     await addMembers(scope, id, add)
     announceAccessChange(scope)
     return findGroup(scope, id)
-  })
-
-/** Results belong to students and outlive the group. Its assignments go only if `unassign` says so. */
-export const deleteGroup = (scope: NetworkScope, id: string, unassign: boolean) =>
-  scope.write(async (scope) => {
-    const { name } = await findGroup(scope, id)
-    const assigned = scope.from('assignments').select('id').where('groupId', '=', id).limit(1)
-    if (!unassign && (await assigned.executeTakeFirst())) {
-      throw new ApiError(
-        'conflict',
-        `${name} has classes or tests assigned. Deleting it takes them off its students' lists; their results are kept.`,
-      )
-    }
-    await beforeLeavingGroup(scope, id, () => true)
-    await deleteUnlessUsed(
-      scope.deleteFrom('groups').where('id', '=', id),
-      `${name} has records that would be lost with it. Remove its members instead.`,
-    )
-    announceAccessChange(scope)
   })

@@ -1,13 +1,16 @@
 import { ApiError } from '../http/apiError'
 
-const FOREIGN_KEY_CODES = new Set(['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'])
+/** A reference to a missing row, or a second row with a unique value. */
+const CONSTRAINT_CODES = /^(SQLITE_CONSTRAINT_(FOREIGNKEY|UNIQUE)|2350[35])$/
+
+export const brokeConstraint = (error: unknown) =>
+  CONSTRAINT_CODES.test((error as { code?: string }).code ?? '')
 
 /** Runs a delete. If the database holds rows that depend on it, refuses with `reason`. */
 export async function deleteUnlessUsed(query: { execute(): Promise<unknown> }, reason: string) {
   try {
     await query.execute()
   } catch (error) {
-    const { code = '' } = error as { code?: string }
-    throw FOREIGN_KEY_CODES.has(code) ? new ApiError('conflict', reason) : error
+    throw brokeConstraint(error) ? new ApiError('conflict', reason) : error
   }
 }

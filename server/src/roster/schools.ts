@@ -37,15 +37,28 @@ export async function readSchool(scope: Scope, id: string) {
   throw new ApiError('forbidden', 'This is not your school.')
 }
 
-export const createSchool = (scope: NetworkScope, { name }: NewSchool): Promise<School> =>
-  scope.write((scope) =>
-    scope.insert('schools', newSchoolRow(name)).returningAll().executeTakeFirstOrThrow(),
+/** Pickers and imports know a school by its name, so no two in a network may have the same. */
+export async function assertSchoolNameFree(scope: NetworkScope, name: string) {
+  const named = scope.from('schools').select('name').where('search', '=', fold(name))
+  const twin = await named.executeTakeFirst()
+  if (!twin) return
+  throw new ApiError(
+    'conflict',
+    `There is already a school named ${twin.name}. Choose another name.`,
   )
+}
+
+export const createSchool = (scope: NetworkScope, { name }: NewSchool): Promise<School> =>
+  scope.write(async (scope) => {
+    await assertSchoolNameFree(scope, name)
+    return scope.insert('schools', newSchoolRow(name)).returningAll().executeTakeFirstOrThrow()
+  })
 
 export const changeSchool = (scope: NetworkScope, id: string, changes: Partial<NewSchool>) =>
   scope.write(async (scope) => {
     const school = await findSchool(scope, id)
     const { name = school.name } = changes
+    if (fold(name) !== fold(school.name)) await assertSchoolNameFree(scope, name)
     await scope
       .update('schools')
       .set({ name, ...nameColumns(name) })

@@ -63,6 +63,8 @@ export async function addClassroom(network: TestNetwork, studentCount = 1) {
   for (let number = 1; number <= studentCount; number++) {
     students.push(await network.addUser('student', `Student ${number}`))
   }
-  const group = await network.addGroup('7A', [teacher, ...students])
+  const earlier = await network.scope.from('groups').select('id').execute()
+  const name = earlier.length === 0 ? '7A' : `7A (${earlier.length + 1})`
+  const group = await network.addGroup(name, [teacher, ...students])
   return { teacher, students, student: students[0]!, group }
 }
