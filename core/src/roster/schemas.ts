@@ -106,6 +106,19 @@ export const RosterProblem = z.object({
 })
 export type RosterProblem = z.infer<typeof RosterProblem>
 
+/** Someone whom an import gives another standing, role or school. Only what changes is given. */
+export const AccessChange = z.object({
+  email: z.string(),
+  displayName: z.string(),
+  active: z.boolean().optional(),
+  role: Role.optional(),
+  /** The name of their new school. */
+  school: z.string().optional(),
+  /** The names of the groups that this takes them out of. */
+  leaves: z.array(z.string()),
+})
+export type AccessChange = z.infer<typeof AccessChange>
+
 /** The counts are of users. */
 export const RosterImport = z.object({
   created: z.int(),
@@ -116,6 +129,7 @@ export const RosterImport = z.object({
   newGroups: z.array(z.string()),
   /** The addresses that the file makes administrators, for the preview to point out. */
   newAdmins: z.array(z.string()),
+  accessChanges: z.array(AccessChange),
   ignoredColumns: z.array(z.string()),
   /** A few of the names that the file adds or changes, as they are stored: those beyond ASCII first. */
   sampleNames: z.array(z.string()),

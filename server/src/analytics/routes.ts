@@ -25,7 +25,7 @@ import { STAFF, type Routes } from '../http/routes'
 import { loadReadableItem } from '../items/access'
 import { reportRoutes } from '../reports/routes'
 import { assertTeachesGroups } from '../roster/visibility'
-import { addReaders, MAX_STUDENTS_IN_PLACE } from '../workers/readers'
+import { MAX_STUDENTS_IN_PLACE } from '../workers/readers'
 import type { TaskName } from '../workers/tasks'
 import { openView } from './openView'
 import { isRolledUp } from './overview'
@@ -55,7 +55,6 @@ async function sizeOf(scope: Scope, task: TaskName, view: ItemView) {
 }
 
 export const analyticsRoutes: Routes = async (app) => {
-  addReaders(app)
   app.register(reportRoutes)
   app.jobs.every('analytics.rollUp', ROLL_UP_EVERY_MS, (signal) =>
     rollUpEveryNetwork(app.services, signal),

@@ -54,6 +54,11 @@ const WAYS_TO_UNASSIGN: Record<string, (room: Room) => Promise<unknown>> = {
     network.admin.patch(`/groups/${group.id}`, { studentIds: [students[2].id] }),
   'taking students out of the group': ({ network, group, students }) =>
     network.admin.post(`/groups/${group.id}/members`, { remove: [students[0].id, students[1].id] }),
+  'moving its students to another school': async ({ network, students }) => {
+    const schoolId = (await network.addSchool('Lakeside')).id
+    for (const { id } of students.slice(0, 2))
+      await network.admin.patch(`/users/${id}`, { schoolId })
+  },
   'deleting the group': ({ network, group }) =>
     network.admin.delete(`/groups/${group.id}?unassign=true`),
 }

@@ -1,13 +1,13 @@
 import { isUtf8 } from 'node:buffer'
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js'
-import { CsvError, parse } from 'csv-parse/sync'
+import { CsvError, parse, type Info } from 'csv-parse/sync'
 import { ApiError } from '../http/apiError'
 
 /**
  * Excel saves UTF-16 with a byte-order mark, UTF-8, or a code page that only its sender can name.
  * Many clients say UTF-8 or Latin-1 of any text, so between those two the bytes decide.
  */
-export function decodeSheet(bytes: Buffer, charset = 'utf-8') {
+export function decodeSheet(bytes: Uint8Array, charset = 'utf-8') {
   const named = normalizeEncoding(charset)
   if (!named || named === 'replacement') {
     throw new ApiError('unsupported_type', 'This charset is unknown. Save the file as "CSV UTF-8".')
@@ -16,20 +16,36 @@ export function decodeSheet(bytes: Buffer, charset = 'utf-8') {
   return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
 }
 
-/** The first `most` rows, empty ones included, so that a row's index gives its number in a spreadsheet. */
-export function parseRows(text: string, delimiter: string | string[], most?: number): string[][] {
+/** Separators, spaces and empty quotation marks, as a spreadsheet saves a row that was once used. */
+const BLANK_LINE = /^(?:[^\S\r\n]|[,;|]|""){1,2000}$/gm
+
+export interface ParsedRow {
+  /** As a spreadsheet numbers it. */
+  number: number
+  cells: string[]
+}
+
+const rowsPassed = (info: Partial<Info>) => (info.records ?? 0) + (info.empty_lines ?? 0)
+
+/** The first `most` rows that are not blank. */
+export function parseRows(text: string, delimiter: string | string[], most?: number) {
+  const rows: ParsedRow[] = []
   try {
-    return parse(text, {
+    // The parser passes over an empty line many times faster than over a row of empty cells.
+    parse(text.replace(BLANK_LINE, ' '), {
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
       ltrim: true,
+      skip_empty_lines: true,
       to: most,
+      on_record: (cells: string[], info) => void rows.push({ number: rowsPassed(info), cells }),
     })
+    return rows
   } catch (error) {
     if (!(error instanceof CsvError)) throw error
-    const row = Number(error.records) + 1
+    const row = rowsPassed(error as Partial<Info>) + 1
     throw new ApiError(
       'invalid_request',
       `Row ${row} has a quotation mark (") that is not closed properly.`,

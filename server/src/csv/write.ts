@@ -1,5 +1,4 @@
 import { stringify } from 'csv-stringify/sync'
-import type { FastifyReply } from 'fastify'
 
 export type CsvRow = (string | number | null)[]
 
@@ -14,10 +13,3 @@ export const toCsv = (rows: CsvRow[]) =>
     escape_formulas: true,
     quoted_match: /[;\t\r\n]/,
   })
-
-/** Sends `rows`, headings first, as a download. */
-export const sendCsv = (reply: FastifyReply, filename: string, rows: CsvRow[]) =>
-  reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${filename.replace(/[^\w.-]+/g, '-')}"`)
-    .send(toCsv(rows))

@@ -23,6 +23,7 @@ import { socketRoutes } from '../socket/routes'
 import { UpgradableRequest } from '../socket/upgradable'
 import { addSigner } from '../storage/signer'
 import { syncRoutes } from '../sync/routes'
+import { addReaders } from '../workers/readers'
 import { ApiError } from './apiError'
 import { CONNECTION_LIMITS } from './connections'
 import { developmentCors } from './cors'
@@ -73,6 +74,7 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
   app.addHook('onClose', () => services.events.close())
   addJobs(app)
   addSigner(app)
+  addReaders(app)
 
   app.register(swagger, {
     openapi: {

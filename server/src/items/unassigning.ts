@@ -42,6 +42,15 @@ export async function beforeLeavingGroup(
     .execute()
 }
 
+/** Call before taking one person out of several groups. */
+export async function beforeLeavingGroups(scope: NetworkScope, userId: string, groupIds: string[]) {
+  const given = scope.from('assignments').select('itemId').where('groupId', 'in', groupIds)
+  await noteStillAssigned(scope)
+    .where('studentId', '=', userId)
+    .where('itemId', 'in', given)
+    .execute()
+}
+
 /** When a student lost an item that had reached them; null while it is theirs. */
 export async function unassignedAt(scope: NetworkScope, receipt: ReceiptRow) {
   const { itemId, studentId, lastAssignedAt } = receipt

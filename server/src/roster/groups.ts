@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import {
+  fold,
   type Enrolment,
   type Group,
   type GroupChanges,

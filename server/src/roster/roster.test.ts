@@ -1,6 +1,9 @@
+import { DAY_MS, MINUTE_MS } from '@hybrid-school/core'
 import { expect, test } from 'vitest'
 import { addClassroom } from '../testing/people'
 import { startTestServer } from '../testing/testServer'
+import { newGroupRow } from './groups'
+import { newSchoolRow } from './schools'
 
 async function setUp() {
   const server = await startTestServer()
@@ -162,4 +165,103 @@ test('deleting never takes work or assignments with it unasked', async () => {
   expect(await statusOf(admin, 'DELETE', `/groups/${group.id}`)).toBe(409)
   await admin.delete(`/groups/${group.id}?unassign=true`)
   expect((await teacher.get(`/classes/${id}`)).title).toBe('Fractions')
+})
+
+test('someone who changes school leaves the groups of the old one, and no others', async () => {
+  const { admin, network, teacher, student, group } = await setUp()
+  const [lakeside, valley] = [
+    await network.addSchool('Lakeside'),
+    await network.addSchool('Valley'),
+  ]
+  const band = await network.addGroup('Band', [teacher, student], valley.id)
+  await admin.post(`/groups/${group.id}/members`, { add: [admin.id] })
+  for (const { id } of [student, teacher]) {
+    await admin.patch(`/users/${id}`, { schoolId: lakeside.id })
+    expect(await idsOf(admin, `/groups?userId=${id}`)).toEqual([band.id])
+  }
+  await admin.patch(`/users/${admin.id}`, { schoolId: null })
+  expect(await idsOf(admin, `/groups?userId=${admin.id}`)).toEqual([group.id])
+})
+
+test("a group cannot take another's name in its school, by being added, renamed or moved", async () => {
+  const { admin, network, group } = await setUp()
+  const { schoolId } = group
+  const lakeside = await network.addSchool('Lakeside')
+  const namesake = await admin.post('/groups', { schoolId: lakeside.id, name: '7A' })
+  const other = await admin.post('/groups', { schoolId, name: '7B' })
+  for (const [method, path, body] of [
+    ['POST', '/groups', { schoolId, name: ' 7a' }],
+    ['PATCH', `/groups/${other.id}`, { name: '7A' }],
+    ['PATCH', `/groups/${namesake.id}`, { schoolId }],
+  ]) {
+    expect(await admin.send(method, path, body)).toMatchObject({
+      status: 409,
+      body: { message: 'Hillside School already has a group named 7A. Choose another name.' },
+    })
+  }
+  expect((await admin.patch(`/groups/${group.id}`, { name: '7a' })).name).toBe('7a')
+
+  const add = () => statusOf(admin, 'POST', '/groups', { schoolId, name: '8A' })
+  expect((await Promise.all([add(), add()])).sort()).toEqual([201, 409])
+})
+
+test("a school cannot take another's name in its network", async () => {
+  const { admin, server } = await setUp()
+  const { id } = await admin.post('/schools', { name: 'Lakeside' })
+  expect(await statusOf(admin, 'POST', '/schools', { name: 'LAKESIDE' })).toBe(409)
+  expect(await statusOf(admin, 'PATCH', `/schools/${id}`, { name: 'Hillside school' })).toBe(409)
+  const elsewhere = await server.addNetwork('Elsewhere')
+  expect(await statusOf(elsewhere.admin, 'POST', '/schools', { name: 'Lakeside' })).toBe(201)
+})
+
+test('groups and schools that already share a name can still be edited, and told apart', async () => {
+  const { admin, network, group, student } = await setUp()
+  const [twin, twinSchool] = [newGroupRow(group), newSchoolRow(network.school.name)]
+  await network.scope.insert('groups', twin).execute()
+  await network.scope.insert('schools', twinSchool).execute()
+  const edit = { name: '7A', gradeLevel: '8', studentIds: [student.id] }
+  expect(await admin.patch(`/groups/${twin.id}`, edit)).toMatchObject(edit)
+  for (const path of [`/groups/${twin.id}`, `/schools/${twinSchool.id}`]) {
+    await admin.patch(path, await admin.get(path))
+    expect((await admin.patch(path, { name: 'Annexe' })).name).toBe('Annexe')
+  }
+})
+
+test("deleting a group names its live classes first, and its students' notices outlive it", async () => {
+  const { server, admin, network, teacher, student, group } = await setUp()
+  const schedule = (title, ahead) =>
+    teacher.post('/live-sessions', {
+      groupId: group.id,
+      title,
+      startAt: server.clock.in(ahead),
+      durationMin: 30,
+    })
+  await schedule('Over', 0)
+  server.clock.advance(DAY_MS)
+  const running = await schedule('Running', 0)
+  await teacher.patch(`/live-sessions/${running.id}`, { state: 'live' })
+  const planned = await schedule('Fractions', DAY_MS)
+  await teacher.delete(`/live-sessions/${(await schedule('Called off', 2 * DAY_MS)).id}`)
+  server.clock.advance(MINUTE_MS)
+
+  expect(await admin.send('DELETE', `/groups/${group.id}`)).toMatchObject({
+    status: 409,
+    body: { message: expect.stringContaining('7A has 2 live classes') },
+  })
+  expect((await admin.send('DELETE', `/groups/${group.id}`)).body.message).toContain(
+    'Running, Fractions',
+  )
+  expect(await statusOf(admin, 'DELETE', `/schools/${network.school.id}`)).toBe(409)
+  expect((await student.get(`/live-sessions/${planned.id}`)).state).toBe('scheduled')
+
+  await admin.delete(`/groups/${group.id}?unassign=true`)
+  expect(await statusOf(admin, 'GET', `/groups/${group.id}`)).toBe(404)
+  expect(await student.get('/notifications')).toMatchObject({
+    unread: 2,
+    items: [
+      { kind: 'live_cancelled', title: 'Fractions', at: planned.startAt, sessionId: null },
+      { kind: 'live_cancelled', title: 'Called off', sessionId: null },
+    ],
+  })
+  expect((await teacher.get('/notifications')).items).toEqual([])
 })

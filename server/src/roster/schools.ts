@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { type NewSchool, type School, type SchoolQuery } from '@hybrid-school/core'
+import { fold, type NewSchool, type School, type SchoolQuery } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../db/scope'
 import { nameColumns } from '../db/search'
 import { ApiError, found } from '../http/apiError'

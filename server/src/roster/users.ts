@@ -13,6 +13,7 @@ import { toFlag } from '../db/columns'
 import type { NetworkScope, Scope } from '../db/scope'
 import { nameColumns } from '../db/search'
 import { ApiError, found } from '../http/apiError'
+import { beforeLeavingGroups } from '../items/unassigning'
 import { pageByName } from './lists'
 import { deleteUnlessUsed } from './removal'
 import { findSchool } from './schools'
@@ -98,7 +99,7 @@ async function checkUser(scope: NetworkScope, { email, role, schoolId }: NewUser
 }
 
 /** Call at the end of a write, which is undone if it left the network with no administrator. */
-export async function assertAdminRemains(scope: NetworkScope) {
+async function assertAdminRemains(scope: NetworkScope) {
   const admins = scope
     .from('users')
     .select('id')
@@ -120,18 +121,55 @@ export const createUser = (scope: NetworkScope, user: NewUser) =>
     return toUser({ ...row, networkId: scope.networkId })
   })
 
-/** Stores a checked change, with what follows from it for the user's sign-ins and groups. */
-export async function storeUser(scope: NetworkScope, before: User, after: User) {
-  await scope.update('users').set(editableColumns(after)).where('id', '=', before.id).execute()
-  if (after.email !== before.email || (before.active && !after.active)) {
-    await endSignIns(scope.acrossNetworks, before)
-    announceAccessChange(scope)
+export interface UserChange {
+  before: User
+  after: User
+}
+
+type Placement = Pick<User, 'role' | 'schoolId'>
+
+/**
+ * Whether a change to a person takes them out of a group. A student who becomes a teacher must not
+ * find themself teaching their classmates, and someone who changes school leaves its groups behind.
+ */
+export const leavesGroup = (before: Placement, after: Placement, group: { schoolId: string }) =>
+  memberRole(after.role) !== memberRole(before.role) ||
+  (group.schoolId === before.schoolId && !!after.schoolId && after.schoolId !== before.schoolId)
+
+async function leaveGroups(scope: NetworkScope, { before, after }: UserChange) {
+  const groups = await scope
+    .from('groupMembers')
+    .innerJoin('groups', 'groups.id', 'groupMembers.groupId')
+    .select(['groups.id', 'groups.schoolId'])
+    .where('userId', '=', before.id)
+    .execute()
+  const groupIds = groups.filter((group) => leavesGroup(before, after, group)).map(({ id }) => id)
+  if (groupIds.length === 0) return
+  await beforeLeavingGroups(scope, before.id, groupIds)
+  await scope
+    .deleteFrom('groupMembers')
+    .where('userId', '=', before.id)
+    .where('groupId', 'in', groupIds)
+    .execute()
+}
+
+/** Stores checked changes, with what follows from them for the users' sign-ins, groups and figures. */
+export async function storeUsers(scope: NetworkScope, changes: UserChange[]) {
+  let accessChanged = false
+  for (const { before, after } of changes) {
+    await scope.update('users').set(editableColumns(after)).where('id', '=', before.id).execute()
+    const signedOut = after.email !== before.email || (before.active && !after.active)
+    if (signedOut) await endSignIns(scope.acrossNetworks, before)
+    const moved = after.role !== before.role || after.schoolId !== before.schoolId
+    if (moved) await leaveGroups(scope, { before, after })
+    accessChanged ||= signedOut || moved
   }
-  if (after.role !== before.role) announceAccessChange(scope)
-  // A student who becomes a teacher must not find themself teaching their classmates.
-  if (memberRole(after.role) !== memberRole(before.role)) {
-    await scope.deleteFrom('groupMembers').where('userId', '=', before.id).execute()
-  }
+  if (accessChanged) announceAccessChange(scope)
+  if (changes.some(({ before }) => before.role === 'admin')) await assertAdminRemains(scope)
+  await recordRosterChange(
+    scope,
+    changes.map(({ before }) => before.id),
+  )
 }
 
 export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges) =>
@@ -139,9 +177,7 @@ export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges
     const before = await findUser(scope, id)
     const after = { ...before, ...changes }
     await checkUser(scope, after, id)
-    await storeUser(scope, before, after)
-    if (before.role === 'admin') await assertAdminRemains(scope)
-    await recordRosterChange(scope, [id])
+    await storeUsers(scope, [{ before, after }])
     return after
   })
 

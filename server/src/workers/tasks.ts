@@ -9,11 +9,14 @@ import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
 import { readWeakestTopics } from '../analytics/weakestTopics'
 import type { Scope } from '../db/scope'
 import { makeCsv, makePdf } from '../reports/make'
+import { exportRoster, prepareImport } from '../roster/transfer/tasks'
 
 /** Reads that can be long. Each takes a scope and plain data, gives plain data, and writes nothing. */
 const TASKS = {
+  exportRoster,
   makeCsv,
   makePdf,
+  prepareImport,
   readAssessed,
   readClassAnalysis,
   readDifficulty,

@@ -7,12 +7,17 @@ import {
 } from '@hybrid-school/core'
 import type * as z from 'zod'
 import { parseRows, tidyCell } from '../../csv/read'
-import type { SheetRow } from './sheet'
-import { roleOf, yesOrNo, type Field } from './vocabulary'
+import type { Cell, SheetRow } from './sheet'
+import { isInUse, roleOf, type Field } from './vocabulary'
 
 const MAX_VALUE_SHOWN = 80
 const MAX_GROUPS_TEXT = 10_000
 const GROUP_SEPARATORS = [';', ',', '|', '\n']
+const STATUS_FIELDS = ['active', 'suspended'] as const
+
+const ROLE_ADVICE = 'This is not a role. Use student, teacher or admin.'
+const STATUS_ADVICE =
+  'Use active or inactive, or yes or no. If this column is not about signing in, give it another heading.'
 
 /** What a row says of a person. A blank cell says nothing. */
 export interface Entry {
@@ -28,15 +33,18 @@ export interface Entry {
   groups: { whole: string; names: string[] }[]
 }
 
-export function problemAt(row: SheetRow, field: Field, message: string): RosterProblem {
-  const value = row.get(field).slice(0, MAX_VALUE_SHOWN)
+function problemIn(row: SheetRow, { heading, text }: Cell, message: string): RosterProblem {
+  const value = text.slice(0, MAX_VALUE_SHOWN)
   return {
     row: row.number,
-    column: row.heading(field),
+    column: heading,
     value,
     message: value ? `"${value}": ${message}` : message,
   }
 }
+
+export const problemAt = (row: SheetRow, field: Field, message: string) =>
+  problemIn(row, row.cell(field === 'email' ? row.addressField : field), message)
 
 /** The opposite of `splitGroups`. */
 export const joinGroups = (names: string[]) =>
@@ -44,7 +52,7 @@ export const joinGroups = (names: string[]) =>
 
 function splitGroups(cell: string) {
   const names = cell.includes('"')
-    ? parseRows(cell, GROUP_SEPARATORS).flat()
+    ? parseRows(cell, GROUP_SEPARATORS).flatMap(({ cells }) => cells)
     : cell.split(/[;,|\r\n]/)
   return names.map(tidyCell).filter(Boolean)
 }
@@ -67,13 +75,32 @@ export function readEntry(row: SheetRow): Entry | RosterProblem[] {
     const { data, error } = schema.safeParse(text)
     return error ? complain(field, error.issues[0]?.message ?? error.message) : data
   }
-  function word<Meaning>(
+  /** What each of the field's cells means. A word that is not known is never guessed at. */
+  function words<Meaning>(
     field: Field,
-    meaningOf: (text: string) => Meaning | undefined,
+    meaningOf: (text: string, field: Field) => Meaning | undefined,
     advice: string,
   ) {
-    const text = row.get(field)
-    return text ? (meaningOf(text) ?? complain(field, advice)) : undefined
+    return row.filled(field).flatMap((cell) => {
+      const meaning = meaningOf(cell.text, field)
+      if (meaning !== undefined) return [{ cell, meaning }]
+      problems.push(problemIn(row, cell, advice))
+      return []
+    })
+  }
+  function role() {
+    const [first, ...others] = words('role', roleOf, ROLE_ADVICE)
+    const other = others.find(({ meaning }) => meaning !== first?.meaning)
+    if (first && other) {
+      const advice = `"${first.cell.heading}" says ${first.meaning}. A person has one role.`
+      problems.push(problemIn(row, other.cell, advice))
+    }
+    return first?.meaning
+  }
+  /** One column that says "no" is enough to keep someone out. */
+  function active() {
+    const said = STATUS_FIELDS.flatMap((field) => words(field, isInUse, STATUS_ADVICE))
+    return said.length > 0 ? said.every(({ meaning }) => meaning) : undefined
   }
   function groupsIn(cell: string) {
     if (cell.length > MAX_GROUPS_TEXT)
@@ -97,15 +124,15 @@ export function readEntry(row: SheetRow): Entry | RosterProblem[] {
       return [problemAt(row, field, 'This cell holds other rows. Look for a stray quotation mark.')]
     }
   }
-  const email = checked('email', Email)
+  const email = checked(row.addressField, Email)
   const name = nameOf(row)
   const entry = {
     row,
     displayName: name
       ? checked(row.get('name') ? 'name' : 'firstName', RosterName, name)
       : undefined,
-    role: word('role', roleOf, 'This is not a role. Use student, teacher or admin.'),
-    active: word('active', yesOrNo, 'Use yes or no.'),
+    role: role(),
+    active: active(),
     school: row.get('school') ? checked('school', RosterName) : undefined,
     schoolId: row.get('schoolId'),
     gradeLevel: checked('gradeLevel', GroupGradeLevel) ?? '',

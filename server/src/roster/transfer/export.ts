@@ -1,4 +1,5 @@
 import { compareText } from '@hybrid-school/core'
+import { toCsv } from '../../csv/write'
 import type { NetworkScope } from '../../db/scope'
 import { findSchool } from '../schools'
 import { joinGroups } from './entries'
@@ -26,5 +27,5 @@ export async function exportRoster(scope: NetworkScope, schoolId?: string) {
         user.active ? 'yes' : 'no',
       ]
     })
-  return [HEADINGS, ...rows]
+  return new TextEncoder().encode(toCsv([HEADINGS, ...rows]))
 }

@@ -1,5 +1,8 @@
 import {
+  compareText,
   fold,
+  type AccessChange,
+  type Group,
   type Role,
   type RosterImportQuery,
   type RosterProblem,
@@ -9,31 +12,33 @@ import { tidyCell } from '../../csv/read'
 import type { NewRow, Scope } from '../../db/scope'
 import { newGroupRow } from '../groups'
 import { newSchoolRow } from '../schools'
-import { ADDRESS_TAKEN, memberRole, newUserRow } from '../users'
+import { ADDRESS_TAKEN, leavesGroup, memberRole, newUserRow } from '../users'
 import { problemAt, type Entry } from './entries'
 import { addTo, type Snapshot } from './snapshot'
+import { Steps } from './steps'
 import type { Field } from './vocabulary'
 
-const keyOf = (name: string) => fold(tidyCell(name))
+const keyOf = (name: string) => tidyCell(fold(name))
 const groupKey = (schoolId: string | null, name: string) => `${schoolId} ${keyOf(name)}`
 
+type Fields = Omit<User, 'id' | 'authId' | 'networkId'>
+type Named = Pick<Group, 'name'>
 type Refusal = [field: Field, message: string]
 
 /** Works out what an import would write, row by row, without writing it. A bad row leaves no trace. */
 export class ImportPlan {
-  readonly schools: NewRow<'schools'>[] = []
-  readonly groups = new Map<string, NewRow<'groups'>>()
-  readonly users: NewRow<'users'>[] = []
-  readonly members: NewRow<'groupMembers'>[] = []
-  readonly changes: { before: User; after: User }[] = []
+  readonly steps = new Steps()
   readonly problems: RosterProblem[] = []
   readonly newAdmins: string[] = []
+  readonly accessChanges: AccessChange[] = []
   readonly counts = { created: 0, updated: 0, unchanged: 0 }
 
   private readonly usersByEmail: Map<string, User>
   private readonly schoolIds = new Map<string, string[]>()
+  private readonly schoolNames: Map<string | null, string>
   private readonly groupIds = new Map<string, string[]>()
-  private readonly gradedByStudent = new Set<string>()
+  /** The new groups that no student has given a grade level. */
+  private readonly ungraded = new Map<string, NewRow<'groups'>>()
   private readonly firstRows = new Map<string, number>()
 
   constructor(
@@ -44,6 +49,7 @@ export class ImportPlan {
     private readonly taken: Set<string>,
   ) {
     this.usersByEmail = new Map(snapshot.users.map((user) => [user.email, user]))
+    this.schoolNames = new Map(snapshot.schools.map(({ id, name }) => [id, name]))
     for (const { id, name } of snapshot.schools) addTo(this.schoolIds, keyOf(name), id)
     for (const { id, name, schoolId } of snapshot.groups)
       addTo(this.groupIds, groupKey(schoolId, name), id)
@@ -87,8 +93,11 @@ export class ImportPlan {
     const newSchool =
       entry.school && schoolIds.length === 0 ? newSchoolRow(entry.school) : undefined
     const schoolId = newSchool?.id ?? schoolIds[0] ?? null
-    const keepsGroups = before && memberRole(before.role) === memberRole(role)
-    const toJoin = this.groupsToJoin(entry, schoolId, keepsGroups ? before.id : undefined)
+    const fields = { email, displayName, role, schoolId, active }
+    const groups = (before && this.snapshot.groupsOfUser.get(before.id)) ?? []
+    const left = before ? groups.filter((group) => leavesGroup(before, fields, group)) : []
+    const kept = groups.filter((group) => !left.includes(group))
+    const toJoin = this.groupsToJoin(entry, schoolId, kept)
     if (!schoolId && (role !== 'admin' || toJoin.length > 0)) {
       return ['school', 'No school is given. Fill it in, or choose one for the whole file.']
     }
@@ -97,40 +106,37 @@ export class ImportPlan {
       return ['groups', `This school has several groups named ${twin}. Rename one of them first.`]
 
     if (newSchool) {
-      this.schools.push(newSchool)
+      this.steps.add('schools', newSchool)
+      this.schoolNames.set(newSchool.id, newSchool.name)
       addTo(this.schoolIds, keyOf(newSchool.name), newSchool.id)
     }
     if (role === 'admin' && before?.role !== 'admin') this.newAdmins.push(email)
-    const userId = this.storeUser(
-      before,
-      { email, displayName, role, schoolId, active },
-      toJoin.length > 0,
-    )
+    if (before) this.noteAccessChange(before, fields, left)
+    const userId = this.storeUser(before, fields, toJoin.length > 0)
     for (const name of toJoin) {
       if (!schoolId) break
       const groupId = this.groupFor(schoolId, name)
       this.grade(groupId, role, entry.gradeLevel)
-      this.members.push({ groupId, userId, role: memberRole(role) })
+      this.steps.add('members', { groupId, userId, role: memberRole(role) })
     }
   }
 
   /** The schools that the row could mean. The one that the person is in settles a tie. */
   private schoolsFor({ school, schoolId }: Entry, before?: User) {
-    if (schoolId && !school)
-      return this.snapshot.schools.some(({ id }) => id === schoolId) ? [schoolId] : []
+    if (schoolId && !school) return this.schoolNames.has(schoolId) ? [schoolId] : []
     const current = before ? before.schoolId : this.defaults.schoolId
     if (!school) return current ? [current] : []
     const named = this.schoolIds.get(keyOf(school)) ?? []
     return current && named.includes(current) ? [current] : named
   }
 
-  /** The row's groups, once each, less those that the person is in already. */
-  private groupsToJoin({ groups }: Entry, schoolId: string | null, userId = '') {
+  /** The row's groups, once each, less those that the person is in already and stays in. */
+  private groupsToJoin({ groups }: Entry, schoolId: string | null, kept: Named[]) {
     const names = groups.flatMap(({ whole, names }) =>
       names.length > 1 && this.groupIds.has(groupKey(schoolId, whole)) ? [whole] : names,
     )
     const wanted = new Map(names.map((name) => [keyOf(name), name]))
-    for (const { name } of this.snapshot.groupsOfUser.get(userId) ?? []) wanted.delete(keyOf(name))
+    for (const { name } of kept) wanted.delete(keyOf(name))
     return [...wanted.values()]
   }
 
@@ -139,34 +145,42 @@ export class ImportPlan {
     const known = this.groupIds.get(key)?.[0]
     if (known) return known
     const group = newGroupRow({ schoolId, name })
-    this.groups.set(group.id, group)
+    this.steps.add('groups', group)
+    this.ungraded.set(group.id, group)
     addTo(this.groupIds, key, group.id)
     return group.id
   }
 
   /** A new group takes its first student's grade level. A teacher's, who may teach several, only fills a gap. */
   private grade(groupId: string, role: Role, gradeLevel: string) {
-    const group = this.groups.get(groupId)
-    if (!group || !gradeLevel || this.gradedByStudent.has(groupId)) return
+    const group = this.ungraded.get(groupId)
+    if (!group || !gradeLevel) return
     group.gradeLevel = gradeLevel
-    if (role === 'student') this.gradedByStudent.add(groupId)
+    if (role === 'student') this.ungraded.delete(groupId)
   }
 
-  private storeUser(
-    before: User | undefined,
-    fields: Omit<User, 'id' | 'authId' | 'networkId'>,
-    joins: boolean,
-  ) {
+  private noteAccessChange(before: User, after: Fields, left: Named[]) {
+    const ifChanged = <Key extends keyof Fields>(key: Key) =>
+      after[key] === before[key] ? undefined : after[key]
+    const [active, role, schoolId] = [ifChanged('active'), ifChanged('role'), ifChanged('schoolId')]
+    if (active === undefined && !role && !schoolId) return
+    const { email, displayName } = after
+    const school = schoolId ? this.schoolNames.get(schoolId) : undefined
+    const leaves = left.map(({ name }) => name).sort(compareText)
+    this.accessChanges.push({ email, displayName, active, role, school, leaves })
+  }
+
+  private storeUser(before: User | undefined, fields: Fields, joins: boolean) {
     if (!before) {
       const row = newUserRow(fields, this.scope.now())
-      this.users.push(row)
+      this.steps.add('users', row)
       this.counts.created++
       return row.id
     }
     const changed = Object.entries(fields).some(
       ([field, value]) => before[field as keyof User] !== value,
     )
-    if (changed) this.changes.push({ before, after: { ...before, ...fields } })
+    if (changed) this.steps.add('changes', { before, after: { ...before, ...fields } })
     this.counts[changed || joins ? 'updated' : 'unchanged']++
     return before.id
   }

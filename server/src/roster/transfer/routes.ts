@@ -1,8 +1,8 @@
 import { Id, MAX_ROSTER_BYTES, RosterImport, RosterImportQuery } from '@hybrid-school/core'
 import * as z from 'zod'
-import { sendCsv } from '../../csv/write'
 import { ApiError } from '../../http/apiError'
 import { ADMINS, type Routes } from '../../http/routes'
+import { importRoster, rosterSize } from './import'
 
 export const transferRoutes: Routes = async (app) => {
   // Devices label a CSV file in many ways, so the bytes are taken whatever their type.
@@ -27,12 +27,12 @@ export const transferRoutes: Routes = async (app) => {
         response: { 200: RosterImport },
       },
     },
-    async ({ scope, body, query, headers }) => {
-      // Loaded on first use: its tables of character sets would slow every start.
-      const { importRoster } = await import('./import')
+    async ({ scope, body, query, headers }, reply) => {
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
       const charset = /;\s*charset="?([^";]+)/i.exec(headers['content-type'] ?? '')?.[1]
-      return importRoster(scope, { bytes, charset }, query)
+      const report = await importRoster(app.readers, scope, { bytes, charset }, query)
+      // Already JSON: a report that names every row is too long to check and encode on this thread.
+      return reply.type('application/json; charset=utf-8').send(report as never)
     },
   )
 
@@ -40,8 +40,12 @@ export const transferRoutes: Routes = async (app) => {
     '/roster/export',
     { config: { access: ADMINS }, schema: { querystring: z.object({ schoolId: Id.optional() }) } },
     async ({ scope, query }, reply) => {
-      const { exportRoster } = await import('./export')
-      return sendCsv(reply, 'roster.csv', await exportRoster(scope, query.schoolId))
+      const size = await rosterSize(scope)
+      const file = await app.readers.run(scope, size, 'exportRoster', query.schoolId)
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="roster.csv"')
+        .send(file)
     },
   )
 }

@@ -1,8 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import fc from 'fast-check'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
+import { Scope } from '../../db/scope'
 import { startTestServer } from '../../testing/testServer'
+import { newGroupRow } from '../groups'
+import { newSchoolRow } from '../schools'
 
 async function setUp() {
   const server = await startTestServer()
@@ -192,11 +195,16 @@ test('an export imports twice without changing anything, whatever the names', as
     .sample(fc.string({ unit: letters, minLength: 1 }), { seed: 7, numRuns: 60 })
     .map((name) => name.trim())
     .filter(Boolean)
-  const twinSchool = await network.addSchool(network.school.name)
+  // Earlier releases let schools and groups share a name.
+  const twinSchool = newSchoolRow(network.school.name)
+  await network.scope.insert('schools', twinSchool).execute()
   for (const [index, name] of names.entries()) {
     const user = await network.addUser('student', name, index % 2 ? twinSchool.id : undefined)
-    await network.addGroup(name, [user])
-    await network.addGroup('7A', [user])
+    for (const groupName of [name, '7A']) {
+      const group = newGroupRow({ schoolId: network.school.id, name: groupName })
+      await network.scope.insert('groups', group).execute()
+      await admin.post(`/groups/${group.id}/members`, { add: [user.id] })
+    }
     if (index % 5 === 0) await admin.patch(`/users/${user.id}`, { active: false })
   }
   const file = await download()
@@ -255,11 +263,175 @@ test('a file that cannot be a roster is refused with the cause', async () => {
     ['email,name\n', 'no people'],
     ['email,E-mail\na@x.org,b@x.org', 'mean the same'],
     ['email,name\na@x.org,Ana\nb@x.org,"Bo\nc@x.org,Cy', 'Row 3'],
-    ['\n'.repeat(100_001) + 'x', '100,000 rows'],
+    ['x\n'.repeat(100_001), '100,000 rows'],
     [Buffer.alloc(21 * 2 ** 20), '20 MB'],
   ]) {
     expect((await upload(file)).message).toContain(cause)
   }
+})
+
+test("a spreadsheet's million blank rows are passed over, and rows keep their numbers", async () => {
+  const { upload } = await setUp()
+  const blanks = ',,,,,\r\n'.repeat(500_000) + '\r\n'.repeat(500_000) + '"",""," ",,,\r\n'
+  expect(await upload(`Autumn\r\n${CLEAN}\r\n${blanks}stray,,,,,\r\n,,,,,`)).toMatchObject({
+    created: 2,
+    problems: [{ row: 1_000_006, value: 'stray' }],
+  })
+  expect((await upload('email,name\n\n,\nb@x.org,"Bo\n')).message).toContain('Row 4')
+})
+
+test("a student who is moved joins the new school's group of the same name, and leaves the old", async () => {
+  const { upload, admin, person } = await setUp()
+  const file = (school) => `email,name,role,school,groups\njo@x.org,Jo,student,${school},6A`
+  await upload(file('Hillside'))
+  expect(await upload(file('Lakeside'))).toMatchObject({ updated: 1, newGroups: ['6A'] })
+
+  const [lakeside] = (await admin.get('/schools?q=lakeside')).items
+  const { items } = await admin.get(`/groups?userId=${(await person('jo@')).id}`)
+  expect(items).toMatchObject([{ name: '6A', schoolId: lakeside.id }])
+  expect(await upload(file('Lakeside'))).toMatchObject({ updated: 0, unchanged: 1 })
+})
+
+test("an account that another system has suspended arrives inactive, whatever that system's words", async () => {
+  const { upload, person } = await setUp()
+  const cases = [
+    ['Status', 'Suspended', false],
+    ['Status [READ ONLY]', 'Active', true],
+    ['Status', '', true],
+    ['Account status', 'Archived', false],
+    ['suspended', '1', false],
+    ['suspended', '0', true],
+    ['Suspended', 'Suspended', false],
+    ['Block credential', 'True', false],
+    ['accountEnabled', 'False', false],
+    ['status,enabledUser', 'tobedeleted,true', false],
+    ['status,enabledUser', 'active,false', false],
+  ]
+  for (const [n, [headings, cells, active]] of cases.entries()) {
+    await upload(`email,name,role,${headings}\np${n}@x.org,Pat,admin,${cells}`)
+    expect((await person(`p${n}@x.org`))?.active, `${headings}: ${cells}`).toBe(active)
+  }
+  expect(await upload('email,name,role,Active,Status\nq@x.org,Q,admin,yes,On leave')).toMatchObject(
+    {
+      created: 0,
+      problems: [{ row: 2, column: 'Status', value: 'On leave' }],
+    },
+  )
+})
+
+test('an address is taken from "username" where "email" is blank', async () => {
+  const { upload, person } = await setUp()
+  const rows = 'ana@x.org,,Ana\nbo@login.org,bo@x.org,Bo\ncy,,Cy'
+  expect(await upload(`username,email,name\n${rows}`, { role: 'admin' })).toMatchObject({
+    created: 2,
+    problems: [{ row: 4, column: 'email' }],
+    ignoredColumns: [],
+  })
+  expect((await person('Bo')).email).toBe('bo@x.org')
+  expect((await upload('username,email\nana@x.org,')).unchanged).toBe(1)
+})
+
+test('columns that mean the same are read where they agree', async () => {
+  const { upload, network, person } = await setUp()
+  const file = sheet([
+    ['email', 'name', 'role1', 'role2', 'E-mail'],
+    ['ana@x.org', 'Ana', 'student', 'Student', 'ANA@x.org'],
+    ['bo@x.org', 'Bo', 'teacher', 'editingteacher', ''],
+    ['', 'Cy', '', 'student', 'cy@x.org'],
+    ['di@x.org', 'Di', 'student', 'teacher', ''],
+  ])
+  expect(await upload(file, { schoolId: network.school.id })).toMatchObject({
+    created: 3,
+    problems: [{ row: 5, column: 'role2', value: 'teacher' }],
+  })
+  expect([(await person('bo@x')).role, (await person('cy@x')).role]).toEqual(['teacher', 'student'])
+})
+
+test('the preview names those whom the file deactivates, lets back in, promotes or moves', async () => {
+  const { upload } = await setUp()
+  const file = (...rows) => ['email,name,role,school,groups,active', ...rows].join('\n')
+  const names = ['Ana', 'Bo', 'Cy', 'Di', 'Ed']
+  await upload(
+    file(...names.map((name) => `${name}@x.org,${name},student,North,6A,${name !== 'Bo'}`)),
+  )
+  const next = file(
+    'ana@x.org,,,,,no',
+    'bo@x.org,,,,,yes',
+    'cy@x.org,,teacher,,,',
+    'di@x.org,,,South,,',
+    'ed@x.org,Edward,,,6B,',
+  )
+  const preview = await upload(next, { dryRun: 'true' })
+  expect(preview.accessChanges).toEqual([
+    { email: 'ana@x.org', displayName: 'Ana', active: false, leaves: [] },
+    { email: 'bo@x.org', displayName: 'Bo', active: true, leaves: [] },
+    { email: 'cy@x.org', displayName: 'Cy', role: 'teacher', leaves: ['6A'] },
+    { email: 'di@x.org', displayName: 'Di', school: 'South', leaves: ['6A'] },
+  ])
+  expect(await upload(next)).toEqual(preview)
+})
+
+describe('a long import', () => {
+  const STUDENTS = 600
+  const LONG = sheet([
+    ROWS[0],
+    ...Array.from({ length: STUDENTS }, (_, n) => {
+      const groups = Array.from({ length: 8 }, (_, subject) => `G${subject}-${n % 5}`).join('|')
+      return [`s${n}@x.org`, `Student ${n}`, 'student', 'North', groups, '6']
+    }),
+  ])
+  const rowsIn = async (scope, table) => (await scope.from(table).selectAll().execute()).length
+
+  /** Runs `act` once the import has had its first write. Returns what reads its result. */
+  function meanwhile({ services: { database } }, act) {
+    const { write } = database
+    let result
+    vi.spyOn(database, 'write').mockImplementationOnce(async (...args) => {
+      const written = await write(...args)
+      result = await act()
+      return written
+    })
+    return () => result
+  }
+
+  test("lets a student's write through before it ends", async () => {
+    const { upload, server, network } = await setUp()
+    const student = new Scope(server.services, await network.addUser('student', 'Sam'))
+    const seen = meanwhile(server, () => student.write((scope) => rowsIn(scope, 'groupMembers')))
+    expect((await upload(LONG)).created).toBe(STUDENTS)
+    expect(seen()).toBeLessThan(STUDENTS * 8)
+    expect(await rowsIn(network.scope, 'groupMembers')).toBe(STUDENTS * 8)
+  })
+
+  test('stops if someone else changes what it has yet to write, and is completed by running it again', async () => {
+    const { upload, server, network, admin } = await setUp()
+    const last = { email: `s${STUDENTS - 1}@x.org`, displayName: 'Early', role: 'admin' }
+    meanwhile(server, () => admin.post('/users', last))
+    expect(await upload(LONG)).toMatchObject({
+      status: 409,
+      message: expect.stringContaining('Import the file again'),
+    })
+    expect(await upload(LONG)).toMatchObject({ status: 200, problems: [] })
+    expect(await rowsIn(network.scope, 'groups')).toBe(40)
+    expect(await rowsIn(network.scope, 'groupMembers')).toBe(STUDENTS * 8)
+    expect((await upload(LONG)).unchanged).toBe(STUDENTS)
+  })
+
+  test("does not undo another administrator's edit", async () => {
+    const { upload, server, admin, person } = await setUp()
+    await upload(LONG)
+    const path = `/users/${(await person(`s${STUDENTS - 1}@`)).id}`
+    meanwhile(server, () => admin.patch(path, { active: false }))
+    expect((await upload(LONG.replaceAll('Student ', 'Pupil '))).status).toBe(409)
+    expect((await admin.get(path)).active).toBe(false)
+  })
+
+  test('that is sent twice at once goes in once', async () => {
+    const { upload, network } = await setUp()
+    const replies = await Promise.all([upload(LONG), upload(LONG)])
+    expect(replies.map(({ created }) => created).sort()).toEqual([0, STUDENTS])
+    expect(await rowsIn(network.scope, 'groups')).toBe(40)
+  })
 })
 
 const samples = join(process.env.REFERENCE_DATA ?? '', 'rosters')

@@ -2,6 +2,7 @@ import { fold, type Role } from '@hybrid-school/core'
 
 export type Field =
   | 'email'
+  | 'username'
   | 'name'
   | 'firstName'
   | 'lastName'
@@ -11,6 +12,7 @@ export type Field =
   | 'groups'
   | 'gradeLevel'
   | 'active'
+  | 'suspended'
 
 /** Case, accents, spaces and punctuation make no difference to a heading or a role. */
 const keyOf = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '')
@@ -18,12 +20,12 @@ const keyOf = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '')
 /** Whose details these are adds nothing to a heading: "Student e-mail" is "E-mail", but "Parent e-mail" is not. */
 const OWNER = /^(student|pupil|learner|user|staff)s?/
 
-/** The best heading comes first: a file with both "E-mail" and "Username" is read by its "E-mail". */
+/** The best heading comes first: a file with both "Full name" and "Name" is read by its "Full name". */
 const HEADINGS: Record<Field, RegExp[]> = {
   email: [
     /^(primary|school)?e?mail(address(es)?|id)?$|^(correo(electronico)?|courriel|adresse(e?mail)|emailadresse)$/,
-    /^(username|userprincipalname|upn|login(id)?)$/,
   ],
+  username: [/^(username|userprincipalname|upn|login(id)?)$/],
   name: [
     /^(full|display)name$|^nomecompleto$|^nombrecompleto$|^nomcomplet$/,
     /^(name|nome|nombre|nom)$/,
@@ -38,7 +40,12 @@ const HEADINGS: Record<Field, RegExp[]> = {
     /^(groups?|class(es)?|cohorts?|sections?|homeroom|turmas?|grupos?|groupes?|klassen?)(names?)?\d*$/,
   ],
   gradeLevel: [/^(grades?|gradelevels?|year(group|level)?|serie|ano|grado)$/, /^level$/],
-  active: [/^(active|enabled(user)?)$/],
+  active: [
+    /^(is|account|enroll?ment)?(active|enabled(user)?|status)$|^(ativo|activo|actif|aktiv|situacao|statut)$/,
+  ],
+  suspended: [
+    /^(is|account)?(suspended|inactive|disabled|deactivated|blocked|archived|deleted)$|^(blockcredential|signinblocked)$/,
+  ],
 }
 
 /** What a heading stands for. The lower its rank, the surer. */
@@ -68,7 +75,17 @@ export function roleOf(text: string) {
   return ROLES.find(([, pattern]) => pattern.test(key))?.[0]
 }
 
-export function yesOrNo(text: string) {
-  if (/^(yes|y|true|1|active)$/i.test(text)) return true
-  if (/^(no|n|false|0|inactive)$/i.test(text)) return false
+const YES = /^(yes|y|true|1|sim|si|oui|ja|verdadeiro|verdadero|vrai|wahr)$/
+const NO = /^(no|n|false|0|nao|non|nein|falso|faux|falsch)$/
+const IN_USE = /^(active|enabled|enrolled|current|ac?tiv[oa]|actif|aktiv)$/
+const OUT_OF_USE =
+  /^(inactive|suspended|disabled|deactivated|blocked|archived|(tobe)?deleted|withdrawn|left|graduated|transferred|inac?tiv[oa]|suspens[oa]|suspendid[oa]|inactif|suspendu|inaktiv|gesperrt)$/
+
+/** Whether a cell says that the account is in use. Under "Suspended", "yes" says that it is not. */
+export function isInUse(text: string, field: Field) {
+  const key = keyOf(text)
+  if (IN_USE.test(key)) return true
+  if (OUT_OF_USE.test(key)) return false
+  if (YES.test(key)) return field === 'active'
+  if (NO.test(key)) return field !== 'active'
 }
