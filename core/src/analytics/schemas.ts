@@ -88,6 +88,8 @@ export const Analytics = Summary.extend({
   school: z.string().optional(),
   /** A network's schools or a school's groups, most in difficulty first. Otherwise empty. */
   comparison: z.array(ComparisonRow),
+  /** In many students' view of one test, while essays wait: the figures of the test's analysis. */
+  graded: z.object({ attempts: z.int(), averagePercent: z.number().nullable() }).optional(),
 })
 export type Analytics = z.infer<typeof Analytics>
 
@@ -193,7 +195,7 @@ export type TestWork = z.infer<typeof TestWork>
 
 export const Silence = ListedStudent.extend({
   status: z.enum([...TestStatus.options, 'notAssigned']),
-  /** The test that the status speaks of; null when they were given none. */
+  /** The test that the status speaks of; null when they were given none, or it is a colleague's private one. */
   testId: Id.nullable(),
   testTitle: z.string().nullable(),
   lastSyncAt: Instant.nullable(),
@@ -205,7 +207,8 @@ export const SilencePage = pageOf(Silence).extend({ total: z.int() })
 export type SilencePage = z.infer<typeof SilencePage>
 
 export const StudentTest = TestWork.extend({
-  testId: Id,
+  /** Null for a colleague's private test, whose title and attempt are withheld too. */
+  testId: Id.nullable(),
   title: z.string(),
   subject: z.string(),
   dueAt: Instant.nullable(),
@@ -229,24 +232,36 @@ export type StudentTestPage = z.infer<typeof StudentTestPage>
 const beforeAndAfter = {
   /** The topic average over work finished before the remedial work was sent. */
   beforePercent: z.number().nullable(),
-  /** The same over work finished since; null until there is some. */
+  /** The same since the student finished it or, if they have not, since it was sent. Null until there is some. */
   afterPercent: z.number().nullable(),
 }
+
+/** How the topic average of some students has moved. */
+export const AverageChange = z.object({
+  /** Students with results both before and after. Once there are any, both averages are theirs alone. */
+  reassessed: z.int(),
+  ...beforeAndAfter,
+})
+export type AverageChange = z.infer<typeof AverageChange>
 
 export const FollowUp = z.object({
   assignmentId: Id,
   itemType: ItemType,
-  itemId: Id,
+  /** Null for a colleague's private item, whose title is withheld too. */
+  itemId: Id.nullable(),
   title: z.string(),
   /** Null when it was sent for no one topic: the averages then cover all of the item's topics. */
   topic: z.string().nullable(),
   sentAt: Instant,
   sent: z.int(),
   finished: z.int(),
-  /** Students with results both before and after. Once there are any, both averages are theirs alone. */
-  reassessed: z.int(),
-  ...beforeAndAfter,
-  students: z.array(StudentName.extend({ finished: z.boolean(), ...beforeAndAfter })),
+  /** Of those who finished it. */
+  ...AverageChange.shape,
+  /** Of the rest, for comparison: low scorers tend to rise with no help at all. Null when all finished. */
+  unfinished: AverageChange.nullable(),
+  students: z.array(
+    StudentName.extend({ finished: z.boolean(), canWithdraw: z.boolean(), ...beforeAndAfter }),
+  ),
 })
 export type FollowUp = z.infer<typeof FollowUp>
 

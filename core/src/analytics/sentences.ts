@@ -1,6 +1,7 @@
 import { joinFacts, roundHalfUp } from '../common'
 import type { ClassStatus, QuestionAnalysis } from './itemSchemas'
 import type { Analytics, FollowUp, Silence, TopicStanding, Whereabouts } from './schemas'
+import { isRealTopic } from './standing'
 
 // The words that the screens, the PDF and the CSV share, so that they cannot disagree.
 
@@ -22,6 +23,16 @@ export const counted = (count: number, noun: string, plural = `${noun}s`) =>
 
 export const optionLetter = (option: number) =>
   option < 26 ? String.fromCharCode(65 + option) : String(option + 1)
+
+/** A topic as a sentence or a heading names it. */
+export const topicInWords = (topic: string) =>
+  isRealTopic(topic) ? topic : 'Questions with no topic'
+
+/** The average that a view leads with. Half-marked attempts would give a test a second one. */
+export const leadingAverage = ({ averagePercent, graded }: Analytics) =>
+  graded
+    ? { percent: graded.averagePercent, label: `Average of ${graded.attempts} graded` }
+    : { percent: averagePercent, label: 'Average' }
 
 export interface Finding {
   tone: 'attention' | 'good' | 'empty'
@@ -52,12 +63,13 @@ export function leadingFinding(view: Omit<Analytics, 'comparison' | 'trend'>): F
   }
   const alone = scope === 'student'
   if (first.inDifficulty === 0) {
+    const lowest = topics.find(({ topic }) => isRealTopic(topic))
     return {
       tone: 'good',
       eyebrow: 'On track',
       headline: alone ? 'No topic is below the threshold' : 'No assessed student is in difficulty',
       detail: joinFacts(
-        `Lowest topic: ${first.topic}, ${formatPercent(first.averagePercent)}`,
+        lowest && `Lowest topic: ${lowest.topic}, ${formatPercent(lowest.averagePercent)}`,
         !alone && `${assessed} of ${students} assessed`,
         waiting,
       ),
@@ -66,10 +78,12 @@ export function leadingFinding(view: Omit<Analytics, 'comparison' | 'trend'>): F
   }
   const attention = { tone: 'attention', eyebrow: 'Needs attention first' } as const
   if (alone) {
-    const others = topics.filter((topic) => topic.inDifficulty > 0).length - 1
+    const others = topics
+      .slice(1)
+      .filter((each) => each.inDifficulty && isRealTopic(each.topic)).length
     return {
       ...attention,
-      headline: `${first.topic}: ${formatPercent(first.averagePercent)}`,
+      headline: `${topicInWords(first.topic)}: ${formatPercent(first.averagePercent)}`,
       detail: joinFacts(
         `Below the threshold of ${formatPercent(first.threshold)}`,
         first.thinEvidence > 0 && 'based on few questions',
@@ -83,7 +97,7 @@ export function leadingFinding(view: Omit<Analytics, 'comparison' | 'trend'>): F
   const whole = scope === 'test' ? 'those given the test' : `the ${scope}`
   return {
     ...attention,
-    headline: `${first.topic}: ${first.inDifficulty} of ${students} in difficulty`,
+    headline: `${topicInWords(first.topic)}: ${first.inDifficulty} of ${students} in difficulty`,
     detail: joinFacts(
       `${formatPercent(first.difficultyPercent)} of ${whole}`,
       first.notAssessed > 0 && `${first.notAssessed} not assessed`,

@@ -4,6 +4,9 @@ import type { TopicStanding } from './schemas'
 /** Questions with no topic are counted under this one, so that no result goes unseen. */
 export const NO_TOPIC = 'No topic'
 
+/** Whether it is something that can be taught or practised, which `NO_TOPIC` is not. */
+export const isRealTopic = (topic?: string | null): topic is string => !!topic && topic !== NO_TOPIC
+
 /** With fewer scored questions than this, one slip can decide a topic. */
 export const MIN_SOLID_QUESTIONS = 3
 

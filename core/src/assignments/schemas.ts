@@ -51,13 +51,21 @@ export type RemedialRequest = z.infer<typeof RemedialRequest>
 
 export const RemedialReply = z.object({
   assigned: z.array(Id),
-  /** Those who have the item already, or whose account is deactivated. */
+  /** Those who have the item or a copy of it already, or whose account is deactivated. */
   skipped: z.array(Id),
 })
 export type RemedialReply = z.infer<typeof RemedialReply>
 
 export const RemedialChoicesQuery = LibraryQuery.extend({ topic: TopicName.optional() })
 export type RemedialChoicesQuery = z.infer<typeof RemedialChoicesQuery>
+
+/** POST /assignments/remedial/choices : the same, less whatever all of these students have. */
+export const RemedialChoicesRequest = RemedialChoicesQuery.extend({
+  studentIds: StudentIds.optional(),
+})
+export type RemedialChoicesRequest = z.infer<typeof RemedialChoicesRequest>
+
+export const RecipientParams = z.object({ id: Id, studentId: Id })
 
 export const HomeItem = z.object({
   itemType: ItemType,

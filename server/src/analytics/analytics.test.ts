@@ -146,7 +146,9 @@ test('remedial work is followed, and filters pick out what came before and after
   })
   const view = `/analytics/group/${room.group.id}`
   const followUp = async () => (await teacher.get(`${view}/remedial`)).items
-  expect(await followUp()).toMatchObject([{ finished: 0, beforePercent: 16.3, afterPercent: null }])
+  expect(await followUp()).toMatchObject([
+    { finished: 0, beforePercent: null, unfinished: { beforePercent: 16.3, afterPercent: null } },
+  ])
 
   clock.advance(HOUR)
   const { id } = await student.post('/attempts', { testId: exercise.id })

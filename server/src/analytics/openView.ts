@@ -1,9 +1,9 @@
 import { DAY_MS, type AnalyticsParams, type TopicFilter } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
-import { findItem, loadReadableItem } from '../items/access'
 import { assertSeesStudents, assertTeachesGroups } from '../roster/visibility'
 import { keyOf } from './keys'
+import { assertNameable, loadAnalysable } from './nameable'
 import { rollUp } from './rollUp'
 import { countStudents, isWide, studentsIn, type View } from './view'
 
@@ -38,7 +38,7 @@ export async function checkScope(scope: Scope, { scope: kind, scopeId }: Analyti
       return name
     }
     case 'test':
-      return (await loadReadableItem(scope, scopeId, 'test')).title
+      return (await loadAnalysable(scope, scopeId, 'test')).title
   }
 }
 
@@ -61,7 +61,7 @@ export async function openView(
 ): Promise<View> {
   const params = { scope: kind, scopeId }
   const name = await checkScope(scope, params)
-  if (testId) await findItem(scope, testId, 'test')
+  if (testId) await assertNameable(scope, testId, 'test')
   const filter = {
     testId: kind === 'test' ? scopeId : testId,
     subjectKey: subject ? keyOf(subject) : undefined,

@@ -17,7 +17,8 @@ import { taughtGroupIds } from '../roster/visibility'
 import { readTopicNames } from './keys'
 import { eachStanding, eachStandingBySchool, eachStandingOf } from './results'
 import { NO_SCHOOL, readSchoolTallies, tallyFor } from './rollUp'
-import { activeStudents, isFiltered, isWide, type View } from './view'
+import { readTestAnalysis } from './testAnalysis'
+import { activeStudents, isFiltered, isWide, itemViewOf, type View } from './view'
 import { readSchoolOf } from './whereabouts'
 
 /** Whether the schools' stored tallies answer a view, so that no result need be read. */
@@ -106,6 +107,13 @@ async function compareGroups(scope: Scope, view: View) {
   })
 }
 
+async function readGraded(scope: Scope, view: View) {
+  const { testId } = view.filter
+  if (!testId || view.scope === 'student') return undefined
+  const { attempts, averagePercent } = await readTestAnalysis(scope, itemViewOf(view, testId))
+  return { attempts, averagePercent }
+}
+
 export async function readOverview(scope: Scope, view: View): Promise<Analytics> {
   const tallies = await readTallies(scope, view)
   const comparison =
@@ -114,12 +122,18 @@ export async function readOverview(scope: Scope, view: View): Promise<Analytics>
       : view.scope === 'school'
         ? await compareGroups(scope, view)
         : []
+  const summary = summarize(
+    mergeTallies(tallies.values()),
+    view.students,
+    await readTopicNames(scope),
+  )
   return {
     scope: view.scope,
     scopeId: view.scopeId,
     name: view.name,
     school: await readSchoolOf(scope, view),
-    ...summarize(mergeTallies(tallies.values()), view.students, await readTopicNames(scope)),
+    ...summary,
+    graded: summary.waitingEssays > 0 ? await readGraded(scope, view) : undefined,
     comparison: comparison.sort(byNeed),
   }
 }

@@ -22,11 +22,11 @@ import {
 import * as z from 'zod'
 import type { Scope } from '../db/scope'
 import { STAFF, type Routes } from '../http/routes'
-import { loadReadableItem } from '../items/access'
 import { reportRoutes } from '../reports/routes'
 import { assertTeachesGroups } from '../roster/visibility'
 import { MAX_STUDENTS_IN_PLACE } from '../workers/readers'
 import type { TaskName } from '../workers/tasks'
+import { loadAnalysable } from './nameable'
 import { openView } from './openView'
 import { isRolledUp } from './overview'
 import { rollUpEveryNetwork } from './rollUp'
@@ -38,7 +38,7 @@ const ROLL_UP_EVERY_MS = 5000
 const tags = ['analytics']
 
 async function openItemView(scope: Scope, type: ItemType, itemId: string, groupId?: string) {
-  await loadReadableItem(scope, itemId, type)
+  await loadAnalysable(scope, itemId, type)
   if (groupId) await assertTeachesGroups(scope, [groupId])
   const view: ItemView = {
     itemId,

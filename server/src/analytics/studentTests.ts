@@ -14,6 +14,7 @@ import {
 import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { keyOf, readTopicNames, topicKeyOf } from './keys'
+import { readNameable, UNNAMED } from './nameable'
 import { eachStanding } from './results'
 import { slicePage } from './slicePage'
 import { readTestWork } from './testWork'
@@ -72,6 +73,8 @@ async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
   }
   const tests = new Map((await readTests(scope, [...allTestIds], view)).map((t) => [t.id, t]))
 
+  const nameable = await readNameable(scope, [...tests.keys()])
+
   const testsOf = (studentId: string) =>
     [...(testIdsOf.get(studentId) ?? [])]
       .flatMap((testId) => {
@@ -81,7 +84,10 @@ async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
         const withdrawn = !work.attemptId && ['draft', 'archived'].includes(test.status)
         if (withdrawn || !isInPeriod(test, work, view.filter)) return []
         const date = work.finishedAt ? Date.parse(work.finishedAt) : test.createdAt
-        return [{ test, work, date }]
+        const shown = nameable.has(testId)
+          ? { testId, title: test.title, attemptId: work.attemptId }
+          : { testId: null, title: UNNAMED.test, attemptId: null }
+        return [{ test, work, date, shown }]
       })
       .sort((a, b) => b.date - a.date || (a.test.id < b.test.id ? -1 : 1))
   return { testsOf, lastSyncOf }
@@ -103,10 +109,9 @@ export async function readStudentTests(
   const { items, nextCursor } = slicePage(testsOf(view.scopeId), page)
   return {
     nextCursor,
-    items: items.map(({ test, work }) => ({
+    items: items.map(({ test, work, shown }) => ({
       ...work,
-      testId: test.id,
-      title: test.title,
+      ...shown,
       subject: test.subject,
       dueAt: toInstantOrNull(test.dueAt),
       passThreshold: test.passThreshold,
@@ -159,8 +164,8 @@ export async function readSilence(scope: Scope, view: View, page: PageQuery): Pr
       return {
         ...student,
         status: nearest?.work.status ?? 'notAssigned',
-        testId: nearest?.test.id ?? null,
-        testTitle: nearest?.test.title ?? null,
+        testId: nearest?.shown.testId ?? null,
+        testTitle: nearest?.shown.title ?? null,
         lastSyncAt: toInstantOrNull(lastSyncOf(student.studentId, nearest?.test.id)),
       }
     }),

@@ -153,6 +153,12 @@ export interface ItemView {
   period?: Period
 }
 
+export const itemViewOf = (view: View, itemId: string): ItemView => ({
+  itemId,
+  within: view,
+  period: view.filter,
+})
+
 export function audienceWithin(scope: Scope, { itemId, within }: ItemView) {
   const audience = audienceOf(scope, itemId)
   return within ? audience.where('users.id', 'in', studentIdsIn(scope, within)) : audience

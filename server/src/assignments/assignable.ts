@@ -1,7 +1,7 @@
 import type { ItemType } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
-import { assignedStudents, findItem, mayChange } from '../items/access'
+import { findItem, mayChange } from '../items/access'
 import { assertReusable, copyItem } from '../items/copy'
 import { statusAt } from '../items/status'
 import type { ItemRow } from '../items/tables'
@@ -42,27 +42,3 @@ export const untouchedCopies = (items: Items) =>
     .where('status', '=', 'published')
     .where('revision', '=', 1)
     .$narrowType<{ sourceId: string }>()
-
-/** An original and the copies that assigning made of it are one piece of work, whichever is `item`. */
-async function idsOfSameWork(scope: Scope, item: ItemRow) {
-  const copies = untouchedCopies(scope.from('items'))
-  const asCopy = await copies.where('id', '=', item.id).executeTakeFirst()
-  const originalId = asCopy?.sourceId ?? item.id
-  const ofOriginal = await copies.where('sourceId', '=', originalId).execute()
-  return [originalId, ...ofOriginal.map(({ id }) => id)]
-}
-
-/** Those of these students who are active, and do not have this piece of work. */
-export async function studentsWithout(scope: Scope, item: ItemRow, studentIds: string[]) {
-  if (studentIds.length === 0) return []
-  const itemIds = await idsOfSameWork(scope, item)
-  const lacking = await scope
-    .from('users')
-    .select('id')
-    .where('id', 'in', studentIds)
-    .where('active', '=', 1)
-    .where('id', 'not in', assignedStudents(scope, ...itemIds).select('users.id'))
-    .execute()
-  const lackingIds = new Set(lacking.map(({ id }) => id))
-  return studentIds.filter((id) => lackingIds.has(id))
-}

@@ -129,6 +129,107 @@ describe('remedial work', () => {
     expect(body).toEqual({ assigned: [dee.id], skipped: [ana.id, ben.id, cy.id] })
   })
 
+  test('skips students who have a copy whose key was fixed', async () => {
+    const { colleague, teacher, student } = await startClassroom()
+    const shared = await publishTest(colleague, [], { visibility: 'shared' })
+    await remedial(teacher, 'test', shared, [student])
+    const path = `/tests/${(await teacher.get('/tests')).items[0].id}`
+    const [question] = (await teacher.get(path)).questions
+    await teacher.patch(path, { questions: [{ ...question, correct: [0] }] })
+
+    const { body } = await remedial(teacher, 'test', shared, [student])
+
+    expect(body).toEqual({ assigned: [], skipped: [student.id] })
+  })
+
+  test('follows a chain of copies to a group, also when a link of it is deleted', async () => {
+    const { network, teacher, students } = await startClassroom(2)
+    const [ana, ben] = students
+    const club = await network.addGroup('Club', [teacher, ana])
+    const original = await publishClass(teacher, [])
+    const link = await teacher.post(`/classes/${original.id}/copy`)
+    const last = await teacher.post(`/classes/${link.id}/copy`)
+    await teacher.patch(`/classes/${last.id}`, { status: 'published', groupIds: [club.id] })
+    await teacher.delete(`/classes/${link.id}`)
+    const draft = await teacher.post(`/classes/${original.id}/copy`)
+    const choir = await network.addGroup('Choir', [teacher, ben])
+    await teacher.patch(`/classes/${draft.id}`, { groupIds: [choir.id] })
+
+    const { body } = await remedial(teacher, 'class', original, students)
+
+    expect(body).toEqual({ assigned: [ben.id], skipped: [ana.id] })
+  })
+
+  test('is not chosen from what all the students have or took, nor from copies of that', async () => {
+    const { teacher, students, group } = await startClassroom(2)
+    const failed = await publishTest(teacher, [group], { title: 'Failed' })
+    const copy = await teacher.post(`/tests/${failed.id}/copy`)
+    await teacher.patch(`/tests/${copy.id}`, { title: 'Copy', status: 'published' })
+    await remedial(teacher, 'class', await publishClass(teacher, [], { title: 'One has' }), [
+      students[0],
+    ])
+    const studentIds = students.map(({ id }) => id)
+    const offered = async () =>
+      titles((await teacher.post('/assignments/remedial/choices', { studentIds })).items)
+    expect(await offered()).toEqual(['One has'])
+
+    for (const student of students) {
+      const { id } = await student.post('/attempts', { testId: failed.id })
+      await student.post(`/attempts/${id}/submit`, { answers: [] })
+    }
+    await teacher.patch(`/tests/${failed.id}`, { groupIds: [] })
+    expect(await offered()).toEqual(['One has'])
+  })
+
+  test('is withdrawn from one student, who keeps what they did', async () => {
+    const { colleague, teacher, students, group } = await startClassroom(2)
+    const [ana, ben] = students
+    const exercise = await publishTest(teacher, [])
+    await remedial(teacher, 'test', exercise, students)
+    const attempt = await ana.post('/attempts', { testId: exercise.id })
+    const answers = [{ questionId: exercise.questions[0].id, choice: [1] }]
+    await ana.post(`/attempts/${attempt.id}/submit`, { answers })
+    const followUps = async () => (await teacher.get(`/analytics/group/${group.id}/remedial`)).items
+    const [{ assignmentId }] = await followUps()
+    const withdraw = async (user, { id }) =>
+      (await user.send('DELETE', `/assignments/${assignmentId}/students/${id}`)).status
+
+    expect([await withdraw(colleague, ana), await withdraw(ana, ana)]).toEqual([403, 403])
+    expect([await withdraw(teacher, ana), await withdraw(teacher, ana)]).toEqual([204, 204])
+    expect(await followUps()).toMatchObject([
+      { students: [{ studentId: ben.id, canWithdraw: true }] },
+    ])
+    expect((await ana.get(`/attempts/${attempt.id}`)).totalPercent).toBe(100)
+    expect((await ana.send('GET', `/tests/${exercise.id}`)).status).toBe(200)
+    expect((await ben.get('/home')).recommended).toHaveLength(1)
+
+    await withdraw(teacher, ben)
+    expect((await ben.get('/home')).recommended).toEqual([])
+    expect((await teacher.get('/assignments')).items).toEqual([])
+    expect((await remedial(teacher, 'test', exercise, [ben])).body.assigned).toEqual([ben.id])
+  })
+
+  test('that was given to a group is not withdrawn from one of its students', async () => {
+    const { teacher, student, group } = await startClassroom()
+    const { id: itemId } = await publishClass(teacher, [])
+    const work = { itemType: 'class', itemId, groupId: group.id, reason: 'remedial' }
+    const { id } = await teacher.post('/assignments', work)
+
+    const { status } = await teacher.send('DELETE', `/assignments/${id}/students/${student.id}`)
+
+    expect(status).toBe(409)
+    expect((await teacher.get(`/analytics/group/${group.id}/remedial`)).items).toMatchObject([
+      { students: [{ canWithdraw: false }] },
+    ])
+  })
+
+  test('for questions with no topic is not "more practice on No topic"', async () => {
+    const { teacher, student } = await startClassroom()
+    const lesson = await publishClass(teacher, [])
+    await remedial(teacher, 'class', lesson, [student], { topic: 'No topic' })
+    expect((await student.get('/home')).recommended).toMatchObject([{ remedialTopic: null }])
+  })
+
   test("refuses drafts, closed tests, a colleague's private item and others' students", async () => {
     const { clock, network, colleague, teacher, student } = await startClassroom()
     const stranger = await network.addUser('student', 'Stranger')

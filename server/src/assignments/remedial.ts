@@ -1,6 +1,6 @@
 import {
   fold,
-  type RemedialChoicesQuery,
+  type RemedialChoicesRequest,
   type RemedialReply,
   type RemedialRequest,
 } from '@hybrid-school/core'
@@ -8,7 +8,8 @@ import type { Scope } from '../db/scope'
 import { statusColumn } from '../items/list'
 import { searchItems, type Items } from '../library/search'
 import { assertSeesStudents } from '../roster/visibility'
-import { idToAssign, loadAssignable, studentsWithout, untouchedCopies } from './assignable'
+import { idToAssign, loadAssignable, untouchedCopies } from './assignable'
+import { originColumn, studentsWithout, workSharedBy } from './sameWork'
 import { insertAssignment } from './store'
 
 /** Gives the item to those of the students who do not have it yet. */
@@ -52,7 +53,11 @@ async function repeatsAmong(scope: Scope, items: Items) {
 }
 
 /** What can be sent as remedial work: the caller's own and shared items that are published and open. */
-export async function remedialChoices(scope: Scope, { topic, ...query }: RemedialChoicesQuery) {
+export async function remedialChoices(
+  scope: Scope,
+  { topic, studentIds = [], ...query }: RemedialChoicesRequest,
+) {
+  await assertSeesStudents(scope, studentIds)
   let items = scope
     .from('items')
     .where((is) => is('ownerId', '=', scope.user.id).or('visibility', '=', 'shared'))
@@ -65,6 +70,8 @@ export async function remedialChoices(scope: Scope, { topic, ...query }: Remedia
       .where('topics.search', '=', fold(topic))
     items = items.where('items.id', 'in', onTopic)
   }
+  const had = await workSharedBy(scope, studentIds)
+  if (had.length > 0) items = items.where(originColumn, 'not in', had)
   const repeats = await repeatsAmong(scope, items)
   if (repeats.length > 0) items = items.where('items.id', 'not in', repeats)
   return searchItems(items, query)

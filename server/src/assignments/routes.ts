@@ -6,7 +6,9 @@ import {
   LibraryPage,
   NewAssignment,
   pageOf,
+  RecipientParams,
   RemedialChoicesQuery,
+  RemedialChoicesRequest,
   RemedialReply,
   RemedialRequest,
 } from '@hybrid-school/core'
@@ -22,6 +24,7 @@ import {
   readAssignment,
   visibleAssignments,
 } from './store'
+import { withdrawFromStudent } from './withdraw'
 
 export const assignmentRoutes: Routes = async (app) => {
   const config = { access: STAFF }
@@ -71,6 +74,15 @@ export const assignmentRoutes: Routes = async (app) => {
     },
   )
 
+  app.delete(
+    '/assignments/:id/students/:studentId',
+    { config, schema: { params: RecipientParams } },
+    async ({ scope, params }, reply) => {
+      await withdrawFromStudent(scope, params.id, params.studentId)
+      return reply.status(204).send()
+    },
+  )
+
   app.post(
     '/assignments/remedial',
     { config, schema: { body: RemedialRequest, response: { 200: RemedialReply } } },
@@ -81,6 +93,13 @@ export const assignmentRoutes: Routes = async (app) => {
     '/assignments/remedial/choices',
     { config, schema: { querystring: RemedialChoicesQuery, response: { 200: LibraryPage } } },
     ({ scope, query }) => remedialChoices(scope, query),
+  )
+
+  // A POST, since a school's students do not fit in an address.
+  app.post(
+    '/assignments/remedial/choices',
+    { config, schema: { body: RemedialChoicesRequest, response: { 200: LibraryPage } } },
+    ({ scope, body }) => remedialChoices(scope, body),
   )
 
   app.register(homeRoutes)

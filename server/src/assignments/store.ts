@@ -18,7 +18,8 @@ import {
   isVisibleStudent,
   taughtGroupIds,
 } from '../roster/visibility'
-import { idToAssign, loadAssignable, needsOwnCopy, studentsWithout } from './assignable'
+import { idToAssign, loadAssignable, needsOwnCopy } from './assignable'
+import { studentsWithout } from './sameWork'
 
 function visibleTo(scope: Scope) {
   const { id, role } = scope.user

@@ -2,6 +2,7 @@ import {
   DAY_MS,
   type Home,
   type HomeItem,
+  isRealTopic,
   type PageQuery,
   toInstantOrNull,
 } from '@hybrid-school/core'
@@ -93,7 +94,7 @@ function toHomeItem(row: DetailRow, now: number): HomeItem {
     title: row.title,
     subject: row.subject,
     reason: row.reason,
-    remedialTopic: row.topic,
+    remedialTopic: isRealTopic(row.topic) ? row.topic : null,
     revision: row.revision,
     dueAt: toInstantOrNull(row.dueAt),
     timeLimitMin: row.timeLimitMin,

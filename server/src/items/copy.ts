@@ -33,5 +33,5 @@ export function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'publi
       questionId: newIds.get(block.questionId),
     })),
   }
-  return createItem(scope, source.itemType, fields, source.id)
+  return createItem(scope, source.itemType, fields, source)
 }

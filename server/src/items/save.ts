@@ -33,7 +33,7 @@ function emptyDraft(
   scope: Scope,
   itemType: ItemType,
   id: string,
-  sourceId: string | null,
+  source: ItemRow | undefined,
 ): ItemRow {
   return {
     id,
@@ -46,7 +46,8 @@ function emptyDraft(
     subject: '',
     gradeLevel: '',
     search: '',
-    sourceId,
+    sourceId: source?.id ?? null,
+    originId: source ? (source.originId ?? source.id) : null,
     revision: 0,
     dueAt: null,
     closedAt: null,
@@ -156,7 +157,7 @@ export const createItem = (
   outer: Scope,
   type: ItemType,
   { id = randomUUID(), ...fields }: ItemChange & { id?: string },
-  sourceId: string | null = null,
+  source?: ItemRow,
 ) =>
   outer.write(async (scope) => {
     const taken = await scope.acrossNetworks
@@ -164,7 +165,7 @@ export const createItem = (
       .select(['ownerId', 'itemType'])
       .where('id', '=', id)
       .executeTakeFirst()
-    if (!taken) return save(scope, emptyDraft(scope, type, id, sourceId), fields)
+    if (!taken) return save(scope, emptyDraft(scope, type, id, source), fields)
     if (taken.ownerId !== scope.user.id || taken.itemType !== type) {
       throw new ApiError('conflict', 'id: This id is in use. Leave it out to get a new one.')
     }

@@ -25,6 +25,8 @@ export interface ItemRow {
   gradeLevel: string
   search: string
   sourceId: string | null
+  /** For a copy, the item with which its chain of copies began. Any link may have been deleted. */
+  originId: string | null
   revision: number
   dueAt: number | null
   /** When its teacher closed or archived a test. */

@@ -3,7 +3,7 @@ import { readFollowUps } from '../analytics/followUp'
 import { readOverview } from '../analytics/overview'
 import { readSilence, readStudentTests } from '../analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
-import type { ItemView, View } from '../analytics/view'
+import { itemViewOf, type View } from '../analytics/view'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { findItem, mayRead } from '../items/access'
@@ -13,6 +13,9 @@ export const EVERYTHING = { limit: Infinity }
 export const MAX_STUDENTS_LISTED = 1000
 const MAX_SILENT_STUDENTS = 500
 const MAX_FOLLOW_UPS = 30
+
+export const WHILE_ESSAYS_WAIT =
+  'Attempts with essays awaiting review are left out of the test’s average. Their scored questions count in the other averages.'
 
 const KINDS = {
   student: 'Student report',
@@ -40,14 +43,13 @@ function describePeriod({ from, to }: View['asked'], writeDate: (date: string) =
   return to ? `Up to ${writeDate(to)}` : 'All time'
 }
 
-async function readTest(scope: Scope, view: View, hasResults: boolean) {
+async function readTest(scope: Scope, view: View) {
   if (!view.filter.testId) return {}
   const test = await findItem(scope, view.filter.testId, 'test')
-  const readable = await mayRead(scope, test)
-  const testTitle = readable || hasResults ? test.title : 'One test'
+  const testTitle = test.title
   // The analysis shows the key, and one student's says nothing of the questions.
-  if (!readable || view.scope === 'student') return { testTitle }
-  const itemView: ItemView = { itemId: test.id, within: view, period: view.filter }
+  if (view.scope === 'student' || !(await mayRead(scope, test))) return { testTitle }
+  const itemView = itemViewOf(view, test.id)
   return {
     testTitle,
     analysis: await readTestAnalysis(scope, itemView),
@@ -59,7 +61,7 @@ async function readTest(scope: Scope, view: View, hasResults: boolean) {
 export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone']) {
   const writeDate = dateWriter(timeZone)
   const overview = await readOverview(scope, view)
-  const { testTitle, analysis, participation } = await readTest(scope, view, overview.assessed > 0)
+  const { testTitle, analysis, participation } = await readTest(scope, view)
   const alone = view.scope === 'student'
   const explainsSilence = !alone && !participation && overview.notAssessed > 0
   const filters = [

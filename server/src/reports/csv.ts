@@ -6,16 +6,19 @@ import {
   describeReliability,
   describeScoreBand,
   joinFacts,
+  leadingAverage,
   optionLetter,
   roundHalfUp,
+  type AverageChange,
   type Difficulty,
+  type FollowUp,
   type ListedStudent,
   type Performance,
   type QuestionAnalysis,
   type TestAnalysis,
 } from '@hybrid-school/core'
 import { toCsv } from '../csv/write'
-import { writeMonth, type Contents } from './contents'
+import { WHILE_ESSAYS_WAIT, writeMonth, type Contents } from './contents'
 
 /** One table, so that a spreadsheet can sort and filter it. `Section` says what each row is. */
 const COLUMNS = [
@@ -102,8 +105,38 @@ const analysisRows = (analysis: TestAnalysis): Row[] => [
   ...analysis.questions.flatMap(questionRows),
 ]
 
+const changeCells = (change: AverageChange): Row => ({
+  Assessed: change.reassessed,
+  'Before %': change.beforePercent,
+  'Since %': change.afterPercent,
+})
+
+function followUpRows(work: FollowUp, { writeDate }: Contents): Row[] {
+  const about = { Name: work.title, Topic: work.topic }
+  const sending = `Sent on ${writeDate(work.sentAt)}`
+  const rows: Row[] = [
+    {
+      Section: 'Remedial work',
+      ...about,
+      Students: work.sent,
+      Finished: work.finished,
+      ...changeCells(work),
+      Note: `${sending} · Averages of those who finished`,
+    },
+  ]
+  if (!work.unfinished) return rows
+  return rows.concat({
+    Section: 'Remedial work not finished',
+    ...about,
+    Students: work.sent - work.finished,
+    ...changeCells(work.unfinished),
+    Note: `${sending} · Averages of those who did not finish`,
+  })
+}
+
 function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
-  const { overview, silence, followUps, analysis, participation, writeDate } = contents
+  const { overview, silence, followUps, analysis, participation } = contents
+  const average = leadingAverage(overview)
   const unlisted = (Section: string, Students: number, Note: string) =>
     Students > 0 ? [{ Section, Students, Note }] : []
   return [
@@ -112,7 +145,11 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
       Name: overview.name,
       School: overview.school,
       ...performance(overview),
-      Note: `${contents.kind} · ${contents.covers} · Made on ${contents.madeOn}`,
+      'Average %': average.percent,
+      Note: joinFacts(
+        `${contents.kind} · ${contents.covers} · Made on ${contents.madeOn}`,
+        overview.graded && `${average.label}. ${WHILE_ESSAYS_WAIT}`,
+      ),
     },
     ...overview.topics.map((topic) => ({
       Section: 'Topic',
@@ -161,17 +198,7 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
       'Threshold %': test.passThreshold,
       Note: contents.writeStatus(test),
     })),
-    ...followUps.items.map((work) => ({
-      Section: 'Remedial work',
-      Name: work.title,
-      Topic: work.topic,
-      Students: work.sent,
-      Assessed: work.reassessed,
-      Finished: work.finished,
-      'Before %': work.beforePercent,
-      'Since %': work.afterPercent,
-      Note: `Sent on ${writeDate(work.sentAt)}`,
-    })),
+    ...followUps.items.flatMap((work) => followUpRows(work, contents)),
     ...(analysis ? analysisRows(analysis) : []),
     ...(participation?.items ?? []).map((student) => ({
       Section: 'Student on the test',

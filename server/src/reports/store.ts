@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { DAY_MS, type PageQuery } from '@hybrid-school/core'
+import { mayNameAllWorkOf, readNameable } from '../analytics/nameable'
 import { checkScope } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
-import type { View } from '../analytics/view'
+import { studentIdsIn, type View } from '../analytics/view'
 import { readPage } from '../db/paging'
 import { NetworkScope, type Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
@@ -70,13 +71,20 @@ export const listOwnReports = (scope: Scope, page: PageQuery) =>
 const isOwn = ({ user }: Scope, report: ReportRow) =>
   user.role === 'admin' || (report.createdBy === user.id && report.creatorRole === user.role)
 
+/** Whether somebody else's report can name nobody and nothing that the caller may not know of. */
+async function revealsNothing(scope: Scope, report: ReportRow) {
+  // Any wider report names the students that its maker may see, who are not everybody's.
+  if (report.scope !== 'student' && report.scope !== 'group') return false
+  if (report.testId && !(await readNameable(scope, [report.testId])).size) return false
+  return mayNameAllWorkOf(scope, studentIdsIn(scope, report))
+}
+
 export async function loadReport(scope: Scope, id: string) {
   const row = await currentReports(scope).selectAll().where('id', '=', id).executeTakeFirst()
   const report = found(row, 'report')
   if (scope.user.role === 'admin') return report
   await checkScope(scope, report)
-  // Any wider report names the students that its maker may see, who are not everybody's.
-  if (report.scope === 'student' || report.scope === 'group' || isOwn(scope, report)) return report
+  if (isOwn(scope, report) || (await revealsNothing(scope, report))) return report
   throw new ApiError('forbidden', 'This report is not yours to see. Export your own.')
 }
 

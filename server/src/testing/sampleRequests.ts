@@ -101,6 +101,7 @@ export async function sampleRequests<Person extends Member>(
     'PATCH /tests/:id': { questions },
     'POST /assignments': { ...item, groupId: group.id },
     'POST /assignments/remedial': { ...item, studentIds: [student.id] },
+    'POST /assignments/remedial/choices': { studentIds: [student.id] },
     'POST /attempts': { testId },
     'PATCH /attempts/:id': { answers },
     'POST /attempts/:id/submit': { answers },
@@ -136,7 +137,7 @@ export async function sampleRequests<Person extends Member>(
   function paramsOf(path: string) {
     const known: Record<string, string | undefined> = {
       id: ids[path.split('/')[1]!.replace('live-streams', 'live-sessions')],
-      ...{ encoderId: group.id, signature: 'unsigned', file: 'index.m3u8' },
+      ...{ studentId: student.id, encoderId: group.id, signature: 'unsigned', file: 'index.m3u8' },
       ...(path.endsWith('/tests') ? { scope: 'student', scopeId: student.id } : groupScope),
     }
     const params: Record<string, string> = {}

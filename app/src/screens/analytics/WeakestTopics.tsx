@@ -1,4 +1,4 @@
-import { joinFacts } from '@hybrid-school/core'
+import { joinFacts, topicInWords } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -46,7 +46,7 @@ export function WeakestTopics() {
                 <Row
                   key={topic.topic}
                   icon="trending-down-outline"
-                  title={topic.topic}
+                  title={topicInWords(topic.topic)}
                   detail={joinFacts(
                     describeCoverage(topic),
                     groups
@@ -67,7 +67,7 @@ export function WeakestTopics() {
         }
       </QueryView>
       {choice && (
-        <Sheet title={choice.topic} onClose={() => setChoosingFor(undefined)}>
+        <Sheet title={topicInWords(choice.topic)} onClose={() => setChoosingFor(undefined)}>
           <RowList>
             {choice.groups.map(({ groupId, name, students, inDifficulty }) => (
               <Row

@@ -72,6 +72,65 @@ test('a test is not offered as remedial work on itself', async () => {
   expect(screen.queryByRole('radio', { name: /Sums/ })).toBeNull()
 })
 
+test('from a group’s view, the test that was failed is not offered', async () => {
+  const { teacher, publishClass } = await startWithWrongAnswer()
+  await publishClass(teacher, [], { title: 'Step by step', topics: ['fractions'] })
+  await renderApp(teacher, 'Tabs', { screen: 'Analytics' })
+  await press('Assign remedial')
+  await screen.findByRole('radio', { name: /Step by step/ })
+  expect(screen.queryByRole('radio', { name: /Sums/ })).toBeNull()
+})
+
+test('remedial work is withdrawn from one student after a question, even before any result', async () => {
+  const { teacher, students, publishClass } = await startStandIn({ students: 2 })
+  const { id: itemId } = await publishClass(teacher, [], { title: 'Step by step' })
+  const studentIds = students.map(({ id }) => id)
+  await teacher.post('/assignments/remedial', { itemType: 'class', itemId, studentIds })
+  const recommended = () =>
+    Promise.all(students.map(async (each) => (await each.get('/home')).recommended.length))
+  await renderApp(teacher, 'Tabs', { screen: 'Analytics' })
+
+  await press(/0 of 2 finished/)
+  await press('Withdraw from Student 2')
+  await expectText('Withdraw this from Student 2?')
+  expect(await recommended()).toEqual([1, 1])
+  await press('Withdraw')
+  await expectText('Withdrawn from Student 2.')
+  expect(await recommended()).toEqual([1, 0])
+})
+
+test('a group’s view of one test leads with the average of the graded while essays wait', async () => {
+  const server = await startStandIn({ students: 2 })
+  const { teacher, group } = server
+  const questions = [server.singleChoice('?', ['no', 'yes'], 1), server.essay('Why?', [])]
+  const { id: testId } = await server.publishTest(teacher, [group], { questions })
+  let attempt
+  for (const [at, student] of server.students.entries()) {
+    attempt = await student.post('/attempts', { testId })
+    const answers = [
+      { questionId: questions[0].id, choice: [1 - at] },
+      { questionId: questions[1].id, text: 'To grow.' },
+    ]
+    await student.post(`/attempts/${attempt.id}/submit`, { answers })
+  }
+  await teacher.post(`/attempts/${attempt.id}/review`, { scores: { [questions[1].id]: 0 } })
+  await renderApp(teacher, 'Insight', { scope: 'group', scopeId: group.id, testId })
+  await expectText('Average of 1 graded')
+})
+
+test('a student is not told to practise “No topic”', async () => {
+  const { student } = await startWithWrongAnswer({ topic: '' })
+  await renderApp(student)
+  await navigate('Tabs', { screen: 'Results' })
+  await expectText('Go over your tests below')
+})
+
+test('a teacher is told of questions with no topic, not of a topic by that name', async () => {
+  const { teacher } = await startWithWrongAnswer({ topic: '' })
+  await renderApp(teacher, 'Tabs', { screen: 'Analytics' })
+  await expectText('Questions with no topic: 1 of 2 in difficulty')
+})
+
 test('a test’s results say how many attempts they cover while essays wait', async () => {
   const server = await startStandIn({ students: 3 })
   const question = server.essay('Why?', [])

@@ -1,6 +1,15 @@
 import { counted, formatPercent } from '@hybrid-school/core'
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
-import { Button, Card, RowList, SectionTitle, Stack, Text } from '../../components/ui'
+import {
+  Button,
+  Card,
+  nextPageOf,
+  RowList,
+  SectionTitle,
+  Stack,
+  Text,
+  type PagedQuery,
+} from '../../components/ui'
 import { describeUnnamed } from './words'
 
 export function Section({
@@ -60,18 +69,18 @@ interface Growth {
   /** What the rows are, for a screen reader. */
   noun: string
   first?: number
-  /** Fetches further items, if the server has any. */
-  fetchMore?: false | (() => unknown)
+  /** The query that the items come from, if the server may have more. */
+  pages?: PagedQuery
 }
 
 /** The first few items, and a button that shows more. */
-export function useFirstFew<Item>(items: readonly Item[], { noun, first = 6, fetchMore }: Growth) {
+export function useFirstFew<Item>(items: readonly Item[], { noun, first = 6, pages }: Growth) {
   const [count, setCount] = useState(first)
   function showMore() {
     setCount(count + STEP)
-    if (fetchMore && count + STEP > items.length) void fetchMore()
+    if (pages && count + STEP > items.length) void nextPageOf(pages)()
   }
-  const more = (items.length > count || !!fetchMore) && (
+  const more = (items.length > count || !!pages?.hasNextPage) && (
     <Button
       variant="link"
       label="Show more"
@@ -85,7 +94,7 @@ export function useFirstFew<Item>(items: readonly Item[], { noun, first = 6, fet
 
 interface ShortListProps<Item> extends Growth {
   items: readonly Item[]
-  children: (item: Item) => ReactElement
+  children: (item: Item, place: number) => ReactElement
 }
 
 export function ShortList<Item>({ items, children, ...growth }: ShortListProps<Item>) {

@@ -10,6 +10,7 @@ import { liveStream } from './0008-live-stream'
 import { networkLocale } from './0009-network-locale'
 import { refold } from './0009-refold'
 import { decisions } from './0010-decisions'
+import { origins } from './0011-origins'
 import { endedTokens } from './0012-ended-tokens'
 import { jobWaits } from './0016-job-waits'
 
@@ -26,6 +27,7 @@ export const migrations: Record<string, Migration> = {
   '0009-network-locale': networkLocale,
   '0009-refold': refold,
   '0010-decisions': decisions,
+  '0011-origins': origins,
   '0012-ended-tokens': endedTokens,
   '0016-job-waits': jobWaits,
 }

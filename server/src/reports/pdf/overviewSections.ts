@@ -3,11 +3,12 @@ import {
   counted,
   formatPercent,
   joinFacts,
+  leadingAverage,
   leadingFinding,
   type Analytics,
   type Performance,
 } from '@hybrid-school/core'
-import { writeMonth, type Contents } from '../contents'
+import { WHILE_ESSAYS_WAIT, writeMonth, type Contents } from '../contents'
 import { INK, TYPE } from './look'
 import { drawColumns, drawFigures, drawFinding } from './panels'
 import type { Sheets } from './sheets'
@@ -33,7 +34,8 @@ export async function drawOpening(sheets: Sheets, { kind, covers, madeOn, overvi
   sheets.y += 14
   await drawFinding(sheets, leadingFinding(overview))
   const { students, assessed, inDifficulty, topics } = overview
-  const average: [string, string] = [shortPercent(overview.averagePercent), 'Average']
+  const { percent, label } = leadingAverage(overview)
+  const average: [string, string] = [shortPercent(percent), label]
   await drawFigures(
     sheets,
     overview.scope === 'student'
@@ -49,6 +51,9 @@ export async function drawOpening(sheets: Sheets, { kind, covers, madeOn, overvi
           [shortPercent(overview.difficultyPercent), 'Difficulty'],
         ],
   )
+  if (!overview.graded) return
+  sheets.y += 6
+  await sheets.write(WHILE_ESSAYS_WAIT, TYPE.note)
 }
 
 const DIFFICULTY_COLUMNS = [

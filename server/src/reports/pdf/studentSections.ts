@@ -3,6 +3,8 @@ import {
   describeWhereabouts,
   formatPercent,
   MIN_SOLID_QUESTIONS,
+  topicInWords,
+  type AverageChange,
   type Difficulty,
   type ListedStudent,
   type Silence,
@@ -13,6 +15,7 @@ import { TYPE } from './look'
 import { figureColumn, shortPercent } from './overviewSections'
 import type { Sheets } from './sheets'
 import { drawTable, type Cell } from './table'
+import type { TextStyle } from './typesetter'
 
 /** Above this many students, only the lowest topics of each are named. */
 const MAX_STUDENTS_IN_FULL = 200
@@ -111,29 +114,36 @@ export async function drawTests(sheets: Sheets, { tests, writeDate, writeStatus 
   )
 }
 
+const changeCells = (who: string, change: AverageChange, style: TextStyle): Cell[] => [
+  who,
+  String(change.reassessed),
+  shortPercent(change.beforePercent),
+  { text: shortPercent(change.afterPercent), style },
+]
+
 export async function drawFollowUps(sheets: Sheets, { followUps, writeDate }: Contents) {
   if (followUps.items.length === 0) return
   await sheets.section(
     'Remedial work',
-    `${followUps.nextCursor ? `The latest ${followUps.items.length}` : 'Newest first'}. Before and since are topic averages, over the students assessed at both times once there are any.`,
+    `${followUps.nextCursor ? `The latest ${followUps.items.length}` : 'Newest first'}. Topic averages before it was sent and since each student finished it, over those assessed at both times once there are any. Low scorers tend to rise with no help at all, so compare with those who did not finish.`,
   )
   await drawTable(
     sheets,
     [
       { heading: 'Work' },
-      { heading: 'Sent', width: 74 },
-      figureColumn('Finished', 62),
+      { heading: 'Students', width: 126 },
       figureColumn('Reassessed', 60),
       figureColumn('Before', 48),
       figureColumn('Since', 48),
     ],
-    followUps.items.map((work) => [
-      [work.title, { text: work.topic ?? 'All of its topics', style: TYPE.note }],
-      writeDate(work.sentAt),
-      `${work.finished} of ${work.sent}`,
-      String(work.reassessed),
-      shortPercent(work.beforePercent),
-      { text: shortPercent(work.afterPercent), style: TYPE.strong },
-    ]),
+    followUps.items.flatMap((work) => {
+      const { title, topic, sentAt, sent, finished, unfinished } = work
+      const about = `${topic ? topicInWords(topic) : 'All of its topics'} · Sent ${writeDate(sentAt)}`
+      const heading = [title, { text: about, style: TYPE.note }]
+      const rows = [[heading, ...changeCells(`Finished ${finished} of ${sent}`, work, TYPE.strong)]]
+      if (!unfinished) return rows
+      const rest = `Not finished ${sent - finished} of ${sent}`
+      return [...rows, ['', ...changeCells(rest, unfinished, TYPE.body)]]
+    }),
   )
 }

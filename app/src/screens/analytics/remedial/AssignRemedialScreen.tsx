@@ -1,4 +1,4 @@
-import { counted, type LibraryItem, type RemedialReply } from '@hybrid-school/core'
+import { counted, topicInWords, type LibraryItem, type RemedialReply } from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { overviewQuery } from '../../../api/analytics'
@@ -107,7 +107,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
           {!!topic && (
             <PickerField
               label="Topic"
-              options={[...topics].map((value) => ({ value, label: value }))}
+              options={[...topics].map((value) => ({ value, label: topicInWords(value) }))}
               value={topic}
               onChange={changeTopic}
             />
@@ -115,7 +115,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
           <WorkPicker
             key={topic}
             topic={topic}
-            sourceId={classId ?? sourceTestId}
+            studentIds={query.isPending ? undefined : candidates.map(({ studentId }) => studentId)}
             chosen={item}
             onChoose={setItem}
           />
@@ -142,7 +142,6 @@ interface OutcomeProps {
 }
 
 function Outcome({ reply: { assigned, skipped }, title, candidates }: OutcomeProps) {
-  const skippedIds = new Set(skipped)
   return (
     <>
       <Stack role="status">
@@ -155,24 +154,38 @@ function Outcome({ reply: { assigned, skipped }, title, candidates }: OutcomePro
           }
           detail={
             assigned.length > 0
-              ? 'It is under “Recommended for you” on their home screen. Follow it in Analytics, under “Did the help work?”'
-              : 'Everyone that you chose has this already.'
+              ? 'It is under “Recommended for you” on their home screen. Follow or withdraw it in Analytics, under “Did the help work?”'
+              : 'Everyone that you chose has this, or a copy of it, already.'
           }
         />
       </Stack>
-      {skipped.length > 0 && (
-        <Section title="Skipped" note="They have it already">
-          <ShortList
-            items={candidates.filter(({ studentId }) => skippedIds.has(studentId))}
-            noun="skipped students"
-            first={30}
-          >
-            {({ studentId, displayName }) => (
-              <Row key={studentId} icon="person-outline" tone="neutral" title={displayName} />
-            )}
-          </ShortList>
-        </Section>
-      )}
+      <Names title="Sent to" ids={assigned} candidates={candidates} />
+      <Names title="Skipped" note="They have it or a copy" ids={skipped} candidates={candidates} />
     </>
+  )
+}
+
+interface NamesProps {
+  title: string
+  note?: string
+  ids: string[]
+  candidates: Candidate[]
+}
+
+function Names({ ids, candidates, ...heading }: NamesProps) {
+  if (ids.length === 0) return null
+  const wanted = new Set(ids)
+  return (
+    <Section {...heading}>
+      <ShortList
+        items={candidates.filter(({ studentId }) => wanted.has(studentId))}
+        noun={`under ${heading.title}`}
+        first={10}
+      >
+        {({ studentId, displayName }) => (
+          <Row key={studentId} icon="person-outline" tone="neutral" title={displayName} />
+        )}
+      </ShortList>
+    </Section>
   )
 }

@@ -1,37 +1,24 @@
-import { describeChange, joinFacts, type FollowUp } from '@hybrid-school/core'
-import { useNavigation } from '@react-navigation/native'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { followUpPages } from '../../../api/analytics'
-import { Button, ProgressBar, QueryView, Row, Sheet, Text } from '../../../components/ui'
+import { QueryView, Row } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 import { Remark, Section, ShortList } from '../parts'
-import { useOpenStudent } from '../scope/useOpenStudent'
-import { STATUS_LOOKS } from '../statusLooks'
 import { useLive } from '../useLive'
 import { selectionOf, type ViewParams } from '../viewParams'
-import { pastDay } from '../words'
+import { describeSending, Effect, FollowUpSheet } from './FollowUpSheet'
 
 const ITEM_ICONS = { class: 'book-outline', test: 'clipboard-outline' } as const
 
-const describeSending = ({ topic, sentAt, sent, finished }: FollowUp) =>
-  joinFacts(topic, `Sent ${pastDay(sentAt)}`, `${finished} of ${sent} finished`)
-
-function Outcome({ work }: { work: FollowUp }) {
-  const { beforePercent, afterPercent, reassessed, sent } = work
-  const better = beforePercent !== null && afterPercent !== null && afterPercent > beforePercent
-  return (
-    <Text variant="label" color={better ? 'good' : 'muted'}>
-      {joinFacts(
-        describeChange(work),
-        sent > 1 && reassessed > 0 && `${reassessed} assessed again`,
-      )}
-    </Text>
-  )
+interface FollowUpsProps {
+  view: ViewParams
+  topic?: string
+  /** Draws nothing unless some was sent. */
+  onlyIfAny?: boolean
 }
 
 /** Remedial work that was sent, and whether it helped. */
-export function FollowUps({ view, topic }: { view: ViewParams; topic?: string }) {
+export function FollowUps({ view, topic, onlyIfAny }: FollowUpsProps) {
   const query = useInfiniteQuery({
     ...followUpPages(useApi(), { ...selectionOf(view), topic }),
     ...useLive(),
@@ -39,6 +26,7 @@ export function FollowUps({ view, topic }: { view: ViewParams; topic?: string })
   const items = query.data?.pages.flatMap((page) => page.items) ?? []
   const [openId, setOpenId] = useState<string>()
   const opened = items.find(({ assignmentId }) => assignmentId === openId)
+  if (onlyIfAny && items.length === 0) return null
   return (
     <Section title="Did the help work?">
       <QueryView query={query}>
@@ -49,12 +37,7 @@ export function FollowUps({ view, topic }: { view: ViewParams; topic?: string })
               and after.
             </Remark>
           ) : (
-            <ShortList
-              items={items}
-              noun="remedial work"
-              first={3}
-              fetchMore={query.hasNextPage && query.fetchNextPage}
-            >
+            <ShortList items={items} noun="remedial work" first={3} pages={query}>
               {(work) => (
                 <Row
                   key={work.assignmentId}
@@ -63,7 +46,7 @@ export function FollowUps({ view, topic }: { view: ViewParams; topic?: string })
                   detail={describeSending(work)}
                   onPress={() => setOpenId(work.assignmentId)}
                 >
-                  <Outcome work={work} />
+                  <Effect work={work} />
                 </Row>
               )}
             </ShortList>
@@ -72,45 +55,5 @@ export function FollowUps({ view, topic }: { view: ViewParams; topic?: string })
       </QueryView>
       {opened && <FollowUpSheet work={opened} onClose={() => setOpenId(undefined)} />}
     </Section>
-  )
-}
-
-function FollowUpSheet({ work, onClose }: { work: FollowUp; onClose: () => void }) {
-  const navigation = useNavigation()
-  const openStudent = useOpenStudent()
-
-  function openItem() {
-    onClose()
-    if (work.itemType === 'test') navigation.navigate('TestResults', { testId: work.itemId })
-    else navigation.navigate('ClassResults', { classId: work.itemId })
-  }
-
-  return (
-    <Sheet
-      title={work.title}
-      onClose={onClose}
-      footer={<Button grow variant="secondary" label="See its results" onPress={openItem} />}
-    >
-      <Text color="muted">{describeSending(work)}</Text>
-      <ProgressBar label="Finished" percent={(100 * work.finished) / Math.max(1, work.sent)} />
-      <Outcome work={work} />
-      <ShortList items={work.students} noun="students" first={30}>
-        {(student) => (
-          <Row
-            key={student.studentId}
-            {...STATUS_LOOKS[student.finished ? 'finished' : 'notStarted']}
-            title={student.displayName}
-            detail={joinFacts(
-              student.finished ? 'Finished' : 'Not finished',
-              describeChange(student),
-            )}
-            onPress={() => {
-              onClose()
-              openStudent(student.studentId, work.topic ?? undefined)
-            }}
-          />
-        )}
-      </ShortList>
-    </Sheet>
   )
 }

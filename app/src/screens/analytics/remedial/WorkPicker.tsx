@@ -1,4 +1,4 @@
-import { counted, joinFacts, NO_TOPIC, type LibraryItem } from '@hybrid-school/core'
+import { counted, isRealTopic, joinFacts, type LibraryItem } from '@hybrid-school/core'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { View } from 'react-native'
@@ -12,20 +12,21 @@ const SHORT_ENOUGH_TO_SCAN = 6
 
 interface WorkPickerProps {
   topic?: string
-  /** The class or test whose results led here. Its students have it already. */
-  sourceId?: string
+  /** Whom it can be sent to, once that is known. What all of them have is not offered. */
+  studentIds?: string[]
   chosen?: LibraryItem
   onChoose: (item: LibraryItem) => void
 }
 
-export function WorkPicker({ topic, sourceId, chosen, onChoose }: WorkPickerProps) {
+export function WorkPicker({ topic, studentIds, chosen, onChoose }: WorkPickerProps) {
   const { user } = useAccount()
   const [anyTopic, setAnyTopic] = useState(false)
-  const hasTopic = !!topic && topic !== NO_TOPIC
+  const hasTopic = isRealTopic(topic)
   const only = hasTopic && !anyTopic ? topic : undefined
   const { q, field } = useSearch()
   const query = useQuery({
-    ...remedialChoicesQuery(useApi(), { topic: only, q }),
+    ...remedialChoicesQuery(useApi(), { topic: only, q, studentIds: studentIds ?? [] }),
+    enabled: !!studentIds,
     placeholderData: keepPreviousData,
   })
   const searchable = !!field.value || !!q || (query.data?.items.length ?? 0) > SHORT_ENOUGH_TO_SCAN
@@ -53,8 +54,7 @@ export function WorkPicker({ topic, sourceId, chosen, onChoose }: WorkPickerProp
         <TextField label="Search classes and exercises" placeholder="Search" {...field} />
       )}
       <QueryView query={query} needsConnection>
-        {({ items: found, nextCursor }) => {
-          const items = found.filter(({ itemId }) => itemId !== sourceId)
+        {({ items, nextCursor }) => {
           // What is about to be sent stays in sight, whatever is searched for.
           const listed =
             !chosen || items.some(({ itemId }) => itemId === chosen.itemId)
@@ -64,7 +64,7 @@ export function WorkPicker({ topic, sourceId, chosen, onChoose }: WorkPickerProp
             <Remark>
               {q
                 ? 'Nothing matches that.'
-                : `No ${items.length < found.length ? 'other ' : ''}published class or open exercise${only ? ` covers ${only}` : ' yet'}. Publish one to no group to keep it for remedial work.`}
+                : `No published class or open exercise${only ? ` on ${only}` : ''} is new to these students. Publish one to no group to keep it for remedial work.`}
             </Remark>
           ) : (
             <View role="radiogroup" aria-label="What to send">

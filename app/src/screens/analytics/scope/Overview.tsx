@@ -1,4 +1,4 @@
-import { formatPercent, leadingFinding, type Analytics } from '@hybrid-school/core'
+import { formatPercent, leadingAverage, leadingFinding, type Analytics } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Columns, Figures, FocusCard } from '../../../components/ui'
 import { FollowUps } from '../remedial/FollowUps'
@@ -50,7 +50,10 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
     return (
       <Columns>
         {finding}
-        {alone ? tests : silence}
+        <>
+          {alone ? tests : silence}
+          <FollowUps view={view} onlyIfAny />
+        </>
       </Columns>
     )
   }
@@ -78,6 +81,7 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
     )
   }
 
+  const average = leadingAverage(analytics)
   return (
     <>
       <Columns>
@@ -94,9 +98,10 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
           <Figures
             items={[
               {
-                label: 'Average',
-                value: formatPercent(analytics.averagePercent),
-                onPress: opens('assessed'),
+                label: average.label,
+                value: average.percent === null ? '–' : formatPercent(average.percent),
+                // That list has the half-marked attempts too.
+                onPress: analytics.graded ? undefined : opens('assessed'),
               },
               {
                 label: 'In difficulty on any topic',

@@ -1,4 +1,4 @@
-import { counted, formatPercent, joinFacts, type Analytics } from '@hybrid-school/core'
+import { counted, formatPercent, isRealTopic, joinFacts, type Analytics } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { overviewQuery } from '../../../api/analytics'
 import { FocusCard, OfflineBanner, Page, QueryView } from '../../../components/ui'
@@ -15,8 +15,7 @@ function OwnFinding({
   analytics: Analytics
 }) {
   const waiting = waitingEssays > 0 && `${counted(waitingEssays, 'essay')} awaiting review`
-  const [weakest] = topics
-  if (!weakest) {
+  if (topics.length === 0) {
     return (
       <FocusCard
         eyebrow="Your results"
@@ -25,16 +24,17 @@ function OwnFinding({
       />
     )
   }
-  const best = topics.reduce((a, b) => (b.averagePercent > a.averagePercent ? b : a))
+  const real = topics.filter(({ topic }) => isRealTopic(topic))
+  const weakest = real.find(({ inDifficulty }) => inDifficulty > 0)
+  const [best] = real.sort((a, b) => b.averagePercent - a.averagePercent)
+  const otherwise = topics.some(({ inDifficulty }) => inDifficulty > 0)
+    ? 'Go over your tests below'
+    : 'You are on track in every topic'
   return (
     <FocusCard
       eyebrow={`Your average is ${formatPercent(averagePercent)}`}
-      title={
-        weakest.inDifficulty > 0
-          ? `Practise next: ${weakest.topic}`
-          : 'You are on track in every topic'
-      }
-      detail={joinFacts(best.inDifficulty === 0 && `Your best topic is ${best.topic}`, waiting)}
+      title={weakest ? `Practise next: ${weakest.topic}` : otherwise}
+      detail={joinFacts(best?.inDifficulty === 0 && `Your best topic is ${best.topic}`, waiting)}
     />
   )
 }

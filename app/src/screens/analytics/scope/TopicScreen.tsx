@@ -1,4 +1,10 @@
-import { fold, formatPercent, joinFacts, type TopicPerformance } from '@hybrid-school/core'
+import {
+  fold,
+  formatPercent,
+  joinFacts,
+  topicInWords,
+  type TopicPerformance,
+} from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { overviewQuery } from '../../../api/analytics'
 import {
@@ -69,7 +75,7 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
   return (
     <Page
       back
-      title={topic}
+      title={topicInWords(topic)}
       eyebrow={joinFacts(
         staff ? query.data?.name : 'Your results',
         isFiltered(view) && filterWords,

@@ -1,4 +1,10 @@
-import { counted, describeChange, describeEvidence, joinFacts } from '@hybrid-school/core'
+import {
+  counted,
+  describeChange,
+  describeEvidence,
+  joinFacts,
+  topicInWords,
+} from '@hybrid-school/core'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { difficultyPages, followUpPages, silencePages } from '../../../api/analytics'
 import { QueryView, Row, Text } from '../../../components/ui'
@@ -34,7 +40,7 @@ export function BelowThreshold({ view, topic, first }: ListProps) {
   }
 
   return (
-    <Section title="Below the threshold" note={topic}>
+    <Section title="Below the threshold" note={topic && topicInWords(topic)}>
       <QueryView query={query}>
         {({ pages }) => {
           const { total, unnamed } = pages[0]!
@@ -47,7 +53,7 @@ export function BelowThreshold({ view, topic, first }: ListProps) {
                 items={pages.flatMap(({ items }) => items)}
                 noun="students below the threshold"
                 first={first}
-                fetchMore={query.hasNextPage && query.fetchNextPage}
+                pages={query}
               >
                 {(student) => (
                   <Row
@@ -91,7 +97,7 @@ export function NotAssessed({ view, topic }: ListProps) {
           <ShortList
             items={pages.flatMap(({ items }) => items)}
             noun="students not assessed"
-            fetchMore={query.hasNextPage && query.fetchNextPage}
+            pages={query}
           >
             {(student) => (
               <Row

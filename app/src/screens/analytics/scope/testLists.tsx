@@ -65,7 +65,7 @@ export function StudentTests({ view, topic }: { view: ViewParams; topic?: string
     topic ? partOn(test, topic) : !own || test.finishedAt || test.status === 'missed'
 
   function open({ testId, attemptId }: StudentTest) {
-    if (own) navigation.navigate('TestRunner', { testId })
+    if (own && testId) navigation.navigate('TestRunner', { testId })
     else if (attemptId) navigation.navigate('Review', { attemptId })
   }
 
@@ -76,9 +76,9 @@ export function StudentTests({ view, topic }: { view: ViewParams; topic?: string
           <>
             {!tests.some(isListed) && <Remark>No tests here yet.</Remark>}
             <ShortList items={tests.filter(isListed)} noun="tests" first={10}>
-              {(test) => (
+              {(test, place) => (
                 <Row
-                  key={test.testId}
+                  key={test.testId ?? place}
                   {...STATUS_LOOKS[test.status]}
                   title={test.title}
                   detail={joinFacts(
