@@ -6,8 +6,6 @@ import type { ApiClient } from './client'
 /** A whole network's report takes longer than an ordinary request. */
 const TIMEOUT_MS = 120_000
 
-const ownTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone
-
 async function readFile(api: ApiClient, path: string, params?: object) {
   const config = { responseType: 'arraybuffer', timeout: TIMEOUT_MS } as const
   return new Uint8Array(await api.get<ArrayBuffer>(path, params, config))
@@ -18,8 +16,7 @@ export const reportQuery = (api: ApiClient, selection: Selection) =>
   queryOptions({
     queryKey: ['report', selection],
     async queryFn() {
-      const request = { ...selection, timeZone: ownTimeZone() }
-      const { id, title, fileName } = await api.post<Report>('/reports', request, {
+      const { id, title, fileName } = await api.post<Report>('/reports', selection, {
         timeout: TIMEOUT_MS,
       })
       const bytes = await readFile(api, `/reports/${id}/pdf`)
@@ -37,9 +34,6 @@ export async function readCsv(
   { scope, scopeId, ...filter }: Selection,
   name: string,
 ) {
-  const bytes = await readFile(api, `/analytics/${scope}/${scopeId}/csv`, {
-    ...filter,
-    timeZone: ownTimeZone(),
-  })
+  const bytes = await readFile(api, `/analytics/${scope}/${scopeId}/csv`, filter)
   return { bytes, filename: `${name}.csv`, contentType: 'text/csv' }
 }

@@ -1,17 +1,11 @@
-import { DAY_MS } from '../common'
 import type { MonthPoints, Standing, TestResult, TopicTotals } from './standing'
 
-const monthByDay = new Map<number, number>()
+/** Gives the month of a moment, counted from the year 0. */
+export type MonthFinder = (epochMs: number) => number
 
-/** Remembered, because making a Date for each of a network's results is slow. */
-function monthOf(epochMs: number) {
-  const day = Math.floor(epochMs / DAY_MS)
-  let month = monthByDay.get(day)
-  if (month === undefined) {
-    const date = new Date(epochMs)
-    monthByDay.set(day, (month = date.getUTCFullYear() * 12 + date.getUTCMonth()))
-  }
-  return month
+const monthInUtc: MonthFinder = (epochMs) => {
+  const date = new Date(epochMs)
+  return date.getUTCFullYear() * 12 + date.getUTCMonth()
 }
 
 const blankTotals = (topic: string): TopicTotals => ({
@@ -42,6 +36,8 @@ export class MarkSheet implements Standing {
   private month = 0
   private monthPoints: MonthPoints | undefined
 
+  constructor(private readonly monthOf = monthInUtc) {}
+
   wipe() {
     for (const totals of this.used) {
       totals.earned = totals.possible = totals.thresholdPoints = 0
@@ -56,7 +52,7 @@ export class MarkSheet implements Standing {
   /** The marks added from now on are of this test. */
   beginTest(finishedAt: number, threshold: number) {
     this.threshold = threshold
-    this.month = monthOf(finishedAt)
+    this.month = this.monthOf(finishedAt)
     this.monthPoints = undefined
   }
 
@@ -99,8 +95,8 @@ export class MarkSheet implements Standing {
   }
 }
 
-export function standingOf(results: TestResult[]): Standing {
-  const sheet = new MarkSheet()
+export function standingOf(results: TestResult[], monthOf?: MonthFinder): Standing {
+  const sheet = new MarkSheet(monthOf)
   for (const [finishedAt, , threshold, topics] of results) {
     sheet.beginTest(finishedAt, threshold)
     for (const marks of topics) sheet.addMarks(...marks)

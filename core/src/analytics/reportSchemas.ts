@@ -4,7 +4,7 @@ import { AnalyticsFilter, AnalyticsParams } from './schemas'
 
 /** The query of GET /analytics/:scope/:scopeId/csv, which answers with the report's figures as a file. */
 export const ReportOptions = AnalyticsFilter.extend({
-  /** The IANA zone in which dates are written, such as Europe/Lisbon. The server's own by default. */
+  /** The IANA zone in which dates are written, such as Europe/Lisbon. The network's by default. */
   timeZone: optionalText(64).optional(),
 })
 export type ReportOptions = z.infer<typeof ReportOptions>

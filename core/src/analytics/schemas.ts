@@ -15,7 +15,7 @@ const PeriodEdge = z.union([GivenInstant, z.iso.date()], 'Give a date, such as 2
 export const AnalyticsFilter = z.object({
   subject: optionalText(100).optional(),
   testId: Id.optional(),
-  /** Both ends are included. A date with no time is that whole day in UTC. */
+  /** Both ends are included. A date with no time is that whole day in the network's time zone. */
   from: PeriodEdge.optional(),
   to: PeriodEdge.optional(),
 })

@@ -75,7 +75,7 @@ export interface TopicTotals extends Points {
 }
 
 export interface MonthPoints extends Points {
-  /** Months since the year 0, in UTC. */
+  /** Months since the year 0. */
   month: number
 }
 

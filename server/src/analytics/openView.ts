@@ -1,7 +1,9 @@
-import { DAY_MS, type AnalyticsParams, type TopicFilter } from '@hybrid-school/core'
+import { type AnalyticsParams, type TopicFilter } from '@hybrid-school/core'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
+import { readNetwork } from '../roster/networks'
 import { assertSeesStudents, assertTeachesGroups } from '../roster/visibility'
+import { startOfDay } from './calendar'
 import { keyOf } from './keys'
 import { assertNameable, loadAnalysable } from './nameable'
 import { rollUp } from './rollUp'
@@ -42,10 +44,14 @@ export async function checkScope(scope: Scope, { scope: kind, scopeId }: Analyti
   }
 }
 
-function periodOf({ from, to }: TopicFilter) {
+function periodOf({ from, to }: TopicFilter, timeZone: string) {
+  const first = (edge: string) =>
+    edge.includes('T') ? Date.parse(edge) : startOfDay(edge, timeZone)
+  const last = (edge: string) =>
+    edge.includes('T') ? Date.parse(edge) : startOfDay(edge, timeZone, 1) - 1
   const period = {
-    from: from ? Date.parse(from) : -Infinity,
-    to: to ? Date.parse(to) + (to.includes('T') ? 0 : DAY_MS - 1) : Infinity,
+    from: from ? first(from) : -Infinity,
+    to: to ? last(to) : Infinity,
   }
   if (period.from > period.to) {
     throw new ApiError('invalid_request', 'to: The period must not end before it starts.')
@@ -62,11 +68,13 @@ export async function openView(
   const params = { scope: kind, scopeId }
   const name = await checkScope(scope, params)
   if (testId) await assertNameable(scope, testId, 'test')
+  const { timeZone } = await readNetwork(scope)
   const filter = {
     testId: kind === 'test' ? scopeId : testId,
     subjectKey: subject ? keyOf(subject) : undefined,
     topicKey: topic ? keyOf(topic) : undefined,
-    ...periodOf({ from, to }),
+    timeZone,
+    ...periodOf({ from, to }, timeZone),
   }
   if (isWide(params)) await rollUp(scope)
   const students = await countStudents(studentsIn(scope, params))

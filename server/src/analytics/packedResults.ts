@@ -35,7 +35,7 @@ export function packResults(results: TestResult[]): PackedResults {
 export function unpackOnto(
   sheet: MarkSheet,
   [values, places]: PackedResults,
-  { from, to, subjectKey, topicKey }: Omit<ResultFilter, 'testId'>,
+  { from, to, subjectKey, topicKey }: Omit<ResultFilter, 'testId' | 'timeZone'>,
 ) {
   const keyAt = (at: number) => values[places.charCodeAt(at) - FIRST_PLACE] as string
   const numberAt = (at: number) => values[places.charCodeAt(at) - FIRST_PLACE] as number

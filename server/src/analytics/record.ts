@@ -134,3 +134,12 @@ export async function forgetAttempts(scope: NetworkScope, attempts: AttemptRow[]
 /** Call in the write that changed these users' school, role or active flag, or deletes them. */
 export const recordRosterChange = (scope: NetworkScope, userIds: string[]) =>
   markStale(scope, userIds)
+
+/** Call in the write that changed the network's time zone, which moves results between months. */
+export const recordTimeZoneChange = (scope: NetworkScope) =>
+  scope.acrossNetworks
+    .insertInto('staleStudents')
+    .columns(['networkId', 'studentId'])
+    .expression(scope.from('talliedStudents').select(['networkId', 'studentId']))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()

@@ -1,6 +1,7 @@
 import { MarkSheet, standingOf, type Standing, type TestResult } from '@hybrid-school/core'
 import { fromJson } from '../db/columns'
 import type { NetworkScope, Scope } from '../db/scope'
+import { monthsIn } from './calendar'
 import { unpackOnto } from './packedResults'
 import {
   isWide,
@@ -37,7 +38,7 @@ export async function readStandings(
     isWithin(finishedAt, filter) && (!filter.subjectKey || subject === filter.subjectKey)
   const standings = new Map<string, Standing>()
   for (const [studentId, results] of await readResults(scope, studentIds, filter.testId)) {
-    standings.set(studentId, standingOf(results.filter(passes)))
+    standings.set(studentId, standingOf(results.filter(passes), monthsIn(filter.timeZone)))
   }
   return standings
 }
@@ -50,7 +51,7 @@ const tallied = (scope: NetworkScope) =>
 
 /** The roll-up keeps a student's results in one row, which is many times quicker to read. */
 async function eachTallied(query: ReturnType<typeof tallied>, filter: ResultFilter, visit: Visit) {
-  const sheet = new MarkSheet()
+  const sheet = new MarkSheet(monthsIn(filter.timeZone))
   for (const { studentId, results } of await query.execute()) {
     visit(unpackOnto(sheet, fromJson(results), filter), studentId)
   }

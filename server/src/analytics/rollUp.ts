@@ -9,7 +9,9 @@ import {
 } from '@hybrid-school/core'
 import { fromJson, toJson } from '../db/columns'
 import { NetworkScope, type NewRow } from '../db/scope'
+import { readNetwork } from '../roster/networks'
 import type { Services } from '../services'
+import { monthsIn } from './calendar'
 import { packResults, unpackOnto } from './packedResults'
 import { readResults } from './results'
 import { ALL_TIME } from './view'
@@ -74,7 +76,7 @@ async function retally(scope: NetworkScope, candidates: string[]) {
   const before = await scope
     .deleteFrom('talliedStudents')
     .where('studentId', 'in', ids)
-    .returning(['schoolId', 'results'])
+    .returning(['schoolId', 'results', 'timeZone'])
     .execute()
   const resultsOf = await readResults(scope, ids)
   const users = await scope
@@ -89,16 +91,22 @@ async function retally(scope: NetworkScope, candidates: string[]) {
   if (schoolIds.length === 0) return
 
   const tallies = await readSchoolTallies(scope, schoolIds)
-  for (const { schoolId, results } of before) {
-    const standing = unpackOnto(new MarkSheet(), fromJson(results), ALL_TIME)
+  for (const { schoolId, results, timeZone } of before) {
+    const standing = unpackOnto(new MarkSheet(monthsIn(timeZone)), fromJson(results), ALL_TIME)
     countStudent(tallyFor(tallies, schoolId), standing, -1)
   }
+  const { timeZone } = await readNetwork(scope)
   const tallied: NewRow<'talliedStudents'>[] = []
   for (const student of after) {
     const results = resultsOf.get(student.studentId) ?? []
-    const standing = standingOf(results)
+    const standing = standingOf(results, monthsIn(timeZone))
     countStudent(tallyFor(tallies, student.schoolId), standing)
-    tallied.push({ ...student, ...overallSums(standing), results: toJson(packResults(results)) })
+    tallied.push({
+      ...student,
+      timeZone,
+      ...overallSums(standing),
+      results: toJson(packResults(results)),
+    })
   }
   await scope.insertAll('talliedStudents', tallied)
   await scope.deleteFrom('schoolTallies').where('schoolId', 'in', schoolIds).execute()

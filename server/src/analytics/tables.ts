@@ -35,6 +35,8 @@ export interface AnalyticsTables {
     networkId: string
     schoolId: string
     results: Json<PackedResults>
+    /** The zone in whose months they were counted. */
+    timeZone: string
   }
   schoolTallies: { networkId: string; schoolId: string; tally: Json<Tally> }
   /** Which of a student's devices hold an item, and so may hold work on it. */

@@ -23,6 +23,8 @@ export interface ResultFilter extends Period {
   testId?: string
   subjectKey?: string
   topicKey?: string
+  /** The network's, in which results fall into months. */
+  timeZone: string
 }
 
 export const isWithin = (moment: number, { from, to }: Period) => moment >= from && moment <= to

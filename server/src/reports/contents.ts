@@ -25,10 +25,10 @@ const KINDS = {
   test: 'Test report',
 }
 
-function dateWriter(timeZone: ReportOptions['timeZone']) {
+function dateWriter(timeZone: string) {
   try {
     const style = { day: 'numeric', month: 'short', year: 'numeric' } as const
-    const local = new Intl.DateTimeFormat('en-GB', { ...style, timeZone: timeZone || undefined })
+    const local = new Intl.DateTimeFormat('en-GB', { ...style, timeZone })
     const plain = new Intl.DateTimeFormat('en-GB', { ...style, timeZone: 'UTC' })
     // A date with no time belongs to no zone.
     return (date: string) => (date.includes('T') ? local : plain).format(new Date(date))
@@ -59,7 +59,7 @@ async function readTest(scope: Scope, view: View) {
 
 /** What a PDF and a CSV both say, read by the same code that answers the screens. */
 export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone']) {
-  const writeDate = dateWriter(timeZone)
+  const writeDate = dateWriter(timeZone || view.filter.timeZone)
   const overview = await readOverview(scope, view)
   const { testTitle, analysis, participation } = await readTest(scope, view)
   const alone = view.scope === 'student'

@@ -12,12 +12,14 @@ import {
 } from '@hybrid-school/core'
 import contentDisposition from 'content-disposition'
 import type { FastifyRequest } from 'fastify'
+import { dateIn } from '../analytics/calendar'
 import { openView } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { toApiError } from '../http/errorHandler'
 import type { Routes } from '../http/routes'
+import { readNetwork } from '../roster/networks'
 import {
   assertBelowRateLimit,
   EXPIRE_REPORT,
@@ -38,10 +40,10 @@ const params = IdParams
 const response = { 200: Report }
 
 /** Only letters, digits and dashes, and short enough for any file system. */
-function fileNameOf(title: string, madeAt: number, extension: string) {
+async function fileNameOf(scope: Scope, title: string, madeAt: number, extension: string) {
   const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Report']
   const name = [...words.join('-')].slice(0, MAX_FILE_NAME_LETTERS).join('')
-  return `${name}-${toInstant(madeAt).slice(0, 10)}.${extension}`
+  return `${name}-${dateIn((await readNetwork(scope)).timeZone, madeAt)}.${extension}`
 }
 
 async function orReportFailed<Result>(request: FastifyRequest, make: () => Promise<Result>) {
@@ -57,13 +59,13 @@ async function orReportFailed<Result>(request: FastifyRequest, make: () => Promi
 export const reportRoutes: Routes = async (app) => {
   app.jobs.handle(EXPIRE_REPORT, { run: (report) => removeReport(app.services, report) })
 
-  function present({ user }: Scope, report: ReportRow): Report {
+  async function present(caller: Scope, report: ReportRow): Promise<Report> {
     const { id, scope, scopeId, testId, title, createdAt } = report
     const path = `/reports/${id}/pdf`
     return {
       ...{ id, scope, scopeId, testId, title },
-      fileName: fileNameOf(title, createdAt, 'pdf'),
-      pdfUrl: `${path}?signature=${app.signer.sign(path, user.id, LINK_LIFETIME_MS)}`,
+      fileName: await fileNameOf(caller, title, createdAt, 'pdf'),
+      pdfUrl: `${path}?signature=${app.signer.sign(path, caller.user.id, LINK_LIFETIME_MS)}`,
       createdAt: toInstant(createdAt),
       expiresAt: toInstant(createdAt + REPORT_LIFETIME_MS),
     }
@@ -80,7 +82,7 @@ export const reportRoutes: Routes = async (app) => {
         const pdf = await app.readers.run(scope, Infinity, 'makePdf', view, body.timeZone)
         return saveReport(scope, view, pdf.title, pdf.bytes)
       })
-      return reply.status(201).send(present(scope, report))
+      return reply.status(201).send(await present(scope, report))
     },
   )
 
@@ -89,7 +91,7 @@ export const reportRoutes: Routes = async (app) => {
     { schema: { tags, querystring: PageQuery, response: { 200: pageOf(Report) } } },
     async ({ scope, query }) => {
       const { items, nextCursor } = await listOwnReports(scope, query)
-      return { items: items.map((report) => present(scope, report)), nextCursor }
+      return { items: await Promise.all(items.map((report) => present(scope, report))), nextCursor }
     },
   )
 
@@ -103,7 +105,7 @@ export const reportRoutes: Routes = async (app) => {
     async ({ scope, params }, reply) => {
       const { id, title, createdAt } = await loadReport(scope, params.id)
       const pdf = found(await app.services.storage.read(pdfKey(id)), 'report')
-      const disposition = contentDisposition(fileNameOf(title, createdAt, 'pdf'), {
+      const disposition = contentDisposition(await fileNameOf(scope, title, createdAt, 'pdf'), {
         type: 'inline',
       })
       return reply.type('application/pdf').header('content-disposition', disposition).send(pdf)
@@ -137,9 +139,10 @@ export const reportRoutes: Routes = async (app) => {
         const view = await openView(scope, params, query)
         return app.readers.run(scope, view.students, 'makeCsv', view, query.timeZone)
       })
+      const fileName = await fileNameOf(scope, title, scope.now(), 'csv')
       return reply
         .type('text/csv; charset=utf-8')
-        .header('content-disposition', contentDisposition(fileNameOf(title, scope.now(), 'csv')))
+        .header('content-disposition', contentDisposition(fileName))
         .send(text)
     },
   )

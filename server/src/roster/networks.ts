@@ -6,6 +6,7 @@ import {
   type NetworkLocale,
   type NetworkSettings,
 } from '@hybrid-school/core'
+import { recordTimeZoneChange } from '../analytics/record'
 import { prepared } from '../db/prepared'
 import { NetworkScope } from '../db/scope'
 import type { Services } from '../services'
@@ -66,6 +67,7 @@ const updateNetwork = (
       .set({ name, timeZone, language })
       .where('id', '=', scope.networkId)
       .execute()
+    if (timeZone !== stored.timeZone) await recordTimeZoneChange(scope)
     return readNetwork(scope)
   })
 

@@ -11,6 +11,7 @@ import { networkLocale } from './0009-network-locale'
 import { refold } from './0009-refold'
 import { decisions } from './0010-decisions'
 import { origins } from './0011-origins'
+import { tallyZone } from './0011-tally-zone'
 import { endedTokens } from './0012-ended-tokens'
 import { jobWaits } from './0016-job-waits'
 
@@ -28,6 +29,7 @@ export const migrations: Record<string, Migration> = {
   '0009-refold': refold,
   '0010-decisions': decisions,
   '0011-origins': origins,
+  '0011-tally-zone': tallyZone,
   '0012-ended-tokens': endedTokens,
   '0016-job-waits': jobWaits,
 }
