@@ -94,7 +94,7 @@ test('remedial work is withdrawn from one student after a question, even before 
   await press('Withdraw from Student 2')
   await expectText('Withdraw this from Student 2?')
   expect(await recommended()).toEqual([1, 1])
-  await press('Withdraw')
+  await press('Withdraw it')
   await expectText('Withdrawn from Student 2.')
   expect(await recommended()).toEqual([1, 0])
 })

@@ -75,7 +75,7 @@ function WithdrawButton({ work, student }: { work: FollowUp; student: StudentNam
     const confirmed = await confirm({
       title: `Withdraw this from ${displayName}?`,
       message: `“${work.title}” leaves their home screen. Any work that they have done on it is kept, with its marks.`,
-      confirmLabel: 'Withdraw',
+      confirmLabel: 'Withdraw it',
       destructive: true,
     })
     if (confirmed) withdrawal.mutate()
