@@ -1,4 +1,5 @@
 export * from './inputs'
 export * from './library'
+export * from './nesting'
 export * from './publishing'
 export * from './schemas'

@@ -8,6 +8,10 @@ export const CONTENT_LIMITS = {
   keywords: 100,
   points: 1000,
   timeLimitMin: 1440,
+  /** Of one text block. Markup does not count, since cleaning a text can add to it. */
+  textCharacters: 200_000,
+  /** Of an item's content as JSON. With its groups and title, it still fits in one request. */
+  bytes: 2 * 1024 * 1024 - 80 * 1024,
 }
 
 export const DEFAULT_PASS_THRESHOLD = 60
@@ -29,16 +33,17 @@ export const TopicName = optionalText(100)
 const PartId = Id.refine((id) => !(id in {}), 'Choose another id, such as a UUID.')
 
 const KeywordInput = z.object({
-  term: requiredText(200),
+  term: optionalText(200),
   weight: numberFrom(0, 1000).default(1),
 })
 
+/** A draft's question may be unfinished: `unfinishedFields` says what publishing needs. */
 export const QuestionInput = z
   .object({
     id: PartId.optional(),
     kind: QuestionKind,
-    prompt: requiredText(10_000),
-    options: listOf(requiredText(1000), CONTENT_LIMITS.options, 'options').default([]),
+    prompt: optionalText(10_000).default(''),
+    options: listOf(optionalText(1000), CONTENT_LIMITS.options, 'options').default([]),
     correct: listOf(z.int(), CONTENT_LIMITS.options, 'correct options').default([]),
     points: numberFrom(0.01, CONTENT_LIMITS.points).default(1),
     topic: TopicName.nullish(),
@@ -49,10 +54,9 @@ export const QuestionInput = z
     if (kind === 'essay') return
     const refuse = (field: string, message: string) =>
       context.addIssue({ code: 'custom', path: [field], message })
-    if (options.length < 2) refuse('options', 'Give at least two options.')
-    else if (correct.length === 0) refuse('correct', 'Mark the correct option.')
-    else if (correct.some((index) => index < 0 || index >= options.length)) {
-      refuse('correct', `Options are counted from 0 to ${options.length - 1}.`)
+    if (correct.some((index) => index < 0 || index >= options.length)) {
+      if (options.length === 0) refuse('options', 'Give the options that the key names.')
+      else refuse('correct', `Options are counted from 0 to ${options.length - 1}.`)
     } else if (kind === 'single' && new Set(correct).size > 1) {
       refuse('correct', 'A single-choice question has one correct option.')
     }
@@ -65,7 +69,7 @@ export const BlockInput = z.object({
   order: z.int().optional(),
   /** A draft's video or file block may still wait for its upload. */
   mediaUrl: optionalText(2000).nullish(),
-  html: typedText(200_000).nullish(),
+  html: typedText(CONTENT_LIMITS.bytes).nullish(),
   questionId: Id.nullish(),
 })
 export type BlockInput = z.infer<typeof BlockInput>
@@ -113,6 +117,9 @@ export const TestChange = z
   })
   .partial()
 export type TestChange = z.infer<typeof TestChange>
+
+/** With `groupIds`, it asks only about those who would lose the item if it had just these groups. */
+export const AffectedQuery = z.object({ groupIds: sharedFields.groupIds.optional() })
 
 const creationFields = {
   /** Chosen by the client, it makes the request safe to send twice. */

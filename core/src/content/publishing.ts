@@ -1,5 +1,29 @@
 import type { Question } from './schemas'
 
+/** What a question still needs before students can be given it. */
+export function unfinishedFields({
+  kind,
+  prompt,
+  options,
+  correct,
+  keywords,
+}: Pick<Question, 'kind' | 'prompt' | 'options' | 'correct' | 'keywords'>) {
+  const missing: { path: (string | number)[]; message: string }[] = []
+  const needText = (text: string, ...path: (string | number)[]) => {
+    if (!text) missing.push({ path, message: 'Fill this in.' })
+  }
+  needText(prompt, 'prompt')
+  if (kind === 'essay') {
+    keywords.forEach(({ term }, index) => needText(term, 'keywords', index, 'term'))
+    return missing
+  }
+  options.forEach((option, index) => needText(option, 'options', index))
+  if (options.length < 2) missing.push({ path: ['options'], message: 'Give at least two options.' })
+  else if (correct.length === 0)
+    missing.push({ path: ['correct'], message: 'Mark the correct option.' })
+  return missing
+}
+
 type Shape = Pick<Question, 'id' | 'kind' | 'options' | 'points'>
 
 /** Answers name options by position, so moving one would change what students picked. */

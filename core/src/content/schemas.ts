@@ -91,6 +91,7 @@ export type Test = z.infer<typeof Test>
 export const ItemSummary = z.object({
   ...itemFields,
   itemType: ItemType,
+  ownerName: z.string(),
   /** How many blocks a class has, or how many questions a test has. */
   partCount: z.int(),
 })
@@ -106,6 +107,18 @@ export type ItemListQuery = z.infer<typeof ItemListQuery>
 /** An item that reached a student is archived, not deleted. */
 export const Removal = z.object({ id: Id, status: z.enum(['deleted', 'archived']) })
 export type Removal = z.infer<typeof Removal>
+
+/** Whose work would end if an item were closed, removed or taken from groups. Each counts once. */
+export const AffectedStudents = z.object({
+  /** Sitting the test, or part-way through the class. */
+  working: z.int(),
+  /** Have it on a device, and have sent no work. */
+  opened: z.int(),
+  finished: z.int(),
+  /** The first few of those who are working, among the students whom the caller may see by name. */
+  names: z.array(z.string()),
+})
+export type AffectedStudents = z.infer<typeof AffectedStudents>
 
 export const Topic = z.object({ id: Id, name: z.string() })
 export type Topic = z.infer<typeof Topic>

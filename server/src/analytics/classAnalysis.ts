@@ -1,6 +1,7 @@
 import {
   ClassStatus,
   essayPlainText,
+  isRichText,
   optionShares,
   progressPercent,
   scoreAnswer,
@@ -18,11 +19,14 @@ import { readDevices } from './testWork'
 import { audienceWithin, countEach, readNames, type ItemView } from './view'
 
 const EXCERPT_CHARACTERS = 80
+/** The first line is within this much of a block, and reading all of each would take long. */
+const EXCERPT_HTML = 2000
 const MAX_NAMED_ANSWERS = 200
 
 /** Of the first line only, or a heading would run on into its paragraph. */
 function excerptOf(html: string) {
-  const [firstLine = ''] = essayPlainText(html).trim().split('\n', 1)
+  const start = isRichText(html) ? `${html.slice(0, EXCERPT_HTML)}</p>` : html
+  const [firstLine = ''] = essayPlainText(start).trim().split('\n', 1)
   const characters = [...firstLine.replace(/\s+/g, ' ').trim()]
   const cut = characters.length > EXCERPT_CHARACTERS
   return characters.slice(0, EXCERPT_CHARACTERS).join('') + (cut ? '…' : '')

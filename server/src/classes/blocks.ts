@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Block, BlockInput } from '@hybrid-school/core'
 import { ApiError } from '../http/apiError'
-import { cleanHtml } from './html'
+import type { CleanBlocks } from './cleanBlocks'
 
 const holdsMedia = ({ type }: Pick<Block, 'type'>) => type === 'video' || type === 'file'
 
@@ -14,13 +14,13 @@ function inOrder(blocks: BlockInput[], stored: Block[]) {
   return renumbered ? blocks.toSorted((a, b) => a.order! - b.order!) : blocks
 }
 
-export function toStoredBlocks(blocks: BlockInput[], stored: Block[]): Block[] {
+export function toStoredBlocks(blocks: CleanBlocks, stored: Block[]): Block[] {
   return inOrder(blocks, stored).map(({ id = randomUUID(), type, ...block }, order) => ({
     id,
     type,
     order,
     mediaUrl: (holdsMedia({ type }) && block.mediaUrl) || null,
-    html: type === 'text' ? cleanHtml(block.html ?? '') : null,
+    html: type === 'text' ? (block.html ?? '') : null,
     questionId: (type === 'question' && block.questionId) || null,
   }))
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto'
+import type { BlockInput } from '@hybrid-school/core'
+import type { CleanBlocks } from '../classes/cleanBlocks'
 import { fromJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
@@ -31,7 +33,7 @@ export function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'publi
       ...block,
       id: randomUUID(),
       questionId: newIds.get(block.questionId),
-    })),
+    })) as BlockInput[] as CleanBlocks,
   }
   return createItem(scope, source.itemType, fields, source)
 }

@@ -30,6 +30,14 @@ export const statusColumn = (now: number) => (sql: ExpressionBuilder<Tables, 'it
     .else(sql.ref('items.status'))
     .end()
 
+export const ownerNameColumn = (sql: ExpressionBuilder<Tables, 'items'>) =>
+  sql
+    .selectFrom('users')
+    .select('displayName')
+    .whereRef('users.id', '=', 'items.ownerId')
+    .$asScalar()
+    .as('ownerName')
+
 function listedFor(scope: Scope) {
   const items = scope.from('items')
   if (scope.user.role === 'admin') return items
@@ -46,7 +54,10 @@ export async function listItems(
   { q, status, ...paging }: ItemListQuery,
 ) {
   const now = scope.now()
-  let items = listedFor(scope).select(SUMMARY_COLUMNS).where('itemType', '=', type)
+  let items = listedFor(scope)
+    .select(SUMMARY_COLUMNS)
+    .select(ownerNameColumn)
+    .where('itemType', '=', type)
   if (q) items = items.where(containsWords('search', q))
   items = status
     ? items.where(statusColumn(now), '=', status)
@@ -56,5 +67,11 @@ export async function listItems(
     scope,
     page.items.map(({ id }) => id),
   )
-  return { ...page, items: page.items.map((item) => toSummary(item, groupIdsOf(item.id), now)) }
+  return {
+    ...page,
+    items: page.items.map((item) => ({
+      ...toSummary(item, groupIdsOf(item.id), now),
+      ownerName: item.ownerName,
+    })),
+  }
 }

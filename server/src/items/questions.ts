@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import type { QuestionInput } from '@hybrid-school/core'
+import { type QuestionInput, unfinishedFields } from '@hybrid-school/core'
+import { ApiError } from '../http/apiError'
 import type { StoredQuestion } from './tables'
 import type { TopicFinder } from './topics'
 
@@ -19,5 +20,15 @@ export function toStoredQuestion(question: QuestionInput, findTopic: TopicFinder
     topicId: topic?.id ?? null,
     keywords: isEssay ? question.keywords : [],
     modelAnswer: question.modelAnswer || null,
+  }
+}
+
+/** Only a draft may hold an unfinished question. */
+export function checkFinished(questions: StoredQuestion[]) {
+  for (const [index, question] of questions.entries()) {
+    const [missing] = unfinishedFields(question)
+    if (!missing) continue
+    const field = ['questions', index, ...missing.path].join('.')
+    throw new ApiError('invalid_request', `${field}: ${missing.message}`)
   }
 }

@@ -1,4 +1,7 @@
+import { setImmediate } from 'node:timers/promises'
 import {
+  AffectedQuery,
+  AffectedStudents,
   Class,
   ClassChange,
   IdParams,
@@ -16,14 +19,17 @@ import {
 } from '@hybrid-school/core'
 import type * as z from 'zod'
 import { applyTestChange } from '../attempts/testChanges'
+import { cleanBlocks } from '../classes/cleanBlocks'
 import { presentClass } from '../classes/present'
+import { fromJson } from '../db/columns'
 import { readPage } from '../db/paging'
 import type { Scope } from '../db/scope'
 import { STAFF, type Routes } from '../http/routes'
 import { libraryRoutes } from '../library/routes'
 import { presentTest } from '../tests/present'
 import { releaseRoutes } from '../tests/releaseRoutes'
-import { findItem } from './access'
+import { findItem, loadOwnItem } from './access'
+import { affectedStudents } from './affected'
 import { copyItem } from './copy'
 import { listItems } from './list'
 import { openItem } from './open'
@@ -31,12 +37,14 @@ import { removeItem } from './remove'
 import { changeItem, createItem, type ItemChange } from './save'
 import type { ItemRow } from './tables'
 
+type GivenChange = TestChange & Pick<ClassChange, 'blocks'>
+
 /** All that differs between the routes of classes and of tests. */
 interface ItemKind {
   type: ItemType
   path: string
-  creation: z.ZodType<ItemChange>
-  change: z.ZodType<ItemChange>
+  creation: z.ZodType<GivenChange>
+  change: z.ZodType<GivenChange>
   reply: z.ZodType<Class | Test>
   present(scope: Scope, item: ItemRow): Promise<Class | Test>
 }
@@ -63,7 +71,23 @@ const KINDS: ItemKind[] = [
 export const itemRoutes: Routes = async (app) => {
   const config = { access: STAFF }
 
+  /** `id` is that of the class which is changed, if it is not a new one. */
+  async function cleaned(
+    scope: Scope,
+    { blocks, ...change }: GivenChange,
+    id?: string,
+  ): Promise<ItemChange> {
+    // Checking, storing and sending 2 MB each take a while, so others get a turn in between.
+    await setImmediate()
+    if (!blocks) return change
+    const stored = id ? fromJson((await loadOwnItem(scope, id, 'class')).blocks) : []
+    return { ...change, blocks: await cleanBlocks(app.readers, scope, blocks, stored) }
+  }
+
   for (const { type, path, creation, change, reply, present } of KINDS) {
+    const presentSaved = (scope: Scope, item: ItemRow) =>
+      setImmediate().then(() => present(scope, item))
+
     app.get(
       path,
       { schema: { querystring: ItemListQuery, response: { 200: pageOf(ItemSummary) } } },
@@ -73,8 +97,10 @@ export const itemRoutes: Routes = async (app) => {
     app.post(
       path,
       { config, schema: { body: creation, response: { 201: reply } } },
-      async ({ scope, body }, response) =>
-        response.status(201).send(await present(scope, await createItem(scope, type, body))),
+      async ({ scope, body }, response) => {
+        const item = await createItem(scope, type, await cleaned(scope, body))
+        return response.status(201).send(await presentSaved(scope, item))
+      },
     )
 
     app.get(
@@ -87,10 +113,22 @@ export const itemRoutes: Routes = async (app) => {
       `${path}/:id`,
       { config, schema: { params: IdParams, body: change, response: { 200: reply } } },
       async ({ scope, params, body }) => {
-        const item = await changeItem(scope, type, params.id, body)
+        const change = await cleaned(scope, body, params.id)
+        const item = await changeItem(scope, type, params.id, change)
         await applyTestChange(scope, item.id)
-        return present(scope, item)
+        return presentSaved(scope, item)
       },
+    )
+
+    // It changes nothing, but a list of groups can be too long for an address.
+    app.post(
+      `${path}/:id/affected`,
+      {
+        config,
+        schema: { params: IdParams, body: AffectedQuery, response: { 200: AffectedStudents } },
+      },
+      async ({ scope, params, body }) =>
+        affectedStudents(scope, await loadOwnItem(scope, params.id, type), body.groupIds),
     )
 
     app.delete(
@@ -106,7 +144,7 @@ export const itemRoutes: Routes = async (app) => {
         const copy = await scope.write(async (scope) =>
           copyItem(scope, await findItem(scope, params.id, type)),
         )
-        return response.status(201).send(await present(scope, copy))
+        return response.status(201).send(await presentSaved(scope, copy))
       },
     )
   }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import {
-  type ClassChange,
   DEFAULT_PASS_THRESHOLD,
   fold,
   type ItemType,
@@ -10,6 +9,7 @@ import {
 } from '@hybrid-school/core'
 import { noteTestChange } from '../attempts/testChanges'
 import { checkBlocks, toStoredBlocks } from '../classes/blocks'
+import type { CleanBlocks } from '../classes/cleanBlocks'
 import { fromJson, toJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
@@ -19,12 +19,13 @@ import { reconsiderFinished } from '../progress/finishing'
 import { checkTestEdit } from '../tests/edits'
 import { loadOwnItem } from './access'
 import { applyGroups, planGroups, readGroupIds } from './groups'
-import { toStoredQuestion } from './questions'
+import { checkFinished, toStoredQuestion } from './questions'
+import { checkSize } from './size'
 import { moveStatus } from './status'
 import type { ItemRow } from './tables'
 import { registerTopics, setItemTopics } from './topics'
 
-export type ItemChange = TestChange & Pick<ClassChange, 'blocks'>
+export type ItemChange = TestChange & { blocks?: CleanBlocks }
 
 /** Keeps the Library's index entry under PostgreSQL's limit of 2,704 bytes. */
 const MAX_SEARCH_LENGTH = 600
@@ -96,6 +97,7 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
       `${part}s: A published ${item.itemType} needs at least one ${part}.`,
     )
   }
+  if (state.status !== 'draft') checkFinished(questions)
   checkBlocks(blocks, questions, state.status === 'published')
 
   const { title = item.title, subject = item.subject, timeLimitMin = item.timeLimitMin } = change
@@ -110,12 +112,13 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
     visibility: change.visibility ?? item.visibility,
     passThreshold: change.passThreshold ?? item.passThreshold,
     dueAt: change.dueAt === undefined ? item.dueAt : toEpochOrNull(change.dueAt),
-    search: fold(searched).slice(0, MAX_SEARCH_LENGTH),
+    search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
     topics: toJson(topics.map(({ name }) => name)),
     partIds: toJson(parts.map(({ id }) => id)),
     questions: toJson(questions),
     blocks: toJson(blocks),
   }
+  checkSize(item, edited)
   return { edited, topics, blocks }
 }
 

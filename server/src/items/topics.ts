@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { fold, type Topic } from '@hybrid-school/core'
+import { fold, remembering, type Topic } from '@hybrid-school/core'
 import type { NetworkScope } from '../db/scope'
 import { nameColumns } from '../db/search'
 
@@ -13,9 +13,10 @@ export async function registerTopics(
   scope: NetworkScope,
   names: (string | null | undefined)[],
 ): Promise<TopicFinder> {
+  const folded = remembering(fold)
   const wanted = new Map<string, string>()
   for (const name of names) {
-    const search = fold(name ?? '')
+    const search = folded(name ?? '')
     if (name && search && !wanted.has(search)) wanted.set(search, name)
   }
   if (wanted.size === 0) return () => undefined
@@ -34,7 +35,7 @@ export async function registerTopics(
   await scope.insertAll('topics', added)
 
   const bySearch = new Map([...listed, ...added].map((topic) => [topic.search, topic]))
-  return (name) => bySearch.get(fold(name ?? ''))
+  return (name) => bySearch.get(folded(name ?? ''))
 }
 
 export async function setItemTopics(scope: NetworkScope, itemId: string, topics: Topic[]) {

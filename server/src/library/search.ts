@@ -10,7 +10,7 @@ import { fromJson } from '../db/columns'
 import { readPage } from '../db/paging'
 import type { NetworkScope } from '../db/scope'
 import { containsWords } from '../db/search'
-import { NEWEST_FIRST } from '../items/list'
+import { NEWEST_FIRST, ownerNameColumn } from '../items/list'
 
 export const sharedItems = (scope: NetworkScope) =>
   scope.from('items').where('visibility', '=', 'shared').where('status', '!=', 'archived')
@@ -57,14 +57,7 @@ export async function searchItems(
       'partIds',
       'updatedAt',
     ])
-    .select((sql) =>
-      sql
-        .selectFrom('users')
-        .select('displayName')
-        .whereRef('users.id', '=', 'items.ownerId')
-        .$asScalar()
-        .as('ownerName'),
-    )
+    .select(ownerNameColumn)
   const { items: found, nextCursor } = await readPage(rows, paging, NEWEST_FIRST)
 
   const page: Page<LibraryItem> = {

@@ -7,12 +7,14 @@ import { readOverview } from '../analytics/overview'
 import { readSilence, readStudentTests } from '../analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
 import { readWeakestTopics } from '../analytics/weakestTopics'
+import { cleanTexts } from '../classes/html'
 import type { Scope } from '../db/scope'
 import { makeCsv, makePdf } from '../reports/make'
 import { exportRoster, prepareImport } from '../roster/transfer/tasks'
 
 /** Reads that can be long. Each takes a scope and plain data, gives plain data, and writes nothing. */
 const TASKS = {
+  cleanTexts,
   exportRoster,
   makeCsv,
   makePdf,
