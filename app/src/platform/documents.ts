@@ -1,10 +1,16 @@
-import { File, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import type { Documents } from './documents.types'
 
 const fileOf = (accountKey: string, name: string) =>
   new File(Paths.document, 'documents', accountKey, `${name}.json`)
 
 export const documents: Documents = {
+  async names(accountKey) {
+    const folder = new Directory(Paths.document, 'documents', accountKey)
+    const files = folder.exists ? folder.list() : []
+    return [...new Set(files.map(({ name }) => name.replace(/(\.draft)?\.json$/, '')))]
+  },
+
   async read(accountKey, name) {
     const file = fileOf(accountKey, name)
     return file.exists ? file.text() : null

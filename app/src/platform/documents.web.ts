@@ -1,4 +1,4 @@
-import { createStore, get } from 'idb-keyval'
+import { createStore, get, keys } from 'idb-keyval'
 import { commitAtOnce } from './commitAtOnce.web'
 import type { Documents } from './documents.types'
 
@@ -6,6 +6,10 @@ import type { Documents } from './documents.types'
 const store = createStore('hybrid-school-documents', 'documents')
 
 export const documents: Documents = {
+  names: async (accountKey) =>
+    (await keys<[string, string]>(store))
+      .filter(([owner]) => owner === accountKey)
+      .map(([, name]) => name),
   read: async (accountKey, name) => (await get<string>([accountKey, name], store)) ?? null,
   write: (accountKey, name, text) =>
     commitAtOnce(store, (texts) => texts.put(text, [accountKey, name])),

@@ -24,6 +24,7 @@ import { UpcomingSessions } from '../live/UpcomingSessions'
 import { NeedsReview } from '../review/NeedsReview'
 import { listTitle } from './listTitle'
 import { OwnItemRow } from './OwnItemRow'
+import { UnsavedWork } from './UnsavedWork'
 
 const ROWS_SHOWN = 4
 
@@ -71,6 +72,7 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
               />
             </Inline>
           </FocusCard>
+          <UnsavedWork />
           <NeedsReview />
           <UpcomingSessions
             rows={2}

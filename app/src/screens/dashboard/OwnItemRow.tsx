@@ -2,13 +2,16 @@ import { counted, joinFacts, type ItemSummary } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Badge, IconButton, Inline, Row } from '../../components/ui'
 import { dayName } from '../../offline/timeWords'
+import { useAccount } from '../../stores/session'
 import { countParts, STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 
 export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
   const navigation = useNavigation()
+  const { membership } = useAccount()
   const { id, itemType, status, dueAt, groupIds } = item
   const detail = joinFacts(
+    membership.role === 'admin' && item.ownerName,
     item.subject,
     countParts(itemType, item.partCount),
     status === 'published' &&

@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { ItemType } from '@hybrid-school/core'
 import * as z from 'zod'
 import { readStored, toStored } from '../../offline/storedFormat'
 import { documents } from '../../platform/documents'
@@ -16,4 +16,17 @@ export function keptEditsOf(accountKey: string, type: ItemType, itemId = 'new') 
     write: (edits: KeptEdits) => documents.write(accountKey, name, toStored(edits)),
     forget: () => documents.remove(accountKey, name),
   }
+}
+
+/** All the typing that this device keeps for the account. A new item has no `itemId`. */
+export async function listKeptEdits(accountKey: string) {
+  const found = []
+  for (const name of (await documents.names(accountKey)).sort()) {
+    const [, named, id] = /^edits-(class|test)-(.+)$/.exec(name) ?? []
+    if (!named) continue
+    const type = ItemType.parse(named)
+    const kept = await keptEditsOf(accountKey, type, id).read()
+    if (kept) found.push({ type, itemId: id === 'new' ? undefined : id, title: kept.values.title })
+  }
+  return found
 }

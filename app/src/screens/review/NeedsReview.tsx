@@ -1,6 +1,7 @@
 import type { ReviewKind } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Button, QueryView, Row, RowList, SectionTitle, Stack } from '../../components/ui'
+import { useLive } from '../analytics/useLive'
 import { AcceptAll } from './AcceptAll'
 import { useReviewList } from './hooks'
 import { ReviewRow } from './ReviewRow'
@@ -10,8 +11,9 @@ const ROWS_SHOWN = 3
 /** The Dashboard's section: the essays and the late work that have waited longest. */
 export function NeedsReview() {
   const navigation = useNavigation()
-  const essays = useReviewList('essays')
-  const held = useReviewList('held')
+  const live = useLive()
+  const essays = useReviewList('essays', live)
+  const held = useReviewList('held', live)
   const both = [essays, held]
   const leastReady = both.find(({ data }) => !data) ?? both.find(({ error }) => error) ?? essays
   const open = (kind: ReviewKind) => () => navigation.navigate('ReviewList', { kind })

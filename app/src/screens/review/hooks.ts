@@ -2,10 +2,12 @@ import type { AttemptReview, ReviewKind } from '@hybrid-school/core'
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query'
 import { attemptReviewQuery, reviewListQuery } from '../../api/review'
 import { useApi } from '../../stores/session'
+import type { useLive } from '../analytics/useLive'
 
-export function useReviewList(kind: ReviewKind) {
+export function useReviewList(kind: ReviewKind, options?: ReturnType<typeof useLive>) {
   return useInfiniteQuery({
     ...reviewListQuery(useApi(), kind),
+    ...options,
     select: ({ pages }) => ({
       entries: pages.flatMap(({ items }) => items),
       total: pages[0]?.total ?? 0,
