@@ -1,4 +1,5 @@
 import {
+  type AffectedStudents,
   type Class,
   type ClassChange,
   type Group,
@@ -31,10 +32,13 @@ export const ITEM_PATHS = { class: '/classes', test: '/tests' }
 const pathOf = (type: ItemType, id: string) => `${ITEM_PATHS[type]}/${id}`
 
 /** A class or a test as staff see it, with its keys. */
+export const readItem = (api: ApiClient, type: ItemType, id: string) =>
+  api.get<Item>(pathOf(type, id))
+
 export const itemQuery = (api: ApiClient, type: ItemType, id: string) =>
   queryOptions({
     queryKey: ['item', type, id],
-    queryFn: () => api.get<Item>(pathOf(type, id)),
+    queryFn: () => readItem(api, type, id),
     staleTime: 0,
   })
 
@@ -54,12 +58,14 @@ export const itemListQuery = (
     meta: { persist: !filters.q },
   })
 
+export const readTaughtGroups = (api: ApiClient) => readAllPages<Group>(api, '/groups')
+
 /** The groups that the account can publish to. Many schools have a 6A, so `label` says whose. */
 export const taughtGroupsQuery = (api: ApiClient) =>
   queryOptions({
     queryKey: ['taught-groups'],
     async queryFn() {
-      const groups = await readAllPages<Group>(api, '/groups')
+      const groups = await readTaughtGroups(api)
       const inOneSchool = groups.every(({ schoolId }) => schoolId === groups[0]?.schoolId)
       const schools = inOneSchool ? [] : await readAllPages<School>(api, '/schools')
       const schoolNames = new Map(schools.map(({ id, name }) => [id, name]))
@@ -86,6 +92,10 @@ export const unsyncedQuery = (api: ApiClient, testId: string) =>
     staleTime: 0,
     meta: { persist: false },
   })
+
+/** Never cached, as the teacher decides by it. With `groupIds`: those who have the item by no other. */
+export const readAffected = (api: ApiClient, type: ItemType, id: string, groupIds?: string[]) =>
+  api.post<AffectedStudents>(`${pathOf(type, id)}/affected`, { groupIds })
 
 export const createItem = (api: ApiClient, type: ItemType, fields: ItemChange & { id: string }) =>
   api.post<Item>(ITEM_PATHS[type], fields)

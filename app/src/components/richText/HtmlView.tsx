@@ -1,7 +1,9 @@
+import { essayPlainText, nestsTooDeeply } from '@hybrid-school/core'
 import RenderHtml, { type MixedStyleRecord } from '@native-html/render'
 import { memo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { colors, fonts, space, typeScale } from '../../theme'
+import { Text } from '../ui'
 
 // Each weight is a font of its own, so a weight on top of it would be faked.
 const BOLD = { fontFamily: fonts.bold, fontWeight: 'normal' } as const
@@ -35,10 +37,13 @@ const FONTS = Object.values(fonts)
 const IGNORED_TAGS = ['img', 'picture']
 
 export const HtmlView = memo(function HtmlView({ html }: { html: string }) {
+  const { width } = useWindowDimensions()
+  // An essay is never refused for its markup, so it can be deeper than the renderer can draw.
+  if (nestsTooDeeply(html)) return <Text variant="reading">{essayPlainText(html)}</Text>
   return (
     <RenderHtml
       source={{ html }}
-      contentWidth={useWindowDimensions().width}
+      contentWidth={width}
       baseStyle={BASE_STYLE}
       tagsStyles={TAG_STYLES}
       systemFonts={FONTS}

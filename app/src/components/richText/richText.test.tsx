@@ -64,3 +64,15 @@ test('plain text with angle brackets shows as typed', async () => {
   render(<RichText html="a<b and c>d" />)
   await expectText('a<b and c>d')
 })
+
+test('an essay that is nested past the limit shows its words, without their formatting', async () => {
+  render(
+    <>
+      <RichText html="<p>One <b>half</b></p>" />
+      <RichText html={`${'<b>'.repeat(5000)}Very <i>deep</i>`} />
+    </>,
+  )
+  await expectText('half')
+  await expectText('Very deep')
+  expect(screen.queryByText('deep')).toBeNull()
+})

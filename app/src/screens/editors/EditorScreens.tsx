@@ -38,9 +38,9 @@ function LoadedEditor({ type, itemId, onCreated }: EditorProps) {
     return (
       <ItemEditor
         type={type}
-        item={query.data}
+        itemId={itemId}
         kept={stored?.kept}
-        onSaved={({ id }) => id !== itemId && onCreated(id)}
+        onSaved={(id) => id !== itemId && onCreated(id)}
       />
     )
   }

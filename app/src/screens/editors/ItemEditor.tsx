@@ -5,8 +5,7 @@ import { FormProvider, type FieldErrors } from 'react-hook-form'
 import { StyleSheet, View, type ScrollView } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useAnimatedRef } from 'react-native-reanimated'
-import { failureMessage, isRefusal } from '../../api/failure'
-import type { Item } from '../../api/items'
+import { isRefusal } from '../../api/failure'
 import {
   Banner,
   Button,
@@ -31,8 +30,9 @@ import type { KeptEdits } from './keptEdits'
 import { PartList } from './PartList'
 import { PublishingCard } from './PublishingCard'
 import { publishingProblem } from './publishingProblem'
+import { saveFailure } from './saveFailure'
 import { useItemForm } from './useItemForm'
-import { useItemSave } from './useItemSave'
+import { useItemSave, type SaveRequest } from './useItemSave'
 import { usePartStates } from './usePartStates'
 
 export const EDITOR_NAMES = { class: 'Class editor', test: 'Test editor' }
@@ -40,16 +40,16 @@ export const EDITOR_NAMES = { class: 'Class editor', test: 'Test editor' }
 interface ItemEditorProps {
   type: ItemType
   /** Undefined until it is first saved. */
-  item: Item | undefined
+  itemId: string | undefined
   kept: KeptEdits | undefined
-  onSaved: (item: Item) => void
+  onSaved: (id: string) => void
 }
 
-export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
+export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
   const navigation = useNavigation()
   const wide = useWideLayout()
-  const itemForm = useItemForm(type, item, kept)
-  const { form, unsaved, show } = itemForm
+  const itemForm = useItemForm(type, itemId, kept)
+  const { item, form, unsaved, show } = itemForm
   const { saving, fetchLatest } = useItemSave(type, itemForm, onSaved)
   const scrollRef = useAnimatedRef<ScrollView>()
   const top = useRef<View>(null)
@@ -81,24 +81,36 @@ export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
     if (invalidPart && Object.keys(others).length === 0) partStates.reveal(invalidPart.id)
   }
 
+  function send(request: SaveRequest) {
+    saving.mutate(request, {
+      onError(error) {
+        const { field, message, partId } = saveFailure(type, error, request.checked.parts)
+        if (field) form.setError(field, { message })
+        if (partId) partStates.reveal(partId)
+      },
+    })
+  }
+
   function save(wanted?: ItemStatus) {
     setSheet(undefined)
-    void form.handleSubmit(async (checked) => {
-      const problem = publishingProblem(
-        type,
-        form.getValues(),
-        { status, wanted, uploading: partStates.uploading },
-        Date.now(),
-      )
-      if (problem) {
-        if (problem.partId) partStates.reveal(problem.partId)
-        if (problem.field) form.setError(problem.field, { message: problem.message })
-        return toast(problem.message, 'bad')
-      }
-      if (wanted === 'published' && checked.groupIds.length === 0 && !(await confirmNoGroups(type)))
-        return
-      saving.mutate({ checked, status: wanted })
-    }, pointOut)()
+    itemForm.checkFor(
+      wanted ?? status,
+      (checked) => {
+        const problem = publishingProblem(
+          type,
+          form.getValues(),
+          { status, wanted, uploading: partStates.uploading },
+          Date.now(),
+        )
+        if (problem) {
+          if (problem.partId) partStates.reveal(problem.partId)
+          if (problem.field) form.setError(problem.field, { message: problem.message })
+          return toast(problem.message, 'bad')
+        }
+        send({ checked, status: wanted })
+      },
+      pointOut,
+    )
   }
 
   async function discard() {
@@ -138,7 +150,10 @@ export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
           <>
             {saving.error && !conflict && (
               <View style={styles.line}>
-                <Banner tone="bad" message={`Not saved. ${failureMessage(saving.error)}`} />
+                <Banner
+                  tone="bad"
+                  message={`Not saved. ${saveFailure(type, saving.error, saving.variables.checked.parts).sentence}`}
+                />
               </View>
             )}
             {status === 'draft' ? (
@@ -165,6 +180,11 @@ export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
       >
         <View ref={top} collapsable={false} style={styles.marker} />
         <OfflineBanner message="You are offline. Your typing is kept on this device; save it when you are back online." />
+        {itemForm.deleted && (
+          <Banner
+            message={`This ${type} was deleted elsewhere. Its text is still here: save it as a new draft to keep it.`}
+          />
+        )}
         {itemForm.restored && (
           <Banner
             message="These changes were kept from last time, and are not saved yet."
@@ -215,24 +235,17 @@ export function ItemEditor({ type, item, kept, onSaved }: ItemEditorProps) {
         <ConflictSheet
           type={type}
           onClose={saving.reset}
-          onKeepMine={() => saving.mutate({ ...conflict, overwrite: true })}
+          onKeepMine={() => send({ ...conflict, overwrite: true })}
           onUseTheirs={async () => {
             const latest = await fetchLatest()
             show(latest)
-            onSaved(latest)
+            onSaved(latest.id)
           }}
         />
       )}
     </GestureHandlerRootView>
   )
 }
-
-const confirmNoGroups = (type: ItemType) =>
-  confirm({
-    title: 'Publish to no group?',
-    message: `Students get this ${type} only if you send it to them as remedial work, or choose groups later.`,
-    confirmLabel: 'Publish anyway',
-  })
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

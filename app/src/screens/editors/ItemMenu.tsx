@@ -4,10 +4,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
 import { refreshLists, removeItem, type Item } from '../../api/items'
-import { Banner, confirm, Row, RowList, Sheet, toast } from '../../components/ui'
+import { Banner, Row, RowList, Sheet, toast } from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { useCopyItem } from '../library/useCopyItem'
 import { ReleaseAnswersSheet } from './ReleaseAnswersSheet'
+import { confirmRemoval } from './warnings'
 
 interface ItemMenuProps {
   type: ItemType
@@ -26,12 +27,16 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
   const [releasing, setReleasing] = useState(false)
   const copying = useCopyItem(type, item.id, onClose)
   const removing = useMutation({
-    mutationFn: () => removeItem(api, type, item.id),
-    onSuccess({ status }) {
+    mutationFn: async () =>
+      (await confirmRemoval(api, type, item)) ? removeItem(api, type, item.id) : undefined,
+    onSuccess(removal) {
+      if (!removal) return
       onRemoved()
       refreshLists(queries)
       navigation.goBack()
-      toast(status === 'deleted' ? 'Deleted.' : 'Archived, because students have opened it.')
+      toast(
+        removal.status === 'deleted' ? 'Deleted.' : 'Archived, because students have opened it.',
+      )
     },
   })
   if (releasing) return <ReleaseAnswersSheet testId={item.id} onClose={onClose} />
@@ -41,28 +46,6 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
   const error = copying.error ?? removing.error
   const onceSaved = (detail: string, onPress: () => void) =>
     unsaved ? { detail: 'Save your changes first.', tone: 'neutral' as const } : { detail, onPress }
-
-  async function close() {
-    const message = 'Nobody can start it after this, and the time ends for those who are taking it.'
-    if (await confirm({ title: 'Close this test now?', message, confirmLabel: 'Close now' }))
-      onStatus('closed')
-  }
-
-  async function remove() {
-    const message =
-      status === 'draft'
-        ? 'This cannot be undone.'
-        : 'If any student has opened it, it is archived instead and their work is kept.'
-    if (
-      await confirm({
-        title: `Delete this ${type}?`,
-        message,
-        confirmLabel: 'Delete',
-        destructive: true,
-      })
-    )
-      removing.mutate()
-  }
 
   return (
     <Sheet title={item.title} onClose={onClose}>
@@ -74,7 +57,7 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
             icon="lock-closed-outline"
             title="Close test"
             detail="Stop taking new attempts."
-            onPress={() => void close()}
+            onPress={() => onStatus('closed')}
           />
         )}
         {(status === 'closed' || status === 'archived') && !released && (
@@ -105,7 +88,7 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
             icon="trash-outline"
             tone="bad"
             title={`Delete ${type}`}
-            onPress={() => void remove()}
+            onPress={() => !removing.isPending && removing.mutate()}
           />
         )}
       </RowList>

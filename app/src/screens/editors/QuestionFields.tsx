@@ -88,7 +88,7 @@ function Options({ question, errors, locked, onChange }: QuestionProps) {
   return (
     <Field
       label={single ? 'Options: mark the correct one' : 'Options: mark all that are correct'}
-      error={errors?.correct?.message}
+      error={errors?.options?.message ?? errors?.correct?.message}
     >
       {options.map((option, index) => {
         const name = `Option ${optionLetter(index)}`

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { launchApp, navigate, noConnection, renderApp, startStandIn } from '../../testing'
 import { chooseDate } from '../../testing/chooseDate'
-import { press, typeInto, valueIn } from '../../testing/user'
+import { expectText, press, typeInto, valueIn } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import './EditorScreens'
 
@@ -129,19 +129,104 @@ test.each([
   expect((await teacher.get(`/classes/${id}`)).title).toBe(title)
 })
 
-test('a class that was deleted elsewhere is brought back by saving', async () => {
+test('a draft that was deleted elsewhere keeps what was typed, and is saved as a new one', async () => {
   const { teacher } = await startStandIn()
   const { id } = await teacher.post('/classes', { title: 'Angles' })
+  await teacher.patch(`/classes/${id}`, { subject: 'Old' })
   await renderApp(teacher, 'ClassEditor', { classId: id })
   await typeInto('Subject', 'Geometry')
   await teacher.delete(`/classes/${id}`)
 
   await press('Save draft')
+  await expectText('Saved. It had been deleted elsewhere, so this is a new draft.')
+  await expectText('Draft')
+  expect(await valueIn('Subject')).toBe('Geometry')
+
+  await typeInto('Title', 'Lines')
+  await press('Save draft')
   await screen.findByText('Saved.')
-  expect(await teacher.get(`/classes/${id}`)).toMatchObject({
-    title: 'Angles',
-    subject: 'Geometry',
-  })
+  expect((await teacher.get('/classes')).items).toMatchObject([
+    { title: 'Lines', subject: 'Geometry' },
+  ])
+})
+
+test.each([
+  ['is deleted', ({ admin }, club) => admin.delete(`/groups/${club.id}`)],
+  [
+    'goes to another teacher',
+    ({ admin }, club) => admin.patch(`/groups/${club.id}`, { teacherIds: [] }),
+  ],
+])('edits are saved without a ticked group that %s meanwhile', async (_name, lose) => {
+  const standIn = await startStandIn()
+  const { network, teacher, group, publishClass } = standIn
+  const club = await network.addGroup('Club', [teacher])
+  const { id } = await publishClass(teacher, [group])
+  await renderApp(teacher, 'ClassEditor', { classId: id })
+  await typeInto('Title', 'Mine')
+  await press('Club', 'checkbox')
+  await lose(standIn, club)
+
+  await press('Save changes')
+
+  await screen.findByText('Saved. Left out: 1 group that you no longer teach.')
+  expect(await teacher.get(`/classes/${id}`)).toMatchObject({ title: 'Mine', groupIds: [group.id] })
+  expect(screen.queryByRole('checkbox', { name: 'Club' })).toBeNull()
+})
+
+test('an unfinished question is saved in a draft, and publishing says what it lacks', async () => {
+  const { teacher } = await startStandIn()
+  await renderApp(teacher, 'TestEditor')
+  await typeInto('Title', 'Primes')
+  await press('Add single choice')
+  await typeInto('Option A', '2')
+  await press('Save draft')
+  await screen.findByText('Saved.')
+  const [{ id }] = (await teacher.get('/tests')).items
+  expect((await teacher.get(`/tests/${id}`)).questions).toMatchObject([
+    { prompt: '', options: ['2', ''], correct: [] },
+  ])
+
+  await press('Publish')
+  await expectText('Mark the correct option.')
+  expect(screen.getAllByText('Fill this in.')).toHaveLength(2)
+  await typeInto('Question', 'Which is prime?')
+  await waitFor(() => expect(screen.getAllByText('Fill this in.')).toHaveLength(1))
+  expect((await teacher.get(`/tests/${id}`)).status).toBe('draft')
+
+  await press('Save draft')
+  await waitFor(() => expect(screen.queryByText('Fill this in.')).toBeNull())
+})
+
+test("the server's refusal names the question in words, and stands beside its field", async () => {
+  const { teacher, publishTest, singleChoice } = await startStandIn()
+  const questions = [singleChoice('One?', ['a', 'b'], 0), singleChoice('Two?', ['c', 'd'], 0)]
+  const { id } = await publishTest(teacher, [], { questions })
+  await renderApp(teacher, 'TestEditor', { testId: id })
+  await press(/Two\?/)
+  await typeInto('Option A', 'd')
+  await typeInto('Option B', 'c')
+
+  await press('Save changes')
+
+  const problem = 'A published question keeps its options. Copy the test to change that.'
+  await expectText(`Not saved. Question 2: ${problem}`)
+  await expectText(problem)
+})
+
+test('a stored keyword that can never match opens, and is refused beside its field', async () => {
+  const { teacher, publishTest, essay } = await startStandIn()
+  const questions = [essay('Why?', [{ term: '?', weight: 1 }])]
+  const { id } = await publishTest(teacher, [], { questions })
+  await renderApp(teacher, 'TestEditor', { testId: id })
+
+  await press('Save changes')
+  await expectText('No answer can match this. Use a word or a number.')
+  expect(await valueIn('Keyword 1')).toBe('?')
+
+  await typeInto('Keyword 1', 'light')
+  await press('Save changes')
+  await screen.findByText('Saved.')
+  expect((await teacher.get(`/tests/${id}`)).questions[0].keywords[0].term).toBe('light')
 })
 
 test('a class with an empty video block can be saved, but not published', async () => {

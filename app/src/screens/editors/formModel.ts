@@ -1,6 +1,7 @@
 import {
   BlockInput,
   BlockType,
+  canMatch,
   DEFAULT_PASS_THRESHOLD,
   essayPlainText,
   type ItemType,
@@ -10,6 +11,7 @@ import {
   QuestionKind,
   type ShownQuestion,
   TopicName,
+  unfinishedFields,
   Visibility,
 } from '@hybrid-school/core'
 import * as z from 'zod'
@@ -162,10 +164,19 @@ function toQuestion(values: QuestionValues) {
   }
 }
 
+// The server takes any keyword, since tests that hold such a one are already stored.
+const CheckedQuestion = QuestionInput.superRefine(({ keywords }, context) => {
+  const message = 'No answer can match this. Use a word or a number.'
+  keywords.forEach(({ term }, index) => {
+    if (term && !canMatch(term))
+      context.addIssue({ code: 'custom', path: ['keywords', index, 'term'], message })
+  })
+})
+
 const CheckedPart = PartValues.extend({
   html: BlockInput.shape.html.unwrap().unwrap(),
   question: QuestionValues.transform((values): z.input<typeof QuestionInput> => toQuestion(values))
-    .pipe(QuestionInput)
+    .pipe(CheckedQuestion)
     .nullable(),
 })
 
@@ -186,6 +197,16 @@ export const CheckedItem = ItemValues.extend({
   parts: z.array(CheckedPart),
 })
 export type CheckedItem = z.infer<typeof CheckedItem>
+
+/** The same, for an item that students can be given. */
+export const FinishedItem = CheckedItem.extend({
+  parts: z.array(
+    CheckedPart.superRefine(({ question }, context) => {
+      for (const { path, message } of question ? unfinishedFields(question) : [])
+        context.addIssue({ code: 'custom', path: ['question', ...path], message })
+    }),
+  ),
+})
 
 export function toRequest(type: ItemType, checked: CheckedItem): ItemChange {
   const { parts, topics, newTopic, timeLimitMin, passThreshold, ...shared } = checked

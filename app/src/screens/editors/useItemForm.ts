@@ -1,11 +1,13 @@
-import type { ItemType } from '@hybrid-school/core'
+import type { ItemStatus, ItemType } from '@hybrid-school/core'
 import { zodResolver } from '@hookform/resolvers/zod'
+import { useQuery } from '@tanstack/react-query'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useForm } from 'react-hook-form'
-import type { Item } from '../../api/items'
+import { isRefusal } from '../../api/failure'
+import { itemQuery, type Item } from '../../api/items'
 import { newId } from '../../platform/ids'
-import { useAccount } from '../../stores/session'
-import { CheckedItem, toValues, type ItemValues } from './formModel'
+import { useAccount, useApi } from '../../stores/session'
+import { CheckedItem, FinishedItem, toValues, type ItemValues } from './formModel'
 import { keptEditsOf, type KeptEdits } from './keptEdits'
 
 export type ItemForm = ReturnType<typeof useItemForm>
@@ -14,13 +16,21 @@ export type ItemForm = ReturnType<typeof useItemForm>
  * The editor's form. Every keystroke is kept on the device until the server has it, and a newer
  * version from the server replaces the form only while nothing in it is unsaved.
  */
-export function useItemForm(type: ItemType, item: Item | undefined, kept: KeptEdits | undefined) {
+export function useItemForm(
+  type: ItemType,
+  itemId: string | undefined,
+  kept: KeptEdits | undefined,
+) {
   const accountKey = useAccount().key
-  const [id] = useState(() => item?.id ?? kept?.id ?? newId())
+  const [id] = useState(() => itemId ?? kept?.id ?? newId())
+  // Read here, and not handed down, so that it is never older than a save that has just ended.
+  const { data: item, error } = useQuery({ ...itemQuery(useApi(), type, id), enabled: false })
+  const mustBeFinished = useRef(false)
   const [defaultValues] = useState(() => kept?.values ?? toValues(item))
   const form = useForm<ItemValues, unknown, CheckedItem>({
     defaultValues,
-    resolver: zodResolver(CheckedItem),
+    resolver: (...input) =>
+      zodResolver(mustBeFinished.current ? FinishedItem : CheckedItem)(...input),
   })
   const [unsaved, setUnsaved] = useState(kept !== undefined)
   const [restored, setRestored] = useState(kept !== undefined)
@@ -70,13 +80,20 @@ export function useItemForm(type: ItemType, item: Item | undefined, kept: KeptEd
   )
 
   useEffect(() => {
-    if (item && !unsaved && item.revision > (revision.current ?? 0)) show(item)
+    if (item && !unsaved && item.revision !== revision.current) show(item)
   }, [item, unsaved, show])
 
-  /** Sends the form's content. What is typed while the request is under way stays unsaved. */
-  async function saveWith(send: (revision: number | null) => Promise<Item>) {
+  /** Checks the form for an item in this state. Only a draft may be unfinished. */
+  function checkFor(status: ItemStatus, ...handlers: Parameters<typeof form.handleSubmit>) {
+    mustBeFinished.current = status !== 'draft'
+    void form.handleSubmit(...handlers)()
+  }
+
+  /** Sends the form's content, unless `send` gives up. What is typed meanwhile stays unsaved. */
+  async function saveWith(send: (revision: number | null) => Promise<Item | undefined>) {
     const editsSent = editCount.current
     const saved = await send(revision.current)
+    if (!saved) return undefined
     if (editCount.current === editsSent) show(saved)
     else {
       void place().forget()
@@ -86,5 +103,6 @@ export function useItemForm(type: ItemType, item: Item | undefined, kept: KeptEd
     return saved
   }
 
-  return { id, form, unsaved, restored, keepingFailed, show, saveWith }
+  const deleted = isRefusal(error, 'not_found')
+  return { id, item, deleted, form, unsaved, restored, keepingFailed, show, checkFor, saveWith }
 }

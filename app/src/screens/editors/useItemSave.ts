@@ -1,11 +1,20 @@
-import type { ItemStatus, ItemType } from '@hybrid-school/core'
+import { counted, type ItemStatus, type ItemType } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { isRefusal } from '../../api/failure'
-import { changeItem, createItem, itemQuery, noteItemSaved, type Item } from '../../api/items'
+import {
+  changeItem,
+  createItem,
+  itemQuery,
+  noteItemSaved,
+  readItem,
+  readTaughtGroups,
+  type ItemChange,
+} from '../../api/items'
 import { toast } from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { toRequest, type CheckedItem } from './formModel'
 import type { ItemForm } from './useItemForm'
+import { confirmSave } from './warnings'
 
 export interface SaveRequest {
   checked: CheckedItem
@@ -21,33 +30,54 @@ const DONE: Partial<Record<ItemStatus, string>> = {
 
 export function useItemSave(
   type: ItemType,
-  { id, saveWith }: ItemForm,
-  onSaved: (item: Item) => void,
+  { id, item, saveWith }: ItemForm,
+  onSaved: (id: string) => void,
 ) {
   const api = useApi()
   const queries = useQueryClient()
 
-  async function send({ checked, status, overwrite }: SaveRequest, startedFrom: number | null) {
-    const fields = { ...toRequest(type, checked), status }
-    const create = () => createItem(api, type, { ...fields, id })
-    if (overwrite) return changeItem(api, type, id, fields)
-    if (startedFrom === null) return create()
-    return changeItem(api, type, id, { ...fields, revision: startedFrom }).catch(
-      (error: unknown) => {
-        // It was deleted elsewhere. Saving brings it back, so that the typing is not lost.
-        if (isRefusal(error, 'not_found')) return create()
-        throw error
-      },
+  /** A ticked group may have been deleted since, or given to another teacher. */
+  async function stillTaught(groupIds: string[]) {
+    if (groupIds.length === 0) return groupIds
+    const taught = new Set((await readTaughtGroups(api)).map((group) => group.id))
+    return groupIds.filter((groupId) => taught.has(groupId))
+  }
+
+  async function send(fields: ItemChange, revision: number | null) {
+    const done = (fields.status && DONE[fields.status]) ?? 'Saved.'
+    if (revision === null) return { saved: await createItem(api, type, { ...fields, id }), done }
+    try {
+      return { saved: await changeItem(api, type, id, { ...fields, revision }), done }
+    } catch (error) {
+      if (!isRefusal(error, 'not_found')) throw error
+      // It was deleted elsewhere. The typing is kept as a draft, which no student is given unasked.
+      return {
+        saved: await createItem(api, type, { ...fields, id, status: 'draft' }),
+        done: 'Saved. It had been deleted elsewhere, so this is a new draft.',
+      }
+    }
+  }
+
+  async function save({ checked, status, overwrite }: SaveRequest, startedFrom: number | null) {
+    const groupIds = await stillTaught(checked.groupIds)
+    const fields = { ...toRequest(type, checked), groupIds, status }
+    const replaced = overwrite ? await readItem(api, type, id) : undefined
+    if (!(await confirmSave(api, type, replaced ?? item, fields))) return undefined
+
+    const { saved, done } = await send(fields, replaced?.revision ?? startedFrom)
+    await noteItemSaved(queries, type, saved)
+    const leftOut = checked.groupIds.filter((groupId) => !saved.groupIds.includes(groupId)).length
+    toast(
+      leftOut > 0
+        ? `${done} Left out: ${counted(leftOut, 'group')} that you no longer teach.`
+        : done,
     )
+    return saved
   }
 
   const saving = useMutation({
-    mutationFn: (request: SaveRequest) => saveWith((revision) => send(request, revision)),
-    async onSuccess(saved, { status }) {
-      await noteItemSaved(queries, type, saved)
-      onSaved(saved)
-      toast((status && DONE[status]) ?? 'Saved.')
-    },
+    mutationFn: (request: SaveRequest) => saveWith((revision) => save(request, revision)),
+    onSuccess: (saved) => saved && onSaved(id),
   })
 
   const fetchLatest = () => queries.fetchQuery(itemQuery(api, type, id))

@@ -1,0 +1,41 @@
+import type { ItemType } from '@hybrid-school/core'
+import type { FieldPath } from 'react-hook-form'
+import { failureMessage } from '../../api/failure'
+import { ItemValues } from './formModel'
+
+export interface SaveFailure {
+  /** For the banner. */
+  sentence: string
+  /** For beside the field. */
+  message: string
+  field?: FieldPath<ItemValues>
+  partId?: string
+}
+
+/** The API names a field by its path in the request, and joins several problems with "; ". */
+const FIRST_PROBLEM = /^([a-z]\w*(?:\.\w+)*): (.*?)(?:; [a-z][\w.]*: .*)?$/s
+
+/** Turns "questions.1.options: …" into "Question 2: …", and finds that field among `parts`. */
+export function saveFailure(
+  type: ItemType,
+  error: unknown,
+  parts: { id: string; question: object | null }[],
+): SaveFailure {
+  const whole = failureMessage(error)
+  const [, path = '', message = whole] = FIRST_PROBLEM.exec(whole) ?? []
+  const [name = '', place, ...rest] = path.split('.')
+  if (name in ItemValues.shape) {
+    return { sentence: message, message, field: name as keyof ItemValues }
+  }
+  const isQuestion = name === 'questions'
+  const part = (isQuestion ? parts.filter(({ question }) => question) : parts)[Number(place)]
+  if (!part) return { sentence: message, message }
+  const index = parts.indexOf(part)
+  const field = ['parts', index, ...(isQuestion ? ['question'] : []), ...rest].join('.')
+  return {
+    sentence: `${type === 'test' ? 'Question' : 'Block'} ${index + 1}: ${message}`,
+    message,
+    field: field as FieldPath<ItemValues>,
+    partId: part.id,
+  }
+}

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native'
+import { renderApp, startStandIn } from '../../testing'
+import { chooseDate } from '../../testing/chooseDate'
+import { expectText, press, typeInto } from '../../testing/user'
+// Compiled here, and not while a test waits for the screen.
+import './EditorScreens'
+
+jest.mock('expo-video', () => ({}))
+jest.mock('expo-intent-launcher', () => ({}))
+
+const LAST_YEAR = '2020-03-01T09:30:00.000Z'
+
+/** The students start only once the editor is open, so an old figure would be "nobody". */
+async function editTestBeingSat() {
+  const standIn = await startStandIn({ students: 3 })
+  const { teacher, students, group, publishTest } = standIn
+  const { id } = await publishTest(teacher, [group])
+  await renderApp(teacher, 'TestEditor', { testId: id })
+  await screen.findByLabelText('Title')
+  const [first, second, third] = students
+  for (const student of [first, second]) await student.post('/attempts', { testId: id })
+  await third.get(`/tests/${id}`)
+  const who = `2 students are sitting it now: ${first.displayName}, ${second.displayName}. 1 more has opened it, and may be working offline.`
+  return { ...standIn, who: new RegExp(who), stored: () => teacher.get(`/tests/${id}`) }
+}
+
+test('a due date in the past is saved only after a question that says who is sitting the test', async () => {
+  const { who, stored } = await editTestBeingSat()
+  await chooseDate('Due date', LAST_YEAR)
+
+  await press('Save changes')
+  await expectText('This due date has passed')
+  await expectText(who)
+  await press('Cancel')
+  expect(await stored()).toMatchObject({ dueAt: null, status: 'published' })
+
+  await press('Save changes')
+  await press('Save this date')
+  await screen.findByText('Saved.')
+  expect(await stored()).toMatchObject({ dueAt: LAST_YEAR, status: 'closed' })
+})
+
+test('a test that is already overdue is saved without a question', async () => {
+  const { teacher, group, publishTest } = await startStandIn()
+  const { id } = await publishTest(teacher, [group], { dueAt: LAST_YEAR })
+  await renderApp(teacher, 'TestEditor', { testId: id })
+  await typeInto('Title', 'Renamed')
+
+  await press('Save changes')
+
+  await screen.findByText('Saved.')
+  expect((await teacher.get(`/tests/${id}`)).title).toBe('Renamed')
+})
+
+test.each([
+  ['Delete test', 'Delete', 'Archived, because students have opened it.', 'archived'],
+  ['Close test', 'Close now', 'The test is closed.', 'closed'],
+])('"%s" first says who is sitting it', async (action, confirmation, done, status) => {
+  const { who, stored } = await editTestBeingSat()
+
+  await press('More actions')
+  await press(action)
+  await expectText(who)
+  expect((await stored()).status).toBe('published')
+
+  await press(confirmation)
+  await screen.findByText(done)
+  expect((await stored()).status).toBe(status)
+})
+
+test('a test is not deleted while the figures cannot be fetched', async () => {
+  const { goOffline } = await editTestBeingSat()
+  await press('More actions')
+  await goOffline()
+
+  await press('Delete test')
+
+  await expectText('You are offline.')
+  expect(screen.queryByText('Delete this test?')).toBeNull()
+})
+
+test('unticking a group first says who is sitting the test', async () => {
+  const { who, stored, group } = await editTestBeingSat()
+  await press('7A', 'checkbox')
+
+  await press('Save changes')
+  await expectText(who)
+  expect((await stored()).groupIds).toEqual([group.id])
+
+  await press('Take it away')
+  await screen.findByText('Saved.')
+  expect((await stored()).groupIds).toEqual([])
+})
+
+test('deleting a class, or unticking its group, first says who is part-way through', async () => {
+  const { teacher, student, group, publishClass } = await startStandIn()
+  const { id, blocks } = await publishClass(teacher, [group])
+  await student.post('/progress', { classId: id, completedBlockIds: [blocks[0].id] })
+  await renderApp(teacher, 'ClassEditor', { classId: id })
+  const who = new RegExp(`1 student is part-way through it: ${student.displayName}.`)
+
+  await press('7A', 'checkbox')
+  await press('Save changes')
+  await expectText(who)
+  await press('Cancel')
+
+  await press('More actions')
+  await press('Delete class')
+  await expectText('Delete this class?')
+  await expectText(who)
+})
