@@ -27,7 +27,7 @@ export const isHandedIn = (attempt: Attempt | undefined) => !!attempt?.finishedA
 export type TestWork = { answers: Answer[] } & (
   | { stage: 'notStarted' }
   | { stage: 'startedElsewhere'; attempt: Attempt }
-  | { stage: 'sitting'; deadlineAt: number | null }
+  | { stage: 'sitting'; deadlineAt: number | null; stopped: boolean }
   | { stage: 'unsent'; finishedAt: number; refusal: ErrorReply | undefined }
   | { stage: 'received'; attempt: Attempt }
 )
@@ -51,7 +51,7 @@ export function testWork(records: WorkRecords, testId: string): TestWork {
   if (sitting) {
     // The server's deadline is the newer one: the teacher may have moved the due date.
     const deadlineAt = attempt ? toEpochOrNull(attempt.deadlineAt) : sitting.deadlineAt
-    return { stage: 'sitting', deadlineAt, answers }
+    return { stage: 'sitting', deadlineAt, stopped: !!sitting.stopped, answers }
   }
   if (!attempt) return { stage: 'notStarted', answers }
   return {

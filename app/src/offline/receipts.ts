@@ -2,6 +2,7 @@ import { mergeAnswers, type Attempt, type SyncResult } from '@hybrid-school/core
 import { isHandedIn, testWork } from './overlay'
 import { queuedFor, removing } from './queue'
 import type { Changes, Queued, Receipt, WorkRecords } from './records'
+import { sittingAfter } from './sittings'
 
 /** Android gives AsyncStorage 6 MB for all accounts, and old results must not crowd out answers. */
 const MAX_RECEIPT_CHARACTERS = 200_000
@@ -22,6 +23,7 @@ export function settle(records: WorkRecords, replies: Reply[], now: number): Cha
   const queue: NonNullable<Changes['queue']> = {}
   const sitting: NonNullable<Changes['sitting']> = {}
   const receipts: Record<string, Receipt> = {}
+  const heard = new Map<string, Attempt | undefined>()
 
   for (const { queued, result } of replies) {
     const { entry, item } = queued
@@ -41,11 +43,11 @@ export function settle(records: WorkRecords, replies: Reply[], now: number): Cha
         heardAt: now,
         sentAt: now,
       }
-      if (entry.kind === 'attempt.submit')
-        Object.assign(queue, removing(refusedOf(records, queued)))
-      if (isHandedIn(attempt)) sitting[item.itemId] = null
+      Object.assign(queue, removing(madeNeedless(records, queued)))
+      heard.set(item.itemId, result.attempt)
     }
   }
+  for (const attempt of heard.values()) Object.assign(sitting, sittingAfter(records, attempt, now))
   return { queue, sitting, receipt: withRoomFor(records, receipts) }
 }
 
@@ -60,8 +62,12 @@ export function withOwnAnswers(records: WorkRecords, attempt: Attempt | undefine
   return { ...attempt, answers: mergeAnswers(attempt.answers, own.answers) }
 }
 
-const refusedOf = (records: WorkRecords, { item }: Queued) =>
-  queuedFor(records, item.itemId).filter((queued) => queued.refusal)
+/** The refused entries that an accepted one stands in for: any starts a test, and a submission has all. */
+const madeNeedless = (records: WorkRecords, accepted: Queued) =>
+  queuedFor(records, accepted.item.itemId).filter(
+    ({ refusal, entry }) =>
+      refusal && (accepted.entry.kind === 'attempt.submit' || entry.kind === 'attempt.start'),
+  )
 
 /** New receipts, with the removal of the oldest ones over the limit. The server still has those. */
 export function withRoomFor(

@@ -41,7 +41,10 @@ export type Receipt = z.infer<typeof Receipt>
 const Sitting = z.object({
   test: kept<Test>(),
   startedAt: z.number(),
+  /** The last deadline of which the student had notice. */
   deadlineAt: z.number().nullable(),
+  /** The teacher ended the test without notice. It waits, unsubmitted, in case that is undone. */
+  stopped: z.boolean().optional(),
   timeUnverified: z.boolean(),
 })
 export type Sitting = z.infer<typeof Sitting>

@@ -155,13 +155,18 @@ export class Sender {
   /** Finds each entry's result. An entry that the reply leaves out or unexplained is tried again. */
   private async pair(batch: Queued[], results: SyncResult[]): Promise<Reply[]> {
     const byId = new Map(results.map((result) => [result.id, result]))
+    // Of an item's results, only the last is sure to carry its work.
+    const attempts = new Map(
+      results.flatMap(({ attempt }) => (attempt ? [[attempt.testId, attempt]] : [])),
+    )
     const replies: Reply[] = []
     for (const queued of batch) {
       const { id, kind } = queued.entry
       let result = byId.get(id)
       if (!result || !(isAccepted(result) || result.error)) result = { id, status: 503 }
       if (isAccepted(result) && kind.startsWith('attempt.') && !result.attempt) {
-        const attempt = await this.parts.server.fetchAttempt(queued.item.itemId)
+        const { itemId } = queued.item
+        const attempt = attempts.get(itemId) ?? (await this.parts.server.fetchAttempt(itemId))
         result = { ...result, attempt: attempt ?? undefined }
       }
       replies.push({ queued, result })

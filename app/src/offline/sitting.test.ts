@@ -121,7 +121,8 @@ test.each([
 
     server.clock.advance(DAY)
     await phone.goOnline()
-    await phone.goOnline()
+    await phone.work.submitTest(id)
+    await phone.idle()
     expect(await onServer()).toMatchObject([{ syncedLate: true, holdReason, answers: pick(1) }])
   },
 )

@@ -9,7 +9,7 @@ import {
   type Test,
 } from '@hybrid-school/core'
 import type { Clock } from './clock'
-import { classWork, isHandedIn, testWork } from './overlay'
+import { classWork, testWork } from './overlay'
 import type { KeyValueStorage } from './ports'
 import { enqueue, queuedFor, removing } from './queue'
 import { withOwnAnswers, withRoomFor } from './receipts'
@@ -24,6 +24,7 @@ import {
 } from './records'
 import { RecordStore } from './recordStore'
 import { Sender, type SenderParts } from './sender'
+import { sittingAfter } from './sittings'
 
 export interface StudentWorkParts extends SenderParts {
   storage: KeyValueStorage
@@ -63,6 +64,7 @@ export class StudentWork {
       await this.submitOverdueTests()
     } finally {
       await this.sender.sendNow()
+      await this.lookForReopenedTests()
     }
   }
 
@@ -114,9 +116,11 @@ export class StudentWork {
     const startedAt = Date.parse(attempt.startedAt)
     const deadlineAt = toEpochOrNull(attempt.deadlineAt)
     const open = attempt.state === 'inProgress'
+    const stopped = (deadlineAt ?? Infinity) <= this.clock.now()
+    const sitting = { test, startedAt, deadlineAt, stopped, timeUnverified: false }
     await this.records.change((records) => ({
       receipt: this.heard(records, testRef(test), { attempt }),
-      sitting: open ? { [test.id]: { test, startedAt, deadlineAt, timeUnverified: false } } : {},
+      sitting: open ? { [test.id]: sitting } : {},
     }))
     return test
   }
@@ -162,7 +166,7 @@ export class StudentWork {
       // been closed early while the student went on offline, and then the last answer tells.
       const workEnded = Math.max(
         work.deadlineAt ?? Infinity,
-        records.place[testId]?.answeredAt ?? 0,
+        records.place[testId]?.answeredAt ?? sitting.startedAt,
       )
       const body = {
         testId,
@@ -188,7 +192,7 @@ export class StudentWork {
     await this.records.change((records) => {
       // A send that was confirmed in the meantime may be newer than this reply.
       if (records.receipt[item.itemId] !== before) return {}
-      const sitting = isHandedIn(said.attempt) ? { [item.itemId]: null } : {}
+      const sitting = sittingAfter(records, said.attempt, this.clock.now())
       return { receipt: this.heard(records, item, said), sitting }
     })
   }
@@ -210,6 +214,21 @@ export class StudentWork {
     }))
   }
 
+  /** A test that stopped a sitting, or turned its work away as closed, may have been closed by mistake. */
+  private async lookForReopenedTests(): Promise<void> {
+    const { sitting, queue } = this.records.state.getState()
+    const stopped = Object.values(sitting).filter(({ stopped }) => stopped)
+    const turnedAway = Object.values(queue).filter(({ refusal }) => refusal?.code === 'closed')
+    await Promise.allSettled([
+      ...stopped.map(({ test }) => this.refresh(testRef(test))),
+      ...[...new Set(turnedAway.map(({ item }) => item.itemId))].map(async (testId) => {
+        // The server shows a test only while it would take the work.
+        await this.parts.server.fetchTest(testId)
+        await this.retry(testId)
+      }),
+    ])
+  }
+
   private async learnDeadline(test: Test): Promise<void> {
     await this.refresh(testRef(test))
     if (this.records.state.getState().receipt[test.id]?.attempt) return
@@ -222,7 +241,8 @@ export class StudentWork {
 
   private isOutOfTime(testId: string): boolean {
     const work = testWork(this.records.state.getState(), testId)
-    return work.stage === 'sitting' && this.clock.now() >= (work.deadlineAt ?? Infinity)
+    if (work.stage !== 'sitting' || work.stopped) return false
+    return this.clock.now() >= (work.deadlineAt ?? Infinity)
   }
 
   private heard(records: WorkRecords, item: ItemRef, said: Pick<Receipt, 'progress' | 'attempt'>) {

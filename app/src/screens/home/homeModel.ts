@@ -74,6 +74,8 @@ function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry
     return finishedAs(resultOf({ attemptState: state, totalPercent }))
   }
   if (work.stage === 'unsent') return finishedAs(work.refusal ? 'Not sent' : 'On this phone')
+  if (work.stage === 'sitting' && work.stopped)
+    return { ...entry, detail: 'Test · closed, not submitted' }
   if (item.attemptState && item.attemptState !== 'inProgress') return finishedAs(resultOf(item))
   if (work.stage === 'sitting' || item.attemptState) {
     const deadlineAt = work.stage === 'sitting' ? work.deadlineAt : null

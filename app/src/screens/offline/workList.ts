@@ -16,9 +16,10 @@ export interface WorkLine {
 
 const URGENCY: Whereabouts[] = ['Not sent', 'On this phone']
 
-function attemptDetail({ state, totalPercent, syncedLate, holdReason }: Attempt): string {
+function attemptDetail({ state, totalPercent, syncedLate, holdReason, decision }: Attempt): string {
   if (holdReason === 'setAside') return 'Set aside by your teacher'
-  const late = syncedLate ? ' · Synced late' : ''
+  const late =
+    decision === 'declined' ? ' · Late answers declined' : syncedLate ? ' · Synced late' : ''
   if (state === 'graded') return `Score ${formatPercent(totalPercent)}${late}`
   return `${state === 'awaitingReview' ? 'Awaiting review' : 'Waiting for your teacher'}${late}`
 }

@@ -18,6 +18,7 @@ export function KeptAnswers({ review, kept }: { review: AttemptReview; kept: Oth
   const differing = pairUp(review.questions, kept.answers).filter(
     ({ answer }, place) => said(answer).trim() && said(answer) !== said(review.answers[place]!),
   )
+  if (differing.length === 0 && kept.source === 'declined') return null
   const received = dayAndTime(Date.parse(kept.receivedAt), now)
   return (
     <Stack role="group" aria-label={TITLES[kept.source]}>

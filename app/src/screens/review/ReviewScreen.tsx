@@ -7,6 +7,7 @@ import { attemptReviewQuery, saveEssayScores } from '../../api/review'
 import {
   Banner,
   Button,
+  CheckRow,
   OfflineBanner,
   Page,
   QueryView,
@@ -52,7 +53,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
 function scoreHint({ answer }: AnsweredQuestion) {
   if (answer.automaticScore === null) return undefined
   const byKeywords = `The keywords give ${showScore(answer.automaticScore)}.`
-  return answer.teacherScore === null ? `${byKeywords} Saving confirms the score.` : byKeywords
+  return answer.teacherScore === null ? byKeywords : `Set by a teacher. ${byKeywords}`
 }
 
 interface MarkingProps {
@@ -143,6 +144,19 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
                 hint={scoreHint(item)}
                 error={tried ? problems[id] : undefined}
                 style={styles.score}
+              />
+            )}
+            {marking && item.score !== null && item.answer.teacherScore === null && (
+              <CheckRow
+                label="Confirm this score"
+                detail="It then stays, even if you change the keywords."
+                checked={typed[id] !== undefined}
+                onChange={(confirmed) =>
+                  setTyped((before) => ({
+                    ...before,
+                    [id]: confirmed ? showScore(item.score) : undefined,
+                  }))
+                }
               />
             )}
           </AnswerCard>

@@ -14,8 +14,16 @@ const DONE: Record<Decision, string> = {
   'set-aside': 'Set aside. It is outside all figures.',
 }
 
+function arrivalOf({ decision, syncedLate }: AttemptReview) {
+  if (decision === 'declined') return 'Late answers declined'
+  return syncedLate ? 'Synced late' : undefined
+}
+
 function headline(review: AttemptReview) {
-  const eyebrow = review.syncedLate ? 'Synced late' : undefined
+  const eyebrow = arrivalOf(review)
+  if (review.holdReason === 'setAside' && review.decision === 'declined') {
+    return { eyebrow: 'Not counted', title: 'Declined', detail: HOLD_REASONS.setAside.why }
+  }
   if (review.holdReason) {
     const { label, why } = HOLD_REASONS[review.holdReason]
     return { eyebrow: 'Not counted', title: label, detail: why }
@@ -39,7 +47,7 @@ const confirmDecline = ({ answeredAtDeadline, questions }: AttemptReview) =>
     message:
       answeredAtDeadline === null
         ? 'Nothing had arrived by the deadline, so the test will be left out of all figures for this student.'
-        : `Only what had arrived by the deadline will be marked: answers to ${answeredAtDeadline} of ${counted(questions.length, 'question')}. This cannot be undone.`,
+        : `Only what had arrived by the deadline will be marked: answers to ${answeredAtDeadline} of ${counted(questions.length, 'question')}. The student is told, and you can undo this.`,
     confirmLabel: 'Decline',
     destructive: true,
   })
@@ -50,6 +58,7 @@ export function Standing({ review }: { review: AttemptReview }) {
   const [now] = useState(Date.now)
   const deciding = useAttemptChange((decision: Decision) => decideOnWork(api, review.id, decision))
   const { holdReason, syncedLate } = review
+  const declined = review.decision === 'declined'
   const waits = holdReason !== null && holdReason !== 'setAside'
 
   const button = (decision: Decision, label: string) => ({
@@ -66,7 +75,10 @@ export function Standing({ review }: { review: AttemptReview }) {
     <>
       <FocusCard {...headline(review)}>
         <Text color="onNavy">{describeTimes(review, now)}</Text>
-        {(holdReason !== null || syncedLate) && (
+        {declined && (
+          <Button variant="secondary" compact {...button('accept', 'Undo and accept')} />
+        )}
+        {!declined && (holdReason !== null || syncedLate) && (
           <Inline>
             {holdReason && <Button variant="accent" compact grow {...button('accept', 'Accept')} />}
             {waits && syncedLate && (

@@ -5,7 +5,7 @@ import type { Tone } from '../../theme'
 export const HOLD_REASONS: Record<HoldReason, { label: string; why: string }> = {
   provisional: {
     label: 'Not handed in',
-    why: 'Time ran out before the student submitted. These are the answers received so far; more may be waiting on their phone, and will replace these when they arrive.',
+    why: 'Time ran out, or the test was closed, before the student submitted. These are the answers received so far; more may be waiting on their phone, and will replace these when they arrive.',
   },
   finishedLate: { label: 'Finished late', why: 'The student finished after the deadline.' },
   timeUnverified: {
@@ -29,6 +29,7 @@ export const HOLD_REASONS: Record<HoldReason, { label: string; why: string }> = 
 
 /** What is unusual about an attempt's arrival, if anything. */
 export function arrivalBadge(entry: ReviewEntry): { label: string; tone: Tone } | null {
+  if (entry.decision === 'declined') return { label: 'Declined', tone: 'neutral' }
   if (entry.holdReason === 'setAside') return { label: 'Set aside', tone: 'neutral' }
   if (entry.holdReason) return { label: HOLD_REASONS[entry.holdReason].label, tone: 'waiting' }
   if (entry.syncedLate) return { label: 'Synced late', tone: 'neutral' }

@@ -42,16 +42,44 @@ test('an essay is marked with a decimal comma, and the next one opens', async ()
   expect((await stored()).totalPercent).toBe(75)
 })
 
-test('saving confirms a keyword score exactly, not as rounded for the screen', async () => {
+test('a keyword score is confirmed exactly, not as rounded for the screen', async () => {
   const keywords = ['water', 'soil', 'air'].map((term) => ({ term, weight: 1 }))
   const { teacher, attemptId } = await setUp({ keywords })
   await renderApp(teacher, 'Review', { attemptId })
   expect(await valueIn(SCORE)).toBe('3.33')
   expect(screen.getByTestId('matched-keyword')).toHaveTextContent('Water')
+  await press(/Confirm this score/, 'checkbox')
   await press('Save')
   await screen.findByText('Saved. Student 1 has 33.3%.')
   const { answers } = await teacher.get(`/attempts/${attemptId}/review`)
   expect(answers[0].teacherScore).toBeCloseTo(10 / 3, 10)
+})
+
+test('marking one essay leaves another open to a regrade', async () => {
+  const { teacher, student, group, essay, publishTest } = await startStandIn()
+  const misspelt = essay('What do we breathe?', [{ term: 'oxigen', weight: 1 }], { points: 4 })
+  const open = essay('Why?', [], { points: 4 })
+  const { id: testId } = await publishTest(teacher, [group], { questions: [open, misspelt] })
+  const { id } = await student.post('/attempts', { testId })
+  const answers = [{ questionId: misspelt.id, text: 'Oxygen' }]
+  await student.post(`/attempts/${id}/submit`, { answers })
+  await renderApp(teacher, 'Review', { attemptId: id })
+  await typeInto(SCORE, '3')
+  await press('Save')
+  await screen.findByText('Score 37.5%')
+
+  const fixed = { ...misspelt, keywords: [{ term: 'oxygen', weight: 1 }] }
+  await teacher.patch(`/tests/${testId}`, { questions: [open, fixed] })
+  expect((await teacher.get(`/attempts/${id}`)).scorePerQuestion).toEqual([3, 4])
+})
+
+test('declining late work can be undone', async () => {
+  const keywords = [{ term: 'water', weight: 1 }]
+  const { teacher, attemptId } = await setUp({ keywords, submitAfter: 2 * HOUR })
+  await teacher.post(`/attempts/${attemptId}/decline`, {})
+  await renderApp(teacher, 'Review', { attemptId })
+  await press('Undo and accept')
+  await screen.findByText('Score 100.0%')
 })
 
 test('a typed score survives a failed save and a stray Back', async () => {

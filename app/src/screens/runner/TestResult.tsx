@@ -14,6 +14,7 @@ import { useNow, useSenderStatus, useStudentWork } from '../../offline/StudentWo
 import { dayAndTime } from '../../offline/timeWords'
 import { useSaving } from '../../offline/useSaving'
 import { space } from '../../theme'
+import { DecisionNotices, DeclinedAnswers } from './DecisionNotices'
 import { HOLD_WORDS } from './runnerModel'
 
 export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) {
@@ -23,6 +24,7 @@ export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) 
   return (
     <>
       <Outcome test={test} attempt={attempt} />
+      <DecisionNotices attempt={attempt} />
       {attempt.syncedLate && finishedAt && submittedAt && (
         <Banner
           tone="neutral"
@@ -34,6 +36,7 @@ export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) 
         answers={attempt.answers}
         scores={attempt.holdReason ? undefined : attempt.scorePerQuestion}
       />
+      <DeclinedAnswers test={test} attempt={attempt} />
     </>
   )
 }
@@ -112,7 +115,7 @@ interface AnswersProps {
   scores?: (number | null)[]
 }
 
-function Answers({ test, answers, scores }: AnswersProps) {
+export function Answers({ test, answers, scores }: AnswersProps) {
   if (test.questions.length === 0) return null
   return (
     <>

@@ -6,6 +6,7 @@ import { useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
 import { ClosedNote } from './ClosedNote'
 import { QuestionPages } from './QuestionPages'
+import { StoppedTest } from './StoppedTest'
 import { TestIntro } from './TestIntro'
 import { TestResult, UnsentResult } from './TestResult'
 
@@ -38,6 +39,7 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
     )
   }
   if (state.stage === 'sitting') {
+    if (state.stopped) return <StoppedTest test={test} answers={state.answers} />
     return (
       <QuestionPages
         key={testId}

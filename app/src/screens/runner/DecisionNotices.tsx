@@ -1,0 +1,61 @@
+import {
+  mergeAnswers,
+  sameAnswers,
+  type Attempt,
+  type Test,
+  type WorkDecision,
+} from '@hybrid-school/core'
+import { answerTo, GivenAnswer } from '../../components/question'
+import { Banner, SectionTitle, Stack, Text } from '../../components/ui'
+import type { Tone } from '../../theme'
+
+const NOTICES: Record<WorkDecision, { tone: Tone; message: string } | null> = {
+  accepted: { tone: 'good', message: 'Your teacher accepted this work, so it counts.' },
+  deadlineMoved: { tone: 'good', message: 'The deadline was moved, so this work now counts.' },
+  declined: {
+    tone: 'waiting',
+    message:
+      'Your teacher declined the answers that came after the deadline, so they do not count. You can still read them below.',
+  },
+  // The result's own card says so.
+  setAside: null,
+}
+
+/** What was decided about a student's work after they handed it in. */
+export function DecisionNotices({ attempt: { decision, regradedAt } }: { attempt: Attempt }) {
+  const notice = decision && NOTICES[decision]
+  return (
+    <>
+      {notice && <Banner {...notice} />}
+      {!!regradedAt && (
+        <Banner
+          tone="neutral"
+          message="Your teacher corrected the marking, which changed your marks."
+        />
+      )}
+    </>
+  )
+}
+
+/** The declined answers that differ from those that were marked. */
+export function DeclinedAnswers({ test, attempt }: { test: Test; attempt: Attempt }) {
+  if (attempt.decision !== 'declined') return null
+  const late = test.questions.flatMap((question, place) => {
+    const answer = answerTo(question.id, attempt.declinedAnswers)
+    const differs = answer && !sameAnswers(attempt.answers, mergeAnswers(attempt.answers, [answer]))
+    return differs ? [{ question, answer, name: `Question ${place + 1}` }] : []
+  })
+  if (late.length === 0) return null
+  return (
+    <>
+      <SectionTitle title="Your late answers" />
+      {late.map(({ question, answer, name }) => (
+        <Stack key={question.id} gap="sm" role="region" aria-label={`${name}, late answer`}>
+          <Text variant="eyebrow">{`${name} · Not counted`}</Text>
+          <Text variant="button">{question.prompt}</Text>
+          <GivenAnswer question={question} answer={answer} />
+        </Stack>
+      ))}
+    </>
+  )
+}
