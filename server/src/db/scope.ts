@@ -11,12 +11,13 @@ import type {
 } from 'kysely'
 import type { Services } from '../services'
 import type { Queries, WriteLock } from './database'
+import { type GiveWay, writeGivingWay } from './longWrites'
 import type { NetworkTable, Tables } from './tables'
 
 export type NewRow<Table extends NetworkTable> = Omit<Insertable<Tables[Table]>, 'networkId'>
 
-/** Keeps a multi-row insert under SQLite's limit of 32,766 parameters. */
-const ROWS_PER_INSERT = 500
+/** A few milliseconds' work, and far below SQLite's limit of 32,766 parameters. */
+const ROWS_PER_PART = 500
 
 /**
  * The way to one network's rows: every query it starts is already limited to that network.
@@ -25,6 +26,7 @@ const ROWS_PER_INSERT = 500
 export class NetworkScope {
   private queries: Queries
   private whenCommitted: (() => void)[] | null = null
+  private giveWay?: GiveWay
 
   constructor(
     readonly services: Services,
@@ -66,7 +68,18 @@ export class NetworkScope {
 
   /** Inserts any number of rows, none included. */
   async insertAll<Table extends NetworkTable>(table: Table, rows: NewRow<Table>[]) {
-    for (const some of chunks(rows, ROWS_PER_INSERT)) await this.insert(table, ...some).execute()
+    for await (const some of this.inParts(rows)) await this.insert(table, ...some).execute()
+  }
+
+  /**
+   * A list in parts that suit one query each. A `writeLong` may commit between two of them, and a
+   * query that was built before that can no longer be run.
+   */
+  async *inParts<Row>(rows: Row[], size = ROWS_PER_PART) {
+    for (const [place, some] of chunks(rows, size).entries()) {
+      if (place > 0 && this.giveWay) this.queries = await this.giveWay()
+      yield some
+    }
   }
 
   /** For tables that belong to no network, and checks that must look across all of them. */
@@ -86,13 +99,26 @@ export class NetworkScope {
     if (this.whenCommitted) return work(this)
     const whenCommitted: (() => void)[] = []
     const result = await this.services.database.write(this.lock(), (queries) =>
-      // A copy: an object that inherited from this one would cost V8 a new class for each write.
-      work(
-        Object.assign(Object.create(Object.getPrototypeOf(this)), this, { queries, whenCommitted }),
-      ),
+      work(this.copyWith({ queries, whenCommitted })),
     )
     for (const step of whenCommitted) step()
     return result
+  }
+
+  /**
+   * As `write`, for a request that can name thousands of rows. While its lists fit one part each it
+   * is just as atomic; past that it commits as it goes, so check all before changing anything.
+   */
+  async writeLong<Result>(work: (scope: this) => Promise<Result>): Promise<Result> {
+    if (this.whenCommitted) return work(this)
+    const whenCommitted: (() => void)[] = []
+    const takeSteps = () => whenCommitted.splice(0).forEach((step) => step())
+    return writeGivingWay(
+      this.services.database,
+      this.lock(),
+      (queries, giveWay) => work(this.copyWith({ queries, whenCommitted, giveWay })),
+      takeSteps,
+    )
   }
 
   /** Puts off a side effect until the write in progress is on disk, and drops it if that fails. */
@@ -103,6 +129,11 @@ export class NetworkScope {
 
   protected lock(): WriteLock {
     return { realm: this.networkId }
+  }
+
+  /** An object that inherited from this one would cost V8 a new class for each write. */
+  private copyWith(fields: object): this {
+    return Object.assign(Object.create(Object.getPrototypeOf(this)), this, fields)
   }
 }
 

@@ -64,3 +64,50 @@ test('a paced loop lets waiting work run before it ends', async () => {
   }
   expect(order).toEqual(['a', 'other', 'b'])
 })
+
+test('a long write commits between parts, and a failure undoes only what came after', async () => {
+  const scope = await emptyScope()
+  const effects = []
+  let seen
+  const failing = scope.writeLong(async (writing) => {
+    for await (const [name] of writing.inParts(NAMES, 1)) {
+      await addTopic(writing, name)
+      writing.afterCommit(() => effects.push(name))
+      seen ??= scope.write(topicNames)
+      if (name === NAMES[9]) throw new Error('refused')
+    }
+  })
+  await expect(failing).rejects.toThrow('refused')
+  expect((await seen).length).toBeLessThan(9)
+  expect(await topicNames(scope)).toEqual(NAMES.slice(0, 9))
+  expect(effects).toEqual(NAMES.slice(0, 9))
+})
+
+test('a long write of short lists is atomic, however slow', async () => {
+  const scope = await emptyScope()
+  const failing = scope.writeLong(async (scope) => {
+    for (const name of NAMES.slice(0, 3)) {
+      for await (const [only] of scope.inParts([name])) await addTopic(scope, only)
+    }
+    throw new Error('refused')
+  })
+  await expect(failing).rejects.toThrow('refused')
+  expect(await topicNames(scope)).toEqual([])
+})
+
+test('a long write that is sent twice finds the first whole, and a clash is a conflict', async () => {
+  const scope = await emptyScope()
+  const addMissing = (names, meanwhile = () => {}) =>
+    scope.writeLong(async (scope) => {
+      const known = await topicNames(scope)
+      const missing = names.filter((name) => !known.includes(name))
+      meanwhile()
+      for await (const [name] of scope.inParts(missing, 1)) await addTopic(scope, name)
+      return missing.length
+    })
+  const some = NAMES.slice(0, 4)
+  expect(await Promise.all([addMissing(some), addMissing(some)])).toEqual([4, 0])
+
+  const clash = () => void scope.write((scope) => addTopic(scope, NAMES.at(-1)))
+  await expect(addMissing(NAMES, clash)).rejects.toMatchObject({ code: 'conflict' })
+})

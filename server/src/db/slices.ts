@@ -2,9 +2,9 @@ import { setImmediate, setTimeout } from 'node:timers/promises'
 import type { NetworkScope } from './scope'
 
 /** A student's save can meet a slice at each of its few turns, and must be through in 100 ms. */
-const SLICE_MS = 10
+export const SLICE_MS = 10
 /** Leaves the lock and the thread free for many turns, as Node accepts one connection in each. */
-const REST_MS = 3
+export const REST_MS = 3
 
 /**
  * Does long work as a series of short writes, so that others' writes get through between them.
