@@ -30,7 +30,7 @@ import { loadAnalysable } from './nameable'
 import { openView } from './openView'
 import { isRolledUp } from './overview'
 import { rollUpEveryNetwork } from './rollUp'
-import { audienceWithin, countStudents, type ItemView } from './view'
+import { audienceWithin, countStudents, recipients, type ItemView } from './view'
 import { ownStudents } from './weakestTopics'
 
 const ROLL_UP_EVERY_MS = 5000
@@ -47,9 +47,22 @@ async function openItemView(scope: Scope, type: ItemType, itemId: string, groupI
   return view
 }
 
+/** Even counting so many would hold up students. */
+async function reachesThousands(scope: Scope, itemId: string) {
+  const [inGroups, byName] = recipients(scope)
+  const beyond = inGroups
+    .where('assignments.itemId', '=', itemId)
+    .unionAll(byName.where('assignments.itemId', '=', itemId))
+  return (await beyond.limit(1).offset(2000).execute()).length > 0
+}
+
 /** How many students' work a task will read, as far as that decides where it runs. */
 async function sizeOf(scope: Scope, task: TaskName, view: ItemView) {
-  if (task !== 'readTestAnalysis' || view.within) return countStudents(audienceWithin(scope, view))
+  if (task !== 'readTestAnalysis' || view.within) {
+    return (await reachesThousands(scope, view.itemId))
+      ? Infinity
+      : countStudents(audienceWithin(scope, view))
+  }
   const results = scope.from('results').select('testId').where('testId', '=', view.itemId)
   return (await results.limit(MAX_STUDENTS_IN_PLACE + 1).execute()).length
 }

@@ -14,7 +14,7 @@ import { insertAssignment } from './store'
 
 /** Gives the item to those of the students who do not have it yet. */
 export const assignRemedial = (outer: Scope, request: RemedialRequest) =>
-  outer.write(async (scope): Promise<RemedialReply> => {
+  outer.writeLong(async (scope): Promise<RemedialReply> => {
     const item = await loadAssignable(scope, request.itemType, request.itemId)
     const studentIds = [...new Set(request.studentIds)]
     await assertSeesStudents(scope, studentIds)

@@ -1,4 +1,3 @@
-import { chunks } from '@hybrid-school/core'
 import { sql } from 'kysely'
 import { recipients } from '../analytics/view'
 import { toJson } from '../db/columns'
@@ -45,16 +44,13 @@ function workOf(scope: Scope, studentIds: string[], originIds?: string[]) {
 
 /** Those of these students who are active, and do not have this piece of work. */
 export async function studentsWithout(scope: Scope, item: ItemRow, studentIds: string[]) {
-  if (studentIds.length === 0) return []
-  const active = await scope
-    .from('users')
-    .select('id')
-    .where('id', 'in', studentIds)
-    .where('active', '=', 1)
-    .execute()
-  const lacking = new Set(active.map(({ id }) => id))
-  for (const { studentId } of await workOf(scope, studentIds, [item.originId ?? item.id])) {
-    lacking.delete(studentId)
+  const lacking = new Set<string>()
+  for await (const some of scope.inParts(studentIds)) {
+    const active = scope.from('users').select('id').where('id', 'in', some).where('active', '=', 1)
+    for (const { id } of await active.execute()) lacking.add(id)
+    for (const { studentId } of await workOf(scope, some, [item.originId ?? item.id])) {
+      lacking.delete(studentId)
+    }
   }
   return studentIds.filter((id) => lacking.has(id))
 }
@@ -62,7 +58,7 @@ export async function studentsWithout(scope: Scope, item: ItemRow, studentIds: s
 /** The origins of the work that every one of these students has. Many students soon share none. */
 export async function workSharedBy(scope: Scope, studentIds: string[]) {
   let shared: string[] | undefined
-  for (const some of chunks([...new Set(studentIds)], STUDENTS_PER_QUERY)) {
+  for await (const some of scope.inParts([...new Set(studentIds)], STUDENTS_PER_QUERY)) {
     const holders = new Map<string, number>()
     for (const { originId } of await workOf(scope, some, shared)) {
       holders.set(originId, (holders.get(originId) ?? 0) + 1)

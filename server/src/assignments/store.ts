@@ -5,6 +5,7 @@ import {
   type NewAssignment,
   toInstant,
 } from '@hybrid-school/core'
+import { readAll } from '../db/paging'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { assignmentsOf, findItem } from '../items/access'
@@ -67,12 +68,17 @@ export async function presentAssignments(
 ): Promise<Assignment[]> {
   if (rows.length === 0) return []
   const studentIds = new Map(rows.map(({ id }) => [id, [] as string[]]))
-  const named = await scope
-    .from('assignmentStudents')
-    .select(['assignmentId', 'studentId'])
-    .where('assignmentId', 'in', [...studentIds.keys()])
-    .where(isVisibleStudent(scope, 'assignmentStudents.studentId'))
-    .execute()
+  const visible = () =>
+    scope
+      .from('assignmentStudents')
+      .select(['assignmentId', 'studentId'])
+      .where('assignmentId', 'in', [...studentIds.keys()])
+      .where(isVisibleStudent(scope, 'assignmentStudents.studentId'))
+  const named = await readAll(scope, visible, {
+    by: 'assignmentId',
+    holds: 'text',
+    id: 'studentId',
+  })
   for (const { assignmentId, studentId } of named) studentIds.get(assignmentId)?.push(studentId)
   return rows.map((row) => ({
     ...row,
@@ -97,6 +103,16 @@ const nameStudents = (scope: Scope, assignmentId: string, studentIds: string[]) 
     'assignmentStudents',
     [...new Set(studentIds)].map((studentId) => ({ assignmentId, studentId })),
   )
+
+async function unnameStudents(scope: Scope, assignmentId: string, studentIds: string[]) {
+  for await (const some of scope.inParts(studentIds)) {
+    await scope
+      .deleteFrom('assignmentStudents')
+      .where('assignmentId', '=', assignmentId)
+      .where('studentId', 'in', some)
+      .execute()
+  }
+}
 
 async function toColumns(
   scope: Scope,
@@ -142,7 +158,7 @@ async function toAdd(scope: Scope, item: ItemRow, { reason, studentIds = [] }: N
 }
 
 export const createAssignment = (outer: Scope, fields: NewAssignment) =>
-  outer.write(async (scope) => {
+  outer.writeLong(async (scope) => {
     const item = await loadAssignable(scope, fields.itemType, fields.itemId)
     await assertTeachesGroups(scope, fields.groupId ? [fields.groupId] : [])
     const studentIds = await toAdd(scope, item, fields)
@@ -155,7 +171,7 @@ export const createAssignment = (outer: Scope, fields: NewAssignment) =>
   })
 
 export const changeAssignment = (outer: Scope, id: string, change: AssignmentChange) =>
-  outer.write(async (scope) => {
+  outer.writeLong(async (scope) => {
     const current = await readAssignment(scope, id)
     const edited = { ...current, ...change }
     if (edited.itemId !== current.itemId || edited.itemType !== current.itemType) {
@@ -168,14 +184,15 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
     const newGroupIds = edited.groupId && edited.groupId !== current.groupId ? [edited.groupId] : []
     const named = new Set(current.studentIds)
     const newStudentIds = edited.studentIds.filter((studentId) => !named.has(studentId))
+    let added: string[] = []
+    let item: ItemRow | undefined
     if (newGroupIds.length + newStudentIds.length > 0) {
-      const item = await loadAssignable(scope, current.itemType, current.itemId)
+      item = await loadAssignable(scope, current.itemType, current.itemId)
       if (needsOwnCopy(scope, item))
         throw new ApiError('forbidden', 'Only its owner can give this test to others.')
       await assertTeachesGroups(scope, newGroupIds)
-      const added = await toAdd(scope, item, { ...edited, studentIds: newStudentIds })
+      added = await toAdd(scope, item, { ...edited, studentIds: newStudentIds })
       edited.studentIds = [...edited.studentIds.filter((id) => named.has(id)), ...added]
-      await notifyOfWork(scope, item, [...newGroupIds, ...added], edited.reason)
     }
 
     await beforeUnassigning(scope, current.itemId)
@@ -184,18 +201,22 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
       .set(await toColumns(scope, edited))
       .where('id', '=', id)
       .execute()
-    await scope
-      .deleteFrom('assignmentStudents')
-      .where('assignmentId', '=', id)
-      .where(isVisibleStudent(scope, 'assignmentStudents.studentId'))
-      .execute()
-    await nameStudents(scope, id, edited.studentIds)
+    const staying = new Set(edited.studentIds)
+    await unnameStudents(
+      scope,
+      id,
+      current.studentIds.filter((studentId) => !staying.has(studentId)),
+    )
+    await nameStudents(scope, id, added)
+    if (item) await notifyOfWork(scope, item, [...newGroupIds, ...added], edited.reason)
     return readAssignment(scope, id)
   })
 
 /** Students keep their work and receipts, so an item that is assigned again returns as they left it. */
 export const deleteAssignment = (outer: Scope, id: string) =>
-  outer.write(async (scope) => {
-    await beforeUnassigning(scope, (await readAssignment(scope, id)).itemId)
+  outer.writeLong(async (scope) => {
+    const { itemId, studentIds } = await readAssignment(scope, id)
+    await beforeUnassigning(scope, itemId)
+    await unnameStudents(scope, id, studentIds)
     await scope.deleteFrom('assignments').where('id', '=', id).execute()
   })

@@ -30,7 +30,7 @@ export async function readWithdrawable(scope: Scope, assignmentIds: string[]) {
 
 /** The student keeps their work. An assignment that is left with nobody is deleted. */
 export const withdrawFromStudent = (outer: Scope, id: string, studentId: string) =>
-  outer.write(async (scope) => {
+  outer.writeLong(async (scope) => {
     const { itemId, groupId } = await readAssignment(scope, id)
     await assertSeesStudents(scope, [studentId])
     const inGroup = enrolledGroupIds(scope, studentId).where('groupMembers.groupId', '=', groupId)

@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@hybrid-school/core'
 import { sql, type ReferenceExpression, type SelectQueryBuilder, type SqlBool } from 'kysely'
 import * as z from 'zod'
 import { ApiError } from '../http/apiError'
+import type { NetworkScope } from './scope'
 import type { Tables } from './tables'
 
 /** A list's order: a column that is never null, then an id to break ties. */
@@ -12,6 +13,10 @@ interface Order<Table extends keyof Tables> {
   id: ReferenceExpression<Tables, Table> & string
   direction?: 'asc' | 'desc'
 }
+
+/** A page of heavy rows ends early, with its first row at least. */
+const MOST_BYTES_IN_PAGE = 2_000_000
+const ROWS_PER_READ = 1000
 
 const storableText = z.string().refine((text) => !text.includes('\0'))
 const CURSORS = {
@@ -27,11 +32,15 @@ function readCursor(cursor: string, holds: keyof typeof CURSORS) {
   }
 }
 
-/** Reads one page by keyset, so that a late page costs no more than the first. */
+/**
+ * Reads one page by keyset, so that a late page costs no more than the first. Where rows can be
+ * large, select only their ids and sizes, and give `bytesOf`.
+ */
 export async function readPage<Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   { cursor, limit }: PageQuery,
   { by, holds, id, direction = 'asc' }: Order<Table>,
+  bytesOf: (row: Row) => number = () => 0,
 ): Promise<Page<Row>> {
   if (cursor) {
     const beyond = sql.raw(direction === 'asc' ? '>' : '<')
@@ -45,11 +54,34 @@ export async function readPage<Table extends keyof Tables, Row>(
     .limit(limit + 1)
     .execute()) as (Row & { cursorKey: unknown; cursorId: unknown })[]
 
-  const last = rows.length > limit ? rows[limit - 1] : undefined
+  let bytes = 0
+  const items = rows
+    .slice(0, limit)
+    .filter((row, place) => (bytes += bytesOf(row)) <= MOST_BYTES_IN_PAGE || place === 0)
+  const last = rows.length > items.length ? items.at(-1) : undefined
   return {
-    items: rows.slice(0, limit),
+    items,
     nextCursor: last
       ? Buffer.from(JSON.stringify([last.cursorKey, last.cursorId])).toString('base64url')
       : null,
   }
 }
+
+/** Reads what may be many thousands of small rows, giving way between pages. */
+export async function readAll<Table extends keyof Tables, Row>(
+  scope: NetworkScope,
+  build: () => SelectQueryBuilder<Tables, Table, Row>,
+  order: Order<Table>,
+) {
+  const rows: Row[] = []
+  for (let cursor: string | undefined; ;) {
+    const { items, nextCursor } = await readPage(build(), { cursor, limit: ROWS_PER_READ }, order)
+    rows.push(...items)
+    if (!nextCursor) return rows
+    cursor = nextCursor
+    await scope.giveWay()
+  }
+}
+
+/** The stored size of a text column, which neither engine has to read for it. */
+export const bytesIn = (column: string) => sql<number>`octet_length(${sql.ref(column)})`

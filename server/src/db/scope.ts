@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { chunks, type Role } from '@hybrid-school/core'
 import type {
   DeleteQueryBuilder,
@@ -26,7 +27,7 @@ const ROWS_PER_PART = 500
 export class NetworkScope {
   private queries: Queries
   private whenCommitted: (() => void)[] | null = null
-  private giveWay?: GiveWay
+  private nextSlice?: GiveWay
 
   constructor(
     readonly services: Services,
@@ -72,12 +73,18 @@ export class NetworkScope {
   }
 
   /**
-   * A list in parts that suit one query each. A `writeLong` may commit between two of them, and a
-   * query that was built before that can no longer be run.
+   * Lets other requests through, except in a plain `write`. A `writeLong` may commit here, and a
+   * query that it built before can then no longer be run.
    */
+  async giveWay() {
+    if (this.nextSlice) this.queries = await this.nextSlice()
+    else if (!this.isWriting) await setImmediate()
+  }
+
+  /** A list in parts that suit one query each, giving way between them. */
   async *inParts<Row>(rows: Row[], size = ROWS_PER_PART) {
     for (const [place, some] of chunks(rows, size).entries()) {
-      if (place > 0 && this.giveWay) this.queries = await this.giveWay()
+      if (place > 0) await this.giveWay()
       yield some
     }
   }
@@ -116,7 +123,7 @@ export class NetworkScope {
     return writeGivingWay(
       this.services.database,
       this.lock(),
-      (queries, giveWay) => work(this.copyWith({ queries, whenCommitted, giveWay })),
+      (queries, nextSlice) => work(this.copyWith({ queries, whenCommitted, nextSlice })),
       takeSteps,
     )
   }

@@ -1,8 +1,6 @@
 import cors from '@fastify/cors'
-import swagger from '@fastify/swagger'
 import { Health } from '@hybrid-school/core'
 import fastify, { LogController, type FastifyServerOptions } from 'fastify'
-import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { analyticsRoutes } from '../analytics/routes'
 import { attemptRoutes } from '../attempts/routes'
 import { guardRoutes } from '../auth/guard'
@@ -29,6 +27,8 @@ import { CONNECTION_LIMITS } from './connections'
 import { developmentCors } from './cors'
 import { handleError } from './errorHandler'
 import { acceptJson } from './jsonBodies'
+import { spreadLargeBodies } from './largeBodies'
+import { describeApi } from './openApi'
 import { limitWrites } from './rateLimit'
 import { replyStamper } from './replyHeaders'
 import { compileSerializer, compileValidator } from './schemaCompilers'
@@ -67,6 +67,7 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
     done()
   })
   acceptJson(app)
+  spreadLargeBodies(app)
   app.register(cors, developmentCors)
   guardRoutes(app)
   limitWrites(app)
@@ -76,20 +77,13 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
   addSigner(app)
   addReaders(app)
 
-  app.register(swagger, {
-    openapi: {
-      info: { title: 'Hybrid School', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-      security: [{ bearer: [] }],
-    },
-    transform: jsonSchemaTransform,
-  })
+  const readDescription = describeApi(app)
   app.register(async (open) => {
     const config = { access: 'public' } as const
     const codes = codeDeliveryOf(services.settings)
     const health: Health = { product: 'hybrid-school', status: 'ok', demo, codes }
     open.get('/health', { config, schema: { response: { 200: Health } } }, () => health)
-    open.get('/openapi.json', { config }, () => app.swagger())
+    open.get('/openapi.json', { config }, readDescription)
   })
   for (const routes of [
     authRoutes,

@@ -26,10 +26,11 @@ export async function readGroupIds(scope: NetworkScope, itemIds: string[]) {
  */
 export async function planGroups(scope: Scope, itemId: string, wanted: string[] | undefined) {
   if (!wanted) return { added: [], removed: [] }
-  const current = (await readGroupIds(scope, [itemId]))(itemId)
-  const added = [...new Set(wanted)].filter((id) => !current.includes(id))
+  const current = new Set((await readGroupIds(scope, [itemId]))(itemId))
+  const staying = new Set(wanted)
+  const added = [...staying].filter((id) => !current.has(id))
   await assertTeachesGroups(scope, added)
-  const dropped = current.filter((id) => !wanted.includes(id))
+  const dropped = [...current].filter((id) => !staying.has(id))
   const removed =
     dropped.length > 0
       ? await taughtGroupIds(scope).where('groups.id', 'in', dropped).execute()

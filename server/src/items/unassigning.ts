@@ -1,5 +1,3 @@
-import { toJson } from '../db/columns'
-import { listed } from '../db/lists'
 import type { NetworkScope } from '../db/scope'
 import { assignedStudents, reachingStudent } from './access'
 import type { ReceiptRow } from './tables'
@@ -19,21 +17,15 @@ export async function beforeUnassigning(scope: NetworkScope, itemId: string) {
 }
 
 /** Call before taking students out of a group, or deleting it. */
-export async function beforeLeavingGroup(
-  scope: NetworkScope,
-  groupId: string,
-  leaves: (studentId: string) => boolean,
-) {
-  const members = await scope
+export async function beforeLeavingGroup(scope: NetworkScope, groupId: string, userIds: string[]) {
+  const leavers = scope
     .from('groupMembers')
     .select('userId')
     .where('groupId', '=', groupId)
     .where('role', '=', 'student')
-    .execute()
-  const leavers = members.map(({ userId }) => userId).filter(leaves)
-  if (leavers.length === 0) return
+    .where('userId', 'in', userIds)
   await noteStillAssigned(scope)
-    .where('studentId', 'in', listed(scope, toJson(leavers)))
+    .where('studentId', 'in', leavers)
     .where(
       'itemId',
       'in',

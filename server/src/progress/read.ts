@@ -1,7 +1,7 @@
 import { progressPercent, type Page, type Progress, type ProgressQuery } from '@hybrid-school/core'
 import { assertSeesWorkOf } from '../attempts/store'
 import { fromJson } from '../db/columns'
-import { readPage } from '../db/paging'
+import { bytesIn, readPage } from '../db/paging'
 import type { Scope } from '../db/scope'
 import { found } from '../http/apiError'
 import { isVisibleStudent } from '../roster/visibility'
@@ -45,13 +45,32 @@ export async function loadProgress(scope: Scope, id: string): Promise<Progress> 
 }
 
 export async function listProgress(scope: Scope, query: ProgressQuery): Promise<Page<Progress>> {
-  let rows = progressRows(scope).where(isVisibleStudent(scope, 'progress.studentId'))
+  let rows = scope
+    .from('progress')
+    .select([
+      'id',
+      bytesIn('answers').as('answerBytes'),
+      bytesIn('completedBlockIds').as('idBytes'),
+    ])
+    .where(isVisibleStudent(scope, 'progress.studentId'))
   if (query.classId) rows = rows.where('progress.classId', '=', query.classId)
   if (query.studentId) rows = rows.where('progress.studentId', '=', query.studentId)
-  const page = await readPage(rows, query, {
-    by: 'progress.classId',
-    holds: 'text',
-    id: 'progress.id',
-  })
-  return { ...page, items: page.items.map(toProgress) }
+  const page = await readPage(
+    rows,
+    query,
+    {
+      by: 'progress.classId',
+      holds: 'text',
+      id: 'progress.id',
+    },
+    ({ answerBytes, idBytes }) => answerBytes + idBytes,
+  )
+  const ids = page.items.map(({ id }) => id)
+  if (ids.length === 0) return { ...page, items: [] }
+  const items = await progressRows(scope)
+    .where('progress.id', 'in', ids)
+    .orderBy('progress.classId')
+    .orderBy('progress.id')
+    .execute()
+  return { ...page, items: items.map(toProgress) }
 }

@@ -1,12 +1,11 @@
 import { counted } from '@hybrid-school/core'
 import { announceAccessChange } from '../auth/accessEvents'
 import type { Scope } from '../db/scope'
-import { writeUntilDone } from '../db/slices'
 import { ApiError } from '../http/apiError'
-import { beforeLeavingGroup } from '../items/unassigning'
 import { changeSession } from '../live/sessions'
 import { recipientsOf } from '../notifications/inbox'
 import { findGroup } from './groups'
+import { changeMembers } from './members'
 import { deleteUnlessUsed } from './removal'
 
 const MOST_NAMED = 3
@@ -83,15 +82,16 @@ async function keepCancellation(scope: Scope, groupId: string) {
  * `unassign` says so. A year's live classes are many notices, so each is a step of its own.
  */
 export const deleteGroup = (outer: Scope, id: string, unassign: boolean) =>
-  writeUntilDone(outer, async (scope) => {
+  outer.writeLong(async (scope) => {
     if (!unassign) await assertNothingGoesWith(scope, id)
-    if ((await callOffSession(scope, id)) || (await keepCancellation(scope, id))) return true
-    const { name } = await findGroup(scope, id)
-    await beforeLeavingGroup(scope, id, () => true)
+    while ((await callOffSession(scope, id)) || (await keepCancellation(scope, id))) {
+      await scope.giveWay()
+    }
+    const { name, studentIds } = await findGroup(scope, id)
+    await changeMembers(scope, id, { joining: [], leavingIds: studentIds })
     await deleteUnlessUsed(
       scope.deleteFrom('groups').where('id', '=', id),
       `${name} has records that would be lost with it. Remove its members instead.`,
     )
     announceAccessChange(scope)
-    return false
   })

@@ -11,14 +11,11 @@ import { announceAccessChange } from '../auth/accessEvents'
 import type { NetworkScope, Scope } from '../db/scope'
 import { nameColumns } from '../db/search'
 import { ApiError, found } from '../http/apiError'
-import { beforeLeavingGroup } from '../items/unassigning'
 import { pageByName } from './lists'
+import { asMembers, changeMembers, planMembers, readMembers } from './members'
 import { findSchool } from './schools'
 import type { RosterTables } from './tables'
-import { memberRole } from './users'
 import { assertTeachesGroups, taughtGroupIds } from './visibility'
-
-type MemberRole = RosterTables['groupMembers']['role']
 
 const editableColumns = ({ schoolId, name, gradeLevel = '' }: NewGroup) => ({
   schoolId,
@@ -34,13 +31,7 @@ async function withMembers(scope: NetworkScope, rows: RosterTables['groups'][]) 
     rows.map((row) => [row.id, { ...row, teacherIds: [], studentIds: [] }]),
   )
   if (groups.size === 0) return []
-  const members = await scope
-    .from('groupMembers')
-    .select(['groupId', 'userId', 'role'])
-    .where('groupId', 'in', [...groups.keys()])
-    .orderBy('groupId')
-    .orderBy('userId')
-    .execute()
+  const members = await readMembers(scope, [...groups.keys()])
   for (const { groupId, userId, role } of members) groups.get(groupId)?.[`${role}Ids`].push(userId)
   return [...groups.values()]
 }
@@ -73,56 +64,6 @@ export async function readGroup(scope: Scope, id: string) {
   return findGroup(scope, id)
 }
 
-/** Each joins as what they are, student or teacher, which must be `expected` if that is given. */
-async function addMembers(
-  scope: NetworkScope,
-  groupId: string,
-  userIds: string[],
-  expected?: MemberRole,
-) {
-  if (userIds.length === 0) return
-  const users = await scope
-    .from('users')
-    .select(['id', 'role', 'displayName'])
-    .where('id', 'in', userIds)
-    .execute()
-  if (users.length < new Set(userIds).size)
-    throw new ApiError('not_found', 'There is no such user.')
-  const misfit = expected && users.find(({ role }) => memberRole(role) !== expected)
-  if (misfit)
-    throw new ApiError(
-      'invalid_request',
-      `${expected}Ids: ${misfit.displayName} is not a ${expected}.`,
-    )
-  await removeMembers(scope, groupId, userIds)
-  await scope.insertAll(
-    'groupMembers',
-    users.map(({ id, role }) => ({ groupId, userId: id, role: memberRole(role) })),
-  )
-}
-
-async function removeMembers(scope: NetworkScope, groupId: string, userIds: string[]) {
-  if (userIds.length === 0) return
-  await scope
-    .deleteFrom('groupMembers')
-    .where('groupId', '=', groupId)
-    .where('userId', 'in', userIds)
-    .execute()
-}
-
-async function replaceMembers(scope: NetworkScope, groupId: string, lists: GroupChanges) {
-  for (const role of ['teacher', 'student'] as const) {
-    const userIds = lists[`${role}Ids`]
-    if (!userIds) continue
-    await scope
-      .deleteFrom('groupMembers')
-      .where('groupId', '=', groupId)
-      .where('role', '=', role)
-      .execute()
-    await addMembers(scope, groupId, userIds, role)
-  }
-}
-
 /** Pickers and imports know a group by its name, so no two in a school may have the same. */
 export async function assertGroupNameFree(scope: NetworkScope, { schoolId, name }: NewGroup) {
   const school = await findSchool(scope, schoolId)
@@ -140,36 +81,34 @@ export async function assertGroupNameFree(scope: NetworkScope, { schoolId, name 
 }
 
 export const createGroup = (scope: NetworkScope, group: NewGroup) =>
-  scope.write(async (scope) => {
+  scope.writeLong(async (scope) => {
     await assertGroupNameFree(scope, group)
+    const members = await planMembers(scope, {}, group)
     const row = newGroupRow(group)
     await scope.insert('groups', row).execute()
-    await replaceMembers(scope, row.id, group)
+    await changeMembers(scope, row.id, members)
     return findGroup(scope, row.id)
   })
 
 export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChanges) =>
-  scope.write(async (scope) => {
+  scope.writeLong(async (scope) => {
     const before = await findGroup(scope, id)
     const group = { ...before, ...changes }
     // Groups that an earlier release let share a name can keep it.
     if (group.schoolId !== before.schoolId || fold(group.name) !== fold(before.name)) {
       await assertGroupNameFree(scope, group)
     }
-    const staying = new Set(group.studentIds)
-    await beforeLeavingGroup(scope, id, (studentId) => !staying.has(studentId))
+    const members = await planMembers(scope, before, changes)
     await scope.update('groups').set(editableColumns(group)).where('id', '=', id).execute()
-    await replaceMembers(scope, id, changes)
+    await changeMembers(scope, id, members)
     announceAccessChange(scope)
     return findGroup(scope, id)
   })
 
 export const enrol = (scope: NetworkScope, id: string, { add = [], remove = [] }: Enrolment) =>
-  scope.write(async (scope) => {
+  scope.writeLong(async (scope) => {
     await findGroup(scope, id)
-    await beforeLeavingGroup(scope, id, (studentId) => remove.includes(studentId))
-    await removeMembers(scope, id, remove)
-    await addMembers(scope, id, add)
+    await changeMembers(scope, id, { joining: await asMembers(scope, add), leavingIds: remove })
     announceAccessChange(scope)
     return findGroup(scope, id)
   })

@@ -66,10 +66,11 @@ export async function assertTeachesGroups(scope: Scope, ids: string[]) {
 
 /** Answers 404 for anyone who is not a student of this network, and 403 for one the caller may not see. */
 export async function assertSeesStudents(scope: Scope, ids: string[]) {
-  if (ids.length === 0) return
-  if (await holdsAll(visibleStudentIds(scope).where('users.id', 'in', ids), ids)) return
-  const students = scope.from('users').select('id').where('role', '=', 'student')
-  throw (await holdsAll(students.where('id', 'in', ids), ids))
-    ? new ApiError('forbidden', 'This student is not in a group that you teach.')
-    : new ApiError('not_found', 'There is no such student.')
+  for await (const some of scope.inParts(ids)) {
+    if (await holdsAll(visibleStudentIds(scope).where('users.id', 'in', some), some)) continue
+    const students = scope.from('users').select('id').where('role', '=', 'student')
+    throw (await holdsAll(students.where('id', 'in', some), some))
+      ? new ApiError('forbidden', 'This student is not in a group that you teach.')
+      : new ApiError('not_found', 'There is no such student.')
+  }
 }
