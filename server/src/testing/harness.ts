@@ -17,6 +17,8 @@ export interface HarnessOptions {
   settings?: Partial<Settings>
   /** Keeps SQLite in memory, where worker threads cannot reach it. */
   inMemory?: boolean
+  /** Where the clock starts, in epoch milliseconds. */
+  startAt?: number
   /** Runs before the app is ready, while hooks and routes can still be added. */
   prepare?(app: FastifyInstance): void
 }
@@ -28,7 +30,7 @@ export async function createHarness(options: HarnessOptions = {}) {
   const database = options.inMemory ? openSqlite(':memory:') : await openDatabase(settings)
   await migrate(database)
 
-  let time = Date.now()
+  let time = options.startAt ?? Date.now()
   const clock = {
     now: () => time,
     set: (epochMs: number) => void (time = epochMs),
