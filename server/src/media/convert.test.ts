@@ -5,6 +5,7 @@ import { promisify } from 'node:util'
 import { afterEach, expect, test, vi } from 'vitest'
 import { startClassroom } from '../testing/classroom'
 import { publishClass } from '../testing/content'
+import { decodeStream } from '../testing/liveVideo'
 import { ffmpegOutput, makeVideo, upload, videoBlock, withTempFile } from '../testing/media'
 import { makeSmallCopy } from './ffmpeg'
 
@@ -92,6 +93,29 @@ test.each([
   expect(streams[0].side_data_list).toBeUndefined()
   expect(parseInt(streams[0].r_frame_rate)).toBeLessThanOrEqual(30)
   expect(format.tags.location).toBeUndefined()
+})
+
+test.each([
+  ['PQ', 'smpte2084'],
+  ['HLG', 'arib-std-b67'],
+])('a video filmed in HDR (%s) keeps its colours in the copy', async (_name, curve) => {
+  const brick = [176, 64, 48]
+  const toHdr = `zscale=tin=bt709:pin=bt709:t=${curve}:p=bt2020:m=bt2020nc:r=tv:npl=203`
+  const { app, served } = await setUp(
+    await ffmpegOutput('hdr.mp4', [
+      ...['-f', 'lavfi', '-i', 'color=c=0xB04030:size=64x64:duration=0.2'],
+      ...['-vf', `format=gbrp,${toHdr},format=yuv420p10le`],
+      ...['-color_trc', curve, '-color_primaries', 'bt2020', '-colorspace', 'bt2020nc'],
+    ]),
+  )
+  await app.jobs.runDue()
+  const copy = await served()
+  const onePixel = ['-vf', 'scale=1:1', '-frames:v', '1', '-pix_fmt', 'rgb24', '-f', 'rawvideo']
+  const seen = await decodeStream(copy, onePixel)
+  brick.forEach((value, channel) => expect(Math.abs(seen[channel] - value)).toBeLessThan(8))
+  expect((await probe(copy)).streams).toMatchObject([
+    { pix_fmt: 'yuv420p', color_transfer: 'bt709', color_primaries: 'bt709', color_space: 'bt709' },
+  ])
 })
 
 test('without ffmpeg the original is served, and is converted once ffmpeg is installed', async () => {

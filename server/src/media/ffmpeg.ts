@@ -24,12 +24,31 @@ const SHRINK = 'min(1,min(854/max(iw*sar,ih),480/min(iw*sar,ih)))'
 const even = (side: string) => `'max(2,trunc(${side}*${SHRINK}/2+0.01)*2)'`
 const AT_MOST_480P = `scale=${even('iw*sar')}:${even('ih')},setsar=1`
 
+/** PQ and HLG, by ffmpeg's names. Phones film in both, with the colours of BT.2020. */
+const HDR_CURVES = ['smpte2084', 'arib-std-b67']
+
+// 203 nits is the white of paper in HDR. Mobius leaves colours well below it as they are.
+const TO_STANDARD_RANGE = [
+  'zscale=pin=bt2020:min=bt2020nc:t=linear:npl=203',
+  'format=gbrpf32le',
+  'zscale=p=bt709',
+  'tonemap=mobius:desat=0',
+  'zscale=t=bt709:m=bt709:r=tv',
+].join()
+
+const PLAIN_PICTURE = ['-vf', AT_MOST_480P]
+// Shrunk first, since tone-mapping is slow.
+const TONE_MAPPED_PICTURE = [
+  ...['-vf', `${AT_MOST_480P},${TO_STANDARD_RANGE}`],
+  ...['-color_trc', 'bt709', '-color_primaries', 'bt709', '-colorspace', 'bt709'],
+]
+
 /** 700 + 64 kbit/s is 5.7 MB a minute at the very most. */
 const SMALL_COPY = [
   ...['-map', '0:V:0', '-map', '0:a:0?'],
   // A phone writes where it was into its videos.
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
-  ...['-vf', AT_MOST_480P, '-fpsmax', '30', '-pix_fmt', 'yuv420p'],
+  ...['-fpsmax', '30', '-pix_fmt', 'yuv420p'],
   ...['-c:v', 'libx264', '-profile:v', 'main', '-preset', 'veryfast', '-crf', '26'],
   ...['-maxrate', '700k', '-bufsize', '700k'],
   ...['-c:a', 'aac', '-b:a', '64k', '-ac', '1', '-ar', '44100'],
@@ -60,22 +79,28 @@ async function ffmpeg(source: string, options: string[], target: string, signal:
   await running
 }
 
-export const makeSmallCopy = (source: string, target: string, signal: AbortSignal) =>
-  ffmpeg(source, SMALL_COPY, target, signal)
+/** One fact about the file's first moving picture. Empty if it has none. */
+async function probePicture(path: string, fact: string, signal?: AbortSignal) {
+  const query = ['-select_streams', 'V:0', '-show_entries', `stream=${fact}`]
+  const args = ['-v', 'fatal', ...query, '-of', 'json', ...input(path)]
+  const { stdout } = await run('ffprobe', args, PROBE_TIMEOUT_MS, signal)
+  const { streams } = JSON.parse(stdout) as { streams?: Record<string, unknown>[] }
+  return String(streams?.[0]?.[fact] ?? '')
+}
+
+export async function makeSmallCopy(source: string, target: string, signal: AbortSignal) {
+  const isHdr = HDR_CURVES.includes(await probePicture(source, 'color_transfer', signal))
+  const picture = isHdr ? TONE_MAPPED_PICTURE : PLAIN_PICTURE
+  await ffmpeg(source, [...picture, ...SMALL_COPY], target, signal)
+}
 
 export const makePoster = (source: string, target: string, signal: AbortSignal) =>
   ffmpeg(source, POSTER, target, signal)
 
 /** Whether the file holds moving pictures. Undefined where ffmpeg is not installed. */
 export async function holdsVideo(path: string) {
-  const query = ['-select_streams', 'V', '-show_entries', 'stream=index', '-of', 'csv=p=0']
   try {
-    const { stdout } = await run(
-      'ffprobe',
-      ['-v', 'fatal', ...query, ...input(path)],
-      PROBE_TIMEOUT_MS,
-    )
-    return stdout.trim() !== ''
+    return (await probePicture(path, 'index')) !== ''
   } catch (error) {
     if (isNotInstalled(error)) return undefined
     if (isBadInput(error)) return false
