@@ -1,4 +1,5 @@
 import { NOT_A_VIDEO } from '@hybrid-school/core'
+import { onlineManager } from '@tanstack/react-query'
 import { cleanup, screen, waitFor } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, Paths } from 'expo-file-system'
@@ -26,6 +27,8 @@ test('an upload goes in chunks, and on from where it stopped after a retry or a 
   const parent = { onChange: jest.fn(), onPendingChange: jest.fn() }
   await renderAs(teacher as never, <UploadField kind="file" {...parent} />)
 
+  // Offline, it waits for the teacher or the connection, and not for its own next try.
+  onlineManager.setOnline(false)
   meddle((request, forward) =>
     Number(request.headers['Upload-Offset']) > 0 ? noConnection(request, forward) : forward(),
   )
@@ -53,6 +56,32 @@ test('an upload goes in chunks, and on from where it stopped after a retry or a 
     true,
   )
   expect((await teacher.get(`${url}/info`)).filename).toBe('Frações.pdf')
+})
+
+test.each([
+  ['a dropped request', noConnection],
+  ["a proxy's 502", foreignPage(502)],
+])('after %s, with the phone online all along, an upload goes on by itself', async (_, fault) => {
+  const { app, teacher, noise, meddle } = await startStandIn()
+  const content = noise(1000)
+  offerFile(getDocumentAsync, 'sheet.pdf', content)
+  const onChange = jest.fn()
+  await renderAs(
+    teacher as never,
+    <UploadField kind="file" onChange={onChange} onPendingChange={jest.fn()} />,
+  )
+  meddle((request, forward) => {
+    if (request.method !== 'patch') return forward()
+    meddle()
+    return fault(request, forward)
+  })
+  await press('Choose a file')
+  await waitFor(() => expect(onChange).toHaveBeenCalled())
+  const { rawPayload } = await app.inject({
+    url: onChange.mock.lastCall[0],
+    headers: teacher.headers,
+  })
+  expect(rawPayload.equals(content)).toBe(true)
 })
 
 test('what is not a video is refused in words, and is not left pending', async () => {

@@ -9,6 +9,31 @@ import { uploadFile } from './uploadFile'
 
 const UNREADABLE = 'This file could not be read. Choose it again.'
 
+const FIRST_RETRY_MS = 2_000
+const LAST_RETRY_MS = 30_000
+
+interface Attempt {
+  file: PickedFile
+  /** How many tries before this one failed. */
+  failures: number
+}
+
+const mayPass = (error: unknown) =>
+  error instanceof ApiFailure && (!isRefusal(error) || isRefusal(error, 'rate_limited'))
+
+/** Returns what ends the waiting. */
+function awaitNextTry(error: unknown, failures: number, tryAgain: () => void) {
+  const stopListening = onlineManager.subscribe((online) => online && tryAgain())
+  if (!mayPass(error)) return stopListening
+  // `onlineManager` speaks only of changes, and one lost request is none.
+  const delayMs = Math.min(FIRST_RETRY_MS * 2 ** failures, LAST_RETRY_MS)
+  const timer = setTimeout(() => onlineManager.isOnline() && tryAgain(), delayMs)
+  return () => {
+    stopListening()
+    clearTimeout(timer)
+  }
+}
+
 function describeFailure(error: unknown) {
   if (isOffline(error)) return 'The connection was lost. The upload goes on when it is back.'
   return error instanceof ApiFailure ? error.message : UNREADABLE
@@ -19,18 +44,19 @@ export function useUpload(kind: MediaKind, onUploaded: (mediaUrl: string) => voi
   const api = useApi()
   const accountKey = useAccount().key
   // Each try is a new object, which is what starts it.
-  const [attempt, setAttempt] = useState<{ file: PickedFile }>()
+  const [attempt, setAttempt] = useState<Attempt>()
   const [sentBytes, setSentBytes] = useState(0)
   const [problem, setProblem] = useState<string>()
   const announce = useEffectEvent(onUploaded)
 
-  function start(file?: PickedFile) {
+  function start(file?: PickedFile, failures = 0) {
     setProblem(undefined)
-    setAttempt(file && { file })
+    setAttempt(file && { file, failures })
   }
 
   useEffect(() => {
     if (!attempt) return
+    const { file, failures } = attempt
     const stop = new AbortController()
     const { signal } = stop
     let stopWaiting: (() => void) | undefined
@@ -38,7 +64,7 @@ export function useUpload(kind: MediaKind, onUploaded: (mediaUrl: string) => voi
       api,
       accountKey,
       kind,
-      file: attempt.file,
+      file,
       signal,
       onProgress: setSentBytes,
     }).then(
@@ -52,7 +78,7 @@ export function useUpload(kind: MediaKind, onUploaded: (mediaUrl: string) => voi
         setProblem(describeFailure(error))
         // Sending the same file again would get the same answer.
         if (isRefusal(error, 'too_large', 'unsupported_type')) setAttempt(undefined)
-        else stopWaiting = onlineManager.subscribe((online) => online && start(attempt.file))
+        else stopWaiting = awaitNextTry(error, failures, () => start(file, failures + 1))
       },
     )
     return () => {
