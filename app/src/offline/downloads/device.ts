@@ -13,5 +13,4 @@ export const deviceStorage = (accountKey: string): DownloadStorage => ({
 })
 
 /** Frees the space of an account that has left the device. */
-export const forgetDownloads = (accountKey: string) =>
-  new Shelf(deviceStorage(accountKey)).change((index) => void (index.downloads = {}))
+export const forgetDownloads = (accountKey: string) => new Shelf(deviceStorage(accountKey)).clear()

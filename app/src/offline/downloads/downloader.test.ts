@@ -291,3 +291,23 @@ test('however fast the line, only a few pieces are asked for at a time', async (
   const largest = Math.max(...ranges().map(([start, end]) => end - start + 1))
   expect([largest, holds(content)]).toEqual([MAX_PIECES_PER_REQUEST * PIECE_BYTES, true])
 })
+
+test.each([null, '{"format":1,"val'])(
+  'an index that reads as %s costs no file, and downloading again fetches none',
+  async (text) => {
+    const { launch, student, holds, content, ranges } = await setUp({ pieces: 2 })
+    await (await launch()).fetch()
+    const { writeText, removeText } = deviceStorage(student.id)
+    await (text ? writeText('downloads', text) : removeText('downloads'))
+    ranges()
+
+    const phone = await launch()
+    expect(holds(content)).toBe(true)
+    await phone.fetch()
+    expect([phone.status().phase, ranges()]).toEqual(['downloaded', []])
+
+    await removeText('downloads')
+    await forgetDownloads(student.id)
+    expect(holds()).toBe(true)
+  },
+)

@@ -21,6 +21,18 @@ const contentNames = ({ downloads }: DownloadIndex) =>
     copy ? [contentName(target.itemId, copy.revision)] : [],
   )
 
+function fileNames({ downloads }: DownloadIndex) {
+  const media = Object.values(downloads).flatMap(({ copy, transfer }) => [
+    ...(copy?.media ?? []),
+    ...(transfer?.media ?? []),
+  ])
+  return new Set(filesOf(media).map(({ name }) => name))
+}
+
+/** A download that has yet to ask the server does not know which files it needs. */
+const namesEveryFile = ({ downloads }: DownloadIndex) =>
+  Object.values(downloads).every(({ transfer }) => transfer?.state !== 'queued' || transfer.media)
+
 const emptyIndex = (): DownloadIndex => ({ wifiOnly: true, downloads: {} })
 
 export const emptyShelf = (): ShelfState => ({
@@ -63,6 +75,13 @@ export class Shelf {
     return changed
   }
 
+  clear() {
+    return this.change(async (index) => {
+      index.downloads = {}
+      await this.removeFiles(() => true)
+    })
+  }
+
   noteSize(name: string, bytes: number) {
     this.state.setState(({ sizes }) => ({ sizes: { ...sizes, [name]: bytes } }))
   }
@@ -77,12 +96,17 @@ export class Shelf {
 
   private async applyChange(edit: (index: DownloadIndex) => void | Promise<void>) {
     const { files, readText, writeText, removeText } = this.storage
-    const index = readStored(DownloadIndex, await readText(INDEX)) ?? emptyIndex()
-    const before = { text: toStored(index), contents: contentNames(index) }
+    const stored = readStored(DownloadIndex, await readText(INDEX))
+    const index = stored ?? emptyIndex()
+    const before = { text: toStored(index), contents: contentNames(index), files: fileNames(index) }
     await edit(index)
 
+    // An index that was lost says nothing about the files, which a new download can use again.
+    const used = fileNames(index)
+    const isComplete = !!stored && namesEveryFile(index)
+    const isUnused = (name: string) => !used.has(name) && (isComplete || before.files.has(name))
     // Deleting comes first, so that a download can be removed from a disk too full to write to.
-    const sizes = await this.removeUnusedFiles(index)
+    const sizes = await this.removeFiles(isUnused)
     const text = toStored(index)
     try {
       if (text !== before.text) await writeText(INDEX, text)
@@ -94,15 +118,9 @@ export class Shelf {
     for (const name of before.contents) if (!kept.has(name)) await removeText(name)
   }
 
-  private async removeUnusedFiles({ downloads }: DownloadIndex) {
-    const media = Object.values(downloads).flatMap(({ copy, transfer }) => [
-      ...(copy?.media ?? []),
-      ...(transfer?.media ?? []),
-    ])
-    const used = new Set(filesOf(media).map(({ name }) => name))
+  private async removeFiles(isUnwanted: (name: string) => boolean) {
     const sizes = await this.storage.files.sizes()
-    for (const name of Object.keys(sizes)) {
-      if (used.has(name)) continue
+    for (const name of Object.keys(sizes).filter(isUnwanted)) {
       await this.storage.files.remove(name)
       delete sizes[name]
     }
