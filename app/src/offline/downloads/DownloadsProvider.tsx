@@ -31,11 +31,12 @@ export function DownloadsProvider({ children }: { children: ReactNode }) {
       }),
   )
 
-  const online = useOnline() && !needsSignIn
+  const online = useOnline()
   const onMobileData = useMobileData()
   useEffect(() => {
-    downloader.setConnection(!online ? 'offline' : onMobileData ? 'mobileData' : 'wifi')
-  }, [downloader, online, onMobileData])
+    const network = !online ? 'offline' : onMobileData ? 'mobileData' : 'wifi'
+    downloader.setConnection(needsSignIn ? 'signInExpired' : network)
+  }, [downloader, needsSignIn, online, onMobileData])
 
   useEffect(() => {
     const start = () => void downloader.start().catch(console.warn)

@@ -146,7 +146,7 @@ export class Downloader {
 
   private allowed() {
     const conditions = this.conditions()
-    if (!this.running || conditions.connection === 'offline') return []
+    if (!this.running || ['offline', 'signInExpired'].includes(conditions.connection)) return []
     return Object.values(this.shelf.state.getState().downloads).filter(
       (download) => download.transfer?.state === 'queued' && !mustWaitForWifi(download, conditions),
     )

@@ -7,7 +7,8 @@ import {
   type FileSizes,
 } from './records'
 
-export type Connection = 'offline' | 'mobileData' | 'wifi'
+/** With `signInExpired`, no network is of any use. */
+export type Connection = 'signInExpired' | 'offline' | 'mobileData' | 'wifi'
 
 export interface Conditions {
   connection: Connection
@@ -23,6 +24,7 @@ export type DownloadPhase =
   | 'absent'
   | 'queued'
   | 'waitingForConnection'
+  | 'waitingForSignIn'
   | 'waitingForWifi'
   | 'fetching'
   | 'paused'
@@ -55,6 +57,7 @@ export function mustWaitForWifi(download: Download, conditions: Conditions) {
 
 function queuedPhase(download: Download, conditions: Conditions): DownloadPhase {
   if (conditions.activeId === download.target.itemId) return 'fetching'
+  if (conditions.connection === 'signInExpired') return 'waitingForSignIn'
   if (conditions.connection === 'offline') return 'waitingForConnection'
   if (mustWaitForWifi(download, conditions)) return 'waitingForWifi'
   return conditions.retrying ? 'waitingForConnection' : 'queued'

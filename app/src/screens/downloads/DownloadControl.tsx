@@ -91,6 +91,7 @@ function compactLook(status: DownloadStatus): { icon: IconName; caption: string;
       return { icon: 'wifi-outline', caption: 'Waiting', verb: pause }
     case 'queued':
     case 'waitingForConnection':
+    case 'waitingForSignIn':
       return { icon: 'time-outline', caption: 'Waiting', verb: pause }
     case 'paused':
       return { icon: 'play-circle-outline', caption: percent, verb: 'Resume downloading' }

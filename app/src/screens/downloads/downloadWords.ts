@@ -4,6 +4,7 @@ import type { DownloadPhase, DownloadStatus } from '../../offline/downloads/stat
 const IN_TRANSFER: DownloadPhase[] = [
   'queued',
   'waitingForConnection',
+  'waitingForSignIn',
   'waitingForWifi',
   'fetching',
   'paused',
@@ -30,6 +31,7 @@ export function describeDownload({ phase, storedBytes, totalBytes, problem }: Do
     absent: withSize('Not downloaded', totalBytes),
     queued: waiting('Waiting its turn'),
     waitingForConnection: waiting('Waiting for a connection'),
+    waitingForSignIn: waiting('Sign in again to download'),
     waitingForWifi: waiting('Waiting for Wi-Fi'),
     fetching: totalBytes > 0 ? `Downloading · ${sofar}` : 'Downloading',
     paused: waiting('Paused'),
