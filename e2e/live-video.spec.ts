@@ -67,6 +67,11 @@ test('two students see and hear the teacher, until the class ends', async ({ sch
 
   await button(teacher, 'Turn microphone off').click()
   await expectClass(student, { sound: false })
+  await teacher.reload()
+  await expect(teacher.getByText('Your camera and microphone are off.')).toBeVisible()
+  await button(teacher, 'Turn camera on').click()
+  await expect(teacher.getByText('Your microphone is off.')).toBeVisible()
+  await expectClass(student, { sound: false })
   await button(teacher, 'Turn microphone on').click()
   await expectClass(student)
 
@@ -100,6 +105,8 @@ test('blocked sound takes one tap, and the video comes back after the server is 
   await button(student, /^Join/).first().click()
   await expect(student.getByText('Waiting for the teacher’s video')).toBeVisible()
   await button(teacher, /^Join/).first().click()
+  await button(teacher, 'Turn camera on').click()
+  await button(teacher, 'Turn microphone on').click()
 
   await expect(button(student, 'Turn on sound')).toBeVisible(PATIENTLY)
   // A player that a busy machine has restarted meanwhile has its sound already.

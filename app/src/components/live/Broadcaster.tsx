@@ -19,13 +19,20 @@ const PROBLEMS: Record<CameraProblem, string> = {
   failed: 'The camera has stopped. Close any other app that uses it.',
 }
 
-/** The teacher's side of a live class: it records and sends for as long as it is mounted. */
-export function Broadcaster({ sessionId }: { sessionId: string }) {
+interface BroadcasterProps {
+  sessionId: string
+  /** The teacher has just tapped Start on this device, which stands for both taps below. Read once. */
+  startedHere: boolean
+}
+
+/** The teacher's side of a live class. The camera and the microphone each wait for their own tap. */
+export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
   const api = useApi()
   const queries = useQueryClient()
   const stream = useQuery(liveStreamQuery(api, sessionId, 0)).data
   const [facing, setFacing] = useState<CameraRecorderProps['facing']>('front')
-  const [muted, setMuted] = useState(false)
+  const [filming, setFilming] = useState(startedHere)
+  const [muted, setMuted] = useState(!startedHere)
   const [camera, setCamera] = useState<{ canFlip: boolean }>()
   const [problem, setProblem] = useState<CameraProblem>()
   const [trouble, setTrouble] = useState<string | null>(null)
@@ -46,6 +53,16 @@ export function Broadcaster({ sessionId }: { sessionId: string }) {
         <StageNote
           message={problem ? PROBLEMS[problem] : NO_ENCODER_MESSAGE}
           action={problem && { label: 'Try again', onPress: () => setProblem(undefined) }}
+        />
+      </StageFrame>
+    )
+  }
+  if (!filming) {
+    return (
+      <StageFrame>
+        <StageNote
+          message="Your camera and microphone are off."
+          action={{ label: 'Turn camera on', onPress: () => setFilming(true) }}
         />
       </StageFrame>
     )

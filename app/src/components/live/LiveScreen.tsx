@@ -1,16 +1,24 @@
-import { useVideoPlayer, VideoView } from 'expo-video'
+import { VideoView } from 'expo-video'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import { AppState, StyleSheet } from 'react-native'
+import { AppState, Platform, StyleSheet } from 'react-native'
 import { playHls } from '../../platform/playHls'
+import { usePlayer } from '../media/usePlayer'
 import { Button, IconButton } from '../ui'
 import { createEdgeKeeper, READING_EVERY_MS } from './liveEdge'
 import { StageBar, StageNote } from './Stage'
 
 const FULLSCREEN = { enable: true }
 
+interface LiveScreenProps {
+  uri: string
+  onBroken(): void
+  /** Asks for a `FullStage`. Left out when it is in one. */
+  onExpand?(): void
+}
+
 /** Plays one address. Give it the address as its key. */
-export function LiveScreen({ uri, onBroken }: { uri: string; onBroken(): void }) {
-  const player = useVideoPlayer(null)
+export function LiveScreen({ uri, onBroken, onExpand }: LiveScreenProps) {
+  const player = usePlayer(null)
   const view = useRef<VideoView>(null)
   const [started, setStarted] = useState(false)
   const [soundBlocked, setSoundBlocked] = useState(false)
@@ -68,11 +76,11 @@ export function LiveScreen({ uri, onBroken }: { uri: string; onBroken(): void })
             onPress={turnOnSound}
           />
         )}
-        {started && (
+        {started && onExpand && (
           <IconButton
             icon="expand-outline"
             label="Full screen"
-            onPress={() => void view.current?.enterFullscreen()}
+            onPress={Platform.OS === 'web' ? () => void view.current?.enterFullscreen() : onExpand}
           />
         )}
       </StageBar>

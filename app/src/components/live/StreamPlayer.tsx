@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
 import { liveStreamQuery } from '../../api/liveStream'
 import { useApi } from '../../stores/session'
+import { FullStage } from './FullStage'
 import { LiveScreen } from './LiveScreen'
 import { StageFrame, StageNote } from './Stage'
 
@@ -14,26 +15,28 @@ const RETRY_MS = 500
 export function StreamPlayer({ sessionId }: { sessionId: string }) {
   const api = useApi()
   const [attempt, setAttempt] = useState(0)
+  const [expanded, setExpanded] = useState(false)
   const { data, failureReason } = useQuery(liveStreamQuery(api, sessionId, attempt))
 
-  if (data?.url) {
-    const tryAgain = () =>
-      setTimeout(() => setAttempt((latest) => Math.max(latest, attempt + 1)), RETRY_MS)
-    return (
-      <StageFrame>
-        <LiveScreen key={attempt} uri={api.url(data.url)} onBroken={tryAgain} />
-      </StageFrame>
-    )
-  }
+  const tryAgain = () =>
+    setTimeout(() => setAttempt((latest) => Math.max(latest, attempt + 1)), RETRY_MS)
+  const picture = data?.url ? (
+    <LiveScreen
+      key={attempt}
+      uri={api.url(data.url)}
+      onBroken={tryAgain}
+      onExpand={expanded ? undefined : () => setExpanded(true)}
+    />
+  ) : data?.state === 'noEncoder' ? (
+    <StageNote message={NO_ENCODER_MESSAGE} />
+  ) : failureReason ? (
+    <StageNote icon="cloud-offline-outline" message={failureMessage(failureReason)} />
+  ) : (
+    <StageNote icon="videocam-outline" message="Waiting for the teacher’s video…" />
+  )
   return (
     <StageFrame>
-      {data?.state === 'noEncoder' ? (
-        <StageNote message={NO_ENCODER_MESSAGE} />
-      ) : failureReason ? (
-        <StageNote icon="cloud-offline-outline" message={failureMessage(failureReason)} />
-      ) : (
-        <StageNote icon="videocam-outline" message="Waiting for the teacher’s video…" />
-      )}
+      {expanded ? <FullStage onClose={() => setExpanded(false)}>{picture}</FullStage> : picture}
     </StageFrame>
   )
 }

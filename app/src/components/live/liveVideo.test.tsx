@@ -2,9 +2,17 @@ import { randomUUID } from 'node:crypto'
 import { NO_ENCODER_MESSAGE } from '@hybrid-school/core'
 import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native'
 import { File, Paths } from 'expo-file-system'
-import { AppState } from 'react-native'
-import { noConnection, renderAs, SERVER_URL, startStandIn } from '../../testing'
-import { press } from '../../testing/user'
+import { AppState, Modal } from 'react-native'
+import {
+  launchApp,
+  navigate,
+  noConnection,
+  renderApp,
+  renderAs,
+  SERVER_URL,
+  startStandIn,
+} from '../../testing'
+import { expectText, press } from '../../testing/user'
 import { Broadcaster } from './Broadcaster'
 import { StreamPlayer } from './StreamPlayer'
 
@@ -18,17 +26,25 @@ jest.mock('expo-camera', () => {
     componentDidMount = () => this.props.onCameraReady()
     render = () => void (mockCamera.props = this.props)
   }
-  const Camera = { requestCameraPermissionsAsync: ask, requestMicrophonePermissionsAsync: ask }
-  return { Camera, CameraView }
+  const Camera = {
+    ...{ getCameraPermissionsAsync: ask, getMicrophonePermissionsAsync: ask },
+    ...{ requestCameraPermissionsAsync: ask, requestMicrophonePermissionsAsync: ask },
+  }
+  return { ...jest.requireActual('expo-camera'), Camera, CameraView }
 })
 
 const mockPlayers = []
+const mockNativeFullScreen = jest.fn()
 jest.mock('expo-video', () => ({
-  VideoView: require('react-native').View,
-  useVideoPlayer: () =>
+  VideoView: class extends require('react').Component {
+    enterFullscreen = mockNativeFullScreen
+    render = () => null
+  },
+  useVideoPlayer: (_source, setup) =>
     require('react').useState(() => {
       let position = 0
       const player = {
+        ...require('../../testing/videoDefaults').nativePlayerDefaults(),
         status: 'readyToPlay',
         bufferedPosition: 0,
         play: jest.fn(),
@@ -36,13 +52,14 @@ jest.mock('expo-video', () => ({
           return (position += 0.25)
         },
       }
+      setup?.(player)
       mockPlayers.push(Object.assign(player, { replaceAsync: jest.fn(async () => undefined) }))
       return player
     })[0],
 }))
 
 beforeEach(() => {
-  Object.assign(mockCamera, { granted: true, recordings: [] })
+  Object.assign(mockCamera, { granted: true, props: undefined, recordings: [] })
   mockPlayers.length = 0
 })
 
@@ -69,7 +86,7 @@ async function finishRecording(clip: Uint8Array) {
 
 test("a phone's clips become a stream, through a failed recording and a lost connection", async () => {
   const { teacher, student, id, clip, meddle } = await setUp()
-  await renderAs(teacher as never, <Broadcaster sessionId={id} />)
+  await renderAs(teacher as never, <Broadcaster sessionId={id} startedHere />)
   ;(await nextRecording()).reject(new Error('Interrupted'))
   expect(mockCamera.props).toMatchObject({ mode: 'video', facing: 'front', mute: false })
 
@@ -92,10 +109,45 @@ test("a phone's clips become a stream, through a failed recording and a lost con
   expect(mockCamera.props).toMatchObject({ facing: 'back', mute: true })
 })
 
+test('after a reload, neither the camera nor the microphone comes on without its own tap', async () => {
+  const { teacher, group, clock } = await startStandIn()
+  const times = { startAt: clock.in(60_000), durationMin: 30 }
+  const { id: sessionId } = await teacher.post('/live-sessions', { groupId: group.id, ...times })
+  await renderApp(teacher as never, 'LiveRoom', { sessionId })
+  await press('Start class')
+  await nextRecording()
+  expect(mockCamera.props.mute).toBe(false)
+  await press('Turn microphone off')
+
+  await launchApp()
+  mockCamera.props = undefined
+  await navigate('LiveRoom', { sessionId })
+  await screen.findByText('People (1)')
+  expect(mockCamera.props).toBeUndefined()
+  await press('Turn camera on')
+  await nextRecording()
+  expect(mockCamera.props.mute).toBe(true)
+  await expectText('Your microphone is off.')
+  await press('Turn microphone on')
+  await waitFor(() => expect(mockCamera.props.mute).toBe(false))
+})
+
+test("a class that someone else starts does not turn on its teacher's camera", async () => {
+  const { teacher, admin, group, clock } = await startStandIn()
+  const times = { startAt: clock.in(60_000), durationMin: 30 }
+  const { id: sessionId } = await teacher.post('/live-sessions', { groupId: group.id, ...times })
+  await renderApp(teacher as never, 'LiveRoom', { sessionId })
+  await screen.findByText('People (1)')
+  await admin.patch(`/live-sessions/${sessionId}`, { state: 'live' })
+  await screen.findByRole('button', { name: 'End class' })
+  expect(screen.getByText('Your camera and microphone are off.')).toBeVisible()
+  expect(mockCamera.props).toBeUndefined()
+})
+
 test('a teacher who refused the camera is told, and can try again', async () => {
   const { teacher, id } = await setUp()
   mockCamera.granted = false
-  await renderAs(teacher as never, <Broadcaster sessionId={id} />)
+  await renderAs(teacher as never, <Broadcaster sessionId={id} startedHere />)
   await screen.findByText(/Allow the camera and microphone/)
   expect(mockCamera.recordings).toEqual([])
   mockCamera.granted = true
@@ -130,6 +182,36 @@ test('a student waits for the stream, and gets it again after an error or a spel
   await playing(2)
 })
 
+async function watchStream() {
+  const { app, teacher, student, id, clip, clipRequest } = await setUp()
+  const takeId = randomUUID()
+  for (const capturedAt of [0, 2000]) {
+    await app.inject({ ...clipRequest(teacher, id, { takeId, capturedAt }), payload: clip })
+  }
+  await renderAs(student as never, <StreamPlayer sessionId={id} />)
+  await screen.findByRole('button', { name: 'Full screen' })
+}
+
+test("catching up with the class keeps the pitch of the teacher's voice", async () => {
+  await watchStream()
+  expect(mockPlayers[0].preservesPitch).toBe(true)
+})
+
+test('in full screen the app goes on running, and gets a broken stream again', async () => {
+  await watchStream()
+  await press('Full screen')
+  // On Android that starts another Activity, which stops the app's timers: see `VideoView.kt`.
+  expect(mockNativeFullScreen).not.toHaveBeenCalled()
+  await screen.findByRole('button', { name: 'Leave full screen' })
+
+  const count = mockPlayers.length
+  mockPlayers.at(-1).status = 'error'
+  await waitFor(() => expect(mockPlayers[count]?.play).toHaveBeenCalled())
+  expect(screen.getByRole('button', { name: 'Leave full screen' })).toBeVisible()
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose())
+  await screen.findByRole('button', { name: 'Full screen' })
+})
+
 test('both sides are told when the server has no ffmpeg', async () => {
   const { teacher, student, id, meddle } = await setUp()
   meddle(async (request, forward) => {
@@ -140,6 +222,6 @@ test('both sides are told when the server has no ffmpeg', async () => {
   await renderAs(student as never, <StreamPlayer sessionId={id} />)
   await screen.findByText(NO_ENCODER_MESSAGE)
   await cleanupAsync()
-  await renderAs(teacher as never, <Broadcaster sessionId={id} />)
+  await renderAs(teacher as never, <Broadcaster sessionId={id} startedHere />)
   await screen.findByText(NO_ENCODER_MESSAGE)
 })

@@ -1,9 +1,10 @@
-import { useVideoPlayer, VideoView } from 'expo-video'
+import { VideoView } from 'expo-video'
 import { useEffectEvent, useLayoutEffect, useState, type ReactNode, type RefObject } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { colors, radius } from '../../theme'
 import { Icon, Tappable } from '../ui'
 import { PlaybackMeter, type Playback } from './playbackMeter'
+import { usePlayer } from './usePlayer'
 
 const READING_EVERY_SECONDS = 0.5
 const FULLSCREEN = { enable: true }
@@ -28,7 +29,7 @@ export const VideoFrame = ({ children }: { children?: ReactNode }) => (
 
 /** Plays one source. Give it the source as its key. */
 export function VideoScreen({ uri, posterUri, place, onPlayback, onError }: VideoScreenProps) {
-  const player = useVideoPlayer(uri)
+  const player = usePlayer(uri)
   const [started, setStarted] = useState(false)
   const report = useEffectEvent(onPlayback)
   const fail = useEffectEvent(onError)

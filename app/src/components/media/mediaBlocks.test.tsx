@@ -20,24 +20,26 @@ const mockPlayers = []
 jest.mock('expo-video', () => {
   const { useEffect, useState } = require('react')
   const { EventEmitter } = require('node:events')
-  function createPlayer(uri: string) {
+  function createPlayer(uri: string, setup) {
     const events = new EventEmitter()
     const player = {
       ...{ uri, events, status: 'loading', currentTime: 0, duration: 100, playbackRate: 1 },
+      ...require('../../testing/videoDefaults').nativePlayerDefaults(),
       play: jest.fn(() => events.emit('playingChange', { isPlaying: true })),
       addListener(name, listener) {
         events.on(name, listener)
         return { remove: () => events.off(name, listener) }
       },
     }
+    setup?.(player)
     mockPlayers.push(player)
     // As on a phone, a player that has been released throws when it is touched.
     return Proxy.revocable(player, {})
   }
   return {
     VideoView: () => null,
-    useVideoPlayer(uri: string) {
-      const [{ proxy, revoke }] = useState(() => createPlayer(uri))
+    useVideoPlayer(uri: string, setup) {
+      const [{ proxy, revoke }] = useState(() => createPlayer(uri, setup))
       useEffect(() => revoke, [revoke])
       return proxy
     },
@@ -112,6 +114,12 @@ describe('a video', () => {
       [99, 99],
       [99, 99.5],
     ])
+  })
+
+  test('keeps the pitch of a voice at another speed', async () => {
+    const { server, block } = await setUp('video')
+    await renderAs(server.student, <VideoBlock block={block} />)
+    expect((await playerNumber(0)).preservesPitch).toBe(true)
   })
 
   test('goes on at its place with a new link after an error, and says so after two in a row', async () => {

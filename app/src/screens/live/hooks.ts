@@ -31,7 +31,7 @@ export function useServerNow(): number {
 export function useSessionActions({ id, title, groupName }: LiveSession) {
   const api = useApi()
   const queries = useQueryClient()
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isError, variables } = useMutation({
     mutationFn: (state: LiveSession['state']) => changeSession(api, id, { state }),
     onSuccess(changed) {
       noteSession(queries, changed)
@@ -41,6 +41,7 @@ export function useSessionActions({ id, title, groupName }: LiveSession) {
   })
   return {
     busy: isPending,
+    startedHere: variables === 'live' && !isError,
     start: () => mutate('live'),
     async end() {
       const sure = await confirm({

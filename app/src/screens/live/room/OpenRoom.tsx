@@ -28,6 +28,7 @@ export function OpenRoom({ session }: { session: LiveSession }) {
   const isStaff = membership.role !== 'student'
   const hosting = session.teacherId === user.id
   const { room, actions } = useRoom(session.id)
+  const running = useSessionActions(session)
   const [tab, setTab] = useState<'chat' | 'people'>('chat')
   const hands = raisedHands(room.participants).length
   const people = `People (${room.participants.size})`
@@ -38,8 +39,12 @@ export function OpenRoom({ session }: { session: LiveSession }) {
       <LinkBanner room={room} actions={actions} />
       <RoomLayout
         notice={<ListenOnlyBanner />}
-        picture={<Picture session={session} hosting={hosting} />}
-        controls={isStaff && <StaffControls session={session} room={room} actions={actions} />}
+        picture={<Picture session={session} hosting={hosting} startedHere={running.startedHere} />}
+        controls={
+          isStaff && (
+            <StaffControls session={session} running={running} room={room} actions={actions} />
+          )
+        }
         tabs={
           <Segments
             label="In the room"
@@ -106,16 +111,22 @@ function ListenOnlyBanner() {
   )
 }
 
-function Picture({ session, hosting }: { session: LiveSession; hosting: boolean }) {
+interface PictureProps {
+  session: LiveSession
+  hosting: boolean
+  startedHere: boolean
+}
+
+function Picture({ session, hosting, startedHere }: PictureProps) {
   if (session.state === 'live') {
     return hosting ? (
-      <Broadcaster sessionId={session.id} />
+      <Broadcaster sessionId={session.id} startedHere={startedHere} />
     ) : (
       <StreamPlayer sessionId={session.id} />
     )
   }
   const message = hosting
-    ? 'Your camera stays off until you start.'
+    ? 'Your camera and microphone stay off until you start.'
     : `Waiting for ${session.teacherName} to start.`
   return (
     <StageFrame>
@@ -137,8 +148,13 @@ function HandButton({ room, actions }: RoomProps) {
   )
 }
 
-function StaffControls({ session, room, actions }: RoomProps & { session: LiveSession }) {
-  const { start, end, busy } = useSessionActions(session)
+interface StaffControlsProps extends RoomProps {
+  session: LiveSession
+  running: ReturnType<typeof useSessionActions>
+}
+
+function StaffControls({ session, running, room, actions }: StaffControlsProps) {
+  const { start, end, busy } = running
   return (
     <>
       <Button
