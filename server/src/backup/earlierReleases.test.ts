@@ -10,11 +10,13 @@ import { sha256Of, STORED_RELEASES, storedRelease, type Reply } from '../testing
 import { emptyDatabaseUrl, runSql } from '../testing/testServer'
 import { restoreBackup } from './restore'
 
-/** Made afresh for each reply, and so no part of what was stored. */
-const SIGNED_LINKS = ['url', 'posterUrl', 'pdfUrl']
+/** Made afresh for each reply, and so never stored: signed links, and where keywords are highlighted. */
+const NEVER_STORED = ['url', 'posterUrl', 'pdfUrl', 'spans']
 
 function asExpected(key: string, value: unknown) {
-  if (SIGNED_LINKS.includes(key)) return undefined
+  if (NEVER_STORED.includes(key)) return undefined
+  // In an essay's plain text, 0.1.0 wrote 3<sup>2</sup> as 32 and not as 3².
+  if (key === 'text' && value === '32') return '3²'
   // The last bits of a statistic depend on the order in which a database gives its rows.
   return typeof value === 'number' && !Number.isInteger(value) ? expect.closeTo(value, 10) : value
 }
