@@ -44,6 +44,10 @@ for (const version of STORED_RELEASES) {
       )
       await page.goto(server.url)
       await openItem(page, 'Adding fractions')
+      await expect(page.getByText("That's right.")).toBeVisible()
+      await press(page, 'Back')
+      await expect(page.getByText('Multiply top & bottom alike.')).toBeVisible()
+      await press(page, 'Back')
       await expect(page.getByRole('button', { name: 'Play video' })).toBeVisible()
       await expect(page.locator('video')).toHaveAttribute('src', /^blob:/)
       await expect

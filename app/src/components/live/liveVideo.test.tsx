@@ -132,13 +132,13 @@ test('after a reload, neither the camera nor the microphone comes on without its
   await waitFor(() => expect(mockCamera.props.mute).toBe(false))
 })
 
-test("a class that someone else starts does not turn on its teacher's camera", async () => {
-  const { teacher, admin, group, clock } = await startStandIn()
+test('a class started on one device does not turn on the camera of another', async () => {
+  const { teacher, group, clock } = await startStandIn()
   const times = { startAt: clock.in(60_000), durationMin: 30 }
   const { id: sessionId } = await teacher.post('/live-sessions', { groupId: group.id, ...times })
   await renderApp(teacher as never, 'LiveRoom', { sessionId })
   await screen.findByText('People (1)')
-  await admin.patch(`/live-sessions/${sessionId}`, { state: 'live' })
+  await teacher.patch(`/live-sessions/${sessionId}`, { state: 'live' })
   await screen.findByRole('button', { name: 'End class' })
   expect(screen.getByText('Your camera and microphone are off.')).toBeVisible()
   expect(mockCamera.props).toBeUndefined()
