@@ -6,6 +6,7 @@ import { ApiError } from '../http/apiError'
 import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
+import { languageOf } from '../roster/networks'
 import { assertSeesStudents } from '../roster/visibility'
 import { fallenBackTo, withDeclinedRestored } from './otherAnswers'
 import { attemptWithId, held, loadAttempt, marked, storeAttempt } from './store'
@@ -13,15 +14,15 @@ import type { AttemptRow } from './tables'
 
 // What a teacher can do with late work.
 
-export type Decision = (attempt: AttemptRow, test: ItemRow) => AttemptRow
+export type Decision = (attempt: AttemptRow, test: ItemRow, language: string) => AttemptRow
 
 /** Also undoes declining and setting aside. */
-export const accept: Decision = (attempt, test) => {
+export const accept: Decision = (attempt, test, language) => {
   if (attempt.state === 'inProgress') {
     throw new ApiError('conflict', 'The student is still taking this test.')
   }
   if (attempt.state !== 'submitted' && attempt.decision !== 'declined') return attempt
-  return { ...marked(withDeclinedRestored(attempt), test), decision: 'accepted' }
+  return { ...marked(withDeclinedRestored(attempt), test, language), decision: 'accepted' }
 }
 
 export const setAside: Decision = (attempt) => {
@@ -35,14 +36,14 @@ export const setAside: Decision = (attempt) => {
 }
 
 /** Marks what the server held at the deadline. If it held nothing, no zero is invented. */
-export const decline: Decision = (attempt, test) => {
+export const decline: Decision = (attempt, test, language) => {
   if (attempt.decision === 'declined') return attempt
   if (attempt.state !== 'submitted') {
     throw new ApiError('conflict', 'This work is not waiting for a decision.')
   }
   const inTime = attempt.answersAtDeadline ? fromJson(attempt.answersAtDeadline) : []
   const declined = inTime.some(hasContent)
-    ? marked(fallenBackTo(inTime, attempt), test)
+    ? marked(fallenBackTo(inTime, attempt), test, language)
     : held(attempt, 'setAside')
   return { ...declined, decision: 'declined' }
 }
@@ -74,7 +75,7 @@ export async function storeDecided(
 export const decide = (scope: Scope, id: string, decision: Decision) =>
   scope.write(async (scope) => {
     const { attempt, test } = await loadAttempt(scope, id)
-    return storeDecided(scope, test, attempt, decision(attempt, test))
+    return storeDecided(scope, test, attempt, decision(attempt, test, await languageOf(scope)))
   })
 
 /** Accepts those of the attempts that still wait, and gives their ids. */
@@ -91,13 +92,14 @@ export async function acceptAll(scope: Scope, ids: string[]) {
     scope,
     named.map(({ studentId }) => studentId),
   )
+  const language = await languageOf(scope)
   const accepted: string[] = []
   await writeInSlices(scope, named, async (scope, { id }) => {
     const [attempt] = await attemptWithId(scope, id)
     // A colleague may have set one aside since the list was shown.
     if (!attempt?.holdReason || attempt.holdReason === 'setAside') return
     const test = await findItem(scope, attempt.testId)
-    await storeDecided(scope, test, attempt, accept(attempt, test))
+    await storeDecided(scope, test, attempt, accept(attempt, test, language))
     accepted.push(id)
   })
   return accepted

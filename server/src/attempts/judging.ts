@@ -4,6 +4,7 @@ import type { NetworkScope } from '../db/scope'
 import { receiptOf } from '../items/receipts'
 import type { ItemRow } from '../items/tables'
 import { unassignedAt } from '../items/unassigning'
+import { languageOf } from '../roster/networks'
 import { held, marked } from './store'
 import type { AttemptRow } from './tables'
 
@@ -21,7 +22,12 @@ function verdictOn(test: ItemRow, startedAt: number, times: Times) {
 }
 
 /** A submission as it stands on arrival: marked, or held for a teacher. */
-export function judge(test: ItemRow, attempt: AttemptRow, times: Times): AttemptRow {
+export function judge(
+  test: ItemRow,
+  attempt: AttemptRow,
+  times: Times,
+  language: string,
+): AttemptRow {
   const { holdReason, ...lateness } = verdictOn(test, attempt.startedAt, times)
   const judged = {
     ...attempt,
@@ -32,7 +38,7 @@ export function judge(test: ItemRow, attempt: AttemptRow, times: Times): Attempt
     timeUnverified: toFlag(times.timeUnverified),
     decision: null,
   }
-  return holdReason ? held(judged, holdReason) : marked(judged, test)
+  return holdReason ? held(judged, holdReason) : marked(judged, test, language)
 }
 
 /**
@@ -60,5 +66,5 @@ export async function judgedAgain(
   if (attempt.holdReason === null) return judged
   return holdReason
     ? held(judged, holdReason)
-    : { ...marked(judged, test), decision: 'deadlineMoved' }
+    : { ...marked(judged, test, await languageOf(scope)), decision: 'deadlineMoved' }
 }

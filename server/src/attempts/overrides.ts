@@ -10,7 +10,7 @@ const invalid = (message: string) => new ApiError('invalid_request', message)
 /** A teacher's essay scores, by question id. Every essay that waits must have one. */
 export const scoreEssays =
   (scores: Record<string, number>): Decision =>
-  (attempt, test) => {
+  (attempt, test, language) => {
     if (!counts(attempt)) {
       throw new ApiError('conflict', 'Work can be marked only once it is submitted and accepted.')
     }
@@ -29,7 +29,7 @@ export const scoreEssays =
       }
     }
     const overrides = toJson({ ...fromJson(attempt.overrides), ...scores })
-    const reviewed = marked({ ...attempt, overrides }, test, [])
+    const reviewed = marked({ ...attempt, overrides }, test, language, [])
     const waiting = toAttempt({ attempt: reviewed, test }).scorePerQuestion.indexOf(null)
     if (waiting >= 0) throw invalid(`Question ${waiting + 1}: This essay needs a score too.`)
     return reviewed
@@ -38,7 +38,7 @@ export const scoreEssays =
 /** A PATCH from staff, which may hold all that GET returned: only what differs is an override. */
 export const changeScores =
   ({ answers, scorePerQuestion }: AttemptChange): Decision =>
-  (attempt, test) => {
+  (attempt, test, language) => {
     const current = toAttempt({ attempt, test })
     if (answers && !sameAnswers(answers, current.answers)) {
       throw new ApiError('forbidden', 'Only the student can change their answers.')
@@ -52,5 +52,7 @@ export const changeScores =
       const score = scorePerQuestion[place] ?? null
       return score === null || score === current.scorePerQuestion[place] ? [] : [[id, score]]
     })
-    return changes.length > 0 ? scoreEssays(Object.fromEntries(changes))(attempt, test) : attempt
+    return changes.length > 0
+      ? scoreEssays(Object.fromEntries(changes))(attempt, test, language)
+      : attempt
   }

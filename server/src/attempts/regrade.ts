@@ -3,6 +3,7 @@ import { fromJson } from '../db/columns'
 import type { NetworkScope } from '../db/scope'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
+import { languageOf } from '../roster/networks'
 import { marked, writeChanges } from './store'
 import type { AttemptRow, TestChangeRow } from './tables'
 
@@ -19,9 +20,10 @@ export async function regrade(
   attempts: AttemptRow[],
 ) {
   const questionIds = fromJson(change.questionIds)
+  const language = await languageOf(scope)
   const moved: AttemptRow[] = []
   for (const attempt of attempts.filter(counts)) {
-    const after = marked(attempt, test, questionIds)
+    const after = marked(attempt, test, language, questionIds)
     if (scoresDiffer(attempt, after, questionIds)) {
       await writeChanges(scope, attempt, { ...after, regradedAt: change.changedAt })
       moved.push(after)

@@ -17,6 +17,7 @@ import { fromJson } from '../db/columns'
 import { readPage } from '../db/paging'
 import type { Scope } from '../db/scope'
 import type { Tables } from '../db/tables'
+import { languageOf } from '../roster/networks'
 import { visibleStudentIds } from '../roster/visibility'
 import { keptAnswersOf } from './otherAnswers'
 import { summarise, type AttemptOnTest } from './store'
@@ -77,6 +78,7 @@ export async function listForReview(scope: Scope, query: ReviewQuery): Promise<R
 function reviewAnswers(
   questions: Question[],
   answers: Answer[],
+  language: string,
   overrides = new Map<string, number>(),
   stored = new Map<string, number | null>(),
 ): ReviewedAnswer[] {
@@ -90,8 +92,8 @@ function reviewAnswers(
       questionId: question.id,
       choice: answer?.choice ?? [],
       text,
-      keywords: matchKeywords(text, question.keywords),
-      automaticScore: standing ?? scoreAnswer(question, answer),
+      keywords: matchKeywords(text, question.keywords, language),
+      automaticScore: standing ?? scoreAnswer(question, answer, language),
       teacherScore: overrides.get(question.id) ?? null,
     }
   })
@@ -109,19 +111,20 @@ export async function toReview(
   const questions = fromJson(test.questions)
   const overrides = new Map(Object.entries(fromJson(attempt.overrides)))
   const scores = new Map(Object.entries(fromJson(attempt.scores)))
+  const language = await languageOf(scope)
   const { answersAtDeadline } = attempt
   return {
     ...summarise(attempt, test),
     studentName: student.displayName,
     questions,
-    answers: reviewAnswers(questions, fromJson(attempt.answers), overrides, scores),
+    answers: reviewAnswers(questions, fromJson(attempt.answers), language, overrides, scores),
     answeredAtDeadline:
       answersAtDeadline === null ? null : fromJson(answersAtDeadline).filter(hasContent).length,
     hasOtherAnswers: attempt.otherAnswers !== null,
     otherAnswers: keptAnswersOf(attempt).map(({ source, receivedAt, answers }) => ({
       source,
       receivedAt: toInstant(receivedAt),
-      answers: reviewAnswers(questions, answers),
+      answers: reviewAnswers(questions, answers, language),
     })),
   }
 }

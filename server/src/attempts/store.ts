@@ -65,7 +65,12 @@ export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTe
  * The attempt as it stands once it counts. The test's present key marks the questions in `only`,
  * or all of them, and the others keep their stored scores.
  */
-export function marked(attempt: AttemptRow, test: ItemRow, only?: string[]): AttemptRow {
+export function marked(
+  attempt: AttemptRow,
+  test: ItemRow,
+  language: string,
+  only?: string[],
+): AttemptRow {
   const standing = Object.entries(fromJson(attempt.scores)).flatMap(([id, score]) =>
     only && !only.includes(id) && score !== null ? [[id, score] as const] : [],
   )
@@ -73,6 +78,7 @@ export function marked(attempt: AttemptRow, test: ItemRow, only?: string[]): Att
     questionsOf(test),
     fromJson(attempt.answers),
     { ...Object.fromEntries(standing), ...fromJson(attempt.overrides) },
+    language,
   )
   return { ...attempt, state, holdReason: null, totalPercent, scores: toJson(scores) }
 }

@@ -13,6 +13,7 @@ import { ApiError } from '../http/apiError'
 import { findItem } from '../items/access'
 import { findReceipt } from '../items/receipts'
 import { unassignedAt } from '../items/unassigning'
+import { languageOf } from '../roster/networks'
 import { admitAttempt, clamp, wasDownloadedInTime, type Beginning } from './admission'
 import { checkAnswers } from './checkAnswers'
 import { judge, type Times } from './judging'
@@ -150,5 +151,5 @@ export async function submitAttempt(
 
   const times = await timesOf(scope, opened, submission)
   const handedIn = handedInBy(deviceOf(target), adding(scope, attempt, target, submission.answers))
-  return store(scope, opened, judge(test, handedIn, times))
+  return store(scope, opened, judge(test, handedIn, times, await languageOf(scope)))
 }

@@ -33,6 +33,25 @@ async function setUp() {
 }
 
 test(
+  'init takes a language and a time zone, and names one that it cannot read',
+  PATIENCE,
+  async () => {
+    const { run, settings } = await setUp()
+    const options = ['init', '--network', 'Tejo', '--admin', 'a@x.org', '--language', 'pt-pt']
+    expect(await run([...options, '--time-zone', 'Lisbon']).ended).toEqual({
+      status: 1,
+      output: '--time-zone: Give an IANA time zone, such as Europe/Lisbon.\n',
+    })
+    await run([...options, '--time-zone', 'Europe/Lisbon']).ended
+    const { database } = await openServices(settings)
+    onTestFinished(() => database.close())
+    expect(await database.queries.selectFrom('networks').selectAll().execute()).toMatchObject([
+      { name: 'Tejo', language: 'pt-PT', timeZone: 'Europe/Lisbon' },
+    ])
+  },
+)
+
+test(
   'after init and serve the administrator signs in, and no secret is logged',
   PATIENCE,
   async () => {

@@ -54,6 +54,9 @@ export async function readNetwork(scope: NetworkScope): Promise<Network> {
   }
 }
 
+/** The language in which numbers are read when work is marked. */
+export const languageOf = async (scope: NetworkScope) => (await readNetwork(scope)).language
+
 /** Stores the settings that `choose` gives, once it has seen the present ones. */
 const updateNetwork = (
   scope: NetworkScope,
@@ -75,8 +78,11 @@ export const changeNetwork = (scope: NetworkScope, changes: Partial<NetworkSetti
   updateNetwork(scope, () => changes)
 
 /** Takes from an administrator's device whichever of the two nobody has given yet. */
-export const fillInLocale = (scope: NetworkScope, device: Partial<NetworkLocale>) =>
-  updateNetwork(scope, ({ timeZone, language }) => ({
+export async function fillInLocale(scope: NetworkScope, device: Partial<NetworkLocale>) {
+  const stored = (await ownNetwork(scope))[0]!
+  if (stored.timeZone && stored.language) return readNetwork(scope)
+  return updateNetwork(scope, ({ timeZone, language }) => ({
     timeZone: timeZone ?? device.timeZone,
     language: language ?? device.language,
   }))
+}
