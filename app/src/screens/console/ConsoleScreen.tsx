@@ -19,6 +19,7 @@ import { saveFile } from '../../platform/saveFile'
 import { useAccount, useApi } from '../../stores/session'
 import { GroupSheet, SchoolSheet, UserSheet } from './forms'
 import { useSchools } from './hooks'
+import { NetworkRow } from './NetworkRow'
 import { GroupRow, UserRow } from './parts'
 import { RosterList } from './RosterList'
 import { useFilters } from './useFilters'
@@ -83,6 +84,7 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
     header: (
       <>
         {schools.query.data && (schools.query.data.length === 0 ? start : transfers)}
+        <NetworkRow />
         <Segments label="Roster" options={KINDS} value={kind} onChange={setKind} />
       </>
     ),

@@ -17,45 +17,61 @@ export interface RecordSheetEvents<Kind extends RosterKind> {
   onSaved?: (record: RosterRecords[Kind]) => void
 }
 
-interface RecordSheetProps<Kind extends RosterKind, Values> extends RecordSheetEvents<Kind> {
-  kind: Kind
-  /** None for a new record. */
-  id?: string
+interface FormProps<Values> {
   title: string
   initial: Values
   schema: z.ZodType<Record<string, unknown>>
   children: (bind: Bind<Values>) => ReactNode
 }
 
-/** The form for a school, a group or a person. It keeps the typing through a failed save. */
+interface RecordSheetProps<Kind extends RosterKind, Values>
+  extends RecordSheetEvents<Kind>, FormProps<Values> {
+  kind: Kind
+  /** None for a new record. */
+  id?: string
+}
+
+/** The form for a school, a group or a person. */
 export function RecordSheet<Kind extends RosterKind, Values extends Record<string, string>>({
   kind,
   id,
+  ...form
+}: RecordSheetProps<Kind, Values>) {
+  const api = useApi()
+  return <FormSheet {...form} isNew={!id} onSave={(fields) => saveRecord(api, kind, id, fields)} />
+}
+
+interface FormSheetProps<Saved, Values> extends FormProps<Values> {
+  isNew?: boolean
+  onSave: (fields: object) => Promise<Saved>
+  onSaved?: (saved: Saved) => void
+  onClose: () => void
+}
+
+/** Any of the Console's forms. It keeps the typing through a failed save. */
+export function FormSheet<Saved, Values extends Record<string, string>>({
+  isNew,
   schema,
   onClose,
   ...props
-}: RecordSheetProps<Kind, Values>) {
-  const api = useApi()
+}: FormSheetProps<Saved, Values>) {
   const [initial] = useState(props.initial)
   const [values, setValues] = useState(initial)
   const [tried, setTried] = useState(false)
   const parsed = schema.safeParse(values)
   const edited = Object.keys(values).filter((name) => values[name] !== initial[name])
-  const saving = useRosterChange(
-    (fields: object) => saveRecord(api, kind, id, fields),
-    (record) => {
-      onClose()
-      if (props.onSaved) props.onSaved(record)
-      else toast('Saved.')
-    },
-  )
+  const saving = useRosterChange(props.onSave, (record) => {
+    onClose()
+    if (props.onSaved) props.onSaved(record)
+    else toast('Saved.')
+  })
 
   function save() {
     setTried(true)
     const { data } = parsed
     // Only what was edited is sent, so that another administrator's change to the rest stands.
     if (data)
-      saving.mutate(id ? Object.fromEntries(edited.map((name) => [name, data[name]])) : data)
+      saving.mutate(isNew ? data : Object.fromEntries(edited.map((name) => [name, data[name]])))
   }
 
   async function close() {

@@ -32,7 +32,7 @@ const UserForm = NewUser.extend({ schoolId: z.string().transform((id) => id || n
 
 type BoundTextProps = Omit<TextFieldProps, 'onChange'> & { onChange: (text: string) => void }
 
-const BoundText = ({ onChange, ...field }: BoundTextProps) => (
+export const BoundText = ({ onChange, ...field }: BoundTextProps) => (
   <TextField autoCorrect={false} {...field} onChangeText={onChange} />
 )
 
