@@ -65,6 +65,21 @@ test('a name in any national script has a glyph for every letter', async () => {
   expect(names.filter((name) => !drawn.has(blockOf(name)))).toEqual([])
 })
 
+test('maths and symbols are printed in a topic and in a title, for every scope', async () => {
+  const { app, network, teacher, student, group, test, testId, take, answers } =
+    await startSitting()
+  const symbols = '⅓ △ ✓ ⋅ → ℝ ∛ ₂ ⁻'
+  const questions = test.questions.map((question) => ({ ...question, topic: `Topic ${symbols}` }))
+  await teacher.patch(`/tests/${testId}`, { title: `Title ${symbols}`, questions })
+  await take(answers([0], [], ''))
+  const scopes = { student, group, school: network.school, network, test }
+  for (const [scope, { id }] of Object.entries(scopes)) {
+    const text = (await pdfPages(app, network.admin, { scope, scopeId: id })).join('')
+    const label = scope === 'test' ? 'Title' : 'Topic'
+    expect(text.replaceAll(' ', '')).toContain(label + symbols.replaceAll(' ', ''))
+  }
+})
+
 test('a report names only whom its maker may see, and shows a student no key', async () => {
   const room = await startSitting()
   const { app, network, colleague, student, teacher, testId } = room

@@ -11,21 +11,26 @@ const FACES = {
 }
 export type Face = keyof typeof FACES
 
+const notoSans = (...scripts: string[]) => scripts.map((script) => `noto-sans-${script}`)
+
 /** Tried in turn for a character that the app's own typefaces lack. */
 const FALLBACKS = [
   'noto-sans',
-  ...[
-    ...['arabic', 'hebrew', 'thaana', 'ethiopic', 'tifinagh', 'armenian', 'georgian'],
-    ...['bengali', 'gujarati', 'gurmukhi', 'kannada', 'malayalam', 'oriya', 'sinhala', 'tamil'],
-    ...['telugu', 'thai', 'lao', 'khmer', 'myanmar', 'sc', 'jp', 'kr'],
-  ].map((script) => `noto-sans-${script}`),
+  ...notoSans('arabic', 'hebrew', 'thaana', 'ethiopic', 'tifinagh', 'armenian', 'georgian'),
+  ...notoSans('bengali', 'gujarati', 'gurmukhi', 'kannada', 'malayalam', 'oriya', 'sinhala'),
+  ...notoSans('tamil', 'telugu', 'thai', 'lao', 'khmer', 'myanmar'),
   'noto-serif-tibetan',
+  // Fractions, raised and lowered signs, maths and symbols, before the wide forms of East Asia.
+  'dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
+  '@expo-google-fonts/noto-sans-math/400Regular/NotoSansMath_400Regular.ttf',
+  ...notoSans('symbols', 'symbols-2', 'sc', 'jp', 'kr'),
+  'noto-emoji',
 ]
 
 /** Published in one weight alone, and so not among the variable fonts. */
-const ONE_WEIGHT = ['noto-sans-tifinagh']
+const ONE_WEIGHT = notoSans('tifinagh', 'symbols-2')
 
-/** A family is published as many small fonts, each with the characters that it holds. */
+/** A family is published as many small fonts, each with the characters that it may hold. */
 interface Slice {
   file: string
   variable: boolean
@@ -41,12 +46,16 @@ function remembered<Key extends unknown[], Value>(make: (...key: Key) => Value) 
   }
 }
 
+const { resolve } = createRequire(import.meta.url)
+
 const slicesOf = remembered(async (family: string): Promise<Slice[]> => {
+  if (family.endsWith('.ttf')) {
+    return [{ file: resolve(family), variable: false, ranges: [[0, Infinity]] }]
+  }
   const variable = !ONE_WEIGHT.includes(family)
-  const name = variable
-    ? `@fontsource-variable/${family}/wght.css`
-    : `@fontsource/${family}/index.css`
-  const sheet = createRequire(import.meta.url).resolve(name)
+  const sheet = resolve(
+    variable ? `@fontsource-variable/${family}/wght.css` : `@fontsource/${family}/index.css`,
+  )
   const faces = (await readFile(sheet, 'utf8')).matchAll(/url\((.+?)\)[^}]*unicode-range:(.+?);/g)
   // As in CSS, the last one declared comes first.
   return [...faces].reverse().map(([, file = '', ranges = '']) => ({
@@ -59,26 +68,26 @@ const slicesOf = remembered(async (family: string): Promise<Slice[]> => {
   }))
 })
 
-/** PDF has no variable fonts, so the slice is fixed at one weight. */
-const openSlice = remembered(async ({ file, variable, ranges }: Slice, weight: number) => {
-  let characters = ''
-  for (const [first, last] of ranges) {
-    for (let code = first; code <= last; code++) characters += String.fromCodePoint(code)
-  }
+/**
+ * PDF has no variable fonts, so the file is fixed at one weight. It is kept whole: its ranges may
+ * name only characters that it lacks, and a font cut down to none cannot be read.
+ */
+const openFont = remembered(async (file: string, weight?: number) => {
   const options = {
     targetFormat: 'sfnt',
-    ...(variable && { variationAxes: { wght: weight } }),
+    keepAllGlyphs: true,
+    ...(weight && { variationAxes: { wght: weight } }),
   } as const
-  return create(await subsetFont(await readFile(file), characters, options)) as Font
+  return create(await subsetFont(await readFile(file), '', options)) as Font
 })
 
 async function findFont(face: Face, codes: number[]) {
   const { family: own, weight } = FACES[face]
   for (const family of [own, ...FALLBACKS]) {
-    for (const slice of await slicesOf(family)) {
-      const holds = (code: number) => slice.ranges.some(([from, to]) => code >= from && code <= to)
+    for (const { file, variable, ranges } of await slicesOf(family)) {
+      const holds = (code: number) => ranges.some(([from, to]) => code >= from && code <= to)
       if (!codes.every(holds)) continue
-      const font = await openSlice(slice, weight)
+      const font = await openFont(file, variable ? weight : undefined)
       if (codes.every((code) => font.hasGlyphForCodePoint(code))) return font
     }
   }
