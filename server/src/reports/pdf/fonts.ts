@@ -34,7 +34,7 @@ const ONE_WEIGHT = notoSans('tifinagh', 'symbols-2')
 interface Slice {
   file: string
   variable: boolean
-  ranges: [first: number, last: number][]
+  mayHold: RegExp
 }
 
 function remembered<Key extends unknown[], Value>(make: (...key: Key) => Value) {
@@ -48,9 +48,17 @@ function remembered<Key extends unknown[], Value>(make: (...key: Key) => Value) 
 
 const { resolve } = createRequire(import.meta.url)
 
+/** Matches text that lies wholly within a style sheet's ranges, such as "U+20-7e,U+a9". */
+function patternOf(ranges: string) {
+  const escaped = ranges.replace(/U\+|[\s,]|([\da-f]+)/gi, (_, code) =>
+    code ? `\\u{${code}}` : '',
+  )
+  return new RegExp(`^[${escaped}]+$`, 'u')
+}
+
 const slicesOf = remembered(async (family: string): Promise<Slice[]> => {
   if (family.endsWith('.ttf')) {
-    return [{ file: resolve(family), variable: false, ranges: [[0, Infinity]] }]
+    return [{ file: resolve(family), variable: false, mayHold: /./su }]
   }
   const variable = !ONE_WEIGHT.includes(family)
   const sheet = resolve(
@@ -61,10 +69,7 @@ const slicesOf = remembered(async (family: string): Promise<Slice[]> => {
   return [...faces].reverse().map(([, file = '', ranges = '']) => ({
     file: join(dirname(sheet), file),
     variable,
-    ranges: [...ranges.matchAll(/U\+(\w+)(?:-(\w+))?/g)].map(([, first = '', last = first]) => [
-      parseInt(first, 16),
-      parseInt(last, 16),
-    ]),
+    mayHold: patternOf(ranges),
   }))
 })
 
@@ -81,20 +86,21 @@ const openFont = remembered(async (file: string, weight?: number) => {
   return create(await subsetFont(await readFile(file), '', options)) as Font
 })
 
-async function findFont(face: Face, codes: number[]) {
+async function findFont(face: Face, characters: string[]) {
   const { family: own, weight } = FACES[face]
+  const text = characters.join('')
   for (const family of [own, ...FALLBACKS]) {
-    for (const { file, variable, ranges } of await slicesOf(family)) {
-      const holds = (code: number) => ranges.some(([from, to]) => code >= from && code <= to)
-      if (!codes.every(holds)) continue
+    for (const { file, variable, mayHold } of await slicesOf(family)) {
+      if (!mayHold.test(text)) continue
       const font = await openFont(file, variable ? weight : undefined)
-      if (codes.every((code) => font.hasGlyphForCodePoint(code))) return font
+      if (characters.every((each) => font.hasGlyphForCodePoint(each.codePointAt(0)!))) return font
     }
   }
 }
 
 /** The font for a letter with its marks, or failing that for the letter. Undefined if none has it. */
 export async function fontFor(face: Face, grapheme: string) {
-  const codes = [...grapheme].map((character) => character.codePointAt(0)!)
-  return (await findFont(face, codes)) ?? (await findFont(face, codes.slice(0, 1)))
+  const characters = [...grapheme]
+  const font = await findFont(face, characters)
+  return font || characters.length === 1 ? font : findFont(face, characters.slice(0, 1))
 }

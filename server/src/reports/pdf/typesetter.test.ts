@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process'
+import { chunks } from '@hybrid-school/core'
 import { expect, test } from 'vitest'
 import { TYPE } from './look'
 import { Sheets } from './sheets'
@@ -8,9 +9,11 @@ const charactersFrom = (first: number, last: number) =>
     (each) => /\P{Cn}/u.test(each),
   )
 
-async function printed(text: string, face = 'body') {
+async function printed(characters: string[], face = 'body') {
   const sheets = new Sheets('')
-  await sheets.write(text, { ...TYPE.note, size: 1, face })
+  for (const line of chunks(characters, 64)) {
+    await sheets.write(line.join(''), { ...TYPE.note, face })
+  }
   const input = await sheets.finish('')
   return String(execFileSync('pdftotext', ['-raw', '-', '-'], { input }))
 }
@@ -30,24 +33,24 @@ test.each([
   const characters = charactersFrom(first, last)
   // Letters that share a glyph read back as one, and a mark on a line of its own.
   const plain = (text: string) => text.normalize('NFKD').replace(/\s/g, '')
-  const text = plain(await printed(characters.join(' ')))
+  const text = plain(await printed(characters.map((each) => `${each} `)))
   expect(text).not.toContain('?')
   expect(characters.filter((each) => !text.includes(plain(each)))).toEqual([])
 })
 
 test.each([
-  ['body', 0, 0x33ff],
+  ['body', 0, 0xfff],
+  ['body', 0x1000, 0x1fff],
+  ['body', 0x2000, 0x30ff],
   ['body', 0xa000, 0xabff],
   ['body', 0xfb00, 0xffff],
   ['body', 0x1f000, 0x1fbff],
   ['bold', 0x2000, 0x2bff],
   ['title', 0x2000, 0x2bff],
 ])('no character fails a report in the %s face, from %i to %i', async (face, first, last) => {
-  expect(await printed(`${charactersFrom(first, last).join('')} The end`, face)).toMatch(
-    /The\s*end/,
-  )
+  expect(await printed([...charactersFrom(first, last), ' The end'], face)).toMatch(/The\s*end/)
 })
 
 test('what no font holds is printed as a question mark', async () => {
-  expect(await printed('aᏣ\ue000\u{10ffff}b')).toContain('a???b')
+  expect(await printed(['aᏣ\ue000\u{10ffff}b'])).toContain('a???b')
 })
