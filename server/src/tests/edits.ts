@@ -1,6 +1,5 @@
-import { isDeepStrictEqual } from 'node:util'
 import { closingTime, forbiddenTestEdit } from '@hybrid-school/core'
-import { fromJson } from '../db/columns'
+import { fromJson, toJson } from '../db/columns'
 import type { Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { hasReachedStudents } from '../items/receipts'
@@ -22,11 +21,13 @@ export async function checkTestEdit(scope: Scope, before: ItemRow, after: ItemRo
 /** What an edit asks of the attempts that there are. */
 export function effectsOfEdit(before: ItemRow, after: ItemRow) {
   const earlier = new Map(fromJson(before.questions).map((question) => [question.id, question]))
+  const edited = after.questions === before.questions ? [] : fromJson(after.questions)
+  // As text, since a deep comparison of thousands of keywords would hold up students' saves.
   const changedIn = (...fields: (keyof StoredQuestion)[]) =>
-    fromJson(after.questions)
+    edited
       .filter((question) =>
         fields.some(
-          (field) => !isDeepStrictEqual(question[field], earlier.get(question.id)?.[field]),
+          (field) => toJson(question[field]) !== toJson(earlier.get(question.id)?.[field]),
         ),
       )
       .map(({ id }) => id)
