@@ -225,6 +225,30 @@ test('typing outlives Back, a reload and a lost connection', async ({
   await expect(field(page, 'Title')).toBeEmpty()
 })
 
+test('a draft that was deleted elsewhere waits on the Dashboard, and is saved as typed', async ({
+  school: { teacher },
+  pageFor,
+}) => {
+  const { id } = await teacher.post<Class>('/classes', { title: 'Angles' })
+  await teacher.patch(`/classes/${id}`, { subject: 'Old' })
+  const page = await pageFor(teacher)
+  await page.getByRole('button', { name: /^Angles/ }).click()
+  await field(page, 'Subject').fill('Geometry')
+  await page.goBack()
+  await page.getByRole('button', { name: /Changes to a class/ }).click()
+  await expect(field(page, 'Subject')).toHaveValue('Geometry')
+  await teacher.delete(`/classes/${id}`)
+
+  await press(page, 'Save draft')
+  await expect(toast(page, 'this is a new draft')).toBeVisible()
+  await field(page, 'Title').fill('Lines')
+  await press(page, 'Save draft')
+
+  await expect
+    .poll(() => onlyItem(teacher, '/classes'))
+    .toMatchObject({ title: 'Lines', subject: 'Geometry' })
+})
+
 test('a teacher sees who has not synced before releasing the answers', async ({
   school,
   pageFor,

@@ -1,5 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { defaultScheduler, notifyManager } from '@tanstack/react-query'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { launchApp, navigate, noConnection, renderApp, startStandIn } from '../../testing'
+import { afterThisTest } from '../../testing/cleanup'
 import { chooseDate } from '../../testing/chooseDate'
 import { expectText, press, typeInto, valueIn } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
@@ -136,11 +138,15 @@ test('a draft that was deleted elsewhere keeps what was typed, and is saved as a
   await renderApp(teacher, 'ClassEditor', { classId: id })
   await typeInto('Subject', 'Geometry')
   await teacher.delete(`/classes/${id}`)
+  // As in a browser, the form is drawn again before the screen hears of the cache's change.
+  notifyManager.setScheduler((notify) => setTimeout(notify, 200))
+  afterThisTest(async () => notifyManager.setScheduler(defaultScheduler))
 
   await press('Save draft')
-  await expectText('Saved. It had been deleted elsewhere, so this is a new draft.')
   await expectText('Draft')
+  await act(async () => {})
   expect(await valueIn('Subject')).toBe('Geometry')
+  await expectText('Saved. It had been deleted elsewhere, so this is a new draft.')
 
   await typeInto('Title', 'Lines')
   await press('Save draft')
@@ -186,9 +192,12 @@ test('an unfinished question is saved in a draft, and publishing says what it la
     { prompt: '', options: ['2', ''], correct: [] },
   ])
 
+  await typeInto('Points', 'lots')
   await press('Publish')
+  await expectText('Enter a number from 0.01 to 1000.')
   await expectText('Mark the correct option.')
   expect(screen.getAllByText('Fill this in.')).toHaveLength(2)
+  await typeInto('Points', '2')
   await typeInto('Question', 'Which is prime?')
   await waitFor(() => expect(screen.getAllByText('Fill this in.')).toHaveLength(1))
   expect((await teacher.get(`/tests/${id}`)).status).toBe('draft')

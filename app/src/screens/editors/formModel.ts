@@ -164,21 +164,31 @@ function toQuestion(values: QuestionValues) {
   }
 }
 
+/** So that one bad number does not hide the question's other problems. */
+const DESPITE_OTHER_PROBLEMS = { when: () => true }
+
 // The server takes any keyword, since tests that hold such a one are already stored.
-const CheckedQuestion = QuestionInput.superRefine(({ keywords }, context) => {
+const DraftQuestion = QuestionInput.superRefine(({ keywords }, context) => {
   const message = 'No answer can match this. Use a word or a number.'
   keywords.forEach(({ term }, index) => {
     if (term && !canMatch(term))
       context.addIssue({ code: 'custom', path: ['keywords', index, 'term'], message })
   })
-})
+}, DESPITE_OTHER_PROBLEMS)
 
-const CheckedPart = PartValues.extend({
-  html: BlockInput.shape.html.unwrap().unwrap(),
-  question: QuestionValues.transform((values): z.input<typeof QuestionInput> => toQuestion(values))
-    .pipe(CheckedQuestion)
-    .nullable(),
-})
+const FinishedQuestion = DraftQuestion.superRefine((question, context) => {
+  for (const missing of unfinishedFields(question)) context.addIssue({ code: 'custom', ...missing })
+}, DESPITE_OTHER_PROBLEMS)
+
+const partsWith = (question: typeof QuestionInput) =>
+  z.array(
+    PartValues.extend({
+      html: BlockInput.shape.html.unwrap().unwrap(),
+      question: QuestionValues.transform((values): z.input<typeof question> => toQuestion(values))
+        .pipe(question)
+        .nullable(),
+    }),
+  )
 
 const rules = NewTest.required().shape
 
@@ -194,19 +204,12 @@ export const CheckedItem = ItemValues.extend({
     .transform((text) => (text.trim() ? toNumber(text) : null))
     .pipe(rules.timeLimitMin),
   passThreshold: z.string().transform(toNumber).pipe(rules.passThreshold),
-  parts: z.array(CheckedPart),
+  parts: partsWith(DraftQuestion),
 })
 export type CheckedItem = z.infer<typeof CheckedItem>
 
 /** The same, for an item that students can be given. */
-export const FinishedItem = CheckedItem.extend({
-  parts: z.array(
-    CheckedPart.superRefine(({ question }, context) => {
-      for (const { path, message } of question ? unfinishedFields(question) : [])
-        context.addIssue({ code: 'custom', path: ['question', ...path], message })
-    }),
-  ),
-})
+export const FinishedItem = CheckedItem.extend({ parts: partsWith(FinishedQuestion) })
 
 export function toRequest(type: ItemType, checked: CheckedItem): ItemChange {
   const { parts, topics, newTopic, timeLimitMin, passThreshold, ...shared } = checked
