@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { expect, test, vi } from 'vitest'
 import { newUserRow } from '../roster/users'
 import { startClassroom } from '../testing/classroom'
-import { essay, publishClass, publishTest, questionBlock } from '../testing/content'
+import { essay, publishClass, publishTest, questionBlock, textBlock } from '../testing/content'
 
 const CROWD = 2400
 
@@ -16,13 +16,13 @@ async function setUp() {
   await scope.insertAll('users', crowd)
 
   /** The sizes that other writes find a table at during `request`, if every slice ends at once. */
-  async function sizesSeen(table, request) {
+  async function sizesSeen(table, request, narrow = (rows) => rows) {
     let time = performance.now()
     const clock = vi.spyOn(performance, 'now').mockImplementation(() => (time += 1000))
     const sizes = new Set()
     let busy = true
     const done = request().finally(() => (busy = false))
-    const count = (scope) => scope.from(table).select('networkId').execute()
+    const count = (scope) => narrow(scope.from(table).select('networkId')).execute()
     while (busy) sizes.add((await scope.write(count)).length)
     clock.mockRestore()
     return { sizes: [...sizes], reply: await done }
@@ -81,6 +81,23 @@ test('a group of thousands is saved with other writes in between, or refused who
   const enrolled = await admin.post(`${path}/members`, { add: first, remove: second })
   expect(enrolled.studentIds).toEqual(first)
   expect((await admin.send('DELETE', path)).status).toBe(204)
+})
+
+test('a new block reopens a class for thousands, with other writes in between', async () => {
+  const { network, teacher, group, ids, sizesSeen } = await setUp()
+  const { id: classId, blocks } = await publishClass(teacher, [group])
+  const completedBlockIds = JSON.stringify(blocks.map(({ id }) => id))
+  const finished = { classId, completedBlockIds, answers: '[]', updatedAt: 1, finishedAt: 1 }
+  const rows = ids.map((studentId) => ({ id: randomUUID(), studentId, ...finished }))
+  await network.scope.insertAll('progress', rows)
+
+  const unfinished = (rows) => rows.where('finishedAt', 'is', null)
+  const longer = { blocks: [...blocks, textBlock('<p>More.</p>')] }
+  const adding = () => teacher.patch(`/classes/${classId}`, longer)
+  expect(someBetween((await sizesSeen('progress', adding, unfinished)).sizes, 0, CROWD)).toBe(true)
+  expect(await unfinished(network.scope.from('progress').select('id')).execute()).toHaveLength(
+    CROWD,
+  )
 })
 
 test('a page of heavy attempts or progress ends early, and the next goes on from there', async () => {

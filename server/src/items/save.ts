@@ -153,8 +153,11 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   return saved
 }
 
-export const changeItem = (outer: Scope, type: ItemType, id: string, change: ItemChange) =>
-  outer.write(async (scope) => save(scope, await loadOwnItem(scope, id, type), change))
+export function changeItem(outer: Scope, type: ItemType, id: string, change: ItemChange) {
+  const work = async (scope: Scope) => save(scope, await loadOwnItem(scope, id, type), change)
+  // New blocks reach everyone's progress. A test's change must commit with its note to regrade.
+  return change.blocks ? outer.writeLong(work) : outer.write(work)
+}
 
 export const createItem = (
   outer: Scope,

@@ -32,7 +32,8 @@ export async function registerTopics(
     name,
     ...nameColumns(name),
   }))
-  await scope.insertAll('topics', added)
+  // In one statement, as a long write must not commit between reading an item and storing it.
+  if (added.length > 0) await scope.insert('topics', ...added).execute()
 
   const bySearch = new Map([...listed, ...added].map((topic) => [topic.search, topic]))
   return (name) => bySearch.get(folded(name ?? ''))

@@ -1,7 +1,11 @@
 import { fromJson, toJson } from '../db/columns'
 import { listed } from '../db/lists'
+import { readAll } from '../db/paging'
 import type { NetworkScope } from '../db/scope'
 import type { ItemRow } from '../items/tables'
+
+/** A row can list 500 blocks. */
+const ROWS_AT_A_TIME = 25
 
 export function completesAll(blockIds: string[], completedBlockIds: string[]) {
   const completed = new Set(completedBlockIds)
@@ -11,10 +15,21 @@ export function completesAll(blockIds: string[], completedBlockIds: string[]) {
 /** Call in the write that changed a class's blocks, which can finish it or reopen it for anyone. */
 export async function reconsiderFinished(scope: NetworkScope, { id, partIds }: ItemRow) {
   const blockIds = fromJson(partIds)
+  const ofClass = () => scope.from('progress').select('id').where('classId', '=', id)
+  const rows = await readAll(scope, ofClass, { by: 'classId', holds: 'text', id: 'id' })
+  for await (const some of scope.inParts(
+    rows.map((row) => row.id),
+    ROWS_AT_A_TIME,
+  )) {
+    await reconsider(scope, blockIds, some)
+  }
+}
+
+async function reconsider(scope: NetworkScope, blockIds: string[], progressIds: string[]) {
   const rows = await scope
     .from('progress')
     .select(['id', 'completedBlockIds', 'finishedAt'])
-    .where('classId', '=', id)
+    .where('id', 'in', progressIds)
     .execute()
   const flipped = rows.filter(
     (row) => completesAll(blockIds, fromJson(row.completedBlockIds)) !== (row.finishedAt !== null),
