@@ -99,3 +99,13 @@ test('an earlier due date that the student heard of in good time hands the test 
   await connect()
   expect(await onServer()).toMatchObject({ totalPercent: 50, syncedLate: false })
 })
+
+test('a device that takes over an attempt just after the test closed does not hand it in', async () => {
+  const { server, phone, id, connect, shown, onServer } = await setUp()
+  await server.student.post('/attempts', { testId: id })
+  await server.teacher.patch(`/tests/${id}`, { status: 'closed' })
+  await phone.work.startTest(id)
+  await connect()
+  expect(shown()).toMatchObject({ stage: 'sitting', stopped: true })
+  expect(await onServer()).toMatchObject({ finishedAt: null })
+})

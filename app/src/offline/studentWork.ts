@@ -117,7 +117,8 @@ export class StudentWork {
     const deadlineAt = toEpochOrNull(attempt.deadlineAt)
     const open = attempt.state === 'inProgress'
     const stopped = (deadlineAt ?? Infinity) <= this.clock.now()
-    const sitting = { test, startedAt, deadlineAt, stopped, timeUnverified: false }
+    const notice = { stopped, deadlineAt: stopped ? null : deadlineAt }
+    const sitting = { test, startedAt, ...notice, timeUnverified: false }
     await this.records.change((records) => ({
       receipt: this.heard(records, testRef(test), { attempt }),
       sitting: open ? { [test.id]: sitting } : {},

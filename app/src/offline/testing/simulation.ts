@@ -1,23 +1,24 @@
-import { markAttempt, mergeAnswers, type Answer, type Class, type Test } from '@hybrid-school/core'
+import {
+  attemptDeadline,
+  toEpochOrNull,
+  markAttempt,
+  mergeAnswers,
+  type Answer,
+  type Class,
+  type Test,
+} from '@hybrid-school/core'
 import { startStandIn, type StandIn } from '../../testing/standIn'
-import { classWork, testWork } from '../overlay'
+import { classWork, isHandedIn, testWork } from '../overlay'
 import { classRef, testRef } from '../records'
+import { dice, type Dice } from './dice'
 import { downloadTest } from './downloadTest'
+import { MeddlingTeacher } from './meddlingTeacher'
 import { DAY, Killed, MINUTE, Phone, type Fate } from './phone'
 
 const DEVICES = 25
 /** Five students have a second device, on which they only follow classes. */
 const STUDENTS = 20
 const DAYS = 30
-
-/** A linear congruential generator: the same seed gives the same month. */
-function dice(seed: number) {
-  let state = Math.imul(seed, 0x9e3779b1)
-  const next = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32
-  const below = (limit: number) => Math.floor(next() * limit)
-  return { next, below, pick: <Item>(items: Item[]) => items[below(items.length)]! }
-}
-type Dice = ReturnType<typeof dice>
 
 /** A student on one device, with a record of all that the app told them was saved. */
 interface Learner {
@@ -27,6 +28,8 @@ interface Learner {
   completed: Map<string, Set<string>>
   practice: Map<string, Answer[]>
   answers: Map<string, Answer[]>
+  /** The tests that the student chose to submit. */
+  submitted: Set<string>
 }
 
 async function publishMonth(server: StandIn) {
@@ -79,8 +82,13 @@ async function takeTest(learner: Learner, test: Test, roll: Dice) {
     if (test.timeLimitMin) return phone.work.startTest(test.id).catch(() => undefined)
     return persist(phone, () => phone.work.startDownloadedTest(test))
   }
-  if (state.stage !== 'sitting' || now >= (state.deadlineAt ?? Infinity)) return
-  if (roll.next() < 0.2) return persist(phone, () => phone.work.submitTest(test.id))
+  if (state.stage !== 'sitting' || state.stopped || now >= (state.deadlineAt ?? Infinity)) return
+  if (roll.next() < 0.2) {
+    learner.submitted.add(test.id)
+    const submit = () => persist(phone, () => phone.work.submitTest(test.id))
+    await submit()
+    return roll.next() < 0.3 ? submit() : undefined
+  }
 
   const { id: questionId, kind } = roll.pick(test.questions)
   const text = `<p>${roll.pick(['equal', 'other'])} parts ${roll.below(1000)}</p>`
@@ -92,13 +100,27 @@ async function takeTest(learner: Learner, test: Test, roll: Dice) {
 const byQuestion = (answers: Answer[] = []) =>
   Object.fromEntries(answers.map(({ questionId, choice, text }) => [questionId, text ?? choice]))
 
-function expectNothingMissingOnScreen({ phone, completed, answers }: Learner) {
+function expectNothingMissingOnScreen(
+  { phone, completed, answers, submitted }: Learner,
+  month: Month,
+) {
   for (const [classId, blockIds] of completed) {
     const shown = classWork(phone.records, classId).completedBlockIds
     expect([...blockIds].filter((id) => !shown.includes(id))).toEqual([])
   }
   for (const [testId, given] of answers) {
-    expect(byQuestion(testWork(phone.records, testId).answers)).toEqual(byQuestion(given))
+    const work = testWork(phone.records, testId)
+    const declined = work.stage === 'received' ? work.attempt.declinedAnswers : []
+    expect(byQuestion(mergeAnswers(work.answers, declined))).toEqual(byQuestion(given))
+  }
+  // Only the student, or the end of the time that they were really given, hands a test in.
+  for (const { id, dueAt, timeLimitMin } of month.tests) {
+    const attempt = phone.records.receipt[id]?.attempt
+    const handedIn = isHandedIn(attempt) || testWork(phone.records, id).stage === 'unsent'
+    if (submitted.has(id) || !handedIn) continue
+    const startedAt = toEpochOrNull(attempt?.startedAt) ?? 0
+    const deadline = attemptDeadline({ dueAt: toEpochOrNull(dueAt), timeLimitMin }, startedAt)
+    expect(phone.work.clock.now()).toBeGreaterThanOrEqual(deadline ?? Infinity)
   }
 }
 
@@ -140,6 +162,7 @@ async function study(
   downloads: Test[],
   roll: Dice,
   tick: () => void,
+  teacher: MeddlingTeacher,
 ) {
   const { phone } = learner
   const weather = roll.pick<Fate[]>([
@@ -160,12 +183,16 @@ async function study(
   }
   for (let steps = 1 + roll.below(5); steps > 0; steps--) {
     await (test ? takeTest(learner, test, roll) : followClass(learner, lesson, roll))
+    if (test && roll.next() < 0.3) await teacher.slip(month.tests[downloads.indexOf(test)]!)
     if (roll.next() < 0.4) tick()
     await phone.idle()
     if (!phone.alive) await phone.launch()
+    await persist(phone, () => phone.work.submitOverdueTests())
   }
+  await phone.idle()
   phone.writesLeft = Infinity
-  expectNothingMissingOnScreen(learner)
+  await teacher.putRight()
+  expectNothingMissingOnScreen(learner, month)
 }
 
 /** One month of a group's work over a bad network, checked against what each student was shown. */
@@ -173,6 +200,7 @@ export async function simulateMonth(seed: number) {
   const roll = dice(seed)
   const server = await startStandIn({ students: STUDENTS })
   const month = await publishMonth(server)
+  const teacher = new MeddlingTeacher(server, roll)
   const learners: Learner[] = []
   let shown: Test[] = []
   for (let index = 0; index < DEVICES; index++) {
@@ -187,7 +215,12 @@ export async function simulateMonth(seed: number) {
         shown.push(test.timeLimitMin ? test : await downloadTest(phone, student, test.id))
       }
     }
-    const memory = { completed: new Map(), practice: new Map(), answers: new Map() }
+    const memory = {
+      completed: new Map(),
+      practice: new Map(),
+      answers: new Map(),
+      submitted: new Set<string>(),
+    }
     learners.push({ phone, student, takesTests, ...memory })
   }
 
@@ -195,18 +228,24 @@ export async function simulateMonth(seed: number) {
     const midnight = server.clock.now() + DAY
     for (const learner of learners) {
       if (roll.next() > 0.3) continue
-      await study(learner, month, shown, roll, () => server.clock.advance(2 * MINUTE))
+      await study(learner, month, shown, roll, () => server.clock.advance(2 * MINUTE), teacher)
     }
+    await teacher.decide(roll.pick(month.tests))
     server.clock.set(midnight)
     await server.app.jobs.runDue()
   }
 
   for (const learner of learners) {
     const { phone } = learner
-    for (const testId of Object.keys(phone.records.sitting)) await phone.work.submitTest(testId)
+    if (!phone.alive) await phone.launch()
+    for (const testId of Object.keys(phone.records.sitting)) {
+      learner.submitted.add(testId)
+      await phone.work.submitTest(testId)
+    }
     await phone.goOnline()
     expect([...phone.storage.texts.keys()].filter((key) => key.startsWith('queue/'))).toEqual([])
-    expectNothingMissingOnScreen(learner)
+    expectNothingMissingOnScreen(learner, month)
   }
+  await teacher.relent(month.tests)
   await expectServerHasItOnce(server, learners, month)
 }

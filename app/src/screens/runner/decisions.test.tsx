@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { renderApp, startStandIn } from '../../testing'
 import { expectText, press } from '../../testing/user'
 
@@ -42,7 +42,7 @@ test('a test stopped by a wrong due date goes on from the same question', async 
   await act(() => server.teacher.patch(`/tests/${id}`, { dueAt: null }))
   await server.goOffline()
   await server.goOnline()
-  expect(await screen.findByRole('radio', { name: '4' })).toBeChecked()
+  await waitFor(() => expect(screen.getByRole('radio', { name: '4' })).toBeChecked())
 })
 
 test('a test unassigned in mid-sitting says so, and can be finished', async () => {
