@@ -7,7 +7,7 @@ const INVISIBLE = /[\p{Cf}\p{Variation_Selector}\u115f\u1160\u3164\uffa0]/gu
 
 /** Accents, and the vowel marks that Hebrew, Arabic and Syriac may leave out. Other marks spell a word. */
 const OPTIONAL_MARK =
-  /(?=\p{M})[\u0300-\u074f\u0870-\u08ff\u1ab0-\u1aff\u1dc0-\u1dff\ufb1e-\ufe2f]|\u0640/gu
+  /(?=\p{M})[\u0300-\u074f\u0870-\u08ff\u1aa0-\u1aff\u1d00-\u1dff\ufb00-\ufe2f]|\u0640/gu
 
 /** The forms that Unicode does not take apart, by what they fold to. */
 const OTHER_FORMS = {

@@ -82,7 +82,7 @@ export async function affectedStudents(
   const named = await working
     .select('users.displayName')
     .where('users.id', 'in', visibleStudentIds(scope))
-    .orderBy('users.search')
+    .orderBy('users.sortKey')
     .limit(MAX_NAMES)
     .execute()
   return {
