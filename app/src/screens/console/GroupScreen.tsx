@@ -29,7 +29,7 @@ function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) 
   const [sheet, setSheet] = useState<'edit' | 'enrol'>()
   const onClose = () => setSheet(undefined)
   const { ask, error, isPending } = useDeletion('groups', group.id, onDeleted)
-  // The first refusal says that work is assigned to the group, and what deleting it does.
+  // The first refusal says which work and live classes the group has, and what deleting it does.
   const unassign = isRefusal(error, 'conflict')
   const message = unassign ? error.message : 'Its people keep their accounts and their results.'
 

@@ -95,7 +95,9 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
         <FocusCard
           eyebrow={done ? 'Imported' : 'Preview: nothing is saved yet'}
           title={request.name}
-          detail={done ? 'They can now sign in with their e-mail address.' : undefined}
+          detail={
+            done ? 'Those who are active can now sign in with their e-mail address.' : undefined
+          }
         >
           <Button
             variant="linkOnNavy"

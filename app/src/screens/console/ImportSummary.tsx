@@ -1,5 +1,6 @@
 import { counted, type RosterImport } from '@hybrid-school/core'
 import { Banner, Card, Figures, SectionTitle, Stack, Text } from '../../components/ui'
+import { AccessChanges } from './AccessChanges'
 import { nameSome } from './words'
 
 /** What a file would do, or has done. The bad rows follow it. */
@@ -28,6 +29,7 @@ export function ImportSummary({ report, done }: { report: RosterImport; done: bo
           message={`${counted(newAdmins.length, 'new administrator')}, who can see and change everything: ${nameSome(newAdmins)}`}
         />
       )}
+      <AccessChanges changes={report.accessChanges} />
       {lists.length > 0 && (
         <Card>
           {lists.map(([label, names]) => (

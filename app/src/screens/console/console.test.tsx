@@ -1,6 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { Picker } from '@react-native-picker/picker'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
+import { Platform } from 'react-native'
 import { noConnection, renderApp, startStandIn } from '../../testing'
 import { press, typeInto } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
@@ -115,4 +117,37 @@ test('the console needs a connection', async () => {
 
   await goOnline()
   await screen.findByText('Tess Teacher')
+})
+
+test('the preview names everyone whom a file deactivates, promotes or moves', async () => {
+  const { admin, student, students } = await startStandIn({ students: 13 })
+  const rows = students.slice(1).map(({ email }) => `${email},,,Suspended`)
+  const picked = new File(Paths.cache, 'term.csv')
+  picked.create({ overwrite: true })
+  picked.write(['E-mail,Role,School,Status', `${student.email},teacher,North,`, ...rows].join('\n'))
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: picked.uri, name: 'term.csv' }] })
+  await renderApp(admin, 'RosterImport')
+  await press('Choose a file')
+
+  await screen.findByText('Deactivated, so they cannot sign in: 12 people')
+  screen.getByText('Role changed to teacher: 1 person')
+  screen.getByText('Moved to North: 1 person')
+  expect(screen.getAllByText(`Student 1 (${student.email}), leaves 7A`)).toHaveLength(2)
+  expect(screen.queryByText(/Student 13 /)).toBeNull()
+  await press('Show 2 more')
+  await screen.findByText(/Student 13 /)
+})
+
+test("an edit that changes someone's school says first that they leave its groups", async () => {
+  const { admin, student, network } = await startStandIn()
+  const lakeside = await network.addSchool('Lakeside')
+  await renderApp(admin, 'RosterUser', { userId: student.id })
+  await press('Edit person')
+  if (Platform.OS === 'ios') await press('School')
+  await waitFor(() => expect(screen.UNSAFE_getByType(Picker).props.children).toHaveLength(3))
+  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', lakeside.id)
+  await screen.findByText(/They leave their groups at Hillside School/)
+  await press('Save')
+  await screen.findByText('Saved.')
+  expect((await admin.get(`/groups?userId=${student.id}`)).items).toEqual([])
 })

@@ -111,14 +111,17 @@ export function GroupSheet({
   )
 }
 
-function warningFor(user: User | undefined, role: Role, email: string) {
+/** `schoolLeft` is the name of their school, if another is chosen. */
+function warningFor(user: User | undefined, role: Role, email: string, schoolLeft?: string) {
+  const changesSides = user && (role === 'student') !== (user.role === 'student')
   return [
     role === 'admin' &&
       user?.role !== 'admin' &&
       'An administrator can see and change everything in the network.',
-    user &&
-      (role === 'student') !== (user.role === 'student') &&
-      'With this change of role they leave their groups.',
+    changesSides && 'With this change of role they leave their groups.',
+    schoolLeft &&
+      !changesSides &&
+      `They leave their groups at ${schoolLeft}. Enrol them at the new school after saving.`,
     user &&
       email.trim().toLowerCase() !== user.email &&
       'They will have to sign in again with the new address.',
@@ -149,14 +152,17 @@ export function UserSheet({
     >
       {(bind) => {
         const role = bind('role')
-        const warning = warningFor(user, role.value, bind('email').value)
+        const school = bind('schoolId')
+        const moves = user && school.value && school.value !== user.schoolId
+        const schoolLeft = moves ? schools.nameOf(user.schoolId) : undefined
+        const warning = warningFor(user, role.value, bind('email').value, schoolLeft)
         const none = role.value === 'admin' ? 'The whole network' : 'Choose…'
         return (
           <>
             <BoundText label="Name" autoCapitalize="words" {...bind('displayName')} />
             <BoundText label="E-mail" inputMode="email" autoCapitalize="none" {...bind('email')} />
             <Chips label="Role" options={ROLE_CHOICES} {...role} />
-            <PickerField label="School" options={schools.choices(none)} {...bind('schoolId')} />
+            <PickerField label="School" options={schools.choices(none)} {...school} />
             {!!warning && <Banner icon="alert-circle-outline" message={warning} />}
           </>
         )

@@ -74,6 +74,12 @@ function useArrivals(inbox: Inbox, notices: Notices, allowed: boolean) {
   }, [inbox, notices, allowed, api, queries, clock])
 }
 
+/** A class that was deleted with its group has no id any more. */
+const isAbout = (
+  { sessionId, title, at }: InboxNotification,
+  session: { id: string; title: string; startAt: string },
+) => (sessionId ? sessionId === session.id : title === session.title && at === session.startAt)
+
 function useReminders(inbox: Inbox, notices: Notices, allowed: boolean) {
   const { clock } = useStudentWork()
   const sessions = useQuery(homeQuery(useApi())).data?.live
@@ -83,7 +89,7 @@ function useReminders(inbox: Inbox, notices: Notices, allowed: boolean) {
     // The inbox hears of a cancellation first, and the connection may go before Home does.
     const cancelled = inbox?.filter(({ kind }) => kind === 'live_cancelled') ?? []
     const reminders = remindersFor(
-      sessions.filter(({ id }) => !cancelled.some(({ sessionId }) => sessionId === id)),
+      sessions.filter((session) => !cancelled.some((entry) => isAbout(entry, session))),
     )
     const wanted = new Set(reminders.map(({ notice }) => notice.id))
     notices.withdraw((id) => !!remindedSessionId(id) && !wanted.has(id))

@@ -2,7 +2,7 @@ import { cleanupAsync, screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { documents } from '../../platform/documents'
 import { lockAccount } from '../../stores/accounts'
-import { launchApp, renderApp, startStandIn, storeSignIn, tray } from '../../testing'
+import { launchApp, noConnection, renderApp, startStandIn, storeSignIn, tray } from '../../testing'
 import { expectText, press, pressTopmost } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import '../live/room/LiveRoomScreen'
@@ -100,6 +100,18 @@ test('permission is asked for only on request; a reminder then follows the class
   await server.teacher.patch(path, { state: 'cancelled' })
   await waitFor(() => expect(minutesAhead()).toEqual([]))
   await waitFor(() => expect(titles(tray.shown)).toContain('Live class cancelled'))
+})
+
+test('deleting the group takes back a reminder, even if Home cannot be fetched again', async () => {
+  const { server, planClass } = await openAsStudent('granted')
+  await planClass(120 * MINUTE)
+  await waitFor(() => expect(tray.scheduled.size).toBe(1))
+  server.meddle((request, forward) =>
+    request.url?.includes('/home') ? noConnection(request, forward) : forward(),
+  )
+  await server.admin.delete(`/groups/${server.group.id}?unassign=true`)
+  await waitFor(() => expect(titles(tray.shown)).toContain('Live class cancelled'))
+  await waitFor(() => expect(tray.scheduled.size).toBe(0))
 })
 
 test('a reminder outlives the app, and a tap on it starts the app in the room', async () => {

@@ -135,7 +135,8 @@ export function readEntry(row: SheetRow): Entry | RosterProblem[] {
     active: active(),
     school: row.get('school') ? checked('school', RosterName) : undefined,
     schoolId: row.get('schoolId'),
-    gradeLevel: checked('gradeLevel', GroupGradeLevel) ?? '',
+    // Data tools write 6 as 6.0 in a column that has blanks.
+    gradeLevel: checked('gradeLevel', GroupGradeLevel)?.replace(/^(\d+)[.,]0+$/, '$1') ?? '',
     groups: row.all('groups').flatMap(groupsIn),
   }
   return email && problems.length === 0 ? { ...entry, email } : problems

@@ -153,6 +153,12 @@ test("a spreadsheet's ways of saving a file all mean the same", async () => {
   }
 })
 
+test('a grade level that is saved as 6.0 is 6', async () => {
+  const { upload, admin } = await setUp()
+  await upload(`${CLEAN}.0`)
+  expect((await admin.get('/groups?q=6a')).items).toMatchObject([{ gradeLevel: '6' }])
+})
+
 test('one address twice, in different case, gives one user and names both rows', async () => {
   const { upload } = await setUp()
   const result = await upload(`${CLEAN}\nJOAO@X.org,João,student,Other School,,`)
