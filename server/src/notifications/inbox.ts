@@ -7,30 +7,54 @@ import {
   toInstant,
   toInstantOrNull,
 } from '@hybrid-school/core'
+import { sql } from 'kysely'
 import { readPage } from '../db/paging'
 import { prepared } from '../db/prepared'
 import type { NetworkScope, Scope } from '../db/scope'
 import type { Topic } from '../events/events'
-import { enrolledGroupIds } from '../roster/visibility'
+import { selectAssigned } from '../items/access'
 import type { Services } from '../services'
+import { WORK_KINDS } from './notify'
 import type { NotificationRow } from './tables'
 
 export const INBOX_READ: Topic<{ userId: string }> = 'notifications.read'
 
 const KEPT_MS = NOTIFICATION_DAYS * DAY_MS
 
-/** The ids of what is addressed to a student, or to a group that they are in now. */
+/** The ids of what was sent to a student, or to a group of theirs since they joined it. */
 function addressedTo(scope: NetworkScope, userId: string) {
   const ids = scope.from('notificationTargets').select('notificationId')
-  const byGroup = ids.where('targetId', 'in', enrolledGroupIds(scope as Scope, userId))
+  const byGroup = ids
+    .innerJoin('groupMembers', 'groupMembers.groupId', 'targetId')
+    .innerJoin('notifications as sent', 'sent.id', 'notificationId')
+    .where('groupMembers.userId', '=', userId)
+    .where('groupMembers.role', '=', 'student')
+    .whereRef('sent.createdAt', '>=', 'groupMembers.joinedAt')
   return byGroup.union(ids.where('targetId', '=', userId))
+}
+
+/** Those of the notifications that still hold for a student: not one of work that was taken back. */
+function standing(scope: NetworkScope, userId: string, ids: ReturnType<typeof addressedTo>) {
+  const stillGiven = selectAssigned(scope, userId, (assignments) =>
+    assignments
+      .innerJoin('items', 'items.id', 'assignments.itemId')
+      .select('assignments.id')
+      .where('assignments.itemId', '=', sql.ref<string>('notifications.itemId'))
+      .where('items.status', 'in', ['published', 'closed']),
+  )
+  return scope
+    .from('notifications')
+    .where('notifications.id', 'in', ids)
+    .where((is) => is('kind', 'not in', WORK_KINDS).or(is.exists(stillGiven)))
 }
 
 const readBy = (scope: NetworkScope, userId: string) =>
   scope.from('notificationReads').select('notificationId').where('userId', '=', userId)
 
 const unreadBy = (scope: NetworkScope, userId: string) =>
-  addressedTo(scope, userId).except(readBy(scope, userId))
+  standing(scope, userId, addressedTo(scope, userId).except(readBy(scope, userId))).select(
+    'notifications.id as notificationId',
+  )
 
 const unreadIds = prepared(unreadBy)
 
@@ -55,15 +79,28 @@ export const toNotification = (row: NotificationRow, read: boolean): InboxNotifi
   read,
 })
 
+/** A teacher can rename work and move its due date after it was announced. */
+async function upToDate(scope: Scope, rows: NotificationRow[]): Promise<NotificationRow[]> {
+  const itemIds = rows.flatMap(({ itemId }) => itemId ?? [])
+  if (itemIds.length === 0) return rows
+  const items = scope.from('items').select(['id', 'title', 'dueAt']).where('id', 'in', itemIds)
+  const byId = new Map((await items.execute()).map((item) => [item.id, item]))
+  return rows.map((row) => {
+    const item = row.itemId && byId.get(row.itemId)
+    if (!item) return row
+    return { ...row, title: item.title, at: WORK_KINDS.includes(row.kind) ? item.dueAt : row.at }
+  })
+}
+
 export async function readInbox(scope: Scope, query: PageQuery): Promise<Inbox> {
   const { items, nextCursor } = await readPage(
-    scope.from('notifications').selectAll().where('id', 'in', addressedTo(scope, scope.user.id)),
+    standing(scope, scope.user.id, addressedTo(scope, scope.user.id)).selectAll(),
     query,
     { by: 'createdAt', holds: 'number', id: 'id', direction: 'desc' },
   )
   const unread = new Set((await unreadIds(scope, scope.user.id)).map((row) => row.notificationId))
   return {
-    items: items.map((row) => toNotification(row, !unread.has(row.id))),
+    items: (await upToDate(scope, items)).map((row) => toNotification(row, !unread.has(row.id))),
     nextCursor,
     unread: unread.size,
   }

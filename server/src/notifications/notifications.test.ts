@@ -109,3 +109,64 @@ test('notifications are deleted after 30 days', async () => {
   await app.jobs.runDue()
   expect(await inboxOf(student)).toEqual(['new_work: Recent'])
 })
+
+test('a notice of work gives its due date and title as they are now', async () => {
+  const { teacher, student, group, clock } = await startClassroom()
+  const quiz = await publishTest(teacher, [group], { title: 'Quizz', dueAt: clock.in(DAY) })
+  const notices = async () => (await student.get('/notifications')).items
+  const dueAt = clock.in(3 * DAY)
+  await teacher.patch(`/tests/${quiz.id}`, { title: 'Quiz', dueAt })
+  expect(await notices()).toMatchObject([{ title: 'Quiz', at: dueAt }])
+  await teacher.patch(`/tests/${quiz.id}`, { dueAt: null })
+  expect(await notices()).toMatchObject([{ at: null }])
+})
+
+test('withdrawn work leaves the inbox and its count, and is told once if given again', async () => {
+  const { teacher, student, group } = await startClassroom()
+  const [kept, taken, archived] = [
+    await publishClass(teacher, [group], { title: 'Kept' }),
+    await publishClass(teacher, [group], { title: 'Taken back' }),
+    await publishClass(teacher, [group], { title: 'Archived' }),
+  ]
+  const help = await publishClass(teacher, [], { title: 'Help' })
+  const remedial = { itemType: 'class', itemId: help.id, studentIds: [student.id] }
+  const assignment = await teacher.post('/assignments', { ...remedial, reason: 'remedial' })
+
+  await teacher.patch(`/classes/${taken.id}`, { groupIds: [] })
+  await teacher.patch(`/classes/${archived.id}`, { status: 'archived' })
+  await teacher.delete(`/assignments/${assignment.id}`)
+  expect(await student.get('/notifications')).toMatchObject({
+    unread: 1,
+    items: [{ itemId: kept.id }],
+  })
+  expect((await student.post('/sync', { deviceId: 'phone', entries: [] })).unread).toBe(1)
+
+  await teacher.patch(`/classes/${taken.id}`, { groupIds: [group.id] })
+  expect((await inboxOf(student)).sort()).toEqual(['new_work: Kept', 'new_work: Taken back'])
+})
+
+test('a new member is not given the group’s earlier notices, and the others keep them', async () => {
+  const { app, network, teacher, student, group, clock } = await startClassroom()
+  const imported = await network.addUser('student', 'Imre Imported')
+  const enrolled = await network.addUser('student', 'Enid Enrolled')
+  const listed = await network.addUser('student', 'Liam Listed')
+  await publishClass(teacher, [group], { title: 'Before' })
+  clock.advance(MINUTE)
+  await network.admin.post(`/groups/${group.id}/members`, { add: [student.id, enrolled.id] })
+  const studentIds = [student.id, enrolled.id, listed.id]
+  await network.admin.patch(`/groups/${group.id}`, { studentIds })
+  await app.inject({
+    method: 'POST',
+    url: '/roster/import',
+    query: { schoolId: group.schoolId },
+    headers: { ...network.admin.headers, 'content-type': 'text/csv' },
+    payload: `email,name,role,groups\n${imported.email},Imre Imported,student,${group.name}`,
+  })
+  await publishClass(teacher, [group], { title: 'After' })
+
+  expect(await inboxOf(student)).toEqual(['new_work: After', 'new_work: Before'])
+  for (const newcomer of [enrolled, listed, imported]) {
+    expect(await inboxOf(newcomer)).toEqual(['new_work: After'])
+    expect((await newcomer.get('/notifications')).unread).toBe(1)
+  }
+})

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { AssignmentReason, NotificationKind } from '@hybrid-school/core'
+import { toJson } from '../db/columns'
+import { listed } from '../db/lists'
 import type { NetworkScope } from '../db/scope'
 import type { Topic } from '../events/events'
 import { statusAt } from '../items/status'
@@ -8,6 +10,9 @@ import type { LiveSessionRow } from '../live/tables'
 import type { NotificationRow } from './tables'
 
 export const NOTIFIED: Topic<{ networkId: string; id: string }> = 'notifications.new'
+
+/** The kinds that announce work to do. They follow its due date, and go when it is taken back. */
+export const WORK_KINDS: NotificationKind[] = ['new_work', 'remedial_work']
 
 type Content = Omit<NotificationRow, 'id' | 'networkId' | 'createdAt'>
 
@@ -50,6 +55,18 @@ export async function notifyOfWork(
   if (statusAt(item, scope.now()) !== 'published') return
   const kind = reason === 'remedial' ? 'remedial_work' : 'new_work'
   const given = targetIds.filter((id) => typeof id === 'string')
+  if (given.length === 0) return
+  // Work that was taken back and is given again would otherwise be listed twice.
+  const earlier = scope
+    .from('notifications')
+    .select('id')
+    .where('itemId', '=', item.id)
+    .where('kind', 'in', WORK_KINDS)
+  await scope
+    .deleteFrom('notificationTargets')
+    .where('notificationId', 'in', earlier)
+    .where('targetId', 'in', listed(scope, toJson(given)))
+    .execute()
   await notify(scope, { ...about(item), kind, at: item.dueAt }, given)
 }
 

@@ -79,7 +79,10 @@ export async function changeMembers(
   }
   for await (const some of scope.inParts(joining)) {
     await scope
-      .insert('groupMembers', ...some.map((member) => ({ groupId, ...member })))
+      .insert(
+        'groupMembers',
+        ...some.map((member) => ({ groupId, ...member, joinedAt: scope.now() })),
+      )
       .onConflict((conflict) =>
         conflict
           .columns(['groupId', 'userId'])

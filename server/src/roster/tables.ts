@@ -30,5 +30,12 @@ export interface RosterTables {
     name: string
     gradeLevel: string
   }
-  groupMembers: { groupId: string; userId: string; networkId: string; role: 'student' | 'teacher' }
+  groupMembers: {
+    groupId: string
+    userId: string
+    networkId: string
+    role: 'student' | 'teacher'
+    /** 0 where it is not known. */
+    joinedAt: number
+  }
 }

@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   NOTIFICATION_DAYS,
   NOTIFICATION_HEADINGS,
   type InboxNotification,
@@ -18,6 +19,8 @@ import {
   Text,
   type IconName,
 } from '../../components/ui'
+import { useNow } from '../../offline/StudentWorkProvider'
+import { dayAndTime } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
 import { AlertsOffer } from './AlertsOffer'
 import { useNoticePermission, useOpenNotification } from './hooks'
@@ -54,6 +57,7 @@ function InboxList({ inbox }: { inbox: InboxNotification[] }) {
   const queries = useQueryClient()
   const open = useOpenNotification()
   const { permission } = useNoticePermission()
+  const now = useNow(MINUTE_MS)
   const unreadIds = unreadOf(inbox).map(({ id }) => id)
   return (
     <LongRowList
@@ -81,7 +85,9 @@ function InboxList({ inbox }: { inbox: InboxNotification[] }) {
           tone={entry.read ? 'neutral' : 'accent'}
           trailing={!entry.read && <Badge label="New" tone="accent" />}
           onPress={() => open(entry)}
-        />
+        >
+          <Text variant="caption">{`Sent ${dayAndTime(Date.parse(entry.createdAt), now)}`}</Text>
+        </Row>
       )}
       empty={
         <EmptyNote

@@ -1,4 +1,5 @@
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native'
+import { format } from 'date-fns/format'
 import { Platform } from 'react-native'
 import { documents } from '../../platform/documents'
 import { lockAccount } from '../../stores/accounts'
@@ -46,6 +47,15 @@ test('with permission denied, the bell counts, Home refreshes and a row opens it
   await waitFor(() => expect(screen.getByRole('heading', { name: 'Angles' })).toBeVisible())
   await waitFor(async () => expect((await server.student.get('/notifications')).unread).toBe(0))
   expect(tray.shown.size).toBe(0)
+})
+
+test('each notice says when it came', async () => {
+  const { server, publish } = await openAsStudent('denied')
+  await publish('Angles')
+  const [{ createdAt }] = (await server.student.get('/notifications')).items
+  await press('Notifications, 1 new')
+  await screen.findByText('New work')
+  expect(screen.getByText(`Sent today, ${format(createdAt, 'HH:mm')}`)).toBeVisible()
 })
 
 test('the inbox opens offline, and what is read there reaches the server later', async () => {

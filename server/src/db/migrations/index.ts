@@ -14,6 +14,7 @@ import { origins } from './0011-origins'
 import { tallyZone } from './0011-tally-zone'
 import { endedTokens } from './0012-ended-tokens'
 import { jobWaits } from './0016-job-waits'
+import { joinedAt } from './0014-joined-at'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '0011-tally-zone': tallyZone,
   '0012-ended-tokens': endedTokens,
   '0016-job-waits': jobWaits,
+  '0014-joined-at': joinedAt,
 }

@@ -12,7 +12,7 @@ interface Writes {
   groups: NewRow<'groups'>
   users: NewRow<'users'>
   changes: UserChange
-  members: NewRow<'groupMembers'>
+  members: Omit<NewRow<'groupMembers'>, 'joinedAt'>
 }
 
 /** A few milliseconds of an import, written in the order of these fields. */
@@ -96,7 +96,7 @@ async function takeStep(scope: Scope, { schools, groups, users, changes, members
     if (!user || memberRole(user.role) !== role) throw overtaken()
   }
   await scope
-    .insert('groupMembers', ...members)
+    .insert('groupMembers', ...members.map((member) => ({ ...member, joinedAt: scope.now() })))
     .onConflict((enrolled) => enrolled.doNothing())
     .execute()
 }
