@@ -51,6 +51,7 @@ export function testWork(records: WorkRecords, testId: string): TestWork {
   if (sitting) {
     // The server's deadline is the newer one: the teacher may have moved the due date.
     const deadlineAt = attempt ? toEpochOrNull(attempt.deadlineAt) : sitting.deadlineAt
+    answers = mergeAnswers(answers, records.place[testId]?.drafts ?? [])
     return { stage: 'sitting', deadlineAt, stopped: !!sitting.stopped, answers }
   }
   if (!attempt) return { stage: 'notStarted', answers }

@@ -62,7 +62,7 @@ const Place = z.object({
   videos: z.record(z.string(), Viewing).optional(),
   /** When a test's answers last changed. */
   answeredAt: z.number().optional(),
-  /** Practice answers that have not been checked yet. */
+  /** Answers that are not in the queue yet: unchecked practice, or an essay's newest letters. */
   drafts: z.array(kept<Answer>()).optional(),
 })
 export type Place = z.infer<typeof Place>

@@ -7,7 +7,7 @@ import type { Queued } from './records'
 import type { RecordStore } from './recordStore'
 
 /** Writes made within this time, such as the letters of a sentence, go in one request. */
-const GATHER_MS = 2_000
+export const GATHER_MS = 2_000
 const FIRST_RETRY_MS = 2_000
 const LONGEST_RETRY_MS = 5 * MINUTE_MS
 

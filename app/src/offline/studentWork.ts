@@ -23,7 +23,7 @@ import {
   type WorkRecords,
 } from './records'
 import { RecordStore } from './recordStore'
-import { Sender, type SenderParts } from './sender'
+import { GATHER_MS, Sender, type SenderParts } from './sender'
 import { sittingAfter } from './sittings'
 
 export interface StudentWorkParts extends SenderParts {
@@ -38,6 +38,11 @@ type Write = SyncEntry extends infer Entry
     : never
   : never
 
+function withoutDrafts(records: WorkRecords, testId: string): Changes['place'] {
+  const { drafts, ...place } = records.place[testId] ?? {}
+  return drafts && { [testId]: place }
+}
+
 /**
  * Everything that one student does on this device. Each write resolves once it is stored, rejects
  * if it could not be, and is then sent in the background, the same way online and offline.
@@ -46,6 +51,7 @@ export class StudentWork {
   readonly records: RecordStore
   readonly sender: Sender
   readonly clock: Clock
+  private draftsPlanned = false
 
   constructor(private readonly parts: StudentWorkParts) {
     this.clock = parts.clock
@@ -61,6 +67,7 @@ export class StudentWork {
   async catchUp(): Promise<void> {
     await this.records.reload()
     try {
+      await this.queueDrafts()
       await this.submitOverdueTests()
     } finally {
       await this.sender.sendNow()
@@ -142,19 +149,31 @@ export class StudentWork {
   }
 
   saveAnswers(testId: string, changed: Answer[]): Promise<void> {
-    return this.write((records) => {
-      const work = testWork(records, testId)
-      const sitting = records.sitting[testId]
-      if (!sitting || work.stage !== 'sitting') return {}
-      const answers = mergeAnswers(work.answers, changed)
-      const body = { testId, answers, startedAt: toInstant(sitting.startedAt) }
-      const newlyDoubtful = !sitting.timeUnverified && !this.clock.isVerified()
-      return {
-        queue: this.queued(records, testRef(sitting.test), { kind: 'attempt.save', body }),
-        place: { [testId]: { ...records.place[testId], answeredAt: this.clock.now() } },
-        sitting: newlyDoubtful ? { [testId]: { ...sitting, timeUnverified: true } } : {},
-      }
-    })
+    return this.write((records) => ({
+      ...this.answered(records, testId, undefined),
+      queue: this.queuedSave(records, testId, changed),
+    }))
+  }
+
+  /**
+   * For each key typed. A save carries every answer, so this stores the one that changed alone, and
+   * leaves the save for a moment later.
+   */
+  async draftAnswer(testId: string, answer: Answer): Promise<void> {
+    await this.records.change((records) =>
+      this.answered(records, testId, mergeAnswers(records.place[testId]?.drafts ?? [], [answer])),
+    )
+    if (this.draftsPlanned) return
+    this.draftsPlanned = true
+    this.parts.schedule(async () => {
+      this.draftsPlanned = false
+      // The account may have been closed since. What fails stays a draft, for the next occasion.
+      await this.records
+        .reload()
+        .then(() => this.queueDrafts())
+        .catch(console.warn)
+      this.sender.sendSoon(0)
+    }, GATHER_MS)
   }
 
   /** `unsaved` are answers on the screen whose own store failed. */
@@ -177,7 +196,10 @@ export class StudentWork {
         timeUnverified: sitting.timeUnverified || !this.clock.isVerified(),
       }
       const write: Write = { kind: 'attempt.submit', body }
-      return { queue: this.queued(records, testRef(sitting.test), write) }
+      return {
+        queue: this.queued(records, testRef(sitting.test), write),
+        place: withoutDrafts(records, testId),
+      }
     })
   }
 
@@ -228,6 +250,36 @@ export class StudentWork {
         await this.retry(testId)
       }),
     ])
+  }
+
+  private async queueDrafts(): Promise<void> {
+    for (const testId of Object.keys(this.records.state.getState().sitting)) {
+      await this.records.change((records) =>
+        records.place[testId]?.drafts
+          ? { queue: this.queuedSave(records, testId, []), place: withoutDrafts(records, testId) }
+          : {},
+      )
+    }
+  }
+
+  /** Notes that the answers to a test under way have just changed. */
+  private answered(records: WorkRecords, testId: string, drafts: Answer[] | undefined): Changes {
+    const sitting = records.sitting[testId]
+    if (!sitting || testWork(records, testId).stage !== 'sitting') return {}
+    const newlyDoubtful = !sitting.timeUnverified && !this.clock.isVerified()
+    return {
+      place: { [testId]: { ...records.place[testId], drafts, answeredAt: this.clock.now() } },
+      sitting: newlyDoubtful ? { [testId]: { ...sitting, timeUnverified: true } } : {},
+    }
+  }
+
+  private queuedSave(records: WorkRecords, testId: string, changed: Answer[]) {
+    const work = testWork(records, testId)
+    const sitting = records.sitting[testId]
+    if (!sitting || work.stage !== 'sitting') return {}
+    const answers = mergeAnswers(work.answers, changed)
+    const body = { testId, answers, startedAt: toInstant(sitting.startedAt) }
+    return this.queued(records, testRef(sitting.test), { kind: 'attempt.save', body })
   }
 
   private async learnDeadline(test: Test): Promise<void> {

@@ -10,6 +10,22 @@ import { OptionList } from './OptionList'
 export const isAnswered = (answer: Answer | undefined) =>
   !!answer?.choice?.length || countVisibleCharacters(answer?.text ?? '') > 0
 
+/** Tells which questions are answered, reading an essay again only when its text has changed. */
+export function answerChecker() {
+  const read = new Map<string, { text: string; answered: boolean }>()
+  function check(answer: Answer) {
+    const { questionId, text } = answer
+    if (!text) return isAnswered(answer)
+    if (read.get(questionId)?.text !== text)
+      read.set(questionId, { text, answered: isAnswered(answer) })
+    return read.get(questionId)?.answered
+  }
+  return (questions: { id: string }[], answers: Answer[]) => {
+    const answeredIds = new Set(answers.filter(check).map(({ questionId }) => questionId))
+    return questions.map(({ id }) => answeredIds.has(id))
+  }
+}
+
 export const answerTo = (questionId: string | null, answers: Answer[] | undefined) =>
   answers?.find((answer) => answer.questionId === questionId)
 

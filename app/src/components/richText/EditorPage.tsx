@@ -51,7 +51,9 @@ function lengthLimit(maxCharacters: number, onRefused: () => void) {
     countVisibleCharacters(getHTMLFromFragment(text.content, text.type.schema))
   const plugin = new Plugin({
     filterTransaction({ docChanged, doc }, before) {
-      const fits = !docChanged || lengthOf(doc) <= Math.max(maxCharacters, lengthOf(before.doc))
+      if (!docChanged) return true
+      const length = lengthOf(doc)
+      const fits = length <= maxCharacters || length <= lengthOf(before.doc)
       if (!fits) onRefused()
       return fits
     },

@@ -1,5 +1,5 @@
 import { countVisibleCharacters } from '@hybrid-school/core'
-import { useRef, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { ActivityIndicator, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, space } from '../../theme'
 import { Button, Text } from '../ui'
@@ -42,7 +42,7 @@ export function RichTextField({
   error,
 }: RichTextFieldProps) {
   const { module, failed, retry } = editor.useModule()
-  const used = countVisibleCharacters(value)
+  const used = useMemo(() => countVisibleCharacters(value), [value])
   const [tooLong, setTooLong] = useState(false)
   const box = useRef<View>(null)
   // Android may end a web view in the background, and that one can never be used again.

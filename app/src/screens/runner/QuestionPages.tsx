@@ -1,7 +1,13 @@
 import { counted, mergeAnswers, type Answer, type Test } from '@hybrid-school/core'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
-import { AnswerField, answerTo, isAnswered, QuestionPrompt, Steps } from '../../components/question'
+import {
+  AnswerField,
+  answerChecker,
+  answerTo,
+  QuestionPrompt,
+  Steps,
+} from '../../components/question'
 import { Badge, Button, confirm, FocusCard, Page, Row, RowList, Sheet } from '../../components/ui'
 import { usePrompts } from '../../components/ui/prompts'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
@@ -21,11 +27,11 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
   const { save, failure } = useSaving()
   const scroll = useRef<ScrollView>(null)
   const { questions } = test
-  const [index, setIndex] = useState(() =>
-    Math.max(
-      0,
-      questions.findIndex(({ id }) => id === stoppedAt),
-    ),
+  // By id, since the teacher can move questions while the test is open.
+  const [openId, setOpenId] = useState(stoppedAt ?? questions[0]?.id)
+  const index = Math.max(
+    0,
+    questions.findIndex(({ id }) => id === openId),
   )
   const [listing, setListing] = useState(false)
   const [ranOut, setRanOut] = useState(() => work.clock.now() >= (deadlineAt ?? Infinity))
@@ -33,7 +39,8 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
   // What was given on this screen stays on it, and is submitted, even if storing it failed.
   const [given, setGiven] = useState<Answer[]>([])
   const answers = mergeAnswers(stored, given)
-  const answered = questions.map(({ id }) => isAnswered(answerTo(id, answers)))
+  const [whichAnswered] = useState(answerChecker)
+  const answered = whichAnswered(questions, answers)
   const question = questions[index]
   const isLast = index >= questions.length - 1
 
@@ -52,17 +59,25 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
     else handIn()
   }, [timeUp, handIn, save, work])
 
+  useEffect(
+    () => save('place', () => work.keepPlace(test.id, () => ({ partId: openId }))),
+    [save, work, test.id, openId],
+  )
+
   function change(answer: Answer) {
     newest.current = mergeAnswers(newest.current, [answer])
     setGiven(newest.current)
-    save(answer.questionId, () => work.saveAnswers(test.id, [answer]))
+    save(answer.questionId, () =>
+      answer.text === undefined
+        ? work.saveAnswers(test.id, [answer])
+        : work.draftAnswer(test.id, answer),
+    )
   }
 
   function open(target: number) {
-    setIndex(target)
+    setOpenId(questions[target]?.id)
     setListing(false)
     scroll.current?.scrollTo({ y: 0, animated: false })
-    save('place', () => work.keepPlace(test.id, () => ({ partId: questions[target]?.id })))
   }
 
   async function submit() {
@@ -133,24 +148,26 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
         answer={answerTo(question.id, answers)}
         onChange={change}
       />
-      <Sheet visible={listing} title="All questions" onClose={() => setListing(false)}>
-        <RowList>
-          {questions.map(({ id, prompt }, at) => (
-            <Row
-              key={id}
-              title={`Question ${at + 1}`}
-              detail={prompt.length > 80 ? `${prompt.slice(0, 80)}…` : prompt}
-              onPress={() => open(at)}
-              trailing={
-                <Badge
-                  label={answered[at] ? 'Answered' : 'No answer'}
-                  tone={answered[at] ? 'good' : 'waiting'}
-                />
-              }
-            />
-          ))}
-        </RowList>
-      </Sheet>
+      {listing && (
+        <Sheet title="All questions" onClose={() => setListing(false)}>
+          <RowList>
+            {questions.map(({ id, prompt }, at) => (
+              <Row
+                key={id}
+                title={`Question ${at + 1}`}
+                detail={prompt.length > 80 ? `${prompt.slice(0, 80)}…` : prompt}
+                onPress={() => open(at)}
+                trailing={
+                  <Badge
+                    label={answered[at] ? 'Answered' : 'No answer'}
+                    tone={answered[at] ? 'good' : 'waiting'}
+                  />
+                }
+              />
+            ))}
+          </RowList>
+        </Sheet>
+      )}
     </Page>
   )
 }
