@@ -18,6 +18,7 @@ export const ReviewEntry = Attempt.omit({
   answers: true,
   declinedAnswers: true,
   unassigned: true,
+  questionIds: true,
   scorePerQuestion: true,
   pointsPerQuestion: true,
 }).extend({ studentName: z.string(), hasOtherAnswers: z.boolean() })

@@ -51,7 +51,9 @@ export const Attempt = z.object({
   testTitle: z.string(),
   studentId: Id,
   answers: z.array(Answer),
-  /** In the order of the test's questions; null for an essay that awaits review, and until it counts. */
+  /** The test's questions, in its order when this was read. A stored attempt may lack it. */
+  questionIds: z.array(Id).optional(),
+  /** In the order of `questionIds`; null for an essay that awaits review, and until it counts. */
   scorePerQuestion: z.array(z.number().nullable()),
   pointsPerQuestion: z.array(z.number()),
   totalPercent: z.number().nullable(),

@@ -167,6 +167,7 @@ export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
     ...summarise(attempt, test),
     answers: fromJson(attempt.answers),
     declinedAnswers: declinedOf(attempt)?.answers ?? [],
+    questionIds: questions.map(({ id }) => id),
     scorePerQuestion: questions.map(({ id }) => scores.get(id) ?? null),
     pointsPerQuestion: questions.map(({ points }) => points),
   }

@@ -6,6 +6,8 @@ import { Icon, Stack, Tappable, Text, type IconName } from '../ui'
 const LOOKS = {
   plain: { fill: colors.surface, line: colors.border },
   chosen: { fill: colors.accentTint, line: colors.navy, icon: 'checkmark' },
+  /** Given, with no key to judge it by. A tick would read as "right". */
+  given: { fill: colors.surface, line: colors.navy, note: 'Chosen' },
   right: { fill: tones.good.fill, line: colors.good, icon: 'checkmark-circle', says: 'right' },
   wrong: { fill: tones.bad.fill, line: colors.bad, icon: 'close-circle', says: 'wrong' },
   missed: {
@@ -21,12 +23,14 @@ interface Look {
   line: string
   icon?: IconName
   says?: string
+  note?: string
 }
 
-function lookOf(chosen: boolean, isRight: boolean | undefined): Look {
-  if (isRight === undefined) return chosen ? LOOKS.chosen : LOOKS.plain
+function lookOf(chosen: boolean, isRight: boolean | undefined, open: boolean): Look {
   if (isRight) return chosen ? LOOKS.right : LOOKS.missed
-  return chosen ? LOOKS.wrong : LOOKS.plain
+  if (!chosen) return LOOKS.plain
+  if (isRight === false) return LOOKS.wrong
+  return open ? LOOKS.chosen : LOOKS.given
 }
 
 interface OptionListProps {
@@ -51,7 +55,11 @@ export function OptionList({ question, choice, onChange, correct }: OptionListPr
     <Stack gap="sm" role={single ? 'radiogroup' : 'group'} aria-label={question.prompt}>
       {question.options.map((text, option) => {
         const chosen = choice.includes(option)
-        const { fill, line, icon, says } = lookOf(chosen, correct?.includes(option))
+        const { fill, line, icon, says, note } = lookOf(
+          chosen,
+          correct?.includes(option),
+          !!onChange,
+        )
         return (
           <Tappable
             key={option}
@@ -74,6 +82,7 @@ export function OptionList({ question, choice, onChange, correct }: OptionListPr
               {text}
             </Text>
             {icon && <Icon name={icon} size={22} color={line} />}
+            {note && <Text variant="caption">{note}</Text>}
           </Tappable>
         )
       })}

@@ -46,14 +46,20 @@ export function RecordedBlock({ lesson, block, completed, save }: RecordedBlockP
     played.current = addWatchedRange(played.current, [from, to])
     const seen = { seconds: duration - to < NEAR_END_SECONDS ? 0 : to, played: played.current }
     save(`video ${block.id}`, () =>
-      work.keepPlace(lesson.id, ({ videos }) => ({ videos: { ...videos, [video]: seen } })),
+      work.keepPlace(lesson.id, ({ videos }) => ({
+        partId: block.id,
+        videos: { ...videos, [video]: seen },
+      })),
     )
     if (!completed && isVideoWatched(played.current, duration)) complete()
   }
 
   function keepDraft(draft: Answer) {
     save(`draft ${block.id}`, () =>
-      work.keepPlace(lesson.id, ({ drafts = [] }) => ({ drafts: mergeAnswers(drafts, [draft]) })),
+      work.keepPlace(lesson.id, ({ drafts = [] }) => ({
+        partId: block.id,
+        drafts: mergeAnswers(drafts, [draft]),
+      })),
     )
   }
 

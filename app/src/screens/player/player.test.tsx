@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native'
+import { documents } from '../../platform/documents'
 import { foreignPage, launchApp, navigate, renderApp, startStandIn } from '../../testing'
 import { expectText, press } from '../../testing/user'
 
@@ -149,4 +150,21 @@ test('a finished class to which the teacher adds a block opens at that block', a
 
   await navigate('ClassPlayer', { classId: id })
   await expectText('Block 2 of 2')
+})
+
+test('a student returns to the block that they were working on, after it is moved', async () => {
+  const { server, lesson, open } = await setUp({ media: true })
+  const { key } = await renderApp(server.student)
+  await open()
+  await screen.findByText('Block 1 of 4')
+  await play(0, 30)
+  const [video, text, ...others] = lesson.blocks
+  await server.teacher.patch(`/classes/${lesson.id}`, { blocks: [text, video, ...others] })
+  await cleanupAsync()
+  await documents.remove(key, 'queries')
+
+  await launchApp()
+  await open()
+  await screen.findByText(/^Block . of 4/)
+  expect(screen.getByText('Block 2 of 4')).toBeVisible()
 })

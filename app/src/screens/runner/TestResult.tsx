@@ -15,7 +15,7 @@ import { dayAndTime } from '../../offline/timeWords'
 import { useSaving } from '../../offline/useSaving'
 import { space } from '../../theme'
 import { DecisionNotices, DeclinedAnswers } from './DecisionNotices'
-import { HOLD_WORDS } from './runnerModel'
+import { HOLD_WORDS, marksOf } from './runnerModel'
 
 export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) {
   const now = useNow(60_000)
@@ -31,11 +31,10 @@ export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) 
           message={`Synced late: finished ${when(finishedAt)}, received ${when(submittedAt)}.`}
         />
       )}
-      <Answers
-        test={test}
-        answers={attempt.answers}
-        scores={attempt.holdReason ? undefined : attempt.scorePerQuestion}
-      />
+      {!attempt.holdReason && !attempt.questionIds && (
+        <Banner tone="neutral" message="Open this with a connection to see each question’s mark." />
+      )}
+      <Answers test={test} answers={attempt.answers} marks={marksOf(attempt)} />
       <DeclinedAnswers test={test} attempt={attempt} />
     </>
   )
@@ -112,30 +111,33 @@ export function UnsentResult({
 interface AnswersProps {
   test: Test
   answers: Answer[]
-  scores?: (number | null)[]
+  marks?: ReturnType<typeof marksOf>
 }
 
-export function Answers({ test, answers, scores }: AnswersProps) {
+export function Answers({ test, answers, marks }: AnswersProps) {
   if (test.questions.length === 0) return null
   return (
     <>
       <SectionTitle title="Your answers" />
-      {test.questions.map((question, index) => (
-        <Stack
-          key={question.id}
-          gap="sm"
-          style={styles.question}
-          role="region"
-          aria-label={`Question ${index + 1}`}
-        >
-          <Inline spread>
-            <Text variant="eyebrow">{`Question ${index + 1}`}</Text>
-            {scores && <Mark score={scores[index] ?? null} points={question.points} />}
-          </Inline>
-          <Text variant="button">{question.prompt}</Text>
-          <GivenAnswer question={question} answer={answerTo(question.id, answers)} />
-        </Stack>
-      ))}
+      {test.questions.map((question, index) => {
+        const mark = marks?.get(question.id)
+        return (
+          <Stack
+            key={question.id}
+            gap="sm"
+            style={styles.question}
+            role="region"
+            aria-label={`Question ${index + 1}`}
+          >
+            <Inline spread>
+              <Text variant="eyebrow">{`Question ${index + 1}`}</Text>
+              {mark && <Mark {...mark} />}
+            </Inline>
+            <Text variant="button">{question.prompt}</Text>
+            <GivenAnswer question={question} answer={answerTo(question.id, answers)} />
+          </Stack>
+        )
+      })}
     </>
   )
 }

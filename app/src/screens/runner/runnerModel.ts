@@ -5,6 +5,7 @@ import {
   isTestClosed,
   MINUTE_MS,
   toEpochOrNull,
+  type Attempt,
   type HoldReason,
   type Test,
 } from '@hybrid-school/core'
@@ -46,6 +47,22 @@ export function formatTimeLeft(leftMs: number): string {
   const minutes = Math.floor(seconds / 60)
   const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${two(minutes % 60)}`
   return `${lead}:${two(seconds % 60)}`
+}
+
+/**
+ * An attempt's marks by question id: this device's copy of the test may be in another order.
+ * None for one that is held, or was stored without the ids.
+ */
+export function marksOf({ holdReason, questionIds = [], ...attempt }: Attempt) {
+  return new Map(
+    (holdReason ? [] : questionIds).map((id, place) => [
+      id,
+      {
+        score: attempt.scorePerQuestion[place] ?? null,
+        points: attempt.pointsPerQuestion[place] ?? 0,
+      },
+    ]),
+  )
 }
 
 export const HOLD_WORDS: Record<HoldReason, string> = {

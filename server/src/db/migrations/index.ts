@@ -13,8 +13,8 @@ import { decisions } from './0010-decisions'
 import { origins } from './0011-origins'
 import { tallyZone } from './0011-tally-zone'
 import { endedTokens } from './0012-ended-tokens'
-import { jobWaits } from './0016-job-waits'
 import { joinedAt } from './0014-joined-at'
+import { jobWaits } from './0016-job-waits'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -32,6 +32,6 @@ export const migrations: Record<string, Migration> = {
   '0011-origins': origins,
   '0011-tally-zone': tallyZone,
   '0012-ended-tokens': endedTokens,
-  '0016-job-waits': jobWaits,
   '0014-joined-at': joinedAt,
+  '0016-job-waits': jobWaits,
 }
