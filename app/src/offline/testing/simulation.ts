@@ -47,6 +47,8 @@ async function publishMonth(server: StandIn) {
     const questions = [choice(), choice(), essay('Why?', [{ term: 'equal', weight: 1 }])]
     tests.push(await server.publishTest(teacher, [group], { questions, ...timing }))
   }
+  // A test that no student has opened would be deleted for good, not archived.
+  for (const { id } of tests) await server.student.get(`/tests/${id}`)
   return { classes, tests }
 }
 
