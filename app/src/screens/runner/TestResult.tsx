@@ -64,7 +64,7 @@ function Outcome({ test, attempt }: { test: Test; attempt: Attempt }) {
   return (
     <FocusCard
       eyebrow="Marked"
-      icon="checkmark-circle"
+      icon="document-text-outline"
       title={`Score ${formatPercent(attempt.totalPercent)}`}
       detail={`${sum(attempt.scorePerQuestion)} of ${possible} in all. The pass mark is ${test.passThreshold}%.`}
     />
