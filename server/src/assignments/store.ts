@@ -5,7 +5,7 @@ import {
   type NewAssignment,
   toInstant,
 } from '@hybrid-school/core'
-import { readAll } from '../db/paging'
+import { readAllOf } from '../db/paging'
 import type { Scope } from '../db/scope'
 import { ApiError, found } from '../http/apiError'
 import { assignmentsOf, findItem } from '../items/access'
@@ -68,13 +68,13 @@ export async function presentAssignments(
 ): Promise<Assignment[]> {
   if (rows.length === 0) return []
   const studentIds = new Map(rows.map(({ id }) => [id, [] as string[]]))
-  const visible = () =>
+  const visible = (assignmentIds: string[]) =>
     scope
       .from('assignmentStudents')
       .select(['assignmentId', 'studentId'])
-      .where('assignmentId', 'in', [...studentIds.keys()])
+      .where('assignmentId', 'in', assignmentIds)
       .where(isVisibleStudent(scope, 'assignmentStudents.studentId'))
-  const named = await readAll(scope, visible, {
+  const named = await readAllOf(scope, [...studentIds.keys()], visible, {
     by: 'assignmentId',
     holds: 'text',
     id: 'studentId',

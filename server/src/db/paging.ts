@@ -17,6 +17,8 @@ interface Order<Table extends keyof Tables> {
 /** A page of heavy rows ends early, with its first row at least. */
 const MOST_BYTES_IN_PAGE = 2_000_000
 const ROWS_PER_READ = 1000
+/** PostgreSQL walks on from a cursor once for each id in the list. */
+const OWNERS_PER_READ = 20
 
 const storableText = z.string().refine((text) => !text.includes('\0'))
 const CURSORS = {
@@ -67,20 +69,24 @@ export async function readPage<Table extends keyof Tables, Row>(
   }
 }
 
-/** Reads what may be many thousands of small rows, giving way between pages. */
-export async function readAll<Table extends keyof Tables, Row>(
+/** Reads the small rows, perhaps many thousands, that belong to these ids, giving way between pages. */
+export async function readAllOf<Table extends keyof Tables, Row>(
   scope: NetworkScope,
-  build: () => SelectQueryBuilder<Tables, Table, Row>,
+  ownerIds: string[],
+  build: (ownerIds: string[]) => SelectQueryBuilder<Tables, Table, Row>,
   order: Order<Table>,
 ) {
   const rows: Row[] = []
-  for (let cursor: string | undefined; ;) {
-    const { items, nextCursor } = await readPage(build(), { cursor, limit: ROWS_PER_READ }, order)
-    rows.push(...items)
-    if (!nextCursor) return rows
-    cursor = nextCursor
-    await scope.giveWay()
+  for await (const some of scope.inParts(ownerIds, OWNERS_PER_READ)) {
+    for (let cursor: string | undefined; ;) {
+      const page = await readPage(build(some), { cursor, limit: ROWS_PER_READ }, order)
+      rows.push(...page.items)
+      if (!page.nextCursor) break
+      cursor = page.nextCursor
+      await scope.giveWay()
+    }
   }
+  return rows
 }
 
 /** The stored size of a text column, which neither engine has to read for it. */

@@ -1,6 +1,6 @@
 import { fromJson, toJson } from '../db/columns'
 import { listed } from '../db/lists'
-import { readAll } from '../db/paging'
+import { readAllOf } from '../db/paging'
 import type { NetworkScope } from '../db/scope'
 import type { ItemRow } from '../items/tables'
 
@@ -16,7 +16,7 @@ export function completesAll(blockIds: string[], completedBlockIds: string[]) {
 export async function reconsiderFinished(scope: NetworkScope, { id, partIds }: ItemRow) {
   const blockIds = fromJson(partIds)
   const ofClass = () => scope.from('progress').select('id').where('classId', '=', id)
-  const rows = await readAll(scope, ofClass, { by: 'classId', holds: 'text', id: 'id' })
+  const rows = await readAllOf(scope, [id], ofClass, { by: 'classId', holds: 'text', id: 'id' })
   for await (const some of scope.inParts(
     rows.map((row) => row.id),
     ROWS_AT_A_TIME,

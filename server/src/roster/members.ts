@@ -1,5 +1,5 @@
 import type { GroupChanges } from '@hybrid-school/core'
-import { readAll } from '../db/paging'
+import { readAllOf } from '../db/paging'
 import type { NetworkScope } from '../db/scope'
 import { ApiError } from '../http/apiError'
 import { beforeLeavingGroup } from '../items/unassigning'
@@ -19,13 +19,11 @@ export interface MemberChanges {
 }
 
 export const readMembers = (scope: NetworkScope, groupIds: string[]) =>
-  readAll(
+  readAllOf(
     scope,
-    () =>
-      scope
-        .from('groupMembers')
-        .select(['groupId', 'userId', 'role'])
-        .where('groupId', 'in', groupIds),
+    groupIds,
+    (some) =>
+      scope.from('groupMembers').select(['groupId', 'userId', 'role']).where('groupId', 'in', some),
     { by: 'groupId', holds: 'text', id: 'userId' },
   )
 
