@@ -5,6 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import typescript from 'typescript-eslint'
+import { wordRules } from './scripts/lint/words.js'
 
 /** Tests and their support code run on Node, and may join the app to the real server. */
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**']
@@ -126,6 +127,12 @@ export default defineConfig(
     files: ['{core,app}/src/**'],
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-syntax': ['error', ...MISSING_ON_HERMES] },
+  },
+  {
+    // The command, the logs and the demo's sample content are in English alone.
+    files: ['{core,app}/src/**', 'server/src/{features,platform/http}/**'],
+    ignores: [...TESTS, 'app/src/theme/**'],
+    ...wordRules,
   },
   // A later block replaces a rule's list, so the one for native files repeats the Hermes bans.
   {

@@ -1,4 +1,7 @@
+import { chooseLocale, setLocale } from '@hybrid-school/core'
 import { registerRootComponent } from 'expo'
 import { App } from './src/App'
+import { deviceLanguages } from './src/platform/locale'
 
+setLocale(chooseLocale(deviceLanguages()))
 registerRootComponent(App)

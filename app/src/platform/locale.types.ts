@@ -1,0 +1,2 @@
+/** The language tags that the device's owner reads, best first. */
+export type DeviceLanguages = () => readonly string[]

@@ -1,0 +1,3 @@
+import type { DeviceLanguages } from './locale.types'
+
+export const deviceLanguages: DeviceLanguages = () => navigator.languages

@@ -1,0 +1,69 @@
+import { setupI18n, type I18n } from '@lingui/core'
+import { compileMessage, type CompiledMessage } from '@lingui/message-utils/compileMessage'
+import { WRITERS, type Locale } from './languages'
+
+export type PhraseValues = Record<string, string | number | Phrase>
+
+/** Words not yet put into a reader's language. It is plain data, so it can cross a thread. */
+export interface Phrase {
+  /** An ICU message in English, which is also its key in the catalogue. */
+  text: string
+  values?: PhraseValues
+}
+
+/** Only text written out in the source can be found for the catalogue. */
+type Literal<Text extends string> = string extends Text ? never : Text
+
+/** For words that are chosen before their reader is known: in a constant, or a server's refusal. */
+export const phrase = <Text extends string>(text: Literal<Text>, values?: PhraseValues): Phrase =>
+  values ? { text, values } : { text }
+
+function translatorFor(locale: Locale) {
+  const compiled = new Map<string, CompiledMessage>()
+  return setupI18n({ locale, messages: { [locale]: {} } }).setMessagesCompiler((text) => {
+    if (!compiled.has(text)) compiled.set(text, compileMessage(text, WRITERS[locale]))
+    return compiled.get(text)!
+  })
+}
+
+const translators: Partial<Record<Locale, I18n>> = {}
+let current: Locale = 'en'
+
+export const currentLocale = () => current
+
+/** For the app, which has one reader. */
+export function setLocale(locale: Locale) {
+  current = locale
+}
+
+/** For the server, which has many. It holds only until `write` returns, so that must not await. */
+export function inLocale<Result>(locale: Locale, write: () => Result): Result {
+  const outer = current
+  current = locale
+  try {
+    return write()
+  } finally {
+    current = outer
+  }
+}
+
+/** Lingui decodes escapes such as `\x41` after filling in the values, which would change users' text. */
+const keptAsTyped = (text: string) => text.replaceAll('\\', '\\x5c')
+
+function written(value: PhraseValues[string]) {
+  if (typeof value === 'number') return value
+  return keptAsTyped(typeof value === 'string' ? value : t(value))
+}
+
+/** Puts a message into the reader's language. */
+export function t(message: Phrase): string
+export function t<Text extends string>(text: Literal<Text>, values?: PhraseValues): string
+export function t(message: string | Phrase, given?: PhraseValues) {
+  const { text, values = {} } =
+    typeof message === 'string' ? { text: message, values: given } : message
+  const entries = Object.entries(values).map(([name, value]) => [name, written(value)])
+  return (translators[current] ??= translatorFor(current))._(text, Object.fromEntries(entries))
+}
+
+/** For words that a library supplies in English, such as the names of days and months. */
+export const libraryWords = (text: string) => WRITERS[current](text)
