@@ -55,14 +55,10 @@ export default defineConfig(
     plugins: { 'import-x': importX },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: {
-      'import-x/extensions': ['.ts', '.tsx'],
-      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
-      'import-x/ignore': ['node_modules'],
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
       eqeqeq: ['error', 'smart'],
-      'import-x/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -105,6 +101,16 @@ export default defineConfig(
           zones: [
             forbid('core', ['server', 'app'], 'core depends on neither the server nor the app.'),
             forbid('server', 'app', 'Share code with the app through core.'),
+            forbid(
+              'server/src/platform',
+              ['server/src/features', 'server/src/app'],
+              'The platform knows no feature.',
+            ),
+            forbid(
+              'server/src/features',
+              'server/src/app',
+              'The app assembles the features, never the reverse.',
+            ),
             forbid('app', 'server', 'Share code with the server through core.'),
             forbid(
               ['api', 'offline', 'components', 'platform', 'stores', 'theme'].map(

@@ -17,7 +17,7 @@ async function bundleServer() {
   const esbuild = await import('esbuild')
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
   const entries = [
-    'server/src/cli/main.ts',
+    'server/src/app/cli/main.ts',
     ...globSync('server/src/**/*.worker.ts', { cwd: ROOT }),
   ]
   rmSync(join(ROOT, 'dist/server'), { recursive: true, force: true })

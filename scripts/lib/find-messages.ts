@@ -10,7 +10,7 @@ const placeholdersOf = (message: CompiledMessage | number): string[] =>
     ? message.flatMap((token) => {
         if (typeof token === 'string') return []
         const [name, , cases] = token
-        const inner = typeof cases === 'object' ? Object.values(cases) : []
+        const inner = cases && typeof cases === 'object' ? Object.values(cases) : []
         return [name, ...inner.flatMap((tokens) => placeholdersOf(tokens as CompiledMessage))]
       })
     : []

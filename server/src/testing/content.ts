@@ -1,6 +1,6 @@
 import type { Class, Test } from '@hybrid-school/core'
-import type { TestUser } from './people'
 import { singleChoice, textBlock } from './parts'
+import type { TestUser } from './people'
 
 export * from './parts'
 

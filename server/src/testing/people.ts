@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import type { Role, User } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
-import { issueToken } from '../auth/tokens'
-import { createGroup } from '../roster/groups'
-import { createNetwork } from '../roster/networks'
-import { createSchool } from '../roster/schools'
-import { changeUser, createUser } from '../roster/users'
+import { issueToken } from '../features/auth/tokens'
+import { createGroup } from '../features/roster/groups'
+import { createNetwork } from '../features/roster/networks'
+import { createSchool } from '../features/roster/schools'
+import { changeUser, createUser } from '../features/roster/users'
 import { apiCaller } from './apiCaller'
 
 const newAddress = () => `${randomUUID()}@example.org`

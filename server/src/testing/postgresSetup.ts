@@ -1,5 +1,5 @@
-import { startPostgresCluster } from './postgresCluster'
 import type { TestProject } from 'vitest/node'
+import { startPostgresCluster } from './postgresCluster'
 
 declare module 'vitest' {
   interface ProvidedContext {

@@ -7,7 +7,7 @@ import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import which from 'which'
 import { freePort } from '../../../scripts/lib/free-port'
-import { packagePath } from '../paths'
+import { packagePath } from '../platform/paths'
 
 /** Where `npm test` installs it. */
 export const SEAWEED_PREFIX = packagePath('.cache/seaweedfs')
@@ -52,7 +52,7 @@ export async function startSeaweed() {
   const endpoint = `http://127.0.0.1:${ports['s3.port']}`
   const credentials = { accessKeyId: 'tester', secretAccessKey: randomUUID() }
   const s3 = { endpoint, bucket: BUCKET, region: 'us-east-1', ...credentials }
-  const { connect } = await import('../storage/s3Bucket')
+  const { connect } = await import('../platform/storage/s3Bucket')
   const client = connect(s3)
   const log = join(folder, 'log')
   let child: ChildProcess | undefined

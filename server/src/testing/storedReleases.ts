@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto'
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { gunzipSync } from 'node:zlib'
-import { sqliteFile } from '../db/open'
-import { packagePath } from '../paths'
+import { sqliteFile } from '../platform/db/open'
+import { packagePath } from '../platform/paths'
 
 /** Who and what is in a release's stored school. */
 export interface Cast {

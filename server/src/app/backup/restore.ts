@@ -1,0 +1,104 @@
+import { pipeline } from 'node:stream'
+import { isDeepStrictEqual } from 'node:util'
+import { createGunzip } from 'node:zlib'
+import { sql } from 'kysely'
+import { dropTables, insertRows, loadAtomically, type Values } from '../../platform/db/bulk'
+import type { Database, Queries } from '../../platform/db/database'
+import { migrate } from '../../platform/db/migrate'
+import { tablesAt, type TableShape } from '../../platform/db/schema'
+import { databaseVersion, openConfiguredDatabase } from '../../platform/services'
+import { SetupError, type Settings } from '../../platform/settings'
+import { openStorage } from '../../platform/storage/open'
+import type { Storage } from '../../platform/storage/storage'
+import { checkBackup, damaged, digestOf, filePath, readPart, tablePath } from './format'
+import type { Contents } from './format'
+
+/** Not `readline`, which on later Nodes also breaks at separators that an essay may hold. */
+async function* rowsOf(folder: string, table: string) {
+  const text = createGunzip({ chunkSize: 1024 * 1024 }).setEncoding('utf8')
+  pipeline(readPart(folder, tablePath(table)), text, () => {})
+  let unfinished = ''
+  for await (const chunk of text) {
+    const lines = `${unfinished}${chunk}`.split('\n')
+    unfinished = lines.pop()!
+    for (const line of lines) yield JSON.parse(line) as Values
+  }
+}
+
+async function assertNoNetwork(queries: Queries) {
+  const network = await queries.selectFrom('networks').select('name').limit(1).executeTakeFirst()
+  if (!network) return
+  throw new SetupError(
+    `This database already holds the network "${network.name}", and nothing is ever overwritten. ` +
+      'Set DATA_DIR to a new folder, or DATABASE_URL to an empty database.',
+  )
+}
+
+/** Files that the store already has are kept: a move to PostgreSQL leaves the media in place. */
+async function copyFiles(folder: string, { files }: Contents, storage: Storage) {
+  const lacking = []
+  for (const { key, sha256 } of files) {
+    const stored = await storage.read(key)
+    if (!stored) lacking.push(key)
+    else if ((await digestOf(stored)).sha256 !== sha256) {
+      throw new SetupError(
+        `The media store has a different ${key}, and nothing is ever overwritten. ` +
+          'Remove that file, or restore to an empty store.',
+      )
+    }
+  }
+  for (const key of lacking) {
+    const content = readPart(folder, filePath(key))
+    await storage.put(key, content).finally(() => content.destroy())
+  }
+}
+
+async function loadTables(
+  folder: string,
+  contents: Contents,
+  database: Database,
+  tables: TableShape[],
+) {
+  await loadAtomically(database, tables, async (queries) => {
+    await assertNoNetwork(queries)
+    for (const [index, table] of tables.entries()) {
+      // A migration may have put in rows of its own, which the backup has too.
+      await sql`delete from ${sql.id(table.name)}`.execute(queries)
+      const rows = await insertRows(queries, table, rowsOf(folder, table.name))
+      if (rows !== contents.tables[index]?.rows) throw damaged(`${table.name} has ${rows} rows`)
+    }
+  })
+}
+
+const layoutOf = (tables: Pick<TableShape, 'name' | 'columns'>[]) =>
+  tables.map(({ name, columns }) => [name, columns])
+
+/**
+ * The rows go in last, in one transaction. A restore that is interrupted leaves a database with no
+ * network, so it is never taken for whole and can simply be run again.
+ */
+export async function restoreBackup(settings: Settings, folder: string) {
+  const contents = await checkBackup(folder)
+  const tables = await tablesAt(contents.database)
+  if (!isDeepStrictEqual(layoutOf(tables), layoutOf(contents.tables))) {
+    throw damaged(`its tables are not those of ${contents.database}`)
+  }
+  const storage = await openStorage(settings)
+  const database = await openConfiguredDatabase(settings)
+  try {
+    const version = await databaseVersion(database)
+    if (version) await assertNoNetwork(database.queries)
+    await copyFiles(folder, contents, storage)
+
+    // An older backup is loaded into the tables of its own day, and then upgraded like any database.
+    if (version && version > contents.database) {
+      await dropTables(database, await tablesAt(version), assertNoNetwork)
+    }
+    await migrate(database, contents.database)
+    await loadTables(folder, contents, database, tables)
+    await migrate(database)
+  } finally {
+    await database.close()
+  }
+  return contents
+}

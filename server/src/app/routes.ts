@@ -1,0 +1,34 @@
+import { analyticsRoutes } from '../features/analytics/routes'
+import { assignmentRoutes } from '../features/assignments/routes'
+import { attemptRoutes } from '../features/attempts/routes'
+import { authRoutes } from '../features/auth/routes'
+import { homeRoutes } from '../features/home/routes'
+import { itemRoutes } from '../features/items/routes'
+import { liveRoutes } from '../features/live/routes'
+import { liveStreamRoutes } from '../features/live/stream/routes'
+import { mediaRoutes } from '../features/media/routes'
+import { notificationRoutes } from '../features/notifications/routes'
+import { progressRoutes } from '../features/progress/routes'
+import { reportRoutes } from '../features/reports/routes'
+import { rosterRoutes } from '../features/roster/routes'
+import { syncRoutes } from '../features/sync/routes'
+import { socketRoutes } from './socket/routes'
+
+/** Every feature's routes. Each plugin also registers its feature's jobs. */
+export const ROUTES = [
+  analyticsRoutes,
+  assignmentRoutes,
+  attemptRoutes,
+  authRoutes,
+  homeRoutes,
+  itemRoutes,
+  liveRoutes,
+  liveStreamRoutes,
+  mediaRoutes,
+  notificationRoutes,
+  progressRoutes,
+  reportRoutes,
+  rosterRoutes,
+  socketRoutes,
+  syncRoutes,
+]

@@ -1,0 +1,40 @@
+import { readAssessed } from '../../features/analytics/assessed'
+import { readClassAnalysis } from '../../features/analytics/classAnalysis'
+import { readDifficulty, readHeatMap } from '../../features/analytics/difficulty'
+import { readFilterChoices } from '../../features/analytics/filterChoices'
+import { readFollowUps } from '../../features/analytics/followUp'
+import { readOverview } from '../../features/analytics/overview'
+import { readSilence, readStudentTests } from '../../features/analytics/studentTests'
+import { readParticipation, readTestAnalysis } from '../../features/analytics/testAnalysis'
+import { readWeakestTopics } from '../../features/analytics/weakestTopics'
+import { cleanTexts } from '../../features/items/classes/html'
+import { makeCsv, makePdf } from '../../features/reports/make'
+import { exportRoster, prepareImport } from '../../features/roster/transfer/tasks'
+import { runsFromSource } from '../../platform/paths'
+import type { ReaderWorker, ReadTask } from '../../platform/workers/readers'
+
+/** Every read that may run on a worker thread, by the name under which it is sent there. */
+export const TASKS: Record<string, ReadTask> = {
+  cleanTexts,
+  exportRoster,
+  makeCsv,
+  makePdf,
+  prepareImport,
+  readAssessed,
+  readClassAnalysis,
+  readDifficulty,
+  readFilterChoices,
+  readFollowUps,
+  readHeatMap,
+  readOverview,
+  readParticipation,
+  readSilence,
+  readStudentTests,
+  readTestAnalysis,
+  readWeakestTopics,
+}
+
+export const READER_WORKER: ReaderWorker = {
+  file: new URL(runsFromSource ? './reader.worker.ts' : './reader.worker.js', import.meta.url),
+  tasks: TASKS,
+}

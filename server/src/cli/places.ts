@@ -1,7 +1,0 @@
-import type { Settings } from '../settings'
-
-/** Printed by each command, so that a misspelt setting or a wrong working folder shows at once. */
-export function placesOf({ databaseUrl, dataDir, s3 }: Settings) {
-  const database = databaseUrl ? 'PostgreSQL' : `SQLite in ${dataDir}`
-  return `  database: ${database}; media: ${s3 ? `the bucket ${s3.bucket}` : dataDir}`
-}

@@ -1,0 +1,145 @@
+import {
+  chunks,
+  essayPlainText,
+  marksByTopic,
+  type Answer,
+  type Chosen,
+  type Question,
+  type Responses,
+  type TestResult,
+} from '@hybrid-school/core'
+import type { Compilable } from 'kysely'
+import { LRUCache } from 'lru-cache'
+import { fromJson, toJson } from '../../platform/db/columns'
+import { preparedWrite } from '../../platform/db/prepared'
+import type { NetworkScope, NewRow } from '../../platform/db/scope'
+import type { AttemptRow } from '../attempts/tables'
+import type { ItemRow } from '../items/tables'
+import { keyOf, topicKeyOf } from './keys'
+
+// These run inside students' writes, side by side, so they touch only those students' own rows.
+// Sums over many students are left to rollUp.ts.
+
+const ROWS_PER_STATEMENT = 500
+
+/** Whether an attempt is part of the figures. */
+export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
+  state === 'graded' || state === 'awaitingReview'
+
+/** The order of stored responses, which holds however a test's questions are rearranged. */
+export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
+  questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
+
+/** A whole group submits the same test at once, so its questions are ordered and keyed once for all. */
+const keyedQuestions = new LRUCache<ItemRow['questions'], Question[]>({
+  maxSize: 2_000_000,
+  sizeCalculation: (_questions, json) => json.length,
+  memoMethod: (json) =>
+    inIdOrder(fromJson(json)).map((q) => ({ ...q, topic: topicKeyOf(q.topic) })),
+})
+
+export function chosenIn({ kind, options }: Question, answer: Answer | undefined): Chosen {
+  if (kind === 'essay') return essayPlainText(answer?.text ?? '').trim() ? [] : null
+  const picks = [...new Set(answer?.choice)].filter((option) => option < options.length)
+  return picks.length > 1 ? picks : (picks[0] ?? null)
+}
+
+function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
+  const scoreOf = fromJson(attempt.scores)
+  const overrides = fromJson(attempt.overrides)
+  const answerTo = new Map(fromJson(attempt.answers).map((answer) => [answer.questionId, answer]))
+  const picks = questions.map((question) => chosenIn(question, answerTo.get(question.id)))
+  const marked = questions.map(({ id, kind, topic, points }, at) => ({
+    topic,
+    points,
+    score: scoreOf[id] ?? null,
+    unconfirmed: kind === 'essay' && picks[at] !== null && !Object.hasOwn(overrides, id),
+  }))
+  const finishedAt = attempt.finishedAt ?? attempt.submittedAt ?? attempt.startedAt
+  return {
+    studentId: attempt.studentId,
+    testId: test.id,
+    finishedAt,
+    result: toJson<TestResult>([
+      finishedAt,
+      keyOf(test.subject),
+      test.passThreshold,
+      marksByTopic(marked),
+    ]),
+    responses:
+      attempt.state === 'graded'
+        ? toJson<Responses>([marked.map(({ score }) => score ?? 0), picks])
+        : null,
+  }
+}
+
+type Insert<Row> = (scope: NetworkScope, ...rows: Row[]) => Compilable & { execute(): unknown }
+
+/** A submission writes one row, by a statement that is built once; a regrade writes thousands. */
+function writerOf<Row extends object>(insert: Insert<Row>) {
+  const writeOne = preparedWrite<Row>(insert)
+  return async (scope: NetworkScope, rows: Row[]) => {
+    if (rows.length === 1) return writeOne(scope, rows[0]!)
+    for (const some of chunks(rows, ROWS_PER_STATEMENT)) await insert(scope, ...some).execute()
+  }
+}
+
+const writeResults = writerOf<NewRow<'results'>>((scope, ...rows) =>
+  scope.insert('results', ...rows).onConflict((conflict) =>
+    conflict.columns(['studentId', 'testId']).doUpdateSet(({ ref }) => ({
+      finishedAt: ref('excluded.finishedAt'),
+      result: ref('excluded.result'),
+      responses: ref('excluded.responses'),
+    })),
+  ),
+)
+
+const writeStale = writerOf<NewRow<'staleStudents'>>((scope, ...rows) =>
+  scope.insert('staleStudents', ...rows).onConflict((conflict) => conflict.doNothing()),
+)
+
+const markStale = (scope: NetworkScope, studentIds: string[]) =>
+  writeStale(
+    scope,
+    studentIds.map((studentId) => ({ studentId })),
+  )
+
+/** Call in the write that changed these attempts' state or scores, or their test's topics, subject or threshold. */
+export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempts: AttemptRow[]) {
+  await forgetAttempts(
+    scope,
+    attempts.filter((attempt) => !counts(attempt)),
+  )
+  const questions = keyedQuestions.memo(test.questions)
+  const rows = attempts.filter(counts).map((attempt) => resultRow(test, questions, attempt))
+  await writeResults(scope, rows)
+  await markStale(
+    scope,
+    rows.map(({ studentId }) => studentId),
+  )
+}
+
+/** Call in the write that deletes these attempts, before deleting them. */
+export async function forgetAttempts(scope: NetworkScope, attempts: AttemptRow[]) {
+  for (const { studentId, testId } of attempts) {
+    const { numDeletedRows } = await scope
+      .deleteFrom('results')
+      .where('studentId', '=', studentId)
+      .where('testId', '=', testId)
+      .executeTakeFirstOrThrow()
+    if (numDeletedRows > 0) await markStale(scope, [studentId])
+  }
+}
+
+/** Call in the write that changed these users' school, role or active flag, or deletes them. */
+export const recordRosterChange = (scope: NetworkScope, userIds: string[]) =>
+  markStale(scope, userIds)
+
+/** Call in the write that changed the network's time zone, which moves results between months. */
+export const recordTimeZoneChange = (scope: NetworkScope) =>
+  scope.acrossNetworks
+    .insertInto('staleStudents')
+    .columns(['networkId', 'studentId'])
+    .expression(scope.from('talliedStudents').select(['networkId', 'studentId']))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()

@@ -1,0 +1,83 @@
+import { MarkSheet, standingOf, type Standing, type TestResult } from '@hybrid-school/core'
+import { fromJson } from '../../platform/db/columns'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import { monthsIn } from './calendar'
+import { unpackOnto } from './packedResults'
+import {
+  isWide,
+  isWithin,
+  studentIdsIn,
+  type ResultFilter,
+  type StudentIds,
+  type View,
+} from './view'
+
+/** Each student's results, for those who have any. */
+export async function readResults(scope: NetworkScope, studentIds: StudentIds, testId?: string) {
+  const rows = await scope
+    .from('results')
+    .select(['studentId', 'result'])
+    .where('studentId', 'in', studentIds)
+    .$if(testId !== undefined, (query) => query.where('testId', '=', testId!))
+    .execute()
+  const resultsOf = new Map<string, TestResult[]>()
+  for (const { studentId, result } of rows) {
+    const results = resultsOf.get(studentId) ?? []
+    results.push(fromJson(result))
+    resultsOf.set(studentId, results)
+  }
+  return resultsOf
+}
+
+export async function readStandings(
+  scope: NetworkScope,
+  studentIds: StudentIds,
+  filter: ResultFilter,
+) {
+  const passes = ([finishedAt, subject]: TestResult) =>
+    isWithin(finishedAt, filter) && (!filter.subjectKey || subject === filter.subjectKey)
+  const standings = new Map<string, Standing>()
+  for (const [studentId, results] of await readResults(scope, studentIds, filter.testId)) {
+    standings.set(studentId, standingOf(results.filter(passes), monthsIn(filter.timeZone)))
+  }
+  return standings
+}
+
+/** `standing` holds only until the visit returns. If a topic is named, it may cover that alone. */
+type Visit = (standing: Standing, studentId: string) => void
+
+const tallied = (scope: NetworkScope) =>
+  scope.from('talliedStudents').select(['studentId', 'results'])
+
+/** The roll-up keeps a student's results in one row, which is many times quicker to read. */
+async function eachTallied(query: ReturnType<typeof tallied>, filter: ResultFilter, visit: Visit) {
+  const sheet = new MarkSheet(monthsIn(filter.timeZone))
+  for (const { studentId, results } of await query.execute()) {
+    visit(unpackOnto(sheet, fromJson(results), filter), studentId)
+  }
+}
+
+/** Visits each of these students who has results that the view may count. */
+export async function eachStandingOf(scope: Scope, view: View, ids: StudentIds, visit: Visit) {
+  const { filter } = view
+  if (isWide(view) && !filter.testId) {
+    return eachTallied(tallied(scope).where('studentId', 'in', ids), filter, visit)
+  }
+  return (await readStandings(scope, ids, filter)).forEach(visit)
+}
+
+/** Visits a network's students a school at a time, so that it is never all in memory. */
+export async function eachStandingBySchool(
+  scope: Scope,
+  filter: ResultFilter,
+  visitorOf: (schoolId: string) => Visit,
+) {
+  for (const { schoolId } of await scope.from('schoolTallies').select('schoolId').execute()) {
+    await eachTallied(tallied(scope).where('schoolId', '=', schoolId), filter, visitorOf(schoolId))
+  }
+}
+
+export const eachStanding = (scope: Scope, view: View, visit: Visit) =>
+  view.scope === 'network' && !view.filter.testId
+    ? eachStandingBySchool(scope, view.filter, () => visit)
+    : eachStandingOf(scope, view, studentIdsIn(scope, view), visit)

@@ -1,0 +1,141 @@
+import {
+  Analytics,
+  AnalyticsFilter,
+  AnalyticsParams,
+  AssessedPage,
+  AssessedQuery,
+  ClassAnalysis,
+  DifficultyPage,
+  FilterChoices,
+  FollowUpPage,
+  HeatMap,
+  IdParams,
+  ItemAnalysisQuery,
+  Participation,
+  SilencePage,
+  StudentTestPage,
+  TestAnalysis,
+  TopicPageQuery,
+  WeakestTopics,
+  type ItemType,
+} from '@hybrid-school/core'
+import * as z from 'zod'
+import type { Scope } from '../../platform/db/scope'
+import { STAFF, type Routes } from '../../platform/http/routes'
+import { MAX_STUDENTS_IN_PLACE, type ReadTask } from '../../platform/workers/readers'
+import { assertTeachesGroups } from '../roster/visibility'
+import { readAssessed } from './assessed'
+import { readClassAnalysis } from './classAnalysis'
+import { readDifficulty, readHeatMap } from './difficulty'
+import { readFilterChoices } from './filterChoices'
+import { readFollowUps } from './followUp'
+import { loadAnalysable } from './nameable'
+import { openView } from './openView'
+import { isRolledUp, readOverview } from './overview'
+import { rollUpEveryNetwork } from './rollUp'
+import { readSilence, readStudentTests } from './studentTests'
+import { readParticipation, readTestAnalysis } from './testAnalysis'
+import { audienceWithin, countStudents, recipients, type ItemView } from './view'
+import { ownStudents, readWeakestTopics } from './weakestTopics'
+
+const ROLL_UP_EVERY_MS = 5000
+
+const tags = ['analytics']
+
+async function openItemView(scope: Scope, type: ItemType, itemId: string, groupId?: string) {
+  await loadAnalysable(scope, itemId, type)
+  if (groupId) await assertTeachesGroups(scope, [groupId])
+  const view: ItemView = {
+    itemId,
+    within: groupId ? { scope: 'group', scopeId: groupId } : undefined,
+  }
+  return view
+}
+
+/** Even counting so many would hold up students. */
+async function reachesThousands(scope: Scope, itemId: string) {
+  const [inGroups, byName] = recipients(scope)
+  const beyond = inGroups
+    .where('assignments.itemId', '=', itemId)
+    .unionAll(byName.where('assignments.itemId', '=', itemId))
+  return (await beyond.limit(1).offset(2000).execute()).length > 0
+}
+
+/** How many students' work a task will read, as far as that decides where it runs. */
+async function sizeOf(scope: Scope, task: ReadTask, view: ItemView) {
+  if (task !== readTestAnalysis || view.within) {
+    return (await reachesThousands(scope, view.itemId))
+      ? Infinity
+      : countStudents(audienceWithin(scope, view))
+  }
+  const results = scope.from('results').select('testId').where('testId', '=', view.itemId)
+  return (await results.limit(MAX_STUDENTS_IN_PLACE + 1).execute()).length
+}
+
+export const analyticsRoutes: Routes = async (app) => {
+  app.jobs.every('analytics.rollUp', ROLL_UP_EVERY_MS, (signal) =>
+    rollUpEveryNetwork(app.services, signal),
+  )
+
+  const filtered = <Params extends z.ZodType>(params: Params, reply: z.ZodType) => ({
+    schema: { tags, params, querystring: AnalyticsFilter, response: { 200: reply } },
+  })
+
+  app.get('/analytics/:scope/:scopeId', filtered(AnalyticsParams, Analytics), async (request) => {
+    const view = await openView(request.scope, request.params, request.query)
+    return app.readers.run(request.scope, isRolledUp(view) ? 0 : view.students, readOverview, view)
+  })
+
+  const NamedScope = AnalyticsParams.extend({ scope: z.enum(['student', 'group']) })
+  for (const [path, task, params, reply] of [
+    ['filters', readFilterChoices, AnalyticsParams, FilterChoices],
+    ['heat-map', readHeatMap, NamedScope, HeatMap],
+  ] as const) {
+    app.get(`/analytics/:scope/:scopeId/${path}`, filtered(params, reply), async (request) => {
+      const view = await openView(request.scope, request.params, request.query)
+      return app.readers.run(request.scope, view.students, task, view)
+    })
+  }
+
+  const OneStudent = AnalyticsParams.extend({ scope: z.enum(['student']) })
+  for (const [path, task, params, reply] of [
+    ['difficulty', readDifficulty, AnalyticsParams, DifficultyPage],
+    ['students', readAssessed, AnalyticsParams, AssessedPage],
+    ['silence', readSilence, AnalyticsParams, SilencePage],
+    ['remedial', readFollowUps, AnalyticsParams, FollowUpPage],
+    ['tests', readStudentTests, OneStudent, StudentTestPage],
+  ] as const) {
+    const querystring = path === 'students' ? AssessedQuery : TopicPageQuery
+    const schema = { tags, params, querystring, response: { 200: reply } }
+    app.get(`/analytics/:scope/:scopeId/${path}`, { schema }, async (request) => {
+      const view = await openView(request.scope, request.params, request.query)
+      return app.readers.run(request.scope, view.students, task, view, request.query)
+    })
+  }
+
+  const config = { access: STAFF }
+
+  app.get(
+    '/analytics/weakest-topics',
+    { config, schema: { tags, response: { 200: WeakestTopics } } },
+    async ({ scope }) =>
+      app.readers.run(scope, await countStudents(ownStudents(scope)), readWeakestTopics),
+  )
+
+  for (const [path, type, task, reply] of [
+    ['/tests/:id/analysis', 'test', readTestAnalysis, TestAnalysis],
+    ['/tests/:id/participation', 'test', readParticipation, Participation],
+    ['/classes/:id/analysis', 'class', readClassAnalysis, ClassAnalysis],
+  ] as const) {
+    const schema = {
+      tags,
+      params: IdParams,
+      querystring: ItemAnalysisQuery,
+      response: { 200: reply },
+    }
+    app.get(path, { config, schema }, async ({ scope, params, query }) => {
+      const view = await openItemView(scope, type, params.id, query.groupId)
+      return app.readers.run(scope, await sizeOf(scope, task, view), task, view)
+    })
+  }
+}

@@ -1,0 +1,173 @@
+import {
+  chunks,
+  closingTime,
+  compareText,
+  toInstantOrNull,
+  totalsOn,
+  type PageQuery,
+  type Silence,
+  type SilencePage,
+  type StudentTestPage,
+  type TestStatus,
+  type TestWork,
+} from '@hybrid-school/core'
+import { fromJson } from '../../platform/db/columns'
+import type { Scope } from '../../platform/db/scope'
+import { keyOf, readTopicNames, topicKeyOf } from './keys'
+import { readNameable, UNNAMED } from './nameable'
+import { eachStanding } from './results'
+import { slicePage } from './slicePage'
+import { readTestWork } from './testWork'
+import { readNames, recipients, studentsIn, type View } from './view'
+import { addWhereabouts } from './whereabouts'
+
+const TESTS_PER_QUERY = 500
+
+async function readTests(scope: Scope, ids: string[], { filter }: View) {
+  const tests = []
+  for (const some of chunks(ids, TESTS_PER_QUERY)) {
+    const rows = await scope
+      .from('items')
+      .select(['id', 'title', 'subject', 'status', 'passThreshold', 'answersReleasedAt'])
+      .select(['createdAt', 'dueAt', 'closedAt', 'timeLimitMin', 'questions'])
+      .where('id', 'in', some)
+      .where('itemType', '=', 'test')
+      .execute()
+    tests.push(...rows)
+  }
+  return tests.filter(
+    ({ id, subject, questions }) =>
+      (!filter.testId || id === filter.testId) &&
+      (!filter.subjectKey || keyOf(subject) === filter.subjectKey) &&
+      (!filter.topicKey ||
+        fromJson(questions).some(({ topic }) => topicKeyOf(topic) === filter.topicKey)),
+  )
+}
+
+type TestHeading = Awaited<ReturnType<typeof readTests>>[number]
+
+/** Finished work is dated by its finish; other work is in any period during which it could be done. */
+function isInPeriod(test: TestHeading, { finishedAt }: TestWork, { from, to }: View['filter']) {
+  if (finishedAt) return Date.parse(finishedAt) >= from && Date.parse(finishedAt) <= to
+  return test.createdAt <= to && (closingTime(test) ?? Infinity) >= from
+}
+
+/** The tests of a view that each student has taken or been given, newest first. */
+async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
+  const { attempts, workOf, lastSyncOf } = await readTestWork(scope, studentIds, view.filter.testId)
+  const [inGroups, byName] = recipients(scope)
+  const given = await inGroups
+    .select('assignments.itemId as testId')
+    .where('groupMembers.userId', 'in', studentIds)
+    .union(
+      byName
+        .select('assignments.itemId as testId')
+        .where('assignmentStudents.studentId', 'in', studentIds),
+    )
+    .execute()
+  const testIdsOf = new Map(studentIds.map((studentId) => [studentId, new Set<string>()]))
+  const allTestIds = new Set<string>()
+  for (const { studentId, testId } of [...given, ...attempts]) {
+    testIdsOf.get(studentId)?.add(testId)
+    allTestIds.add(testId)
+  }
+  const tests = new Map((await readTests(scope, [...allTestIds], view)).map((t) => [t.id, t]))
+
+  const nameable = await readNameable(scope, [...tests.keys()])
+
+  const testsOf = (studentId: string) =>
+    [...(testIdsOf.get(studentId) ?? [])]
+      .flatMap((testId) => {
+        const test = tests.get(testId)
+        if (!test) return []
+        const work = workOf(studentId, test)
+        const withdrawn = !work.attemptId && ['draft', 'archived'].includes(test.status)
+        if (withdrawn || !isInPeriod(test, work, view.filter)) return []
+        const date = work.finishedAt ? Date.parse(work.finishedAt) : test.createdAt
+        const shown = nameable.has(testId)
+          ? { testId, title: test.title, attemptId: work.attemptId }
+          : { testId: null, title: UNNAMED.test, attemptId: null }
+        return [{ test, work, date, shown }]
+      })
+      .sort((a, b) => b.date - a.date || (a.test.id < b.test.id ? -1 : 1))
+  return { testsOf, lastSyncOf }
+}
+
+export async function readStudentTests(
+  scope: Scope,
+  view: View,
+  page: PageQuery,
+): Promise<StudentTestPage> {
+  const { testsOf } = await readTestsGiven(scope, view, [view.scopeId])
+  const results = await scope
+    .from('results')
+    .select(['testId', 'result'])
+    .where('studentId', '=', view.scopeId)
+    .execute()
+  const marksOf = new Map(results.map(({ testId, result }) => [testId, fromJson(result)[3]]))
+  const topicName = await readTopicNames(scope)
+  const { items, nextCursor } = slicePage(testsOf(view.scopeId), page)
+  return {
+    nextCursor,
+    items: items.map(({ test, work, shown }) => ({
+      ...work,
+      ...shown,
+      subject: test.subject,
+      dueAt: toInstantOrNull(test.dueAt),
+      passThreshold: test.passThreshold,
+      answersReleased: test.answersReleasedAt !== null,
+      topics: (marksOf.get(test.id) ?? [])
+        .map(([key, earned, possible, , , waitingEssays = 0]) => ({
+          topic: topicName(key),
+          earned,
+          possible,
+          waitingEssays,
+        }))
+        .sort((a, b) => compareText(a.topic, b.topic)),
+    })),
+  }
+}
+
+/** Of a student's several tests, the one nearest to giving a result explains their silence. */
+const NEAREST_FIRST: TestStatus[] = [
+  'awaitingReview',
+  'held',
+  'inProgress',
+  'downloaded',
+  'notStarted',
+  'setAside',
+  'missed',
+]
+
+export async function readSilence(scope: Scope, view: View, page: PageQuery): Promise<SilencePage> {
+  const { topicKey } = view.filter
+  const assessed = new Set<string>()
+  await eachStanding(scope, view, (standing, studentId) => {
+    if (topicKey ? totalsOn(standing, topicKey) : standing.possible > 0) assessed.add(studentId)
+  })
+  const names = await readNames(scope, studentsIn(scope, view))
+  const silent = names.filter(({ studentId }) => !assessed.has(studentId))
+  const { items, nextCursor } = slicePage(silent, page)
+  if (items.length === 0) return { items: [], nextCursor, total: silent.length }
+
+  await addWhereabouts(scope, view.scope, items)
+  const studentIds = items.map(({ studentId }) => studentId)
+  const { testsOf, lastSyncOf } = await readTestsGiven(scope, view, studentIds)
+  return {
+    nextCursor,
+    total: silent.length,
+    items: items.map((student): Silence => {
+      const tests = testsOf(student.studentId)
+      const [nearest] = NEAREST_FIRST.flatMap((status) =>
+        tests.filter(({ work }) => work.status === status),
+      )
+      return {
+        ...student,
+        status: nearest?.work.status ?? 'notAssigned',
+        testId: nearest?.shown.testId ?? null,
+        testTitle: nearest?.shown.title ?? null,
+        lastSyncAt: toInstantOrNull(lastSyncOf(student.studentId, nearest?.test.id)),
+      }
+    }),
+  }
+}

@@ -1,0 +1,47 @@
+import type { AnalyticsScope, Responses, Role, Sums, Tally, TestResult } from '@hybrid-school/core'
+import type { Json } from '../../platform/db/columns'
+import type { PackedResults } from './packedResults'
+
+export interface ReportRow {
+  id: string
+  networkId: string
+  createdBy: string
+  creatorRole: Role
+  scope: AnalyticsScope
+  scopeId: string
+  testId: string | null
+  title: string
+  createdAt: number
+}
+
+/** Topics and subjects are stored as their `keyOf`. All but the last two can be rebuilt from attempts. */
+declare module '../../platform/db/tables' {
+  interface Tables {
+    /** A row for each attempt that counts, written with the attempt. */
+    results: {
+      studentId: string
+      testId: string
+      networkId: string
+      /** As in `result`, for queries by period. */
+      finishedAt: number
+      result: Json<TestResult>
+      /** In the order of the questions' ids. Null until the attempt is graded. */
+      responses: Json<Responses> | null
+    }
+    /** Students whose results or school have changed since they were last tallied. */
+    staleStudents: { networkId: string; studentId: string }
+    /** What each student adds to their school's tally, so that it can be taken out again. */
+    talliedStudents: Sums & {
+      studentId: string
+      networkId: string
+      schoolId: string
+      results: Json<PackedResults>
+      /** The zone in whose months they were counted. */
+      timeZone: string
+    }
+    schoolTallies: { networkId: string; schoolId: string; tally: Json<Tally> }
+    /** Which of a student's devices hold an item, and so may hold work on it. */
+    deviceDownloads: { studentId: string; itemId: string; deviceId: string; networkId: string }
+    reports: ReportRow
+  }
+}

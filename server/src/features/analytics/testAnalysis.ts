@@ -1,0 +1,89 @@
+import {
+  analyseQuestions,
+  describeTotals,
+  NO_TOPIC,
+  sum,
+  TestStatus,
+  type Participation,
+  type TestAnalysis,
+} from '@hybrid-school/core'
+import { sql } from 'kysely'
+import { fromJson } from '../../platform/db/columns'
+import type { Scope } from '../../platform/db/scope'
+import { findItem, mayChange } from '../items/access'
+import { inIdOrder } from './record'
+import { readTestWork } from './testWork'
+import {
+  ALL_TIME,
+  audienceWithin,
+  countableStudents,
+  countEach,
+  readNames,
+  resultsIn,
+  studentIdsIn,
+  type ItemView,
+} from './view'
+import { addWhereabouts } from './whereabouts'
+
+export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<TestAnalysis> {
+  const test = await findItem(scope, view.itemId, 'test')
+  // Whoever has a result is in the audience, which is slow to work out.
+  const counted = countableStudents(scope).where(
+    'users.id',
+    '=',
+    sql.ref<string>('results.studentId'),
+  )
+  const { within, period = ALL_TIME } = view
+  const rows = await resultsIn(scope, period)
+    .select('responses')
+    .where('testId', '=', test.id)
+    .where(({ exists }) => exists(counted.select('users.id')))
+    .$if(within !== undefined, (query) =>
+      query.where('studentId', 'in', studentIdsIn(scope, within!)),
+    )
+    .execute()
+  const attempts = rows.flatMap(({ responses }) => (responses ? [fromJson(responses)] : []))
+
+  const questions = inIdOrder(
+    fromJson(test.questions).map((question, at) => ({ ...question, number: at + 1 })),
+  )
+  const { statistics, alpha } = analyseQuestions(questions, attempts)
+  const possible = sum(questions.map(({ points }) => points))
+  const totals = possible > 0 ? attempts.map(([scores]) => (sum(scores) / possible) * 100) : []
+  return {
+    testId: test.id,
+    title: test.title,
+    passThreshold: test.passThreshold,
+    canEdit: mayChange(scope, test),
+    attempts: attempts.length,
+    ...describeTotals(totals, test.passThreshold),
+    alpha,
+    questions: questions
+      .map(({ id, number, kind, prompt, options, correct, topic, points }, at) => ({
+        ...{ questionId: id, number, kind, prompt, options, correct, points },
+        topic: topic || NO_TOPIC,
+        ...statistics[at]!,
+      }))
+      .sort((a, b) => a.number - b.number),
+  }
+}
+
+export async function readParticipation(scope: Scope, view: ItemView): Promise<Participation> {
+  const test = await findItem(scope, view.itemId, 'test')
+  const students = audienceWithin(scope, view)
+  const studentIds = students.select('users.id')
+  const { workOf } = await readTestWork(scope, studentIds, test.id)
+  const statuses = (await studentIds.execute()).map(({ id }) => workOf(id, test).status)
+  const counts = countEach(TestStatus.options, statuses)
+  const names = await readNames(scope, students)
+  await addWhereabouts(scope, view.within?.scope ?? 'test', names)
+  return {
+    students: statuses.length,
+    submitted: counts.graded + counts.awaitingReview + counts.held + counts.setAside,
+    counts,
+    items: names.map((student) => ({
+      ...student,
+      ...workOf(student.studentId, test),
+    })),
+  }
+}

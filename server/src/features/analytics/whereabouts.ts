@@ -1,0 +1,71 @@
+import {
+  chunks,
+  type AnalyticsScope,
+  type ListedStudent,
+  type Whereabouts,
+} from '@hybrid-school/core'
+import type { Scope } from '../../platform/db/scope'
+import { taughtGroupIds } from '../roster/visibility'
+import type { View } from './view'
+
+const STUDENTS_PER_QUERY = 1000
+
+/** The name of a group's or a student's school. */
+export async function readSchoolOf(scope: Scope, { scope: kind, scopeId }: View) {
+  if (kind !== 'group' && kind !== 'student') return undefined
+  const schoolId = scope
+    .from(kind === 'group' ? 'groups' : 'users')
+    .select('schoolId')
+    .where('id', '=', scopeId)
+  const school = scope.from('schools').select('name').where('id', 'in', schoolId)
+  return (await school.executeTakeFirst())?.name
+}
+
+async function readWhereabouts(scope: Scope, studentIds: string[], withSchool: boolean) {
+  const schools = await scope.from('schools').select(['id', 'name']).execute()
+  const schoolNames = new Map<string | null, string>(schools.map(({ id, name }) => [id, name]))
+  // Naming any other group would tell a teacher who is in it.
+  const taught = await taughtGroupIds(scope)
+    .select(['name', 'schoolId'])
+    .orderBy('sortKey')
+    .execute()
+  const groups = new Map(taught.map((group, rank) => [group.id, { ...group, rank }]))
+
+  const whereabouts = new Map<string, Required<Pick<Whereabouts, 'groups'>> & Whereabouts>()
+  for (const some of chunks(studentIds, STUDENTS_PER_QUERY)) {
+    const memberships = await scope
+      .from('users')
+      .leftJoin('groupMembers', 'groupMembers.userId', 'users.id')
+      .select(['users.id', 'users.schoolId', 'groupMembers.groupId'])
+      .where('users.id', 'in', some)
+      .execute()
+    const rows = memberships
+      .map(({ id, schoolId, groupId }) => ({ id, schoolId, group: groups.get(groupId ?? '') }))
+      .sort((a, b) => (a.group?.rank ?? 0) - (b.group?.rank ?? 0))
+    for (const { id, schoolId, group } of rows) {
+      const school = withSchool ? schoolNames.get(schoolId) : undefined
+      const place = whereabouts.get(id) ?? { school, groups: [] }
+      whereabouts.set(id, place)
+      if (!group) continue
+      const elsewhere = group.schoolId === schoolId ? '' : ` (${schoolNames.get(group.schoolId)})`
+      place.groups.push(group.name + elsewhere)
+    }
+  }
+  return whereabouts
+}
+
+/**
+ * Adds to each row where its student is found, unless the kind of view says so already.
+ * It changes the rows, as a network's CSV has too many to copy.
+ */
+export async function addWhereabouts<Row extends ListedStudent>(
+  scope: Scope,
+  kind: AnalyticsScope,
+  rows: Row[],
+) {
+  if (kind === 'student' || kind === 'group' || rows.length === 0) return rows
+  const studentIds = [...new Set(rows.map(({ studentId }) => studentId))]
+  const whereabouts = await readWhereabouts(scope, studentIds, kind !== 'school')
+  for (const row of rows) Object.assign(row, whereabouts.get(row.studentId))
+  return rows
+}

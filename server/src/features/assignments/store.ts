@@ -1,0 +1,222 @@
+import { randomUUID } from 'node:crypto'
+import {
+  type Assignment,
+  type AssignmentChange,
+  type NewAssignment,
+  toInstant,
+} from '@hybrid-school/core'
+import { readAllOf } from '../../platform/db/paging'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError, found } from '../../platform/http/apiError'
+import { assignmentsOf, findItem } from '../items/access'
+import type { ItemRow } from '../items/tables'
+import { registerTopics } from '../items/topics'
+import { beforeUnassigning } from '../items/unassigning'
+import { notifyOfWork } from '../notifications/notify'
+import {
+  assertSeesStudents,
+  assertTeachesGroups,
+  isVisibleStudent,
+  taughtGroupIds,
+} from '../roster/visibility'
+import { idToAssign, loadAssignable, needsOwnCopy } from './assignable'
+import { studentsWithout } from './sameWork'
+
+function visibleTo(scope: Scope) {
+  const { id, role } = scope.user
+  if (role === 'admin') return scope.from('assignments')
+  if (role === 'student') {
+    return assignmentsOf(scope).where((is) =>
+      is(
+        is.selectFrom('items').select('status').whereRef('items.id', '=', 'assignments.itemId'),
+        '!=',
+        'draft',
+      ),
+    )
+  }
+  // A union, because PostgreSQL reads the whole table for an `or` with a subquery.
+  const ids = scope.from('assignments').select('assignments.id')
+  const made = ids.where('createdBy', '=', id)
+  const taught = ids.where('groupId', 'in', taughtGroupIds(scope))
+  return scope.from('assignments').where('assignments.id', 'in', made.unionAll(taught))
+}
+
+/** A student's own assignments; for a teacher, those that they made or that go to their groups. */
+export const visibleAssignments = (scope: Scope) =>
+  visibleTo(scope)
+    .selectAll('assignments')
+    .select((sql) => [
+      sql
+        .selectFrom('items')
+        .select('itemType')
+        .whereRef('items.id', '=', 'assignments.itemId')
+        .$asScalar()
+        .as('itemType'),
+      sql
+        .selectFrom('topics')
+        .select('name')
+        .whereRef('topics.id', '=', 'assignments.topicId')
+        .as('topic'),
+    ])
+
+type AssignmentRow = Awaited<ReturnType<ReturnType<typeof visibleAssignments>['execute']>>[number]
+
+/** Names only the students whom the caller may see: a student never learns who else needs help. */
+export async function presentAssignments(
+  scope: Scope,
+  rows: AssignmentRow[],
+): Promise<Assignment[]> {
+  if (rows.length === 0) return []
+  const studentIds = new Map(rows.map(({ id }) => [id, [] as string[]]))
+  const visible = (assignmentIds: string[]) =>
+    scope
+      .from('assignmentStudents')
+      .select(['assignmentId', 'studentId'])
+      .where('assignmentId', 'in', assignmentIds)
+      .where(isVisibleStudent(scope, 'assignmentStudents.studentId'))
+  const named = await readAllOf(scope, [...studentIds.keys()], visible, {
+    by: 'assignmentId',
+    holds: 'text',
+    id: 'studentId',
+  })
+  for (const { assignmentId, studentId } of named) studentIds.get(assignmentId)?.push(studentId)
+  return rows.map((row) => ({
+    ...row,
+    studentIds: studentIds.get(row.id) ?? [],
+    createdAt: toInstant(row.createdAt),
+  }))
+}
+
+export async function readAssignment(scope: Scope, id: string) {
+  const rows = await visibleAssignments(scope).where('assignments.id', '=', id).execute()
+  const [assignment] = await presentAssignments(scope, rows)
+  if (assignment) return assignment
+  found(
+    await scope.from('assignments').select('id').where('id', '=', id).executeTakeFirst(),
+    'assignment',
+  )
+  throw new ApiError('forbidden', 'This assignment is not yours.')
+}
+
+const nameStudents = (scope: Scope, assignmentId: string, studentIds: string[]) =>
+  scope.insertAll(
+    'assignmentStudents',
+    [...new Set(studentIds)].map((studentId) => ({ assignmentId, studentId })),
+  )
+
+async function unnameStudents(scope: Scope, assignmentId: string, studentIds: string[]) {
+  for await (const some of scope.inParts(studentIds)) {
+    await scope
+      .deleteFrom('assignmentStudents')
+      .where('assignmentId', '=', assignmentId)
+      .where('studentId', 'in', some)
+      .execute()
+  }
+}
+
+async function toColumns(
+  scope: Scope,
+  {
+    groupId = null,
+    studentIds = [],
+    reason = 'regular',
+    topic,
+    sourceTestId = null,
+  }: NewAssignment,
+) {
+  if (!groupId && studentIds.length === 0) {
+    throw new ApiError('invalid_request', 'studentIds: Choose a group or at least one student.')
+  }
+  if (sourceTestId) await findItem(scope, sourceTestId, 'test')
+  const findTopic = await registerTopics(scope, [topic])
+  return { groupId, reason, sourceTestId, topicId: findTopic(topic)?.id ?? null }
+}
+
+/** Stores an assignment whose item, group and students have been checked. */
+export async function insertAssignment(scope: Scope, fields: NewAssignment) {
+  const id = randomUUID()
+  const columns = await toColumns(scope, fields)
+  await scope
+    .insert('assignments', {
+      ...columns,
+      id,
+      itemId: fields.itemId,
+      createdBy: scope.user.id,
+      createdAt: scope.now(),
+    })
+    .execute()
+  const { itemId, groupId, studentIds = [], reason } = fields
+  await nameStudents(scope, id, studentIds)
+  await notifyOfWork(scope, await findItem(scope, itemId), [groupId, ...studentIds], reason)
+  return id
+}
+
+/** Whom of those newly named an assignment reaches. Remedial work is never given twice. */
+async function toAdd(scope: Scope, item: ItemRow, { reason, studentIds = [] }: NewAssignment) {
+  await assertSeesStudents(scope, studentIds)
+  return reason === 'remedial' ? studentsWithout(scope, item, studentIds) : studentIds
+}
+
+export const createAssignment = (outer: Scope, fields: NewAssignment) =>
+  outer.writeLong(async (scope) => {
+    const item = await loadAssignable(scope, fields.itemType, fields.itemId)
+    await assertTeachesGroups(scope, fields.groupId ? [fields.groupId] : [])
+    const studentIds = await toAdd(scope, item, fields)
+    if (!fields.groupId && fields.studentIds?.length && studentIds.length === 0) {
+      const message = `studentIds: Each has this ${item.itemType} already, or is deactivated.`
+      throw new ApiError('conflict', message)
+    }
+    const itemId = await idToAssign(scope, item)
+    return readAssignment(scope, await insertAssignment(scope, { ...fields, itemId, studentIds }))
+  })
+
+export const changeAssignment = (outer: Scope, id: string, change: AssignmentChange) =>
+  outer.writeLong(async (scope) => {
+    const current = await readAssignment(scope, id)
+    const edited = { ...current, ...change }
+    if (edited.itemId !== current.itemId || edited.itemType !== current.itemType) {
+      throw new ApiError(
+        'invalid_request',
+        'itemId: An assignment keeps its item. Delete it and make another.',
+      )
+    }
+    // Giving the item to anyone new takes the same rights as assigning it afresh.
+    const newGroupIds = edited.groupId && edited.groupId !== current.groupId ? [edited.groupId] : []
+    const named = new Set(current.studentIds)
+    const newStudentIds = edited.studentIds.filter((studentId) => !named.has(studentId))
+    let added: string[] = []
+    let item: ItemRow | undefined
+    if (newGroupIds.length + newStudentIds.length > 0) {
+      item = await loadAssignable(scope, current.itemType, current.itemId)
+      if (needsOwnCopy(scope, item))
+        throw new ApiError('forbidden', 'Only its owner can give this test to others.')
+      await assertTeachesGroups(scope, newGroupIds)
+      added = await toAdd(scope, item, { ...edited, studentIds: newStudentIds })
+      edited.studentIds = [...edited.studentIds.filter((id) => named.has(id)), ...added]
+    }
+
+    await beforeUnassigning(scope, current.itemId)
+    await scope
+      .update('assignments')
+      .set(await toColumns(scope, edited))
+      .where('id', '=', id)
+      .execute()
+    const staying = new Set(edited.studentIds)
+    await unnameStudents(
+      scope,
+      id,
+      current.studentIds.filter((studentId) => !staying.has(studentId)),
+    )
+    await nameStudents(scope, id, added)
+    if (item) await notifyOfWork(scope, item, [...newGroupIds, ...added], edited.reason)
+    return readAssignment(scope, id)
+  })
+
+/** Students keep their work and receipts, so an item that is assigned again returns as they left it. */
+export const deleteAssignment = (outer: Scope, id: string) =>
+  outer.writeLong(async (scope) => {
+    const { itemId, studentIds } = await readAssignment(scope, id)
+    await beforeUnassigning(scope, itemId)
+    await unnameStudents(scope, id, studentIds)
+    await scope.deleteFrom('assignments').where('id', '=', id).execute()
+  })

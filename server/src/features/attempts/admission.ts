@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto'
+import { closingTime, isPastGrace, isTestClosed } from '@hybrid-school/core'
+import { toJson } from '../../platform/db/columns'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import { isAssigned } from '../items/access'
+import { findReceipt } from '../items/receipts'
+import type { ItemRow, ReceiptRow } from '../items/tables'
+import { asOf } from './provisional'
+import type { AttemptRow } from './tables'
+
+export const clamp = (moment: number, earliest: number, latest: number) =>
+  Math.min(Math.max(moment, earliest), latest)
+
+/** Answers 403 unless the item is the caller's to work on today. */
+export async function assertAssigned(scope: Scope, item: ItemRow) {
+  const withdrawn = item.status === 'draft' || item.status === 'archived'
+  if (withdrawn || !(await isAssigned(scope, item.id, scope.user.id))) {
+    throw new ApiError('forbidden', `This ${item.itemType} is not assigned to you.`)
+  }
+}
+
+export interface Beginning {
+  id?: string
+  /** Set when the work may have begun before this request, on a device that was offline. */
+  earlier?: { startedAt: number | null }
+}
+
+/** Whether the server saw the student download a test before it closed. */
+export function wasDownloadedInTime(test: ItemRow, receipt: ReceiptRow | undefined) {
+  const downloadedAt = receipt?.firstDownloadedAt ?? null
+  return downloadedAt !== null && !isPastGrace(closingTime(test), downloadedAt)
+}
+
+const closed = () => new ApiError('closed', 'Closed. This test takes no new attempts.')
+
+/** When the attempt began, as far as the server can believe it. */
+async function admittedStart(scope: Scope, test: ItemRow, { earlier }: Beginning) {
+  const now = scope.now()
+  // A timed test's questions are sent only once it has started, so its clock is always the server's.
+  const receipt = earlier && !test.timeLimitMin ? await findReceipt(scope, test.id) : undefined
+  if (!earlier || !receipt) {
+    await assertAssigned(scope, test)
+    if (isTestClosed(test, now)) throw closed()
+    return now
+  }
+  const claimed = earlier.startedAt
+  const startedAt = clamp(claimed ?? now, receipt.firstFetchedAt, now)
+  const closesAt = closingTime(test)
+  if (closesAt === null || !isTestClosed(test, now) || startedAt <= closesAt) return startedAt
+  if (!wasDownloadedInTime(test, receipt)) throw closed()
+  return startedAt
+}
+
+async function assertUnusedId(scope: Scope, id: string) {
+  const attempts = scope.acrossNetworks.selectFrom('attempts').select('id')
+  if (await attempts.where('id', '=', id).executeTakeFirst()) {
+    throw new ApiError('invalid_request', 'id: Another attempt has this id.')
+  }
+}
+
+/** The caller's new attempt, not yet stored, or the reason why they may not have one. */
+export async function admitAttempt(scope: Scope, test: ItemRow, beginning: Beginning) {
+  const startedAt = await admittedStart(scope, test, beginning)
+  if (beginning.id) await assertUnusedId(scope, beginning.id)
+  const attempt: AttemptRow = {
+    id: beginning.id ?? randomUUID(),
+    networkId: scope.networkId,
+    testId: test.id,
+    studentId: scope.user.id,
+    state: 'inProgress',
+    holdReason: null,
+    totalPercent: null,
+    startedAt,
+    deadlineAt: null,
+    finishedAt: null,
+    submittedAt: null,
+    syncedLate: 0,
+    timeUnverified: null,
+    decision: null,
+    regradedAt: null,
+    deviceId: null,
+    scores: toJson({}),
+    overrides: toJson({}),
+    answers: toJson([]),
+    answersAtDeadline: null,
+    otherAnswers: null,
+  }
+  return { ...asOf(scope.now(), attempt, test), answersAtDeadline: null }
+}

@@ -1,0 +1,70 @@
+import { attemptDeadline, judgeArrival, type Arrival } from '@hybrid-school/core'
+import { toFlag } from '../../platform/db/columns'
+import type { NetworkScope } from '../../platform/db/scope'
+import { receiptOf } from '../items/receipts'
+import type { ItemRow } from '../items/tables'
+import { unassignedAt } from '../items/unassigning'
+import { languageOf } from '../roster/networks'
+import { held, marked } from './store'
+import type { AttemptRow } from './tables'
+
+export type Times = Pick<Arrival, 'finishedAt' | 'receivedAt' | 'timeUnverified' | 'unassignedAt'>
+
+function verdictOn(test: ItemRow, startedAt: number, times: Times) {
+  const deadlineAt = attemptDeadline(test, startedAt)
+  const { syncedLate, holdReason } = judgeArrival({
+    ...times,
+    deadline: deadlineAt,
+    timed: test.timeLimitMin !== null,
+    answersReleased: (test.answersReleasedAt ?? Infinity) <= times.receivedAt,
+  })
+  return { deadlineAt, syncedLate: toFlag(syncedLate), holdReason }
+}
+
+/** A submission as it stands on arrival: marked, or held for a teacher. */
+export function judge(
+  test: ItemRow,
+  attempt: AttemptRow,
+  times: Times,
+  language: string,
+): AttemptRow {
+  const { holdReason, ...lateness } = verdictOn(test, attempt.startedAt, times)
+  const judged = {
+    ...attempt,
+    ...lateness,
+    startedAt: Math.min(attempt.startedAt, times.finishedAt),
+    finishedAt: times.finishedAt,
+    submittedAt: times.receivedAt,
+    timeUnverified: toFlag(times.timeUnverified),
+    decision: null,
+  }
+  return holdReason ? held(judged, holdReason) : marked(judged, test, language)
+}
+
+/**
+ * Late work as it would have stood under a deadline that has since moved later. What counts keeps
+ * its marks, and what a teacher declined or set aside stays so.
+ */
+export async function judgedAgain(
+  scope: NetworkScope,
+  test: ItemRow,
+  attempt: AttemptRow,
+): Promise<AttemptRow> {
+  const { startedAt, finishedAt, submittedAt, deadlineAt } = attempt
+  if (!attempt.syncedLate || finishedAt === null || submittedAt === null) return attempt
+  const movedLater = (attemptDeadline(test, startedAt) ?? Infinity) > (deadlineAt ?? Infinity)
+  if (!movedLater || attempt.holdReason === 'setAside') return attempt
+
+  const [receipt] = await receiptOf(scope, attempt.studentId, test.id)
+  const { holdReason, ...lateness } = verdictOn(test, startedAt, {
+    finishedAt,
+    receivedAt: submittedAt,
+    timeUnverified: attempt.timeUnverified !== 0,
+    unassignedAt: receipt ? await unassignedAt(scope, receipt) : null,
+  })
+  const judged = { ...attempt, ...lateness }
+  if (attempt.holdReason === null) return judged
+  return holdReason
+    ? held(judged, holdReason)
+    : { ...marked(judged, test, await languageOf(scope)), decision: 'deadlineMoved' }
+}

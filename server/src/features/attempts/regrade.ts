@@ -1,0 +1,46 @@
+import { fromJson } from '../../platform/db/columns'
+import type { NetworkScope } from '../../platform/db/scope'
+import { counts, recordAttempts } from '../analytics/record'
+import type { ItemRow } from '../items/tables'
+import { notifyOfDecision } from '../notifications/notify'
+import { languageOf } from '../roster/networks'
+import { marked, writeChanges } from './store'
+import type { AttemptRow, TestChangeRow } from './tables'
+
+function scoresDiffer(before: AttemptRow, after: AttemptRow, questionIds: string[]) {
+  const [old, fresh] = [fromJson(before.scores), fromJson(after.scores)]
+  return questionIds.some((id) => old[id] !== fresh[id])
+}
+
+/** Marks the changed questions of these attempts again, and keeps the figures in step. */
+export async function regrade(
+  scope: NetworkScope,
+  test: ItemRow,
+  change: TestChangeRow,
+  attempts: AttemptRow[],
+) {
+  const questionIds = fromJson(change.questionIds)
+  const language = await languageOf(scope)
+  const moved: AttemptRow[] = []
+  for (const attempt of attempts.filter(counts)) {
+    const after = marked(attempt, test, language, questionIds)
+    if (scoresDiffer(attempt, after, questionIds)) {
+      await writeChanges(scope, attempt, { ...after, regradedAt: change.changedAt })
+      moved.push(after)
+    } else if (change.regroups) moved.push(attempt)
+  }
+  await recordAttempts(scope, test, moved)
+}
+
+/** One notice, once the regrade is done, for all whose scores it changed. */
+export async function tellRegraded(scope: NetworkScope, test: ItemRow, change: TestChangeRow) {
+  if (fromJson(change.questionIds).length === 0) return
+  const regraded = await scope
+    .from('attempts')
+    .select('studentId')
+    .where('testId', '=', test.id)
+    .where('regradedAt', '=', change.changedAt)
+    .execute()
+  const studentIds = regraded.map(({ studentId }) => studentId)
+  await notifyOfDecision(scope, test, 'work_regraded', studentIds)
+}

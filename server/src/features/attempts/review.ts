@@ -1,0 +1,130 @@
+import {
+  essayPlainText,
+  hasContent,
+  matchKeywords,
+  scoreAnswer,
+  toInstant,
+  type Answer,
+  type AttemptReview,
+  type Question,
+  type ReviewedAnswer,
+  type ReviewKind,
+  type ReviewList,
+  type ReviewQuery,
+} from '@hybrid-school/core'
+import type { ExpressionBuilder } from 'kysely'
+import { fromJson } from '../../platform/db/columns'
+import { readPage } from '../../platform/db/paging'
+import type { Scope } from '../../platform/db/scope'
+import type { Tables } from '../../platform/db/tables'
+import { languageOf } from '../roster/networks'
+import { visibleStudentIds } from '../roster/visibility'
+import { keptAnswersOf } from './otherAnswers'
+import { summarise, type AttemptOnTest } from './store'
+
+function ofKind(eb: ExpressionBuilder<Tables, 'attempts'>, kind: ReviewKind | undefined) {
+  const essays = eb('state', '=', 'awaitingReview')
+  const held = eb('state', '=', 'submitted').and('holdReason', '!=', 'setAside')
+  const noteworthy = eb('syncedLate', '=', 1).or('otherAnswers', 'is not', null)
+  const decided = eb.or([
+    eb('holdReason', '=', 'setAside'),
+    eb('holdReason', 'is', null).and(noteworthy),
+  ])
+  return kind ? { essays, held, decided }[kind] : eb.or([essays, held])
+}
+
+/** A teacher reviews their own students on the tests that they wrote or assigned. */
+function reviewable(scope: Scope, kind: ReviewKind | undefined) {
+  const attempts = scope.from('attempts').where((eb) => ofKind(eb, kind))
+  if (scope.user.role === 'admin') return attempts
+  const written = scope.from('items').select('items.id').where('ownerId', '=', scope.user.id)
+  const assigned = scope
+    .from('assignments')
+    .select('itemId as id')
+    .where('createdBy', '=', scope.user.id)
+  return attempts
+    .where('testId', 'in', written.union(assigned))
+    .where('studentId', 'in', visibleStudentIds(scope))
+}
+
+/** What has waited longest comes first; of decided work, the newest. */
+export async function listForReview(scope: Scope, query: ReviewQuery): Promise<ReviewList> {
+  const attempts = reviewable(scope, query.kind)
+  const rows = attempts
+    .innerJoin('items', 'items.id', 'attempts.testId')
+    .innerJoin('users', 'users.id', 'attempts.studentId')
+    .select(['attempts.id', 'testId', 'studentId', 'state', 'holdReason', 'totalPercent'])
+    .select(['startedAt', 'deadlineAt', 'finishedAt', 'submittedAt', 'syncedLate'])
+    .select(['decision', 'regradedAt'])
+    .select(['title', 'dueAt', 'displayName'])
+    .select((eb) => eb('otherAnswers', 'is not', null).as('hasOtherAnswers'))
+  const page = await readPage(rows, query, {
+    by: 'attempts.submittedAt',
+    holds: 'number',
+    id: 'attempts.id',
+    direction: query.kind === 'decided' ? 'desc' : 'asc',
+  })
+  const { total } = await attempts
+    .select((eb) => eb.fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow()
+  const items = page.items.map((row) => ({
+    ...summarise(row, row),
+    studentName: row.displayName,
+    hasOtherAnswers: Boolean(row.hasOtherAnswers),
+  }))
+  return { items, nextCursor: page.nextCursor, total }
+}
+
+function reviewAnswers(
+  questions: Question[],
+  answers: Answer[],
+  language: string,
+  overrides = new Map<string, number>(),
+  stored = new Map<string, number | null>(),
+): ReviewedAnswer[] {
+  const answerTo = new Map(answers.map((answer) => [answer.questionId, answer]))
+  return questions.map((question) => {
+    const answer = answerTo.get(question.id)
+    const text = question.kind === 'essay' ? essayPlainText(answer?.text ?? '') : ''
+    // A stored score stands until its question is regraded, even if the rules have changed since.
+    const standing = overrides.has(question.id) ? undefined : stored.get(question.id)
+    return {
+      questionId: question.id,
+      choice: answer?.choice ?? [],
+      text,
+      keywords: matchKeywords(text, question.keywords, language),
+      automaticScore: standing ?? scoreAnswer(question, answer, language),
+      teacherScore: overrides.get(question.id) ?? null,
+    }
+  })
+}
+
+export async function toReview(
+  scope: Scope,
+  { attempt, test }: AttemptOnTest,
+): Promise<AttemptReview> {
+  const student = await scope
+    .from('users')
+    .select('displayName')
+    .where('id', '=', attempt.studentId)
+    .executeTakeFirstOrThrow()
+  const questions = fromJson(test.questions)
+  const overrides = new Map(Object.entries(fromJson(attempt.overrides)))
+  const scores = new Map(Object.entries(fromJson(attempt.scores)))
+  const language = await languageOf(scope)
+  const { answersAtDeadline } = attempt
+  return {
+    ...summarise(attempt, test),
+    studentName: student.displayName,
+    questions,
+    answers: reviewAnswers(questions, fromJson(attempt.answers), language, overrides, scores),
+    answeredAtDeadline:
+      answersAtDeadline === null ? null : fromJson(answersAtDeadline).filter(hasContent).length,
+    hasOtherAnswers: attempt.otherAnswers !== null,
+    otherAnswers: keptAnswersOf(attempt).map(({ source, receivedAt, answers }) => ({
+      source,
+      receivedAt: toInstant(receivedAt),
+      answers: reviewAnswers(questions, answers, language),
+    })),
+  }
+}

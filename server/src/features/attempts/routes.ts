@@ -1,0 +1,88 @@
+import {
+  Attempt,
+  AttemptChange,
+  AttemptQuery,
+  AttemptStart,
+  IdParams,
+  pageOf,
+  Submission,
+} from '@hybrid-school/core'
+import type { Scope } from '../../platform/db/scope'
+import { STAFF, STUDENTS, type Routes } from '../../platform/http/routes'
+import { forgetAttempts } from '../analytics/record'
+import { notifyOfDecision } from '../notifications/notify'
+import { decide } from './decisions'
+import { listAttempts } from './list'
+import { changeScores } from './overrides'
+import { SWEEP_EVERY_MS, sweepAttempts } from './provisional'
+import { reviewRoutes } from './reviewRoutes'
+import { loadAttempt, presentAttempt, toAttempt } from './store'
+import { saveAnswers, startAttempt, submitAttempt, type Outcome } from './studentWrites'
+import { applyLeftTestChanges } from './testChanges'
+
+function attemptOrRefusal(scope: Scope, outcome: Outcome) {
+  if (outcome.refusal) throw outcome.refusal
+  return presentAttempt(scope, outcome)
+}
+
+export const attemptRoutes: Routes = async (app) => {
+  const response = { 200: Attempt }
+  app.register(reviewRoutes)
+  app.jobs.every('attempts.sweep', SWEEP_EVERY_MS, (signal) => sweepAttempts(app.services, signal))
+  app.jobs.every('attempts.testChanges', SWEEP_EVERY_MS, (signal) =>
+    applyLeftTestChanges(app.services, signal),
+  )
+
+  app.get(
+    '/attempts',
+    { schema: { querystring: AttemptQuery, response: { 200: pageOf(Attempt) } } },
+    ({ scope, query }) => listAttempts(scope, query),
+  )
+
+  app.get('/attempts/:id', { schema: { params: IdParams, response } }, async ({ scope, params }) =>
+    presentAttempt(scope, await loadAttempt(scope, params.id)),
+  )
+
+  app.post(
+    '/attempts',
+    { config: { access: STUDENTS }, schema: { body: AttemptStart, response } },
+    async ({ scope, body }) =>
+      presentAttempt(scope, await scope.write((scope) => startAttempt(scope, body))),
+  )
+
+  app.patch(
+    '/attempts/:id',
+    { schema: { params: IdParams, body: AttemptChange, response } },
+    async ({ scope, params, body }) => {
+      if (scope.user.role !== 'student') {
+        return toAttempt(await decide(scope, params.id, changeScores(body)))
+      }
+      const answers = body.answers ?? []
+      return attemptOrRefusal(
+        scope,
+        await scope.write((scope) => saveAnswers(scope, params, { answers })),
+      )
+    },
+  )
+
+  app.post(
+    '/attempts/:id/submit',
+    { config: { access: STUDENTS }, schema: { params: IdParams, body: Submission, response } },
+    async ({ scope, params, body }) =>
+      attemptOrRefusal(scope, await scope.write((scope) => submitAttempt(scope, params, body))),
+  )
+
+  app.delete(
+    '/attempts/:id',
+    { config: { access: STAFF }, schema: { params: IdParams } },
+    async ({ scope, params }, reply) => {
+      await scope.write(async (scope) => {
+        const { attempt, test } = await loadAttempt(scope, params.id)
+        await notifyOfDecision(scope, test, 'work_removed', [attempt.studentId])
+        await forgetAttempts(scope, [attempt])
+        await scope.deleteFrom('attempts').where('id', '=', attempt.id).execute()
+      })
+      return reply.status(204).send()
+    },
+  )
+}

@@ -1,0 +1,181 @@
+import {
+  attemptDeadline,
+  markAttempt,
+  toInstant,
+  toInstantOrNull,
+  type Attempt,
+  type TestWindow,
+} from '@hybrid-school/core'
+import { LRUCache } from 'lru-cache'
+import { fromJson, toJson } from '../../platform/db/columns'
+import { prepared, preparedWrite } from '../../platform/db/prepared'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import { ApiError, found } from '../../platform/http/apiError'
+import { counts, recordAttempts } from '../analytics/record'
+import { findItem, isAssigned } from '../items/access'
+import type { ItemRow, StoredQuestion } from '../items/tables'
+import { assertSeesStudents } from '../roster/visibility'
+import { declinedOf } from './otherAnswers'
+import type { AttemptRow } from './tables'
+
+export interface AttemptOnTest {
+  attempt: AttemptRow
+  test: ItemRow
+}
+
+/** Whether the student can still change an attempt's answers by saving. */
+export const isUnfinished = ({ state, holdReason }: AttemptRow) =>
+  state === 'inProgress' || holdReason === 'provisional'
+
+/** Answers 403 unless the caller is the student, or staff who may see them. */
+export async function assertSeesWorkOf(scope: Scope, studentId: string) {
+  if (scope.user.role !== 'student') return assertSeesStudents(scope, [studentId])
+  if (studentId !== scope.user.id) throw new ApiError('forbidden', 'This work is not yours.')
+}
+
+export const attemptWithId = prepared((scope, id: string) =>
+  scope.from('attempts').selectAll().where('id', '=', id),
+)
+
+export const attemptOfStudent = prepared((scope, studentId: string, testId: string) =>
+  scope
+    .from('attempts')
+    .selectAll()
+    .where('studentId', '=', studentId)
+    .where('testId', '=', testId),
+)
+
+const parsedQuestions = new LRUCache<ItemRow['questions'], StoredQuestion[]>({
+  maxSize: 2_000_000,
+  sizeCalculation: (_questions, json) => json.length,
+  memoMethod: (json) => fromJson(json),
+})
+
+/** A whole group submits the same test at once, so its questions are parsed once for all. */
+export const questionsOf = (test: ItemRow) => parsedQuestions.memo(test.questions)
+
+export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTest> {
+  const [row] = await attemptWithId(scope, id)
+  const attempt = found(row, 'attempt')
+  await assertSeesWorkOf(scope, attempt.studentId)
+  return { attempt, test: await findItem(scope, attempt.testId) }
+}
+
+/**
+ * The attempt as it stands once it counts. The test's present key marks the questions in `only`,
+ * or all of them, and the others keep their stored scores.
+ */
+export function marked(
+  attempt: AttemptRow,
+  test: ItemRow,
+  language: string,
+  only?: string[],
+): AttemptRow {
+  const standing = Object.entries(fromJson(attempt.scores)).flatMap(([id, score]) =>
+    only && !only.includes(id) && score !== null ? [[id, score] as const] : [],
+  )
+  const { scores, totalPercent, state } = markAttempt(
+    questionsOf(test),
+    fromJson(attempt.answers),
+    { ...Object.fromEntries(standing), ...fromJson(attempt.overrides) },
+    language,
+  )
+  return { ...attempt, state, holdReason: null, totalPercent, scores: toJson(scores) }
+}
+
+/** The attempt as it stands while it waits for a teacher: without marks, outside all figures. */
+export const held = (attempt: AttemptRow, holdReason: AttemptRow['holdReason']): AttemptRow => ({
+  ...attempt,
+  state: 'submitted',
+  holdReason,
+  totalPercent: null,
+  scores: toJson({}),
+})
+
+const insertAttempt = preparedWrite((scope, attempt: AttemptRow) =>
+  scope.insert('attempts', attempt),
+)
+
+const updateAttempt = preparedWrite(
+  (scope, { id, ...changes }: Partial<AttemptRow> & { id: string }) =>
+    scope.update('attempts').set(changes).where('id', '=', id),
+)
+
+/** Writes the columns that differ, and tells whether any did. */
+export async function writeChanges(scope: NetworkScope, before: AttemptRow, after: AttemptRow) {
+  const changes = Object.entries(after).filter(
+    ([column, value]) => value !== before[column as keyof AttemptRow],
+  )
+  if (changes.length === 0) return false
+  await updateAttempt(scope, { ...Object.fromEntries(changes), id: before.id })
+  return true
+}
+
+/** Stores a new or changed attempt, and keeps the analytics in step with it. */
+export async function storeAttempt(
+  scope: NetworkScope,
+  test: ItemRow,
+  before: AttemptRow | undefined,
+  after: AttemptRow,
+): Promise<AttemptOnTest> {
+  if (!before) await insertAttempt(scope, after)
+  const changed = !before || (await writeChanges(scope, before, after))
+  const inFigures = counts(after) || (before && counts(before))
+  if (changed && inFigures) await recordAttempts(scope, test, [after])
+  return { attempt: after, test }
+}
+
+type Summarised = Omit<
+  AttemptRow,
+  | 'scores'
+  | 'overrides'
+  | 'answers'
+  | 'answersAtDeadline'
+  | 'otherAnswers'
+  | 'deviceId'
+  | 'timeUnverified'
+  | 'networkId'
+>
+
+/** The fields of an attempt that need neither its answers nor its test's questions. */
+export function summarise(attempt: Summarised, test: TestWindow & { title: string }) {
+  const { id, testId, studentId, state, holdReason, totalPercent, startedAt } = attempt
+  return {
+    id,
+    testId,
+    testTitle: test.title,
+    studentId,
+    state,
+    holdReason,
+    totalPercent,
+    startedAt: toInstant(startedAt),
+    deadlineAt: toInstantOrNull(
+      state === 'inProgress' ? attemptDeadline(test, startedAt) : attempt.deadlineAt,
+    ),
+    finishedAt: toInstantOrNull(attempt.finishedAt),
+    submittedAt: toInstantOrNull(attempt.submittedAt),
+    syncedLate: attempt.syncedLate === 1,
+    decision: attempt.decision,
+    regradedAt: toInstantOrNull(attempt.regradedAt),
+  }
+}
+
+export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
+  const questions = questionsOf(test)
+  const scores = new Map(Object.entries(fromJson(attempt.scores)))
+  return {
+    ...summarise(attempt, test),
+    answers: fromJson(attempt.answers),
+    declinedAnswers: declinedOf(attempt)?.answers ?? [],
+    questionIds: questions.map(({ id }) => id),
+    scorePerQuestion: questions.map(({ id }) => scores.get(id) ?? null),
+    pointsPerQuestion: questions.map(({ points }) => points),
+  }
+}
+
+/** As `toAttempt`, and tells a student in mid-test if the test is no longer theirs. */
+export async function presentAttempt(scope: Scope, work: AttemptOnTest): Promise<Attempt> {
+  const isSitting = scope.user.role === 'student' && isUnfinished(work.attempt)
+  const unassigned = isSitting && !(await isAssigned(scope, work.test.id))
+  return { ...toAttempt(work), ...(unassigned && { unassigned }) }
+}

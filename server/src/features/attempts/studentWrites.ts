@@ -1,0 +1,155 @@
+import {
+  GRACE_MS,
+  mergeAnswers,
+  sameAnswers,
+  toEpochOrNull,
+  type Answer,
+  type AttemptStart,
+  type Submission,
+} from '@hybrid-school/core'
+import { fromJson } from '../../platform/db/columns'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import { findItem } from '../items/access'
+import { findReceipt } from '../items/receipts'
+import { unassignedAt } from '../items/unassigning'
+import { languageOf } from '../roster/networks'
+import { admitAttempt, clamp, wasDownloadedInTime, type Beginning } from './admission'
+import { checkAnswers } from './checkAnswers'
+import { judge, type Times } from './judging'
+import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
+import { asOf } from './provisional'
+import {
+  attemptOfStudent,
+  isUnfinished,
+  loadAttempt,
+  questionsOf,
+  storeAttempt,
+  type AttemptOnTest,
+} from './store'
+import type { AttemptRow } from './tables'
+
+// A student's writes, the same whether they come alone or from a device's queue. Each runs inside
+// a write, and throws any refusal before it changes a row, so that a batch can go on after it.
+
+/** A route names an attempt by its id; a queue, which may never have learnt that, by its test. */
+export type Target = { id: string } | { testId: string; deviceId: string }
+
+export interface Outcome extends AttemptOnTest {
+  /** Returned, not thrown, because the answers that came with it are kept. */
+  refusal?: ApiError
+}
+
+interface Opened extends AttemptOnTest {
+  stored: AttemptRow | undefined
+}
+
+const deviceOf = (target: Target) => ('deviceId' in target ? target.deviceId : null)
+
+async function open(scope: Scope, target: { id: string } | { testId: string }, how: Beginning) {
+  if ('id' in target) {
+    const { attempt, test } = await loadAttempt(scope, target.id)
+    return { test, stored: attempt, attempt: asOf(scope.now(), attempt, test) }
+  }
+  const test = await findItem(scope, target.testId, 'test')
+  const [stored] = await attemptOfStudent(scope, scope.user.id, test.id)
+  const attempt = stored ? asOf(scope.now(), stored, test) : await admitAttempt(scope, test, how)
+  return { test, stored, attempt }
+}
+
+const store = (scope: Scope, { test, stored }: Opened, attempt: AttemptRow) =>
+  storeAttempt(scope, test, stored, attempt)
+
+function keeping(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
+  const from = { source: 'secondDevice', deviceId: deviceOf(target) } as const
+  return keepOtherAnswers(attempt, { ...from, receivedAt: scope.now(), answers })
+}
+
+export const alreadySubmitted = () =>
+  new ApiError('already_submitted', 'This test has already been submitted.')
+
+/** The last to arrive counts, but it may be another device's old draft, so what it replaces is kept. */
+function adding(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
+  const before = fromJson(attempt.answers)
+  const deviceId = deviceOf(target)
+  const merged = { ...withAnswers(attempt, mergeAnswers(before, answers)), deviceId }
+  if (attempt.deviceId === deviceId) return merged
+  // Kept under no device, so that nothing its own device sends later can stand in for it.
+  const from = { source: 'secondDevice', deviceId: null } as const
+  return keepOtherAnswers(merged, { ...from, receivedAt: scope.now(), answers: before })
+}
+
+/** Gives the student's one attempt, starting it if there is none. */
+export async function startAttempt(scope: Scope, { testId, id, startedAt }: AttemptStart) {
+  const earlier = startedAt ? { startedAt: Date.parse(startedAt) } : undefined
+  const opened = await open(scope, { testId }, { id, earlier })
+  return store(scope, opened, opened.attempt)
+}
+
+export async function saveAnswers(
+  scope: Scope,
+  target: Target,
+  { answers, startedAt }: Pick<Submission, 'answers' | 'startedAt'>,
+): Promise<Outcome> {
+  const opened = await open(scope, target, { earlier: { startedAt: toEpochOrNull(startedAt) } })
+  const { attempt, test } = opened
+  checkAnswers(questionsOf(test), answers)
+  if (!isUnfinished(attempt)) {
+    // A queue that lost its reply sends its drafts again, and they are no second device's.
+    const sameDevice = attempt.deviceId !== null && attempt.deviceId === deviceOf(target)
+    const replayed = sameDevice && attempt.finishedAt !== null
+    const kept = replayed ? attempt : keeping(scope, attempt, target, answers)
+    const outcome = await store(scope, opened, kept)
+    // If a teacher ruled on a provisional attempt, the student's own submission is still welcome.
+    return attempt.finishedAt === null ? outcome : { ...outcome, refusal: alreadySubmitted() }
+  }
+  const saved = adding(scope, attempt, target, answers)
+  const addsLateWork =
+    attempt.state === 'submitted' &&
+    !sameAnswers(fromJson(attempt.answers), fromJson(saved.answers))
+  return store(scope, opened, addsLateWork ? { ...saved, syncedLate: 1 } : saved)
+}
+
+/** A submission's times, as far as the server can believe them. */
+async function timesOf(
+  scope: Scope,
+  { attempt, test }: AttemptOnTest,
+  submission: Submission,
+): Promise<Times> {
+  const receivedAt = scope.now()
+  const receipt = await findReceipt(scope, test.id)
+  // A finish cannot be in the future, nor before the questions reached the student.
+  const claimed = toEpochOrNull(submission.finishedAt) ?? receivedAt
+  const fetchedAt = test.timeLimitMin ? undefined : receipt?.firstFetchedAt
+  const earliest =
+    claimed < attempt.startedAt ? (fetchedAt ?? attempt.startedAt) : attempt.startedAt
+  // With neither a start nor a download on record by the deadline, there is only the phone's word.
+  const startedInTime = attempt.state === 'inProgress' || attempt.answersAtDeadline !== null
+  const unwitnessed = !startedInTime && !wasDownloadedInTime(test, receipt)
+  return {
+    receivedAt,
+    finishedAt: clamp(claimed, earliest, receivedAt),
+    timeUnverified: unwitnessed || claimed < earliest - GRACE_MS || !!submission.timeUnverified,
+    unassignedAt: receipt ? await unassignedAt(scope, receipt) : null,
+  }
+}
+
+/** The student's own submission. It replaces a provisional one, even if the teacher accepted that. */
+export async function submitAttempt(
+  scope: Scope,
+  target: Target,
+  submission: Submission,
+): Promise<Outcome> {
+  const startedAt = toEpochOrNull(submission.startedAt ?? submission.finishedAt)
+  const opened = await open(scope, target, { earlier: { startedAt } })
+  const { attempt, test } = opened
+  checkAnswers(questionsOf(test), submission.answers)
+  if (attempt.finishedAt !== null) {
+    const kept = keeping(scope, attempt, target, submission.answers)
+    return { ...(await store(scope, opened, kept)), refusal: alreadySubmitted() }
+  }
+
+  const times = await timesOf(scope, opened, submission)
+  const handedIn = handedInBy(deviceOf(target), adding(scope, attempt, target, submission.answers))
+  return store(scope, opened, judge(test, handedIn, times, await languageOf(scope)))
+}

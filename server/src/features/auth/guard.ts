@@ -1,0 +1,85 @@
+import type { IncomingHttpHeaders } from 'node:http'
+import { NO_MEMBERSHIP_MESSAGE } from '@hybrid-school/core'
+import type { FastifyInstance } from 'fastify'
+import { preparedAcrossNetworks } from '../../platform/db/prepared'
+import { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import type { Services } from '../../platform/services'
+import { hashSecret, isOfClosedAccount } from './tokens'
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that needs a token. */
+    bearer: { email: string; hash: string }
+  }
+}
+
+/** A browser's WebSocket cannot send headers, so it offers the subprotocols `bearer` and its token. */
+function tokenOf(headers: IncomingHttpHeaders) {
+  const offered = headers.authorization ?? headers['sec-websocket-protocol'] ?? ''
+  return /^bearer[ ,]+([\w-]+)$/i.exec(offered)?.[1]
+}
+
+const bearerWithHash = preparedAcrossNetworks((queries, hash: string, now: number) =>
+  queries
+    .selectFrom('tokens')
+    .leftJoin('users', (join) =>
+      join.onRef('users.email', '=', 'tokens.email').on('active', '=', 1),
+    )
+    .select(['hash', 'tokens.email', 'users.id', 'networkId', 'schoolId', 'role'])
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', now),
+)
+
+const findBearer = async ({ database, now }: Services, token: string) =>
+  (await bearerWithHash(database, hashSecret(token), now()))[0]
+
+const refusalOf = async (services: Services, token?: string) =>
+  token && (await isOfClosedAccount(services, token))
+    ? new ApiError('unauthenticated', 'Your school has closed this account.', {
+        reason: 'account_closed',
+      })
+    : new ApiError('unauthenticated', 'Sign in to go on.')
+
+/** Makes every route need sign-in unless its `access` says otherwise. */
+export function guardRoutes(app: FastifyInstance) {
+  app.decorateRequest('scope')
+  app.decorateRequest('bearer')
+  app.addHook('onRequest', async (request) => {
+    const { access, signedLinks } = request.routeOptions.config
+    if (access === 'public' || request.is404) return
+    const { signature } = request.query as { signature?: unknown }
+    if (signedLinks && typeof signature === 'string') {
+      const [path = ''] = request.url.split('?')
+      const scope = await scopeForUser(app.services, app.signer.verify(path, signature))
+      if (!scope) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
+      request.scope = scope
+      return
+    }
+    const token = tokenOf(request.headers)
+    const bearer = token && (await findBearer(app.services, token))
+    if (!bearer) throw await refusalOf(app.services, token)
+    request.bearer = bearer
+    if (access === 'token') return
+
+    const { id, networkId, schoolId, role } = bearer
+    if (!id || !networkId || !role) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
+    if (access && !access.includes(role))
+      throw new ApiError('forbidden', 'Your role cannot do this.')
+    request.scope = new Scope(app.services, { id, networkId, schoolId, role })
+  })
+}
+
+const activeUser = preparedAcrossNetworks((queries, id: string) =>
+  queries
+    .selectFrom('users')
+    .select(['id', 'networkId', 'schoolId', 'role'])
+    .where('id', '=', id)
+    .where('active', '=', 1),
+)
+
+/** The scope of a user who is known by other means, such as a signed URL. None if they are deactivated. */
+export async function scopeForUser(services: Services, userId: string) {
+  const [user] = await activeUser(services.database, userId)
+  return user && new Scope(services, user)
+}

@@ -1,0 +1,29 @@
+export type CodeSource = 'mail' | 'administrator'
+
+/** Sign-in proves an address, which need not belong to any user, so these are keyed by address. */
+declare module '../../platform/db/tables' {
+  interface Tables {
+    tokens: { hash: string; email: string; expiresAt: number }
+    /** Tokens that an administrator's change ended, so that their devices can be told why. */
+    endedTokens: { hash: string; userId: string; expiresAt: number }
+    /** One live code from each source, so that asking for mail cannot cancel an administrator's code. */
+    signInCodes: {
+      email: string
+      source: CodeSource
+      hash: string
+      wrongTries: number
+      expiresAt: number
+    }
+    /** For `http/countedLimits.ts`. */
+    limitCounts: { subject: string; kind: string; count: number; expiresAt: number }
+    /** The issuer's name is copied, so that the record outlives their account. */
+    issuedCodes: {
+      id: string
+      networkId: string
+      userId: string
+      issuedBy: string
+      issuedByName: string
+      issuedAt: number
+    }
+  }
+}

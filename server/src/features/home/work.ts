@@ -1,0 +1,170 @@
+import {
+  DAY_MS,
+  type Home,
+  type HomeItem,
+  isRealTopic,
+  type PageQuery,
+  toInstantOrNull,
+} from '@hybrid-school/core'
+import { fromJson, type Json, toJson } from '../../platform/db/columns'
+import { listed } from '../../platform/db/lists'
+import { prepared } from '../../platform/db/prepared'
+import type { Scope } from '../../platform/db/scope'
+import { slicePage } from '../analytics/slicePage'
+import { selectAssigned } from '../items/access'
+import { statusAt } from '../items/status'
+
+const MISSED_TEST_STAYS_MS = 14 * DAY_MS
+
+/** Finished work piles up all year, so Home carries only the latest. */
+const DONE_ON_HOME = 10
+
+/** The least that tells pending work from finished, for every assignment that reaches the student. */
+const assignedWork = prepared((scope, studentId: string, missedSince: number) =>
+  selectAssigned(scope, studentId, (assignments) =>
+    assignments
+      .leftJoin('attempts', (on) =>
+        on.on('attempts.studentId', '=', studentId).onRef('testId', '=', 'assignments.itemId'),
+      )
+      .leftJoin('progress', (on) =>
+        on.on('progress.studentId', '=', studentId).onRef('classId', '=', 'assignments.itemId'),
+      )
+      .innerJoin('items', 'items.id', 'assignments.itemId')
+      .select(({ fn }) => [
+        'assignments.id',
+        'assignments.itemId',
+        fn.coalesce('attempts.submittedAt', 'progress.finishedAt').as('finishedAt'),
+      ])
+      .where('status', 'in', ['published', 'closed'])
+      .where((is) => {
+        const notLongAgo = (column: 'dueAt' | 'closedAt') =>
+          is(column, 'is', null).or(column, '>=', missedSince)
+        return is.or([
+          is('itemType', '=', 'class'),
+          is('attempts.submittedAt', 'is not', null),
+          is.and([notLongAgo('dueAt'), notLongAgo('closedAt')]),
+        ])
+      }),
+  ),
+)
+
+/** One row for each of these assignments, oldest first, with the student's work on it. */
+const detailsOf = prepared((scope, studentId: string, assignmentIds: Json<string[]>) =>
+  scope
+    .from('assignments')
+    .innerJoin('items', 'items.id', 'assignments.itemId')
+    .leftJoin('topics', 'topics.id', 'assignments.topicId')
+    .leftJoin('attempts', (on) =>
+      on.on('attempts.studentId', '=', studentId).onRef('attempts.testId', '=', 'items.id'),
+    )
+    .leftJoin('progress', (on) =>
+      on.on('progress.studentId', '=', studentId).onRef('progress.classId', '=', 'items.id'),
+    )
+    .select([
+      'items.id',
+      'itemType',
+      'status',
+      'title',
+      'subject',
+      'revision',
+      'dueAt',
+      'closedAt',
+      'timeLimitMin',
+      'mediaBytes',
+      'partIds',
+      'reason',
+      'topics.name as topic',
+      'attempts.state',
+      'totalPercent',
+      'completedBlockIds',
+    ])
+    .where('assignments.id', 'in', listed(scope, assignmentIds))
+    .orderBy('assignments.createdAt')
+    .orderBy('items.search'),
+)
+
+type DetailRow = Awaited<ReturnType<typeof detailsOf>>[number]
+
+function toHomeItem(row: DetailRow, now: number): HomeItem {
+  const partIds = fromJson(row.partIds)
+  const completed = new Set(row.completedBlockIds && fromJson(row.completedBlockIds))
+  return {
+    itemType: row.itemType,
+    itemId: row.id,
+    title: row.title,
+    subject: row.subject,
+    reason: row.reason,
+    remedialTopic: isRealTopic(row.topic) ? row.topic : null,
+    revision: row.revision,
+    dueAt: toInstantOrNull(row.dueAt),
+    timeLimitMin: row.timeLimitMin,
+    closed: statusAt(row, now) === 'closed',
+    partIds,
+    completedBlockIds: partIds.filter((id) => completed.has(id)),
+    attemptState: row.state,
+    // An attempt that is held shows no marks.
+    totalPercent: row.state === 'graded' ? row.totalPercent : null,
+    mediaBytes: row.mediaBytes,
+  }
+}
+
+/** The ids of the student's pending items, and of the finished ones, latest first. */
+async function sortWork(scope: Scope) {
+  const assigned = await assignedWork(scope, scope.user.id, scope.now() - MISSED_TEST_STAYS_MS)
+  const pending: string[] = []
+  const finished = new Map<string, number>()
+  for (const { itemId, finishedAt } of assigned) {
+    if (finishedAt === null) pending.push(itemId)
+    else finished.set(itemId, finishedAt)
+  }
+  const done = [...finished]
+    .sort(([a, finishedA], [b, finishedB]) => finishedB - finishedA || (a < b ? -1 : 1))
+    .map(([itemId]) => itemId)
+  return { assigned, pending, done }
+}
+
+/** Each of these items once, by its id. */
+async function readDetails(
+  scope: Scope,
+  assigned: { id: string; itemId: string }[],
+  itemIds: string[],
+) {
+  const wanted = new Set(itemIds)
+  const assignmentIds = assigned.filter(({ itemId }) => wanted.has(itemId)).map(({ id }) => id)
+  const byItem = new Map<string, DetailRow>()
+  for (const row of await detailsOf(scope, scope.user.id, toJson(assignmentIds))) {
+    // Remedial work that is later set for the whole group is no longer just a recommendation.
+    if (row.reason === 'regular' || !byItem.has(row.id)) byItem.set(row.id, row)
+  }
+  return byItem
+}
+
+const inOrder = (details: Map<string, DetailRow>, itemIds: string[], now: number) =>
+  itemIds.flatMap((id) => details.get(id) ?? []).map((row) => toHomeItem(row, now))
+
+const dueTime = ({ dueAt }: DetailRow) => dueAt ?? Number.MAX_SAFE_INTEGER
+
+/** Pending work by due date, undated last, and the work that was finished last. */
+export async function workFor(scope: Scope): Promise<Omit<Home, 'live'>> {
+  const { assigned, pending, done } = await sortWork(scope)
+  const latest = done.slice(0, DONE_ON_HOME)
+  const details = await readDetails(scope, assigned, [...pending, ...latest])
+  const now = scope.now()
+  const waiting = [...details.values()]
+    .filter(({ id }) => !latest.includes(id))
+    .sort((a, b) => dueTime(a) - dueTime(b))
+    .map((row) => toHomeItem(row, now))
+  return {
+    todo: waiting.filter(({ reason }) => reason === 'regular'),
+    recommended: waiting.filter(({ reason }) => reason === 'remedial'),
+    done: inOrder(details, latest, now),
+    doneCount: done.length,
+  }
+}
+
+export async function listDone(scope: Scope, query: PageQuery) {
+  const { assigned, done } = await sortWork(scope)
+  const { items, nextCursor } = slicePage(done, query)
+  const details = await readDetails(scope, assigned, items)
+  return { items: inOrder(details, items, scope.now()), nextCursor }
+}

@@ -1,0 +1,94 @@
+import type { AffectedStudents } from '@hybrid-school/core'
+import { toJson } from '../../platform/db/columns'
+import type { Scope } from '../../platform/db/scope'
+import { visibleStudentIds } from '../roster/visibility'
+import { assignedStudents } from './access'
+import { planGroups } from './groups'
+import type { ItemRow } from './tables'
+
+const MAX_NAMES = 5
+
+/** The students who have the item now, and would not if its groups were set to `groupIds`. */
+async function studentsLosing(scope: Scope, itemId: string, groupIds: string[]) {
+  const { added, removed } = await planGroups(scope, itemId, groupIds)
+  if (removed.length === 0) return undefined
+  const staying = scope
+    .from('assignments')
+    .where('assignments.itemId', '=', itemId)
+    .where((is) =>
+      is.or([
+        is('assignments.reason', '!=', 'regular'),
+        is('assignments.groupId', 'is', null),
+        is('assignments.groupId', 'not in', removed),
+      ]),
+    )
+  const byGroup = scope
+    .from('groupMembers')
+    .select('userId')
+    .where((is) =>
+      is.or([
+        is('groupId', 'in', staying.select('assignments.groupId')),
+        ...(added.length > 0 ? [is('groupId', 'in', added)] : []),
+      ]),
+    )
+  const byName = scope
+    .from('assignmentStudents')
+    .select('studentId')
+    .where('assignmentId', 'in', staying.select('assignments.id'))
+  return assignedStudents(scope, itemId)
+    .where('users.id', 'not in', byGroup)
+    .where('users.id', 'not in', byName)
+}
+
+/** Two subqueries of student ids. */
+function workOn(scope: Scope, { id, itemType }: ItemRow) {
+  if (itemType === 'test') {
+    const attempts = scope.from('attempts').select('studentId').where('testId', '=', id)
+    return {
+      working: attempts.where('state', '=', 'inProgress'),
+      finished: attempts.where('state', '!=', 'inProgress'),
+    }
+  }
+  const progress = scope.from('progress').select('studentId').where('classId', '=', id)
+  return {
+    working: progress.where('finishedAt', 'is', null).where('completedBlockIds', '!=', toJson([])),
+    finished: progress.where('finishedAt', 'is not', null),
+  }
+}
+
+/** What a teacher is told before ending an item for everyone or, given `groupIds`, for the rest. */
+export async function affectedStudents(
+  scope: Scope,
+  item: ItemRow,
+  groupIds: string[] | undefined,
+): Promise<AffectedStudents> {
+  const students = groupIds
+    ? await studentsLosing(scope, item.id, groupIds)
+    : assignedStudents(scope, item.id)
+  if (!students) return { working: 0, opened: 0, finished: 0, names: [] }
+
+  const work = workOn(scope, item)
+  const received = scope.from('receipts').select('studentId').where('itemId', '=', item.id)
+  const working = students.where('users.id', 'in', work.working)
+  const finished = students.where('users.id', 'in', work.finished)
+  const opened = students
+    .where('users.id', 'in', received)
+    .where('users.id', 'not in', work.working)
+    .where('users.id', 'not in', work.finished)
+  const count = async (some: typeof students) => {
+    const counting = some.select((sql) => sql.fn.countAll().as('total'))
+    return Number((await counting.executeTakeFirstOrThrow()).total)
+  }
+  const named = await working
+    .select('users.displayName')
+    .where('users.id', 'in', visibleStudentIds(scope))
+    .orderBy('users.sortKey')
+    .limit(MAX_NAMES)
+    .execute()
+  return {
+    working: await count(working),
+    opened: await count(opened),
+    finished: await count(finished),
+    names: named.map(({ displayName }) => displayName),
+  }
+}

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto'
+import type { Block, BlockInput } from '@hybrid-school/core'
+import { ApiError } from '../../../platform/http/apiError'
+import type { CleanBlocks } from './cleanBlocks'
+
+const holdsMedia = ({ type }: Pick<Block, 'type'>) => type === 'video' || type === 'file'
+
+/** A client can reorder by moving blocks in the list or by changing their `order`: whichever it did counts. */
+function inOrder(blocks: BlockInput[], stored: Block[]) {
+  const storedOrder = new Map(stored.map(({ id, order }) => [id, order]))
+  const renumbered =
+    blocks.every(({ order }) => order !== undefined) &&
+    blocks.some(({ id = '', order }) => order !== storedOrder.get(id))
+  return renumbered ? blocks.toSorted((a, b) => a.order! - b.order!) : blocks
+}
+
+export function toStoredBlocks(blocks: CleanBlocks, stored: Block[]): Block[] {
+  return inOrder(blocks, stored).map(({ id = randomUUID(), type, ...block }, order) => ({
+    id,
+    type,
+    order,
+    mediaUrl: (holdsMedia({ type }) && block.mediaUrl) || null,
+    html: type === 'text' ? (block.html ?? '') : null,
+    questionId: (type === 'question' && block.questionId) || null,
+  }))
+}
+
+export function checkBlocks(blocks: Block[], questions: { id: string }[], published: boolean) {
+  const unused = new Set(questions.map(({ id }) => id))
+  for (const [index, block] of blocks.entries()) {
+    if (block.type === 'question' && !unused.delete(block.questionId ?? '')) {
+      throw new ApiError(
+        'invalid_request',
+        `blocks.${index}.questionId: Give the id of one of this class's questions that no other block uses.`,
+      )
+    }
+    if (published && holdsMedia(block) && !block.mediaUrl) {
+      throw new ApiError(
+        'upload_pending',
+        `Block ${index + 1} is still waiting for its ${block.type}.`,
+      )
+    }
+  }
+}

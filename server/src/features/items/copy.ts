@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto'
+import type { BlockInput } from '@hybrid-school/core'
+import { fromJson } from '../../platform/db/columns'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import { isInLibrary, mayChange } from './access'
+import type { CleanBlocks } from './classes/cleanBlocks'
+import { createItem } from './save'
+import type { ItemRow } from './tables'
+
+/** A teacher can read a colleague's private item that their students have, but not pass it on. */
+export function assertReusable(scope: Scope, item: ItemRow) {
+  if (mayChange(scope, item) || isInLibrary(item)) return
+  throw new ApiError('forbidden', `This ${item.itemType} is not shared with you.`)
+}
+
+/** The caller's own private copy, with no groups and no dates. */
+export function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'published' = 'draft') {
+  assertReusable(scope, source)
+  const { title, subject, gradeLevel, timeLimitMin, passThreshold } = source
+  const questions = fromJson(source.questions)
+  const newIds = new Map<string | null, string>(questions.map(({ id }) => [id, randomUUID()]))
+  const fields = {
+    title,
+    subject,
+    gradeLevel,
+    timeLimitMin,
+    passThreshold,
+    status,
+    topics: fromJson(source.topics),
+    questions: questions.map((question) => ({ ...question, id: newIds.get(question.id) })),
+    blocks: fromJson(source.blocks).map((block) => ({
+      ...block,
+      id: randomUUID(),
+      questionId: newIds.get(block.questionId),
+    })) as BlockInput[] as CleanBlocks,
+  }
+  return createItem(scope, source.itemType, fields, source)
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import { assertTeachesGroups, taughtGroupIds } from '../roster/visibility'
+import { beforeUnassigning } from './unassigning'
+
+/** Gives a way to look up the groups that each of these items is published to. */
+export async function readGroupIds(scope: NetworkScope, itemIds: string[]) {
+  const byItem = new Map(itemIds.map((id) => [id, [] as string[]]))
+  if (itemIds.length > 0) {
+    const assignments = await scope
+      .from('assignments')
+      .select(['itemId', 'groupId'])
+      .distinct()
+      .where('itemId', 'in', itemIds)
+      .where('reason', '=', 'regular')
+      .orderBy('groupId')
+      .execute()
+    for (const { itemId, groupId } of assignments) if (groupId) byItem.get(itemId)?.push(groupId)
+  }
+  return (itemId: string) => byItem.get(itemId) ?? []
+}
+
+/**
+ * What it takes for an item to go to these groups. Groups that the caller does not teach are left
+ * as they are, since a colleague gave the item to them.
+ */
+export async function planGroups(scope: Scope, itemId: string, wanted: string[] | undefined) {
+  if (!wanted) return { added: [], removed: [] }
+  const current = new Set((await readGroupIds(scope, [itemId]))(itemId))
+  const staying = new Set(wanted)
+  const added = [...staying].filter((id) => !current.has(id))
+  await assertTeachesGroups(scope, added)
+  const dropped = [...current].filter((id) => !staying.has(id))
+  const removed =
+    dropped.length > 0
+      ? await taughtGroupIds(scope).where('groups.id', 'in', dropped).execute()
+      : []
+  return { added, removed: removed.map(({ id }) => id) }
+}
+
+export async function applyGroups(
+  scope: Scope,
+  itemId: string,
+  { added, removed }: { added: string[]; removed: string[] },
+) {
+  if (removed.length > 0) {
+    await beforeUnassigning(scope, itemId)
+    await scope
+      .deleteFrom('assignments')
+      .where('itemId', '=', itemId)
+      .where('reason', '=', 'regular')
+      .where('groupId', 'in', removed)
+      .execute()
+  }
+  await scope.insertAll(
+    'assignments',
+    added.map((groupId) => ({
+      id: randomUUID(),
+      itemId,
+      groupId,
+      reason: 'regular' as const,
+      sourceTestId: null,
+      topicId: null,
+      createdBy: scope.user.id,
+      createdAt: scope.now(),
+    })),
+  )
+}

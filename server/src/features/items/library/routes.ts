@@ -1,0 +1,14 @@
+import { LibraryPage, LibraryQuery } from '@hybrid-school/core'
+import { STAFF, type Routes } from '../../../platform/http/routes'
+import { searchItems, sharedItems } from './search'
+
+export const libraryRoutes: Routes = async (app) => {
+  app.get(
+    '/library',
+    {
+      config: { access: STAFF },
+      schema: { querystring: LibraryQuery, response: { 200: LibraryPage } },
+    },
+    ({ scope, query }) => searchItems(sharedItems(scope), query),
+  )
+}

@@ -1,0 +1,77 @@
+import type { ItemListQuery, ItemType } from '@hybrid-school/core'
+import type { ExpressionBuilder } from 'kysely'
+import { readPage } from '../../platform/db/paging'
+import type { Scope } from '../../platform/db/scope'
+import { containsWords } from '../../platform/db/search'
+import type { Tables } from '../../platform/db/tables'
+import { assignmentsOf } from './access'
+import { readGroupIds } from './groups'
+import { SUMMARY_COLUMNS, toSummary } from './present'
+
+export const NEWEST_FIRST = {
+  by: 'items.updatedAt',
+  holds: 'number',
+  id: 'items.id',
+  direction: 'desc',
+} as const
+
+/** `statusAt`, in SQL. */
+export const statusColumn = (now: number) => (sql: ExpressionBuilder<Tables, 'items'>) =>
+  sql
+    .case()
+    .when(
+      sql.and([
+        sql('items.itemType', '=', 'test'),
+        sql('items.status', '=', 'published'),
+        sql('items.dueAt', '<', now),
+      ]),
+    )
+    .then('closed')
+    .else(sql.ref('items.status'))
+    .end()
+
+export const ownerNameColumn = (sql: ExpressionBuilder<Tables, 'items'>) =>
+  sql
+    .selectFrom('users')
+    .select('displayName')
+    .whereRef('users.id', '=', 'items.ownerId')
+    .$asScalar()
+    .as('ownerName')
+
+function listedFor(scope: Scope) {
+  const items = scope.from('items')
+  if (scope.user.role === 'admin') return items
+  if (scope.user.role === 'teacher') return items.where('ownerId', '=', scope.user.id)
+  return items
+    .where('id', 'in', assignmentsOf(scope).select('itemId'))
+    .where('status', 'in', ['published', 'closed'])
+}
+
+/** A teacher's own items, those assigned to a student, or all for an administrator. */
+export async function listItems(
+  scope: Scope,
+  type: ItemType,
+  { q, status, ...paging }: ItemListQuery,
+) {
+  const now = scope.now()
+  let items = listedFor(scope)
+    .select(SUMMARY_COLUMNS)
+    .select(ownerNameColumn)
+    .where('itemType', '=', type)
+  if (q) items = items.where(containsWords('search', q))
+  items = status
+    ? items.where(statusColumn(now), '=', status)
+    : items.where('status', '!=', 'archived')
+  const page = await readPage(items, paging, NEWEST_FIRST)
+  const groupIdsOf = await readGroupIds(
+    scope,
+    page.items.map(({ id }) => id),
+  )
+  return {
+    ...page,
+    items: page.items.map((item) => ({
+      ...toSummary(item, groupIdsOf(item.id), now),
+      ownerName: item.ownerName,
+    })),
+  }
+}

@@ -1,0 +1,34 @@
+import { prepared, preparedWrite } from '../../platform/db/prepared'
+import type { NetworkScope, NewRow, Scope } from '../../platform/db/scope'
+
+export const receiptOf = prepared((scope, studentId: string, itemId: string) =>
+  scope
+    .from('receipts')
+    .selectAll()
+    .where('studentId', '=', studentId)
+    .where('itemId', '=', itemId),
+)
+
+export const findReceipt = async (scope: Scope, itemId: string) =>
+  (await receiptOf(scope, scope.user.id, itemId))[0]
+
+const insertReceipt = preparedWrite((scope, receipt: NewRow<'receipts'>) =>
+  scope.insert('receipts', receipt).onConflict((conflict) => conflict.doNothing()),
+)
+
+/** Notes that the item reached the calling student. The first time stands. Call inside a write. */
+export const recordReceipt = (scope: Scope, itemId: string) =>
+  insertReceipt(scope, { studentId: scope.user.id, itemId, firstFetchedAt: scope.now() })
+
+/** Whether any student has opened the item or worked on it. */
+export async function hasReachedStudents(scope: NetworkScope, itemId: string) {
+  const trace = await scope
+    .from('receipts')
+    .select('studentId')
+    .where('itemId', '=', itemId)
+    .unionAll(scope.from('attempts').select('studentId').where('testId', '=', itemId))
+    .unionAll(scope.from('progress').select('studentId').where('classId', '=', itemId))
+    .limit(1)
+    .executeTakeFirst()
+  return trace !== undefined
+}

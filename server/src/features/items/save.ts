@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto'
+import { isDeepStrictEqual } from 'node:util'
+import {
+  DEFAULT_PASS_THRESHOLD,
+  fold,
+  type ItemType,
+  type TestChange,
+  toEpochOrNull,
+} from '@hybrid-school/core'
+import { fromJson, toJson } from '../../platform/db/columns'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import { noteTestChange } from '../attempts/testChanges'
+import { linkMedia } from '../media/links'
+import { notifyOfWork } from '../notifications/notify'
+import { reconsiderFinished } from '../progress/finishing'
+import { loadOwnItem } from './access'
+import { checkBlocks, toStoredBlocks } from './classes/blocks'
+import type { CleanBlocks } from './classes/cleanBlocks'
+import { applyGroups, planGroups, readGroupIds } from './groups'
+import { checkFinished, toStoredQuestion } from './questions'
+import { checkSize } from './size'
+import { moveStatus } from './status'
+import type { ItemRow } from './tables'
+import { checkTestEdit } from './tests/edits'
+import { registerTopics, setItemTopics } from './topics'
+
+export type ItemChange = TestChange & { blocks?: CleanBlocks }
+
+/** Keeps the Library's index entry under PostgreSQL's limit of 2,704 bytes. */
+const MAX_SEARCH_LENGTH = 600
+
+function emptyDraft(
+  scope: Scope,
+  itemType: ItemType,
+  id: string,
+  source: ItemRow | undefined,
+): ItemRow {
+  return {
+    id,
+    networkId: scope.networkId,
+    ownerId: scope.user.id,
+    itemType,
+    status: 'draft',
+    visibility: 'private',
+    title: '',
+    subject: '',
+    gradeLevel: '',
+    search: '',
+    sourceId: source?.id ?? null,
+    originId: source ? (source.originId ?? source.id) : null,
+    revision: 0,
+    dueAt: null,
+    closedAt: null,
+    timeLimitMin: null,
+    passThreshold: DEFAULT_PASS_THRESHOLD,
+    answersReleasedAt: null,
+    mediaBytes: 0,
+    createdAt: scope.now(),
+    updatedAt: scope.now(),
+    topics: '[]',
+    partIds: '[]',
+    questions: '[]',
+    blocks: '[]',
+  }
+}
+
+/** A class's topics are named by its teacher. A test's also follow its questions as they change. */
+function topicNames(item: ItemRow, change: ItemChange) {
+  const named = change.topics ?? fromJson(item.topics)
+  if (item.itemType === 'class') return named
+  const stored = fromJson(item.questions)
+  const fromOldQuestions = new Set(stored.map(({ topic }) => fold(topic)))
+  return [
+    ...(change.questions ?? stored).map(({ topic }) => topic),
+    ...named.filter((name) => !fromOldQuestions.has(fold(name))),
+  ]
+}
+
+async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
+  const names = topicNames(item, change)
+  const questionTopics = change.questions?.map(({ topic }) => topic) ?? []
+  const findTopic = await registerTopics(scope, [...names, ...questionTopics])
+  const topics = [...new Set(names.flatMap((name) => findTopic(name) ?? []))]
+  const questions =
+    change.questions?.map((question) => toStoredQuestion(question, findTopic)) ??
+    fromJson(item.questions)
+  const storedBlocks = fromJson(item.blocks)
+  const blocks = change.blocks ? toStoredBlocks(change.blocks, storedBlocks) : storedBlocks
+  const parts = item.itemType === 'class' ? blocks : questions
+
+  const state = await moveStatus(scope, item, change.status)
+  if (state.status !== 'draft' && parts.length === 0) {
+    const part = item.itemType === 'class' ? 'block' : 'question'
+    throw new ApiError(
+      'invalid_request',
+      `${part}s: A published ${item.itemType} needs at least one ${part}.`,
+    )
+  }
+  if (state.status !== 'draft') checkFinished(questions)
+  checkBlocks(blocks, questions, state.status === 'published')
+
+  const { title = item.title, subject = item.subject, timeLimitMin = item.timeLimitMin } = change
+  const searched = [title, subject, ...topics.map(({ name }) => name)].join(' ')
+  const edited: ItemRow = {
+    ...item,
+    ...state,
+    title,
+    subject,
+    timeLimitMin,
+    gradeLevel: change.gradeLevel ?? item.gradeLevel,
+    visibility: change.visibility ?? item.visibility,
+    passThreshold: change.passThreshold ?? item.passThreshold,
+    dueAt: change.dueAt === undefined ? item.dueAt : toEpochOrNull(change.dueAt),
+    search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
+    topics: toJson(topics.map(({ name }) => name)),
+    partIds: toJson(parts.map(({ id }) => id)),
+    questions: toJson(questions),
+    blocks: toJson(blocks),
+  }
+  checkSize(item, edited)
+  return { edited, topics, blocks }
+}
+
+async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<ItemRow> {
+  const { edited, topics, blocks } = await withChange(scope, item, change)
+  const groups = await planGroups(scope, item.id, change.groupIds)
+  // A save that is sent again, because its reply was lost, changes nothing and so is no conflict.
+  const sameGroups = groups.added.length + groups.removed.length === 0
+  if (sameGroups && isDeepStrictEqual(edited, { ...item })) return item
+  if (change.revision !== undefined && change.revision !== item.revision) {
+    throw new ApiError(
+      'edited_elsewhere',
+      `This ${item.itemType} was changed elsewhere after you opened it.`,
+    )
+  }
+  if (item.itemType === 'test') await checkTestEdit(scope, item, edited)
+
+  const saved = { ...edited, revision: item.revision + 1, updatedAt: scope.now() }
+  const { id, ...columns } = saved
+  await (item.revision === 0
+    ? scope.insert('items', saved).execute()
+    : scope.update('items').set(columns).where('id', '=', id).execute())
+  if (saved.topics !== item.topics) await setItemTopics(scope, id, topics)
+  await applyGroups(scope, id, groups)
+  const isFirstPublished = item.status === 'draft' && saved.status === 'published'
+  const newTo = isFirstPublished ? (await readGroupIds(scope, [id]))(id) : groups.added
+  await notifyOfWork(scope, saved, newTo)
+  if (item.itemType === 'class') await linkMedia(scope, id, blocks, saved.status === 'published')
+  else await noteTestChange(scope, item, saved, groups.removed)
+  if (item.itemType === 'class' && saved.partIds !== item.partIds)
+    await reconsiderFinished(scope, saved)
+  return saved
+}
+
+export function changeItem(outer: Scope, type: ItemType, id: string, change: ItemChange) {
+  const work = async (scope: Scope) => save(scope, await loadOwnItem(scope, id, type), change)
+  // New blocks reach everyone's progress. A test's change must commit with its note to regrade.
+  return change.blocks ? outer.writeLong(work) : outer.write(work)
+}
+
+export const createItem = (
+  outer: Scope,
+  type: ItemType,
+  { id = randomUUID(), ...fields }: ItemChange & { id?: string },
+  source?: ItemRow,
+) =>
+  outer.write(async (scope) => {
+    const taken = await scope.acrossNetworks
+      .selectFrom('items')
+      .select(['ownerId', 'itemType'])
+      .where('id', '=', id)
+      .executeTakeFirst()
+    if (!taken) return save(scope, emptyDraft(scope, type, id, source), fields)
+    if (taken.ownerId !== scope.user.id || taken.itemType !== type) {
+      throw new ApiError('conflict', 'id: This id is in use. Leave it out to get a new one.')
+    }
+    return changeItem(scope, type, id, { ...fields, revision: 0 })
+  })

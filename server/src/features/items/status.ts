@@ -1,0 +1,37 @@
+import { isTestClosed, type ItemStatus } from '@hybrid-school/core'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import { hasReachedStudents } from './receipts'
+import type { ItemRow } from './tables'
+
+type Dated = Pick<ItemRow, 'itemType' | 'status' | 'dueAt' | 'closedAt'>
+
+/** A test closes at its due date without anything being written. A class is merely overdue. */
+export const statusAt = (item: Dated, now: number): ItemStatus =>
+  item.itemType === 'test' && item.status === 'published' && isTestClosed(item, now)
+    ? 'closed'
+    : item.status
+
+/** The status and closing time that follow from asking for `wanted`. */
+export async function moveStatus(
+  scope: Scope,
+  item: ItemRow,
+  wanted: ItemStatus | undefined,
+): Promise<Pick<ItemRow, 'status' | 'closedAt'>> {
+  const { status, closedAt, itemType } = item
+  // Sending back the "closed" of an overdue test, with a later due date, extends it.
+  if (wanted === undefined || wanted === statusAt(item, scope.now())) return { status, closedAt }
+
+  const refusal = (message: string) => new ApiError('conflict', `status: ${message}`)
+  if (wanted === 'closed' || wanted === 'archived') {
+    if (status === 'draft') throw refusal(`A draft cannot be ${wanted}. Publish it or delete it.`)
+    return { status: wanted, closedAt: itemType === 'test' ? (closedAt ?? scope.now()) : null }
+  }
+  if (item.answersReleasedAt !== null) {
+    throw refusal('The answers were released, so this test cannot reopen. Copy it instead.')
+  }
+  if (wanted === 'draft' && (await hasReachedStudents(scope, item.id))) {
+    throw refusal(`Students have opened this ${itemType}, so it cannot become a draft again.`)
+  }
+  return { status: wanted, closedAt: null }
+}

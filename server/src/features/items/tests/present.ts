@@ -1,0 +1,48 @@
+import { type ShownQuestion, type Test, toInstantOrNull } from '@hybrid-school/core'
+import { fromJson } from '../../../platform/db/columns'
+import type { Scope } from '../../../platform/db/scope'
+import { ApiError } from '../../../platform/http/apiError'
+import { findOwnAttempt } from '../access'
+import { summarise } from '../present'
+import { statusAt } from '../status'
+import type { ItemRow } from '../tables'
+
+async function questionsFor(scope: Scope, test: ItemRow): Promise<ShownQuestion[]> {
+  const questions = fromJson(test.questions)
+  if (scope.user.role !== 'student') return questions
+
+  const attempt = await findOwnAttempt(scope, test.id)
+  if (!attempt && statusAt(test, scope.now()) !== 'published') {
+    throw new ApiError('closed', 'Closed. This test can no longer be started.')
+  }
+  // Reading the questions before the timer runs would be extra time.
+  if (!attempt && test.timeLimitMin !== null) return []
+
+  const handedIn = attempt && attempt.state !== 'inProgress' && attempt.holdReason !== 'provisional'
+  if (handedIn && test.answersReleasedAt !== null) return questions
+  // Naming what is sent, not what is withheld, keeps any field added later a secret.
+  return questions.map(({ id, kind, prompt, options, points, topic }) => ({
+    id,
+    kind,
+    prompt,
+    options,
+    points,
+    topic,
+  }))
+}
+
+/** The only way in which a test's questions leave the server for a student. */
+export async function presentTest(scope: Scope, test: ItemRow): Promise<Test> {
+  const questions = await questionsFor(scope, test)
+  const summary = await summarise(scope, test)
+  return {
+    ...summary,
+    sourceTestId: test.sourceId,
+    questions,
+    questionCount: summary.partCount,
+    timeLimitMin: test.timeLimitMin,
+    passThreshold: test.passThreshold,
+    closedAt: toInstantOrNull(test.closedAt),
+    answersReleasedAt: toInstantOrNull(test.answersReleasedAt),
+  }
+}

@@ -1,0 +1,85 @@
+import { IdParams, Test, toInstantOrNull, UnsyncedStudents } from '@hybrid-school/core'
+import type { Scope } from '../../../platform/db/scope'
+import { ApiError } from '../../../platform/http/apiError'
+import { STAFF, type Routes } from '../../../platform/http/routes'
+import { readDevices } from '../../analytics/testWork'
+import { visibleStudentIds } from '../../roster/visibility'
+import { assignedStudents, loadOwnItem } from '../access'
+import { presentTest } from './present'
+
+/** Those who opened or started the test, and whose own submission has not arrived. */
+async function unsyncedStudents(scope: Scope, testId: string): Promise<UnsyncedStudents> {
+  const opened = scope.from('receipts').select('studentId').where('itemId', '=', testId)
+  const rows = await assignedStudents(scope, testId)
+    .leftJoin('attempts', (on) =>
+      on.onRef('attempts.studentId', '=', 'users.id').on('attempts.testId', '=', testId),
+    )
+    .where((is) =>
+      is.or([
+        is('attempts.id', 'is', null).and('users.id', 'in', opened),
+        is('attempts.state', '=', 'inProgress'),
+        is('attempts.holdReason', '=', 'provisional'),
+      ]),
+    )
+    .select((sql) => [
+      'users.id',
+      'users.displayName',
+      'attempts.state',
+      sql('users.id', 'in', visibleStudentIds(scope)).as('visible'),
+    ])
+    .orderBy('users.sortKey')
+    .execute()
+  const { lastSyncOf } = await readDevices(
+    scope,
+    assignedStudents(scope, testId).select('users.id'),
+    testId,
+  )
+  return {
+    total: rows.length,
+    students: rows
+      .filter(({ visible }) => visible)
+      .map(({ id, displayName, state }) => ({
+        id,
+        displayName,
+        started: state !== null,
+        lastSyncAt: toInstantOrNull(lastSyncOf(id, testId)),
+      })),
+  }
+}
+
+/** Closes the test too, or students could pass the key to those who have yet to take it. */
+const releaseAnswers = (outer: Scope, id: string) =>
+  outer.write(async (scope) => {
+    const test = await loadOwnItem(scope, id, 'test')
+    if (test.answersReleasedAt !== null) return test
+    if (test.status === 'draft')
+      throw new ApiError('conflict', 'A draft has no answers to release.')
+    return scope
+      .update('items')
+      .set({
+        status: test.status === 'archived' ? test.status : 'closed',
+        closedAt: test.closedAt ?? scope.now(),
+        answersReleasedAt: scope.now(),
+        revision: test.revision + 1,
+      })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow()
+  })
+
+export const releaseRoutes: Routes = async (app) => {
+  const config = { access: STAFF }
+
+  app.get(
+    '/tests/:id/unsynced',
+    { config, schema: { params: IdParams, response: { 200: UnsyncedStudents } } },
+    async ({ scope, params }) =>
+      unsyncedStudents(scope, (await loadOwnItem(scope, params.id, 'test')).id),
+  )
+
+  app.post(
+    '/tests/:id/release-answers',
+    { config, schema: { params: IdParams, response: { 200: Test } } },
+    async ({ scope, params }) => presentTest(scope, await releaseAnswers(scope, params.id)),
+  )
+}

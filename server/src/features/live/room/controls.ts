@@ -1,0 +1,40 @@
+import { toFlag } from '../../../platform/db/columns'
+import type { Caller } from '../../../platform/db/scope'
+import { ApiError } from '../../../platform/http/apiError'
+import { announceRoomChange } from '../changes'
+import { loadOpenSession } from './chat'
+import type { RoomScope } from './roomScope'
+
+/** A hand that is up already keeps its place in the queue. */
+export const setHand = (outer: RoomScope, by: Caller, raised: boolean, userId = by.id) =>
+  outer.writeInTurn(async (scope) => {
+    if (userId !== by.id && (raised || by.role === 'student')) {
+      throw new ApiError('forbidden', 'This hand is not yours.')
+    }
+    const { sessionId } = scope
+    if (raised) {
+      await loadOpenSession(scope)
+      await scope
+        .insert('raisedHands', { sessionId, userId, raisedAt: scope.now() })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute()
+    } else {
+      await scope
+        .deleteFrom('raisedHands')
+        .where((is) => is.and({ sessionId, userId }))
+        .execute()
+    }
+    announceRoomChange(scope, sessionId, 'people')
+  })
+
+export const setMuted = (outer: RoomScope, by: Caller, muted: boolean) =>
+  outer.writeInTurn(async (scope) => {
+    if (by.role === 'student') throw new ApiError('forbidden', 'Only a teacher can mute the chat.')
+    const { id } = await loadOpenSession(scope)
+    await scope
+      .update('liveSessions')
+      .set({ muted: toFlag(muted) })
+      .where('id', '=', id)
+      .execute()
+    announceRoomChange(scope, id, 'session')
+  })

@@ -1,0 +1,121 @@
+import { mkdir, rm } from 'node:fs/promises'
+import { join } from 'node:path'
+import type { FastifyBaseLogger } from 'fastify'
+import { isWithin } from '../../../platform/clock'
+import { fromJson } from '../../../platform/db/columns'
+import type { NetworkScope } from '../../../platform/db/scope'
+import { findSession } from '../access'
+import { decodeClip } from './decode'
+import { Encoder } from './encoder'
+import { changeStream, CLAIM_MS, clipKey, encodingFolder, findStream, segmentKey } from './store'
+import type { StoredClip } from './tables'
+import { Timeline } from './timeline'
+
+/** With no clip for this long the stream stops, and students are told to wait. */
+export const IDLE_MS = 15_000
+/** How soon a clip that came to another process is noticed. */
+const LOOK_EVERY_MS = 200
+const HUNG_MS = 60_000
+
+export interface Claim {
+  sessionId: string
+  encoderId: string
+}
+
+/** One run of a room's encoder, in the process that has claimed it. */
+export class Broadcast {
+  private readonly stopping = new AbortController()
+  private readonly timeline = new Timeline()
+  private readonly folder: string
+  /** Tells it that a clip has come. */
+  wake = () => {}
+
+  constructor(
+    private readonly scope: NetworkScope,
+    readonly claim: Claim,
+    private nextClip: number,
+    private readonly log: FastifyBaseLogger,
+  ) {
+    this.folder = join(encodingFolder(scope.services), claim.encoderId)
+  }
+
+  stop() {
+    this.stopping.abort()
+    this.wake()
+  }
+
+  /** Ends when the class does, when clips stop, or on a failure, after which a clip starts another. */
+  async run() {
+    const { signal } = this.stopping
+    try {
+      await mkdir(this.folder, { recursive: true, mode: 0o700 })
+      const encoder = new Encoder(this.folder, signal)
+      const died = encoder.ended.then((said) => {
+        throw new Error(`ffmpeg ended: ${said}`)
+      })
+      const parts = [this.feed(encoder), this.publish(encoder).then(() => died), died]
+      await Promise.race(parts)
+        .catch((err) => signal.aborted || this.log.error({ err }, 'a live encoder failed'))
+        .finally(() => this.stop())
+      await Promise.allSettled(parts)
+    } finally {
+      await rm(this.folder, { recursive: true, force: true })
+      await changeStream(this.scope, this.claim, { heldUntil: 0, nextClip: this.nextClip })
+    }
+  }
+
+  private async feed(encoder: Encoder) {
+    const { scope, claim } = this
+    const hung = setTimeout(() => this.stop(), HUNG_MS)
+    try {
+      while (!this.stopping.signal.aborted) {
+        hung.refresh()
+        const woken = new Promise<void>((resolve) => (this.wake = resolve))
+        const stream = await findStream(scope, claim.sessionId)
+        const session = await findSession(scope, claim.sessionId)
+        if (stream?.encoderId !== claim.encoderId || session?.state !== 'live') return
+
+        const recent = fromJson(stream.clips).filter(({ receivedAt }) =>
+          isWithin(IDLE_MS, receivedAt, scope.now()),
+        )
+        if (recent.length === 0) return
+        const clip = recent.find(({ number }) => number >= this.nextClip)
+        if (clip) {
+          await this.play(encoder, clip)
+          continue
+        }
+        const fillMs = this.timeline.takeFilling(scope.now())
+        if (fillMs > 0) await encoder.fill(fillMs)
+        else {
+          const look = setTimeout(this.wake, LOOK_EVERY_MS)
+          await woken.finally(() => clearTimeout(look))
+        }
+      }
+    } finally {
+      clearTimeout(hung)
+    }
+  }
+
+  private async play(encoder: Encoder, clip: StoredClip) {
+    const { sessionId } = this.claim
+    this.nextClip = clip.number + 1
+    const decoded = await this.scope.services.storage.withFile(
+      clipKey(sessionId, clip.number),
+      (path) => decodeClip(path, this.folder, this.stopping.signal),
+    )
+    if (!decoded) return this.log.warn({ sessionId }, 'left out a clip that could not be decoded')
+    const { fillMs, skipMs } = this.timeline.place(clip, decoded.lengthMs, clip.receivedAt)
+    await encoder.fill(fillMs)
+    await encoder.play(decoded, skipMs)
+  }
+
+  private async publish(encoder: Encoder) {
+    const { scope, claim } = this
+    let segments = 0
+    for await (const segment of encoder.segments()) {
+      await scope.services.storage.put(segmentKey(claim.sessionId, segments++), segment)
+      const renewal = { segments, nextClip: this.nextClip, heldUntil: scope.now() + CLAIM_MS }
+      if (!(await changeStream(scope, claim, renewal))) return this.stop()
+    }
+  }
+}

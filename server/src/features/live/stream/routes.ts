@@ -1,0 +1,151 @@
+import { buffer } from 'node:stream/consumers'
+import {
+  CLIP_CONTENT_TYPE,
+  ClipQuery,
+  HOUR_MS,
+  Id,
+  IdParams,
+  LiveStream,
+  MAX_CLIP_BYTES,
+  NO_ENCODER_MESSAGE,
+  NO_MEMBERSHIP_MESSAGE,
+} from '@hybrid-school/core'
+import { LRUCache } from 'lru-cache'
+import * as z from 'zod'
+import { isWithin } from '../../../platform/clock'
+import { ApiError, found } from '../../../platform/http/apiError'
+import { STAFF, type Routes } from '../../../platform/http/routes'
+import { scopeForUser } from '../../auth/guard'
+import { isFfmpegInstalled } from '../../media/ffmpeg'
+import { loadSession } from '../access'
+import { Broadcasts } from './broadcasts'
+import { assertVideo, storeClip } from './clips'
+import { isPlayable, isServed, playlistOf } from './playlist'
+import { findStream, FILES_KEPT_MS, segmentKey, sweepStreams } from './store'
+
+/** Outlasts the longest class. Membership is checked on every request all the same. */
+export const STREAM_LINK_MS = 4 * HOUR_MS
+const PLAYLIST = 'index.m3u8'
+const CACHED_SEGMENT_BYTES = 4 * 1024 * 1024
+const LOOK_FOR_FFMPEG_EVERY_MS = 15_000
+
+/** The signature is in the path, so that a playlist's segments inherit it. */
+const StreamFileParams = IdParams.extend({
+  encoderId: Id,
+  signature: z.string().max(100),
+  file: z
+    .string()
+    .max(20)
+    .regex(/^(index\.m3u8|\d+\.ts)$/),
+})
+
+const streamPath = (sessionId: string, encoderId: string | null) =>
+  `/live-streams/${sessionId}/${encoderId}`
+
+export const liveStreamRoutes: Routes = async (app) => {
+  const { services } = app
+  const broadcasts = new Broadcasts(services, app.log)
+  app.addHook('onClose', () => broadcasts.close())
+  app.jobs.every('streams.sweep', FILES_KEPT_MS, () => sweepStreams(services))
+
+  // While ffmpeg is missing it is looked for again, so that installing it needs no restart.
+  let ffmpeg: { installed: Promise<boolean>; missingAt?: number } | undefined
+  function canEncode() {
+    const now = services.now()
+    if (!ffmpeg || !isWithin(LOOK_FOR_FFMPEG_EVERY_MS, ffmpeg.missingAt ?? now, now)) {
+      const look: typeof ffmpeg = { installed: isFfmpegInstalled() }
+      void look.installed.then((installed) => {
+        if (!installed) look.missingAt = services.now()
+      })
+      ffmpeg = look
+    }
+    return ffmpeg.installed
+  }
+  app.addHook('onListen', async () => {
+    if (await canEncode()) return
+    services.print(
+      'ffmpeg is not installed, so live classes have chat but no sound or picture, and uploaded ' +
+        'videos are not made smaller. Install ffmpeg; no restart is needed.',
+    )
+  })
+
+  app.addContentTypeParser(CLIP_CONTENT_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  )
+  app.post(
+    '/live-sessions/:id/clips',
+    {
+      config: { access: STAFF },
+      bodyLimit: MAX_CLIP_BYTES,
+      schema: {
+        summary: 'The next two seconds of the teacher’s video, as a file of its own',
+        consumes: [CLIP_CONTENT_TYPE],
+        params: IdParams,
+        querystring: ClipQuery,
+      },
+    },
+    async ({ scope, params, query, body }, reply) => {
+      const { id, state, teacherId } = await loadSession(scope, params.id)
+      if (teacherId !== scope.user.id) {
+        throw new ApiError('forbidden', 'Only the teacher who started this class sends its video.')
+      }
+      if (state !== 'live') throw new ApiError('conflict', 'This class is not live.')
+      const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
+      await assertVideo(bytes)
+      if (!(await canEncode())) throw new ApiError('unavailable', NO_ENCODER_MESSAGE)
+      await broadcasts.attend(await storeClip(scope, id, query, bytes))
+      return reply.status(204).send()
+    },
+  )
+
+  app.get(
+    '/live-sessions/:id/stream',
+    { schema: { params: IdParams, response: { 200: LiveStream } } },
+    async ({ scope, params }): Promise<LiveStream> => {
+      const { id, state } = await loadSession(scope, params.id)
+      const stream = await findStream(scope, id)
+      if (state !== 'live' || !isPlayable(stream, scope.now())) {
+        return { state: (await canEncode()) ? 'waiting' : 'noEncoder', url: null }
+      }
+      const path = streamPath(id, stream.encoderId)
+      const signature = app.signer.sign(path, scope.user.id, STREAM_LINK_MS)
+      return { state: 'playing', url: `${path}/${signature}/${PLAYLIST}` }
+    },
+  )
+
+  // A whole class asks for each segment within a second or two, and the store is read once.
+  const segments = new LRUCache<string, Buffer, string>({
+    maxSize: CACHED_SEGMENT_BYTES,
+    sizeCalculation: (segment) => segment.length + 1,
+    ignoreFetchAbort: true,
+    async fetchMethod(_name, _stale, { context: storageKey }) {
+      const stored = await services.storage.read(storageKey)
+      return stored && buffer(stored)
+    },
+  })
+  app.get(
+    '/live-streams/:id/:encoderId/:signature/:file',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'A live class’s HLS playlist, or a segment', params: StreamFileParams },
+    },
+    async ({ params: { id, encoderId, signature, file } }, reply) => {
+      const userId = app.signer.verify(streamPath(id, encoderId), signature)
+      const scope = await scopeForUser(services, userId)
+      if (!scope) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
+      const { state } = await loadSession(scope, id)
+      const stream = await findStream(scope, id)
+      if (state !== 'live' || !isPlayable(stream, scope.now()) || stream.encoderId !== encoderId) {
+        throw new ApiError('not_found', 'This stream has ended.')
+      }
+      if (file === PLAYLIST) {
+        return reply.type('application/vnd.apple.mpegurl').send(playlistOf(stream))
+      }
+      const number = parseInt(file)
+      const segment = isServed(stream, number)
+        ? await segments.fetch(`${encoderId} ${number}`, { context: segmentKey(id, number) })
+        : undefined
+      return reply.type('video/mp2t').send(found(segment, 'segment'))
+    },
+  )
+}

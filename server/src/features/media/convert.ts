@@ -1,0 +1,90 @@
+import { createReadStream } from 'node:fs'
+import { mkdir, rm } from 'node:fs/promises'
+import { join } from 'node:path'
+import type { MediaState } from '@hybrid-school/core'
+import { NetworkScope } from '../../platform/db/scope'
+import { enqueueJob, type JobKind } from '../../platform/jobs/queue'
+import type { JobHandler } from '../../platform/jobs/runner'
+import type { Services } from '../../platform/services'
+import { findMedia } from './access'
+import { isNotInstalled, makePoster, makeSmallCopy } from './ffmpeg'
+import { describeFile } from './files'
+import { recountClassesOf } from './links'
+
+interface Conversion {
+  networkId: string
+  mediaId: string
+}
+
+export const CONVERT_VIDEO: JobKind<Conversion> = 'media.convert'
+
+const OUTPUTS = [
+  { version: 'small', extension: 'mp4', contentType: 'video/mp4' },
+  { version: 'poster', extension: 'jpg', contentType: 'image/jpeg' },
+] as const
+
+export const originalKey = (mediaId: string) => `media/${mediaId}`
+
+export const queueConversion = (scope: NetworkScope, mediaId: string) =>
+  enqueueJob(scope, CONVERT_VIDEO, { networkId: scope.networkId, mediaId })
+
+/** False if the upload was not in state `from`: another process, or a deletion, came first. */
+export async function moveState(scope: NetworkScope, id: string, from: MediaState, to: MediaState) {
+  const { numUpdatedRows } = await scope.write((scope) =>
+    scope
+      .update('media')
+      .set({ state: to })
+      .where('id', '=', id)
+      .where('state', '=', from)
+      .executeTakeFirstOrThrow(),
+  )
+  return numUpdatedRows > 0
+}
+
+async function convert(scope: NetworkScope, mediaId: string, folder: string, signal: AbortSignal) {
+  const { storage } = scope.services
+  await storage.withFile(
+    originalKey(mediaId),
+    (original) => makeSmallCopy(original, join(folder, 'small'), signal),
+    signal,
+  )
+  await makePoster(join(folder, 'small'), join(folder, 'poster'), signal)
+
+  const files = await Promise.all(
+    OUTPUTS.map(async ({ extension, ...output }) => {
+      const path = join(folder, output.version)
+      const description = await describeFile(path, extension)
+      const storageKey = `${originalKey(mediaId)}-${description.name}`
+      await storage.put(storageKey, createReadStream(path))
+      return { mediaId, storageKey, ...output, ...description }
+    }),
+  )
+  await scope.write(async (scope) => {
+    if (!(await moveState(scope, mediaId, 'converting', 'ready'))) return
+    await scope.insertAll('mediaFiles', files)
+    await recountClassesOf(scope, mediaId)
+  })
+}
+
+/** Makes a video's small copy and poster. Until then, and if it cannot, the original is served. */
+export const videoConverter = (services: Services): JobHandler<Conversion> => ({
+  async run({ networkId, mediaId }, signal) {
+    const scope = new NetworkScope(services, networkId)
+    if ((await findMedia(scope, mediaId))?.state !== 'converting') return
+    const folder = join(services.settings.dataDir, 'converting', mediaId)
+    // The ffmpeg of a server that was killed may still be writing to the files left here.
+    await rm(folder, { recursive: true, force: true })
+    await mkdir(folder, { recursive: true, mode: 0o700 })
+    try {
+      await convert(scope, mediaId, folder, signal)
+    } catch (error) {
+      if (!isNotInstalled(error)) throw error
+      await moveState(scope, mediaId, 'converting', 'noConverter')
+    } finally {
+      await rm(folder, { recursive: true, force: true })
+    }
+  },
+
+  giveUp: ({ networkId, mediaId }) =>
+    moveState(new NetworkScope(services, networkId), mediaId, 'converting', 'conversionFailed'),
+})

@@ -1,0 +1,53 @@
+import { isShownByBrowsers } from '@hybrid-school/core'
+import contentDisposition from 'content-disposition'
+import type { FastifyReply, FastifyRequest } from 'fastify'
+import parseRange from 'range-parser'
+import { found } from '../../platform/http/apiError'
+import type { MediaFileRow } from './tables'
+
+type StoredFile = Pick<MediaFileRow, 'storageKey' | 'name' | 'contentType' | 'bytes'>
+
+/** Several ranges, a malformed one, or one of another version all get the whole file, as HTTP allows. */
+function requestedRange({ headers }: FastifyRequest, bytes: number, etag: string) {
+  if (!headers.range || (headers['if-range'] ?? etag) !== etag) return undefined
+  const ranges = parseRange(bytes, headers.range, { combine: true })
+  if (ranges === -1) return 'unsatisfiable'
+  return ranges !== -2 && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined
+}
+
+export async function sendFile(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  { storageKey, name, contentType, bytes }: StoredFile,
+  filename: string,
+) {
+  const etag = `"${name}"`
+  reply.headers({ etag, 'accept-ranges': 'bytes' })
+  if (request.headers['if-none-match']?.includes(etag)) return reply.status(304).send()
+
+  const range = requestedRange(request, bytes, etag)
+  if (range === 'unsatisfiable') {
+    return reply
+      .status(416)
+      .header('content-range', `bytes */${bytes}`)
+      .send({ code: 'invalid_request', message: `This file has only ${bytes} bytes.` })
+  }
+  const content =
+    request.method === 'HEAD'
+      ? undefined
+      : found(await request.server.services.storage.read(storageKey, range), 'file in storage')
+
+  if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${bytes}`)
+  const shown = isShownByBrowsers(contentType)
+  if (!shown) reply.header('content-security-policy', "sandbox; default-src 'none'")
+  return reply
+    .headers({
+      'content-type': contentType === 'text/plain' ? 'text/plain; charset=utf-8' : contentType,
+      'content-length': range ? range.end - range.start + 1 : bytes,
+      'content-disposition': contentDisposition(filename, {
+        type: shown ? 'inline' : 'attachment',
+        fallback: filename.replace(/[^ -~]/gu, '_'),
+      }),
+    })
+    .send(content)
+}

@@ -1,0 +1,36 @@
+import type { MediaKind, MediaState, MediaVersion } from '@hybrid-school/core'
+import type { Json } from '../../platform/db/columns'
+
+/** One upload. Its content never changes: a new video is a new row. */
+export interface MediaRow {
+  id: string
+  networkId: string
+  ownerId: string | null
+  kind: MediaKind
+  state: MediaState
+  filename: string
+  contentType: string
+  bytes: number
+  /** When it was last uploaded to or left a class, which is when it may have been abandoned. */
+  touchedAt: number
+}
+
+/** One stored version of an upload. */
+export interface MediaFileRow {
+  mediaId: string
+  version: MediaVersion
+  networkId: string
+  storageKey: string
+  name: string
+  contentType: string
+  bytes: number
+  pieceHashes: Json<string[]>
+}
+
+declare module '../../platform/db/tables' {
+  interface Tables {
+    media: MediaRow
+    mediaFiles: MediaFileRow
+    mediaLinks: { classId: string; mediaId: string; networkId: string }
+  }
+}

@@ -1,0 +1,96 @@
+import { describeStatus, joinFacts, type ReportOptions, type Silence } from '@hybrid-school/core'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import { readFollowUps } from '../analytics/followUp'
+import { readOverview } from '../analytics/overview'
+import { readSilence, readStudentTests } from '../analytics/studentTests'
+import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
+import { itemViewOf, type View } from '../analytics/view'
+import { findItem, mayRead } from '../items/access'
+
+export const EVERYTHING = { limit: Infinity }
+/** A longer list is no use on paper. The CSV holds them all. */
+export const MAX_STUDENTS_LISTED = 1000
+const MAX_SILENT_STUDENTS = 500
+const MAX_FOLLOW_UPS = 30
+
+export const WHILE_ESSAYS_WAIT =
+  'Attempts with essays awaiting review are left out of the test’s average. Their scored questions count in the other averages.'
+
+const KINDS = {
+  student: 'Student report',
+  group: 'Group report',
+  school: 'School report',
+  network: 'Network report',
+  test: 'Test report',
+}
+
+function dateWriter(timeZone: string) {
+  try {
+    const style = { day: 'numeric', month: 'short', year: 'numeric' } as const
+    const local = new Intl.DateTimeFormat('en-GB', { ...style, timeZone })
+    const plain = new Intl.DateTimeFormat('en-GB', { ...style, timeZone: 'UTC' })
+    // A date with no time belongs to no zone.
+    return (date: string) => (date.includes('T') ? local : plain).format(new Date(date))
+  } catch {
+    throw new ApiError('invalid_request', 'timeZone: Give an IANA zone, such as Europe/Lisbon.')
+  }
+}
+
+function describePeriod({ from, to }: View['asked'], writeDate: (date: string) => string) {
+  if (from && to) return `${writeDate(from)} to ${writeDate(to)}`
+  if (from) return `Since ${writeDate(from)}`
+  return to ? `Up to ${writeDate(to)}` : 'All time'
+}
+
+async function readTest(scope: Scope, view: View) {
+  if (!view.filter.testId) return {}
+  const test = await findItem(scope, view.filter.testId, 'test')
+  const testTitle = test.title
+  // The analysis shows the key, and one student's says nothing of the questions.
+  if (view.scope === 'student' || !(await mayRead(scope, test))) return { testTitle }
+  const itemView = itemViewOf(view, test.id)
+  return {
+    testTitle,
+    analysis: await readTestAnalysis(scope, itemView),
+    participation: await readParticipation(scope, itemView),
+  }
+}
+
+/** What a PDF and a CSV both say, read by the same code that answers the screens. */
+export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone']) {
+  const writeDate = dateWriter(timeZone || view.filter.timeZone)
+  const overview = await readOverview(scope, view)
+  const { testTitle, analysis, participation } = await readTest(scope, view)
+  const alone = view.scope === 'student'
+  const explainsSilence = !alone && !participation && overview.notAssessed > 0
+  const filters = [
+    view.scope === 'test' ? undefined : testTitle,
+    view.asked.subject,
+    describePeriod(view.asked, writeDate),
+  ]
+  return {
+    kind: KINDS[view.scope],
+    covers: joinFacts(...filters),
+    madeOn: writeDate(new Date(scope.now()).toISOString()),
+    writeDate,
+    writeStatus: ({ status, lastSyncAt }: Pick<Silence, 'status' | 'lastSyncAt'>) =>
+      describeStatus(status, lastSyncAt && writeDate(lastSyncAt)),
+    overview,
+    silence: explainsSilence
+      ? await readSilence(scope, view, { limit: MAX_SILENT_STUDENTS })
+      : undefined,
+    tests: alone ? (await readStudentTests(scope, view, EVERYTHING)).items : [],
+    followUps: await readFollowUps(scope, view, { limit: MAX_FOLLOW_UPS }),
+    analysis,
+    participation,
+  }
+}
+
+export type Contents = Awaited<ReturnType<typeof readContents>>
+
+export const titleOf = ({ kind, overview }: Contents) =>
+  `${kind}: ${joinFacts(overview.name, overview.school)}`
+
+export const writeMonth = (month: string) =>
+  new Date(month).toLocaleDateString('en-GB', { month: 'short', year: 'numeric', timeZone: 'UTC' })

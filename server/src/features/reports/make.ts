@@ -1,0 +1,23 @@
+import type { ReportOptions } from '@hybrid-school/core'
+import type { Scope } from '../../platform/db/scope'
+import { readDifficulty, readNeediest } from '../analytics/difficulty'
+import type { View } from '../analytics/view'
+import { EVERYTHING, MAX_STUDENTS_LISTED, readContents, titleOf } from './contents'
+import { writeCsv } from './csv'
+
+type TimeZone = ReportOptions['timeZone']
+
+export async function makePdf(scope: Scope, view: View, timeZone: TimeZone) {
+  // pdfkit and the font tools are loaded only by the thread that draws.
+  const { drawReport } = await import('./pdf')
+  const contents = await readContents(scope, view, timeZone)
+  const neediest = await readNeediest(scope, view, MAX_STUDENTS_LISTED)
+  const bytes: Uint8Array = await drawReport(contents, neediest)
+  return { title: titleOf(contents), bytes }
+}
+
+export async function makeCsv(scope: Scope, view: View, timeZone: TimeZone) {
+  const contents = await readContents(scope, view, timeZone)
+  const difficulty = await readDifficulty(scope, view, EVERYTHING)
+  return { title: titleOf(contents), text: writeCsv(contents, difficulty.items) }
+}

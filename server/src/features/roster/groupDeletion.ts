@@ -1,0 +1,97 @@
+import { counted } from '@hybrid-school/core'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import { announceAccessChange } from '../auth/accessEvents'
+import { changeSession } from '../live/sessions'
+import { recipientsOf } from '../notifications/inbox'
+import { findGroup } from './groups'
+import { changeMembers } from './members'
+import { deleteUnlessUsed } from './removal'
+
+const MOST_NAMED = 3
+
+const openSessions = (scope: Scope, groupId: string) =>
+  scope
+    .from('liveSessions')
+    .select(['id', 'title', 'state'])
+    .where('groupId', '=', groupId)
+    .where('state', 'in', ['scheduled', 'live'])
+    .where('endsAt', '>', scope.now())
+    .orderBy('startAt')
+
+async function assertNothingGoesWith(scope: Scope, groupId: string) {
+  const { name } = await findGroup(scope, groupId)
+  const assigned = scope.from('assignments').select('id').where('groupId', '=', groupId).limit(1)
+  const sessions = await openSessions(scope, groupId).execute()
+  const titles = sessions.slice(0, MOST_NAMED).map(({ title }) => title)
+  if (sessions.length > MOST_NAMED) titles.push('…')
+  const losses = [
+    (await assigned.executeTakeFirst()) &&
+      `${name} has classes or tests assigned. Deleting it takes them off its students' lists; their results are kept.`,
+    sessions.length > 0 &&
+      `${name} has ${counted(sessions.length, 'live class', 'live classes')} scheduled or running (${titles.join(', ')}). ` +
+        `Deleting the group cancels ${sessions.length > 1 ? 'them' : 'it'}, and its students are told.`,
+  ].filter(Boolean)
+  if (losses.length > 0) throw new ApiError('conflict', losses.join(' '))
+}
+
+/** Tells whether there was one to call off. */
+async function callOffSession(scope: Scope, groupId: string) {
+  const session = await openSessions(scope, groupId).limit(1).executeTakeFirst()
+  if (!session) return false
+  await changeSession(scope, session.id, {
+    state: session.state === 'live' ? 'ended' : 'cancelled',
+  })
+  return true
+}
+
+/**
+ * A notice reaches students through their group, and is deleted with its live class. This frees
+ * one cancellation from both, and tells whether there was one.
+ */
+async function keepCancellation(scope: Scope, groupId: string) {
+  const sessionIds = scope.from('liveSessions').select('id').where('groupId', '=', groupId)
+  const notice = await scope
+    .from('notifications')
+    .select('id')
+    .where('kind', '=', 'live_cancelled')
+    .where('sessionId', 'in', sessionIds)
+    .limit(1)
+    .executeTakeFirst()
+  if (!notice) return false
+  const notificationId = notice.id
+  const recipients = await recipientsOf(scope, notificationId)
+  await scope
+    .update('notifications')
+    .set({ sessionId: null })
+    .where('id', '=', notificationId)
+    .execute()
+  await scope
+    .deleteFrom('notificationTargets')
+    .where('notificationId', '=', notificationId)
+    .execute()
+  await scope.insertAll(
+    'notificationTargets',
+    [...recipients].map((targetId) => ({ targetId, notificationId })),
+  )
+  return true
+}
+
+/**
+ * Results belong to students and outlive the group. Its assignments and live classes go only if
+ * `unassign` says so. A year's live classes are many notices, so each is a step of its own.
+ */
+export const deleteGroup = (outer: Scope, id: string, unassign: boolean) =>
+  outer.writeLong(async (scope) => {
+    if (!unassign) await assertNothingGoesWith(scope, id)
+    while ((await callOffSession(scope, id)) || (await keepCancellation(scope, id))) {
+      await scope.giveWay()
+    }
+    const { name, studentIds } = await findGroup(scope, id)
+    await changeMembers(scope, id, { joining: [], leavingIds: studentIds })
+    await deleteUnlessUsed(
+      scope.deleteFrom('groups').where('id', '=', id),
+      `${name} has records that would be lost with it. Remove its members instead.`,
+    )
+    announceAccessChange(scope)
+  })

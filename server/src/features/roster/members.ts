@@ -1,0 +1,91 @@
+import type { GroupChanges } from '@hybrid-school/core'
+import { readAllOf } from '../../platform/db/paging'
+import type { NetworkScope } from '../../platform/db/scope'
+import type { Tables } from '../../platform/db/tables'
+import { ApiError } from '../../platform/http/apiError'
+import { beforeLeavingGroup } from '../items/unassigning'
+import { memberRole } from './users'
+
+type MemberRole = Tables['groupMembers']['role']
+
+interface Member {
+  userId: string
+  role: MemberRole
+}
+
+export interface MemberChanges {
+  joining: Member[]
+  leavingIds: string[]
+}
+
+export const readMembers = (scope: NetworkScope, groupIds: string[]) =>
+  readAllOf(
+    scope,
+    groupIds,
+    (some) =>
+      scope.from('groupMembers').select(['groupId', 'userId', 'role']).where('groupId', 'in', some),
+    { by: 'groupId', holds: 'text', id: 'userId' },
+  )
+
+/** Each joins as what they are, student or teacher, which must be `expected` if that is given. */
+export async function asMembers(scope: NetworkScope, userIds: string[], expected?: MemberRole) {
+  const members: Member[] = []
+  for await (const some of scope.inParts([...new Set(userIds)])) {
+    const users = await scope
+      .from('users')
+      .select(['id', 'role', 'displayName'])
+      .where('id', 'in', some)
+      .execute()
+    if (users.length < some.length) throw new ApiError('not_found', 'There is no such user.')
+    const misfit = expected && users.find(({ role }) => memberRole(role) !== expected)
+    if (misfit) {
+      const message = `${expected}Ids: ${misfit.displayName} is not a ${expected}.`
+      throw new ApiError('invalid_request', message)
+    }
+    members.push(...users.map(({ id, role }): Member => ({ userId: id, role: memberRole(role) })))
+  }
+  return members
+}
+
+/** What it takes for the lists that are given to replace those of `before`. */
+export async function planMembers(scope: NetworkScope, before: GroupChanges, lists: GroupChanges) {
+  const changes: MemberChanges = { joining: [], leavingIds: [] }
+  for (const role of ['teacher', 'student'] as const) {
+    const [current = [], wanted] = [before[`${role}Ids`], lists[`${role}Ids`]]
+    if (!wanted) continue
+    const staying = new Set(wanted)
+    changes.joining.push(...(await asMembers(scope, wanted, role)))
+    changes.leavingIds.push(...current.filter((id) => !staying.has(id)))
+  }
+  return changes
+}
+
+/** Touches nobody who stays, so a large change that commits as it goes never takes their work away. */
+export async function changeMembers(
+  scope: NetworkScope,
+  groupId: string,
+  { joining, leavingIds }: MemberChanges,
+) {
+  const joiningIds = new Set(joining.map(({ userId }) => userId))
+  for await (const some of scope.inParts(leavingIds.filter((id) => !joiningIds.has(id)))) {
+    await beforeLeavingGroup(scope, groupId, some)
+    await scope
+      .deleteFrom('groupMembers')
+      .where('groupId', '=', groupId)
+      .where('userId', 'in', some)
+      .execute()
+  }
+  for await (const some of scope.inParts(joining)) {
+    await scope
+      .insert(
+        'groupMembers',
+        ...some.map((member) => ({ groupId, ...member, joinedAt: scope.now() })),
+      )
+      .onConflict((conflict) =>
+        conflict
+          .columns(['groupId', 'userId'])
+          .doUpdateSet(({ ref }) => ({ role: ref('excluded.role') })),
+      )
+      .execute()
+  }
+}

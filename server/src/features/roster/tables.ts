@@ -1,0 +1,43 @@
+import type { Role } from '@hybrid-school/core'
+import type { Flag } from '../../platform/db/columns'
+import type { NameColumns } from '../../platform/db/search'
+
+declare module '../../platform/db/tables' {
+  interface Tables {
+    networks: {
+      id: string
+      name: string
+      createdAt: number
+      /** Each is null until it is given, or taken from an administrator's device. */
+      timeZone: string | null
+      language: string | null
+    }
+    schools: NameColumns & { id: string; networkId: string; name: string }
+    users: NameColumns & {
+      id: string
+      networkId: string
+      schoolId: string | null
+      authId: string
+      email: string
+      displayName: string
+      role: Role
+      active: Flag
+      createdAt: number
+    }
+    groups: NameColumns & {
+      id: string
+      networkId: string
+      schoolId: string
+      name: string
+      gradeLevel: string
+    }
+    groupMembers: {
+      groupId: string
+      userId: string
+      networkId: string
+      role: 'student' | 'teacher'
+      /** 0 where it is not known. */
+      joinedAt: number
+    }
+  }
+}

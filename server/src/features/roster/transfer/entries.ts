@@ -1,0 +1,143 @@
+import {
+  Email,
+  GroupGradeLevel,
+  RosterName,
+  type Role,
+  type RosterProblem,
+} from '@hybrid-school/core'
+import type * as z from 'zod'
+import { parseRows, tidyCell } from '../../../platform/csv/read'
+import type { Cell, SheetRow } from './sheet'
+import { isInUse, roleOf, type Field } from './vocabulary'
+
+const MAX_VALUE_SHOWN = 80
+const MAX_GROUPS_TEXT = 10_000
+const GROUP_SEPARATORS = [';', ',', '|', '\n']
+const STATUS_FIELDS = ['active', 'suspended'] as const
+
+const ROLE_ADVICE = 'This is not a role. Use student, teacher or admin.'
+const STATUS_ADVICE =
+  'Use active or inactive, or yes or no. If this column is not about signing in, give it another heading.'
+
+/** What a row says of a person. A blank cell says nothing. */
+export interface Entry {
+  row: SheetRow
+  email: string
+  displayName?: string
+  role?: Role
+  active?: boolean
+  school?: string
+  schoolId: string
+  gradeLevel: string
+  /** For each cell of groups: its whole text, which may be one name with a comma in it, and its parts. */
+  groups: { whole: string; names: string[] }[]
+}
+
+function problemIn(row: SheetRow, { heading, text }: Cell, message: string): RosterProblem {
+  const value = text.slice(0, MAX_VALUE_SHOWN)
+  return {
+    row: row.number,
+    column: heading,
+    value,
+    message: value ? `"${value}": ${message}` : message,
+  }
+}
+
+export const problemAt = (row: SheetRow, field: Field, message: string) =>
+  problemIn(row, row.cell(field === 'email' ? row.addressField : field), message)
+
+/** The opposite of `splitGroups`. */
+export const joinGroups = (names: string[]) =>
+  names.map((name) => (/[;,|\n"]/.test(name) ? `"${name.replaceAll('"', '""')}"` : name)).join('; ')
+
+function splitGroups(cell: string) {
+  const names = cell.includes('"')
+    ? parseRows(cell, GROUP_SEPARATORS).flatMap(({ cells }) => cells)
+    : cell.split(/[;,|\r\n]/)
+  return names.map(tidyCell).filter(Boolean)
+}
+
+/** "Name" is the first name beside "Surname", and the family name beside "First name". */
+function nameOf(row: SheetRow) {
+  const [whole, first, last] = [row.get('name'), row.get('firstName'), row.get('lastName')]
+  if (!whole || (first && last && !whole.includes(' '))) return `${first} ${last}`.trim()
+  if (last && !first && !whole.includes(last)) return `${whole} ${last}`
+  if (first && !last && !whole.includes(first)) return `${first} ${whole}`
+  return whole
+}
+
+/** Checks a row by itself, without the database. */
+export function readEntry(row: SheetRow): Entry | RosterProblem[] {
+  const problems: RosterProblem[] = []
+  const complain = (field: Field, message: string) =>
+    void problems.push(problemAt(row, field, message))
+  function checked(field: Field, schema: z.ZodType<string>, text = row.get(field)) {
+    const { data, error } = schema.safeParse(text)
+    return error ? complain(field, error.issues[0]?.message ?? error.message) : data
+  }
+  /** What each of the field's cells means. A word that is not known is never guessed at. */
+  function words<Meaning>(
+    field: Field,
+    meaningOf: (text: string, field: Field) => Meaning | undefined,
+    advice: string,
+  ) {
+    return row.filled(field).flatMap((cell) => {
+      const meaning = meaningOf(cell.text, field)
+      if (meaning !== undefined) return [{ cell, meaning }]
+      problems.push(problemIn(row, cell, advice))
+      return []
+    })
+  }
+  function role() {
+    const [first, ...others] = words('role', roleOf, ROLE_ADVICE)
+    const other = others.find(({ meaning }) => meaning !== first?.meaning)
+    if (first && other) {
+      const advice = `"${first.cell.heading}" says ${first.meaning}. A person has one role.`
+      problems.push(problemIn(row, other.cell, advice))
+    }
+    return first?.meaning
+  }
+  /** One column that says "no" is enough to keep someone out. */
+  function active() {
+    const said = STATUS_FIELDS.flatMap((field) => words(field, isInUse, STATUS_ADVICE))
+    return said.length > 0 ? said.every(({ meaning }) => meaning) : undefined
+  }
+  function groupsIn(cell: string) {
+    if (cell.length > MAX_GROUPS_TEXT)
+      return complain('groups', 'This list of groups is too long.') ?? []
+    try {
+      const names = splitGroups(cell).flatMap((name) => checked('groups', RosterName, name) ?? [])
+      return names.length > 0 ? [{ whole: tidyCell(cell), names }] : []
+    } catch {
+      return complain('groups', 'A quotation mark is not closed.') ?? []
+    }
+  }
+
+  if (row.overflows) {
+    const advice =
+      'This row has more cells than there are headings. Put a value that holds a separator in quotation marks.'
+    return [problemAt(row, 'email', advice)]
+  }
+  // Two stray quotation marks fold the rows between them into one cell.
+  for (const field of ['name', 'firstName', 'lastName', 'school', 'groups'] as const) {
+    if (row.all(field).some((cell) => /[\r\n]/.test(cell) && /\w@[\w-]{1,63}\.\w/.test(cell))) {
+      return [problemAt(row, field, 'This cell holds other rows. Look for a stray quotation mark.')]
+    }
+  }
+  const email = checked(row.addressField, Email)
+  const name = nameOf(row)
+  const entry = {
+    row,
+    displayName: name
+      ? checked(row.get('name') ? 'name' : 'firstName', RosterName, name)
+      : undefined,
+    role: role(),
+    active: active(),
+    school: row.get('school') ? checked('school', RosterName) : undefined,
+    schoolId: row.get('schoolId'),
+    // Data tools write 6 as 6.0 in a column that has blanks.
+    gradeLevel: checked('gradeLevel', GroupGradeLevel)?.replace(/^(\d+)[.,]0+$/, '$1') ?? '',
+    groups: row.all('groups').flatMap(groupsIn),
+  }
+  return email && problems.length === 0 ? { ...entry, email } : problems
+}

@@ -1,0 +1,31 @@
+import { compareText } from '@hybrid-school/core'
+import { toCsv } from '../../../platform/csv/write'
+import type { NetworkScope } from '../../../platform/db/scope'
+import { findSchool } from '../schools'
+import { joinGroups } from './entries'
+import { readSnapshot } from './snapshot'
+
+const HEADINGS = ['E-mail', 'Name', 'Role', 'School', 'Groups', 'Grade level', 'Active']
+
+/** One row a person, in the form that the import reads. */
+export async function exportRoster(scope: NetworkScope, schoolId?: string) {
+  if (schoolId) await findSchool(scope, schoolId)
+  const { schools, users, groupsOfUser } = await readSnapshot(scope)
+  const schoolNames = new Map<string | null, string>(schools.map(({ id, name }) => [id, name]))
+  const rows = users
+    .filter((user) => !schoolId || user.schoolId === schoolId)
+    .map((user) => {
+      const groups = groupsOfUser.get(user.id) ?? []
+      const [gradeLevel = '', otherLevel] = new Set(groups.map((group) => group.gradeLevel))
+      return [
+        user.email,
+        user.displayName,
+        user.role,
+        schoolNames.get(user.schoolId) ?? '',
+        joinGroups(groups.map(({ name }) => name).sort(compareText)),
+        otherLevel === undefined ? gradeLevel : '',
+        user.active ? 'yes' : 'no',
+      ]
+    })
+  return new TextEncoder().encode(toCsv([HEADINGS, ...rows]))
+}

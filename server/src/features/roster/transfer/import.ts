@@ -1,0 +1,40 @@
+import type { RosterImportQuery } from '@hybrid-school/core'
+import PQueue from 'p-queue'
+import type { Scope } from '../../../platform/db/scope'
+import { MAX_STUDENTS_IN_PLACE, type Readers } from '../../../platform/workers/readers'
+import type { SheetFile } from './sheet'
+import { carryOut } from './steps'
+import { prepareImport } from './tasks'
+
+/** Reading this much of a file costs about as much as reading one person's records. */
+const BYTES_PER_PERSON = 200
+
+/** The network's people and groups, counted only as far as it decides where they are read. */
+export async function rosterSize(scope: Scope) {
+  const most = MAX_STUDENTS_IN_PLACE + 1
+  const users = await scope.from('users').select('id').limit(most).execute()
+  const groups = await scope.from('groups').select('id').limit(most).execute()
+  return Math.max(users.length, groups.length)
+}
+
+/** A network's imports run in turn, so a file that is sent twice goes in once. */
+const queues = new Map<string, PQueue>()
+
+/** Gives the report as JSON. A dry run reports the same and writes nothing. */
+export function importRoster(
+  readers: Readers,
+  scope: Scope,
+  file: SheetFile,
+  query: RosterImportQuery,
+) {
+  async function run() {
+    const size = Math.max(await rosterSize(scope), file.bytes.length / BYTES_PER_PERSON)
+    const { report, steps } = await readers.run(scope, size, prepareImport, file, query)
+    if (steps) await carryOut(scope, steps)
+    return report
+  }
+  if (query.dryRun) return run()
+  const queue = queues.get(scope.networkId) ?? new PQueue({ concurrency: 1 })
+  queues.set(scope.networkId, queue)
+  return queue.add(run)
+}

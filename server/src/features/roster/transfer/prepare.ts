@@ -1,0 +1,86 @@
+import {
+  chunks,
+  type RosterImport,
+  type RosterImportQuery,
+  type RosterProblem,
+} from '@hybrid-school/core'
+import type { Scope } from '../../../platform/db/scope'
+import { ApiError } from '../../../platform/http/apiError'
+import { findSchool } from '../schools'
+import { readEntry, type Entry } from './entries'
+import { ImportPlan } from './plan'
+import { readSheet, type SheetFile, type SheetRow } from './sheet'
+import { readSnapshot } from './snapshot'
+
+const EMAILS_PER_QUERY = 1000
+const MAX_ENROLMENTS = 2_000_000
+const SAMPLE_NAMES = 12
+
+function readEntries(rows: SheetRow[]) {
+  const entries: Entry[] = []
+  const problems: RosterProblem[] = []
+  let enrolments = 0
+  for (const row of rows) {
+    const outcome = readEntry(row)
+    if (Array.isArray(outcome)) {
+      problems.push(...outcome)
+      continue
+    }
+    entries.push(outcome)
+    for (const { names } of outcome.groups) enrolments += names.length
+    if (enrolments > MAX_ENROLMENTS) {
+      const most = MAX_ENROLMENTS.toLocaleString('en')
+      throw new ApiError('too_large', `A roster can list ${most} places in groups. Split this one.`)
+    }
+  }
+  return { entries, problems }
+}
+
+async function makePlan(scope: Scope, entries: Entry[], defaults: RosterImportQuery) {
+  if (defaults.schoolId) await findSchool(scope, defaults.schoolId)
+  const taken = new Set<string>()
+  for (const emails of chunks(
+    entries.map(({ email }) => email),
+    EMAILS_PER_QUERY,
+  )) {
+    const holders = scope.acrossNetworks
+      .selectFrom('users')
+      .select('email')
+      .where('email', 'in', emails)
+    for (const { email } of await holders.execute()) taken.add(email)
+  }
+  const plan = new ImportPlan(scope, await readSnapshot(scope), defaults, taken)
+  for (const entry of entries) plan.add(entry)
+  return plan
+}
+
+/** A file in an old code page cannot be told from Windows-1252, except by a person who reads its names. */
+function sampleNames({ steps }: ImportPlan) {
+  const [users, changes] = [steps.all('users'), steps.all('changes')]
+  const renamed = changes.filter(({ before, after }) => before.displayName !== after.displayName)
+  const names = [...renamed.map(({ after }) => after), ...users].map((user) => user.displayName)
+  // Excel writes "?" for a letter that its code page lacks.
+  const atRisk = names.filter((name) => /[^ -~]|\?/.test(name))
+  return [...new Set([...atRisk, ...names])].slice(0, SAMPLE_NAMES)
+}
+
+/** Reads a file against the roster. Gives the report as JSON, and the steps that would make it true. */
+export async function prepareImport(scope: Scope, file: SheetFile, query: RosterImportQuery) {
+  const { rows, ignoredColumns } = readSheet(file)
+  const { entries, problems } = readEntries(rows)
+  const plan = await makePlan(scope, entries, query)
+  const report: RosterImport = {
+    ...plan.counts,
+    problems: [...problems, ...plan.problems].sort((a, b) => a.row - b.row),
+    newSchools: plan.steps.all('schools').map(({ name }) => name),
+    newGroups: plan.steps.all('groups').map(({ name }) => name),
+    newAdmins: plan.newAdmins,
+    accessChanges: plan.accessChanges,
+    ignoredColumns,
+    sampleNames: sampleNames(plan),
+  }
+  return {
+    report: new TextEncoder().encode(JSON.stringify(report)),
+    steps: query.dryRun ? undefined : plan.steps.pack(),
+  }
+}

@@ -1,0 +1,119 @@
+import { isDeepStrictEqual } from 'node:util'
+import type { NewRow, Scope } from '../../../platform/db/scope'
+import { writeUntilDone } from '../../../platform/db/slices'
+import { ApiError } from '../../../platform/http/apiError'
+import { assertGroupNameFree } from '../groups'
+import { brokeConstraint } from '../removal'
+import { assertSchoolNameFree } from '../schools'
+import { memberRole, storeUsers, toUser, type UserChange } from '../users'
+
+interface Writes {
+  schools: NewRow<'schools'>
+  groups: NewRow<'groups'>
+  users: NewRow<'users'>
+  changes: UserChange
+  members: Omit<NewRow<'groupMembers'>, 'joinedAt'>
+}
+
+/** A few milliseconds of an import, written in the order of these fields. */
+type Step = { [Kind in keyof Writes]: Writes[Kind][] }
+
+/** Roughly in proportion to the time that each takes. */
+const COSTS: Record<keyof Writes, number> = {
+  schools: 10,
+  groups: 15,
+  users: 3,
+  changes: 30,
+  members: 1,
+}
+const COST_OF_STEP = 150
+
+/** An import's writes, cut into steps. Add each after those that it depends on. */
+export class Steps {
+  private readonly steps: Step[] = []
+  private room = 0
+
+  add<Kind extends keyof Writes>(kind: Kind, write: Writes[Kind]) {
+    if (this.room <= 0) {
+      this.steps.push({ schools: [], groups: [], users: [], changes: [], members: [] })
+      this.room = COST_OF_STEP
+    }
+    this.steps.at(-1)![kind].push(write)
+    this.room -= COSTS[kind]
+  }
+
+  all = <Kind extends keyof Writes>(kind: Kind) =>
+    this.steps.flatMap((step): Writes[Kind][] => step[kind])
+
+  /** A line of JSON for each step, in memory that the writing thread need not copy or unpack at once. */
+  pack() {
+    const lines = this.steps.map((step) => `${JSON.stringify(step)}\n`).join('')
+    const packed = new SharedArrayBuffer(Buffer.byteLength(lines))
+    Buffer.from(packed).write(lines)
+    return packed
+  }
+}
+
+const overtaken = () =>
+  new ApiError(
+    'conflict',
+    'Someone else changed the roster during this import, so it stopped. Import the file again to complete it.',
+  )
+
+async function usersById(scope: Scope, ids: string[]) {
+  const users = scope
+    .from('users')
+    .selectAll()
+    .where('id', 'in', [...new Set(ids)])
+  const rows = ids.length > 0 ? await users.execute() : []
+  return new Map(rows.map((row) => [row.id, toUser(row)]))
+}
+
+/** The step was planned before this write began, so it checks that what it rests on still holds. */
+async function takeStep(scope: Scope, { schools, groups, users, changes, members }: Step) {
+  for (const { name } of schools) await assertSchoolNameFree(scope, name)
+  await scope.insertAll('schools', schools)
+  for (const group of groups) await assertGroupNameFree(scope, group)
+  await scope.insertAll('groups', groups)
+  await scope.insertAll('users', users)
+
+  const current = await usersById(
+    scope,
+    changes.map(({ before }) => before.id),
+  )
+  if (changes.some(({ before }) => !isDeepStrictEqual(current.get(before.id), before))) {
+    throw overtaken()
+  }
+  await storeUsers(scope, changes)
+
+  if (members.length === 0) return
+  const joiners = await usersById(
+    scope,
+    members.map(({ userId }) => userId),
+  )
+  for (const { userId, role } of members) {
+    const user = joiners.get(userId)
+    if (!user || memberRole(user.role) !== role) throw overtaken()
+  }
+  await scope
+    .insert('groupMembers', ...members.map((member) => ({ ...member, joinedAt: scope.now() })))
+    .onConflict((enrolled) => enrolled.doNothing())
+    .execute()
+}
+
+/** Writes packed steps between other people's writes. If it stops, those before stay written. */
+export async function carryOut(outer: Scope, packed: SharedArrayBuffer) {
+  let rest = Buffer.from(packed)
+  if (rest.length === 0) return
+  try {
+    await writeUntilDone(outer, async (scope) => {
+      const end = rest.indexOf('\n')
+      await takeStep(scope, JSON.parse(rest.toString('utf8', 0, end)) as Step)
+      rest = rest.subarray(end + 1)
+      return rest.length > 0
+    })
+  } catch (error) {
+    const refused = error instanceof ApiError && ['conflict', 'not_found'].includes(error.code)
+    throw refused || brokeConstraint(error) ? overtaken() : error
+  }
+}

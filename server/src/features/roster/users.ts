@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto'
+import {
+  type NewUser,
+  type Role,
+  type User,
+  type UserChanges,
+  type UserQuery,
+} from '@hybrid-school/core'
+import { toFlag } from '../../platform/db/columns'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import { nameColumns } from '../../platform/db/search'
+import type { Tables } from '../../platform/db/tables'
+import { ApiError, found } from '../../platform/http/apiError'
+import { recordRosterChange } from '../analytics/record'
+import { announceAccessChange } from '../auth/accessEvents'
+import { endSignIns } from '../auth/tokens'
+import { beforeLeavingGroups } from '../items/unassigning'
+import { pageByName } from './lists'
+import { deleteUnlessUsed } from './removal'
+import { findSchool } from './schools'
+import { assertTeachesGroups, taughtGroupIds } from './visibility'
+
+/** The same words whichever network holds the address, so that they say nothing of it. */
+export const ADDRESS_TAKEN = 'This e-mail address already has an account.'
+
+/** Administrators may teach too. */
+export const memberRole = (role: Role) => (role === 'student' ? 'student' : 'teacher')
+
+export const toUser = (row: Tables['users']): User => ({ ...row, active: row.active === 1 })
+
+const editableColumns = ({ email, displayName, role, schoolId, active = true }: NewUser) => ({
+  email,
+  displayName,
+  role,
+  schoolId: schoolId ?? null,
+  active: toFlag(active),
+  ...nameColumns(displayName, email),
+})
+
+export const newUserRow = (user: NewUser, createdAt: number) => ({
+  id: randomUUID(),
+  authId: randomUUID(),
+  ...editableColumns(user),
+  createdAt,
+})
+
+export async function findUser(scope: NetworkScope, id: string) {
+  return toUser(
+    found(await scope.from('users').selectAll().where('id', '=', id).executeTakeFirst(), 'user'),
+  )
+}
+
+/** Everyone sees themself, and a teacher also the members of the groups that they teach. */
+function visibleUsers(scope: Scope) {
+  const users = scope.from('users').selectAll()
+  if (scope.user.role === 'admin') return users
+  const members = scope
+    .from('groupMembers')
+    .select('userId')
+    .where('groupId', 'in', taughtGroupIds(scope))
+  return users.where((row) => row('id', '=', scope.user.id).or('id', 'in', members))
+}
+
+export async function listUsers(scope: Scope, query: UserQuery) {
+  const { schoolId, groupId, role, active } = query
+  let users = visibleUsers(scope)
+  if (schoolId) users = users.where('schoolId', '=', schoolId)
+  if (role) users = users.where('role', '=', role)
+  if (active !== undefined) users = users.where('active', '=', toFlag(active))
+  if (groupId) {
+    await assertTeachesGroups(scope, [groupId])
+    users = users.where(
+      'id',
+      'in',
+      scope.from('groupMembers').select('userId').where('groupId', '=', groupId),
+    )
+  }
+  const { items, nextCursor } = await pageByName(users, query)
+  return { items: items.map(toUser), nextCursor }
+}
+
+export async function readUser(scope: Scope, id: string) {
+  const row = await visibleUsers(scope).where('id', '=', id).executeTakeFirst()
+  if (row) return toUser(row)
+  await findUser(scope, id)
+  throw new ApiError('forbidden', 'This person is not in a group that you teach.')
+}
+
+async function checkUser(scope: NetworkScope, { email, role, schoolId }: NewUser, ownId?: string) {
+  if (schoolId) await findSchool(scope, schoolId)
+  else if (role !== 'admin')
+    throw new ApiError('invalid_request', `schoolId: A ${role} needs a school.`)
+  const holder = await scope.acrossNetworks
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst()
+  if (holder && holder.id !== ownId) throw new ApiError('conflict', ADDRESS_TAKEN)
+}
+
+/** Call at the end of a write, which is undone if it left the network with no administrator. */
+async function assertAdminRemains(scope: NetworkScope) {
+  const admins = scope
+    .from('users')
+    .select('id')
+    .where('role', '=', 'admin')
+    .where('active', '=', 1)
+  if (await admins.limit(1).executeTakeFirst()) return
+  throw new ApiError(
+    'conflict',
+    "This is the network's last administrator. Make someone else an administrator first.",
+  )
+}
+
+export const createUser = (scope: NetworkScope, user: NewUser) =>
+  scope.write(async (scope) => {
+    await checkUser(scope, user)
+    const row = newUserRow(user, scope.now())
+    await scope.insert('users', row).execute()
+    await recordRosterChange(scope, [row.id])
+    return toUser({ ...row, networkId: scope.networkId })
+  })
+
+export interface UserChange {
+  before: User
+  after: User
+}
+
+type Placement = Pick<User, 'role' | 'schoolId'>
+
+/**
+ * Whether a change to a person takes them out of a group. A student who becomes a teacher must not
+ * find themself teaching their classmates, and someone who changes school leaves its groups behind.
+ */
+export const leavesGroup = (before: Placement, after: Placement, group: { schoolId: string }) =>
+  memberRole(after.role) !== memberRole(before.role) ||
+  (group.schoolId === before.schoolId && !!after.schoolId && after.schoolId !== before.schoolId)
+
+async function leaveGroups(scope: NetworkScope, { before, after }: UserChange) {
+  const groups = await scope
+    .from('groupMembers')
+    .innerJoin('groups', 'groups.id', 'groupMembers.groupId')
+    .select(['groups.id', 'groups.schoolId'])
+    .where('userId', '=', before.id)
+    .execute()
+  const groupIds = groups.filter((group) => leavesGroup(before, after, group)).map(({ id }) => id)
+  if (groupIds.length === 0) return
+  await beforeLeavingGroups(scope, before.id, groupIds)
+  await scope
+    .deleteFrom('groupMembers')
+    .where('userId', '=', before.id)
+    .where('groupId', 'in', groupIds)
+    .execute()
+}
+
+/** Stores checked changes, with what follows from them for the users' sign-ins, groups and figures. */
+export async function storeUsers(scope: NetworkScope, changes: UserChange[]) {
+  let accessChanged = false
+  for (const { before, after } of changes) {
+    await scope.update('users').set(editableColumns(after)).where('id', '=', before.id).execute()
+    const signedOut = after.email !== before.email || (before.active && !after.active)
+    if (signedOut) await endSignIns(scope.acrossNetworks, before)
+    const moved = after.role !== before.role || after.schoolId !== before.schoolId
+    if (moved) await leaveGroups(scope, { before, after })
+    accessChanged ||= signedOut || moved
+  }
+  if (accessChanged) announceAccessChange(scope)
+  if (changes.some(({ before }) => before.role === 'admin')) await assertAdminRemains(scope)
+  await recordRosterChange(
+    scope,
+    changes.map(({ before }) => before.id),
+  )
+}
+
+export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges) =>
+  scope.write(async (scope) => {
+    const before = await findUser(scope, id)
+    const after = { ...before, ...changes }
+    await checkUser(scope, after, id)
+    await storeUsers(scope, [{ before, after }])
+    return after
+  })
+
+export const deleteUser = (scope: NetworkScope, id: string) =>
+  scope.write(async (scope) => {
+    const { displayName } = await changeUser(scope, id, { active: false })
+    const instead = 'Deactivate them instead: they can no longer sign in, and their work is kept.'
+    if (
+      await scope
+        .from('receipts')
+        .select('itemId')
+        .where('studentId', '=', id)
+        .limit(1)
+        .executeTakeFirst()
+    ) {
+      throw new ApiError('conflict', `${displayName} has opened classes or tests. ${instead}`)
+    }
+    await deleteUnlessUsed(
+      scope.deleteFrom('users').where('id', '=', id),
+      `${displayName} has results or content. ${instead}`,
+    )
+  })

@@ -1,0 +1,77 @@
+import { mergeAnswers, type Answer, type SyncEntry } from '@hybrid-school/core'
+import type { Scope } from '../../platform/db/scope'
+import { checkAnswers } from '../attempts/checkAnswers'
+import { questionsOf } from '../attempts/store'
+import {
+  alreadySubmitted,
+  saveAnswers,
+  startAttempt,
+  submitAttempt,
+  type Outcome,
+} from '../attempts/studentWrites'
+
+export type AttemptEntry = Extract<SyncEntry, { kind: `attempt.${string}` }>
+
+interface OpenTest {
+  outcome: Outcome
+  /** Checked and answered, and yet to be stored. */
+  saved?: Answer[]
+  resubmitted?: Answer[]
+}
+
+/**
+ * Applies a batch's entries for attempts. Those after a test's first are gathered, so that hundreds
+ * read and store its attempt no more often than a few. Use it inside a write, and end with `flush`.
+ */
+export class AttemptWriter {
+  private readonly tests = new Map<string, OpenTest>()
+
+  constructor(
+    private readonly scope: Scope,
+    private readonly deviceId: string,
+  ) {}
+
+  /** The attempt that it gives may lack gathered answers: `flush` gives it whole. */
+  async add(entry: AttemptEntry): Promise<Outcome> {
+    const open = this.tests.get(entry.body.testId)
+    if (!open) return this.apply(entry)
+    const { attempt, test } = open.outcome
+    if (entry.kind === 'attempt.start') return { attempt, test }
+
+    const { answers } = entry.body
+    checkAnswers(questionsOf(test), answers)
+    const refusal = attempt.finishedAt === null ? undefined : alreadySubmitted()
+    if (entry.kind === 'attempt.save') open.saved = mergeAnswers(open.saved ?? [], answers)
+    else if (refusal) open.resubmitted = mergeAnswers(open.resubmitted ?? [], answers)
+    else {
+      await this.store(open)
+      return this.apply(entry)
+    }
+    return { attempt, test, refusal }
+  }
+
+  /** Stores all that is gathered, and gives each attempt as it then stands, by its test's id. */
+  async flush() {
+    const outcomes = new Map<string, Outcome>()
+    for (const [testId, open] of this.tests) outcomes.set(testId, await this.store(open))
+    return outcomes
+  }
+
+  private async apply({ kind, body }: AttemptEntry) {
+    const { scope, deviceId } = this
+    const target = { testId: body.testId, deviceId }
+    const outcome =
+      kind === 'attempt.start'
+        ? await startAttempt(scope, body)
+        : await (kind === 'attempt.save' ? saveAnswers : submitAttempt)(scope, target, body)
+    this.tests.set(body.testId, { outcome })
+    return outcome
+  }
+
+  private async store({ outcome, saved, resubmitted }: OpenTest) {
+    const target = { testId: outcome.test.id, deviceId: this.deviceId }
+    if (saved) outcome = await saveAnswers(this.scope, target, { answers: saved })
+    if (resubmitted) outcome = await submitAttempt(this.scope, target, { answers: resubmitted })
+    return outcome
+  }
+}

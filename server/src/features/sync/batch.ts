@@ -1,0 +1,62 @@
+import { SyncEntry, type SyncRequest } from '@hybrid-school/core'
+import type { FastifyBaseLogger } from 'fastify'
+import type { Scope } from '../../platform/db/scope'
+import { ApiError } from '../../platform/http/apiError'
+import { toApiError } from '../../platform/http/errorHandler'
+import { BatchWriter, refused } from './batchWriter'
+import { recordSync } from './devices'
+
+/** The server itself failed on an entry, which may have left the write half done. */
+class EntryFailure extends Error {
+  constructor(
+    readonly place: number,
+    cause: unknown,
+  ) {
+    super('a queued entry failed', { cause })
+  }
+}
+
+const noRoom = new ApiError('unavailable', 'This batch holds too much work. Send this entry again.')
+
+async function applyEntries(scope: Scope, { deviceId, entries }: SyncRequest) {
+  const writer = new BatchWriter(scope, deviceId)
+  let full = false
+  for (const [place, given] of entries.entries()) {
+    try {
+      const entry = SyncEntry.parse(given)
+      full ||= writer.isTooFullFor(entry)
+      if (full) writer.answer(refused(entry.id, noRoom))
+      else await writer.add(entry)
+    } catch (thrown) {
+      const error = toApiError(thrown)
+      if (error.status >= 500) throw new EntryFailure(place, thrown)
+      writer.answer(refused(given.id, error))
+    }
+  }
+  return writer.finish()
+}
+
+const notTried = new ApiError('unavailable', 'An entry before this one failed. Send it again.')
+
+/**
+ * Applies a device's entries in order, in one commit. A refused entry affects no other. If the
+ * server fails on one, those before it are kept and those after it wait, so that order holds.
+ */
+export async function applyBatch(scope: Scope, batch: SyncRequest, log: FastifyBaseLogger) {
+  try {
+    return await scope.write(async (scope) => {
+      const results = await applyEntries(scope, batch)
+      await recordSync(scope, batch.deviceId)
+      return results
+    })
+  } catch (failure) {
+    if (!(failure instanceof EntryFailure)) throw failure
+    log.error({ err: failure.cause }, failure.message)
+    const before = { ...batch, entries: batch.entries.slice(0, failure.place) }
+    const kept = await scope.write((scope) => applyEntries(scope, before))
+    const waiting = batch.entries
+      .slice(failure.place)
+      .map(({ id }, behind) => refused(id, behind === 0 ? toApiError(failure.cause) : notTried))
+    return [...kept, ...waiting]
+  }
+}

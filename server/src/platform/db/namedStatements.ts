@@ -1,0 +1,23 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely'
+import type pg from 'pg'
+
+const statementNames = new Map<string, string>()
+
+/** PostgreSQL will keep this text parsed, under a name. */
+export function nameStatement(text: string) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`)
+}
+
+/** Has each connection parse and plan a prepared query once, in place of on every call. */
+export const withNamedStatements = (pool: pg.Pool): PostgresPool => ({
+  async connect() {
+    const client = await pool.connect()
+    function query(text: string, values: unknown[]) {
+      const name = statementNames.get(text)
+      return name ? client.query({ name, text, values }) : client.query(text, values)
+    }
+    // Kysely's type also asks for cursors, which only its `stream` uses.
+    return { query, release: client.release } as unknown as PostgresPoolClient
+  },
+  end: () => pool.end(),
+})

@@ -1,0 +1,23 @@
+import { sql } from 'kysely'
+import { expect, onTestFinished, test } from 'vitest'
+import { emptyDatabaseUrl, onPostgres } from '../../testing/testServer'
+import { toApiError } from '../http/errorHandler'
+import { openPostgres } from './postgres'
+
+test.runIf(onPostgres())(
+  'a process that falls silent in mid-write does not keep its lock from the others',
+  async () => {
+    const url = await emptyDatabaseUrl()
+    const [silent, other] = [openPostgres(url, 2000), openPostgres(url)]
+    onTestFinished(async () => void (await Promise.all([silent.close(), other.close()])))
+    const lock = { realm: 'one network' }
+
+    let meanwhile
+    const abandoned = silent.write(lock, async (queries) => {
+      meanwhile = await other.write(lock, async () => 'written')
+      await sql`select 1`.execute(queries)
+    })
+    expect(await abandoned.catch(toApiError)).toMatchObject({ code: 'unavailable' })
+    expect(meanwhile).toBe('written')
+  },
+)

@@ -1,0 +1,80 @@
+import type { Compilable, CompiledQuery } from 'kysely'
+import type { Database, Queries } from './database'
+import { nameStatement } from './namedStatements'
+import type { NetworkScope } from './scope'
+
+/** Stands for the value at `place` while a query is compiled. */
+class Slot {
+  constructor(readonly place: number) {}
+}
+
+/** Gives a way to run one query many times, building it only the first time on each engine. */
+function compiledOnce<Row>() {
+  const compiledFor = new Map<Database['engine'], CompiledQuery<Row>>()
+
+  return async (
+    { engine, queries }: Pick<Database, 'engine' | 'queries'>,
+    values: unknown[],
+    build: (slots: Slot[]) => Compilable<Row>,
+  ) => {
+    let query = compiledFor.get(engine)
+    if (!query) {
+      query = build(values.map((_, place) => new Slot(place))).compile()
+      compiledFor.set(engine, query)
+      nameStatement(query.sql)
+    }
+    const parameters = query.parameters.map((value) =>
+      value instanceof Slot ? values[value.place] : value,
+    )
+    return (await queries.executeQuery<Row>({ ...query, parameters })).rows
+  }
+}
+
+/**
+ * A query that is built and compiled once, for paths where that costs more than running it.
+ * `build` may only pass its values, and `scope.networkId`, on to the query: it gets stand-ins for
+ * them, and must not read the caller or the clock.
+ */
+export function prepared<Values extends unknown[], Row>(
+  build: (scope: NetworkScope, ...values: Values) => Compilable<Row>,
+) {
+  const run = compiledOnce<Row>()
+  return (scope: NetworkScope, ...values: Values) =>
+    run(
+      { engine: scope.services.database.engine, queries: scope.acrossNetworks },
+      [scope.networkId, ...values],
+      ([networkId, ...slots]) =>
+        build(
+          Object.assign(Object.create(scope), { networkId, user: undefined }),
+          ...(slots as Values),
+        ),
+    )
+}
+
+/** As `prepared`, for a query that is asked before any network is known. */
+export function preparedAcrossNetworks<Values extends unknown[], Row>(
+  build: (queries: Queries, ...values: Values) => Compilable<Row>,
+) {
+  const run = compiledOnce<Row>()
+  return (database: Database, ...values: Values) =>
+    run(database, values, (slots) => build(database.queries, ...(slots as Values)))
+}
+
+/** As `prepared`, for a write of one row. It is compiled once for each set of columns given. */
+export function preparedWrite<Columns extends object>(
+  build: (scope: NetworkScope, columns: Columns) => Compilable,
+) {
+  const byNames = new Map<string, (scope: NetworkScope, ...values: unknown[]) => Promise<unknown>>()
+  return async (scope: NetworkScope, columns: Columns) => {
+    const names = Object.keys(columns)
+    const key = names.join()
+    let write = byNames.get(key)
+    if (!write) {
+      write = prepared((blank, ...slots: unknown[]) =>
+        build(blank, Object.fromEntries(names.map((name, at) => [name, slots[at]])) as Columns),
+      )
+      byNames.set(key, write)
+    }
+    await write(scope, ...Object.values(columns))
+  }
+}

@@ -1,0 +1,42 @@
+import { setTimeout } from 'node:timers/promises'
+import { REST_MS, SLICE_MS } from '../pace'
+import type { NetworkScope } from './scope'
+
+/**
+ * Does long work as a series of short writes, so that others' writes get through between them.
+ * `step` does a few milliseconds of it, and tells whether there is more. Each step is atomic, but
+ * the whole is not: a step must read afresh what it depends on, and the work be safe to start again.
+ */
+export async function writeUntilDone<Writer extends NetworkScope>(
+  scope: Writer,
+  step: (scope: Writer) => Promise<boolean>,
+  signal?: AbortSignal,
+) {
+  if (scope.isWriting) throw new Error('Slices cannot be part of one write. Start them after it.')
+  for (;;) {
+    signal?.throwIfAborted()
+    const more = await scope.write(async (scope) => {
+      const until = performance.now() + SLICE_MS
+      while (await step(scope)) if (performance.now() >= until) return true
+      return false
+    })
+    if (!more) return
+    await setTimeout(REST_MS)
+  }
+}
+
+/** As `writeUntilDone`, with one step for each of `parts`: rows, or `chunks` of them. */
+export async function writeInSlices<Writer extends NetworkScope, Part>(
+  scope: Writer,
+  parts: readonly Part[],
+  step: (scope: Writer, part: Part) => Promise<unknown>,
+  signal?: AbortSignal,
+) {
+  if (parts.length === 0) return
+  let done = 0
+  const next = async (scope: Writer) => {
+    await step(scope, parts[done++]!)
+    return done < parts.length
+  }
+  await writeUntilDone(scope, next, signal)
+}

@@ -1,3 +1,0 @@
-export interface StorageTables {
-  secrets: { id: string; value: string }
-}
