@@ -28,7 +28,7 @@ export const wordRules = {
         ignore: [String.raw`^(?![A-Z][a-z]+[.…:?!]?$)\S+$`, '^(use dom|Bearer)'],
         ignoreNames: [
           pattern('^(screen|initialRouteName|fontFamily|boxShadow|d|viewBox|allow)$'),
-          pattern('(CSS|SQL|_KEY)$'),
+          pattern('(CSS|SQL|_KEY|PATTERNS)$'),
         ],
         ignoreFunctions: [
           'phrase',
