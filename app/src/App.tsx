@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
-import { AccountScope } from './AccountScope'
+import { AccountProviders } from './AccountProviders'
 import { checkConnection, useOnline, watchServer } from './api/connectivity'
 import { createQueryClient } from './api/queryCache'
 import { CrashGuard } from './components/CrashGuard'
@@ -81,8 +81,8 @@ function OpenAccountOrEntrance() {
   }
   const needsPin = accounts.length > 1 && !account.hasPin
   return (
-    <AccountScope account={account}>
+    <AccountProviders account={account}>
       {needsPin ? <RequiredPin /> : <RoleNavigator notice={<SignInNotice />} />}
-    </AccountScope>
+    </AccountProviders>
   )
 }

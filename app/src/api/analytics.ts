@@ -13,7 +13,7 @@ import {
   type Page,
   type Participation,
   QuestionInput,
-  type SilencePage,
+  type UnassessedPage,
   type StudentTest,
   type Test,
   type TestAnalysis,
@@ -76,7 +76,7 @@ export const heatMapQuery = replyOf<HeatMap>('/heat-map')
 export const filterChoicesQuery = replyOf<FilterChoices>('/filters')
 export const difficultyPages = pagesOf<DifficultyPage>('/difficulty')
 export const assessedPages = pagesOf<AssessedPage>('/students')
-export const silencePages = pagesOf<SilencePage>('/silence')
+export const unassessedPages = pagesOf<UnassessedPage>('/silence')
 export const followUpPages = pagesOf<FollowUpPage>('/remedial')
 export const allDifficultyQuery = everyItemOf<Difficulty>('/difficulty')
 export const studentTestsQuery = everyItemOf<StudentTest>('/tests')
@@ -100,9 +100,9 @@ export const testAnalysisQuery = itemReplyOf<TestAnalysis>('tests', 'analysis')
 export const participationQuery = itemReplyOf<Participation>('tests', 'participation')
 export const classAnalysisQuery = itemReplyOf<ClassAnalysis>('classes', 'analysis')
 
-export type ChoosableScope = 'student' | 'group' | 'school'
+export type ChoosableCoverage = 'student' | 'group' | 'school'
 
-export interface ScopeChoice {
+export interface CoverageChoice {
   id: string
   name: string
   /** What tells namesakes apart. */
@@ -117,12 +117,12 @@ const CHOICE_PATHS = {
 }
 
 /** The first page of the students, groups or schools that the caller may open. */
-export const scopeChoicesQuery = (api: ApiClient, scope: ChoosableScope, q = '') =>
+export const coverageChoicesQuery = (api: ApiClient, scope: ChoosableCoverage, q = '') =>
   queryOptions({
     ...(q && PASSING),
     queryKey: [...ANALYTICS_KEY, 'choices', scope, q],
-    async queryFn(): Promise<Page<ScopeChoice>> {
-      const page = await api.get<Page<ScopeChoice & { displayName?: string }>>(
+    async queryFn(): Promise<Page<CoverageChoice>> {
+      const page = await api.get<Page<CoverageChoice & { displayName?: string }>>(
         CHOICE_PATHS[scope],
         { q },
       )

@@ -12,7 +12,7 @@ export function WorkBanner({ itemId }: { itemId: string }) {
   const work = useStudentWork()
   const records = useWorkRecords()
   const refusal = refusalOf(records, itemId)
-  if (!refusal && records.receipt[itemId]?.attempt?.unassigned)
+  if (!refusal && records.acknowledged[itemId]?.attempt?.unassigned)
     return <Banner message={UNASSIGNED} />
   if (!refusal) return <OfflineBanner message={SAVED_OFFLINE} />
   // If the retry cannot be stored, this banner simply stays.

@@ -14,7 +14,7 @@ export type ClassWork = Required<ProgressParts>
 
 /** What the server last said of a class, with everything done here since laid over it. */
 export function classWork(records: WorkRecords, classId: string): ClassWork {
-  let work = mergeProgress(records.receipt[classId]?.progress, { completedBlockIds: [] })
+  let work = mergeProgress(records.acknowledged[classId]?.progress, { completedBlockIds: [] })
   for (const { entry } of queuedFor(records, classId)) {
     if (entry.kind === 'progress') work = mergeProgress(work, entry.body)
   }
@@ -34,7 +34,7 @@ export type TestWork = { answers: Answer[] } & (
 
 /** Where the student stands with a test, counting what has not left this device. */
 export function testWork(records: WorkRecords, testId: string): TestWork {
-  const attempt = records.receipt[testId]?.attempt
+  const attempt = records.acknowledged[testId]?.attempt
   if (attempt && isHandedIn(attempt))
     return { stage: 'received', attempt, answers: attempt.answers }
 

@@ -5,7 +5,15 @@ import { readStored, toStored } from './storedFormat'
 
 const SHELF_NAMES = Object.keys(SHELVES) as Shelf[]
 
-const noRecords = (): WorkRecords => ({ queue: {}, receipt: {}, sitting: {}, place: {} })
+/** How each shelf's storage keys begin. Phones hold these, so they never change. */
+const KEY_PREFIXES: Record<Shelf, string> = {
+  queue: 'queue',
+  acknowledged: 'receipt',
+  sitting: 'sitting',
+  place: 'place',
+}
+
+const noRecords = (): WorkRecords => ({ queue: {}, acknowledged: {}, sitting: {}, place: {} })
 
 interface Write {
   shelf: Shelf
@@ -82,12 +90,12 @@ export class RecordStore {
   }
 
   private storageKey({ shelf, key }: Write): string {
-    return `${shelf}/${this.accountId}/${key}`
+    return `${KEY_PREFIXES[shelf]}/${this.accountId}/${key}`
   }
 
   private locate(storageKey: string): Omit<Write, 'value'> | undefined {
-    const [name, accountId, key] = storageKey.split('/')
-    const shelf = SHELF_NAMES.find((each) => each === name)
+    const [prefix, accountId, key] = storageKey.split('/')
+    const shelf = SHELF_NAMES.find((each) => KEY_PREFIXES[each] === prefix)
     return shelf && key && accountId === this.accountId ? { shelf, key } : undefined
   }
 

@@ -27,7 +27,7 @@ const Queued = z.object({
 export type Queued = z.infer<typeof Queued>
 
 /** What the server last said of the student's work on an item. */
-const Receipt = z.object({
+const Acknowledgement = z.object({
   item: ItemRef,
   progress: kept<Progress>().optional(),
   attempt: kept<Attempt>().optional(),
@@ -35,7 +35,7 @@ const Receipt = z.object({
   /** When work from this device last arrived; absent if all of it was done elsewhere. */
   sentAt: z.number().optional(),
 })
-export type Receipt = z.infer<typeof Receipt>
+export type Acknowledgement = z.infer<typeof Acknowledgement>
 
 /** A test being taken on this device, with all that is needed to finish it offline. */
 const Sitting = z.object({
@@ -68,7 +68,12 @@ const Place = z.object({
 export type Place = z.infer<typeof Place>
 
 /** The queue is keyed by entry id, and the other shelves by item id. */
-export const SHELVES = { queue: Queued, receipt: Receipt, sitting: Sitting, place: Place }
+export const SHELVES = {
+  queue: Queued,
+  acknowledged: Acknowledgement,
+  sitting: Sitting,
+  place: Place,
+}
 export type Shelf = keyof typeof SHELVES
 
 export type WorkRecords = { [Name in Shelf]: Record<string, z.infer<(typeof SHELVES)[Name]>> }

@@ -2,7 +2,7 @@ import { ERROR_STATUS, MAX_SYNC_ENTRIES, MINUTE_MS, type SyncResult } from '@hyb
 import { createStore } from 'zustand/vanilla'
 import type { Exclusive, Schedule, WorkServer } from './ports'
 import { inOrder, takeBatch } from './queue'
-import { isAccepted, isTemporary, settle, type Reply } from './receipts'
+import { isAccepted, isTemporary, settle, type Reply } from './acknowledgements'
 import type { Queued } from './records'
 import type { RecordStore } from './recordStore'
 

@@ -252,7 +252,7 @@ test('old results make room, and what is unsent never does', async () => {
     server.clock.advance(MINUTE)
     ids.push(id)
   }
-  expect(Object.keys(phone.records.receipt).sort()).toEqual([ids[0], ...ids.slice(-4)].sort())
+  expect(Object.keys(phone.records.acknowledged).sort()).toEqual([ids[0], ...ids.slice(-4)].sort())
   expect(testWork(phone.records, ids[0]!).answers).toHaveLength(8)
 })
 

@@ -202,7 +202,7 @@ test('answers saved on one device for a test handed in on another are kept for t
   const { server, phone, id, pick, write } = await setUp()
   await phone.work.startTest(id)
   await phone.work.saveAnswers(id, write('Only on the first phone'))
-  await server.student.post(`/attempts/${phone.records.receipt[id]!.attempt!.id}/submit`, {
+  await server.student.post(`/attempts/${phone.records.acknowledged[id]!.attempt!.id}/submit`, {
     answers: pick(1),
   })
 
@@ -210,7 +210,7 @@ test('answers saved on one device for a test handed in on another are kept for t
   expect(phone.queue).toEqual([])
   expect(testWork(phone.records, id)).toMatchObject({ attempt: { totalPercent: 50 } })
   const review = await server.teacher.get(
-    `/attempts/${phone.records.receipt[id]!.attempt!.id}/review`,
+    `/attempts/${phone.records.acknowledged[id]!.attempt!.id}/review`,
   )
   expect(JSON.stringify(review.otherAnswers)).toContain('Only on the first phone')
 })

@@ -12,14 +12,14 @@ import type { Clock } from './clock'
 import { classWork, testWork } from './overlay'
 import type { KeyValueStorage } from './ports'
 import { enqueue, queuedFor, removing } from './queue'
-import { withOwnAnswers, withRoomFor } from './receipts'
+import { withOwnAnswers, withRoomFor } from './acknowledgements'
 import {
   classRef,
   testRef,
   type Changes,
   type ItemRef,
   type Place,
-  type Receipt,
+  type Acknowledgement,
   type WorkRecords,
 } from './records'
 import { RecordStore } from './recordStore'
@@ -127,7 +127,7 @@ export class StudentWork {
     const notice = { stopped, deadlineAt: stopped ? null : deadlineAt }
     const sitting = { test, startedAt, ...notice, timeUnverified: false }
     await this.records.change((records) => ({
-      receipt: this.heard(records, testRef(test), { attempt }),
+      acknowledged: this.heard(records, testRef(test), { attempt }),
       sitting: open ? { [test.id]: sitting } : {},
     }))
     return test
@@ -206,17 +206,17 @@ export class StudentWork {
   /** Asks the server for the student's work on an item, which another device may have added to. */
   async refresh(item: ItemRef): Promise<void> {
     const { server } = this.parts
-    const before = this.records.state.getState().receipt[item.itemId]
-    const said: Pick<Receipt, 'progress' | 'attempt'> =
+    const before = this.records.state.getState().acknowledged[item.itemId]
+    const said: Pick<Acknowledgement, 'progress' | 'attempt'> =
       item.itemType === 'class'
         ? { progress: (await server.fetchProgress(item.itemId)) ?? undefined }
         : { attempt: (await server.fetchAttempt(item.itemId)) ?? undefined }
     if (!said.progress && !said.attempt) return
     await this.records.change((records) => {
       // A send that was confirmed in the meantime may be newer than this reply.
-      if (records.receipt[item.itemId] !== before) return {}
+      if (records.acknowledged[item.itemId] !== before) return {}
       const sitting = sittingAfter(records, said.attempt, this.clock.now())
-      return { receipt: this.heard(records, item, said), sitting }
+      return { acknowledged: this.heard(records, item, said), sitting }
     })
   }
 
@@ -284,7 +284,7 @@ export class StudentWork {
 
   private async learnDeadline(test: Test): Promise<void> {
     await this.refresh(testRef(test))
-    if (this.records.state.getState().receipt[test.id]?.attempt) return
+    if (this.records.state.getState().acknowledged[test.id]?.attempt) return
     // It was begun offline, so it is untimed, and the server has no attempt with a deadline yet.
     const deadlineAt = toEpochOrNull((await this.parts.server.fetchTest(test.id)).dueAt)
     await this.records.change(({ sitting: { [test.id]: sitting } }) =>
@@ -298,16 +298,20 @@ export class StudentWork {
     return this.clock.now() >= (work.deadlineAt ?? Infinity)
   }
 
-  private heard(records: WorkRecords, item: ItemRef, said: Pick<Receipt, 'progress' | 'attempt'>) {
+  private heard(
+    records: WorkRecords,
+    item: ItemRef,
+    said: Pick<Acknowledgement, 'progress' | 'attempt'>,
+  ) {
     const attempt = withOwnAnswers(records, said.attempt)
-    const receipt = {
-      ...records.receipt[item.itemId],
+    const acknowledgement = {
+      ...records.acknowledged[item.itemId],
       ...said,
       attempt,
       item,
       heardAt: this.clock.now(),
     }
-    return withRoomFor(records, { [item.itemId]: receipt })
+    return withRoomFor(records, { [item.itemId]: acknowledgement })
   }
 
   private queued(records: WorkRecords, item: ItemRef, write: Write) {

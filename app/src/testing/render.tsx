@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { AccountScope } from '../AccountScope'
+import { AccountProviders } from '../AccountProviders'
 import { App } from '../App'
 import { PromptHost } from '../components/ui/PromptHost'
 import { navigationRef } from '../navigation/RoleNavigator'
@@ -45,11 +45,11 @@ export async function renderApp(user: User, screenName?: string, params?: object
 export async function renderAs(user: User, element: ReactElement) {
   const account = await storeSignIn(user)
   render(
-    <AccountScope account={account}>
+    <AccountProviders account={account}>
       <NavigationContainer>{element}</NavigationContainer>
       <PromptHost />
       <View testID="session-ready" />
-    </AccountScope>,
+    </AccountProviders>,
   )
   await screen.findByTestId('session-ready')
   return account

@@ -3,10 +3,10 @@ import { GivenInstant, Id, Instant, optionalText, pageOf, PageQuery } from '../c
 import { ItemType } from '../content'
 
 /** Whose results a view covers. `test` is everyone who was given one test, on that test alone. */
-export const AnalyticsScope = z.enum(['student', 'group', 'school', 'network', 'test'])
-export type AnalyticsScope = z.infer<typeof AnalyticsScope>
+export const Coverage = z.enum(['student', 'group', 'school', 'network', 'test'])
+export type Coverage = z.infer<typeof Coverage>
 
-export const AnalyticsParams = z.object({ scope: AnalyticsScope, scopeId: Id })
+export const AnalyticsParams = z.object({ scope: Coverage, scopeId: Id })
 export type AnalyticsParams = z.infer<typeof AnalyticsParams>
 
 const PeriodEdge = z.union([GivenInstant, z.iso.date()], 'Give a date, such as 2027-01-31.')
@@ -193,18 +193,18 @@ export const TestWork = z.object({
 })
 export type TestWork = z.infer<typeof TestWork>
 
-export const Silence = ListedStudent.extend({
+export const Unassessed = ListedStudent.extend({
   status: z.enum([...TestStatus.options, 'notAssigned']),
   /** The test that the status speaks of; null when they were given none, or it is a colleague's private one. */
   testId: Id.nullable(),
   testTitle: z.string().nullable(),
   lastSyncAt: Instant.nullable(),
 })
-export type Silence = z.infer<typeof Silence>
+export type Unassessed = z.infer<typeof Unassessed>
 
 /** GET /analytics/:scope/:scopeId/silence?topic= : who is not assessed, and why. Only those that the viewer may see. */
-export const SilencePage = pageOf(Silence).extend({ total: z.int() })
-export type SilencePage = z.infer<typeof SilencePage>
+export const UnassessedPage = pageOf(Unassessed).extend({ total: z.int() })
+export type UnassessedPage = z.infer<typeof UnassessedPage>
 
 export const StudentTest = TestWork.extend({
   /** Null for a colleague's private test, whose title and attempt are withheld too. */

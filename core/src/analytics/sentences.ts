@@ -1,6 +1,6 @@
 import { joinFacts, roundHalfUp } from '../common'
 import type { ClassStatus, QuestionAnalysis } from './itemSchemas'
-import type { Analytics, FollowUp, Silence, TopicStanding, Whereabouts } from './schemas'
+import type { Analytics, FollowUp, Unassessed, TopicStanding, Whereabouts } from './schemas'
 import { isRealTopic } from './standing'
 
 // The words that the screens, the PDF and the CSV share, so that they cannot disagree.
@@ -121,7 +121,7 @@ export const describeEvidence = (standing: TopicStanding) =>
 export const describeWhereabouts = ({ school, groups }: Whereabouts) =>
   joinFacts(school, groups?.join(', '))
 
-const STATUS_LABELS: Record<Silence['status'] | ClassStatus, string> = {
+const STATUS_LABELS: Record<Unassessed['status'] | ClassStatus, string> = {
   graded: 'Graded',
   finished: 'Finished',
   awaitingReview: 'Awaiting review',

@@ -93,8 +93,10 @@ test('a new block reopens a class for thousands, with other writes in between', 
 
   const unfinished = (rows) => rows.where('finishedAt', 'is', null)
   const longer = { blocks: [...blocks, textBlock('<p>More.</p>')] }
-  const adding = () => teacher.patch(`/classes/${classId}`, longer)
-  expect(someBetween((await sizesSeen('progress', adding, unfinished)).sizes, 0, CROWD)).toBe(true)
+  const addBlock = () => teacher.patch(`/classes/${classId}`, longer)
+  expect(someBetween((await sizesSeen('progress', addBlock, unfinished)).sizes, 0, CROWD)).toBe(
+    true,
+  )
   expect(await unfinished(network.scope.from('progress').select('id')).execute()).toHaveLength(
     CROWD,
   )

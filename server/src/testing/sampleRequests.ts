@@ -62,7 +62,7 @@ export async function sampleRequests<Person extends Member>(
   ]
   const attempt = await student.post('/attempts', { testId })
   await student.post(`/attempts/${attempt.id}/submit`, { answers })
-  const groupScope = { scope: 'group', scopeId: group.id }
+  const groupView = { scope: 'group', scopeId: group.id }
   const progress = { classId, completedBlockIds: [lesson.blocks[0]!.id], answers }
   const liveClass = { groupId: group.id, startAt: new Date().toISOString(), durationMin: 180 }
 
@@ -76,7 +76,7 @@ export async function sampleRequests<Person extends Member>(
     assignments: (await teacher.get(`/assignments?itemId=${classId}`)).items[0].id,
     attempts: attempt.id,
     progress: (await student.post('/progress', progress)).id,
-    reports: (await teacher.post('/reports', groupScope)).id,
+    reports: (await teacher.post('/reports', groupView)).id,
     'live-sessions': (await teacher.post('/live-sessions', liveClass)).id,
     media: mediaUrl.split('/').at(-1)!,
     uploads: mediaUrl.split('/').at(-1)!,
@@ -119,7 +119,7 @@ export async function sampleRequests<Person extends Member>(
         { kind: 'attempt.submit', body: { testId, answers } },
       ].map((entry) => ({ id: randomUUID(), ...entry })),
     },
-    'POST /reports': groupScope,
+    'POST /reports': groupView,
     'POST /live-sessions': liveClass,
     'POST /live-sessions/:id/clips': 'A clip',
   })
@@ -138,7 +138,7 @@ export async function sampleRequests<Person extends Member>(
     const known: Record<string, string | undefined> = {
       id: ids[path.split('/')[1]!.replace('live-streams', 'live-sessions')],
       ...{ studentId: student.id, encoderId: group.id, signature: 'unsigned', file: 'index.m3u8' },
-      ...(path.endsWith('/tests') ? { scope: 'student', scopeId: student.id } : groupScope),
+      ...(path.endsWith('/tests') ? { scope: 'student', scopeId: student.id } : groupView),
     }
     const params: Record<string, string> = {}
     for (const [, name = ''] of path.matchAll(/:(\w+)/g)) {

@@ -117,7 +117,7 @@ function expectNothingMissingOnScreen(
   }
   // Only the student, or the end of the time that they were really given, hands a test in.
   for (const { id, dueAt, timeLimitMin } of month.tests) {
-    const attempt = phone.records.receipt[id]?.attempt
+    const attempt = phone.records.acknowledged[id]?.attempt
     const handedIn = isHandedIn(attempt) || testWork(phone.records, id).stage === 'unsent'
     if (submitted.has(id) || !handedIn) continue
     const startedAt = toEpochOrNull(attempt?.startedAt) ?? 0

@@ -1,10 +1,10 @@
-import { STAFF_ROLES, type AnalyticsScope } from '@hybrid-school/core'
+import { STAFF_ROLES, type Coverage } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 import type { FilterParams, ViewParams } from './viewParams'
 
 declare module '../../navigation/types' {
   interface TabParams {
-    Analytics: (FilterParams & { scope?: AnalyticsScope; scopeId?: string }) | undefined
+    Analytics: (FilterParams & { scope?: Coverage; scopeId?: string }) | undefined
   }
   interface ScreenParams {
     Insight: ViewParams

@@ -1,8 +1,8 @@
-import type { ClassStatus, Silence } from '@hybrid-school/core'
+import type { ClassStatus, Unassessed } from '@hybrid-school/core'
 import type { RowProps } from '../../components/ui'
 
 export const STATUS_LOOKS: Record<
-  Silence['status'] | ClassStatus,
+  Unassessed['status'] | ClassStatus,
   Pick<RowProps, 'icon' | 'tone'>
 > = {
   graded: { icon: 'clipboard-outline', tone: 'accent' },

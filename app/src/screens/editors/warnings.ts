@@ -72,8 +72,8 @@ export async function confirmSave(
 ) {
   const isLive = stored !== undefined && stored.status !== 'draft'
   if (!isLive && status !== 'published') return true
-  const who = async (keeping?: string[]) =>
-    isLive ? whoIsAffected(api, type, stored.id, keeping) : ''
+  const who = async (keptGroupIds?: string[]) =>
+    isLive ? whoIsAffected(api, type, stored.id, keptGroupIds) : ''
   const now = Date.now()
   const due = dueAt ? Date.parse(dueAt) : Infinity
   const questions: Parameters<typeof confirm>[0][] = []

@@ -11,7 +11,7 @@ function hasNewDeadline({ dueAt, timeLimitMin, closed }: HomeItem, attempt: Atte
 /** The tests whose stored attempt may not be the server's, as after a review or a new due date. */
 export const outdatedAttempts = (items: HomeItem[], records: WorkRecords) =>
   items.filter((item) => {
-    const attempt = records.receipt[item.itemId]?.attempt
+    const attempt = records.acknowledged[item.itemId]?.attempt
     if (!attempt) return false
     if (attempt.state !== item.attemptState) return true
     if (attempt.state === 'inProgress') return hasNewDeadline(item, attempt)

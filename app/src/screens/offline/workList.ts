@@ -45,7 +45,7 @@ export function workLines(records: WorkRecords, listed: HomeItem[], now: number)
     lines.set(item.itemId, { item, whereabouts, at, detail })
   }
 
-  for (const { item, sentAt, attempt } of Object.values(records.receipt)) {
+  for (const { item, sentAt, attempt } of Object.values(records.acknowledged)) {
     if (sentAt) add(item, attempt?.state === 'graded' ? 'Marked' : 'Received', sentAt)
   }
   for (const { item, entry, queuedAt } of Object.values(records.queue)) {
@@ -60,6 +60,6 @@ export function workLines(records: WorkRecords, listed: HomeItem[], now: number)
 }
 
 export function lastSentAt(records: WorkRecords): number | undefined {
-  const times = Object.values(records.receipt).flatMap(({ sentAt }) => sentAt ?? [])
+  const times = Object.values(records.acknowledged).flatMap(({ sentAt }) => sentAt ?? [])
   return times.length > 0 ? Math.max(...times) : undefined
 }

@@ -67,10 +67,10 @@ test('a result stored without its questions’ ids shows its total, and no mark 
   const sitting = await startTest()
   await handIn()
   await cleanupAsync()
-  const receiptKey = `receipt/${sitting.key}/${sitting.id}`
-  const stored = JSON.parse((await AsyncStorage.getItem(receiptKey))!)
+  const storageKey = `receipt/${sitting.key}/${sitting.id}`
+  const stored = JSON.parse((await AsyncStorage.getItem(storageKey))!)
   delete stored.value.attempt.questionIds
-  await AsyncStorage.setItem(receiptKey, JSON.stringify(stored))
+  await AsyncStorage.setItem(storageKey, JSON.stringify(stored))
 
   await resultOfflineAfterMove(sitting)
   expect(screen.getByText('Score 50.0%')).toBeVisible()

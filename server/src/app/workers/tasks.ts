@@ -4,7 +4,7 @@ import { readDifficulty, readHeatMap } from '../../features/analytics/difficulty
 import { readFilterChoices } from '../../features/analytics/filterChoices'
 import { readFollowUps } from '../../features/analytics/followUp'
 import { readOverview } from '../../features/analytics/overview'
-import { readSilence, readStudentTests } from '../../features/analytics/studentTests'
+import { readUnassessed, readStudentTests } from '../../features/analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../../features/analytics/testAnalysis'
 import { readWeakestTopics } from '../../features/analytics/weakestTopics'
 import { cleanTexts } from '../../features/items/classes/html'
@@ -28,7 +28,7 @@ export const TASKS: Record<string, ReadTask> = {
   readHeatMap,
   readOverview,
   readParticipation,
-  readSilence,
+  readUnassessed,
   readStudentTests,
   readTestAnalysis,
   readWeakestTopics,

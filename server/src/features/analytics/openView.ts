@@ -12,7 +12,7 @@ import { countStudents, isWide, studentsIn, type View } from './view'
 const forbid = (message: string) => new ApiError('forbidden', message)
 
 /** Refuses a scope that the caller may not open, and otherwise gives its name. */
-export async function checkScope(scope: Scope, { scope: kind, scopeId }: AnalyticsParams) {
+export async function checkCoverage(scope: Scope, { scope: kind, scopeId }: AnalyticsParams) {
   const { role, schoolId } = scope.user
   if (role === 'student' && kind !== 'student') throw forbid('You can see only your own results.')
   switch (kind) {
@@ -66,7 +66,7 @@ export async function openView(
   { subject, testId, from, to, topic }: TopicFilter = {},
 ): Promise<View> {
   const params = { scope: kind, scopeId }
-  const name = await checkScope(scope, params)
+  const name = await checkCoverage(scope, params)
   if (testId) await assertNameable(scope, testId, 'test')
   const { timeZone } = await readNetwork(scope)
   const filter = {

@@ -12,7 +12,7 @@ import {
   IdParams,
   ItemAnalysisQuery,
   Participation,
-  SilencePage,
+  UnassessedPage,
   StudentTestPage,
   TestAnalysis,
   TopicPageQuery,
@@ -33,7 +33,7 @@ import { loadAnalysable } from './nameable'
 import { openView } from './openView'
 import { isRolledUp, readOverview } from './overview'
 import { rollUpEveryNetwork } from './rollUp'
-import { readSilence, readStudentTests } from './studentTests'
+import { readUnassessed, readStudentTests } from './studentTests'
 import { readParticipation, readTestAnalysis } from './testAnalysis'
 import { audienceWithin, countStudents, recipients, type ItemView } from './view'
 import { ownStudents, readWeakestTopics } from './weakestTopics'
@@ -86,10 +86,10 @@ export const analyticsRoutes: Routes = async (app) => {
     return app.readers.run(request.scope, isRolledUp(view) ? 0 : view.students, readOverview, view)
   })
 
-  const NamedScope = AnalyticsParams.extend({ scope: z.enum(['student', 'group']) })
+  const StudentOrGroup = AnalyticsParams.extend({ scope: z.enum(['student', 'group']) })
   for (const [path, task, params, reply] of [
     ['filters', readFilterChoices, AnalyticsParams, FilterChoices],
-    ['heat-map', readHeatMap, NamedScope, HeatMap],
+    ['heat-map', readHeatMap, StudentOrGroup, HeatMap],
   ] as const) {
     app.get(`/analytics/:scope/:scopeId/${path}`, filtered(params, reply), async (request) => {
       const view = await openView(request.scope, request.params, request.query)
@@ -101,7 +101,7 @@ export const analyticsRoutes: Routes = async (app) => {
   for (const [path, task, params, reply] of [
     ['difficulty', readDifficulty, AnalyticsParams, DifficultyPage],
     ['students', readAssessed, AnalyticsParams, AssessedPage],
-    ['silence', readSilence, AnalyticsParams, SilencePage],
+    ['silence', readUnassessed, AnalyticsParams, UnassessedPage],
     ['remedial', readFollowUps, AnalyticsParams, FollowUpPage],
     ['tests', readStudentTests, OneStudent, StudentTestPage],
   ] as const) {

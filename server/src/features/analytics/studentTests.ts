@@ -5,8 +5,8 @@ import {
   toInstantOrNull,
   totalsOn,
   type PageQuery,
-  type Silence,
-  type SilencePage,
+  type Unassessed,
+  type UnassessedPage,
   type StudentTestPage,
   type TestStatus,
   type TestWork,
@@ -128,7 +128,7 @@ export async function readStudentTests(
   }
 }
 
-/** Of a student's several tests, the one nearest to giving a result explains their silence. */
+/** Of a student's several tests, the one nearest to giving a result explains why they have none. */
 const NEAREST_FIRST: TestStatus[] = [
   'awaitingReview',
   'held',
@@ -139,7 +139,11 @@ const NEAREST_FIRST: TestStatus[] = [
   'missed',
 ]
 
-export async function readSilence(scope: Scope, view: View, page: PageQuery): Promise<SilencePage> {
+export async function readUnassessed(
+  scope: Scope,
+  view: View,
+  page: PageQuery,
+): Promise<UnassessedPage> {
   const { topicKey } = view.filter
   const assessed = new Set<string>()
   await eachStanding(scope, view, (standing, studentId) => {
@@ -156,7 +160,7 @@ export async function readSilence(scope: Scope, view: View, page: PageQuery): Pr
   return {
     nextCursor,
     total: silent.length,
-    items: items.map((student): Silence => {
+    items: items.map((student): Unassessed => {
       const tests = testsOf(student.studentId)
       const [nearest] = NEAREST_FIRST.flatMap((status) =>
         tests.filter(({ work }) => work.status === status),

@@ -1,4 +1,4 @@
-import type { AnalyticsScope, Responses, Role, Sums, Tally, TestResult } from '@hybrid-school/core'
+import type { Coverage, Responses, Role, Sums, Tally, TestResult } from '@hybrid-school/core'
 import type { Json } from '../../platform/db/columns'
 import type { PackedResults } from './packedResults'
 
@@ -7,7 +7,7 @@ export interface ReportRow {
   networkId: string
   createdBy: string
   creatorRole: Role
-  scope: AnalyticsScope
+  scope: Coverage
   scopeId: string
   testId: string | null
   title: string

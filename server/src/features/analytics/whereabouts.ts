@@ -1,9 +1,4 @@
-import {
-  chunks,
-  type AnalyticsScope,
-  type ListedStudent,
-  type Whereabouts,
-} from '@hybrid-school/core'
+import { chunks, type Coverage, type ListedStudent, type Whereabouts } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { taughtGroupIds } from '../roster/visibility'
 import type { View } from './view'
@@ -60,7 +55,7 @@ async function readWhereabouts(scope: Scope, studentIds: string[], withSchool: b
  */
 export async function addWhereabouts<Row extends ListedStudent>(
   scope: Scope,
-  kind: AnalyticsScope,
+  kind: Coverage,
   rows: Row[],
 ) {
   if (kind === 'student' || kind === 'group' || rows.length === 0) return rows

@@ -60,7 +60,7 @@ async function open(scope: Scope, target: { id: string } | { testId: string }, h
 const store = (scope: Scope, { test, stored }: Opened, attempt: AttemptRow) =>
   storeAttempt(scope, test, stored, attempt)
 
-function keeping(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
+function withAnswersSetAside(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
   const from = { source: 'secondDevice', deviceId: deviceOf(target) } as const
   return keepOtherAnswers(attempt, { ...from, receivedAt: scope.now(), answers })
 }
@@ -69,7 +69,7 @@ export const alreadySubmitted = () =>
   new ApiError('already_submitted', 'This test has already been submitted.')
 
 /** The last to arrive counts, but it may be another device's old draft, so what it replaces is kept. */
-function adding(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
+function withAnswersMerged(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
   const before = fromJson(attempt.answers)
   const deviceId = deviceOf(target)
   const merged = { ...withAnswers(attempt, mergeAnswers(before, answers)), deviceId }
@@ -98,12 +98,12 @@ export async function saveAnswers(
     // A queue that lost its reply sends its drafts again, and they are no second device's.
     const sameDevice = attempt.deviceId !== null && attempt.deviceId === deviceOf(target)
     const replayed = sameDevice && attempt.finishedAt !== null
-    const kept = replayed ? attempt : keeping(scope, attempt, target, answers)
+    const kept = replayed ? attempt : withAnswersSetAside(scope, attempt, target, answers)
     const outcome = await store(scope, opened, kept)
     // If a teacher ruled on a provisional attempt, the student's own submission is still welcome.
     return attempt.finishedAt === null ? outcome : { ...outcome, refusal: alreadySubmitted() }
   }
-  const saved = adding(scope, attempt, target, answers)
+  const saved = withAnswersMerged(scope, attempt, target, answers)
   const addsLateWork =
     attempt.state === 'submitted' &&
     !sameAnswers(fromJson(attempt.answers), fromJson(saved.answers))
@@ -145,11 +145,14 @@ export async function submitAttempt(
   const { attempt, test } = opened
   checkAnswers(questionsOf(test), submission.answers)
   if (attempt.finishedAt !== null) {
-    const kept = keeping(scope, attempt, target, submission.answers)
+    const kept = withAnswersSetAside(scope, attempt, target, submission.answers)
     return { ...(await store(scope, opened, kept)), refusal: alreadySubmitted() }
   }
 
   const times = await timesOf(scope, opened, submission)
-  const handedIn = handedInBy(deviceOf(target), adding(scope, attempt, target, submission.answers))
+  const handedIn = handedInBy(
+    deviceOf(target),
+    withAnswersMerged(scope, attempt, target, submission.answers),
+  )
   return store(scope, opened, judge(test, handedIn, times, await languageOf(scope)))
 }

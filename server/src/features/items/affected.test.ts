@@ -49,11 +49,15 @@ test('a change of groups affects only those who would no longer have the item', 
   const { id } = await publishTest(teacher, [group])
   await teacher.post('/assignments', { itemType: 'test', itemId: id, studentIds: [byName.id] })
   for (const student of students) await student.post('/attempts', { testId: id })
-  const keeping = (groupIds) => teacher.post(`/tests/${id}/affected`, { groupIds })
+  const affectedIfLeftWith = (groupIds) => teacher.post(`/tests/${id}/affected`, { groupIds })
 
-  expect(await keeping([group.id])).toEqual(NOBODY)
-  expect(await keeping([club.id])).toEqual({ ...NOBODY, working: 1, names: [loses.displayName] })
-  expect((await keeping([])).working).toBe(2)
+  expect(await affectedIfLeftWith([group.id])).toEqual(NOBODY)
+  expect(await affectedIfLeftWith([club.id])).toEqual({
+    ...NOBODY,
+    working: 1,
+    names: [loses.displayName],
+  })
+  expect((await affectedIfLeftWith([])).working).toBe(2)
   expect((await teacher.get(`/tests/${id}`)).groupIds).toEqual([group.id])
 })
 

@@ -1,9 +1,9 @@
-import { describeStatus, joinFacts, type ReportOptions, type Silence } from '@hybrid-school/core'
+import { describeStatus, joinFacts, type ReportOptions, type Unassessed } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { readFollowUps } from '../analytics/followUp'
 import { readOverview } from '../analytics/overview'
-import { readSilence, readStudentTests } from '../analytics/studentTests'
+import { readUnassessed, readStudentTests } from '../analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
 import { itemViewOf, type View } from '../analytics/view'
 import { findItem, mayRead } from '../items/access'
@@ -11,7 +11,7 @@ import { findItem, mayRead } from '../items/access'
 export const EVERYTHING = { limit: Infinity }
 /** A longer list is no use on paper. The CSV holds them all. */
 export const MAX_STUDENTS_LISTED = 1000
-const MAX_SILENT_STUDENTS = 500
+const MAX_UNASSESSED_LISTED = 500
 const MAX_FOLLOW_UPS = 30
 
 export const WHILE_ESSAYS_WAIT =
@@ -63,7 +63,7 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
   const overview = await readOverview(scope, view)
   const { testTitle, analysis, participation } = await readTest(scope, view)
   const alone = view.scope === 'student'
-  const explainsSilence = !alone && !participation && overview.notAssessed > 0
+  const listsUnassessed = !alone && !participation && overview.notAssessed > 0
   const filters = [
     view.scope === 'test' ? undefined : testTitle,
     view.asked.subject,
@@ -74,11 +74,11 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
     covers: joinFacts(...filters),
     madeOn: writeDate(new Date(scope.now()).toISOString()),
     writeDate,
-    writeStatus: ({ status, lastSyncAt }: Pick<Silence, 'status' | 'lastSyncAt'>) =>
+    writeStatus: ({ status, lastSyncAt }: Pick<Unassessed, 'status' | 'lastSyncAt'>) =>
       describeStatus(status, lastSyncAt && writeDate(lastSyncAt)),
     overview,
-    silence: explainsSilence
-      ? await readSilence(scope, view, { limit: MAX_SILENT_STUDENTS })
+    unassessed: listsUnassessed
+      ? await readUnassessed(scope, view, { limit: MAX_UNASSESSED_LISTED })
       : undefined,
     tests: alone ? (await readStudentTests(scope, view, EVERYTHING)).items : [],
     followUps: await readFollowUps(scope, view, { limit: MAX_FOLLOW_UPS }),

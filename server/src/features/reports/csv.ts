@@ -135,7 +135,7 @@ function followUpRows(work: FollowUp, { writeDate }: Contents): Row[] {
 }
 
 function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
-  const { overview, silence, followUps, analysis, participation } = contents
+  const { overview, unassessed, followUps, analysis, participation } = contents
   const average = leadingAverage(overview)
   const unlisted = (Section: string, Students: number, Note: string) =>
     Students > 0 ? [{ Section, Students, Note }] : []
@@ -179,7 +179,7 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
       'Threshold %': flag.threshold,
       Note: describeEvidence(flag),
     })),
-    ...(silence?.items ?? []).map((student) => ({
+    ...(unassessed?.items ?? []).map((student) => ({
       Section: 'Student not assessed',
       Name: student.displayName,
       School: student.school,
@@ -188,7 +188,7 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
     })),
     ...unlisted(
       'Students not assessed',
-      silence ? overview.notAssessed - silence.items.length : 0,
+      unassessed ? overview.notAssessed - unassessed.items.length : 0,
       'Not listed by name',
     ),
     ...contents.tests.map((test) => ({

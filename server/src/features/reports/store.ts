@@ -7,7 +7,7 @@ import { countOne, isUsedUp, LIMITS } from '../../platform/http/countedLimits'
 import { enqueueJob, type JobKind } from '../../platform/jobs/queue'
 import type { Services } from '../../platform/services'
 import { mayNameAllWorkOf, readNameable } from '../analytics/nameable'
-import { checkScope } from '../analytics/openView'
+import { checkCoverage } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import { studentIdsIn, type View } from '../analytics/view'
 
@@ -83,7 +83,7 @@ export async function loadReport(scope: Scope, id: string) {
   const row = await currentReports(scope).selectAll().where('id', '=', id).executeTakeFirst()
   const report = found(row, 'report')
   if (scope.user.role === 'admin') return report
-  await checkScope(scope, report)
+  await checkCoverage(scope, report)
   if (isOwn(scope, report) || (await revealsNothing(scope, report))) return report
   throw new ApiError('forbidden', 'This report is not yours to see. Export your own.')
 }

@@ -2,7 +2,7 @@ import { counted, joinFacts, type Participation } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Row, Text } from '../../../components/ui'
 import { Remark, Score, Section, ShortList } from '../parts'
-import { useOpenStudent } from '../scope/useOpenStudent'
+import { useOpenStudent } from '../views/useOpenStudent'
 import { STATUS_LOOKS } from '../statusLooks'
 import { describeUnnamed, describeWork, pastDay, studentLines } from '../words'
 

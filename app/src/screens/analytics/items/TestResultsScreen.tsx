@@ -22,7 +22,7 @@ import {
 } from '../../../components/ui'
 import type { ScreenProps } from '../../../navigation/types'
 import { useApi } from '../../../stores/session'
-import { TopicChart } from '../scope/charts'
+import { TopicChart } from '../views/charts'
 import { useLive, useRefreshAnalytics } from '../useLive'
 import { selectionOf, viewOfTest } from '../viewParams'
 import { GroupFilter } from './GroupFilter'

@@ -4,7 +4,7 @@ import { titleOf, type Contents } from '../contents'
 import { TYPE } from './look'
 import { drawComparison, drawOpening, drawTopics, drawTrend } from './overviewSections'
 import { Sheets } from './sheets'
-import { drawDifficulty, drawFollowUps, drawSilence, drawTests } from './studentSections'
+import { drawDifficulty, drawFollowUps, drawUnassessed, drawTests } from './studentSections'
 import { drawTable } from './table'
 import { drawQuestions, drawScores } from './testSections'
 
@@ -58,7 +58,7 @@ export async function drawReport(contents: Contents, neediest: Neediest) {
   await drawTests(sheets, contents)
   await drawFollowUps(sheets, contents)
   await drawDifficulty(sheets, contents, neediest)
-  await drawSilence(sheets, contents)
+  await drawUnassessed(sheets, contents)
   await drawDefinitions(sheets, contents)
   return sheets.finish(contents.covers)
 }

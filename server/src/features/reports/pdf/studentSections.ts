@@ -7,7 +7,7 @@ import {
   type AverageChange,
   type Difficulty,
   type ListedStudent,
-  type Silence,
+  type Unassessed,
 } from '@hybrid-school/core'
 import type { Neediest } from '../../analytics/difficulty'
 import { MAX_STUDENTS_LISTED, type Contents } from '../contents'
@@ -64,12 +64,12 @@ export async function drawDifficulty(sheets: Sheets, { overview }: Contents, nee
 }
 
 type Unheard = ListedStudent &
-  Pick<Silence, 'status' | 'lastSyncAt'> & { testTitle?: string | null }
+  Pick<Unassessed, 'status' | 'lastSyncAt'> & { testTitle?: string | null }
 
-export async function drawSilence(sheets: Sheets, contents: Contents) {
-  const { overview, silence, participation } = contents
+export async function drawUnassessed(sheets: Sheets, contents: Contents) {
+  const { overview, unassessed, participation } = contents
   const ungraded = participation?.items.filter(({ status }) => status !== 'graded')
-  const students: Unheard[] = (ungraded ?? silence?.items ?? []).slice(0, MAX_STUDENTS_LISTED)
+  const students: Unheard[] = (ungraded ?? unassessed?.items ?? []).slice(0, MAX_STUDENTS_LISTED)
   if (students.length === 0) return
   const total = participation
     ? participation.students - participation.counts.graded

@@ -6,7 +6,7 @@ import {
   topicInWords,
 } from '@hybrid-school/core'
 import { useInfiniteQuery } from '@tanstack/react-query'
-import { difficultyPages, followUpPages, silencePages } from '../../../api/analytics'
+import { difficultyPages, followUpPages, unassessedPages } from '../../../api/analytics'
 import { QueryView, Row, Text } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 import { Remark, Score, Section, ShortList } from '../parts'
@@ -85,7 +85,7 @@ export function BelowThreshold({ view, topic, first }: ListProps) {
 export function NotAssessed({ view, topic }: ListProps) {
   const open = useOpenStudent(view)
   const query = useInfiniteQuery({
-    ...silencePages(useApi(), { ...selectionOf(view), topic }),
+    ...unassessedPages(useApi(), { ...selectionOf(view), topic }),
     ...useLive(),
   })
   const total = query.data?.pages[0]?.total

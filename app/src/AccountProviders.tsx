@@ -7,7 +7,7 @@ import { SessionProvider } from './stores/session'
 import { SocketProvider } from './stores/socket'
 
 /** All that belongs to one account. It is torn down, whole, when another is opened. */
-export function AccountScope({ account, children }: { account: Account; children: ReactNode }) {
+export function AccountProviders({ account, children }: { account: Account; children: ReactNode }) {
   const { role } = account.membership
   return (
     <SessionProvider key={`${account.key} ${role}`} account={account} onClosed={closeAccount}>

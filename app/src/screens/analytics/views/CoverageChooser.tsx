@@ -1,5 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { scopeChoicesQuery, type ChoosableScope, type ScopeChoice } from '../../../api/analytics'
+import {
+  coverageChoicesQuery,
+  type ChoosableCoverage,
+  type CoverageChoice,
+} from '../../../api/analytics'
 import { QueryView, Row, Text, TextField } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 import { Remark, ShortList } from '../parts'
@@ -13,20 +17,23 @@ const SCOPE_ICONS = {
 
 /** Names a group's school, where the viewer has more than one. */
 export function useSchoolNames() {
-  const schools = useQuery(scopeChoicesQuery(useApi(), 'school')).data?.items ?? []
-  return ({ schoolId }: ScopeChoice) =>
+  const schools = useQuery(coverageChoicesQuery(useApi(), 'school')).data?.items ?? []
+  return ({ schoolId }: CoverageChoice) =>
     schools.length > 1 ? schools.find(({ id }) => id === schoolId)?.name : undefined
 }
 
-interface ScopeChooserProps {
-  scope: ChoosableScope
+interface CoverageChooserProps {
+  scope: ChoosableCoverage
   onChoose: (id: string) => void
 }
 
-export function ScopeChooser({ scope, onChoose }: ScopeChooserProps) {
+export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
   const api = useApi()
   const { q, field } = useSearch()
-  const query = useQuery({ ...scopeChoicesQuery(api, scope, q), placeholderData: keepPreviousData })
+  const query = useQuery({
+    ...coverageChoicesQuery(api, scope, q),
+    placeholderData: keepPreviousData,
+  })
   const schoolOf = useSchoolNames()
   return (
     <>

@@ -44,14 +44,14 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
     />
   )
   const tests = alone ? <StudentTests view={view} /> : <TestsTaken view={view} />
-  const silence = !alone && analytics.notAssessed > 0 && <NotAssessed view={view} />
+  const unassessed = !alone && analytics.notAssessed > 0 && <NotAssessed view={view} />
 
   if (tone === 'empty') {
     return (
       <Columns>
         {finding}
         <>
-          {alone ? tests : silence}
+          {alone ? tests : unassessed}
           <FollowUps view={view} onlyIfAny />
         </>
       </Columns>
@@ -92,7 +92,7 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
             <Comparison view={view} rows={analytics.comparison} />
           )}
           {!!topic && <BelowThreshold view={view} topic={topic} />}
-          {silence}
+          {unassessed}
         </>
         <>
           <Figures

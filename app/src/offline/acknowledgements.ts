@@ -1,11 +1,11 @@
 import { mergeAnswers, type Attempt, type SyncResult } from '@hybrid-school/core'
 import { isHandedIn, testWork } from './overlay'
 import { queuedFor, removing } from './queue'
-import type { Changes, Queued, Receipt, WorkRecords } from './records'
+import type { Changes, Queued, Acknowledgement, WorkRecords } from './records'
 import { sittingAfter } from './sittings'
 
 /** Android gives AsyncStorage 6 MB for all accounts, and old results must not crowd out answers. */
-const MAX_RECEIPT_CHARACTERS = 200_000
+const MAX_ACKNOWLEDGED_CHARACTERS = 200_000
 
 /** A fault of the moment or of the sign-in, which says nothing about the work itself. */
 export const isTemporary = (status: number) => status === 401 || status === 429 || status >= 500
@@ -18,11 +18,11 @@ export interface Reply {
   result: SyncResult
 }
 
-/** Turns the server's answers to a batch into changes: receipts in, confirmed entries out. */
+/** Turns the server's answers to a batch into changes: acknowledgements in, confirmed entries out. */
 export function settle(records: WorkRecords, replies: Reply[], now: number): Changes {
   const queue: NonNullable<Changes['queue']> = {}
   const sitting: NonNullable<Changes['sitting']> = {}
-  const receipts: Record<string, Receipt> = {}
+  const acknowledgements: Record<string, Acknowledgement> = {}
   const heard = new Map<string, Attempt | undefined>()
 
   for (const { queued, result } of replies) {
@@ -36,7 +36,7 @@ export function settle(records: WorkRecords, replies: Reply[], now: number): Cha
     } else {
       queue[entry.id] = null
       const attempt = withOwnAnswers(records, result.attempt)
-      receipts[item.itemId] = {
+      acknowledgements[item.itemId] = {
         item,
         progress: result.progress,
         attempt,
@@ -48,7 +48,7 @@ export function settle(records: WorkRecords, replies: Reply[], now: number): Cha
     }
   }
   for (const attempt of heard.values()) Object.assign(sitting, sittingAfter(records, attempt, now))
-  return { queue, sitting, receipt: withRoomFor(records, receipts) }
+  return { queue, sitting, acknowledged: withRoomFor(records, acknowledgements) }
 }
 
 /**
@@ -69,25 +69,25 @@ const madeNeedless = (records: WorkRecords, accepted: Queued) =>
       refusal && (accepted.entry.kind === 'attempt.submit' || entry.kind === 'attempt.start'),
   )
 
-/** New receipts, with the removal of the oldest ones over the limit. The server still has those. */
+/** New acknowledgements, with the removal of the oldest ones over the limit. The server still has those. */
 export function withRoomFor(
   records: WorkRecords,
-  fresh: Record<string, Receipt>,
-): NonNullable<Changes['receipt']> {
-  const changes: NonNullable<Changes['receipt']> = { ...fresh }
+  fresh: Record<string, Acknowledgement>,
+): NonNullable<Changes['acknowledged']> {
+  const changes: NonNullable<Changes['acknowledged']> = { ...fresh }
   const inUse = new Set([
     ...Object.keys(fresh),
     ...Object.keys(records.sitting),
     ...Object.values(records.queue).map(({ item }) => item.itemId),
   ])
   let characters = 0
-  const newestFirst = Object.values({ ...records.receipt, ...fresh }).sort(
+  const newestFirst = Object.values({ ...records.acknowledged, ...fresh }).sort(
     (a, b) => b.heardAt - a.heardAt,
   )
-  for (const receipt of newestFirst) {
-    characters += JSON.stringify(receipt).length
-    const { itemId } = receipt.item
-    if (characters > MAX_RECEIPT_CHARACTERS && !inUse.has(itemId)) changes[itemId] = null
+  for (const acknowledgement of newestFirst) {
+    characters += JSON.stringify(acknowledgement).length
+    const { itemId } = acknowledgement.item
+    if (characters > MAX_ACKNOWLEDGED_CHARACTERS && !inUse.has(itemId)) changes[itemId] = null
   }
   return changes
 }

@@ -1,12 +1,12 @@
-import { joinFacts, type AnalyticsScope } from '@hybrid-school/core'
+import { joinFacts, type Coverage } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
-import { scopeChoicesQuery } from '../../../api/analytics'
+import { coverageChoicesQuery } from '../../../api/analytics'
 import { Button, EmptyNote, Page, QueryView, Segments, Sheet } from '../../../components/ui'
 import type { TabProps } from '../../../navigation/types'
 import { useAccount, useApi } from '../../../stores/session'
-import { ScopeChooser, useSchoolNames } from './ScopeChooser'
-import { ScopePage } from './ScopePage'
+import { CoverageChooser, useSchoolNames } from './CoverageChooser'
+import { ViewPage } from './ViewPage'
 
 const SCOPES = [
   { value: 'student', label: 'Student' },
@@ -23,10 +23,10 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
   const scope =
     tabs.find(({ value }) => value === asked)?.value ?? (role === 'admin' ? 'network' : 'group')
 
-  const [lastOpened, setLastOpened] = useState<Partial<Record<AnalyticsScope, string>>>({})
+  const [lastOpened, setLastOpened] = useState<Partial<Record<Coverage, string>>>({})
   const [choosing, setChoosing] = useState(false)
   const choosable = scope === 'network' ? 'school' : scope
-  const choices = useQuery(scopeChoicesQuery(api, choosable))
+  const choices = useQuery(coverageChoicesQuery(api, choosable))
   const first = choices.data?.items[0]?.id
   const usual = { student: undefined, group: first, school: schoolId ?? first, network: networkId }
   const scopeId = (asked === scope ? askedId : undefined) ?? usual[scope]
@@ -59,7 +59,7 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
         <QueryView query={choices}>
           {({ items }) =>
             items.length > 0 ? (
-              <ScopeChooser scope={choosable} onChoose={choose} />
+              <CoverageChooser scope={choosable} onChoose={choose} />
             ) : (
               <EmptyNote
                 icon="people-outline"
@@ -79,7 +79,7 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
 
   const hasOthers = scope !== 'network' && (choices.data?.items.length ?? 0) > 1
   return (
-    <ScopePage
+    <ViewPage
       title="Analytics"
       view={{ ...filter, scope, scopeId }}
       onFilter={(change) => navigation.setParams(change)}
@@ -101,7 +101,7 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
               title={`Choose a ${scope}`}
               onClose={() => setChoosing(false)}
             >
-              <ScopeChooser scope={choosable} onChoose={choose} />
+              <CoverageChooser scope={choosable} onChoose={choose} />
             </Sheet>
           </>
         )

@@ -11,7 +11,7 @@ import { ExportButton } from './ExportButton'
 import { Filters, useFilterWords } from './Filters'
 import { Overview } from './Overview'
 
-interface ScopePageProps {
+interface ViewPageProps {
   view: ViewParams
   onFilter: (change: FilterParams) => void
   /** A tab's title. Without one, the page is named after its scope and has a way back. */
@@ -20,7 +20,7 @@ interface ScopePageProps {
   chooser?: (name?: string) => ReactNode
 }
 
-export function ScopePage({ view, onFilter, title, above, chooser }: ScopePageProps) {
+export function ViewPage({ view, onFilter, title, above, chooser }: ViewPageProps) {
   const wide = useWideLayout()
   const query = useQuery({ ...overviewQuery(useApi(), selectionOf(view)), ...useLive() })
   const name = query.data?.name

@@ -1,7 +1,7 @@
 import type { ScreenProps } from '../../../navigation/types'
-import { ScopePage } from './ScopePage'
+import { ViewPage } from './ViewPage'
 
 /** A school, group or student, opened from a figure that it is part of. */
 export function InsightScreen({ route, navigation }: ScreenProps<'Insight'>) {
-  return <ScopePage view={route.params} onFilter={(change) => navigation.setParams(change)} />
+  return <ViewPage view={route.params} onFilter={(change) => navigation.setParams(change)} />
 }
