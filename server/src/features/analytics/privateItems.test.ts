@@ -78,3 +78,19 @@ test('a report that may name private work opens only for those who may know of i
   await colleague.patch(`/classes/${help.id}`, { visibility: 'shared' })
   expect(await statusFor(teacher)).toBe(200)
 })
+
+test("a colleague's private work opens for the teachers of a group that has it, not of a student", async () => {
+  const { teacher, colleague, network, student, secret, help, group } = await startWithSecrets()
+  await colleague.post('/assignments', {
+    itemType: 'test',
+    itemId: secret.id,
+    studentIds: [student.id],
+  })
+  const paths = [`/tests/${secret.id}`, `/classes/${help.id}`]
+  const statuses = () =>
+    Promise.all(paths.map(async (path) => (await teacher.send('GET', path)).status))
+  expect(await statuses()).toEqual([403, 403])
+
+  for (const path of paths) await network.admin.patch(path, { groupIds: [group.id] })
+  expect(await statuses()).toEqual([200, 200])
+})

@@ -4,7 +4,7 @@ import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError, found } from '../../platform/http/apiError'
-import { taughtGroupIds, visibleStudentIds } from '../roster/visibility'
+import { taughtGroupIds } from '../roster/visibility'
 import type { ItemRow } from './tables'
 
 const itemWithId = prepared((scope, id: string) =>
@@ -59,17 +59,13 @@ export function assignedStudents(scope: NetworkScope, ...itemIds: string[]) {
     .where('users.active', '=', 1)
 }
 
-/** Whether the item was given to any group that the caller teaches, or any student in one. */
-async function reachesTaught(scope: Scope, itemId: string) {
-  const byName = scope
-    .from('assignmentStudents')
-    .select('assignmentStudents.assignmentId')
-    .where('assignmentStudents.studentId', 'in', visibleStudentIds(scope))
+/** Whether the caller gave the item to anyone, or a group that they teach was given it. */
+async function wasGivenThroughCaller(scope: Scope, itemId: string) {
   const assignment = await scope
     .from('assignments')
     .select('id')
     .where('itemId', '=', itemId)
-    .where((is) => is('groupId', 'in', taughtGroupIds(scope)).or('id', 'in', byName))
+    .where((is) => is('createdBy', '=', scope.user.id).or('groupId', 'in', taughtGroupIds(scope)))
     .limit(1)
     .executeTakeFirst()
   return assignment !== undefined
@@ -110,8 +106,8 @@ export async function mayRead(scope: Scope, item: ItemRow) {
     return (await findOwnAttempt(scope, item.id)) !== undefined
   }
   if (mayChange(scope, item) || isInLibrary(item)) return true
-  // Teachers see what their students were given, whoever gave it.
-  return item.status !== 'draft' && reachesTaught(scope, item.id)
+  // Teachers see what their groups were given, but not what a colleague sent to a student by name.
+  return item.status !== 'draft' && wasGivenThroughCaller(scope, item.id)
 }
 
 /** Answers 404 for an item of another network, and 403 for one that is not the caller's to see. */
