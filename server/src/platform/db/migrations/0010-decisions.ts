@@ -9,9 +9,11 @@ export const decisions: Migration = async (schema) => {
   await sql`update attempts set decision = 'setAside' where "holdReason" = 'setAside'`.execute(
     schema.queries,
   )
+  // A declined draft stays on record after the student's own submission, which then has a later time.
   await sql`
     update attempts set decision = 'declined'
     where "holdReason" is null and "syncedLate" = 0 and "otherAnswers" like '%"source":"declined"%'
+      and "otherAnswers" like '%"receivedAt":' || "submittedAt" || ',%'
   `.execute(schema.queries)
 
   await schema.table(
