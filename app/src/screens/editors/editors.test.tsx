@@ -222,15 +222,22 @@ test("the server's refusal names the question in words, and stands beside its fi
   await expectText(problem)
 })
 
-test('a stored keyword that can never match opens, and is refused beside its field', async () => {
+test('a keyword that can never match is refused, but a published one does not bar closing', async () => {
   const { teacher, publishTest, essay } = await startStandIn()
   const questions = [essay('Why?', [{ term: '?', weight: 1 }])]
   const { id } = await publishTest(teacher, [], { questions })
   await renderApp(teacher, 'TestEditor', { testId: id })
 
+  await press('More actions')
+  await press('Close test')
+  await press('Close now')
+  await screen.findByText('The test is closed.')
+
+  await press(/^Question 1 · /)
+  await typeInto('Keyword 1', '...')
   await press('Save changes')
   await expectText('No answer can match this. Use a word or a number.')
-  expect(await valueIn('Keyword 1')).toBe('?')
+  expect(await valueIn('Keyword 1')).toBe('...')
 
   await typeInto('Keyword 1', 'light')
   await press('Save changes')

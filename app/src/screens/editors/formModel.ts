@@ -4,6 +4,7 @@ import {
   canMatch,
   DEFAULT_PASS_THRESHOLD,
   essayPlainText,
+  type ItemStatus,
   type ItemType,
   NewTest,
   parseDecimal,
@@ -167,18 +168,17 @@ function toQuestion(values: QuestionValues) {
 /** So that one bad number does not hide the question's other problems. */
 const DESPITE_OTHER_PROBLEMS = { when: () => true }
 
-// The server takes any keyword, since tests that hold such a one are already stored.
-const DraftQuestion = QuestionInput.superRefine(({ keywords }, context) => {
-  const message = 'No answer can match this. Use a word or a number.'
-  keywords.forEach(({ term }, index) => {
-    if (term && !canMatch(term))
-      context.addIssue({ code: 'custom', path: ['keywords', index, 'term'], message })
-  })
-}, DESPITE_OTHER_PROBLEMS)
-
-const FinishedQuestion = DraftQuestion.superRefine((question, context) => {
-  for (const missing of unfinishedFields(question)) context.addIssue({ code: 'custom', ...missing })
-}, DESPITE_OTHER_PROBLEMS)
+const checkedQuestion = (mustBeFinished: boolean, standingTerms: string[]) =>
+  QuestionInput.superRefine((question, context) => {
+    const message = 'No answer can match this. Use a word or a number.'
+    question.keywords.forEach(({ term }, index) => {
+      if (term && !canMatch(term) && !standingTerms.includes(term))
+        context.addIssue({ code: 'custom', path: ['keywords', index, 'term'], message })
+    })
+    if (!mustBeFinished) return
+    for (const missing of unfinishedFields(question))
+      context.addIssue({ code: 'custom', ...missing })
+  }, DESPITE_OTHER_PROBLEMS)
 
 const partsWith = (question: typeof QuestionInput) =>
   z.array(
@@ -193,7 +193,7 @@ const partsWith = (question: typeof QuestionInput) =>
 const rules = NewTest.required().shape
 
 /** The server's own rules, laid over the form's fields so that each problem lands beside its field. */
-export const CheckedItem = ItemValues.extend({
+const CheckedFields = ItemValues.extend({
   title: rules.title,
   subject: rules.subject,
   gradeLevel: rules.gradeLevel,
@@ -204,12 +204,20 @@ export const CheckedItem = ItemValues.extend({
     .transform((text) => (text.trim() ? toNumber(text) : null))
     .pipe(rules.timeLimitMin),
   passThreshold: z.string().transform(toNumber).pipe(rules.passThreshold),
-  parts: partsWith(DraftQuestion),
 })
-export type CheckedItem = z.infer<typeof CheckedItem>
 
-/** The same, for an item that students can be given. */
-export const FinishedItem = CheckedItem.extend({ parts: partsWith(FinishedQuestion) })
+/**
+ * Only a draft may be unfinished. A keyword that students have been marked by may stay as it is:
+ * changing it regrades them, which closing the test or moving its date must not call for.
+ */
+export function rulesFor(status: ItemStatus, stored: Item | undefined) {
+  const given = stored && stored.status !== 'draft' ? stored.questions : []
+  const standingTerms = given.flatMap(({ keywords = [] }) => keywords.map(({ term }) => term))
+  return CheckedFields.extend({
+    parts: partsWith(checkedQuestion(status !== 'draft', standingTerms)),
+  })
+}
+export type CheckedItem = z.infer<ReturnType<typeof rulesFor>>
 
 export function toRequest(type: ItemType, checked: CheckedItem): ItemChange {
   const { parts, topics, newTopic, timeLimitMin, passThreshold, ...shared } = checked

@@ -7,7 +7,7 @@ import { isRefusal } from '../../api/failure'
 import { itemQuery, type Item } from '../../api/items'
 import { newId } from '../../platform/ids'
 import { useAccount, useApi } from '../../stores/session'
-import { CheckedItem, FinishedItem, toValues, type ItemValues } from './formModel'
+import { rulesFor, toValues, type CheckedItem, type ItemValues } from './formModel'
 import { keptEditsOf, type KeptEdits } from './keptEdits'
 
 export type ItemForm = ReturnType<typeof useItemForm>
@@ -25,12 +25,12 @@ export function useItemForm(
   const [id] = useState(() => itemId ?? kept?.id ?? newId())
   // Read here, and not handed down, so that it is never older than a save that has just ended.
   const { data: item, error } = useQuery({ ...itemQuery(useApi(), type, id), enabled: false })
-  const mustBeFinished = useRef(false)
+  const [firstRules] = useState(() => rulesFor('draft', item))
+  const rules = useRef(firstRules)
   const [defaultValues] = useState(() => kept?.values ?? toValues(item))
   const form = useForm<ItemValues, unknown, CheckedItem>({
     defaultValues,
-    resolver: (...input) =>
-      zodResolver(mustBeFinished.current ? FinishedItem : CheckedItem)(...input),
+    resolver: (...input) => zodResolver(rules.current)(...input),
   })
   const [unsaved, setUnsaved] = useState(kept !== undefined)
   const [restored, setRestored] = useState(kept !== undefined)
@@ -83,9 +83,9 @@ export function useItemForm(
     if (item && !unsaved && item.revision !== revision.current) show(item)
   }, [item, unsaved, show])
 
-  /** Checks the form for an item in this state. Only a draft may be unfinished. */
+  /** Checks the form for an item in this state. */
   function checkFor(status: ItemStatus, ...handlers: Parameters<typeof form.handleSubmit>) {
-    mustBeFinished.current = status !== 'draft'
+    rules.current = rulesFor(status, item)
     void form.handleSubmit(...handlers)()
   }
 
