@@ -35,7 +35,7 @@ export const attemptReviewQuery = (api: ApiClient, attemptId: string) =>
 export const saveEssayScores = (api: ApiClient, id: string, scores: Record<string, number>) =>
   api.post<AttemptReview>(`/attempts/${id}/review`, { scores })
 
-export type Decision = 'accept' | 'decline' | 'set-aside'
+export type Decision = 'accept' | 'decline' | 'undo-decline' | 'set-aside'
 
 export const decideOnWork = (api: ApiClient, id: string, decision: Decision) =>
   api.post<AttemptReview>(`/attempts/${id}/${decision}`, {})

@@ -19,6 +19,8 @@ export const NotificationKind = z.enum([
   'work_set_aside',
   'work_regraded',
   'work_removed',
+  'work_waiting',
+  'work_withdrawn',
 ])
 export type NotificationKind = z.infer<typeof NotificationKind>
 
@@ -37,6 +39,8 @@ export const NOTIFICATION_HEADINGS: Record<NotificationKind, string> = {
   work_set_aside: 'Your work was set aside',
   work_regraded: 'Your work was marked again',
   work_removed: 'Your teacher removed your attempt',
+  work_waiting: 'Your teacher is looking at your late work again',
+  work_withdrawn: 'Taken off your list',
 }
 
 export const InboxNotification = z.object({

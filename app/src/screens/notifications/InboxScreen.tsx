@@ -41,6 +41,8 @@ const ICONS: Record<NotificationKind, IconName> = {
   work_set_aside: 'alert-circle-outline',
   work_regraded: 'checkmark-done-outline',
   work_removed: 'alert-circle-outline',
+  work_waiting: 'time-outline',
+  work_withdrawn: 'information-circle-outline',
 }
 
 export function InboxScreen() {

@@ -11,6 +11,7 @@ import { pairUp } from './reviewModel'
 const DONE: Record<Decision, string> = {
   accept: 'Accepted. It now counts.',
   decline: 'Declined. The late answers are kept, but do not count.',
+  'undo-decline': 'Undone. The late answers are back.',
   'set-aside': 'Set aside. It is outside all figures.',
 }
 
@@ -76,7 +77,7 @@ export function Standing({ review }: { review: AttemptReview }) {
       <FocusCard {...headline(review)}>
         <Text color="onNavy">{describeTimes(review, now)}</Text>
         {declined && (
-          <Button variant="secondary" compact {...button('accept', 'Undo and accept')} />
+          <Button variant="secondary" compact {...button('undo-decline', 'Undo decline')} />
         )}
         {!declined && (holdReason !== null || syncedLate) && (
           <Inline>

@@ -78,7 +78,9 @@ test('declining late work can be undone', async () => {
   const { teacher, attemptId } = await setUp({ keywords, submitAfter: 2 * HOUR })
   await teacher.post(`/attempts/${attemptId}/decline`, {})
   await renderApp(teacher, 'Review', { attemptId })
-  await press('Undo and accept')
+  await press('Undo decline')
+  await screen.findByText('Finished late')
+  await press('Accept')
   await screen.findByText('Score 100.0%')
 })
 

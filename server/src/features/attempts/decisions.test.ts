@@ -63,3 +63,37 @@ test('each decision is told once, however often it is sent', async () => {
     'work_accepted',
   ])
 })
+
+test.each([[[[1]]], [[]]])(
+  'undoing a decline puts the work back to wait (%j in time)',
+  async (inTime) => {
+    const { decide, late, notices, teacher, id, figures } = await handedInLate(inTime)
+    await decide('decline')
+    await decide('undo-decline')
+    expect(await decide('undo-decline')).toMatchObject({
+      state: 'submitted',
+      holdReason: 'finishedLate',
+      decision: null,
+      totalPercent: null,
+      answers: late,
+    })
+    expect((await teacher.get('/needs-review')).items).toMatchObject([{ id }])
+    expect(await figures()).toEqual([])
+    expect(await notices()).toEqual(['work_waiting', 'work_declined'])
+  },
+)
+
+test('a declined draft is not lost by undoing that, nor by setting it aside', async () => {
+  const room = await startSitting({ dueIn: HOUR })
+  const path = `/attempts/${(await room.start()).id}`
+  await room.student.patch(path, { answers: room.answers([1]) })
+  await room.wait(2 * HOUR)
+  const answers = room.answers(...FULL_MARKS)
+  await room.student.patch(path, { answers })
+  for (const decision of ['decline', 'undo-decline']) await room.teacher.post(`${path}/${decision}`)
+  expect(await room.student.get(path)).toMatchObject({ holdReason: 'provisional', answers })
+  for (const decision of ['decline', 'set-aside', 'accept']) {
+    await room.teacher.post(`${path}/${decision}`)
+  }
+  expect(await room.student.get(path)).toMatchObject({ totalPercent: 100, answers })
+})

@@ -8,6 +8,7 @@ import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
 import { languageOf } from '../roster/networks'
 import { assertSeesStudents } from '../roster/visibility'
+import { undeclined } from './judging'
 import { fallenBackTo, withDeclinedRestored } from './otherAnswers'
 import { attemptWithId, held, loadAttempt, marked, storeAttempt } from './store'
 import type { AttemptRow } from './tables'
@@ -32,7 +33,7 @@ export const setAside: Decision = (attempt) => {
   if (attempt.state === 'inProgress') {
     throw new ApiError('conflict', 'The student is still taking this test.')
   }
-  return { ...held(attempt, 'setAside'), decision: 'setAside' }
+  return { ...held(withDeclinedRestored(attempt), 'setAside'), decision: 'setAside' }
 }
 
 /** Marks what the server held at the deadline. If it held nothing, no zero is invented. */
@@ -57,6 +58,7 @@ const NOTICES = {
 
 function noticeOf(before: AttemptRow, after: AttemptRow) {
   if (after.decision && after.decision !== before.decision) return NOTICES[after.decision]
+  if (before.decision && !after.decision) return 'work_waiting'
   return after.state === 'graded' && after.overrides !== before.overrides ? 'essay_marked' : null
 }
 
@@ -76,6 +78,12 @@ export const decide = (scope: Scope, id: string, decision: Decision) =>
   scope.write(async (scope) => {
     const { attempt, test } = await loadAttempt(scope, id)
     return storeDecided(scope, test, attempt, decision(attempt, test, await languageOf(scope)))
+  })
+
+export const undoDecline = (scope: Scope, id: string) =>
+  scope.write(async (scope) => {
+    const { attempt, test } = await loadAttempt(scope, id)
+    return storeDecided(scope, test, attempt, await undeclined(scope, test, attempt))
   })
 
 /** Accepts those of the attempts that still wait, and gives their ids. */

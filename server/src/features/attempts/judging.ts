@@ -5,6 +5,8 @@ import { receiptOf } from '../items/receipts'
 import type { ItemRow } from '../items/tables'
 import { unassignedAt } from '../items/unassigning'
 import { languageOf } from '../roster/networks'
+import { withDeclinedRestored } from './otherAnswers'
+import { asOf } from './provisional'
 import { held, marked } from './store'
 import type { AttemptRow } from './tables'
 
@@ -41,6 +43,17 @@ export function judge(
   return holdReason ? held(judged, holdReason) : marked(judged, test, language)
 }
 
+/** The verdict that handed-in work gets under the test as it now is. */
+async function verdictNow(scope: NetworkScope, test: ItemRow, attempt: AttemptRow) {
+  const [receipt] = await receiptOf(scope, attempt.studentId, test.id)
+  return verdictOn(test, attempt.startedAt, {
+    finishedAt: attempt.finishedAt!,
+    receivedAt: attempt.submittedAt!,
+    timeUnverified: attempt.timeUnverified !== 0,
+    unassignedAt: receipt ? await unassignedAt(scope, receipt) : null,
+  })
+}
+
 /**
  * Late work as it would have stood under a deadline that has since moved later. What counts keeps
  * its marks, and what a teacher declined or set aside stays so.
@@ -50,21 +63,31 @@ export async function judgedAgain(
   test: ItemRow,
   attempt: AttemptRow,
 ): Promise<AttemptRow> {
-  const { startedAt, finishedAt, submittedAt, deadlineAt } = attempt
-  if (!attempt.syncedLate || finishedAt === null || submittedAt === null) return attempt
+  const { startedAt, finishedAt, deadlineAt } = attempt
+  if (!attempt.syncedLate || finishedAt === null) return attempt
   const movedLater = (attemptDeadline(test, startedAt) ?? Infinity) > (deadlineAt ?? Infinity)
   if (!movedLater || attempt.holdReason === 'setAside') return attempt
 
-  const [receipt] = await receiptOf(scope, attempt.studentId, test.id)
-  const { holdReason, ...lateness } = verdictOn(test, startedAt, {
-    finishedAt,
-    receivedAt: submittedAt,
-    timeUnverified: attempt.timeUnverified !== 0,
-    unassignedAt: receipt ? await unassignedAt(scope, receipt) : null,
-  })
+  const { holdReason, ...lateness } = await verdictNow(scope, test, attempt)
   const judged = { ...attempt, ...lateness }
   if (attempt.holdReason === null) return judged
   return holdReason
     ? held(judged, holdReason)
     : { ...marked(judged, test, await languageOf(scope)), decision: 'deadlineMoved' }
+}
+
+/** Declined work as it would stand had nobody decided: waiting, unless it has come to be in time. */
+export async function undeclined(
+  scope: NetworkScope,
+  test: ItemRow,
+  attempt: AttemptRow,
+): Promise<AttemptRow> {
+  if (attempt.decision !== 'declined') return attempt
+  const restored = { ...withDeclinedRestored(attempt), decision: null }
+  if (attempt.finishedAt === null) return asOf(scope.now(), held(restored, 'provisional'), test)
+  const { holdReason, ...lateness } = await verdictNow(scope, test, restored)
+  const judged = { ...restored, ...lateness }
+  return holdReason
+    ? held(judged, holdReason)
+    : { ...marked(judged, test, await languageOf(scope)), decision: 'accepted' }
 }

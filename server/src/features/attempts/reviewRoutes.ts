@@ -8,7 +8,7 @@ import {
   ReviewQuery,
 } from '@hybrid-school/core'
 import { STAFF, type Routes } from '../../platform/http/routes'
-import { accept, acceptAll, decide, decline, setAside } from './decisions'
+import { accept, acceptAll, decide, decline, setAside, undoDecline } from './decisions'
 import { scoreEssays } from './overrides'
 import { listForReview, toReview } from './review'
 import { loadAttempt } from './store'
@@ -39,6 +39,10 @@ export const reviewRoutes: Routes = async (app) => {
       toReview(scope, await decide(scope, params.id, decision)),
     )
   }
+
+  app.post('/attempts/:id/undo-decline', { config, schema }, async ({ scope, params }) =>
+    toReview(scope, await undoDecline(scope, params.id)),
+  )
 
   app.post(
     '/attempts/accept',
