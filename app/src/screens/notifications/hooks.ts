@@ -24,9 +24,9 @@ export function useOpenNotification() {
   const queries = useQueryClient()
   const navigation = useNavigation()
   const openItem = useOpenItem()
-  return ({ id, read, sessionId, itemType, itemId }: InboxNotification) => {
+  return ({ id, kind, read, sessionId, itemType, itemId }: InboxNotification) => {
     if (!read) markRead(api, queries, [id])
     if (sessionId) navigation.navigate('LiveRoom', { sessionId }, { pop: true })
-    else if (itemType && itemId) openItem({ itemType, itemId })
+    else if (itemType && itemId && kind !== 'work_withdrawn') openItem({ itemType, itemId })
   }
 }

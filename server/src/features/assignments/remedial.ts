@@ -6,7 +6,7 @@ import {
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { searchItems, type Items } from '../items/library/search'
-import { statusColumn } from '../items/list'
+import { statusColumn } from '../items/status'
 import { assertSeesStudents } from '../roster/visibility'
 import { idToAssign, loadAssignable, untouchedCopies } from './assignable'
 import { originColumn, studentsWithout, workSharedBy } from './sameWork'

@@ -11,7 +11,7 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { assignmentsOf, findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { registerTopics } from '../items/topics'
-import { beforeUnassigning } from '../items/unassigning'
+import { studentsOfGroups, unassigning } from '../items/unassigning'
 import { notifyOfWork } from '../notifications/notify'
 import {
   assertSeesStudents,
@@ -104,13 +104,23 @@ const nameStudents = (scope: Scope, assignmentId: string, studentIds: string[]) 
     [...new Set(studentIds)].map((studentId) => ({ assignmentId, studentId })),
   )
 
-async function unnameStudents(scope: Scope, assignmentId: string, studentIds: string[]) {
+const namedBy = (scope: Scope, assignmentId: string) =>
+  scope
+    .from('assignmentStudents')
+    .select('studentId as id')
+    .where('assignmentId', '=', assignmentId)
+
+export async function unnameStudents(
+  scope: Scope,
+  { id, itemId }: Assignment,
+  studentIds: string[],
+) {
   for await (const some of scope.inParts(studentIds)) {
-    await scope
+    const removal = scope
       .deleteFrom('assignmentStudents')
-      .where('assignmentId', '=', assignmentId)
+      .where('assignmentId', '=', id)
       .where('studentId', 'in', some)
-      .execute()
+    await unassigning(scope, [itemId], namedBy(scope, id).where('studentId', 'in', some), removal)
   }
 }
 
@@ -195,19 +205,19 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
       edited.studentIds = [...edited.studentIds.filter((id) => named.has(id)), ...added]
     }
 
-    await beforeUnassigning(scope, current.itemId)
-    await scope
-      .update('assignments')
-      .set(await toColumns(scope, edited))
-      .where('id', '=', id)
-      .execute()
+    const columns = await toColumns(scope, edited)
+    // First, so that a student who had it through the group and is now named never loses it.
+    await nameStudents(scope, id, added)
+    const update = scope.update('assignments').set(columns).where('id', '=', id)
+    if (current.groupId && current.groupId !== edited.groupId) {
+      await unassigning(scope, [current.itemId], studentsOfGroups(scope, [current.groupId]), update)
+    } else await update.execute()
     const staying = new Set(edited.studentIds)
     await unnameStudents(
       scope,
-      id,
+      current,
       current.studentIds.filter((studentId) => !staying.has(studentId)),
     )
-    await nameStudents(scope, id, added)
     if (item) await notifyOfWork(scope, item, [...newGroupIds, ...added], edited.reason)
     return readAssignment(scope, id)
   })
@@ -215,8 +225,16 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
 /** Students keep their work and receipts, so an item that is assigned again returns as they left it. */
 export const deleteAssignment = (outer: Scope, id: string) =>
   outer.writeLong(async (scope) => {
-    const { itemId, studentIds } = await readAssignment(scope, id)
-    await beforeUnassigning(scope, itemId)
-    await unnameStudents(scope, id, studentIds)
-    await scope.deleteFrom('assignments').where('id', '=', id).execute()
+    const assignment = await readAssignment(scope, id)
+    const { itemId, groupId, studentIds } = assignment
+    await unnameStudents(scope, assignment, studentIds)
+    // It may still name students whom the caller does not see.
+    const named = namedBy(scope, id)
+    const students = groupId ? named.union(studentsOfGroups(scope, [groupId])) : named
+    await unassigning(
+      scope,
+      [itemId],
+      students,
+      scope.deleteFrom('assignments').where('id', '=', id),
+    )
   })

@@ -1,9 +1,8 @@
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { beforeUnassigning } from '../items/unassigning'
 import { assertSeesStudents, enrolledGroupIds } from '../roster/visibility'
-import { readAssignment, visibleAssignments } from './store'
+import { readAssignment, unnameStudents, visibleAssignments } from './store'
 
 /** Tells whether the caller could take one of these assignments back from one of its students. */
 export async function readWithdrawable(scope: Scope, assignmentIds: string[]) {
@@ -31,18 +30,14 @@ export async function readWithdrawable(scope: Scope, assignmentIds: string[]) {
 /** The student keeps their work. An assignment that is left with nobody is deleted. */
 export const withdrawFromStudent = (outer: Scope, id: string, studentId: string) =>
   outer.writeLong(async (scope) => {
-    const { itemId, groupId } = await readAssignment(scope, id)
+    const assignment = await readAssignment(scope, id)
+    const { groupId } = assignment
     await assertSeesStudents(scope, [studentId])
     const inGroup = enrolledGroupIds(scope, studentId).where('groupMembers.groupId', '=', groupId)
     if (await inGroup.executeTakeFirst()) {
       throw new ApiError('conflict', 'This was given to their whole group, not to them by name.')
     }
-    await beforeUnassigning(scope, itemId)
-    await scope
-      .deleteFrom('assignmentStudents')
-      .where('assignmentId', '=', id)
-      .where('studentId', '=', studentId)
-      .execute()
+    await unnameStudents(scope, assignment, [studentId])
     const others = scope
       .from('assignmentStudents')
       .select('studentId')

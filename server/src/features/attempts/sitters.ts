@@ -1,6 +1,5 @@
 import { attemptDeadline, closingTime } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
-import { assignedStudents } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
 
@@ -23,15 +22,4 @@ export async function tellOfClosingTime(scope: NetworkScope, before: ItemRow, af
     idsOf(sitters.filter(({ startedAt }) => hasTime(test, startedAt) && !hasTime(other, startedAt)))
   await notifyOfDecision(scope, after, 'test_stopped', withTimeOnly(before, after))
   await notifyOfDecision(scope, after, 'test_resumed', withTimeOnly(after, before))
-}
-
-/** Tells those in mid-test who had it only through these groups. Call once they have lost it. */
-export async function tellOfWithdrawal(scope: NetworkScope, test: ItemRow, groupIds: string[]) {
-  if (groupIds.length === 0) return
-  const members = scope.from('groupMembers').select('userId').where('groupId', 'in', groupIds)
-  const sitters = await unfinishedAt(scope, test)
-    .where('studentId', 'in', members)
-    .where('studentId', 'not in', assignedStudents(scope, test.id).select('users.id'))
-    .execute()
-  await notifyOfDecision(scope, test, 'test_withdrawn', idsOf(sitters))
 }

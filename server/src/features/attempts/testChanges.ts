@@ -10,7 +10,7 @@ import { storeDecided } from './decisions'
 import { judgedAgain } from './judging'
 import { asOf } from './provisional'
 import { regrade, tellRegraded } from './regrade'
-import { tellOfClosingTime, tellOfWithdrawal } from './sitters'
+import { tellOfClosingTime } from './sitters'
 import { questionsOf, writeChanges } from './store'
 
 // The write that edits a test only notes what its attempts need. They are then brought in line a few
@@ -27,15 +27,9 @@ const forget = (scope: NetworkScope, testId: string) =>
   scope.deleteFrom('testChanges').where('testId', '=', testId).execute()
 
 /** Call in the write that edits a test, and `applyTestChange` after that write. */
-export async function noteTestChange(
-  scope: NetworkScope,
-  before: ItemRow,
-  after: ItemRow,
-  removedGroupIds: string[],
-) {
+export async function noteTestChange(scope: NetworkScope, before: ItemRow, after: ItemRow) {
   if (before.status === 'draft') return
   await tellOfClosingTime(scope, before, after)
-  await tellOfWithdrawal(scope, after, removedGroupIds)
   const { questionIds, regroups, closesLater } = effectsOfEdit(before, after)
   if (questionIds.length === 0 && !regroups && !closesLater) return
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { assertTeachesGroups, taughtGroupIds } from '../roster/visibility'
-import { beforeUnassigning } from './unassigning'
+import { studentsOfGroups, unassigning } from './unassigning'
 
 /** Gives a way to look up the groups that each of these items is published to. */
 export async function readGroupIds(scope: NetworkScope, itemIds: string[]) {
@@ -43,15 +43,6 @@ export async function applyGroups(
   itemId: string,
   { added, removed }: { added: string[]; removed: string[] },
 ) {
-  if (removed.length > 0) {
-    await beforeUnassigning(scope, itemId)
-    await scope
-      .deleteFrom('assignments')
-      .where('itemId', '=', itemId)
-      .where('reason', '=', 'regular')
-      .where('groupId', 'in', removed)
-      .execute()
-  }
   await scope.insertAll(
     'assignments',
     added.map((groupId) => ({
@@ -65,4 +56,12 @@ export async function applyGroups(
       createdAt: scope.now(),
     })),
   )
+  // After the adding, so that a student who is in an old group and a new one never loses it.
+  if (removed.length === 0) return
+  const removal = scope
+    .deleteFrom('assignments')
+    .where('itemId', '=', itemId)
+    .where('reason', '=', 'regular')
+    .where('groupId', 'in', removed)
+  await unassigning(scope, [itemId], studentsOfGroups(scope, removed), removal)
 }

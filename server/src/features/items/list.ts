@@ -7,6 +7,7 @@ import type { Tables } from '../../platform/db/tables'
 import { assignmentsOf } from './access'
 import { readGroupIds } from './groups'
 import { SUMMARY_COLUMNS, toSummary } from './present'
+import { statusColumn } from './status'
 
 export const NEWEST_FIRST = {
   by: 'items.updatedAt',
@@ -14,21 +15,6 @@ export const NEWEST_FIRST = {
   id: 'items.id',
   direction: 'desc',
 } as const
-
-/** `statusAt`, in SQL. */
-export const statusColumn = (now: number) => (sql: ExpressionBuilder<Tables, 'items'>) =>
-  sql
-    .case()
-    .when(
-      sql.and([
-        sql('items.itemType', '=', 'test'),
-        sql('items.status', '=', 'published'),
-        sql('items.dueAt', '<', now),
-      ]),
-    )
-    .then('closed')
-    .else(sql.ref('items.status'))
-    .end()
 
 export const ownerNameColumn = (sql: ExpressionBuilder<Tables, 'items'>) =>
   sql

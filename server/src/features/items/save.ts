@@ -24,6 +24,7 @@ import { moveStatus } from './status'
 import type { ItemRow } from './tables'
 import { checkTestEdit } from './tests/edits'
 import { registerTopics, setItemTopics } from './topics'
+import { tellOfArchiving } from './unassigning'
 
 export type ItemChange = TestChange & { blocks?: CleanBlocks }
 
@@ -136,6 +137,8 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   }
   if (item.itemType === 'test') await checkTestEdit(scope, item, edited)
 
+  if (edited.status === 'archived') await tellOfArchiving(scope, item)
+
   const saved = { ...edited, revision: item.revision + 1, updatedAt: scope.now() }
   const { id, ...columns } = saved
   await (item.revision === 0
@@ -147,7 +150,7 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   const newTo = isFirstPublished ? (await readGroupIds(scope, [id]))(id) : groups.added
   await notifyOfWork(scope, saved, newTo)
   if (item.itemType === 'class') await linkMedia(scope, id, blocks, saved.status === 'published')
-  else await noteTestChange(scope, item, saved, groups.removed)
+  else await noteTestChange(scope, item, saved)
   if (item.itemType === 'class' && saved.partIds !== item.partIds)
     await reconsiderFinished(scope, saved)
   return saved

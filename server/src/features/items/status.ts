@@ -1,5 +1,7 @@
 import { isTestClosed, type ItemStatus } from '@hybrid-school/core'
+import type { ExpressionBuilder } from 'kysely'
 import type { Scope } from '../../platform/db/scope'
+import type { Tables } from '../../platform/db/tables'
 import { ApiError } from '../../platform/http/apiError'
 import { hasReachedStudents } from './receipts'
 import type { ItemRow } from './tables'
@@ -11,6 +13,21 @@ export const statusAt = (item: Dated, now: number): ItemStatus =>
   item.itemType === 'test' && item.status === 'published' && isTestClosed(item, now)
     ? 'closed'
     : item.status
+
+/** `statusAt`, in SQL. */
+export const statusColumn = (now: number) => (sql: ExpressionBuilder<Tables, 'items'>) =>
+  sql
+    .case()
+    .when(
+      sql.and([
+        sql('items.itemType', '=', 'test'),
+        sql('items.status', '=', 'published'),
+        sql('items.dueAt', '<', now),
+      ]),
+    )
+    .then('closed')
+    .else(sql.ref('items.status'))
+    .end()
 
 /** The status and closing time that follow from asking for `wanted`. */
 export async function moveStatus(

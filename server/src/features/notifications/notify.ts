@@ -38,7 +38,9 @@ export function notifyOfSession(
   return notify(scope, content, [groupId])
 }
 
-const about = ({ id, itemType, title }: ItemRow) => ({
+type Subject = Pick<ItemRow, 'id' | 'itemType' | 'title'>
+
+const about = ({ id, itemType, title }: Subject) => ({
   title,
   itemId: id,
   itemType,
@@ -70,10 +72,10 @@ export async function notifyOfWork(
   await notify(scope, { ...about(item), kind, at: item.dueAt }, given)
 }
 
-/** Tells students of something that was decided about their own attempts at a test. */
+/** Tells students of something that was decided about their own work on an item. */
 export const notifyOfDecision = (
   scope: NetworkScope,
-  test: ItemRow,
+  item: Subject,
   kind: Extract<NotificationKind, 'essay_marked' | `test_${string}` | `work_${string}`>,
   studentIds: string[],
-) => notify(scope, { ...about(test), kind, at: null }, studentIds)
+) => notify(scope, { ...about(item), kind, at: null }, studentIds)

@@ -3,7 +3,7 @@ import { readAllOf } from '../../platform/db/paging'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError } from '../../platform/http/apiError'
-import { beforeLeavingGroup } from '../items/unassigning'
+import { itemsOfGroups, studentsOfGroups, unassigning } from '../items/unassigning'
 import { memberRole } from './users'
 
 type MemberRole = Tables['groupMembers']['role']
@@ -68,12 +68,12 @@ export async function changeMembers(
 ) {
   const joiningIds = new Set(joining.map(({ userId }) => userId))
   for await (const some of scope.inParts(leavingIds.filter((id) => !joiningIds.has(id)))) {
-    await beforeLeavingGroup(scope, groupId, some)
-    await scope
+    const leavers = studentsOfGroups(scope, [groupId]).where('userId', 'in', some)
+    const removal = scope
       .deleteFrom('groupMembers')
       .where('groupId', '=', groupId)
       .where('userId', 'in', some)
-      .execute()
+    await unassigning(scope, itemsOfGroups(scope, [groupId]), leavers, removal)
   }
   for await (const some of scope.inParts(joining)) {
     await scope

@@ -14,7 +14,7 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { recordRosterChange } from '../analytics/record'
 import { announceAccessChange } from '../auth/accessEvents'
 import { endSignIns } from '../auth/tokens'
-import { beforeLeavingGroups } from '../items/unassigning'
+import { itemsOfGroups, unassigning } from '../items/unassigning'
 import { pageByName } from './lists'
 import { deleteUnlessUsed } from './removal'
 import { findSchool } from './schools'
@@ -145,12 +145,11 @@ async function leaveGroups(scope: NetworkScope, { before, after }: UserChange) {
     .execute()
   const groupIds = groups.filter((group) => leavesGroup(before, after, group)).map(({ id }) => id)
   if (groupIds.length === 0) return
-  await beforeLeavingGroups(scope, before.id, groupIds)
-  await scope
+  const removal = scope
     .deleteFrom('groupMembers')
     .where('userId', '=', before.id)
     .where('groupId', 'in', groupIds)
-    .execute()
+  await unassigning(scope, itemsOfGroups(scope, groupIds), [before.id], removal)
 }
 
 /** Stores checked changes, with what follows from them for the users' sign-ins, groups and figures. */
