@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises'
-import { NOT_A_VIDEO, PIECE_BYTES } from '@hybrid-school/core'
+import { NOT_A_VIDEO, PIECE_BYTES, t } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { fileBlock, makeVideo, noise, upload, videoBlock } from '../server/src/testing/media'
 import { expect, expectAccessible, test } from './support'
@@ -21,7 +21,7 @@ test('a teacher uploads a video, after a refusal and a drop', async ({ school, p
   await press(page, 'Create class')
   await press(page, 'Add video')
   await chooseVideo(page, Buffer.from('only words'))
-  await expect(page.getByText(NOT_A_VIDEO)).toBeVisible()
+  await expect(page.getByText(t(NOT_A_VIDEO))).toBeVisible()
 
   await page.route('**/uploads/*', (route) => route.fulfill({ status: 502 }), { times: 1 })
   await chooseVideo(page, await makeVideo())

@@ -1,10 +1,11 @@
 import * as z from 'zod'
 import { Email, Id, Instant } from '../common'
+import { phrase } from '../messages'
 import { Role } from '../roster'
 
 export const CODE_LENGTH = 6
 export const CODE_LIFETIME_MIN = 10
-export const NO_MEMBERSHIP_MESSAGE = 'Your account is not linked to a school yet.'
+export const NO_MEMBERSHIP_MESSAGE = phrase('Your account is not linked to a school yet.')
 
 export const CodeRequest = z.object({ email: Email })
 export const CodeCheck = z.object({

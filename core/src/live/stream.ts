@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { Id } from '../common'
+import { phrase } from '../messages'
 
 /** The length of the standalone clips that a teacher's device records. */
 export const CLIP_MS = 2000
@@ -12,8 +13,9 @@ export const MAX_WAITING_CLIPS = 4
 
 export const STREAM_PICTURE = { width: 640, height: 480 }
 
-export const NO_ENCODER_MESSAGE =
-  'There is no sound or picture, because ffmpeg is not installed on the server. Chat still works.'
+export const NO_ENCODER_MESSAGE = phrase(
+  'There is no sound or picture, because ffmpeg is not installed on the server. Chat still works.',
+)
 
 export const ClipQuery = z.object({
   /** Names one run of one device's camera. */

@@ -1,3 +1,4 @@
+import { phrase, t, type Phrase } from '../messages'
 import type { MediaKind } from './schemas'
 
 const KB = 1024
@@ -9,20 +10,33 @@ export const MAX_UPLOAD_BYTES: Record<MediaKind, number> = { video: 2 * GB, file
 /** Files are hashed in pieces of this size, so that a phone can check each as it arrives. */
 export const PIECE_BYTES = 256 * KB
 
-export const NOT_A_VIDEO = 'This file is not a video. Choose an MP4, MOV or WebM file.'
+export const NOT_A_VIDEO = phrase('This file is not a video. Choose an MP4, MOV or WebM file.')
 
-export function formatBytes(bytes: number): string {
-  if (bytes < 1000 * KB) return `${Math.ceil(bytes / KB)} KB`
-  const [size, unit] = bytes < 1000 * MB ? [bytes / MB, 'MB'] : [bytes / GB, 'GB']
-  return `${Number(size.toFixed(size < 10 ? 1 : 0))} ${unit}`
+export function sizeInWords(bytes: number): Phrase {
+  const rounded = (size: number) => Number(size.toFixed(size < 10 ? 1 : 0))
+  if (bytes < 1000 * KB) return phrase('{size} KB', { size: Math.ceil(bytes / KB) })
+  if (bytes < 1000 * MB) return phrase('{size} MB', { size: rounded(bytes / MB) })
+  return phrase('{size} GB', { size: rounded(bytes / GB) })
 }
 
+export const formatBytes = (bytes: number) => t(sizeInWords(bytes))
+
 /** Why a video or file of this size cannot be uploaded, if it cannot. */
-export function uploadSizeProblem(kind: MediaKind, bytes: number): string | undefined {
-  const limit = MAX_UPLOAD_BYTES[kind]
-  if (bytes === 0) return `This ${kind} is empty.`
-  if (bytes <= limit) return undefined
-  const size =
-    formatBytes(bytes) === formatBytes(limit) ? 'just over' : `${formatBytes(bytes)}, over`
-  return `This ${kind} is ${size} the limit of ${formatBytes(limit)}.`
+export function uploadSizeProblem(kind: MediaKind, bytes: number): Phrase | undefined {
+  if (bytes === 0) {
+    return phrase('{kind, select, video {This video is empty.} other {This file is empty.}}', {
+      kind,
+    })
+  }
+  if (bytes <= MAX_UPLOAD_BYTES[kind]) return undefined
+  const [size, limit] = [sizeInWords(bytes), sizeInWords(MAX_UPLOAD_BYTES[kind])]
+  return t(size) === t(limit)
+    ? phrase(
+        '{kind, select, video {This video is just over the limit of {limit}.} other {This file is just over the limit of {limit}.}}',
+        { kind, limit },
+      )
+    : phrase(
+        '{kind, select, video {This video is {size}, over the limit of {limit}.} other {This file is {size}, over the limit of {limit}.}}',
+        { kind, size, limit },
+      )
 }

@@ -18,6 +18,9 @@ type Literal<Text extends string> = string extends Text ? never : Text
 export const phrase = <Text extends string>(text: Literal<Text>, values?: PhraseValues): Phrase =>
   values ? { text, values } : { text }
 
+/** Text that is no message of ours, such as a name that a user typed, where a phrase is wanted. */
+export const verbatim = (text: string): Phrase => ({ text: '{text}', values: { text } })
+
 function translatorFor(locale: Locale) {
   const compiled = new Map<string, CompiledMessage>()
   return setupI18n({ locale, messages: { [locale]: {} } }).setMessagesCompiler((text) => {

@@ -1,5 +1,5 @@
 import cors from '@fastify/cors'
-import { Health } from '@hybrid-school/core'
+import { Health, phrase } from '@hybrid-school/core'
 import fastify, { LogController, type FastifyServerOptions } from 'fastify'
 import { guardRoutes } from '../features/auth/guard'
 import { takeMethodOverride } from '../features/media/uploadRoutes'
@@ -49,7 +49,7 @@ export function buildApp(services: Services, { logger, demo = false }: AppOption
   app.setSerializerCompiler(compileSerializer)
   app.setErrorHandler(handleError)
   app.setNotFoundHandler(() => {
-    throw new ApiError('not_found', 'There is no such address on this server.')
+    throw new ApiError('not_found', phrase('There is no such address on this server.'))
   })
   app.addHook('onRequest', (_request, reply, done) => {
     stampReply(reply)

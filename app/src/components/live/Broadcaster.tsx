@@ -1,4 +1,4 @@
-import { NO_ENCODER_MESSAGE } from '@hybrid-school/core'
+import { NO_ENCODER_MESSAGE, t } from '@hybrid-school/core'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useState } from 'react'
@@ -51,7 +51,7 @@ export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
     return (
       <StageFrame>
         <StageNote
-          message={problem ? PROBLEMS[problem] : NO_ENCODER_MESSAGE}
+          message={problem ? PROBLEMS[problem] : t(NO_ENCODER_MESSAGE)}
           action={problem && { label: 'Try again', onPress: () => setProblem(undefined) }}
         />
       </StageFrame>

@@ -1,4 +1,4 @@
-import { NO_ENCODER_MESSAGE } from '@hybrid-school/core'
+import { NO_ENCODER_MESSAGE, t } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -28,7 +28,7 @@ export function StreamPlayer({ sessionId }: { sessionId: string }) {
       onExpand={expanded ? undefined : () => setExpanded(true)}
     />
   ) : data?.state === 'noEncoder' ? (
-    <StageNote message={NO_ENCODER_MESSAGE} />
+    <StageNote message={t(NO_ENCODER_MESSAGE)} />
   ) : failureReason ? (
     <StageNote icon="cloud-offline-outline" message={failureMessage(failureReason)} />
   ) : (

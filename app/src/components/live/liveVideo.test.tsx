@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { NO_ENCODER_MESSAGE } from '@hybrid-school/core'
+import { NO_ENCODER_MESSAGE, t } from '@hybrid-school/core'
 import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native'
 import { File, Paths } from 'expo-file-system'
 import { AppState, Modal } from 'react-native'
@@ -220,8 +220,8 @@ test('both sides are told when the server has no ffmpeg', async () => {
     return { ...reply, data: { state: 'noEncoder', url: null } }
   })
   await renderAs(student as never, <StreamPlayer sessionId={id} />)
-  await screen.findByText(NO_ENCODER_MESSAGE)
+  await screen.findByText(t(NO_ENCODER_MESSAGE))
   await cleanupAsync()
   await renderAs(teacher as never, <Broadcaster sessionId={id} startedHere />)
-  await screen.findByText(NO_ENCODER_MESSAGE)
+  await screen.findByText(t(NO_ENCODER_MESSAGE))
 })

@@ -1,4 +1,4 @@
-import { NOT_A_VIDEO } from '@hybrid-school/core'
+import { NOT_A_VIDEO, t } from '@hybrid-school/core'
 import { onlineManager } from '@tanstack/react-query'
 import { cleanup, screen, waitFor } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
@@ -90,7 +90,7 @@ test('what is not a video is refused in words, and is not left pending', async (
   const parent = { onChange: jest.fn(), onPendingChange: jest.fn() }
   await renderAs(teacher as never, <UploadField kind="video" {...parent} />)
   await press('Choose a video')
-  await screen.findByText(NOT_A_VIDEO)
+  await screen.findByText(t(NOT_A_VIDEO))
   await waitFor(() => expect(parent.onPendingChange.mock.calls).toEqual([[true], [false]]))
   expect(parent.onChange).not.toHaveBeenCalled()
 })

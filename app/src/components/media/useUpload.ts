@@ -1,4 +1,4 @@
-import { uploadSizeProblem, type MediaKind } from '@hybrid-school/core'
+import { t, uploadSizeProblem, type MediaKind } from '@hybrid-school/core'
 import { onlineManager } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { ApiFailure, isOffline, isRefusal } from '../../api/failure'
@@ -91,7 +91,7 @@ export function useUpload(kind: MediaKind, onUploaded: (mediaUrl: string) => voi
     const file = await pickFile(kind).catch(() => setProblem(UNREADABLE))
     if (!file) return
     const refusal = uploadSizeProblem(kind, file.bytes)
-    if (refusal) return setProblem(refusal)
+    if (refusal) return setProblem(t(refusal))
     setSentBytes(0)
     start(file)
   }

@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket'
-import { ClientEvent, Id, MAX_SOCKET_MESSAGE_BYTES, SOCKET_PATH } from '@hybrid-school/core'
+import { ClientEvent, Id, MAX_SOCKET_MESSAGE_BYTES, phrase, SOCKET_PATH } from '@hybrid-school/core'
 import type { FastifyRequest } from 'fastify'
 import type { WebSocket } from 'ws'
 import * as z from 'zod'
@@ -25,7 +25,10 @@ function readJson(text: string): unknown {
   try {
     return JSON.parse(text)
   } catch {
-    throw new ApiError('invalid_request', 'Send each event as JSON, such as {"type":"leave"}.')
+    throw new ApiError(
+      'invalid_request',
+      phrase('Send each event as JSON, such as {example}.', { example: '{"type":"leave"}' }),
+    )
   }
 }
 
@@ -97,7 +100,7 @@ export const socketRoutes: Routes = async (app) => {
     schema: { hide: true },
     wsHandler: serve,
     handler() {
-      throw new ApiError('invalid_request', 'This address takes a WebSocket.')
+      throw new ApiError('invalid_request', phrase('This address takes a WebSocket.'))
     },
     // Node has let go of a connection that asked to upgrade, so a refusal must close it.
     async onResponse({ raw }) {

@@ -22,7 +22,7 @@ export async function read({ name, rest, caller, now }: TaskRequest): Promise<Ta
     // An error's class and code do not cross to the other thread.
     const { code = '', message } = error as NodeJS.ErrnoException
     const refusal = error instanceof ApiError ? error : asOutage(code, message)
-    if (refusal) return { refusal: refusal.toReply() }
-    throw error
+    if (!refusal) throw error
+    return { refusal: { code: refusal.code, words: refusal.words, details: refusal.details } }
   }
 }

@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { phrase, type ItemType } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
@@ -52,7 +52,13 @@ export async function readNameable(scope: Scope, itemIds: string[]) {
 export async function assertNameable(scope: Scope, id: string, type: ItemType) {
   await findItem(scope, id, type)
   if ((await readNameable(scope, [id])).has(id)) return
-  throw new ApiError('forbidden', `This ${type} is not shared with you.`)
+  throw new ApiError(
+    'forbidden',
+    phrase(
+      '{itemType, select, class {This class is not shared with you.} other {This test is not shared with you.}}',
+      { itemType: type },
+    ),
+  )
 }
 
 /** An item whose own results, with its questions and keys, the caller may open. */

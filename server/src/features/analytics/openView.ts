@@ -1,4 +1,4 @@
-import { type AnalyticsParams, type TopicFilter } from '@hybrid-school/core'
+import { phrase, type AnalyticsParams, type Phrase, type TopicFilter } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { readNetwork } from '../roster/networks'
@@ -9,34 +9,35 @@ import { assertNameable, loadAnalysable } from './nameable'
 import { rollUp } from './rollUp'
 import { countStudents, isWide, studentsIn, type View } from './view'
 
-const forbid = (message: string) => new ApiError('forbidden', message)
+const forbid = (message: Phrase) => new ApiError('forbidden', message)
 
 /** Refuses a scope that the caller may not open, and otherwise gives its name. */
 export async function checkCoverage(scope: Scope, { scope: kind, scopeId }: AnalyticsParams) {
   const { role, schoolId } = scope.user
-  if (role === 'student' && kind !== 'student') throw forbid('You can see only your own results.')
+  if (role === 'student' && kind !== 'student')
+    throw forbid(phrase('You can see only your own results.'))
   switch (kind) {
     case 'student': {
       await assertSeesStudents(scope, [scopeId])
       const user = scope.from('users').select('displayName').where('id', '=', scopeId)
-      return found(await user.executeTakeFirst(), 'student').displayName
+      return found(await user.executeTakeFirst(), phrase('There is no such student.')).displayName
     }
     case 'group': {
       await assertTeachesGroups(scope, [scopeId])
       const group = scope.from('groups').select('name').where('id', '=', scopeId)
-      return found(await group.executeTakeFirst(), 'group').name
+      return found(await group.executeTakeFirst(), phrase('There is no such group.')).name
     }
     case 'school': {
       const school = scope.from('schools').select('name').where('id', '=', scopeId)
-      const { name } = found(await school.executeTakeFirst(), 'school')
-      if (role !== 'admin' && scopeId !== schoolId) throw forbid('This is not your school.')
+      const { name } = found(await school.executeTakeFirst(), phrase('There is no such school.'))
+      if (role !== 'admin' && scopeId !== schoolId) throw forbid(phrase('This is not your school.'))
       return name
     }
     case 'network': {
       const own = scope.acrossNetworks.selectFrom('networks').where('id', '=', scope.networkId)
       const network = own.select('name').where('id', '=', scopeId)
-      const { name } = found(await network.executeTakeFirst(), 'network')
-      if (role !== 'admin') throw forbid('Only administrators see the whole network.')
+      const { name } = found(await network.executeTakeFirst(), phrase('There is no such network.'))
+      if (role !== 'admin') throw forbid(phrase('Only administrators see the whole network.'))
       return name
     }
     case 'test':
@@ -54,7 +55,9 @@ function periodOf({ from, to }: TopicFilter, timeZone: string) {
     to: to ? last(to) : Infinity,
   }
   if (period.from > period.to) {
-    throw new ApiError('invalid_request', 'to: The period must not end before it starts.')
+    throw new ApiError('invalid_request', phrase('The period must not end before it starts.'), {
+      field: 'to',
+    })
   }
   return period
 }

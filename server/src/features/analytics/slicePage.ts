@@ -1,10 +1,12 @@
-import type { Page, PageQuery } from '@hybrid-school/core'
+import { phrase, type Page, type PageQuery } from '@hybrid-school/core'
 import { ApiError } from '../../platform/http/apiError'
 
 /** The cursor of a list that is computed afresh for each page is a position. */
 export function boundsOf({ cursor, limit }: PageQuery) {
   if (cursor && !/^\d{1,9}$/.test(cursor)) {
-    throw new ApiError('invalid_request', 'cursor: Use the nextCursor of the page before.')
+    throw new ApiError('invalid_request', phrase('Use the nextCursor of the page before.'), {
+      field: 'cursor',
+    })
   }
   const start = Number(cursor ?? 0)
   return { start, end: start + limit }

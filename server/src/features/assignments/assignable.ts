@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { phrase, type ItemType } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { findItem, mayChange } from '../items/access'
@@ -13,9 +13,15 @@ export async function loadAssignable(scope: Scope, type: ItemType, id: string) {
   assertReusable(scope, item)
   const status = statusAt(item, scope.now())
   if (status === 'closed')
-    throw new ApiError('closed', 'This test is closed. Reopen it or copy it first.')
+    throw new ApiError('closed', phrase('This test is closed. Reopen it or copy it first.'))
   if (status !== 'published')
-    throw new ApiError('conflict', `Publish this ${type} before assigning it.`)
+    throw new ApiError(
+      'conflict',
+      phrase(
+        '{itemType, select, class {Publish this class before assigning it.} other {Publish this test before assigning it.}}',
+        { itemType: type },
+      ),
+    )
   return item
 }
 

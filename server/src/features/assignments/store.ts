@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import {
+  phrase,
   type Assignment,
   type AssignmentChange,
   type NewAssignment,
@@ -93,9 +94,9 @@ export async function readAssignment(scope: Scope, id: string) {
   if (assignment) return assignment
   found(
     await scope.from('assignments').select('id').where('id', '=', id).executeTakeFirst(),
-    'assignment',
+    phrase('There is no such assignment.'),
   )
-  throw new ApiError('forbidden', 'This assignment is not yours.')
+  throw new ApiError('forbidden', phrase('This assignment is not yours.'))
 }
 
 const nameStudents = (scope: Scope, assignmentId: string, studentIds: string[]) =>
@@ -135,7 +136,9 @@ async function toColumns(
   }: NewAssignment,
 ) {
   if (!groupId && studentIds.length === 0) {
-    throw new ApiError('invalid_request', 'studentIds: Choose a group or at least one student.')
+    throw new ApiError('invalid_request', phrase('Choose a group or at least one student.'), {
+      field: 'studentIds',
+    })
   }
   if (sourceTestId) await findItem(scope, sourceTestId, 'test')
   const findTopic = await registerTopics(scope, [topic])
@@ -173,8 +176,14 @@ export const createAssignment = (outer: Scope, fields: NewAssignment) =>
     await assertTeachesGroups(scope, fields.groupId ? [fields.groupId] : [])
     const studentIds = await toAdd(scope, item, fields)
     if (!fields.groupId && fields.studentIds?.length && studentIds.length === 0) {
-      const message = `studentIds: Each has this ${item.itemType} already, or is deactivated.`
-      throw new ApiError('conflict', message)
+      throw new ApiError(
+        'conflict',
+        phrase(
+          '{itemType, select, class {Each has this class already, or is deactivated.} other {Each has this test already, or is deactivated.}}',
+          { itemType: item.itemType },
+        ),
+        { field: 'studentIds' },
+      )
     }
     const itemId = await idToAssign(scope, item)
     return readAssignment(scope, await insertAssignment(scope, { ...fields, itemId, studentIds }))
@@ -187,7 +196,8 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
     if (edited.itemId !== current.itemId || edited.itemType !== current.itemType) {
       throw new ApiError(
         'invalid_request',
-        'itemId: An assignment keeps its item. Delete it and make another.',
+        phrase('An assignment keeps its item. Delete it and make another.'),
+        { field: 'itemId' },
       )
     }
     // Giving the item to anyone new takes the same rights as assigning it afresh.
@@ -199,7 +209,7 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
     if (newGroupIds.length + newStudentIds.length > 0) {
       item = await loadAssignable(scope, current.itemType, current.itemId)
       if (needsOwnCopy(scope, item))
-        throw new ApiError('forbidden', 'Only its owner can give this test to others.')
+        throw new ApiError('forbidden', phrase('Only its owner can give this test to others.'))
       await assertTeachesGroups(scope, newGroupIds)
       added = await toAdd(scope, item, { ...edited, studentIds: newStudentIds })
       edited.studentIds = [...edited.studentIds.filter((id) => named.has(id)), ...added]

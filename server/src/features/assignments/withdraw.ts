@@ -1,3 +1,4 @@
+import { phrase } from '@hybrid-school/core'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
@@ -35,7 +36,10 @@ export const withdrawFromStudent = (outer: Scope, id: string, studentId: string)
     await assertSeesStudents(scope, [studentId])
     const inGroup = enrolledGroupIds(scope, studentId).where('groupMembers.groupId', '=', groupId)
     if (await inGroup.executeTakeFirst()) {
-      throw new ApiError('conflict', 'This was given to their whole group, not to them by name.')
+      throw new ApiError(
+        'conflict',
+        phrase('This was given to their whole group, not to them by name.'),
+      )
     }
     await unnameStudents(scope, assignment, [studentId])
     const others = scope

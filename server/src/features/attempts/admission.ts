@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { closingTime, isPastGrace, isTestClosed } from '@hybrid-school/core'
+import { closingTime, isPastGrace, isTestClosed, phrase } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
@@ -16,7 +16,13 @@ export const clamp = (moment: number, earliest: number, latest: number) =>
 export async function assertAssigned(scope: Scope, item: ItemRow) {
   const withdrawn = item.status === 'draft' || item.status === 'archived'
   if (withdrawn || !(await isAssigned(scope, item.id, scope.user.id))) {
-    throw new ApiError('forbidden', `This ${item.itemType} is not assigned to you.`)
+    throw new ApiError(
+      'forbidden',
+      phrase(
+        '{itemType, select, class {This class is not assigned to you.} other {This test is not assigned to you.}}',
+        { itemType: item.itemType },
+      ),
+    )
   }
 }
 
@@ -32,7 +38,7 @@ export function wasDownloadedInTime(test: ItemRow, receipt: ReceiptRow | undefin
   return downloadedAt !== null && !isPastGrace(closingTime(test), downloadedAt)
 }
 
-const closed = () => new ApiError('closed', 'Closed. This test takes no new attempts.')
+const closed = () => new ApiError('closed', phrase('Closed. This test takes no new attempts.'))
 
 /** When the attempt began, as far as the server can believe it. */
 async function admittedStart(scope: Scope, test: ItemRow, { earlier }: Beginning) {
@@ -55,7 +61,7 @@ async function admittedStart(scope: Scope, test: ItemRow, { earlier }: Beginning
 async function assertUnusedId(scope: Scope, id: string) {
   const attempts = scope.acrossNetworks.selectFrom('attempts').select('id')
   if (await attempts.where('id', '=', id).executeTakeFirst()) {
-    throw new ApiError('invalid_request', 'id: Another attempt has this id.')
+    throw new ApiError('invalid_request', phrase('Another attempt has this id.'), { field: 'id' })
   }
 }
 

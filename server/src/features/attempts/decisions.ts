@@ -1,4 +1,4 @@
-import { hasContent, type WorkDecision } from '@hybrid-school/core'
+import { hasContent, phrase, type WorkDecision } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { writeInSlices } from '../../platform/db/slices'
@@ -20,7 +20,7 @@ export type Decision = (attempt: AttemptRow, test: ItemRow, language: string) =>
 /** Also undoes declining and setting aside. */
 export const accept: Decision = (attempt, test, language) => {
   if (attempt.state === 'inProgress') {
-    throw new ApiError('conflict', 'The student is still taking this test.')
+    throw new ApiError('conflict', phrase('The student is still taking this test.'))
   }
   if (attempt.state !== 'submitted' && attempt.decision !== 'declined') return attempt
   return { ...marked(withDeclinedRestored(attempt), test, language), decision: 'accepted' }
@@ -28,10 +28,10 @@ export const accept: Decision = (attempt, test, language) => {
 
 export const setAside: Decision = (attempt) => {
   if (attempt.state !== 'submitted' && !attempt.syncedLate && attempt.finishedAt !== null) {
-    throw new ApiError('conflict', 'This work arrived on time, so it cannot be set aside.')
+    throw new ApiError('conflict', phrase('This work arrived on time, so it cannot be set aside.'))
   }
   if (attempt.state === 'inProgress') {
-    throw new ApiError('conflict', 'The student is still taking this test.')
+    throw new ApiError('conflict', phrase('The student is still taking this test.'))
   }
   return { ...held(withDeclinedRestored(attempt), 'setAside'), decision: 'setAside' }
 }
@@ -40,7 +40,7 @@ export const setAside: Decision = (attempt) => {
 export const decline: Decision = (attempt, test, language) => {
   if (attempt.decision === 'declined') return attempt
   if (attempt.state !== 'submitted') {
-    throw new ApiError('conflict', 'This work is not waiting for a decision.')
+    throw new ApiError('conflict', phrase('This work is not waiting for a decision.'))
   }
   const inTime = attempt.answersAtDeadline ? fromJson(attempt.answersAtDeadline) : []
   const declined = inTime.some(hasContent)
@@ -94,7 +94,7 @@ export async function acceptAll(scope: Scope, ids: string[]) {
     .where('id', 'in', ids)
     .execute()
   if (named.length < new Set(ids).size) {
-    throw new ApiError('not_found', 'One of these attempts no longer exists.')
+    throw new ApiError('not_found', phrase('One of these attempts no longer exists.'))
   }
   await assertSeesStudents(
     scope,

@@ -1,6 +1,7 @@
 import {
   attemptDeadline,
   markAttempt,
+  phrase,
   toInstant,
   toInstantOrNull,
   type Attempt,
@@ -30,7 +31,8 @@ export const isUnfinished = ({ state, holdReason }: AttemptRow) =>
 /** Answers 403 unless the caller is the student, or staff who may see them. */
 export async function assertSeesWorkOf(scope: Scope, studentId: string) {
   if (scope.user.role !== 'student') return assertSeesStudents(scope, [studentId])
-  if (studentId !== scope.user.id) throw new ApiError('forbidden', 'This work is not yours.')
+  if (studentId !== scope.user.id)
+    throw new ApiError('forbidden', phrase('This work is not yours.'))
 }
 
 export const attemptWithId = prepared((scope, id: string) =>
@@ -56,7 +58,7 @@ export const questionsOf = (test: ItemRow) => parsedQuestions.memo(test.question
 
 export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTest> {
   const [row] = await attemptWithId(scope, id)
-  const attempt = found(row, 'attempt')
+  const attempt = found(row, phrase('There is no such attempt.'))
   await assertSeesWorkOf(scope, attempt.studentId)
   return { attempt, test: await findItem(scope, attempt.testId) }
 }

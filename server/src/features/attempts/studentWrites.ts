@@ -1,6 +1,7 @@
 import {
   GRACE_MS,
   mergeAnswers,
+  phrase,
   sameAnswers,
   toEpochOrNull,
   type Answer,
@@ -66,7 +67,7 @@ function withAnswersSetAside(scope: Scope, attempt: AttemptRow, target: Target, 
 }
 
 export const alreadySubmitted = () =>
-  new ApiError('already_submitted', 'This test has already been submitted.')
+  new ApiError('already_submitted', phrase('This test has already been submitted.'))
 
 /** The last to arrive counts, but it may be another device's old draft, so what it replaces is kept. */
 function withAnswersMerged(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {

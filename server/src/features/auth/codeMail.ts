@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MIN, MINUTE_MS } from '@hybrid-school/core'
+import { CODE_LIFETIME_MIN, MINUTE_MS, phrase } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { ApiError } from '../../platform/http/apiError'
 import { describeMailFailure, isRefusedMailbox } from '../../platform/mail/failures'
@@ -21,14 +21,18 @@ export const codeLine = (email: string, code: string) => `Sign-in code for ${ema
 function refuseForLackOfMail(): never {
   throw new ApiError(
     'unavailable',
-    'This server sends no e-mail. Ask your administrator for a code. Whoever runs the server can also print one, with "hybrid-school code EMAIL".',
+    phrase(
+      'This server sends no e-mail. Ask your administrator for a code. Whoever runs the server can also print one, with "hybrid-school code EMAIL".',
+    ),
   )
 }
 
 function refuseForBrokenMail(): never {
   throw new ApiError(
     'unavailable',
-    "The code could not be sent, because the school's mail server is not working. Try again, or ask your administrator for a code.",
+    phrase(
+      "The code could not be sent, because the school's mail server is not working. Try again, or ask your administrator for a code.",
+    ),
   )
 }
 

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto'
-import { CODE_LENGTH, CODE_LIFETIME_MIN } from '@hybrid-school/core'
+import { CODE_LENGTH, CODE_LIFETIME_MIN, phrase } from '@hybrid-school/core'
 import type { Queries } from '../../platform/db/database'
 import { ApiError } from '../../platform/http/apiError'
 import { countOne, isUsedUp, uncountOne } from '../../platform/http/countedLimits'
@@ -38,7 +38,9 @@ async function admitRequest(queries: Queries, email: string, now: number) {
   if (!(await countOne(queries, 'codesAsked', email, now))) {
     throw new ApiError(
       'rate_limited',
-      'Too many codes were asked for this address. Use the newest one, or try again in 15 minutes.',
+      phrase(
+        'Too many codes were asked for this address. Use the newest one, or try again in 15 minutes.',
+      ),
     )
   }
   const user = queries.selectFrom('users').select('id').where('email', '=', email)
@@ -110,11 +112,13 @@ export async function redeemCode({ database, now }: Services, email: string, cod
     return capped && usable.length === 0
       ? new ApiError(
           'rate_limited',
-          'Too many wrong codes were tried today. Ask your administrator for a code, or try again tomorrow.',
+          phrase(
+            'Too many wrong codes were tried today. Ask your administrator for a code, or try again tomorrow.',
+          ),
         )
       : new ApiError(
           'wrong_code',
-          'That code is wrong or has expired. Check it, or ask for a new one.',
+          phrase('That code is wrong or has expired. Check it, or ask for a new one.'),
         )
   })
   if (outcome instanceof ApiError) throw outcome

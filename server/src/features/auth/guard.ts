@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http'
-import { NO_MEMBERSHIP_MESSAGE } from '@hybrid-school/core'
+import { NO_MEMBERSHIP_MESSAGE, phrase } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { preparedAcrossNetworks } from '../../platform/db/prepared'
 import { Scope } from '../../platform/db/scope'
@@ -36,10 +36,10 @@ const findBearer = async ({ database, now }: Services, token: string) =>
 
 const refusalOf = async (services: Services, token?: string) =>
   token && (await isOfClosedAccount(services, token))
-    ? new ApiError('unauthenticated', 'Your school has closed this account.', {
+    ? new ApiError('unauthenticated', phrase('Your school has closed this account.'), {
         reason: 'account_closed',
       })
-    : new ApiError('unauthenticated', 'Sign in to go on.')
+    : new ApiError('unauthenticated', phrase('Sign in to go on.'))
 
 /** Makes every route need sign-in unless its `access` says otherwise. */
 export function guardRoutes(app: FastifyInstance) {
@@ -65,7 +65,7 @@ export function guardRoutes(app: FastifyInstance) {
     const { id, networkId, schoolId, role } = bearer
     if (!id || !networkId || !role) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
     if (access && !access.includes(role))
-      throw new ApiError('forbidden', 'Your role cannot do this.')
+      throw new ApiError('forbidden', phrase('Your role cannot do this.'))
     request.scope = new Scope(app.services, { id, networkId, schoolId, role })
   })
 }

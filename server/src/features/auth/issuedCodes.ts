@@ -5,6 +5,7 @@ import {
   IssuedCodeRecord,
   pageOf,
   PageQuery,
+  phrase,
   toInstant,
   type User,
 } from '@hybrid-school/core'
@@ -25,7 +26,8 @@ export const issueCode = (
 ) =>
   scope.write(async (scope) => {
     const { email, active } = await findUser(scope, userId)
-    if (!active) throw new ApiError('conflict', 'Reactivate this user before giving them a code.')
+    if (!active)
+      throw new ApiError('conflict', phrase('Reactivate this user before giving them a code.'))
     const newest = scope
       .from('issuedCodes')
       .select('id')

@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { phrase, type ItemType } from '@hybrid-school/core'
 import type { SelectQueryBuilder } from 'kysely'
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
@@ -7,6 +7,12 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { taughtGroupIds } from '../roster/visibility'
 import type { ItemRow } from './tables'
 
+const NO_SUCH_ITEM = {
+  class: phrase('There is no such class.'),
+  test: phrase('There is no such test.'),
+  either: phrase('There is no such class or test.'),
+}
+
 const itemWithId = prepared((scope, id: string) =>
   scope.from('items').selectAll().where('id', '=', id),
 )
@@ -14,7 +20,7 @@ const itemWithId = prepared((scope, id: string) =>
 /** The network's item with this id, whoever may see it. */
 export async function findItem(scope: NetworkScope, id: string, type?: ItemType): Promise<ItemRow> {
   const [item] = await itemWithId(scope, id)
-  return found(type && item?.itemType !== type ? undefined : item, type ?? 'class or test')
+  return found(type && item?.itemType !== type ? undefined : item, NO_SUCH_ITEM[type ?? 'either'])
 }
 
 type Assignments = SelectQueryBuilder<Tables, 'assignments', object>
@@ -114,13 +120,32 @@ export async function mayRead(scope: Scope, item: ItemRow) {
 export async function loadReadableItem(scope: Scope, id: string, type?: ItemType) {
   const item = await findItem(scope, id, type)
   if (await mayRead(scope, item)) return item
-  const relation = scope.user.role === 'student' ? 'assigned to' : 'shared with'
-  throw new ApiError('forbidden', `This ${item.itemType} is not ${relation} you.`)
+  if (scope.user.role === 'student')
+    throw new ApiError(
+      'forbidden',
+      phrase(
+        '{itemType, select, class {This class is not assigned to you.} other {This test is not assigned to you.}}',
+        { itemType: item.itemType },
+      ),
+    )
+  throw new ApiError(
+    'forbidden',
+    phrase(
+      '{itemType, select, class {This class is not shared with you.} other {This test is not shared with you.}}',
+      { itemType: item.itemType },
+    ),
+  )
 }
 
 /** As `loadReadableItem`, for what only the item's owner or an administrator may do. */
 export async function loadOwnItem(scope: Scope, id: string, type?: ItemType) {
   const item = await findItem(scope, id, type)
   if (mayChange(scope, item)) return item
-  throw new ApiError('forbidden', `Only its owner can change this ${item.itemType}.`)
+  throw new ApiError(
+    'forbidden',
+    phrase(
+      '{itemType, select, class {Only its owner can change this class.} other {Only its owner can change this test.}}',
+      { itemType: item.itemType },
+    ),
+  )
 }

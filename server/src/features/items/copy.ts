@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { BlockInput } from '@hybrid-school/core'
+import { phrase, type BlockInput } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
@@ -11,7 +11,13 @@ import type { ItemRow } from './tables'
 /** A teacher can read a colleague's private item that their students have, but not pass it on. */
 export function assertReusable(scope: Scope, item: ItemRow) {
   if (mayChange(scope, item) || isInLibrary(item)) return
-  throw new ApiError('forbidden', `This ${item.itemType} is not shared with you.`)
+  throw new ApiError(
+    'forbidden',
+    phrase(
+      '{itemType, select, class {This class is not shared with you.} other {This test is not shared with you.}}',
+      { itemType: item.itemType },
+    ),
+  )
 }
 
 /** The caller's own private copy, with no groups and no dates. */

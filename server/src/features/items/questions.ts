@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { type QuestionInput, unfinishedFields } from '@hybrid-school/core'
+import { verbatim, type QuestionInput, unfinishedFields } from '@hybrid-school/core'
 import { ApiError } from '../../platform/http/apiError'
 import type { StoredQuestion } from './tables'
 import type { TopicFinder } from './topics'
@@ -29,6 +29,6 @@ export function checkFinished(questions: StoredQuestion[]) {
     const [missing] = unfinishedFields(question)
     if (!missing) continue
     const field = ['questions', index, ...missing.path].join('.')
-    throw new ApiError('invalid_request', `${field}: ${missing.message}`)
+    throw new ApiError('invalid_request', verbatim(missing.message), { field })
   }
 }

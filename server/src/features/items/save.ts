@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util'
 import {
   DEFAULT_PASS_THRESHOLD,
   fold,
+  phrase,
   type ItemType,
   type TestChange,
   toEpochOrNull,
@@ -92,10 +93,13 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
 
   const state = await moveStatus(scope, item, change.status)
   if (state.status !== 'draft' && parts.length === 0) {
-    const part = item.itemType === 'class' ? 'block' : 'question'
     throw new ApiError(
       'invalid_request',
-      `${part}s: A published ${item.itemType} needs at least one ${part}.`,
+      phrase(
+        '{itemType, select, class {A published class needs at least one block.} other {A published test needs at least one question.}}',
+        { itemType: item.itemType },
+      ),
+      { field: item.itemType === 'class' ? 'blocks' : 'questions' },
     )
   }
   if (state.status !== 'draft') checkFinished(questions)
@@ -132,7 +136,10 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   if (change.revision !== undefined && change.revision !== item.revision) {
     throw new ApiError(
       'edited_elsewhere',
-      `This ${item.itemType} was changed elsewhere after you opened it.`,
+      phrase(
+        '{itemType, select, class {This class was changed elsewhere after you opened it.} other {This test was changed elsewhere after you opened it.}}',
+        { itemType: item.itemType },
+      ),
     )
   }
   if (item.itemType === 'test') await checkTestEdit(scope, item, edited)
@@ -176,7 +183,9 @@ export const createItem = (
       .executeTakeFirst()
     if (!taken) return save(scope, emptyDraft(scope, type, id, source), fields)
     if (taken.ownerId !== scope.user.id || taken.itemType !== type) {
-      throw new ApiError('conflict', 'id: This id is in use. Leave it out to get a new one.')
+      throw new ApiError('conflict', phrase('This id is in use. Leave it out to get a new one.'), {
+        field: 'id',
+      })
     }
     return changeItem(scope, type, id, { ...fields, revision: 0 })
   })

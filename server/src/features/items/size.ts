@@ -1,4 +1,4 @@
-import { CONTENT_LIMITS, formatBytes, sum } from '@hybrid-school/core'
+import { CONTENT_LIMITS, phrase, sizeInWords, sum } from '@hybrid-school/core'
 import { ApiError } from '../../platform/http/apiError'
 import type { ItemRow } from './tables'
 
@@ -10,6 +10,9 @@ export function checkSize(before: ItemRow, after: ItemRow) {
   if (contentBytes(after) <= Math.max(CONTENT_LIMITS.bytes, contentBytes(before))) return
   throw new ApiError(
     'too_large',
-    `This ${after.itemType} is over the limit of ${formatBytes(CONTENT_LIMITS.bytes)} of text. Split it in two.`,
+    phrase(
+      '{itemType, select, class {This class is over the limit of {limit} of text.} other {This test is over the limit of {limit} of text.}} Split it in two.',
+      { itemType: after.itemType, limit: sizeInWords(CONTENT_LIMITS.bytes) },
+    ),
   )
 }

@@ -1,4 +1,4 @@
-import { isTestClosed, type ItemStatus } from '@hybrid-school/core'
+import { isTestClosed, phrase, type ItemStatus, type Phrase } from '@hybrid-school/core'
 import type { ExpressionBuilder } from 'kysely'
 import type { Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
@@ -39,16 +39,27 @@ export async function moveStatus(
   // Sending back the "closed" of an overdue test, with a later due date, extends it.
   if (wanted === undefined || wanted === statusAt(item, scope.now())) return { status, closedAt }
 
-  const refusal = (message: string) => new ApiError('conflict', `status: ${message}`)
+  const refusal = (message: Phrase) => new ApiError('conflict', message, { field: 'status' })
   if (wanted === 'closed' || wanted === 'archived') {
-    if (status === 'draft') throw refusal(`A draft cannot be ${wanted}. Publish it or delete it.`)
+    if (status === 'draft')
+      throw refusal(
+        phrase(
+          '{wanted, select, closed {A draft cannot be closed.} other {A draft cannot be archived.}} Publish it or delete it.',
+          { wanted },
+        ),
+      )
     return { status: wanted, closedAt: itemType === 'test' ? (closedAt ?? scope.now()) : null }
   }
   if (item.answersReleasedAt !== null) {
-    throw refusal('The answers were released, so this test cannot reopen. Copy it instead.')
+    throw refusal(phrase('The answers were released, so this test cannot reopen. Copy it instead.'))
   }
   if (wanted === 'draft' && (await hasReachedStudents(scope, item.id))) {
-    throw refusal(`Students have opened this ${itemType}, so it cannot become a draft again.`)
+    throw refusal(
+      phrase(
+        '{itemType, select, class {Students have opened this class, so it cannot become a draft again.} other {Students have opened this test, so it cannot become a draft again.}}',
+        { itemType },
+      ),
+    )
   }
   return { status: wanted, closedAt: null }
 }

@@ -1,4 +1,4 @@
-import { liveStateAt } from '@hybrid-school/core'
+import { liveStateAt, phrase } from '@hybrid-school/core'
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
@@ -34,12 +34,12 @@ const membership = prepared((scope, groupId: string, userId: string) =>
 
 /** A session is open to its group's students and teachers, and to administrators. */
 export async function loadSession(scope: Scope, id: string): Promise<NamedSession> {
-  const session = found(await findSession(scope, id), 'live class')
+  const session = found(await findSession(scope, id), phrase('There is no such live class.'))
   const { user } = scope
   if (user.role === 'admin' || (await membership(scope, session.groupId, user.id)).length > 0) {
     return session
   }
-  throw new ApiError('forbidden', 'This live class is for a group that you are not in.')
+  throw new ApiError('forbidden', phrase('This live class is for a group that you are not in.'))
 }
 
 const members = prepared((scope, groupId: string) =>

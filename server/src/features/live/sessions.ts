@@ -6,9 +6,11 @@ import {
   isOver,
   JOIN_EARLY_MS,
   MINUTE_MS,
+  phrase,
   type LiveSessionChange,
   type LiveState,
   type NewLiveSession,
+  type Phrase,
 } from '@hybrid-school/core'
 import type { Updateable } from 'kysely'
 import { NetworkScope, type Scope } from '../../platform/db/scope'
@@ -32,10 +34,14 @@ const MAX_AHEAD_MS = 366 * DAY_MS
 function checkedTimes(scope: Scope, startAt: number, durationMin: number) {
   const ahead = startAt - scope.now()
   if (ahead < -MAX_BEHIND_MS) {
-    throw new ApiError('invalid_request', 'startAt: This time has passed. Choose a later one.')
+    throw new ApiError('invalid_request', phrase('This time has passed. Choose a later one.'), {
+      field: 'startAt',
+    })
   }
   if (ahead > MAX_AHEAD_MS) {
-    throw new ApiError('invalid_request', 'startAt: Choose a time within the next year.')
+    throw new ApiError('invalid_request', phrase('Choose a time within the next year.'), {
+      field: 'startAt',
+    })
   }
   return { startAt, durationMin, endsAt: automaticEndAt({ startAt, durationMin }) }
 }
@@ -80,8 +86,11 @@ export const scheduleSession = (outer: Scope, fields: NewLiveSession) =>
 async function edit(scope: Scope, session: NamedSession, change: LiveSessionChange) {
   const { id } = session
   if (change.groupId && change.groupId !== session.groupId) {
-    const advice = 'A live class keeps its group. Cancel it and schedule another.'
-    throw new ApiError('invalid_request', `groupId: ${advice}`)
+    throw new ApiError(
+      'invalid_request',
+      phrase('A live class keeps its group. Cancel it and schedule another.'),
+      { field: 'groupId' },
+    )
   }
   const { durationMin = session.durationMin, classId = session.classId } = change
   const title = change.title || session.title
@@ -89,7 +98,7 @@ async function edit(scope: Scope, session: NamedSession, change: LiveSessionChan
   const moved = startAt !== session.startAt || durationMin !== session.durationMin
   if (!moved && title === session.title && classId === session.classId) return
   if (session.state !== 'scheduled') {
-    throw new ApiError('conflict', 'A live class can be changed only until it starts.')
+    throw new ApiError('conflict', phrase('A live class can be changed only until it starts.'))
   }
 
   if (classId !== session.classId) await classTitle(scope, classId)
@@ -105,23 +114,32 @@ const finish = (scope: NetworkScope, { id, endsAt }: NamedSession, state: LiveSt
   store(scope, id, { state, endsAt: Math.min(endsAt, scope.now()) })
 
 async function moveState(scope: Scope, session: NamedSession, wanted: LiveState) {
-  const refusal = (message: string) => new ApiError('conflict', message)
+  const refusal = (message: Phrase) => new ApiError('conflict', message)
   const { state } = session
   if (wanted === state) return
   if (isOver(state)) {
-    throw refusal(`This live class ${state === 'ended' ? 'has ended' : 'was cancelled'}.`)
+    throw refusal(
+      state === 'ended'
+        ? phrase('This live class has ended.')
+        : phrase('This live class was cancelled.'),
+    )
   }
   if (wanted === 'ended') {
-    if (state !== 'live') throw refusal('This live class has not started. Cancel it instead.')
+    if (state !== 'live')
+      throw refusal(phrase('This live class has not started. Cancel it instead.'))
     return finish(scope, session, 'ended')
   }
-  if (state === 'live') throw refusal('This live class has started. End it instead.')
+  if (state === 'live') throw refusal(phrase('This live class has started. End it instead.'))
   if (wanted === 'cancelled') {
     await finish(scope, session, 'cancelled')
     return notifyOfSession(scope, 'live_cancelled', session)
   }
   if (!canJoin(session, scope.now())) {
-    throw refusal(`A live class can start ${JOIN_EARLY_MS / 60_000} minutes early at most.`)
+    throw refusal(
+      phrase('A live class can start {minutes} minutes early at most.', {
+        minutes: JOIN_EARLY_MS / 60_000,
+      }),
+    )
   }
   // A colleague who stands in becomes its teacher.
   await store(scope, session.id, { state: 'live', teacherId: scope.user.id })

@@ -1,3 +1,4 @@
+import { phrase } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { assignmentsOf, findItem, mayRead } from '../items/access'
@@ -26,7 +27,13 @@ export async function mayUseMedia(scope: Scope, media: MediaRow) {
 }
 
 export async function loadUsableMedia(scope: Scope, id: string) {
-  const media = found(await findMedia(scope, id), 'video or file')
+  const media = found(await findMedia(scope, id), phrase('There is no such video or file.'))
   if (await mayUseMedia(scope, media)) return media
-  throw new ApiError('forbidden', `This ${media.kind} is not in any class that you can open.`)
+  throw new ApiError(
+    'forbidden',
+    phrase(
+      '{kind, select, video {This video is not in any class that you can open.} other {This file is not in any class that you can open.}}',
+      { kind: media.kind },
+    ),
+  )
 }

@@ -1,4 +1,4 @@
-import { mediaIdOf, sum, uploadSizeProblem, type Block } from '@hybrid-school/core'
+import { mediaIdOf, phrase, sum, uploadSizeProblem, type Block } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { findMedia, mayUseMedia } from './access'
@@ -10,7 +10,9 @@ export const mediaIdsOf = (scope: NetworkScope, classId: string) =>
 
 function misfit(block: Block, media: MediaRow) {
   if (block.type === 'file') return uploadSizeProblem('file', media.bytes)
-  return media.kind === 'video' ? undefined : `“${media.filename}” was not uploaded as a video.`
+  return media.kind === 'video'
+    ? undefined
+    : phrase('“{filename}” was not uploaded as a video.', { filename: media.filename })
 }
 
 /**
@@ -32,15 +34,22 @@ export async function linkMedia(
     if (!media || !(linked.has(media.id) || (await mayUseMedia(scope, media)))) {
       throw new ApiError(
         'invalid_request',
-        `${field}: This is not an upload that you can use. Upload the ${block.type} again.`,
+        phrase(
+          '{kind, select, video {This is not an upload that you can use. Upload the video again.} other {This is not an upload that you can use. Upload the file again.}}',
+          { kind: block.type },
+        ),
+        { field },
       )
     }
     const problem = misfit(block, media)
-    if (problem) throw new ApiError('invalid_request', `${field}: ${problem}`)
+    if (problem) throw new ApiError('invalid_request', problem, { field })
     if (published && media.state === 'uploading') {
       throw new ApiError(
         'upload_pending',
-        `${field}: “${media.filename}” is still uploading. Publish when it has finished.`,
+        phrase('“{filename}” is still uploading. Publish when it has finished.', {
+          filename: media.filename,
+        }),
+        { field },
       )
     }
     wanted.add(media.id)

@@ -6,6 +6,7 @@ import {
   MediaInfo,
   mediaUrlOf,
   MediaVersion,
+  phrase,
   versionUrl,
 } from '@hybrid-school/core'
 import * as z from 'zod'
@@ -64,11 +65,17 @@ export const mediaRoutes: Routes = async (app) => {
       const { version } = request.query
       const { media, files } = await loadWithFiles(request.scope, request.params.id)
       if (media.state === 'uploading') {
-        throw new ApiError('upload_pending', `This ${media.kind} is still uploading.`)
+        throw new ApiError(
+          'upload_pending',
+          phrase(
+            '{kind, select, video {This video is still uploading.} other {This file is still uploading.}}',
+            { kind: media.kind },
+          ),
+        )
       }
       const file = found(
         files.find((file) => file.version === version),
-        'version of this upload',
+        phrase('There is no such version of this upload.'),
       )
       const filename =
         version === 'original' ? media.filename : parse(media.filename).name + parse(file.name).ext

@@ -1,4 +1,4 @@
-import { isShownByBrowsers } from '@hybrid-school/core'
+import { isShownByBrowsers, phrase } from '@hybrid-school/core'
 import contentDisposition from 'content-disposition'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import parseRange from 'range-parser'
@@ -35,7 +35,10 @@ export async function sendFile(
   const content =
     request.method === 'HEAD'
       ? undefined
-      : found(await request.server.services.storage.read(storageKey, range), 'file in storage')
+      : found(
+          await request.server.services.storage.read(storageKey, range),
+          phrase('There is no such file in storage.'),
+        )
 
   if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${bytes}`)
   const shown = isShownByBrowsers(contentType)

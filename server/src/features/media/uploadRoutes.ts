@@ -5,7 +5,9 @@ import {
   IdParams,
   MAX_UPLOAD_BYTES,
   mediaUrlOf,
+  phrase,
   UploadReply,
+  verbatim,
   type ErrorCode,
 } from '@hybrid-school/core'
 import type { FastifyReply, FastifyRequest } from 'fastify'
@@ -51,9 +53,12 @@ function toWebRequest({ method, url, headers, raw }: FastifyRequest) {
 }
 
 async function loadOwnUpload(scope: Scope, id: string) {
-  const media = found(await findMedia(scope, id), 'upload')
+  const media = found(await findMedia(scope, id), phrase('There is no such upload.'))
   if (media.ownerId === scope.user.id) return media
-  throw new ApiError('forbidden', 'Only the person who began this upload can go on with it.')
+  throw new ApiError(
+    'forbidden',
+    phrase('Only the person who began this upload can go on with it.'),
+  )
 }
 
 /**
@@ -93,7 +98,7 @@ export const uploadRoutes =
         const message = (await response.text()).trim()
         // 501 is for an extension of the protocol that we don't offer.
         if (response.status === 500) throw new Error(`The upload could not be stored: ${message}`)
-        throw new ApiError(CODE_BY_STATUS[response.status] ?? 'invalid_request', message)
+        throw new ApiError(CODE_BY_STATUS[response.status] ?? 'invalid_request', verbatim(message))
       }
       for (const [name, value] of response.headers) {
         if (TUS_HEADER.test(name)) reply.header(name, value)
@@ -162,7 +167,10 @@ export const uploadRoutes =
       async ({ scope, params }, reply) => {
         const media = await loadOwnUpload(scope, params.id)
         if (media.state !== 'uploading') {
-          throw new ApiError('conflict', 'This upload has finished. Remove its block instead.')
+          throw new ApiError(
+            'conflict',
+            phrase('This upload has finished. Remove its block instead.'),
+          )
         }
         await (await loadUploads()).discard(scope, media.id)
         return reply.status(204).send()

@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import { appendFile, readdir, statfs } from 'node:fs/promises'
 import { request as httpRequest } from 'node:http'
 import { join } from 'node:path'
-import { MAX_UPLOAD_BYTES, NOT_A_VIDEO } from '@hybrid-school/core'
+import { MAX_UPLOAD_BYTES, NOT_A_VIDEO, t } from '@hybrid-school/core'
 import { Upload } from 'tus-js-client'
 import { expect, test, vi } from 'vitest'
 import { startClassroom } from '../../testing/classroom'
@@ -196,7 +196,7 @@ test('what is not a video is refused as one, whatever it is called, and leaves n
     await ffmpegOutput('picture.png', ['-f', 'lavfi', '-i', 'testsrc', '-frames:v', '1']),
     (await makeVideo()).subarray(0, 100),
   ]
-  for (const fake of fakes) await expect(upload(app, teacher, fake)).rejects.toThrow(NOT_A_VIDEO)
+  for (const fake of fakes) await expect(upload(app, teacher, fake)).rejects.toThrow(t(NOT_A_VIDEO))
   expect([await filesIn('uploads'), await filesIn('storage/media')]).toEqual([[], []])
   expect(await network.scope.from('media').select('id').execute()).toEqual([])
 })

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { extname } from 'node:path'
-import { harmlessContentType, MediaKind, NOT_A_VIDEO, uploadSizeProblem } from '@hybrid-school/core'
+import {
+  harmlessContentType,
+  MediaKind,
+  NOT_A_VIDEO,
+  phrase,
+  uploadSizeProblem,
+} from '@hybrid-school/core'
 import { ERRORS, Server, type DataStore, type Upload } from '@tus/server'
 import { fileTypeFromFile } from 'file-type'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
@@ -24,7 +30,7 @@ function cleanFilename(given: string) {
 
 async function register(scope: Scope, { id, size, metadata }: Upload) {
   if (size === undefined) {
-    throw new ApiError('invalid_request', 'Give the size in the Upload-Length header.')
+    throw new ApiError('invalid_request', phrase('Give the size in the Upload-Length header.'))
   }
   const filetype = metadata?.filetype ?? ''
   const kind =

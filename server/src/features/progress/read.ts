@@ -1,4 +1,10 @@
-import { progressPercent, type Page, type Progress, type ProgressQuery } from '@hybrid-school/core'
+import {
+  phrase,
+  progressPercent,
+  type Page,
+  type Progress,
+  type ProgressQuery,
+} from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import { bytesIn, readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
@@ -39,7 +45,7 @@ const toProgress = ({ id, classId, studentId, ...row }: Row) =>
 
 export async function loadProgress(scope: Scope, id: string): Promise<Progress> {
   const row = await progressRows(scope).where('progress.id', '=', id).executeTakeFirst()
-  const progress = toProgress(found(row, 'progress'))
+  const progress = toProgress(found(row, phrase('There is no such progress.')))
   await assertSeesWorkOf(scope, progress.studentId)
   return progress
 }

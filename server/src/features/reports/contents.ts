@@ -1,4 +1,10 @@
-import { describeStatus, joinFacts, type ReportOptions, type Unassessed } from '@hybrid-school/core'
+import {
+  describeStatus,
+  joinFacts,
+  phrase,
+  type ReportOptions,
+  type Unassessed,
+} from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { readFollowUps } from '../analytics/followUp'
@@ -33,7 +39,9 @@ function dateWriter(timeZone: string) {
     // A date with no time belongs to no zone.
     return (date: string) => (date.includes('T') ? local : plain).format(new Date(date))
   } catch {
-    throw new ApiError('invalid_request', 'timeZone: Give an IANA zone, such as Europe/Lisbon.')
+    throw new ApiError('invalid_request', phrase('Give an IANA zone, such as Europe/Lisbon.'), {
+      field: 'timeZone',
+    })
   }
 }
 

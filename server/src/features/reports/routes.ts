@@ -4,6 +4,7 @@ import {
   MINUTE_MS,
   pageOf,
   PageQuery,
+  phrase,
   Report,
   ReportChange,
   ReportOptions,
@@ -53,7 +54,7 @@ async function orReportFailed<Result>(request: FastifyRequest, make: () => Promi
   } catch (error) {
     if (toApiError(error).code !== 'internal') throw error
     request.log.error({ err: error }, 'could not make a report')
-    throw new ApiError('report_failed', 'Report failed, try again.')
+    throw new ApiError('report_failed', phrase('Report failed, try again.'))
   }
 }
 
@@ -105,7 +106,10 @@ export const reportRoutes: Routes = async (app) => {
     { config: { signedLinks: true }, schema: { tags, params } },
     async ({ scope, params }, reply) => {
       const { id, title, createdAt } = await loadReport(scope, params.id)
-      const pdf = found(await app.services.storage.read(pdfKey(id)), 'report')
+      const pdf = found(
+        await app.services.storage.read(pdfKey(id)),
+        phrase('There is no such report.'),
+      )
       const disposition = contentDisposition(await fileNameOf(scope, title, createdAt, 'pdf'), {
         type: 'inline',
       })

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { DAY_MS, type PageQuery } from '@hybrid-school/core'
+import { DAY_MS, phrase, type PageQuery } from '@hybrid-school/core'
 import { readPage } from '../../platform/db/paging'
 import { NetworkScope, type Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
@@ -24,7 +24,10 @@ const currentReports = (scope: Scope) =>
 
 export async function assertBelowRateLimit(scope: Scope) {
   if (await isUsedUp(scope.acrossNetworks, 'reportsMade', scope.user.id, scope.now())) {
-    throw new ApiError('rate_limited', `You can make ${LIMITS.reportsMade.most} reports an hour.`)
+    throw new ApiError(
+      'rate_limited',
+      phrase('You can make {most} reports an hour.', { most: LIMITS.reportsMade.most }),
+    )
   }
 }
 
@@ -81,15 +84,15 @@ async function revealsNothing(scope: Scope, report: ReportRow) {
 
 export async function loadReport(scope: Scope, id: string) {
   const row = await currentReports(scope).selectAll().where('id', '=', id).executeTakeFirst()
-  const report = found(row, 'report')
+  const report = found(row, phrase('There is no such report.'))
   if (scope.user.role === 'admin') return report
   await checkCoverage(scope, report)
   if (isOwn(scope, report) || (await revealsNothing(scope, report))) return report
-  throw new ApiError('forbidden', 'This report is not yours to see. Export your own.')
+  throw new ApiError('forbidden', phrase('This report is not yours to see. Export your own.'))
 }
 
 export async function loadOwnReport(scope: Scope, id: string) {
   const report = await loadReport(scope, id)
   if (isOwn(scope, report)) return report
-  throw new ApiError('forbidden', 'Only its maker can change this report.')
+  throw new ApiError('forbidden', phrase('Only its maker can change this report.'))
 }

@@ -1,4 +1,4 @@
-import { counted } from '@hybrid-school/core'
+import { phrase } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { announceAccessChange } from '../auth/accessEvents'
@@ -27,12 +27,21 @@ async function assertNothingGoesWith(scope: Scope, groupId: string) {
   if (sessions.length > MOST_NAMED) titles.push('…')
   const losses = [
     (await assigned.executeTakeFirst()) &&
-      `${name} has classes or tests assigned. Deleting it takes them off its students' lists; their results are kept.`,
+      phrase(
+        "{name} has classes or tests assigned. Deleting it takes them off its students' lists; their results are kept.",
+        { name },
+      ),
     sessions.length > 0 &&
-      `${name} has ${counted(sessions.length, 'live class', 'live classes')} scheduled or running (${titles.join(', ')}). ` +
-        `Deleting the group cancels ${sessions.length > 1 ? 'them' : 'it'}, and its students are told.`,
-  ].filter(Boolean)
-  if (losses.length > 0) throw new ApiError('conflict', losses.join(' '))
+      phrase(
+        '{count, plural, one {{name} has # live class scheduled or running ({titles}). Deleting the group cancels it, and its students are told.} other {{name} has # live classes scheduled or running ({titles}). Deleting the group cancels them, and its students are told.}}',
+        { name, count: sessions.length, titles: titles.join(', ') },
+      ),
+  ].filter((loss) => !!loss)
+  if (losses.length === 0) return
+  throw new ApiError(
+    'conflict',
+    losses.reduce((first, second) => phrase('{first} {second}', { first, second })),
+  )
 }
 
 /** Tells whether there was one to call off. */
@@ -91,7 +100,9 @@ export const deleteGroup = (outer: Scope, id: string, unassign: boolean) =>
     await changeMembers(scope, id, { joining: [], leavingIds: studentIds })
     await deleteUnlessUsed(
       scope.deleteFrom('groups').where('id', '=', id),
-      `${name} has records that would be lost with it. Remove its members instead.`,
+      phrase('{name} has records that would be lost with it. Remove its members instead.', {
+        name,
+      }),
     )
     announceAccessChange(scope)
   })

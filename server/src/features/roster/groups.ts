@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import {
   fold,
+  phrase,
   type Enrolment,
   type Group,
   type GroupChanges,
@@ -41,7 +42,7 @@ export async function findGroup(scope: NetworkScope, id: string) {
     scope,
     await scope.from('groups').selectAll().where('id', '=', id).execute(),
   )
-  return found(group, 'group')
+  return found(group, phrase('There is no such group.'))
 }
 
 export async function listGroups(scope: Scope, query: GroupQuery) {
@@ -76,7 +77,10 @@ export async function assertGroupNameFree(scope: NetworkScope, { schoolId, name 
   if (!twin) return
   throw new ApiError(
     'conflict',
-    `${school.name} already has a group named ${twin.name}. Choose another name.`,
+    phrase('{school} already has a group named {name}. Choose another name.', {
+      school: school.name,
+      name: twin.name,
+    }),
   )
 }
 

@@ -1,4 +1,4 @@
-import type { GroupChanges } from '@hybrid-school/core'
+import { phrase, type GroupChanges } from '@hybrid-school/core'
 import { readAllOf } from '../../platform/db/paging'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
@@ -36,11 +36,18 @@ export async function asMembers(scope: NetworkScope, userIds: string[], expected
       .select(['id', 'role', 'displayName'])
       .where('id', 'in', some)
       .execute()
-    if (users.length < some.length) throw new ApiError('not_found', 'There is no such user.')
+    if (users.length < some.length)
+      throw new ApiError('not_found', phrase('There is no such user.'))
     const misfit = expected && users.find(({ role }) => memberRole(role) !== expected)
     if (misfit) {
-      const message = `${expected}Ids: ${misfit.displayName} is not a ${expected}.`
-      throw new ApiError('invalid_request', message)
+      throw new ApiError(
+        'invalid_request',
+        phrase(
+          '{role, select, student {{name} is not a student.} other {{name} is not a teacher.}}',
+          { role: expected, name: misfit.displayName },
+        ),
+        { field: `${expected}Ids` },
+      )
     }
     members.push(...users.map(({ id, role }): Member => ({ userId: id, role: memberRole(role) })))
   }

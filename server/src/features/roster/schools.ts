@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { fold, type NewSchool, type School, type SchoolQuery } from '@hybrid-school/core'
+import { fold, phrase, type NewSchool, type School, type SchoolQuery } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { nameColumns } from '../../platform/db/search'
 import { ApiError, found } from '../../platform/http/apiError'
@@ -12,7 +12,7 @@ export const newSchoolRow = (name: string) => ({ id: randomUUID(), name, ...name
 export async function findSchool(scope: NetworkScope, id: string) {
   return found(
     await scope.from('schools').selectAll().where('id', '=', id).executeTakeFirst(),
-    'school',
+    phrase('There is no such school.'),
   )
 }
 
@@ -34,7 +34,7 @@ export async function readSchool(scope: Scope, id: string) {
   const school = await visibleSchools(scope).where('id', '=', id).executeTakeFirst()
   if (school) return school
   await findSchool(scope, id)
-  throw new ApiError('forbidden', 'This is not your school.')
+  throw new ApiError('forbidden', phrase('This is not your school.'))
 }
 
 /** Pickers and imports know a school by its name, so no two in a network may have the same. */
@@ -44,7 +44,7 @@ export async function assertSchoolNameFree(scope: NetworkScope, name: string) {
   if (!twin) return
   throw new ApiError(
     'conflict',
-    `There is already a school named ${twin.name}. Choose another name.`,
+    phrase('There is already a school named {name}. Choose another name.', { name: twin.name }),
   )
 }
 
@@ -72,6 +72,6 @@ export const deleteSchool = (scope: NetworkScope, id: string) =>
     const { name } = await findSchool(scope, id)
     await deleteUnlessUsed(
       scope.deleteFrom('schools').where('id', '=', id),
-      `${name} still has users or groups. Move or delete them first.`,
+      phrase('{name} still has users or groups. Move or delete them first.', { name }),
     )
   })

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import {
+  phrase,
   type NewUser,
   type Role,
   type User,
@@ -21,7 +22,7 @@ import { findSchool } from './schools'
 import { assertTeachesGroups, taughtGroupIds } from './visibility'
 
 /** The same words whichever network holds the address, so that they say nothing of it. */
-export const ADDRESS_TAKEN = 'This e-mail address already has an account.'
+export const ADDRESS_TAKEN = phrase('This e-mail address already has an account.')
 
 /** Administrators may teach too. */
 export const memberRole = (role: Role) => (role === 'student' ? 'student' : 'teacher')
@@ -46,7 +47,10 @@ export const newUserRow = (user: NewUser, createdAt: number) => ({
 
 export async function findUser(scope: NetworkScope, id: string) {
   return toUser(
-    found(await scope.from('users').selectAll().where('id', '=', id).executeTakeFirst(), 'user'),
+    found(
+      await scope.from('users').selectAll().where('id', '=', id).executeTakeFirst(),
+      phrase('There is no such user.'),
+    ),
   )
 }
 
@@ -83,13 +87,20 @@ export async function readUser(scope: Scope, id: string) {
   const row = await visibleUsers(scope).where('id', '=', id).executeTakeFirst()
   if (row) return toUser(row)
   await findUser(scope, id)
-  throw new ApiError('forbidden', 'This person is not in a group that you teach.')
+  throw new ApiError('forbidden', phrase('This person is not in a group that you teach.'))
 }
 
 async function checkUser(scope: NetworkScope, { email, role, schoolId }: NewUser, ownId?: string) {
   if (schoolId) await findSchool(scope, schoolId)
   else if (role !== 'admin')
-    throw new ApiError('invalid_request', `schoolId: A ${role} needs a school.`)
+    throw new ApiError(
+      'invalid_request',
+      phrase(
+        '{role, select, student {A student needs a school.} other {A teacher needs a school.}}',
+        { role },
+      ),
+      { field: 'schoolId' },
+    )
   const holder = await scope.acrossNetworks
     .selectFrom('users')
     .select('id')
@@ -108,7 +119,7 @@ async function assertAdminRemains(scope: NetworkScope) {
   if (await admins.limit(1).executeTakeFirst()) return
   throw new ApiError(
     'conflict',
-    "This is the network's last administrator. Make someone else an administrator first.",
+    phrase("This is the network's last administrator. Make someone else an administrator first."),
   )
 }
 
@@ -183,7 +194,7 @@ export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges
 export const deleteUser = (scope: NetworkScope, id: string) =>
   scope.write(async (scope) => {
     const { displayName } = await changeUser(scope, id, { active: false })
-    const instead = 'Deactivate them instead: they can no longer sign in, and their work is kept.'
+
     if (
       await scope
         .from('receipts')
@@ -192,10 +203,19 @@ export const deleteUser = (scope: NetworkScope, id: string) =>
         .limit(1)
         .executeTakeFirst()
     ) {
-      throw new ApiError('conflict', `${displayName} has opened classes or tests. ${instead}`)
+      throw new ApiError(
+        'conflict',
+        phrase(
+          '{name} has opened classes or tests. Deactivate them instead: they can no longer sign in, and their work is kept.',
+          { name: displayName },
+        ),
+      )
     }
     await deleteUnlessUsed(
       scope.deleteFrom('users').where('id', '=', id),
-      `${displayName} has results or content. ${instead}`,
+      phrase(
+        '{name} has results or content. Deactivate them instead: they can no longer sign in, and their work is kept.',
+        { name: displayName },
+      ),
     )
   })

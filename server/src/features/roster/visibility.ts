@@ -1,3 +1,4 @@
+import { phrase } from '@hybrid-school/core'
 import { sql, type SqlBool } from 'kysely'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
@@ -60,8 +61,8 @@ export async function assertTeachesGroups(scope: Scope, ids: string[]) {
   if (ids.length === 0) return
   if (await holdsAll(taughtGroupIds(scope).where('groups.id', 'in', ids), ids)) return
   throw (await holdsAll(scope.from('groups').select('id').where('id', 'in', ids), ids))
-    ? new ApiError('forbidden', 'You do not teach this group.')
-    : new ApiError('not_found', 'There is no such group.')
+    ? new ApiError('forbidden', phrase('You do not teach this group.'))
+    : new ApiError('not_found', phrase('There is no such group.'))
 }
 
 /** Answers 404 for anyone who is not a student of this network, and 403 for one the caller may not see. */
@@ -70,7 +71,7 @@ export async function assertSeesStudents(scope: Scope, ids: string[]) {
     if (await holdsAll(visibleStudentIds(scope).where('users.id', 'in', some), some)) continue
     const students = scope.from('users').select('id').where('role', '=', 'student')
     throw (await holdsAll(students.where('id', 'in', some), some))
-      ? new ApiError('forbidden', 'This student is not in a group that you teach.')
-      : new ApiError('not_found', 'There is no such student.')
+      ? new ApiError('forbidden', phrase('This student is not in a group that you teach.'))
+      : new ApiError('not_found', phrase('There is no such student.'))
   }
 }

@@ -1,4 +1,4 @@
-import { SyncEntry, type SyncRequest } from '@hybrid-school/core'
+import { phrase, SyncEntry, type SyncRequest } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
@@ -16,7 +16,10 @@ class EntryFailure extends Error {
   }
 }
 
-const noRoom = new ApiError('unavailable', 'This batch holds too much work. Send this entry again.')
+const noRoom = new ApiError(
+  'unavailable',
+  phrase('This batch holds too much work. Send this entry again.'),
+)
 
 async function applyEntries(scope: Scope, { deviceId, entries }: SyncRequest) {
   const writer = new BatchWriter(scope, deviceId)
@@ -36,7 +39,10 @@ async function applyEntries(scope: Scope, { deviceId, entries }: SyncRequest) {
   return writer.finish()
 }
 
-const notTried = new ApiError('unavailable', 'An entry before this one failed. Send it again.')
+const notTried = new ApiError(
+  'unavailable',
+  phrase('An entry before this one failed. Send it again.'),
+)
 
 /**
  * Applies a device's entries in order, in one commit. A refused entry affects no other. If the

@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer'
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js'
+import { phrase } from '@hybrid-school/core'
 import { CsvError, parse, type Info } from 'csv-parse/sync'
 import { ApiError } from '../http/apiError'
 
@@ -10,7 +11,10 @@ import { ApiError } from '../http/apiError'
 export function decodeSheet(bytes: Uint8Array, charset = 'utf-8') {
   const named = normalizeEncoding(charset)
   if (!named || named === 'replacement') {
-    throw new ApiError('unsupported_type', 'This charset is unknown. Save the file as "CSV UTF-8".')
+    throw new ApiError(
+      'unsupported_type',
+      phrase('This charset is unknown. Save the file as "CSV UTF-8".'),
+    )
   }
   if (named !== 'utf-8' && named !== 'windows-1252') return legacyHookDecode(bytes, named)
   return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
@@ -48,7 +52,7 @@ export function parseRows(text: string, delimiter: string | string[], most?: num
     const row = rowsPassed(error as Partial<Info>) + 1
     throw new ApiError(
       'invalid_request',
-      `Row ${row} has a quotation mark (") that is not closed properly.`,
+      phrase('Row {row} has a quotation mark (") that is not closed properly.', { row }),
     )
   }
 }

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises'
+import { phrase } from '@hybrid-school/core'
 import PQueue from 'p-queue'
 import { ApiError } from '../http/apiError'
 import { REST_MS, SLICE_MS } from '../pace'
@@ -72,7 +73,9 @@ export function writeGivingWay<Result>(
       if (slice === first || !BROKEN_CONSTRAINT.test(code)) throw error
       throw new ApiError(
         'conflict',
-        'Someone else changed this while it was being saved, so only part of it was. Try again.',
+        phrase(
+          'Someone else changed this while it was being saved, so only part of it was. Try again.',
+        ),
       )
     }
   }) as Promise<Result>

@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from '@hybrid-school/core'
+import { phrase, type Page, type PageQuery } from '@hybrid-school/core'
 import { sql, type ReferenceExpression, type SelectQueryBuilder, type SqlBool } from 'kysely'
 import * as z from 'zod'
 import { ApiError } from '../http/apiError'
@@ -30,7 +30,9 @@ function readCursor(cursor: string, holds: keyof typeof CURSORS) {
   try {
     return CURSORS[holds].parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()))
   } catch {
-    throw new ApiError('invalid_request', 'cursor: Use the nextCursor of the page before.')
+    throw new ApiError('invalid_request', phrase('Use the nextCursor of the page before.'), {
+      field: 'cursor',
+    })
   }
 }
 

@@ -1,4 +1,4 @@
-import { formatBytes, type ErrorCode } from '@hybrid-school/core'
+import { phrase, sizeInWords, verbatim, type ErrorCode, type Phrase } from '@hybrid-school/core'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { ZodError } from 'zod'
 import { ApiError } from './apiError'
@@ -16,17 +16,17 @@ const CODE_BY_STATUS: Record<number, ErrorCode> = {
 }
 
 /** The framework's own words for these repeat the whole address, or don't say what to do. */
-const MESSAGE_BY_CODE: Record<string, string> = {
-  FST_ERR_BAD_URL: 'The address is not percent-encoded properly.',
-  FST_ERR_MAX_PARAM_LENGTH: 'A part of the address is too long.',
-  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'This Content-Type is not accepted here.',
+const MESSAGE_BY_CODE: Record<string, Phrase> = {
+  FST_ERR_BAD_URL: phrase('The address is not percent-encoded properly.'),
+  FST_ERR_MAX_PARAM_LENGTH: phrase('A part of the address is too long.'),
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: phrase('This Content-Type is not accepted here.'),
 }
 
 function invalid(problems: { path: string; message?: string }[]) {
   const named = problems
     .slice(0, MAX_PROBLEMS_NAMED)
     .map(({ path, message }) => (path ? `${path.slice(0, MAX_PATH_SHOWN)}: ${message}` : message))
-  return new ApiError('invalid_request', named.join('; '))
+  return new ApiError('invalid_request', verbatim(named.join('; ')))
 }
 
 /** Turns anything thrown into a refusal that names its cause and leaks nothing. */
@@ -47,12 +47,12 @@ export function toApiError(thrown: unknown): ApiError {
   if (statusCode < 500) {
     return new ApiError(
       CODE_BY_STATUS[statusCode] ?? 'invalid_request',
-      MESSAGE_BY_CODE[code] ?? message,
+      MESSAGE_BY_CODE[code] ?? verbatim(message),
     )
   }
   return (
     asOutage(code, message) ??
-    new ApiError('internal', 'Something went wrong on the server. Try again.')
+    new ApiError('internal', phrase('Something went wrong on the server. Try again.'))
   )
 }
 
@@ -61,7 +61,9 @@ export function handleError(thrown: unknown, request: FastifyRequest, reply: Fas
     (thrown as FastifyError).code === 'FST_ERR_CTP_BODY_TOO_LARGE'
       ? new ApiError(
           'too_large',
-          `This request is over the limit of ${formatBytes(request.routeOptions.bodyLimit)}.`,
+          phrase('This request is over the limit of {limit}.', {
+            limit: sizeInWords(request.routeOptions.bodyLimit),
+          }),
         )
       : toApiError(thrown)
   if (error.status >= 500) request.log.error({ err: thrown }, 'request failed')

@@ -1,3 +1,4 @@
+import { phrase } from '@hybrid-school/core'
 import { ApiError } from './apiError'
 
 /** SQLite reports a quota or a limit on file size as a failed write, and PostgreSQL's is 53100. */
@@ -20,7 +21,9 @@ export const explainFullDisk = ({ code = '' }: { code?: string }) =>
 export const diskFull = () =>
   new ApiError(
     'storage_full',
-    "The server's disk is full or cannot be written to, so this was not saved. Tell your administrator.",
+    phrase(
+      "The server's disk is full or cannot be written to, so this was not saved. Tell your administrator.",
+    ),
   )
 
 /** A failure of something that the server depends on, which passes without the request changing. */
@@ -29,7 +32,7 @@ export function asOutage(code: string, message: string) {
   if (NETWORK_FAULT.test(code) || DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
     return new ApiError(
       'unavailable',
-      'The server cannot reach its database or file store just now. Try again in a moment.',
+      phrase('The server cannot reach its database or file store just now. Try again in a moment.'),
     )
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import rateLimit from '@fastify/rate-limit'
-import { MINUTE_MS, type Role } from '@hybrid-school/core'
+import { MINUTE_MS, phrase, type Role } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { LRUCache } from 'lru-cache'
 import { clockSetting, isRunning } from '../clock'
@@ -64,7 +64,9 @@ export function limitWrites(app: FastifyInstance) {
           return done()
         }
         reply.header('retry-after', limit.ttlInSeconds)
-        const advice = `Your account can make ${WRITES_A_MINUTE[role]} changes a minute. Wait a moment.`
+        const advice = phrase('Your account can make {most} changes a minute. Wait a moment.', {
+          most: WRITES_A_MINUTE[role],
+        })
         done(new ApiError('rate_limited', advice))
       }, done)
     })

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 import helmet from '@fastify/helmet'
 import staticFiles from '@fastify/static'
+import { phrase } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { ApiError } from './apiError'
 
@@ -45,7 +46,7 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }) {
   for (const path of ['/', '/app', '/app/*']) {
     app.get(path, options, (_request, reply) => {
       if (!existsSync(join(root, 'index.html'))) {
-        throw new ApiError('unavailable', 'The web app is not built. Run: npm run build')
+        throw new ApiError('unavailable', phrase('The web app is not built. Run: npm run build'))
       }
       return reply.headers(caching('no-cache')).sendFile('index.html')
     })

@@ -1,6 +1,7 @@
 import { statfs } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { Readable } from 'node:stream'
+import { phrase } from '@hybrid-school/core'
 import { FileStore } from '@tus/file-store'
 import type { Upload } from '@tus/server'
 import { ApiError } from '../http/apiError'
@@ -35,6 +36,6 @@ export class DiskUploads extends FileStore {
   private async requireSpace(bytes: number) {
     const { bavail, bsize } = await statfs(this.directory)
     if (bavail * bsize >= bytes + SPARE_BYTES) return
-    throw new ApiError('storage_full', "The server's disk has no room for this upload.")
+    throw new ApiError('storage_full', phrase("The server's disk has no room for this upload."))
   }
 }

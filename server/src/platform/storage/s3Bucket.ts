@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream'
 import { paginateListObjectsV2, S3, S3ServiceException } from '@aws-sdk/client-s3'
 import { Upload } from '@aws-sdk/lib-storage'
+import { phrase } from '@hybrid-school/core'
 import { ApiError } from '../http/apiError'
 import { CONNECTION_LIMITS } from '../http/connections'
 import { SetupError, type S3Settings } from '../settings'
@@ -23,7 +24,10 @@ const statusOf = (error: unknown) =>
 
 /** Tells the user that trying again will help. The cause goes to the log. */
 function unavailable(error: Error): never {
-  const refusal = new ApiError('unavailable', "The server's file store is not working. Try again.")
+  const refusal = new ApiError(
+    'unavailable',
+    phrase("The server's file store is not working. Try again."),
+  )
   throw Object.assign(refusal, { cause: error })
 }
 

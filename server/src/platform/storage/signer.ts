@@ -1,4 +1,5 @@
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto'
+import { phrase } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { ApiError } from '../http/apiError'
 import type { Services } from '../services'
@@ -43,7 +44,10 @@ export class Signer {
     const given = Buffer.from(signature)
     const genuine = given.length === expected.length && timingSafeEqual(given, expected)
     if (!genuine || Number(expiresAt) <= this.services.now()) {
-      throw new ApiError('link_expired', 'This link has expired. Open it again from the app.')
+      throw new ApiError(
+        'link_expired',
+        phrase('This link has expired. Open it again from the app.'),
+      )
     }
     return userId
   }

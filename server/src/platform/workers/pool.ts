@@ -1,7 +1,8 @@
-import { MINUTE_MS, type ErrorReply } from '@hybrid-school/core'
+import { MINUTE_MS } from '@hybrid-school/core'
 import { Piscina } from 'piscina'
 import type { DatabaseLocation } from '../db/open'
 import type { Caller } from '../db/scope'
+import type { Refusal } from '../http/apiError'
 import { runsFromSource } from '../paths'
 
 export interface TaskRequest {
@@ -13,7 +14,7 @@ export interface TaskRequest {
 
 export interface TaskOutcome {
   result?: unknown
-  refusal?: ErrorReply
+  refusal?: Refusal
 }
 
 /** Two, so that one long report does not hold up every teacher's view. */

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs'
+import { phrase } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { sqliteFile } from '../db/open'
 import type { Caller, Scope } from '../db/scope'
@@ -60,20 +61,25 @@ export class Readers {
       m.openPool(this.settings, this.worker.file),
     ))
     if (pool.queueSize >= MAX_WAITING_TASKS) {
-      throw new ApiError('unavailable', 'The server is busy with reports. Try again in a moment.')
+      throw new ApiError(
+        'unavailable',
+        phrase('The server is busy with reports. Try again in a moment.'),
+      )
     }
     const caller = { ...scope.user }
     if ([...this.inHand].filter(({ id }) => id === caller.id).length >= MAX_TASKS_PER_USER) {
       throw new ApiError(
         'rate_limited',
-        `${MAX_TASKS_PER_USER} of your views and reports are still being made. Wait a moment.`,
+        phrase('{count} of your views and reports are still being made. Wait a moment.', {
+          count: MAX_TASKS_PER_USER,
+        }),
       )
     }
     this.inHand.add(caller)
     const { result, refusal } = await pool
       .run({ name, rest, caller, now: scope.now() })
       .finally(() => this.inHand.delete(caller))
-    if (refusal) throw new ApiError(refusal.code, refusal.message)
+    if (refusal) throw new ApiError(refusal.code, refusal.words, refusal.details)
     return result as ResultOf<Task>
   }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { Block, BlockInput } from '@hybrid-school/core'
+import { phrase, type Block, type BlockInput } from '@hybrid-school/core'
 import { ApiError } from '../../../platform/http/apiError'
 import type { CleanBlocks } from './cleanBlocks'
 
@@ -31,13 +31,17 @@ export function checkBlocks(blocks: Block[], questions: { id: string }[], publis
     if (block.type === 'question' && !unused.delete(block.questionId ?? '')) {
       throw new ApiError(
         'invalid_request',
-        `blocks.${index}.questionId: Give the id of one of this class's questions that no other block uses.`,
+        phrase("Give the id of one of this class's questions that no other block uses."),
+        { field: `blocks.${index}.questionId` },
       )
     }
     if (published && holdsMedia(block) && !block.mediaUrl) {
       throw new ApiError(
         'upload_pending',
-        `Block ${index + 1} is still waiting for its ${block.type}.`,
+        phrase(
+          '{kind, select, video {Block {number} is still waiting for its video.} other {Block {number} is still waiting for its file.}}',
+          { kind: block.type, number: index + 1 },
+        ),
       )
     }
   }

@@ -1,5 +1,12 @@
 import { setImmediate } from 'node:timers/promises'
-import { type Block, type BlockInput, MAX_NESTING, sum, watchNesting } from '@hybrid-school/core'
+import {
+  phrase,
+  type Block,
+  type BlockInput,
+  MAX_NESTING,
+  sum,
+  watchNesting,
+} from '@hybrid-school/core'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import type { Readers } from '../../../platform/workers/readers'
@@ -19,7 +26,8 @@ async function checkNesting(texts: Map<number, string>) {
       if (isTooDeepAfter(html.slice(at, at + SHORT_HTML))) {
         throw new ApiError(
           'invalid_request',
-          `blocks.${index}.html: Formatting can be nested at most ${MAX_NESTING} levels deep.`,
+          phrase('Formatting can be nested at most {most} levels deep.', { most: MAX_NESTING }),
+          { field: `blocks.${index}.html` },
         )
       }
       await setImmediate()

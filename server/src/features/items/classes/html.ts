@@ -1,4 +1,4 @@
-import { CONTENT_LIMITS, isRichText } from '@hybrid-school/core'
+import { CONTENT_LIMITS, isRichText, phrase } from '@hybrid-school/core'
 import sanitizeHtml from 'sanitize-html'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
@@ -35,7 +35,8 @@ export async function cleanTexts(_scope: Scope, texts: Map<number, string>) {
     if (textLength(clean) > limit) {
       throw new ApiError(
         'invalid_request',
-        `blocks.${index}.html: Use at most ${limit} characters.`,
+        phrase('Use at most {most} characters.', { most: limit }),
+        { field: `blocks.${index}.html` },
       )
     }
     cleaned.set(index, clean)

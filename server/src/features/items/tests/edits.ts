@@ -1,4 +1,4 @@
-import { closingTime, forbiddenTestEdit } from '@hybrid-school/core'
+import { closingTime, forbiddenTestEdit, phrase, verbatim } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
@@ -9,11 +9,12 @@ import type { ItemRow, StoredQuestion } from '../tables'
 export async function checkTestEdit(scope: Scope, before: ItemRow, after: ItemRow) {
   if (before.status === 'draft' || after.status === 'draft') return
   const problem = forbiddenTestEdit(fromJson(before.questions), fromJson(after.questions))
-  if (problem) throw new ApiError('conflict', problem)
+  if (problem) throw new ApiError('conflict', verbatim(problem))
   if (after.timeLimitMin !== before.timeLimitMin && (await hasReachedStudents(scope, before.id))) {
     throw new ApiError(
       'conflict',
-      'timeLimitMin: Students have opened this test, so it keeps its time limit.',
+      phrase('Students have opened this test, so it keeps its time limit.'),
+      { field: 'timeLimitMin' },
     )
   }
 }

@@ -1,4 +1,4 @@
-import { type ShownQuestion, type Test, toInstantOrNull } from '@hybrid-school/core'
+import { phrase, type ShownQuestion, type Test, toInstantOrNull } from '@hybrid-school/core'
 import { fromJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
@@ -13,7 +13,7 @@ async function questionsFor(scope: Scope, test: ItemRow): Promise<ShownQuestion[
 
   const attempt = await findOwnAttempt(scope, test.id)
   if (!attempt && statusAt(test, scope.now()) !== 'published') {
-    throw new ApiError('closed', 'Closed. This test can no longer be started.')
+    throw new ApiError('closed', phrase('Closed. This test can no longer be started.'))
   }
   // Reading the questions before the timer runs would be extra time.
   if (!attempt && test.timeLimitMin !== null) return []

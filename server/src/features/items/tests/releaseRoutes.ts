@@ -1,4 +1,4 @@
-import { IdParams, Test, toInstantOrNull, UnsyncedStudents } from '@hybrid-school/core'
+import { IdParams, phrase, Test, toInstantOrNull, UnsyncedStudents } from '@hybrid-school/core'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import { STAFF, type Routes } from '../../../platform/http/routes'
@@ -53,7 +53,7 @@ const releaseAnswers = (outer: Scope, id: string) =>
     const test = await loadOwnItem(scope, id, 'test')
     if (test.answersReleasedAt !== null) return test
     if (test.status === 'draft')
-      throw new ApiError('conflict', 'A draft has no answers to release.')
+      throw new ApiError('conflict', phrase('A draft has no answers to release.'))
     return scope
       .update('items')
       .set({

@@ -1,4 +1,4 @@
-import { type ChatMessage, isOver, type PageQuery, toInstant } from '@hybrid-school/core'
+import { phrase, type ChatMessage, isOver, type PageQuery, toInstant } from '@hybrid-school/core'
 import { readPage } from '../../../platform/db/paging'
 import { prepared, preparedWrite } from '../../../platform/db/prepared'
 import type { Caller, NetworkScope, NewRow } from '../../../platform/db/scope'
@@ -59,7 +59,8 @@ export async function listChat(scope: NetworkScope, sessionId: string, query: Pa
 
 export async function loadOpenSession(scope: RoomScope) {
   const session = await findSession(scope, scope.sessionId)
-  if (!session || isOver(session.state)) throw new ApiError('closed', 'This live class is over.')
+  if (!session || isOver(session.state))
+    throw new ApiError('closed', phrase('This live class is over.'))
   return session
 }
 
@@ -69,16 +70,17 @@ export const storeChat = (outer: RoomScope, sender: Caller, id: string, text: st
     const { sessionId } = scope
     const [stored] = await messageWithId(scope, sessionId, id)
     if (stored?.userId === sender.id) return toChatMessage(stored)
-    if (stored) throw new ApiError('conflict', 'id: Another message has this id.')
+    if (stored)
+      throw new ApiError('conflict', phrase('Another message has this id.'), { field: 'id' })
 
     const { muted, lastSeq } = await loadOpenSession(scope)
     const sentAt = scope.now()
     if (sender.role === 'student') {
-      if (muted) throw new ApiError('forbidden', 'The teacher has muted the chat.')
+      if (muted) throw new ApiError('forbidden', phrase('The teacher has muted the chat.'))
       // Counted from the stored messages, so that it holds across sockets and processes.
       const recent = await sentSince(scope, sender.id, sentAt - 60_000)
       if (recent.length >= STUDENT_MESSAGES_A_MINUTE) {
-        throw new ApiError('rate_limited', 'You are sending too fast. Wait a minute.')
+        throw new ApiError('rate_limited', phrase('You are sending too fast. Wait a minute.'))
       }
     }
     // The room's lock makes messages commit in the order of `seq`, so that no reader skips one.

@@ -1,3 +1,4 @@
+import { phrase } from '@hybrid-school/core'
 import { toFlag } from '../../../platform/db/columns'
 import type { Caller } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
@@ -9,7 +10,7 @@ import type { RoomScope } from './roomScope'
 export const setHand = (outer: RoomScope, by: Caller, raised: boolean, userId = by.id) =>
   outer.writeInTurn(async (scope) => {
     if (userId !== by.id && (raised || by.role === 'student')) {
-      throw new ApiError('forbidden', 'This hand is not yours.')
+      throw new ApiError('forbidden', phrase('This hand is not yours.'))
     }
     const { sessionId } = scope
     if (raised) {
@@ -29,7 +30,8 @@ export const setHand = (outer: RoomScope, by: Caller, raised: boolean, userId = 
 
 export const setMuted = (outer: RoomScope, by: Caller, muted: boolean) =>
   outer.writeInTurn(async (scope) => {
-    if (by.role === 'student') throw new ApiError('forbidden', 'Only a teacher can mute the chat.')
+    if (by.role === 'student')
+      throw new ApiError('forbidden', phrase('Only a teacher can mute the chat.'))
     const { id } = await loadOpenSession(scope)
     await scope
       .update('liveSessions')

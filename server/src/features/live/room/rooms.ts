@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { canJoin, type ClientEvent, JOIN_EARLY_MS } from '@hybrid-school/core'
+import { canJoin, phrase, type ClientEvent, JOIN_EARLY_MS } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
 import type * as z from 'zod'
 import { MISSED_EVENTS } from '../../../platform/events/events'
@@ -42,7 +42,7 @@ export class Rooms {
     const room = this.lastJoined.get(connection)
     if (!room?.has(connection)) {
       if (event.type === 'leave') return
-      throw new ApiError('conflict', 'Join a live class first.')
+      throw new ApiError('conflict', phrase('Join a live class first.'))
     }
     switch (event.type) {
       case 'chat': {
@@ -78,7 +78,10 @@ export class Rooms {
     }
     if (!canJoin(session, scope.now())) {
       const minutes = JOIN_EARLY_MS / 60_000
-      throw new ApiError('conflict', `This live class opens ${minutes} minutes before it starts.`)
+      throw new ApiError(
+        'conflict',
+        phrase('This live class opens {minutes} minutes before it starts.', { minutes }),
+      )
     }
     const { displayName } = await findUser(scope, scope.user.id)
     if (!connection.isOpen) return

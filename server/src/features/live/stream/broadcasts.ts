@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { availableParallelism } from 'node:os'
+import { phrase } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
 import { NetworkScope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
@@ -31,7 +32,9 @@ export class Broadcasts {
     if (this.running.size - ours.length >= MAX_BROADCASTS) {
       throw new ApiError(
         'unavailable',
-        'The server is sending as many live classes as it can. Your video starts when one ends.',
+        phrase(
+          'The server is sending as many live classes as it can. Your video starts when one ends.',
+        ),
       )
     }
     const encoderId = randomUUID()

@@ -1,4 +1,4 @@
-import { CLIP_MS, MAX_WAITING_CLIPS, type ClipQuery } from '@hybrid-school/core'
+import { CLIP_MS, MAX_WAITING_CLIPS, phrase, type ClipQuery } from '@hybrid-school/core'
 import { isWithin } from '../../../platform/clock'
 import { fromJson, toJson } from '../../../platform/db/columns'
 import type { NetworkScope } from '../../../platform/db/scope'
@@ -11,7 +11,7 @@ export const HAND_OVER_MS = 2 * CLIP_MS
 export async function assertVideo(bytes: Uint8Array) {
   const { fileTypeFromBuffer } = await import('file-type')
   if ((await fileTypeFromBuffer(bytes))?.mime.startsWith('video/')) return
-  throw new ApiError('unsupported_type', 'A clip must be an MP4, QuickTime or WebM video.')
+  throw new ApiError('unsupported_type', phrase('A clip must be an MP4, QuickTime or WebM video.'))
 }
 
 /** Stores a clip where any process can play it, and gives its stream. A repeated or overtaken one is dropped. */
@@ -26,7 +26,7 @@ export async function storeClip(
   const last = clips.at(-1)
   if (last?.takeId === takeId && capturedAt <= last.capturedAt) return stream
   if (last && last.takeId !== takeId && isWithin(HAND_OVER_MS, last.receivedAt, scope.now())) {
-    throw new ApiError('conflict', 'Another device is sending this class’s video.')
+    throw new ApiError('conflict', phrase('Another device is sending this class’s video.'))
   }
 
   const number = last ? last.number + 1 : 0

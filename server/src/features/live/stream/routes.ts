@@ -9,6 +9,7 @@ import {
   MAX_CLIP_BYTES,
   NO_ENCODER_MESSAGE,
   NO_MEMBERSHIP_MESSAGE,
+  phrase,
 } from '@hybrid-school/core'
 import { LRUCache } from 'lru-cache'
 import * as z from 'zod'
@@ -87,9 +88,12 @@ export const liveStreamRoutes: Routes = async (app) => {
     async ({ scope, params, query, body }, reply) => {
       const { id, state, teacherId } = await loadSession(scope, params.id)
       if (teacherId !== scope.user.id) {
-        throw new ApiError('forbidden', 'Only the teacher who started this class sends its video.')
+        throw new ApiError(
+          'forbidden',
+          phrase('Only the teacher who started this class sends its video.'),
+        )
       }
-      if (state !== 'live') throw new ApiError('conflict', 'This class is not live.')
+      if (state !== 'live') throw new ApiError('conflict', phrase('This class is not live.'))
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
       await assertVideo(bytes)
       if (!(await canEncode())) throw new ApiError('unavailable', NO_ENCODER_MESSAGE)
@@ -136,7 +140,7 @@ export const liveStreamRoutes: Routes = async (app) => {
       const { state } = await loadSession(scope, id)
       const stream = await findStream(scope, id)
       if (state !== 'live' || !isPlayable(stream, scope.now()) || stream.encoderId !== encoderId) {
-        throw new ApiError('not_found', 'This stream has ended.')
+        throw new ApiError('not_found', phrase('This stream has ended.'))
       }
       if (file === PLAYLIST) {
         return reply.type('application/vnd.apple.mpegurl').send(playlistOf(stream))
@@ -145,7 +149,7 @@ export const liveStreamRoutes: Routes = async (app) => {
       const segment = isServed(stream, number)
         ? await segments.fetch(`${encoderId} ${number}`, { context: segmentKey(id, number) })
         : undefined
-      return reply.type('video/mp2t').send(found(segment, 'segment'))
+      return reply.type('video/mp2t').send(found(segment, phrase('There is no such segment.')))
     },
   )
 }

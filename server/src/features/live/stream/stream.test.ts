@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync, mkdirSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
-import { MAX_CLIP_BYTES, NO_ENCODER_MESSAGE } from '@hybrid-school/core'
+import { MAX_CLIP_BYTES, NO_ENCODER_MESSAGE, t } from '@hybrid-school/core'
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest'
 import { clipRequest, decodeStream, phoneClip, goLive } from '../../../testing/liveVideo'
 import { addClassroom } from '../../../testing/people'
@@ -223,7 +223,7 @@ describe('a live stream', PATIENCE, () => {
     await app.listen({ host: '127.0.0.1', port: 0 })
     await until(() => expect(printed.join()).toContain('ffmpeg is not installed'))
     expect(await stream()).toEqual({ state: 'noEncoder', url: null })
-    expect((await post(0)).json()).toEqual({ code: 'unavailable', message: NO_ENCODER_MESSAGE })
+    expect((await post(0)).json()).toEqual({ code: 'unavailable', message: t(NO_ENCODER_MESSAGE) })
 
     vi.unstubAllEnvs()
     clock.advance(60_000)

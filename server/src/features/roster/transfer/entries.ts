@@ -1,7 +1,10 @@
 import {
   Email,
   GroupGradeLevel,
+  phrase,
   RosterName,
+  verbatim,
+  type Phrase,
   type Role,
   type RosterProblem,
 } from '@hybrid-school/core'
@@ -15,9 +18,10 @@ const MAX_GROUPS_TEXT = 10_000
 const GROUP_SEPARATORS = [';', ',', '|', '\n']
 const STATUS_FIELDS = ['active', 'suspended'] as const
 
-const ROLE_ADVICE = 'This is not a role. Use student, teacher or admin.'
-const STATUS_ADVICE =
-  'Use active or inactive, or yes or no. If this column is not about signing in, give it another heading.'
+const ROLE_ADVICE = phrase('This is not a role. Use student, teacher or admin.')
+const STATUS_ADVICE = phrase(
+  'Use active or inactive, or yes or no. If this column is not about signing in, give it another heading.',
+)
 
 /** What a row says of a person. A blank cell says nothing. */
 export interface Entry {
@@ -33,17 +37,19 @@ export interface Entry {
   groups: { whole: string; names: string[] }[]
 }
 
-function problemIn(row: SheetRow, { heading, text }: Cell, message: string): RosterProblem {
+export type RowProblem = Omit<RosterProblem, 'message'> & { message: Phrase }
+
+function problemIn(row: SheetRow, { heading, text }: Cell, message: Phrase): RowProblem {
   const value = text.slice(0, MAX_VALUE_SHOWN)
   return {
     row: row.number,
     column: heading,
     value,
-    message: value ? `"${value}": ${message}` : message,
+    message: value ? phrase('"{value}": {message}', { value, message }) : message,
   }
 }
 
-export const problemAt = (row: SheetRow, field: Field, message: string) =>
+export const problemAt = (row: SheetRow, field: Field, message: Phrase) =>
   problemIn(row, row.cell(field === 'email' ? row.addressField : field), message)
 
 /** The opposite of `splitGroups`. */
@@ -67,19 +73,19 @@ function nameOf(row: SheetRow) {
 }
 
 /** Checks a row by itself, without the database. */
-export function readEntry(row: SheetRow): Entry | RosterProblem[] {
-  const problems: RosterProblem[] = []
-  const complain = (field: Field, message: string) =>
+export function readEntry(row: SheetRow): Entry | RowProblem[] {
+  const problems: RowProblem[] = []
+  const complain = (field: Field, message: Phrase) =>
     void problems.push(problemAt(row, field, message))
   function checked(field: Field, schema: z.ZodType<string>, text = row.get(field)) {
     const { data, error } = schema.safeParse(text)
-    return error ? complain(field, error.issues[0]?.message ?? error.message) : data
+    return error ? complain(field, verbatim(error.issues[0]!.message)) : data
   }
   /** What each of the field's cells means. A word that is not known is never guessed at. */
   function words<Meaning>(
     field: Field,
     meaningOf: (text: string, field: Field) => Meaning | undefined,
-    advice: string,
+    advice: Phrase,
   ) {
     return row.filled(field).flatMap((cell) => {
       const meaning = meaningOf(cell.text, field)
@@ -92,7 +98,10 @@ export function readEntry(row: SheetRow): Entry | RosterProblem[] {
     const [first, ...others] = words('role', roleOf, ROLE_ADVICE)
     const other = others.find(({ meaning }) => meaning !== first?.meaning)
     if (first && other) {
-      const advice = `"${first.cell.heading}" says ${first.meaning}. A person has one role.`
+      const advice = phrase(
+        '"{heading}" says {role, select, student {student} teacher {teacher} other {admin}}. A person has one role.',
+        { heading: first.cell.heading, role: first.meaning },
+      )
       problems.push(problemIn(row, other.cell, advice))
     }
     return first?.meaning
@@ -104,24 +113,31 @@ export function readEntry(row: SheetRow): Entry | RosterProblem[] {
   }
   function groupsIn(cell: string) {
     if (cell.length > MAX_GROUPS_TEXT)
-      return complain('groups', 'This list of groups is too long.') ?? []
+      return complain('groups', phrase('This list of groups is too long.')) ?? []
     try {
       const names = splitGroups(cell).flatMap((name) => checked('groups', RosterName, name) ?? [])
       return names.length > 0 ? [{ whole: tidyCell(cell), names }] : []
     } catch {
-      return complain('groups', 'A quotation mark is not closed.') ?? []
+      return complain('groups', phrase('A quotation mark is not closed.')) ?? []
     }
   }
 
   if (row.overflows) {
-    const advice =
-      'This row has more cells than there are headings. Put a value that holds a separator in quotation marks.'
+    const advice = phrase(
+      'This row has more cells than there are headings. Put a value that holds a separator in quotation marks.',
+    )
     return [problemAt(row, 'email', advice)]
   }
   // Two stray quotation marks fold the rows between them into one cell.
   for (const field of ['name', 'firstName', 'lastName', 'school', 'groups'] as const) {
     if (row.all(field).some((cell) => /[\r\n]/.test(cell) && /\w@[\w-]{1,63}\.\w/.test(cell))) {
-      return [problemAt(row, field, 'This cell holds other rows. Look for a stray quotation mark.')]
+      return [
+        problemAt(
+          row,
+          field,
+          phrase('This cell holds other rows. Look for a stray quotation mark.'),
+        ),
+      ]
     }
   }
   const email = checked(row.addressField, Email)

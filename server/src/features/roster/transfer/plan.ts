@@ -1,11 +1,12 @@
 import {
   compareText,
   fold,
+  phrase,
   type AccessChange,
   type Group,
+  type Phrase,
   type Role,
   type RosterImportQuery,
-  type RosterProblem,
   type User,
 } from '@hybrid-school/core'
 import { tidyCell } from '../../../platform/csv/read'
@@ -13,7 +14,7 @@ import type { NewRow, Scope } from '../../../platform/db/scope'
 import { newGroupRow } from '../groups'
 import { newSchoolRow } from '../schools'
 import { ADDRESS_TAKEN, leavesGroup, memberRole, newUserRow } from '../users'
-import { problemAt, type Entry } from './entries'
+import { problemAt, type Entry, type RowProblem } from './entries'
 import { addTo, type Snapshot } from './snapshot'
 import { Steps } from './steps'
 import type { Field } from './vocabulary'
@@ -23,12 +24,12 @@ const groupKey = (schoolId: string | null, name: string) => `${schoolId} ${keyOf
 
 type Fields = Omit<User, 'id' | 'authId' | 'networkId'>
 type Named = Pick<Group, 'name'>
-type Refusal = [field: Field, message: string]
+type Refusal = [field: Field, message: Phrase]
 
 /** Works out what an import would write, row by row, without writing it. A bad row leaves no trace. */
 export class ImportPlan {
   readonly steps = new Steps()
-  readonly problems: RosterProblem[] = []
+  readonly problems: RowProblem[] = []
   readonly newAdmins: string[] = []
   readonly accessChanges: AccessChange[] = []
   readonly counts = { created: 0, updated: 0, unchanged: 0 }
@@ -67,7 +68,10 @@ export class ImportPlan {
     if (firstRow) {
       return [
         'email',
-        `Row ${firstRow} has this address too, so this row was left out. List all of a person's groups in one cell.`,
+        phrase(
+          "Row {firstRow} has this address too, so this row was left out. List all of a person's groups in one cell.",
+          { firstRow },
+        ),
       ]
     }
     const before = this.usersByEmail.get(email)
@@ -75,21 +79,25 @@ export class ImportPlan {
 
     // What was chosen for the whole file fills in for new people only: it never moves or promotes anyone.
     const role = entry.role ?? before?.role ?? this.defaults.role
-    if (!role) return ['role', 'No role is given. Fill it in, or choose one for the whole file.']
+    if (!role)
+      return ['role', phrase('No role is given. Fill it in, or choose one for the whole file.')]
     const sameName =
       before && (entry.displayName ?? tidyCell(before.displayName)) === tidyCell(before.displayName)
     const displayName = sameName ? before.displayName : entry.displayName
-    if (!displayName) return ['name', 'No name is given.']
+    if (!displayName) return ['name', phrase('No name is given.')]
     const active = entry.active ?? before?.active ?? true
     if (before?.id === this.scope.user.id && (role !== 'admin' || !active)) {
-      return [active ? 'role' : 'active', 'An import cannot take away your own access.']
+      return [active ? 'role' : 'active', phrase('An import cannot take away your own access.')]
     }
 
     const schoolIds = this.schoolsFor(entry, before)
     if (schoolIds.length > 1)
-      return ['school', 'Several schools have this name. Rename one of them first.']
+      return ['school', phrase('Several schools have this name. Rename one of them first.')]
     if (entry.schoolId && !entry.school && schoolIds.length === 0)
-      return ['schoolId', 'No school has this id. Give its name in a column headed "School".']
+      return [
+        'schoolId',
+        phrase('No school has this id. Give its name in a column headed "School".'),
+      ]
     const newSchool =
       entry.school && schoolIds.length === 0 ? newSchoolRow(entry.school) : undefined
     const schoolId = newSchool?.id ?? schoolIds[0] ?? null
@@ -99,11 +107,16 @@ export class ImportPlan {
     const kept = groups.filter((group) => !left.includes(group))
     const toJoin = this.groupsToJoin(entry, schoolId, kept)
     if (!schoolId && (role !== 'admin' || toJoin.length > 0)) {
-      return ['school', 'No school is given. Fill it in, or choose one for the whole file.']
+      return ['school', phrase('No school is given. Fill it in, or choose one for the whole file.')]
     }
     const twin = toJoin.find((name) => this.groupIds.get(groupKey(schoolId, name))?.[1])
     if (twin)
-      return ['groups', `This school has several groups named ${twin}. Rename one of them first.`]
+      return [
+        'groups',
+        phrase('This school has several groups named {name}. Rename one of them first.', {
+          name: twin,
+        }),
+      ]
 
     if (newSchool) {
       this.steps.add('schools', newSchool)

@@ -1,13 +1,8 @@
-import {
-  chunks,
-  type RosterImport,
-  type RosterImportQuery,
-  type RosterProblem,
-} from '@hybrid-school/core'
+import { chunks, phrase, t, type RosterImport, type RosterImportQuery } from '@hybrid-school/core'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import { findSchool } from '../schools'
-import { readEntry, type Entry } from './entries'
+import { readEntry, type Entry, type RowProblem } from './entries'
 import { ImportPlan } from './plan'
 import { readSheet, type SheetFile, type SheetRow } from './sheet'
 import { readSnapshot } from './snapshot'
@@ -18,7 +13,7 @@ const SAMPLE_NAMES = 12
 
 function readEntries(rows: SheetRow[]) {
   const entries: Entry[] = []
-  const problems: RosterProblem[] = []
+  const problems: RowProblem[] = []
   let enrolments = 0
   for (const row of rows) {
     const outcome = readEntry(row)
@@ -29,8 +24,12 @@ function readEntries(rows: SheetRow[]) {
     entries.push(outcome)
     for (const { names } of outcome.groups) enrolments += names.length
     if (enrolments > MAX_ENROLMENTS) {
-      const most = MAX_ENROLMENTS.toLocaleString('en')
-      throw new ApiError('too_large', `A roster can list ${most} places in groups. Split this one.`)
+      throw new ApiError(
+        'too_large',
+        phrase('A roster can list {most, number} places in groups. Split this one.', {
+          most: MAX_ENROLMENTS,
+        }),
+      )
     }
   }
   return { entries, problems }
@@ -71,7 +70,9 @@ export async function prepareImport(scope: Scope, file: SheetFile, query: Roster
   const plan = await makePlan(scope, entries, query)
   const report: RosterImport = {
     ...plan.counts,
-    problems: [...problems, ...plan.problems].sort((a, b) => a.row - b.row),
+    problems: [...problems, ...plan.problems]
+      .sort((a, b) => a.row - b.row)
+      .map((problem) => ({ ...problem, message: t(problem.message) })),
     newSchools: plan.steps.all('schools').map(({ name }) => name),
     newGroups: plan.steps.all('groups').map(({ name }) => name),
     newAdmins: plan.newAdmins,

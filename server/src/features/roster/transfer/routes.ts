@@ -1,4 +1,4 @@
-import { Id, MAX_ROSTER_BYTES, RosterImport, RosterImportQuery } from '@hybrid-school/core'
+import { Id, MAX_ROSTER_BYTES, phrase, RosterImport, RosterImportQuery } from '@hybrid-school/core'
 import * as z from 'zod'
 import { ApiError } from '../../../platform/http/apiError'
 import { ADMINS, type Routes } from '../../../platform/http/routes'
@@ -13,7 +13,9 @@ export const transferRoutes: Routes = async (app) => {
     if (error.statusCode !== 413) throw error
     throw new ApiError(
       'too_large',
-      `A roster can be ${MAX_ROSTER_BYTES / 2 ** 20} MB. Split this one.`,
+      phrase('A roster can be {megabytes} MB. Split this one.', {
+        megabytes: MAX_ROSTER_BYTES / 2 ** 20,
+      }),
     )
   })
 

@@ -1,4 +1,4 @@
-import { fold } from '@hybrid-school/core'
+import { fold, phrase, type Phrase } from '@hybrid-school/core'
 import { decodeSheet, parseRows, tidyCell, type ParsedRow } from '../../../platform/csv/read'
 import { ApiError } from '../../../platform/http/apiError'
 import { meaningOf, type Field } from './vocabulary'
@@ -12,7 +12,7 @@ const HEAD_CHARACTERS = 32_000
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/
 
-const refusal = (message: string) => new ApiError('invalid_request', message)
+const refusal = (message: Phrase) => new ApiError('invalid_request', message)
 
 /** The positions of each field's columns: those with its best heading. */
 type Columns = Partial<Record<Field, number[]>>
@@ -130,8 +130,10 @@ function assertTwinsAgree(rows: SheetRow[], columns: Columns) {
       const other = first && others.find(({ text }) => fold(text) !== fold(first.text))
       if (!other) continue
       throw refusal(
-        `The columns "${first.heading}" and "${other.heading}" mean the same, but differ in row ${row.number}. ` +
-          'Remove or rename one of them.',
+        phrase(
+          'The columns "{first}" and "{other}" mean the same, but differ in row {row}. Remove or rename one of them.',
+          { first: first.heading, other: other.heading, row: row.number },
+        ),
       )
     }
   }
@@ -142,21 +144,23 @@ export function readSheet({ bytes, charset }: SheetFile) {
   // Excel does not show a first line that names the separator, so it is not counted as a row.
   const text = decodeSheet(bytes, charset).replace(/^"?sep=."?\r?\n/i, '')
   if (text.includes('\0') || text.startsWith('%PDF')) {
-    throw refusal('This is not a CSV file. In your spreadsheet choose Save As, then "CSV UTF-8".')
+    throw refusal(
+      phrase('This is not a CSV file. In your spreadsheet choose Save As, then "CSV UTF-8".'),
+    )
   }
-  if (!text.trim()) throw refusal('This file is empty.')
+  if (!text.trim()) throw refusal(phrase('This file is empty.'))
 
   const { rows, index } = findHeadings(text)
   if (rows.length > MAX_ROWS) {
     throw new ApiError(
       'too_large',
-      `A roster can have ${MAX_ROWS.toLocaleString('en')} rows. Split this one.`,
+      phrase('A roster can have {most, number} rows. Split this one.', { most: MAX_ROWS }),
     )
   }
   const headings = rows[index]?.cells.map(tidyCell)
   if (!headings)
     throw refusal(
-      'No column is headed "E-mail". Everyone signs in with an e-mail address, so add one.',
+      phrase('No column is headed "E-mail". Everyone signs in with an e-mail address, so add one.'),
     )
   const columns = columnsOf(headings)
   // Other systems' numbers for their schools go under the same heading, and mean nothing here.
@@ -169,11 +173,13 @@ export function readSheet({ bytes, charset }: SheetFile) {
     .filter(({ cells }) => cells.some((cell) => cell.trim()) && cells.join() !== headingLine)
     .map((row) => new SheetRow(row, { headings, columns }))
   const [first] = people
-  if (!first) throw refusal('This file has headings, but no people under them.')
+  if (!first) throw refusal(phrase('This file has headings, but no people under them.'))
   if (!people.some((row) => row.get(row.addressField).includes('@'))) {
     throw refusal(
-      `This file has no e-mail addresses: the column "${first.cell(first.addressField).heading}" holds none. ` +
-        'Everyone signs in with one, so add a column headed "E-mail".',
+      phrase(
+        'This file has no e-mail addresses: the column "{heading}" holds none. Everyone signs in with one, so add a column headed "E-mail".',
+        { heading: first.cell(first.addressField).heading },
+      ),
     )
   }
   if (!people.some((row) => row.addressField === 'username')) delete columns.username

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util'
+import { phrase } from '@hybrid-school/core'
 import type { NewRow, Scope } from '../../../platform/db/scope'
 import { writeUntilDone } from '../../../platform/db/slices'
 import { ApiError } from '../../../platform/http/apiError'
@@ -57,7 +58,9 @@ export class Steps {
 const overtaken = () =>
   new ApiError(
     'conflict',
-    'Someone else changed the roster during this import, so it stopped. Import the file again to complete it.',
+    phrase(
+      'Someone else changed the roster during this import, so it stopped. Import the file again to complete it.',
+    ),
   )
 
 async function usersById(scope: Scope, ids: string[]) {
