@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url'
 
-/** Whether this is the TypeScript source, and not the bundle in dist/server. */
-export const runsFromSource = import.meta.url.endsWith('.ts')
+/** Whether this is the TypeScript source, and not the bundle in dist/server. Loaders may add a query. */
+export const runsFromSource = new URL(import.meta.url).pathname.endsWith('.ts')
 
 const PACKAGE_ROOT = new URL(runsFromSource ? '../../../' : '../../', import.meta.url)
 
