@@ -101,14 +101,14 @@ export async function acceptAll(scope: Scope, ids: string[]) {
     named.map(({ studentId }) => studentId),
   )
   const language = await languageOf(scope)
-  const accepted: string[] = []
+  const accepted = new Set<string>()
   await writeInSlices(scope, named, async (scope, { id }) => {
     const [attempt] = await attemptWithId(scope, id)
     // A colleague may have set one aside since the list was shown.
     if (!attempt?.holdReason || attempt.holdReason === 'setAside') return
     const test = await findItem(scope, attempt.testId)
     await storeDecided(scope, test, attempt, accept(attempt, test, language))
-    accepted.push(id)
+    accepted.add(id)
   })
-  return accepted
+  return [...accepted]
 }

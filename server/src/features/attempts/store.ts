@@ -16,6 +16,7 @@ import { counts, recordAttempts } from '../analytics/record'
 import { findItem, isAssigned } from '../items/access'
 import type { ItemRow, StoredQuestion } from '../items/tables'
 import { assertSeesStudents } from '../roster/visibility'
+import { longScores } from './longMarking'
 import { declinedOf } from './otherAnswers'
 import type { AttemptRow } from './tables'
 
@@ -76,10 +77,13 @@ export function marked(
   const standing = Object.entries(fromJson(attempt.scores)).flatMap(([id, score]) =>
     only && !only.includes(id) && score !== null ? [[id, score] as const] : [],
   )
+  const settled = { ...Object.fromEntries(standing), ...fromJson(attempt.overrides) }
+  const questions = questionsOf(test)
+  const toMark = questions.filter(({ id }) => !Object.hasOwn(settled, id))
   const { scores, totalPercent, state } = markAttempt(
-    questionsOf(test),
+    questions,
     fromJson(attempt.answers),
-    { ...Object.fromEntries(standing), ...fromJson(attempt.overrides) },
+    { ...longScores(attempt, test, language, toMark, questions.length), ...settled },
     language,
   )
   return { ...attempt, state, holdReason: null, totalPercent, scores: toJson(scores) }

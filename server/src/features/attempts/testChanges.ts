@@ -26,10 +26,7 @@ const changeOf = prepared((scope, testId: string) =>
 const forget = (scope: NetworkScope, testId: string) =>
   scope.deleteFrom('testChanges').where('testId', '=', testId).execute()
 
-/** Call in the write that edits a test, and `applyTestChange` after that write. */
-export async function noteTestChange(scope: NetworkScope, before: ItemRow, after: ItemRow) {
-  if (before.status === 'draft') return
-  await tellOfClosingTime(scope, before, after)
+async function noteEffects(scope: NetworkScope, before: ItemRow, after: ItemRow) {
   const { questionIds, regroups, closesLater } = effectsOfEdit(before, after)
   if (questionIds.length === 0 && !regroups && !closesLater) return
 
@@ -45,6 +42,14 @@ export async function noteTestChange(scope: NetworkScope, before: ItemRow, after
       doneUpTo: '',
     })
     .execute()
+}
+
+/** Call in the write that edits a test, and `applyTestChange` after that write. */
+export async function noteTestChange(scope: NetworkScope, before: ItemRow, after: ItemRow) {
+  if (before.status === 'draft') return
+  // First, so that it commits with the edit: telling thousands may commit as it goes.
+  await noteEffects(scope, before, after)
+  await tellOfClosingTime(scope, before, after)
 }
 
 /** Brings the next few attempts in line, and tells whether there may be more. */

@@ -3,6 +3,9 @@ import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { assertTeachesGroups, taughtGroupIds } from '../roster/visibility'
 import { studentsOfGroups, unassigning } from './unassigning'
 
+/** Some 2,000 students. */
+const GROUPS_PER_PART = 50
+
 /** Gives a way to look up the groups that each of these items is published to. */
 export async function readGroupIds(scope: NetworkScope, itemIds: string[]) {
   const byItem = new Map(itemIds.map((id) => [id, [] as string[]]))
@@ -57,11 +60,12 @@ export async function applyGroups(
     })),
   )
   // After the adding, so that a student who is in an old group and a new one never loses it.
-  if (removed.length === 0) return
-  const removal = scope
-    .deleteFrom('assignments')
-    .where('itemId', '=', itemId)
-    .where('reason', '=', 'regular')
-    .where('groupId', 'in', removed)
-  await unassigning(scope, [itemId], studentsOfGroups(scope, removed), removal)
+  for await (const groupIds of scope.inParts(removed, GROUPS_PER_PART)) {
+    const removal = scope
+      .deleteFrom('assignments')
+      .where('itemId', '=', itemId)
+      .where('reason', '=', 'regular')
+      .where('groupId', 'in', groupIds)
+    await unassigning(scope, [itemId], studentsOfGroups(scope, groupIds), removal)
+  }
 }

@@ -151,13 +151,14 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   await (item.revision === 0
     ? scope.insert('items', saved).execute()
     : scope.update('items').set(columns).where('id', '=', id).execute())
+  if (item.itemType === 'class') await linkMedia(scope, id, blocks, saved.status === 'published')
+  else await noteTestChange(scope, item, saved)
+  // What follows can reach thousands of students, and so may commit as it goes.
   if (saved.topics !== item.topics) await setItemTopics(scope, id, topics)
   await applyGroups(scope, id, groups)
   const isFirstPublished = item.status === 'draft' && saved.status === 'published'
   const newTo = isFirstPublished ? (await readGroupIds(scope, [id]))(id) : groups.added
   await notifyOfWork(scope, saved, newTo)
-  if (item.itemType === 'class') await linkMedia(scope, id, blocks, saved.status === 'published')
-  else await noteTestChange(scope, item, saved)
   if (item.itemType === 'class' && saved.partIds !== item.partIds)
     await reconsiderFinished(scope, saved)
   return saved
@@ -165,8 +166,7 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
 
 export function changeItem(outer: Scope, type: ItemType, id: string, change: ItemChange) {
   const work = async (scope: Scope) => save(scope, await loadOwnItem(scope, id, type), change)
-  // New blocks reach everyone's progress. A test's change must commit with its note to regrade.
-  return change.blocks ? outer.writeLong(work) : outer.write(work)
+  return change.blocks || change.groupIds ? outer.writeLong(work) : outer.write(work)
 }
 
 export const createItem = (

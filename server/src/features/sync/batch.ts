@@ -1,5 +1,6 @@
 import { phrase, SyncEntry, type SyncRequest } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
+import { NotReady } from '../../platform/db/notReady'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { toApiError } from '../../platform/http/errorHandler'
@@ -31,6 +32,7 @@ async function applyEntries(scope: Scope, { deviceId, entries }: SyncRequest) {
       if (full) writer.answer(refused(entry.id, noRoom))
       else await writer.add(entry)
     } catch (thrown) {
+      if (thrown instanceof NotReady) throw thrown
       const error = toApiError(thrown)
       if (error.status >= 500) throw new EntryFailure(place, thrown)
       writer.answer(refused(given.id, error))

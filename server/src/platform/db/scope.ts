@@ -13,12 +13,13 @@ import type {
 import type { Services } from '../services'
 import type { Queries, WriteLock } from './database'
 import { type GiveWay, writeGivingWay } from './longWrites'
+import { onceReady } from './notReady'
 import type { NetworkTable, Tables } from './tables'
 
 export type NewRow<Table extends NetworkTable> = Omit<Insertable<Tables[Table]>, 'networkId'>
 
 /** A few milliseconds' work, and far below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_PART = 500
+const ROWS_PER_PART = 200
 
 /**
  * The way to one network's rows: every query it starts is already limited to that network.
@@ -100,13 +101,16 @@ export class NetworkScope {
 
   /**
    * Runs `work` atomically, joining the write in progress if there is one. `work` must use only the
-   * scope that it is given, and wait on nothing but the database: other writes queue behind it.
+   * scope that it is given, and wait on nothing but the database: other writes queue behind it. It
+   * runs again after `NotReady`.
    */
   async write<Result>(work: (scope: this) => Promise<Result>): Promise<Result> {
     if (this.whenCommitted) return work(this)
-    const whenCommitted: (() => void)[] = []
-    const result = await this.services.database.write(this.lock(), (queries) =>
-      work(this.copyWith({ queries, whenCommitted })),
+    let whenCommitted: (() => void)[] = []
+    const result = await onceReady(() =>
+      this.services.database.write(this.lock(), (queries) =>
+        work(this.copyWith({ queries, whenCommitted: (whenCommitted = []) })),
+      ),
     )
     for (const step of whenCommitted) step()
     return result

@@ -9,18 +9,22 @@ import type { NetworkScope } from './scope'
  */
 export async function writeUntilDone<Writer extends NetworkScope>(
   scope: Writer,
-  step: (scope: Writer) => Promise<boolean>,
+  step: (scope: Writer, stepsBefore: number) => Promise<boolean>,
   signal?: AbortSignal,
 ) {
   if (scope.isWriting) throw new Error('Slices cannot be part of one write. Start them after it.')
+  let committed = 0
   for (;;) {
     signal?.throwIfAborted()
-    const more = await scope.write(async (scope) => {
+    const { more, taken } = await scope.write(async (scope) => {
       const until = performance.now() + SLICE_MS
-      while (await step(scope)) if (performance.now() >= until) return true
-      return false
+      for (let taken = 1; ; taken++) {
+        const more = await step(scope, committed + taken - 1)
+        if (!more || performance.now() >= until) return { more, taken }
+      }
     })
     if (!more) return
+    committed += taken
     await setTimeout(REST_MS)
   }
 }
@@ -33,10 +37,9 @@ export async function writeInSlices<Writer extends NetworkScope, Part>(
   signal?: AbortSignal,
 ) {
   if (parts.length === 0) return
-  let done = 0
-  const next = async (scope: Writer) => {
-    await step(scope, parts[done++]!)
-    return done < parts.length
+  const next = async (scope: Writer, done: number) => {
+    await step(scope, parts[done]!)
+    return done + 1 < parts.length
   }
   await writeUntilDone(scope, next, signal)
 }
