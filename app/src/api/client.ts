@@ -1,4 +1,4 @@
-import { ErrorReply, SERVER_TIME_HEADER } from '@hybrid-school/core'
+import { currentLocale, ErrorReply, SERVER_TIME_HEADER, t } from '@hybrid-school/core'
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios'
 import { noteContact } from './connectivity'
 import { ApiFailure, OFFLINE_MESSAGE } from './failure'
@@ -40,7 +40,7 @@ export function createApiClient(
         url: path,
         // The token never follows an address in a reply to another host.
         allowAbsoluteUrls: false,
-        headers: { ...config?.headers, ...bearer(token) },
+        headers: { 'Accept-Language': currentLocale(), ...config?.headers, ...bearer(token) },
         validateStatus: null,
       })
       .catch((error: unknown) => {
@@ -90,8 +90,8 @@ const bearer = (token?: string): Record<string, string> =>
 
 const transportFailure = (axiosCode?: string) =>
   axiosCode === 'ECONNABORTED' || axiosCode === 'ETIMEDOUT'
-    ? new ApiFailure('timeout', 'The server took too long to answer. Try again.')
-    : new ApiFailure('unreachable', OFFLINE_MESSAGE)
+    ? new ApiFailure('timeout', t('The server took too long to answer. Try again.'))
+    : new ApiFailure('unreachable', t(OFFLINE_MESSAGE))
 
 function replyFailure({ status, data }: AxiosResponse<unknown>, ours: boolean) {
   const reply = ours ? ErrorReply.safeParse(data).data : undefined
@@ -101,11 +101,11 @@ function replyFailure({ status, data }: AxiosResponse<unknown>, ours: boolean) {
   }
   // 511 is how a well-behaved Wi-Fi sign-in page answers.
   if (ours || (status >= 500 && status !== 511)) {
-    return new ApiFailure('server', 'The server has a problem. Try again in a moment.', status)
+    return new ApiFailure('server', t('The server has a problem. Try again in a moment.'), status)
   }
   return new ApiFailure(
     'intercepted',
-    `${OFFLINE_MESSAGE} This Wi-Fi may need you to sign in.`,
+    t('You are offline. This Wi-Fi may need you to sign in.'),
     status,
   )
 }

@@ -1,6 +1,6 @@
-import type { ErrorCode, ErrorReply } from '@hybrid-school/core'
+import { phrase, t, type ErrorCode, type ErrorReply } from '@hybrid-school/core'
 
-export const OFFLINE_MESSAGE = 'You are offline.'
+export const OFFLINE_MESSAGE = phrase('You are offline.')
 
 /**
  * - `refused`: our own API said no (4xx), and `code` says why. Only this kind is a verdict.
@@ -32,6 +32,12 @@ export function isRefusal(
   return codes.length === 0 || codes.some((code) => code === error.code)
 }
 
+/** What our own API said of one field of the request, if anything. */
+export const problemWith = (error: unknown, field: string) =>
+  isRefusal(error)
+    ? error.details.problems?.find((problem) => problem.field === field)?.message
+    : undefined
+
 /** Twice more, unless our own API has given its verdict. */
 export const worthRetrying = (failures: number, error: unknown) => failures < 2 && !isRefusal(error)
 
@@ -43,4 +49,4 @@ export const isOffline = (error: unknown): boolean =>
 
 /** A sentence to show for whatever was thrown. */
 export const failureMessage = (error: unknown) =>
-  error instanceof ApiFailure ? error.message : 'Something went wrong. Try again.'
+  error instanceof ApiFailure ? error.message : t('Something went wrong. Try again.')

@@ -22,7 +22,10 @@ const beat = (fake) => fake.onmessage({ data: '{"type":"heartbeat"}' })
 test('the token goes in a header, never in the address', () => {
   const { made } = listenToFakeSockets()
   expect(made).toMatchObject([
-    { url: 'wss://school.test/ws', headers: { Authorization: 'Bearer secret' } },
+    {
+      url: 'wss://school.test/ws',
+      headers: { Authorization: 'Bearer secret', 'Accept-Language': 'en' },
+    },
   ])
 })
 

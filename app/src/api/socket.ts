@@ -1,4 +1,5 @@
 import {
+  currentLocale,
   HEARTBEAT_MS,
   SOCKET_CLOSE,
   SOCKET_PATH,
@@ -24,7 +25,8 @@ function openWebSocket(api: ApiClient) {
   const url = api.url(SOCKET_PATH).replace(/^http/, 'ws')
   // A browser cannot put a header on the handshake.
   if (Platform.OS === 'web') return new WebSocket(url, ['bearer', api.token() ?? ''])
-  return new (WebSocket as unknown as PhoneWebSocket)(url, null, { headers: api.authHeaders() })
+  const headers = { ...api.authHeaders(), 'Accept-Language': currentLocale() }
+  return new (WebSocket as unknown as PhoneWebSocket)(url, null, { headers })
 }
 
 /** One account's connection to the server. It is kept open while it is enabled and listened to. */

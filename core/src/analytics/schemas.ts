@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { GivenInstant, Id, Instant, optionalText, pageOf, PageQuery } from '../common'
 import { ItemType } from '../content'
+import { t } from '../messages'
 
 /** Whose results a view covers. `test` is everyone who was given one test, on that test alone. */
 export const Coverage = z.enum(['student', 'group', 'school', 'network', 'test'])
@@ -9,7 +10,9 @@ export type Coverage = z.infer<typeof Coverage>
 export const AnalyticsParams = z.object({ scope: Coverage, scopeId: Id })
 export type AnalyticsParams = z.infer<typeof AnalyticsParams>
 
-const PeriodEdge = z.union([GivenInstant, z.iso.date()], 'Give a date, such as 2027-01-31.')
+const PeriodEdge = z.union([GivenInstant, z.iso.date()], {
+  error: () => t('Give a date, such as 2027-01-31.'),
+})
 
 /** The query of every route under /analytics/:scope/:scopeId. */
 export const AnalyticsFilter = z.object({

@@ -1,21 +1,22 @@
 import { joinFacts, roundHalfUp } from '../common'
+import { phrase, t, type Phrase } from '../messages'
 import type { ClassStatus, QuestionAnalysis } from './itemSchemas'
 import type { Analytics, FollowUp, Unassessed, TopicStanding, Whereabouts } from './schemas'
-import { isRealTopic } from './standing'
+import { isRealTopic, NO_TOPIC } from './standing'
 
 // The words that the screens, the PDF and the CSV share, so that they cannot disagree.
 
-const NOT_AVAILABLE = 'Not available'
+const NOT_AVAILABLE = phrase('Not available')
 
 export const formatPercent = (percent: number | null) =>
-  percent === null ? NOT_AVAILABLE : `${roundHalfUp(percent, 1).toFixed(1)}%`
+  percent === null ? t(NOT_AVAILABLE) : `${roundHalfUp(percent, 1).toFixed(1)}%`
 
 /** A fraction as a whole percentage. */
 export const formatShare = (share: number | null) =>
-  share === null ? NOT_AVAILABLE : `${roundHalfUp(share * 100, 0)}%`
+  share === null ? t(NOT_AVAILABLE) : `${roundHalfUp(share * 100, 0)}%`
 
 export const formatCoefficient = (value: number | null) =>
-  value === null ? NOT_AVAILABLE : roundHalfUp(value, 2).toFixed(2)
+  value === null ? t(NOT_AVAILABLE) : roundHalfUp(value, 2).toFixed(2)
 
 /** "1 test", "2 tests". */
 export const counted = (count: number, noun: string, plural = `${noun}s`) =>
@@ -24,15 +25,24 @@ export const counted = (count: number, noun: string, plural = `${noun}s`) =>
 export const optionLetter = (option: number) =>
   option < 26 ? String.fromCharCode(65 + option) : String(option + 1)
 
+/** A topic as a list or a table names it. */
+export const topicLabel = (topic: string) => (topic === NO_TOPIC ? t('No topic') : topic)
+
 /** A topic as a sentence or a heading names it. */
 export const topicInWords = (topic: string) =>
-  isRealTopic(topic) ? topic : 'Questions with no topic'
+  isRealTopic(topic) ? topic : t('Questions with no topic')
 
 /** The average that a view leads with. Half-marked attempts would give a test a second one. */
 export const leadingAverage = ({ averagePercent, graded }: Analytics) =>
   graded
-    ? { percent: graded.averagePercent, label: `Average of ${graded.attempts} graded` }
-    : { percent: averagePercent, label: 'Average' }
+    ? {
+        percent: graded.averagePercent,
+        label: t('Average of {count} graded', { count: graded.attempts }),
+      }
+    : { percent: averagePercent, label: t('Average') }
+
+const essaysWaiting = (count: number) =>
+  t('{count, plural, one {# essay} other {# essays}} awaiting review', { count })
 
 export interface Finding {
   tone: 'attention' | 'good' | 'empty'
@@ -46,18 +56,17 @@ export interface Finding {
 /** The one thing to know about a view. */
 export function leadingFinding(view: Omit<Analytics, 'comparison' | 'trend'>): Finding {
   const { scope, students, assessed, topics } = view
-  const waiting =
-    view.waitingEssays > 0 && `${counted(view.waitingEssays, 'essay')} awaiting review`
+  const waiting = view.waitingEssays > 0 && essaysWaiting(view.waitingEssays)
   const [first] = topics
   if (!first) {
     return {
       tone: 'empty',
-      eyebrow: 'Nothing to show yet',
-      headline: students === 0 ? 'No students yet' : 'No results yet',
+      eyebrow: t('Nothing to show yet'),
+      headline: students === 0 ? t('No students yet') : t('No results yet'),
       detail:
         students === 0
-          ? 'An administrator enrols students in the Console.'
-          : waiting || 'Figures appear as soon as a test is marked.',
+          ? t('An administrator enrols students in the Console.')
+          : waiting || t('Figures appear as soon as a test is marked.'),
       topic: null,
     }
   }
@@ -66,17 +75,23 @@ export function leadingFinding(view: Omit<Analytics, 'comparison' | 'trend'>): F
     const lowest = topics.find(({ topic }) => isRealTopic(topic))
     return {
       tone: 'good',
-      eyebrow: 'On track',
-      headline: alone ? 'No topic is below the threshold' : 'No assessed student is in difficulty',
+      eyebrow: t('On track'),
+      headline: alone
+        ? t('No topic is below the threshold')
+        : t('No assessed student is in difficulty'),
       detail: joinFacts(
-        lowest && `Lowest topic: ${lowest.topic}, ${formatPercent(lowest.averagePercent)}`,
-        !alone && `${assessed} of ${students} assessed`,
+        lowest &&
+          t('Lowest topic: {topic}, {percent}', {
+            topic: lowest.topic,
+            percent: formatPercent(lowest.averagePercent),
+          }),
+        !alone && t('{assessed} of {students} assessed', { assessed, students }),
         waiting,
       ),
       topic: null,
     }
   }
-  const attention = { tone: 'attention', eyebrow: 'Needs attention first' } as const
+  const attention = { tone: 'attention', eyebrow: t('Needs attention first') } as const
   if (alone) {
     const others = topics
       .slice(1)
@@ -85,23 +100,32 @@ export function leadingFinding(view: Omit<Analytics, 'comparison' | 'trend'>): F
       ...attention,
       headline: `${topicInWords(first.topic)}: ${formatPercent(first.averagePercent)}`,
       detail: joinFacts(
-        `Below the threshold of ${formatPercent(first.threshold)}`,
-        first.thinEvidence > 0 && 'based on few questions',
-        first.unconfirmed > 0 && 'rests on unconfirmed essay scores',
-        others > 0 && `${counted(others, 'more topic')} below`,
+        t('Below the threshold of {percent}', { percent: formatPercent(first.threshold) }),
+        first.thinEvidence > 0 && t('based on few questions'),
+        first.unconfirmed > 0 && t('rests on unconfirmed essay scores'),
+        others > 0 &&
+          t('{count, plural, one {# more topic} other {# more topics}} below', { count: others }),
         waiting,
       ),
       topic: first.topic,
     }
   }
-  const whole = scope === 'test' ? 'those given the test' : `the ${scope}`
+
   return {
     ...attention,
-    headline: `${topicInWords(first.topic)}: ${first.inDifficulty} of ${students} in difficulty`,
+    headline: t('{topic}: {count} of {students} in difficulty', {
+      topic: topicInWords(first.topic),
+      count: first.inDifficulty,
+      students,
+    }),
     detail: joinFacts(
-      `${formatPercent(first.difficultyPercent)} of ${whole}`,
-      first.notAssessed > 0 && `${first.notAssessed} not assessed`,
-      first.unconfirmed > 0 && `${first.unconfirmed} flagged on unconfirmed essay scores`,
+      t(
+        '{scope, select, test {{percent} of those given the test} group {{percent} of the group} school {{percent} of the school} other {{percent} of the network}}',
+        { scope, percent: formatPercent(first.difficultyPercent) },
+      ),
+      first.notAssessed > 0 && t('{count} not assessed', { count: first.notAssessed }),
+      first.unconfirmed > 0 &&
+        t('{count} flagged on unconfirmed essay scores', { count: first.unconfirmed }),
       waiting,
     ),
     topic: first.topic,
@@ -111,67 +135,67 @@ export function leadingFinding(view: Omit<Analytics, 'comparison' | 'trend'>): F
 /** What a student's topic average rests on, and any reason to doubt it. */
 export const describeEvidence = (standing: TopicStanding) =>
   joinFacts(
-    counted(standing.tests, 'test'),
-    counted(standing.questions, 'question'),
-    standing.thinEvidence && 'thin evidence',
-    standing.unconfirmed && 'rests on unconfirmed essay scores',
-    standing.waitingEssays > 0 && `${counted(standing.waitingEssays, 'essay')} awaiting review`,
+    t('{count, plural, one {# test} other {# tests}}', { count: standing.tests }),
+    t('{count, plural, one {# question} other {# questions}}', { count: standing.questions }),
+    standing.thinEvidence && t('thin evidence'),
+    standing.unconfirmed && t('rests on unconfirmed essay scores'),
+    standing.waitingEssays > 0 && essaysWaiting(standing.waitingEssays),
   )
 
 export const describeWhereabouts = ({ school, groups }: Whereabouts) =>
   joinFacts(school, groups?.join(', '))
 
-const STATUS_LABELS: Record<Unassessed['status'] | ClassStatus, string> = {
-  graded: 'Graded',
-  finished: 'Finished',
-  awaitingReview: 'Awaiting review',
-  held: 'Waiting for a teacher to accept it',
-  setAside: 'Set aside by a teacher',
-  inProgress: 'In progress',
-  downloaded: 'Downloaded',
-  notStarted: 'Not started',
-  missed: 'Missed',
-  notAssigned: 'No test given',
+const STATUS_LABELS: Record<Unassessed['status'] | ClassStatus, Phrase> = {
+  graded: phrase('Graded'),
+  finished: phrase('Finished'),
+  awaitingReview: phrase('Awaiting review'),
+  held: phrase('Waiting for a teacher to accept it'),
+  setAside: phrase('Set aside by a teacher'),
+  inProgress: phrase('In progress'),
+  downloaded: phrase('Downloaded'),
+  notStarted: phrase('Not started'),
+  missed: phrase('Missed'),
+  notAssigned: phrase('No test given'),
 }
 
 /** `lastSync` is the day of the student's last sync, already in words. */
 export const describeStatus = (status: keyof typeof STATUS_LABELS, lastSync?: string | null) =>
   status === 'downloaded' && lastSync
-    ? `Downloaded, not synced since ${lastSync}`
-    : STATUS_LABELS[status]
+    ? t('Downloaded, not synced since {day}', { day: lastSync })
+    : t(STATUS_LABELS[status])
 
 type Band = [atLeast: number, words: string]
 
 /** Bands are chosen by the figure as it is shown, so that words and number agree. */
 const bandOf = (value: number | null, bands: Band[]) =>
   value === null
-    ? NOT_AVAILABLE
-    : (bands.find(([atLeast]) => roundHalfUp(value, 2) >= atLeast)?.[1] ?? NOT_AVAILABLE)
+    ? t(NOT_AVAILABLE)
+    : (bands.find(([atLeast]) => roundHalfUp(value, 2) >= atLeast)?.[1] ?? t(NOT_AVAILABLE))
 
 export const describeFacility = (facility: number | null) =>
   bandOf(facility, [
-    [0.9, 'Very easy'],
-    [0.7, 'Easy'],
-    [0.4, 'Moderate'],
-    [0.2, 'Hard'],
-    [-Infinity, 'Very hard'],
+    [0.9, t('Very easy')],
+    [0.7, t('Easy')],
+    [0.4, t('Moderate')],
+    [0.2, t('Hard')],
+    [-Infinity, t('Very hard')],
   ])
 
 export const describeDiscrimination = (discrimination: number | null) =>
   bandOf(discrimination, [
-    [0.3, 'Tells stronger and weaker students apart well'],
-    [0.1, 'Tells stronger and weaker students apart a little'],
-    [-0.09, 'Does not tell stronger and weaker students apart'],
-    [-Infinity, 'Weaker students did better than stronger ones'],
+    [0.3, t('Tells stronger and weaker students apart well')],
+    [0.1, t('Tells stronger and weaker students apart a little')],
+    [-0.09, t('Does not tell stronger and weaker students apart')],
+    [-Infinity, t('Weaker students did better than stronger ones')],
   ])
 
 export const describeReliability = (alpha: number | null) =>
   bandOf(alpha, [
-    [0.8, 'High: the totals are dependable'],
-    [0.7, 'Good enough for a classroom test'],
-    [0.5, 'Modest: read close totals as equal'],
-    [0, 'Low: do not judge by the total alone'],
-    [-Infinity, 'Negative: the questions disagree, so check the keys'],
+    [0.8, t('High: the totals are dependable')],
+    [0.7, t('Good enough for a classroom test')],
+    [0.5, t('Modest: read close totals as equal')],
+    [0, t('Low: do not judge by the total alone')],
+    [-Infinity, t('Negative: the questions disagree, so check the keys')],
   ])
 
 /** Why the key is in doubt, or else the commonest wrong answer. Null if there is neither. */
@@ -182,16 +206,23 @@ export function describeChoices(
 ) {
   const { options, correct, optionShares, likelyKey = null } = question
   if (likelyKey !== null) {
-    return `The stronger students chose ${optionLetter(likelyKey)}, not the key.`
+    return t('The stronger students chose {letter}, not the key.', {
+      letter: optionLetter(likelyKey),
+    })
   }
   const wrongShares = optionShares.map((share, option) => (correct.includes(option) ? 0 : share))
   const most = Math.max(0, ...wrongShares)
-  return most > 0 ? `Most common wrong answer: ${options[wrongShares.indexOf(most)]}` : null
+  return most > 0
+    ? t('Most common wrong answer: {answer}', { answer: options[wrongShares.indexOf(most)]! })
+    : null
 }
 
 export const describeChange = (work: Pick<FollowUp, 'beforePercent' | 'afterPercent'>) =>
   work.afterPercent === null
-    ? 'Not assessed since'
+    ? t('Not assessed since')
     : work.beforePercent === null
-      ? `${formatPercent(work.afterPercent)} since`
-      : `${formatPercent(work.beforePercent)} before, ${formatPercent(work.afterPercent)} since`
+      ? t('{after} since', { after: formatPercent(work.afterPercent) })
+      : t('{before} before, {after} since', {
+          before: formatPercent(work.beforePercent),
+          after: formatPercent(work.afterPercent),
+        })

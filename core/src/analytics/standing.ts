@@ -2,6 +2,7 @@ import { roundHalfUp } from '../common'
 import type { TopicStanding } from './schemas'
 
 /** Questions with no topic are counted under this one, so that no result goes unseen. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- stored and sent as a key: show it with topicLabel
 export const NO_TOPIC = 'No topic'
 
 /** Whether it is something that can be taught or practised, which `NO_TOPIC` is not. */

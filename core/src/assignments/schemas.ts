@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { Id, Instant, PageQuery } from '../common'
 import { ItemType, LibraryQuery, TopicName } from '../content'
+import { t } from '../messages'
 import { AttemptState } from '../work'
 
 export const AssignmentReason = z.enum(['regular', 'remedial'])
@@ -45,7 +46,7 @@ export const AssignmentQuery = PageQuery.extend({
 })
 
 export const RemedialRequest = NewAssignment.omit({ groupId: true, reason: true }).extend({
-  studentIds: StudentIds.min(1, 'Choose at least one student.'),
+  studentIds: StudentIds.min(1, { error: () => t('Choose at least one student.') }),
 })
 export type RemedialRequest = z.infer<typeof RemedialRequest>
 

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { Email, Id, Instant } from '../common'
-import { phrase } from '../messages'
+import { phrase, t } from '../messages'
 import { Role } from '../roster'
 
 export const CODE_LENGTH = 6
@@ -13,7 +13,7 @@ export const CodeCheck = z.object({
   code: z
     .string()
     .trim()
-    .regex(/^\d{6}$/, `The code has ${CODE_LENGTH} digits.`),
+    .regex(/^\d{6}$/, { error: () => t('The code has {count} digits.', { count: CODE_LENGTH }) }),
 })
 
 /** The reply to `POST /users/:id/sign-in-codes`: the only time that the code is shown. */

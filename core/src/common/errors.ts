@@ -25,9 +25,25 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS
 
+export const InputProblem = z.object({
+  /** A path into the request, such as `questions.0.prompt`. */
+  field: z.string().optional(),
+  /** Fit to show beside the field, which it does not name. */
+  message: z.string(),
+  /** The figures and names that the message was filled in with. */
+  params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+})
+export type InputProblem = z.infer<typeof InputProblem>
+
 export const ErrorReply = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  /** In the reader's language, with the path of each field before its problem. */
   message: z.string(),
+  /** These two are the first problem's. */
+  field: InputProblem.shape.field,
+  params: InputProblem.shape.params,
+  /** When a field is at fault: each problem by itself, up to five. */
+  problems: z.array(InputProblem).optional(),
   /** With `unauthenticated`: the user was deactivated or deleted, so signing in again cannot help. */
   reason: z.literal('account_closed').optional(),
 })

@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { GivenInstant, Id, Instant, optionalText, PageQuery } from '../common'
+import { t } from '../messages'
 
 export const MIN_LIVE_MINUTES = 15
 export const MAX_LIVE_MINUTES = 180
@@ -23,7 +24,10 @@ export const LiveSession = z.object({
 })
 export type LiveSession = z.infer<typeof LiveSession>
 
-const DURATION_ADVICE = `Choose ${MIN_LIVE_MINUTES} to ${MAX_LIVE_MINUTES} minutes.`
+const DURATION_ADVICE = {
+  error: () =>
+    t('Choose {least} to {most} minutes.', { least: MIN_LIVE_MINUTES, most: MAX_LIVE_MINUTES }),
+}
 
 export const NewLiveSession = z.object({
   groupId: Id,

@@ -13,11 +13,13 @@ export const WRITERS = {
 
 export type Locale = keyof typeof WRITERS
 
-const LOCALES = Object.keys(WRITERS) as Locale[]
+export const LOCALES = Object.keys(WRITERS) as Locale[]
 
 /** The first of a reader's language tags that the product speaks, by itself or without its region. */
-export function chooseLocale(tags: readonly string[]): Locale {
+export function spokenLocale(tags: readonly string[]): Locale | undefined {
   const wanted = tags.flatMap((tag) => [tag, tag.split('-')[0]!]).map((tag) => tag.toLowerCase())
   const spoken = wanted.map((tag) => LOCALES.find((locale) => locale.toLowerCase() === tag))
-  return spoken.find((locale) => locale !== undefined) ?? 'en'
+  return spoken.find((locale) => locale !== undefined)
 }
+
+export const chooseLocale = (tags: readonly string[]): Locale => spokenLocale(tags) ?? 'en'

@@ -18,8 +18,10 @@ type Literal<Text extends string> = string extends Text ? never : Text
 export const phrase = <Text extends string>(text: Literal<Text>, values?: PhraseValues): Phrase =>
   values ? { text, values } : { text }
 
+const VERBATIM = '{text}'
+
 /** Text that is no message of ours, such as a name that a user typed, where a phrase is wanted. */
-export const verbatim = (text: string): Phrase => ({ text: '{text}', values: { text } })
+export const verbatim = (text: string): Phrase => ({ text: VERBATIM, values: { text } })
 
 function translatorFor(locale: Locale) {
   const compiled = new Map<string, CompiledMessage>()
@@ -66,6 +68,16 @@ export function t(message: string | Phrase, given?: PhraseValues) {
     typeof message === 'string' ? { text: message, values: given } : message
   const entries = Object.entries(values).map(([name, value]) => [name, written(value)])
   return (translators[current] ??= translatorFor(current))._(text, Object.fromEntries(entries))
+}
+
+/** For the server, whose reader is never the current one. */
+export const wordIn = (locale: Locale, words: Phrase) => inLocale(locale, () => t(words))
+
+/** The values that a phrase is filled in with, for a program that would otherwise parse it. */
+export function paramsOf({ text, values }: Phrase) {
+  if (!values || text === VERBATIM) return undefined
+  const plain = (value: PhraseValues[string]) => (typeof value === 'object' ? t(value) : value)
+  return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, plain(value)]))
 }
 
 /** For words that a library supplies in English, such as the names of days and months. */

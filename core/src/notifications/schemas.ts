@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { Id, Instant, MAX_PAGE_SIZE, pageOf } from '../common'
 import { ItemType } from '../content'
+import { phrase, type Phrase } from '../messages'
 
 export const NOTIFICATION_DAYS = 30
 
@@ -24,23 +25,23 @@ export const NotificationKind = z.enum([
 ])
 export type NotificationKind = z.infer<typeof NotificationKind>
 
-export const NOTIFICATION_HEADINGS: Record<NotificationKind, string> = {
-  live_scheduled: 'Live class scheduled',
-  live_moved: 'Live class moved',
-  live_cancelled: 'Live class cancelled',
-  new_work: 'New work',
-  remedial_work: 'Recommended for you',
-  essay_marked: 'Your essay was marked',
-  test_stopped: 'Test closed: your answers are kept',
-  test_resumed: 'You can go on with your test',
-  test_withdrawn: 'Taken off your list: your answers are kept',
-  work_accepted: 'Your work now counts',
-  work_declined: 'Your late answers were declined',
-  work_set_aside: 'Your work was set aside',
-  work_regraded: 'Your work was marked again',
-  work_removed: 'Your teacher removed your attempt',
-  work_waiting: 'Your teacher is looking at your late work again',
-  work_withdrawn: 'Taken off your list',
+export const NOTIFICATION_HEADINGS: Record<NotificationKind, Phrase> = {
+  live_scheduled: phrase('Live class scheduled'),
+  live_moved: phrase('Live class moved'),
+  live_cancelled: phrase('Live class cancelled'),
+  new_work: phrase('New work'),
+  remedial_work: phrase('Recommended for you'),
+  essay_marked: phrase('Your essay was marked'),
+  test_stopped: phrase('Test closed: your answers are kept'),
+  test_resumed: phrase('You can go on with your test'),
+  test_withdrawn: phrase('Taken off your list: your answers are kept'),
+  work_accepted: phrase('Your work now counts'),
+  work_declined: phrase('Your late answers were declined'),
+  work_set_aside: phrase('Your work was set aside'),
+  work_regraded: phrase('Your work was marked again'),
+  work_removed: phrase('Your teacher removed your attempt'),
+  work_waiting: phrase('Your teacher is looking at your late work again'),
+  work_withdrawn: phrase('Taken off your list'),
 }
 
 export const InboxNotification = z.object({

@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { Id, optionalText } from '../common'
+import { t } from '../messages'
 import { RosterName } from './schemas'
 
 export const DEFAULT_TIME_ZONE = 'UTC'
@@ -17,7 +18,7 @@ const standardTag = (language: string) => Intl.NumberFormat.supportedLocalesOf(l
 
 export const Language = optionalText(35)
   .refine((language) => knownToIntl(() => standardTag(language)), {
-    error: 'Give a language tag, such as en or pt-BR.',
+    error: () => t('Give a language tag, such as en or pt-BR.'),
     abort: true,
   })
   .overwrite(standardTag)
@@ -26,7 +27,7 @@ export const Language = optionalText(35)
 export const TimeZone = optionalText(64).refine(
   (timeZone) =>
     /^[a-z]/i.test(timeZone) && knownToIntl(() => new Intl.DateTimeFormat('en', { timeZone })),
-  'Give an IANA time zone, such as Europe/Lisbon.',
+  { error: () => t('Give an IANA time zone, such as Europe/Lisbon.') },
 )
 
 export const Network = z.object({

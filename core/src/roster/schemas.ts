@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { Email, Id, optionalText, PageQuery, requiredText } from '../common'
+import { t } from '../messages'
 
 export const Role = z.enum(['student', 'teacher', 'admin'])
 export type Role = z.infer<typeof Role>
@@ -90,7 +91,9 @@ export const MAX_ROSTER_BYTES = 20 * 1024 * 1024
 export const RosterImportQuery = z.object({
   schoolId: z.union([Id, z.literal('').transform(() => undefined)]).optional(),
   role: z
-    .union([Role, z.literal('').transform(() => undefined)], 'Use student, teacher or admin.')
+    .union([Role, z.literal('').transform(() => undefined)], {
+      error: () => t('Use student, teacher or admin.'),
+    })
     .optional(),
   dryRun: z.stringbool({ falsy: ['false', '0', 'no', ''] }).default(false),
 })

@@ -1,12 +1,13 @@
 import cors from '@fastify/cors'
-import { Health, phrase } from '@hybrid-school/core'
+import { catalogueSchemaIssues, Health, phrase } from '@hybrid-school/core'
 import fastify, { LogController, type FastifyServerOptions } from 'fastify'
 import { guardRoutes } from '../features/auth/guard'
 import { takeMethodOverride } from '../features/media/uploadRoutes'
+import { localeOf } from '../features/roster/readerLocale'
 import { ApiError } from '../platform/http/apiError'
 import { CONNECTION_LIMITS } from '../platform/http/connections'
 import { developmentCors } from '../platform/http/cors'
-import { handleError } from '../platform/http/errorHandler'
+import { errorHandler } from '../platform/http/errorHandler'
 import { acceptJson } from '../platform/http/jsonBodies'
 import { spreadLargeBodies } from '../platform/http/largeBodies'
 import { describeApi } from '../platform/http/openApi'
@@ -29,6 +30,8 @@ export interface AppOptions {
 
 /** Builds the API without starting it. More routes can be registered until it is ready. */
 export function buildApp(services: Services, { logger, demo = false }: AppOptions = {}) {
+  catalogueSchemaIssues()
+  const handleError = errorHandler(localeOf)
   const stampReply = replyStamper(services)
   const app = fastify({
     logger,

@@ -1,4 +1,4 @@
-import type { MediaKind } from '@hybrid-school/core'
+import { t, type MediaKind } from '@hybrid-school/core'
 import { failureMessage, isOffline, OFFLINE_MESSAGE } from '../../api/failure'
 import { EmptyNote } from '../ui'
 
@@ -15,7 +15,7 @@ export function MediaUnavailable({ kind, error, onRetry }: MediaUnavailableProps
     <EmptyNote
       icon="cloud-offline-outline"
       tone="waiting"
-      title={OFFLINE_MESSAGE}
+      title={t(OFFLINE_MESSAGE)}
       detail={`This ${kind} is not on this device. Download the class when you have a connection.`}
       action={action}
     />

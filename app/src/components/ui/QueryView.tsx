@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useOnline } from '../../api/connectivity'
@@ -66,7 +67,7 @@ export function OfflineNote({ onRetry }: { onRetry?: () => void }) {
     <EmptyNote
       icon="cloud-offline-outline"
       tone="waiting"
-      title={OFFLINE_MESSAGE}
+      title={t(OFFLINE_MESSAGE)}
       detail="This needs a connection. It loads by itself when you are back online."
       action={onRetry && { label: 'Retry', variant: 'secondary', onPress: onRetry }}
     />

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
+  t,
   type LiveSession,
   MAX_LIVE_MINUTES,
   MIN_LIVE_MINUTES,
@@ -10,7 +11,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import * as z from 'zod'
-import { failureMessage, OFFLINE_MESSAGE } from '../../api/failure'
+import { failureMessage, OFFLINE_MESSAGE, problemWith } from '../../api/failure'
 import { taughtGroupsQuery } from '../../api/items'
 import {
   changeSession,
@@ -113,7 +114,7 @@ function SessionForm({ session }: { session?: LiveSession }) {
     },
     onError(error) {
       // Only the server's clock can say whether a time has passed.
-      const [, message] = /^startAt: (.+)/.exec(error.message) ?? []
+      const message = problemWith(error, 'startAt')
       if (message) setError('startAt', { message })
       else toast(`${words.failed} ${failureMessage(error)}`, 'bad')
     },
@@ -139,7 +140,7 @@ function SessionForm({ session }: { session?: LiveSession }) {
   )
   return (
     <Page back narrow title={words.title} footer={footer}>
-      {groups.data && <OfflineBanner message={OFFLINE_MESSAGE} />}
+      {groups.data && <OfflineBanner message={t(OFFLINE_MESSAGE)} />}
       <QueryView query={groups}>
         {(taught) =>
           taught.length === 0 ? (

@@ -1,6 +1,6 @@
+import { t } from '@hybrid-school/core'
 import { useQueryClient } from '@tanstack/react-query'
 import { useOnline } from '../../api/connectivity'
-import { OFFLINE_MESSAGE } from '../../api/failure'
 import { upcomingSessionsQuery } from '../../api/live'
 import { Columns, FocusCard, OfflineBanner, Page } from '../../components/ui'
 import type { TabProps } from '../../navigation/types'
@@ -30,7 +30,7 @@ export function ScheduleScreen({ navigation }: TabProps<'Schedule'>) {
             }}
           />
         ) : (
-          <OfflineBanner message={`${OFFLINE_MESSAGE} Scheduling needs a connection.`} />
+          <OfflineBanner message={t('You are offline. Scheduling needs a connection.')} />
         )}
         <UpcomingSessions rows={20} />
       </Columns>

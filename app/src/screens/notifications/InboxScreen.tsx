@@ -2,6 +2,7 @@ import {
   MINUTE_MS,
   NOTIFICATION_DAYS,
   NOTIFICATION_HEADINGS,
+  t,
   type InboxNotification,
   type NotificationKind,
 } from '@hybrid-school/core'
@@ -80,7 +81,7 @@ function InboxList({ inbox }: { inbox: InboxNotification[] }) {
       renderRow={(entry) => (
         <Row
           title={entry.title}
-          detail={[NOTIFICATION_HEADINGS[entry.kind], describeTime(entry)]
+          detail={[t(NOTIFICATION_HEADINGS[entry.kind]), describeTime(entry)]
             .filter(Boolean)
             .join(' · ')}
           icon={ICONS[entry.kind]}

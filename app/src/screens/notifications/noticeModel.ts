@@ -2,6 +2,7 @@ import {
   joinFacts,
   joinOpensAt,
   NOTIFICATION_HEADINGS,
+  t,
   type HomeLiveSession,
   type InboxNotification,
 } from '@hybrid-school/core'
@@ -29,7 +30,7 @@ export function noticesFor(arrived: InboxNotification[]): Notice[] {
   }
   return arrived.map((entry) => ({
     id: noticeIdOf(entry),
-    title: NOTIFICATION_HEADINGS[entry.kind],
+    title: t(NOTIFICATION_HEADINGS[entry.kind]),
     body: joinFacts(entry.title, describeTime(entry)),
   }))
 }

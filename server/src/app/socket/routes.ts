@@ -6,8 +6,10 @@ import * as z from 'zod'
 import { Connections } from '../../features/auth/connections'
 import { Rooms } from '../../features/live/room/rooms'
 import { Delivery } from '../../features/notifications/delivery'
+import { localeOf } from '../../features/roster/readerLocale'
 import { ApiError } from '../../platform/http/apiError'
 import { toApiError } from '../../platform/http/errorHandler'
+import { parseInput } from '../../platform/http/invalidInput'
 import type { Routes } from '../../platform/http/routes'
 import { Connection } from '../../platform/socket/connection'
 import { UpgradableRequest } from '../../platform/socket/upgradable'
@@ -61,12 +63,13 @@ export const socketRoutes: Routes = async (app) => {
     let message: unknown
     try {
       message = readJson(text)
-      await rooms.handle(connection, ClientEvent.parse(message))
+      await rooms.handle(connection, parseInput(ClientEvent, message))
     } catch (err) {
       const error = toApiError(err)
       if (error.status >= 500) log.error({ err }, 'socket event failed')
       const { type: event, id } = Envelope.parse(message)
-      connection.send({ type: 'error', ...error.toReply(), event, id })
+      const locale = await localeOf(connection.scope).catch(() => 'en' as const)
+      connection.send({ type: 'error', ...error.toReply(locale), event, id })
     }
   }
 

@@ -1,3 +1,4 @@
+import { catalogueSchemaIssues } from '@hybrid-school/core'
 import { workerData } from 'piscina'
 import { openDatabase } from '../../platform/db/open'
 import { Scope } from '../../platform/db/scope'
@@ -8,14 +9,21 @@ import type { Services } from '../../platform/services'
 import type { TaskOutcome, TaskRequest } from '../../platform/workers/pool'
 import { TASKS } from './tasks'
 
+catalogueSchemaIssues()
 const ownDatabase = await openDatabase(workerData)
 
-export async function read({ name, rest, caller, now }: TaskRequest): Promise<TaskOutcome> {
+export async function read({
+  name,
+  rest,
+  caller,
+  acceptLanguage,
+  now,
+}: TaskRequest): Promise<TaskOutcome> {
   try {
     const result = await inSnapshot(ownDatabase, async (database) => {
       // Tasks read nothing but the database and the clock.
       const services = { database, now: () => now } as Services
-      return TASKS[name]!(new Scope(services, caller), ...(rest as never[]))
+      return TASKS[name]!(new Scope(services, caller, acceptLanguage), ...(rest as never[]))
     })
     return { result }
   } catch (error) {

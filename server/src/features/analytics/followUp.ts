@@ -14,7 +14,7 @@ import { readWithdrawable } from '../assignments/withdraw'
 import { findItem } from '../items/access'
 import { testsWithResults } from './filterChoices'
 import { keyOf, topicKeyOf } from './keys'
-import { readNameable, UNNAMED } from './nameable'
+import { readNameable, readStandIns } from './nameable'
 import { readResults } from './results'
 import { slicePage } from './slicePage'
 import {
@@ -169,10 +169,9 @@ export async function readFollowUps(
   const assignmentIds = items.map(({ id }) => id)
   const everyone = sentTo(scope, students, assignmentIds).select('users.id')
   const resultsOf = await readResults(scope, everyone)
-  const nameable = await readNameable(
-    scope,
-    items.map(({ itemId }) => itemId),
-  )
+  const itemIds = items.map(({ itemId }) => itemId)
+  const nameable = await readNameable(scope, itemIds)
+  const standIn = await readStandIns(scope, itemIds, nameable)
   const mayWithdraw = await readWithdrawable(scope, assignmentIds)
   const { subjectKey } = view.filter
 
@@ -196,7 +195,7 @@ export async function readFollowUps(
       itemType: work.itemType,
       ...(nameable.has(work.itemId)
         ? { itemId: work.itemId, title: work.title }
-        : { itemId: null, title: UNNAMED[work.itemType] }),
+        : { itemId: null, title: standIn(work.itemType) }),
       topic: work.topic,
       sentAt: toInstant(work.createdAt),
       sent: rows.length,

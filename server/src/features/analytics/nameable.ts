@@ -1,17 +1,24 @@
-import { phrase, type ItemType } from '@hybrid-school/core'
+import { phrase, wordIn, type ItemType, type Phrase } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { assignmentsOf, findItem, loadReadableItem } from '../items/access'
+import { localeOf } from '../roster/readerLocale'
 import { taughtGroupIds } from '../roster/visibility'
 import { recipients, type StudentIds } from './view'
 
 // A colleague's private item counts in the figures, but is never named and is no filter.
 
-export const UNNAMED: Record<ItemType, string> = {
-  class: 'A colleague’s class',
-  test: 'A colleague’s test',
+const UNNAMED: Record<ItemType, Phrase> = {
+  class: phrase('A colleague’s class'),
+  test: phrase('A colleague’s test'),
+}
+
+/** What to call those of these items that the caller may not be told of. */
+export async function readStandIns(scope: Scope, itemIds: string[], nameable: Set<string>) {
+  const locale = itemIds.every((id) => nameable.has(id)) ? 'en' : await localeOf(scope)
+  return (type: ItemType) => wordIn(locale, UNNAMED[type])
 }
 
 /**

@@ -14,7 +14,7 @@ import {
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { keyOf, readTopicNames, topicKeyOf } from './keys'
-import { readNameable, UNNAMED } from './nameable'
+import { readNameable, readStandIns } from './nameable'
 import { eachStanding } from './results'
 import { slicePage } from './slicePage'
 import { readTestWork } from './testWork'
@@ -73,7 +73,9 @@ async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
   }
   const tests = new Map((await readTests(scope, [...allTestIds], view)).map((t) => [t.id, t]))
 
-  const nameable = await readNameable(scope, [...tests.keys()])
+  const itemIds = [...tests.keys()]
+  const nameable = await readNameable(scope, itemIds)
+  const standIn = await readStandIns(scope, itemIds, nameable)
 
   const testsOf = (studentId: string) =>
     [...(testIdsOf.get(studentId) ?? [])]
@@ -86,7 +88,7 @@ async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
         const date = work.finishedAt ? Date.parse(work.finishedAt) : test.createdAt
         const shown = nameable.has(testId)
           ? { testId, title: test.title, attemptId: work.attemptId }
-          : { testId: null, title: UNNAMED.test, attemptId: null }
+          : { testId: null, title: standIn('test'), attemptId: null }
         return [{ test, work, date, shown }]
       })
       .sort((a, b) => b.date - a.date || (a.test.id < b.test.id ? -1 : 1))

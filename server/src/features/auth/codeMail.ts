@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MIN, MINUTE_MS, phrase } from '@hybrid-school/core'
+import { CODE_LIFETIME_MIN, MINUTE_MS, phrase, wordIn, type Locale } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { ApiError } from '../../platform/http/apiError'
 import { describeMailFailure, isRefusedMailbox } from '../../platform/mail/failures'
@@ -7,7 +7,7 @@ import { openOutbox, type Posted } from '../../platform/mail/outbox'
 import { codeDeliveryOf } from '../../platform/settings'
 
 export interface CodeSender {
-  send(email: string, code: string): Promise<Posted>
+  send(email: string, code: string, locale: Locale): Promise<Posted>
   /** Sends nothing, but fails as `send` would if the mail server is not working. */
   check(): Promise<Posted>
   /** Fails if codes are known not to be getting through. */
@@ -16,6 +16,7 @@ export interface CodeSender {
 
 const DONE: Posted = { left: Promise.resolve() }
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- printed for whoever runs the server
 export const codeLine = (email: string, code: string) => `Sign-in code for ${email}: ${code}`
 
 function refuseForLackOfMail(): never {
@@ -48,15 +49,18 @@ function mailSender(app: FastifyInstance, smtpUrl: string): CodeSender {
   })
   app.addHook('onClose', outbox.close)
   return {
-    send: (email, code) =>
+    send: (email, code, locale) =>
       outbox
         .send({
           to: email,
-          subject: `${code} is your Hybrid School sign-in code`,
-          text:
-            `Your sign-in code is ${code}\n\n` +
-            `It works once, for ${CODE_LIFETIME_MIN} minutes. Do not give it to anyone.\n` +
-            'If you did not ask for it, you can ignore this message.\n',
+          subject: wordIn(locale, phrase('{code} is your Hybrid School sign-in code', { code })),
+          text: wordIn(
+            locale,
+            phrase(
+              'Your sign-in code is {code}\n\nIt works once, for {minutes} minutes. Do not give it to anyone.\nIf you did not ask for it, you can ignore this message.\n',
+              { code, minutes: CODE_LIFETIME_MIN },
+            ),
+          ),
         })
         .catch(refuseUnlessMailbox),
     check: () => outbox.check().catch(refuseUnlessMailbox),

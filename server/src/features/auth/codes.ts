@@ -5,6 +5,7 @@ import { ApiError } from '../../platform/http/apiError'
 import { countOne, isUsedUp, uncountOne } from '../../platform/http/countedLimits'
 import type { Posted } from '../../platform/mail/outbox'
 import type { Services } from '../../platform/services'
+import { localeOfAddress } from '../roster/readerLocale'
 import type { CodeSender } from './codeMail'
 import type { CodeSource } from './tables'
 import { hashSecret, storeToken } from './tokens'
@@ -51,13 +52,19 @@ async function admitRequest(queries: Queries, email: string, now: number) {
  * Mails a code. One that cannot be sent is neither stored nor counted, so the last one still works.
  * A stranger who is not mailed goes through the same steps, so that no reply tells them from a user.
  */
-async function mailCode({ database, now }: Services, sender: CodeSender, email: string) {
+async function mailCode(
+  { database, now }: Services,
+  sender: CodeSender,
+  email: string,
+  acceptLanguage?: string,
+) {
   const lock = { realm: email }
+  const locale = await localeOfAddress(database.queries, email, acceptLanguage)
   const mayMail = await database.write(lock, (queries) => admitRequest(queries, email, now()))
   const code = newCode()
   let posted: Posted
   try {
-    posted = await (mayMail ? sender.send(email, code) : sender.check())
+    posted = await (mayMail ? sender.send(email, code, locale) : sender.check())
   } catch (error) {
     await database.write(lock, (queries) => uncountOne(queries, 'codesAsked', email))
     throw error
@@ -69,14 +76,14 @@ async function mailCode({ database, now }: Services, sender: CodeSender, email: 
 /** Takes requests for codes. Asking again while a mail is on its way sends no second one. */
 export function codeRequests(services: Services, sender: CodeSender) {
   const onTheirWay = new Map<string, Promise<Posted>>()
-  return async (email: string) => {
+  return async (email: string, acceptLanguage?: string) => {
     const earlier = onTheirWay.get(email)
     if (earlier) {
       await earlier
       return sender.assertWorking()
     }
     const forget = () => onTheirWay.delete(email)
-    const mailing = mailCode(services, sender, email)
+    const mailing = mailCode(services, sender, email, acceptLanguage)
     onTheirWay.set(email, mailing)
     mailing.then(({ left }) => left).then(forget, forget)
     await mailing

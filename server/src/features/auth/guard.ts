@@ -48,10 +48,15 @@ export function guardRoutes(app: FastifyInstance) {
   app.addHook('onRequest', async (request) => {
     const { access, signedLinks } = request.routeOptions.config
     if (access === 'public' || request.is404) return
+    const acceptLanguage = request.headers['accept-language']
     const { signature } = request.query as { signature?: unknown }
     if (signedLinks && typeof signature === 'string') {
       const [path = ''] = request.url.split('?')
-      const scope = await scopeForUser(app.services, app.signer.verify(path, signature))
+      const scope = await scopeForUser(
+        app.services,
+        app.signer.verify(path, signature),
+        acceptLanguage,
+      )
       if (!scope) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
       request.scope = scope
       return
@@ -66,7 +71,7 @@ export function guardRoutes(app: FastifyInstance) {
     if (!id || !networkId || !role) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
     if (access && !access.includes(role))
       throw new ApiError('forbidden', phrase('Your role cannot do this.'))
-    request.scope = new Scope(app.services, { id, networkId, schoolId, role })
+    request.scope = new Scope(app.services, { id, networkId, schoolId, role }, acceptLanguage)
   })
 }
 
@@ -79,7 +84,7 @@ const activeUser = preparedAcrossNetworks((queries, id: string) =>
 )
 
 /** The scope of a user who is known by other means, such as a signed URL. None if they are deactivated. */
-export async function scopeForUser(services: Services, userId: string) {
+export async function scopeForUser(services: Services, userId: string, acceptLanguage?: string) {
   const [user] = await activeUser(services.database, userId)
-  return user && new Scope(services, user)
+  return user && new Scope(services, user, acceptLanguage)
 }

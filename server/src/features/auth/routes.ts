@@ -34,8 +34,8 @@ export const authRoutes: Routes = async (app) => {
       ...FOR_ANYONE,
       schema: { body: CodeRequest, security: [], response: { 200: z.object({}) } },
     },
-    async ({ body: { email } }) => {
-      await requestCode(email)
+    async ({ body: { email }, headers }) => {
+      await requestCode(email, headers['accept-language'])
       return {}
     },
   )

@@ -153,9 +153,15 @@ describe.each([
     const whole = singleChoice('1 + 1?', ['2', '3'], 0)
     const unfinished = { questions: [{ ...whole, ...fields }] }
     const blocks = [questionBlock(whole)]
+    const [field, message] = `questions.0.${problem}`.split(': ')
     const refusal = {
       status: 400,
-      body: { code: 'invalid_request', message: `questions.0.${problem}` },
+      body: {
+        code: 'invalid_request',
+        message: `questions.0.${problem}`,
+        field,
+        problems: [{ field, message }],
+      },
     }
 
     const { id } = await teacher.post(path, { title: 'Quiz', blocks, ...unfinished })
@@ -243,6 +249,7 @@ describe('blocks', () => {
     expect((await teacher.send('PATCH', `/classes/${id}`, { status: 'published' })).body).toEqual({
       code: 'upload_pending',
       message: 'Block 1 is still waiting for its video.',
+      params: { kind: 'video', number: 1 },
     })
   })
 })

@@ -2,7 +2,8 @@ import { isShownByBrowsers, phrase } from '@hybrid-school/core'
 import contentDisposition from 'content-disposition'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import parseRange from 'range-parser'
-import { found } from '../../platform/http/apiError'
+import { ApiError, found } from '../../platform/http/apiError'
+import { localeOf } from '../roster/readerLocale'
 import type { MediaFileRow } from './tables'
 
 type StoredFile = Pick<MediaFileRow, 'storageKey' | 'name' | 'contentType' | 'bytes'>
@@ -27,10 +28,15 @@ export async function sendFile(
 
   const range = requestedRange(request, bytes, etag)
   if (range === 'unsatisfiable') {
+    const refusal = new ApiError(
+      'invalid_request',
+      phrase('This file has only {bytes} bytes.', { bytes }),
+    )
+    const locale = await localeOf(request.scope)
     return reply
       .status(416)
       .header('content-range', `bytes */${bytes}`)
-      .send({ code: 'invalid_request', message: `This file has only ${bytes} bytes.` })
+      .send(refusal.toReply(locale))
   }
   const content =
     request.method === 'HEAD'

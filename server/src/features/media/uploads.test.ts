@@ -157,10 +157,12 @@ test('sizes are refused before any byte is sent, and bytes past the stated size 
   expect((await begin(3 * 1024 ** 3, AS_VIDEO)).json()).toEqual({
     code: 'too_large',
     message: 'This video is 3 GB, over the limit of 2 GB.',
+    params: { kind: 'video', size: '3 GB', limit: '2 GB' },
   })
   expect((await begin(MAX_UPLOAD_BYTES.file + 1, { ...AS_VIDEO, kind: 'file' })).json()).toEqual({
     code: 'too_large',
     message: 'This file is just over the limit of 50 MB.',
+    params: { kind: 'file', limit: '50 MB' },
   })
   expect((await begin(0)).json().message).toBe('This file is empty.')
   expect((await send(await start(10), 0, noise(11))).json().code).toBe('too_large')

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import {
+  chooseLocale,
   DEFAULT_LANGUAGE,
   DEFAULT_TIME_ZONE,
+  phrase,
+  wordIn,
   type Network,
   type NetworkLocale,
   type NetworkSettings,
@@ -33,7 +36,8 @@ export async function createNetwork(
       .execute()
     return createUser(scope, {
       email: adminEmail,
-      displayName: adminName ?? 'Administrator',
+      displayName:
+        adminName ?? wordIn(chooseLocale(language ? [language] : []), phrase('Administrator')),
       role: 'admin',
     })
   })

@@ -1,10 +1,12 @@
-import { phrase, SyncEntry, type SyncRequest } from '@hybrid-school/core'
+import { phrase, SyncEntry, type SyncRequest, type SyncResult } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
 import { NotReady } from '../../platform/db/notReady'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { toApiError } from '../../platform/http/errorHandler'
-import { BatchWriter, refused } from './batchWriter'
+import { parseInput } from '../../platform/http/invalidInput'
+import { localeOf } from '../roster/readerLocale'
+import { BatchWriter, refused, type EntryOutcome } from './batchWriter'
 import { recordSync } from './devices'
 
 /** The server itself failed on an entry, which may have left the write half done. */
@@ -27,7 +29,7 @@ async function applyEntries(scope: Scope, { deviceId, entries }: SyncRequest) {
   let full = false
   for (const [place, given] of entries.entries()) {
     try {
-      const entry = SyncEntry.parse(given)
+      const entry = parseInput(SyncEntry, given)
       full ||= writer.isTooFullFor(entry)
       if (full) writer.answer(refused(entry.id, noRoom))
       else await writer.add(entry)
@@ -67,4 +69,9 @@ export async function applyBatch(scope: Scope, batch: SyncRequest, log: FastifyB
       .map(({ id }, behind) => refused(id, behind === 0 ? toApiError(failure.cause) : notTried))
     return [...kept, ...waiting]
   }
+}
+
+export async function wordOutcomes(scope: Scope, outcomes: EntryOutcome[]): Promise<SyncResult[]> {
+  const locale = outcomes.some(({ error }) => error) ? await localeOf(scope) : 'en'
+  return outcomes.map((outcome) => ({ ...outcome, error: outcome.error?.toReply(locale) }))
 }

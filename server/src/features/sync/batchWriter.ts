@@ -29,17 +29,20 @@ const progressWork = (progress: Progress): Work => ({
   progress,
 })
 
-export const refused = (id: string, error: ApiError): SyncResult => ({
+/** An entry's result, before any refusal is put into words. */
+export type EntryOutcome = Omit<SyncResult, 'error'> & { error?: ApiError }
+
+export const refused = (id: string, error: ApiError): EntryOutcome => ({
   id,
   status: error.status,
-  error: error.toReply(),
+  error,
 })
 
 /** Applies one batch's entries, with work and a reply that repeats cannot multiply. */
 export class BatchWriter {
   private readonly progress: ProgressWriter
   private readonly attempts: AttemptWriter
-  private readonly answered: { result: SyncResult; work?: Work }[] = []
+  private readonly answered: { result: EntryOutcome; work?: Work }[] = []
   /** The newest of each item's work. */
   private readonly latest = new Map<string, Work>()
 
@@ -71,16 +74,16 @@ export class BatchWriter {
     }
   }
 
-  answer(result: SyncResult, work?: Work) {
+  answer(result: EntryOutcome, work?: Work) {
     this.answered.push({ result, work })
     if (work) this.latest.set(work.itemId, work)
   }
 
   /** Stores what was gathered, and gives each entry's result. */
-  async finish(): Promise<SyncResult[]> {
+  async finish(): Promise<EntryOutcome[]> {
     await this.progress.flush()
     const stored = await this.attempts.flush()
-    const results: SyncResult[] = []
+    const results: EntryOutcome[] = []
     let room = MAX_REPEATED_CHARACTERS
     for (const { result, work } of this.answered) {
       const isLatest = work && this.latest.get(work.itemId) === work

@@ -1,7 +1,7 @@
 import { DAY_MS, SyncReply, SyncRequest } from '@hybrid-school/core'
 import { STUDENTS, type Routes } from '../../platform/http/routes'
 import { countUnread } from '../notifications/inbox'
-import { applyBatch } from './batch'
+import { applyBatch, wordOutcomes } from './batch'
 import { forgetSilentDevices } from './devices'
 
 export const syncRoutes: Routes = async (app) => {
@@ -11,7 +11,7 @@ export const syncRoutes: Routes = async (app) => {
     '/sync',
     { config: { access: STUDENTS }, schema: { body: SyncRequest, response: { 200: SyncReply } } },
     async ({ scope, body, log }) => ({
-      results: await applyBatch(scope, body, log),
+      results: await wordOutcomes(scope, await applyBatch(scope, body, log)),
       unread: await countUnread(scope),
     }),
   )

@@ -159,6 +159,8 @@ export class Scope extends NetworkScope {
   constructor(
     services: Services,
     readonly user: Caller,
+    /** The request's header, as it came: it is read only when there is something to word. */
+    readonly acceptLanguage?: string,
   ) {
     super(services, user.networkId)
   }

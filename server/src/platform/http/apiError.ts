@@ -1,44 +1,55 @@
 import {
   ERROR_STATUS,
   inLocale,
+  paramsOf,
   t,
+  wordIn,
   type ErrorCode,
   type ErrorReply,
+  type InputProblem,
+  type Locale,
   type Phrase,
 } from '@hybrid-school/core'
 
-export interface Problem {
-  words: Phrase
-  /** The path of the request's field that is at fault, such as `questions.0.prompt`. */
-  field?: string
-}
+type Details = Pick<ErrorReply, 'field' | 'reason'>
 
 /** A refusal as plain data, which can cross a thread. */
 export interface Refusal {
   code: ErrorCode
   words: Phrase
-  details?: Pick<Problem, 'field'> & Pick<ErrorReply, 'reason'>
+  details: Details
 }
+
+export const joinProblems = (problems: InputProblem[]) =>
+  problems.map(({ field, message }) => (field ? `${field}: ${message}` : message)).join('; ')
 
 /** A refusal whose words are fit to show to the user. Its `message` is in English, for the logs. */
 export class ApiError extends Error implements Refusal {
   constructor(
     readonly code: ErrorCode,
     readonly words: Phrase,
-    readonly details: NonNullable<Refusal['details']> = {},
+    readonly details: Details = {},
   ) {
-    super(inLocale('en', () => [details.field, t(words)].filter(Boolean).join(': ')))
+    super(joinProblems([{ field: details.field, message: wordIn('en', words) }]))
   }
 
   get status() {
     return ERROR_STATUS[this.code]
   }
 
-  toReply(): ErrorReply {
+  /** In the current locale. There is at least one. */
+  protected wordProblems(): InputProblem[] {
+    return [{ field: this.details.field, message: t(this.words), params: paramsOf(this.words) }]
+  }
+
+  toReply(locale: Locale): ErrorReply {
+    const problems = inLocale(locale, () => this.wordProblems())
     return {
       code: this.code,
-      message: this.message,
-      ...(this.details.reason && { reason: this.details.reason }),
+      ...problems[0],
+      message: joinProblems(problems),
+      problems: problems.some(({ field }) => field) ? problems : undefined,
+      reason: this.details.reason,
     }
   }
 }

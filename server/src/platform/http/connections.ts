@@ -1,34 +1,35 @@
 import { STATUS_CODES } from 'node:http'
 import type { Socket } from 'node:net'
-import { MINUTE_MS, type ErrorReply } from '@hybrid-school/core'
+import { MINUTE_MS, phrase, wordIn, type ErrorCode, type Phrase } from '@hybrid-school/core'
 import type { ConnectionError, FastifyServerOptions } from 'fastify'
 
-type Refusal = ErrorReply & { status: number }
+type Refusal = { status: number; code: ErrorCode; words: Phrase }
 
 const NOT_HTTP: Refusal = {
   status: 400,
   code: 'invalid_request',
-  message: 'This is not a well-formed HTTP request.',
+  words: phrase('This is not a well-formed HTTP request.'),
 }
 
 const REFUSALS: Record<string, Refusal> = {
   HPE_HEADER_OVERFLOW: {
     status: 431,
     code: 'too_large',
-    message: 'The address and headers are over the limit of 16 KB.',
+    words: phrase('The address and headers are over the limit of 16 KB.'),
   },
   // Not a verdict on the request, so its code is one that the app tries again after.
   ERR_HTTP_REQUEST_TIMEOUT: {
     status: 408,
     code: 'unavailable',
-    message: 'The request took too long to arrive. Send it again.',
+    words: phrase('The request took too long to arrive. Send it again.'),
   },
 }
 
 /** Answers what never became a request, in the same shape as any other refusal. */
-function refuseConnection({ code }: ConnectionError, socket: Socket) {
-  const { status, ...reply } = REFUSALS[code] ?? NOT_HTTP
-  const body = JSON.stringify(reply)
+function refuseConnection(fault: ConnectionError, socket: Socket) {
+  const { status, code, words } = REFUSALS[fault.code] ?? NOT_HTTP
+  // No header was read, so the reader's language is not known.
+  const body = JSON.stringify({ code, message: wordIn('en', words) })
   if (socket.writable) {
     socket.write(
       `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n` +

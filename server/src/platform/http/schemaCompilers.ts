@@ -1,14 +1,14 @@
 import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify'
-import { ResponseSerializationError, validatorCompiler } from 'fastify-type-provider-zod'
+import { ResponseSerializationError } from 'fastify-type-provider-zod'
 import * as z from 'zod'
+import { checkInput } from './invalidInput'
 
 // zod can turn a schema into plain code that runs several times faster. Each is compiled when it is
 // first used, so that routes nobody calls cost no memory.
 
 export const compileValidator: FastifySchemaCompiler<z.ZodType> = (route) => {
-  let validate: ReturnType<typeof validatorCompiler> | undefined
-  return (data) =>
-    (validate ??= validatorCompiler({ ...route, schema: z.compile(route.schema) }))(data)
+  let compiled: z.ZodType | undefined
+  return (input) => checkInput((compiled ??= z.compile(route.schema)), input)
 }
 
 /** A reply is checked against its schema, and loses any field that the schema does not name. */

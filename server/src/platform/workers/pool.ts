@@ -9,6 +9,7 @@ export interface TaskRequest {
   name: string
   rest: unknown[]
   caller: Caller
+  acceptLanguage?: string
   now: number
 }
 

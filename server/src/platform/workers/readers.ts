@@ -77,7 +77,7 @@ export class Readers {
     }
     this.inHand.add(caller)
     const { result, refusal } = await pool
-      .run({ name, rest, caller, now: scope.now() })
+      .run({ name, rest, caller, acceptLanguage: scope.acceptLanguage, now: scope.now() })
       .finally(() => this.inHand.delete(caller))
     if (refusal) throw new ApiError(refusal.code, refusal.words, refusal.details)
     return result as ResultOf<Task>

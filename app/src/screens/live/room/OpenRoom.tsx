@@ -1,8 +1,7 @@
-import type { LiveSession } from '@hybrid-school/core'
+import { t, type LiveSession } from '@hybrid-school/core'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useOnline } from '../../../api/connectivity'
-import { OFFLINE_MESSAGE } from '../../../api/failure'
 import { Broadcaster } from '../../../components/live/Broadcaster'
 import { StageFrame, StageNote } from '../../../components/live/Stage'
 import { StreamPlayer } from '../../../components/live/StreamPlayer'
@@ -86,7 +85,7 @@ export function OpenRoom({ session }: { session: LiveSession }) {
 function LinkBanner({ room: { link, refusal }, actions }: RoomProps) {
   const online = useOnline()
   if (!online) {
-    return <Banner icon="cloud-offline-outline" message={`${OFFLINE_MESSAGE} Reconnecting…`} />
+    return <Banner icon="cloud-offline-outline" message={t('You are offline. Reconnecting…')} />
   }
   if (refusal) {
     return (

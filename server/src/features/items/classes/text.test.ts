@@ -18,6 +18,9 @@ describe('nested formatting', () => {
         body: {
           code: 'invalid_request',
           message: 'blocks.1.html: Formatting can be nested at most 100 levels deep.',
+          field: 'blocks.1.html',
+          params: { most: 100 },
+          problems: [expect.objectContaining({ field: 'blocks.1.html' })],
         },
       }
       expect(await teacher.send('POST', '/classes', lesson('Fine', html))).toEqual(refusal)
@@ -70,6 +73,7 @@ describe('a text that cleaning makes longer', () => {
       body: {
         code: 'too_large',
         message: 'This class is over the limit of 1.9 MB of text. Split it in two.',
+        params: { itemType: 'class', limit: '1.9 MB' },
       },
     })
   })

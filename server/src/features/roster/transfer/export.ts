@@ -1,14 +1,14 @@
-import { compareText } from '@hybrid-school/core'
+import { compareText, wordIn } from '@hybrid-school/core'
 import { toCsv } from '../../../platform/csv/write'
-import type { NetworkScope } from '../../../platform/db/scope'
+import type { Scope } from '../../../platform/db/scope'
+import { localeOf } from '../readerLocale'
 import { findSchool } from '../schools'
 import { joinGroups } from './entries'
 import { readSnapshot } from './snapshot'
-
-const HEADINGS = ['E-mail', 'Name', 'Role', 'School', 'Groups', 'Grade level', 'Active']
+import { EXPORTED } from './vocabulary'
 
 /** One row a person, in the form that the import reads. */
-export async function exportRoster(scope: NetworkScope, schoolId?: string) {
+export async function exportRoster(scope: Scope, schoolId?: string) {
   if (schoolId) await findSchool(scope, schoolId)
   const { schools, users, groupsOfUser } = await readSnapshot(scope)
   const schoolNames = new Map<string | null, string>(schools.map(({ id, name }) => [id, name]))
@@ -27,5 +27,7 @@ export async function exportRoster(scope: NetworkScope, schoolId?: string) {
         user.active ? 'yes' : 'no',
       ]
     })
-  return new TextEncoder().encode(toCsv([HEADINGS, ...rows]))
+  const locale = await localeOf(scope)
+  const headings = EXPORTED.map(([, heading]) => wordIn(locale, heading))
+  return new TextEncoder().encode(toCsv([headings, ...rows]))
 }

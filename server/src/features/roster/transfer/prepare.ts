@@ -1,6 +1,14 @@
-import { chunks, phrase, t, type RosterImport, type RosterImportQuery } from '@hybrid-school/core'
+import {
+  chunks,
+  inLocale,
+  phrase,
+  wordIn,
+  type RosterImport,
+  type RosterImportQuery,
+} from '@hybrid-school/core'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
+import { localeOf } from '../readerLocale'
 import { findSchool } from '../schools'
 import { readEntry, type Entry, type RowProblem } from './entries'
 import { ImportPlan } from './plan'
@@ -66,13 +74,15 @@ function sampleNames({ steps }: ImportPlan) {
 /** Reads a file against the roster. Gives the report as JSON, and the steps that would make it true. */
 export async function prepareImport(scope: Scope, file: SheetFile, query: RosterImportQuery) {
   const { rows, ignoredColumns } = readSheet(file)
-  const { entries, problems } = readEntries(rows)
+  const locale = await localeOf(scope)
+  // zod words its issues as it finds them.
+  const { entries, problems } = inLocale(locale, () => readEntries(rows))
   const plan = await makePlan(scope, entries, query)
   const report: RosterImport = {
     ...plan.counts,
     problems: [...problems, ...plan.problems]
       .sort((a, b) => a.row - b.row)
-      .map((problem) => ({ ...problem, message: t(problem.message) })),
+      .map((problem) => ({ ...problem, message: wordIn(locale, problem.message) })),
     newSchools: plan.steps.all('schools').map(({ name }) => name),
     newGroups: plan.steps.all('groups').map(({ name }) => name),
     newAdmins: plan.newAdmins,

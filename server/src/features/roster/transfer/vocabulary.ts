@@ -1,4 +1,4 @@
-import { fold, type Role } from '@hybrid-school/core'
+import { fold, LOCALES, phrase, wordIn, type Phrase, type Role } from '@hybrid-school/core'
 
 export type Field =
   | 'email'
@@ -48,6 +48,24 @@ const HEADINGS: Record<Field, RegExp[]> = {
   ],
 }
 
+/** The columns of an export, in order. */
+export const EXPORTED: [Field, Phrase][] = [
+  ['email', phrase('E-mail')],
+  ['name', phrase('Name')],
+  ['role', phrase('Role')],
+  ['school', phrase('School')],
+  ['groups', phrase('Groups')],
+  ['gradeLevel', phrase('Grade level')],
+  ['active', phrase('Active')],
+]
+
+/** An export can be imported again, whatever language it was made in. */
+const EXPORTED_FIELDS = new Map(
+  LOCALES.flatMap((locale) =>
+    EXPORTED.map(([field, heading]) => [keyOf(wordIn(locale, heading)), field]),
+  ),
+)
+
 /** What a heading stands for. The lower its rank, the surer. */
 export function meaningOf(heading: string) {
   // "Full name (FULL_NAME)" and "Email [Required]" end in a note.
@@ -58,6 +76,8 @@ export function meaningOf(heading: string) {
       if (rank >= 0) return { field: field as Field, rank }
     }
   }
+  const field = EXPORTED_FIELDS.get(key)
+  return field && { field, rank: 0 }
 }
 
 /** Only words that leave no doubt. "Staff" and "aide" do, and a wrong guess would show them students' marks. */
