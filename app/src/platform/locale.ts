@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, without which no message with a count can be worded.
-import '@formatjs/intl-pluralrules/polyfill-force.js'
-import '@formatjs/intl-pluralrules/locale-data/en.js'
+// This polyfill needs only Intl.NumberFormat. FormatJS's needs Intl.Locale, which Hermes lacks too.
+import 'intl-pluralrules'
 import type { DeviceLanguages } from './locale.types'
 
 export const deviceLanguages: DeviceLanguages = () => [
