@@ -25,15 +25,23 @@ export const wordRules = {
       'error',
       {
         // Code words: one token, unless it is a capitalised word.
-        ignore: [String.raw`^(?![A-Z][a-z]+[.…:?!]?$)\S+$`, '^(use dom|Bearer)'],
+        ignore: [
+          String.raw`^(?![A-Z][a-z]+[.…:?!]?$)\S+$`,
+          '^(use dom|Bearer)',
+          // CSS functions, HTML and date-fns patterns.
+          String.raw`^(calc|clamp)\(`,
+          '^<(!doctype|img) ',
+          '^[EdMyHm:, ]+$',
+        ],
         ignoreNames: [
           pattern('^(screen|initialRouteName|fontFamily|boxShadow|d|viewBox|allow)$'),
-          pattern('(CSS|SQL|_KEY|PATTERNS)$'),
+          pattern('^(cssText|rootMargin)$'),
+          pattern('(CSS|SQL|_KEY)$'),
         ],
         ignoreFunctions: [
           'phrase',
           // For developers and operators, who read the logs and the command's output.
-          ...['Error', 'SetupError', 'console.*', '*.log.*', 'log.*'],
+          ...['Error', 'SetupError', 'WriteFailed', 'console.*', '*.log.*', 'log.*'],
           'navigation.*',
           ...['RegExp', 'require', 'sql.*', '*.select', '*.innerJoin', '*.leftJoin', '*.returning'],
         ],

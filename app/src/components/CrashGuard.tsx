@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { Component, type ReactNode } from 'react'
 import { EmptyNote, Page } from './ui'
 
@@ -12,13 +13,13 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
   override render() {
     if (!this.state.crashed) return this.props.children
     return (
-      <Page title="Something went wrong" back narrow>
+      <Page title={t('Something went wrong')} back narrow>
         <EmptyNote
           icon="alert-circle-outline"
           tone="bad"
-          title="This screen stopped working."
-          detail="What you had saved is still on this device."
-          action={{ label: 'Try again', onPress: () => this.setState({ crashed: false }) }}
+          title={t('This screen stopped working.')}
+          detail={t('What you had saved is still on this device.')}
+          action={{ label: t('Try again'), onPress: () => this.setState({ crashed: false }) }}
         />
       </Page>
     )

@@ -6,10 +6,13 @@ import { IconButton, Inline } from './ui'
 import { Field, type FieldProps } from './ui/Field'
 
 type DateTimeFieldProps = FieldProps &
-  Pick<DateTimeInputProps, 'value' | 'onChange'> & { optional?: boolean }
+  Pick<DateTimeInputProps, 'value' | 'onChange'> & {
+    /** Names the button that empties the field. A date that is required has none. */
+    clearLabel?: string
+  }
 
-/** The platform's own date and time picker. An optional one can be cleared. */
-export function DateTimeField({ value, onChange, optional, ...field }: DateTimeFieldProps) {
+/** The platform's own date and time picker. */
+export function DateTimeField({ value, onChange, clearLabel, ...field }: DateTimeFieldProps) {
   // Only drawing the input afresh empties a half-typed date in a browser.
   const [timesCleared, setTimesCleared] = useState(0)
   function clear() {
@@ -28,13 +31,8 @@ export function DateTimeField({ value, onChange, optional, ...field }: DateTimeF
             invalid={!!field.error}
           />
         </View>
-        {optional && value !== null && (
-          <IconButton
-            plain
-            icon="close"
-            label={`Clear ${field.label.toLowerCase()}`}
-            onPress={clear}
-          />
+        {!!clearLabel && value !== null && (
+          <IconButton plain icon="close" label={clearLabel} onPress={clear} />
         )}
       </Inline>
     </Field>

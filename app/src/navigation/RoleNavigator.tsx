@@ -47,6 +47,7 @@ export function RoleNavigator({ notice }: { notice: ReactNode }) {
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
         >
+          {/* eslint-disable-next-line lingui/no-unlocalized-strings -- a route */}
           <Stack.Screen name="Tabs" options={{ contentStyle: column }}>
             {() => <Tabs tabs={routes.tabs} notice={notice} />}
           </Stack.Screen>

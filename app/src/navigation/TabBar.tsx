@@ -1,8 +1,10 @@
+import { t } from '@hybrid-school/core'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { StyleSheet, View } from 'react-native'
 import { BrandMark } from '../components/BrandMark'
 import { Icon, Inline, Tappable, Text, useWideLayout, type IconName } from '../components/ui'
 import { colors, fonts, radius, shadows, sizes, space } from '../theme'
+import { TAB_NAMES } from './tabNames'
 import type { TabName } from './types'
 
 const ICONS: Record<TabName, IconName> = {
@@ -22,17 +24,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const wide = useWideLayout()
   const tabs = state.routes.map((route, index) => {
     const active = index === state.index
+    const name = route.name as TabName
     return (
       <Tappable
         key={route.key}
         role="tab"
-        aria-label={route.name}
+        aria-label={t(TAB_NAMES[name])}
         aria-selected={active}
         onPress={() => navigation.navigate(route.name, route.params)}
         style={wide ? styles.railTab : styles.barTab}
       >
         <View style={[styles.disc, active && styles.activeDisc]}>
-          <Icon name={ICONS[route.name as TabName]} color={active ? colors.onNavy : colors.muted} />
+          <Icon name={ICONS[name]} color={active ? colors.onNavy : colors.muted} />
         </View>
         <Text
           color={active ? 'text' : 'muted'}
@@ -40,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           maxFontSizeMultiplier={wide ? 1.5 : 1.1}
           style={[!wide && styles.barLabel, active && styles.activeLabel]}
         >
-          {route.name}
+          {t(TAB_NAMES[name])}
         </Text>
       </Tappable>
     )
@@ -51,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="navigation" style={[styles.rail, { marginTop: insets.top + space.lg }]}>
         <Inline style={styles.brand}>
           <BrandMark size={40} />
-          <Text variant="section">Hybrid School</Text>
+          <Text variant="section">{t('Hybrid School')}</Text>
         </Inline>
         <View role="tablist">{tabs}</View>
       </View>

@@ -1,35 +1,40 @@
+import { joinFacts, phrase, t, type Phrase } from '@hybrid-school/core'
 import type { Route } from '@react-navigation/native'
+import { TAB_NAMES } from './tabNames'
 import type { ScreenParams } from './types'
 
 /** What kind of screen it is, never whose: a shared browser's history keeps these. */
-const KINDS: Record<string, string> = {
-  AssignRemedial: 'Assign remedial',
-  ClassEditor: 'Class editor',
-  ClassPlayer: 'Class',
-  ClassResults: 'Class results',
-  ClassStudents: 'Students of a class',
-  FinishedWork: 'Finished work',
-  Inbox: 'Notifications',
-  Insight: 'Results',
-  ItemList: 'My classes and tests',
-  LibraryItem: 'From the Library',
-  LiveRoom: 'Live class',
-  Report: 'Report',
-  Review: 'Answers',
-  ReviewList: 'Needs review',
-  RosterGroup: 'Group',
-  RosterImport: 'Import roster',
-  RosterUser: 'Person',
-  ScheduleLive: 'Schedule live class',
-  SignInAgain: 'Sign in',
-  TestEditor: 'Test editor',
-  TestResults: 'Test results',
-  TestRunner: 'Test',
-  TestStudents: 'Students of a test',
-  TopicResults: 'Topic results',
-  ViewStudents: 'Students',
-} satisfies Record<Exclude<keyof ScreenParams, 'Tabs'>, string>
+const KINDS: Record<string, Phrase> = {
+  ...TAB_NAMES,
+  AssignRemedial: phrase('Assign remedial'),
+  ClassEditor: phrase('Class editor'),
+  ClassPlayer: phrase(/* translators: a lesson */ 'Class'),
+  ClassResults: phrase('Class results'),
+  ClassStudents: phrase('Students of a class'),
+  FinishedWork: phrase('Finished work'),
+  Inbox: phrase('Notifications'),
+  Insight: phrase('Results'),
+  ItemList: phrase('My classes and tests'),
+  LibraryItem: phrase('From the Library'),
+  LiveRoom: phrase('Live class'),
+  Report: phrase('Report'),
+  Review: phrase('Answers'),
+  ReviewList: phrase('Needs review'),
+  RosterGroup: phrase('Group'),
+  RosterImport: phrase('Import roster'),
+  RosterUser: phrase('Person'),
+  ScheduleLive: phrase('Schedule live class'),
+  SignInAgain: phrase('Sign in'),
+  TestEditor: phrase('Test editor'),
+  TestResults: phrase('Test results'),
+  TestRunner: phrase('Test'),
+  TestStudents: phrase('Students of a test'),
+  TopicResults: phrase('Topic results'),
+  ViewStudents: phrase('Students'),
+} satisfies Record<Exclude<keyof ScreenParams, 'Tabs'>, Phrase>
 
 /** A tab goes by its own name. */
-export const browserTitle = (_options: unknown, route?: Route<string>) =>
-  route ? `${KINDS[route.name] ?? route.name} · Hybrid School` : 'Hybrid School'
+export function browserTitle(_options: unknown, route?: Route<string>) {
+  const kind = route && KINDS[route.name]
+  return joinFacts(kind && t(kind), t('Hybrid School'))
+}

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useEffect, useState, type FunctionComponent } from 'react'
 import { useOnline } from '../api/connectivity'
 import { CrashGuard } from '../components/CrashGuard'
@@ -50,7 +51,7 @@ export function onDemand(load: Loader<never>, { unseen = false } = {}) {
       )
     }
     return (
-      <Page title={failed ? 'Not loaded' : 'Loading'} back={failed}>
+      <Page title={failed ? t('Not loaded') : t('Loading')} back={failed}>
         {failed ? <OfflineNote onRetry={() => setTries(tries + 1)} /> : <Skeleton />}
       </Page>
     )

@@ -4,11 +4,13 @@ import { domains } from './domains'
 import { guarded, onDemand } from './onDemand'
 import type { StackParamList, TabName } from './types'
 
+/* eslint-disable lingui/no-unlocalized-strings -- routes, whose words are in tabNames.ts */
 const TABS_BY_ROLE: Record<Role, TabName[]> = {
   student: ['Home', 'Offline', 'Results', 'Profile'],
   teacher: ['Dashboard', 'Analytics', 'Library', 'Schedule', 'Profile'],
   admin: ['Console', 'Analytics', 'Dashboard', 'Library', 'Profile'],
 }
+/* eslint-enable lingui/no-unlocalized-strings */
 
 export type RouteTable = ReturnType<typeof routeTableOf>
 

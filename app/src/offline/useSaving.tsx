@@ -1,7 +1,10 @@
+import { phrase, t } from '@hybrid-school/core'
 import { useCallback, useState } from 'react'
 import { Banner } from '../components/ui'
 
-export const STORE_FAILED = 'Not saved: this phone may be out of space. Free some, then try again.'
+export const STORE_FAILED = phrase(
+  'Not saved: this phone may be out of space. Free some, then try again.',
+)
 
 type Save = () => Promise<void>
 
@@ -27,7 +30,7 @@ export function useSaving() {
   const retry = () => unsaved.forEach(([name, write]) => save(name, write))
   const failure =
     unsaved.length > 0 ? (
-      <Banner tone="bad" message={STORE_FAILED} action={{ label: 'Retry', onPress: retry }} />
+      <Banner tone="bad" message={t(STORE_FAILED)} action={{ label: t('Retry'), onPress: retry }} />
     ) : null
   return { save, failure }
 }

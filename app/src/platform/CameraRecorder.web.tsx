@@ -1,4 +1,4 @@
-import { CLIP_BITS_PER_SECOND, CLIP_MS, STREAM_PICTURE } from '@hybrid-school/core'
+import { CLIP_BITS_PER_SECOND, CLIP_MS, STREAM_PICTURE, t } from '@hybrid-school/core'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { CameraProblem, CameraRecorderProps, Clip } from './CameraRecorder.types'
 
@@ -71,7 +71,7 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
   return (
     <video
       ref={preview}
-      aria-label="Your camera"
+      aria-label={t('Your camera')}
       autoPlay
       muted
       playsInline

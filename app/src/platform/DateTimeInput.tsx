@@ -1,17 +1,18 @@
+import { t } from '@hybrid-school/core'
 import { addHours } from 'date-fns/addHours'
-import { format } from 'date-fns/format'
 import { startOfHour } from 'date-fns/startOfHour'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import DatePicker from 'react-native-date-picker'
 import { Icon, Tappable, Text } from '../components/ui'
 import { fieldStyles } from '../components/ui/Field'
+import { dateWords } from '../offline/timeWords'
 import { colors, space } from '../theme'
 import type { DateTimeInputProps } from './DateTimeInput.types'
 
 export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInputProps) {
   const [openedAt, setOpenedAt] = useState<Date>()
-  const shown = value ? format(new Date(value), 'EEE d MMM yyyy, HH:mm') : 'Not set'
+  const shown = value ? dateWords(value, 'dayOfYearAndTime') : t('Not set')
   return (
     <>
       <Tappable
@@ -32,6 +33,8 @@ export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInput
           open
           mode="datetime"
           title={label}
+          confirmText={t('Confirm')}
+          cancelText={t('Cancel')}
           date={openedAt}
           onCancel={() => setOpenedAt(undefined)}
           onConfirm={(date) => {

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import type { Notifier } from './notifier.types'
@@ -18,7 +19,7 @@ Notifications.setNotificationHandler({
 async function prepareChannel() {
   if (Platform.OS !== 'android') return
   await Notifications.setNotificationChannelAsync(channelId, {
-    name: 'Classes and work',
+    name: t('Classes and work'),
     importance: Notifications.AndroidImportance.HIGH,
   })
 }

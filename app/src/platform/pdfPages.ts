@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { getDocument, TextLayer, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
 // Loaded like this, pdf.js parses in the page and fetches no script of its own.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs'
@@ -87,7 +88,7 @@ export function showPdf(
     const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 })
     for (let number = 1; number <= pdf.numPages; number++) {
       const sheet = document.createElement('section')
-      sheet.ariaLabel = `Page ${number} of ${pdf.numPages}`
+      sheet.ariaLabel = t('Page {page} of {pages}', { page: number, pages: pdf.numPages })
       sheet.style.aspectRatio = `${width} / ${height}`
       sheets.push(sheet)
       into.append(sheet)

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import type Hls from 'hls.js'
 import type { PlayHls } from './playHls.types'
 
@@ -29,7 +30,7 @@ export const playHls: PlayHls = ({ player, view, uri, onBroken, onSoundBlocked }
     }
   }
 
-  video.setAttribute('aria-label', 'The teacher’s video')
+  video.setAttribute('aria-label', t('The teacher’s video'))
   video.addEventListener('loadedmetadata', () => play().catch(() => ended || onBroken()), {
     once: true,
   })

@@ -1,4 +1,4 @@
-import { formatBytes, type Block } from '@hybrid-school/core'
+import { formatBytes, joinFacts, phrase, t, type Block } from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { ApiFailure } from '../../api/failure'
 import { fetchMediaInfo, mediaInfoQuery } from '../../api/media'
@@ -8,7 +8,9 @@ import { useApi } from '../../stores/session'
 import { Banner, Button, Card, Row, Skeleton } from '../ui'
 import { MediaUnavailable, NoMediaYet } from './MediaUnavailable'
 
-const CANNOT_OPEN = 'This file could not be opened. The device may need an app for its type.'
+const CANNOT_OPEN = phrase(
+  'This file could not be opened. The device may need an app for its type.',
+)
 
 interface FileBlockProps {
   block: Pick<Block, 'mediaUrl'>
@@ -45,13 +47,13 @@ function FileCard({ mediaUrl, onOpened }: { mediaUrl: string; onOpened?(): void 
       <Row
         icon={file.contentType.startsWith('image/') ? 'image-outline' : 'document-text-outline'}
         title={file.filename}
-        detail={formatBytes(file.bytes) + (local ? ' · On this device' : '')}
+        detail={joinFacts(formatBytes(file.bytes), !!local && t('On this device'))}
       />
       {error && (
-        <Banner tone="bad" message={error instanceof ApiFailure ? error.message : CANNOT_OPEN} />
+        <Banner tone="bad" message={error instanceof ApiFailure ? error.message : t(CANNOT_OPEN)} />
       )}
       <Button
-        label="Open file"
+        label={t('Open file')}
         icon="open-outline"
         variant="secondary"
         busy={opening.isPending}

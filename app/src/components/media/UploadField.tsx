@@ -1,4 +1,13 @@
-import { formatBytes, MAX_UPLOAD_BYTES, type MediaInfo, type MediaKind } from '@hybrid-school/core'
+import {
+  formatBytes,
+  joinFacts,
+  MAX_UPLOAD_BYTES,
+  phrase,
+  t,
+  type MediaInfo,
+  type MediaKind,
+  type Phrase,
+} from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useEffectEvent } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -11,10 +20,13 @@ import { useUpload } from './useUpload'
 const CONVERSION_POLL_MS = 3000
 const ICONS = { video: 'videocam-outline', file: 'document-text-outline' } as const
 
-const AS_IT_IS = 'Students get this video at full size, and it may not play on every phone.'
-const WARNINGS: Partial<Record<MediaInfo['state'], string>> = {
-  noConverter: `${AS_IT_IS} Ask whoever runs the server to install ffmpeg.`,
-  conversionFailed: `A small copy could not be made. ${AS_IT_IS}`,
+const WARNINGS: Partial<Record<MediaInfo['state'], Phrase>> = {
+  noConverter: phrase(
+    'Students get this video at full size, and it may not play on every phone. Ask whoever runs the server to install ffmpeg.',
+  ),
+  conversionFailed: phrase(
+    'A small copy could not be made. Students get this video at full size, and it may not play on every phone.',
+  ),
 }
 
 interface UploadFieldProps {
@@ -41,9 +53,18 @@ export function UploadField({ kind, mediaUrl, onChange, onPendingChange }: Uploa
         <Row
           icon="cloud-upload-outline"
           title={file.name}
-          detail={`${problem ? 'Stopped' : 'Uploading'} · ${formatBytes(sentBytes)} of ${formatBytes(file.bytes)}`}
+          detail={joinFacts(
+            problem ? t('Stopped') : t('Uploading'),
+            t('{size} of {wholeSize}', {
+              size: formatBytes(sentBytes),
+              wholeSize: formatBytes(file.bytes),
+            }),
+          )}
         >
-          <ProgressBar percent={(sentBytes / file.bytes) * 100} label={`Upload of ${file.name}`} />
+          <ProgressBar
+            percent={(sentBytes / file.bytes) * 100}
+            label={t('Upload of {filename}', { filename: file.name })}
+          />
         </Row>
       ) : (
         !!mediaUrl && <Uploaded kind={kind} mediaUrl={mediaUrl} />
@@ -52,8 +73,8 @@ export function UploadField({ kind, mediaUrl, onChange, onPendingChange }: Uploa
       {!!problem && <Banner tone="bad" message={problem} />}
       {file ? (
         <Inline>
-          {!!problem && <Button compact label="Retry upload" onPress={retry} />}
-          <Button compact variant="secondary" label="Cancel upload" onPress={cancel} />
+          {!!problem && <Button compact label={t('Retry upload')} onPress={retry} />}
+          <Button compact variant="secondary" label={t('Cancel upload')} onPress={cancel} />
         </Inline>
       ) : (
         <Inline>
@@ -61,10 +82,16 @@ export function UploadField({ kind, mediaUrl, onChange, onPendingChange }: Uploa
             compact
             variant="secondary"
             icon="cloud-upload-outline"
-            label={mediaUrl ? `Replace ${kind}` : `Choose a ${kind}`}
+            label={
+              mediaUrl
+                ? t('{kind, select, video {Replace video} other {Replace file}}', { kind })
+                : t('{kind, select, video {Choose a video} other {Choose a file}}', { kind })
+            }
             onPress={choose}
           />
-          <Text variant="caption">Up to {formatBytes(MAX_UPLOAD_BYTES[kind])}</Text>
+          <Text variant="caption">
+            {t('Up to {size}', { size: formatBytes(MAX_UPLOAD_BYTES[kind]) })}
+          </Text>
         </Inline>
       )}
     </Stack>
@@ -72,9 +99,9 @@ export function UploadField({ kind, mediaUrl, onChange, onPendingChange }: Uploa
 }
 
 function describeUpload({ state, bytes }: MediaInfo) {
-  if (state === 'uploading') return 'This upload did not finish. Choose it again.'
-  if (state === 'converting') return 'Uploaded · Making a small copy for phones'
-  return `Uploaded · Students download ${formatBytes(bytes)}`
+  if (state === 'uploading') return t('This upload did not finish. Choose it again.')
+  if (state === 'converting') return t('Uploaded · Making a small copy for phones')
+  return t('Uploaded · Students download {size}', { size: formatBytes(bytes) })
 }
 
 function Uploaded({ kind, mediaUrl }: { kind: MediaKind; mediaUrl: string }) {
@@ -88,10 +115,12 @@ function Uploaded({ kind, mediaUrl }: { kind: MediaKind; mediaUrl: string }) {
     <>
       <Row
         icon={ICONS[kind]}
-        title={data?.filename ?? `Your ${kind}`}
+        title={
+          data?.filename ?? t('{kind, select, video {Your video} other {Your file}}', { kind })
+        }
         detail={data ? describeUpload(data) : unknown}
       />
-      {!!warning && <Banner icon="warning-outline" message={warning} />}
+      {!!warning && <Banner icon="warning-outline" message={t(warning)} />}
     </>
   )
 }

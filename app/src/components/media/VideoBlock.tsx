@@ -1,4 +1,4 @@
-import type { Block } from '@hybrid-school/core'
+import { t, type Block } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useRef, useState } from 'react'
 import { ActivityIndicator } from 'react-native'
@@ -40,7 +40,7 @@ function Video({
   // A new link restarts the player, so only a new attempt asks for one.
   const remote = useQuery({
     ...info,
-    queryKey: [...info.queryKey, `attempt ${attempt.number}`],
+    queryKey: [...info.queryKey, `attempt-${attempt.number}`],
     enabled: local === null,
     staleTime: 'static',
   })
@@ -64,7 +64,7 @@ function Video({
   if (!source) {
     return (
       <VideoFrame>
-        <ActivityIndicator aria-label="Loading the video" color={colors.onNavy} />
+        <ActivityIndicator aria-label={t('Loading the video')} color={colors.onNavy} />
       </VideoFrame>
     )
   }

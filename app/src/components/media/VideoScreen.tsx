@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { VideoView } from 'expo-video'
 import { useEffectEvent, useLayoutEffect, useState, type ReactNode, type RefObject } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
@@ -98,7 +99,7 @@ export function VideoScreen({ uri, posterUri, place, onPlayback, onError }: Vide
         playsInline
       />
       {!started && (
-        <Tappable aria-label="Play video" onPress={() => player.play()} style={styles.cover}>
+        <Tappable aria-label={t('Play video')} onPress={() => player.play()} style={styles.cover}>
           {!!posterUri && (
             <Image
               aria-hidden

@@ -1,4 +1,4 @@
-import { t, uploadSizeProblem, type MediaKind } from '@hybrid-school/core'
+import { phrase, t, uploadSizeProblem, type MediaKind } from '@hybrid-school/core'
 import { onlineManager } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { ApiFailure, isOffline, isRefusal } from '../../api/failure'
@@ -7,7 +7,7 @@ import type { PickedFile } from '../../platform/pickFile.types'
 import { useAccount, useApi } from '../../stores/session'
 import { uploadFile } from './uploadFile'
 
-const UNREADABLE = 'This file could not be read. Choose it again.'
+const UNREADABLE = phrase('This file could not be read. Choose it again.')
 
 const FIRST_RETRY_MS = 2_000
 const LAST_RETRY_MS = 30_000
@@ -35,8 +35,8 @@ function awaitNextTry(error: unknown, failures: number, tryAgain: () => void) {
 }
 
 function describeFailure(error: unknown) {
-  if (isOffline(error)) return 'The connection was lost. The upload goes on when it is back.'
-  return error instanceof ApiFailure ? error.message : UNREADABLE
+  if (isOffline(error)) return t('The connection was lost. The upload goes on when it is back.')
+  return error instanceof ApiFailure ? error.message : t(UNREADABLE)
 }
 
 /** One upload at a time. It is pending from the choice of a file until it ends or is cancelled. */
@@ -88,7 +88,7 @@ export function useUpload(kind: MediaKind, onUploaded: (mediaUrl: string) => voi
   }, [api, accountKey, kind, attempt])
 
   async function choose() {
-    const file = await pickFile(kind).catch(() => setProblem(UNREADABLE))
+    const file = await pickFile(kind).catch(() => setProblem(t(UNREADABLE)))
     if (!file) return
     const refusal = uploadSizeProblem(kind, file.bytes)
     if (refusal) return setProblem(t(refusal))

@@ -1,6 +1,14 @@
 'use dom'
 
-import { countVisibleCharacters, isRichText } from '@hybrid-school/core'
+import {
+  countVisibleCharacters,
+  inLocale,
+  isRichText,
+  phrase,
+  t,
+  type Locale,
+  type Phrase,
+} from '@hybrid-school/core'
 import { Extension, getHTMLFromFragment } from '@tiptap/core'
 import type { Node } from '@tiptap/pm/model'
 import { Plugin } from '@tiptap/pm/state'
@@ -8,10 +16,10 @@ import { EditorContent, useEditor, useEditorState, type Editor } from '@tiptap/r
 import { StarterKit } from '@tiptap/starter-kit'
 import type { DOMProps } from 'expo/dom'
 import { useEffect, useRef, useState } from 'react'
-import { editorStyles, scaledText } from './editorStyles'
+import { EDITOR_CSS, scaledText } from './editorStyles'
 
 interface Tool {
-  label: string
+  label: Phrase
   /** The mark or node that it switches, which also styles its sign. */
   name: string
   sign: string
@@ -19,18 +27,28 @@ interface Tool {
 }
 
 const TOOLS: Tool[] = [
-  { label: 'Bold', name: 'bold', sign: 'B', toggle: (chain) => chain.toggleBold() },
-  { label: 'Italic', name: 'italic', sign: 'I', toggle: (chain) => chain.toggleItalic() },
-  { label: 'Underline', name: 'underline', sign: 'U', toggle: (chain) => chain.toggleUnderline() },
+  { label: phrase('Bold'), name: 'bold', sign: 'B', toggle: (chain) => chain.toggleBold() },
+  { label: phrase('Italic'), name: 'italic', sign: 'I', toggle: (chain) => chain.toggleItalic() },
   {
-    label: 'Heading',
+    label: phrase('Underline'),
+    name: 'underline',
+    sign: 'U',
+    toggle: (chain) => chain.toggleUnderline(),
+  },
+  {
+    label: phrase(/* translators: a style of text */ 'Heading'),
     name: 'heading',
     sign: 'H',
     toggle: (chain) => chain.toggleHeading({ level: 2 }),
   },
-  { label: 'Bullets', name: 'bulletList', sign: '•', toggle: (chain) => chain.toggleBulletList() },
   {
-    label: 'Numbered list',
+    label: phrase('Bullets'),
+    name: 'bulletList',
+    sign: '•',
+    toggle: (chain) => chain.toggleBulletList(),
+  },
+  {
+    label: phrase('Numbered list'),
     name: 'orderedList',
     sign: '1.',
     toggle: (chain) => chain.toggleOrderedList(),
@@ -62,6 +80,8 @@ function lengthLimit(maxCharacters: number, onRefused: () => void) {
 }
 
 interface EditorPageProps {
+  /** On a phone this page runs in a web view, whose copy of the catalogue knows no reader. */
+  locale: Locale
   label: string
   value: string
   invalid: boolean
@@ -87,6 +107,7 @@ const htmlOf = (editor: Editor) => (editor.isEmpty ? '' : editor.getHTML())
 
 /** On a phone this runs in a web view: props arrive late, as JSON. Expo needs a default export. */
 export default function EditorPage({
+  locale,
   label,
   value,
   invalid,
@@ -134,14 +155,17 @@ export default function EditorPage({
 
   return (
     <div className="rich-text">
-      <style>{editorStyles}</style>
-      <div role="toolbar" aria-label={`Formatting for ${label}`}>
+      <style>{EDITOR_CSS}</style>
+      <div
+        role="toolbar"
+        aria-label={inLocale(locale, () => t('Formatting for {label}', { label }))}
+      >
         {TOOLS.map((tool, index) => (
           <button
             key={tool.name}
             type="button"
             className={tool.name}
-            aria-label={tool.label}
+            aria-label={inLocale(locale, () => t(tool.label))}
             aria-pressed={active[index]}
             // Taking the focus would close the phone's keyboard.
             onMouseDown={(event) => event.preventDefault()}

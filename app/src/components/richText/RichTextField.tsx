@@ -1,4 +1,4 @@
-import { countVisibleCharacters } from '@hybrid-school/core'
+import { countVisibleCharacters, currentLocale, t } from '@hybrid-school/core'
 import { useMemo, useRef, useState } from 'react'
 import { ActivityIndicator, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, space } from '../../theme'
@@ -21,8 +21,6 @@ const WEB_VIEW = {
   containerStyle: { flex: 1 },
   style: { flex: 1 },
 } as const
-
-const count = (number: number) => number.toLocaleString('en')
 
 interface RichTextFieldProps {
   label: string
@@ -48,8 +46,12 @@ export function RichTextField({
   // Android may end a web view in the background, and that one can never be used again.
   const [restarts, setRestarts] = useState(0)
   const { fontScale } = useWindowDimensions()
-  const tally = `${count(used)}${maxCharacters ? ` of ${count(maxCharacters)}` : ''} characters`
-  const problem = tooLong ? `${tally}. That would go over the limit, so it was not added.` : error
+  const tally = maxCharacters
+    ? t('{used, number} of {maxCharacters, plural, other {# characters}}', { used, maxCharacters })
+    : t('{used, plural, other {# characters}}', { used })
+  const problem = tooLong
+    ? t('{tally}. That would go over the limit, so it was not added.', { tally })
+    : error
 
   return (
     <Field label={label} hint={tally} error={problem}>
@@ -57,6 +59,7 @@ export function RichTextField({
         {module ? (
           <module.default
             key={restarts}
+            locale={currentLocale()}
             label={label}
             value={value}
             invalid={!!problem}
@@ -75,11 +78,11 @@ export function RichTextField({
           <View style={styles.waiting}>
             {failed ? (
               <>
-                <Text centered>The editor did not load. What you wrote before is kept.</Text>
-                <Button compact variant="secondary" label="Retry" onPress={retry} />
+                <Text centered>{t('The editor did not load. What you wrote before is kept.')}</Text>
+                <Button compact variant="secondary" label={t('Retry')} onPress={retry} />
               </>
             ) : (
-              <ActivityIndicator aria-label="Loading the editor" color={colors.muted} />
+              <ActivityIndicator aria-label={t('Loading the editor')} color={colors.muted} />
             )}
           </View>
         )}

@@ -8,7 +8,7 @@ export const scaledText = (scale: number) => ({
 })
 
 // A phone's web view does not have the app's fonts, and uses the system's.
-export const editorStyles = `
+export const EDITOR_CSS = `
 .rich-text { position: absolute; inset: 0; display: flex; flex-direction: column;
   font: ${fontSize}px/${lineHeight}px ${fonts.body}, system-ui, sans-serif; color: ${colors.text} }
 .rich-text [role=toolbar] { display: flex; padding: 2px ${space.xs}px;

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, space, TEXT_SCALE, type ColorName } from '../../theme'
 import { Card } from './Card'
@@ -47,7 +48,15 @@ export function Figures({ items }: { items: readonly Figure[] }) {
           </>
         )
         return onPress ? (
-          <Tappable key={label} aria-label={`${value} ${label}`} style={style} onPress={onPress}>
+          <Tappable
+            key={label}
+            aria-label={t(/* translators: a figure and its caption */ '{value} {label}', {
+              value,
+              label,
+            })}
+            style={style}
+            onPress={onPress}
+          >
             {words}
           </Tappable>
         ) : (

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, sizes, space, type ColorName } from '../../theme'
 import { Icon, type IconName } from './Icon'
@@ -29,7 +30,7 @@ export function IconButton({
 }: IconButtonProps) {
   return (
     <Tappable
-      aria-label={count ? `${label}, ${count} new` : label}
+      aria-label={count ? t('{label}, {count, plural, other {# new}}', { label, count }) : label}
       disabled={disabled}
       repeatable={repeatable}
       onPress={onPress}

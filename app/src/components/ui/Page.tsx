@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { NavigationContext } from '@react-navigation/native'
 import { useContext, useEffect, useState, type ReactNode, type Ref } from 'react'
 import {
@@ -108,7 +109,7 @@ function PageHeading({
   const goBack = typeof back === 'function' ? back : () => navigation?.goBack()
   return (
     <>
-      {!!back && <IconButton icon="chevron-back" label="Go back" onPress={goBack} />}
+      {!!back && <IconButton icon="chevron-back" label={t('Go back')} onPress={goBack} />}
       <View style={styles.fill}>
         <Inline style={styles.eyebrow}>
           {!!eyebrow && (
@@ -118,7 +119,7 @@ function PageHeading({
           )}
           {sampleData && !back && (
             <Text variant="eyebrow" color="muted" maxFontSizeMultiplier={1.3}>
-              Sample data
+              {t('Sample data')}
             </Text>
           )}
         </Inline>

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useEffect, useId } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -42,7 +43,7 @@ function QuestionSheet() {
           <Button
             grow
             variant="secondary"
-            label={question.cancelLabel ?? 'Cancel'}
+            label={question.cancelLabel ?? t('Cancel')}
             onPress={decline}
           />
           <Button

@@ -26,14 +26,14 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>) {
   const online = useOnline()
   const { data, error } = query
-  const retry = { label: 'Retry', busy: query.isFetching, onPress: () => void query.refetch() }
+  const retry = { label: t('Retry'), busy: query.isFetching, onPress: () => void query.refetch() }
 
   if (isGone(error)) {
     return (
       <EmptyNote
         icon="lock-closed-outline"
         tone="neutral"
-        title="This is not available."
+        title={t('This is not available.')}
         detail={failureMessage(error)}
       />
     )
@@ -43,7 +43,10 @@ export function QueryView<Data>({
     return (
       <>
         {outdated && (
-          <Banner message="This could not be updated, so it may be out of date." action={retry} />
+          <Banner
+            message={t('This could not be updated, so it may be out of date.')}
+            action={retry}
+          />
         )}
         {children(data)}
       </>
@@ -55,7 +58,7 @@ export function QueryView<Data>({
     <EmptyNote
       icon="alert-circle-outline"
       tone="bad"
-      title="This did not load."
+      title={t('This did not load.')}
       detail={failureMessage(error)}
       action={retry}
     />
@@ -68,15 +71,15 @@ export function OfflineNote({ onRetry }: { onRetry?: () => void }) {
       icon="cloud-offline-outline"
       tone="waiting"
       title={t(OFFLINE_MESSAGE)}
-      detail="This needs a connection. It loads by itself when you are back online."
-      action={onRetry && { label: 'Retry', variant: 'secondary', onPress: onRetry }}
+      detail={t('This needs a connection. It loads by itself when you are back online.')}
+      action={onRetry && { label: t('Retry'), variant: 'secondary', onPress: onRetry }}
     />
   )
 }
 
 /** The amber line over saved content. It draws nothing while online. */
 export function OfflineBanner({
-  message = 'Offline. This is the last saved copy.',
+  message = t('Offline. This is the last saved copy.'),
 }: {
   message?: string
 }) {

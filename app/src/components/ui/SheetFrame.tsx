@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import {
   KeyboardAvoidingView,
@@ -64,7 +65,11 @@ export function SheetFrame({
             <Text variant="heading" level={2} style={styles.fill}>
               {title}
             </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton
+              icon="close"
+              label={t(/* translators: a verb */ 'Close')}
+              onPress={onClose}
+            />
           </View>
           <ChromeContext value={ONE_COLUMN}>
             {scroll ? (

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, space } from '../../theme'
 import { Card } from './Card'
@@ -5,7 +6,7 @@ import { Card } from './Card'
 /** The shape of a list, shown while it loads. */
 export function Skeleton({ rows = 3 }: { rows?: number }) {
   return (
-    <Card accessible role="progressbar" aria-label="Loading" style={styles.card}>
+    <Card accessible role="progressbar" aria-label={t('Loading')} style={styles.card}>
       {Array.from({ length: rows }, (_, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.tile} />

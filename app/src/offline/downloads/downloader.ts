@@ -1,4 +1,4 @@
-import type { DownloadManifest } from '@hybrid-school/core'
+import { phrase, t, type DownloadManifest } from '@hybrid-school/core'
 import { createStore } from 'zustand/vanilla'
 import { ApiFailure, isRefusal } from '../../api/failure'
 import {
@@ -19,10 +19,10 @@ const LAST_RETRY_MS = 60_000
 const MAX_MISMATCHES = 3
 
 const PROBLEMS = {
-  write: 'This device is full. Free some space and try again.',
-  mismatch: 'A file did not arrive as it was sent. Try again, or on another Wi-Fi.',
-  timed: 'A timed test needs a connection to start, so it cannot be downloaded.',
-  unknown: 'This could not be downloaded. Try again.',
+  write: phrase('This device is full. Free some space and try again.'),
+  mismatch: phrase('A file did not arrive as it was sent. Try again, or on another Wi-Fi.'),
+  timed: phrase('A timed test needs a connection to start, so it cannot be downloaded.'),
+  unknown: phrase('This could not be downloaded. Try again.'),
 }
 
 type Activity = Pick<Conditions, 'connection' | 'activeId' | 'retrying'>
@@ -194,7 +194,7 @@ export class Downloader {
         return await this.fetchItem(target, signal)
       } catch (error) {
         if (!(error instanceof FileMismatch)) throw error
-        if (tries === MAX_MISMATCHES) throw new DownloadProblem(PROBLEMS.mismatch)
+        if (tries === MAX_MISMATCHES) throw new DownloadProblem(t(PROBLEMS.mismatch))
       }
     }
   }
@@ -205,7 +205,7 @@ export class Downloader {
       server.fetchItem(itemType, itemId, signal),
       itemType === 'class' ? server.fetchManifest(itemId, signal) : undefined,
     ])
-    if ('timeLimitMin' in item && item.timeLimitMin) throw new DownloadProblem(PROBLEMS.timed)
+    if ('timeLimitMin' in item && item.timeLimitMin) throw new DownloadProblem(t(PROBLEMS.timed))
     if (manifest && manifest.revision !== item.revision) throw new FileMismatch()
 
     const media = HeldMedia.array().parse(manifest?.media ?? [])
@@ -254,12 +254,12 @@ export class Downloader {
     if (error instanceof WriteFailed) {
       return this.editTransfer(itemId, {
         state: 'failed',
-        problem: PROBLEMS.write,
+        problem: t(PROBLEMS.write),
         media: undefined,
       })
     }
     const explained = error instanceof DownloadProblem || error instanceof ApiFailure
-    const problem = explained ? error.message : PROBLEMS.unknown
+    const problem = explained ? error.message : t(PROBLEMS.unknown)
     return this.editTransfer(itemId, { state: 'failed', problem })
   }
 

@@ -1,4 +1,4 @@
-import { formatBytes, PIECE_BYTES, type HashedMediaFile } from '@hybrid-school/core'
+import { formatBytes, PIECE_BYTES, t, type HashedMediaFile } from '@hybrid-school/core'
 import { bytesToHex } from '@noble/hashes/utils.js'
 import { isGone } from '../../api/failure'
 import type { DownloadPorts } from './ports'
@@ -38,7 +38,9 @@ export class FileFetcher {
     const free = await this.ports.storage.files.freeBytes()
     const short = bytes + SPARE_BYTES - (free ?? Infinity)
     if (bytes === 0 || short <= 0) return
-    throw new DownloadProblem(`Not enough space. Free ${formatBytes(short)} and try again.`)
+    throw new DownloadProblem(
+      t('Not enough space. Free {size} and try again.', { size: formatBytes(short) }),
+    )
   }
 
   /** How much of a stored file is right. A kill or a power cut can leave a torn end. */

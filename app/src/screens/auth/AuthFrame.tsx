@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useEffect, useState, type ReactNode } from 'react'
 import {
   Keyboard,
@@ -54,10 +55,10 @@ export function AuthFrame({ title, detail, children }: AuthFrameProps) {
           <View style={[styles.brand, roomy && { paddingTop: height / 16 }]}>
             {roomy && <BrandMark size={76} />}
             <Text variant="title" centered>
-              Hybrid School
+              {t('Hybrid School')}
             </Text>
             <Text variant="eyebrow" centered>
-              In class, live or offline
+              {t('In class, live or offline')}
             </Text>
           </View>
         </View>

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useState } from 'react'
 import { fetchHealth } from '../../api/auth'
 import { createApiClient } from '../../api/client'
@@ -20,17 +21,19 @@ export function ChooseServer({ current, onDone }: { current: string | null; onDo
   const submit = () => (serverUrl ? connect.send(serverUrl) : setMalformed(true))
   const unanswered =
     connect.error &&
-    `No Hybrid School server answered at ${serverUrl}. Check the address and your connection.`
+    t('No Hybrid School server answered at {address}. Check the address and your connection.', {
+      address: serverUrl ?? typed,
+    })
 
   return (
     <AuthFrame
-      title="Find your school"
-      detail="Your school gives you this address. You enter it once."
+      title={t('Find your school')}
+      detail={t('Your school gives you this address. You enter it once.')}
     >
       <TextField
         onNavy
-        label="Server address"
-        placeholder="learn.myschool.org"
+        label={t('Server address')}
+        placeholder={t(/* translators: an example of an address */ 'learn.myschool.org')}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
@@ -43,13 +46,17 @@ export function ChooseServer({ current, onDone }: { current: string | null; onDo
         onSubmitEditing={submit}
         hint={
           serverUrl?.startsWith('http:')
-            ? "Not encrypted. Use it only on your school's own Wi-Fi."
+            ? t("Not encrypted. Use it only on your school's own Wi-Fi.")
             : undefined
         }
-        error={malformed ? 'Enter an address such as learn.myschool.org.' : unanswered}
+        error={malformed ? t('Enter an address such as learn.myschool.org.') : unanswered}
       />
-      <SubmitButton label="Connect" request={connect} onPress={submit} />
-      {!!current && <Button variant="linkOnNavy" label="Cancel" onPress={onDone} />}
+      <SubmitButton
+        label={t(/* translators: a verb */ 'Connect')}
+        request={connect}
+        onPress={submit}
+      />
+      {!!current && <Button variant="linkOnNavy" label={t('Cancel')} onPress={onDone} />}
     </AuthFrame>
   )
 }

@@ -1,4 +1,4 @@
-import { compareText } from '@hybrid-school/core'
+import { compareText, t } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Button, Stack, Text } from '../../components/ui'
 import { serverIsFixed } from '../../platform/defaultServer'
@@ -17,7 +17,13 @@ export function Entrance() {
   const { accounts, serverUrl } = useDevice()
   const [step, setStep] = useState<Step>({ name: 'people' })
   const showPeople = () => setStep({ name: 'people' })
-  const back = <Button variant="linkOnNavy" label="Back" onPress={showPeople} />
+  const back = (
+    <Button
+      variant="linkOnNavy"
+      label={t(/* translators: a button that goes back */ 'Back')}
+      onPress={showPeople}
+    />
+  )
 
   if (step.name === 'unlock') {
     return (
@@ -32,7 +38,7 @@ export function Entrance() {
     return (
       <SignIn serverUrl={step.account.serverUrl} knownEmail={step.account.user.email}>
         <Text color="onNavyMuted" centered>
-          Signing in clears your PIN. Your unsent work and downloads are kept.
+          {t('Signing in clears your PIN. Your unsent work and downloads are kept.')}
         </Text>
         {back}
       </SignIn>
@@ -41,7 +47,10 @@ export function Entrance() {
   if (step.name === 'people' && accounts.length > 0) {
     const byName = [...accounts].sort((a, b) => compareText(a.user.displayName, b.user.displayName))
     return (
-      <AuthFrame title="Who are you?" detail="Each person's work stays separate on this device.">
+      <AuthFrame
+        title={t('Who are you?')}
+        detail={t("Each person's work stays separate on this device.")}
+      >
         <Stack gap="sm">
           {byName.map((account) => (
             <PersonButton
@@ -59,7 +68,7 @@ export function Entrance() {
         <Button
           variant="accent"
           icon="add"
-          label="Add an account"
+          label={t('Add an account')}
           onPress={() => setStep({ name: 'add' })}
         />
       </AuthFrame>
@@ -78,7 +87,7 @@ export function Entrance() {
           </Text>
           <Button
             variant="linkOnNavy"
-            label="Change server"
+            label={t('Change server')}
             onPress={() => setStep({ name: 'server' })}
           />
         </Stack>

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { Button } from '../../components/ui'
@@ -22,7 +23,7 @@ export function NewPin({ onNavy, onSaved }: { onNavy?: boolean; onSaved?: () => 
   const save = useMutation({
     mutationFn: (pin: string) => setPin(key, pin),
     onSuccess: () => onSaved?.(),
-    onError: () => startOver('The PIN could not be saved. Try again.'),
+    onError: () => startOver(t('The PIN could not be saved. Try again.')),
   })
 
   function type(typed: string) {
@@ -31,7 +32,7 @@ export function NewPin({ onNavy, onSaved }: { onNavy?: boolean; onSaved?: () => 
     setDigits('')
     if (!first) setFirst(typed)
     else if (typed === first) save.mutate(typed)
-    else startOver('The two PINs were different. Start again.')
+    else startOver(t('The two PINs were different. Start again.'))
   }
 
   return (
@@ -39,7 +40,7 @@ export function NewPin({ onNavy, onSaved }: { onNavy?: boolean; onSaved?: () => 
       secret
       onNavy={onNavy}
       hideLabel={false}
-      label={first ? 'Repeat the PIN' : 'New PIN'}
+      label={first ? t('Repeat the PIN') : t('New PIN')}
       length={PIN_LENGTH}
       value={digits}
       onChange={type}
@@ -53,11 +54,18 @@ export function RequiredPin() {
   const account = useAccount()
   return (
     <AuthFrame
-      title="Choose a PIN"
-      detail={`Other people use this device. ${PIN_LENGTH} digits keep your account yours, even offline.`}
+      title={t('Choose a PIN')}
+      detail={t(
+        'Other people use this device. {length} digits keep your account yours, even offline.',
+        { length: PIN_LENGTH },
+      )}
     >
       <NewPin onNavy />
-      <Button variant="linkOnNavy" label="Sign out" onPress={() => void confirmSignOut(account)} />
+      <Button
+        variant="linkOnNavy"
+        label={t('Sign out')}
+        onPress={() => void confirmSignOut(account)}
+      />
     </AuthFrame>
   )
 }

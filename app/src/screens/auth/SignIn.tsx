@@ -3,7 +3,10 @@ import {
   CODE_LENGTH,
   CodeCheck,
   CodeRequest,
+  phrase,
+  t,
   type CodeDelivery,
+  type Phrase,
   type SignedIn,
 } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
@@ -20,18 +23,18 @@ import { closeAccount } from './signOut'
 import { SubmitButton } from './SubmitButton'
 import { usePatientRequest } from './usePatientRequest'
 
-const CODE_WORDS: Record<CodeDelivery, { promise: string; whereToLook: string }> = {
+const CODE_WORDS: Record<CodeDelivery, { promise: Phrase; whereToLook: Phrase }> = {
   mailed: {
-    promise: 'We will e-mail you a code. There is no password.',
-    whereToLook: 'Check your e-mail',
+    promise: phrase('We will e-mail you a code. There is no password.'),
+    whereToLook: phrase('Check your e-mail'),
   },
   printed: {
-    promise: 'This server sends no e-mail. It prints your code where it was started.',
-    whereToLook: 'Look where the server runs',
+    promise: phrase('This server sends no e-mail. It prints your code where it was started.'),
+    whereToLook: phrase('Look where the server runs'),
   },
   none: {
-    promise: 'This server sends no e-mail. Ask your administrator for a code.',
-    whereToLook: 'Enter your code',
+    promise: phrase('This server sends no e-mail. Ask your administrator for a code.'),
+    whereToLook: phrase('Enter your code'),
   },
 }
 
@@ -72,10 +75,10 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
   if (step === 'unlinked') {
     return (
       <AuthFrame
-        title="Your account is not linked to a school yet."
-        detail={`Ask your school to add ${email}, then sign in again.`}
+        title={t('Your account is not linked to a school yet.')}
+        detail={t('Ask your school to add {email}, then sign in again.', { email })}
       >
-        <Button variant="accent" label="Back to sign-in" onPress={() => setStep('email')} />
+        <Button variant="accent" label={t('Back to sign-in')} onPress={() => setStep('email')} />
       </AuthFrame>
     )
   }
@@ -84,7 +87,7 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
       <CodeStep
         api={api}
         email={email}
-        title={CODE_WORDS[step === 'asked' ? codes : 'none'].whereToLook}
+        title={t(CODE_WORDS[step === 'asked' ? codes : 'none'].whereToLook)}
         codes={codes}
         onSignedIn={finish}
         onBack={() => setStep('email')}
@@ -92,8 +95,8 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
     )
   }
   return (
-    <AuthFrame title="Sign in" detail={sampleData ? undefined : CODE_WORDS[codes].promise}>
-      <OfflineBanner message="You are offline. Signing in needs a connection." />
+    <AuthFrame title={t('Sign in')} detail={sampleData ? undefined : t(CODE_WORDS[codes].promise)}>
+      <OfflineBanner message={t('You are offline. Signing in needs a connection.')} />
       {sampleData && <DemoAccounts api={api} onlyEmail={knownEmail} onSignedIn={finish} />}
       <EmailForm
         api={api}
@@ -132,8 +135,8 @@ function EmailForm({ api, email, canAsk, onNext }: EmailFormProps) {
     <>
       <TextField
         onNavy
-        label="E-mail address"
-        placeholder="name@school.org"
+        label={t('E-mail address')}
+        placeholder={t(/* translators: an example of an address */ 'name@school.org')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -143,11 +146,11 @@ function EmailForm({ api, email, canAsk, onNext }: EmailFormProps) {
         onSubmitEditing={canAsk ? send : goOn}
         error={fieldState.error?.message ?? request.error}
       />
-      {canAsk && <SubmitButton label="Send code" request={request} onPress={send} />}
+      {canAsk && <SubmitButton label={t('Send code')} request={request} onPress={send} />}
       {/* For a code from an administrator, which asking for another would only confuse. */}
       <Button
         variant={canAsk ? 'linkOnNavy' : 'accent'}
-        label="I already have a code"
+        label={t('I already have a code')}
         onPress={goOn}
       />
     </>
@@ -176,14 +179,17 @@ function CodeStep({ api, email, title, codes, onSignedIn, onBack }: CodeStepProp
     await requestCode(api, email)
     reset()
     verify.clearError()
-    toast(codes === 'printed' ? 'The server printed a new code.' : 'We sent a new code.')
+    toast(codes === 'printed' ? t('The server printed a new code.') : t('We sent a new code.'))
   })
   const submit = () => void handleSubmit((form) => verify.send(form.code))()
   return (
-    <AuthFrame title={title} detail={`Enter the ${CODE_LENGTH}-digit code for ${email}.`}>
+    <AuthFrame
+      title={title}
+      detail={t('Enter the {length}-digit code for {email}.', { length: CODE_LENGTH, email })}
+    >
       <DigitBoxes
         onNavy
-        label="Code"
+        label={t(/* translators: the digits that sign someone in */ 'Code')}
         length={CODE_LENGTH}
         value={field.value}
         onChange={(digits) => {
@@ -194,16 +200,20 @@ function CodeStep({ api, email, title, codes, onSignedIn, onBack }: CodeStepProp
         onSubmit={submit}
         error={resend.error ?? fieldState.error?.message ?? verify.error}
       />
-      <SubmitButton label="Sign in" request={verify} onPress={submit} />
+      <SubmitButton label={t('Sign in')} request={verify} onPress={submit} />
       {codes !== 'none' && (
         <Button
           variant="linkOnNavy"
-          label="Send a new code"
+          label={t('Send a new code')}
           busy={resend.busy}
           onPress={resend.send}
         />
       )}
-      <Button variant="linkOnNavy" label="Back" onPress={onBack} />
+      <Button
+        variant="linkOnNavy"
+        label={t(/* translators: a button that goes back */ 'Back')}
+        onPress={onBack}
+      />
     </AuthFrame>
   )
 }

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Banner, Button } from '../../components/ui'
 import { useAccount } from '../../stores/session'
@@ -13,10 +14,10 @@ export function SignInNotice() {
       icon="key-outline"
       message={
         membership.role === 'student'
-          ? 'Sign in again to send your work. You can keep studying.'
-          : 'Your sign-in has ended.'
+          ? t('Sign in again to send your work. You can keep studying.')
+          : t('Your sign-in has ended.')
       }
-      action={{ label: 'Sign in', onPress: () => navigation.navigate('SignInAgain') }}
+      action={{ label: t('Sign in'), onPress: () => navigation.navigate('SignInAgain') }}
     />
   )
 }
@@ -27,7 +28,7 @@ export function SignInAgain() {
   const leave = () => navigation.goBack()
   return (
     <SignIn serverUrl={serverUrl} knownEmail={user.email} onDone={leave}>
-      <Button variant="linkOnNavy" label="Not now" onPress={leave} />
+      <Button variant="linkOnNavy" label={t('Not now')} onPress={leave} />
     </SignIn>
   )
 }

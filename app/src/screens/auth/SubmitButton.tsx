@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { ActivityIndicator } from 'react-native'
 import { Button, Inline, Text } from '../../components/ui'
 import { colors } from '../../theme'
@@ -14,12 +15,12 @@ export function SubmitButton({ label, request: { busy, slow }, onPress }: Submit
       {slow && (
         <Inline role="status">
           <ActivityIndicator aria-hidden color={colors.onNavyAccent} />
-          <Text color="onNavyAccent">This is taking longer than usual.</Text>
+          <Text color="onNavyAccent">{t('This is taking longer than usual.')}</Text>
         </Inline>
       )}
       <Button
         variant="accent"
-        label={slow ? 'Try again' : label}
+        label={slow ? t('Try again') : label}
         iconAfter={slow ? 'refresh' : 'arrow-forward'}
         busy={busy}
         onPress={onPress}

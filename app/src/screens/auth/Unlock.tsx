@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -15,9 +16,12 @@ interface UnlockProps {
 
 function refusalOf(verdict?: PinVerdict) {
   if (!verdict || verdict.opens) return undefined
-  if (verdict.waitMs === 0) return 'That is not the PIN.'
+  if (verdict.waitMs === 0) return t('That is not the PIN.')
   const minutes = Math.ceil(verdict.waitMs / 60_000)
-  return `Too many wrong tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`
+  return t(
+    'Too many wrong tries. Try again in {minutes, plural, one {# minute} other {# minutes}}.',
+    { minutes },
+  )
 }
 
 export function Unlock({ account, onForgot, onBack }: UnlockProps) {
@@ -36,19 +40,23 @@ export function Unlock({ account, onForgot, onBack }: UnlockProps) {
   return (
     <AuthFrame
       title={account.user.displayName}
-      detail="Enter your PIN. It works with no connection."
+      detail={t('Enter your PIN. It works with no connection.')}
     >
       <DigitBoxes
         onNavy
         secret
-        label="PIN"
+        label={t('PIN')}
         length={PIN_LENGTH}
         value={pin}
         onChange={type}
         error={unlock.error ? failureMessage(unlock.error) : refusalOf(unlock.data)}
       />
-      <Button variant="linkOnNavy" label="I forgot my PIN" onPress={onForgot} />
-      <Button variant="linkOnNavy" label="Back" onPress={onBack} />
+      <Button variant="linkOnNavy" label={t('I forgot my PIN')} onPress={onForgot} />
+      <Button
+        variant="linkOnNavy"
+        label={t(/* translators: a button that goes back */ 'Back')}
+        onPress={onBack}
+      />
     </AuthFrame>
   )
 }

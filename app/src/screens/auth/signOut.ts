@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { revokeToken } from '../../api/auth'
 import { createApiClient } from '../../api/client'
 import { confirm, toast } from '../../components/ui'
@@ -13,15 +14,18 @@ async function leaveDevice(key: string) {
 }
 
 export async function confirmSignOut({ key, serverUrl, membership }: Account) {
-  const kept =
-    (await countUnsent(key)) > 0
-      ? ' Some of your work has not been sent. It stays on this device, and is sent when you sign in here again.'
-      : ''
-  const removed = membership.role === 'student' ? ' Your downloads are removed.' : ''
+  const sentences = [
+    t('You will need a connection and a new code to sign in again.'),
+    membership.role === 'student' && t('Your downloads are removed.'),
+    (await countUnsent(key)) > 0 &&
+      t(
+        'Some of your work has not been sent. It stays on this device, and is sent when you sign in here again.',
+      ),
+  ]
   const confirmed = await confirm({
-    title: 'Sign out?',
-    message: `You will need a connection and a new code to sign in again.${removed}${kept}`,
-    confirmLabel: 'Sign out',
+    title: t('Sign out?'),
+    message: sentences.filter(Boolean).join(' '),
+    confirmLabel: t('Sign out'),
     destructive: true,
   })
   if (!confirmed) return
@@ -36,5 +40,8 @@ export async function confirmSignOut({ key, serverUrl, membership }: Account) {
 /** For an account that its school has closed. What it was shown of other people goes with it. */
 export async function closeAccount(key: string) {
   await leaveDevice(key)
-  toast('Your school has closed this account. Work that was not sent stays on this device.', 'bad')
+  toast(
+    t('Your school has closed this account. Work that was not sent stays on this device.'),
+    'bad',
+  )
 }

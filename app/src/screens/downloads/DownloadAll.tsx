@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { Button, Text } from '../../components/ui'
 import { useDownloadStatuses, useShelf } from '../../offline/downloads/hooks'
 import type { DownloadTarget } from '../../offline/downloads/records'
@@ -8,9 +9,11 @@ import { useDownloadActions } from './useDownloadActions'
 
 /** Downloads are of no use at home unless the app itself starts there. */
 function readiness(ready: number, all: number, appStored?: boolean): [string, ColorName] {
-  if (ready < all) return [`${ready} of ${all} ready`, 'muted']
-  if (appStored === undefined) return ['Almost ready. Stay connected', 'muted']
-  return appStored ? ['Ready for offline', 'good'] : ['Downloaded. Keep this tab open', 'waiting']
+  if (ready < all) return [t('{ready} of {all} ready', { ready, all }), 'muted']
+  if (appStored === undefined) return [t('Almost ready. Stay connected'), 'muted']
+  return appStored
+    ? [t('Ready for offline'), 'good']
+    : [t('Downloaded. Keep this tab open'), 'waiting']
 }
 
 /** One tap for all of `items` that the device lacks, or holds an old copy of. */
@@ -43,7 +46,7 @@ export function DownloadAll({ items }: { items: DownloadTarget[] }) {
     <Button
       variant="link"
       icon="download-outline"
-      label={withSize('Download all', bytes)}
+      label={withSize(t('Download all'), bytes)}
       onPress={() => actions.download(wanted.map(({ item }) => item))}
     />
   )

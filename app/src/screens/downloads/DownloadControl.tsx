@@ -1,4 +1,4 @@
-import { formatBytes } from '@hybrid-school/core'
+import { formatBytes, t } from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
 import { Badge, Button, Icon, RowList, Tappable, Text, type IconName } from '../../components/ui'
 import { useDownloadStatus, useShelf } from '../../offline/downloads/hooks'
@@ -27,14 +27,14 @@ export function DownloadControl({ item, compact }: DownloadControlProps) {
   const actions = useDownloadActions()
   if (!loaded) return null
   if (status.phase === 'downloaded')
-    return <Badge label="Downloaded" tone="good" icon="checkmark" />
+    return <Badge label={t('Downloaded')} tone="good" icon="checkmark" />
 
   if (compact) {
-    const { icon, caption, verb } = compactLook(status)
+    const { icon, caption, action } = compactLook(item, status)
     const color = status.phase === 'failed' || status.phase === 'damaged' ? 'bad' : 'accentText'
     return (
       <Tappable
-        aria-label={`${verb} ${item.title}. ${describeDownload(status)}`}
+        aria-label={t('{action}. {status}', { action, status: describeDownload(status) })}
         onPress={() => (isUnderWay(status) ? actions.pause(item) : actions.download([item]))}
         style={styles.compact}
       >
@@ -52,16 +52,18 @@ export function DownloadControl({ item, compact }: DownloadControlProps) {
     return (
       <View style={styles.wide}>
         <RowList>
-          <TransferRow title="For offline use" item={item} status={status} />
+          <TransferRow title={t('For offline use')} item={item} status={status} />
         </RowList>
       </View>
     )
   }
   const label =
     status.phase === 'outdated'
-      ? 'Update'
+      ? t(/* translators: a verb */ 'Update')
       : withSize(
-          status.phase === 'damaged' ? 'Download again' : 'Download',
+          status.phase === 'damaged'
+            ? t('Download again')
+            : t(/* translators: a verb */ 'Download'),
           status.totalBytes - status.storedBytes,
         )
   return (
@@ -81,29 +83,48 @@ export function useRowDownload(item: DownloadTarget) {
   return isBadge ? { trailing: control } : { action: control }
 }
 
-function compactLook(status: DownloadStatus): { icon: IconName; caption: string; verb: string } {
+function compactLook(
+  { title }: DownloadTarget,
+  status: DownloadStatus,
+): { icon: IconName; caption: string; action: string } {
   const percent = `${percentStored(status)}%`
-  const pause = 'Pause downloading'
+  const pause = t('Pause downloading {title}', { title })
   switch (status.phase) {
     case 'fetching':
-      return { icon: 'pause-circle-outline', caption: percent, verb: pause }
+      return { icon: 'pause-circle-outline', caption: percent, action: pause }
     case 'waitingForWifi':
-      return { icon: 'wifi-outline', caption: 'Waiting', verb: pause }
+      return { icon: 'wifi-outline', caption: t('Waiting'), action: pause }
     case 'queued':
     case 'waitingForConnection':
     case 'waitingForSignIn':
-      return { icon: 'time-outline', caption: 'Waiting', verb: pause }
+      return { icon: 'time-outline', caption: t('Waiting'), action: pause }
     case 'paused':
-      return { icon: 'play-circle-outline', caption: percent, verb: 'Resume downloading' }
+      return {
+        icon: 'play-circle-outline',
+        caption: percent,
+        action: t('Resume downloading {title}', { title }),
+      }
     case 'failed':
-      return { icon: 'alert-circle-outline', caption: 'Retry', verb: 'Retry downloading' }
+      return {
+        icon: 'alert-circle-outline',
+        caption: t('Retry'),
+        action: t('Retry downloading {title}', { title }),
+      }
     case 'damaged':
-      return { icon: 'download-outline', caption: 'Repair', verb: 'Repair' }
+      return {
+        icon: 'download-outline',
+        caption: t(/* translators: a verb */ 'Repair'),
+        action: t('Repair {title}', { title }),
+      }
     case 'outdated':
-      return { icon: 'sync-outline', caption: 'Update', verb: 'Update' }
+      return {
+        icon: 'sync-outline',
+        caption: t(/* translators: a verb */ 'Update'),
+        action: t('Update {title}', { title }),
+      }
     default: {
       const caption = status.totalBytes > 0 ? formatBytes(status.totalBytes) : ''
-      return { icon: 'download-outline', caption, verb: 'Download' }
+      return { icon: 'download-outline', caption, action: t('Download {title}', { title }) }
     }
   }
 }

@@ -1,4 +1,4 @@
-import { formatBytes, sum } from '@hybrid-school/core'
+import { formatBytes, joinFacts, sum, t } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { homeQuery } from '../../api/home'
@@ -29,20 +29,23 @@ export function DownloadsSection() {
   const items = Object.values(downloads).map(
     ({ target }) => listed.find(({ itemId }) => itemId === target.itemId) ?? target,
   )
-  const used = `${formatBytes(sum(Object.values(sizes)))} used`
+  const used = t('{size} used', { size: formatBytes(sum(Object.values(sizes))) })
 
   return (
     <>
       <SectionTitle
-        title="Downloads"
-        note={freeBytes === null ? used : `${used} · ${formatBytes(freeBytes)} free`}
+        title={t('Downloads')}
+        note={joinFacts(
+          used,
+          freeBytes !== null && t('{size} free', { size: formatBytes(freeBytes) }),
+        )}
       />
       {!loaded && <Skeleton rows={2} />}
       {loaded && items.length === 0 && (
         <EmptyNote
           icon="download-outline"
-          title="Nothing on this device yet"
-          detail="On Wi-Fi, tap “Download all” on Home. Then you can study with no connection."
+          title={t('Nothing on this device yet')}
+          detail={t('On Wi-Fi, tap “Download all” on Home. Then you can study with no connection.')}
         />
       )}
       <RowList>
@@ -52,8 +55,8 @@ export function DownloadsSection() {
       </RowList>
       <RowList>
         <CheckRow
-          label="Download on Wi-Fi only"
-          detail="Videos and files wait for Wi-Fi. Your answers are sent on any connection."
+          label={t('Download on Wi-Fi only')}
+          detail={t('Videos and files wait for Wi-Fi. Your answers are sent on any connection.')}
           checked={wifiOnly}
           onChange={actions.setWifiOnly}
         />
@@ -88,7 +91,7 @@ function DownloadRow({ item }: { item: DownloadTarget }) {
             plain
             color="muted"
             icon="trash-outline"
-            label={`Remove ${item.title}`}
+            label={t('Remove {title}', { title: item.title })}
             onPress={() => actions.remove(item)}
           />
         </RowButtons>

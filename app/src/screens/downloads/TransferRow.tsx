@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { IconButton, ProgressBar, Row, type RowProps } from '../../components/ui'
 import type { DownloadTarget } from '../../offline/downloads/records'
 import type { DownloadStatus } from '../../offline/downloads/status'
@@ -13,16 +14,19 @@ interface TransferRowProps extends Pick<RowProps, 'title' | 'icon' | 'onPress'> 
 /** An unfinished download, with its progress and its buttons. */
 export function TransferRow({ item, status, ...row }: TransferRowProps) {
   const actions = useDownloadActions()
+  const { title } = item
   const failed = status.phase === 'failed'
   const main = isUnderWay(status)
     ? ({
         icon: 'pause-circle-outline',
-        label: 'Pause',
+        label: t('Pause downloading {title}', { title }),
         onPress: () => actions.pause(item),
       } as const)
     : ({
         icon: failed ? 'refresh-outline' : 'play-circle-outline',
-        label: failed ? 'Retry' : 'Resume',
+        label: failed
+          ? t('Retry downloading {title}', { title })
+          : t('Resume downloading {title}', { title }),
         onPress: () => actions.download([item]),
       } as const)
   return (
@@ -32,24 +36,19 @@ export function TransferRow({ item, status, ...row }: TransferRowProps) {
       detailColor={failed ? 'bad' : undefined}
       action={
         <RowButtons>
-          <IconButton
-            plain
-            color="accentText"
-            {...main}
-            label={`${main.label} downloading ${item.title}`}
-          />
+          <IconButton plain color="accentText" {...main} />
           <IconButton
             plain
             color="muted"
             icon="close-outline"
-            label={`Cancel downloading ${item.title}`}
+            label={t('Cancel downloading {title}', { title })}
             onPress={() => actions.cancel(item)}
           />
         </RowButtons>
       }
     >
       {!failed && (
-        <ProgressBar percent={percentStored(status)} label={`Download of ${item.title}`} />
+        <ProgressBar percent={percentStored(status)} label={t('Download of {title}', { title })} />
       )}
     </Row>
   )

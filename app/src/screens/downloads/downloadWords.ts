@@ -1,4 +1,4 @@
-import { formatBytes } from '@hybrid-school/core'
+import { formatBytes, joinFacts, t } from '@hybrid-school/core'
 import type { DownloadPhase, DownloadStatus } from '../../offline/downloads/status'
 
 const IN_TRANSFER: DownloadPhase[] = [
@@ -24,21 +24,24 @@ export const withSize = (label: string, bytes: number) =>
   bytes > 0 ? `${label} · ${formatBytes(bytes)}` : label
 
 export function describeDownload({ phase, storedBytes, totalBytes, problem }: DownloadStatus) {
-  const sofar = `${formatBytes(storedBytes)} of ${formatBytes(totalBytes)}`
+  const sofar = t('{size} of {wholeSize}', {
+    size: formatBytes(storedBytes),
+    wholeSize: formatBytes(totalBytes),
+  })
   const waiting = (words: string) =>
     storedBytes > 0 ? `${words} · ${sofar}` : withSize(words, totalBytes)
   const words: Record<DownloadPhase, string> = {
-    absent: withSize('Not downloaded', totalBytes),
-    queued: waiting('Waiting its turn'),
-    waitingForConnection: waiting('Waiting for a connection'),
-    waitingForSignIn: waiting('Sign in again to download'),
-    waitingForWifi: waiting('Waiting for Wi-Fi'),
-    fetching: totalBytes > 0 ? `Downloading · ${sofar}` : 'Downloading',
-    paused: waiting('Paused'),
+    absent: withSize(t('Not downloaded'), totalBytes),
+    queued: waiting(t('Waiting its turn')),
+    waitingForConnection: waiting(t('Waiting for a connection')),
+    waitingForSignIn: waiting(t('Sign in again to download')),
+    waitingForWifi: waiting(t('Waiting for Wi-Fi')),
+    fetching: joinFacts(t('Downloading'), totalBytes > 0 && sofar),
+    paused: waiting(t('Paused')),
     failed: problem ?? '',
-    downloaded: totalBytes > 0 ? formatBytes(totalBytes) : 'No videos or files',
-    outdated: 'Changed since you downloaded it',
-    damaged: 'Part of it is missing. Download it again.',
+    downloaded: totalBytes > 0 ? formatBytes(totalBytes) : t('No videos or files'),
+    outdated: t('Changed since you downloaded it'),
+    damaged: t('Part of it is missing. Download it again.'),
   }
   return words[phase]
 }

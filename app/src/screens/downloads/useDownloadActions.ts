@@ -1,9 +1,10 @@
+import { t } from '@hybrid-school/core'
 import { confirm, toast } from '../../components/ui'
 import { useDownloader } from '../../offline/downloads/hooks'
 import type { DownloadTarget } from '../../offline/downloads/records'
 
 const orSaySo = (change: Promise<void>) =>
-  change.catch(() => toast('This could not be saved. The device may be full.', 'bad'))
+  change.catch(() => toast(t('This could not be saved. The device may be full.'), 'bad'))
 
 export function useDownloadActions() {
   const downloader = useDownloader()
@@ -11,17 +12,19 @@ export function useDownloadActions() {
   async function download(items: DownloadTarget[]) {
     await downloader.download(items)
     const { connection, wifiOnly } = downloader.conditions()
-    if (connection === 'offline') toast('It will download when you are back online.')
+    if (connection === 'offline') toast(t('It will download when you are back online.'))
     else if (connection === 'mobileData' && wifiOnly && items.some((item) => item.mediaBytes)) {
-      toast('It will download on Wi-Fi. You can allow mobile data on the Offline tab.')
+      toast(t('It will download on Wi-Fi. You can allow mobile data on the Offline tab.'))
     }
   }
 
   async function remove({ itemId, title }: DownloadTarget) {
     const confirmed = await confirm({
-      title: `Remove “${title}” from this device?`,
-      message: 'Your progress and answers are kept. You will need a connection to open it again.',
-      confirmLabel: 'Remove',
+      title: t('Remove “{title}” from this device?', { title }),
+      message: t(
+        'Your progress and answers are kept. You will need a connection to open it again.',
+      ),
+      confirmLabel: t('Remove'),
       destructive: true,
     })
     if (confirmed) await downloader.remove(itemId)

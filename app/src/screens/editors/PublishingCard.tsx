@@ -1,4 +1,4 @@
-import { fold, type ItemType } from '@hybrid-school/core'
+import { fold, t, type ItemType } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
@@ -30,7 +30,7 @@ export function PublishingCard({ type }: { type: ItemType }) {
       <Card>
         <Groups />
         <DateTimeField
-          optional
+          clearLabel={t('Clear due date')}
           label="Due date"
           hint={DUE_HINTS[type]}
           error={due.error?.message}

@@ -1,4 +1,4 @@
-import type { Home } from '@hybrid-school/core'
+import { t, type Home } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -17,13 +17,15 @@ export function DoneList({ home, latest }: DoneListProps) {
   const navigation = useNavigation()
   const [open, setOpen] = useState(false)
   const older = home.doneCount - home.done.length
-  const label = `Done (${latest.length + older})`
+  const count = latest.length + older
   return (
-    <Stack role="region" aria-label="Done" gap="xs">
+    <Stack role="region" aria-label={t('Done')} gap="xs">
       <Button
         variant="link"
-        label={label}
-        accessibilityLabel={`${label}, ${open ? 'hide' : 'show'}`}
+        label={t('Done ({count})', { count })}
+        accessibilityLabel={
+          open ? t('Done ({count}), hide', { count }) : t('Done ({count}), show', { count })
+        }
         iconAfter={open ? 'chevron-up' : 'chevron-down'}
         onPress={() => setOpen(!open)}
         style={styles.toggle}
@@ -34,7 +36,7 @@ export function DoneList({ home, latest }: DoneListProps) {
       {open && older > 0 && (
         <Button
           variant="link"
-          label="Show older work"
+          label={t('Show older work')}
           onPress={() => navigation.navigate('FinishedWork')}
         />
       )}

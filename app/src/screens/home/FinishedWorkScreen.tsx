@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { doneQuery } from '../../api/home'
@@ -27,7 +28,7 @@ export function FinishedWorkScreen() {
   useFreshTests(items, query.dataUpdatedAt)
 
   return (
-    <Page back eyebrow="Latest first" title="Finished work" scroll={false}>
+    <Page back eyebrow={t('Latest first')} title={t('Finished work')} scroll={false}>
       <LongRowList
         items={items}
         keyOf={({ itemId }) => itemId}
@@ -42,8 +43,8 @@ export function FinishedWorkScreen() {
                 {items.length === 0 && (
                   <EmptyNote
                     icon="checkmark-done-outline"
-                    title="Nothing finished yet."
-                    detail="Classes and tests appear here once you finish them."
+                    title={t('Nothing finished yet.')}
+                    detail={t('Classes and tests appear here once you finish them.')}
                   />
                 )}
               </>

@@ -1,7 +1,6 @@
-import type { Home } from '@hybrid-school/core'
+import { t, type Home } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { format } from 'date-fns/format'
 import { useCallback, useDeferredValue, useEffect, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import { homeQuery } from '../../api/home'
@@ -19,6 +18,7 @@ import {
 } from '../../components/ui'
 import { useNow, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { SAVED_OFFLINE } from '../../offline/WorkBanner'
+import { dateWords } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
 import { sizes, space } from '../../theme'
 import { DownloadAll } from '../downloads/DownloadAll'
@@ -49,12 +49,12 @@ export function HomeScreen() {
 
   return (
     <Page
-      eyebrow={format(now, 'EEEE d MMMM')}
+      eyebrow={dateWords(now, 'fullDay')}
       title={greeting(now)}
       action={<InboxBell />}
       onRefresh={refetch}
     >
-      {data && <OfflineBanner message={SAVED_OFFLINE} />}
+      {data && <OfflineBanner message={t(SAVED_OFFLINE)} />}
       <QueryView query={home}>{(loaded) => <Sections home={loaded} now={now} />}</QueryView>
     </Page>
   )
@@ -72,14 +72,14 @@ function Sections({ home, now }: { home: Home; now: number }) {
   const downloadable = [...todo, ...recommended].filter(canDownload).map(({ item }) => item)
   return (
     <>
-      <Stack role="region" aria-label="Live now / next">
-        <SectionTitle title="Live now / next" />
+      <Stack role="region" aria-label={t('Live now / next')}>
+        <SectionTitle title={t('Live now / next')} />
         <LiveSessions sessions={home.live} />
       </Stack>
 
-      <Stack role="region" aria-label="To do">
+      <Stack role="region" aria-label={t('To do')}>
         <Inline spread style={styles.heading}>
-          <SectionTitle title="To do" />
+          <SectionTitle title={t('To do')} />
           <DownloadAll items={downloadable} />
         </Inline>
         <RowList>{rowsOf(todo.slice(0, drawn))}</RowList>
@@ -87,18 +87,18 @@ function Sections({ home, now }: { home: Home; now: number }) {
           <EmptyNote
             icon="checkmark-done-outline"
             tone="good"
-            title="Nothing pending."
-            detail="New classes and tests from your teachers appear here."
+            title={t('Nothing pending.')}
+            detail={t('New classes and tests from your teachers appear here.')}
           />
         )}
       </Stack>
       {done.length > 0 && <DoneList home={home} latest={done} />}
 
-      <Stack role="region" aria-label="Recommended for you">
-        <SectionTitle title="Recommended for you" />
+      <Stack role="region" aria-label={t('Recommended for you')}>
+        <SectionTitle title={t('Recommended for you')} />
         <RowList tone="accent">{rowsOf(recommended.slice(0, drawn))}</RowList>
         {recommended.length === 0 && (
-          <Text color="muted">Extra practice from your teachers appears here.</Text>
+          <Text color="muted">{t('Extra practice from your teachers appears here.')}</Text>
         )}
       </Stack>
     </>

@@ -1,4 +1,4 @@
-import type { HomeItem } from '@hybrid-school/core'
+import { t, type HomeItem } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { ProgressBar, Row, type IconName } from '../../components/ui'
 import { useRowDownload } from '../downloads/DownloadControl'
@@ -39,7 +39,7 @@ export function ItemRow({ entry }: { entry: HomeEntry }) {
       onPress={() => open(item)}
       {...(canDownload(entry) && download)}
     >
-      {percent !== undefined && <ProgressBar percent={percent} label="Progress" />}
+      {percent !== undefined && <ProgressBar percent={percent} label={t('Progress')} />}
     </Row>
   )
 }

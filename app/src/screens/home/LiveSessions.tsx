@@ -1,4 +1,11 @@
-import { canJoin, isOver, liveStateAt, type HomeLiveSession } from '@hybrid-school/core'
+import {
+  canJoin,
+  isOver,
+  joinFacts,
+  liveStateAt,
+  t,
+  type HomeLiveSession,
+} from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Button, FocusCard, Row, RowList, Text } from '../../components/ui'
 import { useNow } from '../../offline/StudentWorkProvider'
@@ -14,23 +21,23 @@ export function LiveSessions({ sessions }: { sessions: HomeLiveSession[] }) {
   const [first, ...later] = sessions
     .filter((session) => !isOver(liveStateAt(session, now)))
     .sort((a, b) => Number(b.state === 'live') - Number(a.state === 'live'))
-  if (!first) return <Text color="muted">No live classes are planned.</Text>
+  if (!first) return <Text color="muted">{t('No live classes are planned.')}</Text>
 
   const enter = (sessionId: string) => () => navigation.navigate('LiveRoom', { sessionId })
   const join = ({ id, title }: HomeLiveSession) => ({
-    label: 'Join',
-    accessibilityLabel: `Join ${title}`,
+    label: t(/* translators: a verb */ 'Join'),
+    accessibilityLabel: t('Join {title}', { title }),
     onPress: enter(id),
   })
   const open = canJoin(first, now)
-  const opening = open ? '' : ` · Join opens ${openingWords(first, now)}`
+  const opening = !open && t('Join opens {when}', { when: openingWords(first, now) })
   return (
     <>
       <FocusCard
         icon="videocam"
         eyebrow={sessionTiming(first, now)}
         title={first.title}
-        detail={`With ${first.teacherName}${opening}`}
+        detail={joinFacts(t('With {teacher}', { teacher: first.teacherName }), opening)}
         action={{ ...join(first), iconAfter: 'arrow-forward', disabled: !open }}
       />
       <RowList>
@@ -47,7 +54,7 @@ export function LiveSessions({ sessions }: { sessions: HomeLiveSession[] }) {
             />
           ))}
       </RowList>
-      {!open && <AlertsOffer message="Get a reminder 10 minutes before." />}
+      {!open && <AlertsOffer message={t('Get a reminder 10 minutes before.')} />}
     </>
   )
 }

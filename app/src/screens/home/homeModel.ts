@@ -1,9 +1,9 @@
 import {
-  counted,
   formatPercent,
   joinFacts,
   mergeProgress,
   progressPercent,
+  t,
   toEpochOrNull,
   type Home,
   type HomeItem,
@@ -29,26 +29,32 @@ function due(item: HomeItem, now: number): string | undefined {
   const dueAt = toEpochOrNull(item.dueAt)
   if (dueAt === null) return undefined
   const soon = differenceInCalendarDays(dueAt, now) <= 1
-  return `due ${soon ? dayAndTime(dueAt, now) : dayName(dueAt, now)}`
+  return t('due {when}', { when: soon ? dayAndTime(dueAt, now) : dayName(dueAt, now) })
 }
 
 function overdue(dueAt: number, now: number): string {
   const days = differenceInCalendarDays(now, dueAt)
-  return days === 0 ? 'Overdue today' : `Overdue by ${counted(days, 'day')}`
+  return t('{days, plural, =0 {Overdue today} one {Overdue by # day} other {Overdue by # days}}', {
+    days,
+  })
 }
 
 const lead = ({ itemType, remedialTopic }: HomeItem) =>
-  remedialTopic ? `More practice on ${remedialTopic}` : itemType === 'class' ? 'Class' : 'Test'
+  remedialTopic
+    ? t('More practice on {topic}', { topic: remedialTopic })
+    : itemType === 'class'
+      ? t(/* translators: a lesson */ 'Class')
+      : t('Test')
 
 function classEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry {
   const { completedBlockIds } = mergeProgress(item, classWork(records, item.itemId))
   const percent = progressPercent(item.partIds, completedBlockIds)
   const entry = { item, finished: percent === 100, late: false, closed: false }
-  if (entry.finished) return { ...entry, detail: 'Class · 100% done' }
+  if (entry.finished) return { ...entry, detail: t('Class · 100% done') }
 
   const done = item.partIds.filter((id) => completedBlockIds.includes(id)).length
   const underWay = done > 0 ? { percent } : {}
-  const count = done > 0 && `${done} of ${item.partIds.length} done`
+  const count = done > 0 && t('{done} of {total} done', { done, total: item.partIds.length })
   const dueAt = toEpochOrNull(item.dueAt) ?? Infinity
   return now > dueAt
     ? { ...entry, ...underWay, late: true, detail: joinFacts(overdue(dueAt, now), count) }
@@ -60,32 +66,43 @@ function classEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntr
 }
 
 function resultOf({ attemptState, totalPercent }: Pick<HomeItem, 'attemptState' | 'totalPercent'>) {
-  if (attemptState === 'graded') return `Score ${formatPercent(totalPercent)}`
-  return attemptState === 'awaitingReview' ? 'Awaiting review' : 'Received'
+  if (attemptState === 'graded') return t('Score {score}', { score: formatPercent(totalPercent) })
+  return attemptState === 'awaitingReview' ? t('Awaiting review') : t('Received')
 }
 
 function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry {
   const work = testWork(records, item.itemId)
   const entry = { item, finished: false, late: false, closed: false }
-  const finishedAs = (result: string) => ({ ...entry, finished: true, detail: `Test · ${result}` })
+  const finishedAs = (result: string) => ({
+    ...entry,
+    finished: true,
+    detail: joinFacts(t('Test'), result),
+  })
 
   if (work.stage === 'received') {
     const { state, totalPercent } = work.attempt
     return finishedAs(resultOf({ attemptState: state, totalPercent }))
   }
-  if (work.stage === 'unsent') return finishedAs(work.refusal ? 'Not sent' : 'On this phone')
+  if (work.stage === 'unsent') return finishedAs(work.refusal ? t('Not sent') : t('On this phone'))
   if (work.stage === 'sitting' && work.stopped)
-    return { ...entry, detail: 'Test · closed, not submitted' }
+    return { ...entry, detail: t('Test · closed, not submitted') }
   if (item.attemptState && item.attemptState !== 'inProgress') return finishedAs(resultOf(item))
   if (work.stage === 'sitting' || item.attemptState) {
     const deadlineAt = work.stage === 'sitting' ? work.deadlineAt : null
-    const ends = deadlineAt !== null && `ends ${dayAndTime(deadlineAt, now)}`
-    return { ...entry, detail: joinFacts('Test', 'started', ends) }
+    const ends = deadlineAt !== null && t('ends {when}', { when: dayAndTime(deadlineAt, now) })
+    return {
+      ...entry,
+      detail: joinFacts(
+        t('Test'),
+        t(/* translators: said of a test, in a list of facts */ 'started'),
+        ends,
+      ),
+    }
   }
   if (item.closed || now > (toEpochOrNull(item.dueAt) ?? Infinity)) {
-    return { ...entry, late: true, closed: true, detail: 'Closed' }
+    return { ...entry, late: true, closed: true, detail: t('Closed') }
   }
-  const limit = item.timeLimitMin !== null && `${item.timeLimitMin} min`
+  const limit = item.timeLimitMin !== null && t('{minutes} min', { minutes: item.timeLimitMin })
   return { ...entry, detail: joinFacts(lead(item), due(item, now), limit) }
 }
 
@@ -110,5 +127,5 @@ export const itemsOn = ({ todo, recommended, done }: Home) => [...todo, ...recom
 
 export function greeting(now: number): string {
   const hour = new Date(now).getHours()
-  return hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening'
+  return hour < 12 ? t('Good morning') : hour < 18 ? t('Good afternoon') : t('Good evening')
 }

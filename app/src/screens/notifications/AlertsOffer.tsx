@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { Banner } from '../../components/ui'
 import { useNoticePermission } from './hooks'
 
@@ -10,7 +11,7 @@ export function AlertsOffer({ message }: { message: string }) {
       tone="accent"
       icon="notifications-outline"
       message={message}
-      action={{ label: 'Turn on', accessibilityLabel: 'Turn on notifications', onPress: ask }}
+      action={{ label: t('Turn on'), accessibilityLabel: t('Turn on notifications'), onPress: ask }}
     />
   )
 }

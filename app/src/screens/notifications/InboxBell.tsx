@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { inboxQuery, unreadOf } from '../../api/notifications'
@@ -10,7 +11,7 @@ export function InboxBell() {
   return (
     <IconButton
       icon="notifications-outline"
-      label="Notifications"
+      label={t('Notifications')}
       count={unreadOf(data).length}
       onPress={() => navigation.navigate('Inbox')}
     />

@@ -49,7 +49,7 @@ const ICONS: Record<NotificationKind, IconName> = {
 export function InboxScreen() {
   const query = useQuery({ ...inboxQuery(useApi()), staleTime: 0 })
   return (
-    <Page back title="Notifications" scroll={false}>
+    <Page back title={t('Notifications')} scroll={false}>
       <QueryView query={query}>{(inbox) => <InboxList inbox={inbox} />}</QueryView>
     </Page>
   )
@@ -69,11 +69,16 @@ function InboxList({ inbox }: { inbox: InboxNotification[] }) {
       header={
         <>
           <OfflineBanner />
-          <AlertsOffer message="Hear of new work and live classes on this device." />
+          <AlertsOffer message={t('Hear of new work and live classes on this device.')} />
           {unreadIds.length > 0 && (
             <SectionTitle
-              title={`${unreadIds.length} new`}
-              action={{ label: 'Mark all read', onPress: () => markRead(api, queries, unreadIds) }}
+              title={t(/* translators: notifications */ '{count, plural, other {# new}}', {
+                count: unreadIds.length,
+              })}
+              action={{
+                label: t('Mark all read'),
+                onPress: () => markRead(api, queries, unreadIds),
+              }}
             />
           )}
         </>
@@ -86,24 +91,33 @@ function InboxList({ inbox }: { inbox: InboxNotification[] }) {
             .join(' · ')}
           icon={ICONS[entry.kind]}
           tone={entry.read ? 'neutral' : 'accent'}
-          trailing={!entry.read && <Badge label="New" tone="accent" />}
+          trailing={
+            !entry.read && (
+              <Badge label={t(/* translators: said of a notification */ 'New')} tone="accent" />
+            )
+          }
           onPress={() => open(entry)}
         >
-          <Text variant="caption">{`Sent ${dayAndTime(Date.parse(entry.createdAt), now)}`}</Text>
+          <Text variant="caption">
+            {t('Sent {when}', { when: dayAndTime(Date.parse(entry.createdAt), now) })}
+          </Text>
         </Row>
       )}
       empty={
         <EmptyNote
           icon="notifications-outline"
-          title="No notifications"
-          detail={`Live classes, new work and marked essays show here for ${NOTIFICATION_DAYS} days.`}
+          title={t('No notifications')}
+          detail={t('Live classes, new work and marked essays show here for {days} days.', {
+            days: NOTIFICATION_DAYS,
+          })}
         />
       }
       footer={
         permission === 'denied' && (
           <Text variant="caption">
-            Notifications are turned off in this device’s settings. Everything still shows here, and
-            on the bell.
+            {t(
+              'Notifications are turned off in this device’s settings. Everything still shows here, and on the bell.',
+            )}
           </Text>
         )
       }

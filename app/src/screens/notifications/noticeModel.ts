@@ -6,7 +6,7 @@ import {
   type HomeLiveSession,
   type InboxNotification,
 } from '@hybrid-school/core'
-import { format } from 'date-fns/format'
+import { dateWords } from '../../offline/timeWords'
 import type { Notice } from '../../platform/notifier.types'
 
 /** More than this at once, as after a week away, are shown as one. */
@@ -17,16 +17,18 @@ export const SUMMARY_ID = 'inbox/all'
 /** A date in full, since "tomorrow" goes stale in the tray. */
 export function describeTime({ at, sessionId }: InboxNotification): string | undefined {
   if (!at) return undefined
-  const time = format(at, 'EEE d MMM, HH:mm')
-  return sessionId ? time : `due ${time}`
+  const when = dateWords(at, 'dayAndTime')
+  return sessionId ? when : t('due {when}', { when })
 }
 
 export const noticeIdOf = ({ id }: InboxNotification) => `inbox/${id}`
 
 export function noticesFor(arrived: InboxNotification[]): Notice[] {
   if (arrived.length > MOST_SHOWN_APART) {
-    const title = `${arrived.length} new notifications`
-    return [{ id: SUMMARY_ID, title, body: 'Open your inbox to read them.' }]
+    const title = t('{count, plural, one {# new notification} other {# new notifications}}', {
+      count: arrived.length,
+    })
+    return [{ id: SUMMARY_ID, title, body: t('Open your inbox to read them.') }]
   }
   return arrived.map((entry) => ({
     id: noticeIdOf(entry),
@@ -41,8 +43,11 @@ export const remindersFor = (sessions: HomeLiveSession[]) =>
     at: joinOpensAt(session),
     notice: {
       id: `reminder/${session.id}/${Date.parse(session.startAt)}`,
-      title: `Live class at ${format(session.startAt, 'HH:mm')}`,
-      body: `${session.title}, with ${session.teacherName}. You can join now.`,
+      title: t('Live class at {time}', { time: dateWords(session.startAt, 'time') }),
+      body: t('{title}, with {teacher}. You can join now.', {
+        title: session.title,
+        teacher: session.teacherName,
+      }),
     },
   }))
 

@@ -1,4 +1,4 @@
-import { counted } from '@hybrid-school/core'
+import { phrase, t, type Phrase } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useOnline } from '../../api/connectivity'
@@ -34,18 +34,24 @@ import { lastSentAt, workLines, type Whereabouts, type WorkLine } from './workLi
 /** All unsent work is always listed. Of the rest, this many show until more are asked for. */
 const RECENT = 5
 
-const TONES: Record<Whereabouts, Tone> = {
-  'Not sent': 'bad',
-  'On this phone': 'waiting',
-  Received: 'neutral',
-  Marked: 'good',
+const BADGES: Record<Whereabouts, { label: Phrase; tone: Tone }> = {
+  refused: { label: phrase('Not sent'), tone: 'bad' },
+  waiting: { label: phrase('On this phone'), tone: 'waiting' },
+  received: { label: phrase('Received'), tone: 'neutral' },
+  marked: {
+    label: phrase(/* translators: said of work that has its score */ 'Marked'),
+    tone: 'good',
+  },
 }
 
-const WHY_WAITING: Record<SendProblem, string> = {
-  unreachable:
+const WHY_WAITING: Record<SendProblem, Phrase> = {
+  unreachable: phrase(
     'The school could not be reached. Your work goes by itself when you are back online.',
-  serverBusy: "The school's server has a problem. Your work goes by itself when it is back.",
-  signInNeeded: 'Sign in again to send your work. Nothing is lost.',
+  ),
+  serverBusy: phrase(
+    "The school's server has a problem. Your work goes by itself when it is back.",
+  ),
+  signInNeeded: phrase('Sign in again to send your work. Nothing is lost.'),
 }
 
 export function OfflineScreen() {
@@ -60,30 +66,38 @@ export function OfflineScreen() {
     now,
   )
   const count = (where: Whereabouts) => lines.filter((line) => line.whereabouts === where).length
-  const waiting = count('On this phone')
-  const refused = count('Not sent')
+  const waiting = count('waiting')
+  const refused = count('refused')
   const shown = showAll ? lines : lines.slice(0, waiting + refused + RECENT)
   const sentAt = lastSentAt(records)
 
   return (
-    <Page eyebrow="Your phone" title="Offline study" onRefresh={() => work.sender.sendNow()}>
+    <Page
+      eyebrow={t('Your phone')}
+      title={t('Offline study')}
+      onRefresh={() => work.sender.sendNow()}
+    >
       <SendCard
         waiting={waiting}
         refused={refused}
-        lastSent={sentAt ? `Last sent ${dayAndTime(sentAt, now)}` : 'Nothing sent yet'}
+        lastSent={
+          sentAt ? t('Last sent {when}', { when: dayAndTime(sentAt, now) }) : t('Nothing sent yet')
+        }
       />
-      <Stack role="region" aria-label="Your work">
-        <SectionTitle title="Your work" />
+      <Stack role="region" aria-label={t('Your work')}>
+        <SectionTitle title={t('Your work')} />
         <RowList>
           {shown.map((line) => (
             <WorkRow key={line.item.itemId} line={line} />
           ))}
         </RowList>
         {lines.length === 0 && (
-          <Text color="muted">Open a class or a test, and you can follow your work here.</Text>
+          <Text color="muted">
+            {t('Open a class or a test, and you can follow your work here.')}
+          </Text>
         )}
         {shown.length < lines.length && (
-          <Button variant="link" label="Show earlier work" onPress={() => setShowAll(true)} />
+          <Button variant="link" label={t('Show earlier work')} onPress={() => setShowAll(true)} />
         )}
       </Stack>
       <DownloadsSection />
@@ -99,28 +113,28 @@ function SendCard(props: { waiting: number; refused: number; lastSent: string })
 
   if (waiting > 0) {
     const usual = online
-      ? 'Your work is on its way.'
-      : 'Your work goes by itself when you are back online.'
+      ? t('Your work is on its way.')
+      : t('Your work goes by itself when you are back online.')
     return (
       <FocusCard
         eyebrow={lastSent}
-        title={`${counted(waiting, 'thing')} waiting to send`}
-        detail={problem ? WHY_WAITING[problem] : usual}
-        action={{ label: 'Send now', busy: sending, onPress: () => void sender.sendNow() }}
+        title={t('{waiting, plural, one {# thing} other {# things}} waiting to send', { waiting })}
+        detail={problem ? t(WHY_WAITING[problem]) : usual}
+        action={{ label: t('Send now'), busy: sending, onPress: () => void sender.sendNow() }}
       />
     )
   }
   return refused > 0 ? (
     <FocusCard
       eyebrow={lastSent}
-      title={`${counted(refused, 'thing')} could not be sent`}
-      detail="Your work is kept on this phone. The reason is below."
+      title={t('{refused, plural, one {# thing} other {# things}} could not be sent', { refused })}
+      detail={t('Your work is kept on this phone. The reason is below.')}
     />
   ) : (
     <FocusCard
       eyebrow={lastSent}
-      title="Nothing waiting to send"
-      detail="Work that you do offline is kept here until you are back online."
+      title={t('Nothing waiting to send')}
+      detail={t('Work that you do offline is kept here until you are back online.')}
     />
   )
 }
@@ -129,13 +143,15 @@ function WorkRow({ line: { item, whereabouts, detail } }: { line: WorkLine }) {
   const work = useStudentWork()
   const open = useOpenItem()
   const { save, failure } = useSaving()
-  const refused = whereabouts === 'Not sent'
+  const refused = whereabouts === 'refused'
+  const badge = BADGES[whereabouts]
+  const { title } = item
 
   async function discard() {
     const sure = await confirm({
-      title: `Delete your unsent work on "${item.title}"?`,
-      message: 'Your teacher will never receive it.',
-      confirmLabel: 'Delete my work',
+      title: t('Delete your unsent work on "{title}"?', { title }),
+      message: t('Your teacher will never receive it.'),
+      confirmLabel: t('Delete my work'),
       destructive: true,
     })
     if (sure) save('discard', () => work.discard(item.itemId))
@@ -144,26 +160,26 @@ function WorkRow({ line: { item, whereabouts, detail } }: { line: WorkLine }) {
   return (
     <>
       <Row
-        title={item.title}
+        title={title}
         detail={detail}
         detailColor={refused ? 'bad' : undefined}
         icon={ITEM_ICONS[item.itemType]}
         onPress={() => open(item)}
-        trailing={<Badge label={whereabouts} tone={TONES[whereabouts]} />}
+        trailing={<Badge label={t(badge.label)} tone={badge.tone} />}
       />
       {refused && (
         <Inline spread>
           <Button
             variant="link"
             icon="refresh"
-            label="Retry"
-            accessibilityLabel={`Retry ${item.title}`}
+            label={t('Retry')}
+            accessibilityLabel={t('Retry {title}', { title })}
             onPress={() => save('retry', () => work.retry(item.itemId))}
           />
           <Button
             variant="link"
-            label="Delete"
-            accessibilityLabel={`Delete unsent work on ${item.title}`}
+            label={t('Delete')}
+            accessibilityLabel={t('Delete unsent work on {title}', { title })}
             onPress={() => void discard()}
           />
         </Inline>

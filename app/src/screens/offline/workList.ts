@@ -1,10 +1,10 @@
-import { counted, formatPercent, type Attempt, type HomeItem } from '@hybrid-school/core'
+import { formatPercent, joinFacts, t, type Attempt, type HomeItem } from '@hybrid-school/core'
 import { classWork, testWork } from '../../offline/overlay'
 import { refusalOf } from '../../offline/queue'
 import type { ItemRef, WorkRecords } from '../../offline/records'
 import { dayAndTime } from '../../offline/timeWords'
 
-export type Whereabouts = 'Not sent' | 'On this phone' | 'Received' | 'Marked'
+export type Whereabouts = 'refused' | 'waiting' | 'received' | 'marked'
 
 export interface WorkLine {
   item: ItemRef
@@ -14,27 +14,35 @@ export interface WorkLine {
   at: number
 }
 
-const URGENCY: Whereabouts[] = ['Not sent', 'On this phone']
+const URGENCY: Whereabouts[] = ['refused', 'waiting']
 
 function attemptDetail({ state, totalPercent, syncedLate, holdReason, decision }: Attempt): string {
-  if (holdReason === 'setAside') return 'Set aside by your teacher'
-  const late =
-    decision === 'declined' ? ' · Late answers declined' : syncedLate ? ' · Synced late' : ''
-  if (state === 'graded') return `Score ${formatPercent(totalPercent)}${late}`
-  return `${state === 'awaitingReview' ? 'Awaiting review' : 'Waiting for your teacher'}${late}`
+  if (holdReason === 'setAside') return t('Set aside by your teacher')
+  const late = decision === 'declined' ? t('Late answers declined') : syncedLate && t('Synced late')
+  if (state === 'graded')
+    return joinFacts(t('Score {score}', { score: formatPercent(totalPercent) }), late)
+  return joinFacts(
+    state === 'awaitingReview' ? t('Awaiting review') : t('Waiting for your teacher'),
+    late,
+  )
 }
 
 function detailOf(item: ItemRef, records: WorkRecords, listed: HomeItem[], now: number): string {
   if (item.itemType === 'class') {
     const completed = classWork(records, item.itemId).completedBlockIds
     const blockIds = listed.find(({ itemId }) => itemId === item.itemId)?.partIds
-    if (!blockIds) return `${counted(completed.length, 'block')} done`
-    return `${blockIds.filter((id) => completed.includes(id)).length} of ${blockIds.length} done`
+    if (!blockIds)
+      return t('{count, plural, one {# block} other {# blocks}} done', { count: completed.length })
+    const done = blockIds.filter((id) => completed.includes(id)).length
+    return t('{done} of {total} done', { done, total: blockIds.length })
   }
   const work = testWork(records, item.itemId)
   if (work.stage === 'received') return attemptDetail(work.attempt)
-  if (work.stage === 'unsent') return `Finished ${dayAndTime(work.finishedAt, now)}`
-  return `Not submitted · ${counted(work.answers.length, 'answer')} saved`
+  if (work.stage === 'unsent')
+    return t('Finished {when}', { when: dayAndTime(work.finishedAt, now) })
+  return t('Not submitted · {count, plural, one {# answer} other {# answers}} saved', {
+    count: work.answers.length,
+  })
 }
 
 /** Where each piece of work done on this device is now, with what needs attention first. */
@@ -46,12 +54,12 @@ export function workLines(records: WorkRecords, listed: HomeItem[], now: number)
   }
 
   for (const { item, sentAt, attempt } of Object.values(records.acknowledged)) {
-    if (sentAt) add(item, attempt?.state === 'graded' ? 'Marked' : 'Received', sentAt)
+    if (sentAt) add(item, attempt?.state === 'graded' ? 'marked' : 'received', sentAt)
   }
   for (const { item, entry, queuedAt } of Object.values(records.queue)) {
     if (entry.kind === 'download') continue
     const refusal = refusalOf(records, item.itemId)
-    add(item, refusal ? 'Not sent' : 'On this phone', queuedAt, refusal?.message)
+    add(item, refusal ? 'refused' : 'waiting', queuedAt, refusal?.message)
   }
 
   const rank = ({ whereabouts }: WorkLine) =>

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import Constants from 'expo-constants'
 import { useState } from 'react'
 import { Platform } from 'react-native'
@@ -29,11 +30,11 @@ export function ProfileScreen() {
   function onPinSaved() {
     setPinFor(undefined)
     if (pinFor === 'switching') void lockAccount()
-    else toast('Your PIN is set.')
+    else toast(t('Your PIN is set.'))
   }
 
   return (
-    <Page eyebrow="Your account" title="Profile" narrow>
+    <Page eyebrow={t('Your account')} title={t('Profile')} narrow>
       <FocusCard
         eyebrow={ROLE_NAMES[membership.role]}
         title={user.displayName}
@@ -41,53 +42,57 @@ export function ProfileScreen() {
       />
       <RowList>
         {!!account.schoolName && (
-          <Row icon="school-outline" title={account.schoolName} detail="School" />
+          <Row icon="school-outline" title={account.schoolName} detail={t('School')} />
         )}
         {!!account.networkName && (
-          <Row icon="business-outline" title={account.networkName} detail="Network" />
+          <Row
+            icon="business-outline"
+            title={account.networkName}
+            detail={t(/* translators: a network of schools */ 'Network')}
+          />
         )}
         <Row
           icon="server-outline"
           title={account.serverUrl.replace(/^https?:\/\//, '')}
-          detail="Server"
+          detail={t('Server')}
           trailing={
             <Badge
               tone={online ? 'good' : 'waiting'}
-              label={online ? 'Connected' : 'No connection'}
+              label={online ? t('Connected') : t('No connection')}
             />
           }
         />
       </RowList>
 
-      <SectionTitle title="On this device" />
+      <SectionTitle title={t('On this device')} />
       <RowList>
         {Platform.OS === 'web' && <OfflineStartRow />}
         <Row
           icon="people-outline"
-          title="Switch account"
-          detail="Share this device. Switching works offline."
+          title={t('Switch account')}
+          detail={t('Share this device. Switching works offline.')}
           onPress={() => (hasPin ? void lockAccount() : setPinFor('switching'))}
         />
         <Row
           icon="keypad-outline"
-          title={hasPin ? 'Change PIN' : 'Set a PIN'}
-          detail="Asked for each time the app starts"
+          title={hasPin ? t('Change PIN') : t('Set a PIN')}
+          detail={t('Asked for each time the app starts')}
           onPress={() => setPinFor('itself')}
         />
         <Row
           icon="log-out-outline"
           tone="bad"
-          title="Sign out"
+          title={t('Sign out')}
           onPress={() => void confirmSignOut(account)}
         />
       </RowList>
       <Text variant="caption" centered>
-        Hybrid School {Constants.expoConfig?.version}
+        {t('Hybrid School {version}', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
 
-      <Sheet visible={!!pinFor} title="Choose a PIN" onClose={() => setPinFor(undefined)}>
+      <Sheet visible={!!pinFor} title={t('Choose a PIN')} onClose={() => setPinFor(undefined)}>
         <Text color="muted">
-          It opens your account on this device, with or without a connection.
+          {t('It opens your account on this device, with or without a connection.')}
         </Text>
         <NewPin onSaved={onPinSaved} />
       </Sheet>
@@ -103,16 +108,20 @@ function OfflineStartRow() {
       <Row
         icon="cloud-offline-outline"
         tone="waiting"
-        title="Needs a connection to start"
-        detail="A browser can only store the app from an https address. Keep this tab open, or use the phone app."
+        title={t('Needs a connection to start')}
+        detail={t(
+          'A browser can only store the app from an https address. Keep this tab open, or use the phone app.',
+        )}
       />
     )
   }
   return (
     <Row
       icon="cloud-offline-outline"
-      title="Starts with no connection"
-      trailing={<Badge tone={stored ? 'good' : 'waiting'} label={stored ? 'Ready' : 'Preparing'} />}
+      title={t('Starts with no connection')}
+      trailing={
+        <Badge tone={stored ? 'good' : 'waiting'} label={stored ? t('Ready') : t('Preparing')} />
+      }
     />
   )
 }

@@ -1,4 +1,4 @@
-import { counted, type Test } from '@hybrid-school/core'
+import { counted, t, type Test } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useOnline } from '../../api/connectivity'
@@ -59,7 +59,9 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
       {start.error && (
         <Banner
           tone="bad"
-          message={start.error instanceof ApiFailure ? failureMessage(start.error) : STORE_FAILED}
+          message={
+            start.error instanceof ApiFailure ? failureMessage(start.error) : t(STORE_FAILED)
+          }
         />
       )}
       <FocusCard
