@@ -62,3 +62,11 @@ test('a text that is removed after a kill does not come back', async () => {
     expect(await documents.read('account', 'removed')).toBeNull()
   }
 })
+
+test('a text is listed once, under its own name, wherever its write was cut short', async () => {
+  for (const step of STEPS) {
+    await documents.write(`lister-${step}`, 'edits', 'older')
+    await killedAt(step, () => documents.write(`lister-${step}`, 'edits', 'newer'))
+    expect(await documents.names(`lister-${step}`)).toEqual(['edits'])
+  }
+})

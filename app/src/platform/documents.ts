@@ -21,7 +21,7 @@ export const documents: Documents = {
   async names(accountKey) {
     const folder = new Directory(Paths.document, 'documents', accountKey)
     const files = folder.exists ? folder.list() : []
-    return [...new Set(files.map(({ name }) => name.replace(/(\.draft)?\.json$/, '')))]
+    return [...new Set(files.map(({ name }) => name.replace(/(\.draft|\.next)?\.json$/, '')))]
   },
 
   async read(accountKey, name) {
