@@ -233,7 +233,7 @@ test('a keyword that can never match is refused, but a published one does not ba
   await press('Close now')
   await screen.findByText('The test is closed.')
 
-  await press(/^Question 1 · /)
+  await press(/question 1 · /i)
   await typeInto('Keyword 1', '...')
   await press('Save changes')
   await expectText('No answer can match this. Use a word or a number.')
