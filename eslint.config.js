@@ -5,7 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import typescript from 'typescript-eslint'
-import { wordRules } from './scripts/lint/words.js'
+import { carryPhrases, wordBeforeAwaiting, wordRules } from './scripts/lint/words.js'
 
 /** Tests and their support code run on Node, and may join the app to the real server. */
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**']
@@ -139,6 +139,19 @@ export default defineConfig(
     files: ['{core,app}/src/**', 'server/src/{features,platform/http}/**'],
     ignores: [...TESTS, 'app/src/theme/**'],
     ...wordRules,
+  },
+  {
+    files: ['server/src/**'],
+    ignores: [...TESTS, 'server/src/app/{cli,demo}/**'],
+    rules: carryPhrases,
+  },
+  {
+    files: [
+      'server/src/platform/http/apiError.ts',
+      'server/src/features/reports/{contents,csv}.ts',
+      'server/src/features/reports/pdf/{*Sections,definitions}.ts',
+    ],
+    rules: wordBeforeAwaiting,
   },
   // A later block replaces a rule's list, so the one for native files repeats the Hermes bans.
   {

@@ -16,6 +16,38 @@ const wordsBesideValues = {
   }),
 }
 
+/** What in core gives words in the current locale. On the server, that is nobody's. */
+const WORDED_NOW =
+  '^(t|libraryWords|(describe|format|leading)[A-Z].*|topic(InWords|Label)|.*InSentence)$'
+
+/** Server code carries phrases as data, and words one with wordIn(locale, phrase). */
+export const carryPhrases = {
+  'no-restricted-imports': [
+    'error',
+    {
+      patterns: [
+        {
+          group: ['@hybrid-school/core'],
+          importNamePattern: WORDED_NOW,
+          message: "This would not be in its reader's language. Carry a phrase(), or use wordIn().",
+        },
+      ],
+    },
+  ],
+}
+
+/** For the files that word a whole reply inside inLocale(), which holds only until an await. */
+export const wordBeforeAwaiting = {
+  'no-restricted-imports': 'off',
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: `:function[async=true] CallExpression[callee.name=/${WORDED_NOW}/]:not(:function[async=false] CallExpression)`,
+      message: 'An async function cannot hold a locale. Word this inside inLocale().',
+    },
+  ],
+}
+
 export const wordRules = {
   plugins: { lingui, words: { rules: { 'beside-values': wordsBesideValues } } },
   rules: {
@@ -34,12 +66,16 @@ export const wordRules = {
           '^[EdMyHm:, ]+$',
         ],
         ignoreNames: [
+          // The API's description and a PDF's metadata.
+          pattern('^(Creator|content-type)$'),
           pattern('^(screen|initialRouteName|fontFamily|boxShadow|d|viewBox|allow)$'),
           pattern('^(cssText|rootMargin)$'),
           pattern('(CSS|SQL|_KEY)$'),
         ],
         ignoreFunctions: [
           'phrase',
+          // Headers, SQL operators and a socket's closing reason, which only programs read.
+          ...['*.header', '*.type', '*.close', '*.where', '*.or', 'eb', 'is'],
           // For developers and operators, who read the logs and the command's output.
           ...['Error', 'SetupError', 'WriteFailed', 'console.*', '*.log.*', 'log.*'],
           'navigation.*',

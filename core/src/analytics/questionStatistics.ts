@@ -1,5 +1,6 @@
 import { roundHalfUp, sum } from '../common'
 import type { Question } from '../content'
+import { t } from '../messages'
 import type { QuestionStatistics } from './itemSchemas'
 import { isBelow } from './standing'
 import { meanPercent } from './tally'
@@ -108,7 +109,9 @@ export const scoreBandOf = (percent: number) =>
   Math.min(BANDS - 1, Math.floor(roundHalfUp(percent, 1) / BANDS))
 
 export const describeScoreBand = (band: number) =>
-  `${band * 10} to ${band === BANDS - 1 ? '' : 'under '}${band * 10 + 10}%`
+  band === BANDS - 1
+    ? t('{from} to 100%', { from: band * 10 })
+    : t('{from} to under {to}%', { from: band * 10, to: band * 10 + 10 })
 
 /** How the totals of graded attempts, as unrounded percentages, are spread. */
 export function describeTotals(percents: number[], passThreshold: number) {

@@ -189,14 +189,35 @@ export const describeDiscrimination = (discrimination: number | null) =>
     [-Infinity, t('Weaker students did better than stronger ones')],
   ])
 
+const RELIABILITY: [atLeast: number, alone: Phrase, inSentence: Phrase][] = [
+  [0.8, phrase('High: the totals are dependable'), phrase('high: the totals are dependable')],
+  [0.7, phrase('Good enough for a classroom test'), phrase('good enough for a classroom test')],
+  [0.5, phrase('Modest: read close totals as equal'), phrase('modest: read close totals as equal')],
+  [
+    0,
+    phrase('Low: do not judge by the total alone'),
+    phrase('low: do not judge by the total alone'),
+  ],
+  [
+    -Infinity,
+    phrase('Negative: the questions disagree, so check the keys'),
+    phrase('negative: the questions disagree, so check the keys'),
+  ],
+]
+
 export const describeReliability = (alpha: number | null) =>
-  bandOf(alpha, [
-    [0.8, t('High: the totals are dependable')],
-    [0.7, t('Good enough for a classroom test')],
-    [0.5, t('Modest: read close totals as equal')],
-    [0, t('Low: do not judge by the total alone')],
-    [-Infinity, t('Negative: the questions disagree, so check the keys')],
-  ])
+  bandOf(
+    alpha,
+    RELIABILITY.map(([atLeast, alone]) => [atLeast, t(alone)]),
+  )
+
+export const reliabilityInSentence = (alpha: number | null) =>
+  alpha === null
+    ? t('not available')
+    : bandOf(
+        alpha,
+        RELIABILITY.map(([atLeast, , inSentence]) => [atLeast, t(inSentence)]),
+      )
 
 /** Why the key is in doubt, or else the commonest wrong answer. Null if there is neither. */
 export function describeChoices(

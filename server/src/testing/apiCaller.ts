@@ -3,8 +3,11 @@ import type { FastifyInstance, InjectOptions } from 'fastify'
 type Method = NonNullable<InjectOptions['method']>
 
 /** Calls the app in process as one user. */
-export function apiCaller(app: FastifyInstance, token?: string) {
-  const headers = token ? { authorization: `Bearer ${token}` } : {}
+export function apiCaller(app: FastifyInstance, token?: string, languages?: string) {
+  const headers = {
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(languages && { 'accept-language': languages }),
+  }
 
   /** Gives the status and body, whatever they are. */
   async function send(method: Method, url: string, payload?: object) {

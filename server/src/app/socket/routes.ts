@@ -8,7 +8,7 @@ import { Rooms } from '../../features/live/room/rooms'
 import { Delivery } from '../../features/notifications/delivery'
 import { localeOf } from '../../features/roster/readerLocale'
 import { ApiError } from '../../platform/http/apiError'
-import { toApiError } from '../../platform/http/errorHandler'
+import { toApiError, wordRefusal } from '../../platform/http/errorHandler'
 import { parseInput } from '../../platform/http/invalidInput'
 import type { Routes } from '../../platform/http/routes'
 import { Connection } from '../../platform/socket/connection'
@@ -59,7 +59,7 @@ export const socketRoutes: Routes = async (app) => {
     },
   })
 
-  async function answer(connection: Connection, text: string) {
+  async function answer(connection: Connection, request: FastifyRequest, text: string) {
     let message: unknown
     try {
       message = readJson(text)
@@ -68,12 +68,13 @@ export const socketRoutes: Routes = async (app) => {
       const error = toApiError(err)
       if (error.status >= 500) log.error({ err }, 'socket event failed')
       const { type: event, id } = Envelope.parse(message)
-      const locale = await localeOf(connection.scope).catch(() => 'en' as const)
-      connection.send({ type: 'error', ...error.toReply(locale), event, id })
+      const refusal = await wordRefusal(error, request, localeOf)
+      connection.send({ type: 'error', ...refusal, event, id })
     }
   }
 
-  function serve(socket: WebSocket, { scope, bearer }: FastifyRequest) {
+  function serve(socket: WebSocket, request: FastifyRequest) {
+    const { scope, bearer } = request
     const connection = new Connection(socket, scope, bearer.hash)
     if (connections.of(scope.user.id).length >= MAX_SOCKETS_PER_USER) {
       return connection.close('rateLimited', 'This account has too many connections.')
@@ -88,7 +89,7 @@ export const socketRoutes: Routes = async (app) => {
       inHand.add((latest = turn))
     }
     socket.on('message', (data) => {
-      if (connection.admitMessage()) inTurn(() => answer(connection, data.toString()))
+      if (connection.admitMessage()) inTurn(() => answer(connection, request, data.toString()))
     })
     socket.on('ping', () => connection.admitMessage())
     socket.on('close', () => {

@@ -280,8 +280,14 @@ test.each([
 ])('a question with %j is refused by name', async (fields, message) => {
   const { teacher } = await startClassroom()
   const questions = [singleChoice('1 + 1?', ['2', '3'], 0, fields)]
+  const [field, said] = message.split(': ')
   expect(await teacher.send('POST', '/tests', { title: 'Quiz', questions })).toEqual({
     status: 400,
-    body: { code: 'invalid_request', message },
+    body: {
+      code: 'invalid_request',
+      message,
+      field,
+      problems: [expect.objectContaining({ field, message: said })],
+    },
   })
 })

@@ -1,7 +1,10 @@
 import {
   describeStatus,
+  inLocale,
   joinFacts,
+  libraryWords,
   phrase,
+  t,
   type ReportOptions,
   type Unassessed,
 } from '@hybrid-school/core'
@@ -13,6 +16,7 @@ import { readUnassessed, readStudentTests } from '../analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
 import { itemViewOf, type View } from '../analytics/view'
 import { findItem, mayRead } from '../items/access'
+import { localeOf } from '../roster/readerLocale'
 
 export const EVERYTHING = { limit: Infinity }
 /** A longer list is no use on paper. The CSV holds them all. */
@@ -20,15 +24,16 @@ export const MAX_STUDENTS_LISTED = 1000
 const MAX_UNASSESSED_LISTED = 500
 const MAX_FOLLOW_UPS = 30
 
-export const WHILE_ESSAYS_WAIT =
-  'Attempts with essays awaiting review are left out of the test’s average. Their scored questions count in the other averages.'
+export const WHILE_ESSAYS_WAIT = phrase(
+  'Attempts with essays awaiting review are left out of the test’s average. Their scored questions count in the other averages.',
+)
 
 const KINDS = {
-  student: 'Student report',
-  group: 'Group report',
-  school: 'School report',
-  network: 'Network report',
-  test: 'Test report',
+  student: phrase('Student report'),
+  group: phrase('Group report'),
+  school: phrase('School report'),
+  network: phrase('Network report'),
+  test: phrase('Test report'),
 }
 
 function dateWriter(timeZone: string) {
@@ -37,7 +42,8 @@ function dateWriter(timeZone: string) {
     const local = new Intl.DateTimeFormat('en-GB', { ...style, timeZone })
     const plain = new Intl.DateTimeFormat('en-GB', { ...style, timeZone: 'UTC' })
     // A date with no time belongs to no zone.
-    return (date: string) => (date.includes('T') ? local : plain).format(new Date(date))
+    return (date: string) =>
+      libraryWords((date.includes('T') ? local : plain).format(new Date(date)))
   } catch {
     throw new ApiError('invalid_request', phrase('Give an IANA zone, such as Europe/Lisbon.'), {
       field: 'timeZone',
@@ -46,9 +52,9 @@ function dateWriter(timeZone: string) {
 }
 
 function describePeriod({ from, to }: View['asked'], writeDate: (date: string) => string) {
-  if (from && to) return `${writeDate(from)} to ${writeDate(to)}`
-  if (from) return `Since ${writeDate(from)}`
-  return to ? `Up to ${writeDate(to)}` : 'All time'
+  if (from && to) return t('{from} to {to}', { from: writeDate(from), to: writeDate(to) })
+  if (from) return t('Since {from}', { from: writeDate(from) })
+  return to ? t('Up to {to}', { to: writeDate(to) }) : t('All time')
 }
 
 async function readTest(scope: Scope, view: View) {
@@ -72,15 +78,23 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
   const { testTitle, analysis, participation } = await readTest(scope, view)
   const alone = view.scope === 'student'
   const listsUnassessed = !alone && !participation && overview.notAssessed > 0
-  const filters = [
-    view.scope === 'test' ? undefined : testTitle,
-    view.asked.subject,
-    describePeriod(view.asked, writeDate),
-  ]
+  const locale = await localeOf(scope)
+  const headings = inLocale(locale, () => ({
+    kind: t(KINDS[view.scope]),
+    title: t('{kind}: {name}', {
+      kind: KINDS[view.scope],
+      name: joinFacts(overview.name, overview.school),
+    }),
+    covers: joinFacts(
+      view.scope !== 'test' && testTitle,
+      view.asked.subject,
+      describePeriod(view.asked, writeDate),
+    ),
+    madeOn: t('Made on {date}', { date: writeDate(new Date(scope.now()).toISOString()) }),
+  }))
   return {
-    kind: KINDS[view.scope],
-    covers: joinFacts(...filters),
-    madeOn: writeDate(new Date(scope.now()).toISOString()),
+    locale,
+    ...headings,
     writeDate,
     writeStatus: ({ status, lastSyncAt }: Pick<Unassessed, 'status' | 'lastSyncAt'>) =>
       describeStatus(status, lastSyncAt && writeDate(lastSyncAt)),
@@ -97,8 +111,11 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
 
 export type Contents = Awaited<ReturnType<typeof readContents>>
 
-export const titleOf = ({ kind, overview }: Contents) =>
-  `${kind}: ${joinFacts(overview.name, overview.school)}`
-
 export const writeMonth = (month: string) =>
-  new Date(month).toLocaleDateString('en-GB', { month: 'short', year: 'numeric', timeZone: 'UTC' })
+  libraryWords(
+    new Date(month).toLocaleDateString('en-GB', {
+      month: 'short',
+      year: 'numeric',
+      timeZone: 'UTC',
+    }),
+  )

@@ -5,10 +5,15 @@ import {
   describeFacility,
   describeReliability,
   describeScoreBand,
+  inLocale,
   joinFacts,
   leadingAverage,
   optionLetter,
+  phrase,
   roundHalfUp,
+  t,
+  topicLabel,
+  wordIn,
   type AverageChange,
   type Difficulty,
   type FollowUp,
@@ -21,40 +26,44 @@ import { toCsv } from '../../platform/csv/write'
 import { WHILE_ESSAYS_WAIT, writeMonth, type Contents } from './contents'
 
 /** One table, so that a spreadsheet can sort and filter it. `Section` says what each row is. */
-const COLUMNS = [
-  'Section',
-  'Name',
-  'School',
-  'Groups',
-  'Topic',
-  'Average %',
-  'Threshold %',
-  'Students',
-  'Assessed',
-  'Not assessed',
-  'In difficulty',
-  'Difficulty %',
-  'Finished',
-  'Before %',
-  'Since %',
-  'Facility',
-  'Discrimination',
-  'Share choosing',
-  'Reliability',
-  'Note',
-] as const
+const HEADINGS = {
+  section: phrase('Section'),
+  name: phrase('Name'),
+  school: phrase('School'),
+  groups: phrase('Groups'),
+  topic: phrase('Topic'),
+  averagePercent: phrase('Average %'),
+  thresholdPercent: phrase('Threshold %'),
+  students: phrase('Students'),
+  assessed: phrase('Assessed'),
+  notAssessed: phrase('Not assessed'),
+  inDifficulty: phrase('In difficulty'),
+  difficultyPercent: phrase('Difficulty %'),
+  finished: phrase('Finished'),
+  beforePercent: phrase('Before %'),
+  sincePercent: phrase('Since %'),
+  facility: phrase('Facility'),
+  discrimination: phrase('Discrimination'),
+  shareChoosing: phrase('Share choosing'),
+  reliability: phrase('Reliability'),
+  note: phrase('Note'),
+}
 
-type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>
+type Column = keyof typeof HEADINGS
+
+const COLUMNS = Object.keys(HEADINGS) as Column[]
+
+type Row = Partial<Record<Column, string | number | null>>
 
 const fraction = (value: number | null) => (value === null ? null : roundHalfUp(value, 3))
 
 const performance = (figures: Performance): Row => ({
-  'Average %': figures.averagePercent,
-  Students: figures.assessed + figures.notAssessed,
-  Assessed: figures.assessed,
-  'Not assessed': figures.notAssessed,
-  'In difficulty': figures.inDifficulty,
-  'Difficulty %': figures.difficultyPercent,
+  averagePercent: figures.averagePercent,
+  students: figures.assessed + figures.notAssessed,
+  assessed: figures.assessed,
+  notAssessed: figures.notAssessed,
+  inDifficulty: figures.inDifficulty,
+  difficultyPercent: figures.difficultyPercent,
 })
 
 const groupsOf = ({ groups }: ListedStudent) => groups?.join(', ')
@@ -62,162 +71,169 @@ const groupsOf = ({ groups }: ListedStudent) => groups?.join(', ')
 function questionRows(question: QuestionAnalysis): Row[] {
   const { number, topic, facility, discrimination } = question
   const notes = [
-    question.suspectKey && 'Check the key',
+    question.suspectKey && t('Check the key'),
     facility !== null && describeFacility(facility),
     discrimination !== null && describeDiscrimination(discrimination),
     describeChoices(question),
   ]
   return [
     {
-      Section: 'Question',
-      Name: `Question ${number}: ${question.prompt}`,
-      Topic: topic,
-      Facility: fraction(facility),
-      Discrimination: fraction(discrimination),
-      Note: joinFacts(...notes),
+      section: t('Question'),
+      name: t('Question {number}: {prompt}', { number, prompt: question.prompt }),
+      topic: topicLabel(topic),
+      facility: fraction(facility),
+      discrimination: fraction(discrimination),
+      note: joinFacts(...notes),
     },
     // The words in front stop a spreadsheet from reading an option such as 1/2 as a date.
     ...question.optionShares.map((share, option) => ({
-      Section: 'Option',
-      Name: `Question ${number}, ${optionLetter(option)}: ${question.options[option]}`,
-      Topic: topic,
-      'Share choosing': fraction(share),
-      Note: question.correct.includes(option) ? 'Key' : null,
+      section: t('Option'),
+      name: t('Question {number}, {letter}: {option}', {
+        number,
+        letter: optionLetter(option),
+        option: question.options[option]!,
+      }),
+      topic: topicLabel(topic),
+      shareChoosing: fraction(share),
+      note: question.correct.includes(option) ? t('Key') : null,
     })),
   ]
 }
 
 const analysisRows = (analysis: TestAnalysis): Row[] => [
   {
-    Section: 'Graded attempts',
-    Name: analysis.title,
-    'Average %': analysis.averagePercent,
-    'Threshold %': analysis.passThreshold,
-    Students: analysis.attempts,
-    Reliability: fraction(analysis.alpha),
-    Note: `Reliability: ${describeReliability(analysis.alpha)}`,
+    section: t('Graded attempts'),
+    name: analysis.title,
+    averagePercent: analysis.averagePercent,
+    thresholdPercent: analysis.passThreshold,
+    students: analysis.attempts,
+    reliability: fraction(analysis.alpha),
+    note: t('Reliability: {reliability}', { reliability: describeReliability(analysis.alpha) }),
   },
   ...analysis.distribution.map((count, band) => ({
-    Section: 'Score distribution',
-    Name: describeScoreBand(band),
-    Students: count,
+    section: t('Score distribution'),
+    name: describeScoreBand(band),
+    students: count,
   })),
   ...analysis.questions.flatMap(questionRows),
 ]
 
 const changeCells = (change: AverageChange): Row => ({
-  Assessed: change.reassessed,
-  'Before %': change.beforePercent,
-  'Since %': change.afterPercent,
+  assessed: change.reassessed,
+  beforePercent: change.beforePercent,
+  sincePercent: change.afterPercent,
 })
 
 function followUpRows(work: FollowUp, { writeDate }: Contents): Row[] {
-  const about = { Name: work.title, Topic: work.topic }
-  const sending = `Sent on ${writeDate(work.sentAt)}`
+  const about = { name: work.title, topic: work.topic && topicLabel(work.topic) }
+  const sending = t('Sent on {date}', { date: writeDate(work.sentAt) })
   const rows: Row[] = [
     {
-      Section: 'Remedial work',
+      section: t('Remedial work'),
       ...about,
-      Students: work.sent,
-      Finished: work.finished,
+      students: work.sent,
+      finished: work.finished,
       ...changeCells(work),
-      Note: `${sending} · Averages of those who finished`,
+      note: joinFacts(sending, t('Averages of those who finished')),
     },
   ]
   if (!work.unfinished) return rows
   return rows.concat({
-    Section: 'Remedial work not finished',
+    section: t('Remedial work not finished'),
     ...about,
-    Students: work.sent - work.finished,
+    students: work.sent - work.finished,
     ...changeCells(work.unfinished),
-    Note: `${sending} · Averages of those who did not finish`,
+    note: joinFacts(sending, t('Averages of those who did not finish')),
   })
 }
 
 function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
   const { overview, unassessed, followUps, analysis, participation } = contents
   const average = leadingAverage(overview)
-  const unlisted = (Section: string, Students: number, Note: string) =>
-    Students > 0 ? [{ Section, Students, Note }] : []
+  const unlisted = (section: string, students: number, note: string) =>
+    students > 0 ? [{ section, students, note }] : []
   return [
     {
-      Section: 'Overall',
-      Name: overview.name,
-      School: overview.school,
+      section: t('Overall'),
+      name: overview.name,
+      school: overview.school,
       ...performance(overview),
-      'Average %': average.percent,
-      Note: joinFacts(
-        `${contents.kind} · ${contents.covers} · Made on ${contents.madeOn}`,
-        overview.graded && `${average.label}. ${WHILE_ESSAYS_WAIT}`,
+      averagePercent: average.percent,
+      note: joinFacts(
+        contents.kind,
+        contents.covers,
+        contents.madeOn,
+        overview.graded && `${average.label}. ${t(WHILE_ESSAYS_WAIT)}`,
       ),
     },
     ...overview.topics.map((topic) => ({
-      Section: 'Topic',
-      Name: overview.name,
-      Topic: topic.topic,
-      'Threshold %': topic.threshold,
+      section: t('Topic'),
+      name: overview.name,
+      topic: topicLabel(topic.topic),
+      thresholdPercent: topic.threshold,
       ...performance(topic),
     })),
     ...overview.trend.map(({ month, averagePercent, assessed }) => ({
-      Section: 'Month',
-      Name: writeMonth(month),
-      'Average %': averagePercent,
-      Assessed: assessed,
+      section: t('Month'),
+      name: writeMonth(month),
+      averagePercent,
+      assessed,
     })),
     ...overview.comparison.map((row) => ({
-      Section: row.scope === 'group' ? 'Group' : 'School',
-      Name: row.name,
+      section: row.scope === 'group' ? t('Group') : t('School'),
+      name: row.name,
       ...performance(row),
     })),
     ...flags.map((flag) => ({
-      Section: 'Student in difficulty',
-      Name: flag.displayName,
-      School: flag.school,
-      Groups: groupsOf(flag),
-      Topic: flag.topic,
-      'Average %': flag.averagePercent,
-      'Threshold %': flag.threshold,
-      Note: describeEvidence(flag),
+      section: t('Student in difficulty'),
+      name: flag.displayName,
+      school: flag.school,
+      groups: groupsOf(flag),
+      topic: topicLabel(flag.topic),
+      averagePercent: flag.averagePercent,
+      thresholdPercent: flag.threshold,
+      note: describeEvidence(flag),
     })),
     ...(unassessed?.items ?? []).map((student) => ({
-      Section: 'Student not assessed',
-      Name: student.displayName,
-      School: student.school,
-      Groups: groupsOf(student),
-      Note: contents.writeStatus(student),
+      section: t('Student not assessed'),
+      name: student.displayName,
+      school: student.school,
+      groups: groupsOf(student),
+      note: contents.writeStatus(student),
     })),
     ...unlisted(
-      'Students not assessed',
+      t('Students not assessed'),
       unassessed ? overview.notAssessed - unassessed.items.length : 0,
-      'Not listed by name',
+      t('Not listed by name'),
     ),
     ...contents.tests.map((test) => ({
-      Section: 'Test',
-      Name: test.title,
-      'Average %': test.totalPercent,
-      'Threshold %': test.passThreshold,
-      Note: contents.writeStatus(test),
+      section: t('Test'),
+      name: test.title,
+      averagePercent: test.totalPercent,
+      thresholdPercent: test.passThreshold,
+      note: contents.writeStatus(test),
     })),
     ...followUps.items.flatMap((work) => followUpRows(work, contents)),
     ...(analysis ? analysisRows(analysis) : []),
     ...(participation?.items ?? []).map((student) => ({
-      Section: 'Student on the test',
-      Name: student.displayName,
-      School: student.school,
-      Groups: groupsOf(student),
-      'Average %': student.totalPercent,
-      Note: contents.writeStatus(student),
+      section: t('Student on the test'),
+      name: student.displayName,
+      school: student.school,
+      groups: groupsOf(student),
+      averagePercent: student.totalPercent,
+      note: contents.writeStatus(student),
     })),
   ]
 }
 
 /** The first columns are always there; the rest only when a row uses them. */
-const FIXED_COLUMNS = COLUMNS.indexOf('Finished')
+const FIXED_COLUMNS = COLUMNS.indexOf('finished')
 
 export function writeCsv(contents: Contents, flags: Difficulty[]) {
-  const rows = rowsOf(contents, flags)
+  const rows = inLocale(contents.locale, () => rowsOf(contents, flags))
   const columns = COLUMNS.filter(
     (column, at) => at < FIXED_COLUMNS || rows.some((row) => column in row),
   )
-  return toCsv([columns, ...rows.map((row) => columns.map((column) => row[column] ?? null))])
+  const headings = columns.map((column) => wordIn(contents.locale, HEADINGS[column]))
+  return toCsv([headings, ...rows.map((row) => columns.map((column) => row[column] ?? null))])
 }

@@ -2,7 +2,7 @@ import type { ReportOptions } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { readDifficulty, readNeediest } from '../analytics/difficulty'
 import type { View } from '../analytics/view'
-import { EVERYTHING, MAX_STUDENTS_LISTED, readContents, titleOf } from './contents'
+import { EVERYTHING, MAX_STUDENTS_LISTED, readContents } from './contents'
 import { writeCsv } from './csv'
 
 type TimeZone = ReportOptions['timeZone']
@@ -13,11 +13,11 @@ export async function makePdf(scope: Scope, view: View, timeZone: TimeZone) {
   const contents = await readContents(scope, view, timeZone)
   const neediest = await readNeediest(scope, view, MAX_STUDENTS_LISTED)
   const bytes: Uint8Array = await drawReport(contents, neediest)
-  return { title: titleOf(contents), bytes }
+  return { title: contents.title, bytes }
 }
 
 export async function makeCsv(scope: Scope, view: View, timeZone: TimeZone) {
   const contents = await readContents(scope, view, timeZone)
   const difficulty = await readDifficulty(scope, view, EVERYTHING)
-  return { title: titleOf(contents), text: writeCsv(contents, difficulty.items) }
+  return { title: contents.title, text: writeCsv(contents, difficulty.items) }
 }

@@ -10,6 +10,7 @@ import {
   ReportOptions,
   ReportRequest,
   toInstant,
+  wordIn,
 } from '@hybrid-school/core'
 import contentDisposition from 'content-disposition'
 import type { FastifyRequest } from 'fastify'
@@ -21,6 +22,7 @@ import { dateIn } from '../analytics/calendar'
 import { openView } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import { readNetwork } from '../roster/networks'
+import { localeOf } from '../roster/readerLocale'
 import { makeCsv, makePdf } from './make'
 import {
   assertBelowRateLimit,
@@ -43,7 +45,9 @@ const response = { 200: Report }
 
 /** Only letters, digits and dashes, and short enough for any file system. */
 async function fileNameOf(scope: Scope, title: string, madeAt: number, extension: string) {
-  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Report']
+  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [
+    wordIn(await localeOf(scope), phrase('Report')),
+  ]
   const name = [...words.join('-')].slice(0, MAX_FILE_NAME_LETTERS).join('')
   return `${name}-${dateIn((await readNetwork(scope)).timeZone, madeAt)}.${extension}`
 }

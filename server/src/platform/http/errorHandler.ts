@@ -52,10 +52,21 @@ export function toApiError(thrown: unknown): ApiError {
   )
 }
 
-/** Answers with the refusal in its reader's language, which `localeOf` knows for a signed-in caller. */
+type LocaleOf = (scope: Scope) => Promise<Locale>
+
+/** Puts a refusal into its reader's language, which `localeOf` knows for a signed-in caller. */
+export async function wordRefusal(
+  error: ApiError,
+  { scope, headers }: FastifyRequest,
+  localeOf: LocaleOf,
+) {
+  const asked = () => askedLocale(headers['accept-language']) ?? 'en'
+  // The database knows the network's language, and may be the very thing that failed.
+  return error.toReply(scope && error.status < 500 ? await localeOf(scope).catch(asked) : asked())
+}
+
 export const errorHandler =
-  (localeOf: (scope: Scope) => Promise<Locale>) =>
-  async (thrown: unknown, request: FastifyRequest, reply: FastifyReply) => {
+  (localeOf: LocaleOf) => async (thrown: unknown, request: FastifyRequest, reply: FastifyReply) => {
     const error =
       (thrown as FastifyError).code === 'FST_ERR_CTP_BODY_TOO_LARGE'
         ? new ApiError(
@@ -66,9 +77,6 @@ export const errorHandler =
           )
         : toApiError(thrown)
     if (error.status >= 500) request.log.error({ err: thrown }, 'request failed')
-    const asked = () => askedLocale(request.headers['accept-language']) ?? 'en'
-    // The database knows the network's language, and may be the very thing that failed.
-    const locale =
-      request.scope && error.status < 500 ? await localeOf(request.scope).catch(asked) : asked()
-    return reply.status(error.status).type('application/json').send(error.toReply(locale))
+    const body = await wordRefusal(error, request, localeOf)
+    return reply.status(error.status).type('application/json').send(body)
   }

@@ -1,18 +1,18 @@
 import {
   chunks,
-  counted,
   formatPercent,
   joinFacts,
   leadingAverage,
   leadingFinding,
+  t,
+  topicLabel,
   type Analytics,
   type Performance,
 } from '@hybrid-school/core'
 import { WHILE_ESSAYS_WAIT, writeMonth, type Contents } from '../contents'
 import { INK, TYPE } from './look'
-import { drawColumns, drawFigures, drawFinding } from './panels'
-import type { Sheets } from './sheets'
-import { drawTable, type Cell, type Column } from './table'
+import { columns, figures, finding, gap, line, section, table } from './parts'
+import type { Cell, Column } from './table'
 
 const MONTHS_PER_CHART = 12
 
@@ -26,40 +26,39 @@ export const figureColumn = (heading: string, width = 56): Column => ({
   align: 'right',
 })
 
-export async function drawOpening(sheets: Sheets, { kind, covers, madeOn, overview }: Contents) {
-  await sheets.write(kind.toUpperCase(), TYPE.eyebrow)
-  await sheets.write(overview.name, TYPE.title, { maxLines: 3 })
-  if (overview.school) await sheets.write(overview.school, TYPE.heading, { maxLines: 2 })
-  await sheets.write(`${covers} · Made on ${madeOn}`, { ...TYPE.body, color: INK.muted })
-  sheets.y += 14
-  await drawFinding(sheets, leadingFinding(overview))
+export function* openingParts({ kind, covers, madeOn, overview }: Contents) {
+  yield line(kind.toUpperCase(), TYPE.eyebrow)
+  yield line(overview.name, TYPE.title, { maxLines: 3 })
+  if (overview.school) yield line(overview.school, TYPE.heading, { maxLines: 2 })
+  yield line(joinFacts(covers, madeOn), { ...TYPE.body, color: INK.muted })
+  yield gap(14)
+  yield finding(leadingFinding(overview))
   const { students, assessed, inDifficulty, topics } = overview
   const { percent, label } = leadingAverage(overview)
   const average: [string, string] = [shortPercent(percent), label]
-  await drawFigures(
-    sheets,
+  yield figures(
     overview.scope === 'student'
       ? [
           average,
-          [String(topics.length), 'Topics assessed'],
-          [String(topics.filter((topic) => topic.inDifficulty).length), 'Below the threshold'],
+          [String(topics.length), t('Topics assessed')],
+          [String(topics.filter((topic) => topic.inDifficulty).length), t('Below the threshold')],
         ]
       : [
           average,
-          [`${assessed} of ${students}`, 'Students assessed'],
-          [String(inDifficulty), 'In difficulty on any topic'],
-          [shortPercent(overview.difficultyPercent), 'Difficulty'],
+          [t('{count} of {total}', { count: assessed, total: students }), t('Students assessed')],
+          [String(inDifficulty), t('In difficulty on any topic')],
+          [shortPercent(overview.difficultyPercent), t('Difficulty')],
         ],
   )
   if (!overview.graded) return
-  sheets.y += 6
-  await sheets.write(WHILE_ESSAYS_WAIT, TYPE.note)
+  yield gap(6)
+  yield line(t(WHILE_ESSAYS_WAIT), TYPE.note)
 }
 
-const DIFFICULTY_COLUMNS = [
-  figureColumn('In difficulty', 60),
-  figureColumn('Difficulty', 52),
-  figureColumn('Not assessed', 64),
+const difficultyColumns = () => [
+  figureColumn(t('In difficulty'), 60),
+  figureColumn(t('Difficulty'), 52),
+  figureColumn(t('Not assessed'), 64),
 ]
 
 const difficultyCells = (row: Performance): Cell[] => [
@@ -68,33 +67,34 @@ const difficultyCells = (row: Performance): Cell[] => [
   String(row.notAssessed),
 ]
 
-export async function drawTopics(sheets: Sheets, { scope, topics }: Analytics) {
+export function* topicsParts({ scope, topics }: Analytics) {
   if (topics.length === 0) return
   const alone = scope === 'student'
-  await sheets.section(
-    'Average score per topic',
-    'Most in need first. Bars run from 0 to 100%; the tick is the threshold, and an orange bar falls short of it.',
+  yield section(
+    t('Average score per topic'),
+    t(
+      'Most in need first. Bars run from 0 to 100%; the tick is the threshold, and an orange bar falls short of it.',
+    ),
   )
-  await drawTable(
-    sheets,
+  yield table(
     [
-      { heading: 'Topic' },
-      { heading: 'Average and threshold', width: 120 },
-      figureColumn('Average', 48),
+      { heading: t('Topic') },
+      { heading: t('Average and threshold'), width: 120 },
+      figureColumn(t('Average'), 48),
       ...(alone
-        ? [figureColumn('Threshold'), { heading: 'Note', width: 120 }]
-        : DIFFICULTY_COLUMNS),
+        ? [figureColumn(t('Threshold')), { heading: t('Note'), width: 120 }]
+        : difficultyColumns()),
     ],
     topics.map((topic) => {
       const { averagePercent, threshold } = topic
       const below = averagePercent < threshold
       const notes = [
-        below && 'In difficulty',
-        topic.thinEvidence > 0 && 'Thin evidence',
-        topic.unconfirmed > 0 && 'Unconfirmed essay scores',
+        below && t('In difficulty'),
+        topic.thinEvidence > 0 && t('Thin evidence'),
+        topic.unconfirmed > 0 && t('Unconfirmed essay scores'),
       ]
       return [
-        topic.topic,
+        topicLabel(topic.topic),
         { percent: averagePercent, threshold, color: below ? INK.accent : INK.navy },
         { text: formatPercent(averagePercent), style: below ? TYPE.alarm : TYPE.strong },
         ...(alone ? [formatPercent(threshold), joinFacts(...notes)] : difficultyCells(topic)),
@@ -103,14 +103,15 @@ export async function drawTopics(sheets: Sheets, { scope, topics }: Analytics) {
   )
 }
 
-export async function drawTrend(sheets: Sheets, { scope, trend }: Analytics) {
+export function* trendParts({ scope, trend }: Analytics) {
   if (trend.length < 2) return
-  const note = 'The average over the tests finished in each month. Months with none are left out.'
-  await sheets.section('Trend by month', note)
+  const note = t(
+    'The average over the tests finished in each month. Months with none are left out.',
+  )
+  yield section(t('Trend by month'), note)
   const charts = Math.ceil(trend.length / MONTHS_PER_CHART)
   for (const months of chunks(trend, Math.ceil(trend.length / charts))) {
-    await drawColumns(
-      sheets,
+    yield columns(
       months.map(({ month, averagePercent, assessed }) => ({
         share: averagePercent / 100,
         value: formatPercent(averagePercent),
@@ -119,26 +120,30 @@ export async function drawTrend(sheets: Sheets, { scope, trend }: Analytics) {
           scope === 'student'
             ? undefined
             : months.length > 9
-              ? `of ${assessed}`
-              : counted(assessed, 'student'),
+              ? t(/* translators: under an average, how many students it is of */ 'of {count}', {
+                  count: assessed,
+                })
+              : t('{count, plural, one {# student} other {# students}}', { count: assessed }),
         color: INK.navy,
       })),
     )
   }
 }
 
-export async function drawComparison(sheets: Sheets, { scope, comparison }: Analytics) {
+export function* comparisonParts({ scope, comparison }: Analytics) {
   if (comparison.length === 0) return
-  const part = scope === 'network' ? 'School' : 'Group'
-  await sheets.section(`${part}s compared`, 'The largest share of students in difficulty first.')
-  await drawTable(
-    sheets,
+  const ofSchools = scope === 'network'
+  yield section(
+    ofSchools ? t('Schools compared') : t('Groups compared'),
+    t('The largest share of students in difficulty first.'),
+  )
+  yield table(
     [
-      { heading: part },
-      { heading: 'Average, 0 to 100%', width: 100 },
-      figureColumn('Average', 48),
-      figureColumn('Students', 48),
-      ...DIFFICULTY_COLUMNS,
+      { heading: ofSchools ? t('School') : t('Group') },
+      { heading: t('Average, 0 to 100%'), width: 100 },
+      figureColumn(t('Average'), 48),
+      figureColumn(t('Students'), 48),
+      ...difficultyColumns(),
     ],
     comparison.map((row) => [
       row.name,

@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers'
-import { sum } from '@hybrid-school/core'
+import { phrase, sum, wordIn, type Locale } from '@hybrid-school/core'
 import PDFDocument from 'pdfkit'
 import { INK, TYPE } from './look'
 import { LINE_HEIGHT, Typesetter, type TextStyle } from './typesetter'
@@ -33,13 +33,16 @@ export class Sheets {
   private readonly typesetter: Typesetter
   private waiting?: { heading: string; paragraphs: Paragraph[]; keepWith: number }
 
-  constructor(private readonly title: string) {
+  constructor(
+    private readonly title: string,
+    private readonly locale: Locale = 'en',
+  ) {
     this.pdf = new PDFDocument({
       size: 'A4',
       margin: 0,
       bufferPages: true,
       displayTitle: true,
-      lang: 'en',
+      lang: locale,
       info: { Title: title, Creator: 'Hybrid School' },
     })
     this.width = this.pdf.page.width - 2 * MARGIN
@@ -120,7 +123,10 @@ export class Sheets {
     })
     for (let page = 0; page < count; page++) {
       this.pdf.switchToPage(page)
-      const number = `Page ${page + 1} of ${count}`
+      const number = wordIn(
+        this.locale,
+        phrase('Page {page} of {count}', { page: page + 1, count }),
+      )
       label.draw(this.left, y)
       ;(await this.paragraph(number, TYPE.note, { align: 'right' })).draw(this.left, y)
     }

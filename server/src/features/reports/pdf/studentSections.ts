@@ -1,9 +1,11 @@
 import {
-  counted,
   describeWhereabouts,
   formatPercent,
+  joinFacts,
   MIN_SOLID_QUESTIONS,
+  t,
   topicInWords,
+  topicLabel,
   type AverageChange,
   type Difficulty,
   type ListedStudent,
@@ -13,15 +15,15 @@ import type { Neediest } from '../../analytics/difficulty'
 import { MAX_STUDENTS_LISTED, type Contents } from '../contents'
 import { TYPE } from './look'
 import { figureColumn, shortPercent } from './overviewSections'
-import type { Sheets } from './sheets'
-import { drawTable, type Cell } from './table'
+import { section, table } from './parts'
+import type { Cell } from './table'
 import type { TextStyle } from './typesetter'
 
 /** Above this many students, only the lowest topics of each are named. */
 const MAX_STUDENTS_IN_FULL = 200
 const TOPICS_NAMED = { inFull: 30, inBrief: 2 }
 
-const NAME_COLUMN = { heading: 'Student', width: 190 }
+const nameColumn = () => ({ heading: t('Student'), width: 190 })
 
 function nameCell(student: ListedStudent): Cell {
   const name = { text: student.displayName, style: TYPE.strong }
@@ -30,33 +32,36 @@ function nameCell(student: ListedStudent): Cell {
 }
 
 const describeFlag = ({ topic, averagePercent, thinEvidence, unconfirmed }: Difficulty) =>
-  `${formatPercent(averagePercent)}${thinEvidence ? '*' : ''}${unconfirmed ? '°' : ''} · ${topic}`
+  `${formatPercent(averagePercent)}${thinEvidence ? '*' : ''}${unconfirmed ? '°' : ''} · ${topicLabel(topic)}`
 
-export async function drawDifficulty(sheets: Sheets, { overview }: Contents, neediest: Neediest) {
+export function* difficultyParts({ overview }: Contents, neediest: Neediest) {
   if (overview.scope === 'student' || overview.inDifficulty === 0) return
   const { listed } = neediest
   const named = TOPICS_NAMED[listed.length > MAX_STUDENTS_IN_FULL ? 'inBrief' : 'inFull']
   const unnamed = overview.inDifficulty - neediest.named
   const notes = [
-    `${counted(overview.inDifficulty, 'student')}, those with the most topics below the threshold first.`,
-    unnamed > 0 && `${unnamed} in groups that you do not teach are counted but not named.`,
+    t(
+      '{count, plural, one {# student} other {# students}}, those with the most topics below the threshold first.',
+      { count: overview.inDifficulty },
+    ),
+    unnamed > 0 &&
+      t('{count} in groups that you do not teach are counted but not named.', { count: unnamed }),
     listed.length < neediest.named &&
-      `The first ${listed.length} are listed; the CSV has them all.`,
+      t('The first {count} are listed; the CSV has them all.', { count: listed.length }),
     listed.flat().some((flag) => flag.thinEvidence) &&
-      `* Thin evidence: fewer than ${MIN_SOLID_QUESTIONS} questions.`,
-    listed.flat().some((flag) => flag.unconfirmed) && '° Rests on unconfirmed essay scores.',
+      t('* Thin evidence: fewer than {count} questions.', { count: MIN_SOLID_QUESTIONS }),
+    listed.flat().some((flag) => flag.unconfirmed) && t('° Rests on unconfirmed essay scores.'),
   ]
-  await sheets.section('Students in difficulty', notes.filter(Boolean).join(' '))
-  await drawTable(
-    sheets,
-    [NAME_COLUMN, figureColumn('Topics', 42), { heading: 'Average on each, lowest first' }],
+  yield section(t('Students in difficulty'), notes.filter(Boolean).join(' '))
+  yield table(
+    [nameColumn(), figureColumn(t('Topics'), 42), { heading: t('Average on each, lowest first') }],
     listed.map((flags) => [
       nameCell(flags[0]!),
       String(flags.length),
       [
         ...flags.slice(0, named).map(describeFlag),
         ...(flags.length > named
-          ? [{ text: `and ${flags.length - named} more`, style: TYPE.note }]
+          ? [{ text: t('and {count} more', { count: flags.length - named }), style: TYPE.note }]
           : []),
       ],
     ]),
@@ -66,7 +71,7 @@ export async function drawDifficulty(sheets: Sheets, { overview }: Contents, nee
 type Unheard = ListedStudent &
   Pick<Unassessed, 'status' | 'lastSyncAt'> & { testTitle?: string | null }
 
-export async function drawUnassessed(sheets: Sheets, contents: Contents) {
+export function* unassessedParts(contents: Contents) {
   const { overview, unassessed, participation } = contents
   const ungraded = participation?.items.filter(({ status }) => status !== 'graded')
   const students: Unheard[] = (ungraded ?? unassessed?.items ?? []).slice(0, MAX_STUDENTS_LISTED)
@@ -74,13 +79,24 @@ export async function drawUnassessed(sheets: Sheets, contents: Contents) {
   const total = participation
     ? participation.students - participation.counts.graded
     : overview.notAssessed
-  await sheets.section(
-    participation ? 'Students with no grade on this test' : 'Students not assessed',
-    `${counted(total, 'student')}${students.length < total ? `, of whom ${students.length} are listed` : ''}. A missing result is never counted as 0.`,
+  yield section(
+    participation ? t('Students with no grade on this test') : t('Students not assessed'),
+    students.length < total
+      ? t(
+          '{total, plural, one {# student} other {# students}}, of whom {listed} are listed. A missing result is never counted as 0.',
+          { total, listed: students.length },
+        )
+      : t(
+          '{total, plural, one {# student} other {# students}}. A missing result is never counted as 0.',
+          { total },
+        ),
   )
-  await drawTable(
-    sheets,
-    [NAME_COLUMN, { heading: 'Why' }, ...(participation ? [] : [{ heading: 'Test', width: 150 }])],
+  yield table(
+    [
+      nameColumn(),
+      { heading: t('Why') },
+      ...(participation ? [] : [{ heading: t('Test'), width: 150 }]),
+    ],
     students.map((student) => [
       nameCell(student),
       contents.writeStatus(student),
@@ -89,22 +105,23 @@ export async function drawUnassessed(sheets: Sheets, contents: Contents) {
   )
 }
 
-export async function drawTests(sheets: Sheets, { tests, writeDate, writeStatus }: Contents) {
+export function* testsParts({ tests, writeDate, writeStatus }: Contents) {
   if (tests.length === 0) return
-  await sheets.section('Tests', 'Newest first.')
-  await drawTable(
-    sheets,
+  yield section(t('Tests'), t('Newest first.'))
+  yield table(
     [
-      { heading: 'Test' },
-      { heading: 'Finished', width: 74 },
-      { heading: 'Status', width: 120 },
-      figureColumn('Score', 48),
-      figureColumn('Threshold'),
+      { heading: t('Test') },
+      { heading: t('Finished'), width: 74 },
+      { heading: t('Status'), width: 120 },
+      figureColumn(t('Score'), 48),
+      figureColumn(t('Threshold')),
     ],
     tests.map((test) => [
       [test.title, { text: test.subject, style: TYPE.note }],
       test.finishedAt ? writeDate(test.finishedAt) : '–',
-      writeStatus(test) + (test.syncedLate ? ', synced late' : ''),
+      test.syncedLate
+        ? t('{status}, synced late', { status: writeStatus(test) })
+        : writeStatus(test),
       {
         text: shortPercent(test.totalPercent),
         style: (test.totalPercent ?? 100) < test.passThreshold ? TYPE.alarm : TYPE.strong,
@@ -121,28 +138,42 @@ const changeCells = (who: string, change: AverageChange, style: TextStyle): Cell
   { text: shortPercent(change.afterPercent), style },
 ]
 
-export async function drawFollowUps(sheets: Sheets, { followUps, writeDate }: Contents) {
+export function* followUpsParts({ followUps, writeDate }: Contents) {
   if (followUps.items.length === 0) return
-  await sheets.section(
-    'Remedial work',
-    `${followUps.nextCursor ? `The latest ${followUps.items.length}` : 'Newest first'}. Topic averages before it was sent and since each student finished it, over those assessed at both times once there are any. Low scorers tend to rise with no help at all, so compare with those who did not finish.`,
-  )
-  await drawTable(
-    sheets,
+  yield section(
+    t('Remedial work'),
     [
-      { heading: 'Work' },
-      { heading: 'Students', width: 126 },
-      figureColumn('Reassessed', 60),
-      figureColumn('Before', 48),
-      figureColumn('Since', 48),
+      followUps.nextCursor
+        ? t('The latest {count}.', { count: followUps.items.length })
+        : t('Newest first.'),
+      t(
+        'Topic averages before it was sent and since each student finished it, over those assessed at both times once there are any. Low scorers tend to rise with no help at all, so compare with those who did not finish.',
+      ),
+    ].join(' '),
+  )
+  yield table(
+    [
+      { heading: t('Work') },
+      { heading: t('Students'), width: 126 },
+      figureColumn(t('Reassessed'), 60),
+      figureColumn(t('Before'), 48),
+      figureColumn(t('Since'), 48),
     ],
     followUps.items.flatMap((work) => {
       const { title, topic, sentAt, sent, finished, unfinished } = work
-      const about = `${topic ? topicInWords(topic) : 'All of its topics'} · Sent ${writeDate(sentAt)}`
+      const about = joinFacts(
+        topic ? topicInWords(topic) : t('All of its topics'),
+        t('Sent {date}', { date: writeDate(sentAt) }),
+      )
       const heading = [title, { text: about, style: TYPE.note }]
-      const rows = [[heading, ...changeCells(`Finished ${finished} of ${sent}`, work, TYPE.strong)]]
+      const rows = [
+        [
+          heading,
+          ...changeCells(t('Finished {finished} of {sent}', { finished, sent }), work, TYPE.strong),
+        ],
+      ]
       if (!unfinished) return rows
-      const rest = `Not finished ${sent - finished} of ${sent}`
+      const rest = t('Not finished {count} of {sent}', { count: sent - finished, sent })
       return [...rows, ['', ...changeCells(rest, unfinished, TYPE.body)]]
     }),
   )

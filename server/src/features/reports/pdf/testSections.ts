@@ -2,18 +2,21 @@ import {
   describeChoices,
   describeDiscrimination,
   describeFacility,
-  describeReliability,
   formatCoefficient,
   formatShare,
+  joinFacts,
   optionLetter,
+  reliabilityInSentence,
+  t,
+  topicLabel,
   type QuestionAnalysis,
 } from '@hybrid-school/core'
 import type { Contents } from '../contents'
 import { INK, TYPE } from './look'
 import { shortPercent } from './overviewSections'
-import { COLUMNS_HEIGHT, drawColumns, drawFigures, FIGURES_HEIGHT } from './panels'
-import type { Sheets } from './sheets'
-import { drawTable, type Cell } from './table'
+import { COLUMNS_HEIGHT, FIGURES_HEIGHT } from './panels'
+import { columns, figures, gap, section, table } from './parts'
+import type { Cell } from './table'
 
 const note = (text: string) => ({ text, style: TYPE.note })
 
@@ -22,15 +25,23 @@ function questionRow(question: QuestionAnalysis): Cell[] {
   const choices = question.optionShares.map((share, option) => {
     const isKey = correct.includes(option)
     return {
-      text: `${optionLetter(option)} · ${formatShare(share)}${isKey ? ' · Key' : ''} · ${options[option]}`,
+      text: joinFacts(
+        optionLetter(option),
+        formatShare(share),
+        isKey && t(/* translators: the correct option */ 'Key'),
+        options[option],
+      ),
       style: isKey ? { ...TYPE.strong, size: TYPE.note.size } : TYPE.note,
     }
   })
-  const warning = { text: `Check the key. ${describeChoices(question)}`, style: TYPE.alarm }
+  const warning = {
+    text: t('Check the key. {reason}', { reason: describeChoices(question) ?? '' }),
+    style: TYPE.alarm,
+  }
   return [
     { text: String(question.number), style: TYPE.strong },
     [question.prompt, ...choices, ...(question.suspectKey ? [warning] : [])],
-    note(question.topic),
+    note(topicLabel(question.topic)),
     facility === null
       ? '–'
       : [{ text: formatShare(facility), style: TYPE.strong }, note(describeFacility(facility))],
@@ -43,23 +54,33 @@ function questionRow(question: QuestionAnalysis): Cell[] {
   ]
 }
 
-export async function drawScores(sheets: Sheets, { analysis, participation }: Contents) {
+export function* scoresParts({ analysis, participation }: Contents) {
   if (!analysis || !participation || analysis.attempts === 0) return
   const { distribution, alpha, passThreshold } = analysis
-  await sheets.section(
-    'Scores on the test',
-    `${analysis.belowThreshold} of ${analysis.attempts} graded attempts are below the threshold of ${passThreshold}%. Reliability: ${describeReliability(alpha).toLowerCase()}.`,
+  yield section(
+    t('Scores on the test'),
+    t(
+      '{below} of {attempts} graded attempts are below the threshold of {passThreshold}%. Reliability: {reliability}.',
+      {
+        below: analysis.belowThreshold,
+        attempts: analysis.attempts,
+        passThreshold,
+        reliability: reliabilityInSentence(alpha),
+      },
+    ),
     FIGURES_HEIGHT + COLUMNS_HEIGHT + 10,
   )
-  await drawFigures(sheets, [
-    [`${participation.submitted} of ${participation.students}`, 'Submitted'],
-    [shortPercent(analysis.averagePercent), 'Average of the graded'],
-    [shortPercent(analysis.medianPercent), 'Median'],
-    [alpha === null ? '–' : formatCoefficient(alpha), 'Reliability'],
+  yield figures([
+    [
+      t('{count} of {total}', { count: participation.submitted, total: participation.students }),
+      t('Submitted'),
+    ],
+    [shortPercent(analysis.averagePercent), t('Average of the graded')],
+    [shortPercent(analysis.medianPercent), t('Median')],
+    [alpha === null ? '–' : formatCoefficient(alpha), t('Reliability')],
   ])
-  sheets.y += 10
-  await drawColumns(
-    sheets,
+  yield gap(10)
+  yield columns(
     distribution.map((count, band) => ({
       share: count / Math.max(...distribution),
       value: String(count),
@@ -69,22 +90,23 @@ export async function drawScores(sheets: Sheets, { analysis, participation }: Co
   )
 }
 
-export async function drawQuestions(sheets: Sheets, { analysis }: Contents) {
+export function* questionsParts({ analysis }: Contents) {
   if (!analysis || analysis.attempts === 0) return
   const suspects = analysis.questions.filter(({ suspectKey }) => suspectKey)
-  const warning = `Check the key of question ${suspects.map(({ number }) => number).join(', ')}. `
-  await sheets.section(
-    'Questions',
-    `${suspects.length > 0 ? warning : ''}Each option shows the share of graded attempts that chose it.`,
+  const numbers = suspects.map(({ number }) => number).join(', ')
+  const warnings =
+    suspects.length > 0 ? [t('Check the key of question {numbers}.', { numbers })] : []
+  yield section(
+    t('Questions'),
+    [...warnings, t('Each option shows the share of graded attempts that chose it.')].join(' '),
   )
-  await drawTable(
-    sheets,
+  yield table(
     [
-      { heading: 'No.', width: 30 },
-      { heading: 'Question' },
-      { heading: 'Topic', width: 84 },
-      { heading: 'Facility', width: 54 },
-      { heading: 'Discrimination', width: 112 },
+      { heading: t('No.'), width: 30 },
+      { heading: t('Question') },
+      { heading: t('Topic'), width: 84 },
+      { heading: t('Facility'), width: 54 },
+      { heading: t('Discrimination'), width: 112 },
     ],
     analysis.questions.map(questionRow),
   )
