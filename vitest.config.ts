@@ -1,8 +1,21 @@
 import { defineConfig } from 'vitest/config'
 
 const BUILD = 'server/src/testing/buildSetup.ts'
-// These only catch a hang. A busy machine can take ten times as long to start a worker thread.
-const api = { include: ['server/src/**/*.test.ts'], testTimeout: 180_000, hookTimeout: 180_000 }
+
+const api = (name: string, globalSetup: string[]) => ({
+  test: {
+    name,
+    globalSetup,
+    include: ['server/src/**/*.test.ts'],
+    // Loading the server takes longer than most files' tests, so a process does it once. A module
+    // that is already loaded cannot be replaced with vi.mock: use vi.spyOn.
+    isolate: false,
+    setupFiles: ['server/src/testing/fileSetup.ts'],
+    // These only catch a hang. A busy machine can take ten times as long to start a worker thread.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+  },
+})
 
 export default defineConfig({
   test: {
@@ -10,14 +23,8 @@ export default defineConfig({
     teardownTimeout: 120_000,
     projects: [
       { test: { name: 'core', include: ['{core/src,scripts}/**/*.test.ts'], testTimeout: 60_000 } },
-      { test: { ...api, name: 'sqlite', globalSetup: BUILD } },
-      {
-        test: {
-          ...api,
-          name: 'postgres',
-          globalSetup: [BUILD, 'server/src/testing/postgresSetup.ts'],
-        },
-      },
+      api('sqlite', [BUILD]),
+      api('postgres', [BUILD, 'server/src/testing/postgresSetup.ts']),
     ],
   },
 })

@@ -17,8 +17,7 @@ import { checkBackup } from './format'
 import { restoreBackup } from './restore'
 import { takeBackup } from './take'
 
-vi.mock('../../platform/db/bulk', { spy: true })
-const real = await vi.importActual<typeof bulk>('../db/bulk')
+const real = { ...bulk }
 
 function newFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'hybrid-school-backup-'))
@@ -39,7 +38,7 @@ const rowsIn = async (settings, table) =>
   (await connect(settings)).queries.selectFrom(table).selectAll().execute()
 
 async function setUp() {
-  onTestFinished(() => void vi.resetAllMocks())
+  onTestFinished(() => void vi.restoreAllMocks())
   const server = await startClassroom()
   const mediaUrl = await upload(server.app, server.teacher, noise(5000), AS_PDF)
   await publishClass(server.teacher, [server.group], { blocks: [fileBlock(mediaUrl)] })
@@ -51,7 +50,7 @@ async function setUp() {
 
 /** Runs `step` in mid-backup, once the tables before `items` have been copied. */
 const inMidBackup = (step) =>
-  vi.mocked(bulk.readTable).mockImplementation(async function* (queries, table) {
+  vi.spyOn(bulk, 'readTable').mockImplementation(async function* (queries, table) {
     if (table.name === 'items') await step()
     yield* real.readTable(queries, table)
   })
@@ -187,14 +186,14 @@ test('a restore that is interrupted leaves no network, and can be run again', as
   const { folder, take, mediaKey } = await setUp()
   await take()
   const target = await emptyPlace()
-  vi.mocked(bulk.insertRows).mockImplementation(async (queries, table, rows) => {
+  vi.spyOn(bulk, 'insertRows').mockImplementation(async (queries, table, rows) => {
     if (table.name === 'users') throw new Error('power cut')
     return real.insertRows(queries, table, rows)
   })
   await expect(restoreBackup(target, folder)).rejects.toThrow('power cut')
   expect(await rowsIn(target, 'networks')).toEqual([])
 
-  vi.mocked(bulk.insertRows).mockReset()
+  vi.mocked(bulk.insertRows).mockRestore()
   await restoreBackup(target, folder)
   expect(await rowsIn(target, 'networks')).toHaveLength(1)
   expect(existsSync(join(target.dataDir, 'storage', mediaKey))).toBe(true)

@@ -1,10 +1,11 @@
 import { once } from 'node:events'
-import { appendFile, readdir, statfs } from 'node:fs/promises'
+import fs, { appendFile, readdir } from 'node:fs/promises'
 import { request as httpRequest } from 'node:http'
+import { syncBuiltinESMExports } from 'node:module'
 import { join } from 'node:path'
 import { MAX_UPLOAD_BYTES, NOT_A_VIDEO, t } from '@hybrid-school/core'
 import { Upload } from 'tus-js-client'
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { startClassroom } from '../../testing/classroom'
 import { publishClass } from '../../testing/content'
 import {
@@ -21,10 +22,15 @@ import {
 } from '../../testing/media'
 import { UNFINISHED_KEPT_MS, UNUSED_KEPT_MS } from './sweep'
 
-vi.mock('node:fs/promises', async (original) => {
-  const real = await original<typeof import('node:fs/promises')>()
-  return { ...real, statfs: vi.fn(real.statfs) }
-})
+/** What the disk says when it is next asked how much room it has. */
+function nextFreeSpace(space: { bavail: number; bsize: number }) {
+  const statfs = vi.spyOn(fs, 'statfs').mockResolvedValueOnce(space as never)
+  syncBuiltinESMExports()
+  onTestFinished(() => {
+    statfs.mockRestore()
+    syncBuiltinESMExports()
+  })
+}
 
 async function setUp() {
   const server = await startClassroom()
@@ -151,7 +157,7 @@ test('only staff upload, and only the uploader goes on with an upload', async ()
 
 test('sizes are refused before any byte is sent, and bytes past the stated size too', async () => {
   const { begin, start, send } = await setUp()
-  vi.mocked(statfs).mockResolvedValueOnce({ bavail: 10 ** 12, bsize: 1 } as never)
+  nextFreeSpace({ bavail: 10 ** 12, bsize: 1 })
   expect((await begin(MAX_UPLOAD_BYTES.video, AS_VIDEO)).statusCode).toBe(201)
   expect((await begin(MAX_UPLOAD_BYTES.file)).statusCode).toBe(201)
   expect((await begin(3 * 1024 ** 3, AS_VIDEO)).json()).toEqual({
@@ -185,7 +191,7 @@ test('a malformed tus request gets a refusal in the shape of all others', async 
 
 test('a disk that is nearly full refuses an upload and says so', async () => {
   const { begin } = await setUp()
-  vi.mocked(statfs).mockResolvedValueOnce({ bavail: 1000, bsize: 4096 } as never)
+  nextFreeSpace({ bavail: 1000, bsize: 4096 })
   expect((await begin(10)).json().code).toBe('storage_full')
 })
 

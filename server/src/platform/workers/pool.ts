@@ -3,7 +3,6 @@ import { Piscina } from 'piscina'
 import type { DatabaseLocation } from '../db/open'
 import type { Caller } from '../db/scope'
 import type { Refusal } from '../http/apiError'
-import { runsFromSource } from '../paths'
 
 export interface TaskRequest {
   name: string
@@ -23,10 +22,11 @@ const THREADS = 2
 const IDLE_MS = 10 * MINUTE_MS
 
 export function openPool({ dataDir, databaseUrl }: DatabaseLocation, file: URL) {
+  const isSource = file.pathname.endsWith('.ts')
   const pool = new Piscina<TaskRequest, TaskOutcome>({
     filename: file.href,
     name: 'read',
-    execArgv: runsFromSource ? ['--import', new URL('./registerTsx.js', import.meta.url).href] : [],
+    execArgv: isSource ? ['--import', new URL('./registerTsx.js', import.meta.url).href] : [],
     workerData: { dataDir, databaseUrl },
     minThreads: 0,
     maxThreads: THREADS,
