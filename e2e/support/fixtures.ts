@@ -5,10 +5,11 @@ import {
   type Page,
   test as base,
 } from '@playwright/test'
+import { ApiUser } from '../../scripts/lib/api-user'
 import { createSampleSchool, type SampleSchool } from '../../scripts/lib/sample-school'
 import { type ServerOptions, ServerProcess } from '../../scripts/lib/server-process'
 import { Device } from './device'
-import { signIn } from './sign-in'
+import { openSignedIn, signIn } from './sign-in'
 
 interface Fixtures {
   /** For `test.use({ serverOptions: { command: 'demo' } })`. */
@@ -16,7 +17,7 @@ interface Fixtures {
   /** This test's own server, running. */
   server: ServerProcess
   school: SampleSchool
-  /** A browser of the user's own, signed in through the screens. */
+  /** A browser of the user's own, signed in. A bare `{ email }` signs in through the screens. */
   pageFor: (user: { email: string }, options?: BrowserContextOptions) => Promise<Page>
   device: Device
   /** Fails the test if a page in the context throws, or asks anything of another host. */
@@ -70,7 +71,7 @@ export const test = base.extend<Fixtures>({
       const context = watch(await browser.newContext(options))
       contexts.push(context)
       const page = await context.newPage()
-      await signIn(page, server, user)
+      await (user instanceof ApiUser ? openSignedIn : signIn)(page, server, user)
       return page
     })
     await Promise.all(contexts.map((context) => context.close()))

@@ -1,5 +1,8 @@
+import { createHash } from 'node:crypto'
 import { expect, type Page } from '@playwright/test'
+import { ApiUser } from '../../scripts/lib/api-user'
 import type { ServerProcess } from '../../scripts/lib/server-process'
+import { writeBrowserStorage } from './browser-storage'
 
 const codeField = (page: Page) => page.getByRole('textbox', { name: /code/i })
 
@@ -16,4 +19,35 @@ export async function signIn(page: Page, server: ServerProcess, { email }: { ema
   await codeField(page).fill(code)
   await codeField(page).press('Enter')
   await expect(codeField(page)).toBeHidden()
+}
+
+/** Opens the app on a blank page, with what a sign-in would have left in the browser's storage. */
+export async function openSignedIn(page: Page, server: ServerProcess, user: { email: string }) {
+  // A token of its own, which the page may sign out without the test's user losing theirs.
+  const { token, ...identity } = (await ApiUser.signIn(server, user.email)).signedIn
+  const serverUrl = server.url
+  const key = `${createHash('sha256').update(serverUrl).digest('hex').slice(0, 16)}-${identity.user.id}`
+  const account = {
+    ...identity,
+    key,
+    serverUrl,
+    sampleData: false,
+    needsSignIn: false,
+    hasPin: false,
+  }
+  const values: [string, string][] = [
+    ['device.v1', JSON.stringify({ serverUrl, accounts: [account], activeKey: key })],
+    [`secret.token.${key}`, token],
+  ]
+
+  // In a tab of its own, so that the page's history and console start with the app.
+  const other = await page.context().newPage()
+  await other.goto(`${serverUrl}/health`)
+  await writeBrowserStorage(other, [
+    { name: 'hybrid-school-values', version: 1, stores: { values } },
+  ])
+  await other.close()
+
+  await page.goto(serverUrl)
+  await expect(page.getByRole('navigation')).toBeVisible()
 }

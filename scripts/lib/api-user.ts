@@ -36,7 +36,7 @@ export class ApiUser {
 
   private constructor(
     readonly url: string,
-    private readonly signedIn: SignedIn,
+    readonly signedIn: SignedIn,
   ) {
     const { user, token, membership } = signedIn
     this.id = user.id
