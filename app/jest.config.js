@@ -26,4 +26,9 @@ function project(platform) {
   }
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 }
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // A worker keeps some of each file that it has run, so it is replaced before its heap is full.
+  workerIdleMemoryLimit: '1500MB',
+}

@@ -31,5 +31,5 @@ module.exports = {
   resolver: { ...config.resolver, resolveRequest },
   // Every checkout on a machine shares one Metro cache, keyed by relative path, but Expo writes a DOM
   // component's absolute path into what is cached. So each checkout is given entries of its own.
-  cacheVersion: __dirname,
+  cacheVersion: process.env.METRO_CACHE_NAME ?? __dirname,
 }

@@ -1,4 +1,15 @@
-import { buildAll } from './lib/build'
+// npm run build [-- server|web]
+import { buildAll, buildServer, buildWebApp } from './lib/build'
 import { main } from './lib/shell.js'
 
-main(buildAll)
+const BUILDS: Record<string, () => Promise<void>> = {
+  all: buildAll,
+  server: buildServer,
+  web: buildWebApp,
+}
+
+main(async () => {
+  const build = BUILDS[process.argv[2] ?? 'all']
+  if (!build) throw new Error(`Choose from: ${Object.keys(BUILDS).join(', ')}.`)
+  await build()
+})

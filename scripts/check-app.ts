@@ -1,13 +1,10 @@
 // What can be checked of the phone builds without Apple's or Google's SDK.
 import { cpSync, mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs'
-import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
 import { basename, join } from 'node:path'
-import { EXPO_ENV } from './lib/build'
+import { APP, EXPO, EXPO_ENV } from './lib/build'
 import { main, ROOT, runSlowStep } from './lib/shell.js'
 
-const APP = join(ROOT, 'app')
-const EXPO = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli')
 const GENERATED = new Set(['node_modules', 'android', 'ios', 'dist', '.expo'])
 
 const expo = (description: string, cwd: string, args: string[]) =>

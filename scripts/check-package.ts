@@ -7,9 +7,18 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import type { DifficultyPage, Health, Home } from '@hybrid-school/core'
+import { APP } from './lib/build'
 import { createSampleSchool, takeTest } from './lib/sample-school'
 import { type ServerOptions, ServerProcess } from './lib/server-process'
 import { main, npm, ROOT, runSlowStep, say } from './lib/shell.js'
+
+const QUICK_INSTALL = {
+  // npm compiles SQLite for each install, and for a git URL twice. Optimising is most of that time.
+  CFLAGS: '-O0',
+  CXXFLAGS: '-O0',
+  // npm's clone builds the web app again, from the modules that this checkout's build compiled.
+  METRO_CACHE_NAME: APP,
+}
 
 /** Each gives what to hand to `npm install`. */
 const SOURCES: Record<string, (folder: string) => Promise<string>> = {
@@ -67,7 +76,7 @@ main(async () => {
     try {
       writeFileSync(join(folder, 'package.json'), '{}')
       const install = npm('install', '--loglevel=error', '--prefix', folder, await source(folder))
-      await runSlowStep(`Installing from ${name}.`, install, { cwd: folder })
+      await runSlowStep(`Installing from ${name}.`, install, { cwd: folder, env: QUICK_INSTALL })
       const cli = join(folder, 'node_modules/.bin/hybrid-school')
       await withServer({ cli, command: 'demo' }, checkDemo)
       await withServer({ cli }, checkTeachingLoop)

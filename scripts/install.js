@@ -1,5 +1,6 @@
-// The first step of `npm start`, `npm test` and `npm run bench`; it needs nothing but Node.
-import { ensurePackages } from './lib/packages.js'
+// The first step of every command that works on a fresh clone; it needs nothing but Node.
+import { ensurePackages, installPackages } from './lib/packages.js'
 import { main } from './lib/shell.js'
 
-main(ensurePackages)
+// The checks compile SQLite as one of their stages, while others are already running.
+main(process.argv.includes('--no-compile') ? installPackages : ensurePackages)

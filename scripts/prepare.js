@@ -6,7 +6,7 @@ import { main, run } from './lib/shell.js'
 if (process.env.npm_package_resolved) {
   main(async () => {
     // The settings of an outer `npm install --global` or `npm pack --dry-run` are inherited.
-    await installPackages('--ignore-scripts', '--global=false', '--dry-run=false')
+    await installPackages('--global=false', '--dry-run=false')
     await run([process.execPath, '--import', 'tsx', 'scripts/build.ts'], {
       env: { npm_config_global: 'false' },
     })

@@ -1,4 +1,5 @@
 import { readFileSync, rmSync } from 'node:fs'
+import { createRequire } from 'node:module'
 import { basename, join } from 'node:path'
 import { globSync } from 'tinyglobby'
 import { buildIfChanged } from './fingerprint'
@@ -6,6 +7,10 @@ import { npm, ROOT, runSlowStep, say } from './shell.js'
 
 /** The built `hybrid-school` command. */
 export const CLI = join(ROOT, 'dist/server/main.js')
+export const CLI_SOURCE = 'server/src/app/cli/main.ts'
+
+export const APP = join(ROOT, 'app')
+export const EXPO = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli')
 
 /** Keeps Expo's commands from calling its hosted services. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
@@ -16,10 +21,7 @@ async function bundleServer() {
   say('Building the server.')
   const esbuild = await import('esbuild')
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
-  const entries = [
-    'server/src/app/cli/main.ts',
-    ...globSync('server/src/**/*.worker.ts', { cwd: ROOT }),
-  ]
+  const entries = [CLI_SOURCE, ...globSync('server/src/**/*.worker.ts', { cwd: ROOT })]
   rmSync(join(ROOT, 'dist/server'), { recursive: true, force: true })
   await esbuild.build({
     absWorkingDir: ROOT,
@@ -45,7 +47,7 @@ export const buildServer = () =>
     build: bundleServer,
   })
 
-const buildWebApp = () =>
+export const buildWebApp = () =>
   buildIfChanged(ROOT, {
     sources: [...COMMON_SOURCES, 'app/**', '!app/{android,ios,dist}/**'],
     output: 'dist/web/index.html',

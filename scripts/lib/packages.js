@@ -30,12 +30,16 @@ const sqliteLoads = () =>
   spawnSync(process.execPath, ['-e', 'require("better-sqlite3")(":memory:")'], { cwd: ROOT })
     .status === 0
 
-/** @param {string[]} extraArgs */
+/**
+ * Runs no package's install script: only SQLite needs its own, which `ensurePackages` runs.
+ * @param {string[]} extraArgs
+ */
 export async function installPackages(...extraArgs) {
   if (packagesAreCurrent(ROOT)) return
+  const quietly = ['--no-audit', '--no-fund', '--loglevel=error']
   await runSlowStep(
-    'Installing packages. Where SQLite has to be compiled, this takes a few minutes.',
-    npm('ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error', ...extraArgs),
+    'Installing packages.',
+    npm('ci', '--include=dev', '--ignore-scripts', ...quietly, ...extraArgs),
   )
 }
 
@@ -43,7 +47,7 @@ export async function ensurePackages() {
   await installPackages()
   if (sqliteLoads()) return
   await runSlowStep(
-    `Compiling SQLite for Node ${process.version}.`,
+    `Building SQLite for Node ${process.version}. If it must be compiled, this takes a few minutes.`,
     npm('rebuild', 'better-sqlite3', '--ignore-scripts=false'),
   )
 }

@@ -1,0 +1,91 @@
+// What `npm run check`, `npm test` and CI are made of.
+import { availableParallelism } from 'node:os'
+import { join } from 'node:path'
+import { findSeaweed, NO_S3_SERVER } from '../../server/src/testing/seaweed'
+import { npm, ROOT, say } from './shell.js'
+import { runStages, type Stage } from './stages'
+
+/** One more than there are cores, since every test runner spends some of its time waiting. */
+const SLOTS = availableParallelism() + 1
+
+const script = (name: string, ...args: string[]) => npm('run', '--silent', name, '--', ...args)
+
+/** A stage that is one of package.json's scripts. */
+const scriptStage = (name: string, after: Stage[] = []): Stage => ({
+  name,
+  command: script(name),
+  after,
+})
+
+const sqlite: Stage = { name: 'compile SQLite', command: [process.execPath, 'scripts/install.js'] }
+const programs: Stage = {
+  name: 'install programs',
+  command: [process.execPath, '--import', 'tsx', 'scripts/install-programs.ts'],
+}
+const server: Stage = { name: 'build server', command: script('build', 'server') }
+const web: Stage = { name: 'build web', command: script('build', 'web') }
+
+export const SET_UP = [sqlite, programs, server, web]
+
+export const lint = scriptStage('lint')
+export const formatting = scriptStage('format:check')
+export const types = scriptStage('typecheck')
+export const messages = scriptStage('check:messages')
+export const phoneBuilds = scriptStage('check:app')
+
+/** Both wait for the web build, whose output one packs and whose cache the other uses. */
+export const installFrom = (source: 'tarball' | 'git'): Stage => ({
+  name: `install from ${source}`,
+  command: script('check:package', source),
+  after: [programs, server, web],
+})
+
+/** A suite cut into equal parts of one worker each, so that any slot that comes free has work. */
+function inParts(parts: number, { name, command, after }: Stage): Stage[] {
+  if (parts === 1) return [{ name, command, after }]
+  return Array.from({ length: parts }, (_, index) => `${index + 1}/${parts}`).map((part) => ({
+    name: `${name} ${part}`,
+    command: [...command, `--shard=${part}`],
+    after,
+  }))
+}
+
+const vitest = (project: string) => script('test:node', `--project=${project}`, '--maxWorkers=1')
+
+export const unitTests: Stage = { name: 'core', command: vitest('core') }
+
+export const apiTests = (engine: 'sqlite' | 'postgres', parts: number) =>
+  inParts(parts, {
+    name: `API on ${engine}`,
+    command: vitest(engine),
+    after: [sqlite, programs, server],
+  })
+
+/** With no cache, parts that start together would each compile the whole app. */
+export const appTests = (preset: 'iOS' | 'Android', parts: number) =>
+  inParts(parts, {
+    name: `app on ${preset}`,
+    command: script('test:app', `--selectProjects=${preset}`, '--maxWorkers=1'),
+    after: [sqlite, programs],
+  })
+
+export const browserTests = (parts: number, ...files: string[]) =>
+  inParts(parts, {
+    name: 'browser',
+    command: script('test:browser', '--workers=1', ...files),
+    after: SET_UP,
+  }).map((stage, index) => ({
+    ...stage,
+    // Playwright empties its folder when it starts.
+    command: [...stage.command, `--output=test-results/browser-${index + 1}`],
+  }))
+
+export async function runChecks(stages: Stage[]) {
+  await runStages(stages, {
+    slots: SLOTS,
+    logFolder: join(ROOT, '.cache/logs'),
+    print: console.log,
+  })
+  if (!findSeaweed()) say(`The tests of the S3 store were skipped. ${NO_S3_SERVER}`)
+  say('Everything passed.')
+}
