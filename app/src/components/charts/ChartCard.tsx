@@ -1,4 +1,4 @@
-import { formatPercent } from '@hybrid-school/core'
+import { formatPercent, t } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, sizes, space, TEXT_SCALE } from '../../theme'
@@ -26,7 +26,9 @@ function fitsUpright(labels: readonly string[], width: number, fontScale: number
 function describeThresholds(bars: readonly Bar[]) {
   const [first, ...others] = new Set(bars.flatMap(({ threshold }) => threshold ?? []))
   if (first === undefined) return null
-  return others.length > 0 ? 'Threshold' : `Threshold ${formatPercent(first)}`
+  return others.length > 0
+    ? t('Threshold')
+    : t('Threshold {threshold}', { threshold: formatPercent(first) })
 }
 
 interface ChartCardProps {

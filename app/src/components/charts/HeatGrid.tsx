@@ -1,6 +1,7 @@
 import {
   describeEvidence,
   formatPercent,
+  t,
   type HeatMap,
   type TopicStanding,
 } from '@hybrid-school/core'
@@ -19,10 +20,13 @@ function shadeOf({ inDifficulty, averagePercent, threshold }: TopicStanding) {
   return averagePercent - threshold < SAFE_MARGIN ? tones.waiting.border : tones.good.border
 }
 
-const describeCell = (cell: TopicStanding | null) =>
-  cell
-    ? `${formatPercent(cell.averagePercent)}${cell.inDifficulty ? ', below the threshold' : ''}, ${describeEvidence(cell)}`
-    : 'not assessed'
+function describeCell(cell: TopicStanding | null) {
+  if (!cell) return t('not assessed')
+  const below = cell.inDifficulty && t('below the threshold')
+  return [formatPercent(cell.averagePercent), below, describeEvidence(cell)]
+    .filter(Boolean)
+    .join(', ')
+}
 
 interface HeatGridProps extends HeatMap {
   onOpen: (studentId: string, topic?: string) => void
@@ -78,7 +82,10 @@ export function HeatGrid({ topics, rows, onOpen }: HeatGridProps) {
         </ScrollView>
       </View>
       <Text variant="caption">
-        {`Orange with an arrow is below the threshold, and yellow less than ${SAFE_MARGIN} points over it. * Thin evidence or unconfirmed essay scores. – Not assessed.`}
+        {t(
+          'Orange with an arrow is below the threshold, and yellow less than {margin} points over it. * Thin evidence or unconfirmed essay scores. – Not assessed.',
+          { margin: SAFE_MARGIN },
+        )}
       </Text>
     </>
   )

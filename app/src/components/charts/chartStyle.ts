@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { colors, fonts } from '../../theme'
 
 export interface Bar {
@@ -32,4 +33,4 @@ export const fillOf = (bar: Bar) => (bar.low ? colors.accent : colors.navy)
 export const thresholdStroke = { stroke: colors.accentText, strokeWidth: 1.5 }
 
 export const describeBar = ({ label, shown, low, detail }: Bar) =>
-  [`${label}: ${shown}`, low && 'below the threshold', detail].filter(Boolean).join(', ')
+  [`${label}: ${shown}`, low && t('below the threshold'), detail].filter(Boolean).join(', ')

@@ -1,4 +1,4 @@
-import { NO_ENCODER_MESSAGE, t } from '@hybrid-school/core'
+import { NO_ENCODER_MESSAGE, phrase, t, type Phrase } from '@hybrid-school/core'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useState } from 'react'
@@ -12,11 +12,11 @@ import { createClipSender } from './clipSender'
 import { StageBar, StageFrame, StageNote } from './Stage'
 import { CAPTURE_DENIED_KEY } from './useCaptureDenied'
 
-const PROBLEMS: Record<CameraProblem, string> = {
-  denied: 'Allow the camera and microphone in your settings.',
-  missing: 'Connect a camera and a microphone to be seen and heard.',
-  insecure: 'A browser needs HTTPS for its camera. Use the phone app.',
-  failed: 'The camera has stopped. Close any other app that uses it.',
+const PROBLEMS: Record<CameraProblem, Phrase> = {
+  denied: phrase('Allow the camera and microphone in your settings.'),
+  missing: phrase('Connect a camera and a microphone to be seen and heard.'),
+  insecure: phrase('A browser needs HTTPS for its camera. Use the phone app.'),
+  failed: phrase('The camera has stopped. Close any other app that uses it.'),
 }
 
 interface BroadcasterProps {
@@ -51,8 +51,8 @@ export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
     return (
       <StageFrame>
         <StageNote
-          message={problem ? PROBLEMS[problem] : t(NO_ENCODER_MESSAGE)}
-          action={problem && { label: 'Try again', onPress: () => setProblem(undefined) }}
+          message={t(problem ? PROBLEMS[problem] : NO_ENCODER_MESSAGE)}
+          action={problem && { label: t('Try again'), onPress: () => setProblem(undefined) }}
         />
       </StageFrame>
     )
@@ -61,13 +61,13 @@ export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
     return (
       <StageFrame>
         <StageNote
-          message="Your camera and microphone are off."
-          action={{ label: 'Turn camera on', onPress: () => setFilming(true) }}
+          message={t('Your camera and microphone are off.')}
+          action={{ label: t('Turn camera on'), onPress: () => setFilming(true) }}
         />
       </StageFrame>
     )
   }
-  const notice = trouble ?? (muted && 'Your microphone is off.')
+  const notice = trouble ?? (muted && t('Your microphone is off.'))
   return (
     <StageFrame>
       <CameraRecorder
@@ -84,7 +84,7 @@ export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
           readPermission()
         }}
       />
-      {!camera && <StageNote icon="videocam-outline" message="Starting your camera…" />}
+      {!camera && <StageNote icon="videocam-outline" message={t('Starting your camera…')} />}
       {!!notice && (
         <StageBar edge="top">
           <Banner message={notice} icon={trouble ? 'warning-outline' : 'mic-off-outline'} />
@@ -94,13 +94,13 @@ export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
         {camera?.canFlip && (
           <IconButton
             icon="camera-reverse-outline"
-            label="Switch camera"
+            label={t('Switch camera')}
             onPress={() => setFacing(facing === 'front' ? 'back' : 'front')}
           />
         )}
         <IconButton
           icon={muted ? 'mic-off-outline' : 'mic-outline'}
-          label={muted ? 'Turn microphone on' : 'Turn microphone off'}
+          label={muted ? t('Turn microphone on') : t('Turn microphone off')}
           color={muted ? 'bad' : 'text'}
           onPress={() => setMuted(!muted)}
         />

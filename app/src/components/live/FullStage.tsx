@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { Modal, StyleSheet, View } from 'react-native'
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
@@ -12,7 +13,7 @@ export const FullStage = ({ onClose, children }: { onClose(): void; children: Re
   <Modal
     statusBarTranslucent
     navigationBarTranslucent
-    aria-label="Live class"
+    aria-label={t('Live class')}
     onRequestClose={onClose}
     supportedOrientations={['portrait', 'landscape']}
   >
@@ -22,7 +23,7 @@ export const FullStage = ({ onClose, children }: { onClose(): void; children: Re
         <View style={styles.fill}>
           {children}
           <View style={styles.corner}>
-            <IconButton icon="contract-outline" label="Leave full screen" onPress={onClose} />
+            <IconButton icon="contract-outline" label={t('Leave full screen')} onPress={onClose} />
           </View>
         </View>
       </SafeAreaView>

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { VideoView } from 'expo-video'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState, Platform, StyleSheet } from 'react-native'
@@ -65,11 +66,11 @@ export function LiveScreen({ uri, onBroken, onExpand }: LiveScreenProps) {
         fullscreenOptions={FULLSCREEN}
         playsInline
       />
-      {!started && <StageNote icon="videocam-outline" message="Connecting to the video…" />}
+      {!started && <StageNote icon="videocam-outline" message={t('Connecting to the video…')} />}
       <StageBar edge="bottom">
         {soundBlocked && (
           <Button
-            label="Turn on sound"
+            label={t('Turn on sound')}
             icon="volume-high-outline"
             variant="accent"
             compact
@@ -79,7 +80,7 @@ export function LiveScreen({ uri, onBroken, onExpand }: LiveScreenProps) {
         {started && onExpand && (
           <IconButton
             icon="expand-outline"
-            label="Full screen"
+            label={t('Full screen')}
             onPress={Platform.OS === 'web' ? () => void view.current?.enterFullscreen() : onExpand}
           />
         )}

@@ -32,7 +32,7 @@ export function StreamPlayer({ sessionId }: { sessionId: string }) {
   ) : failureReason ? (
     <StageNote icon="cloud-offline-outline" message={failureMessage(failureReason)} />
   ) : (
-    <StageNote icon="videocam-outline" message="Waiting for the teacher’s video…" />
+    <StageNote icon="videocam-outline" message={t('Waiting for the teacher’s video…')} />
   )
   return (
     <StageFrame>

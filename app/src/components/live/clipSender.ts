@@ -1,8 +1,8 @@
-import { MAX_WAITING_CLIPS } from '@hybrid-school/core'
+import { MAX_WAITING_CLIPS, phrase, t } from '@hybrid-school/core'
 import { ApiFailure } from '../../api/failure'
 import type { Clip } from '../../platform/CameraRecorder.types'
 
-const SLOW_MESSAGE = 'Your connection is weak. Students are missing parts of the class.'
+const SLOW_MESSAGE = phrase('Your connection is weak. Students are missing parts of the class.')
 
 /**
  * Sends clips in order, one at a time. After each it reports what the teacher should know: the
@@ -22,9 +22,9 @@ export function createClipSender(
       dropped = false
       try {
         await send(clip)
-        report(dropped ? SLOW_MESSAGE : null)
+        report(dropped ? t(SLOW_MESSAGE) : null)
       } catch (error) {
-        report(error instanceof ApiFailure && error.code ? error.message : SLOW_MESSAGE)
+        report(error instanceof ApiFailure && error.code ? error.message : t(SLOW_MESSAGE))
       }
     }
     sending = false

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { isCaptureDenied } from '../../platform/capturePermission'
 
-export const CAPTURE_DENIED_KEY = ['capture denied']
+export const CAPTURE_DENIED_KEY = ['capture-denied']
 
 /** Whether the camera or the microphone has been refused. It never asks the user. */
 export const useCaptureDenied = () =>

@@ -1,4 +1,4 @@
-import { joinFacts, topicInWords } from '@hybrid-school/core'
+import { joinFacts, t, topicInWords } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -25,19 +25,23 @@ export function WeakestTopics() {
   }
   return (
     <Section
-      title="Weakest topics"
-      action={{ label: 'See all', accessibilityLabel: 'See all topics', onPress: openAnalytics }}
+      title={t('Weakest topics')}
+      action={{
+        label: t('See all'),
+        accessibilityLabel: t('See all topics'),
+        onPress: openAnalytics,
+      }}
     >
       <QueryView query={query}>
         {({ topics, assessed, students }) =>
           topics.length === 0 ? (
             <EmptyNote
               icon="bar-chart-outline"
-              title={assessed > 0 ? 'No assessed student is in difficulty' : 'No results yet'}
+              title={assessed > 0 ? t('No assessed student is in difficulty') : t('No results yet')}
               detail={
                 assessed > 0
-                  ? `${assessed} of ${students} assessed.`
-                  : 'Weak topics appear as soon as a test is marked.'
+                  ? t('{assessed} of {students} assessed.', { assessed, students })
+                  : t('Weak topics appear as soon as a test is marked.')
               }
             />
           ) : (
@@ -51,7 +55,12 @@ export function WeakestTopics() {
                     describeCoverage(topic),
                     groups
                       .slice(0, GROUPS_NAMED)
-                      .map(({ name, inDifficulty }) => `${inDifficulty} in ${name}`)
+                      .map(({ name, inDifficulty }) =>
+                        t(/* translators: students in difficulty */ '{count} in {group}', {
+                          count: inDifficulty,
+                          group: name,
+                        }),
+                      )
                       .join(', '),
                   )}
                   trailing={<Score percent={topic.averagePercent} threshold={topic.threshold} />}
@@ -74,7 +83,7 @@ export function WeakestTopics() {
                 key={groupId}
                 icon="people-outline"
                 title={name}
-                detail={`${inDifficulty} of ${students} in difficulty`}
+                detail={t('{inDifficulty} of {students} in difficulty', { inDifficulty, students })}
                 onPress={() => openTopic(choice.topic, groupId)}
               />
             ))}

@@ -17,7 +17,7 @@ test('“Show more” lets a refresh finish, then adds the next page', async () 
     return (
       <>
         {query.isRefetching && <Text>Refreshing</Text>}
-        <ShortList items={query.data?.pages ?? []} noun="rows" pages={query}>
+        <ShortList items={query.data?.pages ?? []} moreLabel="Show more rows" pages={query}>
           {(row) => <Text key={row}>{row}</Text>}
         </ShortList>
       </>

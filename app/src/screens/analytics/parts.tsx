@@ -1,4 +1,4 @@
-import { counted, formatPercent } from '@hybrid-school/core'
+import { formatPercent, t } from '@hybrid-school/core'
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import {
   Button,
@@ -52,8 +52,11 @@ interface SomeStudentsProps {
 /** A list of the students whom a figure counts, which accounts for any that it may not name. */
 export function SomeStudents({ title, count, named, children }: SomeStudentsProps) {
   return (
-    <Section title={title} note={counted(count, 'student')}>
-      {count === 0 && <Remark>No students here at the moment.</Remark>}
+    <Section
+      title={title}
+      note={t('{count, plural, one {{count} student} other {{count} students}}', { count })}
+    >
+      {count === 0 && <Remark>{t('No students here at the moment.')}</Remark>}
       {children}
       {count > named && <Text variant="caption">{describeUnnamed(count - named)}</Text>}
     </Section>
@@ -66,15 +69,15 @@ const STEP = 40
 export const WHOLE_PAGE = 30
 
 interface Growth {
-  /** What the rows are, for a screen reader. */
-  noun: string
+  /** What a screen reader calls the button, which names the rows. */
+  moreLabel: string
   first?: number
   /** The query that the items come from, if the server may have more. */
   pages?: PagedQuery
 }
 
 /** The first few items, and a button that shows more. */
-export function useFirstFew<Item>(items: readonly Item[], { noun, first = 6, pages }: Growth) {
+export function useFirstFew<Item>(items: readonly Item[], { moreLabel, first = 6, pages }: Growth) {
   const [count, setCount] = useState(first)
   function showMore() {
     setCount(count + STEP)
@@ -83,8 +86,8 @@ export function useFirstFew<Item>(items: readonly Item[], { noun, first = 6, pag
   const more = (items.length > count || !!pages?.hasNextPage) && (
     <Button
       variant="link"
-      label="Show more"
-      accessibilityLabel={`Show more ${noun}`}
+      label={t('Show more')}
+      accessibilityLabel={moreLabel}
       iconAfter="chevron-down"
       onPress={showMore}
     />

@@ -1,9 +1,10 @@
-import type { AnalyticsParams } from '@hybrid-school/core'
+import { t, type AnalyticsParams } from '@hybrid-school/core'
 import { endOfMonth } from 'date-fns/endOfMonth'
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 import { subDays } from 'date-fns/subDays'
 import type { Selection } from '../../api/analytics'
+import { dateWords } from '../../offline/timeWords'
 
 export interface FilterParams {
   subject?: string
@@ -24,15 +25,19 @@ export function monthsOf(period = '') {
 
 const daysOf = (period = '') => (/^[1-9]\d{0,3}$/.test(period) ? Number(period) : undefined)
 
-export const monthName = (month: string, pattern = 'MMMM yyyy') => format(parseISO(month), pattern)
+export const monthName = (month: string, style: 'month' | 'shortMonth' = 'month') =>
+  dateWords(parseISO(month), style)
 
 export function describePeriod(period?: string) {
   const days = daysOf(period)
-  if (days) return `Last ${days} days`
+  if (days) return t('Last {days} days', { days })
   const months = monthsOf(period)
-  if (!months) return 'All time'
-  const names = new Set([months.first, months.last].map((month) => monthName(month, 'MMM yyyy')))
-  return [...names].join(' to ')
+  if (!months) return t('All time')
+  const first = monthName(months.first, 'shortMonth')
+  const last = monthName(months.last, 'shortMonth')
+  return first === last
+    ? first
+    : t(/* translators: a run of months */ '{first} to {last}', { first, last })
 }
 
 /** Whole days, so that the same period is the same request all day long. */

@@ -1,7 +1,6 @@
-import { counted, type AccessChange } from '@hybrid-school/core'
+import { t, type AccessChange } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Button, Card, Stack, Text } from '../../components/ui'
-import { ROLE_NAMES } from '../auth/roles'
 
 const NAMED_AT_FIRST = 10
 const NAMED_PER_PRESS = 200
@@ -9,24 +8,43 @@ const NAMED_PER_PRESS = 200
 /** One heading for each thing that happens to the person. */
 const headingsOf = ({ active, role, school }: AccessChange) =>
   [
-    active === false && 'Deactivated, so they cannot sign in',
-    active === true && 'Active again',
-    role && `Role changed to ${ROLE_NAMES[role].toLowerCase()}`,
-    school && `Moved to ${school}`,
+    active === false && t('Deactivated, so they cannot sign in'),
+    active === true && t('Active again'),
+    role &&
+      t(
+        '{role, select, student {Role changed to student} teacher {Role changed to teacher} other {Role changed to administrator}}',
+        { role },
+      ),
+    school && t('Moved to {school}', { school }),
   ].filter((heading) => typeof heading === 'string')
 
 const describe = ({ displayName, email, leaves }: AccessChange) =>
-  `${displayName} (${email})${leaves.length > 0 ? `, leaves ${leaves.join(', ')}` : ''}`
+  leaves.length > 0
+    ? t('{name} ({email}), leaves {groups}', {
+        name: displayName,
+        email,
+        groups: leaves.join(', '),
+      })
+    : `${displayName} (${email})`
 
 function People({ heading, people }: { heading: string; people: AccessChange[] }) {
   const [named, setNamed] = useState(NAMED_AT_FIRST)
   const more = Math.min(people.length - named, NAMED_PER_PRESS)
   return (
     <Stack gap="xs">
-      <Text variant="strong">{`${heading}: ${counted(people.length, 'person', 'people')}`}</Text>
+      <Text variant="strong">
+        {t('{heading}: {count, plural, one {{count} person} other {{count} people}}', {
+          heading,
+          count: people.length,
+        })}
+      </Text>
       <Text>{people.slice(0, named).map(describe).join('\n')}</Text>
       {more > 0 && (
-        <Button variant="link" label={`Show ${more} more`} onPress={() => setNamed(named + more)} />
+        <Button
+          variant="link"
+          label={t('Show {more} more', { more })}
+          onPress={() => setNamed(named + more)}
+        />
       )}
     </Stack>
   )

@@ -1,4 +1,4 @@
-import type { School } from '@hybrid-school/core'
+import { phrase, t, type School } from '@hybrid-school/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -24,16 +24,17 @@ import { GroupRow, UserRow } from './parts'
 import { RosterList } from './RosterList'
 import { useFilters } from './useFilters'
 
-const KINDS = [
-  { value: 'users', label: 'People' },
-  { value: 'groups', label: 'Groups' },
-  { value: 'schools', label: 'Schools' },
-] as const
+const kindOptions = () =>
+  [
+    { value: 'users', label: t('People') },
+    { value: 'groups', label: t('Groups') },
+    { value: 'schools', label: t('Schools') },
+  ] as const
 
 const LOOKS = {
-  users: { add: 'Add person', none: 'Nobody here yet', icon: 'person-outline' },
-  groups: { add: 'Add group', none: 'No groups here yet', icon: 'people-outline' },
-  schools: { add: 'Add school', none: 'No schools yet', icon: 'school-outline' },
+  users: { add: phrase('Add person'), none: phrase('Nobody here yet'), icon: 'person-outline' },
+  groups: { add: phrase('Add group'), none: phrase('No groups here yet'), icon: 'people-outline' },
+  schools: { add: phrase('Add school'), none: phrase('No schools yet'), icon: 'school-outline' },
 } as const
 
 export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
@@ -47,21 +48,23 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
   const openImport = () => navigation.navigate('RosterImport')
   const exporting = useMutation({
     mutationFn: async () => saveFile(await exportRoster(api)),
-    onSuccess: (saved) => saved && toast('The roster is saved as roster.csv.'),
+    onSuccess: (saved) => saved && toast(t('The roster is saved as roster.csv.')),
     onError: (error) => toast(failureMessage(error), 'bad'),
   })
   const { add, none, icon } = LOOKS[kind]
 
   const start = (
     <FocusCard
-      eyebrow="Start here"
-      title="Bring in your schools and people"
-      detail="One spreadsheet, saved as CSV, creates your schools, groups, teachers and students. They then sign in with their e-mail address."
+      eyebrow={t('Start here')}
+      title={t('Bring in your schools and people')}
+      detail={t(
+        'One spreadsheet, saved as CSV, creates your schools, groups, teachers and students. They then sign in with their e-mail address.',
+      )}
     >
-      <Button variant="accent" label="Import roster" onPress={openImport} />
+      <Button variant="accent" label={t('Import roster')} onPress={openImport} />
       <Button
         variant="linkOnNavy"
-        label="Or add a school by hand"
+        label={t('Or add a school by hand')}
         iconAfter="arrow-forward"
         onPress={() => setSheet({ kind: 'schools' })}
       />
@@ -69,12 +72,12 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
   )
   const transfers = (
     <Inline>
-      <Button grow compact variant="secondary" label="Import roster" onPress={openImport} />
+      <Button grow compact variant="secondary" label={t('Import roster')} onPress={openImport} />
       <Button
         grow
         compact
         variant="secondary"
-        label="Export roster"
+        label={t('Export roster')}
         busy={exporting.isPending}
         onPress={() => exporting.mutate()}
       />
@@ -85,21 +88,25 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
       <>
         {schools.query.data && (schools.query.data.length === 0 ? start : transfers)}
         <NetworkRow />
-        <Segments label="Roster" options={KINDS} value={kind} onChange={setKind} />
+        <Segments label={t('Roster')} options={kindOptions()} value={kind} onChange={setKind} />
       </>
     ),
     controls: kind !== 'schools' && pickers(kind),
     empty: (
-      <EmptyNote icon={icon} title={none} detail="Add one with the + button, or import a roster." />
+      <EmptyNote
+        icon={icon}
+        title={t(none)}
+        detail={t('Add one with the + button, or import a roster.')}
+      />
     ),
   }
 
   return (
     <Page
       eyebrow={networkName ?? undefined}
-      title="Console"
+      title={t('Console')}
       scroll={false}
-      action={<IconButton icon="add" label={add} onPress={() => setSheet({ kind })} />}
+      action={<IconButton icon="add" label={t(add)} onPress={() => setSheet({ kind })} />}
     >
       {kind === 'users' && (
         <RosterList

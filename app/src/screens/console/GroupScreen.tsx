@@ -1,4 +1,4 @@
-import type { Group } from '@hybrid-school/core'
+import { t, type Group } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { isRefusal } from '../../api/failure'
@@ -16,7 +16,7 @@ import { describeGroup } from './words'
 export function GroupScreen({ route, navigation }: ScreenProps<'RosterGroup'>) {
   const query = useQuery(rosterRecordQuery(useApi(), 'groups', route.params.groupId))
   return (
-    <Page back narrow scroll={false} eyebrow="Group" title={query.data?.name ?? 'Group'}>
+    <Page back narrow scroll={false} eyebrow={t('Group')} title={query.data?.name ?? t('Group')}>
       <QueryView query={query}>
         {(group) => <Members group={group} onDeleted={() => navigation.goBack()} />}
       </QueryView>
@@ -31,7 +31,7 @@ function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) 
   const { ask, error, isPending } = useDeletion('groups', group.id, onDeleted)
   // The first refusal says which work and live classes the group has, and what deleting it does.
   const unassign = isRefusal(error, 'conflict')
-  const message = unassign ? error.message : 'Its people keep their accounts and their results.'
+  const message = unassign ? error.message : t('Its people keep their accounts and their results.')
 
   return (
     <>
@@ -43,23 +43,25 @@ function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) 
             <FocusCard
               eyebrow={nameOf(group.schoolId)}
               title={describeGroup(group)}
-              action={{ label: 'Enrol people', onPress: () => setSheet('enrol') }}
+              action={{ label: t('Enrol people'), onPress: () => setSheet('enrol') }}
             />
             <Inline>
               <Button
                 grow
                 compact
                 variant="secondary"
-                label="Edit group"
+                label={t('Edit group')}
                 onPress={() => setSheet('edit')}
               />
               <Button
                 grow
                 compact
                 variant="danger"
-                label={unassign ? 'Delete anyway' : 'Delete group'}
+                label={unassign ? t('Delete anyway') : t('Delete group')}
                 busy={isPending}
-                onPress={() => void ask(`Delete ${group.name}?`, message, { unassign })}
+                onPress={() =>
+                  void ask(t('Delete {group}?', { group: group.name }), message, { unassign })
+                }
               />
             </Inline>
             <Refusal error={error} />
@@ -68,8 +70,10 @@ function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) 
         empty={
           <EmptyNote
             icon="people-outline"
-            title="Nobody is enrolled yet"
-            detail="Enrol a teacher and the students. The teacher can then publish to this group."
+            title={t('Nobody is enrolled yet')}
+            detail={t(
+              'Enrol a teacher and the students. The teacher can then publish to this group.',
+            )}
           />
         }
         renderRow={(user) => (

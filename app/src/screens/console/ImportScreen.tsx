@@ -1,4 +1,4 @@
-import { counted, formatBytes, joinFacts, MAX_ROSTER_BYTES, type Role } from '@hybrid-school/core'
+import { formatBytes, joinFacts, MAX_ROSTER_BYTES, t, type Role } from '@hybrid-school/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { ApiFailure, isRefusal, failureMessage } from '../../api/failure'
@@ -22,9 +22,7 @@ import { useApi } from '../../stores/session'
 import { useRosterChange, useSchools } from './hooks'
 import { ImportSummary } from './ImportSummary'
 import { Refusal } from './parts'
-import { ROLE_CHOICES } from './words'
-
-const ROLES = [{ value: '', label: 'Leave those rows out' } as const, ...ROLE_CHOICES]
+import { roleChoices } from './words'
 
 /** The bytes are read once, so that what is imported is what was previewed. */
 interface Request {
@@ -38,7 +36,10 @@ async function readRosterFile() {
   const file = await pickFile('file')
   if (!file) return undefined
   if (file.bytes > MAX_ROSTER_BYTES) {
-    const message = `A roster can be ${formatBytes(MAX_ROSTER_BYTES)}. Split ${file.name}.`
+    const message = t('A roster can be {size}. Split {fileName}.', {
+      size: formatBytes(MAX_ROSTER_BYTES),
+      fileName: file.name,
+    })
     throw new ApiFailure('refused', message)
   }
   return { name: file.name, bytes: await file.read(0, file.bytes) }
@@ -73,14 +74,20 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
     (request.role || request.schoolId || !!report?.problems.some(({ value }) => !value))
 
   const footer = done ? (
-    <Button grow label="Done" onPress={() => navigation.goBack()} />
+    <Button grow label={t('Done')} onPress={() => navigation.goBack()} />
   ) : (
     request &&
     report && (
       <Button
         grow
         variant="accent"
-        label={people > 0 ? `Import ${counted(people, 'person', 'people')}` : 'Nothing to change'}
+        label={
+          people > 0
+            ? t('Import {count, plural, one {{count} person} other {{count} people}}', {
+                count: people,
+              })
+            : t('Nothing to change')
+        }
         disabled={people === 0}
         busy={importing.isPending}
         onPress={() => importing.mutate(request)}
@@ -90,37 +97,44 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
 
   const header = (
     <>
-      <OfflineBanner message="You are offline. Importing needs a connection." />
+      <OfflineBanner message={t('You are offline. Importing needs a connection.')} />
       {request ? (
         <FocusCard
-          eyebrow={done ? 'Imported' : 'Preview: nothing is saved yet'}
+          eyebrow={done ? t('Imported') : t('Preview: nothing is saved yet')}
           title={request.name}
           detail={
-            done ? 'Those who are active can now sign in with their e-mail address.' : undefined
+            done ? t('Those who are active can now sign in with their e-mail address.') : undefined
           }
         >
           <Button
             variant="linkOnNavy"
             icon="document-outline"
-            label="Choose another file"
+            label={t('Choose another file')}
             {...choose}
           />
         </FocusCard>
       ) : (
         <>
           <FocusCard
-            title="Choose your spreadsheet, saved as CSV"
-            detail="You see what it would change before anything is saved. An import never deletes anyone."
-            action={{ label: 'Choose a file', ...choose }}
+            title={t('Choose your spreadsheet, saved as CSV')}
+            detail={t(
+              'You see what it would change before anything is saved. An import never deletes anyone.',
+            )}
+            action={{ label: t('Choose a file'), ...choose }}
           />
           <Card>
             <Text variant="strong">
-              One row for each person, under these headings, in any order
+              {t('One row for each person, under these headings, in any order')}
             </Text>
-            <Text>E-mail, Name, Role, School, Groups, Grade level</Text>
+            <Text>
+              {t(
+                /* translators: keep the English headings, which the import looks for */ 'E-mail, Name, Role, School, Groups, Grade level',
+              )}
+            </Text>
             <Text variant="caption">
-              The role is student, teacher or admin. Write several groups as “6A; 6B”. Schools and
-              groups that are missing are created, and other columns are ignored.
+              {t(
+                'The role is student, teacher or admin. Write several groups as “6A; 6B”. Schools and groups that are missing are created, and other columns are ignored.',
+              )}
             </Text>
           </Card>
         </>
@@ -131,22 +145,24 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
           tone="bad"
           message={failureMessage(preview.error)}
           action={
-            isRefusal(preview.error) ? undefined : { label: 'Retry', onPress: () => check(request) }
+            isRefusal(preview.error)
+              ? undefined
+              : { label: t('Retry'), onPress: () => check(request) }
           }
         />
       )}
       {asksForBlanks && (
         <Card>
           <PickerField
-            label="Role for new people with none"
-            options={ROLES}
+            label={t('Role for new people with none')}
+            options={[{ value: '', label: t('Leave those rows out') } as const, ...roleChoices()]}
             value={request.role}
             disabled={importing.isPending}
             onChange={(role) => check({ ...request, role })}
           />
           <PickerField
-            label="School for new people with none"
-            options={schools.choices('Leave those rows out')}
+            label={t('School for new people with none')}
+            options={schools.choices(t('Leave those rows out'))}
             value={request.schoolId}
             disabled={importing.isPending}
             onChange={(schoolId) => check({ ...request, schoolId })}
@@ -159,7 +175,7 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
   )
 
   return (
-    <Page back narrow scroll={false} title="Import roster" footer={footer}>
+    <Page back narrow scroll={false} title={t('Import roster')} footer={footer}>
       <LongRowList
         header={header}
         items={report?.problems ?? []}
@@ -168,7 +184,7 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
           <Row
             icon="alert-circle-outline"
             tone="bad"
-            title={joinFacts(`Row ${row}`, column)}
+            title={joinFacts(t('Row {row}', { row }), column)}
             detail={message}
           />
         )}

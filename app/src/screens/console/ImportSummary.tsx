@@ -1,4 +1,4 @@
-import { counted, type RosterImport } from '@hybrid-school/core'
+import { t, type RosterImport } from '@hybrid-school/core'
 import { Banner, Card, Figures, SectionTitle, Stack, Text } from '../../components/ui'
 import { AccessChanges } from './AccessChanges'
 import { nameSome } from './words'
@@ -7,38 +7,53 @@ import { nameSome } from './words'
 export function ImportSummary({ report, done }: { report: RosterImport; done: boolean }) {
   const { created, updated, unchanged, problems, newAdmins, sampleNames } = report
   const badRows = new Set(problems.map(({ row }) => row)).size
-  const lists = Object.entries({
-    'Some of the names, as they are stored': sampleNames,
-    'New schools': report.newSchools,
-    'New groups': report.newGroups,
-    'Columns that are ignored': report.ignoredColumns,
-  }).filter(([, names]) => names.length > 0)
+  const lists = [
+    { label: t('Some of the names, as they are stored'), names: sampleNames },
+    { label: t('New schools'), names: report.newSchools },
+    { label: t('New groups'), names: report.newGroups },
+    { label: t('Columns that are ignored'), names: report.ignoredColumns },
+  ].filter(({ names }) => names.length > 0)
   return (
     <>
       <Figures
         items={[
-          { label: 'New', value: String(created) },
-          { label: 'Updated', value: String(updated) },
-          { label: 'Same', value: String(unchanged) },
-          { label: 'Left out', value: String(badRows), color: badRows > 0 ? 'bad' : undefined },
+          { label: t(/* translators: people whom an import adds */ 'New'), value: String(created) },
+          {
+            label: t(/* translators: people whom an import changes */ 'Updated'),
+            value: String(updated),
+          },
+          {
+            label: t(/* translators: people whom an import leaves as they are */ 'Same'),
+            value: String(unchanged),
+          },
+          {
+            label: t(/* translators: rows that an import skips */ 'Left out'),
+            value: String(badRows),
+            color: badRows > 0 ? 'bad' : undefined,
+          },
         ]}
       />
       {newAdmins.length > 0 && (
         <Banner
           icon="key-outline"
-          message={`${counted(newAdmins.length, 'new administrator')}, who can see and change everything: ${nameSome(newAdmins)}`}
+          message={t(
+            '{count, plural, one {# new administrator} other {# new administrators}}, who can see and change everything: {names}',
+            { count: newAdmins.length, names: nameSome(newAdmins) },
+          )}
         />
       )}
       <AccessChanges changes={report.accessChanges} />
       {lists.length > 0 && (
         <Card>
-          {lists.map(([label, names]) => (
+          {lists.map(({ label, names }) => (
             <Stack key={label} gap="xs">
               <Text variant="strong">{label}</Text>
               <Text>{nameSome(names)}</Text>
               {names === sampleNames && !done && (
                 <Text variant="caption">
-                  If any letters look wrong, save the file again as “CSV UTF-8” and choose that one.
+                  {t(
+                    'If any letters look wrong, save the file again as “CSV UTF-8” and choose that one.',
+                  )}
                 </Text>
               )}
             </Stack>
@@ -47,8 +62,10 @@ export function ImportSummary({ report, done }: { report: RosterImport; done: bo
       )}
       {badRows > 0 && (
         <SectionTitle
-          title={`${counted(badRows, 'row')} left out`}
-          note="Fix the file, and import it again"
+          title={t('{count, plural, one {{count} row} other {{count} rows}} left out', {
+            count: badRows,
+          })}
+          note={t('Fix the file, and import it again')}
         />
       )}
     </>

@@ -1,4 +1,11 @@
-import { joinFacts, Language, NetworkSettings, readNumber, type Network } from '@hybrid-school/core'
+import {
+  joinFacts,
+  Language,
+  NetworkSettings,
+  readNumber,
+  t,
+  type Network,
+} from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { networkSettingsQuery, saveNetwork } from '../../api/network'
@@ -9,9 +16,12 @@ import { FormSheet } from './RecordSheet'
 
 function languageHint(typed: string) {
   const language = Language.safeParse(typed).data
-  if (!language) return 'Such as en or pt-BR.'
+  if (!language) return t('Such as en or pt-BR.')
   const thousands = readNumber('1,200', language) === 1200 ? '1,200' : '1.200'
-  return `Such as en or pt-BR. In an essay, ${thousands} is read as 1200. Marks already given stay.`
+  return t(
+    'Such as en or pt-BR. In an essay, {thousands} is read as 1200. Marks already given stay.',
+    { thousands },
+  )
 }
 
 function NetworkSheet({ network, onClose }: { network: Network; onClose: () => void }) {
@@ -19,7 +29,7 @@ function NetworkSheet({ network, onClose }: { network: Network; onClose: () => v
   const { name, language, timeZone } = network
   return (
     <FormSheet
-      title="Network settings"
+      title={t('Network settings')}
       schema={NetworkSettings}
       initial={{ name, language, timeZone }}
       onSave={(edited) => saveNetwork(api, edited)}
@@ -27,17 +37,17 @@ function NetworkSheet({ network, onClose }: { network: Network; onClose: () => v
     >
       {(bind) => (
         <>
-          <BoundText label="Name" autoCapitalize="words" {...bind('name')} />
+          <BoundText label={t('Name')} autoCapitalize="words" {...bind('name')} />
           <BoundText
-            label="Language"
+            label={t('Language')}
             autoCapitalize="none"
             hint={languageHint(bind('language').value)}
             {...bind('language')}
           />
           <BoundText
-            label="Time zone"
+            label={t('Time zone')}
             autoCapitalize="none"
-            hint="Such as Africa/Nairobi or America/Sao_Paulo."
+            hint={t('Such as Africa/Nairobi or America/Sao_Paulo.')}
             {...bind('timeZone')}
           />
         </>
@@ -54,8 +64,10 @@ export function NetworkRow() {
     <>
       <Row
         icon="globe-outline"
-        title="Network settings"
-        detail={network ? joinFacts(network.language, network.timeZone) : 'Language and time zone'}
+        title={t('Network settings')}
+        detail={
+          network ? joinFacts(network.language, network.timeZone) : t('Language and time zone')
+        }
         onPress={network && (() => setEditing(true))}
       />
       {editing && network && <NetworkSheet network={network} onClose={() => setEditing(false)} />}

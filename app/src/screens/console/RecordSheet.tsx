@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import type * as z from 'zod'
@@ -63,7 +64,7 @@ export function FormSheet<Saved, Values extends Record<string, string>>({
   const saving = useRosterChange(props.onSave, (record) => {
     onClose()
     if (props.onSaved) props.onSaved(record)
-    else toast('Saved.')
+    else toast(t('Saved.'))
   })
 
   function save() {
@@ -76,9 +77,9 @@ export function FormSheet<Saved, Values extends Record<string, string>>({
 
   async function close() {
     const question = {
-      title: 'Close without saving?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Stay',
+      title: t('Close without saving?'),
+      confirmLabel: t('Discard'),
+      cancelLabel: t(/* translators: a verb: keep the form open */ 'Stay'),
     }
     if (edited.length === 0 || (await confirm({ ...question, destructive: true }))) onClose()
   }
@@ -92,11 +93,11 @@ export function FormSheet<Saved, Values extends Record<string, string>>({
         // Beside the button, since on a small phone the rest may be scrolled out of sight.
         <Stack style={styles.footer}>
           {problems ? (
-            <Banner tone="bad" message="Check the marked fields." />
+            <Banner tone="bad" message={t('Check the marked fields.')} />
           ) : (
             <Refusal error={saving.error} />
           )}
-          <Button label="Save" busy={saving.isPending} onPress={save} />
+          <Button label={t('Save')} busy={saving.isPending} onPress={save} />
         </Stack>
       }
     >

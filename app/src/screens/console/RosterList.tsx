@@ -1,3 +1,4 @@
+import { phrase, t } from '@hybrid-school/core'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 import { useOnline } from '../../api/connectivity'
@@ -12,9 +13,9 @@ import { useSearch } from '../../components/useSearch'
 import { useApi } from '../../stores/session'
 
 const SEARCH_LABELS = {
-  schools: 'Search schools',
-  groups: 'Search groups',
-  users: 'Search by name or e-mail',
+  schools: phrase('Search schools'),
+  groups: phrase('Search groups'),
+  users: phrase('Search by name or e-mail'),
 }
 
 interface RosterListProps<Kind extends RosterKind> {
@@ -36,7 +37,7 @@ export function RosterList<Kind extends RosterKind>(props: RosterListProps<Kind>
   const query = useInfiniteQuery(rosterListQuery(useApi(), kind, { ...filters, q }))
   const online = useOnline()
   const nothing = q ? (
-    <EmptyNote icon="search-outline" title="Nothing matches." detail="Try fewer words." />
+    <EmptyNote icon="search-outline" title={t('Nothing matches.')} detail={t('Try fewer words.')} />
   ) : (
     props.empty
   )
@@ -52,8 +53,8 @@ export function RosterList<Kind extends RosterKind>(props: RosterListProps<Kind>
           {props.header}
           <TextField
             {...field}
-            label={SEARCH_LABELS[kind]}
-            placeholder={SEARCH_LABELS[kind]}
+            label={t(SEARCH_LABELS[kind])}
+            placeholder={t(SEARCH_LABELS[kind])}
             inputMode="search"
             autoCapitalize="none"
           />

@@ -1,9 +1,8 @@
-import type { User } from '@hybrid-school/core'
+import { t, type User } from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { format } from 'date-fns/format'
 import { issueCode, latestCodesQuery } from '../../api/roster'
 import { Button, Card, SectionTitle, Sheet, Text } from '../../components/ui'
-import { dayAndTime } from '../../offline/timeWords'
+import { dateWords, dayAndTime } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
 import { Refusal } from './parts'
 
@@ -18,33 +17,41 @@ export function SignInCodes({ user }: { user: User }) {
   const issued = issuing.data
   return (
     <>
-      <SectionTitle title="Signing in" />
+      <SectionTitle title={t('Signing in')} />
       <Card>
         <Text color="muted">
-          If their e-mail does not arrive, give them a code yourself. Your name is recorded with it.
+          {t(
+            'If their e-mail does not arrive, give them a code yourself. Your name is recorded with it.',
+          )}
         </Text>
         <Refusal error={issuing.error} />
         <Button
           compact
           variant="secondary"
           icon="key-outline"
-          label="Issue a one-time code"
+          label={t('Issue a one-time code')}
           busy={issuing.isPending}
           onPress={() => issuing.mutate()}
         />
         {history.data?.items.map(({ id, issuedByName, issuedAt }) => (
           <Text key={id} variant="caption">
-            {`Issued by ${issuedByName} ${dayAndTime(Date.parse(issuedAt), history.dataUpdatedAt)}`}
+            {t('Issued by {name} {dayAndTime}', {
+              name: issuedByName,
+              dayAndTime: dayAndTime(Date.parse(issuedAt), history.dataUpdatedAt),
+            })}
           </Text>
         ))}
       </Card>
       {issued && (
-        <Sheet title={`Code for ${user.displayName}`} onClose={issuing.reset}>
+        <Sheet title={t('Code for {name}', { name: user.displayName })} onClose={issuing.reset}>
           <Text variant="title" centered selectable>
             {issued.code}
           </Text>
           <Text color="muted">
-            {`They enter ${issued.email} on the sign-in screen, and then this code. It works once, until ${format(issued.expiresAt, 'HH:mm')}, and is not shown again.`}
+            {t(
+              'They enter {email} on the sign-in screen, and then this code. It works once, until {time}, and is not shown again.',
+              { email: issued.email, time: dateWords(issued.expiresAt, 'time') },
+            )}
           </Text>
         </Sheet>
       )}

@@ -1,4 +1,4 @@
-import { joinFacts, type User } from '@hybrid-school/core'
+import { joinFacts, t, type User } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { groupsOfUserQuery, rosterRecordQuery, saveRecord } from '../../api/roster'
@@ -30,7 +30,7 @@ export function UserScreen({ route, navigation }: ScreenProps<'RosterUser'>) {
   const { nameOf } = useSchools()
   const [editing, setEditing] = useState(false)
   return (
-    <Page back eyebrow="Person" title={query.data?.displayName ?? 'Person'}>
+    <Page back eyebrow={t('Person')} title={query.data?.displayName ?? t('Person')}>
       <OfflineBanner />
       <QueryView query={query}>
         {(user) => (
@@ -38,10 +38,10 @@ export function UserScreen({ route, navigation }: ScreenProps<'RosterUser'>) {
             <Columns>
               <>
                 <FocusCard
-                  eyebrow={user.active ? 'Active' : 'Deactivated'}
+                  eyebrow={user.active ? t('Active') : t('Deactivated')}
                   title={joinFacts(ROLE_NAMES[user.role], nameOf(user.schoolId))}
                   detail={user.email}
-                  action={{ label: 'Edit person', onPress: () => setEditing(true) }}
+                  action={{ label: t('Edit person'), onPress: () => setEditing(true) }}
                 />
                 <Groups user={user} />
               </>
@@ -69,13 +69,13 @@ function Groups({ user }: { user: User }) {
   return (
     <>
       <SectionTitle
-        title="Groups"
-        action={{ label: 'Enrol in groups', onPress: () => setJoining(true) }}
+        title={t('Groups')}
+        action={{ label: t('Enrol in groups'), onPress: () => setJoining(true) }}
       />
       <QueryView query={query}>
         {(groups) => (
           <>
-            {groups.length === 0 && <Text color="muted">Not in any group yet.</Text>}
+            {groups.length === 0 && <Text color="muted">{t('Not in any group yet.')}</Text>}
             <RowList>
               {groups.map((group) => (
                 <GroupRow
@@ -102,9 +102,9 @@ function Access({ user, onDeleted }: { user: User; onDeleted: () => void }) {
 
   async function switchAccess() {
     const question = {
-      title: `Deactivate ${displayName}?`,
-      message: 'They are signed out on every device. You can reactivate them later.',
-      confirmLabel: 'Deactivate',
+      title: t('Deactivate {name}?', { name: displayName }),
+      message: t('They are signed out on every device. You can reactivate them later.'),
+      confirmLabel: t('Deactivate'),
       destructive: true,
     }
     if (!active || (await confirm(question))) switching.mutate()
@@ -112,11 +112,12 @@ function Access({ user, onDeleted }: { user: User; onDeleted: () => void }) {
 
   return (
     <>
-      <SectionTitle title="Access" />
+      <SectionTitle title={t(/* translators: whether a person may sign in */ 'Access')} />
       <Card>
         <Text color="muted">
-          A deactivated person cannot sign in, and their work is kept. Only someone with no work can
-          be deleted.
+          {t(
+            'A deactivated person cannot sign in, and their work is kept. Only someone with no work can be deleted.',
+          )}
         </Text>
         <Refusal error={switching.error ?? deletion.error} />
         <Inline>
@@ -124,7 +125,7 @@ function Access({ user, onDeleted }: { user: User; onDeleted: () => void }) {
             grow
             compact
             variant="secondary"
-            label={active ? 'Deactivate person' : 'Reactivate person'}
+            label={active ? t('Deactivate person') : t('Reactivate person')}
             busy={switching.isPending}
             onPress={() => void switchAccess()}
           />
@@ -132,9 +133,14 @@ function Access({ user, onDeleted }: { user: User; onDeleted: () => void }) {
             grow
             compact
             variant="danger"
-            label="Delete person"
+            label={t('Delete person')}
             busy={deletion.isPending}
-            onPress={() => void deletion.ask(`Delete ${displayName}?`, 'This cannot be undone.')}
+            onPress={() =>
+              void deletion.ask(
+                t('Delete {name}?', { name: displayName }),
+                t('This cannot be undone.'),
+              )
+            }
           />
         </Inline>
       </Card>

@@ -1,4 +1,4 @@
-import { joinFacts, type Group, type User } from '@hybrid-school/core'
+import { joinFacts, t, type Group, type User } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { Button, EmptyNote, Sheet } from '../../components/ui'
 import { ROLE_NAMES } from '../auth/roles'
@@ -13,26 +13,30 @@ interface Closable {
 }
 
 const TickSheet = (props: Closable & { title: string; children: ReactNode }) => (
-  <Sheet {...props} scroll={false} footer={<Button grow label="Done" onPress={props.onClose} />} />
+  <Sheet
+    {...props}
+    scroll={false}
+    footer={<Button grow label={t('Done')} onPress={props.onClose} />}
+  />
 )
 
-const NONE_TO_OFFER = (
+const NoneToOffer = () => (
   <EmptyNote
     icon="people-outline"
-    title="None to choose from"
-    detail="Try another school, or add them in the Console first."
+    title={t('None to choose from')}
+    detail={t('Try another school, or add them in the Console first.')}
   />
 )
 
 export function EnrolPeopleSheet({ group, onClose }: Closable & { group: Group }) {
   const { schoolId, role, pickers } = useFilters(group.schoolId)
   return (
-    <TickSheet title={`Enrol in ${group.name}`} onClose={onClose}>
+    <TickSheet title={t('Enrol in {group}', { group: group.name })} onClose={onClose}>
       <RosterList
         kind="users"
         filters={{ schoolId, role, active: true }}
         controls={pickers('users')}
-        empty={NONE_TO_OFFER}
+        empty={<NoneToOffer />}
         renderRow={(user) => (
           <EnrolmentRow
             group={group}
@@ -50,12 +54,12 @@ export function JoinGroupsSheet({ user, onClose }: Closable & { user: User }) {
   const { nameOf } = useSchools()
   const { schoolId, pickers } = useFilters(user.schoolId)
   return (
-    <TickSheet title={`Groups of ${user.displayName}`} onClose={onClose}>
+    <TickSheet title={t('Groups of {name}', { name: user.displayName })} onClose={onClose}>
       <RosterList
         kind="groups"
         filters={{ schoolId }}
         controls={pickers('groups')}
-        empty={NONE_TO_OFFER}
+        empty={<NoneToOffer />}
         renderRow={(group) => (
           <EnrolmentRow
             group={group}

@@ -2,6 +2,7 @@ import {
   NewGroup,
   NewSchool,
   NewUser,
+  t,
   type Group,
   type Role,
   type School,
@@ -19,15 +20,15 @@ import {
 import { useDeletion, useSchools } from './hooks'
 import { Refusal } from './parts'
 import { RecordSheet, type RecordSheetEvents } from './RecordSheet'
-import { ROLE_CHOICES } from './words'
+import { roleChoices } from './words'
 
-const CHOOSE_SCHOOL = 'Choose a school.'
+const chooseSchool = () => t('Choose a school.')
 
-const GroupForm = NewGroup.extend({ schoolId: z.string().min(1, CHOOSE_SCHOOL) })
+const GroupForm = NewGroup.extend({ schoolId: z.string().min(1, { error: chooseSchool }) })
 
 const UserForm = NewUser.extend({ schoolId: z.string().transform((id) => id || null) }).refine(
   ({ role, schoolId }) => role === 'admin' || !!schoolId,
-  { path: ['schoolId'], error: CHOOSE_SCHOOL, when: () => true },
+  { path: ['schoolId'], error: chooseSchool, when: () => true },
 )
 
 type BoundTextProps = Omit<TextFieldProps, 'onChange'> & { onChange: (text: string) => void }
@@ -45,13 +46,13 @@ export function SchoolSheet({
       {...events}
       kind="schools"
       id={school?.id}
-      title={school ? 'Edit school' : 'New school'}
+      title={school ? t('Edit school') : t('New school')}
       schema={NewSchool}
       initial={{ name: school?.name ?? '' }}
     >
       {(bind) => (
         <>
-          <BoundText label="Name" autoCapitalize="words" {...bind('name')} />
+          <BoundText label={t('Name')} autoCapitalize="words" {...bind('name')} />
           {school && <DeleteSchool school={school} onDeleted={events.onClose} />}
         </>
       )}
@@ -61,16 +62,16 @@ export function SchoolSheet({
 
 function DeleteSchool({ school, onDeleted }: { school: School; onDeleted: () => void }) {
   const { ask, error, isPending } = useDeletion('schools', school.id, onDeleted)
-  const message = 'A school can be deleted once it has no people and no groups.'
+  const message = t('A school can be deleted once it has no people and no groups.')
   return (
     <>
       <Refusal error={error} />
       <Button
         compact
         variant="danger"
-        label="Delete school"
+        label={t('Delete school')}
         busy={isPending}
-        onPress={() => void ask(`Delete ${school.name}?`, message)}
+        onPress={() => void ask(t('Delete {school}?', { school: school.name }), message)}
       />
     </>
   )
@@ -92,7 +93,7 @@ export function GroupSheet({
       {...events}
       kind="groups"
       id={group?.id}
-      title={group ? 'Edit group' : 'New group'}
+      title={group ? t('Edit group') : t('New group')}
       schema={GroupForm}
       initial={{
         name: group?.name ?? '',
@@ -102,9 +103,13 @@ export function GroupSheet({
     >
       {(bind) => (
         <>
-          <BoundText label="Name" placeholder="Such as 6A" {...bind('name')} />
-          <BoundText label="Grade level" {...bind('gradeLevel')} />
-          <PickerField label="School" options={schools.choices('Choose…')} {...bind('schoolId')} />
+          <BoundText label={t('Name')} placeholder={t('Such as 6A')} {...bind('name')} />
+          <BoundText label={t('Grade level')} {...bind('gradeLevel')} />
+          <PickerField
+            label={t('School')}
+            options={schools.choices(t('Choose…'))}
+            {...bind('schoolId')}
+          />
         </>
       )}
     </RecordSheet>
@@ -117,14 +122,16 @@ function warningFor(user: User | undefined, role: Role, email: string, schoolLef
   return [
     role === 'admin' &&
       user?.role !== 'admin' &&
-      'An administrator can see and change everything in the network.',
-    changesSides && 'With this change of role they leave their groups.',
+      t('An administrator can see and change everything in the network.'),
+    changesSides && t('With this change of role they leave their groups.'),
     schoolLeft &&
       !changesSides &&
-      `They leave their groups at ${schoolLeft}. Enrol them at the new school after saving.`,
+      t('They leave their groups at {school}. Enrol them at the new school after saving.', {
+        school: schoolLeft,
+      }),
     user &&
       email.trim().toLowerCase() !== user.email &&
-      'They will have to sign in again with the new address.',
+      t('They will have to sign in again with the new address.'),
   ]
     .filter(Boolean)
     .join(' ')
@@ -141,7 +148,7 @@ export function UserSheet({
       {...events}
       kind="users"
       id={user?.id}
-      title={user ? 'Edit person' : 'New person'}
+      title={user ? t('Edit person') : t('New person')}
       schema={UserForm}
       initial={{
         displayName: user?.displayName ?? '',
@@ -156,13 +163,18 @@ export function UserSheet({
         const moves = user && school.value && school.value !== user.schoolId
         const schoolLeft = moves ? schools.nameOf(user.schoolId) : undefined
         const warning = warningFor(user, role.value, bind('email').value, schoolLeft)
-        const none = role.value === 'admin' ? 'The whole network' : 'Choose…'
+        const none = role.value === 'admin' ? t('The whole network') : t('Choose…')
         return (
           <>
-            <BoundText label="Name" autoCapitalize="words" {...bind('displayName')} />
-            <BoundText label="E-mail" inputMode="email" autoCapitalize="none" {...bind('email')} />
-            <Chips label="Role" options={ROLE_CHOICES} {...role} />
-            <PickerField label="School" options={schools.choices(none)} {...school} />
+            <BoundText label={t('Name')} autoCapitalize="words" {...bind('displayName')} />
+            <BoundText
+              label={t('E-mail')}
+              inputMode="email"
+              autoCapitalize="none"
+              {...bind('email')}
+            />
+            <Chips label={t('Role')} options={roleChoices()} {...role} />
+            <PickerField label={t('School')} options={schools.choices(none)} {...school} />
             {!!warning && <Banner icon="alert-circle-outline" message={warning} />}
           </>
         )

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { failureMessage } from '../../api/failure'
 import { allSchoolsQuery, changeMembers, deleteRecord, type RosterKind } from '../../api/roster'
@@ -44,7 +45,7 @@ export function useEnrolment(groupId: string, userId: string) {
   return useRosterChange((enrolled: boolean) =>
     changeMembers(api, groupId, { [enrolled ? 'add' : 'remove']: [userId] }).catch(
       (error: unknown) => {
-        toast(`Not saved. ${failureMessage(error)}`, 'bad')
+        toast(t('Not saved. {reason}', { reason: failureMessage(error) }), 'bad')
         throw error
       },
     ),
@@ -58,11 +59,11 @@ export function useDeletion(kind: RosterKind, id: string, onDeleted: () => void)
     (unassign: boolean) => deleteRecord(api, kind, id, unassign ? { unassign } : undefined),
     () => {
       onDeleted()
-      toast('Deleted.')
+      toast(t('Deleted.'))
     },
   )
   async function ask(title: string, message: string, { unassign = false } = {}) {
-    if (await confirm({ title, message, confirmLabel: 'Delete', destructive: true }))
+    if (await confirm({ title, message, confirmLabel: t('Delete'), destructive: true }))
       mutate(unassign)
   }
   return { ask, error, isPending }

@@ -1,4 +1,4 @@
-import { joinFacts, type Group, type User } from '@hybrid-school/core'
+import { joinFacts, t, type Group, type User } from '@hybrid-school/core'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -23,7 +23,7 @@ export function UserRow({ user, schoolName, action }: RecordRowProps & { user: U
       tone={user.active ? 'accent' : 'neutral'}
       title={user.displayName}
       detail={joinFacts(ROLE_NAMES[user.role], schoolName, user.email)}
-      trailing={!user.active && <Badge label="Deactivated" />}
+      trailing={!user.active && <Badge label={t('Deactivated')} />}
       action={action}
       onPress={() => navigation.dispatch(StackActions.push('RosterUser', { userId: user.id }))}
     />
@@ -53,13 +53,20 @@ interface Membership {
 
 export function RemoveMember({ group, user }: Membership) {
   const change = useEnrolment(group.id, user.id)
-  const label = `Remove ${user.displayName} from ${group.name}`
+  const label = t('Remove {name} from {group}', { name: user.displayName, group: group.name })
   async function remove() {
     const message =
       user.role === 'student'
-        ? "The group's classes and tests leave their list. Their results are kept."
-        : "They no longer see this group's students."
-    if (await confirm({ title: `${label}?`, message, confirmLabel: 'Remove', destructive: true })) {
+        ? t("The group's classes and tests leave their list. Their results are kept.")
+        : t("They no longer see this group's students.")
+    if (
+      await confirm({
+        title: t('Remove {name} from {group}?', { name: user.displayName, group: group.name }),
+        message,
+        confirmLabel: t('Remove'),
+        destructive: true,
+      })
+    ) {
       change.mutate(false)
     }
   }

@@ -1,11 +1,9 @@
-import type { Role } from '@hybrid-school/core'
+import { t, type Role } from '@hybrid-school/core'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Inline, PickerField } from '../../components/ui'
 import { useSchools } from './hooks'
-import { ROLE_CHOICES } from './words'
-
-const ROLES = [{ value: '', label: 'Any' } as const, ...ROLE_CHOICES]
+import { roleChoices } from './words'
 
 /** The pickers over a list of people or groups, and what they are set to. */
 export function useFilters(firstSchoolId: string | null = null) {
@@ -17,17 +15,20 @@ export function useFilters(firstSchoolId: string | null = null) {
   const pickers = (kind: 'users' | 'groups') => (
     <Inline style={styles.pickers}>
       <PickerField
-        label="In school"
+        label={t('In school')}
         style={styles.picker}
-        options={schools.choices('Any')}
+        options={schools.choices(t(/* translators: no filter */ 'Any'))}
         value={schoolId}
         onChange={setSchoolId}
       />
       {kind === 'users' && (
         <PickerField
-          label="With role"
+          label={t('With role')}
           style={styles.picker}
-          options={ROLES}
+          options={[
+            { value: '', label: t(/* translators: no filter */ 'Any') } as const,
+            ...roleChoices(),
+          ]}
           value={role}
           onChange={setRole}
         />

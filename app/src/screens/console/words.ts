@@ -1,14 +1,18 @@
-import { counted, joinFacts, Role, type Group } from '@hybrid-school/core'
+import { joinFacts, Role, t, type Group } from '@hybrid-school/core'
 import { ROLE_NAMES } from '../auth/roles'
 
-export const ROLE_CHOICES = Role.options.map((value) => ({ value, label: ROLE_NAMES[value] }))
+export const roleChoices = () => Role.options.map((value) => ({ value, label: ROLE_NAMES[value] }))
 
 export const describeGroup = (group: Group, schoolName?: string) =>
   joinFacts(
     schoolName,
     group.gradeLevel,
-    counted(group.studentIds.length, 'student'),
-    group.teacherIds.length > 0 ? counted(group.teacherIds.length, 'teacher') : 'No teacher yet',
+    t('{count, plural, one {{count} student} other {{count} students}}', {
+      count: group.studentIds.length,
+    }),
+    group.teacherIds.length > 0
+      ? t('{count, plural, one {# teacher} other {# teachers}}', { count: group.teacherIds.length })
+      : t('No teacher yet'),
   )
 
 export const isMember = ({ studentIds, teacherIds }: Group, userId: string) =>
@@ -22,5 +26,6 @@ export function nameSome(all: string[]) {
   for (const name of all) counts.set(name, (counts.get(name) ?? 0) + 1)
   const names = [...counts].map(([name, count]) => (count > 1 ? `${name} (×${count})` : name))
   const more = names.length - MOST_NAMED
-  return names.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '')
+  const named = names.slice(0, MOST_NAMED).join(', ')
+  return more > 0 ? t('{names} and {more} more', { names: named, more }) : named
 }

@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { t, type ItemType } from '@hybrid-school/core'
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback } from 'react'
@@ -22,17 +22,11 @@ import { TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 import { UpcomingSessions } from '../live/UpcomingSessions'
 import { NeedsReview } from '../review/NeedsReview'
-import { listTitle } from './listTitle'
+import { LIST_WORDS, listTitle } from './listWords'
 import { OwnItemRow } from './OwnItemRow'
 import { UnsavedWork } from './UnsavedWork'
 
 const ROWS_SHOWN = 4
-
-const FIRST_STEPS = {
-  class:
-    'A class is text, videos, files and practice questions, which students can take home offline.',
-  test: 'A test is marked at once, and shows you who is in difficulty on which topic.',
-}
 
 export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
   const { user } = useAccount()
@@ -46,28 +40,28 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
   return (
     <Page
       eyebrow={user.displayName}
-      title="Dashboard"
+      title={t('Dashboard')}
       onRefresh={() => queries.refetchQueries({ type: 'active' })}
     >
       <OfflineBanner />
       <Columns>
         <>
           <FocusCard
-            eyebrow="Prepare"
-            title="What will you teach next?"
-            detail="Build it here, or adapt a colleague's from the Library."
+            eyebrow={t(/* translators: a heading over “Create class” */ 'Prepare')}
+            title={t('What will you teach next?')}
+            detail={t("Build it here, or adapt a colleague's from the Library.")}
           >
             <Inline>
               <Button
                 grow
                 variant="accent"
-                label="Create class"
+                label={t('Create class')}
                 onPress={() => navigation.dispatch(openEditor('class'))}
               />
               <Button
                 grow
                 variant="secondary"
-                label="Create test"
+                label={t('Create test')}
                 onPress={() => navigation.dispatch(openEditor('test'))}
               />
             </Inline>
@@ -77,8 +71,8 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
           <UpcomingSessions
             rows={2}
             action={{
-              label: 'Schedule',
-              accessibilityLabel: 'Schedule a live class',
+              label: t('Schedule'),
+              accessibilityLabel: t('Schedule a live class'),
               onPress: () => navigation.navigate('ScheduleLive'),
             }}
           />
@@ -97,21 +91,22 @@ function RecentItems({ type }: { type: ItemType }) {
   const navigation = useNavigation()
   const { membership } = useAccount()
   const query = useInfiniteQuery(itemListQuery(useApi(), type))
-  const { icon, plural } = TYPE_LOOKS[type]
+  const { icon } = TYPE_LOOKS[type]
+  const words = LIST_WORDS[type]
   return (
     <>
       <SectionTitle
         title={listTitle(type, membership.role)}
         action={{
-          label: 'See all',
-          accessibilityLabel: `See all ${plural}`,
+          label: t('See all'),
+          accessibilityLabel: t(words.seeAll),
           onPress: () => navigation.navigate('ItemList', { itemType: type }),
         }}
       />
       <QueryView query={query}>
         {(items) =>
           items.length === 0 ? (
-            <EmptyNote icon={icon} title={`No ${plural} yet`} detail={FIRST_STEPS[type]} />
+            <EmptyNote icon={icon} title={t(words.noneYet)} detail={t(words.firstStep)} />
           ) : (
             <RowList>
               {items.slice(0, ROWS_SHOWN).map((item) => (

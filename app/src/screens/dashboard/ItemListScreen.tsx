@@ -1,4 +1,4 @@
-import { ItemStatus } from '@hybrid-school/core'
+import { ItemStatus, t } from '@hybrid-school/core'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { itemListQuery } from '../../api/items'
@@ -17,7 +17,7 @@ import { useAccount, useApi } from '../../stores/session'
 import { useSearch } from '../../components/useSearch'
 import { STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
-import { listTitle } from './listTitle'
+import { LIST_WORDS, listTitle } from './listWords'
 import { OwnItemRow } from './OwnItemRow'
 
 export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
@@ -28,7 +28,8 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
   const query = useInfiniteQuery(
     itemListQuery(useApi(), type, { q: q || undefined, status: status || undefined }),
   )
-  const { icon, plural } = TYPE_LOOKS[type]
+  const { icon } = TYPE_LOOKS[type]
+  const words = LIST_WORDS[type]
   const statuses = ItemStatus.options.filter((value) => type === 'test' || value !== 'closed')
 
   return (
@@ -40,7 +41,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
       action={
         <IconButton
           icon="add"
-          label={`New ${type}`}
+          label={t(words.fresh)}
           onPress={() => navigation.dispatch(openEditor(type))}
         />
       }
@@ -55,15 +56,15 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
             <OfflineBanner />
             <TextField
               {...field}
-              label={`Search ${plural}`}
-              placeholder={`Search ${plural}`}
+              label={t(words.search)}
+              placeholder={t(words.search)}
               inputMode="search"
             />
             <Chips
               hideLabel
-              label="State"
+              label={t(/* translators: draft, published, closed or archived */ 'State')}
               options={[
-                { value: '', label: 'Current' },
+                { value: '', label: t(/* translators: all but the archived */ 'Current') },
                 ...statuses.map((value) => ({ value, label: STATUS_LOOKS[value].label })),
               ]}
               value={status}
@@ -74,8 +75,8 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
                 items.length === 0 && (
                   <EmptyNote
                     icon={icon}
-                    title={`No ${plural} here`}
-                    detail="Try another search or state, or add one with the + button."
+                    title={t(words.noneHere)}
+                    detail={t('Try another search or state, or add one with the + button.')}
                   />
                 )
               }

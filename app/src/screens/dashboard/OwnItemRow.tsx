@@ -1,4 +1,4 @@
-import { counted, joinFacts, type ItemSummary } from '@hybrid-school/core'
+import { joinFacts, t, type ItemSummary } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Badge, IconButton, Inline, Row } from '../../components/ui'
 import { dayName } from '../../offline/timeWords'
@@ -15,8 +15,10 @@ export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
     item.subject,
     countParts(itemType, item.partCount),
     status === 'published' &&
-      (groupIds.length > 0 ? counted(groupIds.length, 'group') : 'no group'),
-    status === 'published' && dueAt && `due ${dayName(Date.parse(dueAt), now)}`,
+      (groupIds.length > 0
+        ? t('{count, plural, one {# group} other {# groups}}', { count: groupIds.length })
+        : t('no group')),
+    status === 'published' && dueAt && t('due {day}', { day: dayName(Date.parse(dueAt), now) }),
   )
   const openResults = () =>
     itemType === 'class'
@@ -31,7 +33,7 @@ export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
         status !== 'draft' && (
           <IconButton
             icon="bar-chart-outline"
-            label={`Results of ${item.title}`}
+            label={t('Results of {title}', { title: item.title })}
             onPress={openResults}
           />
         )
@@ -41,7 +43,7 @@ export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
       <Inline gap="xs">
         <Badge {...STATUS_LOOKS[status]} />
         {item.visibility === 'shared' && status !== 'archived' && (
-          <Badge label="Shared" icon="people-outline" />
+          <Badge label={t('Shared')} icon="people-outline" />
         )}
       </Inline>
     </Row>

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
-  t,
-  type LiveSession,
   MAX_LIVE_MINUTES,
   MIN_LIVE_MINUTES,
   NewLiveSession,
+  phrase,
+  t,
+  type LiveSession,
 } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
@@ -41,8 +42,12 @@ const isInstant = (value: string | null) => shape.startAt.safeParse(value).succe
 
 /** What the fields hold, turned into the request and checked by its rules. */
 const ScheduleForm = z.object({
-  groupId: z.string().min(1, 'Choose a group.'),
-  startAt: z.string().nullable().refine(isInstant, 'Choose a day and a time.').pipe(z.string()),
+  groupId: z.string().min(1, { error: () => t('Choose a group.') }),
+  startAt: z
+    .string()
+    .nullable()
+    .refine(isInstant, { error: () => t('Choose a day and a time.') })
+    .pipe(z.string()),
   durationMin: z.string().transform(Number).pipe(shape.durationMin),
   classId: z.string().transform((id) => id || null),
   title: shape.title.unwrap(),
@@ -60,24 +65,26 @@ const toValues = ({ groupId, startAt, durationMin, classId, title }: LiveSession
 
 const WORDS = {
   scheduling: {
-    title: 'Schedule live class',
-    save: 'Schedule and notify',
-    unsaved: 'This live class is not scheduled yet.',
-    failed: 'Not scheduled.',
-    titleHint: 'Optional. Without one, it is named after the class or the group.',
+    title: phrase('Schedule live class'),
+    save: phrase('Schedule and notify'),
+    unsaved: phrase('This live class is not scheduled yet.'),
+    failed: (reason: string) => phrase('Not scheduled. {reason}', { reason }),
+    titleHint: phrase('Optional. Without one, it is named after the class or the group.'),
   },
   changing: {
-    title: 'Change live class',
-    save: 'Save changes',
-    unsaved: 'Your changes to this live class are not saved.',
-    failed: 'Not saved.',
+    title: phrase('Change live class'),
+    save: phrase('Save changes'),
+    unsaved: phrase('Your changes to this live class are not saved.'),
+    failed: (reason: string) => phrase('Not saved. {reason}', { reason }),
     titleHint: undefined,
   },
 }
 
 function describeSaved({ startAt, groupName }: LiveSession, before?: LiveSession) {
-  if (startAt === before?.startAt) return 'Saved.'
-  return `${before ? 'Moved' : 'Scheduled'}. The students of ${groupName} are told.`
+  if (startAt === before?.startAt) return t('Saved.')
+  return before
+    ? t('Moved. The students of {group} are told.', { group: groupName })
+    : t('Scheduled. The students of {group} are told.', { group: groupName })
 }
 
 export function ScheduleLiveScreen({ route }: ScreenProps<'ScheduleLive'>) {
@@ -85,7 +92,7 @@ export function ScheduleLiveScreen({ route }: ScreenProps<'ScheduleLive'>) {
   const query = useQuery({ ...liveSessionQuery(useApi(), sessionId ?? ''), enabled: !!sessionId })
   if (!sessionId || query.data) return <SessionForm key={sessionId} session={query.data} />
   return (
-    <Page back narrow title={WORDS.changing.title}>
+    <Page back narrow title={t(WORDS.changing.title)}>
       <QueryView query={query}>{() => null}</QueryView>
     </Page>
   )
@@ -116,38 +123,38 @@ function SessionForm({ session }: { session?: LiveSession }) {
       // Only the server's clock can say whether a time has passed.
       const message = problemWith(error, 'startAt')
       if (message) setError('startAt', { message })
-      else toast(`${words.failed} ${failureMessage(error)}`, 'bad')
+      else toast(t(words.failed(failureMessage(error))), 'bad')
     },
   })
 
-  useLeaveGuard(formState.isDirty && !save.isSuccess, words.unsaved)
+  useLeaveGuard(formState.isDirty && !save.isSuccess, t(words.unsaved))
   useEffect(() => {
     if (save.isSuccess) navigation.goBack()
   }, [save.isSuccess, navigation])
 
   const classOptions = classes.map(({ id, title }) => ({ value: id, label: title }))
   if (before?.classId && !classes.some(({ id }) => id === before.classId)) {
-    classOptions.unshift({ value: before.classId, label: 'The class chosen before' })
+    classOptions.unshift({ value: before.classId, label: t('The class chosen before') })
   }
 
   const footer = !!groups.data?.length && (
     <Button
       grow
-      label={words.save}
+      label={t(words.save)}
       busy={save.isPending}
       onPress={handleSubmit((fields) => save.mutate(fields))}
     />
   )
   return (
-    <Page back narrow title={words.title} footer={footer}>
+    <Page back narrow title={t(words.title)} footer={footer}>
       {groups.data && <OfflineBanner message={t(OFFLINE_MESSAGE)} />}
       <QueryView query={groups}>
         {(taught) =>
           taught.length === 0 ? (
             <EmptyNote
               icon="people-outline"
-              title="You teach no group yet"
-              detail="An administrator can add you to one."
+              title={t('You teach no group yet')}
+              detail={t('An administrator can add you to one.')}
             />
           ) : (
             <Card>
@@ -156,11 +163,11 @@ function SessionForm({ session }: { session?: LiveSession }) {
                 name="groupId"
                 render={({ field, fieldState }) => (
                   <PickerField
-                    label="Group"
+                    label={t('Group')}
                     disabled={!!before}
-                    hint={before && 'For another group, schedule another live class.'}
+                    hint={before && t('For another group, schedule another live class.')}
                     options={[
-                      { value: '', label: 'Choose a group' },
+                      { value: '', label: t('Choose a group') },
                       ...taught.map(({ id, label }) => ({ value: id, label })),
                     ]}
                     value={field.value}
@@ -174,7 +181,7 @@ function SessionForm({ session }: { session?: LiveSession }) {
                 name="startAt"
                 render={({ field, fieldState }) => (
                   <DateTimeField
-                    label="Start time"
+                    label={t('Start time')}
                     value={field.value}
                     onChange={field.onChange}
                     error={fieldState.error?.message}
@@ -186,8 +193,11 @@ function SessionForm({ session }: { session?: LiveSession }) {
                 name="durationMin"
                 render={({ field, fieldState }) => (
                   <TextField
-                    label="Duration (minutes)"
-                    hint={`From ${MIN_LIVE_MINUTES} to ${MAX_LIVE_MINUTES}.`}
+                    label={t('Duration (minutes)')}
+                    hint={t('From {least} to {most}.', {
+                      least: MIN_LIVE_MINUTES,
+                      most: MAX_LIVE_MINUTES,
+                    })}
                     inputMode="numeric"
                     value={field.value}
                     onChangeText={field.onChange}
@@ -200,9 +210,9 @@ function SessionForm({ session }: { session?: LiveSession }) {
                 name="classId"
                 render={({ field }) => (
                   <PickerField
-                    label="Class"
-                    hint="Optional. The class that you will go through."
-                    options={[{ value: '', label: 'None' }, ...classOptions]}
+                    label={t('Class')}
+                    hint={t('Optional. The class that you will go through.')}
+                    options={[{ value: '', label: t('None') }, ...classOptions]}
                     value={field.value}
                     onChange={field.onChange}
                   />
@@ -213,8 +223,8 @@ function SessionForm({ session }: { session?: LiveSession }) {
                 name="title"
                 render={({ field, fieldState }) => (
                   <TextField
-                    label="Title"
-                    hint={words.titleHint}
+                    label={t('Title')}
+                    hint={words.titleHint && t(words.titleHint)}
                     value={field.value}
                     onChangeText={field.onChange}
                     error={fieldState.error?.message}

@@ -13,19 +13,21 @@ export function ScheduleScreen({ navigation }: TabProps<'Schedule'>) {
   const online = useOnline()
   return (
     <Page
-      eyebrow="Live classes"
-      title="Schedule"
+      eyebrow={t('Live classes')}
+      title={t('Schedule')}
       onRefresh={() => queries.refetchQueries({ queryKey })}
     >
       <Columns>
         {online ? (
           <FocusCard
             icon="videocam"
-            eyebrow="Teach live"
-            title="Meet a group, wherever they are"
-            detail="They see and hear you, chat and raise their hands. The room opens 10 minutes before the start."
+            eyebrow={t('Teach live')}
+            title={t('Meet a group, wherever they are')}
+            detail={t(
+              'They see and hear you, chat and raise their hands. The room opens 10 minutes before the start.',
+            )}
             action={{
-              label: 'Schedule live class',
+              label: t('Schedule live class'),
               onPress: () => navigation.navigate('ScheduleLive'),
             }}
           />

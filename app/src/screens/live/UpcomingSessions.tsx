@@ -1,4 +1,12 @@
-import { canJoin, isOver, joinFacts, liveStateAt, type LiveSession } from '@hybrid-school/core'
+import {
+  canJoin,
+  isOver,
+  joinFacts,
+  liveStateAt,
+  phrase,
+  t,
+  type LiveSession,
+} from '@hybrid-school/core'
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -17,7 +25,7 @@ import { useApi } from '../../stores/session'
 import { useServerNow, useSessionActions } from './hooks'
 import { sessionTiming } from './sessionWords'
 
-const TITLE = 'Upcoming live classes'
+const TITLE = phrase('Upcoming live classes')
 const MORE_ROWS = 20
 
 export function UpcomingSessions({ rows, action }: { rows: number; action?: ButtonProps }) {
@@ -30,8 +38,8 @@ export function UpcomingSessions({ rows, action }: { rows: number; action?: Butt
   })
   const [shown, setShown] = useState(rows)
   return (
-    <Stack role="region" aria-label={TITLE}>
-      <SectionTitle title={TITLE} action={action} />
+    <Stack role="region" aria-label={t(TITLE)}>
+      <SectionTitle title={t(TITLE)} action={action} />
       <QueryView query={query}>
         {(all) => {
           const sessions = all.filter((session) => !isOver(liveStateAt(session, now)))
@@ -43,8 +51,8 @@ export function UpcomingSessions({ rows, action }: { rows: number; action?: Butt
               {sessions.length > shown && (
                 <Button
                   variant="link"
-                  label="Show more"
-                  accessibilityLabel="Show more live classes"
+                  label={t('Show more')}
+                  accessibilityLabel={t('Show more live classes')}
                   onPress={() => setShown(shown + MORE_ROWS)}
                 />
               )}
@@ -52,8 +60,8 @@ export function UpcomingSessions({ rows, action }: { rows: number; action?: Butt
                 <Row
                   icon="calendar-outline"
                   tone="neutral"
-                  title="No live classes are planned."
-                  detail="Schedule one, and its group is told at once."
+                  title={t('No live classes are planned.')}
+                  detail={t('Schedule one, and its group is told at once.')}
                 />
               )}
             </RowList>
@@ -80,13 +88,18 @@ function SessionRow({ session, now }: { session: LiveSession; now: number }) {
       onPress={open ? enter : change}
       action={
         open ? (
-          <Button compact label="Join" accessibilityLabel={`Join ${title}`} onPress={enter} />
+          <Button
+            compact
+            label={t(/* translators: a verb: enter a live class */ 'Join')}
+            accessibilityLabel={t('Join {title}', { title })}
+            onPress={enter}
+          />
         ) : (
           <IconButton
             plain
             icon="trash-outline"
             color="muted"
-            label={`Cancel ${title}`}
+            label={t('Cancel {title}', { title })}
             disabled={busy}
             onPress={cancel}
           />

@@ -1,4 +1,4 @@
-import type { LiveSession } from '@hybrid-school/core'
+import { t, type LiveSession } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -35,7 +35,7 @@ export function useSessionActions({ id, title, groupName }: LiveSession) {
     mutationFn: (state: LiveSession['state']) => changeSession(api, id, { state }),
     onSuccess(changed) {
       noteSession(queries, changed)
-      if (changed.state === 'cancelled') toast('Live class cancelled.')
+      if (changed.state === 'cancelled') toast(t('Live class cancelled.'))
     },
     onError: (error) => toast(failureMessage(error), 'bad'),
   })
@@ -45,20 +45,20 @@ export function useSessionActions({ id, title, groupName }: LiveSession) {
     start: () => mutate('live'),
     async end() {
       const sure = await confirm({
-        title: 'End the class for everyone?',
-        message: 'It cannot be started again.',
-        confirmLabel: 'End for everyone',
-        cancelLabel: 'Go on teaching',
+        title: t('End the class for everyone?'),
+        message: t('It cannot be started again.'),
+        confirmLabel: t('End for everyone'),
+        cancelLabel: t('Go on teaching'),
         destructive: true,
       })
       if (sure) mutate('ended')
     },
     async cancel() {
       const sure = await confirm({
-        title: `Cancel “${title}”?`,
-        message: `The students of ${groupName} are told.`,
-        confirmLabel: 'Cancel class',
-        cancelLabel: 'Keep it',
+        title: t('Cancel “{title}”?', { title }),
+        message: t('The students of {group} are told.', { group: groupName }),
+        confirmLabel: t('Cancel class'),
+        cancelLabel: t('Keep it'),
         destructive: true,
       })
       if (sure) mutate('cancelled')

@@ -1,3 +1,4 @@
+import { phrase, t } from '@hybrid-school/core'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -12,12 +13,25 @@ import { useApi } from '../../stores/session'
 import { space } from '../../theme'
 import { selectionOf } from '../analytics/viewParams'
 
-const FAILED = 'Report failed, try again.'
+const FAILED = phrase('Report failed, try again.')
 
 const ACTIONS = [
-  { label: 'Download', handOver: saveFile, done: 'Report saved.' },
-  { label: 'Print', handOver: printFile },
-  { label: 'Share', handOver: shareFile },
+  {
+    label: phrase(/* translators: a verb */ 'Download'),
+    handOver: saveFile,
+    done: phrase('Report saved.'),
+    failed: phrase('Download failed, try again.'),
+  },
+  {
+    label: phrase(/* translators: a verb */ 'Print'),
+    handOver: printFile,
+    failed: phrase('Print failed, try again.'),
+  },
+  {
+    label: phrase(/* translators: a verb */ 'Share'),
+    handOver: shareFile,
+    failed: phrase('Share failed, try again.'),
+  },
 ]
 
 export function ReportScreen({ route }: ScreenProps<'Report'>) {
@@ -32,16 +46,16 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
 
   const action = useMutation({
     mutationFn: ({ handOver }: (typeof ACTIONS)[number]) => handOver(report!.file),
-    onSuccess: (finished, { done }) => finished && done && toast(done),
-    onError: (_, { label }) => toast(`${label} failed, try again.`, 'bad'),
+    onSuccess: (finished, { done }) => finished && done && toast(t(done)),
+    onError: (_, { failed }) => toast(t(failed), 'bad'),
   })
   const csv = useMutation({
     mutationFn: async () =>
       saveFile(
-        await readCsv(api, selection, report?.file.filename.replace(/\.pdf$/, '') ?? 'Report'),
+        await readCsv(api, selection, report?.file.filename.replace(/\.pdf$/, '') ?? t('Report')),
       ),
-    onSuccess: (finished) => finished && toast('CSV saved.'),
-    onError: () => toast(FAILED, 'bad'),
+    onSuccess: (finished) => finished && toast(t('CSV saved.')),
+    onError: () => toast(t(FAILED), 'bad'),
   })
 
   function retry() {
@@ -57,9 +71,9 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
       <EmptyNote
         icon="alert-circle-outline"
         tone="bad"
-        title={FAILED}
+        title={t(FAILED)}
         detail={isRefusal(error) ? failureMessage(error) : undefined}
-        action={{ label: 'Retry', onPress: retry }}
+        action={{ label: t('Retry'), onPress: retry }}
       />
     )
   }
@@ -69,14 +83,14 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
       back
       narrow
       scroll={false}
-      title="Report"
+      title={t('Report')}
       eyebrow={report?.title}
       action={
         <Button
           compact
           variant="secondary"
-          label="CSV"
-          accessibilityLabel="Export CSV"
+          label={t('CSV')}
+          accessibilityLabel={t('Export CSV')}
           icon="grid-outline"
           busy={csv.isPending}
           onPress={csv.mutate}
@@ -84,10 +98,10 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
       }
       footer={ACTIONS.map((each) => (
         <Button
-          key={each.label}
+          key={each.label.text}
           grow
-          variant={each.label === 'Share' ? 'primary' : 'secondary'}
-          label={each.label}
+          variant={each.handOver === shareFile ? 'primary' : 'secondary'}
+          label={t(each.label)}
           disabled={!report}
           busy={action.isPending && action.variables === each}
           style={styles.action}

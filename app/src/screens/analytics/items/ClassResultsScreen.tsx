@@ -1,4 +1,11 @@
-import { counted, joinFacts, type BlockType, type ClassAnalysis } from '@hybrid-school/core'
+import {
+  joinFacts,
+  phrase,
+  t,
+  type BlockType,
+  type ClassAnalysis,
+  type Phrase,
+} from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { classAnalysisQuery } from '../../../api/analytics'
 import { ChartCard } from '../../../components/charts'
@@ -20,18 +27,22 @@ import { ClassStudentList } from './ClassStudents'
 import { GroupFilter } from './GroupFilter'
 import { PracticeAnswers } from './PracticeAnswers'
 
-const BLOCK_NAMES: Record<BlockType, string> = {
-  video: 'Video',
-  text: 'Text',
-  question: 'Question',
-  file: 'File',
+const BLOCK_NAMES: Record<BlockType, Phrase> = {
+  video: phrase('Video'),
+  text: phrase('Text'),
+  question: phrase('Question'),
+  file: phrase('File'),
 }
 
 function describeStop({ blocks }: ClassAnalysis) {
   const most = Math.max(0, ...blocks.map(({ stoppedHere }) => stoppedHere))
   const place = blocks.findIndex(({ stoppedHere }) => stoppedHere === most)
   return (
-    most > 0 && `The commonest place to stop is block ${place + 1} (${counted(most, 'student')})`
+    most > 0 &&
+    t(
+      'The commonest place to stop is block {number} ({count, plural, one {{count} student} other {{count} students}})',
+      { number: place + 1, count: most },
+    )
   )
 }
 
@@ -41,17 +52,17 @@ interface BlockChartProps {
 }
 
 function BlockChart({ analysis: { blocks, students }, opens }: BlockChartProps) {
-  const { shown, more } = useFirstFew(blocks, { noun: 'blocks', first: 12 })
+  const { shown, more } = useFirstFew(blocks, { moreLabel: t('Show more blocks'), first: 12 })
   const bars = shown.map(({ blockId, type, excerpt, completed, stoppedHere }, index) => ({
     key: blockId,
-    label: joinFacts(`${index + 1}. ${BLOCK_NAMES[type]}`, excerpt),
+    label: joinFacts(`${index + 1}. ${t(BLOCK_NAMES[type])}`, excerpt),
     value: (100 * completed) / students,
     shown: `${completed}/${students}`,
-    detail: stoppedHere > 0 ? `${stoppedHere} stopped here` : undefined,
+    detail: stoppedHere > 0 ? t('{count} stopped here', { count: stoppedHere }) : undefined,
     onPress: stoppedHere > 0 ? opens(blockId) : undefined,
   }))
   return (
-    <ChartCard title="Students who finished each block" layout="rows" bars={bars}>
+    <ChartCard title={t('Students who finished each block')} layout="rows" bars={bars}>
       {more}
     </ChartCard>
   )
@@ -71,8 +82,8 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
       return (
         <EmptyNote
           icon="people-outline"
-          title="Nobody here has this class"
-          detail="Publish it to a group, or send it as remedial work."
+          title={t('Nobody here has this class')}
+          detail={t('Publish it to a group, or send it as remedial work.')}
         />
       )
     }
@@ -80,11 +91,11 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
       <Columns>
         <>
           <FocusCard
-            eyebrow="Progress"
-            title={`${counts.finished} of ${students} finished`}
+            eyebrow={t('Progress')}
+            title={t('{finished} of {students} finished', { finished: counts.finished, students })}
             detail={describeStop(analysis) || undefined}
             action={{
-              label: 'Assign remedial',
+              label: t('Assign remedial'),
               onPress: () =>
                 navigation.navigate('AssignRemedial', { ...view, classId, topic: topics[0] }),
             }}
@@ -92,29 +103,29 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
           <Figures
             items={[
               {
-                label: 'In progress',
+                label: t('In progress'),
                 value: String(counts.inProgress),
                 onPress: opens('inProgress'),
               },
               {
-                label: 'Downloaded only',
+                label: t('Downloaded only'),
                 value: String(counts.downloaded),
                 onPress: opens('downloaded'),
               },
               {
-                label: 'Not started',
+                label: t('Not started'),
                 value: String(counts.notStarted),
                 onPress: opens('notStarted'),
               },
             ]}
           />
           <BlockChart analysis={analysis} opens={opens} />
-          <SomeStudents title="Students" count={students} named={analysis.items.length}>
+          <SomeStudents title={t('Students')} count={students} named={analysis.items.length}>
             <ClassStudentList students={analysis.items} />
           </SomeStudents>
         </>
         {questions.length > 0 && (
-          <Section title="Practice questions" note="Not counted toward difficulty">
+          <Section title={t('Practice questions')} note={t('Not counted toward difficulty')}>
             {questions.map((question) => (
               <PracticeAnswers key={question.questionId} question={question} />
             ))}
@@ -127,8 +138,8 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
   return (
     <Page
       back
-      title={query.data?.title ?? 'Class'}
-      eyebrow="Class results"
+      title={query.data?.title ?? t('Class')}
+      eyebrow={t('Class results')}
       onRefresh={useRefreshAnalytics()}
     >
       <GroupFilter groupId={groupId} onChange={(change) => navigation.setParams(change)} />

@@ -1,4 +1,4 @@
-import { ClassStatus, describeStatus, type ClassAnalysis } from '@hybrid-school/core'
+import { ClassStatus, describeStatus, t, type ClassAnalysis } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { classAnalysisQuery } from '../../../api/analytics'
 import { OfflineBanner, Page, QueryView, Row } from '../../../components/ui'
@@ -23,7 +23,7 @@ export function ClassStudentList({ students, first }: ClassStudentListProps) {
     students.filter((student) => student.status === status),
   )
   return (
-    <ShortList items={ordered} noun="students" first={first}>
+    <ShortList items={ordered} moreLabel={t('Show more students')} first={first}>
       {(student) => (
         <Row
           key={student.studentId}
@@ -46,7 +46,10 @@ function partOf(show: string, { counts, blocks, items }: ClassAnalysis) {
   }
   const place = blocks.findIndex(({ blockId }) => blockId === show)
   return {
-    title: place < 0 ? 'Stopped at a removed block' : `Stopped at block ${place + 1}`,
+    title:
+      place < 0
+        ? t('Stopped at a removed block')
+        : t('Stopped at block {number}', { number: place + 1 }),
     count: blocks[place]?.stoppedHere ?? 0,
     students: items.filter(({ stoppedAt }) => stoppedAt === show),
   }
@@ -59,8 +62,8 @@ export function ClassStudentsScreen({ route }: ScreenProps<'ClassStudents'>) {
   return (
     <Page
       back
-      title={query.data?.title ?? 'Class'}
-      eyebrow="Class results"
+      title={query.data?.title ?? t('Class')}
+      eyebrow={t('Class results')}
       onRefresh={useRefreshAnalytics()}
     >
       {query.data && <OfflineBanner />}

@@ -1,4 +1,4 @@
-import { optionLetter, type QuestionAnalysis } from '@hybrid-school/core'
+import { optionLetter, t, type QuestionAnalysis } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { View } from 'react-native'
@@ -26,7 +26,7 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
     async onSuccess(saved) {
       await noteItemSaved(queries, 'test', saved)
       onClose()
-      toast('Key fixed. Every attempt is regraded.')
+      toast(t('Key fixed. Every attempt is regraded.'))
     },
   })
 
@@ -38,12 +38,12 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
 
   return (
     <Sheet
-      title={`Key of question ${number}`}
+      title={t('Key of question {number}', { number })}
       onClose={onClose}
       footer={
         <Button
           grow
-          label="Save and regrade"
+          label={t('Save and regrade')}
           disabled={!changed || key.length === 0}
           busy={regrade.isPending}
           onPress={regrade.mutate}
@@ -51,7 +51,7 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
       }
     >
       <Text variant="strong">{prompt}</Text>
-      <View role={kind === 'single' ? 'radiogroup' : 'group'} aria-label="Correct answer">
+      <View role={kind === 'single' ? 'radiogroup' : 'group'} aria-label={t('Correct answer')}>
         <RowList>
           {options.map((text, option) => (
             <CheckRow
@@ -60,9 +60,9 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
               label={`${optionLetter(option)}  ${text}`}
               detail={
                 correct.includes(option)
-                  ? 'The key now'
+                  ? t('The key now')
                   : option === likelyKey
-                    ? 'Chosen by the stronger students'
+                    ? t('Chosen by the stronger students')
                     : undefined
               }
               checked={key.includes(option)}
@@ -72,8 +72,9 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
         </RowList>
       </View>
       <Text color="muted">
-        Every attempt at this test is marked again, and so is work that syncs later. Scores set by a
-        teacher are kept.
+        {t(
+          'Every attempt at this test is marked again, and so is work that syncs later. Scores set by a teacher are kept.',
+        )}
       </Text>
       {regrade.isError && <Banner tone="bad" message={failureMessage(regrade.error)} />}
     </Sheet>

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { taughtGroupsQuery } from '../../../api/items'
 import { PickerField } from '../../../components/ui'
@@ -13,12 +14,12 @@ export function GroupFilter({ groupId = '', onChange }: GroupFilterProps) {
   if (groups.length < 2 && !groupId) return null
   const options = groups.map(({ id, label }) => ({ value: id, label }))
   if (groupId && !groups.some(({ id }) => id === groupId))
-    options.push({ value: groupId, label: 'One group' })
+    options.push({ value: groupId, label: t('One group') })
   return (
     <PickerField
       hideLabel
-      label="Group"
-      options={[{ value: '', label: 'Everyone who was given it' }, ...options]}
+      label={t('Group')}
+      options={[{ value: '', label: t('Everyone who was given it') }, ...options]}
       value={groupId}
       onChange={(value) => onChange({ groupId: value || undefined })}
     />

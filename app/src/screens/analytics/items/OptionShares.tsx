@@ -1,4 +1,4 @@
-import { formatShare, optionLetter } from '@hybrid-school/core'
+import { formatShare, optionLetter, t } from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
 import { Badge, ProgressBar, Stack, Text } from '../../../components/ui'
 import { space } from '../../../theme'
@@ -19,7 +19,7 @@ export function OptionShares({ options, correct, optionShares, likelyKey }: Opti
       <Stack key={option} gap="xs">
         <View style={styles.line}>
           <Text variant="strong">{`${optionLetter(option)}  ${text}`}</Text>
-          {isKey && <Badge tone="good" label="Key" />}
+          {isKey && <Badge tone="good" label={t(/* translators: the correct answer */ 'Key')} />}
           {share !== undefined && (
             <Text variant="strong" style={styles.share}>
               {formatShare(share)}
@@ -27,7 +27,9 @@ export function OptionShares({ options, correct, optionShares, likelyKey }: Opti
           )}
         </View>
         <ProgressBar
-          label={`Chose ${optionLetter(option)}`}
+          label={t(/* translators: the students who chose an option */ 'Chose {letter}', {
+            letter: optionLetter(option),
+          })}
           percent={100 * (share ?? 0)}
           color={isKey ? 'navy' : option === likelyKey ? 'accent' : 'onNavyMuted'}
         />

@@ -1,4 +1,4 @@
-import { counted, joinFacts, type Participation } from '@hybrid-school/core'
+import { joinFacts, t, type Participation } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Row, Text } from '../../../components/ui'
 import { Remark, Score, Section, ShortList } from '../parts'
@@ -14,7 +14,7 @@ const hasSubmitted = ({ status }: Participant) =>
 interface ParticipantListProps {
   students: Participant[]
   threshold: number
-  noun: string
+  moreLabel: string
   first?: number
 }
 
@@ -35,7 +35,7 @@ export function ParticipantList({ students, threshold, ...growth }: ParticipantL
             joinFacts(
               describeWork(student),
               student.finishedAt && pastDay(student.finishedAt),
-              student.syncedLate && 'Synced late',
+              student.syncedLate && t('Synced late'),
             ),
           )}
           trailing={
@@ -67,21 +67,26 @@ export function Participants({
   const unnamed = students - items.length
   return (
     <>
-      {students === 0 && <Remark>This test has not been given to anyone here.</Remark>}
+      {students === 0 && <Remark>{t('This test has not been given to anyone here.')}</Remark>}
       {submitted < students && (
-        <Section title="Not submitted" note={counted(students - submitted, 'student')}>
+        <Section
+          title={t('Not submitted')}
+          note={t('{count, plural, one {{count} student} other {{count} students}}', {
+            count: students - submitted,
+          })}
+        >
           <ParticipantList
             students={items.filter((student) => !hasSubmitted(student))}
-            noun="students who have not submitted"
+            moreLabel={t('Show more students who have not submitted')}
             {...list}
           />
         </Section>
       )}
       {submitted > 0 && (
-        <Section title="Submitted" note="Lowest first">
+        <Section title={t('Submitted')} note={t('Lowest first')}>
           <ParticipantList
             students={items.filter(hasSubmitted)}
-            noun="students who have submitted"
+            moreLabel={t('Show more students who have submitted')}
             {...list}
           />
         </Section>

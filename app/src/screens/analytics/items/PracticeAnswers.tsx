@@ -1,9 +1,9 @@
 import {
-  counted,
   describeChoices,
   formatShare,
   joinFacts,
   optionLetter,
+  t,
   type ClassAnalysis,
 } from '@hybrid-school/core'
 import { useState } from 'react'
@@ -18,15 +18,18 @@ export function PracticeAnswers({ question }: { question: ClassAnalysis['questio
   const describeAnswer = ({ choice, text }: (typeof answers)[number]) =>
     text ||
     choice.map((option) => `${optionLetter(option)} ${options[option] ?? ''}`).join(', ') ||
-    'Left blank'
+    t('Left blank')
   return (
     <Card>
       <Text variant="button">{prompt}</Text>
       <OptionShares {...question} />
       <Text variant="caption">
         {joinFacts(
-          counted(answered, 'answer'),
-          correctShare !== null && `${formatShare(correctShare)} right`,
+          t('{count, plural, one {{count} answer} other {{count} answers}}', { count: answered }),
+          correctShare !== null &&
+            t(/* translators: the share of answers that are correct */ '{share} right', {
+              share: formatShare(correctShare),
+            }),
           describeChoices(question),
         )}
       </Text>
@@ -34,14 +37,14 @@ export function PracticeAnswers({ question }: { question: ClassAnalysis['questio
         <Button
           compact
           variant="secondary"
-          label="See answers"
-          accessibilityLabel={`See answers to ${prompt}`}
+          label={t('See answers')}
+          accessibilityLabel={t('See answers to {prompt}', { prompt })}
           onPress={() => setOpen(true)}
         />
       )}
-      <Sheet visible={open} title="Answers" onClose={() => setOpen(false)}>
+      <Sheet visible={open} title={t('Answers')} onClose={() => setOpen(false)}>
         <Text variant="strong">{prompt}</Text>
-        <ShortList items={answers} noun="answers" first={30}>
+        <ShortList items={answers} moreLabel={t('Show more answers')} first={30}>
           {(answer) => (
             <Row
               key={answer.studentId}
@@ -51,7 +54,11 @@ export function PracticeAnswers({ question }: { question: ClassAnalysis['questio
                 answer.correct !== null && (
                   <Badge
                     tone={answer.correct ? 'good' : 'bad'}
-                    label={answer.correct ? 'Right' : 'Not right'}
+                    label={
+                      answer.correct
+                        ? t(/* translators: a correct answer */ 'Right')
+                        : t(/* translators: a wrong answer */ 'Not right')
+                    }
                   />
                 )
               }
@@ -59,7 +66,9 @@ export function PracticeAnswers({ question }: { question: ClassAnalysis['questio
           )}
         </ShortList>
         {answers.length < answered && (
-          <Text variant="caption">{`${answers.length} of ${answered} answers are shown.`}</Text>
+          <Text variant="caption">
+            {t('{shown} of {answered} answers are shown.', { shown: answers.length, answered })}
+          </Text>
         )}
       </Sheet>
     </Card>

@@ -5,6 +5,7 @@ import {
   formatCoefficient,
   formatShare,
   joinFacts,
+  t,
   type QuestionAnalysis,
   type TestAnalysis,
 } from '@hybrid-school/core'
@@ -14,7 +15,8 @@ import { Section, ShortList } from '../parts'
 import { FixKeySheet } from './FixKeySheet'
 import { OptionShares } from './OptionShares'
 
-const nameOf = ({ number, topic }: QuestionAnalysis) => joinFacts(`Question ${number}`, topic)
+const nameOf = ({ number, topic }: QuestionAnalysis) =>
+  joinFacts(t('Question {number}', { number }), topic)
 
 function QuestionDetail({ question }: { question: QuestionAnalysis }) {
   const { facility, discrimination, blankShare } = question
@@ -27,12 +29,15 @@ function QuestionDetail({ question }: { question: QuestionAnalysis }) {
       <Text variant="caption">
         {joinFacts(
           facility === null
-            ? 'Facility not available'
-            : `${describeFacility(facility)}: ${formatShare(facility)} of the points earned`,
+            ? t('Facility not available')
+            : t('{difficulty}: {share} of the points earned', {
+                difficulty: describeFacility(facility),
+                share: formatShare(facility),
+              }),
           discrimination === null
-            ? 'Discrimination not available'
+            ? t('Discrimination not available')
             : `${describeDiscrimination(discrimination)} (${formatCoefficient(discrimination)})`,
-          !!blankShare && `${formatShare(blankShare)} left it blank`,
+          !!blankShare && t('{share} left it blank', { share: formatShare(blankShare) }),
         )}
       </Text>
     </>
@@ -53,30 +58,30 @@ export function Questions({ analysis }: { analysis: TestAnalysis }) {
       <Button
         grow
         variant="secondary"
-        label="Fix key and regrade"
+        label={t('Fix key and regrade')}
         onPress={() => setSheet({ questionId, fixing: true })}
       />
     )
 
   return (
-    <Section title="Questions" note="Hardest first">
+    <Section title={t('Questions')} note={t('Hardest first')}>
       {hardestFirst
         .filter(({ suspectKey }) => suspectKey)
         .map((question) => (
           <Card key={question.questionId}>
             <Inline spread>
               <Text variant="eyebrow">{nameOf(question)}</Text>
-              <Badge tone="waiting" icon="alert-circle" label="Check the key" />
+              <Badge tone="waiting" icon="alert-circle" label={t('Check the key')} />
             </Inline>
             <QuestionDetail question={question} />
             {fixButton(question) || (
-              <Text variant="caption">Only the test’s owner can fix its key.</Text>
+              <Text variant="caption">{t('Only the test’s owner can fix its key.')}</Text>
             )}
           </Card>
         ))}
       <ShortList
         items={hardestFirst.filter(({ suspectKey }) => !suspectKey)}
-        noun="questions"
+        moreLabel={t('Show more questions')}
         first={12}
       >
         {(question) => (
@@ -86,7 +91,7 @@ export function Questions({ analysis }: { analysis: TestAnalysis }) {
             title={nameOf(question)}
             detail={
               question.facility === null
-                ? 'No graded answers yet'
+                ? t('No graded answers yet')
                 : joinFacts(describeFacility(question.facility), describeChoices(question))
             }
             trailing={

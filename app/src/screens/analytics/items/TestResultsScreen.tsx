@@ -1,10 +1,10 @@
 import {
-  counted,
   describeReliability,
   describeScoreBand,
   formatCoefficient,
   formatPercent,
   joinFacts,
+  t,
   type TestAnalysis,
 } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
@@ -42,7 +42,7 @@ function Distribution({ analysis, opens }: DistributionProps) {
     const last = band === distribution.length - 1
     return {
       key: String(band),
-      label: `Students with ${describeScoreBand(band)}`,
+      label: t('Students with {scoreBand}', { scoreBand: describeScoreBand(band) }),
       tick: String(from),
       value: count,
       shown: String(count),
@@ -51,17 +51,23 @@ function Distribution({ analysis, opens }: DistributionProps) {
     }
   })
   return (
-    <ChartCard title="Students by score, in tens" layout="counts" bars={bars}>
+    <ChartCard title={t('Students by score, in tens')} layout="counts" bars={bars}>
       <Text color="muted">
         {joinFacts(
-          `Median ${formatPercent(medianPercent)}`,
-          `${belowThreshold} of ${counted(attempts, 'graded attempt')} below ${passThreshold}%`,
+          t('Median {median}', { median: formatPercent(medianPercent) }),
+          t(
+            '{belowThreshold} of {count, plural, one {{count} graded attempt} other {{count} graded attempts}} below {threshold}%',
+            { belowThreshold, count: attempts, threshold: passThreshold },
+          ),
         )}
       </Text>
       <Text color="muted">
         {alpha === null
-          ? 'Reliability not available'
-          : `Reliability ${formatCoefficient(alpha)}. ${describeReliability(alpha)}.`}
+          ? t('Reliability not available')
+          : t('Reliability {coefficient}. {meaning}.', {
+              coefficient: formatCoefficient(alpha),
+              meaning: describeReliability(alpha),
+            })}
       </Text>
     </ChartCard>
   )
@@ -69,7 +75,10 @@ function Distribution({ analysis, opens }: DistributionProps) {
 
 /** The first few attempts to be marked must not pass for the whole test. */
 const describeUnmarked = (graded: number, awaiting: number) =>
-  `The average and the question figures cover ${graded} of ${counted(graded + awaiting, 'attempt')}. The rest join when their essays are marked.`
+  t(
+    'The average and the question figures cover {graded} of {count, plural, one {{count} attempt} other {{count} attempts}}. The rest join when their essays are marked.',
+    { graded, count: graded + awaiting },
+  )
 
 export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResults'>) {
   const { testId, groupId } = route.params
@@ -87,8 +96,8 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
   return (
     <Page
       back
-      title={query.data?.title ?? 'Test'}
-      eyebrow={joinFacts('Test results', groupId && overview?.name)}
+      title={query.data?.title ?? t('Test')}
+      eyebrow={joinFacts(t('Test results'), groupId && overview?.name)}
       onRefresh={useRefreshAnalytics()}
       footer={
         query.data && (
@@ -97,13 +106,13 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
               grow
               compact
               variant="secondary"
-              label="Export PDF"
+              label={t('Export PDF')}
               onPress={() => navigation.navigate('Report', view)}
             />
             <Button
               grow
               compact
-              label="Assign remedial"
+              label={t('Assign remedial')}
               disabled={!overview}
               onPress={() =>
                 navigation.navigate('AssignRemedial', { ...view, topic: topics[0]?.topic })
@@ -123,7 +132,7 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                 <Figures
                   items={[
                     {
-                      label: 'Average',
+                      label: t('Average'),
                       value:
                         analysis.averagePercent === null
                           ? '–'
@@ -131,12 +140,12 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                       onPress: opens('graded'),
                     },
                     {
-                      label: 'Submitted',
+                      label: t('Submitted'),
                       value: taken ? `${taken.submitted}/${taken.students}` : '–',
                       onPress: opens(),
                     },
                     {
-                      label: 'To review',
+                      label: t('To review'),
                       value: taken ? String(countToReview(taken)) : '–',
                       onPress: opens('toReview'),
                     },

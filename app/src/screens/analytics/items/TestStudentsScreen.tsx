@@ -1,6 +1,7 @@
 import {
   describeScoreBand,
   scoreBandOf,
+  t,
   type Participation,
   type TestAnalysis,
 } from '@hybrid-school/core'
@@ -25,19 +26,21 @@ interface Part {
 function partOf(show = '', { distribution }: TestAnalysis, taken: Participation): Part | undefined {
   if (show === 'graded') {
     return {
-      title: 'Graded',
+      title: t('Graded'),
       count: taken.counts.graded,
       holds: ({ status }) => status === 'graded',
     }
   }
   if (show === 'toReview') {
     const holds: Part['holds'] = ({ status }) => status === 'awaitingReview' || status === 'held'
-    return { title: 'To review', count: countToReview(taken), holds }
+    return { title: t('To review'), count: countToReview(taken), holds }
   }
   if (!/^\d$/.test(show)) return undefined
   const band = Number(show)
   return {
-    title: `Scored ${describeScoreBand(band)}`,
+    title: t(/* translators: a heading over students */ 'Scored {scoreBand}', {
+      scoreBand: describeScoreBand(band),
+    }),
     count: distribution[band] ?? 0,
     holds: ({ totalPercent }) => totalPercent !== null && scoreBandOf(totalPercent) === band,
   }
@@ -58,7 +61,7 @@ export function TestStudentsScreen({ route }: ScreenProps<'TestStudents'>) {
     const named = taken.items.filter(part.holds)
     return (
       <SomeStudents title={part.title} count={part.count} named={named.length}>
-        <ParticipantList students={named} noun="students" {...list} />
+        <ParticipantList students={named} moreLabel={t('Show more students')} {...list} />
       </SomeStudents>
     )
   }
@@ -66,8 +69,8 @@ export function TestStudentsScreen({ route }: ScreenProps<'TestStudents'>) {
   return (
     <Page
       back
-      title={query.data?.title ?? 'Test'}
-      eyebrow="Test results"
+      title={query.data?.title ?? t('Test')}
+      eyebrow={t('Test results')}
       onRefresh={useRefreshAnalytics()}
     >
       {participation.data && <OfflineBanner />}

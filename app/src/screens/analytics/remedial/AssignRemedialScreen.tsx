@@ -1,4 +1,4 @@
-import { counted, topicInWords, type LibraryItem, type RemedialReply } from '@hybrid-school/core'
+import { t, topicInWords, type LibraryItem, type RemedialReply } from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { overviewQuery } from '../../../api/analytics'
@@ -63,7 +63,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
 
   const heading = {
     back: true,
-    title: 'Assign remedial',
+    title: t('Assign remedial'),
     eyebrow: classId ? undefined : overview?.name,
   }
   if (send.data) {
@@ -73,8 +73,8 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
         narrow
         footer={
           <>
-            <Button grow variant="secondary" label="Send another" onPress={sendAnother} />
-            <Button grow label="Done" onPress={navigation.goBack} />
+            <Button grow variant="secondary" label={t('Send another')} onPress={sendAnother} />
+            <Button grow label={t('Done')} onPress={navigation.goBack} />
           </>
         }
       >
@@ -94,7 +94,13 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
         <Stack style={{ flex: 1 }}>
           {send.isError && <Banner tone="bad" message={failureMessage(send.error)} />}
           <Button
-            label={item ? `Send to ${counted(selected.size, 'student')}` : 'Choose what to send'}
+            label={
+              item
+                ? t('Send to {count, plural, one {{count} student} other {{count} students}}', {
+                    count: selected.size,
+                  })
+                : t('Choose what to send')
+            }
             disabled={!item || selected.size === 0}
             busy={send.isPending}
             onPress={() => item && send.mutate(item)}
@@ -106,7 +112,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
         <>
           {!!topic && (
             <PickerField
-              label="Topic"
+              label={t('Topic')}
               options={[...topics].map((value) => ({ value, label: topicInWords(value) }))}
               value={topic}
               onChange={changeTopic}
@@ -149,18 +155,31 @@ function Outcome({ reply: { assigned, skipped }, title, candidates }: OutcomePro
           eyebrow={title}
           title={
             assigned.length > 0
-              ? `Sent to ${counted(assigned.length, 'student')}`
-              : 'Nothing was sent'
+              ? t('Sent to {count, plural, one {{count} student} other {{count} students}}', {
+                  count: assigned.length,
+                })
+              : t('Nothing was sent')
           }
           detail={
             assigned.length > 0
-              ? 'It is under “Recommended for you” on their home screen. Follow or withdraw it in Analytics, under “Did the help work?”'
-              : 'Everyone that you chose has this, or a copy of it, already.'
+              ? t(
+                  'It is under “Recommended for you” on their home screen. Follow or withdraw it in Analytics, under “Did the help work?”',
+                )
+              : t('Everyone that you chose has this, or a copy of it, already.')
           }
         />
       </Stack>
-      <Names title="Sent to" ids={assigned} candidates={candidates} />
-      <Names title="Skipped" note="They have it or a copy" ids={skipped} candidates={candidates} />
+      <Names
+        title={t(/* translators: a heading over names */ 'Sent to')}
+        ids={assigned}
+        candidates={candidates}
+      />
+      <Names
+        title={t(/* translators: a heading over names */ 'Skipped')}
+        note={t('They have it or a copy')}
+        ids={skipped}
+        candidates={candidates}
+      />
     </>
   )
 }
@@ -179,7 +198,7 @@ function Names({ ids, candidates, ...heading }: NamesProps) {
     <Section {...heading}>
       <ShortList
         items={candidates.filter(({ studentId }) => wanted.has(studentId))}
-        noun={`under ${heading.title}`}
+        moreLabel={t('Show more under {heading}', { heading: heading.title })}
         first={10}
       >
         {({ studentId, displayName }) => (

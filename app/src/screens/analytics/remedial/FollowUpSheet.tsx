@@ -1,6 +1,7 @@
 import {
   describeChange,
   joinFacts,
+  t,
   topicInWords,
   type AverageChange,
   type FollowUp,
@@ -21,16 +22,20 @@ import { pastDay } from '../words'
 export const describeSending = ({ topic, sentAt, sent, finished }: FollowUp) =>
   joinFacts(
     topic && topicInWords(topic),
-    `Sent ${pastDay(sentAt)}`,
-    `${finished} of ${sent} finished`,
+    t('Sent {day}', { day: pastDay(sentAt) }),
+    t('{finished} of {students} finished', { finished, students: sent }),
   )
 
 const describeSome = (who: string, count: number, change: AverageChange) =>
   joinFacts(
-    `${who}: ${change.afterPercent === null ? 'not assessed since' : describeChange(change)}`,
+    change.afterPercent === null
+      ? t(/* translators: who is “Finished” or “Not finished” */ '{who}: not assessed since', {
+          who,
+        })
+      : `${who}: ${describeChange(change)}`,
     change.reassessed > 0 &&
       change.reassessed < count &&
-      `${change.reassessed} of ${count} assessed again`,
+      t('{reassessed} of {count} assessed again', { reassessed: change.reassessed, count }),
   )
 
 const riseOf = ({ beforePercent, afterPercent }: AverageChange) =>
@@ -44,11 +49,13 @@ export function Effect({ work }: { work: FollowUp }) {
     <>
       {finished > 0 && (
         <Text variant="label" color={helped ? 'good' : 'muted'}>
-          {describeSome('Finished', finished, work)}
+          {describeSome(t('Finished'), finished, work)}
         </Text>
       )}
       {!!unfinished && (
-        <Text variant="caption">{describeSome('Not finished', sent - finished, unfinished)}</Text>
+        <Text variant="caption">
+          {describeSome(t('Not finished'), sent - finished, unfinished)}
+        </Text>
       )}
     </>
   )
@@ -65,7 +72,7 @@ function WithdrawButton({ work, student }: { work: FollowUp; student: StudentNam
         if (!isRefusal(error, 'not_found')) throw error
       }),
     onSuccess() {
-      toast(`Withdrawn from ${displayName}.`)
+      toast(t('Withdrawn from {name}.', { name: displayName }))
       return refresh()
     },
     onError: (error) => toast(failureMessage(error), 'bad'),
@@ -73,9 +80,12 @@ function WithdrawButton({ work, student }: { work: FollowUp; student: StudentNam
 
   async function ask() {
     const confirmed = await confirm({
-      title: `Withdraw this from ${displayName}?`,
-      message: `“${work.title}” leaves their home screen. Any work that they have done on it is kept, with its marks.`,
-      confirmLabel: 'Withdraw it',
+      title: t('Withdraw this from {name}?', { name: displayName }),
+      message: t(
+        '“{title}” leaves their home screen. Any work that they have done on it is kept, with its marks.',
+        { title: work.title },
+      ),
+      confirmLabel: t('Withdraw it'),
       destructive: true,
     })
     if (confirmed) withdrawal.mutate()
@@ -84,8 +94,8 @@ function WithdrawButton({ work, student }: { work: FollowUp; student: StudentNam
   return (
     <Button
       variant="link"
-      label="Withdraw"
-      accessibilityLabel={`Withdraw from ${displayName}`}
+      label={t(/* translators: a verb: take back remedial work */ 'Withdraw')}
+      accessibilityLabel={t('Withdraw from {name}', { name: displayName })}
       busy={withdrawal.isPending}
       onPress={() => void ask()}
     />
@@ -113,23 +123,23 @@ export function FollowUpSheet({ work, onClose }: { work: FollowUp; onClose: () =
           <Button
             grow
             variant="secondary"
-            label="See its results"
+            label={t('See its results')}
             onPress={() => openItem(itemId)}
           />
         )
       }
     >
       <Text color="muted">{describeSending(work)}</Text>
-      <ProgressBar label="Finished" percent={(100 * work.finished) / Math.max(1, work.sent)} />
+      <ProgressBar label={t('Finished')} percent={(100 * work.finished) / Math.max(1, work.sent)} />
       <Effect work={work} />
-      <ShortList items={work.students} noun="students" first={30}>
+      <ShortList items={work.students} moreLabel={t('Show more students')} first={30}>
         {(student) => (
           <Row
             key={student.studentId}
             {...STATUS_LOOKS[student.finished ? 'finished' : 'notStarted']}
             title={student.displayName}
             detail={joinFacts(
-              student.finished ? 'Finished' : 'Not finished',
+              student.finished ? t('Finished') : t('Not finished'),
               describeChange(student),
             )}
             action={student.canWithdraw && <WithdrawButton work={work} student={student} />}

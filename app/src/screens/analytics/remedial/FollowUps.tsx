@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { followUpPages } from '../../../api/analytics'
@@ -28,16 +29,22 @@ export function FollowUps({ view, topic, onlyIfAny }: FollowUpsProps) {
   const opened = items.find(({ assignmentId }) => assignmentId === openId)
   if (onlyIfAny && items.length === 0) return null
   return (
-    <Section title="Did the help work?">
+    <Section title={t('Did the help work?')}>
       <QueryView query={query}>
         {() =>
           items.length === 0 ? (
             <Remark>
-              Once you assign remedial work, this shows who finished it and the topic average before
-              and after.
+              {t(
+                'Once you assign remedial work, this shows who finished it and the topic average before and after.',
+              )}
             </Remark>
           ) : (
-            <ShortList items={items} noun="remedial work" first={3} pages={query}>
+            <ShortList
+              items={items}
+              moreLabel={t('Show more remedial work')}
+              first={3}
+              pages={query}
+            >
               {(work) => (
                 <Row
                   key={work.assignmentId}

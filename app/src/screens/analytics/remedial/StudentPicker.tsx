@@ -1,4 +1,4 @@
-import { describeEvidence } from '@hybrid-school/core'
+import { describeEvidence, t } from '@hybrid-school/core'
 import { CheckRow } from '../../../components/ui'
 import { Remark, Score, Section, ShortList } from '../parts'
 import { studentLines } from '../words'
@@ -24,14 +24,18 @@ export function StudentPicker({ candidates, selected, onChange }: StudentPickerP
 
   const action =
     selected.size > 0
-      ? { label: 'Select none', onPress: () => onChange(new Set()) }
-      : { label: 'Select all', onPress: () => onChange(everyone) }
+      ? { label: t('Select none'), onPress: () => onChange(new Set()) }
+      : { label: t('Select all'), onPress: () => onChange(everyone) }
   return (
-    <Section title="Who gets it" action={candidates.length > 1 ? action : undefined}>
+    <Section title={t('Who gets it')} action={candidates.length > 1 ? action : undefined}>
       {candidates.length === 0 && (
-        <Remark>None of your students here is in difficulty on this topic.</Remark>
+        <Remark>{t('None of your students here is in difficulty on this topic.')}</Remark>
       )}
-      <ShortList items={candidates} noun="students" first={Math.min(MOST_AT_FIRST, flagged + 3)}>
+      <ShortList
+        items={candidates}
+        moreLabel={t('Show more students')}
+        first={Math.min(MOST_AT_FIRST, flagged + 3)}
+      >
         {({ studentId, displayName, difficulty }) => (
           <CheckRow
             key={studentId}

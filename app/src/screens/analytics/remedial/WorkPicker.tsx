@@ -1,10 +1,11 @@
-import { counted, isRealTopic, joinFacts, type LibraryItem } from '@hybrid-school/core'
+import { isRealTopic, joinFacts, t, type LibraryItem } from '@hybrid-school/core'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { remedialChoicesQuery } from '../../../api/assignments'
 import { CheckRow, QueryView, Text, TextField } from '../../../components/ui'
 import { useAccount, useApi } from '../../../stores/session'
+import { countParts } from '../../library/itemLabels'
 import { Remark, Section, ShortList } from '../parts'
 import { useSearch } from '../../../components/useSearch'
 
@@ -33,25 +34,27 @@ export function WorkPicker({ topic, studentIds, chosen, onChoose }: WorkPickerPr
 
   const describe = ({ itemType, partCount, ownerId, ownerName }: LibraryItem) =>
     joinFacts(
-      itemType === 'class' ? 'Class' : 'Exercise',
-      counted(partCount, itemType === 'class' ? 'block' : 'question'),
-      ownerId === user.id ? 'yours' : `shared by ${ownerName}`,
+      itemType === 'class' ? t('Class') : t(/* translators: a test for practice */ 'Exercise'),
+      countParts(itemType, partCount),
+      ownerId === user.id
+        ? t(/* translators: a class or exercise of one's own */ 'yours')
+        : t('shared by {owner}', { owner: ownerName }),
     )
 
   return (
     <Section
-      title="What to send"
+      title={t('What to send')}
       action={
         hasTopic
           ? {
-              label: anyTopic ? 'This topic only' : 'Any topic',
+              label: anyTopic ? t('This topic only') : t('Any topic'),
               onPress: () => setAnyTopic(!anyTopic),
             }
           : undefined
       }
     >
       {searchable && (
-        <TextField label="Search classes and exercises" placeholder="Search" {...field} />
+        <TextField label={t('Search classes and exercises')} placeholder={t('Search')} {...field} />
       )}
       <QueryView query={query} needsConnection>
         {({ items, nextCursor }) => {
@@ -63,12 +66,23 @@ export function WorkPicker({ topic, studentIds, chosen, onChoose }: WorkPickerPr
           return listed.length === 0 ? (
             <Remark>
               {q
-                ? 'Nothing matches that.'
-                : `No published class or open exercise${only ? ` on ${only}` : ''} is new to these students. Publish one to no group to keep it for remedial work.`}
+                ? t('Nothing matches that.')
+                : only
+                  ? t(
+                      'No published class or open exercise on {topic} is new to these students. Publish one to no group to keep it for remedial work.',
+                      { topic: only },
+                    )
+                  : t(
+                      'No published class or open exercise is new to these students. Publish one to no group to keep it for remedial work.',
+                    )}
             </Remark>
           ) : (
-            <View role="radiogroup" aria-label="What to send">
-              <ShortList items={listed} noun="classes and exercises" first={SHORT_ENOUGH_TO_SCAN}>
+            <View role="radiogroup" aria-label={t('What to send')}>
+              <ShortList
+                items={listed}
+                moreLabel={t('Show more classes and exercises')}
+                first={SHORT_ENOUGH_TO_SCAN}
+              >
                 {(item) => (
                   <CheckRow
                     key={item.itemId}
@@ -80,7 +94,9 @@ export function WorkPicker({ topic, studentIds, chosen, onChoose }: WorkPickerPr
                   />
                 )}
               </ShortList>
-              {!!nextCursor && <Text variant="caption">There are more. Search to find them.</Text>}
+              {!!nextCursor && (
+                <Text variant="caption">{t('There are more. Search to find them.')}</Text>
+              )}
             </View>
           )
         }}

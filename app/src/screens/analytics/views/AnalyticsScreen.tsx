@@ -1,4 +1,4 @@
-import { joinFacts, type Coverage } from '@hybrid-school/core'
+import { joinFacts, t, type Coverage } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { coverageChoicesQuery } from '../../../api/analytics'
@@ -7,25 +7,25 @@ import type { TabProps } from '../../../navigation/types'
 import { useAccount, useApi } from '../../../stores/session'
 import { CoverageChooser, useSchoolNames } from './CoverageChooser'
 import { ViewPage } from './ViewPage'
+import { CHOICE_WORDS, COVERAGE_NAMES } from './coverageWords'
 
-const SCOPES = [
-  { value: 'student', label: 'Student' },
-  { value: 'group', label: 'Group' },
-  { value: 'school', label: 'School' },
-  { value: 'network', label: 'Network' },
-] as const
+const SCOPES = ['student', 'group', 'school', 'network'] as const
 
 export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
   const api = useApi()
   const { role, schoolId, networkId } = useAccount().membership
   const { scope: asked, scopeId: askedId, ...filter } = route.params ?? {}
-  const tabs = SCOPES.filter(({ value }) => value !== 'network' || role === 'admin')
+  const tabs = SCOPES.filter((value) => value !== 'network' || role === 'admin').map((value) => ({
+    value,
+    label: t(COVERAGE_NAMES[value]),
+  }))
   const scope =
     tabs.find(({ value }) => value === asked)?.value ?? (role === 'admin' ? 'network' : 'group')
 
   const [lastOpened, setLastOpened] = useState<Partial<Record<Coverage, string>>>({})
   const [choosing, setChoosing] = useState(false)
   const choosable = scope === 'network' ? 'school' : scope
+  const words = CHOICE_WORDS[choosable]
   const choices = useQuery(coverageChoicesQuery(api, choosable))
   const first = choices.data?.items[0]?.id
   const usual = { student: undefined, group: first, school: schoolId ?? first, network: networkId }
@@ -42,7 +42,7 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
 
   const segments = (
     <Segments
-      label="Whose results"
+      label={t('Whose results')}
       options={tabs}
       value={scope}
       onChange={(next) => {
@@ -54,7 +54,7 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
 
   if (!scopeId) {
     return (
-      <Page title="Analytics" eyebrow={scope === 'student' ? 'Choose a student' : undefined}>
+      <Page title={t('Analytics')} eyebrow={scope === 'student' ? t(words.choose) : undefined}>
         {segments}
         <QueryView query={choices}>
           {({ items }) =>
@@ -63,11 +63,11 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
             ) : (
               <EmptyNote
                 icon="people-outline"
-                title={`No ${scope}s yet`}
+                title={t(words.none)}
                 detail={
                   role === 'admin'
-                    ? 'Add them in the Console. Their results appear here.'
-                    : 'Ask your administrator to add you to a group that has students.'
+                    ? t('Add them in the Console. Their results appear here.')
+                    : t('Ask your administrator to add you to a group that has students.')
                 }
               />
             )
@@ -80,7 +80,7 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
   const hasOthers = scope !== 'network' && (choices.data?.items.length ?? 0) > 1
   return (
     <ViewPage
-      title="Analytics"
+      title={t('Analytics')}
       view={{ ...filter, scope, scopeId }}
       onFilter={(change) => navigation.setParams(change)}
       above={segments}
@@ -91,16 +91,12 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
               compact
               grow
               variant="secondary"
-              label={chosenName ?? name ?? `Choose a ${scope}`}
-              accessibilityLabel={`${chosenName ?? name ?? 'None'}: change ${scope}`}
+              label={chosenName ?? name ?? t(words.choose)}
+              accessibilityLabel={t(words.change(chosenName ?? name ?? t('None')))}
               iconAfter="chevron-down"
               onPress={() => setChoosing(true)}
             />
-            <Sheet
-              visible={choosing}
-              title={`Choose a ${scope}`}
-              onClose={() => setChoosing(false)}
-            >
+            <Sheet visible={choosing} title={t(words.choose)} onClose={() => setChoosing(false)}>
               <CoverageChooser scope={choosable} onChoose={choose} />
             </Sheet>
           </>

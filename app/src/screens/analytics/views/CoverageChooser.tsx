@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import {
   coverageChoicesQuery,
@@ -7,6 +8,7 @@ import {
 import { QueryView, Row, Text, TextField } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 import { Remark, ShortList } from '../parts'
+import { CHOICE_WORDS } from './coverageWords'
 import { useSearch } from '../../../components/useSearch'
 
 const SCOPE_ICONS = {
@@ -35,14 +37,15 @@ export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
     placeholderData: keepPreviousData,
   })
   const schoolOf = useSchoolNames()
+  const words = CHOICE_WORDS[scope]
   return (
     <>
-      <TextField label={`Search ${scope}s`} placeholder={`Search ${scope}s`} {...field} />
+      <TextField label={t(words.search)} placeholder={t(words.search)} {...field} />
       <QueryView query={query}>
         {({ items, nextCursor }) => (
           <>
-            {items.length === 0 && <Remark>{`No ${scope} matches that.`}</Remark>}
-            <ShortList items={items} noun={`${scope}s`} first={30}>
+            {items.length === 0 && <Remark>{t(words.noMatch)}</Remark>}
+            <ShortList items={items} moreLabel={t(words.more)} first={30}>
               {(choice) => (
                 <Row
                   key={choice.id}
@@ -53,7 +56,9 @@ export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
                 />
               )}
             </ShortList>
-            {!!nextCursor && <Text variant="caption">There are more. Search to find them.</Text>}
+            {!!nextCursor && (
+              <Text variant="caption">{t('There are more. Search to find them.')}</Text>
+            )}
           </>
         )}
       </QueryView>

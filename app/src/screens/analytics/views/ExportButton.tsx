@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Button, IconButton, useWideLayout } from '../../../components/ui'
 import type { ViewParams } from '../viewParams'
@@ -6,7 +7,7 @@ export function ExportButton({ view }: { view: ViewParams }) {
   const navigation = useNavigation()
   const action = {
     icon: 'document-text-outline',
-    label: 'Export PDF',
+    label: t('Export PDF'),
     onPress: () => navigation.navigate('Report', view),
   } as const
   return useWideLayout() ? (

@@ -1,4 +1,4 @@
-import { joinFacts } from '@hybrid-school/core'
+import { joinFacts, t } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { format } from 'date-fns/format'
 import { subMonths } from 'date-fns/subMonths'
@@ -19,9 +19,9 @@ import {
 
 const MONTHS_OFFERED = 60
 const BY_MONTH = 'months'
-const PERIODS = [
+const periodOptions = () => [
   ...['', '7', '30', '90', '365'].map((value) => ({ value, label: describePeriod(value) })),
-  { value: BY_MONTH, label: 'Choose months' },
+  { value: BY_MONTH, label: t('Choose months') },
 ]
 
 const recentMonths = () =>
@@ -34,7 +34,7 @@ export function useFilterWords(view: ViewParams) {
   const test = useFilterChoices(view)?.tests.find(({ testId }) => testId === view.testId)
   return joinFacts(
     view.subject,
-    view.testId && (test?.title ?? 'One test'),
+    view.testId && (test?.title ?? t('One test')),
     describePeriod(view.period),
   )
 }
@@ -54,23 +54,23 @@ export function Filters({ view, onFilter }: FiltersProps) {
         compact
         variant={count > 0 ? 'primary' : 'secondary'}
         icon="options-outline"
-        label={count > 0 ? `Filters (${count})` : 'Filters'}
+        label={count > 0 ? t('Filters ({count})', { count }) : t('Filters')}
         onPress={() => setOpen(true)}
       />
       <Sheet
         visible={open}
-        title="Filters"
+        title={t('Filters')}
         onClose={close}
         footer={
           <>
             <Button
               grow
               variant="secondary"
-              label="Clear"
+              label={t(/* translators: a verb: remove the filters */ 'Clear')}
               disabled={!isFiltered(view)}
               onPress={() => onFilter(NO_FILTER)}
             />
-            <Button grow label="Done" onPress={close} />
+            <Button grow label={t('Done')} onPress={close} />
           </>
         }
       >
@@ -90,32 +90,32 @@ function FilterFields({ view, onFilter }: FiltersProps) {
   // A filter outlives a change of group, so what is chosen is offered even where it has no results.
   const subjectOptions = [...new Set(['', ...subjects, subject])].map((value) => ({
     value,
-    label: value || 'All subjects',
+    label: value || t('All subjects'),
   }))
   const testOptions = tests
     .filter((test) => !subject || test.subject === subject || test.testId === testId)
     .map((test) => ({ value: test.testId, label: test.title }))
   if (testId && !testOptions.some(({ value }) => value === testId)) {
-    testOptions.push({ value: testId, label: 'A test with no results here' })
+    testOptions.push({ value: testId, label: t('A test with no results here') })
   }
 
   return (
     <>
       <PickerField
-        label="Subject"
+        label={t('Subject')}
         options={subjectOptions}
         value={subject}
         onChange={(value) => onFilter({ subject: value || undefined, testId: undefined })}
       />
       <PickerField
-        label="Test"
-        options={[{ value: '', label: 'All tests' }, ...testOptions]}
+        label={t('Test')}
+        options={[{ value: '', label: t('All tests') }, ...testOptions]}
         value={testId}
         onChange={(value) => onFilter({ testId: value || undefined })}
       />
       <PickerField
-        label="Period"
-        options={PERIODS}
+        label={t(/* translators: a span of time */ 'Period')}
+        options={periodOptions()}
         value={months ? BY_MONTH : period}
         onChange={(value) =>
           onFilter({ period: value === BY_MONTH ? monthsPeriod(recent[0]!) : value || undefined })
@@ -124,7 +124,7 @@ function FilterFields({ view, onFilter }: FiltersProps) {
       {months && (
         <>
           <PickerField
-            label="First month"
+            label={t('First month')}
             options={monthOptions}
             value={months.first}
             onChange={(first) =>
@@ -132,7 +132,7 @@ function FilterFields({ view, onFilter }: FiltersProps) {
             }
           />
           <PickerField
-            label="Last month"
+            label={t('Last month')}
             options={monthOptions.filter(({ value }) => value >= months.first)}
             value={months.last}
             onChange={(last) => onFilter({ period: monthsPeriod(months.first, last) })}

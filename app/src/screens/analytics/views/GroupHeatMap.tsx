@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { heatMapQuery } from '../../../api/analytics'
 import { HeatGrid } from '../../../components/charts'
@@ -14,9 +15,12 @@ export function GroupHeatMap({ view }: { view: ViewParams }) {
   const lowestFirst = [...(query.data?.rows ?? [])].sort(
     (a, b) => (a.averagePercent ?? 101) - (b.averagePercent ?? 101),
   )
-  const { shown, more } = useFirstFew(lowestFirst, { noun: 'students by topic', first: 10 })
+  const { shown, more } = useFirstFew(lowestFirst, {
+    moreLabel: t('Show more students by topic'),
+    first: 10,
+  })
   return (
-    <Section title="Students by topic" note="Lowest average first">
+    <Section title={t('Students by topic')} note={t('Lowest average first')}>
       <QueryView query={query}>
         {({ topics }) => (
           <Card>

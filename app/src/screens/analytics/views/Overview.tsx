@@ -1,4 +1,10 @@
-import { formatPercent, leadingAverage, leadingFinding, type Analytics } from '@hybrid-school/core'
+import {
+  formatPercent,
+  leadingAverage,
+  leadingFinding,
+  t,
+  type Analytics,
+} from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Columns, Figures, FocusCard } from '../../../components/ui'
 import { FollowUps } from '../remedial/FollowUps'
@@ -27,12 +33,12 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
   const { eyebrow, headline, detail, topic, tone } = leadingFinding(analytics)
   const alone = view.scope === 'student'
   const assign = topic && {
-    label: 'Assign remedial',
+    label: t('Assign remedial'),
     onPress: () => navigation.navigate('AssignRemedial', { ...view, topic }),
   }
   const clear = tone === 'empty' &&
     isFiltered(view) && {
-      label: 'Clear filters',
+      label: t('Clear filters'),
       onPress: () => onFilter(NO_FILTER),
     }
   const finding = (
@@ -104,12 +110,12 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
                 onPress: analytics.graded ? undefined : opens('assessed'),
               },
               {
-                label: 'In difficulty on any topic',
+                label: t('In difficulty on any topic'),
                 value: `${analytics.inDifficulty}/${analytics.students}`,
                 onPress: opens('inDifficulty'),
               },
               {
-                label: 'Assessed',
+                label: t('Assessed'),
                 value: `${analytics.assessed}/${analytics.students}`,
                 onPress: opens('coverage'),
               },

@@ -1,4 +1,4 @@
-import { counted, formatPercent, isRealTopic, joinFacts, type Analytics } from '@hybrid-school/core'
+import { formatPercent, isRealTopic, joinFacts, t, type Analytics } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { overviewQuery } from '../../../api/analytics'
 import { FocusCard, OfflineBanner, Page, QueryView } from '../../../components/ui'
@@ -14,13 +14,15 @@ function OwnFinding({
 }: {
   analytics: Analytics
 }) {
-  const waiting = waitingEssays > 0 && `${counted(waitingEssays, 'essay')} awaiting review`
+  const waiting =
+    waitingEssays > 0 &&
+    t('{count, plural, one {# essay} other {# essays}} awaiting review', { count: waitingEssays })
   if (topics.length === 0) {
     return (
       <FocusCard
-        eyebrow="Your results"
-        title="No results yet"
-        detail={waiting || 'Your scores appear here as soon as a test is marked.'}
+        eyebrow={t('Your results')}
+        title={t('No results yet')}
+        detail={waiting || t('Your scores appear here as soon as a test is marked.')}
       />
     )
   }
@@ -28,13 +30,16 @@ function OwnFinding({
   const weakest = real.find(({ inDifficulty }) => inDifficulty > 0)
   const [best] = real.sort((a, b) => b.averagePercent - a.averagePercent)
   const otherwise = topics.some(({ inDifficulty }) => inDifficulty > 0)
-    ? 'Go over your tests below'
-    : 'You are on track in every topic'
+    ? t('Go over your tests below')
+    : t('You are on track in every topic')
   return (
     <FocusCard
-      eyebrow={`Your average is ${formatPercent(averagePercent)}`}
-      title={weakest ? `Practise next: ${weakest.topic}` : otherwise}
-      detail={joinFacts(best?.inDifficulty === 0 && `Your best topic is ${best.topic}`, waiting)}
+      eyebrow={t('Your average is {average}', { average: formatPercent(averagePercent) })}
+      title={weakest ? t('Practise next: {topic}', { topic: weakest.topic }) : otherwise}
+      detail={joinFacts(
+        best?.inDifficulty === 0 && t('Your best topic is {topic}', { topic: best.topic }),
+        waiting,
+      )}
     />
   )
 }
@@ -43,7 +48,11 @@ export function OwnResultsScreen() {
   const view = { scope: 'student', scopeId: useAccount().user.id } as const
   const query = useQuery({ ...overviewQuery(useApi(), view), ...useLive() })
   return (
-    <Page title="Results" onRefresh={useRefreshAnalytics()} action={<ExportButton view={view} />}>
+    <Page
+      title={t('Results')}
+      onRefresh={useRefreshAnalytics()}
+      action={<ExportButton view={view} />}
+    >
       <QueryView query={query}>
         {(analytics) => (
           <>

@@ -2,6 +2,7 @@ import {
   fold,
   formatPercent,
   joinFacts,
+  t,
   topicInWords,
   type TopicPerformance,
 } from '@hybrid-school/core'
@@ -33,26 +34,30 @@ function TopicFigures({ topic, view }: { topic: TopicPerformance; view: ViewPara
   const { averagePercent, threshold, inDifficulty, assessed, notAssessed } = topic
   const doubts = joinFacts(
     topic.thinEvidence > 0 &&
-      (alone ? 'Based on few questions' : `Thin evidence for ${topic.thinEvidence}`),
+      (alone
+        ? t('Based on few questions')
+        : t('Thin evidence for {count}', { count: topic.thinEvidence })),
     topic.unconfirmed > 0 &&
-      `${alone ? 'Rests' : `${topic.unconfirmed} flagged`} on unconfirmed essay scores`,
+      (alone
+        ? t('Rests on unconfirmed essay scores')
+        : t('{count} flagged on unconfirmed essay scores', { count: topic.unconfirmed })),
   )
   const average = {
-    label: 'Average',
+    label: t('Average'),
     value: formatPercent(averagePercent),
     color: averagePercent < threshold ? 'bad' : 'text',
     onPress: alone ? undefined : opens('assessed'),
   } as const
   const others = alone
-    ? [{ label: 'Threshold', value: formatPercent(threshold) }]
+    ? [{ label: t('Threshold'), value: formatPercent(threshold) }]
     : [
         {
-          label: 'In difficulty',
+          label: t('In difficulty'),
           value: `${inDifficulty}/${assessed + notAssessed}`,
           onPress: opens('inDifficulty'),
         },
         {
-          label: 'Not assessed',
+          label: t('Not assessed'),
           value: String(notAssessed),
           onPress: notAssessed > 0 ? opens('coverage') : undefined,
         },
@@ -77,7 +82,7 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
       back
       title={topicInWords(topic)}
       eyebrow={joinFacts(
-        staff ? query.data?.name : 'Your results',
+        staff ? query.data?.name : t('Your results'),
         isFiltered(view) && filterWords,
       )}
       onRefresh={useRefreshAnalytics()}
@@ -86,7 +91,7 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
         query.data && (
           <Button
             grow
-            label="Assign remedial"
+            label={t('Assign remedial')}
             onPress={() => navigation.navigate('AssignRemedial', route.params)}
           />
         )
@@ -101,7 +106,7 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
               {figures ? (
                 <TopicFigures topic={figures} view={view} />
               ) : (
-                <Remark>No results on this topic yet.</Remark>
+                <Remark>{t('No results on this topic yet.')}</Remark>
               )}
               <Columns>
                 {alone ? (

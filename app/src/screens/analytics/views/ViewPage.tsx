@@ -1,4 +1,4 @@
-import { joinFacts } from '@hybrid-school/core'
+import { joinFacts, t } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { overviewQuery } from '../../../api/analytics'
@@ -27,8 +27,17 @@ export function ViewPage({ view, onFilter, title, above, chooser }: ViewPageProp
   return (
     <Page
       back={!title}
-      title={title ?? name ?? 'Results'}
-      eyebrow={joinFacts(title ? name : view.scope, query.data?.school, useFilterWords(view))}
+      title={title ?? name ?? t('Results')}
+      eyebrow={joinFacts(
+        title
+          ? name
+          : t(
+              /* translators: whose results these are */ '{scope, select, student {student} group {group} school {school} network {network} other {test}}',
+              { scope: view.scope },
+            ),
+        query.data?.school,
+        useFilterWords(view),
+      )}
       onRefresh={useRefreshAnalytics()}
       action={<ExportButton view={view} />}
     >

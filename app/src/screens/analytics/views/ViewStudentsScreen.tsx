@@ -1,4 +1,4 @@
-import { counted, joinFacts } from '@hybrid-school/core'
+import { joinFacts, t } from '@hybrid-school/core'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -38,9 +38,13 @@ function Assessed({ view, topic, only, above }: AssessedProps) {
   const { total = 0, unnamed = 0 } = query.data?.pages[0] ?? {}
   const describeNeed = (topicsBelow: number) =>
     topicsBelow === 0
-      ? 'On track'
-      : `Below the threshold${topic ? '' : ` on ${counted(topicsBelow, 'topic')}`}`
-  const title = only ? 'In difficulty' : 'Assessed'
+      ? t('On track')
+      : topic
+        ? t('Below the threshold')
+        : t('Below the threshold on {count, plural, one {# topic} other {# topics}}', {
+            count: topicsBelow,
+          })
+  const title = only ? t('In difficulty') : t('Assessed')
   return (
     <View role="region" aria-label={title} style={styles.list}>
       <LongRowList
@@ -50,14 +54,14 @@ function Assessed({ view, topic, only, above }: AssessedProps) {
         header={
           <>
             {above}
-            <SectionTitle title={title} note="Lowest average first" />
+            <SectionTitle title={title} note={t('Lowest average first')} />
             <QueryView query={query}>
               {() => (
                 <>
                   <OfflineBanner />
                   {total + unnamed === 0 && (
                     <Remark>
-                      {only ? 'No assessed student is in difficulty.' : 'No results yet.'}
+                      {only ? t('No assessed student is in difficulty.') : t('No results yet.')}
                     </Remark>
                   )}
                 </>
@@ -89,7 +93,7 @@ export function ViewStudentsScreen({ route }: ScreenProps<'ViewStudents'>) {
   return (
     <Page
       back
-      title={topic ?? 'Students'}
+      title={topic ?? t('Students')}
       eyebrow={joinFacts(name, isFiltered(view) && filterWords)}
       scroll={false}
     >

@@ -1,7 +1,8 @@
 import {
-  counted,
   formatPercent,
   joinFacts,
+  phrase,
+  t,
   type ComparisonRow,
   type TopicPerformance,
   type TrendPoint,
@@ -31,16 +32,19 @@ function useOpenTopic(view: ViewParams) {
 
 export function TopicChart({ view, topics }: TopicsProps) {
   const open = useOpenTopic(view)
-  const { shown, more } = useFirstFew(topics, { noun: 'topic averages', first: 10 })
+  const { shown, more } = useFirstFew(topics, {
+    moreLabel: t('Show more topic averages'),
+    first: 10,
+  })
   const bars = shown.map(({ topic, averagePercent, threshold, thinEvidence }) => ({
     ...percentBar(topic, averagePercent),
     threshold,
     low: averagePercent < threshold,
-    detail: view.scope === 'student' && thinEvidence > 0 ? 'Based on few questions' : undefined,
+    detail: view.scope === 'student' && thinEvidence > 0 ? t('Based on few questions') : undefined,
     onPress: open(topic),
   }))
   return (
-    <ChartCard title="Average score per topic" bars={bars}>
+    <ChartCard title={t('Average score per topic')} bars={bars}>
       {more}
     </ChartCard>
   )
@@ -48,18 +52,19 @@ export function TopicChart({ view, topics }: TopicsProps) {
 
 export function DifficultyChart({ view, topics }: TopicsProps) {
   const open = useOpenTopic(view)
-  const { shown, more } = useFirstFew(topics, { noun: 'topics', first: 5 })
+  const { shown, more } = useFirstFew(topics, { moreLabel: t('Show more topics'), first: 5 })
   const bars = shown.map((topic) => ({
     ...percentBar(topic.topic, topic.difficultyPercent),
     detail: joinFacts(
       describeCoverage(topic),
-      topic.thinEvidence > 0 && `thin evidence for ${topic.thinEvidence}`,
-      topic.unconfirmed > 0 && `${topic.unconfirmed} on unconfirmed essay scores`,
+      topic.thinEvidence > 0 && t('thin evidence for {count}', { count: topic.thinEvidence }),
+      topic.unconfirmed > 0 &&
+        t('{count} on unconfirmed essay scores', { count: topic.unconfirmed }),
     ),
     onPress: open(topic.topic),
   }))
   return (
-    <ChartCard title="Share in difficulty per topic" layout="rows" bars={bars}>
+    <ChartCard title={t('Share in difficulty per topic')} layout="rows" bars={bars}>
       {more}
     </ChartCard>
   )
@@ -71,38 +76,54 @@ interface TrendChartProps {
 }
 
 export function TrendChart({ trend, onOpen }: TrendChartProps) {
-  const { shown, more } = useFirstFew([...trend].reverse(), { noun: 'months' })
+  const { shown, more } = useFirstFew([...trend].reverse(), { moreLabel: t('Show more months') })
   const bars = shown.reverse().map(({ month, averagePercent, assessed }) => ({
     ...percentBar(monthName(month), averagePercent),
-    tick: monthName(month, 'MMM yyyy'),
-    detail: assessed > 1 ? `${counted(assessed, 'student')} assessed` : undefined,
+    tick: monthName(month, 'shortMonth'),
+    detail:
+      assessed > 1
+        ? t('{count, plural, one {{count} student} other {{count} students}} assessed', {
+            count: assessed,
+          })
+        : undefined,
     onPress: onOpen && (() => onOpen(month)),
   }))
   return (
-    <ChartCard title="Average by month" bars={bars}>
+    <ChartCard title={t('Average by month')} bars={bars}>
       {more}
     </ChartCard>
   )
 }
 
+const SCHOOL_COMPARISON = {
+  title: phrase('Average score per school'),
+  more: phrase('Show more schools'),
+  notYours: phrase('not your school'),
+}
+const GROUP_COMPARISON = {
+  title: phrase('Average score per group'),
+  more: phrase('Show more groups'),
+  notYours: phrase('not your group'),
+}
+
 /** A network's schools, or a school's groups. */
 export function Comparison({ view, rows }: { view: ViewParams; rows: ComparisonRow[] }) {
   const navigation = useNavigation()
-  const noun = view.scope === 'network' ? 'school' : 'group'
-  const { shown, more } = useFirstFew(rows, { noun: `${noun}s`, first: 10 })
+  const words = view.scope === 'network' ? SCHOOL_COMPARISON : GROUP_COMPARISON
+  const { shown, more } = useFirstFew(rows, { moreLabel: t(words.more), first: 10 })
   const bars = shown.map(({ scope, scopeId, name, canOpen, ...row }) => ({
     key: scopeId,
     label: name,
     value: row.averagePercent ?? 0,
     shown: formatPercent(row.averagePercent),
-    detail: joinFacts(describeCoverage(row), !canOpen && `not your ${noun}`),
+    detail: joinFacts(describeCoverage(row), !canOpen && t(words.notYours)),
     // Pushed, since this may be an Insight screen itself, which Back should return to.
     onPress: canOpen
       ? () => navigation.dispatch(StackActions.push('Insight', { ...view, scope, scopeId }))
       : undefined,
   }))
   return (
-    <ChartCard title={`Average score per ${noun}`} layout="rows" bars={bars}>
+    <ChartCard title={t(words.title)} layout="rows" bars={bars}>
       {more}
     </ChartCard>
   )

@@ -1,10 +1,4 @@
-import {
-  counted,
-  describeChange,
-  describeEvidence,
-  joinFacts,
-  topicInWords,
-} from '@hybrid-school/core'
+import { describeChange, describeEvidence, joinFacts, t, topicInWords } from '@hybrid-school/core'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { difficultyPages, followUpPages, unassessedPages } from '../../../api/analytics'
 import { QueryView, Row, Text } from '../../../components/ui'
@@ -35,23 +29,23 @@ export function BelowThreshold({ view, topic, first }: ListProps) {
     const latest = helped.find((student) => student.studentId === studentId)
     if (!latest) return null
     return latest.finished
-      ? joinFacts('Remedial done', describeChange(latest))
-      : 'Remedial sent, not finished'
+      ? joinFacts(t('Remedial done'), describeChange(latest))
+      : t('Remedial sent, not finished')
   }
 
   return (
-    <Section title="Below the threshold" note={topic && topicInWords(topic)}>
+    <Section title={t('Below the threshold')} note={topic && topicInWords(topic)}>
       <QueryView query={query}>
         {({ pages }) => {
           const { total, unnamed } = pages[0]!
           return (
             <>
               {total + unnamed === 0 && (
-                <Remark>No assessed student is below the threshold.</Remark>
+                <Remark>{t('No assessed student is below the threshold.')}</Remark>
               )}
               <ShortList
                 items={pages.flatMap(({ items }) => items)}
-                noun="students below the threshold"
+                moreLabel={t('Show more students below the threshold')}
                 first={first}
                 pages={query}
               >
@@ -91,12 +85,19 @@ export function NotAssessed({ view, topic }: ListProps) {
   const total = query.data?.pages[0]?.total
   if (total === 0) return null
   return (
-    <Section title="Not assessed" note={total ? counted(total, 'student') : undefined}>
+    <Section
+      title={t('Not assessed')}
+      note={
+        total
+          ? t('{count, plural, one {{count} student} other {{count} students}}', { count: total })
+          : undefined
+      }
+    >
       <QueryView query={query}>
         {({ pages }) => (
           <ShortList
             items={pages.flatMap(({ items }) => items)}
-            noun="students not assessed"
+            moreLabel={t('Show more students not assessed')}
             pages={query}
           >
             {(student) => (

@@ -1,4 +1,4 @@
-import { counted, fold, joinFacts, roundHalfUp, type StudentTest } from '@hybrid-school/core'
+import { fold, joinFacts, roundHalfUp, t, type StudentTest } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { filterChoicesQuery, studentTestsQuery } from '../../../api/analytics'
@@ -18,12 +18,12 @@ export function TestsTaken({ view }: { view: ViewParams }) {
     ...useLive(),
   })
   return (
-    <Section title="Tests" note="Newest first">
+    <Section title={t('Tests')} note={t('Newest first')}>
       <QueryView query={query}>
         {({ tests }) => (
           <ShortList
             items={tests.filter(({ testId }) => !view.testId || testId === view.testId)}
-            noun="tests"
+            moreLabel={t('Show more tests')}
             first={4}
           >
             {({ testId, title, subject }) => (
@@ -51,8 +51,12 @@ function describePart(part: ReturnType<typeof partOn>) {
   if (!part) return null
   return joinFacts(
     part.possible > 0 &&
-      `${roundHalfUp(part.earned, 2)} of ${counted(roundHalfUp(part.possible, 2), 'point')} on this topic`,
-    part.waitingEssays > 0 && `${counted(part.waitingEssays, 'essay')} waiting`,
+      t('{earned} of {count, plural, one {# point} other {# points}} on this topic', {
+        earned: roundHalfUp(part.earned, 2),
+        count: roundHalfUp(part.possible, 2),
+      }),
+    part.waitingEssays > 0 &&
+      t('{count, plural, one {# essay} other {# essays}} waiting', { count: part.waitingEssays }),
   )
 }
 
@@ -70,12 +74,12 @@ export function StudentTests({ view, topic }: { view: ViewParams; topic?: string
   }
 
   return (
-    <Section title={own ? 'Your tests' : 'Tests'} note="Newest first">
+    <Section title={own ? t('Your tests') : t('Tests')} note={t('Newest first')}>
       <QueryView query={query}>
         {(tests) => (
           <>
-            {!tests.some(isListed) && <Remark>No tests here yet.</Remark>}
-            <ShortList items={tests.filter(isListed)} noun="tests" first={10}>
+            {!tests.some(isListed) && <Remark>{t('No tests here yet.')}</Remark>}
+            <ShortList items={tests.filter(isListed)} moreLabel={t('Show more tests')} first={10}>
               {(test, place) => (
                 <Row
                   key={test.testId ?? place}
@@ -85,8 +89,8 @@ export function StudentTests({ view, topic }: { view: ViewParams; topic?: string
                     topic ? describePart(partOn(test, topic)) : test.subject,
                     test.status !== 'graded' && describeWork(test),
                     test.finishedAt && pastDay(test.finishedAt),
-                    test.syncedLate && 'Synced late',
-                    own && test.answersReleased && test.attemptId && 'Answers released',
+                    test.syncedLate && t('Synced late'),
+                    own && test.answersReleased && test.attemptId && t('Answers released'),
                   )}
                   trailing={
                     !topic &&

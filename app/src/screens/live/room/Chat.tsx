@@ -1,9 +1,9 @@
-import { MAX_CHAT_LENGTH, type ChatMessage } from '@hybrid-school/core'
-import { format } from 'date-fns/format'
+import { joinFacts, MAX_CHAT_LENGTH, t, type ChatMessage } from '@hybrid-school/core'
 import { memo, useMemo, useState, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Button, IconButton, Inline, LONG_LIST, Text, TextField } from '../../../components/ui'
 import { useLeaveGuard } from '../../../navigation/useLeaveGuard'
+import { dateWords } from '../../../offline/timeWords'
 import { space } from '../../../theme'
 import type { Room, UnsentMessage } from './roomModel'
 import type { RoomActions } from './useRoom'
@@ -19,7 +19,7 @@ export const Chat = memo(function Chat({ messages, unsent, actions }: ChatProps)
     return (
       <View style={styles.empty}>
         <Text color="muted" centered maxFontSizeMultiplier={1.3}>
-          No messages yet. Everyone in the room sees what you write.
+          {t('No messages yet. Everyone in the room sees what you write.')}
         </Text>
       </View>
     )
@@ -29,7 +29,7 @@ export const Chat = memo(function Chat({ messages, unsent, actions }: ChatProps)
       {...LONG_LIST}
       inverted
       role="log"
-      aria-label="Chat"
+      aria-label={t('Chat')}
       tabIndex={0}
       data={lines}
       keyExtractor={({ id }) => id}
@@ -49,8 +49,7 @@ const Line = memo(function Line({ message }: { message: ChatMessage }) {
   return (
     <View style={styles.line}>
       <Text variant="label" color={fromStaff ? 'accentText' : 'muted'}>
-        {displayName}
-        {fromStaff && ' · Teacher'} · {format(sentAt, 'HH:mm')}
+        {joinFacts(displayName, fromStaff && t('Teacher'), dateWords(sentAt, 'time'))}
       </Text>
       <Text>{text}</Text>
     </View>
@@ -62,13 +61,13 @@ function UnsentLine({ message, actions }: { message: UnsentMessage; actions: Roo
   return (
     <View style={styles.line}>
       <Text variant="label" color={refusal ? 'bad' : 'waiting'}>
-        {refusal ? `Not sent. ${refusal}` : 'Sending…'}
+        {refusal ? t('Not sent. {reason}', { reason: refusal }) : t('Sending…')}
       </Text>
       <Text color="muted">{text}</Text>
       {!!refusal && (
         <Inline>
-          <Button variant="link" label="Send again" onPress={() => actions.say(text, id)} />
-          <Button variant="link" label="Remove" onPress={() => actions.discard(id)} />
+          <Button variant="link" label={t('Send again')} onPress={() => actions.say(text, id)} />
+          <Button variant="link" label={t('Remove')} onPress={() => actions.discard(id)} />
         </Inline>
       )}
     </View>
@@ -93,9 +92,9 @@ export function Composer({ extra, silenced, hasUnsent, onAir, onSend }: Composer
   useLeaveGuard(
     onAir || text !== '' || hasUnsent,
     onAir
-      ? 'Students will not see or hear you until you come back.'
-      : 'A message of yours has not been sent.',
-    onAir ? 'Leave the live class?' : undefined,
+      ? t('Students will not see or hear you until you come back.')
+      : t('A message of yours has not been sent.'),
+    onAir ? t('Leave the live class?') : undefined,
   )
 
   function send() {
@@ -107,10 +106,28 @@ export function Composer({ extra, silenced, hasUnsent, onAir, onSend }: Composer
     <View style={styles.composer}>
       <TextField
         hideLabel
-        label="Message"
-        placeholder={silenced ? 'Muted' : 'Message'}
-        hint={text.length >= COUNT_FROM ? `${text.length} of ${MAX_CHAT_LENGTH}` : undefined}
-        error={excess > 0 ? `${excess} over the limit of ${MAX_CHAT_LENGTH} characters.` : ''}
+        label={t(/* translators: a noun */ 'Message')}
+        placeholder={
+          silenced
+            ? t(/* translators: the chat is switched off */ 'Muted')
+            : t(/* translators: a noun */ 'Message')
+        }
+        hint={
+          text.length >= COUNT_FROM
+            ? t(/* translators: characters typed */ '{length} of {limit}', {
+                length: text.length,
+                limit: MAX_CHAT_LENGTH,
+              })
+            : undefined
+        }
+        error={
+          excess > 0
+            ? t('{excess} over the limit of {limit} characters.', {
+                excess,
+                limit: MAX_CHAT_LENGTH,
+              })
+            : ''
+        }
         value={draft}
         onChangeText={setDraft}
         enterKeyHint="send"
@@ -120,7 +137,7 @@ export function Composer({ extra, silenced, hasUnsent, onAir, onSend }: Composer
         style={styles.field}
       />
       <View style={styles.buttons}>
-        <IconButton icon="send" label="Send" disabled={!sendable} onPress={send} />
+        <IconButton icon="send" label={t('Send')} disabled={!sendable} onPress={send} />
         {extra}
       </View>
     </View>

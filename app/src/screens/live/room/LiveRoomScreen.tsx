@@ -1,4 +1,4 @@
-import { canJoin, liveStateAt, type LiveSession } from '@hybrid-school/core'
+import { canJoin, liveStateAt, t, type LiveSession } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { isGone } from '../../../api/failure'
 import { liveSessionQuery } from '../../../api/live'
@@ -14,15 +14,14 @@ export function LiveRoomScreen({ route, navigation }: ScreenProps<'LiveRoom'>) {
   const isStaff = useAccount().membership.role !== 'student'
   const query = useQuery(liveSessionQuery(useApi(), route.params.sessionId))
   const session = query.data && { ...query.data, state: liveStateAt(query.data, now) }
-  const home = isStaff ? 'Dashboard' : 'Home'
-  const leave = () => navigation.popTo('Tabs', { screen: home })
+  const leave = () => navigation.popTo('Tabs', { screen: isStaff ? 'Dashboard' : 'Home' })
 
   const open = !!session && !isGone(query.error) && canJoin(session, now)
   const underWay = session?.state === 'scheduled' || session?.state === 'live'
   return (
     <Page
       back={leave}
-      title={session?.title ?? 'Live class'}
+      title={session?.title ?? t('Live class')}
       eyebrow={underWay ? sessionTiming(session, now) : session?.groupName}
       action={isStaff && session?.state === 'scheduled' && <CancelButton session={session} />}
       scroll={!open}
@@ -35,7 +34,10 @@ export function LiveRoomScreen({ route, navigation }: ScreenProps<'LiveRoom'>) {
           {(closed) => (
             <EmptyNote
               {...closedLook(closed, now)}
-              action={{ label: `Back to ${home}`, onPress: leave }}
+              action={{
+                label: isStaff ? t('Back to Dashboard') : t('Back to Home'),
+                onPress: leave,
+              }}
             />
           )}
         </QueryView>
@@ -49,22 +51,30 @@ function closedLook(session: LiveSession, now: number) {
     return {
       icon: 'videocam-off-outline',
       tone: 'bad',
-      title: 'This class was cancelled.',
+      title: t('This class was cancelled.'),
     } as const
   }
   if (session.state === 'ended') {
-    return { icon: 'checkmark-outline', tone: 'good', title: 'This class has ended.' } as const
+    return { icon: 'checkmark-outline', tone: 'good', title: t('This class has ended.') } as const
   }
   return {
     icon: 'time-outline',
-    title: `The room opens ${openingWords(session, now)}.`,
-    detail: `${session.groupName}, with ${session.teacherName}.`,
+    title: t('The room opens {when}.', { when: openingWords(session, now) }),
+    detail: t('{group}, with {teacher}.', {
+      group: session.groupName,
+      teacher: session.teacherName,
+    }),
   } as const
 }
 
 function CancelButton({ session }: { session: LiveSession }) {
   const { cancel, busy } = useSessionActions(session)
   return (
-    <IconButton icon="trash-outline" label="Cancel this class" disabled={busy} onPress={cancel} />
+    <IconButton
+      icon="trash-outline"
+      label={t('Cancel this class')}
+      disabled={busy}
+      onPress={cancel}
+    />
   )
 }

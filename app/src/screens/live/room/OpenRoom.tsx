@@ -1,4 +1,4 @@
-import { t, type LiveSession } from '@hybrid-school/core'
+import { joinFacts, t, type LiveSession } from '@hybrid-school/core'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useOnline } from '../../../api/connectivity'
@@ -30,7 +30,7 @@ export function OpenRoom({ session }: { session: LiveSession }) {
   const running = useSessionActions(session)
   const [tab, setTab] = useState<'chat' | 'people'>('chat')
   const hands = raisedHands(room.participants).length
-  const people = `People (${room.participants.size})`
+  const people = t('People ({count})', { count: room.participants.size })
 
   return (
     <>
@@ -46,12 +46,21 @@ export function OpenRoom({ session }: { session: LiveSession }) {
         }
         tabs={
           <Segments
-            label="In the room"
+            label={t('In the room')}
             value={tab}
             onChange={setTab}
             options={[
-              { value: 'chat', label: room.muted ? 'Chat (muted)' : 'Chat' },
-              { value: 'people', label: hands > 0 ? `${people} · ${hands} raised` : people },
+              { value: 'chat', label: room.muted ? t('Chat (muted)') : t('Chat') },
+              {
+                value: 'people',
+                label:
+                  hands > 0
+                    ? joinFacts(
+                        people,
+                        t(/* translators: hands */ '{count} raised', { count: hands }),
+                      )
+                    : people,
+              },
             ]}
           />
         }
@@ -89,11 +98,13 @@ function LinkBanner({ room: { link, refusal }, actions }: RoomProps) {
   }
   if (refusal) {
     return (
-      <Banner tone="bad" message={refusal} action={{ label: 'Retry', onPress: actions.join }} />
+      <Banner tone="bad" message={refusal} action={{ label: t('Retry'), onPress: actions.join }} />
     )
   }
   if (link === 'joined') return null
-  return <Banner icon="sync-outline" message={link === 'joining' ? 'Joining…' : 'Reconnecting…'} />
+  return (
+    <Banner icon="sync-outline" message={link === 'joining' ? t('Joining…') : t('Reconnecting…')} />
+  )
 }
 
 function ListenOnlyBanner() {
@@ -103,8 +114,8 @@ function ListenOnlyBanner() {
     <View style={styles.notice}>
       <Banner
         icon="headset-outline"
-        message="Listen-only. The camera or microphone is blocked."
-        action={{ label: 'Got it', onPress: () => setUnderstood(true) }}
+        message={t('Listen-only. The camera or microphone is blocked.')}
+        action={{ label: t('Got it'), onPress: () => setUnderstood(true) }}
       />
     </View>
   )
@@ -125,8 +136,8 @@ function Picture({ session, hosting, startedHere }: PictureProps) {
     )
   }
   const message = hosting
-    ? 'Your camera and microphone stay off until you start.'
-    : `Waiting for ${session.teacherName} to start.`
+    ? t('Your camera and microphone stay off until you start.')
+    : t('Waiting for {teacher} to start.', { teacher: session.teacherName })
   return (
     <StageFrame>
       <StageNote icon="time-outline" message={message} />
@@ -140,7 +151,7 @@ function HandButton({ room, actions }: RoomProps) {
     <IconButton
       color={raised ? 'accentText' : 'text'}
       icon={raised ? 'hand-left' : 'hand-left-outline'}
-      label={raised ? 'Lower hand' : 'Raise hand'}
+      label={raised ? t('Lower hand') : t('Raise hand')}
       disabled={room.link !== 'joined'}
       onPress={() => actions.setHand(!raised)}
     />
@@ -160,14 +171,21 @@ function StaffControls({ session, running, room, actions }: StaffControlsProps) 
         grow
         compact
         variant="secondary"
-        label={room.muted ? 'Unmute all' : 'Mute all'}
+        label={room.muted ? t('Unmute all') : t('Mute all')}
         disabled={room.link !== 'joined'}
         onPress={() => actions.setMuted(!room.muted)}
       />
       {session.state === 'live' ? (
-        <Button grow compact variant="danger" label="End class" busy={busy} onPress={end} />
+        <Button grow compact variant="danger" label={t('End class')} busy={busy} onPress={end} />
       ) : (
-        <Button grow compact variant="accent" label="Start class" busy={busy} onPress={start} />
+        <Button
+          grow
+          compact
+          variant="accent"
+          label={t('Start class')}
+          busy={busy}
+          onPress={start}
+        />
       )}
     </>
   )

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { memo, useMemo } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { Badge, Button, LONG_LIST, Row } from '../../../components/ui'
@@ -17,7 +18,7 @@ export const People = memo(function People({ participants, ownId, setHand }: Peo
     <FlatList
       {...LONG_LIST}
       role="region"
-      aria-label="Participants"
+      aria-label={t('Participants')}
       tabIndex={0}
       data={people}
       keyExtractor={({ userId }) => userId}
@@ -27,17 +28,17 @@ export const People = memo(function People({ participants, ownId, setHand }: Peo
         <Row
           icon={handRaisedAt ? 'hand-left-outline' : 'person-outline'}
           tone={handRaisedAt ? 'waiting' : 'neutral'}
-          title={userId === ownId ? `${displayName} (you)` : displayName}
-          detail={handRaisedAt ? 'Hand raised' : undefined}
+          title={userId === ownId ? t('{name} (you)', { name: displayName }) : displayName}
+          detail={handRaisedAt ? t('Hand raised') : undefined}
           detailColor="waiting"
-          trailing={isStaff && <Badge label="Teacher" tone="accent" />}
+          trailing={isStaff && <Badge label={t('Teacher')} tone="accent" />}
           action={
             !!handRaisedAt &&
             setHand && (
               <Button
                 variant="link"
-                label="Lower"
-                accessibilityLabel={`Lower the hand of ${displayName}`}
+                label={t(/* translators: a verb: lower a raised hand */ 'Lower')}
+                accessibilityLabel={t('Lower the hand of {name}', { name: displayName })}
                 onPress={() => setHand(false, userId)}
               />
             )
