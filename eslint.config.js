@@ -5,7 +5,12 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import typescript from 'typescript-eslint'
-import { carryPhrases, wordBeforeAwaiting, wordRules } from './scripts/lint/words.js'
+import {
+  carryPhrases,
+  serverWordRules,
+  wordBeforeAwaiting,
+  wordRules,
+} from './scripts/lint/words.js'
 
 /** Tests and their support code run on Node, and may join the app to the real server. */
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**']
@@ -140,6 +145,7 @@ export default defineConfig(
     ignores: [...TESTS, 'app/src/theme/**'],
     ...wordRules,
   },
+  { files: ['server/src/{features,platform/http}/**'], ignores: TESTS, rules: serverWordRules },
   {
     files: ['server/src/**'],
     ignores: [...TESTS, 'server/src/app/{cli,demo}/**'],

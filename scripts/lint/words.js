@@ -66,16 +66,12 @@ export const wordRules = {
           '^[EdMyHm:, ]+$',
         ],
         ignoreNames: [
-          // The API's description and a PDF's metadata.
-          pattern('^(Creator|content-type)$'),
           pattern('^(screen|initialRouteName|fontFamily|boxShadow|d|viewBox|allow)$'),
           pattern('^(cssText|rootMargin)$'),
           pattern('(CSS|SQL|_KEY)$'),
         ],
         ignoreFunctions: [
           'phrase',
-          // Headers, SQL operators and a socket's closing reason, which only programs read.
-          ...['*.header', '*.type', '*.close', '*.where', '*.or', 'eb', 'is'],
           // For developers and operators, who read the logs and the command's output.
           ...['Error', 'SetupError', 'WriteFailed', 'console.*', '*.log.*', 'log.*'],
           'navigation.*',
@@ -84,4 +80,23 @@ export const wordRules = {
       },
     ],
   },
+}
+
+const [, everywhere] = wordRules.rules['lingui/no-unlocalized-strings']
+
+/** Adds what only programs read: SQL, HTTP, a socket's closing reason and the API's description. */
+export const serverWordRules = {
+  'lingui/no-unlocalized-strings': [
+    'error',
+    {
+      ...everywhere,
+      ignore: [
+        ...everywhere.ignore,
+        '^(is not|not in|Hybrid School)$',
+        '; charset=|max-age=|Content-Length: |^HTTP/',
+      ],
+      ignoreNames: [...everywhere.ignoreNames, pattern('^(summary|description)$')],
+      ignoreFunctions: [...everywhere.ignoreFunctions, '*.header', '*.close', '*.print'],
+    },
+  ],
 }

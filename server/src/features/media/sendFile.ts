@@ -6,6 +6,9 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { localeOf } from '../roster/readerLocale'
 import type { MediaFileRow } from './tables'
 
+// eslint-disable-next-line words/beside-values -- a header
+const contentRange = (span: string, size: number) => `bytes ${span}/${size}`
+
 type StoredFile = Pick<MediaFileRow, 'storageKey' | 'name' | 'contentType' | 'bytes'>
 
 /** Several ranges, a malformed one, or one of another version all get the whole file, as HTTP allows. */
@@ -35,7 +38,7 @@ export async function sendFile(
     const locale = await localeOf(request.scope)
     return reply
       .status(416)
-      .header('content-range', `bytes */${bytes}`)
+      .header('content-range', contentRange('*', bytes))
       .send(refusal.toReply(locale))
   }
   const content =
@@ -46,7 +49,8 @@ export async function sendFile(
           phrase('There is no such file in storage.'),
         )
 
-  if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${bytes}`)
+  if (range)
+    reply.status(206).header('content-range', contentRange(`${range.start}-${range.end}`, bytes))
   const shown = isShownByBrowsers(contentType)
   if (!shown) reply.header('content-security-policy', "sandbox; default-src 'none'")
   return reply

@@ -15,6 +15,7 @@ class EntryFailure extends Error {
     readonly place: number,
     cause: unknown,
   ) {
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- for the log
     super('a queued entry failed', { cause })
   }
 }

@@ -15,7 +15,8 @@ const CONNECTION_LOST =
 /** Why a command could not write, in the operator's words; undefined for any other fault. */
 export const explainFullDisk = ({ code = '' }: { code?: string }) =>
   NO_ROOM.test(code)
-    ? `The disk is full, or a quota is used up (${code}). Make room, then try again.`
+    ? // eslint-disable-next-line lingui/no-unlocalized-strings -- the command prints it
+      `The disk is full, or a quota is used up (${code}). Make room, then try again.`
     : undefined
 
 export const diskFull = () =>

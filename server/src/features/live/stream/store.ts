@@ -38,6 +38,7 @@ const write = <Result>(
   { database }: Services,
   sessionId: string,
   work: (queries: Queries) => Promise<Result>,
+  // eslint-disable-next-line words/beside-values -- the name of a lock
 ) => database.write({ realm: `stream ${sessionId}` }, work)
 
 export async function openStream(scope: NetworkScope, sessionId: string): Promise<StreamRow> {
