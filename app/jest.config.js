@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   'htmlparser2',
   'dom',
   'entities',
+  'nanoevents',
 ]
 
 function project(platform) {

@@ -1,5 +1,6 @@
 import { currentLocale, ErrorReply, SERVER_TIME_HEADER, t } from '@hybrid-school/core'
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios'
+import { createNanoEvents } from 'nanoevents'
 import { noteContact } from './connectivity'
 import { ApiFailure, OFFLINE_MESSAGE } from './failure'
 
@@ -7,15 +8,9 @@ const TIMEOUT_MS = 30_000
 
 export type ApiClient = ReturnType<typeof createApiClient>
 
-function channel<Args extends unknown[]>() {
-  const listeners = new Set<(...args: Args) => void>()
-  return {
-    emit: (...args: Args) => listeners.forEach((listener) => listener(...args)),
-    listen(listener: (...args: Args) => void) {
-      listeners.add(listener)
-      return () => void listeners.delete(listener)
-    },
-  }
+interface ApiEvents {
+  serverTime(serverTimeMs: number): void
+  refusal(failure: ApiFailure, request: { path: string; token?: string }): void
 }
 
 /**
@@ -26,8 +21,7 @@ export function createApiClient(
   serverUrl: string,
   readToken: () => string | undefined = () => undefined,
 ) {
-  const serverTimes = channel<[serverTimeMs: number]>()
-  const refusals = channel<[failure: ApiFailure, request: { path: string; token?: string }]>()
+  const events = createNanoEvents<ApiEvents>()
 
   async function exchange<Reply>(method: string, path: string, config?: AxiosRequestConfig) {
     const token = readToken()
@@ -53,11 +47,11 @@ export function createApiClient(
     const serverTime = Number(response.headers[SERVER_TIME_HEADER])
     const ours = serverTime > 0
     noteContact(ours)
-    if (ours) serverTimes.emit(serverTime)
+    if (ours) events.emit('serverTime', serverTime)
     if (ours && response.status < 300) return response
 
     const failure = replyFailure(response, ours)
-    if (failure.kind === 'refused') refusals.emit(failure, { path, token })
+    if (failure.kind === 'refused') events.emit('refusal', failure, { path, token })
     throw failure
   }
 
@@ -80,8 +74,8 @@ export function createApiClient(
     url: (path: string) => (path.startsWith('/') ? serverUrl + path : path),
     token: readToken,
     authHeaders: () => bearer(readToken()),
-    onServerTime: serverTimes.listen,
-    onRefusal: refusals.listen,
+    onServerTime: (listener: ApiEvents['serverTime']) => events.on('serverTime', listener),
+    onRefusal: (listener: ApiEvents['refusal']) => events.on('refusal', listener),
   }
 }
 

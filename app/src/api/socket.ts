@@ -6,6 +6,7 @@ import {
   type ClientEvent,
   type ServerEvent,
 } from '@hybrid-school/core'
+import { createNanoEvents } from 'nanoevents'
 import { Platform } from 'react-native'
 import { retryDelay } from '../offline/sender'
 import { fetchIdentity } from './auth'
@@ -31,7 +32,7 @@ function openWebSocket(api: ApiClient) {
 
 /** One account's connection to the server. It is kept open while it is enabled and listened to. */
 export class ServerSocket {
-  private readonly listeners = new Set<(event: SocketEvent) => void>()
+  private readonly emitter = createNanoEvents<{ event(event: SocketEvent): void }>()
   private socket: WebSocket | undefined
   private enabled = false
   private connected = false
@@ -47,11 +48,11 @@ export class ServerSocket {
   }
 
   listen(listener: (event: SocketEvent) => void): () => void {
-    this.listeners.add(listener)
+    const stopListening = this.emitter.on('event', listener)
     if (this.connected) listener({ type: 'connected' })
     this.settle()
     return () => {
-      this.listeners.delete(listener)
+      stopListening()
       this.settle()
     }
   }
@@ -63,7 +64,7 @@ export class ServerSocket {
 
   /** Opens or closes the socket as is now wanted, cutting short any back-off. */
   settle(): void {
-    if (!this.enabled || this.listeners.size === 0) this.close()
+    if (!this.enabled || !this.emitter.events.event?.length) this.close()
     else if (!this.socket) this.open()
   }
 
@@ -73,14 +74,14 @@ export class ServerSocket {
     expectMore()
     socket.onopen = () => {
       this.connected = true
-      this.emit({ type: 'connected' })
+      this.emitter.emit('event', { type: 'connected' })
     }
     socket.onmessage = ({ data }) => {
       expectMore()
       const event = JSON.parse(data as string) as ServerEvent
       // A server that accepts each socket only to close it must not be asked at the fastest rate.
       if (event.type === 'heartbeat') this.failures = 0
-      this.emit(event)
+      this.emitter.emit('event', event)
     }
     socket.onclose = ({ code }) => {
       // The refusal of this request is what asks the user to sign in again.
@@ -104,15 +105,11 @@ export class ServerSocket {
     this.connected = false
     socket.onopen = socket.onmessage = socket.onclose = null
     socket.close()
-    if (connected) this.emit({ type: 'disconnected' })
+    if (connected) this.emitter.emit('event', { type: 'disconnected' })
   }
 
   private after(delayMs: number, task: () => void): void {
     clearTimeout(this.timer)
     this.timer = setTimeout(task, delayMs)
-  }
-
-  private emit(event: SocketEvent): void {
-    for (const listener of [...this.listeners]) listener(event)
   }
 }

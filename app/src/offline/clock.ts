@@ -1,3 +1,4 @@
+import { createNanoEvents } from 'nanoevents'
 import * as z from 'zod'
 import type { KeyValueStorage } from './ports'
 import { readStored, toStored } from './storedFormat'
@@ -29,7 +30,7 @@ export class Clock {
   private loading: Promise<void> | undefined
   private heardServer = false
   private loaded = false
-  private readonly listeners = new Set<() => void>()
+  private readonly events = createNanoEvents<{ corrected(): void }>()
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -86,13 +87,12 @@ export class Clock {
     this.record = { offset: serverTime - this.time.wall(), highWater: serverTime, verified: true }
     this.lastReading = serverTime
     this.store()
-    if (Math.abs(ahead) > TOLERANCE_MS) for (const listener of this.listeners) listener()
+    if (Math.abs(ahead) > TOLERANCE_MS) this.events.emit('corrected')
   }
 
   /** Tells `listener` when the server has shown the time to be wrong. */
   onCorrected(listener: () => void): () => void {
-    this.listeners.add(listener)
-    return () => this.listeners.delete(listener)
+    return this.events.on('corrected', listener)
   }
 
   private store(): void {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import { createStore } from 'zustand/vanilla'
 import type { KeyValueStorage } from './ports'
 import { SHELVES, type Changes, type Shelf, type WorkRecords } from './records'
@@ -34,7 +35,7 @@ function withWrites(records: WorkRecords, writes: Write[]): WorkRecords {
 /** One account's records, a storage key each. `state` never shows what has not been stored. */
 export class RecordStore {
   readonly state = createStore(noRecords)
-  private lastTask: Promise<unknown> = Promise.resolve()
+  private readonly inTurn = pLimit(1)
   /** The stored text behind each record in `state`, so that a reload parses only what is new. */
   private texts = new Map<string, string>()
 
@@ -97,11 +98,5 @@ export class RecordStore {
     const [prefix, accountId, key] = storageKey.split('/')
     const shelf = SHELF_NAMES.find((each) => KEY_PREFIXES[each] === prefix)
     return shelf && key && accountId === this.accountId ? { shelf, key } : undefined
-  }
-
-  private inTurn(task: () => Promise<void>): Promise<void> {
-    const result = this.lastTask.then(task)
-    this.lastTask = result.catch(() => undefined)
-    return result
   }
 }

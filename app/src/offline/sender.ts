@@ -1,4 +1,6 @@
 import { ERROR_STATUS, MAX_SYNC_ENTRIES, MINUTE_MS, type SyncResult } from '@hybrid-school/core'
+import { createNanoEvents } from 'nanoevents'
+import pLimit from 'p-limit'
 import { createStore } from 'zustand/vanilla'
 import type { Exclusive, Schedule, WorkServer } from './ports'
 import { inOrder, takeBatch } from './queue'
@@ -39,10 +41,10 @@ const problemOf = (status: number): SendProblem =>
 /** Sends one account's queue, in order, until the server has confirmed or refused every entry. */
 export class Sender {
   readonly status = createStore<SenderStatus>(() => ({ sending: false, problem: null }))
-  private readonly listeners = new Set<(replies: Reply[]) => void>()
+  private readonly events = createNanoEvents<{ replies(replies: Reply[]): void }>()
+  private readonly inTurn = pLimit(1)
   private failures = 0
   private cancelTimer: (() => void) | undefined
-  private currentRun: Promise<void> = Promise.resolve()
   private nextRun: Promise<void> | undefined
   private stopped = false
 
@@ -54,11 +56,10 @@ export class Sender {
 
   /** Resolves, and never rejects, once all that was queued before the call has been tried. */
   sendNow(): Promise<void> {
-    this.nextRun ??= this.currentRun.then(() => {
+    this.nextRun ??= this.inTurn(() => {
       this.nextRun = undefined
       return this.run()
     })
-    this.currentRun = this.nextRun
     return this.nextRun
   }
 
@@ -69,8 +70,7 @@ export class Sender {
 
   /** Tells `listener`, after each batch, what the server said of its entries. */
   onReplies(listener: (replies: Reply[]) => void): () => void {
-    this.listeners.add(listener)
-    return () => this.listeners.delete(listener)
+    return this.events.on('replies', listener)
   }
 
   start(): void {
@@ -147,7 +147,7 @@ export class Sender {
         heldItems.add(failed.queued.item.itemId)
         problem = problemOf(failed.result.status)
       }
-      for (const listener of this.listeners) listener(replies)
+      this.events.emit('replies', replies)
     }
     return problem
   }

@@ -1,15 +1,16 @@
+import pLimit from 'p-limit'
 import { notifier } from '../platform/notifier'
 import type { Notice } from '../platform/notifier.types'
 import { useDevice } from './accounts'
 
-let lastChange: Promise<unknown> = Promise.resolve()
+const oneAtATime = pLimit(1)
 
 /**
  * One change at a time, or a reminder that is still being scheduled would outlive a sign-out.
  * A failure costs nothing that the inbox does not also show.
  */
 function inTurn(change: () => Promise<void>) {
-  lastChange = lastChange.then(change).catch(console.warn)
+  oneAtATime(change).catch(console.warn)
 }
 
 const prefixOf = (accountKey: string) => `${accountKey}/`

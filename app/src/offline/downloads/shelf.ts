@@ -1,4 +1,5 @@
 import { Class, Test } from '@hybrid-school/core'
+import pLimit from 'p-limit'
 import * as z from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { readStored, toStored } from '../storedFormat'
@@ -45,7 +46,7 @@ export const emptyShelf = (): ShelfState => ({
 /** What one account holds on the device: an index, each item's content, and the files they name. */
 export class Shelf {
   readonly state = createStore(emptyShelf)
-  private lastChange: Promise<unknown> = Promise.resolve()
+  private readonly inTurn = pLimit(1)
 
   constructor(private readonly storage: DownloadStorage) {}
 
@@ -67,12 +68,12 @@ export class Shelf {
 
   /** Edits the index as it is stored, since another tab may have changed it, one edit at a time. */
   change(edit: (index: DownloadIndex) => void | Promise<void>): Promise<void> {
-    const changed = this.lastChange
-      .then(() => this.storage.exclusive(INDEX, () => this.applyChange(edit)))
-      // Storage that cannot even be read must not keep a class from opening online.
-      .finally(() => this.state.setState({ loaded: true }))
-    this.lastChange = changed.catch(() => undefined)
-    return changed
+    return this.inTurn(() =>
+      this.storage
+        .exclusive(INDEX, () => this.applyChange(edit))
+        // Storage that cannot even be read must not keep a class from opening online.
+        .finally(() => this.state.setState({ loaded: true })),
+    )
   }
 
   clear() {

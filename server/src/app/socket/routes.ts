@@ -1,6 +1,7 @@
 import websocket from '@fastify/websocket'
 import { ClientEvent, Id, MAX_SOCKET_MESSAGE_BYTES, phrase, SOCKET_PATH } from '@hybrid-school/core'
 import type { FastifyRequest } from 'fastify'
+import PQueue from 'p-queue'
 import type { WebSocket } from 'ws'
 import * as z from 'zod'
 import { Connections } from '../../features/auth/connections'
@@ -83,10 +84,10 @@ export const socketRoutes: Routes = async (app) => {
     delivery.sendCounts([connection])
 
     // One socket's events take effect in the order in which it sent them, and its close after them.
-    let latest = Promise.resolve()
+    const queue = new PQueue({ concurrency: 1 })
     function inTurn(step: () => void | Promise<void>) {
-      const turn = latest.then(step).finally(() => inHand.delete(turn))
-      inHand.add((latest = turn))
+      const turn = queue.add(step).finally(() => inHand.delete(turn))
+      inHand.add(turn)
     }
     socket.on('message', (data) => {
       if (connection.admitMessage()) inTurn(() => answer(connection, request, data.toString()))

@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify'
+import PQueue from 'p-queue'
 import { NetworkScope } from '../../platform/db/scope'
 import { MISSED_EVENTS } from '../../platform/events/events'
 import type { Services } from '../../platform/services'
@@ -10,7 +11,7 @@ import { NOTIFIED } from './notify'
 /** Passes notifications on to this process's sockets. What fails here still waits in the inbox. */
 export class Delivery {
   /** One thing is sent at a time, so that an older count never follows a newer one. */
-  private latest: Promise<unknown> = Promise.resolve()
+  private readonly queue = new PQueue({ concurrency: 1 })
 
   constructor(
     private readonly services: Services,
@@ -32,12 +33,10 @@ export class Delivery {
     }
   }
 
-  finished = () => this.latest
+  finished = () => this.queue.onIdle()
 
   private inTurn(step: () => Promise<void>) {
-    this.latest = this.latest
-      .then(step)
-      .catch((err) => this.log.error({ err }, 'could not deliver a notification'))
+    this.queue.add(step).catch((err) => this.log.error({ err }, 'could not deliver a notification'))
   }
 
   private async send(networkId: string, id: string) {

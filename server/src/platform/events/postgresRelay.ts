@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import PQueue from 'p-queue'
 import pg from 'pg'
 import type { Relay, RelayListener } from './events'
 
@@ -15,8 +16,8 @@ class PostgresRelay implements Relay {
   private client?: pg.Client
   private readonly closing = new AbortController()
   private readonly probe = setInterval(() => this.run('select 1'), PROBE_MS).unref()
-  /** The latest query. A connection takes one at a time. */
-  private running: Promise<unknown> = Promise.resolve()
+  /** A connection takes one query at a time. */
+  private readonly queries = new PQueue({ concurrency: 1 })
   private reconnecting: Promise<unknown> = Promise.resolve()
   private readonly unsent = new Set<string>()
 
@@ -52,26 +53,26 @@ class PostgresRelay implements Relay {
   /** Messages that gather while one query runs go together in the next, repeats left out. */
   send(message: string) {
     if (!this.client) return
-    if (this.unsent.size === 0) {
-      this.run(`select pg_notify('${CHANNEL}', unnest($1::text[]))`, () => {
-        const messages = [...this.unsent]
-        this.unsent.clear()
-        return [messages]
-      })
-    }
+    const isFirst = this.unsent.size === 0
     this.unsent.add(message)
+    if (!isFirst) return
+    this.run(`select pg_notify('${CHANNEL}', unnest($1::text[]))`, () => {
+      const messages = [...this.unsent]
+      this.unsent.clear()
+      return [messages]
+    })
   }
 
   async close() {
     this.closing.abort()
     clearInterval(this.probe)
     await this.reconnecting
-    await this.running
+    await this.queries.onIdle()
     await this.client?.end()
   }
 
   private run(text: string, takeValues?: () => unknown[]) {
-    this.running = this.running.then(async () => {
+    void this.queries.add(async () => {
       const { client } = this
       const values = takeValues?.()
       await client?.query(text, values).catch(() => this.lose(client))
