@@ -1,5 +1,4 @@
 export * from './itemSchemas'
-export * from './markSheet'
 export * from './questionStatistics'
 export * from './reportSchemas'
 export * from './schemas'

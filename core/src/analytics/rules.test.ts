@@ -1,10 +1,9 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { roundHalfUp } from '../common'
-import { standingOf } from './markSheet'
 import { analyseQuestions, describeTotals, type Responses } from './questionStatistics'
 import { leadingFinding } from './sentences'
-import { describeTopic, isBelow, marksByTopic, type TestResult } from './standing'
+import { describeTopic, isBelow, marksByTopic, standingOf, type TestResult } from './standing'
 import { countStudent, mergeTallies, summarize, tallyOf } from './tally'
 
 const seeded = { seed: 7, numRuns: 200 }

@@ -88,6 +88,59 @@ export interface Standing extends Points {
   months: MonthPoints[]
 }
 
+/** Gives the month of a moment, counted from the year 0. */
+export type MonthFinder = (epochMs: number) => number
+
+const monthInUtc: MonthFinder = (epochMs) => {
+  const date = new Date(epochMs)
+  return date.getUTCFullYear() * 12 + date.getUTCMonth()
+}
+
+const blankTotals = (topic: string): TopicTotals => ({
+  topic,
+  earned: 0,
+  possible: 0,
+  thresholdPoints: 0,
+  tests: 0,
+  questions: 0,
+  unconfirmed: 0,
+  waiting: 0,
+})
+
+function addPoints(total: Points, earned: number, possible: number) {
+  total.earned += earned
+  total.possible += possible
+}
+
+export function standingOf(results: TestResult[], monthOf = monthInUtc): Standing {
+  const standing: Standing = { earned: 0, possible: 0, waiting: 0, topics: [], months: [] }
+  const totalsOf = new Map<string, TopicTotals>()
+  const pointsIn = new Map<number, MonthPoints>()
+  for (const [finishedAt, , threshold, marks] of results) {
+    const month = monthOf(finishedAt)
+    const inMonth = pointsIn.get(month) ?? { month, earned: 0, possible: 0 }
+    pointsIn.set(month, inMonth)
+    for (const [topic, earned, possible, questions, unconfirmed = 0, waiting = 0] of marks) {
+      let totals = totalsOf.get(topic)
+      if (!totals) totalsOf.set(topic, (totals = blankTotals(topic)))
+      totals.waiting += waiting
+      standing.waiting += waiting
+      if (possible === 0) continue
+
+      if (totals.possible === 0) standing.topics.push(totals)
+      if (inMonth.possible === 0) standing.months.push(inMonth)
+      addPoints(standing, earned, possible)
+      addPoints(inMonth, earned, possible)
+      addPoints(totals, earned, possible)
+      totals.thresholdPoints += threshold * possible
+      totals.tests += 1
+      totals.questions += questions
+      totals.unconfirmed += unconfirmed
+    }
+  }
+  return standing
+}
+
 export const totalsOn = (standing: Standing | undefined, topic: string) =>
   standing?.topics.find((totals) => totals.topic === topic)
 

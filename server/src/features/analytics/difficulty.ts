@@ -33,8 +33,8 @@ interface Flag {
 }
 
 /**
- * Visits each student of a view who is in difficulty and may be named, with flags that hold only
- * until the visit returns. The flags of the others are counted in `unnamed`.
+ * Visits each student of a view who is in difficulty and may be named.
+ * The flags of the others are counted in `unnamed`.
  */
 async function eachFlagged(scope: Scope, view: View, visit: (flags: Flag[]) => void) {
   const { names, rankOf } = await readRankedNames(scope, studentsIn(scope, view))
@@ -49,8 +49,6 @@ async function eachFlagged(scope: Scope, view: View, visit: (flags: Flag[]) => v
   })
   return { names, unnamed }
 }
-
-const kept = (flag: Flag): Flag => ({ ...flag, totals: { ...flag.totals } })
 
 type TopicName = Awaited<ReturnType<typeof readTopicNames>>
 
@@ -76,7 +74,7 @@ export async function readDifficulty(
   let total = 0
   const { names, unnamed } = await eachFlagged(scope, view, (flags) => {
     total += flags.length
-    for (const flag of flags) if (lowest.admits(flag)) lowest.add(kept(flag))
+    for (const flag of flags) lowest.add(flag)
   })
   const { items, nextCursor } = slicePage(lowest.inOrder(), page, total)
   const rows = items.map(describer(names, nameOf))
@@ -94,7 +92,7 @@ export async function readNeediest(scope: Scope, view: View, count: number) {
   let named = 0
   const { names } = await eachFlagged(scope, view, (flags) => {
     named += 1
-    if (neediest.admits(flags.sort(byAverage))) neediest.add(flags.map(kept))
+    neediest.add(flags.sort(byAverage))
   })
   const describe = describer(names, nameOf)
   const listed = neediest.inOrder().map((flags) => flags.map(describe))

@@ -8,12 +8,8 @@ export class Leaders<Item> {
     private readonly compare: (a: Item, b: Item) => number,
   ) {}
 
-  /** Whether an item might be among them, and so is worth making whole and adding. */
-  admits(item: Item) {
-    return this.last === undefined || this.compare(item, this.last) < 0
-  }
-
   add(item: Item) {
+    if (this.last !== undefined && this.compare(item, this.last) >= 0) return
     if (this.kept.push(item) >= 2 * this.count) this.last = this.inOrder().at(-1)
   }
 

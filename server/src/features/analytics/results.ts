@@ -1,8 +1,8 @@
-import { MarkSheet, standingOf, type Standing, type TestResult } from '@hybrid-school/core'
+import { standingOf, type Standing, type TestResult } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { monthsIn } from './calendar'
-import { unpackOnto } from './packedResults'
+import { unpackResults } from './packedResults'
 import {
   isWide,
   isWithin,
@@ -29,21 +29,24 @@ export async function readResults(scope: NetworkScope, studentIds: StudentIds, t
   return resultsOf
 }
 
+function standingWithin(filter: ResultFilter, results: TestResult[]) {
+  const passes = ([finishedAt, subject]: TestResult) =>
+    isWithin(finishedAt, filter) && (!filter.subjectKey || subject === filter.subjectKey)
+  return standingOf(results.filter(passes), monthsIn(filter.timeZone))
+}
+
 export async function readStandings(
   scope: NetworkScope,
   studentIds: StudentIds,
   filter: ResultFilter,
 ) {
-  const passes = ([finishedAt, subject]: TestResult) =>
-    isWithin(finishedAt, filter) && (!filter.subjectKey || subject === filter.subjectKey)
   const standings = new Map<string, Standing>()
   for (const [studentId, results] of await readResults(scope, studentIds, filter.testId)) {
-    standings.set(studentId, standingOf(results.filter(passes), monthsIn(filter.timeZone)))
+    standings.set(studentId, standingWithin(filter, results))
   }
   return standings
 }
 
-/** `standing` holds only until the visit returns. If a topic is named, it may cover that alone. */
 type Visit = (standing: Standing, studentId: string) => void
 
 const tallied = (scope: NetworkScope) =>
@@ -51,9 +54,8 @@ const tallied = (scope: NetworkScope) =>
 
 /** The roll-up keeps a student's results in one row, which is many times quicker to read. */
 async function eachTallied(query: ReturnType<typeof tallied>, filter: ResultFilter, visit: Visit) {
-  const sheet = new MarkSheet(monthsIn(filter.timeZone))
   for (const { studentId, results } of await query.execute()) {
-    visit(unpackOnto(sheet, fromJson(results), filter), studentId)
+    visit(standingWithin(filter, unpackResults(fromJson(results))), studentId)
   }
 }
 

@@ -2,7 +2,6 @@ import {
   chunks,
   countStudent,
   emptyTally,
-  MarkSheet,
   overallSums,
   standingOf,
   type Tally,
@@ -12,9 +11,8 @@ import { NetworkScope, type NewRow } from '../../platform/db/scope'
 import type { Services } from '../../platform/services'
 import { readNetwork } from '../roster/networks'
 import { monthsIn } from './calendar'
-import { packResults, unpackOnto } from './packedResults'
+import { packResults, unpackResults } from './packedResults'
 import { readResults } from './results'
-import { ALL_TIME } from './view'
 
 /** Few enough that a submission queued behind one of these writes waits only milliseconds. */
 const STUDENTS_PER_WRITE = 40
@@ -92,7 +90,7 @@ async function retally(scope: NetworkScope, candidates: string[]) {
 
   const tallies = await readSchoolTallies(scope, schoolIds)
   for (const { schoolId, results, timeZone } of before) {
-    const standing = unpackOnto(new MarkSheet(monthsIn(timeZone)), fromJson(results), ALL_TIME)
+    const standing = standingOf(unpackResults(fromJson(results)), monthsIn(timeZone))
     countStudent(tallyFor(tallies, schoolId), standing, -1)
   }
   const { timeZone } = await readNetwork(scope)

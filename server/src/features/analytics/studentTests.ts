@@ -152,16 +152,16 @@ export async function readUnassessed(
     if (topicKey ? totalsOn(standing, topicKey) : standing.possible > 0) assessed.add(studentId)
   })
   const names = await readNames(scope, studentsIn(scope, view))
-  const silent = names.filter(({ studentId }) => !assessed.has(studentId))
-  const { items, nextCursor } = slicePage(silent, page)
-  if (items.length === 0) return { items: [], nextCursor, total: silent.length }
+  const unassessed = names.filter(({ studentId }) => !assessed.has(studentId))
+  const { items, nextCursor } = slicePage(unassessed, page)
+  if (items.length === 0) return { items: [], nextCursor, total: unassessed.length }
 
   await addWhereabouts(scope, view.scope, items)
   const studentIds = items.map(({ studentId }) => studentId)
   const { testsOf, lastSyncOf } = await readTestsGiven(scope, view, studentIds)
   return {
     nextCursor,
-    total: silent.length,
+    total: unassessed.length,
     items: items.map((student): Unassessed => {
       const tests = testsOf(student.studentId)
       const [nearest] = NEAREST_FIRST.flatMap((status) =>
