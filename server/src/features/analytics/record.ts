@@ -9,11 +9,11 @@ import {
   type TestResult,
 } from '@hybrid-school/core'
 import type { Compilable } from 'kysely'
-import { LRUCache } from 'lru-cache'
 import { fromJson, toJson } from '../../platform/db/columns'
 import { preparedWrite } from '../../platform/db/prepared'
 import type { NetworkScope, NewRow } from '../../platform/db/scope'
 import type { AttemptRow } from '../attempts/tables'
+import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { keyOf, topicKeyOf } from './keys'
 
@@ -30,14 +30,6 @@ export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
   questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
 
-/** A whole group submits the same test at once, so its questions are ordered and keyed once for all. */
-const keyedQuestions = new LRUCache<ItemRow['questions'], Question[]>({
-  maxSize: 2_000_000,
-  sizeCalculation: (_questions, json) => json.length,
-  memoMethod: (json) =>
-    inIdOrder(fromJson(json)).map((q) => ({ ...q, topic: topicKeyOf(q.topic) })),
-})
-
 export function chosenIn({ kind, options }: Question, answer: Answer | undefined): Chosen {
   if (kind === 'essay') return essayPlainText(answer?.text ?? '').trim() ? [] : null
   const picks = [...new Set(answer?.choice)].filter((option) => option < options.length)
@@ -50,7 +42,7 @@ function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
   const answerTo = new Map(fromJson(attempt.answers).map((answer) => [answer.questionId, answer]))
   const picks = questions.map((question) => chosenIn(question, answerTo.get(question.id)))
   const marked = questions.map(({ id, kind, topic, points }, at) => ({
-    topic,
+    topic: topicKeyOf(topic),
     points,
     score: scoreOf[id] ?? null,
     unconfirmed: kind === 'essay' && picks[at] !== null && !Object.hasOwn(overrides, id),
@@ -110,7 +102,7 @@ export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempt
     scope,
     attempts.filter((attempt) => !counts(attempt)),
   )
-  const questions = keyedQuestions.memo(test.questions)
+  const questions = inIdOrder(questionsOf(test))
   const rows = attempts.filter(counts).map((attempt) => resultRow(test, questions, attempt))
   await writeResults(scope, rows)
   await markStale(

@@ -7,14 +7,14 @@ import {
   type Attempt,
   type TestWindow,
 } from '@hybrid-school/core'
-import { LRUCache } from 'lru-cache'
 import { fromJson, toJson } from '../../platform/db/columns'
 import { prepared, preparedWrite } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { counts, recordAttempts } from '../analytics/record'
 import { findItem, isAssigned } from '../items/access'
-import type { ItemRow, StoredQuestion } from '../items/tables'
+import { questionsOf } from '../items/parsedQuestions'
+import type { ItemRow } from '../items/tables'
 import { assertSeesStudents } from '../roster/visibility'
 import { longScores } from './longMarking'
 import { declinedOf } from './otherAnswers'
@@ -47,15 +47,6 @@ export const attemptOfStudent = prepared((scope, studentId: string, testId: stri
     .where('studentId', '=', studentId)
     .where('testId', '=', testId),
 )
-
-const parsedQuestions = new LRUCache<ItemRow['questions'], StoredQuestion[]>({
-  maxSize: 2_000_000,
-  sizeCalculation: (_questions, json) => json.length,
-  memoMethod: (json) => fromJson(json),
-})
-
-/** A whole group submits the same test at once, so its questions are parsed once for all. */
-export const questionsOf = (test: ItemRow) => parsedQuestions.memo(test.questions)
 
 export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTest> {
   const [row] = await attemptWithId(scope, id)

@@ -12,6 +12,7 @@ import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { findItem } from '../items/access'
+import { questionsOf } from '../items/parsedQuestions'
 import { findReceipt } from '../items/receipts'
 import { unassignedAt } from '../items/unassigning'
 import { languageOf } from '../roster/networks'
@@ -24,7 +25,6 @@ import {
   attemptOfStudent,
   isUnfinished,
   loadAttempt,
-  questionsOf,
   storeAttempt,
   type AttemptOnTest,
 } from './store'

@@ -4,6 +4,7 @@ import { NetworkScope } from '../../platform/db/scope'
 import { writeUntilDone } from '../../platform/db/slices'
 import type { Services } from '../../platform/services'
 import { findItem } from '../items/access'
+import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { effectsOfEdit } from '../items/tests/edits'
 import { storeDecided } from './decisions'
@@ -11,7 +12,7 @@ import { judgedAgain } from './judging'
 import { asOf } from './provisional'
 import { regrade, tellRegraded } from './regrade'
 import { tellOfClosingTime } from './sitters'
-import { questionsOf, writeChanges } from './store'
+import { writeChanges } from './store'
 
 // The write that edits a test only notes what its attempts need. They are then brought in line a few
 // at a time, each by the test as it is at that moment, so a kill or a further edit loses nothing.

@@ -1,7 +1,6 @@
 import { mergeAnswers, type Answer, type SyncEntry } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { checkAnswers } from '../attempts/checkAnswers'
-import { questionsOf } from '../attempts/store'
 import {
   alreadySubmitted,
   saveAnswers,
@@ -9,6 +8,7 @@ import {
   submitAttempt,
   type Outcome,
 } from '../attempts/studentWrites'
+import { questionsOf } from '../items/parsedQuestions'
 
 export type AttemptEntry = Extract<SyncEntry, { kind: `attempt.${string}` }>
 
