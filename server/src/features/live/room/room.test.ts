@@ -49,7 +49,7 @@ test('a room is told when its class is cancelled, runs out of time or loses its 
   expect((await socket.next('ended')).reason).toBe('ended')
 
   await socket.join((await schedule(0)).id)
-  await network.admin.delete(`/groups/${group.id}`)
+  await network.admin.delete(`/groups/${group.id}?unassign=true`)
   expect((await socket.next('ended')).reason).toBe('cancelled')
 })
 
