@@ -7,7 +7,7 @@ import type { TestResult, TopicMarks } from '@hybrid-school/core'
  * values, and a test adds a few.
  *
  * A filtered view of a network reads every student's results. As plain JSON they take five times as
- * long to parse, which doubles the view's time. A slower server would then miss its target of a second.
+ * long to parse, which nearly doubles the view's time: a slower server would miss the target of 1 s.
  */
 export type PackedResults = [values: (string | number)[], places: string]
 
