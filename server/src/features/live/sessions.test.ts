@@ -107,7 +107,7 @@ test('a session outlives its class, holds on to its teacher, and goes with its g
   await colleague.delete(`/classes/${draft.id}`)
   expect(await student.get(path)).toMatchObject({ title: 'Angles', classId: null })
   await expect(admin.delete(`/users/${colleague.id}`)).rejects.toThrow(/409.*Deactivate/)
-  await admin.delete(`/groups/${group.id}`)
+  await admin.delete(`/groups/${group.id}?unassign=true`)
   expect((await admin.send('GET', path)).status).toBe(404)
   expect(await student.get('/notifications')).toMatchObject({ items: [], unread: 0 })
 })
