@@ -1,8 +1,10 @@
 import {
   attemptDeadline,
+  closingTime,
   mergeAnswers,
   toEpochOrNull,
   toInstant,
+  windowOf,
   type Answer,
   type Class,
   type SyncEntry,
@@ -136,7 +138,7 @@ export class StudentWork {
   /** For an untimed test that was downloaded, which needs no connection. */
   startDownloadedTest(test: Test): Promise<void> {
     const startedAt = this.clock.now()
-    const deadlineAt = attemptDeadline({ dueAt: toEpochOrNull(test.dueAt) }, startedAt)
+    const deadlineAt = attemptDeadline(windowOf(test), startedAt)
     const timeUnverified = !this.clock.isVerified()
     const body = { testId: test.id, startedAt: toInstant(startedAt) }
     return this.write((records) => {
@@ -286,7 +288,7 @@ export class StudentWork {
     await this.refresh(testRef(test))
     if (this.records.state.getState().acknowledged[test.id]?.attempt) return
     // It was begun offline, so it is untimed, and the server has no attempt with a deadline yet.
-    const deadlineAt = toEpochOrNull((await this.parts.server.fetchTest(test.id)).dueAt)
+    const deadlineAt = closingTime(windowOf(await this.parts.server.fetchTest(test.id)))
     await this.records.change(({ sitting: { [test.id]: sitting } }) =>
       sitting ? { sitting: { [test.id]: { ...sitting, deadlineAt } } } : {},
     )

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../common'
+import { MINUTE_MS, toEpochOrNull } from '../common'
 import type { HoldReason } from './schemas'
 
 // Every moment in this file is in epoch milliseconds.
@@ -16,6 +16,15 @@ export interface TestWindow {
   timeLimitMin?: number | null
 }
 
+type GivenDates = { dueAt: string | null; closedAt?: string | null; timeLimitMin?: number | null }
+
+/** The window of a class or test as the API gives it, whole or on Home. */
+export const windowOf = ({ dueAt, closedAt, timeLimitMin }: GivenDates): TestWindow => ({
+  dueAt: toEpochOrNull(dueAt),
+  closedAt: toEpochOrNull(closedAt),
+  timeLimitMin,
+})
+
 function earliest(...moments: (number | null | undefined)[]) {
   const known = moments.filter((moment) => typeof moment === 'number')
   return known.length > 0 ? Math.min(...known) : null
@@ -24,9 +33,11 @@ function earliest(...moments: (number | null | undefined)[]) {
 /** When a test stops taking new attempts; null if it never does. */
 export const closingTime = ({ dueAt, closedAt }: TestWindow) => earliest(dueAt, closedAt)
 
-export function isTestClosed({ dueAt, closedAt }: TestWindow, now: number): boolean {
-  return typeof closedAt === 'number' || (dueAt !== null && now > dueAt)
-}
+/** A class can still be studied then. A test is closed. */
+export const isOverdue = ({ dueAt }: TestWindow, now: number) => dueAt !== null && now > dueAt
+
+export const isTestClosed = (test: TestWindow, now: number) =>
+  typeof test.closedAt === 'number' || isOverdue(test, now)
 
 /** The earlier of the start plus the time limit and the test's closing; null if it has neither. */
 export function attemptDeadline(test: TestWindow, startedAt: number): number | null {

@@ -1,10 +1,13 @@
 import {
   formatPercent,
+  isOverdue,
+  isTestClosed,
   joinFacts,
   mergeProgress,
   progressPercent,
   t,
   toEpochOrNull,
+  windowOf,
   type Home,
   type HomeItem,
 } from '@hybrid-school/core'
@@ -55,9 +58,9 @@ function classEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntr
   const done = item.partIds.filter((id) => completedBlockIds.includes(id)).length
   const underWay = done > 0 ? { percent } : {}
   const count = done > 0 && t('{done} of {total} done', { done, total: item.partIds.length })
-  const dueAt = toEpochOrNull(item.dueAt) ?? Infinity
-  return now > dueAt
-    ? { ...entry, ...underWay, late: true, detail: joinFacts(overdue(dueAt, now), count) }
+  const dates = windowOf(item)
+  return isOverdue(dates, now)
+    ? { ...entry, ...underWay, late: true, detail: joinFacts(overdue(dates.dueAt!, now), count) }
     : {
         ...entry,
         ...underWay,
@@ -99,7 +102,7 @@ function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry
       ),
     }
   }
-  if (item.closed || now > (toEpochOrNull(item.dueAt) ?? Infinity)) {
+  if (item.closed || isTestClosed(windowOf(item), now)) {
     return { ...entry, late: true, closed: true, detail: t('Closed') }
   }
   const limit = item.timeLimitMin !== null && t('{minutes} min', { minutes: item.timeLimitMin })

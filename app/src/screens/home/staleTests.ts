@@ -1,11 +1,16 @@
-import { attemptDeadline, toEpochOrNull, type Attempt, type HomeItem } from '@hybrid-school/core'
+import {
+  attemptDeadline,
+  toEpochOrNull,
+  windowOf,
+  type Attempt,
+  type HomeItem,
+} from '@hybrid-school/core'
 import type { DownloadIndex } from '../../offline/downloads/records'
 import type { WorkRecords } from '../../offline/records'
 
-function hasNewDeadline({ dueAt, timeLimitMin, closed }: HomeItem, attempt: Attempt) {
-  const window = { dueAt: toEpochOrNull(dueAt), timeLimitMin }
-  const deadline = attemptDeadline(window, Date.parse(attempt.startedAt))
-  return closed || deadline !== toEpochOrNull(attempt.deadlineAt)
+function hasNewDeadline(item: HomeItem, attempt: Attempt) {
+  const deadline = attemptDeadline(windowOf(item), Date.parse(attempt.startedAt))
+  return item.closed || deadline !== toEpochOrNull(attempt.deadlineAt)
 }
 
 /** The tests whose stored attempt may not be the server's, as after a review or a new due date. */

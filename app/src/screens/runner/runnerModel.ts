@@ -4,18 +4,12 @@ import {
   HOUR_MS,
   isTestClosed,
   MINUTE_MS,
-  toEpochOrNull,
+  windowOf,
   type Attempt,
   type HoldReason,
   type Test,
 } from '@hybrid-school/core'
 import { dayAndTime } from '../../offline/timeWords'
-
-const windowOf = (test: Test) => ({
-  dueAt: toEpochOrNull(test.dueAt),
-  closedAt: toEpochOrNull(test.closedAt),
-  timeLimitMin: test.timeLimitMin,
-})
 
 export const isClosed = (test: Test, now: number) =>
   test.status !== 'published' || isTestClosed(windowOf(test), now)
