@@ -5,6 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import typescript from 'typescript-eslint'
+import { ACCESS_CHECKS } from './scripts/lint/access.js'
 import {
   carryPhrases,
   serverWordRules,
@@ -138,6 +139,11 @@ export default defineConfig(
     files: ['{core,app}/src/**'],
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-syntax': ['error', ...MISSING_ON_HERMES] },
+  },
+  {
+    files: ['server/src/features/**'],
+    ignores: [...TESTS, 'server/src/features/policy/**'],
+    rules: { 'no-restricted-syntax': ['error', ...ACCESS_CHECKS] },
   },
   {
     // The command, the logs and the demo's sample content are in English alone.

@@ -1,7 +1,7 @@
 import { compareText, fold, type FilterChoices } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
+import { readNameable } from '../policy/items'
 import { keyOf } from './keys'
-import { readNameable } from './nameable'
 import { resultsIn, studentIdsIn, type Period, type View } from './view'
 
 const MAX_TEST_CHOICES = 300

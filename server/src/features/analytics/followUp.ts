@@ -12,20 +12,15 @@ import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { readWithdrawable } from '../assignments/withdraw'
 import { findItem } from '../items/access'
+import { recipients } from '../policy/assigned'
+import { readNameable } from '../policy/items'
+import { onlyVisible, type Students } from '../policy/people'
 import { testsWithResults } from './filterChoices'
 import { keyOf, topicKeyOf } from './keys'
-import { readNameable, readStandIns } from './nameable'
+import { readStandIns } from './nameable'
 import { readResults } from './results'
 import { slicePage } from './slicePage'
-import {
-  ALL_TIME,
-  onlyVisible,
-  readNames,
-  recipients,
-  studentsIn,
-  type Students,
-  type View,
-} from './view'
+import { ALL_TIME, readNames, studentsIn, type View } from './view'
 
 /** Narrows `students` to those who were sent one of these assignments. */
 function sentTo(scope: Scope, students: Students, assignmentIds: string[]) {

@@ -1,8 +1,9 @@
 import { phrase, type AnalyticsParams, type Phrase, type TopicFilter } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
+import { maySeeNetworkTotals, maySeeSchoolTotals, maySeeTotals } from '../policy/analytics'
 import { readNetwork } from '../roster/networks'
-import { assertSeesStudents, assertTeachesGroups } from '../roster/visibility'
+import { assertSeesStudents, assertTeachesGroups } from '../roster/access'
 import { startOfDay } from './calendar'
 import { keyOf } from './keys'
 import { assertNameable, loadAnalysable } from './nameable'
@@ -13,8 +14,8 @@ const forbid = (message: Phrase) => new ApiError('forbidden', message)
 
 /** Refuses a scope that the caller may not open, and otherwise gives its name. */
 export async function checkCoverage(scope: Scope, { scope: kind, scopeId }: AnalyticsParams) {
-  const { role, schoolId } = scope.user
-  if (role === 'student' && kind !== 'student')
+  const { user: caller } = scope
+  if (kind !== 'student' && !maySeeTotals(caller))
     throw forbid(phrase('You can see only your own results.'))
   switch (kind) {
     case 'student': {
@@ -30,14 +31,15 @@ export async function checkCoverage(scope: Scope, { scope: kind, scopeId }: Anal
     case 'school': {
       const school = scope.from('schools').select('name').where('id', '=', scopeId)
       const { name } = found(await school.executeTakeFirst(), phrase('There is no such school.'))
-      if (role !== 'admin' && scopeId !== schoolId) throw forbid(phrase('This is not your school.'))
+      if (!maySeeSchoolTotals(caller, scopeId)) throw forbid(phrase('This is not your school.'))
       return name
     }
     case 'network': {
       const own = scope.acrossNetworks.selectFrom('networks').where('id', '=', scope.networkId)
       const network = own.select('name').where('id', '=', scopeId)
       const { name } = found(await network.executeTakeFirst(), phrase('There is no such network.'))
-      if (role !== 'admin') throw forbid(phrase('Only administrators see the whole network.'))
+      if (!maySeeNetworkTotals(caller))
+        throw forbid(phrase('Only administrators see the whole network.'))
       return name
     }
     case 'test':

@@ -13,12 +13,12 @@ import {
   type Tally,
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { taughtGroupIds } from '../roster/visibility'
+import { activeStudents, taughtGroupIds } from '../policy/people'
 import { readTopicNames } from './keys'
 import { eachStanding, eachStandingBySchool, eachStandingOf } from './results'
 import { NO_SCHOOL, readSchoolTallies, tallyFor } from './rollUp'
 import { readTestAnalysis } from './testAnalysis'
-import { activeStudents, isFiltered, isWide, itemViewOf, type View } from './view'
+import { isFiltered, isWide, itemViewOf, type View } from './view'
 import { readSchoolOf } from './whereabouts'
 
 /** Whether the schools' stored tallies answer a view, so that no result need be read. */

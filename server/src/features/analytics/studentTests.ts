@@ -13,12 +13,14 @@ import {
 } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
+import { recipients } from '../policy/assigned'
+import { GIVEN_STATUSES, readNameable } from '../policy/items'
 import { keyOf, readTopicNames, topicKeyOf } from './keys'
-import { readNameable, readStandIns } from './nameable'
+import { readStandIns } from './nameable'
 import { eachStanding } from './results'
 import { slicePage } from './slicePage'
 import { readTestWork } from './testWork'
-import { readNames, recipients, studentsIn, type View } from './view'
+import { readNames, studentsIn, type View } from './view'
 import { addWhereabouts } from './whereabouts'
 
 const TESTS_PER_QUERY = 500
@@ -83,7 +85,7 @@ async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
         const test = tests.get(testId)
         if (!test) return []
         const work = workOf(studentId, test)
-        const withdrawn = !work.attemptId && ['draft', 'archived'].includes(test.status)
+        const withdrawn = !work.attemptId && !GIVEN_STATUSES.includes(test.status)
         if (withdrawn || !isInPeriod(test, work, view.filter)) return []
         const date = work.finishedAt ? Date.parse(work.finishedAt) : test.createdAt
         const shown = nameable.has(testId)

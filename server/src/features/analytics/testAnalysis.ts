@@ -10,13 +10,14 @@ import {
 import { sql } from 'kysely'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
-import { findItem, mayChange } from '../items/access'
+import { findItem } from '../items/access'
+import { countableStudents } from '../policy/analytics'
+import { mayChange } from '../policy/items'
 import { inIdOrder } from './record'
 import { readTestWork } from './testWork'
 import {
   ALL_TIME,
   audienceWithin,
-  countableStudents,
   countEach,
   readNames,
   resultsIn,

@@ -1,6 +1,8 @@
 import type { AnalyticsParams, TopicFilter } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
-import { visibleStudentIds } from '../roster/visibility'
+import { countableStudents } from '../policy/analytics'
+import { recipients } from '../policy/assigned'
+import { activeStudents, onlyVisible, type Students } from '../policy/people'
 
 /** A set of students that the caller may look at, and the results that count. Plain data, for workers. */
 export interface View extends AnalyticsParams {
@@ -42,40 +44,11 @@ export const isWide = ({ scope }: AnalyticsParams) => scope === 'school' || scop
 export const isFiltered = ({ filter }: View) =>
   Boolean(filter.testId ?? filter.subjectKey) || filter.from > -Infinity || filter.to < Infinity
 
-export const activeStudents = (scope: NetworkScope) =>
-  scope.from('users').where('users.role', '=', 'student').where('users.active', '=', 1)
-
 export const membersOf = (scope: NetworkScope) =>
   scope
     .from('groupMembers')
     .select('groupMembers.userId')
     .where('groupMembers.role', '=', 'student')
-
-/** Two queries of who was given what: through a group, and by name. */
-export function recipients(scope: NetworkScope) {
-  const assignments = scope.from('assignments')
-  return [
-    assignments
-      .innerJoin('groupMembers', 'groupMembers.groupId', 'assignments.groupId')
-      .where('groupMembers.role', '=', 'student')
-      .select('groupMembers.userId as studentId'),
-    assignments
-      .innerJoin('assignmentStudents', 'assignmentStudents.assignmentId', 'assignments.id')
-      .select('assignmentStudents.studentId'),
-  ] as const
-}
-
-/** The students whom the caller may see even in totals. */
-export function countableStudents(scope: Scope) {
-  const students = activeStudents(scope)
-  if (scope.user.role === 'admin') return students
-  return students.where((user) =>
-    user.or([
-      user('users.schoolId', '=', scope.user.schoolId),
-      user('users.id', 'in', visibleStudentIds(scope)),
-    ]),
-  )
-}
 
 /** Whoever was given an item or worked on it, of those whom the caller may count. */
 function audienceOf(scope: Scope, itemId: string) {
@@ -108,18 +81,11 @@ export function studentsIn(scope: Scope, { scope: kind, scopeId }: AnalyticsPara
   }
 }
 
-export type Students = ReturnType<typeof activeStudents>
-
 export const studentIdsIn = (scope: Scope, view: AnalyticsParams) =>
   studentsIn(scope, view).select('users.id')
 
 /** A list that is not empty, or a subquery. */
 export type StudentIds = string[] | ReturnType<typeof studentIdsIn>
-
-export const onlyVisible = (scope: Scope, students: Students) =>
-  scope.user.role === 'admin'
-    ? students
-    : students.where('users.id', 'in', visibleStudentIds(scope))
 
 /** Those of `students` whom the caller may see by name, in the order of their names. */
 export const readNames = (scope: Scope, students: Students) =>

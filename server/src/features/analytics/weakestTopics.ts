@@ -7,9 +7,10 @@ import {
   type WeakestTopics,
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
+import { activeStudents } from '../policy/people'
 import { keyOf, readTopicNames } from './keys'
 import { readResults } from './results'
-import { activeStudents, membersOf } from './view'
+import { membersOf } from './view'
 
 const TOPICS_SHOWN = 5
 

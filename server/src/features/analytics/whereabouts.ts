@@ -1,6 +1,6 @@
 import { chunks, type Coverage, type ListedStudent, type Whereabouts } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { taughtGroupIds } from '../roster/visibility'
+import { taughtGroupIds } from '../policy/people'
 import type { View } from './view'
 
 const STUDENTS_PER_QUERY = 1000

@@ -1,11 +1,12 @@
 import { phrase, type ItemType } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { findItem, mayChange } from '../items/access'
+import { findItem } from '../items/access'
 import { assertReusable, copyItem } from '../items/copy'
 import type { Items } from '../items/library/search'
 import { statusAt } from '../items/status'
 import type { ItemRow } from '../items/tables'
+import { mayChange, ownedBy } from '../policy/items'
 
 /** An item of the caller's or from the Library, if it is published and open. */
 export async function loadAssignable(scope: Scope, type: ItemType, id: string) {
@@ -34,7 +35,7 @@ export async function idToAssign(scope: Scope, item: ItemRow) {
   if (!needsOwnCopy(scope, item)) return item.id
   const earlier = await untouchedCopies(scope.from('items'))
     .where('sourceId', '=', item.id)
-    .where('ownerId', '=', scope.user.id)
+    .where(ownedBy(scope))
     .where('createdAt', '>=', item.updatedAt)
     .executeTakeFirst()
   return (earlier ?? (await copyItem(scope, item, 'published'))).id

@@ -7,7 +7,8 @@ import {
 import type { Scope } from '../../platform/db/scope'
 import { searchItems, type Items } from '../items/library/search'
 import { statusColumn } from '../items/status'
-import { assertSeesStudents } from '../roster/visibility'
+import { itemsOnOffer, ownedBy } from '../policy/items'
+import { assertSeesStudents } from '../roster/access'
 import { idToAssign, loadAssignable, untouchedCopies } from './assignable'
 import { originColumn, studentsWithout, workSharedBy } from './sameWork'
 import { insertAssignment } from './store'
@@ -36,7 +37,7 @@ export const assignRemedial = (outer: Scope, request: RemedialRequest) =>
 /** The caller's copies that repeat an original among `items`, or a newer copy of it. */
 async function repeatsAmong(scope: Scope, items: Items) {
   const copies = await untouchedCopies(items)
-    .where('ownerId', '=', scope.user.id)
+    .where(ownedBy(scope))
     .orderBy('createdAt', 'desc')
     .orderBy('id')
     .execute()
@@ -58,10 +59,7 @@ export async function remedialChoices(
   { topic, studentIds = [], ...query }: RemedialChoicesRequest,
 ) {
   await assertSeesStudents(scope, studentIds)
-  let items = scope
-    .from('items')
-    .where((is) => is('ownerId', '=', scope.user.id).or('visibility', '=', 'shared'))
-    .where(statusColumn(scope.now()), '=', 'published')
+  let items = itemsOnOffer(scope).where(statusColumn(scope.now()), '=', 'published')
   if (topic) {
     const onTopic = scope
       .from('topics')

@@ -2,8 +2,9 @@ import { sql } from 'kysely'
 import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
-import { recipients } from '../analytics/view'
 import type { ItemRow } from '../items/tables'
+import { recipients } from '../policy/assigned'
+import { GIVEN_STATUSES } from '../policy/items'
 
 // An item and every copy that descends from it are one piece of work, which nobody is sent twice.
 
@@ -28,7 +29,7 @@ function workOf(scope: Scope, studentIds: string[], originIds?: string[]) {
     (assignments as typeof byName)
       .innerJoin('items', 'items.id', 'assignments.itemId')
       .select(originColumn.as('originId'))
-      .where('items.status', 'in', ['published', 'closed'])
+      .where('items.status', 'in', GIVEN_STATUSES)
       .$if(!!originIds, (query) => query.where('assignments.itemId', 'in', itemIds)),
   )
   return scope

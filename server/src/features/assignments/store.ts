@@ -9,42 +9,20 @@ import {
 import { readAllOf } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
-import { assignmentsOf, findItem } from '../items/access'
+import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { registerTopics } from '../items/topics'
 import { studentsOfGroups, unassigning } from '../items/unassigning'
 import { notifyOfWork } from '../notifications/notify'
-import {
-  assertSeesStudents,
-  assertTeachesGroups,
-  isVisibleStudent,
-  taughtGroupIds,
-} from '../roster/visibility'
+import { readableAssignments } from '../policy/assignments'
+import { isVisibleStudent } from '../policy/people'
+import { assertSeesStudents, assertTeachesGroups } from '../roster/access'
 import { idToAssign, loadAssignable, needsOwnCopy } from './assignable'
 import { studentsWithout } from './sameWork'
 
-function visibleTo(scope: Scope) {
-  const { id, role } = scope.user
-  if (role === 'admin') return scope.from('assignments')
-  if (role === 'student') {
-    return assignmentsOf(scope).where((is) =>
-      is(
-        is.selectFrom('items').select('status').whereRef('items.id', '=', 'assignments.itemId'),
-        '!=',
-        'draft',
-      ),
-    )
-  }
-  // A union, because PostgreSQL reads the whole table for an `or` with a subquery.
-  const ids = scope.from('assignments').select('assignments.id')
-  const made = ids.where('createdBy', '=', id)
-  const taught = ids.where('groupId', 'in', taughtGroupIds(scope))
-  return scope.from('assignments').where('assignments.id', 'in', made.unionAll(taught))
-}
-
 /** A student's own assignments; for a teacher, those that they made or that go to their groups. */
 export const visibleAssignments = (scope: Scope) =>
-  visibleTo(scope)
+  readableAssignments(scope)
     .selectAll('assignments')
     .select((sql) => [
       sql

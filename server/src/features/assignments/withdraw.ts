@@ -2,20 +2,20 @@ import { phrase } from '@hybrid-school/core'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { assertSeesStudents, enrolledGroupIds } from '../roster/visibility'
-import { readAssignment, unnameStudents, visibleAssignments } from './store'
+import { recipients } from '../policy/assigned'
+import { changeableAssignments } from '../policy/assignments'
+import { enrolledGroupIds, isStaff } from '../policy/people'
+import { assertSeesStudents } from '../roster/access'
+import { readAssignment, unnameStudents } from './store'
 
 /** Tells whether the caller could take one of these assignments back from one of its students. */
 export async function readWithdrawable(scope: Scope, assignmentIds: string[]) {
-  if (scope.user.role === 'student') return () => false
-  const mayChange = visibleAssignments(scope)
-    .clearSelect()
+  if (!isStaff(scope.user)) return () => false
+  const mayChange = changeableAssignments(scope)
     .select('assignments.id')
     .where('assignments.id', 'in', assignmentIds)
-  const inItsGroup = scope
-    .from('assignments')
-    .innerJoin('groupMembers', 'groupMembers.groupId', 'assignments.groupId')
-    .select('assignments.id')
+  const [inGroups] = recipients(scope)
+  const inItsGroup = inGroups
     .where('assignments.id', '=', sql.ref<string>('assignmentStudents.assignmentId'))
     .where('groupMembers.userId', '=', sql.ref<string>('assignmentStudents.studentId'))
   const named = await scope

@@ -3,9 +3,9 @@ import { closingTime, isPastGrace, isTestClosed, phrase } from '@hybrid-school/c
 import { toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { isAssigned } from '../items/access'
 import { findReceipt } from '../items/receipts'
 import type { ItemRow, ReceiptRow } from '../items/tables'
+import { mayWorkOn } from '../policy/items'
 import { asOf } from './provisional'
 import type { AttemptRow } from './tables'
 
@@ -14,8 +14,7 @@ export const clamp = (moment: number, earliest: number, latest: number) =>
 
 /** Answers 403 unless the item is the caller's to work on today. */
 export async function assertAssigned(scope: Scope, item: ItemRow) {
-  const withdrawn = item.status === 'draft' || item.status === 'archived'
-  if (withdrawn || !(await isAssigned(scope, item.id, scope.user.id))) {
+  if (!(await mayWorkOn(scope, item))) {
     throw new ApiError(
       'forbidden',
       phrase(

@@ -1,16 +1,13 @@
 import type { Attempt, AttemptQuery, Page } from '@hybrid-school/core'
 import { bytesIn, readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
-import { isVisibleStudent } from '../roster/visibility'
+import { visibleAttempts } from '../policy/work'
 import { presentAttempt } from './store'
 
 /** The attempts that the caller may see, the latest started first. */
 export async function listAttempts(scope: Scope, query: AttemptQuery): Promise<Page<Attempt>> {
   const { testId, studentId, state } = query
-  let rows = scope
-    .from('attempts')
-    .select(['id', bytesIn('answers').as('bytes')])
-    .where(isVisibleStudent(scope, 'attempts.studentId'))
+  let rows = visibleAttempts(scope).select(['id', bytesIn('answers').as('bytes')])
   if (testId) rows = rows.where('testId', '=', testId)
   if (studentId) rows = rows.where('studentId', '=', studentId)
   if (state) rows = rows.where('state', '=', state)

@@ -1,10 +1,10 @@
 import { attemptDeadline, GRACE_MS, isPastGrace } from '@hybrid-school/core'
-import { sql, type SqlBool } from 'kysely'
 import { NetworkScope } from '../../platform/db/scope'
 import { writeInSlices } from '../../platform/db/slices'
 import type { Services } from '../../platform/services'
 import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
+import { attemptEndsBefore } from '../policy/deadlines'
 import { attemptWithId, held, storeAttempt } from './store'
 import type { AttemptRow } from './tables'
 
@@ -40,11 +40,7 @@ export function asOf(now: number, attempt: AttemptRow, test: ItemRow): AttemptRo
 
 /** Narrows the search only; `asOf` has the last word, inside the write. */
 function findOutOfDate({ database, now }: Services) {
-  const cutoff = now() - GRACE_MS
-  const overdue = sql<SqlBool>`coalesce(
-    ${sql.ref('items.dueAt')} < ${cutoff} or ${sql.ref('items.closedAt')} < ${cutoff}
-    or ${sql.ref('attempts.startedAt')} + ${sql.ref('items.timeLimitMin')} * 60000 < ${cutoff},
-    false)`
+  const overdue = attemptEndsBefore(now() - GRACE_MS)
   return database.queries
     .selectFrom('attempts')
     .innerJoin('items', 'items.id', 'attempts.testId')

@@ -17,8 +17,8 @@ import { fromJson } from '../../platform/db/columns'
 import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
+import { attemptsToReview } from '../policy/work'
 import { languageOf } from '../roster/networks'
-import { visibleStudentIds } from '../roster/visibility'
 import { keptAnswersOf } from './otherAnswers'
 import { summarise, type AttemptOnTest } from './store'
 
@@ -33,23 +33,9 @@ function ofKind(eb: ExpressionBuilder<Tables, 'attempts'>, kind: ReviewKind | un
   return kind ? { essays, held, decided }[kind] : eb.or([essays, held])
 }
 
-/** A teacher reviews their own students on the tests that they wrote or assigned. */
-function reviewable(scope: Scope, kind: ReviewKind | undefined) {
-  const attempts = scope.from('attempts').where((eb) => ofKind(eb, kind))
-  if (scope.user.role === 'admin') return attempts
-  const written = scope.from('items').select('items.id').where('ownerId', '=', scope.user.id)
-  const assigned = scope
-    .from('assignments')
-    .select('itemId as id')
-    .where('createdBy', '=', scope.user.id)
-  return attempts
-    .where('testId', 'in', written.union(assigned))
-    .where('studentId', 'in', visibleStudentIds(scope))
-}
-
 /** What has waited longest comes first; of decided work, the newest. */
 export async function listForReview(scope: Scope, query: ReviewQuery): Promise<ReviewList> {
-  const attempts = reviewable(scope, query.kind)
+  const attempts = attemptsToReview(scope).where((eb) => ofKind(eb, query.kind))
   const rows = attempts
     .innerJoin('items', 'items.id', 'attempts.testId')
     .innerJoin('users', 'users.id', 'attempts.studentId')

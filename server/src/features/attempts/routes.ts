@@ -11,6 +11,7 @@ import type { Scope } from '../../platform/db/scope'
 import { STAFF, STUDENTS, type Routes } from '../../platform/http/routes'
 import { forgetAttempts } from '../analytics/record'
 import { notifyOfDecision } from '../notifications/notify'
+import { isStaff } from '../policy/people'
 import { decide } from './decisions'
 import { listAttempts } from './list'
 import { changeScores } from './overrides'
@@ -54,7 +55,7 @@ export const attemptRoutes: Routes = async (app) => {
     '/attempts/:id',
     { schema: { params: IdParams, body: AttemptChange, response } },
     async ({ scope, params, body }) => {
-      if (scope.user.role !== 'student') {
+      if (isStaff(scope.user)) {
         return toAttempt(await decide(scope, params.id, changeScores(body)))
       }
       const answers = body.answers ?? []

@@ -12,10 +12,13 @@ import { prepared, preparedWrite } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { counts, recordAttempts } from '../analytics/record'
-import { findItem, isAssigned } from '../items/access'
+import { findItem } from '../items/access'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
-import { assertSeesStudents } from '../roster/visibility'
+import { isAssigned } from '../policy/assigned'
+import { isStaff } from '../policy/people'
+import { maySeeWorkOf } from '../policy/work'
+import { assertSeesStudents } from '../roster/access'
 import { longScores } from './longMarking'
 import { declinedOf } from './otherAnswers'
 import type { AttemptRow } from './tables'
@@ -31,9 +34,10 @@ export const isUnfinished = ({ state, holdReason }: AttemptRow) =>
 
 /** Answers 403 unless the caller is the student, or staff who may see them. */
 export async function assertSeesWorkOf(scope: Scope, studentId: string) {
-  if (scope.user.role !== 'student') return assertSeesStudents(scope, [studentId])
-  if (studentId !== scope.user.id)
-    throw new ApiError('forbidden', phrase('This work is not yours.'))
+  if (await maySeeWorkOf(scope, studentId)) return
+  // Staff are told why: the student is not theirs, or is no longer a student.
+  if (isStaff(scope.user)) return assertSeesStudents(scope, [studentId])
+  throw new ApiError('forbidden', phrase('This work is not yours.'))
 }
 
 export const attemptWithId = prepared((scope, id: string) =>
@@ -172,7 +176,7 @@ export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
 
 /** As `toAttempt`, and tells a student in mid-test if the test is no longer theirs. */
 export async function presentAttempt(scope: Scope, work: AttemptOnTest): Promise<Attempt> {
-  const isSitting = scope.user.role === 'student' && isUnfinished(work.attempt)
-  const unassigned = isSitting && !(await isAssigned(scope, work.test.id))
+  const isSitting = !isStaff(scope.user) && isUnfinished(work.attempt)
+  const unassigned = isSitting && !(await isAssigned(scope, work.test.id, scope.user.id))
   return { ...toAttempt(work), ...(unassigned && { unassigned }) }
 }

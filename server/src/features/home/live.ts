@@ -1,7 +1,7 @@
 import { type HomeLiveSession, toInstant } from '@hybrid-school/core'
 import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
-import { enrolledGroupIds } from '../roster/visibility'
+import { enrolledGroupIds } from '../policy/people'
 
 const MAX_SHOWN = 20
 
@@ -11,7 +11,7 @@ const unfinished = prepared((scope, studentId: string, now: number) =>
     .innerJoin('users', 'users.id', 'teacherId')
     .select(['liveSessions.id', 'title', 'displayName as teacherName', 'startAt', 'durationMin'])
     .select('state')
-    .where('groupId', 'in', enrolledGroupIds(scope as Scope, studentId))
+    .where('groupId', 'in', enrolledGroupIds(scope, studentId))
     .where('endsAt', '>', now)
     .orderBy('startAt')
     .limit(MAX_SHOWN),

@@ -11,8 +11,10 @@ import { listed } from '../../platform/db/lists'
 import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import { slicePage } from '../analytics/slicePage'
-import { selectAssigned } from '../items/access'
 import { statusAt } from '../items/status'
+import { selectAssigned } from '../policy/assigned'
+import { staysOpenUntil } from '../policy/deadlines'
+import { GIVEN_STATUSES } from '../policy/items'
 
 const MISSED_TEST_STAYS_MS = 14 * DAY_MS
 
@@ -35,16 +37,14 @@ const assignedWork = prepared((scope, studentId: string, missedSince: number) =>
         'assignments.itemId',
         fn.coalesce('attempts.submittedAt', 'progress.finishedAt').as('finishedAt'),
       ])
-      .where('status', 'in', ['published', 'closed'])
-      .where((is) => {
-        const notLongAgo = (column: 'dueAt' | 'closedAt') =>
-          is(column, 'is', null).or(column, '>=', missedSince)
-        return is.or([
+      .where('status', 'in', GIVEN_STATUSES)
+      .where((is) =>
+        is.or([
           is('itemType', '=', 'class'),
           is('attempts.submittedAt', 'is not', null),
-          is.and([notLongAgo('dueAt'), notLongAgo('closedAt')]),
-        ])
-      }),
+          staysOpenUntil(missedSince),
+        ]),
+      ),
   ),
 )
 

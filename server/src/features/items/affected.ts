@@ -1,8 +1,8 @@
 import type { AffectedStudents } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
-import { visibleStudentIds } from '../roster/visibility'
-import { assignedStudents } from './access'
+import { assignedStudents, recipients } from '../policy/assigned'
+import { visibleStudentIds } from '../policy/people'
 import { planGroups } from './groups'
 import type { ItemRow } from './tables'
 
@@ -12,8 +12,10 @@ const MAX_NAMES = 5
 async function studentsLosing(scope: Scope, itemId: string, groupIds: string[]) {
   const { added, removed } = await planGroups(scope, itemId, groupIds)
   if (removed.length === 0) return undefined
+  const [inGroups, byName] = recipients(scope)
   const staying = scope
     .from('assignments')
+    .select('assignments.id')
     .where('assignments.itemId', '=', itemId)
     .where((is) =>
       is.or([
@@ -22,22 +24,11 @@ async function studentsLosing(scope: Scope, itemId: string, groupIds: string[]) 
         is('assignments.groupId', 'not in', removed),
       ]),
     )
-  const byGroup = scope
-    .from('groupMembers')
-    .select('userId')
-    .where((is) =>
-      is.or([
-        is('groupId', 'in', staying.select('assignments.groupId')),
-        ...(added.length > 0 ? [is('groupId', 'in', added)] : []),
-      ]),
-    )
-  const byName = scope
-    .from('assignmentStudents')
-    .select('studentId')
-    .where('assignmentId', 'in', staying.select('assignments.id'))
+  const joining = scope.from('groupMembers').select('userId').where('groupId', 'in', added)
   return assignedStudents(scope, itemId)
-    .where('users.id', 'not in', byGroup)
-    .where('users.id', 'not in', byName)
+    .where('users.id', 'not in', inGroups.where('assignments.id', 'in', staying))
+    .where('users.id', 'not in', byName.where('assignments.id', 'in', staying))
+    .$if(added.length > 0, (students) => students.where('users.id', 'not in', joining))
 }
 
 /** Two subqueries of student ids. */

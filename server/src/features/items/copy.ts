@@ -3,14 +3,14 @@ import { phrase, type BlockInput } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { isInLibrary, mayChange } from './access'
+import { mayReuse } from '../policy/items'
 import type { CleanBlocks } from './classes/cleanBlocks'
 import { createItem } from './save'
 import type { ItemRow } from './tables'
 
 /** A teacher can read a colleague's private item that their students have, but not pass it on. */
 export function assertReusable(scope: Scope, item: ItemRow) {
-  if (mayChange(scope, item) || isInLibrary(item)) return
+  if (mayReuse(scope, item)) return
   throw new ApiError(
     'forbidden',
     phrase(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
-import { assertTeachesGroups, taughtGroupIds } from '../roster/visibility'
+import { taughtGroupIds } from '../policy/people'
+import { assertTeachesGroups } from '../roster/access'
 import { studentsOfGroups, unassigning } from './unassigning'
 
 /** Some 2,000 students. */

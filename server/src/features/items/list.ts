@@ -4,7 +4,8 @@ import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { containsWords } from '../../platform/db/search'
 import type { Tables } from '../../platform/db/tables'
-import { assignmentsOf } from './access'
+import { changeableItems, itemsToWorkOn } from '../policy/items'
+import { isStaff } from '../policy/people'
 import { readGroupIds } from './groups'
 import { SUMMARY_COLUMNS, toSummary } from './present'
 import { statusColumn } from './status'
@@ -24,15 +25,6 @@ export const ownerNameColumn = (sql: ExpressionBuilder<Tables, 'items'>) =>
     .$asScalar()
     .as('ownerName')
 
-function listedFor(scope: Scope) {
-  const items = scope.from('items')
-  if (scope.user.role === 'admin') return items
-  if (scope.user.role === 'teacher') return items.where('ownerId', '=', scope.user.id)
-  return items
-    .where('id', 'in', assignmentsOf(scope).select('itemId'))
-    .where('status', 'in', ['published', 'closed'])
-}
-
 /** A teacher's own items, those assigned to a student, or all for an administrator. */
 export async function listItems(
   scope: Scope,
@@ -40,7 +32,7 @@ export async function listItems(
   { q, status, ...paging }: ItemListQuery,
 ) {
   const now = scope.now()
-  let items = listedFor(scope)
+  let items = (isStaff(scope.user) ? changeableItems(scope) : itemsToWorkOn(scope))
     .select(SUMMARY_COLUMNS)
     .select(ownerNameColumn)
     .where('itemType', '=', type)

@@ -14,6 +14,7 @@ import { ApiError } from '../../platform/http/apiError'
 import { noteTestChange } from '../attempts/testChanges'
 import { linkMedia } from '../media/links'
 import { notifyOfWork } from '../notifications/notify'
+import { isOwner } from '../policy/items'
 import { reconsiderFinished } from '../progress/finishing'
 import { loadOwnItem } from './access'
 import { checkBlocks, toStoredBlocks } from './classes/blocks'
@@ -182,7 +183,7 @@ export const createItem = (
       .where('id', '=', id)
       .executeTakeFirst()
     if (!taken) return save(scope, emptyDraft(scope, type, id, source), fields)
-    if (taken.ownerId !== scope.user.id || taken.itemType !== type) {
+    if (!isOwner(scope, taken) || taken.itemType !== type) {
       throw new ApiError('conflict', phrase('This id is in use. Leave it out to get a new one.'), {
         field: 'id',
       })

@@ -3,6 +3,7 @@ import type { ExpressionBuilder } from 'kysely'
 import type { Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError } from '../../platform/http/apiError'
+import { staysOpenUntil } from '../policy/deadlines'
 import { hasReachedStudents } from './receipts'
 import type { ItemRow } from './tables'
 
@@ -22,7 +23,7 @@ export const statusColumn = (now: number) => (sql: ExpressionBuilder<Tables, 'it
       sql.and([
         sql('items.itemType', '=', 'test'),
         sql('items.status', '=', 'published'),
-        sql('items.dueAt', '<', now),
+        sql.not(staysOpenUntil(now)),
       ]),
     )
     .then('closed')

@@ -1,9 +1,8 @@
 import type { SelectQueryBuilder } from 'kysely'
-import { recipients } from '../analytics/view'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { notifyOfDecision } from '../notifications/notify'
-import { assignedStudents, reachingStudent } from './access'
+import { assignedStudents, isAssigned, recipients } from '../policy/assigned'
 import { statusColumn } from './status'
 import type { ItemRow, ReceiptRow } from './tables'
 
@@ -132,5 +131,5 @@ export async function tellOfArchiving(scope: NetworkScope, item: ItemRow) {
 export async function unassignedAt(scope: NetworkScope, receipt: ReceiptRow) {
   const { itemId, studentId, lastAssignedAt } = receipt
   if (lastAssignedAt === null) return null
-  return (await reachingStudent(scope, itemId, studentId)).length > 0 ? null : lastAssignedAt
+  return (await isAssigned(scope, itemId, studentId)) ? null : lastAssignedAt
 }

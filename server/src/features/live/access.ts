@@ -2,6 +2,7 @@ import { liveStateAt, phrase } from '@hybrid-school/core'
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
+import { mayAttend } from '../policy/live'
 
 /** Sessions, with the names of their group and teacher. */
 export const namedSessions = (scope: NetworkScope) =>
@@ -24,27 +25,9 @@ export async function findSession(scope: NetworkScope, id: string) {
   return session && { ...session, state: liveStateAt(session, scope.now()) }
 }
 
-const membership = prepared((scope, groupId: string, userId: string) =>
-  scope
-    .from('groupMembers')
-    .select('role')
-    .where('groupId', '=', groupId)
-    .where('userId', '=', userId),
-)
-
 /** A session is open to its group's students and teachers, and to administrators. */
 export async function loadSession(scope: Scope, id: string): Promise<NamedSession> {
   const session = found(await findSession(scope, id), phrase('There is no such live class.'))
-  const { user } = scope
-  if (user.role === 'admin' || (await membership(scope, session.groupId, user.id)).length > 0) {
-    return session
-  }
+  if (await mayAttend(scope, session)) return session
   throw new ApiError('forbidden', phrase('This live class is for a group that you are not in.'))
 }
-
-const members = prepared((scope, groupId: string) =>
-  scope.from('groupMembers').select('userId').where('groupId', '=', groupId),
-)
-
-export const memberIdsOf = async (scope: NetworkScope, groupId: string) =>
-  new Set((await members(scope, groupId)).map(({ userId }) => userId))

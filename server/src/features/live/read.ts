@@ -6,7 +6,7 @@ import {
 } from '@hybrid-school/core'
 import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
-import { enrolledGroupIds, taughtGroupIds } from '../roster/visibility'
+import { attendedGroupIds } from '../policy/live'
 import { type NamedSession, namedSessions } from './access'
 
 export const toLiveSession = (row: NamedSession, now: number): LiveSession => ({
@@ -25,9 +25,8 @@ export const toLiveSession = (row: NamedSession, now: number): LiveSession => ({
 
 export async function listSessions(scope: Scope, { when, groupId, ...page }: LiveSessionQuery) {
   const now = scope.now()
-  const ownGroups = scope.user.role === 'student' ? enrolledGroupIds(scope) : taughtGroupIds(scope)
   let sessions = namedSessions(scope)
-    .where('groupId', 'in', ownGroups)
+    .where('groupId', 'in', attendedGroupIds(scope))
     .where('endsAt', when === 'upcoming' ? '>' : '<=', now)
   if (groupId) sessions = sessions.where('groupId', '=', groupId)
   const { items, nextCursor } = await readPage(sessions, page, {

@@ -1,7 +1,8 @@
 import { mediaIdOf, phrase, sum, uploadSizeProblem, type Block } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { findMedia, mayUseMedia } from './access'
+import { mayUseMedia } from '../policy/media'
+import { findMedia } from './access'
 import { servedVersions } from './files'
 import type { MediaRow } from './tables'
 

@@ -14,6 +14,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { STAFF, type Routes } from '../../platform/http/routes'
+import { mayResumeUpload } from '../policy/media'
 import { findMedia } from './access'
 import type { MediaRow } from './tables'
 import type { Uploads } from './uploads'
@@ -54,7 +55,7 @@ function toWebRequest({ method, url, headers, raw }: FastifyRequest) {
 
 async function loadOwnUpload(scope: Scope, id: string) {
   const media = found(await findMedia(scope, id), phrase('There is no such upload.'))
-  if (media.ownerId === scope.user.id) return media
+  if (mayResumeUpload(scope, media)) return media
   throw new ApiError(
     'forbidden',
     phrase('Only the person who began this upload can go on with it.'),

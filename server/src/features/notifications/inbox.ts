@@ -13,7 +13,8 @@ import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import type { Topic } from '../../platform/events/events'
 import type { Services } from '../../platform/services'
-import { selectAssigned } from '../items/access'
+import { selectAssigned } from '../policy/assigned'
+import { GIVEN_STATUSES } from '../policy/items'
 import { WORK_KINDS } from './notify'
 import type { NotificationRow } from './tables'
 
@@ -40,7 +41,7 @@ function standing(scope: NetworkScope, userId: string, ids: ReturnType<typeof ad
       .innerJoin('items', 'items.id', 'assignments.itemId')
       .select('assignments.id')
       .where('assignments.itemId', '=', sql.ref<string>('notifications.itemId'))
-      .where('items.status', 'in', ['published', 'closed']),
+      .where('items.status', 'in', GIVEN_STATUSES),
   )
   return scope
     .from('notifications')

@@ -10,7 +10,7 @@ import { bytesIn, readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { found } from '../../platform/http/apiError'
 import { assertSeesWorkOf } from '../attempts/store'
-import { isVisibleStudent } from '../roster/visibility'
+import { visibleProgress } from '../policy/work'
 
 /** Progress as it is shown: over the blocks that the class has today. */
 export function overBlocks(blockIds: string[], progress: Omit<Progress, 'percent'>): Progress {
@@ -51,14 +51,11 @@ export async function loadProgress(scope: Scope, id: string): Promise<Progress> 
 }
 
 export async function listProgress(scope: Scope, query: ProgressQuery): Promise<Page<Progress>> {
-  let rows = scope
-    .from('progress')
-    .select([
-      'id',
-      bytesIn('answers').as('answerBytes'),
-      bytesIn('completedBlockIds').as('idBytes'),
-    ])
-    .where(isVisibleStudent(scope, 'progress.studentId'))
+  let rows = visibleProgress(scope).select([
+    'id',
+    bytesIn('answers').as('answerBytes'),
+    bytesIn('completedBlockIds').as('idBytes'),
+  ])
   if (query.classId) rows = rows.where('progress.classId', '=', query.classId)
   if (query.studentId) rows = rows.where('progress.studentId', '=', query.studentId)
   const page = await readPage(

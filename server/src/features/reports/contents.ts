@@ -15,7 +15,8 @@ import { readOverview } from '../analytics/overview'
 import { readUnassessed, readStudentTests } from '../analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
 import { itemViewOf, type View } from '../analytics/view'
-import { findItem, mayRead } from '../items/access'
+import { findItem } from '../items/access'
+import { mayRead } from '../policy/items'
 import { localeOf } from '../roster/readerLocale'
 
 export const EVERYTHING = { limit: Infinity }

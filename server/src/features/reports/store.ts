@@ -6,10 +6,15 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { countOne, isUsedUp, LIMITS } from '../../platform/http/countedLimits'
 import { enqueueJob, type JobKind } from '../../platform/jobs/queue'
 import type { Services } from '../../platform/services'
-import { mayNameAllWorkOf, readNameable } from '../analytics/nameable'
 import { checkCoverage } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import { studentIdsIn, type View } from '../analytics/view'
+import {
+  mayChangeReport,
+  mayReadEveryReport,
+  mayReadReport,
+  reportsMade,
+} from '../policy/analytics'
 
 export const REPORT_LIFETIME_MS = 30 * DAY_MS
 
@@ -19,8 +24,8 @@ export const EXPIRE_REPORT: JobKind<ReportRef> = 'reports.expire'
 
 export const pdfKey = (id: string) => `reports/${id}.pdf`
 
-const currentReports = (scope: Scope) =>
-  scope.from('reports').where('createdAt', '>', scope.now() - REPORT_LIFETIME_MS)
+const current = (scope: Scope, reports = scope.from('reports')) =>
+  reports.where('createdAt', '>', scope.now() - REPORT_LIFETIME_MS)
 
 export async function assertBelowRateLimit(scope: Scope) {
   if (await isUsedUp(scope.acrossNetworks, 'reportsMade', scope.user.id, scope.now())) {
@@ -62,37 +67,24 @@ export async function removeReport(services: Services, { id, networkId }: Report
 }
 
 export const listOwnReports = (scope: Scope, page: PageQuery) =>
-  readPage(
-    currentReports(scope)
-      .selectAll()
-      .where('createdBy', '=', scope.user.id)
-      .where('creatorRole', '=', scope.user.role),
-    page,
-    { by: 'createdAt', holds: 'number', id: 'id', direction: 'desc' },
-  )
-
-const isOwn = ({ user }: Scope, report: ReportRow) =>
-  user.role === 'admin' || (report.createdBy === user.id && report.creatorRole === user.role)
-
-/** Whether somebody else's report can name nobody and nothing that the caller may not know of. */
-async function revealsNothing(scope: Scope, report: ReportRow) {
-  // Any wider report names the students that its maker may see, who are not everybody's.
-  if (report.scope !== 'student' && report.scope !== 'group') return false
-  if (report.testId && !(await readNameable(scope, [report.testId])).size) return false
-  return mayNameAllWorkOf(scope, studentIdsIn(scope, report))
-}
+  readPage(current(scope, reportsMade(scope)).selectAll(), page, {
+    by: 'createdAt',
+    holds: 'number',
+    id: 'id',
+    direction: 'desc',
+  })
 
 export async function loadReport(scope: Scope, id: string) {
-  const row = await currentReports(scope).selectAll().where('id', '=', id).executeTakeFirst()
+  const row = await current(scope).selectAll().where('id', '=', id).executeTakeFirst()
   const report = found(row, phrase('There is no such report.'))
-  if (scope.user.role === 'admin') return report
+  if (mayReadEveryReport(scope.user)) return report
   await checkCoverage(scope, report)
-  if (isOwn(scope, report) || (await revealsNothing(scope, report))) return report
+  if (await mayReadReport(scope, report, studentIdsIn(scope, report))) return report
   throw new ApiError('forbidden', phrase('This report is not yours to see. Export your own.'))
 }
 
 export async function loadOwnReport(scope: Scope, id: string) {
   const report = await loadReport(scope, id)
-  if (isOwn(scope, report)) return report
+  if (mayChangeReport(scope, report)) return report
   throw new ApiError('forbidden', phrase('Only its maker can change this report.'))
 }

@@ -13,10 +13,11 @@ import { nameColumns } from '../../platform/db/search'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError, found } from '../../platform/http/apiError'
 import { announceAccessChange } from '../auth/accessEvents'
+import { taughtGroupIds } from '../policy/people'
 import { pageByName } from './lists'
 import { asMembers, changeMembers, planMembers, readMembers } from './members'
 import { findSchool } from './schools'
-import { assertTeachesGroups, taughtGroupIds } from './visibility'
+import { assertTeachesGroups } from './access'
 
 const editableColumns = ({ schoolId, name, gradeLevel = '' }: NewGroup) => ({
   schoolId,

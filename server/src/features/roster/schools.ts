@@ -3,9 +3,9 @@ import { fold, phrase, type NewSchool, type School, type SchoolQuery } from '@hy
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { nameColumns } from '../../platform/db/search'
 import { ApiError, found } from '../../platform/http/apiError'
+import { visibleSchools } from '../policy/people'
 import { pageByName } from './lists'
 import { deleteUnlessUsed } from './removal'
-import { taughtGroupIds } from './visibility'
 
 export const newSchoolRow = (name: string) => ({ id: randomUUID(), name, ...nameColumns(name) })
 
@@ -14,17 +14,6 @@ export async function findSchool(scope: NetworkScope, id: string) {
     await scope.from('schools').selectAll().where('id', '=', id).executeTakeFirst(),
     phrase('There is no such school.'),
   )
-}
-
-/** Everyone sees their own school, and a teacher also those where they teach a group. */
-function visibleSchools(scope: Scope) {
-  const schools = scope.from('schools').selectAll()
-  if (scope.user.role === 'admin') return schools
-  const taughtAt = scope
-    .from('groups')
-    .select('schoolId')
-    .where('groups.id', 'in', taughtGroupIds(scope))
-  return schools.where((row) => row('id', '=', scope.user.schoolId).or('id', 'in', taughtAt))
 }
 
 export const listSchools = (scope: Scope, query: SchoolQuery) =>

@@ -16,10 +16,11 @@ import { recordRosterChange } from '../analytics/record'
 import { announceAccessChange } from '../auth/accessEvents'
 import { endSignIns } from '../auth/tokens'
 import { itemsOfGroups, unassigning } from '../items/unassigning'
+import { visibleUsers } from '../policy/people'
 import { pageByName } from './lists'
 import { deleteUnlessUsed } from './removal'
 import { findSchool } from './schools'
-import { assertTeachesGroups, taughtGroupIds } from './visibility'
+import { assertTeachesGroups } from './access'
 
 /** The same words whichever network holds the address, so that they say nothing of it. */
 export const ADDRESS_TAKEN = phrase('This e-mail address already has an account.')
@@ -52,17 +53,6 @@ export async function findUser(scope: NetworkScope, id: string) {
       phrase('There is no such user.'),
     ),
   )
-}
-
-/** Everyone sees themself, and a teacher also the members of the groups that they teach. */
-function visibleUsers(scope: Scope) {
-  const users = scope.from('users').selectAll()
-  if (scope.user.role === 'admin') return users
-  const members = scope
-    .from('groupMembers')
-    .select('userId')
-    .where('groupId', 'in', taughtGroupIds(scope))
-  return users.where((row) => row('id', '=', scope.user.id).or('id', 'in', members))
 }
 
 export async function listUsers(scope: Scope, query: UserQuery) {

@@ -1,6 +1,7 @@
 import { LibraryPage, LibraryQuery } from '@hybrid-school/core'
 import { STAFF, type Routes } from '../../../platform/http/routes'
-import { searchItems, sharedItems } from './search'
+import { libraryItems } from '../../policy/items'
+import { searchItems } from './search'
 
 export const libraryRoutes: Routes = async (app) => {
   app.get(
@@ -9,6 +10,6 @@ export const libraryRoutes: Routes = async (app) => {
       config: { access: STAFF },
       schema: { querystring: LibraryQuery, response: { 200: LibraryPage } },
     },
-    ({ scope, query }) => searchItems(sharedItems(scope), query),
+    ({ scope, query }) => searchItems(libraryItems(scope), query),
   )
 }

@@ -8,14 +8,11 @@ import {
 } from '@hybrid-school/core'
 import { fromJson } from '../../../platform/db/columns'
 import { readPage } from '../../../platform/db/paging'
-import type { NetworkScope } from '../../../platform/db/scope'
 import { containsWords } from '../../../platform/db/search'
+import { libraryItems } from '../../policy/items'
 import { NEWEST_FIRST, ownerNameColumn } from '../list'
 
-export const sharedItems = (scope: NetworkScope) =>
-  scope.from('items').where('visibility', '=', 'shared').where('status', '!=', 'archived')
-
-export type Items = ReturnType<typeof sharedItems>
+export type Items = ReturnType<typeof libraryItems>
 
 /** One entry for all the spellings of a value, as teachers type "Maths" and "maths". */
 function distinctValues(values: string[]) {

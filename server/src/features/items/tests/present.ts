@@ -2,14 +2,15 @@ import { phrase, type ShownQuestion, type Test, toInstantOrNull } from '@hybrid-
 import { fromJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
-import { findOwnAttempt } from '../access'
+import { isStaff } from '../../policy/people'
+import { findOwnAttempt, isKeyOpenTo } from '../../policy/work'
 import { summarise } from '../present'
 import { statusAt } from '../status'
 import type { ItemRow } from '../tables'
 
 async function questionsFor(scope: Scope, test: ItemRow): Promise<ShownQuestion[]> {
   const questions = fromJson(test.questions)
-  if (scope.user.role !== 'student') return questions
+  if (isStaff(scope.user)) return questions
 
   const attempt = await findOwnAttempt(scope, test.id)
   if (!attempt && statusAt(test, scope.now()) !== 'published') {
@@ -18,8 +19,7 @@ async function questionsFor(scope: Scope, test: ItemRow): Promise<ShownQuestion[
   // Reading the questions before the timer runs would be extra time.
   if (!attempt && test.timeLimitMin !== null) return []
 
-  const handedIn = attempt && attempt.state !== 'inProgress' && attempt.holdReason !== 'provisional'
-  if (handedIn && test.answersReleasedAt !== null) return questions
+  if (isKeyOpenTo(attempt, test)) return questions
   // Naming what is sent, not what is withheld, keeps any field added later a secret.
   return questions.map(({ id, kind, prompt, options, points, topic }) => ({
     id,

@@ -3,8 +3,9 @@ import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import { STAFF, type Routes } from '../../../platform/http/routes'
 import { readDevices } from '../../analytics/testWork'
-import { visibleStudentIds } from '../../roster/visibility'
-import { assignedStudents, loadOwnItem } from '../access'
+import { assignedStudents } from '../../policy/assigned'
+import { visibleStudentIds } from '../../policy/people'
+import { loadOwnItem } from '../access'
 import { presentTest } from './present'
 
 /** Those who opened or started the test, and whose own submission has not arrived. */

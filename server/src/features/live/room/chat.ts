@@ -3,6 +3,8 @@ import { readPage } from '../../../platform/db/paging'
 import { prepared, preparedWrite } from '../../../platform/db/prepared'
 import type { Caller, NetworkScope, NewRow } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
+import { mayModerate } from '../../policy/live'
+import { isStaff } from '../../policy/people'
 import { findSession } from '../access'
 import { announceRoomChange } from '../changes'
 import type { RoomScope } from './roomScope'
@@ -41,7 +43,7 @@ type MessageRow = Awaited<ReturnType<typeof messagesAfter>>[number]
 
 const toChatMessage = ({ role, sentAt, ...row }: MessageRow): ChatMessage => ({
   ...row,
-  fromStaff: role !== 'student',
+  fromStaff: isStaff({ role }),
   sentAt: toInstant(sentAt),
 })
 
@@ -75,7 +77,7 @@ export const storeChat = (outer: RoomScope, sender: Caller, id: string, text: st
 
     const { muted, lastSeq } = await loadOpenSession(scope)
     const sentAt = scope.now()
-    if (sender.role === 'student') {
+    if (!mayModerate(sender)) {
       if (muted) throw new ApiError('forbidden', phrase('The teacher has muted the chat.'))
       // Counted from the stored messages, so that it holds across sockets and processes.
       const recent = await sentSince(scope, sender.id, sentAt - 60_000)

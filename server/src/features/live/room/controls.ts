@@ -2,6 +2,7 @@ import { phrase } from '@hybrid-school/core'
 import { toFlag } from '../../../platform/db/columns'
 import type { Caller } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
+import { mayModerate, maySetHand } from '../../policy/live'
 import { announceRoomChange } from '../changes'
 import { loadOpenSession } from './chat'
 import type { RoomScope } from './roomScope'
@@ -9,7 +10,7 @@ import type { RoomScope } from './roomScope'
 /** A hand that is up already keeps its place in the queue. */
 export const setHand = (outer: RoomScope, by: Caller, raised: boolean, userId = by.id) =>
   outer.writeInTurn(async (scope) => {
-    if (userId !== by.id && (raised || by.role === 'student')) {
+    if (!maySetHand(by, userId, raised)) {
       throw new ApiError('forbidden', phrase('This hand is not yours.'))
     }
     const { sessionId } = scope
@@ -30,7 +31,7 @@ export const setHand = (outer: RoomScope, by: Caller, raised: boolean, userId = 
 
 export const setMuted = (outer: RoomScope, by: Caller, muted: boolean) =>
   outer.writeInTurn(async (scope) => {
-    if (by.role === 'student')
+    if (!mayModerate(by))
       throw new ApiError('forbidden', phrase('Only a teacher can mute the chat.'))
     const { id } = await loadOpenSession(scope)
     await scope

@@ -3,7 +3,9 @@ import type { ServerEvent } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
 import { coalesce } from '../../../platform/socket/coalesce'
 import { broadcast, type Connection, encode } from '../../../platform/socket/connection'
-import { findSession, memberIdsOf, type NamedSession } from '../access'
+import { readMayAttend } from '../../policy/live'
+import { isStaff } from '../../policy/people'
+import { findSession, type NamedSession } from '../access'
 import type { RoomPart } from '../changes'
 import { toLiveSession } from '../read'
 import type { Attendee } from '../tables'
@@ -53,8 +55,8 @@ export class Room {
   has = (connection: Connection) => this.seats.has(connection)
 
   enter(connection: Connection, displayName: string, afterSeq: number) {
-    const { id: userId, role } = connection.user
-    this.seats.set(connection, { userId, displayName, isStaff: role !== 'student', afterSeq })
+    const { user } = connection
+    this.seats.set(connection, { userId: user.id, displayName, isStaff: isStaff(user), afterSeq })
     // The class may have ended, or the group changed, since their right to join was read.
     this.stale.add('session').add('members')
     this.changed('people')
@@ -136,9 +138,9 @@ export class Room {
   }
 
   private async dropOutsiders() {
-    const seated = [...this.seats.keys()].filter(({ user }) => user.role !== 'admin')
-    const memberIds = await memberIdsOf(this.scope, this.session.groupId)
-    const outsiders = seated.filter((it) => this.has(it) && !memberIds.has(it.user.id))
+    const seated = [...this.seats.keys()]
+    const mayStay = await readMayAttend(this.scope, this.session.groupId)
+    const outsiders = seated.filter((it) => this.has(it) && !mayStay(it.user))
     this.dismiss(outsiders, 'removed')
   }
 

@@ -18,6 +18,7 @@ import { ApiError, found } from '../../../platform/http/apiError'
 import { STAFF, type Routes } from '../../../platform/http/routes'
 import { scopeForUser } from '../../auth/guard'
 import { isFfmpegInstalled } from '../../media/ffmpeg'
+import { maySendVideo } from '../../policy/live'
 import { loadSession } from '../access'
 import { Broadcasts } from './broadcasts'
 import { assertVideo, storeClip } from './clips'
@@ -86,8 +87,9 @@ export const liveStreamRoutes: Routes = async (app) => {
       },
     },
     async ({ scope, params, query, body }, reply) => {
-      const { id, state, teacherId } = await loadSession(scope, params.id)
-      if (teacherId !== scope.user.id) {
+      const session = await loadSession(scope, params.id)
+      const { id, state } = session
+      if (!maySendVideo(scope.user, session)) {
         throw new ApiError(
           'forbidden',
           phrase('Only the teacher who started this class sends its video.'),

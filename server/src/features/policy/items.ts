@@ -1,0 +1,126 @@
+import type { ItemStatus } from '@hybrid-school/core'
+import type { ExpressionBuilder } from 'kysely'
+import { toJson } from '../../platform/db/columns'
+import { listed } from '../../platform/db/lists'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import type { Tables } from '../../platform/db/tables'
+import type { ItemRow } from '../items/tables'
+import { assignmentsOf, isAssigned } from './assigned'
+import { isStaff, taughtGroupIds } from './people'
+import { findOwnAttempt, takenTestIds } from './work'
+
+type ItemFilter = ExpressionBuilder<Tables, 'items'>
+
+// Owning
+
+export const isOwner = ({ user }: Scope, item: Pick<ItemRow, 'ownerId'>) => item.ownerId === user.id
+
+export const ownedBy = (scope: Scope) => (is: ItemFilter) => is('items.ownerId', '=', scope.user.id)
+
+// Changing: its owner, while they are staff, and administrators.
+
+export const mayChange = (scope: Scope, item: ItemRow) =>
+  scope.user.role === 'admin' || (isStaff(scope.user) && isOwner(scope, item))
+
+export function changeableItems(scope: Scope) {
+  const items = scope.from('items')
+  if (scope.user.role === 'admin') return items
+  return items.where(isStaff(scope.user) ? ownedBy(scope) : (is) => is.lit(false))
+}
+
+// The Library
+
+export const isInLibrary = (item: ItemRow) =>
+  item.visibility === 'shared' && item.status !== 'archived'
+
+const inLibrary = (is: ItemFilter) =>
+  is('items.visibility', '=', 'shared').and('items.status', '!=', 'archived')
+
+export const libraryItems = (scope: NetworkScope) => scope.from('items').where(inLibrary)
+
+// Copying and assigning. A teacher can read a private item that their group has, but not pass it on.
+
+export const mayReuse = (scope: Scope, item: ItemRow) =>
+  mayChange(scope, item) || (isStaff(scope.user) && isInLibrary(item))
+
+/** What staff are offered. An administrator may also reuse others' private items, but must look them up. */
+export const itemsOnOffer = (scope: Scope) =>
+  scope.from('items').where((is) => is.or([ownedBy(scope)(is), inLibrary(is)]))
+
+// Working on: a student, while it is assigned to them and neither a draft nor archived.
+
+export const GIVEN_STATUSES: ItemStatus[] = ['published', 'closed']
+
+export const mayWorkOn = async (scope: Scope, item: ItemRow) =>
+  GIVEN_STATUSES.includes(item.status) && isAssigned(scope, item.id, scope.user.id)
+
+const givenTo = (scope: Scope) => (is: ItemFilter) =>
+  is('items.id', 'in', assignmentsOf(scope).select('itemId')).and(
+    'items.status',
+    'in',
+    GIVEN_STATUSES,
+  )
+
+export const itemsToWorkOn = (scope: Scope) => scope.from('items').where(givenTo(scope))
+
+// Reading. A student keeps a test that they took, even once it is archived or unassigned. A teacher
+// reads what they gave or their groups were given, but not what a colleague sent to a student by name.
+
+export async function mayRead(scope: Scope, item: ItemRow) {
+  if (mayReuse(scope, item)) return true
+  if (item.status === 'draft') return false
+  if (!isStaff(scope.user)) {
+    return (await mayWorkOn(scope, item)) || (await findOwnAttempt(scope, item.id)) !== undefined
+  }
+  const given = await scope
+    .from('assignments')
+    .select('id')
+    .where('itemId', '=', item.id)
+    .where((is) => is('createdBy', '=', scope.user.id).or('groupId', 'in', taughtGroupIds(scope)))
+    .limit(1)
+    .executeTakeFirst()
+  return given !== undefined
+}
+
+export function readableItems(scope: Scope) {
+  const items = scope.from('items')
+  if (scope.user.role === 'admin') return items
+  if (!isStaff(scope.user)) {
+    return items
+      .where('items.status', '!=', 'draft')
+      .where((is) => is.or([givenTo(scope)(is), is('items.id', 'in', takenTestIds(scope))]))
+  }
+  const assigned = scope.from('assignments').select('itemId')
+  const given = assigned
+    .where('createdBy', '=', scope.user.id)
+    .unionAll(assigned.where('groupId', 'in', taughtGroupIds(scope)))
+  return items.where((is) =>
+    is.or([
+      ownedBy(scope)(is),
+      inLibrary(is),
+      is('items.status', '!=', 'draft').and('items.id', 'in', given),
+    ]),
+  )
+}
+
+// Naming in analytics: what staff may read, and all that a student was given or took.
+
+function nameableItems(scope: Scope) {
+  if (isStaff(scope.user)) return readableItems(scope)
+  const given = assignmentsOf(scope).select('itemId')
+  return scope
+    .from('items')
+    .where((is) => is('items.id', 'in', takenTestIds(scope)).or('items.id', 'in', given))
+}
+
+/** Those of these items that the caller may be told of. */
+export async function readNameable(scope: Scope, itemIds: string[]) {
+  const rows = await nameableItems(scope)
+    .select('items.id')
+    .where('items.id', 'in', listed(scope, toJson(itemIds)))
+    .execute()
+  return new Set(rows.map(({ id }) => id))
+}
+
+export const mayName = async (scope: Scope, itemId: string) =>
+  (await readNameable(scope, [itemId])).has(itemId)

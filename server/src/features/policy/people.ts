@@ -1,0 +1,98 @@
+import { sql, type SqlBool } from 'kysely'
+import type { Caller, NetworkScope, Scope } from '../../platform/db/scope'
+
+// Who sees whom. The `…Ids` are subqueries: `.where('groupId', 'in', taughtGroupIds(scope))`.
+
+export const isStaff = ({ role }: Pick<Caller, 'role'>) => role !== 'student'
+
+/** Whether a query for these ids finds a row for each. */
+export async function holdsAll(query: { execute(): Promise<unknown[]> }, ids: string[]) {
+  return (await query.execute()).length === new Set(ids).size
+}
+
+/** The groups that the caller teaches. An administrator counts as teaching them all. */
+export function taughtGroupIds(scope: Scope) {
+  const groups = scope.from('groups').select('groups.id')
+  if (scope.user.role === 'admin') return groups
+  const taught = scope
+    .from('groupMembers')
+    .select('groupMembers.groupId')
+    .where('groupMembers.userId', '=', scope.user.id)
+    .where('groupMembers.role', '=', 'teacher')
+  return groups.where('groups.id', 'in', taught)
+}
+
+export const teachesGroups = async (scope: Scope, ids: string[]) =>
+  ids.length === 0 || holdsAll(taughtGroupIds(scope).where('groups.id', 'in', ids), ids)
+
+/** The groups in which a student is enrolled. */
+export const enrolledGroupIds = (scope: NetworkScope, studentId: string) =>
+  scope
+    .from('groupMembers')
+    .select('groupMembers.groupId')
+    .where('groupMembers.userId', '=', studentId)
+    .where('groupMembers.role', '=', 'student')
+
+export const activeStudents = (scope: NetworkScope) =>
+  scope.from('users').where('users.role', '=', 'student').where('users.active', '=', 1)
+
+export type Students = ReturnType<typeof activeStudents>
+
+/**
+ * The students whom the caller may see by name, deactivated ones included: all for an administrator,
+ * those of the groups that they teach for a teacher, and themself for a student.
+ */
+export function visibleStudentIds(scope: Scope) {
+  const { id, role } = scope.user
+  const students = scope.from('users').select('users.id').where('users.role', '=', 'student')
+  if (role === 'admin') return students
+  if (role === 'student') return students.where('users.id', '=', id)
+  const enrolled = scope
+    .from('groupMembers')
+    .select('groupMembers.userId')
+    .where('groupMembers.groupId', 'in', taughtGroupIds(scope))
+  return students.where('users.id', 'in', enrolled)
+}
+
+/** `ids` is not empty, and fits one query. */
+export const seesStudents = (scope: Scope, ids: string[]) =>
+  holdsAll(visibleStudentIds(scope).where('users.id', 'in', ids), ids)
+
+/** Those of `students` who are among `visibleStudentIds`. */
+export const onlyVisible = (scope: Scope, students: Students) =>
+  scope.user.role === 'admin'
+    ? students
+    : students.where('users.id', 'in', visibleStudentIds(scope))
+
+/**
+ * The condition that `column` holds one of `visibleStudentIds`. For an administrator it looks up
+ * each row's student, as listing the whole network first would cost more than most queries do.
+ */
+export function isVisibleStudent(scope: Scope, column: `${string}.studentId`) {
+  const students = visibleStudentIds(scope)
+  return scope.user.role === 'admin'
+    ? sql<SqlBool>`${students.where('users.id', '=', sql.ref<string>(column))} is not null`
+    : sql<SqlBool>`${sql.ref(column)} in ${students}`
+}
+
+/** Everyone sees themself, and a teacher also the members of the groups that they teach. */
+export function visibleUsers(scope: Scope) {
+  const users = scope.from('users').selectAll()
+  if (scope.user.role === 'admin') return users
+  const members = scope
+    .from('groupMembers')
+    .select('userId')
+    .where('groupId', 'in', taughtGroupIds(scope))
+  return users.where((row) => row('id', '=', scope.user.id).or('id', 'in', members))
+}
+
+/** Everyone sees their own school, and a teacher also those where they teach a group. */
+export function visibleSchools(scope: Scope) {
+  const schools = scope.from('schools').selectAll()
+  if (scope.user.role === 'admin') return schools
+  const taughtAt = scope
+    .from('groups')
+    .select('schoolId')
+    .where('groups.id', 'in', taughtGroupIds(scope))
+  return schools.where((row) => row('id', '=', scope.user.schoolId).or('id', 'in', taughtAt))
+}
