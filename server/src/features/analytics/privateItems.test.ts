@@ -44,6 +44,19 @@ test("a colleague's private work is in the totals, and is named by no list, PDF 
   expect((await colleague.get(`${school}/remedial`)).items).toMatchObject([{ itemId: help.id }])
 })
 
+test("a student's attempt shows neither the title nor the key of a colleague's private test", async () => {
+  const { teacher, colleague, student, secret, attempt } = await startWithSecrets()
+  const seen = async () => [
+    (await teacher.get(`/attempts?studentId=${student.id}`)).items.length,
+    (await teacher.send('GET', `/attempts/${attempt.id}`)).status,
+    (await teacher.send('GET', `/attempts/${attempt.id}/review`)).status,
+    (await teacher.send('POST', '/attempts/accept', { attemptIds: [attempt.id] })).status,
+  ]
+  expect(await seen()).toEqual([0, 403, 403, 403])
+  await colleague.patch(`/tests/${secret.id}`, { visibility: 'shared' })
+  expect(await seen()).toEqual([1, 200, 200, 200])
+})
+
 test("a colleague's test is no filter until it is shared", async () => {
   const { teacher, colleague, student, secret, help, views } = await startWithSecrets()
   const testId = secret.id

@@ -6,11 +6,12 @@ import { ApiError } from '../../platform/http/apiError'
 import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
+import { visibleAttempts } from '../policy/attempts'
 import { languageOf } from '../roster/networks'
 import { assertSeesStudents } from '../roster/access'
 import { undeclined } from './judging'
 import { fallenBackTo, withDeclinedRestored } from './otherAnswers'
-import { attemptWithId, held, loadAttempt, marked, storeAttempt } from './store'
+import { attemptWithId, held, loadAttempt, marked, privateTest, storeAttempt } from './store'
 import type { AttemptRow } from './tables'
 
 // What a teacher can do with late work.
@@ -100,6 +101,8 @@ export async function acceptAll(scope: Scope, ids: string[]) {
     scope,
     named.map(({ studentId }) => studentId),
   )
+  const visible = await visibleAttempts(scope).select('id').where('id', 'in', ids).execute()
+  if (visible.length < named.length) throw privateTest()
   const language = await languageOf(scope)
   const accepted = new Set<string>()
   await writeInSlices(scope, named, async (scope, { id }) => {

@@ -1,7 +1,7 @@
 import type { Attempt, AttemptQuery, Page } from '@hybrid-school/core'
 import { bytesIn, readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
-import { visibleAttempts } from '../policy/work'
+import { visibleAttempts } from '../policy/attempts'
 import { presentAttempt } from './store'
 
 /** The attempts that the caller may see, the latest started first. */

@@ -15,6 +15,7 @@ import { counts, recordAttempts } from '../analytics/record'
 import { findItem } from '../items/access'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
+import { maySeeAttempt } from '../policy/attempts'
 import { isAssigned } from '../policy/assigned'
 import { isStaff } from '../policy/people'
 import { maySeeWorkOf } from '../policy/work'
@@ -52,11 +53,16 @@ export const attemptOfStudent = prepared((scope, studentId: string, testId: stri
     .where('testId', '=', testId),
 )
 
+export const privateTest = () =>
+  new ApiError('forbidden', phrase('This work is on a test that a colleague has not shared.'))
+
 export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTest> {
   const [row] = await attemptWithId(scope, id)
   const attempt = found(row, phrase('There is no such attempt.'))
+  const test = await findItem(scope, attempt.testId)
+  if (await maySeeAttempt(scope, attempt, test)) return { attempt, test }
   await assertSeesWorkOf(scope, attempt.studentId)
-  return { attempt, test: await findItem(scope, attempt.testId) }
+  throw privateTest()
 }
 
 /**

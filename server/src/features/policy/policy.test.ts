@@ -4,13 +4,14 @@ import { statusAt, statusColumn } from '../items/status'
 import { countableStudents, madeReport, maySeeSchoolTotals, reportsMade } from './analytics'
 import { assignedStudents, assignmentsOf, isAssigned } from './assigned'
 import { changeableAssignments, readableAssignments } from './assignments'
+import { maySeeAttempt, visibleAttempts } from './attempts'
 import { attemptEndsBefore, staysOpenUntil } from './deadlines'
 import * as items from './items'
 import { attendedGroupIds, mayAttend, readMayAttend } from './live'
 import { mayUseMedia } from './media'
 import * as people from './people'
 import { startVariedNetwork } from './testing/variedNetwork'
-import { attemptsToReview, maySeeWorkOf, visibleAttempts, visibleProgress } from './work'
+import { attemptsToReview, maySeeWorkOf, visibleProgress } from './work'
 
 const idsIn = async (query) =>
   (await query.clearSelect().select('id').execute()).map(({ id }) => id)
@@ -138,7 +139,12 @@ test.each([1, 2])('each predicate agrees with its filter in network %i', async (
     return rows.media.filter(({ id, ownerId }) => isTheirs(ownerId) || isShown(id)).map((m) => m.id)
   })
 
-  await agree('seeing attempts', rows.attempts, seesWork, visibleAttempts)
+  await agree(
+    'seeing attempts',
+    rows.attempts,
+    (scope, attempt) => maySeeAttempt(scope, attempt, itemOf(attempt.testId)),
+    visibleAttempts,
+  )
   await agree('seeing progress', rows.progress, seesWork, visibleProgress)
   await agree(
     'being asked to mark',

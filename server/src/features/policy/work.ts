@@ -9,9 +9,6 @@ import { isStaff, isVisibleStudent, seesStudents, visibleStudentIds } from './pe
 export const maySeeWorkOf = async (scope: Scope, studentId: string) =>
   isStaff(scope.user) ? seesStudents(scope, [studentId]) : studentId === scope.user.id
 
-export const visibleAttempts = (scope: Scope) =>
-  scope.from('attempts').where(isVisibleStudent(scope, 'attempts.studentId'))
-
 export const visibleProgress = (scope: Scope) =>
   scope.from('progress').where(isVisibleStudent(scope, 'progress.studentId'))
 
