@@ -40,7 +40,7 @@ export const socketRoutes: Routes = async (app) => {
   const connections = new Connections(services, log)
   const rooms = new Rooms(services, log)
   const delivery = new Delivery(services, connections, log)
-  const inHand = new Set<Promise<void>>()
+  const inHand = new Set<Promise<unknown>>()
 
   const options = {
     maxPayload: MAX_SOCKET_MESSAGE_BYTES,
