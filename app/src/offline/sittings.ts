@@ -32,6 +32,7 @@ export function sittingAfter(
   }
   // Once the teacher has ruled on all that was answered here, there is nothing left to hand in.
   const own = mergeAnswers(attempt.answers, testWork(records, testId).answers)
-  if (attempt.decision && sameAnswers(attempt.answers, own)) return { [testId]: null }
+  if (attempt.decision && sameAnswers(sitting.test.questions, attempt.answers, own))
+    return { [testId]: null }
   return sitting.stopped ? {} : { [testId]: { ...sitting, stopped: true } }
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { Id, Instant } from '../common'
-import { BlockType, QuestionKind } from '../content'
+import { BlockType } from '../content'
+import { QuestionKind } from '../questions'
 import { ListedStudent, StudentName, TestStatus, TestWork } from './schemas'
 
 /** The query of the three routes below. */

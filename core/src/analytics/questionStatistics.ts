@@ -1,6 +1,6 @@
 import { roundHalfUp, sum } from '../common'
-import type { Question } from '../content'
 import { t } from '../messages'
+import { listedAnswers, rulesOf, type Chosen, type Question } from '../questions'
 import type { QuestionStatistics } from './itemSchemas'
 import { isBelow } from './standing'
 import { meanPercent } from './tally'
@@ -9,11 +9,6 @@ const KEY_CHECK = { minAttempts: 20, maxDiscrimination: 0.1, minRivalCorrelation
 
 /** One graded attempt, with an entry for each question. */
 export type Responses = [scores: number[], picks: Chosen[]]
-
-/** The option chosen, or a list of several. Null is a blank; a written essay is an empty list. */
-export type Chosen = number | number[] | null
-
-type AnalysedQuestion = Pick<Question, 'kind' | 'options' | 'correct' | 'points'>
 
 /** Below this share of its size, a spread is only the error of binary fractions. */
 const NOISE = 1e-9
@@ -59,21 +54,23 @@ function rivalOption(key: number, shares: number[], picks: Chosen[], rest: numbe
 }
 
 function analyseQuestion(
-  { kind, options, correct, points }: AnalysedQuestion,
+  question: Question,
   scores: number[],
   picks: Chosen[],
   totals: number[],
 ): QuestionStatistics {
+  const { points } = question
   const attempts = scores.length
   const rest = totals.map((total, at) => total - scores[at]!)
   const discrimination = correlation(scores, rest)
-  const shares = kind === 'essay' ? [] : optionShares(options.length, picks)
+  const shares = optionShares(listedAnswers(question).options.length, picks)
+  const key = rulesOf(question).soleKey?.(question)
   // A key that nobody chose has no discrimination at all, and is the likeliest to be wrong.
   const doubtful =
-    kind === 'single' &&
+    key !== undefined &&
     attempts >= KEY_CHECK.minAttempts &&
     (discrimination ?? 0) < KEY_CHECK.maxDiscrimination
-  const likelyKey = doubtful ? rivalOption(correct[0] ?? -1, shares, picks, rest) : null
+  const likelyKey = doubtful ? rivalOption(key, shares, picks, rest) : null
   return {
     facility: attempts > 0 && points > 0 ? sum(scores) / attempts / points : null,
     discrimination,
@@ -85,7 +82,7 @@ function analyseQuestion(
 }
 
 /** Each question's statistics, and Cronbach's alpha for the whole test. */
-export function analyseQuestions(questions: AnalysedQuestion[], attempts: Responses[]) {
+export function analyseQuestions(questions: Question[], attempts: Responses[]) {
   const totals = attempts.map(([scores]) => sum(scores))
   let questionSpread = 0
   const statistics = questions.map((question, at) => {

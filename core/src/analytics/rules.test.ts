@@ -88,7 +88,13 @@ test('tallies merge exactly, and students taken out leave no trace', () => {
   )
 })
 
-const single = { kind: 'single' as const, options: ['a', 'b', 'c'], correct: [0], points: 0.1 }
+const single = {
+  ...{ id: 'q', prompt: 'Which?', topic: '', keywords: [], modelAnswer: null },
+  kind: 'single' as const,
+  options: ['a', 'b', 'c'],
+  correct: [0],
+  points: 0.1,
+}
 const responses = (picks: (number | null)[]): Responses => [
   picks.map((pick) => (pick === 0 ? 0.1 : 0)),
   picks,

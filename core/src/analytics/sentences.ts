@@ -1,5 +1,6 @@
 import { joinFacts, roundHalfUp } from '../common'
 import { phrase, t, type Phrase } from '../messages'
+import { optionLetter } from '../questions'
 import type { ClassStatus, QuestionAnalysis } from './itemSchemas'
 import type { Analytics, FollowUp, Unassessed, TopicStanding, Whereabouts } from './schemas'
 import { isRealTopic, NO_TOPIC } from './standing'
@@ -21,9 +22,6 @@ export const formatCoefficient = (value: number | null) =>
 /** "1 test", "2 tests". */
 export const counted = (count: number, noun: string, plural = `${noun}s`) =>
   `${count} ${count === 1 ? noun : plural}`
-
-export const optionLetter = (option: number) =>
-  option < 26 ? String.fromCharCode(65 + option) : String(option + 1)
 
 /** A topic as a list or a table names it. */
 export const topicLabel = (topic: string) => (topic === NO_TOPIC ? t('No topic') : topic)

@@ -1,7 +1,8 @@
 import * as z from 'zod'
 import { Id, Instant, PageQuery } from '../common'
-import { ItemType, LibraryQuery, TopicName } from '../content'
+import { ItemType, LibraryQuery } from '../content'
 import { t } from '../messages'
+import { TopicName } from '../questions'
 import { AttemptState } from '../work'
 
 export const AssignmentReason = z.enum(['regular', 'remedial'])

@@ -1,67 +1,22 @@
 import * as z from 'zod'
-import { GivenInstant, Id, optionalText, requiredText, typedText } from '../common'
-import { BlockType, ItemStatus, QuestionKind, Visibility } from './schemas'
-
-export const CONTENT_LIMITS = {
-  parts: 500,
-  options: 26,
-  keywords: 100,
-  points: 1000,
-  timeLimitMin: 1440,
-  /** Of one text block. Markup does not count, since cleaning a text can add to it. */
-  textCharacters: 200_000,
-  /** Of an item's content as JSON. With its groups and title, it still fits in one request. */
-  bytes: 2 * 1024 * 1024 - 80 * 1024,
-}
+import {
+  CONTENT_LIMITS,
+  GivenInstant,
+  Id,
+  listOf,
+  numberFrom,
+  optionalText,
+  requiredText,
+  typedText,
+} from '../common'
+import { phrase, t, type Phrase } from '../messages'
+import { PartId, QuestionInput, TopicName } from '../questions'
+import { BlockType, ItemStatus, Visibility } from './schemas'
 
 export const DEFAULT_PASS_THRESHOLD = 60
 
-const listOf = <Item extends z.ZodType>(item: Item, most: number, plural: string) =>
-  z.array(item).max(most, `Use at most ${most} ${plural}.`)
-
-const numberFrom = (least: number, most: number) => {
-  const error = `Enter a number from ${least} to ${most}.`
-  return z.number(error).min(least, error).max(most, error)
-}
-
 const wholeNumberFrom = (least: number, most: number) =>
-  numberFrom(least, most).int('Enter a whole number.')
-
-export const TopicName = optionalText(100)
-
-/** Scores are kept in objects under these ids, where `constructor` and its like are already taken. */
-const PartId = Id.refine((id) => !(id in {}), 'Choose another id, such as a UUID.')
-
-const KeywordInput = z.object({
-  term: optionalText(200),
-  weight: numberFrom(0, 1000).default(1),
-})
-
-/** A draft's question may be unfinished: `unfinishedFields` says what publishing needs. */
-export const QuestionInput = z
-  .object({
-    id: PartId.optional(),
-    kind: QuestionKind,
-    prompt: optionalText(10_000).default(''),
-    options: listOf(optionalText(1000), CONTENT_LIMITS.options, 'options').default([]),
-    correct: listOf(z.int(), CONTENT_LIMITS.options, 'correct options').default([]),
-    points: numberFrom(0.01, CONTENT_LIMITS.points).default(1),
-    topic: TopicName.nullish(),
-    keywords: listOf(KeywordInput, CONTENT_LIMITS.keywords, 'keywords').default([]),
-    modelAnswer: optionalText(20_000).nullish(),
-  })
-  .superRefine(({ kind, options, correct }, context) => {
-    if (kind === 'essay') return
-    const refuse = (field: string, message: string) =>
-      context.addIssue({ code: 'custom', path: [field], message })
-    if (correct.some((index) => index < 0 || index >= options.length)) {
-      if (options.length === 0) refuse('options', 'Give the options that the key names.')
-      else refuse('correct', `Options are counted from 0 to ${options.length - 1}.`)
-    } else if (kind === 'single' && new Set(correct).size > 1) {
-      refuse('correct', 'A single-choice question has one correct option.')
-    }
-  })
-export type QuestionInput = z.infer<typeof QuestionInput>
+  numberFrom(least, most).int({ error: () => t('Enter a whole number.') })
 
 export const BlockInput = z.object({
   id: PartId.optional(),
@@ -74,13 +29,17 @@ export const BlockInput = z.object({
 })
 export type BlockInput = z.infer<typeof BlockInput>
 
-const partsOf = <Part extends z.ZodType<{ id?: string }>>(part: Part, plural: string) =>
-  listOf(part, CONTENT_LIMITS.parts, plural).superRefine((parts, context) => {
+const partsOf = <Part extends z.ZodType<{ id?: string }>>(
+  part: Part,
+  tooMany: (most: number) => Phrase,
+  repeated: Phrase,
+) =>
+  listOf(part, CONTENT_LIMITS.parts, tooMany).superRefine((parts, context) => {
     const seen = new Set<string>()
     parts.forEach(({ id }, index) => {
       if (id === undefined) return
-      const message = `Two ${plural} have this id.`
-      if (seen.has(id)) context.addIssue({ code: 'custom', path: [index, 'id'], message })
+      if (seen.has(id))
+        context.addIssue({ code: 'custom', path: [index, 'id'], message: t(repeated) })
       seen.add(id)
     })
   })
@@ -90,11 +49,15 @@ const sharedFields = {
   title: requiredText(200),
   subject: optionalText(80),
   gradeLevel: optionalText(40),
-  topics: listOf(TopicName, 1000, 'topics'),
-  questions: partsOf(QuestionInput, 'questions'),
+  topics: listOf(TopicName, 1000, (most) => phrase('Use at most {most} topics.', { most })),
+  questions: partsOf(
+    QuestionInput,
+    (most) => phrase('Use at most {most} questions.', { most }),
+    phrase('Two questions have this id.'),
+  ),
   dueAt: GivenInstant.nullable(),
   visibility: Visibility,
-  groupIds: listOf(Id, 2000, 'groups'),
+  groupIds: listOf(Id, 2000, (most) => phrase('Use at most {most} groups.', { most })),
   /** The revision that was edited. If the item has changed since, the change is refused. */
   revision: z.int(),
 }
@@ -103,7 +66,11 @@ export const ClassChange = z
   .object({
     ...sharedFields,
     status: ItemStatus.exclude(['closed']),
-    blocks: partsOf(BlockInput, 'blocks'),
+    blocks: partsOf(
+      BlockInput,
+      (most) => phrase('Use at most {most} blocks.', { most }),
+      phrase('Two blocks have this id.'),
+    ),
   })
   .partial()
 export type ClassChange = z.infer<typeof ClassChange>

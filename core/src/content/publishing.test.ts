@@ -5,8 +5,13 @@ import { forbiddenTestEdit } from './publishing'
 const question = (options: string[], id = 'q') => ({
   id,
   kind: 'single' as const,
+  prompt: 'Which?',
   points: 1,
+  topic: '',
   options,
+  correct: [0],
+  keywords: [],
+  modelAnswer: null,
 })
 const distinctOptions = fc.uniqueArray(fc.string({ minLength: 1 }), { minLength: 2, maxLength: 6 })
 

@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { Id, Instant, optionalText, PageQuery } from '../common'
+import { Question, ShownQuestion } from '../questions'
 
 /** A class and a test are both *items*: content that is owned, shared, published and assigned. */
 export const ItemType = z.enum(['class', 'test'])
@@ -10,29 +11,6 @@ export type Visibility = z.infer<typeof Visibility>
 
 export const ItemStatus = z.enum(['draft', 'published', 'closed', 'archived'])
 export type ItemStatus = z.infer<typeof ItemStatus>
-
-export const QuestionKind = z.enum(['single', 'multi', 'essay'])
-export type QuestionKind = z.infer<typeof QuestionKind>
-
-export const Keyword = z.object({ term: z.string(), weight: z.number() })
-export type Keyword = z.infer<typeof Keyword>
-
-export const Question = z.object({
-  id: Id,
-  kind: QuestionKind,
-  prompt: z.string(),
-  options: z.array(z.string()),
-  correct: z.array(z.int()),
-  points: z.number(),
-  topic: z.string(),
-  keywords: z.array(Keyword),
-  modelAnswer: z.string().nullable(),
-})
-export type Question = z.infer<typeof Question>
-
-/** A test's question as it is sent. Students get no key until the answers are released. */
-export const ShownQuestion = Question.partial({ correct: true, keywords: true, modelAnswer: true })
-export type ShownQuestion = z.infer<typeof ShownQuestion>
 
 export const BlockType = z.enum(['video', 'text', 'question', 'file'])
 export type BlockType = z.infer<typeof BlockType>

@@ -1,7 +1,5 @@
 export * from './answers'
 export * from './deadlines'
-export * from './essayText'
-export * from './keywords'
 export * from './progress'
 export * from './review'
 export * from './schemas'

@@ -36,10 +36,15 @@ test('each practice question keeps its latest answer', () => {
 })
 
 test('answers are the same whatever their order, repeats and blanks', () => {
+  const shared = { prompt: 'Which?', points: 1, topic: '' }
+  const questions = [
+    { ...shared, id: 'p', kind: 'multi' as const, options: ['a', 'b', 'c'] },
+    { ...shared, id: 'q', kind: 'essay' as const, options: [] },
+  ]
   const given = [{ questionId: 'p', choice: [0, 2] }]
   const blank = { questionId: 'q', text: '' }
-  expect(sameAnswers(given, [blank, { questionId: 'p', choice: [2, 0, 0] }])).toBe(true)
-  expect(sameAnswers(given, [{ questionId: 'p', choice: [0] }])).toBe(false)
+  expect(sameAnswers(questions, given, [blank, { questionId: 'p', choice: [2, 0, 0] }])).toBe(true)
+  expect(sameAnswers(questions, given, [{ questionId: 'p', choice: [0] }])).toBe(false)
 })
 
 const watch = (...ranges: WatchedRange[]) => ranges.reduce(addWatchedRange, [])

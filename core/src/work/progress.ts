@@ -1,6 +1,6 @@
 import { percentOf } from '../common'
+import type { Answer } from '../questions'
 import { mergeAnswers } from './answers'
-import type { Answer } from './schemas'
 
 export interface ProgressParts {
   completedBlockIds: string[]

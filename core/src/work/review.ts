@@ -1,6 +1,8 @@
 import * as z from 'zod'
-import { Id, Instant, MAX_PAGE_SIZE, PageQuery, pageOf } from '../common'
-import { CONTENT_LIMITS, Keyword, Question } from '../content'
+import { CONTENT_LIMITS, Id, Instant, MAX_PAGE_SIZE, pageOf, PageQuery } from '../common'
+import { t } from '../messages'
+import { Question } from '../questions'
+import { Keyword } from '../text'
 import { Attempt } from './schemas'
 
 /**
@@ -61,10 +63,9 @@ export type AttemptReview = z.infer<typeof AttemptReview>
 export const EssayScores = z.object({
   scores: z
     .record(Id, z.number())
-    .refine(
-      (scores) => Object.keys(scores).length <= CONTENT_LIMITS.parts,
-      `Give at most ${CONTENT_LIMITS.parts} scores.`,
-    )
+    .refine((scores) => Object.keys(scores).length <= CONTENT_LIMITS.parts, {
+      error: () => t('Give at most {most} scores.', { most: CONTENT_LIMITS.parts }),
+    })
     .meta({ maxProperties: CONTENT_LIMITS.parts }),
 })
 

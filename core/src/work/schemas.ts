@@ -1,23 +1,6 @@
 import * as z from 'zod'
-import {
-  absentIfNull,
-  ErrorReply,
-  GivenInstant,
-  Id,
-  Instant,
-  PageQuery,
-  typedText,
-} from '../common'
-
-export const MAX_ESSAY_CHARACTERS = 5000
-
-export const Answer = z.object({
-  questionId: Id,
-  choice: z.array(z.int().min(0)).max(100).optional(),
-  /** An essay, as HTML or plain text. The limit that students meet counts visible characters. */
-  text: typedText(200_000).optional(),
-})
-export type Answer = z.infer<typeof Answer>
+import { absentIfNull, ErrorReply, GivenInstant, Id, Instant, PageQuery } from '../common'
+import { Answer } from '../questions'
 
 const GivenAnswer = Answer.extend({
   choice: absentIfNull(Answer.shape.choice.unwrap()),

@@ -1,43 +1,21 @@
 import { DEFAULT_LANGUAGE, percentOf, sum } from '../common'
-import type { Keyword, Question } from '../content'
-import { essayPlainText } from './essayText'
-import { matchKeywords } from './keywords'
-import type { Answer } from './schemas'
+import { rulesOf, type Answer, type Given, type Question } from '../questions'
+import { answersById } from './answers'
 
-type KeyedQuestion = Pick<Question, 'id' | 'kind' | 'points' | 'correct' | 'keywords'>
-
-const weightOf = (keywords: Keyword[]) => sum(keywords.map(({ weight }) => weight))
-
-function objectiveShare({ kind, correct }: KeyedQuestion, choice: number[]) {
-  const key = new Set(correct)
-  const picks = [...new Set(choice)]
-  const right = picks.filter((pick) => key.has(pick)).length
-  if (right === 0) return 0
-  if (kind === 'single') return picks.length === 1 ? 1 : 0
-  return Math.max(0, (right - (picks.length - right)) / key.size)
-}
-
-function essayShare({ keywords }: KeyedQuestion, essay: string, language: string) {
-  const allWeight = weightOf(keywords)
-  if (allWeight <= 0) return null
-  const matches = matchKeywords(essayPlainText(essay), keywords, language)
-  const matched = matches.filter(({ spans }) => spans.length)
-  return Math.min(1, weightOf(matched) / allWeight)
-}
-
-/** The points that an answer earns, unrounded; null for an essay that a teacher must mark. */
+/** The points that an answer earns, unrounded; null if a teacher must mark it. */
 export function scoreAnswer(
-  question: KeyedQuestion,
-  answer: Pick<Answer, 'choice' | 'text'> | undefined,
+  question: Question,
+  answer: Given | undefined,
   language = DEFAULT_LANGUAGE,
 ): number | null {
-  const share =
-    question.kind === 'essay'
-      ? essayShare(question, answer?.text ?? '', language)
-      : objectiveShare(question, answer?.choice ?? [])
+  const share = rulesOf(question).share(question, answer ?? {}, language)
   // Drops only the noise of binary fractions, as in 5.000000000000001.
   return share === null ? null : Number((question.points * share).toPrecision(14))
 }
+
+/** A practice question may be worth no points, and still has a right answer. */
+export const practiceShare = (question: Question, answer: Given) =>
+  scoreAnswer({ ...question, points: 1 }, answer)
 
 export interface Marks {
   /** Points by question id; null for an essay that awaits review. */
@@ -51,12 +29,12 @@ export interface Marks {
  * `language` is the network's.
  */
 export function markAttempt(
-  questions: KeyedQuestion[],
+  questions: Question[],
   answers: Answer[],
   overrides: Record<string, number> = {},
   language = DEFAULT_LANGUAGE,
 ): Marks {
-  const answerTo = new Map(answers.map((answer) => [answer.questionId, answer]))
+  const answerTo = answersById(answers)
   const overrideOf = new Map(Object.entries(overrides))
   const scores = Object.fromEntries(
     questions.map((question) => [

@@ -1,33 +1,24 @@
-import {
-  countVisibleCharacters,
-  MAX_ESSAY_CHARACTERS,
-  type Answer,
-  type ShownQuestion,
-} from '@hybrid-school/core'
-import { RichTextField } from '../richText'
-import { OptionList } from './OptionList'
-
-export const isAnswered = (answer: Answer | undefined) =>
-  !!answer?.choice?.length || countVisibleCharacters(answer?.text ?? '') > 0
-
-/** Tells which questions are answered, reading an essay again only when its text has changed. */
-export function answerChecker() {
-  const read = new Map<string, { text: string; answered: boolean }>()
-  function check(answer: Answer) {
-    const { questionId, text } = answer
-    if (!text) return isAnswered(answer)
-    if (read.get(questionId)?.text !== text)
-      read.set(questionId, { text, answered: isAnswered(answer) })
-    return read.get(questionId)?.answered
-  }
-  return (questions: { id: string }[], answers: Answer[]) => {
-    const answeredIds = new Set(answers.filter(check).map(({ questionId }) => questionId))
-    return questions.map(({ id }) => answeredIds.has(id))
-  }
-}
+import { answersById, isAnswered, type Answer, type ShownQuestion } from '@hybrid-school/core'
+import { viewsOf } from '../../questions/registry'
 
 export const answerTo = (questionId: string | null, answers: Answer[] | undefined) =>
   answers?.find((answer) => answer.questionId === questionId)
+
+/** Tells which questions are answered, reading a text again only when it has changed. */
+export function answerChecker() {
+  const read = new Map<string, { text: string; answered: boolean }>()
+  function check(question: ShownQuestion, answer: Answer | undefined) {
+    const text = answer?.text
+    if (!text) return isAnswered(question, answer)
+    if (read.get(question.id)?.text !== text)
+      read.set(question.id, { text, answered: isAnswered(question, answer) })
+    return read.get(question.id)!.answered
+  }
+  return (questions: ShownQuestion[], answers: Answer[]) => {
+    const given = answersById(answers)
+    return questions.map((question) => check(question, given.get(question.id)))
+  }
+}
 
 interface AnswerFieldProps {
   question: ShownQuestion
@@ -35,21 +26,14 @@ interface AnswerFieldProps {
   onChange: (answer: Answer) => void
 }
 
-/** Give it the question's id as its key: the essay editor keeps its own history. */
+/** Give it the question's id as its key: a text editor keeps its own history. */
 export function AnswerField({ question, answer, onChange }: AnswerFieldProps) {
-  const questionId = question.id
-  return question.kind === 'essay' ? (
-    <RichTextField
-      label="Your answer"
-      value={answer?.text ?? ''}
-      maxCharacters={MAX_ESSAY_CHARACTERS}
-      onChange={(text) => onChange({ questionId, text })}
-    />
-  ) : (
-    <OptionList
+  const views = viewsOf(question)
+  return (
+    <views.AnswerField
       question={question}
-      choice={answer?.choice ?? []}
-      onChange={(choice) => onChange({ questionId, choice })}
+      given={answer ?? {}}
+      onChange={(given) => onChange({ questionId: question.id, ...given })}
     />
   )
 }

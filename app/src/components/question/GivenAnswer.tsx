@@ -1,7 +1,5 @@
 import type { Answer, ShownQuestion } from '@hybrid-school/core'
-import { RichText } from '../richText'
-import { Card, Text } from '../ui'
-import { OptionList } from './OptionList'
+import { viewsOf } from '../../questions/registry'
 
 interface GivenAnswerProps {
   question: ShownQuestion
@@ -10,27 +8,6 @@ interface GivenAnswerProps {
 
 /** An answer that can no longer be changed, beside the key if the question came with one. */
 export function GivenAnswer({ question, answer }: GivenAnswerProps) {
-  if (question.kind !== 'essay') {
-    return (
-      <OptionList question={question} choice={answer?.choice ?? []} correct={question.correct} />
-    )
-  }
-  return (
-    <>
-      <Card>
-        <Text variant="label" color="muted">
-          Your answer
-        </Text>
-        <RichText html={answer?.text || 'Not answered.'} />
-      </Card>
-      {!!question.modelAnswer && (
-        <Card tone="good">
-          <Text variant="label" color="good">
-            Model answer
-          </Text>
-          <RichText html={question.modelAnswer} />
-        </Card>
-      )}
-    </>
-  )
+  const views = viewsOf(question)
+  return <views.GivenAnswer question={question} given={answer ?? {}} />
 }

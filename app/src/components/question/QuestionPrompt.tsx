@@ -1,11 +1,6 @@
-import type { QuestionKind, ShownQuestion } from '@hybrid-school/core'
+import { joinFacts, t, type ShownQuestion } from '@hybrid-school/core'
+import { viewsOf } from '../../questions/registry'
 import { Stack, Text } from '../ui'
-
-const KINDS: Record<QuestionKind, string> = {
-  single: 'Single choice',
-  multi: 'Choose all that apply',
-  essay: 'Written answer',
-}
 
 /** Beyond this a prompt is a passage to read, which a heading's type would make tiring. */
 const LONG_PROMPT = 140
@@ -19,7 +14,7 @@ interface QuestionPromptProps {
 export function QuestionPrompt({ question: { kind, prompt }, lead }: QuestionPromptProps) {
   return (
     <Stack gap="sm">
-      <Text variant="eyebrow">{`${lead} · ${KINDS[kind]}`}</Text>
+      <Text variant="eyebrow">{joinFacts(lead, t(viewsOf({ kind }).instruction))}</Text>
       <Text variant={prompt.length > LONG_PROMPT ? 'reading' : 'heading'} level={2}>
         {prompt}
       </Text>

@@ -1,6 +1,5 @@
 export * from './AnswerField'
 export * from './GivenAnswer'
 export * from './Mark'
-export * from './OptionList'
 export * from './QuestionPrompt'
 export * from './Steps'

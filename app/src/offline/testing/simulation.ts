@@ -1,8 +1,9 @@
 import {
   attemptDeadline,
-  toEpochOrNull,
   markAttempt,
   mergeAnswers,
+  rulesOf,
+  toEpochOrNull,
   type Answer,
   type Class,
   type Test,
@@ -94,7 +95,9 @@ async function takeTest(learner: Learner, test: Test, roll: Dice) {
 
   const { id: questionId, kind } = roll.pick(test.questions)
   const text = `<p>${roll.pick(['equal', 'other'])} parts ${roll.below(1000)}</p>`
-  const answer = kind === 'essay' ? { questionId, text } : { questionId, choice: [roll.below(3)] }
+  const answer = rulesOf({ kind }).teacherMarks
+    ? { questionId, text }
+    : { questionId, choice: [roll.below(3)] }
   await persist(phone, () => phone.work.saveAnswers(test.id, [answer]))
   answers.set(test.id, mergeAnswers(answers.get(test.id) ?? [], [answer]))
 }

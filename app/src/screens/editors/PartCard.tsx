@@ -1,3 +1,4 @@
+import { joinFacts, t } from '@hybrid-school/core'
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query'
 import { memo, useCallback, type Ref } from 'react'
 import type { FieldErrors } from 'react-hook-form'
@@ -7,9 +8,10 @@ import { mediaInfoQuery } from '../../api/media'
 import { UploadField } from '../../components/media/UploadField'
 import { RichTextField } from '../../components/richText'
 import { Button, Card, Icon, IconButton, Inline, Stack, Tappable, Text } from '../../components/ui'
+import { viewsOf } from '../../questions/registry'
 import { useApi } from '../../stores/session'
 import { colors, sizes, space } from '../../theme'
-import { KIND_NAMES, partSummary, type PartValues } from './formModel'
+import { BLOCK_WORDS, partSummary, type PartValues } from './formModel'
 import { QuestionFields } from './QuestionFields'
 
 /** Otherwise a browser takes a quick drag by finger for a scroll. */
@@ -62,7 +64,9 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
           </Sortable.Handle>
           <Tappable aria-expanded={open} onPress={() => actions.toggle(id)} style={styles.opener}>
             <View style={styles.fill}>
-              <Text variant="eyebrow">{`${name} · ${KIND_NAMES[question?.kind ?? type]}`}</Text>
+              <Text variant="eyebrow">
+                {joinFacts(name, t((question ? viewsOf(question) : BLOCK_WORDS[type]).name))}
+              </Text>
               <Text
                 variant="strong"
                 color={summary ? 'text' : 'muted'}

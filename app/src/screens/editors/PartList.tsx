@@ -1,9 +1,12 @@
 import {
   CONTENT_LIMITS,
   counted,
-  type ItemType,
   parseDecimal,
+  QuestionKind,
   roundHalfUp,
+  t,
+  type ItemType,
+  type Phrase,
 } from '@hybrid-school/core'
 import { createContext, memo, use, useCallback, useMemo } from 'react'
 import { useController, useFormContext, type FieldErrors } from 'react-hook-form'
@@ -12,12 +15,14 @@ import type { AnimatedRef } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
 import { Banner, Button, confirm, Inline, SectionTitle, Text } from '../../components/ui'
 import { newId } from '../../platform/ids'
+import { viewsOf } from '../../questions/registry'
 import { space } from '../../theme'
 import { TYPE_LOOKS } from '../library/itemLabels'
 import {
-  KIND_NAMES,
+  BLOCK_WORDS,
   moved,
-  newPart,
+  newBlock,
+  newQuestion,
   partSummary,
   type ItemValues,
   type PartValues,
@@ -25,10 +30,27 @@ import {
 import { PartCard, type PartActions } from './PartCard'
 import type { PartStates } from './usePartStates'
 
-const ADDABLE = {
-  class: ['text', 'video', 'file', 'question'],
-  test: ['single', 'multi', 'essay'],
-} as const
+interface Addable {
+  name: Phrase
+  addLabel: Phrase
+  create(id: string, before: PartValues[]): PartValues
+}
+
+const addableQuestion = (kind: QuestionKind): Addable => ({
+  ...viewsOf({ kind }),
+  create: (id, before) => newQuestion(id, kind, before),
+})
+
+const ADDABLE: Record<ItemType, Addable[]> = {
+  class: [
+    ...(['text', 'video', 'file'] as const).map((type) => ({
+      ...BLOCK_WORDS[type],
+      create: (id: string) => newBlock(id, type),
+    })),
+    { ...addableQuestion(QuestionKind.options[0]!), ...BLOCK_WORDS.question },
+  ],
+  test: QuestionKind.options.map(addableQuestion),
+}
 
 const WORDS = {
   class: { title: 'Blocks', empty: 'Students play the blocks in order. Add the first one.' },
@@ -152,9 +174,9 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
     [edit, setOpenId, setPending],
   )
 
-  function add(kind: (typeof ADDABLE)[ItemType][number]) {
+  function add(addable: Addable) {
     const id = newId()
-    edit((all) => [...all, newPart(id, kind === 'question' ? 'single' : kind, all)])
+    edit((all) => [...all, addable.create(id, all)])
     states.reveal(id)
   }
 
@@ -185,17 +207,17 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
       )}
       {!locked && parts.length < CONTENT_LIMITS.parts && (
         <Inline>
-          {ADDABLE[type].map((kind) => (
+          {ADDABLE[type].map((addable) => (
             <Button
-              key={kind}
+              key={addable.name.text}
               compact
               grow
               style={type === 'class' && styles.half}
               variant="secondary"
               icon="add"
-              label={KIND_NAMES[kind]}
-              accessibilityLabel={`Add ${KIND_NAMES[kind].toLowerCase()}`}
-              onPress={() => add(kind)}
+              label={t(addable.name)}
+              accessibilityLabel={t(addable.addLabel)}
+              onPress={() => add(addable)}
             />
           ))}
         </Inline>

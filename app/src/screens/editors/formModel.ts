@@ -1,33 +1,37 @@
 import {
   BlockInput,
   BlockType,
-  canMatch,
   DEFAULT_PASS_THRESHOLD,
+  emptyFields,
   essayPlainText,
   type ItemStatus,
-  type ItemType,
   NewTest,
-  parseDecimal,
+  phrase,
   QuestionInput,
   QuestionKind,
-  type ShownQuestion,
+  refusing,
+  rulesOf,
+  t,
   TopicName,
   unfinishedFields,
   Visibility,
+  type ItemType,
+  type Phrase,
+  type Question,
+  type ShownQuestion,
 } from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Item, ItemChange } from '../../api/items'
+import { viewsOf } from '../../questions/registry'
+import { toNumber } from '../../questions/typed'
 
-const QuestionValues = z.object({
+/** Beside these are its kind's own fields, and any that were typed while it was of another kind. */
+const QuestionValues = z.looseObject({
   id: z.string(),
   kind: QuestionKind,
   prompt: z.string(),
-  options: z.array(z.string()),
-  correct: z.array(z.number()),
   points: z.string(),
   topic: z.string(),
-  keywords: z.array(z.object({ term: z.string(), weight: z.string() })),
-  modelAnswer: z.string(),
 })
 export type QuestionValues = z.infer<typeof QuestionValues>
 
@@ -58,16 +62,16 @@ export const ItemValues = z.object({
 })
 export type ItemValues = z.infer<typeof ItemValues>
 
+/** The fields that this kind finds among `values`, with blanks for the rest. */
+export const typedFor = (kind: QuestionKind, values = {}) => viewsOf({ kind }).Typed.parse(values)
+
 const toQuestionValues = (question: ShownQuestion): QuestionValues => ({
   id: question.id,
   kind: question.kind,
   prompt: question.prompt,
-  options: question.kind === 'essay' ? ['', ''] : question.options,
-  correct: question.correct ?? [],
   points: String(question.points),
   topic: question.topic,
-  keywords: (question.keywords ?? []).map(({ term, weight }) => ({ term, weight: String(weight) })),
-  modelAnswer: question.modelAnswer ?? '',
+  ...viewsOf(question).toTyped(question),
 })
 
 function toParts(item: Item): PartValues[] {
@@ -109,37 +113,20 @@ export function toValues(item: Item | undefined): ItemValues {
   }
 }
 
-/** A question starts on the topic of the one before, since most tests stay on one. */
-export function newPart(
-  id: string,
-  kind: Exclude<BlockType, 'question'> | QuestionKind,
-  before: PartValues[],
-): PartValues {
-  const blank = { id, html: '', mediaUrl: null }
-  if (kind === 'text' || kind === 'video' || kind === 'file')
-    return { ...blank, type: kind, question: null }
-  const topic = before.filter(({ question }) => question).at(-1)?.question?.topic ?? ''
-  const question = {
-    id,
-    kind,
-    prompt: '',
-    options: ['', ''],
-    correct: [],
-    points: '1',
-    topic,
-    keywords: [],
-    modelAnswer: '',
-  }
-  return { ...blank, type: 'question', question }
-}
-
-/** Takes out an option, and keeps the key on the options that it marked. */
-export const withoutOption = ({ options, correct }: QuestionValues, removed: number) => ({
-  options: options.filter((_, index) => index !== removed),
-  correct: correct
-    .filter((index) => index !== removed)
-    .map((index) => (index > removed ? index - 1 : index)),
+export const newBlock = (id: string, type: BlockType): PartValues => ({
+  id,
+  type,
+  html: '',
+  mediaUrl: null,
+  question: null,
 })
+
+/** It starts on the topic of the one before, since most tests stay on one. */
+export function newQuestion(id: string, kind: QuestionKind, before: PartValues[]): PartValues {
+  const topic = before.filter(({ question }) => question).at(-1)?.question?.topic ?? ''
+  const question = { id, kind, prompt: '', points: '1', topic, ...typedFor(kind) }
+  return { ...newBlock(id, 'question'), question }
+}
 
 export function moved<Entry>(list: Entry[], from: number, to: number) {
   const result = [...list]
@@ -147,38 +134,27 @@ export function moved<Entry>(list: Entry[], from: number, to: number) {
   return result
 }
 
-/** NaN, unlike null, is refused by every rule for a number. */
-const toNumber = (typed: string) => parseDecimal(typed) ?? NaN
-
 /** What was typed for another kind of question stays in the form, and is left out of the request. */
 function toQuestion(values: QuestionValues) {
-  const isEssay = values.kind === 'essay'
-  return {
-    ...values,
-    points: toNumber(values.points),
-    options: isEssay ? [] : values.options,
-    correct: isEssay ? [] : values.correct,
-    keywords: isEssay
-      ? values.keywords.map(({ term, weight }) => ({ term, weight: toNumber(weight) }))
-      : [],
-    modelAnswer: isEssay ? values.modelAnswer : null,
-  }
+  const { id, kind, prompt, points, topic } = values
+  const own = viewsOf(values).fromTyped(typedFor(kind, values))
+  return { ...emptyFields(), id, kind, prompt, points: toNumber(points), topic, ...own } as Question
 }
 
 /** So that one bad number does not hide the question's other problems. */
 const DESPITE_OTHER_PROBLEMS = { when: () => true }
 
-const checkedQuestion = (mustBeFinished: boolean, standingTerms: string[]) =>
-  QuestionInput.superRefine((question, context) => {
-    const message = 'No answer can match this. Use a word or a number.'
-    question.keywords.forEach(({ term }, index) => {
-      if (term && !canMatch(term) && !standingTerms.includes(term))
-        context.addIssue({ code: 'custom', path: ['keywords', index, 'term'], message })
-    })
-    if (!mustBeFinished) return
-    for (const missing of unfinishedFields(question))
-      context.addIssue({ code: 'custom', ...missing })
-  }, DESPITE_OTHER_PROBLEMS)
+const checkedQuestion = (mustBeFinished: boolean, standing: ShownQuestion[]) =>
+  QuestionInput.superRefine(
+    refusing((question) => [
+      ...(rulesOf(question).editorProblems?.(
+        question,
+        standing.find(({ id }) => id === question.id),
+      ) ?? []),
+      ...(mustBeFinished ? unfinishedFields(question) : []),
+    ]),
+    DESPITE_OTHER_PROBLEMS,
+  )
 
 const partsWith = (question: typeof QuestionInput) =>
   z.array(
@@ -198,7 +174,9 @@ const CheckedFields = ItemValues.extend({
   subject: rules.subject,
   gradeLevel: rules.gradeLevel,
   newTopic: TopicName,
-  dueAt: z.iso.datetime('Give both a date and a time, or clear the field.').nullable(),
+  dueAt: z.iso
+    .datetime({ error: () => t('Give both a date and a time, or clear the field.') })
+    .nullable(),
   timeLimitMin: z
     .string()
     .transform((text) => (text.trim() ? toNumber(text) : null))
@@ -207,14 +185,13 @@ const CheckedFields = ItemValues.extend({
 })
 
 /**
- * Only a draft may be unfinished. A keyword that students have been marked by may stay as it is:
+ * Only a draft may be unfinished. A key that students have been marked by may stay as it is:
  * changing it regrades them, which closing the test or moving its date must not call for.
  */
 export function rulesFor(status: ItemStatus, stored: Item | undefined) {
   const given = stored && stored.status !== 'draft' ? stored.questions : []
-  const standingTerms = given.flatMap(({ keywords = [] }) => keywords.map(({ term }) => term))
   return CheckedFields.extend({
-    parts: partsWith(checkedQuestion(status !== 'draft', standingTerms)),
+    parts: partsWith(checkedQuestion(status !== 'draft', given)),
   })
 }
 export type CheckedItem = z.infer<ReturnType<typeof rulesFor>>
@@ -239,18 +216,15 @@ export function toPreview(type: ItemType, parts: PartValues[]) {
   return { questions, blocks }
 }
 
-export const KIND_NAMES = {
-  text: 'Text',
-  video: 'Video',
-  file: 'File',
-  question: 'Question',
-  single: 'Single choice',
-  multi: 'Multiple choice',
-  essay: 'Essay',
+export const BLOCK_WORDS: Record<BlockType, { name: Phrase; addLabel: Phrase }> = {
+  text: { name: phrase('Text'), addLabel: phrase('Add text') },
+  video: { name: phrase('Video'), addLabel: phrase('Add video') },
+  file: { name: phrase('File'), addLabel: phrase('Add file') },
+  question: { name: phrase('Question'), addLabel: phrase('Add question') },
 }
 
 /** The line that stands for a part while it is folded; empty if nothing is written. */
 export const partSummary = (
   { type, html, mediaUrl, question }: PartValues,
-  filename = 'Uploaded',
+  filename = t('Uploaded'),
 ) => question?.prompt ?? (type === 'text' ? essayPlainText(html) : mediaUrl ? filename : '')

@@ -1,12 +1,7 @@
-import {
-  joinFacts,
-  type Class,
-  counted,
-  type Question,
-  type ShownQuestion,
-} from '@hybrid-school/core'
-import { OptionList, QuestionPrompt } from '../../components/question'
-import { Card, Stack, Text } from '../../components/ui'
+import { counted, joinFacts, type Class, type ShownQuestion } from '@hybrid-school/core'
+import { QuestionPrompt } from '../../components/question'
+import { Stack, Text } from '../../components/ui'
+import { viewsOf } from '../../questions/registry'
 import { BlockView } from '../player/BlockView'
 
 type Previewed = Pick<Class, 'blocks' | 'questions'> | { questions: ShownQuestion[] }
@@ -26,36 +21,16 @@ export function ItemPreview({ item }: { item: Previewed }) {
   )
 }
 
-const describeKeywords = (keywords: Question['keywords'] = []) =>
-  keywords.map(({ term, weight }) => `${term} (${weight})`).join(', ') ||
-  'None: the teacher marks it.'
-
 function KeyedQuestion({ question, number }: { question: ShownQuestion; number: number }) {
-  const { points, correct = [], modelAnswer } = question
+  const { points } = question
+  const views = viewsOf(question)
   return (
     <Stack>
       <QuestionPrompt
         question={question}
         lead={joinFacts(`Question ${number}`, points > 0 && counted(points, 'point'))}
       />
-      {question.kind === 'essay' ? (
-        <Card>
-          <Text variant="label" color="muted">
-            Keywords and their weights
-          </Text>
-          <Text>{describeKeywords(question.keywords)}</Text>
-          {!!modelAnswer && (
-            <>
-              <Text variant="label" color="muted">
-                Model answer
-              </Text>
-              <Text>{modelAnswer}</Text>
-            </>
-          )}
-        </Card>
-      ) : (
-        <OptionList question={question} choice={correct} correct={correct} />
-      )}
+      <views.Key question={question} />
     </Stack>
   )
 }

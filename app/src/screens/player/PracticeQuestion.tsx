@@ -1,21 +1,23 @@
-import { scoreAnswer, type Answer, type Question } from '@hybrid-school/core'
+import {
+  isAnswered,
+  practiceShare,
+  rulesOf,
+  t,
+  type Answer,
+  type Feedback,
+  type Question,
+} from '@hybrid-school/core'
 import { useState } from 'react'
-import { AnswerField, GivenAnswer, isAnswered, QuestionPrompt } from '../../components/question'
+import { AnswerField, GivenAnswer, QuestionPrompt } from '../../components/question'
 import { Button, Stack, Text } from '../../components/ui'
+import { viewsOf } from '../../questions/registry'
 import type { ColorName } from '../../theme'
 
-function feedback(question: Question, answer: Answer): [string, ColorName] {
-  // A practice question may be worth no points, and still has a right answer.
-  const share = scoreAnswer({ ...question, points: 1 }, answer)
-  if (question.kind === 'essay') {
-    if (share === 1) return ['Your answer has all the key ideas.', 'good']
-    if (share) return ['Your answer has some of the key ideas.', 'waiting']
-    return ['Thank you. Your teacher can read your answer.', 'muted']
-  }
-  if (share === 1) return ["That's right.", 'good']
-  const right = question.correct.map((option) => question.options[option]).join(', ')
-  const key = `The right ${question.correct.length > 1 ? 'answers are' : 'answer is'}: ${right}`
-  return share ? [`Partly right. ${key}`, 'waiting'] : [`Not quite. ${key}`, 'bad']
+const COLORS: Record<Feedback['verdict'], ColorName> = {
+  right: 'good',
+  partly: 'waiting',
+  wrong: 'bad',
+  unmarked: 'muted',
 }
 
 export interface PracticeProps {
@@ -30,6 +32,7 @@ export function PracticeQuestion({ question, ...props }: PracticeProps & { quest
   const [draft, setDraft] = useState(props.draft)
   const [checked, setChecked] = useState<Answer>()
   const answer = checked ?? props.answer
+  const checksAtOnce = viewsOf(question).answeredBy === 'oneTap'
 
   function check(given: Answer) {
     setChecked(given)
@@ -37,12 +40,12 @@ export function PracticeQuestion({ question, ...props }: PracticeProps & { quest
   }
 
   function change(changed: Answer) {
-    if (question.kind === 'single') return check(changed)
+    if (checksAtOnce) return check(changed)
     setDraft(changed)
     props.onDraft?.(changed)
   }
 
-  const [verdict, color] = answer ? feedback(question, answer) : []
+  const feedback = answer && rulesOf(question).feedback(question, practiceShare(question, answer))
   return (
     <Stack>
       <QuestionPrompt question={question} lead="Question" />
@@ -51,16 +54,21 @@ export function PracticeQuestion({ question, ...props }: PracticeProps & { quest
       ) : (
         <AnswerField question={question} answer={draft} onChange={change} />
       )}
-      {!answer && question.kind !== 'single' && (
+      {!answer && !checksAtOnce && (
         <Button
           variant="accent"
           label="Check my answer"
-          disabled={!isAnswered(draft)}
+          disabled={!isAnswered(question, draft)}
           onPress={() => draft && check(draft)}
         />
       )}
-      <Text role="status" aria-live="polite" variant="strong" color={color}>
-        {verdict}
+      <Text
+        role="status"
+        aria-live="polite"
+        variant="strong"
+        color={feedback && COLORS[feedback.verdict]}
+      >
+        {feedback && t(feedback.message)}
       </Text>
     </Stack>
   )

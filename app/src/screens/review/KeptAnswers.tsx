@@ -1,4 +1,4 @@
-import type { AttemptReview, OtherAnswers, ReviewedAnswer } from '@hybrid-school/core'
+import { isAnswered, sameAnswers, type AttemptReview, type OtherAnswers } from '@hybrid-school/core'
 import { useState } from 'react'
 import { SectionTitle, Stack, Text } from '../../components/ui'
 import { dayAndTime } from '../../offline/timeWords'
@@ -10,13 +10,12 @@ const TITLES: Record<OtherAnswers['source'], string> = {
   declined: 'Declined late answers',
 }
 
-const said = ({ choice, text }: ReviewedAnswer) => `${[...new Set(choice)].sort().join()} ${text}`
-
 /** Answers that do not count, shown where they differ from those that do. */
 export function KeptAnswers({ review, kept }: { review: AttemptReview; kept: OtherAnswers }) {
   const [now] = useState(Date.now)
   const differing = pairUp(review.questions, kept.answers).filter(
-    ({ answer }, place) => said(answer).trim() && said(answer) !== said(review.answers[place]!),
+    ({ question, answer }, place) =>
+      isAnswered(question, answer) && !sameAnswers([question], [answer], [review.answers[place]!]),
   )
   if (differing.length === 0 && kept.source === 'declined') return null
   const received = dayAndTime(Date.parse(kept.receivedAt), now)

@@ -25,10 +25,10 @@ import { KeptAnswers } from './KeptAnswers'
 import {
   canBeMarked,
   hasChanges,
-  isEssay,
   pairUp,
   readScores,
   showScore,
+  teacherMarks,
   type AnsweredQuestion,
   type TypedScores,
 } from './reviewModel'
@@ -72,8 +72,8 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
     saveEssayScores(api, review.id, scores),
   )
   const items = pairUp(review.questions, review.answers)
-  const essays = items.filter(isEssay)
-  const choices = items.filter((item) => !isEssay(item))
+  const essays = items.filter(teacherMarks)
+  const choices = items.filter((item) => !teacherMarks(item))
   const marking = canBeMarked(review) && essays.length > 0
   const { scores, problems } = readScores(essays, typed)
   useLeaveGuard(marking && hasChanges(essays, typed), 'The scores that you typed are not saved.')

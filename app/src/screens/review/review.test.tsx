@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { Button } from '../../components/ui'
+import { markKeywords } from '../../questions/essay'
 import { renderApp, renderAs, startStandIn } from '../../testing'
 import { expectText, press, typeInto, valueIn } from '../../testing/user'
 import { useReviewList } from './hooks'
 import { NeedsReview } from './NeedsReview'
-import { markKeywords } from './reviewModel'
 
 const HOUR = 3_600_000
 const SCORE = /Score for question 1/

@@ -1,6 +1,7 @@
 import {
   parseDecimal,
   roundHalfUp,
+  rulesOf,
   type AttemptReview,
   type Question,
   type ReviewedAnswer,
@@ -26,7 +27,7 @@ export const pairUp = (questions: Question[], answers: ReviewedAnswer[]): Answer
     }
   })
 
-export const isEssay = ({ question }: AnsweredQuestion) => question.kind === 'essay'
+export const teacherMarks = ({ question }: AnsweredQuestion) => rulesOf(question).teacherMarks
 
 export const canBeMarked = ({ state }: AttemptReview) =>
   state === 'graded' || state === 'awaitingReview'
@@ -56,22 +57,4 @@ export function readScores(essays: AnsweredQuestion[], typed: TypedScores) {
     else problems[question.id] = `Give a score from 0 to ${question.points}.`
   }
   return { scores, problems }
-}
-
-/** An essay cut into stretches, with those that matched a keyword told apart. */
-export function markKeywords({ text, keywords }: ReviewedAnswer) {
-  const spans = keywords.flatMap(({ spans }) => spans).sort((a, b) => a.start - b.start)
-  const pieces: { text: string; matched: boolean }[] = []
-  let done = 0
-  const takeUpTo = (end: number, matched: boolean) => {
-    if (end <= done) return
-    pieces.push({ text: text.slice(done, end), matched })
-    done = end
-  }
-  for (const { start, end } of spans) {
-    takeUpTo(start, false)
-    takeUpTo(end, true)
-  }
-  takeUpTo(text.length, false)
-  return pieces
 }

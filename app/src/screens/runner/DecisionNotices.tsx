@@ -1,10 +1,4 @@
-import {
-  mergeAnswers,
-  sameAnswers,
-  type Attempt,
-  type Test,
-  type WorkDecision,
-} from '@hybrid-school/core'
+import { sameAnswers, type Attempt, type Test, type WorkDecision } from '@hybrid-school/core'
 import { answerTo, GivenAnswer } from '../../components/question'
 import { Banner, SectionTitle, Stack, Text } from '../../components/ui'
 import type { Tone } from '../../theme'
@@ -42,7 +36,8 @@ export function DeclinedAnswers({ test, attempt }: { test: Test; attempt: Attemp
   if (attempt.decision !== 'declined') return null
   const late = test.questions.flatMap((question, place) => {
     const answer = answerTo(question.id, attempt.declinedAnswers)
-    const differs = answer && !sameAnswers(attempt.answers, mergeAnswers(attempt.answers, [answer]))
+    const marked = attempt.answers.filter(({ questionId }) => questionId === question.id)
+    const differs = answer && !sameAnswers([question], marked, [answer])
     return differs ? [{ question, answer, name: `Question ${place + 1}` }] : []
   })
   if (late.length === 0) return null

@@ -13,6 +13,7 @@ import { usePrompts } from '../../components/ui/prompts'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useSaving } from '../../offline/useSaving'
 import { WorkBanner } from '../../offline/WorkBanner'
+import { viewsOf } from '../../questions/registry'
 import { Countdown } from './Countdown'
 
 interface QuestionPagesProps {
@@ -64,13 +65,11 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
     [save, work, test.id, openId],
   )
 
-  function change(answer: Answer) {
+  function change(answer: Answer, isTyped: boolean) {
     newest.current = mergeAnswers(newest.current, [answer])
     setGiven(newest.current)
     save(answer.questionId, () =>
-      answer.text === undefined
-        ? work.saveAnswers(test.id, [answer])
-        : work.draftAnswer(test.id, answer),
+      isTyped ? work.draftAnswer(test.id, answer) : work.saveAnswers(test.id, [answer]),
     )
   }
 
@@ -146,7 +145,7 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
         key={question.id}
         question={question}
         answer={answerTo(question.id, answers)}
-        onChange={change}
+        onChange={(answer) => change(answer, viewsOf(question).answeredBy === 'typing')}
       />
       {listing && (
         <Sheet title="All questions" onClose={() => setListing(false)}>

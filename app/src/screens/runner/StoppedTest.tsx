@@ -1,6 +1,5 @@
-import { counted, type Answer, type Test } from '@hybrid-school/core'
+import { countAnswered, counted, type Answer, type Test } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
-import { answerTo, isAnswered } from '../../components/question'
 import { Button, confirm, FocusCard, OfflineBanner, Page, Text } from '../../components/ui'
 import { testRef } from '../../offline/records'
 import { useStudentWork } from '../../offline/StudentWorkProvider'
@@ -20,7 +19,7 @@ export function StoppedTest({ test, answers }: { test: Test; answers: Answer[] }
     gcTime: 0,
     meta: { persist: false },
   })
-  const answered = test.questions.filter(({ id }) => isAnswered(answerTo(id, answers))).length
+  const answered = countAnswered(test.questions, answers)
 
   async function submit() {
     const sure = await confirm({

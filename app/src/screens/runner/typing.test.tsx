@@ -5,14 +5,16 @@ import { launchApp, navigate, renderApp, startStandIn } from '../../testing'
 import { press } from '../../testing/user'
 
 const mockCounted: string[] = []
-jest.mock('../../../../core/src/work/essayText', () => {
-  const actual = jest.requireActual('../../../../core/src/work/essayText')
+jest.mock('../../../../core/src/text/essayText', () => {
+  const actual = jest.requireActual('../../../../core/src/text/essayText')
+  const noting = (read) => (text: string) => {
+    mockCounted.push(text)
+    return read(text)
+  }
   return {
     ...actual,
-    countVisibleCharacters(text: string) {
-      mockCounted.push(text)
-      return actual.countVisibleCharacters(text)
-    },
+    countVisibleCharacters: noting(actual.countVisibleCharacters),
+    essayPlainText: noting(actual.essayPlainText),
   }
 })
 

@@ -1,10 +1,15 @@
 import {
+  chosenIn,
   ClassStatus,
   essayPlainText,
+  isAnswered,
   isRichText,
+  listedAnswers,
   optionShares,
+  plainTextOf,
+  practiceShare,
   progressPercent,
-  scoreAnswer,
+  rulesOf,
   toInstantOrNull,
   type Answer,
   type ClassAnalysis,
@@ -14,7 +19,6 @@ import {
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { findItem } from '../items/access'
-import { chosenIn } from './record'
 import { readDevices } from './testWork'
 import { audienceWithin, countEach, readNames, type ItemView } from './view'
 
@@ -37,17 +41,18 @@ function analysePractice(
   answersOf: Map<string, Answer[]>,
   names: StudentName[],
 ): ClassAnalysis['questions'][number] {
-  const { id, kind, prompt, options, correct } = question
+  const { id, kind, prompt } = question
+  const { options, correct } = listedAnswers(question)
+  const { teacherMarks } = rulesOf(question)
   const given = new Map<string, Answer>()
   for (const [studentId, answers] of answersOf) {
     const answer = answers.find(({ questionId }) => questionId === id)
-    if (answer && chosenIn(question, answer) !== null) given.set(studentId, answer)
+    if (answer && isAnswered(question, answer)) given.set(studentId, answer)
   }
-  const isRight = (answer: Answer) =>
-    kind === 'essay' ? null : scoreAnswer({ ...question, points: 1 }, answer) === 1
+  const isRight = (answer: Answer) => (teacherMarks ? null : practiceShare(question, answer) === 1)
   const answers = [...given.values()]
   const picks = answers.map((answer) => chosenIn(question, answer))
-  const markable = kind !== 'essay' && given.size > 0
+  const markable = !teacherMarks && given.size > 0
   return {
     ...{ questionId: id, kind, prompt, options, correct },
     answered: given.size,
@@ -58,7 +63,7 @@ function analysePractice(
       .slice(0, MAX_NAMED_ANSWERS)
       .map((student) => {
         const answer = given.get(student.studentId)!
-        const text = essayPlainText(answer.text ?? '')
+        const text = plainTextOf(question, answer)
         return { ...student, choice: answer.choice ?? [], text, correct: isRight(answer) }
       }),
   }

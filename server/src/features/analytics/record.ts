@@ -1,9 +1,8 @@
 import {
+  chosenIn,
   chunks,
-  essayPlainText,
   marksByTopic,
-  type Answer,
-  type Chosen,
+  rulesOf,
   type Question,
   type Responses,
   type TestResult,
@@ -30,11 +29,6 @@ export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
   questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
 
-export function chosenIn({ kind, options }: Question, answer: Answer | undefined): Chosen {
-  if (kind === 'essay') return essayPlainText(answer?.text ?? '').trim() ? [] : null
-  const picks = [...new Set(answer?.choice)].filter((option) => option < options.length)
-  return picks.length > 1 ? picks : (picks[0] ?? null)
-}
 
 function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
   const scoreOf = fromJson(attempt.scores)
@@ -45,7 +39,8 @@ function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
     topic: topicKeyOf(topic),
     points,
     score: scoreOf[id] ?? null,
-    unconfirmed: kind === 'essay' && picks[at] !== null && !Object.hasOwn(overrides, id),
+    unconfirmed:
+      rulesOf({ kind }).teacherMarks && picks[at] !== null && !Object.hasOwn(overrides, id),
   }))
   const finishedAt = attempt.finishedAt ?? attempt.submittedAt ?? attempt.startedAt
   return {

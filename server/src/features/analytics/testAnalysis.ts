@@ -1,6 +1,7 @@
 import {
   analyseQuestions,
   describeTotals,
+  listedAnswers,
   NO_TOPIC,
   sum,
   TestStatus,
@@ -60,11 +61,15 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
     ...describeTotals(totals, test.passThreshold),
     alpha,
     questions: questions
-      .map(({ id, number, kind, prompt, options, correct, topic, points }, at) => ({
-        ...{ questionId: id, number, kind, prompt, options, correct, points },
-        topic: topic || NO_TOPIC,
-        ...statistics[at]!,
-      }))
+      .map((question, at) => {
+        const { id, number, kind, prompt, topic, points } = question
+        return {
+          ...{ questionId: id, number, kind, prompt, points },
+          ...listedAnswers(question),
+          topic: topic || NO_TOPIC,
+          ...statistics[at]!,
+        }
+      })
       .sort((a, b) => a.number - b.number),
   }
 }

@@ -1,4 +1,4 @@
-import { hasContent, phrase, type WorkDecision } from '@hybrid-school/core'
+import { countAnswered, phrase, type WorkDecision } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { writeInSlices } from '../../platform/db/slices'
@@ -44,9 +44,10 @@ export const decline: Decision = (attempt, test, language) => {
     throw new ApiError('conflict', phrase('This work is not waiting for a decision.'))
   }
   const inTime = attempt.answersAtDeadline ? fromJson(attempt.answersAtDeadline) : []
-  const declined = inTime.some(hasContent)
-    ? marked(fallenBackTo(inTime, attempt), test, language)
-    : held(attempt, 'setAside')
+  const declined =
+    countAnswered(fromJson(test.questions), inTime) > 0
+      ? marked(fallenBackTo(inTime, attempt), test, language)
+      : held(attempt, 'setAside')
   return { ...declined, decision: 'declined' }
 }
 

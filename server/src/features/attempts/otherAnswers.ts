@@ -1,4 +1,4 @@
-import { mergeAnswers, sameAnswers } from '@hybrid-school/core'
+import { mergeAnswers, sameAnswers, type Question } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
 import type { AttemptRow, KeptAnswers } from './tables'
 
@@ -35,10 +35,16 @@ export function withDeclinedRestored(attempt: AttemptRow): AttemptRow {
 }
 
 /** Keeps answers that will not count, unless the teacher can already see all that they say. */
-export function keepOtherAnswers(attempt: AttemptRow, added: KeptAnswers): AttemptRow {
+export function keepOtherAnswers(
+  questions: Question[],
+  attempt: AttemptRow,
+  added: KeptAnswers,
+): AttemptRow {
   const kept = keptAnswersOf(attempt)
   const known = [fromJson(attempt.answers), ...kept.map(({ answers }) => answers)]
-  if (known.some((answers) => sameAnswers(answers, mergeAnswers(answers, added.answers)))) {
+  if (
+    known.some((answers) => sameAnswers(questions, answers, mergeAnswers(answers, added.answers)))
+  ) {
     return attempt
   }
   const declined = kept.filter(({ source }) => source === 'declined')

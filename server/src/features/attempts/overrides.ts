@@ -1,4 +1,4 @@
-import { phrase, sameAnswers, type AttemptChange, type Phrase } from '@hybrid-school/core'
+import { phrase, rulesOf, sameAnswers, type AttemptChange, type Phrase } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
 import { ApiError } from '../../platform/http/apiError'
 import { counts } from '../analytics/record'
@@ -24,7 +24,7 @@ export const scoreEssays =
       const question = questions[place]
       if (!question)
         throw invalid(phrase('There is no question {questionId} in this test.', { questionId: id }))
-      if (question.kind !== 'essay') {
+      if (!rulesOf(question).teacherMarks) {
         throw invalid(
           phrase('Question {number} is marked by its key. Fix the key to change its score.', {
             number: place + 1,
@@ -55,11 +55,11 @@ export const changeScores =
   ({ answers, scorePerQuestion }: AttemptChange): Decision =>
   (attempt, test, language) => {
     const current = toAttempt({ attempt, test })
-    if (answers && !sameAnswers(answers, current.answers)) {
+    const questions = fromJson(test.questions)
+    if (answers && !sameAnswers(questions, answers, current.answers)) {
       throw new ApiError('forbidden', phrase('Only the student can change their answers.'))
     }
     if (!scorePerQuestion) return attempt
-    const questions = fromJson(test.questions)
     if (scorePerQuestion.length !== questions.length) {
       throw invalid(
         phrase('Give a score for each of the {count} questions.', { count: questions.length }),

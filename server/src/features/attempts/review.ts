@@ -1,7 +1,7 @@
 import {
-  essayPlainText,
-  hasContent,
-  matchKeywords,
+  countAnswered,
+  plainTextOf,
+  rulesOf,
   scoreAnswer,
   toInstant,
   type Answer,
@@ -71,14 +71,14 @@ function reviewAnswers(
   const answerTo = new Map(answers.map((answer) => [answer.questionId, answer]))
   return questions.map((question) => {
     const answer = answerTo.get(question.id)
-    const text = question.kind === 'essay' ? essayPlainText(answer?.text ?? '') : ''
+    const text = plainTextOf(question, answer)
     // A stored score stands until its question is regraded, even if the rules have changed since.
     const standing = overrides.has(question.id) ? undefined : stored.get(question.id)
     return {
       questionId: question.id,
       choice: answer?.choice ?? [],
       text,
-      keywords: matchKeywords(text, question.keywords, language),
+      keywords: rulesOf(question).matches?.(question, text, language) ?? [],
       automaticScore: standing ?? scoreAnswer(question, answer, language),
       teacherScore: overrides.get(question.id) ?? null,
     }
@@ -105,7 +105,7 @@ export async function toReview(
     questions,
     answers: reviewAnswers(questions, fromJson(attempt.answers), language, overrides, scores),
     answeredAtDeadline:
-      answersAtDeadline === null ? null : fromJson(answersAtDeadline).filter(hasContent).length,
+      answersAtDeadline === null ? null : countAnswered(questions, fromJson(answersAtDeadline)),
     hasOtherAnswers: attempt.otherAnswers !== null,
     otherAnswers: keptAnswersOf(attempt).map(({ source, receivedAt, answers }) => ({
       source,

@@ -61,23 +61,37 @@ async function open(scope: Scope, target: { id: string } | { testId: string }, h
 const store = (scope: Scope, { test, stored }: Opened, attempt: AttemptRow) =>
   storeAttempt(scope, test, stored, attempt)
 
-function withAnswersSetAside(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
+function withAnswersSetAside(
+  scope: Scope,
+  { attempt, test }: AttemptOnTest,
+  target: Target,
+  answers: Answer[],
+) {
   const from = { source: 'secondDevice', deviceId: deviceOf(target) } as const
-  return keepOtherAnswers(attempt, { ...from, receivedAt: scope.now(), answers })
+  return keepOtherAnswers(questionsOf(test), attempt, { ...from, receivedAt: scope.now(), answers })
 }
 
 export const alreadySubmitted = () =>
   new ApiError('already_submitted', phrase('This test has already been submitted.'))
 
 /** The last to arrive counts, but it may be another device's old draft, so what it replaces is kept. */
-function withAnswersMerged(scope: Scope, attempt: AttemptRow, target: Target, answers: Answer[]) {
+function withAnswersMerged(
+  scope: Scope,
+  { attempt, test }: AttemptOnTest,
+  target: Target,
+  answers: Answer[],
+) {
   const before = fromJson(attempt.answers)
   const deviceId = deviceOf(target)
   const merged = { ...withAnswers(attempt, mergeAnswers(before, answers)), deviceId }
   if (attempt.deviceId === deviceId) return merged
   // Kept under no device, so that nothing its own device sends later can stand in for it.
   const from = { source: 'secondDevice', deviceId: null } as const
-  return keepOtherAnswers(merged, { ...from, receivedAt: scope.now(), answers: before })
+  return keepOtherAnswers(questionsOf(test), merged, {
+    ...from,
+    receivedAt: scope.now(),
+    answers: before,
+  })
 }
 
 /** Gives the student's one attempt, starting it if there is none. */
@@ -99,15 +113,15 @@ export async function saveAnswers(
     // A queue that lost its reply sends its drafts again, and they are no second device's.
     const sameDevice = attempt.deviceId !== null && attempt.deviceId === deviceOf(target)
     const replayed = sameDevice && attempt.finishedAt !== null
-    const kept = replayed ? attempt : withAnswersSetAside(scope, attempt, target, answers)
+    const kept = replayed ? attempt : withAnswersSetAside(scope, opened, target, answers)
     const outcome = await store(scope, opened, kept)
     // If a teacher ruled on a provisional attempt, the student's own submission is still welcome.
     return attempt.finishedAt === null ? outcome : { ...outcome, refusal: alreadySubmitted() }
   }
-  const saved = withAnswersMerged(scope, attempt, target, answers)
+  const saved = withAnswersMerged(scope, opened, target, answers)
   const addsLateWork =
     attempt.state === 'submitted' &&
-    !sameAnswers(fromJson(attempt.answers), fromJson(saved.answers))
+    !sameAnswers(questionsOf(test), fromJson(attempt.answers), fromJson(saved.answers))
   return store(scope, opened, addsLateWork ? { ...saved, syncedLate: 1 } : saved)
 }
 
@@ -146,14 +160,14 @@ export async function submitAttempt(
   const { attempt, test } = opened
   checkAnswers(questionsOf(test), submission.answers)
   if (attempt.finishedAt !== null) {
-    const kept = withAnswersSetAside(scope, attempt, target, submission.answers)
+    const kept = withAnswersSetAside(scope, opened, target, submission.answers)
     return { ...(await store(scope, opened, kept)), refusal: alreadySubmitted() }
   }
 
   const times = await timesOf(scope, opened, submission)
   const handedIn = handedInBy(
     deviceOf(target),
-    withAnswersMerged(scope, attempt, target, submission.answers),
+    withAnswersMerged(scope, opened, target, submission.answers),
   )
   return store(scope, opened, judge(test, handedIn, times, await languageOf(scope)))
 }

@@ -1,3 +1,4 @@
+import { rulesOf } from '@hybrid-school/core'
 import { fromJson, toFlag, toJson } from '../../platform/db/columns'
 import { prepared } from '../../platform/db/prepared'
 import { NetworkScope } from '../../platform/db/scope'
@@ -58,7 +59,7 @@ async function step(scope: NetworkScope, testId: string) {
   const [change] = await changeOf(scope, testId)
   if (!change) return false
   const test = await findItem(scope, testId)
-  const essays = questionsOf(test).filter(({ kind }) => kind === 'essay').length
+  const essays = questionsOf(test).filter((question) => rulesOf(question).teacherMarks).length
   const attempts = await scope
     .from('attempts')
     .selectAll()

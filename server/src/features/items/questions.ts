@@ -1,26 +1,13 @@
 import { randomUUID } from 'node:crypto'
-import { verbatim, type QuestionInput, unfinishedFields } from '@hybrid-school/core'
+import { tidyQuestion, unfinishedFields, type QuestionInput } from '@hybrid-school/core'
 import { ApiError } from '../../platform/http/apiError'
 import type { StoredQuestion } from './tables'
 import type { TopicFinder } from './topics'
 
-/** Gives a question every field, and empties those that its kind does not use. */
 export function toStoredQuestion(question: QuestionInput, findTopic: TopicFinder): StoredQuestion {
-  const { id = randomUUID(), kind, prompt, points } = question
-  const isEssay = kind === 'essay'
   const topic = findTopic(question.topic)
-  return {
-    id,
-    kind,
-    prompt,
-    options: isEssay ? [] : question.options,
-    correct: isEssay ? [] : [...new Set(question.correct)].sort((a, b) => a - b),
-    points,
-    topic: topic?.name ?? '',
-    topicId: topic?.id ?? null,
-    keywords: isEssay ? question.keywords : [],
-    modelAnswer: question.modelAnswer || null,
-  }
+  const tidied = tidyQuestion(question, question.id ?? randomUUID(), topic?.name ?? '')
+  return { ...tidied, topicId: topic?.id ?? null }
 }
 
 /** Only a draft may hold an unfinished question. */
@@ -29,6 +16,6 @@ export function checkFinished(questions: StoredQuestion[]) {
     const [missing] = unfinishedFields(question)
     if (!missing) continue
     const field = ['questions', index, ...missing.path].join('.')
-    throw new ApiError('invalid_request', verbatim(missing.message), { field })
+    throw new ApiError('invalid_request', missing.message, { field })
   }
 }

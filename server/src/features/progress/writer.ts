@@ -8,7 +8,7 @@ import {
 import { fromJson, toJson } from '../../platform/db/columns'
 import { prepared, preparedWrite } from '../../platform/db/prepared'
 import type { NewRow, Scope } from '../../platform/db/scope'
-import { checkAnswers } from '../attempts/checkAnswers'
+import { checkAnswers, sizeOnly } from '../attempts/checkAnswers'
 import { findItem } from '../items/access'
 import { admitReport, recordDeviceDownload, recordDownload } from './downloads'
 import { completesAll } from './finishing'
@@ -65,11 +65,8 @@ export class ProgressWriter {
     const answers = (write.answers ?? []).filter(({ questionId }) =>
       known.questions.has(questionId),
     )
-    // So may a question's options, so only an essay's length is held against the write.
-    checkAnswers(
-      questions,
-      answers.map(({ questionId, text }) => ({ questionId, text })),
-    )
+    // So may a question's options, so only an answer's size is held against the write.
+    checkAnswers(questions, answers, sizeOnly)
     Object.assign(open.progress, mergeProgress(open.progress, { completedBlockIds, answers }))
     open.changed = true
     if (completesAll(blockIds, open.progress.completedBlockIds))

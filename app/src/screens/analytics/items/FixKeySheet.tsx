@@ -6,6 +6,7 @@ import { fixKey } from '../../../api/analytics'
 import { failureMessage } from '../../../api/failure'
 import { noteItemSaved } from '../../../api/items'
 import { Banner, Button, CheckRow, RowList, Sheet, Text, toast } from '../../../components/ui'
+import { viewsOf } from '../../../questions/registry'
 import { useApi } from '../../../stores/session'
 
 interface FixKeySheetProps {
@@ -15,7 +16,8 @@ interface FixKeySheetProps {
 }
 
 export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
-  const { questionId, number, kind, prompt, options, correct, likelyKey } = question
+  const { questionId, number, prompt, options, correct, likelyKey } = question
+  const { keyPicker } = viewsOf(question)
   const api = useApi()
   const queries = useQueryClient()
   // The statistics only raise a doubt, so the teacher picks the new key.
@@ -31,7 +33,7 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
   })
 
   function pick(option: number, on: boolean) {
-    if (kind === 'single') setKey([option])
+    if (keyPicker === 'radio') setKey([option])
     else
       setKey(on ? [...key, option].sort((a, b) => a - b) : key.filter((other) => other !== option))
   }
@@ -51,12 +53,12 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
       }
     >
       <Text variant="strong">{prompt}</Text>
-      <View role={kind === 'single' ? 'radiogroup' : 'group'} aria-label={t('Correct answer')}>
+      <View role={keyPicker === 'radio' ? 'radiogroup' : 'group'} aria-label={t('Correct answer')}>
         <RowList>
           {options.map((text, option) => (
             <CheckRow
               key={option}
-              kind={kind === 'single' ? 'radio' : 'checkbox'}
+              kind={keyPicker}
               label={`${optionLetter(option)}  ${text}`}
               detail={
                 correct.includes(option)

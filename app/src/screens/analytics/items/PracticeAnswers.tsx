@@ -2,7 +2,7 @@ import {
   describeChoices,
   formatShare,
   joinFacts,
-  optionLetter,
+  rulesOf,
   t,
   type ClassAnalysis,
 } from '@hybrid-school/core'
@@ -13,12 +13,10 @@ import { OptionShares } from './OptionShares'
 
 /** One of a class's question blocks, and what was answered. */
 export function PracticeAnswers({ question }: { question: ClassAnalysis['questions'][number] }) {
-  const { prompt, options, answered, correctShare, answers } = question
+  const { prompt, answered, correctShare, answers } = question
   const [open, setOpen] = useState(false)
-  const describeAnswer = ({ choice, text }: (typeof answers)[number]) =>
-    text ||
-    choice.map((option) => `${optionLetter(option)} ${options[option] ?? ''}`).join(', ') ||
-    t('Left blank')
+  const describeAnswer = (answer: (typeof answers)[number]) =>
+    rulesOf(question).summary(question, answer) || t('Left blank')
   return (
     <Card>
       <Text variant="button">{prompt}</Text>

@@ -11,6 +11,7 @@ import {
 } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Badge, Button, Card, Inline, Row, Sheet, Text } from '../../../components/ui'
+import { viewsOf } from '../../../questions/registry'
 import { Section, ShortList } from '../parts'
 import { FixKeySheet } from './FixKeySheet'
 import { OptionShares } from './OptionShares'
@@ -54,7 +55,7 @@ export function Questions({ analysis }: { analysis: TestAnalysis }) {
 
   const fixButton = ({ questionId, kind }: QuestionAnalysis) =>
     canEdit &&
-    kind !== 'essay' && (
+    !!viewsOf({ kind }).keyPicker && (
       <Button
         grow
         variant="secondary"
@@ -87,7 +88,7 @@ export function Questions({ analysis }: { analysis: TestAnalysis }) {
         {(question) => (
           <Row
             key={question.questionId}
-            icon={question.kind === 'essay' ? 'create-outline' : 'help-outline'}
+            icon={viewsOf(question).icon}
             title={nameOf(question)}
             detail={
               question.facility === null

@@ -54,9 +54,9 @@ export function studentLoad(school: SampleSchool) {
   async function answerNext(sitter: Sitter): Promise<Failure | undefined> {
     const step = sitter.acknowledged.length
     const test = tests[Math.floor(step / TOPICS.length)]!
-    const { id: questionId, kind } = test.questions[step % TOPICS.length]!
+    const { id: questionId } = test.questions[step % TOPICS.length]!
     const right = (step * 7) % 11 < sitters.indexOf(sitter) % 12
-    const last = kind === 'essay'
+    const last = step % TOPICS.length === TOPICS.length - 1
     const answer = last
       ? { questionId, text: `${right ? 'half' : 'whole'} ${step}` }
       : { questionId, choice: [Number(right)] }

@@ -1,4 +1,4 @@
-import { closingTime, forbiddenTestEdit, phrase, verbatim } from '@hybrid-school/core'
+import { closingTime, forbiddenTestEdit, phrase, rulesOf } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
@@ -9,7 +9,7 @@ import type { ItemRow, StoredQuestion } from '../tables'
 export async function checkTestEdit(scope: Scope, before: ItemRow, after: ItemRow) {
   if (before.status === 'draft' || after.status === 'draft') return
   const problem = forbiddenTestEdit(fromJson(before.questions), fromJson(after.questions))
-  if (problem) throw new ApiError('conflict', verbatim(problem))
+  if (problem) throw new ApiError('conflict', problem.message, { field: problem.path.join('.') })
   if (after.timeLimitMin !== before.timeLimitMin && (await hasReachedStudents(scope, before.id))) {
     throw new ApiError(
       'conflict',
@@ -24,20 +24,19 @@ export function effectsOfEdit(before: ItemRow, after: ItemRow) {
   const earlier = new Map(fromJson(before.questions).map((question) => [question.id, question]))
   const edited = after.questions === before.questions ? [] : fromJson(after.questions)
   // As text, since a deep comparison of thousands of keywords would hold up students' saves.
-  const changedIn = (...fields: (keyof StoredQuestion)[]) =>
+  const changedIn = (read: (question: StoredQuestion) => unknown) =>
     edited
-      .filter((question) =>
-        fields.some(
-          (field) => toJson(question[field]) !== toJson(earlier.get(question.id)?.[field]),
-        ),
-      )
+      .filter((question) => {
+        const old = earlier.get(question.id)
+        return !old || toJson(read(question)) !== toJson(read(old))
+      })
       .map(({ id }) => id)
   return {
-    questionIds: changedIn('correct', 'keywords'),
+    questionIds: changedIn((question) => rulesOf(question).key(question)),
     regroups:
       after.subject !== before.subject ||
       after.passThreshold !== before.passThreshold ||
-      changedIn('topicId').length > 0,
+      changedIn(({ topicId }) => topicId).length > 0,
     closesLater: (closingTime(after) ?? Infinity) > (closingTime(before) ?? Infinity),
   }
 }

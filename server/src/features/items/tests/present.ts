@@ -1,4 +1,10 @@
-import { phrase, type ShownQuestion, type Test, toInstantOrNull } from '@hybrid-school/core'
+import {
+  phrase,
+  toInstantOrNull,
+  withoutKey,
+  type ShownQuestion,
+  type Test,
+} from '@hybrid-school/core'
 import { fromJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
@@ -20,15 +26,7 @@ async function questionsFor(scope: Scope, test: ItemRow): Promise<ShownQuestion[
   if (!attempt && test.timeLimitMin !== null) return []
 
   if (isKeyOpenTo(attempt, test)) return questions
-  // Naming what is sent, not what is withheld, keeps any field added later a secret.
-  return questions.map(({ id, kind, prompt, options, points, topic }) => ({
-    id,
-    kind,
-    prompt,
-    options,
-    points,
-    topic,
-  }))
+  return questions.map(withoutKey)
 }
 
 /** The only way in which a test's questions leave the server for a student. */

@@ -1,20 +1,30 @@
-import { optionLetter, type ShownQuestion } from '@hybrid-school/core'
+import { optionLetter, phrase, t, type Phrase, type ShownQuestion } from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
-import { colors, radius, space, tones } from '../../theme'
-import { Icon, Stack, Tappable, Text, type IconName } from '../ui'
+import { colors, radius, space, tones } from '../theme'
+import { Icon, Stack, Tappable, Text, type IconName } from '../components/ui'
 
 const LOOKS = {
   plain: { fill: colors.surface, line: colors.border },
   chosen: { fill: colors.accentTint, line: colors.navy, icon: 'checkmark' },
   /** Given, with no key to judge it by. A tick would read as "right". */
-  given: { fill: colors.surface, line: colors.navy, note: 'Chosen' },
-  right: { fill: tones.good.fill, line: colors.good, icon: 'checkmark-circle', says: 'right' },
-  wrong: { fill: tones.bad.fill, line: colors.bad, icon: 'close-circle', says: 'wrong' },
+  given: { fill: colors.surface, line: colors.navy, note: phrase('Chosen') },
+  right: {
+    fill: tones.good.fill,
+    line: colors.good,
+    icon: 'checkmark-circle',
+    says: (option) => t('{option}, right', { option }),
+  },
+  wrong: {
+    fill: tones.bad.fill,
+    line: colors.bad,
+    icon: 'close-circle',
+    says: (option) => t('{option}, wrong', { option }),
+  },
   missed: {
     fill: colors.surface,
     line: colors.good,
     icon: 'checkmark-circle-outline',
-    says: 'right, but not chosen',
+    says: (option) => t('{option}, right, but not chosen', { option }),
   },
 } satisfies Record<string, Look>
 
@@ -22,8 +32,9 @@ interface Look {
   fill: string
   line: string
   icon?: IconName
-  says?: string
-  note?: string
+  /** What a screen reader says of the option. */
+  says?: (option: string) => string
+  note?: Phrase
 }
 
 function lookOf(chosen: boolean, isRight: boolean | undefined, open: boolean): Look {
@@ -34,7 +45,8 @@ function lookOf(chosen: boolean, isRight: boolean | undefined, open: boolean): L
 }
 
 interface OptionListProps {
-  question: Pick<ShownQuestion, 'kind' | 'prompt' | 'options'>
+  question: Pick<ShownQuestion, 'prompt' | 'options'>
+  control: 'radio' | 'checkbox'
   choice: number[]
   /** Without it the options can only be read. */
   onChange?: (choice: number[]) => void
@@ -42,8 +54,8 @@ interface OptionListProps {
   correct?: number[]
 }
 
-export function OptionList({ question, choice, onChange, correct }: OptionListProps) {
-  const single = question.kind === 'single'
+export function OptionList({ question, control, choice, onChange, correct }: OptionListProps) {
+  const single = control === 'radio'
 
   function pick(option: number) {
     if (single) return onChange?.([option])
@@ -63,8 +75,8 @@ export function OptionList({ question, choice, onChange, correct }: OptionListPr
         return (
           <Tappable
             key={option}
-            role={single ? 'radio' : 'checkbox'}
-            aria-label={says ? `${text}, ${says}` : text}
+            role={control}
+            aria-label={says ? says(text) : text}
             aria-checked={chosen}
             disabled={!onChange}
             repeatable
@@ -82,7 +94,7 @@ export function OptionList({ question, choice, onChange, correct }: OptionListPr
               {text}
             </Text>
             {icon && <Icon name={icon} size={22} color={line} />}
-            {note && <Text variant="caption">{note}</Text>}
+            {note && <Text variant="caption">{t(note)}</Text>}
           </Tappable>
         )
       })}

@@ -1,6 +1,9 @@
+import * as z from 'zod'
 import { DEFAULT_LANGUAGE } from '../common'
-import type { Keyword } from '../content'
 import { DASH, foldTraceably, wordsOf, type SpacedDigits, type Word } from './words'
+
+export const Keyword = z.object({ term: z.string(), weight: z.number() })
+export type Keyword = z.infer<typeof Keyword>
 
 /** A stretch of an essay's plain text, as offsets for `slice`. */
 export interface TextSpan {

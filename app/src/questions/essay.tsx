@@ -1,0 +1,173 @@
+import {
+  essayPlainText,
+  isAnswered,
+  MAX_ESSAY_CHARACTERS,
+  phrase,
+  t,
+  type ReviewedAnswer,
+} from '@hybrid-school/core'
+import { StyleSheet } from 'react-native'
+import * as z from 'zod'
+import { RichText, RichTextField } from '../components/richText'
+import { Badge, Card, Columns, Inline, Stack, Text, TextField } from '../components/ui'
+import { colors, fonts, radius, space, tones, type ColorName } from '../theme'
+import type { ViewsOf } from './kind'
+import { toNumber } from './typed'
+
+const Typed = z.object({
+  keywords: z.array(z.object({ term: z.string(), weight: z.string() })).catch([]),
+  modelAnswer: z.string().catch(''),
+})
+
+const Label = ({ color = 'muted', children }: { color?: ColorName; children: string }) => (
+  <Text variant="label" color={color}>
+    {children}
+  </Text>
+)
+
+/** An essay cut into stretches, with those that matched a keyword told apart. */
+export function markKeywords({ text, keywords }: ReviewedAnswer) {
+  const spans = keywords.flatMap(({ spans }) => spans).sort((a, b) => a.start - b.start)
+  const pieces: { text: string; matched: boolean }[] = []
+  let done = 0
+  const takeUpTo = (end: number, matched: boolean) => {
+    if (end <= done) return
+    pieces.push({ text: text.slice(done, end), matched })
+    done = end
+  }
+  for (const { start, end } of spans) {
+    takeUpTo(start, false)
+    takeUpTo(end, true)
+  }
+  takeUpTo(text.length, false)
+  return pieces
+}
+
+/** The very text that was scored. It is drawn as text, so no markup in it can act. */
+const MarkedText = ({ answer }: { answer: ReviewedAnswer }) => (
+  <Text variant="reading" selectable>
+    {markKeywords(answer).map(({ text, matched }, place) =>
+      matched ? (
+        <Text key={place} variant="reading" testID="matched-keyword" style={styles.matched}>
+          {text}
+        </Text>
+      ) : (
+        text
+      ),
+    )}
+  </Text>
+)
+
+export const essay: ViewsOf<'essay', z.infer<typeof Typed>> = {
+  name: phrase('Essay'),
+  addLabel: phrase('Add essay'),
+  instruction: phrase('Written answer'),
+  icon: 'create-outline',
+
+  Typed,
+  toTyped: ({ keywords = [], modelAnswer }) => ({
+    keywords: keywords.map(({ term, weight }) => ({ term, weight: String(weight) })),
+    modelAnswer: modelAnswer ?? '',
+  }),
+  fromTyped: ({ keywords, modelAnswer }) => ({
+    keywords: keywords.map(({ term, weight }) => ({ term, weight: toNumber(weight) })),
+    modelAnswer,
+  }),
+  Editor: ({ parts: { KeywordsField }, typed, errors, inTest, onChange }) => (
+    <>
+      <KeywordsField {...{ typed, errors, inTest, onChange }} />
+      <TextField
+        multiline
+        label={t('Model answer')}
+        value={typed.modelAnswer}
+        onChangeText={(modelAnswer) => onChange({ modelAnswer })}
+        error={errors?.modelAnswer?.message}
+      />
+    </>
+  ),
+
+  answeredBy: 'typing',
+  AnswerField: ({ given, onChange }) => (
+    <RichTextField
+      label={t('Your answer')}
+      value={given.text ?? ''}
+      maxCharacters={MAX_ESSAY_CHARACTERS}
+      onChange={(text) => onChange({ text })}
+    />
+  ),
+  GivenAnswer: ({ question: { modelAnswer }, given }) => (
+    <>
+      <Card>
+        <Label>{t('Your answer')}</Label>
+        <RichText html={given.text || t('Not answered.')} />
+      </Card>
+      {!!modelAnswer && (
+        <Card tone="good">
+          <Label color="good">{t('Model answer')}</Label>
+          <RichText html={modelAnswer} />
+        </Card>
+      )}
+    </>
+  ),
+  Key: ({ question: { keywords = [], modelAnswer } }) => (
+    <Card>
+      <Label>{t('Keywords and their weights')}</Label>
+      <Text>
+        {keywords.map(({ term, weight }) => `${term} (${weight})`).join(', ') ||
+          t('None: the teacher marks it.')}
+      </Text>
+      {!!modelAnswer && (
+        <>
+          <Label>{t('Model answer')}</Label>
+          <Text>{modelAnswer}</Text>
+        </>
+      )}
+    </Card>
+  ),
+  Review: ({ question, answer }) => (
+    <>
+      <Columns>
+        <Stack gap="xs" style={styles.panel}>
+          <Label>{t("Student's answer")}</Label>
+          {isAnswered(question, answer) ? (
+            <MarkedText answer={answer} />
+          ) : (
+            <Text color="muted">{t('Not answered.')}</Text>
+          )}
+        </Stack>
+        {!!question.modelAnswer && (
+          <Stack gap="xs" style={[styles.panel, styles.model]}>
+            <Label color="good">{t('Model answer')}</Label>
+            <Text variant="reading">{essayPlainText(question.modelAnswer)}</Text>
+          </Stack>
+        )}
+      </Columns>
+      {answer.keywords.length > 0 && (
+        <Inline role="group" aria-label={t('Keywords')}>
+          {answer.keywords.map(({ term, weight, spans }, place) => (
+            <Badge
+              key={place}
+              label={
+                spans.length > 0
+                  ? t('Found: {term} (weight {weight})', { term, weight })
+                  : t('Missing: {term} (weight {weight})', { term, weight })
+              }
+              tone={spans.length > 0 ? 'accent' : 'neutral'}
+              icon={spans.length > 0 ? 'checkmark' : 'close'}
+            />
+          ))}
+        </Inline>
+      )}
+    </>
+  ),
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.canvas },
+  model: { backgroundColor: tones.good.fill },
+  matched: {
+    fontFamily: fonts.bold,
+    backgroundColor: tones.accent.border,
+    textDecorationLine: 'underline',
+  },
+})

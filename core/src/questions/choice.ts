@@ -1,0 +1,82 @@
+import { phrase } from '../messages'
+import type { SharedQuestion } from './fields'
+import { needText, type FieldProblem, type Given, type KindRules, type ListedAnswers } from './kind'
+
+export const optionLetter = (option: number) =>
+  option < 26 ? String.fromCharCode(65 + option) : String(option + 1)
+
+export const picksOf = ({ choice }: Given) => [...new Set(choice)]
+
+const inOrder = (options: number[]) => [...new Set(options)].sort((a, b) => a - b)
+
+/** Answers name options by position, so moving one would change what students picked. */
+const movesAnOption = (before: string[], after: string[]) =>
+  after.some(
+    (option, index) =>
+      option !== before[index] &&
+      before.some((old, oldIndex) => old === option && after[oldIndex] !== old),
+  )
+
+function keyOutsideOptions({ options, correct }: ListedAnswers): FieldProblem[] {
+  if (correct.every((index) => index >= 0 && index < options.length)) return []
+  if (options.length === 0)
+    return [{ path: ['options'], message: phrase('Give the options that the key names.') }]
+  const last = options.length - 1
+  return [{ path: ['correct'], message: phrase('Options are counted from 0 to {last}.', { last }) }]
+}
+
+type Choice = Omit<SharedQuestion, 'kind'>
+
+/** What single and multiple choice have in common. */
+export const choiceRules = {
+  tidy: ({ options, correct }) => ({ options, correct: inOrder(correct) }),
+  draftProblems: keyOutsideOptions,
+  unfinished({ options, correct }) {
+    const missing = options.flatMap((option, index) => needText(option, 'options', index))
+    if (options.length < 2)
+      missing.push({ path: ['options'], message: phrase('Give at least two options.') })
+    else if (correct.length === 0)
+      missing.push({ path: ['correct'], message: phrase('Mark the correct option.') })
+    return missing
+  },
+
+  shown: ({ options }) => ({ options }),
+  forbiddenEdit({ options: before }, { options: after }) {
+    if (after.length === before.length && !movesAnOption(before, after)) return undefined
+    const message = phrase('A published question keeps its options. Copy the test to change that.')
+    return { path: ['options'], message }
+  },
+  key: ({ correct }) => correct,
+
+  misfit({ options }, { choice = [] }) {
+    const option = choice.find((pick) => pick >= options.length)
+    if (option === undefined) return undefined
+    return phrase('There is no option {option}. Its {count} options are counted from 0.', {
+      option,
+      count: options.length,
+    })
+  },
+  isAnswered: ({ options }, { choice = [] }) => choice.some((pick) => pick < options.length),
+  essence: ({ choice = [] }) => inOrder(choice),
+
+  teacherMarks: false,
+  feedback({ options, correct }, share) {
+    if (share === 1) return { verdict: 'right', message: phrase("That's right.") }
+    const right = correct.map((option) => options[option]).join(', ')
+    const key =
+      correct.length > 1
+        ? phrase('The right answers are: {right}', { right })
+        : phrase('The right answer is: {right}', { right })
+    return share
+      ? { verdict: 'partly', message: phrase('Partly right. {key}', { key }) }
+      : { verdict: 'wrong', message: phrase('Not quite. {key}', { key }) }
+  },
+
+  summary: ({ options }, { choice }) =>
+    choice.map((option) => `${optionLetter(option)} ${options[option] ?? ''}`).join(', '),
+  listed: ({ options, correct }) => ({ options, correct }),
+  chosen({ options }, given) {
+    const picks = picksOf(given).filter((option) => option < options.length)
+    return picks.length === 1 ? picks[0]! : picks
+  },
+} satisfies Omit<KindRules<Choice, Pick<Choice, 'options'>, ListedAnswers>, 'share'>

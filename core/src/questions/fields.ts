@@ -1,0 +1,70 @@
+import * as z from 'zod'
+import { CONTENT_LIMITS, Id, listOf, numberFrom, optionalText, typedText } from '../common'
+import { phrase, t } from '../messages'
+import { Keyword } from '../text'
+
+export const TopicName = optionalText(100)
+
+/** Scores are kept in objects under these ids, where `constructor` and its like are already taken. */
+export const PartId = Id.refine((id) => !(id in {}), {
+  error: () => t('Choose another id, such as a UUID.'),
+})
+
+/** What a student gave. Each kind reads the fields that it needs. */
+export const Answer = z.object({
+  questionId: Id,
+  choice: z.array(z.int().min(0)).max(100).optional(),
+  /** As HTML or plain text. The limit that students meet counts visible characters. */
+  text: typedText(200_000).optional(),
+})
+export type Answer = z.infer<typeof Answer>
+
+// The API promises these fields on every question, so a kind leaves empty those that it does not use.
+const SharedQuestion = z.object({
+  id: Id,
+  kind: z.string(),
+  prompt: z.string(),
+  options: z.array(z.string()),
+  correct: z.array(z.int()),
+  points: z.number(),
+  topic: z.string(),
+  keywords: z.array(Keyword),
+  modelAnswer: z.string().nullable(),
+})
+export type SharedQuestion = z.infer<typeof SharedQuestion>
+
+export const emptyFields = () => ({ options: [], correct: [], keywords: [], modelAnswer: null })
+
+const SharedShown = SharedQuestion.partial({ correct: true, keywords: true, modelAnswer: true })
+
+const KeywordInput = z.object({ term: optionalText(200), weight: numberFrom(0, 1000).default(1) })
+
+const SharedInput = z.object({
+  id: PartId.optional(),
+  kind: z.string(),
+  prompt: optionalText(10_000).default(''),
+  options: listOf(optionalText(1000), CONTENT_LIMITS.options, (most) =>
+    phrase('Use at most {most} options.', { most }),
+  ).default([]),
+  correct: listOf(z.int(), CONTENT_LIMITS.options, (most) =>
+    phrase('Use at most {most} correct options.', { most }),
+  ).default([]),
+  points: numberFrom(0.01, CONTENT_LIMITS.points).default(1),
+  topic: TopicName.nullish(),
+  keywords: listOf(KeywordInput, CONTENT_LIMITS.keywords, (most) =>
+    phrase('Use at most {most} keywords.', { most }),
+  ).default([]),
+  modelAnswer: optionalText(20_000).nullish(),
+})
+
+/** A kind's three schemas, with the shared fields. One that has more fields extends each of them. */
+export function schemasOf<Name extends string>(name: Name) {
+  const kind = z.literal(name)
+  return {
+    Whole: SharedQuestion.extend({ kind }),
+    /** With its key optional. */
+    Shown: SharedShown.extend({ kind }),
+    /** As a teacher sends it. A draft's may be unfinished, so its own fields need defaults. */
+    Input: SharedInput.extend({ kind }),
+  }
+}

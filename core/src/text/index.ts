@@ -1,0 +1,2 @@
+export * from './essayText'
+export * from './keywords'
