@@ -65,7 +65,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>) {
               label={t(/* translators: draft, published, closed or archived */ 'State')}
               options={[
                 { value: '', label: t(/* translators: all but the archived */ 'Current') },
-                ...statuses.map((value) => ({ value, label: STATUS_LOOKS[value].label })),
+                ...statuses.map((value) => ({ value, label: t(STATUS_LOOKS[value].label) })),
               ]}
               value={status}
               onChange={setStatus}

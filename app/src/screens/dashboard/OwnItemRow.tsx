@@ -41,7 +41,7 @@ export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
       onPress={() => navigation.dispatch(openEditor(itemType, id))}
     >
       <Inline gap="xs">
-        <Badge {...STATUS_LOOKS[status]} />
+        <Badge tone={STATUS_LOOKS[status].tone} label={t(STATUS_LOOKS[status].label)} />
         {item.visibility === 'shared' && status !== 'archived' && (
           <Badge label={t('Shared')} icon="people-outline" />
         )}

@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { t, type ItemType } from '@hybrid-school/core'
 import { useMutation } from '@tanstack/react-query'
 import { failureMessage } from '../../api/failure'
 import { Banner, Button, Sheet, Text } from '../../components/ui'
@@ -13,16 +13,21 @@ interface ConflictSheetProps {
 export function ConflictSheet({ type, onKeepMine, onUseTheirs, onClose }: ConflictSheetProps) {
   const loading = useMutation({ mutationFn: onUseTheirs, onSuccess: onClose })
   return (
-    <Sheet title="Changed elsewhere" onClose={onClose}>
+    <Sheet title={t('Changed elsewhere')} onClose={onClose}>
       <Text color="muted">
-        This {type} was saved in another window, on another device or by an administrator after you
-        opened it. Nothing has been overwritten. Which version should stand?
+        {type === 'test'
+          ? t(
+              'This test was saved in another window, on another device or by an administrator after you opened it. Nothing has been overwritten. Which version should stand?',
+            )
+          : t(
+              'This class was saved in another window, on another device or by an administrator after you opened it. Nothing has been overwritten. Which version should stand?',
+            )}
       </Text>
       {loading.error && <Banner tone="bad" message={failureMessage(loading.error)} />}
-      <Button label="Replace it with mine" onPress={onKeepMine} />
+      <Button label={t('Replace it with mine')} onPress={onKeepMine} />
       <Button
         variant="secondary"
-        label="Discard mine and load theirs"
+        label={t('Discard mine and load theirs')}
         busy={loading.isPending}
         onPress={loading.mutate}
       />

@@ -1,4 +1,4 @@
-import { fold, type ItemType } from '@hybrid-school/core'
+import { fold, t, type ItemType } from '@hybrid-school/core'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useController } from 'react-hook-form'
 import { itemListQuery, taughtGroupsQuery, topicNamesQuery } from '../../api/items'
@@ -21,11 +21,11 @@ export function DetailsCard({ type }: { type: ItemType }) {
   const gradeLevels = [...groups, ...mine].map(({ gradeLevel }) => gradeLevel)
   return (
     <>
-      <SectionTitle title="Details" />
+      <SectionTitle title={t('Details')} />
       <Card>
-        <FormText name="title" label="Title" />
-        <FormText name="subject" label="Subject" suggestions={distinct(subjects)} />
-        <FormText name="gradeLevel" label="Grade level" suggestions={distinct(gradeLevels)} />
+        <FormText name="title" label={t('Title')} />
+        <FormText name="subject" label={t('Subject')} suggestions={distinct(subjects)} />
+        <FormText name="gradeLevel" label={t('Grade level')} suggestions={distinct(gradeLevels)} />
         {type === 'class' && <Topics />}
       </Card>
     </>
@@ -47,15 +47,15 @@ function Topics() {
     <>
       {topics.value.length > 0 && (
         <Chips
-          label="Topics"
+          label={t('Topics')}
           options={topics.value.map((topic) => ({ value: topic, label: topic }))}
           values={topics.value}
           onChange={topics.onChange}
         />
       )}
       <SuggestingField
-        label="Add a topic"
-        hint="The class is offered as remedial work on its topics."
+        label={t('Add a topic')}
+        hint={t('The class is offered as remedial work on its topics.')}
         error={fieldState.error?.message}
         value={typed.value}
         onChangeText={typed.onChange}

@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { t, type ItemType } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { isGone } from '../../api/failure'
@@ -45,7 +45,7 @@ function LoadedEditor({ type, itemId, onCreated }: EditorProps) {
     )
   }
   return (
-    <Page back title={EDITOR_NAMES[type]}>
+    <Page back title={t(EDITOR_NAMES[type])}>
       <QueryView query={query}>{() => <Skeleton />}</QueryView>
     </Page>
   )

@@ -1,4 +1,4 @@
-import type { ItemStatus, ItemType } from '@hybrid-school/core'
+import { joinFacts, phrase, t, type ItemStatus, type ItemType } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
 import { FormProvider, type FieldErrors } from 'react-hook-form'
@@ -35,7 +35,7 @@ import { useItemForm } from './useItemForm'
 import { useItemSave, type SaveRequest } from './useItemSave'
 import { usePartStates } from './usePartStates'
 
-export const EDITOR_NAMES = { class: 'Class editor', test: 'Test editor' }
+export const EDITOR_NAMES = { class: phrase('Class editor'), test: phrase('Test editor') }
 
 interface ItemEditorProps {
   type: ItemType
@@ -65,18 +65,18 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
   useLeaveGuard(
     partStates.uploading.length > 0 || (unsaved && itemForm.keepingFailed),
     itemForm.keepingFailed
-      ? 'Your changes will be lost.'
-      : 'An upload has not finished, and will stop.',
+      ? t('Your changes will be lost.')
+      : t('An upload has not finished, and will stop.'),
   )
   useEffect(() => {
     if (!unsaved || itemForm.keepingFailed) return
     return navigation.addListener('beforeRemove', () =>
-      toast('Your changes are kept on this device until you save them.'),
+      toast(t('Your changes are kept on this device until you save them.')),
     )
   }, [navigation, unsaved, itemForm.keepingFailed])
 
   function pointOut({ parts, ...others }: FieldErrors<ItemValues>) {
-    toast('Not saved. Check the fields marked in red.', 'bad')
+    toast(t('Not saved. Check the fields marked in red.'), 'bad')
     const invalidPart = form.getValues('parts').find((_, index) => parts?.[index])
     if (invalidPart && Object.keys(others).length === 0) partStates.reveal(invalidPart.id)
   }
@@ -115,8 +115,8 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
 
   async function discard() {
     const question = {
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard changes',
+      title: t('Discard your changes?'),
+      confirmLabel: t('Discard changes'),
       destructive: true,
     }
     if (await confirm(question)) show(item)
@@ -131,16 +131,20 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
     <GestureHandlerRootView style={styles.fill}>
       <Page
         back
-        eyebrow={`${STATUS_LOOKS[status].label}${unsaved ? ' · Not saved' : ''}`}
-        title={EDITOR_NAMES[type]}
+        eyebrow={joinFacts(t(STATUS_LOOKS[status].label), unsaved && t('Not saved'))}
+        title={t(EDITOR_NAMES[type])}
         scrollRef={scrollRef}
         action={
           <Inline gap="xs">
-            <IconButton icon="eye-outline" label="Preview" onPress={() => setSheet('preview')} />
+            <IconButton
+              icon="eye-outline"
+              label={t('Preview')}
+              onPress={() => setSheet('preview')}
+            />
             {item && (
               <IconButton
                 icon="ellipsis-horizontal"
-                label="More actions"
+                label={t('More actions')}
                 onPress={() => setSheet('menu')}
               />
             )}
@@ -152,7 +156,10 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
               <View style={styles.line}>
                 <Banner
                   tone="bad"
-                  message={`Not saved. ${saveFailure(type, saving.error, saving.variables.checked.parts).sentence}`}
+                  message={t('Not saved. {reason}', {
+                    reason: saveFailure(type, saving.error, saving.variables.checked.parts)
+                      .sentence,
+                  })}
                 />
               </View>
             )}
@@ -161,40 +168,52 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
                 <Button
                   grow
                   variant="secondary"
-                  label="Save draft"
+                  label={t('Save draft')}
                   onPress={save}
                   {...busyWith()}
                 />
                 <Button
                   grow
-                  label="Publish"
+                  label={t('Publish')}
                   onPress={() => save('published')}
                   {...busyWith('published')}
                 />
               </>
             ) : (
-              <Button grow label="Save changes" onPress={save} busy={saving.isPending} />
+              <Button grow label={t('Save changes')} onPress={save} busy={saving.isPending} />
             )}
           </>
         }
       >
         <View ref={top} collapsable={false} style={styles.marker} />
-        <OfflineBanner message="You are offline. Your typing is kept on this device; save it when you are back online." />
+        <OfflineBanner
+          message={t(
+            'You are offline. Your typing is kept on this device; save it when you are back online.',
+          )}
+        />
         {itemForm.deleted && (
           <Banner
-            message={`This ${type} was deleted elsewhere. Its text is still here: save it as a new draft to keep it.`}
+            message={
+              type === 'test'
+                ? t(
+                    'This test was deleted elsewhere. Its text is still here: save it as a new draft to keep it.',
+                  )
+                : t(
+                    'This class was deleted elsewhere. Its text is still here: save it as a new draft to keep it.',
+                  )
+            }
           />
         )}
         {itemForm.restored && (
           <Banner
-            message="These changes were kept from last time, and are not saved yet."
-            action={{ label: 'Discard', onPress: () => void discard() }}
+            message={t('These changes were kept from last time, and are not saved yet.')}
+            action={{ label: t('Discard'), onPress: () => void discard() }}
           />
         )}
         {itemForm.keepingFailed && (
           <Banner
             tone="bad"
-            message="This device cannot keep your typing. Save before you leave."
+            message={t('This device cannot keep your typing. Save before you leave.')}
           />
         )}
         <FormProvider {...form}>
@@ -217,7 +236,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
       </Page>
 
       {sheet === 'preview' && (
-        <Sheet title={form.getValues('title') || 'Preview'} onClose={() => setSheet(undefined)}>
+        <Sheet title={form.getValues('title') || t('Preview')} onClose={() => setSheet(undefined)}>
           <ItemPreview item={toPreview(type, form.getValues('parts'))} />
         </Sheet>
       )}

@@ -1,4 +1,4 @@
-import type { ItemStatus, ItemType } from '@hybrid-school/core'
+import { t, type ItemStatus, type ItemType } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -35,7 +35,9 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
       refreshLists(queries)
       navigation.goBack()
       toast(
-        removal.status === 'deleted' ? 'Deleted.' : 'Archived, because students have opened it.',
+        removal.status === 'deleted'
+          ? t('Deleted.')
+          : t('Archived, because students have opened it.'),
       )
     },
   })
@@ -45,41 +47,43 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
   const released = 'answersReleasedAt' in item && item.answersReleasedAt !== null
   const error = copying.error ?? removing.error
   const onceSaved = (detail: string, onPress: () => void) =>
-    unsaved ? { detail: 'Save your changes first.', tone: 'neutral' as const } : { detail, onPress }
+    unsaved
+      ? { detail: t('Save your changes first.'), tone: 'neutral' as const }
+      : { detail, onPress }
 
   return (
     <Sheet title={item.title} onClose={onClose}>
       {error && <Banner tone="bad" message={failureMessage(error)} />}
-      {released && <Banner tone="good" message="The answers are released." />}
+      {released && <Banner tone="good" message={t('The answers are released.')} />}
       <RowList>
         {type === 'test' && status === 'published' && (
           <Row
             icon="lock-closed-outline"
-            title="Close test"
-            detail="Stop taking new attempts."
+            title={t('Close test')}
+            detail={t('Stop taking new attempts.')}
             onPress={() => onStatus('closed')}
           />
         )}
         {(status === 'closed' || status === 'archived') && !released && (
           <Row
             icon="lock-open-outline"
-            title={status === 'closed' ? 'Reopen test' : 'Publish again'}
-            detail="Its students can open it again."
+            title={status === 'closed' ? t('Reopen test') : t('Publish again')}
+            detail={t('Its students can open it again.')}
             onPress={() => onStatus('published')}
           />
         )}
         {type === 'test' && status !== 'draft' && !released && (
           <Row
             icon="key-outline"
-            title="Release answers"
-            {...onceSaved('Show students the right answers.', () => setReleasing(true))}
+            title={t('Release answers')}
+            {...onceSaved(t('Show students the right answers.'), () => setReleasing(true))}
           />
         )}
         <Row
           icon="copy-outline"
-          title="Make a copy"
+          title={t('Make a copy')}
           {...onceSaved(
-            'A private draft, without groups or dates.',
+            t('A private draft, without groups or dates.'),
             () => !copying.isPending && copying.mutate(),
           )}
         />
@@ -87,7 +91,7 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
           <Row
             icon="trash-outline"
             tone="bad"
-            title={`Delete ${type}`}
+            title={type === 'test' ? t('Delete test') : t('Delete class')}
             onPress={() => !removing.isPending && removing.mutate()}
           />
         )}

@@ -50,7 +50,7 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
   // The upload field below fetches this; here it is only read.
   const media = useQuery({ ...mediaInfoQuery(useApi(), part.mediaUrl ?? ''), enabled: false }).data
   const summary = props.uploading
-    ? 'Upload not finished'
+    ? t('Upload not finished')
     : partSummary(part, media?.filename).slice(0, 200).trim()
 
   return (
@@ -72,11 +72,11 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
                 color={summary ? 'text' : 'muted'}
                 numberOfLines={open ? 1 : 2}
               >
-                {summary || 'Empty'}
+                {summary || t('Empty')}
               </Text>
               {errors && !open && (
                 <Text variant="label" color="bad">
-                  Needs attention
+                  {t('Needs attention')}
                 </Text>
               )}
             </View>
@@ -96,7 +96,7 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
           )}
           {open && type === 'text' && (
             <RichTextField
-              label="Text"
+              label={t('Text')}
               value={part.html}
               onChange={(html) => change({ html })}
               error={errors?.html?.message}
@@ -116,14 +116,14 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
               <Inline>
                 <IconButton
                   icon="arrow-up"
-                  label={`Move ${name} up`}
+                  label={t('Move {name} up', { name })}
                   disabled={props.first}
                   repeatable
                   onPress={() => actions.move(id, -1)}
                 />
                 <IconButton
                   icon="arrow-down"
-                  label={`Move ${name} down`}
+                  label={t('Move {name} down', { name })}
                   disabled={props.last}
                   repeatable
                   onPress={() => actions.move(id, 1)}
@@ -133,8 +133,8 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
                 <Button
                   compact
                   variant="danger"
-                  label="Remove"
-                  accessibilityLabel={`Remove ${name}`}
+                  label={t('Remove')}
+                  accessibilityLabel={t('Remove {name}', { name })}
                   onPress={() => void actions.remove(part, name)}
                 />
               )}

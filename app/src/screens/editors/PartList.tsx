@@ -1,7 +1,7 @@
 import {
   CONTENT_LIMITS,
-  counted,
   parseDecimal,
+  phrase,
   QuestionKind,
   roundHalfUp,
   t,
@@ -17,7 +17,6 @@ import { Banner, Button, confirm, Inline, SectionTitle, Text } from '../../compo
 import { newId } from '../../platform/ids'
 import { viewsOf } from '../../questions/registry'
 import { space } from '../../theme'
-import { TYPE_LOOKS } from '../library/itemLabels'
 import {
   BLOCK_WORDS,
   moved,
@@ -53,8 +52,14 @@ const ADDABLE: Record<ItemType, Addable[]> = {
 }
 
 const WORDS = {
-  class: { title: 'Blocks', empty: 'Students play the blocks in order. Add the first one.' },
-  test: { title: 'Questions', empty: 'Students see one question a page. Add the first one.' },
+  class: {
+    title: phrase('Blocks'),
+    empty: phrase('Students play the blocks in order. Add the first one.'),
+  },
+  test: {
+    title: phrase('Questions'),
+    empty: phrase('Students see one question a page. Add the first one.'),
+  },
 }
 
 interface PartListProps {
@@ -83,7 +88,11 @@ function ListedPart({ id }: { id: string }) {
   return (
     <PartCard
       ref={open ? states.openView : undefined}
-      name={`${TYPE_LOOKS[type].part} ${index + 1}`}
+      name={
+        type === 'test'
+          ? t('question {number}', { number: index + 1 })
+          : t('block {number}', { number: index + 1 })
+      }
       inTest={type === 'test'}
       first={index === 0}
       last={index === parts.length - 1}
@@ -136,7 +145,7 @@ function totalPoints(parts: PartValues[]) {
     (total, { question }) => total + (parseDecimal(question?.points ?? '') ?? 0),
     0,
   )
-  return counted(roundHalfUp(sum, 2), 'point')
+  return t('{points, plural, one {# point} other {# points}}', { points: roundHalfUp(sum, 2) })
 }
 
 export function PartList({ type, locked, states, scrollRef }: PartListProps) {
@@ -165,7 +174,11 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
           return moved(all, from, from + by)
         }),
       async remove(part, name) {
-        const question = { title: `Remove ${name}?`, confirmLabel: 'Remove', destructive: true }
+        const question = {
+          title: t('Remove {name}?', { name }),
+          confirmLabel: t('Remove'),
+          destructive: true,
+        }
         if (partSummary(part) && !(await confirm(question))) return
         setPending(part.id, false)
         edit((all) => all.filter(({ id }) => id !== part.id))
@@ -183,17 +196,19 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
   return (
     <>
       <SectionTitle
-        title={WORDS[type].title}
+        title={t(WORDS[type].title)}
         note={type === 'test' && parts.length > 0 ? totalPoints(parts) : undefined}
       />
       {locked && (
         <Banner
           tone="neutral"
-          message="A published test keeps its questions, options and points. You can fix wording, keys and keywords; a fixed key regrades every attempt."
+          message={t(
+            'A published test keeps its questions, options and points. You can fix wording, keys and keywords; a fixed key regrades every attempt.',
+          )}
         />
       )}
       {parts.length === 0 ? (
-        <Text color="muted">{WORDS[type].empty}</Text>
+        <Text color="muted">{t(WORDS[type].empty)}</Text>
       ) : (
         <ListingContext
           value={{ type, locked, states, parts, errors: formState.errors.parts, actions }}

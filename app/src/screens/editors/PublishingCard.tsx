@@ -1,4 +1,4 @@
-import { fold, t, type ItemType } from '@hybrid-school/core'
+import { fold, phrase, t, type ItemType } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
@@ -12,13 +12,13 @@ import type { ItemValues } from './formModel'
 const MAX_GROUPS_OFFERED = 12
 
 const VISIBILITIES = [
-  { value: 'private', label: 'Private' },
-  { value: 'shared', label: 'Shared with the network' },
+  { value: 'private', label: phrase('Private') },
+  { value: 'shared', label: phrase('Shared with the network') },
 ] as const
 
 const DUE_HINTS = {
-  class: 'Optional. The class stays open after it.',
-  test: 'Optional. The test closes at this time.',
+  class: phrase('Optional. The class stays open after it.'),
+  test: phrase('Optional. The test closes at this time.'),
 }
 
 export function PublishingCard({ type }: { type: ItemType }) {
@@ -26,13 +26,13 @@ export function PublishingCard({ type }: { type: ItemType }) {
   const { field: visibility } = useController<ItemValues, 'visibility'>({ name: 'visibility' })
   return (
     <>
-      <SectionTitle title="Publishing" />
+      <SectionTitle title={t('Publishing')} />
       <Card>
         <Groups />
         <DateTimeField
           clearLabel={t('Clear due date')}
-          label="Due date"
-          hint={DUE_HINTS[type]}
+          label={t('Due date')}
+          hint={t(DUE_HINTS[type])}
           error={due.error?.message}
           value={dueAt.value}
           onChange={dueAt.onChange}
@@ -41,26 +41,26 @@ export function PublishingCard({ type }: { type: ItemType }) {
           <>
             <FormText
               name="timeLimitMin"
-              label="Time limit (minutes)"
-              hint="Optional. Students need a connection to start a timed test."
+              label={t('Time limit (minutes)')}
+              hint={t('Optional. Students need a connection to start a timed test.')}
               inputMode="numeric"
             />
             <FormText
               name="passThreshold"
-              label="Pass threshold (%)"
-              hint="A student below this on a topic is in difficulty."
+              label={t('Pass threshold (%)')}
+              hint={t('A student below this on a topic is in difficulty.')}
               inputMode="numeric"
             />
           </>
         )}
         <Chips
-          label="Visibility"
+          label={t('Visibility')}
           hint={
             visibility.value === 'shared'
-              ? 'Once saved, staff in your network can find it in the Library and copy it.'
-              : 'It stays out of the Library.'
+              ? t('Once saved, staff in your network can find it in the Library and copy it.')
+              : t('It stays out of the Library.')
           }
-          options={VISIBILITIES}
+          options={VISIBILITIES.map(({ value, label }) => ({ value, label: t(label) }))}
           value={visibility.value}
           onChange={visibility.onChange}
         />
@@ -74,11 +74,13 @@ function Groups() {
   const { field } = useController<ItemValues, 'groupIds'>({ name: 'groupIds' })
   const [search, setSearch] = useState('')
   return (
-    <QueryView query={query} skeleton={<Text variant="caption">Loading your groups…</Text>}>
+    <QueryView query={query} skeleton={<Text variant="caption">{t('Loading your groups…')}</Text>}>
       {(groups) => {
         if (groups.length === 0) {
           return (
-            <Text color="muted">You teach no group yet. An administrator can add you to one.</Text>
+            <Text color="muted">
+              {t('You teach no group yet. An administrator can add you to one.')}
+            </Text>
           )
         }
         const matches = groups
@@ -90,10 +92,10 @@ function Groups() {
         return (
           <>
             {groups.length > MAX_GROUPS_OFFERED && (
-              <TextField label="Find a group" value={search} onChangeText={setSearch} />
+              <TextField label={t('Find a group')} value={search} onChangeText={setSearch} />
             )}
             <Chips
-              label="Groups"
+              label={t('Groups')}
               options={offered.map(({ id, label }) => ({ value: id, label }))}
               values={field.value}
               onChange={field.onChange}

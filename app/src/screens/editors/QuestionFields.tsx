@@ -25,7 +25,7 @@ export function QuestionFields({ question, errors, inTest, locked, onChange }: Q
     <>
       {!locked && (
         <PickerField
-          label="Kind"
+          label={t('Kind')}
           options={QuestionKind.options.map((kind) => ({
             value: kind,
             label: t(viewsOf({ kind }).name),
@@ -36,7 +36,7 @@ export function QuestionFields({ question, errors, inTest, locked, onChange }: Q
       )}
       <TextField
         multiline
-        label="Question"
+        label={t('Question')}
         value={question.prompt}
         onChangeText={(prompt) => onChange({ prompt })}
         error={errors?.prompt?.message}
@@ -49,7 +49,7 @@ export function QuestionFields({ question, errors, inTest, locked, onChange }: Q
       {inTest && (
         <>
           <TextField
-            label="Points"
+            label={t('Points')}
             inputMode="decimal"
             editable={!locked}
             value={question.points}
@@ -57,8 +57,8 @@ export function QuestionFields({ question, errors, inTest, locked, onChange }: Q
             error={errors?.points?.message}
           />
           <SuggestingField
-            label="Topic"
-            hint="Difficulty is reported by topic, and remedial work is found by it."
+            label={t('Topic')}
+            hint={t('Difficulty is reported by topic, and remedial work is found by it.')}
             suggestions={topics}
             value={question.topic}
             onChangeText={(topic) => onChange({ topic })}

@@ -1,4 +1,4 @@
-import { counted, type UnsyncedStudents } from '@hybrid-school/core'
+import { joinFacts, t, type UnsyncedStudents } from '@hybrid-school/core'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { failureMessage } from '../../api/failure'
 import { noteItemSaved, releaseAnswers, unsyncedQuery } from '../../api/items'
@@ -15,17 +15,17 @@ export function ReleaseAnswersSheet({ testId, onClose }: { testId: string; onClo
     async onSuccess(test) {
       await noteItemSaved(queries, 'test', test)
       onClose()
-      toast('Answers released.')
+      toast(t('Answers released.'))
     },
   })
   return (
     <Sheet
-      title="Release answers"
+      title={t('Release answers')}
       onClose={onClose}
       footer={
         <Button
           grow
-          label="Close test and release"
+          label={t('Close test and release')}
           disabled={!unsynced.data}
           busy={releasing.isPending}
           onPress={releasing.mutate}
@@ -33,8 +33,9 @@ export function ReleaseAnswersSheet({ testId, onClose }: { testId: string; onClo
       }
     >
       <Text color="muted">
-        Students who have submitted will see the right answers beside their own. The test closes,
-        and cannot be reopened.
+        {t(
+          'Students who have submitted will see the right answers beside their own. The test closes, and cannot be reopened.',
+        )}
       </Text>
       {releasing.error && <Banner tone="bad" message={failureMessage(releasing.error)} />}
       <QueryView query={unsynced} needsConnection>
@@ -46,12 +47,17 @@ export function ReleaseAnswersSheet({ testId, onClose }: { testId: string; onClo
 
 function Waiting({ total, students, now }: UnsyncedStudents & { now: number }) {
   if (total === 0)
-    return <Banner tone="good" message="Everyone who opened the test has sent their answers." />
+    return (
+      <Banner tone="good" message={t('Everyone who opened the test has sent their answers.')} />
+    )
   const unnamed = total - students.length
   return (
     <>
       <Banner
-        message={`${counted(total, 'student')} may still have answers on a phone. What arrives after the release waits for you in "Needs review".`}
+        message={t(
+          '{total, plural, one {# student} other {# students}} may still have answers on a phone. What arrives after the release waits for you in "Needs review".',
+          { total },
+        )}
       />
       <RowList>
         {students.map(({ id, displayName, started, lastSyncAt }) => (
@@ -60,12 +66,19 @@ function Waiting({ total, students, now }: UnsyncedStudents & { now: number }) {
             icon="cloud-offline-outline"
             tone="waiting"
             title={displayName}
-            detail={`${started ? 'Started' : 'Opened'} · ${lastSyncAt ? `last synced ${dayAndTime(Date.parse(lastSyncAt), now)}` : 'never synced'}`}
+            detail={joinFacts(
+              started ? t('Started') : t('Opened'),
+              lastSyncAt
+                ? t('last synced {when}', { when: dayAndTime(Date.parse(lastSyncAt), now) })
+                : t('never synced'),
+            )}
           />
         ))}
       </RowList>
       {unnamed > 0 && (
-        <Text variant="caption">{`${unnamed} more in groups that you do not teach.`}</Text>
+        <Text variant="caption">
+          {t('{count} more in groups that you do not teach.', { count: unnamed })}
+        </Text>
       )}
     </>
   )

@@ -1,4 +1,4 @@
-import { fold } from '@hybrid-school/core'
+import { fold, t } from '@hybrid-school/core'
 import { useController, type FieldPathByValue } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { Button, Inline, Stack, TextField, type TextFieldProps } from '../../components/ui'
@@ -33,7 +33,7 @@ export function SuggestingField({
               variant="link"
               icon="add"
               label={suggestion}
-              accessibilityLabel={`Use ${suggestion}`}
+              accessibilityLabel={t('Use {suggestion}', { suggestion })}
               onPress={() => (onPick ?? field.onChangeText)?.(suggestion)}
             />
           ))}

@@ -1,5 +1,4 @@
-import type { ItemStatus, ItemType } from '@hybrid-school/core'
-import { TYPE_LOOKS } from '../library/itemLabels'
+import { t, type ItemStatus, type ItemType } from '@hybrid-school/core'
 import { partSummary, type ItemValues } from './formModel'
 
 interface Saving {
@@ -23,18 +22,31 @@ export function publishingProblem(
   now: number,
 ): Problem | undefined {
   if ((wanted ?? status) !== 'published') return undefined
-  if (parts.length === 0) return { message: `Add at least one ${TYPE_LOOKS[type].part} first.` }
+  if (parts.length === 0)
+    return {
+      message:
+        type === 'test'
+          ? t('Add at least one question first.')
+          : t('Add at least one block first.'),
+    }
   for (const [index, part] of parts.entries()) {
-    const about = (problem: string) => ({
-      partId: part.id,
-      message: `Block ${index + 1} ${problem}`,
-    })
-    if (uploading.includes(part.id)) return about('has not finished uploading.')
+    const number = index + 1
+    const about = (message: string) => ({ partId: part.id, message })
+    if (uploading.includes(part.id))
+      return about(t('Block {number} has not finished uploading.', { number }))
     if (!partSummary(part).trim())
-      return about(`has no ${part.type} yet. Add it, or remove the block.`)
+      return about(
+        t(
+          'Block {number} has no {type, select, text {text} video {video} file {file} other {question}} yet. Add it, or remove the block.',
+          { number, type: part.type },
+        ),
+      )
   }
   if (type === 'test' && wanted === 'published' && dueAt && Date.parse(dueAt) < now) {
-    return { field: 'dueAt', message: 'The due date has passed. Choose a later one, or clear it.' }
+    return {
+      field: 'dueAt',
+      message: t('The due date has passed. Choose a later one, or clear it.'),
+    }
   }
   return undefined
 }

@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { t, type ItemType } from '@hybrid-school/core'
 import type { FieldPath } from 'react-hook-form'
 import { failureMessage } from '../../api/failure'
 import { ItemValues } from './formModel'
@@ -33,7 +33,10 @@ export function saveFailure(
   const index = parts.indexOf(part)
   const field = ['parts', index, ...(isQuestion ? ['question'] : []), ...rest].join('.')
   return {
-    sentence: `${type === 'test' ? 'Question' : 'Block'} ${index + 1}: ${message}`,
+    sentence:
+      type === 'test'
+        ? t('Question {number}: {problem}', { number: index + 1, problem: message })
+        : t('Block {number}: {problem}', { number: index + 1, problem: message }),
     message,
     field: field as FieldPath<ItemValues>,
     partId: part.id,

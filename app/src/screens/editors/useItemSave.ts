@@ -1,4 +1,4 @@
-import { counted, type ItemStatus, type ItemType } from '@hybrid-school/core'
+import { phrase, t, type ItemStatus, type ItemType, type Phrase } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { isRefusal } from '../../api/failure'
 import {
@@ -23,9 +23,9 @@ export interface SaveRequest {
   overwrite?: boolean
 }
 
-const DONE: Partial<Record<ItemStatus, string>> = {
-  published: 'Published.',
-  closed: 'The test is closed.',
+const DONE: Partial<Record<ItemStatus, Phrase>> = {
+  published: phrase('Published.'),
+  closed: phrase('The test is closed.'),
 }
 
 export function useItemSave(
@@ -44,7 +44,7 @@ export function useItemSave(
   }
 
   async function send(fields: ItemChange, revision: number | null) {
-    const done = (fields.status && DONE[fields.status]) ?? 'Saved.'
+    const done = t((fields.status && DONE[fields.status]) ?? phrase('Saved.'))
     if (revision === null) return { saved: await createItem(api, type, { ...fields, id }), done }
     try {
       return { saved: await changeItem(api, type, id, { ...fields, revision }), done }
@@ -53,7 +53,7 @@ export function useItemSave(
       // It was deleted elsewhere. The typing is kept as a draft, which no student is given unasked.
       return {
         saved: await createItem(api, type, { ...fields, id, status: 'draft' }),
-        done: 'Saved. It had been deleted elsewhere, so this is a new draft.',
+        done: t('Saved. It had been deleted elsewhere, so this is a new draft.'),
       }
     }
   }
@@ -69,7 +69,10 @@ export function useItemSave(
     const leftOut = checked.groupIds.filter((groupId) => !saved.groupIds.includes(groupId)).length
     toast(
       leftOut > 0
-        ? `${done} Left out: ${counted(leftOut, 'group')} that you no longer teach.`
+        ? t(
+            '{done} Left out: {leftOut, plural, one {# group} other {# groups}} that you no longer teach.',
+            { done, leftOut },
+          )
         : done,
     )
     return saved

@@ -1,4 +1,4 @@
-import { type AffectedStudents, counted, type ItemType } from '@hybrid-school/core'
+import { phrase, t, type AffectedStudents, type ItemType } from '@hybrid-school/core'
 import type { ApiClient } from '../../api/client'
 import { isRefusal } from '../../api/failure'
 import { readAffected, type Item, type ItemChange } from '../../api/items'
@@ -7,34 +7,51 @@ import { dayAndTime } from '../../offline/timeWords'
 
 const WORDS = {
   test: {
-    working: 'sitting it now',
-    finished: 'handed it in',
-    pastDue: 'The test closes at once, and the time ends for those who are sitting it.',
-    removal:
+    nobody: phrase('Nobody is sitting it now.'),
+    pastDue: phrase('The test closes at once, and the time ends for those who are sitting it.'),
+    removal: phrase(
       'It is archived instead: the time ends for those who are sitting it, and all work is kept.',
+    ),
   },
   class: {
-    working: 'part-way through it',
-    finished: 'finished it',
-    pastDue: 'The class stays open, and shows as overdue.',
-    removal: 'It is archived instead: students can no longer open it, and their work is kept.',
+    nobody: phrase('Nobody is part-way through it.'),
+    pastDue: phrase('The class stays open, and shows as overdue.'),
+    removal: phrase(
+      'It is archived instead: students can no longer open it, and their work is kept.',
+    ),
   },
 }
 
+function whoIsWorking(type: ItemType, { working: count, names }: AffectedStudents) {
+  if (names.length === 0)
+    return t(
+      '{count, plural, one {# student is} other {# students are}} {type, select, test {sitting it now} other {part-way through it}}.',
+      { count, type },
+    )
+  return t(
+    '{count, plural, one {# student is} other {# students are}} {type, select, test {sitting it now} other {part-way through it}}: {names}{others, plural, =0 {} one { and # other} other { and # others}}.',
+    { count, type, names: names.join(', '), others: count - names.length },
+  )
+}
+
 /** Such as "2 students are sitting it now: Ana, Ben. 1 more has handed it in." Empty for nobody. */
-function inWords(type: ItemType, { working, opened, finished, names }: AffectedStudents) {
-  const sentences: string[] = []
-  const say = (count: number, [one, many]: [string, string], rest: string) => {
-    if (count === 0) return
-    const subject = sentences.length > 0 ? `${count} more` : counted(count, 'student')
-    sentences.push(`${subject} ${count === 1 ? one : many} ${rest}.`)
-  }
-  const others = working > names.length ? ` and ${counted(working - names.length, 'other')}` : ''
-  const named = names.length > 0 ? `: ${names.join(', ')}${others}` : ''
-  say(working, ['is', 'are'], WORDS[type].working + named)
-  say(opened, ['has', 'have'], 'opened it, and may be working offline')
-  say(finished, ['has', 'have'], WORDS[type].finished)
-  return sentences.join(' ')
+function inWords(type: ItemType, affected: AffectedStudents) {
+  const { working, opened, finished } = affected
+  const moreThan = (named: number) => (named > 0 ? 'yes' : 'no')
+  const sentences = [
+    working > 0 && whoIsWorking(type, affected),
+    opened > 0 &&
+      t(
+        '{more, select, yes {{count, plural, one {# more has} other {# more have}}} other {{count, plural, one {# student has} other {# students have}}}} opened it, and may be working offline.',
+        { more: moreThan(working), count: opened },
+      ),
+    finished > 0 &&
+      t(
+        '{more, select, yes {{count, plural, one {# more has} other {# more have}}} other {{count, plural, one {# student has} other {# students have}}}} {type, select, test {handed it in} other {finished it}}.',
+        { more: moreThan(working + opened), count: finished, type },
+      ),
+  ]
+  return sentences.filter(Boolean).join(' ')
 }
 
 async function whoIsAffected(api: ApiClient, type: ItemType, id: string, groupIds?: string[]) {
@@ -53,12 +70,14 @@ export async function confirmRemoval(api: ApiClient, type: ItemType, { id, statu
   const who = await whoIsAffected(api, type, id)
   const unopened =
     status === 'draft'
-      ? 'This cannot be undone.'
-      : 'Nobody is working on it. If any student has ever opened it, it is archived instead; otherwise this cannot be undone.'
+      ? t('This cannot be undone.')
+      : t(
+          'Nobody is working on it. If any student has ever opened it, it is archived instead; otherwise this cannot be undone.',
+        )
   return confirm({
-    title: `Delete this ${type}?`,
-    message: who ? paragraphs(who, WORDS[type].removal) : unopened,
-    confirmLabel: 'Delete',
+    title: type === 'test' ? t('Delete this test?') : t('Delete this class?'),
+    message: who ? paragraphs(who, t(WORDS[type].removal)) : unopened,
+    confirmLabel: t('Delete'),
     destructive: true,
   })
 }
@@ -80,42 +99,57 @@ export async function confirmSave(
 
   if (status === 'closed') {
     questions.push({
-      title: 'Close this test now?',
+      title: t('Close this test now?'),
       message: paragraphs(
-        (await who()) || 'Nobody is sitting it.',
-        'Nobody can start it after this, and the time ends for those who are sitting it.',
+        (await who()) || t('Nobody is sitting it.'),
+        t('Nobody can start it after this, and the time ends for those who are sitting it.'),
       ),
-      confirmLabel: 'Close now',
+      confirmLabel: t('Close now'),
     })
   }
   if (due < now && !(isLive && due === Date.parse(stored.dueAt ?? ''))) {
     questions.push({
-      title: 'This due date has passed',
+      title: t('This due date has passed'),
       message: paragraphs(
-        `You chose ${dayAndTime(due, now)}. ${WORDS[type].pastDue}`,
-        (await who()) || `Nobody is ${WORDS[type].working}.`,
+        t('You chose {when}. {effect}', {
+          when: dayAndTime(due, now),
+          effect: WORDS[type].pastDue,
+        }),
+        (await who()) || t(WORDS[type].nobody),
       ),
-      confirmLabel: 'Save this date',
+      confirmLabel: t('Save this date'),
       destructive: true,
     })
   }
   const losing = await who(groupIds)
   if (losing) {
     questions.push({
-      title: `Take this ${type} from the unticked groups?`,
+      title:
+        type === 'test'
+          ? t('Take this test from the unticked groups?')
+          : t('Take this class from the unticked groups?'),
       message: paragraphs(
         losing,
-        'They can no longer open it. Their work so far is kept, and ticking the group again gives it back.',
+        t(
+          'They can no longer open it. Their work so far is kept, and ticking the group again gives it back.',
+        ),
       ),
-      confirmLabel: 'Take it away',
+      confirmLabel: t('Take it away'),
       destructive: true,
     })
   }
   if (status === 'published' && groupIds.length === 0) {
     questions.push({
-      title: 'Publish to no group?',
-      message: `Students get this ${type} only if you send it to them as remedial work, or choose groups later.`,
-      confirmLabel: 'Publish anyway',
+      title: t('Publish to no group?'),
+      message:
+        type === 'test'
+          ? t(
+              'Students get this test only if you send it to them as remedial work, or choose groups later.',
+            )
+          : t(
+              'Students get this class only if you send it to them as remedial work, or choose groups later.',
+            ),
+      confirmLabel: t('Publish anyway'),
     })
   }
 

@@ -1,4 +1,4 @@
-import { counted, joinFacts, type Class, type ShownQuestion } from '@hybrid-school/core'
+import { joinFacts, t, type Class, type ShownQuestion } from '@hybrid-school/core'
 import { QuestionPrompt } from '../../components/question'
 import { Stack, Text } from '../../components/ui'
 import { viewsOf } from '../../questions/registry'
@@ -16,7 +16,7 @@ export function ItemPreview({ item }: { item: Previewed }) {
         ))
   return (
     <Stack gap="xl">
-      {parts.length > 0 ? parts : <Text color="muted">There is nothing in it yet.</Text>}
+      {parts.length > 0 ? parts : <Text color="muted">{t('There is nothing in it yet.')}</Text>}
     </Stack>
   )
 }
@@ -28,7 +28,10 @@ function KeyedQuestion({ question, number }: { question: ShownQuestion; number: 
     <Stack>
       <QuestionPrompt
         question={question}
-        lead={joinFacts(`Question ${number}`, points > 0 && counted(points, 'point'))}
+        lead={joinFacts(
+          t('Question {number}', { number }),
+          points > 0 && t('{points, plural, one {# point} other {# points}}', { points }),
+        )}
       />
       <views.Key question={question} />
     </Stack>

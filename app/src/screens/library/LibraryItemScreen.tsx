@@ -1,4 +1,4 @@
-import { counted, joinFacts, type ItemType } from '@hybrid-school/core'
+import { joinFacts, t, type ItemType } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -24,7 +24,12 @@ export function LibraryItemScreen({ route }: ScreenProps<'LibraryItem'>) {
   const type = route.params.itemType === 'test' ? 'test' : 'class'
   const query = useQuery(itemQuery(useApi(), type, route.params.itemId))
   return (
-    <Page back narrow eyebrow="Library" title={`Shared ${type}`}>
+    <Page
+      back
+      narrow
+      eyebrow={t('Library')}
+      title={type === 'test' ? t('Shared test') : t('Shared class')}
+    >
       <QueryView query={query} needsConnection>
         {(item) => <SharedItem type={type} item={item} />}
       </QueryView>
@@ -43,9 +48,15 @@ function SharedItem({ type, item }: { type: ItemType; item: Item }) {
         icon={TYPE_LOOKS[type].icon}
         eyebrow={joinFacts(item.subject, item.gradeLevel)}
         title={item.title}
-        detail={`${joinFacts(countParts(type, parts.length), minutes !== null && counted(minutes, 'minute'))}. Your copy is private, and changing it leaves the original as it is.`}
+        detail={t('{size}. Your copy is private, and changing it leaves the original as it is.', {
+          size: joinFacts(
+            countParts(type, parts.length),
+            minutes !== null &&
+              t('{minutes, plural, one {# minute} other {# minutes}}', { minutes }),
+          ),
+        })}
         action={{
-          label: `Copy to my ${TYPE_LOOKS[type].plural}`,
+          label: type === 'test' ? t('Copy to my tests') : t('Copy to my classes'),
           icon: 'copy-outline',
           busy: copying.isPending,
           onPress: copying.mutate,
@@ -59,14 +70,14 @@ function SharedItem({ type, item }: { type: ItemType; item: Item }) {
       </Inline>
       {previewing ? (
         <>
-          <SectionTitle title="Preview" />
+          <SectionTitle title={t('Preview')} />
           <ItemPreview item={item} />
         </>
       ) : (
         <Button
           variant="secondary"
           icon="eye-outline"
-          label="Preview"
+          label={t('Preview')}
           onPress={() => setPreviewing(true)}
         />
       )}

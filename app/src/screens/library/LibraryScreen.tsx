@@ -1,4 +1,4 @@
-import { joinFacts, type ItemType, type LibraryItem } from '@hybrid-school/core'
+import { joinFacts, phrase, t, type ItemType, type LibraryItem } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useCallback, useState } from 'react'
@@ -22,25 +22,25 @@ import { useSearch } from '../../components/useSearch'
 import { countParts, TYPE_LOOKS } from './itemLabels'
 
 const TYPES = [
-  { value: '', label: 'All' },
-  { value: 'class', label: 'Classes' },
-  { value: 'test', label: 'Tests' },
+  { value: '', label: phrase('All') },
+  { value: 'class', label: phrase('Classes') },
+  { value: 'test', label: phrase('Tests') },
 ] as const
 
 const NO_FILTERS = { subject: '', gradeLevel: '', type: '' as ItemType | '' }
 
 const anyOr = (values: string[] = []) => [
-  { value: '', label: 'Any' },
+  { value: '', label: t('Any') },
   ...values.map((value) => ({ value, label: value })),
 ]
 
 const describe = ({ itemType, subject, gradeLevel, partCount, ownerName }: LibraryItem) =>
   joinFacts(
-    TYPE_LOOKS[itemType].name,
+    t(TYPE_LOOKS[itemType].name),
     subject,
     gradeLevel,
     countParts(itemType, partCount),
-    `by ${ownerName}`,
+    t('by {ownerName}', { ownerName }),
   )
 
 export function LibraryScreen({ navigation }: TabProps<'Library'>) {
@@ -60,22 +60,22 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>) {
   const nothingFound = [q, ...Object.values(filters)].some(Boolean) ? (
     <EmptyNote
       icon="search-outline"
-      title="Nothing matches."
-      detail="Try fewer words, or clear the filters."
-      action={{ label: 'Clear filters', onPress: clearFilters }}
+      title={t('Nothing matches.')}
+      detail={t('Try fewer words, or clear the filters.')}
+      action={{ label: t('Clear filters'), onPress: clearFilters }}
     />
   ) : (
     <EmptyNote
       icon="library-outline"
-      title="Nothing is shared yet."
-      detail={
-        'Set a class or a test to "Shared with the network" in its editor, and your colleagues will find it here.'
-      }
+      title={t('Nothing is shared yet.')}
+      detail={t(
+        'Set a class or a test to "Shared with the network" in its editor, and your colleagues will find it here.',
+      )}
     />
   )
 
   return (
-    <Page eyebrow="Shared in your network" title="Library" scroll={false}>
+    <Page eyebrow={t('Shared in your network')} title={t('Library')} scroll={false}>
       <LongRowList
         items={online ? (data?.items ?? []) : []}
         keyOf={({ itemId }) => itemId}
@@ -84,20 +84,20 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>) {
           <>
             <TextField
               {...field}
-              label="Search the Library"
-              placeholder="Title, subject or topic"
+              label={t('Search the Library')}
+              placeholder={t('Title, subject or topic')}
               inputMode="search"
             />
             <Inline style={styles.filters}>
               <PickerField
-                label="Subject"
+                label={t('Subject')}
                 style={styles.filter}
                 options={anyOr(data?.subjects)}
                 value={filters.subject}
                 onChange={(subject) => filter({ subject })}
               />
               <PickerField
-                label="Grade level"
+                label={t('Grade level')}
                 style={styles.filter}
                 options={anyOr(data?.gradeLevels)}
                 value={filters.gradeLevel}
@@ -105,8 +105,8 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>) {
               />
             </Inline>
             <Segments
-              label="Type"
-              options={TYPES}
+              label={t('Type')}
+              options={TYPES.map(({ value, label }) => ({ value, label: t(label) }))}
               value={filters.type}
               onChange={(type) => filter({ type })}
             />

@@ -1,20 +1,20 @@
-import { counted, type ItemStatus, type ItemType } from '@hybrid-school/core'
+import { phrase, t, type ItemStatus, type ItemType, type Phrase } from '@hybrid-school/core'
 import type { IconName } from '../../components/ui'
 import type { Tone } from '../../theme'
 
-export const STATUS_LOOKS: Record<ItemStatus, { label: string; tone: Tone }> = {
-  draft: { label: 'Draft', tone: 'waiting' },
-  published: { label: 'Published', tone: 'good' },
-  closed: { label: 'Closed', tone: 'neutral' },
-  archived: { label: 'Archived', tone: 'neutral' },
+export const STATUS_LOOKS: Record<ItemStatus, { label: Phrase; tone: Tone }> = {
+  draft: { label: phrase('Draft'), tone: 'waiting' },
+  published: { label: phrase('Published'), tone: 'good' },
+  closed: { label: phrase('Closed'), tone: 'neutral' },
+  archived: { label: phrase('Archived'), tone: 'neutral' },
 }
 
-export const TYPE_LOOKS: Record<
-  ItemType,
-  { name: string; plural: string; part: string; icon: IconName }
-> = {
-  class: { name: 'Class', plural: 'classes', part: 'block', icon: 'book-outline' },
-  test: { name: 'Test', plural: 'tests', part: 'question', icon: 'clipboard-outline' },
+export const TYPE_LOOKS: Record<ItemType, { name: Phrase; icon: IconName }> = {
+  class: { name: phrase('Class'), icon: 'book-outline' },
+  test: { name: phrase('Test'), icon: 'clipboard-outline' },
 }
 
-export const countParts = (type: ItemType, count: number) => counted(count, TYPE_LOOKS[type].part)
+export const countParts = (type: ItemType, count: number) =>
+  type === 'test'
+    ? t('{count, plural, one {# question} other {# questions}}', { count })
+    : t('{count, plural, one {# block} other {# blocks}}', { count })

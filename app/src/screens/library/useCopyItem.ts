@@ -1,4 +1,4 @@
-import type { ItemType } from '@hybrid-school/core'
+import { t, type ItemType } from '@hybrid-school/core'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { copyItem, noteItemSaved } from '../../api/items'
@@ -22,7 +22,7 @@ export function useCopyItem(type: ItemType, id: string, onCopied?: () => void) {
       await noteItemSaved(queries, type, copy)
       onCopied?.()
       navigation.dispatch(openEditor(type, copy.id))
-      toast('Copied. This is your own private draft.')
+      toast(t('Copied. This is your own private draft.'))
     },
   })
 }

@@ -1,6 +1,7 @@
 import {
   joinFacts,
   mergeProgress,
+  t,
   type Block,
   type Class,
   type HomeItem,
@@ -30,14 +31,14 @@ export function ClassPlayerScreen({ route, navigation }: ScreenProps<'ClassPlaye
     return <Player key={classId} lesson={query.data} listed={listed} leave={navigation.goBack} />
   }
   return (
-    <Page back title={listed?.title ?? 'Class'}>
+    <Page back title={listed?.title ?? t('Class')}>
       {reading ? <Skeleton /> : <QueryView query={query}>{() => null}</QueryView>}
     </Page>
   )
 }
 
 const eyebrowOf = ({ subject, gradeLevel }: Class) =>
-  joinFacts(subject, /^\d/.test(gradeLevel) ? `Grade ${gradeLevel}` : gradeLevel)
+  joinFacts(subject, /^\d/.test(gradeLevel) ? t('Grade {gradeLevel}', { gradeLevel }) : gradeLevel)
 
 interface PlayerProps {
   lesson: Class
@@ -76,7 +77,7 @@ function Player({ lesson, listed, leave }: PlayerProps) {
 
   function next() {
     if (block?.type === 'text')
-      save(`block ${block.id}`, () => work.completeBlock(lesson, block.id))
+      save(`block:${block.id}`, () => work.completeBlock(lesson, block.id))
     open(blocks[index + 1])
   }
 
@@ -86,7 +87,7 @@ function Player({ lesson, listed, leave }: PlayerProps) {
         <Button
           repeatable
           variant="secondary"
-          label="Back"
+          label={t('Back')}
           onPress={() => open(blocks[index - 1])}
         />
       )}
@@ -94,12 +95,12 @@ function Player({ lesson, listed, leave }: PlayerProps) {
         <Button
           grow
           repeatable={index < blocks.length - 1}
-          label={index === blocks.length - 1 ? 'Finish' : 'Next'}
+          label={index === blocks.length - 1 ? t('Finish') : t('Next')}
           iconAfter="arrow-forward"
           onPress={next}
         />
       ) : (
-        <Button grow label="Close" onPress={leave} />
+        <Button grow label={t('Close')} onPress={leave} />
       )}
     </>
   )
@@ -114,8 +115,12 @@ function Player({ lesson, listed, leave }: PlayerProps) {
       <Steps
         done={done}
         current={index}
-        label="Blocks completed"
-        caption={block ? `Block ${index + 1} of ${blocks.length}` : 'End of the class'}
+        label={t('Blocks completed')}
+        caption={
+          block
+            ? t('Block {number} of {count}', { number: index + 1, count: blocks.length })
+            : t('End of the class')
+        }
       >
         <DownloadControl item={download} />
       </Steps>

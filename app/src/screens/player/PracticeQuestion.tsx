@@ -48,7 +48,7 @@ export function PracticeQuestion({ question, ...props }: PracticeProps & { quest
   const feedback = answer && rulesOf(question).feedback(question, practiceShare(question, answer))
   return (
     <Stack>
-      <QuestionPrompt question={question} lead="Question" />
+      <QuestionPrompt question={question} lead={t('Question')} />
       {answer ? (
         <GivenAnswer question={question} answer={answer} />
       ) : (
@@ -57,7 +57,7 @@ export function PracticeQuestion({ question, ...props }: PracticeProps & { quest
       {!answer && !checksAtOnce && (
         <Button
           variant="accent"
-          label="Check my answer"
+          label={t('Check my answer')}
           disabled={!isAnswered(question, draft)}
           onPress={() => draft && check(draft)}
         />

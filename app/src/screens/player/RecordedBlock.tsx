@@ -2,6 +2,8 @@ import {
   addWatchedRange,
   isVideoWatched,
   mergeAnswers,
+  phrase,
+  t,
   type Answer,
   type Block,
   type Class,
@@ -18,8 +20,8 @@ import { BlockView } from './BlockView'
 const NEAR_END_SECONDS = 1
 
 const TO_COMPLETE = {
-  video: 'Watch the video to complete this block.',
-  file: 'Open the file to complete this block.',
+  video: phrase('Watch the video to complete this block.'),
+  file: phrase('Open the file to complete this block.'),
 }
 
 interface RecordedBlockProps {
@@ -40,12 +42,12 @@ export function RecordedBlock({ lesson, block, completed, save }: RecordedBlockP
   const played = useRef(viewing?.played ?? [])
 
   const complete = (answer?: Answer) =>
-    save(`block ${block.id}`, () => work.completeBlock(lesson, block.id, answer))
+    save(`block:${block.id}`, () => work.completeBlock(lesson, block.id, answer))
 
   function onPlayback({ from, to, duration }: { from: number; to: number; duration: number }) {
     played.current = addWatchedRange(played.current, [from, to])
     const seen = { seconds: duration - to < NEAR_END_SECONDS ? 0 : to, played: played.current }
-    save(`video ${block.id}`, () =>
+    save(`video:${block.id}`, () =>
       work.keepPlace(lesson.id, ({ videos }) => ({
         partId: block.id,
         videos: { ...videos, [video]: seen },
@@ -55,7 +57,7 @@ export function RecordedBlock({ lesson, block, completed, save }: RecordedBlockP
   }
 
   function keepDraft(draft: Answer) {
-    save(`draft ${block.id}`, () =>
+    save(`draft:${block.id}`, () =>
       work.keepPlace(lesson.id, ({ drafts = [] }) => ({
         partId: block.id,
         drafts: mergeAnswers(drafts, [draft]),
@@ -79,7 +81,7 @@ export function RecordedBlock({ lesson, block, completed, save }: RecordedBlockP
       />
       {(block.type === 'video' || block.type === 'file') && (
         <Text role="status" variant="strong" color={completed ? 'good' : 'muted'}>
-          {completed ? 'Completed.' : TO_COMPLETE[block.type]}
+          {completed ? t('Completed.') : t(TO_COMPLETE[block.type])}
         </Text>
       )}
     </>

@@ -1,4 +1,4 @@
-import { counted, MAX_PAGE_SIZE, type ReviewEntry } from '@hybrid-school/core'
+import { MAX_PAGE_SIZE, t, type ReviewEntry } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { failureMessage } from '../../api/failure'
 import { acceptAllWork } from '../../api/review'
@@ -12,7 +12,12 @@ export function AcceptAll({ held }: { held: ReviewEntry[] }) {
   const late = held.filter(isHandedIn).slice(0, MAX_PAGE_SIZE)
   const accepting = useMutation({
     mutationFn: (ids: string[]) => acceptAllWork(api, ids),
-    onSuccess: ({ accepted }) => toast(`${counted(accepted.length, 'late test')} accepted.`),
+    onSuccess: ({ accepted }) =>
+      toast(
+        t('{count, plural, one {# late test} other {# late tests}} accepted.', {
+          count: accepted.length,
+        }),
+      ),
     onSettled: () => void queries.invalidateQueries(),
   })
   if (late.length === 0) return null
@@ -23,7 +28,7 @@ export function AcceptAll({ held }: { held: ReviewEntry[] }) {
         variant="secondary"
         compact
         icon="checkmark-done-outline"
-        label={`Accept all late work (${late.length})`}
+        label={t('Accept all late work ({count})', { count: late.length })}
         busy={accepting.isPending}
         onPress={() => accepting.mutate(late.map(({ id }) => id))}
       />

@@ -1,4 +1,4 @@
-import { joinFacts } from '@hybrid-school/core'
+import { joinFacts, t } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { Mark } from '../../components/question/Mark'
 import { Card, Inline, Text } from '../../components/ui'
@@ -9,9 +9,9 @@ import type { AnsweredQuestion } from './reviewModel'
 export function AnswerCard({ item, children }: { item: AnsweredQuestion; children?: ReactNode }) {
   const { number, question, answer, score } = item
   const views = viewsOf(question)
-  const heading = joinFacts(`Question ${number}`, question.topic)
+  const heading = joinFacts(t('Question {number}', { number }), question.topic)
   return (
-    <Card role="group" aria-label={`Question ${number}`}>
+    <Card role="group" aria-label={t('Question {number}', { number })}>
       <Inline spread>
         <Text variant="eyebrow">{heading}</Text>
         <Mark score={score} points={question.points} />

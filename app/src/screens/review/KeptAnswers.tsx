@@ -1,13 +1,21 @@
-import { isAnswered, sameAnswers, type AttemptReview, type OtherAnswers } from '@hybrid-school/core'
+import {
+  isAnswered,
+  phrase,
+  sameAnswers,
+  t,
+  type AttemptReview,
+  type OtherAnswers,
+  type Phrase,
+} from '@hybrid-school/core'
 import { useState } from 'react'
 import { SectionTitle, Stack, Text } from '../../components/ui'
 import { dayAndTime } from '../../offline/timeWords'
 import { AnswerCard } from './AnswerCard'
 import { pairUp } from './reviewModel'
 
-const TITLES: Record<OtherAnswers['source'], string> = {
-  secondDevice: 'Answers from a second device',
-  declined: 'Declined late answers',
+const TITLES: Record<OtherAnswers['source'], Phrase> = {
+  secondDevice: phrase('Answers from a second device'),
+  declined: phrase('Declined late answers'),
 }
 
 /** Answers that do not count, shown where they differ from those that do. */
@@ -20,10 +28,12 @@ export function KeptAnswers({ review, kept }: { review: AttemptReview; kept: Oth
   if (differing.length === 0 && kept.source === 'declined') return null
   const received = dayAndTime(Date.parse(kept.receivedAt), now)
   return (
-    <Stack role="group" aria-label={TITLES[kept.source]}>
-      <SectionTitle title={TITLES[kept.source]} />
+    <Stack role="group" aria-label={t(TITLES[kept.source])}>
+      <SectionTitle title={t(TITLES[kept.source])} />
       <Text color="muted">
-        {`Received ${received}. They do not count, and only those that differ are shown.`}
+        {t('Received {received}. They do not count, and only those that differ are shown.', {
+          received,
+        })}
       </Text>
       {differing.map((item) => (
         <AnswerCard key={item.question.id} item={item} />

@@ -1,4 +1,4 @@
-import type { ReviewKind } from '@hybrid-school/core'
+import { t, type ReviewKind } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Button, QueryView, Row, RowList, SectionTitle, Stack } from '../../components/ui'
 import { useLive } from '../analytics/useLive'
@@ -18,25 +18,25 @@ export function NeedsReview() {
   const leastReady = both.find(({ data }) => !data) ?? both.find(({ error }) => error) ?? essays
   const open = (kind: ReviewKind) => () => navigation.navigate('ReviewList', { kind })
 
-  const list = (kind: ReviewKind, { data }: typeof essays, noun: string) =>
+  const list = (kind: ReviewKind, { data }: typeof essays, seeAll: (count: number) => string) =>
     !!data?.total && (
       <RowList>
         {data.entries.slice(0, ROWS_SHOWN).map((entry) => (
           <ReviewRow key={entry.id} entry={entry} />
         ))}
         {data.total > ROWS_SHOWN && (
-          <Button variant="link" label={`See all ${data.total} ${noun}`} onPress={open(kind)} />
+          <Button variant="link" label={seeAll(data.total)} onPress={open(kind)} />
         )}
       </RowList>
     )
 
   return (
-    <Stack role="region" aria-label="Needs review">
+    <Stack role="region" aria-label={t('Needs review')}>
       <SectionTitle
-        title="Needs review"
+        title={t('Needs review')}
         action={{
-          label: 'See all',
-          accessibilityLabel: 'See all essays and late work',
+          label: t('See all'),
+          accessibilityLabel: t('See all essays and late work'),
           onPress: open(essays.data?.total === 0 && held.data?.total ? 'held' : 'essays'),
         }}
       />
@@ -48,13 +48,13 @@ export function NeedsReview() {
                 <Row
                   icon="checkmark-done-outline"
                   tone="good"
-                  title="Nothing to review."
-                  detail="Essays to mark and late work will show here."
+                  title={t('Nothing to review.')}
+                  detail={t('Essays to mark and late work will show here.')}
                 />
               </RowList>
             )}
-            {list('essays', essays, 'to mark')}
-            {list('held', held, 'to decide')}
+            {list('essays', essays, (count) => t('See all {count} to mark', { count }))}
+            {list('held', held, (count) => t('See all {count} to decide', { count }))}
             <AcceptAll held={held.data?.entries ?? []} />
           </>
         )}

@@ -1,4 +1,4 @@
-import { ReviewKind } from '@hybrid-school/core'
+import { phrase, ReviewKind, t, type Phrase } from '@hybrid-school/core'
 import {
   EmptyNote,
   LongRowList,
@@ -14,26 +14,25 @@ import { AcceptAll } from './AcceptAll'
 import { useReviewList } from './hooks'
 import { ReviewRow } from './ReviewRow'
 
-const LISTS: Record<ReviewKind, { label: string; about: string; none: string }> = {
+const LISTS: Record<ReviewKind, { label: Phrase; about: Phrase; none: Phrase }> = {
   essays: {
-    label: 'Essays',
-    about: 'Essays with no keywords wait here for your mark.',
-    none: 'No essays to mark.',
+    label: phrase('Essays'),
+    about: phrase('Essays with no keywords wait here for your mark.'),
+    none: phrase('No essays to mark.'),
   },
   held: {
-    label: 'Late work',
-    about: 'Late work is kept, and stays outside all figures until you accept it.',
-    none: 'No late work is waiting.',
+    label: phrase('Late work'),
+    about: phrase('Late work is kept, and stays outside all figures until you accept it.'),
+    none: phrase('No late work is waiting.'),
   },
   decided: {
-    label: 'Decided',
-    about:
+    label: phrase('Decided'),
+    about: phrase(
       'Work that was synced late, set aside or sent from two devices. You can change your mind.',
-    none: 'Nothing here yet.',
+    ),
+    none: phrase('Nothing here yet.'),
   },
 }
-
-const TABS = ReviewKind.options.map((value) => ({ value, label: LISTS[value].label }))
 
 export function ReviewListScreen({ route, navigation }: ScreenProps<'ReviewList'>) {
   // A web address can hold anything.
@@ -41,11 +40,11 @@ export function ReviewListScreen({ route, navigation }: ScreenProps<'ReviewList'
   const list = useReviewList(kind)
   const { about, none } = LISTS[kind]
   return (
-    <Page title="Needs review" back narrow scroll={false}>
+    <Page title={t('Needs review')} back narrow scroll={false}>
       <Stack>
         <Segments
-          label="Kind of work"
-          options={TABS}
+          label={t('Kind of work')}
+          options={ReviewKind.options.map((value) => ({ value, label: t(LISTS[value].label) }))}
           value={kind}
           onChange={(kind) => navigation.setParams({ kind })}
         />
@@ -59,12 +58,17 @@ export function ReviewListScreen({ route, navigation }: ScreenProps<'ReviewList'
             renderRow={(entry) => <ReviewRow entry={entry} />}
             pages={list}
             empty={
-              <EmptyNote icon="checkmark-done-outline" tone="good" title={none} detail={about} />
+              <EmptyNote
+                icon="checkmark-done-outline"
+                tone="good"
+                title={t(none)}
+                detail={t(about)}
+              />
             }
             header={
               entries.length > 0 && (
                 <>
-                  <Text color="muted">{about}</Text>
+                  <Text color="muted">{t(about)}</Text>
                   {kind === 'held' && <AcceptAll held={entries} />}
                 </>
               )

@@ -1,4 +1,4 @@
-import { counted, formatPercent, type AttemptReview } from '@hybrid-school/core'
+import { formatPercent, t, type AttemptReview } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -44,7 +44,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   if (query.data)
     return <Marking key={query.data.id} review={query.data} byKeyboard={byKeyboard} onNext={open} />
   return (
-    <Page title="Review" back>
+    <Page title={t('Review')} back>
       <QueryView query={query}>{() => null}</QueryView>
     </Page>
   )
@@ -52,8 +52,10 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
 
 function scoreHint({ answer }: AnsweredQuestion) {
   if (answer.automaticScore === null) return undefined
-  const byKeywords = `The keywords give ${showScore(answer.automaticScore)}.`
-  return answer.teacherScore === null ? byKeywords : `Set by a teacher. ${byKeywords}`
+  const score = showScore(answer.automaticScore)
+  return answer.teacherScore === null
+    ? t('The keywords give {score}.', { score })
+    : t('Set by a teacher. The keywords give {score}.', { score })
 }
 
 interface MarkingProps {
@@ -76,7 +78,7 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
   const choices = items.filter((item) => !teacherMarks(item))
   const marking = canBeMarked(review) && essays.length > 0
   const { scores, problems } = readScores(essays, typed)
-  useLeaveGuard(marking && hasChanges(essays, typed), 'The scores that you typed are not saved.')
+  useLeaveGuard(marking && hasChanges(essays, typed), t('The scores that you typed are not saved.'))
 
   // Marking is quickest, and fairest, one test at a time.
   const waiting = useReviewList('essays').data?.entries.filter(({ id }) => id !== review.id) ?? []
@@ -85,14 +87,20 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
   function save(then?: () => void) {
     setTried(true)
     const unmarked = essays.find(({ question }) => problems[question.id])
-    if (unmarked) return toast(`Question ${unmarked.number} needs a score.`, 'bad')
+    if (unmarked)
+      return toast(t('Question {number} needs a score.', { number: unmarked.number }), 'bad')
     saving.mutate(scores, {
       onSuccess({ studentName, totalPercent }) {
         setTyped({})
-        toast(`Saved. ${studentName} has ${formatPercent(totalPercent)}.`)
+        toast(
+          t('Saved. {studentName} has {percent}.', {
+            studentName,
+            percent: formatPercent(totalPercent),
+          }),
+        )
         then?.()
       },
-      onError: (error) => toast(`Not saved. ${failureMessage(error)}`, 'bad'),
+      onError: (error) => toast(t('Not saved. {reason}', { reason: failureMessage(error) }), 'bad'),
     })
   }
 
@@ -105,14 +113,14 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
       <Button
         variant={next ? 'secondary' : 'primary'}
         grow
-        label="Save"
+        label={t('Save')}
         busy={saving.isPending}
         onPress={() => save()}
       />
       {next && (
         <Button
           grow
-          label="Save and next"
+          label={t('Save and next')}
           disabled={saving.isPending}
           onPress={() => save(() => onNext(next.id, false))}
         />
@@ -122,19 +130,25 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
 
   return (
     <Page eyebrow={review.testTitle} title={review.studentName} back narrow={!wide} footer={footer}>
-      <OfflineBanner message="You are offline. Saving needs a connection." />
+      <OfflineBanner message={t('You are offline. Saving needs a connection.')} />
       <Standing review={review} />
       {review.otherAnswers.some(({ source }) => source === 'secondDevice') && (
-        <Banner tone="neutral" message="A second device sent other answers. They are at the end." />
+        <Banner
+          tone="neutral"
+          message={t('A second device sent other answers. They are at the end.')}
+        />
       )}
-      {essays.length > 0 && <SectionTitle title="Written answers" />}
+      {essays.length > 0 && <SectionTitle title={t('Written answers')} />}
       {essays.map((item) => {
         const { id, points } = item.question
         return (
           <AnswerCard key={id} item={item}>
             {marking && (
               <TextField
-                label={`Score for question ${item.number}, out of ${counted(points, 'point')}`}
+                label={t(
+                  'Score for question {number}, out of {points, plural, one {# point} other {# points}}',
+                  { number: item.number, points },
+                )}
                 inputMode="decimal"
                 selectTextOnFocus
                 autoFocus={byKeyboard && item === firstUnmarked}
@@ -148,8 +162,8 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
             )}
             {marking && item.score !== null && item.answer.teacherScore === null && (
               <CheckRow
-                label="Confirm this score"
-                detail="It then stays, even if you change the keywords."
+                label={t('Confirm this score')}
+                detail={t('It then stays, even if you change the keywords.')}
                 checked={typed[id] !== undefined}
                 onChange={(confirmed) =>
                   setTyped((before) => ({
@@ -162,7 +176,7 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
           </AnswerCard>
         )
       })}
-      {choices.length > 0 && <SectionTitle title="Choice questions" />}
+      {choices.length > 0 && <SectionTitle title={t('Choice questions')} />}
       {choices.map((item) => (
         <AnswerCard key={item.question.id} item={item} />
       ))}

@@ -1,4 +1,4 @@
-import { counted, formatPercent, type AttemptReview } from '@hybrid-school/core'
+import { formatPercent, phrase, t, type AttemptReview, type Phrase } from '@hybrid-school/core'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
 import { decideOnWork, type Decision } from '../../api/review'
@@ -8,48 +8,56 @@ import { useAttemptChange } from './hooks'
 import { describeTimes, HOLD_REASONS } from './lateWords'
 import { pairUp } from './reviewModel'
 
-const DONE: Record<Decision, string> = {
-  accept: 'Accepted. It now counts.',
-  decline: 'Declined. The late answers are kept, but do not count.',
-  'undo-decline': 'Undone. The late answers are back.',
-  'set-aside': 'Set aside. It is outside all figures.',
+const DONE: Record<Decision, Phrase> = {
+  accept: phrase('Accepted. It now counts.'),
+  decline: phrase('Declined. The late answers are kept, but do not count.'),
+  'undo-decline': phrase('Undone. The late answers are back.'),
+  'set-aside': phrase('Set aside. It is outside all figures.'),
 }
 
 function arrivalOf({ decision, syncedLate }: AttemptReview) {
-  if (decision === 'declined') return 'Late answers declined'
-  return syncedLate ? 'Synced late' : undefined
+  if (decision === 'declined') return t('Late answers declined')
+  return syncedLate ? t('Synced late') : undefined
 }
 
 function headline(review: AttemptReview) {
   const eyebrow = arrivalOf(review)
   if (review.holdReason === 'setAside' && review.decision === 'declined') {
-    return { eyebrow: 'Not counted', title: 'Declined', detail: HOLD_REASONS.setAside.why }
+    return { eyebrow: t('Not counted'), title: t('Declined'), detail: t(HOLD_REASONS.setAside.why) }
   }
   if (review.holdReason) {
     const { label, why } = HOLD_REASONS[review.holdReason]
-    return { eyebrow: 'Not counted', title: label, detail: why }
+    return { eyebrow: t('Not counted'), title: t(label), detail: t(why) }
   }
   if (review.state === 'inProgress') {
-    return { title: 'In progress', detail: 'These are the answers received so far.' }
+    return { title: t('In progress'), detail: t('These are the answers received so far.') }
   }
   if (review.state === 'graded') {
-    return { eyebrow: eyebrow ?? 'Marked', title: `Score ${formatPercent(review.totalPercent)}` }
+    return {
+      eyebrow: eyebrow ?? t('Marked'),
+      title: t('Score {percent}', { percent: formatPercent(review.totalPercent) }),
+    }
   }
   const waiting = pairUp(review.questions, review.answers).filter(({ score }) => score === null)
   return {
-    eyebrow: eyebrow ?? 'Awaiting review',
-    title: `${counted(waiting.length, 'essay')} to mark`,
+    eyebrow: eyebrow ?? t('Awaiting review'),
+    title: t('{count, plural, one {# essay} other {# essays}} to mark', { count: waiting.length }),
   }
 }
 
 const confirmDecline = ({ answeredAtDeadline, questions }: AttemptReview) =>
   confirm({
-    title: 'Decline this late work?',
+    title: t('Decline this late work?'),
     message:
       answeredAtDeadline === null
-        ? 'Nothing had arrived by the deadline, so the test will be left out of all figures for this student.'
-        : `Only what had arrived by the deadline will be marked: answers to ${answeredAtDeadline} of ${counted(questions.length, 'question')}. The student is told, and you can undo this.`,
-    confirmLabel: 'Decline',
+        ? t(
+            'Nothing had arrived by the deadline, so the test will be left out of all figures for this student.',
+          )
+        : t(
+            'Only what had arrived by the deadline will be marked: answers to {answered} of {count, plural, one {# question} other {# questions}}. The student is told, and you can undo this.',
+            { answered: answeredAtDeadline, count: questions.length },
+          ),
+    confirmLabel: t('Decline'),
     destructive: true,
   })
 
@@ -68,7 +76,7 @@ export function Standing({ review }: { review: AttemptReview }) {
     busy: deciding.isPending && deciding.variables === decision,
     async onPress() {
       if (decision === 'decline' && !(await confirmDecline(review))) return
-      deciding.mutate(decision, { onSuccess: () => toast(DONE[decision]) })
+      deciding.mutate(decision, { onSuccess: () => toast(t(DONE[decision])) })
     },
   })
 
@@ -77,16 +85,18 @@ export function Standing({ review }: { review: AttemptReview }) {
       <FocusCard {...headline(review)}>
         <Text color="onNavy">{describeTimes(review, now)}</Text>
         {declined && (
-          <Button variant="secondary" compact {...button('undo-decline', 'Undo decline')} />
+          <Button variant="secondary" compact {...button('undo-decline', t('Undo decline'))} />
         )}
         {!declined && (holdReason !== null || syncedLate) && (
           <Inline>
-            {holdReason && <Button variant="accent" compact grow {...button('accept', 'Accept')} />}
+            {holdReason && (
+              <Button variant="accent" compact grow {...button('accept', t('Accept'))} />
+            )}
             {waits && syncedLate && (
-              <Button variant="secondary" compact grow {...button('decline', 'Decline')} />
+              <Button variant="secondary" compact grow {...button('decline', t('Decline'))} />
             )}
             {holdReason !== 'setAside' && (
-              <Button variant="secondary" compact grow {...button('set-aside', 'Set aside')} />
+              <Button variant="secondary" compact grow {...button('set-aside', t('Set aside'))} />
             )}
           </Inline>
         )}

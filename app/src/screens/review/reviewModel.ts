@@ -2,6 +2,7 @@ import {
   parseDecimal,
   roundHalfUp,
   rulesOf,
+  t,
   type AttemptReview,
   type Question,
   type ReviewedAnswer,
@@ -54,7 +55,7 @@ export function readScores(essays: AnsweredQuestion[], typed: TypedScores) {
     // A confirmed 3.33 is the exact third that it stands for.
     const score = text === showScore(standing) ? standing : parseDecimal(text ?? '')
     if (score !== null && score >= 0 && score <= question.points) scores[question.id] = score
-    else problems[question.id] = `Give a score from 0 to ${question.points}.`
+    else problems[question.id] = t('Give a score from 0 to {points}.', { points: question.points })
   }
   return { scores, problems }
 }

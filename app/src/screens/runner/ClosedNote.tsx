@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { EmptyNote } from '../../components/ui'
 
 export function ClosedNote() {
@@ -5,8 +6,8 @@ export function ClosedNote() {
     <EmptyNote
       icon="lock-closed-outline"
       tone="bad"
-      title="Closed"
-      detail="This test can no longer be started. If you missed it, ask your teacher."
+      title={t('Closed')}
+      detail={t('This test can no longer be started. If you missed it, ask your teacher.')}
     />
   )
 }

@@ -1,4 +1,4 @@
-import type { Test } from '@hybrid-school/core'
+import { t, type Test } from '@hybrid-school/core'
 import { useEffect } from 'react'
 import { View } from 'react-native'
 import { Badge } from '../../components/ui'
@@ -22,7 +22,7 @@ export function Countdown({ test, deadlineAt, onTimeUp }: CountdownProps) {
   if (!showsTimer(test, leftMs)) return null
   const left = formatTimeLeft(leftMs)
   return (
-    <View accessible role="timer" aria-label={`Time left ${left}`}>
+    <View accessible role="timer" aria-label={t('Time left {left}', { left })}>
       <Badge icon="timer-outline" label={left} tone={leftMs <= LAST_MINUTE_MS ? 'bad' : 'accent'} />
     </View>
   )

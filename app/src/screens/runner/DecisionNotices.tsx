@@ -1,15 +1,28 @@
-import { sameAnswers, type Attempt, type Test, type WorkDecision } from '@hybrid-school/core'
+import {
+  joinFacts,
+  phrase,
+  sameAnswers,
+  t,
+  type Attempt,
+  type Phrase,
+  type Test,
+  type WorkDecision,
+} from '@hybrid-school/core'
 import { answerTo, GivenAnswer } from '../../components/question'
 import { Banner, SectionTitle, Stack, Text } from '../../components/ui'
 import type { Tone } from '../../theme'
 
-const NOTICES: Record<WorkDecision, { tone: Tone; message: string } | null> = {
-  accepted: { tone: 'good', message: 'Your teacher accepted this work, so it counts.' },
-  deadlineMoved: { tone: 'good', message: 'The deadline was moved, so this work now counts.' },
+const NOTICES: Record<WorkDecision, { tone: Tone; message: Phrase } | null> = {
+  accepted: { tone: 'good', message: phrase('Your teacher accepted this work, so it counts.') },
+  deadlineMoved: {
+    tone: 'good',
+    message: phrase('The deadline was moved, so this work now counts.'),
+  },
   declined: {
     tone: 'waiting',
-    message:
+    message: phrase(
       'Your teacher declined the answers that came after the deadline, so they do not count. You can still read them below.',
+    ),
   },
   // The result's own card says so.
   setAside: null,
@@ -20,11 +33,11 @@ export function DecisionNotices({ attempt: { decision, regradedAt } }: { attempt
   const notice = decision && NOTICES[decision]
   return (
     <>
-      {notice && <Banner {...notice} />}
+      {notice && <Banner tone={notice.tone} message={t(notice.message)} />}
       {!!regradedAt && (
         <Banner
           tone="neutral"
-          message="Your teacher corrected the marking, which changed your marks."
+          message={t('Your teacher corrected the marking, which changed your marks.')}
         />
       )}
     </>
@@ -38,15 +51,22 @@ export function DeclinedAnswers({ test, attempt }: { test: Test; attempt: Attemp
     const answer = answerTo(question.id, attempt.declinedAnswers)
     const marked = attempt.answers.filter(({ questionId }) => questionId === question.id)
     const differs = answer && !sameAnswers([question], marked, [answer])
-    return differs ? [{ question, answer, name: `Question ${place + 1}` }] : []
+    return differs ? [{ question, answer, number: place + 1 }] : []
   })
   if (late.length === 0) return null
   return (
     <>
-      <SectionTitle title="Your late answers" />
-      {late.map(({ question, answer, name }) => (
-        <Stack key={question.id} gap="sm" role="region" aria-label={`${name}, late answer`}>
-          <Text variant="eyebrow">{`${name} · Not counted`}</Text>
+      <SectionTitle title={t('Your late answers')} />
+      {late.map(({ question, answer, number }) => (
+        <Stack
+          key={question.id}
+          gap="sm"
+          role="region"
+          aria-label={t('Question {number}, late answer', { number })}
+        >
+          <Text variant="eyebrow">
+            {joinFacts(t('Question {number}', { number }), t('Not counted'))}
+          </Text>
           <Text variant="button">{question.prompt}</Text>
           <GivenAnswer question={question} answer={answer} />
         </Stack>

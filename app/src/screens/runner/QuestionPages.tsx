@@ -1,4 +1,4 @@
-import { counted, mergeAnswers, type Answer, type Test } from '@hybrid-school/core'
+import { mergeAnswers, t, type Answer, type Test } from '@hybrid-school/core'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import {
@@ -81,13 +81,17 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
 
   async function submit() {
     const blank = answered.filter((isGiven) => !isGiven).length
-    const warning =
-      blank > 0 ? `${counted(blank, 'question has', 'questions have')} no answer. ` : ''
     const sure = await confirm({
-      title: 'Submit your answers?',
-      message: `${warning}You cannot change them afterwards.`,
-      confirmLabel: 'Submit answers',
-      cancelLabel: 'Keep working',
+      title: t('Submit your answers?'),
+      message:
+        blank > 0
+          ? t(
+              '{blank, plural, one {# question has} other {# questions have}} no answer. You cannot change them afterwards.',
+              { blank },
+            )
+          : t('You cannot change them afterwards.'),
+      confirmLabel: t('Submit answers'),
+      cancelLabel: t('Keep working'),
     })
     if (sure) handIn()
   }
@@ -95,15 +99,15 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
   const footer = (
     <>
       {index > 0 && (
-        <Button repeatable variant="secondary" label="Back" onPress={() => open(index - 1)} />
+        <Button repeatable variant="secondary" label={t('Back')} onPress={() => open(index - 1)} />
       )}
       {isLast ? (
-        <Button grow variant="accent" label="Submit" onPress={() => void submit()} />
+        <Button grow variant="accent" label={t('Submit')} onPress={() => void submit()} />
       ) : (
         <Button
           grow
           repeatable
-          label="Next"
+          label={t('Next')}
           iconAfter="arrow-forward"
           onPress={() => open(index + 1)}
         />
@@ -118,7 +122,7 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
     return (
       <Page back eyebrow={test.subject} title={test.title} action={timer}>
         {failure}
-        <FocusCard title="Time is up" detail="Your answers are being submitted." />
+        <FocusCard title={t('Time is up')} detail={t('Your answers are being submitted.')} />
       </Page>
     )
   }
@@ -135,12 +139,15 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
       <Steps
         done={answered}
         current={index}
-        label="Questions answered"
-        caption={`Question ${index + 1} of ${questions.length}`}
+        label={t('Questions answered')}
+        caption={t('Question {number} of {count}', { number: index + 1, count: questions.length })}
       >
-        <Button variant="link" label="All questions" onPress={() => setListing(true)} />
+        <Button variant="link" label={t('All questions')} onPress={() => setListing(true)} />
       </Steps>
-      <QuestionPrompt question={question} lead={counted(question.points, 'point')} />
+      <QuestionPrompt
+        question={question}
+        lead={t('{points, plural, one {# point} other {# points}}', { points: question.points })}
+      />
       <AnswerField
         key={question.id}
         question={question}
@@ -148,17 +155,17 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
         onChange={(answer) => change(answer, viewsOf(question).answeredBy === 'typing')}
       />
       {listing && (
-        <Sheet title="All questions" onClose={() => setListing(false)}>
+        <Sheet title={t('All questions')} onClose={() => setListing(false)}>
           <RowList>
             {questions.map(({ id, prompt }, at) => (
               <Row
                 key={id}
-                title={`Question ${at + 1}`}
+                title={t('Question {number}', { number: at + 1 })}
                 detail={prompt.length > 80 ? `${prompt.slice(0, 80)}…` : prompt}
                 onPress={() => open(at)}
                 trailing={
                   <Badge
-                    label={answered[at] ? 'Answered' : 'No answer'}
+                    label={answered[at] ? t('Answered') : t('No answer')}
                     tone={answered[at] ? 'good' : 'waiting'}
                   />
                 }

@@ -1,4 +1,4 @@
-import { countAnswered, counted, type Answer, type Test } from '@hybrid-school/core'
+import { countAnswered, t, type Answer, type Test } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { Button, confirm, FocusCard, OfflineBanner, Page, Text } from '../../components/ui'
 import { testRef } from '../../offline/records'
@@ -23,11 +23,12 @@ export function StoppedTest({ test, answers }: { test: Test; answers: Answer[] }
 
   async function submit() {
     const sure = await confirm({
-      title: 'Submit your answers?',
-      message:
+      title: t('Submit your answers?'),
+      message: t(
         'A question with no answer scores 0. You cannot go on afterwards, even if the test opens again.',
-      confirmLabel: 'Submit answers',
-      cancelLabel: 'Wait',
+      ),
+      confirmLabel: t('Submit answers'),
+      cancelLabel: t('Wait'),
     })
     if (sure) save('submit', () => work.submitTest(test.id))
   }
@@ -38,19 +39,30 @@ export function StoppedTest({ test, answers }: { test: Test; answers: Answer[] }
       eyebrow={test.subject}
       title={test.title}
       footer={
-        <Button grow variant="secondary" label="Submit what I have" onPress={() => void submit()} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('Submit what I have')}
+          onPress={() => void submit()}
+        />
       }
     >
-      {failure ?? <OfflineBanner message="Offline. Connect to see if the test has opened again." />}
+      {failure ?? (
+        <OfflineBanner message={t('Offline. Connect to see if the test has opened again.')} />
+      )}
       <FocusCard
-        eyebrow="Not submitted"
+        eyebrow={t('Not submitted')}
         icon="lock-closed-outline"
-        title="Your teacher has closed this test"
-        detail={`You answered ${answered} of ${counted(test.questions.length, 'question')}, and your answers are saved.`}
+        title={t('Your teacher has closed this test')}
+        detail={t(
+          'You answered {answered} of {count, plural, one {# question} other {# questions}}, and your answers are saved.',
+          { answered, count: test.questions.length },
+        )}
       />
       <Text color="muted">
-        If it opens again, you go on from where you were. If not, you can submit what you have, or
-        leave it for your teacher to decide.
+        {t(
+          'If it opens again, you go on from where you were. If not, you can submit what you have, or leave it for your teacher to decide.',
+        )}
       </Text>
       <Answers test={test} answers={answers} />
     </Page>

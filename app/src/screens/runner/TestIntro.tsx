@@ -1,4 +1,4 @@
-import { counted, t, type Test } from '@hybrid-school/core'
+import { t, type Test } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useOnline } from '../../api/connectivity'
@@ -46,16 +46,17 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
   }
 
   const whyNot = timed
-    ? 'A timed test starts online, and can then be finished offline.'
-    : 'To take a test offline, download it first.'
+    ? t('You are offline. A timed test starts online, and can then be finished offline.')
+    : t('You are offline. To take a test offline, download it first.')
   const offer = resuming
-    ? { title: 'You have started this test', detail: 'Your saved answers are waiting for you.' }
+    ? {
+        title: t('You have started this test'),
+        detail: t('Your saved answers are waiting for you.'),
+      }
     : timeOnOffer(test, now)
   return (
     <>
-      <OfflineBanner
-        message={canStart ? 'Offline. You can take this test now.' : `You are offline. ${whyNot}`}
-      />
+      <OfflineBanner message={canStart ? t('Offline. You can take this test now.') : whyNot} />
       {start.error && (
         <Banner
           tone="bad"
@@ -65,11 +66,13 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
         />
       )}
       <FocusCard
-        eyebrow={counted(test.questionCount, 'question')}
+        eyebrow={t('{count, plural, one {# question} other {# questions}}', {
+          count: test.questionCount,
+        })}
         icon={timed ? 'timer-outline' : 'create-outline'}
         {...offer}
         action={{
-          label: resuming ? 'Continue test' : 'Start test',
+          label: resuming ? t('Continue test') : t('Start test'),
           iconAfter: 'arrow-forward',
           busy: start.isPending,
           disabled: !canStart,
@@ -77,18 +80,22 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
         }}
       />
       <RowList>
-        <Row icon="flag-outline" title="One attempt" detail="Change any answer until you submit." />
+        <Row
+          icon="flag-outline"
+          title={t('One attempt')}
+          detail={t('Change any answer until you submit.')}
+        />
         {timed ? (
           <Row
             icon="timer-outline"
-            title="The timer keeps running"
-            detail="Also if you leave the app or lose the connection."
+            title={t('The timer keeps running')}
+            detail={t('Also if you leave the app or lose the connection.')}
           />
         ) : (
           <Row
             icon="cloud-offline-outline"
-            title="Works offline"
-            detail="Once downloaded or started."
+            title={t('Works offline')}
+            detail={t('Once downloaded or started.')}
             {...download}
           />
         )}

@@ -1,7 +1,7 @@
 import {
-  counted,
   formatPercent,
   roundHalfUp,
+  t,
   type Answer,
   type Attempt,
   type Test,
@@ -28,11 +28,17 @@ export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) 
       {attempt.syncedLate && finishedAt && submittedAt && (
         <Banner
           tone="neutral"
-          message={`Synced late: finished ${when(finishedAt)}, received ${when(submittedAt)}.`}
+          message={t('Synced late: finished {finished}, received {received}.', {
+            finished: when(finishedAt),
+            received: when(submittedAt),
+          })}
         />
       )}
       {!attempt.holdReason && !attempt.questionIds && (
-        <Banner tone="neutral" message="Open this with a connection to see each question’s mark." />
+        <Banner
+          tone="neutral"
+          message={t('Open this with a connection to see each question’s mark.')}
+        />
       )}
       <Answers test={test} answers={attempt.answers} marks={marksOf(attempt)} />
       <DeclinedAnswers test={test} attempt={attempt} />
@@ -42,16 +48,18 @@ export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) 
 
 function Outcome({ test, attempt }: { test: Test; attempt: Attempt }) {
   if (attempt.holdReason) {
-    const title = attempt.holdReason === 'setAside' ? 'Set aside' : 'Waiting for your teacher'
-    return <FocusCard eyebrow="Received" title={title} detail={HOLD_WORDS[attempt.holdReason]} />
+    const title = attempt.holdReason === 'setAside' ? t('Set aside') : t('Waiting for your teacher')
+    return (
+      <FocusCard eyebrow={t('Received')} title={title} detail={t(HOLD_WORDS[attempt.holdReason])} />
+    )
   }
   if (attempt.state !== 'graded') {
     return (
       <FocusCard
-        eyebrow="Received"
+        eyebrow={t('Received')}
         icon="time-outline"
-        title="Awaiting review"
-        detail="Your teacher will read your written answer. Your score shows here afterwards."
+        title={t('Awaiting review')}
+        detail={t('Your teacher will read your written answer. Your score shows here afterwards.')}
       />
     )
   }
@@ -60,13 +68,19 @@ function Outcome({ test, attempt }: { test: Test; attempt: Attempt }) {
       points.reduce<number>((total, each) => total + (each ?? 0), 0),
       2,
     )
-  const possible = counted(sum(attempt.pointsPerQuestion), 'point')
   return (
     <FocusCard
-      eyebrow="Marked"
+      eyebrow={t('Marked')}
       icon="document-text-outline"
-      title={`Score ${formatPercent(attempt.totalPercent)}`}
-      detail={`${sum(attempt.scorePerQuestion)} of ${possible} in all. The pass mark is ${test.passThreshold}%.`}
+      title={t('Score {percent}', { percent: formatPercent(attempt.totalPercent) })}
+      detail={t(
+        '{score} of {points, plural, one {# point} other {# points}} in all. The pass mark is {threshold}%.',
+        {
+          score: sum(attempt.scorePerQuestion),
+          points: sum(attempt.pointsPerQuestion),
+          threshold: test.passThreshold,
+        },
+      )}
     />
   )
 }
@@ -83,7 +97,7 @@ export function UnsentResult({
   const now = useNow(60_000)
   const { sending, problem } = useSenderStatus()
   const { save, failure } = useSaving()
-  const finished = `Finished ${dayAndTime(state.finishedAt, now)}`
+  const finished = t('Finished {when}', { when: dayAndTime(state.finishedAt, now) })
   return (
     <>
       {failure}
@@ -91,16 +105,20 @@ export function UnsentResult({
         <FocusCard
           eyebrow={finished}
           icon="alert-circle-outline"
-          title="Not sent"
-          detail={`${state.refusal.message} Your answers are kept on this phone: show them to your teacher.`}
-          action={{ label: 'Retry', onPress: () => save('retry', () => work.retry(test.id)) }}
+          title={t('Not sent')}
+          detail={t('{reason} Your answers are kept on this phone: show them to your teacher.', {
+            reason: state.refusal.message,
+          })}
+          action={{ label: t('Retry'), onPress: () => save('retry', () => work.retry(test.id)) }}
         />
       ) : (
         <FocusCard
           eyebrow={finished}
           icon="phone-portrait-outline"
-          title={sending && !problem ? 'Sending your answers' : 'On this phone'}
-          detail="Your answers are saved. They go by themselves when there is a connection, and your score shows here."
+          title={sending && !problem ? t('Sending your answers') : t('On this phone')}
+          detail={t(
+            'Your answers are saved. They go by themselves when there is a connection, and your score shows here.',
+          )}
         />
       )}
       <Answers test={test} answers={state.answers} />
@@ -118,7 +136,7 @@ export function Answers({ test, answers, marks }: AnswersProps) {
   if (test.questions.length === 0) return null
   return (
     <>
-      <SectionTitle title="Your answers" />
+      <SectionTitle title={t('Your answers')} />
       {test.questions.map((question, index) => {
         const mark = marks?.get(question.id)
         return (
@@ -127,10 +145,10 @@ export function Answers({ test, answers, marks }: AnswersProps) {
             gap="sm"
             style={styles.question}
             role="region"
-            aria-label={`Question ${index + 1}`}
+            aria-label={t('Question {number}', { number: index + 1 })}
           >
             <Inline spread>
-              <Text variant="eyebrow">{`Question ${index + 1}`}</Text>
+              <Text variant="eyebrow">{t('Question {number}', { number: index + 1 })}</Text>
               {mark && <Mark {...mark} />}
             </Inline>
             <Text variant="button">{question.prompt}</Text>

@@ -1,3 +1,4 @@
+import { t } from '@hybrid-school/core'
 import { isGone, isRefusal } from '../../api/failure'
 import { Button, Page, QueryView, Skeleton } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
@@ -26,14 +27,14 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
   // The server shows a closed test only to those who took it.
   if (state.stage === 'notStarted' && isRefusal(query.error, 'closed')) {
     return (
-      <Page back title={test?.title ?? listed?.title ?? 'Test'}>
+      <Page back title={test?.title ?? listed?.title ?? t('Test')}>
         <ClosedNote />
       </Page>
     )
   }
   if (!test) {
     return (
-      <Page back title={listed?.title ?? 'Test'}>
+      <Page back title={listed?.title ?? t('Test')}>
         {reading ? <Skeleton /> : <QueryView query={query}>{() => null}</QueryView>}
       </Page>
     )
@@ -59,7 +60,7 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
       back
       eyebrow={test.subject}
       title={test.title}
-      footer={finished && <Button grow label="Close" onPress={navigation.goBack} />}
+      footer={finished && <Button grow label={t('Close')} onPress={navigation.goBack} />}
     >
       {state.stage === 'received' && <TestResult test={test} attempt={state.attempt} />}
       {state.stage === 'unsent' && <UnsentResult test={test} state={state} />}

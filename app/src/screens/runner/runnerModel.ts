@@ -1,12 +1,14 @@
 import {
   attemptDeadline,
-  counted,
   HOUR_MS,
   isTestClosed,
   MINUTE_MS,
+  phrase,
+  t,
   windowOf,
   type Attempt,
   type HoldReason,
+  type Phrase,
   type Test,
 } from '@hybrid-school/core'
 import { dayAndTime } from '../../offline/timeWords'
@@ -18,17 +20,27 @@ export const isClosed = (test: Test, now: number) =>
 export function timeOnOffer(test: Test, now: number): { title: string; detail: string } {
   const deadline = attemptDeadline(windowOf(test), now)
   if (deadline === null) {
-    return { title: 'No time limit', detail: 'You can leave and come back before you submit.' }
+    return {
+      title: t('No time limit'),
+      detail: t('You can leave and come back before you submit.'),
+    }
   }
-  const then = 'Your answers are submitted by themselves then.'
+  const then = t('Your answers are submitted by themselves then.')
   const ends = dayAndTime(deadline, now)
   const limit = test.timeLimitMin
-  if (limit === null && deadline - now > HOUR_MS) return { title: `Due ${ends}`, detail: then }
+  if (limit === null && deadline - now > HOUR_MS)
+    return { title: t('Due {when}', { when: ends }), detail: then }
 
   const minutes = Math.round((deadline - now) / MINUTE_MS)
-  const title = `You have ${minutes < 1 ? 'less than a minute' : counted(minutes, 'minute')}`
-  const cut = limit !== null && minutes < limit ? `This test allows ${limit} minutes, but it` : 'It'
-  return { title, detail: `${cut} ends ${ends}. ${then}` }
+  const title =
+    minutes < 1
+      ? t('You have less than a minute')
+      : t('You have {minutes, plural, one {# minute} other {# minutes}}', { minutes })
+  const detail =
+    limit !== null && minutes < limit
+      ? t('This test allows {limit} minutes, but it ends {ends}. {then}', { limit, ends, then })
+      : t('It ends {ends}. {then}', { ends, then })
+  return { title, detail }
 }
 
 /** A timed test always shows its timer; one with only a due date, in its last hour. */
@@ -59,16 +71,24 @@ export function marksOf({ holdReason, questionIds = [], ...attempt }: Attempt) {
   )
 }
 
-export const HOLD_WORDS: Record<HoldReason, string> = {
-  provisional:
+export const HOLD_WORDS: Record<HoldReason, Phrase> = {
+  provisional: phrase(
     'Time ran out before the test was submitted. If you took it on another phone, connect that phone to send your answers.',
-  finishedLate: 'It was finished after the deadline, so your teacher decides whether it counts.',
-  timeUnverified:
+  ),
+  finishedLate: phrase(
+    'It was finished after the deadline, so your teacher decides whether it counts.',
+  ),
+  timeUnverified: phrase(
     'The time that you finished could not be checked, so your teacher decides whether it counts.',
-  answersReleased:
+  ),
+  answersReleased: phrase(
     'It arrived after the answers were released, so your teacher decides whether it counts.',
-  timedAndLate: 'It arrived well after the timer ended, so your teacher decides whether it counts.',
-  unassigned:
+  ),
+  timedAndLate: phrase(
+    'It arrived well after the timer ended, so your teacher decides whether it counts.',
+  ),
+  unassigned: phrase(
     'It was finished after it was taken off your list, so your teacher decides whether it counts.',
-  setAside: 'Your teacher has set it aside, so it does not count.',
+  ),
+  setAside: phrase('Your teacher has set it aside, so it does not count.'),
 }
