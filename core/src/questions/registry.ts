@@ -23,7 +23,11 @@ export type Question = z.infer<typeof Question>
 export const ShownQuestion = z.discriminatedUnion('kind', ofEveryKind('Shown'))
 export type ShownQuestion = z.infer<typeof ShownQuestion>
 
-const UncheckedInput = z.discriminatedUnion('kind', ofEveryKind('Input'))
+const UncheckedInput = z.discriminatedUnion('kind', ofEveryKind('Input'), {
+  // An unknown kind is refused in the words that any other unknown option is.
+  error: ({ code }) =>
+    code === 'invalid_union' ? QuestionKind.safeParse(null).error?.issues[0]?.message : undefined,
+})
 export type QuestionInput = z.infer<typeof UncheckedInput>
 
 export const rulesOf = (question: {

@@ -1,6 +1,6 @@
 import { t, type ItemType } from '@hybrid-school/core'
 import type { FieldPath } from 'react-hook-form'
-import { failureMessage } from '../../api/failure'
+import { failureMessage, isRefusal } from '../../api/failure'
 import { ItemValues } from './formModel'
 
 export interface SaveFailure {
@@ -12,17 +12,14 @@ export interface SaveFailure {
   partId?: string
 }
 
-/** The API names a field by its path in the request, and joins several problems with "; ". */
-const FIRST_PROBLEM = /^([a-z]\w*(?:\.\w+)*): (.*?)(?:; [a-z][\w.]*: .*)?$/s
-
-/** Turns "questions.1.options: …" into "Question 2: …", and finds that field among `parts`. */
+/** Turns a problem with `questions.1.options` into "Question 2: …", and finds that field among `parts`. */
 export function saveFailure(
   type: ItemType,
   error: unknown,
   parts: { id: string; question: object | null }[],
 ): SaveFailure {
-  const whole = failureMessage(error)
-  const [, path = '', message = whole] = FIRST_PROBLEM.exec(whole) ?? []
+  const [problem] = (isRefusal(error) && error.details.problems) || []
+  const { field: path = '', message = failureMessage(error) } = problem ?? {}
   const [name = '', place, ...rest] = path.split('.')
   if (name in ItemValues.shape) {
     return { sentence: message, message, field: name as keyof ItemValues }

@@ -29,7 +29,6 @@ export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
   questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
 
-
 function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
   const scoreOf = fromJson(attempt.scores)
   const overrides = fromJson(attempt.overrides)
