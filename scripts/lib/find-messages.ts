@@ -24,6 +24,13 @@ function checkValues(text: string, values?: ts.Expression) {
   if (missing) throw new Error(`It is given no {${missing}}.`)
 }
 
+const isPiecedTogether = (node: ts.Expression): boolean =>
+  ts.isConditionalExpression(node)
+    ? [node.whenTrue, node.whenFalse].some(
+        (way) => ts.isStringLiteralLike(way) || isPiecedTogether(way),
+      )
+    : ts.isTemplateExpression(node)
+
 /** The messages that a source file gives to `t` and `phrase`. Throws on one that could not be shown. */
 export function findMessages(filename: string, code: string) {
   const source = ts.createSourceFile(filename, code, ts.ScriptTarget.Latest, true)
@@ -35,8 +42,7 @@ export function findMessages(filename: string, code: string) {
     if (!first || ts.isIdentifier(first)) return
     const line = source.getLineAndCharacterOfPosition(first.getStart()).line + 1
     try {
-      if (ts.isTemplateExpression(first) || ts.isConditionalExpression(first))
-        throw new Error('Give each whole message a call of its own.')
+      if (isPiecedTogether(first)) throw new Error('Give each whole message a call of its own.')
       if (!ts.isStringLiteralLike(first)) return
       checkValues(first.text, values)
     } catch (error) {

@@ -3,6 +3,9 @@ import lingui from 'eslint-plugin-lingui'
 
 const pattern = (source) => ({ regex: { pattern: source } })
 
+/** HTTP's words, and a pattern for HTML. */
+const CODE_WORD = /^(Bearer |bytes |<)/
+
 /** The plugin trims a template before it looks, and so takes `${count} students` for a code word. */
 const wordsBesideValues = {
   meta: { messages: { stray: 'Give the whole sentence to t() or phrase(), with {placeholders}.' } },
@@ -10,7 +13,11 @@ const wordsBesideValues = {
     ':not(TaggedTemplateExpression) > TemplateLiteral'(node) {
       const texts = node.quasis.map(({ value }) => value.raw)
       const isOneWord = /^[^\p{L}]*\p{L}{2,}[^\p{L}]*$/u.test(texts.join(''))
-      if (isOneWord && texts.some((text) => /\s\p{L}|\p{L}\s/u.test(text)))
+      if (
+        isOneWord &&
+        !CODE_WORD.test(texts.join('')) &&
+        texts.some((text) => /\s\p{L}|\p{L}\s/u.test(text))
+      )
         context.report({ node, messageId: 'stray' })
     },
   }),
@@ -18,7 +25,7 @@ const wordsBesideValues = {
 
 /** What in core gives words in the current locale. On the server, that is nobody's. */
 const WORDED_NOW =
-  '^(t|libraryWords|(describe|format|leading)[A-Z].*|topic(InWords|Label)|.*InSentence)$'
+  '^(?!describeTo(pic|tals)$)(t|libraryWords|(describe|format|leading)[A-Z].*|topic(InWords|Label)|.*InSentence)$'
 
 /** Server code carries phrases as data, and words one with wordIn(locale, phrase). */
 export const carryPhrases = {
@@ -74,7 +81,7 @@ export const wordRules = {
           'phrase',
           // For developers and operators, who read the logs and the command's output.
           ...['Error', 'SetupError', 'WriteFailed', 'console.*', '*.log.*', 'log.*'],
-          'navigation.*',
+          ...['navigation.*', 'StackActions.*', 'ofEveryKind'],
           ...['RegExp', 'require', 'sql.*', '*.select', '*.innerJoin', '*.leftJoin', '*.returning'],
         ],
       },
@@ -93,10 +100,16 @@ export const serverWordRules = {
       ignore: [
         ...everywhere.ignore,
         '^(is not|not in|Hybrid School)$',
-        '; charset=|max-age=|Content-Length: |^HTTP/',
+        '; charset=|max-age=|Content-Length: |^HTTP/|^bytes ',
       ],
       ignoreNames: [...everywhere.ignoreNames, pattern('^(summary|description)$')],
-      ignoreFunctions: [...everywhere.ignoreFunctions, '*.header', '*.close', '*.print'],
+      ignoreFunctions: [
+        ...everywhere.ignoreFunctions,
+        '*.header',
+        '*.close',
+        '*.print',
+        'socket.write',
+      ],
     },
   ],
 }

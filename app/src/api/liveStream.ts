@@ -9,7 +9,7 @@ const ASK_AGAIN_MS = { waiting: 1000, noEncoder: 15_000, playing: false } as con
 /** Asks until there is a stream. A new address restarts the player, so only a new attempt gets one. */
 export const liveStreamQuery = (api: ApiClient, sessionId: string, attempt: number) =>
   queryOptions({
-    queryKey: ['live stream', sessionId, attempt],
+    queryKey: ['liveStream', sessionId, attempt],
     queryFn: () => api.get<LiveStream>(`/live-sessions/${sessionId}/stream`),
     refetchInterval: ({ state }) => ASK_AGAIN_MS[state.data?.state ?? 'waiting'],
     refetchIntervalInBackground: true,

@@ -6,7 +6,7 @@ import { useDevice, type Account } from '../../stores/accounts'
 import { AuthFrame } from './AuthFrame'
 import { ChooseServer } from './ChooseServer'
 import { PersonButton } from './PersonButton'
-import { ROLE_NAMES } from './roles'
+import { roleName } from './roles'
 import { SignIn } from './SignIn'
 import { Unlock } from './Unlock'
 
@@ -57,7 +57,7 @@ export function Entrance() {
               key={account.key}
               name={account.user.displayName}
               detail={[
-                ROLE_NAMES[account.membership.role],
+                roleName(account.membership.role),
                 account.schoolName ?? account.networkName,
               ].join(' · ')}
               icon="person-outline"

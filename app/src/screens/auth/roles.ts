@@ -1,7 +1,9 @@
-import type { Role } from '@hybrid-school/core'
+import { phrase, t, type Phrase, type Role } from '@hybrid-school/core'
 
-export const ROLE_NAMES: Record<Role, string> = {
-  student: 'Student',
-  teacher: 'Teacher',
-  admin: 'Administrator',
+const ROLE_NAMES: Record<Role, Phrase> = {
+  student: phrase('Student'),
+  teacher: phrase('Teacher'),
+  admin: phrase('Administrator'),
 }
+
+export const roleName = (role: Role) => t(ROLE_NAMES[role])

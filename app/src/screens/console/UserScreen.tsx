@@ -18,7 +18,7 @@ import {
 } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
-import { ROLE_NAMES } from '../auth/roles'
+import { roleName } from '../auth/roles'
 import { JoinGroupsSheet } from './enrolment'
 import { UserSheet } from './forms'
 import { useDeletion, useRosterChange, useSchools } from './hooks'
@@ -39,7 +39,7 @@ export function UserScreen({ route, navigation }: ScreenProps<'RosterUser'>) {
               <>
                 <FocusCard
                   eyebrow={user.active ? t('Active') : t('Deactivated')}
-                  title={joinFacts(ROLE_NAMES[user.role], nameOf(user.schoolId))}
+                  title={joinFacts(roleName(user.role), nameOf(user.schoolId))}
                   detail={user.email}
                   action={{ label: t('Edit person'), onPress: () => setEditing(true) }}
                 />

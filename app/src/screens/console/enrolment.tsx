@@ -1,7 +1,7 @@
 import { joinFacts, t, type Group, type User } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { Button, EmptyNote, Sheet } from '../../components/ui'
-import { ROLE_NAMES } from '../auth/roles'
+import { roleName } from '../auth/roles'
 import { useSchools } from './hooks'
 import { EnrolmentRow } from './parts'
 import { RosterList } from './RosterList'
@@ -42,7 +42,7 @@ export function EnrolPeopleSheet({ group, onClose }: Closable & { group: Group }
             group={group}
             user={user}
             label={user.displayName}
-            detail={joinFacts(ROLE_NAMES[user.role], user.email)}
+            detail={joinFacts(roleName(user.role), user.email)}
           />
         )}
       />

@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { failureMessage } from '../../api/failure'
 import { Badge, Banner, CheckRow, IconButton, Row, confirm } from '../../components/ui'
-import { ROLE_NAMES } from '../auth/roles'
+import { roleName } from '../auth/roles'
 import { useEnrolment } from './hooks'
 import { describeGroup, isMember } from './words'
 
@@ -22,7 +22,7 @@ export function UserRow({ user, schoolName, action }: RecordRowProps & { user: U
       icon={user.role === 'student' ? 'person-outline' : 'briefcase-outline'}
       tone={user.active ? 'accent' : 'neutral'}
       title={user.displayName}
-      detail={joinFacts(ROLE_NAMES[user.role], schoolName, user.email)}
+      detail={joinFacts(roleName(user.role), schoolName, user.email)}
       trailing={!user.active && <Badge label={t('Deactivated')} />}
       action={action}
       onPress={() => navigation.dispatch(StackActions.push('RosterUser', { userId: user.id }))}

@@ -1,7 +1,7 @@
 import { joinFacts, Role, t, type Group } from '@hybrid-school/core'
-import { ROLE_NAMES } from '../auth/roles'
+import { roleName } from '../auth/roles'
 
-export const roleChoices = () => Role.options.map((value) => ({ value, label: ROLE_NAMES[value] }))
+export const roleChoices = () => Role.options.map((value) => ({ value, label: roleName(value) }))
 
 export const describeGroup = (group: Group, schoolName?: string) =>
   joinFacts(

@@ -18,7 +18,7 @@ import { useAppStored } from '../../offline/useAppStored'
 import { lockAccount } from '../../stores/accounts'
 import { useAccount } from '../../stores/session'
 import { NewPin } from '../auth/NewPin'
-import { ROLE_NAMES } from '../auth/roles'
+import { roleName } from '../auth/roles'
 import { confirmSignOut } from '../auth/signOut'
 
 export function ProfileScreen() {
@@ -35,11 +35,7 @@ export function ProfileScreen() {
 
   return (
     <Page eyebrow={t('Your account')} title={t('Profile')} narrow>
-      <FocusCard
-        eyebrow={ROLE_NAMES[membership.role]}
-        title={user.displayName}
-        detail={user.email}
-      />
+      <FocusCard eyebrow={roleName(membership.role)} title={user.displayName} detail={user.email} />
       <RowList>
         {!!account.schoolName && (
           <Row icon="school-outline" title={account.schoolName} detail={t('School')} />

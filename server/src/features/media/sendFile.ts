@@ -6,7 +6,6 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { localeOf } from '../roster/readerLocale'
 import type { MediaFileRow } from './tables'
 
-// eslint-disable-next-line words/beside-values -- a header
 const contentRange = (span: string, size: number) => `bytes ${span}/${size}`
 
 type StoredFile = Pick<MediaFileRow, 'storageKey' | 'name' | 'contentType' | 'bytes'>

@@ -46,7 +46,7 @@ export async function asMembers(scope: NetworkScope, userIds: string[], expected
           '{role, select, student {{name} is not a student.} other {{name} is not a teacher.}}',
           { role: expected, name: misfit.displayName },
         ),
-        { field: `${expected}Ids` },
+        { field: expected === 'student' ? 'studentIds' : 'teacherIds' },
       )
     }
     members.push(...users.map(({ id, role }): Member => ({ userId: id, role: memberRole(role) })))
