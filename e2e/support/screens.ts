@@ -32,6 +32,22 @@ async function appRoutes() {
   return domains.flatMap(({ screens = {} }) => Object.values(screens))
 }
 
+/** Fails unless the addresses `seen` cover every route open to one of these roles, and `tabPaths`. */
+export async function expectEveryRoute(
+  seen: Set<string>,
+  roles: readonly Role[],
+  tabPaths: string[] = [],
+) {
+  const paths = (await appRoutes())
+    .filter((screen) => roles.some((role) => screen.roles.includes(role)))
+    .map(({ path }) => path)
+  const missed = [...tabPaths, ...paths].filter((path) => {
+    const pattern = path.replace(/\/:\w+\?/g, '(/[^/]+)?').replace(/:\w+/g, '[^/]+')
+    return ![...seen].some((address) => new RegExp(`^/app/${pattern}$`).test(address))
+  })
+  expect(missed, 'screens that were never checked').toEqual([])
+}
+
 /** Chromium's own line about a request made while a test has cut the connection. */
 const NO_CONNECTION = /net::ERR_INTERNET_DISCONNECTED/
 
@@ -87,14 +103,8 @@ export class ScreenTour {
 
   /** Fails if a tab that was on offer, or any route open to one of these roles, went unchecked. */
   async expectComplete(...roles: Role[]) {
-    const paths = (await appRoutes())
-      .filter((screen) => roles.some((role) => screen.roles.includes(role)))
-      .map(({ path }) => path)
     expect(this.tabs.size, 'tabs seen').toBeGreaterThan(0)
-    const missed = [...[...this.tabs].map((tab) => tab.toLowerCase()), ...paths].filter((path) => {
-      const pattern = path.replace(/\/:\w+\?/g, '(/[^/]+)?').replace(/:\w+/g, '[^/]+')
-      return ![...this.seen].some((address) => new RegExp(`^/app/${pattern}$`).test(address))
-    })
-    expect(missed, 'screens that were never checked').toEqual([])
+    const tabPaths = [...this.tabs].map((tab) => tab.toLowerCase())
+    await expectEveryRoute(this.seen, roles, tabPaths)
   }
 }

@@ -120,3 +120,25 @@ export function staffStops(ids: DemoIds) {
     allContent: asAdmin('dashboard', 'Needs review'),
   }
 }
+
+/** Every screen that students have, and the main sheets over them. */
+export function studentStops(ids: DemoIds) {
+  const own = `student/${ids.student}`
+  return {
+    home: asStudent('home', 'Recommended for you'),
+    inbox: asStudent('inbox', /^Sent /),
+    finishedWork: asStudent('done', 'Money and measures'),
+    ownResults: asStudent('results', 'Average score per topic'),
+    ownTopic: asStudent(`results/${own}/topic?topic=Fractions`, 'Fractions'),
+    ownReport: asStudent(`report/${own}`, 'Amara Okafor'),
+    classPlayer: asStudent(`play/${ids.lesson}`, 'Downloaded', /^Download/),
+    testIntro: asStudent(`take/${ids.openTest}`, 'Start test'),
+    testRunner: asStudent(`take/${ids.openTest}`, 'Question 3', 'Start test', 'All questions'),
+    testResult: asStudent(`take/${ids.gradedTest}`, /^Score /),
+    offline: asStudent('offline', 'Adding fractions'),
+    waitingRoom: asStudent('home', /^Waiting for/, /^Join/),
+    ownProfile: asStudent('profile', 'Sign out'),
+    choosePin: asStudent('profile', 'New PIN', 'Set a PIN'),
+    signOut: asStudent('profile', 'Sign out?', 'Sign out'),
+  }
+}

@@ -1,0 +1,83 @@
+import { WRITERS } from '@hybrid-school/core'
+import { expect, type Page } from '@playwright/test'
+
+const accented = WRITERS['en-XA']
+
+/** Finds these English words whether they come from the catalogue, and so are accented, or not. */
+export function inEitherLocale(words: string | RegExp) {
+  const { source, ignoreCase } =
+    typeof words === 'string' ? new RegExp(words.replace(/[^\w ]/g, '\\$&'), 'i') : words
+  const spellings = (letter: string) => {
+    const plain = ignoreCase ? letter.toLowerCase() + letter.toUpperCase() : letter
+    return `[${plain}${accented(plain)}]`
+  }
+  return new RegExp(source.replace(/(?<!\\)[a-z]/gi, spellings))
+}
+
+/** The fields of the server's replies that hold what somebody typed. */
+const TYPED_FIELDS = new Set([
+  ...['displayName', 'name', 'names', 'email', 'ownerName', 'teacherName', 'issuedByName'],
+  ...['studentName', 'language', 'timeZone'],
+  ...['networkName', 'schoolName', 'school', 'groupName', 'groups', 'gradeLevel'],
+  ...['title', 'description', 'subject', 'subjects', 'topic', 'topics', 'remedialTopic'],
+  ...['html', 'text', 'excerpt', 'prompt', 'options', 'modelAnswer', 'term', 'filename'],
+])
+
+function typedIn(value: unknown, field = ''): string[] {
+  if (typeof value === 'string') return TYPED_FIELDS.has(field) ? value.split(/<[^>]+>|\n/) : []
+  if (Array.isArray(value)) return value.flatMap((item) => typedIn(item, field))
+  return Object.entries(value ?? {}).flatMap(([name, inner]) => typedIn(inner, name))
+}
+
+/** Runs in the page: everything on it that can be read or heard. */
+function textsOnPage() {
+  const spoken = ['aria-label', 'aria-valuetext', 'placeholder', 'alt', 'title']
+  const shown = [...document.body.querySelectorAll('*')].filter((element) =>
+    (element.closest('select') ?? element).checkVisibility(),
+  )
+  const texts = shown.flatMap((element) => [
+    ...(element.closest('[aria-hidden=true]') ? [] : spoken).map(
+      (name) => element.getAttribute(name) ?? '',
+    ),
+    [...element.childNodes].map((node) => (node instanceof Text ? node.data : ' ')).join(''),
+  ])
+  return [...new Set([document.title, ...texts])]
+}
+
+/** One letter alone names an option or a button of the editor, in any language. */
+const PLAIN_WORD = /[a-z]{2}/i
+
+/** Reads pages in the pseudo-locale, where any plain word that no user typed has missed the catalogue. */
+export class StrayWords {
+  private readonly typed = new Set(['.pdf'])
+
+  /** Learns users' text from what the server sends to this page. */
+  constructor(private readonly page: Page) {
+    page.on('response', async (response) => {
+      if (!response.headers()['content-type']?.includes('application/json')) return
+      // A reply is lost if the page moves on first, and then nothing of it is shown.
+      const reply: unknown = await response.json().catch(() => null)
+      this.allow(...typedIn(reply))
+    })
+  }
+
+  private allow(...texts: string[]) {
+    for (const text of texts) {
+      // A file's name has hyphens for spaces.
+      if (PLAIN_WORD.test(text)) this.typed.add(text.trim()).add(text.replaceAll(' ', '-'))
+    }
+  }
+
+  private async find() {
+    const longestFirst = [...this.typed].sort((a, b) => b.length - a.length)
+    const withoutTyped = (text: string) =>
+      longestFirst.reduce((rest, typed) => rest.replaceAll(typed, ' '), text)
+    const texts = await this.page.evaluate(textsOnPage)
+    return texts.filter((text) => PLAIN_WORD.test(withoutTyped(text)))
+  }
+
+  /** Lets the test go on, so that one run lists the strays of every screen. */
+  async expectNone(screen: string) {
+    expect.soft(await this.find(), `plain English on ${screen}`).toEqual([])
+  }
+}
