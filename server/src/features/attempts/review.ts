@@ -17,6 +17,7 @@ import { fromJson } from '../../platform/db/columns'
 import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
+import { paced } from '../../platform/pace'
 import { attemptsToReview } from '../policy/work'
 import { languageOf } from '../roster/networks'
 import { keptAnswersOf } from './otherAnswers'
@@ -61,28 +62,30 @@ export async function listForReview(scope: Scope, query: ReviewQuery): Promise<R
   return { items, nextCursor: page.nextCursor, total }
 }
 
-function reviewAnswers(
+async function reviewAnswers(
   questions: Question[],
   answers: Answer[],
   language: string,
   overrides = new Map<string, number>(),
   stored = new Map<string, number | null>(),
-): ReviewedAnswer[] {
+) {
   const answerTo = new Map(answers.map((answer) => [answer.questionId, answer]))
-  return questions.map((question) => {
+  const reviewed: ReviewedAnswer[] = []
+  for await (const question of paced(questions)) {
     const answer = answerTo.get(question.id)
     const text = plainTextOf(question, answer)
     // A stored score stands until its question is regraded, even if the rules have changed since.
     const standing = overrides.has(question.id) ? undefined : stored.get(question.id)
-    return {
+    reviewed.push({
       questionId: question.id,
       choice: answer?.choice ?? [],
       text,
       keywords: rulesOf(question).matches?.(question, text, language) ?? [],
       automaticScore: standing ?? scoreAnswer(question, answer, language),
       teacherScore: overrides.get(question.id) ?? null,
-    }
-  })
+    })
+  }
+  return reviewed
 }
 
 export async function toReview(
@@ -99,18 +102,19 @@ export async function toReview(
   const scores = new Map(Object.entries(fromJson(attempt.scores)))
   const language = await languageOf(scope)
   const { answersAtDeadline } = attempt
+  const otherAnswers = []
+  for (const { source, receivedAt, answers } of keptAnswersOf(attempt)) {
+    const reviewed = await reviewAnswers(questions, answers, language)
+    otherAnswers.push({ source, receivedAt: toInstant(receivedAt), answers: reviewed })
+  }
   return {
     ...summarise(attempt, test),
     studentName: student.displayName,
     questions,
-    answers: reviewAnswers(questions, fromJson(attempt.answers), language, overrides, scores),
+    answers: await reviewAnswers(questions, fromJson(attempt.answers), language, overrides, scores),
     answeredAtDeadline:
       answersAtDeadline === null ? null : countAnswered(questions, fromJson(answersAtDeadline)),
     hasOtherAnswers: attempt.otherAnswers !== null,
-    otherAnswers: keptAnswersOf(attempt).map(({ source, receivedAt, answers }) => ({
-      source,
-      receivedAt: toInstant(receivedAt),
-      answers: reviewAnswers(questions, answers, language),
-    })),
+    otherAnswers,
   }
 }
