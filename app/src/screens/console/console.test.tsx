@@ -144,8 +144,10 @@ test("an edit that changes someone's school says first that they leave its group
   await renderApp(admin, 'RosterUser', { userId: student.id })
   await press('Edit person')
   if (Platform.OS === 'ios') await press('School')
-  await waitFor(() => expect(screen.UNSAFE_getByType(Picker).props.children).toHaveLength(3))
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', lakeside.id)
+  // Android draws every picker of the page and the sheet at once, the sheet's last.
+  const schoolPicker = () => screen.UNSAFE_getAllByType(Picker).at(-1)
+  await waitFor(() => expect(schoolPicker().props.children).toHaveLength(3))
+  fireEvent(schoolPicker(), 'valueChange', lakeside.id)
   await screen.findByText(/They leave their groups at Hillside School/)
   await press('Save')
   await screen.findByText('Saved.')

@@ -73,11 +73,11 @@ describe.runIf(onPostgres())('two processes', PATIENCE, () => {
     )
     expect(verified.map(({ status }) => status).sort()).toEqual([200, 401])
 
-    const asked = await Promise.all(
-      Array.from({ length: 16 }, (_, n) =>
-        post(n % 2 ? first : second, '/auth/request-code', { email: 'new@example.org' }),
-      ),
-    )
+    // In turn, since requests that arrive together share one code.
+    const asked = []
+    for (let n = 0; n < 16; n++) {
+      asked.push(await post(n % 2 ? first : second, '/auth/request-code', { email: 'new@x.org' }))
+    }
     expect(asked.filter(({ status }) => status === 200)).toHaveLength(10)
   })
 
