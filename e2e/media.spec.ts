@@ -23,11 +23,13 @@ test('a teacher uploads a video, after a refusal and a drop', async ({ school, p
   await chooseVideo(page, Buffer.from('only words'))
   await expect(page.getByText(t(NOT_A_VIDEO))).toBeVisible()
 
-  await page.route('**/uploads/*', (route) => route.fulfill({ status: 502 }), { times: 1 })
+  await page.route('**/uploads/*', (route) => route.fulfill({ status: 502 }))
   await chooseVideo(page, await makeVideo())
   await expect(page.getByText(/^Stopped/)).toBeVisible()
   await expectAccessible(page)
   await press(page, 'Retry upload')
+  // Once the server is back, it goes on with no further tap.
+  await page.unroute('**/uploads/*')
   await expect(page.getByText(/Uploaded · Students download \d+ KB/)).toBeVisible({
     timeout: 60_000,
   })

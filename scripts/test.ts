@@ -26,7 +26,7 @@ main(async () => {
     unitTests,
     ...appTests('iOS', 1),
     ...appTests('Android', 1),
-    ...apiTests('postgres', 1),
+    ...apiTests('postgres', 3),
     ...browserTests(8),
     ...(all ? [installFrom('git'), installFrom('tarball')] : []),
     ...apiTests('sqlite', 4),

@@ -7,6 +7,7 @@ import { expectText, press, typeInto } from '../../testing/user'
 import { enterCode, signInThroughScreens } from './testing/steps'
 
 jest.mock('../../components/media/VideoBlock', () => ({ VideoBlock: () => null }))
+jest.mock('../../components/media/FileBlock', () => ({ FileBlock: () => null }))
 
 const change = (server, user, changes) =>
   act(() => server.admin.patch(`/users/${user.id}`, changes))
