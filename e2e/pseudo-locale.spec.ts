@@ -25,10 +25,7 @@ test('in the pseudo-locale no screen has a plain English word, but for users’ 
 }) => {
   test.setTimeout(600_000)
   const ids = await demoIds(server)
-  const staff = staffStops(ids)
-  // A PDF's pages are drawn as they near the window, so wait for something on the first.
-  const report = { ...staff.report, shows: 'Punctuation' }
-  const stops = Object.entries({ ...staff, report, ...studentStops(ids) })
+  const stops = Object.entries({ ...staffStops(ids), ...studentStops(ids) })
   const roles = ['student', 'teacher', 'admin'] as const
   const seen = new Set<string>()
 

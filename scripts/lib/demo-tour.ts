@@ -108,7 +108,8 @@ export function staffStops(ids: DemoIds) {
     testStudents: asTeacher(`${testResults}/students`, 'Amara Okafor'),
     classResults: asTeacher(`class-results/${ids.lesson}`, 'Students who finished each block'),
     classStudents: asTeacher(`class-results/${ids.lesson}/students?show=finished`, 'students'),
-    report: asTeacher(`report/${group}`, 'Amara Okafor'),
+    // A PDF's pages are drawn as they near the window, so wait for something on the first.
+    report: asTeacher(`report/${group}`, 'Punctuation'),
     console: asAdmin('console', 'Abel Girma'),
     groups: asAdmin('console', '6 East', /^Groups$/),
     addPerson: asAdmin('console', 'Save', 'Add person'),
