@@ -41,8 +41,9 @@ jest.mock('expo-secure-store', () => {
   }
 })
 
-// The first screen of a file is compiled while the test waits for it.
-configure({ asyncUtilTimeout: 60_000 })
+// The first screen of a file is compiled while the test waits for it. Once that is cached, less
+// patience shows a failure sooner.
+configure({ asyncUtilTimeout: Number(process.env.JEST_PATIENCE_MS ?? 60_000) })
 
 // TanStack forgets finished work minutes later, which must not keep Jest running.
 timeoutManager.setTimeoutProvider({
