@@ -30,6 +30,8 @@ main(async () => {
     await expo('Bundling for iOS and Android.', APP, [
       'export',
       ...['--platform', 'ios', '--platform', 'android'],
+      // Nobody runs these bundles, and each further worker would warm up Babel again.
+      ...['--no-minify', '--max-workers', '1'],
       ...['--output-dir', join(scratch, 'bundles')],
       // The Hermes compiler rejects syntax that phones cannot run, but has no build for Arm Linux.
       ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),

@@ -33,7 +33,10 @@ export async function startPostgresCluster({ durable = false } = {}) {
     execFileSync(join(programs, program), ['-D', 'data', ...args], { ...user, cwd: folder })
 
   const port = await freePort()
-  const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=${durable} -c max_connections=200`
+  const options = [
+    `-h 127.0.0.1 -p ${port} -k '' -c max_connections=200`,
+    `-c fsync=${durable} -c full_page_writes=${durable}`,
+  ].join(' ')
   const start = () => run('pg_ctl', '-l', 'log', '-o', options, '-w', 'start')
   const stop = () => run('pg_ctl', '-m', 'immediate', '-w', 'stop')
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync')
