@@ -1,2 +1,3 @@
 export * from './essayText'
 export * from './keywords'
+export * from './unformatted'

@@ -29,6 +29,8 @@ interface RichTextFieldProps {
   onChange: (html: string) => void
   /** In visible characters. An edit that would go over is turned down, with a message. */
   maxCharacters?: number
+  /** A student's answer, which takes no pictures, sound or links. */
+  essay?: boolean
   error?: string
 }
 

@@ -1,2 +1,3 @@
 export * from './RichText'
 export * from './RichTextField'
+export * from './RichInput'
