@@ -5,6 +5,9 @@ export const CONTENT_LIMITS = {
   parts: 500,
   options: 26,
   keywords: 100,
+  gaps: 50,
+  /** Of one question or gap; also the alternatives of one keyword. */
+  accepted: 100,
   points: 1000,
   timeLimitMin: 1440,
   /** Of one text block. Markup does not count, since cleaning a text can add to it. */

@@ -55,6 +55,11 @@ const sharedFields = {
     (most) => phrase('Use at most {most} questions.', { most }),
     phrase('Two questions have this id.'),
   ),
+  passages: partsOf(
+    z.object({ id: PartId, html: typedText(CONTENT_LIMITS.bytes) }),
+    (most) => phrase('Use at most {most} passages.', { most }),
+    phrase('Two passages have this id.'),
+  ),
   dueAt: GivenInstant.nullable(),
   visibility: Visibility,
   groupIds: listOf(Id, 2000, (most) => phrase('Use at most {most} groups.', { most })),
@@ -81,6 +86,8 @@ export const TestChange = z
     status: ItemStatus,
     timeLimitMin: wholeNumberFrom(1, CONTENT_LIMITS.timeLimitMin).nullable(),
     passThreshold: wholeNumberFrom(0, 100),
+    shuffleQuestions: z.boolean(),
+    shuffleOptions: z.boolean(),
   })
   .partial()
 export type TestChange = z.infer<typeof TestChange>

@@ -25,6 +25,10 @@ export const Block = z.object({
 })
 export type Block = z.infer<typeof Block>
 
+/** A text that several questions share. Each names it by `passageId`. */
+export const Passage = z.object({ id: Id, html: z.string() })
+export type Passage = z.infer<typeof Passage>
+
 const itemFields = {
   id: Id,
   ownerId: Id,
@@ -48,6 +52,8 @@ export const Class = z.object({
   blocks: z.array(Block),
   /** Practice questions keep their keys, so that feedback is instant offline. */
   questions: z.array(Question),
+  /** A copy that a device has kept may lack it. */
+  passages: z.array(Passage).optional(),
 })
 export type Class = z.infer<typeof Class>
 
@@ -56,6 +62,10 @@ export const Test = z.object({
   sourceTestId: Id.nullable(),
   /** Empty for a student who has not started a timed test. */
   questions: z.array(ShownQuestion),
+  /** As secret as the questions. A copy that a device has kept may lack these three. */
+  passages: z.array(Passage).optional(),
+  shuffleQuestions: z.boolean().optional(),
+  shuffleOptions: z.boolean().optional(),
   questionCount: z.int(),
   timeLimitMin: z.int().nullable(),
   passThreshold: z.int(),

@@ -6,9 +6,15 @@ import { rulesOf, type Question, type QuestionInput, type ShownQuestion } from '
 
 /** Gives a question every field, and empties those that its kind does not use. */
 export function tidyQuestion(input: QuestionInput, id: string, topic: string) {
-  const { kind, prompt, points, modelAnswer } = input
-  const shared = { id, kind, prompt, points, topic, modelAnswer: modelAnswer || null }
-  return { ...emptyFields(), ...shared, ...rulesOf(input).tidy(input) } as Question
+  const { kind, prompt, points, modelAnswer, format, explanation, passageId } = input
+  return {
+    ...emptyFields(),
+    ...{ id, kind, prompt, points, topic, modelAnswer: modelAnswer || null },
+    ...(format === 'html' && { format }),
+    ...(explanation && { explanation }),
+    ...(passageId && { passageId }),
+    ...rulesOf(input).tidy(input),
+  } as Question
 }
 
 /** What a question still needs before students can be given it. */
@@ -19,9 +25,19 @@ export const unfinishedFields = (question: QuestionInput): FieldProblem[] => [
 
 /** Naming what is sent, not what is withheld, keeps any field added later a secret. */
 export function withoutKey(question: Question) {
-  const { id, kind, prompt, points, topic } = question
+  const { id, kind, prompt, points, topic, format, passageId } = question
   const own = rulesOf(question).shown(question)
-  return { id, kind, prompt, options: [], points, topic, ...own } as ShownQuestion
+  return {
+    id,
+    kind,
+    prompt,
+    options: [],
+    points,
+    topic,
+    format,
+    passageId,
+    ...own,
+  } as ShownQuestion
 }
 
 export const isAnswered = (question: ShownQuestion, given: Given | undefined) =>

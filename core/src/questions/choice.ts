@@ -26,10 +26,17 @@ function keyOutsideOptions({ options, correct }: ListedAnswers): FieldProblem[] 
 }
 
 type Choice = Omit<SharedQuestion, 'kind'>
+type ChoiceInput = ListedAnswers & { optionFeedback?: string[] | null }
 
 /** What single and multiple choice have in common. */
 export const choiceRules = {
-  tidy: ({ options, correct }) => ({ options, correct: inOrder(correct) }),
+  tidy: ({ options, correct, optionFeedback }) => ({
+    options,
+    correct: inOrder(correct),
+    ...(optionFeedback?.some(Boolean) && {
+      optionFeedback: options.map((_, option) => optionFeedback[option] ?? ''),
+    }),
+  }),
   draftProblems: keyOutsideOptions,
   unfinished({ options, correct }) {
     const missing = options.flatMap((option, index) => needText(option, 'options', index))
@@ -49,14 +56,14 @@ export const choiceRules = {
   key: ({ correct }) => correct,
 
   misfit({ options }, { choice = [] }) {
-    const option = choice.find((pick) => pick >= options.length)
+    const option = choice.find((pick) => !(pick in options))
     if (option === undefined) return undefined
     return phrase('There is no option {option}. Its {count} options are counted from 0.', {
       option,
       count: options.length,
     })
   },
-  isAnswered: ({ options }, { choice = [] }) => choice.some((pick) => pick < options.length),
+  isAnswered: ({ options }, { choice = [] }) => choice.some((pick) => pick in options),
   essence: ({ choice = [] }) => inOrder(choice),
 
   teacherMarks: false,
@@ -76,7 +83,7 @@ export const choiceRules = {
     choice.map((option) => `${optionLetter(option)} ${options[option] ?? ''}`).join(', '),
   listed: ({ options, correct }) => ({ options, correct }),
   chosen({ options }, given) {
-    const picks = picksOf(given).filter((option) => option < options.length)
+    const picks = picksOf(given).filter((option) => option in options)
     return picks.length === 1 ? picks[0]! : picks
   },
-} satisfies Omit<KindRules<Choice, Pick<Choice, 'options'>, ListedAnswers>, 'share'>
+} satisfies Omit<KindRules<Choice, Pick<Choice, 'options'>, ChoiceInput>, 'share'>

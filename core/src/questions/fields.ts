@@ -10,14 +10,26 @@ export const PartId = Id.refine((id) => !(id in {}), {
   error: () => t('Choose another id, such as a UUID.'),
 })
 
+/** What a student put in one gap of a text. */
+export const GapAnswer = z.object({
+  choice: z.array(z.int().min(0)).max(100).optional(),
+  text: typedText(200_000).optional(),
+})
+export type GapAnswer = z.infer<typeof GapAnswer>
+
 /** What a student gave. Each kind reads the fields that it needs. */
 export const Answer = z.object({
   questionId: Id,
-  choice: z.array(z.int().min(0)).max(100).optional(),
+  /** Options, counted from 0 in their stored order. -1 is a stem that was matched with none. */
+  choice: z.array(z.int().min(-1)).max(100).optional(),
   /** As HTML or plain text. The limit that students meet counts visible characters. */
-  text: typedText(200_000).optional(),
+  text: GapAnswer.shape.text,
+  gaps: z.array(GapAnswer).max(CONTENT_LIMITS.gaps).optional(),
 })
 export type Answer = z.infer<typeof Answer>
+
+export const TextFormat = z.enum(['text', 'html'])
+export type TextFormat = z.infer<typeof TextFormat>
 
 // The API promises these fields on every question, so a kind leaves empty those that it does not use.
 const SharedQuestion = z.object({
@@ -30,6 +42,13 @@ const SharedQuestion = z.object({
   topic: z.string(),
   keywords: z.array(Keyword),
   modelAnswer: z.string().nullable(),
+  // The rest are left out where they are not used.
+  /** Of its prompt, options, explanation and feedback. Left out, it is `text`. */
+  format: TextFormat.optional(),
+  explanation: z.string().optional(),
+  /** In the order of the options: what a student who chose each is told. */
+  optionFeedback: z.array(z.string()).optional(),
+  passageId: Id.optional(),
 })
 export type SharedQuestion = z.infer<typeof SharedQuestion>
 
@@ -39,13 +58,18 @@ const SharedShown = SharedQuestion.partial({ correct: true, keywords: true, mode
 
 const KeywordInput = z.object({ term: optionalText(200), weight: numberFrom(0, 1000).default(1) })
 
+/** An option, a stem or an option's feedback. In HTML, its formulae and pictures count too. */
+export const OptionText = optionalText(5000)
+
+export const OptionsInput = listOf(OptionText, CONTENT_LIMITS.options, (most) =>
+  phrase('Use at most {most} options.', { most }),
+).default([])
+
 const SharedInput = z.object({
   id: PartId.optional(),
   kind: z.string(),
-  prompt: optionalText(10_000).default(''),
-  options: listOf(optionalText(1000), CONTENT_LIMITS.options, (most) =>
-    phrase('Use at most {most} options.', { most }),
-  ).default([]),
+  prompt: optionalText(50_000).default(''),
+  options: OptionsInput,
   correct: listOf(z.int(), CONTENT_LIMITS.options, (most) =>
     phrase('Use at most {most} correct options.', { most }),
   ).default([]),
@@ -55,6 +79,10 @@ const SharedInput = z.object({
     phrase('Use at most {most} keywords.', { most }),
   ).default([]),
   modelAnswer: optionalText(20_000).nullish(),
+  format: TextFormat.nullish(),
+  explanation: optionalText(50_000).nullish(),
+  optionFeedback: OptionsInput.unwrap().nullish(),
+  passageId: Id.nullish(),
 })
 
 /** A kind's three schemas, with the shared fields. One that has more fields extends each of them. */

@@ -1,10 +1,24 @@
 import * as z from 'zod'
-import { absentIfNull, ErrorReply, GivenInstant, Id, Instant, PageQuery } from '../common'
-import { Answer } from '../questions'
+import {
+  absentIfNull,
+  CONTENT_LIMITS,
+  ErrorReply,
+  GivenInstant,
+  Id,
+  Instant,
+  PageQuery,
+} from '../common'
+import { Answer, GapAnswer } from '../questions'
+
+const GivenGap = z.object({
+  choice: absentIfNull(GapAnswer.shape.choice.unwrap()),
+  text: absentIfNull(GapAnswer.shape.text.unwrap()),
+})
 
 const GivenAnswer = Answer.extend({
   choice: absentIfNull(Answer.shape.choice.unwrap()),
   text: absentIfNull(Answer.shape.text.unwrap()),
+  gaps: absentIfNull(z.array(GivenGap).max(CONTENT_LIMITS.gaps)),
 })
 
 const Answers = z.array(GivenAnswer).max(500)

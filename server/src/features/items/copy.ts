@@ -32,7 +32,10 @@ export function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'publi
     gradeLevel,
     timeLimitMin,
     passThreshold,
+    shuffleQuestions: source.shuffleQuestions === 1,
+    shuffleOptions: source.shuffleOptions === 1,
     status,
+    passages: fromJson(source.passages),
     topics: fromJson(source.topics),
     questions: questions.map((question) => ({ ...question, id: newIds.get(question.id) })),
     blocks: fromJson(source.blocks).map((block) => ({

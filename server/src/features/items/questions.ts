@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { tidyQuestion, unfinishedFields, type QuestionInput } from '@hybrid-school/core'
+import {
+  phrase,
+  tidyQuestion,
+  unfinishedFields,
+  type Passage,
+  type QuestionInput,
+} from '@hybrid-school/core'
 import { ApiError } from '../../platform/http/apiError'
 import type { StoredQuestion } from './tables'
 import type { TopicFinder } from './topics'
@@ -18,4 +24,13 @@ export function checkFinished(questions: StoredQuestion[]) {
     const field = ['questions', index, ...missing.path].join('.')
     throw new ApiError('invalid_request', missing.message, { field })
   }
+}
+
+export function checkPassages(questions: StoredQuestion[], passages: Passage[]) {
+  const ids = new Set(passages.map(({ id }) => id))
+  const index = questions.findIndex(({ passageId }) => passageId && !ids.has(passageId))
+  if (index < 0) return
+  throw new ApiError('invalid_request', phrase('There is no such passage here.'), {
+    field: `questions.${index}.passageId`,
+  })
 }

@@ -8,7 +8,7 @@ import {
   type TestChange,
   toEpochOrNull,
 } from '@hybrid-school/core'
-import { fromJson, toJson } from '../../platform/db/columns'
+import { fromJson, toFlag, toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { noteTestChange } from '../attempts/testChanges'
@@ -20,7 +20,7 @@ import { loadOwnItem } from './access'
 import { checkBlocks, toStoredBlocks } from './classes/blocks'
 import type { CleanBlocks } from './classes/cleanBlocks'
 import { applyGroups, planGroups, readGroupIds } from './groups'
-import { checkFinished, toStoredQuestion } from './questions'
+import { checkFinished, checkPassages, toStoredQuestion } from './questions'
 import { checkSize } from './size'
 import { moveStatus } from './status'
 import type { ItemRow } from './tables'
@@ -57,6 +57,8 @@ function emptyDraft(
     closedAt: null,
     timeLimitMin: null,
     passThreshold: DEFAULT_PASS_THRESHOLD,
+    shuffleQuestions: 0,
+    shuffleOptions: 0,
     answersReleasedAt: null,
     mediaBytes: 0,
     createdAt: scope.now(),
@@ -65,6 +67,7 @@ function emptyDraft(
     partIds: '[]',
     questions: '[]',
     blocks: '[]',
+    passages: '[]',
   }
 }
 
@@ -104,6 +107,8 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
     )
   }
   if (state.status !== 'draft') checkFinished(questions)
+  const passages = change.passages ?? fromJson(item.passages)
+  checkPassages(questions, passages)
   checkBlocks(blocks, questions, state.status === 'published')
 
   const { title = item.title, subject = item.subject, timeLimitMin = item.timeLimitMin } = change
@@ -117,12 +122,15 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
     gradeLevel: change.gradeLevel ?? item.gradeLevel,
     visibility: change.visibility ?? item.visibility,
     passThreshold: change.passThreshold ?? item.passThreshold,
+    shuffleQuestions: toFlag(change.shuffleQuestions ?? item.shuffleQuestions === 1),
+    shuffleOptions: toFlag(change.shuffleOptions ?? item.shuffleOptions === 1),
     dueAt: change.dueAt === undefined ? item.dueAt : toEpochOrNull(change.dueAt),
     search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
     topics: toJson(topics.map(({ name }) => name)),
     partIds: toJson(parts.map(({ id }) => id)),
     questions: toJson(questions),
     blocks: toJson(blocks),
+    passages: toJson(passages),
   }
   checkSize(item, edited)
   return { edited, topics, blocks }

@@ -2,8 +2,8 @@ import { CONTENT_LIMITS, phrase, sizeInWords, sum } from '@hybrid-school/core'
 import { ApiError } from '../../platform/http/apiError'
 import type { ItemRow } from './tables'
 
-const contentBytes = ({ topics, questions, blocks }: ItemRow) =>
-  sum([topics, questions, blocks].map((json) => Buffer.byteLength(json)))
+const contentBytes = ({ topics, questions, blocks, passages }: ItemRow) =>
+  sum([topics, questions, blocks, passages].map((json) => Buffer.byteLength(json)))
 
 /** What is stored must fit in the request that edits it. One that is already larger may not grow. */
 export function checkSize(before: ItemRow, after: ItemRow) {

@@ -3,10 +3,11 @@ import type {
   Block,
   ItemStatus,
   ItemType,
+  Passage,
   Question,
   Visibility,
 } from '@hybrid-school/core'
-import type { Json } from '../../platform/db/columns'
+import type { Flag, Json } from '../../platform/db/columns'
 import type { NameColumns } from '../../platform/db/search'
 
 /** A question as stored: its topic is one of the network's list. */
@@ -33,6 +34,8 @@ export interface ItemRow {
   closedAt: number | null
   timeLimitMin: number | null
   passThreshold: number
+  shuffleQuestions: Flag
+  shuffleOptions: Flag
   answersReleasedAt: number | null
   mediaBytes: number
   createdAt: number
@@ -42,6 +45,7 @@ export interface ItemRow {
   partIds: Json<string[]>
   questions: Json<StoredQuestion[]>
   blocks: Json<Block[]>
+  passages: Json<Passage[]>
 }
 
 /** An item reached a student's device, so work on it may be waiting there. */

@@ -9,4 +9,5 @@ export const presentClass = async (scope: Scope, item: ItemRow): Promise<Class> 
   sourceClassId: item.sourceId,
   blocks: fromJson(item.blocks),
   questions: fromJson(item.questions),
+  passages: fromJson(item.passages),
 })

@@ -15,6 +15,7 @@ import { tallyZone } from './0011-tally-zone'
 import { endedTokens } from './0012-ended-tokens'
 import { joinedAt } from './0014-joined-at'
 import { jobWaits } from './0016-job-waits'
+import { passages } from './0017-passages'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '0012-ended-tokens': endedTokens,
   '0014-joined-at': joinedAt,
   '0016-job-waits': jobWaits,
+  '0017-passages': passages,
 }
