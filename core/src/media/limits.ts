@@ -5,7 +5,12 @@ const KB = 1024
 const MB = 1024 * KB
 const GB = 1024 * MB
 
-export const MAX_UPLOAD_BYTES: Record<MediaKind, number> = { video: 2 * GB, file: 50 * MB }
+export const MAX_UPLOAD_BYTES: Record<MediaKind, number> = {
+  video: 2 * GB,
+  file: 50 * MB,
+  picture: 20 * MB,
+  sound: 20 * MB,
+}
 
 /** Files are hashed in pieces of this size, so that a phone can check each as it arrives. */
 export const PIECE_BYTES = 256 * KB
@@ -21,7 +26,7 @@ export function sizeInWords(bytes: number): Phrase {
 
 export const formatBytes = (bytes: number) => t(sizeInWords(bytes))
 
-/** Why a video or file of this size cannot be uploaded, if it cannot. */
+/** Why a file of this size cannot be uploaded, if it cannot. */
 export function uploadSizeProblem(kind: MediaKind, bytes: number): Phrase | undefined {
   if (bytes === 0) {
     return phrase('{kind, select, video {This video is empty.} other {This file is empty.}}', {
@@ -32,11 +37,11 @@ export function uploadSizeProblem(kind: MediaKind, bytes: number): Phrase | unde
   const [size, limit] = [sizeInWords(bytes), sizeInWords(MAX_UPLOAD_BYTES[kind])]
   return t(size) === t(limit)
     ? phrase(
-        '{kind, select, video {This video is just over the limit of {limit}.} other {This file is just over the limit of {limit}.}}',
+        '{kind, select, video {This video is just over the limit of {limit}.} picture {This picture is just over the limit of {limit}.} other {This file is just over the limit of {limit}.}}',
         { kind, limit },
       )
     : phrase(
-        '{kind, select, video {This video is {size}, over the limit of {limit}.} other {This file is {size}, over the limit of {limit}.}}',
+        '{kind, select, video {This video is {size}, over the limit of {limit}.} picture {This picture is {size}, over the limit of {limit}.} other {This file is {size}, over the limit of {limit}.}}',
         { kind, size, limit },
       )
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
-export const MediaKind = z.enum(['video', 'file'])
+/** Videos and files are blocks of their own. Pictures and sounds are named inside rich text. */
+export const MediaKind = z.enum(['video', 'file', 'picture', 'sound'])
 export type MediaKind = z.infer<typeof MediaKind>
 
 export const MediaVersion = z.enum(['original', 'small', 'poster'])

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { CONTENT_LIMITS, Id, listOf, numberFrom, optionalText, typedText } from '../common'
 import { phrase, t } from '../messages'
+import { TextFormat } from '../rich'
 import { Keyword } from '../text'
 
 export const TopicName = optionalText(100)
@@ -27,9 +28,6 @@ export const Answer = z.object({
   gaps: z.array(GapAnswer).max(CONTENT_LIMITS.gaps).optional(),
 })
 export type Answer = z.infer<typeof Answer>
-
-export const TextFormat = z.enum(['text', 'html'])
-export type TextFormat = z.infer<typeof TextFormat>
 
 // The API promises these fields on every question, so a kind leaves empty those that it does not use.
 const SharedQuestion = z.object({

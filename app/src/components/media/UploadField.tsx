@@ -5,7 +5,6 @@ import {
   phrase,
   t,
   type MediaInfo,
-  type MediaKind,
   type Phrase,
 } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
@@ -29,8 +28,10 @@ const WARNINGS: Partial<Record<MediaInfo['state'], Phrase>> = {
   ),
 }
 
+type BlockMedia = keyof typeof ICONS
+
 interface UploadFieldProps {
-  kind: MediaKind
+  kind: BlockMedia
   mediaUrl?: string | null
   /** Called once an upload has finished. Until then the block keeps what it had. */
   onChange(mediaUrl: string): void
@@ -104,7 +105,7 @@ function describeUpload({ state, bytes }: MediaInfo) {
   return t('Uploaded · Students download {size}', { size: formatBytes(bytes) })
 }
 
-function Uploaded({ kind, mediaUrl }: { kind: MediaKind; mediaUrl: string }) {
+function Uploaded({ kind, mediaUrl }: { kind: BlockMedia; mediaUrl: string }) {
   const { data, failureReason } = useQuery({
     ...mediaInfoQuery(useApi(), mediaUrl),
     refetchInterval: ({ state }) => state.data?.state === 'converting' && CONVERSION_POLL_MS,

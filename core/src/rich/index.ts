@@ -1,0 +1,6 @@
+export * from './formulae'
+export * from './latexText'
+export * from './plainText'
+export * from './references'
+export * from './scan'
+export * from './vocabulary'
