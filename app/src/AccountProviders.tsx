@@ -1,20 +1,29 @@
-import type { ReactNode } from 'react'
-import { DownloadsProvider } from './offline/downloads/DownloadsProvider'
+import { useState, type ReactNode } from 'react'
+import { DownloaderContext } from './offline/downloads/hooks'
+import { deviceEngine, runningId } from './offline/engine/deviceEngine'
 import { StudentWorkProvider } from './offline/StudentWorkProvider'
-import { closeAccount } from './screens/auth/signOut'
 import type { Account } from './stores/accounts'
 import { SessionProvider } from './stores/session'
 import { SocketProvider } from './stores/socket'
 
-/** All that belongs to one account. It is torn down, whole, when another is opened. */
-export function AccountProviders({ account, children }: { account: Account; children: ReactNode }) {
-  const { role } = account.membership
+interface AccountProps {
+  account: Account
+  children: ReactNode
+}
+
+/** Hands the screens their account's part of the engine. They are torn down when another is opened. */
+export function AccountProviders(props: AccountProps) {
+  return <Providers key={runningId(props.account)} {...props} />
+}
+
+function Providers({ account, children }: AccountProps) {
+  const [{ session, student }] = useState(() => deviceEngine.partsOf(account))
   return (
-    <SessionProvider key={`${account.key} ${role}`} account={account} onClosed={closeAccount}>
+    <SessionProvider account={account} session={session}>
       <SocketProvider>
-        {role === 'student' ? (
-          <StudentWorkProvider>
-            <DownloadsProvider>{children}</DownloadsProvider>
+        {student ? (
+          <StudentWorkProvider student={student}>
+            <DownloaderContext value={student.downloader}>{children}</DownloaderContext>
           </StudentWorkProvider>
         ) : (
           children

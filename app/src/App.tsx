@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
 import { AccountProviders } from './AccountProviders'
 import { checkConnection, useOnline, watchServer } from './api/connectivity'
 import { createQueryClient } from './api/queryCache'
@@ -12,7 +13,9 @@ import { CrashGuard } from './components/CrashGuard'
 import { PromptHost } from './components/ui/PromptHost'
 import { watchReducedMotion } from './components/ui/reducedMotion'
 import { RoleNavigator } from './navigation/RoleNavigator'
+import { deviceEngine } from './offline/engine/deviceEngine'
 import { browser } from './platform/browser'
+import { KeepAwake } from './platform/KeepAwake'
 import { Entrance } from './screens/auth/Entrance'
 import { RequiredPin } from './screens/auth/NewPin'
 import { SignInNotice } from './screens/auth/SignInAgain'
@@ -25,6 +28,9 @@ void SplashScreen.preventAutoHideAsync()
 export function App() {
   const ready = useStartUp()
   const online = useOnline()
+  const downloading = useStore(deviceEngine.status, (status) => status.downloading)
+
+  useEffect(() => (ready ? deviceEngine.hold() : undefined), [ready])
 
   // If this fails, what is stored stays in place, and it is tried at the next reconnection.
   useEffect(() => {
@@ -36,6 +42,7 @@ export function App() {
       <StatusBar style="dark" />
       <CrashGuard>{ready && <OpenAccountOrEntrance />}</CrashGuard>
       <PromptHost />
+      {downloading && <KeepAwake />}
     </SafeAreaProvider>
   )
 }

@@ -48,7 +48,7 @@ export function createApiClient(
     const ours = serverTime > 0
     noteContact(ours)
     if (ours) events.emit('serverTime', serverTime)
-    if (ours && response.status < 300) return response
+    if (ours && (response.status < 300 || response.status === 304)) return response
 
     const failure = replyFailure(response, ours)
     if (failure.kind === 'refused') events.emit('refusal', failure, { path, token })

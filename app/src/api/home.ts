@@ -1,10 +1,18 @@
 import type { Class, Home, HomeItem, ItemType, Page, Test } from '@hybrid-school/core'
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
+import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query'
 import type { ApiClient } from './client'
 import { ITEM_PATHS } from './items'
+import { getUnlessSame } from './unlessSame'
+
+export const HOME_KEY = ['home']
+
+export const fetchHome = (api: ApiClient, queries: QueryClient) =>
+  getUnlessSame<Home>(api, queries, '/home')
+
+export const itemsOn = ({ todo, recommended, done }: Home) => [...todo, ...recommended, ...done]
 
 export const homeQuery = (api: ApiClient) =>
-  queryOptions({ queryKey: ['home'], queryFn: () => api.get<Home>('/home') })
+  queryOptions({ queryKey: HOME_KEY, queryFn: ({ client }) => fetchHome(api, client) })
 
 /** All of a student's finished work, latest first. Home itself carries only the latest few. */
 export const doneQuery = (api: ApiClient) =>

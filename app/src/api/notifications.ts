@@ -1,7 +1,8 @@
-import { MAX_PAGE_SIZE, type InboxNotification } from '@hybrid-school/core'
+import { MAX_PAGE_SIZE, type InboxNotification, type Page } from '@hybrid-school/core'
 import { queryOptions, type QueryClient } from '@tanstack/react-query'
 import type { ApiClient } from './client'
 import { readAllPages } from './paging'
+import { getUnlessSame } from './unlessSame'
 
 const INBOX_KEY = ['inbox']
 /** The ids read on this device that the server has not heard of. Saved with the other queries. */
@@ -30,7 +31,13 @@ export const inboxQuery = (api: ApiClient) =>
     queryKey: INBOX_KEY,
     async queryFn({ client }) {
       await sendReads(api, client)
-      const inbox = await readAllPages<InboxNotification>(api, '/notifications')
+      const path = '/notifications'
+      const first = await getUnlessSame<Page<InboxNotification>>(api, client, path, {
+        limit: MAX_PAGE_SIZE,
+      })
+      const inbox = first.nextCursor
+        ? await readAllPages<InboxNotification>(api, path)
+        : first.items
       return withRead(inbox, unsentReads(client))
     },
   })

@@ -1,5 +1,4 @@
-import { useIsRestoring } from '@tanstack/react-query'
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { QueryClientProvider } from '@tanstack/react-query'
 import {
   createContext,
   useContext,
@@ -9,11 +8,10 @@ import {
   useState,
   type ReactNode,
 } from 'react'
-import { fetchIdentity } from '../api/auth'
-import { createApiClient, type ApiClient } from '../api/client'
+import type { ApiClient } from '../api/client'
 import { useOnline } from '../api/connectivity'
-import { createQueryClient, forgetSavedQueries, savedQueries } from '../api/queryCache'
-import { findAccount, tokenOf, updateAccount, type Account } from './accounts'
+import type { Account } from './accounts'
+import { refreshIdentity, type AccountSession } from './accountSession'
 
 const SessionContext = createContext<{ account: Account; api: ApiClient } | null>(null)
 
@@ -28,45 +26,21 @@ export const useAccount = () => useSession().account
 /** The same object for as long as the account stays open. */
 export const useApi = () => useSession().api
 
-/** A name, a school or a role may have changed since the sign-in. Failing to ask changes nothing. */
-export async function refreshIdentity(api: ApiClient, accountKey: string) {
-  const identity = await fetchIdentity(api).catch(() => undefined)
-  if (!identity) return
-  const { membership } = identity
-  if (!membership) return updateAccount(accountKey, { needsSignIn: true })
-  // What an administrator or a teacher was shown is not the new role's to read.
-  if (membership.role !== findAccount(accountKey)?.membership.role)
-    await forgetSavedQueries(accountKey)
-  await updateAccount(accountKey, { ...identity, membership })
-}
-
 interface SessionProps {
   account: Account
-  /** The school has deactivated or deleted the user. */
-  onClosed(accountKey: string): void
+  session: AccountSession
   children: ReactNode
 }
 
-function startSession({ key, serverUrl, membership }: Account, onClosed: SessionProps['onClosed']) {
-  const api = createApiClient(serverUrl, () => tokenOf(key))
-  api.onRefusal(({ code, details }, { token }) => {
-    // A slow refusal of an old token says nothing about the one that has replaced it.
-    if (token !== tokenOf(key)) return
-    if (details.reason === 'account_closed') return onClosed(key)
-    const ended = code === 'unauthenticated' || code === 'no_membership'
-    if (ended && findAccount(key)?.needsSignIn === false)
-      void updateAccount(key, { needsSignIn: true })
-  })
-  const isCurrent = () => findAccount(key)?.membership.role === membership.role
-  return { api, queries: createQueryClient(), saved: savedQueries(key, isCurrent) }
-}
-
-/** One account's client and query cache. Mount it with the account's key and role as its React key. */
-export function SessionProvider({ account, onClosed, children }: SessionProps) {
-  const [{ api, queries, saved }] = useState(() => startSession(account, onClosed))
-  const session = useMemo(() => ({ account, api }), [account, api])
+/** Hands the open account's client and saved replies to its screens. */
+export function SessionProvider({ account, session, children }: SessionProps) {
+  const { api, queries, restored } = session
+  const value = useMemo(() => ({ account, api }), [account, api])
   const { key, needsSignIn } = account
   const online = useOnline()
+  const [isRestored, setRestored] = useState(false)
+
+  useEffect(() => void restored.then(() => setRestored(true)), [restored])
 
   useEffect(() => {
     if (!online || needsSignIn) return
@@ -80,14 +54,8 @@ export function SessionProvider({ account, onClosed, children }: SessionProps) {
   }, [queries, needsSignIn])
 
   return (
-    <SessionContext value={session}>
-      <PersistQueryClientProvider client={queries} persistOptions={saved}>
-        <OnceRestored>{children}</OnceRestored>
-      </PersistQueryClientProvider>
+    <SessionContext value={value}>
+      <QueryClientProvider client={queries}>{isRestored && children}</QueryClientProvider>
     </SessionContext>
   )
-}
-
-function OnceRestored({ children }: { children: ReactNode }) {
-  return useIsRestoring() ? null : children
 }

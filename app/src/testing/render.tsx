@@ -6,7 +6,9 @@ import { AccountProviders } from '../AccountProviders'
 import { App } from '../App'
 import { PromptHost } from '../components/ui/PromptHost'
 import { navigationRef } from '../navigation/RoleNavigator'
+import { deviceEngine } from '../offline/engine/deviceEngine'
 import { addAccount, useDevice } from '../stores/accounts'
+import { afterThisTest } from './cleanup'
 import { SERVER_URL } from './standIn'
 
 interface User {
@@ -44,6 +46,7 @@ export async function renderApp(user: User, screenName?: string, params?: object
 /** One component, inside `user`'s session. */
 export async function renderAs(user: User, element: ReactElement) {
   const account = await storeSignIn(user)
+  afterThisTest(deviceEngine.hold())
   render(
     <AccountProviders account={account}>
       <NavigationContainer>{element}</NavigationContainer>

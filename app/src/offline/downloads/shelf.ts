@@ -76,6 +76,10 @@ export class Shelf {
     )
   }
 
+  async whenLoaded() {
+    if (!this.state.getState().loaded) await this.change(() => undefined)
+  }
+
   clear() {
     return this.change(async (index) => {
       index.downloads = {}

@@ -48,7 +48,8 @@ test('a second student must choose a PIN; each then opens offline with their own
   await typeInto('PIN', '2222')
   await screen.findByText('That is not the PIN.')
   await typeInto('PIN', '1111')
-  await screen.findByText('You are offline.')
+  // Their Home was fetched while the other account was open.
+  await screen.findByText('Nothing pending.')
   expect(screen.queryByText('Only for the second')).toBeNull()
 
   await navigate('Tabs', { screen: 'Profile' })
@@ -95,10 +96,14 @@ test("our API's 403 removes the saved copy of an item", async () => {
     return <Text onPress={() => refetch()}>{data?.title ?? 'Nothing'}</Text>
   }
   const { key } = await renderAs(server.student, <Title />)
-  await waitFor(async () => expect(await documents.read(key, 'queries')).toContain('Angles'))
+  const saved = async () =>
+    JSON.parse(await documents.read(key, 'queries')).clientState.queries.find(
+      ({ queryKey }) => queryKey[0] === 'lesson',
+    )?.state.data.title
+  await waitFor(async () => expect(await saved()).toBe('Angles'))
 
   await server.teacher.patch(`/classes/${lesson.id}`, { groupIds: [] })
   fireEvent.press(screen.getByText('Angles'))
   await screen.findByText('Nothing')
-  await waitFor(async () => expect(await documents.read(key, 'queries')).not.toContain('Angles'))
+  await waitFor(async () => expect(await saved()).toBeUndefined())
 })

@@ -2,16 +2,9 @@ import { t } from '@hybrid-school/core'
 import { revokeToken } from '../../api/auth'
 import { createApiClient } from '../../api/client'
 import { confirm, toast } from '../../components/ui'
-import { forgetDownloads } from '../../offline/downloads/device'
+import { leaveDevice } from '../../offline/engine/leaving'
 import { countUnsent } from '../../offline/unsent'
-import { removeAccount, tokenOf, type Account } from '../../stores/accounts'
-
-/** Unsent work stays. */
-async function leaveDevice(key: string) {
-  await removeAccount(key)
-  // Nobody else on a shared phone could see them, or free their space.
-  await forgetDownloads(key)
-}
+import { tokenOf, type Account } from '../../stores/accounts'
 
 export async function confirmSignOut({ key, serverUrl, membership }: Account) {
   const sentences = [
@@ -35,13 +28,4 @@ export async function confirmSignOut({ key, serverUrl, membership }: Account) {
   // Offline, the server cannot be told; the token is gone from the device all the same.
   revokeToken(createApiClient(serverUrl, () => token)).catch(() => undefined)
   await leaving
-}
-
-/** For an account that its school has closed. What it was shown of other people goes with it. */
-export async function closeAccount(key: string) {
-  await leaveDevice(key)
-  toast(
-    t('Your school has closed this account. Work that was not sent stays on this device.'),
-    'bad',
-  )
 }

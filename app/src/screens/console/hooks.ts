@@ -3,7 +3,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { failureMessage } from '../../api/failure'
 import { allSchoolsQuery, changeMembers, deleteRecord, type RosterKind } from '../../api/roster'
 import { confirm, toast } from '../../components/ui'
-import { refreshIdentity, useAccount, useApi } from '../../stores/session'
+import { refreshIdentity } from '../../stores/accountSession'
+import { useAccount, useApi } from '../../stores/session'
 
 /** A write to the roster. Editors, analytics and the administrator's own account all follow from it. */
 export function useRosterChange<Result, Input = void>(

@@ -1,7 +1,7 @@
 import { t, type Home } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { useCallback, useDeferredValue, useEffect, useMemo } from 'react'
+import { useCallback, useDeferredValue, useEffect } from 'react'
 import { StyleSheet } from 'react-native'
 import { homeQuery } from '../../api/home'
 import { preloadRichText } from '../../components/richText'
@@ -24,10 +24,9 @@ import { sizes, space } from '../../theme'
 import { DownloadAll } from '../downloads/DownloadAll'
 import { DoneList } from './DoneList'
 import { InboxBell } from '../notifications/InboxBell'
-import { greeting, homeSections, itemsOn, type HomeEntry } from './homeModel'
+import { greeting, homeSections, type HomeEntry } from './homeModel'
 import { canDownload, ItemRow } from './ItemRow'
 import { LiveSessions } from './LiveSessions'
-import { useFreshTests } from './useFreshTests'
 
 /** Has the player's code ready by the time that a class is tapped. Opening it tries again. */
 function preloadPlayer() {
@@ -38,14 +37,10 @@ function preloadPlayer() {
 export function HomeScreen() {
   const now = useNow(15_000)
   const home = useQuery({ ...homeQuery(useApi()), refetchInterval: 60_000 })
-  const { data, dataUpdatedAt, refetch } = home
+  const { data, refetch } = home
 
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
   useEffect(preloadPlayer, [])
-  useFreshTests(
-    useMemo(() => (data ? itemsOn(data) : []), [data]),
-    dataUpdatedAt,
-  )
 
   return (
     <Page

@@ -126,8 +126,6 @@ export function homeSections(home: Home, records: WorkRecords, now: number) {
   }
 }
 
-export const itemsOn = ({ todo, recommended, done }: Home) => [...todo, ...recommended, ...done]
-
 export function greeting(now: number): string {
   const hour = new Date(now).getHours()
   return hour < 12 ? t('Good morning') : hour < 18 ? t('Good afternoon') : t('Good evening')

@@ -2,8 +2,4 @@ import type { DomainRoutes } from '../../navigation/types'
 
 export const offlineRoutes: DomainRoutes = {
   tabs: { Offline: async () => (await import('./OfflineScreen')).OfflineScreen },
-  companion: {
-    roles: ['student'],
-    load: async () => (await import('./AfterSending')).AfterSending,
-  },
 }

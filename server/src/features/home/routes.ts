@@ -1,9 +1,12 @@
+import etag from '@fastify/etag'
 import { Home, HomeItem, pageOf, PageQuery } from '@hybrid-school/core'
 import { STUDENTS, type Routes } from '../../platform/http/routes'
 import { liveSessionsFor } from './live'
 import { listDone, workFor } from './work'
 
 export const homeRoutes: Routes = async (app) => {
+  await app.register(etag)
+
   app.get(
     '/home',
     { config: { access: STUDENTS }, schema: { response: { 200: Home } } },

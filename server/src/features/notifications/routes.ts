@@ -1,3 +1,4 @@
+import etag from '@fastify/etag'
 import { HOUR_MS, Inbox, MarkRead, PageQuery, UnreadCount } from '@hybrid-school/core'
 import type { Routes } from '../../platform/http/routes'
 import { deleteOldNotifications, markRead, readInbox } from './inbox'
@@ -5,6 +6,7 @@ import { deleteOldNotifications, markRead, readInbox } from './inbox'
 const SWEEP_EVERY_MS = HOUR_MS
 
 export const notificationRoutes: Routes = async (app) => {
+  await app.register(etag)
   app.jobs.every('notifications.sweep', SWEEP_EVERY_MS, (signal) =>
     deleteOldNotifications(app.services, signal),
   )

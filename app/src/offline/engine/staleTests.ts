@@ -5,8 +5,8 @@ import {
   type Attempt,
   type HomeItem,
 } from '@hybrid-school/core'
-import type { DownloadIndex } from '../../offline/downloads/records'
-import type { WorkRecords } from '../../offline/records'
+import type { DownloadIndex } from '../downloads/records'
+import type { WorkRecords } from '../records'
 
 function hasNewDeadline(item: HomeItem, attempt: Attempt) {
   const deadline = attemptDeadline(windowOf(item), Date.parse(attempt.startedAt))

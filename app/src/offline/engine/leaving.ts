@@ -1,0 +1,22 @@
+import { t } from '@hybrid-school/core'
+import { toast } from '../../components/ui/prompts'
+import { removeAccount, useDevice } from '../../stores/accounts'
+import { forgetDownloads } from '../downloads/device'
+
+/** Unsent work stays. */
+export async function leaveDevice(key: string) {
+  await removeAccount(key)
+  // Nobody else on a shared phone could see them, or free their space.
+  await forgetDownloads(key)
+}
+
+/** For an account that its school has closed. What it was shown of other people goes with it. */
+export async function closeAccount(key: string) {
+  const wasOpen = useDevice.getState().activeKey === key
+  await leaveDevice(key)
+  if (!wasOpen) return
+  toast(
+    t('Your school has closed this account. Work that was not sent stays on this device.'),
+    'bad',
+  )
+}

@@ -1,0 +1,191 @@
+import { GRACE_MS, HOUR_MS, toEpochOrNull, type Home, type HomeItem } from '@hybrid-school/core'
+import { hashKey } from '@tanstack/react-query'
+import { isRefusal } from '../../api/failure'
+import { fetchHome, HOME_KEY, itemsOn } from '../../api/home'
+import { createDownloadServer } from '../../api/media'
+import { noteUnreadCount } from '../../api/notifications'
+import { createWorkServer } from '../../api/sync'
+import { newId } from '../../platform/ids'
+import { keyValues } from '../../platform/keyValues'
+import { otherTabs } from '../../platform/otherTabs'
+import { sha256 } from '../../platform/sha256'
+import { refreshIdentity, type AccountSession } from '../../stores/accountSession'
+import type { Reply } from '../acknowledgements'
+import type { Clock } from '../clock'
+import { deviceStorage } from '../downloads/device'
+import { Downloader } from '../downloads/downloader'
+import type { Connection } from '../downloads/status'
+import type { Schedule, WorkServer } from '../ports'
+import { StudentWork } from '../studentWork'
+import { readDeviceId } from './deviceId'
+import { outdatedAttempts, outdatedTestDownloads } from './staleTests'
+
+const CHECKED_IN_KEY = ['checked-in']
+const CHECK_IN_EVERY_MS = 8 * HOUR_MS
+
+const schedule: Schedule = (task, delayMs) => {
+  const timer = setTimeout(() => void task(), delayMs)
+  return () => clearTimeout(timer)
+}
+
+/** What fails in the background has lost nothing, and is tried again at the next occasion. */
+export const inBackground = (task: Promise<unknown>) => task.then(() => undefined, console.warn)
+
+/** Sends one student's work and fetches their Home, marks and downloads, under their own token. */
+export class StudentEngine {
+  readonly work: StudentWork
+  readonly downloader: Downloader
+  /** Rejects if the student's records cannot be read. */
+  readonly loaded: Promise<unknown>
+  private readonly server: WorkServer
+  private readonly stops: (() => void)[]
+  private following: Promise<unknown> = Promise.resolve()
+  private stopped = false
+
+  constructor(
+    readonly session: AccountSession,
+    clock: Clock,
+  ) {
+    const { key, api, queries } = session
+    this.server = createWorkServer(api, readDeviceId, (unread) => noteUnreadCount(queries, unread))
+    this.work = new StudentWork({
+      accountId: key,
+      storage: keyValues,
+      server: this.server,
+      clock,
+      exclusive: otherTabs.exclusive,
+      schedule,
+      random: Math.random,
+      newId,
+    })
+    this.downloader = new Downloader({
+      storage: deviceStorage(key),
+      server: createDownloadServer(api),
+      sha256,
+      now: () => performance.now(),
+      schedule,
+      onHeld: (target, held) => this.work.recordDownload(target, held),
+    })
+    this.loaded = Promise.all([this.work.load(), session.restored])
+    this.stops = [
+      api.onServerTime((time) => clock.observeServerTime(time)),
+      this.work.sender.onReplies((replies) => this.afterSending(replies)),
+      // Whoever fetched it, a screen or this engine.
+      queries.getQueryCache().subscribe((event) => {
+        const arrived = event.type === 'updated' && event.action.type === 'success'
+        if (arrived && event.query.queryHash === hashKey(HOME_KEY)) this.followHome()
+      }),
+    ]
+  }
+
+  get home() {
+    return this.session.queries.getQueryData<Home>(HOME_KEY)
+  }
+
+  setConnection(connection: Connection) {
+    if (connection !== this.downloader.conditions().connection)
+      this.downloader.setConnection(connection)
+  }
+
+  /** Sends what is waiting, then fetches Home unless it is newer than `freshForMs`. Never rejects. */
+  async catchUp(freshForMs = 0) {
+    await inBackground(
+      this.loaded.then(async () => {
+        if (this.stopped) return
+        await Promise.all([
+          inBackground(this.downloader.start()),
+          inBackground(this.work.catchUp()),
+        ])
+        await this.fetch(freshForMs)
+      }),
+    )
+  }
+
+  /** Resolves when nothing is being fetched or sent. */
+  async idle() {
+    await this.following
+    await this.downloader.idle()
+    await this.work.sender.sendNow()
+  }
+
+  stop() {
+    this.stopped = true
+    this.work.sender.stop()
+    this.downloader.stop()
+    this.stops.forEach((stop) => stop())
+  }
+
+  /**
+   * Fetches again what the device holds of a test that has changed. Otherwise a list would show one
+   * due date, and the test keep to another offline. Failing leaves the older copy until the next time.
+   */
+  async freshenTests(items: HomeItem[]) {
+    const copies = outdatedTestDownloads(items, this.downloader.shelf.state.getState())
+    const attempts = outdatedAttempts(items, this.work.records.state.getState())
+    await Promise.allSettled([
+      copies.length > 0 && this.downloader.download(copies),
+      ...attempts.map(({ itemType, itemId, title }) =>
+        this.work.refresh({ itemType, itemId, title }),
+      ),
+    ])
+  }
+
+  private async fetch(freshForMs: number) {
+    const { key, api, queries } = this.session
+    const fetchedAt = () => queries.getQueryState(HOME_KEY)?.dataUpdatedAt ?? 0
+    const before = fetchedAt()
+    const { connection } = this.downloader.conditions()
+    if (this.stopped || connection === 'offline' || connection === 'signInExpired') return
+    if (Math.abs(Date.now() - before) < freshForMs) return this.followHome()
+    try {
+      const home = await fetchHome(api, queries)
+      // A screen's own request may have overtaken this one.
+      if (fetchedAt() === before) queries.setQueryData(HOME_KEY, home)
+      await this.checkIn(home)
+    } catch (error) {
+      // Only students have a Home.
+      if (isRefusal(error, 'forbidden')) await refreshIdentity(api, key)
+    }
+  }
+
+  private followHome() {
+    this.following = inBackground(
+      this.following.then(async () => {
+        await this.downloader.shelf.whenLoaded()
+        if (this.home && !this.stopped) await this.freshenTests(itemsOn(this.home))
+      }),
+    )
+  }
+
+  /**
+   * A teacher is told that work may be waiting on any device that holds a test, until that device
+   * syncs. One with nothing to send must say so, or a test that it only fetched is never "missed".
+   */
+  private async checkIn({ todo, recommended }: Home) {
+    const { queries } = this.session
+    const { downloads } = this.downloader.shelf.state.getState()
+    const held = [...todo, ...recommended].filter(
+      ({ itemType, itemId }) => itemType === 'test' && downloads[itemId]?.copy,
+    )
+    const { queue } = this.work.records.state.getState()
+    if (held.length === 0 || Object.values(queue).some(({ refusal }) => !refusal)) return
+    const now = this.work.clock.now()
+    const last = queries.getQueryData<number>(CHECKED_IN_KEY) ?? 0
+    const closedSince = held.some(({ dueAt }) => {
+      const closedAt = (toEpochOrNull(dueAt) ?? Infinity) + GRACE_MS
+      return last <= closedAt && closedAt < now
+    })
+    if (!closedSince && Math.abs(now - last) < CHECK_IN_EVERY_MS) return
+    if ('results' in (await this.server.sync([]))) queries.setQueryData(CHECKED_IN_KEY, now)
+  }
+
+  /** Brings the rest in line with what the server said of a batch. */
+  private afterSending(replies: Reply[]) {
+    const withdrawn = replies.filter(({ result }) => result.error?.code === 'forbidden')
+    for (const { queued } of withdrawn)
+      void inBackground(this.downloader.remove(queued.item.itemId))
+    // A submission changes results and charts too. Progress is laid over Home as it is.
+    const submitted = replies.some(({ queued }) => queued.entry.kind === 'attempt.submit')
+    if (submitted || withdrawn.length > 0) void this.session.queries.invalidateQueries()
+  }
+}

@@ -1,0 +1,52 @@
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client'
+import { fetchIdentity } from '../api/auth'
+import { createApiClient, type ApiClient } from '../api/client'
+import { createQueryClient, forgetSavedQueries, savedQueries } from '../api/queryCache'
+import { findAccount, tokenOf, updateAccount, type Account } from './accounts'
+
+/** A name, a school or a role may have changed since the sign-in. Failing to ask changes nothing. */
+export async function refreshIdentity(api: ApiClient, accountKey: string) {
+  const identity = await fetchIdentity(api).catch(() => undefined)
+  if (!identity) return
+  const { membership } = identity
+  if (!membership) return updateAccount(accountKey, { needsSignIn: true })
+  // What an administrator or a teacher was shown is not the new role's to read.
+  if (membership.role !== findAccount(accountKey)?.membership.role)
+    await forgetSavedQueries(accountKey)
+  await updateAccount(accountKey, { ...identity, membership })
+}
+
+export type AccountSession = ReturnType<typeof startSession>
+
+/** One account's client and saved replies. `onClosed`: its school has deactivated or deleted the user. */
+export function startSession({ key, serverUrl, membership }: Account, onClosed: () => void) {
+  const api = createApiClient(serverUrl, () => tokenOf(key))
+  api.onRefusal(({ code, details }, { token }) => {
+    // A slow refusal of an old token says nothing about the one that has replaced it.
+    if (token !== tokenOf(key)) return
+    if (details.reason === 'account_closed') return onClosed()
+    const ended = code === 'unauthenticated' || code === 'no_membership'
+    if (ended && findAccount(key)?.needsSignIn === false)
+      void updateAccount(key, { needsSignIn: true })
+  })
+
+  const queries = createQueryClient()
+  const isCurrent = () => findAccount(key)?.membership.role === membership.role
+  const saving = () => ({ queryClient: queries, ...savedQueries(key, isCurrent) })
+  // Saved replies that cannot be read are fetched again.
+  const restored = persistQueryClientRestore(saving()).catch(() => undefined)
+  const stopSaving = restored.then(() => persistQueryClientSubscribe(saving()))
+  return {
+    key,
+    api,
+    queries,
+    restored,
+    /** Replies are saved a moment after they arrive. This is for an app about to be suspended. */
+    saveNow: () => restored.then(() => persistQueryClientSave(saving())),
+    end: () => void stopSaving.then((stop) => stop()),
+  }
+}
