@@ -7,8 +7,8 @@ import { meanPercent } from './tally'
 
 const KEY_CHECK = { minAttempts: 20, maxDiscrimination: 0.1, minRivalCorrelation: 0.15 }
 
-/** One graded attempt, with an entry for each question. */
-export type Responses = [scores: number[], picks: Chosen[]]
+/** One graded attempt, with an entry for each question. `retaken` is the total of a later one that counts. */
+export type Responses = [scores: number[], picks: Chosen[], retaken?: number]
 
 /** Below this share of its size, a spread is only the error of binary fractions. */
 const NOISE = 1e-9

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { Id, Instant, PageQuery } from '../common'
-import { ItemType, LibraryQuery } from '../content'
+import { ItemType, LibraryQuery, ownTerms } from '../content'
 import { t } from '../messages'
 import { TopicName } from '../questions'
 import { AttemptState } from '../work'
@@ -87,6 +87,7 @@ export const HomeItem = z.object({
   totalPercent: z.number().nullable(),
   /** What downloading its videos and files would fetch. */
   mediaBytes: z.int(),
+  ...ownTerms,
 })
 export type HomeItem = z.infer<typeof HomeItem>
 

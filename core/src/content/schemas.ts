@@ -57,6 +57,14 @@ export const Class = z.object({
 })
 export type Class = z.infer<typeof Class>
 
+/** What a student is told of a test that differs for them. Each is left out where it does not. */
+export const ownTerms = {
+  /** The dates and time limit given with it are their own, and longer than everyone else's. */
+  extended: z.literal(true).optional(),
+  /** Of the attempt that they are on, or may start, if that is not the first. */
+  attemptNumber: z.int().optional(),
+}
+
 export const Test = z.object({
   ...itemFields,
   sourceTestId: Id.nullable(),
@@ -72,6 +80,7 @@ export const Test = z.object({
   /** When its teacher closed it, which can be before `dueAt`. */
   closedAt: Instant.nullable(),
   answersReleasedAt: Instant.nullable(),
+  ...ownTerms,
 })
 export type Test = z.infer<typeof Test>
 
@@ -123,5 +132,16 @@ export const UnsyncedStudents = z.object({
       lastSyncAt: Instant.nullable(),
     }),
   ),
+  /** Who can still work on it by a teacher's leave, which the release would end. */
+  open: z.object({
+    total: z.int(),
+    students: z.array(
+      z.object({
+        id: Id,
+        displayName: z.string(),
+        given: z.enum(['extension', 'reopening', 'retake']),
+      }),
+    ),
+  }),
 })
 export type UnsyncedStudents = z.infer<typeof UnsyncedStudents>

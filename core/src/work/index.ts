@@ -1,5 +1,6 @@
 export * from './answers'
 export * from './deadlines'
+export * from './extensions'
 export * from './progress'
 export * from './review'
 export * from './schemas'

@@ -67,6 +67,14 @@ export const Attempt = z.object({
   declinedAnswers: z.array(Answer),
   /** When a fixed key or keyword last changed a score. */
   regradedAt: Instant.nullable(),
+  /** From 1; a retake has the next. An attempt that a device stored may lack these four. */
+  attemptNumber: z.int().optional(),
+  /** How often a teacher has given it back after it was submitted. */
+  reopenings: z.int().optional(),
+  /** Its timer runs from here, in place of `startedAt`. */
+  reopenedAt: Instant.nullish(),
+  /** Set once it is an earlier attempt: the student may start, or has started, another. */
+  retakeAllowedAt: Instant.nullish(),
   /** Told to a student who is still sitting a test that has been taken off their list. */
   unassigned: z.literal(true).optional(),
 })
@@ -128,15 +136,21 @@ export type ProgressQuery = z.infer<typeof ProgressQuery>
 const entry = <Kind extends string, Body extends z.ZodType>(kind: Kind, body: Body) =>
   z.object({ id: Id, kind: z.literal(kind), body })
 
+/** Which attempt and reopening an entry belongs to, so that a repeat is never taken for the next. */
+const turn = {
+  attemptNumber: absentIfNull(z.int().min(1).max(10_000)),
+  reopenings: absentIfNull(z.int().min(0).max(10_000)),
+}
+
 /** One write from a student's queue. Attempts are named by their test: offline they have no id. */
 export const SyncEntry = z.discriminatedUnion('kind', [
   entry('progress', ProgressWrite),
-  entry('attempt.start', AttemptStart),
+  entry('attempt.start', AttemptStart.extend(turn)),
   entry(
     'attempt.save',
-    z.object({ testId: Id, answers: Answers, startedAt: absentIfNull(GivenInstant) }),
+    z.object({ testId: Id, answers: Answers, startedAt: absentIfNull(GivenInstant), ...turn }),
   ),
-  entry('attempt.submit', Submission.extend({ testId: Id })),
+  entry('attempt.submit', Submission.extend({ testId: Id, ...turn })),
   entry('download', z.object({ itemId: Id, downloaded: z.boolean() })),
 ])
 export type SyncEntry = z.infer<typeof SyncEntry>

@@ -99,6 +99,8 @@ export async function sampleRequests<Person extends Member>(
     'PATCH /classes/:id': { blocks: lesson.blocks, questions },
     'POST /tests': { title: 'New', questions },
     'PATCH /tests/:id': { questions },
+    'POST /tests/:id/extensions': { studentId: student.id, dueAt: null, extraTimeMin: 0 },
+    'POST /allowances': { studentId: student.id, extraTimePercent: 25 },
     'POST /assignments': { ...item, groupId: group.id },
     'POST /assignments/remedial': { ...item, studentIds: [student.id] },
     'POST /assignments/remedial/choices': { studentIds: [student.id] },

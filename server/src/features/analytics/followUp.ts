@@ -115,6 +115,7 @@ async function readFinishTimes(scope: Scope, work: Remedial, students: Students)
           ])
           .where('testId', '=', work.itemId)
           .where('studentId', 'in', students.select('users.id'))
+          .where('attemptNumber', '=', 1)
           .where('state', '!=', 'inProgress')
           .where((is) => is('holdReason', 'is', null).or('holdReason', '!=', 'provisional'))
       : scope

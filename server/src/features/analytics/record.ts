@@ -3,6 +3,7 @@ import {
   chunks,
   marksByTopic,
   rulesOf,
+  sum,
   type Question,
   type Responses,
   type TestResult,
@@ -15,6 +16,7 @@ import type { AttemptRow } from '../attempts/tables'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { keyOf, topicKeyOf } from './keys'
+import { withRetakes } from './retakes'
 
 // These run inside students' writes, side by side, so they touch only those students' own rows.
 // Sums over many students are left to rollUp.ts.
@@ -92,12 +94,21 @@ const markStale = (scope: NetworkScope, studentIds: string[]) =>
 
 /** Call in the write that changed these attempts' state or scores, or their test's topics, subject or threshold. */
 export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempts: AttemptRow[]) {
+  const counted = await withRetakes(scope, attempts)
   await forgetAttempts(
     scope,
-    attempts.filter((attempt) => !counts(attempt)),
+    counted.map(({ standing }) => standing).filter((attempt) => !counts(attempt)),
   )
   const questions = inIdOrder(questionsOf(test))
-  const rows = attempts.filter(counts).map((attempt) => resultRow(test, questions, attempt))
+  const rows = counted
+    .filter(({ standing }) => counts(standing))
+    .map(({ standing, first }) => {
+      const row = resultRow(test, questions, standing)
+      if (first === standing) return row
+      const [scores, picks] = fromJson(resultRow(test, questions, first).responses!)
+      const retaken = sum(fromJson(row.responses!)[0])
+      return { ...row, responses: toJson<Responses>([scores, picks, retaken]) }
+    })
   await writeResults(scope, rows)
   await markStale(
     scope,

@@ -51,7 +51,10 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
   )
   const { statistics, alpha } = analyseQuestions(questions, attempts)
   const possible = sum(questions.map(({ points }) => points))
-  const totals = possible > 0 ? attempts.map(([scores]) => (sum(scores) / possible) * 100) : []
+  const totals =
+    possible > 0
+      ? attempts.map(([scores, , retaken]) => ((retaken ?? sum(scores)) / possible) * 100)
+      : []
   return {
     testId: test.id,
     title: test.title,

@@ -2,6 +2,7 @@ import {
   closingTime,
   GRACE_MS,
   isTestClosed,
+  standingAttempt,
   toInstantOrNull,
   type TestStatus,
   type TestWork,
@@ -64,19 +65,33 @@ export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, 
   const attempts = await scope
     .from('attempts')
     .select(['id', 'studentId', 'testId', 'state', 'holdReason'])
-    .select(['totalPercent', 'finishedAt', 'syncedLate'])
+    .select(['totalPercent', 'finishedAt', 'syncedLate', 'attemptNumber'])
     .where('studentId', 'in', studentIds)
     .$if(testId !== undefined, (query) => query.where('testId', '=', testId!))
     .execute()
-  const attemptOf = new Map(attempts.map((row) => [pair(row.studentId, row.testId), row]))
+  const attemptOf = new Map<string, (typeof attempts)[number]>()
+  for (const row of attempts) {
+    const key = pair(row.studentId, row.testId)
+    const other = attemptOf.get(key)
+    attemptOf.set(key, other ? standingAttempt([other, row])! : row)
+  }
+  const extensions = await scope
+    .from('extensions')
+    .select(['studentId', 'testId', 'extendedTo'])
+    .where('studentId', 'in', studentIds)
+    .where('extendedTo', '>', scope.now())
+    .where('testId', 'in', scope.from('items').select('id').where('answersReleasedAt', 'is', null))
+    .execute()
+  const stillHaveTime = new Set(extensions.map((row) => pair(row.studentId, row.testId)))
   const { lastSyncOf, hasDownloaded } = await readDevices(scope, studentIds, testId)
 
   function statusWithoutAttempt(studentId: string, test: TestDates): TestStatus {
+    const isExtended = stillHaveTime.has(pair(studentId, test.id))
     // A device that has synced since the test closed would have handed in any work that it held.
     const heardSinceClosing =
       (lastSyncOf(studentId, test.id) ?? 0) > (closingTime(test) ?? Infinity) + GRACE_MS
-    if (hasDownloaded(studentId, test.id) && !heardSinceClosing) return 'downloaded'
-    return isTestClosed(test, scope.now()) ? 'missed' : 'notStarted'
+    if (hasDownloaded(studentId, test.id) && (isExtended || !heardSinceClosing)) return 'downloaded'
+    return isTestClosed(test, scope.now()) && !isExtended ? 'missed' : 'notStarted'
   }
 
   function workOf(studentId: string, test: TestDates): TestWork {

@@ -65,7 +65,12 @@ async function assertUnusedId(scope: Scope, id: string) {
 }
 
 /** The caller's new attempt, not yet stored, or the reason why they may not have one. */
-export async function admitAttempt(scope: Scope, test: ItemRow, beginning: Beginning) {
+export async function admitAttempt(
+  scope: Scope,
+  test: ItemRow,
+  attemptNumber: number,
+  beginning: Beginning,
+) {
   const startedAt = await admittedStart(scope, test, beginning)
   if (beginning.id) await assertUnusedId(scope, beginning.id)
   const attempt: AttemptRow = {
@@ -73,6 +78,10 @@ export async function admitAttempt(scope: Scope, test: ItemRow, beginning: Begin
     networkId: scope.networkId,
     testId: test.id,
     studentId: scope.user.id,
+    attemptNumber,
+    reopenings: 0,
+    reopenedAt: null,
+    retakeAllowedAt: null,
     state: 'inProgress',
     holdReason: null,
     totalPercent: null,

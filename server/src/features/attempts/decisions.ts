@@ -3,7 +3,6 @@ import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { writeInSlices } from '../../platform/db/slices'
 import { ApiError } from '../../platform/http/apiError'
-import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
 import { visibleAttempts } from '../policy/attempts'
@@ -11,7 +10,15 @@ import { languageOf } from '../roster/networks'
 import { assertSeesStudents } from '../roster/access'
 import { undeclined } from './judging'
 import { fallenBackTo, withDeclinedRestored } from './otherAnswers'
-import { attemptWithId, held, loadAttempt, marked, privateTest, storeAttempt } from './store'
+import {
+  attemptWithId,
+  held,
+  loadAttempt,
+  marked,
+  privateTest,
+  storeAttempt,
+  testOfAttempt,
+} from './store'
 import type { AttemptRow } from './tables'
 
 // What a teacher can do with late work.
@@ -110,7 +117,7 @@ export async function acceptAll(scope: Scope, ids: string[]) {
     const [attempt] = await attemptWithId(scope, id)
     // A colleague may have set one aside since the list was shown.
     if (!attempt?.holdReason || attempt.holdReason === 'setAside') return
-    const test = await findItem(scope, attempt.testId)
+    const test = await testOfAttempt(scope, attempt)
     await storeDecided(scope, test, attempt, accept(attempt, test, language))
     accepted.add(id)
   })

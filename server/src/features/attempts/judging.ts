@@ -1,4 +1,4 @@
-import { attemptDeadline, judgeArrival, type Arrival } from '@hybrid-school/core'
+import { judgeArrival, type Arrival } from '@hybrid-school/core'
 import { toFlag } from '../../platform/db/columns'
 import type { NetworkScope } from '../../platform/db/scope'
 import { receiptOf } from '../items/receipts'
@@ -7,13 +7,13 @@ import { unassignedAt } from '../items/unassigning'
 import { languageOf } from '../roster/networks'
 import { withDeclinedRestored } from './otherAnswers'
 import { asOf } from './provisional'
-import { held, marked } from './store'
+import { deadlineOf, held, marked } from './store'
 import type { AttemptRow } from './tables'
 
 export type Times = Pick<Arrival, 'finishedAt' | 'receivedAt' | 'timeUnverified' | 'unassignedAt'>
 
-function verdictOn(test: ItemRow, startedAt: number, times: Times) {
-  const deadlineAt = attemptDeadline(test, startedAt)
+function verdictOn(test: ItemRow, attempt: AttemptRow, times: Times) {
+  const deadlineAt = deadlineOf(attempt, test)
   const { syncedLate, holdReason } = judgeArrival({
     ...times,
     deadline: deadlineAt,
@@ -30,7 +30,7 @@ export function judge(
   times: Times,
   language: string,
 ): AttemptRow {
-  const { holdReason, ...lateness } = verdictOn(test, attempt.startedAt, times)
+  const { holdReason, ...lateness } = verdictOn(test, attempt, times)
   const judged = {
     ...attempt,
     ...lateness,
@@ -46,7 +46,7 @@ export function judge(
 /** The verdict that handed-in work gets under the test as it now is. */
 async function verdictNow(scope: NetworkScope, test: ItemRow, attempt: AttemptRow) {
   const [receipt] = await receiptOf(scope, attempt.studentId, test.id)
-  return verdictOn(test, attempt.startedAt, {
+  return verdictOn(test, attempt, {
     finishedAt: attempt.finishedAt!,
     receivedAt: attempt.submittedAt!,
     timeUnverified: attempt.timeUnverified !== 0,
@@ -63,9 +63,9 @@ export async function judgedAgain(
   test: ItemRow,
   attempt: AttemptRow,
 ): Promise<AttemptRow> {
-  const { startedAt, finishedAt, deadlineAt } = attempt
+  const { finishedAt, deadlineAt } = attempt
   if (!attempt.syncedLate || finishedAt === null) return attempt
-  const movedLater = (attemptDeadline(test, startedAt) ?? Infinity) > (deadlineAt ?? Infinity)
+  const movedLater = (deadlineOf(attempt, test) ?? Infinity) > (deadlineAt ?? Infinity)
   if (!movedLater || attempt.holdReason === 'setAside') return attempt
 
   const { holdReason, ...lateness } = await verdictNow(scope, test, attempt)

@@ -3,6 +3,7 @@ import { bytesIn, readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { visibleAttempts } from '../policy/attempts'
 import { presentAttempt } from './store'
+import { testFor } from './studentTest'
 
 /** The attempts that the caller may see, the latest started first. */
 export async function listAttempts(scope: Scope, query: AttemptQuery): Promise<Page<Attempt>> {
@@ -38,9 +39,13 @@ export async function listAttempts(scope: Scope, query: AttemptQuery): Promise<P
   const tests = await scope.from('items').selectAll().where('id', 'in', testIds).execute()
   const testOf = new Map(tests.map((test) => [test.id, test]))
   const items = await Promise.all(
-    attempts.map((attempt) =>
-      presentAttempt(scope, { attempt, test: testOf.get(attempt.testId)! }),
-    ),
+    attempts.map(async (attempt) => {
+      const stored = testOf.get(attempt.testId)!
+      // Any other attempt has its deadline on record.
+      const isRunning = attempt.state === 'inProgress'
+      const test = isRunning ? await testFor(scope, stored, attempt.studentId) : stored
+      return presentAttempt(scope, { attempt, test })
+    }),
   )
   return { ...page, items }
 }

@@ -1,11 +1,10 @@
-import { attemptDeadline, GRACE_MS, isPastGrace } from '@hybrid-school/core'
+import { GRACE_MS, isPastGrace } from '@hybrid-school/core'
 import { NetworkScope } from '../../platform/db/scope'
 import { writeInSlices } from '../../platform/db/slices'
 import type { Services } from '../../platform/services'
-import { findItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
-import { attemptEndsBefore } from '../policy/deadlines'
-import { attemptWithId, held, storeAttempt } from './store'
+import { attemptEndsBefore, withDeadlines } from '../policy/deadlines'
+import { attemptWithId, deadlineOf, held, storeAttempt, testOfAttempt } from './store'
 import type { AttemptRow } from './tables'
 
 export const SWEEP_EVERY_MS = 10_000
@@ -17,7 +16,7 @@ const ATTEMPTS_PER_SEARCH = 200
  * passed, and in progress again if the teacher has since moved that deadline on.
  */
 export function asOf(now: number, attempt: AttemptRow, test: ItemRow): AttemptRow {
-  const deadlineAt = attemptDeadline(test, attempt.startedAt)
+  const deadlineAt = deadlineOf(attempt, test)
   const overdue = isPastGrace(deadlineAt, now)
   if (attempt.state === 'inProgress' && overdue) {
     const provisional = held(attempt, 'provisional')
@@ -41,10 +40,9 @@ export function asOf(now: number, attempt: AttemptRow, test: ItemRow): AttemptRo
 /** Narrows the search only; `asOf` has the last word, inside the write. */
 function findOutOfDate({ database, now }: Services) {
   const overdue = attemptEndsBefore(now() - GRACE_MS)
-  return database.queries
-    .selectFrom('attempts')
-    .innerJoin('items', 'items.id', 'attempts.testId')
+  return withDeadlines(database.queries.selectFrom('attempts'))
     .select(['attempts.id', 'attempts.networkId', 'attempts.testId'])
+    .where('retakeAllowedAt', 'is', null)
     .where(({ and, or, not, eb }) =>
       or([
         and([eb('state', '=', 'inProgress'), overdue]),
@@ -69,7 +67,7 @@ export async function sweepAttempts(services: Services, signal: AbortSignal) {
       async (scope, { id }) => {
         const [attempt] = await attemptWithId(scope, id)
         if (!attempt) return
-        const test = await findItem(scope, attempt.testId)
+        const test = await testOfAttempt(scope, attempt)
         await storeAttempt(scope, test, attempt, asOf(scope.now(), attempt, test))
       },
     )

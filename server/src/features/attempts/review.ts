@@ -42,7 +42,14 @@ export async function listForReview(scope: Scope, query: ReviewQuery): Promise<R
     .innerJoin('users', 'users.id', 'attempts.studentId')
     .select(['attempts.id', 'testId', 'studentId', 'state', 'holdReason', 'totalPercent'])
     .select(['startedAt', 'deadlineAt', 'finishedAt', 'submittedAt', 'syncedLate'])
-    .select(['decision', 'regradedAt'])
+    .select([
+      'decision',
+      'regradedAt',
+      'attemptNumber',
+      'reopenings',
+      'reopenedAt',
+      'retakeAllowedAt',
+    ])
     .select(['title', 'dueAt', 'displayName'])
     .select((eb) => eb('otherAnswers', 'is not', null).as('hasOtherAnswers'))
   const page = await readPage(rows, query, {

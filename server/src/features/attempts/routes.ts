@@ -9,14 +9,14 @@ import {
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, STUDENTS, type Routes } from '../../platform/http/routes'
-import { forgetAttempts } from '../analytics/record'
-import { notifyOfDecision } from '../notifications/notify'
 import { isStaff } from '../policy/people'
 import { decide } from './decisions'
+import { extensionRoutes } from './extensionRoutes'
 import { listAttempts } from './list'
 import { changeScores } from './overrides'
 import { SWEEP_EVERY_MS, sweepAttempts } from './provisional'
 import { reviewRoutes } from './reviewRoutes'
+import { removeAttempt } from './secondChances'
 import { loadAttempt, presentAttempt, toAttempt } from './store'
 import { saveAnswers, startAttempt, submitAttempt, type Outcome } from './studentWrites'
 import { applyLeftTestChanges } from './testChanges'
@@ -29,6 +29,7 @@ function attemptOrRefusal(scope: Scope, outcome: Outcome) {
 export const attemptRoutes: Routes = async (app) => {
   const response = { 200: Attempt }
   app.register(reviewRoutes)
+  app.register(extensionRoutes)
   app.jobs.every('attempts.sweep', SWEEP_EVERY_MS, (signal) => sweepAttempts(app.services, signal))
   app.jobs.every('attempts.testChanges', SWEEP_EVERY_MS, (signal) =>
     applyLeftTestChanges(app.services, signal),
@@ -77,12 +78,7 @@ export const attemptRoutes: Routes = async (app) => {
     '/attempts/:id',
     { config: { access: STAFF }, schema: { params: IdParams } },
     async ({ scope, params }, reply) => {
-      await scope.write(async (scope) => {
-        const { attempt, test } = await loadAttempt(scope, params.id)
-        await notifyOfDecision(scope, test, 'work_removed', [attempt.studentId])
-        await forgetAttempts(scope, [attempt])
-        await scope.deleteFrom('attempts').where('id', '=', attempt.id).execute()
-      })
+      await removeAttempt(scope, params.id)
       return reply.status(204).send()
     },
   )

@@ -1,13 +1,15 @@
-import { attemptDeadline, closingTime } from '@hybrid-school/core'
+import { closingTime, extended } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
+import { EXTENSION_COLUMNS, withDeadlines } from '../policy/deadlines'
+import { deadlineOf } from './store'
 
 const unfinishedAt = (scope: NetworkScope, test: ItemRow) =>
-  scope
-    .from('attempts')
-    .select(['studentId', 'startedAt'])
-    .where('testId', '=', test.id)
+  withDeadlines(scope.from('attempts'))
+    .select(['attempts.studentId', 'startedAt', 'reopenedAt', 'retakeAllowedAt', 'deadlineAt'])
+    .select(EXTENSION_COLUMNS)
+    .where('attempts.testId', '=', test.id)
     .where((is) => is('state', '=', 'inProgress').or('holdReason', '=', 'provisional'))
 
 const idsOf = (rows: { studentId: string }[]) => rows.map(({ studentId }) => studentId)
@@ -16,10 +18,10 @@ const idsOf = (rows: { studentId: string }[]) => rows.map(({ studentId }) => stu
 export async function tellOfClosingTime(scope: NetworkScope, before: ItemRow, after: ItemRow) {
   if (closingTime(before) === closingTime(after)) return
   const sitters = await unfinishedAt(scope, after).execute()
-  const hasTime = (test: ItemRow, startedAt: number) =>
-    (attemptDeadline(test, startedAt) ?? Infinity) > scope.now()
+  const hasTime = (test: ItemRow, sitter: (typeof sitters)[number]) =>
+    (deadlineOf(sitter, extended(test, sitter)) ?? Infinity) > scope.now()
   const withTimeOnly = (test: ItemRow, other: ItemRow) =>
-    idsOf(sitters.filter(({ startedAt }) => hasTime(test, startedAt) && !hasTime(other, startedAt)))
+    idsOf(sitters.filter((sitter) => hasTime(test, sitter) && !hasTime(other, sitter)))
   await notifyOfDecision(scope, after, 'test_stopped', withTimeOnly(before, after))
   await notifyOfDecision(scope, after, 'test_resumed', withTimeOnly(after, before))
 }

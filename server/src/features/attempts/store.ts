@@ -22,10 +22,12 @@ import { maySeeWorkOf } from '../policy/work'
 import { assertSeesStudents } from '../roster/access'
 import { longScores } from './longMarking'
 import { declinedOf } from './otherAnswers'
+import { testFor } from './studentTest'
 import type { AttemptRow } from './tables'
 
 export interface AttemptOnTest {
   attempt: AttemptRow
+  /** As it stands for the attempt's student: see `testFor`. */
   test: ItemRow
 }
 
@@ -45,13 +47,26 @@ export const attemptWithId = prepared((scope, id: string) =>
   scope.from('attempts').selectAll().where('id', '=', id),
 )
 
-export const attemptOfStudent = prepared((scope, studentId: string, testId: string) =>
+/** Oldest first. */
+export const attemptsOfStudent = prepared((scope, studentId: string, testId: string) =>
   scope
     .from('attempts')
     .selectAll()
     .where('studentId', '=', studentId)
-    .where('testId', '=', testId),
+    .where('testId', '=', testId)
+    .orderBy('attemptNumber'),
 )
+
+type Timed = Pick<AttemptRow, 'startedAt' | 'reopenedAt' | 'retakeAllowedAt' | 'deadlineAt'>
+
+/** An earlier attempt keeps its deadline: time that is given after it is for the retake. */
+export const deadlineOf = (attempt: Timed, test: TestWindow) =>
+  attempt.retakeAllowedAt === null
+    ? attemptDeadline(test, attempt.reopenedAt ?? attempt.startedAt)
+    : attempt.deadlineAt
+
+export const testOfAttempt = async (scope: NetworkScope, { testId, studentId }: AttemptRow) =>
+  testFor(scope, await findItem(scope, testId), studentId)
 
 export const privateTest = () =>
   new ApiError('forbidden', phrase('This work is on a test that a colleague has not shared.'))
@@ -59,7 +74,7 @@ export const privateTest = () =>
 export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTest> {
   const [row] = await attemptWithId(scope, id)
   const attempt = found(row, phrase('There is no such attempt.'))
-  const test = await findItem(scope, attempt.testId)
+  const test = await testOfAttempt(scope, attempt)
   if (await maySeeAttempt(scope, attempt, test)) return { attempt, test }
   await assertSeesWorkOf(scope, attempt.studentId)
   throw privateTest()
@@ -157,13 +172,17 @@ export function summarise(attempt: Summarised, test: TestWindow & { title: strin
     totalPercent,
     startedAt: toInstant(startedAt),
     deadlineAt: toInstantOrNull(
-      state === 'inProgress' ? attemptDeadline(test, startedAt) : attempt.deadlineAt,
+      state === 'inProgress' ? deadlineOf(attempt, test) : attempt.deadlineAt,
     ),
     finishedAt: toInstantOrNull(attempt.finishedAt),
     submittedAt: toInstantOrNull(attempt.submittedAt),
     syncedLate: attempt.syncedLate === 1,
     decision: attempt.decision,
     regradedAt: toInstantOrNull(attempt.regradedAt),
+    attemptNumber: attempt.attemptNumber,
+    reopenings: attempt.reopenings,
+    reopenedAt: toInstantOrNull(attempt.reopenedAt),
+    retakeAllowedAt: toInstantOrNull(attempt.retakeAllowedAt),
   }
 }
 

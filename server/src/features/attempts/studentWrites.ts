@@ -1,4 +1,5 @@
 import {
+  compareTurns,
   GRACE_MS,
   mergeAnswers,
   phrase,
@@ -7,6 +8,7 @@ import {
   type Answer,
   type AttemptStart,
   type Submission,
+  type Turn,
 } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
@@ -15,6 +17,7 @@ import { findItem } from '../items/access'
 import { questionsOf } from '../items/parsedQuestions'
 import { findReceipt } from '../items/receipts'
 import { unassignedAt } from '../items/unassigning'
+import { attemptNumberAfter } from '../policy/work'
 import { languageOf } from '../roster/networks'
 import { admitAttempt, clamp, wasDownloadedInTime, type Beginning } from './admission'
 import { checkAnswers } from './checkAnswers'
@@ -22,19 +25,20 @@ import { judge, type Times } from './judging'
 import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
 import { asOf } from './provisional'
 import {
-  attemptOfStudent,
+  attemptsOfStudent,
   isUnfinished,
   loadAttempt,
   storeAttempt,
   type AttemptOnTest,
 } from './store'
+import { testFor } from './studentTest'
 import type { AttemptRow } from './tables'
 
 // A student's writes, the same whether they come alone or from a device's queue. Each runs inside
 // a write, and throws any refusal before it changes a row, so that a batch can go on after it.
 
 /** A route names an attempt by its id; a queue, which may never have learnt that, by its test. */
-export type Target = { id: string } | { testId: string; deviceId: string }
+export type Target = { id: string } | { testId: string; deviceId: string; turn: Turn }
 
 export interface Outcome extends AttemptOnTest {
   /** Returned, not thrown, because the answers that came with it are kept. */
@@ -43,19 +47,33 @@ export interface Outcome extends AttemptOnTest {
 
 interface Opened extends AttemptOnTest {
   stored: AttemptRow | undefined
+  /** The write was made for another attempt or reopening than this, and must not change it. */
+  outOfTurn?: boolean
 }
 
 const deviceOf = (target: Target) => ('deviceId' in target ? target.deviceId : null)
 
-async function open(scope: Scope, target: { id: string } | { testId: string }, how: Beginning) {
+/** Without a `turn`, it is the attempt that the student is on, or may start. */
+async function open(
+  scope: Scope,
+  target: { id: string } | { testId: string; turn?: Turn },
+  how: Beginning,
+): Promise<Opened> {
   if ('id' in target) {
     const { attempt, test } = await loadAttempt(scope, target.id)
     return { test, stored: attempt, attempt: asOf(scope.now(), attempt, test) }
   }
-  const test = await findItem(scope, target.testId, 'test')
-  const [stored] = await attemptOfStudent(scope, scope.user.id, test.id)
-  const attempt = stored ? asOf(scope.now(), stored, test) : await admitAttempt(scope, test, how)
-  return { test, stored, attempt }
+  const test = await testFor(scope, await findItem(scope, target.testId, 'test'), scope.user.id)
+  const attempts = await attemptsOfStudent(scope, scope.user.id, test.id)
+  const latest = attempts.at(-1)
+  const { attemptNumber } = target.turn ?? { attemptNumber: attemptNumberAfter(latest) }
+  const stored = attempts.find((attempt) => attempt.attemptNumber === attemptNumber) ?? latest
+  const mayStart = !latest || (latest.retakeAllowedAt && attemptNumber > latest.attemptNumber)
+  if (!stored || mayStart) {
+    return { test, stored: undefined, attempt: await admitAttempt(scope, test, attemptNumber, how) }
+  }
+  const outOfTurn = target.turn && compareTurns(target.turn, stored) !== 0
+  return { test, stored, attempt: asOf(scope.now(), stored, test), outOfTurn }
 }
 
 const store = (scope: Scope, { test, stored }: Opened, attempt: AttemptRow) =>
@@ -73,6 +91,11 @@ function withAnswersSetAside(
 
 export const alreadySubmitted = () =>
   new ApiError('already_submitted', phrase('This test has already been submitted.'))
+
+async function refuseKeeping(scope: Scope, opened: Opened, target: Target, answers: Answer[]) {
+  const kept = withAnswersSetAside(scope, opened, target, answers)
+  return { ...(await store(scope, opened, kept)), refusal: alreadySubmitted() }
+}
 
 /** The last to arrive counts, but it may be another device's old draft, so what it replaces is kept. */
 function withAnswersMerged(
@@ -94,10 +117,14 @@ function withAnswersMerged(
   })
 }
 
-/** Gives the student's one attempt, starting it if there is none. */
-export async function startAttempt(scope: Scope, { testId, id, startedAt }: AttemptStart) {
+/** Gives the student's attempt, starting it if there is none. */
+export async function startAttempt(
+  scope: Scope,
+  { testId, id, startedAt }: AttemptStart,
+  turn?: Turn,
+) {
   const earlier = startedAt ? { startedAt: Date.parse(startedAt) } : undefined
-  const opened = await open(scope, { testId }, { id, earlier })
+  const opened = await open(scope, { testId, turn }, { id, earlier })
   return store(scope, opened, opened.attempt)
 }
 
@@ -109,6 +136,7 @@ export async function saveAnswers(
   const opened = await open(scope, target, { earlier: { startedAt: toEpochOrNull(startedAt) } })
   const { attempt, test } = opened
   checkAnswers(questionsOf(test), answers)
+  if (opened.outOfTurn) return refuseKeeping(scope, opened, target, answers)
   if (!isUnfinished(attempt)) {
     // A queue that lost its reply sends its drafts again, and they are no second device's.
     const sameDevice = attempt.deviceId !== null && attempt.deviceId === deviceOf(target)
@@ -159,9 +187,8 @@ export async function submitAttempt(
   const opened = await open(scope, target, { earlier: { startedAt } })
   const { attempt, test } = opened
   checkAnswers(questionsOf(test), submission.answers)
-  if (attempt.finishedAt !== null) {
-    const kept = withAnswersSetAside(scope, opened, target, submission.answers)
-    return { ...(await store(scope, opened, kept)), refusal: alreadySubmitted() }
+  if (attempt.finishedAt !== null || opened.outOfTurn) {
+    return refuseKeeping(scope, opened, target, submission.answers)
   }
 
   const times = await timesOf(scope, opened, submission)

@@ -1,6 +1,7 @@
 import type {
   Answer,
   AttemptState,
+  Extension,
   HoldReason,
   OtherAnswers,
   WorkDecision,
@@ -23,6 +24,14 @@ export interface AttemptRow {
   networkId: string
   testId: string
   studentId: string
+  /** From 1. A retake is a row of its own. */
+  attemptNumber: number
+  /** How often it was given back after the student had handed it in. */
+  reopenings: number
+  /** When its timer last started again. */
+  reopenedAt: number | null
+  /** Null for the one attempt, at most, that a student can be working on. */
+  retakeAllowedAt: number | null
   /** Only `graded` and `awaitingReview` count in any figure. */
   state: AttemptState
   holdReason: HoldReason | null
@@ -79,6 +88,13 @@ declare module '../../platform/db/tables' {
   interface Tables {
     testChanges: TestChangeRow
     attempts: AttemptRow
+    extensions: Pick<Extension, 'extendedTo' | 'overridesClosedAt'> & {
+      studentId: string
+      testId: string
+      networkId: string
+      extraTimeMin: number
+    }
+    allowances: { studentId: string; networkId: string; extraTimePercent: number }
     progress: ProgressRow
     devices: { studentId: string; deviceId: string; networkId: string; lastSyncAt: number }
   }

@@ -14,6 +14,8 @@ import { asOf } from './provisional'
 import { regrade, tellRegraded } from './regrade'
 import { tellOfClosingTime } from './sitters'
 import { writeChanges } from './store'
+import { testFor } from './studentTest'
+import type { AttemptRow } from './tables'
 
 // The write that edits a test only notes what its attempts need. They are then brought in line a few
 // at a time, each by the test as it is at that moment, so a kill or a further edit loses nothing.
@@ -54,6 +56,18 @@ export async function noteTestChange(scope: NetworkScope, before: ItemRow, after
   await tellOfClosingTime(scope, before, after)
 }
 
+/** Judges late or cut-off work again, by the test as it now stands for its student. */
+export async function followDeadline(scope: NetworkScope, test: ItemRow, attempt: AttemptRow) {
+  const judged =
+    attempt.holdReason === 'provisional'
+      ? asOf(scope.now(), attempt, test)
+      : await judgedAgain(scope, test, attempt)
+  if (judged === attempt) return
+  // Work that counted has at most lost its "Synced late", which is in no figure.
+  if (attempt.holdReason === null) await writeChanges(scope, attempt, judged)
+  else await storeDecided(scope, test, attempt, judged)
+}
+
 /** Brings the next few attempts in line, and tells whether there may be more. */
 async function step(scope: NetworkScope, testId: string) {
   const [change] = await changeOf(scope, testId)
@@ -77,14 +91,8 @@ async function step(scope: NetworkScope, testId: string) {
 
   await regrade(scope, test, change, attempts)
   for (const attempt of attempts) {
-    const judged =
-      attempt.holdReason === 'provisional'
-        ? asOf(scope.now(), attempt, test)
-        : await judgedAgain(scope, test, attempt)
-    if (judged === attempt) continue
-    // Work that counted has at most lost its "Synced late", which is in no figure.
-    if (attempt.holdReason === null) await writeChanges(scope, attempt, judged)
-    else await storeDecided(scope, test, attempt, judged)
+    if (!attempt.syncedLate && attempt.holdReason !== 'provisional') continue
+    await followDeadline(scope, await testFor(scope, test, attempt.studentId), attempt)
   }
   await scope
     .update('testChanges')

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  extended,
   type Home,
   type HomeItem,
   isRealTopic,
@@ -11,10 +12,12 @@ import { listed } from '../../platform/db/lists'
 import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import { slicePage } from '../analytics/slicePage'
+import { presentOwnTerms } from '../attempts/studentTest'
 import { statusAt } from '../items/status'
 import { selectAssigned } from '../policy/assigned'
-import { staysOpenUntil } from '../policy/deadlines'
+import { EXTENSION_COLUMNS, staysOpenToStudentUntil } from '../policy/deadlines'
 import { GIVEN_STATUSES } from '../policy/items'
+import { isLatestAttempt } from '../policy/work'
 
 const MISSED_TEST_STAYS_MS = 14 * DAY_MS
 
@@ -22,27 +25,36 @@ const MISSED_TEST_STAYS_MS = 14 * DAY_MS
 const DONE_ON_HOME = 10
 
 /** The least that tells pending work from finished, for every assignment that reaches the student. */
-const assignedWork = prepared((scope, studentId: string, missedSince: number) =>
+const assignedWork = prepared((scope, studentId: string, now: number, missedSince: number) =>
   selectAssigned(scope, studentId, (assignments) =>
     assignments
       .leftJoin('attempts', (on) =>
-        on.on('attempts.studentId', '=', studentId).onRef('testId', '=', 'assignments.itemId'),
+        on
+          .on('attempts.studentId', '=', studentId)
+          .onRef('attempts.testId', '=', 'assignments.itemId')
+          .on(isLatestAttempt),
+      )
+      .leftJoin('extensions', (on) =>
+        on
+          .on('extensions.studentId', '=', studentId)
+          .onRef('extensions.testId', '=', 'assignments.itemId'),
       )
       .leftJoin('progress', (on) =>
         on.on('progress.studentId', '=', studentId).onRef('classId', '=', 'assignments.itemId'),
       )
       .innerJoin('items', 'items.id', 'assignments.itemId')
-      .select(({ fn }) => [
+      .select(({ fn, eb }) => [
         'assignments.id',
         'assignments.itemId',
         fn.coalesce('attempts.submittedAt', 'progress.finishedAt').as('finishedAt'),
+        eb('retakeAllowedAt', 'is not', null).and(staysOpenToStudentUntil(now)).as('mayRetake'),
       ])
       .where('status', 'in', GIVEN_STATUSES)
       .where((is) =>
         is.or([
           is('itemType', '=', 'class'),
           is('attempts.submittedAt', 'is not', null),
-          staysOpenUntil(missedSince),
+          staysOpenToStudentUntil(missedSince),
         ]),
       ),
   ),
@@ -55,8 +67,15 @@ const detailsOf = prepared((scope, studentId: string, assignmentIds: Json<string
     .innerJoin('items', 'items.id', 'assignments.itemId')
     .leftJoin('topics', 'topics.id', 'assignments.topicId')
     .leftJoin('attempts', (on) =>
-      on.on('attempts.studentId', '=', studentId).onRef('attempts.testId', '=', 'items.id'),
+      on
+        .on('attempts.studentId', '=', studentId)
+        .onRef('attempts.testId', '=', 'items.id')
+        .on(isLatestAttempt),
     )
+    .leftJoin('extensions', (on) =>
+      on.on('extensions.studentId', '=', studentId).onRef('extensions.testId', '=', 'items.id'),
+    )
+    .leftJoin('allowances', (on) => on.on('allowances.studentId', '=', studentId))
     .leftJoin('progress', (on) =>
       on.on('progress.studentId', '=', studentId).onRef('progress.classId', '=', 'items.id'),
     )
@@ -77,6 +96,10 @@ const detailsOf = prepared((scope, studentId: string, assignmentIds: Json<string
       'attempts.state',
       'totalPercent',
       'completedBlockIds',
+      'answersReleasedAt',
+      'attemptNumber',
+      'retakeAllowedAt',
+      ...EXTENSION_COLUMNS,
     ])
     .where('assignments.id', 'in', listed(scope, assignmentIds))
     .orderBy('assignments.createdAt')
@@ -85,7 +108,12 @@ const detailsOf = prepared((scope, studentId: string, assignmentIds: Json<string
 
 type DetailRow = Awaited<ReturnType<typeof detailsOf>>[number]
 
-function toHomeItem(row: DetailRow, now: number): HomeItem {
+function toHomeItem(stored: DetailRow, now: number): HomeItem {
+  const row = extended(stored, stored)
+  const closed = statusAt(row, now) === 'closed'
+  // A retake that was not taken up in time leaves the earlier result on show.
+  const mayRetake = row.retakeAllowedAt !== null && !closed
+  const state = mayRetake ? null : row.state
   const partIds = fromJson(row.partIds)
   const completed = new Set(row.completedBlockIds && fromJson(row.completedBlockIds))
   return {
@@ -98,23 +126,25 @@ function toHomeItem(row: DetailRow, now: number): HomeItem {
     revision: row.revision,
     dueAt: toInstantOrNull(row.dueAt),
     timeLimitMin: row.timeLimitMin,
-    closed: statusAt(row, now) === 'closed',
+    closed,
     partIds,
     completedBlockIds: partIds.filter((id) => completed.has(id)),
-    attemptState: row.state,
+    attemptState: state,
     // An attempt that is held shows no marks.
-    totalPercent: row.state === 'graded' ? row.totalPercent : null,
+    totalPercent: state === 'graded' ? row.totalPercent : null,
     mediaBytes: row.mediaBytes,
+    ...presentOwnTerms(stored, row, (row.attemptNumber ?? 1) + Number(mayRetake)),
   }
 }
 
 /** The ids of the student's pending items, and of the finished ones, latest first. */
 async function sortWork(scope: Scope) {
-  const assigned = await assignedWork(scope, scope.user.id, scope.now() - MISSED_TEST_STAYS_MS)
+  const now = scope.now()
+  const assigned = await assignedWork(scope, scope.user.id, now, now - MISSED_TEST_STAYS_MS)
   const pending: string[] = []
   const finished = new Map<string, number>()
-  for (const { itemId, finishedAt } of assigned) {
-    if (finishedAt === null) pending.push(itemId)
+  for (const { itemId, finishedAt, mayRetake } of assigned) {
+    if (finishedAt === null || mayRetake) pending.push(itemId)
     else finished.set(itemId, finishedAt)
   }
   const done = [...finished]
@@ -142,7 +172,7 @@ async function readDetails(
 const inOrder = (details: Map<string, DetailRow>, itemIds: string[], now: number) =>
   itemIds.flatMap((id) => details.get(id) ?? []).map((row) => toHomeItem(row, now))
 
-const dueTime = ({ dueAt }: DetailRow) => dueAt ?? Number.MAX_SAFE_INTEGER
+const dueTime = (row: DetailRow) => extended(row, row).dueAt ?? Number.MAX_SAFE_INTEGER
 
 /** Pending work by due date, undated last, and the work that was finished last. */
 export async function workFor(scope: Scope): Promise<Omit<Home, 'live'>> {

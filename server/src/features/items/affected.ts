@@ -3,6 +3,7 @@ import { toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { assignedStudents, recipients } from '../policy/assigned'
 import { visibleStudentIds } from '../policy/people'
+import { isLatestAttempt } from '../policy/work'
 import { planGroups } from './groups'
 import type { ItemRow } from './tables'
 
@@ -34,7 +35,11 @@ async function studentsLosing(scope: Scope, itemId: string, groupIds: string[]) 
 /** Two subqueries of student ids. */
 function workOn(scope: Scope, { id, itemType }: ItemRow) {
   if (itemType === 'test') {
-    const attempts = scope.from('attempts').select('studentId').where('testId', '=', id)
+    const attempts = scope
+      .from('attempts')
+      .select('studentId')
+      .where('testId', '=', id)
+      .where(isLatestAttempt)
     return {
       working: attempts.where('state', '=', 'inProgress'),
       finished: attempts.where('state', '!=', 'inProgress'),

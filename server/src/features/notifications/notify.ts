@@ -78,4 +78,5 @@ export const notifyOfDecision = (
   item: Subject,
   kind: Extract<NotificationKind, 'essay_marked' | `test_${string}` | `work_${string}`>,
   studentIds: string[],
-) => notify(scope, { ...about(item), kind, at: null }, studentIds)
+  dueAt: number | null = null,
+) => notify(scope, { ...about(item), kind, at: dueAt }, studentIds)

@@ -1,11 +1,15 @@
-import { attemptDeadline, closingTime, MINUTE_MS } from '@hybrid-school/core'
+import { closingTime, MINUTE_MS } from '@hybrid-school/core'
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { storeExtension } from '../attempts/extensions'
+import { deadlineOf } from '../attempts/store'
+import { testFor } from '../attempts/studentTest'
 import { statusAt, statusColumn } from '../items/status'
 import { countableStudents, madeReport, maySeeSchoolTotals, reportsMade } from './analytics'
 import { assignedStudents, assignmentsOf, isAssigned } from './assigned'
 import { changeableAssignments, readableAssignments } from './assignments'
 import { maySeeAttempt, visibleAttempts } from './attempts'
-import { attemptEndsBefore, staysOpenUntil } from './deadlines'
+import { attemptEndsBefore, staysOpenUntil, withDeadlines } from './deadlines'
 import * as items from './items'
 import { attendedGroupIds, mayAttend, readMayAttend } from './live'
 import { mayUseMedia } from './media'
@@ -201,13 +205,39 @@ test('queries put deadlines where core does, to the millisecond', async () => {
     (moment, item) => statusAt(item, moment) === 'closed',
     (moment) => network.from('items').where(statusColumn(moment), '=', 'closed'),
   )
+  const given = fc.sample(
+    fc.record({
+      extendedTo: fc.constantFrom(null, now + 20 * MINUTE_MS, now + 40 * MINUTE_MS),
+      overrides: fc.boolean(),
+      extraTimeMin: fc.constantFrom(0, 7),
+    }),
+    { seed: 1, numRuns: rows.attempts.length },
+  )
+  const ownTests = new Map()
+  await network.write(async (scope) => {
+    const studentIds = [...new Set(rows.attempts.map(({ studentId }) => studentId))]
+    await scope.insertAll(
+      'allowances',
+      studentIds
+        .slice(1)
+        .map((studentId, at) => ({ studentId, extraTimePercent: [25, 100][at % 2] })),
+    )
+    for (const [at, attempt] of rows.attempts.entries()) {
+      const { overrides, ...extension } = given[at]
+      const { studentId, testId } = attempt
+      const overridesClosedAt = overrides && extension.extendedTo ? testOf(attempt).closedAt : null
+      if (at % 4)
+        await storeExtension(scope, testId, studentId, { ...extension, overridesClosedAt })
+      ownTests.set(attempt.id, await testFor(scope, testOf(attempt), studentId))
+    }
+  })
   await expectAgreement(
     'running out of time',
-    moments,
+    Array.from({ length: 51 }, (_, minutes) => now + minutes * MINUTE_MS + (minutes % 2)),
     rows.attempts,
-    (moment, attempt) => (attemptDeadline(testOf(attempt), attempt.startedAt) ?? Infinity) < moment,
+    (moment, attempt) => (deadlineOf(attempt, ownTests.get(attempt.id)) ?? Infinity) < moment,
     async (moment) => {
-      const attempts = network.from('attempts').innerJoin('items', 'items.id', 'testId')
+      const attempts = withDeadlines(network.from('attempts'))
       const ended = await attempts.select('attempts.id').where(attemptEndsBefore(moment)).execute()
       return ended.map(({ id }) => id)
     },

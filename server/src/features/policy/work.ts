@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely'
 import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import type { AttemptRow } from '../attempts/tables'
@@ -29,11 +30,24 @@ export function attemptsToReview(scope: Scope) {
 const stateOfAttempt = prepared((scope, studentId: string, testId: string) =>
   scope
     .from('attempts')
-    .select(['state', 'holdReason'])
+    .select(['state', 'holdReason', 'attemptNumber', 'retakeAllowedAt'])
     .where('studentId', '=', studentId)
-    .where('testId', '=', testId),
+    .where('testId', '=', testId)
+    .orderBy('attemptNumber', 'desc'),
 )
 
+/** The number of the attempt that a student is on or may start, given their latest. */
+export const attemptNumberAfter = (
+  latest?: Pick<AttemptRow, 'attemptNumber' | 'retakeAllowedAt'>,
+) => (latest ? latest.attemptNumber + (latest.retakeAllowedAt === null ? 0 : 1) : 1)
+
+/** For a query that has `attempts`: no later attempt of the same student and test has begun. */
+export const isLatestAttempt = sql<SqlBool>`(attempts."retakeAllowedAt" is null or not exists (
+  select 1 from attempts as later
+  where later."studentId" = attempts."studentId" and later."testId" = attempts."testId"
+    and later."attemptNumber" > attempts."attemptNumber"))`
+
+/** The caller's latest. */
 export const findOwnAttempt = async (scope: Scope, testId: string) =>
   (await stateOfAttempt(scope, scope.user.id, testId))[0]
 

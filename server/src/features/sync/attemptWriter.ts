@@ -1,4 +1,11 @@
-import { mergeAnswers, type Answer, type SyncEntry } from '@hybrid-school/core'
+import {
+  compareTurns,
+  mergeAnswers,
+  turnOf,
+  type Answer,
+  type SyncEntry,
+  type Turn,
+} from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { checkAnswers } from '../attempts/checkAnswers'
 import {
@@ -14,6 +21,7 @@ export type AttemptEntry = Extract<SyncEntry, { kind: `attempt.${string}` }>
 
 interface OpenTest {
   outcome: Outcome
+  turn: Turn
   /** Checked and answered, and yet to be stored. */
   saved?: Answer[]
   resubmitted?: Answer[]
@@ -36,11 +44,16 @@ export class AttemptWriter {
     const open = this.tests.get(entry.body.testId)
     if (!open) return this.apply(entry)
     const { attempt, test } = open.outcome
+    if (compareTurns(entry.body, open.turn) !== 0) {
+      await this.store(open)
+      return this.apply(entry)
+    }
     if (entry.kind === 'attempt.start') return { attempt, test }
 
     const { answers } = entry.body
     checkAnswers(questionsOf(test), answers)
-    const refusal = attempt.finishedAt === null ? undefined : alreadySubmitted()
+    const takesWork = attempt.finishedAt === null && compareTurns(attempt, open.turn) === 0
+    const refusal = takesWork ? undefined : alreadySubmitted()
     if (entry.kind === 'attempt.save') open.saved = mergeAnswers(open.saved ?? [], answers)
     else if (refusal) open.resubmitted = mergeAnswers(open.resubmitted ?? [], answers)
     else {
@@ -59,17 +72,18 @@ export class AttemptWriter {
 
   private async apply({ kind, body }: AttemptEntry) {
     const { scope, deviceId } = this
-    const target = { testId: body.testId, deviceId }
+    const turn = turnOf(body)
+    const target = { testId: body.testId, deviceId, turn }
     const outcome =
       kind === 'attempt.start'
-        ? await startAttempt(scope, body)
+        ? await startAttempt(scope, body, turn)
         : await (kind === 'attempt.save' ? saveAnswers : submitAttempt)(scope, target, body)
-    this.tests.set(body.testId, { outcome })
+    this.tests.set(body.testId, { outcome, turn })
     return outcome
   }
 
-  private async store({ outcome, saved, resubmitted }: OpenTest) {
-    const target = { testId: outcome.test.id, deviceId: this.deviceId }
+  private async store({ outcome, turn, saved, resubmitted }: OpenTest) {
+    const target = { testId: outcome.test.id, deviceId: this.deviceId, turn }
     if (saved) outcome = await saveAnswers(this.scope, target, { answers: saved })
     if (resubmitted) outcome = await submitAttempt(this.scope, target, { answers: resubmitted })
     return outcome

@@ -8,8 +8,9 @@ import {
 import { fromJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
+import { itemForCaller, presentOwnTerms } from '../../attempts/studentTest'
 import { isStaff } from '../../policy/people'
-import { findOwnAttempt, isKeyOpenTo } from '../../policy/work'
+import { attemptNumberAfter, findOwnAttempt, isKeyOpenTo } from '../../policy/work'
 import { summarise } from '../present'
 import { statusAt } from '../status'
 import type { ItemRow } from '../tables'
@@ -30,11 +31,14 @@ async function questionsFor(scope: Scope, test: ItemRow): Promise<ShownQuestion[
 }
 
 /** The only way in which a test's questions leave the server for a student. */
-export async function presentTest(scope: Scope, test: ItemRow): Promise<Test> {
+export async function presentTest(scope: Scope, stored: ItemRow): Promise<Test> {
+  const test = await itemForCaller(scope, stored)
+  const attempt = isStaff(scope.user) ? undefined : await findOwnAttempt(scope, test.id)
   const questions = await questionsFor(scope, test)
   const summary = await summarise(scope, test)
   return {
     ...summary,
+    ...presentOwnTerms(stored, test, attemptNumberAfter(attempt)),
     sourceTestId: test.sourceId,
     questions,
     passages: questions.length > 0 || isStaff(scope.user) ? fromJson(test.passages) : [],

@@ -3,17 +3,23 @@ import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import { STAFF, type Routes } from '../../../platform/http/routes'
 import { readDevices } from '../../analytics/testWork'
+import { studentsWithLeave } from '../../attempts/withLeave'
 import { assignedStudents } from '../../policy/assigned'
 import { visibleStudentIds } from '../../policy/people'
 import { loadOwnItem } from '../access'
+import type { ItemRow } from '../tables'
 import { presentTest } from './present'
 
 /** Those who opened or started the test, and whose own submission has not arrived. */
-async function unsyncedStudents(scope: Scope, testId: string): Promise<UnsyncedStudents> {
+async function unsyncedStudents(scope: Scope, test: ItemRow): Promise<UnsyncedStudents> {
+  const testId = test.id
   const opened = scope.from('receipts').select('studentId').where('itemId', '=', testId)
   const rows = await assignedStudents(scope, testId)
     .leftJoin('attempts', (on) =>
-      on.onRef('attempts.studentId', '=', 'users.id').on('attempts.testId', '=', testId),
+      on
+        .onRef('attempts.studentId', '=', 'users.id')
+        .on('attempts.testId', '=', testId)
+        .on('attempts.retakeAllowedAt', 'is', null),
     )
     .where((is) =>
       is.or([
@@ -36,6 +42,7 @@ async function unsyncedStudents(scope: Scope, testId: string): Promise<UnsyncedS
     testId,
   )
   return {
+    open: await studentsWithLeave(scope, test),
     total: rows.length,
     students: rows
       .filter(({ visible }) => visible)
@@ -75,7 +82,7 @@ export const releaseRoutes: Routes = async (app) => {
     '/tests/:id/unsynced',
     { config, schema: { params: IdParams, response: { 200: UnsyncedStudents } } },
     async ({ scope, params }) =>
-      unsyncedStudents(scope, (await loadOwnItem(scope, params.id, 'test')).id),
+      unsyncedStudents(scope, await loadOwnItem(scope, params.id, 'test')),
   )
 
   app.post(

@@ -135,6 +135,7 @@ export async function startVariedNetwork(seed: number) {
           testId: test.id,
           studentId: id,
           startedAt: inMinutes(pick([0, 10])),
+          reopenedAt: id.endsWith('1') ? inMinutes(20) : null,
         })),
       ),
     ),

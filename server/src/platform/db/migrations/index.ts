@@ -16,6 +16,7 @@ import { endedTokens } from './0012-ended-tokens'
 import { joinedAt } from './0014-joined-at'
 import { jobWaits } from './0016-job-waits'
 import { passages } from './0017-passages'
+import { extensions } from './0021-extensions'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '0014-joined-at': joinedAt,
   '0016-job-waits': jobWaits,
   '0017-passages': passages,
+  '0021-extensions': extensions,
 }
