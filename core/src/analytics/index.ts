@@ -1,3 +1,4 @@
+export * from './earlier'
 export * from './itemSchemas'
 export * from './questionStatistics'
 export * from './reportSchemas'

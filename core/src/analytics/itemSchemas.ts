@@ -5,7 +5,7 @@ import { QuestionKind } from '../questions'
 import { ListedStudent, StudentName, TestStatus, TestWork } from './schemas'
 
 /** The query of the three routes below. */
-export const ItemAnalysisQuery = z.object({ groupId: Id.optional() })
+export const ItemAnalysisQuery = z.object({ groupId: Id.optional(), termId: Id.optional() })
 export type ItemAnalysisQuery = z.infer<typeof ItemAnalysisQuery>
 
 /** Shares are fractions of all the attempts. Null is "not available". */

@@ -21,6 +21,10 @@ export const AnalyticsFilter = z.object({
   /** Both ends are included. A date with no time is that whole day in the network's time zone. */
   from: PeriodEdge.optional(),
   to: PeriodEdge.optional(),
+  /** A period by name, in place of `from` and `to`. */
+  termId: Id.optional(),
+  /** Another term, whose figures are set beside these. */
+  compareTermId: Id.optional(),
 })
 export type AnalyticsFilter = z.infer<typeof AnalyticsFilter>
 
@@ -93,6 +97,8 @@ export const Analytics = Summary.extend({
   comparison: z.array(ComparisonRow),
   /** In many students' view of one test, while essays wait: the figures of the test's analysis. */
   graded: z.object({ attempts: z.int(), averagePercent: z.number().nullable() }).optional(),
+  /** With `compareTermId`. A group is compared with the one that it was then, which `name` names. */
+  earlier: Summary.extend({ term: z.string(), name: z.string() }).optional(),
 })
 export type Analytics = z.infer<typeof Analytics>
 

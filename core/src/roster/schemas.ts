@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Email, Id, optionalText, PageQuery, requiredText } from '../common'
+import { Email, Id, Instant, optionalText, PageQuery, requiredText } from '../common'
 import { t } from '../messages'
 
 export const Role = z.enum(['student', 'teacher', 'admin'])
@@ -30,6 +30,10 @@ export const Group = z.object({
   gradeLevel: z.string(),
   teacherIds: z.array(Id),
   studentIds: z.array(Id),
+  /** Those of its teachers and students who are deactivated. */
+  inactiveIds: z.array(Id),
+  /** An archived group has no students and takes no work. Its teachers can still read its results. */
+  archivedAt: Instant.nullable(),
 })
 export type Group = z.infer<typeof Group>
 
@@ -75,7 +79,12 @@ export type Enrolment = z.infer<typeof Enrolment>
 export const SchoolQuery = PageQuery.extend({ q: optionalText(200).optional() })
 export type SchoolQuery = z.infer<typeof SchoolQuery>
 
-export const GroupQuery = SchoolQuery.extend({ schoolId: Id.optional(), userId: Id.optional() })
+export const GroupQuery = SchoolQuery.extend({
+  schoolId: Id.optional(),
+  userId: Id.optional(),
+  /** Lists the archived groups in place of the others. */
+  archived: z.stringbool().optional(),
+})
 export type GroupQuery = z.infer<typeof GroupQuery>
 
 export const UserQuery = SchoolQuery.extend({

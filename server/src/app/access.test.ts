@@ -7,14 +7,15 @@ import { startTestServer } from '../testing/testServer'
 // A new route that is in none of these lists is held to be for staff only.
 const PUBLIC =
   /^(GET \/(health|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify))$/
-const ADMINS_ONLY = /\/roster\/|sign-in-codes|^(POST|PATCH|DELETE) \/(schools|users|groups|network)/
+const ADMINS_ONLY =
+  /\/roster\/|sign-in-codes|^(POST|PATCH|DELETE) \/(schools|users|groups|network|terms)/
 const STUDENTS_ONLY =
   /^(GET \/home(\/done)?|POST \/(sync|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [
   /\/auth\/|\/reports|\/media\/|\/analytics\/:scope/,
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,
   /^PATCH \/attempts\/:id$/,
-  /^GET \/network$/,
+  /^GET \/(network|terms(\/:id)?)$/,
   /\/notifications|^GET \/(ws|live-sessions(\/:id(\/chat|\/stream)?)?)$/,
 ]
 const ANSWERED_BY_ENTRY = /^POST \/sync$/

@@ -30,6 +30,14 @@ export interface SampleRequest {
 export const fillPath = (path: string, params: Record<string, string>) =>
   path.replace(/:(\w+)/g, (_, name: string) => params[name]!)
 
+let termsMade = 0
+
+/** A day of its own in the next century, as terms may not overlap. */
+function newTerm() {
+  const day = new Date(Date.UTC(2100, 0, ++termsMade)).toISOString().slice(0, 10)
+  return { name: day, from: day, to: day }
+}
+
 type Member = Pick<TestUser, 'id' | 'token' | 'get' | 'post' | 'patch'>
 type Cast<Person> = Record<Role, Person> & { group: { id: string } }
 
@@ -71,6 +79,7 @@ export async function sampleRequests<Person extends Member>(
     schools: schoolId,
     users: student.id,
     groups: group.id,
+    terms: (await cast.admin.post('/terms', newTerm())).id,
     classes: classId,
     tests: testId,
     assignments: (await teacher.get(`/assignments?itemId=${classId}`)).items[0].id,
@@ -90,6 +99,7 @@ export async function sampleRequests<Person extends Member>(
     'POST /auth/verify': { email: newAddress(), code: '123456' },
     'PATCH /network': { timeZone: 'UTC', language: 'en' },
     'POST /network/defaults': { timeZone: 'UTC', language: 'en' },
+    'POST /terms': newTerm(),
     'POST /schools': { name: newName() },
     'POST /users': { email: newAddress(), displayName: 'New', role: 'student', schoolId },
     'POST /groups': { name: newName(), gradeLevel: '8', schoolId },

@@ -9,7 +9,7 @@ import type { Scope } from '../../platform/db/scope'
 import { weakTopicsOf } from './difficulty'
 import { eachStanding } from './results'
 import { slicePage } from './slicePage'
-import { readRankedNames, studentsIn, type View } from './view'
+import { readRankedNames, type View } from './view'
 import { addWhereabouts } from './whereabouts'
 
 /** The students whose averages make up a view's, overall or on its topic. */
@@ -18,7 +18,7 @@ export async function readAssessed(
   view: View,
   query: AssessedQuery,
 ): Promise<AssessedPage> {
-  const { names, rankOf } = await readRankedNames(scope, studentsIn(scope, view))
+  const { names, rankOf } = await readRankedNames(scope, view)
   const { topicKey } = view.filter
   const rows: { rank: number; average: number; topicsBelow: number }[] = []
   let unnamed = 0
@@ -39,7 +39,7 @@ export async function readAssessed(
     topicsBelow,
   }))
   return {
-    items: await addWhereabouts(scope, view.scope, students),
+    items: await addWhereabouts(scope, view, students),
     nextCursor,
     total: rows.length,
     unnamed,

@@ -76,7 +76,7 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
   const questionOf = new Map(fromJson(item.questions).map((question) => [question.id, question]))
   const students = audienceWithin(scope, view)
   const studentIds = students.select('users.id')
-  const names = await readNames(scope, students)
+  const names = await readNames(scope, students, view)
   const { lastSyncOf, hasDownloaded } = await readDevices(scope, studentIds, item.id)
   const rows = await scope
     .from('progress')

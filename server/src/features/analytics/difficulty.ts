@@ -37,7 +37,7 @@ interface Flag {
  * The flags of the others are counted in `unnamed`.
  */
 async function eachFlagged(scope: Scope, view: View, visit: (flags: Flag[]) => void) {
-  const { names, rankOf } = await readRankedNames(scope, studentsIn(scope, view))
+  const { names, rankOf } = await readRankedNames(scope, view)
   const { topicKey } = view.filter
   let unnamed = 0
   await eachStanding(scope, view, (standing, studentId) => {
@@ -78,7 +78,7 @@ export async function readDifficulty(
   })
   const { items, nextCursor } = slicePage(lowest.inOrder(), page, total)
   const rows = items.map(describer(names, nameOf))
-  return { items: await addWhereabouts(scope, view.scope, rows), nextCursor, total, unnamed }
+  return { items: await addWhereabouts(scope, view, rows), nextCursor, total, unnamed }
 }
 
 /** Up to `count` students, those with the most topics below the threshold first. */
@@ -96,14 +96,14 @@ export async function readNeediest(scope: Scope, view: View, count: number) {
   })
   const describe = describer(names, nameOf)
   const listed = neediest.inOrder().map((flags) => flags.map(describe))
-  await addWhereabouts(scope, view.scope, listed.flat())
+  await addWhereabouts(scope, view, listed.flat())
   return { named, listed }
 }
 
 export type Neediest = Awaited<ReturnType<typeof readNeediest>>
 
 export async function readHeatMap(scope: Scope, view: View): Promise<HeatMap> {
-  const names = await readNames(scope, studentsIn(scope, view))
+  const names = await readNames(scope, studentsIn(scope, view), view)
   const standings = await readStandings(scope, studentIdsIn(scope, view), view.filter)
   const topicName = await readTopicNames(scope)
   const { topics } = summarize(tallyOf(standings.values()), view.students, topicName)

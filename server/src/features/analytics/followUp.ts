@@ -12,9 +12,10 @@ import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { readWithdrawable } from '../assignments/withdraw'
 import { findItem } from '../items/access'
+import { onlyNamed } from '../policy/analytics'
 import { recipients } from '../policy/assigned'
 import { readNameable } from '../policy/items'
-import { onlyVisible, type Students } from '../policy/people'
+import type { Students } from '../policy/people'
 import { testsWithResults } from './filterChoices'
 import { keyOf, topicKeyOf } from './keys'
 import { readStandIns } from './nameable'
@@ -23,8 +24,8 @@ import { slicePage } from './slicePage'
 import { ALL_TIME, readNames, studentsIn, type View } from './view'
 
 /** Narrows `students` to those who were sent one of these assignments. */
-function sentTo(scope: Scope, students: Students, assignmentIds: string[]) {
-  const [inGroups, byName] = recipients(scope)
+function sentTo(scope: Scope, view: View, students: Students, assignmentIds: string[]) {
+  const [inGroups, byName] = recipients(scope, view.at)
   const sent = inGroups
     .where('assignments.id', 'in', assignmentIds)
     .union(byName.where('assignments.id', 'in', assignmentIds))
@@ -53,7 +54,7 @@ async function readSubjectTopicKeys(scope: Scope, view: View) {
 async function readAssignments(scope: Scope, students: Students, view: View) {
   const { filter } = view
   const studentIds = students.select('users.id')
-  const [inGroups, byName] = recipients(scope)
+  const [inGroups, byName] = recipients(scope, view.at)
   const reaching = inGroups
     .where('groupMembers.userId', 'in', studentIds)
     .where('assignments.reason', '=', 'remedial')
@@ -159,30 +160,32 @@ export async function readFollowUps(
   view: View,
   page: PageQuery,
 ): Promise<FollowUpPage> {
-  const students = onlyVisible(scope, studentsIn(scope, view))
+  const students = onlyNamed(scope, studentsIn(scope, view), view.at)
   const { items, nextCursor } = slicePage(await readAssignments(scope, students, view), page)
   if (items.length === 0) return { items: [], nextCursor }
   const assignmentIds = items.map(({ id }) => id)
-  const everyone = sentTo(scope, students, assignmentIds).select('users.id')
+  const everyone = sentTo(scope, view, students, assignmentIds).select('users.id')
   const resultsOf = await readResults(scope, everyone)
   const itemIds = items.map(({ itemId }) => itemId)
   const nameable = await readNameable(scope, itemIds)
   const standIn = await readStandIns(scope, itemIds, nameable)
   const mayWithdraw = await readWithdrawable(scope, assignmentIds)
   const { subjectKey } = view.filter
+  // A finished term's report stands, whatever is done after it.
+  const until = view.term ? view.filter.to : Infinity
 
   async function follow(work: Remedial): Promise<FollowUp> {
-    const sent = sentTo(scope, students, [work.id])
+    const sent = sentTo(scope, view, students, [work.id])
     const finishTimes = await readFinishTimes(scope, work, sent)
-    const rows = (await readNames(scope, sent)).map((student) => {
+    const rows = (await readNames(scope, sent, view)).map((student) => {
       const results = (resultsOf.get(student.studentId) ?? []).filter(
-        ([, subject]) => !subjectKey || subject === subjectKey,
+        ([at, subject]) => at <= until && (!subjectKey || subject === subjectKey),
       )
       const finishedAt = finishTimes.get(student.studentId)
       const earlier = results.filter(([at]) => at <= work.createdAt)
       const later = results.filter(([at]) => at > work.createdAt && at >= (finishedAt ?? 0))
       const [before, after] = [averageOn(work.topicKeys, earlier), averageOn(work.topicKeys, later)]
-      return { student, finished: finishedAt !== undefined, before, after }
+      return { student, finished: finishedAt !== undefined && finishedAt <= until, before, after }
     })
     const finishers = rows.filter(({ finished }) => finished)
     const others = rows.filter(({ finished }) => !finished)

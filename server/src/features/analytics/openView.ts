@@ -1,30 +1,38 @@
-import { phrase, type AnalyticsParams, type Phrase, type TopicFilter } from '@hybrid-school/core'
+import {
+  phrase,
+  type AnalyticsParams,
+  type ItemAnalysisQuery,
+  type ItemType,
+  type Phrase,
+  type TopicFilter,
+} from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { maySeeNetworkTotals, maySeeSchoolTotals, maySeeTotals } from '../policy/analytics'
 import { readNetwork } from '../roster/networks'
-import { assertSeesStudents, assertTeachesGroups } from '../roster/access'
+import { assertSeesGroups, assertSeesStudents } from '../roster/access'
+import { findTerm } from '../roster/terms'
 import { startOfDay } from './calendar'
 import { keyOf } from './keys'
 import { assertNameable, loadAnalysable } from './nameable'
 import { rollUp } from './rollUp'
-import { countStudents, isWide, studentsIn, type View } from './view'
+import { countCovered, isWide, type Cover, type ItemView, type Period, type View } from './view'
 
 const forbid = (message: Phrase) => new ApiError('forbidden', message)
 
 /** Refuses a scope that the caller may not open, and otherwise gives its name. */
-export async function checkCoverage(scope: Scope, { scope: kind, scopeId }: AnalyticsParams) {
+export async function checkCoverage(scope: Scope, { scope: kind, scopeId, at }: Cover) {
   const { user: caller } = scope
   if (kind !== 'student' && !maySeeTotals(caller))
     throw forbid(phrase('You can see only your own results.'))
   switch (kind) {
     case 'student': {
-      await assertSeesStudents(scope, [scopeId])
+      await assertSeesStudents(scope, [scopeId], at)
       const user = scope.from('users').select('displayName').where('id', '=', scopeId)
       return found(await user.executeTakeFirst(), phrase('There is no such student.')).displayName
     }
     case 'group': {
-      await assertTeachesGroups(scope, [scopeId])
+      await assertSeesGroups(scope, [scopeId])
       const group = scope.from('groups').select('name').where('id', '=', scopeId)
       return found(await group.executeTakeFirst(), phrase('There is no such group.')).name
     }
@@ -64,24 +72,101 @@ function periodOf({ from, to }: TopicFilter, timeZone: string) {
   return period
 }
 
+const groupRow = (scope: Scope, id: string) =>
+  scope
+    .from('groups')
+    .select(['id', 'name', 'archivedAt', 'previousId'])
+    .where('id', '=', id)
+    .executeTakeFirst()
+
+/** The period of a view, and the moment whose roster it covers: the end of the period, once that is past. */
+async function timeOf(scope: Scope, params: AnalyticsParams, asked: TopicFilter) {
+  if (asked.termId && (asked.from || asked.to)) {
+    throw new ApiError('invalid_request', phrase('Give a term or dates, not both.'), {
+      field: 'termId',
+    })
+  }
+  const { timeZone } = await readNetwork(scope)
+  const term = asked.termId ? await findTerm(scope, asked.termId) : undefined
+  const { from, to }: Period = term?.period ?? periodOf(asked, timeZone)
+  // An archived group is shown as it was at its end, without what its students have done since.
+  const archivedAt = params.scope === 'group' && (await groupRow(scope, params.scopeId))?.archivedAt
+  const period = { from, to: archivedAt && archivedAt > from ? Math.min(to, archivedAt - 1) : to }
+  return { timeZone, term, period, at: period.to < scope.now() ? period.to : undefined }
+}
+
+type Time = Awaited<ReturnType<typeof timeOf>>
+
+async function viewOf(
+  scope: Scope,
+  params: AnalyticsParams,
+  name: string,
+  asked: TopicFilter,
+  time: Time,
+): Promise<View> {
+  const { subject, testId, from, to, topic } = asked
+  const { timeZone, term, period, at } = time
+  const cover = { ...params, at }
+  return {
+    ...cover,
+    name,
+    students: await countCovered(scope, cover),
+    term: term && { id: term.id, name: term.name },
+    filter: {
+      testId: params.scope === 'test' ? params.scopeId : testId,
+      subjectKey: subject ? keyOf(subject) : undefined,
+      topicKey: topic ? keyOf(topic) : undefined,
+      timeZone,
+      ...period,
+    },
+    asked: { subject, testId, from: term?.from ?? from, to: term?.to ?? to, topic },
+  }
+}
+
+/** The group that this one was at a moment, before it went up. */
+async function groupThen(scope: Scope, id: string, at: number) {
+  let group = (await groupRow(scope, id))!
+  for (;;) {
+    const previous = group.previousId ? await groupRow(scope, group.previousId) : undefined
+    if (!previous?.archivedAt || previous.archivedAt <= at) return group
+    group = previous
+  }
+}
+
+/** Only its totals are shown, so it needs no access of its own. */
+async function viewInTerm(scope: Scope, view: View, termId: string) {
+  const { period } = await findTerm(scope, termId)
+  const group = view.scope === 'group' ? await groupThen(scope, view.scopeId, period.to) : undefined
+  const params = { scope: view.scope, scopeId: group?.id ?? view.scopeId }
+  const asked = { subject: view.asked.subject, testId: view.asked.testId, termId }
+  return viewOf(scope, params, group?.name ?? view.name, asked, await timeOf(scope, params, asked))
+}
+
 /** Checks access and the filter, and makes sure that the view will hold every result so far. */
 export async function openView(
   scope: Scope,
   { scope: kind, scopeId }: AnalyticsParams,
-  { subject, testId, from, to, topic }: TopicFilter = {},
+  asked: TopicFilter = {},
 ): Promise<View> {
   const params = { scope: kind, scopeId }
-  const name = await checkCoverage(scope, params)
-  if (testId) await assertNameable(scope, testId, 'test')
-  const { timeZone } = await readNetwork(scope)
-  const filter = {
-    testId: kind === 'test' ? scopeId : testId,
-    subjectKey: subject ? keyOf(subject) : undefined,
-    topicKey: topic ? keyOf(topic) : undefined,
-    timeZone,
-    ...periodOf({ from, to }, timeZone),
-  }
+  const time = await timeOf(scope, params, asked)
+  const name = await checkCoverage(scope, { ...params, at: time.at })
+  if (asked.testId) await assertNameable(scope, asked.testId, 'test')
   if (isWide(params)) await rollUp(scope)
-  const students = await countStudents(studentsIn(scope, params))
-  return { ...params, name, students, filter, asked: { subject, testId, from, to, topic } }
+  const view = await viewOf(scope, params, name, asked, time)
+  if (asked.compareTermId) view.earlier = await viewInTerm(scope, view, asked.compareTermId)
+  return view
+}
+
+export async function openItemView(
+  scope: Scope,
+  type: ItemType,
+  itemId: string,
+  { groupId, termId }: ItemAnalysisQuery,
+): Promise<ItemView> {
+  await loadAnalysable(scope, itemId, type)
+  if (groupId) await assertSeesGroups(scope, [groupId])
+  const params = { scope: groupId ? 'group' : 'test', scopeId: groupId ?? itemId } as const
+  const { period, at } = await timeOf(scope, params, { termId })
+  return { itemId, period, at, within: groupId ? { ...params, at } : undefined }
 }

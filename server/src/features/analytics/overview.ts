@@ -12,13 +12,16 @@ import {
   type Sums,
   type Tally,
 } from '@hybrid-school/core'
+import { toJson } from '../../platform/db/columns'
+import { listed } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
-import { activeStudents, taughtGroupIds } from '../policy/people'
+import { taughtGroupIds } from '../policy/people'
+import { enrolmentsAt, rollAt, studentsAt } from '../roster/history'
 import { readTopicNames } from './keys'
 import { eachStanding, eachStandingBySchool, eachStandingOf } from './results'
-import { NO_SCHOOL, readSchoolTallies, tallyFor } from './rollUp'
+import { readSchoolTallies, tallyFor } from './rollUp'
 import { readTestAnalysis } from './testAnalysis'
-import { isFiltered, isWide, itemViewOf, type View } from './view'
+import { isFiltered, isWide, itemViewOf, NO_SCHOOL, termIdOf, type View } from './view'
 import { readSchoolOf } from './whereabouts'
 
 /** Whether the schools' stored tallies answer a view, so that no result need be read. */
@@ -27,18 +30,22 @@ export const isRolledUp = (view: View) => isWide(view) && !isFiltered(view)
 /** A network's tallies by school; for any other scope, a single one. */
 async function readTallies(scope: Scope, view: View) {
   if (isRolledUp(view)) {
-    return readSchoolTallies(scope, view.scope === 'school' ? [view.scopeId] : undefined)
+    return readSchoolTallies(
+      scope,
+      termIdOf(view),
+      view.scope === 'school' ? [view.scopeId] : undefined,
+    )
   }
   const tallies = new Map<string, Tally>()
   if (view.scope === 'network' && !view.filter.testId) {
-    await eachStandingBySchool(scope, view.filter, (schoolId) => {
+    await eachStandingBySchool(scope, view, (schoolId) => {
       const tally = tallyFor(tallies, schoolId)
       return (standing) => countStudent(tally, standing)
     })
     return tallies
   }
   const students =
-    view.scope === 'network' ? await activeStudents(scope).select(['id', 'schoolId']).execute() : []
+    view.scope === 'network' ? await rollAt(scope, view.at).selectAll().execute() : []
   const schoolOf = new Map(students.map(({ id, schoolId }) => [id, schoolId]))
   await eachStanding(scope, view, (standing, studentId) =>
     countStudent(tallyFor(tallies, schoolOf.get(studentId) ?? NO_SCHOOL), standing),
@@ -46,9 +53,9 @@ async function readTallies(scope: Scope, view: View) {
   return tallies
 }
 
-async function compareSchools(scope: Scope, tallies: Map<string, Tally>) {
+async function compareSchools(scope: Scope, { at }: View, tallies: Map<string, Tally>) {
   const schools = await scope.from('schools').select(['id', 'name']).orderBy('sortKey').execute()
-  const counts = await activeStudents(scope)
+  const counts = await rollAt(scope, at)
     .select(({ fn }) => ['schoolId', fn.countAll<number>().as('students')])
     .groupBy('schoolId')
     .execute()
@@ -61,15 +68,24 @@ async function compareSchools(scope: Scope, tallies: Map<string, Tally>) {
 }
 
 async function compareGroups(scope: Scope, view: View) {
-  const inSchool = scope.from('groups').where('groups.schoolId', '=', view.scopeId)
+  const { at } = view
+  const inSchool = scope
+    .from('groups')
+    .where('groups.schoolId', '=', view.scopeId)
+    .where((is) =>
+      is('archivedAt', 'is', null).or('archivedAt', '>', at ?? Number.MAX_SAFE_INTEGER),
+    )
   const groups = await inSchool.select(['id', 'name']).orderBy('sortKey').execute()
   const taught = await taughtGroupIds(scope).where('groups.schoolId', '=', view.scopeId).execute()
-  const members = inSchool
-    .innerJoin('groupMembers', 'groupMembers.groupId', 'groups.id')
-    .innerJoin('users', 'users.id', 'groupMembers.userId')
-    .where('users.role', '=', 'student')
-    .where('users.active', '=', 1)
-  const memberIds = members.select('users.id')
+  const members = enrolmentsAt(scope, at)
+    .where('groupMembers.groupId', 'in', inSchool.select('groups.id'))
+    .where(({ exists, ref }) =>
+      exists(
+        studentsAt(scope, at).select('users.id').where('users.id', '=', ref('groupMembers.userId')),
+      ),
+    )
+  const enrolled = await members.select('groupMembers.groupId').execute()
+  const memberIds = listed(scope, toJson([...new Set(enrolled.map(({ userId }) => userId))]))
 
   const sumsOf = new Map<string, Sums>()
   if (isFiltered(view)) {
@@ -78,15 +94,16 @@ async function compareGroups(scope: Scope, view: View) {
     )
   } else {
     const tallied = await scope
-      .from('talliedStudents')
+      .from('studentTallies')
       .select(['studentId', 'assessed', 'averages', 'inDifficulty'])
+      .where('termId', '=', termIdOf(view))
       .where('studentId', 'in', memberIds)
       .execute()
     for (const { studentId, ...sums } of tallied) sumsOf.set(studentId, sums)
   }
 
   const totals = new Map(groups.map(({ id }) => [id, { students: 0, sums: emptySums() }]))
-  for (const { id, groupId } of await memberIds.select('groupMembers.groupId').execute()) {
+  for (const { userId: id, groupId } of enrolled) {
     const total = totals.get(groupId)
     if (!total) continue
     total.students += 1
@@ -114,11 +131,18 @@ async function readGraded(scope: Scope, view: View) {
   return { attempts, averagePercent }
 }
 
+async function readEarlier(scope: Scope, { earlier }: View): Promise<Analytics['earlier']> {
+  if (!earlier?.term) return undefined
+  const tally = mergeTallies((await readTallies(scope, earlier)).values())
+  const summary = summarize(tally, earlier.students, await readTopicNames(scope))
+  return { term: earlier.term.name, name: earlier.name, ...summary }
+}
+
 export async function readOverview(scope: Scope, view: View): Promise<Analytics> {
   const tallies = await readTallies(scope, view)
   const comparison =
     view.scope === 'network'
-      ? await compareSchools(scope, tallies)
+      ? await compareSchools(scope, view, tallies)
       : view.scope === 'school'
         ? await compareGroups(scope, view)
         : []
@@ -134,6 +158,10 @@ export async function readOverview(scope: Scope, view: View): Promise<Analytics>
     school: await readSchoolOf(scope, view),
     ...summary,
     graded: summary.waitingEssays > 0 ? await readGraded(scope, view) : undefined,
-    comparison: comparison.sort(byNeed),
+    // A school or group that had no students by then may have been made since.
+    comparison: comparison
+      .filter(({ students }) => students > 0 || !view.term || view.at === undefined)
+      .sort(byNeed),
+    earlier: await readEarlier(scope, view),
   }
 }

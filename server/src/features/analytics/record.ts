@@ -132,11 +132,11 @@ export async function forgetAttempts(scope: NetworkScope, attempts: AttemptRow[]
 export const recordRosterChange = (scope: NetworkScope, userIds: string[]) =>
   markStale(scope, userIds)
 
-/** Call in the write that changed the network's time zone, which moves results between months. */
-export const recordTimeZoneChange = (scope: NetworkScope) =>
+/** Call in the write that changed the time zone or a term's dates, which moves results between months and terms. */
+export const recordCalendarChange = (scope: NetworkScope) =>
   scope.acrossNetworks
     .insertInto('staleStudents')
     .columns(['networkId', 'studentId'])
-    .expression(scope.from('talliedStudents').select(['networkId', 'studentId']))
+    .expression(scope.from('users').select(['networkId', 'id']))
     .onConflict((conflict) => conflict.doNothing())
     .execute()

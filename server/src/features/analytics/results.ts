@@ -1,12 +1,15 @@
 import { standingOf, type Standing, type TestResult } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
+import { rollAt } from '../roster/history'
 import { monthsIn } from './calendar'
 import { unpackResults } from './packedResults'
 import {
   isWide,
   isWithin,
+  NO_SCHOOL,
   studentIdsIn,
+  termIdOf,
   type ResultFilter,
   type StudentIds,
   type View,
@@ -49,8 +52,11 @@ export async function readStandings(
 
 type Visit = (standing: Standing, studentId: string) => void
 
-const tallied = (scope: NetworkScope) =>
-  scope.from('talliedStudents').select(['studentId', 'results'])
+const tallied = (scope: NetworkScope, view: View) =>
+  scope.from('studentTallies').select(['studentId', 'results']).where('termId', '=', termIdOf(view))
+
+/** The roll-up knows who was where today and at the end of each term, but at no other moment. */
+const isTalliedRoll = ({ at, term }: View) => at === undefined || term !== undefined
 
 /** The roll-up keeps a student's results in one row, which is many times quicker to read. */
 async function eachTallied(query: ReturnType<typeof tallied>, filter: ResultFilter, visit: Visit) {
@@ -62,24 +68,41 @@ async function eachTallied(query: ReturnType<typeof tallied>, filter: ResultFilt
 /** Visits each of these students who has results that the view may count. */
 export async function eachStandingOf(scope: Scope, view: View, ids: StudentIds, visit: Visit) {
   const { filter } = view
-  if (isWide(view) && !filter.testId) {
-    return eachTallied(tallied(scope).where('studentId', 'in', ids), filter, visit)
+  if (!isWide(view) || filter.testId) {
+    return (await readStandings(scope, ids, filter)).forEach(visit)
   }
-  return (await readStandings(scope, ids, filter)).forEach(visit)
+  await eachTallied(tallied(scope, view).where('studentId', 'in', ids), filter, visit)
+  if (isTalliedRoll(view)) return
+  const leftSince = scope
+    .from('users')
+    .select('users.id')
+    .where('users.id', 'in', ids)
+    .where((is) => is('users.active', '=', 0).or('users.role', '!=', 'student'))
+  return (await readStandings(scope, leftSince, filter)).forEach(visit)
 }
 
 /** Visits a network's students a school at a time, so that it is never all in memory. */
 export async function eachStandingBySchool(
   scope: Scope,
-  filter: ResultFilter,
+  view: View,
   visitorOf: (schoolId: string) => Visit,
 ) {
-  for (const { schoolId } of await scope.from('schoolTallies').select('schoolId').execute()) {
-    await eachTallied(tallied(scope).where('schoolId', '=', schoolId), filter, visitorOf(schoolId))
+  const roll = rollAt(scope, view.at)
+  for (const school of await roll.select('schoolId').distinct().execute()) {
+    const schoolId = school.schoolId ?? NO_SCHOOL
+    const visit = visitorOf(schoolId)
+    await (isTalliedRoll(view)
+      ? eachTallied(tallied(scope, view).where('schoolId', '=', schoolId), view.filter, visit)
+      : eachStandingOf(
+          scope,
+          view,
+          studentIdsIn(scope, { scope: 'school', scopeId: schoolId, at: view.at }),
+          visit,
+        ))
   }
 }
 
 export const eachStanding = (scope: Scope, view: View, visit: Visit) =>
   view.scope === 'network' && !view.filter.testId
-    ? eachStandingBySchool(scope, view.filter, () => visit)
+    ? eachStandingBySchool(scope, view, () => visit)
     : eachStandingOf(scope, view, studentIdsIn(scope, view), visit)

@@ -5,20 +5,21 @@ import {
   overallSums,
   standingOf,
   type Tally,
+  type TestResult,
 } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
 import { NetworkScope, type NewRow } from '../../platform/db/scope'
 import type { Services } from '../../platform/services'
+import { rollAt } from '../roster/history'
 import { readNetwork } from '../roster/networks'
+import { readTerms } from '../roster/terms'
 import { monthsIn } from './calendar'
 import { packResults, unpackResults } from './packedResults'
 import { readResults } from './results'
+import { ALL_TIME, isWithin, NO_SCHOOL, NO_TERM } from './view'
 
 /** Few enough that a submission queued behind one of these writes waits only milliseconds. */
 const STUDENTS_PER_WRITE = 40
-
-/** Files students who belong to no school, so that the network still counts them. */
-export const NO_SCHOOL = ''
 
 /**
  * Brings the schools' tallies up to date with every write committed before the call, at a cost
@@ -46,10 +47,11 @@ export async function rollUpEveryNetwork(services: Services, signal?: AbortSigna
   }
 }
 
-export async function readSchoolTallies(scope: NetworkScope, schoolIds?: string[]) {
+export async function readSchoolTallies(scope: NetworkScope, termId: string, schoolIds?: string[]) {
   const rows = await scope
-    .from('schoolTallies')
+    .from('tallies')
     .select(['schoolId', 'tally'])
+    .where('termId', '=', termId)
     .$if(schoolIds !== undefined, (query) => query.where('schoolId', 'in', schoolIds!))
     .execute()
   return new Map(rows.map(({ schoolId, tally }) => [schoolId, fromJson(tally)]))
@@ -59,6 +61,80 @@ export function tallyFor(tallies: Map<string, Tally>, id: string) {
   const tally = tallies.get(id) ?? emptyTally()
   tallies.set(id, tally)
   return tally
+}
+
+type StudentTally = NewRow<'studentTallies'>
+
+/** What these students add to all time, where they are now, and to each term, where they were at its end. */
+async function tallyStudents(scope: NetworkScope, ids: string[]) {
+  const { timeZone } = await readNetwork(scope)
+  const resultsOf = await readResults(scope, ids)
+  const rows: StudentTally[] = []
+  for (const { id: termId, period } of [
+    { id: NO_TERM, period: ALL_TIME },
+    ...(await readTerms(scope)),
+  ]) {
+    const within = new Map<string, TestResult[]>()
+    for (const [studentId, all] of resultsOf) {
+      const results = all.filter(([finishedAt]) => isWithin(finishedAt, period))
+      if (results.length > 0) within.set(studentId, results)
+    }
+    if (within.size === 0) continue
+    const roll = rollAt(scope, termId === NO_TERM ? undefined : period.to).selectAll()
+    for (const { id, schoolId } of await roll.where('id', 'in', [...within.keys()]).execute()) {
+      const results = within.get(id)!
+      rows.push({
+        ...{ studentId: id, termId, schoolId: schoolId ?? NO_SCHOOL, timeZone },
+        ...overallSums(standingOf(results)),
+        results: toJson(packResults(results)),
+      })
+    }
+  }
+  return rows
+}
+
+/** The rows of `rows` that `others` lacks. */
+function apartFrom(rows: StudentTally[], others: StudentTally[]) {
+  const identify = ({ studentId, termId, schoolId, timeZone, results }: StudentTally) =>
+    [studentId, termId, schoolId, timeZone, results].join()
+  const known = new Set(others.map(identify))
+  return rows.filter((row) => !known.has(identify(row)))
+}
+
+async function replaceInTerm(
+  scope: NetworkScope,
+  termId: string,
+  ...sides: [StudentTally[], StudentTally[]]
+) {
+  const [old, fresh] = sides.map((rows) =>
+    rows.filter((row) => row.termId === termId),
+  ) as typeof sides
+  const changed = [...old, ...fresh]
+  const schoolIds = [...new Set(changed.map(({ schoolId }) => schoolId))]
+  const tallies = await readSchoolTallies(scope, termId, schoolIds)
+  for (const [place, { schoolId, results, timeZone }] of changed.entries()) {
+    const standing = standingOf(unpackResults(fromJson(results)), monthsIn(timeZone))
+    countStudent(tallyFor(tallies, schoolId), standing, place < old.length ? -1 : 1)
+  }
+  await scope
+    .deleteFrom('studentTallies')
+    .where('termId', '=', termId)
+    .where(
+      'studentId',
+      'in',
+      changed.map(({ studentId }) => studentId),
+    )
+    .execute()
+  await scope.insertAll('studentTallies', fresh)
+  await scope
+    .deleteFrom('tallies')
+    .where('termId', '=', termId)
+    .where('schoolId', 'in', schoolIds)
+    .execute()
+  await scope.insertAll(
+    'tallies',
+    [...tallies].map(([schoolId, tally]) => ({ termId, schoolId, tally: toJson(tally) })),
+  )
 }
 
 async function retally(scope: NetworkScope, candidates: string[]) {
@@ -72,44 +148,14 @@ async function retally(scope: NetworkScope, candidates: string[]) {
   const ids = claimed.map(({ studentId }) => studentId)
 
   const before = await scope
-    .deleteFrom('talliedStudents')
+    .from('studentTallies')
+    .selectAll()
     .where('studentId', 'in', ids)
-    .returning(['schoolId', 'results', 'timeZone'])
     .execute()
-  const resultsOf = await readResults(scope, ids)
-  const users = await scope
-    .from('users')
-    .select(['id', 'schoolId', 'role', 'active'])
-    .where('id', 'in', ids)
-    .execute()
-  const after = users
-    .filter(({ id, role, active }) => role === 'student' && active && resultsOf.has(id))
-    .map(({ id, schoolId }) => ({ studentId: id, schoolId: schoolId ?? NO_SCHOOL }))
-  const schoolIds = [...new Set([...before, ...after].map(({ schoolId }) => schoolId))]
-  if (schoolIds.length === 0) return
-
-  const tallies = await readSchoolTallies(scope, schoolIds)
-  for (const { schoolId, results, timeZone } of before) {
-    const standing = standingOf(unpackResults(fromJson(results)), monthsIn(timeZone))
-    countStudent(tallyFor(tallies, schoolId), standing, -1)
+  const after = await tallyStudents(scope, ids)
+  // A new result leaves the earlier terms as they are, so the cost does not grow with the years.
+  const [old, fresh] = [apartFrom(before, after), apartFrom(after, before)]
+  for (const termId of new Set([...old, ...fresh].map(({ termId }) => termId))) {
+    await replaceInTerm(scope, termId, old, fresh)
   }
-  const { timeZone } = await readNetwork(scope)
-  const tallied: NewRow<'talliedStudents'>[] = []
-  for (const student of after) {
-    const results = resultsOf.get(student.studentId) ?? []
-    const standing = standingOf(results, monthsIn(timeZone))
-    countStudent(tallyFor(tallies, student.schoolId), standing)
-    tallied.push({
-      ...student,
-      timeZone,
-      ...overallSums(standing),
-      results: toJson(packResults(results)),
-    })
-  }
-  await scope.insertAll('talliedStudents', tallied)
-  await scope.deleteFrom('schoolTallies').where('schoolId', 'in', schoolIds).execute()
-  await scope.insertAll(
-    'schoolTallies',
-    [...tallies].map(([schoolId, tally]) => ({ schoolId, tally: toJson(tally) })),
-  )
 }

@@ -17,21 +17,18 @@ import {
   TestAnalysis,
   TopicPageQuery,
   WeakestTopics,
-  type ItemType,
 } from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, type Routes } from '../../platform/http/routes'
 import { MAX_STUDENTS_IN_PLACE, type ReadTask } from '../../platform/workers/readers'
 import { recipients } from '../policy/assigned'
-import { assertTeachesGroups } from '../roster/access'
 import { readAssessed } from './assessed'
 import { readClassAnalysis } from './classAnalysis'
 import { readDifficulty, readHeatMap } from './difficulty'
 import { readFilterChoices } from './filterChoices'
 import { readFollowUps } from './followUp'
-import { loadAnalysable } from './nameable'
-import { openView } from './openView'
+import { openItemView, openView } from './openView'
 import { isRolledUp, readOverview } from './overview'
 import { rollUpEveryNetwork } from './rollUp'
 import { readUnassessed, readStudentTests } from './studentTests'
@@ -42,16 +39,6 @@ import { ownStudents, readWeakestTopics } from './weakestTopics'
 const ROLL_UP_EVERY_MS = 5000
 
 const tags = ['analytics']
-
-async function openItemView(scope: Scope, type: ItemType, itemId: string, groupId?: string) {
-  await loadAnalysable(scope, itemId, type)
-  if (groupId) await assertTeachesGroups(scope, [groupId])
-  const view: ItemView = {
-    itemId,
-    within: groupId ? { scope: 'group', scopeId: groupId } : undefined,
-  }
-  return view
-}
 
 /** Even counting so many would hold up students. */
 async function reachesThousands(scope: Scope, itemId: string) {
@@ -118,9 +105,21 @@ export const analyticsRoutes: Routes = async (app) => {
 
   app.get(
     '/analytics/weakest-topics',
-    { config, schema: { tags, response: { 200: WeakestTopics } } },
-    async ({ scope }) =>
-      app.readers.run(scope, await countStudents(ownStudents(scope)), readWeakestTopics),
+    {
+      config,
+      schema: {
+        tags,
+        querystring: AnalyticsFilter.pick({ termId: true }),
+        response: { 200: WeakestTopics },
+      },
+    },
+    async ({ scope, query }) =>
+      app.readers.run(
+        scope,
+        await countStudents(ownStudents(scope)),
+        readWeakestTopics,
+        query.termId,
+      ),
   )
 
   for (const [path, type, task, reply] of [
@@ -135,7 +134,7 @@ export const analyticsRoutes: Routes = async (app) => {
       response: { 200: reply },
     }
     app.get(path, { config, schema }, async ({ scope, params, query }) => {
-      const view = await openItemView(scope, type, params.id, query.groupId)
+      const view = await openItemView(scope, type, params.id, query)
       return app.readers.run(scope, await sizeOf(scope, task, view), task, view)
     })
   }

@@ -57,7 +57,7 @@ function isInPeriod(test: TestHeading, { finishedAt }: TestWork, { from, to }: V
 /** The tests of a view that each student has taken or been given, newest first. */
 async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
   const { attempts, workOf, lastSyncOf } = await readTestWork(scope, studentIds, view.filter.testId)
-  const [inGroups, byName] = recipients(scope)
+  const [inGroups, byName] = recipients(scope, view.at)
   const given = await inGroups
     .select('assignments.itemId as testId')
     .where('groupMembers.userId', 'in', studentIds)
@@ -153,12 +153,12 @@ export async function readUnassessed(
   await eachStanding(scope, view, (standing, studentId) => {
     if (topicKey ? totalsOn(standing, topicKey) : standing.possible > 0) assessed.add(studentId)
   })
-  const names = await readNames(scope, studentsIn(scope, view))
+  const names = await readNames(scope, studentsIn(scope, view), view)
   const unassessed = names.filter(({ studentId }) => !assessed.has(studentId))
   const { items, nextCursor } = slicePage(unassessed, page)
   if (items.length === 0) return { items: [], nextCursor, total: unassessed.length }
 
-  await addWhereabouts(scope, view.scope, items)
+  await addWhereabouts(scope, view, items)
   const studentIds = items.map(({ studentId }) => studentId)
   const { testsOf, lastSyncOf } = await readTestsGiven(scope, view, studentIds)
   return {

@@ -11,6 +11,8 @@ export interface ReportRow {
   scopeId: string
   testId: string | null
   title: string
+  /** The moment whose roster it covers, if that was past when it was made. */
+  at: number | null
   createdAt: number
 }
 
@@ -30,16 +32,17 @@ declare module '../../platform/db/tables' {
     }
     /** Students whose results or school have changed since they were last tallied. */
     staleStudents: { networkId: string; studentId: string }
-    /** What each student adds to their school's tally, so that it can be taken out again. */
-    talliedStudents: Sums & {
+    /** What each student adds to their school's tally of a term, or of all time, so that it can be taken out again. */
+    studentTallies: Sums & {
       studentId: string
+      termId: string
       networkId: string
       schoolId: string
       results: Json<PackedResults>
       /** The zone in whose months they were counted. */
       timeZone: string
     }
-    schoolTallies: { networkId: string; schoolId: string; tally: Json<Tally> }
+    tallies: { networkId: string; termId: string; schoolId: string; tally: Json<Tally> }
     /** Which of a student's devices hold an item, and so may hold work on it. */
     deviceDownloads: { studentId: string; itemId: string; deviceId: string; networkId: string }
     reports: ReportRow

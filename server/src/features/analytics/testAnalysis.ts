@@ -30,7 +30,7 @@ import { addWhereabouts } from './whereabouts'
 export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<TestAnalysis> {
   const test = await findItem(scope, view.itemId, 'test')
   // Whoever has a result is in the audience, which is slow to work out.
-  const counted = countableStudents(scope).where(
+  const counted = countableStudents(scope, view.at, test.id).where(
     'users.id',
     '=',
     sql.ref<string>('results.studentId'),
@@ -84,8 +84,8 @@ export async function readParticipation(scope: Scope, view: ItemView): Promise<P
   const { workOf } = await readTestWork(scope, studentIds, test.id)
   const statuses = (await studentIds.execute()).map(({ id }) => workOf(id, test).status)
   const counts = countEach(TestStatus.options, statuses)
-  const names = await readNames(scope, students)
-  await addWhereabouts(scope, view.within?.scope ?? 'test', names)
+  const names = await readNames(scope, students, view)
+  await addWhereabouts(scope, view.within ?? { scope: 'test', at: view.at }, names)
   return {
     students: statuses.length,
     submitted: counts.graded + counts.awaitingReview + counts.held + counts.setAside,

@@ -1,16 +1,31 @@
 import type { AnalyticsParams, TopicFilter } from '@hybrid-school/core'
+import type { RawBuilder } from 'kysely'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
-import { countableStudents } from '../policy/analytics'
+import { countableStudents, onlyNamed } from '../policy/analytics'
 import { recipients } from '../policy/assigned'
-import { activeStudents, onlyVisible, type Students } from '../policy/people'
+import type { Students } from '../policy/people'
+import { enrolmentsAt, rollAt, studentsAt, type Moment } from '../roster/history'
+
+/** Files students who belong to no school, so that the network still counts them. */
+export const NO_SCHOOL = ''
+/** Files the tallies of all time. */
+export const NO_TERM = ''
+
+/** Whom a view covers: those who were in its scope at the end of its period, or are while that runs. */
+export interface Cover extends AnalyticsParams {
+  at?: Moment
+}
 
 /** A set of students that the caller may look at, and the results that count. Plain data, for workers. */
-export interface View extends AnalyticsParams {
+export interface View extends Cover {
   name: string
   students: number
   filter: ResultFilter
   /** The filter as it was asked for. */
   asked: TopicFilter
+  term?: { id: string; name: string }
+  /** The same view in the term that it is compared with. */
+  earlier?: View
 }
 
 /** Epoch milliseconds, both included; infinite when open. */
@@ -41,63 +56,65 @@ export const resultsIn = (scope: NetworkScope, { from, to }: Period) =>
 /** The scopes whose views begin by bringing the roll-up up to date, and so may read from it. */
 export const isWide = ({ scope }: AnalyticsParams) => scope === 'school' || scope === 'network'
 
-export const isFiltered = ({ filter }: View) =>
-  Boolean(filter.testId ?? filter.subjectKey) || filter.from > -Infinity || filter.to < Infinity
+/** Whether it counts other results than those of its term or of all time, which the roll-up adds up. */
+export const isFiltered = ({ filter, term }: View) =>
+  Boolean(filter.testId ?? filter.subjectKey) ||
+  (!term && (filter.from > -Infinity || filter.to < Infinity))
 
-export const membersOf = (scope: NetworkScope) =>
-  scope
-    .from('groupMembers')
-    .select('groupMembers.userId')
-    .where('groupMembers.role', '=', 'student')
+export const termIdOf = ({ term }: View) => term?.id ?? NO_TERM
 
 /** Whoever was given an item or worked on it, of those whom the caller may count. */
-function audienceOf(scope: Scope, itemId: string) {
-  const [inGroups, byName] = recipients(scope)
+function audienceOf(scope: Scope, itemId: string, at: Moment) {
+  const [inGroups, byName] = recipients(scope, at)
   const everyone = inGroups
     .where('assignments.itemId', '=', itemId)
     .union(byName.where('assignments.itemId', '=', itemId))
     .union(scope.from('attempts').select('attempts.studentId').where('testId', '=', itemId))
     .union(scope.from('progress').select('progress.studentId').where('classId', '=', itemId))
-  return countableStudents(scope).where('users.id', 'in', everyone)
+  return countableStudents(scope, at, itemId).where('users.id', 'in', everyone)
 }
 
 /** A query of users. Only a student's own view still shows them once they are deactivated. */
-export function studentsIn(scope: Scope, { scope: kind, scopeId }: AnalyticsParams) {
+export function studentsIn(scope: Scope, { scope: kind, scopeId, at }: Cover) {
   switch (kind) {
     case 'student':
       return scope.from('users').where('users.id', '=', scopeId)
     case 'group':
-      return activeStudents(scope).where(
+      return studentsAt(scope, at).where(
         'users.id',
         'in',
-        membersOf(scope).where('groupMembers.groupId', '=', scopeId),
+        enrolmentsAt(scope, at).where('groupMembers.groupId', '=', scopeId),
       )
     case 'school':
-      return activeStudents(scope).where('users.schoolId', '=', scopeId)
+      return studentsAt(scope, at, scopeId)
     case 'network':
-      return activeStudents(scope)
+      return studentsAt(scope, at)
     case 'test':
-      return audienceOf(scope, scopeId)
+      return audienceOf(scope, scopeId, at)
   }
 }
 
-export const studentIdsIn = (scope: Scope, view: AnalyticsParams) =>
+export const studentIdsIn = (scope: Scope, view: Cover) =>
   studentsIn(scope, view).select('users.id')
 
 /** A list that is not empty, or a subquery. */
-export type StudentIds = string[] | ReturnType<typeof studentIdsIn>
+export type StudentIds = string[] | ReturnType<typeof studentIdsIn> | RawBuilder<string>
 
 /** Those of `students` whom the caller may see by name, in the order of their names. */
-export const readNames = (scope: Scope, students: Students) =>
-  onlyVisible(scope, students)
+export const readNames = (
+  scope: Scope,
+  students: Students,
+  view: Pick<Partial<ItemView>, 'at' | 'itemId'>,
+) =>
+  onlyNamed(scope, students, view.at, view.itemId)
     .select(['users.id as studentId', 'users.displayName'])
     .orderBy('users.sortKey')
     .orderBy('users.id')
     .execute()
 
-/** As `readNames`, with the way from a student to their place in that order. */
-export async function readRankedNames(scope: Scope, students: Students) {
-  const names = await readNames(scope, students)
+/** A view's `readNames`, with the way from a student to their place in that order. */
+export async function readRankedNames(scope: Scope, view: Cover) {
+  const names = await readNames(scope, studentsIn(scope, view), view)
   const rankOf = new Map<string, number>()
   names.forEach(({ studentId }, rank) => rankOf.set(studentId, rank))
   return { names, rankOf }
@@ -105,6 +122,15 @@ export async function readRankedNames(scope: Scope, students: Students) {
 
 export async function countStudents(students: Students) {
   const counting = students.select(({ fn }) => fn.countAll<number>().as('count'))
+  return (await counting.executeTakeFirstOrThrow()).count
+}
+
+/** A school or network is counted on its roll, which an index holds, and not row by row. */
+export async function countCovered(scope: Scope, cover: Cover) {
+  if (!isWide(cover)) return countStudents(studentsIn(scope, cover))
+  const counting = rollAt(scope, cover.at)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .$if(cover.scope === 'school', (roll) => roll.where('schoolId', '=', cover.scopeId))
   return (await counting.executeTakeFirstOrThrow()).count
 }
 
@@ -117,17 +143,19 @@ export function countEach<Status extends string>(kinds: readonly Status[], statu
 /** One class or test, over its whole audience or the part of it that is `within` a scope. */
 export interface ItemView {
   itemId: string
-  within?: AnalyticsParams
+  within?: Cover
   period?: Period
+  at?: Moment
 }
 
 export const itemViewOf = (view: View, itemId: string): ItemView => ({
   itemId,
   within: view,
   period: view.filter,
+  at: view.at,
 })
 
-export function audienceWithin(scope: Scope, { itemId, within }: ItemView) {
-  const audience = audienceOf(scope, itemId)
+export function audienceWithin(scope: Scope, { itemId, within, at }: ItemView) {
+  const audience = audienceOf(scope, itemId, at)
   return within ? audience.where('users.id', 'in', studentIdsIn(scope, within)) : audience
 }

@@ -8,9 +8,11 @@ import {
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { activeStudents } from '../policy/people'
+import { enrolmentsAt } from '../roster/history'
+import { findTerm } from '../roster/terms'
 import { keyOf, readTopicNames } from './keys'
 import { readResults } from './results'
-import { membersOf } from './view'
+import { ALL_TIME, isWithin } from './view'
 
 const TOPICS_SHOWN = 5
 
@@ -26,12 +28,14 @@ export const ownStudents = (scope: Scope) =>
   activeStudents(scope).where(
     'users.id',
     'in',
-    membersOf(scope).where('groupMembers.groupId', 'in', ownGroupIds(scope)),
+    enrolmentsAt(scope, undefined).where('groupMembers.groupId', 'in', ownGroupIds(scope)),
   )
 
-export async function readWeakestTopics(scope: Scope): Promise<WeakestTopics> {
+/** It says whom to help now, so even over a finished term it covers today's groups. */
+export async function readWeakestTopics(scope: Scope, termId?: string): Promise<WeakestTopics> {
+  const period = termId ? (await findTerm(scope, termId)).period : ALL_TIME
   const studentIds = ownStudents(scope).select('users.id')
-  const members = await membersOf(scope)
+  const members = await enrolmentsAt(scope, undefined)
     .innerJoin('groups', 'groups.id', 'groupMembers.groupId')
     .select(['groupId', 'groups.name'])
     .where('groupMembers.groupId', 'in', ownGroupIds(scope))
@@ -39,7 +43,12 @@ export async function readWeakestTopics(scope: Scope): Promise<WeakestTopics> {
     .orderBy('groups.sortKey')
     .execute()
   const resultsOf = await readResults(scope, studentIds)
-  const standings = new Map([...resultsOf].map(([id, results]) => [id, standingOf(results)]))
+  const standings = new Map(
+    [...resultsOf].map(([id, results]) => [
+      id,
+      standingOf(results.filter(([finishedAt]) => isWithin(finishedAt, period))),
+    ]),
+  )
   const { students, assessed, topics } = summarize(
     tallyOf(standings.values()),
     new Set(members.map(({ userId }) => userId)).size,

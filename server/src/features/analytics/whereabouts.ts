@@ -1,7 +1,8 @@
-import { chunks, type Coverage, type ListedStudent, type Whereabouts } from '@hybrid-school/core'
+import { chunks, type ListedStudent, type Whereabouts } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { taughtGroupIds } from '../policy/people'
-import type { View } from './view'
+import { membersAt, rollAt, type Moment } from '../roster/history'
+import type { Cover, View } from './view'
 
 const STUDENTS_PER_QUERY = 1000
 
@@ -16,7 +17,12 @@ export async function readSchoolOf(scope: Scope, { scope: kind, scopeId }: View)
   return (await school.executeTakeFirst())?.name
 }
 
-async function readWhereabouts(scope: Scope, studentIds: string[], withSchool: boolean) {
+async function readWhereabouts(
+  scope: Scope,
+  studentIds: string[],
+  at: Moment,
+  withSchool: boolean,
+) {
   const schools = await scope.from('schools').select(['id', 'name']).execute()
   const schoolNames = new Map<string | null, string>(schools.map(({ id, name }) => [id, name]))
   // Naming any other group would tell a teacher who is in it.
@@ -28,14 +34,19 @@ async function readWhereabouts(scope: Scope, studentIds: string[], withSchool: b
 
   const whereabouts = new Map<string, Required<Pick<Whereabouts, 'groups'>> & Whereabouts>()
   for (const some of chunks(studentIds, STUDENTS_PER_QUERY)) {
-    const memberships = await scope
-      .from('users')
-      .leftJoin('groupMembers', 'groupMembers.userId', 'users.id')
-      .select(['users.id', 'users.schoolId', 'groupMembers.groupId'])
-      .where('users.id', 'in', some)
-      .execute()
+    const roll = await rollAt(scope, at).selectAll().where('id', 'in', some).execute()
+    const schoolOf = new Map(roll.map(({ id, schoolId }) => [id, schoolId]))
+    const members = scope.acrossNetworks.selectFrom(membersAt(scope, at)).selectAll()
+    const memberships = [
+      ...some.map((userId) => ({ userId, groupId: '' })),
+      ...(await members.where('userId', 'in', some).execute()),
+    ]
     const rows = memberships
-      .map(({ id, schoolId, groupId }) => ({ id, schoolId, group: groups.get(groupId ?? '') }))
+      .map(({ userId: id, groupId }) => ({
+        id,
+        schoolId: schoolOf.get(id) ?? null,
+        group: groups.get(groupId),
+      }))
       .sort((a, b) => (a.group?.rank ?? 0) - (b.group?.rank ?? 0))
     for (const { id, schoolId, group } of rows) {
       const school = withSchool ? schoolNames.get(schoolId) : undefined
@@ -55,12 +66,12 @@ async function readWhereabouts(scope: Scope, studentIds: string[], withSchool: b
  */
 export async function addWhereabouts<Row extends ListedStudent>(
   scope: Scope,
-  kind: Coverage,
+  { scope: kind, at }: Pick<Cover, 'scope' | 'at'>,
   rows: Row[],
 ) {
   if (kind === 'student' || kind === 'group' || rows.length === 0) return rows
   const studentIds = [...new Set(rows.map(({ studentId }) => studentId))]
-  const whereabouts = await readWhereabouts(scope, studentIds, kind !== 'school')
+  const whereabouts = await readWhereabouts(scope, studentIds, at, kind !== 'school')
   for (const row of rows) Object.assign(row, whereabouts.get(row.studentId))
   return rows
 }

@@ -105,12 +105,14 @@ export async function acceptAll(scope: Scope, ids: string[]) {
   if (named.length < new Set(ids).size) {
     throw new ApiError('not_found', phrase('One of these attempts no longer exists.'))
   }
-  await assertSeesStudents(
-    scope,
-    named.map(({ studentId }) => studentId),
-  )
   const visible = await visibleAttempts(scope).select('id').where('id', 'in', ids).execute()
-  if (visible.length < named.length) throw privateTest()
+  if (visible.length < named.length) {
+    await assertSeesStudents(
+      scope,
+      named.map(({ studentId }) => studentId),
+    )
+    throw privateTest()
+  }
   const language = await languageOf(scope)
   const accepted = new Set<string>()
   await writeInSlices(scope, named, async (scope, { id }) => {

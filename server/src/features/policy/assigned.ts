@@ -2,16 +2,21 @@ import type { SelectQueryBuilder } from 'kysely'
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
+import { membersAt, type Moment } from '../roster/history'
 import { activeStudents } from './people'
 
 // Who is assigned what. None of this looks at an item's status: a draft can already have its groups.
 
 /** Two queries of who was given what: through a group, and by name. All else here is made of them. */
-export function recipients(scope: NetworkScope) {
-  const assignments = scope.from('assignments')
+export function recipients(scope: NetworkScope, at?: Moment) {
+  const assignments = scope
+    .from('assignments')
+    .$if(at !== undefined, (query) => query.where('assignments.createdAt', '<=', at!))
+  // An earlier moment's rows have the same name and columns.
+  const members = (at === undefined ? 'groupMembers' : membersAt(scope, at)) as 'groupMembers'
   return [
     assignments
-      .innerJoin('groupMembers', 'groupMembers.groupId', 'assignments.groupId')
+      .innerJoin(members, 'groupMembers.groupId', 'assignments.groupId')
       .where('groupMembers.role', '=', 'student')
       .select('groupMembers.userId as studentId'),
     assignments

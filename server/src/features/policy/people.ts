@@ -1,5 +1,7 @@
+import { STAFF_ROLES } from '@hybrid-school/core'
 import { sql, type SqlBool } from 'kysely'
 import type { Caller, NetworkScope, Scope } from '../../platform/db/scope'
+import { enrolmentsAt, studentsAt, type Moment } from '../roster/history'
 
 // Who sees whom. The `…Ids` are subqueries: `.where('groupId', 'in', taughtGroupIds(scope))`.
 
@@ -33,36 +35,44 @@ export const enrolledGroupIds = (scope: NetworkScope, studentId: string) =>
     .where('groupMembers.userId', '=', studentId)
     .where('groupMembers.role', '=', 'student')
 
-export const activeStudents = (scope: NetworkScope) =>
-  scope.from('users').where('users.role', '=', 'student').where('users.active', '=', 1)
+export const activeStudents = (scope: NetworkScope) => studentsAt(scope, undefined)
+
+export const activeStaffIds = (scope: NetworkScope) =>
+  scope
+    .from('users')
+    .select('users.id')
+    .where('users.role', 'in', STAFF_ROLES)
+    .where('users.active', '=', 1)
+
+/** The enrolments of the teachers who can sign in. Add a `select`. */
+export const activeTeaching = (scope: NetworkScope) =>
+  scope
+    .from('groupMembers')
+    .innerJoin('users as teachers', 'teachers.id', 'groupMembers.userId')
+    .where('groupMembers.role', '=', 'teacher')
+    .where('teachers.active', '=', 1)
 
 export type Students = ReturnType<typeof activeStudents>
 
 /**
  * The students whom the caller may see by name, deactivated ones included: all for an administrator,
- * those of the groups that they teach for a teacher, and themself for a student.
+ * those of the groups that they teach for a teacher, and themself for a student. In a view of an
+ * earlier moment, a teacher also sees those who were in their groups then.
  */
-export function visibleStudentIds(scope: Scope) {
+export function visibleStudentIds(scope: Scope, at?: Moment) {
   const { id, role } = scope.user
   const students = scope.from('users').select('users.id').where('users.role', '=', 'student')
   if (role === 'admin') return students
   if (role === 'student') return students.where('users.id', '=', id)
-  const enrolled = scope
-    .from('groupMembers')
-    .select('groupMembers.userId')
-    .where('groupMembers.groupId', 'in', taughtGroupIds(scope))
-  return students.where('users.id', 'in', enrolled)
+  const enrolled = (at: Moment) =>
+    enrolmentsAt(scope, at).where('groupMembers.groupId', 'in', taughtGroupIds(scope))
+  const now = enrolled(undefined)
+  return students.where('users.id', 'in', at === undefined ? now : now.unionAll(enrolled(at)))
 }
 
 /** `ids` is not empty, and fits one query. */
-export const seesStudents = (scope: Scope, ids: string[]) =>
-  holdsAll(visibleStudentIds(scope).where('users.id', 'in', ids), ids)
-
-/** Those of `students` who are among `visibleStudentIds`. */
-export const onlyVisible = (scope: Scope, students: Students) =>
-  scope.user.role === 'admin'
-    ? students
-    : students.where('users.id', 'in', visibleStudentIds(scope))
+export const seesStudents = (scope: Scope, ids: string[], at?: Moment) =>
+  holdsAll(visibleStudentIds(scope, at).where('users.id', 'in', ids), ids)
 
 /**
  * The condition that `column` holds one of `visibleStudentIds`. For an administrator it looks up

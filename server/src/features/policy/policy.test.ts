@@ -5,7 +5,13 @@ import { storeExtension } from '../attempts/extensions'
 import { deadlineOf } from '../attempts/store'
 import { testFor } from '../attempts/studentTest'
 import { statusAt, statusColumn } from '../items/status'
-import { countableStudents, madeReport, maySeeSchoolTotals, reportsMade } from './analytics'
+import {
+  countableStudents,
+  madeReport,
+  maySeeSchoolTotals,
+  onlyNamed,
+  reportsMade,
+} from './analytics'
 import { assignedStudents, assignmentsOf, isAssigned } from './assigned'
 import { changeableAssignments, readableAssignments } from './assignments'
 import { maySeeAttempt, visibleAttempts } from './attempts'
@@ -15,7 +21,7 @@ import { attendedGroupIds, mayAttend, readMayAttend } from './live'
 import { mayUseMedia } from './media'
 import * as people from './people'
 import { startVariedNetwork } from './testing/variedNetwork'
-import { attemptsToReview, maySeeWorkOf, visibleProgress } from './work'
+import { attemptsToReview, attemptsWithNoMarker, maySeeProgress, visibleProgress } from './work'
 
 const idsIn = async (query) =>
   (await query.clearSelect().select('id').execute()).map(({ id }) => id)
@@ -50,10 +56,23 @@ test.each([1, 2])('each predicate agrees with its filter in network %i', async (
   const reaches = ({ id, groupId }, userId) =>
     isIn(groupId, userId, 'student') ||
     rows.assignmentStudents.some((named) => named.assignmentId === id && named.studentId === userId)
-  const gave = ({ user }, itemId) =>
-    rows.assignments.some((given) => given.itemId === itemId && given.createdBy === user.id)
+  const isActiveStaff = (id) => staff.some(({ user }) => user.id === id && user.active)
+  const everReached = (given, userId) =>
+    reaches(given, userId) ||
+    rows.pastMembers.some((m) => m.groupId === given.groupId && m.userId === userId)
+  function marks(scope, { testId, studentId }) {
+    const { ownerId, visibility } = itemOf(testId)
+    const givens = rows.assignments.filter((a) => a.itemId === testId && everReached(a, studentId))
+    const borrowed =
+      visibility === 'shared' &&
+      givens.some(({ createdBy }) => createdBy !== ownerId && isActiveStaff(createdBy))
+    return (
+      scope.user.role === 'admin' ||
+      (ownerId === scope.user.id && !borrowed) ||
+      givens.some((given) => given.createdBy === scope.user.id || teaches(scope, given.groupId))
+    )
+  }
   const sees = (scope, { id }) => people.seesStudents(scope, [id])
-  const seesWork = (scope, { studentId }) => maySeeWorkOf(scope, studentId)
   const agree = (name, rows, predicate, filter, subjects = callers) =>
     expectAgreement(name, subjects, rows, predicate, filter)
 
@@ -69,7 +88,7 @@ test.each([1, 2])('each predicate agrees with its filter in network %i', async (
     'narrowing to visible students',
     students.filter(({ active }) => active),
     sees,
-    (scope) => people.onlyVisible(scope, people.activeStudents(scope)),
+    (scope) => onlyNamed(scope, people.activeStudents(scope), undefined),
   )
   await agree(
     'seeing users',
@@ -149,15 +168,15 @@ test.each([1, 2])('each predicate agrees with its filter in network %i', async (
     (scope, attempt) => maySeeAttempt(scope, attempt, itemOf(attempt.testId)),
     visibleAttempts,
   )
-  await agree('seeing progress', rows.progress, seesWork, visibleProgress)
+  await agree('seeing progress', rows.progress, maySeeProgress, visibleProgress)
+  await agree('being asked to mark', rows.attempts, marks, attemptsToReview, staff)
+  const teaching = (user) => ({ user: { ...user, role: 'teacher' } })
   await agree(
-    'being asked to mark',
+    'having nobody to mark it',
     rows.attempts,
-    (scope, attempt) =>
-      (items.mayChange(scope, itemOf(attempt.testId)) || gave(scope, attempt.testId)) &&
-      seesWork(scope, attempt),
-    attemptsToReview,
-    staff,
+    (_, attempt) => !staff.some(({ user }) => user.active && marks(teaching(user), attempt)),
+    attemptsWithNoMarker,
+    [network],
   )
 
   await agree(
@@ -178,7 +197,7 @@ test.each([1, 2])('each predicate agrees with its filter in network %i', async (
     students,
     (scope, student) =>
       student.active && (maySeeSchoolTotals(scope.user, student.schoolId) || sees(scope, student)),
-    countableStudents,
+    (scope) => countableStudents(scope),
     staff,
   )
   await agree('having made a report', rows.reports, madeReport, reportsMade)

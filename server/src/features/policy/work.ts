@@ -1,29 +1,74 @@
 import { sql, type SqlBool } from 'kysely'
 import { prepared } from '../../platform/db/prepared'
-import type { Scope } from '../../platform/db/scope'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
 import type { AttemptRow } from '../attempts/tables'
 import type { ItemRow } from '../items/tables'
-import { isStaff, isVisibleStudent, seesStudents, visibleStudentIds } from './people'
+import { hasMarker, marksWork } from './marking'
+import { isStaff, isVisibleStudent, seesStudents, taughtGroupIds } from './people'
 
-// Seeing attempts and progress: the student, and staff who see them by name. Those staff may mark it.
+// Seeing attempts and progress: the student, and staff who see them by name or mark it.
 
 export const maySeeWorkOf = async (scope: Scope, studentId: string) =>
   isStaff(scope.user) ? seesStudents(scope, [studentId]) : studentId === scope.user.id
 
-export const visibleProgress = (scope: Scope) =>
-  scope.from('progress').where(isVisibleStudent(scope, 'progress.studentId'))
-
-/** What staff are asked to mark: for a teacher, their students' work on tests that they wrote or gave. */
-export function attemptsToReview(scope: Scope) {
-  const { id, role } = scope.user
-  const attempts = scope.from('attempts')
-  if (role === 'admin') return attempts
-  const written = scope.from('items').select('items.id').where('ownerId', '=', id)
-  const assigned = scope.from('assignments').select('itemId as id').where('createdBy', '=', id)
-  return attempts
-    .where('testId', 'in', written.union(assigned))
-    .where('studentId', 'in', visibleStudentIds(scope))
+/** Whether a student's work on an item goes to the caller. See marking.ts. */
+export async function mayMark(scope: Scope, itemId: string, studentId: string) {
+  if (!isStaff(scope.user)) return false
+  const marks = marksWork(scope, sql.val(itemId), sql.val(studentId))
+  const student = scope.from('users').select('users.id').where('users.id', '=', studentId)
+  return (await student.where(marks).executeTakeFirst()) !== undefined
 }
+
+export const maySeeProgress = async (
+  scope: Scope,
+  { classId, studentId }: { classId: string; studentId: string },
+) => (await maySeeWorkOf(scope, studentId)) || mayMark(scope, classId, studentId)
+
+/** The items whose work can go to a teacher at all, which an index finds. */
+function markedItemIds(scope: Scope) {
+  const given = scope.from('assignments').select('itemId as id')
+  return scope
+    .from('items')
+    .select('items.id')
+    .where('ownerId', '=', scope.user.id)
+    .union(given.where('createdBy', '=', scope.user.id))
+    .union(given.where('groupId', 'in', taughtGroupIds(scope)))
+}
+
+/** The condition that a row of attempts or progress goes to the caller. */
+function isMarked(scope: Scope, item: 'attempts.testId' | 'progress.classId') {
+  const [itemId, studentId] = [sql.ref<string>(item), sql.ref<string>(STUDENT_OF[item])]
+  return sql<boolean>`(${itemId} in ${markedItemIds(scope)} and ${marksWork(scope, itemId, studentId)})`
+}
+
+const STUDENT_OF = {
+  'attempts.testId': 'attempts.studentId',
+  'progress.classId': 'progress.studentId',
+} as const
+
+/** The condition that a row is of a student whom the caller sees, or is theirs to mark. */
+export function isVisibleWork(scope: Scope, item: keyof typeof STUDENT_OF) {
+  const visible = isVisibleStudent(scope, STUDENT_OF[item])
+  if (scope.user.role !== 'teacher') return visible
+  return sql<boolean>`(${visible} or ${isMarked(scope, item)})`
+}
+
+export const visibleProgress = (scope: Scope) =>
+  scope.from('progress').where(isVisibleWork(scope, 'progress.classId'))
+
+/** What staff are asked to mark. */
+export function attemptsToReview(scope: Scope) {
+  const attempts = scope.from('attempts')
+  return scope.user.role === 'admin' ? attempts : attempts.where(isMarked(scope, 'attempts.testId'))
+}
+
+/** What only the administrators are left to mark. */
+export const attemptsWithNoMarker = (scope: NetworkScope) =>
+  scope
+    .from('attempts')
+    .where((is) =>
+      is.not(hasMarker(scope, is.ref('attempts.testId'), is.ref('attempts.studentId'))),
+    )
 
 // Having taken a test
 

@@ -10,7 +10,7 @@ import { bytesIn, readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { found } from '../../platform/http/apiError'
 import { assertSeesWorkOf } from '../attempts/store'
-import { visibleProgress } from '../policy/work'
+import { maySeeProgress, visibleProgress } from '../policy/work'
 
 /** Progress as it is shown: over the blocks that the class has today. */
 export function overBlocks(blockIds: string[], progress: Omit<Progress, 'percent'>): Progress {
@@ -46,7 +46,7 @@ const toProgress = ({ id, classId, studentId, ...row }: Row) =>
 export async function loadProgress(scope: Scope, id: string): Promise<Progress> {
   const row = await progressRows(scope).where('progress.id', '=', id).executeTakeFirst()
   const progress = toProgress(found(row, phrase('There is no such progress.')))
-  await assertSeesWorkOf(scope, progress.studentId)
+  if (!(await maySeeProgress(scope, progress))) await assertSeesWorkOf(scope, progress.studentId)
   return progress
 }
 

@@ -89,6 +89,7 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
     covers: joinFacts(
       view.scope !== 'test' && testTitle,
       view.asked.subject,
+      view.term?.name,
       describePeriod(view.asked, writeDate),
     ),
     madeOn: t('Made on {date}', { date: writeDate(new Date(scope.now()).toISOString()) }),

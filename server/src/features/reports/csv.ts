@@ -147,6 +147,19 @@ function followUpRows(work: FollowUp, { writeDate }: Contents): Row[] {
   })
 }
 
+function earlierRows({ earlier }: Contents['overview']): Row[] {
+  if (!earlier) return []
+  const heading = { section: t('Earlier term'), name: earlier.name, note: earlier.term }
+  return [
+    { ...heading, ...performance(earlier) },
+    ...earlier.topics.map((topic) => ({
+      ...heading,
+      topic: topicLabel(topic.topic),
+      ...performance(topic),
+    })),
+  ]
+}
+
 function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
   const { overview, unassessed, followUps, analysis, participation } = contents
   const average = leadingAverage(overview)
@@ -173,6 +186,7 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
       thresholdPercent: topic.threshold,
       ...performance(topic),
     })),
+    ...earlierRows(overview),
     ...overview.trend.map(({ month, averagePercent, assessed }) => ({
       section: t('Month'),
       name: writeMonth(month),

@@ -46,6 +46,7 @@ export async function saveReport(scope: Scope, view: View, title: string, pdf: U
     scopeId: view.scopeId,
     testId: view.filter.testId ?? null,
     title,
+    at: view.at ?? null,
     createdAt: scope.now(),
   }
   const { id, networkId, createdAt } = report
@@ -78,8 +79,9 @@ export async function loadReport(scope: Scope, id: string) {
   const row = await current(scope).selectAll().where('id', '=', id).executeTakeFirst()
   const report = found(row, phrase('There is no such report.'))
   if (mayReadEveryReport(scope.user)) return report
-  await checkCoverage(scope, report)
-  if (await mayReadReport(scope, report, studentIdsIn(scope, report))) return report
+  const cover = { ...report, at: report.at ?? undefined }
+  await checkCoverage(scope, cover)
+  if (await mayReadReport(scope, report, studentIdsIn(scope, cover))) return report
   throw new ApiError('forbidden', phrase('This report is not yours to see. Export your own.'))
 }
 

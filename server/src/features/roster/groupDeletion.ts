@@ -28,7 +28,7 @@ async function assertNothingGoesWith(scope: Scope, groupId: string) {
   const losses = [
     (await assigned.executeTakeFirst()) &&
       phrase(
-        "{name} has classes or tests assigned. Deleting it takes them off its students' lists; their results are kept.",
+        "{name} has classes or tests assigned. Deleting it takes them off its students' lists. It is archived, and its results are kept.",
         { name },
       ),
     sessions.length > 0 &&
@@ -45,7 +45,7 @@ async function assertNothingGoesWith(scope: Scope, groupId: string) {
 }
 
 /** Tells whether there was one to call off. */
-async function callOffSession(scope: Scope, groupId: string) {
+export async function callOffSession(scope: Scope, groupId: string) {
   const session = await openSessions(scope, groupId).limit(1).executeTakeFirst()
   if (!session) return false
   await changeSession(scope, session.id, {
@@ -86,23 +86,44 @@ async function keepCancellation(scope: Scope, groupId: string) {
   return true
 }
 
+/** Whether it was given anything, or has figures through the results of anyone who was ever in it. */
+async function hasHadWork(scope: Scope, groupId: string) {
+  const members = scope
+    .from('groupMembers')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .unionAll(scope.from('pastMembers').select('userId').where('groupId', '=', groupId))
+  const trace = scope
+    .from('assignments')
+    .select('itemId')
+    .where('groupId', '=', groupId)
+    .unionAll(scope.from('results').select('testId as itemId').where('studentId', 'in', members))
+  return (await trace.limit(1).executeTakeFirst()) !== undefined
+}
+
 /**
- * Results belong to students and outlive the group. Its assignments and live classes go only if
- * `unassign` says so. A year's live classes are many notices, so each is a step of its own.
+ * A group that has had work is archived instead. It loses work or live classes only if `unassign`
+ * says so. A year's live classes are many notices, so each is a step of its own.
  */
 export const deleteGroup = (outer: Scope, id: string, unassign: boolean) =>
   outer.writeLong(async (scope) => {
+    if ((await findGroup(scope, id)).archivedAt) return
     if (!unassign) await assertNothingGoesWith(scope, id)
     while ((await callOffSession(scope, id)) || (await keepCancellation(scope, id))) {
       await scope.giveWay()
     }
     const { name, studentIds } = await findGroup(scope, id)
+    const archivedAt = scope.now()
     await changeMembers(scope, id, { joining: [], leavingIds: studentIds })
-    await deleteUnlessUsed(
-      scope.deleteFrom('groups').where('id', '=', id),
-      phrase('{name} has records that would be lost with it. Remove its members instead.', {
-        name,
-      }),
-    )
+    if (await hasHadWork(scope, id)) {
+      await scope.update('groups').set({ archivedAt }).where('id', '=', id).execute()
+    } else {
+      await deleteUnlessUsed(
+        scope.deleteFrom('groups').where('id', '=', id),
+        phrase('{name} has records that would be lost with it. Remove its members instead.', {
+          name,
+        }),
+      )
+    }
     announceAccessChange(scope)
   })

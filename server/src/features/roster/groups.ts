@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import {
   fold,
   phrase,
+  toInstantOrNull,
   type Enrolment,
   type Group,
   type GroupChanges,
@@ -17,7 +18,7 @@ import { taughtGroupIds } from '../policy/people'
 import { pageByName } from './lists'
 import { asMembers, changeMembers, planMembers, readMembers } from './members'
 import { findSchool } from './schools'
-import { assertTeachesGroups } from './access'
+import { assertNotArchived, assertSeesGroups } from './access'
 
 const editableColumns = ({ schoolId, name, gradeLevel = '' }: NewGroup) => ({
   schoolId,
@@ -26,15 +27,33 @@ const editableColumns = ({ schoolId, name, gradeLevel = '' }: NewGroup) => ({
   ...nameColumns(name),
 })
 
-export const newGroupRow = (group: NewGroup) => ({ id: randomUUID(), ...editableColumns(group) })
+export const newGroupRow = (group: NewGroup) => ({
+  id: randomUUID(),
+  ...editableColumns(group),
+  archivedAt: null,
+  previousId: null,
+})
 
 async function withMembers(scope: NetworkScope, rows: Tables['groups'][]) {
   const groups = new Map<string, Group>(
-    rows.map((row) => [row.id, { ...row, teacherIds: [], studentIds: [] }]),
+    rows.map((row) => [
+      row.id,
+      {
+        ...row,
+        archivedAt: toInstantOrNull(row.archivedAt),
+        teacherIds: [],
+        studentIds: [],
+        inactiveIds: [],
+      },
+    ]),
   )
   if (groups.size === 0) return []
   const members = await readMembers(scope, [...groups.keys()])
-  for (const { groupId, userId, role } of members) groups.get(groupId)?.[`${role}Ids`].push(userId)
+  for (const { groupId, userId, role, active } of members) {
+    const group = groups.get(groupId)!
+    group[`${role}Ids`].push(userId)
+    if (!active) group.inactiveIds.push(userId)
+  }
   return [...groups.values()]
 }
 
@@ -49,6 +68,7 @@ export async function findGroup(scope: NetworkScope, id: string) {
 export async function listGroups(scope: Scope, query: GroupQuery) {
   const { schoolId, userId } = query
   let groups = scope.from('groups').selectAll().where('id', 'in', taughtGroupIds(scope))
+  groups = groups.where('archivedAt', query.archived ? 'is not' : 'is', null)
   if (schoolId) groups = groups.where('schoolId', '=', schoolId)
   if (userId) {
     groups = groups.where(
@@ -62,7 +82,7 @@ export async function listGroups(scope: Scope, query: GroupQuery) {
 }
 
 export async function readGroup(scope: Scope, id: string) {
-  await assertTeachesGroups(scope, [id])
+  await assertSeesGroups(scope, [id])
   return findGroup(scope, id)
 }
 
@@ -74,6 +94,7 @@ export async function assertGroupNameFree(scope: NetworkScope, { schoolId, name 
     .select('name')
     .where('schoolId', '=', schoolId)
     .where('search', '=', fold(name))
+    .where('archivedAt', 'is', null)
     .executeTakeFirst()
   if (!twin) return
   throw new ApiError(
@@ -98,6 +119,7 @@ export const createGroup = (scope: NetworkScope, group: NewGroup) =>
 export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChanges) =>
   scope.writeLong(async (scope) => {
     const before = await findGroup(scope, id)
+    await assertNotArchived(scope, [id])
     const group = { ...before, ...changes }
     // Groups that an earlier release let share a name can keep it.
     if (group.schoolId !== before.schoolId || fold(group.name) !== fold(before.name)) {
@@ -113,7 +135,10 @@ export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChang
 export const enrol = (scope: NetworkScope, id: string, { add = [], remove = [] }: Enrolment) =>
   scope.writeLong(async (scope) => {
     await findGroup(scope, id)
-    await changeMembers(scope, id, { joining: await asMembers(scope, add), leavingIds: remove })
+    const joining = await asMembers(scope, add)
+    // An archived group can still be given a teacher, to mark what is left and read its results.
+    if (joining.some(({ role }) => role === 'student')) await assertNotArchived(scope, [id])
+    await changeMembers(scope, id, { joining, leavingIds: remove })
     announceAccessChange(scope)
     return findGroup(scope, id)
   })

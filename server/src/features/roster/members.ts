@@ -3,7 +3,7 @@ import { readAllOf } from '../../platform/db/paging'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError } from '../../platform/http/apiError'
-import { itemsOfGroups, studentsOfGroups, unassigning } from '../items/unassigning'
+import { beginEnrolments, endEnrolments } from './changes'
 import { memberRole } from './users'
 
 type MemberRole = Tables['groupMembers']['role']
@@ -23,7 +23,11 @@ export const readMembers = (scope: NetworkScope, groupIds: string[]) =>
     scope,
     groupIds,
     (some) =>
-      scope.from('groupMembers').select(['groupId', 'userId', 'role']).where('groupId', 'in', some),
+      scope
+        .from('groupMembers')
+        .innerJoin('users', 'users.id', 'userId')
+        .select(['groupId', 'userId', 'groupMembers.role', 'active'])
+        .where('groupId', 'in', some),
     { by: 'groupId', holds: 'text', id: 'userId' },
   )
 
@@ -75,24 +79,12 @@ export async function changeMembers(
 ) {
   const joiningIds = new Set(joining.map(({ userId }) => userId))
   for await (const some of scope.inParts(leavingIds.filter((id) => !joiningIds.has(id)))) {
-    const leavers = studentsOfGroups(scope, [groupId]).where('userId', 'in', some)
-    const removal = scope
-      .deleteFrom('groupMembers')
-      .where('groupId', '=', groupId)
-      .where('userId', 'in', some)
-    await unassigning(scope, itemsOfGroups(scope, [groupId]), leavers, removal)
+    await endEnrolments(scope, [groupId], some)
   }
   for await (const some of scope.inParts(joining)) {
-    await scope
-      .insert(
-        'groupMembers',
-        ...some.map((member) => ({ groupId, ...member, joinedAt: scope.now() })),
-      )
-      .onConflict((conflict) =>
-        conflict
-          .columns(['groupId', 'userId'])
-          .doUpdateSet(({ ref }) => ({ role: ref('excluded.role') })),
-      )
-      .execute()
+    await beginEnrolments(
+      scope,
+      some.map((member) => ({ groupId, ...member })),
+    )
   }
 }

@@ -13,7 +13,7 @@ import { prepared } from '../../platform/db/prepared'
 import { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import type { Services } from '../../platform/services'
-import { recordTimeZoneChange } from '../analytics/record'
+import { recordCalendarChange } from '../analytics/record'
 import { createUser } from './users'
 
 interface NewNetwork extends Partial<NetworkLocale> {
@@ -74,7 +74,7 @@ const updateNetwork = (
       .set({ name, timeZone, language })
       .where('id', '=', scope.networkId)
       .execute()
-    if (timeZone !== stored.timeZone) await recordTimeZoneChange(scope)
+    if (timeZone !== stored.timeZone) await recordCalendarChange(scope)
     return readNetwork(scope)
   })
 

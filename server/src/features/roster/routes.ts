@@ -20,8 +20,10 @@ import { deleteGroup } from './groupDeletion'
 import { changeGroup, createGroup, enrol, listGroups, readGroup } from './groups'
 import { networkRoutes } from './networkRoutes'
 import { changeSchool, createSchool, deleteSchool, listSchools, readSchool } from './schools'
+import { termRoutes } from './termRoutes'
 import { transferRoutes } from './transfer/routes'
-import { changeUser, createUser, deleteUser, listUsers, readUser } from './users'
+import { deleteUser } from './userDeletion'
+import { changeUser, createUser, listUsers, readUser } from './users'
 
 const staff = { access: STAFF }
 const admins = { access: ADMINS }
@@ -118,5 +120,6 @@ const groupRoutes: Routes = async (app) => {
 
 export const rosterRoutes: Routes = async (app) => {
   app.register(networkRoutes)
+  app.register(termRoutes)
   for (const routes of [schoolRoutes, userRoutes, groupRoutes, transferRoutes]) app.register(routes)
 }

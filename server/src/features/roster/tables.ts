@@ -23,13 +23,29 @@ declare module '../../platform/db/tables' {
       role: Role
       active: Flag
       createdAt: number
+      /** Since when they have had this school, role and standing; 0, the default, for always. */
+      placedAt?: number
     }
+    /** A school, role and standing that a person had, up to but not at `endedAt`. */
+    pastPlacements: {
+      userId: string
+      networkId: string
+      schoolId: string | null
+      role: Role
+      active: Flag
+      placedAt: number
+      endedAt: number
+    }
+    terms: { id: string; networkId: string; name: string; from: string; to: string }
     groups: NameColumns & {
       id: string
       networkId: string
       schoolId: string
       name: string
       gradeLevel: string
+      archivedAt: number | null
+      /** The group that went up to become this one. */
+      previousId: string | null
     }
     groupMembers: {
       groupId: string
@@ -39,5 +55,6 @@ declare module '../../platform/db/tables' {
       /** 0 where it is not known. */
       joinedAt: number
     }
+    pastMembers: Tables['groupMembers'] & { leftAt: number }
   }
 }

@@ -12,15 +12,14 @@ import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { nameColumns } from '../../platform/db/search'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError, found } from '../../platform/http/apiError'
-import { recordRosterChange } from '../analytics/record'
 import { announceAccessChange } from '../auth/accessEvents'
 import { endSignIns } from '../auth/tokens'
-import { itemsOfGroups, unassigning } from '../items/unassigning'
 import { visibleUsers } from '../policy/people'
 import { pageByName } from './lists'
-import { deleteUnlessUsed } from './removal'
 import { findSchool } from './schools'
-import { assertTeachesGroups } from './access'
+import { assertSeesGroups } from './access'
+import { changePlacements, endEnrolments } from './changes'
+import { passOnSessions } from './standIns'
 
 /** The same words whichever network holds the address, so that they say nothing of it. */
 export const ADDRESS_TAKEN = phrase('This e-mail address already has an account.')
@@ -44,6 +43,7 @@ export const newUserRow = (user: NewUser, createdAt: number) => ({
   authId: randomUUID(),
   ...editableColumns(user),
   createdAt,
+  placedAt: createdAt,
 })
 
 export async function findUser(scope: NetworkScope, id: string) {
@@ -62,7 +62,7 @@ export async function listUsers(scope: Scope, query: UserQuery) {
   if (role) users = users.where('role', '=', role)
   if (active !== undefined) users = users.where('active', '=', toFlag(active))
   if (groupId) {
-    await assertTeachesGroups(scope, [groupId])
+    await assertSeesGroups(scope, [groupId])
     users = users.where(
       'id',
       'in',
@@ -118,7 +118,6 @@ export const createUser = (scope: NetworkScope, user: NewUser) =>
     await checkUser(scope, user)
     const row = newUserRow(user, scope.now())
     await scope.insert('users', row).execute()
-    await recordRosterChange(scope, [row.id])
     return toUser({ ...row, networkId: scope.networkId })
   })
 
@@ -137,39 +136,38 @@ export const leavesGroup = (before: Placement, after: Placement, group: { school
   memberRole(after.role) !== memberRole(before.role) ||
   (group.schoolId === before.schoolId && !!after.schoolId && after.schoolId !== before.schoolId)
 
-async function leaveGroups(scope: NetworkScope, { before, after }: UserChange) {
+/** Stores a change of school, role or standing, with what follows for the person's groups. */
+async function move(scope: NetworkScope, { before, after }: UserChange) {
+  const { role, schoolId, active } = editableColumns(after)
+  await changePlacements(scope, [before.id], { role, schoolId, active })
   const groups = await scope
     .from('groupMembers')
     .innerJoin('groups', 'groups.id', 'groupMembers.groupId')
     .select(['groups.id', 'groups.schoolId'])
     .where('userId', '=', before.id)
     .execute()
-  const groupIds = groups.filter((group) => leavesGroup(before, after, group)).map(({ id }) => id)
-  if (groupIds.length === 0) return
-  const removal = scope
-    .deleteFrom('groupMembers')
-    .where('userId', '=', before.id)
-    .where('groupId', 'in', groupIds)
-  await unassigning(scope, itemsOfGroups(scope, groupIds), [before.id], removal)
+  const left = groups.filter((group) => leavesGroup(before, after, group)).map(({ id }) => id)
+  if (left.length > 0) await endEnrolments(scope, left, [before.id])
+  if (before.role === 'student' || groups.length === 0) return
+  await passOnSessions(
+    scope,
+    groups.map(({ id }) => id),
+  )
 }
 
 /** Stores checked changes, with what follows from them for the users' sign-ins, groups and figures. */
 export async function storeUsers(scope: NetworkScope, changes: UserChange[]) {
   let accessChanged = false
   for (const { before, after } of changes) {
+    const moved = after.role !== before.role || after.schoolId !== before.schoolId
+    if (moved || after.active !== before.active) await move(scope, { before, after })
     await scope.update('users').set(editableColumns(after)).where('id', '=', before.id).execute()
     const signedOut = after.email !== before.email || (before.active && !after.active)
     if (signedOut) await endSignIns(scope.acrossNetworks, before)
-    const moved = after.role !== before.role || after.schoolId !== before.schoolId
-    if (moved) await leaveGroups(scope, { before, after })
     accessChanged ||= signedOut || moved
   }
   if (accessChanged) announceAccessChange(scope)
   if (changes.some(({ before }) => before.role === 'admin')) await assertAdminRemains(scope)
-  await recordRosterChange(
-    scope,
-    changes.map(({ before }) => before.id),
-  )
 }
 
 export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges) =>
@@ -179,33 +177,4 @@ export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges
     await checkUser(scope, after, id)
     await storeUsers(scope, [{ before, after }])
     return after
-  })
-
-export const deleteUser = (scope: NetworkScope, id: string) =>
-  scope.write(async (scope) => {
-    const { displayName } = await changeUser(scope, id, { active: false })
-
-    if (
-      await scope
-        .from('receipts')
-        .select('itemId')
-        .where('studentId', '=', id)
-        .limit(1)
-        .executeTakeFirst()
-    ) {
-      throw new ApiError(
-        'conflict',
-        phrase(
-          '{name} has opened classes or tests. Deactivate them instead: they can no longer sign in, and their work is kept.',
-          { name: displayName },
-        ),
-      )
-    }
-    await deleteUnlessUsed(
-      scope.deleteFrom('users').where('id', '=', id),
-      phrase(
-        '{name} has results or content. Deactivate them instead: they can no longer sign in, and their work is kept.',
-        { name: displayName },
-      ),
-    )
   })

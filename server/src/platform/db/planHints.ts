@@ -10,6 +10,7 @@ const BROAD_COLUMNS: Record<string, number> = {
   role: 90_000,
   active: 80_000,
   visibility: 50_000,
+  termId: 20_000,
   schoolId: 1000,
 }
 

@@ -61,6 +61,8 @@ export async function startVariedNetwork(seed: number) {
     name: `Group ${place}`,
     schoolId: pick(schools).id,
     gradeLevel: '7',
+    archivedAt: null,
+    previousId: null,
   }))
   const kinds = (['class', 'test'] as const).flatMap((itemType) =>
     (['draft', 'published', 'published', 'closed', 'archived'] as const).flatMap((status) =>
@@ -168,8 +170,18 @@ export async function startVariedNetwork(seed: number) {
         scopeId: pick(groups).id,
         testId: null,
         title: 'Report',
+        at: null,
         createdAt: now,
       })),
+    ),
+    pastMembers: await add(
+      'pastMembers',
+      groups.flatMap(({ id: groupId }) =>
+        someOf(students, 4).map(({ id }) => ({
+          ...{ groupId, userId: id, role: 'student' as const },
+          ...{ joinedAt: 0, leftAt: now },
+        })),
+      ),
     ),
   }
   const callers = rows.users.map((user) => new Scope(server.services, user))

@@ -33,7 +33,9 @@ const OF_A_STUDENT: Definition[] = [
 const OF_MANY: Definition[] = [
   [
     phrase('Average'),
-    phrase('The mean of the assessed students’ own averages. Each current student counts once.'),
+    phrase(
+      'The mean of the assessed students’ own averages. Each student who was enrolled on the period’s last day counts once.',
+    ),
   ],
   [
     phrase('Difficulty'),

@@ -2,7 +2,13 @@ import { inLocale } from '@hybrid-school/core'
 import type { Neediest } from '../../analytics/difficulty'
 import type { Contents } from '../contents'
 import { definitionsParts } from './definitions'
-import { comparisonParts, openingParts, topicsParts, trendParts } from './overviewSections'
+import {
+  comparisonParts,
+  earlierParts,
+  openingParts,
+  topicsParts,
+  trendParts,
+} from './overviewSections'
 import { Sheets } from './sheets'
 import { difficultyParts, followUpsParts, unassessedParts, testsParts } from './studentSections'
 import { questionsParts, scoresParts } from './testSections'
@@ -12,6 +18,7 @@ export async function drawReport(contents: Contents, neediest: Neediest) {
     ...openingParts(contents),
     ...scoresParts(contents),
     ...topicsParts(contents.overview),
+    ...earlierParts(contents.overview),
     ...trendParts(contents.overview),
     ...comparisonParts(contents.overview),
     ...questionsParts(contents),

@@ -1,5 +1,7 @@
 import {
+  besideEarlier,
   chunks,
+  formatChange,
   formatPercent,
   joinFacts,
   leadingAverage,
@@ -66,6 +68,29 @@ const difficultyCells = (row: Performance): Cell[] => [
   shortPercent(row.difficultyPercent),
   String(row.notAssessed),
 ]
+
+export function* earlierParts(overview: Analytics) {
+  const { earlier } = overview
+  if (!earlier) return
+  yield section(
+    t('Compared with {term}', { term: earlier.term }),
+    joinFacts(earlier.name, t('Each term has its own tests, which may be harder or easier.')),
+  )
+  yield table(
+    [
+      { heading: t('Average') },
+      figureColumn(t('Then')),
+      figureColumn(t('Now')),
+      figureColumn(t('Change')),
+    ],
+    besideEarlier(overview, earlier).map(({ topic, then, now, change }) => [
+      topic === null ? t('Overall') : topicLabel(topic),
+      shortPercent(then),
+      shortPercent(now),
+      formatChange(change),
+    ]),
+  )
+}
 
 export function* topicsParts({ scope, topics }: Analytics) {
   if (topics.length === 0) return

@@ -13,6 +13,7 @@ export async function readSnapshot(scope: NetworkScope) {
   const groups = await scope
     .from('groups')
     .select(['id', 'name', 'schoolId', 'gradeLevel'])
+    .where('archivedAt', 'is', null)
     .execute()
   const users = await scope.from('users').selectAll().orderBy('sortKey').execute()
 

@@ -3,6 +3,7 @@ import { phrase } from '@hybrid-school/core'
 import type { NewRow, Scope } from '../../../platform/db/scope'
 import { writeUntilDone } from '../../../platform/db/slices'
 import { ApiError } from '../../../platform/http/apiError'
+import { beginEnrolments, type NewMember } from '../changes'
 import { assertGroupNameFree } from '../groups'
 import { brokeConstraint } from '../removal'
 import { assertSchoolNameFree } from '../schools'
@@ -13,7 +14,7 @@ interface Writes {
   groups: NewRow<'groups'>
   users: NewRow<'users'>
   changes: UserChange
-  members: Omit<NewRow<'groupMembers'>, 'joinedAt'>
+  members: NewMember
 }
 
 /** A few milliseconds of an import, written in the order of these fields. */
@@ -98,10 +99,7 @@ async function takeStep(scope: Scope, { schools, groups, users, changes, members
     const user = joiners.get(userId)
     if (!user || memberRole(user.role) !== role) throw overtaken()
   }
-  await scope
-    .insert('groupMembers', ...members.map((member) => ({ ...member, joinedAt: scope.now() })))
-    .onConflict((enrolled) => enrolled.doNothing())
-    .execute()
+  await beginEnrolments(scope, members)
 }
 
 /** Writes packed steps between other people's writes. If it stops, those before stay written. */

@@ -17,6 +17,7 @@ import { joinedAt } from './0014-joined-at'
 import { jobWaits } from './0016-job-waits'
 import { passages } from './0017-passages'
 import { extensions } from './0021-extensions'
+import { terms } from './0024-terms'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -38,4 +39,5 @@ export const migrations: Record<string, Migration> = {
   '0016-job-waits': jobWaits,
   '0017-passages': passages,
   '0021-extensions': extensions,
+  '0024-terms': terms,
 }

@@ -1,0 +1,90 @@
+import { expressionBuilder, type Expression, type SelectQueryBuilder } from 'kysely'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import type { Tables } from '../../platform/db/tables'
+import { activeStaffIds, activeTeaching, isStaff, taughtGroupIds } from './people'
+
+// Work goes to the item's owner, to whoever gave it, and to the teachers of the group that it was
+// given through, even after the student has left that group. What a colleague gave their own
+// students from the Library stays with that colleague, as its owner does not teach them.
+
+type Id = Expression<string>
+type Ids = SelectQueryBuilder<Tables, never, { id: string }>
+
+const is = expressionBuilder<Tables, never>()
+
+/** The assignments of an item that reach a student, or did before they left their group. */
+const everReaching = (scope: NetworkScope, itemId: Id, studentId: Id) =>
+  scope
+    .from('assignments')
+    .select('assignments.id')
+    .where('assignments.itemId', '=', itemId)
+    .where(({ ref, or, exists }) =>
+      or([
+        exists(
+          scope
+            .from('groupMembers')
+            .select('userId')
+            .where('groupMembers.groupId', '=', ref('assignments.groupId'))
+            .where('groupMembers.userId', '=', studentId),
+        ),
+        exists(
+          scope
+            .from('pastMembers')
+            .select('userId')
+            .where('pastMembers.groupId', '=', ref('assignments.groupId'))
+            .where('pastMembers.userId', '=', studentId)
+            .where('pastMembers.leftAt', '>=', ref('assignments.createdAt')),
+        ),
+        exists(
+          scope
+            .from('assignmentStudents')
+            .select('assignmentId')
+            .where('assignmentStudents.assignmentId', '=', ref('assignments.id'))
+            .where('assignmentStudents.studentId', '=', studentId),
+        ),
+      ]),
+    )
+
+interface Markers {
+  staffIds: string[] | Ids
+  /** The groups that they teach. */
+  groupIds: Ids
+}
+
+function isMarkedBy(
+  scope: NetworkScope,
+  { staffIds, groupIds }: Markers,
+  itemId: Id,
+  studentId: Id,
+) {
+  const reaching = everReaching(scope, itemId, studentId)
+  const given = reaching.where((is) =>
+    is('assignments.createdBy', 'in', staffIds).or('assignments.groupId', 'in', groupIds),
+  )
+  const owned = scope
+    .from('items')
+    .select('items.id')
+    .where('items.id', '=', itemId)
+    .where('items.ownerId', 'in', staffIds)
+    .where((is) => {
+      const byColleague = reaching
+        .where('assignments.createdBy', '!=', is.ref('items.ownerId'))
+        .where('assignments.createdBy', 'in', activeStaffIds(scope))
+      return is('items.visibility', '=', 'private').or(is.not(is.exists(byColleague)))
+    })
+  return is.or([is.exists(owned), is.exists(given)])
+}
+
+/** The condition that the caller marks this student's work on this item. */
+export function marksWork(scope: Scope, itemId: Id, studentId: Id) {
+  const { user } = scope
+  if (user.role === 'admin' || !isStaff(user)) return is.lit(isStaff(user))
+  const markers = { staffIds: [user.id], groupIds: taughtGroupIds(scope) }
+  return isMarkedBy(scope, markers, itemId, studentId)
+}
+
+/** The condition that someone who can sign in marks it, other than by being an administrator. */
+export function hasMarker(scope: NetworkScope, itemId: Id, studentId: Id) {
+  const groupIds = activeTeaching(scope).select('groupMembers.groupId as id')
+  return isMarkedBy(scope, { staffIds: activeStaffIds(scope), groupIds }, itemId, studentId)
+}

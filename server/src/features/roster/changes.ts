@@ -1,0 +1,84 @@
+import { sql } from 'kysely'
+import type { NetworkScope, NewRow } from '../../platform/db/scope'
+import { recordRosterChange } from '../analytics/record'
+import { itemsOfGroups, studentsOfGroups, unassigning } from '../items/unassigning'
+import { passOnSessions } from './standIns'
+
+// Every change of who is in a group, and of a person's school, role or being active, passes through
+// here, inside its write. That is what keeps the dates which history.ts reads.
+
+/** PostgreSQL takes a bare parameter in a `select` for text. */
+const nowColumn = (now: number) => sql<number>`cast(${now} as bigint)`
+
+export type NewMember = Omit<NewRow<'groupMembers'>, 'joinedAt'>
+
+/** Whoever is in their group already keeps their date. `members` fit one query. */
+export async function beginEnrolments(scope: NetworkScope, members: NewMember[]) {
+  if (members.length === 0) return
+  await scope
+    .insert('groupMembers', ...members.map((member) => ({ ...member, joinedAt: scope.now() })))
+    .onConflict((enrolled) => enrolled.doNothing())
+    .execute()
+  const taught = members.filter(({ role }) => role === 'teacher').map(({ groupId }) => groupId)
+  if (taught.length > 0) await passOnSessions(scope, taught)
+}
+
+/**
+ * Takes these people, or else every student, out of these groups. Those who lose work that was
+ * under way on `itemIds` are told.
+ */
+export async function endEnrolments(
+  scope: NetworkScope,
+  groupIds: string[],
+  who: string[] | 'students',
+  itemIds = itemsOfGroups(scope, groupIds),
+) {
+  const chosen =
+    who === 'students'
+      ? sql<boolean>`role = 'student'`
+      : sql<boolean>`"userId" in (${sql.join(who)})`
+  const columns = ['groupId', 'userId', 'networkId', 'role', 'joinedAt'] as const
+  const ending = scope
+    .from('groupMembers')
+    .select(columns)
+    .select(nowColumn(scope.now()).as('leftAt'))
+    .where('groupId', 'in', groupIds)
+    .where(chosen)
+  await scope.acrossNetworks
+    .insertInto('pastMembers')
+    .columns([...columns, 'leftAt'])
+    .expression(ending)
+    .onConflict((sameMoment) => sameMoment.doNothing())
+    .execute()
+  const removal = scope.deleteFrom('groupMembers').where('groupId', 'in', groupIds).where(chosen)
+  await unassigning(scope, itemIds, studentsOfGroups(scope, groupIds).where(chosen), removal)
+}
+
+type Placement = Pick<NewRow<'users'>, 'schoolId' | 'role' | 'active'>
+
+/** Gives these people another school, role or standing from now on. `userIds` fit one query. */
+export async function changePlacements(
+  scope: NetworkScope,
+  userIds: string[],
+  placement: Partial<Placement>,
+) {
+  const now = scope.now()
+  const columns = ['networkId', 'schoolId', 'role', 'active', 'placedAt'] as const
+  const ending = scope
+    .from('users')
+    .select(['id', ...columns])
+    .select(nowColumn(now).as('endedAt'))
+    .where('id', 'in', userIds)
+  await scope.acrossNetworks
+    .insertInto('pastPlacements')
+    .columns(['userId', ...columns, 'endedAt'])
+    .expression(ending)
+    .onConflict((sameMoment) => sameMoment.doNothing())
+    .execute()
+  await scope
+    .update('users')
+    .set({ ...placement, placedAt: now })
+    .where('id', 'in', userIds)
+    .execute()
+  await recordRosterChange(scope, userIds)
+}

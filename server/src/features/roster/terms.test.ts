@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest'
+import { csvRows, pdfText } from '../reports/testing/read'
+import { startSchoolYear } from './testing/schoolYear'
+
+test("terms are whole days of the network's time zone, and do not overlap", async () => {
+  const { admin, student, first, second, goTo } = await startSchoolYear()
+  const states = async () => (await student.get('/terms')).items.map(({ state }) => state)
+  goTo('05T23:59:59')
+  expect(await states()).toEqual(['running', 'upcoming'])
+  goTo('06T00:00')
+  expect(await states()).toEqual(['finished', 'upcoming'])
+
+  const refusalOf = async (dates) => (await admin.send('PATCH', `/terms/${second.id}`, dates)).body
+  expect((await refusalOf({ from: '2027-03-05' })).message).toContain('overlap First')
+  expect((await refusalOf({ to: '2027-03-07' })).message).toContain('must not end before')
+  expect((await refusalOf({ to: '2027-02-30' })).code).toBe('invalid_request')
+  const renamed = await admin.patch(`/terms/${second.id}`, { ...second, name: 'Autumn' })
+  expect(renamed).toEqual({ ...second, name: 'Autumn' })
+  await admin.delete(`/terms/${first.id}`)
+  expect((await admin.get('/terms')).items).toEqual([renamed])
+  const gone = await admin.send('GET', `/analytics/student/${student.id}?termId=${first.id}`)
+  expect(gone.status).toBe(404)
+})
+
+test("a finished term's figures stand when people move, leave and arrive", async () => {
+  const year = await startSchoolYear()
+  const { admin, network, teacher, colleague, group, otherGroup, first, second } = year
+  const [mover, leaver, stayer] = year.students
+  const { id: testId } = await year.examine(teacher, group, [
+    [mover, 100],
+    [leaver, 0],
+  ])
+  await year.examine(teacher, group, [])
+  const valley = await network.addSchool('Valley School')
+  const views = [`group/${group.id}`, `school/${network.school.id}`, `network/${network.id}`]
+  const parts = ['', '/difficulty', '/students', '/silence', '/filters']
+  const paths = [...views, `test/${testId}`].flatMap((view) => parts.map((part) => view + part))
+  const figures = async (query) => ({
+    all: await Promise.all(paths.map((path) => admin.get(`/analytics/${path}?${query}`))),
+    teachers: await teacher.get(`/analytics/group/${group.id}/heat-map?${query}`),
+    student: await teacher.get(`/analytics/student/${mover.id}?${query}`).then((it) => it.topics),
+  })
+  const queries = [`termId=${first.id}`, `termId=${first.id}&subject=Maths`, 'to=2027-03-05']
+  year.goTo('06T00:00')
+  const before = await Promise.all(queries.map(figures))
+  expect(before[0].all[0]).toMatchObject({ students: 3, assessed: 2, averagePercent: 50 })
+  expect(before[0].all[10]).toMatchObject({ students: 3, assessed: 2, averagePercent: 50 })
+  expect(before[1]).toEqual(before[0])
+
+  await year.move(mover)
+  await admin.patch(`/users/${leaver.id}`, { active: false })
+  await admin.patch(`/users/${stayer.id}`, { schoolId: valley.id })
+  const newcomer = await network.addUser('student', 'New Comer')
+  await admin.post(`/groups/${group.id}/members`, { add: [newcomer.id] })
+  year.goTo('08T09:00')
+  await year.examine(colleague, otherGroup, [[mover, 0]])
+
+  expect(await Promise.all(queries.map(figures))).toEqual(before)
+  expect(await teacher.get(`/tests/${testId}/analysis?termId=${first.id}`)).toMatchObject({
+    attempts: 2,
+  })
+  expect((await teacher.send('GET', `/analytics/student/${mover.id}`)).status).toBe(403)
+  expect((await admin.send('DELETE', `/users/${stayer.id}`)).body.message).toContain('First')
+
+  const compared = { termId: second.id, compareTermId: first.id }
+  const path = `/analytics/network/${network.id}`
+  expect(await admin.get(`${path}?${new URLSearchParams(compared)}`)).toMatchObject({
+    ...{ students: 3, assessed: 1, averagePercent: 0 },
+    earlier: { term: 'First', students: 3, assessed: 2, averagePercent: 50 },
+  })
+  expect(await admin.get(path)).toMatchObject({ students: 3, assessed: 1, averagePercent: 50 })
+  const pdf = await pdfText(year.app, admin, { scope: 'network', scopeId: network.id, ...compared })
+  expect(pdf).toMatch(/Second[\s\S]*Compared with First[\s\S]*Overall 50\.0% 0\.0% −50/)
+  expect(await csvRows(admin, path, `?${new URLSearchParams(compared)}`)).toContainEqual(
+    expect.objectContaining({ Section: 'Earlier term', Note: 'First' }),
+  )
+})
+
+test('a term that is entered, moved or re-zoned afterwards is counted again', async () => {
+  const year = await startSchoolYear()
+  const { admin, network, teacher, group, student, first } = year
+  year.goTo('06T09:00')
+  await year.examine(teacher, group, [[student, 100]])
+  year.goTo('09T09:00')
+  const assessedIn = async ({ id }) =>
+    (await admin.get(`/analytics/network/${network.id}?termId=${id}`)).assessed
+  expect(await assessedIn(first)).toBe(0)
+  const holiday = await admin.post('/terms', { name: 'Camp', from: '2027-03-06', to: '2027-03-06' })
+  expect(await assessedIn(holiday)).toBe(1)
+  await admin.patch('/network', { timeZone: 'UTC' })
+  expect([await assessedIn(first), await assessedIn(holiday)]).toEqual([1, 0])
+  await admin.patch(`/terms/${first.id}`, { to: '2027-03-04' })
+  expect(await assessedIn(first)).toBe(0)
+})
