@@ -1,24 +1,23 @@
 import {
   mergeAnswers,
-  mergeProgress,
+  stillDone,
   toEpochOrNull,
   type Answer,
   type Attempt,
   type ErrorReply,
-  type ProgressParts,
+  type Renewals,
 } from '@hybrid-school/core'
 import { queuedFor } from './queue'
 import type { WorkRecords } from './records'
 
-export type ClassWork = Required<ProgressParts>
+/** The student's unsent writes on a class, oldest first. Each is of one revision. */
+export const unsentProgress = (records: WorkRecords, classId: string) =>
+  queuedFor(records, classId).flatMap(({ entry }) => (entry.kind === 'progress' ? entry.body : []))
 
-/** What the server last said of a class, with everything done here since laid over it. */
-export function classWork(records: WorkRecords, classId: string): ClassWork {
-  let work = mergeProgress(records.acknowledged[classId]?.progress, { completedBlockIds: [] })
-  for (const { entry } of queuedFor(records, classId)) {
-    if (entry.kind === 'progress') work = mergeProgress(work, entry.body)
-  }
-  return work
+/** What the server last said of a class, with everything done here since, less what the teacher has made new. */
+export function classWork(records: WorkRecords, classId: string, renewals?: Renewals) {
+  const said = records.acknowledged[classId]?.progress
+  return { completedBlockIds: stillDone(renewals, said, ...unsentProgress(records, classId)) }
 }
 
 /** What the server submits at the deadline has no finishing time, and yields to the student's own. */

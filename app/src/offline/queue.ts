@@ -29,6 +29,12 @@ const REPLACES: Record<SyncEntry['kind'], SyncEntry['kind'][]> = {
   download: [],
 }
 
+/** Work on another revision of a class stays an entry of its own, since its choices name other options. */
+const covers = (entry: SyncEntry, earlier: SyncEntry) =>
+  entry.kind === 'progress' && earlier.kind === 'progress'
+    ? entry.body.revision === earlier.body.revision
+    : REPLACES[entry.kind].includes(earlier.kind)
+
 /** Saves and submissions carry every answer already; progress carries only what is new. */
 function absorb(entry: SyncEntry, earlier: SyncEntry): SyncEntry {
   if (entry.kind !== 'progress' || earlier.kind !== 'progress') return entry
@@ -48,7 +54,7 @@ export function enqueue(
   const all = inOrder(records)
   const replaced = all.filter(
     (queued) =>
-      queued.item.itemId === item.itemId && REPLACES[entry.kind].includes(queued.entry.kind),
+      queued.item.itemId === item.itemId && covers(entry, queued.entry),
   )
   const queued: Queued = {
     entry: replaced.reduceRight((merged, earlier) => absorb(merged, earlier.entry), entry),

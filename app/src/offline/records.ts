@@ -1,9 +1,9 @@
 import {
   ItemType,
-  type Answer,
   type Attempt,
   type ErrorReply,
   type Progress,
+  type RecordedAnswer,
   type SyncEntry,
   type Test,
 } from '@hybrid-school/core'
@@ -63,7 +63,7 @@ const Place = z.object({
   /** When a test's answers last changed. */
   answeredAt: z.number().optional(),
   /** Answers that are not in the queue yet: unchecked practice, or an essay's newest letters. */
-  drafts: z.array(kept<Answer>()).optional(),
+  drafts: z.array(kept<RecordedAnswer>()).optional(),
 })
 export type Place = z.infer<typeof Place>
 

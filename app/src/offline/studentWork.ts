@@ -9,6 +9,7 @@ import {
   type Class,
   type SyncEntry,
   type Test,
+  type Viewing,
 } from '@hybrid-school/core'
 import type { Clock } from './clock'
 import { classWork, testWork } from './overlay'
@@ -39,6 +40,10 @@ type Write = SyncEntry extends infer Entry
     ? Omit<Entry, 'id'>
     : never
   : never
+
+type SeenClass = Pick<Class, 'id' | 'title' | 'revision' | 'renewals'>
+
+const progressOn = ({ id, revision }: SeenClass) => ({ classId: id, revision })
 
 function withoutDrafts(records: WorkRecords, testId: string): Changes['place'] {
   const { drafts, ...place } = records.place[testId] ?? {}
@@ -87,11 +92,14 @@ export class StudentWork {
     }
   }
 
-  completeBlock(lesson: Pick<Class, 'id' | 'title'>, blockId: string, answer?: Answer) {
+  /** `lesson` is the copy that the student saw. */
+  completeBlock(lesson: SeenClass, blockId: string, answer?: Answer) {
+    const answeredAt = toInstant(this.clock.now())
     return this.write((records) => {
-      if (!answer && classWork(records, lesson.id).completedBlockIds.includes(blockId)) return {}
-      const answers = answer ? [answer] : []
-      const body = { classId: lesson.id, completedBlockIds: [blockId], answers }
+      const { completedBlockIds } = classWork(records, lesson.id, lesson.renewals)
+      if (!answer && completedBlockIds.includes(blockId)) return {}
+      const answers = answer ? [{ ...answer, answeredAt }] : []
+      const body = { ...progressOn(lesson), completedBlockIds: [blockId], answers }
       const place = records.place[lesson.id]
       const drafts = place?.drafts?.filter(({ questionId }) => questionId !== answer?.questionId)
       return {
@@ -99,6 +107,13 @@ export class StudentWork {
         place: answer && drafts ? { [lesson.id]: { ...place, drafts } } : {},
       }
     })
+  }
+
+  recordViewing(lesson: SeenClass, viewing: Viewing): Promise<void> {
+    const body = { ...progressOn(lesson), completedBlockIds: [], viewings: [viewing] }
+    return this.write((records) => ({
+      queue: this.queued(records, classRef(lesson), { kind: 'progress', body }),
+    }))
   }
 
   recordDownload(item: ItemRef, downloaded: boolean): Promise<void> {

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { Id, Instant } from '../common'
-import { BlockType } from '../content'
+import { BlockType, Pin } from '../content'
 import { QuestionKind } from '../questions'
 import { ListedStudent, StudentName, TestStatus, TestWork } from './schemas'
 
@@ -71,6 +71,34 @@ export type Participation = z.infer<typeof Participation>
 export const ClassStatus = z.enum(['finished', 'inProgress', 'downloaded', 'notStarted'])
 export type ClassStatus = z.infer<typeof ClassStatus>
 
+export const PracticeAnalysis = z.object({
+      ...questionFields,
+      answered: z.int(),
+      /** Of those who answered; null for an essay or when nobody has. */
+      correctShare: z.number().nullable(),
+      optionShares: z.array(z.number()),
+      /** Of the students that the viewer may see, up to 200. `text` is plain text. */
+      answers: z.array(
+        StudentName.extend({
+          choice: z.array(z.int()),
+          text: z.string(),
+          correct: z.boolean().nullable(),
+/** In one line, where the words that the student saw have since been fixed or removed. */
+asGiven: z.string().optional(),
+        }),
+      ),
+    })
+export type PracticeAnalysis = z.infer<typeof PracticeAnalysis>
+
+/** Of a video block that someone has begun to watch. */
+export const VideoAnalysis = z.object({
+  blockId: Id,
+  viewers: z.int(),
+  /** Its tenths, in order. `stoppedHere` counts only viewers who have not completed it. */
+  stretches: z.array(z.object({ fromSeconds: z.number(), played: z.int(), stoppedHere: z.int() })),
+})
+export type VideoAnalysis = z.infer<typeof VideoAnalysis>
+
 /** GET /classes/:id/analysis */
 export const ClassAnalysis = z.object({
   classId: Id,
@@ -89,23 +117,12 @@ export const ClassAnalysis = z.object({
       stoppedHere: z.int(),
     }),
   ),
-  questions: z.array(
-    z.object({
-      ...questionFields,
-      answered: z.int(),
-      /** Of those who answered; null for an essay or when nobody has. */
-      correctShare: z.number().nullable(),
-      optionShares: z.array(z.number()),
-      /** Of the students that the viewer may see, up to 200. `text` is plain text. */
-      answers: z.array(
-        StudentName.extend({
-          choice: z.array(z.int()),
-          text: z.string(),
-          correct: z.boolean().nullable(),
-        }),
-      ),
-    }),
-  ),
+  questions: z.array(PracticeAnalysis.extend({ pin: Pin.optional() })),
+  /** Wordings that were answered, and then replaced or removed. A stored reply may lack this, and `videos`. */
+  earlierQuestions: z
+    .array(PracticeAnalysis.extend({ fate: z.enum(['replaced', 'removed']) }))
+    .optional(),
+  videos: z.array(VideoAnalysis).optional(),
   /** The students that the viewer may see, by name. */
   items: z.array(
     StudentName.extend({

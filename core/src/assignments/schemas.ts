@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { Id, Instant, PageQuery } from '../common'
-import { ItemType, LibraryQuery, ownTerms } from '../content'
+import { ItemType, LibraryQuery, ownTerms, Renewals } from '../content'
 import { t } from '../messages'
 import { TopicName } from '../questions'
 import { AttemptState } from '../work'
@@ -83,6 +83,8 @@ export const HomeItem = z.object({
   /** The ids of a class's blocks or of a test's questions, in order. */
   partIds: z.array(Id),
   completedBlockIds: z.array(Id),
+  /** Tells a device which of its unsent work still counts. A stored Home may lack it. */
+  renewals: Renewals.optional(),
   attemptState: AttemptState.nullable(),
   totalPercent: z.number().nullable(),
   /** What downloading its videos and files would fetch. */

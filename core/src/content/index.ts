@@ -1,3 +1,4 @@
+export * from './edits'
 export * from './inputs'
 export * from './library'
 export * from './nesting'

@@ -11,7 +11,7 @@ import {
 } from '../common'
 import { phrase, t, type Phrase } from '../messages'
 import { PartId, QuestionInput, TopicName } from '../questions'
-import { BlockType, ItemStatus, Visibility } from './schemas'
+import { BlockType, EditMeaning, ItemStatus, Pin, Visibility } from './schemas'
 
 export const DEFAULT_PASS_THRESHOLD = 60
 
@@ -26,6 +26,7 @@ export const BlockInput = z.object({
   mediaUrl: optionalText(2000).nullish(),
   html: typedText(CONTENT_LIMITS.bytes).nullish(),
   questionId: Id.nullish(),
+  pin: Pin.nullish(),
 })
 export type BlockInput = z.infer<typeof BlockInput>
 
@@ -76,6 +77,8 @@ export const ClassChange = z
       (most) => phrase('Use at most {most} blocks.', { most }),
       phrase('Two blocks have this id.'),
     ),
+    /** By block id, what this change to its question or video is. Unsaid, new words or a new video are `new`. */
+    edits: z.record(Id, EditMeaning),
   })
   .partial()
 export type ClassChange = z.infer<typeof ClassChange>
@@ -101,7 +104,7 @@ const creationFields = {
   title: sharedFields.title,
 }
 
-export const NewClass = ClassChange.omit({ revision: true }).extend(creationFields)
+export const NewClass = ClassChange.omit({ revision: true, edits: true }).extend(creationFields)
 export type NewClass = z.infer<typeof NewClass>
 
 export const NewTest = TestChange.omit({ revision: true }).extend(creationFields)

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Id, Instant, optionalText, PageQuery } from '../common'
+import { Id, Instant, numberFrom, optionalText, PageQuery } from '../common'
 import { Question, ShownQuestion } from '../questions'
 
 /** A class and a test are both *items*: content that is owned, shared, published and assigned. */
@@ -15,6 +15,10 @@ export type ItemStatus = z.infer<typeof ItemStatus>
 export const BlockType = z.enum(['video', 'text', 'question', 'file'])
 export type BlockType = z.infer<typeof BlockType>
 
+/** The moment of a video block at which a question block is asked. */
+export const Pin = z.object({ blockId: Id, atSeconds: numberFrom(0, 24 * 60 * 60) })
+export type Pin = z.infer<typeof Pin>
+
 export const Block = z.object({
   id: Id,
   type: BlockType,
@@ -22,12 +26,21 @@ export const Block = z.object({
   mediaUrl: z.string().nullable(),
   html: z.string().nullable(),
   questionId: Id.nullable(),
+  pin: Pin.optional(),
 })
 export type Block = z.infer<typeof Block>
 
 /** A text that several questions share. Each names it by `passageId`. */
 export const Passage = z.object({ id: Id, html: z.string() })
 export type Passage = z.infer<typeof Passage>
+
+/** After a small `fix`, answers and progress stand. A `new` question or video is to do again. */
+export const EditMeaning = z.enum(['fix', 'new'])
+export type EditMeaning = z.infer<typeof EditMeaning>
+
+/** By block or question id, the revision at which it was last made new. Earlier work on it does not count. */
+export const Renewals = z.record(z.string(), z.int())
+export type Renewals = z.infer<typeof Renewals>
 
 const itemFields = {
   id: Id,
@@ -52,6 +65,10 @@ export const Class = z.object({
   blocks: z.array(Block),
   /** Practice questions keep their keys, so that feedback is instant offline. */
   questions: z.array(Question),
+  /** A stored class may lack it. */
+  renewals: Renewals.optional(),
+  /** For a student's device, to read its answers by: what `questions` were before, oldest first. */
+  earlierQuestions: z.array(z.object({ untilRevision: z.int(), question: Question })).optional(),
   /** A copy that a device has kept may lack it. */
   passages: z.array(Passage).optional(),
 })

@@ -1,5 +1,6 @@
 import { phrase } from '../messages'
 import type { SharedQuestion } from './fields'
+import { followPicks } from './following'
 import { needText, type FieldProblem, type Given, type KindRules, type ListedAnswers } from './kind'
 
 export const optionLetter = (option: number) =>
@@ -65,6 +66,10 @@ export const choiceRules = {
   },
   isAnswered: ({ options }, { choice = [] }) => choice.some((pick) => pick in options),
   essence: ({ choice = [] }) => inOrder(choice),
+  follow(seen, edited, { choice = [] }) {
+    const followed = followPicks(seen.options, edited.options, choice)
+    return followed && { choice: inOrder(followed) }
+  },
 
   teacherMarks: false,
   feedback({ options, correct }, share) {

@@ -54,6 +54,11 @@ export interface KindRules<Whole, Shown, Input> {
   isAnswered(question: Shown, given: Given): boolean
   /** Equal, as JSON, for two answers that say the same. */
   essence(given: Given): unknown
+  /**
+   * The same answer after an edit of a class's question: a choice follows its option. Undefined if
+   * something that it chose is gone. Left out, an answer names nothing that can move.
+   */
+  follow?(seen: Whole, edited: Whole, given: Given): Given | undefined
 
   // Marking it
   /** The share of the points that an answer earns, from 0 to 1; null if a teacher must say. */

@@ -1,3 +1,4 @@
+import { plainTextIfUnformatted } from '../text'
 import type { FieldProblem } from './kind'
 
 /** The fields, of every kind, that are written in a question's `format`. */
@@ -47,3 +48,9 @@ export function questionTexts(question: WithTexts) {
   })
   return texts
 }
+
+/** For comparing two wordings: a text reads the same whether or not another field made the question HTML. */
+export const asCompared = <Written extends WithTexts & { format?: string }>(question: Written) =>
+  question.format === 'html'
+    ? mapQuestionTexts(question, (html) => plainTextIfUnformatted(html) ?? html)
+    : question

@@ -8,7 +8,8 @@ import {
   Instant,
   PageQuery,
 } from '../common'
-import { Answer, GapAnswer } from '../questions'
+import { Answer, GapAnswer , Question } from '../questions'
+import { VIDEO_STRETCHES } from './watched'
 
 const GivenGap = z.object({
   choice: absentIfNull(GapAnswer.shape.choice.unwrap()),
@@ -109,12 +110,45 @@ export const Submission = z.object({
 })
 export type Submission = z.infer<typeof Submission>
 
+/** What became of a practice answer. `second`: another to the same question was given before it. */
+export const AnswerFate = z.enum(['stands', 'replaced', 'removed', 'second'])
+export type AnswerFate = z.infer<typeof AnswerFate>
+
+/** A practice answer beside the wording that the student saw. */
+export const AnswerAsGiven = z.object({
+  revision: z.int(),
+  question: Question,
+  answer: Answer,
+  fate: AnswerFate,
+})
+export type AnswerAsGiven = z.infer<typeof AnswerAsGiven>
+
+/** Which tenths of a video block have been played, counted from 0. */
+export const Viewing = z.object({
+  blockId: Id,
+  seconds: z.number().positive().max(1e6),
+  stretches: z
+    .array(
+      z
+        .int()
+        .min(0)
+        .max(VIDEO_STRETCHES - 1),
+    )
+    .max(VIDEO_STRETCHES),
+})
+export type Viewing = z.infer<typeof Viewing>
+
 export const Progress = z.object({
   id: Id,
   classId: Id,
   studentId: Id,
+  /** That of the class in whose terms this is given. Stored progress may lack it, and `answersAsGiven`. */
+  revision: z.int().optional(),
   completedBlockIds: z.array(Id),
+  /** Those that stand, to the questions as they are now. */
   answers: z.array(Answer),
+  /** Every answer to a question that has been edited or removed, and any that came second. */
+  answersAsGiven: z.array(AnswerAsGiven).optional(),
   percent: z.number(),
   downloaded: z.boolean(),
 })
@@ -122,8 +156,14 @@ export type Progress = z.infer<typeof Progress>
 
 export const ProgressWrite = z.object({
   classId: Id,
+  /** That of the class which the student saw. Without it, the last that they fetched. */
+  revision: absentIfNull(z.int().min(0)),
   completedBlockIds: z.array(Id).max(500),
-  answers: absentIfNull(Answers),
+  /** One with no `answeredAt` was given when it arrives. */
+  answers: absentIfNull(
+    z.array(GivenAnswer.extend({ answeredAt: absentIfNull(GivenInstant) })).max(500),
+  ),
+  viewings: absentIfNull(z.array(Viewing).max(500)),
   downloaded: z.boolean().optional(),
 })
 export type ProgressWrite = z.infer<typeof ProgressWrite>

@@ -8,7 +8,7 @@ import { useApi } from '../../stores/session'
 import { colors } from '../../theme'
 import { MediaUnavailable, NoMediaYet } from './MediaUnavailable'
 import type { Playback } from './playbackMeter'
-import { VideoFrame, VideoScreen, type Place } from './VideoScreen'
+import { VideoFrame, VideoScreen, type Place, type Stop } from './VideoScreen'
 
 /** One error is put down to an expired link. A second, with nothing played between, is not. */
 const MAX_ERRORS = 2
@@ -17,6 +17,7 @@ interface VideoBlockProps {
   block: Pick<Block, 'mediaUrl'>
   /** Seconds. Read once, when the video opens. */
   startAt?: number
+  stop?: Stop
   onPlayback?(playback: Playback): void
 }
 
@@ -29,6 +30,7 @@ export function VideoBlock({ block: { mediaUrl }, ...props }: VideoBlockProps) {
 function Video({
   mediaUrl,
   startAt = 0,
+  stop,
   onPlayback,
 }: Omit<VideoBlockProps, 'block'> & { mediaUrl: string }) {
   const api = useApi()
@@ -74,6 +76,7 @@ function Video({
       uri={source.uri}
       posterUri={source.posterUri}
       place={place}
+      stop={stop}
       onError={() => tryAgain(errors.current + 1)}
       onPlayback={(playback) => {
         if (playback.to > playback.from) errors.current = 0

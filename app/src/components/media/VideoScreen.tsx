@@ -1,6 +1,6 @@
 import { t } from '@hybrid-school/core'
 import { VideoView } from 'expo-video'
-import { useEffectEvent, useLayoutEffect, useState, type ReactNode, type RefObject } from 'react'
+import { useEffectEvent, useEffect, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { colors, radius } from '../../theme'
 import { Icon, Tappable } from '../ui'
@@ -16,7 +16,16 @@ export interface Place {
   playing: boolean
 }
 
+/** A moment that the viewer may not pass, by playing or by seeking, until it is taken away. */
+export interface Stop {
+  atSeconds: number
+  /** The video stays paused while this is true, and then goes on if it was playing. */
+  holding: boolean
+  onReached(): void
+}
+
 interface VideoScreenProps {
+  stop?: Stop
   uri: string
   posterUri: string | null
   place: RefObject<Place>
@@ -29,11 +38,39 @@ export const VideoFrame = ({ children }: { children?: ReactNode }) => (
 )
 
 /** Plays one source. Give it the source as its key. */
-export function VideoScreen({ uri, posterUri, place, onPlayback, onError }: VideoScreenProps) {
+export function VideoScreen({ uri, posterUri, place, stop, onPlayback, onError }: VideoScreenProps) {
   const player = usePlayer(uri)
   const [started, setStarted] = useState(false)
   const report = useEffectEvent(onPlayback)
   const fail = useEffectEvent(onError)
+  const view = useRef<VideoView>(null)
+  const interrupted = useRef(false)
+  const holding = !!stop?.holding
+
+  /** Gives where the viewer is, once any stop has been obeyed. */
+  const obeyStop = useEffectEvent((position: number, playing: boolean) => {
+    if (!stop) return position
+    // One that was set past the end is met at the end.
+    const at = Math.min(stop.atSeconds, player.duration || Infinity)
+    const before = place.current.position
+    if (position < at || !(playing || position > before)) return position
+    interrupted.current ||= playing && at < player.duration
+    player.pause()
+    // From within the player's own event, which is all that runs in Android's full screen.
+    // A browser rejects this if it is not in full screen.
+    view.current?.exitFullscreen().catch(() => undefined)
+    stop.onReached()
+    // A viewer who came back to the video beyond the stop keeps their place.
+    if (before > at || position === at) return position
+    player.currentTime = at
+    return at
+  })
+
+  useEffect(() => {
+    if (holding || !interrupted.current) return
+    interrupted.current = false
+    player.play()
+  }, [holding, player])
 
   // A layout effect ends before the player is released, after which it throws when touched.
   useLayoutEffect(() => {
@@ -42,8 +79,9 @@ export function VideoScreen({ uri, posterUri, place, onPlayback, onError }: Vide
     let failed = false
     let playing = false
 
-    function read(position = player.currentTime) {
+    function read(reached = player.currentTime) {
       if (!placed || failed) return
+      const position = obeyStop(reached, playing)
       place.current = { position, playing }
       const { duration, playbackRate: rate } = player
       meter.note({ at: performance.now(), position, duration, rate, playing })
@@ -91,10 +129,11 @@ export function VideoScreen({ uri, posterUri, place, onPlayback, onError }: Vide
   return (
     <VideoFrame>
       <VideoView
+        ref={view}
         player={player}
         style={styles.fill}
         contentFit="contain"
-        nativeControls={started}
+        nativeControls={started && !holding}
         fullscreenOptions={FULLSCREEN}
         playsInline
       />

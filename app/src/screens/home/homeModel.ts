@@ -3,7 +3,6 @@ import {
   isOverdue,
   isTestClosed,
   joinFacts,
-  mergeProgress,
   progressPercent,
   t,
   toEpochOrNull,
@@ -50,7 +49,8 @@ const lead = ({ itemType, remedialTopic }: HomeItem) =>
       : t('Test')
 
 function classEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry {
-  const { completedBlockIds } = mergeProgress(item, classWork(records, item.itemId))
+  const completedBlockIds = item.completedBlockIds.concat(
+classWork(records, item.itemId, item.renewals).completedBlockIds)
   const percent = progressPercent(item.partIds, completedBlockIds)
   const entry = { item, finished: percent === 100, late: false, closed: false }
   if (entry.finished) return { ...entry, detail: t('Class · 100% done') }

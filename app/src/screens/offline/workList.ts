@@ -29,8 +29,8 @@ function attemptDetail({ state, totalPercent, syncedLate, holdReason, decision }
 
 function detailOf(item: ItemRef, records: WorkRecords, listed: HomeItem[], now: number): string {
   if (item.itemType === 'class') {
-    const completed = classWork(records, item.itemId).completedBlockIds
-    const blockIds = listed.find(({ itemId }) => itemId === item.itemId)?.partIds
+    const { partIds: blockIds, renewals } = listed.find(({ itemId }) => itemId === item.itemId) ?? {}
+    const completed = classWork(records, item.itemId, renewals).completedBlockIds
     if (!blockIds)
       return t('{count, plural, one {# block} other {# blocks}} done', { count: completed.length })
     const done = blockIds.filter((id) => completed.includes(id)).length

@@ -1,5 +1,4 @@
 import type { Block, Class } from '@hybrid-school/core'
-import type { ComponentProps } from 'react'
 import { FileBlock } from '../../components/media/FileBlock'
 import { VideoBlock } from '../../components/media/VideoBlock'
 import { RichText } from '../../components/richText'
@@ -10,15 +9,14 @@ interface BlockViewProps {
   item: Pick<Class, 'questions'>
   block: Block
   practice?: PracticeProps
-  video?: Omit<ComponentProps<typeof VideoBlock>, 'block'>
   onFileOpened?: () => void
 }
 
 /** One block as a student sees it. It records nothing itself, so a teacher's preview can use it. */
-export function BlockView({ item, block, practice, video, onFileOpened }: BlockViewProps) {
+export function BlockView({ item, block, practice, onFileOpened }: BlockViewProps) {
   switch (block.type) {
     case 'video':
-      return <VideoBlock key={block.id} block={block} {...video} />
+      return <VideoBlock key={block.id} block={block} />
     case 'file':
       return <FileBlock key={block.id} block={block} onOpened={onFileOpened} />
     case 'text':

@@ -1,6 +1,6 @@
 import {
+  isAnswered,
   joinFacts,
-  mergeProgress,
   t,
   type Block,
   type Class,
@@ -10,15 +10,15 @@ import { useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import { isGone } from '../../api/failure'
 import { Steps } from '../../components/question'
-import { Button, Page, QueryView, Skeleton } from '../../components/ui'
+import { Banner, Button, Page, QueryView, Skeleton, toast } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
-import { classWork } from '../../offline/overlay'
 import { classRef } from '../../offline/records'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
 import { useSaving } from '../../offline/useSaving'
 import { WorkBanner } from '../../offline/WorkBanner'
 import { DownloadControl } from '../downloads/DownloadControl'
+import { classStanding, practiceOn } from './classModel'
 import { ClassSummary } from './ClassSummary'
 import { RecordedBlock } from './RecordedBlock'
 
@@ -52,7 +52,8 @@ function Player({ lesson, listed, leave }: PlayerProps) {
   const { save, failure } = useSaving()
   const scroll = useRef<ScrollView>(null)
   const { blocks } = lesson
-  const completedIds = mergeProgress(listed, classWork(records, lesson.id)).completedBlockIds
+  const standing = classStanding(lesson, listed, records)
+  const { completedIds } = standing
   const done = blocks.map(({ id }) => completedIds.includes(id))
   const stoppedAt = blocks.find(({ id }) => id === records.place[lesson.id]?.partId)
   const resumeAt = stoppedAt ?? blocks[done.indexOf(false)]
@@ -75,10 +76,27 @@ function Player({ lesson, listed, leave }: PlayerProps) {
     save('place', () => work.keepPlace(lesson.id, () => ({ partId: target?.id })))
   }
 
-  function next() {
-    if (block?.type === 'text')
-      save(`block:${block.id}`, () => work.completeBlock(lesson, block.id))
-    open(blocks[index + 1])
+  /** Hands in what was typed or ticked on this page, and never checked. */
+  function handInDrafts(page: Block) {
+    const onPage = blocks.filter(({ id, pin }) => id === page.id || pin?.blockId === page.id)
+    return onPage.filter(({ id, questionId }) => {
+      const { question, given, draft } = practiceOn(lesson, questionId, records)
+      const answer = question && !given && isAnswered(question, draft) ? draft : undefined
+      // An answer can reach the server while its block is out of the class.
+      if (answer || (given && !completedIds.includes(id)))
+        save(`block:${id}`, () => work.completeBlock(lesson, id, answer))
+      return answer
+    })
+  }
+
+  function next(page: Block) {
+    if (page.type === 'text') save(`block:${page.id}`, () => work.completeBlock(lesson, page.id))
+    const handedIn = handInDrafts(page)
+    if (handedIn.length > 0) toast(t('Your answer is handed in.'))
+    // A question that was answered inside its video is not asked again.
+    const isPassed = (later: Block) =>
+      later.pin && (completedIds.includes(later.id) || handedIn.includes(later))
+    open(blocks.slice(index + 1).find((later) => !isPassed(later)))
   }
 
   const footer = (
@@ -97,7 +115,7 @@ function Player({ lesson, listed, leave }: PlayerProps) {
           repeatable={index < blocks.length - 1}
           label={index === blocks.length - 1 ? t('Finish') : t('Next')}
           iconAfter="arrow-forward"
-          onPress={next}
+          onPress={() => next(block)}
         />
       ) : (
         <Button grow label={t('Close')} onPress={leave} />
@@ -124,16 +142,23 @@ function Player({ lesson, listed, leave }: PlayerProps) {
       >
         <DownloadControl item={download} />
       </Steps>
+      {block && standing.isOutdated(block.id) && (
+        <Banner
+          message={t(
+            'Your teacher has replaced or removed this block. Connect to get the class as it is now.',
+          )}
+        />
+      )}
       {block ? (
         <RecordedBlock
-          key={`${block.id} ${block.mediaUrl}`}
+          key={`${block.id} ${block.mediaUrl} ${lesson.renewals?.[block.id]}`}
           lesson={lesson}
           block={block}
           completed={completedIds.includes(block.id)}
           save={save}
         />
       ) : (
-        <ClassSummary lesson={lesson} completedIds={completedIds} onOpen={open} />
+        <ClassSummary lesson={lesson} standing={standing} onOpen={open} />
       )}
     </Page>
   )

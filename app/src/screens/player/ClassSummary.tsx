@@ -7,9 +7,11 @@ import {
   type Class,
   type Phrase,
 } from '@hybrid-school/core'
-import { FocusCard, Row, RowList, SectionTitle, type IconName } from '../../components/ui'
+import { Banner, FocusCard, Row, RowList, SectionTitle, type IconName } from '../../components/ui'
 import { unsentItemIds } from '../../offline/queue'
 import { useWorkRecords } from '../../offline/StudentWorkProvider'
+import { earlierAnswers, type ClassStanding } from './classModel'
+import { EarlierAnswers } from './EarlierAnswers'
 
 const KINDS: Record<BlockType, { task: Phrase; icon: IconName }> = {
   video: { task: phrase('Watch the video'), icon: 'play-outline' },
@@ -20,15 +22,18 @@ const KINDS: Record<BlockType, { task: Phrase; icon: IconName }> = {
 
 interface ClassSummaryProps {
   lesson: Class
-  completedIds: string[]
+  standing: ClassStanding
   onOpen: (block: Block) => void
 }
 
 /** The page after the last block: how far the student got, and what is left. */
-export function ClassSummary({ lesson, completedIds, onOpen }: ClassSummaryProps) {
-  const unsent = unsentItemIds(useWorkRecords()).has(lesson.id)
-  const blockIds = lesson.blocks.map(({ id }) => id)
+export function ClassSummary({ lesson, standing, onOpen }: ClassSummaryProps) {
+  const records = useWorkRecords()
+  const unsent = unsentItemIds(records).has(lesson.id)
+  const { blockIds, completedIds, isOutdated } = standing
   const percent = progressPercent(blockIds, completedIds)
+  const isHere = (id: string) => !isOutdated(id) && lesson.blocks.some((block) => block.id === id)
+  const toFetch = blockIds.filter((id) => !completedIds.includes(id) && !isHere(id)).length
   const where = unsent
     ? t('Your progress is saved on this phone until the school has it.')
     : t('Your teacher has your progress.')
@@ -41,10 +46,18 @@ export function ClassSummary({ lesson, completedIds, onOpen }: ClassSummaryProps
         icon={percent === 100 ? 'checkmark-circle' : undefined}
       />
       {percent < 100 && lesson.blocks.length > 0 && <SectionTitle title={t('Still to do')} />}
+      {toFetch > 0 && (
+        <Banner
+          message={t(
+            'Your teacher has changed this class. Connect to get {count, plural, one {# new block} other {# new blocks}}.',
+            { count: toFetch },
+          )}
+        />
+      )}
       <RowList>
         {lesson.blocks.map(
           (block, index) =>
-            !completedIds.includes(block.id) && (
+            !completedIds.includes(block.id) && !isOutdated(block.id) && (
               <Row
                 key={block.id}
                 title={t(KINDS[block.type].task)}
@@ -55,6 +68,7 @@ export function ClassSummary({ lesson, completedIds, onOpen }: ClassSummaryProps
             ),
         )}
       </RowList>
+      <EarlierAnswers answers={earlierAnswers(lesson, records)} />
     </>
   )
 }

@@ -31,7 +31,7 @@ export interface PracticeProps {
 export function PracticeQuestion({ question, ...props }: PracticeProps & { question: Question }) {
   const [draft, setDraft] = useState(props.draft)
   const [checked, setChecked] = useState<Answer>()
-  const answer = checked ?? props.answer
+  const answer = props.answer ?? checked
   const checksAtOnce = viewsOf(question).answeredBy === 'oneTap'
 
   function check(given: Answer) {

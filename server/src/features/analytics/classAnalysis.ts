@@ -1,31 +1,27 @@
 import {
-  chosenIn,
   ClassStatus,
   essayPlainText,
-  isAnswered,
   isRichText,
-  listedAnswers,
-  optionShares,
-  plainTextOf,
-  practiceShare,
+  PracticeReader,
   progressPercent,
-  rulesOf,
+  stretchStoppedAt,
   toInstantOrNull,
-  type Answer,
+  VIDEO_STRETCHES,
   type ClassAnalysis,
-  type Question,
-  type StudentName,
+  type VideoAnalysis,
 } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { findItem } from '../items/access'
+import { readHistory } from '../items/classes/history'
+import { heldWork, WORK_COLUMNS, type HeldWork } from '../progress/stored'
+import { analysePractice } from './practiceAnalysis'
 import { readDevices } from './testWork'
 import { audienceWithin, countEach, readNames, type ItemView } from './view'
 
 const EXCERPT_CHARACTERS = 80
 /** The first line is within this much of a block, and reading all of each would take long. */
 const EXCERPT_HTML = 2000
-const MAX_NAMED_ANSWERS = 200
 
 /** Of the first line only, or a heading would run on into its paragraph. */
 function excerptOf(html: string) {
@@ -36,74 +32,66 @@ function excerptOf(html: string) {
   return characters.slice(0, EXCERPT_CHARACTERS).join('') + (cut ? '…' : '')
 }
 
-function analysePractice(
-  question: Question,
-  answersOf: Map<string, Answer[]>,
-  names: StudentName[],
-): ClassAnalysis['questions'][number] {
-  const { id, kind, prompt } = question
-  const { options, correct } = listedAnswers(question)
-  const { teacherMarks } = rulesOf(question)
-  const given = new Map<string, Answer>()
-  for (const [studentId, answers] of answersOf) {
-    const answer = answers.find(({ questionId }) => questionId === id)
-    if (answer && isAnswered(question, answer)) given.set(studentId, answer)
-  }
-  const isRight = (answer: Answer) => (teacherMarks ? null : practiceShare(question, answer) === 1)
-  const answers = [...given.values()]
-  const picks = answers.map((answer) => chosenIn(question, answer))
-  const markable = !teacherMarks && given.size > 0
-  return {
-    ...{ questionId: id, kind, prompt, options, correct },
-    answered: given.size,
-    correctShare: markable ? answers.filter(isRight).length / given.size : null,
-    optionShares: optionShares(options.length, picks),
-    answers: names
-      .filter(({ studentId }) => given.has(studentId))
-      .slice(0, MAX_NAMED_ANSWERS)
-      .map((student) => {
-        const answer = given.get(student.studentId)!
-        const text = plainTextOf(question, answer)
-        return { ...student, choice: answer.choice ?? [], text, correct: isRight(answer) }
-      }),
-  }
+function analyseVideo(blockId: string, works: HeldWork[]): VideoAnalysis[] {
+  const viewers = works.flatMap(({ viewings, completedBlockIds }) => {
+    const viewing = viewings.find((each) => each.blockId === blockId)
+    if (!viewing) return []
+    const finished = completedBlockIds.includes(blockId)
+    return { ...viewing, stop: finished ? undefined : stretchStoppedAt(viewing.stretches) }
+  })
+  if (viewers.length === 0) return []
+  // Each device reports the length that it played, so the middle one is taken.
+  const seconds = viewers.map((viewer) => viewer.seconds).sort((a, b) => a - b)[viewers.length >> 1]!
+  const stretches = Array.from({ length: VIDEO_STRETCHES }, (_, stretch) => ({
+    fromSeconds: (seconds * stretch) / VIDEO_STRETCHES,
+    played: viewers.filter((viewer) => viewer.stretches.includes(stretch)).length,
+    stoppedHere: viewers.filter(({ stop }) => stop === stretch).length,
+  }))
+  return [{ blockId, viewers: viewers.length, stretches }]
 }
 
 export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<ClassAnalysis> {
   const item = await findItem(scope, view.itemId, 'class')
   const blocks = fromJson(item.blocks)
   const blockIds = blocks.map(({ id }) => id)
-  const questionOf = new Map(fromJson(item.questions).map((question) => [question.id, question]))
+  const history = await readHistory(scope, item)
+  const questionOf = new Map(history.questions.map((question) => [question.id, question]))
   const students = audienceWithin(scope, view)
   const studentIds = students.select('users.id')
   const names = await readNames(scope, students, view)
   const { lastSyncOf, hasDownloaded } = await readDevices(scope, studentIds, item.id)
   const rows = await scope
     .from('progress')
-    .select(['studentId', 'completedBlockIds', 'answers'])
+    .select(['studentId', ...WORK_COLUMNS])
     .where('classId', '=', item.id)
     .where('studentId', 'in', studentIds)
     .execute()
-  const completedBy = new Map(rows.map((row) => [row.studentId, fromJson(row.completedBlockIds)]))
-  const answersOf = new Map(rows.map((row) => [row.studentId, fromJson(row.answers)]))
+  const workOf = new Map(rows.map((row) => [row.studentId, heldWork(row, history.renewals)]))
+  const works = [...workOf.values()]
+  const reader = new PracticeReader(history)
+  const practice = analysePractice(
+    new Map([...workOf].map(([studentId, { answers }]) => [studentId, reader.read(answers)])),
+    names,
+  )
 
   function stopOf(studentId: string) {
-    const done = new Set(completedBy.get(studentId))
-    const began = blockIds.some((id) => done.has(id))
+    const { completedBlockIds, viewings = [] } = workOf.get(studentId) ?? {}
+    const done = new Set(completedBlockIds)
+    const began = viewings.length > 0 || blockIds.some((id) => done.has(id))
     return (began && blockIds.find((id) => !done.has(id))) || null
   }
 
   function progressOf(studentId: string) {
-    const percent = progressPercent(blockIds, completedBy.get(studentId) ?? [])
+    const percent = progressPercent(blockIds, workOf.get(studentId)?.completedBlockIds ?? [])
+    const stoppedAt = stopOf(studentId)
     const unstarted = hasDownloaded(studentId, item.id) ? 'downloaded' : 'notStarted'
-    const status: ClassStatus =
-      percent === 100 ? 'finished' : percent > 0 ? 'inProgress' : unstarted
+    const status: ClassStatus = percent === 100 ? 'finished' : stoppedAt ? 'inProgress' : unstarted
     const lastSyncAt = toInstantOrNull(lastSyncOf(studentId, item.id))
-    return { status, percent, stoppedAt: stopOf(studentId), lastSyncAt }
+    return { status, percent, stoppedAt, lastSyncAt }
   }
 
-  const completions = [...completedBy.values()].map((ids) => new Set(ids))
-  const stops = [...completedBy.keys()].map(stopOf)
+  const completions = works.map(({ completedBlockIds }) => new Set(completedBlockIds))
+  const stops = [...workOf.keys()].map(stopOf)
   const statuses = (await studentIds.execute()).map(({ id }) => progressOf(id).status)
   const questionIn = (block: (typeof blocks)[number]) => questionOf.get(block.questionId ?? '')
   return {
@@ -119,9 +107,12 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
       completed: completions.filter((done) => done.has(block.id)).length,
       stoppedHere: stops.filter((id) => id === block.id).length,
     })),
-    questions: blocks
-      .flatMap((block) => questionIn(block) ?? [])
-      .map((question) => analysePractice(question, answersOf, names)),
+    questions: blocks.flatMap((block) => {
+      const question = questionIn(block)
+      return question ? { ...practice.of(question), pin: block.pin } : []
+    }),
+    earlierQuestions: practice.earlier,
+    videos: blocks.flatMap(({ id, type }) => (type === 'video' ? analyseVideo(id, works) : [])),
     items: names.map((student) => ({ ...student, ...progressOf(student.studentId) })),
   }
 }

@@ -4,6 +4,8 @@ import type {
   Extension,
   HoldReason,
   OtherAnswers,
+  RecordedAnswer,
+  Viewing,
   WorkDecision,
 } from '@hybrid-school/core'
 import type { Flag, Json } from '../../platform/db/columns'
@@ -67,8 +69,11 @@ export interface ProgressRow {
   updatedAt: number
   /** Null unless all the blocks that the class has now are complete. */
   finishedAt: number | null
+  /** The class's revision when this was written. A block made new since then is no longer done. */
+  classRevision: number
   completedBlockIds: Json<string[]>
-  answers: Json<Answer[]>
+  answers: Json<RecordedAnswer[]>
+  viewings: Json<Viewing[]>
 }
 
 /** Edits to a test that have yet to reach all its attempts. See testChanges.ts. */

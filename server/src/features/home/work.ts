@@ -18,6 +18,7 @@ import { selectAssigned } from '../policy/assigned'
 import { EXTENSION_COLUMNS, staysOpenToStudentUntil } from '../policy/deadlines'
 import { GIVEN_STATUSES } from '../policy/items'
 import { isLatestAttempt } from '../policy/work'
+import { completedIn } from '../progress/stored'
 
 const MISSED_TEST_STAYS_MS = 14 * DAY_MS
 
@@ -100,6 +101,8 @@ const detailsOf = prepared((scope, studentId: string, assignmentIds: Json<string
       'attemptNumber',
       'retakeAllowedAt',
       ...EXTENSION_COLUMNS,
+      'classRevision',
+      'renewals',
     ])
     .where('assignments.id', 'in', listed(scope, assignmentIds))
     .orderBy('assignments.createdAt')
@@ -115,7 +118,12 @@ function toHomeItem(stored: DetailRow, now: number): HomeItem {
   const mayRetake = row.retakeAllowedAt !== null && !closed
   const state = mayRetake ? null : row.state
   const partIds = fromJson(row.partIds)
-  const completed = new Set(row.completedBlockIds && fromJson(row.completedBlockIds))
+  const renewals = fromJson(row.renewals)
+  const progress = {
+    completedBlockIds: row.completedBlockIds ?? toJson([]),
+    classRevision: row.classRevision ?? 0,
+  }
+  const completed = new Set(completedIn(progress, renewals))
   return {
     itemType: row.itemType,
     itemId: row.id,
@@ -129,6 +137,7 @@ function toHomeItem(stored: DetailRow, now: number): HomeItem {
     closed,
     partIds,
     completedBlockIds: partIds.filter((id) => completed.has(id)),
+    renewals,
     attemptState: state,
     // An attempt that is held shows no marks.
     totalPercent: state === 'graded' ? row.totalPercent : null,

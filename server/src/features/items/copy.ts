@@ -26,6 +26,8 @@ export function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'publi
   const { title, subject, gradeLevel, timeLimitMin, passThreshold } = source
   const questions = fromJson(source.questions)
   const newIds = new Map<string | null, string>(questions.map(({ id }) => [id, randomUUID()]))
+  const blocks = fromJson(source.blocks)
+  const newBlockIds = new Map(blocks.map(({ id }) => [id, randomUUID()]))
   const fields = {
     title,
     subject,
@@ -38,9 +40,10 @@ export function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'publi
     passages: fromJson(source.passages),
     topics: fromJson(source.topics),
     questions: questions.map((question) => ({ ...question, id: newIds.get(question.id) })),
-    blocks: fromJson(source.blocks).map((block) => ({
+    blocks: blocks.map((block) => ({
       ...block,
-      id: randomUUID(),
+      id: newBlockIds.get(block.id),
+      pin: block.pin && { ...block.pin, blockId: newBlockIds.get(block.pin.blockId) },
       questionId: newIds.get(block.questionId),
     })) as BlockInput[] as CleanBlocks,
   }

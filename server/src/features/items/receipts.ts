@@ -20,6 +20,15 @@ const insertReceipt = preparedWrite((scope, receipt: NewRow<'receipts'>) =>
 export const recordReceipt = (scope: Scope, itemId: string) =>
   insertReceipt(scope, { studentId: scope.user.id, itemId, firstFetchedAt: scope.now() })
 
+/** Work that names no revision is read against this one. */
+export const recordFetchedRevision = (scope: Scope, itemId: string, fetchedRevision: number) =>
+  scope
+    .update('receipts')
+    .set({ fetchedRevision })
+    .where('studentId', '=', scope.user.id)
+    .where('itemId', '=', itemId)
+    .execute()
+
 /** Whether any student has opened the item or worked on it. */
 export async function hasReachedStudents(scope: NetworkScope, itemId: string) {
   const trace = await scope

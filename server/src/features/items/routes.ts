@@ -37,7 +37,7 @@ import type { ItemRow } from './tables'
 import { presentTest } from './tests/present'
 import { releaseRoutes } from './tests/releaseRoutes'
 
-type GivenChange = TestChange & Pick<ClassChange, 'blocks'>
+type GivenChange = TestChange & Pick<ClassChange, 'blocks' | 'edits'>
 
 /** All that differs between the routes of classes and of tests. */
 interface ItemKind {

@@ -4,6 +4,7 @@ import {
   DEFAULT_PASS_THRESHOLD,
   fold,
   phrase,
+  type ClassChange,
   type ItemType,
   type TestChange,
   toEpochOrNull,
@@ -19,6 +20,7 @@ import { reconsiderFinished } from '../progress/finishing'
 import { loadOwnItem } from './access'
 import { checkBlocks, toStoredBlocks } from './classes/blocks'
 import type { CleanBlocks } from './classes/cleanBlocks'
+import { recordClassEdit } from './classes/history'
 import { applyGroups, planGroups, readGroupIds } from './groups'
 import { checkFinished, checkPassages, toStoredQuestion } from './questions'
 import { checkSize } from './size'
@@ -28,7 +30,7 @@ import { checkTestEdit } from './tests/edits'
 import { registerTopics, setItemTopics } from './topics'
 import { tellOfArchiving } from './unassigning'
 
-export type ItemChange = TestChange & { blocks?: CleanBlocks }
+export type ItemChange = TestChange & Pick<ClassChange, 'edits'> & { blocks?: CleanBlocks }
 
 /** Keeps the Library's index entry under PostgreSQL's limit of 2,704 bytes. */
 const MAX_SEARCH_LENGTH = 600
@@ -67,6 +69,7 @@ function emptyDraft(
     partIds: '[]',
     questions: '[]',
     blocks: '[]',
+    renewals: '{}',
     passages: '[]',
   }
 }
@@ -152,6 +155,7 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
     )
   }
   if (item.itemType === 'test') await checkTestEdit(scope, item, edited)
+  else edited.renewals = await recordClassEdit(scope, item, edited, change.edits)
 
   if (edited.status === 'archived') await tellOfArchiving(scope, item)
 
@@ -168,7 +172,8 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   const isFirstPublished = item.status === 'draft' && saved.status === 'published'
   const newTo = isFirstPublished ? (await readGroupIds(scope, [id]))(id) : groups.added
   await notifyOfWork(scope, saved, newTo)
-  if (item.itemType === 'class' && saved.partIds !== item.partIds)
+  const isOtherWork = saved.partIds !== item.partIds || saved.renewals !== item.renewals
+  if (item.itemType === 'class' && isOtherWork)
     await reconsiderFinished(scope, saved)
   return saved
 }

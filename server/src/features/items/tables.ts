@@ -1,10 +1,12 @@
 import type {
   AssignmentReason,
   Block,
+  ClassParts,
   ItemStatus,
   ItemType,
   Passage,
   Question,
+  Renewals,
   Visibility,
 } from '@hybrid-school/core'
 import type { Flag, Json } from '../../platform/db/columns'
@@ -45,7 +47,18 @@ export interface ItemRow {
   partIds: Json<string[]>
   questions: Json<StoredQuestion[]>
   blocks: Json<Block[]>
+  renewals: Json<Renewals>
   passages: Json<Passage[]>
+}
+
+/** What one edit took from a class that students may have: the questions as they were, and the blocks removed. */
+interface EarlierPartsRow {
+  classId: string
+  /** The last revision that had them. */
+  untilRevision: number
+  networkId: string
+  questions: Json<StoredQuestion[]>
+  blocks: Json<ClassParts['blocks']>
 }
 
 /** An item reached a student's device, so work on it may be waiting there. */
@@ -54,6 +67,8 @@ export interface ReceiptRow {
   itemId: string
   networkId: string
   firstFetchedAt: number
+  /** Of a class, the last that the student fetched. Null if they have only reported on it. */
+  fetchedRevision: number | null
   /** Null unless the student holds a finished download. */
   downloadedAt: number | null
   /** It stays when the download is removed, since work done on it may still be on its way. */
@@ -80,5 +95,6 @@ declare module '../../platform/db/tables' {
     }
     assignmentStudents: { assignmentId: string; studentId: string; networkId: string }
     receipts: ReceiptRow
+    earlierParts: EarlierPartsRow
   }
 }

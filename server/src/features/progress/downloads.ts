@@ -5,14 +5,14 @@ import type { ItemRow } from '../items/tables'
 
 /**
  * Lets a student report on an item that is theirs, or that reached them while it was, since the
- * report may have waited in a queue. Tells whether they hold a download of it.
+ * report may have waited in a queue. Tells what of it they hold.
  */
 export async function admitReport(scope: Scope, item: ItemRow) {
   const receipt = await findReceipt(scope, item.id)
-  if (receipt) return { downloaded: receipt.downloadedAt !== null }
+  if (receipt) return { downloaded: receipt.downloadedAt !== null, fetchedRevision: receipt.fetchedRevision }
   await assertAssigned(scope, item)
   await recordReceipt(scope, item.id)
-  return { downloaded: false }
+  return { downloaded: false, fetchedRevision: null }
 }
 
 /** Records that the student has finished or removed a download. A repeat keeps the first time. */

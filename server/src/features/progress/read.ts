@@ -1,53 +1,47 @@
-import {
-  phrase,
-  progressPercent,
-  type Page,
-  type Progress,
-  type ProgressQuery,
-} from '@hybrid-school/core'
+import { phrase, PracticeReader, type Page, type Progress, type ProgressQuery } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import { bytesIn, readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { found } from '../../platform/http/apiError'
 import { assertSeesWorkOf } from '../attempts/store'
+import { findItem } from '../items/access'
+import { readHistory } from '../items/classes/history'
 import { maySeeProgress, visibleProgress } from '../policy/work'
-
-/** Progress as it is shown: over the blocks that the class has today. */
-export function overBlocks(blockIds: string[], progress: Omit<Progress, 'percent'>): Progress {
-  const completed = new Set(progress.completedBlockIds)
-  const completedBlockIds = blockIds.filter((id) => completed.has(id))
-  return { ...progress, completedBlockIds, percent: progressPercent(blockIds, completedBlockIds) }
-}
+import { heldWork, presentProgress } from './stored'
 
 const progressRows = (scope: Scope) =>
   scope
     .from('progress')
-    .innerJoin('items', 'items.id', 'progress.classId')
     .leftJoin('receipts', (join) =>
       join
         .onRef('receipts.studentId', '=', 'progress.studentId')
         .onRef('receipts.itemId', '=', 'progress.classId'),
     )
     .selectAll('progress')
-    .select(['items.partIds', 'receipts.downloadedAt'])
+    .select('receipts.downloadedAt')
 
 type Row = Awaited<ReturnType<ReturnType<typeof progressRows>['executeTakeFirstOrThrow']>>
 
-const toProgress = ({ id, classId, studentId, ...row }: Row) =>
-  overBlocks(fromJson(row.partIds), {
-    id,
-    classId,
-    studentId,
-    completedBlockIds: fromJson(row.completedBlockIds),
-    answers: fromJson(row.answers),
-    downloaded: row.downloadedAt !== null,
-  })
+/** Gives the way to show any student's progress on one class. */
+async function presenterFor(scope: Scope, classId: string) {
+  const item = await findItem(scope, classId)
+  const history = await readHistory(scope, item)
+  const practice = new PracticeReader(history)
+  const today = { revision: item.revision, blockIds: fromJson(item.partIds), practice }
+  return ({ id, studentId, downloadedAt, ...row }: Row) =>
+    presentProgress(today, heldWork(row, history.renewals), {
+      id,
+      classId,
+      studentId,
+      downloaded: downloadedAt !== null,
+    })
+}
 
 export async function loadProgress(scope: Scope, id: string): Promise<Progress> {
-  const row = await progressRows(scope).where('progress.id', '=', id).executeTakeFirst()
-  const progress = toProgress(found(row, phrase('There is no such progress.')))
-  if (!(await maySeeProgress(scope, progress))) await assertSeesWorkOf(scope, progress.studentId)
-  return progress
+  const stored = await progressRows(scope).where('progress.id', '=', id).executeTakeFirst()
+  const row = found(stored, phrase('There is no such progress.'))
+  if (!(await maySeeProgress(scope, row))) await assertSeesWorkOf(scope, row.studentId)
+  return (await presenterFor(scope, row.classId))(row)
 }
 
 export async function listProgress(scope: Scope, query: ProgressQuery): Promise<Page<Progress>> {
@@ -70,10 +64,15 @@ export async function listProgress(scope: Scope, query: ProgressQuery): Promise<
   )
   const ids = page.items.map(({ id }) => id)
   if (ids.length === 0) return { ...page, items: [] }
-  const items = await progressRows(scope)
+  const stored = await progressRows(scope)
     .where('progress.id', 'in', ids)
     .orderBy('progress.classId')
     .orderBy('progress.id')
     .execute()
-  return { ...page, items: items.map(toProgress) }
+  const items: Progress[] = []
+  for (const classId of new Set(stored.map((row) => row.classId))) {
+    const present = await presenterFor(scope, classId)
+    items.push(...stored.filter((row) => row.classId === classId).map(present))
+  }
+  return { ...page, items }
 }

@@ -1,25 +1,38 @@
 import { randomUUID } from 'node:crypto'
 import {
-  mergeProgress,
+  mergeViewings,
+  PracticeReader,
+  stillCounts,
+  toEpochOrNull,
   type Progress,
   type ProgressWrite,
-  type Question,
+  type RecordedAnswer,
+  type Renewals,
 } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
 import { prepared, preparedWrite } from '../../platform/db/prepared'
 import type { NewRow, Scope } from '../../platform/db/scope'
 import { checkAnswers, sizeOnly } from '../attempts/checkAnswers'
 import { findItem } from '../items/access'
+import { readHistory } from '../items/classes/history'
 import { admitReport, recordDeviceDownload, recordDownload } from './downloads'
 import { completesAll } from './finishing'
-import { overBlocks } from './read'
+import {
+  heldWork,
+  presentProgress,
+  withoutQuestion,
+  WORK_COLUMNS,
+  type ClassToday,
+  type HeldWork,
+} from './stored'
 
-interface OpenClass {
-  blockIds: string[]
-  questions: Question[]
-  /** Of its blocks and its questions. */
-  known: { blocks: Set<string>; questions: Set<string> }
-  progress: Omit<Progress, 'percent'>
+interface OpenClass extends ClassToday {
+  renewals: Renewals
+  /** With those that were removed, which can be put back. */
+  knownBlockIds: Set<string>
+  fetchedRevision: number | null
+  about: Pick<Progress, 'id' | 'classId' | 'studentId' | 'downloaded'>
+  work: HeldWork
   finishedAt: number | null
   changed: boolean
 }
@@ -27,7 +40,7 @@ interface OpenClass {
 const progressOfStudent = prepared((scope, studentId: string, classId: string) =>
   scope
     .from('progress')
-    .select(['id', 'finishedAt', 'completedBlockIds', 'answers'])
+    .select(['id', 'finishedAt', ...WORK_COLUMNS])
     .where('studentId', '=', studentId)
     .where('classId', '=', classId),
 )
@@ -39,6 +52,8 @@ const storeProgress = preparedWrite((scope, row: NewRow<'progress'>) =>
       finishedAt: ref('excluded.finishedAt'),
       completedBlockIds: ref('excluded.completedBlockIds'),
       answers: ref('excluded.answers'),
+      viewings: ref('excluded.viewings'),
+      classRevision: ref('excluded.classRevision'),
     })),
   ),
 )
@@ -59,20 +74,21 @@ export class ProgressWriter {
 
   async add(write: ProgressWrite): Promise<Progress> {
     const open = this.classes.get(write.classId) ?? (await this.open(write.classId))
-    const { blockIds, questions, known } = open
-    // The class may have been edited while the write waited. What has gone from it is passed over.
-    const completedBlockIds = write.completedBlockIds.filter((id) => known.blocks.has(id))
-    const answers = (write.answers ?? []).filter(({ questionId }) =>
-      known.questions.has(questionId),
-    )
-    // So may a question's options, so only an answer's size is held against the write.
-    checkAnswers(questions, answers, sizeOnly)
-    Object.assign(open.progress, mergeProgress(open.progress, { completedBlockIds, answers }))
+    const { work } = open
+    // A server that was restored can be behind the device.
+    const revision = Math.min(write.revision ?? open.fetchedRevision ?? Infinity, open.revision)
+    const counts = (blockId: string) =>
+      open.knownBlockIds.has(blockId) && stillCounts(open.renewals, blockId, revision)
+
+    if (write.answers?.length) work.answers = this.withAnswers(open, write.answers, revision)
+    const completed = write.completedBlockIds.filter(counts)
+    work.completedBlockIds = [...new Set([...work.completedBlockIds, ...completed])]
+    const viewings = write.viewings?.filter(({ blockId }) => counts(blockId)) ?? []
+    work.viewings = mergeViewings(work.viewings, viewings)
     open.changed = true
-    if (completesAll(blockIds, open.progress.completedBlockIds))
-      open.finishedAt ??= this.scope.now()
+    if (completesAll(open.blockIds, work.completedBlockIds)) open.finishedAt ??= this.scope.now()
     if (write.downloaded !== undefined) await this.setDownloaded(write.classId, write.downloaded)
-    return overBlocks(blockIds, open.progress)
+    return presentProgress(open, work, open.about)
   }
 
   /** For a class or a test. */
@@ -83,19 +99,37 @@ export class ProgressWriter {
   }
 
   async flush() {
-    for (const { changed, finishedAt, progress } of this.classes.values()) {
+    for (const { changed, finishedAt, about, work, revision } of this.classes.values()) {
       if (!changed) continue
-      const { id, classId, studentId, completedBlockIds, answers } = progress
+      const { id, classId, studentId } = about
       await storeProgress(this.scope, {
         id,
         classId,
         studentId,
         updatedAt: this.scope.now(),
         finishedAt,
-        completedBlockIds: toJson(completedBlockIds),
-        answers: toJson(answers),
+        classRevision: revision,
+        completedBlockIds: toJson(work.completedBlockIds),
+        answers: toJson(work.answers),
+        viewings: toJson(work.viewings),
       })
     }
+  }
+
+  /** All the student's answers, with these among them. One to a question that the class never had is passed over. */
+  private withAnswers(open: OpenClass, given: NonNullable<ProgressWrite['answers']>, revision: number) {
+    const { practice, work } = open
+    const now = this.scope.now()
+    const added = given
+      .filter(({ questionId }) => practice.questionAt(questionId, revision))
+      .map(({ answeredAt, ...answer }): RecordedAnswer => {
+        const givenAt = Math.min(toEpochOrNull(answeredAt) ?? now, now)
+        return { ...answer, revision, givenAt }
+      })
+    // A write that names no revision may be to other options, so only its size is held against it.
+    checkAnswers(practice.questionsAt(revision), added, sizeOnly)
+    const kept = practice.read([...work.answers, ...added]).map(({ recorded }) => recorded)
+    return [...withoutQuestion(open, work.answers), ...kept]
   }
 
   private async setDownloaded(itemId: string, downloaded: boolean) {
@@ -105,29 +139,27 @@ export class ProgressWriter {
     await recordDownload(scope, itemId, downloaded)
     if (deviceId) await recordDeviceDownload(scope, { itemId, deviceId }, downloaded)
     const open = this.classes.get(itemId)
-    if (open) open.progress.downloaded = downloaded
+    if (open) open.about.downloaded = downloaded
   }
 
   private async open(classId: string) {
     const { scope } = this
     const item = await findItem(scope, classId, 'class')
-    const { downloaded } = await admitReport(scope, item)
+    const { downloaded, fetchedRevision } = await admitReport(scope, item)
     const [row] = await progressOfStudent(scope, scope.user.id, classId)
-    const [blockIds, questions] = [fromJson(item.partIds), fromJson(item.questions)]
+    const history = await readHistory(scope, item)
+    const blockIds = fromJson(item.partIds)
     const open: OpenClass = {
+      revision: item.revision,
       blockIds,
-      questions,
-      known: { blocks: new Set(blockIds), questions: new Set(questions.map(({ id }) => id)) },
+      practice: new PracticeReader(history),
+      renewals: history.renewals,
+      knownBlockIds: new Set([...blockIds, ...history.removedBlocks.map(({ id }) => id)]),
+      fetchedRevision,
+      about: { id: row?.id ?? randomUUID(), classId, studentId: scope.user.id, downloaded },
+      work: row ? heldWork(row, history.renewals) : { completedBlockIds: [], answers: [], viewings: [] },
       finishedAt: row?.finishedAt ?? null,
       changed: false,
-      progress: {
-        id: row?.id ?? randomUUID(),
-        classId,
-        studentId: scope.user.id,
-        completedBlockIds: row ? fromJson(row.completedBlockIds) : [],
-        answers: row ? fromJson(row.answers) : [],
-        downloaded,
-      },
     }
     this.classes.set(classId, open)
     return open

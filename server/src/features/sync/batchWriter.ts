@@ -25,6 +25,7 @@ const progressWork = (progress: Progress): Work => ({
   itemId: progress.classId,
   size:
     sum(progress.answers.map(({ text }) => text?.length ?? 0)) +
+    JSON.stringify(progress.answersAsGiven ?? []).length +
     (progress.answers.length + progress.completedBlockIds.length) * CHARACTERS_PER_PART,
   progress,
 })

@@ -22,12 +22,19 @@ export function toStoredBlocks(blocks: CleanBlocks, stored: Block[]): Block[] {
     mediaUrl: (holdsMedia({ type }) && block.mediaUrl) || null,
     html: type === 'text' ? (block.html ?? '') : null,
     questionId: (type === 'question' && block.questionId) || null,
+    ...(type === 'question' && block.pin && { pin: block.pin }),
   }))
 }
 
 export function checkBlocks(blocks: Block[], questions: { id: string }[], published: boolean) {
   const unused = new Set(questions.map(({ id }) => id))
+  const videoIds = new Set(blocks.filter(({ type }) => type === 'video').map(({ id }) => id))
   for (const [index, block] of blocks.entries()) {
+    if (block.pin && !videoIds.has(block.pin.blockId)) {
+      throw new ApiError('invalid_request', phrase("Give the id of one of this class's video blocks."), {
+        field: `blocks.${index}.pin.blockId`,
+      })
+    }
     if (block.type === 'question' && !unused.delete(block.questionId ?? '')) {
       throw new ApiError(
         'invalid_request',

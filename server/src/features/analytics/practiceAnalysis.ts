@@ -1,0 +1,89 @@
+import {
+  chosenIn,
+  isAnswered,
+  isReworded,
+  listedAnswers,
+  optionShares,
+  plainTextOf,
+  practiceShare,
+  rulesOf,
+  type Answer,
+  type PracticeAnalysis,
+  type Question,
+  type ReadAnswer,
+  type StudentName,
+} from '@hybrid-school/core'
+
+const MAX_NAMED_ANSWERS = 200
+
+/** By student id. An answer with no `today` cannot be put in the terms of the question that it is shown under. */
+type Answers = Map<string, Pick<ReadAnswer, 'seen' | 'answer' | 'today'>>
+
+const partsOf = (question: Question, answer: Answer | undefined) => ({
+  choice: answer?.choice ?? [],
+  text: plainTextOf(question, answer),
+})
+
+const inOneLine = (question: Question, answer: Answer) =>
+  rulesOf(question).summary(listedAnswers(question), partsOf(question, answer))
+
+function isRight(question: Question, answer: Answer) {
+  return rulesOf(question).teacherMarks ? null : practiceShare(question, answer) === 1
+}
+
+function analyse(question: Question, given: Answers, names: StudentName[]): PracticeAnalysis {
+  const { id, kind, prompt } = question
+  const { options, correct } = listedAnswers(question)
+  const verdicts = new Map(
+    [...given].map(([studentId, { seen, answer, today }]) => [
+      studentId,
+      today ? isRight(question, today) : isRight(seen, answer),
+    ]),
+  )
+  const marked = [...verdicts.values()].filter((right) => right !== null)
+  const picks = [...given.values()].map(({ today }) => (today ? chosenIn(question, today) : []))
+  return {
+    ...{ questionId: id, kind, prompt, options, correct },
+    answered: given.size,
+    correctShare: marked.length > 0 ? marked.filter(Boolean).length / marked.length : null,
+    optionShares: optionShares(options.length, picks),
+    answers: names
+      .filter(({ studentId }) => given.has(studentId))
+      .slice(0, MAX_NAMED_ANSWERS)
+      .map((student) => {
+        const { seen, answer, today } = given.get(student.studentId)!
+        const readsAlike = today && (seen === question || !isReworded(seen, question))
+        return {
+          ...student,
+          ...partsOf(question, today),
+          correct: verdicts.get(student.studentId)!,
+          asGiven: readsAlike ? undefined : inOneLine(seen, answer),
+        }
+      }),
+  }
+}
+
+/** Sorts a class's practice answers under today's questions, or under the wording that was replaced or removed. */
+export function analysePractice(readOf: Map<string, ReadAnswer[]>, names: StudentName[]) {
+  const standing = new Map<string, Answers>()
+  const earlier = new Map<Question, { fate: 'replaced' | 'removed'; given: Answers }>()
+  for (const [studentId, all] of readOf) {
+    for (const { fate, ...read } of all) {
+      const { seen, answer } = read
+      if (fate === 'second' || !isAnswered(seen, answer)) continue
+      if (fate === 'stands') {
+        standing.set(seen.id, (standing.get(seen.id) ?? new Map()).set(studentId, read))
+      } else {
+        const given: Answers = earlier.get(seen)?.given ?? new Map()
+        earlier.set(seen, { fate, given: given.set(studentId, { ...read, today: answer }) })
+      }
+    }
+  }
+  return {
+    of: (question: Question) => analyse(question, standing.get(question.id) ?? new Map(), names),
+    earlier: [...earlier].map(([seen, { fate, given }]) => ({
+      ...analyse(seen, given, names),
+      fate,
+    })),
+  }
+}
