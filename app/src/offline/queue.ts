@@ -53,8 +53,7 @@ export function enqueue(
 ): NonNullable<Changes['queue']> {
   const all = inOrder(records)
   const replaced = all.filter(
-    (queued) =>
-      queued.item.itemId === item.itemId && covers(entry, queued.entry),
+    (queued) => queued.item.itemId === item.itemId && covers(entry, queued.entry),
   )
   const queued: Queued = {
     entry: replaced.reduceRight((merged, earlier) => absorb(merged, earlier.entry), entry),

@@ -72,22 +72,22 @@ export const ClassStatus = z.enum(['finished', 'inProgress', 'downloaded', 'notS
 export type ClassStatus = z.infer<typeof ClassStatus>
 
 export const PracticeAnalysis = z.object({
-      ...questionFields,
-      answered: z.int(),
-      /** Of those who answered; null for an essay or when nobody has. */
-      correctShare: z.number().nullable(),
-      optionShares: z.array(z.number()),
-      /** Of the students that the viewer may see, up to 200. `text` is plain text. */
-      answers: z.array(
-        StudentName.extend({
-          choice: z.array(z.int()),
-          text: z.string(),
-          correct: z.boolean().nullable(),
-/** In one line, where the words that the student saw have since been fixed or removed. */
-asGiven: z.string().optional(),
-        }),
-      ),
-    })
+  ...questionFields,
+  answered: z.int(),
+  /** Of those who answered; null for an essay or when nobody has. */
+  correctShare: z.number().nullable(),
+  optionShares: z.array(z.number()),
+  /** Of the students that the viewer may see, up to 200. `text` is plain text. */
+  answers: z.array(
+    StudentName.extend({
+      choice: z.array(z.int()),
+      text: z.string(),
+      correct: z.boolean().nullable(),
+      /** In one line, where the words that the student saw have since been fixed or removed. */
+      asGiven: z.string().optional(),
+    }),
+  ),
+})
 export type PracticeAnalysis = z.infer<typeof PracticeAnalysis>
 
 /** Of a video block that someone has begun to watch. */

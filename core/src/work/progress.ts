@@ -21,7 +21,10 @@ export function mergeProgress(held: ProgressParts | undefined, added: ProgressPa
     completedBlockIds: [
       ...new Set([...(held?.completedBlockIds ?? []), ...added.completedBlockIds]),
     ],
-    answers: [...answers, ...(added.answers ?? []).filter((each) => !answered.has(each.questionId))],
+    answers: [
+      ...answers,
+      ...(added.answers ?? []).filter((each) => !answered.has(each.questionId)),
+    ],
     viewings: mergeViewings(held?.viewings ?? [], added.viewings ?? []),
   }
 }
@@ -32,7 +35,8 @@ export function stillDone(
   ...works: (Pick<ProgressWrite, 'completedBlockIds' | 'revision'> | undefined)[]
 ): string[] {
   const ids = works.flatMap(
-    (work) => work?.completedBlockIds.filter((id) => stillCounts(renewals, id, work.revision)) ?? [],
+    (work) =>
+      work?.completedBlockIds.filter((id) => stillCounts(renewals, id, work.revision)) ?? [],
   )
   return [...new Set(ids)]
 }

@@ -8,7 +8,7 @@ import {
   Instant,
   PageQuery,
 } from '../common'
-import { Answer, GapAnswer , Question } from '../questions'
+import { Answer, GapAnswer, Question } from '../questions'
 import { VIDEO_STRETCHES } from './watched'
 
 const GivenGap = z.object({

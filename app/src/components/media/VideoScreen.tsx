@@ -1,6 +1,14 @@
 import { t } from '@hybrid-school/core'
 import { VideoView } from 'expo-video'
-import { useEffectEvent, useEffect, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react'
+import {
+  useEffectEvent,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { colors, radius } from '../../theme'
 import { Icon, Tappable } from '../ui'
@@ -38,7 +46,14 @@ export const VideoFrame = ({ children }: { children?: ReactNode }) => (
 )
 
 /** Plays one source. Give it the source as its key. */
-export function VideoScreen({ uri, posterUri, place, stop, onPlayback, onError }: VideoScreenProps) {
+export function VideoScreen({
+  uri,
+  posterUri,
+  place,
+  stop,
+  onPlayback,
+  onError,
+}: VideoScreenProps) {
   const player = usePlayer(uri)
   const [started, setStarted] = useState(false)
   const report = useEffectEvent(onPlayback)

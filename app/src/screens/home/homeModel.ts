@@ -50,7 +50,8 @@ const lead = ({ itemType, remedialTopic }: HomeItem) =>
 
 function classEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry {
   const completedBlockIds = item.completedBlockIds.concat(
-classWork(records, item.itemId, item.renewals).completedBlockIds)
+    classWork(records, item.itemId, item.renewals).completedBlockIds,
+  )
   const percent = progressPercent(item.partIds, completedBlockIds)
   const entry = { item, finished: percent === 100, late: false, closed: false }
   if (entry.finished) return { ...entry, detail: t('Class · 100% done') }

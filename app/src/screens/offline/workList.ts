@@ -29,7 +29,8 @@ function attemptDetail({ state, totalPercent, syncedLate, holdReason, decision }
 
 function detailOf(item: ItemRef, records: WorkRecords, listed: HomeItem[], now: number): string {
   if (item.itemType === 'class') {
-    const { partIds: blockIds, renewals } = listed.find(({ itemId }) => itemId === item.itemId) ?? {}
+    const { partIds: blockIds, renewals } =
+      listed.find(({ itemId }) => itemId === item.itemId) ?? {}
     const completed = classWork(records, item.itemId, renewals).completedBlockIds
     if (!blockIds)
       return t('{count, plural, one {# block} other {# blocks}} done', { count: completed.length })

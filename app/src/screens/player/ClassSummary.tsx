@@ -57,7 +57,8 @@ export function ClassSummary({ lesson, standing, onOpen }: ClassSummaryProps) {
       <RowList>
         {lesson.blocks.map(
           (block, index) =>
-            !completedIds.includes(block.id) && !isOutdated(block.id) && (
+            !completedIds.includes(block.id) &&
+            !isOutdated(block.id) && (
               <Row
                 key={block.id}
                 title={t(KINDS[block.type].task)}

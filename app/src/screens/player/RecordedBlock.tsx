@@ -23,7 +23,9 @@ export function RecordedBlock({ completed, ...props }: RecordedProps & { complet
     return (
       <>
         <RecordedQuestion {...props} />
-        <EarlierAnswers answers={earlier.filter(({ question }) => question.id === block.questionId)} />
+        <EarlierAnswers
+          answers={earlier.filter(({ question }) => question.id === block.questionId)}
+        />
       </>
     )
   }

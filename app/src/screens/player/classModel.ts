@@ -33,7 +33,11 @@ export type ClassStanding = ReturnType<typeof classStanding>
 /** An answer beside the wording that it goes with. It lacks both if it was given to a newer copy than this. */
 export type GivenPractice = { question: Question; answer: Answer } | { answer?: undefined }
 
-function givenTo(question: Question, lesson: Class, records: WorkRecords): GivenPractice | undefined {
+function givenTo(
+  question: Question,
+  lesson: Class,
+  records: WorkRecords,
+): GivenPractice | undefined {
   const reader = new PracticeReader(lesson)
   const counts = (revision?: number) => stillCounts(lesson.renewals, question.id, revision)
   const isToIt = ({ questionId }: Answer) => questionId === question.id
@@ -41,7 +45,9 @@ function givenTo(question: Question, lesson: Class, records: WorkRecords): Given
   function inThisCopy(recorded: RecordedAnswer): GivenPractice {
     const [read] = reader.read([recorded])
     if (!read) return {}
-    return read.today ? { question, answer: read.today } : { question: read.seen, answer: read.answer }
+    return read.today
+      ? { question, answer: read.today }
+      : { question: read.seen, answer: read.answer }
   }
 
   const said = records.acknowledged[lesson.id]?.progress
@@ -81,6 +87,8 @@ export function earlierAnswers(lesson: Class, records: WorkRecords): AnswerAsGiv
   const asked = new Set(lesson.blocks.map(({ questionId }) => questionId))
   return (records.acknowledged[lesson.id]?.progress?.answersAsGiven ?? []).filter(
     ({ question: { id }, revision, fate }) =>
-      fate === 'second' || !asked.has(id) ? fate !== 'stands' : !stillCounts(lesson.renewals, id, revision),
+      fate === 'second' || !asked.has(id)
+        ? fate !== 'stands'
+        : !stillCounts(lesson.renewals, id, revision),
   )
 }

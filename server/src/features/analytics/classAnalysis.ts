@@ -41,7 +41,9 @@ function analyseVideo(blockId: string, works: HeldWork[]): VideoAnalysis[] {
   })
   if (viewers.length === 0) return []
   // Each device reports the length that it played, so the middle one is taken.
-  const seconds = viewers.map((viewer) => viewer.seconds).sort((a, b) => a - b)[viewers.length >> 1]!
+  const seconds = viewers.map((viewer) => viewer.seconds).sort((a, b) => a - b)[
+    viewers.length >> 1
+  ]!
   const stretches = Array.from({ length: VIDEO_STRETCHES }, (_, stretch) => ({
     fromSeconds: (seconds * stretch) / VIDEO_STRETCHES,
     played: viewers.filter((viewer) => viewer.stretches.includes(stretch)).length,

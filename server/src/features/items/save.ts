@@ -173,8 +173,7 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   const newTo = isFirstPublished ? (await readGroupIds(scope, [id]))(id) : groups.added
   await notifyOfWork(scope, saved, newTo)
   const isOtherWork = saved.partIds !== item.partIds || saved.renewals !== item.renewals
-  if (item.itemType === 'class' && isOtherWork)
-    await reconsiderFinished(scope, saved)
+  if (item.itemType === 'class' && isOtherWork) await reconsiderFinished(scope, saved)
   return saved
 }
 

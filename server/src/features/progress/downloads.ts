@@ -9,7 +9,8 @@ import type { ItemRow } from '../items/tables'
  */
 export async function admitReport(scope: Scope, item: ItemRow) {
   const receipt = await findReceipt(scope, item.id)
-  if (receipt) return { downloaded: receipt.downloadedAt !== null, fetchedRevision: receipt.fetchedRevision }
+  if (receipt)
+    return { downloaded: receipt.downloadedAt !== null, fetchedRevision: receipt.fetchedRevision }
   await assertAssigned(scope, item)
   await recordReceipt(scope, item.id)
   return { downloaded: false, fetchedRevision: null }

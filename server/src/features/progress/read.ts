@@ -1,4 +1,10 @@
-import { phrase, PracticeReader, type Page, type Progress, type ProgressQuery } from '@hybrid-school/core'
+import {
+  phrase,
+  PracticeReader,
+  type Page,
+  type Progress,
+  type ProgressQuery,
+} from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import { bytesIn, readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'

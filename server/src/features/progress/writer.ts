@@ -117,7 +117,11 @@ export class ProgressWriter {
   }
 
   /** All the student's answers, with these among them. One to a question that the class never had is passed over. */
-  private withAnswers(open: OpenClass, given: NonNullable<ProgressWrite['answers']>, revision: number) {
+  private withAnswers(
+    open: OpenClass,
+    given: NonNullable<ProgressWrite['answers']>,
+    revision: number,
+  ) {
     const { practice, work } = open
     const now = this.scope.now()
     const added = given
@@ -157,7 +161,9 @@ export class ProgressWriter {
       knownBlockIds: new Set([...blockIds, ...history.removedBlocks.map(({ id }) => id)]),
       fetchedRevision,
       about: { id: row?.id ?? randomUUID(), classId, studentId: scope.user.id, downloaded },
-      work: row ? heldWork(row, history.renewals) : { completedBlockIds: [], answers: [], viewings: [] },
+      work: row
+        ? heldWork(row, history.renewals)
+        : { completedBlockIds: [], answers: [], viewings: [] },
       finishedAt: row?.finishedAt ?? null,
       changed: false,
     }

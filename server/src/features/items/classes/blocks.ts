@@ -31,9 +31,13 @@ export function checkBlocks(blocks: Block[], questions: { id: string }[], publis
   const videoIds = new Set(blocks.filter(({ type }) => type === 'video').map(({ id }) => id))
   for (const [index, block] of blocks.entries()) {
     if (block.pin && !videoIds.has(block.pin.blockId)) {
-      throw new ApiError('invalid_request', phrase("Give the id of one of this class's video blocks."), {
-        field: `blocks.${index}.pin.blockId`,
-      })
+      throw new ApiError(
+        'invalid_request',
+        phrase("Give the id of one of this class's video blocks."),
+        {
+          field: `blocks.${index}.pin.blockId`,
+        },
+      )
     }
     if (block.type === 'question' && !unused.delete(block.questionId ?? '')) {
       throw new ApiError(

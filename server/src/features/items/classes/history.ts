@@ -48,11 +48,16 @@ export async function recordClassEdit(
   meanings: Record<string, EditMeaning> | undefined,
 ): Promise<ItemRow['renewals']> {
   const isSame = (['questions', 'blocks', 'passages'] as const).every(
-(part) => before[part] === after[part])
+    (part) => before[part] === after[part],
+  )
   if (before.status === 'draft' || isSame) return before.renewals
   const history = await readHistory(scope, before)
   const blocks = fromJson(before.blocks)
-  const edited = { blocks: fromJson(after.blocks), questions: fromJson(after.questions), passages: fromJson(after.passages) }
+  const edited = {
+    blocks: fromJson(after.blocks),
+    questions: fromJson(after.questions),
+    passages: fromJson(after.passages),
+  }
 
   const keptQuestions = new Set(edited.questions.map((question) => toJson(question)))
   const keptBlocks = new Set(edited.blocks.map(({ id }) => id))
