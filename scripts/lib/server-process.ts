@@ -13,7 +13,8 @@ import { freePort } from './free-port'
 const PATIENCE_MS = 90_000
 
 /** A developer's own settings must never reach a throw-away server. */
-const OWN_SETTINGS = /^(PORT|HOST|PUBLIC_URL|DATA_DIR|DATABASE_URL|SMTP_URL|MAIL_FROM|S3_.*)$/
+const OWN_SETTINGS =
+  /^(PORT|HOST|PUBLIC_URL|DATA_DIR|DATABASE_URL|SMTP_URL|MAIL_FROM|(S3|TLS|BACKUP)_.*)$/
 
 export interface ServerOptions {
   command?: 'serve' | 'demo'
@@ -53,6 +54,8 @@ export class ServerProcess {
       ...Object.fromEntries(Object.entries(process.env).filter(([key]) => !OWN_SETTINGS.test(key))),
       PORT: String(port),
       DATA_DIR: this.dataDir,
+      // It would begin in the middle of whatever is being measured.
+      BACKUP_DIR: 'off',
       ...options.env,
     }
   }

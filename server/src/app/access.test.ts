@@ -8,7 +8,7 @@ import { startTestServer } from '../testing/testServer'
 const PUBLIC =
   /^(GET \/(health|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify))$/
 const ADMINS_ONLY =
-  /\/roster\/|sign-in-codes|^(POST|PATCH|DELETE) \/(schools|users|groups|network|terms)/
+  /\/backups|\/roster\/|sign-in-codes|^(POST|PATCH|DELETE) \/(schools|users|groups|network|terms)/
 const STUDENTS_ONLY =
   /^(GET \/home(\/done)?|POST \/(sync|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [

@@ -5,6 +5,7 @@ import { guardRoutes } from '../features/auth/guard'
 import { takeMethodOverride } from '../features/media/uploadRoutes'
 import { localeOf } from '../features/roster/readerLocale'
 import { ApiError } from '../platform/http/apiError'
+import type { Certificate } from '../platform/http/certificate'
 import { CONNECTION_LIMITS } from '../platform/http/connections'
 import { developmentCors } from '../platform/http/cors'
 import { errorHandler } from '../platform/http/errorHandler'
@@ -26,16 +27,22 @@ import { READER_WORKER } from './workers/tasks'
 export interface AppOptions {
   logger?: FastifyServerOptions['logger']
   demo?: boolean
+  certificate?: Certificate
 }
 
 /** Builds the API without starting it. More routes can be registered until it is ready. */
-export function buildApp(services: Services, { logger, demo = false }: AppOptions = {}) {
+export function buildApp(
+  services: Services,
+  { logger, demo = false, certificate }: AppOptions = {},
+) {
   catalogueSchemaIssues()
   const handleError = errorHandler(localeOf)
   const stampReply = replyStamper(services)
+  const http = { IncomingMessage: UpgradableRequest }
   const app = fastify({
     logger,
-    http: { IncomingMessage: UpgradableRequest },
+    http,
+    ...(certificate && ({ https: { ...http, ...certificate } } as object)),
     logController: new LogController({ disableRequestLogging: true }),
     ...CONNECTION_LIMITS,
     // The only step that comes before a route is chosen.

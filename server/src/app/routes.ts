@@ -9,6 +9,7 @@ import { liveStreamRoutes } from '../features/live/stream/routes'
 import { mediaRoutes } from '../features/media/routes'
 import { notificationRoutes } from '../features/notifications/routes'
 import { progressRoutes } from '../features/progress/routes'
+import { recoveryRoutes } from '../features/recovery/routes'
 import { reportRoutes } from '../features/reports/routes'
 import { rosterRoutes } from '../features/roster/routes'
 import { syncRoutes } from '../features/sync/routes'
@@ -27,6 +28,7 @@ export const ROUTES = [
   mediaRoutes,
   notificationRoutes,
   progressRoutes,
+  recoveryRoutes,
   reportRoutes,
   rosterRoutes,
   socketRoutes,

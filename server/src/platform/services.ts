@@ -33,6 +33,9 @@ export async function databaseVersion(database: Database) {
   )
 }
 
+export const isUpToDate = async (database: Database) =>
+  (await databaseVersion(database)) === Object.keys(migrations).at(-1)
+
 /** Connects and runs `firstUse`. A failure of either is told as a fault of the setting behind it. */
 export async function openConfiguredDatabase(
   settings: Settings,

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { resolve } from 'node:path'
+import { join, resolve, sep } from 'node:path'
 import { parseEnv } from 'node:util'
 import type { CodeDelivery } from '@hybrid-school/core'
 import * as z from 'zod'
@@ -12,16 +12,26 @@ export interface S3Settings {
   secretAccessKey: string
 }
 
+export interface TlsSettings {
+  certFile: string
+  keyFile: string
+}
+
 export interface Settings {
   host: string
   port: number
   /** The address that people type, where a proxy stands in front. No trailing slash. */
   publicUrl?: string
+  tls?: TlsSettings
   dataDir: string
   databaseUrl?: string
   s3?: S3Settings
   smtpUrl?: string
   mailFrom?: string
+  /** Where `serve` backs up each night. Unset when that is turned off. */
+  backupDir?: string
+  /** An age identity. */
+  backupKey?: string
   logLevel: string
 }
 
@@ -52,6 +62,8 @@ const Variables = z.object({
     (url) => !url || !URL.canParse(url) || new URL(url).pathname === '/',
     'must have no path: the server lives at the root of its host name',
   ),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
   DATA_DIR: z.string().default('data'),
   // Not read as a URL: PostgreSQL allows one with no host, for a local socket.
   DATABASE_URL: z
@@ -75,6 +87,12 @@ const Variables = z.object({
     PASSWORD_RULE,
   ),
   MAIL_FROM: z.string().includes('@', 'must hold an address such as learn@school.org').optional(),
+  BACKUP_DIR: z.string().optional(),
+  BACKUP_KEY: z
+    .string()
+    .trim()
+    .startsWith('AGE-SECRET-KEY-1', 'must be a key such as "hybrid-school backup-key" prints')
+    .optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 })
 
@@ -92,6 +110,21 @@ function readS3(data: z.infer<typeof Variables>, givenNames: string[]): S3Settin
   throw new SetupError(missing.map((name) => `${name} must be set, as ${given} is.`).join('\n'))
 }
 
+function readTls({ TLS_CERT, TLS_KEY }: z.infer<typeof Variables>): TlsSettings | undefined {
+  if (TLS_CERT && TLS_KEY) return { certFile: resolve(TLS_CERT), keyFile: resolve(TLS_KEY) }
+  if (TLS_CERT || TLS_KEY) throw new SetupError('TLS_CERT and TLS_KEY must be set together.')
+}
+
+function readBackupDir({ BACKUP_DIR, DATA_DIR }: z.infer<typeof Variables>) {
+  if (BACKUP_DIR?.toLowerCase() === 'off') return undefined
+  const folder = resolve(BACKUP_DIR ?? join(DATA_DIR, 'backups'))
+  // Each backup would then hold all those before it.
+  if (join(folder, sep).startsWith(join(resolve(DATA_DIR), 'storage', sep))) {
+    throw new SetupError('BACKUP_DIR must not be inside the media folder, DATA_DIR/storage.')
+  }
+  return folder
+}
+
 /** An empty variable counts as unset. Errors never repeat a value, which may hold a password. */
 export function readSettings(environment: Environment): Settings {
   const given = Object.entries(environment).filter(([, value]) => value?.trim())
@@ -104,6 +137,7 @@ export function readSettings(environment: Environment): Settings {
     host: data.HOST,
     port: data.PORT,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
+    tls: readTls(data),
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     s3: readS3(
@@ -112,6 +146,8 @@ export function readSettings(environment: Environment): Settings {
     ),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    backupDir: readBackupDir(data),
+    backupKey: data.BACKUP_KEY,
     logLevel: data.LOG_LEVEL,
   }
 }

@@ -1,4 +1,4 @@
-import { pipeline } from 'node:stream'
+import { pipeline, type Readable } from 'node:stream'
 import { isDeepStrictEqual } from 'node:util'
 import { createGunzip } from 'node:zlib'
 import { sql } from 'kysely'
@@ -10,13 +10,20 @@ import { databaseVersion, openConfiguredDatabase } from '../../platform/services
 import { SetupError, type Settings } from '../../platform/settings'
 import { openStorage } from '../../platform/storage/open'
 import type { Storage } from '../../platform/storage/storage'
-import { checkBackup, damaged, digestOf, filePath, readPart, tablePath } from './format'
-import type { Contents } from './format'
+import { checkBackup, damaged, filePath, keyFor, tablePath, type Contents } from './format'
+import { digestOf, readPart } from './parts'
+
+/** A backup that has been checked, and the way to its parts. */
+interface Source {
+  contents: Contents
+  table(name: string): Readable
+  file(key: string): Readable
+}
 
 /** Not `readline`, which on later Nodes also breaks at separators that an essay may hold. */
-async function* rowsOf(folder: string, table: string) {
+async function* rowsOf(table: Readable) {
   const text = createGunzip({ chunkSize: 1024 * 1024 }).setEncoding('utf8')
-  pipeline(readPart(folder, tablePath(table)), text, () => {})
+  pipeline(table, text, () => {})
   let unfinished = ''
   for await (const chunk of text) {
     const lines = `${unfinished}${chunk}`.split('\n')
@@ -35,9 +42,9 @@ async function assertNoNetwork(queries: Queries) {
 }
 
 /** Files that the store already has are kept: a move to PostgreSQL leaves the media in place. */
-async function copyFiles(folder: string, { files }: Contents, storage: Storage) {
+async function copyFiles(source: Source, storage: Storage) {
   const lacking = []
-  for (const { key, sha256 } of files) {
+  for (const { key, sha256 } of source.contents.files) {
     const stored = await storage.read(key)
     if (!stored) lacking.push(key)
     else if ((await digestOf(stored)).sha256 !== sha256) {
@@ -48,24 +55,20 @@ async function copyFiles(folder: string, { files }: Contents, storage: Storage) 
     }
   }
   for (const key of lacking) {
-    const content = readPart(folder, filePath(key))
+    const content = source.file(key)
     await storage.put(key, content).finally(() => content.destroy())
   }
 }
 
-async function loadTables(
-  folder: string,
-  contents: Contents,
-  database: Database,
-  tables: TableShape[],
-) {
+async function loadTables(source: Source, database: Database, tables: TableShape[]) {
   await loadAtomically(database, tables, async (queries) => {
     await assertNoNetwork(queries)
     for (const [index, table] of tables.entries()) {
       // A migration may have put in rows of its own, which the backup has too.
       await sql`delete from ${sql.id(table.name)}`.execute(queries)
-      const rows = await insertRows(queries, table, rowsOf(folder, table.name))
-      if (rows !== contents.tables[index]?.rows) throw damaged(`${table.name} has ${rows} rows`)
+      const rows = await insertRows(queries, table, rowsOf(source.table(table.name)))
+      if (rows !== source.contents.tables[index]?.rows)
+        throw damaged(`${table.name} has ${rows} rows`)
     }
   })
 }
@@ -78,7 +81,13 @@ const layoutOf = (tables: Pick<TableShape, 'name' | 'columns'>[]) =>
  * network, so it is never taken for whole and can simply be run again.
  */
 export async function restoreBackup(settings: Settings, folder: string) {
-  const contents = await checkBackup(folder)
+  const contents = await checkBackup(folder, settings.backupKey)
+  const secret = await keyFor(contents, settings.backupKey)
+  const source: Source = {
+    contents,
+    table: (name) => readPart(tablePath(folder, contents, name), secret),
+    file: (key) => readPart(filePath(folder, contents, key), secret),
+  }
   const tables = await tablesAt(contents.database)
   if (!isDeepStrictEqual(layoutOf(tables), layoutOf(contents.tables))) {
     throw damaged(`its tables are not those of ${contents.database}`)
@@ -88,14 +97,14 @@ export async function restoreBackup(settings: Settings, folder: string) {
   try {
     const version = await databaseVersion(database)
     if (version) await assertNoNetwork(database.queries)
-    await copyFiles(folder, contents, storage)
+    await copyFiles(source, storage)
 
     // An older backup is loaded into the tables of its own day, and then upgraded like any database.
     if (version && version > contents.database) {
       await dropTables(database, await tablesAt(version), assertNoNetwork)
     }
     await migrate(database, contents.database)
-    await loadTables(folder, contents, database, tables)
+    await loadTables(source, database, tables)
     await migrate(database)
   } finally {
     await database.close()

@@ -1,17 +1,20 @@
 import { resolve } from 'node:path'
 import { formatBytes, sum } from '@hybrid-school/core'
+import { recordBackupRun, type BackupRun } from '../../features/recovery/backupRuns'
 import { explainFullDisk } from '../../platform/http/outages'
-import { loadSettings, SetupError } from '../../platform/settings'
-import { checkBackup, partsOf, type Contents } from '../backup/format'
+import { isUpToDate, openConfiguredDatabase } from '../../platform/services'
+import { loadSettings, SetupError, type Settings } from '../../platform/settings'
+import { checkBackup, sizeOf, type Contents } from '../backup/format'
+import { newKey, recipientOf } from '../backup/parts'
 import { restoreBackup } from '../backup/restore'
-import { takeBackup } from '../backup/take'
+import { runOf, takeBackup } from '../backup/take'
 import { placesOf } from './places'
 
 function describe(contents: Contents) {
   const rows = sum(contents.tables.map((table) => table.rows))
-  const bytes = sum(partsOf(contents).map((part) => part.bytes))
+  const size = formatBytes(sizeOf(contents)) + (contents.recipient ? ', encrypted' : '')
   const [rowCount, fileCount] = [rows, contents.files.length].map((n) => n.toLocaleString('en'))
-  return `  as of ${contents.createdAt}; rows: ${rowCount}; files: ${fileCount}; size: ${formatBytes(bytes)}`
+  return `  as of ${contents.createdAt}; rows: ${rowCount}; files: ${fileCount}; size: ${size}`
 }
 
 /** A full disk or a lost connection is the operator's to mend, so it is told without a stack. */
@@ -21,11 +24,25 @@ const failed = (outcome: string) => (error: Error) => {
   throw new SetupError(`${outcome}: ${explainFullDisk({ code }) ?? (message || code)}`)
 }
 
+/** An older release's database has no place for it, and is never upgraded by a backup. */
+async function tellConsole(settings: Settings, run: BackupRun) {
+  const database = await openConfiguredDatabase(settings)
+  try {
+    if (await isUpToDate(database)) await recordBackupRun(database, run)
+  } finally {
+    await database.close()
+  }
+}
+
 export async function backup(given: string) {
   const [settings, folder] = [loadSettings(), resolve(given)]
   console.log(`Backing up to ${folder}\n${placesOf(settings)}`)
   const { contents, missing } = await takeBackup(settings, folder).catch(
     failed('No backup was made'),
+  )
+  // A backup is often taken because the database's disk is full, and is whole all the same.
+  await tellConsole(settings, await runOf(settings, folder, { contents, missing })).catch(
+    ({ message }: Error) => console.error(`The Console will not show this backup: ${message}`),
   )
   if (missing.length > 0) {
     throw new SetupError(
@@ -37,13 +54,24 @@ export async function backup(given: string) {
 }
 
 export async function restore(given: string, { check }: { check?: boolean }) {
-  const folder = resolve(given)
+  const [settings, folder] = [loadSettings(), resolve(given)]
   if (check) {
-    const contents = await checkBackup(folder).catch(failed('The backup could not be read'))
+    const contents = await checkBackup(folder, settings.backupKey).catch(
+      failed('The backup could not be read'),
+    )
     return console.log(`The backup is whole.\n${describe(contents)}`)
   }
-  const settings = loadSettings()
   console.log(`Restoring ${folder}\n${placesOf(settings)}`)
   const contents = await restoreBackup(settings, folder).catch(failed('The restore did not finish'))
   console.log(`Restored. Next, run "hybrid-school serve".\n${describe(contents)}`)
+}
+
+/** Only the setting goes to standard output, so that it can be added to `.env` as it is. */
+export async function printBackupKey() {
+  const key = await newKey()
+  console.log(`BACKUP_KEY=${key}`)
+  console.error(
+    'Add that line to .env, and keep a copy away from this machine: without it, no backup can be ' +
+      `restored.\nBackups name it by its public half, ${await recipientOf(key)}.`,
+  )
 }

@@ -7,13 +7,17 @@ import { withSmallHeap } from './heap'
 const SETTINGS_HELP = `
 Settings come from the environment, or from .env in the working folder:
   HOST, PORT     where to listen (127.0.0.1, 3000)
-  PUBLIC_URL     the address that people type, if a proxy stands in front
+  PUBLIC_URL     the address that people type
+  TLS_CERT, TLS_KEY
+                 the PEM files of a certificate and its key, to serve HTTPS
   DATA_DIR       the folder for the database and media (./data)
   DATABASE_URL   PostgreSQL, in place of SQLite in DATA_DIR
   S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION
                  an S3-compatible store for media, in place of DATA_DIR
   SMTP_URL       the mail server for sign-in codes; without one, see the command "code"
   MAIL_FROM      the sender of those mails
+  BACKUP_DIR     where "serve" backs up each night, or off (DATA_DIR/backups)
+  BACKUP_KEY     encrypts backups, and opens them; see the command "backup-key"
   LOG_LEVEL      error, warn, info or debug (info)`
 
 const { version } = JSON.parse(readFileSync(packagePath('package.json'), 'utf8'))
@@ -69,10 +73,21 @@ program
 program
   .command('restore')
   .description('load a backup into an empty database, SQLite or PostgreSQL, and its media store')
-  .argument('<folder>', 'a folder that "backup" made')
+  .argument('<folder>', 'a folder that "backup" made, or a dated one in BACKUP_DIR')
   .option('--check', 'only check that the backup is whole')
   .addHelpText('after', SETTINGS_HELP)
   .action(async (folder, options) => (await import('./backup')).restore(folder, options))
+
+program
+  .command('backup-key')
+  .description('print a new key for BACKUP_KEY')
+  .action(async () => (await import('./backup')).printBackupKey())
+
+program
+  .command('doctor')
+  .description('check HTTPS, mail, ffmpeg, the disk, the clock and backups, and say what to do')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(async () => (await import('./doctor')).doctor())
 
 try {
   await program.parseAsync()

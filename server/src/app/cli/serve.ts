@@ -1,4 +1,6 @@
 import { codeDeliveryOf, loadSettings } from '../../platform/settings'
+import { recipientOf } from '../backup/parts'
+import { backUpEveryNight } from '../backup/schedule'
 import { placesOf } from './places'
 import { closeOnSignal, startServer } from './startServer'
 
@@ -9,12 +11,15 @@ const WITHOUT_MAIL = {
 
 export async function serve() {
   const settings = loadSettings()
-  const server = await startServer(settings)
+  // A mistyped key is told now, and not at two in the morning.
+  if (settings.backupKey) await recipientOf(settings.backupKey)
+  const server = await startServer(settings, { prepare: backUpEveryNight })
   closeOnSignal(server)
 
   const { print, database } = server.services
   print(`Hybrid School is running at ${server.url}`)
   print(placesOf(settings))
+  if (settings.backupDir) print(`  nightly backups: ${settings.backupDir}`)
   if (settings.publicUrl) print(`People reach it at ${settings.publicUrl}`)
   const codes = codeDeliveryOf(settings)
   if (codes !== 'mailed') print(WITHOUT_MAIL[codes])

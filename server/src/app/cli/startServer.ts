@@ -1,6 +1,7 @@
 import { isIPv6, type AddressInfo } from 'node:net'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { FastifyInstance } from 'fastify'
+import { followRenewals, readCertificate } from '../../platform/http/certificate'
 import { logRequests } from '../../platform/http/requestLog'
 import { webApp } from '../../platform/http/webApp'
 import { packagePath } from '../../platform/paths'
@@ -31,15 +32,18 @@ export interface StartOptions {
 
 /** Opens the database and serves the API and the web app on one port. */
 export async function startServer(settings: Settings, { demo, prepare }: StartOptions = {}) {
-  const { host, port, logLevel } = settings
+  const { host, port, logLevel, tls } = settings
+  const certificate = tls && (await readCertificate(tls))
   const services = await openServices(settings)
   // A log that cannot be written, as on a full disk, must not end the process.
   process.stderr.on('error', () => {})
   const app = buildApp(services, {
     demo,
+    certificate,
     logger: { level: logLevel, serializers: { err: describeError }, stream: process.stderr },
   })
   logRequests(app)
+  if (tls) followRenewals(app, tls)
   app.register(webApp, { root: packagePath('dist/web') })
 
   async function close() {
@@ -57,7 +61,7 @@ export async function startServer(settings: Settings, { demo, prepare }: StartOp
     const advice = LISTEN_ADVICE[(error as NodeJS.ErrnoException).code ?? '']
     throw advice ? new SetupError(`Could not listen on ${host}:${port}: ${advice}.`) : error
   }
-  const url = `http://${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`
+  const url = `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`
   return { url, app, services, close }
 }
 

@@ -21,12 +21,24 @@ export interface TaskOutcome {
 const THREADS = 2
 const IDLE_MS = 10 * MINUTE_MS
 
+const loading = (file: URL) => ({
+  filename: file.href,
+  execArgv: file.pathname.endsWith('.ts')
+    ? ['--import', new URL('./registerTsx.js', import.meta.url).href]
+    : [],
+})
+
+/** Runs a module's default export on a thread of its own, which ends with it or with `signal`. */
+export async function runOnce<Task, Result>(file: URL, task: Task, signal: AbortSignal) {
+  const pool = new Piscina<Task, Result>({ ...loading(file), minThreads: 0, maxThreads: 1 })
+  pool.on('error', () => {})
+  return pool.run(task, { signal }).finally(() => pool.destroy())
+}
+
 export function openPool({ dataDir, databaseUrl }: DatabaseLocation, file: URL) {
-  const isSource = file.pathname.endsWith('.ts')
   const pool = new Piscina<TaskRequest, TaskOutcome>({
-    filename: file.href,
+    ...loading(file),
     name: 'read',
-    execArgv: isSource ? ['--import', new URL('./registerTsx.js', import.meta.url).href] : [],
     workerData: { dataDir, databaseUrl },
     minThreads: 0,
     maxThreads: THREADS,

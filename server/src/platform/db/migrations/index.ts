@@ -18,6 +18,7 @@ import { jobWaits } from './0016-job-waits'
 import { passages } from './0017-passages'
 import { classEdits } from './0019-class-edits'
 import { extensions } from './0021-extensions'
+import { recovery } from './0023-recovery'
 import { terms } from './0024-terms'
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -41,5 +42,6 @@ export const migrations: Record<string, Migration> = {
   '0017-passages': passages,
   '0019-class-edits': classEdits,
   '0021-extensions': extensions,
+  '0023-recovery': recovery,
   '0024-terms': terms,
 }

@@ -1,0 +1,1 @@
+export { backUpNightly as default } from './nightly'
