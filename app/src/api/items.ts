@@ -25,7 +25,7 @@ import type { ApiClient } from './client'
 import { readAllPages } from './paging'
 
 export type Item = Class | Test
-export type ItemChange = TestChange & Pick<ClassChange, 'blocks'>
+export type ItemChange = TestChange & Pick<ClassChange, 'blocks' | 'edits'>
 
 export const ITEM_PATHS = { class: '/classes', test: '/tests' }
 

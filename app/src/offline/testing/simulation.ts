@@ -13,6 +13,7 @@ import { classWork, isHandedIn, testWork } from '../overlay'
 import { classRef, testRef } from '../records'
 import { dice, type Dice } from './dice'
 import { downloadTest } from './downloadTest'
+import { EditedClass } from './editedClass'
 import { MeddlingTeacher } from './meddlingTeacher'
 import { DAY, Killed, MINUTE, Phone, type Fate } from './phone'
 
@@ -206,6 +207,7 @@ export async function simulateMonth(seed: number) {
   const server = await startStandIn({ students: STUDENTS })
   const month = await publishMonth(server)
   const teacher = new MeddlingTeacher(server, roll)
+  const edited = await new EditedClass(server, dice(-seed)).publish()
   const learners: Learner[] = []
   let shown: Test[] = []
   for (let index = 0; index < DEVICES; index++) {
@@ -213,6 +215,7 @@ export async function simulateMonth(seed: number) {
     const phone = new Phone(server, student, undefined, roll.next)
     phone.skew = roll.pick([0, 0, DAY, -DAY, 7 * MINUTE])
     await phone.launch()
+    await edited.download(phone)
     const takesTests = index < STUDENTS
     if (takesTests) {
       shown = []
@@ -233,8 +236,10 @@ export async function simulateMonth(seed: number) {
     const midnight = server.clock.now() + DAY
     for (const learner of learners) {
       if (roll.next() > 0.3) continue
+      await persist(learner.phone, edited.chooseAnswer(learner.phone))
       await study(learner, month, shown, roll, () => server.clock.advance(2 * MINUTE), teacher)
     }
+    await edited.edit()
     await teacher.decide(roll.pick(month.tests))
     server.clock.set(midnight)
     await server.app.jobs.runDue()
@@ -251,6 +256,7 @@ export async function simulateMonth(seed: number) {
     expect([...phone.storage.texts.keys()].filter((key) => key.startsWith('queue/'))).toEqual([])
     expectNothingMissingOnScreen(learner, month)
   }
+  await edited.expectTeacherSeesWhatWasGiven()
   await teacher.relent(month.tests)
   await expectServerHasItOnce(server, learners, month)
 }

@@ -50,7 +50,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
   const wide = useWideLayout()
   const itemForm = useItemForm(type, itemId, kept)
   const { item, form, unsaved, show } = itemForm
-  const { saving, fetchLatest } = useItemSave(type, itemForm, onSaved)
+  const { saving, fetchLatest, editQuestion } = useItemSave(type, itemForm, onSaved)
   const scrollRef = useAnimatedRef<ScrollView>()
   const top = useRef<View>(null)
   const partStates = usePartStates((part) =>
@@ -250,6 +250,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
           onClose={() => setSheet(undefined)}
         />
       )}
+      {editQuestion}
       {conflict && (
         <ConflictSheet
           type={type}

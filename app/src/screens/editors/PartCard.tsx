@@ -12,6 +12,7 @@ import { viewsOf } from '../../questions/registry'
 import { useApi } from '../../stores/session'
 import { colors, sizes, space } from '../../theme'
 import { BLOCK_WORDS, partSummary, type PartValues } from './formModel'
+import { PinFields } from './PinFields'
 import { QuestionFields } from './QuestionFields'
 
 /** Otherwise a browser takes a quick drag by finger for a scroll. */
@@ -20,6 +21,7 @@ const NEVER_SCROLLS = Platform.select({ web: { touchAction: 'none' } as ViewStyl
 export interface PartActions {
   toggle(id: string): void
   change(id: string, change: Partial<PartValues>): void
+  addInside(videoId: string): void
   move(id: string, by: -1 | 1): void
   remove(part: PartValues, name: string): Promise<void>
   setPending(id: string, pending: boolean): void
@@ -65,7 +67,7 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
           <Tappable aria-expanded={open} onPress={() => actions.toggle(id)} style={styles.opener}>
             <View style={styles.fill}>
               <Text variant="eyebrow">
-                {joinFacts(name, t((question ? viewsOf(question) : BLOCK_WORDS[type]).name))}
+                {joinFacts(name, t((question ? viewsOf(question) : BLOCK_WORDS[type]).name), !!part.pin && t('In the video at {moment}', { moment: part.pin.moment || '…' }))}
               </Text>
               <Text
                 variant="strong"
@@ -94,6 +96,15 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
               onPendingChange={onPendingChange}
             />
           )}
+          {open && type === 'video' && (
+            <Button
+              compact
+              variant="secondary"
+              icon="add"
+              label={t('Ask a question inside this video')}
+              onPress={() => actions.addInside(id)}
+            />
+          )}
           {open && type === 'text' && (
             <RichTextField
               label={t('Text')}
@@ -109,6 +120,13 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
               inTest={props.inTest}
               locked={locked}
               onChange={(fields) => change({ question: { ...question, ...fields } })}
+            />
+          )}
+          {open && question && !props.inTest && (
+            <PinFields
+              pin={part.pin}
+              error={(errors?.pin as FieldErrors | undefined)?.moment?.message?.toString()}
+              onChange={(pin) => change({ pin })}
             />
           )}
           {open && (

@@ -27,6 +27,7 @@ import {
   type PartValues,
 } from './formModel'
 import { PartCard, type PartActions } from './PartCard'
+import { withoutPart, withQuestionInside } from './pins'
 import type { PartStates } from './usePartStates'
 
 interface Addable {
@@ -168,6 +169,11 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
       toggle: (id) => setOpenId((openId) => (openId === id ? undefined : id)),
       change: (id, change) =>
         edit((all) => all.map((part) => (part.id === id ? { ...part, ...change } : part))),
+      addInside(videoId) {
+        const id = newId()
+        edit((all) => withQuestionInside(all, videoId, id))
+        setOpenId(id)
+      },
       move: (id, by) =>
         edit((all) => {
           const from = all.findIndex((part) => part.id === id)
@@ -181,7 +187,7 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
         }
         if (partSummary(part) && !(await confirm(question))) return
         setPending(part.id, false)
-        edit((all) => all.filter(({ id }) => id !== part.id))
+        edit((all) => withoutPart(all, part.id))
       },
     }),
     [edit, setOpenId, setPending],

@@ -4,7 +4,9 @@ import {
   DEFAULT_PASS_THRESHOLD,
   emptyFields,
   essayPlainText,
+  formatMoment,
   NewTest,
+  parseMoment,
   phrase,
   QuestionInput,
   QuestionKind,
@@ -42,6 +44,8 @@ const PartValues = z.object({
   html: z.string(),
   mediaUrl: z.string().nullable(),
   question: QuestionValues.nullable(),
+  /** The video inside which a question is asked. */
+  pin: z.object({ blockId: z.string(), moment: z.string() }).nullish(),
 })
 export type PartValues = z.infer<typeof PartValues>
 
@@ -87,7 +91,8 @@ function toParts(item: Item): PartValues[] {
       question,
     }))
   }
-  return item.blocks.map(({ id, type, html, mediaUrl, questionId }) => ({
+  return item.blocks.map(({ id, type, html, mediaUrl, questionId, pin }) => ({
+    pin: pin && { blockId: pin.blockId, moment: formatMoment(pin.atSeconds) },
     id,
     type,
     html: html ?? '',
@@ -156,9 +161,20 @@ const checkedQuestion = (mustBeFinished: boolean, standing: ShownQuestion[]) =>
     DESPITE_OTHER_PROBLEMS,
   )
 
+const CheckedPin = z
+  .object({
+    blockId: z.string(),
+    moment: z
+      .string()
+      .transform(parseMoment)
+      .pipe(z.number({ error: () => t('Enter minutes and seconds, such as 1:30.') })),
+  })
+  .transform(({ blockId, moment }) => ({ blockId, atSeconds: moment }))
+
 const partsWith = (question: typeof QuestionInput) =>
   z.array(
     PartValues.extend({
+      pin: CheckedPin.nullish(),
       html: BlockInput.shape.html.unwrap().unwrap(),
       question: QuestionValues.transform((values): z.input<typeof question> => toQuestion(values))
         .pipe(question)
@@ -208,7 +224,7 @@ export function toRequest(type: ItemType, checked: CheckedItem): ItemChange {
 export function toPreview(type: ItemType, parts: PartValues[]) {
   const questions = parts.flatMap(({ question }) => (question ? toQuestion(question) : []))
   if (type === 'test') return { questions }
-  const blocks = parts.map(({ question, ...block }, order) => ({
+  const blocks = parts.map(({ question, pin, ...block }, order) => ({
     ...block,
     order,
     questionId: question?.id ?? null,

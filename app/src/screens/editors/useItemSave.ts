@@ -13,6 +13,7 @@ import {
 import { toast } from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { toRequest, type CheckedItem } from './formModel'
+import { useEditMeanings } from './useEditMeanings'
 import type { ItemForm } from './useItemForm'
 import { confirmSave } from './warnings'
 
@@ -35,6 +36,7 @@ export function useItemSave(
 ) {
   const api = useApi()
   const queries = useQueryClient()
+  const meanings = useEditMeanings()
 
   /** A ticked group may have been deleted since, or given to another teacher. */
   async function stillTaught(groupIds: string[]) {
@@ -63,8 +65,10 @@ export function useItemSave(
     const fields = { ...toRequest(type, checked), groupIds, status }
     const replaced = overwrite ? await readItem(api, type, id) : undefined
     if (!(await confirmSave(api, type, replaced ?? item, fields))) return undefined
+    const said = await meanings.ask(replaced ?? item, fields)
+    if (!said) return undefined
 
-    const { saved, done } = await send(fields, replaced?.revision ?? startedFrom)
+    const { saved, done } = await send({ ...fields, ...said }, replaced?.revision ?? startedFrom)
     await noteItemSaved(queries, type, saved)
     const leftOut = checked.groupIds.filter((groupId) => !saved.groupIds.includes(groupId)).length
     toast(
@@ -84,5 +88,5 @@ export function useItemSave(
   })
 
   const fetchLatest = () => queries.fetchQuery(itemQuery(api, type, id))
-  return { saving, fetchLatest }
+  return { saving, fetchLatest, editQuestion: meanings.sheet }
 }

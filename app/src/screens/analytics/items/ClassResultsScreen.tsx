@@ -1,4 +1,5 @@
 import {
+  formatMoment,
   joinFacts,
   phrase,
   t,
@@ -26,6 +27,7 @@ import { useWidestView } from '../useWidestView'
 import { ClassStudentList } from './ClassStudents'
 import { GroupFilter } from './GroupFilter'
 import { PracticeAnswers } from './PracticeAnswers'
+import { VideoChart } from './VideoChart'
 
 const BLOCK_NAMES: Record<BlockType, Phrase> = {
   video: phrase('Video'),
@@ -77,7 +79,8 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
     navigation.navigate('ClassStudents', { classId, groupId, show })
 
   function results(analysis: ClassAnalysis) {
-    const { counts, students, questions, topics } = analysis
+    const { counts, students, blocks, questions, topics, earlierQuestions = [], videos = [] } = analysis
+    const numberOf = (id: string) => blocks.findIndex(({ blockId }) => blockId === id) + 1
     if (students === 0) {
       return (
         <EmptyNote
@@ -120,17 +123,31 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
             ]}
           />
           <BlockChart analysis={analysis} opens={opens} />
+          {videos.map((video) => (
+            <VideoChart key={video.blockId} video={video} number={numberOf(video.blockId)} />
+          ))}
           <SomeStudents title={t('Students')} count={students} named={analysis.items.length}>
             <ClassStudentList students={analysis.items} />
           </SomeStudents>
         </>
+        <>
         {questions.length > 0 && (
           <Section title={t('Practice questions')} note={t('Not counted toward difficulty')}>
-            {questions.map((question) => (
-              <PracticeAnswers key={question.questionId} question={question} />
+            {questions.map(({ pin, ...question }) => (
+              <PracticeAnswers key={question.questionId} question={question}
+                lead={pin && t('In the video of block {number}, at {moment}', { number: numberOf(pin.blockId), moment: formatMoment(pin.atSeconds) })} />
             ))}
           </Section>
         )}
+        {earlierQuestions.length > 0 && (
+          <Section title={t('Earlier questions')} note={t('As students saw them')}>
+            {earlierQuestions.map((question, place) => (
+              <PracticeAnswers key={place} question={question}
+                lead={question.fate === 'removed' ? t('Since removed') : t('Since replaced')} />
+            ))}
+          </Section>
+        )}
+        </>
       </Columns>
     )
   }

@@ -4,21 +4,28 @@ import {
   joinFacts,
   rulesOf,
   t,
-  type ClassAnalysis,
+  type PracticeAnalysis,
 } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Badge, Button, Card, Row, Sheet, Text } from '../../../components/ui'
 import { ShortList } from '../parts'
 import { OptionShares } from './OptionShares'
 
+interface PracticeAnswersProps {
+  question: PracticeAnalysis
+  /** Where it is asked, or what became of it. */
+  lead?: string
+}
+
 /** One of a class's question blocks, and what was answered. */
-export function PracticeAnswers({ question }: { question: ClassAnalysis['questions'][number] }) {
+export function PracticeAnswers({ question, lead }: PracticeAnswersProps) {
   const { prompt, answered, correctShare, answers } = question
   const [open, setOpen] = useState(false)
   const describeAnswer = (answer: (typeof answers)[number]) =>
-    rulesOf(question).summary(question, answer) || t('Left blank')
+    answer.asGiven ? t('Before an edit: {answer}', { answer: answer.asGiven }) : rulesOf(question).summary(question, answer) || t('Left blank')
   return (
     <Card>
+      {!!lead && <Text variant="eyebrow">{lead}</Text>}
       <Text variant="button">{prompt}</Text>
       <OptionShares {...question} />
       <Text variant="caption">
