@@ -17,8 +17,9 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }))
 
 const mockPlayers = []
+const mockExitFullscreen = jest.fn(async () => undefined)
 jest.mock('expo-video', () => {
-  const { useEffect, useState } = require('react')
+  const { useEffect, useImperativeHandle, useState } = require('react')
   const { EventEmitter } = require('node:events')
   function createPlayer(uri: string, setup) {
     const events = new EventEmitter()
@@ -26,6 +27,7 @@ jest.mock('expo-video', () => {
       ...{ uri, events, status: 'loading', currentTime: 0, duration: 100, playbackRate: 1 },
       ...require('../../testing/videoDefaults').nativePlayerDefaults(),
       play: jest.fn(() => events.emit('playingChange', { isPlaying: true })),
+      pause: jest.fn(),
       addListener(name, listener) {
         events.on(name, listener)
         return { remove: () => events.off(name, listener) }
@@ -37,7 +39,8 @@ jest.mock('expo-video', () => {
     return Proxy.revocable(player, {})
   }
   return {
-    VideoView: () => null,
+    VideoView: ({ ref }) =>
+      useImperativeHandle(ref, () => ({ exitFullscreen: mockExitFullscreen })) ?? null,
     useVideoPlayer(uri: string, setup) {
       const [{ proxy, revoke }] = useState(() => createPlayer(uri, setup))
       useEffect(() => revoke, [revoke])
@@ -114,6 +117,26 @@ describe('a video', () => {
       [99, 99],
       [99, 99.5],
     ])
+  })
+
+  test.each([
+    ['that is jumped over is gone back to', 0, 80, 30],
+    ['that was passed on an earlier visit keeps the place', 50, 50, 50],
+  ])('a stop %s, out of full screen', async (_name, startAt, position, expected) => {
+    const { server, block } = await setUp('video')
+    const onReached = jest.fn()
+    const stop = { atSeconds: 30, holding: false, onReached }
+    await renderAs(server.student, <VideoBlock {...{ block, startAt, stop }} />)
+    const player = await playerNumber(0)
+    await player.become('readyToPlay')
+    expect(onReached).not.toHaveBeenCalled()
+
+    await press('Play video')
+    player.currentTime = position
+    await player.emit('timeUpdate')
+    expect(player.currentTime).toBe(expected)
+    for (const call of [onReached, player.pause, mockExitFullscreen])
+      expect(call).toHaveBeenCalled()
   })
 
   test('keeps the pitch of a voice at another speed', async () => {

@@ -59,7 +59,8 @@ export class EditedClass {
     const given = question.options.length > 0 ? { choice: [pick] } : { text: words }
     this.meant.push({ studentId: phone.user.id, riddle, words })
     this.server.clock.advance(1000)
-    return () => phone.work.completeBlock(lesson, question.id, { questionId: question.id, ...given })
+    return () =>
+      phone.work.completeBlock(lesson, question.id, { questionId: question.id, ...given })
   }
 
   /** Makes one edit to one question. */

@@ -67,7 +67,11 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
           <Tappable aria-expanded={open} onPress={() => actions.toggle(id)} style={styles.opener}>
             <View style={styles.fill}>
               <Text variant="eyebrow">
-                {joinFacts(name, t((question ? viewsOf(question) : BLOCK_WORDS[type]).name), !!part.pin && t('In the video at {moment}', { moment: part.pin.moment || '…' }))}
+                {joinFacts(
+                  name,
+                  t((question ? viewsOf(question) : BLOCK_WORDS[type]).name),
+                  !!part.pin && t('In the video at {moment}', { moment: part.pin.moment || '…' }),
+                )}
               </Text>
               <Text
                 variant="strong"

@@ -28,6 +28,7 @@ export function PinFields({ pin, error, onChange }: PinFieldsProps) {
         label={t('Where it is asked')}
         options={[{ value: '', label: t('On a page of its own') }, ...videos]}
         value={pin?.blockId ?? ''}
+        disabled={watching}
         onChange={(blockId) => onChange(blockId ? { blockId, moment: pin?.moment ?? '' } : null)}
       />
       {pin && (

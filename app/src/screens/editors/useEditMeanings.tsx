@@ -97,11 +97,16 @@ function DoubtSheet({ number, students, before, after, settle }: Doubt) {
   const part = before === undefined ? 'video' : 'question'
   return (
     <Sheet
-      title={t('Block {number}: a small fix, or a new {part, select, video {video} other {question}}?', { number, part })}
+      title={t(
+        'Block {number}: a small fix, or a new {part, select, video {video} other {question}}?',
+        { number, part },
+      )}
       onClose={() => settle()}
     >
       <Text color="muted">
-        {t('{students, plural, one {# student has} other {# students have}} this class already.', { students })}
+        {t('{students, plural, one {# student has} other {# students have}} this class already.', {
+          students,
+        })}
       </Text>
       {part === 'question' && (
         <Card>

@@ -109,3 +109,26 @@ test('deleting a class, or unticking its group, first says who is part-way throu
   await expectText('Delete this class?')
   await expectText(who)
 })
+
+test.each([
+  ['A small fix', 100],
+  ['A new question', 0],
+])('a reworded question that a student has answered is "%s"', async (meaning, percent) => {
+  const { teacher, student, group, publishClass, singleChoice, questionBlock } =
+    await startStandIn()
+  const question = singleChoice('Capital of Spain?', ['Seville', 'Madrid'], 1)
+  const { id, blocks } = await publishClass(teacher, [group], {
+    questions: [question],
+    blocks: [questionBlock(question)],
+  })
+  await student.post('/progress', { classId: id, completedBlockIds: [blocks[0].id] })
+  await renderApp(teacher, 'ClassEditor', { classId: id })
+  await press(/Capital of Spain/)
+  await typeInto('Question', 'The capital of Spain?')
+
+  await press('Save changes')
+  await expectText('1 student has this class already.')
+  await press(meaning)
+  await screen.findByText('Saved.')
+  expect((await student.get('/progress')).items).toMatchObject([{ percent }])
+})

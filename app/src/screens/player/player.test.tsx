@@ -168,3 +168,125 @@ test('a student returns to the block that they were working on, after it is move
   await screen.findByText(/^Block . of 4/)
   expect(screen.getByText('Block 2 of 4')).toBeVisible()
 })
+
+describe('when the teacher edits the class', () => {
+  async function answerOffline() {
+    const set = await setUp()
+    const { server, lesson, open } = set
+    await renderApp(server.student)
+    await open()
+    await press('Next')
+    await server.goOffline()
+    await press('6/8', 'radio')
+    await press('Go back')
+    const edit = (fields: object) =>
+      server.teacher.patch(`/classes/${lesson.id}`, {
+        questions: [{ ...lesson.questions[0], ...fields }],
+      })
+    return { ...set, edit }
+  }
+
+  test('a choice made offline follows its option', async () => {
+    const { server, open, edit, progress } = await answerOffline()
+    await edit({ options: ['6/8', '4/5'], correct: [0] })
+    await server.goOnline()
+    await waitFor(async () => expect((await progress()).answers).toMatchObject([{ choice: [0] }]))
+    await open()
+    await waitFor(() => expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('6/8, right'))
+    expect(screen.getByText("That's right.")).toBeVisible()
+  })
+
+  test('a rewritten question is to do, with the old answer beside the old wording', async () => {
+    const { server, open, edit } = await answerOffline()
+    await edit({ prompt: 'Which equals 1/2?', options: ['2/4', '2/3'], correct: [0] })
+    await server.goOnline()
+    await expectText('Class · 1 of 2 done')
+    await open()
+    await expectText('Your earlier answers')
+    expect(screen.getByText('Which equals 3/4?')).toBeVisible()
+    expect(screen.getByRole('radio', { name: '6/8, right' })).toBeChecked()
+    await press('2/4', 'radio')
+    await press('Finish')
+    await expectText('100% done')
+  })
+
+  test('a copy that is behind counts as Home does', async () => {
+    const { server, lesson, open } = await setUp()
+    await renderApp(server.student)
+    await open()
+    await press('Next')
+    await press('6/8', 'radio')
+    await press('Go back')
+    const blocks = [...lesson.blocks, server.textBlock('<p>New</p>')]
+    await server.teacher.patch(`/classes/${lesson.id}`, { blocks })
+    server.meddle((request, forward) =>
+      request.url.startsWith('/classes') ? foreignPage(200)(request, forward) : forward(),
+    )
+    await launchApp()
+    await expectText('Class · 2 of 3 done')
+
+    await open()
+    await press('Finish')
+    await expectText('66.7% done')
+    await expectText('Your teacher has changed this class. Connect to get 1 new block.')
+  })
+})
+
+test('Next hands in an answer that was never checked', async () => {
+  const server = await startStandIn()
+  const question = server.multiChoice('Which are even?', ['2', '3', '4'], [0, 2])
+  const { id } = await server.publishClass(server.teacher, [server.group], {
+    questions: [question],
+    blocks: [server.questionBlock(question)],
+  })
+  await renderApp(server.student, 'ClassPlayer', { classId: id })
+  await press('4', 'checkbox')
+  await press('Finish')
+  await expectText('Your answer is handed in.')
+  await expectText('Your teacher has your progress.')
+  expect((await server.student.get('/progress')).items).toMatchObject([
+    { percent: 100, answers: [{ choice: [2] }] },
+  ])
+})
+
+test('a video asks its questions offline, and one that is put off comes after it', async () => {
+  const server = await startStandIn()
+  const { app, teacher, upload } = server
+  const video = server.videoBlock(await upload(app, teacher, await server.makeVideo()))
+  const questions = ['Early?', 'Late?'].map((prompt) =>
+    server.singleChoice(prompt, ['Yes', 'No'], 0),
+  )
+  const pinned = questions.map((question, place) => ({
+    ...server.questionBlock(question),
+    pin: { blockId: 'film', atSeconds: 30 * (place + 1) },
+  }))
+  const { id } = await server.publishClass(teacher, [server.group], {
+    questions,
+    blocks: [{ ...video, id: 'film' }, ...pinned],
+  })
+  await renderApp(server.student, 'ClassPlayer', { classId: id })
+  await expectText('Questions in this video: 0 of 2 answered.')
+  await server.goOffline()
+  const stop = () => mockVideo.mock.lastCall[0].stop
+
+  await play(0, 30)
+  await act(async () => stop().onReached())
+  await expectText('Paused at 0:30 for a question.')
+  await press('No', 'radio')
+  await screen.findByRole('button', { name: 'Go on with the video' })
+  expect(stop()).toMatchObject({ atSeconds: 30, holding: true })
+  await press('Go on with the video')
+  expect(stop()).toMatchObject({ atSeconds: 60, holding: false })
+  await act(async () => stop().onReached())
+  await press('Answer after the video')
+  expect(stop()).toBeUndefined()
+  await press('Next')
+  await expectText('Late?')
+
+  await server.goOnline()
+  await waitFor(async () => {
+    const { questions, videos } = await teacher.get(`/classes/${id}/analysis`)
+    expect(questions).toMatchObject([{ answered: 1, correctShare: 0 }, { answered: 0 }])
+    expect(videos[0].stretches[3]).toEqual({ fromSeconds: 30, played: 0, stoppedHere: 1 })
+  })
+})

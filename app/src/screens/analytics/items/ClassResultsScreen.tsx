@@ -79,7 +79,15 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
     navigation.navigate('ClassStudents', { classId, groupId, show })
 
   function results(analysis: ClassAnalysis) {
-    const { counts, students, blocks, questions, topics, earlierQuestions = [], videos = [] } = analysis
+    const {
+      counts,
+      students,
+      blocks,
+      questions,
+      topics,
+      earlierQuestions = [],
+      videos = [],
+    } = analysis
     const numberOf = (id: string) => blocks.findIndex(({ blockId }) => blockId === id) + 1
     if (students === 0) {
       return (
@@ -131,22 +139,34 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
           </SomeStudents>
         </>
         <>
-        {questions.length > 0 && (
-          <Section title={t('Practice questions')} note={t('Not counted toward difficulty')}>
-            {questions.map(({ pin, ...question }) => (
-              <PracticeAnswers key={question.questionId} question={question}
-                lead={pin && t('In the video of block {number}, at {moment}', { number: numberOf(pin.blockId), moment: formatMoment(pin.atSeconds) })} />
-            ))}
-          </Section>
-        )}
-        {earlierQuestions.length > 0 && (
-          <Section title={t('Earlier questions')} note={t('As students saw them')}>
-            {earlierQuestions.map((question, place) => (
-              <PracticeAnswers key={place} question={question}
-                lead={question.fate === 'removed' ? t('Since removed') : t('Since replaced')} />
-            ))}
-          </Section>
-        )}
+          {questions.length > 0 && (
+            <Section title={t('Practice questions')} note={t('Not counted toward difficulty')}>
+              {questions.map(({ pin, ...question }) => (
+                <PracticeAnswers
+                  key={question.questionId}
+                  question={question}
+                  lead={
+                    pin &&
+                    t('In the video of block {number}, at {moment}', {
+                      number: numberOf(pin.blockId),
+                      moment: formatMoment(pin.atSeconds),
+                    })
+                  }
+                />
+              ))}
+            </Section>
+          )}
+          {earlierQuestions.length > 0 && (
+            <Section title={t('Earlier questions')} note={t('As students saw them')}>
+              {earlierQuestions.map((question, place) => (
+                <PracticeAnswers
+                  key={place}
+                  question={question}
+                  lead={question.fate === 'removed' ? t('Since removed') : t('Since replaced')}
+                />
+              ))}
+            </Section>
+          )}
         </>
       </Columns>
     )

@@ -22,7 +22,9 @@ export function PracticeAnswers({ question, lead }: PracticeAnswersProps) {
   const { prompt, answered, correctShare, answers } = question
   const [open, setOpen] = useState(false)
   const describeAnswer = (answer: (typeof answers)[number]) =>
-    answer.asGiven ? t('Before an edit: {answer}', { answer: answer.asGiven }) : rulesOf(question).summary(question, answer) || t('Left blank')
+    answer.asGiven
+      ? t('Before an edit: {answer}', { answer: answer.asGiven })
+      : rulesOf(question).summary(question, answer) || t('Left blank')
   return (
     <Card>
       {!!lead && <Text variant="eyebrow">{lead}</Text>}

@@ -15,7 +15,11 @@ export function VideoChart({ video, number }: { video: VideoAnalysis; number: nu
     detail: stoppedHere > 0 ? t('{count} stopped here', { count: stoppedHere }) : undefined,
   }))
   return (
-    <ChartCard title={t('Who watched the video of block {number}', { number })} layout="rows" bars={bars}>
+    <ChartCard
+      title={t('Who watched the video of block {number}', { number })}
+      layout="rows"
+      bars={bars}
+    >
       <Text variant="caption">
         {most > 0
           ? t('The commonest place to stop is near {moment}.', {
