@@ -35,7 +35,10 @@ test('script in a text block and a file name stays text for the student and the 
   const lesson = await school.publishClass({
     title: `Title ${SCRIPT}`,
     visibility: 'shared',
-    blocks: [textBlock(`<p>Typed ${escaped}</p>${SCRIPT}`), fileBlock(mediaUrl)],
+    blocks: [
+      textBlock(`<p onclick=window.ran=1>Typed ${escaped}</p><script>window.ran=1</script>`),
+      fileBlock(mediaUrl),
+    ],
   })
 
   const student = await pageFor(school.student)

@@ -66,7 +66,10 @@ test('script in a text block, a title or a name stays text', async ({ school, pa
   const author = await school.addUser('teacher', 'Eve')
   await school.admin.patch(`/users/${author.id}`, { displayName: `Eve ${script}` })
   const question = singleChoice(`Prompt ${script}`, [`Option ${script}`, 'No'], 0)
-  const blocks = [textBlock(`<p>Sent as HTML</p>${script}`), questionBlock(question)]
+  const blocks = [
+    textBlock('<p onclick="window.ran=1">Sent as HTML</p><script>window.ran=1</script>'),
+    questionBlock(question),
+  ]
   await school.publishClass(
     { title: `Title ${script}`, blocks, questions: [question], visibility: 'shared', groupIds: [] },
     author,

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { Id, Instant, numberFrom, optionalText, PageQuery } from '../common'
 import { Question, ShownQuestion } from '../questions'
+import { Formulae } from '../rich'
 
 /** A class and a test are both *items*: content that is owned, shared, published and assigned. */
 export const ItemType = z.enum(['class', 'test'])
@@ -62,6 +63,8 @@ const itemFields = {
 export const Class = z.object({
   ...itemFields,
   sourceClassId: Id.nullable(),
+  /** The drawings of the formulae in its texts, if it has any. */
+  formulae: Formulae.optional(),
   blocks: z.array(Block),
   /** Practice questions keep their keys, so that feedback is instant offline. */
   questions: z.array(Question),
@@ -85,6 +88,7 @@ export const ownTerms = {
 export const Test = z.object({
   ...itemFields,
   sourceTestId: Id.nullable(),
+  formulae: Formulae.optional(),
   /** Empty for a student who has not started a timed test. */
   questions: z.array(ShownQuestion),
   /** As secret as the questions. A copy that a device has kept may lack these three. */

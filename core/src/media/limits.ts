@@ -17,6 +17,8 @@ export const PIECE_BYTES = 256 * KB
 
 export const NOT_A_VIDEO = phrase('This file is not a video. Choose an MP4, MOV or WebM file.')
 
+export const NOT_A_SOUND = phrase('This file is not a sound. Choose an MP3, M4A, WAV or Ogg file.')
+
 export function sizeInWords(bytes: number): Phrase {
   const rounded = (size: number) => Number(size.toFixed(size < 10 ? 1 : 0))
   if (bytes < 1000 * KB) return phrase('{size} KB', { size: Math.ceil(bytes / KB) })

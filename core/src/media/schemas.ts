@@ -51,7 +51,7 @@ export const HashedMediaFile = MediaFile.extend({
 })
 export type HashedMediaFile = z.infer<typeof HashedMediaFile>
 
-/** GET /classes/:id/manifest: what a download of the class must hold. */
+/** GET /classes/:id/manifest and /tests/:id/manifest: what a download of the item must hold. */
 export const DownloadManifest = z.object({
   revision: z.int(),
   media: z.array(

@@ -16,6 +16,7 @@ const ANY_MEMBER = [
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,
   /^PATCH \/attempts\/:id$/,
   /^GET \/(network|terms(\/:id)?)$/,
+  /^POST \/formulae$/,
   /\/notifications|^GET \/(ws|live-sessions(\/:id(\/chat|\/stream)?)?)$/,
 ]
 const ANSWERED_BY_ENTRY = /^POST \/sync$/

@@ -2,6 +2,7 @@ import { analyticsRoutes } from '../features/analytics/routes'
 import { assignmentRoutes } from '../features/assignments/routes'
 import { attemptRoutes } from '../features/attempts/routes'
 import { authRoutes } from '../features/auth/routes'
+import { formulaRoutes } from '../features/formulae/routes'
 import { homeRoutes } from '../features/home/routes'
 import { itemRoutes } from '../features/items/routes'
 import { liveRoutes } from '../features/live/routes'
@@ -21,6 +22,7 @@ export const ROUTES = [
   assignmentRoutes,
   attemptRoutes,
   authRoutes,
+  formulaRoutes,
   homeRoutes,
   itemRoutes,
   liveRoutes,

@@ -107,6 +107,7 @@ export async function sampleRequests<Person extends Member>(
     'POST /roster/import': `email,name,role\n${newAddress()},New,admin\n`,
     'POST /classes': { title: 'New', blocks, questions },
     'PATCH /classes/:id': { blocks: lesson.blocks, questions },
+    'POST /formulae': { formulae: [{ latex: 'x^2' }] },
     'POST /tests': { title: 'New', questions },
     'PATCH /tests/:id': { questions },
     'POST /tests/:id/extensions': { studentId: student.id, dueAt: null, extraTimeMin: 0 },

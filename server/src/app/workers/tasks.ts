@@ -7,7 +7,8 @@ import { readOverview } from '../../features/analytics/overview'
 import { readUnassessed, readStudentTests } from '../../features/analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../../features/analytics/testAnalysis'
 import { readWeakestTopics } from '../../features/analytics/weakestTopics'
-import { cleanTexts } from '../../features/items/classes/html'
+import { drawFormulae } from '../../features/formulae/draw'
+import { cleanTexts } from '../../features/items/richText/html'
 import { makeCsv, makePdf } from '../../features/reports/make'
 import { exportRoster, prepareImport } from '../../features/roster/transfer/tasks'
 import { runsFromSource } from '../../platform/paths'
@@ -16,6 +17,7 @@ import type { ReaderWorker, ReadTask } from '../../platform/workers/readers'
 /** Every read that may run on a worker thread, by the name under which it is sent there. */
 export const TASKS: Record<string, ReadTask> = {
   cleanTexts,
+  drawFormulae,
   exportRoster,
   makeCsv,
   makePdf,

@@ -4,7 +4,7 @@ import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { mayReuse } from '../policy/items'
-import type { CleanBlocks } from './classes/cleanBlocks'
+import type { CleanBlocks } from './richText/clean'
 import { createItem } from './save'
 import type { ItemRow } from './tables'
 

@@ -18,20 +18,20 @@ import {
   Topic,
 } from '@hybrid-school/core'
 import type * as z from 'zod'
-import { fromJson } from '../../platform/db/columns'
 import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, type Routes } from '../../platform/http/routes'
 import { applyTestChange } from '../attempts/testChanges'
 import { findItem, loadOwnItem } from './access'
 import { affectedStudents } from './affected'
-import { cleanBlocks } from './classes/cleanBlocks'
 import { presentClass } from './classes/present'
+import { contentOf } from './content'
 import { copyItem } from './copy'
 import { libraryRoutes } from './library/routes'
 import { listItems } from './list'
 import { openItem } from './open'
 import { removeItem } from './remove'
+import { cleanContent } from './richText/clean'
 import { changeItem, createItem, type ItemChange } from './save'
 import type { ItemRow } from './tables'
 import { presentTest } from './tests/present'
@@ -71,17 +71,17 @@ const KINDS: ItemKind[] = [
 export const itemRoutes: Routes = async (app) => {
   const config = { access: STAFF }
 
-  /** `id` is that of the class which is changed, if it is not a new one. */
+  /** `id` is that of the item which is changed, if it is not a new one. */
   async function cleaned(
     scope: Scope,
-    { blocks, ...change }: GivenChange,
+    change: GivenChange,
+    type: ItemType,
     id?: string,
   ): Promise<ItemChange> {
     // Checking, storing and sending 2 MB each take a while, so others get a turn in between.
     await setImmediate()
-    if (!blocks) return change
-    const stored = id ? fromJson((await loadOwnItem(scope, id, 'class')).blocks) : []
-    return { ...change, blocks: await cleanBlocks(app.readers, scope, blocks, stored) }
+    const stored = id ? contentOf(await loadOwnItem(scope, id, type)) : {}
+    return cleanContent(app.readers, scope, change, stored)
   }
 
   for (const { type, path, creation, change, reply, present } of KINDS) {
@@ -98,7 +98,7 @@ export const itemRoutes: Routes = async (app) => {
       path,
       { config, schema: { body: creation, response: { 201: reply } } },
       async ({ scope, body }, response) => {
-        const item = await createItem(scope, type, await cleaned(scope, body))
+        const item = await createItem(scope, type, await cleaned(scope, body, type))
         return response.status(201).send(await presentSaved(scope, item))
       },
     )
@@ -113,7 +113,7 @@ export const itemRoutes: Routes = async (app) => {
       `${path}/:id`,
       { config, schema: { params: IdParams, body: change, response: { 200: reply } } },
       async ({ scope, params, body }) => {
-        const change = await cleaned(scope, body, params.id)
+        const change = await cleaned(scope, body, type, params.id)
         const item = await changeItem(scope, type, params.id, change)
         await applyTestChange(scope, item.id)
         return presentSaved(scope, item)

@@ -19,10 +19,10 @@ import { isOwner } from '../policy/items'
 import { reconsiderFinished } from '../progress/finishing'
 import { loadOwnItem } from './access'
 import { checkBlocks, toStoredBlocks } from './classes/blocks'
-import type { CleanBlocks } from './classes/cleanBlocks'
 import { recordClassEdit } from './classes/history'
 import { applyGroups, planGroups, readGroupIds } from './groups'
 import { checkFinished, checkPassages, toStoredQuestion } from './questions'
+import type { CleanBlocks } from './richText/clean'
 import { checkSize } from './size'
 import { moveStatus } from './status'
 import type { ItemRow } from './tables'
@@ -136,11 +136,11 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
     passages: toJson(passages),
   }
   checkSize(item, edited)
-  return { edited, topics, blocks }
+  return { edited, topics }
 }
 
 async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<ItemRow> {
-  const { edited, topics, blocks } = await withChange(scope, item, change)
+  const { edited, topics } = await withChange(scope, item, change)
   const groups = await planGroups(scope, item.id, change.groupIds)
   // A save that is sent again, because its reply was lost, changes nothing and so is no conflict.
   const sameGroups = groups.added.length + groups.removed.length === 0
@@ -164,8 +164,8 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   await (item.revision === 0
     ? scope.insert('items', saved).execute()
     : scope.update('items').set(columns).where('id', '=', id).execute())
-  if (item.itemType === 'class') await linkMedia(scope, id, blocks, saved.status === 'published')
-  else await noteTestChange(scope, item, saved)
+  await linkMedia(scope, saved)
+  if (item.itemType === 'test') await noteTestChange(scope, item, saved)
   // What follows can reach thousands of students, and so may commit as it goes.
   if (saved.topics !== item.topics) await setItemTopics(scope, id, topics)
   await applyGroups(scope, id, groups)

@@ -12,7 +12,7 @@ export async function loadUsableMedia(scope: Scope, id: string) {
   throw new ApiError(
     'forbidden',
     phrase(
-      '{kind, select, video {This video is not in any class that you can open.} other {This file is not in any class that you can open.}}',
+      '{kind, select, video {This video is not in any class that you can open.} picture {This picture is not in any class or test that you can open now.} sound {This sound is not in any class or test that you can open now.} other {This file is not in any class that you can open.}}',
       { kind: media.kind },
     ),
   )

@@ -7,9 +7,10 @@ import { enqueueJob, type JobKind } from '../../platform/jobs/queue'
 import type { JobHandler } from '../../platform/jobs/runner'
 import type { Services } from '../../platform/services'
 import { findMedia } from './access'
-import { isNotInstalled, makePoster, makeSmallCopy } from './ffmpeg'
-import { describeFile } from './files'
-import { recountClassesOf } from './links'
+import { isNotInstalled, makePoster, makeSmallCopy, makeSmallSound } from './ffmpeg'
+import { describeFile, originalKey } from './files'
+import { recountItemsOf } from './links'
+import type { MediaRow } from './tables'
 
 interface Conversion {
   networkId: string
@@ -18,12 +19,11 @@ interface Conversion {
 
 export const CONVERT_VIDEO: JobKind<Conversion> = 'media.convert'
 
-const OUTPUTS = [
+const SOUND_OUTPUTS = [{ version: 'small', extension: 'm4a', contentType: 'audio/mp4' }] as const
+const VIDEO_OUTPUTS = [
   { version: 'small', extension: 'mp4', contentType: 'video/mp4' },
   { version: 'poster', extension: 'jpg', contentType: 'image/jpeg' },
 ] as const
-
-export const originalKey = (mediaId: string) => `media/${mediaId}`
 
 export const queueConversion = (scope: NetworkScope, mediaId: string) =>
   enqueueJob(scope, CONVERT_VIDEO, { networkId: scope.networkId, mediaId })
@@ -41,17 +41,19 @@ export async function moveState(scope: NetworkScope, id: string, from: MediaStat
   return numUpdatedRows > 0
 }
 
-async function convert(scope: NetworkScope, mediaId: string, folder: string, signal: AbortSignal) {
+async function convert(scope: NetworkScope, media: MediaRow, folder: string, signal: AbortSignal) {
   const { storage } = scope.services
+  const [mediaId, isSound] = [media.id, media.kind === 'sound']
   await storage.withFile(
     originalKey(mediaId),
-    (original) => makeSmallCopy(original, join(folder, 'small'), signal),
+    (original) =>
+      (isSound ? makeSmallSound : makeSmallCopy)(original, join(folder, 'small'), signal),
     signal,
   )
-  await makePoster(join(folder, 'small'), join(folder, 'poster'), signal)
+  if (!isSound) await makePoster(join(folder, 'small'), join(folder, 'poster'), signal)
 
   const files = await Promise.all(
-    OUTPUTS.map(async ({ extension, ...output }) => {
+    (isSound ? SOUND_OUTPUTS : VIDEO_OUTPUTS).map(async ({ extension, ...output }) => {
       const path = join(folder, output.version)
       const description = await describeFile(path, extension)
       const storageKey = `${originalKey(mediaId)}-${description.name}`
@@ -62,21 +64,22 @@ async function convert(scope: NetworkScope, mediaId: string, folder: string, sig
   await scope.write(async (scope) => {
     if (!(await moveState(scope, mediaId, 'converting', 'ready'))) return
     await scope.insertAll('mediaFiles', files)
-    await recountClassesOf(scope, mediaId)
+    await recountItemsOf(scope, mediaId)
   })
 }
 
-/** Makes a video's small copy and poster. Until then, and if it cannot, the original is served. */
+/** Makes the small copy of a video or sound, and a video's poster. Until then, and if it cannot, the original is served. */
 export const videoConverter = (services: Services): JobHandler<Conversion> => ({
   async run({ networkId, mediaId }, signal) {
     const scope = new NetworkScope(services, networkId)
-    if ((await findMedia(scope, mediaId))?.state !== 'converting') return
+    const media = await findMedia(scope, mediaId)
+    if (media?.state !== 'converting') return
     const folder = join(services.settings.dataDir, 'converting', mediaId)
     // The ffmpeg of a server that was killed may still be writing to the files left here.
     await rm(folder, { recursive: true, force: true })
     await mkdir(folder, { recursive: true, mode: 0o700 })
     try {
-      await convert(scope, mediaId, folder, signal)
+      await convert(scope, media, folder, signal)
     } catch (error) {
       if (!isNotInstalled(error)) throw error
       await moveState(scope, mediaId, 'converting', 'noConverter')

@@ -12,7 +12,10 @@ const PRIORITY = 10
  * ffmpeg goes by content, and would follow a playlist to other files or hosts. It is allowed only
  * the one file, in containers that name no others, with pictures of up to 8K.
  */
-export const input = (path: string, formats = 'mov,matroska,avi,mpegts,mpeg,ogg,flv,asf') => [
+export const input = (
+  path: string,
+  formats = 'mov,matroska,avi,mpegts,mpeg,ogg,flv,asf,mp3,wav,aac,flac,amr',
+) => [
   ...['-protocol_whitelist', 'file'],
   ...['-format_whitelist', formats],
   ...['-max_pixels', String(8192 * 4352)],
@@ -43,16 +46,20 @@ const TONE_MAPPED_PICTURE = [
   ...['-color_trc', 'bt709', '-color_primaries', 'bt709', '-colorspace', 'bt709'],
 ]
 
+/** Sound that every phone plays. A phone writes where it was into its recordings. */
+const SMALL_MP4 = [
+  ...['-map_metadata', '-1', '-map_chapters', '-1'],
+  ...['-c:a', 'aac', '-b:a', '64k', '-ac', '1', '-ar', '44100'],
+  ...['-movflags', '+faststart', '-f', 'mp4'],
+]
+
 /** 700 + 64 kbit/s is 5.7 MB a minute at the very most. */
 const SMALL_COPY = [
   ...['-map', '0:V:0', '-map', '0:a:0?'],
-  // A phone writes where it was into its videos.
-  ...['-map_metadata', '-1', '-map_chapters', '-1'],
   ...['-fpsmax', '30', '-pix_fmt', 'yuv420p'],
   ...['-c:v', 'libx264', '-profile:v', 'main', '-preset', 'veryfast', '-crf', '26'],
   ...['-maxrate', '700k', '-bufsize', '700k'],
-  ...['-c:a', 'aac', '-b:a', '64k', '-ac', '1', '-ar', '44100'],
-  ...['-movflags', '+faststart', '-f', 'mp4'],
+  ...SMALL_MP4,
 ]
 
 const POSTER = ['-vf', 'thumbnail=60', '-frames:v', '1', '-q:v', '5', '-f', 'mjpeg']
@@ -93,6 +100,9 @@ export async function makeSmallCopy(source: string, target: string, signal: Abor
   const picture = isHdr ? TONE_MAPPED_PICTURE : PLAIN_PICTURE
   await ffmpeg(source, [...picture, ...SMALL_COPY], target, signal)
 }
+
+export const makeSmallSound = (source: string, target: string, signal: AbortSignal) =>
+  ffmpeg(source, ['-map', '0:a:0', ...SMALL_MP4], target, signal)
 
 export const makePoster = (source: string, target: string, signal: AbortSignal) =>
   ffmpeg(source, POSTER, target, signal)

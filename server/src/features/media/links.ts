@@ -1,83 +1,99 @@
-import { mediaIdOf, phrase, sum, uploadSizeProblem, type Block } from '@hybrid-school/core'
+import { mediaIdOf, phrase, sum, uploadSizeProblem } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
+import type { ItemRow } from '../items/tables'
 import { mayUseMedia } from '../policy/media'
 import { findMedia } from './access'
 import { servedVersions } from './files'
-import type { MediaRow } from './tables'
+import type { MediaRow, ShownIn } from './tables'
+import { mediaUsesOf, type MediaUse } from './uses'
 
-export const mediaIdsOf = (scope: NetworkScope, classId: string) =>
-  scope.from('mediaLinks').select('mediaId').where('classId', '=', classId)
+const linksOf = (scope: NetworkScope, itemId: string) =>
+  scope.from('mediaLinks').where('itemId', '=', itemId)
 
-function misfit(block: Block, media: MediaRow) {
-  if (block.type === 'file') return uploadSizeProblem('file', media.bytes)
-  return media.kind === 'video'
-    ? undefined
-    : phrase('“{filename}” was not uploaded as a video.', { filename: media.filename })
+export const mediaIdsOf = (scope: NetworkScope, itemId: string, shownIn: ShownIn[]) =>
+  linksOf(scope, itemId).select('mediaId').where('shownIn', 'in', shownIn)
+
+function misfit({ kind }: MediaUse, media: MediaRow) {
+  if (kind === 'file') return uploadSizeProblem('file', media.bytes)
+  if (kind === media.kind || (kind === 'sound' && media.contentType.startsWith('audio/'))) return
+  return phrase(
+    '{kind, select, video {“{filename}” was not uploaded as a video.} picture {“{filename}” was not uploaded as a picture.} other {“{filename}” was not uploaded as a sound.}}',
+    { kind, filename: media.filename },
+  )
+}
+
+async function checkUse(scope: Scope, item: ItemRow, use: MediaUse, isLinked: boolean) {
+  const { kind, field, mediaUrl } = use
+  const media = await findMedia(scope, mediaIdOf(mediaUrl) ?? '')
+  if (!media || !(isLinked || (await mayUseMedia(scope, media)))) {
+    throw new ApiError(
+      'invalid_request',
+      phrase(
+        '{kind, select, video {This is not an upload that you can use. Upload the video again.} picture {This is not an upload that you can use. Upload the picture again.} other {This is not an upload that you can use. Upload the file again.}}',
+        { kind },
+      ),
+      { field },
+    )
+  }
+  const problem = misfit(use, media)
+  if (problem) throw new ApiError('invalid_request', problem, { field })
+  if (item.status === 'published' && media.state === 'uploading') {
+    throw new ApiError(
+      'upload_pending',
+      phrase('“{filename}” is still uploading. Publish when it has finished.', {
+        filename: media.filename,
+      }),
+      { field },
+    )
+  }
+}
+
+/** Answers to a class stay readable beside the wording that their student saw, and so must its pictures. */
+async function keptForEarlierWordings(scope: Scope, item: ItemRow) {
+  if (item.itemType !== 'class' || item.status === 'draft') return []
+  const inTexts = scope.from('media').select('id').where('kind', 'in', ['picture', 'sound'])
+  return linksOf(scope, item.id).select('mediaId').where('mediaId', 'in', inTexts).execute()
 }
 
 /**
- * Call in the write that saves or copies a class, after its row is stored. Refuses media that the
- * caller may not use and, for a published class, uploads that are pending. Sets `mediaBytes`.
+ * Call in the write that saves or copies an item, after its row is stored. Refuses media that the
+ * caller may not use and, for a published item, uploads that are pending. Sets `mediaBytes`.
  */
-export async function linkMedia(
-  scope: Scope,
-  classId: string,
-  blocks: Block[],
-  published: boolean,
-) {
-  const linked = new Set((await mediaIdsOf(scope, classId).execute()).map((link) => link.mediaId))
-  const wanted = new Set<string>()
-  for (const [index, block] of blocks.entries()) {
-    if (!block.mediaUrl) continue
-    const field = `blocks.${index}.mediaUrl`
-    const media = await findMedia(scope, mediaIdOf(block.mediaUrl) ?? '')
-    if (!media || !(linked.has(media.id) || (await mayUseMedia(scope, media)))) {
-      throw new ApiError(
-        'invalid_request',
-        phrase(
-          '{kind, select, video {This is not an upload that you can use. Upload the video again.} other {This is not an upload that you can use. Upload the file again.}}',
-          { kind: block.type },
-        ),
-        { field },
-      )
-    }
-    const problem = misfit(block, media)
-    if (problem) throw new ApiError('invalid_request', problem, { field })
-    if (published && media.state === 'uploading') {
-      throw new ApiError(
-        'upload_pending',
-        phrase('“{filename}” is still uploading. Publish when it has finished.', {
-          filename: media.filename,
-        }),
-        { field },
-      )
-    }
-    wanted.add(media.id)
+export async function linkMedia(scope: Scope, item: ItemRow) {
+  const links = await linksOf(scope, item.id).select(['mediaId', 'shownIn']).execute()
+  const linked = new Map(links.map(({ mediaId, shownIn }) => [mediaId, shownIn]))
+  const wanted = new Map<string, ShownIn>()
+  for (const { mediaId } of await keptForEarlierWordings(scope, item))
+    wanted.set(mediaId, 'earlier')
+  for (const use of mediaUsesOf(item)) {
+    const mediaId = mediaIdOf(use.mediaUrl) ?? ''
+    await checkUse(scope, item, use, linked.has(mediaId))
+    wanted.set(mediaId, use.shownIn)
   }
 
-  const added = [...wanted].filter((id) => !linked.has(id))
-  const dropped = [...linked].filter((id) => !wanted.has(id))
-  await scope.insertAll(
-    'mediaLinks',
-    added.map((mediaId) => ({ classId, mediaId })),
-  )
+  const added = [...wanted].filter(([id, shownIn]) => linked.get(id) !== shownIn)
+  const dropped = [...linked.keys()].filter((id) => wanted.get(id) !== linked.get(id))
   if (dropped.length > 0) {
     await scope
       .deleteFrom('mediaLinks')
-      .where('classId', '=', classId)
+      .where('itemId', '=', item.id)
       .where('mediaId', 'in', dropped)
       .execute()
     await scope.update('media').set({ touchedAt: scope.now() }).where('id', 'in', dropped).execute()
   }
-  if (added.length + dropped.length > 0) await countMediaBytes(scope, classId)
+  await scope.insertAll(
+    'mediaLinks',
+    added.map(([mediaId, shownIn]) => ({ itemId: item.id, mediaId, shownIn })),
+  )
+  if (added.length + dropped.length > 0) await countMediaBytes(scope, item.id)
 }
 
-async function countMediaBytes(scope: NetworkScope, classId: string) {
+async function countMediaBytes(scope: NetworkScope, itemId: string) {
   const files = await scope
     .from('mediaFiles')
     .select(['mediaId', 'version', 'name', 'bytes'])
-    .where('mediaId', 'in', mediaIdsOf(scope, classId))
+    .where('mediaId', 'in', mediaIdsOf(scope, itemId, ['content']))
     .execute()
   // The same content uploaded twice is downloaded once.
   const sizes = new Map<string, number>()
@@ -86,11 +102,11 @@ async function countMediaBytes(scope: NetworkScope, classId: string) {
     for (const served of [file, poster]) if (served) sizes.set(served.name, served.bytes)
   }
   const mediaBytes = sum([...sizes.values()])
-  await scope.update('items').set({ mediaBytes }).where('id', '=', classId).execute()
+  await scope.update('items').set({ mediaBytes }).where('id', '=', itemId).execute()
 }
 
 /** Call in the write that adds a version of an upload. */
-export async function recountClassesOf(scope: NetworkScope, mediaId: string) {
-  const links = scope.from('mediaLinks').select('classId').where('mediaId', '=', mediaId)
-  for (const { classId } of await links.execute()) await countMediaBytes(scope, classId)
+export async function recountItemsOf(scope: NetworkScope, mediaId: string) {
+  const links = scope.from('mediaLinks').select('itemId').where('mediaId', '=', mediaId)
+  for (const { itemId } of await links.execute()) await countMediaBytes(scope, itemId)
 }

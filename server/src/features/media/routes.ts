@@ -1,4 +1,3 @@
-import { parse } from 'node:path'
 import {
   DownloadManifest,
   HOUR_MS,
@@ -15,7 +14,7 @@ import { ApiError, found } from '../../platform/http/apiError'
 import type { Routes } from '../../platform/http/routes'
 import { loadUsableMedia } from './access'
 import { CONVERT_VIDEO, videoConverter } from './convert'
-import { filesOfMedia, servedVersions } from './files'
+import { filenameOf, filesOfMedia, servedVersions } from './files'
 import { downloadManifest } from './manifest'
 import { sendFile } from './sendFile'
 import { sweepMedia } from './sweep'
@@ -77,9 +76,7 @@ export const mediaRoutes: Routes = async (app) => {
         files.find((file) => file.version === version),
         phrase('There is no such version of this upload.'),
       )
-      const filename =
-        version === 'original' ? media.filename : parse(media.filename).name + parse(file.name).ext
-      return sendFile(request, reply, file, filename)
+      return sendFile(request, reply, file, filenameOf(media, file))
     },
   })
 
@@ -98,7 +95,7 @@ export const mediaRoutes: Routes = async (app) => {
         mediaUrl,
         kind: media.kind,
         state: media.state,
-        filename: media.filename,
+        filename: filenameOf(media),
         contentType,
         bytes,
         originalBytes: media.bytes,
@@ -108,9 +105,14 @@ export const mediaRoutes: Routes = async (app) => {
     },
   )
 
-  app.get(
-    '/classes/:id/manifest',
-    { schema: { params: IdParams, response: { 200: DownloadManifest } } },
-    ({ scope, params }) => downloadManifest(scope, params.id),
-  )
+  for (const [type, path] of [
+    ['class', '/classes'],
+    ['test', '/tests'],
+  ] as const) {
+    app.get(
+      `${path}/:id/manifest`,
+      { schema: { params: IdParams, response: { 200: DownloadManifest } } },
+      ({ scope, params }) => downloadManifest(scope, type, params.id),
+    )
+  }
 }

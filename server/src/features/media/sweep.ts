@@ -26,12 +26,12 @@ async function removeUnused(services: Services) {
   const unused = allMedia(services)
     .where('touchedAt', '<', services.now() - UNUSED_KEPT_MS)
     .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('mediaLinks').select('classId').whereRef('mediaId', '=', 'media.id'))),
+      not(exists(selectFrom('mediaLinks').select('itemId').whereRef('mediaId', '=', 'media.id'))),
     )
   for (const { id, networkId } of await unused.execute()) {
     const files = await new NetworkScope(services, networkId).write(async (scope) => {
-      // A class may have been saved with it since the list was read.
-      const link = scope.from('mediaLinks').select('classId').where('mediaId', '=', id)
+      // An item may have been saved with it since the list was read.
+      const link = scope.from('mediaLinks').select('itemId').where('mediaId', '=', id)
       if (await link.executeTakeFirst()) return []
       const files = await filesOfMedia(scope, id)
       await scope.deleteFrom('media').where('id', '=', id).execute()

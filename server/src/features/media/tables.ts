@@ -11,7 +11,7 @@ export interface MediaRow {
   filename: string
   contentType: string
   bytes: number
-  /** When it was last uploaded to or left a class, which is when it may have been abandoned. */
+  /** When it was last uploaded to or left an item, which is when it may have been abandoned. */
   touchedAt: number
 }
 
@@ -27,10 +27,13 @@ export interface MediaFileRow {
   pieceHashes: Json<string[]>
 }
 
+/** Where an item shows an upload: in what students work on, only in a test's key, or no longer. */
+export type ShownIn = 'content' | 'key' | 'earlier'
+
 declare module '../../platform/db/tables' {
   interface Tables {
     media: MediaRow
     mediaFiles: MediaFileRow
-    mediaLinks: { classId: string; mediaId: string; networkId: string }
+    mediaLinks: { itemId: string; mediaId: string; networkId: string; shownIn: ShownIn }
   }
 }

@@ -3,6 +3,7 @@ import { extname } from 'node:path'
 import {
   harmlessContentType,
   MediaKind,
+  NOT_A_SOUND,
   NOT_A_VIDEO,
   phrase,
   uploadSizeProblem,
@@ -11,11 +12,13 @@ import { ERRORS, Server, type DataStore, type Upload } from '@tus/server'
 import { fileTypeFromFile } from 'file-type'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
+import type { Storage } from '../../platform/storage/storage'
 import { findMedia } from './access'
-import { moveState, originalKey, queueConversion } from './convert'
+import { moveState, queueConversion } from './convert'
 import { holdsVideo } from './ffmpeg'
-import { describeFile } from './files'
-import { recountClassesOf } from './links'
+import { describeFile, originalKey } from './files'
+import { recountItemsOf } from './links'
+import { storeShrunk } from './pictures'
 import type { MediaRow } from './tables'
 
 const MAX_FILENAME_CHARACTERS = 200
@@ -50,16 +53,30 @@ async function register(scope: Scope, { id, size, metadata }: Upload) {
   await scope.write((scope) => scope.insert('media', media).execute())
 }
 
-/** A video is judged by its content, whatever it is called. Undefined if it is not one. */
+/** A video or sound is judged by its content, whatever it is called. */
 async function identify(media: MediaRow, path: string) {
   if (media.kind === 'file') {
     const extension = /^\.([a-z0-9]{1,8})$/.exec(extname(media.filename).toLowerCase())?.[1]
     return { contentType: media.contentType, extension: extension ?? 'bin' }
   }
   const { mime = '', ext = '' } = (await fileTypeFromFile(path)) ?? {}
-  const looksRight = mime.startsWith('video/') || mime === ASF
-  if (!looksRight || (await holdsVideo(path)) === false) return undefined
+  const isSound = media.kind === 'sound'
+  // Browsers record sound in the containers of video.
+  const looksRight = mime.startsWith('video/') || mime === ASF || (isSound && /^audio\//.test(mime))
+  if (!looksRight || (await holdsVideo(path)) === isSound) {
+    throw new ApiError('unsupported_type', isSound ? NOT_A_SOUND : NOT_A_VIDEO)
+  }
   return { contentType: harmlessContentType(mime), extension: ext }
+}
+
+/** The file that a whole upload is served as. Refuses one that is not of its kind. */
+function fileOf(storage: Storage, media: MediaRow) {
+  if (media.kind === 'picture') return storeShrunk(storage, media)
+  const storageKey = originalKey(media.id)
+  return storage.withFile(storageKey, async (path) => {
+    const { contentType, extension } = await identify(media, path)
+    return { storageKey, contentType, ...(await describeFile(path, extension)) }
+  })
 }
 
 /** Uploads by the tus protocol: what is checked before one starts, and done when it ends. */
@@ -122,28 +139,21 @@ export class Uploads {
     const media = await findMedia(scope, id)
     if (media?.state !== 'uploading') return
     const { storage } = scope.services
-    const storageKey = originalKey(id)
-    await storage.keepUpload(id, storageKey)
-    const file = await storage.withFile(storageKey, async (path) => {
-      const type = await identify(media, path)
-      return (
-        type && { contentType: type.contentType, ...(await describeFile(path, type.extension)) }
-      )
+    await storage.keepUpload(id, originalKey(id))
+    const file = await fileOf(storage, media).catch(async (error: unknown) => {
+      if (error instanceof ApiError) await this.discard(scope, id)
+      throw error
     })
-    if (!file) {
-      await this.discard(scope, id)
-      throw new ApiError('unsupported_type', NOT_A_VIDEO)
-    }
 
-    const isVideo = media.kind === 'video'
+    const converts = media.kind === 'video' || media.kind === 'sound'
     await scope.write(async (scope) => {
-      if (!(await moveState(scope, id, 'uploading', isVideo ? 'converting' : 'ready'))) return
-      await scope.insertAll('mediaFiles', [
-        { mediaId: id, version: 'original', storageKey, ...file },
-      ])
-      await recountClassesOf(scope, id)
-      if (isVideo) await queueConversion(scope, id)
+      if (!(await moveState(scope, id, 'uploading', converts ? 'converting' : 'ready'))) return
+      await scope.insertAll('mediaFiles', [{ mediaId: id, version: 'original', ...file }])
+      await recountItemsOf(scope, id)
+      if (converts) await queueConversion(scope, id)
     })
+    // A picture as it was sent may say where it was taken.
+    if (media.kind === 'picture') await storage.remove(originalKey(id))
     await this.dropParts(id)
   }
 

@@ -156,7 +156,7 @@ test.each([1, 2])('each predicate agrees with its filter in network %i', async (
   await agree('using media', rows.media, mayUseMedia, async (scope) => {
     const readable = await idsIn(items.readableItems(scope))
     const isShown = (id) =>
-      rows.mediaLinks.some(({ mediaId, classId }) => mediaId === id && readable.includes(classId))
+      rows.mediaLinks.some(({ mediaId, itemId }) => mediaId === id && readable.includes(itemId))
     const isTheirs = (ownerId) =>
       scope.user.role === 'admin' || (teachers.includes(scope) && ownerId === scope.user.id)
     return rows.media.filter(({ id, ownerId }) => isTheirs(ownerId) || isShown(id)).map((m) => m.id)

@@ -108,3 +108,7 @@ export const isKeyOpenTo = (
   attempt !== undefined &&
   attempt.state !== 'inProgress' &&
   attempt.holdReason !== 'provisional'
+
+/** Reading the questions before the timer runs would be extra time. */
+export const areQuestionsOpenTo = (attempt: object | undefined, test: ItemRow) =>
+  attempt !== undefined || test.timeLimitMin === null

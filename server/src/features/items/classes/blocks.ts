@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { phrase, type Block, type BlockInput } from '@hybrid-school/core'
 import { ApiError } from '../../../platform/http/apiError'
-import type { CleanBlocks } from './cleanBlocks'
+import type { CleanBlocks } from '../richText/clean'
 
 const holdsMedia = ({ type }: Pick<Block, 'type'>) => type === 'video' || type === 'file'
 

@@ -1,7 +1,9 @@
 import { stillCounts, type Class } from '@hybrid-school/core'
 import { fromJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
+import { formulaeOf } from '../../formulae/store'
 import { isStaff } from '../../policy/people'
+import { contentOf } from '../content'
 import { summarise } from '../present'
 import type { ItemRow } from '../tables'
 import { readHistory } from './history'
@@ -16,12 +18,14 @@ async function wordingsThatCount(scope: Scope, item: ItemRow) {
   )
 }
 
-export const presentClass = async (scope: Scope, item: ItemRow): Promise<Class> => ({
-  ...(await summarise(scope, item)),
-  sourceClassId: item.sourceId,
-  blocks: fromJson(item.blocks),
-  questions: fromJson(item.questions),
-  renewals: fromJson(item.renewals),
-  earlierQuestions: isStaff(scope.user) ? undefined : await wordingsThatCount(scope, item),
-  passages: fromJson(item.passages),
-})
+export async function presentClass(scope: Scope, item: ItemRow): Promise<Class> {
+  const content = contentOf(item)
+  return {
+    ...(await summarise(scope, item)),
+    ...content,
+    sourceClassId: item.sourceId,
+    renewals: fromJson(item.renewals),
+    earlierQuestions: isStaff(scope.user) ? undefined : await wordingsThatCount(scope, item),
+    formulae: await formulaeOf(scope, content),
+  }
+}

@@ -9,8 +9,14 @@ import { fromJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import { itemForCaller, presentOwnTerms } from '../../attempts/studentTest'
+import { formulaeOf } from '../../formulae/store'
 import { isStaff } from '../../policy/people'
-import { attemptNumberAfter, findOwnAttempt, isKeyOpenTo } from '../../policy/work'
+import {
+  areQuestionsOpenTo,
+  attemptNumberAfter,
+  findOwnAttempt,
+  isKeyOpenTo,
+} from '../../policy/work'
 import { summarise } from '../present'
 import { statusAt } from '../status'
 import type { ItemRow } from '../tables'
@@ -23,8 +29,7 @@ async function questionsFor(scope: Scope, test: ItemRow): Promise<ShownQuestion[
   if (!attempt && statusAt(test, scope.now()) !== 'published') {
     throw new ApiError('closed', phrase('Closed. This test can no longer be started.'))
   }
-  // Reading the questions before the timer runs would be extra time.
-  if (!attempt && test.timeLimitMin !== null) return []
+  if (!areQuestionsOpenTo(attempt, test)) return []
 
   if (isKeyOpenTo(attempt, test)) return questions
   return questions.map(withoutKey)
@@ -35,13 +40,15 @@ export async function presentTest(scope: Scope, stored: ItemRow): Promise<Test> 
   const test = await itemForCaller(scope, stored)
   const attempt = isStaff(scope.user) ? undefined : await findOwnAttempt(scope, test.id)
   const questions = await questionsFor(scope, test)
+  const passages = questions.length > 0 || isStaff(scope.user) ? fromJson(test.passages) : []
   const summary = await summarise(scope, test)
   return {
     ...summary,
     ...presentOwnTerms(stored, test, attemptNumberAfter(attempt)),
     sourceTestId: test.sourceId,
     questions,
-    passages: questions.length > 0 || isStaff(scope.user) ? fromJson(test.passages) : [],
+    passages,
+    formulae: await formulaeOf(scope, { questions, passages }),
     shuffleQuestions: test.shuffleQuestions === 1,
     shuffleOptions: test.shuffleOptions === 1,
     questionCount: summary.partCount,

@@ -160,7 +160,13 @@ export async function startVariedNetwork(seed: number) {
     media: await add('media', media),
     mediaLinks: await add(
       'mediaLinks',
-      media.flatMap(({ id }) => someOf(classes, 8).map((it) => ({ classId: it.id, mediaId: id }))),
+      media.flatMap(({ id }) =>
+        someOf(classes, 8).map((it) => ({
+          itemId: it.id,
+          mediaId: id,
+          shownIn: 'content' as const,
+        })),
+      ),
     ),
     reports: await add(
       'reports',

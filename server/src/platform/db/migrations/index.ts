@@ -16,6 +16,7 @@ import { endedTokens } from './0012-ended-tokens'
 import { joinedAt } from './0014-joined-at'
 import { jobWaits } from './0016-job-waits'
 import { passages } from './0017-passages'
+import { richText } from './0018-rich-text'
 import { classEdits } from './0019-class-edits'
 import { extensions } from './0021-extensions'
 import { recovery } from './0023-recovery'
@@ -40,6 +41,7 @@ export const migrations: Record<string, Migration> = {
   '0014-joined-at': joinedAt,
   '0016-job-waits': jobWaits,
   '0017-passages': passages,
+  '0018-rich-text': richText,
   '0019-class-edits': classEdits,
   '0021-extensions': extensions,
   '0023-recovery': recovery,

@@ -1,0 +1,40 @@
+import { FORMULA_LIMITS, formulaKey, phrase, type Formula, type Phrase } from '@hybrid-school/core'
+import type { Scope } from '../../platform/db/scope'
+import type { DrawnFormula } from './tables'
+
+export interface Drawings {
+  drawn: Map<string, DrawnFormula>
+  problems: Map<string, Phrase>
+}
+
+const QUOTED_CHARACTERS = 60
+
+async function draw(formula: Formula): Promise<{ drawn: DrawnFormula } | { problem: Phrase }> {
+  const { latex } = formula
+  const quoted = latex.length > QUOTED_CHARACTERS ? `${latex.slice(0, QUOTED_CHARACTERS)}…` : latex
+  const tooLarge = phrase('The formula “{latex}” is too large to draw. Split it in two.', {
+    latex: quoted,
+  })
+  if (!latex.trim()) return { problem: phrase('A formula is empty. Fill it in or remove it.') }
+  if (latex.length > FORMULA_LIMITS.characters) return { problem: tooLarge }
+  // A server that meets no formula never loads MathJax.
+  const { typeset } = await import('./mathjax')
+  try {
+    const drawn = await typeset(formula)
+    return drawn ? { drawn } : { problem: tooLarge }
+  } catch (error) {
+    const values = { latex: quoted, reason: (error as Error).message }
+    return { problem: phrase('The formula “{latex}” cannot be read: {reason}.', values) }
+  }
+}
+
+/** Each formula's drawing or its problem, by its key. It runs on a worker thread. */
+export async function drawFormulae(_scope: Scope, formulae: Formula[]): Promise<Drawings> {
+  const { drawn, problems }: Drawings = { drawn: new Map(), problems: new Map() }
+  for (const formula of formulae) {
+    const result = await draw(formula)
+    if ('drawn' in result) drawn.set(formulaKey(formula), result.drawn)
+    else problems.set(formulaKey(formula), result.problem)
+  }
+  return { drawn, problems }
+}

@@ -1,0 +1,91 @@
+import { latexToText, type Formula } from '@hybrid-school/core'
+import { MathJaxMhchemFontExtension } from '@mathjax/mathjax-mhchem-font-extension/js/svg.js'
+import { MathJaxNewcmFont } from '@mathjax/mathjax-newcm-font/js/svg.js'
+import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js'
+import { liteAdaptor } from '@mathjax/src/js/adaptors/liteAdaptor.js'
+import { STATE } from '@mathjax/src/js/core/MathItem.js'
+import type { MmlNode } from '@mathjax/src/js/core/MmlTree/MmlNode.js'
+import { SerializedMmlVisitor } from '@mathjax/src/js/core/MmlTree/SerializedMmlVisitor.js'
+import { RegisterHTMLHandler } from '@mathjax/src/js/handlers/html.js'
+import { TeX } from '@mathjax/src/js/input/tex.js'
+import '@mathjax/src/js/input/tex/ams/AmsConfiguration.js'
+import '@mathjax/src/js/input/tex/boldsymbol/BoldsymbolConfiguration.js'
+import '@mathjax/src/js/input/tex/cancel/CancelConfiguration.js'
+import '@mathjax/src/js/input/tex/color/ColorConfiguration.js'
+import '@mathjax/src/js/input/tex/configmacros/ConfigMacrosConfiguration.js'
+import '@mathjax/src/js/input/tex/enclose/EncloseConfiguration.js'
+import '@mathjax/src/js/input/tex/gensymb/GensymbConfiguration.js'
+import '@mathjax/src/js/input/tex/mathtools/MathtoolsConfiguration.js'
+import '@mathjax/src/js/input/tex/mhchem/MhchemConfiguration.js'
+import '@mathjax/src/js/input/tex/textcomp/TextcompConfiguration.js'
+import '@mathjax/src/js/input/tex/textmacros/TextMacrosConfiguration.js'
+import '@mathjax/src/js/input/tex/upgreek/UpgreekConfiguration.js'
+import { mathjax } from '@mathjax/src/js/mathjax.js'
+import { SVG } from '@mathjax/src/js/output/svg.js'
+import '@mathjax/src/js/util/asyncLoad/esm.js'
+import speech from 'speech-rule-engine'
+import { flatten } from './flatten'
+
+// None that makes a link, loads code or defines a macro.
+const PACKAGES = [
+  ...['base', 'ams', 'boldsymbol', 'cancel', 'color', 'configmacros', 'enclose', 'gensymb'],
+  ...['mathtools', 'mhchem', 'textcomp', 'textmacros', 'upgreek'],
+]
+
+const MACROS = {
+  // A true tag sits at the page's edge, and a drawing has no page.
+  tag: ['\\qquad\\text{(#1)}', 1],
+  // The maths keyboard writes these.
+  ...{ exponentialE: '\\mathrm{e}', imaginaryI: '\\mathrm{i}', differentialD: '\\mathrm{d}' },
+  ...{ mleft: '\\left', mright: '\\right', doubleprime: '\\prime\\prime' },
+  placeholder: ['\\square', 1],
+}
+
+/** The speech engine takes seconds over more MathML than this, and nobody could follow the result. */
+const MAX_SPOKEN_MATHML = 20_000
+/** In thousandths of the text's size. A phone has no memory for a larger drawing. */
+const MAX_SIDE = 150_000
+
+const adaptor = liteAdaptor()
+RegisterHTMLHandler(adaptor)
+const output = new SVG({
+  fontData: MathJaxNewcmFont,
+  fontCache: 'none',
+  linebreaks: { inline: false },
+})
+output.addExtension(MathJaxMhchemFontExtension)
+const toMathMl = new SerializedMmlVisitor()
+await speech.setupEngine({ locale: 'en', domain: 'clearspeak', modality: 'speech' })
+await speech.engineReady()
+
+/** A new one for each formula, so that what one declares cannot change the next. */
+const newDocument = () =>
+  mathjax.document('', {
+    OutputJax: output,
+    InputJax: new TeX({
+      packages: PACKAGES,
+      macros: MACROS,
+      formatError(_jax: unknown, error: Error) {
+        throw error
+      },
+    }),
+  })
+
+function spokenForm(latex: string, tree: MmlNode) {
+  const mathMl = toMathMl.visitTree(tree).replace(/ data-latex(-item)?="[^"]*"/g, '')
+  // The arrows of chemistry are characters of MathJax's own, which have no names.
+  const isSpeakable = mathMl.length <= MAX_SPOKEN_MATHML && !/\\(ce|pu)\b/.test(latex)
+  return (isSpeakable && speech.toSpeech(mathMl)) || latexToText(latex)
+}
+
+/** Throws what MathJax has to say of bad LaTeX. Undefined if it is too large, or has no size. */
+export async function typeset({ latex, display }: Formula) {
+  const convert = <Result>(end?: number): Promise<Result> =>
+    mathjax.handleRetriesFor(() => newDocument().convert(latex, { display, end }))
+  const spoken = spokenForm(latex, await convert<MmlNode>(STATE.CONVERT))
+  const [svg] = adaptor.tags(await convert<LiteElement>(STATE.LAST), 'svg')
+  const drawn = svg && flatten(svg, spoken)
+  if (!drawn) return undefined
+  const { width, ascent, depth } = drawn.drawing
+  return Math.max(width, ascent + depth) <= MAX_SIDE ? drawn : undefined
+}

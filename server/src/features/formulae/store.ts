@@ -1,0 +1,89 @@
+import { createHash } from 'node:crypto'
+import {
+  chunks,
+  FORMULA_LIMITS,
+  formulaeIn,
+  formulaKey,
+  richTextsOf,
+  type Formula,
+  type Formulae,
+  type RichContent,
+} from '@hybrid-school/core'
+import { LRUCache } from 'lru-cache'
+import { fromJson, toJson } from '../../platform/db/columns'
+import { listed } from '../../platform/db/lists'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import type { Readers } from '../../platform/workers/readers'
+import { drawFormulae, type Drawings } from './draw'
+import type { DrawnFormula } from './tables'
+
+const CACHED_CHARACTERS = 16_000_000
+
+/** A whole group opens one lesson at once. A drawing never changes, and follows from its key alone. */
+const recent = new LRUCache<string, DrawnFormula>({ maxSize: CACHED_CHARACTERS })
+
+const idOf = (key: string) => createHash('sha256').update(key).digest('base64url')
+
+const rowsOf = (scope: NetworkScope, keys: string[]) =>
+  scope.from('formulae').where('id', 'in', listed(scope, toJson(keys.map(idOf))))
+
+/** Those of these formulae that have been drawn, by their keys. */
+export async function readDrawn(scope: NetworkScope, formulae: Formula[]) {
+  const found = new Map(formulae.map(formulaKey).map((key) => [key, recent.get(key)]))
+  for await (const keys of scope.inParts([...found.keys()].filter((key) => !found.get(key)))) {
+    const keyOf = new Map(keys.map((key) => [idOf(key), key]))
+    for (const { id, drawn } of await rowsOf(scope, keys).select(['id', 'drawn']).execute()) {
+      const [key, formula] = [keyOf.get(id)!, fromJson(drawn)]
+      found.set(key, formula)
+      recent.set(key, formula, { size: drawn.length })
+    }
+  }
+  return new Map([...found].filter((entry): entry is [string, DrawnFormula] => !!entry[1]))
+}
+
+/** Draws, a batch at a time so that reports get their turn on the threads, what is not drawn yet. */
+export async function findOrDraw(readers: Readers, scope: Scope, formulae: Formula[]) {
+  const all: Drawings = { drawn: await readDrawn(scope, formulae), problems: new Map() }
+  const missing = formulae.filter((formula) => !all.drawn.has(formulaKey(formula)))
+  for (const batch of chunks(missing, FORMULA_LIMITS.perRequest)) {
+    const { drawn, problems } = await readers.run(scope, Infinity, drawFormulae, batch)
+    problems.forEach((problem, key) => all.problems.set(key, problem))
+    drawn.forEach((formula, key) => {
+      all.drawn.set(key, formula)
+      recent.set(key, formula, { size: toJson(formula).length })
+    })
+  }
+  return all
+}
+
+export async function keepDrawn(outer: Scope, drawn: Map<string, DrawnFormula>) {
+  for await (const keys of outer.inParts([...drawn.keys()])) {
+    const kept = new Set((await rowsOf(outer, keys).select('id').execute()).map(({ id }) => id))
+    const rows = keys
+      .filter((key) => !kept.has(idOf(key)))
+      .map((key) => ({ id: idOf(key), drawn: toJson(drawn.get(key)!) }))
+    if (rows.length === 0) continue
+    await outer.write((scope) =>
+      scope
+        .insert('formulae', ...rows)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute(),
+    )
+  }
+}
+
+/** Each shape goes once, however many formulae use it. */
+export function gather(drawn: Map<string, DrawnFormula>): Formulae {
+  const all: Formulae = { drawings: {}, shapes: {} }
+  for (const [key, { drawing, shapes }] of drawn) {
+    all.drawings[key] = drawing
+    Object.assign(all.shapes, shapes)
+  }
+  return all
+}
+
+/** The drawings of just this content, so that they are as secret as its texts. Undefined if it has none. */
+export async function formulaeOf(scope: NetworkScope, content: RichContent) {
+  const formulae = formulaeIn(richTextsOf(content).map(({ html }) => html))
+  return formulae.length > 0 ? gather(await readDrawn(scope, formulae)) : undefined
+}
