@@ -134,10 +134,12 @@ test('when the timer ends offline, the last letters typed are submitted', async 
   await box.pressSequentially('They need ')
   await server.stop()
 
-  await page.clock.setSystemTime(Date.now() + 10 * MINUTE)
+  // Setting the clock forward takes nothing off the timer; time passing does.
+  await page.clock.setSystemTime(Date.now() + 60 * MINUTE)
+  await page.clock.fastForward(10 * MINUTE)
   await expect(page.getByRole('timer')).toHaveText(/\b(9:\d\d|10:00)/)
   await box.pressSequentially('light')
-  await page.clock.setSystemTime(Date.now() + 21 * MINUTE)
+  await page.clock.fastForward(11 * MINUTE)
   await expect(page.getByText('On this phone', { exact: true })).toBeVisible()
 
   await server.start()

@@ -1,4 +1,11 @@
-import type { Attempt, Page, Progress, SyncReply, Test } from '@hybrid-school/core'
+import {
+  compareTurns,
+  type Attempt,
+  type Page,
+  type Progress,
+  type SyncReply,
+  type Test,
+} from '@hybrid-school/core'
 import type { WorkServer } from '../offline/ports'
 import type { ApiClient } from './client'
 import { ApiFailure } from './failure'
@@ -27,7 +34,8 @@ export function createWorkServer(
     startAttempt: (testId) => api.post<Attempt>('/attempts', { testId }),
     fetchTest: (testId) => api.get<Test>(`/tests/${testId}`),
     fetchAttempt: async (testId) =>
-      (await api.get<Page<Attempt>>('/attempts', { testId })).items[0] ?? null,
+      (await api.get<Page<Attempt>>('/attempts', { testId })).items.sort(compareTurns).at(-1) ??
+      null,
     fetchProgress: async (classId) =>
       (await api.get<Page<Progress>>('/progress', { classId })).items[0] ?? null,
   }

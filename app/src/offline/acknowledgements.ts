@@ -1,4 +1,4 @@
-import { mergeAnswers, type Attempt, type SyncResult } from '@hybrid-school/core'
+import { compareTurns, mergeAnswers, type Attempt, type SyncResult } from '@hybrid-school/core'
 import { isHandedIn, testWork } from './overlay'
 import { queuedFor, removing } from './queue'
 import type { Changes, Queued, Acknowledgement, WorkRecords } from './records'
@@ -35,6 +35,10 @@ export function settle(records: WorkRecords, replies: Reply[], now: number): Cha
       if (records.queue[entry.id]) queue[entry.id] = { ...queued, refusal: result.error }
     } else {
       queue[entry.id] = null
+      const known = records.acknowledged[item.itemId]?.attempt
+      // A repeat of an earlier attempt's entry is answered with that attempt, which is no news.
+      if (known && result.attempt?.retakeAllowedAt && compareTurns(result.attempt, known) < 0)
+        continue
       const attempt = withOwnAnswers(records, result.attempt)
       acknowledgements[item.itemId] = {
         item,
@@ -58,7 +62,8 @@ export function settle(records: WorkRecords, replies: Reply[], now: number): Cha
 export function withOwnAnswers(records: WorkRecords, attempt: Attempt | undefined) {
   if (!attempt || attempt.state === 'inProgress' || isHandedIn(attempt)) return attempt
   const own = testWork(records, attempt.testId)
-  if (own.stage !== 'sitting') return attempt
+  const sitting = records.sitting[attempt.testId]
+  if (own.stage !== 'sitting' || compareTurns(attempt, sitting!) !== 0) return attempt
   return { ...attempt, answers: mergeAnswers(attempt.answers, own.answers) }
 }
 

@@ -124,3 +124,26 @@ test('however the clock is wound back, an open app keeps the true time', async (
     { seed: 17 },
   )
 })
+
+test('in front, a clock put forward and then right again moves no time, and raises no doubt', async () => {
+  const { clock, time, launch, stayAwake } = await device()
+  clock.setInFront(true)
+  time.skew += DAY
+  stayAwake(MINUTE)
+  expect(clock.now()).toBe(time.real)
+  time.skew -= DAY
+  expect(clock.now()).toBe(time.real)
+  expect(clock.isVerified()).toBe(true)
+
+  clock.setInFront(false)
+  time.real += 10 * MINUTE
+  clock.setInFront(true)
+  expect(clock.now()).toBe(time.real)
+
+  time.skew += DAY
+  clock.now()
+  time.real += 5 * MINUTE
+  const restarted = await launch()
+  restarted.setInFront(true)
+  expect(restarted.now()).toBe(time.real)
+})

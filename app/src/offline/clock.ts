@@ -25,8 +25,11 @@ export class Clock {
   private lastReading = 0
   private lastMonotonic: number
   private storedHighWater = 0
-  /** How much of the offset makes up for the device's clock being wound back. */
+  /** How much of the offset makes up for the device's clock being wound back or, below 0, forward. */
   private woundBackBy = 0
+  private inFront = false
+  /** The app has been in front since the last reading, so the device cannot have slept. */
+  private awakeSinceReading = false
   private loading: Promise<void> | undefined
   private heardServer = false
   private loaded = false
@@ -46,6 +49,7 @@ export class Clock {
       if (!stored || this.heardServer) return this.store()
       this.record = stored
       this.lastReading = stored.highWater
+      this.awakeSinceReading = false
       this.lastMonotonic = this.time.monotonic()
     })
     return this.loading
@@ -56,19 +60,29 @@ export class Clock {
     const earliest = this.lastReading + (monotonic - this.lastMonotonic)
     const shortfall = earliest - (this.time.wall() + this.record.offset)
     const woundBack = shortfall > TOLERANCE_MS
+    const putForward = this.awakeSinceReading && shortfall < -TOLERANCE_MS
     // Taken for time asleep, the jump that puts such a clock right again would end a test.
-    const putRight = this.woundBackBy > 0 && Math.abs(this.woundBackBy + shortfall) <= TOLERANCE_MS
+    const putRight =
+      this.woundBackBy !== 0 && Math.abs(this.woundBackBy + shortfall) <= TOLERANCE_MS
     // Holding at the high-water mark alone would stop a test's timer until the device caught up.
-    const jumped = woundBack || putRight
+    const jumped = woundBack || putForward || putRight
     if (jumped) {
       this.woundBackBy = putRight ? 0 : this.woundBackBy + shortfall
-      this.record = { ...this.record, offset: this.record.offset + shortfall, verified: false }
+      const verified = this.record.verified && (putRight || !woundBack)
+      this.record = { ...this.record, offset: this.record.offset + shortfall, verified }
     }
     this.lastReading = Math.round(this.time.wall() + this.record.offset)
     this.lastMonotonic = monotonic
+    this.awakeSinceReading = this.inFront
     this.record.highWater = Math.max(this.record.highWater, this.lastReading)
     if (jumped || this.record.highWater - this.storedHighWater >= STORE_EVERY_MS) this.store()
     return this.record.highWater
+  }
+
+  /** Only while the app stays in front can a clock put forward be told from time passing. */
+  setInFront(inFront: boolean): void {
+    this.inFront = inFront
+    if (this.loaded) this.now()
   }
 
   /** False from the moment the device's clock is seen to jump back until the server is heard. */

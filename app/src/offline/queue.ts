@@ -1,4 +1,10 @@
-import { MAX_SYNC_ENTRIES, mergeProgress, type SyncEntry } from '@hybrid-school/core'
+import {
+  compareTurns,
+  MAX_SYNC_ENTRIES,
+  mergeProgress,
+  type AttemptEntry,
+  type SyncEntry,
+} from '@hybrid-school/core'
 import type { Changes, ItemRef, Queued, WorkRecords } from './records'
 
 /** Small enough for a weak connection's time-out, and for a proxy's usual 1 MB limit. */
@@ -18,6 +24,12 @@ export const refusalOf = (records: WorkRecords, itemId: string) =>
 
 export const removing = (entries: Queued[]): NonNullable<Changes['queue']> =>
   Object.fromEntries(entries.map(({ entry }) => [entry.id, null]))
+
+export const isAttemptEntry = (entry: SyncEntry): entry is AttemptEntry =>
+  entry.kind.startsWith('attempt.')
+
+const areOfOneTurn = (a: SyncEntry, b: SyncEntry) =>
+  !isAttemptEntry(a) || !isAttemptEntry(b) || compareTurns(a.body, b.body) === 0
 
 /** The kinds of earlier entry for the same item that a new one makes needless. */
 const REPLACES: Record<SyncEntry['kind'], SyncEntry['kind'][]> = {
@@ -53,7 +65,10 @@ export function enqueue(
 ): NonNullable<Changes['queue']> {
   const all = inOrder(records)
   const replaced = all.filter(
-    (queued) => queued.item.itemId === item.itemId && covers(entry, queued.entry),
+    (queued) =>
+      queued.item.itemId === item.itemId &&
+      covers(entry, queued.entry) &&
+      areOfOneTurn(entry, queued.entry),
   )
   const queued: Queued = {
     entry: replaced.reduceRight((merged, earlier) => absorb(merged, earlier.entry), entry),

@@ -46,6 +46,9 @@ const Sitting = z.object({
   /** The teacher ended the test without notice. It waits, unsubmitted, in case that is undone. */
   stopped: z.boolean().optional(),
   timeUnverified: z.boolean(),
+  /** Both are left out for the first attempt, until it is reopened. */
+  attemptNumber: z.int().optional(),
+  reopenings: z.int().optional(),
 })
 export type Sitting = z.infer<typeof Sitting>
 

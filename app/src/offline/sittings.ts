@@ -1,12 +1,54 @@
 import {
+  compareTurns,
   GRACE_MS,
   mergeAnswers,
   sameAnswers,
   toEpochOrNull,
+  toInstant,
+  turnOf,
   type Attempt,
+  type Test,
 } from '@hybrid-school/core'
 import { isHandedIn, testWork } from './overlay'
-import type { Changes, WorkRecords } from './records'
+import type { Changes, Sitting, WorkRecords } from './records'
+
+/** A turn as a sitting holds it, and as its entries say it. */
+export function turnFields(work: Pick<Sitting, 'attemptNumber' | 'reopenings'>) {
+  const { attemptNumber, reopenings } = turnOf(work)
+  return { ...(attemptNumber > 1 && { attemptNumber }), ...(reopenings > 0 && { reopenings }) }
+}
+
+/** What every queued entry says of the sitting that it comes from. */
+export const entryFields = (sitting: Sitting) => ({
+  testId: sitting.test.id,
+  startedAt: toInstant(sitting.startedAt),
+  ...turnFields(sitting),
+})
+
+/** The sitting of an attempt that the server has under way. */
+export function sittingOf(test: Test, attempt: Attempt, now: number): Sitting {
+  const deadlineAt = toEpochOrNull(attempt.deadlineAt)
+  const stopped = (deadlineAt ?? Infinity) <= now
+  return {
+    test,
+    startedAt: Date.parse(attempt.startedAt),
+    stopped,
+    deadlineAt: stopped ? null : deadlineAt,
+    timeUnverified: false,
+    ...turnFields(attempt),
+  }
+}
+
+/** A new sitting opens at its first question, with nothing left over from an earlier one. */
+export const beginning = (records: WorkRecords, sitting: Sitting): Changes => {
+  const testId = sitting.test.id
+  const underWay = records.sitting[testId]
+  const goesOn = underWay && compareTurns(underWay, sitting) === 0
+  return {
+    sitting: { [testId]: sitting },
+    place: records.place[testId] && !goesOn ? { [testId]: {} } : {},
+  }
+}
 
 /**
  * What becomes of a sitting when the server tells of its attempt. The device hands a test in only at
@@ -21,7 +63,9 @@ export function sittingAfter(
   const sitting = attempt && records.sitting[attempt.testId]
   if (!sitting) return {}
   const { testId } = attempt
-  if (isHandedIn(attempt)) return { [testId]: null }
+  const order = compareTurns(attempt, sitting)
+  if (order < 0 && attempt.retakeAllowedAt) return {}
+  if (order !== 0 || isHandedIn(attempt)) return { [testId]: null }
 
   const deadlineAt = toEpochOrNull(attempt.deadlineAt)
   const isSprung =

@@ -1,8 +1,7 @@
 import {
   attemptDeadline,
-  closingTime,
+  compareTurns,
   mergeAnswers,
-  toEpochOrNull,
   toInstant,
   windowOf,
   type Answer,
@@ -12,9 +11,9 @@ import {
   type Viewing,
 } from '@hybrid-school/core'
 import type { Clock } from './clock'
-import { classWork, testWork } from './overlay'
+import { classWork, testWork, turnAfter } from './overlay'
 import type { KeyValueStorage } from './ports'
-import { enqueue, queuedFor, removing } from './queue'
+import { enqueue, queuedFor, removing, unsentItemIds } from './queue'
 import { withOwnAnswers, withRoomFor } from './acknowledgements'
 import {
   classRef,
@@ -27,7 +26,7 @@ import {
 } from './records'
 import { RecordStore } from './recordStore'
 import { GATHER_MS, Sender, type SenderParts } from './sender'
-import { sittingAfter } from './sittings'
+import { beginning, entryFields, sittingAfter, sittingOf, turnFields } from './sittings'
 
 export interface StudentWorkParts extends SenderParts {
   storage: KeyValueStorage
@@ -137,30 +136,36 @@ export class StudentWork {
     const attempt = await this.parts.server.startAttempt(testId)
     // A timed test's questions are withheld until its timer runs.
     const test = await this.parts.server.fetchTest(testId)
-    const startedAt = Date.parse(attempt.startedAt)
-    const deadlineAt = toEpochOrNull(attempt.deadlineAt)
-    const open = attempt.state === 'inProgress'
-    const stopped = (deadlineAt ?? Infinity) <= this.clock.now()
-    const notice = { stopped, deadlineAt: stopped ? null : deadlineAt }
-    const sitting = { test, startedAt, ...notice, timeUnverified: false }
+    const sitting = sittingOf(test, attempt, this.clock.now())
     await this.records.change((records) => ({
       acknowledged: this.heard(records, testRef(test), { attempt }),
-      sitting: open ? { [test.id]: sitting } : {},
+      ...(attempt.state === 'inProgress' && beginning(records, sitting)),
     }))
     return test
   }
 
-  /** For an untimed test that was downloaded, which needs no connection. */
+  /** Starts a downloaded test that is untimed, or goes on with a reopened one. Needs no connection. */
   startDownloadedTest(test: Test): Promise<void> {
     const startedAt = this.clock.now()
-    const deadlineAt = attemptDeadline(windowOf(test), startedAt)
     const timeUnverified = !this.clock.isVerified()
-    const body = { testId: test.id, startedAt: toInstant(startedAt) }
     return this.write((records) => {
-      if (records.sitting[test.id]) return {}
+      const work = testWork(records, test.id)
+      if (work.stage === 'startedElsewhere') {
+        return beginning(records, sittingOf(test, work.attempt, startedAt))
+      }
+      if (work.stage !== 'notStarted') return {}
+      const next = turnAfter(records.acknowledged[test.id]?.attempt)
+      const sitting = {
+        test,
+        startedAt,
+        deadlineAt: attemptDeadline(windowOf(test), startedAt),
+        timeUnverified,
+        ...turnFields(compareTurns(test, next) > 0 ? test : next),
+      }
+      const body = entryFields(sitting)
       return {
         queue: this.queued(records, testRef(test), { kind: 'attempt.start', body }),
-        sitting: { [test.id]: { test, startedAt, deadlineAt, timeUnverified } },
+        ...beginning(records, sitting),
       }
     })
   }
@@ -206,9 +211,8 @@ export class StudentWork {
         records.place[testId]?.answeredAt ?? sitting.startedAt,
       )
       const body = {
-        testId,
+        ...entryFields(sitting),
         answers: mergeAnswers(work.answers, unsaved),
-        startedAt: toInstant(sitting.startedAt),
         finishedAt: toInstant(Math.min(this.clock.now(), workEnded)),
         timeUnverified: sitting.timeUnverified || !this.clock.isVerified(),
       }
@@ -228,10 +232,15 @@ export class StudentWork {
       item.itemType === 'class'
         ? { progress: (await server.fetchProgress(item.itemId)) ?? undefined }
         : { attempt: (await server.fetchAttempt(item.itemId)) ?? undefined }
-    if (!said.progress && !said.attempt) return
+    if (!said.progress && !said.attempt && !before?.attempt) return
     await this.records.change((records) => {
       // A send that was confirmed in the meantime may be newer than this reply.
       if (records.acknowledged[item.itemId] !== before) return {}
+      if (!said.progress && !said.attempt) {
+        // A teacher removed the attempt. Work that is still going on here will make a new one.
+        const inUse = records.sitting[item.itemId] || unsentItemIds(records).has(item.itemId)
+        return inUse ? {} : { acknowledged: { [item.itemId]: null } }
+      }
       const sitting = sittingAfter(records, said.attempt, this.clock.now())
       return { acknowledged: this.heard(records, item, said), sitting }
     })
@@ -295,18 +304,22 @@ export class StudentWork {
     const sitting = records.sitting[testId]
     if (!sitting || work.stage !== 'sitting') return {}
     const answers = mergeAnswers(work.answers, changed)
-    const body = { testId, answers, startedAt: toInstant(sitting.startedAt) }
+    const body = { ...entryFields(sitting), answers }
     return this.queued(records, testRef(sitting.test), { kind: 'attempt.save', body })
   }
 
   private async learnDeadline(test: Test): Promise<void> {
     await this.refresh(testRef(test))
-    if (this.records.state.getState().acknowledged[test.id]?.attempt) return
-    // It was begun offline, so it is untimed, and the server has no attempt with a deadline yet.
-    const deadlineAt = closingTime(windowOf(await this.parts.server.fetchTest(test.id)))
-    await this.records.change(({ sitting: { [test.id]: sitting } }) =>
-      sitting ? { sitting: { [test.id]: { ...sitting, deadlineAt } } } : {},
-    )
+    const { sitting, acknowledged } = this.records.state.getState()
+    const attempt = acknowledged[test.id]?.attempt
+    if (attempt && compareTurns(attempt, sitting[test.id] ?? attempt) >= 0) return
+    // It was begun offline, and the server has no attempt with a deadline yet.
+    const dates = windowOf(await this.parts.server.fetchTest(test.id))
+    await this.records.change(({ sitting: { [test.id]: sitting } }) => {
+      if (!sitting) return {}
+      const deadlineAt = attemptDeadline(dates, sitting.startedAt)
+      return { sitting: { [test.id]: { ...sitting, deadlineAt } } }
+    })
   }
 
   private isOutOfTime(testId: string): boolean {

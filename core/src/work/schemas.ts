@@ -195,6 +195,8 @@ export const SyncEntry = z.discriminatedUnion('kind', [
 ])
 export type SyncEntry = z.infer<typeof SyncEntry>
 
+export type AttemptEntry = Extract<SyncEntry, { kind: `attempt.${string}` }>
+
 export const MAX_SYNC_ENTRIES = 200
 
 /** Bodies are checked one by one, so that a bad entry cannot block those behind it. */

@@ -88,6 +88,7 @@ class DeviceEngine {
       if (onlineManager.isOnline()) void this.catchUp(0)
     }
     const appState = AppState.addEventListener('change', (state) => {
+      this.clock?.setInFront(state === 'active')
       if (state === 'active') void this.catchUp()
       else forEach(({ work }) => work.catchUp())()
     })
@@ -142,6 +143,7 @@ class DeviceEngine {
       wall: () => Date.now(),
       monotonic: () => performance.now(),
     })
+    this.clock.setInFront(AppState.currentState === 'active')
     const student =
       account.membership.role === 'student' ? new StudentEngine(session, this.clock) : undefined
     const stops = [

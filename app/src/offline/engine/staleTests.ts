@@ -1,6 +1,7 @@
 import {
   attemptDeadline,
   toEpochOrNull,
+  turnOf,
   windowOf,
   type Attempt,
   type HomeItem,
@@ -9,7 +10,10 @@ import type { DownloadIndex } from '../downloads/records'
 import type { WorkRecords } from '../records'
 
 function hasNewDeadline(item: HomeItem, attempt: Attempt) {
-  const deadline = attemptDeadline(windowOf(item), Date.parse(attempt.startedAt))
+  const deadline = attemptDeadline(
+    windowOf(item),
+    Date.parse(attempt.reopenedAt ?? attempt.startedAt),
+  )
   return item.closed || deadline !== toEpochOrNull(attempt.deadlineAt)
 }
 
@@ -18,6 +22,9 @@ export const outdatedAttempts = (items: HomeItem[], records: WorkRecords) =>
   items.filter((item) => {
     const attempt = records.acknowledged[item.itemId]?.attempt
     if (!attempt) return false
+    if (turnOf(item).attemptNumber !== turnOf(attempt).attemptNumber) {
+      return !attempt.retakeAllowedAt || item.attemptState !== null
+    }
     if (attempt.state !== item.attemptState) return true
     if (attempt.state === 'inProgress') return hasNewDeadline(item, attempt)
     // Setting held work aside changes nothing that a list shows.

@@ -1,4 +1,4 @@
-import { joinFacts, t, type UnsyncedStudents } from '@hybrid-school/core'
+import { joinFacts, phrase, t, type UnsyncedStudents } from '@hybrid-school/core'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { failureMessage } from '../../api/failure'
 import { noteItemSaved, releaseAnswers, unsyncedQuery } from '../../api/items'
@@ -39,9 +39,45 @@ export function ReleaseAnswersSheet({ testId, onClose }: { testId: string; onClo
       </Text>
       {releasing.error && <Banner tone="bad" message={failureMessage(releasing.error)} />}
       <QueryView query={unsynced} needsConnection>
-        {(waiting) => <Waiting {...waiting} now={unsynced.dataUpdatedAt} />}
+        {(waiting) => (
+          <>
+            <WithLeave {...waiting.open} />
+            <Waiting {...waiting} now={unsynced.dataUpdatedAt} />
+          </>
+        )}
       </QueryView>
     </Sheet>
+  )
+}
+
+const LEAVE_WORDS = {
+  extension: phrase('Has more time'),
+  reopening: phrase('Has a reopened attempt'),
+  retake: phrase('Has a retake'),
+}
+
+function WithLeave({ total, students }: UnsyncedStudents['open']) {
+  if (total === 0) return null
+  return (
+    <>
+      <Banner
+        message={t(
+          '{total, plural, one {# student still has} other {# students still have}} an extension, a reopened attempt or a retake. Releasing the answers ends it.',
+          { total },
+        )}
+      />
+      <RowList>
+        {students.map(({ id, displayName, given }) => (
+          <Row
+            key={id}
+            icon="timer-outline"
+            tone="waiting"
+            title={displayName}
+            detail={t(LEAVE_WORDS[given])}
+          />
+        ))}
+      </RowList>
+    </>
   )
 }
 

@@ -107,7 +107,10 @@ function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry
     return { ...entry, late: true, closed: true, detail: t('Closed') }
   }
   const limit = item.timeLimitMin !== null && t('{minutes} min', { minutes: item.timeLimitMin })
-  return { ...entry, detail: joinFacts(lead(item), due(item, now), limit) }
+  return {
+    ...entry,
+    detail: joinFacts(item.attemptNumber ? t('Retake') : lead(item), due(item, now), limit),
+  }
 }
 
 export const entryOf = (item: HomeItem, records: WorkRecords, now: number) =>

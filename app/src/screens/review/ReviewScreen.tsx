@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../navigation/types'
 import { useLeaveGuard } from '../../navigation/useLeaveGuard'
 import { useApi } from '../../stores/session'
 import { AnswerCard } from './AnswerCard'
+import { Arrangements } from './Arrangements'
 import { useAttemptChange, useReviewList } from './hooks'
 import { KeptAnswers } from './KeptAnswers'
 import {
@@ -132,6 +133,7 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
     <Page eyebrow={review.testTitle} title={review.studentName} back narrow={!wide} footer={footer}>
       <OfflineBanner message={t('You are offline. Saving needs a connection.')} />
       <Standing review={review} />
+      <Arrangements review={review} />
       {review.otherAnswers.some(({ source }) => source === 'secondDevice') && (
         <Banner
           tone="neutral"

@@ -1,4 +1,4 @@
-import { t, type Test } from '@hybrid-school/core'
+import { t, type Attempt, type Test } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useOnline } from '../../api/connectivity'
@@ -12,23 +12,28 @@ import { STORE_FAILED } from '../../offline/useSaving'
 import { useApi } from '../../stores/session'
 import { useRowDownload } from '../downloads/DownloadControl'
 import { ClosedNote } from './ClosedNote'
-import { isClosed, timeOnOffer } from './runnerModel'
+import { isClosed, offerToGoOn, timeOnOffer } from './runnerModel'
 
 interface TestIntroProps {
   test: Test
   isDownloaded: boolean
-  /** The server has an attempt under way that this device has not been part of. */
-  resuming: boolean
+  /** An attempt that the server has under way: begun on another device, or reopened. */
+  underWay?: Attempt
 }
 
-export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
+export function TestIntro({ test, isDownloaded, underWay }: TestIntroProps) {
   const work = useStudentWork()
   const api = useApi()
   const queries = useQueryClient()
   const now = useNow(5_000)
   const timed = test.timeLimitMin !== null
-  const startsOffline = isDownloaded && !timed && !resuming
-  const canStart = useOnline() || startsOffline
+  const online = useOnline()
+  const resuming = underWay !== undefined
+  // With a connection, the answers that are saved on the server are fetched first.
+  const startsOffline = resuming
+    ? !online && !!underWay.reopenedAt && test.questions.length > 0
+    : isDownloaded && !timed
+  const canStart = online || startsOffline
   const start = useMutation({
     async mutationFn() {
       if (startsOffline) return work.startDownloadedTest(test)
@@ -48,12 +53,8 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
   const whyNot = timed
     ? t('You are offline. A timed test starts online, and can then be finished offline.')
     : t('You are offline. To take a test offline, download it first.')
-  const offer = resuming
-    ? {
-        title: t('You have started this test'),
-        detail: t('Your saved answers are waiting for you.'),
-      }
-    : timeOnOffer(test, now)
+  const offer = resuming ? offerToGoOn(underWay, now) : timeOnOffer(test, now)
+  const isRetake = (test.attemptNumber ?? 1) > 1
   return (
     <>
       <OfflineBanner message={canStart ? t('Offline. You can take this test now.') : whyNot} />
@@ -63,6 +64,13 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
           message={
             start.error instanceof ApiFailure ? failureMessage(start.error) : t(STORE_FAILED)
           }
+        />
+      )}
+      {test.extended && (
+        <Banner
+          tone="good"
+          icon="timer-outline"
+          message={t('Your teacher has given you more time. It is included here.')}
         />
       )}
       <FocusCard
@@ -82,7 +90,7 @@ export function TestIntro({ test, isDownloaded, resuming }: TestIntroProps) {
       <RowList>
         <Row
           icon="flag-outline"
-          title={t('One attempt')}
+          title={isRetake ? t('Your teacher has allowed a retake') : t('One attempt')}
           detail={t('Change any answer until you submit.')}
         />
         {timed ? (

@@ -1,12 +1,16 @@
 import { t } from '@hybrid-school/core'
+import { useQueryClient, type QueryKey } from '@tanstack/react-query'
 import { isGone, isRefusal } from '../../api/failure'
+import { HOME_KEY } from '../../api/home'
 import { Button, Page, QueryView, Skeleton } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { testWork } from '../../offline/overlay'
 import { useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
 import { ClosedNote } from './ClosedNote'
+import { EarlierAttempts } from './EarlierAttempts'
 import { QuestionPages } from './QuestionPages'
+import { withOwnTerms } from './runnerModel'
 import { StoppedTest } from './StoppedTest'
 import { TestIntro } from './TestIntro'
 import { TestResult, UnsentResult } from './TestResult'
@@ -15,6 +19,7 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
   const { testId } = route.params
   const { query, reading, isDownloaded, workQuery } = useAssignedItem('test', testId)
   const listed = useHomeItem(testId)
+  const queries = useQueryClient()
   const records = useWorkRecords()
   const state = testWork(records, testId)
 
@@ -52,8 +57,14 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
   }
 
   const finished = state.stage === 'received' || state.stage === 'unsent'
+  const heardAt = (key: QueryKey) => queries.getQueryState(key)?.dataUpdatedAt ?? 0
+  const isHomeNewer = heardAt(HOME_KEY) > heardAt(['assigned', 'test', testId])
   const intro = (
-    <TestIntro test={test} isDownloaded={isDownloaded} resuming={state.stage !== 'notStarted'} />
+    <TestIntro
+      test={listed && isHomeNewer ? withOwnTerms(test, listed) : test}
+      isDownloaded={isDownloaded}
+      underWay={state.stage === 'startedElsewhere' ? state.attempt : undefined}
+    />
   )
   return (
     <Page
@@ -66,7 +77,12 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
       {state.stage === 'unsent' && <UnsentResult test={test} state={state} />}
       {/* An attempt made on another device is fetched before "Start" can be offered. */}
       {!finished &&
-        (listed?.attemptState ? <QueryView query={workQuery}>{() => intro}</QueryView> : intro)}
+        (listed?.attemptState && !records.acknowledged[testId] ? (
+          <QueryView query={workQuery}>{() => intro}</QueryView>
+        ) : (
+          intro
+        ))}
+      <EarlierAttempts test={test} known={records.acknowledged[testId]?.attempt} />
     </Page>
   )
 }

@@ -8,6 +8,7 @@ import {
   windowOf,
   type Attempt,
   type HoldReason,
+  type HomeItem,
   type Phrase,
   type Test,
 } from '@hybrid-school/core'
@@ -15,6 +16,16 @@ import { dayAndTime } from '../../offline/timeWords'
 
 export const isClosed = (test: Test, now: number) =>
   test.status !== 'published' || isTestClosed(windowOf(test), now)
+
+/** A stored copy of a test, with the dates that Home has given since. An extension changes no revision. */
+export function withOwnTerms(test: Test, listed: HomeItem): Test {
+  if (listed.revision < test.revision) return test
+  const { dueAt, timeLimitMin, extended, attemptNumber, closed } = listed
+  const state = closed
+    ? { status: 'closed' as const }
+    : { status: 'published' as const, closedAt: null }
+  return { ...test, ...state, dueAt, timeLimitMin, extended, attemptNumber }
+}
 
 /** What a student must know before starting: the time that they would really have. */
 export function timeOnOffer(test: Test, now: number): { title: string; detail: string } {
@@ -41,6 +52,18 @@ export function timeOnOffer(test: Test, now: number): { title: string; detail: s
       ? t('This test allows {limit} minutes, but it ends {ends}. {then}', { limit, ends, then })
       : t('It ends {ends}. {then}', { ends, then })
   return { title, detail }
+}
+
+export function offerToGoOn({ reopenedAt, deadlineAt }: Attempt, now: number) {
+  return {
+    title: reopenedAt ? t('Your teacher reopened this test') : t('You have started this test'),
+    detail:
+      reopenedAt && deadlineAt
+        ? t('Your answers are waiting for you. Submit them again by {when}.', {
+            when: dayAndTime(Date.parse(deadlineAt), now),
+          })
+        : t('Your saved answers are waiting for you.'),
+  }
 }
 
 /** A timed test always shows its timer; one with only a due date, in its last hour. */

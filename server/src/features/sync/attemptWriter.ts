@@ -3,7 +3,7 @@ import {
   mergeAnswers,
   turnOf,
   type Answer,
-  type SyncEntry,
+  type AttemptEntry,
   type Turn,
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
@@ -16,8 +16,6 @@ import {
   type Outcome,
 } from '../attempts/studentWrites'
 import { questionsOf } from '../items/parsedQuestions'
-
-export type AttemptEntry = Extract<SyncEntry, { kind: `attempt.${string}` }>
 
 interface OpenTest {
   outcome: Outcome

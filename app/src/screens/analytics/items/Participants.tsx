@@ -1,6 +1,7 @@
 import { joinFacts, t, type Participation } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { Row, Text } from '../../../components/ui'
+import { ArrangeButton } from '../../arrangements/ArrangeButton'
 import { Remark, Score, Section, ShortList } from '../parts'
 import { useOpenStudent } from '../views/useOpenStudent'
 import { STATUS_LOOKS } from '../statusLooks'
@@ -12,6 +13,7 @@ const hasSubmitted = ({ status }: Participant) =>
   ['graded', 'awaitingReview', 'held', 'setAside'].includes(status)
 
 interface ParticipantListProps {
+  testId: string
   students: Participant[]
   threshold: number
   moreLabel: string
@@ -19,7 +21,7 @@ interface ParticipantListProps {
 }
 
 /** Lowest total first. Each opens their answers, or else their results. */
-export function ParticipantList({ students, threshold, ...growth }: ParticipantListProps) {
+export function ParticipantList({ testId, students, threshold, ...growth }: ParticipantListProps) {
   const navigation = useNavigation()
   const openStudent = useOpenStudent()
   const lowestFirst = [...students].sort((a, b) => (a.totalPercent ?? -1) - (b.totalPercent ?? -1))
@@ -43,6 +45,7 @@ export function ParticipantList({ students, threshold, ...growth }: ParticipantL
               <Score percent={student.totalPercent} threshold={threshold} />
             )
           }
+          action={<ArrangeButton testId={testId} {...student} />}
           onPress={() =>
             student.attemptId && hasSubmitted(student)
               ? navigation.navigate('Review', { attemptId: student.attemptId })
@@ -55,6 +58,7 @@ export function ParticipantList({ students, threshold, ...growth }: ParticipantL
 }
 
 interface ParticipantsProps {
+  testId: string
   participation: Participation
   threshold: number
   first?: number

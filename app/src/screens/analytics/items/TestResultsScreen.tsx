@@ -163,7 +163,11 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                 {topics.length > 0 && <TopicChart view={view} topics={topics} />}
                 <QueryView query={participation}>
                   {(data) => (
-                    <Participants participation={data} threshold={analysis.passThreshold} />
+                    <Participants
+                      testId={testId}
+                      participation={data}
+                      threshold={analysis.passThreshold}
+                    />
                   )}
                 </QueryView>
               </>

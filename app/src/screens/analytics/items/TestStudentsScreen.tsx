@@ -55,7 +55,7 @@ export function TestStudentsScreen({ route }: ScreenProps<'TestStudents'>) {
   const participation = useQuery({ ...participationQuery(api, testId, groupId), ...live })
 
   function students(analysis: TestAnalysis, taken: Participation) {
-    const list = { threshold: analysis.passThreshold, first: WHOLE_PAGE }
+    const list = { testId, threshold: analysis.passThreshold, first: WHOLE_PAGE }
     const part = partOf(show, analysis, taken)
     if (!part) return <Participants participation={taken} {...list} />
     const named = taken.items.filter(part.holds)
