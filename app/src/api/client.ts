@@ -1,4 +1,11 @@
-import { currentLocale, ErrorReply, SERVER_TIME_HEADER, t } from '@hybrid-school/core'
+import {
+  ALL_NEEDS,
+  currentLocale,
+  ErrorReply,
+  SERVER_TIME_HEADER,
+  SHOWS_HEADER,
+  t,
+} from '@hybrid-school/core'
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios'
 import { createNanoEvents } from 'nanoevents'
 import { noteContact } from './connectivity'
@@ -34,7 +41,12 @@ export function createApiClient(
         url: path,
         // The token never follows an address in a reply to another host.
         allowAbsoluteUrls: false,
-        headers: { 'Accept-Language': currentLocale(), ...config?.headers, ...bearer(token) },
+        headers: {
+          'Accept-Language': currentLocale(),
+          [SHOWS_HEADER]: ALL_NEEDS.join(),
+          ...config?.headers,
+          ...bearer(token),
+        },
         validateStatus: null,
       })
       .catch((error: unknown) => {

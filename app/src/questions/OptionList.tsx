@@ -1,11 +1,22 @@
-import { optionLetter, phrase, t, type Phrase, type ShownQuestion } from '@hybrid-school/core'
+import {
+  optionLetter,
+  phrase,
+  readableText,
+  t,
+  type Phrase,
+  type ShownQuestion,
+  type TextFormat,
+} from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
+import { RichText } from '../components/richText'
 import { colors, radius, space, tones } from '../theme'
 import { Icon, Stack, Tappable, Text, type IconName } from '../components/ui'
+import { useOptions, type Optioned } from './ownOrder'
 
-const LOOKS = {
+export const OPTION_LOOKS = {
   plain: { fill: colors.surface, line: colors.border },
   chosen: { fill: colors.accentTint, line: colors.navy, icon: 'checkmark' },
+  numbered: { fill: colors.accentTint, line: colors.navy },
   /** Given, with no key to judge it by. A tick would read as "right". */
   given: { fill: colors.surface, line: colors.navy, note: phrase('Chosen') },
   right: {
@@ -38,14 +49,60 @@ interface Look {
 }
 
 function lookOf(chosen: boolean, isRight: boolean | undefined, open: boolean): Look {
-  if (isRight) return chosen ? LOOKS.right : LOOKS.missed
-  if (!chosen) return LOOKS.plain
-  if (isRight === false) return LOOKS.wrong
-  return open ? LOOKS.chosen : LOOKS.given
+  if (isRight) return chosen ? OPTION_LOOKS.right : OPTION_LOOKS.missed
+  if (!chosen) return OPTION_LOOKS.plain
+  if (isRight === false) return OPTION_LOOKS.wrong
+  return open ? OPTION_LOOKS.chosen : OPTION_LOOKS.given
+}
+
+interface OptionRowProps {
+  control: 'radio' | 'checkbox'
+  text: string
+  format: TextFormat | undefined
+  /** Its letter or number. */
+  marker: string
+  /** For screen readers. */
+  label: string
+  chosen: boolean
+  look: Look
+  /** Without it the option can only be read. */
+  onPress?: () => void
+}
+
+export function OptionRow({ control, chosen, look, onPress, ...option }: OptionRowProps) {
+  const { fill, line, icon, note } = look
+  return (
+    <Tappable
+      role={control}
+      aria-label={option.label}
+      aria-checked={chosen}
+      disabled={!onPress}
+      repeatable
+      onPress={() => onPress?.()}
+      style={[styles.option, { backgroundColor: fill, borderColor: line }]}
+    >
+      <View
+        style={[
+          styles.letter,
+          control === 'checkbox' && styles.square,
+          chosen && { backgroundColor: line },
+        ]}
+      >
+        <Text variant="label" color={chosen ? 'onNavy' : 'text'}>
+          {option.marker}
+        </Text>
+      </View>
+      <View style={styles.words}>
+        <RichText inControl variant="button" text={option.text} format={option.format} />
+      </View>
+      {icon && <Icon name={icon} size={22} color={line} />}
+      {note && <Text variant="caption">{t(note)}</Text>}
+    </Tappable>
+  )
 }
 
 interface OptionListProps {
-  question: Pick<ShownQuestion, 'prompt' | 'options'>
+  question: Pick<ShownQuestion, 'prompt'> & Optioned
   control: 'radio' | 'checkbox'
   choice: number[]
   /** Without it the options can only be read. */
@@ -56,6 +113,8 @@ interface OptionListProps {
 
 export function OptionList({ question, control, choice, onChange, correct }: OptionListProps) {
   const single = control === 'radio'
+  const { prompt, format } = question
+  const options = useOptions(question)
 
   function pick(option: number) {
     if (single) return onChange?.([option])
@@ -64,38 +123,23 @@ export function OptionList({ question, control, choice, onChange, correct }: Opt
   }
 
   return (
-    <Stack gap="sm" role={single ? 'radiogroup' : 'group'} aria-label={question.prompt}>
-      {question.options.map((text, option) => {
+    <Stack
+      gap="sm"
+      role={single ? 'radiogroup' : 'group'}
+      aria-label={readableText(prompt, format)}
+    >
+      {options.map(({ option, words }, place) => {
         const chosen = choice.includes(option)
-        const { fill, line, icon, says, note } = lookOf(
-          chosen,
-          correct?.includes(option),
-          !!onChange,
-        )
+        const look = lookOf(chosen, correct?.includes(option), !!onChange)
         return (
-          <Tappable
+          <OptionRow
             key={option}
-            role={control}
-            aria-label={says ? says(text) : text}
-            aria-checked={chosen}
-            disabled={!onChange}
-            repeatable
-            onPress={() => pick(option)}
-            style={[styles.option, { backgroundColor: fill, borderColor: line }]}
-          >
-            <View
-              style={[styles.letter, !single && styles.square, chosen && { backgroundColor: line }]}
-            >
-              <Text variant="label" color={chosen ? 'onNavy' : 'text'}>
-                {optionLetter(option)}
-              </Text>
-            </View>
-            <Text variant="button" style={styles.words}>
-              {text}
-            </Text>
-            {icon && <Icon name={icon} size={22} color={line} />}
-            {note && <Text variant="caption">{t(note)}</Text>}
-          </Tappable>
+            {...{ control, format, chosen, look }}
+            text={question.options[option]!}
+            marker={optionLetter(place)}
+            label={look.says?.(words) ?? words}
+            onPress={onChange && (() => pick(option))}
+          />
         )
       })}
     </Stack>

@@ -1,31 +1,14 @@
-import { isAnswered, t, type Phrase } from '@hybrid-school/core'
-import * as z from 'zod'
+import { isAnswered, phrase, t } from '@hybrid-school/core'
 import { Text } from '../components/ui'
 import type { ViewsOf } from './kind'
 import { OptionList } from './OptionList'
 
-interface ChoiceLook {
-  control: 'radio' | 'checkbox'
-  /** Above the options in the editor. */
-  label: Phrase
-}
-
-export type ChoiceViews = ViewsOf<'single' | 'multi', { options: string[]; correct: number[] }>
+type ChoiceViews = ViewsOf<'single' | 'multi'>
 
 /** What single and multiple choice have in common. */
-export function choiceViews({ control, label }: ChoiceLook) {
-  const key = z.array(z.number())
+function choiceViews(control: 'radio' | 'checkbox') {
   return {
     icon: 'help-outline',
-    Typed: z.object({
-      options: z.array(z.string()).catch(['', '']),
-      correct: (control === 'radio' ? key.max(1) : key).catch([]),
-    }),
-    toTyped: ({ options, correct = [] }) => ({ options, correct }),
-    fromTyped: (typed) => typed,
-    Editor: ({ parts: { OptionsField }, ...props }) => (
-      <OptionsField {...props} control={control} label={t(label)} />
-    ),
     keyPicker: control,
 
     AnswerField: ({ question, given: { choice = [] }, onChange }) => (
@@ -44,4 +27,18 @@ export function choiceViews({ control, label }: ChoiceLook) {
       </>
     ),
   } satisfies Partial<ChoiceViews>
+}
+
+export const single: ChoiceViews = {
+  ...choiceViews('radio'),
+  name: phrase('Single choice'),
+  instruction: phrase('Single choice'),
+  answeredBy: 'oneTap',
+}
+
+export const multi: ChoiceViews = {
+  ...choiceViews('checkbox'),
+  name: phrase('Multiple choice'),
+  instruction: phrase('Choose all that apply'),
+  answeredBy: 'taps',
 }

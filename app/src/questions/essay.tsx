@@ -7,17 +7,10 @@ import {
   type ReviewedAnswer,
 } from '@hybrid-school/core'
 import { StyleSheet } from 'react-native'
-import * as z from 'zod'
 import { RichText, RichTextField } from '../components/richText'
-import { Badge, Card, Columns, Inline, Stack, Text, TextField } from '../components/ui'
+import { Badge, Card, Columns, Inline, Stack, Text } from '../components/ui'
 import { colors, fonts, radius, space, tones, type ColorName } from '../theme'
 import type { ViewsOf } from './kind'
-import { toNumber } from './typed'
-
-const Typed = z.object({
-  keywords: z.array(z.object({ term: z.string(), weight: z.string() })).catch([]),
-  modelAnswer: z.string().catch(''),
-})
 
 const Label = ({ color = 'muted', children }: { color?: ColorName; children: string }) => (
   <Text variant="label" color={color}>
@@ -58,33 +51,10 @@ const MarkedText = ({ answer }: { answer: ReviewedAnswer }) => (
   </Text>
 )
 
-export const essay: ViewsOf<'essay', z.infer<typeof Typed>> = {
+export const essay: ViewsOf<'essay'> = {
   name: phrase('Essay'),
-  addLabel: phrase('Add essay'),
   instruction: phrase('Written answer'),
   icon: 'create-outline',
-
-  Typed,
-  toTyped: ({ keywords = [], modelAnswer }) => ({
-    keywords: keywords.map(({ term, weight }) => ({ term, weight: String(weight) })),
-    modelAnswer: modelAnswer ?? '',
-  }),
-  fromTyped: ({ keywords, modelAnswer }) => ({
-    keywords: keywords.map(({ term, weight }) => ({ term, weight: toNumber(weight) })),
-    modelAnswer,
-  }),
-  Editor: ({ parts: { KeywordsField }, typed, errors, inTest, onChange }) => (
-    <>
-      <KeywordsField {...{ typed, errors, inTest, onChange }} />
-      <TextField
-        multiline
-        label={t('Model answer')}
-        value={typed.modelAnswer}
-        onChangeText={(modelAnswer) => onChange({ modelAnswer })}
-        error={errors?.modelAnswer?.message}
-      />
-    </>
-  ),
 
   answeredBy: 'typing',
   AnswerField: ({ given, onChange }) => (
@@ -113,8 +83,12 @@ export const essay: ViewsOf<'essay', z.infer<typeof Typed>> = {
     <Card>
       <Label>{t('Keywords and their weights')}</Label>
       <Text>
-        {keywords.map(({ term, weight }) => `${term} (${weight})`).join(', ') ||
-          t('None: the teacher marks it.')}
+        {keywords
+          .map(
+            ({ term, weight, alternatives = [] }) =>
+              `${[term, ...alternatives].join(' / ')} (${weight})`,
+          )
+          .join(', ') || t('None: the teacher marks it.')}
       </Text>
       {!!modelAnswer && (
         <>

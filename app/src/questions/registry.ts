@@ -1,13 +1,14 @@
-import type { Question, QuestionKind, ShownQuestion } from '@hybrid-school/core'
+import type { QuestionKind } from '@hybrid-school/core'
+import { multi, single } from './choice'
+import { cloze } from './cloze'
 import { essay } from './essay'
-import type { KindViews } from './kind'
-import { multi } from './multi'
-import { single } from './single'
+import type { ViewsOf } from './kind'
+import { match } from './match'
+import { order } from './order'
+import { numeric, short } from './typed'
 
 /** Every kind that core knows. */
-const KINDS: Record<QuestionKind, object> = { single, multi, essay }
-
-type AnyViews = KindViews<Question, ShownQuestion, Record<string, unknown>>
+const KINDS = { single, multi, numeric, short, cloze, match, order, essay }
 
 /** The cast holds as long as a kind's views are given only questions of that kind. */
-export const viewsOf = ({ kind }: { kind: QuestionKind }) => KINDS[kind] as AnyViews
+export const viewsOf = ({ kind }: { kind: QuestionKind }) => KINDS[kind] as ViewsOf<QuestionKind>

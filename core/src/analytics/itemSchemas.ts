@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { Id, Instant } from '../common'
 import { BlockType, Pin } from '../content'
 import { QuestionKind } from '../questions'
+import { TextFormat } from '../rich'
 import { ListedStudent, StudentName, TestStatus, TestWork } from './schemas'
 
 /** The query of the three routes below. */
@@ -24,7 +25,9 @@ export type QuestionStatistics = z.infer<typeof QuestionStatistics>
 const questionFields = {
   questionId: Id,
   kind: QuestionKind,
+  format: TextFormat.optional(),
   prompt: z.string(),
+  /** What `optionShares` counts: options, accepted answers, or the parts that can each be right. */
   options: z.array(z.string()),
   correct: z.array(z.int()),
 }

@@ -39,7 +39,8 @@ export function optionShares(optionCount: number, picks: Chosen[]) {
     if (typeof pick === 'number') counts[pick]! += 1
     else if (pick) for (const option of pick) counts[option]! += 1
   }
-  return picks.length > 0 ? counts.map((count) => count / picks.length) : []
+  // While a regrade runs, a stored pick may name an accepted answer that has been removed.
+  return picks.length > 0 ? counts.slice(0, optionCount).map((count) => count / picks.length) : []
 }
 
 /** The wrong option that is more popular than the key and that stronger students favour most. */

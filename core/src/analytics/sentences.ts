@@ -1,6 +1,7 @@
 import { joinFacts, roundHalfUp } from '../common'
 import { phrase, t, type Phrase } from '../messages'
-import { optionLetter } from '../questions'
+import { optionLetter, rulesOf } from '../questions'
+import { readableText } from '../rich'
 import type { ClassStatus, QuestionAnalysis } from './itemSchemas'
 import type { Analytics, FollowUp, Unassessed, TopicStanding, Whereabouts } from './schemas'
 import { isRealTopic, NO_TOPIC } from './standing'
@@ -217,13 +218,27 @@ export const reliabilityInSentence = (alpha: number | null) =>
         RELIABILITY.map(([atLeast, , inSentence]) => [atLeast, t(inSentence)]),
       )
 
-/** Why the key is in doubt, or else the commonest wrong answer. Null if there is neither. */
+/** Why the key is in doubt, or else what most often went wrong. Null if there is neither. */
 export function describeChoices(
-  question: Pick<QuestionAnalysis, 'options' | 'correct' | 'optionShares'> & {
+  question: Pick<QuestionAnalysis, 'kind' | 'format' | 'options' | 'correct' | 'optionShares'> & {
     likelyKey?: number | null
   },
 ) {
-  const { options, correct, optionShares, likelyKey = null } = question
+  const { correct, optionShares, likelyKey = null } = question
+  const options = question.options.map((option) => readableText(option, question.format))
+  const { tally } = rulesOf(question)
+  if (tally === 'accepted') {
+    const other = optionShares.at(-1)
+    return other
+      ? t('{share} gave an answer that is not listed', { share: formatShare(other) })
+      : null
+  }
+  if (tally === 'parts') {
+    const least = Math.min(...optionShares)
+    return least < Math.max(...optionShares)
+      ? t('Hardest part: {part}', { part: options[optionShares.indexOf(least)]! })
+      : null
+  }
   if (likelyKey !== null) {
     return t('The stronger students chose {letter}, not the key.', {
       letter: optionLetter(likelyKey),

@@ -36,6 +36,8 @@ export const Identity = z.object({
   membership: Membership.nullable(),
   networkName: z.string().nullable(),
   schoolName: z.string().nullable(),
+  /** In which typed numbers are read. */
+  networkLanguage: z.string().optional(),
 })
 export type Identity = z.infer<typeof Identity>
 

@@ -6,8 +6,10 @@ export const CONTENT_LIMITS = {
   options: 26,
   keywords: 100,
   gaps: 50,
-  /** Of one question or gap; also the alternatives of one keyword. */
+  /** Of one question or gap. */
   accepted: 100,
+  /** Of one keyword. */
+  alternatives: 20,
   points: 1000,
   timeLimitMin: 1440,
   /** Of one text block. Markup does not count, since cleaning a text can add to it. */

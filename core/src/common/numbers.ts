@@ -62,3 +62,7 @@ export function readNumber(text: string, language: string): number | null {
 
 /** Points or a score, which never reach a thousand: a lone comma or point is the decimal mark. */
 export const parseDecimal = (text: string) => readNumber(text.replace(',', '.'), DEFAULT_LANGUAGE)
+
+/** A number as `readNumber` reads it back in that language, with no marks between thousands. */
+export const writeNumber = (value: number, language: string) =>
+  String(value).replace('.', decimalMarkOf(language))

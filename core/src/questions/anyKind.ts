@@ -1,6 +1,10 @@
+import { DEFAULT_LANGUAGE } from '../common'
+import { readableText } from '../rich'
+import { htmlOfPlainText } from '../text'
 import { emptyFields } from './fields'
 import { needText, type Chosen, type FieldProblem, type Given, type ListedAnswers } from './kind'
 import { rulesOf, type Question, type QuestionInput, type ShownQuestion } from './registry'
+import { mapQuestionTexts } from './texts'
 
 // What is done in the same way to a question of any kind, around that kind's own rules.
 
@@ -43,11 +47,32 @@ export function withoutKey(question: Question) {
 export const isAnswered = (question: ShownQuestion, given: Given | undefined) =>
   given !== undefined && rulesOf(question).isAnswered(question, given)
 
+/** For where nothing can be drawn: a label, a list or a spreadsheet. */
+export function inPlainWords<Written extends Parameters<typeof mapQuestionTexts>[0]>(
+  question: Written & Pick<Question, 'format'>,
+): Written {
+  if (question.format !== 'html') return question
+  const plain = (html: string) => readableText(html, 'html').replace(/\s+/g, ' ').trim()
+  return { ...mapQuestionTexts(question, plain), format: undefined }
+}
+
 export const plainTextOf = (question: Question, given: Given | undefined) =>
-  rulesOf(question).plainText?.(given ?? {}) ?? ''
+  rulesOf(question).plainText?.(given ?? {}, inPlainWords(question)) ?? ''
 
-export const listedAnswers = (question: Question): ListedAnswers =>
-  rulesOf(question).listed?.(question) ?? { options: [], correct: [] }
+/** What a question's statistics count, written in its format. */
+export function listedAnswers(question: Question): ListedAnswers {
+  const { listed, tally } = rulesOf(question)
+  if (!listed) return { options: [], correct: [] }
+  if (tally === 'options' || question.format !== 'html') return listed(question)
+  const { options, correct } = listed(inPlainWords(question))
+  return { options: options.map(htmlOfPlainText), correct }
+}
 
-export const chosenIn = (question: Question, given: Given | undefined): Chosen =>
-  given && isAnswered(question, given) ? (rulesOf(question).chosen?.(question, given) ?? []) : null
+export const chosenIn = (
+  question: Question,
+  given: Given | undefined,
+  language = DEFAULT_LANGUAGE,
+): Chosen =>
+  given && isAnswered(question, given)
+    ? (rulesOf(question).chosen?.(question, given, language) ?? [])
+    : null

@@ -1,4 +1,5 @@
 import { phrase } from '../messages'
+import { readableText } from '../rich'
 import type { SharedQuestion } from './fields'
 import { followPicks } from './following'
 import { needText, type FieldProblem, type Given, type KindRules, type ListedAnswers } from './kind'
@@ -18,7 +19,7 @@ const movesAnOption = (before: string[], after: string[]) =>
       before.some((old, oldIndex) => old === option && after[oldIndex] !== old),
   )
 
-function keyOutsideOptions({ options, correct }: ListedAnswers): FieldProblem[] {
+export function keyOutsideOptions({ options, correct }: ListedAnswers): FieldProblem[] {
   if (correct.every((index) => index >= 0 && index < options.length)) return []
   if (options.length === 0)
     return [{ path: ['options'], message: phrase('Give the options that the key names.') }]
@@ -26,6 +27,17 @@ function keyOutsideOptions({ options, correct }: ListedAnswers): FieldProblem[] 
   return [{ path: ['correct'], message: phrase('Options are counted from 0 to {last}.', { last }) }]
 }
 
+export function needOptions(options: string[]) {
+  const missing = options.flatMap((option, index) => needText(option, 'options', index))
+  if (options.length < 2)
+    missing.push({ path: ['options'], message: phrase('Give at least two options.') })
+  return missing
+}
+
+/** For each option, the first that reads the same: a student cannot tell them apart. */
+export const firstAlike = (options: string[]) => options.map((option) => options.indexOf(option))
+
+type Options = Pick<Choice, 'options'>
 type Choice = Omit<SharedQuestion, 'kind'>
 type ChoiceInput = ListedAnswers & { optionFeedback?: string[] | null }
 
@@ -40,23 +52,21 @@ export const choiceRules = {
   }),
   draftProblems: keyOutsideOptions,
   unfinished({ options, correct }) {
-    const missing = options.flatMap((option, index) => needText(option, 'options', index))
-    if (options.length < 2)
-      missing.push({ path: ['options'], message: phrase('Give at least two options.') })
-    else if (correct.length === 0)
+    const missing = needOptions(options)
+    if (options.length >= 2 && correct.length === 0)
       missing.push({ path: ['correct'], message: phrase('Mark the correct option.') })
     return missing
   },
 
   shown: ({ options }) => ({ options }),
-  forbiddenEdit({ options: before }, { options: after }) {
+  forbiddenEdit({ options: before }: Options, { options: after }: Options) {
     if (after.length === before.length && !movesAnOption(before, after)) return undefined
     const message = phrase('A published question keeps its options. Copy the test to change that.')
     return { path: ['options'], message }
   },
   key: ({ correct }) => correct,
 
-  misfit({ options }, { choice = [] }) {
+  misfit({ options }: Options, { choice = [] }) {
     const option = choice.find((pick) => !(pick in options))
     if (option === undefined) return undefined
     return phrase('There is no option {option}. Its {count} options are counted from 0.', {
@@ -72,9 +82,9 @@ export const choiceRules = {
   },
 
   teacherMarks: false,
-  feedback({ options, correct }, share) {
+  feedback({ options, correct, format }, share) {
     if (share === 1) return { verdict: 'right', message: phrase("That's right.") }
-    const right = correct.map((option) => options[option]).join(', ')
+    const right = correct.map((option) => readableText(options[option] ?? '', format)).join(', ')
     const key =
       correct.length > 1
         ? phrase('The right answers are: {right}', { right })
@@ -86,9 +96,10 @@ export const choiceRules = {
 
   summary: ({ options }, { choice }) =>
     choice.map((option) => `${optionLetter(option)} ${options[option] ?? ''}`).join(', '),
+  tally: 'options',
   listed: ({ options, correct }) => ({ options, correct }),
   chosen({ options }, given) {
     const picks = picksOf(given).filter((option) => option in options)
     return picks.length === 1 ? picks[0]! : picks
   },
-} satisfies Omit<KindRules<Choice, Pick<Choice, 'options'>, ChoiceInput>, 'share'>
+} satisfies Omit<KindRules<Choice, Options, ChoiceInput>, 'share'>

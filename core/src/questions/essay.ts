@@ -20,7 +20,13 @@ const plainText = ({ text = '' }: Given) => essayPlainText(text)
 
 /** A written answer. Its keywords give a first score, and a teacher has the last word. */
 export const essay = defineKind(schemasOf('essay'), {
-  tidy: ({ keywords }) => ({ keywords }),
+  tidy: ({ keywords }) => ({
+    keywords: keywords.map(({ term, weight, alternatives = [] }) => ({
+      term,
+      weight,
+      ...(alternatives.some(Boolean) && { alternatives: alternatives.filter(Boolean) }),
+    })),
+  }),
   editorProblems({ keywords }, published) {
     const standing = new Set(published?.keywords?.map(({ term }) => term))
     return keywords.flatMap(({ term }, index) =>

@@ -1,5 +1,13 @@
 import * as z from 'zod'
-import { CONTENT_LIMITS, Id, listOf, numberFrom, optionalText, typedText } from '../common'
+import {
+  absentIfNull,
+  CONTENT_LIMITS,
+  Id,
+  listOf,
+  numberFrom,
+  optionalText,
+  typedText,
+} from '../common'
 import { phrase, t } from '../messages'
 import { TextFormat } from '../rich'
 import { Keyword } from '../text'
@@ -54,7 +62,15 @@ export const emptyFields = () => ({ options: [], correct: [], keywords: [], mode
 
 const SharedShown = SharedQuestion.partial({ correct: true, keywords: true, modelAnswer: true })
 
-const KeywordInput = z.object({ term: optionalText(200), weight: numberFrom(0, 1000).default(1) })
+const KeywordInput = z.object({
+  term: optionalText(200),
+  weight: numberFrom(0, 1000).default(1),
+  alternatives: absentIfNull(
+    listOf(optionalText(200), CONTENT_LIMITS.alternatives, (most) =>
+      phrase('Give a keyword at most {most} alternatives.', { most }),
+    ),
+  ),
+})
 
 /** An option, a stem or an option's feedback. In HTML, its formulae and pictures count too. */
 export const OptionText = optionalText(5000)

@@ -69,16 +69,21 @@ export interface KindRules<Whole, Shown, Input> {
   feedback(question: Whole, share: number | null): Feedback
 
   // Reporting it
-  /** What was typed, as staff read it. */
-  plainText?(given: Given): string
+  /** An answer that is more than a choice of options, as staff read it. Its question is in plain words. */
+  plainText?(given: Given, question: Whole): string
   /** Where that text holds what the key looks for. */
   matches?(question: Whole, plainText: string, language: string): KeywordMatch[]
   /** An answer in one line, from its choice and its plain text. */
   summary(listed: ListedAnswers, given: Required<Pick<Given, 'choice' | 'text'>>): string
+  /**
+   * What `listed` lists: the options, the accepted answers and then any other, or the parts that
+   * can each be right. For the last two it is given its question in plain words.
+   */
+  tally?: 'options' | 'accepted' | 'parts'
   /** Left out, the statistics count no particular answers. */
   listed?(question: Whole): ListedAnswers
-  /** Which of `listed` an answer that is not blank gave. Results store this, so it must stay true. */
-  chosen?(question: Whole, given: Given): NonNullable<Chosen>
+  /** Which of `listed` an answer that is not blank gave. Results store this until `key` changes. */
+  chosen?(question: Whole, given: Given, language: string): NonNullable<Chosen>
   /** The one right answer among `listed`, for a kind whose statistics can put it in doubt. */
   soleKey?(question: Whole): number | undefined
 }
@@ -99,3 +104,15 @@ export const defineKind = <Schemas extends KindSchemas>(
 /** For `unfinished`: the problem with a text, if it is empty. */
 export const needText = (text: string, ...path: FieldProblem['path']): FieldProblem[] =>
   text ? [] : [{ path, message: phrase('Fill this in.') }]
+
+/** For a kind that is marked at once, and that shows its own key beside a student's answer. */
+export const markedByKey = {
+  teacherMarks: false,
+  feedback(_question: unknown, share: number | null): Feedback {
+    if (share === 1) return { verdict: 'right', message: phrase("That's right.") }
+    return share
+      ? { verdict: 'partly', message: phrase('Partly right.') }
+      : { verdict: 'wrong', message: phrase('Not quite.') }
+  },
+  summary: (_listed: ListedAnswers, { text }: { text: string }) => text,
+}

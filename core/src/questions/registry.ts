@@ -1,12 +1,17 @@
 import * as z from 'zod'
 import { t } from '../messages'
+import { cloze } from './cloze'
 import { essay } from './essay'
 import type { FieldProblem, KindRules } from './kind'
+import { match } from './match'
 import { multi } from './multi'
+import { numeric } from './numeric'
+import { order } from './order'
+import { short } from './short'
 import { single } from './single'
 
 /** Every kind of question, under the name that its schemas have. */
-const KINDS = { single, multi, essay }
+const KINDS = { single, multi, numeric, short, cloze, match, order, essay }
 
 export type QuestionKind = keyof typeof KINDS
 export const QuestionKind = z.enum(Object.keys(KINDS) as QuestionKind[])

@@ -1,3 +1,4 @@
 export * from './essayText'
 export * from './keywords'
 export * from './unformatted'
+export * from './typedAnswer'

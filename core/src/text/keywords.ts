@@ -2,7 +2,12 @@ import * as z from 'zod'
 import { DEFAULT_LANGUAGE } from '../common'
 import { DASH, foldTraceably, wordsOf, type SpacedDigits, type Word } from './words'
 
-export const Keyword = z.object({ term: z.string(), weight: z.number() })
+export const Keyword = z.object({
+  term: z.string(),
+  weight: z.number(),
+  /** Any of these earns it too. */
+  alternatives: z.array(z.string()).optional(),
+})
 export type Keyword = z.infer<typeof Keyword>
 
 /** A stretch of an essay's plain text, as offsets for `slice`. */
@@ -73,11 +78,15 @@ export function matchKeywords(
     return spans
   }
 
-  return keywords.map(({ term, weight }) => {
+  function findEitherWay(term: string) {
     const wanted = foldTraceably(term).folded
-    const spans = find(wanted, 'apart')
-    if (!essayHasSpacedDigits && !SPACED_DIGITS.test(wanted)) return { term, weight, spans }
-    const byStart = new Map([...spans, ...find(wanted, 'joined')].map((span) => [span.start, span]))
+    const canJoin = essayHasSpacedDigits || SPACED_DIGITS.test(wanted)
+    return [...find(wanted, 'apart'), ...(canJoin ? find(wanted, 'joined') : [])]
+  }
+
+  return keywords.map(({ term, weight, alternatives = [] }) => {
+    const found = [term, ...alternatives].flatMap(findEitherWay)
+    const byStart = new Map(found.map((span) => [span.start, span]))
     return { term, weight, spans: [...byStart.values()].sort((a, b) => a.start - b.start) }
   })
 }

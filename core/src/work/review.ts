@@ -1,7 +1,8 @@
 import * as z from 'zod'
 import { CONTENT_LIMITS, Id, Instant, MAX_PAGE_SIZE, pageOf, PageQuery } from '../common'
+import { Passage } from '../content'
 import { t } from '../messages'
-import { Question } from '../questions'
+import { Answer, Question } from '../questions'
 import { Keyword } from '../text'
 import { Attempt } from './schemas'
 
@@ -32,7 +33,8 @@ export type ReviewList = z.infer<typeof ReviewList>
 export const ReviewedAnswer = z.object({
   questionId: Id,
   choice: z.array(z.int()),
-  /** An essay's plain text, which the spans of `keywords` point into. */
+  gaps: Answer.shape.gaps,
+  /** The answer in plain words, unless it is a plain choice. The spans of `keywords` point into it. */
   text: z.string(),
   keywords: z.array(Keyword.extend({ spans: z.array(z.object({ start: z.int(), end: z.int() })) })),
   /** What the key or the keywords give; null for an essay with no keywords. */
@@ -52,6 +54,7 @@ export type OtherAnswers = z.infer<typeof OtherAnswers>
 /** An attempt as staff see it. Each list of answers has one for every question, in their order. */
 export const AttemptReview = ReviewEntry.extend({
   questions: z.array(Question),
+  passages: z.array(Passage).optional(),
   answers: z.array(ReviewedAnswer),
   /** How many questions had an answer on the server at the deadline; null if it held no attempt. */
   answeredAtDeadline: z.int().nullable(),

@@ -14,8 +14,8 @@ export function scoreAnswer(
 }
 
 /** A practice question may be worth no points, and still has a right answer. */
-export const practiceShare = (question: Question, answer: Given) =>
-  scoreAnswer({ ...question, points: 1 }, answer)
+export const practiceShare = (question: Question, answer: Given, language?: string) =>
+  scoreAnswer({ ...question, points: 1 }, answer, language)
 
 export interface Marks {
   /** Points by question id; null for an essay that awaits review. */

@@ -1,13 +1,38 @@
-import type { Answer, ShownQuestion } from '@hybrid-school/core'
+import { t, type Answer, type ShownQuestion } from '@hybrid-school/core'
 import { viewsOf } from '../../questions/registry'
+import { RichText } from '../richText'
+import { Card, Text } from '../ui'
 
 interface GivenAnswerProps {
   question: ShownQuestion
   answer: Answer | undefined
 }
 
+/** What the teacher wrote about the options that were chosen, and about the question. */
+export function Explanation({ question, choice }: { question: ShownQuestion; choice?: number[] }) {
+  const { format, explanation, optionFeedback } = question
+  const feedback = optionFeedback?.filter((_, option) => choice?.includes(option)) ?? []
+  const texts = [...feedback, explanation ?? ''].filter(Boolean)
+  if (texts.length === 0) return null
+  return (
+    <Card tone="accent">
+      <Text variant="label" color="accentText">
+        {t('Explanation')}
+      </Text>
+      {texts.map((text, place) => (
+        <RichText key={place} {...{ text, format }} />
+      ))}
+    </Card>
+  )
+}
+
 /** An answer that can no longer be changed, beside the key if the question came with one. */
 export function GivenAnswer({ question, answer }: GivenAnswerProps) {
   const views = viewsOf(question)
-  return <views.GivenAnswer question={question} given={answer ?? {}} />
+  return (
+    <>
+      <views.GivenAnswer question={question} given={answer ?? {}} />
+      <Explanation question={question} choice={answer?.choice} />
+    </>
+  )
 }

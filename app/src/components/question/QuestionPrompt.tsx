@@ -1,23 +1,77 @@
-import { joinFacts, t, type ShownQuestion } from '@hybrid-school/core'
+import { joinFacts, readableText, t, type Passage, type ShownQuestion } from '@hybrid-school/core'
+import { useState } from 'react'
 import { viewsOf } from '../../questions/registry'
-import { Stack, Text } from '../ui'
+import { RichText, type RichTextLook } from '../richText'
+import { Button, Card, Inline, Stack, Text } from '../ui'
 
 /** Beyond this a prompt is a passage to read, which a heading's type would make tiring. */
 const LONG_PROMPT = 140
 
-interface QuestionPromptProps {
-  question: Pick<ShownQuestion, 'kind' | 'prompt'>
-  /** Goes before the kind of question, such as "4 points". */
-  lead: string
+type Prompted = Pick<ShownQuestion, 'kind' | 'prompt' | 'format' | 'passageId'>
+
+const drawnPrompt = (question: Prompted) =>
+  viewsOf(question).drawnPrompt?.(question) ?? question.prompt
+
+/** For a list or a label. */
+export const promptInWords = (question: Prompted) =>
+  readableText(drawnPrompt(question), question.format)
+
+function PassageCard({ html, folded }: { html: string; folded: boolean }) {
+  const [open, setOpen] = useState(!folded)
+  return (
+    <Stack gap="xs">
+      <Inline>
+        <Button
+          repeatable
+          variant="link"
+          iconAfter={open ? 'chevron-up' : 'chevron-down'}
+          label={open ? t('Hide the passage') : t('Show the passage')}
+          onPress={() => setOpen(!open)}
+        />
+      </Inline>
+      {open && (
+        <Card>
+          <RichText text={html} format="html" />
+        </Card>
+      )}
+    </Stack>
+  )
 }
 
-export function QuestionPrompt({ question: { kind, prompt }, lead }: QuestionPromptProps) {
+interface PromptProps {
+  question: Prompted
+  /** Those of its class or test. */
+  passages?: Passage[]
+}
+
+/** A question among others, or one that has been answered. Its passage is a tap away. */
+export function Prompt({
+  question,
+  passages,
+  unfolded,
+  ...look
+}: PromptProps & RichTextLook & { unfolded?: boolean }) {
+  const passage = passages?.find(({ id }) => id === question.passageId)
+  return (
+    <>
+      {passage && <PassageCard key={passage.id} html={passage.html} folded={!unfolded} />}
+      <RichText variant="button" text={drawnPrompt(question)} format={question.format} {...look} />
+    </>
+  )
+}
+
+/** A question as it is asked. `lead` goes before its kind, such as "4 points". */
+export function QuestionPrompt({ question, passages, lead }: PromptProps & { lead: string }) {
+  const isLong = promptInWords(question).length > LONG_PROMPT
   return (
     <Stack gap="sm">
-      <Text variant="eyebrow">{joinFacts(lead, t(viewsOf({ kind }).instruction))}</Text>
-      <Text variant={prompt.length > LONG_PROMPT ? 'reading' : 'heading'} level={2}>
-        {prompt}
-      </Text>
+      <Text variant="eyebrow">{joinFacts(lead, t(viewsOf(question).instruction))}</Text>
+      <Prompt
+        unfolded
+        {...{ question, passages }}
+        variant={isLong ? 'reading' : 'heading'}
+        level={2}
+      />
     </Stack>
   )
 }

@@ -26,13 +26,13 @@ export function Chips<Value extends string>(props: ChipsProps<Value>) {
   return (
     <Field {...props}>
       <View role={several ? 'group' : 'radiogroup'} aria-label={props.label} style={styles.chips}>
-        {props.options.map(({ value, label }) => {
+        {props.options.map(({ value, label, spoken = label }) => {
           const on = picked.includes(value)
           return (
             <Tappable
               key={value}
               role={several ? 'checkbox' : 'radio'}
-              aria-label={label}
+              aria-label={spoken}
               aria-checked={on}
               onPress={() => toggle(value)}
               style={[styles.chip, on && styles.on]}

@@ -1,27 +1,31 @@
 import { CONTENT_LIMITS, t } from '@hybrid-school/core'
-import type { FieldErrors } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
-import { TextField } from '../../components/ui'
+import * as z from 'zod'
+import { Stack, TextField } from '../../components/ui'
 import { Field } from '../../components/ui/Field'
-import { AddRow, RemoveRow, replaced, rowStyles } from './rows'
+import { problemAt, type EditorProps } from './kind'
+import { AddRow, RemoveRow, replaced, rowStyles, without } from './rows'
+import { useRows } from './useRows'
 
-interface TypedKeywords {
-  keywords: { term: string; weight: string }[]
-}
-
-interface KeywordsFieldProps {
-  typed: TypedKeywords
-  errors: FieldErrors<TypedKeywords> | undefined
-  inTest: boolean
-  onChange: (change: TypedKeywords) => void
-}
+export const TypedKeywords = z.object({
+  keywords: z
+    .array(z.object({ term: z.string(), weight: z.string(), alternatives: z.string().catch('') }))
+    .catch([]),
+})
 
 export function KeywordsField({
   typed: { keywords },
   errors,
   inTest,
   onChange,
-}: KeywordsFieldProps) {
+}: EditorProps<z.infer<typeof TypedKeywords>>) {
+  const rows = useRows({
+    count: keywords.length,
+    range: [0, CONTENT_LIMITS.keywords],
+    lastIsBlank: !keywords.at(-1)?.term,
+    add: () => onChange({ keywords: [...keywords, { term: '', weight: '1', alternatives: '' }] }),
+    remove: (row) => onChange({ keywords: without(keywords, row) }),
+  })
   const withoutKeywords = inTest
     ? t('Without keywords, you mark each answer yourself.')
     : t('Without keywords, students get no instant feedback.')
@@ -30,7 +34,9 @@ export function KeywordsField({
       label={t('Keywords and their weights')}
       hint={
         keywords.length > 0
-          ? t('Whole words or phrases, in any case, with or without accents.')
+          ? t(
+              'Whole words or phrases, in any case, with or without accents. Put a semicolon between alternatives.',
+            )
           : withoutKeywords
       }
     >
@@ -38,41 +44,48 @@ export function KeywordsField({
         const number = index + 1
         const change = (fields: Partial<typeof keyword>) =>
           onChange({ keywords: replaced(keywords, index, { ...keyword, ...fields }) })
-        const problems = errors?.keywords?.[index]
+        const problem = (field: string) => problemAt(errors, 'keywords', index, field)
         return (
-          <View key={index} style={rowStyles.row}>
+          <Stack key={index} gap="xs" style={rowStyles.section}>
+            <View style={rowStyles.row}>
+              <TextField
+                {...rows.field(index)}
+                hideLabel
+                label={t('Keyword {number}', { number })}
+                placeholder={t('Keyword')}
+                autoCapitalize="none"
+                style={rowStyles.fill}
+                value={keyword.term}
+                onChangeText={(term) => change({ term })}
+                error={problem('term')}
+              />
+              <TextField
+                hideLabel
+                label={t('Weight {number}', { number })}
+                inputMode="decimal"
+                style={styles.weight}
+                value={keyword.weight}
+                onChangeText={(weight) => change({ weight })}
+                error={problem('weight')}
+              />
+              <RemoveRow
+                label={t('Remove keyword {number}', { number })}
+                onPress={() => rows.remove(index)}
+              />
+            </View>
             <TextField
               hideLabel
-              label={t('Keyword {number}', { number })}
-              placeholder={t('Keyword')}
+              label={t('Alternatives to keyword {number}', { number })}
+              placeholder={t('Alternatives (optional)')}
               autoCapitalize="none"
-              style={rowStyles.fill}
-              value={keyword.term}
-              onChangeText={(term) => change({ term })}
-              error={problems?.term?.message}
+              value={keyword.alternatives}
+              onChangeText={(alternatives) => change({ alternatives })}
+              error={problem('alternatives')}
             />
-            <TextField
-              hideLabel
-              label={t('Weight {number}', { number })}
-              inputMode="decimal"
-              style={styles.weight}
-              value={keyword.weight}
-              onChangeText={(weight) => change({ weight })}
-              error={problems?.weight?.message}
-            />
-            <RemoveRow
-              label={t('Remove keyword {number}', { number })}
-              onPress={() => onChange({ keywords: keywords.filter((other) => other !== keyword) })}
-            />
-          </View>
+          </Stack>
         )
       })}
-      {keywords.length < CONTENT_LIMITS.keywords && (
-        <AddRow
-          label={t('Add keyword')}
-          onPress={() => onChange({ keywords: [...keywords, { term: '', weight: '1' }] })}
-        />
-      )}
+      {rows.canAdd && <AddRow label={t('Add keyword')} onPress={rows.add} />}
     </Field>
   )
 }

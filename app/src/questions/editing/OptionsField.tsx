@@ -1,42 +1,43 @@
 import { CONTENT_LIMITS, optionLetter, t, type ListedAnswers } from '@hybrid-school/core'
-import type { FieldErrors } from 'react-hook-form'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Icon, Tappable, TextField } from '../../components/ui'
+import { RichInput } from '../../components/richText'
+import { Icon, Inline, Stack, Tappable } from '../../components/ui'
 import { Field } from '../../components/ui/Field'
 import { colors, sizes, space } from '../../theme'
-import { AddRow, RemoveRow, replaced, rowStyles } from './rows'
+import { problemAt, type EditorProps } from './kind'
+import { AddRow, RemoveRow, replaced, rowStyles, without, withoutOption } from './rows'
+import { useRows } from './useRows'
 
 const MARKS = {
   radio: { on: 'checkmark-circle', off: 'radio-button-off' },
   checkbox: { on: 'checkbox', off: 'square-outline' },
 } as const
 
-/** Takes out an option, and keeps the key on the options that it marked. */
-const withoutOption = ({ options, correct }: ListedAnswers, removed: number) => ({
-  options: options.filter((_, index) => index !== removed),
-  correct: correct
-    .filter((index) => index !== removed)
-    .map((index) => (index > removed ? index - 1 : index)),
-})
+export type TypedOptions = ListedAnswers & { optionFeedback?: string[] }
 
-interface OptionsFieldProps {
+interface OptionsFieldProps extends Omit<EditorProps<TypedOptions>, 'inTest'> {
   label: string
   control: keyof typeof MARKS
-  typed: ListedAnswers
-  errors: FieldErrors<ListedAnswers> | undefined
-  locked: boolean
-  onChange: (change: Partial<ListedAnswers>) => void
+  withFeedback?: boolean
+  /** Go beside "Add option". */
+  children?: ReactNode
 }
 
-export function OptionsField({
-  label,
-  control,
-  typed,
-  errors,
-  locked,
-  onChange,
-}: OptionsFieldProps) {
+export function OptionsField({ control, typed, errors, onChange, ...props }: OptionsFieldProps) {
   const { options, correct } = typed
+  const feedback = options.map((_, option) => typed.optionFeedback?.[option] ?? '')
+  const rows = useRows({
+    count: options.length,
+    range: [2, CONTENT_LIMITS.options],
+    locked: props.locked,
+    lastIsBlank: !options.at(-1),
+    add: () => onChange({ options: [...options, ''] }),
+    remove: (option) =>
+      onChange({ ...withoutOption(typed, option), optionFeedback: without(feedback, option) }),
+    onDone: props.onDone,
+  })
+
   function mark(option: number) {
     if (control === 'radio') return onChange({ correct: [option] })
     onChange({
@@ -45,14 +46,16 @@ export function OptionsField({
         : [...correct, option],
     })
   }
+
   return (
-    <Field label={label} error={errors?.options?.message ?? errors?.correct?.message}>
+    <Field label={props.label} error={problemAt(errors, 'options') ?? problemAt(errors, 'correct')}>
       {options.map((option, index) => {
         const letter = optionLetter(index)
         const name = t('Option {letter}', { letter })
+        const feedbackName = t('Feedback on option {letter}', { letter })
         const marked = correct.includes(index)
         return (
-          <View key={index} style={rowStyles.row}>
+          <View key={rows.keyOf(index)} style={rowStyles.row}>
             <Tappable
               role={control}
               aria-label={t('Option {letter} is correct', { letter })}
@@ -66,27 +69,39 @@ export function OptionsField({
                 color={marked ? colors.good : colors.muted}
               />
             </Tappable>
-            <TextField
-              hideLabel
-              label={name}
-              placeholder={name}
-              style={rowStyles.fill}
-              value={option}
-              onChangeText={(text) => onChange({ options: replaced(options, index, text) })}
-              error={errors?.options?.[index]?.message}
-            />
-            {!locked && options.length > 2 && (
+            <Stack gap="xs" style={rowStyles.fill}>
+              <RichInput
+                {...rows.field(index)}
+                hideLabel
+                label={name}
+                placeholder={name}
+                value={option}
+                onChange={(html) => onChange({ options: replaced(options, index, html) })}
+                error={problemAt(errors, 'options', index)}
+              />
+              {props.withFeedback && (
+                <RichInput
+                  label={feedbackName}
+                  style={styles.feedback}
+                  value={feedback[index]!}
+                  onChange={(html) => onChange({ optionFeedback: replaced(feedback, index, html) })}
+                  error={problemAt(errors, 'optionFeedback', index)}
+                />
+              )}
+            </Stack>
+            {rows.canRemove && (
               <RemoveRow
                 label={t('Remove Option {letter}', { letter })}
-                onPress={() => onChange(withoutOption(typed, index))}
+                onPress={() => rows.remove(index)}
               />
             )}
           </View>
         )
       })}
-      {!locked && options.length < CONTENT_LIMITS.options && (
-        <AddRow label={t('Add option')} onPress={() => onChange({ options: [...options, ''] })} />
-      )}
+      <Inline style={rowStyles.links}>
+        {rows.canAdd && <AddRow label={t('Add option')} onPress={rows.add} />}
+        {props.children}
+      </Inline>
     </Field>
   )
 }
@@ -99,4 +114,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  feedback: { marginBottom: space.sm },
 })

@@ -237,7 +237,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
 
       {sheet === 'preview' && (
         <Sheet title={form.getValues('title') || t('Preview')} onClose={() => setSheet(undefined)}>
-          <ItemPreview item={toPreview(type, form.getValues('parts'))} />
+          <ItemPreview item={toPreview(type, form.getValues())} />
         </Sheet>
       )}
       {sheet === 'menu' && item && (

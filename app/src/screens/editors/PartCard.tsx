@@ -11,7 +11,7 @@ import { Button, Card, Icon, IconButton, Inline, Stack, Tappable, Text } from '.
 import { viewsOf } from '../../questions/registry'
 import { useApi } from '../../stores/session'
 import { colors, sizes, space } from '../../theme'
-import { BLOCK_WORDS, partSummary, type PartValues } from './formModel'
+import { BLOCK_WORDS, partSummary, type PartValues, type QuestionValues } from './formModel'
 import { PinFields } from './PinFields'
 import { QuestionFields } from './QuestionFields'
 
@@ -22,6 +22,9 @@ export interface PartActions {
   toggle(id: string): void
   change(id: string, change: Partial<PartValues>): void
   addInside(videoId: string): void
+  changeQuestion(id: string, change: Partial<QuestionValues>): void
+  /** Starts another question like the last. */
+  addNext(): void
   move(id: string, by: -1 | 1): void
   remove(part: PartValues, name: string): Promise<void>
   setPending(id: string, pending: boolean): void
@@ -123,7 +126,8 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
               errors={errors?.question}
               inTest={props.inTest}
               locked={locked}
-              onChange={(fields) => change({ question: { ...question, ...fields } })}
+              onChange={(fields) => actions.changeQuestion(id, fields)}
+              onDone={props.inTest && props.last && !locked ? actions.addNext : undefined}
             />
           )}
           {open && question && !props.inTest && (

@@ -15,6 +15,8 @@ import type { AnimatedRef } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
 import { Banner, Button, confirm, Inline, SectionTitle, Text } from '../../components/ui'
 import { newId } from '../../platform/ids'
+import { trueOrFalse } from '../../questions/editing/choice'
+import { editorOf } from '../../questions/editing/registry'
 import { viewsOf } from '../../questions/registry'
 import { space } from '../../theme'
 import {
@@ -37,9 +39,16 @@ interface Addable {
 }
 
 const addableQuestion = (kind: QuestionKind): Addable => ({
-  ...viewsOf({ kind }),
+  name: viewsOf({ kind }).name,
+  addLabel: editorOf({ kind }).addLabel,
   create: (id, before) => newQuestion(id, kind, before),
 })
+
+const TRUE_OR_FALSE: Addable = {
+  name: phrase('True or false'),
+  addLabel: phrase('Add true or false'),
+  create: (id, before) => newQuestion(id, 'single', before, { options: trueOrFalse() }),
+}
 
 const ADDABLE: Record<ItemType, Addable[]> = {
   class: [
@@ -49,7 +58,10 @@ const ADDABLE: Record<ItemType, Addable[]> = {
     })),
     { ...addableQuestion(QuestionKind.options[0]!), ...BLOCK_WORDS.question },
   ],
-  test: QuestionKind.options.map(addableQuestion),
+  test: QuestionKind.options.flatMap((kind) => [
+    addableQuestion(kind),
+    ...(kind === 'multi' ? [TRUE_OR_FALSE] : []),
+  ]),
 }
 
 const WORDS = {
@@ -155,12 +167,21 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
     field: { value: parts, onChange },
     formState,
   } = useController<ItemValues, 'parts'>({ name: 'parts' })
-  const { setOpenId, setPending } = states
+  const { setOpenId, setPending, reveal } = states
 
   // Always from the latest values: an upload or the text editor can report long after it was drawn.
   const edit = useCallback<Edit>(
     (change) => onChange(change(getValues('parts'))),
     [onChange, getValues],
+  )
+
+  const add = useCallback(
+    (create: Addable['create']) => {
+      const id = newId()
+      edit((all) => [...all, create(id, all)])
+      reveal(id)
+    },
+    [edit, reveal],
   )
 
   const actions = useMemo<PartActions>(
@@ -173,6 +194,17 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
         const id = newId()
         edit((all) => withQuestionInside(all, videoId, id))
         setOpenId(id)
+      },
+      changeQuestion: (id, change) =>
+        edit((all) =>
+          all.map((part) =>
+            part.id === id ? { ...part, question: { ...part.question!, ...change } } : part,
+          ),
+        ),
+      addNext() {
+        const all = getValues('parts')
+        if (all.length < CONTENT_LIMITS.parts)
+          add(addableQuestion(all.at(-1)!.question!.kind).create)
       },
       move: (id, by) =>
         edit((all) => {
@@ -190,14 +222,8 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
         edit((all) => withoutPart(all, part.id))
       },
     }),
-    [edit, setOpenId, setPending],
+    [add, edit, getValues, setOpenId, setPending],
   )
-
-  function add(addable: Addable) {
-    const id = newId()
-    edit((all) => [...all, addable.create(id, all)])
-    states.reveal(id)
-  }
 
   return (
     <>
@@ -238,7 +264,7 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
               icon="add"
               label={t(addable.name)}
               accessibilityLabel={t(addable.addLabel)}
-              onPress={() => add(addable)}
+              onPress={() => add(addable.create)}
             />
           ))}
         </Inline>

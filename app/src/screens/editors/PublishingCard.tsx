@@ -4,7 +4,15 @@ import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { taughtGroupsQuery } from '../../api/items'
 import { DateTimeField } from '../../components/DateTimeField'
-import { Card, Chips, QueryView, SectionTitle, Text, TextField } from '../../components/ui'
+import {
+  Card,
+  CheckRow,
+  Chips,
+  QueryView,
+  SectionTitle,
+  Text,
+  TextField,
+} from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { FormText } from './fields'
 import type { ItemValues } from './formModel'
@@ -51,6 +59,7 @@ export function PublishingCard({ type }: { type: ItemType }) {
               hint={t('A student below this on a topic is in difficulty.')}
               inputMode="numeric"
             />
+            <Shuffling />
           </>
         )}
         <Chips
@@ -65,6 +74,29 @@ export function PublishingCard({ type }: { type: ItemType }) {
           onChange={visibility.onChange}
         />
       </Card>
+    </>
+  )
+}
+
+function Shuffling() {
+  const { field: options } = useController<ItemValues, 'shuffleOptions'>({ name: 'shuffleOptions' })
+  const { field: questions } = useController<ItemValues, 'shuffleQuestions'>({
+    name: 'shuffleQuestions',
+  })
+  return (
+    <>
+      <CheckRow
+        label={t('Shuffle the options')}
+        detail={t('Each student gets an order of their own. “None of these” keeps its place.')}
+        checked={options.value}
+        onChange={options.onChange}
+      />
+      <CheckRow
+        label={t('Shuffle the questions')}
+        detail={t('Those that share a passage stay together.')}
+        checked={questions.value}
+        onChange={questions.onChange}
+      />
     </>
   )
 }

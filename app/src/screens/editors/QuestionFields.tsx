@@ -2,12 +2,14 @@ import { QuestionKind, t } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import type { FieldErrors } from 'react-hook-form'
 import { topicNamesQuery } from '../../api/items'
+import { RichInput } from '../../components/richText'
 import { PickerField, TextField } from '../../components/ui'
-import { EDITING_PARTS } from '../../questions/editing'
+import { editorOf } from '../../questions/editing/registry'
 import { viewsOf } from '../../questions/registry'
 import { useApi } from '../../stores/session'
 import { SuggestingField } from './fields'
 import { typedFor, type QuestionValues } from './formModel'
+import { QuestionExtras } from './QuestionExtras'
 
 interface QuestionProps {
   question: QuestionValues
@@ -16,10 +18,18 @@ interface QuestionProps {
   inTest: boolean
   locked: boolean
   onChange: (change: Partial<QuestionValues>) => void
+  onDone?: () => void
 }
 
-export function QuestionFields({ question, errors, inTest, locked, onChange }: QuestionProps) {
-  const views = viewsOf(question)
+export function QuestionFields({
+  question,
+  errors,
+  inTest,
+  locked,
+  onChange,
+  onDone,
+}: QuestionProps) {
+  const { Editor } = editorOf(question)
   const topics = useQuery(topicNamesQuery(useApi())).data
   return (
     <>
@@ -34,18 +44,19 @@ export function QuestionFields({ question, errors, inTest, locked, onChange }: Q
           onChange={(kind) => onChange({ ...typedFor(kind, question), kind })}
         />
       )}
-      <TextField
+      <RichInput
         multiline
+        autoFocus={!question.prompt}
         label={t('Question')}
         value={question.prompt}
-        onChangeText={(prompt) => onChange({ prompt })}
+        onChange={(prompt) => onChange({ prompt })}
         error={errors?.prompt?.message}
       />
-      <views.Editor
+      <Editor
         typed={typedFor(question.kind, question)}
-        parts={EDITING_PARTS}
-        {...{ errors, inTest, locked, onChange }}
+        {...{ errors, inTest, locked, onChange, onDone }}
       />
+      <QuestionExtras {...{ question, errors, inTest, onChange }} />
       {inTest && (
         <>
           <TextField

@@ -5,9 +5,15 @@ import {
   emptyFields,
   essayPlainText,
   formatMoment,
+  htmlOfPlainText,
+  mapQuestionTexts,
   NewTest,
   parseMoment,
+  Passage,
   phrase,
+  plainTextIfUnformatted,
+  questionTexts,
+  readableText,
   QuestionInput,
   QuestionKind,
   refusing,
@@ -24,8 +30,8 @@ import {
 } from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Item, ItemChange } from '../../api/items'
-import { viewsOf } from '../../questions/registry'
-import { toNumber } from '../../questions/typed'
+import { toNumber } from '../../questions/editing/kind'
+import { editorOf } from '../../questions/editing/registry'
 
 /** Beside these are its kind's own fields, and any that were typed while it was of another kind. */
 const QuestionValues = z.looseObject({
@@ -34,6 +40,10 @@ const QuestionValues = z.looseObject({
   prompt: z.string(),
   points: z.string(),
   topic: z.string(),
+  /** Typing that a release without rich questions kept has none, and is plain. */
+  format: z.literal('html').optional(),
+  explanation: z.string().optional(),
+  passageId: z.string().optional(),
 })
 export type QuestionValues = z.infer<typeof QuestionValues>
 
@@ -62,21 +72,37 @@ export const ItemValues = z.object({
   groupIds: z.array(z.string()),
   timeLimitMin: z.string(),
   passThreshold: z.string(),
+  shuffleQuestions: z.boolean().catch(false),
+  shuffleOptions: z.boolean().catch(false),
   parts: z.array(PartValues),
+  passages: z.array(Passage).catch([]),
 })
 export type ItemValues = z.infer<typeof ItemValues>
 
 /** The fields that this kind finds among `values`, with blanks for the rest. */
-export const typedFor = (kind: QuestionKind, values = {}) => viewsOf({ kind }).Typed.parse(values)
+export const typedFor = (kind: QuestionKind, values = {}) => editorOf({ kind }).Typed.parse(values)
 
-const toQuestionValues = (question: ShownQuestion): QuestionValues => ({
-  id: question.id,
-  kind: question.kind,
-  prompt: question.prompt,
-  points: String(question.points),
-  topic: question.topic,
-  ...viewsOf(question).toTyped(question),
-})
+/** The form holds every question as HTML. */
+export function asHtml<Written extends Pick<ShownQuestion, 'prompt' | 'options' | 'format'>>(
+  question: Written,
+) {
+  const texts = question.format === 'html' ? question : mapQuestionTexts(question, htmlOfPlainText)
+  return { ...texts, format: 'html' as const }
+}
+
+/** One with no formatting is saved as text, which every app and program can read. */
+function inSimplestFormat(question: Question): Question {
+  if (questionTexts(question).some((html) => plainTextIfUnformatted(html) === undefined))
+    return { ...question, format: 'html' }
+  return mapQuestionTexts(question, (html) => plainTextIfUnformatted(html)!)
+}
+
+function toQuestionValues(stored: ShownQuestion): QuestionValues {
+  const question = asHtml(stored)
+  const { id, kind, format, prompt, points, topic, explanation, passageId } = question
+  const shared = { id, kind, format, prompt, points: String(points), topic, explanation, passageId }
+  return { ...shared, ...editorOf(question).toTyped(question) }
+}
 
 function toParts(item: Item): PartValues[] {
   const questions = new Map(
@@ -114,7 +140,10 @@ export function toValues(item: Item | undefined): ItemValues {
     groupIds: item?.groupIds ?? [],
     timeLimitMin: String(test?.timeLimitMin ?? ''),
     passThreshold: String(test?.passThreshold ?? DEFAULT_PASS_THRESHOLD),
+    shuffleQuestions: test?.shuffleQuestions ?? false,
+    shuffleOptions: item ? (test?.shuffleOptions ?? false) : true,
     parts: item ? toParts(item) : [],
+    passages: item?.passages ?? [],
   }
 }
 
@@ -126,11 +155,16 @@ export const newBlock = (id: string, type: BlockType): PartValues => ({
   question: null,
 })
 
-/** It starts on the topic of the one before, since most tests stay on one. */
-export function newQuestion(id: string, kind: QuestionKind, before: PartValues[]): PartValues {
-  const topic = before.filter(({ question }) => question).at(-1)?.question?.topic ?? ''
-  const question = { id, kind, prompt: '', points: '1', topic, ...typedFor(kind) }
-  return { ...newBlock(id, 'question'), question }
+/** It starts on the topic and passage of the one before, since most tests stay on one. */
+export function newQuestion(
+  id: string,
+  kind: QuestionKind,
+  before: PartValues[],
+  typed = {},
+): PartValues {
+  const { topic = '', passageId } = before.filter(({ question }) => question).at(-1)?.question ?? {}
+  const shared = { id, kind, format: 'html' as const, prompt: '', points: '1', topic, passageId }
+  return { ...newBlock(id, 'question'), question: { ...shared, ...typedFor(kind, typed) } }
 }
 
 export function moved<Entry>(list: Entry[], from: number, to: number) {
@@ -141,9 +175,10 @@ export function moved<Entry>(list: Entry[], from: number, to: number) {
 
 /** What was typed for another kind of question stays in the form, and is left out of the request. */
 function toQuestion(values: QuestionValues) {
-  const { id, kind, prompt, points, topic } = values
-  const own = viewsOf(values).fromTyped(typedFor(kind, values))
-  return { ...emptyFields(), id, kind, prompt, points: toNumber(points), topic, ...own } as Question
+  const { id, kind, prompt, points, topic, explanation, passageId } = values
+  const shared = { id, kind, prompt, points: toNumber(points), topic, explanation, passageId }
+  const own = editorOf(values).fromTyped(typedFor(kind, values))
+  return inSimplestFormat({ ...emptyFields(), ...shared, ...own } as Question)
 }
 
 /** So that one bad number does not hide the question's other problems. */
@@ -213,23 +248,35 @@ export function rulesFor(status: ItemStatus, stored: Item | undefined) {
 export type CheckedItem = z.infer<ReturnType<typeof rulesFor>>
 
 export function toRequest(type: ItemType, checked: CheckedItem): ItemChange {
-  const { parts, topics, newTopic, timeLimitMin, passThreshold, ...shared } = checked
+  const {
+    parts,
+    topics,
+    newTopic,
+    timeLimitMin,
+    passThreshold,
+    shuffleQuestions,
+    shuffleOptions,
+    ...fields
+  } = checked
   const questions = parts.flatMap(({ question }) => question ?? [])
-  if (type === 'test') return { ...shared, questions, timeLimitMin, passThreshold }
+  const inUse = new Set(questions.map(({ passageId }) => passageId))
+  const shared = { ...fields, passages: fields.passages.filter(({ id }) => inUse.has(id)) }
+  if (type === 'test')
+    return { ...shared, questions, timeLimitMin, passThreshold, shuffleQuestions, shuffleOptions }
   const blocks = parts.map(({ question, ...block }) => ({ ...block, questionId: question?.id }))
   return { ...shared, questions, blocks, topics: [...topics, newTopic].filter(Boolean) }
 }
 
 /** What is typed so far, in the shape that students' screens draw. */
-export function toPreview(type: ItemType, parts: PartValues[]) {
+export function toPreview(type: ItemType, { parts, passages }: ItemValues) {
   const questions = parts.flatMap(({ question }) => (question ? toQuestion(question) : []))
-  if (type === 'test') return { questions }
+  if (type === 'test') return { questions, passages }
   const blocks = parts.map(({ question, pin, ...block }, order) => ({
     ...block,
     order,
     questionId: question?.id ?? null,
   }))
-  return { questions, blocks }
+  return { questions, passages, blocks }
 }
 
 export const BLOCK_WORDS: Record<BlockType, { name: Phrase; addLabel: Phrase }> = {
@@ -243,4 +290,11 @@ export const BLOCK_WORDS: Record<BlockType, { name: Phrase; addLabel: Phrase }> 
 export const partSummary = (
   { type, html, mediaUrl, question }: PartValues,
   filename = t('Uploaded'),
-) => question?.prompt ?? (type === 'text' ? essayPlainText(html) : mediaUrl ? filename : '')
+) =>
+  question
+    ? readableText(question.prompt, 'html')
+    : type === 'text'
+      ? essayPlainText(html)
+      : mediaUrl
+        ? filename
+        : ''

@@ -2,10 +2,22 @@ import { ItemType } from '@hybrid-school/core'
 import * as z from 'zod'
 import { readStored, toStored } from '../../offline/storedFormat'
 import { documents } from '../../platform/documents'
-import { ItemValues } from './formModel'
+import { asHtml, ItemValues } from './formModel'
+
+const withQuestionsAsHtml = (values: ItemValues) => ({
+  ...values,
+  parts: values.parts.map((part) => ({
+    ...part,
+    question: part.question && asHtml({ options: [], ...part.question }),
+  })),
+})
 
 /** Typing that the server does not have yet, and the revision that it started from. */
-const KeptEdits = z.object({ id: z.string(), revision: z.int().nullable(), values: ItemValues })
+const KeptEdits = z.object({
+  id: z.string(),
+  revision: z.int().nullable(),
+  values: ItemValues.overwrite(withQuestionsAsHtml),
+})
 export type KeptEdits = z.infer<typeof KeptEdits>
 
 /** Where one item's unsaved typing is kept on this device. A new item has no id yet. */

@@ -21,14 +21,17 @@ export function usePartStates(scrollTo: (part: View) => void) {
     })
   }, [])
 
-  function reveal(id: string) {
+  const scroll = useRef(scrollTo)
+  useEffect(() => void (scroll.current = scrollTo))
+
+  const reveal = useCallback((id: string) => {
     setOpenId(id)
     clearTimeout(timer.current)
     timer.current = setTimeout(
-      () => openView.current && scrollTo(openView.current),
+      () => openView.current && scroll.current(openView.current),
       LAYOUT_SETTLES_MS,
     )
-  }
+  }, [])
 
   return { openId, openView, uploading, setOpenId, setPending, reveal }
 }

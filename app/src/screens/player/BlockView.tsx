@@ -6,7 +6,7 @@ import { Card } from '../../components/ui'
 import { PracticeQuestion, type PracticeProps } from './PracticeQuestion'
 
 interface BlockViewProps {
-  item: Pick<Class, 'questions'>
+  item: Pick<Class, 'questions' | 'passages'>
   block: Block
   practice?: PracticeProps
   onFileOpened?: () => void
@@ -27,7 +27,16 @@ export function BlockView({ item, block, practice, onFileOpened }: BlockViewProp
       )
     case 'question': {
       const question = item.questions.find(({ id }) => id === block.questionId)
-      return question && <PracticeQuestion key={block.id} question={question} {...practice} />
+      return (
+        question && (
+          <PracticeQuestion
+            key={block.id}
+            question={question}
+            passages={item.passages}
+            {...practice}
+          />
+        )
+      )
     }
   }
 }

@@ -5,11 +5,13 @@ import {
   t,
   type Answer,
   type Feedback,
+  type Passage,
   type Question,
 } from '@hybrid-school/core'
 import { useState } from 'react'
 import { AnswerField, GivenAnswer, QuestionPrompt } from '../../components/question'
 import { Button, Stack, Text } from '../../components/ui'
+import { numberLanguage } from '../../questions/language'
 import { viewsOf } from '../../questions/registry'
 import type { ColorName } from '../../theme'
 
@@ -28,7 +30,12 @@ export interface PracticeProps {
   onAnswer?: (answer: Answer) => void
 }
 
-export function PracticeQuestion({ question, ...props }: PracticeProps & { question: Question }) {
+interface PracticeQuestionProps extends PracticeProps {
+  question: Question
+  passages?: Passage[]
+}
+
+export function PracticeQuestion({ question, passages, ...props }: PracticeQuestionProps) {
   const [draft, setDraft] = useState(props.draft)
   const [checked, setChecked] = useState<Answer>()
   const answer = props.answer ?? checked
@@ -45,10 +52,12 @@ export function PracticeQuestion({ question, ...props }: PracticeProps & { quest
     props.onDraft?.(changed)
   }
 
-  const feedback = answer && rulesOf(question).feedback(question, practiceShare(question, answer))
+  const feedback =
+    answer &&
+    rulesOf(question).feedback(question, practiceShare(question, answer, numberLanguage()))
   return (
     <Stack>
-      <QuestionPrompt question={question} lead={t('Question')} />
+      <QuestionPrompt question={question} passages={passages} lead={t('Question')} />
       {answer ? (
         <GivenAnswer question={question} answer={answer} />
       ) : (

@@ -1,6 +1,6 @@
 import { joinFacts, t } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
-import { Mark } from '../../components/question/Mark'
+import { Mark, Prompt } from '../../components/question'
 import { Card, Inline, Text } from '../../components/ui'
 import { viewsOf } from '../../questions/registry'
 import type { AnsweredQuestion } from './reviewModel'
@@ -16,7 +16,7 @@ export function AnswerCard({ item, children }: { item: AnsweredQuestion; childre
         <Text variant="eyebrow">{heading}</Text>
         <Mark score={score} points={question.points} />
       </Inline>
-      <Text variant="button">{question.prompt}</Text>
+      <Prompt question={question} passages={item.passages} />
       <views.Review question={question} answer={answer} />
       {children}
     </Card>

@@ -21,7 +21,7 @@ const TITLES: Record<OtherAnswers['source'], Phrase> = {
 /** Answers that do not count, shown where they differ from those that do. */
 export function KeptAnswers({ review, kept }: { review: AttemptReview; kept: OtherAnswers }) {
   const [now] = useState(Date.now)
-  const differing = pairUp(review.questions, kept.answers).filter(
+  const differing = pairUp(review, kept.answers).filter(
     ({ question, answer }, place) =>
       isAnswered(question, answer) && !sameAnswers([question], [answer], [review.answers[place]!]),
   )

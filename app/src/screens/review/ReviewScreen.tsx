@@ -74,7 +74,7 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
   const saving = useAttemptChange((scores: Record<string, number>) =>
     saveEssayScores(api, review.id, scores),
   )
-  const items = pairUp(review.questions, review.answers)
+  const items = pairUp(review, review.answers)
   const essays = items.filter(teacherMarks)
   const choices = items.filter((item) => !teacherMarks(item))
   const marking = canBeMarked(review) && essays.length > 0
@@ -178,7 +178,7 @@ function Marking({ review, byKeyboard, onNext }: MarkingProps) {
           </AnswerCard>
         )
       })}
-      {choices.length > 0 && <SectionTitle title={t('Choice questions')} />}
+      {choices.length > 0 && <SectionTitle title={t('Marked by the key')} />}
       {choices.map((item) => (
         <AnswerCard key={item.question.id} item={item} />
       ))}

@@ -38,7 +38,7 @@ function headline(review: AttemptReview) {
       title: t('Score {percent}', { percent: formatPercent(review.totalPercent) }),
     }
   }
-  const waiting = pairUp(review.questions, review.answers).filter(({ score }) => score === null)
+  const waiting = pairUp(review, review.answers).filter(({ score }) => score === null)
   return {
     eyebrow: eyebrow ?? t('Awaiting review'),
     title: t('{count, plural, one {# essay} other {# essays}} to mark', { count: waiting.length }),

@@ -12,17 +12,22 @@ export interface AnsweredQuestion {
   /** From 1, as the student saw it. */
   number: number
   question: Question
+  passages: AttemptReview['passages']
   answer: ReviewedAnswer
   /** Null for an essay that nobody has marked. */
   score: number | null
 }
 
-export const pairUp = (questions: Question[], answers: ReviewedAnswer[]): AnsweredQuestion[] =>
+export const pairUp = (
+  { questions, passages }: AttemptReview,
+  answers: ReviewedAnswer[],
+): AnsweredQuestion[] =>
   questions.map((question, place) => {
     const answer = answers[place]!
     return {
       number: place + 1,
       question,
+      passages,
       answer,
       score: answer.teacherScore ?? answer.automaticScore,
     }

@@ -8,8 +8,9 @@ import {
   type Test,
   type WorkDecision,
 } from '@hybrid-school/core'
-import { answerTo, GivenAnswer } from '../../components/question'
+import { answerTo, GivenAnswer, Prompt } from '../../components/question'
 import { Banner, SectionTitle, Stack, Text } from '../../components/ui'
+import { useOwnQuestions } from '../../questions/ownOrder'
 import type { Tone } from '../../theme'
 
 const NOTICES: Record<WorkDecision, { tone: Tone; message: Phrase } | null> = {
@@ -46,8 +47,9 @@ export function DecisionNotices({ attempt: { decision, regradedAt } }: { attempt
 
 /** The declined answers that differ from those that were marked. */
 export function DeclinedAnswers({ test, attempt }: { test: Test; attempt: Attempt }) {
+  const questions = useOwnQuestions(test)
   if (attempt.decision !== 'declined') return null
-  const late = test.questions.flatMap((question, place) => {
+  const late = questions.flatMap((question, place) => {
     const answer = answerTo(question.id, attempt.declinedAnswers)
     const marked = attempt.answers.filter(({ questionId }) => questionId === question.id)
     const differs = answer && !sameAnswers([question], marked, [answer])
@@ -67,7 +69,7 @@ export function DeclinedAnswers({ test, attempt }: { test: Test; attempt: Attemp
           <Text variant="eyebrow">
             {joinFacts(t('Question {number}', { number }), t('Not counted'))}
           </Text>
-          <Text variant="button">{question.prompt}</Text>
+          <Prompt question={question} passages={test.passages} />
           <GivenAnswer question={question} answer={answer} />
         </Stack>
       ))}

@@ -5,6 +5,7 @@ import {
   AnswerField,
   answerChecker,
   answerTo,
+  promptInWords,
   QuestionPrompt,
   Steps,
 } from '../../components/question'
@@ -13,6 +14,7 @@ import { usePrompts } from '../../components/ui/prompts'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useSaving } from '../../offline/useSaving'
 import { WorkBanner } from '../../offline/WorkBanner'
+import { useOwnQuestions } from '../../questions/ownOrder'
 import { viewsOf } from '../../questions/registry'
 import { Countdown } from './Countdown'
 
@@ -27,7 +29,7 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
   const stoppedAt = useWorkRecords().place[test.id]?.partId
   const { save, failure } = useSaving()
   const scroll = useRef<ScrollView>(null)
-  const { questions } = test
+  const questions = useOwnQuestions(test)
   // By id, since the teacher can move questions while the test is open.
   const [openId, setOpenId] = useState(stoppedAt ?? questions[0]?.id)
   const index = Math.max(
@@ -146,6 +148,7 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
       </Steps>
       <QuestionPrompt
         question={question}
+        passages={test.passages}
         lead={t('{points, plural, one {# point} other {# points}}', { points: question.points })}
       />
       <AnswerField
@@ -157,9 +160,9 @@ export function QuestionPages({ test, stored, deadlineAt }: QuestionPagesProps) 
       {listing && (
         <Sheet title={t('All questions')} onClose={() => setListing(false)}>
           <RowList>
-            {questions.map(({ id, prompt }, at) => (
+            {questions.map(promptInWords).map((prompt, at) => (
               <Row
-                key={id}
+                key={at}
                 title={t('Question {number}', { number: at + 1 })}
                 detail={prompt.length > 80 ? `${prompt.slice(0, 80)}…` : prompt}
                 onPress={() => open(at)}

@@ -7,12 +7,13 @@ import {
   type Test,
 } from '@hybrid-school/core'
 import { StyleSheet } from 'react-native'
-import { answerTo, GivenAnswer, Mark } from '../../components/question'
+import { answerTo, GivenAnswer, Mark, Prompt } from '../../components/question'
 import { Banner, FocusCard, Inline, SectionTitle, Stack, Text } from '../../components/ui'
 import type { TestWork } from '../../offline/overlay'
 import { useNow, useSenderStatus, useStudentWork } from '../../offline/StudentWorkProvider'
 import { dayAndTime } from '../../offline/timeWords'
 import { useSaving } from '../../offline/useSaving'
+import { useOwnQuestions } from '../../questions/ownOrder'
 import { space } from '../../theme'
 import { DecisionNotices, DeclinedAnswers } from './DecisionNotices'
 import { HOLD_WORDS, marksOf } from './runnerModel'
@@ -133,11 +134,12 @@ interface AnswersProps {
 }
 
 export function Answers({ test, answers, marks }: AnswersProps) {
-  if (test.questions.length === 0) return null
+  const questions = useOwnQuestions(test)
+  if (questions.length === 0) return null
   return (
     <>
       <SectionTitle title={t('Your answers')} />
-      {test.questions.map((question, index) => {
+      {questions.map((question, index) => {
         const mark = marks?.get(question.id)
         return (
           <Stack
@@ -151,7 +153,7 @@ export function Answers({ test, answers, marks }: AnswersProps) {
               <Text variant="eyebrow">{t('Question {number}', { number: index + 1 })}</Text>
               {mark && <Mark {...mark} />}
             </Inline>
-            <Text variant="button">{question.prompt}</Text>
+            <Prompt question={question} passages={test.passages} />
             <GivenAnswer question={question} answer={answerTo(question.id, answers)} />
           </Stack>
         )

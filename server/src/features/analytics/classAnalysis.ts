@@ -15,6 +15,7 @@ import type { Scope } from '../../platform/db/scope'
 import { findItem } from '../items/access'
 import { readHistory } from '../items/classes/history'
 import { heldWork, WORK_COLUMNS, type HeldWork } from '../progress/stored'
+import { languageOf } from '../roster/networks'
 import { analysePractice } from './practiceAnalysis'
 import { readDevices } from './testWork'
 import { audienceWithin, countEach, readNames, type ItemView } from './view'
@@ -74,6 +75,7 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
   const practice = analysePractice(
     new Map([...workOf].map(([studentId, { answers }]) => [studentId, reader.read(answers)])),
     names,
+    await languageOf(scope),
   )
 
   function stopOf(studentId: string) {

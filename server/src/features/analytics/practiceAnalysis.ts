@@ -1,5 +1,6 @@
 import {
   chosenIn,
+  inPlainWords,
   isAnswered,
   isReworded,
   listedAnswers,
@@ -25,25 +26,32 @@ const partsOf = (question: Question, answer: Answer | undefined) => ({
 })
 
 const inOneLine = (question: Question, answer: Answer) =>
-  rulesOf(question).summary(listedAnswers(question), partsOf(question, answer))
+  rulesOf(question).summary(listedAnswers(inPlainWords(question)), partsOf(question, answer))
 
-function isRight(question: Question, answer: Answer) {
-  return rulesOf(question).teacherMarks ? null : practiceShare(question, answer) === 1
+function isRight(question: Question, answer: Answer, language: string) {
+  return rulesOf(question).teacherMarks ? null : practiceShare(question, answer, language) === 1
 }
 
-function analyse(question: Question, given: Answers, names: StudentName[]): PracticeAnalysis {
-  const { id, kind, prompt } = question
+function analyse(
+  question: Question,
+  given: Answers,
+  names: StudentName[],
+  language: string,
+): PracticeAnalysis {
+  const { id, kind, format, prompt } = question
   const { options, correct } = listedAnswers(question)
   const verdicts = new Map(
     [...given].map(([studentId, { seen, answer, today }]) => [
       studentId,
-      today ? isRight(question, today) : isRight(seen, answer),
+      today ? isRight(question, today, language) : isRight(seen, answer, language),
     ]),
   )
   const marked = [...verdicts.values()].filter((right) => right !== null)
-  const picks = [...given.values()].map(({ today }) => (today ? chosenIn(question, today) : []))
+  const picks = [...given.values()].map(({ today }) =>
+    today ? chosenIn(question, today, language) : [],
+  )
   return {
-    ...{ questionId: id, kind, prompt, options, correct },
+    ...{ questionId: id, kind, format, prompt, options, correct },
     answered: given.size,
     correctShare: marked.length > 0 ? marked.filter(Boolean).length / marked.length : null,
     optionShares: optionShares(options.length, picks),
@@ -64,7 +72,11 @@ function analyse(question: Question, given: Answers, names: StudentName[]): Prac
 }
 
 /** Sorts a class's practice answers under today's questions, or under the wording that was replaced or removed. */
-export function analysePractice(readOf: Map<string, ReadAnswer[]>, names: StudentName[]) {
+export function analysePractice(
+  readOf: Map<string, ReadAnswer[]>,
+  names: StudentName[],
+  language: string,
+) {
   const standing = new Map<string, Answers>()
   const earlier = new Map<Question, { fate: 'replaced' | 'removed'; given: Answers }>()
   for (const [studentId, all] of readOf) {
@@ -80,9 +92,10 @@ export function analysePractice(readOf: Map<string, ReadAnswer[]>, names: Studen
     }
   }
   return {
-    of: (question: Question) => analyse(question, standing.get(question.id) ?? new Map(), names),
+    of: (question: Question) =>
+      analyse(question, standing.get(question.id) ?? new Map(), names, language),
     earlier: [...earlier].map(([seen, { fate, given }]) => ({
-      ...analyse(seen, given, names),
+      ...analyse(seen, given, names, language),
       fate,
     })),
   }

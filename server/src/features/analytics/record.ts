@@ -15,6 +15,7 @@ import type { NetworkScope, NewRow } from '../../platform/db/scope'
 import type { AttemptRow } from '../attempts/tables'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
+import { languageOf } from '../roster/networks'
 import { keyOf, topicKeyOf } from './keys'
 import { withRetakes } from './retakes'
 
@@ -31,11 +32,11 @@ export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
   questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
 
-function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow) {
+function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow, language?: string) {
   const scoreOf = fromJson(attempt.scores)
   const overrides = fromJson(attempt.overrides)
   const answerTo = new Map(fromJson(attempt.answers).map((answer) => [answer.questionId, answer]))
-  const picks = questions.map((question) => chosenIn(question, answerTo.get(question.id)))
+  const picks = questions.map((question) => chosenIn(question, answerTo.get(question.id), language))
   const marked = questions.map(({ id, kind, topic, points }, at) => ({
     topic: topicKeyOf(topic),
     points,
@@ -100,12 +101,15 @@ export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempt
     counted.map(({ standing }) => standing).filter((attempt) => !counts(attempt)),
   )
   const questions = inIdOrder(questionsOf(test))
+  // Choices need no language, which spares most submissions a query.
+  const readsNumbers = questions.some((question) => rulesOf(question).tally !== 'options')
+  const language = readsNumbers ? await languageOf(scope) : undefined
   const rows = counted
     .filter(({ standing }) => counts(standing))
     .map(({ standing, first }) => {
-      const row = resultRow(test, questions, standing)
+      const row = resultRow(test, questions, standing, language)
       if (first === standing) return row
-      const [scores, picks] = fromJson(resultRow(test, questions, first).responses!)
+      const [scores, picks] = fromJson(resultRow(test, questions, first, language).responses!)
       const retaken = sum(fromJson(row.responses!)[0])
       return { ...row, responses: toJson<Responses>([scores, picks, retaken]) }
     })

@@ -65,9 +65,9 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
     alpha,
     questions: questions
       .map((question, at) => {
-        const { id, number, kind, prompt, topic, points } = question
+        const { id, number, kind, format, prompt, topic, points } = question
         return {
-          ...{ questionId: id, number, kind, prompt, points },
+          ...{ questionId: id, number, kind, format, prompt, points },
           ...listedAnswers(question),
           topic: topic || NO_TOPIC,
           ...statistics[at]!,

@@ -1,6 +1,8 @@
+import { rulesOf } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope } from '../../platform/db/scope'
 import { counts, recordAttempts } from '../analytics/record'
+import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
 import { languageOf } from '../roster/networks'
@@ -21,13 +23,18 @@ export async function regrade(
 ) {
   const questionIds = fromJson(change.questionIds)
   const language = await languageOf(scope)
+  // Which accepted answer or part was right can change while a score stays the same.
+  const talliesMove = questionsOf(test).some(
+    (question) =>
+      questionIds.includes(question.id) && (rulesOf(question).tally ?? 'options') !== 'options',
+  )
   const moved: AttemptRow[] = []
   for (const attempt of attempts.filter(counts)) {
     const after = marked(attempt, test, language, questionIds)
     if (scoresDiffer(attempt, after, questionIds)) {
       await writeChanges(scope, attempt, { ...after, regradedAt: change.changedAt })
       moved.push(after)
-    } else if (change.regroups) moved.push(attempt)
+    } else if (change.regroups || talliesMove) moved.push(attempt)
   }
   await recordAttempts(scope, test, moved)
 }

@@ -86,6 +86,7 @@ async function reviewAnswers(
     reviewed.push({
       questionId: question.id,
       choice: answer?.choice ?? [],
+      gaps: answer?.gaps,
       text,
       keywords: rulesOf(question).matches?.(question, text, language) ?? [],
       automaticScore: standing ?? scoreAnswer(question, answer, language),
@@ -118,6 +119,7 @@ export async function toReview(
     ...summarise(attempt, test),
     studentName: student.displayName,
     questions,
+    passages: fromJson(test.passages),
     answers: await reviewAnswers(questions, fromJson(attempt.answers), language, overrides, scores),
     answeredAtDeadline:
       answersAtDeadline === null ? null : countAnswered(questions, fromJson(answersAtDeadline)),

@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify'
 import { preparedAcrossNetworks } from '../../platform/db/prepared'
 import { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
+import { appShows } from '../../platform/http/appShows'
 import type { Services } from '../../platform/services'
 import { hashSecret, isOfClosedAccount } from './tokens'
 
@@ -71,7 +72,12 @@ export function guardRoutes(app: FastifyInstance) {
     if (!id || !networkId || !role) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
     if (access && !access.includes(role))
       throw new ApiError('forbidden', phrase('Your role cannot do this.'))
-    request.scope = new Scope(app.services, { id, networkId, schoolId, role }, acceptLanguage)
+    request.scope = new Scope(
+      app.services,
+      { id, networkId, schoolId, role },
+      acceptLanguage,
+      appShows(request.headers),
+    )
   })
 }
 

@@ -9,7 +9,7 @@ export async function identityOf({ database }: Services, email: string): Promise
     .innerJoin('networks', 'networks.id', 'users.networkId')
     .leftJoin('schools', 'schools.id', 'users.schoolId')
     .select(['users.id', 'displayName', 'role', 'users.networkId', 'schoolId'])
-    .select(['networks.name as networkName', 'schools.name as schoolName'])
+    .select(['networks.name as networkName', 'schools.name as schoolName', 'networks.language'])
     .where('email', '=', email)
     .where('active', '=', 1)
     .executeTakeFirst()
@@ -17,6 +17,12 @@ export async function identityOf({ database }: Services, email: string): Promise
     const user = { id: hashSecret(email), email, displayName: email }
     return { user, membership: null, networkName: null, schoolName: null }
   }
-  const { id, displayName, networkName, schoolName, ...membership } = member
-  return { user: { id, email, displayName }, membership, networkName, schoolName }
+  const { id, displayName, networkName, schoolName, language, ...membership } = member
+  return {
+    user: { id, email, displayName },
+    membership,
+    networkName,
+    schoolName,
+    networkLanguage: language ?? undefined,
+  }
 }

@@ -6,6 +6,7 @@ import {
   describeReliability,
   describeScoreBand,
   inLocale,
+  inPlainWords,
   joinFacts,
   leadingAverage,
   optionLetter,
@@ -115,7 +116,7 @@ const analysisRows = (analysis: TestAnalysis): Row[] => [
     name: describeScoreBand(band),
     students: count,
   })),
-  ...analysis.questions.flatMap(questionRows),
+  ...analysis.questions.map(inPlainWords).flatMap(questionRows),
 ]
 
 const changeCells = (change: AverageChange): Row => ({

@@ -161,6 +161,8 @@ export class Scope extends NetworkScope {
     readonly user: Caller,
     /** The request's header, as it came: it is read only when there is something to word. */
     readonly acceptLanguage?: string,
+    /** What the calling app can show of a question; undefined if it is not our app. */
+    readonly appShows?: string[],
   ) {
     super(services, user.networkId)
   }

@@ -1,10 +1,11 @@
-import { optionLetter, t, type QuestionAnalysis } from '@hybrid-school/core'
+import { inPlainWords, optionLetter, t, type QuestionAnalysis } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { fixKey } from '../../../api/analytics'
 import { failureMessage } from '../../../api/failure'
 import { noteItemSaved } from '../../../api/items'
+import { Prompt } from '../../../components/question'
 import { Banner, Button, CheckRow, RowList, Sheet, Text, toast } from '../../../components/ui'
 import { viewsOf } from '../../../questions/registry'
 import { useApi } from '../../../stores/session'
@@ -16,7 +17,7 @@ interface FixKeySheetProps {
 }
 
 export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
-  const { questionId, number, prompt, options, correct, likelyKey } = question
+  const { questionId, number, options, correct, likelyKey } = inPlainWords(question)
   const { keyPicker } = viewsOf(question)
   const api = useApi()
   const queries = useQueryClient()
@@ -52,7 +53,7 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
         />
       }
     >
-      <Text variant="strong">{prompt}</Text>
+      <Prompt question={question} variant="strong" />
       <View role={keyPicker === 'radio' ? 'radiogroup' : 'group'} aria-label={t('Correct answer')}>
         <RowList>
           {options.map((text, option) => (

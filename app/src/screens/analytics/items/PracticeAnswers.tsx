@@ -1,12 +1,14 @@
 import {
   describeChoices,
   formatShare,
+  inPlainWords,
   joinFacts,
   rulesOf,
   t,
   type PracticeAnalysis,
 } from '@hybrid-school/core'
 import { useState } from 'react'
+import { Prompt, promptInWords } from '../../../components/question'
 import { Badge, Button, Card, Row, Sheet, Text } from '../../../components/ui'
 import { ShortList } from '../parts'
 import { OptionShares } from './OptionShares'
@@ -19,16 +21,17 @@ interface PracticeAnswersProps {
 
 /** One of a class's question blocks, and what was answered. */
 export function PracticeAnswers({ question, lead }: PracticeAnswersProps) {
-  const { prompt, answered, correctShare, answers } = question
+  const { answered, correctShare, answers } = question
+  const prompt = promptInWords(question)
   const [open, setOpen] = useState(false)
   const describeAnswer = (answer: (typeof answers)[number]) =>
     answer.asGiven
       ? t('Before an edit: {answer}', { answer: answer.asGiven })
-      : rulesOf(question).summary(question, answer) || t('Left blank')
+      : rulesOf(question).summary(inPlainWords(question), answer) || t('Left blank')
   return (
     <Card>
       {!!lead && <Text variant="eyebrow">{lead}</Text>}
-      <Text variant="button">{prompt}</Text>
+      <Prompt question={question} />
       <OptionShares {...question} />
       <Text variant="caption">
         {joinFacts(
@@ -50,7 +53,7 @@ export function PracticeAnswers({ question, lead }: PracticeAnswersProps) {
         />
       )}
       <Sheet visible={open} title={t('Answers')} onClose={() => setOpen(false)}>
-        <Text variant="strong">{prompt}</Text>
+        <Prompt question={question} variant="strong" />
         <ShortList items={answers} moreLabel={t('Show more answers')} first={30}>
           {(answer) => (
             <Row

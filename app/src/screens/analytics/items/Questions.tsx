@@ -10,6 +10,7 @@ import {
   type TestAnalysis,
 } from '@hybrid-school/core'
 import { useState } from 'react'
+import { Prompt } from '../../../components/question'
 import { Badge, Button, Card, Inline, Row, Sheet, Text } from '../../../components/ui'
 import { viewsOf } from '../../../questions/registry'
 import { Section, ShortList } from '../parts'
@@ -24,7 +25,7 @@ function QuestionDetail({ question }: { question: QuestionAnalysis }) {
   const choices = describeChoices(question)
   return (
     <>
-      <Text variant="button">{question.prompt}</Text>
+      <Prompt question={question} />
       <OptionShares {...question} />
       {!!choices && <Text color="muted">{choices}</Text>}
       <Text variant="caption">

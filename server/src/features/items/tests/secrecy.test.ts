@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { essay, publishTest, singleChoice } from '../../../testing/content'
+import { essay, oneOfEachKind, publishTest, singleChoice } from '../../../testing/content'
 import { addClassroom } from '../../../testing/people'
 import { startTestServer } from '../../../testing/testServer'
 
-const KEY = /"correct"|"keywords"|"modelAnswer"|"suspectKey"|chlorophyll|Sunlight feeds/i
+const KEY =
+  /"correct"|"accepted"(?!:\[\])|"explanation"|"optionFeedback"|"keywords"|"modelAnswer"|"suspectKey"|chlorophyll|Sunlight feeds/i
 
 test("no route gives a student a test's key before it is released", async () => {
   const routes = []
@@ -17,10 +18,11 @@ test("no route gives a student a test's key before it is released", async () => 
   const network = await server.addNetwork()
   const { teacher, student, group } = await addClassroom(network)
   const questions = [
-    singleChoice('Which gas?', ['Oxygen', 'Argon'], 0),
+    singleChoice('Which gas?', ['Oxygen', 'Argon'], 0, { optionFeedback: ['Yes.', 'No.'] }),
     essay('How do plants feed?', [{ term: 'chlorophyll', weight: 1 }], {
       modelAnswer: 'Sunlight feeds them.',
     }),
+    ...oneOfEachKind(),
   ]
   const quiz = await publishTest(teacher, [group], { questions, visibility: 'shared' })
   const [assignment] = (await teacher.get('/assignments')).items

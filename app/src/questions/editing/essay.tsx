@@ -1,0 +1,40 @@
+import { phrase, t } from '@hybrid-school/core'
+import * as z from 'zod'
+import { TextField } from '../../components/ui'
+import { KeywordsField, TypedKeywords } from './KeywordsField'
+import { problemAt, toNumber, type KindEditor } from './kind'
+
+const Typed = TypedKeywords.extend({ modelAnswer: z.string().catch('') })
+
+export const essay: KindEditor<'essay', z.infer<typeof Typed>> = {
+  addLabel: phrase('Add essay'),
+  Typed,
+  toTyped: ({ keywords = [], modelAnswer }) => ({
+    keywords: keywords.map(({ term, weight, alternatives = [] }) => ({
+      term,
+      weight: String(weight),
+      alternatives: alternatives.join('; '),
+    })),
+    modelAnswer: modelAnswer ?? '',
+  }),
+  fromTyped: ({ keywords, modelAnswer }) => ({
+    keywords: keywords.map(({ term, weight, alternatives }) => ({
+      term,
+      weight: toNumber(weight),
+      alternatives: alternatives.split(';'),
+    })),
+    modelAnswer,
+  }),
+  Editor: (props) => (
+    <>
+      <KeywordsField {...props} />
+      <TextField
+        multiline
+        label={t('Model answer')}
+        value={props.typed.modelAnswer}
+        onChangeText={(modelAnswer) => props.onChange({ modelAnswer })}
+        error={problemAt(props.errors, 'modelAnswer')}
+      />
+    </>
+  ),
+}
