@@ -1,4 +1,4 @@
-import type { DownloadManifest, MediaInfo } from '@hybrid-school/core'
+import type { DownloadManifest, ItemType, MediaInfo } from '@hybrid-school/core'
 import { queryOptions } from '@tanstack/react-query'
 import type { AxiosResponseTransformer } from 'axios'
 import type { DownloadServer } from '../offline/downloads/ports'
@@ -29,12 +29,14 @@ const decodeRefusal: AxiosResponseTransformer = (data: ArrayBuffer, _headers, st
   }
 }
 
-export const createDownloadServer = (api: ApiClient): DownloadServer => ({
-  fetchItem: (itemType, itemId, signal) =>
-    api.get(`${itemType === 'class' ? '/classes' : '/tests'}/${itemId}`, undefined, { signal }),
+const pathOf = (itemType: ItemType, itemId: string) =>
+  `${itemType === 'class' ? '/classes' : '/tests'}/${itemId}`
 
-  fetchManifest: (classId, signal) =>
-    api.get<DownloadManifest>(`/classes/${classId}/manifest`, undefined, { signal }),
+export const createDownloadServer = (api: ApiClient): DownloadServer => ({
+  fetchItem: (itemType, itemId, signal) => api.get(pathOf(itemType, itemId), undefined, { signal }),
+
+  fetchManifest: (itemType, itemId, signal) =>
+    api.get<DownloadManifest>(`${pathOf(itemType, itemId)}/manifest`, undefined, { signal }),
 
   async fetchBytes(url, offset, length, signal) {
     const body = await api.get<ArrayBuffer>(url, undefined, {

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useOnline } from '../api/connectivity'
 import { isRefusal } from '../api/failure'
+import { useFormulaeOf } from '../api/formulae'
 import { assignedItemQuery, homeQuery, type ItemOf } from '../api/home'
 import { useApi } from '../stores/session'
 import { useDownloadedItem, useRemoveDownload } from './downloads/hooks'
@@ -33,6 +34,7 @@ export function useAssignedItem<Type extends ItemType>(itemType: Type, itemId: s
   const usable = online || itemType === 'test'
   const useFetched = usable && fetched && fetched.revision >= (downloaded?.revision ?? 0)
   const item = useFetched ? fetched : (downloaded ?? (download.loading ? undefined : fetched))
+  useFormulaeOf(item)
 
   const title = item?.title
   const workQuery = useQuery({

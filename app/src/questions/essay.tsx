@@ -69,7 +69,7 @@ export const essay: ViewsOf<'essay'> = {
     <>
       <Card>
         <Label>{t('Your answer')}</Label>
-        <RichText html={given.text || t('Not answered.')} />
+        <RichText isEssay html={given.text || t('Not answered.')} />
       </Card>
       {!!modelAnswer && (
         <Card tone="good">

@@ -1,7 +1,6 @@
 export * from './edits'
 export * from './inputs'
 export * from './library'
-export * from './nesting'
 export * from './publishing'
 export * from './richTexts'
 export * from './schemas'

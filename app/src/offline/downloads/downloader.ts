@@ -203,15 +203,15 @@ export class Downloader {
     const { server } = this.ports
     const [item, manifest] = await Promise.all([
       server.fetchItem(itemType, itemId, signal),
-      itemType === 'class' ? server.fetchManifest(itemId, signal) : undefined,
+      server.fetchManifest(itemType, itemId, signal),
     ])
     if ('timeLimitMin' in item && item.timeLimitMin) throw new DownloadProblem(t(PROBLEMS.timed))
-    if (manifest && manifest.revision !== item.revision) throw new FileMismatch()
+    if (manifest.revision !== item.revision) throw new FileMismatch()
 
-    const media = HeldMedia.array().parse(manifest?.media ?? [])
+    const media = HeldMedia.array().parse(manifest.media)
     await this.editTransfer(itemId, { media }).catch(failedToWrite)
     this.advance()
-    if (manifest) await this.fetchFiles(manifest, signal)
+    await this.fetchFiles(manifest, signal)
 
     let held: DownloadTarget | undefined
     await this.shelf

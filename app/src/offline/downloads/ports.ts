@@ -7,7 +7,7 @@ import type { DownloadTarget } from './records'
 /** A call rejects with an `ApiFailure` unless our own server answered it. */
 export interface DownloadServer {
   fetchItem(itemType: ItemType, itemId: string, signal: AbortSignal): Promise<Class | Test>
-  fetchManifest(classId: string, signal: AbortSignal): Promise<DownloadManifest>
+  fetchManifest(itemType: ItemType, itemId: string, signal: AbortSignal): Promise<DownloadManifest>
   fetchBytes(
     url: string,
     offset: number,

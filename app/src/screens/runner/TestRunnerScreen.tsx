@@ -1,6 +1,7 @@
 import { t } from '@hybrid-school/core'
 import { useQueryClient, type QueryKey } from '@tanstack/react-query'
 import { isGone, isRefusal } from '../../api/failure'
+import { useFormulaeOf } from '../../api/formulae'
 import { HOME_KEY } from '../../api/home'
 import { Button, Page, QueryView, Skeleton } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
@@ -28,6 +29,7 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
   const loaded = isGone(query.error) ? undefined : query.data
   const isNewer = !!loaded?.questions.length && loaded.revision >= (kept?.revision ?? 0)
   const test = isNewer ? loaded : (kept ?? loaded)
+  useFormulaeOf(test)
 
   // The server shows a closed test only to those who took it.
   if (state.stage === 'notStarted' && isRefusal(query.error, 'closed')) {

@@ -1,0 +1,46 @@
+import { hasRightToLeft, runsRightToLeft } from '@hybrid-school/core'
+import { Fragment, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { ColorName, TextVariant } from '../../theme'
+import { Text } from '../ui'
+
+export interface RichTextLook {
+  variant?: TextVariant
+  color?: ColorName
+  /** Makes the first paragraph a heading for screen readers. */
+  level?: 1 | 2 | 3
+  /** Inside a control, such as an option, which takes the taps: pictures and links do not. */
+  inControl?: boolean
+  /** What stands in the line in place of `[[1]]`, `[[2]]` and so on. */
+  renderGap?(number: number): ReactNode
+}
+
+export function withGaps(text: string, renderGap: RichTextLook['renderGap']): ReactNode {
+  if (!renderGap) return text
+  return text
+    .split(/\[\[(\d+)\]\]/)
+    .map((part, at) => (at % 2 ? <Fragment key={at}>{renderGap(Number(part))}</Fragment> : part))
+}
+
+export const directionOf = (paragraph: string) => runsRightToLeft(paragraph) && styles.rightToLeft
+
+/** Text as it was typed. Each of its paragraphs runs in its own direction. */
+export function PlainText({ text, ...look }: RichTextLook & { text: string }) {
+  const { variant = 'reading', color, level, renderGap } = look
+  const paragraphs = (hasRightToLeft(text) ? text.split('\n') : [text]).map((paragraph, at) => (
+    <Text
+      key={at}
+      {...{ variant, color }}
+      level={at ? undefined : level}
+      style={directionOf(paragraph)}
+    >
+      {withGaps(paragraph || (at ? ' ' : ''), renderGap)}
+    </Text>
+  ))
+  return paragraphs.length > 1 ? <View style={styles.lines}>{paragraphs}</View> : paragraphs[0]
+}
+
+const styles = StyleSheet.create({
+  lines: { flexShrink: 1 },
+  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
+})

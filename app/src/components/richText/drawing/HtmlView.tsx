@@ -1,0 +1,74 @@
+import {
+  formulaeIn,
+  leavesOf,
+  parseRichText,
+  type Formula,
+  type RichBlock,
+} from '@hybrid-school/core'
+import { memo, useEffect, useMemo, useReducer, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { useOnline } from '../../../api/connectivity'
+import { fetchFormulae, isUnknownFormula } from '../../../api/formulae'
+import { useApi } from '../../../stores/session'
+import { sizes, typeScale } from '../../../theme'
+import type { RichTextLook } from '../PlainText'
+import { Blocks } from './Blocks'
+import { SettingContext, type Setting } from './setting'
+
+/** What the sides of a page, a card and an option's letter take from a phone's width. */
+const MARGINS = 112
+/** More paragraphs than fill a screen. */
+const PARAGRAPHS_AT_ONCE = 30
+
+/** A long text is drawn a screenful at a time, so that its start shows at once. */
+function useDrawnSoFar(blocks: RichBlock[]) {
+  const [steps, setSteps] = useState(1)
+  const shown = useMemo(() => {
+    let before = 0
+    return blocks.filter((block) => {
+      if (before >= steps * PARAGRAPHS_AT_ONCE) return false
+      before += leavesOf([block]).length
+      return true
+    })
+  }, [blocks, steps])
+  const isWhole = shown.length === blocks.length
+  useEffect(() => {
+    if (isWhole) return
+    const frame = requestAnimationFrame(() => setSteps(steps + 1))
+    return () => cancelAnimationFrame(frame)
+  }, [isWhole, steps])
+  return shown
+}
+
+function FetchUnknown({ formulae, onFetched }: { formulae: Formula[]; onFetched(): void }) {
+  const api = useApi()
+  const online = useOnline()
+  useEffect(() => {
+    if (online) void fetchFormulae(api, formulae.filter(isUnknownFormula)).then(onFetched)
+  }, [api, online, formulae, onFetched])
+  return null
+}
+
+export const HtmlView = memo(function HtmlView(
+  props: RichTextLook & { html: string; isEssay?: boolean },
+) {
+  const { html, isEssay, variant = 'reading', color = 'text', level, inControl, renderGap } = props
+  const blocks = useMemo(() => parseRichText(html, { isEssay }), [html, isEssay])
+  const formulae = useMemo(() => formulaeIn([html]), [html])
+  const [, redraw] = useReducer((count: number) => count + 1, 0)
+  const unknown = formulae.filter(isUnknownFormula).length
+
+  const { width, fontScale } = useWindowDimensions()
+  const size = typeScale[variant].fontSize * fontScale
+  const room = Math.min(width, sizes.column) - MARGINS
+  const setting = useMemo<Setting>(
+    () => ({ variant, color, inControl, renderGap, size, room, unknown }),
+    [variant, color, inControl, renderGap, size, room, unknown],
+  )
+  return (
+    <SettingContext value={setting}>
+      {unknown > 0 && <FetchUnknown formulae={formulae} onFetched={redraw} />}
+      <Blocks blocks={useDrawnSoFar(blocks)} level={level} />
+    </SettingContext>
+  )
+})

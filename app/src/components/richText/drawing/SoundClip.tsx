@@ -1,0 +1,50 @@
+import { mediaIdOf, phrase, t } from '@hybrid-school/core'
+import { useState } from 'react'
+import { isOffline } from '../../../api/failure'
+import { onDemandModule } from '../onDemandModule'
+import { SoundBar } from './SoundBar'
+import { useMediaUri } from './useMediaUri'
+
+const player = onDemandModule(() => import('./SoundPlayer'))
+
+const CANNOT_PLAY = phrase('This sound could not be played. Try again.')
+const NOT_HERE = phrase('This sound is not on this device. Play it when you have a connection.')
+
+interface SoundProps {
+  mediaUrl: string
+  title: string
+}
+
+function Started({ mediaUrl, title, onRetry }: SoundProps & { onRetry(): void }) {
+  const { module, failed } = player.useModule()
+  const { uri, error, retry } = useMediaUri(mediaUrl)
+  const broken = (
+    <SoundBar
+      title={title}
+      problem={t(isOffline(error) ? NOT_HERE : CANNOT_PLAY)}
+      onPress={() => {
+        void retry()
+        onRetry()
+      }}
+    />
+  )
+  if (error || failed) return broken
+  if (!module || !uri) return <SoundBar title={title} onPress={onRetry} />
+  return (
+    <module.SoundPlayer uri={uri}>
+      {({ failed, toggle, ...state }) =>
+        failed ? broken : <SoundBar {...state} title={title} onPress={toggle} />
+      }
+    </module.SoundPlayer>
+  )
+}
+
+/** Nothing is loaded, and no player is made, until the first tap. */
+export function SoundClip({ mediaUrl, title }: SoundProps) {
+  const [tries, setTries] = useState(0)
+  const start = () => setTries(tries + 1)
+  if (tries === 0) return <SoundBar title={title} onPress={start} />
+  if (!mediaIdOf(mediaUrl))
+    return <SoundBar title={title} problem={t(CANNOT_PLAY)} onPress={start} />
+  return <Started key={tries} {...{ mediaUrl, title }} onRetry={start} />
+}
