@@ -49,7 +49,7 @@ export type RichBlock =
   | { type: 'list'; start?: number; items: RichBlock[][] }
   | { type: 'table'; rows: RichCell[][] }
 
-export function blocksInside(block: RichBlock): RichBlock[] {
+function blocksInside(block: RichBlock): RichBlock[] {
   if (block.type === 'quote') return block.blocks
   if (block.type === 'list') return block.items.flat()
   return block.type === 'table' ? block.rows.flat().flatMap(({ blocks }) => blocks) : []
@@ -62,5 +62,5 @@ export const leavesOf = (blocks: RichBlock[]): RichBlock[] =>
     return inside.length > 0 ? leavesOf(inside) : block
   })
 
-export const typedWordsOf = ({ inlines }: RichParagraph) =>
+export const typedWordsOf = ({ inlines }: Pick<RichParagraph, 'inlines'>) =>
   inlines.map((inline) => ('text' in inline ? inline.text : '')).join('')

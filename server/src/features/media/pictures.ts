@@ -7,6 +7,7 @@ import type { MediaRow } from './tables'
 
 /** Sharp on a phone when zoomed twice, and a few hundred kilobytes at most. */
 const LONGEST_SIDE = 1600
+const THUMBNAIL_SIDE = 600
 const MAX_MEGAPIXELS = 110
 const FORMATS = ['jpeg', 'png', 'gif', 'webp', 'heif', 'tiff', 'svg']
 /** Twice the usual, so that a drawing's lines stay sharp. */
@@ -85,4 +86,20 @@ export async function storeShrunk(storage: Storage, { id, filename }: MediaRow) 
   const storageKey = `${originalKey(id)}-${description.name}`
   await storage.put(storageKey, bytes)
   return { storageKey, contentType, ...description }
+}
+
+export interface Thumbnail {
+  jpeg: Uint8Array
+  width: number
+  height: number
+}
+
+/** Of a stored picture, for a few centimetres of paper. */
+export async function thumbnailOf(picture: Buffer): Promise<Thumbnail> {
+  const { default: sharp } = await import('sharp')
+  const { data, info } = await sharp(picture)
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg()
+    .toBuffer({ resolveWithObject: true })
+  return { jpeg: data, width: info.width, height: info.height }
 }

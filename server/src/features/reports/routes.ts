@@ -23,6 +23,7 @@ import { openView } from '../analytics/openView'
 import type { ReportRow } from '../analytics/tables'
 import { readNetwork } from '../roster/networks'
 import { localeOf } from '../roster/readerLocale'
+import { readPictures } from './artwork'
 import { makeCsv, makePdf } from './make'
 import {
   assertBelowRateLimit,
@@ -85,7 +86,8 @@ export const reportRoutes: Routes = async (app) => {
       await assertBelowRateLimit(scope)
       const report = await orReportFailed(request, async () => {
         const view = await openView(scope, body, body)
-        const pdf = await app.readers.run(scope, Infinity, makePdf, view, body.timeZone)
+        const pictures = await readPictures(scope, view)
+        const pdf = await app.readers.run(scope, Infinity, makePdf, view, body.timeZone, pictures)
         return saveReport(scope, view, pdf.title, pdf.bytes)
       })
       return reply.status(201).send(await present(scope, report))

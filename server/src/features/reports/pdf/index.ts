@@ -1,5 +1,6 @@
 import { inLocale } from '@hybrid-school/core'
 import type { Neediest } from '../../analytics/difficulty'
+import type { Artwork } from '../artwork'
 import type { Contents } from '../contents'
 import { definitionsParts } from './definitions'
 import {
@@ -13,7 +14,7 @@ import { Sheets } from './sheets'
 import { difficultyParts, followUpsParts, unassessedParts, testsParts } from './studentSections'
 import { questionsParts, scoresParts } from './testSections'
 
-export async function drawReport(contents: Contents, neediest: Neediest) {
+export async function drawReport(contents: Contents, neediest: Neediest, artwork: Artwork) {
   const parts = inLocale(contents.locale, () => [
     ...openingParts(contents),
     ...scoresParts(contents),
@@ -21,7 +22,7 @@ export async function drawReport(contents: Contents, neediest: Neediest) {
     ...earlierParts(contents.overview),
     ...trendParts(contents.overview),
     ...comparisonParts(contents.overview),
-    ...questionsParts(contents),
+    ...questionsParts(contents, artwork),
     ...testsParts(contents),
     ...followUpsParts(contents),
     ...difficultyParts(contents, neediest),

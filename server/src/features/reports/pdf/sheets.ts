@@ -30,7 +30,7 @@ export class Sheets {
   readonly width: number
   /** Where the next thing goes. */
   y = MARGIN
-  private readonly typesetter: Typesetter
+  readonly typesetter: Typesetter
   private waiting?: { heading: string; paragraphs: Paragraph[]; keepWith: number }
 
   constructor(

@@ -1,7 +1,7 @@
 import { sum } from '@hybrid-school/core'
 import { INK, TYPE } from './look'
 import { heightOf, type Paragraph, type Sheets } from './sheets'
-import type { TextStyle } from './typesetter'
+import { LINE_HEIGHT, type TextStyle } from './typesetter'
 
 export interface Column {
   heading: string
@@ -17,7 +17,10 @@ export interface Bar {
   color: string
 }
 
-export type Text = string | { text: string; style: TextStyle }
+/** Lays itself out, as rich text does. */
+type LaidOut = (sheets: Sheets, width: number, maxHeight: number) => Promise<Paragraph[]>
+
+export type Text = string | { text: string; style: TextStyle } | LaidOut
 
 /** A list of texts is drawn one under another. */
 export type Cell = Text | Text[] | Bar
@@ -50,7 +53,14 @@ async function layOutCell(sheets: Sheets, cell: Cell, width: number, align: Colu
   const texts = [cell].flat()
   const maxLines = Math.max(1, Math.floor(MAX_LINES_PER_CELL / texts.length))
   const paragraphs: Paragraph[] = []
-  for (const part of texts) {
+  const lineHeight = TYPE.body.size * LINE_HEIGHT
+  for (const [at, part] of texts.entries()) {
+    if (typeof part === 'function') {
+      // It may take all but a line or two for each text that follows it.
+      const lines = MAX_LINES_PER_CELL - Math.min(2, maxLines) * (texts.length - at - 1)
+      paragraphs.push(...(await part(sheets, width, lines * lineHeight - heightOf(paragraphs))))
+      continue
+    }
     const { text, style } = typeof part === 'string' ? { text: part, style: TYPE.body } : part
     paragraphs.push(await sheets.paragraph(text, style, { width, align, maxLines }))
   }

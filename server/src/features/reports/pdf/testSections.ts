@@ -11,28 +11,31 @@ import {
   topicLabel,
   type QuestionAnalysis,
 } from '@hybrid-school/core'
+import type { Artwork } from '../artwork'
 import type { Contents } from '../contents'
 import { INK, TYPE } from './look'
 import { shortPercent } from './overviewSections'
 import { COLUMNS_HEIGHT, FIGURES_HEIGHT } from './panels'
 import { columns, figures, gap, section, table } from './parts'
+import { richText } from './richText'
 import type { Cell } from './table'
+import type { TextStyle } from './typesetter'
 
 const note = (text: string) => ({ text, style: TYPE.note })
 
-function questionRow(question: QuestionAnalysis): Cell[] {
+function questionRow(question: QuestionAnalysis, artwork: Artwork): Cell[] {
   const { options, correct, facility, discrimination } = question
+  const written = (text: string, style: TextStyle, lead = '') =>
+    question.format === 'html' ? richText(text, style, artwork, lead) : { text: lead + text, style }
   const choices = question.optionShares.map((share, option) => {
     const isKey = correct.includes(option)
-    return {
-      text: joinFacts(
-        optionLetter(option),
-        formatShare(share),
-        isKey && t(/* translators: the correct option */ 'Key'),
-        options[option],
-      ),
-      style: isKey ? { ...TYPE.strong, size: TYPE.note.size } : TYPE.note,
-    }
+    const facts = joinFacts(
+      optionLetter(option),
+      formatShare(share),
+      isKey && t(/* translators: the correct option */ 'Key'),
+    )
+    const style = isKey ? { ...TYPE.strong, size: TYPE.note.size } : TYPE.note
+    return written(options[option] ?? '', style, `${facts} · `)
   })
   const warning = {
     text: t('Check the key. {reason}', { reason: describeChoices(question) ?? '' }),
@@ -40,7 +43,7 @@ function questionRow(question: QuestionAnalysis): Cell[] {
   }
   return [
     { text: String(question.number), style: TYPE.strong },
-    [question.prompt, ...choices, ...(question.suspectKey ? [warning] : [])],
+    [written(question.prompt, TYPE.body), ...choices, ...(question.suspectKey ? [warning] : [])],
     note(topicLabel(question.topic)),
     facility === null
       ? '–'
@@ -90,7 +93,7 @@ export function* scoresParts({ analysis, participation }: Contents) {
   )
 }
 
-export function* questionsParts({ analysis }: Contents) {
+export function* questionsParts({ analysis }: Contents, artwork: Artwork) {
   if (!analysis || analysis.attempts === 0) return
   const suspects = analysis.questions.filter(({ suspectKey }) => suspectKey)
   const numbers = suspects.map(({ number }) => number).join(', ')
@@ -108,6 +111,6 @@ export function* questionsParts({ analysis }: Contents) {
       { heading: t('Facility'), width: 54 },
       { heading: t('Discrimination'), width: 112 },
     ],
-    analysis.questions.map(questionRow),
+    analysis.questions.map((question) => questionRow(question, artwork)),
   )
 }
