@@ -3,7 +3,9 @@ import { CONTENT_LIMITS, listOf, sum } from '../common'
 import { phrase, t } from '../messages'
 import { choiceRules } from './choice'
 import { schemasOf } from './fields'
+import { originsOf } from './following'
 import {
+  followGap,
   Gap,
   GapInput,
   gapNumbers,
@@ -91,6 +93,15 @@ export const cloze = defineKind(
       gaps.flatMap(({ text = '', choice = [] }, at) =>
         text.trim() || choice.length > 0 ? [[at, text.trim(), choice]] : [],
       ),
+    follow(seen, edited, { gaps: given = [] }) {
+      // An edited text may number its gaps anew, so then each is known by its right answer.
+      const names = ({ gaps }: { gaps: Gap[] }) =>
+        gaps.map((gap, at) => (seen.prompt === edited.prompt ? `${at}` : rightInGap(gap).join()))
+      const gaps = originsOf(names(seen), names(edited))?.map((origin, at) =>
+        followGap(seen.gaps[origin]!, edited.gaps[at]!, given[origin]),
+      )
+      return gaps?.every((gap) => gap !== undefined) ? { gaps } : undefined
+    },
 
     share: ({ gaps }, given, language) =>
       sum(gaps.map((gap, at) => gapShare(gap, given.gaps?.[at], language))) / (gaps.length || 1),

@@ -14,7 +14,7 @@ function isRespelt(before: string, after: string) {
 }
 
 /** Where each text of a list went in an edit, found by its words and never by its place. -1 if it is gone. */
-export function placesAfter(before: string[], after: string[]): number[] {
+function placesAfter(before: string[], after: string[]): number[] {
   const free = new Set(after.keys())
   const same = before.map((text) => {
     const place = [...free].find((each) => after[each] === text) ?? -1
@@ -35,4 +35,11 @@ export function followPicks(before: string[], after: string[], picks: number[]) 
   const places = placesAfter(before, after)
   const isGone = (pick: number) => pick >= 0 && (places[pick] ?? -1) < 0
   return picks.some(isGone) ? undefined : picks.map((pick) => places[pick] ?? -1)
+}
+
+/** For each text of an edited list, where it was before; undefined if any of them is new. */
+export function originsOf(before: string[], after: string[]) {
+  const places = placesAfter(before, after)
+  const origins = after.map((_, place) => places.indexOf(place))
+  return origins.includes(-1) ? undefined : origins
 }

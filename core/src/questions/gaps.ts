@@ -2,6 +2,7 @@ import * as z from 'zod'
 import type { TextFormat } from '../rich'
 import { choiceRules } from './choice'
 import { schemasOf } from './fields'
+import { followPicks } from './following'
 import type { FieldProblem, Given } from './kind'
 import { oneOfOptions } from './single'
 import {
@@ -64,6 +65,13 @@ export function gapWithoutKey(gap: Gap): ShownGap {
 
 export const isGapFilled = (gap: ShownGap, given: Given = {}) =>
   gap.kind === 'single' ? choiceRules.isAnswered(gap, given) : hasText(given)
+
+export function followGap(seen: Gap, edited: Gap, given: Given = {}): Given | undefined {
+  if (seen.kind !== edited.kind) return undefined
+  if (seen.kind !== 'single' || edited.kind !== 'single') return given
+  const choice = followPicks(seen.options, edited.options, given.choice ?? [])
+  return choice && { choice }
+}
 
 export function gapShare(gap: Gap, given: Given = {}, language: string) {
   if (gap.kind === 'single') return oneOfOptions.share(gap, given)

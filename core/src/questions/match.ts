@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { phrase, t } from '../messages'
 import { choiceRules, firstAlike, keyOutsideOptions, needOptions } from './choice'
 import { OptionsInput, schemasOf } from './fields'
+import { followPicks, originsOf } from './following'
 import { defineKind, markedByKey, needText, type Given, type ListedAnswers } from './kind'
 
 const { Whole, Shown, Input } = schemasOf('match')
@@ -51,6 +52,11 @@ export const match = defineKind(
     isAnswered: choiceRules.isAnswered,
     essence: ({ choice = [] }) =>
       choice.flatMap((option, stem) => (option < 0 ? [] : [[stem, option]])),
+    follow(seen, edited, { choice = [] }) {
+      const picks = originsOf(seen.stems, edited.stems)?.map((stem) => choice[stem] ?? -1)
+      const followed = picks && followPicks(seen.options, edited.options, picks)
+      return followed && { choice: followed }
+    },
 
     share: (question, given) => rightStems(question, given).length / (question.stems.length || 1),
 

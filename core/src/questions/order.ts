@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { phrase, t } from '../messages'
 import { choiceRules, firstAlike, keyOutsideOptions, needOptions, picksOf } from './choice'
 import { schemasOf } from './fields'
+import { originsOf } from './following'
 import { defineKind, markedByKey, type Given, type ListedAnswers } from './kind'
 import { shuffled } from './shuffling'
 
@@ -54,6 +55,12 @@ export const order = defineKind(
     misfit: choiceRules.misfit,
     isAnswered: choiceRules.isAnswered,
     essence: picksOf,
+    follow(seen, edited, given) {
+      // The rest keep their order when one is removed.
+      const origins = originsOf(seen.options, edited.options)
+      const places = origins && picksOf(given).map((pick) => origins.indexOf(pick))
+      return places && { choice: places.filter((place) => place >= 0) }
+    },
 
     share: orderShare,
 

@@ -73,7 +73,11 @@ export class PracticeReader {
 
   /** One student's answers, each once, in the order given. Of those to one question, the first stands. */
   read(answers: RecordedAnswer[]): ReadAnswer[] {
-    const isBlank = ({ seen, answer }: ReadAnswer) => Number(!isAnswered(seen, answer))
+    const counts = new Map<string, number>()
+    for (const { questionId } of answers) counts.set(questionId, (counts.get(questionId) ?? 0) + 1)
+    // A blank yields to any other. Telling one means reading an essay, so a lone answer is not asked.
+    const isBlank = ({ seen, answer }: ReadAnswer) =>
+      Number(counts.get(seen.id)! > 1 && !isAnswered(seen, answer))
     const inTurn = answers
       .flatMap((recorded) => this.readAlone(recorded) ?? [])
       .map((read) => ({ read, blank: isBlank(read), givenAt: read.recorded.givenAt ?? 0 }))

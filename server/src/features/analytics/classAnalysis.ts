@@ -74,6 +74,7 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
   const reader = new PracticeReader(history)
   const practice = analysePractice(
     new Map([...workOf].map(([studentId, { answers }]) => [studentId, reader.read(answers)])),
+    new Set(blocks.map(({ questionId }) => questionId)),
     names,
     await languageOf(scope),
   )

@@ -60,7 +60,9 @@ function analyse(
       .slice(0, MAX_NAMED_ANSWERS)
       .map((student) => {
         const { seen, answer, today } = given.get(student.studentId)!
-        const readsAlike = today && (seen === question || !isReworded(seen, question))
+        const readsAlike =
+          seen === question ||
+          (today && today.choice?.length === answer.choice?.length && !isReworded(seen, question))
         return {
           ...student,
           ...partsOf(question, today),
@@ -74,6 +76,8 @@ function analyse(
 /** Sorts a class's practice answers under today's questions, or under the wording that was replaced or removed. */
 export function analysePractice(
   readOf: Map<string, ReadAnswer[]>,
+  /** A question can outlive its block, and then counts as removed. */
+  askedIds: Set<string | null>,
   names: StudentName[],
   language: string,
 ) {
@@ -83,11 +87,12 @@ export function analysePractice(
     for (const { fate, ...read } of all) {
       const { seen, answer } = read
       if (fate === 'second' || !isAnswered(seen, answer)) continue
-      if (fate === 'stands') {
+      if (fate === 'stands' && askedIds.has(seen.id)) {
         standing.set(seen.id, (standing.get(seen.id) ?? new Map()).set(studentId, read))
       } else {
         const given: Answers = earlier.get(seen)?.given ?? new Map()
-        earlier.set(seen, { fate, given: given.set(studentId, { ...read, today: answer }) })
+        given.set(studentId, { ...read, today: answer })
+        earlier.set(seen, { fate: fate === 'replaced' ? fate : 'removed', given })
       }
     }
   }

@@ -156,6 +156,16 @@ test('of two devices, the answer given first stands, and the other is kept once'
   expect(await analysis()).toMatchObject({ questions: [{ correctShare: 1 }], earlierQuestions: [] })
 })
 
+test('an essay stays in the results when its block alone is removed', async () => {
+  const { answer, teacher, path, lesson, analysis } = await setUp(essay('Why?'))
+  await teacher.patch(path, { blocks: lesson.blocks.slice(1) })
+  await answer({ text: 'The river.' })
+  expect(await analysis()).toMatchObject({
+    questions: [],
+    earlierQuestions: [{ fate: 'removed', answers: [{ text: 'The river.' }] }],
+  })
+})
+
 test('work with no revision is read against the last that the student fetched', async () => {
   const { edit, write, students, path } = await setUp(france())
   await edit({ options: ['Paris', 'Nice'], correct: [0] })

@@ -1,4 +1,10 @@
-import { sum, type Progress, type SyncEntry, type SyncResult } from '@hybrid-school/core'
+import {
+  questionTexts,
+  sum,
+  type Progress,
+  type SyncEntry,
+  type SyncResult,
+} from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import type { ApiError } from '../../platform/http/apiError'
 import { presentAttempt, type AttemptOnTest } from '../attempts/store'
@@ -25,7 +31,12 @@ const progressWork = (progress: Progress): Work => ({
   itemId: progress.classId,
   size:
     sum(progress.answers.map(({ text }) => text?.length ?? 0)) +
-    JSON.stringify(progress.answersAsGiven ?? []).length +
+    sum(
+      (progress.answersAsGiven ?? []).map(
+        ({ question, answer }) =>
+          questionTexts(question).join('').length + (answer.text?.length ?? 0),
+      ),
+    ) +
     (progress.answers.length + progress.completedBlockIds.length) * CHARACTERS_PER_PART,
   progress,
 })
