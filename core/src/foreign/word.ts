@@ -1,0 +1,49 @@
+/**
+ * Word hides its formulae in comments, and gives other programs a picture of each between
+ * conditions that are no HTML. This brings the first out, and hides the second.
+ */
+export const withWordFormulae = (html: string) =>
+  html
+    .replace(/<!--\[if gte msEquation \d+\]>(.*?)<!\[endif\]-->/gs, '$1')
+    .replace(/<!(?:--)?\[if !(\w+)\](?:--)?>|<!--.*?-->|<!\[endif\]>/gs, (whole, unless) => {
+      if (unless) return unless === 'msEquation' ? '<word-if hidden>' : '<word-if>'
+      return /^<!(--)?\[endif\]/.test(whole) ? '</word-if>' : ''
+    })
+
+const RTF_TOKEN = /\\[a-z]+-?\d* ?|\\.|[{}]|[^\\{}]+/gis
+const BLIPS: Record<string, string> = { '\\pngblip': 'image/png', '\\jpegblip': 'image/jpeg' }
+/** The picture of a formula, and the second copy of each picture for old readers. */
+const COPIES = ['\\mmathPict', '\\nonshppict', '\\shprslt']
+
+export interface RtfPicture {
+  /** Undefined for a kind that only Windows can draw. */
+  type?: string
+  hex: string
+}
+
+/** Word's HTML only names its pictures' files. Their bytes are in the RTF beside it, in the same order. */
+export function picturesInRtf(rtf: string) {
+  const pictures: RtfPicture[] = []
+  const groups: { copy?: boolean; picture?: RtfPicture }[] = [{}]
+  for (const [token] of rtf.matchAll(RTF_TOKEN)) {
+    const group = groups[groups.length - 1] ?? {}
+    const word = token.trim()
+    if (token === '{') groups.push({ copy: group.copy })
+    else if (token === '}') groups.pop()
+    else if (COPIES.includes(word)) group.copy = true
+    else if (word === '\\pict' && !group.copy) pictures.push((group.picture = { hex: '' }))
+    else if (group.picture && token.startsWith('\\')) group.picture.type ??= BLIPS[word]
+    else if (group.picture) group.picture.hex += token.replace(/\s/g, '')
+  }
+  return pictures
+}
+
+// Text in the Symbol font is stored as the Latin letters in the same places.
+const AS_STORED = 'abcdefghijklmnopqrstuvwxyzDFGLPQSWXY´¸£³¹»¥®¬«Ö×¼ÐÎÇÈºµ¢'
+const AS_SHOWN = 'αβχδεφγηιϕκλμνοπθρστυϖωξψζΔΦΓΛΠΘΣΩΞΨ×÷≤≥≠≈∞→←↔√⋅…∠∈∩∪≡∝′'
+
+export const fromSymbolFont = (text: string) =>
+  text.replace(/[!-ÿ\uf021-\uf0ff]/g, (each) => {
+    const stored = String.fromCharCode(each.charCodeAt(0) & 0xff)
+    return AS_SHOWN[AS_STORED.indexOf(stored)] ?? stored
+  })
