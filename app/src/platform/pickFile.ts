@@ -1,20 +1,17 @@
+import { t } from '@hybrid-school/core'
 import { getDocumentAsync } from 'expo-document-picker'
 import { File } from 'expo-file-system'
-import { launchImageLibraryAsync } from 'expo-image-picker'
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
+  type ImagePickerResult,
+} from 'expo-image-picker'
 import { readBytesAt } from './fileBytes'
-import type { PickFile } from './pickFile.types'
+import type { PickedFile, PickFile, TakePhoto } from './pickFile.types'
 
-async function pickVideo() {
-  const asset = (await launchImageLibraryAsync({ mediaTypes: ['videos'] })).assets?.[0]
-  return asset && { ...asset, name: asset.fileName }
-}
-
-// A copy in the cache stays readable, and can be read from any offset.
-const pickDocument = async () =>
-  (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0]
-
-export const pickFile: PickFile = async (kind) => {
-  const asset = await (kind === 'video' ? pickVideo() : pickDocument())
+function fileOf(asset?: { uri: string; name?: string | null; mimeType?: string }) {
   if (!asset) return undefined
   const file = new File(asset.uri)
   return {
@@ -22,5 +19,27 @@ export const pickFile: PickFile = async (kind) => {
     type: asset.mimeType ?? '',
     bytes: file.size,
     read: async (offset, length) => readBytesAt(file, offset, length),
+  } satisfies PickedFile
+}
+
+const firstOf = ({ assets }: ImagePickerResult) =>
+  fileOf(assets?.[0] && { ...assets[0], name: assets[0].fileName })
+
+export const pickFile: PickFile = async (kind) => {
+  if (kind === 'video') return firstOf(await launchImageLibraryAsync({ mediaTypes: ['videos'] }))
+  if (kind === 'picture') {
+    // An iPhone then gives a JPEG in place of its HEIC, which the server cannot read.
+    const preferredAssetRepresentationMode = Representation.Compatible
+    return firstOf(await launchImageLibraryAsync({ preferredAssetRepresentationMode }))
   }
+  // A copy in the cache stays readable, and can be read from any offset.
+  const type = kind === 'sound' ? 'audio/*' : '*/*'
+  return fileOf((await getDocumentAsync({ type, copyToCacheDirectory: true })).assets?.[0])
+}
+
+export const takePhoto: TakePhoto = async () => {
+  if (!(await requestCameraPermissionsAsync()).granted) {
+    throw new Error(t("To take a photo, allow the camera in this phone's settings."))
+  }
+  return firstOf(await launchCameraAsync({ quality: 0.8 }))
 }

@@ -11,3 +11,6 @@ export interface PickedFile {
 
 /** Undefined if the person chose nothing. */
 export type PickFile = (kind: MediaKind) => Promise<PickedFile | undefined>
+
+/** Undefined if the person took none. Throws if the camera is refused. */
+export type TakePhoto = () => Promise<PickedFile | undefined>

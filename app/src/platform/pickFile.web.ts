@@ -1,15 +1,21 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import type { PickFile } from './pickFile.types'
+import { launchCameraAsync } from 'expo-image-picker'
+import type { PickedFile, PickFile, TakePhoto } from './pickFile.types'
 
-export const pickFile: PickFile = async (kind) => {
-  const type = kind === 'video' ? 'video/*' : '*/*'
-  const file = (await getDocumentAsync({ type, base64: false })).assets?.[0]?.file
-  if (!file) return undefined
-  return {
+const TYPES = { video: 'video/*', picture: 'image/*', sound: 'audio/*', file: '*/*' }
+
+const fileOf = (file: File | undefined): PickedFile | undefined =>
+  file && {
     name: file.name,
     type: file.type,
     bytes: file.size,
     read: async (offset, length) =>
       new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
   }
-}
+
+export const pickFile: PickFile = async (kind) =>
+  fileOf((await getDocumentAsync({ type: TYPES[kind], base64: false })).assets?.[0]?.file)
+
+/** A phone's browser opens the camera; a laptop's asks for a file. */
+export const takePhoto: TakePhoto = async () =>
+  fileOf((await launchCameraAsync()).assets?.[0]?.file)

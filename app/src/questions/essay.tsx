@@ -7,7 +7,7 @@ import {
   type ReviewedAnswer,
 } from '@hybrid-school/core'
 import { StyleSheet } from 'react-native'
-import { RichText, RichTextField } from '../components/richText'
+import { OwnWriting, RichText, RichTextField } from '../components/richText'
 import { Badge, Card, Columns, Inline, Stack, Text } from '../components/ui'
 import { colors, fonts, radius, space, tones, type ColorName } from '../theme'
 import type { ViewsOf } from './kind'
@@ -59,6 +59,7 @@ export const essay: ViewsOf<'essay'> = {
   answeredBy: 'typing',
   AnswerField: ({ given, onChange }) => (
     <RichTextField
+      essay
       label={t('Your answer')}
       value={given.text ?? ''}
       maxCharacters={MAX_ESSAY_CHARACTERS}
@@ -69,7 +70,7 @@ export const essay: ViewsOf<'essay'> = {
     <>
       <Card>
         <Label>{t('Your answer')}</Label>
-        <RichText isEssay html={given.text || t('Not answered.')} />
+        <OwnWriting label={t('Your answer')} html={given.text || t('Not answered.')} />
       </Card>
       {!!modelAnswer && (
         <Card tone="good">

@@ -122,12 +122,17 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
         colspan: positive(each.attribs.colspan),
         rowspan: positive(each.attribs.rowspan),
       })
-    const isPart = (each: Element) => /^t(head|body|foot|r)$/.test(each.name)
-    const rows = elementsIn(element)
-      .filter(isPart)
-      .flatMap((part) => (part.name === 'tr' ? [part] : elementsIn(part)))
-      .map((row) => tag('tr', elementsIn(row).map(cell).join('')))
-    const caption = flow(element.children.filter((each) => !isTag(each) || !isPart(each)), look)
+    // The caption, and whatever else is in no cell, goes above the table.
+    const outside: Node[] = []
+    const partsOf = ({ children }: Element, names: RegExp): Element[] =>
+      children.flatMap((child) => {
+        if (isTag(child) && names.test(child.name)) return child
+        if (isTag(child) && /^t(head|body|foot)$/.test(child.name)) return partsOf(child, names)
+        outside.push(child)
+        return []
+      })
+    const rows = partsOf(element, /^tr$/).map((row) => tag('tr', partsOf(row, /^t[dh]$/).map(cell).join('')))
+    const caption = flow(outside, look)
     return caption + (rows.length > 0 ? tag('table', tag('tbody', rows.join(''))) : '')
   }
 
@@ -160,7 +165,7 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
       const own = lookOf(node, style, around)
       const look = name === 'a' ? linked(node, own) : own
       const isHeading = /^h[1-6]$/.test(name)
-      const inside = (inner = look) => node.children.forEach((child) => visit(child, inner))
+      const inside = () => node.children.forEach((child) => visit(child, look))
       switch (name) {
         case 'br':
           return runs.push({ html: '<br>' })
@@ -185,7 +190,7 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
       // The title of a class is the one heading above these.
       if (isHeading) line = { name: `h${Math.min(Math.max(Number(name[1]), 2), 4)}` }
       else line = { name: line.name, item: wordItem(node) }
-      inside(isHeading ? { ...look, strong: false } : look)
+      inside()
       endLine()
       line = outer
     }

@@ -22,7 +22,7 @@ const WORDS = {
     ),
   unwantedMedia: (count: number) =>
     phrase(
-      '{count, plural, one {A picture or sound was} other {# pictures or sounds were}} left out, as they cannot go here.',
+      '{count, plural, one {A picture or sound was} other {# pictures or sounds were}} left out: this field takes none.',
       { count },
     ),
   embedded: (count: number, names: string) =>

@@ -89,7 +89,10 @@ export function useUpload(kind: MediaKind, onUploaded: (mediaUrl: string) => voi
 
   async function choose() {
     const file = await pickFile(kind).catch(() => setProblem(t(UNREADABLE)))
-    if (!file) return
+    if (file) send(file)
+  }
+
+  function send(file: PickedFile) {
     const refusal = uploadSizeProblem(kind, file.bytes)
     if (refusal) return setProblem(t(refusal))
     setSentBytes(0)
@@ -97,5 +100,5 @@ export function useUpload(kind: MediaKind, onUploaded: (mediaUrl: string) => voi
   }
 
   const file = attempt?.file
-  return { file, sentBytes, problem, choose, retry: () => start(file), cancel: () => start() }
+  return { file, sentBytes, problem, choose, send, retry: () => start(file), cancel: () => start() }
 }

@@ -1,3 +1,4 @@
 export * from './RichText'
 export * from './RichTextField'
 export * from './RichInput'
+export * from './OwnWriting'

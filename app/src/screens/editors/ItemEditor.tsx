@@ -6,6 +6,8 @@ import { StyleSheet, View, type ScrollView } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useAnimatedRef } from 'react-native-reanimated'
 import { isRefusal } from '../../api/failure'
+import { preloadRichTextField } from '../../components/richText'
+import { FieldMediaContext } from '../../components/richText/editing/media'
 import {
   Banner,
   Button,
@@ -34,6 +36,8 @@ import { saveFailure } from './saveFailure'
 import { useItemForm } from './useItemForm'
 import { useItemSave, type SaveRequest } from './useItemSave'
 import { usePartStates } from './usePartStates'
+import { useWaitingMedia } from './useWaitingMedia'
+import { waitingIn } from './waitingMedia'
 
 export const EDITOR_NAMES = { class: phrase('Class editor'), test: phrase('Test editor') }
 
@@ -51,6 +55,8 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
   const itemForm = useItemForm(type, itemId, kept)
   const { item, form, unsaved, show } = itemForm
   const { saving, fetchLatest, editQuestion } = useItemSave(type, itemForm, onSaved)
+  const waitingMedia = useWaitingMedia(itemForm)
+  useEffect(preloadRichTextField, [])
   const scrollRef = useAnimatedRef<ScrollView>()
   const top = useRef<View>(null)
   const partStates = usePartStates((part) =>
@@ -93,6 +99,11 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
 
   function save(wanted?: ItemStatus) {
     setSheet(undefined)
+    if (waitingIn(form.getValues()).length > 0) {
+      const holder = form.getValues('parts').find((part) => waitingIn(part).length > 0)
+      if (holder) partStates.reveal(holder.id)
+      return toast(t('Not saved yet: a picture or sound has not finished uploading.'), 'bad')
+    }
     itemForm.checkFor(
       wanted ?? status,
       (checked) => {
@@ -152,6 +163,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
         }
         footer={
           <>
+            {waitingMedia.status && <View style={styles.line}>{waitingMedia.status}</View>}
             {saving.error && !conflict && (
               <View style={styles.line}>
                 <Banner
@@ -216,7 +228,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
             message={t('This device cannot keep your typing. Save before you leave.')}
           />
         )}
-        <FormProvider {...form}>
+        <FormProvider {...form}><FieldMediaContext value={waitingMedia.media}>
           <Columns>
             <>
               <DetailsCard type={type} />
@@ -232,7 +244,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
               {!wide && <PublishingCard type={type} />}
             </>
           </Columns>
-        </FormProvider>
+        </FieldMediaContext></FormProvider>
       </Page>
 
       {sheet === 'preview' && (

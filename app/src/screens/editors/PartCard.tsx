@@ -25,6 +25,7 @@ export interface PartActions {
   changeQuestion(id: string, change: Partial<QuestionValues>): void
   /** Starts another question like the last. */
   addNext(): void
+  addTextsAfter(id: string, texts: string[]): void
   move(id: string, by: -1 | 1): void
   remove(part: PartValues, name: string): Promise<void>
   setPending(id: string, pending: boolean): void
@@ -117,6 +118,7 @@ function PartCardView({ ref, part, name, errors, actions, open, locked, ...props
               label={t('Text')}
               value={part.html}
               onChange={(html) => change({ html })}
+              onOverflow={(texts) => actions.addTextsAfter(id, texts)}
               error={errors?.html?.message}
             />
           )}

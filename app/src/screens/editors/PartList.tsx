@@ -206,6 +206,10 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
         if (all.length < CONTENT_LIMITS.parts)
           add(addableQuestion(all.at(-1)!.question!.kind).create)
       },
+      addTextsAfter(id, texts) {
+        const added = texts.map((html) => ({ ...newBlock(newId(), 'text'), html }))
+        edit((all) => all.flatMap((part) => (part.id === id ? [part, ...added] : part)))
+      },
       move: (id, by) =>
         edit((all) => {
           const from = all.findIndex((part) => part.id === id)

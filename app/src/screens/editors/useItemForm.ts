@@ -46,7 +46,7 @@ export function useItemForm(
 
   const keep = useCallback(() => {
     setUnsaved(true)
-    place()
+    return place()
       .write({ id, revision: revision.current, values: form.getValues() })
       .then(
         () => setKeepingFailed(false),
@@ -73,7 +73,7 @@ export function useItemForm(
         callback({ type: event }) {
           if (event !== 'change') return
           editCount.current++
-          keep()
+          void keep()
         },
       }),
     [form, keep],
@@ -82,6 +82,16 @@ export function useItemForm(
   useEffect(() => {
     if (item && !unsaved && item.revision !== revision.current) show(item)
   }, [item, unsaved, show])
+
+  /** Changes every text in the form, as they stand in JSON. */
+  function rewrite(change: (json: string) => string) {
+    for (const [name, value] of Object.entries(form.getValues())) {
+      const before = JSON.stringify(value ?? null)
+      const after = change(before)
+      if (after !== before) form.setValue(name as keyof ItemValues, JSON.parse(after))
+    }
+    return keep()
+  }
 
   /** Checks the form for an item in this state. */
   function checkFor(status: ItemStatus, ...handlers: Parameters<typeof form.handleSubmit>) {
@@ -98,11 +108,11 @@ export function useItemForm(
     else {
       void place().forget()
       revision.current = saved.revision
-      keep()
+      void keep()
     }
     return saved
   }
 
   const deleted = isRefusal(error, 'not_found')
-  return { id, item, deleted, form, unsaved, restored, keepingFailed, show, checkFor, saveWith }
+  return { id, item, deleted, form, unsaved, restored, keepingFailed, show, rewrite, checkFor, saveWith }
 }

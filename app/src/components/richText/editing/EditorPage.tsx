@@ -1,0 +1,17 @@
+'use dom'
+
+import { setLocale } from '@hybrid-school/core'
+import { Editor } from './Editor'
+import type { EditorProps, HeavyParts } from './types'
+
+// Expo's export renames a web view's scripts, and its `import()` would ask for their old names.
+const PARTS: HeavyParts = {
+  maths: async () => require('./maths'),
+  pasting: async () => require('./pasting'),
+}
+
+/** This runs in a web view: props arrive late, as JSON. Expo needs a default export. */
+export default function EditorPage(props: EditorProps) {
+  setLocale(props.locale)
+  return <Editor {...props} parts={PARTS} />
+}
