@@ -52,6 +52,12 @@ export function EditorBox({ invalid = false, onChange, onFocus, ...props }: Edit
 
   return (
     <>
+      {notices.length > 0 && (
+        <Banner
+          message={notices.join(' ')}
+          action={{ label: t('Dismiss'), onPress: () => setNotices([]) }}
+        />
+      )}
       <View
         ref={box}
         style={props.use !== 'reading' && [fieldStyles.box, styles.box, invalid && fieldStyles.invalid]}
@@ -92,12 +98,6 @@ export function EditorBox({ invalid = false, onChange, onFocus, ...props }: Edit
           </View>
         )}
       </View>
-      {notices.length > 0 && (
-        <Banner
-          message={notices.join(' ')}
-          action={{ label: t('Dismiss'), onPress: () => setNotices([]) }}
-        />
-      )}
     </>
   )
 }
