@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config'
 
 const CANVAS = '#FBF6EC'
 const NAVY = '#07152D'
-const CAMERA = 'Hybrid School uses the camera to take a picture for a lesson, and to show a teacher in a live class.'
+const CAMERA =
+  'Hybrid School uses the camera to take a picture for a lesson, and to show a teacher in a live class.'
 const MICROPHONE =
   'Hybrid School uses the microphone so that students hear a teacher in a live class.'
 
@@ -60,7 +61,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Hybrid School opens your videos and pictures so that you can add one to a class.',
+        photosPermission:
+          'Hybrid School opens your videos and pictures so that you can add one to a class.',
         cameraPermission: CAMERA,
         microphonePermission: MICROPHONE,
       },

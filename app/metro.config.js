@@ -18,7 +18,11 @@ function resolveRequest(context, name, platform) {
 
 module.exports = {
   ...config,
-  resolver: { ...config.resolver, assetExts: [...config.resolver.assetExts, 'woff2'], resolveRequest },
+  resolver: {
+    ...config.resolver,
+    assetExts: [...config.resolver.assetExts, 'woff2'],
+    resolveRequest,
+  },
   // Every checkout on a machine shares one Metro cache, keyed by relative path, but Expo writes a DOM
   // component's absolute path into what is cached. So each checkout is given entries of its own.
   cacheVersion: process.env.METRO_CACHE_NAME ?? __dirname,

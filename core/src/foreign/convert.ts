@@ -1,7 +1,6 @@
 import { DomUtils } from 'htmlparser2'
-import { nestsTooDeeply } from '../content'
 import { t } from '../messages'
-import { htmlToPlainText, isAllowedLink, splitAtLatex } from '../rich'
+import { htmlToPlainText, isAllowedLink, nestsTooDeeply, splitAtLatex } from '../rich'
 import { htmlOfPlainText } from '../text'
 import { formulaHtml, foreignFormulaOf } from './formulae'
 import { blocksHtml, lineHtml, type Block, type Run } from './lines'
@@ -70,7 +69,8 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
     const { src = '' } = attribs
     const ours = options.essay ? undefined : options.mediaFor?.(src)
     const alt = attribs.alt?.trim() ?? ''
-    if (ours && name === 'audio') return { html: tag(name, '', { src: ours, title: attribs.title }) }
+    if (ours && name === 'audio')
+      return { html: tag(name, '', { src: ours, title: attribs.title }) }
     if (ours) return { html: openTag(name, { src: ours, alt }) }
 
     const host = hostOf(src)
@@ -92,7 +92,10 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
   function wordItem(paragraph: Element): Block['item'] {
     const level = /level(\d+)/.exec(styleOf(paragraph)['mso-list'] ?? '')?.[1]
     if (!level) return undefined
-    const sign = DomUtils.findOne((each) => styleOf(each)['mso-list'] === 'ignore', paragraph.children)
+    const sign = DomUtils.findOne(
+      (each) => styleOf(each)['mso-list'] === 'ignore',
+      paragraph.children,
+    )
     const [, count] = /^\(?(\w+)[.)]/.exec(textContent(sign ?? []).trim()) ?? []
     if (count && !positive(count)) noteLoss({ kind: 'lettering' })
     return { level: Number(level), list: count ? 'ol' : 'ul', start: positive(count) }
@@ -131,7 +134,14 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
         outside.push(child)
         return []
       })
-    const rows = partsOf(element, /^tr$/).map((row) => tag('tr', partsOf(row, /^t[dh]$/).map(cell).join('')))
+    const rows = partsOf(element, /^tr$/).map((row) =>
+      tag(
+        'tr',
+        partsOf(row, /^t[dh]$/)
+          .map(cell)
+          .join(''),
+      ),
+    )
     const caption = flow(outside, look)
     return caption + (rows.length > 0 ? tag('table', tag('tbody', rows.join(''))) : '')
   }

@@ -20,9 +20,18 @@ const saidOf = (source, options?) =>
 
 test.each([
   ['a tag', '3 × 10<sup>8</sup>'],
-  ["Google Docs' style", '<b style="font-weight:normal"><p><span>3 × 10</span><span style="font-size:0.6em;vertical-align:super">8</span></p></b>'],
-  ['a class', '<style>.a{color:red}\n.font5\n{vertical-align:super}</style>3 × 10<font class=font5>8</font>'],
-  ["Word's raised text and Symbol font", `<p class=MsoNormal>3 <span style='font-family:Symbol'>´</span>\n10<span style='position:relative;top:-3pt;mso-text-raise:3.0pt'>8</span><o:p></o:p></p>`],
+  [
+    "Google Docs' style",
+    '<b style="font-weight:normal"><p><span>3 × 10</span><span style="font-size:0.6em;vertical-align:super">8</span></p></b>',
+  ],
+  [
+    'a class',
+    '<style>.a{color:red}\n.font5\n{vertical-align:super}</style>3 × 10<font class=font5>8</font>',
+  ],
+  [
+    "Word's raised text and Symbol font",
+    `<p class=MsoNormal>3 <span style='font-family:Symbol'>´</span>\n10<span style='position:relative;top:-3pt;mso-text-raise:3.0pt'>8</span><o:p></o:p></p>`,
+  ],
 ])('a power made with %s stays a power', (_, source) => {
   expect(convertForeignHtml(source)).toEqual({ html: '<p>3 × 10<sup>8</sup></p>', losses: [] })
 })
@@ -59,7 +68,9 @@ describe('from Word', () => {
     const root = `<m:rad><m:radPr><m:degHide m:val="on"/></m:radPr><m:deg></m:deg><m:e>${square}${run('-4ac')}</m:e></m:rad>`
     const omml = `<m:oMathPara><m:oMath>${run('x=')}<m:f><m:num>${run('−b±')}${root}</m:num><m:den>${run('2a')}</m:den></m:f></m:oMath></m:oMathPara>`
     const source = `<p>${withPicture(omml)} then <![if !vml]><img src="file:///clip2.png"><![endif]></p>`
-    expect(formulaeOf(source)).toEqual([{ latex: 'x=\\frac{-b±\\sqrt{{b}^{2}-4ac}}{2a}', display: true }])
+    expect(formulaeOf(source)).toEqual([
+      { latex: 'x=\\frac{-b±\\sqrt{{b}^{2}-4ac}}{2a}', display: true },
+    ])
     expect(pictureSourcesIn(source)).toEqual(['file:///clip2.png'])
     expect(convertForeignHtml(source, { mediaFor: () => '/media/1' })).toMatchObject({
       html: expect.stringContaining('</span> then <img src="/media/1" alt=""></p>'),
@@ -70,10 +81,19 @@ describe('from Word', () => {
   const r = (text) => `<m:r><w:rPr><w:i/></w:rPr><m:t>${text}</m:t></m:r>`
   const e = (text) => `<m:e>${r(text)}</m:e>`
   test.each([
-    [`<m:nary><m:naryPr><m:chr m:val="∑"/></m:naryPr><m:sub>${r('i=1')}</m:sub><m:sup/>${e('i')}</m:nary>`, '\\sum_{i=1}{i}'],
-    [`<m:d><m:dPr><m:begChr m:val="{"/><m:endChr m:val=""/></m:dPr><m:e><m:eqArr>${e('x&amp;=1')}${e('y&amp;=2')}</m:eqArr></m:e></m:d>`, '\\left\\{\\begin{aligned}x&=1\\\\y&=2\\end{aligned}\\right.'],
+    [
+      `<m:nary><m:naryPr><m:chr m:val="∑"/></m:naryPr><m:sub>${r('i=1')}</m:sub><m:sup/>${e('i')}</m:nary>`,
+      '\\sum_{i=1}{i}',
+    ],
+    [
+      `<m:d><m:dPr><m:begChr m:val="{"/><m:endChr m:val=""/></m:dPr><m:e><m:eqArr>${e('x&amp;=1')}${e('y&amp;=2')}</m:eqArr></m:e></m:d>`,
+      '\\left\\{\\begin{aligned}x&=1\\\\y&=2\\end{aligned}\\right.',
+    ],
     [`<m:func><m:fName>${r('sin')}</m:fName>${e('θ')}</m:func>`, '\\sinθ'],
-    [`<m:sPre><m:sub>${r('6')}</m:sub><m:sup>${r('14')}</m:sup>${e('C')}</m:sPre>`, '{}_{6}^{14}{C}'],
+    [
+      `<m:sPre><m:sub>${r('6')}</m:sub><m:sup>${r('14')}</m:sup>${e('C')}</m:sPre>`,
+      '{}_{6}^{14}{C}',
+    ],
     [`<m:m><m:mr>${e('1')}${e('0')}</m:mr></m:m>${r('5%')}`, '\\begin{matrix}1&0\\end{matrix}5\\%'],
     [`<m:acc><m:accPr><m:chr m:val="\u20d7"/></m:accPr>${e('v')}</m:acc>`, '\\vec{v}'],
   ])('a .docx formula: %#', (omml, latex) => {
@@ -81,9 +101,15 @@ describe('from Word', () => {
   })
 
   test('pictures are read from the RTF, once each, without those of formulae', () => {
-    const picture = (kind, hex) => `{\\pict{\\*\\picprop{\\sp{\\sn a}{\\sv 75}}}\\picw10\\${kind}\\bliptag-1{\\*\\blipuid ab12}${hex}}`
-    const twice = (hex) => `{\\*\\shppict${picture('pngblip', hex)}}{\\nonshppict${picture('wmetafile8', '00')}}`
-    expect(picturesInRtf(`{\\rtf1{\\mmath{\\mmathPict${twice('11')}}}${twice('8950\r\n4e47')}${picture('emfblip', '01')}}`)).toEqual([
+    const picture = (kind, hex) =>
+      `{\\pict{\\*\\picprop{\\sp{\\sn a}{\\sv 75}}}\\picw10\\${kind}\\bliptag-1{\\*\\blipuid ab12}${hex}}`
+    const twice = (hex) =>
+      `{\\*\\shppict${picture('pngblip', hex)}}{\\nonshppict${picture('wmetafile8', '00')}}`
+    expect(
+      picturesInRtf(
+        `{\\rtf1{\\mmath{\\mmathPict${twice('11')}}}${twice('8950\r\n4e47')}${picture('emfblip', '01')}}`,
+      ),
+    ).toEqual([
       { type: 'image/png', hex: '89504e47' },
       { type: undefined, hex: '01' },
     ])
@@ -97,13 +123,41 @@ const annotated = (latex) =>
 test.each([
   ['MathML', `<math display="block">${SQUARE}</math>`, true],
   ['MathML with a prefix', `<m:math>${SQUARE.replace(/<(\/?)/g, '<$1m:')}</m:math>`, false],
-  ['KaTeX', `<span class="katex-display"><span class="katex"><span class="katex-mathml">${annotated('x^{2}')}</span><span class="katex-html">x2</span></span></span>`, true],
-  ['Wikipedia', `<span class="mwe-math-element"><span style="display: none">${annotated('{\\displaystyle x^{2}}')}</span><img class="mwe-math-fallback-image-inline" src="https://example.org/a" alt="x"></span>`, false],
-  ['Wikipedia, without its hidden part', '<span class="mwe-math-element"><img class="mwe-math-fallback-image-display" src="https://example.org/a" alt="{\\displaystyle x^{2}}"></span>', true],
-  ['MathJax 2', '<span class="MathJax_Preview">x2</span><div class="MathJax_Display">x2</div><script type="math/tex; mode=display">x^{2}</script>', true],
-  ['MathJax 2, without its script', `<span class="MathJax" data-mathml="<math>${SQUARE}</math>">x2</span>`, false],
-  ['MathJax 3', `<mjx-container><mjx-math>x2</mjx-math><mjx-assistive-mml><math>${SQUARE}</math></mjx-assistive-mml></mjx-container>`, false],
-  ['LaTeX that a spelling check cut in two', '<span>\\[x^</span><span class=SpellE>{2}\\]</span>', true],
+  [
+    'KaTeX',
+    `<span class="katex-display"><span class="katex"><span class="katex-mathml">${annotated('x^{2}')}</span><span class="katex-html">x2</span></span></span>`,
+    true,
+  ],
+  [
+    'Wikipedia',
+    `<span class="mwe-math-element"><span style="display: none">${annotated('{\\displaystyle x^{2}}')}</span><img class="mwe-math-fallback-image-inline" src="https://example.org/a" alt="x"></span>`,
+    false,
+  ],
+  [
+    'Wikipedia, without its hidden part',
+    '<span class="mwe-math-element"><img class="mwe-math-fallback-image-display" src="https://example.org/a" alt="{\\displaystyle x^{2}}"></span>',
+    true,
+  ],
+  [
+    'MathJax 2',
+    '<span class="MathJax_Preview">x2</span><div class="MathJax_Display">x2</div><script type="math/tex; mode=display">x^{2}</script>',
+    true,
+  ],
+  [
+    'MathJax 2, without its script',
+    `<span class="MathJax" data-mathml="<math>${SQUARE}</math>">x2</span>`,
+    false,
+  ],
+  [
+    'MathJax 3',
+    `<mjx-container><mjx-math>x2</mjx-math><mjx-assistive-mml><math>${SQUARE}</math></mjx-assistive-mml></mjx-container>`,
+    false,
+  ],
+  [
+    'LaTeX that a spelling check cut in two',
+    '<span>\\[x^</span><span class=SpellE>{2}\\]</span>',
+    true,
+  ],
 ])('a formula in %s arrives once', (_, source, display) => {
   expect(convertForeignHtml(source)).toEqual({
     html: `<p><span data-latex="x^{2}"${display ? ' data-display="block"' : ''}></span></p>`,
@@ -138,7 +192,9 @@ test('what cannot be kept is named', () => {
     'Lists with letters or Roman numerals now have numbers.',
     'Colours were not kept.',
   ])
-  expect(saidOf('<a href="https://example.org">a</a><img src="/media/1">', { essay: true })).toEqual([
+  expect(
+    saidOf('<a href="https://example.org">a</a><img src="/media/1">', { essay: true }),
+  ).toEqual([
     'A link is now ordinary text.',
     'A picture or sound was left out: this field takes none.',
   ])
@@ -174,7 +230,9 @@ test('a long text is cut before headings, and nothing is lost', () => {
 })
 
 test('plain text comes back from its HTML exactly, and formatted text does not pass for plain', () => {
-  const text = fc.string({ unit: fc.constantFrom('a', ' ', '\n', '<', '>', '&', '&lt;', '<p>', '$1') })
+  const text = fc.string({
+    unit: fc.constantFrom('a', ' ', '\n', '<', '>', '&', '&lt;', '<p>', '$1'),
+  })
   fc.assert(
     fc.property(text, (typed) => plainTextIfUnformatted(htmlOfPlainText(typed)) === typed),
     { seed: 13 },

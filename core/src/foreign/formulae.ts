@@ -3,10 +3,20 @@ import { formulaOf, type Formula } from '../rich'
 import type { NoteLoss } from './losses'
 import { mathmlToLatex } from './mathml'
 import { ommlToLatex } from './omml'
-import { classesOf, findAll, isTag, nameOf, parseMarkup, tag, textContent, type Element } from './tree'
+import {
+  classesOf,
+  findAll,
+  isTag,
+  nameOf,
+  parseMarkup,
+  tag,
+  textContent,
+  type Element,
+} from './tree'
 
 /** Each holds one formula twice: drawn for the eye, and as MathML. */
-const WRAPPER = /^(katex(-display)?|mwe-math-element|MathJax(_(Display|SVG|CHTML|SVG_Display))?|MJXc-display)$/
+const WRAPPER =
+  /^(katex(-display)?|mwe-math-element|MathJax(_(Display|SVG|CHTML|SVG_Display))?|MJXc-display)$/
 /** Pictures of formulae whose alt text is their LaTeX, from Wikipedia, WordPress, Moodle and Canvas. */
 const PICTURED = /^(mwe-math-fallback-image-\w+|latex|texrender|equation_image)$/
 

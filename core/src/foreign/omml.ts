@@ -61,7 +61,8 @@ export function ommlToLatex(math: Element, noteLoss: NoteLoss) {
     const part = (name: string) => all(elementsIn(node, name)[0]?.children)
     const parts = (parent: Element, aligned = false) =>
       elementsIn(parent, 'e').map(({ children }) => all(children, aligned))
-    const script = (sign: string, name: string) => part(name).replace(/.+/s, (it) => `${sign}{${it}}`)
+    const script = (sign: string, name: string) =>
+      part(name).replace(/.+/s, (it) => `${sign}{${it}}`)
     const scripts = () => script('_', 'sub') + script('^', 'sup')
 
     switch (nameOf(node)) {

@@ -12,7 +12,9 @@ const PROSE = /(?:^|\s)\p{L}{2,}[,.]? \p{L}+(?:\s|$)/u
 export function splitAtLatex(text: string): (string | Formula)[] {
   const pieces: (string | Formula)[] = []
   let done = 0
-  for (const { 0: whole, 1: dollars, 2: square, 3: round, 4: single, index } of text.matchAll(DELIMITED)) {
+  for (const { 0: whole, 1: dollars, 2: square, 3: round, 4: single, index } of text.matchAll(
+    DELIMITED,
+  )) {
     const latex = (dollars ?? square ?? round ?? single)!.trim()
     const inDollars = (dollars ?? single) !== undefined
     if (!latex || (inDollars && !/[\\^_=]/.test(latex) && PROSE.test(latex))) continue

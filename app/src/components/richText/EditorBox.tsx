@@ -60,7 +60,9 @@ export function EditorBox({ invalid = false, onChange, onFocus, ...props }: Edit
       )}
       <View
         ref={box}
-        style={props.use !== 'reading' && [fieldStyles.box, styles.box, invalid && fieldStyles.invalid]}
+        style={
+          props.use !== 'reading' && [fieldStyles.box, styles.box, invalid && fieldStyles.invalid]
+        }
       >
         {module ? (
           <module.default

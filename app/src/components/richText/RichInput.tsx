@@ -1,5 +1,13 @@
 import { htmlOfPlainText, plainTextIfUnformatted, t } from '@hybrid-school/core'
-import { useEffect, useEffectEvent, useId, useImperativeHandle, useRef, type Ref } from 'react'
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+} from 'react'
 import { Platform, StyleSheet, type TextInput } from 'react-native'
 import { create } from 'zustand'
 import { sizes, space } from '../../theme'
@@ -38,12 +46,17 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
   const own = useCurrent(({ current }) => (current?.fieldId === fieldId ? current : undefined))
   const input = useRef<TextInput>(null)
   const selection = useRef<Opening['selection']>(undefined)
+  const [hasOpened, setHasOpened] = useState(false)
   const text = own?.inEditor ? undefined : plainTextIfUnformatted(value)
   const isPlain = text !== undefined
 
+  function enterEditor(opening?: Opening) {
+    setHasOpened(true)
+    setCurrent({ fieldId, inEditor: true, opening })
+  }
   function open(then: Omit<Opening, 'id'> = {}) {
     const opening = { id: Date.now(), selection: isPlain ? selection.current : undefined, ...then }
-    setCurrent({ fieldId, inEditor: true, opening })
+    enterEditor(opening)
   }
   useImperativeHandle(ref, () => ({ focus: () => (isPlain ? input.current?.focus() : open()) }))
   const focusEditor = useEffectEvent(() => autoFocus && !isPlain && open())
@@ -57,7 +70,11 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
     if (!(pasted ? isRichPaste(pasted) : key === 'm' && ctrlKey)) return
     event.preventDefault()
     const { selectionStart, selectionEnd } = event.target as HTMLInputElement
-    open({ selection: { start: selectionStart ?? 0, end: selectionEnd ?? 0 }, pasted, formula: !pasted })
+    open({
+      selection: { start: selectionStart ?? 0, end: selectionEnd ?? 0 },
+      pasted,
+      formula: !pasted,
+    })
   })
   useEffect(() => {
     if (Platform.OS !== 'web' || !isPlain) return
@@ -74,6 +91,8 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
       <TextField
         {...props}
         ref={input}
+        // It is plain again because the teacher has gone on to another field.
+        autoFocus={autoFocus && !hasOpened}
         value={text}
         onChangeText={(typed) => {
           selection.current = undefined
@@ -107,7 +126,7 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
           invalid={!!error}
           hideTools={!own?.inEditor}
           opening={own?.opening}
-          onFocus={() => own?.inEditor || setCurrent({ fieldId, inEditor: true })}
+          onFocus={() => own?.inEditor || enterEditor()}
           onSubmit={multiline ? undefined : () => onSubmitEditing?.()}
         />
       ) : (
@@ -124,6 +143,11 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
 }
 
 const styles = StyleSheet.create({
-  more: { width: sizes.touch, height: sizes.control, alignItems: 'center', justifyContent: 'center' },
+  more: {
+    width: sizes.touch,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   resting: { justifyContent: 'center', paddingVertical: space.md },
 })

@@ -3,10 +3,12 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { colors, sizes, space, typeScale } from '../../theme'
 import { Field, fieldStyles, type FieldProps } from './Field'
 
-export type TextFieldProps = FieldProps & Omit<TextInputProps, 'style'> & {
- ref?: Ref<TextInput>
- /** A button inside the box, at its end. */
- accessory?: ReactNode }
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'style'> & {
+    ref?: Ref<TextInput>
+    /** A button inside the box, at its end. */
+    accessory?: ReactNode
+  }
 
 export function TextField({
   label,
@@ -21,21 +23,21 @@ export function TextField({
   return (
     <Field {...{ label, hideLabel, hint, error, onNavy, style }}>
       <View>
-<TextInput
-        aria-label={label}
-        aria-invalid={!!error}
-        placeholderTextColor={colors.muted}
-        {...input}
-        style={[
-          fieldStyles.box,
-          styles.input,
-          input.multiline && styles.multiline,
-          input.editable === false && styles.locked,
-          !!error && fieldStyles.invalid,
-          !!accessory && styles.besideAccessory,
-        ]}
-      />
-      {!!accessory && <View style={styles.accessory}>{accessory}</View>}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholderTextColor={colors.muted}
+          {...input}
+          style={[
+            fieldStyles.box,
+            styles.input,
+            input.multiline && styles.multiline,
+            input.editable === false && styles.locked,
+            !!error && fieldStyles.invalid,
+            !!accessory && styles.besideAccessory,
+          ]}
+        />
+        {!!accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
     </Field>
   )

@@ -228,23 +228,25 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
             message={t('This device cannot keep your typing. Save before you leave.')}
           />
         )}
-        <FormProvider {...form}><FieldMediaContext value={waitingMedia.media}>
-          <Columns>
-            <>
-              <DetailsCard type={type} />
-              {wide && <PublishingCard type={type} />}
-            </>
-            <>
-              <PartList
-                type={type}
-                locked={type === 'test' && status !== 'draft'}
-                states={partStates}
-                scrollRef={scrollRef}
-              />
-              {!wide && <PublishingCard type={type} />}
-            </>
-          </Columns>
-        </FieldMediaContext></FormProvider>
+        <FormProvider {...form}>
+          <FieldMediaContext value={waitingMedia.media}>
+            <Columns>
+              <>
+                <DetailsCard type={type} />
+                {wide && <PublishingCard type={type} />}
+              </>
+              <>
+                <PartList
+                  type={type}
+                  locked={type === 'test' && status !== 'draft'}
+                  states={partStates}
+                  scrollRef={scrollRef}
+                />
+                {!wide && <PublishingCard type={type} />}
+              </>
+            </Columns>
+          </FieldMediaContext>
+        </FormProvider>
       </Page>
 
       {sheet === 'preview' && (

@@ -287,14 +287,11 @@ export const BLOCK_WORDS: Record<BlockType, { name: Phrase; addLabel: Phrase }> 
 }
 
 /** The line that stands for a part while it is folded; empty if nothing is written. */
-export const partSummary = (
+export function partSummary(
   { type, html, mediaUrl, question }: PartValues,
   filename = t('Uploaded'),
-) =>
-  question
-    ? readableText(question.prompt, 'html')
-    : type === 'text'
-      ? essayPlainText(html)
-      : mediaUrl
-        ? filename
-        : ''
+) {
+  if (!question && type !== 'text') return mediaUrl ? filename : ''
+  const words = question ? readableText(question.prompt, 'html') : essayPlainText(html)
+  return words || (/<(img|audio) /.test(question?.prompt ?? html) ? t('Picture or sound') : '')
+}

@@ -114,5 +114,17 @@ export function useItemForm(
   }
 
   const deleted = isRefusal(error, 'not_found')
-  return { id, item, deleted, form, unsaved, restored, keepingFailed, show, rewrite, checkFor, saveWith }
+  return {
+    id,
+    item,
+    deleted,
+    form,
+    unsaved,
+    restored,
+    keepingFailed,
+    show,
+    rewrite,
+    checkFor,
+    saveWith,
+  }
 }

@@ -38,7 +38,8 @@ export function toPickedFile({ name, dataUrl }: MediaBytes): PickedFile {
   return { name, type, bytes: binary.length, read }
 }
 
-export const kindOf = ({ type }: { type: string }) => (type.startsWith('audio/') ? 'sound' : 'picture')
+export const kindOf = ({ type }: { type: string }) =>
+  type.startsWith('audio/') ? 'sound' : 'picture'
 
 export function refuseIfTooLarge(file: PickedFile) {
   const problem = uploadSizeProblem(kindOf(file), file.bytes)
@@ -62,7 +63,8 @@ export function waitingMediaOf(accountKey: string, itemId: string) {
     async keepOnly(sources: string[]) {
       const wanted = sources.map(nameOf)
       for (const name of await documents.names(accountKey)) {
-        if (name.startsWith(prefix) && !wanted.includes(name)) await documents.remove(accountKey, name)
+        if (name.startsWith(prefix) && !wanted.includes(name))
+          await documents.remove(accountKey, name)
       }
     },
   }

@@ -59,7 +59,9 @@ export function MathsKeyboard({ latex, onChange }: MathsKeyboardProps) {
       <div ref={place} />
       <div className="keyboard" dir="ltr" onMouseDown={(event) => event.preventDefault()}>
         <div className="pages">
-          {KEY_PAGES.map((each) => key(each.sign, t(each.name), () => setPage(each), each === page))}
+          {KEY_PAGES.map((each) =>
+            key(each.sign, t(each.name), () => setPage(each), each === page),
+          )}
         </div>
         <div className="keys">
           {page.keys.map(({ sign, name, latex }) =>

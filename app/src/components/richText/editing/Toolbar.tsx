@@ -22,7 +22,10 @@ const drawn = (path: string) => (
 
 /** By the mark or node that each makes, which also styles its sign. */
 const TOOLS = {
-  formula: { label: phrase('Formula'), sign: drawn('M2 13l2.5-1.5L8 19l4-14h10M14 11l6 7M20 11l-6 7') },
+  formula: {
+    label: phrase('Formula'),
+    sign: drawn('M2 13l2.5-1.5L8 19l4-14h10M14 11l6 7M20 11l-6 7'),
+  },
   superscript: { label: phrase('Power'), sign: 'x²', apply: (chain) => chain.toggleSuperscript() },
   subscript: {
     label: phrase(/* translators: low text, as in H₂O */ 'Index'),

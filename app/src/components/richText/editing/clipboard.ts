@@ -20,4 +20,6 @@ const FORMATTING =
 
 /** Whether a plain input would lose some of it. */
 export const isRichPaste = ({ html, text, files }: Pasted) =>
-  html ? FORMATTING.test(html) || hasDelimitedLatex(text) : files.length > 0 || hasDelimitedLatex(text)
+  html
+    ? FORMATTING.test(html) || hasDelimitedLatex(text)
+    : files.length > 0 || hasDelimitedLatex(text)

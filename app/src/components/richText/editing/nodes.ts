@@ -99,7 +99,9 @@ const ownDirection = () =>
       props: {
         decorations({ doc }) {
           const all: Decoration[] = []
-          doc.forEach((node, at) => all.push(Decoration.node(at, at + node.nodeSize, { dir: 'auto' })))
+          doc.forEach((node, at) =>
+            all.push(Decoration.node(at, at + node.nodeSize, { dir: 'auto' })),
+          )
           return DecorationSet.create(doc, all)
         },
       },

@@ -62,7 +62,9 @@ interface DescriptionPanelProps {
 export const DescriptionPanel = ({ isSound, words, onChange, ...on }: DescriptionPanelProps) => (
   <div className="panel">
     <label>
-      {isSound ? t('Name of the sound clip') : t('Describe the picture, for those who cannot see it')}
+      {isSound
+        ? t('Name of the sound clip')
+        : t('Describe the picture, for those who cannot see it')}
       <input
         autoFocus
         dir="auto"

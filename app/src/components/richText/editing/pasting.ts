@@ -46,7 +46,9 @@ async function convertFiles(files: File[], { addMedia }: Destination) {
 /** The bytes of the HTML's pictures, by their address, as far as the clipboard has them. */
 async function picturesAtHand({ html, rtf, files, text }: Pasted) {
   const sources = pictureSourcesIn(html)
-  const found = new Map(sources.filter((src) => src.startsWith('data:image/')).map((src) => [src, src]))
+  const found = new Map(
+    sources.filter((src) => src.startsWith('data:image/')).map((src) => [src, src]),
+  )
 
   // "Copy image" gives the picture's address and its bytes. With text, the file is a picture of it all.
   const [file] = files
