@@ -1,11 +1,4 @@
-import {
-  isAnswered,
-  joinFacts,
-  t,
-  type Block,
-  type Class,
-  type HomeItem,
-} from '@hybrid-school/core'
+import { joinFacts, t, type Block, type Class, type HomeItem } from '@hybrid-school/core'
 import { useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import { isGone } from '../../api/failure'
@@ -18,7 +11,7 @@ import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
 import { useSaving } from '../../offline/useSaving'
 import { WorkBanner } from '../../offline/WorkBanner'
 import { DownloadControl } from '../downloads/DownloadControl'
-import { classStanding, practiceOn } from './classModel'
+import { classStanding, toHandIn } from './classModel'
 import { ClassSummary } from './ClassSummary'
 import { RecordedBlock } from './RecordedBlock'
 
@@ -76,26 +69,21 @@ function Player({ lesson, listed, leave }: PlayerProps) {
     save('place', () => work.keepPlace(lesson.id, () => ({ partId: target?.id })))
   }
 
-  /** Hands in what was typed or ticked on this page, and never checked. */
-  function handInDrafts(page: Block) {
-    const onPage = blocks.filter(({ id, pin }) => id === page.id || pin?.blockId === page.id)
-    return onPage.filter(({ id, questionId }) => {
-      const { question, given, draft } = practiceOn(lesson, questionId, records)
-      const answer = question && !given && isAnswered(question, draft) ? draft : undefined
-      // An answer can reach the server while its block is out of the class.
-      if (answer || (given && !completedIds.includes(id)))
-        save(`block:${id}`, () => work.completeBlock(lesson, id, answer))
-      return answer
-    })
+  async function handIn(page: Block) {
+    // The last letters typed may still be on their way to storage.
+    await work.records.change(() => ({}))
+    const due = toHandIn(lesson, page, completedIds, work.records.state.getState())
+    for (const { blockId, answer } of due) await work.completeBlock(lesson, blockId, answer)
+    if (due.some(({ answer }) => answer)) toast(t('Your answer is handed in.'))
   }
 
   function next(page: Block) {
-    if (page.type === 'text') save(`block:${page.id}`, () => work.completeBlock(lesson, page.id))
-    const handedIn = handInDrafts(page)
-    if (handedIn.length > 0) toast(t('Your answer is handed in.'))
+    save(`next:${page.id}`, () =>
+      page.type === 'text' ? work.completeBlock(lesson, page.id) : handIn(page),
+    )
     // A question that was answered inside its video is not asked again.
-    const isPassed = (later: Block) =>
-      later.pin && (completedIds.includes(later.id) || handedIn.includes(later))
+    const due = toHandIn(lesson, page, completedIds, records).map(({ blockId }) => blockId)
+    const isPassed = ({ id, pin }: Block) => pin && [...completedIds, ...due].includes(id)
     open(blocks.slice(index + 1).find((later) => !isPassed(later)))
   }
 

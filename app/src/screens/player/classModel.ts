@@ -1,10 +1,12 @@
 import {
   followEdit,
+  isAnswered,
   PracticeReader,
   stillCounts,
   stillDone,
   type Answer,
   type AnswerAsGiven,
+  type Block,
   type Class,
   type HomeItem,
   type Question,
@@ -80,6 +82,18 @@ export function practiceOn(lesson: Class, questionId: string | null, records: Wo
   )
   const [draft] = new PracticeReader(lesson).read(drafts ?? [])
   return { question, given: givenTo(question, lesson, records), draft: draft?.today }
+}
+
+/** The question blocks on a page that leaving it completes, with what was typed or ticked and never checked. */
+export function toHandIn(lesson: Class, page: Block, completedIds: string[], records: WorkRecords) {
+  return lesson.blocks
+    .filter(({ id, pin }) => id === page.id || pin?.blockId === page.id)
+    .flatMap(({ id: blockId, questionId }): { blockId: string; answer?: Answer }[] => {
+      const { question, given, draft } = practiceOn(lesson, questionId, records)
+      // A question can be moved, with its answer, to a new block.
+      if (given) return completedIds.includes(blockId) ? [] : [{ blockId }]
+      return question && isAnswered(question, draft) ? [{ blockId, answer: draft }] : []
+    })
 }
 
 /** The answers that the server keeps and that no longer count, less any that this copy still shows as given. */
