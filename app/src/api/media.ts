@@ -6,6 +6,8 @@ import type { ApiClient } from './client'
 
 /** Lets the smallest request, one piece, arrive over a line of about 20 kbit/s. */
 const BYTES_TIMEOUT_MS = 120_000
+const PICTURE_KEPT_MS = 300_000
+const ARGUMENTS_AT_ONCE = 8192
 
 export const fetchMediaInfo = (api: ApiClient, mediaUrl: string) =>
   api.get<MediaInfo>(`${mediaUrl}/info`)
@@ -29,6 +31,33 @@ const decodeRefusal: AxiosResponseTransformer = (data: ArrayBuffer, _headers, st
   }
 }
 
+const AS_BYTES = {
+  timeout: BYTES_TIMEOUT_MS,
+  responseType: 'arraybuffer',
+  transformResponse: decodeRefusal,
+} as const
+
+function toDataUri(contentType: string, content: ArrayBuffer) {
+  const bytes = new Uint8Array(content)
+  let text = ''
+  for (let at = 0; at < bytes.length; at += ARGUMENTS_AT_ONCE)
+    text += String.fromCharCode(...bytes.subarray(at, at + ARGUMENTS_AT_ONCE))
+  return `data:${contentType};base64,${btoa(text)}`
+}
+
+/** A picture that is in no download, held in memory so that it outlasts the connection. */
+export const pictureQuery = (api: ApiClient, mediaUrl: string) =>
+  queryOptions({
+    queryKey: ['picture', mediaUrl],
+    async queryFn() {
+      const { data, headers } = await api.exchange<ArrayBuffer>('GET', mediaUrl, AS_BYTES)
+      return toDataUri(String(headers['content-type']), data)
+    },
+    staleTime: Infinity,
+    gcTime: PICTURE_KEPT_MS,
+    meta: { persist: false },
+  })
+
 const pathOf = (itemType: ItemType, itemId: string) =>
   `${itemType === 'class' ? '/classes' : '/tests'}/${itemId}`
 
@@ -40,10 +69,8 @@ export const createDownloadServer = (api: ApiClient): DownloadServer => ({
 
   async fetchBytes(url, offset, length, signal) {
     const body = await api.get<ArrayBuffer>(url, undefined, {
+      ...AS_BYTES,
       signal,
-      timeout: BYTES_TIMEOUT_MS,
-      responseType: 'arraybuffer',
-      transformResponse: decodeRefusal,
       headers: { Range: `bytes=${offset}-${offset + length - 1}` },
     })
     return new Uint8Array(body)

@@ -1,5 +1,4 @@
 import {
-  essayPlainText,
   isAnswered,
   MAX_ESSAY_CHARACTERS,
   phrase,
@@ -7,7 +6,13 @@ import {
   type ReviewedAnswer,
 } from '@hybrid-school/core'
 import { StyleSheet } from 'react-native'
-import { OwnWriting, RichText, RichTextField } from '../components/richText'
+import {
+  directionOf,
+  OwnWriting,
+  paragraphsOf,
+  RichText,
+  RichTextField,
+} from '../components/richText'
 import { Badge, Card, Columns, Inline, Stack, Text } from '../components/ui'
 import { colors, fonts, radius, space, tones, type ColorName } from '../theme'
 import type { ViewsOf } from './kind'
@@ -19,11 +24,12 @@ const Label = ({ color = 'muted', children }: { color?: ColorName; children: str
 )
 
 /** An essay cut into stretches, with those that matched a keyword told apart. */
-export function markKeywords({ text, keywords }: ReviewedAnswer) {
+export function markKeywords({ text, keywords }: ReviewedAnswer, from = 0, to = text.length) {
   const spans = keywords.flatMap(({ spans }) => spans).sort((a, b) => a.start - b.start)
   const pieces: { text: string; matched: boolean }[] = []
-  let done = 0
-  const takeUpTo = (end: number, matched: boolean) => {
+  let done = from
+  const takeUpTo = (wanted: number, matched: boolean) => {
+    const end = Math.min(wanted, to)
     if (end <= done) return
     pieces.push({ text: text.slice(done, end), matched })
     done = end
@@ -37,19 +43,41 @@ export function markKeywords({ text, keywords }: ReviewedAnswer) {
 }
 
 /** The very text that was scored. It is drawn as text, so no markup in it can act. */
-const MarkedText = ({ answer }: { answer: ReviewedAnswer }) => (
-  <Text variant="reading" selectable>
-    {markKeywords(answer).map(({ text, matched }, place) =>
-      matched ? (
-        <Text key={place} variant="reading" testID="matched-keyword" style={styles.matched}>
-          {text}
-        </Text>
-      ) : (
-        text
-      ),
-    )}
-  </Text>
-)
+function MarkedText({ answer }: { answer: ReviewedAnswer }) {
+  let next = 0
+  return paragraphsOf(answer.text).map((paragraph) => {
+    const start = next
+    next += paragraph.length + 1
+    return (
+      <Text key={start} variant="reading" selectable style={directionOf(paragraph)}>
+        {markKeywords(answer, start, start + paragraph.length).map(({ text, matched }, place) =>
+          matched ? (
+            <Text key={place} variant="reading" testID="matched-keyword" style={styles.matched}>
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
+      </Text>
+    )
+  })
+}
+
+function Written({ answer }: { answer: ReviewedAnswer }) {
+  if (!answer.html) return <MarkedText answer={answer} />
+  return (
+    <Stack gap="sm">
+      <RichText isEssay html={answer.html} />
+      {answer.keywords.some(({ spans }) => spans.length > 0) && (
+        <>
+          <Label>{t('Where the keywords were found')}</Label>
+          <MarkedText answer={answer} />
+        </>
+      )}
+    </Stack>
+  )
+}
 
 export const essay: ViewsOf<'essay'> = {
   name: phrase('Essay'),
@@ -94,7 +122,7 @@ export const essay: ViewsOf<'essay'> = {
       {!!modelAnswer && (
         <>
           <Label>{t('Model answer')}</Label>
-          <Text>{modelAnswer}</Text>
+          <RichText variant="body" html={modelAnswer} />
         </>
       )}
     </Card>
@@ -105,7 +133,7 @@ export const essay: ViewsOf<'essay'> = {
         <Stack gap="xs" style={styles.panel}>
           <Label>{t("Student's answer")}</Label>
           {isAnswered(question, answer) ? (
-            <MarkedText answer={answer} />
+            <Written answer={answer} />
           ) : (
             <Text color="muted">{t('Not answered.')}</Text>
           )}
@@ -113,7 +141,7 @@ export const essay: ViewsOf<'essay'> = {
         {!!question.modelAnswer && (
           <Stack gap="xs" style={[styles.panel, styles.model]}>
             <Label color="good">{t('Model answer')}</Label>
-            <Text variant="reading">{essayPlainText(question.modelAnswer)}</Text>
+            <RichText html={question.modelAnswer} />
           </Stack>
         )}
       </Columns>

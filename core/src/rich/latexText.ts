@@ -18,6 +18,8 @@ const UNSPOKEN =
 const TAKES_SETTING = /^(begin|end|color|textcolor|[hv]?phantom|[hm]space)$/
 const TAKES_WORDS = /^(text[a-z]{0,2}|mbox|operatorname|ce|pu)$/
 const SPACE = /^([,;: \\]|q?quad)$/
+/** Becomes a space between letters or digits, and nothing elsewhere. */
+const APART = '\t'
 const MAX_DEPTH = 50
 
 /** A formula on one line, as people type it: \frac{1}{2}x^2 gives 1/2 x². Other commands keep their names. */
@@ -41,8 +43,8 @@ export function latexToText(latex: string): string {
 
   function command(name: string): string {
     if (/^[dtc]?frac$/.test(name)) {
-      // The spaces keep 1½ from reading as 11/2.
-      return ` ${asOneTerm(argument())}/${asOneTerm(argument())} `
+      // So that 1½ does not read as 11/2.
+      return `${APART}${asOneTerm(argument())}/${asOneTerm(argument())}${APART}`
     }
     if (name === 'sqrt') {
       const degree = tokens[at] === '[' && ++at ? scriptAsText('sup', readUntil(']')) : ''
@@ -64,7 +66,7 @@ export function latexToText(latex: string): string {
       return words
     }
     if (SPACE.test(name)) return ' '
-    return SYMBOLS.get(name) ?? (name.length > 1 ? ` ${name} ` : name)
+    return SYMBOLS.get(name) ?? (name.length > 1 ? APART + name + APART : name)
   }
 
   function read(token: string): string {
@@ -88,7 +90,8 @@ export function latexToText(latex: string): string {
   }
 
   return readUntil()
-    .replace(/\s+/g, ' ')
-    .replace(/([(=+×-]) | (?=[)=+×-])/g, '$1')
+    .replace(/([\p{L}\p{N}])\t+(?=[\p{L}\p{N}])/gu, '$1 ')
+    .replace(/\t/g, '')
+    .replace(/ +/g, ' ')
     .trim()
 }

@@ -1,5 +1,6 @@
 import { formulaKey, formulaOf, type Formula } from './formulae'
 import { scanHtml } from './scan'
+import { isRichText } from './vocabulary'
 
 export interface MediaReference {
   kind: 'picture' | 'sound'
@@ -19,6 +20,9 @@ export function formulaeIn(texts: string[]): Formula[] {
   }
   return [...found.values()]
 }
+
+export const hasFormulaOrTable = (essay: string) =>
+  isRichText(essay) && /<(table\b|span [^<>]*data-latex=)/i.test(essay)
 
 /** The pictures and sounds that some HTML names, in order. */
 export function mediaIn(html: string): MediaReference[] {

@@ -52,7 +52,7 @@ export const isBlockTag = (name: string) => RULES.get(name)?.block === true
 
 // An opening tag proves nothing: "a<b and c>d" is ordinary mathematics.
 const RICH_TEXT = new RegExp(
-  `</(?:${[...RULES.keys(), 'mark'].join('|')})>|<br ?/?>|<img [^<>]*src=`,
+  `</(?:${Object.keys(RICH_TAGS).join('|')}|div|h5|h6|mark)>|<br ?/?>|<img [^<>]*src="/media/`,
   'i',
 )
 

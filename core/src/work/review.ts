@@ -36,6 +36,8 @@ export const ReviewedAnswer = z.object({
   gaps: Answer.shape.gaps,
   /** The answer in plain words, unless it is a plain choice. The spans of `keywords` point into it. */
   text: z.string(),
+  /** An essay as it was written, if it has a formula or a table, which plain words show badly. */
+  html: z.string().optional(),
   keywords: z.array(Keyword.extend({ spans: z.array(z.object({ start: z.int(), end: z.int() })) })),
   /** What the key or the keywords give; null for an essay with no keywords. */
   automaticScore: z.number().nullable(),

@@ -16,7 +16,7 @@ export interface RichTextLook {
 }
 
 export function withGaps(text: string, renderGap: RichTextLook['renderGap']): ReactNode {
-  if (!renderGap) return text
+  if (!renderGap || !text.includes('[[')) return text
   return text
     .split(/\[\[(\d+)\]\]/)
     .map((part, at) => (at % 2 ? <Fragment key={at}>{renderGap(Number(part))}</Fragment> : part))
@@ -24,10 +24,13 @@ export function withGaps(text: string, renderGap: RichTextLook['renderGap']): Re
 
 export const directionOf = (paragraph: string) => runsRightToLeft(paragraph) && styles.rightToLeft
 
+/** A text that runs one way throughout needs no cutting up. */
+export const paragraphsOf = (text: string) => (hasRightToLeft(text) ? text.split('\n') : [text])
+
 /** Text as it was typed. Each of its paragraphs runs in its own direction. */
 export function PlainText({ text, ...look }: RichTextLook & { text: string }) {
   const { variant = 'reading', color, level, renderGap } = look
-  const paragraphs = (hasRightToLeft(text) ? text.split('\n') : [text]).map((paragraph, at) => (
+  const paragraphs = paragraphsOf(text).map((paragraph, at) => (
     <Text
       key={at}
       {...{ variant, color }}

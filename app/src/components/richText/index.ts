@@ -1,3 +1,4 @@
+export { directionOf, paragraphsOf, type RichTextLook } from './PlainText'
 export * from './RichText'
 export * from './RichTextField'
 export * from './RichInput'

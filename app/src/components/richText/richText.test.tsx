@@ -1,7 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { expectText } from '../../testing/user'
+import { useFormulaeOf } from '../../api/formulae'
 import { createRef, useState } from 'react'
-import { DeviceEventEmitter, Platform, type ScrollView } from 'react-native'
+import { DeviceEventEmitter, Platform, Text, type ScrollView } from 'react-native'
 import { space } from '../../theme'
 import { focusedWebField, FormScroll } from '../ui/FormScroll'
 import { RichText, RichTextField } from '.'
@@ -76,3 +77,37 @@ test('an essay that is nested past the limit shows its words, without their form
   await expectText('Very deep')
   expect(screen.queryByText('deep')).toBeNull()
 })
+
+test('a formula that came with its item stands on the baseline, in a line that says it aloud', async () => {
+  const layers = [{ marks: [['bar', 100, -250]] }]
+  const drawing = { width: 1000, ascent: 1000, depth: 500, spoken: 'one half', layers, words: [] }
+  const item = { formulae: { drawings: { '\\(1/2\\)': drawing }, shapes: { bar: 'm0 0h9v9z' } } }
+  function Lesson() {
+    useFormulaeOf(item)
+    return <RichText html='<p>Take <span data-latex="1/2"></span> of 10<sup>2</sup></p>' />
+  }
+  render(<Lesson />)
+
+  const line = await screen.findByLabelText('Take one half of 10²')
+  const { height, width } = screen.getByLabelText('one half').props.style
+  // Only what is above the baseline is in the view, and the line has room for the rest.
+  expect(height).toBeCloseTo(width)
+  expect(line).toHaveStyle({ lineHeight: Math.ceil(2 * (0.5 * 1.15 + 0.37) * 16) })
+  expect(JSON.stringify(screen.toJSON())).toContain('M100 -250m0 0h9v9z')
+})
+
+test.each([
+  ['text', 'Water is [[1]].\nالماء سائل'],
+  ['html', '<p>Water is [[1]].</p><p>الماء سائل</p>'],
+])(
+  'in %s, a gap is filled by its caller, and each paragraph runs its own way',
+  async (format, text) => {
+    render(<RichText {...{ text, format }} renderGap={(number) => <Text>gap {number}</Text>} />)
+
+    expect(await screen.findByText('Water is gap 1.')).not.toHaveStyle({ textAlign: 'right' })
+    expect(screen.getByText('الماء سائل')).toHaveStyle({
+      writingDirection: 'rtl',
+      textAlign: 'right',
+    })
+  },
+)

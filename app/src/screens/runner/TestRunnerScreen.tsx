@@ -15,6 +15,7 @@ import { withOwnTerms } from './runnerModel'
 import { StoppedTest } from './StoppedTest'
 import { TestIntro } from './TestIntro'
 import { TestResult, UnsentResult } from './TestResult'
+import { usePicturesAhead } from './usePicturesAhead'
 
 export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'>) {
   const { testId } = route.params
@@ -30,6 +31,7 @@ export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'
   const isNewer = !!loaded?.questions.length && loaded.revision >= (kept?.revision ?? 0)
   const test = isNewer ? loaded : (kept ?? loaded)
   useFormulaeOf(test)
+  usePicturesAhead(state.stage === 'sitting' && !isDownloaded && !reading ? test : undefined)
 
   // The server shows a closed test only to those who took it.
   if (state.stage === 'notStarted' && isRefusal(query.error, 'closed')) {

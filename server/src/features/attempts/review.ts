@@ -1,5 +1,6 @@
 import {
   countAnswered,
+  hasFormulaOrTable,
   plainTextOf,
   rulesOf,
   scoreAnswer,
@@ -81,6 +82,7 @@ async function reviewAnswers(
   for await (const question of paced(questions)) {
     const answer = answerTo.get(question.id)
     const text = plainTextOf(question, answer)
+    const isLaidOut = rulesOf(question).teacherMarks && hasFormulaOrTable(answer?.text ?? '')
     // A stored score stands until its question is regraded, even if the rules have changed since.
     const standing = overrides.has(question.id) ? undefined : stored.get(question.id)
     reviewed.push({
@@ -88,6 +90,7 @@ async function reviewAnswers(
       choice: answer?.choice ?? [],
       gaps: answer?.gaps,
       text,
+      html: isLaidOut ? answer?.text : undefined,
       keywords: rulesOf(question).matches?.(question, text, language) ?? [],
       automaticScore: standing ?? scoreAnswer(question, answer, language),
       teacherScore: overrides.get(question.id) ?? null,

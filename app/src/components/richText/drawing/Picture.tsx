@@ -1,12 +1,15 @@
 import { mediaIdOf, t, type RichPicture } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { isOffline } from '../../../api/failure'
+import { pictureQuery } from '../../../api/media'
+import { useLocalMedia } from '../../../offline/downloads/hooks'
+import { useApi } from '../../../stores/session'
 import { colors, radius, space } from '../../../theme'
 import { Button, Icon, Tappable, Text } from '../../ui'
 import { PictureZoom, type Size } from './PictureZoom'
 import { useSetting } from './setting'
-import { useMediaUri } from './useMediaUri'
 
 /** A tall picture leaves room on the screen for the question that it belongs to. */
 const TALLEST = 420
@@ -30,7 +33,10 @@ function MissingPicture({ alt, why, onRetry }: { alt: string; why: string; onRet
 function UploadedPicture({ picture }: { picture: RichPicture }) {
   const { mediaUrl, alt, width, height } = picture
   const { inControl } = useSetting()
-  const { uri, error, retry } = useMediaUri(mediaUrl)
+  const local = useLocalMedia(mediaUrl)
+  const remote = useQuery({ ...pictureQuery(useApi(), mediaUrl), enabled: local === null })
+  const uri = local?.uri ?? remote.data
+  const error = uri ? null : remote.failureReason
   const [natural, setNatural] = useState<Size | 'failed'>()
   const [zoomed, setZoomed] = useState(false)
   const isUnmeasured = natural === undefined
@@ -45,7 +51,7 @@ function UploadedPicture({ picture }: { picture: RichPicture }) {
     const why = isOffline(error)
       ? t('This picture is not on this device. It will show when you have a connection.')
       : t('This picture could not be opened.')
-    const again = () => void retry().then(() => setNatural(undefined))
+    const again = () => void remote.refetch().then(() => setNatural(undefined))
     return <MissingPicture alt={alt} why={why} onRetry={again} />
   }
 

@@ -1,9 +1,12 @@
 import { mediaIdOf, phrase, t } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { isOffline } from '../../../api/failure'
+import { mediaInfoQuery } from '../../../api/media'
+import { useLocalMedia } from '../../../offline/downloads/hooks'
+import { useApi } from '../../../stores/session'
 import { onDemandModule } from '../onDemandModule'
 import { SoundBar } from './SoundBar'
-import { useMediaUri } from './useMediaUri'
 
 const player = onDemandModule(() => import('./SoundPlayer'))
 
@@ -15,17 +18,26 @@ interface SoundProps {
   title: string
 }
 
-function Started({ mediaUrl, title, onRetry }: SoundProps & { onRetry(): void }) {
+function Started({
+  mediaUrl,
+  title,
+  tries,
+  onRetry,
+}: SoundProps & { tries: number; onRetry(): void }) {
   const { module, failed } = player.useModule()
-  const { uri, error, retry } = useMediaUri(mediaUrl)
+  const api = useApi()
+  const local = useLocalMedia(mediaUrl)
+  // A new link would start the sound again, so only a new try asks for one.
+  const info = mediaInfoQuery(api, mediaUrl)
+  const queryKey = [...info.queryKey, `try-${tries}`]
+  const remote = useQuery({ ...info, queryKey, enabled: local === null, staleTime: 'static' })
+  const uri = local?.uri ?? (remote.data && api.url(remote.data.url))
+  const error = uri ? null : remote.failureReason
   const broken = (
     <SoundBar
       title={title}
       problem={t(isOffline(error) ? NOT_HERE : CANNOT_PLAY)}
-      onPress={() => {
-        void retry()
-        onRetry()
-      }}
+      onPress={onRetry}
     />
   )
   if (error || failed) return broken
@@ -46,5 +58,5 @@ export function SoundClip({ mediaUrl, title }: SoundProps) {
   if (tries === 0) return <SoundBar title={title} onPress={start} />
   if (!mediaIdOf(mediaUrl))
     return <SoundBar title={title} problem={t(CANNOT_PLAY)} onPress={start} />
-  return <Started key={tries} {...{ mediaUrl, title }} onRetry={start} />
+  return <Started key={tries} {...{ mediaUrl, title, tries }} onRetry={start} />
 }
