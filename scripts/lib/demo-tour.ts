@@ -116,6 +116,8 @@ export function staffStops(ids: DemoIds) {
     person: asAdmin(`people/${ids.student}`, 'Issue a one-time code'),
     group: asAdmin(`groups/${ids.group}`, 'Amara Okafor'),
     enrol: asAdmin(`groups/${ids.group}`, 'Done', 'Enrol people'),
+    backups: asAdmin('console', 'makes no backups by itself', /^Backups/),
+    recoveredWork: asTeacher('recovered', 'They count in no result'),
     import: asAdmin('import', 'Choose a file'),
     network: asAdmin('analytics', 'Average score per school'),
     allContent: asAdmin('dashboard', 'Needs review'),

@@ -1,14 +1,17 @@
 import {
   compareTurns,
   type Attempt,
+  type OfferReply,
   type Page,
   type Progress,
+  type RestoreNews,
+  type StartedAttempt,
   type SyncReply,
   type Test,
 } from '@hybrid-school/core'
-import type { WorkServer } from '../offline/ports'
+import type { RecoveryServer, WorkServer } from '../offline/ports'
 import type { ApiClient } from './client'
-import { ApiFailure } from './failure'
+import { ApiFailure, isRefusal } from './failure'
 
 /** A school that turns its Wi-Fi on sends every phone's queue at once, over one weak line. */
 const SYNC_TIMEOUT_MS = 60_000
@@ -18,10 +21,18 @@ export function createWorkServer(
   api: ApiClient,
   deviceId: () => Promise<string>,
   onUnread?: (count: number) => void,
-): WorkServer {
+): WorkServer & RecoveryServer {
+  /** What the server can never take must not hold up the queue behind it. */
+  async function offer<Reply>(path: string, body: object) {
+    const request = { ...body, deviceId: await deviceId() }
+    return api.post<Reply>(path, request, { timeout: SYNC_TIMEOUT_MS }).catch((error: unknown) => {
+      if (!isRefusal(error, 'invalid_request', 'too_large')) throw error
+    })
+  }
+
   return {
-    async sync(entries) {
-      const request = { deviceId: await deviceId(), entries }
+    async sync(entries, restoreId) {
+      const request = { deviceId: await deviceId(), entries, restoreId }
       try {
         const reply = await api.post<SyncReply>('/sync', request, { timeout: SYNC_TIMEOUT_MS })
         if (reply.unread !== undefined) onUnread?.(reply.unread)
@@ -31,7 +42,10 @@ export function createWorkServer(
         return { code: error.code, message: error.message }
       }
     },
-    startAttempt: (testId) => api.post<Attempt>('/attempts', { testId }),
+    startAttempt: (testId) => api.post<StartedAttempt>('/attempts?receipt=true', { testId }),
+    fetchRestores: () => api.get<RestoreNews>('/restores'),
+    returnWork: async (works) => void (await offer('/restores/receipts', { works })),
+    offerWork: async (work) => (await offer<OfferReply>('/recovered-work', work))?.kept ?? null,
     fetchTest: (testId) => api.get<Test>(`/tests/${testId}`),
     fetchAttempt: async (testId) =>
       (await api.get<Page<Attempt>>('/attempts', { testId })).items.sort(compareTurns).at(-1) ??

@@ -18,6 +18,7 @@ const KINDS: Record<string, Phrase> = {
   LibraryItem: phrase('From the Library'),
   LiveRoom: phrase('Live class'),
   Report: phrase('Report'),
+  RecoveredWork: phrase('Recovered work'),
   Review: phrase('Answers'),
   ReviewList: phrase('Needs review'),
   RosterGroup: phrase('Group'),

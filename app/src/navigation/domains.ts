@@ -10,6 +10,7 @@ import { notificationsRoutes } from '../screens/notifications/routes'
 import { offlineRoutes } from '../screens/offline/routes'
 import { playerRoutes } from '../screens/player/routes'
 import { profileRoutes } from '../screens/profile/routes'
+import { recoveryRoutes } from '../screens/recovery/routes'
 import { reportsRoutes } from '../screens/reports/routes'
 import { reviewRoutes } from '../screens/review/routes'
 import { runnerRoutes } from '../screens/runner/routes'
@@ -28,6 +29,7 @@ export const domains: DomainRoutes[] = [
   offlineRoutes,
   playerRoutes,
   profileRoutes,
+  recoveryRoutes,
   reportsRoutes,
   reviewRoutes,
   runnerRoutes,

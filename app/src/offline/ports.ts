@@ -1,4 +1,15 @@
-import type { Attempt, ErrorReply, Progress, SyncEntry, SyncReply, Test } from '@hybrid-school/core'
+import type {
+  Attempt,
+  ErrorReply,
+  OfferedWork,
+  Progress,
+  RestoreNews,
+  ReturnedWork,
+  StartedAttempt,
+  SyncEntry,
+  SyncReply,
+  Test,
+} from '@hybrid-school/core'
 
 /** The part of AsyncStorage that a student's work is kept in. */
 export interface KeyValueStorage {
@@ -10,11 +21,19 @@ export interface KeyValueStorage {
 
 /** The server, as one account reaches it. A call rejects if our own API did not answer it. */
 export interface WorkServer {
-  sync(entries: SyncEntry[]): Promise<SyncReply | ErrorReply>
-  startAttempt(testId: string): Promise<Attempt>
+  sync(entries: SyncEntry[], restoreId?: string): Promise<SyncReply | ErrorReply>
+  startAttempt(testId: string): Promise<StartedAttempt>
   fetchTest(testId: string): Promise<Test>
   fetchAttempt(testId: string): Promise<Attempt | null>
   fetchProgress(classId: string): Promise<Progress | null>
+}
+
+/** The calls by which work outlives a restore of the server. */
+export interface RecoveryServer {
+  fetchRestores(): Promise<RestoreNews>
+  returnWork(works: ReturnedWork['works']): Promise<void>
+  /** Gives the questions whose answers were kept aside, or null if the work was not kept. */
+  offerWork(work: Omit<OfferedWork, 'deviceId'>): Promise<string[] | null>
 }
 
 /** Runs `task` after a delay, and returns what cancels it. */

@@ -4,6 +4,7 @@ import {
   mergeAnswers,
   toInstant,
   windowOf,
+  wordingOf,
   type Answer,
   type Class,
   type SyncEntry,
@@ -12,7 +13,8 @@ import {
 } from '@hybrid-school/core'
 import type { Clock } from './clock'
 import { classWork, testWork, turnAfter } from './overlay'
-import type { KeyValueStorage } from './ports'
+import { KeptWork } from './keptWork'
+import type { KeyValueStorage, RecoveryServer, WorkServer } from './ports'
 import { enqueue, queuedFor, removing, unsentItemIds } from './queue'
 import { withOwnAnswers, withRoomFor } from './acknowledgements'
 import {
@@ -25,10 +27,14 @@ import {
   type WorkRecords,
 } from './records'
 import { RecordStore } from './recordStore'
+import { RestoreWatch } from './restoreWatch'
 import { GATHER_MS, Sender, type SenderParts } from './sender'
 import { beginning, entryFields, sittingAfter, sittingOf, turnFields } from './sittings'
 
 export interface StudentWorkParts extends SenderParts {
+  server: WorkServer & RecoveryServer
+  /** The server had gone back, and now has this student's work again. */
+  onReturned?(): void
   storage: KeyValueStorage
   clock: Clock
   newId(): string
@@ -40,7 +46,8 @@ type Write = SyncEntry extends infer Entry
     : never
   : never
 
-type SeenClass = Pick<Class, 'id' | 'title' | 'revision' | 'renewals'>
+type SeenClass = Pick<Class, 'id' | 'title' | 'revision' | 'renewals'> &
+  Partial<Pick<Class, 'questions'>>
 
 const progressOn = ({ id, revision }: SeenClass) => ({ classId: id, revision })
 
@@ -57,12 +64,20 @@ export class StudentWork {
   readonly records: RecordStore
   readonly sender: Sender
   readonly clock: Clock
+  private readonly kept: KeptWork
+  private readonly watch: RestoreWatch
+  private readonly server: WorkServer
   private draftsPlanned = false
 
   constructor(private readonly parts: StudentWorkParts) {
     this.clock = parts.clock
     this.records = new RecordStore(parts.storage, parts.accountId)
-    this.sender = new Sender(this.records, () => parts.clock.now(), parts)
+    const now = () => parts.clock.now()
+    this.kept = new KeptWork(parts.storage, parts.accountId, now)
+    const { getState } = this.records.state
+    this.watch = new RestoreWatch(parts.server, this.kept, getState, parts.onReturned)
+    this.server = this.watch.server
+    this.sender = new Sender(this.records, now, { ...parts, server: this.server })
   }
 
   async load(): Promise<void> {
@@ -77,6 +92,7 @@ export class StudentWork {
       await this.submitOverdueTests()
     } finally {
       await this.sender.sendNow()
+      await this.watch.look().catch(() => undefined)
       await this.lookForReopenedTests()
     }
   }
@@ -92,9 +108,9 @@ export class StudentWork {
   }
 
   /** `lesson` is the copy that the student saw. */
-  completeBlock(lesson: SeenClass, blockId: string, answer?: Answer) {
+  async completeBlock(lesson: SeenClass, blockId: string, answer?: Answer) {
     const answeredAt = toInstant(this.clock.now())
-    return this.write((records) => {
+    await this.write((records) => {
       const { completedBlockIds } = classWork(records, lesson.id, lesson.renewals)
       if (!answer && completedBlockIds.includes(blockId)) return {}
       const answers = answer ? [{ ...answer, answeredAt }] : []
@@ -106,6 +122,8 @@ export class StudentWork {
         place: answer && drafts ? { [lesson.id]: { ...place, drafts } } : {},
       }
     })
+    const question = lesson.questions?.find(({ id }) => id === answer?.questionId)
+    if (question) await this.kept.keepWordings(lesson.id, [wordingOf(question, lesson.revision)])
   }
 
   recordViewing(lesson: SeenClass, viewing: Viewing): Promise<void> {
@@ -133,9 +151,9 @@ export class StudentWork {
 
   /** Starts the test on the server, or takes over the attempt that it has. Needs a connection. */
   async startTest(testId: string): Promise<Test> {
-    const attempt = await this.parts.server.startAttempt(testId)
+    const attempt = await this.server.startAttempt(testId)
     // A timed test's questions are withheld until its timer runs.
-    const test = await this.parts.server.fetchTest(testId)
+    const test = await this.server.fetchTest(testId)
     const sitting = sittingOf(test, attempt, this.clock.now())
     await this.records.change((records) => ({
       acknowledged: this.heard(records, testRef(test), { attempt }),
@@ -226,7 +244,7 @@ export class StudentWork {
 
   /** Asks the server for the student's work on an item, which another device may have added to. */
   async refresh(item: ItemRef): Promise<void> {
-    const { server } = this.parts
+    const { server } = this
     const before = this.records.state.getState().acknowledged[item.itemId]
     const said: Pick<Acknowledgement, 'progress' | 'attempt'> =
       item.itemType === 'class'
@@ -272,7 +290,7 @@ export class StudentWork {
       ...stopped.map(({ test }) => this.refresh(testRef(test))),
       ...[...new Set(turnedAway.map(({ item }) => item.itemId))].map(async (testId) => {
         // The server shows a test only while it would take the work.
-        await this.parts.server.fetchTest(testId)
+        await this.server.fetchTest(testId)
         await this.retry(testId)
       }),
     ])
@@ -314,7 +332,7 @@ export class StudentWork {
     const attempt = acknowledged[test.id]?.attempt
     if (attempt && compareTurns(attempt, sitting[test.id] ?? attempt) >= 0) return
     // It was begun offline, and the server has no attempt with a deadline yet.
-    const dates = windowOf(await this.parts.server.fetchTest(test.id))
+    const dates = windowOf(await this.server.fetchTest(test.id))
     await this.records.change(({ sitting: { [test.id]: sitting } }) => {
       if (!sitting) return {}
       const deadlineAt = attemptDeadline(dates, sitting.startedAt)

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { Instant } from '../common'
 import { phrase, type Phrase } from '../messages'
+import { RestoreReport } from './restores'
 
 export const BackupWarning = z.enum([
   'off',
@@ -41,3 +42,6 @@ export const BackupStatus = z.object({
   warnings: z.array(BackupWarning),
 })
 export type BackupStatus = z.infer<typeof BackupStatus>
+
+export const BackupReport = BackupStatus.extend({ restore: RestoreReport.nullable() })
+export type BackupReport = z.infer<typeof BackupReport>

@@ -1,1 +1,3 @@
 export * from './backups'
+export * from './restores'
+export * from './wording'

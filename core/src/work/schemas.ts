@@ -88,6 +88,17 @@ export const AttemptStart = z.object({
 })
 export type AttemptStart = z.infer<typeof AttemptStart>
 
+/** All of a student's work on an item, sealed by the server. A device keeps it in case of a restore. */
+export const Receipt = z.string()
+
+export const ReceiptQuery = z.object({ receipt: z.stringbool().optional() })
+
+export const StartedAttempt = Attempt.extend({ receipt: Receipt.optional() })
+export type StartedAttempt = z.infer<typeof StartedAttempt>
+
+/** The last restore of the server from a backup, or '' if there has been none. */
+export const RestoreId = z.union([z.literal(''), z.uuid()])
+
 export const AttemptQuery = PageQuery.extend({
   testId: Id.optional(),
   studentId: Id.optional(),
@@ -205,6 +216,8 @@ export const SyncRequest = z.object({
   entries: z
     .array(z.object({ id: Id, kind: z.string().max(64), body: z.unknown() }))
     .max(MAX_SYNC_ENTRIES),
+  /** From a device that keeps receipts: the last restore that it has dealt with. */
+  restoreId: RestoreId.optional(),
 })
 export type SyncRequest = z.infer<typeof SyncRequest>
 
@@ -222,5 +235,9 @@ export const SyncReply = z.object({
   results: z.array(SyncResult),
   /** How many of the student's notifications are unread. */
   unread: z.int().optional(),
+  /** By item id, if the request had a `restoreId`. */
+  receipts: z.record(z.string(), Receipt).optional(),
+  /** Set when it is not the request's. No entry was applied: the device's receipts come first. */
+  restoreId: RestoreId.optional(),
 })
 export type SyncReply = z.infer<typeof SyncReply>

@@ -6,12 +6,13 @@ import { startTestServer } from '../testing/testServer'
 // Who may call what is written out here, not read from the routes, so that a slip in either shows.
 // A new route that is in none of these lists is held to be for staff only.
 const PUBLIC =
-  /^(GET \/(health|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify))$/
+  /^(POST \/restores\/receipts|GET \/(health|restores|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify))$/
 const ADMINS_ONLY =
   /\/backups|\/roster\/|sign-in-codes|^(POST|PATCH|DELETE) \/(schools|users|groups|network|terms)/
 const STUDENTS_ONLY =
-  /^(GET \/home(\/done)?|POST \/(sync|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
+  /^(GET \/home(\/done)?|POST \/(sync|recovered-work|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [
+  /^GET \/recovered-work/,
   /\/auth\/|\/reports|\/media\/|\/analytics\/:scope/,
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,
   /^PATCH \/attempts\/:id$/,

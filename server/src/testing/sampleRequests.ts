@@ -132,6 +132,11 @@ export async function sampleRequests<Person extends Member>(
         { kind: 'attempt.submit', body: { testId, answers } },
       ].map((entry) => ({ id: randomUUID(), ...entry })),
     },
+    'POST /restores/receipts': { deviceId: 'phone', works: [{ receipt: 'none', wordings: [] }] },
+    'POST /recovered-work': {
+      ...{ deviceId: 'phone', itemType: 'test', itemId: randomUUID(), title: 'Lost' },
+      ...{ refused: true, answers, wordings: [] },
+    },
     'POST /reports': groupView,
     'POST /live-sessions': liveClass,
     'POST /live-sessions/:id/clips': 'A clip',

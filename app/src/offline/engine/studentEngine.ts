@@ -15,7 +15,7 @@ import type { Clock } from '../clock'
 import { deviceStorage } from '../downloads/device'
 import { Downloader } from '../downloads/downloader'
 import type { Connection } from '../downloads/status'
-import type { Schedule, WorkServer } from '../ports'
+import type { RecoveryServer, Schedule, WorkServer } from '../ports'
 import { StudentWork } from '../studentWork'
 import { readDeviceId } from './deviceId'
 import { outdatedAttempts, outdatedTestDownloads } from './staleTests'
@@ -37,7 +37,7 @@ export class StudentEngine {
   readonly downloader: Downloader
   /** Rejects if the student's records cannot be read. */
   readonly loaded: Promise<unknown>
-  private readonly server: WorkServer
+  private readonly server: WorkServer & RecoveryServer
   private readonly stops: (() => void)[]
   private following: Promise<unknown> = Promise.resolve()
   private stopped = false
@@ -52,6 +52,7 @@ export class StudentEngine {
       accountId: key,
       storage: keyValues,
       server: this.server,
+      onReturned: () => void queries.invalidateQueries(),
       clock,
       exclusive: otherTabs.exclusive,
       schedule,

@@ -5,7 +5,7 @@ import { createWorkServer } from '../../api/sync'
 import { SERVER_URL, type StandIn } from '../../testing/standIn'
 import { Clock } from '../clock'
 import { inOrder } from '../queue'
-import type { KeyValueStorage, WorkServer } from '../ports'
+import type { KeyValueStorage } from '../ports'
 import { StudentWork } from '../studentWork'
 import { MemoryStorage } from './memoryStorage'
 
@@ -121,22 +121,17 @@ export class Phone {
     return { getAllKeys, multiGet, multiSet: write(multiSet), multiRemove: write(multiRemove) }
   }
 
-  private overNetwork(server: WorkServer, life: { alive: boolean }): WorkServer {
-    const carry = <Argument, Reply>(call: (argument: Argument) => Promise<Reply>) => {
-      return async (argument: Argument) => {
+  private overNetwork<Server extends object>(server: Server, life: { alive: boolean }): Server {
+    const carry = (call: (...given: unknown[]) => Promise<unknown>) => {
+      return async (...given: unknown[]) => {
         const fate = life.alive ? this.fate() : 'requestLost'
         if (fate === 'requestLost') throw new Error('The request was lost.')
-        const reply = await call(argument)
+        const reply = await call(...given)
         if (fate === 'replyLost') throw new Error('The reply was lost.')
         return reply
       }
     }
-    return {
-      sync: carry(server.sync),
-      startAttempt: carry(server.startAttempt),
-      fetchTest: carry(server.fetchTest),
-      fetchAttempt: carry(server.fetchAttempt),
-      fetchProgress: carry(server.fetchProgress),
-    }
+    const calls = Object.entries(server).map(([name, call]) => [name, carry(call)])
+    return Object.fromEntries(calls) as Server
   }
 }

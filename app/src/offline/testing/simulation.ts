@@ -16,6 +16,7 @@ import { downloadTest } from './downloadTest'
 import { EditedClass } from './editedClass'
 import { MeddlingTeacher } from './meddlingTeacher'
 import { DAY, Killed, MINUTE, Phone, type Fate } from './phone'
+import { RestoringOperator } from './restoringOperator'
 
 const DEVICES = 25
 /** Five students have a second device, on which they only follow classes. */
@@ -208,6 +209,7 @@ export async function simulateMonth(seed: number) {
   const month = await publishMonth(server)
   const teacher = new MeddlingTeacher(server, roll)
   const edited = await new EditedClass(server, dice(-seed)).publish()
+  const operator = new RestoringOperator(server, dice(seed + 1e6), DAYS)
   const learners: Learner[] = []
   let shown: Test[] = []
   for (let index = 0; index < DEVICES; index++) {
@@ -234,13 +236,15 @@ export async function simulateMonth(seed: number) {
 
   for (let day = 0; day < DAYS; day++) {
     const midnight = server.clock.now() + DAY
+    await operator.morning(day)
     for (const learner of learners) {
       if (roll.next() > 0.3) continue
       await persist(learner.phone, edited.chooseAnswer(learner.phone))
       await study(learner, month, shown, roll, () => server.clock.advance(2 * MINUTE), teacher)
     }
-    await edited.edit()
+    if (!operator.willUndo(day)) await edited.edit()
     await teacher.decide(roll.pick(month.tests))
+    await operator.night(day)
     server.clock.set(midnight)
     await server.app.jobs.runDue()
   }
@@ -257,6 +261,7 @@ export async function simulateMonth(seed: number) {
     expectNothingMissingOnScreen(learner, month)
   }
   await edited.expectTeacherSeesWhatWasGiven()
+  await operator.expectOrphansKept()
   await teacher.relent(month.tests)
   await expectServerHasItOnce(server, learners, month)
 }

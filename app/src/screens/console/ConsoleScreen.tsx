@@ -17,6 +17,7 @@ import {
 import type { TabProps } from '../../navigation/types'
 import { saveFile } from '../../platform/saveFile'
 import { useAccount, useApi } from '../../stores/session'
+import { BackupRow } from './BackupRow'
 import { GroupSheet, SchoolSheet, UserSheet } from './forms'
 import { useSchools } from './hooks'
 import { NetworkRow } from './NetworkRow'
@@ -88,6 +89,7 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
       <>
         {schools.query.data && (schools.query.data.length === 0 ? start : transfers)}
         <NetworkRow />
+        <BackupRow />
         <Segments label={t('Roster')} options={kindOptions()} value={kind} onChange={setKind} />
       </>
     ),

@@ -21,6 +21,7 @@ import { WeakestTopics } from '../analytics/WeakestTopics'
 import { TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 import { UpcomingSessions } from '../live/UpcomingSessions'
+import { RecoveredWorkRow } from '../recovery/RecoveredWorkRow'
 import { NeedsReview } from '../review/NeedsReview'
 import { LIST_WORDS, listTitle } from './listWords'
 import { OwnItemRow } from './OwnItemRow'
@@ -67,6 +68,7 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
             </Inline>
           </FocusCard>
           <UnsavedWork />
+          <RecoveredWorkRow />
           <NeedsReview />
           <UpcomingSessions
             rows={2}

@@ -29,6 +29,7 @@ import { useApi } from '../../stores/session'
 import type { Tone } from '../../theme'
 import { DownloadsSection } from '../downloads/DownloadsSection'
 import { ITEM_ICONS, useOpenItem } from '../home/ItemRow'
+import { RecoveredWorkRow } from '../recovery/RecoveredWorkRow'
 import { lastSentAt, workLines, type Whereabouts, type WorkLine } from './workList'
 
 /** All unsent work is always listed. Of the rest, this many show until more are asked for. */
@@ -100,6 +101,7 @@ export function OfflineScreen() {
           <Button variant="link" label={t('Show earlier work')} onPress={() => setShowAll(true)} />
         )}
       </Stack>
+      <RecoveredWorkRow />
       <DownloadsSection />
     </Page>
   )

@@ -49,7 +49,8 @@ async function setUp(given = {}) {
   async function after(ms) {
     server.clock.advance(ms)
     await server.app.jobs.runDue()
-    return network.admin.get('/backups')
+    const { lastGood, warnings } = await network.admin.get('/backups')
+    return { lastGood, warnings }
   }
   return { ...server, network, backupDir, storage, video, room, night, dated, shared, after }
 }

@@ -2,6 +2,7 @@ import { pipeline, type Readable } from 'node:stream'
 import { isDeepStrictEqual } from 'node:util'
 import { createGunzip } from 'node:zlib'
 import { sql } from 'kysely'
+import { noteRestore } from '../../features/recovery/restores'
 import { dropTables, insertRows, loadAtomically, type Values } from '../../platform/db/bulk'
 import type { Database, Queries } from '../../platform/db/database'
 import { migrate } from '../../platform/db/migrate'
@@ -60,7 +61,12 @@ async function copyFiles(source: Source, storage: Storage) {
   }
 }
 
-async function loadTables(source: Source, database: Database, tables: TableShape[]) {
+async function loadTables(
+  source: Source,
+  database: Database,
+  tables: TableShape[],
+  finish?: (queries: Queries) => Promise<void>,
+) {
   await loadAtomically(database, tables, async (queries) => {
     await assertNoNetwork(queries)
     for (const [index, table] of tables.entries()) {
@@ -70,6 +76,7 @@ async function loadTables(source: Source, database: Database, tables: TableShape
       if (rows !== source.contents.tables[index]?.rows)
         throw damaged(`${table.name} has ${rows} rows`)
     }
+    await finish?.(queries)
   })
 }
 
@@ -104,8 +111,13 @@ export async function restoreBackup(settings: Settings, folder: string) {
       await dropTables(database, await tablesAt(version), assertNoNetwork)
     }
     await migrate(database, contents.database)
-    await loadTables(source, database, tables)
+    const note = (queries: Queries) =>
+      noteRestore(queries, Date.parse(contents.createdAt), Date.now())
+    // The first release's tables have no place for the note until they are upgraded.
+    const hasPlace = tables.some(({ name }) => name === 'restores')
+    await loadTables(source, database, tables, hasPlace ? note : undefined)
     await migrate(database)
+    if (!hasPlace) await note(database.queries)
   } finally {
     await database.close()
   }

@@ -53,6 +53,17 @@ export async function backup(given: string) {
   console.log(`The backup is whole.\n${describe(contents)}`)
 }
 
+function afterRestoring({ createdAt, tables }: Contents) {
+  const devices = tables.find(({ name }) => name === 'devices')?.rows ?? 0
+  return `
+Students' work since ${createdAt} comes back by itself, as each device next connects.
+  The backup knows of students on devices: ${devices.toLocaleString('en')}. Devices keep their work for 60 days.
+  The Console, under Backups, counts what has come back, and from how many devices.
+  Work on a class or test that the backup lacks is kept for staff, under Recovered work.
+What staff changed since then cannot come back: people, groups, classes, tests, uploads, dates
+  and marks. Deactivate again anyone who has left. Whoever signed in since must sign in again.`
+}
+
 export async function restore(given: string, { check }: { check?: boolean }) {
   const [settings, folder] = [loadSettings(), resolve(given)]
   if (check) {
@@ -64,6 +75,7 @@ export async function restore(given: string, { check }: { check?: boolean }) {
   console.log(`Restoring ${folder}\n${placesOf(settings)}`)
   const contents = await restoreBackup(settings, folder).catch(failed('The restore did not finish'))
   console.log(`Restored. Next, run "hybrid-school serve".\n${describe(contents)}`)
+  console.log(afterRestoring(contents))
 }
 
 /** Only the setting goes to standard output, so that it can be added to `.env` as it is. */

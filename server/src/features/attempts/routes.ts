@@ -5,11 +5,14 @@ import {
   AttemptStart,
   IdParams,
   pageOf,
+  ReceiptQuery,
+  StartedAttempt,
   Submission,
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, STUDENTS, type Routes } from '../../platform/http/routes'
 import { isStaff } from '../policy/people'
+import { issueReceipts } from '../recovery/receipts'
 import { decide } from './decisions'
 import { extensionRoutes } from './extensionRoutes'
 import { listAttempts } from './list'
@@ -47,9 +50,15 @@ export const attemptRoutes: Routes = async (app) => {
 
   app.post(
     '/attempts',
-    { config: { access: STUDENTS }, schema: { body: AttemptStart, response } },
-    async ({ scope, body }) =>
-      presentAttempt(scope, await scope.write((scope) => startAttempt(scope, body))),
+    {
+      config: { access: STUDENTS },
+      schema: { body: AttemptStart, querystring: ReceiptQuery, response: { 200: StartedAttempt } },
+    },
+    async ({ scope, body, query }) => {
+      const started = await scope.write((scope) => startAttempt(scope, body))
+      const receipts = await issueReceipts(scope, app.signer, query.receipt ? [body.testId] : [])
+      return { ...(await presentAttempt(scope, started)), receipt: receipts[body.testId] }
+    },
   )
 
   app.patch(

@@ -1,4 +1,4 @@
-import type { BackupWarning } from '@hybrid-school/core'
+import type { BackupWarning, ItemType, RecoveredWork, ReturnOutcome } from '@hybrid-school/core'
 import type { Flag, Json } from '../../platform/db/columns'
 
 /** The last good backup, or the failure of one since. */
@@ -18,9 +18,41 @@ export interface RestoreRow {
   restoredAt: number
 }
 
+/** The newest receipt of an era that a device has returned for an item. */
+export interface ReturnedRow {
+  networkId: string
+  studentId: string
+  itemId: string
+  era: string
+  deviceId: string
+  /** When the receipt was given. */
+  receivedAt: number
+  restoreId: string
+  outcome: ReturnOutcome
+}
+
+/** Work that came back with no place to go. Names are copied, as the backup may lack their owners. */
+export interface RecoveredRow {
+  id: string
+  networkId: string
+  studentId: string
+  studentName: string
+  itemId: string
+  itemType: ItemType
+  title: string
+  attemptNumber: number
+  signed: Flag
+  keptAt: number
+  finishedAt: number | null
+  percent: number | null
+  answers: Json<(RecoveredWork['answers'][number] & { deviceId: string })[]>
+}
+
 declare module '../../platform/db/tables' {
   interface Tables {
     backupRuns: BackupRunRow
     restores: RestoreRow
+    returnedWork: ReturnedRow
+    recoveredWork: RecoveredRow
   }
 }

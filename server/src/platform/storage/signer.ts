@@ -1,4 +1,11 @@
-import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto'
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  randomBytes,
+  timingSafeEqual,
+} from 'node:crypto'
+import { deflateRawSync, inflateRawSync } from 'node:zlib'
 import { phrase } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { ApiError } from '../http/apiError'
@@ -6,13 +13,19 @@ import type { Services } from '../services'
 
 const SECRET_ID = 'links'
 
+const CIPHER = 'aes-256-gcm'
+const NONCE_BYTES = 12
+const TAG_BYTES = 16
+/** Each save is sealed, so this is set for speed and little memory. */
+const PACKING = { level: 1, windowBits: 12, memLevel: 5 }
+
 declare module 'fastify' {
   interface FastifyInstance {
     signer: Signer
   }
 }
 
-/** Signs links for players and viewers that cannot send a Bearer header. */
+/** Signs links for players and viewers that cannot send a Bearer header, and seals receipts. */
 export class Signer {
   private secret = randomBytes(32).toString('base64url')
 
@@ -50,6 +63,33 @@ export class Signer {
       )
     }
     return userId
+  }
+
+  /** A value for a device to keep, which it can neither read nor change. Backups hold the key. */
+  seal(purpose: string, value: unknown) {
+    const nonce = randomBytes(NONCE_BYTES)
+    const cipher = createCipheriv(CIPHER, this.keyFor(purpose), nonce)
+    const sealed = cipher.update(deflateRawSync(JSON.stringify(value), PACKING))
+    return Buffer.concat([nonce, sealed, cipher.final(), cipher.getAuthTag()]).toString('base64url')
+  }
+
+  /** Undefined unless this server sealed it, for this purpose. */
+  unseal(purpose: string, text: string): unknown {
+    const bytes = Buffer.from(text, 'base64url')
+    try {
+      const nonce = bytes.subarray(0, NONCE_BYTES)
+      const options = { authTagLength: TAG_BYTES }
+      const cipher = createDecipheriv(CIPHER, this.keyFor(purpose), nonce, options)
+      cipher.setAuthTag(bytes.subarray(-TAG_BYTES))
+      const packed = [cipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), cipher.final()]
+      return JSON.parse(inflateRawSync(Buffer.concat(packed)).toString())
+    } catch {
+      return undefined
+    }
+  }
+
+  private keyFor(purpose: string) {
+    return createHmac('sha256', this.secret).update(`key for ${purpose}`).digest()
   }
 
   private signatureOf(resource: string, userId: string, expiresAt: string) {

@@ -1,0 +1,167 @@
+import {
+  DAY_MS,
+  MAX_RETURNED_AT_ONCE,
+  t,
+  wordingOf,
+  type ErrorCode,
+  type ReturnedWork,
+  type SyncEntry,
+  type SyncResult,
+} from '@hybrid-school/core'
+import pLimit from 'p-limit'
+import type { KeptWork } from './keptWork'
+import type { RecoveryServer, WorkServer } from './ports'
+import { MAX_BATCH_BYTES } from './queue'
+import type { WorkRecords } from './records'
+
+/** What a restored server may say of work on an item that it no longer has as the student saw it. */
+const PERHAPS_ORPHANED: ErrorCode[] = ['not_found', 'forbidden', 'closed', 'invalid_request']
+
+/** After a restore, a student may go on with a copy of a class that is newer than the server's. */
+const DOUBT_COPIES_MS = 7 * DAY_MS
+
+/**
+ * Stands between one account and the server, so that a restore from a backup loses nothing. It keeps
+ * the receipts that come with each reply. When the server has gone back, it returns them before
+ * anything newer is sent, and before anything older is believed.
+ */
+export class RestoreWatch {
+  /** The server, to be used in place of the one that was given. */
+  readonly server: WorkServer
+  private readonly inTurn = pLimit(1)
+  private readonly worded = new WeakSet<object>()
+
+  constructor(
+    private readonly direct: WorkServer & RecoveryServer,
+    private readonly kept: KeptWork,
+    private readonly records: () => WorkRecords,
+    private readonly onReturned?: () => void,
+  ) {
+    this.server = {
+      ...direct,
+      sync: (entries) => this.sync(entries),
+      startAttempt: async (testId, ...rest) => {
+        if (await kept.receiptFor(testId)) await this.returnWork()
+        const { receipt, ...attempt } = await direct.startAttempt(testId, ...rest)
+        if (receipt) await kept.keepReceipts({ [testId]: receipt })
+        return attempt
+      },
+      fetchAttempt: (testId) => this.fetchWork(testId, 'attempt', direct.fetchAttempt),
+      fetchProgress: (classId) => this.fetchWork(classId, 'progress', direct.fetchProgress),
+    }
+  }
+
+  /** For a device with nothing to send, which no reply would tell. */
+  async look(): Promise<void> {
+    if ((await this.kept.itemsWithReceipts()).length > 0) await this.returnWork()
+  }
+
+  /** Does nothing unless the server has gone back. It is safe to stop at any step and start again. */
+  private returnWork(): Promise<void> {
+    return this.inTurn(async () => {
+      const { restoreId, since } = await this.direct.fetchRestores()
+      if (restoreId === (await this.kept.lastRestore()).id) return
+      for await (const works of this.batchesSince(since ? Date.parse(since) : Infinity)) {
+        await this.direct.returnWork(works)
+      }
+      await this.kept.noteRestore(restoreId)
+      this.onReturned?.()
+    })
+  }
+
+  private async *batchesSince(since: number) {
+    let [batch, size]: [ReturnedWork['works'], number] = [[], 0]
+    for (const itemId of await this.kept.itemsWithReceipts()) {
+      const kept = await this.kept.receiptFor(itemId)
+      if (!kept || kept.at < since) continue
+      const work = { receipt: kept.receipt, wordings: await this.kept.wordingsOf(itemId) }
+      const { length } = JSON.stringify(work)
+      if (batch.length === MAX_RETURNED_AT_ONCE || (size > 0 && size + length > MAX_BATCH_BYTES)) {
+        yield batch
+        ;[batch, size] = [[], 0]
+      }
+      batch.push(work)
+      size += length
+    }
+    if (batch.length > 0) yield batch
+  }
+
+  /** What differs from the acknowledged work may be the backup's older copy of it. */
+  private async fetchWork<Work>(
+    itemId: string,
+    field: 'attempt' | 'progress',
+    fetch: (itemId: string) => Promise<Work>,
+  ): Promise<Work> {
+    const before = await this.kept.lastRestore()
+    const work = await fetch(itemId)
+    const known = this.records().acknowledged[itemId]?.[field]
+    if (JSON.stringify(work) === JSON.stringify(known ?? null)) return work
+    if (await this.kept.receiptFor(itemId)) await this.returnWork()
+    return before === (await this.kept.lastRestore()) ? work : fetch(itemId)
+  }
+
+  private async sync(entries: SyncEntry[]): ReturnType<WorkServer['sync']> {
+    await this.keepTestWordings()
+    let reply = await this.send(entries)
+    if ('results' in reply && reply.restoreId !== undefined) {
+      await this.returnWork()
+      reply = await this.send(entries)
+    }
+    if (!('results' in reply)) return reply
+    // Before the sender hears, so that work leaves the queue only once its receipt is stored.
+    await this.kept.keepReceipts(reply.receipts ?? {})
+    if (!(await this.kept.lastRestore()).id) return reply
+    const results: SyncResult[] = []
+    for (const result of reply.results) results.push(await this.ifOrphaned(result))
+    return { ...reply, results }
+  }
+
+  private async send(entries: SyncEntry[]) {
+    const { id, noticedAt } = await this.kept.lastRestore()
+    const checked: SyncEntry[] = []
+    for (const entry of entries) checked.push(await this.withoutLostWordings(entry, noticedAt))
+    return this.direct.sync(checked, id)
+  }
+
+  /** An answer to a wording that the restore lost would be read against another, so it is kept aside. */
+  private async withoutLostWordings(entry: SyncEntry, noticedAt: number): Promise<SyncEntry> {
+    if (entry.kind !== 'progress') return entry
+    const { answers = [] } = entry.body
+    const inDoubt = ({ answeredAt = '' }) => Date.parse(answeredAt) < noticedAt + DOUBT_COPIES_MS
+    const kept = answers.some(inDoubt) && (await this.offer(entry.id, false))
+    if (!kept) return entry
+    const placed = answers.filter(({ questionId }) => !kept.includes(questionId))
+    return { ...entry, body: { ...entry.body, answers: placed } }
+  }
+
+  /** The entry stays under "Not sent" all the same, so that it can count if its item comes back. */
+  private async ifOrphaned(result: SyncResult): Promise<SyncResult> {
+    const { id, error } = result
+    if (!error || !PERHAPS_ORPHANED.includes(error.code)) return result
+    if (!(await this.offer(id, true))) return result
+    const message = t(
+      'The school’s server lost this when it was restored from a backup. Your answers are safe: your teacher can read them.',
+    )
+    return { ...result, error: { ...error, message } }
+  }
+
+  private async offer(entryId: string, refused: boolean) {
+    const { item, entry } = this.records().queue[entryId] ?? {}
+    if (!item || !entry || !('answers' in entry.body)) return null
+    const answers = entry.body.answers ?? []
+    const wordings = await this.kept.wordingsOf(item.itemId)
+    return this.direct.offerWork({ ...entry.body, ...item, answers, wordings, refused })
+  }
+
+  /** A sitting holds its test until the server has acknowledged the submission. */
+  private async keepTestWordings() {
+    for (const { test } of Object.values(this.records().sitting)) {
+      if (this.worded.has(test)) continue
+      await this.kept.keepWordings(
+        test.id,
+        test.questions.map((question) => wordingOf(question)),
+      )
+      this.worded.add(test)
+    }
+  }
+}
