@@ -49,6 +49,7 @@ const config: ExpoConfig = {
   plugins: [
     // First, since the first plugin has the last word.
     './plugins/withPrivateIos',
+    'expo-background-task',
     'expo-font',
     'expo-video',
     // Android 12 copies an app to a new phone despite `allowBackup`. These rules leave our data out.

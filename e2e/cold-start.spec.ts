@@ -19,7 +19,6 @@ test('the app starts with the server stopped, and an essay can be written in it'
   const exam = await school.publishTest({ questions: [essay('Why is 2/4 equal to 1/2?')] })
   let page = await device.open()
   await signIn(page, server, school.student)
-  await page.getByRole('button', { name: `Download ${exam.title}` }).click()
   await expect(page.getByText('Downloaded', { exact: true })).toBeVisible()
   await waitUntilStored(page)
   await device.close()
@@ -63,7 +62,6 @@ test('Home says "Ready for offline" only once the app is stored, which outlasts 
     return route.abort()
   })
   await signIn(page, server, school.student)
-  await page.getByRole('button', { name: 'Download all' }).click()
   await expect(page.getByText('Almost ready. Stay connected')).toBeVisible()
   await expect.poll(() => lost).toBeGreaterThan(0)
 

@@ -4,7 +4,7 @@ import { fileBlock, upload } from '../server/src/testing/media'
 import { essay, expect, LAPTOP, takeTest, test, textBlock } from './support'
 import { scheduleLiveClass } from './support/live'
 import { chooseFile, field } from './support/staff'
-import { press, submitTest } from './support/student'
+import { downloadOnlyWhenAsked, press, submitTest } from './support/student'
 
 const SCRIPT = '<img src=x onerror=window.ran=1><script>window.ran=1</script>'
 // A file name cannot hold a slash.
@@ -149,6 +149,7 @@ test('an uploaded HTML or SVG file is saved, and never runs as our page', async 
   pageFor,
 }) => {
   const page = await pageFor(school.student)
+  await downloadOnlyWhenAsked(page)
   async function expectSaved(filename: string, opening: () => Promise<unknown>) {
     const downloading = page.waitForEvent('download')
     await opening()

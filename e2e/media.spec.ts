@@ -3,7 +3,7 @@ import { NOT_A_VIDEO, PIECE_BYTES, t } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { fileBlock, makeVideo, noise, upload, videoBlock } from '../server/src/testing/media'
 import { expect, expectAccessible, test } from './support'
-import { press } from './support/student'
+import { downloadOnlyWhenAsked, press } from './support/student'
 
 const AS_ZIP = { filename: 'pictures.zip', filetype: 'application/zip' }
 
@@ -44,8 +44,9 @@ test('a download survives a drop and a reload, and Update fetches only what is n
     fileBlock(await upload(server.url, school.teacher, bytes, AS_ZIP))
   const content = noise(10 * PIECE_BYTES)
   const first = await add(content)
-  const lesson = await school.publishClass({ blocks: [first] })
   const page = await pageFor(school.student, ROUTABLE)
+  await downloadOnlyWhenAsked(page)
+  const lesson = await school.publishClass({ blocks: [first] })
   const asked: { url: string; start: number }[] = []
   let cut = true
   await page.route('**/media/*', (route) => {
@@ -91,8 +92,9 @@ test('a streamed video asks for a new link when its own has expired', async ({
   pageFor,
 }) => {
   const blocks = [videoBlock(await upload(server.url, school.teacher, await makeVideo()))]
-  await school.publishClass({ blocks })
   const page = await pageFor(school.student, ROUTABLE)
+  await downloadOnlyWhenAsked(page)
+  await school.publishClass({ blocks })
   let expired: string | undefined
   await page.route(/version=(small|original)/, (route) => {
     expired ??= route.request().url()

@@ -25,7 +25,6 @@ const videoSeconds = (page: Page) =>
   page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)
 
 async function getReady(page: Page) {
-  await page.getByRole('button', { name: /^Download all/ }).click()
   await expect(page.getByRole('status').getByText('Ready for offline')).toBeVisible()
 }
 

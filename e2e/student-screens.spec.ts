@@ -144,7 +144,6 @@ test('every screen of a student is accessible, quiet and fits a small phone', as
   })
 
   await test.step('a class, offline', async () => {
-    await openItem(page, 'Download all')
     await expect(page.getByRole('status').getByText('Ready for offline')).toBeVisible()
     await openTab(page, 'Profile')
     await see(/^Ready$/)

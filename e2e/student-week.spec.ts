@@ -23,7 +23,6 @@ test('a week away: the browser is killed, the teacher changes things, and all ar
   let page = await device.open()
   await test.step('at school', async () => {
     await signIn(page, server, student)
-    await press(page, 'Download all')
     await expect(page.getByText('Ready for offline')).toBeVisible()
   })
 

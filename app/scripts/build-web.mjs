@@ -53,7 +53,7 @@ const { warnings } = await generateSW({
   navigateFallback: '/index.html',
   // Anything else, the whole API included, goes to the network untouched.
   navigateFallbackAllowlist: [/^\/(app(\/.*)?)?(\?.*)?$/],
-  importScripts: ['/sw-update.js', '/sw-notices.js'],
+  importScripts: ['/sw-update.js', '/sw-notices.js', '/sw-send.js'],
   clientsClaim: true,
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,

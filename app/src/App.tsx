@@ -5,21 +5,21 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
-import { useStore } from 'zustand'
 import { AccountProviders } from './AccountProviders'
 import { checkConnection, useOnline, watchServer } from './api/connectivity'
 import { createQueryClient } from './api/queryCache'
 import { CrashGuard } from './components/CrashGuard'
 import { PromptHost } from './components/ui/PromptHost'
 import { watchReducedMotion } from './components/ui/reducedMotion'
-import { RoleNavigator } from './navigation/RoleNavigator'
+import { keepScreens, RoleNavigator } from './navigation/RoleNavigator'
+import { AwakeWhileDownloading } from './offline/AwakeWhileDownloading'
 import { deviceEngine } from './offline/engine/deviceEngine'
 import { browser } from './platform/browser'
-import { KeepAwake } from './platform/KeepAwake'
 import { Entrance } from './screens/auth/Entrance'
 import { RequiredPin } from './screens/auth/NewPin'
 import { SignInNotice } from './screens/auth/SignInAgain'
-import { followOtherTabs, loadDevice, useDevice } from './stores/accounts'
+import { followOtherTabs, loadDevice, lockAccount, useDevice } from './stores/accounts'
+import { watchAbsence } from './stores/autoLock'
 import { withdrawOthersNotices } from './stores/notices'
 import { fontFiles } from './theme/fontFiles'
 
@@ -28,7 +28,6 @@ void SplashScreen.preventAutoHideAsync()
 export function App() {
   const ready = useStartUp()
   const online = useOnline()
-  const downloading = useStore(deviceEngine.status, (status) => status.downloading)
 
   useEffect(() => (ready ? deviceEngine.hold() : undefined), [ready])
 
@@ -42,9 +41,14 @@ export function App() {
       <StatusBar style="dark" />
       <CrashGuard>{ready && <OpenAccountOrEntrance />}</CrashGuard>
       <PromptHost />
-      {downloading && <KeepAwake />}
+      <AwakeWhileDownloading />
     </SafeAreaProvider>
   )
+}
+
+function lockInPlace(accountKey: string) {
+  keepScreens(accountKey)
+  lockAccount().catch(console.warn)
 }
 
 /** Nothing here waits for the server, so the app starts as fast offline as online. */
@@ -61,7 +65,7 @@ function useStartUp() {
       focusManager.setFocused(state === 'active')
       if (state === 'active') checkConnection()
     })
-    const stops = [followOtherTabs(), watchReducedMotion(), () => appState.remove()]
+    const stops = [followOtherTabs(), watchReducedMotion(), watchAbsence(lockInPlace), () => appState.remove()]
     return () => stops.forEach((stop) => stop())
   }, [])
   return ready

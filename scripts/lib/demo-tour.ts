@@ -134,7 +134,7 @@ export function studentStops(ids: DemoIds) {
     ownResults: asStudent('results', 'Average score per topic'),
     ownTopic: asStudent(`results/${own}/topic?topic=Fractions`, 'Fractions'),
     ownReport: asStudent(`report/${own}`, 'Amara Okafor'),
-    classPlayer: asStudent(`play/${ids.lesson}`, 'Downloaded', /^Download/),
+    classPlayer: asStudent(`play/${ids.lesson}`, 'Downloaded'),
     testIntro: asStudent(`take/${ids.openTest}`, 'Start test'),
     testRunner: asStudent(`take/${ids.openTest}`, 'Question 3', 'Start test', 'All questions'),
     testResult: asStudent(`take/${ids.gradedTest}`, /^Score /),

@@ -9,11 +9,21 @@ let watching = false
 /** Whether the device is on mobile data. NetInfo allows us only the one subscription below. */
 export const useMobileData = create(() => false)
 
+// NetInfo's own verdict is about the internet: iOS would probe a Google host, and Android reports
+// the system's, which is "no" on a school's closed Wi-Fi. Configuring drops earlier subscriptions.
+const configureNetInfo = () => NetInfo.configure({ reachabilityShouldRun: () => false })
+
+/** For a short turn in the background, where the requests themselves find out if the server is there. */
+export async function readNetwork() {
+  if (!watching) configureNetInfo()
+  const { type, isConnected } = await NetInfo.refresh()
+  useMobileData.setState(type === 'cellular', true)
+  onlineManager.setOnline(!!isConnected)
+}
+
 /** "Online" means that this server answered, not that the device has a network. */
 export function watchServer(serverUrl: string) {
-  // NetInfo's own verdict is about the internet: iOS would probe a Google host, and Android reports
-  // the system's, which is "no" on a school's closed Wi-Fi. Configuring drops earlier subscriptions.
-  NetInfo.configure({ reachabilityShouldRun: () => false })
+  configureNetInfo()
   watching = true
   onlineManager.setEventListener((setOnline) => {
     let stopProbing: (() => void) | undefined

@@ -3,9 +3,10 @@ import {
   createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useContext, useMemo, type ReactNode } from 'react'
+import { useContext, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
 import { ChromeContext } from '../components/ui'
 import { useReducedMotion } from '../components/ui/reducedMotion'
@@ -25,9 +26,18 @@ const documentTitle = { formatter: browserTitle }
 
 export const navigationRef = createNavigationContainerRef<StackParamList>()
 
+const keptScreens = new Map<string, NavigationState | undefined>()
+
+/** The account opens on the screens that it has now, such as a test, when it is next unlocked. */
+export function keepScreens(accountKey: string) {
+  if (navigationRef.isReady()) keptScreens.set(accountKey, navigationRef.getRootState())
+}
+
 /** The open account's tabs, under a stack of the screens that hide the tab bar. */
 export function RoleNavigator({ notice }: { notice: ReactNode }) {
-  const { membership, sampleData } = useAccount()
+  const { key, membership, sampleData } = useAccount()
+  const [initialState] = useState(() => keptScreens.get(key))
+  useEffect(() => void keptScreens.delete(key), [key])
   const routes = useMemo(() => routeTableOf(membership.role), [membership.role])
   const isStudent = membership.role === 'student'
   const wide = useWindowDimensions().width >= sizes.wideFrom && !isStudent
@@ -40,6 +50,7 @@ export function RoleNavigator({ notice }: { notice: ReactNode }) {
       <NavigationContainer
         ref={navigationRef}
         theme={theme}
+        initialState={initialState}
         linking={routes.linking}
         documentTitle={documentTitle}
         onStateChange={restoreFocus}

@@ -3,9 +3,11 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { atOffset, readBytesAt } from './fileBytes'
 import type { OpenMediaStore } from './mediaStore.types'
 
+const folderOf = (name: string) => new Directory(Paths.document, 'media', name)
+
 // Only names are ever recorded, since iOS moves the app's folder with each update.
-export const openMediaStore: OpenMediaStore = (accountKey) => {
-  const folder = new Directory(Paths.document, 'media', accountKey)
+export const openMediaStore: OpenMediaStore = (folderName) => {
+  const folder = folderOf(folderName)
   const fileOf = (name: string) => new File(folder, name)
 
   return {
@@ -26,6 +28,18 @@ export const openMediaStore: OpenMediaStore = (accountKey) => {
     async remove(name) {
       const file = fileOf(name)
       if (file.exists) file.delete()
+    },
+
+    async takeFrom(otherName) {
+      const other = folderOf(otherName)
+      if (!other.exists) return
+      folder.create({ intermediates: true, idempotent: true })
+      for (const { name, size } of other.list()) {
+        const here = fileOf(name)
+        if (here.exists && here.size >= (size ?? 0)) continue
+        new File(other, name).moveSync(here, { overwrite: true })
+      }
+      other.delete()
     },
 
     freeBytes: async () => Paths.availableDiskSpace,

@@ -4,7 +4,7 @@ export interface LentFile {
   release(): void
 }
 
-/** One account's downloaded files. Offsets are multiples of `PIECE_BYTES`. */
+/** A folder of downloaded files. Offsets are multiples of `PIECE_BYTES`. */
 export interface MediaStore {
   /** How many bytes each file holds, by name. */
   sizes(): Promise<Record<string, number>>
@@ -12,9 +12,11 @@ export interface MediaStore {
   write(name: string, offset: number, bytes: Uint8Array<ArrayBuffer>): Promise<void>
   readPiece(name: string, offset: number): Promise<Uint8Array<ArrayBuffer>>
   remove(name: string): Promise<void>
+  /** Moves another folder's files here. After a kill it goes on with those that are left. */
+  takeFrom(folderName: string): Promise<void>
   /** Null where the device will not say. */
   freeBytes(): Promise<number | null>
   lend(name: string, contentType: string): Promise<LentFile>
 }
 
-export type OpenMediaStore = (accountKey: string) => MediaStore
+export type OpenMediaStore = (folderName: string) => MediaStore

@@ -13,13 +13,30 @@ function inTurn(change: () => Promise<void>) {
   oneAtATime(change).catch(console.warn)
 }
 
+const DEVICE_PREFIX = 'device/'
+
 const prefixOf = (accountKey: string) => `${accountKey}/`
 
-/** On a shared phone, nothing stays shown or scheduled for anyone but the open account. */
+/** On a shared phone, nothing stays shown or scheduled for anyone but the open account, or the device. */
 export function withdrawOthersNotices(openKey: string | null) {
-  inTurn(() => notifier.withdraw((id) => openKey === null || !id.startsWith(prefixOf(openKey))))
+  const kept = [DEVICE_PREFIX, ...(openKey ? [prefixOf(openKey)] : [])]
+  inTurn(() => notifier.withdraw((id) => !kept.some((prefix) => id.startsWith(prefix))))
   inTurn(() => notifier.setBadge(0))
 }
+
+/** Notices for whoever holds the device. They name nobody. */
+export const deviceNotices = {
+  post: (notice: Notice, delayMs: number) =>
+    inTurn(async () => {
+      if ((await notifier.permission()) !== 'granted') return
+      await notifier.post({ ...notice, id: DEVICE_PREFIX + notice.id }, delayMs)
+    }),
+  withdraw: (noticeId: string) =>
+    inTurn(() => notifier.withdraw((id) => id === DEVICE_PREFIX + noticeId)),
+}
+
+/** Resolves once the system has all that was asked of it so far. */
+export const noticesSettled = () => oneAtATime(() => undefined)
 
 export type Notices = ReturnType<typeof noticesOf>
 

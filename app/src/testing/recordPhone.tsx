@@ -20,7 +20,6 @@ test('download, work offline, and save what the phone then holds', async () => {
   const server = await startStandIn({ inMemory: false, settings: { dataDir } })
   const { token } = people.phone
   const account = await renderApp({ token, ...apiCaller(server.app, token) })
-  await press(/^Download all/)
   await waitFor(() => expect(screen.getAllByText('Downloaded')).toHaveLength(3))
   await settle()
   await server.goOffline()

@@ -6,6 +6,9 @@ import { AccountProviders } from '../AccountProviders'
 import { App } from '../App'
 import { PromptHost } from '../components/ui/PromptHost'
 import { navigationRef } from '../navigation/RoleNavigator'
+import { AwakeWhileDownloading } from '../offline/AwakeWhileDownloading'
+import { deviceStorage } from '../offline/downloads/device'
+import { Shelf } from '../offline/downloads/shelf'
 import { deviceEngine } from '../offline/engine/deviceEngine'
 import { addAccount, useDevice } from '../stores/accounts'
 import { afterThisTest } from './cleanup'
@@ -20,6 +23,12 @@ interface User {
 export async function storeSignIn(user: User) {
   const identity: object = await user.get('/auth/me')
   return addAccount({ ...identity, serverUrl: SERVER_URL, sampleData: false } as never, user.token)
+}
+
+/** Signs in a student who has turned automatic downloads off. */
+export async function downloadOnlyWhenAsked(user: User) {
+  const { key } = await storeSignIn(user)
+  await new Shelf(deviceStorage(key)).change((index) => void (index.automatic = false))
 }
 
 /** Kills the app if it is running, and starts it from what the device has stored. */
@@ -51,6 +60,7 @@ export async function renderAs(user: User, element: ReactElement) {
     <AccountProviders account={account}>
       <NavigationContainer>{element}</NavigationContainer>
       <PromptHost />
+      <AwakeWhileDownloading />
       <View testID="session-ready" />
     </AccountProviders>,
   )

@@ -20,6 +20,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 )
+jest.mock('expo-background-task', () => require('./backgroundTasks').backgroundTaskStandIn)
+jest.mock('expo-task-manager', () => require('./backgroundTasks').taskManagerStandIn)
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomValues: (bytes: Uint8Array) => require('node:crypto').randomFillSync(bytes),
@@ -61,6 +63,9 @@ afterEach(async () => {
   await cleanupAsync()
   await cleanUpTest()
   await AsyncStorage.clear()
+  const { Directory, Paths } = require('expo-file-system')
+  const media = new Directory(Paths.document, 'media')
+  if (media.exists) media.delete()
   require('expo-secure-store').keychain.clear()
   const { useDevice } = require('../stores/accounts')
   useDevice.setState(useDevice.getInitialState())

@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 import { useDownloader, useDownloadStatus } from '../../offline/downloads/hooks'
 import { clearLeftovers } from '../../platform/leftovers'
-import { renderAs, SERVER_URL, startStandIn } from '../../testing'
+import { downloadOnlyWhenAsked, renderAs, SERVER_URL, startStandIn } from '../../testing'
 import { press } from '../../testing/user'
 import { Button } from '../ui'
 import { FileBlock } from './FileBlock'
@@ -81,6 +81,7 @@ async function setUp(kind: 'video' | 'file', filename = 'worksheet.pdf') {
   const [item] = (await server.student.get('/home')).todo
   const statusOf = async (uri: string) =>
     (await app.inject(uri.slice(SERVER_URL.length))).statusCode
+  await downloadOnlyWhenAsked(server.student)
   return { server, block, item, content, statusOf }
 }
 

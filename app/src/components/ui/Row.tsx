@@ -8,6 +8,8 @@ import { useRowRoom } from './useRowRoom'
 
 export interface RowProps {
   title: string
+  /** A word that places the row, shown above its title and read after it. */
+  eyebrow?: string
   detail?: string
   detailColor?: ColorName
   icon?: IconName
@@ -40,7 +42,14 @@ export function Row({
         </View>
       )}
       <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
+        <View style={styles.titles}>
+          <Text variant="strong">{title}</Text>
+          {!!props.eyebrow && (
+            <Text variant="label" color="accentText">
+              {props.eyebrow}
+            </Text>
+          )}
+        </View>
         {!!detail && (
           <Text variant={props.detailColor ? 'label' : 'caption'} color={props.detailColor}>
             {detail}
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  titles: { flexDirection: 'column-reverse' },
   words: { flex: 1, gap: 1 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: space.xs },
   wrapped: { alignItems: 'flex-start', gap: space.xs, marginTop: space.xs },

@@ -36,6 +36,7 @@ async function setUp({ pieces = 10, msPerRequest = 5000 } = {}) {
       sha256,
       now: () => (time += msPerRequest),
       schedule: () => () => {},
+      makeRoom: async () => false,
       onHeld: async ({ title }, isHeld) => void held.push([title, isHeld]),
     })
     afterThisTest(() => downloader.stop())
@@ -59,7 +60,7 @@ async function setUp({ pieces = 10, msPerRequest = 5000 } = {}) {
         ? meddler(request, forward)
         : forward(),
     )
-  const folder = new Directory(Paths.document, 'media', student.id)
+  const folder = new Directory(Paths.document, 'media', 'shared')
   const files = () => (folder.exists ? (folder.list() as File[]) : [])
   const holds = (...expected: Buffer[]) =>
     files().length === expected.length &&
@@ -311,3 +312,55 @@ test.each([null, '{"format":1,"val'])(
     expect(holds()).toBe(true)
   },
 )
+
+test('a kill at each step of a download leaves no false badge, and the next start finishes it', async () => {
+  const { launch, student, item, content, holds, held, meddle } = await setUp({ pieces: 2 })
+  let stepsLeft = Infinity
+  const step = () => {
+    if (stepsLeft-- <= 0) throw new Error('Killed')
+  }
+  for (const method of ['create', 'write', 'open', 'moveSync', 'delete']) {
+    const real = File.prototype[method]
+    jest.spyOn(File.prototype, method).mockImplementation(function (...args) {
+      step()
+      return real.apply(this, args)
+    })
+  }
+  meddle(async (_request, forward) => (step(), forward()))
+
+  let steps = 0
+  for (let killed = true; killed; steps++) {
+    await forgetDownloads(student.id)
+    held.length = 0
+    const dying = await launch('offline')
+    await dying.download([item])
+    stepsLeft = steps
+    dying.setConnection('wifi')
+    await dying.idle()
+    dying.stop()
+    killed = stepsLeft < 0
+    stepsLeft = Infinity
+
+    const phone = await launch('offline')
+    expect(phone.status().phase === 'downloaded' && !holds(content)).toBe(false)
+    phone.setConnection('wifi')
+    await phone.idle()
+    expect([steps, phone.status().phase, holds(content)]).toEqual([steps, 'downloaded', true])
+    expect(await phone.shelf.readContent(item.itemId, item.revision)).toBeDefined()
+    expect([steps, held.at(-1)]).toEqual([steps, [item.title, true]])
+  }
+  expect(steps).toBeGreaterThan(15)
+})
+
+test('a test that arrives during a long download goes first', async () => {
+  const { launch, atPiece, meddle, publishTest, teacher, group, listed, held } = await setUp()
+  const phone = await launch()
+  await publishTest(teacher, [group])
+  atPiece(2, async (_request, forward) => {
+    meddle()
+    await phone.download((await listed()).filter(({ itemType }) => itemType === 'test'))
+    return forward()
+  })
+  await phone.fetch()
+  expect(held.map(([title]) => title)).toEqual(['Fractions check', 'Adding fractions'])
+})

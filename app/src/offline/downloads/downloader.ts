@@ -17,11 +17,13 @@ import { mustWaitForWifi, type Conditions, type Connection } from './status'
 const FIRST_RETRY_MS = 2_000
 const LAST_RETRY_MS = 60_000
 const MAX_MISMATCHES = 3
+const LARGE_BYTES = 1024 * 1024
 
 const PROBLEMS = {
   write: phrase('This device is full. Free some space and try again.'),
   mismatch: phrase('A file did not arrive as it was sent. Try again, or on another Wi-Fi.'),
   timed: phrase('A timed test needs a connection to start, so it cannot be downloaded.'),
+  budget: phrase('Left out to save space. Retry to download it anyway.'),
   unknown: phrase('This could not be downloaded. Try again.'),
 }
 
@@ -30,12 +32,15 @@ type Activity = Pick<Conditions, 'connection' | 'activeId' | 'retrying'>
 const dueTime = ({ target }: Download) =>
   target.dueAt ? Date.parse(target.dueAt) : Number.MAX_SAFE_INTEGER
 
+/** A test or a text takes seconds, and must not miss a few minutes of Wi-Fi behind a video. */
+const isLarge = ({ target }: Download) => (target.mediaBytes ?? 0) > LARGE_BYTES
+
 /** No verdict on the item: the network, the server or the sign-in is at fault, and may recover. */
 const mayPass = (error: unknown) =>
   error instanceof ApiFailure &&
   (!isRefusal(error) || isRefusal(error, 'unauthenticated', 'no_membership', 'rate_limited'))
 
-/** Fetches one account's downloads, one at a time and earliest due first. */
+/** Fetches one account's downloads, one at a time: the small ones first, and earliest due first. */
 export class Downloader {
   readonly shelf: Shelf
   readonly activity = createStore<Activity>(() => ({
@@ -88,15 +93,35 @@ export class Downloader {
     this.advance()
   }
 
+  /** Turning it off also drops what was on its way unasked. */
+  async setAutomatic(automatic: boolean) {
+    await this.shelf.change((index) => void (index.automatic = automatic))
+    if (automatic) return
+    for (const { target, transfer } of Object.values(this.shelf.state.getState().downloads)) {
+      if (transfer?.automatic) await this.cancel(target.itemId)
+    }
+  }
+
+  /** Keeps an item from downloading by itself, until the student asks for it. */
+  decline(itemId: string) {
+    return this.shelf.change((index) => {
+      index.declined = [...index.declined.filter((id) => id !== itemId), itemId]
+    })
+  }
+
   /** Starts, resumes, retries or updates each of these. */
-  async download(targets: DownloadTarget[]) {
-    await this.shelf.change(({ downloads }) => {
+  async download(targets: DownloadTarget[], { automatic = false } = {}) {
+    await this.shelf.change((index) => {
+      const { downloads } = index
+      if (automatic && !index.automatic) return
       for (const target of targets) {
+        if (automatic && index.declined.includes(target.itemId)) continue
+        index.declined = index.declined.filter((id) => id !== target.itemId)
         const { copy, transfer } = downloads[target.itemId] ?? {}
         downloads[target.itemId] = {
           target: DownloadTarget.parse(target),
           copy,
-          transfer: { state: 'queued', media: transfer?.media },
+          transfer: { state: 'queued', media: transfer?.media, automatic },
         }
       }
     })
@@ -155,14 +180,16 @@ export class Downloader {
   /** Brings what is running into line with what should be. */
   private advance() {
     const allowed = this.allowed()
-    if (this.active) {
-      const { activeId } = this.activity.getState()
-      if (!allowed.some(({ target }) => target.itemId === activeId)) this.active.stop.abort()
-      return
-    }
     const [next] = allowed
       .filter(({ target }) => !this.deferred.has(target.itemId))
-      .sort((a, b) => dueTime(a) - dueTime(b))
+      .sort((a, b) => Number(isLarge(a)) - Number(isLarge(b)) || dueTime(a) - dueTime(b))
+    if (this.active) {
+      const { activeId } = this.activity.getState()
+      const current = allowed.find(({ target }) => target.itemId === activeId)
+      const givesWay = current && next && isLarge(current) && !isLarge(next)
+      if (!current || givesWay) this.active.stop.abort()
+      return
+    }
     if (next) this.begin(next.target)
     else if (allowed.length > 0 && !this.cancelRetry) this.retryLater()
   }
@@ -209,11 +236,10 @@ export class Downloader {
     if (manifest.revision !== item.revision) throw new FileMismatch()
 
     const media = HeldMedia.array().parse(manifest.media)
-    await this.editTransfer(itemId, { media }).catch(failedToWrite)
+    await this.claimFiles(itemId, media)
     this.advance()
     await this.fetchFiles(manifest, signal)
 
-    let held: DownloadTarget | undefined
     await this.shelf
       .change(async ({ downloads }) => {
         const download = downloads[itemId]
@@ -222,14 +248,31 @@ export class Downloader {
         const sizes = await this.ports.storage.files.sizes()
         if (storedBytes(files, sizes) < totalBytes(files)) throw new FileMismatch()
         await this.shelf.writeContent(item)
-        held = { ...download.target, title: item.title }
+        const held = { ...download.target, title: item.title }
+        // First, since late work counts only if the server hears of the download, kill or no kill.
+        await this.ports.onHeld(held, true)
         const copy = { revision: item.revision, media, damaged: false }
         downloads[itemId] = { target: held, copy }
       })
       .catch((error) =>
         error instanceof FileMismatch ? Promise.reject(error) : failedToWrite(error),
       )
-    if (held) await this.ports.onHeld(held, true)
+  }
+
+  /** Names the files in the index, which keeps them from being cleared away, making room if need be. */
+  private async claimFiles(itemId: string, media: HeldMedia[]) {
+    let fits = true
+    do {
+      if (!fits && !(await this.ports.makeRoom())) throw new DownloadProblem(t(PROBLEMS.budget))
+      fits = true
+      await this.shelf
+        .change(async (index) => {
+          const transfer = index.downloads[itemId]?.transfer
+          if (transfer?.automatic) fits = await this.shelf.fitsBudget(index, filesOf(media))
+          if (transfer && fits) transfer.media = media
+        })
+        .catch(failedToWrite)
+    } while (!fits)
   }
 
   private async fetchFiles({ media }: DownloadManifest, signal: AbortSignal) {
@@ -239,11 +282,16 @@ export class Downloader {
     const inWholeCopies = Object.values(downloads).flatMap(({ copy }) =>
       copy?.damaged === false ? filesOf(copy.media).map(({ name }) => name) : [],
     )
+    const { storage } = this.ports
     for (const file of files) {
-      const stored = sizes[file.name] ?? 0
-      const isChecked = inWholeCopies.includes(file.name) || this.verified.get(file.name) === stored
-      const start = isChecked ? stored : await this.fetcher.verifiedBytes(file, stored, signal)
-      await this.fetcher.fetchFrom(file, start, signal)
+      // Another account may be fetching the same file, or have just done so.
+      await storage.exclusive(`file ${file.name}`, async () => {
+        const stored = (await storage.files.sizes())[file.name] ?? 0
+        const isChecked =
+          inWholeCopies.includes(file.name) || this.verified.get(file.name) === stored
+        const start = isChecked ? stored : await this.fetcher.verifiedBytes(file, stored, signal)
+        await this.fetcher.fetchFrom(file, start, signal)
+      })
     }
   }
 

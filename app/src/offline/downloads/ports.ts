@@ -16,9 +16,13 @@ export interface DownloadServer {
   ): Promise<Uint8Array<ArrayBuffer>>
 }
 
-/** Where one account keeps its downloads. */
+/** Where one account keeps its downloads. The texts are its own; the files and locks are the device's. */
 export interface DownloadStorage {
   files: MediaStore
+  /** Takes in the files that release 0.1.0 kept for this account alone. */
+  adoptFiles(): Promise<void>
+  /** The text of this name that each other account has. */
+  readOthers(name: string): Promise<(string | null)[]>
   readText(name: string): Promise<string | null>
   writeText(name: string, text: string): Promise<void>
   removeText(name: string): Promise<void>
@@ -32,6 +36,8 @@ export interface DownloadPorts {
   /** Milliseconds, from any start. */
   now(): number
   schedule: Schedule
+  /** Removes a download that someone on the device can spare. False if there is none. */
+  makeRoom(): Promise<boolean>
   /** Told when the device gains or loses a whole copy of an item. */
   onHeld(target: DownloadTarget, held: boolean): Promise<void>
 }

@@ -28,6 +28,8 @@ export const Download = z.object({
     .object({
       state: z.enum(['queued', 'paused', 'failed']),
       problem: z.string().optional(),
+      /** Nobody asked for it, so it keeps to the budget. */
+      automatic: z.boolean().optional(),
       /** Known once the server has been asked. */
       media: z.array(HeldMedia).optional(),
     })
@@ -37,6 +39,10 @@ export type Download = z.infer<typeof Download>
 
 export const DownloadIndex = z.object({
   wifiOnly: z.boolean(),
+  /** New and changed work downloads by itself. */
+  automatic: z.boolean().default(true),
+  /** The items that the student removed, which do not come back by themselves. */
+  declined: z.array(Id).default([]),
   downloads: z.record(Id, Download),
 })
 export type DownloadIndex = z.infer<typeof DownloadIndex>

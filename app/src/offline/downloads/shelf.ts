@@ -1,10 +1,11 @@
-import { Class, Test } from '@hybrid-school/core'
+import { Class, sum, Test, type MediaFile } from '@hybrid-school/core'
 import pLimit from 'p-limit'
 import * as z from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { readStored, toStored } from '../storedFormat'
+import { budgetBytes } from './plan'
 import type { DownloadStorage } from './ports'
-import { DownloadIndex, filesOf, isWhole, type Download, type FileSizes } from './records'
+import { DownloadIndex, filesOf, isWhole, totalBytes, type Download, type FileSizes } from './records'
 
 const INDEX = 'downloads'
 const Content = z.union([Class, Test])
@@ -22,19 +23,21 @@ const contentNames = ({ downloads }: DownloadIndex) =>
     copy ? [contentName(target.itemId, copy.revision)] : [],
   )
 
-function fileNames({ downloads }: DownloadIndex) {
-  const media = Object.values(downloads).flatMap(({ copy, transfer }) => [
-    ...(copy?.media ?? []),
-    ...(transfer?.media ?? []),
-  ])
-  return new Set(filesOf(media).map(({ name }) => name))
-}
+const namedFiles = (...indexes: DownloadIndex[]) =>
+  filesOf(
+    indexes
+      .flatMap(({ downloads }) => Object.values(downloads))
+      .flatMap(({ copy, transfer }) => [...(copy?.media ?? []), ...(transfer?.media ?? [])]),
+  )
+
+const fileNames = (...indexes: DownloadIndex[]) =>
+  new Set(namedFiles(...indexes).map(({ name }) => name))
 
 /** A download that has yet to ask the server does not know which files it needs. */
 const namesEveryFile = ({ downloads }: DownloadIndex) =>
   Object.values(downloads).every(({ transfer }) => transfer?.state !== 'queued' || transfer.media)
 
-const emptyIndex = (): DownloadIndex => ({ wifiOnly: true, downloads: {} })
+const emptyIndex = (): DownloadIndex => ({ wifiOnly: true, automatic: true, declined: [], downloads: {} })
 
 export const emptyShelf = (): ShelfState => ({
   ...emptyIndex(),
@@ -43,7 +46,10 @@ export const emptyShelf = (): ShelfState => ({
   freeBytes: null,
 })
 
-/** What one account holds on the device: an index, each item's content, and the files they name. */
+/**
+ * What one account holds on the device: an index, each item's content, and the files they name. A
+ * file is stored once, and stays while any account's index names it.
+ */
 export class Shelf {
   readonly state = createStore(emptyShelf)
   private readonly inTurn = pLimit(1)
@@ -83,8 +89,20 @@ export class Shelf {
   clear() {
     return this.change(async (index) => {
       index.downloads = {}
-      await this.removeFiles(() => true)
+      index.declined = []
+      const kept = fileNames(...(await this.otherIndexes()).filter((other) => !!other))
+      await this.removeFiles((name) => !kept.has(name))
     })
+  }
+
+  /** Whether these files fit the budget beside all that any account holds or is fetching. Ask within a change. */
+  async fitsBudget(index: DownloadIndex, files: MediaFile[]) {
+    const claimed = namedFiles(index, ...(await this.otherIndexes()).filter((other) => !!other))
+    const added = files.filter(({ name }) => !claimed.some((file) => file.name === name))
+    if (added.length === 0) return true
+    const usedBytes = sum(Object.values(await this.storage.files.sizes()))
+    const budget = budgetBytes(usedBytes, await this.storage.files.freeBytes())
+    return totalBytes([...claimed, ...added]) <= budget
   }
 
   noteSize(name: string, bytes: number) {
@@ -101,14 +119,16 @@ export class Shelf {
 
   private async applyChange(edit: (index: DownloadIndex) => void | Promise<void>) {
     const { files, readText, writeText, removeText } = this.storage
+    await this.storage.adoptFiles()
     const stored = readStored(DownloadIndex, await readText(INDEX))
     const index = stored ?? emptyIndex()
     const before = { text: toStored(index), contents: contentNames(index), files: fileNames(index) }
     await edit(index)
 
     // An index that was lost says nothing about the files, which a new download can use again.
-    const used = fileNames(index)
-    const isComplete = !!stored && namesEveryFile(index)
+    const others = await this.otherIndexes()
+    const used = fileNames(index, ...others.filter((other) => !!other))
+    const isComplete = !!stored && [index, ...others].every((each) => each && namesEveryFile(each))
     const isUnused = (name: string) => !used.has(name) && (isComplete || before.files.has(name))
     // Deleting comes first, so that a download can be removed from a disk too full to write to.
     const sizes = await this.removeFiles(isUnused)
@@ -121,6 +141,11 @@ export class Shelf {
     }
     const kept = new Set(contentNames(index))
     for (const name of before.contents) if (!kept.has(name)) await removeText(name)
+  }
+
+  /** Undefined for an account that has none, or has lost it. */
+  private async otherIndexes() {
+    return (await this.storage.readOthers(INDEX)).map((text) => readStored(DownloadIndex, text))
   }
 
   private async removeFiles(isUnwanted: (name: string) => boolean) {

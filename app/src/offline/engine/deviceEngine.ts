@@ -1,20 +1,25 @@
-import { MINUTE_MS } from '@hybrid-school/core'
+import { HOUR_MS, MINUTE_MS } from '@hybrid-school/core'
 import { onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { createStore } from 'zustand/vanilla'
 import { useMobileData } from '../../api/connectivity'
+import { background } from '../../platform/background'
 import { keyValues } from '../../platform/keyValues'
 import { otherTabs } from '../../platform/otherTabs'
 import { useDevice, type Account } from '../../stores/accounts'
 import { startSession, type AccountSession } from '../../stores/accountSession'
+import { endSignIns } from '../../stores/endedSignIns'
 import { Clock } from '../clock'
 import type { Connection } from '../downloads/status'
 import { unsentItemIds } from '../queue'
 import { closeAccount } from './leaving'
 import { inBackground, StudentEngine } from './studentEngine'
+import { WaitingWork } from './waitingWork'
 
 const DEADLINE_CHECK_MS = 5_000
 const FETCH_EVERY_MS = 5 * MINUTE_MS
+/** The system may offer a turn every 15 minutes, often on paid data. */
+const BACKGROUND_FETCH_EVERY_MS = 4 * HOUR_MS
 /** Coming to the front and regaining the connection often happen together. */
 const JUST_FETCHED_MS = 2_000
 
@@ -43,6 +48,9 @@ function connectionOf({ needsSignIn }: Running): Connection {
   return useMobileData.getState() ? 'mobileData' : 'wifi'
 }
 
+const freshFor = (inFrontMs: number) =>
+  AppState.currentState === 'background' ? BACKGROUND_FETCH_EVERY_MS : inFrontMs
+
 const every = (ms: number, task: () => void) => {
   const timer = setInterval(task, ms)
   return () => clearInterval(timer)
@@ -56,8 +64,13 @@ class DeviceEngine {
   readonly status = createStore<DeviceStatus>(() => ({ unsent: {}, downloading: false }))
   private readonly running = new Map<string, Running>()
   private clock: Clock | undefined
+  private waitingWork = new WaitingWork()
   private holders = 0
   private stops: (() => void)[] = []
+
+  get isRunning() {
+    return this.holders > 0
+  }
 
   get students() {
     return [...this.running.values()].flatMap(({ student }) => student ?? [])
@@ -77,7 +90,14 @@ class DeviceEngine {
 
   /** Sends everyone's work, and fetches each Home that is older than `freshForMs`. Never rejects. */
   async catchUp(freshForMs = JUST_FETCHED_MS) {
-    await Promise.all(this.students.map((student) => student.catchUp(freshForMs)))
+    await Promise.all([
+      ...this.students.map((student) => student.catchUp(freshFor(freshForMs))),
+      inBackground(endSignIns()),
+    ])
+  }
+
+  reviewWaitingWork() {
+    return inBackground(this.waitingWork.review(this.students))
   }
 
   private start() {
@@ -91,6 +111,8 @@ class DeviceEngine {
       this.clock?.setInFront(state === 'active')
       if (state === 'active') void this.catchUp()
       else forEach(({ work }) => work.catchUp())()
+      const isWaiting = Object.values(this.status.getState().unsent).some((count) => count > 0)
+      if (state === 'background' && isWaiting) void inBackground(background.sendWhenOnline())
     })
     this.stops = [
       () => appState.remove(),
@@ -102,11 +124,10 @@ class DeviceEngine {
         DEADLINE_CHECK_MS,
         forEach(({ work }) => work.submitOverdueTests()),
       ),
-      every(FETCH_EVERY_MS, () => {
-        if (AppState.currentState === 'active') void this.catchUp(MINUTE_MS)
-      }),
+      every(FETCH_EVERY_MS, () => void this.catchUp(MINUTE_MS)),
     ]
     this.followAccounts()
+    void inBackground(endSignIns())
   }
 
   private stop() {
@@ -114,6 +135,7 @@ class DeviceEngine {
     this.running.forEach(({ stop }) => stop())
     this.running.clear()
     this.clock = undefined
+    this.waitingWork = new WaitingWork()
     this.report()
   }
 
@@ -132,9 +154,10 @@ class DeviceEngine {
       if (running.needsSignIn === account.needsSignIn) continue
       running.needsSignIn = account.needsSignIn
       running.student?.setConnection(connectionOf(running))
-      if (!account.needsSignIn) void running.student?.catchUp()
+      if (!account.needsSignIn) void running.student?.catchUp(0)
     }
     this.report()
+    void this.reviewWaitingWork()
   }
 
   private add(account: Account): Running {
@@ -145,13 +168,14 @@ class DeviceEngine {
     })
     this.clock.setInFront(AppState.currentState === 'active')
     const student =
-      account.membership.role === 'student' ? new StudentEngine(session, this.clock) : undefined
+      account.membership.role === 'student' ? new StudentEngine(session, this.clock, () => this.makeRoom()) : undefined
     const stops = [
       session.end,
       ...(student
         ? [
             () => student.stop(),
             student.work.records.state.subscribe(() => this.report()),
+            student.work.sender.status.subscribe(() => void this.reviewWaitingWork()),
             student.downloader.activity.subscribe(() => this.report()),
           ]
         : []),
@@ -160,8 +184,18 @@ class DeviceEngine {
     const running = { session, student, needsSignIn, stop: () => stops.forEach((stop) => stop()) }
     this.running.set(runningId(account), running)
     student?.setConnection(connectionOf(running))
-    void student?.catchUp()
+    void student?.catchUp(freshFor(0))
     return running
+  }
+
+  /** Removes one download that its student can spare: what has left Home first, and the largest. */
+  private async makeRoom() {
+    const [spare] = this.students
+      .flatMap((student) => student.spareDownloads().map((download) => ({ ...download, student })))
+      .filter(({ bytes }) => bytes > 0)
+      .sort((a, b) => Number(b.unlisted) - Number(a.unlisted) || b.bytes - a.bytes)
+    await spare?.student.downloader.remove(spare.target.itemId)
+    return !!spare
   }
 
   private report() {

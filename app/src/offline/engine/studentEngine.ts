@@ -1,5 +1,6 @@
 import { GRACE_MS, HOUR_MS, toEpochOrNull, type Home, type HomeItem } from '@hybrid-school/core'
 import { hashKey } from '@tanstack/react-query'
+import pLimit from 'p-limit'
 import { isRefusal } from '../../api/failure'
 import { fetchHome, HOME_KEY, itemsOn } from '../../api/home'
 import { createDownloadServer } from '../../api/media'
@@ -17,11 +18,12 @@ import { Downloader } from '../downloads/downloader'
 import type { Connection } from '../downloads/status'
 import type { RecoveryServer, Schedule, WorkServer } from '../ports'
 import { StudentWork } from '../studentWork'
+import { AutomaticDownloads } from './automaticDownloads'
 import { readDeviceId } from './deviceId'
 import { outdatedAttempts, outdatedTestDownloads } from './staleTests'
 
 const CHECKED_IN_KEY = ['checked-in']
-const CHECK_IN_EVERY_MS = 8 * HOUR_MS
+const CHECK_IN_EVERY_MS = 20 * HOUR_MS
 
 const schedule: Schedule = (task, delayMs) => {
   const timer = setTimeout(() => void task(), delayMs)
@@ -37,14 +39,17 @@ export class StudentEngine {
   readonly downloader: Downloader
   /** Rejects if the student's records cannot be read. */
   readonly loaded: Promise<unknown>
+  private readonly automatic: AutomaticDownloads
   private readonly server: WorkServer & RecoveryServer
   private readonly stops: (() => void)[]
+  private readonly inTurn = pLimit(1)
   private following: Promise<unknown> = Promise.resolve()
   private stopped = false
 
   constructor(
     readonly session: AccountSession,
     clock: Clock,
+    makeRoom: () => Promise<boolean>,
   ) {
     const { key, api, queries } = session
     this.server = createWorkServer(api, readDeviceId, (unread) => noteUnreadCount(queries, unread))
@@ -65,8 +70,10 @@ export class StudentEngine {
       sha256,
       now: () => performance.now(),
       schedule,
+      makeRoom,
       onHeld: (target, held) => this.work.recordDownload(target, held),
     })
+    this.automatic = new AutomaticDownloads(this.downloader, this.work)
     this.loaded = Promise.all([this.work.load(), session.restored])
     this.stops = [
       api.onServerTime((time) => clock.observeServerTime(time)),
@@ -89,24 +96,32 @@ export class StudentEngine {
   }
 
   /** Sends what is waiting, then fetches Home unless it is newer than `freshForMs`. Never rejects. */
-  async catchUp(freshForMs = 0) {
-    await inBackground(
+  catchUp(freshForMs: number) {
+    return inBackground(
       this.loaded.then(async () => {
         if (this.stopped) return
-        await Promise.all([
-          inBackground(this.downloader.start()),
-          inBackground(this.work.catchUp()),
-        ])
-        await this.fetch(freshForMs)
+        await Promise.all([this.downloader.start(), this.work.catchUp()].map(inBackground))
+        // In turn, so that reasons which come together cost one request.
+        await this.inTurn(() => this.fetch(freshForMs))
       }),
     )
   }
 
-  /** Resolves when nothing is being fetched or sent. */
-  async idle() {
+  spareDownloads() {
+    return this.home ? this.automatic.spare(this.home) : []
+  }
+
+  async setAutomaticDownloads(automatic: boolean) {
+    await this.downloader.setAutomatic(automatic)
+    this.followHome()
+  }
+
+  /** Resolves when all that can be fetched or sent has been, and the app may be suspended. */
+  async finish() {
     await this.following
     await this.downloader.idle()
     await this.work.sender.sendNow()
+    await this.session.saveNow()
   }
 
   stop() {
@@ -152,8 +167,10 @@ export class StudentEngine {
   private followHome() {
     this.following = inBackground(
       this.following.then(async () => {
-        await this.downloader.shelf.whenLoaded()
-        if (this.home && !this.stopped) await this.freshenTests(itemsOn(this.home))
+        await Promise.all([this.loaded, this.downloader.shelf.whenLoaded()])
+        const { home } = this
+        if (!home || this.stopped) return
+        await Promise.all([this.automatic.follow(home), this.freshenTests(itemsOn(home))])
       }),
     )
   }

@@ -18,26 +18,67 @@ export type Fate = 'delivered' | 'requestLost' | 'replyLost'
 
 export class Killed extends Error {}
 
-/** The app's real queue and clock, on a phone whose network, clock and life a test controls. */
+/** What the accounts on one phone have in common. */
+class Handset {
+  fate: () => Fate = () => 'delivered'
+  skew = 0
+  writesLeft = Infinity
+  life = { alive: false }
+  readonly timers = new Set<{ dueAt: number; task: () => Promise<void> }>()
+  readonly running: Promise<unknown>[] = []
+  readonly id = randomUUID()
+  readonly accounts: Phone[] = []
+}
+
+/** One account's real queue and clock, on a phone whose network, clock and life a test controls. */
 export class Phone {
   work!: StudentWork
-  fate: () => Fate = () => 'delivered'
-  /** How far the phone's own clock is ahead of the server's. */
-  skew = 0
-  /** The app is killed when it has made this many more writes to storage. */
-  writesLeft = Infinity
-  /** What the app has planned for later, by the server's clock. */
-  readonly timers = new Set<{ dueAt: number; task: () => Promise<void> }>()
-  private life = { alive: false }
-  private readonly running: Promise<unknown>[] = []
-  private readonly id = randomUUID()
 
   constructor(
     private readonly server: Pick<StandIn, 'clock'>,
     public user: { id: string; token: string },
     readonly storage = new MemoryStorage(),
     private readonly random = Math.random,
-  ) {}
+    private readonly handset = new Handset(),
+  ) {
+    handset.accounts.push(this)
+  }
+
+  /** Another account on this phone: one storage, clock, network and life for both. */
+  sharedWith(user: Phone['user']) {
+    return new Phone(this.server, user, this.storage, this.random, this.handset)
+  }
+
+  get fate() {
+    return this.handset.fate
+  }
+
+  set fate(fate) {
+    this.handset.fate = fate
+  }
+
+  /** How far the phone's own clock is ahead of the server's. */
+  get skew() {
+    return this.handset.skew
+  }
+
+  set skew(skew) {
+    this.handset.skew = skew
+  }
+
+  /** The app is killed when it has made this many more writes to storage. */
+  get writesLeft() {
+    return this.handset.writesLeft
+  }
+
+  set writesLeft(writes) {
+    this.handset.writesLeft = writes
+  }
+
+  /** What the app has planned for later, by the server's clock. */
+  get timers() {
+    return this.handset.timers
+  }
 
   get records() {
     return this.work.records.state.getState()
@@ -48,34 +89,39 @@ export class Phone {
   }
 
   get alive() {
-    return this.life.alive
+    return this.handset.life.alive
   }
 
   /** Kills the app if it is running, and starts it from what is stored. */
   async launch() {
-    this.life.alive = false
+    this.handset.life.alive = false
     this.timers.clear()
     this.writesLeft = Infinity
-    const life = (this.life = { alive: true })
+    const life = (this.handset.life = { alive: true })
     const storage = this.storageFor(life)
-    const api = createApiClient(SERVER_URL, () => this.user.token)
     // It stands still, as it does in sleep: the hardest case for the clock.
     const monotonic = () => 0
     const clock = new Clock(storage, { wall: () => this.server.clock.now() + this.skew, monotonic })
+    await Promise.all(this.handset.accounts.map((account) => account.start(storage, clock, life)))
+    return this
+  }
+
+  private async start(storage: KeyValueStorage, clock: Clock, life: { alive: boolean }) {
+    const api = createApiClient(SERVER_URL, () => this.user.token)
     api.onServerTime((time) => clock.observeServerTime(time))
     this.work = new StudentWork({
       accountId: this.user.id,
       storage,
       clock,
       server: this.overNetwork(
-        createWorkServer(api, async () => this.id),
+        createWorkServer(api, async () => this.handset.id),
         life,
       ),
       newId: randomUUID,
       random: this.random,
       exclusive: (_name, task) => {
         const run = task()
-        this.running.push(run.catch(() => undefined))
+        this.handset.running.push(run.catch(() => undefined))
         return run
       },
       schedule: (task, delayMs) => {
@@ -85,7 +131,13 @@ export class Phone {
       },
     })
     await this.work.load()
-    return this
+  }
+
+  /** As the engine does whenever the app is opened: for every account at once, whoever holds the phone. */
+  async catchUp() {
+    const runs = this.handset.accounts.map(({ work }) => work.catchUp())
+    await Promise.allSettled(runs)
+    await Promise.all(runs)
   }
 
   goOffline() {
@@ -94,19 +146,19 @@ export class Phone {
 
   async goOnline() {
     this.fate = () => 'delivered'
-    await this.work.catchUp()
+    await this.catchUp()
     await this.idle()
   }
 
   /** Runs the timers that are due, and waits for whatever is being sent. */
   async idle() {
     do {
-      await Promise.all(this.running.splice(0))
+      await Promise.all(this.handset.running.splice(0))
       for (const timer of [...this.timers]) {
         if (timer.dueAt <= this.server.clock.now() && this.timers.delete(timer)) await timer.task()
       }
       await nextTurn()
-    } while (this.running.length > 0)
+    } while (this.handset.running.length > 0)
   }
 
   private storageFor(life: { alive: boolean }): KeyValueStorage {

@@ -5,6 +5,7 @@ import {
   rulesOf,
   toEpochOrNull,
   type Answer,
+  type Attempt,
   type Class,
   type Test,
 } from '@hybrid-school/core'
@@ -22,6 +23,9 @@ const DEVICES = 25
 /** Five students have a second device, on which they only follow classes. */
 const STUDENTS = 20
 const DAYS = 30
+/** The first nine students share three phones. */
+const SHARING = 9
+const ACCOUNTS_ON_SHARED = 3
 
 /** A student on one device, with a record of all that the app told them was saved. */
 interface Learner {
@@ -148,6 +152,8 @@ async function expectServerHasItOnce(server: StandIn, learners: Learner[], month
     for (const { student, answers, takesTests } of learners) {
       const given = answers.get(test.id)
       const rows = items.filter((row: { studentId: string }) => row.studentId === student.id)
+      // A sibling's answers must not turn up under the name of one who gave none.
+      if (takesTests && !given) expect(rows.flatMap((row: Attempt) => row.answers)).toEqual([])
       if (!takesTests || !given) continue
       expect(rows).toHaveLength(1)
       expect(byQuestion(rows[0].answers)).toEqual(byQuestion(given))
@@ -181,7 +187,7 @@ async function study(
   phone.fate = () => roll.pick(weather)
   if (roll.next() < 0.3) await phone.launch()
   if (roll.next() < 0.4) phone.writesLeft = roll.below(10)
-  await persist(phone, () => phone.work.catchUp())
+  await persist(phone, () => phone.catchUp())
 
   const lesson = roll.pick(month.classes)
   const test = learner.takesTests && roll.next() < 0.5 ? roll.pick(downloads) : undefined
@@ -214,8 +220,11 @@ export async function simulateMonth(seed: number) {
   let shown: Test[] = []
   for (let index = 0; index < DEVICES; index++) {
     const student = server.students[index % STUDENTS]!
-    const phone = new Phone(server, student, undefined, roll.next)
-    phone.skew = roll.pick([0, 0, DAY, -DAY, 7 * MINUTE])
+    const isSibling = index < SHARING && index % ACCOUNTS_ON_SHARED > 0
+    const phone = isSibling
+      ? learners.at(-1)!.phone.sharedWith(student)
+      : new Phone(server, student, undefined, roll.next)
+    if (!isSibling) phone.skew = roll.pick([0, 0, DAY, -DAY, 7 * MINUTE])
     await phone.launch()
     await edited.download(phone)
     const takesTests = index < STUDENTS

@@ -1,6 +1,8 @@
 import { compareText, t } from '@hybrid-school/core'
 import { useState } from 'react'
+import { useStore } from 'zustand'
 import { Button, Stack, Text } from '../../components/ui'
+import { deviceEngine } from '../../offline/engine/deviceEngine'
 import { serverIsFixed } from '../../platform/defaultServer'
 import { useDevice, type Account } from '../../stores/accounts'
 import { AuthFrame } from './AuthFrame'
@@ -8,13 +10,21 @@ import { ChooseServer } from './ChooseServer'
 import { PersonButton } from './PersonButton'
 import { roleName } from './roles'
 import { SignIn } from './SignIn'
+import { confirmRemoval } from './signOut'
 import { Unlock } from './Unlock'
 
 type Step = { name: 'people' | 'add' | 'server' } | { name: 'unlock' | 'reset'; account: Account }
 
+/** Anyone who holds the device reads this, so it says nothing of what the work is. */
+function noteOn({ needsSignIn }: Account, unsent: number) {
+  if (needsSignIn) return unsent > 0 ? t('Must sign in again to send work') : t('Must sign in again')
+  return unsent > 0 ? t('Work waiting to send') : undefined
+}
+
 /** Everything before an account is open: choosing a person, their PIN, or signing in. */
 export function Entrance() {
   const { accounts, serverUrl } = useDevice()
+  const unsent = useStore(deviceEngine.status, (status) => status.unsent)
   const [step, setStep] = useState<Step>({ name: 'people' })
   const showPeople = () => setStep({ name: 'people' })
   const back = (
@@ -25,26 +35,33 @@ export function Entrance() {
     />
   )
 
-  if (step.name === 'unlock') {
-    return (
-      <Unlock
-        account={step.account}
-        onForgot={() => setStep({ ...step, name: 'reset' })}
-        onBack={showPeople}
-      />
+  // It may have been removed, or closed by its school, while its PIN was being asked for.
+  const chosen = 'account' in step && accounts.find(({ key }) => key === step.account.key)
+  if (chosen) {
+    const others = (
+      <>
+        <Button
+          variant="linkOnNavy"
+          label={t('Remove from this device')}
+          onPress={() => void confirmRemoval(chosen)}
+        />
+        {back}
+      </>
     )
-  }
-  if (step.name === 'reset') {
-    return (
-      <SignIn serverUrl={step.account.serverUrl} knownEmail={step.account.user.email}>
+    return step.name === 'unlock' ? (
+      <Unlock account={chosen} onForgot={() => setStep({ name: 'reset', account: chosen })}>
+        {others}
+      </Unlock>
+    ) : (
+      <SignIn serverUrl={chosen.serverUrl} knownEmail={chosen.user.email}>
         <Text color="onNavyMuted" centered>
           {t('Signing in clears your PIN. Your unsent work and downloads are kept.')}
         </Text>
-        {back}
+        {others}
       </SignIn>
     )
   }
-  if (step.name === 'people' && accounts.length > 0) {
+  if (step.name !== 'add' && step.name !== 'server' && accounts.length > 0) {
     const byName = [...accounts].sort((a, b) => compareText(a.user.displayName, b.user.displayName))
     return (
       <AuthFrame
@@ -60,6 +77,7 @@ export function Entrance() {
                 roleName(account.membership.role),
                 account.schoolName ?? account.networkName,
               ].join(' · ')}
+              note={noteOn(account, unsent[account.key] ?? 0)}
               icon="person-outline"
               onPress={() => setStep({ name: account.hasPin ? 'unlock' : 'reset', account })}
             />

@@ -5,12 +5,14 @@ import { colors, radius, space } from '../../theme'
 interface PersonButtonProps {
   name: string
   detail: string
+  /** Something that needs attention. */
+  note?: string
   icon: IconName
   busy?: boolean
   onPress: () => void
 }
 
-export function PersonButton({ name, detail, icon, busy, onPress }: PersonButtonProps) {
+export function PersonButton({ name, detail, note, icon, busy, onPress }: PersonButtonProps) {
   return (
     <Tappable onPress={onPress} style={styles.button}>
       <Icon name={icon} size={22} color={colors.onNavyAccent} />
@@ -21,6 +23,11 @@ export function PersonButton({ name, detail, icon, busy, onPress }: PersonButton
         <Text variant="caption" color="onNavyMuted">
           {detail}
         </Text>
+        {!!note && (
+          <Text variant="label" color="onNavyAccent">
+            {note}
+          </Text>
+        )}
       </View>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors.onNavy} />

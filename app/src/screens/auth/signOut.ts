@@ -1,12 +1,11 @@
 import { t } from '@hybrid-school/core'
-import { revokeToken } from '../../api/auth'
-import { createApiClient } from '../../api/client'
-import { confirm, toast } from '../../components/ui'
-import { leaveDevice } from '../../offline/engine/leaving'
+import { confirm } from '../../components/ui'
+import { signOut } from '../../offline/engine/leaving'
 import { countUnsent } from '../../offline/unsent'
-import { tokenOf, type Account } from '../../stores/accounts'
+import type { Account } from '../../stores/accounts'
 
-export async function confirmSignOut({ key, serverUrl, membership }: Account) {
+export async function confirmSignOut(account: Account) {
+  const { key, membership } = account
   const sentences = [
     t('You will need a connection and a new code to sign in again.'),
     membership.role === 'student' && t('Your downloads are removed.'),
@@ -21,11 +20,25 @@ export async function confirmSignOut({ key, serverUrl, membership }: Account) {
     confirmLabel: t('Sign out'),
     destructive: true,
   })
-  if (!confirmed) return
+  if (confirmed) await signOut(account)
+}
 
-  const token = tokenOf(key)
-  const leaving = leaveDevice(key)
-  // Offline, the server cannot be told; the token is gone from the device all the same.
-  revokeToken(createApiClient(serverUrl, () => token)).catch(() => undefined)
-  await leaving
+/** Anyone may remove a name, as its owner may have left for good. Their work is not theirs to destroy. */
+export async function confirmRemoval(account: Account) {
+  const name = account.user.displayName
+  const sentences = [
+    (await countUnsent(account.key)) > 0 &&
+      t(
+        '{name} has work that has not been sent. It stays on this device, but is not sent until they sign in here again.',
+        { name },
+      ),
+    t('Their downloads are removed, and they will need a connection and a new code to sign in.'),
+  ]
+  const confirmed = await confirm({
+    title: t('Remove {name} from this device?', { name }),
+    message: sentences.filter(Boolean).join(' '),
+    confirmLabel: t('Remove'),
+    destructive: true,
+  })
+  if (confirmed) await signOut(account)
 }

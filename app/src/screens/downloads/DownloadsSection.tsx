@@ -1,7 +1,7 @@
 import { formatBytes, joinFacts, sum, t } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { homeQuery } from '../../api/home'
+import { homeQuery, itemsOn } from '../../api/home'
 import {
   CheckRow,
   EmptyNote,
@@ -22,10 +22,10 @@ import { useDownloadActions } from './useDownloadActions'
 
 /** The storage list: all that is on the device or on its way, with sizes and removal. */
 export function DownloadsSection() {
-  const { loaded, downloads, sizes, freeBytes, wifiOnly } = useShelf((shelf) => shelf)
+  const { loaded, downloads, sizes, freeBytes, wifiOnly, automatic } = useShelf((shelf) => shelf)
   const actions = useDownloadActions()
   const home = useQuery(homeQuery(useApi())).data
-  const listed = home ? [...home.todo, ...home.recommended, ...home.done] : []
+  const listed = home ? itemsOn(home) : []
   const items = Object.values(downloads).map(
     ({ target }) => listed.find(({ itemId }) => itemId === target.itemId) ?? target,
   )
@@ -45,7 +45,7 @@ export function DownloadsSection() {
         <EmptyNote
           icon="download-outline"
           title={t('Nothing on this device yet')}
-          detail={t('On Wi-Fi, tap “Download all” on Home. Then you can study with no connection.')}
+          detail={automatic ? t('New work downloads by itself on Wi-Fi. Then you can study with no connection.') : t('On Wi-Fi, tap “Download all” on Home. Then you can study with no connection.')}
         />
       )}
       <RowList>
@@ -54,6 +54,12 @@ export function DownloadsSection() {
         ))}
       </RowList>
       <RowList>
+        <CheckRow
+          label={t('Download new work by itself')}
+          detail={t('On Wi-Fi, soonest due first. Finished work makes room when space is short.')}
+          checked={automatic}
+          onChange={actions.setAutomatic}
+        />
         <CheckRow
           label={t('Download on Wi-Fi only')}
           detail={t('Videos and files wait for Wi-Fi. Your answers are sent on any connection.')}

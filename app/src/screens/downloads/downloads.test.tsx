@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { navigate, renderApp, startStandIn, storeSignIn } from '../../testing'
+import { downloadOnlyWhenAsked, navigate, renderApp, startStandIn, storeSignIn } from '../../testing'
 import { expectText, press } from '../../testing/user'
 
 jest.mock('../../components/media/VideoBlock', () => ({}))
@@ -8,6 +8,7 @@ jest.mock('../../components/media/FileBlock', () => ({}))
 test('a download that meets an expired sign-in says so, and goes on after the next', async () => {
   const server = await startStandIn()
   await server.publishClass(server.teacher, [server.group])
+  await downloadOnlyWhenAsked(server.student)
   await renderApp(server.student)
   await screen.findByRole('button', { name: 'Download all' })
   server.meddle((request, forward) => {

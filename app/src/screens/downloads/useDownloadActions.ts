@@ -1,13 +1,14 @@
 import { t } from '@hybrid-school/core'
 import { confirm, toast } from '../../components/ui'
-import { useDownloader } from '../../offline/downloads/hooks'
 import type { DownloadTarget } from '../../offline/downloads/records'
+import { useStudentEngine } from '../../offline/StudentWorkProvider'
 
 const orSaySo = (change: Promise<void>) =>
   change.catch(() => toast(t('This could not be saved. The device may be full.'), 'bad'))
 
 export function useDownloadActions() {
-  const downloader = useDownloader()
+  const student = useStudentEngine()
+  const { downloader } = student
 
   async function download(items: DownloadTarget[]) {
     await downloader.download(items)
@@ -27,14 +28,18 @@ export function useDownloadActions() {
       confirmLabel: t('Remove'),
       destructive: true,
     })
-    if (confirmed) await downloader.remove(itemId)
+    if (!confirmed) return
+    // In this order, since a full disk has room for the note only afterwards.
+    await downloader.remove(itemId)
+    await downloader.decline(itemId)
   }
 
   return {
     download: (items: DownloadTarget[]) => orSaySo(download(items)),
     pause: ({ itemId }: DownloadTarget) => orSaySo(downloader.pause(itemId)),
-    cancel: ({ itemId }: DownloadTarget) => orSaySo(downloader.cancel(itemId)),
+    cancel: ({ itemId }: DownloadTarget) => orSaySo(downloader.cancel(itemId).then(() => downloader.decline(itemId))),
     remove: (item: DownloadTarget) => orSaySo(remove(item)),
+    setAutomatic: (automatic: boolean) => orSaySo(student.setAutomaticDownloads(automatic)),
     setWifiOnly: (wifiOnly: boolean) => orSaySo(downloader.setWifiOnly(wifiOnly)),
   }
 }

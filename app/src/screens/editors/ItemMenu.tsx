@@ -37,7 +37,7 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
       toast(
         removal.status === 'deleted'
           ? t('Deleted.')
-          : t('Archived, because students have opened it.'),
+          : t('Archived, because it has reached students’ devices.'),
       )
     },
   })

@@ -273,6 +273,6 @@ test('a test is closed, and deleting it archives it once a student has opened it
   await press('More actions')
   await press('Delete test')
   await press('Delete')
-  await screen.findByText('Archived, because students have opened it.')
+  await screen.findByText('Archived, because it has reached students’ devices.')
   await screen.findByText('No tests yet')
 })

@@ -20,7 +20,7 @@ async function editTestBeingSat() {
   const [first, second, third] = students
   for (const student of [first, second]) await student.post('/attempts', { testId: id })
   await third.get(`/tests/${id}`)
-  const who = `2 students are sitting it now: ${first.displayName}, ${second.displayName}. 1 more has opened it, and may be working offline.`
+  const who = `2 students are sitting it now: ${first.displayName}, ${second.displayName}. 1 more has it on a device, and may be working offline.`
   return { ...standIn, who: new RegExp(who), stored: () => teacher.get(`/tests/${id}`) }
 }
 
@@ -53,7 +53,7 @@ test('a test that is already overdue is saved without a question', async () => {
 })
 
 test.each([
-  ['Delete test', 'Delete', 'Archived, because students have opened it.', 'archived'],
+  ['Delete test', 'Delete', 'Archived, because it has reached students’ devices.', 'archived'],
   ['Close test', 'Close now', 'The test is closed.', 'closed'],
 ])('"%s" first says who is sitting it', async (action, confirmation, done, status) => {
   const { who, stored } = await editTestBeingSat()

@@ -42,7 +42,7 @@ function inWords(type: ItemType, affected: AffectedStudents) {
     working > 0 && whoIsWorking(type, affected),
     opened > 0 &&
       t(
-        '{more, select, yes {{count, plural, one {# more has} other {# more have}}} other {{count, plural, one {# student has} other {# students have}}}} opened it, and may be working offline.',
+        '{more, select, yes {{count, plural, one {# more has} other {# more have}}} other {{count, plural, one {# student has} other {# students have}}}} it on a device, and may be working offline.',
         { more: moreThan(working), count: opened },
       ),
     finished > 0 &&
@@ -58,7 +58,7 @@ async function whoIsAffected(api: ApiClient, type: ItemType, id: string, groupId
   try {
     return inWords(type, await readAffected(api, type, id, groupIds))
   } catch (error) {
-    // Only an item that no student has opened can have been deleted.
+    // Only an item that has reached no student can have been deleted.
     if (isRefusal(error, 'not_found')) return ''
     throw error
   }
@@ -72,7 +72,7 @@ export async function confirmRemoval(api: ApiClient, type: ItemType, { id, statu
     status === 'draft'
       ? t('This cannot be undone.')
       : t(
-          'Nobody is working on it. If any student has ever opened it, it is archived instead; otherwise this cannot be undone.',
+          'Nobody is working on it. If it has reached any student’s device, it is archived instead; otherwise this cannot be undone.',
         )
   return confirm({
     title: type === 'test' ? t('Delete this test?') : t('Delete this class?'),

@@ -1,4 +1,4 @@
-import { t, type Home } from '@hybrid-school/core'
+import { joinFacts, t, type Home } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useCallback, useDeferredValue, useEffect } from 'react'
@@ -19,7 +19,7 @@ import {
 import { useNow, useWorkRecords } from '../../offline/StudentWorkProvider'
 import { SAVED_OFFLINE } from '../../offline/WorkBanner'
 import { dateWords } from '../../offline/timeWords'
-import { useApi } from '../../stores/session'
+import { useAccount, useApi } from '../../stores/session'
 import { sizes, space } from '../../theme'
 import { DownloadAll } from '../downloads/DownloadAll'
 import { DoneList } from './DoneList'
@@ -27,6 +27,7 @@ import { InboxBell } from '../notifications/InboxBell'
 import { greeting, homeSections, type HomeEntry } from './homeModel'
 import { canDownload, ItemRow } from './ItemRow'
 import { LiveSessions } from './LiveSessions'
+import { Readiness } from './Readiness'
 
 /** Has the player's code ready by the time that a class is tapped. Opening it tries again. */
 function preloadPlayer() {
@@ -36,6 +37,7 @@ function preloadPlayer() {
 
 export function HomeScreen() {
   const now = useNow(15_000)
+  const { user } = useAccount()
   const home = useQuery({ ...homeQuery(useApi()), refetchInterval: 60_000 })
   const { data, refetch } = home
 
@@ -44,8 +46,8 @@ export function HomeScreen() {
 
   return (
     <Page
-      eyebrow={dateWords(now, 'fullDay')}
-      title={greeting(now)}
+      eyebrow={joinFacts(greeting(now), dateWords(now, 'weekday'))}
+      title={user.displayName}
       action={<InboxBell />}
       onRefresh={refetch}
     >
@@ -67,6 +69,7 @@ function Sections({ home, now }: { home: Home; now: number }) {
   const downloadable = [...todo, ...recommended].filter(canDownload).map(({ item }) => item)
   return (
     <>
+      <Readiness home={home} now={now} />
       <Stack role="region" aria-label={t('Live now / next')}>
         <SectionTitle title={t('Live now / next')} />
         <LiveSessions sessions={home.live} />

@@ -1,6 +1,7 @@
 import { t, type HomeItem } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { ProgressBar, Row, type IconName } from '../../components/ui'
+import { worksOffline } from '../../offline/downloads/plan'
 import { useRowDownload } from '../downloads/DownloadControl'
 import type { HomeEntry } from './homeModel'
 
@@ -16,9 +17,8 @@ export function useOpenItem() {
       : navigation.navigate('TestRunner', { testId: itemId })
 }
 
-/** A timed test starts online, so there is nothing to gain from downloading it. */
 export const canDownload = ({ item, finished, closed }: HomeEntry) =>
-  !finished && !closed && item.timeLimitMin === null
+  !finished && !closed && worksOffline(item)
 
 function iconOf({ item, finished }: HomeEntry): IconName {
   if (finished) return 'checkmark'
@@ -38,6 +38,7 @@ export function ItemRow({ entry }: { entry: HomeEntry }) {
       tone={late ? 'bad' : finished ? 'good' : 'accent'}
       onPress={() => open(item)}
       {...(canDownload(entry) && download)}
+      eyebrow={item.subject}
     >
       {percent !== undefined && <ProgressBar percent={percent} label={t('Progress')} />}
     </Row>

@@ -1,6 +1,7 @@
 import { phrase, t, type Phrase } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
+import { useStore } from 'zustand'
 import { useOnline } from '../../api/connectivity'
 import { homeQuery } from '../../api/home'
 import {
@@ -16,6 +17,7 @@ import {
   Stack,
   Text,
 } from '../../components/ui'
+import { deviceEngine } from '../../offline/engine/deviceEngine'
 import type { SendProblem } from '../../offline/sender'
 import {
   useNow,
@@ -25,7 +27,7 @@ import {
 } from '../../offline/StudentWorkProvider'
 import { dayAndTime } from '../../offline/timeWords'
 import { useSaving } from '../../offline/useSaving'
-import { useApi } from '../../stores/session'
+import { useAccount, useApi } from '../../stores/session'
 import type { Tone } from '../../theme'
 import { DownloadsSection } from '../downloads/DownloadsSection'
 import { ITEM_ICONS, useOpenItem } from '../home/ItemRow'
@@ -56,7 +58,6 @@ const WHY_WAITING: Record<SendProblem, Phrase> = {
 }
 
 export function OfflineScreen() {
-  const work = useStudentWork()
   const records = useWorkRecords()
   const now = useNow(60_000)
   const home = useQuery({ ...homeQuery(useApi()), enabled: false }).data
@@ -76,7 +77,7 @@ export function OfflineScreen() {
     <Page
       eyebrow={t('Your phone')}
       title={t('Offline study')}
-      onRefresh={() => work.sender.sendNow()}
+      onRefresh={() => deviceEngine.catchUp()}
     >
       <SendCard
         waiting={waiting}
@@ -112,6 +113,11 @@ function SendCard(props: { waiting: number; refused: number; lastSent: string })
   const { sender } = useStudentWork()
   const { sending, problem } = useSenderStatus()
   const online = useOnline()
+  const { key } = useAccount()
+  const others = useStore(
+    deviceEngine.status,
+    ({ unsent }) => Object.entries(unsent).filter(([owner, count]) => owner !== key && count > 0).length,
+  )
 
   if (waiting > 0) {
     const usual = online
@@ -123,6 +129,18 @@ function SendCard(props: { waiting: number; refused: number; lastSent: string })
         title={t('{waiting, plural, one {# thing} other {# things}} waiting to send', { waiting })}
         detail={problem ? t(WHY_WAITING[problem]) : usual}
         action={{ label: t('Send now'), busy: sending, onPress: () => void sender.sendNow() }}
+      />
+    )
+  }
+  if (refused === 0 && others > 0) {
+    return (
+      <FocusCard
+        eyebrow={lastSent}
+        title={t('Nothing of yours is waiting')}
+        detail={t(
+          '{others, plural, one {# other person} other {# other people}} on this phone still {others, plural, one {has} other {have}} work to send.',
+          { others },
+        )}
       />
     )
   }

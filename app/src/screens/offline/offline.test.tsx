@@ -11,7 +11,6 @@ test('a downloaded test taken offline is "On this phone", then "Marked"', async 
   const server = await startStandIn()
   const { id } = await server.publishTest(server.teacher, [server.group])
   await renderApp(server.student)
-  await press('Download all')
   await screen.findByText('Downloaded')
   await server.goOffline()
 
@@ -83,7 +82,6 @@ test("a download outlasts a Wi-Fi sign-in page's 403, and goes with our own", as
   const server = await startStandIn()
   const { id } = await server.publishTest(server.teacher, [server.group])
   await renderApp(server.student)
-  await press('Download all')
   await screen.findByText('Downloaded')
 
   server.meddle(foreignPage(403))

@@ -16,8 +16,10 @@ import {
 } from '../../components/ui'
 import { useAppStored } from '../../offline/useAppStored'
 import { lockAccount } from '../../stores/accounts'
+import { checkPin } from '../../stores/pins'
 import { useAccount } from '../../stores/session'
 import { NewPin } from '../auth/NewPin'
+import { PinCheck } from '../auth/PinCheck'
 import { roleName } from '../auth/roles'
 import { confirmSignOut } from '../auth/signOut'
 
@@ -26,6 +28,12 @@ export function ProfileScreen() {
   const { user, membership, hasPin } = account
   const online = useOnline()
   const [pinFor, setPinFor] = useState<'switching' | 'itself'>()
+  const [mustProve, setMustProve] = useState(false)
+
+  function changePin() {
+    setMustProve(hasPin)
+    setPinFor('itself')
+  }
 
   function onPinSaved() {
     setPinFor(undefined)
@@ -73,7 +81,7 @@ export function ProfileScreen() {
           icon="keypad-outline"
           title={hasPin ? t('Change PIN') : t('Set a PIN')}
           detail={t('Asked for each time the app starts')}
-          onPress={() => setPinFor('itself')}
+          onPress={changePin}
         />
         <Row
           icon="log-out-outline"
@@ -86,11 +94,19 @@ export function ProfileScreen() {
         {t('Hybrid School {version}', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
 
-      <Sheet visible={!!pinFor} title={t('Choose a PIN')} onClose={() => setPinFor(undefined)}>
+      <Sheet visible={!!pinFor} title={hasPin ? t('Change PIN') : t('Choose a PIN')} onClose={() => setPinFor(undefined)}>
         <Text color="muted">
           {t('It opens your account on this device, with or without a connection.')}
         </Text>
-        <NewPin onSaved={onPinSaved} />
+        {mustProve ? (
+          <PinCheck
+            label={t('Current PIN')}
+            check={(pin) => checkPin(account.key, pin)}
+            onRight={() => setMustProve(false)}
+          />
+        ) : (
+          <NewPin onSaved={onPinSaved} />
+        )}
       </Sheet>
     </Page>
   )

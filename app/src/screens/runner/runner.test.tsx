@@ -134,7 +134,6 @@ describe('a due date that the teacher moves', () => {
 
   test('reaches a downloaded test with no tap, so it can be started offline', async () => {
     const { server, id, reopen } = await openTest(dueSoon)
-    await press(/^Download Fractions/)
     await screen.findByText('Downloaded')
     await server.teacher.patch(`/tests/${id}`, { dueAt: server.clock.in(60 * MINUTE) })
     await visitHome(server, `/tests/${id}`)

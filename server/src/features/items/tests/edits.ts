@@ -13,7 +13,7 @@ export async function checkTestEdit(scope: Scope, before: ItemRow, after: ItemRo
   if (after.timeLimitMin !== before.timeLimitMin && (await hasReachedStudents(scope, before.id))) {
     throw new ApiError(
       'conflict',
-      phrase('Students have opened this test, so it keeps its time limit.'),
+      phrase('This test has reached students’ devices, so it keeps its time limit.'),
       { field: 'timeLimitMin' },
     )
   }
