@@ -84,7 +84,7 @@ function WithLeave({ total, students }: UnsyncedStudents['open']) {
 function Waiting({ total, students, now }: UnsyncedStudents & { now: number }) {
   if (total === 0)
     return (
-      <Banner tone="good" message={t('Everyone who opened the test has sent their answers.')} />
+      <Banner tone="good" message={t('No answers are waiting on a phone.')} />
     )
   const unnamed = total - students.length
   return (
@@ -103,7 +103,7 @@ function Waiting({ total, students, now }: UnsyncedStudents & { now: number }) {
             tone="waiting"
             title={displayName}
             detail={joinFacts(
-              started ? t('Started') : t('Opened'),
+              started ? t('Started') : t('On their device'),
               lastSyncAt
                 ? t('last synced {when}', { when: dayAndTime(Date.parse(lastSyncAt), now) })
                 : t('never synced'),

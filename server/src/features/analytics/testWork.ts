@@ -105,5 +105,5 @@ export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, 
       lastSyncAt: toInstantOrNull(lastSyncOf(studentId, test.id)),
     }
   }
-  return { attempts, workOf, lastSyncOf }
+  return { attempts, workOf, lastSyncOf, hasDownloaded }
 }

@@ -2,7 +2,7 @@ import { IdParams, phrase, Test, toInstantOrNull, UnsyncedStudents } from '@hybr
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import { STAFF, type Routes } from '../../../platform/http/routes'
-import { readDevices } from '../../analytics/testWork'
+import { readTestWork } from '../../analytics/testWork'
 import { studentsWithLeave } from '../../attempts/withLeave'
 import { assignedStudents } from '../../policy/assigned'
 import { visibleStudentIds } from '../../policy/people'
@@ -10,11 +10,11 @@ import { loadOwnItem } from '../access'
 import type { ItemRow } from '../tables'
 import { presentTest } from './present'
 
-/** Those who opened or started the test, and whose own submission has not arrived. */
+/** Those whom the test has reached, and whose own submission has not arrived. */
 async function unsyncedStudents(scope: Scope, test: ItemRow): Promise<UnsyncedStudents> {
   const testId = test.id
   const opened = scope.from('receipts').select('studentId').where('itemId', '=', testId)
-  const rows = await assignedStudents(scope, testId)
+  const unsent = await assignedStudents(scope, testId)
     .leftJoin('attempts', (on) =>
       on
         .onRef('attempts.studentId', '=', 'users.id')
@@ -36,10 +36,14 @@ async function unsyncedStudents(scope: Scope, test: ItemRow): Promise<UnsyncedSt
     ])
     .orderBy('users.sortKey')
     .execute()
-  const { lastSyncOf } = await readDevices(
+  const { lastSyncOf, hasDownloaded, workOf } = await readTestWork(
     scope,
     assignedStudents(scope, testId).select('users.id'),
     testId,
+  )
+  // Phones fetch a test unasked. One that has synced since it closed holds no answers to it.
+  const rows = unsent.filter(
+    ({ id }) => !(hasDownloaded(id, testId) && workOf(id, test).status === 'missed'),
   )
   return {
     open: await studentsWithLeave(scope, test),
