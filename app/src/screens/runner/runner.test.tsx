@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { editorProps, typeInEditor } from '../../components/richText/testing/editor'
-import { launchApp, navigate, renderApp, startStandIn, type StandIn } from '../../testing'
+import { downloadOnlyWhenAsked, launchApp, navigate, renderApp, startStandIn, type StandIn } from '../../testing'
 import { expectText, press } from '../../testing/user'
 
 const MINUTE = 60_000
@@ -14,6 +14,7 @@ async function openTest(fields: (server: StandIn) => object = () => ({})) {
   jest.spyOn(Date, 'now').mockImplementation(server.clock.now)
   jest.spyOn(performance, 'now').mockReturnValue(0)
   const { id } = await server.publishTest(server.teacher, [server.group], fields(server))
+  await downloadOnlyWhenAsked(server.student)
   await renderApp(server.student, 'TestRunner', { testId: id })
   const reopen = async () => {
     await launchApp()
@@ -134,6 +135,7 @@ describe('a due date that the teacher moves', () => {
 
   test('reaches a downloaded test with no tap, so it can be started offline', async () => {
     const { server, id, reopen } = await openTest(dueSoon)
+    await press(/^Download Fractions/)
     await screen.findByText('Downloaded')
     await server.teacher.patch(`/tests/${id}`, { dueAt: server.clock.in(60 * MINUTE) })
     await visitHome(server, `/tests/${id}`)
