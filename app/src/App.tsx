@@ -65,7 +65,12 @@ function useStartUp() {
       focusManager.setFocused(state === 'active')
       if (state === 'active') checkConnection()
     })
-    const stops = [followOtherTabs(), watchReducedMotion(), watchAbsence(lockInPlace), () => appState.remove()]
+    const stops = [
+      followOtherTabs(),
+      watchReducedMotion(),
+      watchAbsence(lockInPlace),
+      () => appState.remove(),
+    ]
     return () => stops.forEach((stop) => stop())
   }, [])
   return ready

@@ -1,4 +1,10 @@
-import { isTestClosed, progressPercent, windowOf, type Home, type HomeItem } from '@hybrid-school/core'
+import {
+  isTestClosed,
+  progressPercent,
+  windowOf,
+  type Home,
+  type HomeItem,
+} from '@hybrid-school/core'
 import { itemsOn } from '../../api/home'
 import { classWork, testWork } from '../overlay'
 import { unsentItemIds } from '../queue'

@@ -5,7 +5,14 @@ import { createStore } from 'zustand/vanilla'
 import { readStored, toStored } from '../storedFormat'
 import { budgetBytes } from './plan'
 import type { DownloadStorage } from './ports'
-import { DownloadIndex, filesOf, isWhole, totalBytes, type Download, type FileSizes } from './records'
+import {
+  DownloadIndex,
+  filesOf,
+  isWhole,
+  totalBytes,
+  type Download,
+  type FileSizes,
+} from './records'
 
 const INDEX = 'downloads'
 const Content = z.union([Class, Test])
@@ -37,7 +44,12 @@ const fileNames = (...indexes: DownloadIndex[]) =>
 const namesEveryFile = ({ downloads }: DownloadIndex) =>
   Object.values(downloads).every(({ transfer }) => transfer?.state !== 'queued' || transfer.media)
 
-const emptyIndex = (): DownloadIndex => ({ wifiOnly: true, automatic: true, declined: [], downloads: {} })
+const emptyIndex = (): DownloadIndex => ({
+  wifiOnly: true,
+  automatic: true,
+  declined: [],
+  downloads: {},
+})
 
 export const emptyShelf = (): ShelfState => ({
   ...emptyIndex(),

@@ -32,7 +32,8 @@ async function sharedPhone() {
   }
   await lockAccount()
 
-  const engineOf = (index) => deviceEngine.students.find(({ session }) => session.key === keys[index])
+  const engineOf = (index) =>
+    deviceEngine.students.find(({ session }) => session.key === keys[index])
   return {
     ...server,
     engineOf,
@@ -48,7 +49,12 @@ async function sharedPhone() {
         .map(({ target }) => target.title)
         .sort(),
     async publishFile(title, bytes, fields = {}) {
-      const url = await server.upload(server.app, server.teacher, server.noise(bytes), server.AS_PDF)
+      const url = await server.upload(
+        server.app,
+        server.teacher,
+        server.noise(bytes),
+        server.AS_PDF,
+      )
       const blocks = [server.fileBlock(url)]
       return server.publishClass(server.teacher, [server.group], { title, blocks, ...fields })
     },
@@ -144,7 +150,7 @@ describe('downloads', () => {
     setNetInfo({ type: 'cellular' })
     await launchApp()
     await phone.open(0)
-    await expectText('Not on this phone yet: “Angles”')
+    await expectText('1 thing below is not on this phone yet')
     await phone.settle()
     expect(rangesAsked(phone)).toBe(0)
 

@@ -168,7 +168,9 @@ class DeviceEngine {
     })
     this.clock.setInFront(AppState.currentState === 'active')
     const student =
-      account.membership.role === 'student' ? new StudentEngine(session, this.clock, () => this.makeRoom()) : undefined
+      account.membership.role === 'student'
+        ? new StudentEngine(session, this.clock, () => this.makeRoom())
+        : undefined
     const stops = [
       session.end,
       ...(student

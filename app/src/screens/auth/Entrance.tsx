@@ -17,7 +17,8 @@ type Step = { name: 'people' | 'add' | 'server' } | { name: 'unlock' | 'reset'; 
 
 /** Anyone who holds the device reads this, so it says nothing of what the work is. */
 function noteOn({ needsSignIn }: Account, unsent: number) {
-  if (needsSignIn) return unsent > 0 ? t('Must sign in again to send work') : t('Must sign in again')
+  if (needsSignIn)
+    return unsent > 0 ? t('Must sign in again to send work') : t('Must sign in again')
   return unsent > 0 ? t('Work waiting to send') : undefined
 }
 

@@ -45,7 +45,11 @@ export function DownloadsSection() {
         <EmptyNote
           icon="download-outline"
           title={t('Nothing on this device yet')}
-          detail={automatic ? t('New work downloads by itself on Wi-Fi. Then you can study with no connection.') : t('On Wi-Fi, tap “Download all” on Home. Then you can study with no connection.')}
+          detail={
+            automatic
+              ? t('New work downloads by itself on Wi-Fi. Then you can study with no connection.')
+              : t('On Wi-Fi, tap “Download all” on Home. Then you can study with no connection.')
+          }
         />
       )}
       <RowList>

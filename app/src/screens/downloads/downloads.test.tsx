@@ -1,5 +1,11 @@
 import { act, screen } from '@testing-library/react-native'
-import { downloadOnlyWhenAsked, navigate, renderApp, startStandIn, storeSignIn } from '../../testing'
+import {
+  downloadOnlyWhenAsked,
+  navigate,
+  renderApp,
+  startStandIn,
+  storeSignIn,
+} from '../../testing'
 import { expectText, press } from '../../testing/user'
 
 jest.mock('../../components/media/VideoBlock', () => ({}))

@@ -37,7 +37,8 @@ export function useDownloadActions() {
   return {
     download: (items: DownloadTarget[]) => orSaySo(download(items)),
     pause: ({ itemId }: DownloadTarget) => orSaySo(downloader.pause(itemId)),
-    cancel: ({ itemId }: DownloadTarget) => orSaySo(downloader.cancel(itemId).then(() => downloader.decline(itemId))),
+    cancel: ({ itemId }: DownloadTarget) =>
+      orSaySo(downloader.cancel(itemId).then(() => downloader.decline(itemId))),
     remove: (item: DownloadTarget) => orSaySo(remove(item)),
     setAutomatic: (automatic: boolean) => orSaySo(student.setAutomaticDownloads(automatic)),
     setWifiOnly: (wifiOnly: boolean) => orSaySo(downloader.setWifiOnly(wifiOnly)),

@@ -82,10 +82,7 @@ function WithLeave({ total, students }: UnsyncedStudents['open']) {
 }
 
 function Waiting({ total, students, now }: UnsyncedStudents & { now: number }) {
-  if (total === 0)
-    return (
-      <Banner tone="good" message={t('No answers are waiting on a phone.')} />
-    )
+  if (total === 0) return <Banner tone="good" message={t('No answers are waiting on a phone.')} />
   const unnamed = total - students.length
   return (
     <>

@@ -12,9 +12,8 @@ const dueTime = ({ dueAt }: HomeItem) => toEpochOrNull(dueAt) ?? Infinity
 /** The device lasts until a test needs a connection, or else until the last of its work is due. */
 function readyWords(held: HomeItem[], timed: HomeItem | undefined, now: number) {
   if (timed && dueTime(timed) < Infinity) {
-    return t('Ready for offline until {day}, when “{title}” is due. It starts online.', {
+    return t('Ready for offline until {day}, when a timed test is due. It starts online.', {
       day: dayName(dueTime(timed), now),
-      title: timed.title,
     })
   }
   const last = held.map(dueTime).findLast((dueAt) => dueAt > now && dueAt < Infinity)
@@ -34,7 +33,7 @@ export function Readiness({ home, now }: { home: Home; now: number }) {
   if (!loaded || needed.length === 0) return null
 
   const missing = needed.filter((item) => statusOf(item).phase !== 'downloaded')
-  if (missing[0]) {
+  if (missing.length > 0) {
     const coming = missing.map(statusOf).filter(isUnderWay)
     const message = coming.some(({ phase }) => phase === 'fetching')
       ? t('Downloading: {ready} of {all} ready. Stay connected', {
@@ -42,8 +41,8 @@ export function Readiness({ home, now }: { home: Home; now: number }) {
           all: needed.length,
         })
       : t(
-          '{others, plural, =0 {Not on this phone yet: “{title}”} other {Not on this phone yet: “{title}” and # more}}',
-          { title: missing[0].title, others: missing.length - 1 },
+          '{count, plural, one {# thing below is} other {# things below are}} not on this phone yet',
+          { count: missing.length },
         )
     return <Banner tone="neutral" icon="download-outline" message={message} />
   }

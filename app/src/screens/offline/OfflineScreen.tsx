@@ -116,7 +116,8 @@ function SendCard(props: { waiting: number; refused: number; lastSent: string })
   const { key } = useAccount()
   const others = useStore(
     deviceEngine.status,
-    ({ unsent }) => Object.entries(unsent).filter(([owner, count]) => owner !== key && count > 0).length,
+    ({ unsent }) =>
+      Object.entries(unsent).filter(([owner, count]) => owner !== key && count > 0).length,
   )
 
   if (waiting > 0) {

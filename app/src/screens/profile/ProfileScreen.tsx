@@ -94,7 +94,11 @@ export function ProfileScreen() {
         {t('Hybrid School {version}', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
 
-      <Sheet visible={!!pinFor} title={hasPin ? t('Change PIN') : t('Choose a PIN')} onClose={() => setPinFor(undefined)}>
+      <Sheet
+        visible={!!pinFor}
+        title={hasPin ? t('Change PIN') : t('Choose a PIN')}
+        onClose={() => setPinFor(undefined)}
+      >
         <Text color="muted">
           {t('It opens your account on this device, with or without a connection.')}
         </Text>

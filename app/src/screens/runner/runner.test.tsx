@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { editorProps, typeInEditor } from '../../components/richText/testing/editor'
-import { downloadOnlyWhenAsked, launchApp, navigate, renderApp, startStandIn, type StandIn } from '../../testing'
+import {
+  downloadOnlyWhenAsked,
+  launchApp,
+  navigate,
+  renderApp,
+  startStandIn,
+  type StandIn,
+} from '../../testing'
 import { expectText, press } from '../../testing/user'
 
 const MINUTE = 60_000
