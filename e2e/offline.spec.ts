@@ -19,7 +19,7 @@ import {
   textBlock,
 } from './support'
 import { openTab } from './support/controls'
-import { openItem, press, submitTest } from './support/student'
+import { downloadOnlyWhenAsked, openItem, press, submitTest } from './support/student'
 
 const videoSeconds = (page: Page) =>
   page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)
@@ -82,8 +82,9 @@ test('a video reopens where it stopped, and jumping to its end does not complete
   pageFor,
 }) => {
   const video = await upload(server.url, school.teacher, await makeVideo({ seconds: 60 }))
-  await school.publishClass({ blocks: [videoBlock(video)] })
   const page = await pageFor(school.student)
+  await downloadOnlyWhenAsked(page)
+  await school.publishClass({ blocks: [videoBlock(video)] })
   const seek = (seconds: number) =>
     page
       .locator('video')

@@ -5,6 +5,6 @@ const FIRST = Number(process.env.SIMULATION_FIRST_SEED ?? 1)
 const seeds = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, n) => FIRST + n)
 
 test.each(seeds)(
-  '25 devices over 30 days of lost requests, lost replies, kills and a teacher’s slips lose nothing and count nothing twice (seed %i)',
+  '25 accounts, some on shared phones, over 30 days of lost requests, lost replies, kills and a teacher’s slips lose nothing and count nothing twice (seed %i)',
   simulateMonth,
 )

@@ -66,7 +66,7 @@ export class StudentWork {
   readonly clock: Clock
   private readonly kept: KeptWork
   private readonly watch: RestoreWatch
-  private readonly server: WorkServer
+  readonly server: WorkServer
   private draftsPlanned = false
 
   constructor(private readonly parts: StudentWorkParts) {
@@ -85,15 +85,17 @@ export class StudentWork {
   }
 
   /** For each time that the app starts, comes to the front or regains its connection. */
-  async catchUp(): Promise<void> {
+  async catchUp({ onlySending = false } = {}): Promise<void> {
     await this.records.reload()
     try {
       await this.queueDrafts()
       await this.submitOverdueTests()
     } finally {
       await this.sender.sendNow()
-      await this.watch.look().catch(() => undefined)
-      await this.lookForReopenedTests()
+      if (!onlySending) {
+        await this.watch.look().catch(() => undefined)
+        await this.lookForReopenedTests()
+      }
     }
   }
 

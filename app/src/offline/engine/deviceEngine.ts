@@ -13,7 +13,7 @@ import { Clock } from '../clock'
 import type { Connection } from '../downloads/status'
 import { unsentItemIds } from '../queue'
 import { closeAccount } from './leaving'
-import { inBackground, StudentEngine } from './studentEngine'
+import { inBackground, isOutOfSight, StudentEngine } from './studentEngine'
 import { WaitingWork } from './waitingWork'
 
 const DEADLINE_CHECK_MS = 5_000
@@ -48,8 +48,7 @@ function connectionOf({ needsSignIn }: Running): Connection {
   return useMobileData.getState() ? 'mobileData' : 'wifi'
 }
 
-const freshFor = (inFrontMs: number) =>
-  AppState.currentState === 'background' ? BACKGROUND_FETCH_EVERY_MS : inFrontMs
+const freshFor = (inFrontMs: number) => (isOutOfSight() ? BACKGROUND_FETCH_EVERY_MS : inFrontMs)
 
 const every = (ms: number, task: () => void) => {
   const timer = setInterval(task, ms)
@@ -110,7 +109,7 @@ class DeviceEngine {
     const appState = AppState.addEventListener('change', (state) => {
       this.clock?.setInFront(state === 'active')
       if (state === 'active') void this.catchUp()
-      else forEach(({ work }) => work.catchUp())()
+      else forEach(({ work }) => work.catchUp({ onlySending: true }))()
       const isWaiting = Object.values(this.status.getState().unsent).some((count) => count > 0)
       if (state === 'background' && isWaiting) void inBackground(background.sendWhenOnline())
     })

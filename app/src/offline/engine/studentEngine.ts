@@ -1,6 +1,7 @@
 import { GRACE_MS, HOUR_MS, toEpochOrNull, type Home, type HomeItem } from '@hybrid-school/core'
 import { hashKey } from '@tanstack/react-query'
 import pLimit from 'p-limit'
+import { AppState } from 'react-native'
 import { isRefusal } from '../../api/failure'
 import { fetchHome, HOME_KEY, itemsOn } from '../../api/home'
 import { createDownloadServer } from '../../api/media'
@@ -16,7 +17,7 @@ import type { Clock } from '../clock'
 import { deviceStorage } from '../downloads/device'
 import { Downloader } from '../downloads/downloader'
 import type { Connection } from '../downloads/status'
-import type { RecoveryServer, Schedule, WorkServer } from '../ports'
+import type { Schedule } from '../ports'
 import { StudentWork } from '../studentWork'
 import { AutomaticDownloads } from './automaticDownloads'
 import { readDeviceId } from './deviceId'
@@ -33,6 +34,8 @@ const schedule: Schedule = (task, delayMs) => {
 /** What fails in the background has lost nothing, and is tried again at the next occasion. */
 export const inBackground = (task: Promise<unknown>) => task.then(() => undefined, console.warn)
 
+export const isOutOfSight = () => AppState.currentState === 'background'
+
 /** Sends one student's work and fetches their Home, marks and downloads, under their own token. */
 export class StudentEngine {
   readonly work: StudentWork
@@ -40,7 +43,6 @@ export class StudentEngine {
   /** Rejects if the student's records cannot be read. */
   readonly loaded: Promise<unknown>
   private readonly automatic: AutomaticDownloads
-  private readonly server: WorkServer & RecoveryServer
   private readonly stops: (() => void)[]
   private readonly inTurn = pLimit(1)
   private following: Promise<unknown> = Promise.resolve()
@@ -52,11 +54,10 @@ export class StudentEngine {
     makeRoom: () => Promise<boolean>,
   ) {
     const { key, api, queries } = session
-    this.server = createWorkServer(api, readDeviceId, (unread) => noteUnreadCount(queries, unread))
     this.work = new StudentWork({
       accountId: key,
       storage: keyValues,
-      server: this.server,
+      server: createWorkServer(api, readDeviceId, (unread) => noteUnreadCount(queries, unread)),
       onReturned: () => void queries.invalidateQueries(),
       clock,
       exclusive: otherTabs.exclusive,
@@ -100,7 +101,8 @@ export class StudentEngine {
     return inBackground(
       this.loaded.then(async () => {
         if (this.stopped) return
-        await Promise.all([this.downloader.start(), this.work.catchUp()].map(inBackground))
+        const sending = this.work.catchUp({ onlySending: isOutOfSight() })
+        await Promise.all([this.downloader.start(), sending].map(inBackground))
         // In turn, so that reasons which come together cost one request.
         await this.inTurn(() => this.fetch(freshForMs))
       }),
@@ -194,7 +196,7 @@ export class StudentEngine {
       return last <= closedAt && closedAt < now
     })
     if (!closedSince && Math.abs(now - last) < CHECK_IN_EVERY_MS) return
-    if ('results' in (await this.server.sync([]))) queries.setQueryData(CHECKED_IN_KEY, now)
+    if ('results' in (await this.work.server.sync([]))) queries.setQueryData(CHECKED_IN_KEY, now)
   }
 
   /** Brings the rest in line with what the server said of a batch. */

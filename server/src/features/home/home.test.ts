@@ -105,3 +105,16 @@ test('Home carries the ten items finished last, and the pages of Done hold them 
   expect(titles([...first.items, ...second.items])).toEqual(latestFirst)
   expect(second.nextCursor).toBeNull()
 })
+
+test.each(['/home', '/notifications'])('%s travels again only once it has changed', async (url) => {
+  const { app, clock, teacher, student, group } = await startClassroom()
+  await publishClass(teacher, [group])
+  const ask = (tag = '') =>
+    app.inject({ url, headers: { authorization: `Bearer ${student.token}`, 'if-none-match': tag } })
+  const { etag } = (await ask()).headers
+  clock.advance(DAY)
+  expect(await ask(etag)).toMatchObject({ statusCode: 304, body: '' })
+
+  await publishTest(teacher, [group], { title: 'New today' })
+  expect((await ask(etag)).body).toContain('New today')
+})
