@@ -81,6 +81,7 @@ export function staffStops(ids: DemoIds) {
   const testResults = `test-results/${ids.gradedTest}`
   return {
     dashboard: asTeacher('dashboard', 'My classes'),
+    groupWork: asTeacher('group-work', 'Move the due date', /Money and measures/),
     allTests: asTeacher('all/test', 'Money and measures'),
     newClass: asTeacher('edit/class', 'Save draft'),
     classEditor: asTeacher(classEditor, 'Remove', /block 1/i),
@@ -118,6 +119,8 @@ export function staffStops(ids: DemoIds) {
     enrol: asAdmin(`groups/${ids.group}`, 'Done', 'Enrol people'),
     backups: asAdmin('console', 'makes no backups by itself', /^Backups/),
     recoveredWork: asTeacher('recovered', 'They count in no result'),
+    terms: asAdmin('terms', 'Move groups up, and archive last year'),
+    yearEnd: asAdmin('terms', 'Teachers go up with their groups', 'End the year'),
     import: asAdmin('import', 'Choose a file'),
     network: asAdmin('analytics', 'Average score per school'),
     allContent: asAdmin('dashboard', 'Needs review'),

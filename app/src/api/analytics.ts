@@ -1,4 +1,5 @@
 import {
+  CURRENT_TERM,
   MINUTE_MS,
   type Analytics,
   type AnalyticsParams,
@@ -33,11 +34,25 @@ export type Selection = AnalyticsParams & TopicFilter & Pick<AssessedQuery, 'onl
 /** Filters combine without end, so only unfiltered replies are saved for offline use. */
 const PASSING = { meta: { persist: false }, gcTime: 5 * MINUTE_MS }
 
-function locate({ scope, scopeId, ...filter }: Selection, part: string) {
+/** As a selection's `termId`. */
+export const ALL_TIME = 'all'
+
+/** With no period a view shows the current term. One test's shows it whenever it was taken. */
+export const opensOnTerm = ({ scope, testId, termId, from, to }: Selection) =>
+  !(scope === 'test' || testId || termId || from || to)
+
+/** As the server takes it, where no period means all time. */
+export function withPeriod(selection: Selection): Selection {
+  const termId = opensOnTerm(selection) ? CURRENT_TERM : selection.termId
+  return { ...selection, termId: termId === ALL_TIME ? undefined : termId }
+}
+
+function locate(selection: Selection, part: string) {
+  const { scope, scopeId, ...chosen } = selection
   const path = `/analytics/${scope}/${scopeId}${part}`
-  const filtered = filter.subject || filter.testId || filter.from || filter.to
-  const cache = { queryKey: [...ANALYTICS_KEY, path, filter], ...(filtered && PASSING) }
-  return { path, filter, cache }
+  const filtered = chosen.subject || chosen.testId || chosen.from || chosen.to || chosen.termId
+  const cache = { queryKey: [...ANALYTICS_KEY, path, chosen], ...(filtered && PASSING) }
+  return { path, filter: { ...chosen, termId: withPeriod(selection).termId }, cache }
 }
 
 const replyOf =
@@ -84,16 +99,16 @@ export const studentTestsQuery = everyItemOf<StudentTest>('/tests')
 export const weakestTopicsQuery = (api: ApiClient) =>
   queryOptions({
     queryKey: [...ANALYTICS_KEY, 'weakest-topics'],
-    queryFn: () => api.get<WeakestTopics>('/analytics/weakest-topics'),
+    queryFn: () => api.get<WeakestTopics>('/analytics/weakest-topics', { termId: CURRENT_TERM }),
   })
 
 const itemReplyOf =
   <Reply>(collection: string, part: string) =>
-  (api: ApiClient, itemId: string, groupId?: string) =>
+  (api: ApiClient, itemId: string, groupId?: string, termId?: string) =>
     queryOptions({
       ...PASSING,
-      queryKey: [...ANALYTICS_KEY, collection, itemId, part, { groupId }],
-      queryFn: () => api.get<Reply>(`/${collection}/${itemId}/${part}`, { groupId }),
+      queryKey: [...ANALYTICS_KEY, collection, itemId, part, { groupId, termId }],
+      queryFn: () => api.get<Reply>(`/${collection}/${itemId}/${part}`, { groupId, termId }),
     })
 
 export const testAnalysisQuery = itemReplyOf<TestAnalysis>('tests', 'analysis')
@@ -108,16 +123,18 @@ export interface CoverageChoice {
   /** What tells namesakes apart. */
   email?: string
   schoolId?: string | null
+  archivedAt?: string | null
 }
 
 const CHOICE_PATHS = {
   student: '/users?role=student&active=true',
   group: '/groups',
   school: '/schools',
+  archived: '/groups?archived=true',
 }
 
 /** The first page of the students, groups or schools that the caller may open. */
-export const coverageChoicesQuery = (api: ApiClient, scope: ChoosableCoverage, q = '') =>
+export const coverageChoicesQuery = (api: ApiClient, scope: keyof typeof CHOICE_PATHS, q = '') =>
   queryOptions({
     ...(q && PASSING),
     queryKey: [...ANALYTICS_KEY, 'choices', scope, q],
@@ -126,11 +143,12 @@ export const coverageChoicesQuery = (api: ApiClient, scope: ChoosableCoverage, q
         CHOICE_PATHS[scope],
         { q },
       )
-      const items = page.items.map(({ id, name, displayName, email, schoolId }) => ({
+      const items = page.items.map(({ id, name, displayName, email, schoolId, archivedAt }) => ({
         id,
         name: displayName ?? name,
         email,
         schoolId,
+        archivedAt,
       }))
       return { ...page, items }
     },

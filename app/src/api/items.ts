@@ -2,6 +2,7 @@ import {
   type AffectedStudents,
   type Class,
   type ClassChange,
+  type GiveAgain,
   type Group,
   type ItemListQuery,
   type ItemSummary,
@@ -10,6 +11,7 @@ import {
   type Page,
   type Removal,
   type School,
+  t,
   type Test,
   type TestChange,
   type Topic,
@@ -60,18 +62,18 @@ export const itemListQuery = (
 
 export const readTaughtGroups = (api: ApiClient) => readAllPages<Group>(api, '/groups')
 
-/** The groups that the account can publish to. Many schools have a 6A, so `label` says whose. */
-export const taughtGroupsQuery = (api: ApiClient) =>
+/** The groups that the account can publish to. Many schools have a 6A, so `label` says whose. With `archived`, those of earlier years. */
+export const taughtGroupsQuery = (api: ApiClient, archived = false) =>
   queryOptions({
-    queryKey: ['taught-groups'],
+    queryKey: [archived ? 'archived-groups' : 'taught-groups'],
     async queryFn() {
-      const groups = await readTaughtGroups(api)
+      const groups = await (archived ? readAllPages<Group>(api, '/groups', { archived }) : readTaughtGroups(api))
       const inOneSchool = groups.every(({ schoolId }) => schoolId === groups[0]?.schoolId)
       const schools = inOneSchool ? [] : await readAllPages<School>(api, '/schools')
       const schoolNames = new Map(schools.map(({ id, name }) => [id, name]))
-      return groups.map(({ id, name, schoolId, gradeLevel }) => ({
+      return groups.map(({ id, name, schoolId, gradeLevel, archivedAt }) => ({
         id,
-        label: joinFacts(name, schoolNames.get(schoolId)),
+        label: joinFacts(name, schoolNames.get(schoolId), archivedAt && t('archived in {year}', { year: archivedAt.slice(0, 4) })),
         gradeLevel,
       }))
     },
@@ -105,6 +107,9 @@ export const changeItem = (api: ApiClient, type: ItemType, id: string, change: I
 
 export const copyItem = (api: ApiClient, type: ItemType, id: string) =>
   api.post<Item>(`${pathOf(type, id)}/copy`)
+
+export const giveAgain = (api: ApiClient, groupId: string, giving: GiveAgain) =>
+  api.post(`/groups/${groupId}/copies`, giving)
 
 export const removeItem = (api: ApiClient, type: ItemType, id: string) =>
   api.delete<Removal>(pathOf(type, id))

@@ -1,6 +1,6 @@
 import type { Report } from '@hybrid-school/core'
 import { queryOptions } from '@tanstack/react-query'
-import type { Selection } from './analytics'
+import { withPeriod, type Selection } from './analytics'
 import type { ApiClient } from './client'
 
 /** A whole network's report takes longer than an ordinary request. */
@@ -16,7 +16,7 @@ export const reportQuery = (api: ApiClient, selection: Selection) =>
   queryOptions({
     queryKey: ['report', selection],
     async queryFn() {
-      const { id, title, fileName } = await api.post<Report>('/reports', selection, {
+      const { id, title, fileName } = await api.post<Report>('/reports', withPeriod(selection), {
         timeout: TIMEOUT_MS,
       })
       const bytes = await readFile(api, `/reports/${id}/pdf`)
@@ -31,9 +31,10 @@ export const reportQuery = (api: ApiClient, selection: Selection) =>
 /** As bytes, since reading it as text would drop the mark by which Excel knows UTF-8. */
 export async function readCsv(
   api: ApiClient,
-  { scope, scopeId, ...filter }: Selection,
+  selection: Selection,
   name: string,
 ) {
+  const { scope, scopeId, ...filter } = withPeriod(selection)
   const bytes = await readFile(api, `/analytics/${scope}/${scopeId}/csv`, filter)
   return { bytes, filename: `${name}.csv`, contentType: 'text/csv' }
 }

@@ -1,4 +1,5 @@
 import type {
+  Duties,
   Enrolment,
   Group,
   GroupQuery,
@@ -9,6 +10,7 @@ import type {
   RosterImportQuery,
   School,
   SchoolQuery,
+  UnattendedWork,
   User,
   UserQuery,
 } from '@hybrid-school/core'
@@ -95,6 +97,24 @@ export const deleteRecord = (
 
 export const changeMembers = (api: ApiClient, groupId: string, change: Enrolment) =>
   api.post<Group>(`/groups/${groupId}/members`, change)
+
+export const dutiesQuery = (api: ApiClient, userId: string) =>
+  queryOptions({
+    ...UNSAVED,
+    queryKey: ['roster', 'duties', userId],
+    queryFn: () => api.get<Duties>(`/users/${userId}/duties`),
+    staleTime: 0,
+  })
+
+export const handOver = (api: ApiClient, userId: string, toId: string) =>
+  api.post(`/users/${userId}/hand-over`, { toId })
+
+export const unattendedWorkQuery = (api: ApiClient) =>
+  queryOptions({
+    ...UNSAVED,
+    queryKey: ['roster', 'unattended'],
+    queryFn: async () => (await api.get<Page<UnattendedWork>>('/unattended-work')).items,
+  })
 
 export const issueCode = (api: ApiClient, userId: string) =>
   api.post<IssuedCode>(`/users/${userId}/sign-in-codes`)

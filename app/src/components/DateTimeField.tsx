@@ -6,13 +6,13 @@ import { IconButton, Inline } from './ui'
 import { Field, type FieldProps } from './ui/Field'
 
 type DateTimeFieldProps = FieldProps &
-  Pick<DateTimeInputProps, 'value' | 'onChange'> & {
+  Pick<DateTimeInputProps, 'value' | 'onChange' | 'dayOnly'> & {
     /** Names the button that empties the field. A date that is required has none. */
     clearLabel?: string
   }
 
 /** The platform's own date and time picker. */
-export function DateTimeField({ value, onChange, clearLabel, ...field }: DateTimeFieldProps) {
+export function DateTimeField({ value, onChange, clearLabel, dayOnly, ...field }: DateTimeFieldProps) {
   // Only drawing the input afresh empties a half-typed date in a browser.
   const [timesCleared, setTimesCleared] = useState(0)
   function clear() {
@@ -28,6 +28,7 @@ export function DateTimeField({ value, onChange, clearLabel, ...field }: DateTim
             label={field.label}
             value={value}
             onChange={onChange}
+            dayOnly={dayOnly}
             invalid={!!field.error}
           />
         </View>

@@ -12,6 +12,7 @@ const KINDS: Record<string, Phrase> = {
   ClassResults: phrase('Class results'),
   ClassStudents: phrase('Students of a class'),
   FinishedWork: phrase('Finished work'),
+  GroupWork: phrase('Work by group'),
   Inbox: phrase('Notifications'),
   Insight: phrase('Results'),
   ItemList: phrase('My classes and tests'),
@@ -26,12 +27,14 @@ const KINDS: Record<string, Phrase> = {
   RosterUser: phrase('Person'),
   ScheduleLive: phrase('Schedule live class'),
   SignInAgain: phrase('Sign in'),
+  Terms: phrase('Terms'),
   TestEditor: phrase('Test editor'),
   TestResults: phrase('Test results'),
   TestRunner: phrase('Test'),
   TestStudents: phrase('Students of a test'),
   TopicResults: phrase('Topic results'),
   ViewStudents: phrase('Students'),
+  YearEnd: phrase('End the year'),
 } satisfies Record<Exclude<keyof ScreenParams, 'Tabs'>, Phrase>
 
 /** A tab goes by its own name. */

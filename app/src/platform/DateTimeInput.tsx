@@ -1,5 +1,7 @@
 import { t } from '@hybrid-school/core'
 import { addHours } from 'date-fns/addHours'
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
 import { startOfHour } from 'date-fns/startOfHour'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -10,15 +12,15 @@ import { dateWords } from '../offline/timeWords'
 import { colors, space } from '../theme'
 import type { DateTimeInputProps } from './DateTimeInput.types'
 
-export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInputProps) {
+export function DateTimeInput({ label, value, onChange, invalid, dayOnly }: DateTimeInputProps) {
   const [openedAt, setOpenedAt] = useState<Date>()
-  const shown = value ? dateWords(value, 'dayOfYearAndTime') : t('Not set')
+  const shown = value ? dateWords(parseISO(value), dayOnly ? 'dayOfYear' : 'dayOfYearAndTime') : t('Not set')
   return (
     <>
       <Tappable
         aria-label={label}
         aria-valuetext={shown}
-        onPress={() => setOpenedAt(value ? new Date(value) : startOfHour(addHours(new Date(), 1)))}
+        onPress={() => setOpenedAt(value ? parseISO(value) : startOfHour(addHours(new Date(), 1)))}
         style={[fieldStyles.box, styles.opener, invalid && fieldStyles.invalid]}
       >
         <Text variant="reading" color={value ? 'text' : 'muted'}>
@@ -31,7 +33,7 @@ export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInput
         <DatePicker
           modal
           open
-          mode="datetime"
+          mode={dayOnly ? 'date' : 'datetime'}
           title={label}
           confirmText={t('Confirm')}
           cancelText={t('Cancel')}
@@ -39,7 +41,7 @@ export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInput
           onCancel={() => setOpenedAt(undefined)}
           onConfirm={(date) => {
             setOpenedAt(undefined)
-            onChange(date.toISOString())
+            onChange(dayOnly ? format(date, 'yyyy-MM-dd') : date.toISOString())
           }}
         />
       )}

@@ -7,4 +7,6 @@ export interface DateTimeInputProps {
   value: string | null
   onChange: (value: string | null) => void
   invalid: boolean
+  /** Asks for a day with no time. The value is then a date such as 2027-01-31, in no zone. */
+  dayOnly?: boolean
 }

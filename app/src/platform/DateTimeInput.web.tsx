@@ -24,22 +24,24 @@ const box: CSSProperties = {
   fontSize: `clamp(16px, ${FITTING_SIZE}, ${typeScale.reading.fontSize}px)`,
 }
 
-export function DateTimeInput({ label, value, onChange, invalid }: DateTimeInputProps) {
+export function DateTimeInput({ label, value, onChange, invalid, dayOnly }: DateTimeInputProps) {
+  const shown = (moment: string) => dayOnly ? moment : format(new Date(moment), "yyyy-MM-dd'T'HH:mm")
+  const read = (typed: string) => (dayOnly ? typed : new Date(typed).toISOString())
   function report({ target }: { target: HTMLInputElement }) {
     const empty = target.validity.badInput ? UNFINISHED_DATE : null
-    const entered = target.value ? new Date(target.value).toISOString() : empty
+    const entered = target.value ? read(target.value) : empty
     if (entered !== value) onChange(entered)
   }
   return (
     <div style={{ containerType: 'inline-size' }}>
       <input
-        type="datetime-local"
+        type={dayOnly ? 'date' : 'datetime-local'}
         aria-label={label}
         aria-invalid={invalid}
         // Without a maximum, browsers take six digits for the year.
-        max="9999-12-30T23:59"
+        max={dayOnly ? '9999-12-30' : '9999-12-30T23:59'}
         value={
-          value && value !== UNFINISHED_DATE ? format(new Date(value), "yyyy-MM-dd'T'HH:mm") : ''
+          value && value !== UNFINISHED_DATE ? shown(value) : ''
         }
         onChange={report}
         // Typing a date with no time changes nothing that the browser reports.

@@ -64,6 +64,8 @@ const sharedFields = {
   dueAt: GivenInstant.nullable(),
   visibility: Visibility,
   groupIds: listOf(Id, 2000, (most) => phrase('Use at most {most} groups.', { most })),
+  /** Hands it over, with its marking. */
+  ownerId: Id,
   /** The revision that was edited. If the item has changed since, the change is refused. */
   revision: z.int(),
 }
@@ -98,6 +100,10 @@ export type TestChange = z.infer<typeof TestChange>
 /** With `groupIds`, it asks only about those who would lose the item if it had just these groups. */
 export const AffectedQuery = z.object({ groupIds: sharedFields.groupIds.optional() })
 
+/** POST /groups/:id/copies */
+export const GiveAgain = z.object({ itemId: Id, dueAt: sharedFields.dueAt.optional() })
+export type GiveAgain = z.infer<typeof GiveAgain>
+
 const creationFields = {
   /** Chosen by the client, it makes the request safe to send twice. */
   id: z.uuid().optional(),
@@ -107,5 +113,5 @@ const creationFields = {
 export const NewClass = ClassChange.omit({ revision: true, edits: true }).extend(creationFields)
 export type NewClass = z.infer<typeof NewClass>
 
-export const NewTest = TestChange.omit({ revision: true }).extend(creationFields)
+export const NewTest = TestChange.omit({ revision: true, ownerId: true }).extend(creationFields)
 export type NewTest = z.infer<typeof NewTest>

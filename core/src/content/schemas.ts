@@ -116,6 +116,8 @@ export const ItemSummary = z.object({
 export type ItemSummary = z.infer<typeof ItemSummary>
 
 export const ItemListQuery = PageQuery.extend({
+  /** For its teachers: what was given to this group, whoever owns it. */
+  groupId: Id.optional(),
   q: optionalText(200).optional(),
   /** Without one, all but the archived. */
   status: ItemStatus.optional(),

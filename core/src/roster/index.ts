@@ -1,3 +1,5 @@
+export * from './duties'
 export * from './network'
 export * from './schemas'
 export * from './terms'
+export * from './yearEnd'

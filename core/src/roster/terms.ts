@@ -5,6 +5,9 @@ import { RosterName } from './schemas'
 
 export const MAX_TERMS = 200
 
+/** As a `termId`, it stands for `currentTermOf` the network's, or for all time if none has begun. */
+export const CURRENT_TERM = 'current'
+
 const Day = z.iso
   .date({ error: () => t('Give a date, such as 2027-01-31.') })
   .refine((day) => day >= '1970' && day < '2200', {
@@ -28,5 +31,5 @@ export const termStateOn = (today: string, { from, to }: NewTerm): Term['state']
   today < from ? 'upcoming' : today > to ? 'finished' : 'running'
 
 /** Of terms in order of date, the one that is running or, in the holidays, the last that did. */
-export const currentTermOf = (terms: Term[]) =>
+export const currentTermOf = <Dated extends Term>(terms: Dated[]) =>
   terms.filter(({ state }) => state !== 'upcoming').at(-1)

@@ -8,7 +8,7 @@ import { startTestServer } from '../testing/testServer'
 const PUBLIC =
   /^(POST \/restores\/receipts|GET \/(health|restores|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify))$/
 const ADMINS_ONLY =
-  /\/backups|\/roster\/|sign-in-codes|^(POST|PATCH|DELETE) \/(schools|users|groups|network|terms)/
+  /\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*copies)|network|terms)/
 const STUDENTS_ONLY =
   /^(GET \/home(\/done)?|POST \/(sync|recovered-work|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { overviewQuery, studentTestsQuery } from '../../api/analytics'
+import { termsQuery } from '../../api/terms'
 import { useAccount, useApi } from '../../stores/session'
 
 const FRESH_FOR_MS = 10 * MINUTE_MS
@@ -11,5 +12,6 @@ export function KeepOwnResults() {
   const own = { scope: 'student', scopeId: useAccount().user.id } as const
   useQuery({ ...overviewQuery(api, own), staleTime: FRESH_FOR_MS })
   useQuery({ ...studentTestsQuery(api, own), staleTime: FRESH_FOR_MS })
+  useQuery({ ...termsQuery(api), staleTime: FRESH_FOR_MS })
   return null
 }

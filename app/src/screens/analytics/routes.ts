@@ -12,9 +12,9 @@ declare module '../../navigation/types' {
     ViewStudents: ViewParams & { topic?: string; show: 'assessed' | 'inDifficulty' | 'coverage' }
     /** With `classId`, the students offered are those who were given that class. */
     AssignRemedial: ViewParams & { topic?: string; classId?: string }
-    TestResults: { testId: string; groupId?: string }
+    TestResults: { testId: string; groupId?: string; termId?: string }
     /** `show` is `graded`, `toReview`, a band of the distribution, or nothing for everyone. */
-    TestStudents: { testId: string; groupId?: string; show?: string }
+    TestStudents: { testId: string; groupId?: string; termId?: string; show?: string }
     ClassResults: { classId: string; groupId?: string }
     /** `show` is a status, or the block at which they stopped. */
     ClassStudents: { classId: string; groupId?: string; show: string }

@@ -3,18 +3,27 @@ import { endOfMonth } from 'date-fns/endOfMonth'
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 import { subDays } from 'date-fns/subDays'
-import type { Selection } from '../../api/analytics'
+import { ALL_TIME, type Selection } from '../../api/analytics'
 import { dateWords } from '../../offline/timeWords'
 
 export interface FilterParams {
   subject?: string
   testId?: string
-  /** A number of days up to today, such as "30", or a run of months, such as "2026-09_2026-12". */
+  /**
+   * "all", a term as "term_ID", a number of days up to today, such as "30", or a run of months,
+   * such as "2026-09_2026-12". With none, the view opens on the current term.
+   */
   period?: string
+  /** The id of an earlier term to compare with. */
+  compare?: string
 }
 
 /** A view as its web address holds it. */
 export type ViewParams = AnalyticsParams & FilterParams
+
+export const termPeriod = (termId: string) => `term_${termId}`
+
+export const termIdOf = (period = '') => /^term_(.+)$/.exec(period)?.[1]
 
 export const monthsPeriod = (first: string, last = first) => `${first}_${last}`
 
@@ -42,6 +51,8 @@ export function describePeriod(period?: string) {
 
 /** Whole days, so that the same period is the same request all day long. */
 function datesOf(period: string | undefined, now: number) {
+  const termId = period === ALL_TIME ? period : termIdOf(period)
+  if (termId) return { termId }
   const day = (date: Date) => format(date, 'yyyy-MM-dd')
   const days = daysOf(period)
   if (days) return { from: day(subDays(now, days - 1)) }
@@ -50,18 +61,20 @@ function datesOf(period: string | undefined, now: number) {
 }
 
 export const selectionOf = (
-  { scope, scopeId, subject, testId, period }: ViewParams,
+  { scope, scopeId, subject, testId, period, compare }: ViewParams,
   now = Date.now(),
-): Selection => ({ scope, scopeId, subject, testId, ...datesOf(period, now) })
+): Selection => ({ scope, scopeId, subject, testId, compareTermId: compare, ...datesOf(period, now) })
 
-export const isFiltered = ({ subject, testId, period }: FilterParams) =>
-  Boolean(subject || testId || period)
+export const isFiltered = ({ subject, testId, period, compare }: FilterParams) =>
+  Boolean(subject || testId || period || compare)
 
-export const NO_FILTER: FilterParams = { subject: undefined, testId: undefined, period: undefined }
+export const NO_FILTER: FilterParams = { subject: undefined, testId: undefined, period: undefined, compare: undefined }
 
 /** One test's results, in one group or everywhere. */
-export const viewOfTest = (testId: string, groupId?: string): ViewParams =>
-  groupId ? { scope: 'group', scopeId: groupId, testId } : { scope: 'test', scopeId: testId }
+export const viewOfTest = (testId: string, groupId?: string, termId?: string): ViewParams => ({
+  ...(groupId ? { scope: 'group', scopeId: groupId, testId } : { scope: 'test', scopeId: testId }),
+  period: termId && termPeriod(termId),
+})
 
 export const groupIdOf = ({ scope, scopeId }: AnalyticsParams) =>
   scope === 'group' ? scopeId : undefined

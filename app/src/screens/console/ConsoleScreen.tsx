@@ -5,6 +5,7 @@ import { failureMessage } from '../../api/failure'
 import { exportRoster, type RosterKind } from '../../api/roster'
 import {
   Button,
+  CheckRow,
   EmptyNote,
   FocusCard,
   IconButton,
@@ -19,10 +20,12 @@ import { saveFile } from '../../platform/saveFile'
 import { useAccount, useApi } from '../../stores/session'
 import { BackupRow } from './BackupRow'
 import { GroupSheet, SchoolSheet, UserSheet } from './forms'
+import { UnattendedWork } from './handOver'
 import { useSchools } from './hooks'
 import { NetworkRow } from './NetworkRow'
 import { GroupRow, UserRow } from './parts'
 import { RosterList } from './RosterList'
+import { TermsRow } from './TermsScreen'
 import { useFilters } from './useFilters'
 
 const kindOptions = () =>
@@ -45,6 +48,7 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
   const { schoolId, role, pickers } = useFilters()
   const [kind, setKind] = useState<RosterKind>('users')
   const [sheet, setSheet] = useState<{ kind: RosterKind; school?: School }>()
+  const [archived, setArchived] = useState(false)
   const onClose = () => setSheet(undefined)
   const openImport = () => navigation.navigate('RosterImport')
   const exporting = useMutation({
@@ -87,9 +91,11 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
   const list = {
     header: (
       <>
+        <UnattendedWork />
         {schools.query.data && (schools.query.data.length === 0 ? start : transfers)}
         <NetworkRow />
         <BackupRow />
+        <TermsRow />
         <Segments label={t('Roster')} options={kindOptions()} value={kind} onChange={setKind} />
       </>
     ),
@@ -122,7 +128,13 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
         <RosterList
           {...list}
           kind="groups"
-          filters={{ schoolId }}
+          filters={{ schoolId, archived }}
+          controls={
+<>
+{list.controls}
+<CheckRow label={t('Archived groups')} checked={archived} onChange={setArchived} />
+</>
+}
           renderRow={(group) => (
             <GroupRow group={group} schoolName={schools.nameOf(group.schoolId)} />
           )}

@@ -1,6 +1,8 @@
 import { t, type Group } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
+import { ALL_TIME } from '../../api/analytics'
 import { isRefusal } from '../../api/failure'
 import { rosterRecordQuery } from '../../api/roster'
 import { Button, EmptyNote, FocusCard, Inline, Page, QueryView } from '../../components/ui'
@@ -25,6 +27,7 @@ export function GroupScreen({ route, navigation }: ScreenProps<'RosterGroup'>) {
 }
 
 function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) {
+  const navigation = useNavigation()
   const { nameOf } = useSchools()
   const [sheet, setSheet] = useState<'edit' | 'enrol'>()
   const onClose = () => setSheet(undefined)
@@ -45,6 +48,7 @@ function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) 
               title={describeGroup(group)}
               action={{ label: t('Enrol people'), onPress: () => setSheet('enrol') }}
             />
+            {group.archivedAt ? (<Button compact variant="secondary" label={t('Results')} onPress={() => navigation.navigate('Insight', { scope: 'group', scopeId: group.id, period: ALL_TIME })} />) : (
             <Inline>
               <Button
                 grow
@@ -64,6 +68,7 @@ function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) 
                 }
               />
             </Inline>
+)}
             <Refusal error={error} />
           </>
         }

@@ -21,6 +21,7 @@ import { useApi } from '../../stores/session'
 import { roleName } from '../auth/roles'
 import { JoinGroupsSheet } from './enrolment'
 import { UserSheet } from './forms'
+import { HandOverSheet } from './handOver'
 import { useDeletion, useRosterChange, useSchools } from './hooks'
 import { GroupRow, Refusal, RemoveMember } from './parts'
 import { SignInCodes } from './SignInCodes'
@@ -100,7 +101,11 @@ function Access({ user, onDeleted }: { user: User; onDeleted: () => void }) {
   const deletion = useDeletion('users', id, onDeleted)
   const switching = useRosterChange(() => saveRecord(api, 'users', id, { active: !active }))
 
+  const [handing, setHanding] = useState<{ deactivates: boolean }>()
+  const teaches = user.role !== 'student'
+
   async function switchAccess() {
+    if (active && teaches) return setHanding({ deactivates: true })
     const question = {
       title: t('Deactivate {name}?', { name: displayName }),
       message: t('They are signed out on every device. You can reactivate them later.'),
@@ -143,7 +148,16 @@ function Access({ user, onDeleted }: { user: User; onDeleted: () => void }) {
             }
           />
         </Inline>
+        {teaches && (
+          <Button
+            compact
+            variant="secondary"
+            label={t('Hand over their work')}
+            onPress={() => setHanding({ deactivates: false })}
+          />
+        )}
       </Card>
+      {handing && <HandOverSheet user={user} {...handing} onClose={() => setHanding(undefined)} />}
     </>
   )
 }

@@ -5,7 +5,7 @@ import { failureMessage } from '../../api/failure'
 import { Badge, Banner, CheckRow, IconButton, Row, confirm } from '../../components/ui'
 import { roleName } from '../auth/roles'
 import { useEnrolment } from './hooks'
-import { describeGroup, isMember } from './words'
+import { countActive, describeGroup, isMember } from './words'
 
 export const Refusal = ({ error }: { error: Error | null }) =>
   error && <Banner tone="bad" message={failureMessage(error)} />
@@ -32,7 +32,7 @@ export function UserRow({ user, schoolName, action }: RecordRowProps & { user: U
 
 export function GroupRow({ group, schoolName, action }: RecordRowProps & { group: Group }) {
   const navigation = useNavigation()
-  const untaught = group.teacherIds.length === 0
+  const untaught = !group.archivedAt && countActive(group.teacherIds, group) === 0
   return (
     <Row
       icon="people-outline"

@@ -5,6 +5,8 @@ declare module '../../navigation/types' {
     RosterUser: { userId: string }
     RosterGroup: { groupId: string }
     RosterImport: undefined
+    Terms: undefined
+    YearEnd: { termId: string }
   }
 }
 
@@ -22,6 +24,8 @@ export const consoleRoutes: DomainRoutes = {
       roles,
       load: async () => (await screens()).GroupScreen,
     },
+    Terms: { path: 'terms', roles, load: async () => (await screens()).TermsScreen },
+    YearEnd: { path: 'terms/:termId/year-end', roles, load: async () => (await screens()).YearEndScreen },
     RosterImport: { path: 'import', roles, load: async () => (await screens()).ImportScreen },
   },
 }

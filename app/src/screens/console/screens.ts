@@ -1,4 +1,6 @@
 export { ConsoleScreen } from './ConsoleScreen'
 export { GroupScreen } from './GroupScreen'
 export { ImportScreen } from './ImportScreen'
+export { TermsScreen } from './TermsScreen'
 export { UserScreen } from './UserScreen'
+export { YearEndScreen } from './YearEndScreen'

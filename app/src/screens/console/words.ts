@@ -1,19 +1,34 @@
-import { joinFacts, Role, t, type Group } from '@hybrid-school/core'
+import { joinFacts, Role, t, type Group, type Term } from '@hybrid-school/core'
+import { parseISO } from 'date-fns/parseISO'
+import { dateWords } from '../../offline/timeWords'
 import { roleName } from '../auth/roles'
 
 export const roleChoices = () => Role.options.map((value) => ({ value, label: roleName(value) }))
 
-export const describeGroup = (group: Group, schoolName?: string) =>
-  joinFacts(
+export const countActive = (ids: string[], { inactiveIds }: Group) =>
+  ids.filter((id) => !inactiveIds.includes(id)).length
+
+export function describeGroup(group: Group, schoolName?: string) {
+  const teachers = countActive(group.teacherIds, group)
+  const untaught = group.teacherIds.length > 0 ? t('No active teacher') : t('No teacher yet')
+  return joinFacts(
     schoolName,
     group.gradeLevel,
-    t('{count, plural, one {{count} student} other {{count} students}}', {
-      count: group.studentIds.length,
-    }),
-    group.teacherIds.length > 0
-      ? t('{count, plural, one {# teacher} other {# teachers}}', { count: group.teacherIds.length })
-      : t('No teacher yet'),
+    group.archivedAt
+      ? t('Archived on {day}', { day: dateWords(group.archivedAt, 'dayOfYear') })
+      : t('{count, plural, one {{count} student} other {{count} students}}', {
+          count: countActive(group.studentIds, group),
+        }),
+    teachers > 0
+      ? t('{count, plural, one {# teacher} other {# teachers}}', { count: teachers })
+      : untaught,
   )
+}
+
+export const dayOfTerm = (day: string) => dateWords(parseISO(day), 'dayOfYear')
+
+export const describeTerm = ({ from, to }: Term) =>
+  t('{from} to {to}', { from: dayOfTerm(from), to: dayOfTerm(to) })
 
 export const isMember = ({ studentIds, teacherIds }: Group, userId: string) =>
   studentIds.includes(userId) || teacherIds.includes(userId)

@@ -12,6 +12,7 @@ import {
   OfflineBanner,
   Page,
   QueryView,
+  Row,
   RowList,
   SectionTitle,
 } from '../../components/ui'
@@ -83,6 +84,12 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
         <>
           <RecentItems type="class" />
           <RecentItems type="test" />
+          <Row
+            icon="people-outline"
+            title={t('Work by group')}
+            detail={t('Your colleagues’ too, and last year’s to give again')}
+            onPress={() => navigation.navigate('GroupWork')}
+          />
         </>
       </Columns>
     </Page>

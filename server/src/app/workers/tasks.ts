@@ -10,7 +10,9 @@ import { readWeakestTopics } from '../../features/analytics/weakestTopics'
 import { drawFormulae } from '../../features/formulae/draw'
 import { cleanTexts } from '../../features/items/richText/html'
 import { makeCsv, makePdf } from '../../features/reports/make'
+import { readUnattendedWork } from '../../features/roster/duties'
 import { exportRoster, prepareImport } from '../../features/roster/transfer/tasks'
+import { readYearEnd } from '../../features/roster/yearEnd/plan'
 import { runsFromSource } from '../../platform/paths'
 import type { ReaderWorker, ReadTask } from '../../platform/workers/readers'
 
@@ -33,7 +35,9 @@ export const TASKS: Record<string, ReadTask> = {
   readUnassessed,
   readStudentTests,
   readTestAnalysis,
+  readUnattendedWork,
   readWeakestTopics,
+  readYearEnd,
 }
 
 export const READER_WORKER: ReaderWorker = {

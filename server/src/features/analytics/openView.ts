@@ -11,7 +11,7 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { maySeeNetworkTotals, maySeeSchoolTotals, maySeeTotals } from '../policy/analytics'
 import { readNetwork } from '../roster/networks'
 import { assertSeesGroups, assertSeesStudents } from '../roster/access'
-import { findTerm } from '../roster/terms'
+import { findTerm, termAsked } from '../roster/terms'
 import { startOfDay } from './calendar'
 import { keyOf } from './keys'
 import { assertNameable, loadAnalysable } from './nameable'
@@ -87,7 +87,7 @@ async function timeOf(scope: Scope, params: AnalyticsParams, asked: TopicFilter)
     })
   }
   const { timeZone } = await readNetwork(scope)
-  const term = asked.termId ? await findTerm(scope, asked.termId) : undefined
+  const term = await termAsked(scope, asked.termId)
   const { from, to }: Period = term?.period ?? periodOf(asked, timeZone)
   // An archived group is shown as it was at its end, without what its students have done since.
   const archivedAt = params.scope === 'group' && (await groupRow(scope, params.scopeId))?.archivedAt

@@ -9,7 +9,7 @@ import {
 import type { Scope } from '../../platform/db/scope'
 import { activeStudents } from '../policy/people'
 import { enrolmentsAt } from '../roster/history'
-import { findTerm } from '../roster/terms'
+import { termAsked } from '../roster/terms'
 import { keyOf, readTopicNames } from './keys'
 import { readResults } from './results'
 import { ALL_TIME, isWithin } from './view'
@@ -33,7 +33,7 @@ export const ownStudents = (scope: Scope) =>
 
 /** It says whom to help now, so even over a finished term it covers today's groups. */
 export async function readWeakestTopics(scope: Scope, termId?: string): Promise<WeakestTopics> {
-  const period = termId ? (await findTerm(scope, termId)).period : ALL_TIME
+  const period = (await termAsked(scope, termId))?.period ?? ALL_TIME
   const studentIds = ownStudents(scope).select('users.id')
   const members = await enrolmentsAt(scope, undefined)
     .innerJoin('groups', 'groups.id', 'groupMembers.groupId')

@@ -17,6 +17,7 @@ import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
 import { assignmentsOf, isAssigned } from '../policy/assigned'
 import { staysOpenUntil } from '../policy/deadlines'
+import { mayMark } from '../policy/work'
 import { assertSeesStudents } from '../roster/access'
 import { attemptsOfStudent, summarise } from './store'
 import { extensionOf } from './studentTest'
@@ -25,7 +26,7 @@ import { followDeadline } from './testChanges'
 /** The test, if the caller may arrange it for this student. */
 export async function loadTestOf(scope: Scope, testId: string, studentId: string) {
   const test = await loadReadableItem(scope, testId, 'test')
-  await assertSeesStudents(scope, [studentId])
+  if (!(await mayMark(scope, test.id, studentId))) await assertSeesStudents(scope, [studentId])
   return test
 }
 

@@ -35,6 +35,8 @@ function ofKind(eb: ExpressionBuilder<Tables, 'attempts'>, kind: ReviewKind | un
   return kind ? { essays, held, decided }[kind] : eb.or([essays, held])
 }
 
+export const isWaiting = (eb: ExpressionBuilder<Tables, 'attempts'>) => ofKind(eb, undefined)
+
 /** What has waited longest comes first; of decided work, the newest. */
 export async function listForReview(scope: Scope, query: ReviewQuery): Promise<ReviewList> {
   const attempts = attemptsToReview(scope).where((eb) => ofKind(eb, query.kind))

@@ -13,6 +13,7 @@ const unfinished = prepared((scope, studentId: string, now: number) =>
     .select('state')
     .where('groupId', 'in', enrolledGroupIds(scope, studentId))
     .where('endsAt', '>', now)
+    .where('users.active', '=', 1)
     .orderBy('startAt')
     .limit(MAX_SHOWN),
 )

@@ -61,11 +61,31 @@ const assignedWork = prepared((scope, studentId: string, now: number, missedSinc
   ),
 )
 
-/** One row for each of these assignments, oldest first, with the student's work on it. */
-const detailsOf = prepared((scope, studentId: string, assignmentIds: Json<string[]>) =>
+/** All that the student has finished, whatever has become of the item or the group since. */
+const finishedWork = prepared((scope, studentId: string) =>
   scope
-    .from('assignments')
-    .innerJoin('items', 'items.id', 'assignments.itemId')
+    .from('attempts')
+    .select(['testId as itemId', 'submittedAt as finishedAt'])
+    .where('studentId', '=', studentId)
+    .where('submittedAt', 'is not', null)
+    .unionAll(
+      scope
+        .from('progress')
+        .select(['classId as itemId', 'finishedAt'])
+        .where('studentId', '=', studentId)
+        .where('finishedAt', 'is not', null),
+    ),
+)
+
+/** A row for each of these items and those of these assignments that give it, oldest first, with the student's work on it. */
+const detailsOf = prepared((scope, studentId: string, itemIds: Json<string[]>, assignmentIds: Json<string[]>) =>
+  scope
+    .from('items')
+    .leftJoin('assignments', (on) =>
+      on
+        .onRef('assignments.itemId', '=', 'items.id')
+        .on('assignments.id', 'in', listed(scope, assignmentIds)),
+    )
     .leftJoin('topics', 'topics.id', 'assignments.topicId')
     .leftJoin('attempts', (on) =>
       on
@@ -104,7 +124,7 @@ const detailsOf = prepared((scope, studentId: string, assignmentIds: Json<string
       'classRevision',
       'renewals',
     ])
-    .where('assignments.id', 'in', listed(scope, assignmentIds))
+    .where('items.id', 'in', listed(scope, itemIds))
     .orderBy('assignments.createdAt')
     .orderBy('items.search'),
 )
@@ -129,7 +149,7 @@ function toHomeItem(stored: DetailRow, now: number): HomeItem {
     itemId: row.id,
     title: row.title,
     subject: row.subject,
-    reason: row.reason,
+    reason: row.reason ?? 'regular',
     remedialTopic: isRealTopic(row.topic) ? row.topic : null,
     revision: row.revision,
     dueAt: toInstantOrNull(row.dueAt),
@@ -154,7 +174,9 @@ async function sortWork(scope: Scope) {
   const finished = new Map<string, number>()
   for (const { itemId, finishedAt, mayRetake } of assigned) {
     if (finishedAt === null || mayRetake) pending.push(itemId)
-    else finished.set(itemId, finishedAt)
+  }
+  for (const { itemId, finishedAt } of await finishedWork(scope, scope.user.id)) {
+    if (!pending.includes(itemId)) finished.set(itemId, Math.max(finishedAt!, finished.get(itemId) ?? 0))
   }
   const done = [...finished]
     .sort(([a, finishedA], [b, finishedB]) => finishedB - finishedA || (a < b ? -1 : 1))
@@ -171,7 +193,7 @@ async function readDetails(
   const wanted = new Set(itemIds)
   const assignmentIds = assigned.filter(({ itemId }) => wanted.has(itemId)).map(({ id }) => id)
   const byItem = new Map<string, DetailRow>()
-  for (const row of await detailsOf(scope, scope.user.id, toJson(assignmentIds))) {
+  for (const row of await detailsOf(scope, scope.user.id, toJson(itemIds), toJson(assignmentIds))) {
     // Remedial work that is later set for the whole group is no longer just a recommendation.
     if (row.reason === 'regular' || !byItem.has(row.id)) byItem.set(row.id, row)
   }

@@ -3,12 +3,12 @@ import { phrase, type BlockInput } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { mayReuse } from '../policy/items'
+import { mayManage, mayReuse } from '../policy/items'
 import type { CleanBlocks } from './richText/clean'
 import { createItem } from './save'
 import type { ItemRow } from './tables'
 
-/** A teacher can read a colleague's private item that their students have, but not pass it on. */
+/** A teacher can read a colleague's private item that their students have, but not assign it. */
 export function assertReusable(scope: Scope, item: ItemRow) {
   if (mayReuse(scope, item)) return
   throw new ApiError(
@@ -21,8 +21,8 @@ export function assertReusable(scope: Scope, item: ItemRow) {
 }
 
 /** The caller's own private copy, with no groups and no dates. */
-export function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'published' = 'draft') {
-  assertReusable(scope, source)
+export async function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'published' = 'draft') {
+  if (!(await mayManage(scope, source))) assertReusable(scope, source)
   const { title, subject, gradeLevel, timeLimitMin, passThreshold } = source
   const questions = fromJson(source.questions)
   const newIds = new Map<string | null, string>(questions.map(({ id }) => [id, randomUUID()]))

@@ -4,11 +4,13 @@ import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { containsWords } from '../../platform/db/search'
 import type { Tables } from '../../platform/db/tables'
-import { changeableItems, itemsToWorkOn } from '../policy/items'
+import { changeableItems, itemsToWorkOn, readableItems } from '../policy/items'
 import { isStaff } from '../policy/people'
+import { assertSeesGroups } from '../roster/access'
 import { readGroupIds } from './groups'
 import { SUMMARY_COLUMNS, toSummary } from './present'
 import { statusColumn } from './status'
+import { itemsOfGroups } from './unassigning'
 
 export const NEWEST_FIRST = {
   by: 'items.updatedAt',
@@ -25,14 +27,20 @@ export const ownerNameColumn = (sql: ExpressionBuilder<Tables, 'items'>) =>
     .$asScalar()
     .as('ownerName')
 
-/** A teacher's own items, those assigned to a student, or all for an administrator. */
+/** A teacher's own items, those assigned to a student, or all for an administrator; or else a group's. */
+function itemsListed(scope: Scope, groupId?: string) {
+  if (groupId) return readableItems(scope).where('items.id', 'in', itemsOfGroups(scope, [groupId]))
+  return isStaff(scope.user) ? changeableItems(scope) : itemsToWorkOn(scope)
+}
+
 export async function listItems(
   scope: Scope,
   type: ItemType,
-  { q, status, ...paging }: ItemListQuery,
+  { q, status, groupId, ...paging }: ItemListQuery,
 ) {
+  if (groupId) await assertSeesGroups(scope, [groupId])
   const now = scope.now()
-  let items = (isStaff(scope.user) ? changeableItems(scope) : itemsToWorkOn(scope))
+  let items = itemsListed(scope, groupId)
     .select(SUMMARY_COLUMNS)
     .select(ownerNameColumn)
     .where('itemType', '=', type)

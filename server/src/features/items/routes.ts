@@ -27,6 +27,7 @@ import { affectedStudents } from './affected'
 import { presentClass } from './classes/present'
 import { contentOf } from './content'
 import { copyItem } from './copy'
+import { giveAgainRoutes } from './giveAgain'
 import { libraryRoutes } from './library/routes'
 import { listItems } from './list'
 import { openItem } from './open'
@@ -162,5 +163,6 @@ export const itemRoutes: Routes = async (app) => {
   )
 
   app.register(releaseRoutes)
+  app.register(giveAgainRoutes)
   app.register(libraryRoutes)
 }

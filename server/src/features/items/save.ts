@@ -15,12 +15,13 @@ import { ApiError } from '../../platform/http/apiError'
 import { noteTestChange } from '../attempts/testChanges'
 import { linkMedia } from '../media/links'
 import { notifyOfWork } from '../notifications/notify'
-import { isOwner } from '../policy/items'
+import { isOwner, mayManage } from '../policy/items'
 import { reconsiderFinished } from '../progress/finishing'
-import { loadOwnItem } from './access'
+import { findItem, loadOwnItem } from './access'
 import { checkBlocks, toStoredBlocks } from './classes/blocks'
 import { recordClassEdit } from './classes/history'
 import { applyGroups, planGroups, readGroupIds } from './groups'
+import { savingFor } from './handOver'
 import { checkFinished, checkPassages, toStoredQuestion } from './questions'
 import type { CleanBlocks } from './richText/clean'
 import { checkSize } from './size'
@@ -177,8 +178,18 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   return saved
 }
 
+/** Those who may not edit an item may still move its date, if their group has it. */
+async function loadToChange(scope: Scope, type: ItemType, id: string, change: ItemChange) {
+  const onlyDates = Object.keys(change).every((field) => field === 'dueAt' || field === 'revision')
+  const item = onlyDates && (await findItem(scope, id, type))
+  return item && (await mayManage(scope, item)) ? item : loadOwnItem(scope, id, type)
+}
+
 export function changeItem(outer: Scope, type: ItemType, id: string, change: ItemChange) {
-  const work = async (scope: Scope) => save(scope, await loadOwnItem(scope, id, type), change)
+  async function work(scope: Scope) {
+    const item = await loadToChange(scope, type, id, change)
+    return savingFor(scope, item, change.ownerId, () => save(scope, item, change))
+  }
   return change.blocks || change.groupIds ? outer.writeLong(work) : outer.write(work)
 }
 

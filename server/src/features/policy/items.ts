@@ -7,7 +7,7 @@ import type { Tables } from '../../platform/db/tables'
 import type { ItemRow } from '../items/tables'
 import { assignmentsOf, isAssigned } from './assigned'
 import { isStaff, taughtGroupIds } from './people'
-import { findOwnAttempt, takenTestIds } from './work'
+import { findOwnAttempt, finishedClassIds, takenTestIds } from './work'
 
 type ItemFilter = ExpressionBuilder<Tables, 'items'>
 
@@ -38,7 +38,7 @@ const inLibrary = (is: ItemFilter) =>
 
 export const libraryItems = (scope: NetworkScope) => scope.from('items').where(inLibrary)
 
-// Copying and assigning. A teacher can read a private item that their group has, but not pass it on.
+// Assigning and copying. A teacher cannot assign a private item that their group has, only a copy.
 
 export const mayReuse = (scope: Scope, item: ItemRow) =>
   mayChange(scope, item) || (isStaff(scope.user) && isInLibrary(item))
@@ -46,6 +46,19 @@ export const mayReuse = (scope: Scope, item: ItemRow) =>
 /** What staff are offered. An administrator may also reuse others' private items, but must look them up. */
 export const itemsOnOffer = (scope: Scope) =>
   scope.from('items').where((is) => is.or([ownedBy(scope)(is), inLibrary(is)]))
+
+// Copying and moving its dates, for the teachers of a group that it was given through as well.
+
+export async function mayManage(scope: Scope, item: ItemRow) {
+  if (mayChange(scope, item)) return true
+  if (!isStaff(scope.user) || item.status === 'draft') return false
+  const given = scope
+    .from('assignments')
+    .select('id')
+    .where('itemId', '=', item.id)
+    .where('groupId', 'in', taughtGroupIds(scope))
+  return (await given.limit(1).executeTakeFirst()) !== undefined
+}
 
 // Working on: a student, while it is assigned to them and neither a draft nor archived.
 
@@ -63,14 +76,17 @@ const givenTo = (scope: Scope) => (is: ItemFilter) =>
 
 export const itemsToWorkOn = (scope: Scope) => scope.from('items').where(givenTo(scope))
 
-// Reading. A student keeps a test that they took, even once it is archived or unassigned. A teacher
-// reads what they gave or their groups were given, but not what a colleague sent to a student by name.
+// Reading. A student keeps a test that they took and a class that they finished, even once it is
+// archived or unassigned. A teacher reads what they gave or their groups were given, but not what a colleague sent to a student by name.
 
 export async function mayRead(scope: Scope, item: ItemRow) {
   if (mayReuse(scope, item)) return true
   if (item.status === 'draft') return false
   if (!isStaff(scope.user)) {
-    return (await mayWorkOn(scope, item)) || (await findOwnAttempt(scope, item.id)) !== undefined
+    if (await mayWorkOn(scope, item)) return true
+    const finished = finishedClassIds(scope).where('classId', '=', item.id)
+    const work = item.itemType === 'test' ? findOwnAttempt(scope, item.id) : finished.executeTakeFirst()
+    return (await work) !== undefined
   }
   const given = await scope
     .from('assignments')
@@ -88,7 +104,7 @@ export function readableItems(scope: Scope) {
   if (!isStaff(scope.user)) {
     return items
       .where('items.status', '!=', 'draft')
-      .where((is) => is.or([givenTo(scope)(is), is('items.id', 'in', takenTestIds(scope))]))
+      .where((is) => is.or([givenTo(scope)(is), is('items.id', 'in', takenTestIds(scope)), is('items.id', 'in', finishedClassIds(scope))]))
   }
   const assigned = scope.from('assignments').select('itemId')
   const given = assigned
@@ -110,7 +126,7 @@ function nameableItems(scope: Scope) {
   const given = assignmentsOf(scope).select('itemId')
   return scope
     .from('items')
-    .where((is) => is('items.id', 'in', takenTestIds(scope)).or('items.id', 'in', given))
+    .where((is) => is('items.id', 'in', takenTestIds(scope)).or('items.id', 'in', finishedClassIds(scope)).or('items.id', 'in', given))
 }
 
 /** Those of these items that the caller may be told of. */

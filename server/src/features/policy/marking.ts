@@ -45,6 +45,21 @@ const everReaching = (scope: NetworkScope, itemId: Id, studentId: Id) =>
       ]),
     )
 
+/** Aliased, as the ids may come from an outer query of these same tables. */
+const workOn = (scope: NetworkScope, itemId: Id, studentId: Id) =>
+  scope.acrossNetworks
+    .selectFrom('attempts as taken')
+    .select('taken.id')
+    .where('taken.testId', '=', itemId)
+    .where('taken.studentId', '=', studentId)
+    .unionAll(
+      scope.acrossNetworks
+        .selectFrom('progress as played')
+        .select('played.id')
+        .where('played.classId', '=', itemId)
+        .where('played.studentId', '=', studentId),
+    )
+
 interface Markers {
   staffIds: string[] | Ids
   /** The groups that they teach. */
@@ -66,6 +81,7 @@ function isMarkedBy(
     .select('items.id')
     .where('items.id', '=', itemId)
     .where('items.ownerId', 'in', staffIds)
+    .where(is.or([is.exists(reaching), is.exists(workOn(scope, itemId, studentId))]))
     .where((is) => {
       const byColleague = reaching
         .where('assignments.createdBy', '!=', is.ref('items.ownerId'))

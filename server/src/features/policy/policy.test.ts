@@ -141,6 +141,16 @@ test.each([1, 2])('each predicate agrees with its filter in network %i', async (
   await agree('the Library', rows.items, (_, item) => items.isInLibrary(item), items.libraryItems)
   const teachers = staff.filter(({ user }) => user.role === 'teacher')
   await agree('reusing', rows.items, items.mayReuse, items.itemsOnOffer, teachers)
+  await agree('managing', rows.items, items.mayManage, (scope) =>
+    rows.items
+      .filter(
+        (item) =>
+          items.mayChange(scope, item) ||
+          (item.status !== 'draft' &&
+            rows.assignments.some((a) => a.itemId === item.id && teaches(scope, a.groupId))),
+      )
+      .map(({ id }) => id),
+  )
   await agree('working on', rows.items, items.mayWorkOn, items.itemsToWorkOn)
   await agree('reading items', rows.items, items.mayRead, items.readableItems)
   const itemIds = rows.items.map(({ id }) => id)

@@ -96,6 +96,13 @@ export const isLatestAttempt = sql<SqlBool>`(attempts."retakeAllowedAt" is null 
 export const findOwnAttempt = async (scope: Scope, testId: string) =>
   (await stateOfAttempt(scope, scope.user.id, testId))[0]
 
+export const finishedClassIds = (scope: Scope) =>
+  scope
+    .from('progress')
+    .select('classId')
+    .where('studentId', '=', scope.user.id)
+    .where('finishedAt', 'is not', null)
+
 export const takenTestIds = (scope: Scope) =>
   scope.from('attempts').select('testId').where('studentId', '=', scope.user.id)
 

@@ -45,7 +45,7 @@ async function assertNothingGoesWith(scope: Scope, groupId: string) {
 }
 
 /** Tells whether there was one to call off. */
-export async function callOffSession(scope: Scope, groupId: string) {
+async function callOffSession(scope: Scope, groupId: string) {
   const session = await openSessions(scope, groupId).limit(1).executeTakeFirst()
   if (!session) return false
   await changeSession(scope, session.id, {

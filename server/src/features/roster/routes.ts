@@ -16,6 +16,7 @@ import {
 } from '@hybrid-school/core'
 import * as z from 'zod'
 import { ADMINS, STAFF, type Routes } from '../../platform/http/routes'
+import { dutyRoutes } from './dutyRoutes'
 import { deleteGroup } from './groupDeletion'
 import { changeGroup, createGroup, enrol, listGroups, readGroup } from './groups'
 import { networkRoutes } from './networkRoutes'
@@ -24,6 +25,7 @@ import { termRoutes } from './termRoutes'
 import { transferRoutes } from './transfer/routes'
 import { deleteUser } from './userDeletion'
 import { changeUser, createUser, listUsers, readUser } from './users'
+import { yearEndRoutes } from './yearEnd/routes'
 
 const staff = { access: STAFF }
 const admins = { access: ADMINS }
@@ -119,7 +121,6 @@ const groupRoutes: Routes = async (app) => {
 }
 
 export const rosterRoutes: Routes = async (app) => {
-  app.register(networkRoutes)
-  app.register(termRoutes)
+  for (const routes of [networkRoutes, termRoutes, yearEndRoutes, dutyRoutes]) app.register(routes)
   for (const routes of [schoolRoutes, userRoutes, groupRoutes, transferRoutes]) app.register(routes)
 }

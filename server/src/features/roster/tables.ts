@@ -1,5 +1,5 @@
-import type { Role } from '@hybrid-school/core'
-import type { Flag } from '../../platform/db/columns'
+import type { Role, YearEndPlan } from '@hybrid-school/core'
+import type { Flag, Json } from '../../platform/db/columns'
 import type { NameColumns } from '../../platform/db/search'
 
 declare module '../../platform/db/tables' {
@@ -37,6 +37,8 @@ declare module '../../platform/db/tables' {
       endedAt: number
     }
     terms: { id: string; networkId: string; name: string; from: string; to: string }
+    /** A year's end that waits for its term to finish, or is under way. */
+    yearEnds: { networkId: string; termId: string; plan: Json<YearEndPlan> }
     groups: NameColumns & {
       id: string
       networkId: string

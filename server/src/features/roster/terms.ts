@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { MAX_TERMS, phrase, termStateOn, type NewTerm, type Term } from '@hybrid-school/core'
+import { CURRENT_TERM, currentTermOf, MAX_TERMS, phrase, termStateOn, type NewTerm, type Term } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { dateIn, startOfDay } from '../analytics/calendar'
@@ -30,6 +30,12 @@ export const findTerm = async (scope: NetworkScope, id: string) =>
     (await readTerms(scope)).find((term) => term.id === id),
     phrase('There is no such term.'),
   )
+
+/** The term that a view asks for, if any. */
+export async function termAsked(scope: NetworkScope, termId: string | undefined) {
+  if (termId === CURRENT_TERM) return currentTermOf(await readTerms(scope))
+  return termId ? findTerm(scope, termId) : undefined
+}
 
 function checkDates({ from, to }: NewTerm, others: Term[]) {
   if (to < from) {

@@ -24,6 +24,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { useApi } from '../../../stores/session'
 import { TopicChart } from '../views/charts'
 import { useLive, useRefreshAnalytics } from '../useLive'
+import { usePeriod } from '../useTerms'
 import { selectionOf, viewOfTest } from '../viewParams'
 import { GroupFilter } from './GroupFilter'
 import { Participants } from './Participants'
@@ -81,23 +82,24 @@ const describeUnmarked = (graded: number, awaiting: number) =>
   )
 
 export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResults'>) {
-  const { testId, groupId } = route.params
+  const { testId, groupId, termId } = route.params
   const api = useApi()
   const live = useLive()
-  const view = viewOfTest(testId, groupId)
-  const query = useQuery({ ...testAnalysisQuery(api, testId, groupId), ...live })
-  const participation = useQuery({ ...participationQuery(api, testId, groupId), ...live })
+  const view = viewOfTest(testId, groupId, termId)
+  const period = usePeriod(view)
+  const query = useQuery({ ...testAnalysisQuery(api, testId, groupId, termId), ...live })
+  const participation = useQuery({ ...participationQuery(api, testId, groupId, termId), ...live })
   const overview = useQuery({ ...overviewQuery(api, selectionOf(view)), ...live }).data
   const topics = overview?.topics ?? []
   const taken = participation.data
   const opens = (show?: string) => () =>
-    navigation.navigate('TestStudents', { testId, groupId, show })
+    navigation.navigate('TestStudents', { testId, groupId, termId, show })
 
   return (
     <Page
       back
       title={query.data?.title ?? t('Test')}
-      eyebrow={joinFacts(t('Test results'), groupId && overview?.name)}
+      eyebrow={joinFacts(t('Test results'), groupId && overview?.name, termId && period.name)}
       onRefresh={useRefreshAnalytics()}
       footer={
         query.data && (

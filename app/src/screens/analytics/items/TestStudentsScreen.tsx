@@ -48,11 +48,11 @@ function partOf(show = '', { distribution }: TestAnalysis, taken: Participation)
 
 /** The students behind a headline figure of a test, or a band of its distribution. */
 export function TestStudentsScreen({ route }: ScreenProps<'TestStudents'>) {
-  const { testId, groupId, show } = route.params
+  const { testId, groupId, termId, show } = route.params
   const api = useApi()
   const live = useLive()
-  const query = useQuery({ ...testAnalysisQuery(api, testId, groupId), ...live })
-  const participation = useQuery({ ...participationQuery(api, testId, groupId), ...live })
+  const query = useQuery({ ...testAnalysisQuery(api, testId, groupId, termId), ...live })
+  const participation = useQuery({ ...participationQuery(api, testId, groupId, termId), ...live })
 
   function students(analysis: TestAnalysis, taken: Participation) {
     const list = { testId, threshold: analysis.passThreshold, first: WHOLE_PAGE }

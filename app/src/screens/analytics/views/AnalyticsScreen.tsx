@@ -1,11 +1,13 @@
 import { joinFacts, t, type Coverage } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
-import { coverageChoicesQuery } from '../../../api/analytics'
+import { ALL_TIME, coverageChoicesQuery, type CoverageChoice } from '../../../api/analytics'
 import { Button, EmptyNote, Page, QueryView, Segments, Sheet } from '../../../components/ui'
 import type { TabProps } from '../../../navigation/types'
 import { useAccount, useApi } from '../../../stores/session'
-import { CoverageChooser, useSchoolNames } from './CoverageChooser'
+import { useTerms } from '../useTerms'
+import { termPeriod } from '../viewParams'
+import { CoverageChooser, useArchivedGroups, useSchoolNames } from './CoverageChooser'
 import { ViewPage } from './ViewPage'
 import { CHOICE_WORDS, COVERAGE_NAMES } from './coverageWords'
 
@@ -35,9 +37,20 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
   const chosen = choices.data?.items.find(({ id }) => id === scopeId)
   const chosenName = chosen && joinFacts(chosen.name, scope === 'group' && schoolOf(chosen))
 
-  function choose(id: string) {
+  const terms = useTerms()
+  const archived = useArchivedGroups(choosable)
+  /** An archived group opens on its own last term, which is no period for the next that is chosen. */
+  function periodFor({ archivedAt }: CoverageChoice) {
+    if (!archivedAt) return chosen || scope !== 'group' ? filter.period : undefined
+    const last = terms.find(({ to }) => to <= archivedAt)
+    return last ? termPeriod(last.id) : ALL_TIME
+  }
+
+  function choose(choice: CoverageChoice) {
     setChoosing(false)
-    navigation.setParams({ scope, scopeId: id })
+    const period = periodFor(choice)
+    const compare = period === filter.period ? filter.compare : undefined
+    navigation.setParams({ scope, scopeId: choice.id, period, compare })
   }
 
   const segments = (
@@ -58,7 +71,7 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
         {segments}
         <QueryView query={choices}>
           {({ items }) =>
-            items.length > 0 ? (
+            items.length + archived.length > 0 ? (
               <CoverageChooser scope={choosable} onChoose={choose} />
             ) : (
               <EmptyNote
@@ -77,7 +90,7 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
     )
   }
 
-  const hasOthers = scope !== 'network' && (choices.data?.items.length ?? 0) > 1
+  const hasOthers = scope !== 'network' && (choices.data?.items.length ?? 0) + archived.length > 1
   return (
     <ViewPage
       title={t('Analytics')}

@@ -1,11 +1,12 @@
-import { t } from '@hybrid-school/core'
+import { joinFacts, t } from '@hybrid-school/core'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 import {
   coverageChoicesQuery,
   type ChoosableCoverage,
   type CoverageChoice,
 } from '../../../api/analytics'
-import { QueryView, Row, Text, TextField } from '../../../components/ui'
+import { CheckRow, QueryView, Row, Text, TextField } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 import { Remark, ShortList } from '../parts'
 import { CHOICE_WORDS } from './coverageWords'
@@ -24,16 +25,24 @@ export function useSchoolNames() {
     schools.length > 1 ? schools.find(({ id }) => id === schoolId)?.name : undefined
 }
 
+export function useArchivedGroups(scope: ChoosableCoverage) {
+  const enabled = scope === 'group'
+  const { data } = useQuery({ ...coverageChoicesQuery(useApi(), 'archived'), enabled })
+  return (enabled && data?.items) || []
+}
+
 interface CoverageChooserProps {
   scope: ChoosableCoverage
-  onChoose: (id: string) => void
+  onChoose: (choice: CoverageChoice) => void
 }
 
 export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
   const api = useApi()
   const { q, field } = useSearch()
+  const [archived, setArchived] = useState(false)
+  const hasArchived = useArchivedGroups(scope).length > 0
   const query = useQuery({
-    ...coverageChoicesQuery(api, scope, q),
+    ...coverageChoicesQuery(api, archived && hasArchived ? 'archived' : scope, q),
     placeholderData: keepPreviousData,
   })
   const schoolOf = useSchoolNames()
@@ -41,6 +50,7 @@ export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
   return (
     <>
       <TextField label={t(words.search)} placeholder={t(words.search)} {...field} />
+      {hasArchived && <CheckRow label={t('Archived groups')} checked={archived} onChange={setArchived} />}
       <QueryView query={query}>
         {({ items, nextCursor }) => (
           <>
@@ -51,8 +61,8 @@ export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
                   key={choice.id}
                   icon={SCOPE_ICONS[scope]}
                   title={choice.name}
-                  detail={choice.email ?? schoolOf(choice)}
-                  onPress={() => onChoose(choice.id)}
+                  detail={choice.email ?? joinFacts(schoolOf(choice), choice.archivedAt && t('archived in {year}', { year: choice.archivedAt.slice(0, 4) }))}
+                  onPress={() => onChoose(choice)}
                 />
               )}
             </ShortList>

@@ -6,6 +6,7 @@ import { useState } from 'react'
 import { filterChoicesQuery } from '../../../api/analytics'
 import { Button, PickerField, Sheet } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
+import { usePeriod } from '../useTerms'
 import {
   describePeriod,
   isFiltered,
@@ -13,6 +14,7 @@ import {
   monthsOf,
   monthsPeriod,
   NO_FILTER,
+  selectionOf,
   type FilterParams,
   type ViewParams,
 } from '../viewParams'
@@ -20,22 +22,22 @@ import {
 const MONTHS_OFFERED = 60
 const BY_MONTH = 'months'
 const periodOptions = () => [
-  ...['', '7', '30', '90', '365'].map((value) => ({ value, label: describePeriod(value) })),
+  ...['7', '30', '90', '365'].map((value) => ({ value, label: describePeriod(value) })),
   { value: BY_MONTH, label: t('Choose months') },
 ]
 
 const recentMonths = () =>
   Array.from({ length: MONTHS_OFFERED }, (_, ago) => format(subMonths(Date.now(), ago), 'yyyy-MM'))
 
-const useFilterChoices = ({ scope, scopeId }: ViewParams) =>
-  useQuery(filterChoicesQuery(useApi(), { scope, scopeId })).data
+const useFilterChoices = ({ scope, scopeId, period }: ViewParams) =>
+  useQuery(filterChoicesQuery(useApi(), selectionOf({ scope, scopeId, period }))).data
 
 export function useFilterWords(view: ViewParams) {
   const test = useFilterChoices(view)?.tests.find(({ testId }) => testId === view.testId)
   return joinFacts(
     view.subject,
     view.testId && (test?.title ?? t('One test')),
-    describePeriod(view.period),
+    usePeriod(view).name,
   )
 }
 
@@ -47,7 +49,7 @@ interface FiltersProps {
 export function Filters({ view, onFilter }: FiltersProps) {
   const [open, setOpen] = useState(false)
   const close = () => setOpen(false)
-  const count = [view.subject, view.testId, view.period].filter(Boolean).length
+  const count = [view.subject, view.testId, view.period, view.compare].filter(Boolean).length
   return (
     <>
       <Button
@@ -83,6 +85,7 @@ export function Filters({ view, onFilter }: FiltersProps) {
 function FilterFields({ view, onFilter }: FiltersProps) {
   const { subjects = [], tests = [] } = useFilterChoices(view) ?? {}
   const { subject = '', testId = '', period = '' } = view
+  const shown = usePeriod(view)
   const months = monthsOf(period)
   const [recent] = useState(recentMonths)
   const monthOptions = recent.map((value) => ({ value, label: monthName(value) }))
@@ -111,16 +114,27 @@ function FilterFields({ view, onFilter }: FiltersProps) {
         label={t('Test')}
         options={[{ value: '', label: t('All tests') }, ...testOptions]}
         value={testId}
-        onChange={(value) => onFilter({ testId: value || undefined })}
+        onChange={(value) => onFilter({ testId: value || undefined, compare: undefined })}
       />
       <PickerField
         label={t(/* translators: a span of time */ 'Period')}
-        options={periodOptions()}
-        value={months ? BY_MONTH : period}
+        options={[...shown.options, ...periodOptions()]}
+        value={months ? BY_MONTH : shown.value}
         onChange={(value) =>
-          onFilter({ period: value === BY_MONTH ? monthsPeriod(recent[0]!) : value || undefined })
+          onFilter({ period: value === BY_MONTH ? monthsPeriod(recent[0]!) : shown.paramOf(value), compare: undefined })
         }
       />
+      {shown.earlierTerms.length > 0 && (
+        <PickerField
+          label={t('Compare with')}
+          options={[
+            { value: '', label: t('No other term') },
+            ...shown.earlierTerms.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={view.compare ?? ''}
+          onChange={(value) => onFilter({ compare: value || undefined })}
+        />
+      )}
       {months && (
         <>
           <PickerField

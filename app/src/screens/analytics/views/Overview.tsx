@@ -16,6 +16,7 @@ import {
   type ViewParams,
 } from '../viewParams'
 import { Comparison, DifficultyChart, TopicChart, TrendChart } from './charts'
+import { EarlierTerm } from './EarlierTerm'
 import { GroupHeatMap } from './GroupHeatMap'
 import { BelowThreshold, NotAssessed } from './studentLists'
 import { StudentTests, TestsTaken } from './testLists'
@@ -42,12 +43,15 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
       onPress: () => onFilter(NO_FILTER),
     }
   const finding = (
+    <>
     <FocusCard
       eyebrow={eyebrow}
       title={headline}
       detail={detail}
       action={assign || clear || undefined}
     />
+    <EarlierTerm analytics={analytics} />
+    </>
   )
   const tests = alone ? <StudentTests view={view} /> : <TestsTaken view={view} />
   const unassessed = !alone && analytics.notAssessed > 0 && <NotAssessed view={view} />

@@ -1,9 +1,12 @@
 import { formatPercent, isRealTopic, joinFacts, t, type Analytics } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 import { overviewQuery } from '../../../api/analytics'
-import { FocusCard, OfflineBanner, Page, QueryView } from '../../../components/ui'
+import { FocusCard, OfflineBanner, Page, PickerField, QueryView } from '../../../components/ui'
 import { useAccount, useApi } from '../../../stores/session'
 import { useLive, useRefreshAnalytics } from '../useLive'
+import { usePeriod } from '../useTerms'
+import { selectionOf } from '../viewParams'
 import { TopicChart, TrendChart } from './charts'
 import { ExportButton } from './ExportButton'
 import { StudentTests } from './testLists'
@@ -45,14 +48,25 @@ function OwnFinding({
 }
 
 export function OwnResultsScreen() {
-  const view = { scope: 'student', scopeId: useAccount().user.id } as const
-  const query = useQuery({ ...overviewQuery(useApi(), view), ...useLive() })
+  const [period, setPeriod] = useState<string>()
+  const view = { scope: 'student', scopeId: useAccount().user.id, period } as const
+  const shown = usePeriod(view)
+  const query = useQuery({ ...overviewQuery(useApi(), selectionOf(view)), ...useLive() })
   return (
     <Page
       title={t('Results')}
       onRefresh={useRefreshAnalytics()}
       action={<ExportButton view={view} />}
     >
+      {shown.options.length > 1 && (
+        <PickerField
+          hideLabel
+          label={t(/* translators: a span of time */ 'Period')}
+          options={shown.options}
+          value={shown.value}
+          onChange={(value) => setPeriod(shown.paramOf(value))}
+        />
+      )}
       <QueryView query={query}>
         {(analytics) => (
           <>

@@ -22,6 +22,7 @@ import { useAccount, useApi } from '../../../stores/session'
 import { Remark, WHOLE_PAGE } from '../parts'
 import { FollowUps } from '../remedial/FollowUps'
 import { useLive, useRefreshAnalytics } from '../useLive'
+import { usePeriod } from '../useTerms'
 import { isFiltered, selectionOf, type ViewParams } from '../viewParams'
 import { useFilterWords } from './Filters'
 import { BelowThreshold, NotAssessed } from './studentLists'
@@ -77,13 +78,14 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
   const alone = view.scope === 'student'
   const query = useQuery({ ...overviewQuery(useApi(), selectionOf(view)), ...useLive() })
   const filterWords = useFilterWords(view)
+  const { term } = usePeriod(view)
   return (
     <Page
       back
       title={topicInWords(topic)}
       eyebrow={joinFacts(
         staff ? query.data?.name : t('Your results'),
-        isFiltered(view) && filterWords,
+        (isFiltered(view) || term) && filterWords,
       )}
       onRefresh={useRefreshAnalytics()}
       footer={

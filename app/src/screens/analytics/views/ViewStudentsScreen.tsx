@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../../navigation/types'
 import { useApi } from '../../../stores/session'
 import { Remark, Score } from '../parts'
 import { useLive } from '../useLive'
+import { usePeriod } from '../useTerms'
 import { isFiltered, selectionOf, type ViewParams } from '../viewParams'
 import { describeUnnamed, studentLines } from '../words'
 import { useFilterWords } from './Filters'
@@ -90,11 +91,12 @@ export function ViewStudentsScreen({ route }: ScreenProps<'ViewStudents'>) {
   const { topic, show, ...view } = route.params
   const name = useQuery(overviewQuery(useApi(), selectionOf(view))).data?.name
   const filterWords = useFilterWords(view)
+  const { term } = usePeriod(view)
   return (
     <Page
       back
       title={topic ?? t('Students')}
-      eyebrow={joinFacts(name, isFiltered(view) && filterWords)}
+      eyebrow={joinFacts(name, (isFiltered(view) || term) && filterWords)}
       scroll={false}
     >
       <Assessed

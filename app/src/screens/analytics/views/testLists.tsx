@@ -7,12 +7,16 @@ import { useAccount, useApi } from '../../../stores/session'
 import { Remark, Score, Section, ShortList } from '../parts'
 import { STATUS_LOOKS } from '../statusLooks'
 import { useLive } from '../useLive'
+import { usePeriod } from '../useTerms'
 import { groupIdOf, selectionOf, type ViewParams } from '../viewParams'
 import { describeWork, pastDay } from '../words'
 
 /** The tests behind a view's figures, each opening its question analysis. */
 export function TestsTaken({ view }: { view: ViewParams }) {
   const navigation = useNavigation()
+  const { term } = usePeriod(view)
+  // A finished term has a roster of its own.
+  const termId = term?.state === 'finished' ? term.id : undefined
   const query = useQuery({
     ...filterChoicesQuery(useApi(), selectionOf(view)),
     ...useLive(),
@@ -33,7 +37,7 @@ export function TestsTaken({ view }: { view: ViewParams }) {
                 title={title}
                 detail={subject}
                 onPress={() =>
-                  navigation.navigate('TestResults', { testId, groupId: groupIdOf(view) })
+                  navigation.navigate('TestResults', { testId, groupId: groupIdOf(view), termId })
                 }
               />
             )}

@@ -7,6 +7,7 @@ export function useOpenStudent(view?: ViewParams) {
   const filter: FilterParams = {
     subject: view?.subject,
     period: view?.period,
+    compare: view?.compare,
     testId: view?.scope === 'test' ? view.scopeId : view?.testId,
   }
   return (scopeId: string, topic?: string) =>

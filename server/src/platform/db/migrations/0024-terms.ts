@@ -78,7 +78,7 @@ export const terms: Migration = async (schema) => {
 
   await schema.addColumn('reports', 'at', nullable(integer))
 
-  await schema.table('yearEnds', { networkId, termId: idOf('terms', 'cascade'), groups: text }, [
+  await schema.table('yearEnds', { networkId, termId: idOf('terms', 'cascade'), plan: text }, [
     'networkId',
   ])
 }

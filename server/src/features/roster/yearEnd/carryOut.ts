@@ -1,0 +1,101 @@
+import { chunks, type GroupFate, type YearEndPlan } from '@hybrid-school/core'
+import { fromJson } from '../../../platform/db/columns'
+import { NetworkScope } from '../../../platform/db/scope'
+import { writeInSlices } from '../../../platform/db/slices'
+import type { Services } from '../../../platform/services'
+import { announceAccessChange } from '../../auth/accessEvents'
+import { endSignIns } from '../../auth/tokens'
+import { activeStudents } from '../../policy/people'
+import { beginEnrolments, changePlacements, endEnrolments } from '../changes'
+import { newGroupRow } from '../groups'
+import { comingSessions } from '../standIns'
+import { findTerm } from '../terms'
+import { openTestsOf, readLeavers } from './plan'
+
+const LEAVERS_PER_STEP = 40
+const GROUPS_PER_STEP = 8
+
+async function deactivate(scope: NetworkScope, candidateIds: string[]) {
+  const students = await activeStudents(scope).selectAll().where('id', 'in', candidateIds).execute()
+  if (students.length === 0) return
+  await changePlacements(
+    scope,
+    students.map(({ id }) => id),
+    { active: 0 },
+  )
+  for (const student of students) await endSignIns(scope.acrossNetworks, student)
+}
+
+async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: boolean) {
+  const fateOf = new Map(fates.map((fate) => [fate.groupId, fate]))
+  const groups = await scope
+    .update('groups')
+    .set({ archivedAt: scope.now() })
+    .where('id', 'in', [...fateOf.keys()])
+    .where('archivedAt', 'is', null)
+    .returning(['id', 'schoolId'])
+    .execute()
+  if (groups.length === 0) return
+  const groupIds = groups.map(({ id }) => id)
+
+  const successors = groups.flatMap(({ id, schoolId }) => {
+    const fate = fateOf.get(id)!
+    return fate.action === 'up' ? { ...newGroupRow({ ...fate, schoolId }), previousId: id } : []
+  })
+  await scope.insertAll('groups', successors)
+  const nextOf = new Map(successors.map(({ id, previousId }) => [previousId, id]))
+  const members = await scope
+    .from('groupMembers')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['groupId', 'userId', 'groupMembers.role'])
+    .where('groupId', 'in', groupIds)
+    .where('active', '=', 1)
+    .execute()
+  const goingUp = members
+    .filter(({ groupId, role }) => nextOf.has(groupId) && (keepTeachers || role === 'student'))
+    .map((member) => ({ ...member, groupId: nextOf.get(member.groupId)! }))
+  for await (const some of scope.inParts(goingUp)) await beginEnrolments(scope, some)
+  // Nobody is told of each class that they left unfinished in a whole year.
+  await endEnrolments(scope, groupIds, 'students', openTestsOf(scope, groupIds))
+
+  const sessions = await comingSessions(scope).select(['id', 'groupId']).where('groupId', 'in', groupIds).execute()
+  for (const { id, groupId } of sessions) {
+    const next = nextOf.get(groupId)
+    const change = next ? { groupId: next } : { state: 'cancelled' as const, endsAt: scope.now() }
+    await scope.update('liveSessions').set(change).where('id', '=', id).execute()
+  }
+}
+
+/**
+ * Safe to start again, and to run twice at once. The groups that go up are taken last, as until
+ * then it is their enrolments that tell who is not a leaver.
+ */
+async function carryOut(scope: NetworkScope, plan: YearEndPlan, signal?: AbortSignal) {
+  const leaverIds = [...(await readLeavers(scope, plan.groups)).keys()]
+  await writeInSlices(scope, chunks(leaverIds, LEAVERS_PER_STEP), deactivate, signal)
+  const inTurn = plan.groups.toSorted((a, b) => +(a.action === 'up') - +(b.action === 'up'))
+  await writeInSlices(
+    scope,
+    chunks(inTurn, GROUPS_PER_STEP),
+    (scope, fates) => meetFates(scope, fates, plan.keepTeachers),
+    signal,
+  )
+  announceAccessChange(scope)
+}
+
+/** Carries out the network's stored plan once its term is over. */
+export async function endYearIfDue(scope: NetworkScope, signal?: AbortSignal) {
+  const stored = await scope.from('yearEnds').selectAll().executeTakeFirst()
+  if (!stored || (await findTerm(scope, stored.termId)).state !== 'finished') return
+  await carryOut(scope, fromJson(stored.plan), signal)
+  await scope.write((scope) =>
+    scope.deleteFrom('yearEnds').where('plan', '=', stored.plan).execute(),
+  )
+}
+
+export async function endDueYears(services: Services, signal?: AbortSignal) {
+  const planned = services.database.queries.selectFrom('yearEnds').select('networkId')
+  for (const { networkId } of await planned.execute()) {
+    await endYearIfDue(new NetworkScope(services, networkId), signal)
+  }
+}
