@@ -67,13 +67,19 @@ export const taughtGroupsQuery = (api: ApiClient, archived = false) =>
   queryOptions({
     queryKey: [archived ? 'archived-groups' : 'taught-groups'],
     async queryFn() {
-      const groups = await (archived ? readAllPages<Group>(api, '/groups', { archived }) : readTaughtGroups(api))
+      const groups = await (archived
+        ? readAllPages<Group>(api, '/groups', { archived })
+        : readTaughtGroups(api))
       const inOneSchool = groups.every(({ schoolId }) => schoolId === groups[0]?.schoolId)
       const schools = inOneSchool ? [] : await readAllPages<School>(api, '/schools')
       const schoolNames = new Map(schools.map(({ id, name }) => [id, name]))
       return groups.map(({ id, name, schoolId, gradeLevel, archivedAt }) => ({
         id,
-        label: joinFacts(name, schoolNames.get(schoolId), archivedAt && t('archived in {year}', { year: archivedAt.slice(0, 4) })),
+        label: joinFacts(
+          name,
+          schoolNames.get(schoolId),
+          archivedAt && t('archived in {year}', { year: archivedAt.slice(0, 4) }),
+        ),
         gradeLevel,
       }))
     },

@@ -29,11 +29,7 @@ export const reportQuery = (api: ApiClient, selection: Selection) =>
   })
 
 /** As bytes, since reading it as text would drop the mark by which Excel knows UTF-8. */
-export async function readCsv(
-  api: ApiClient,
-  selection: Selection,
-  name: string,
-) {
+export async function readCsv(api: ApiClient, selection: Selection, name: string) {
   const { scope, scopeId, ...filter } = withPeriod(selection)
   const bytes = await readFile(api, `/analytics/${scope}/${scopeId}/csv`, filter)
   return { bytes, filename: `${name}.csv`, contentType: 'text/csv' }

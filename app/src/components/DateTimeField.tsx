@@ -12,7 +12,13 @@ type DateTimeFieldProps = FieldProps &
   }
 
 /** The platform's own date and time picker. */
-export function DateTimeField({ value, onChange, clearLabel, dayOnly, ...field }: DateTimeFieldProps) {
+export function DateTimeField({
+  value,
+  onChange,
+  clearLabel,
+  dayOnly,
+  ...field
+}: DateTimeFieldProps) {
   // Only drawing the input afresh empties a half-typed date in a browser.
   const [timesCleared, setTimesCleared] = useState(0)
   function clear() {

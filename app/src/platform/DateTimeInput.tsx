@@ -14,7 +14,9 @@ import type { DateTimeInputProps } from './DateTimeInput.types'
 
 export function DateTimeInput({ label, value, onChange, invalid, dayOnly }: DateTimeInputProps) {
   const [openedAt, setOpenedAt] = useState<Date>()
-  const shown = value ? dateWords(parseISO(value), dayOnly ? 'dayOfYear' : 'dayOfYearAndTime') : t('Not set')
+  const shown = value
+    ? dateWords(parseISO(value), dayOnly ? 'dayOfYear' : 'dayOfYearAndTime')
+    : t('Not set')
   return (
     <>
       <Tappable

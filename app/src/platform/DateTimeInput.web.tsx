@@ -25,7 +25,8 @@ const box: CSSProperties = {
 }
 
 export function DateTimeInput({ label, value, onChange, invalid, dayOnly }: DateTimeInputProps) {
-  const shown = (moment: string) => dayOnly ? moment : format(new Date(moment), "yyyy-MM-dd'T'HH:mm")
+  const shown = (moment: string) =>
+    dayOnly ? moment : format(new Date(moment), "yyyy-MM-dd'T'HH:mm")
   const read = (typed: string) => (dayOnly ? typed : new Date(typed).toISOString())
   function report({ target }: { target: HTMLInputElement }) {
     const empty = target.validity.badInput ? UNFINISHED_DATE : null
@@ -40,9 +41,7 @@ export function DateTimeInput({ label, value, onChange, invalid, dayOnly }: Date
         aria-invalid={invalid}
         // Without a maximum, browsers take six digits for the year.
         max={dayOnly ? '9999-12-30' : '9999-12-30T23:59'}
-        value={
-          value && value !== UNFINISHED_DATE ? shown(value) : ''
-        }
+        value={value && value !== UNFINISHED_DATE ? shown(value) : ''}
         onChange={report}
         // Typing a date with no time changes nothing that the browser reports.
         onBlur={(event) => event.target.value === '' && report(event)}

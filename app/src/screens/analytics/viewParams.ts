@@ -63,12 +63,24 @@ function datesOf(period: string | undefined, now: number) {
 export const selectionOf = (
   { scope, scopeId, subject, testId, period, compare }: ViewParams,
   now = Date.now(),
-): Selection => ({ scope, scopeId, subject, testId, compareTermId: compare, ...datesOf(period, now) })
+): Selection => ({
+  scope,
+  scopeId,
+  subject,
+  testId,
+  compareTermId: compare,
+  ...datesOf(period, now),
+})
 
 export const isFiltered = ({ subject, testId, period, compare }: FilterParams) =>
   Boolean(subject || testId || period || compare)
 
-export const NO_FILTER: FilterParams = { subject: undefined, testId: undefined, period: undefined, compare: undefined }
+export const NO_FILTER: FilterParams = {
+  subject: undefined,
+  testId: undefined,
+  period: undefined,
+  compare: undefined,
+}
 
 /** One test's results, in one group or everywhere. */
 export const viewOfTest = (testId: string, groupId?: string, termId?: string): ViewParams => ({

@@ -130,11 +130,11 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
           kind="groups"
           filters={{ schoolId, archived }}
           controls={
-<>
-{list.controls}
-<CheckRow label={t('Archived groups')} checked={archived} onChange={setArchived} />
-</>
-}
+            <>
+              {list.controls}
+              <CheckRow label={t('Archived groups')} checked={archived} onChange={setArchived} />
+            </>
+          }
           renderRow={(group) => (
             <GroupRow group={group} schoolName={schools.nameOf(group.schoolId)} />
           )}

@@ -48,27 +48,40 @@ function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) 
               title={describeGroup(group)}
               action={{ label: t('Enrol people'), onPress: () => setSheet('enrol') }}
             />
-            {group.archivedAt ? (<Button compact variant="secondary" label={t('Results')} onPress={() => navigation.navigate('Insight', { scope: 'group', scopeId: group.id, period: ALL_TIME })} />) : (
-            <Inline>
+            {group.archivedAt ? (
               <Button
-                grow
                 compact
                 variant="secondary"
-                label={t('Edit group')}
-                onPress={() => setSheet('edit')}
-              />
-              <Button
-                grow
-                compact
-                variant="danger"
-                label={unassign ? t('Delete anyway') : t('Delete group')}
-                busy={isPending}
+                label={t('Results')}
                 onPress={() =>
-                  void ask(t('Delete {group}?', { group: group.name }), message, { unassign })
+                  navigation.navigate('Insight', {
+                    scope: 'group',
+                    scopeId: group.id,
+                    period: ALL_TIME,
+                  })
                 }
               />
-            </Inline>
-)}
+            ) : (
+              <Inline>
+                <Button
+                  grow
+                  compact
+                  variant="secondary"
+                  label={t('Edit group')}
+                  onPress={() => setSheet('edit')}
+                />
+                <Button
+                  grow
+                  compact
+                  variant="danger"
+                  label={unassign ? t('Delete anyway') : t('Delete group')}
+                  busy={isPending}
+                  onPress={() =>
+                    void ask(t('Delete {group}?', { group: group.name }), message, { unassign })
+                  }
+                />
+              </Inline>
+            )}
             <Refusal error={error} />
           </>
         }

@@ -117,11 +117,19 @@ function TermSheet({ term, onClose }: { term?: Term; onClose: () => void }) {
       {(bind) => {
         function day(name: 'from' | 'to') {
           const { value, error, onChange } = bind(name)
-          return { error, value: value || null, onChange: (day: string | null) => onChange(day ?? '') }
+          return {
+            error,
+            value: value || null,
+            onChange: (day: string | null) => onChange(day ?? ''),
+          }
         }
         return (
           <>
-            <BoundText label={t('Name')} placeholder={t('Such as Term 1, 2027')} {...bind('name')} />
+            <BoundText
+              label={t('Name')}
+              placeholder={t('Such as Term 1, 2027')}
+              {...bind('name')}
+            />
             <DateTimeField dayOnly label={t('First day')} {...day('from')} />
             <DateTimeField dayOnly label={t('Last day')} {...day('to')} />
             <Refusal error={deletion.error} />

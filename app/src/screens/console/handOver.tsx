@@ -67,7 +67,11 @@ export function HandOverSheet({ user, deactivates, onClose }: HandOverSheetProps
   const deactivate = toId ? t('Hand over and deactivate') : t('Deactivate')
   return (
     <Sheet
-      title={deactivates ? t('Deactivate {name}?', { name }) : t('Hand over the work of {name}', { name })}
+      title={
+        deactivates
+          ? t('Deactivate {name}?', { name })
+          : t('Hand over the work of {name}', { name })
+      }
       onClose={onClose}
       footer={
         <Button

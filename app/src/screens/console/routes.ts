@@ -25,7 +25,11 @@ export const consoleRoutes: DomainRoutes = {
       load: async () => (await screens()).GroupScreen,
     },
     Terms: { path: 'terms', roles, load: async () => (await screens()).TermsScreen },
-    YearEnd: { path: 'terms/:termId/year-end', roles, load: async () => (await screens()).YearEndScreen },
+    YearEnd: {
+      path: 'terms/:termId/year-end',
+      roles,
+      load: async () => (await screens()).YearEndScreen,
+    },
     RosterImport: { path: 'import', roles, load: async () => (await screens()).ImportScreen },
   },
 }

@@ -52,7 +52,11 @@ export function FateSheet({ group, fate, onChange, onClose }: FateSheetProps) {
     onClose()
   }
   return (
-    <Sheet title={group.name} onClose={onClose} footer={<Button grow label={t('Done')} onPress={done} />}>
+    <Sheet
+      title={group.name}
+      onClose={onClose}
+      footer={<Button grow label={t('Done')} onPress={done} />}
+    >
       <RowList>
         {Object.entries(actionNames()).map(([value, label]) => (
           <CheckRow
@@ -66,7 +70,12 @@ export function FateSheet({ group, fate, onChange, onClose }: FateSheetProps) {
       </RowList>
       {action === 'up' && (
         <>
-          <BoundText label={t('Next year’s name')} value={name} error={errorOf('name')} onChange={setName} />
+          <BoundText
+            label={t('Next year’s name')}
+            value={name}
+            error={errorOf('name')}
+            onChange={setName}
+          />
           <BoundText
             label={t('Next year’s grade level')}
             value={gradeLevel}
@@ -107,13 +116,17 @@ export function PreviewSheet({ term, outcome, ending, onClose }: PreviewSheetPro
       <RowList>
         <Row
           icon="arrow-up-outline"
-          title={t('{count, plural, one {# group goes up} other {# groups go up}}', { count: goingUp })}
+          title={t('{count, plural, one {# group goes up} other {# groups go up}}', {
+            count: goingUp,
+          })}
           detail={t('Each starts clean. Last year’s group is archived, with its results.')}
         />
         {archived > 0 && (
           <Row
             icon="archive-outline"
-            title={t('{count, plural, one {# group ends} other {# groups end}}', { count: archived })}
+            title={t('{count, plural, one {# group ends} other {# groups end}}', {
+              count: archived,
+            })}
             detail={t('Results are kept. Live classes still to come are cancelled.')}
           />
         )}

@@ -29,7 +29,8 @@ export function GivenItemSheet({ item, groupId, onClose }: GivenItemSheetProps) 
 
   function openResults() {
     onClose()
-    if (item.itemType === 'class') navigation.navigate('ClassResults', { classId: item.id, groupId })
+    if (item.itemType === 'class')
+      navigation.navigate('ClassResults', { classId: item.id, groupId })
     else navigation.navigate('TestResults', { testId: item.id, groupId })
   }
   return (
@@ -43,14 +44,22 @@ export function GivenItemSheet({ item, groupId, onClose }: GivenItemSheetProps) 
           detail={t('As a copy, with a new date')}
           onPress={() => setStep('again')}
         />
-        <Row icon="calendar-outline" title={t('Move the due date')} onPress={() => setStep('date')} />
+        <Row
+          icon="calendar-outline"
+          title={t('Move the due date')}
+          onPress={() => setStep('date')}
+        />
         <Row
           icon="copy-outline"
           title={t('Copy to change')}
           onPress={() => copying.isPending || copying.mutate()}
         />
         {(item.ownerId === user.id || membership.role === 'admin') && (
-          <Row icon="swap-horizontal-outline" title={t('Hand over')} onPress={() => setStep('owner')} />
+          <Row
+            icon="swap-horizontal-outline"
+            title={t('Hand over')}
+            onPress={() => setStep('owner')}
+          />
         )}
       </RowList>
     </Sheet>
@@ -100,7 +109,13 @@ function StepSheet({ item, groupId, step, onClose }: GivenItemSheetProps & { ste
       title={item.title}
       onClose={onClose}
       footer={
-        <Button grow label={label} disabled={!ready} busy={saving.isPending} onPress={() => saving.mutate()} />
+        <Button
+          grow
+          label={label}
+          disabled={!ready}
+          busy={saving.isPending}
+          onPress={() => saving.mutate()}
+        />
       }
     >
       {saving.error && <Banner tone="bad" message={failureMessage(saving.error)} />}
@@ -128,7 +143,10 @@ function StepSheet({ item, groupId, step, onClose }: GivenItemSheetProps & { ste
           onChange={setDueAt}
           hint={
             step === 'date' && elsewhere > 0
-              ? t('{count, plural, one {It moves for # other group too.} other {It moves for # other groups too.}}', { count: elsewhere })
+              ? t(
+                  '{count, plural, one {It moves for # other group too.} other {It moves for # other groups too.}}',
+                  { count: elsewhere },
+                )
               : undefined
           }
         />

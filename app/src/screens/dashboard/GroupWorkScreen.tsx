@@ -23,7 +23,10 @@ export function GroupWorkScreen({ route, navigation }: ScreenProps<'GroupWork'>)
   const api = useApi()
   const groups = useQuery(taughtGroupsQuery(api))
   const archived = useQuery(taughtGroupsQuery(api, true)).data ?? []
-  const options = [...(groups.data ?? []), ...archived].map(({ id, label }) => ({ value: id, label }))
+  const options = [...(groups.data ?? []), ...archived].map(({ id, label }) => ({
+    value: id,
+    label,
+  }))
   const groupId = route.params?.groupId ?? options[0]?.value
   const [type, setType] = useState<ItemType>('test')
   const [open, setOpen] = useState<ItemSummary>()

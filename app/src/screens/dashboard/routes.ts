@@ -12,7 +12,10 @@ export const dashboardRoutes: DomainRoutes = {
   tabs: { Dashboard: async () => (await import('./DashboardScreen')).DashboardScreen },
   screens: {
     GroupWork: {
- path: 'group-work', roles: STAFF_ROLES, load: async () => (await import('./GroupWorkScreen')).GroupWorkScreen },
+      path: 'group-work',
+      roles: STAFF_ROLES,
+      load: async () => (await import('./GroupWorkScreen')).GroupWorkScreen,
+    },
     ItemList: {
       path: 'all/:itemType',
       roles: STAFF_ROLES,

@@ -78,55 +78,56 @@ const finishedWork = prepared((scope, studentId: string) =>
 )
 
 /** A row for each of these items and those of these assignments that give it, oldest first, with the student's work on it. */
-const detailsOf = prepared((scope, studentId: string, itemIds: Json<string[]>, assignmentIds: Json<string[]>) =>
-  scope
-    .from('items')
-    .leftJoin('assignments', (on) =>
-      on
-        .onRef('assignments.itemId', '=', 'items.id')
-        .on('assignments.id', 'in', listed(scope, assignmentIds)),
-    )
-    .leftJoin('topics', 'topics.id', 'assignments.topicId')
-    .leftJoin('attempts', (on) =>
-      on
-        .on('attempts.studentId', '=', studentId)
-        .onRef('attempts.testId', '=', 'items.id')
-        .on(isLatestAttempt),
-    )
-    .leftJoin('extensions', (on) =>
-      on.on('extensions.studentId', '=', studentId).onRef('extensions.testId', '=', 'items.id'),
-    )
-    .leftJoin('allowances', (on) => on.on('allowances.studentId', '=', studentId))
-    .leftJoin('progress', (on) =>
-      on.on('progress.studentId', '=', studentId).onRef('progress.classId', '=', 'items.id'),
-    )
-    .select([
-      'items.id',
-      'itemType',
-      'status',
-      'title',
-      'subject',
-      'revision',
-      'dueAt',
-      'closedAt',
-      'timeLimitMin',
-      'mediaBytes',
-      'partIds',
-      'reason',
-      'topics.name as topic',
-      'attempts.state',
-      'totalPercent',
-      'completedBlockIds',
-      'answersReleasedAt',
-      'attemptNumber',
-      'retakeAllowedAt',
-      ...EXTENSION_COLUMNS,
-      'classRevision',
-      'renewals',
-    ])
-    .where('items.id', 'in', listed(scope, itemIds))
-    .orderBy('assignments.createdAt')
-    .orderBy('items.search'),
+const detailsOf = prepared(
+  (scope, studentId: string, itemIds: Json<string[]>, assignmentIds: Json<string[]>) =>
+    scope
+      .from('items')
+      .leftJoin('assignments', (on) =>
+        on
+          .onRef('assignments.itemId', '=', 'items.id')
+          .on('assignments.id', 'in', listed(scope, assignmentIds)),
+      )
+      .leftJoin('topics', 'topics.id', 'assignments.topicId')
+      .leftJoin('attempts', (on) =>
+        on
+          .on('attempts.studentId', '=', studentId)
+          .onRef('attempts.testId', '=', 'items.id')
+          .on(isLatestAttempt),
+      )
+      .leftJoin('extensions', (on) =>
+        on.on('extensions.studentId', '=', studentId).onRef('extensions.testId', '=', 'items.id'),
+      )
+      .leftJoin('allowances', (on) => on.on('allowances.studentId', '=', studentId))
+      .leftJoin('progress', (on) =>
+        on.on('progress.studentId', '=', studentId).onRef('progress.classId', '=', 'items.id'),
+      )
+      .select([
+        'items.id',
+        'itemType',
+        'status',
+        'title',
+        'subject',
+        'revision',
+        'dueAt',
+        'closedAt',
+        'timeLimitMin',
+        'mediaBytes',
+        'partIds',
+        'reason',
+        'topics.name as topic',
+        'attempts.state',
+        'totalPercent',
+        'completedBlockIds',
+        'answersReleasedAt',
+        'attemptNumber',
+        'retakeAllowedAt',
+        ...EXTENSION_COLUMNS,
+        'classRevision',
+        'renewals',
+      ])
+      .where('items.id', 'in', listed(scope, itemIds))
+      .orderBy('assignments.createdAt')
+      .orderBy('items.search'),
 )
 
 type DetailRow = Awaited<ReturnType<typeof detailsOf>>[number]
@@ -176,7 +177,8 @@ async function sortWork(scope: Scope) {
     if (finishedAt === null || mayRetake) pending.push(itemId)
   }
   for (const { itemId, finishedAt } of await finishedWork(scope, scope.user.id)) {
-    if (!pending.includes(itemId)) finished.set(itemId, Math.max(finishedAt!, finished.get(itemId) ?? 0))
+    if (!pending.includes(itemId))
+      finished.set(itemId, Math.max(finishedAt!, finished.get(itemId) ?? 0))
   }
   const done = [...finished]
     .sort(([a, finishedA], [b, finishedB]) => finishedB - finishedA || (a < b ? -1 : 1))

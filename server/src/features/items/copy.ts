@@ -21,7 +21,11 @@ export function assertReusable(scope: Scope, item: ItemRow) {
 }
 
 /** The caller's own private copy, with no groups and no dates. */
-export async function copyItem(scope: Scope, source: ItemRow, status: 'draft' | 'published' = 'draft') {
+export async function copyItem(
+  scope: Scope,
+  source: ItemRow,
+  status: 'draft' | 'published' = 'draft',
+) {
   if (!(await mayManage(scope, source))) assertReusable(scope, source)
   const { title, subject, gradeLevel, timeLimitMin, passThreshold } = source
   const questions = fromJson(source.questions)

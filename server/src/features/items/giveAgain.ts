@@ -36,7 +36,11 @@ export const giveAgainRoutes: Routes = async (app) => {
     '/groups/:id/copies',
     {
       config: { access: STAFF },
-      schema: { params: IdParams, body: GiveAgain, response: { 201: ItemSummary.omit({ ownerName: true }) } },
+      schema: {
+        params: IdParams,
+        body: GiveAgain,
+        response: { 201: ItemSummary.omit({ ownerName: true }) },
+      },
     },
     async ({ scope, params, body }, reply) =>
       reply.status(201).send(await summarise(scope, await giveAgain(scope, params.id, body))),

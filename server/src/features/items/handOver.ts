@@ -14,7 +14,12 @@ export async function assertMayOwn(scope: NetworkScope, userId: string, field: s
 }
 
 /** The marking goes with the items, so what their owner gave counts as given by the next. */
-export async function handOverItems(scope: NetworkScope, ids: string[], fromId: string, toId: string) {
+export async function handOverItems(
+  scope: NetworkScope,
+  ids: string[],
+  fromId: string,
+  toId: string,
+) {
   await scope.update('items').set({ ownerId: toId }).where('id', 'in', ids).execute()
   await scope
     .update('assignments')

@@ -33,7 +33,7 @@ import { listItems } from './list'
 import { openItem } from './open'
 import { removeItem } from './remove'
 import { cleanContent } from './richText/clean'
-import { changeItem, createItem, type ItemChange } from './save'
+import { changeItem, createItem, onlyMovesDate, type ItemChange } from './save'
 import type { ItemRow } from './tables'
 import { presentTest } from './tests/present'
 import { releaseRoutes } from './tests/releaseRoutes'
@@ -81,6 +81,7 @@ export const itemRoutes: Routes = async (app) => {
   ): Promise<ItemChange> {
     // Checking, storing and sending 2 MB each take a while, so others get a turn in between.
     await setImmediate()
+    if (onlyMovesDate(change)) return change as ItemChange
     const stored = id ? contentOf(await loadOwnItem(scope, id, type)) : {}
     return cleanContent(app.readers, scope, change, stored)
   }

@@ -178,10 +178,13 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   return saved
 }
 
+export const onlyMovesDate = (change: object) =>
+  'dueAt' in change &&
+  Object.keys(change).every((field) => field === 'dueAt' || field === 'revision')
+
 /** Those who may not edit an item may still move its date, if their group has it. */
 async function loadToChange(scope: Scope, type: ItemType, id: string, change: ItemChange) {
-  const onlyDates = Object.keys(change).every((field) => field === 'dueAt' || field === 'revision')
-  const item = onlyDates && (await findItem(scope, id, type))
+  const item = onlyMovesDate(change) && (await findItem(scope, id, type))
   return item && (await mayManage(scope, item)) ? item : loadOwnItem(scope, id, type)
 }
 

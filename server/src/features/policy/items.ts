@@ -57,6 +57,10 @@ export async function mayManage(scope: Scope, item: ItemRow) {
     .select('id')
     .where('itemId', '=', item.id)
     .where('groupId', 'in', taughtGroupIds(scope))
+    // Anyone can give a Library class to their own group, which must not make its date theirs.
+    .$if(item.itemType === 'class' && isInLibrary(item), (query) =>
+      query.where('createdBy', '=', item.ownerId),
+    )
   return (await given.limit(1).executeTakeFirst()) !== undefined
 }
 
@@ -85,7 +89,8 @@ export async function mayRead(scope: Scope, item: ItemRow) {
   if (!isStaff(scope.user)) {
     if (await mayWorkOn(scope, item)) return true
     const finished = finishedClassIds(scope).where('classId', '=', item.id)
-    const work = item.itemType === 'test' ? findOwnAttempt(scope, item.id) : finished.executeTakeFirst()
+    const work =
+      item.itemType === 'test' ? findOwnAttempt(scope, item.id) : finished.executeTakeFirst()
     return (await work) !== undefined
   }
   const given = await scope
@@ -104,7 +109,13 @@ export function readableItems(scope: Scope) {
   if (!isStaff(scope.user)) {
     return items
       .where('items.status', '!=', 'draft')
-      .where((is) => is.or([givenTo(scope)(is), is('items.id', 'in', takenTestIds(scope)), is('items.id', 'in', finishedClassIds(scope))]))
+      .where((is) =>
+        is.or([
+          givenTo(scope)(is),
+          is('items.id', 'in', takenTestIds(scope)),
+          is('items.id', 'in', finishedClassIds(scope)),
+        ]),
+      )
   }
   const assigned = scope.from('assignments').select('itemId')
   const given = assigned
@@ -126,7 +137,11 @@ function nameableItems(scope: Scope) {
   const given = assignmentsOf(scope).select('itemId')
   return scope
     .from('items')
-    .where((is) => is('items.id', 'in', takenTestIds(scope)).or('items.id', 'in', finishedClassIds(scope)).or('items.id', 'in', given))
+    .where((is) =>
+      is('items.id', 'in', takenTestIds(scope))
+        .or('items.id', 'in', finishedClassIds(scope))
+        .or('items.id', 'in', given),
+    )
 }
 
 /** Those of these items that the caller may be told of. */

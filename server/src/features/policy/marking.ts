@@ -4,8 +4,8 @@ import type { Tables } from '../../platform/db/tables'
 import { activeStaffIds, activeTeaching, isStaff, taughtGroupIds } from './people'
 
 // Work goes to the item's owner, to whoever gave it, and to the teachers of the group that it was
-// given through, even after the student has left that group. What a colleague gave their own
-// students from the Library stays with that colleague, as its owner does not teach them.
+// given through, even after the student has left that group. A class that a colleague gave
+// from the Library stays with that colleague, as a test does by being copied for them.
 
 type Id = Expression<string>
 type Ids = SelectQueryBuilder<Tables, never, { id: string }>
@@ -83,10 +83,8 @@ function isMarkedBy(
     .where('items.ownerId', 'in', staffIds)
     .where(is.or([is.exists(reaching), is.exists(workOn(scope, itemId, studentId))]))
     .where((is) => {
-      const byColleague = reaching
-        .where('assignments.createdBy', '!=', is.ref('items.ownerId'))
-        .where('assignments.createdBy', 'in', activeStaffIds(scope))
-      return is('items.visibility', '=', 'private').or(is.not(is.exists(byColleague)))
+      const byColleague = reaching.where('assignments.createdBy', '!=', is.ref('items.ownerId'))
+      return is('items.itemType', '=', 'test').or(is.not(is.exists(byColleague)))
     })
   return is.or([is.exists(owned), is.exists(given)])
 }

@@ -23,7 +23,11 @@ const itemsOwned = (scope: Scope, userId: string) =>
   scope.from('items').select('id').where('ownerId', '=', userId)
 
 const groupsTaught = (scope: Scope, userId: string) =>
-  scope.from('groupMembers').select('groupId').where('userId', '=', userId).where('role', '=', 'teacher')
+  scope
+    .from('groupMembers')
+    .select('groupId')
+    .where('userId', '=', userId)
+    .where('role', '=', 'teacher')
 
 export async function readDuties(scope: Scope, userId: string): Promise<Duties> {
   // As a teacher, since everything is on an administrator's list.
@@ -59,7 +63,11 @@ export const handOverDuties = (outer: Scope, fromId: string, toId: string) =>
     for await (const some of scope.inParts(itemIds, ITEMS_PER_PART)) {
       await handOverItems(scope, some, fromId, toId)
     }
-    await scope.update('assignments').set({ createdBy: toId }).where('createdBy', '=', fromId).execute()
+    await scope
+      .update('assignments')
+      .set({ createdBy: toId })
+      .where('createdBy', '=', fromId)
+      .execute()
     announceAccessChange(scope)
   })
 

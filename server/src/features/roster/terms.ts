@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto'
-import { CURRENT_TERM, currentTermOf, MAX_TERMS, phrase, termStateOn, type NewTerm, type Term } from '@hybrid-school/core'
+import {
+  CURRENT_TERM,
+  currentTermOf,
+  MAX_TERMS,
+  phrase,
+  termStateOn,
+  type NewTerm,
+  type Term,
+} from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { dateIn, startOfDay } from '../analytics/calendar'

@@ -50,7 +50,9 @@ export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
   return (
     <>
       <TextField label={t(words.search)} placeholder={t(words.search)} {...field} />
-      {hasArchived && <CheckRow label={t('Archived groups')} checked={archived} onChange={setArchived} />}
+      {hasArchived && (
+        <CheckRow label={t('Archived groups')} checked={archived} onChange={setArchived} />
+      )}
       <QueryView query={query}>
         {({ items, nextCursor }) => (
           <>
@@ -61,7 +63,14 @@ export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
                   key={choice.id}
                   icon={SCOPE_ICONS[scope]}
                   title={choice.name}
-                  detail={choice.email ?? joinFacts(schoolOf(choice), choice.archivedAt && t('archived in {year}', { year: choice.archivedAt.slice(0, 4) }))}
+                  detail={
+                    choice.email ??
+                    joinFacts(
+                      schoolOf(choice),
+                      choice.archivedAt &&
+                        t('archived in {year}', { year: choice.archivedAt.slice(0, 4) }),
+                    )
+                  }
                   onPress={() => onChoose(choice)}
                 />
               )}

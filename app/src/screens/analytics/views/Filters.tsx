@@ -121,7 +121,10 @@ function FilterFields({ view, onFilter }: FiltersProps) {
         options={[...shown.options, ...periodOptions()]}
         value={months ? BY_MONTH : shown.value}
         onChange={(value) =>
-          onFilter({ period: value === BY_MONTH ? monthsPeriod(recent[0]!) : shown.paramOf(value), compare: undefined })
+          onFilter({
+            period: value === BY_MONTH ? monthsPeriod(recent[0]!) : shown.paramOf(value),
+            compare: undefined,
+          })
         }
       />
       {shown.earlierTerms.length > 0 && (

@@ -44,13 +44,13 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
     }
   const finding = (
     <>
-    <FocusCard
-      eyebrow={eyebrow}
-      title={headline}
-      detail={detail}
-      action={assign || clear || undefined}
-    />
-    <EarlierTerm analytics={analytics} />
+      <FocusCard
+        eyebrow={eyebrow}
+        title={headline}
+        detail={detail}
+        action={assign || clear || undefined}
+      />
+      <EarlierTerm analytics={analytics} />
     </>
   )
   const tests = alone ? <StudentTests view={view} /> : <TestsTaken view={view} />

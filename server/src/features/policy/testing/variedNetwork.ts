@@ -149,7 +149,7 @@ export async function startVariedNetwork(seed: number) {
           classId: item.id,
           studentId: id,
           updatedAt: now,
-          finishedAt: item.visibility === 'shared' ? now : null,
+          finishedAt: item.visibility === 'shared' && item.status !== 'draft' ? now : null,
           classRevision: 0,
           viewings: toJson([]),
           completedBlockIds: toJson([]),

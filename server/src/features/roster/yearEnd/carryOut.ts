@@ -58,7 +58,10 @@ async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: 
   // Nobody is told of each class that they left unfinished in a whole year.
   await endEnrolments(scope, groupIds, 'students', openTestsOf(scope, groupIds))
 
-  const sessions = await comingSessions(scope).select(['id', 'groupId']).where('groupId', 'in', groupIds).execute()
+  const sessions = await comingSessions(scope)
+    .select(['id', 'groupId'])
+    .where('groupId', 'in', groupIds)
+    .execute()
   for (const { id, groupId } of sessions) {
     const next = nextOf.get(groupId)
     const change = next ? { groupId: next } : { state: 'cancelled' as const, endsAt: scope.now() }

@@ -23,7 +23,10 @@ export const yearEndRoutes: Routes = async (app) => {
   const querystring = z.object({ dryRun: z.stringbool().default(false) })
   app.post(
     path,
-    { config, schema: { params, querystring, body: YearEndPlan, response: { 200: YearEndOutcome } } },
+    {
+      config,
+      schema: { params, querystring, body: YearEndPlan, response: { 200: YearEndOutcome } },
+    },
     async ({ scope, params, query, body }): Promise<YearEndOutcome> => {
       const term = await findTerm(scope, params.id)
       const { fates, outcome } = await previewYearEnd(scope, term, body)

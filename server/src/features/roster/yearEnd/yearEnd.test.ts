@@ -14,13 +14,16 @@ async function startEnding() {
   const question = essay('Why?', [])
   const { id: testId } = await publishTest(teacher, [group], { questions: [question] })
   const { id } = await student.post('/attempts', { testId })
-  await student.post(`/attempts/${id}/submit`, { answers: [{ questionId: question.id, text: 'So.' }] })
+  await student.post(`/attempts/${id}/submit`, {
+    answers: [{ questionId: question.id, text: 'So.' }],
+  })
 
   const path = `/terms/${first.id}/year-end`
   const { groups } = await admin.get(path)
   expect(groups.map(({ name, students }) => `${name} ${students}`)).toEqual(['7A 3', '8A 2'])
   const plan = { groups: [proposeFate(groups[0]), { groupId: oldest.id, action: 'leave' }] }
-  const names = async (query = '') => (await admin.get(`/groups${query}`)).items.map(({ name }) => name)
+  const names = async (query = '') =>
+    (await admin.get(`/groups${query}`)).items.map(({ name }) => name)
   return { ...year, leaver, oldest, check, path, plan, names }
 }
 
@@ -62,7 +65,9 @@ test('last year stays readable, the new group starts clean, and old work is give
   expect((await teacher.send('POST', `/groups/${group.id}/copies`, giving)).status).toBe(409)
   const copy = await teacher.post(`/groups/${next.id}/copies`, giving)
   expect((await teacher.send('POST', `/groups/${next.id}/copies`, giving)).status).toBe(409)
-  expect((await student.get('/home')).todo).toMatchObject([{ itemId: copy.id, dueAt: giving.dueAt }])
+  expect((await student.get('/home')).todo).toMatchObject([
+    { itemId: copy.id, dueAt: giving.dueAt },
+  ])
   await year.examine(teacher, next, [[student, 0]])
   expect(await teacher.get(`/analytics/group/${next.id}?termId=${second.id}`)).toMatchObject({
     averagePercent: 0,

@@ -1,0 +1,44 @@
+import { DAY_MS } from '@hybrid-school/core'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { renderApp, startStandIn } from '../../testing'
+import { press } from '../../testing/user'
+// Compiled here, and not while a test waits for the screen.
+import './screens'
+
+jest.mock('expo-document-picker', () => ({}))
+jest.mock('expo-image-picker', () => ({}))
+jest.mock('expo-print', () => ({}))
+jest.mock('expo-sharing', () => ({}))
+
+test('deactivating a teacher asks who takes over', async () => {
+  const { admin, teacher, group, network, publishTest } = await startStandIn()
+  const { id } = await publishTest(teacher, [group])
+  const successor = await network.addUser('teacher', 'Sam Successor')
+  await renderApp(admin, 'RosterUser', { userId: teacher.id })
+  await press('Deactivate person')
+  await screen.findByText('1 class or test · 1 group')
+  fireEvent.press(await screen.findByRole('radio', { name: /Sam Successor/ }))
+  await press('Hand over and deactivate')
+
+  await screen.findByRole('button', { name: 'Reactivate person' })
+  expect(await admin.get(`/tests/${id}`)).toMatchObject({ ownerId: successor.id })
+  await screen.findByText(/1 student · 1 teacher/)
+})
+
+test("the year's end names its leavers first, and waits for the term to finish", async () => {
+  const { admin, clock } = await startStandIn()
+  const day = (days) => clock.in(days * DAY_MS).slice(0, 10)
+  const term = await admin.post('/terms', { name: 'Summer', from: day(-9), to: day(9) })
+  await renderApp(admin, 'Terms')
+  await press('End the year')
+  await screen.findByText('Goes up to 8A · 1 student')
+  fireEvent.press(screen.getByRole('checkbox', { name: '7' }))
+  await press('Preview')
+  await screen.findByText('1 student is deactivated')
+  await screen.findByText('Student 1')
+  await press('Schedule the year’s end')
+
+  await screen.findByText('The year’s end is scheduled.')
+  const { scheduled } = await admin.get(`/terms/${term.id}/year-end`)
+  expect(scheduled.groups).toMatchObject([{ action: 'leave' }])
+})
