@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config'
 const CANVAS = '#FBF6EC'
 const NAVY = '#07152D'
 const CAMERA =
-  'Hybrid School uses the camera to take a picture for a lesson, and to show a teacher in a live class.'
+  'Hybrid School uses the camera to read a QR code, take a picture for a lesson, and show a teacher in a live class.'
 const MICROPHONE =
   'Hybrid School uses the microphone so that students hear a teacher in a live class.'
 

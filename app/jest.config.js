@@ -1,5 +1,5 @@
 /** Packages that ship only ES modules or untranspiled source, beyond those that jest-expo knows. */
-const UNTRANSPILED = ['@noble', 'htmlparser2', 'dom', 'entities', 'nanoevents']
+const UNTRANSPILED = ['@noble', 'htmlparser2', 'dom', 'entities', 'nanoevents', 'qr']
 
 function project(platform) {
   const { watchPlugins: _onlyForTheRoot, ...preset } = require(`jest-expo/${platform}/jest-preset`)

@@ -105,6 +105,8 @@ export function staffStops(ids: DemoIds) {
     students: asTeacher(`results/${group}/students?show=assessed`, 'Lowest average first'),
     remedial: asTeacher(`remedial/${group}?topic=Fractions`, 'Fractions, step by step'),
     testResults: asTeacher(testResults, 'Check the key'),
+    moreTime: asTeacher(testResults, 'Later due date', /^More time, reopen/),
+    sealedTest: asTeacher('dashboard', 'On a device', /^End-of-term paper/),
     fixKey: asTeacher(testResults, 'Save and regrade', 'Fix key and regrade'),
     testStudents: asTeacher(`${testResults}/students`, 'Amara Okafor'),
     classResults: asTeacher(`class-results/${ids.lesson}`, 'Students who finished each block'),

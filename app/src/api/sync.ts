@@ -42,7 +42,8 @@ export function createWorkServer(
         return { code: error.code, message: error.message }
       }
     },
-    startAttempt: (testId) => api.post<StartedAttempt>('/attempts?receipt=true', { testId }),
+    startAttempt: (testId, startCode) =>
+      api.post<StartedAttempt>('/attempts?receipt=true', { testId, startCode }),
     fetchRestores: () => api.get<RestoreNews>('/restores'),
     returnWork: async (works) => void (await offer('/restores/receipts', { works })),
     offerWork: async (work) => (await offer<OfferReply>('/recovered-work', work))?.kept ?? null,

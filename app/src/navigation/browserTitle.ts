@@ -26,6 +26,7 @@ const KINDS: Record<string, Phrase> = {
   RosterImport: phrase('Import roster'),
   RosterUser: phrase('Person'),
   ScheduleLive: phrase('Schedule live class'),
+  SealedTest: phrase('Sealed test'),
   SignInAgain: phrase('Sign in'),
   Terms: phrase('Terms'),
   TestEditor: phrase('Test editor'),

@@ -14,6 +14,7 @@ import { recoveryRoutes } from '../screens/recovery/routes'
 import { reportsRoutes } from '../screens/reports/routes'
 import { reviewRoutes } from '../screens/review/routes'
 import { runnerRoutes } from '../screens/runner/routes'
+import { sealedRoutes } from '../screens/sealed/routes'
 import type { DomainRoutes } from './types'
 
 export const domains: DomainRoutes[] = [
@@ -33,4 +34,5 @@ export const domains: DomainRoutes[] = [
   reportsRoutes,
   reviewRoutes,
   runnerRoutes,
+  sealedRoutes,
 ]

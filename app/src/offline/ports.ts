@@ -22,7 +22,7 @@ export interface KeyValueStorage {
 /** The server, as one account reaches it. A call rejects if our own API did not answer it. */
 export interface WorkServer {
   sync(entries: SyncEntry[], restoreId?: string): Promise<SyncReply | ErrorReply>
-  startAttempt(testId: string): Promise<StartedAttempt>
+  startAttempt(testId: string, startCode?: string): Promise<StartedAttempt>
   fetchTest(testId: string): Promise<Test>
   fetchAttempt(testId: string): Promise<Attempt | null>
   fetchProgress(classId: string): Promise<Progress | null>

@@ -49,6 +49,8 @@ const Sitting = z.object({
   /** Both are left out for the first attempt, until it is reopened. */
   attemptNumber: z.int().optional(),
   reopenings: z.int().optional(),
+  /** Of a sealed test. It opens the pictures, and shows the server that the student was given it. */
+  startCode: z.string().optional(),
 })
 export type Sitting = z.infer<typeof Sitting>
 

@@ -23,6 +23,7 @@ export const entryFields = (sitting: Sitting) => ({
   testId: sitting.test.id,
   startedAt: toInstant(sitting.startedAt),
   ...turnFields(sitting),
+  ...(sitting.startCode && { startCode: sitting.startCode }),
 })
 
 /** The sitting of an attempt that the server has under way. */
@@ -45,7 +46,7 @@ export const beginning = (records: WorkRecords, sitting: Sitting): Changes => {
   const underWay = records.sitting[testId]
   const goesOn = underWay && compareTurns(underWay, sitting) === 0
   return {
-    sitting: { [testId]: sitting },
+    sitting: { [testId]: { ...sitting, test: { ...sitting.test, sealedContent: undefined } } },
     place: records.place[testId] && !goesOn ? { [testId]: {} } : {},
   }
 }

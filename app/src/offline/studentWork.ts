@@ -152,11 +152,11 @@ export class StudentWork {
   }
 
   /** Starts the test on the server, or takes over the attempt that it has. Needs a connection. */
-  async startTest(testId: string): Promise<Test> {
-    const attempt = await this.server.startAttempt(testId)
+  async startTest(testId: string, startCode?: string): Promise<Test> {
+    const attempt = await this.server.startAttempt(testId, startCode)
     // A timed test's questions are withheld until its timer runs.
     const test = await this.server.fetchTest(testId)
-    const sitting = sittingOf(test, attempt, this.clock.now())
+    const sitting = { ...sittingOf(test, attempt, this.clock.now()), startCode }
     await this.records.change((records) => ({
       acknowledged: this.heard(records, testRef(test), { attempt }),
       ...(attempt.state === 'inProgress' && beginning(records, sitting)),
@@ -164,14 +164,14 @@ export class StudentWork {
     return test
   }
 
-  /** Starts a downloaded test that is untimed, or goes on with a reopened one. Needs no connection. */
-  startDownloadedTest(test: Test): Promise<void> {
+  /** Starts a downloaded test that is untimed or unsealed, or goes on with a reopened one. Needs no connection. */
+  startDownloadedTest(test: Test, startCode?: string): Promise<void> {
     const startedAt = this.clock.now()
     const timeUnverified = !this.clock.isVerified()
     return this.write((records) => {
       const work = testWork(records, test.id)
       if (work.stage === 'startedElsewhere') {
-        return beginning(records, sittingOf(test, work.attempt, startedAt))
+        return beginning(records, { ...sittingOf(test, work.attempt, startedAt), startCode })
       }
       if (work.stage !== 'notStarted') return {}
       const next = turnAfter(records.acknowledged[test.id]?.attempt)
@@ -180,6 +180,7 @@ export class StudentWork {
         startedAt,
         deadlineAt: attemptDeadline(windowOf(test), startedAt),
         timeUnverified,
+        startCode,
         ...turnFields(compareTurns(test, next) > 0 ? test : next),
       }
       const body = entryFields(sitting)

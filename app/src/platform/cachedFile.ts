@@ -6,6 +6,7 @@ export const CACHE_FOLDERS = [
   'viewed',
   'handed-over',
   'opened',
+  'lent',
   'DocumentPicker',
   'ImagePicker',
 ] as const

@@ -24,6 +24,7 @@ jest.mock('expo-background-task', () => require('./backgroundTasks').backgroundT
 jest.mock('expo-task-manager', () => require('./backgroundTasks').taskManagerStandIn)
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
+  ...require('./nativeAes'),
   getRandomValues: (bytes: Uint8Array) => require('node:crypto').randomFillSync(bytes),
   digest: async (_algorithm: string, bytes: Uint8Array) =>
     new Uint8Array(require('node:crypto').createHash('sha256').update(bytes).digest()).buffer,

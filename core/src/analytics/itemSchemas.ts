@@ -49,6 +49,7 @@ export const TestAnalysis = z.object({
   passThreshold: z.int(),
   /** Whether the viewer may fix its key. */
   canEdit: z.boolean(),
+  sealed: z.boolean().optional(),
   attempts: z.int(),
   averagePercent: z.number().nullable(),
   medianPercent: z.number().nullable(),

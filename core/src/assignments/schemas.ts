@@ -89,6 +89,7 @@ export const HomeItem = z.object({
   totalPercent: z.number().nullable(),
   /** What downloading its videos and files would fetch. */
   mediaBytes: z.int(),
+  sealed: z.literal(true).optional(),
   ...ownTerms,
 })
 export type HomeItem = z.infer<typeof HomeItem>

@@ -8,6 +8,7 @@ export const ERROR_STATUS = {
   link_expired: 401,
   forbidden: 403,
   no_membership: 403,
+  wrong_start_code: 403,
   not_found: 404,
   conflict: 409,
   already_submitted: 409,

@@ -1,4 +1,5 @@
 export * from './chunks'
+export * from './codes'
 export * from './durations'
 export * from './errors'
 export * from './facts'

@@ -93,6 +93,7 @@ export const TestChange = z
     passThreshold: wholeNumberFrom(0, 100),
     shuffleQuestions: z.boolean(),
     shuffleOptions: z.boolean(),
+    sealed: z.boolean(),
   })
   .partial()
 export type TestChange = z.infer<typeof TestChange>

@@ -89,12 +89,18 @@ export const Test = z.object({
   ...itemFields,
   sourceTestId: Id.nullable(),
   formulae: Formulae.optional(),
-  /** Empty for a student who has not started a timed test. */
+  /** Empty for a student who has not started a timed or sealed test. */
   questions: z.array(ShownQuestion),
   /** As secret as the questions. A copy that a device has kept may lack these three. */
   passages: z.array(Passage).optional(),
   shuffleQuestions: z.boolean().optional(),
   shuffleOptions: z.boolean().optional(),
+  /** It is downloaded encrypted, and started with a code that the teacher shows in the room. */
+  sealed: z.boolean().optional(),
+  /** For staff alone. */
+  startCode: z.string().optional(),
+  /** For students: a sealed test's `SealedContent`, encrypted, in base64. */
+  sealedContent: z.string().optional(),
   questionCount: z.int(),
   timeLimitMin: z.int().nullable(),
   passThreshold: z.int(),

@@ -52,6 +52,7 @@ export interface Arrival {
   deadline: number | null
   finishedAt: number
   receivedAt: number
+  /** Timed, and not sealed: a sealed test is meant to be sat with no network. */
   timed: boolean
   timeUnverified: boolean
   answersReleased: boolean

@@ -81,7 +81,11 @@ export const Attempt = z.object({
 })
 export type Attempt = z.infer<typeof Attempt>
 
+/** A sealed test's attempt begins only with this, whichever write comes first. */
+const startCode = absentIfNull(z.string().max(100))
+
 export const AttemptStart = z.object({
+  startCode,
   testId: Id,
   id: absentIfNull(z.uuid()),
   startedAt: absentIfNull(GivenInstant),
@@ -114,6 +118,7 @@ export const AttemptChange = z.object({
 export type AttemptChange = z.infer<typeof AttemptChange>
 
 export const Submission = z.object({
+  startCode,
   answers: Answers,
   startedAt: absentIfNull(GivenInstant),
   finishedAt: absentIfNull(GivenInstant),
@@ -199,7 +204,13 @@ export const SyncEntry = z.discriminatedUnion('kind', [
   entry('attempt.start', AttemptStart.extend(turn)),
   entry(
     'attempt.save',
-    z.object({ testId: Id, answers: Answers, startedAt: absentIfNull(GivenInstant), ...turn }),
+    z.object({
+      testId: Id,
+      answers: Answers,
+      startedAt: absentIfNull(GivenInstant),
+      startCode,
+      ...turn,
+    }),
   ),
   entry('attempt.submit', Submission.extend({ testId: Id, ...turn })),
   entry('download', z.object({ itemId: Id, downloaded: z.boolean() })),

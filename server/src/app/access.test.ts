@@ -16,6 +16,7 @@ const ANY_MEMBER = [
   /\/auth\/|\/reports|\/media\/|\/analytics\/:scope/,
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,
   /^PATCH \/attempts\/:id$/,
+  /\/sealed-media\//,
   /^GET \/(network|terms(\/:id)?)$/,
   /^POST \/formulae$/,
   /\/notifications|^GET \/(ws|live-sessions(\/:id(\/chat|\/stream)?)?)$/,

@@ -13,6 +13,7 @@ import { progressRoutes } from '../features/progress/routes'
 import { recoveryRoutes } from '../features/recovery/routes'
 import { reportRoutes } from '../features/reports/routes'
 import { rosterRoutes } from '../features/roster/routes'
+import { sealingRoutes } from '../features/sealing/routes'
 import { syncRoutes } from '../features/sync/routes'
 import { socketRoutes } from './socket/routes'
 
@@ -33,6 +34,7 @@ export const ROUTES = [
   recoveryRoutes,
   reportRoutes,
   rosterRoutes,
+  sealingRoutes,
   socketRoutes,
   syncRoutes,
 ]

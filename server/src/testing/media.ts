@@ -73,3 +73,11 @@ export async function upload(
   if (!reply.mediaUrl) throw new Error(`The upload was refused: ${reply.message}`)
   return reply.mediaUrl
 }
+
+/** A small orange rectangle. Its address goes in an `<img>`. */
+export function uploadPicture(server: FastifyInstance | string, user: { token: string }) {
+  const svg =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="120" height="80"><rect width="120" height="80" fill="orange"/></svg>'
+  const metadata = { filename: 'rectangle.svg', filetype: 'image/svg+xml', kind: 'picture' }
+  return upload(server, user, Buffer.from(svg), metadata)
+}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Role } from '@hybrid-school/core'
 import type { FastifyInstance, RouteOptions } from 'fastify'
 import { essay, publishClass, publishTest, questionBlock, singleChoice, textBlock } from './content'
-import { AS_PDF, creationHeaders, fileBlock, noise, TUS_BODY, upload } from './media'
+import { AS_PDF, creationHeaders, fileBlock, noise, TUS_BODY, upload, uploadPicture } from './media'
 import type { TestUser } from './people'
 
 /** Fills, as the app starts, with its routes by name, such as `GET /users/:id`. */
@@ -68,6 +68,15 @@ export async function sampleRequests<Person extends Member>(
     { questionId: written.id, text: '<p>One half.</p>' },
     { questionId: choice.id, choice: [1] },
   ]
+  const pictureUrl = await uploadPicture(server, teacher)
+  const pictured = singleChoice(`<img src="${pictureUrl}" alt="" />`, ['a', 'b'], 1, {
+    format: 'html',
+  })
+  const sealed = await teacher.post('/tests', {
+    title: 'Sealed',
+    sealed: true,
+    questions: [pictured],
+  })
   const attempt = await student.post('/attempts', { testId })
   await student.post(`/attempts/${attempt.id}/submit`, { answers })
   const groupView = { scope: 'group', scopeId: group.id }
@@ -82,6 +91,7 @@ export async function sampleRequests<Person extends Member>(
     terms: (await cast.admin.post('/terms', newTerm())).id,
     classes: classId,
     tests: testId,
+    sealed: sealed.id,
     assignments: (await teacher.get(`/assignments?itemId=${classId}`)).items[0].id,
     attempts: attempt.id,
     progress: (await student.post('/progress', progress)).id,
@@ -156,8 +166,10 @@ export async function sampleRequests<Person extends Member>(
   }
 
   function paramsOf(path: string) {
+    const kind = /\/(starts|sealed-media)/.test(path) ? 'sealed' : path.split('/')[1]!
     const known: Record<string, string | undefined> = {
-      id: ids[path.split('/')[1]!.replace('live-streams', 'live-sessions')],
+      id: ids[kind.replace('live-streams', 'live-sessions')],
+      mediaId: pictureUrl.split('/').at(-1),
       ...{ studentId: student.id, encoderId: group.id, signature: 'unsigned', file: 'index.m3u8' },
       ...(path.endsWith('/tests') ? { scope: 'student', scopeId: student.id } : groupView),
     }

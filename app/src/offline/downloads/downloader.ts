@@ -1,4 +1,4 @@
-import { phrase, t, type DownloadManifest } from '@hybrid-school/core'
+import { phrase, startsOffline, t, type DownloadManifest } from '@hybrid-school/core'
 import { createStore } from 'zustand/vanilla'
 import { ApiFailure, isRefusal } from '../../api/failure'
 import {
@@ -232,7 +232,7 @@ export class Downloader {
       server.fetchItem(itemType, itemId, signal),
       server.fetchManifest(itemType, itemId, signal),
     ])
-    if ('timeLimitMin' in item && item.timeLimitMin) throw new DownloadProblem(t(PROBLEMS.timed))
+    if ('timeLimitMin' in item && !startsOffline(item)) throw new DownloadProblem(t(PROBLEMS.timed))
     if (manifest.revision !== item.revision) throw new FileMismatch()
 
     const media = HeldMedia.array().parse(manifest.media)

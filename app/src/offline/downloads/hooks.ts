@@ -1,12 +1,13 @@
-import type { Class, Test } from '@hybrid-school/core'
+import { isSealedFile, type Class, type Test } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { createContext, useCallback, useContext, useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 import { createStore } from 'zustand/vanilla'
 import { useShallow } from 'zustand/react/shallow'
+import { lendBytes } from '../../platform/lendBytes'
 import type { LentFile } from '../../platform/mediaStore.types'
 import type { Downloader } from './downloader'
-import { isWhole, type DownloadTarget, type HeldMedia } from './records'
+import { isWhole, type DownloadTarget } from './records'
 import { emptyShelf, type ShelfState } from './shelf'
 import { downloadStatus } from './status'
 
@@ -64,27 +65,40 @@ export function useRemoveDownload() {
   return useCallback((itemId: string) => downloader.remove(itemId), [downloader])
 }
 
-function findHeld({ downloads, sizes }: ShelfState, mediaUrl: string): HeldMedia | undefined {
+/** Around a sealed test that has been opened. Its files can be read only in here. */
+export const SealContext = createContext<{ testId?: string; startCode?: string }>({})
+
+function findHeld({ downloads, sizes }: ShelfState, mediaUrl: string, unsealedId?: string) {
   return Object.values(downloads)
-    .flatMap(({ copy }) => copy?.media ?? [])
+    .flatMap(({ target, copy }) => {
+      const isOpen = target.itemType === 'class' || target.itemId === unsealedId
+      return (copy?.media ?? []).filter(({ file }) => isOpen || !isSealedFile(file))
+    })
     .find((media) => media.mediaUrl === mediaUrl && isWhole(media.file, sizes))
 }
 
 /** Undefined while the file is being opened, and null if there is none. */
-function useLentFile(name: string | undefined, contentType = '') {
+function useLentFile(name: string | undefined, contentType: string, bytes = 0, filename = '') {
+  const { testId = '', startCode = '' } = useContext(SealContext)
   const files = useContext(DownloaderContext)?.ports.storage.files
   const [lent, setLent] = useState<{ name: string; uri: string | null }>()
   useEffect(() => {
     if (!files || !name) return
     let wanted = true
-    const lending: Promise<LentFile | null> = files.lend(name, contentType).catch(() => null)
+    const lend = async () => {
+      if (!startCode || !isSealedFile({ name })) return files.lend(name, contentType)
+      const { unsealFile } = await import('../unseal')
+      const content = await unsealFile(files, { name, bytes }, testId, startCode)
+      return lendBytes(content, filename, contentType)
+    }
+    const lending: Promise<LentFile | null> = lend().catch(() => null)
     void lending.then((file) => wanted && setLent({ name, uri: file?.uri ?? null }))
     return () => {
       wanted = false
       setLent(undefined)
       void lending.then((file) => file?.release())
     }
-  }, [files, name, contentType])
+  }, [files, name, contentType, bytes, filename, testId, startCode])
   if (!name) return null
   return lent?.name === name ? lent.uri : undefined
 }
@@ -99,13 +113,14 @@ export interface LocalMedia {
 
 /** A block's video or file on this device: undefined while looking, and null if it is not here. */
 export function useLocalMedia(mediaUrl: string): LocalMedia | null | undefined {
+  const { testId, startCode } = useContext(SealContext)
   const { loaded, name, posterName, filename, contentType, bytes } = useShelf((shelf) => {
-    const held = findHeld(shelf, mediaUrl)
+    const held = findHeld(shelf, mediaUrl, startCode && testId)
     const { name, contentType = '', bytes = 0 } = held?.file ?? {}
     const [posterName, filename = ''] = [held?.poster?.name, held?.filename]
     return { loaded: shelf.loaded, name, posterName, filename, contentType, bytes }
   })
-  const uri = useLentFile(name, contentType)
+  const uri = useLentFile(name, contentType, bytes, filename)
   const posterUri = useLentFile(posterName, 'image/jpeg') ?? null
   if (!loaded || uri === undefined) return undefined
   return uri === null ? null : { uri, posterUri, filename, contentType, bytes }

@@ -1,6 +1,7 @@
 import {
   isTestClosed,
   progressPercent,
+  startsOffline,
   windowOf,
   type Home,
   type HomeItem,
@@ -17,9 +18,6 @@ const MOST_AUTOMATIC_BYTES = 2 * 1024 ** 3
 /** What all accounts' files may fill before one waits to be asked for. The phone is a family's. */
 export const budgetBytes = (usedBytes: number, freeBytes: number | null) =>
   Math.min(MOST_AUTOMATIC_BYTES, (usedBytes + (freeBytes ?? Infinity)) / 2)
-
-/** A timed test starts online, so there is nothing to gain from downloading it. */
-export const worksOffline = (item: HomeItem) => item.timeLimitMin === null
 
 function isLeftToDo(item: HomeItem, records: WorkRecords, now: number) {
   if (item.itemType === 'class') {
@@ -42,7 +40,7 @@ export const wantedDownloads = (
   retry: boolean,
 ) =>
   items.filter((item) => {
-    if (!worksOffline(item) || shelf.declined.includes(item.itemId)) return false
+    if (!startsOffline(item) || shelf.declined.includes(item.itemId)) return false
     const download = shelf.downloads[item.itemId]
     const { phase } = downloadStatus(item, download, shelf)
     if (phase === 'failed') return retry && !!download?.transfer?.automatic

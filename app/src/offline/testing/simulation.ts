@@ -15,6 +15,7 @@ import { classRef, testRef } from '../records'
 import { dice, type Dice } from './dice'
 import { downloadTest } from './downloadTest'
 import { EditedClass } from './editedClass'
+import { ExamHall } from './examHall'
 import { MeddlingTeacher } from './meddlingTeacher'
 import { DAY, Killed, MINUTE, Phone, type Fate } from './phone'
 import { RestoringOperator } from './restoringOperator'
@@ -26,6 +27,8 @@ const DAYS = 30
 /** The first nine students share three phones. */
 const SHARING = 9
 const ACCOUNTS_ON_SHARED = 3
+/** The first ten students also have sealed tests. */
+const CANDIDATES = 10
 
 /** A student on one device, with a record of all that the app told them was saved. */
 interface Learner {
@@ -216,6 +219,7 @@ export async function simulateMonth(seed: number) {
   const teacher = new MeddlingTeacher(server, roll)
   const edited = await new EditedClass(server, dice(-seed)).publish()
   const operator = new RestoringOperator(server, dice(seed + 1e6), DAYS)
+  const hall = await new ExamHall(server, dice(seed + 2 ** 20), persist).publish()
   const learners: Learner[] = []
   let shown: Test[] = []
   for (let index = 0; index < DEVICES; index++) {
@@ -234,6 +238,7 @@ export async function simulateMonth(seed: number) {
         shown.push(test.timeLimitMin ? test : await downloadTest(phone, student, test.id))
       }
     }
+    if (index < CANDIDATES) await hall.download(phone, student)
     const memory = {
       completed: new Map(),
       practice: new Map(),
@@ -250,6 +255,7 @@ export async function simulateMonth(seed: number) {
       if (roll.next() > 0.3) continue
       await persist(learner.phone, edited.chooseAnswer(learner.phone))
       await study(learner, month, shown, roll, () => server.clock.advance(2 * MINUTE), teacher)
+      await hall.visit(learner.phone, !operator.willUndo(day))
     }
     if (!operator.willUndo(day)) await edited.edit()
     await teacher.decide(roll.pick(month.tests))
@@ -271,6 +277,7 @@ export async function simulateMonth(seed: number) {
   }
   await edited.expectTeacherSeesWhatWasGiven()
   await operator.expectOrphansKept()
+  await hall.expectEachAttemptOnce()
   await teacher.relent(month.tests)
   await expectServerHasItOnce(server, learners, month)
 }

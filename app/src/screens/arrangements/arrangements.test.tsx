@@ -31,7 +31,6 @@ test('a reopening, a retake and a removal each reach a downloaded test at the ne
   const { server, testId, attempts } = await publish()
   const { teacher } = server
   await renderApp(server.student)
-  await deviceEngine.students[0].downloader.download((await server.student.get('/home')).todo)
   await syncAndOpen(server, testId)
   await press('Start test')
   await answer('1/3')

@@ -24,6 +24,7 @@ import { openEditor } from '../library/useCopyItem'
 import { UpcomingSessions } from '../live/UpcomingSessions'
 import { RecoveredWorkRow } from '../recovery/RecoveredWorkRow'
 import { NeedsReview } from '../review/NeedsReview'
+import { SealedTests } from '../sealed/SealedTests'
 import { LIST_WORDS, listTitle } from './listWords'
 import { OwnItemRow } from './OwnItemRow'
 import { UnsavedWork } from './UnsavedWork'
@@ -70,6 +71,7 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
           </FocusCard>
           <UnsavedWork />
           <RecoveredWorkRow />
+          <SealedTests />
           <NeedsReview />
           <UpcomingSessions
             rows={2}

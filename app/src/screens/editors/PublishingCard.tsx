@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form'
 import { taughtGroupsQuery } from '../../api/items'
 import { DateTimeField } from '../../components/DateTimeField'
 import {
+  Banner,
   Card,
   CheckRow,
   Chips,
@@ -50,7 +51,9 @@ export function PublishingCard({ type }: { type: ItemType }) {
             <FormText
               name="timeLimitMin"
               label={t('Time limit (minutes)')}
-              hint={t('Optional. Students need a connection to start a timed test.')}
+              hint={t(
+                'Optional. Students need a connection to start a timed test, unless it is sealed.',
+              )}
               inputMode="numeric"
             />
             <FormText
@@ -59,6 +62,7 @@ export function PublishingCard({ type }: { type: ItemType }) {
               hint={t('A student below this on a topic is in difficulty.')}
               inputMode="numeric"
             />
+            <Sealing />
             <Shuffling />
           </>
         )}
@@ -74,6 +78,23 @@ export function PublishingCard({ type }: { type: ItemType }) {
           onChange={visibility.onChange}
         />
       </Card>
+    </>
+  )
+}
+
+function Sealing() {
+  const { field, fieldState } = useController<ItemValues, 'sealed'>({ name: 'sealed' })
+  return (
+    <>
+      <CheckRow
+        label={t('Seal this test')}
+        detail={t(
+          'It downloads ahead, locked, and opens in the room with a code from your Dashboard. No network is needed there.',
+        )}
+        checked={field.value}
+        onChange={field.onChange}
+      />
+      {fieldState.error?.message && <Banner tone="bad" message={fieldState.error.message} />}
     </>
   )
 }

@@ -74,6 +74,7 @@ export const ItemValues = z.object({
   passThreshold: z.string(),
   shuffleQuestions: z.boolean().catch(false),
   shuffleOptions: z.boolean().catch(false),
+  sealed: z.boolean().catch(false),
   parts: z.array(PartValues),
   passages: z.array(Passage).catch([]),
 })
@@ -140,6 +141,7 @@ export function toValues(item: Item | undefined): ItemValues {
     groupIds: item?.groupIds ?? [],
     timeLimitMin: String(test?.timeLimitMin ?? ''),
     passThreshold: String(test?.passThreshold ?? DEFAULT_PASS_THRESHOLD),
+    sealed: test?.sealed ?? false,
     shuffleQuestions: test?.shuffleQuestions ?? false,
     shuffleOptions: item ? (test?.shuffleOptions ?? false) : true,
     parts: item ? toParts(item) : [],
@@ -256,13 +258,22 @@ export function toRequest(type: ItemType, checked: CheckedItem): ItemChange {
     passThreshold,
     shuffleQuestions,
     shuffleOptions,
+    sealed,
     ...fields
   } = checked
   const questions = parts.flatMap(({ question }) => question ?? [])
   const inUse = new Set(questions.map(({ passageId }) => passageId))
   const shared = { ...fields, passages: fields.passages.filter(({ id }) => inUse.has(id)) }
   if (type === 'test')
-    return { ...shared, questions, timeLimitMin, passThreshold, shuffleQuestions, shuffleOptions }
+    return {
+      ...shared,
+      questions,
+      timeLimitMin,
+      passThreshold,
+      shuffleQuestions,
+      shuffleOptions,
+      sealed,
+    }
   const blocks = parts.map(({ question, ...block }) => ({ ...block, questionId: question?.id }))
   return { ...shared, questions, blocks, topics: [...topics, newTopic].filter(Boolean) }
 }

@@ -1,7 +1,6 @@
-import { t, type HomeItem } from '@hybrid-school/core'
+import { startsOffline, t, type HomeItem } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { ProgressBar, Row, type IconName } from '../../components/ui'
-import { worksOffline } from '../../offline/downloads/plan'
 import { useRowDownload } from '../downloads/DownloadControl'
 import type { HomeEntry } from './homeModel'
 
@@ -18,7 +17,7 @@ export function useOpenItem() {
 }
 
 export const canDownload = ({ item, finished, closed }: HomeEntry) =>
-  !finished && !closed && worksOffline(item)
+  !finished && !closed && startsOffline(item)
 
 function iconOf({ item, finished }: HomeEntry): IconName {
   if (finished) return 'checkmark'

@@ -1,7 +1,7 @@
-import { t, toEpochOrNull, type Home, type HomeItem } from '@hybrid-school/core'
+import { startsOffline, t, toEpochOrNull, type Home, type HomeItem } from '@hybrid-school/core'
 import { Banner } from '../../components/ui'
 import { useDownloadStatuses, useShelf } from '../../offline/downloads/hooks'
-import { leftToDo, worksOffline } from '../../offline/downloads/plan'
+import { leftToDo } from '../../offline/downloads/plan'
 import { useWorkRecords } from '../../offline/StudentWorkProvider'
 import { dayName } from '../../offline/timeWords'
 import { useAppStored } from '../../offline/useAppStored'
@@ -29,7 +29,7 @@ export function Readiness({ home, now }: { home: Home; now: number }) {
   const appStored = useAppStored()
   const records = useWorkRecords()
   const items = leftToDo(home, records, now).sort((a, b) => dueTime(a) - dueTime(b) || 0)
-  const needed = items.filter(worksOffline)
+  const needed = items.filter(startsOffline)
   if (!loaded || needed.length === 0) return null
 
   const missing = needed.filter((item) => statusOf(item).phase !== 'downloaded')
@@ -50,6 +50,6 @@ export function Readiness({ home, now }: { home: Home; now: number }) {
   if (appStored === undefined)
     return <Banner tone="neutral" message={t('Almost ready. Stay connected')} />
   if (!appStored) return <Banner message={t('Downloaded. Keep this tab open')} />
-  const timed = items.find((item) => !worksOffline(item) && !records.sitting[item.itemId])
+  const timed = items.find((item) => !startsOffline(item) && !records.sitting[item.itemId])
   return <Banner tone="good" message={readyWords(needed, timed, now)} />
 }

@@ -109,7 +109,11 @@ function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry
   const limit = item.timeLimitMin !== null && t('{minutes} min', { minutes: item.timeLimitMin })
   return {
     ...entry,
-    detail: joinFacts(item.attemptNumber ? t('Retake') : lead(item), due(item, now), limit),
+    detail: joinFacts(
+      item.attemptNumber ? t('Retake') : item.sealed ? t('Sealed test') : lead(item),
+      due(item, now),
+      limit,
+    ),
   }
 }
 

@@ -1,18 +1,17 @@
-import { t, type Attempt, type Test } from '@hybrid-school/core'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { showCode, startsOffline, t, type Attempt, type Test } from '@hybrid-school/core'
+import { useEffect, useState } from 'react'
 import { useOnline } from '../../api/connectivity'
-import { ApiFailure, failureMessage, isRefusal, worthRetrying } from '../../api/failure'
-import { assignedItemQuery } from '../../api/home'
+import { ApiFailure, failureMessage, isRefusal } from '../../api/failure'
+import { CodeField } from '../../components/codes/CodeField'
 import { preloadRichTextField } from '../../components/richText'
 import { Banner, FocusCard, OfflineBanner, Row, RowList } from '../../components/ui'
 import { testRef } from '../../offline/records'
-import { useNow, useStudentWork } from '../../offline/StudentWorkProvider'
+import { useNow } from '../../offline/StudentWorkProvider'
 import { STORE_FAILED } from '../../offline/useSaving'
-import { useApi } from '../../stores/session'
 import { useRowDownload } from '../downloads/DownloadControl'
 import { ClosedNote } from './ClosedNote'
 import { isClosed, offerToGoOn, timeOnOffer } from './runnerModel'
+import { startCodeProblem, useStartTest } from './useStartTest'
 
 interface TestIntroProps {
   test: Test
@@ -22,27 +21,21 @@ interface TestIntroProps {
 }
 
 export function TestIntro({ test, isDownloaded, underWay }: TestIntroProps) {
-  const work = useStudentWork()
-  const api = useApi()
-  const queries = useQueryClient()
   const now = useNow(5_000)
   const timed = test.timeLimitMin !== null
   const online = useOnline()
   const resuming = underWay !== undefined
   // With a connection, the answers that are saved on the server are fetched first.
-  const startsOffline = resuming
-    ? !online && !!underWay.reopenedAt && test.questions.length > 0
-    : isDownloaded && !timed
-  const canStart = online || startsOffline
-  const start = useMutation({
-    async mutationFn() {
-      if (startsOffline) return work.startDownloadedTest(test)
-      const started = await work.startTest(test.id)
-      queries.setQueryData(assignedItemQuery(api, 'test', test.id).queryKey, started)
-    },
-    // If only the reply was lost the timer is already running. Asking again gives the same attempt.
-    retry: worthRetrying,
-  })
+  const startsHere = resuming
+    ? !online && !!underWay.reopenedAt && (test.questions.length > 0 || !!test.sealedContent)
+    : isDownloaded && startsOffline(test)
+  const canStart = online || startsHere
+  const asksForCode = !!test.sealed && (!resuming || (startsHere && test.questions.length === 0))
+  const [typed, setTyped] = useState('')
+  const start = useStartTest(test, startsHere)
+  const startWith = (code: string) =>
+    start.isPending || start.mutate(asksForCode ? code : undefined)
+  const codeProblem = startCodeProblem(start.error)
   useEffect(preloadRichTextField, [])
   const download = useRowDownload({ ...testRef(test), revision: test.revision })
 
@@ -50,7 +43,7 @@ export function TestIntro({ test, isDownloaded, underWay }: TestIntroProps) {
     return <ClosedNote />
   }
 
-  const whyNot = timed
+  const whyNot = !startsOffline(test)
     ? t('You are offline. A timed test starts online, and can then be finished offline.')
     : t('You are offline. To take a test offline, download it first.')
   const offer = resuming ? offerToGoOn(underWay, now) : timeOnOffer(test, now)
@@ -58,7 +51,7 @@ export function TestIntro({ test, isDownloaded, underWay }: TestIntroProps) {
   return (
     <>
       <OfflineBanner message={canStart ? t('Offline. You can take this test now.') : whyNot} />
-      {start.error && (
+      {start.error && !codeProblem && (
         <Banner
           tone="bad"
           message={
@@ -77,29 +70,49 @@ export function TestIntro({ test, isDownloaded, underWay }: TestIntroProps) {
         eyebrow={t('{count, plural, one {# question} other {# questions}}', {
           count: test.questionCount,
         })}
-        icon={timed ? 'timer-outline' : 'create-outline'}
+        icon={test.sealed ? 'lock-closed-outline' : timed ? 'timer-outline' : 'create-outline'}
         {...offer}
         action={{
           label: resuming ? t('Continue test') : t('Start test'),
           iconAfter: 'arrow-forward',
           busy: start.isPending,
           disabled: !canStart,
-          onPress: start.mutate,
+          onPress: () => startWith(typed),
         }}
-      />
+      >
+        {asksForCode && (
+          <CodeField
+            onNavy
+            label={t('Start code')}
+            hint={t('Your teacher shows it when it is time to begin.')}
+            error={codeProblem}
+            value={typed}
+            onChangeText={(text) => {
+              setTyped(text)
+              if (start.isError) start.reset()
+            }}
+            onSubmitEditing={() => canStart && startWith(typed)}
+            onScanned={(text) => {
+              setTyped(showCode(text))
+              if (canStart) startWith(text)
+            }}
+          />
+        )}
+      </FocusCard>
       <RowList>
         <Row
           icon="flag-outline"
           title={isRetake ? t('Your teacher has allowed a retake') : t('One attempt')}
           detail={t('Change any answer until you submit.')}
         />
-        {timed ? (
+        {timed && (
           <Row
             icon="timer-outline"
             title={t('The timer keeps running')}
             detail={t('Also if you leave the app or lose the connection.')}
           />
-        ) : (
+        )}
+        {startsOffline(test) && (
           <Row
             icon="cloud-offline-outline"
             title={t('Works offline')}

@@ -1,23 +1,36 @@
 import { t } from '@hybrid-school/core'
 import { useQueryClient, type QueryKey } from '@tanstack/react-query'
+import { useMemo } from 'react'
 import { isGone, isRefusal } from '../../api/failure'
 import { useFormulaeOf } from '../../api/formulae'
 import { HOME_KEY } from '../../api/home'
 import { Button, Page, QueryView, Skeleton } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
+import { SealContext } from '../../offline/downloads/hooks'
 import { testWork } from '../../offline/overlay'
+import { withOwnTerms } from '../../offline/ownTerms'
 import { useWorkRecords } from '../../offline/StudentWorkProvider'
 import { useAssignedItem, useHomeItem } from '../../offline/useAssignedItem'
 import { ClosedNote } from './ClosedNote'
 import { EarlierAttempts } from './EarlierAttempts'
 import { QuestionPages } from './QuestionPages'
-import { withOwnTerms } from './runnerModel'
 import { StoppedTest } from './StoppedTest'
 import { TestIntro } from './TestIntro'
 import { TestResult, UnsentResult } from './TestResult'
 import { usePicturesAhead } from './usePicturesAhead'
 
-export function TestRunnerScreen({ route, navigation }: ScreenProps<'TestRunner'>) {
+export function TestRunnerScreen(props: ScreenProps<'TestRunner'>) {
+  const { testId } = props.route.params
+  const startCode = useWorkRecords().sitting[testId]?.startCode
+  const seal = useMemo(() => ({ testId, startCode }), [testId, startCode])
+  return (
+    <SealContext value={seal}>
+      <Runner {...props} />
+    </SealContext>
+  )
+}
+
+function Runner({ route, navigation }: ScreenProps<'TestRunner'>) {
   const { testId } = route.params
   const { query, reading, isDownloaded, workQuery } = useAssignedItem('test', testId)
   const listed = useHomeItem(testId)

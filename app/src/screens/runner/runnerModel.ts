@@ -8,7 +8,6 @@ import {
   windowOf,
   type Attempt,
   type HoldReason,
-  type HomeItem,
   type Phrase,
   type Test,
 } from '@hybrid-school/core'
@@ -16,16 +15,6 @@ import { dayAndTime } from '../../offline/timeWords'
 
 export const isClosed = (test: Test, now: number) =>
   test.status !== 'published' || isTestClosed(windowOf(test), now)
-
-/** A stored copy of a test, with the dates that Home has given since. An extension changes no revision. */
-export function withOwnTerms(test: Test, listed: HomeItem): Test {
-  if (listed.revision < test.revision) return test
-  const { dueAt, timeLimitMin, extended, attemptNumber, closed } = listed
-  const state = closed
-    ? { status: 'closed' as const }
-    : { status: 'published' as const, closedAt: null }
-  return { ...test, ...state, dueAt, timeLimitMin, extended, attemptNumber }
-}
 
 /** What a student must know before starting: the time that they would really have. */
 export function timeOnOffer(test: Test, now: number): { title: string; detail: string } {

@@ -59,6 +59,7 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
     testId: test.id,
     title: test.title,
     passThreshold: test.passThreshold,
+    sealed: test.startCode !== null,
     canEdit: mayChange(scope, test),
     attempts: attempts.length,
     ...describeTotals(totals, test.passThreshold),

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { closingTime, isPastGrace, isTestClosed, phrase } from '@hybrid-school/core'
+import { closingTime, isPastGrace, isTestClosed, phrase, startsOffline } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { findReceipt } from '../items/receipts'
 import type { ItemRow, ReceiptRow } from '../items/tables'
 import { mayWorkOn } from '../policy/items'
+import { assertStartCode, isSealed } from '../sealing/seal'
 import { asOf } from './provisional'
 import type { AttemptRow } from './tables'
 
@@ -25,8 +26,11 @@ export async function assertAssigned(scope: Scope, item: ItemRow) {
   }
 }
 
+export const mayStartOffline = (test: ItemRow) => startsOffline({ ...test, sealed: isSealed(test) })
+
 export interface Beginning {
   id?: string
+  startCode?: string
   /** Set when the work may have begun before this request, on a device that was offline. */
   earlier?: { startedAt: number | null }
 }
@@ -42,8 +46,8 @@ const closed = () => new ApiError('closed', phrase('Closed. This test takes no n
 /** When the attempt began, as far as the server can believe it. */
 async function admittedStart(scope: Scope, test: ItemRow, { earlier }: Beginning) {
   const now = scope.now()
-  // A timed test's questions are sent only once it has started, so its clock is always the server's.
-  const receipt = earlier && !test.timeLimitMin ? await findReceipt(scope, test.id) : undefined
+  // Any other test's questions are sent only once it has started, so its clock is the server's.
+  const receipt = earlier && mayStartOffline(test) ? await findReceipt(scope, test.id) : undefined
   if (!earlier || !receipt) {
     await assertAssigned(scope, test)
     if (isTestClosed(test, now)) throw closed()
@@ -72,6 +76,7 @@ export async function admitAttempt(
   beginning: Beginning,
 ) {
   const startedAt = await admittedStart(scope, test, beginning)
+  assertStartCode(test, beginning.startCode)
   if (beginning.id) await assertUnusedId(scope, beginning.id)
   const attempt: AttemptRow = {
     id: beginning.id ?? randomUUID(),

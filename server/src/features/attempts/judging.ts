@@ -5,6 +5,7 @@ import { receiptOf } from '../items/receipts'
 import type { ItemRow } from '../items/tables'
 import { unassignedAt } from '../items/unassigning'
 import { languageOf } from '../roster/networks'
+import { mayStartOffline } from './admission'
 import { withDeclinedRestored } from './otherAnswers'
 import { asOf } from './provisional'
 import { deadlineOf, held, marked } from './store'
@@ -17,7 +18,7 @@ function verdictOn(test: ItemRow, attempt: AttemptRow, times: Times) {
   const { syncedLate, holdReason } = judgeArrival({
     ...times,
     deadline: deadlineAt,
-    timed: test.timeLimitMin !== null,
+    timed: !mayStartOffline(test),
     answersReleased: (test.answersReleasedAt ?? Infinity) <= times.receivedAt,
   })
   return { deadlineAt, syncedLate: toFlag(syncedLate), holdReason }

@@ -19,7 +19,13 @@ import { findReceipt } from '../items/receipts'
 import { unassignedAt } from '../items/unassigning'
 import { attemptNumberAfter } from '../policy/work'
 import { languageOf } from '../roster/networks'
-import { admitAttempt, clamp, wasDownloadedInTime, type Beginning } from './admission'
+import {
+  admitAttempt,
+  clamp,
+  mayStartOffline,
+  wasDownloadedInTime,
+  type Beginning,
+} from './admission'
 import { checkAnswers } from './checkAnswers'
 import { judge, type Times } from './judging'
 import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
@@ -120,20 +126,23 @@ function withAnswersMerged(
 /** Gives the student's attempt, starting it if there is none. */
 export async function startAttempt(
   scope: Scope,
-  { testId, id, startedAt }: AttemptStart,
+  { testId, id, startedAt, startCode }: AttemptStart,
   turn?: Turn,
 ) {
   const earlier = startedAt ? { startedAt: Date.parse(startedAt) } : undefined
-  const opened = await open(scope, { testId, turn }, { id, earlier })
+  const opened = await open(scope, { testId, turn }, { id, earlier, startCode })
   return store(scope, opened, opened.attempt)
 }
 
 export async function saveAnswers(
   scope: Scope,
   target: Target,
-  { answers, startedAt }: Pick<Submission, 'answers' | 'startedAt'>,
+  { answers, startedAt, startCode }: Pick<Submission, 'answers' | 'startedAt' | 'startCode'>,
 ): Promise<Outcome> {
-  const opened = await open(scope, target, { earlier: { startedAt: toEpochOrNull(startedAt) } })
+  const opened = await open(scope, target, {
+    earlier: { startedAt: toEpochOrNull(startedAt) },
+    startCode,
+  })
   const { attempt, test } = opened
   checkAnswers(questionsOf(test), answers)
   if (opened.outOfTurn) return refuseKeeping(scope, opened, target, answers)
@@ -163,7 +172,7 @@ async function timesOf(
   const receipt = await findReceipt(scope, test.id)
   // A finish cannot be in the future, nor before the questions reached the student.
   const claimed = toEpochOrNull(submission.finishedAt) ?? receivedAt
-  const fetchedAt = test.timeLimitMin ? undefined : receipt?.firstFetchedAt
+  const fetchedAt = mayStartOffline(test) ? receipt?.firstFetchedAt : undefined
   const earliest =
     claimed < attempt.startedAt ? (fetchedAt ?? attempt.startedAt) : attempt.startedAt
   // With neither a start nor a download on record by the deadline, there is only the phone's word.
@@ -184,7 +193,10 @@ export async function submitAttempt(
   submission: Submission,
 ): Promise<Outcome> {
   const startedAt = toEpochOrNull(submission.startedAt ?? submission.finishedAt)
-  const opened = await open(scope, target, { earlier: { startedAt } })
+  const opened = await open(scope, target, {
+    earlier: { startedAt },
+    startCode: submission.startCode,
+  })
   const { attempt, test } = opened
   checkAnswers(questionsOf(test), submission.answers)
   if (attempt.finishedAt !== null || opened.outOfTurn) {

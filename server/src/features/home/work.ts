@@ -119,6 +119,7 @@ const detailsOf = prepared(
         'totalPercent',
         'completedBlockIds',
         'answersReleasedAt',
+        'startCode',
         'attemptNumber',
         'retakeAllowedAt',
         ...EXTENSION_COLUMNS,
@@ -163,6 +164,7 @@ function toHomeItem(stored: DetailRow, now: number): HomeItem {
     // An attempt that is held shows no marks.
     totalPercent: state === 'graded' ? row.totalPercent : null,
     mediaBytes: row.mediaBytes,
+    ...(row.startCode !== null && { sealed: true as const }),
     ...presentOwnTerms(stored, row, (row.attemptNumber ?? 1) + Number(mayRetake)),
   }
 }

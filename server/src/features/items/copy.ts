@@ -40,6 +40,7 @@ export async function copyItem(
     passThreshold,
     shuffleQuestions: source.shuffleQuestions === 1,
     shuffleOptions: source.shuffleOptions === 1,
+    sealed: source.startCode !== null,
     status,
     passages: fromJson(source.passages),
     topics: fromJson(source.topics),

@@ -17,6 +17,7 @@ import { linkMedia } from '../media/links'
 import { notifyOfWork } from '../notifications/notify'
 import { isOwner, mayManage } from '../policy/items'
 import { reconsiderFinished } from '../progress/finishing'
+import { startCodeAfter } from '../sealing/seal'
 import { findItem, loadOwnItem } from './access'
 import { checkBlocks, toStoredBlocks } from './classes/blocks'
 import { recordClassEdit } from './classes/history'
@@ -62,6 +63,7 @@ function emptyDraft(
     passThreshold: DEFAULT_PASS_THRESHOLD,
     shuffleQuestions: 0,
     shuffleOptions: 0,
+    startCode: null,
     answersReleasedAt: null,
     mediaBytes: 0,
     createdAt: scope.now(),
@@ -127,6 +129,7 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
     visibility: change.visibility ?? item.visibility,
     passThreshold: change.passThreshold ?? item.passThreshold,
     shuffleQuestions: toFlag(change.shuffleQuestions ?? item.shuffleQuestions === 1),
+    startCode: startCodeAfter(item, change.sealed),
     shuffleOptions: toFlag(change.shuffleOptions ?? item.shuffleOptions === 1),
     dueAt: change.dueAt === undefined ? item.dueAt : toEpochOrNull(change.dueAt),
     search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),

@@ -36,6 +36,8 @@ export interface ItemRow {
   closedAt: number | null
   timeLimitMin: number | null
   passThreshold: number
+  /** Null unless a test is sealed. Staff show it again and again, so it is not hashed. */
+  startCode: string | null
   shuffleQuestions: Flag
   shuffleOptions: Flag
   answersReleasedAt: number | null

@@ -4,6 +4,8 @@ import type { Scope } from '../../platform/db/scope'
 import { loadReadableItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { partsOpenTo } from '../policy/media'
+import { sealManifest } from '../sealing/files'
+import { isSealed } from '../sealing/seal'
 import { filenameOf, servedVersions } from './files'
 import { mediaIdsOf } from './links'
 import type { MediaFileRow, ShownIn } from './tables'
@@ -44,5 +46,6 @@ export async function manifestOf(
 export async function downloadManifest(scope: Scope, type: ItemType, id: string) {
   const item = await loadReadableItem(scope, id, type)
   const parts = (await partsOpenTo(scope, item)).filter((part) => part !== 'earlier')
-  return manifestOf(scope, item, parts)
+  if (parts.length > 0 || !isSealed(item)) return manifestOf(scope, item, parts)
+  return sealManifest(scope, item, await manifestOf(scope, item, ['content']))
 }

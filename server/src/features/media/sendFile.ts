@@ -3,12 +3,14 @@ import contentDisposition from 'content-disposition'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import parseRange from 'range-parser'
 import { ApiError, found } from '../../platform/http/apiError'
+import type { ByteRange } from '../../platform/storage/storage'
 import { localeOf } from '../roster/readerLocale'
 import type { MediaFileRow } from './tables'
 
 const contentRange = (span: string, size: number) => `bytes ${span}/${size}`
 
-type StoredFile = Pick<MediaFileRow, 'storageKey' | 'name' | 'contentType' | 'bytes'>
+type SentFile = Pick<MediaFileRow, 'name' | 'contentType' | 'bytes'> &
+  ({ storageKey: string } | { content: Buffer })
 
 /** Several ranges, a malformed one, or one of another version all get the whole file, as HTTP allows. */
 function requestedRange({ headers }: FastifyRequest, bytes: number, etag: string) {
@@ -18,12 +20,19 @@ function requestedRange({ headers }: FastifyRequest, bytes: number, etag: string
   return ranges !== -2 && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined
 }
 
+async function contentOf({ server }: FastifyRequest, file: SentFile, range?: ByteRange) {
+  if ('content' in file) return file.content.subarray(range?.start, range && range.end + 1)
+  const stored = await server.services.storage.read(file.storageKey, range)
+  return found(stored, phrase('There is no such file in storage.'))
+}
+
 export async function sendFile(
   request: FastifyRequest,
   reply: FastifyReply,
-  { storageKey, name, contentType, bytes }: StoredFile,
+  file: SentFile,
   filename: string,
 ) {
+  const { name, contentType, bytes } = file
   const etag = `"${name}"`
   reply.headers({ etag, 'accept-ranges': 'bytes' })
   if (request.headers['if-none-match']?.includes(etag)) return reply.status(304).send()
@@ -40,13 +49,7 @@ export async function sendFile(
       .header('content-range', contentRange('*', bytes))
       .send(refusal.toReply(locale))
   }
-  const content =
-    request.method === 'HEAD'
-      ? undefined
-      : found(
-          await request.server.services.storage.read(storageKey, range),
-          phrase('There is no such file in storage.'),
-        )
+  const content = request.method === 'HEAD' ? undefined : await contentOf(request, file, range)
 
   if (range)
     reply.status(206).header('content-range', contentRange(`${range.start}-${range.end}`, bytes))

@@ -116,6 +116,6 @@ export const isKeyOpenTo = (
   attempt.state !== 'inProgress' &&
   attempt.holdReason !== 'provisional'
 
-/** Reading the questions before the timer runs would be extra time. */
+/** Reading the questions before the timer runs would be extra time. A sealed test's wait for its code. */
 export const areQuestionsOpenTo = (attempt: object | undefined, test: ItemRow) =>
-  attempt !== undefined || test.timeLimitMin === null
+  attempt !== undefined || (test.timeLimitMin === null && test.startCode === null)

@@ -158,6 +158,14 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                     message={describeUnmarked(analysis.attempts, taken.counts.awaitingReview)}
                   />
                 )}
+                {analysis.sealed && (
+                  <Button
+                    variant="secondary"
+                    icon="lock-closed-outline"
+                    label={t('Start code and start times')}
+                    onPress={() => navigation.navigate('SealedTest', { testId })}
+                  />
+                )}
                 <Questions analysis={analysis} />
               </>
               <>

@@ -17,6 +17,15 @@ export async function checkTestEdit(scope: Scope, before: ItemRow, after: ItemRo
       { field: 'timeLimitMin' },
     )
   }
+  if (after.startCode !== before.startCode && (await hasReachedStudents(scope, before.id))) {
+    throw new ApiError(
+      'conflict',
+      phrase(
+        'This test has reached students’ devices, so it cannot be sealed or unsealed. Copy it instead.',
+      ),
+      { field: 'sealed' },
+    )
+  }
 }
 
 /** What an edit asks of the attempts that there are. */

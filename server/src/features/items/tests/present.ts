@@ -17,6 +17,7 @@ import {
   findOwnAttempt,
   isKeyOpenTo,
 } from '../../policy/work'
+import { isSealed, sealContent } from '../../sealing/seal'
 import { summarise } from '../present'
 import { statusAt } from '../status'
 import type { ItemRow } from '../tables'
@@ -35,6 +36,18 @@ async function questionsFor(scope: Scope, test: ItemRow): Promise<ShownQuestion[
   return questions.map(withoutKey)
 }
 
+/** Staff get the code. A student gets what it opens, also after a start, for a retake offline. */
+async function presentSeal(scope: Scope, test: ItemRow) {
+  if (!isSealed(test)) return { sealed: false }
+  if (isStaff(scope.user)) return { sealed: true, startCode: test.startCode }
+  const shown = {
+    questions: fromJson(test.questions).map(withoutKey),
+    passages: fromJson(test.passages),
+  }
+  const content = { ...shown, formulae: await formulaeOf(scope, shown) }
+  return { sealed: true, sealedContent: await sealContent(test, content) }
+}
+
 /** The only way in which a test's questions leave the server for a student. */
 export async function presentTest(scope: Scope, stored: ItemRow): Promise<Test> {
   const test = await itemForCaller(scope, stored)
@@ -45,6 +58,7 @@ export async function presentTest(scope: Scope, stored: ItemRow): Promise<Test> 
   return {
     ...summary,
     ...presentOwnTerms(stored, test, attemptNumberAfter(attempt)),
+    ...(await presentSeal(scope, test)),
     sourceTestId: test.sourceId,
     questions,
     passages,

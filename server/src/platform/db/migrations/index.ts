@@ -19,6 +19,7 @@ import { passages } from './0017-passages'
 import { richText } from './0018-rich-text'
 import { classEdits } from './0019-class-edits'
 import { extensions } from './0021-extensions'
+import { sealedTests } from './0022-sealed-tests'
 import { recovery } from './0023-recovery'
 import { terms } from './0024-terms'
 
@@ -44,6 +45,7 @@ export const migrations: Record<string, Migration> = {
   '0018-rich-text': richText,
   '0019-class-edits': classEdits,
   '0021-extensions': extensions,
+  '0022-sealed-tests': sealedTests,
   '0023-recovery': recovery,
   '0024-terms': terms,
 }
