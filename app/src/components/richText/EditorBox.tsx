@@ -54,6 +54,7 @@ export function EditorBox({ invalid = false, onChange, onFocus, ...props }: Edit
     <>
       {notices.length > 0 && (
         <Banner
+          icon="alert-circle-outline"
           message={notices.join(' ')}
           action={{ label: t('Dismiss'), onPress: () => setNotices([]) }}
         />

@@ -1,11 +1,11 @@
-import { act, render, screen } from '@testing-library/react-native'
-import { expectText } from '../../testing/user'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { expectText, press } from '../../testing/user'
 import { useFormulaeOf } from '../../api/formulae'
 import { createRef, useState } from 'react'
-import { DeviceEventEmitter, Platform, Text, type ScrollView } from 'react-native'
+import { DeviceEventEmitter, Platform, Text, View, type ScrollView } from 'react-native'
 import { space } from '../../theme'
 import { focusedWebField, FormScroll } from '../ui/FormScroll'
-import { RichText, RichTextField } from '.'
+import { RichInput, RichText, RichTextField } from '.'
 import { editorProps, findWebView, sendFromEditor, typeInEditor } from './testing/editor'
 
 function Essay() {
@@ -111,3 +111,30 @@ test.each([
     })
   },
 )
+
+function Options() {
+  const [options, setOptions] = useState(['<p>1 &lt; 2</p>', '<p>10<sup>8</sup></p>'])
+  return options.map((value, index) => (
+    <RichInput
+      key={index}
+      label={`Option ${index}`}
+      value={value}
+      onChange={(html) => setOptions(options.map((old, at) => (at === index ? html : old)))}
+    />
+  ))
+}
+
+test('options have no web view until one is opened, and then only that one', async () => {
+  const pages = () => screen.root.findAll(({ props }) => props.injectedJavaScriptObject)
+  render(<View><Options /></View>)
+  fireEvent(screen.getByDisplayValue('1 < 2'), 'focus')
+  fireEvent.changeText(screen.getByLabelText('Option 0'), '1 < 3')
+  expect(pages()).toHaveLength(0)
+
+  await press('Add a formula, picture or formatting to Option 0')
+  expect(await editorProps()).toMatchObject({ label: 'Option 0', value: '<p>1 &lt; 3</p>' })
+
+  await press(/^10/)
+  expect(await editorProps()).toMatchObject({ label: 'Option 1', value: '<p>10<sup>8</sup></p>' })
+  expect(screen.getByDisplayValue('1 < 3')).toBeVisible()
+})

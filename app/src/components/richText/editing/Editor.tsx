@@ -89,7 +89,7 @@ export function Editor({ parts, ...field }: EditorProps & { parts: HeavyParts })
   }
 
   function closeSelected() {
-    const isBlank = node?.type === 'formula' && !node.attrs.latex.trim()
+    const isBlank = selectedNode(editor)?.attrs.latex?.trim() === ''
     if (isBlank) editor.commands.deleteSelection()
     else editor.commands.setTextSelection(editor.state.selection.to)
     // At once, so that the next key is not lost.

@@ -1,5 +1,5 @@
 import { phrase, t } from '@hybrid-school/core'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react'
 import { MathfieldElement } from './mathLive'
 import { KEY_PAGES } from './mathsKeys'
 
@@ -13,10 +13,12 @@ interface MathsKeyboardProps {
   /** Read once. */
   latex: string
   onChange: (latex: string) => void
+  /** MathLive tells of a key a moment late. This reports it now. */
+  ref: Ref<{ report(): void }>
 }
 
 /** A formula that is written as it looks, on these keys or on a real keyboard. */
-export function MathsKeyboard({ latex, onChange }: MathsKeyboardProps) {
+export function MathsKeyboard({ latex, onChange, ref }: MathsKeyboardProps) {
   const place = useRef<HTMLDivElement>(null)
   const [page, setPage] = useState(KEY_PAGES[0]!)
   const [field] = useState(() => {
@@ -25,13 +27,19 @@ export function MathsKeyboard({ latex, onChange }: MathsKeyboardProps) {
     made.setAttribute('aria-label', t('Formula'))
     return made
   })
-  // Expanded, since MathLive has commands of its own that nothing else can draw.
-  const report = useEffectEvent(() =>
-    onChange(field.getValue('latex-expanded').replace(/\\placeholder\{\}/g, '\\square ')),
-  )
+  const reported = useRef<string>(undefined)
+  function report() {
+    if (field.value === reported.current) return
+    reported.current = field.value
+    // Expanded, since MathLive has commands of its own that nothing else can draw.
+    onChange(field.getValue('latex-expanded').replace(/\\placeholder\{\}/g, '\\square '))
+  }
+  useImperativeHandle(ref, () => ({ report }))
+  const takeInput = useEffectEvent(report)
   useEffect(() => {
-    const onInput = () => report()
+    const onInput = () => takeInput()
     place.current?.append(field)
+    reported.current = field.value
     field.menuItems = []
     field.addEventListener('input', onInput)
     field.focus()

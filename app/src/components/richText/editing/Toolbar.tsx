@@ -33,6 +33,14 @@ const TOOLS = {
     apply: (chain) => chain.toggleSubscript(),
   },
   picture: { label: phrase('Picture'), sign: drawn('M3 4h18v16H3zM3 17l6-6 5 5 3-3 4 4M16 8h.1') },
+  table: {
+    label: phrase('Table'),
+    sign: drawn('M3 4h18v16H3zM3 9.5h18M3 15h18M10 4v16'),
+    apply: (chain) =>
+      chain.command(
+        ({ editor, commands }) => !editor.isActive('table') && commands.insertTable({ cols: 2 }),
+      ),
+  },
   bold: { label: phrase('Bold'), sign: 'B', apply: (chain) => chain.toggleBold() },
   italic: { label: phrase('Italic'), sign: 'I', apply: (chain) => chain.toggleItalic() },
   underline: { label: phrase('Underline'), sign: 'U', apply: (chain) => chain.toggleUnderline() },
@@ -46,14 +54,6 @@ const TOOLS = {
     label: phrase('Numbered list'),
     sign: '1.',
     apply: (chain) => chain.toggleOrderedList(),
-  },
-  table: {
-    label: phrase('Table'),
-    sign: drawn('M3 4h18v16H3zM3 9.5h18M3 15h18M10 4v16'),
-    apply: (chain) =>
-      chain.command(
-        ({ editor, commands }) => !editor.isActive('table') && commands.insertTable({ cols: 2 }),
-      ),
   },
   link: {
     label: phrase('Link'),

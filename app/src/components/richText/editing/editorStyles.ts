@@ -22,6 +22,10 @@ const FRAME = `
 .rich-text [role=toolbar] { display: flex; overflow-x: auto; padding: 2px ${space.xs}px; border-bottom: ${LINE} }
 .rich-text.compact [role=toolbar] { border-top: ${LINE}; border-bottom: 0 }
 .rich-text [role=toolbar] button { flex: none; display: grid; place-items: center }
+@media (pointer: coarse) {
+  .rich-text [role=toolbar] { padding-right: ${space.xxl}px;
+    mask-image: linear-gradient(to left, transparent, ${colors.text} ${sizes.touch}px) }
+}
 @media (pointer: fine) {
   .rich-text [role=toolbar] { flex-wrap: wrap }
   .rich-text [role=toolbar] button { min-width: 34px; min-height: 36px }

@@ -1,5 +1,5 @@
 import { phrase, t, type Formula } from '@hybrid-school/core'
-import { useMemo, useState, type KeyboardEvent } from 'react'
+import { useMemo, useRef, useState, type KeyboardEvent } from 'react'
 import { drawFormula, latexProblem } from './mathLive'
 import { MathsKeyboard } from './MathsKeyboard'
 
@@ -27,6 +27,7 @@ interface FormulaPanelProps {
 export function FormulaPanel({ formula: { latex, display }, onChange, onDone }: FormulaPanelProps) {
   const [way, setWay] = useState(() => wayFor(latex))
   const problem = useMemo(() => latexProblem(latex), [latex])
+  const keyboard = useRef<{ report(): void }>(null)
   const isChemistry = way === 'chemistry'
 
   function finishOnKey(event: KeyboardEvent) {
@@ -34,6 +35,7 @@ export function FormulaPanel({ formula: { latex, display }, onChange, onDone }: 
     if (event.key !== 'Escape' && !(event.key === 'Enter' && inField && !event.shiftKey)) return
     event.preventDefault()
     event.stopPropagation()
+    keyboard.current?.report()
     onDone()
   }
 
@@ -47,7 +49,7 @@ export function FormulaPanel({ formula: { latex, display }, onChange, onDone }: 
         ))}
       </div>
       {way === 'keys' ? (
-        <MathsKeyboard latex={latex} onChange={(latex) => onChange({ latex })} />
+        <MathsKeyboard ref={keyboard} latex={latex} onChange={(latex) => onChange({ latex })} />
       ) : (
         <>
           <textarea
