@@ -165,6 +165,23 @@ test.each([
   })
 })
 
+test("MathML's spaces stay spaces, and its empty rows add no lines", () => {
+  const row = '<mtr><mtd><mn>−1</mn><mspace width="0.2em"/><mi>x</mi></mtd></mtr>'
+  expect(latexOf(`<math><mtable><mtr/>${row}</mtable></math>`)).toEqual([
+    '\\begin{matrix}-1\\;x\\end{matrix}',
+  ])
+})
+
+test.each([
+  ['<mi>sin</mi><mo>&#x2061;</mo><mn>90</mn><mo>°</mo>', '\\sin90°'],
+  ['<msup><mrow><mn>5</mn><mi>x</mi></mrow><mn>2</mn></msup>', '{5x}^{2}'],
+  ['<mn>2,5</mn><mi>kg</mi>', '2{,}5\\mathrm{kg}'],
+  ['<msup><mi>f</mi><mo>′</mo></msup>', "f'"],
+  ['<mover><mrow><mi>A</mi><mi>B</mi></mrow><mo>¯</mo></mover>', '\\overline{AB}'],
+])('reads %s', (mathml, latex) => {
+  expect(latexOf(`<math>${mathml}</math>`)).toEqual([latex])
+})
+
 test.each([
   ['Solve $x^2 = 4$, $2x$ and \\(y\\).', ['x^2 = 4', '2x', 'y']],
   ['$$\na+b\n$$', ['a+b']],

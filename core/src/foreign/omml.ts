@@ -25,7 +25,9 @@ const ALPHABETS: Record<string, string> = {
   fraktur: 'mathfrak',
 }
 
-const FUNCTION = /^((arc)?(sin|cos|tan)|(sin|cos|tan)h|sec|csc|cot|log|ln|exp|lim|max|min|det)$/
+/** Those that LaTeX has a command for. */
+export const FUNCTION =
+  /^((arc)?(sin|cos|tan)|(sin|cos|tan)h|sec|csc|cot|log|ln|exp|lim|max|min|det)$/
 
 const signs = (text: string) => [...text].map((each) => SIGNS[each] ?? each).join('')
 

@@ -126,7 +126,11 @@ function Options() {
 
 test('options have no web view until one is opened, and then only that one', async () => {
   const pages = () => screen.root.findAll(({ props }) => props.injectedJavaScriptObject)
-  render(<View><Options /></View>)
+  render(
+    <View>
+      <Options />
+    </View>,
+  )
   fireEvent(screen.getByDisplayValue('1 < 2'), 'focus')
   fireEvent.changeText(screen.getByLabelText('Option 0'), '1 < 3')
   expect(pages()).toHaveLength(0)

@@ -14,7 +14,8 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: true }),
 }))
 
-const DRAWING = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="40"><circle r="9"/></svg>'
+const DRAWING =
+  '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="40"><circle r="9"/></svg>'
 
 /** Adds a picture as the editor's page would: it asks for a photo, and writes what it is given. */
 async function photograph(content: string) {
@@ -42,7 +43,9 @@ test('a photo taken offline holds back saving, and is uploaded later', async () 
 
   const removed = jest.spyOn(documents, 'remove')
   await goOnline()
-  await waitFor(() => expect(removed).toHaveBeenCalledWith(expect.anything(), expect.stringMatching(/^waiting-/)))
+  await waitFor(() =>
+    expect(removed).toHaveBeenCalledWith(expect.anything(), expect.stringMatching(/^waiting-/)),
+  )
   await press('Save draft')
   await expectText('Saved.')
   const [{ id }] = (await teacher.get('/classes')).items

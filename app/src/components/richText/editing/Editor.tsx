@@ -31,7 +31,7 @@ export function Editor({ parts, ...field }: EditorProps & { parts: HeavyParts })
 
   const editor = useEditor({
     extensions,
-    content: contentOf(value),
+    content: contentOf(value, use),
     parseOptions: KEEP_SPACES,
     editable: use !== 'reading',
     // Shortcuts would turn "2 *3* 4" into italics and "- 5" into a list.
@@ -153,8 +153,11 @@ export function Editor({ parts, ...field }: EditorProps & { parts: HeavyParts })
     const writing = document.hasFocus() && root.current?.contains(document.activeElement)
     if (writing || value === shown.current) return
     shown.current = value
-    editor.commands.setContent(contentOf(value), { emitUpdate: false, parseOptions: KEEP_SPACES })
-  }, [editor, value])
+    editor.commands.setContent(contentOf(value, use), {
+      emitUpdate: false,
+      parseOptions: KEEP_SPACES,
+    })
+  }, [editor, value, use])
 
   const reportHeight = useEffectEvent(() => field.onHeight(root.current?.offsetHeight ?? 0))
   useEffect(() => {

@@ -8,9 +8,9 @@ import type { EditorProps, HeavyParts } from './types'
 
 export const KEEP_SPACES = { preserveWhitespace: true }
 
-export function contentOf(value: string) {
+export function contentOf(value: string, use: EditorProps['use']) {
   // An essay written through the API may be plain text, in which "a<b" is no tag.
-  if (!isRichText(value)) return htmlOfPlainText(value)
+  if (use !== 'compact' && !isRichText(value)) return htmlOfPlainText(value)
   // The editor's tables have no caption, and would make a cell of one.
   return value.replace(/<table>\s*<caption>(.*?)<\/caption>/gs, '<p>$1</p><table>')
 }
