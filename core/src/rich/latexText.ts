@@ -63,7 +63,7 @@ export function latexToText(latex: string): string {
       inWords = true
       const words = readOne()
       inWords = false
-      return words
+      return name === 'ce' ? words.replace(/<=>/g, '⇌').replace(/->/g, '→') : words
     }
     if (SPACE.test(name)) return ' '
     return SYMBOLS.get(name) ?? (name.length > 1 ? APART + name + APART : name)

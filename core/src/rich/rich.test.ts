@@ -25,7 +25,7 @@ test.each([
   ['\\frac{1}{2}x^{10}', '1/2 x¹⁰'],
   ['\\left(\\sqrt[3]{8}\\right)\\times 90^\\circ', '(³√8)×90°'],
   ['5\\text{ m per s}', '5 m per s'],
-  ['\\ce{2H2 + O2 -> 2H2O}', '2H2 + O2 -> 2H2O'],
+  ['\\ce{2H2 + O2 -> 2H2O}', '2H2 + O2 → 2H2O'],
 ])('the formula %s reads as %s', (latex, text) => expect(latexToText(latex)).toBe(text))
 
 test("a formula counts towards an essay's length by what it shows", () => {

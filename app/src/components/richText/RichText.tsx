@@ -11,7 +11,7 @@ type Source = { text: string; format?: TextFormat | null } | { html: string; isE
 
 function Formatted({ html, ...look }: RichTextLook & { html: string; isEssay?: boolean }) {
   const { module } = viewer.useModule()
-  if (module) return <module.HtmlView html={html} {...look} />
+  if (module) return <module.HtmlView key={html} html={html} {...look} />
   return <PlainText {...look} text={readableText(html, 'html')} />
 }
 

@@ -3,7 +3,6 @@ import { MathJaxMhchemFontExtension } from '@mathjax/mathjax-mhchem-font-extensi
 import { MathJaxNewcmFont } from '@mathjax/mathjax-newcm-font/js/svg.js'
 import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js'
 import { liteAdaptor } from '@mathjax/src/js/adaptors/liteAdaptor.js'
-import { STATE } from '@mathjax/src/js/core/MathItem.js'
 import type { MmlNode } from '@mathjax/src/js/core/MmlTree/MmlNode.js'
 import { SerializedMmlVisitor } from '@mathjax/src/js/core/MmlTree/SerializedMmlVisitor.js'
 import { RegisterHTMLHandler } from '@mathjax/src/js/handlers/html.js'
@@ -58,33 +57,40 @@ const toMathMl = new SerializedMmlVisitor()
 await speech.setupEngine({ locale: 'en', domain: 'clearspeak', modality: 'speech' })
 await speech.engineReady()
 
-/** A new one for each formula, so that what one declares cannot change the next. */
-const newDocument = () =>
-  mathjax.document('', {
-    OutputJax: output,
-    InputJax: new TeX({
-      packages: PACKAGES,
-      macros: MACROS,
-      formatError(_jax: unknown, error: Error) {
-        throw error
-      },
-    }),
+/** The formula's SVG and MathML. Each has a reader of its own, so that what one declares cannot change the next. */
+function convert({ latex, display }: Formula) {
+  const input = new TeX({
+    packages: PACKAGES,
+    macros: MACROS,
+    formatError(_jax: unknown, error: Error) {
+      throw error
+    },
   })
+  const page = mathjax.document('', { InputJax: input, OutputJax: output })
+  const container = page.convert(latex, { display }) as LiteElement
+  return { svg: adaptor.tags(container, 'svg')[0], tree: input.parseOptions.root }
+}
 
 function spokenForm(latex: string, tree: MmlNode) {
   const mathMl = toMathMl.visitTree(tree).replace(/ data-latex(-item)?="[^"]*"/g, '')
   // The arrows of chemistry are characters of MathJax's own, which have no names.
   const isSpeakable = mathMl.length <= MAX_SPOKEN_MATHML && !/\\(ce|pu)\b/.test(latex)
-  return (isSpeakable && speech.toSpeech(mathMl)) || latexToText(latex)
+  // The engine says "empty" for each space.
+  const spoken =
+    isSpeakable &&
+    speech
+      .toSpeech(mathMl)
+      .replace(/ ?\bempty\b(?! set)/g, '')
+      .trim()
+  return spoken || latexToText(latex)
 }
 
 /** Throws what MathJax has to say of bad LaTeX. Undefined if it is too large, or has no size. */
-export async function typeset({ latex, display }: Formula) {
-  const convert = <Result>(end?: number): Promise<Result> =>
-    mathjax.handleRetriesFor(() => newDocument().convert(latex, { display, end }))
-  const spoken = spokenForm(latex, await convert<MmlNode>(STATE.CONVERT))
-  const [svg] = adaptor.tags(await convert<LiteElement>(STATE.LAST), 'svg')
-  const drawn = svg && flatten(svg, spoken)
+export async function typeset(formula: Formula) {
+  const { svg, tree }: ReturnType<typeof convert> = await mathjax.handleRetriesFor(() =>
+    convert(formula),
+  )
+  const drawn = svg && flatten(svg, spokenForm(formula.latex, tree))
   if (!drawn) return undefined
   const { width, ascent, depth } = drawn.drawing
   return Math.max(width, ascent + depth) <= MAX_SIDE ? drawn : undefined

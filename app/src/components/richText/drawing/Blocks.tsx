@@ -27,7 +27,10 @@ function List({ block }: { block: Extract<RichBlock, { type: 'list' }> }) {
     <View role="list" style={styles.list}>
       {items.map((blocks, at) => (
         <View key={at} role="listitem" style={[styles.item, reversed && styles.reversed]}>
-          <Text {...{ variant, color }} style={[styles.marker, { minWidth: size }]}>
+          <Text
+            {...{ variant, color }}
+            style={[styles.marker, reversed && styles.markerOnRight, { minWidth: size }]}
+          >
             {start === undefined ? '•' : `${start + at}.`}
           </Text>
           <View style={styles.fill}>
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
   item: { flexDirection: 'row', gap: space.sm },
   reversed: { flexDirection: 'row-reverse' },
   marker: { flexShrink: 0, textAlign: 'center' },
+  markerOnRight: { writingDirection: 'rtl' },
   fill: { flex: 1 },
   code: {
     flexGrow: 1,

@@ -5,7 +5,7 @@ import {
   type Formula,
   type RichBlock,
 } from '@hybrid-school/core'
-import { memo, useEffect, useMemo, useReducer, useState } from 'react'
+import { memo, startTransition, useEffect, useMemo, useReducer, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useOnline } from '../../../api/connectivity'
 import { fetchFormulae, isUnknownFormula } from '../../../api/formulae'
@@ -17,8 +17,8 @@ import { SettingContext, type Setting } from './setting'
 
 /** What the sides of a page, a card and an option's letter take from a phone's width. */
 const MARGINS = 112
-/** More paragraphs than fill a screen. */
-const PARAGRAPHS_AT_ONCE = 30
+/** About as many as fill a phone's screen. */
+const PARAGRAPHS_AT_ONCE = 16
 
 /** A long text is drawn a screenful at a time, so that its start shows at once. */
 function useDrawnSoFar(blocks: RichBlock[]) {
@@ -34,7 +34,7 @@ function useDrawnSoFar(blocks: RichBlock[]) {
   const isWhole = shown.length === blocks.length
   useEffect(() => {
     if (isWhole) return
-    const frame = requestAnimationFrame(() => setSteps(steps + 1))
+    const frame = requestAnimationFrame(() => startTransition(() => setSteps(steps + 1)))
     return () => cancelAnimationFrame(frame)
   }, [isWhole, steps])
   return shown

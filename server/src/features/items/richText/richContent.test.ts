@@ -1,4 +1,5 @@
 import { formulaKey, pathOf } from '@hybrid-school/core'
+import { execFileSync } from 'node:child_process'
 import sharp from 'sharp'
 import { describe, expect, test } from 'vitest'
 import { startClassroom } from '../../../testing/classroom'
@@ -226,4 +227,18 @@ test('a sound clip is downloaded in a form that every phone plays, and a picture
   ])
   const png = await blank(8, 8).png().toBuffer()
   await expect(upload(app, teacher, png, as('a.mp3', 'sound'))).rejects.toThrow('is not a sound')
+})
+
+test("a test's report holds its pictures and formulae, and none of their markup", async () => {
+  const { app, teacher, student, group, addPicture } = await startWithPictures()
+  const prompt = `<p>Is ${formula('\\sqrt{9}')} odd?</p>${picture(await addPicture())}`
+  const { id: testId } = await publishTest(teacher, [group], { questions: [question(prompt)] })
+  const attempt = await student.post('/attempts', { testId })
+  await student.post(`/attempts/${attempt.id}/submit`, { answers: [] })
+  const { pdfUrl } = await teacher.post('/reports', { scope: 'group', scopeId: group.id, testId })
+  const input = (await app.inject(pdfUrl)).rawPayload
+
+  // The formula is drawn, so it leaves no text between its neighbours.
+  expect(String(execFileSync('pdftotext', ['-raw', '-', '-'], { input }))).toMatch(/Is\s+odd\?/)
+  expect(String(execFileSync('pdfimages', ['-list', '-'], { input }))).toMatch(/image +8 +8 /)
 })
