@@ -6,6 +6,8 @@
 // As in src/offline/queue.ts.
 const MAX_ENTRIES = 200
 const MAX_BYTES = 256 * 1024
+// As in src/offline/restoreWatch.ts.
+const DOUBT_COPIES_MS = 7 * 24 * 60 * 60 * 1000
 
 const resultOf = (request) =>
   new Promise((resolve, reject) => {
@@ -48,12 +50,16 @@ function batchesOf(values, accountKey) {
 async function sendQueue({ key, serverUrl }) {
   const values = await readValues()
   const token = values.get(`secret.token.${key}`)
-  if (!token) return
+  // After a restore of the server, only the app can send work safely. Until it has noticed, the
+  // server applies nothing that names an older restore.
+  const restore = JSON.parse(values.get(`kept/${key}/restore`) ?? '{}').value
+  if (!token || Date.now() < restore?.noticedAt + DOUBT_COPIES_MS) return
+  const sender = { deviceId: values.get('deviceId'), restoreId: restore?.id ?? '' }
   for (const entries of batchesOf(values, key)) {
     const response = await fetch(`${serverUrl}/sync`, {
       method: 'POST',
       headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-      body: JSON.stringify({ deviceId: values.get('deviceId'), entries }),
+      body: JSON.stringify({ ...sender, entries }),
     })
     const isOurs = response.headers.has('x-server-time')
     if (!isOurs || response.status >= 500) throw new Error('The server was not reached.')

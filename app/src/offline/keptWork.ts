@@ -14,6 +14,13 @@ const Noticed = z.object({ id: z.string(), noticedAt: z.number() })
 const KeptReceipt = Dated.extend({ receipt: z.string() })
 const KeptWordings = Dated.extend({ wordings: z.array(z.custom<Wording>()) })
 
+const receiptKeysIn = async (storage: KeyValueStorage, prefix: string) =>
+  (await storage.getAllKeys()).filter((key) => key.startsWith(prefix) && key.endsWith('/receipt'))
+
+export async function accountsWithReceipts(storage: KeyValueStorage) {
+  return [...new Set((await receiptKeysIn(storage, PREFIX)).map((key) => key.split('/')[1]!))]
+}
+
 /** Removes what is too old, then the oldest of the rest, as those are the likeliest to be backed up. */
 export async function tidyKeptWork(storage: KeyValueStorage, now: number, room = MAX_KEPT_BYTES) {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX))
@@ -83,9 +90,7 @@ export class KeptWork {
   }
 
   async itemsWithReceipts() {
-    return (await this.storage.getAllKeys())
-      .filter((key) => key.startsWith(this.prefix) && key.endsWith('/receipt'))
-      .map((key) => key.slice(this.prefix.length, key.lastIndexOf('/')))
+    return (await receiptKeysIn(this.storage, this.prefix)).map((key) => key.split('/')[2]!)
   }
 
   private async read<Value>(name: string, schema: z.ZodType<Value>) {

@@ -1,18 +1,10 @@
-import {
-  DAY_MS,
-  MAX_RETURNED_AT_ONCE,
-  t,
-  wordingOf,
-  type ErrorCode,
-  type ReturnedWork,
-  type SyncEntry,
-  type SyncResult,
-} from '@hybrid-school/core'
+import { DAY_MS, t, wordingOf } from '@hybrid-school/core'
+import type { ErrorCode, SyncEntry, SyncResult } from '@hybrid-school/core'
 import pLimit from 'p-limit'
 import type { KeptWork } from './keptWork'
 import type { RecoveryServer, WorkServer } from './ports'
-import { MAX_BATCH_BYTES } from './queue'
 import type { WorkRecords } from './records'
+import { returnReceipts } from './returnReceipts'
 
 /** What a restored server may say of work on an item that it no longer has as the student saw it. */
 const PERHAPS_ORPHANED: ErrorCode[] = ['not_found', 'forbidden', 'closed', 'invalid_request']
@@ -56,34 +48,12 @@ export class RestoreWatch {
     if ((await this.kept.itemsWithReceipts()).length > 0) await this.returnWork()
   }
 
-  /** Does nothing unless the server has gone back. It is safe to stop at any step and start again. */
+  /** Does nothing unless the server has gone back. */
   private returnWork(): Promise<void> {
     return this.inTurn(async () => {
-      const { restoreId, since } = await this.direct.fetchRestores()
-      if (restoreId === (await this.kept.lastRestore()).id) return
-      for await (const works of this.batchesSince(since ? Date.parse(since) : Infinity)) {
-        await this.direct.returnWork(works)
-      }
-      await this.kept.noteRestore(restoreId)
-      this.onReturned?.()
+      const news = await this.direct.fetchRestores()
+      if (await returnReceipts(this.direct, this.kept, news)) this.onReturned?.()
     })
-  }
-
-  private async *batchesSince(since: number) {
-    let [batch, size]: [ReturnedWork['works'], number] = [[], 0]
-    for (const itemId of await this.kept.itemsWithReceipts()) {
-      const kept = await this.kept.receiptFor(itemId)
-      if (!kept || kept.at < since) continue
-      const work = { receipt: kept.receipt, wordings: await this.kept.wordingsOf(itemId) }
-      const { length } = JSON.stringify(work)
-      if (batch.length === MAX_RETURNED_AT_ONCE || (size > 0 && size + length > MAX_BATCH_BYTES)) {
-        yield batch
-        ;[batch, size] = [[], 0]
-      }
-      batch.push(work)
-      size += length
-    }
-    if (batch.length > 0) yield batch
   }
 
   /** What differs from the acknowledged work may be the backup's older copy of it. */

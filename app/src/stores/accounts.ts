@@ -41,7 +41,7 @@ const tokenName = (key: string) => `token.${key}`
 
 export const tokenOf = (key: string) => tokens.get(key)
 
-const accountKeyOf = (serverUrl: string, userId: string) =>
+export const accountKeyOf = (serverUrl: string, userId: string) =>
   `${bytesToHex(sha256(utf8ToBytes(serverUrl))).slice(0, 16)}-${userId}`
 
 export const findAccount = (key: string) =>

@@ -12,6 +12,7 @@ import { endSignIns } from '../../stores/endedSignIns'
 import { Clock } from '../clock'
 import type { Connection } from '../downloads/status'
 import { unsentItemIds } from '../queue'
+import { returnLeaversReceipts } from './leaversReceipts'
 import { closeAccount } from './leaving'
 import { inBackground, isOutOfSight, StudentEngine } from './studentEngine'
 import { WaitingWork } from './waitingWork'
@@ -49,6 +50,10 @@ function connectionOf({ needsSignIn }: Running): Connection {
 }
 
 const freshFor = (inFrontMs: number) => (isOutOfSight() ? BACKGROUND_FETCH_EVERY_MS : inFrontMs)
+
+/** What is left to do for accounts that have signed out. Offline, it waits for the next occasion. */
+const tendLeavers = () =>
+  Promise.all([inBackground(endSignIns()), returnLeaversReceipts().catch(() => undefined)])
 
 const every = (ms: number, task: () => void) => {
   const timer = setInterval(task, ms)
@@ -91,7 +96,7 @@ class DeviceEngine {
   async catchUp(freshForMs = JUST_FETCHED_MS) {
     await Promise.all([
       ...this.students.map((student) => student.catchUp(freshFor(freshForMs))),
-      inBackground(endSignIns()),
+      tendLeavers(),
     ])
   }
 
@@ -126,7 +131,7 @@ class DeviceEngine {
       every(FETCH_EVERY_MS, () => void this.catchUp(MINUTE_MS)),
     ]
     this.followAccounts()
-    void inBackground(endSignIns())
+    void tendLeavers()
   }
 
   private stop() {
