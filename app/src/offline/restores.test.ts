@@ -1,4 +1,7 @@
-import { startStandIn } from '../testing/standIn'
+import { keyValues } from '../platform/keyValues'
+import { accountKeyOf, useDevice } from '../stores/accounts'
+import { SERVER_URL, startStandIn } from '../testing/standIn'
+import { returnLeaversReceipts } from './engine/leaversReceipts'
 import { MAX_KEPT_BYTES, KeptWork } from './keptWork'
 import { testWork } from './overlay'
 import { testRef } from './records'
@@ -58,6 +61,24 @@ test("the backup's older draft never takes the place of newer answers on the pho
   await phone.work.refresh(testRef(quiz))
   expect(testWork(phone.records, quiz.id).answers).toEqual(pick(0, 1))
   expect(await attempts()).toMatchObject([{ answers: pick(0, 1) }])
+})
+
+test('a device returns the work of a student who has signed out of it', async () => {
+  const { server, quiz, phone, pick, backUp, attempts } = await setUp()
+  const restore = await backUp()
+  await phone.work.startTest(quiz.id)
+  await phone.work.submitTest(quiz.id, pick(0, 1))
+  await phone.idle()
+  const { id } = server.student
+  const left = [...phone.storage.texts].filter(([key]) => key.startsWith('kept/'))
+  await keyValues.multiSet(
+    left.map(([key, text]) => [key.replace(id, accountKeyOf(SERVER_URL, id)), text]),
+  )
+  useDevice.setState({ serverUrl: SERVER_URL, accounts: [] })
+
+  await restore()
+  await returnLeaversReceipts()
+  expect(await attempts()).toMatchObject([{ studentId: id, totalPercent: 50 }])
 })
 
 test('a restore gives a timed test no new timer', async () => {

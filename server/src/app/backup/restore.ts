@@ -2,6 +2,7 @@ import { pipeline, type Readable } from 'node:stream'
 import { isDeepStrictEqual } from 'node:util'
 import { createGunzip } from 'node:zlib'
 import { sql } from 'kysely'
+import { recordBackupRun } from '../../features/recovery/backupRuns'
 import { noteRestore } from '../../features/recovery/restores'
 import { dropTables, insertRows, loadAtomically, type Values } from '../../platform/db/bulk'
 import type { Database, Queries } from '../../platform/db/database'
@@ -11,7 +12,7 @@ import { databaseVersion, openConfiguredDatabase } from '../../platform/services
 import { SetupError, type Settings } from '../../platform/settings'
 import { openStorage } from '../../platform/storage/open'
 import type { Storage } from '../../platform/storage/storage'
-import { checkBackup, damaged, filePath, keyFor, tablePath, type Contents } from './format'
+import { checkBackup, damaged, filePath, keyFor, sizeOf, tablePath, type Contents } from './format'
 import { digestOf, readPart } from './parts'
 
 /** A backup that has been checked, and the way to its parts. */
@@ -89,6 +90,7 @@ const layoutOf = (tables: Pick<TableShape, 'name' | 'columns'>[]) =>
  */
 export async function restoreBackup(settings: Settings, folder: string) {
   const contents = await checkBackup(folder, settings.backupKey)
+  const backupAt = Date.parse(contents.createdAt)
   const secret = await keyFor(contents, settings.backupKey)
   const source: Source = {
     contents,
@@ -111,13 +113,15 @@ export async function restoreBackup(settings: Settings, folder: string) {
       await dropTables(database, await tablesAt(version), assertNoNetwork)
     }
     await migrate(database, contents.database)
-    const note = (queries: Queries) =>
-      noteRestore(queries, Date.parse(contents.createdAt), Date.now())
+    const note = (queries: Queries) => noteRestore(queries, backupAt, Date.now())
     // The first release's tables have no place for the note until they are upgraded.
     const hasPlace = tables.some(({ name }) => name === 'restores')
     await loadTables(source, database, tables, hasPlace ? note : undefined)
     await migrate(database)
     if (!hasPlace) await note(database.queries)
+    // No backup can hold the record of its own making.
+    const made = { at: backupAt, bytes: sizeOf(contents), encrypted: !!secret }
+    await recordBackupRun(database, { outcome: 'good', ...made, warnings: [] })
   } finally {
     await database.close()
   }
