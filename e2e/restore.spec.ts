@@ -31,6 +31,9 @@ test('work handed in after a backup comes back once the restored server is reach
   await server.start()
   await page.reload()
   await expect.poll(attempts).toEqual(before)
+  await expect
+    .poll(() => server.cli('restore', '--status'))
+    .toContain('pieces of work back: 1; kept aside: 1; devices: 1')
   // The backup lacks her sign-in, and the work came back without it.
   await expect(page.getByText(/^Sign in again/)).toBeVisible()
 

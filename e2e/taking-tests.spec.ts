@@ -154,7 +154,7 @@ test('a timed test opens by itself when the reply to its start is lost', async (
   const page = await pageFor(school.student)
   await openItem(page, 'Fractions check')
   let lost = false
-  await page.context().route('**/attempts', async (route) => {
+  await page.context().route('**/attempts?deviceId=*', async (route) => {
     if (lost || route.request().method() !== 'POST') return route.continue()
     lost = true
     await route.fetch()

@@ -1,4 +1,4 @@
-/* global self, indexedDB, fetch, navigator, TextEncoder */
+/* global self, indexedDB */
 // Part of the service worker. With the app closed, Chromium wakes it when a connection returns, and
 // it posts each account's queue. It changes nothing that is stored: entries are safe to repeat, so
 // the app sends them again at its next start and reads the replies, as it does after a lost one.

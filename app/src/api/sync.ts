@@ -23,12 +23,10 @@ export function createWorkServer(
   onUnread?: (count: number) => void,
 ): WorkServer & RecoveryServer {
   /** What the server can never take must not hold up the queue behind it. */
-  async function offer<Reply>(path: string, body: object) {
-    const request = { ...body, deviceId: await deviceId() }
-    return api.post<Reply>(path, request, { timeout: SYNC_TIMEOUT_MS }).catch((error: unknown) => {
+  const offer = <Reply>(path: string, body: object) =>
+    api.post<Reply>(path, body, { timeout: SYNC_TIMEOUT_MS }).catch((error: unknown) => {
       if (!isRefusal(error, 'invalid_request', 'too_large')) throw error
     })
-  }
 
   return {
     async sync(entries, restoreId) {
@@ -42,11 +40,21 @@ export function createWorkServer(
         return { code: error.code, message: error.message }
       }
     },
-    startAttempt: (testId, startCode) =>
-      api.post<StartedAttempt>('/attempts?receipt=true', { testId, startCode }),
+    async startAttempt(testId, startCode) {
+      const params = { deviceId: await deviceId() }
+      return api.post<StartedAttempt>('/attempts', { testId, startCode }, { params })
+    },
     fetchRestores: () => api.get<RestoreNews>('/restores'),
-    returnWork: async (works) => void (await offer('/restores/receipts', { works })),
-    offerWork: async (work) => (await offer<OfferReply>('/recovered-work', work))?.kept ?? null,
+    async returnWork(works) {
+      const give = (works: unknown[]) => offer('/restores/receipts', { works })
+      if (await give(works)) return
+      // One piece was at fault, or only its wording: the rest must still come back.
+      for (const work of works) if (!(await give([work]))) await give([{ ...work, wordings: [] }])
+    },
+    async offerWork(work) {
+      const reply = await offer<OfferReply>('/recovered-work', { ...work, deviceId: await deviceId() })
+      return reply?.kept ?? null
+    },
     fetchTest: (testId) => api.get<Test>(`/tests/${testId}`),
     fetchAttempt: async (testId) =>
       (await api.get<Page<Attempt>>('/attempts', { testId })).items.sort(compareTurns).at(-1) ??

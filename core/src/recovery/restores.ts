@@ -20,7 +20,6 @@ export type RestoreNews = z.infer<typeof RestoreNews>
 const Wordings = z.array(Wording).max(1000)
 
 export const ReturnedWork = z.object({
-  deviceId: Id,
   works: z.array(z.object({ receipt: Receipt, wordings: Wordings })).max(MAX_RETURNED_AT_ONCE),
 })
 export type ReturnedWork = z.infer<typeof ReturnedWork>

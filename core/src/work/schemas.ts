@@ -95,7 +95,8 @@ export type AttemptStart = z.infer<typeof AttemptStart>
 /** All of a student's work on an item, sealed by the server. A device keeps it in case of a restore. */
 export const Receipt = z.string()
 
-export const ReceiptQuery = z.object({ receipt: z.stringbool().optional() })
+/** A device that names itself is given a receipt. */
+export const ReceiptQuery = z.object({ deviceId: Id.optional() })
 
 export const StartedAttempt = Attempt.extend({ receipt: Receipt.optional() })
 export type StartedAttempt = z.infer<typeof StartedAttempt>

@@ -145,7 +145,7 @@ export async function sampleRequests<Person extends Member>(
         { kind: 'attempt.submit', body: { testId, answers } },
       ].map((entry) => ({ id: randomUUID(), ...entry })),
     },
-    'POST /restores/receipts': { deviceId: 'phone', works: [{ receipt: 'none', wordings: [] }] },
+    'POST /restores/receipts': { works: [{ receipt: 'none', wordings: [] }] },
     'POST /recovered-work': {
       ...{ deviceId: 'phone', itemType: 'test', itemId: randomUUID(), title: 'Lost' },
       ...{ refused: true, answers, wordings: [] },

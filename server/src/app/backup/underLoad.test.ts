@@ -32,8 +32,10 @@ const MOVES = [
 
 function contentOf(folder) {
   const { tables, files } = JSON.parse(readFileSync(join(folder, 'backup.json'), 'utf8'))
-  const rowsOf = ({ name }) => String(gunzipSync(readFileSync(join(folder, tablePath(name)))))
-  return { files, tables: tables.map(rowsOf) }
+  const rowsOf = ({ name }) => String(gunzipSync(readFileSync(tablePath(folder, {}, name))))
+  // A restore writes these two itself.
+  const copied = tables.filter(({ name }) => name !== 'restores' && name !== 'backupRuns')
+  return { files, tables: copied.map(rowsOf) }
 }
 
 async function download({ url, token }, path) {

@@ -1,8 +1,10 @@
 import { resolve } from 'node:path'
 import { formatBytes, sum } from '@hybrid-school/core'
 import { recordBackupRun, type BackupRun } from '../../features/recovery/backupRuns'
+import { reportOnRestore } from '../../features/recovery/restores'
+import { NetworkScope } from '../../platform/db/scope'
 import { explainFullDisk } from '../../platform/http/outages'
-import { isUpToDate, openConfiguredDatabase } from '../../platform/services'
+import { isUpToDate, openConfiguredDatabase, openServices } from '../../platform/services'
 import { loadSettings, SetupError, type Settings } from '../../platform/settings'
 import { checkBackup, sizeOf, type Contents } from '../backup/format'
 import { newKey, recipientOf } from '../backup/parts'
@@ -53,18 +55,35 @@ export async function backup(given: string) {
   console.log(`The backup is whole.\n${describe(contents)}`)
 }
 
-function afterRestoring({ createdAt, tables }: Contents) {
-  const devices = tables.find(({ name }) => name === 'devices')?.rows ?? 0
-  return `
+const afterRestoring = ({ createdAt }: Contents) => `
 Students' work since ${createdAt} comes back by itself, as each device next connects.
-  The backup knows of students on devices: ${devices.toLocaleString('en')}. Devices keep their work for 60 days.
-  The Console, under Backups, counts what has come back, and from how many devices.
+  "hybrid-school restore --status" and the Console count it, and the devices that sent it.
   Work on a class or test that the backup lacks is kept for staff, under Recovered work.
 What staff changed since then cannot come back: people, groups, classes, tests, uploads, dates
   and marks. Deactivate again anyone who has left. Whoever signed in since must sign in again.`
+
+async function printRestoreStatus() {
+  const services = await openServices(loadSettings())
+  try {
+    const networks = services.database.queries.selectFrom('networks').select(['id', 'name'])
+    for (const { id, name } of await networks.orderBy('createdAt').execute()) {
+      const report = await reportOnRestore(new NetworkScope(services, id))
+      if (!report) return console.log('This database has never been restored.')
+      const { backupAt, restoredAt, restored, keptAside, devices } = report
+      console.log(`${name}: restored at ${restoredAt}, as of ${backupAt}`)
+      console.log(`  pieces of work back: ${restored}; kept aside: ${keptAside}; devices: ${devices}`)
+    }
+  } finally {
+    await services.database.close()
+  }
 }
 
-export async function restore(given: string, { check }: { check?: boolean }) {
+export async function restore(
+  given: string | undefined,
+  { check, status }: { check?: boolean; status?: boolean },
+) {
+  if (status) return printRestoreStatus()
+  if (!given) throw new SetupError("Give the backup's folder: hybrid-school restore FOLDER")
   const [settings, folder] = [loadSettings(), resolve(given)]
   if (check) {
     const contents = await checkBackup(folder, settings.backupKey).catch(

@@ -54,9 +54,9 @@ export const attemptRoutes: Routes = async (app) => {
       config: { access: STUDENTS },
       schema: { body: AttemptStart, querystring: ReceiptQuery, response: { 200: StartedAttempt } },
     },
-    async ({ scope, body, query }) => {
+    async ({ scope, body, query: { deviceId } }) => {
       const started = await scope.write((scope) => startAttempt(scope, body))
-      const receipts = await issueReceipts(scope, app.signer, query.receipt ? [body.testId] : [])
+      const receipts = deviceId ? await issueReceipts(scope, app.signer, [body.testId], { deviceId }) : {}
       return { ...(await presentAttempt(scope, started)), receipt: receipts[body.testId] }
     },
   )

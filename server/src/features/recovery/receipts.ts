@@ -22,6 +22,7 @@ const PURPOSE = 'receipts'
 export interface Acknowledged {
   at: number
   era: string
+  deviceId: string
   networkId: string
   student: { id: string; displayName: string }
   item: { id: string; itemType: ItemType; title: string }
@@ -75,7 +76,12 @@ async function workOn(scope: Scope, itemId: string) {
 }
 
 /** By item id, a receipt for the calling student's work. Call it once that work is on disk. */
-export async function issueReceipts(scope: Scope, signer: Signer, itemIds: string[], era?: string) {
+export async function issueReceipts(
+  scope: Scope,
+  signer: Signer,
+  itemIds: string[],
+  { deviceId, era }: { deviceId: string; era?: string },
+) {
   const receipts: Record<string, string> = {}
   const [student] = itemIds.length > 0 ? await nameOf(scope, scope.user.id) : []
   if (!student) return receipts
@@ -84,7 +90,7 @@ export async function issueReceipts(scope: Scope, signer: Signer, itemIds: strin
     const work = await workOn(scope, itemId)
     if (!work) continue
     const { networkId } = scope
-    const acknowledged: Acknowledged = { at: scope.now(), era, networkId, student, ...work }
+    const acknowledged: Acknowledged = { at: scope.now(), era, deviceId, networkId, student, ...work }
     receipts[itemId] = signer.seal(PURPOSE, acknowledged)
   }
   return receipts

@@ -28,8 +28,8 @@ async function setUp(options = {}) {
   }
   const handIn = (answers, from?) =>
     send('attempt.submit', { testId: room.testId, answers: room.answers(...answers) }, from)
-  async function giveBack(receipt, { deviceId = 'phone', wordings = [] } = {}) {
-    const body = { deviceId, works: [{ receipt, wordings }] }
+  async function giveBack(receipt, { wordings = [] } = {}) {
+    const body = { works: [{ receipt, wordings }] }
     return (await room.anonymous.post('/restores/receipts', body)).outcomes[0]
   }
   const attempts = async () => (await room.teacher.get(`/attempts?testId=${room.testId}`)).items
@@ -56,7 +56,7 @@ test('work comes back to a real restore as it was first judged, long after the t
   const restored = await createHarness({ settings: readSettings(place), startAt })
   onTestFinished(restored.close)
   const works = [{ receipt, wordings: [] }]
-  await restored.anonymous.post('/restores/receipts', { deviceId: 'phone', works })
+  await restored.anonymous.post('/restores/receipts', { works })
   const as = ({ token }) => apiCaller(restored.app, token)
   expect((await as(teacher).get(`/attempts?testId=${testId}`)).items).toEqual(before)
   expect((await as(teacher).get(`/tests/${testId}/analysis`)).attempts).toBe(1)
@@ -163,6 +163,7 @@ test('work on a lost test, or by a lost student, is kept aside for those who may
     { questionId: lost.questions[2].id, text: '<p>Water &amp; light</p>' },
   ]
   const onLostTest = await send('attempt.submit', { testId: lost.id, answers })
+  const fromLaptop = await send('attempt.start', { testId: lost.id }, { deviceId: 'laptop' })
   const newcomer = await network.addUser('student', 'Nia Newcomer')
   await network.admin.post(`/groups/${group.id}/members`, { add: [newcomer.id] })
   const ofNewcomer = await room.handIn([[1]], { student: newcomer })
@@ -170,7 +171,7 @@ test('work on a lost test, or by a lost student, is kept aside for those who may
 
   const wordings = lost.questions.map((question) => wordingOf(question))
   expect(await giveBack(onLostTest, { wordings })).toBe('keptAside')
-  await giveBack(onLostTest, { wordings, deviceId: 'laptop' })
+  await giveBack(fromLaptop, { wordings })
   expect(await giveBack(ofNewcomer)).toBe('keptAside')
   const seenBy = async (user) => (await user.get('/recovered-work')).items
   expect(await seenBy(teacher)).toMatchObject([

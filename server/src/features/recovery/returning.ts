@@ -16,7 +16,6 @@ import { eraOf, mayBeLost, readRestores } from './restores'
 interface Returning {
   work: Acknowledged
   wordings: Wording[]
-  deviceId: string
 }
 
 const earliest = (one: number | null, other: number | null) =>
@@ -38,9 +37,9 @@ async function putBackReaching(scope: Scope, returned: ReceiptRow) {
     .execute()
 }
 
-async function keepAllAside(scope: NetworkScope, { work, ...from }: Returning) {
-  const { student, item, attempts, progress } = work
-  const about = { ...from, student, item, signed: true }
+async function keepAllAside(scope: NetworkScope, { work, wordings }: Returning) {
+  const { student, item, deviceId, attempts, progress } = work
+  const about = { wordings, deviceId, student, item, signed: true }
   for (const attempt of attempts) {
     const others = keptAnswersOf(attempt).flatMap(({ answers }) => answers)
     const answers = [...fromJson(attempt.answers), ...others]
@@ -52,13 +51,13 @@ async function keepAllAside(scope: NetworkScope, { work, ...from }: Returning) {
 }
 
 async function putBack(scope: Scope, returning: Returning): Promise<ReturnOutcome> {
-  const { work, wordings, deviceId } = returning
+  const { work, wordings } = returning
   const item = await itemToWorkOn(scope, work.item.id)
   if (!item) return keepAllAside(scope, returning)
   if (work.reached) await putBackReaching(scope, work.reached)
   if (work.progress) {
     const answers = await putBackProgress(scope, item, work.progress, wordings)
-    const unplaced = { ...work, wordings, deviceId, answers, signed: true }
+    const unplaced = { ...work, wordings, answers, signed: true }
     if (answers.length > 0) await keepAside(scope, unplaced)
     return 'restored'
   }
@@ -71,7 +70,7 @@ async function putBack(scope: Scope, returning: Returning): Promise<ReturnOutcom
 }
 
 /** A receipt holds all that was known when it was given, so a later one of its era covers it. */
-const isCovered = (scope: NetworkScope, { work, deviceId }: Returning) =>
+const isCovered = (scope: NetworkScope, work: Acknowledged) =>
   scope
     .from('returnedWork')
     .select('deviceId')
@@ -79,12 +78,13 @@ const isCovered = (scope: NetworkScope, { work, deviceId }: Returning) =>
     .where('itemId', '=', work.item.id)
     .where('era', '=', work.era)
     .where('receivedAt', '>=', work.at)
-    .where((is) => is('receivedAt', '>', work.at).or('deviceId', '=', deviceId))
+    .where((is) => is('receivedAt', '>', work.at).or('deviceId', '=', work.deviceId))
     .executeTakeFirst()
 
 /** Each receipt is honoured once, so that sending it again cannot undo what a teacher did since. */
 async function takeBack(services: Services, returning: Returning, restoreId: string) {
-  const { work, deviceId } = returning
+  const { work } = returning
+  const { deviceId } = work
   const { queries } = services.database
   const network = queries.selectFrom('networks').select('id').where('id', '=', work.networkId)
   if (!(await network.executeTakeFirst())) return 'invalid'
@@ -92,7 +92,7 @@ async function takeBack(services: Services, returning: Returning, restoreId: str
   const student = { id, networkId: work.networkId, schoolId: null, role: 'student' } as const
 
   return new Scope(services, student).write(async (scope) => {
-    if (await isCovered(scope, returning)) return 'unneeded'
+    if (await isCovered(scope, work)) return 'unneeded'
     const [user] = await nameOf(scope, id)
     const outcome = await (user ? putBack : keepAllAside)(scope, returning)
     const heard = { receivedAt: work.at, restoreId, outcome }
@@ -119,7 +119,7 @@ async function takeBack(services: Services, returning: Returning, restoreId: str
 export async function takeBackAll(
   services: Services,
   signer: Signer,
-  { deviceId, works }: ReturnedWork,
+  { works }: ReturnedWork,
 ) {
   const restores = await readRestores(services.database)
   const outcomes: ReturnOutcome[] = []
@@ -127,7 +127,7 @@ export async function takeBackAll(
     const work = readReceipt(signer, receipt)
     if (!work) outcomes.push('invalid')
     else if (!mayBeLost(restores, work)) outcomes.push('unneeded')
-    else outcomes.push(await takeBack(services, { work, wordings, deviceId }, eraOf(restores)))
+    else outcomes.push(await takeBack(services, { work, wordings }, eraOf(restores)))
   }
   return outcomes
 }
