@@ -154,7 +154,7 @@ export default defineConfig(
   { files: ['server/src/{features,platform/http}/**'], ignores: TESTS, rules: serverWordRules },
   {
     files: ['server/src/**'],
-    ignores: [...TESTS, 'server/src/app/{cli,demo}/**'],
+    ignores: [...TESTS, 'server/src/app/{cli,doctor,demo}/**'],
     rules: carryPhrases,
   },
   {

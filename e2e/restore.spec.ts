@@ -8,7 +8,10 @@ test('work handed in after a backup comes back once the restored server is reach
   pageFor,
 }) => {
   const publish = (title: string) =>
-    school.publishTest({ title, questions: [singleChoice('What is 1/4 + 2/4?', ['3/8', '3/4'], 1)] })
+    school.publishTest({
+      title,
+      questions: [singleChoice('What is 1/4 + 2/4?', ['3/8', '3/4'], 1)],
+    })
   const { id } = await publish('Fractions check')
   await server.cli('backup', 'backup')
   await publish('Surprise quiz')

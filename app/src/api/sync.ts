@@ -52,7 +52,10 @@ export function createWorkServer(
       for (const work of works) if (!(await give([work]))) await give([{ ...work, wordings: [] }])
     },
     async offerWork(work) {
-      const reply = await offer<OfferReply>('/recovered-work', { ...work, deviceId: await deviceId() })
+      const reply = await offer<OfferReply>('/recovered-work', {
+        ...work,
+        deviceId: await deviceId(),
+      })
       return reply?.kept ?? null
     },
     fetchTest: (testId) => api.get<Test>(`/tests/${testId}`),

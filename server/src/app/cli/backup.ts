@@ -71,7 +71,9 @@ async function printRestoreStatus() {
       if (!report) return console.log('This database has never been restored.')
       const { backupAt, restoredAt, restored, keptAside, devices } = report
       console.log(`${name}: restored at ${restoredAt}, as of ${backupAt}`)
-      console.log(`  pieces of work back: ${restored}; kept aside: ${keptAside}; devices: ${devices}`)
+      console.log(
+        `  pieces of work back: ${restored}; kept aside: ${keptAside}; devices: ${devices}`,
+      )
     }
   } finally {
     await services.database.close()

@@ -56,7 +56,9 @@ export const attemptRoutes: Routes = async (app) => {
     },
     async ({ scope, body, query: { deviceId } }) => {
       const started = await scope.write((scope) => startAttempt(scope, body))
-      const receipts = deviceId ? await issueReceipts(scope, app.signer, [body.testId], { deviceId }) : {}
+      const receipts = deviceId
+        ? await issueReceipts(scope, app.signer, [body.testId], { deviceId })
+        : {}
       return { ...(await presentAttempt(scope, started)), receipt: receipts[body.testId] }
     },
   )

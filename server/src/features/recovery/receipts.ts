@@ -90,7 +90,14 @@ export async function issueReceipts(
     const work = await workOn(scope, itemId)
     if (!work) continue
     const { networkId } = scope
-    const acknowledged: Acknowledged = { at: scope.now(), era, deviceId, networkId, student, ...work }
+    const acknowledged: Acknowledged = {
+      at: scope.now(),
+      era,
+      deviceId,
+      networkId,
+      student,
+      ...work,
+    }
     receipts[itemId] = signer.seal(PURPOSE, acknowledged)
   }
   return receipts

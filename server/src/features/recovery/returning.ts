@@ -116,11 +116,7 @@ async function takeBack(services: Services, returning: Returning, restoreId: str
  * Takes back work that a restore lost. A receipt says whose it is, so it needs no token: the backup
  * may lack the sign-in, and even the student.
  */
-export async function takeBackAll(
-  services: Services,
-  signer: Signer,
-  { works }: ReturnedWork,
-) {
+export async function takeBackAll(services: Services, signer: Signer, { works }: ReturnedWork) {
   const restores = await readRestores(services.database)
   const outcomes: ReturnOutcome[] = []
   for (const { receipt, wordings } of works) {

@@ -21,7 +21,10 @@ export const syncRoutes: Routes = async (app) => {
         results: await wordOutcomes(scope, outcomes),
         unread: await countUnread(scope),
         receipts: keepsReceipts
-          ? await issueReceipts(scope, app.signer, itemsHeld(body.entries, outcomes), { ...body, era })
+          ? await issueReceipts(scope, app.signer, itemsHeld(body.entries, outcomes), {
+              ...body,
+              era,
+            })
           : undefined,
       }
     },
