@@ -20,6 +20,7 @@ const TYPED_FIELDS = new Set([
   ...['studentName', 'language', 'timeZone'],
   ...['networkName', 'schoolName', 'school', 'groupName', 'groups', 'gradeLevel'],
   ...['title', 'description', 'subject', 'subjects', 'topic', 'topics', 'remedialTopic'],
+  ...['stems', 'unit', 'explanation', 'optionFeedback', 'alternatives'],
   ...['html', 'text', 'excerpt', 'prompt', 'options', 'modelAnswer', 'term', 'filename'],
 ])
 

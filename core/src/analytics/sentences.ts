@@ -236,7 +236,7 @@ export function describeChoices(
   if (tally === 'parts') {
     const least = Math.min(...optionShares)
     return least < Math.max(...optionShares)
-      ? t('Hardest part: {part}', { part: options[optionShares.indexOf(least)]! })
+      ? t('Hardest part: “{part}”', { part: options[optionShares.indexOf(least)]! })
       : null
   }
   if (likelyKey !== null) {

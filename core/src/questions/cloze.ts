@@ -111,7 +111,10 @@ export const cloze = defineKind(
     tally: 'parts',
     listed: ({ gaps }) => ({
       options: gaps.map((gap, at) =>
-        t('Gap {number} right: {answer}', { number: at + 1, answer: rightInGap(gap).join(' / ') }),
+        t('Filled gap {number} with {answer}', {
+          number: at + 1,
+          answer: rightInGap(gap).join(' / '),
+        }),
       ),
       correct: [],
     }),

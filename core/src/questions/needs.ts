@@ -3,10 +3,15 @@ import { QuestionKind, type ShownQuestion } from './registry'
 /** In which an app lists what it can show of a question, so that it is never given more. */
 export const SHOWS_HEADER = 'x-shows-questions'
 
-export const ALL_NEEDS = [...QuestionKind.options, 'html', 'passage']
+export const ALL_NEEDS = [...QuestionKind.options, 'html', 'passage', 'notes']
 
-export const needsOf = ({ kind, format, passageId }: ShownQuestion) => [
-  kind,
-  ...(format === 'html' ? ['html'] : []),
-  ...(passageId ? ['passage'] : []),
+const hasNotes = ({ explanation, optionFeedback, keywords }: ShownQuestion) =>
+  !!(explanation ?? optionFeedback ?? keywords?.some(({ alternatives }) => alternatives))
+
+/** A student can do without a question's notes, but an editor that did not know them would drop them. */
+export const needsOf = (question: ShownQuestion, toEdit: boolean) => [
+  question.kind,
+  ...(question.format === 'html' ? ['html'] : []),
+  ...(question.passageId ? ['passage'] : []),
+  ...(toEdit && hasNotes(question) ? ['notes'] : []),
 ]

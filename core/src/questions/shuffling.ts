@@ -61,7 +61,7 @@ export function shuffledQuestions<Asked extends { id: string; passageId?: string
 ) {
   const sets = new Map<string, Asked[]>()
   for (const question of questions) {
-    const name = question.passageId ? `passage ${question.passageId}` : question.id
+    const name = question.passageId ?? question.id
     sets.set(name, [...(sets.get(name) ?? []), question])
   }
   return shuffled([...sets.keys()], seed).flatMap((name) => sets.get(name)!)

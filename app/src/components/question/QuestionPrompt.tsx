@@ -54,7 +54,7 @@ export function Prompt({
   const passage = passages?.find(({ id }) => id === question.passageId)
   return (
     <>
-      {passage && <PassageCard key={passage.id} html={passage.html} folded={!unfolded} />}
+      {!!passage?.html && <PassageCard key={passage.id} html={passage.html} folded={!unfolded} />}
       <RichText variant="button" text={drawnPrompt(question)} format={question.format} {...look} />
     </>
   )

@@ -98,7 +98,7 @@ export function OptionsField({ control, typed, errors, onChange, ...props }: Opt
           </View>
         )
       })}
-      <Inline style={rowStyles.links}>
+      <Inline gap="xs">
         {rows.canAdd && <AddRow label={t('Add option')} onPress={rows.add} />}
         {props.children}
       </Inline>

@@ -121,11 +121,9 @@ function PairsEditor({ typed, errors, locked, onChange, onDone }: EditorProps<Ty
           ? t('Option {letter}', { letter: optionLetter(place) })
           : t('Wrong match {number}', { number })
         return (
-          <View key={`${listed.length} ${place}`} style={rowStyles.row}>
+          <View key={`${listed.length} ${place}`} style={[rowStyles.row, rowStyles.section]}>
             <RichInput
-              hideLabel
               label={name}
-              placeholder={name}
               style={rowStyles.fill}
               value={options[option]!}
               onChange={(html) => reword(option, html)}
@@ -141,7 +139,7 @@ function PairsEditor({ typed, errors, locked, onChange, onDone }: EditorProps<Ty
         )
       })}
       {rows.canAdd && (
-        <Inline style={rowStyles.links}>
+        <Inline gap="xs">
           <AddRow label={t('Add pair')} onPress={rows.add} />
           <AddRow
             label={t('Add a wrong match')}

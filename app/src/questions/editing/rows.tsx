@@ -36,7 +36,6 @@ export const rowStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   fill: { flex: 1 },
   button: { height: sizes.control, marginRight: -space.md, justifyContent: 'center' },
-  links: { rowGap: 0 },
   section: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
   add: { alignSelf: 'flex-start' },
 })

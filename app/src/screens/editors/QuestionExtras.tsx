@@ -5,10 +5,10 @@ import { RichInput, RichTextField } from '../../components/richText'
 import { Inline, PickerField } from '../../components/ui'
 import { newId } from '../../platform/ids'
 import { problemAt } from '../../questions/editing/kind'
-import { AddRow, rowStyles } from '../../questions/editing/rows'
+import { AddRow } from '../../questions/editing/rows'
 import type { ItemValues, QuestionValues } from './formModel'
 
-const NEW_PASSAGE = 'new passage'
+const NEW_PASSAGE = '+'
 const EXCERPT_LENGTH = 40
 
 interface QuestionExtrasProps {
@@ -85,7 +85,7 @@ export function QuestionExtras({ question, errors, inTest, onChange }: QuestionE
         />
       )}
       {(!explaining || field.value.length === 0) && (
-        <Inline style={rowStyles.links}>
+        <Inline gap="xs">
           {!explaining && (
             <AddRow label={t('Add explanation')} onPress={() => setExplaining(true)} />
           )}

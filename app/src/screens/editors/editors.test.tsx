@@ -6,6 +6,8 @@ import { chooseDate } from '../../testing/chooseDate'
 import { expectText, press, typeInto, valueIn } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import './EditorScreens'
+import { toValues } from './formModel'
+import { keptEditsOf } from './keptEdits'
 
 // The preview can hold videos and files, but none is opened here.
 jest.mock('expo-video', () => ({}))
@@ -275,4 +277,63 @@ test('a test is closed, and deleting it archives it once a student has opened it
   await press('Delete')
   await screen.findByText('Archived, because it has reached students’ devices.')
   await screen.findByText('No tests yet')
+})
+
+test('the other kinds are written, stored scrambled, and unchanged by saving again', async () => {
+  const { teacher } = await startStandIn()
+  await renderApp(teacher, 'TestEditor')
+  async function write(kind, fields) {
+    await press(`Add ${kind}`)
+    for (const [label, text] of Object.entries(fields)) await typeInto(label, text)
+  }
+  await typeInto('Title', 'Matter')
+  await press('7A', 'checkbox')
+  await write('true or false', { Question: 'Ice floats.' })
+  await press('Option A is correct', 'radio')
+  await write('ordering', { Question: 'Smallest first.', 'Item 1': 'Atom', 'Item 2': 'Cell' })
+  await write('matching', { Question: 'Match.', 'Item 1': 'Iron', 'Match 1': 'Fe' })
+  await typeInto('Item 2', 'Tin')
+  await typeInto('Match 2', 'Sn')
+  await write('gaps in a text', { Question: 'Ice < [[1]].', 'Answer 1': 'water' })
+  await write('number', { Question: 'Half?', 'Answer 1': '1 2 3' })
+  await press('Publish')
+  await screen.findByText('Enter one number.')
+  await typeInto('Answer 1', '1/2')
+  await press('Publish')
+  await screen.findByText('Published.')
+
+  const [{ id }] = (await teacher.get('/tests')).items
+  const { questions } = await teacher.get(`/tests/${id}`)
+  expect(questions).toMatchObject([
+    { kind: 'single', options: ['True', 'False'], correct: [0] },
+    { options: ['Cell', 'Atom'], correct: [1, 0] },
+    { stems: ['Iron', 'Tin'], options: ['Sn', 'Fe'], correct: [1, 0] },
+    { prompt: 'Ice < [[1]].', gaps: [{ kind: 'short', accepted: [{ text: 'water' }] }] },
+    { accepted: [{ value: 0.5 }] },
+  ])
+
+  await typeInto('Title', 'Matter again')
+  await press('Save changes')
+  await screen.findByText('Saved.')
+  expect((await teacher.get(`/tests/${id}`)).questions).toEqual(questions)
+})
+
+test('plain typing that an earlier release kept is opened and saved as it was typed', async () => {
+  const { teacher } = await startStandIn()
+  const { key } = await renderApp(teacher)
+  const { passages, shuffleOptions, shuffleQuestions, ...values } = toValues(undefined)
+  const typed = { kind: 'single', prompt: 'Is a <b> & c?', options: ['<', '>'], correct: [1] }
+  const question = { id: 'q', points: '1', topic: '', ...typed }
+  const parts = [{ id: 'q', type: 'question', html: '', mediaUrl: null, question }]
+  const id = '6f1c1f0e-5d0b-4c57-9d0a-0d6f6d1f7a11'
+  await keptEditsOf(key, 'test').write({
+    id,
+    revision: null,
+    values: { ...values, title: 'Signs', parts },
+  })
+
+  await navigate('TestEditor')
+  await press('Save draft')
+  await screen.findByText('Saved.')
+  expect((await teacher.get(`/tests/${id}`)).questions).toMatchObject([typed])
 })

@@ -1,27 +1,24 @@
 import {
   BlockInput,
-  BlockType,
+  type BlockType,
   DEFAULT_PASS_THRESHOLD,
   emptyFields,
   essayPlainText,
   formatMoment,
-  htmlOfPlainText,
   mapQuestionTexts,
   NewTest,
   parseMoment,
-  Passage,
   phrase,
   plainTextIfUnformatted,
   questionTexts,
   readableText,
   QuestionInput,
-  QuestionKind,
+  type QuestionKind,
   refusing,
   rulesOf,
   t,
   TopicName,
   unfinishedFields,
-  Visibility,
   type ItemStatus,
   type ItemType,
   type Phrase,
@@ -32,64 +29,12 @@ import * as z from 'zod'
 import type { Item, ItemChange } from '../../api/items'
 import { toNumber } from '../../questions/editing/kind'
 import { editorOf } from '../../questions/editing/registry'
+import { asHtml, ItemValues, PartValues, QuestionValues } from './itemValues'
 
-/** Beside these are its kind's own fields, and any that were typed while it was of another kind. */
-const QuestionValues = z.looseObject({
-  id: z.string(),
-  kind: QuestionKind,
-  prompt: z.string(),
-  points: z.string(),
-  topic: z.string(),
-  /** Typing that a release without rich questions kept has none, and is plain. */
-  format: z.literal('html').optional(),
-  explanation: z.string().optional(),
-  passageId: z.string().optional(),
-})
-export type QuestionValues = z.infer<typeof QuestionValues>
-
-/** A block of a class, or a question of a test. */
-const PartValues = z.object({
-  id: z.string(),
-  type: BlockType,
-  html: z.string(),
-  mediaUrl: z.string().nullable(),
-  question: QuestionValues.nullable(),
-  /** The video inside which a question is asked. */
-  pin: z.object({ blockId: z.string(), moment: z.string() }).nullish(),
-})
-export type PartValues = z.infer<typeof PartValues>
-
-/** A class or a test exactly as typed, however unfinished. */
-export const ItemValues = z.object({
-  title: z.string(),
-  subject: z.string(),
-  gradeLevel: z.string(),
-  topics: z.array(z.string()),
-  /** Typed in the topic box. It counts on saving, even if it was never added. */
-  newTopic: z.string(),
-  visibility: Visibility,
-  dueAt: z.string().nullable(),
-  groupIds: z.array(z.string()),
-  timeLimitMin: z.string(),
-  passThreshold: z.string(),
-  shuffleQuestions: z.boolean().catch(false),
-  shuffleOptions: z.boolean().catch(false),
-  sealed: z.boolean().catch(false),
-  parts: z.array(PartValues),
-  passages: z.array(Passage).catch([]),
-})
-export type ItemValues = z.infer<typeof ItemValues>
+export { ItemValues, PartValues, QuestionValues }
 
 /** The fields that this kind finds among `values`, with blanks for the rest. */
 export const typedFor = (kind: QuestionKind, values = {}) => editorOf({ kind }).Typed.parse(values)
-
-/** The form holds every question as HTML. */
-export function asHtml<Written extends Pick<ShownQuestion, 'prompt' | 'options' | 'format'>>(
-  question: Written,
-) {
-  const texts = question.format === 'html' ? question : mapQuestionTexts(question, htmlOfPlainText)
-  return { ...texts, format: 'html' as const }
-}
 
 /** One with no formatting is saved as text, which every app and program can read. */
 function inSimplestFormat(question: Question): Question {

@@ -2,7 +2,7 @@ import { ItemType } from '@hybrid-school/core'
 import * as z from 'zod'
 import { readStored, toStored } from '../../offline/storedFormat'
 import { documents } from '../../platform/documents'
-import { asHtml, ItemValues } from './formModel'
+import { asHtml, ItemValues } from './itemValues'
 
 const withQuestionsAsHtml = (values: ItemValues) => ({
   ...values,

@@ -57,6 +57,7 @@ test('each kind is marked at once, counted, reported, and regraded when its key 
   const stored = await teacher.get(`/tests/${testId}`)
   expect((await teacher.patch(`/tests/${testId}`, stored)).revision).toBe(stored.revision)
 
+  delete stored.revision
   stored.questions[1].accepted.unshift({ text: 'piece' })
   stored.questions[2].gaps[1].correct = [0]
   stored.questions[3].correct = [2, 1]
@@ -131,6 +132,12 @@ test('an app too old for a question is told to update, and its work is still tak
     })
     expect((await open(plain.id, app)).statusCode).toBe(200)
   }
+  expect((await open(`${room.testId}/manifest`, firstApps[0])).statusCode).toBe(409)
+  const explained = [{ ...plain.questions[0], explanation: 'Add the tops.' }]
+  await room.teacher.patch(`/tests/${plain.id}`, { questions: explained })
+  expect((await open(plain.id, firstApps[0])).statusCode).toBe(200)
+  expect((await open(plain.id, { ...firstApps[0], ...room.teacher.headers })).statusCode).toBe(409)
+
   const today = { ...firstApps[0], [SHOWS_HEADER]: ALL_NEEDS.join() }
   for (const caller of [today, axios('axios/1.7.0'), { 'user-agent': 'okhttp/4.9.2' }, {}])
     expect((await open(room.testId, caller)).statusCode).toBe(200)

@@ -2,6 +2,7 @@ import { mediaUrlOf, versionUrl, type DownloadManifest, type ItemType } from '@h
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { loadReadableItem } from '../items/access'
+import { assertShowable } from '../items/showable'
 import type { ItemRow } from '../items/tables'
 import { partsOpenTo } from '../policy/media'
 import { sealManifest } from '../sealing/files'
@@ -45,6 +46,7 @@ export async function manifestOf(
 
 export async function downloadManifest(scope: Scope, type: ItemType, id: string) {
   const item = await loadReadableItem(scope, id, type)
+  assertShowable(scope, item)
   const parts = (await partsOpenTo(scope, item)).filter((part) => part !== 'earlier')
   if (parts.length > 0 || !isSealed(item)) return manifestOf(scope, item, parts)
   return sealManifest(scope, item, await manifestOf(scope, item, ['content']))

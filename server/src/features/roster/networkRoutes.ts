@@ -1,6 +1,7 @@
 import { Network, NetworkLocale, NetworkSettings } from '@hybrid-school/core'
 import { ADMINS, type Routes } from '../../platform/http/routes'
-import { changeNetwork, fillInLocale, readNetwork } from './networks'
+import { changeNetwork, fillInLocale } from './networks'
+import { readNetwork } from './readNetwork'
 
 export const networkRoutes: Routes = async (app) => {
   const config = { access: ADMINS }

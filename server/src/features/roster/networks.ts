@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import {
   chooseLocale,
-  DEFAULT_LANGUAGE,
-  DEFAULT_TIME_ZONE,
   phrase,
   wordIn,
-  type Network,
   type NetworkLocale,
   type NetworkSettings,
 } from '@hybrid-school/core'
-import { prepared } from '../../platform/db/prepared'
 import { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import type { Services } from '../../platform/services'
 import { recordCalendarChange } from '../analytics/record'
+import { ownNetwork, readNetwork } from './readNetwork'
 import { createUser } from './users'
 
 interface NewNetwork extends Partial<NetworkLocale> {
@@ -43,23 +40,6 @@ export async function createNetwork(
   })
   return { id, scope, admin }
 }
-
-const ownNetwork = prepared((scope) =>
-  scope.acrossNetworks.selectFrom('networks').selectAll().where('id', '=', scope.networkId),
-)
-
-export async function readNetwork(scope: NetworkScope): Promise<Network> {
-  const { id, name, timeZone, language } = (await ownNetwork(scope))[0]!
-  return {
-    id,
-    name,
-    timeZone: timeZone ?? DEFAULT_TIME_ZONE,
-    language: language ?? DEFAULT_LANGUAGE,
-  }
-}
-
-/** The language in which numbers are read when work is marked. */
-export const languageOf = async (scope: NetworkScope) => (await readNetwork(scope)).language
 
 /** Stores the settings that `choose` gives, once it has seen the present ones. */
 const updateNetwork = (

@@ -4,7 +4,7 @@ import { SHOWS_HEADER } from '@hybrid-school/core'
 // The first release of the app names nothing. It is told from other programs by axios's `Accept`
 // beside the agent of a browser or a phone, since axios elsewhere gives its own name.
 const FIRST_APP = {
-  accept: 'application/json, text/plain, */*',
+  accept: ['application/json', 'text/plain', '*/*'].join(', '),
   agent: /^Mozilla\/|^okhttp\/| CFNetwork\//,
   shows: ['single', 'multi', 'essay'],
 }
