@@ -9,7 +9,7 @@ import {
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { maySeeNetworkTotals, maySeeSchoolTotals, maySeeTotals } from '../policy/analytics'
-import { readNetwork } from '../roster/networks'
+import { readNetwork } from '../roster/readNetwork'
 import { assertSeesGroups, assertSeesStudents } from '../roster/access'
 import { findTerm, termAsked } from '../roster/terms'
 import { startOfDay } from './calendar'

@@ -15,7 +15,7 @@ import type { NetworkScope, NewRow } from '../../platform/db/scope'
 import type { AttemptRow } from '../attempts/tables'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
-import { languageOf } from '../roster/networks'
+import { languageOf } from '../roster/readNetwork'
 import { keyOf, topicKeyOf } from './keys'
 import { withRetakes } from './retakes'
 

@@ -5,7 +5,7 @@ import { counts, recordAttempts } from '../analytics/record'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
-import { languageOf } from '../roster/networks'
+import { languageOf } from '../roster/readNetwork'
 import { marked, writeChanges } from './store'
 import type { AttemptRow, TestChangeRow } from './tables'
 

@@ -20,7 +20,7 @@ import type { Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { paced } from '../../platform/pace'
 import { attemptsToReview } from '../policy/work'
-import { languageOf } from '../roster/networks'
+import { languageOf } from '../roster/readNetwork'
 import { keptAnswersOf } from './otherAnswers'
 import { summarise, type AttemptOnTest } from './store'
 

@@ -18,7 +18,7 @@ import { questionsOf } from '../items/parsedQuestions'
 import { findReceipt } from '../items/receipts'
 import { unassignedAt } from '../items/unassigning'
 import { attemptNumberAfter } from '../policy/work'
-import { languageOf } from '../roster/networks'
+import { languageOf } from '../roster/readNetwork'
 import {
   admitAttempt,
   clamp,

@@ -11,7 +11,7 @@ import { testFor } from '../attempts/studentTest'
 import type { AttemptRow } from '../attempts/tables'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
-import { languageOf } from '../roster/networks'
+import { languageOf } from '../roster/readNetwork'
 import type { Acknowledged } from './receipts'
 
 /** The later reopening stands. Within one, the first submission does, as if nothing had been lost. */

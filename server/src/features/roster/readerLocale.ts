@@ -2,7 +2,7 @@ import { chooseLocale, type Locale } from '@hybrid-school/core'
 import type { Queries } from '../../platform/db/database'
 import type { Scope } from '../../platform/db/scope'
 import { askedLocale } from '../../platform/http/acceptLanguage'
-import { languageOf } from './networks'
+import { languageOf } from './readNetwork'
 
 // A reader gets the language that they asked for, or else their network's. Ask only when there is
 // something to word: most replies hold no words of ours.

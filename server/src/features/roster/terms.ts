@@ -12,7 +12,7 @@ import type { NetworkScope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { dateIn, startOfDay } from '../analytics/calendar'
 import { recordCalendarChange } from '../analytics/record'
-import { readNetwork } from './networks'
+import { readNetwork } from './readNetwork'
 
 /** A term with its first and last millisecond. */
 export type DatedTerm = Term & { period: { from: number; to: number } }
