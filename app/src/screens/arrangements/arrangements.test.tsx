@@ -22,7 +22,7 @@ async function syncAndOpen(server, testId: string) {
   await launchApp()
   await server.goOnline()
   await deviceEngine.catchUp(0)
-  await Promise.all(deviceEngine.students.map((student) => student.idle()))
+  await Promise.all(deviceEngine.students.map((student) => student.finish()))
   await server.goOffline()
   await navigate('TestRunner', { testId })
 }

@@ -67,7 +67,9 @@ export function SealedTestScreen({ route }: ScreenProps<'SealedTest'>) {
               icon="lock-closed-outline"
               eyebrow={t('In the room')}
               title={t('Show the code when it is time')}
-              detail={t('Whoever has the code can open the questions, so keep it until then.')}
+              detail={t(
+                'Whoever has the code can open the questions, so keep it secret until then.',
+              )}
               action={{ label: t('Show start code'), onPress: () => setShown(true) }}
             />
           )}

@@ -24,7 +24,7 @@ const PARTS = [
   },
   {
     title: phrase('Started'),
-    look: { icon: 'timer-outline', tone: 'good' },
+    look: { icon: 'checkmark', tone: 'good' },
     holds: ({ startedAt, minutesApart }: Student) => !!startedAt && minutesApart === null,
   },
 ] as const

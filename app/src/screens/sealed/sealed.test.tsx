@@ -44,7 +44,7 @@ test('a sealed test is unreadable on the phone until its code is scanned, with n
   await renderApp(server.student)
   const [student] = deviceEngine.students
   await expectText('Downloaded')
-  await student.idle()
+  await student.finish()
   await server.goOffline()
   const { asyncStorage, files } = await readPhoneStorage()
   const stored = files.map(([, base64]) => atob(base64)).join() + asyncStorage.join()
