@@ -1,6 +1,7 @@
 import { asOneTerm, scriptAsText } from './scripts'
 
 const SYMBOLS = new Map(
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- LaTeX's commands, each with its sign
   `times × cdot · div ÷ pm ± mp ∓ le ≤ leq ≤ ge ≥ geq ≥ ne ≠ neq ≠ approx ≈ equiv ≡ sim ∼ propto ∝
   infty ∞ circ ° degree ° angle ∠ triangle △ perp ⊥ parallel ∥ to → rightarrow → leftarrow ←
   Rightarrow ⇒ Leftrightarrow ⇔ rightleftharpoons ⇌ in ∈ notin ∉ subset ⊂ cup ∪ cap ∩ emptyset ∅

@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings, words/beside-values -- its strings are SVG */
 import { createHash } from 'node:crypto'
 import type { Drawing } from '@hybrid-school/core'
 import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js'

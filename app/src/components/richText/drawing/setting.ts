@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 import type { ColorName, TextVariant } from '../../../theme'
 import type { RichTextLook } from '../PlainText'
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- the name of a font
 export const CODE_FONT = Platform.OS === 'ios' ? 'Menlo' : 'monospace'
 
 export interface Setting extends RichTextLook {
