@@ -53,7 +53,6 @@ const { warnings } = await generateSW({
   navigateFallback: '/index.html',
   // Anything else, the whole API included, goes to the network untouched.
   navigateFallbackAllowlist: [/^\/(app(\/.*)?)?(\?.*)?$/],
-  importScripts: ['/sw-update.js', '/sw-notices.js', '/sw-send.js'],
   clientsClaim: true,
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,
@@ -61,6 +60,12 @@ const { warnings } = await generateSW({
 })
 // Workbox only warns of a file that it leaves out, and the app would then fail offline.
 if (warnings.length > 0) throw new Error(warnings.join('\n'))
+
+// Our own parts are joined to the worker, as a browser asks again for each import at every start.
+for (const part of readdirSync(staging).filter((name) => /^sw-.*\.js$/.test(name))) {
+  writeFileSync(join(staging, 'sw.js'), `${read('sw.js')}\n{\n${read(part)}}\n`)
+  rmSync(join(staging, part))
+}
 
 // The server sends these as they are, so that a school opening the app at once costs it no CPU.
 for (const name of readdirSync(staging, { recursive: true })) {

@@ -68,7 +68,7 @@ function useStartUp() {
     const stops = [
       followOtherTabs(),
       watchReducedMotion(),
-      watchAbsence(lockInPlace),
+      watchAbsence(lockInPlace), browser.onOnline(checkConnection),
       () => appState.remove(),
     ]
     return () => stops.forEach((stop) => stop())

@@ -4,5 +4,6 @@ export const browser: Browser = {
   storeApp: async () => undefined,
   whenAppStored: async () => true,
   takeUpdate: async () => undefined,
+  onOnline: () => () => undefined,
   resetAddress: () => undefined,
 }

@@ -35,6 +35,11 @@ export const browser: Browser = {
     })
   },
 
+  onOnline(listener) {
+    window.addEventListener('online', listener)
+    return () => window.removeEventListener('online', listener)
+  },
+
   resetAddress() {
     history.replaceState(null, '', '/')
     document.title = FIRST_TITLE

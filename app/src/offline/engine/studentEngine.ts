@@ -2,6 +2,7 @@ import { GRACE_MS, HOUR_MS, toEpochOrNull, type Home, type HomeItem } from '@hyb
 import { hashKey } from '@tanstack/react-query'
 import pLimit from 'p-limit'
 import { AppState } from 'react-native'
+import { ANALYTICS_KEY } from '../../api/analytics'
 import { isRefusal } from '../../api/failure'
 import { fetchHome, HOME_KEY, itemsOn } from '../../api/home'
 import { createDownloadServer } from '../../api/media'
@@ -47,6 +48,7 @@ export class StudentEngine {
   private readonly inTurn = pLimit(1)
   private following: Promise<unknown> = Promise.resolve()
   private stopped = false
+  private finishedWork: Home['done'] | undefined
 
   constructor(
     readonly session: AccountSession,
@@ -76,6 +78,7 @@ export class StudentEngine {
     })
     this.automatic = new AutomaticDownloads(this.downloader, this.work)
     this.loaded = Promise.all([this.work.load(), session.restored])
+    void session.restored.then(() => (this.finishedWork = this.home?.done))
     this.stops = [
       api.onServerTime((time) => clock.observeServerTime(time)),
       this.work.sender.onReplies((replies) => this.afterSending(replies)),
@@ -172,6 +175,10 @@ export class StudentEngine {
         await Promise.all([this.loaded, this.downloader.shelf.whenLoaded()])
         const { home } = this
         if (!home || this.stopped) return
+        // The cache keeps the same list for as long as its content is the same.
+        if (this.finishedWork && this.finishedWork !== home.done)
+          void this.session.queries.invalidateQueries({ queryKey: ANALYTICS_KEY })
+        this.finishedWork = home.done
         await Promise.all([this.automatic.follow(home), this.freshenTests(itemsOn(home))])
       }),
     )

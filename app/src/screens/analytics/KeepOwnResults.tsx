@@ -1,10 +1,11 @@
-import { MINUTE_MS } from '@hybrid-school/core'
+import { DAY_MS } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { overviewQuery, studentTestsQuery } from '../../api/analytics'
 import { termsQuery } from '../../api/terms'
 import { useAccount, useApi } from '../../stores/session'
 
-const FRESH_FOR_MS = 10 * MINUTE_MS
+/** A new mark on Home makes them stale at once. */
+const FRESH_FOR_MS = 7 * DAY_MS
 
 /** Fetches a student's results while there is a connection, so that they open at home without one. */
 export function KeepOwnResults() {
