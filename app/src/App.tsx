@@ -68,7 +68,8 @@ function useStartUp() {
     const stops = [
       followOtherTabs(),
       watchReducedMotion(),
-      watchAbsence(lockInPlace), browser.onOnline(checkConnection),
+      watchAbsence(lockInPlace),
+      browser.onOnline(checkConnection),
       () => appState.remove(),
     ]
     return () => stops.forEach((stop) => stop())

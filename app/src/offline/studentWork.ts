@@ -135,12 +135,13 @@ export class StudentWork {
     }))
   }
 
-  recordDownload(item: ItemRef, downloaded: boolean): Promise<void> {
+  recordDownload(item: ItemRef, downloaded: boolean, { gather = false } = {}): Promise<void> {
     const { itemType, itemId, title } = item
     const write: Write = { kind: 'download', body: { itemId, downloaded } }
-    return this.writeAndSend((records) => ({
+    const plan = (records: WorkRecords) => ({
       queue: this.queued(records, { itemType, itemId, title }, write),
-    }))
+    })
+    return gather ? this.write(plan) : this.writeAndSend(plan)
   }
 
   /** `move` gives the fields of the place that change. */

@@ -285,7 +285,7 @@ export class Downloader {
     const { storage } = this.ports
     for (const file of files) {
       // Another account may be fetching the same file, or have just done so.
-      await storage.exclusive(`file ${file.name}`, async () => {
+      await storage.exclusive(`files/${file.name}`, async () => {
         const stored = (await storage.files.sizes())[file.name] ?? 0
         const isChecked =
           inWholeCopies.includes(file.name) || this.verified.get(file.name) === stored

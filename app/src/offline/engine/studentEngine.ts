@@ -74,7 +74,11 @@ export class StudentEngine {
       now: () => performance.now(),
       schedule,
       makeRoom,
-      onHeld: (target, held) => this.work.recordDownload(target, held),
+      onHeld: async (target, held) => {
+        // A week's downloads are reported in a few requests, and the last of them at once.
+        await this.work.recordDownload(target, held, { gather: true })
+        void this.downloader.idle().then(() => this.work.sender.sendNow())
+      },
     })
     this.automatic = new AutomaticDownloads(this.downloader, this.work)
     this.loaded = Promise.all([this.work.load(), session.restored])
