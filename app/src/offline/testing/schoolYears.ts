@@ -207,6 +207,11 @@ class School {
       const marks = JSON.stringify(own.map(({ id, scorePerQuestion }) => [id, scorePerQuestion]))
       for (const view of this.views) {
         const figures = await admin.get(`/analytics/${view}?termId=${id}`)
+        if (view.startsWith('network')) {
+          // By dates, it is counted from the results and not from the term's roll-up.
+          const byDates = await admin.get(`/analytics/${view}?from=${from}&to=${to}`)
+          expect(figures.topics).toEqual(byDates.topics)
+        }
         const before = this.settled.get(view + id)
         if (before?.marks === marks) {
           expect(figures).toEqual(before.figures)

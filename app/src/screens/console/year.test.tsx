@@ -1,5 +1,5 @@
 import { DAY_MS } from '@hybrid-school/core'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { renderApp, startStandIn } from '../../testing'
 import { press } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
@@ -17,7 +17,7 @@ test('deactivating a teacher asks who takes over', async () => {
   await renderApp(admin, 'RosterUser', { userId: teacher.id })
   await press('Deactivate person')
   await screen.findByText('1 class or test · 1 group')
-  fireEvent.press(await screen.findByRole('radio', { name: /Sam Successor/ }))
+  await press(/Sam Successor/, 'radio')
   await press('Hand over and deactivate')
 
   await screen.findByRole('button', { name: 'Reactivate person' })
@@ -32,7 +32,7 @@ test("the year's end names its leavers first, and waits for the term to finish",
   await renderApp(admin, 'Terms')
   await press('End the year')
   await screen.findByText('Goes up to 8A · 1 student')
-  fireEvent.press(screen.getByRole('checkbox', { name: '7' }))
+  await press('7', 'checkbox')
   await press('Preview')
   await screen.findByText('1 student is deactivated')
   await screen.findByText('Student 1')

@@ -131,16 +131,3 @@ export async function forgetAttempts(scope: NetworkScope, attempts: AttemptRow[]
     if (numDeletedRows > 0) await markStale(scope, [studentId])
   }
 }
-
-/** Call in the write that changed these users' school, role or active flag, or deletes them. */
-export const recordRosterChange = (scope: NetworkScope, userIds: string[]) =>
-  markStale(scope, userIds)
-
-/** Call in the write that changed the time zone or a term's dates, which moves results between months and terms. */
-export const recordCalendarChange = (scope: NetworkScope) =>
-  scope.acrossNetworks
-    .insertInto('staleStudents')
-    .columns(['networkId', 'studentId'])
-    .expression(scope.from('users').select(['networkId', 'id']))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute()

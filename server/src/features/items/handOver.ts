@@ -1,6 +1,7 @@
 import { phrase } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
+import { isOwnedBy } from '../policy/items'
 import { isStaff } from '../policy/people'
 import type { ItemRow } from './tables'
 
@@ -36,7 +37,7 @@ export async function savingFor(
   ownerId = item.ownerId,
   save: () => Promise<ItemRow>,
 ) {
-  if (ownerId === item.ownerId) return save()
+  if (isOwnedBy(item, ownerId)) return save()
   await assertMayOwn(scope, ownerId, 'ownerId')
   const saved = await save()
   await handOverItems(scope, [item.id], item.ownerId, ownerId)

@@ -13,7 +13,9 @@ type ItemFilter = ExpressionBuilder<Tables, 'items'>
 
 // Owning
 
-export const isOwner = ({ user }: Scope, item: Pick<ItemRow, 'ownerId'>) => item.ownerId === user.id
+export const isOwnedBy = (item: Pick<ItemRow, 'ownerId'>, userId: string) => item.ownerId === userId
+
+export const isOwner = ({ user }: Scope, item: Pick<ItemRow, 'ownerId'>) => isOwnedBy(item, user.id)
 
 export const ownedBy = (scope: Scope) => (is: ItemFilter) => is('items.ownerId', '=', scope.user.id)
 

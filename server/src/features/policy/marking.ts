@@ -45,6 +45,7 @@ const everReaching = (scope: NetworkScope, itemId: Id, studentId: Id) =>
       ]),
     )
 
+/* eslint-disable lingui/no-unlocalized-strings -- names of tables */
 /** Aliased, as the ids may come from an outer query of these same tables. */
 const workOn = (scope: NetworkScope, itemId: Id, studentId: Id) =>
   scope.acrossNetworks
@@ -59,6 +60,7 @@ const workOn = (scope: NetworkScope, itemId: Id, studentId: Id) =>
         .where('played.classId', '=', itemId)
         .where('played.studentId', '=', studentId),
     )
+/* eslint-enable lingui/no-unlocalized-strings */
 
 interface Markers {
   staffIds: string[] | Ids

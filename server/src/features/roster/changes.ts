@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import type { NetworkScope, NewRow } from '../../platform/db/scope'
-import { recordRosterChange } from '../analytics/record'
+import { recountUsers } from '../analytics/recount'
 import { itemsOfGroups, studentsOfGroups, unassigning } from '../items/unassigning'
 import { passOnSessions } from './standIns'
 
@@ -80,5 +80,5 @@ export async function changePlacements(
     .set({ ...placement, placedAt: now })
     .where('id', 'in', userIds)
     .execute()
-  await recordRosterChange(scope, userIds)
+  await recountUsers(scope, userIds)
 }

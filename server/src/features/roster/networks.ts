@@ -9,7 +9,7 @@ import {
 import { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import type { Services } from '../../platform/services'
-import { recordCalendarChange } from '../analytics/record'
+import { recountUsers } from '../analytics/recount'
 import { ownNetwork, readNetwork } from './readNetwork'
 import { createUser } from './users'
 
@@ -54,7 +54,7 @@ const updateNetwork = (
       .set({ name, timeZone, language })
       .where('id', '=', scope.networkId)
       .execute()
-    if (timeZone !== stored.timeZone) await recordCalendarChange(scope)
+    if (timeZone !== stored.timeZone) await recountUsers(scope)
     return readNetwork(scope)
   })
 

@@ -11,7 +11,7 @@ import {
 import type { NetworkScope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { dateIn, startOfDay } from '../analytics/calendar'
-import { recordCalendarChange } from '../analytics/record'
+import { recountUsers } from '../analytics/recount'
 import { readNetwork } from './readNetwork'
 
 /** A term with its first and last millisecond. */
@@ -65,7 +65,7 @@ function checkDates({ from, to }: NewTerm, others: Term[]) {
 
 /** A term that has not begun holds no results, so there is nothing to count again. */
 async function recount(scope: NetworkScope, ...terms: Term[]) {
-  if (terms.some(({ state }) => state !== 'upcoming')) await recordCalendarChange(scope)
+  if (terms.some(({ state }) => state !== 'upcoming')) await recountUsers(scope)
 }
 
 export const createTerm = (scope: NetworkScope, fields: NewTerm) =>
