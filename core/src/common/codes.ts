@@ -3,7 +3,6 @@ import { fold } from './fold'
 
 // Random codes that people read and type, in Crockford's alphabet: five bits to a character.
 
-// eslint-disable-next-line lingui/no-unlocalized-strings -- not words
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ'
 const LOOK_ALIKES: Record<string, string> = { O: '0', I: '1', L: '1', U: 'V' }
 

@@ -7,12 +7,13 @@ import { colors, radius } from '../../theme'
 /** Readers need this many blank squares around a code. */
 const QUIET_ZONE = 4
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- an SVG path
+const squareAt = (x: number, y: number) => `M${x} ${y}h1v1h-1z`
+
 export function QrCode({ text, label }: { text: string; label: string }) {
   const { size, path } = useMemo(() => {
     const rows = encodeQR(text, 'raw', { border: QUIET_ZONE })
-    const squares = rows.flatMap((row, y) =>
-      row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
-    )
+    const squares = rows.flatMap((row, y) => row.map((dark, x) => (dark ? squareAt(x, y) : '')))
     return { size: rows.length, path: squares.join('') }
   }, [text])
   return (

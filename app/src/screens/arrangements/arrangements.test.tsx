@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { deviceEngine } from '../../offline/engine/deviceEngine'
 import { launchApp, navigate, renderApp, startStandIn } from '../../testing'
-import { expectText, press } from '../../testing/user'
+import { expectText, press, typeInto } from '../../testing/user'
 
 async function publish(fields = {}) {
   const server = await startStandIn()
@@ -12,7 +12,7 @@ async function publish(fields = {}) {
 }
 
 async function answer(option: string) {
-  fireEvent.press(await screen.findByRole('radio', { name: option }))
+  await press(option, 'radio')
   await press('Submit')
   await press('Submit answers')
 }
@@ -42,7 +42,7 @@ test('a reopening, a retake and a removal each reach a downloaded test at the ne
   await syncAndOpen(server, testId)
   await expectText('Your teacher reopened this test')
   await press('Continue test')
-  expect(await screen.findByRole('radio', { name: '1/3' })).toBeChecked()
+  await waitFor(() => expect(screen.getByRole('radio', { name: '1/3' })).toBeChecked())
   await answer('1/2')
   await server.goOnline()
   await expectText('Score 100.0%')
@@ -52,7 +52,7 @@ test('a reopening, a retake and a removal each reach a downloaded test at the ne
   await expectText('Your teacher has allowed a retake')
   await expectText('Attempt 1')
   await press('Start test')
-  expect(await screen.findByRole('radio', { name: '1/2' })).not.toBeChecked()
+  await waitFor(() => expect(screen.getByRole('radio', { name: '1/2' })).not.toBeChecked())
   await answer('1/3')
   await server.goOnline()
   await expectText('Score 0.0%')
@@ -72,8 +72,8 @@ test('a teacher gives extra time and a retake from the results of a test', async
   const open = () => press(/^More time, reopen or retake for/)
 
   await open()
-  fireEvent.changeText(await screen.findByLabelText('Extra minutes on this test'), '5')
-  fireEvent.changeText(screen.getByLabelText('Extra time on every timed test (%)'), '25')
+  await typeInto('Extra minutes on this test', '5')
+  await typeInto('Extra time on every timed test (%)', '25')
   await press('Save')
   await expectText(/is told at their next connection/)
   await open()
