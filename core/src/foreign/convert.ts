@@ -42,6 +42,10 @@ const BREAKS_LINE =
 const hostOf = (src: string) => /^(?:https?:)?\/\/([^/?#]+)/i.exec(src)?.[1]
 const positive = (value = '') => (/^[1-9]\d{0,3}$/.test(value) ? value : undefined)
 
+/** A picture with its description, or a sound with its name. */
+export const mediaHtml = (name: string, src: string, words = '') =>
+  name === 'audio' ? tag(name, '', { src, title: words }) : openTag(name, { src, alt: words })
+
 const parseForeign = (html: string) => parseMarkup(withWordFormulae(html))
 
 /** The address of each picture, in order, so that their bytes can be found before converting. */
@@ -69,9 +73,7 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
     const { src = '' } = attribs
     const ours = options.essay ? undefined : options.mediaFor?.(src)
     const alt = attribs.alt?.trim() ?? ''
-    if (ours && name === 'audio')
-      return { html: tag(name, '', { src: ours, title: attribs.title }) }
-    if (ours) return { html: openTag(name, { src: ours, alt }) }
+    if (ours) return { html: mediaHtml(name, ours, name === 'audio' ? attribs.title : alt) }
 
     const host = hostOf(src)
     if (options.essay) noteLoss({ kind: 'unwantedMedia' })

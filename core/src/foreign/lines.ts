@@ -1,7 +1,7 @@
 import { splitAtLatex } from '../rich'
 import { formulaHtml } from './formulae'
 import { MARKS, type Look } from './styles'
-import { escaped, tag } from './tree'
+import { escaped, openTag, tag } from './tree'
 
 /** A stretch of a paragraph: words that look alike, or the HTML of a formula, picture or line break. */
 export type Run = { text: string; look: Look } | { html: string }
@@ -65,7 +65,7 @@ export function blocksHtml(blocks: Block[]) {
     if (item && isSibling(open[open.length - 1])) html += '</li><li>'
     else if (item) {
       open.push(item)
-      html += `<${item.list}${item.start && item.start !== '1' ? ` start="${item.start}"` : ''}><li>`
+      html += openTag(item.list, { start: item.start === '1' ? undefined : item.start }) + '<li>'
     }
     html += inner
   }

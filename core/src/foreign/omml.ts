@@ -74,7 +74,7 @@ export function ommlToLatex(math: Element, noteLoss: NoteLoss) {
         const [above, below] = [part('num'), part('den')]
         const type = setting(node, 'type')
         if (type === 'lin') return `{${above}}/{${below}}`
-        return type === 'noBar' ? `{${above} \\atop ${below}}` : `\\frac{${above}}{${below}}`
+        return type === 'noBar' ? `{{${above}}\\atop{${below}}}` : `\\frac{${above}}{${below}}`
       }
       case 'ssup':
       case 'ssub':

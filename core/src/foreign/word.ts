@@ -1,3 +1,5 @@
+import { openTag } from './tree'
+
 /**
  * Word hides its formulae in comments, and gives other programs a picture of each between
  * conditions that are no HTML. This brings the first out, and hides the second.
@@ -6,7 +8,7 @@ export const withWordFormulae = (html: string) =>
   html
     .replace(/<!--\[if gte msEquation \d+\]>(.*?)<!\[endif\]-->/gs, '$1')
     .replace(/<!(?:--)?\[if !(\w+)\](?:--)?>|<!--.*?-->|<!\[endif\]>/gs, (whole, unless) => {
-      if (unless) return unless === 'msEquation' ? '<word-if hidden>' : '<word-if>'
+      if (unless) return openTag('word-if', unless === 'msEquation' ? { hidden: '' } : {})
       return /^<!(--)?\[endif\]/.test(whole) ? '</word-if>' : ''
     })
 

@@ -88,7 +88,8 @@ test('a formula that came with its item stands on the baseline, in a line that s
   }
   render(<Lesson />)
 
-  const line = await screen.findByLabelText('Take one half of 10²')
+  await screen.findByLabelText('Take one half of 10²')
+  const line = screen.getByLabelText('Take one half of 10²')
   const { height, width } = screen.getByLabelText('one half').props.style
   // Only what is above the baseline is in the view, and the line has room for the rest.
   expect(height).toBeCloseTo(width)
@@ -104,7 +105,8 @@ test.each([
   async (format, text) => {
     render(<RichText {...{ text, format }} renderGap={(number) => <Text>gap {number}</Text>} />)
 
-    expect(await screen.findByText('Water is gap 1.')).not.toHaveStyle({ textAlign: 'right' })
+    await expectText('Water is gap 1.')
+    expect(screen.getByText('Water is gap 1.')).not.toHaveStyle({ textAlign: 'right' })
     expect(screen.getByText('الماء سائل')).toHaveStyle({
       writingDirection: 'rtl',
       textAlign: 'right',

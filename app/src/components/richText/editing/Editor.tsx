@@ -16,7 +16,8 @@ import { EDITOR_CSS, scaledText } from './editorStyles'
 import { describedBy, extensionsFor, htmlOf } from './nodes'
 import { DescriptionPanel, LinkPanel, PicturePanel, TablePanel } from './panels'
 import { Toolbar, type Asking } from './Toolbar'
-import type { EditorProps, HeavyParts, MediaSource } from './types'
+import type { HeavyParts } from './parts'
+import type { EditorProps, MediaSource } from './types'
 
 /** `node` is the panel of whichever formula, picture or sound is selected. */
 type Panel = 'node' | 'picture' | 'link'

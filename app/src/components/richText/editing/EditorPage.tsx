@@ -2,7 +2,8 @@
 
 import { setLocale } from '@hybrid-school/core'
 import { Editor } from './Editor'
-import type { EditorProps, HeavyParts } from './types'
+import type { HeavyParts } from './parts'
+import type { EditorProps } from './types'
 
 // Expo's export renames a web view's scripts, and its `import()` would ask for their old names.
 const PARTS: HeavyParts = {

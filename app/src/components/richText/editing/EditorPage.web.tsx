@@ -1,5 +1,6 @@
 import { Editor } from './Editor'
-import type { EditorProps, HeavyParts } from './types'
+import type { HeavyParts } from './parts'
+import type { EditorProps } from './types'
 
 const PARTS: HeavyParts = { maths: () => import('./maths'), pasting: () => import('./pasting') }
 

@@ -4,7 +4,8 @@ import { Slice, type Node } from '@tiptap/pm/model'
 import { NodeSelection } from '@tiptap/pm/state'
 import type { Pasted } from './clipboard'
 import { htmlOf } from './nodes'
-import type { EditorProps, HeavyParts } from './types'
+import type { HeavyParts } from './parts'
+import type { EditorProps } from './types'
 
 export const KEEP_SPACES = { preserveWhitespace: true }
 

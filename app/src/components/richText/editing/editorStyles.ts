@@ -9,18 +9,18 @@ export const scaledText = (scale: number) => ({
 
 /** With the toolbar, it fits above the keyboard of a small phone. Longer text scrolls inside. */
 const TEXT_HEIGHT = 228
-const LINE = `1px solid ${colors.divider}`
+const LINE_CSS = `1px solid ${colors.divider}`
 
 // A phone's web view does not have the app's fonts, and uses the system's.
-const FRAME = `
+const FRAME_CSS = `
 .rich-text { width: 100%; min-width: 0; align-self: flex-start; color: ${colors.text};
   font: ${fontSize}px/${lineHeight}px ${fonts.body}, system-ui, sans-serif }
 .rich-text :focus-visible { outline: 2px solid ${colors.accent}; outline-offset: -2px }
 .rich-text button { min-width: ${sizes.touch}px; min-height: ${sizes.touch}px; border: 0; padding: 0;
   border-radius: ${radius.md}px; background: none; color: inherit; font: inherit; cursor: pointer }
 .rich-text button:active { background: ${colors.track} }
-.rich-text [role=toolbar] { display: flex; overflow-x: auto; padding: 2px ${space.xs}px; border-bottom: ${LINE} }
-.rich-text.compact [role=toolbar] { border-top: ${LINE}; border-bottom: 0 }
+.rich-text [role=toolbar] { display: flex; overflow-x: auto; padding: 2px ${space.xs}px; border-bottom: ${LINE_CSS} }
+.rich-text.compact [role=toolbar] { border-top: ${LINE_CSS}; border-bottom: 0 }
 .rich-text [role=toolbar] button { flex: none; display: grid; place-items: center }
 @media (pointer: coarse) {
   .rich-text [role=toolbar] { padding-right: ${space.xxl}px;
@@ -38,7 +38,7 @@ const FRAME = `
 .rich-text .tool-bulletList { font-size: 26px }
 `
 
-const TEXT = `
+const TEXT_CSS = `
 .rich-text .tiptap { box-sizing: border-box; height: ${TEXT_HEIGHT}px; overflow: auto;
   padding: 14px ${space.lg}px; border-radius: ${radius.control}px }
 @media (min-height: 700px) and (pointer: fine) {
@@ -69,9 +69,9 @@ const TEXT = `
 .rich-text .ProseMirror-selectednode { background: ${colors.accentTint}; outline: 1px solid ${colors.accent} }
 `
 
-const PANELS = `
+const PANELS_CSS = `
 .rich-text .panel { display: flex; flex-direction: column; gap: ${space.sm}px; padding: ${space.sm}px;
-  border-top: ${LINE}; background: ${colors.canvas}; font-size: 14px }
+  border-top: ${LINE_CSS}; background: ${colors.canvas}; font-size: 14px }
 .rich-text .row { display: flex; flex-flow: row wrap; align-items: center; gap: ${space.sm}px }
 .rich-text :is(.row, .keys) > button { background: ${colors.surface}; border: 1px solid ${colors.border} }
 .rich-text .row > button { padding: 0 ${space.md}px }
@@ -97,4 +97,4 @@ const PANELS = `
 .rich-text button[aria-pressed=true] { background: ${colors.navy}; color: ${colors.onNavy} }
 `
 
-export const EDITOR_CSS = FRAME + TEXT + PANELS
+export const EDITOR_CSS = FRAME_CSS + TEXT_CSS + PANELS_CSS

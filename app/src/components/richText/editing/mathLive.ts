@@ -6,18 +6,18 @@ const ITALIC = { style: 'italic' }
 
 // The fonts that school formulae use, as our own assets. Any other letter takes the system's serif.
 const FONTS: [family: string, address: string, face?: FontFaceDescriptors][] = [
-  ['Main', require('mathlive/fonts/KaTeX_Main-Regular.woff2')],
-  ['Main', require('mathlive/fonts/KaTeX_Main-Bold.woff2'), BOLD],
-  ['Math', require('mathlive/fonts/KaTeX_Math-Italic.woff2'), ITALIC],
-  ['AMS', require('mathlive/fonts/KaTeX_AMS-Regular.woff2')],
-  ['Caligraphic', require('mathlive/fonts/KaTeX_Caligraphic-Regular.woff2')],
-  ['Size1', require('mathlive/fonts/KaTeX_Size1-Regular.woff2')],
-  ['Size2', require('mathlive/fonts/KaTeX_Size2-Regular.woff2')],
-  ['Size3', require('mathlive/fonts/KaTeX_Size3-Regular.woff2')],
-  ['Size4', require('mathlive/fonts/KaTeX_Size4-Regular.woff2')],
+  ['KaTeX_Main', require('mathlive/fonts/KaTeX_Main-Regular.woff2')],
+  ['KaTeX_Main', require('mathlive/fonts/KaTeX_Main-Bold.woff2'), BOLD],
+  ['KaTeX_Math', require('mathlive/fonts/KaTeX_Math-Italic.woff2'), ITALIC],
+  ['KaTeX_AMS', require('mathlive/fonts/KaTeX_AMS-Regular.woff2')],
+  ['KaTeX_Caligraphic', require('mathlive/fonts/KaTeX_Caligraphic-Regular.woff2')],
+  ['KaTeX_Size1', require('mathlive/fonts/KaTeX_Size1-Regular.woff2')],
+  ['KaTeX_Size2', require('mathlive/fonts/KaTeX_Size2-Regular.woff2')],
+  ['KaTeX_Size3', require('mathlive/fonts/KaTeX_Size3-Regular.woff2')],
+  ['KaTeX_Size4', require('mathlive/fonts/KaTeX_Size4-Regular.woff2')],
 ]
 for (const [family, address, face] of FONTS) {
-  document.fonts.add(new FontFace(`KaTeX_${family}`, `url("${address}")`, face))
+  document.fonts.add(new FontFace(family, `url("${address}")`, face))
 }
 MathfieldElement.fontsDirectory = null
 MathfieldElement.soundsDirectory = null

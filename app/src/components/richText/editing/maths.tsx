@@ -31,7 +31,7 @@ export function FormulaPanel({ formula: { latex, display }, onChange, onDone }: 
   const isChemistry = way === 'chemistry'
 
   function finishOnKey(event: KeyboardEvent) {
-    const inField = (event.target as Element).matches('textarea, math-field')
+    const inField = (event.target as Element).matches('textarea,math-field')
     if (event.key !== 'Escape' && !(event.key === 'Enter' && inField && !event.shiftKey)) return
     event.preventDefault()
     event.stopPropagation()
@@ -62,7 +62,7 @@ export function FormulaPanel({ formula: { latex, display }, onChange, onDone }: 
             spellCheck={false}
             aria-label={t(WAYS[way])}
             aria-invalid={!!problem}
-            placeholder={isChemistry ? '2H2 + O2 -> 2H2O' : '\\frac{1}{2}'}
+            placeholder={isChemistry ? t('Such as 2H2 + O2 -> 2H2O') : '\\frac{1}{2}'}
             value={isChemistry ? (chemistryIn(latex) ?? latex) : latex}
             onChange={({ target: { value } }) =>
               onChange({ latex: isChemistry && value ? `\\ce{${value}}` : value })

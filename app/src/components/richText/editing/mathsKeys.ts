@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings -- signs and LaTeX, which no language changes */
 import { phrase, type Phrase } from '@hybrid-school/core'
 
 export interface Key {

@@ -7,7 +7,8 @@ import type { Node } from '@tiptap/pm/model'
 import { Plugin } from '@tiptap/pm/state'
 import { Decoration, DecorationSet } from '@tiptap/pm/view'
 import { StarterKit } from '@tiptap/starter-kit'
-import type { EditorProps, HeavyParts } from './types'
+import type { HeavyParts } from './parts'
+import type { EditorProps } from './types'
 
 const ATOM = { group: 'inline', inline: true, atom: true }
 
@@ -33,7 +34,7 @@ const formula = (parts: HeavyParts) =>
       () =>
       ({ node: { attrs } }) => {
         const dom = document.createElement('span')
-        dom.className = attrs.display ? 'formula display' : 'formula'
+        dom.classList.add('formula', attrs.display ? 'display' : 'inline')
         // Its LaTeX stands in until the formula is drawn, or if that part of the editor cannot load.
         dom.textContent = attrs.latex
         parts.maths().then(
@@ -149,8 +150,8 @@ export const extensionsFor = (
     },
     trailingNode: false,
   }),
-  Superscript.extend({ excludes: 'superscript subscript' }),
-  Subscript.extend({ excludes: 'superscript subscript' }),
+  Superscript.extend({ excludes: 'subscript' }),
+  Subscript.extend({ excludes: 'superscript' }),
   ...[PlainTable, TableRow, TableHeader, TableCell],
   formula(parts),
   ownDirection(),

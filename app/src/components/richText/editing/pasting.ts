@@ -3,6 +3,7 @@ import {
   convertForeignHtml,
   convertPlainText,
   describeLosses,
+  mediaHtml,
   picturesInRtf,
   pictureSourcesIn,
 } from '@hybrid-school/core/foreign'
@@ -37,7 +38,7 @@ async function convertFiles(files: File[], { addMedia }: Destination) {
     } else if (problem) notices.push(t(problem))
     else {
       const src = await addMedia({ name, dataUrl: await dataUrlOf(file) })
-      if (src) html += isSound ? `<audio src="${src}"></audio>` : `<img src="${src}" alt="">`
+      if (src) html += mediaHtml(isSound ? 'audio' : 'img', src)
     }
   }
   return { html, notices }

@@ -50,9 +50,3 @@ export interface EditorProps {
   locateMedia?: (src: string) => Promise<string>
   dom?: DOMProps
 }
-
-/** The parts that most writing never needs. */
-export interface HeavyParts {
-  maths(): Promise<typeof import('./maths')>
-  pasting(): Promise<typeof import('./pasting')>
-}
