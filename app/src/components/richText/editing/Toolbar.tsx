@@ -24,7 +24,7 @@ const Sign = ({ d }: { d: string }) => (
 const TOOLS = {
   formula: {
     label: phrase('Formula'),
-    sign: <Sign d='M2 13l2.5-1.5L8 19l4-14h10M14 11l6 7M20 11l-6 7' />,
+    sign: <Sign d="M2 13l2.5-1.5L8 19l4-14h10M14 11l6 7M20 11l-6 7" />,
   },
   superscript: { label: phrase('Power'), sign: 'x²', apply: (chain) => chain.toggleSuperscript() },
   subscript: {
@@ -32,10 +32,13 @@ const TOOLS = {
     sign: 'x₂',
     apply: (chain) => chain.toggleSubscript(),
   },
-  picture: { label: phrase('Picture'), sign: <Sign d='M3 4h18v16H3zM3 17l6-6 5 5 3-3 4 4M16 8h.1' /> },
+  picture: {
+    label: phrase('Picture'),
+    sign: <Sign d="M3 4h18v16H3zM3 17l6-6 5 5 3-3 4 4M16 8h.1" />,
+  },
   table: {
     label: phrase('Table'),
-    sign: <Sign d='M3 4h18v16H3zM3 9.5h18M3 15h18M10 4v16' />,
+    sign: <Sign d="M3 4h18v16H3zM3 9.5h18M3 15h18M10 4v16" />,
     apply: (chain) =>
       chain.command(
         ({ editor, commands }) => !editor.isActive('table') && commands.insertTable({ cols: 2 }),
@@ -57,11 +60,11 @@ const TOOLS = {
   },
   link: {
     label: phrase('Link'),
-    sign: <Sign d='M10 7H7a5 5 0 000 10h3M14 7h3a5 5 0 010 10h-3M8 12h8' />,
+    sign: <Sign d="M10 7H7a5 5 0 000 10h3M14 7h3a5 5 0 010 10h-3M8 12h8" />,
   },
   code: {
     label: phrase(/* translators: of a program */ 'Program code'),
-    sign: <Sign d='M8 7l-5 5 5 5M16 7l5 5-5 5' />,
+    sign: <Sign d="M8 7l-5 5 5 5M16 7l5 5-5 5" />,
     // A few words are marked in their line; an empty line becomes a block.
     apply: (chain) =>
       chain.command(({ state: { selection }, commands }) => {
@@ -70,7 +73,7 @@ const TOOLS = {
         return whole ? commands.toggleCodeBlock() : commands.toggleCode()
       }),
   },
-  sound: { label: phrase('Sound clip'), sign: <Sign d='M4 9v6h4l5 4V5L8 9zM17 8a6 6 0 010 8' /> },
+  sound: { label: phrase('Sound clip'), sign: <Sign d="M4 9v6h4l5 4V5L8 9zM17 8a6 6 0 010 8" /> },
 } satisfies Record<string, Tool>
 
 type ToolName = keyof typeof TOOLS
