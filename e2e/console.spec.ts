@@ -148,7 +148,7 @@ test('a long roster is previewed, imported, searched, paged and exported', async
     expect(await drawn.last().innerText()).toMatch(/Pupil 0[2-9]\d\d/)
   }).toPass({ intervals: [100] })
   expect(await drawn.count()).toBeLessThan(150)
-  await page.getByRole('searchbox', { name: 'Search by name or e-mail' }).fill('zoe muller')
+  await page.getByRole('searchbox', { name: 'Search by name, e-mail or number' }).fill('zoe muller')
   await expect(row(page, 'Zoë Müller')).toBeVisible()
   await expect(drawn).toHaveCount(0)
 

@@ -16,6 +16,7 @@ import { AwakeWhileDownloading } from './offline/AwakeWhileDownloading'
 import { deviceEngine } from './offline/engine/deviceEngine'
 import { browser } from './platform/browser'
 import { Entrance } from './screens/auth/Entrance'
+import { LinkedCard, useLinkedCard } from './screens/auth/LinkedCard'
 import { RequiredPin } from './screens/auth/NewPin'
 import { SignInNotice } from './screens/auth/SignInAgain'
 import { followOtherTabs, loadDevice, lockAccount, useDevice } from './stores/accounts'
@@ -80,6 +81,7 @@ function useStartUp() {
 function OpenAccountOrEntrance() {
   const { accounts, activeKey, serverUrl: chosenServer } = useDevice()
   const [signedOutQueries] = useState(createQueryClient)
+  const [cardCode, forgetCard] = useLinkedCard()
   const account = accounts.find(({ key }) => key === activeKey)
 
   const serverUrl = account?.serverUrl ?? chosenServer
@@ -89,10 +91,10 @@ function OpenAccountOrEntrance() {
 
   useEffect(() => withdrawOthersNotices(activeKey), [activeKey])
 
-  if (!account) {
+  if (!account || cardCode) {
     return (
       <QueryClientProvider client={signedOutQueries}>
-        <Entrance />
+        {cardCode ? <LinkedCard code={cardCode} onDone={forgetCard} /> : <Entrance />}
       </QueryClientProvider>
     )
   }

@@ -40,7 +40,7 @@ export class ApiUser {
   ) {
     const { user, token, membership } = signedIn
     this.id = user.id
-    this.email = user.email
+    this.email = user.email!
     this.displayName = user.displayName
     this.token = token
     this.membership = membership

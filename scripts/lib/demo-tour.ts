@@ -82,6 +82,7 @@ export function staffStops(ids: DemoIds) {
   return {
     dashboard: asTeacher('dashboard', 'My classes'),
     groupWork: asTeacher('group-work', 'Move the due date', /Money and measures/),
+    signInCards: asTeacher('cards', 'Print cards'),
     allTests: asTeacher('all/test', 'Money and measures'),
     newClass: asTeacher('edit/class', 'Save draft'),
     classEditor: asTeacher(classEditor, 'Remove', /block 1/i),

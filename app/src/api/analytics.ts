@@ -121,7 +121,8 @@ export interface CoverageChoice {
   id: string
   name: string
   /** What tells namesakes apart. */
-  email?: string
+  email?: string | null
+  username?: string | null
   schoolId?: string | null
   archivedAt?: string | null
 }
@@ -143,13 +144,16 @@ export const coverageChoicesQuery = (api: ApiClient, scope: keyof typeof CHOICE_
         CHOICE_PATHS[scope],
         { q },
       )
-      const items = page.items.map(({ id, name, displayName, email, schoolId, archivedAt }) => ({
-        id,
-        name: displayName ?? name,
-        email,
-        schoolId,
-        archivedAt,
-      }))
+      const items = page.items.map(
+        ({ id, name, displayName, email, username, schoolId, archivedAt }) => ({
+          id,
+          name: displayName ?? name,
+          email,
+          username,
+          schoolId,
+          archivedAt,
+        }),
+      )
       return { ...page, items }
     },
   })

@@ -9,6 +9,9 @@ export const requestCode = (api: ApiClient, email: string) =>
 export const verifyCode = (api: ApiClient, email: string, code: string) =>
   api.post<SignedIn>('/auth/verify', { email, code })
 
+export const verifyCard = (api: ApiClient, code: string) =>
+  api.post<SignedIn>('/auth/card', { code })
+
 export const fetchIdentity = (api: ApiClient) => api.get<Identity>('/auth/me')
 
 export const revokeToken = (api: ApiClient) => api.post<unknown>('/auth/sign-out')

@@ -1,8 +1,11 @@
 import type {
+  CardHolder,
+  CardHolderQuery,
   Duties,
   Enrolment,
   Group,
   GroupQuery,
+  IssuedCards,
   IssuedCode,
   IssuedCodeRecord,
   Page,
@@ -125,6 +128,24 @@ export const latestCodesQuery = (api: ApiClient, userId: string) =>
     queryKey: ['roster', 'codes', userId],
     queryFn: () => api.get<Page<IssuedCodeRecord>>(`/users/${userId}/sign-in-codes`, { limit: 5 }),
   })
+
+export const cardHoldersQuery = (
+  api: ApiClient,
+  whose: Pick<CardHolderQuery, 'groupId' | 'studentId'>,
+) =>
+  queryOptions({
+    ...UNSAVED,
+    queryKey: ['roster', 'cards', whose],
+    queryFn: () => readAllPages<CardHolder>(api, '/sign-in-cards', whose),
+    staleTime: 0,
+  })
+
+export async function issueCards(api: ApiClient, studentIds: string[]) {
+  const config = { timeout: TRANSFER_TIMEOUT_MS }
+  const { items, pdf } = await api.post<IssuedCards>('/sign-in-cards', { studentIds }, config)
+  const bytes = Uint8Array.from(atob(pdf), (byte) => byte.charCodeAt(0))
+  return { items, file: { bytes, filename: 'sign-in-cards.pdf', contentType: 'application/pdf' } }
+}
 
 export const importRoster = (api: ApiClient, bytes: Uint8Array, params: RosterImportQuery) =>
   api.post<RosterImport>('/roster/import', bytes, {

@@ -37,7 +37,7 @@ export function TeacherChoice({ exceptId, value, onChange }: TeacherChoiceProps)
                       key={id}
                       kind="radio"
                       label={displayName}
-                      detail={email}
+                      detail={email ?? undefined}
                       checked={id === value}
                       onChange={() => onChange(id)}
                     />

@@ -28,6 +28,7 @@ const KINDS: Record<string, Phrase> = {
   ScheduleLive: phrase('Schedule live class'),
   SealedTest: phrase('Sealed test'),
   SignInAgain: phrase('Sign in'),
+  SignInCards: phrase('Sign-in cards'),
   Terms: phrase('Terms'),
   TestEditor: phrase('Test editor'),
   TestResults: phrase('Test results'),

@@ -1,4 +1,5 @@
 import { analyticsRoutes } from '../screens/analytics/routes'
+import { cardsRoutes } from '../screens/cards/routes'
 import { consoleRoutes } from '../screens/console/routes'
 import { dashboardRoutes } from '../screens/dashboard/routes'
 import { downloadsRoutes } from '../screens/downloads/routes'
@@ -19,6 +20,7 @@ import type { DomainRoutes } from './types'
 
 export const domains: DomainRoutes[] = [
   analyticsRoutes,
+  cardsRoutes,
   consoleRoutes,
   dashboardRoutes,
   downloadsRoutes,

@@ -6,4 +6,6 @@ export const browser: Browser = {
   takeUpdate: async () => undefined,
   onOnline: () => () => undefined,
   resetAddress: () => undefined,
+  takeCardCode: () => undefined,
+  onCardLink: () => () => undefined,
 }

@@ -32,7 +32,12 @@ export const Membership = z.object({ networkId: Id, schoolId: Id.nullable(), rol
 export type Membership = z.infer<typeof Membership>
 
 export const Identity = z.object({
-  user: z.object({ id: Id, email: z.string(), displayName: z.string() }),
+  user: z.object({
+    id: Id,
+    email: z.string().nullable(),
+    username: z.string().optional(),
+    displayName: z.string(),
+  }),
   membership: Membership.nullable(),
   networkName: z.string().nullable(),
   schoolName: z.string().nullable(),

@@ -13,7 +13,10 @@ export type School = z.infer<typeof School>
 export const User = z.object({
   id: Id,
   authId: z.string(),
-  email: z.string(),
+  /** Null for a student who signs in with a card alone. */
+  email: z.string().nullable(),
+  /** A student's admission number, unique in their school. */
+  username: z.string().nullable(),
   displayName: z.string(),
   role: Role,
   networkId: Id,
@@ -41,6 +44,7 @@ const MAX_GROUP_MEMBERS = 10_000
 
 /** The name of a network, school, group or person. */
 export const RosterName = requiredText(200)
+export const Username = requiredText(100)
 export const GroupGradeLevel = optionalText(60)
 const MemberIds = z.array(Id).max(MAX_GROUP_MEMBERS)
 
@@ -48,7 +52,8 @@ export const NewSchool = z.object({ name: RosterName })
 export type NewSchool = z.infer<typeof NewSchool>
 
 export const NewUser = z.object({
-  email: Email,
+  email: Email.nullish(),
+  username: Username.nullish(),
   displayName: RosterName,
   role: Role,
   /** Only an administrator can do without one. */
@@ -97,6 +102,8 @@ export type UserQuery = z.infer<typeof UserQuery>
 
 export const MAX_ROSTER_BYTES = 20 * 1024 * 1024
 
+const Switch = z.stringbool({ falsy: ['false', '0', 'no', ''] }).default(false)
+
 export const RosterImportQuery = z.object({
   schoolId: z.union([Id, z.literal('').transform(() => undefined)]).optional(),
   role: z
@@ -104,7 +111,9 @@ export const RosterImportQuery = z.object({
       error: () => t('Use student, teacher or admin.'),
     })
     .optional(),
-  dryRun: z.stringbool({ falsy: ['false', '0', 'no', ''] }).default(false),
+  dryRun: Switch,
+  /** Takes the report's `unlisted` out of their groups. */
+  matchGroups: Switch,
 })
 export type RosterImportQuery = z.infer<typeof RosterImportQuery>
 
@@ -120,7 +129,8 @@ export type RosterProblem = z.infer<typeof RosterProblem>
 
 /** Someone whom an import gives another standing, role or school. Only what changes is given. */
 export const AccessChange = z.object({
-  email: z.string(),
+  email: User.shape.email,
+  username: User.shape.username,
   displayName: z.string(),
   active: z.boolean().optional(),
   role: Role.optional(),
@@ -142,7 +152,15 @@ export const RosterImport = z.object({
   /** The addresses that the file makes administrators, for the preview to point out. */
   newAdmins: z.array(z.string()),
   accessChanges: z.array(AccessChange),
+  /** The members of the file's groups whom it does not list there. */
+  unlisted: z.array(
+    z.object({ group: z.string(), school: z.string(), names: z.array(z.string()) }),
+  ),
+  /** Groups that keep such members in any case, since a row that names them was left out. */
+  unmatchedGroups: z.array(z.string()),
   ignoredColumns: z.array(z.string()),
+  /** A workbook's other sheets that hold anything. */
+  ignoredSheets: z.array(z.string()),
   /** A few of the names that the file adds or changes, as they are stored: those beyond ASCII first. */
   sampleNames: z.array(z.string()),
 })

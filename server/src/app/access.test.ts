@@ -6,7 +6,7 @@ import { startTestServer } from '../testing/testServer'
 // Who may call what is written out here, not read from the routes, so that a slip in either shows.
 // A new route that is in none of these lists is held to be for staff only.
 const PUBLIC =
-  /^(POST \/restores\/receipts|GET \/(health|restores|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify))$/
+  /^(POST \/restores\/receipts|GET \/(health|restores|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify|card))$/
 const ADMINS_ONLY =
   /\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*copies)|network|terms)/
 const STUDENTS_ONLY =

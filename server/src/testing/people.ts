@@ -22,8 +22,9 @@ export async function addNetwork(app: FastifyInstance, name: string) {
   const school = await addSchool('Hillside School')
 
   async function signIn(user: User, schoolId: string) {
-    const token = await issueToken(services, user.email)
-    return { ...user, schoolId, token, ...apiCaller(app, token) }
+    const email = user.email!
+    const token = await issueToken(services, email)
+    return { ...user, email, schoolId, token, ...apiCaller(app, token) }
   }
 
   const addUser = async (role: Role, displayName: string, schoolId: string = school.id) =>

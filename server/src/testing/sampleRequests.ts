@@ -107,6 +107,8 @@ export async function sampleRequests<Person extends Member>(
   const bodies = (): Record<string, object | string> => ({
     'POST /auth/request-code': { email: newAddress() },
     'POST /auth/verify': { email: newAddress(), code: '123456' },
+    'POST /auth/card': { code: '7K3M-9QXA-2HTD-0000' },
+    'POST /sign-in-cards': { studentIds: [student.id] },
     'PATCH /network': { timeZone: 'UTC', language: 'en' },
     'POST /network/defaults': { timeZone: 'UTC', language: 'en' },
     'POST /terms': newTerm(),

@@ -18,6 +18,7 @@ import { Button, OfflineBanner, TextField, toast } from '../../components/ui'
 import { closeAccount } from '../../offline/engine/leaving'
 import { addAccount, useDevice } from '../../stores/accounts'
 import { AuthFrame } from './AuthFrame'
+import { CardStep } from './CardStep'
 import { DemoAccounts } from './DemoAccounts'
 import { DigitBoxes } from './DigitBoxes'
 import { SubmitButton } from './SubmitButton'
@@ -38,18 +39,22 @@ const CODE_WORDS: Record<CodeDelivery, { promise: Phrase; whereToLook: Phrase }>
   },
 }
 
+type Step = 'email' | 'asked' | 'given' | 'card' | 'unlinked' | 'closedCard'
+
 interface SignInProps {
   serverUrl: string
-  /** For an account that is already on this device. The school may have corrected it since. */
-  knownEmail?: string
+  /** For an account that is already on this device. The school may have corrected it since; null if they have none. */
+  knownEmail?: string | null
+  /** A card's code, from the link that opened the app. */
+  linkedCode?: string
   onDone?: () => void
-  /** Ways out, under the e-mail form. */
+  /** Ways out, under the first form. */
   children?: ReactNode
 }
 
-export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps) {
+export function SignIn({ serverUrl, knownEmail, linkedCode, onDone, children }: SignInProps) {
   const api = useMemo(() => createApiClient(serverUrl), [serverUrl])
-  const [step, setStep] = useState<'email' | 'asked' | 'given' | 'unlinked'>('email')
+  const [step, setStep] = useState<Step>(linkedCode || knownEmail === null ? 'card' : 'email')
   const [email, setEmail] = useState(knownEmail ?? '')
   const health = useQuery({
     queryKey: ['health', serverUrl],
@@ -61,25 +66,45 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
 
   async function finish({ token, membership, ...identity }: SignedIn) {
     if (!membership) {
-      setStep('unlinked')
+      const { id, email } = identity.user
+      setStep(email ? 'unlinked' : 'closedCard')
       // A token that merely expired has not told the device that its account was closed since.
       const closed = useDevice
         .getState()
-        .accounts.find((on) => on.serverUrl === serverUrl && on.user.email === identity.user.email)
+        .accounts.find(
+          (on) =>
+            on.serverUrl === serverUrl && (email ? on.user.email === email : on.user.id === id),
+        )
       return closed && closeAccount(closed.key)
     }
     await addAccount({ ...identity, membership, serverUrl, sampleData }, token)
     onDone?.()
   }
 
-  if (step === 'unlinked') {
+  if (step === 'unlinked' || step === 'closedCard') {
     return (
       <AuthFrame
         title={t('Your account is not linked to a school yet.')}
-        detail={t('Ask your school to add {email}, then sign in again.', { email })}
+        detail={
+          step === 'unlinked'
+            ? t('Ask your school to add {email}, then sign in again.', { email })
+            : t('Your school has closed this account.')
+        }
       >
         <Button variant="accent" label={t('Back to sign-in')} onPress={() => setStep('email')} />
       </AuthFrame>
+    )
+  }
+  if (step === 'card') {
+    return (
+      <CardStep api={api} linkedCode={linkedCode} onSignedIn={finish}>
+        <Button
+          variant="linkOnNavy"
+          label={t('Use an e-mail address')}
+          onPress={() => setStep('email')}
+        />
+        {children}
+      </CardStep>
     )
   }
   if (step !== 'email') {
@@ -97,7 +122,9 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
   return (
     <AuthFrame title={t('Sign in')} detail={sampleData ? undefined : t(CODE_WORDS[codes].promise)}>
       <OfflineBanner message={t('You are offline. Signing in needs a connection.')} />
-      {sampleData && <DemoAccounts api={api} onlyEmail={knownEmail} onSignedIn={finish} />}
+      {sampleData && (
+        <DemoAccounts api={api} onlyEmail={knownEmail ?? undefined} onSignedIn={finish} />
+      )}
       <EmailForm
         api={api}
         email={email}
@@ -106,6 +133,12 @@ export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps)
           setEmail(address)
           setStep(asked ? 'asked' : 'given')
         }}
+      />
+      <Button
+        variant="secondary"
+        icon="qr-code-outline"
+        label={t('I have a card')}
+        onPress={() => setStep('card')}
       />
       {children}
     </AuthFrame>

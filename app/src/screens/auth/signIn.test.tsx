@@ -126,3 +126,33 @@ test('signing out ends the token on the server and on the phone', async () => {
   expect(keychain.size).toBe(0)
   expect(screen.queryByRole('tab')).toBeNull()
 })
+
+test('a student with no address types their card, and after it is replaced comes back to the same account', async () => {
+  const server = await atSignIn()
+  const { admin, school } = server.network
+  const fields = { username: '42', displayName: 'Zoë', role: 'student', schoolId: school.id }
+  const studentIds = [(await admin.post('/users', fields)).id]
+  const newCard = async () => (await admin.post('/sign-in-cards', { studentIds })).items[0].code
+  async function type(code) {
+    fireEvent.changeText(await screen.findByLabelText('Card code'), code)
+    await press('Sign in')
+  }
+
+  const lost = await newCard()
+  await press('I have a card')
+  await type(lost.slice(1))
+  await screen.findByText('The code has 16 letters and digits.')
+  await type(lost.toLowerCase())
+  await screen.findByRole('tab', { name: 'Profile' })
+  const key = useDevice.getState().activeKey
+
+  const fresh = await newCard()
+  await launchApp()
+  await screen.findByText('Sign in again to send your work. You can keep studying.')
+  await press('Sign in')
+  await type(lost)
+  await screen.findByText(/the card was replaced/)
+  await type(fresh)
+  await screen.findByRole('tab', { name: 'Profile' })
+  expect(useDevice.getState().accounts).toMatchObject([{ key, needsSignIn: false }])
+})

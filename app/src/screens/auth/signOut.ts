@@ -7,7 +7,7 @@ import type { Account } from '../../stores/accounts'
 export async function confirmSignOut(account: Account) {
   const { key, membership } = account
   const sentences = [
-    t('You will need a connection and a new code to sign in again.'),
+    t('You will need a connection, and a new code or your card, to sign in again.'),
     membership.role === 'student' && t('Your downloads are removed.'),
     (await countUnsent(key)) > 0 &&
       t(
@@ -32,7 +32,9 @@ export async function confirmRemoval(account: Account) {
         '{name} has work that has not been sent. It stays on this device, but is not sent until they sign in here again.',
         { name },
       ),
-    t('Their downloads are removed, and they will need a connection and a new code to sign in.'),
+    t(
+      'Their downloads are removed, and they will need a connection, and a new code or their card, to sign in.',
+    ),
   ]
   const confirmed = await confirm({
     title: t('Remove {name} from this device?', { name }),

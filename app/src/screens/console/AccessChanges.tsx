@@ -1,4 +1,4 @@
-import { t, type AccessChange } from '@hybrid-school/core'
+import { handleOf, t, type AccessChange } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Button, Card, Stack, Text } from '../../components/ui'
 
@@ -18,16 +18,18 @@ const headingsOf = ({ active, role, school }: AccessChange) =>
     school && t('Moved to {school}', { school }),
   ].filter((heading) => typeof heading === 'string')
 
-const describe = ({ displayName, email, leaves }: AccessChange) =>
-  leaves.length > 0
+function describe(change: AccessChange) {
+  const [name, handle] = [change.displayName, handleOf(change) ?? '']
+  return change.leaves.length > 0
     ? t('{name} ({email}), leaves {groups}', {
-        name: displayName,
-        email,
-        groups: leaves.join(', '),
+        name,
+        email: handle,
+        groups: change.leaves.join(', '),
       })
-    : `${displayName} (${email})`
+    : `${name} (${handle})`
+}
 
-function People({ heading, people }: { heading: string; people: AccessChange[] }) {
+export function People({ heading, people }: { heading: string; people: string[] }) {
   const [named, setNamed] = useState(NAMED_AT_FIRST)
   const more = Math.min(people.length - named, NAMED_PER_PRESS)
   return (
@@ -38,7 +40,7 @@ function People({ heading, people }: { heading: string; people: AccessChange[] }
           count: people.length,
         })}
       </Text>
-      <Text>{people.slice(0, named).map(describe).join('\n')}</Text>
+      <Text>{people.slice(0, named).join('\n')}</Text>
       {more > 0 && (
         <Button
           variant="link"
@@ -62,7 +64,7 @@ export function AccessChanges({ changes }: { changes: AccessChange[] }) {
   return (
     <Card>
       {[...byHeading].map(([heading, people]) => (
-        <People key={heading} heading={heading} people={people} />
+        <People key={heading} heading={heading} people={people.map(describe)} />
       ))}
     </Card>
   )

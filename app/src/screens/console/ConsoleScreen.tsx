@@ -63,7 +63,7 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
       eyebrow={t('Start here')}
       title={t('Bring in your schools and people')}
       detail={t(
-        'One spreadsheet, saved as CSV, creates your schools, groups, teachers and students. They then sign in with their e-mail address.',
+        'One spreadsheet creates your schools, groups, teachers and students. They then sign in with their e-mail address, or a printed card.',
       )}
     >
       <Button variant="accent" label={t('Import roster')} onPress={openImport} />

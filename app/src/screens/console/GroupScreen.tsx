@@ -82,6 +82,15 @@ function Members({ group, onDeleted }: { group: Group; onDeleted: () => void }) 
                 />
               </Inline>
             )}
+            {group.studentIds.length > 0 && (
+              <Button
+                compact
+                variant="secondary"
+                icon="qr-code-outline"
+                label={t('Sign-in cards')}
+                onPress={() => navigation.navigate('SignInCards', { groupId: group.id })}
+              />
+            )}
             <Refusal error={error} />
           </>
         }

@@ -22,6 +22,7 @@ import { useApi } from '../../stores/session'
 import { useRosterChange, useSchools } from './hooks'
 import { ImportSummary } from './ImportSummary'
 import { Refusal } from './parts'
+import { Unlisted } from './Unlisted'
 import { roleChoices } from './words'
 
 /** The bytes are read once, so that what is imported is what was previewed. */
@@ -30,6 +31,7 @@ interface Request {
   bytes: Uint8Array
   schoolId: string
   role: Role | ''
+  matchGroups: boolean
 }
 
 async function readRosterFile() {
@@ -49,13 +51,18 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
   const api = useApi()
   const schools = useSchools()
   const [request, setRequest] = useState<Request>()
-  const send = ({ bytes, schoolId, role }: Request, dryRun: boolean) =>
-    importRoster(api, bytes, { schoolId: schoolId || undefined, role: role || undefined, dryRun })
+  const send = ({ bytes, schoolId, role, matchGroups }: Request, dryRun: boolean) =>
+    importRoster(api, bytes, {
+      schoolId: schoolId || undefined,
+      role: role || undefined,
+      dryRun,
+      matchGroups,
+    })
   const preview = useMutation({ mutationFn: (next: Request) => send(next, true) })
   const importing = useRosterChange((next: Request) => send(next, false))
   const picking = useMutation({
     mutationFn: readRosterFile,
-    onSuccess: (file) => file && check({ ...file, schoolId: '', role: '' }),
+    onSuccess: (file) => file && check({ ...file, schoolId: '', role: '', matchGroups: false }),
   })
 
   function check(next: Request) {
@@ -103,7 +110,11 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
           eyebrow={done ? t('Imported') : t('Preview: nothing is saved yet')}
           title={request.name}
           detail={
-            done ? t('Those who are active can now sign in with their e-mail address.') : undefined
+            done
+              ? t(
+                  'People can now sign in with their e-mail address. For students with none, their teacher prints sign-in cards.',
+                )
+              : undefined
           }
         >
           <Button
@@ -116,7 +127,7 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
       ) : (
         <>
           <FocusCard
-            title={t('Choose your spreadsheet, saved as CSV')}
+            title={t('Choose your spreadsheet, as .xlsx or CSV')}
             detail={t(
               'You see what it would change before anything is saved. An import never deletes anyone.',
             )}
@@ -124,16 +135,18 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
           />
           <Card>
             <Text variant="strong">
-              {t('One row for each person, under these headings, in any order')}
+              {t(
+                'A row for each person, or for each of their groups, under these headings, in any order',
+              )}
             </Text>
             <Text>
               {t(
-                /* translators: keep the English headings, which the import looks for */ 'E-mail, Name, Role, School, Groups, Grade level',
+                /* translators: keep the English headings, which the import looks for */ 'E-mail or Admission number, Name, Role, School, Groups, Grade level',
               )}
             </Text>
             <Text variant="caption">
               {t(
-                'The role is student, teacher or admin. Write several groups as “6A; 6B”. Schools and groups that are missing are created, and other columns are ignored.',
+                'The role is student, teacher or admin. Only staff need an e-mail address. Write several groups as “6A; 6B”. Schools and groups that are missing are created, and other columns are ignored.',
               )}
             </Text>
           </Card>
@@ -170,7 +183,19 @@ export function ImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
         </Card>
       )}
       {preview.isPending && <Skeleton />}
-      {report && <ImportSummary report={report} done={done} />}
+      {request && report && (
+        <ImportSummary report={report} done={done}>
+          <Unlisted
+            report={report}
+            matching={request.matchGroups}
+            onChange={
+              done || importing.isPending
+                ? undefined
+                : (matchGroups) => check({ ...request, matchGroups })
+            }
+          />
+        </ImportSummary>
+      )}
     </>
   )
 

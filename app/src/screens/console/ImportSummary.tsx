@@ -1,10 +1,18 @@
 import { t, type RosterImport } from '@hybrid-school/core'
+import type { ReactNode } from 'react'
 import { Banner, Card, Figures, SectionTitle, Stack, Text } from '../../components/ui'
 import { AccessChanges } from './AccessChanges'
 import { nameSome } from './words'
 
+interface ImportSummaryProps {
+  report: RosterImport
+  done: boolean
+  /** Under the figures. */
+  children: ReactNode
+}
+
 /** What a file would do, or has done. The bad rows follow it. */
-export function ImportSummary({ report, done }: { report: RosterImport; done: boolean }) {
+export function ImportSummary({ report, done, children }: ImportSummaryProps) {
   const { created, updated, unchanged, problems, newAdmins, sampleNames } = report
   const badRows = new Set(problems.map(({ row }) => row)).size
   const lists = [
@@ -42,7 +50,16 @@ export function ImportSummary({ report, done }: { report: RosterImport; done: bo
           )}
         />
       )}
+      {report.ignoredSheets.length > 0 && (
+        <Banner
+          icon="alert-circle-outline"
+          message={t('Only one sheet is read. These are not: {names}', {
+            names: nameSome(report.ignoredSheets),
+          })}
+        />
+      )}
       <AccessChanges changes={report.accessChanges} />
+      {children}
       {lists.length > 0 && (
         <Card>
           {lists.map(({ label, names }) => (

@@ -15,7 +15,7 @@ import { useApi } from '../../stores/session'
 const SEARCH_LABELS = {
   schools: phrase('Search schools'),
   groups: phrase('Search groups'),
-  users: phrase('Search by name or e-mail'),
+  users: phrase('Search by name, e-mail or number'),
 }
 
 interface RosterListProps<Kind extends RosterKind> {

@@ -12,6 +12,7 @@ import {
   OfflineBanner,
   Page,
   QueryView,
+  Row,
   RowList,
   SectionTitle,
   Text,
@@ -41,13 +42,21 @@ export function UserScreen({ route, navigation }: ScreenProps<'RosterUser'>) {
                 <FocusCard
                   eyebrow={user.active ? t('Active') : t('Deactivated')}
                   title={joinFacts(roleName(user.role), nameOf(user.schoolId))}
-                  detail={user.email}
+                  detail={joinFacts(user.email, user.username)}
                   action={{ label: t('Edit person'), onPress: () => setEditing(true) }}
                 />
                 <Groups user={user} />
               </>
               <>
-                {user.active && <SignInCodes user={user} />}
+                {user.active && user.email && <SignInCodes user={user} />}
+                {user.active && user.role === 'student' && (
+                  <Row
+                    icon="qr-code-outline"
+                    title={t('Sign-in card')}
+                    detail={t('A printed code that needs no e-mail')}
+                    onPress={() => navigation.navigate('SignInCards', { studentId: user.id })}
+                  />
+                )}
                 <Access
                   key={String(user.active)}
                   user={user}

@@ -1,4 +1,4 @@
-import { joinFacts, t, type Group, type User } from '@hybrid-school/core'
+import { handleOf, joinFacts, t, type Group, type User } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import { Button, EmptyNote, Sheet } from '../../components/ui'
 import { roleName } from '../auth/roles'
@@ -42,7 +42,7 @@ export function EnrolPeopleSheet({ group, onClose }: Closable & { group: Group }
             group={group}
             user={user}
             label={user.displayName}
-            detail={joinFacts(roleName(user.role), user.email)}
+            detail={joinFacts(roleName(user.role), handleOf(user))}
           />
         )}
       />

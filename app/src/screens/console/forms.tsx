@@ -1,8 +1,11 @@
 import {
+  Email,
+  missingHandle,
   NewGroup,
   NewSchool,
   NewUser,
   t,
+  Username,
   type Group,
   type Role,
   type School,
@@ -26,10 +29,29 @@ const chooseSchool = () => t('Choose a school.')
 
 const GroupForm = NewGroup.extend({ schoolId: z.string().min(1, { error: chooseSchool }) })
 
-const UserForm = NewUser.extend({ schoolId: z.string().transform((id) => id || null) }).refine(
-  ({ role, schoolId }) => role === 'admin' || !!schoolId,
-  { path: ['schoolId'], error: chooseSchool, when: () => true },
-)
+const orBlank = <Value extends z.ZodType<string, string>>(value: Value) =>
+  z
+    .string()
+    .trim()
+    .transform((text) => text || null)
+    .pipe(value.nullable())
+
+const UserForm = NewUser.extend({
+  email: orBlank(Email),
+  username: orBlank(Username),
+  schoolId: z.string().transform((id) => id || null),
+})
+  .refine(({ role, schoolId }) => role === 'admin' || !!schoolId, {
+    path: ['schoolId'],
+    error: chooseSchool,
+    when: () => true,
+  })
+  .refine((user) => !missingHandle(user), {
+    path: ['email'],
+    error: ({ input }) => t(missingHandle(input as NewUser)!),
+    when: () => true,
+  })
+  .transform((user) => (user.role === 'student' ? user : { ...user, username: null }))
 
 type BoundTextProps = Omit<TextFieldProps, 'onChange'> & { onChange: (text: string) => void }
 
@@ -129,9 +151,11 @@ function warningFor(user: User | undefined, role: Role, email: string, schoolLef
       t('They leave their groups at {school}. Enrol them at the new school after saving.', {
         school: schoolLeft,
       }),
-    user &&
+    user?.email &&
       email.trim().toLowerCase() !== user.email &&
-      t('They will have to sign in again with the new address.'),
+      (email.trim()
+        ? t('They will have to sign in again with the new address.')
+        : t('They will need a sign-in card.')),
   ]
     .filter(Boolean)
     .join(' ')
@@ -153,6 +177,7 @@ export function UserSheet({
       initial={{
         displayName: user?.displayName ?? '',
         email: user?.email ?? '',
+        username: user?.username ?? '',
         role: user?.role ?? 'student',
         schoolId: (user ? user.schoolId : (schoolId ?? schools.onlyId)) ?? '',
       }}
@@ -173,6 +198,14 @@ export function UserSheet({
               autoCapitalize="none"
               {...bind('email')}
             />
+            {role.value === 'student' && (
+              <BoundText
+                label={t('Admission number')}
+                hint={t('With this, a student needs no e-mail address.')}
+                autoCapitalize="none"
+                {...bind('username')}
+              />
+            )}
             <Chips label={t('Role')} options={roleChoices()} {...role} />
             <PickerField label={t('School')} options={schools.choices(none)} {...school} />
             {!!warning && <Banner icon="alert-circle-outline" message={warning} />}

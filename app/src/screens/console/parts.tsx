@@ -1,4 +1,4 @@
-import { joinFacts, t, type Group, type User } from '@hybrid-school/core'
+import { handleOf, joinFacts, t, type Group, type User } from '@hybrid-school/core'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -22,7 +22,7 @@ export function UserRow({ user, schoolName, action }: RecordRowProps & { user: U
       icon={user.role === 'student' ? 'person-outline' : 'briefcase-outline'}
       tone={user.active ? 'accent' : 'neutral'}
       title={user.displayName}
-      detail={joinFacts(roleName(user.role), schoolName, user.email)}
+      detail={joinFacts(roleName(user.role), schoolName, handleOf(user))}
       trailing={!user.active && <Badge label={t('Deactivated')} />}
       action={action}
       onPress={() => navigation.dispatch(StackActions.push('RosterUser', { userId: user.id }))}

@@ -92,6 +92,12 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
             detail={t('Your colleagues’ too, and last year’s to give again')}
             onPress={() => navigation.navigate('GroupWork')}
           />
+          <Row
+            icon="qr-code-outline"
+            title={t('Sign-in cards')}
+            detail={t('Print a group’s, or replace a lost one')}
+            onPress={() => navigation.navigate('SignInCards')}
+          />
         </>
       </Columns>
     </Page>

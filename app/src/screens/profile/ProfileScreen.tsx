@@ -1,4 +1,4 @@
-import { t } from '@hybrid-school/core'
+import { handleOf, t } from '@hybrid-school/core'
 import Constants from 'expo-constants'
 import { useState } from 'react'
 import { Platform } from 'react-native'
@@ -43,7 +43,11 @@ export function ProfileScreen() {
 
   return (
     <Page eyebrow={t('Your account')} title={t('Profile')} narrow>
-      <FocusCard eyebrow={roleName(membership.role)} title={user.displayName} detail={user.email} />
+      <FocusCard
+        eyebrow={roleName(membership.role)}
+        title={user.displayName}
+        detail={handleOf(user)}
+      />
       <RowList>
         {!!account.schoolName && (
           <Row icon="school-outline" title={account.schoolName} detail={t('School')} />

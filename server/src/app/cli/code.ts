@@ -14,7 +14,7 @@ export async function printCode(address: string) {
   if (error) throw new SetupError(error.issues.map(({ message }) => message).join('\n'))
   const services = await openServices(loadSettings())
   try {
-    const { user, membership } = await identityOf(services, email)
+    const { user, membership } = await identityOf(services, { email })
     if (!membership) throw new SetupError(`No active user has the address ${email}.`)
     const scope = new NetworkScope(services, membership.networkId)
     services.print(codeLine(email, (await issueCode(scope, user.id, OPERATOR)).code))

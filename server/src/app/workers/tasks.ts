@@ -7,6 +7,7 @@ import { readOverview } from '../../features/analytics/overview'
 import { readUnassessed, readStudentTests } from '../../features/analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../../features/analytics/testAnalysis'
 import { readWeakestTopics } from '../../features/analytics/weakestTopics'
+import { makeCardSheet } from '../../features/auth/cards/tasks'
 import { drawFormulae } from '../../features/formulae/draw'
 import { cleanTexts } from '../../features/items/richText/html'
 import { makeCsv, makePdf } from '../../features/reports/make'
@@ -21,6 +22,7 @@ export const TASKS: Record<string, ReadTask> = {
   cleanTexts,
   drawFormulae,
   exportRoster,
+  makeCardSheet,
   makeCsv,
   makePdf,
   prepareImport,

@@ -106,7 +106,7 @@ export async function redeemCode({ database, now }: Services, email: string, cod
 
     if (usable.some(({ hash }) => hash === hashCode(email, code))) {
       await queries.deleteFrom('signInCodes').where('email', '=', email).execute()
-      return storeToken(queries, email, now())
+      return storeToken(queries, { email }, now())
     }
     if (usable.length > 0) {
       await queries

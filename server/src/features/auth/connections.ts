@@ -6,6 +6,7 @@ import type { Services } from '../../platform/services'
 import { coalesce } from '../../platform/socket/coalesce'
 import type { Connection } from '../../platform/socket/connection'
 import { ACCESS_CHANGED, SIGNED_OUT } from './accessEvents'
+import { tokenHolderId } from './tokens'
 
 const TOKENS_PER_QUERY = 500
 
@@ -84,7 +85,7 @@ export class Connections {
     const hashes = connections.map(({ tokenHash }) => tokenHash)
     const signIns = await database.queries
       .selectFrom('tokens')
-      .innerJoin('users', 'users.email', 'tokens.email')
+      .innerJoin('users', (join) => join.on('users.id', '=', tokenHolderId))
       .select(['hash', 'role'])
       .where('hash', 'in', hashes)
       .where('expiresAt', '>', now())

@@ -6,12 +6,12 @@ import { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { appShows } from '../../platform/http/appShows'
 import type { Services } from '../../platform/services'
-import { hashSecret, isOfClosedAccount } from './tokens'
+import { hashSecret, isOfClosedAccount, tokenHolderId, type Proof } from './tokens'
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that needs a token. */
-    bearer: { email: string; hash: string }
+    bearer: Proof & { hash: string }
   }
 }
 
@@ -24,10 +24,8 @@ function tokenOf(headers: IncomingHttpHeaders) {
 const bearerWithHash = preparedAcrossNetworks((queries, hash: string, now: number) =>
   queries
     .selectFrom('tokens')
-    .leftJoin('users', (join) =>
-      join.onRef('users.email', '=', 'tokens.email').on('active', '=', 1),
-    )
-    .select(['hash', 'tokens.email', 'users.id', 'networkId', 'schoolId', 'role'])
+    .leftJoin('users', (join) => join.on('users.id', '=', tokenHolderId).on('active', '=', 1))
+    .select(['hash', 'tokens.email', 'cardHolderId', 'users.id', 'networkId', 'schoolId', 'role'])
     .where('hash', '=', hash)
     .where('expiresAt', '>', now),
 )

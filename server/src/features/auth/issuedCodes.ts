@@ -28,6 +28,11 @@ export const issueCode = (
     const { email, active } = await findUser(scope, userId)
     if (!active)
       throw new ApiError('conflict', phrase('Reactivate this user before giving them a code.'))
+    if (!email)
+      throw new ApiError(
+        'conflict',
+        phrase('This student has no e-mail address. Print a sign-in card for them.'),
+      )
     const newest = scope
       .from('issuedCodes')
       .select('id')

@@ -9,6 +9,8 @@ import {
 import * as z from 'zod'
 import type { Routes } from '../../platform/http/routes'
 import { SIGNED_OUT } from './accessEvents'
+import { redeemCard } from './cards/redeem'
+import { cardRoutes } from './cards/routes'
 import { codeSender } from './codeMail'
 import { codeRequests, redeemCode } from './codes'
 import { identityOf } from './identity'
@@ -48,18 +50,30 @@ export const authRoutes: Routes = async (app) => {
     },
     async ({ body: { email, code } }) => {
       const token = await redeemCode(services, email, code)
-      return { token, ...(await identityOf(services, email)) }
+      return { token, ...(await identityOf(services, { email })) }
+    },
+  )
+
+  app.post(
+    '/auth/card',
+    {
+      ...FOR_ANYONE,
+      schema: { body: CodeTry.pick({ code: true }), security: [], response: { 200: SignedIn } },
+    },
+    async ({ body, ip }) => {
+      const { token, cardHolderId } = await redeemCard(services, body.code, ip)
+      return { token, ...(await identityOf(services, { cardHolderId })) }
     },
   )
 
   app.get(
     '/auth/me',
     { config: { access: 'token' }, schema: { response: { 200: Identity } } },
-    ({ bearer }) => identityOf(services, bearer.email),
+    ({ bearer }) => identityOf(services, bearer),
   )
 
   app.post('/auth/sign-out', { config: { access: 'token' } }, async ({ bearer }, reply) => {
-    await services.database.write({ realm: bearer.email }, (queries) =>
+    await services.database.write({ realm: bearer.hash }, (queries) =>
       queries.deleteFrom('tokens').where('hash', '=', bearer.hash).execute(),
     )
     services.events.publish(SIGNED_OUT, { tokenHash: bearer.hash })
@@ -67,4 +81,5 @@ export const authRoutes: Routes = async (app) => {
   })
 
   app.register(issuedCodeRoutes)
+  app.register(cardRoutes)
 }

@@ -3,7 +3,15 @@ export type CodeSource = 'mail' | 'administrator'
 /** Sign-in proves an address, which need not belong to any user, so these are keyed by address. */
 declare module '../../platform/db/tables' {
   interface Tables {
-    tokens: { hash: string; email: string; expiresAt: number }
+    /** One that a card gave has `cardHolderId` in place of an address. */
+    tokens: { hash: string; email: string | null; cardHolderId: string | null; expiresAt: number }
+    signInCards: {
+      studentId: string
+      networkId: string
+      hash: string
+      issuedBy: string
+      issuedAt: number
+    }
     /** Tokens that an administrator's change ended, so that their devices can be told why. */
     endedTokens: { hash: string; userId: string; expiresAt: number }
     /** One live code from each source, so that asking for mail cannot cancel an administrator's code. */

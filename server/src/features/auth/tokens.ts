@@ -1,6 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto'
 import { DAY_MS } from '@hybrid-school/core'
+import { sql } from 'kysely'
 import type { Queries } from '../../platform/db/database'
+import type { Tables } from '../../platform/db/tables'
 import type { Services } from '../../platform/services'
 
 const TOKEN_LIFETIME_MS = 180 * DAY_MS
@@ -8,31 +10,58 @@ const TOKEN_LIFETIME_MS = 180 * DAY_MS
 export const hashSecret = (secret: string) =>
   createHash('sha256').update(secret).digest('base64url')
 
-export async function storeToken(queries: Queries, email: string, now: number) {
+/** What a sign-in has proved: an address, or that someone holds this student's card. */
+export type Proof = Partial<Pick<Tables['tokens'], 'email' | 'cardHolderId'>>
+
+/** The id of the user whom a row of `tokens` signs in, if there is one. */
+export const tokenHolderId = sql<string>`coalesce(
+  tokens."cardHolderId", (select id from users addressee where addressee.email = tokens.email)
+)`
+
+export async function storeToken(queries: Queries, proof: Proof, now: number) {
   const token = randomBytes(32).toString('base64url')
-  const row = { hash: hashSecret(token), email, expiresAt: now + TOKEN_LIFETIME_MS }
+  const row = { hash: hashSecret(token), ...proof, expiresAt: now + TOKEN_LIFETIME_MS }
   await queries.insertInto('tokens').values(row).execute()
   return token
 }
 
 /** Signs an address in without a code. */
 export const issueToken = ({ database, now }: Services, email: string) =>
-  database.write({ realm: email }, (queries) => storeToken(queries, email, now()))
+  database.write({ realm: email }, (queries) => storeToken(queries, { email }, now()))
 
-/** Signs a user out everywhere, and cancels their codes. `email` is the address that they had. */
-export async function endSignIns(queries: Queries, { id, email }: { id: string; email: string }) {
-  await queries.deleteFrom('signInCodes').where('email', '=', email).execute()
+async function endTokens(queries: Queries, userId: string, by: keyof Proof, value: string) {
   const ended = await queries
     .deleteFrom('tokens')
-    .where('email', '=', email)
+    .where(by, '=', value)
     .returning(['hash', 'expiresAt'])
     .execute()
   for (const token of ended) {
     await queries
       .insertInto('endedTokens')
-      .values({ ...token, userId: id })
+      .values({ ...token, userId })
       .execute()
   }
+}
+
+type Holder = Pick<Tables['users'], 'id' | 'email'>
+
+/** Ends the sign-ins and the codes of an address that a user had. */
+export async function endAddressSignIns(queries: Queries, { id, email }: Holder) {
+  if (!email) return
+  await queries.deleteFrom('signInCodes').where('email', '=', email).execute()
+  await endTokens(queries, id, 'email', email)
+}
+
+/** Ends a student's card, if they have one, and the sign-ins that it gave. */
+export async function endCard(queries: Queries, studentId: string) {
+  await queries.deleteFrom('signInCards').where('studentId', '=', studentId).execute()
+  await endTokens(queries, studentId, 'cardHolderId', studentId)
+}
+
+/** Signs a user out everywhere. Their card works again if they are reactivated. */
+export async function endSignIns(queries: Queries, user: Holder) {
+  await endAddressSignIns(queries, user)
+  await endTokens(queries, user.id, 'cardHolderId', user.id)
 }
 
 /** Whether this was the token of a user who is now deactivated or deleted. */

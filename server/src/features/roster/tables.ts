@@ -18,7 +18,9 @@ declare module '../../platform/db/tables' {
       networkId: string
       schoolId: string | null
       authId: string
-      email: string
+      email: string | null
+      username: string | null
+      usernameKey: string | null
       displayName: string
       role: Role
       active: Flag

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import {
+  missingHandle,
   phrase,
+  usernameKey,
   type NewUser,
   type Role,
   type User,
@@ -13,7 +15,7 @@ import { nameColumns } from '../../platform/db/search'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError, found } from '../../platform/http/apiError'
 import { announceAccessChange } from '../auth/accessEvents'
-import { endSignIns } from '../auth/tokens'
+import { endAddressSignIns, endCard, endSignIns } from '../auth/tokens'
 import { visibleUsers } from '../policy/people'
 import { pageByName } from './lists'
 import { findSchool } from './schools'
@@ -29,17 +31,24 @@ export const memberRole = (role: Role) => (role === 'student' ? 'student' : 'tea
 
 export const toUser = (row: Tables['users']): User => ({ ...row, active: row.active === 1 })
 
-const editableColumns = ({ email, displayName, role, schoolId, active = true }: NewUser) => ({
-  email,
-  displayName,
-  role,
-  schoolId: schoolId ?? null,
-  active: toFlag(active),
-  ...nameColumns(displayName, email),
-})
+export const usernameTaken = (name: string) =>
+  phrase('{name} has this admission number in this school.', { name })
 
-export const newUserRow = (user: NewUser, createdAt: number) => ({
-  id: randomUUID(),
+function editableColumns({ email, username, displayName, role, schoolId, active = true }: NewUser) {
+  return {
+    email: email ?? null,
+    username: username ?? null,
+    usernameKey: username ? usernameKey(username) : null,
+    displayName,
+    role,
+    schoolId: schoolId ?? null,
+    active: toFlag(active),
+    ...nameColumns(displayName, ...[email, username].filter((handle) => handle != null)),
+  }
+}
+
+export const newUserRow = (user: NewUser, createdAt: number, id: string = randomUUID()) => ({
+  id,
   authId: randomUUID(),
   ...editableColumns(user),
   createdAt,
@@ -80,7 +89,15 @@ export async function readUser(scope: Scope, id: string) {
   throw new ApiError('forbidden', phrase('This person is not in a group that you teach.'))
 }
 
-async function checkUser(scope: NetworkScope, { email, role, schoolId }: NewUser, ownId?: string) {
+async function checkUser(scope: NetworkScope, user: NewUser, ownId = '') {
+  const { email, username, role, schoolId } = user
+  const missing = missingHandle(user)
+  if (missing) throw new ApiError('invalid_request', missing, { field: 'email' })
+  if (username && role !== 'student') {
+    throw new ApiError('invalid_request', phrase('Only a student has an admission number.'), {
+      field: 'username',
+    })
+  }
   if (schoolId) await findSchool(scope, schoolId)
   else if (role !== 'admin')
     throw new ApiError(
@@ -91,12 +108,16 @@ async function checkUser(scope: NetworkScope, { email, role, schoolId }: NewUser
       ),
       { field: 'schoolId' },
     )
-  const holder = await scope.acrossNetworks
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst()
-  if (holder && holder.id !== ownId) throw new ApiError('conflict', ADDRESS_TAKEN)
+  const holder = (is: Partial<Tables['users']>) =>
+    scope.acrossNetworks
+      .selectFrom('users')
+      .select('displayName')
+      .where((row) => row.and(is))
+      .where('id', '!=', ownId)
+      .executeTakeFirst()
+  if (email && (await holder({ email }))) throw new ApiError('conflict', ADDRESS_TAKEN)
+  const twin = username && (await holder({ schoolId, usernameKey: usernameKey(username) }))
+  if (twin) throw new ApiError('conflict', usernameTaken(twin.displayName), { field: 'username' })
 }
 
 /** Call at the end of a write, which is undone if it left the network with no administrator. */
@@ -160,11 +181,17 @@ export async function storeUsers(scope: NetworkScope, changes: UserChange[]) {
   let accessChanged = false
   for (const { before, after } of changes) {
     const moved = after.role !== before.role || after.schoolId !== before.schoolId
+    // Their old number may be someone else's in their new school.
+    if (moved && before.username)
+      await scope.update('users').set({ usernameKey: null }).where('id', '=', before.id).execute()
     if (moved || after.active !== before.active) await move(scope, { before, after })
     await scope.update('users').set(editableColumns(after)).where('id', '=', before.id).execute()
-    const signedOut = after.email !== before.email || (before.active && !after.active)
-    if (signedOut) await endSignIns(scope.acrossNetworks, before)
-    accessChanged ||= signedOut || moved
+    const [closed, readdressed] = [before.active && !after.active, after.email !== before.email]
+    if (closed) await endSignIns(scope.acrossNetworks, before)
+    else if (readdressed) await endAddressSignIns(scope.acrossNetworks, before)
+    if (before.role === 'student' && after.role !== 'student')
+      await endCard(scope.acrossNetworks, before.id)
+    accessChanged ||= closed || readdressed || moved
   }
   if (accessChanged) announceAccessChange(scope)
   if (changes.some(({ before }) => before.role === 'admin')) await assertAdminRemains(scope)
@@ -174,6 +201,8 @@ export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges
   scope.write(async (scope) => {
     const before = await findUser(scope, id)
     const after = { ...before, ...changes }
+    // A student who joins the staff leaves their number behind.
+    if (after.role !== 'student' && after.username === before.username) after.username = null
     await checkUser(scope, after, id)
     await storeUsers(scope, [{ before, after }])
     return after

@@ -6,6 +6,10 @@ import type { Queries } from '../db/database'
 export const LIMITS = {
   codesAsked: { most: 10, periodMs: 15 * MINUTE_MS },
   wrongTries: { most: 20, periodMs: DAY_MS },
+  /** Counted for the codes that begin alike. Of a million beginnings, a card has one. */
+  cardGuesses: { most: 10, periodMs: 15 * MINUTE_MS },
+  /** Counted by IP address, so it never stops a right card. */
+  wrongCards: { most: 100, periodMs: 15 * MINUTE_MS },
   /** Counted for the whole server, so that it cannot be made to mail strangers without end. */
   strangersMailed: { most: 2000, periodMs: HOUR_MS },
   reportsMade: { most: 200, periodMs: HOUR_MS },

@@ -1,4 +1,4 @@
-import { joinFacts, t } from '@hybrid-school/core'
+import { handleOf, joinFacts, t } from '@hybrid-school/core'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import {
@@ -64,7 +64,7 @@ export function CoverageChooser({ scope, onChoose }: CoverageChooserProps) {
                   icon={SCOPE_ICONS[scope]}
                   title={choice.name}
                   detail={
-                    choice.email ??
+                    handleOf(choice) ??
                     joinFacts(
                       schoolOf(choice),
                       choice.archivedAt &&

@@ -3,6 +3,7 @@ import {
   GroupGradeLevel,
   phrase,
   RosterName,
+  Username,
   verbatim,
   type Phrase,
   type Role,
@@ -26,7 +27,8 @@ const STATUS_ADVICE = phrase(
 /** What a row says of a person. A blank cell says nothing. */
 export interface Entry {
   row: SheetRow
-  email: string
+  email?: string
+  username?: string
   displayName?: string
   role?: Role
   active?: boolean
@@ -50,7 +52,10 @@ function problemIn(row: SheetRow, { heading, text }: Cell, message: Phrase): Row
 }
 
 export const problemAt = (row: SheetRow, field: Field, message: Phrase) =>
-  problemIn(row, row.cell(field === 'email' ? row.addressField : field), message)
+  problemIn(row, row.cell(field), message)
+
+/** Data tools write 6 as 6.0 in a column that has blanks. */
+const wholeNumber = (text: string) => text.replace(/^(\d+)[.,]0+$/, '$1')
 
 /** The opposite of `splitGroups`. */
 export const joinGroups = (names: string[]) =>
@@ -111,6 +116,15 @@ export function readEntry(row: SheetRow): Entry | RowProblem[] {
     const said = STATUS_FIELDS.flatMap((field) => words(field, isInUse, STATUS_ADVICE))
     return said.length > 0 ? said.every(({ meaning }) => meaning) : undefined
   }
+  function username() {
+    const [field, text] = [row.usernameField, row.get(row.usernameField)]
+    if (!/^\d([.,]\d+)?e\+\d+$/i.test(text))
+      return text ? checked(field, Username, wholeNumber(text)) : undefined
+    return complain(
+      field,
+      phrase('The spreadsheet has shortened this number. Format its column as text.'),
+    )
+  }
   function groupsIn(cell: string) {
     if (cell.length > MAX_GROUPS_TEXT)
       return complain('groups', phrase('This list of groups is too long.')) ?? []
@@ -126,7 +140,7 @@ export function readEntry(row: SheetRow): Entry | RowProblem[] {
     const advice = phrase(
       'This row has more cells than there are headings. Put a value that holds a separator in quotation marks.',
     )
-    return [problemAt(row, 'email', advice)]
+    return [problemAt(row, row.handleField, advice)]
   }
   // Two stray quotation marks fold the rows between them into one cell.
   for (const field of ['name', 'firstName', 'lastName', 'school', 'groups'] as const) {
@@ -140,10 +154,13 @@ export function readEntry(row: SheetRow): Entry | RowProblem[] {
       ]
     }
   }
-  const email = checked(row.addressField, Email)
+  if (!row.get(row.handleField))
+    complain(row.handleField, phrase('Give an e-mail address, or an admission number.'))
   const name = nameOf(row)
   const entry = {
     row,
+    email: row.get(row.addressField) ? checked(row.addressField, Email) : undefined,
+    username: username(),
     displayName: name
       ? checked(row.get('name') ? 'name' : 'firstName', RosterName, name)
       : undefined,
@@ -151,9 +168,8 @@ export function readEntry(row: SheetRow): Entry | RowProblem[] {
     active: active(),
     school: row.get('school') ? checked('school', RosterName) : undefined,
     schoolId: row.get('schoolId'),
-    // Data tools write 6 as 6.0 in a column that has blanks.
-    gradeLevel: checked('gradeLevel', GroupGradeLevel)?.replace(/^(\d+)[.,]0+$/, '$1') ?? '',
+    gradeLevel: wholeNumber(checked('gradeLevel', GroupGradeLevel) ?? ''),
     groups: row.all('groups').flatMap(groupsIn),
   }
-  return email && problems.length === 0 ? { ...entry, email } : problems
+  return problems.length === 0 ? entry : problems
 }

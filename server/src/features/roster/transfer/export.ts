@@ -25,6 +25,7 @@ export async function exportRoster(scope: Scope, schoolId?: string) {
         joinGroups(groups.map(({ name }) => name).sort(compareText)),
         otherLevel === undefined ? gradeLevel : '',
         user.active ? 'yes' : 'no',
+        user.username,
       ]
     })
   const locale = await localeOf(scope)

@@ -1,8 +1,9 @@
 import type { RosterImportQuery } from '@hybrid-school/core'
 import PQueue from 'p-queue'
 import type { Scope } from '../../../platform/db/scope'
+import type { SheetFile } from '../../../platform/sheets/read'
 import { MAX_STUDENTS_IN_PLACE, type Readers } from '../../../platform/workers/readers'
-import type { SheetFile } from './sheet'
+import { isZip } from '../../../platform/zip'
 import { carryOut } from './steps'
 import { prepareImport } from './tasks'
 
@@ -28,7 +29,8 @@ export function importRoster(
   query: RosterImportQuery,
 ) {
   async function run() {
-    const size = Math.max(await rosterSize(scope), file.bytes.length / BYTES_PER_PERSON)
+    const people = isZip(file.bytes) ? Infinity : file.bytes.length / BYTES_PER_PERSON
+    const size = Math.max(await rosterSize(scope), people)
     const { report, steps } = await readers.run(scope, size, prepareImport, file, query)
     if (steps) await carryOut(scope, steps)
     return report

@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto'
 import {
+  chunks,
   compareText,
-  fold,
+  missingHandle,
   phrase,
+  usernameKey,
   type AccessChange,
   type Group,
-  type Phrase,
   type Role,
+  type RosterImport,
   type RosterImportQuery,
   type User,
 } from '@hybrid-school/core'
@@ -15,16 +18,24 @@ import { newGroupRow } from '../groups'
 import { newSchoolRow } from '../schools'
 import { ADDRESS_TAKEN, leavesGroup, memberRole, newUserRow } from '../users'
 import { problemAt, type Entry, type RowProblem } from './entries'
-import { addTo, type Snapshot } from './snapshot'
+import { disagreement, People, type Fields, type Person, type Refusal } from './people'
+import type { SheetRow } from './sheet'
+import { addTo, keyOf, type Snapshot } from './snapshot'
 import { Steps } from './steps'
-import type { Field } from './vocabulary'
+import { findUnlisted } from './unlisted'
 
-const keyOf = (name: string) => tidyCell(fold(name))
+const LEAVERS_AT_ONCE = 40
+
 const groupKey = (schoolId: string | null, name: string) => `${schoolId} ${keyOf(name)}`
 
-type Fields = Omit<User, 'id' | 'authId' | 'networkId'>
+/** What is stored stays, unless what the row gives really differs. */
+const keepSpelling = (
+  stored: string | null | undefined,
+  given: string | undefined,
+  key: (text: string) => string,
+) => (given === undefined || (stored && key(stored) === key(given)) ? stored : given)
+
 type Named = Pick<Group, 'name'>
-type Refusal = [field: Field, message: Phrase]
 
 /** Works out what an import would write, row by row, without writing it. A bad row leaves no trace. */
 export class ImportPlan {
@@ -32,15 +43,17 @@ export class ImportPlan {
   readonly problems: RowProblem[] = []
   readonly newAdmins: string[] = []
   readonly accessChanges: AccessChange[] = []
+  readonly unlisted: RosterImport['unlisted'] = []
+  readonly unmatchedGroups: string[] = []
   readonly counts = { created: 0, updated: 0, unchanged: 0 }
 
-  private readonly usersByEmail: Map<string, User>
+  private readonly people = new People()
+  private newIds: string[] = []
   private readonly schoolIds = new Map<string, string[]>()
   private readonly schoolNames: Map<string | null, string>
   private readonly groupIds = new Map<string, string[]>()
   /** The new groups that no student has given a grade level. */
   private readonly ungraded = new Map<string, NewRow<'groups'>>()
-  private readonly firstRows = new Map<string, number>()
 
   constructor(
     private readonly scope: Scope,
@@ -49,48 +62,64 @@ export class ImportPlan {
     /** Those of the file's addresses that have an account in any network. */
     private readonly taken: Set<string>,
   ) {
-    this.usersByEmail = new Map(snapshot.users.map((user) => [user.email, user]))
+    for (const before of snapshot.users) {
+      const groupIds = new Set(snapshot.groupsOfUser.get(before.id)?.map(({ id }) => id))
+      this.people.file({ ...before, before, groupIds, listedIn: new Set() })
+    }
     this.schoolNames = new Map(snapshot.schools.map(({ id, name }) => [id, name]))
     for (const { id, name } of snapshot.schools) addTo(this.schoolIds, keyOf(name), id)
     for (const { id, name, schoolId } of snapshot.groups)
       addTo(this.groupIds, groupKey(schoolId, name), id)
   }
 
-  add(entry: Entry) {
-    const refusal = this.place(entry)
-    if (refusal) this.problems.push(problemAt(entry.row, ...refusal))
-    else this.firstRows.set(entry.email, entry.row.number)
+  /** `unread` are the rows that gave no entry. */
+  take(entries: Entry[], unread: SheetRow[]) {
+    // Handed out in order, so that each short write adds to few pages of the indexes by id.
+    this.newIds = entries
+      .map(() => randomUUID())
+      .sort()
+      .reverse()
+    const leftOut = [...unread]
+    for (const entry of entries) {
+      const refusal = this.place(entry)
+      if (!refusal) continue
+      this.problems.push(problemAt(entry.row, ...refusal))
+      leftOut.push(entry.row)
+    }
+    this.matchGroups(leftOut)
+    for (const { outcome } of this.people.all) if (outcome) this.counts[outcome]++
+    return this
+  }
+
+  /** The person as the row would leave them, but for their school. */
+  private fieldsFor(entry: Entry, known?: Person): Omit<Fields, 'schoolId'> | Refusal {
+    const { row } = entry
+    if (entry.email && entry.email !== known?.email && this.taken.has(entry.email))
+      return [row.addressField, ADDRESS_TAKEN]
+    // What was chosen for the whole file fills in for new people only: it never moves or promotes anyone.
+    const role = entry.role ?? known?.role ?? this.defaults.role
+    if (!role)
+      return ['role', phrase('No role is given. Fill it in, or choose one for the whole file.')]
+    const email = entry.email ?? known?.email ?? null
+    const number = keepSpelling(known?.username, entry.username, usernameKey) ?? null
+    const username = role === 'student' ? number : null
+    const missing = missingHandle({ role, email, username })
+    if (missing) return [row.handleField, missing]
+    const displayName = keepSpelling(known?.displayName, entry.displayName, tidyCell)
+    if (!displayName) return ['name', phrase('No name is given.')]
+    const active = entry.active ?? known?.active ?? true
+    if (known?.id === this.scope.user.id && (role !== 'admin' || !active)) {
+      return [active ? 'role' : 'active', phrase('An import cannot take away your own access.')]
+    }
+    return { email, username, displayName, role, active }
   }
 
   private place(entry: Entry): Refusal | undefined {
-    const { email } = entry
-    const firstRow = this.firstRows.get(email)
-    if (firstRow) {
-      return [
-        'email',
-        phrase(
-          "Row {firstRow} has this address too, so this row was left out. List all of a person's groups in one cell.",
-          { firstRow },
-        ),
-      ]
-    }
-    const before = this.usersByEmail.get(email)
-    if (!before && this.taken.has(email)) return ['email', ADDRESS_TAKEN]
+    const known = this.people.find(entry, this.schoolsFor(entry))
+    const said = this.fieldsFor(entry, known)
+    if (Array.isArray(said)) return said
 
-    // What was chosen for the whole file fills in for new people only: it never moves or promotes anyone.
-    const role = entry.role ?? before?.role ?? this.defaults.role
-    if (!role)
-      return ['role', phrase('No role is given. Fill it in, or choose one for the whole file.')]
-    const sameName =
-      before && (entry.displayName ?? tidyCell(before.displayName)) === tidyCell(before.displayName)
-    const displayName = sameName ? before.displayName : entry.displayName
-    if (!displayName) return ['name', phrase('No name is given.')]
-    const active = entry.active ?? before?.active ?? true
-    if (before?.id === this.scope.user.id && (role !== 'admin' || !active)) {
-      return [active ? 'role' : 'active', phrase('An import cannot take away your own access.')]
-    }
-
-    const schoolIds = this.schoolsFor(entry, before)
+    const schoolIds = this.schoolsFor(entry, known)
     if (schoolIds.length > 1)
       return ['school', phrase('Several schools have this name. Rename one of them first.')]
     if (entry.schoolId && !entry.school && schoolIds.length === 0)
@@ -101,12 +130,18 @@ export class ImportPlan {
     const newSchool =
       entry.school && schoolIds.length === 0 ? newSchoolRow(entry.school) : undefined
     const schoolId = newSchool?.id ?? schoolIds[0] ?? null
-    const fields = { email, displayName, role, schoolId, active }
+    const fields = { ...said, schoolId }
+    const refusal = known?.firstRow
+      ? disagreement(known, fields, entry)
+      : this.people.clash(known, fields, entry)
+    if (refusal) return refusal
+
+    const before = known?.before
     const groups = (before && this.snapshot.groupsOfUser.get(before.id)) ?? []
     const left = before ? groups.filter((group) => leavesGroup(before, fields, group)) : []
     const kept = groups.filter((group) => !left.includes(group))
-    const toJoin = this.groupsToJoin(entry, schoolId, kept)
-    if (!schoolId && (role !== 'admin' || toJoin.length > 0)) {
+    const { staying, toJoin } = this.groupsNamed(entry, schoolId, kept)
+    if (!schoolId && (fields.role !== 'admin' || toJoin.length > 0)) {
       return ['school', phrase('No school is given. Fill it in, or choose one for the whole file.')]
     }
     const twin = toJoin.find((name) => this.groupIds.get(groupKey(schoolId, name))?.[1])
@@ -123,34 +158,71 @@ export class ImportPlan {
       this.schoolNames.set(newSchool.id, newSchool.name)
       addTo(this.schoolIds, keyOf(newSchool.name), newSchool.id)
     }
-    if (role === 'admin' && before?.role !== 'admin') this.newAdmins.push(email)
-    if (before) this.noteAccessChange(before, fields, left)
-    const userId = this.storeUser(before, fields, toJoin.length > 0)
-    for (const name of toJoin) {
-      if (!schoolId) break
-      const groupId = this.groupFor(schoolId, name)
-      this.grade(groupId, role, entry.gradeLevel)
+    const person = known?.firstRow ? known : this.store(known, fields, left)
+    const joining = toJoin.map((name) => this.groupFor(schoolId!, name))
+    this.enrol(person, [...staying, ...joining], entry)
+  }
+
+  private enrol(person: Person, groupIds: string[], { row, gradeLevel }: Entry) {
+    const { id: userId, role, firstRow } = person
+    person.firstRow ??= row.number
+    if (firstRow && groupIds.every((id) => person.listedIn.has(id))) {
+      const advice = phrase('Row {firstRow} has this person too, and this row adds no group.', {
+        firstRow,
+      })
+      this.problems.push(problemAt(row, row.handleField, advice))
+    }
+    for (const groupId of groupIds) {
+      person.listedIn.add(groupId)
+      if (person.groupIds.has(groupId)) continue
+      person.groupIds.add(groupId)
+      if (person.before) person.outcome = 'updated'
+      this.grade(groupId, role, gradeLevel)
       this.steps.add('members', { groupId, userId, role: memberRole(role) })
     }
   }
 
+  private matchGroups(leftOut: SheetRow[]) {
+    for (const { group, members, inDoubt } of findUnlisted(
+      this.people.all,
+      this.snapshot,
+      leftOut,
+    )) {
+      if (inDoubt) {
+        this.unmatchedGroups.push(group.name)
+        continue
+      }
+      const names = members.map(({ displayName }) => displayName)
+      this.unlisted.push({
+        group: group.name,
+        school: this.schoolNames.get(group.schoolId)!,
+        names,
+      })
+      if (!this.defaults.matchGroups) continue
+      for (const member of members) member.outcome = 'updated'
+      for (const some of chunks(members, LEAVERS_AT_ONCE))
+        this.steps.add('leavers', { groupId: group.id, userIds: some.map(({ id }) => id) })
+    }
+  }
+
   /** The schools that the row could mean. The one that the person is in settles a tie. */
-  private schoolsFor({ school, schoolId }: Entry, before?: User) {
+  private schoolsFor({ school, schoolId }: Entry, known?: Person) {
     if (schoolId && !school) return this.schoolNames.has(schoolId) ? [schoolId] : []
-    const current = before ? before.schoolId : this.defaults.schoolId
+    const current = known ? known.schoolId : this.defaults.schoolId
     if (!school) return current ? [current] : []
     const named = this.schoolIds.get(keyOf(school)) ?? []
     return current && named.includes(current) ? [current] : named
   }
 
-  /** The row's groups, once each, less those that the person is in already and stays in. */
-  private groupsToJoin({ groups }: Entry, schoolId: string | null, kept: Named[]) {
+  /** The row's groups, once each: the ids of those that the person is in already, and the others' names. */
+  private groupsNamed({ groups }: Entry, schoolId: string | null, kept: Snapshot['groups']) {
     const names = groups.flatMap(({ whole, names }) =>
       names.length > 1 && this.groupIds.has(groupKey(schoolId, whole)) ? [whole] : names,
     )
     const wanted = new Map(names.map((name) => [keyOf(name), name]))
-    for (const { name } of kept) wanted.delete(keyOf(name))
-    return [...wanted.values()]
+    const staying = kept.filter(({ name }) => wanted.has(keyOf(name)))
+    for (const { name } of staying) wanted.delete(keyOf(name))
+    return { staying: staying.map(({ id }) => id), toJoin: [...wanted.values()] }
   }
 
   private groupFor(schoolId: string, name: string) {
@@ -177,24 +249,32 @@ export class ImportPlan {
       after[key] === before[key] ? undefined : after[key]
     const [active, role, schoolId] = [ifChanged('active'), ifChanged('role'), ifChanged('schoolId')]
     if (active === undefined && !role && !schoolId) return
-    const { email, displayName } = after
+    const { email, username, displayName } = after
     const school = schoolId ? this.schoolNames.get(schoolId) : undefined
     const leaves = left.map(({ name }) => name).sort(compareText)
-    this.accessChanges.push({ email, displayName, active, role, school, leaves })
+    this.accessChanges.push({ email, username, displayName, active, role, school, leaves })
   }
 
-  private storeUser(before: User | undefined, fields: Fields, joins: boolean) {
+  /** Plans what a person's first row says of them. */
+  private store(known: Person | undefined, fields: Fields, left: Snapshot['groups']) {
+    if (fields.role === 'admin' && known?.role !== 'admin') this.newAdmins.push(fields.email!)
+    const person: Person = known
+      ? Object.assign(known, fields)
+      : { ...fields, id: this.newIds.pop()!, groupIds: new Set(), listedIn: new Set() }
+    this.people.file(person)
+    const { before } = person
     if (!before) {
-      const row = newUserRow(fields, this.scope.now())
-      this.steps.add('users', row)
-      this.counts.created++
-      return row.id
+      this.steps.add('users', newUserRow(fields, this.scope.now(), person.id))
+      person.outcome = 'created'
+      return person
     }
+    this.noteAccessChange(before, fields, left)
+    for (const { id } of left) person.groupIds.delete(id)
     const changed = Object.entries(fields).some(
       ([field, value]) => before[field as keyof User] !== value,
     )
     if (changed) this.steps.add('changes', { before, after: { ...before, ...fields } })
-    this.counts[changed || joins ? 'updated' : 'unchanged']++
-    return before.id
+    person.outcome = changed ? 'updated' : 'unchanged'
+    return person
   }
 }

@@ -8,11 +8,12 @@ import {
 } from '@hybrid-school/core'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
+import type { SheetFile } from '../../../platform/sheets/read'
 import { localeOf } from '../readerLocale'
 import { findSchool } from '../schools'
 import { readEntry, type Entry, type RowProblem } from './entries'
 import { ImportPlan } from './plan'
-import { readSheet, type SheetFile, type SheetRow } from './sheet'
+import { readSheet, type SheetRow } from './sheet'
 import { readSnapshot } from './snapshot'
 
 const EMAILS_PER_QUERY = 1000
@@ -22,11 +23,13 @@ const SAMPLE_NAMES = 12
 function readEntries(rows: SheetRow[]) {
   const entries: Entry[] = []
   const problems: RowProblem[] = []
+  const leftOut: SheetRow[] = []
   let enrolments = 0
   for (const row of rows) {
     const outcome = readEntry(row)
     if (Array.isArray(outcome)) {
       problems.push(...outcome)
+      leftOut.push(row)
       continue
     }
     entries.push(outcome)
@@ -40,25 +43,29 @@ function readEntries(rows: SheetRow[]) {
       )
     }
   }
-  return { entries, problems }
+  return { entries, problems, leftOut }
 }
 
-async function makePlan(scope: Scope, entries: Entry[], defaults: RosterImportQuery) {
+async function makePlan(
+  scope: Scope,
+  entries: Entry[],
+  leftOut: SheetRow[],
+  defaults: RosterImportQuery,
+) {
   if (defaults.schoolId) await findSchool(scope, defaults.schoolId)
   const taken = new Set<string>()
   for (const emails of chunks(
-    entries.map(({ email }) => email),
+    entries.flatMap(({ email }) => email ?? []),
     EMAILS_PER_QUERY,
   )) {
     const holders = scope.acrossNetworks
       .selectFrom('users')
       .select('email')
       .where('email', 'in', emails)
-    for (const { email } of await holders.execute()) taken.add(email)
+    for (const { email } of await holders.execute()) taken.add(email!)
   }
   const plan = new ImportPlan(scope, await readSnapshot(scope), defaults, taken)
-  for (const entry of entries) plan.add(entry)
-  return plan
+  return plan.take(entries, leftOut)
 }
 
 /** A file in an old code page cannot be told from Windows-1252, except by a person who reads its names. */
@@ -73,11 +80,11 @@ function sampleNames({ steps }: ImportPlan) {
 
 /** Reads a file against the roster. Gives the report as JSON, and the steps that would make it true. */
 export async function prepareImport(scope: Scope, file: SheetFile, query: RosterImportQuery) {
-  const { rows, ignoredColumns } = readSheet(file)
+  const { rows, ...ignored } = await readSheet(file)
   const locale = await localeOf(scope)
   // zod words its issues as it finds them.
-  const { entries, problems } = inLocale(locale, () => readEntries(rows))
-  const plan = await makePlan(scope, entries, query)
+  const { entries, problems, leftOut } = inLocale(locale, () => readEntries(rows))
+  const plan = await makePlan(scope, entries, leftOut, query)
   const report: RosterImport = {
     ...plan.counts,
     problems: [...problems, ...plan.problems]
@@ -87,7 +94,9 @@ export async function prepareImport(scope: Scope, file: SheetFile, query: Roster
     newGroups: plan.steps.all('groups').map(({ name }) => name),
     newAdmins: plan.newAdmins,
     accessChanges: plan.accessChanges,
-    ignoredColumns,
+    unlisted: plan.unlisted,
+    unmatchedGroups: plan.unmatchedGroups,
+    ...ignored,
     sampleNames: sampleNames(plan),
   }
   return {

@@ -25,7 +25,7 @@ export const transferRoutes: Routes = async (app) => {
       config: { access: ADMINS },
       bodyLimit: MAX_ROSTER_BYTES,
       schema: {
-        description: "The body is the file's bytes, as text/csv, which may name a charset.",
+        description: "The body is the file's bytes: .xlsx, or text/csv, which may name a charset.",
         querystring: RosterImportQuery,
         response: { 200: RosterImport },
       },

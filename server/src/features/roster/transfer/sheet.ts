@@ -1,14 +1,11 @@
 import { fold, phrase, type Phrase } from '@hybrid-school/core'
-import { decodeSheet, parseRows, tidyCell, type ParsedRow } from '../../../platform/csv/read'
+import { tidyCell, type ParsedRow } from '../../../platform/csv/read'
 import { ApiError } from '../../../platform/http/apiError'
+import { readTable, type SheetFile } from '../../../platform/sheets/read'
 import { meaningOf, type Field } from './vocabulary'
 
 const MAX_ROWS = 100_000
-const MAX_ROWS_ABOVE_HEADINGS = 30
 const MAX_COLUMNS = 300
-const DELIMITERS = [',', ';', '\t', '|']
-/** The headings are looked for in this much of the file, whatever its size. */
-const HEAD_CHARACTERS = 32_000
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/
 
@@ -34,28 +31,11 @@ function columnsOf(headings: string[]) {
   return columns
 }
 
-const namesAddresses = ({ email, username }: Columns) => !!(email ?? username)
-
-/** The row, and the separator, that give the most known headings. */
-function findHeadings(text: string) {
-  const lines = text
-    .slice(0, HEAD_CHARACTERS)
-    .replaceAll('"', '')
-    .split(/[\r\n]/)
-    .filter((line) => /\p{L}/u.test(line))
-    .slice(0, MAX_ROWS_ABOVE_HEADINGS)
-  const known = (cells: string[]) => Object.keys(columnsOf(cells)).length
-  const mostKnown = (delimiter: string) =>
-    Math.max(0, ...lines.map((line) => known(line.split(delimiter))))
-  const delimiter = DELIMITERS.reduce((best, next) =>
-    mostKnown(next) > mostKnown(best) ? next : best,
-  )
-
-  const rows = parseRows(text, delimiter, MAX_ROWS + 1)
-  const scores = rows
-    .slice(0, MAX_ROWS_ABOVE_HEADINGS)
-    .map(({ cells }) => (namesAddresses(columnsOf(cells)) ? known(cells) : 0))
-  return { rows, index: scores.indexOf(Math.max(1, ...scores)) }
+/** Headings need a column that says who each row is. */
+function countHeadings(cells: string[]) {
+  const columns = columnsOf(cells)
+  const { email, username, admissionNumber } = columns
+  return (email ?? username ?? admissionNumber) ? Object.keys(columns).length : 0
 }
 
 export interface Cell {
@@ -67,7 +47,7 @@ export interface Cell {
 /** One person's row. */
 export class SheetRow {
   readonly number: number
-  private readonly cells: string[]
+  readonly cells: string[]
 
   constructor(
     { number, cells }: ParsedRow,
@@ -106,20 +86,27 @@ export class SheetRow {
 
   /** Many systems sign people in by their address, and leave the column for mail blank. */
   get addressField(): Field {
-    const inUsername = !this.get('email') && this.get('username').includes('@')
-    return inUsername || !this.sheet.columns.email ? 'username' : 'email'
+    return !this.get('email') && this.get('username').includes('@') ? 'username' : 'email'
+  }
+
+  /** An admission number comes before another system's name for signing in. */
+  get usernameField(): Field {
+    const username = this.get('username')
+    const usable = username && !username.includes('@') && !this.get('admissionNumber')
+    return usable ? 'username' : 'admissionNumber'
+  }
+
+  /** The column that says who the row is, or else should have. */
+  get handleField() {
+    const fields: Field[] = [this.addressField, this.usernameField, 'username']
+    const given = fields.find((field) => this.get(field))
+    return given ?? fields.find((field) => this.sheet.columns[field])!
   }
 
   /** A separator inside an unquoted value pushes every later cell one column to the right. */
   get overflows() {
     return this.cells.slice(this.sheet.headings.length).some((cell) => cell.trim())
   }
-}
-
-export interface SheetFile {
-  bytes: Uint8Array
-  /** As the request's Content-Type names it. */
-  charset?: string
 }
 
 function assertTwinsAgree(rows: SheetRow[], columns: Columns) {
@@ -140,52 +127,31 @@ function assertTwinsAgree(rows: SheetRow[], columns: Columns) {
 }
 
 /** Reads a roster as a spreadsheet saves it. A file that cannot be one is refused whole. */
-export function readSheet({ bytes, charset }: SheetFile) {
-  // Excel does not show a first line that names the separator, so it is not counted as a row.
-  const text = decodeSheet(bytes, charset).replace(/^"?sep=."?\r?\n/i, '')
-  if (text.includes('\0') || text.startsWith('%PDF')) {
-    throw refusal(
-      phrase('This is not a CSV file. In your spreadsheet choose Save As, then "CSV UTF-8".'),
-    )
-  }
-  if (!text.trim()) throw refusal(phrase('This file is empty.'))
-
-  const { rows, index } = findHeadings(text)
-  if (rows.length > MAX_ROWS) {
-    throw new ApiError(
-      'too_large',
-      phrase('A roster can have {most, number} rows. Split this one.', { most: MAX_ROWS }),
-    )
-  }
-  const headings = rows[index]?.cells.map(tidyCell)
+export async function readSheet(file: SheetFile) {
+  const { rows, ...table } = await readTable(file, { countHeadings, mostRows: MAX_ROWS })
+  const headings = table.headings?.map(tidyCell)
   if (!headings)
     throw refusal(
-      phrase('No column is headed "E-mail". Everyone signs in with an e-mail address, so add one.'),
+      phrase('No column is headed "E-mail" or "Admission number". Add one, to tell people apart.'),
     )
   const columns = columnsOf(headings)
   // Other systems' numbers for their schools go under the same heading, and mean nothing here.
   const holdsIds = (at: number) => rows.some(({ cells }) => UUID.test(cells[at] ?? ''))
   if (!columns.schoolId?.some(holdsIds)) delete columns.schoolId
 
-  const headingLine = rows[index]?.cells.join()
-  const people = rows
-    .slice(index + 1)
-    .filter(({ cells }) => cells.some((cell) => cell.trim()) && cells.join() !== headingLine)
-    .map((row) => new SheetRow(row, { headings, columns }))
-  const [first] = people
-  if (!first) throw refusal(phrase('This file has headings, but no people under them.'))
-  if (!people.some((row) => row.get(row.addressField).includes('@'))) {
-    throw refusal(
-      phrase(
-        'This file has no e-mail addresses: the column "{heading}" holds none. Everyone signs in with one, so add a column headed "E-mail".',
-        { heading: first.cell(first.addressField).heading },
-      ),
-    )
-  }
-  if (!people.some((row) => row.addressField === 'username')) delete columns.username
+  const people = rows.map((row) => new SheetRow(row, { headings, columns }))
+  if (people.length === 0)
+    throw refusal(phrase('This file has headings, but no people under them.'))
+  const usesUsername = (row: SheetRow) => [row.addressField, row.usernameField].includes('username')
+  if ((columns.email ?? columns.admissionNumber) && !people.some(usesUsername))
+    delete columns.username
   assertTwinsAgree(people, columns)
 
   const used = new Set(Object.values(columns).flat())
   const ignoredColumns = headings.filter((heading, position) => heading && !used.has(position))
-  return { rows: people, ignoredColumns: ignoredColumns.slice(0, MAX_COLUMNS) }
+  return {
+    rows: people,
+    ignoredColumns: ignoredColumns.slice(0, MAX_COLUMNS),
+    ignoredSheets: table.unreadSheets,
+  }
 }

@@ -3,7 +3,8 @@ import { phrase } from '@hybrid-school/core'
 import type { NewRow, Scope } from '../../../platform/db/scope'
 import { writeUntilDone } from '../../../platform/db/slices'
 import { ApiError } from '../../../platform/http/apiError'
-import { beginEnrolments, type NewMember } from '../changes'
+import { announceAccessChange } from '../../auth/accessEvents'
+import { beginEnrolments, endEnrolments, type NewMember } from '../changes'
 import { assertGroupNameFree } from '../groups'
 import { brokeConstraint } from '../removal'
 import { assertSchoolNameFree } from '../schools'
@@ -12,9 +13,10 @@ import { memberRole, storeUsers, toUser, type UserChange } from '../users'
 interface Writes {
   schools: NewRow<'schools'>
   groups: NewRow<'groups'>
-  users: NewRow<'users'>
   changes: UserChange
+  users: NewRow<'users'>
   members: NewMember
+  leavers: { groupId: string; userIds: string[] }
 }
 
 /** A few milliseconds of an import, written in the order of these fields. */
@@ -27,6 +29,7 @@ const COSTS: Record<keyof Writes, number> = {
   users: 3,
   changes: 30,
   members: 1,
+  leavers: 75,
 }
 const COST_OF_STEP = 150
 
@@ -37,7 +40,7 @@ export class Steps {
 
   add<Kind extends keyof Writes>(kind: Kind, write: Writes[Kind]) {
     if (this.room <= 0) {
-      this.steps.push({ schools: [], groups: [], users: [], changes: [], members: [] })
+      this.steps.push({ schools: [], groups: [], users: [], changes: [], members: [], leavers: [] })
       this.room = COST_OF_STEP
     }
     this.steps.at(-1)![kind].push(write)
@@ -74,12 +77,11 @@ async function usersById(scope: Scope, ids: string[]) {
 }
 
 /** The step was planned before this write began, so it checks that what it rests on still holds. */
-async function takeStep(scope: Scope, { schools, groups, users, changes, members }: Step) {
+async function takeStep(scope: Scope, { schools, groups, users, changes, members, leavers }: Step) {
   for (const { name } of schools) await assertSchoolNameFree(scope, name)
   await scope.insertAll('schools', schools)
   for (const group of groups) await assertGroupNameFree(scope, group)
   await scope.insertAll('groups', groups)
-  await scope.insertAll('users', users)
 
   const current = await usersById(
     scope,
@@ -89,17 +91,19 @@ async function takeStep(scope: Scope, { schools, groups, users, changes, members
     throw overtaken()
   }
   await storeUsers(scope, changes)
+  await scope.insertAll('users', users)
 
-  if (members.length === 0) return
-  const joiners = await usersById(
-    scope,
-    members.map(({ userId }) => userId),
-  )
+  const roles = new Map(users.map(({ id, role }) => [id, role]))
+  const earlierIds = members.map(({ userId }) => userId).filter((id) => !roles.has(id))
+  for (const { id, role } of (await usersById(scope, earlierIds)).values()) roles.set(id, role)
   for (const { userId, role } of members) {
-    const user = joiners.get(userId)
-    if (!user || memberRole(user.role) !== role) throw overtaken()
+    const held = roles.get(userId)
+    if (!held || memberRole(held) !== role) throw overtaken()
   }
   await beginEnrolments(scope, members)
+
+  for (const { groupId, userIds } of leavers) await endEnrolments(scope, [groupId], userIds)
+  if (leavers.length > 0) announceAccessChange(scope)
 }
 
 /** Writes packed steps between other people's writes. If it stops, those before stay written. */

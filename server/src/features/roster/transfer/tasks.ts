@@ -1,6 +1,6 @@
 import type { RosterImportQuery } from '@hybrid-school/core'
 import type { Scope } from '../../../platform/db/scope'
-import type { SheetFile } from './sheet'
+import type { SheetFile } from '../../../platform/sheets/read'
 
 // Loaded on first use: the tables of character sets would slow every start.
 

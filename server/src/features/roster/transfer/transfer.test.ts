@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import fc from 'fast-check'
 import { describe, expect, test, vi } from 'vitest'
 import { Scope } from '../../../platform/db/scope'
+import { toXlsx } from '../../../platform/sheets/write'
 import { startTestServer } from '../../../testing/testServer'
 import { newGroupRow } from '../groups'
 import { newSchoolRow } from '../schools'
@@ -141,7 +142,8 @@ test("a spreadsheet's ways of saving a file all mean the same", async () => {
       ...ROWS.slice(1),
     ]),
     'split names':
-      'Surname,First name,Username,Email,Parent email\nO’Neil,Šárka,s,SARKA@x.org,p@x.org\nConceição,João,j,joao@x.org,',
+      'Surname,First name,Username,Email,Parent email\nO’Neil,Šárka,s,SARKA@x.org,p@x.org\nConceição,João,,joao@x.org,',
+    '.xlsx': await toXlsx(ROWS),
   }
   for (const [form, file] of Object.entries(forms)) {
     expect(await upload(file), form).toMatchObject({
@@ -264,7 +266,7 @@ test('a file that cannot be a roster is refused with the cause', async () => {
   const { upload } = await setUp()
   for (const [file, cause] of [
     ['', 'empty'],
-    ['PK\x03\x04\0\0', 'not a CSV'],
+    ['%PDF-1.7', 'not a CSV'],
     ['name,role\nAna,student', 'headed "E-mail"'],
     ['email,name\n', 'no people'],
     ['email,E-mail\na@x.org,b@x.org', 'mean the same'],
@@ -330,7 +332,7 @@ test('an address is taken from "username" where "email" is blank', async () => {
   const rows = 'ana@x.org,,Ana\nbo@login.org,bo@x.org,Bo\ncy,,Cy'
   expect(await upload(`username,email,name\n${rows}`, { role: 'admin' })).toMatchObject({
     created: 2,
-    problems: [{ row: 4, column: 'email' }],
+    problems: [{ row: 4, column: 'username', message: expect.stringContaining('need an e-mail') }],
     ignoredColumns: [],
   })
   expect((await person('Bo')).email).toBe('bo@x.org')
@@ -369,12 +371,97 @@ test('the preview names those whom the file deactivates, lets back in, promotes 
   )
   const preview = await upload(next, { dryRun: 'true' })
   expect(preview.accessChanges).toEqual([
-    { email: 'ana@x.org', displayName: 'Ana', active: false, leaves: [] },
-    { email: 'bo@x.org', displayName: 'Bo', active: true, leaves: [] },
-    { email: 'cy@x.org', displayName: 'Cy', role: 'teacher', leaves: ['6A'] },
-    { email: 'di@x.org', displayName: 'Di', school: 'South', leaves: ['6A'] },
+    { email: 'ana@x.org', username: null, displayName: 'Ana', active: false, leaves: [] },
+    { email: 'bo@x.org', username: null, displayName: 'Bo', active: true, leaves: [] },
+    { email: 'cy@x.org', username: null, displayName: 'Cy', role: 'teacher', leaves: ['6A'] },
+    { email: 'di@x.org', username: null, displayName: 'Di', school: 'South', leaves: ['6A'] },
   ])
   expect(await upload(next)).toEqual(preview)
+})
+
+describe("an office's list", () => {
+  const list = (...rows) => ['Adm. No.,Name,Class,School,Role,E-mail', ...rows].join('\n')
+  const STUDENTS = { role: 'student' }
+  const membersOf = async (admin, name) => {
+    const [group] = (await admin.get(`/groups?q=${name}`)).items
+    return (await admin.get(`/users?groupId=${group.id}`)).items.map((user) => user.displayName)
+  }
+
+  test('knows students by their number in their school, through Excel and back', async () => {
+    const { upload, download, person } = await setUp()
+    const file = list(
+      '0042,Ana,6A,North',
+      '0042,Bo,6A,South',
+      'k/7,Cy,6A,North',
+      '1.2E+11,Di,6A,North',
+      ',Ed,6A,North',
+    )
+    expect(await upload(file, STUDENTS)).toMatchObject({
+      created: 3,
+      problems: [{ row: 5, value: '1.2E+11' }, { row: 6 }],
+    })
+    expect(await upload(await download())).toMatchObject({ created: 0, updated: 0, problems: [] })
+    const again = await toXlsx([
+      ['Student ID', 'School'],
+      [42, 'North'],
+      ['K/7', 'North'],
+    ])
+    expect(await upload(again)).toMatchObject({ unchanged: 2, problems: [] })
+
+    expect(await upload(list('42,,,North,,ana@x.org'))).toMatchObject({ created: 0, updated: 1 })
+    expect(await person('ana@')).toMatchObject({ displayName: 'Ana', username: '0042' })
+    const { problems } = await upload(list('42,Eve,,North,student,eve@x.org'))
+    expect(problems[0].message).toContain('Ana has this admission number')
+  })
+
+  test('may have a row for each enrolment, but not two names for one number', async () => {
+    const { upload, admin } = await setUp()
+    const file = list(
+      '1,Ana,6A,North',
+      '2,Bo,6A,North',
+      '1,ANA,Choir,North',
+      '2,Cy,Choir,North',
+      '1,Ana,6a,North',
+    )
+    const problems = [
+      { row: 5, message: expect.stringMatching(/Row 3 .* "Name"/) },
+      { row: 6, message: expect.stringContaining('Row 2') },
+    ]
+    expect(await upload(file, STUDENTS)).toMatchObject({ created: 2, updated: 0, problems })
+    expect(await membersOf(admin, 'choir')).toEqual(['Ana'])
+    expect(await upload(file, STUDENTS)).toMatchObject({ created: 0, unchanged: 2, problems })
+  })
+
+  test('makes its groups match when asked, and leaves teachers, other groups and doubts alone', async () => {
+    const { upload, admin, network } = await setUp()
+    const teacher = ',Tess,6A,North,teacher,t@x.org'
+    await upload(
+      list(
+        '1,Ana,6A;Choir,North',
+        '2,Bo,6A,North',
+        '3,Cy,6A,North',
+        '4,Di,6B,North',
+        '5,Ed,6B,North',
+        teacher,
+      ),
+      STUDENTS,
+    )
+    const next = list('1,Ana,6B,North', '2,Bo,6A,North', '4,Di,6B,North', '5,Ed,6B,North,studnet')
+    const found = {
+      unlisted: [{ group: '6A', school: 'North', names: ['Ana', 'Cy'] }],
+      unmatchedGroups: ['6B'],
+    }
+    expect(await upload(next)).toMatchObject({ updated: 1, ...found })
+    const preview = await upload(next, { matchGroups: 'true', dryRun: 'true' })
+    expect(preview).toMatchObject({ updated: 2, unchanged: 2, ...found })
+    expect(await membersOf(admin, '6a')).toEqual(['Ana', 'Bo', 'Cy', 'Tess'])
+
+    expect(await upload(next, { matchGroups: 'true' })).toEqual(preview)
+    expect(await membersOf(admin, '6a')).toEqual(['Bo', 'Tess'])
+    expect(await membersOf(admin, '6b')).toEqual(['Ana', 'Di', 'Ed'])
+    expect(await membersOf(admin, 'choir')).toEqual(['Ana'])
+    expect(await network.scope.from('pastMembers').selectAll().execute()).toHaveLength(2)
+  })
 })
 
 describe('a long import', () => {
@@ -465,11 +552,13 @@ describe.skipIf(!existsSync(samples))("other products' sample rosters", () => {
     expect((await person('tomjones@')).displayName).toBe('Tom Jones')
   })
 
-  test('Kolibri: says that there are no e-mail addresses', async () => {
-    const { upload } = await setUp()
-    expect(await upload(sample('kolibri-users.csv'))).toMatchObject({
-      status: 400,
-      message: expect.stringContaining('no e-mail addresses'),
-    })
+  test('Kolibri: its learners come in by their usernames, and its staff need addresses', async () => {
+    const { upload, network, person } = await setUp()
+    const result = await upload(sample('kolibri-users.csv'), { schoolId: network.school.id })
+    expect(result.problems.map(({ message }) => message)).toEqual(
+      Array(result.problems.length).fill(expect.stringContaining('need an e-mail')),
+    )
+    expect(result).toMatchObject({ created: 11, newGroups: ['Primera', 'Segunda'] })
+    expect(await person('marcg')).toMatchObject({ displayName: 'Marc G.', email: null })
   })
 })

@@ -3,6 +3,7 @@ import { fold, LOCALES, phrase, wordIn, type Phrase, type Role } from '@hybrid-s
 export type Field =
   | 'email'
   | 'username'
+  | 'admissionNumber'
   | 'name'
   | 'firstName'
   | 'lastName'
@@ -26,6 +27,10 @@ const HEADINGS: Record<Field, RegExp[]> = {
     /^(primary|school)?e?mail(address(es)?|id)?$|^(correo(electronico)?|courriel|adresse(e?mail)|emailadresse)$/,
   ],
   username: [/^(username|userprincipalname|upn|login(id)?)$/],
+  admissionNumber: [
+    /^(admissions?|adm|registration|reg|enroll?ment)(no|nr|num|number|id)$|^(numerode)?matricul[ae]$/,
+    /^(student|pupil|learner)(no|nr|number|id)$/,
+  ],
   name: [
     /^(full|display)name$|^nomecompleto$|^nombrecompleto$|^nomcomplet$/,
     /^(name|nome|nombre|nom)$/,
@@ -37,7 +42,7 @@ const HEADINGS: Record<Field, RegExp[]> = {
   school: [/^(school(name)?|escola|escuela|ecole|schule)$/, /^(campus|institution)$/],
   schoolId: [/^schoolid$/],
   groups: [
-    /^(groups?|class(es)?|cohorts?|sections?|homeroom|turmas?|grupos?|groupes?|klassen?)(names?)?\d*$/,
+    /^(groups?|class(es)?|cohorts?|sections?|homeroom|turmas?|grupos?|groupes?|klassen?)(names?)?\d*$|^(learnerenroll?ment|enrolledin)$/,
   ],
   gradeLevel: [/^(grades?|gradelevels?|year(group|level)?|serie|ano|grado)$/, /^level$/],
   active: [
@@ -57,6 +62,7 @@ export const EXPORTED: [Field, Phrase][] = [
   ['groups', phrase('Groups')],
   ['gradeLevel', phrase('Grade level')],
   ['active', phrase('Active')],
+  ['admissionNumber', phrase('Admission number')],
 ]
 
 /** An export can be imported again, whatever language it was made in. */
@@ -85,7 +91,7 @@ const ROLES: [Role, RegExp][] = [
   ['student', /^(student|pupil|learner|alun[oa]|alumn[oa]|estudi?ante|eleve)s?$/],
   [
     'teacher',
-    /^(teacher|instructor|lecturer|profess?ora?|professeur|faculty|editingteacher|docente|enseignante?)s?$/,
+    /^(teacher|instructor|lecturer|profess?ora?|professeur|faculty|editingteacher|(class|facility)coach|docente|enseignante?)s?$/,
   ],
   ['admin', /^(network)?admin(istrator)?s?$/],
 ]

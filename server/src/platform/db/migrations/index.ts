@@ -22,6 +22,7 @@ import { extensions } from './0021-extensions'
 import { sealedTests } from './0022-sealed-tests'
 import { recovery } from './0023-recovery'
 import { terms } from './0024-terms'
+import { signInCards } from './0026-sign-in-cards'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -48,4 +49,5 @@ export const migrations: Record<string, Migration> = {
   '0022-sealed-tests': sealedTests,
   '0023-recovery': recovery,
   '0024-terms': terms,
+  '0026-sign-in-cards': signInCards,
 }
