@@ -109,3 +109,19 @@ test('a device that takes over an attempt just after the test closed does not ha
   expect(shown()).toMatchObject({ stage: 'sitting', stopped: true })
   expect(await onServer()).toMatchObject({ finishedAt: null })
 })
+
+test('work turned away during a slip counts, though the phone is next online after the real due date', async () => {
+  const { server, phone, id, test, answer, setDue, connect, onServer } = await setUp()
+  await phone.work.startDownloadedTest(await downloadTest(phone, server.student, id))
+  phone.goOffline()
+  await answer(0)
+  await phone.work.submitTest(id)
+  await setDue(-365 * DAY)
+  await connect()
+  expect(await onServer()).toBeUndefined()
+
+  await server.teacher.patch(`/tests/${id}`, { dueAt: test.dueAt })
+  server.clock.advance(2 * DAY)
+  await connect()
+  expect(await onServer()).toMatchObject({ totalPercent: 50, syncedLate: true })
+})

@@ -1,6 +1,7 @@
 import {
   attemptDeadline,
   compareTurns,
+  DAY_MS,
   mergeAnswers,
   toInstant,
   windowOf,
@@ -67,6 +68,7 @@ export class StudentWork {
   private readonly kept: KeptWork
   private readonly watch: RestoreWatch
   readonly server: WorkServer
+  private readonly triedClosedAt = new Map<string, number>()
   private draftsPlanned = false
 
   constructor(private readonly parts: StudentWorkParts) {
@@ -293,8 +295,14 @@ export class StudentWork {
     await Promise.allSettled([
       ...stopped.map(({ test }) => this.refresh(testRef(test))),
       ...[...new Set(turnedAway.map(({ item }) => item.itemId))].map(async (testId) => {
-        // The server shows a test only while it would take the work.
-        await this.server.fetchTest(testId)
+        // A test that opens would take the work. So may one that has since closed on its real date,
+        // and only sending tells, so that is tried once a day.
+        const { queuedAt } = turnedAway.find(({ item }) => item.itemId === testId)!
+        await this.server.fetchTest(testId).catch((error: { code?: string }) => {
+          const waited = this.clock.now() - (this.triedClosedAt.get(testId) ?? queuedAt)
+          if (error.code !== 'closed' || waited < DAY_MS) throw error
+          this.triedClosedAt.set(testId, this.clock.now())
+        })
         await this.retry(testId)
       }),
     ])
