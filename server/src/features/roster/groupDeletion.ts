@@ -28,7 +28,7 @@ async function assertNothingGoesWith(scope: Scope, groupId: string) {
   const losses = [
     (await assigned.executeTakeFirst()) &&
       phrase(
-        "{name} has classes or tests assigned. Deleting it takes them off its students' lists. It is archived, and its results are kept.",
+        "{name} has classes or tests assigned. Deleting it takes them off its students' lists and archives it; their results are kept.",
         { name },
       ),
     sessions.length > 0 &&
