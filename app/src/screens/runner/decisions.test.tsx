@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { renderApp, startStandIn } from '../../testing'
+import { downloadOnlyWhenAsked, renderApp, startStandIn } from '../../testing'
 import { expectText, press } from '../../testing/user'
 
 const HOUR = 3_600_000
@@ -11,6 +11,7 @@ async function sitting() {
     server.singleChoice('Half of 8?', ['4', '5'], 0),
   ]
   const { id } = await server.publishTest(server.teacher, [server.group], { questions })
+  await downloadOnlyWhenAsked(server.student)
   await renderApp(server.student, 'TestRunner', { testId: id })
   await press('Start test')
   await press('Next')
