@@ -94,6 +94,7 @@ export const TestChange = z
     shuffleQuestions: z.boolean(),
     shuffleOptions: z.boolean(),
     sealed: z.boolean(),
+    freeForPractice: z.boolean(),
   })
   .partial()
 export type TestChange = z.infer<typeof TestChange>

@@ -99,6 +99,8 @@ export const Test = z.object({
   sealed: z.boolean().optional(),
   /** For staff alone. */
   startCode: z.string().optional(),
+  /** For staff: while it is a draft, its questions may be sent as practice, with their keys. */
+  freeForPractice: z.boolean().optional(),
   /** For students: a sealed test's `SealedContent`, encrypted, in base64. */
   sealedContent: z.string().optional(),
   questionCount: z.int(),

@@ -40,6 +40,8 @@ export interface ItemRow {
   startCode: string | null
   shuffleQuestions: Flag
   shuffleOptions: Flag
+  /** Its owner lets practice be made from this test's questions while it is a draft. */
+  freeForPractice: Flag
   answersReleasedAt: number | null
   mediaBytes: number
   createdAt: number

@@ -65,6 +65,7 @@ export async function presentTest(scope: Scope, stored: ItemRow): Promise<Test> 
     formulae: await formulaeOf(scope, { questions, passages }),
     shuffleQuestions: test.shuffleQuestions === 1,
     shuffleOptions: test.shuffleOptions === 1,
+    freeForPractice: isStaff(scope.user) ? test.freeForPractice === 1 : undefined,
     questionCount: summary.partCount,
     timeLimitMin: test.timeLimitMin,
     passThreshold: test.passThreshold,
