@@ -1,5 +1,6 @@
 export * from './analytics'
 export * from './assignments'
+export * from './audit'
 export * from './auth'
 export * from './common'
 export * from './content'

@@ -8,7 +8,7 @@ import { startTestServer } from '../testing/testServer'
 const PUBLIC =
   /^(POST \/restores\/receipts|GET \/(health|restores|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify|card))$/
 const ADMINS_ONLY =
-  /\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*copies)|network|terms)/
+  /^GET \/history|\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*copies)|network|terms)/
 const STUDENTS_ONLY =
   /^(GET \/home(\/done)?|POST \/(sync|recovered-work|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [
@@ -16,6 +16,7 @@ const ANY_MEMBER = [
   /\/auth\/|\/reports|\/media\/|\/analytics\/:scope/,
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,
   /^PATCH \/attempts\/:id$/,
+  /^GET \/attempts\/:id\/history$/,
   /\/sealed-media\//,
   /^GET \/(network|terms(\/:id)?)$/,
   /^POST \/formulae$/,

@@ -1,6 +1,7 @@
 import { analyticsRoutes } from '../features/analytics/routes'
 import { assignmentRoutes } from '../features/assignments/routes'
 import { attemptRoutes } from '../features/attempts/routes'
+import { auditRoutes } from '../features/audit/routes'
 import { authRoutes } from '../features/auth/routes'
 import { formulaRoutes } from '../features/formulae/routes'
 import { homeRoutes } from '../features/home/routes'
@@ -22,6 +23,7 @@ export const ROUTES = [
   analyticsRoutes,
   assignmentRoutes,
   attemptRoutes,
+  auditRoutes,
   authRoutes,
   formulaRoutes,
   homeRoutes,

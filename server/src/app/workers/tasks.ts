@@ -7,6 +7,7 @@ import { readOverview } from '../../features/analytics/overview'
 import { readUnassessed, readStudentTests } from '../../features/analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../../features/analytics/testAnalysis'
 import { readWeakestTopics } from '../../features/analytics/weakestTopics'
+import { readHistory } from '../../features/audit/read'
 import { makeCardSheet } from '../../features/auth/cards/tasks'
 import { drawFormulae } from '../../features/formulae/draw'
 import { cleanTexts } from '../../features/items/richText/html'
@@ -32,6 +33,7 @@ export const TASKS: Record<string, ReadTask> = {
   readFilterChoices,
   readFollowUps,
   readHeatMap,
+  readHistory,
   readOverview,
   readParticipation,
   readUnassessed,

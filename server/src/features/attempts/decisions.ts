@@ -3,6 +3,7 @@ import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { writeInSlices } from '../../platform/db/slices'
 import { ApiError } from '../../platform/http/apiError'
+import { decidedAction, recordMarkChange } from '../audit/marks'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
 import { visibleAttempts } from '../policy/attempts'
@@ -78,6 +79,8 @@ export async function storeDecided(
   before: AttemptRow,
   after: AttemptRow,
 ) {
+  const action = decidedAction(before, after)
+  if (action) await recordMarkChange(scope, action, test, before, after)
   const notice = noticeOf(before, after)
   if (notice) await notifyOfDecision(scope, test, notice, [after.studentId])
   return storeAttempt(scope, test, before, after)

@@ -12,6 +12,8 @@ import {
 } from '@hybrid-school/core'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
+import { recordExtension } from '../audit/marks'
+import { recordDifferences } from '../audit/record'
 import { findItem, loadReadableItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
@@ -74,8 +76,11 @@ export async function storeExtension(
   scope: NetworkScope,
   testId: string,
   studentId: string,
-  { extendedTo, overridesClosedAt, extraTimeMin }: Extension,
+  extension: Extension,
 ) {
+  const before = await extensionOf(scope, testId, studentId)
+  await recordExtension(scope, { itemId: testId, userId: studentId }, before, extension)
+  const { extendedTo, overridesClosedAt, extraTimeMin } = extension
   const columns = { extendedTo, overridesClosedAt, extraTimeMin: extraTimeMin ?? 0 }
   await scope
     .insert('extensions', { studentId, testId, ...columns })
@@ -171,6 +176,12 @@ export const setAllowance = (outer: Scope, { studentId, extraTimePercent }: Allo
       const after = extended(test, { ...given, extraTimePercent })
       await applyNewTime(scope, studentId, extended(test, given), after)
     }
+    const allowance = scope.from('allowances').where('studentId', '=', studentId)
+    const stored = await allowance.select('extraTimePercent').executeTakeFirst()
+    const before = { extraTimePercent: stored?.extraTimePercent ?? 0 }
+    await recordDifferences(scope, [
+      { action: 'allowanceChanged', userId: studentId, before, after: { extraTimePercent } },
+    ])
     await scope
       .insert('allowances', { studentId, extraTimePercent })
       .onConflict((conflict) => conflict.column('studentId').doUpdateSet({ extraTimePercent }))

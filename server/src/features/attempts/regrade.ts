@@ -2,6 +2,8 @@ import { rulesOf } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope } from '../../platform/db/scope'
 import { counts, recordAttempts } from '../analytics/record'
+import { markChange } from '../audit/marks'
+import { recordChanges, type Change } from '../audit/record'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
@@ -29,13 +31,16 @@ export async function regrade(
       questionIds.includes(question.id) && (rulesOf(question).tally ?? 'options') !== 'options',
   )
   const moved: AttemptRow[] = []
+  const regraded: Change[] = []
   for (const attempt of attempts.filter(counts)) {
     const after = marked(attempt, test, language, questionIds)
     if (scoresDiffer(attempt, after, questionIds)) {
       await writeChanges(scope, attempt, { ...after, regradedAt: change.changedAt })
       moved.push(after)
+      regraded.push(markChange('regraded', test, attempt, after))
     } else if (change.regroups || talliesMove) moved.push(attempt)
   }
+  await recordChanges(scope, regraded)
   await recordAttempts(scope, test, moved)
 }
 

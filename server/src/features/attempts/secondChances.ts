@@ -3,6 +3,7 @@ import { toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { forgetAttempts, recordAttempts } from '../analytics/record'
+import { recordMarkChange } from '../audit/marks'
 import { findItem } from '../items/access'
 import { notifyOfDecision } from '../notifications/notify'
 import { assertStillOffered, storeExtension, withDueDate } from './extensions'
@@ -43,7 +44,7 @@ export const reopen = (outer: Scope, id: string) =>
     const test = await openedFor(scope, work)
     if (attempt.state === 'inProgress') return { attempt, test }
     await notifyOfDecision(scope, test, 'test_reopened', [attempt.studentId], test.dueAt)
-    return storeAttempt(scope, test, attempt, {
+    const reopened = await storeAttempt(scope, test, attempt, {
       ...withDeclinedRestored(attempt),
       // Until the student's own submission has come, it may be on its way, and is no repeat.
       reopenings: attempt.reopenings + (attempt.finishedAt === null ? 0 : 1),
@@ -61,6 +62,8 @@ export const reopen = (outer: Scope, id: string) =>
       timeUnverified: null,
       answersAtDeadline: null,
     })
+    await recordMarkChange(scope, 'reopened', test, attempt, reopened.attempt)
+    return reopened
   })
 
 /** Lets the student start anew. This attempt stays on record, and counts until that one is marked. */
@@ -75,6 +78,7 @@ export const allowRetake = (outer: Scope, id: string) =>
     if (attempt.retakeAllowedAt !== null) return { attempt, test }
     const earlier = { ...attempt, retakeAllowedAt: scope.now() }
     await writeChanges(scope, attempt, earlier)
+    await recordMarkChange(scope, 'retakeAllowed', test, attempt, earlier)
     await notifyOfDecision(scope, test, 'test_retake', [attempt.studentId], test.dueAt)
     return { attempt: earlier, test }
   })
@@ -83,6 +87,7 @@ export const removeAttempt = (outer: Scope, id: string) =>
   outer.write(async (scope) => {
     const { attempt, test } = await loadAttempt(scope, id)
     await notifyOfDecision(scope, test, 'work_removed', [attempt.studentId])
+    await recordMarkChange(scope, 'attemptRemoved', test, attempt, undefined)
     await forgetAttempts(scope, [attempt])
     await scope.deleteFrom('attempts').where('id', '=', attempt.id).execute()
     await recordAttempts(scope, test, await attemptsOfStudent(scope, attempt.studentId, test.id))

@@ -12,6 +12,7 @@ import { prepared, preparedWrite } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { counts, recordAttempts } from '../analytics/record'
+import { recordMarkChange } from '../audit/marks'
 import { findItem } from '../items/access'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
@@ -142,6 +143,10 @@ export async function storeAttempt(
 ): Promise<AttemptOnTest> {
   if (!before) await insertAttempt(scope, after)
   const changed = !before || (await writeChanges(scope, before, after))
+  // A first submission changes no mark, so it costs students no entry in the record.
+  if (before?.reopenedAt && before.finishedAt === null && after.finishedAt !== null) {
+    await recordMarkChange(scope, 'resubmitted', test, before, after)
+  }
   const inFigures = counts(after) || (before && counts(before))
   if (changed && inFigures) await recordAttempts(scope, test, [after])
   return { attempt: after, test }

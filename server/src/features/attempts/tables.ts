@@ -81,6 +81,7 @@ export interface TestChangeRow {
   testId: string
   networkId: string
   changedAt: number
+  changedBy: string | null
   /** The questions to mark again. */
   questionIds: Json<string[]>
   /** Set when topics, subject or threshold changed, which moves figures without moving a score. */

@@ -41,6 +41,7 @@ async function noteEffects(scope: NetworkScope, before: ItemRow, after: ItemRow)
     .insert('testChanges', {
       testId: after.id,
       changedAt: unfinished?.changedAt ?? scope.now(),
+      changedBy: scope.actorId,
       questionIds: toJson([...new Set([...stillToMark, ...questionIds])]),
       regroups: toFlag(regroups || unfinished?.regroups === 1),
       doneUpTo: '',
@@ -105,7 +106,9 @@ async function step(scope: NetworkScope, testId: string) {
 /** Resolves once all the test's attempts are in line with it. Safe to run twice at once. */
 export async function applyTestChange(scope: NetworkScope, testId: string, signal?: AbortSignal) {
   const [change] = await changeOf(scope, testId)
-  if (change) await writeUntilDone(scope, (scope) => step(scope, testId), signal)
+  if (!change) return
+  const asEditor = new NetworkScope(scope.services, scope.networkId, change.changedBy)
+  await writeUntilDone(asEditor, (scope) => step(scope, testId), signal)
 }
 
 /** Finishes what a process that died had begun. */

@@ -1,6 +1,7 @@
 import { phrase } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
+import { recordHandOver } from '../audit/items'
 import { isOwnedBy } from '../policy/items'
 import { isStaff } from '../policy/people'
 import type { ItemRow } from './tables'
@@ -22,6 +23,7 @@ export async function handOverItems(
   toId: string,
 ) {
   await scope.update('items').set({ ownerId: toId }).where('id', 'in', ids).execute()
+  await recordHandOver(scope, ids, fromId, toId)
   await scope
     .update('assignments')
     .set({ createdBy: toId })

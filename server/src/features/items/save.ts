@@ -13,6 +13,7 @@ import { fromJson, toFlag, toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { noteTestChange } from '../attempts/testChanges'
+import { recordItemEdit } from '../audit/items'
 import { linkMedia } from '../media/links'
 import { notifyOfWork } from '../notifications/notify'
 import { isOwner, mayManage } from '../policy/items'
@@ -170,6 +171,7 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   await (item.revision === 0
     ? scope.insert('items', saved).execute()
     : scope.update('items').set(columns).where('id', '=', id).execute())
+  await recordItemEdit(scope, item, saved)
   await linkMedia(scope, saved)
   if (item.itemType === 'test') await noteTestChange(scope, item, saved)
   // What follows can reach thousands of students, and so may commit as it goes.

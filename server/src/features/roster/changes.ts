@@ -1,11 +1,13 @@
 import { sql } from 'kysely'
 import type { NetworkScope, NewRow } from '../../platform/db/scope'
 import { recountUsers } from '../analytics/recount'
+import { recordEnrolments, recordPlacements } from '../audit/roster'
 import { itemsOfGroups, studentsOfGroups, unassigning } from '../items/unassigning'
 import { passOnSessions } from './standIns'
 
 // Every change of who is in a group, and of a person's school, role or being active, passes through
-// here, inside its write. That is what keeps the dates which history.ts reads.
+// here, inside its write. That is what keeps the dates which history.ts reads, and the record
+// of who did it.
 
 /** PostgreSQL takes a bare parameter in a `select` for text. */
 const nowColumn = (now: number) => sql<number>`cast(${now} as bigint)`
@@ -15,10 +17,12 @@ export type NewMember = Omit<NewRow<'groupMembers'>, 'joinedAt'>
 /** Whoever is in their group already keeps their date. `members` fit one query. */
 export async function beginEnrolments(scope: NetworkScope, members: NewMember[]) {
   if (members.length === 0) return
-  await scope
+  const joined = await scope
     .insert('groupMembers', ...members.map((member) => ({ ...member, joinedAt: scope.now() })))
     .onConflict((enrolled) => enrolled.doNothing())
+    .returning(['groupId', 'userId', 'role'])
     .execute()
+  await recordEnrolments(scope, 'enrolled', joined)
   const taught = members.filter(({ role }) => role === 'teacher').map(({ groupId }) => groupId)
   if (taught.length > 0) await passOnSessions(scope, taught)
 }
@@ -44,6 +48,7 @@ export async function endEnrolments(
     .select(nowColumn(scope.now()).as('leftAt'))
     .where('groupId', 'in', groupIds)
     .where(chosen)
+  await recordEnrolments(scope, 'unenrolled', await ending.execute())
   await scope.acrossNetworks
     .insertInto('pastMembers')
     .columns([...columns, 'leftAt'])
@@ -69,6 +74,7 @@ export async function changePlacements(
     .select(['id', ...columns])
     .select(nowColumn(now).as('endedAt'))
     .where('id', 'in', userIds)
+  await recordPlacements(scope, await ending.execute(), placement)
   await scope.acrossNetworks
     .insertInto('pastPlacements')
     .columns(['userId', ...columns, 'endedAt'])

@@ -40,7 +40,12 @@ declare module '../../platform/db/tables' {
     }
     terms: { id: string; networkId: string; name: string; from: string; to: string }
     /** A year's end that waits for its term to finish, or is under way. */
-    yearEnds: { networkId: string; termId: string; plan: Json<YearEndPlan> }
+    yearEnds: {
+      networkId: string
+      termId: string
+      plan: Json<YearEndPlan>
+      plannedBy: string | null
+    }
     groups: NameColumns & {
       id: string
       networkId: string

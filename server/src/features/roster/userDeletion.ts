@@ -1,6 +1,7 @@
 import { phrase } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
+import { recordChanges } from '../audit/record'
 import { rollAt } from './history'
 import { deleteUnlessUsed } from './removal'
 import { readTerms } from './terms'
@@ -50,4 +51,5 @@ export const deleteUser = (scope: NetworkScope, id: string) =>
     }
     await assertInNoFinishedTerm(scope, id, displayName)
     await deleteUnlessUsed(scope.deleteFrom('users').where('id', '=', id), inUse)
+    await recordChanges(scope, [{ action: 'personDeleted', userId: id }])
   })

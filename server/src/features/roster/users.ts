@@ -14,6 +14,7 @@ import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { nameColumns } from '../../platform/db/search'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError, found } from '../../platform/http/apiError'
+import { recordNewPeople } from '../audit/roster'
 import { announceAccessChange } from '../auth/accessEvents'
 import { endAddressSignIns, endCard, endSignIns } from '../auth/tokens'
 import { visibleUsers } from '../policy/people'
@@ -139,6 +140,7 @@ export const createUser = (scope: NetworkScope, user: NewUser) =>
     await checkUser(scope, user)
     const row = newUserRow(user, scope.now())
     await scope.insert('users', row).execute()
+    await recordNewPeople(scope, [row])
     return toUser({ ...row, networkId: scope.networkId })
   })
 

@@ -33,6 +33,8 @@ export class NetworkScope {
   constructor(
     readonly services: Services,
     readonly networkId: string,
+    /** Whose doing its changes are, for the record. */
+    readonly actorId: string | null = null,
   ) {
     this.queries = services.database.queries
   }
@@ -164,7 +166,7 @@ export class Scope extends NetworkScope {
     /** What the calling app can show of a question; undefined if it is not our app. */
     readonly appShows?: string[],
   ) {
-    super(services, user.networkId)
+    super(services, user.networkId, user.id)
   }
 
   protected override lock(): WriteLock {

@@ -4,6 +4,7 @@ import { ApiError } from '../../../platform/http/apiError'
 import { STAFF, type Routes } from '../../../platform/http/routes'
 import { readTestWork } from '../../analytics/testWork'
 import { studentsWithLeave } from '../../attempts/withLeave'
+import { recordChanges } from '../../audit/record'
 import { assignedStudents } from '../../policy/assigned'
 import { visibleStudentIds } from '../../policy/people'
 import { loadOwnItem } from '../access'
@@ -66,6 +67,7 @@ const releaseAnswers = (outer: Scope, id: string) =>
     if (test.answersReleasedAt !== null) return test
     if (test.status === 'draft')
       throw new ApiError('conflict', phrase('A draft has no answers to release.'))
+    await recordChanges(scope, [{ action: 'answersReleased', itemId: id }])
     return scope
       .update('items')
       .set({

@@ -3,6 +3,8 @@ import { phrase } from '@hybrid-school/core'
 import type { NewRow, Scope } from '../../../platform/db/scope'
 import { writeUntilDone } from '../../../platform/db/slices'
 import { ApiError } from '../../../platform/http/apiError'
+import { recordChanges } from '../../audit/record'
+import { recordNewPeople } from '../../audit/roster'
 import { announceAccessChange } from '../../auth/accessEvents'
 import { beginEnrolments, endEnrolments, type NewMember } from '../changes'
 import { assertGroupNameFree } from '../groups'
@@ -92,6 +94,7 @@ async function takeStep(scope: Scope, { schools, groups, users, changes, members
   }
   await storeUsers(scope, changes)
   await scope.insertAll('users', users)
+  await recordNewPeople(scope, users)
 
   const roles = new Map(users.map(({ id, role }) => [id, role]))
   const earlierIds = members.map(({ userId }) => userId).filter((id) => !roles.has(id))
@@ -111,7 +114,8 @@ export async function carryOut(outer: Scope, packed: SharedArrayBuffer) {
   let rest = Buffer.from(packed)
   if (rest.length === 0) return
   try {
-    await writeUntilDone(outer, async (scope) => {
+    await writeUntilDone(outer, async (scope, stepsBefore) => {
+      if (stepsBefore === 0) await recordChanges(scope, [{ action: 'rosterImported' }])
       const end = rest.indexOf('\n')
       await takeStep(scope, JSON.parse(rest.toString('utf8', 0, end)) as Step)
       rest = rest.subarray(end + 1)

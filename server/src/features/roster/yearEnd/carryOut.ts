@@ -3,6 +3,7 @@ import { fromJson } from '../../../platform/db/columns'
 import { NetworkScope } from '../../../platform/db/scope'
 import { writeInSlices } from '../../../platform/db/slices'
 import type { Services } from '../../../platform/services'
+import { recordChanges } from '../../audit/record'
 import { announceAccessChange } from '../../auth/accessEvents'
 import { endSignIns } from '../../auth/tokens'
 import { activeStudents } from '../../policy/people'
@@ -90,10 +91,12 @@ async function carryOut(scope: NetworkScope, plan: YearEndPlan, signal?: AbortSi
 export async function endYearIfDue(scope: NetworkScope, signal?: AbortSignal) {
   const stored = await scope.from('yearEnds').selectAll().executeTakeFirst()
   if (!stored || (await findTerm(scope, stored.termId)).state !== 'finished') return
-  await carryOut(scope, fromJson(stored.plan), signal)
-  await scope.write((scope) =>
-    scope.deleteFrom('yearEnds').where('plan', '=', stored.plan).execute(),
-  )
+  const asPlanner = new NetworkScope(scope.services, scope.networkId, stored.plannedBy)
+  await carryOut(asPlanner, fromJson(stored.plan), signal)
+  await asPlanner.write(async (scope) => {
+    const done = scope.deleteFrom('yearEnds').where('plan', '=', stored.plan).returning('termId')
+    if (await done.executeTakeFirst()) await recordChanges(scope, [{ action: 'yearEnded' }])
+  })
 }
 
 export async function endDueYears(services: Services, signal?: AbortSignal) {

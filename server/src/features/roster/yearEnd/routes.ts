@@ -31,7 +31,11 @@ export const yearEndRoutes: Routes = async (app) => {
       const term = await findTerm(scope, params.id)
       const { fates, outcome } = await previewYearEnd(scope, term, body)
       if (query.dryRun) return { ...outcome, state: 'preview' }
-      const row = { termId: term.id, plan: toJson({ ...body, groups: fates }) }
+      const row = {
+        termId: term.id,
+        plan: toJson({ ...body, groups: fates }),
+        plannedBy: scope.actorId,
+      }
       // An earlier plan that a kill cut short must not be lost to this one.
       await endYearIfDue(scope)
       // Stored first, so that the job finishes it if this process is killed.

@@ -23,6 +23,7 @@ import { sealedTests } from './0022-sealed-tests'
 import { recovery } from './0023-recovery'
 import { terms } from './0024-terms'
 import { signInCards } from './0026-sign-in-cards'
+import { audit } from './0027-audit'
 import { freeForPractice } from './0032-free-for-practice'
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -51,5 +52,6 @@ export const migrations: Record<string, Migration> = {
   '0023-recovery': recovery,
   '0024-terms': terms,
   '0026-sign-in-cards': signInCards,
+  '0027-audit': audit,
   '0032-free-for-practice': freeForPractice,
 }
