@@ -2,8 +2,12 @@ import { fold } from '../common'
 import { phrase } from '../messages'
 import type { NewUser } from './schemas'
 
-/** As usernames are compared. A spreadsheet drops a number's leading zeros, so they do not count. */
-export const usernameKey = (username: string) => fold(username).replace(/^0+(?=\d+$)/, '')
+/** As usernames are compared. A spreadsheet drops a number's leading zeros, and may mark its thousands. */
+export function usernameKey(username: string) {
+  const key = fold(username)
+  const digits = /^\d{1,3}([ ,.']\d{3})+$/.test(key) ? key.replace(/\D/g, '') : key
+  return digits.replace(/^0+(?=\d+$)/, '')
+}
 
 /** What tells someone from their namesakes. */
 export const handleOf = ({ email, username }: Pick<NewUser, 'email' | 'username'>) =>

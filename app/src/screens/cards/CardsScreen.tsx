@@ -1,4 +1,4 @@
-import { handleOf, joinFacts, t, type CardHolder } from '@hybrid-school/core'
+import { handleOf, joinFacts, MAX_CARDS_AT_ONCE, t, type CardHolder } from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { failureMessage } from '../../api/failure'
 import { taughtGroupsQuery } from '../../api/items'
@@ -44,20 +44,23 @@ export function CardsScreen({ route, navigation }: ScreenProps<'SignInCards'>) {
   const chosen = !!(studentId ?? groupId)
   const query = useQuery({ ...cardHoldersQuery(api, { groupId, studentId }), enabled: chosen })
   const issuing = useMutation({
-    mutationFn: (students: CardHolder[]) =>
-      issueCards(
-        api,
-        students.map(({ studentId }) => studentId),
-      ),
+    async mutationFn(asked: CardHolder[]) {
+      // A colleague may have printed some since the list was read.
+      const { data: current = [] } = await query.refetch({ throwOnError: true })
+      const askedIds = new Set(asked.map(({ studentId }) => studentId))
+      const students = current
+        .filter(({ studentId }) => askedIds.has(studentId))
+        .slice(0, MAX_CARDS_AT_ONCE)
+      if (students.length === 0 || !(await mayIssue(students))) return null
+      return issueCards(api, students.map(({ studentId }) => studentId))
+    },
     onError: (error) => toast(failureMessage(error), 'bad'),
     onSettled: () => void query.refetch(),
     gcTime: 0,
   })
   if (issuing.data) return <NewCards {...issuing.data} onDone={issuing.reset} />
 
-  const issue = async (students: CardHolder[]) =>
-    (await mayIssue(students)) && issuing.mutate(students)
-  const busy = issuing.isPending
+  const { mutate: issue, isPending: busy } = issuing
 
   const header = (
     <>
@@ -105,7 +108,7 @@ export function CardsScreen({ route, navigation }: ScreenProps<'SignInCards'>) {
                       : t('Print a card for {name}', { name })
                   }
                   disabled={busy}
-                  onPress={() => void issue([student])}
+                  onPress={() => issue([student])}
                 />
               }
             />

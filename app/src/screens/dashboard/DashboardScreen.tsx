@@ -86,7 +86,7 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
         <>
           <RecentItems type="class" />
           <RecentItems type="test" />
-          <Row
+          <RowList><Row
             icon="people-outline"
             title={t('Work by group')}
             detail={t('Your colleagues’ too, and last year’s to give again')}
@@ -97,7 +97,7 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
             title={t('Sign-in cards')}
             detail={t('Print a group’s, or replace a lost one')}
             onPress={() => navigation.navigate('SignInCards')}
-          />
+          /></RowList>
         </>
       </Columns>
     </Page>

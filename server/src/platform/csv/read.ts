@@ -57,9 +57,12 @@ export function parseRows(text: string, delimiter: string | string[], most?: num
   }
 }
 
+/** Most cells, which have nothing to tidy. */
+const PLAIN_WORDS = /^(\w[!-~]*( [!-~]+){0,9})?$/
+
 /** A cell as its writer meant it: without stray spaces, or the apostrophe that guards a formula. */
 export const tidyCell = (cell: string) =>
-  cell
+  PLAIN_WORDS.test(cell) ? cell : cell
     .normalize()
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/\s+/g, ' ')

@@ -40,6 +40,9 @@ export function shareCommits(queries: Queries, connection: Sqlite.Database) {
     const settlers: (() => void)[] = []
     try {
       await queries.connection().execute(async (held) => {
+        // Else each savepoint copies the pages that it changes to a temporary file. It is set here
+        // so that migrations and worker threads, whose sorts can be large, still spill to disk.
+        connection.exec('pragma temp_store = memory')
         connection.exec('begin immediate')
         try {
           for (const write of writes) settlers.push(await runAlone(write, held))

@@ -55,7 +55,7 @@ export const problemAt = (row: SheetRow, field: Field, message: Phrase) =>
   problemIn(row, row.cell(field), message)
 
 /** Data tools write 6 as 6.0 in a column that has blanks. */
-const wholeNumber = (text: string) => text.replace(/^(\d+)[.,]0+$/, '$1')
+const wholeNumber = (text: string) => text.replace(/^(\d+)[.,]00?$/, '$1')
 
 /** The opposite of `splitGroups`. */
 export const joinGroups = (names: string[]) =>

@@ -17,6 +17,10 @@ type Columns = Partial<Record<Field, number[]>>
 /** Each row says for itself what several of these come to. Other fields' columns must not differ. */
 const READ_TOGETHER: Field[] = ['groups', 'role', 'active', 'suspended']
 
+const HANDLES: Field[] = ['email', 'username', 'admissionNumber']
+/** What an office writes for someone who has no address or number. */
+const NONE = /^([^\p{L}\p{N}]+|#?n\/a|none|nil|null)$/iu
+
 function columnsOf(headings: string[]) {
   const meanings = headings.slice(0, MAX_COLUMNS).map(meaningOf)
   const columns: Columns = {}
@@ -34,8 +38,7 @@ function columnsOf(headings: string[]) {
 /** Headings need a column that says who each row is. */
 function countHeadings(cells: string[]) {
   const columns = columnsOf(cells)
-  const { email, username, admissionNumber } = columns
-  return (email ?? username ?? admissionNumber) ? Object.keys(columns).length : 0
+  return HANDLES.some((field) => columns[field]) ? Object.keys(columns).length : 0
 }
 
 export interface Cell {
@@ -69,7 +72,7 @@ export class SheetRow {
         heading: this.sheet.headings[index]!,
         text: tidyCell(this.cells[index] ?? ''),
       }))
-      .filter(({ text }) => text)
+      .filter(({ text }) => text && !(HANDLES.includes(field) && NONE.test(text)))
   }
 
   /** The first of those, or else a blank one. */

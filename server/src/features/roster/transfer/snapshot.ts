@@ -1,10 +1,10 @@
-import { fold } from '@hybrid-school/core'
+import { fold, remembering } from '@hybrid-school/core'
 import { tidyCell } from '../../../platform/csv/read'
 import type { NetworkScope } from '../../../platform/db/scope'
 import { toUser } from '../users'
 
 /** As the names of people, schools and groups are compared. */
-export const keyOf = (name: string) => tidyCell(fold(name))
+export const keyOf = remembering((name) => tidyCell(fold(name)))
 
 export function addTo<Value>(lists: Map<string, Value[]>, key: string, value: Value) {
   const list = lists.get(key)

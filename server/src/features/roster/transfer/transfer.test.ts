@@ -414,6 +414,15 @@ describe("an office's list", () => {
     expect(problems[0].message).toContain('Ana has this admission number')
   })
 
+  test('may mark a number’s thousands, and put a dash for what is missing', async () => {
+    const { upload } = await setUp()
+    const first = await upload(list('2000,Ana,,North,,-', '2,Bo,,North,,N/A', '-,Cy,,North'), STUDENTS)
+    expect(first).toMatchObject({ created: 2, problems: [{ row: 4 }] })
+    for (const number of ['2.000', '"2,000"', '2 000', '2000.0', '２０００']) {
+      expect(await upload(list(`${number},Ana,,North`)), number).toMatchObject({ unchanged: 1 })
+    }
+  })
+
   test('may have a row for each enrolment, but not two names for one number', async () => {
     const { upload, admin } = await setUp()
     const file = list(
