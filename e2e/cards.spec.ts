@@ -53,7 +53,10 @@ test('with no mail server, 30 pupils with no addresses go from a spreadsheet to 
   await press(teacher, /^Replace the card of Pupil 1$/)
   await expect(teacher.getByText('The old card stops working')).toBeVisible()
   await press(teacher, 'Replace and print')
-  const replacement = await teacher.getByText(/^\w{4}(-\w{4}){3}$/).first().innerText()
+  const replacement = await teacher
+    .getByText(/^\w{4}(-\w{4}){3}$/)
+    .first()
+    .innerText()
 
   await pupil.goto(`${server.url}/#card=${codes[1]}`)
   await expect(pupil.getByRole('heading', { name: 'Pupil 2', exact: true })).toBeVisible()

@@ -9,6 +9,7 @@ import {
   SERVER_URL,
   startStandIn,
 } from '../../testing'
+import { typeInto } from '../../testing/user'
 import { askForCode, enterCode, press, signInThroughScreens } from './testing/steps'
 
 const { keychain } = jest.requireMock('expo-secure-store')
@@ -134,7 +135,7 @@ test('a student with no address types their card, and after it is replaced comes
   const studentIds = [(await admin.post('/users', fields)).id]
   const newCard = async () => (await admin.post('/sign-in-cards', { studentIds })).items[0].code
   async function type(code) {
-    fireEvent.changeText(await screen.findByLabelText('Card code'), code)
+    await typeInto('Card code', code)
     await press('Sign in')
   }
 

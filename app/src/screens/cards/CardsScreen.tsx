@@ -52,7 +52,10 @@ export function CardsScreen({ route, navigation }: ScreenProps<'SignInCards'>) {
         .filter(({ studentId }) => askedIds.has(studentId))
         .slice(0, MAX_CARDS_AT_ONCE)
       if (students.length === 0 || !(await mayIssue(students))) return null
-      return issueCards(api, students.map(({ studentId }) => studentId))
+      return issueCards(
+        api,
+        students.map(({ studentId }) => studentId),
+      )
     },
     onError: (error) => toast(failureMessage(error), 'bad'),
     onSettled: () => void query.refetch(),

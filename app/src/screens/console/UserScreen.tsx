@@ -50,12 +50,14 @@ export function UserScreen({ route, navigation }: ScreenProps<'RosterUser'>) {
               <>
                 {user.active && user.email && <SignInCodes user={user} />}
                 {user.active && user.role === 'student' && (
-                  <RowList><Row
-                    icon="qr-code-outline"
-                    title={t('Sign-in card')}
-                    detail={t('A printed code that needs no e-mail')}
-                    onPress={() => navigation.navigate('SignInCards', { studentId: user.id })}
-                  /></RowList>
+                  <RowList>
+                    <Row
+                      icon="qr-code-outline"
+                      title={t('Sign-in card')}
+                      detail={t('A printed code that needs no e-mail')}
+                      onPress={() => navigation.navigate('SignInCards', { studentId: user.id })}
+                    />
+                  </RowList>
                 )}
                 <Access
                   key={String(user.active)}

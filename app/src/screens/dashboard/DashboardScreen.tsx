@@ -86,18 +86,20 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
         <>
           <RecentItems type="class" />
           <RecentItems type="test" />
-          <RowList><Row
-            icon="people-outline"
-            title={t('Work by group')}
-            detail={t('Your colleagues’ too, and last year’s to give again')}
-            onPress={() => navigation.navigate('GroupWork')}
-          />
-          <Row
-            icon="qr-code-outline"
-            title={t('Sign-in cards')}
-            detail={t('Print a group’s, or replace a lost one')}
-            onPress={() => navigation.navigate('SignInCards')}
-          /></RowList>
+          <RowList>
+            <Row
+              icon="people-outline"
+              title={t('Work by group')}
+              detail={t('Your colleagues’ too, and last year’s to give again')}
+              onPress={() => navigation.navigate('GroupWork')}
+            />
+            <Row
+              icon="qr-code-outline"
+              title={t('Sign-in cards')}
+              detail={t('Print a group’s, or replace a lost one')}
+              onPress={() => navigation.navigate('SignInCards')}
+            />
+          </RowList>
         </>
       </Columns>
     </Page>

@@ -62,9 +62,11 @@ const PLAIN_WORDS = /^(\w[!-~]*( [!-~]+){0,9})?$/
 
 /** A cell as its writer meant it: without stray spaces, or the apostrophe that guards a formula. */
 export const tidyCell = (cell: string) =>
-  PLAIN_WORDS.test(cell) ? cell : cell
-    .normalize()
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/^'+(?=[=+\-@＝＋－＠])/, '')
+  PLAIN_WORDS.test(cell)
+    ? cell
+    : cell
+        .normalize()
+        .replace(/[\u200b\ufeff]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+        .replace(/^'+(?=[=+\-@＝＋－＠])/, '')

@@ -10,7 +10,9 @@ import { startTestServer } from '../../../testing/testServer'
 async function setUp() {
   const server = await startTestServer()
   // Starting a thread for each test's sheet would take most of its time.
-  vi.spyOn(server.app.readers, 'run').mockImplementation((scope, _, task, ...rest) => task(scope, ...rest))
+  vi.spyOn(server.app.readers, 'run').mockImplementation((scope, _, task, ...rest) =>
+    task(scope, ...rest),
+  )
   const network = await server.addNetwork()
   const { admin, school } = network
   const { teacher, student, group } = await addClassroom(network)

@@ -416,7 +416,10 @@ describe("an office's list", () => {
 
   test('may mark a number’s thousands, and put a dash for what is missing', async () => {
     const { upload } = await setUp()
-    const first = await upload(list('2000,Ana,,North,,-', '2,Bo,,North,,N/A', '-,Cy,,North'), STUDENTS)
+    const first = await upload(
+      list('2000,Ana,,North,,-', '2,Bo,,North,,N/A', '-,Cy,,North'),
+      STUDENTS,
+    )
     expect(first).toMatchObject({ created: 2, problems: [{ row: 4 }] })
     for (const number of ['2.000', '"2,000"', '2 000', '2000.0', '２０００']) {
       expect(await upload(list(`${number},Ana,,North`)), number).toMatchObject({ unchanged: 1 })
