@@ -6,6 +6,8 @@ export const ERROR_STATUS = {
   unauthenticated: 401,
   wrong_code: 401,
   link_expired: 401,
+  /** The person has been erased, so a device must wipe all that it holds of them. */
+  erased: 401,
   forbidden: 403,
   no_membership: 403,
   wrong_start_code: 403,

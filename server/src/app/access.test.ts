@@ -6,9 +6,9 @@ import { startTestServer } from '../testing/testServer'
 // Who may call what is written out here, not read from the routes, so that a slip in either shows.
 // A new route that is in none of these lists is held to be for staff only.
 const PUBLIC =
-  /^(POST \/restores\/receipts|GET \/(health|restores|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify|card))$/
+  /^(POST \/(restores\/receipts|erasures\/among)|GET \/(health|restores|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify|card))$/
 const ADMINS_ONLY =
-  /^GET \/history|\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*copies)|network|terms)/
+  /^GET \/(history|users\/:id\/data)|\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*copies)|network|terms)/
 const STUDENTS_ONLY =
   /^(GET \/home(\/done)?|POST \/(sync|recovered-work|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [

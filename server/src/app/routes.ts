@@ -10,6 +10,7 @@ import { liveRoutes } from '../features/live/routes'
 import { liveStreamRoutes } from '../features/live/stream/routes'
 import { mediaRoutes } from '../features/media/routes'
 import { notificationRoutes } from '../features/notifications/routes'
+import { personalDataRoutes } from '../features/personalData/routes'
 import { progressRoutes } from '../features/progress/routes'
 import { recoveryRoutes } from '../features/recovery/routes'
 import { reportRoutes } from '../features/reports/routes'
@@ -32,6 +33,7 @@ export const ROUTES = [
   liveStreamRoutes,
   mediaRoutes,
   notificationRoutes,
+  personalDataRoutes,
   progressRoutes,
   recoveryRoutes,
   reportRoutes,

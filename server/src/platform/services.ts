@@ -58,19 +58,22 @@ export async function openConfiguredDatabase(
   }
 }
 
-/** The real clock and output, and the configured database, brought up to date. */
+/** With the real clock and output. */
+export const servicesOf = (settings: Settings, database: Database, storage: Storage): Services => ({
+  settings,
+  database,
+  storage,
+  events: openEvents(settings),
+  now: Date.now,
+  print: console.log,
+})
+
+/** With the configured database, brought up to date. */
 export async function openServices(settings: Settings): Promise<Services> {
   const storage = await openStorage(settings)
   const database = await openConfiguredDatabase(settings, async (database) => {
     await databaseVersion(database)
     await migrate(database)
   })
-  return {
-    settings,
-    database,
-    storage,
-    events: openEvents(settings),
-    now: Date.now,
-    print: console.log,
-  }
+  return servicesOf(settings, database, storage)
 }

@@ -113,6 +113,8 @@ export async function sampleRequests<Person extends Member>(
     'POST /network/defaults': { timeZone: 'UTC', language: 'en' },
     'POST /terms': newTerm(),
     'POST /terms/:id/year-end': { groups: [{ groupId: group.id, action: 'archive' }] },
+    'POST /users/:id/erase': { confirm: 'Not their name' },
+    'POST /erasures/among': { userIds: [randomUUID()] },
     'POST /users/:id/hand-over': { toId: teacher.id },
     'POST /groups/:id/copies': { itemId: classId },
     'POST /schools': { name: newName() },

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path'
 import { formatBytes, sum } from '@hybrid-school/core'
+import { noteBackupFolder } from '../../features/personalData/erasedLists'
 import { recordBackupRun, type BackupRun } from '../../features/recovery/backupRuns'
 import { reportOnRestore } from '../../features/recovery/restores'
 import { NetworkScope } from '../../platform/db/scope'
@@ -27,10 +28,12 @@ const failed = (outcome: string) => (error: Error) => {
 }
 
 /** An older release's database has no place for it, and is never upgraded by a backup. */
-async function tellConsole(settings: Settings, run: BackupRun) {
+async function noteBackup(settings: Settings, folder: string, run: BackupRun) {
   const database = await openConfiguredDatabase(settings)
   try {
-    if (await isUpToDate(database)) await recordBackupRun(database, run)
+    if (!(await isUpToDate(database))) return
+    await recordBackupRun(database, run)
+    await noteBackupFolder(database, folder)
   } finally {
     await database.close()
   }
@@ -43,7 +46,7 @@ export async function backup(given: string) {
     failed('No backup was made'),
   )
   // A backup is often taken because the database's disk is full, and is whole all the same.
-  await tellConsole(settings, await runOf(settings, folder, { contents, missing })).catch(
+  await noteBackup(settings, folder, await runOf(settings, folder, { contents, missing })).catch(
     ({ message }: Error) => console.error(`The Console will not show this backup: ${message}`),
   )
   if (missing.length > 0) {
@@ -60,7 +63,8 @@ Students' work since ${createdAt} comes back by itself, as each device next conn
   "hybrid-school restore --status" and the Console count it, and the devices that sent it.
   Work on a class or test that the backup lacks is kept for staff, under Recovered work.
 What staff changed since then cannot come back: people, groups, classes, tests, uploads, dates
-  and marks. Deactivate again anyone who has left. Whoever signed in since must sign in again.`
+  and marks. Deactivate again anyone who has left. Whoever signed in since must sign in again.
+People who were erased since stay erased, if erased-people.txt is in or beside this backup.`
 
 async function printRestoreStatus() {
   const services = await openServices(loadSettings())

@@ -11,6 +11,7 @@ import { readHistory } from '../../features/audit/read'
 import { makeCardSheet } from '../../features/auth/cards/tasks'
 import { drawFormulae } from '../../features/formulae/draw'
 import { cleanTexts } from '../../features/items/richText/html'
+import { exportPerson } from '../../features/personalData/export'
 import { makeCsv, makePdf } from '../../features/reports/make'
 import { readUnattendedWork } from '../../features/roster/duties'
 import { exportRoster, prepareImport } from '../../features/roster/transfer/tasks'
@@ -22,6 +23,7 @@ import type { ReaderWorker, ReadTask } from '../../platform/workers/readers'
 export const TASKS: Record<string, ReadTask> = {
   cleanTexts,
   drawFormulae,
+  exportPerson,
   exportRoster,
   makeCardSheet,
   makeCsv,

@@ -7,6 +7,7 @@ import { recordChanges, type Change } from '../audit/record'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
+import { erasedAmong } from '../personalData/erased'
 import { languageOf } from '../roster/readNetwork'
 import { marked, writeChanges } from './store'
 import type { AttemptRow, TestChangeRow } from './tables'
@@ -32,7 +33,11 @@ export async function regrade(
   )
   const moved: AttemptRow[] = []
   const regraded: Change[] = []
+  // An erased student's marks stand, as the answers that earned them are gone.
+  const unanswered = attempts.filter(({ answers }) => answers === '[]')
+  const erased = await erasedAmong(scope.acrossNetworks, unanswered.map(({ studentId }) => studentId))
   for (const attempt of attempts.filter(counts)) {
+    if (erased.includes(attempt.studentId)) continue
     const after = marked(attempt, test, language, questionIds)
     if (scoresDiffer(attempt, after, questionIds)) {
       await writeChanges(scope, attempt, { ...after, regradedAt: change.changedAt })

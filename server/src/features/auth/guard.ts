@@ -6,7 +6,7 @@ import { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { appShows } from '../../platform/http/appShows'
 import type { Services } from '../../platform/services'
-import { hashSecret, isOfClosedAccount, tokenHolderId, type Proof } from './tokens'
+import { fateOfAccount, hashSecret, tokenHolderId, type Proof } from './tokens'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -33,12 +33,15 @@ const bearerWithHash = preparedAcrossNetworks((queries, hash: string, now: numbe
 const findBearer = async ({ database, now }: Services, token: string) =>
   (await bearerWithHash(database, hashSecret(token), now()))[0]
 
-const refusalOf = async (services: Services, token?: string) =>
-  token && (await isOfClosedAccount(services, token))
+async function refusalOf(services: Services, token?: string) {
+  const fate = token && (await fateOfAccount(services, token))
+  if (fate === 'erased') return new ApiError('erased', phrase('Your school has erased this account.'))
+  return fate === 'closed'
     ? new ApiError('unauthenticated', phrase('Your school has closed this account.'), {
         reason: 'account_closed',
       })
     : new ApiError('unauthenticated', phrase('Sign in to go on.'))
+}
 
 /** Makes every route need sign-in unless its `access` says otherwise. */
 export function guardRoutes(app: FastifyInstance) {

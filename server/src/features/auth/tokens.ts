@@ -64,15 +64,17 @@ export async function endSignIns(queries: Queries, user: Holder) {
   await endTokens(queries, user.id, 'cardHolderId', user.id)
 }
 
-/** Whether this was the token of a user who is now deactivated or deleted. */
-export async function isOfClosedAccount({ database }: Services, token: string) {
+/** What became of the user whose token this was, if they can no longer sign in. */
+export async function fateOfAccount({ database }: Services, token: string) {
   const ended = await database.queries
     .selectFrom('endedTokens')
     .leftJoin('users', 'users.id', 'endedTokens.userId')
-    .select('users.active')
+    .leftJoin('erasures', 'erasures.userId', 'endedTokens.userId')
+    .select(['users.active', 'erasedAt'])
     .where('hash', '=', hashSecret(token))
     .executeTakeFirst()
-  return !!ended && !ended.active
+  if (!ended || ended.active) return undefined
+  return ended.erasedAt === null ? 'closed' : 'erased'
 }
 
 /** Only frees space: every reader checks `expiresAt` itself. */

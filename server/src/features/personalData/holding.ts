@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely'
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely'
 import type { Tables } from '../../platform/db/tables'
 
 // The words in which holdings.ts is written. Lists of columns are separated by spaces.
@@ -15,7 +15,7 @@ export interface Rows {
   /** Narrows the export to these columns, or to none, for rows that are mostly about others. */
   exportOnly?: string
   /** For rows that are deleted: selects, as `key`, their files in the store. */
-  files?(ids: Expression<unknown>): Expression<{ key: string }>
+  files?(ids: Expression<unknown>): RawBuilder<{ key: string }>
 }
 
 export interface Holding<Row = Record<string, unknown>> {

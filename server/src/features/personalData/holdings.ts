@@ -22,7 +22,7 @@ const mayNameThem = ({ id, schoolId, networkId }: Person) => is`
   )`
 
 /**
- * What every table holds of a person, and how that is exported and erased, in this order. A test
+ * What every table holds of a person, and how that is exported and erased. A test
  * fails for a table or column that is missing here. What past figures rest on stays, without a name.
  */
 export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {

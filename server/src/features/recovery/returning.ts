@@ -7,6 +7,7 @@ import type { Signer } from '../../platform/storage/signer'
 import { keptAnswersOf } from '../attempts/otherAnswers'
 import { findReceipt } from '../items/receipts'
 import type { ReceiptRow } from '../items/tables'
+import { erasureOf } from '../personalData/erased'
 import { itemToWorkOn, keepAside } from './keptAside'
 import { putBackAttempts } from './putBackAttempts'
 import { putBackProgress } from './putBackProgress'
@@ -92,6 +93,7 @@ async function takeBack(services: Services, returning: Returning, restoreId: str
   const student = { id, networkId: work.networkId, schoolId: null, role: 'student' } as const
 
   return new Scope(services, student).write(async (scope) => {
+    if (await erasureOf(scope.acrossNetworks, id)) return 'unneeded'
     if (await isCovered(scope, work)) return 'unneeded'
     const [user] = await nameOf(scope, id)
     const outcome = await (user ? putBack : keepAllAside)(scope, returning)

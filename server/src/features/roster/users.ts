@@ -17,6 +17,7 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { recordNewPeople } from '../audit/roster'
 import { announceAccessChange } from '../auth/accessEvents'
 import { endAddressSignIns, endCard, endSignIns } from '../auth/tokens'
+import { erasureOf, isNotErased } from '../personalData/erased'
 import { visibleUsers } from '../policy/people'
 import { pageByName } from './lists'
 import { findSchool } from './schools'
@@ -67,7 +68,7 @@ export async function findUser(scope: NetworkScope, id: string) {
 
 export async function listUsers(scope: Scope, query: UserQuery) {
   const { schoolId, groupId, role, active } = query
-  let users = visibleUsers(scope)
+  let users = visibleUsers(scope).where(isNotErased)
   if (schoolId) users = users.where('schoolId', '=', schoolId)
   if (role) users = users.where('role', '=', role)
   if (active !== undefined) users = users.where('active', '=', toFlag(active))
@@ -202,6 +203,9 @@ export async function storeUsers(scope: NetworkScope, changes: UserChange[]) {
 export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges) =>
   scope.write(async (scope) => {
     const before = await findUser(scope, id)
+    if (await erasureOf(scope.acrossNetworks, id)) {
+      throw new ApiError('conflict', phrase('This person has been erased.'))
+    }
     const after = { ...before, ...changes }
     // A student who joins the staff leaves their number behind.
     if (after.role !== 'student' && after.username === before.username) after.username = null

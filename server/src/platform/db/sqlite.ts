@@ -54,6 +54,8 @@ export function openSqlite(file: string): Database {
   connection.pragma('journal_mode = WAL')
   connection.pragma('synchronous = FULL')
   connection.pragma('foreign_keys = ON')
+  // Or what was erased of a person could still be read from the file's free pages.
+  connection.pragma('secure_delete = ON')
   // The system keeps the file's pages too, once for all threads, so a large cache here only doubles them.
   connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`)
 

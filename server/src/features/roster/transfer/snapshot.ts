@@ -1,6 +1,7 @@
 import { fold, remembering } from '@hybrid-school/core'
 import { tidyCell } from '../../../platform/csv/read'
 import type { NetworkScope } from '../../../platform/db/scope'
+import { isNotErased } from '../../personalData/erased'
 import { toUser } from '../users'
 
 /** As the names of people, schools and groups are compared. */
@@ -20,7 +21,7 @@ export async function readSnapshot(scope: NetworkScope) {
     .select(['id', 'name', 'schoolId', 'gradeLevel'])
     .where('archivedAt', 'is', null)
     .execute()
-  const users = await scope.from('users').selectAll().orderBy('sortKey').execute()
+  const users = await scope.from('users').selectAll().where(isNotErased).orderBy('sortKey').execute()
 
   const groupsById = new Map(groups.map((group) => [group.id, group]))
   const groupsOfUser = new Map<string, typeof groups>()
