@@ -122,6 +122,7 @@ export function staffStops(ids: DemoIds) {
     enrol: asAdmin(`groups/${ids.group}`, 'Done', 'Enrol people'),
     backups: asAdmin('console', 'makes no backups by itself', /^Backups/),
     recoveredWork: asTeacher('recovered', 'They count in no result'),
+    history: asAdmin('history', 'Changes to'),
     terms: asAdmin('terms', 'Move groups up, and archive last year'),
     yearEnd: asAdmin('terms', 'Teachers go up with their groups', 'End the year'),
     import: asAdmin('import', 'Choose a file'),

@@ -29,6 +29,7 @@ const KINDS: Record<string, Phrase> = {
   SealedTest: phrase('Sealed test'),
   SignInAgain: phrase('Sign in'),
   SignInCards: phrase('Sign-in cards'),
+  History: phrase('Who did what'),
   Terms: phrase('Terms'),
   TestEditor: phrase('Test editor'),
   TestResults: phrase('Test results'),

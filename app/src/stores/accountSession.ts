@@ -22,12 +22,22 @@ export async function refreshIdentity(api: ApiClient, accountKey: string) {
 
 export type AccountSession = ReturnType<typeof startSession>
 
-/** One account's client and saved replies. `onClosed`: its school has deactivated or deleted the user. */
-export function startSession({ key, serverUrl, membership }: Account, onClosed: () => void) {
+interface Endings {
+  /** Its school has deactivated or deleted the user. */
+  onClosed(): void
+  onErased(): void
+}
+
+/** One account's client and saved replies. */
+export function startSession(
+  { key, serverUrl, membership }: Account,
+  { onClosed, onErased }: Endings,
+) {
   const api = createApiClient(serverUrl, () => tokenOf(key))
   api.onRefusal(({ code, details }, { token }) => {
     // A slow refusal of an old token says nothing about the one that has replaced it.
     if (token !== tokenOf(key)) return
+    if (code === 'erased') return onErased()
     if (details.reason === 'account_closed') return onClosed()
     const ended = code === 'unauthenticated' || code === 'no_membership'
     if (ended && findAccount(key)?.needsSignIn === false)

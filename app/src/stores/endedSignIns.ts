@@ -27,7 +27,7 @@ export const endSignIns = () =>
       try {
         if (serverUrl && token) await revokeToken(createApiClient(serverUrl, () => token))
       } catch (error) {
-        if (!isRefusal(error, 'unauthenticated', 'no_membership')) continue
+        if (!isRefusal(error, 'unauthenticated', 'no_membership', 'erased')) continue
       }
       await secrets.remove(name)
       await keyValues.multiRemove([name])

@@ -12,6 +12,7 @@ import { endSignIns } from '../../stores/endedSignIns'
 import { Clock } from '../clock'
 import type { Connection } from '../downloads/status'
 import { unsentItemIds } from '../queue'
+import { wipeErased, wipeErasedLeavers } from './erasure'
 import { returnLeaversReceipts } from './leaversReceipts'
 import { closeAccount } from './leaving'
 import { inBackground, isOutOfSight, StudentEngine } from './studentEngine'
@@ -53,7 +54,11 @@ const freshFor = (inFrontMs: number) => (isOutOfSight() ? BACKGROUND_FETCH_EVERY
 
 /** What is left to do for accounts that have signed out. Offline, it waits for the next occasion. */
 const tendLeavers = () =>
-  Promise.all([inBackground(endSignIns()), returnLeaversReceipts().catch(() => undefined)])
+  Promise.all([
+    inBackground(endSignIns()),
+    wipeErasedLeavers().catch(() => undefined),
+    returnLeaversReceipts().catch(() => undefined),
+  ])
 
 const every = (ms: number, task: () => void) => {
   const timer = setInterval(task, ms)
@@ -165,7 +170,10 @@ class DeviceEngine {
   }
 
   private add(account: Account): Running {
-    const session = startSession(account, () => void inBackground(closeAccount(account.key)))
+    const session = startSession(account, {
+      onClosed: () => void inBackground(closeAccount(account.key)),
+      onErased: () => void inBackground(wipeErased(account.key)),
+    })
     this.clock ??= new Clock(keyValues, {
       wall: () => Date.now(),
       monotonic: () => performance.now(),

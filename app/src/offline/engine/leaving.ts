@@ -5,7 +5,7 @@ import { endSignIns, keepToEnd } from '../../stores/endedSignIns'
 import { forgetDownloads } from '../downloads/device'
 
 /** Unsent work stays. */
-async function leaveDevice(key: string) {
+export async function leaveDevice(key: string) {
   await removeAccount(key)
   // Nobody else on a shared phone could see them, or free their space.
   await forgetDownloads(key)

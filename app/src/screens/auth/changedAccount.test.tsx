@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { countUnsent } from '../../offline/unsent'
 import { documents } from '../../platform/documents'
+import { keyValues } from '../../platform/keyValues'
 import { chooseServer, useDevice } from '../../stores/accounts'
 import { launchApp, renderApp, SERVER_URL, startStandIn } from '../../testing'
 import { expectText, press, typeInto } from '../../testing/user'
@@ -42,17 +43,8 @@ test('a teacher who becomes a student keeps nothing that only staff may read', a
 })
 
 test("a closed account's unsent work stays, and arrives once the student is let back in", async () => {
-  const server = await startStandIn()
+  const { server, lesson } = await studentWithUnsentWork()
   const { student, teacher } = server
-  const lesson = await server.publishClass(teacher, [server.group], {
-    blocks: [{ type: 'text', html: '<p>Read this.</p>' }],
-  })
-  await chooseServer(SERVER_URL)
-  const { key } = await renderApp(student, 'ClassPlayer', { classId: lesson.id })
-  await expectText('Read this.')
-  await server.goOffline()
-  await press('Finish')
-  await waitFor(async () => expect(await countUnsent(key)).toBe(1))
   await change(server, student, { active: false })
   await server.goOnline()
   await expectText(/Your school has closed this account/)
@@ -64,6 +56,49 @@ test("a closed account's unsent work stays, and arrives once the student is let 
       { percent: 100 },
     ]),
   )
+})
+
+async function studentWithUnsentWork() {
+  const server = await startStandIn()
+  const lesson = await server.publishClass(server.teacher, [server.group], {
+    blocks: [{ type: 'text', html: '<p>Read this.</p>' }],
+  })
+  await chooseServer(SERVER_URL)
+  const { key } = await renderApp(server.student, 'ClassPlayer', { classId: lesson.id })
+  await expectText('Read this.')
+  await server.goOffline()
+  await press('Finish')
+  await waitFor(async () => expect(await countUnsent(key)).toBe(1))
+  const { id, displayName: confirm } = server.student
+  const erase = () => act(() => server.admin.post(`/users/${id}/erase`, { confirm }))
+  async function held() {
+    const records = await keyValues.multiGet(await keyValues.getAllKeys())
+    const theirs = records.filter((record) => record.join().includes(id))
+    return [...theirs, ...(await documents.names(key))]
+  }
+  return { server, lesson, key, erase, held }
+}
+
+test("an erasure wipes all that the device holds of a student, and nobody else's", async () => {
+  const { server, key, erase, held } = await studentWithUnsentWork()
+  const anothers = `queue/${key.slice(0, 17)}someone-else/entry`
+  await keyValues.setItem(anothers, '{}')
+  await erase()
+  await server.goOnline()
+  await expectText(/Your school has erased this account/)
+  await waitFor(async () => expect(await held()).toEqual([]))
+  expect(await keyValues.getItem(anothers)).toBe('{}')
+})
+
+test('work left by an account that was closed earlier is wiped once the student is erased', async () => {
+  const { server, key, erase, held } = await studentWithUnsentWork()
+  await change(server, server.student, { active: false })
+  await server.goOnline()
+  await expectText(/Your school has closed this account/)
+  expect(await countUnsent(key)).toBe(1)
+  await erase()
+  await launchApp()
+  await waitFor(async () => expect(await held()).toEqual([]))
 })
 
 test('someone whose address was corrected signs in again with the new one', async () => {

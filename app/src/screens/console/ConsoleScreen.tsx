@@ -96,6 +96,11 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
         <NetworkRow />
         <BackupRow />
         <TermsRow />
+        <Row
+          icon="time-outline"
+          title={t('Who did what')}
+          onPress={() => navigation.navigate('History')}
+        />
         <Segments label={t('Roster')} options={kindOptions()} value={kind} onChange={setKind} />
       </>
     ),

@@ -20,6 +20,7 @@ import {
 import type { ScreenProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
 import { roleName } from '../auth/roles'
+import { PersonalData } from './PersonalData'
 import { JoinGroupsSheet } from './enrolment'
 import { UserSheet } from './forms'
 import { HandOverSheet } from './handOver'
@@ -64,6 +65,7 @@ export function UserScreen({ route, navigation }: ScreenProps<'RosterUser'>) {
                   user={user}
                   onDeleted={() => navigation.goBack()}
                 />
+                <PersonalData user={user} onErased={() => navigation.goBack()} />
               </>
             </Columns>
             {editing && <UserSheet user={user} onClose={() => setEditing(false)} />}

@@ -5,6 +5,7 @@ declare module '../../navigation/types' {
     RosterUser: { userId: string }
     RosterGroup: { groupId: string }
     RosterImport: undefined
+    History: undefined
     Terms: undefined
     YearEnd: { termId: string }
   }
@@ -24,6 +25,7 @@ export const consoleRoutes: DomainRoutes = {
       roles,
       load: async () => (await screens()).GroupScreen,
     },
+    History: { path: 'history', roles, load: async () => (await screens()).HistoryScreen },
     Terms: { path: 'terms', roles, load: async () => (await screens()).TermsScreen },
     YearEnd: {
       path: 'terms/:termId/year-end',

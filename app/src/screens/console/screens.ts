@@ -1,5 +1,6 @@
 export { ConsoleScreen } from './ConsoleScreen'
 export { GroupScreen } from './GroupScreen'
+export { HistoryScreen } from './HistoryScreen'
 export { ImportScreen } from './ImportScreen'
 export { TermsScreen } from './TermsScreen'
 export { UserScreen } from './UserScreen'

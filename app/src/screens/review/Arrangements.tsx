@@ -2,6 +2,7 @@ import { t, type AttemptReview } from '@hybrid-school/core'
 import { useState } from 'react'
 import { Row, RowList } from '../../components/ui'
 import { ArrangementsSheet } from '../arrangements/ArrangementsSheet'
+import { MarkHistoryRow } from '../history/MarkHistorySheet'
 
 function describeTurn({ retakeAllowedAt, attemptNumber = 1, reopenedAt }: AttemptReview) {
   if (retakeAllowedAt) return t('A retake was allowed after this attempt.')
@@ -20,6 +21,7 @@ export function Arrangements({ review }: { review: AttemptReview }) {
           detail={describeTurn(review)}
           onPress={() => setOpen(true)}
         />
+        <MarkHistoryRow attemptId={review.id} />
       </RowList>
       {open && (
         <ArrangementsSheet

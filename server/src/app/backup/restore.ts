@@ -3,7 +3,12 @@ import { pipeline, type Readable } from 'node:stream'
 import { isDeepStrictEqual } from 'node:util'
 import { createGunzip } from 'node:zlib'
 import { sql } from 'kysely'
-import { addToErasedList, noteBackupFolder, readErasedLists, repeatErasures } from '../../features/personalData/erasedLists'
+import {
+  addToErasedList,
+  noteBackupFolder,
+  readErasedLists,
+  repeatErasures,
+} from '../../features/personalData/erasedLists'
 import { recordBackupRun } from '../../features/recovery/backupRuns'
 import { noteRestore } from '../../features/recovery/restores'
 import { dropTables, insertRows, loadAtomically, type Values } from '../../platform/db/bulk'

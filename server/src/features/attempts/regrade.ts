@@ -35,7 +35,10 @@ export async function regrade(
   const regraded: Change[] = []
   // An erased student's marks stand, as the answers that earned them are gone.
   const unanswered = attempts.filter(({ answers }) => answers === '[]')
-  const erased = await erasedAmong(scope.acrossNetworks, unanswered.map(({ studentId }) => studentId))
+  const erased = await erasedAmong(
+    scope.acrossNetworks,
+    unanswered.map(({ studentId }) => studentId),
+  )
   for (const attempt of attempts.filter(counts)) {
     if (erased.includes(attempt.studentId)) continue
     const after = marked(attempt, test, language, questionIds)

@@ -35,7 +35,8 @@ const findBearer = async ({ database, now }: Services, token: string) =>
 
 async function refusalOf(services: Services, token?: string) {
   const fate = token && (await fateOfAccount(services, token))
-  if (fate === 'erased') return new ApiError('erased', phrase('Your school has erased this account.'))
+  if (fate === 'erased')
+    return new ApiError('erased', phrase('Your school has erased this account.'))
   return fate === 'closed'
     ? new ApiError('unauthenticated', phrase('Your school has closed this account.'), {
         reason: 'account_closed',

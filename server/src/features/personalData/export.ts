@@ -16,7 +16,8 @@ function readable(holding: Holding, row: Row): Row {
   const read = (column: string, value: unknown) => {
     if (typeof value === 'string' && json.includes(column)) return JSON.parse(value) as unknown
     // 0 stands for a time that is not known.
-    if (typeof value === 'number' && HOLDS_A_TIME.test(column)) return value ? toInstant(value) : null
+    if (typeof value === 'number' && HOLDS_A_TIME.test(column))
+      return value ? toInstant(value) : null
     return value
   }
   return Object.fromEntries(Object.entries(row).map(([name, value]) => [name, read(name, value)]))
@@ -34,7 +35,9 @@ export async function exportPerson(scope: Scope, id: string) {
         select ${sql.join(columns.map((column) => sql.id(column)))}
         from ${sql.id(table)} where ${conditionOf(rows, person)}`.execute(scope.acrossNetworks)
       if (theirs.rows.length === 0) continue
-      records[table] = (records[table] ?? []).concat(theirs.rows.map((row) => readable(holding, row)))
+      records[table] = (records[table] ?? []).concat(
+        theirs.rows.map((row) => readable(holding, row)),
+      )
     }
   }
   const ids = Object.values(records)
@@ -43,5 +46,9 @@ export async function exportPerson(scope: Scope, id: string) {
     .flatMap(([column, value]) => (NAMES_A_THING.test(column) && value ? [value as string] : []))
   const names = Object.fromEntries(await namesOf(scope, ids))
   const { displayName } = person
-  return JSON.stringify({ id, displayName, exportedAt: toInstant(scope.now()), records, names }, null, 2)
+  return JSON.stringify(
+    { id, displayName, exportedAt: toInstant(scope.now()), records, names },
+    null,
+    2,
+  )
 }

@@ -114,7 +114,8 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     columns: `id networkId ownerId itemType status visibility title subject gradeLevel sourceId dueAt
       createdAt updatedAt`,
     withheld: `search originId revision closedAt timeLimitMin passThreshold startCode shuffleQuestions
-      shuffleOptions answersReleasedAt mediaBytes topics partIds questions blocks renewals passages`,
+      shuffleOptions answersReleasedAt mediaBytes topics partIds questions blocks renewals passages
+      freeForPractice`,
   },
   assignments: {
     rows: [kept('createdBy')],

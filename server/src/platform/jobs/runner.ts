@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events'
 import type { FastifyBaseLogger } from 'fastify'
 import type { Services } from '../services'
 import { JobQueue, LEASE_MS, type JobKind } from './queue'
@@ -38,6 +39,8 @@ export class JobRunner {
     private readonly log: FastifyBaseLogger,
   ) {
     this.queue = new JobQueue(services)
+    // Each kind of job that is running listens, and at a start all the periodic ones are.
+    setMaxListeners(0, this.stopping.signal)
   }
 
   handle<Payload>(kind: JobKind<Payload>, handler: JobHandler<Payload>) {

@@ -21,7 +21,12 @@ export async function readSnapshot(scope: NetworkScope) {
     .select(['id', 'name', 'schoolId', 'gradeLevel'])
     .where('archivedAt', 'is', null)
     .execute()
-  const users = await scope.from('users').selectAll().where(isNotErased).orderBy('sortKey').execute()
+  const users = await scope
+    .from('users')
+    .selectAll()
+    .where(isNotErased)
+    .orderBy('sortKey')
+    .execute()
 
   const groupsById = new Map(groups.map((group) => [group.id, group]))
   const groupsOfUser = new Map<string, typeof groups>()
