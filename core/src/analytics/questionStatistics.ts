@@ -7,7 +7,10 @@ import { meanPercent } from './tally'
 
 const KEY_CHECK = { minAttempts: 20, maxDiscrimination: 0.1, minRivalCorrelation: 0.15 }
 
-/** One graded attempt, with an entry for each question. `retaken` is the total of a later one that counts. */
+/**
+ * One graded attempt, with an entry for each question, except that paper marks have no `picks`.
+ * `retaken` is the total of a later one that counts.
+ */
 export type Responses = [scores: number[], picks: Chosen[], retaken?: number]
 
 /** Below this share of its size, a spread is only the error of binary fractions. */
@@ -57,26 +60,29 @@ function rivalOption(key: number, shares: number[], picks: Chosen[], rest: numbe
 function analyseQuestion(
   question: Question,
   scores: number[],
-  picks: Chosen[],
+  given: (Chosen | undefined)[],
   totals: number[],
 ): QuestionStatistics {
   const { points } = question
   const attempts = scores.length
   const rest = totals.map((total, at) => total - scores[at]!)
   const discrimination = correlation(scores, rest)
+  const picks = given.filter((pick) => pick !== undefined)
+  const restOfPickers = rest.filter((_, at) => given[at] !== undefined)
   const shares = optionShares(listedAnswers(question).options.length, picks)
   const key = rulesOf(question).soleKey?.(question)
   // A key that nobody chose has no discrimination at all, and is the likeliest to be wrong.
   const doubtful =
     key !== undefined &&
-    attempts >= KEY_CHECK.minAttempts &&
+    picks.length >= KEY_CHECK.minAttempts &&
     (discrimination ?? 0) < KEY_CHECK.maxDiscrimination
-  const likelyKey = doubtful ? rivalOption(key, shares, picks, rest) : null
+  const likelyKey = doubtful ? rivalOption(key, shares, picks, restOfPickers) : null
   return {
     facility: attempts > 0 && points > 0 ? sum(scores) / attempts / points : null,
     discrimination,
     optionShares: shares,
-    blankShare: attempts > 0 ? picks.filter((pick) => pick === null).length / attempts : null,
+    blankShare:
+      picks.length > 0 ? picks.filter((pick) => pick === null).length / picks.length : null,
     suspectKey: likelyKey !== null,
     likelyKey,
   }
@@ -88,7 +94,7 @@ export function analyseQuestions(questions: Question[], attempts: Responses[]) {
   let questionSpread = 0
   const statistics = questions.map((question, at) => {
     const scores = attempts.map((attempt) => attempt[0][at] ?? 0)
-    const picks = attempts.map((attempt) => attempt[1][at] ?? null)
+    const picks = attempts.map((attempt) => attempt[1][at])
     questionSpread += coSpread(scores, scores)
     return analyseQuestion(question, scores, picks, totals)
   })

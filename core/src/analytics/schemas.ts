@@ -188,6 +188,7 @@ export const TestStatus = z.enum([
   'downloaded',
   'notStarted',
   'missed',
+  'excused',
 ])
 export type TestStatus = z.infer<typeof TestStatus>
 

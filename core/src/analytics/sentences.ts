@@ -154,6 +154,7 @@ const STATUS_LABELS: Record<Unassessed['status'] | ClassStatus, Phrase> = {
   downloaded: phrase('Downloaded'),
   notStarted: phrase('Not started'),
   missed: phrase('Missed'),
+  excused: phrase('Excused'),
   notAssigned: phrase('No test given'),
 }
 

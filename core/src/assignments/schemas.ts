@@ -90,6 +90,8 @@ export const HomeItem = z.object({
   /** What downloading its videos and files would fetch. */
   mediaBytes: z.int(),
   sealed: z.literal(true).optional(),
+  /** Their teacher has let them off it. */
+  excused: z.literal(true).optional(),
   ...ownTerms,
 })
 export type HomeItem = z.infer<typeof HomeItem>

@@ -15,6 +15,9 @@ export const AUDIT_ACTIONS = {
     'resubmitted',
     'retakeAllowed',
     'attemptRemoved',
+    'paperMarked',
+    'excused',
+    'excusalEnded',
   ],
   keys: ['keyChanged', 'answersReleased'],
   deadlines: [

@@ -76,6 +76,8 @@ export const Attempt = z.object({
   reopenedAt: Instant.nullish(),
   /** Set once it is an earlier attempt: the student may start, or has started, another. */
   retakeAllowedAt: Instant.nullish(),
+  /** A teacher entered its scores, and it has no answers. */
+  onPaper: z.literal(true).optional(),
   /** Told to a student who is still sitting a test that has been taken off their list. */
   unassigned: z.literal(true).optional(),
 })

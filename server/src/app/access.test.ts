@@ -8,7 +8,7 @@ import { startTestServer } from '../testing/testServer'
 const PUBLIC =
   /^(POST \/(restores\/receipts|erasures\/among)|GET \/(health|restores|openapi\.json|live-streams\/.*)|POST \/auth\/(request-code|verify|card))$/
 const ADMINS_ONLY =
-  /^GET \/(history|users\/:id\/data)|\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*copies)|network|terms)/
+  /^GET \/(history|users\/:id\/data)|\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*(copies|gradebook))|network|terms)/
 const STUDENTS_ONLY =
   /^(GET \/home(\/done)?|POST \/(sync|recovered-work|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [

@@ -4,6 +4,7 @@ import { attemptRoutes } from '../features/attempts/routes'
 import { auditRoutes } from '../features/audit/routes'
 import { authRoutes } from '../features/auth/routes'
 import { formulaRoutes } from '../features/formulae/routes'
+import { gradebookRoutes } from '../features/gradebook/routes'
 import { homeRoutes } from '../features/home/routes'
 import { itemRoutes } from '../features/items/routes'
 import { liveRoutes } from '../features/live/routes'
@@ -27,6 +28,7 @@ export const ROUTES = [
   auditRoutes,
   authRoutes,
   formulaRoutes,
+  gradebookRoutes,
   homeRoutes,
   itemRoutes,
   liveRoutes,

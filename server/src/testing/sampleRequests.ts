@@ -128,6 +128,11 @@ export async function sampleRequests<Person extends Member>(
     'POST /tests': { title: 'New', questions },
     'PATCH /tests/:id': { questions },
     'POST /tests/:id/extensions': { studentId: student.id, dueAt: null, extraTimeMin: 0 },
+    'POST /tests/:id/paper-marks': {
+      marks: [{ studentId: student.id, scorePerQuestion: [1, 1], replace: true }],
+    },
+    'POST /excusals': { itemId: testId, studentId: student.id, excused: false },
+    'POST /groups/:id/gradebook/comments': { studentId: student.id, text: 'Well done.' },
     'POST /allowances': { studentId: student.id, extraTimePercent: 25 },
     'POST /assignments': { ...item, groupId: group.id },
     'POST /assignments/remedial': { ...item, studentIds: [student.id] },
@@ -193,7 +198,9 @@ export async function sampleRequests<Person extends Member>(
     const query = path.endsWith('/clips') ? `?takeId=${teacher.id}&capturedAt=0` : ''
     return {
       method,
-      url: fillPath(path, params) + query,
+      url:
+        fillPath(path, params) +
+        (route === 'GET /tests/:id/paper-marks' ? `?groupId=${group.id}` : query),
       params,
       headers: headers[route] ?? {},
       payload,

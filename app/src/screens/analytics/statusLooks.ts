@@ -14,5 +14,6 @@ export const STATUS_LOOKS: Record<
   downloaded: { icon: 'cloud-offline-outline', tone: 'waiting' },
   notStarted: { icon: 'ellipse-outline', tone: 'neutral' },
   missed: { icon: 'close-circle-outline', tone: 'bad' },
+  excused: { icon: 'shield-checkmark-outline', tone: 'neutral' },
   notAssigned: { icon: 'remove-outline', tone: 'neutral' },
 }

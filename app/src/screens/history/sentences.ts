@@ -39,6 +39,12 @@ const SENTENCES: Record<AuditAction, (names: Names) => string> = {
     t('{actor} let {person} retake {item}.', { actor, person, item }),
   attemptRemoved: ({ actor, person, item }) =>
     t('{actor} removed an attempt by {person} at {item}.', { actor, person, item }),
+  paperMarked: ({ actor, person, item }) =>
+    t('{actor} entered paper marks for {person} on {item}.', { actor, person, item }),
+  excused: ({ actor, person, item }) =>
+    t('{actor} excused {person} from {item}.', { actor, person, item }),
+  excusalEnded: ({ actor, person, item }) =>
+    t('{actor} no longer excuses {person} from {item}.', { actor, person, item }),
   keyChanged: ({ actor, item }) => t('{actor} changed a key in {item}.', { actor, item }),
   answersReleased: ({ actor, item }) =>
     t('{actor} released the answers of {item}.', { actor, item }),
@@ -103,7 +109,7 @@ const NOT_COMPARED: AuditAction[] = ['enrolled', 'unenrolled', 'personAdded', 'r
 const MOST_SCORES_SHOWN = 5
 
 function scoreChanges({ action, before, after }: AuditEntry) {
-  if (action !== 'marked' && action !== 'regraded') return []
+  if (!['marked', 'paperMarked', 'regraded'].includes(action)) return []
   const changes = (after.scorePerQuestion ?? []).flatMap((to, place) => {
     const from = before.scorePerQuestion?.[place] ?? null
     const values = { number: place + 1, from: from ?? t(NONE), to: to ?? t(NONE) }

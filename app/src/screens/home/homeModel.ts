@@ -117,8 +117,11 @@ function testEntry(item: HomeItem, records: WorkRecords, now: number): HomeEntry
   }
 }
 
-export const entryOf = (item: HomeItem, records: WorkRecords, now: number) =>
-  (item.itemType === 'class' ? classEntry : testEntry)(item, records, now)
+export function entryOf(item: HomeItem, records: WorkRecords, now: number): HomeEntry {
+  const entry = (item.itemType === 'class' ? classEntry : testEntry)(item, records, now)
+  if (!item.excused || entry.finished) return entry
+  return { ...entry, finished: true, late: false, detail: t('Excused by your teacher') }
+}
 
 export function homeSections(home: Home, records: WorkRecords, now: number) {
   const entriesOf = (items: HomeItem[]) => items.map((item) => entryOf(item, records, now))

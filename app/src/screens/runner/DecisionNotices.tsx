@@ -30,11 +30,20 @@ const NOTICES: Record<WorkDecision, { tone: Tone; message: Phrase } | null> = {
 }
 
 /** What was decided about a student's work after they handed it in. */
-export function DecisionNotices({ attempt: { decision, regradedAt } }: { attempt: Attempt }) {
+export function DecisionNotices({ attempt }: { attempt: Attempt }) {
+  const { decision, regradedAt, onPaper } = attempt
   const notice = decision && NOTICES[decision]
   return (
     <>
       {notice && <Banner tone={notice.tone} message={t(notice.message)} />}
+      {onPaper && (
+        <Banner
+          tone="neutral"
+          message={t(
+            'Your teacher entered these marks. Answers that you wrote on paper are not shown.',
+          )}
+        />
+      )}
       {!!regradedAt && (
         <Banner
           tone="neutral"

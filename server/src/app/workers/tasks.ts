@@ -10,6 +10,8 @@ import { readWeakestTopics } from '../../features/analytics/weakestTopics'
 import { readHistory } from '../../features/audit/read'
 import { makeCardSheet } from '../../features/auth/cards/tasks'
 import { drawFormulae } from '../../features/formulae/draw'
+import { makeGradebookFile } from '../../features/gradebook/files'
+import { readGradebook } from '../../features/gradebook/read'
 import { cleanTexts } from '../../features/items/richText/html'
 import { exportPerson } from '../../features/personalData/export'
 import { makeCsv, makePdf } from '../../features/reports/make'
@@ -27,6 +29,7 @@ export const TASKS: Record<string, ReadTask> = {
   exportRoster,
   makeCardSheet,
   makeCsv,
+  makeGradebookFile,
   makePdf,
   prepareImport,
   readAssessed,
@@ -34,6 +37,7 @@ export const TASKS: Record<string, ReadTask> = {
   readDifficulty,
   readFilterChoices,
   readFollowUps,
+  readGradebook,
   readHeatMap,
   readHistory,
   readOverview,

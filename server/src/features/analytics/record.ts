@@ -57,7 +57,7 @@ function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow, la
     ]),
     responses:
       attempt.state === 'graded'
-        ? toJson<Responses>([marked.map(({ score }) => score ?? 0), picks])
+        ? toJson<Responses>([marked.map(({ score }) => score ?? 0), attempt.paper ? [] : picks])
         : null,
   }
 }

@@ -141,6 +141,7 @@ const NEAREST_FIRST: TestStatus[] = [
   'notStarted',
   'setAside',
   'missed',
+  'excused',
 ]
 
 export async function readUnassessed(

@@ -7,6 +7,9 @@ import {
   type TestStatus,
   type TestWork,
 } from '@hybrid-school/core'
+import { sql, type SqlBool } from 'kysely'
+import { toJson } from '../../platform/db/columns'
+import { isListedPair, type Pair } from '../../platform/db/lists'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { AttemptRow } from '../attempts/tables'
 import type { ItemRow } from '../items/tables'
@@ -15,10 +18,26 @@ import type { StudentIds } from './view'
 type TestDates = Pick<ItemRow, 'id' | 'dueAt' | 'closedAt' | 'timeLimitMin'>
 type AttemptState = Pick<AttemptRow, 'state' | 'holdReason'>
 
-const pair = (studentId: string, itemId: string) => `${studentId} ${itemId}`
+export const pair = (studentId: string, itemId: string) => `${studentId} ${itemId}`
+
+/** One item's id, or pairs of a student's and an item's, or nothing for every item. */
+type Which = string | Pair[] | undefined
+
+/** Gives the condition that a row of a table is about these students and items. */
+function about(scope: NetworkScope, studentIds: StudentIds, which: Which) {
+  const pairs = Array.isArray(which) && toJson(which)
+  return (table: string, itemColumn: string) => {
+    const [student, item] = [`${table}.studentId`, `${table}.${itemColumn}`]
+    if (pairs) return isListedPair(scope, student, item, pairs)
+    const ids = Array.isArray(studentIds) ? sql`(${sql.join(studentIds)})` : studentIds
+    const ofItem = which === undefined ? sql`` : sql`and ${sql.ref(item)} = ${which}`
+    return sql<SqlBool>`${sql.ref(student)} in ${ids} ${ofItem}`
+  }
+}
 
 /** What the server knows of students' devices: when each last synced, and what they downloaded. */
-export async function readDevices(scope: NetworkScope, studentIds: StudentIds, itemId?: string) {
+export async function readDevices(scope: NetworkScope, studentIds: StudentIds, which?: Which) {
+  const isAsked = about(scope, studentIds, which)
   const syncs = await scope
     .from('devices')
     .select(({ fn }) => ['studentId', fn.max('lastSyncAt').as('lastSyncAt')])
@@ -28,9 +47,8 @@ export async function readDevices(scope: NetworkScope, studentIds: StudentIds, i
   const downloads = await scope
     .from('receipts')
     .select(['studentId', 'itemId'])
-    .where('studentId', 'in', studentIds)
+    .where(isAsked('receipts', 'itemId'))
     .where('downloadedAt', 'is not', null)
-    .$if(itemId !== undefined, (query) => query.where('itemId', '=', itemId!))
     .execute()
   const onDevices = await scope
     .from('deviceDownloads')
@@ -40,8 +58,7 @@ export async function readDevices(scope: NetworkScope, studentIds: StudentIds, i
         .onRef('devices.deviceId', '=', 'deviceDownloads.deviceId'),
     )
     .select(({ fn }) => ['devices.studentId', 'itemId', fn.min('lastSyncAt').as('lastSyncAt')])
-    .where('deviceDownloads.studentId', 'in', studentIds)
-    .$if(itemId !== undefined, (query) => query.where('itemId', '=', itemId!))
+    .where(isAsked('deviceDownloads', 'itemId'))
     .groupBy(['devices.studentId', 'itemId'])
     .execute()
   const lastSyncs = new Map(syncs.map(({ studentId, lastSyncAt }) => [studentId, lastSyncAt]))
@@ -61,13 +78,13 @@ function attemptStatus({ state, holdReason }: AttemptState): TestStatus {
 }
 
 /** Where these students stand with one test, or with any. */
-export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, testId?: string) {
+export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, which?: Which) {
+  const isAsked = about(scope, studentIds, which)
   const attempts = await scope
     .from('attempts')
     .select(['id', 'studentId', 'testId', 'state', 'holdReason'])
-    .select(['totalPercent', 'finishedAt', 'syncedLate', 'attemptNumber'])
-    .where('studentId', 'in', studentIds)
-    .$if(testId !== undefined, (query) => query.where('testId', '=', testId!))
+    .select(['totalPercent', 'finishedAt', 'syncedLate', 'attemptNumber', 'paper'])
+    .where(isAsked('attempts', 'testId'))
     .execute()
   const attemptOf = new Map<string, (typeof attempts)[number]>()
   for (const row of attempts) {
@@ -83,7 +100,17 @@ export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, 
     .where('testId', 'in', scope.from('items').select('id').where('answersReleasedAt', 'is', null))
     .execute()
   const stillHaveTime = new Set(extensions.map((row) => pair(row.studentId, row.testId)))
-  const { lastSyncOf, hasDownloaded } = await readDevices(scope, studentIds, testId)
+  const excusals = await scope
+    .from('excusals')
+    .select(['studentId', 'itemId'])
+    .where('studentId', 'in', studentIds)
+    .execute()
+  const excused = new Set(excusals.map((row) => pair(row.studentId, row.itemId)))
+  const { lastSyncOf, hasDownloaded } = await readDevices(scope, studentIds, which)
+
+  const isExcused = (studentId: string, itemId: string) => excused.has(pair(studentId, itemId))
+  const isClosedTo = (studentId: string, test: TestDates) =>
+    isTestClosed(test, scope.now()) && !stillHaveTime.has(pair(studentId, test.id))
 
   function statusWithoutAttempt(studentId: string, test: TestDates): TestStatus {
     const isExtended = stillHaveTime.has(pair(studentId, test.id))
@@ -91,13 +118,19 @@ export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, 
     const heardSinceClosing =
       (lastSyncOf(studentId, test.id) ?? 0) > (closingTime(test) ?? Infinity) + GRACE_MS
     if (hasDownloaded(studentId, test.id) && (isExtended || !heardSinceClosing)) return 'downloaded'
-    return isTestClosed(test, scope.now()) && !isExtended ? 'missed' : 'notStarted'
+    return isClosedTo(studentId, test) ? 'missed' : 'notStarted'
+  }
+
+  function statusOf(studentId: string, test: TestDates): TestStatus {
+    const attempt = attemptOf.get(pair(studentId, test.id))
+    const status = attempt ? attemptStatus(attempt) : statusWithoutAttempt(studentId, test)
+    return (!attempt || status === 'setAside') && isExcused(studentId, test.id) ? 'excused' : status
   }
 
   function workOf(studentId: string, test: TestDates): TestWork {
     const attempt = attemptOf.get(pair(studentId, test.id))
     return {
-      status: attempt ? attemptStatus(attempt) : statusWithoutAttempt(studentId, test),
+      status: statusOf(studentId, test),
       attemptId: attempt?.id ?? null,
       totalPercent: attempt?.state === 'graded' ? attempt.totalPercent : null,
       finishedAt: toInstantOrNull(attempt?.finishedAt ?? null),
@@ -105,5 +138,9 @@ export async function readTestWork(scope: NetworkScope, studentIds: StudentIds, 
       lastSyncAt: toInstantOrNull(lastSyncOf(studentId, test.id)),
     }
   }
-  return { attempts, workOf, lastSyncOf, hasDownloaded }
+  return {
+    ...{ attempts, workOf, statusOf, isClosedTo, isExcused, lastSyncOf, hasDownloaded },
+    /** The one that the student's mark comes from. */
+    attemptOf: (studentId: string, testId: string) => attemptOf.get(pair(studentId, testId)),
+  }
 }

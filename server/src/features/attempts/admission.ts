@@ -68,6 +68,40 @@ async function assertUnusedId(scope: Scope, id: string) {
   }
 }
 
+export const newAttempt = (
+  scope: Scope,
+  test: ItemRow,
+  studentId: string,
+  attemptNumber: number,
+): AttemptRow => ({
+  id: randomUUID(),
+  networkId: scope.networkId,
+  testId: test.id,
+  studentId,
+  attemptNumber,
+  reopenings: 0,
+  reopenedAt: null,
+  retakeAllowedAt: null,
+  state: 'inProgress',
+  holdReason: null,
+  totalPercent: null,
+  startedAt: scope.now(),
+  deadlineAt: null,
+  finishedAt: null,
+  submittedAt: null,
+  syncedLate: 0,
+  timeUnverified: null,
+  decision: null,
+  regradedAt: null,
+  paper: null,
+  deviceId: null,
+  scores: toJson({}),
+  overrides: toJson({}),
+  answers: toJson([]),
+  answersAtDeadline: null,
+  otherAnswers: null,
+})
+
 /** The caller's new attempt, not yet stored, or the reason why they may not have one. */
 export async function admitAttempt(
   scope: Scope,
@@ -78,32 +112,7 @@ export async function admitAttempt(
   const startedAt = await admittedStart(scope, test, beginning)
   assertStartCode(test, beginning.startCode)
   if (beginning.id) await assertUnusedId(scope, beginning.id)
-  const attempt: AttemptRow = {
-    id: beginning.id ?? randomUUID(),
-    networkId: scope.networkId,
-    testId: test.id,
-    studentId: scope.user.id,
-    attemptNumber,
-    reopenings: 0,
-    reopenedAt: null,
-    retakeAllowedAt: null,
-    state: 'inProgress',
-    holdReason: null,
-    totalPercent: null,
-    startedAt,
-    deadlineAt: null,
-    finishedAt: null,
-    submittedAt: null,
-    syncedLate: 0,
-    timeUnverified: null,
-    decision: null,
-    regradedAt: null,
-    deviceId: null,
-    scores: toJson({}),
-    overrides: toJson({}),
-    answers: toJson([]),
-    answersAtDeadline: null,
-    otherAnswers: null,
-  }
+  const blank = newAttempt(scope, test, scope.user.id, attemptNumber)
+  const attempt = { ...blank, id: beginning.id ?? blank.id, startedAt }
   return { ...asOf(scope.now(), attempt, test), answersAtDeadline: null }
 }

@@ -53,7 +53,8 @@ export function keepOtherAnswers(
     .filter(({ source }) => source === 'secondDevice')
     .filter(({ deviceId }) => deviceId === null || deviceId !== added.deviceId)
     .slice(1 - MAX_KEPT_FROM_DEVICES)
-  return { ...attempt, otherAnswers: toJson([...declined, ...fromDevices, added]) }
+  const otherAnswers = toJson([...declined, ...fromDevices, added])
+  return { ...attempt, otherAnswers, paper: attempt.paper ? 'clashes' : null }
 }
 
 /** Notes the device that submitted an attempt. Its own kept drafts are no longer other answers. */

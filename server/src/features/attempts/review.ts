@@ -122,6 +122,7 @@ export async function toReview(
   }
   return {
     ...summarise(attempt, test),
+    ...(attempt.paper && { onPaper: true as const }),
     studentName: student.displayName,
     questions,
     passages: fromJson(test.passages),

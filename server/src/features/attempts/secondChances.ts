@@ -6,6 +6,7 @@ import { forgetAttempts, recordAttempts } from '../analytics/record'
 import { recordMarkChange } from '../audit/marks'
 import { findItem } from '../items/access'
 import { notifyOfDecision } from '../notifications/notify'
+import { undoBehindPaper } from './besidePaper'
 import { assertStillOffered, storeExtension, withDueDate } from './extensions'
 import { withDeclinedRestored } from './otherAnswers'
 import {
@@ -39,6 +40,12 @@ export const reopen = (outer: Scope, id: string) =>
       throw new ApiError(
         'conflict',
         phrase('A retake was allowed, so this attempt stays as it is.'),
+      )
+    }
+    if (attempt.paper) {
+      throw new ApiError(
+        'conflict',
+        phrase('Paper marks have no answers to go on from. Allow a retake instead.'),
       )
     }
     const test = await openedFor(scope, work)
@@ -90,5 +97,6 @@ export const removeAttempt = (outer: Scope, id: string) =>
     await recordMarkChange(scope, 'attemptRemoved', test, attempt, undefined)
     await forgetAttempts(scope, [attempt])
     await scope.deleteFrom('attempts').where('id', '=', attempt.id).execute()
+    if (attempt.paper) await undoBehindPaper(scope, attempt)
     await recordAttempts(scope, test, await attemptsOfStudent(scope, attempt.studentId, test.id))
   })

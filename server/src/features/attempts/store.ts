@@ -162,6 +162,7 @@ type Summarised = Omit<
   | 'deviceId'
   | 'timeUnverified'
   | 'networkId'
+  | 'paper'
 >
 
 /** The fields of an attempt that need neither its answers nor its test's questions. */
@@ -196,6 +197,7 @@ export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
   const scores = new Map(Object.entries(fromJson(attempt.scores)))
   return {
     ...summarise(attempt, test),
+    ...(attempt.paper && { onPaper: true as const }),
     answers: fromJson(attempt.answers),
     declinedAnswers: declinedOf(attempt)?.answers ?? [],
     questionIds: questions.map(({ id }) => id),

@@ -26,6 +26,7 @@ import {
   wasDownloadedInTime,
   type Beginning,
 } from './admission'
+import { behindPaper, canMakeWay, makeWay } from './besidePaper'
 import { checkAnswers } from './checkAnswers'
 import { judge, type Times } from './judging'
 import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
@@ -55,6 +56,8 @@ interface Opened extends AttemptOnTest {
   stored: AttemptRow | undefined
   /** The write was made for another attempt or reopening than this, and must not change it. */
   outOfTurn?: boolean
+  /** Paper marks that were entered while this attempt was on its way. */
+  paper?: AttemptRow
 }
 
 const deviceOf = (target: Target) => ('deviceId' in target ? target.deviceId : null)
@@ -78,12 +81,18 @@ async function open(
   if (!stored || mayStart) {
     return { test, stored: undefined, attempt: await admitAttempt(scope, test, attemptNumber, how) }
   }
+  if (target.turn && attemptNumber === stored.attemptNumber && canMakeWay(stored)) {
+    const own = await admitAttempt(scope, test, attemptNumber, how)
+    return { test, stored: undefined, attempt: behindPaper(own, stored, test), paper: stored }
+  }
   const outOfTurn = target.turn && compareTurns(target.turn, stored) !== 0
   return { test, stored, attempt: asOf(scope.now(), stored, test), outOfTurn }
 }
 
-const store = (scope: Scope, { test, stored }: Opened, attempt: AttemptRow) =>
-  storeAttempt(scope, test, stored, attempt)
+async function store(scope: Scope, { test, stored, paper }: Opened, attempt: AttemptRow) {
+  if (paper) await makeWay(scope, paper)
+  return storeAttempt(scope, test, stored, attempt)
+}
 
 function withAnswersSetAside(
   scope: Scope,

@@ -49,6 +49,8 @@ export interface AttemptRow {
   timeUnverified: Flag | null
   decision: WorkDecision | null
   regradedAt: number | null
+  /** Set on marks that a teacher entered. `clashes`: the student's own answers came afterwards. */
+  paper: 'stands' | 'clashes' | null
   /** The device whose queue last saved it, or handed it in. */
   deviceId: string | null
   /** The scores that stand, overrides included. */

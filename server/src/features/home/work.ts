@@ -98,6 +98,9 @@ const detailsOf = prepared(
         on.on('extensions.studentId', '=', studentId).onRef('extensions.testId', '=', 'items.id'),
       )
       .leftJoin('allowances', (on) => on.on('allowances.studentId', '=', studentId))
+      .leftJoin('excusals', (on) =>
+        on.on('excusals.studentId', '=', studentId).onRef('excusals.itemId', '=', 'items.id'),
+      )
       .leftJoin('progress', (on) =>
         on.on('progress.studentId', '=', studentId).onRef('progress.classId', '=', 'items.id'),
       )
@@ -125,6 +128,7 @@ const detailsOf = prepared(
         ...EXTENSION_COLUMNS,
         'classRevision',
         'renewals',
+        'excusals.itemId as excusedFrom',
       ])
       .where('items.id', 'in', listed(scope, itemIds))
       .orderBy('assignments.createdAt')
@@ -165,6 +169,7 @@ function toHomeItem(stored: DetailRow, now: number): HomeItem {
     totalPercent: state === 'graded' ? row.totalPercent : null,
     mediaBytes: row.mediaBytes,
     ...(row.startCode !== null && { sealed: true as const }),
+    ...(row.excusedFrom !== null && { excused: true as const }),
     ...presentOwnTerms(stored, row, (row.attemptNumber ?? 1) + Number(mayRetake)),
   }
 }

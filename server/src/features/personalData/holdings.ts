@@ -34,7 +34,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     ],
     columns: `id networkId testId studentId attemptNumber reopenings reopenedAt retakeAllowedAt state
       holdReason totalPercent startedAt deadlineAt finishedAt submittedAt syncedLate timeUnverified
-      decision regradedAt scores overrides`,
+      decision regradedAt paper scores overrides`,
     wiped: { answers: '[]', answersAtDeadline: null, otherAnswers: null, deviceId: null },
     json: 'scores overrides answers answersAtDeadline otherAnswers',
   },
@@ -54,6 +54,11 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     columns: 'studentId testId networkId extendedTo overridesClosedAt extraTimeMin',
   },
   allowances: { rows: [deleted('studentId')], columns: 'studentId networkId extraTimePercent' },
+  excusals: { rows: [deleted('studentId')], columns: 'studentId itemId networkId' },
+  termComments: {
+    rows: [deleted('studentId')],
+    columns: 'groupId termId subjectKey studentId networkId text',
+  },
   assignmentStudents: { rows: [kept('studentId')], columns: 'assignmentId studentId networkId' },
   recoveredWork: {
     rows: [deleted('studentId')],

@@ -2,6 +2,7 @@ import { compareTurns, mergeAnswers } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { counts } from '../analytics/record'
+import { behindPaper, canMakeWay, makeWay } from '../attempts/besidePaper'
 import { checkAnswers } from '../attempts/checkAnswers'
 import { judgedAgain } from '../attempts/judging'
 import { keepOtherAnswers, keptAnswersOf } from '../attempts/otherAnswers'
@@ -57,10 +58,15 @@ export async function putBackAttempts(scope: Scope, item: ItemRow, work: Acknowl
       .execute()
   }
   const test = await testFor(scope, item, scope.user.id)
-  const held = await attemptsOfStudent(scope, scope.user.id, test.id)
   let changed = false
-  for (const returned of work.attempts) {
-    const stored = held.find(({ attemptNumber }) => attemptNumber === returned.attemptNumber)
+  for (let returned of work.attempts) {
+    const held = await attemptsOfStudent(scope, scope.user.id, test.id)
+    let stored = held.find(({ attemptNumber }) => attemptNumber === returned.attemptNumber)
+    if (stored && canMakeWay(stored) && !returned.paper) {
+      await makeWay(scope, stored)
+      returned = behindPaper(returned, stored, test)
+      stored = undefined
+    }
     let attempt = stored ? combined(test, stored, returned, scope.now()) : returned
     if (!stored || takesOver(returned, stored)) {
       // By today's key, like everyone else's. A score that a teacher gave stays.

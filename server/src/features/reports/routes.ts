@@ -45,7 +45,7 @@ const params = IdParams
 const response = { 200: Report }
 
 /** Only letters, digits and dashes, and short enough for any file system. */
-async function fileNameOf(scope: Scope, title: string, madeAt: number, extension: string) {
+export async function fileNameOf(scope: Scope, title: string, madeAt: number, extension: string) {
   const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [
     wordIn(await localeOf(scope), phrase('Report')),
   ]

@@ -1,4 +1,4 @@
-import { sql } from 'kysely'
+import { sql, type SqlBool } from 'kysely'
 import type { Json } from './columns'
 import type { NetworkScope } from './scope'
 
@@ -7,3 +7,17 @@ export const listed = ({ services }: NetworkScope, ids: Json<string[]>) =>
   services.database.engine === 'sqlite'
     ? sql<string>`(select value from json_each(${ids}))`
     : sql<string>`(select json_array_elements_text(${ids}))`
+
+export type Pair = [string, string]
+
+/** The condition that two columns hold one of these pairs, which an index on both finds directly. */
+export function isListedPair(
+  { services }: NetworkScope,
+  first: string,
+  second: string,
+  pairs: Json<Pair[]>,
+) {
+  const each = sql.raw(services.database.engine === 'sqlite' ? 'json_each' : 'json_array_elements')
+  return sql<SqlBool>`(${sql.ref(first)}, ${sql.ref(second)})
+    in (select value ->> 0, value ->> 1 from ${each}(${pairs}))`
+}

@@ -44,7 +44,8 @@ async function unsyncedStudents(scope: Scope, test: ItemRow): Promise<UnsyncedSt
   )
   // Phones fetch a test unasked. One that has synced since it closed holds no answers to it.
   const rows = unsent.filter(
-    ({ id }) => !(hasDownloaded(id, testId) && workOf(id, test).status === 'missed'),
+    ({ id }) =>
+      !(hasDownloaded(id, testId) && ['missed', 'excused'].includes(workOf(id, test).status)),
   )
   return {
     open: await studentsWithLeave(scope, test),

@@ -79,9 +79,13 @@ export class Sheets {
 
   private turnUnlessFits(height: number) {
     if (this.y + height <= this.pdf.page.height - MARGIN - FOOTER_HEIGHT) return false
+    this.turn()
+    return true
+  }
+
+  turn() {
     this.pdf.addPage()
     this.y = MARGIN
-    return true
   }
 
   /** Draws paragraphs one under another, from `y`. */

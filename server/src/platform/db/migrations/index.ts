@@ -25,6 +25,7 @@ import { terms } from './0024-terms'
 import { signInCards } from './0026-sign-in-cards'
 import { audit } from './0027-audit'
 import { freeForPractice } from './0032-free-for-practice'
+import { gradebook } from './0029-gradebook'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -54,4 +55,5 @@ export const migrations: Record<string, Migration> = {
   '0026-sign-in-cards': signInCards,
   '0027-audit': audit,
   '0032-free-for-practice': freeForPractice,
+  '0029-gradebook': gradebook,
 }

@@ -1,0 +1,4 @@
+export * from './cells'
+export * from './paperMarks'
+export * from './schemas'
+export * from './words'

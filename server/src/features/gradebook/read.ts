@@ -1,0 +1,102 @@
+import {
+  countedCell,
+  gridAverages,
+  isFinishedCell,
+  scoredIn,
+  toInstantOrNull,
+  type Gradebook,
+  type GradebookCell,
+  type GradebookColumn,
+  type TestResult,
+} from '@hybrid-school/core'
+import type { Pair } from '../../platform/db/lists'
+import type { Scope } from '../../platform/db/scope'
+import { readStandIns } from '../analytics/nameable'
+import { isWithin, readNames, studentsIn, type View } from '../analytics/view'
+import { readNameable } from '../policy/items'
+import { readColumns, type Column } from './columns'
+import { readComments } from './comments'
+import { readStandings } from './standings'
+import { readFinishedWork } from './work'
+
+type Heading = Omit<GradebookColumn, 'averagePercent' | 'finished'>
+
+/** A group's teachers may read all that it was given, so only the other columns can be private. */
+async function readHeadings(scope: Scope, columns: Column[]) {
+  const otherIds = columns.filter(({ givenAt }) => givenAt === undefined).map(({ id }) => id)
+  const nameable = otherIds.length > 0 ? await readNameable(scope, otherIds) : new Set<string>()
+  const standIn = await readStandIns(scope, otherIds, nameable)
+  return columns.map(({ id, itemType, title, dueAt, givenAt, ...item }, at): Heading => {
+    const passThreshold = itemType === 'test' ? item.passThreshold : null
+    const kind = { itemType, passThreshold }
+    return givenAt !== undefined || nameable.has(id)
+      ? { itemId: id, title, ...kind, dueAt: toInstantOrNull(dueAt) }
+      : { itemId: `private-${at}`, title: standIn(itemType), ...kind, dueAt: null, private: true }
+  })
+}
+
+/** The gradebook, with the results behind each of its rows. Every form of it is made from this. */
+export async function readGrid(scope: Scope, view: View) {
+  const students = await readNames(scope, studentsIn(scope, view), view)
+  const work = await readFinishedWork(
+    scope,
+    students.map(({ studentId }) => studentId),
+  )
+  const { columns, subjects } = await readColumns(scope, view, work)
+  const headings = await readHeadings(scope, columns)
+
+  const inDoubt: Pair[] = []
+  const results = work.map(({ results, classes, noted }, row) =>
+    columns.map(({ id }): TestResult | undefined => {
+      const result = results.get(id)
+      const counts = result && isWithin(result[0], view.filter)
+      if (counts ? noted.has(id) : !classes.has(id)) inDoubt.push([students[row]!.studentId, id])
+      return counts ? result : undefined
+    }),
+  )
+  const { attemptOf, unfinishedCell } = await readStandings(scope, view, columns, inDoubt)
+  const scores = results.map((row) => row.map((result) => result && scoredIn(result)))
+
+  function cellAt(row: number, at: number): GradebookCell {
+    const [{ studentId }, item, scored] = [students[row]!, columns[at]!, scores[row]![at]]
+    const { itemId } = headings[at]!
+    if (!scored) {
+      return work[row]!.classes.has(item.id)
+        ? { itemId, status: 'done', percent: 100 }
+        : { ...unfinishedCell(studentId, item), itemId }
+    }
+    const attempt = work[row]!.noted.has(item.id) ? attemptOf(studentId, item.id) : undefined
+    const { status, percent } = countedCell(scored, attempt?.syncedLate === 1)
+    const cell: GradebookCell = { itemId, status, percent }
+    if (attempt?.paper) cell.onPaper = true
+    if (attempt?.paper === 'clashes') cell.clash = true
+    return cell
+  }
+
+  const averages = gridAverages(scores, columns.length)
+  const commentOn = await readComments(scope, view)
+  const rows = students.map(({ studentId, displayName }, row) => ({
+    studentId,
+    displayName,
+    averagePercent: averages.rows[row]!,
+    comment: commentOn.get(studentId),
+    cells: columns.map((_, at) => cellAt(row, at)),
+  }))
+  const gradebook: Gradebook = {
+    groupId: view.scopeId,
+    name: view.name,
+    term: view.term ?? null,
+    subjects,
+    averagePercent: averages.group,
+    columns: headings.map((heading, at) => ({
+      ...heading,
+      averagePercent: averages.columns[at]!,
+      finished: rows.filter(({ cells }) => isFinishedCell(cells[at]!)).length,
+    })),
+    rows,
+  }
+  return { gradebook, results }
+}
+
+export const readGradebook = async (scope: Scope, view: View) =>
+  (await readGrid(scope, view)).gradebook
