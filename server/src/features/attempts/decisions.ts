@@ -6,6 +6,7 @@ import { ApiError } from '../../platform/http/apiError'
 import { decidedAction, recordMarkChange } from '../audit/marks'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
+import { assertNotErased } from '../personalData/erased'
 import { visibleAttempts } from '../policy/attempts'
 import { languageOf } from '../roster/readNetwork'
 import { assertSeesStudents } from '../roster/access'
@@ -89,6 +90,7 @@ export async function storeDecided(
 export const decide = (scope: Scope, id: string, decision: Decision) =>
   scope.write(async (scope) => {
     const { attempt, test } = await loadAttempt(scope, id)
+    await assertNotErased(scope, attempt.studentId)
     return storeDecided(scope, test, attempt, decision(attempt, test, await languageOf(scope)))
   })
 

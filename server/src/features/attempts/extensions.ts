@@ -17,6 +17,7 @@ import { recordDifferences } from '../audit/record'
 import { findItem, loadReadableItem } from '../items/access'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
+import { assertNotErased } from '../personalData/erased'
 import { assignmentsOf, isAssigned } from '../policy/assigned'
 import { staysOpenUntil } from '../policy/deadlines'
 import { mayMark } from '../policy/work'
@@ -33,6 +34,7 @@ export async function loadTestOf(scope: Scope, testId: string, studentId: string
 }
 
 export async function assertStillOffered(scope: Scope, test: ItemRow, studentId: string) {
+  await assertNotErased(scope, studentId)
   if (test.answersReleasedAt !== null) {
     throw new ApiError(
       'conflict',

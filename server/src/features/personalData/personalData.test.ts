@@ -134,6 +134,9 @@ test('a regrade does not score the answers that an erasure took away', async () 
   const questions = test.questions.with(1, { ...test.questions[1], correct: [0, 1, 2] })
   await teacher.patch(`/tests/${test.id}`, { questions })
   expect((await teacher.get(`/attempts/${id}`)).totalPercent).toBe(100)
+  for (const path of ['reopen', 'accept']) {
+    await expect(teacher.post(`/attempts/${id}/${path}`)).rejects.toThrow('has been erased')
+  }
 })
 
 test("a teacher's classes stay the school's, and their other uploads go", async () => {

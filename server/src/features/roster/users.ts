@@ -17,7 +17,7 @@ import { ApiError, found } from '../../platform/http/apiError'
 import { recordNewPeople } from '../audit/roster'
 import { announceAccessChange } from '../auth/accessEvents'
 import { endAddressSignIns, endCard, endSignIns } from '../auth/tokens'
-import { erasureOf, isNotErased } from '../personalData/erased'
+import { assertNotErased, isNotErased } from '../personalData/erased'
 import { visibleUsers } from '../policy/people'
 import { pageByName } from './lists'
 import { findSchool } from './schools'
@@ -203,9 +203,7 @@ export async function storeUsers(scope: NetworkScope, changes: UserChange[]) {
 export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges) =>
   scope.write(async (scope) => {
     const before = await findUser(scope, id)
-    if (await erasureOf(scope.acrossNetworks, id)) {
-      throw new ApiError('conflict', phrase('This person has been erased.'))
-    }
+    await assertNotErased(scope, id)
     const after = { ...before, ...changes }
     // A student who joins the staff leaves their number behind.
     if (after.role !== 'student' && after.username === before.username) after.username = null
