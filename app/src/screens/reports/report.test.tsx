@@ -94,3 +94,22 @@ test('closing a system dialog is not a failure, but a failed print is', async ()
   printAsync.mockRejectedValueOnce(failure('ERR_PRINTING_JOB_FAILED'))
   await expect(printFile(file)).rejects.toThrow('ERR_PRINTING_JOB_FAILED')
 })
+
+test('a lost sign-in card is replaced and sent to the printer in two taps, and no copy stays', async () => {
+  const { teacher, student } = await startStandIn()
+  await teacher.post('/sign-in-cards', { studentIds: [student.id] })
+  await renderApp(teacher, 'SignInCards')
+  await press('Replace the card of Student 1')
+  await screen.findByText(/The old card stops working at once/)
+  await press('Replace and print')
+
+  await waitFor(() =>
+    expect(printAsync).toHaveBeenLastCalledWith({
+      uri: expect.stringMatching(/sign-in-cards\.pdf$/),
+    }),
+  )
+  const printed = new File(printAsync.mock.lastCall[0].uri)
+  expect(await printed.text()).toMatch(/^%PDF/)
+  await press('Done')
+  await waitFor(() => expect(printed.exists).toBe(false))
+})
