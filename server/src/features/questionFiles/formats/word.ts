@@ -1,0 +1,138 @@
+import { phrase, sum, type Phrase } from '@hybrid-school/core'
+import { escaped, openTag, type Node } from '@hybrid-school/core/foreign'
+import { strFromU8, strToU8, zipSync } from 'fflate'
+import { DomUtils, parseDocument } from 'htmlparser2'
+import { damagedFile } from '../../../platform/zip'
+import { allIn, attribute, childOf, childrenOf, parseXml, type Element } from '../xml'
+import type { Line } from './typed'
+
+export const WORD_BODY = 'word/document.xml'
+
+type Parts = Record<string, Uint8Array>
+
+const valueIn = (parent: Element | undefined, name: string) => attribute(childOf(parent, name), 'val')
+
+const run = (text: string) => `<w:r><w:t xml:space="preserve">${text}</w:t></w:r>`
+
+/** Word counts "1." and "a)" by itself, and mammoth makes both the same list. This types them out. */
+function withTypedLabels(body: string, parts: Parts) {
+  const [numbering, styles] = ['numbering', 'styles'].map((name) =>
+    parseXml(strFromU8(parts[`word/${name}.xml`] ?? new Uint8Array())),
+  )
+  const byId = (root: Element | undefined, name: string, id: string) =>
+    new Map(childrenOf(root, name).map((each) => [attribute(each, id), each]))
+  const [lists, designs] = [byId(numbering, 'num', 'numid'), byId(numbering, 'abstractnum', 'abstractnumid')]
+  const styleWith = byId(styles, 'style', 'styleid')
+  const counts = new Map<string, number[]>()
+
+  return body.replace(/<w:pPr>.*?<\/w:pPr>/gs, (source) => {
+    const properties = parseXml(source)
+    const [numbered] = [...allIn(properties, 'numpr'), ...allIn(styleWith.get(valueIn(properties, 'pstyle')), 'numpr')]
+    const [id = '', level = '0'] = [valueIn(numbered, 'numid'), valueIn(numbered, 'ilvl')]
+    const design = byId(designs.get(valueIn(lists.get(id), 'abstractnumid')), 'lvl', 'ilvl').get(level)
+    const format = valueIn(design, 'numfmt') ?? ''
+    if (!/^decimal|Letter$/.test(format) || !/^\d$/.test(level)) return source
+    const count = (counts.get(id) ?? []).slice(0, Number(level) + 1)
+    const number = (count[Number(level)] ?? Number(valueIn(design, 'start') ?? 1) - 1) + 1
+    count[Number(level)] = number
+    counts.set(id, count)
+    return run(format.endsWith('Letter') ? `${String.fromCharCode(97 + ((number - 1) % 26))}) ` : `${number}. `)
+  })
+}
+
+/** A Word file's text as HTML, with its pictures as data addresses and its formulae as Word wrote them. */
+export async function readWord(parts: Parts, { labelled = false } = {}) {
+  const original = strFromU8(parts[WORD_BODY]!)
+  // This refuses what is nested too deeply.
+  const root = parseXml(original)
+  // mammoth drops formulae, so each crosses it as a token.
+  const formulae: string[] = []
+  const body = original.replace(/<m:(oMathPara|oMath)[ >].*?<\/m:\1>/gs, (formula) =>
+    run(`\ue000${formulae.push(formula) - 1}\ue001`),
+  )
+  const edited = { ...parts, [WORD_BODY]: strToU8(labelled ? withTypedLabels(body, parts) : body) }
+  const { default: mammoth } = await import('mammoth')
+  const { value } = await mammoth
+    .convertToHtml(
+      { buffer: Buffer.from(zipSync(edited, { level: 0 })) },
+      { styleMap: ['u => u'], includeEmbeddedStyleMap: false, externalFileAccess: false },
+    )
+    .catch(() => Promise.reject(damagedFile()))
+
+  const count = sum(['wsp', 'chart', 'relids'].map((name) => allIn(root, name).length))
+  const notes: Phrase[] = []
+  if (count > 0)
+    notes.push(phrase('{count, plural, one {A shape or chart that was drawn in Word was} other {# shapes or charts that were drawn in Word were}} left out.', { count }))
+  return { html: value.replace(/\ue000(\d+)\ue001/g, (_, at: string) => formulae[Number(at)] ?? ''), notes }
+}
+
+/** A stretch of words inside the same tags, or one thing that cannot be cut. */
+interface Piece {
+  text: string
+  tags: Element[]
+  whole?: string
+}
+
+const OBJECT = '\ufffc'
+
+function lineOf(pieces: Piece[], startsParagraph: boolean): Line {
+  const all = pieces.map(({ text }) => text).join('')
+  const indent = all.length - all.trimStart().length
+  function within(from: number, to: number) {
+    let start = -indent
+    return pieces.flatMap((piece) => {
+      const text = piece.text.slice(Math.max(0, from - start), Math.max(0, to - start))
+      start += piece.text.length
+      return text ? { ...piece, text } : []
+    })
+  }
+  const isStrong = ({ tags }: Piece) => tags.some(({ name }) => name === 'strong')
+  const isBold = (from: number, to: number) => {
+    const words = within(from, to).filter(({ text }) => /[\p{L}\d]/u.test(text))
+    // An option that is only a formula or a picture can have only its letter in bold.
+    return words.length > 0 ? words.every(isStrong) : within(from - 3, from - 1).some(isStrong)
+  }
+  return {
+    text: all.trim().replace(/\u00a0/g, ' '),
+    startsParagraph,
+    isBold,
+    html(from, to) {
+      // Bold on the whole of an option is its key, which students must not see.
+      const dropsBold = from > 0 && isBold(from, to)
+      const written = within(from, to).map(({ text, tags, whole }) =>
+        tags
+          .filter(({ name }) => !(dropsBold && name === 'strong'))
+          .reduceRight((inner, { name, attribs }) => `${openTag(name, attribs)}${inner}</${name}>`, whole ?? escaped(text)),
+      )
+      return `<div>${written.join('')}</div>`
+    },
+  }
+}
+
+/** A table that only lays out questions or options is read cell by cell. */
+const isLayout = (table: Element) =>
+  allIn(table, 'p').filter((cell) => /^\s*\*?\(?(?:[a-e]|\d+)[.)]\s+\S/i.test(DomUtils.textContent(cell))).length > 1
+
+export function linesOfWord(html: string) {
+  const lines: Line[] = []
+  let pieces: Piece[] = []
+  let startsParagraph = true
+  function endLine(endsParagraph: boolean) {
+    if (pieces.some(({ text }) => text.trim())) lines.push(lineOf(pieces, startsParagraph))
+    pieces = []
+    startsParagraph = endsParagraph
+  }
+  function visit(node: Node, tags: Element[]): unknown {
+    if (DomUtils.isText(node)) return pieces.push({ text: node.data, tags })
+    if (!DomUtils.isTag(node)) return
+    if (node.name === 'br') return endLine(false)
+    if (/^(img|m:omath(para)?)$/.test(node.name) || (node.name === 'table' && !isLayout(node)))
+      return pieces.push({ text: OBJECT, tags: [], whole: DomUtils.getOuterHTML(node) })
+    const isInline = /^(strong|em|u|s|su[bp]|a)$/.test(node.name)
+    if (!isInline) endLine(true)
+    for (const child of node.children) visit(child, isInline ? [...tags, node] : tags)
+    if (!isInline) endLine(true)
+  }
+  for (const node of parseDocument(html, { recognizeSelfClosing: true }).children) visit(node, [])
+  return lines
+}
