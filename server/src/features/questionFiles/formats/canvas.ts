@@ -1,6 +1,6 @@
 import { phrase } from '@hybrid-school/core'
 import { openTag } from '@hybrid-school/core/foreign'
-import { NO_KEY, skip, unknownKind, type Bank, type GapKey, type Key, type Note, type ReadQuestion } from '../shape'
+import { BY_NEIGHBOURS, NO_KEY, skip, unknownKind, type Bank, type GapKey, type Key, type Note, type ReadQuestion } from '../shape'
 import { between, htmlOf, labelled, numberOf, plainOf } from '../writing'
 import { allIn, assertWhole, attribute, childOf, childrenOf, innerHtml, nameOf, textOf, type Element } from '../xml'
 
@@ -105,7 +105,7 @@ function readKey(type: string, responses: Element[], rules: Rules, note: Note): 
   if (/ordered/i.test(first.attribs.rcardinality ?? '')) {
     const labels = allIn(first, 'response_label')
     const { tests } = rules.rules.find(({ credit }) => credit === 1) ?? skip(NO_KEY)
-    note(phrase('Here an ordering earns points for each two neighbours that are in the right order.'))
+    note(BY_NEIGHBOURS)
     return { kind: 'order', items: tests.map((test) => materialOf(labels.find((label) => identOf(label) === textOf(test)) ?? skip(NO_KEY))) }
   }
   if (type === 'matching_question') {

@@ -31,7 +31,7 @@ export function withoutWildcards(accepted: ShortKey['accepted'], note: Note) {
 }
 
 function gapOf(type: string, source: string, note: Note): GapKey {
-  const unescaped = (text = '') => text.replace(/\\([}#~/"\\])/g, '$1').trim()
+  const unescaped = (text = '') => text.replace(/\\([}#~/"])|&#(35|92|125|126);/g, (_, sign?: string, code?: string) => sign ?? String.fromCharCode(Number(code))).trim()
   const answers = (source.match(ANSWER) ?? [])
     .filter((answer) => answer.trim())
     .map((answer) => {

@@ -1,7 +1,7 @@
 import { phrase } from '@hybrid-school/core'
 import {
   FEEDBACK_LOST,
-  NO_KEY,
+  BY_NEIGHBOURS, NO_KEY,
   skip,
   unknownKind,
   type Bank,
@@ -123,7 +123,7 @@ function readKey(question: Element, type: string, format: string | undefined, no
     }
     case 'ordering':
       if (valueOf(question, 'gradingtype') !== 'RELATIVE_NEXT_EXCLUDE_LAST')
-        note(phrase('Here an ordering earns points for each two neighbours that are in the right order.'))
+        note(BY_NEIGHBOURS)
       return { kind: 'order', items: childrenOf(question, 'answer').map((item) => richOf(item, format)) }
     case 'essay':
       if (Number(valueOf(question, 'attachments')) !== 0) note(phrase('Students cannot attach files to their answer here.'))

@@ -3,7 +3,7 @@ import { openTag } from '@hybrid-school/core/foreign'
 import {
   areAlike,
   FEEDBACK_LOST,
-  NO_KEY,
+  BY_NEIGHBOURS, NO_KEY,
   SHARED_EQUALLY,
   skip,
   unknownKind,
@@ -155,7 +155,7 @@ class ItemReader {
       case 'orderinteraction':
         if (right.length === 0) skip(NO_KEY)
         if (right.length < choices.length) this.note(phrase('The options that had no place in the order were left out.'))
-        this.note(phrase('Here an ordering earns points for each two neighbours that are in the right order.'))
+        this.note(BY_NEIGHBOURS)
         return { kind: 'order', items: right.map((id) => this.html(choices.find((each) => idOf(each) === id) ?? skip(NO_KEY))) }
       case 'matchinteraction':
       case 'associateinteraction':

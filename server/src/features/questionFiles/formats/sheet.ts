@@ -2,7 +2,7 @@ import { fold, IMPORT_LIMITS, phrase } from '@hybrid-school/core'
 import { tidyCell } from '../../../platform/csv/read'
 import { ApiError } from '../../../platform/http/apiError'
 import { readTable } from '../../../platform/sheets/read'
-import { NO_KEY, skip, unknownKind, type Bank, type Key, type ReadQuestion } from '../shape'
+import { NO_KEY, NO_OPTIONS, skip, unknownKind, type Bank, type Key, type ReadQuestion } from '../shape'
 import { htmlOf, numberOf, trueOrFalse } from '../writing'
 import { keyOfAnswer, placesNamed } from './keyCells'
 
@@ -60,7 +60,7 @@ function readKey({ cell, options, wrong }: Row, language: string, countsFromZero
     return choices(options.map(({ text }) => text), placesNamed(answer, options, true))
   }
   if (/^(tf|truefalse)$/.test(kind) && /^[tf]$/i.test(answer)) return trueOrFalse(/t/i.test(answer))
-  if (/^[A-E]$/.test(answer) && !/^(short|fill)/.test(kind)) skip(phrase('Its answer is a letter, but no options were found.'))
+  if (/^[A-E]$/.test(answer) && !/^(short|fill)/.test(kind)) skip(NO_OPTIONS)
   const key = keyOfAnswer(answer, language, /^(short|fill)/.test(kind))
   if (key.kind !== 'numeric') return key
   if (cell('tolerance')) key.accepted[0]!.tolerance = numberOf(cell('tolerance'))

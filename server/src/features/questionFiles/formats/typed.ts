@@ -1,5 +1,5 @@
 import { phrase, type Phrase } from '@hybrid-school/core'
-import { NO_KEY, skip, type Bank, type Entry, type Note, type ReadQuestion } from '../shape'
+import { NO_KEY, NO_OPTIONS, skip, type Bank, type Entry, type Note, type ReadQuestion } from '../shape'
 import { fromPlain, numberOf } from '../writing'
 import { keyOfAnswer, placesNamed } from './keyCells'
 
@@ -147,7 +147,7 @@ function readQuestion(typed: Typed, listed: string | undefined, language: string
   const asked = { prompt: typed.stem.join(''), explanation, points: typed.points ? numberOf(typed.points) : undefined }
   if (options.length === 0) {
     const [answer] = answers
-    if (answer && /^[A-E]$/.test(answer)) skip(phrase('Its answer is a letter, but no options were found.'))
+    if (answer && /^[A-E]$/.test(answer)) skip(NO_OPTIONS)
     const key = answer ? keyOfAnswer(answer, language) : ({ kind: 'essay' } as const)
     if (key.kind === 'essay') note(phrase('It has no options and no short answer, so it is an essay for you to mark.'))
     return { ...asked, key, modelAnswer: key.kind === 'essay' ? answer : undefined }

@@ -25,7 +25,8 @@ function withTypedLabels(body: string, parts: Parts) {
   const styleWith = byId(styles, 'style', 'styleid')
   const counts = new Map<string, number[]>()
 
-  return body.replace(/<w:pPr>.*?<\/w:pPr>/gs, (source) => {
+  const current = body.replace(/<w:pPrChange[ >].*?<\/w:pPrChange>/gs, '')
+  return current.replace(/<w:pPr>.*?<\/w:pPr>/gs, (source) => {
     const properties = parseXml(source)
     const [numbered] = [...allIn(properties, 'numpr'), ...allIn(styleWith.get(valueIn(properties, 'pstyle')), 'numpr')]
     const [id = '', level = '0'] = [valueIn(numbered, 'numid'), valueIn(numbered, 'ilvl')]
