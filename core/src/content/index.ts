@@ -1,4 +1,5 @@
 export * from './edits'
+export * from './importing'
 export * from './inputs'
 export * from './library'
 export * from './publishing'

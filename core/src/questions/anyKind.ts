@@ -1,5 +1,5 @@
 import { DEFAULT_LANGUAGE } from '../common'
-import { readableText } from '../rich'
+import { lacksPicture, LACKS_PICTURE, readableText } from '../rich'
 import { htmlOfPlainText } from '../text'
 import { emptyFields } from './fields'
 import { needText, type Chosen, type FieldProblem, type Given, type ListedAnswers } from './kind'
@@ -21,10 +21,20 @@ export function tidyQuestion(input: QuestionInput, id: string, topic: string) {
   } as Question
 }
 
+function missingPictures(question: QuestionInput) {
+  const missing: FieldProblem[] = []
+  mapQuestionTexts(question, (text, path) => {
+    if (lacksPicture(text)) missing.push({ path, message: LACKS_PICTURE })
+    return text
+  })
+  return missing
+}
+
 /** What a question still needs before students can be given it. */
 export const unfinishedFields = (question: QuestionInput): FieldProblem[] => [
   ...needText(question.prompt, 'prompt'),
   ...rulesOf(question).unfinished(question),
+  ...missingPictures(question),
 ]
 
 /** Naming what is sent, not what is withheld, keeps any field added later a secret. */

@@ -13,6 +13,7 @@ import { mediaRoutes } from '../features/media/routes'
 import { notificationRoutes } from '../features/notifications/routes'
 import { personalDataRoutes } from '../features/personalData/routes'
 import { progressRoutes } from '../features/progress/routes'
+import { questionFileRoutes } from '../features/questionFiles/routes'
 import { recoveryRoutes } from '../features/recovery/routes'
 import { reportRoutes } from '../features/reports/routes'
 import { rosterRoutes } from '../features/roster/routes'
@@ -37,6 +38,7 @@ export const ROUTES = [
   notificationRoutes,
   personalDataRoutes,
   progressRoutes,
+  questionFileRoutes,
   recoveryRoutes,
   reportRoutes,
   rosterRoutes,

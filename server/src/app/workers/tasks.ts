@@ -14,6 +14,7 @@ import { makeGradebookFile } from '../../features/gradebook/files'
 import { readGradebook } from '../../features/gradebook/read'
 import { cleanTexts } from '../../features/items/richText/html'
 import { exportPerson } from '../../features/personalData/export'
+import { prepareClass, prepareTests, writeMoodleXml } from '../../features/questionFiles/tasks'
 import { makeCsv, makePdf } from '../../features/reports/make'
 import { readUnattendedWork } from '../../features/roster/duties'
 import { exportRoster, prepareImport } from '../../features/roster/transfer/tasks'
@@ -31,7 +32,9 @@ export const TASKS: Record<string, ReadTask> = {
   makeCsv,
   makeGradebookFile,
   makePdf,
+  prepareClass,
   prepareImport,
+  prepareTests,
   readAssessed,
   readClassAnalysis,
   readDifficulty,
@@ -48,6 +51,7 @@ export const TASKS: Record<string, ReadTask> = {
   readUnattendedWork,
   readWeakestTopics,
   readYearEnd,
+  writeMoodleXml,
 }
 
 export const READER_WORKER: ReaderWorker = {

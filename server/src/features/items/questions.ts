@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import {
+  lacksPicture,
+  LACKS_PICTURE,
   phrase,
+  richTextsOf,
   tidyQuestion,
   unfinishedFields,
   type Passage,
   type QuestionInput,
+  type RichContent,
 } from '@hybrid-school/core'
 import { ApiError } from '../../platform/http/apiError'
 import type { StoredQuestion } from './tables'
@@ -24,6 +28,12 @@ export function checkFinished(questions: StoredQuestion[]) {
     const field = ['questions', index, ...missing.path].join('.')
     throw new ApiError('invalid_request', missing.message, { field })
   }
+}
+
+/** Nor may a passage or a text block still lack the picture that an import flagged. */
+export function checkPicturesSettled(content: RichContent) {
+  const flagged = richTextsOf(content).find(({ html }) => lacksPicture(html))
+  if (flagged) throw new ApiError('invalid_request', LACKS_PICTURE, { field: flagged.field })
 }
 
 export function checkPassages(questions: StoredQuestion[], passages: Passage[]) {

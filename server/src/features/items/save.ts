@@ -24,7 +24,7 @@ import { checkBlocks, toStoredBlocks } from './classes/blocks'
 import { recordClassEdit } from './classes/history'
 import { applyGroups, planGroups, readGroupIds } from './groups'
 import { savingFor } from './handOver'
-import { checkFinished, checkPassages, toStoredQuestion } from './questions'
+import { checkFinished, checkPassages, checkPicturesSettled, toStoredQuestion } from './questions'
 import type { CleanBlocks } from './richText/clean'
 import { checkSize } from './size'
 import { moveStatus } from './status'
@@ -38,7 +38,7 @@ export type ItemChange = TestChange & Pick<ClassChange, 'edits'> & { blocks?: Cl
 /** Keeps the Library's index entry under PostgreSQL's limit of 2,704 bytes. */
 const MAX_SEARCH_LENGTH = 600
 
-function emptyDraft(
+export function emptyDraft(
   scope: Scope,
   itemType: ItemType,
   id: string,
@@ -117,6 +117,7 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
   if (state.status !== 'draft') checkFinished(questions)
   const passages = change.passages ?? fromJson(item.passages)
   checkPassages(questions, passages)
+  if (state.status !== 'draft') checkPicturesSettled({ passages, blocks })
   checkBlocks(blocks, questions, state.status === 'published')
 
   const { title = item.title, subject = item.subject, timeLimitMin = item.timeLimitMin } = change

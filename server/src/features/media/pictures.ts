@@ -79,8 +79,12 @@ async function shrink(content: Buffer, filename: string) {
 }
 
 /** Stores the shrunk form of an upload beside it, and describes that. Refuses what is no fit picture. */
-export async function storeShrunk(storage: Storage, { id, filename }: MediaRow) {
-  const content = await storage.withFile(originalKey(id), (path) => readFile(path))
+export async function storeShrunk(storage: Storage, media: MediaRow) {
+  const content = await storage.withFile(originalKey(media.id), (path) => readFile(path))
+  return storeShrunkBytes(storage, media, content)
+}
+
+export async function storeShrunkBytes(storage: Storage, { id, filename }: Pick<MediaRow, 'id' | 'filename'>, content: Buffer) {
   const { bytes, extension, contentType } = await shrink(content, filename)
   const description = describeBytes(bytes, extension)
   const storageKey = `${originalKey(id)}-${description.name}`

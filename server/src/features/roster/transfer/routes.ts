@@ -1,23 +1,13 @@
 import { Id, MAX_ROSTER_BYTES, phrase, RosterImport, RosterImportQuery } from '@hybrid-school/core'
 import * as z from 'zod'
-import { ApiError } from '../../../platform/http/apiError'
+import { bytesOf, takeFileBodies } from '../../../platform/http/fileBodies'
 import { ADMINS, type Routes } from '../../../platform/http/routes'
 import { importRoster, rosterSize } from './import'
 import { exportRoster } from './tasks'
 
 export const transferRoutes: Routes = async (app) => {
-  // Devices label a CSV file in many ways, so the bytes are taken whatever their type.
-  app.removeAllContentTypeParsers()
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes))
-  app.setErrorHandler((error: { statusCode?: number }) => {
-    if (error.statusCode !== 413) throw error
-    throw new ApiError(
-      'too_large',
-      phrase('A roster can be {megabytes} MB. Split this one.', {
-        megabytes: MAX_ROSTER_BYTES / 2 ** 20,
-      }),
-    )
-  })
+  const megabytes = MAX_ROSTER_BYTES / 2 ** 20
+  takeFileBodies(app, phrase('A roster can be {megabytes} MB. Split this one.', { megabytes }))
 
   app.post(
     '/roster/import',
@@ -31,7 +21,7 @@ export const transferRoutes: Routes = async (app) => {
       },
     },
     async ({ scope, body, query, headers }, reply) => {
-      const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
+      const bytes = bytesOf(body)
       const charset = /;\s*charset="?([^";]+)/i.exec(headers['content-type'] ?? '')?.[1]
       const report = await importRoster(app.readers, scope, { bytes, charset }, query)
       // Already JSON: a report that names every row is too long to check and encode on this thread.

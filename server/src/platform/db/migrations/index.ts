@@ -24,6 +24,7 @@ import { recovery } from './0023-recovery'
 import { terms } from './0024-terms'
 import { signInCards } from './0026-sign-in-cards'
 import { audit } from './0027-audit'
+import { imports } from './0028-imports'
 import { freeForPractice } from './0032-free-for-practice'
 import { gradebook } from './0029-gradebook'
 
@@ -54,6 +55,7 @@ export const migrations: Record<string, Migration> = {
   '0024-terms': terms,
   '0026-sign-in-cards': signInCards,
   '0027-audit': audit,
+  '0028-imports': imports,
   '0032-free-for-practice': freeForPractice,
   '0029-gradebook': gradebook,
 }
