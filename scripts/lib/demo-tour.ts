@@ -91,6 +91,7 @@ export function staffStops(ids: DemoIds) {
     release: asTeacher(testEditor, 'Close test and release', 'More actions', 'Release answers'),
     reviewList: asTeacher('needs-review/essays', /essay/i),
     review: asTeacher(`review/${ids.essay}`, /question 1/i),
+    importQuestions: asTeacher('bring-questions', 'Choose files'),
     library: asTeacher('library', 'Commas that change the meaning'),
     libraryItem: asTeacher(`shared/class/${ids.lesson}`, 'Same-sized pieces first', 'Preview'),
     schedule: asTeacher('schedule', 'Fractions: your questions'),

@@ -37,7 +37,7 @@ export interface RosterFilters {
 /** The roster is only read and changed online, so no copy of it is left on the device. */
 const UNSAVED = { gcTime: 60_000, meta: { persist: false } }
 /** A file of 20 MB can take minutes on a school's connection. */
-const TRANSFER_TIMEOUT_MS = 300_000
+export const TRANSFER_TIMEOUT_MS = 300_000
 
 export const rosterListQuery = <Kind extends RosterKind>(
   api: ApiClient,

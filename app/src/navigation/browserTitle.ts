@@ -23,6 +23,7 @@ const KINDS: Record<string, Phrase> = {
   Review: phrase('Answers'),
   ReviewList: phrase('Needs review'),
   RosterGroup: phrase('Group'),
+  ImportQuestions: phrase('Import questions'),
   RosterImport: phrase('Import roster'),
   RosterUser: phrase('Person'),
   ScheduleLive: phrase('Schedule live class'),

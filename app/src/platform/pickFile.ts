@@ -9,7 +9,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker'
 import { readBytesAt } from './fileBytes'
-import type { PickedFile, PickFile, TakePhoto } from './pickFile.types'
+import type { PickedFile, PickFile, PickFiles, TakePhoto } from './pickFile.types'
 
 function fileOf(asset?: { uri: string; name?: string | null; mimeType?: string }) {
   if (!asset) return undefined
@@ -35,6 +35,11 @@ export const pickFile: PickFile = async (kind) => {
   // A copy in the cache stays readable, and can be read from any offset.
   const type = kind === 'sound' ? 'audio/*' : '*/*'
   return fileOf((await getDocumentAsync({ type, copyToCacheDirectory: true })).assets?.[0])
+}
+
+export const pickFiles: PickFiles = async () => {
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true })
+  return (assets ?? []).flatMap((asset) => fileOf(asset) ?? [])
 }
 
 export const takePhoto: TakePhoto = async () => {

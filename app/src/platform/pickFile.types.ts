@@ -14,3 +14,6 @@ export type PickFile = (kind: MediaKind) => Promise<PickedFile | undefined>
 
 /** Undefined if the person took none. Throws if the camera is refused. */
 export type TakePhoto = () => Promise<PickedFile | undefined>
+
+/** Of any type. Empty if the person chose nothing. */
+export type PickFiles = () => Promise<PickedFile[]>

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { launchCameraAsync } from 'expo-image-picker'
-import type { PickedFile, PickFile, TakePhoto } from './pickFile.types'
+import type { PickedFile, PickFile, PickFiles, TakePhoto } from './pickFile.types'
 
 const TYPES = { video: 'video/*', picture: 'image/*', sound: 'audio/*', file: '*/*' }
 
@@ -15,6 +15,11 @@ const fileOf = (file: File | undefined): PickedFile | undefined =>
 
 export const pickFile: PickFile = async (kind) =>
   fileOf((await getDocumentAsync({ type: TYPES[kind], base64: false })).assets?.[0]?.file)
+
+export const pickFiles: PickFiles = async () => {
+  const { assets } = await getDocumentAsync({ multiple: true, base64: false })
+  return (assets ?? []).flatMap(({ file }) => fileOf(file) ?? [])
+}
 
 /** A phone's browser opens the camera; a laptop's asks for a file. */
 export const takePhoto: TakePhoto = async () =>

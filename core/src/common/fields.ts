@@ -55,3 +55,6 @@ export const toInstantOrNull = (epochMs: number | null) =>
 
 export const toEpochOrNull = (instant: string | null | undefined) =>
   instant ? Date.parse(instant) : null
+
+/** On or off, in a query. */
+export const Switch = z.stringbool({ falsy: ['false', '0', 'no', ''] }).default(false)

@@ -38,3 +38,6 @@ export type TestImport = z.infer<typeof TestImport>
 
 export const ClassImport = z.object({ class: Class, problems: z.array(ImportProblem) })
 export type ClassImport = z.infer<typeof ClassImport>
+
+export const ExportQuery = z.object({ format: z.enum(['moodle']).default('moodle') })
+export type ExportQuery = z.infer<typeof ExportQuery>

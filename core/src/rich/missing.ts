@@ -9,4 +9,6 @@ export const missingPictureFlag = (name: string) =>
 
 export const lacksPicture = (text: string) => text.includes(FLAG)
 
-export const LACKS_PICTURE = phrase('A picture is missing here. Add it, and delete the words that mark its place.')
+export const LACKS_PICTURE = phrase(
+  'A picture is missing here. Add it, and delete the words that mark its place.',
+)

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Email, Id, Instant, optionalText, PageQuery, requiredText } from '../common'
+import { Email, Id, Instant, optionalText, PageQuery, requiredText, Switch } from '../common'
 import { t } from '../messages'
 
 export const Role = z.enum(['student', 'teacher', 'admin'])
@@ -101,8 +101,6 @@ export const UserQuery = SchoolQuery.extend({
 export type UserQuery = z.infer<typeof UserQuery>
 
 export const MAX_ROSTER_BYTES = 20 * 1024 * 1024
-
-const Switch = z.stringbool({ falsy: ['false', '0', 'no', ''] }).default(false)
 
 export const RosterImportQuery = z.object({
   schoolId: z.union([Id, z.literal('').transform(() => undefined)]).optional(),

@@ -11,7 +11,12 @@ export const damagedFile = () =>
   new ApiError('invalid_request', phrase('This file is damaged. Open it, and save it again.'))
 
 export const unpackedTooLarge = () =>
-  new ApiError('too_large', phrase('This file unpacks to more than {megabytes} MB. Split it.', { megabytes: MAX_UNPACKED_BYTES / 2 ** 20 }))
+  new ApiError(
+    'too_large',
+    phrase('This file unpacks to more than {megabytes} MB. Split it.', {
+      megabytes: MAX_UNPACKED_BYTES / 2 ** 20,
+    }),
+  )
 
 /** The wanted files of an archive, by their paths. None comes out longer than it says that it is. */
 export function unpackZip(bytes: Uint8Array, isWanted: (path: string) => boolean) {

@@ -18,7 +18,9 @@ export function paragraph(content: string, depth?: number) {
 export const wordFile = (...paragraphs: string[]) =>
   Buffer.from(
     zipSync({
-      'word/document.xml': strToU8(`<w:document ${SPACES}><w:body>${paragraphs.join('')}</w:body></w:document>`),
+      'word/document.xml': strToU8(
+        `<w:document ${SPACES}><w:body>${paragraphs.join('')}</w:body></w:document>`,
+      ),
       'word/numbering.xml': strToU8(
         `<w:numbering ${SPACES}><w:abstractNum w:abstractNumId="0">${level(0, 'decimal')}${level(1, 'lowerLetter')}</w:abstractNum><w:num w:numId="1"><w:abstractNumId w:val="0"/></w:num></w:numbering>`,
       ),

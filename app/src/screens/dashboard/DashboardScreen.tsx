@@ -68,6 +68,12 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
                 onPress={() => navigation.dispatch(openEditor('test'))}
               />
             </Inline>
+            <Button
+              variant="linkOnNavy"
+              icon="document-outline"
+              label={t('Import questions')}
+              onPress={() => navigation.navigate('ImportQuestions')}
+            />
           </FocusCard>
           <UnsavedWork />
           <RecoveredWorkRow />

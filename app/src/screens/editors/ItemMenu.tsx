@@ -1,10 +1,12 @@
-import { t, type ItemStatus, type ItemType } from '@hybrid-school/core'
+import { t, type ExportQuery, type ItemStatus, type ItemType } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
 import { refreshLists, removeItem, type Item } from '../../api/items'
+import { exportTest } from '../../api/questionFiles'
 import { Banner, Row, RowList, Sheet, toast } from '../../components/ui'
+import { saveFile } from '../../platform/saveFile'
 import { useApi } from '../../stores/session'
 import { useCopyItem } from '../library/useCopyItem'
 import { ReleaseAnswersSheet } from './ReleaseAnswersSheet'
@@ -41,11 +43,15 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
       )
     },
   })
+  const exporting = useMutation({
+    mutationFn: async (query: ExportQuery) => saveFile(await exportTest(api, item, query)),
+    onSuccess: (isSaved) => isSaved && onClose(),
+  })
   if (releasing) return <ReleaseAnswersSheet testId={item.id} onClose={onClose} />
 
   const { status } = item
   const released = 'answersReleasedAt' in item && item.answersReleasedAt !== null
-  const error = copying.error ?? removing.error
+  const error = copying.error ?? exporting.error ?? removing.error
   const onceSaved = (detail: string, onPress: () => void) =>
     unsaved
       ? { detail: t('Save your changes first.'), tone: 'neutral' as const }
@@ -87,6 +93,16 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
             () => !copying.isPending && copying.mutate(),
           )}
         />
+        {type === 'test' && (
+          <Row
+            icon="download-outline"
+            title={t('Export as Moodle XML')}
+            {...onceSaved(
+              t('One file, with its keys and pictures.'),
+              () => !exporting.isPending && exporting.mutate({ format: 'moodle' }),
+            )}
+          />
+        )}
         {status !== 'archived' && (
           <Row
             icon="trash-outline"

@@ -6,6 +6,7 @@ declare module '../../navigation/types' {
     /** Without an id, the editor starts a new one. */
     ClassEditor: { classId?: string } | undefined
     TestEditor: { testId?: string } | undefined
+    ImportQuestions: undefined
   }
 }
 
@@ -18,6 +19,11 @@ export const editorsRoutes: DomainRoutes = {
       path: 'edit/class/:classId?',
       roles: STAFF_ROLES,
       load: async () => (await editors()).ClassEditorScreen,
+    },
+    ImportQuestions: {
+      path: 'bring-questions',
+      roles: STAFF_ROLES,
+      load: async () => (await import('../importing/ImportQuestionsScreen')).ImportQuestionsScreen,
     },
     TestEditor: {
       path: 'edit/test/:testId?',

@@ -32,7 +32,7 @@ interface KeyedQuestionProps extends Pick<Class, 'passages'> {
   number: number
 }
 
-function KeyedQuestion({ question, passages, number }: KeyedQuestionProps) {
+export function KeyedQuestion({ question, passages, number }: KeyedQuestionProps) {
   const { points } = question
   const views = viewsOf(question)
   return (

@@ -20,7 +20,9 @@ export async function addPicture(outer: Scope, { id, filename, bytes }: PictureB
     if (await findMedia(scope, id)) return
     const { contentType } = file
     const upload = { id, filename, contentType, bytes: bytes.length, touchedAt: scope.now() }
-    await scope.insertAll('media', [{ ...upload, ownerId: scope.user.id, kind: 'picture', state: 'ready' }])
+    await scope.insertAll('media', [
+      { ...upload, ownerId: scope.user.id, kind: 'picture', state: 'ready' },
+    ])
     await scope.insertAll('mediaFiles', [{ mediaId: id, version: 'original', ...file }])
   })
 }

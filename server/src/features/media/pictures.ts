@@ -84,7 +84,11 @@ export async function storeShrunk(storage: Storage, media: MediaRow) {
   return storeShrunkBytes(storage, media, content)
 }
 
-export async function storeShrunkBytes(storage: Storage, { id, filename }: Pick<MediaRow, 'id' | 'filename'>, content: Buffer) {
+export async function storeShrunkBytes(
+  storage: Storage,
+  { id, filename }: Pick<MediaRow, 'id' | 'filename'>,
+  content: Buffer,
+) {
   const { bytes, extension, contentType } = await shrink(content, filename)
   const description = describeBytes(bytes, extension)
   const storageKey = `${originalKey(id)}-${description.name}`

@@ -1,6 +1,14 @@
 import { hash, randomUUID } from 'node:crypto'
 import { posix } from 'node:path'
-import { CONTENT_LIMITS, FORMULA_LIMITS, phrase, t, type Passage, type Phrase, type QuestionInput } from '@hybrid-school/core'
+import {
+  CONTENT_LIMITS,
+  FORMULA_LIMITS,
+  phrase,
+  t,
+  type Passage,
+  type Phrase,
+  type QuestionInput,
+} from '@hybrid-school/core'
 import type { Source } from './files'
 import { toQuestion, withOptionsScrambled } from './question'
 import { alreadyIn, skip, Unreadable, type Entry, type ReadQuestion } from './shape'
@@ -44,12 +52,20 @@ interface Made {
 }
 
 /** Well within an item's limits, and quick to save between students' requests. */
-const DRAFT_ROOM = { questions: CONTENT_LIMITS.parts, bytes: 600_000, formulae: FORMULA_LIMITS.perItem / 2, pictures: 100 }
+const DRAFT_ROOM = {
+  questions: CONTENT_LIMITS.parts,
+  bytes: 600_000,
+  formulae: FORMULA_LIMITS.perItem / 2,
+  pictures: 100,
+}
 
 const digestOf = (text: string) => hash('sha256', text, 'base64url').slice(0, 22)
 
 function named({ name = '' }: Entry, cause: Phrase) {
-  const short = name.replace(/[\s\ufffc]+/g, ' ').trim().slice(0, 60)
+  const short = name
+    .replace(/[\s\ufffc]+/g, ' ')
+    .trim()
+    .slice(0, 60)
   return short ? phrase('“{name}”: {cause}', { name: short, cause }) : cause
 }
 
@@ -66,22 +82,43 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
   }
 
   function make(read: ReadQuestion, { topic = '' }: Entry, place: Place, shared: Phrase[]): Made[] {
-    const texts = new TextConverter(pictures, (path) => read.files?.get(posix.basename(path)) ?? findFile(path))
+    const texts = new TextConverter(
+      pictures,
+      (path) => read.files?.get(posix.basename(path)) ?? findFile(path),
+    )
     const notes = [...shared]
     if (read.key.kind === 'passage') {
       const before = standing?.isUsed ? '' : (standing?.html ?? '')
-      standing = { html: before + (texts.convert(read.prompt) || skip(phrase('It has no text.'))), topic, place }
-      const words = phrase('It asks nothing, so it is shown as a passage with the questions that follow it.')
-      problems.push(...[words, ...texts.notes()].map((words) => ({ ...place, words, skipped: false })))
+      standing = {
+        html: before + (texts.convert(read.prompt) || skip(phrase('It has no text.'))),
+        topic,
+        place,
+      }
+      const words = phrase(
+        'It asks nothing, so it is shown as a passage with the questions that follow it.',
+      )
+      problems.push(
+        ...[words, ...texts.notes()].map((words) => ({ ...place, words, skipped: false })),
+      )
       return []
     }
     const question = toQuestion(read, topic, texts.convert, (words) => notes.push(words))
     const passage = texts.convert(read.passage) || (standing?.html ?? '')
-    if (JSON.stringify([question, passage]).length > CONTENT_LIMITS.textCharacters) skip(phrase('It is too long.'))
+    if (JSON.stringify([question, passage]).length > CONTENT_LIMITS.textCharacters)
+      skip(phrase('It is too long.'))
     if (standing) standing.isUsed = true
     // The prompt as converted names its pictures by their content.
     const fingerprint = digestOf(JSON.stringify([question.prompt, read.key, passage]))
-    return [{ question, place, fingerprint, passage, shuffle: read.exported ? false : read.shuffle, notes: [...notes, ...texts.notes()] }]
+    return [
+      {
+        question,
+        place,
+        fingerprint,
+        passage,
+        shuffle: read.exported ? false : read.shuffle,
+        notes: [...notes, ...texts.notes()],
+      },
+    ]
   }
 
   bank.entries.forEach((entry, at) => {
@@ -105,8 +142,11 @@ function withoutDoubles(made: Made[], source: string, earlier: Earlier, problems
   const isAllKnown = made.every(({ fingerprint }) => earlier.has(fingerprint))
   const doubles = new Map<string, Made[]>()
   const fresh = made.filter((each) => {
-    const holder = earlier.get(each.fingerprint)?.find((test) => isAllKnown || test.source === source)
-    if (holder) (doubles.get(holder.title) ?? doubles.set(holder.title, []).get(holder.title)!).push(each)
+    const holder = earlier
+      .get(each.fingerprint)
+      ?.find((test) => isAllKnown || test.source === source)
+    if (holder)
+      (doubles.get(holder.title) ?? doubles.set(holder.title, []).get(holder.title)!).push(each)
     return !holder
   })
   for (const [title, { length, 0: first }] of doubles)
@@ -116,15 +156,25 @@ function withoutDoubles(made: Made[], source: string, earlier: Earlier, problems
 
 /** Settles whether the test shuffles, and hides keys that the file's order would give away. */
 function arrangeOptions(made: Made[], stated: boolean | undefined) {
-  const choices = made.filter(({ question }) => question.kind === 'single' || question.kind === 'multi')
+  const choices = made.filter(
+    ({ question }) => question.kind === 'single' || question.kind === 'multi',
+  )
   const leading = choices.filter(({ question }) => question.correct.includes(0))
   const keysLead = leading.length >= 4 && leading.length > choices.length * 0.8
-  const shuffles = stated ?? choices.filter(({ shuffle }) => shuffle).length > choices.filter(({ shuffle }) => shuffle === false).length
+  const shuffles =
+    stated ??
+    choices.filter(({ shuffle }) => shuffle).length >
+      choices.filter(({ shuffle }) => shuffle === false).length
   for (const each of choices) {
     const isTrueOrFalse = each.question.options.join() === [t('True'), t('False')].join()
-    if ((each.shuffle ?? keysLead) && !isTrueOrFalse) each.question = withOptionsScrambled(each.question)
+    if ((each.shuffle ?? keysLead) && !isTrueOrFalse)
+      each.question = withOptionsScrambled(each.question)
     if (stated === undefined && each.shuffle === !shuffles)
-      each.notes.push(phrase('Here a test shuffles the options of all its questions or of none, so this one follows the rest.'))
+      each.notes.push(
+        phrase(
+          'Here a test shuffles the options of all its questions or of none, so this one follows the rest.',
+        ),
+      )
   }
   return shuffles
 }
@@ -133,7 +183,8 @@ function splitIntoDrafts(made: Made[]) {
   const parts: Made[][] = []
   let room = { ...DRAFT_ROOM, questions: 0 }
   made.forEach((each, at) => {
-    const json = JSON.stringify(each.question) + (each.passage === made[at - 1]?.passage ? '' : each.passage)
+    const json =
+      JSON.stringify(each.question) + (each.passage === made[at - 1]?.passage ? '' : each.passage)
     const take = (from: typeof room) => ({
       questions: from.questions - 1,
       bytes: from.bytes - Buffer.byteLength(json),
@@ -157,14 +208,19 @@ export function makeDrafts(sources: Source[], pictures: Pictures, earlier: Earli
   for (const source of sources) {
     const { file, refusal, bank } = source
     if (refusal) problems.push({ position: 0, file, words: refusal, skipped: true })
-    for (const words of bank.notes ?? []) problems.push({ position: 0, file, words, skipped: false })
+    for (const words of bank.notes ?? [])
+      problems.push({ position: 0, file, words, skipped: false })
     const key = source.joined ? source.title : source
     if (!groups.has(key)) groups.set(key, { source, made: [] })
     groups.get(key)!.made.push(...readSource(source, pictures, problems))
   }
 
   const drafts = [...groups.values()].flatMap(({ source: { bank, title }, made: all }) => {
-    const source = title.replace(/\p{Cc}/gu, ' ').trim().slice(0, 180) || t('Imported questions')
+    const source =
+      title
+        .replace(/\p{Cc}/gu, ' ')
+        .trim()
+        .slice(0, 180) || t('Imported questions')
     const made = withoutDoubles(all, title && source, earlier, problems)
     const shuffleOptions = arrangeOptions(made, bank.shuffleOptions)
     for (const { notes, place, question } of made)
@@ -176,13 +232,21 @@ export function makeDrafts(sources: Source[], pictures: Pictures, earlier: Earli
       return {
         source,
         fields: {
-          title: count > 1 ? t('{title} ({number} of {count})', { title: source, number: at + 1, count }) : source,
-          questions: part.map(({ question, passage }) => ({ ...question, passageId: ids.get(passage) })),
+          title:
+            count > 1
+              ? t('{title} ({number} of {count})', { title: source, number: at + 1, count })
+              : source,
+          questions: part.map(({ question, passage }) => ({
+            ...question,
+            passageId: ids.get(passage),
+          })),
           passages: [...ids].map(([html, id]) => ({ id, html })),
           shuffleOptions,
           shuffleQuestions: bank.shuffleQuestions ?? false,
         },
-        origins: Object.fromEntries(part.map(({ question, place, fingerprint }) => [question.id, { ...place, fingerprint }])),
+        origins: Object.fromEntries(
+          part.map(({ question, place, fingerprint }) => [question.id, { ...place, fingerprint }]),
+        ),
       }
     })
   })

@@ -19,7 +19,11 @@ export async function exportToMoodle(readers: Readers, scope: Scope, test: ItemR
     .where('version', '=', 'original')
   for (const { mediaId, storageKey, name } of await stored.execute()) {
     const content = await scope.services.storage.read(storageKey)
-    if (content) files.set(mediaUrlOf(mediaId), { name: `${files.size + 1}${extname(name)}`, bytes: await buffer(content) })
+    if (content)
+      files.set(mediaUrlOf(mediaId), {
+        name: `${files.size + 1}${extname(name)}`,
+        bytes: await buffer(content),
+      })
   }
   const xml = await readers.run(scope, Infinity, writeMoodleXml, {
     ...contentOf(test),

@@ -1,6 +1,14 @@
 import { hash, randomUUID } from 'node:crypto'
 import { setTimeout } from 'node:timers/promises'
-import { CONTENT_LIMITS, phrase, Test, wordIn, type ClassImport, type ImportProblem, type ImportQuery } from '@hybrid-school/core'
+import {
+  CONTENT_LIMITS,
+  phrase,
+  Test,
+  wordIn,
+  type ClassImport,
+  type ImportProblem,
+  type ImportQuery,
+} from '@hybrid-school/core'
 import { toFlag, toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
@@ -40,34 +48,58 @@ function unsavedRow(scope: Scope, fields: Fields): ItemRow {
 
 function saveDraft(scope: Scope, { source, origins }: Draft, fields: Fields) {
   const byId = Object.entries(origins).map(([id, { fingerprint }]) => [id, fingerprint] as const)
-  const digest = hash('sha256', [fields.title, ...byId.map(([, fingerprint]) => fingerprint)].join())
-  return createOnce(scope, 'test', fields, { source, digest, fingerprints: toJson(Object.fromEntries(byId)) })
+  const digest = hash(
+    'sha256',
+    [fields.title, ...byId.map(([, fingerprint]) => fingerprint)].join(),
+  )
+  return createOnce(scope, 'test', fields, {
+    source,
+    digest,
+    fingerprints: toJson(Object.fromEntries(byId)),
+  })
 }
 
 async function worded(scope: Scope, problems: Problem[]) {
   const locale = await localeOf(scope)
   const all: ImportProblem[] = []
-  for await (const { words, ...problem } of paced(problems)) all.push({ ...problem, message: wordIn(locale, words) })
+  for await (const { words, ...problem } of paced(problems))
+    all.push({ ...problem, message: wordIn(locale, words) })
   return all
 }
 
 /** A `TestImport`, already as JSON: thousands of questions are too many to check and encode in one turn. */
-export async function importTests(readers: Readers, scope: Scope, bytes: Uint8Array, { filename, dryRun, freeForPractice = false }: ImportQuery) {
-  const { drafts, problems, pictures } = await readers.run(scope, Infinity, prepareTests, { name: filename, bytes })
+export async function importTests(
+  readers: Readers,
+  scope: Scope,
+  bytes: Uint8Array,
+  { filename, dryRun, freeForPractice = false }: ImportQuery,
+) {
+  const { drafts, problems, pictures } = await readers.run(scope, Infinity, prepareTests, {
+    name: filename,
+    bytes,
+  })
   const tests: string[] = []
   for (const json of drafts) {
     await setTimeout(REST_MS)
     const draft = JSON.parse(json) as Draft
     const { questions, passages } = draft.fields
-    const placeOf = (id = questions[0]!.id!) => ({ position: draft.origins[id]!.position, file: draft.origins[id]!.file })
+    const placeOf = (id = questions[0]!.id!) => ({
+      position: draft.origins[id]!.position,
+      file: draft.origins[id]!.file,
+    })
     try {
       const { content, notes } = await mended(readers, scope, draft.fields, pictures)
       const fields = { ...content, freeForPractice }
-      const { item, isNew } = dryRun ? { item: unsavedRow(scope, fields), isNew: true } : await saveDraft(scope, draft, fields)
+      const { item, isNew } = dryRun
+        ? { item: unsavedRow(scope, fields), isNew: true }
+        : await saveDraft(scope, draft, fields)
       if (!isNew) throw new ApiError('conflict', alreadyIn(item.title, questions.length))
       for (const { field, words } of notes) {
         const [list, at] = field.split('.')
-        const question = list === 'questions' ? questions[Number(at)] : questions.find(({ passageId }) => passageId === passages[Number(at)]!.id)
+        const question =
+          list === 'questions'
+            ? questions[Number(at)]
+            : questions.find(({ passageId }) => passageId === passages[Number(at)]!.id)
         problems.push({ ...placeOf(question?.id), questionId: question?.id, words, skipped: false })
       }
       await setTimeout(REST_MS)
@@ -82,12 +114,27 @@ export async function importTests(readers: Readers, scope: Scope, bytes: Uint8Ar
   return `{"tests":[${tests.join()}],"problems":${JSON.stringify(await worded(scope, problems))}}`
 }
 
-export async function importClass(readers: Readers, scope: Scope, bytes: Uint8Array, name: string): Promise<ClassImport> {
-  const { title, blocks, notes, pictures } = await readers.run(scope, Infinity, prepareClass, { name, bytes })
+export async function importClass(
+  readers: Readers,
+  scope: Scope,
+  bytes: Uint8Array,
+  name: string,
+): Promise<ClassImport> {
+  const { title, blocks, notes, pictures } = await readers.run(scope, Infinity, prepareClass, {
+    name,
+    bytes,
+  })
   if (blocks.length > CONTENT_LIMITS.parts)
-    throw new ApiError('too_large', phrase('Use at most {most} blocks.', { most: CONTENT_LIMITS.parts }))
+    throw new ApiError(
+      'too_large',
+      phrase('Use at most {most} blocks.', { most: CONTENT_LIMITS.parts }),
+    )
   const clean = await mended(readers, scope, { title, blocks }, pictures)
-  const record = { source: title, digest: hash('sha256', JSON.stringify(blocks)), fingerprints: toJson({}) }
+  const record = {
+    source: title,
+    digest: hash('sha256', JSON.stringify(blocks)),
+    fingerprints: toJson({}),
+  }
   const { item, isNew } = await createOnce(scope, 'class', clean.content, record)
   const said = isNew
     ? [...notes, ...clean.notes.map(({ words }) => words)]

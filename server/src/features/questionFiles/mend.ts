@@ -48,16 +48,21 @@ export async function mended<Content extends RichContent>(
 
   const notes: { field: string; words: Phrase }[] = []
   const whole = mapRichTexts(content, (html, field) =>
-    html.replace(/<img src="([^"]*)"[^>]*>|<span data-latex[^>]*><\/span>/g, (found, mediaUrl?: string) => {
-      const [formula] = problems.size > 0 ? formulaeIn([found]) : []
-      const cause = formula ? problems.get(formulaKey(formula)) : refused.get(mediaUrl ?? '')
-      if (!cause) return found
-      const words = formula
-        ? phrase('{cause} It is shown as it was typed.', { cause })
-        : phrase('{cause} Its place is marked, and must be settled before publishing.', { cause })
-      notes.push({ field, words })
-      return formula ? tag('code', escaped(formula.latex)) : inLocale(locale, () => flagHtml(pictures.get(mediaUrl!)!.filename))
-    }),
+    html.replace(
+      /<img src="([^"]*)"[^>]*>|<span data-latex[^>]*><\/span>/g,
+      (found, mediaUrl?: string) => {
+        const [formula] = problems.size > 0 ? formulaeIn([found]) : []
+        const cause = formula ? problems.get(formulaKey(formula)) : refused.get(mediaUrl ?? '')
+        if (!cause) return found
+        const words = formula
+          ? phrase('{cause} It is shown as it was typed.', { cause })
+          : phrase('{cause} Its place is marked, and must be settled before publishing.', { cause })
+        notes.push({ field, words })
+        return formula
+          ? tag('code', escaped(formula.latex))
+          : inLocale(locale, () => flagHtml(pictures.get(mediaUrl!)!.filename))
+      },
+    ),
   )
   return { content: await cleanContent(readers, scope, whole), notes }
 }

@@ -51,22 +51,42 @@ function embedded(gap: Gap, weight: number) {
   const written = (type: string, answers: [credit: number, html: string][]) =>
     `{${weight}:${type}:${answers.map(([credit, html]) => `${credit === 1 ? '=' : `%${percent(credit)}%`}${safe(html)}`).join('~')}}`
   if (gap.kind === 'single')
-    return written('MULTICHOICE', gap.options.map((option, at) => [Number(gap.correct.includes(at)), withDelimitedLatex(inline(option))]))
+    return written(
+      'MULTICHOICE',
+      gap.options.map((option, at) => [
+        Number(gap.correct.includes(at)),
+        withDelimitedLatex(inline(option)),
+      ]),
+    )
   if (gap.kind === 'numeric')
-    return written('NUMERICAL', gap.accepted.map((each) => [creditOf(each), `${each.value}:${each.tolerance ?? 0}`]))
-  return written(gap.matchCase ? 'SHORTANSWER_C' : 'SHORTANSWER', gap.accepted.map((each) => [creditOf(each), escaped(starless(each.text))]))
+    return written(
+      'NUMERICAL',
+      gap.accepted.map((each) => [creditOf(each), `${each.value}:${each.tolerance ?? 0}`]),
+    )
+  return written(
+    gap.matchCase ? 'SHORTANSWER_C' : 'SHORTANSWER',
+    gap.accepted.map((each) => [creditOf(each), escaped(starless(each.text))]),
+  )
 }
 
 /** What Moodle has no place for. It passes over this, and our own import reads it. */
 function ownFields(question: Question) {
   const keys = (question.kind === 'cloze' ? question.gaps : [question]).map((key) =>
-    tag('key', '', { unit: 'unit' in key ? key.unit : undefined, accents: flag('matchAccents' in key && key.matchAccents) }),
+    tag('key', '', {
+      unit: 'unit' in key ? key.unit : undefined,
+      accents: flag('matchAccents' in key && key.matchAccents),
+    }),
   )
   const keywords = question.keywords.map(({ term, weight, alternatives = [] }) =>
-    tag('keyword', [term, ...alternatives].map((each) => value('term', each)).join(''), { weight: String(weight) }),
+    tag('keyword', [term, ...alternatives].map((each) => value('term', each)).join(''), {
+      weight: String(weight),
+    }),
   )
   const inner = [...keys, ...keywords, value('modelanswer', question.modelAnswer ?? '')].join('')
-  return tag(OWN_ELEMENT, inner, { points: String(question.points), format: question.format ?? 'text' })
+  return tag(OWN_ELEMENT, inner, {
+    points: String(question.points),
+    format: question.format ?? 'text',
+  })
 }
 
 function questionXml(stored: Question, { passages, files, shuffleOptions }: ExportedTest) {
@@ -77,12 +97,22 @@ function questionXml(stored: Question, { passages, files, shuffleOptions }: Expo
     const linked = withDelimitedLatex(html).replace(/(?<= src=")[^"]*/g, (address) => {
       const file = files.get(address)
       if (!file) return address
-      attached.add(tag('file', Buffer.from(file.bytes).toString('base64'), { name: file.name, path: '/', encoding: 'base64' }))
+      attached.add(
+        tag('file', Buffer.from(file.bytes).toString('base64'), {
+          name: file.name,
+          path: '/',
+          encoding: 'base64',
+        }),
+      )
       return `@@PLUGINFILE@@/${file.name}`
     })
-    return tag(name, text(linked) + [...attached].join('') + more, { format: 'html', ...attributes })
+    return tag(name, text(linked) + [...attached].join('') + more, {
+      format: 'html',
+      ...attributes,
+    })
   }
-  const typed = (answer: string, credit: number, more = '') => tag('answer', text(answer) + more, { fraction: percent(credit) })
+  const typed = (answer: string, credit: number, more = '') =>
+    tag('answer', text(answer) + more, { fraction: percent(credit) })
 
   function keyXml(): string[] {
     const { options, correct } = question
@@ -95,19 +125,29 @@ function questionXml(stored: Question, { passages, files, shuffleOptions }: Expo
           value('single', String(question.kind === 'single')),
           value('shuffleanswers', flag(shuffleOptions)),
           ...options.map((option, at) =>
-            rich('answer', option, rich('feedback', question.optionFeedback?.[at]), { fraction: percent(correct.includes(at) ? share : wrong) }),
+            rich('answer', option, rich('feedback', question.optionFeedback?.[at]), {
+              fraction: percent(correct.includes(at) ? share : wrong),
+            }),
           ),
         ]
       }
       case 'numeric':
         return [
-          ...question.accepted.map((each) => typed(String(each.value), creditOf(each), value('tolerance', each.tolerance ?? 0))),
-          question.unit ? tag('units', tag('unit', value('multiplier', 1) + value('unit_name', question.unit))) : '',
+          ...question.accepted.map((each) =>
+            typed(String(each.value), creditOf(each), value('tolerance', each.tolerance ?? 0)),
+          ),
+          question.unit
+            ? tag('units', tag('unit', value('multiplier', 1) + value('unit_name', question.unit)))
+            : '',
         ]
       case 'short':
-        return [value('usecase', flag(question.matchCase)), ...question.accepted.map((each) => typed(starless(each.text), creditOf(each)))]
+        return [
+          value('usecase', flag(question.matchCase)),
+          ...question.accepted.map((each) => typed(starless(each.text), creditOf(each))),
+        ]
       case 'match': {
-        const pair = (stem: string, option = '') => rich('subquestion', stem, rich('answer', inline(option)))
+        const pair = (stem: string, option = '') =>
+          rich('subquestion', stem, rich('answer', inline(option)))
         const spare = options.filter((_, at) => !correct.includes(at))
         return [
           value('shuffleanswers', 'true'),
@@ -117,11 +157,18 @@ function questionXml(stored: Question, { passages, files, shuffleOptions }: Expo
       }
       case 'order':
         return [
-          value('layouttype', 'VERTICAL') + value('selecttype', 'ALL') + value('gradingtype', 'RELATIVE_NEXT_EXCLUDE_LAST'),
-          ...correct.map((option, at) => rich('answer', options[option], '', { fraction: String(at + 1) })),
+          value('layouttype', 'VERTICAL') +
+            value('selecttype', 'ALL') +
+            value('gradingtype', 'RELATIVE_NEXT_EXCLUDE_LAST'),
+          ...correct.map((option, at) =>
+            rich('answer', options[option], '', { fraction: String(at + 1) }),
+          ),
         ]
       case 'essay':
-        return [value('responseformat', 'editor'), rich('graderinfo', htmlOfPlainText(question.modelAnswer ?? ''))]
+        return [
+          value('responseformat', 'editor'),
+          rich('graderinfo', htmlOfPlainText(question.modelAnswer ?? '')),
+        ]
       case 'cloze':
         return []
     }
@@ -146,13 +193,19 @@ function questionXml(stored: Question, { passages, files, shuffleOptions }: Expo
 
 function categoryXml(topic: string) {
   const name = topic.replaceAll('/', '//').replace(/^\//, ' /')
-  return tag('question', tag('category', text(name ? `$course$/top/${name}` : '$course$/top')), { type: 'category' })
+  return tag('question', tag('category', text(name ? `$course$/top/${name}` : '$course$/top')), {
+    type: 'category',
+  })
 }
 
 export function moodleXmlOf(test: ExportedTest) {
   const { title, questions, shuffleOptions, shuffleQuestions } = test
   const parts = [
-    tag(OWN_ELEMENT, '', { title, shuffleoptions: flag(shuffleOptions), shufflequestions: flag(shuffleQuestions) }),
+    tag(OWN_ELEMENT, '', {
+      title,
+      shuffleoptions: flag(shuffleOptions),
+      shufflequestions: flag(shuffleQuestions),
+    }),
     ...questions.flatMap((question, at) => [
       ...(question.topic === (questions[at - 1]?.topic ?? '') ? [] : [categoryXml(question.topic)]),
       questionXml(question, test),

@@ -26,14 +26,21 @@ async function readEarlier(scope: Scope) {
 export async function prepareTests(scope: Scope, file: SentFile) {
   const sources = await new FileReader(await languageOf(scope)).read(file)
   const [earlier, pictures] = [await readEarlier(scope), new Pictures(scope.user.id)]
-  const { drafts, problems } = inLocale(await localeOf(scope), () => makeDrafts(sources, pictures, earlier))
+  const { drafts, problems } = inLocale(await localeOf(scope), () =>
+    makeDrafts(sources, pictures, earlier),
+  )
   // As JSON, each crosses to the main thread in one piece, and is read there in its own turn.
-  return { drafts: drafts.map((draft) => JSON.stringify(draft)), problems, pictures: pictures.byUrl }
+  return {
+    drafts: drafts.map((draft) => JSON.stringify(draft)),
+    problems,
+    pictures: pictures.byUrl,
+  }
 }
 
 export async function prepareClass(scope: Scope, { name, bytes }: SentFile) {
   const parts = isZip(bytes) ? new FileReader(await languageOf(scope)).unpack(bytes) : {}
-  if (!parts[WORD_BODY]) throw new ApiError('invalid_request', phrase('Only a .docx file can become a class.'))
+  if (!parts[WORD_BODY])
+    throw new ApiError('invalid_request', phrase('Only a .docx file can become a class.'))
   const { html, notes } = await readWord(parts)
   const pictures = new Pictures(scope.user.id)
   return inLocale(await localeOf(scope), () => {

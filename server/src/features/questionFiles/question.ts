@@ -13,7 +13,16 @@ import {
   unfinishedFields,
   verbatim,
 } from '@hybrid-school/core'
-import { areAlike, NO_KEY, skip, type ChoiceKey, type GapKey, type Key, type Note, type ReadQuestion } from './shape'
+import {
+  areAlike,
+  NO_KEY,
+  skip,
+  type ChoiceKey,
+  type GapKey,
+  type Key,
+  type Note,
+  type ReadQuestion,
+} from './shape'
 import { isBlank, labelled, plainOf } from './writing'
 
 // The one path from what a file says to one of our questions.
@@ -21,11 +30,14 @@ import { isBlank, labelled, plainOf } from './writing'
 type Convert = (html?: string) => string
 
 /** The stored order is what students get, so it must not be the one that the author wrote the key in. */
-export function withOptionsScrambled<Listed extends { options: string[]; correct: number[]; optionFeedback?: string[] | null }>(
-  listed: Listed,
-): Listed {
+export function withOptionsScrambled<
+  Listed extends { options: string[]; correct: number[]; optionFeedback?: string[] | null },
+>(listed: Listed): Listed {
   const { options, correct, optionFeedback } = listed
-  const order = shuffledOptions(options.map((option) => (option.includes('<') ? plainOf(option) : option)), randomUUID())
+  const order = shuffledOptions(
+    options.map((option) => (option.includes('<') ? plainOf(option) : option)),
+    randomUUID(),
+  )
   return {
     ...listed,
     options: order.map((option) => options[option]!),
@@ -53,27 +65,48 @@ class KeyWriter {
   private choice({ options: all, several }: ChoiceKey, inGap: boolean) {
     const { note } = this
     // Moodle's form has more places for options than most questions fill.
-    const options = all.map((each) => ({ ...each, html: this.convert(each.html) })).filter(({ html, credit }) => html || credit > 0)
+    const options = all
+      .map((each) => ({ ...each, html: this.convert(each.html) }))
+      .filter(({ html, credit }) => html || credit > 0)
     const credits = options.map(({ credit }) => credit)
     const best = Math.max(0, ...credits) || skip(NO_KEY)
-    const places = (test: (credit: number) => boolean) => credits.flatMap((credit, at) => (test(credit) ? at : []))
+    const places = (test: (credit: number) => boolean) =>
+      credits.flatMap((credit, at) => (test(credit) ? at : []))
     let correct = places((credit) => (several ? credit > 0 : credit === best))
 
     if (several) {
       const cancelsOne = credits.every((credit) => areAlike([Math.abs(credit), best]))
-      if (!cancelsOne) note(phrase('Here its right options share the points equally, and each wrong pick cancels a right one.'))
+      if (!cancelsOne)
+        note(
+          phrase(
+            'Here its right options share the points equally, and each wrong pick cancels a right one.',
+          ),
+        )
     } else {
       if (correct.length > 1 && inGap) {
         correct = correct.slice(0, 1)
         note(phrase('A gap had several right options. Here only the first of them earns points.'))
       }
-      if (correct.length > 1) note(phrase('Any one of several options earned the points. Here students must pick them all.'))
+      if (correct.length > 1)
+        note(
+          phrase('Any one of several options earned the points. Here students must pick them all.'),
+        )
       else if (credits.some((credit) => credit > 0 && credit < 0.999))
-        note(phrase('Some options earned part of the points. Here the best earns all, and the rest none.'))
-      if (credits.some((credit) => credit < 0)) note(phrase('A wrong answer took points away. Here it earns 0.'))
+        note(
+          phrase(
+            'Some options earned part of the points. Here the best earns all, and the rest none.',
+          ),
+        )
+      if (credits.some((credit) => credit < 0))
+        note(phrase('A wrong answer took points away. Here it earns 0.'))
     }
-    const listed = { kind: !inGap && (several || correct.length > 1) ? 'multi' : 'single', options: options.map(({ html }) => html), correct }
-    if (!inGap) return { ...listed, optionFeedback: options.map(({ feedback }) => this.convert(feedback)) }
+    const listed = {
+      kind: !inGap && (several || correct.length > 1) ? 'multi' : 'single',
+      options: options.map(({ html }) => html),
+      correct,
+    }
+    if (!inGap)
+      return { ...listed, optionFeedback: options.map(({ feedback }) => this.convert(feedback)) }
     for (const { html, feedback } of options) this.remark(plainOf(html), feedback)
     return this.keepsOrder ? listed : withOptionsScrambled(listed)
   }
@@ -96,14 +129,27 @@ class KeyWriter {
       case 'cloze':
         return { kind: key.kind, gaps: key.gaps.map((gap) => this.gap(gap)) }
       case 'match': {
-        const pairs = key.pairs.map(({ stem, option }) => ({ stem: convert(stem), option: convert(option) }))
+        const pairs = key.pairs.map(({ stem, option }) => ({
+          stem: convert(stem),
+          option: convert(option),
+        }))
         const options = [...new Set(pairs.map(({ option }) => option))]
         const asked = pairs.filter(({ stem }) => stem)
         const correct = asked.map(({ option }) => options.indexOf(option))
-        return { kind: key.kind, stems: asked.map(({ stem }) => stem), ...scrambled({ options, correct }, randomUUID()) }
+        return {
+          kind: key.kind,
+          stems: asked.map(({ stem }) => stem),
+          ...scrambled({ options, correct }, randomUUID()),
+        }
       }
       case 'order':
-        return { kind: key.kind, ...scrambled({ options: key.items.map(convert), correct: [...key.items.keys()] }, randomUUID()) }
+        return {
+          kind: key.kind,
+          ...scrambled(
+            { options: key.items.map(convert), correct: [...key.items.keys()] },
+            randomUUID(),
+          ),
+        }
       case 'essay':
       case 'passage':
         return key
@@ -115,7 +161,8 @@ class KeyWriter {
 
 function pointsOf({ points = 1 }: ReadQuestion, note: Note) {
   const kept = points > 0 ? Math.min(Math.max(points, 0.01), CONTENT_LIMITS.points) : 1
-  if (kept !== points) note(phrase('It was worth {points} points, and is now worth {kept}.', { points, kept }))
+  if (kept !== points)
+    note(phrase('It was worth {points} points, and is now worth {kept}.', { points, kept }))
   return Number(kept.toFixed(7))
 }
 

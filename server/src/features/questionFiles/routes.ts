@@ -1,7 +1,18 @@
-import { ClassImport, IMPORT_LIMITS, ImportQuery, phrase, TestImport } from '@hybrid-school/core'
+import {
+  ClassImport,
+  ExportQuery,
+  IdParams,
+  IMPORT_LIMITS,
+  ImportQuery,
+  phrase,
+  TestImport,
+} from '@hybrid-school/core'
+import contentDisposition from 'content-disposition'
 import * as z from 'zod'
 import { bytesOf, takeFileBodies } from '../../platform/http/fileBodies'
 import { STAFF, type Routes } from '../../platform/http/routes'
+import { loadReadableItem } from '../items/access'
+import { exportToMoodle } from './export'
 
 const importing = () => import('./import')
 
@@ -11,9 +22,28 @@ export const questionFileRoutes: Routes = async (app) => {
   const options = { config: { access: STAFF }, bodyLimit: IMPORT_LIMITS.bytes }
   const description = "The body is the file's bytes, as application/octet-stream."
 
+  app.get(
+    '/tests/:id/export',
+    { config: options.config, schema: { params: IdParams, querystring: ExportQuery } },
+    async ({ scope, params }, reply) => {
+      const test = await loadReadableItem(scope, params.id, 'test')
+      const file = await exportToMoodle(app.readers, scope, test)
+      return reply
+        .type('application/xml; charset=utf-8')
+        .header(
+          'content-disposition',
+          contentDisposition(`${test.title.replace(/[/\\]/g, '-')}.xml`),
+        )
+        .send(file)
+    },
+  )
+
   app.post(
     '/tests/import',
-    { ...options, schema: { description, querystring: ImportQuery, response: { 200: TestImport } } },
+    {
+      ...options,
+      schema: { description, querystring: ImportQuery, response: { 200: TestImport } },
+    },
     async ({ scope, body, query }, reply) => {
       const json = await (await importing()).importTests(app.readers, scope, bytesOf(body), query)
       return reply.type('application/json; charset=utf-8').send(json as never)
@@ -24,8 +54,13 @@ export const questionFileRoutes: Routes = async (app) => {
     '/classes/import',
     {
       ...options,
-      schema: { description, querystring: z.strictObject({ filename: ImportQuery.shape.filename }), response: { 200: ClassImport } },
+      schema: {
+        description,
+        querystring: z.strictObject({ filename: ImportQuery.shape.filename }),
+        response: { 200: ClassImport },
+      },
     },
-    async ({ scope, body, query }) => (await importing()).importClass(app.readers, scope, bytesOf(body), query.filename),
+    async ({ scope, body, query }) =>
+      (await importing()).importClass(app.readers, scope, bytesOf(body), query.filename),
   )
 }

@@ -88,9 +88,15 @@ export function skip(words: Phrase): never {
 
 export const NO_KEY = phrase('No right answer is marked, and a key is never guessed.')
 export const NO_OPTIONS = phrase('Its answer is a letter, but no options were found.')
-export const BY_NEIGHBOURS = phrase('Here an ordering earns points for each two neighbours that are in the right order.')
-export const SHARED_EQUALLY = phrase('Its parts had different weights. Here they share the points equally.')
-export const FEEDBACK_LOST = phrase('Its hints, or its feedback on the answer as a whole, were left out.')
+export const BY_NEIGHBOURS = phrase(
+  'Here an ordering earns points for each two neighbours that are in the right order.',
+)
+export const SHARED_EQUALLY = phrase(
+  'Its parts had different weights. Here they share the points equally.',
+)
+export const FEEDBACK_LOST = phrase(
+  'Its hints, or its feedback on the answer as a whole, were left out.',
+)
 
 export const unknownKind = (kind: string) =>
   skip(phrase('Questions of the kind “{kind}” cannot be asked here.', { kind }))
@@ -99,5 +105,7 @@ export const areAlike = (weights: number[]) =>
   weights.every((weight) => Math.abs(weight - weights[0]!) < 0.011)
 
 export const alreadyIn = (title: string, count: number) =>
-  phrase('{count, plural, one {A question is} other {# questions are}} in your test “{title}” already.', { count, title })
-
+  phrase(
+    '{count, plural, one {A question is} other {# questions are}} in your test “{title}” already.',
+    { count, title },
+  )

@@ -13,10 +13,17 @@ export const ownImports = (scope: Scope) =>
     .where('items.status', '!=', 'archived')
 
 /** A request that is sent twice at once, or again after a lost reply, finds the first one's untouched draft. */
-export const createOnce = (outer: Scope, type: ItemType, fields: ItemChange, record: Omit<ImportRow, 'itemId' | 'networkId'>) =>
+export const createOnce = (
+  outer: Scope,
+  type: ItemType,
+  fields: ItemChange,
+  record: Omit<ImportRow, 'itemId' | 'networkId'>,
+) =>
   outer.write(async (scope) => {
     const same = ownImports(scope).select('itemId').where('digest', '=', record.digest)
-    const earlier = await (type === 'test' ? same.where('revision', '=', 1) : same).executeTakeFirst()
+    const earlier = await (
+      type === 'test' ? same.where('revision', '=', 1) : same
+    ).executeTakeFirst()
     if (earlier) return { item: await findItem(scope, earlier.itemId), isNew: false }
     const item = await createItem(scope, type, fields)
     await scope.insertAll('imports', [{ ...record, itemId: item.id }])

@@ -1,8 +1,20 @@
 import { createHash } from 'node:crypto'
 import { posix } from 'node:path'
 import { unescape } from 'node:querystring'
-import { IMPORT_LIMITS, mediaUrlOf, missingPictureFlag, phrase, type Phrase } from '@hybrid-school/core'
-import { convertForeignHtml, describeLosses, escaped, tag, type Loss } from '@hybrid-school/core/foreign'
+import {
+  IMPORT_LIMITS,
+  mediaUrlOf,
+  missingPictureFlag,
+  phrase,
+  type Phrase,
+} from '@hybrid-school/core'
+import {
+  convertForeignHtml,
+  describeLosses,
+  escaped,
+  tag,
+  type Loss,
+} from '@hybrid-school/core/foreign'
 import { ApiError } from '../../platform/http/apiError'
 import type { PictureBytes } from '../media/fromBytes'
 
@@ -17,7 +29,10 @@ const MISSING = /<img src="missing:(\d+)" alt="[^"]*">|<audio src="missing:(\d+)
 export const flagHtml = (name: string) => tag('strong', escaped(missingPictureFlag(name)))
 
 export const pictureMissing = (name: string) =>
-  phrase('The picture “{name}” did not come with it. It cannot be published until you add the picture, or delete the words that mark its place.', { name })
+  phrase(
+    'The picture “{name}” did not come with it. It cannot be published until you add the picture, or delete the words that mark its place.',
+    { name },
+  )
 
 /** The pictures of one import, each once. */
 export class Pictures {
@@ -34,7 +49,10 @@ export class Pictures {
     if (!this.byUrl.has(url)) this.byUrl.set(url, { id, filename, bytes: new Uint8Array(bytes) })
     if (this.byUrl.size <= IMPORT_LIMITS.pictures) return url
     const most = IMPORT_LIMITS.pictures
-    throw new ApiError('too_large', phrase('An import can have {most, number} pictures. Split this one.', { most }))
+    throw new ApiError(
+      'too_large',
+      phrase('An import can have {most, number} pictures. Split this one.', { most }),
+    )
   }
 }
 
@@ -63,7 +81,9 @@ export class TextConverter {
     if (ALREADY_OURS.test(source)) return source
     const { html, losses } = convertForeignHtml(source, { mediaFor: this.mediaFor })
     this.losses.push(...losses)
-    return html.replace(MISSING, (_, picture?: string, sound?: string) => flagHtml(this.missing[Number(picture ?? sound)]!))
+    return html.replace(MISSING, (_, picture?: string, sound?: string) =>
+      flagHtml(this.missing[Number(picture ?? sound)]!),
+    )
   }
 
   notes(): Phrase[] {

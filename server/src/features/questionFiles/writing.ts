@@ -35,7 +35,8 @@ export function htmlOf(text: string, format = '') {
 
 export const plainOf = (html: string) => htmlToPlainText(html).trim()
 
-export const isBlank = (html = '') => !/<(?:img|span|math|object)/i.test(html) && !(html && plainOf(html))
+export const isBlank = (html = '') =>
+  !/<(?:img|span|math|object)/i.test(html) && !(html && plainOf(html))
 
 export const labelled = (label: string, html: string) =>
   `<p><strong>${escaped(label)}</strong></p><div>${html}</div>`
@@ -44,7 +45,10 @@ export const labelled = (label: string, html: string) =>
 export function numberOf(text: string) {
   const value = text.trim() ? Number(text) : NaN
   if (Number.isFinite(value)) return value
-  return parseDecimal(text) ?? skip(phrase('“{text}” is not a number.', { text: text.trim().slice(0, 40) }))
+  return (
+    parseDecimal(text) ??
+    skip(phrase('“{text}” is not a number.', { text: text.trim().slice(0, 40) }))
+  )
 }
 
 /** Without the slips of binary fractions. */
@@ -60,7 +64,10 @@ export function rangeOf(text: string) {
   const [least, most] = text.split('..')
   if (most !== undefined) return between(numberOf(least!), numberOf(most))
   const [value, tolerance = ''] = text.split(':')
-  return { value: numberOf(value!), tolerance: tolerance.trim() ? Math.abs(numberOf(tolerance)) : 0 }
+  return {
+    value: numberOf(value!),
+    tolerance: tolerance.trim() ? Math.abs(numberOf(tolerance)) : 0,
+  }
 }
 
 export const trueOrFalse = (isTrue: boolean, onTrue?: string, onFalse?: string): ChoiceKey => ({

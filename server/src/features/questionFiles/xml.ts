@@ -11,7 +11,9 @@ const unclosed = new WeakSet<object>()
 class GuardedHandler extends DomHandler {
   override onopentag(name: string, attributes: Record<string, string>) {
     if (this.tagStack.length > MAX_NESTING) {
-      const words = phrase('This file is nested more than {most} levels deep.', { most: MAX_NESTING })
+      const words = phrase('This file is nested more than {most} levels deep.', {
+        most: MAX_NESTING,
+      })
       throw new ApiError('too_large', words)
     }
     super.onopentag(name, attributes)

@@ -1,15 +1,37 @@
 import { phrase } from '@hybrid-school/core'
 import { openTag } from '@hybrid-school/core/foreign'
-import { BY_NEIGHBOURS, NO_KEY, skip, unknownKind, type Bank, type GapKey, type Key, type Note, type ReadQuestion } from '../shape'
+import {
+  BY_NEIGHBOURS,
+  NO_KEY,
+  skip,
+  unknownKind,
+  type Bank,
+  type GapKey,
+  type Key,
+  type Note,
+  type ReadQuestion,
+} from '../shape'
 import { between, htmlOf, labelled, numberOf, plainOf } from '../writing'
-import { allIn, assertWhole, attribute, childOf, childrenOf, innerHtml, nameOf, textOf, type Element } from '../xml'
+import {
+  allIn,
+  assertWhole,
+  attribute,
+  childOf,
+  childrenOf,
+  innerHtml,
+  nameOf,
+  textOf,
+  type Element,
+} from '../xml'
 
 // QTI 1.2, as Canvas and the Common Cartridge write it. The key is in the rules that set the score.
 
 const identOf = (element: Element | undefined) => attribute(element, 'ident') ?? ''
 
 function fieldOf(holder: Element | undefined, label: string) {
-  const field = allIn(holder, 'qtimetadatafield').find((each) => textOf(childOf(each, 'fieldlabel')) === label)
+  const field = allIn(holder, 'qtimetadatafield').find(
+    (each) => textOf(childOf(each, 'fieldlabel')) === label,
+  )
   return textOf(childOf(field, 'fieldentry'))
 }
 
@@ -18,9 +40,13 @@ function materialOf(element: Element | undefined): string {
   const parts = childrenOf(element).map((child) => {
     const name = nameOf(child)
     if (name === 'matimage') return openTag('img', { src: child.attribs.uri ?? '' })
-    if (!/^mat(em)?text$|^mat_formattedtext$/.test(name)) return /^response_/.test(name) ? '' : materialOf(child)
+    if (!/^mat(em)?text$|^mat_formattedtext$/.test(name))
+      return /^response_/.test(name) ? '' : materialOf(child)
     if (childrenOf(child).length > 0) return innerHtml(child)
-    return htmlOf(textOf(child), /html/i.test(child.attribs.texttype ?? child.attribs.type ?? '') ? 'html' : '')
+    return htmlOf(
+      textOf(child),
+      /html/i.test(child.attribs.texttype ?? child.attribs.type ?? '') ? 'html' : '',
+    )
   })
   return parts.join('')
 }
@@ -33,7 +59,9 @@ const testsIn = (element: Element | undefined): Element[] =>
   })
 
 function rulesOf(item: Element) {
-  const feedbackWith = new Map(allIn(item, 'itemfeedback').map((each) => [identOf(each), materialOf(each)]))
+  const feedbackWith = new Map(
+    allIn(item, 'itemfeedback').map((each) => [identOf(each), materialOf(each)]),
+  )
   const rules = allIn(item, 'respcondition').map((rule) => {
     const setting = childOf(rule, 'setvar')
     const sign = /subtract/i.test(setting?.attribs.action ?? '') ? -1 : 1
@@ -44,7 +72,10 @@ function rulesOf(item: Element) {
     }
   })
   const most = Math.max(0, ...rules.map(({ score }) => score))
-  return { rules: rules.map((rule) => ({ ...rule, credit: most > 0 ? rule.score / most : 0 })), feedbackWith }
+  return {
+    rules: rules.map((rule) => ({ ...rule, credit: most > 0 ? rule.score / most : 0 })),
+    feedbackWith,
+  }
 }
 
 type Rules = ReturnType<typeof rulesOf>
@@ -54,26 +85,46 @@ const OVERALL = /^(general|correct|general_incorrect)_fb$/
 function choiceOf(response: Element, { rules, feedbackWith }: Rules, isOnly: boolean) {
   const options = allIn(response, 'response_label').map((label) => {
     const naming = rules.filter(({ tests }) =>
-      tests.some((test) => textOf(test) === identOf(label) && (isOnly || test.attribs.respident === identOf(response))),
+      tests.some(
+        (test) =>
+          textOf(test) === identOf(label) &&
+          (isOnly || test.attribs.respident === identOf(response)),
+      ),
     )
     const links = naming.filter(({ tests }) => tests.length === 1).flatMap(({ links }) => links)
     return {
       html: materialOf(label),
       credit: Math.max(0, ...naming.map(({ credit }) => credit)),
-      feedback: [...new Set(links)].map((link) => (OVERALL.test(link) ? '' : (feedbackWith.get(link) ?? ''))).join(''),
+      feedback: [...new Set(links)]
+        .map((link) => (OVERALL.test(link) ? '' : (feedbackWith.get(link) ?? '')))
+        .join(''),
     }
   })
-  return { kind: 'choice', several: /multiple/i.test(response.attribs.rcardinality ?? ''), options } as const
+  return {
+    kind: 'choice',
+    several: /multiple/i.test(response.attribs.rcardinality ?? ''),
+    options,
+  } as const
 }
 
 function typedOf({ rules }: Rules, isNumeric: boolean): GapKey {
   const earning = rules.filter(({ credit }) => credit > 0)
   if (!isNumeric)
-    return { kind: 'short', accepted: earning.flatMap(({ tests, credit }) => tests.map((test) => ({ text: textOf(test), credit }))) }
+    return {
+      kind: 'short',
+      accepted: earning.flatMap(({ tests, credit }) =>
+        tests.map((test) => ({ text: textOf(test), credit })),
+      ),
+    }
   const accepted = earning.flatMap(({ tests, credit }) => {
-    const [least, most] = [/^vargte?$/, /^varlte?$/].map((name) => tests.find((test) => name.test(nameOf(test))))
-    if (least && most) return { ...between(numberOf(textOf(least)), numberOf(textOf(most))), credit }
-    return tests.filter((test) => nameOf(test) === 'varequal').map((test) => ({ value: numberOf(textOf(test)), credit }))
+    const [least, most] = [/^vargte?$/, /^varlte?$/].map((name) =>
+      tests.find((test) => name.test(nameOf(test))),
+    )
+    if (least && most)
+      return { ...between(numberOf(textOf(least)), numberOf(textOf(most))), credit }
+    return tests
+      .filter((test) => nameOf(test) === 'varequal')
+      .map((test) => ({ value: numberOf(textOf(test)), credit }))
   })
   return { kind: 'numeric', accepted }
 }
@@ -81,17 +132,29 @@ function typedOf({ rules }: Rules, isNumeric: boolean): GapKey {
 /** Canvas marks each blank as `[name]`, and lists a typed one's answers as if they were options. */
 function readBlanks(text: string, responses: Element[], rules: Rules, isTyped: boolean) {
   const markOf = (response: Element) =>
-    [plainOf(materialOf(childOf(response, 'material'))), identOf(response).replace(/^response_/, '')]
+    [
+      plainOf(materialOf(childOf(response, 'material'))),
+      identOf(response).replace(/^response_/, ''),
+    ]
       .map((name) => `[${name}]`)
-      .find((mark) => text.includes(mark)) ?? skip(phrase('One of its gaps is not marked in its text.'))
+      .find((mark) => text.includes(mark)) ??
+    skip(phrase('One of its gaps is not marked in its text.'))
   const byMark = new Map(responses.map((response) => [markOf(response), response]))
   const gaps: GapKey[] = []
   const prompt = text.replace(/\[[^[\]]{1,200}\]/g, (mark) => {
     const response = byMark.get(mark)
     if (!response) return mark
     const choice = choiceOf(response, rules, false)
-    const isOpen = isTyped && !allIn(response, 'response_label').some(({ attribs }) => /dropdown|wordbank/.test(attribs.answer_type ?? ''))
-    const accepted = choice.options.map(({ html, feedback }) => ({ text: plainOf(html), credit: 1, feedback }))
+    const isOpen =
+      isTyped &&
+      !allIn(response, 'response_label').some(({ attribs }) =>
+        /dropdown|wordbank/.test(attribs.answer_type ?? ''),
+      )
+    const accepted = choice.options.map(({ html, feedback }) => ({
+      text: plainOf(html),
+      credit: 1,
+      feedback,
+    }))
     return `[[${gaps.push(isOpen ? { kind: 'short', accepted } : choice)}]]`
   })
   return { prompt, key: { kind: 'cloze', gaps } } satisfies ReadQuestion
@@ -106,20 +169,30 @@ function readKey(type: string, responses: Element[], rules: Rules, note: Note): 
     const labels = allIn(first, 'response_label')
     const { tests } = rules.rules.find(({ credit }) => credit === 1) ?? skip(NO_KEY)
     note(BY_NEIGHBOURS)
-    return { kind: 'order', items: tests.map((test) => materialOf(labels.find((label) => identOf(label) === textOf(test)) ?? skip(NO_KEY))) }
+    return {
+      kind: 'order',
+      items: tests.map((test) =>
+        materialOf(labels.find((label) => identOf(label) === textOf(test)) ?? skip(NO_KEY)),
+      ),
+    }
   }
   if (type === 'matching_question') {
     const pairs = responses.flatMap((response) => {
       const { options } = choiceOf(response, rules, false)
       const right = options.find(({ credit }) => credit > 0) ?? skip(NO_KEY)
-      return options.map((option) => ({ stem: option === right ? materialOf(response) : '', option: option.html }))
+      return options.map((option) => ({
+        stem: option === right ? materialOf(response) : '',
+        option: option.html,
+      }))
     })
     return { kind: 'match', pairs }
   }
   if (responses.length > 1 || allIn(first, /^render_(hotspot|slider|extension)$/).length > 0)
     return unknownKind(type || first.name)
   if (allIn(first, 'render_choice').length > 0) return choiceOf(first, rules, true)
-  const isNumeric = nameOf(first) === 'response_num' || /decimal|integer/i.test(allIn(first, 'render_fib')[0]?.attribs.fibtype ?? '')
+  const isNumeric =
+    nameOf(first) === 'response_num' ||
+    /decimal|integer/i.test(allIn(first, 'render_fib')[0]?.attribs.fibtype ?? '')
   const key = typedOf(rules, isNumeric || type === 'numerical_question')
   return !type && 'accepted' in key && key.accepted.length === 0 ? { kind: 'essay' } : key
 }
@@ -135,11 +208,17 @@ function readItem(item: Element, note: Note): ReadQuestion {
     ? readBlanks(text, responses, rules, type.startsWith('fill'))
     : { prompt: text, key: readKey(type, responses, rules, note) }
 
-  const [general = '', onRight, onWrong] = ['general_fb', 'correct_fb', 'general_incorrect_fb'].map((id) => rules.feedbackWith.get(id))
+  const [general = '', onRight, onWrong] = ['general_fb', 'correct_fb', 'general_incorrect_fb'].map(
+    (id) => rules.feedbackWith.get(id),
+  )
   const { key } = asked
   const isSingle = key.kind === 'choice' && !key.several
-  if (isSingle) for (const option of key.options) option.feedback += (option.credit > 0 ? onRight : onWrong) ?? ''
-  const overall = isSingle ? [] : [onRight && labelled('✓', onRight), onWrong && labelled('✗', onWrong)]
+  if (isSingle)
+    for (const option of key.options)
+      option.feedback += (option.credit > 0 ? onRight : onWrong) ?? ''
+  const overall = isSingle
+    ? []
+    : [onRight && labelled('✓', onRight), onWrong && labelled('✗', onWrong)]
   const points = fieldOf(item, 'points_possible') || fieldOf(item, 'cc_weighting')
   const shuffle = allIn(presentation, 'render_choice')[0]?.attribs.shuffle
   return {
@@ -157,7 +236,13 @@ export function readCanvas(root: Element, settings?: Element): Bank {
   const draws = allIn(root, 'selection_number').length > 0
   return {
     title: holder?.attribs.title ?? (fieldOf(holder, 'bank_title') || undefined),
-    notes: draws ? [phrase('It drew questions at random from a group. Here every question of the file is asked.')] : [],
+    notes: draws
+      ? [
+          phrase(
+            'It drew questions at random from a group. Here every question of the file is asked.',
+          ),
+        ]
+      : [],
     entries: allIn(root, 'item').map((item) => ({
       name: item.attribs.title,
       read: (note) => ({ ...readItem(item, note), ...(shuffles === 'true' && { shuffle: true }) }),

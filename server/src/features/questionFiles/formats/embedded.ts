@@ -25,13 +25,22 @@ export function withoutWildcards(accepted: ShortKey['accepted'], note: Note) {
   return accepted.flatMap((answer) => {
     if (answer.credit > 0 && /(?<!\\)\*/.test(answer.text))
       note(phrase('A star in its answers stood for any text. Here the whole answer must match.'))
-    const text = answer.text.replace(/^\*|(?<!\\)\*$/g, '').replaceAll('\\*', '*').trim()
+    const text = answer.text
+      .replace(/^\*|(?<!\\)\*$/g, '')
+      .replaceAll('\\*', '*')
+      .trim()
     return text ? { ...answer, text } : []
   })
 }
 
 function gapOf(type: string, source: string, note: Note): GapKey {
-  const unescaped = (text = '') => text.replace(/\\([}#~/"])|&#(35|92|125|126);/g, (_, sign?: string, code?: string) => sign ?? String.fromCharCode(Number(code))).trim()
+  const unescaped = (text = '') =>
+    text
+      .replace(
+        /\\([}#~/"])|&#(35|92|125|126);/g,
+        (_, sign?: string, code?: string) => sign ?? String.fromCharCode(Number(code)),
+      )
+      .trim()
   const answers = (source.match(ANSWER) ?? [])
     .filter((answer) => answer.trim())
     .map((answer) => {
@@ -39,13 +48,17 @@ function gapOf(type: string, source: string, note: Note): GapKey {
       const credit = weight === '=' ? 1 : weight ? numberOf(weight.slice(1, -1)) / 100 : 0
       return { html: unescaped(html), credit, feedback: unescaped(feedback) }
     })
-  if (/^(MULTIRESPONSE|MR)/.test(type)) skip(phrase('A gap here takes one answer, and one of its gaps takes several.'))
+  if (/^(MULTIRESPONSE|MR)/.test(type))
+    skip(phrase('A gap here takes one answer, and one of its gaps takes several.'))
   if (/^(MULTICHOICE|MC)/.test(type)) return { kind: 'choice', options: answers }
   const typed = answers.map(({ html, ...rest }) => ({ ...rest, text: plainOf(html) }))
   if (!type.startsWith('N'))
     return { kind: 'short', accepted: withoutWildcards(typed, note), matchCase: type.endsWith('C') }
   const numbers = typed.filter(({ text }) => text !== '*')
-  return { kind: 'numeric', accepted: numbers.map(({ text, ...rest }) => ({ ...rest, ...rangeOf(text) })) }
+  return {
+    kind: 'numeric',
+    accepted: numbers.map(({ text, ...rest }) => ({ ...rest, ...rangeOf(text) })),
+  }
 }
 
 export function readEmbedded(text: string, note: Note) {

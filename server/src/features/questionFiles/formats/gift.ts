@@ -1,5 +1,13 @@
 import { phrase } from '@hybrid-school/core'
-import { NO_KEY, skip, type Bank, type Entry, type Key, type Note, type ReadQuestion } from '../shape'
+import {
+  NO_KEY,
+  skip,
+  type Bank,
+  type Entry,
+  type Key,
+  type Note,
+  type ReadQuestion,
+} from '../shape'
 import { htmlOf, numberOf, rangeOf, topicOfCategory, trueOrFalse } from '../writing'
 import { hasEmbeddedAnswers, readEmbedded, withoutWildcards } from './embedded'
 
@@ -12,17 +20,20 @@ const HELD = /\ue000(\d+)\ue001/g
 export const looksLikeGift = (text: string) =>
   /^\s?(?:\$CATEGORY:|::)|\{\s{0,20}(?:[=~#]|(?:T|F|TRUE|FALSE)\s{0,9}[#}])|\s\{ ?\}$/m.test(text)
 
-const unescaped = (text: string) => text.replace(ESCAPE, (_, sign: string) => (sign === 'n' ? '\n' : sign))
+const unescaped = (text: string) =>
+  text.replace(ESCAPE, (_, sign: string) => (sign === 'n' ? '\n' : sign))
 
 function isBalanced(text: string) {
   let depth = 0
-  for (const [sign] of text.matchAll(/(?<!\\)[{}]/g)) if ((depth += sign === '{' ? 1 : -1) < 0) return false
+  for (const [sign] of text.matchAll(/(?<!\\)[{}]/g))
+    if ((depth += sign === '{' ? 1 : -1) < 0) return false
   return depth === 0
 }
 
 /** Moodle doubles a formula's backslashes, careful authors escape its signs, and the rest type it as it is. */
 function formulaOf(source: string) {
-  if (/^(?:\\\\|\$+[^\\]*\\\\[a-z]{2})/i.test(source) && !/(?<!\\)[{}]/.test(source)) return unescaped(source)
+  if (/^(?:\\\\|\$+[^\\]*\\\\[a-z]{2})/i.test(source) && !/(?<!\\)[{}]/.test(source))
+    return unescaped(source)
   return source.replace(/(?<!\\)[{}]/.test(source) ? /\\([=#])/g : /\\([:#={}~])/g, '$1')
 }
 
@@ -33,9 +44,14 @@ function holdLiterals(source: string) {
   const text = source.replace(/[\ue000\ue001]/g, '').replace(FORMULA_OR_ESCAPE, (found) => {
     if (found.length === 2 || found.startsWith('&')) return hold(unescaped(found))
     const spansAnswers = !isBalanced(found) || /\n\s*~/.test(found)
-    return spansAnswers ? found.replace(ESCAPE, (sign) => hold(unescaped(sign))) : hold(formulaOf(found))
+    return spansAnswers
+      ? found.replace(ESCAPE, (sign) => hold(unescaped(sign)))
+      : hold(formulaOf(found))
   })
-  return { text, restore: (part: string) => part.replace(HELD, (_, at: string) => held[Number(at)]!).trim() }
+  return {
+    text,
+    restore: (part: string) => part.replace(HELD, (_, at: string) => held[Number(at)]!).trim(),
+  }
 }
 
 interface Texts {
@@ -74,19 +90,37 @@ function readKey(source: string, texts: Texts, note: Note): Key {
     const lines = source.split(/\n(?=[ \t]*[=~])/)
     const isByLine = lines.length > 1 && lines.every((line) => !line.trim().includes('~', 1))
     const hasKeyAtStart = /^[ \t]*(?:=|~%\d)/m.test(source)
-    const answers = answersIn(source, isByLine && hasKeyAtStart ? /\n(?=[ \t]*[=~])/ : /(?=[=~])/, texts)
-    if (answers.some(({ sign }) => !sign)) skip(phrase('One of its options begins with neither = nor ~.'))
-    const several = answers.every(({ sign }) => sign === '~') && answers.filter(({ credit }) => credit > 0).length > 1
-    const options = answers.map(({ text, credit, feedback }) => ({ html: rich(text), credit, feedback }))
+    const answers = answersIn(
+      source,
+      isByLine && hasKeyAtStart ? /\n(?=[ \t]*[=~])/ : /(?=[=~])/,
+      texts,
+    )
+    if (answers.some(({ sign }) => !sign))
+      skip(phrase('One of its options begins with neither = nor ~.'))
+    const several =
+      answers.every(({ sign }) => sign === '~') &&
+      answers.filter(({ credit }) => credit > 0).length > 1
+    const options = answers.map(({ text, credit, feedback }) => ({
+      html: rich(text),
+      credit,
+      feedback,
+    }))
     return { kind: 'choice', several, options }
   }
   if (source.startsWith('=') && source.includes('->')) {
     const pairs = source
-      .split(source.includes('\n') && source.split('\n').every((line) => line.split('->').length < 3) ? /^[ \t]*=/m : '=')
+      .split(
+        source.includes('\n') && source.split('\n').every((line) => line.split('->').length < 3)
+          ? /^[ \t]*=/m
+          : '=',
+      )
       .filter((pair) => pair.trim())
       .map((pair) => {
         const [stem, option] = splitAt(pair, '->')
-        return { stem: rich(stem), option: rich(option ?? skip(phrase('One of its pairs has no arrow (->).'))) }
+        return {
+          stem: rich(stem),
+          option: rich(option ?? skip(phrase('One of its pairs has no arrow (->).'))),
+        }
       })
     return { kind: 'match', pairs }
   }
@@ -96,7 +130,11 @@ function readKey(source: string, texts: Texts, note: Note): Key {
     return trueOrFalse(isTrue, rich(isTrue ? onRight : onWrong), rich(isTrue ? onWrong : onRight))
   }
   const typed = answersIn(source, /(?==)/, texts)
-  const accepted = typed.map(({ text, credit, feedback }) => ({ text: plain(text), credit, feedback }))
+  const accepted = typed.map(({ text, credit, feedback }) => ({
+    text: plain(text),
+    credit,
+    feedback,
+  }))
   return { kind: 'short', accepted: withoutWildcards(accepted, note) }
 }
 
@@ -120,22 +158,34 @@ function readQuestion(source: string, note: Note): ReadQuestion {
   const explanation = answers.map(([, general]) => texts.rich(general)).join('')
   if (keys.length === 1) {
     const [before, , after = ''] = parts
-    return { prompt: texts.rich(after.trim() ? `${before}_____${after}` : before), key: keys[0]!, explanation }
+    return {
+      prompt: texts.rich(after.trim() ? `${before}_____${after}` : before),
+      key: keys[0]!,
+      explanation,
+    }
   }
   if (!answers.every(([key]) => /^\s*[=~#]/.test(key)))
-    skip(phrase('It has several pairs of braces. Put a backslash before those that are part of its words.'))
+    skip(
+      phrase(
+        'It has several pairs of braces. Put a backslash before those that are part of its words.',
+      ),
+    )
   const gaps = keys.map((key) => ('options' in key || 'accepted' in key ? key : skip(NO_KEY)))
   const prompt = parts.map((part, at) => (at % 2 === 1 ? `[[${(at + 1) / 2}]]` : part)).join('')
   return { prompt: texts.rich(prompt), key: { kind: 'cloze', gaps }, explanation }
 }
 
 /** A blank line ends a question, unless its answers go on after it. A title begins one, even without. */
-const BETWEEN_QUESTIONS = /\n[ \t]*\n(?!\s{0,99}[=~#{}])|(?<=\}[ \t]{0,9})\n(?=::)|^(?=\$CATEGORY:)/m
+const BETWEEN_QUESTIONS =
+  /\n[ \t]*\n(?!\s{0,99}[=~#{}])|(?<=\}[ \t]{0,9})\n(?=::)|^(?=\$CATEGORY:)/m
 
 export function readGift(text: string): Bank {
   const entries: Entry[] = []
   let topic = ''
-  const bare = text.replace(/^[ \t]*\/\/.*\n?/gm, '').replace(/^[^\S\n]+$/gm, '').replace(/\n{3,}/g, '\n\n')
+  const bare = text
+    .replace(/^[ \t]*\/\/.*\n?/gm, '')
+    .replace(/^[^\S\n]+$/gm, '')
+    .replace(/\n{3,}/g, '\n\n')
   for (const block of bare.split(BETWEEN_QUESTIONS)) {
     const [heading = '', category] = /^\$CATEGORY:(.*)/.exec(block.trim()) ?? []
     if (category !== undefined) topic = topicOfCategory(category)
@@ -145,7 +195,11 @@ export function readGift(text: string): Bank {
     // A title with only answers after it is the question too.
     const rest = source.slice(title.length).trim()
     const question = /^(?:\{[^{}]*\})?$/.test(rest) ? `${name} ${rest}` : rest
-    entries.push({ topic, name: unescaped(name).trim(), read: (note) => readQuestion(question, note) })
+    entries.push({
+      topic,
+      name: unescaped(name).trim(),
+      read: (note) => readQuestion(question, note),
+    })
   }
   return { entries }
 }

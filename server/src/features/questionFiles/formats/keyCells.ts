@@ -17,7 +17,9 @@ function placesByLabel(answer: string, options: Offered[]) {
     const label = name.toLowerCase().replace(/^\(|[.)]$/g, '')
     const place = options.findIndex((option) => option.label === label)
     const isByLetter = place < 0 && /^[a-z]$/.test(label) && /^\d/.test(options[0]!.label)
-    return isByLetter ? options.findIndex((option) => Number(option.label) === label.charCodeAt(0) - 96) : place
+    return isByLetter
+      ? options.findIndex((option) => Number(option.label) === label.charCodeAt(0) - 96)
+      : place
   }
   const bare = answer.replace(/^(?:option|choice|answer|opci[oó]n)[ _]?/i, '')
   const [, first, words] = /^(\(?\w[.)]|\w(?= [-–:(]))\s*(.+)$/s.exec(bare) ?? []
@@ -30,7 +32,9 @@ function placesByLabel(answer: string, options: Offered[]) {
   if (listed || !first || placeOf(first) < 0) return listed
   // As in "B) Paris", where the words must not be another option's.
   const named = options.findIndex(({ text }) => fold(text) === fold(words!))
-  return named < 0 || fold(options[placeOf(first)]!.text) === fold(words!) ? [placeOf(first)] : undefined
+  return named < 0 || fold(options[placeOf(first)]!.text) === fold(words!)
+    ? [placeOf(first)]
+    : undefined
 }
 
 function placesByText(answer: string, options: Offered[]) {
@@ -48,18 +52,29 @@ function placesByText(answer: string, options: Offered[]) {
 export function placesNamed(answer: string, options: Offered[], byNumber = false) {
   const numbered = options.map(({ text }, at) => ({ text, label: String(at + 1) }))
   const byText = placesByText(answer, options)
-  const byLabel = placesByLabel(answer, options) ?? (byNumber && !byText ? placesByLabel(answer, numbered) : undefined)
+  const byLabel =
+    placesByLabel(answer, options) ??
+    (byNumber && !byText ? placesByLabel(answer, numbered) : undefined)
   // A lone letter on an "Answer:" line is always a label.
   if (byLabel && byText && byNumber && byLabel.join() !== byText.join())
-    skip(phrase('Its answer, “{answer}”, is the label of one option and the text of another.', { answer }))
-  return byLabel ?? byText ?? skip(phrase('Its answer, “{answer}”, is none of its options.', { answer: answer.slice(0, 80) }))
+    skip(
+      phrase('Its answer, “{answer}”, is the label of one option and the text of another.', {
+        answer,
+      }),
+    )
+  return (
+    byLabel ??
+    byText ??
+    skip(phrase('Its answer, “{answer}”, is none of its options.', { answer: answer.slice(0, 80) }))
+  )
 }
 
 /** The key of a question that has no options: true or false, a number, or words. */
 export function keyOfAnswer(answer: string, language: string, asWords = false): Key {
   const word = fold(answer).replace(/\.$/, '')
   if (!word) skip(NO_KEY)
-  if (!asWords && /^(true|verdadero|verdadeiro|vrai|false|falso|faux)$/.test(word)) return trueOrFalse(!word.startsWith('f'))
+  if (!asWords && /^(true|verdadero|verdadeiro|vrai|false|falso|faux)$/.test(word))
+    return trueOrFalse(!word.startsWith('f'))
   const [number = '', margin = '0'] = answer.split(/±|\+\/?-/)
   const [value, tolerance] = [readNumber(number, language), readNumber(margin, language)]
   if (!asWords && value !== null && tolerance !== null)

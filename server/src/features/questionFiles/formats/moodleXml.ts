@@ -1,7 +1,8 @@
 import { phrase } from '@hybrid-school/core'
 import {
   FEEDBACK_LOST,
-  BY_NEIGHBOURS, NO_KEY,
+  BY_NEIGHBOURS,
+  NO_KEY,
   skip,
   unknownKind,
   type Bank,
@@ -19,7 +20,8 @@ import { readEmbedded, withoutWildcards } from './embedded'
 export const OWN_ELEMENT = 'hybridschool'
 
 /** What Moodle fills in by itself, in English, Spanish, Portuguese and French. */
-const STOCK_FEEDBACK = /^(your answer is|(su |a túa |a sua |sua )?resp(ue|o)sta (é |es |está )?(parcial|in|corre)|votre réponse est).{0,30}$/i
+const STOCK_FEEDBACK =
+  /^(your answer is|(su |a túa |a sua |sua )?resp(ue|o)sta (é |es |está )?(parcial|in|corre)|votre réponse est).{0,30}$/i
 
 const valueOf = (parent: Element | undefined, name: string) => textOf(childOf(parent, name))
 
@@ -85,7 +87,8 @@ function readKey(question: Element, type: string, format: string | undefined, no
     case 'multichoiceset':
     case 'oumultiresponse': {
       const several = type !== 'multichoice' || flagOf(question, 'single') === false
-      if (type === 'multichoiceset') note(phrase('It gave all the points or none. Here a partly right answer earns some.'))
+      if (type === 'multichoiceset')
+        note(phrase('It gave all the points or none. Here a partly right answer earns some.'))
       const [onRight, onWrong] = ['correctfeedback', 'incorrectfeedback'].map((name) =>
         several ? '' : ownFeedback(question, name),
       )
@@ -107,8 +110,16 @@ function readKey(question: Element, type: string, format: string | undefined, no
       return trueOrFalse(isTrue, yes?.feedback, no?.feedback)
     }
     case 'shortanswer': {
-      const typed = answersOf(question).map(({ text, credit, feedback }) => ({ text, credit, feedback }))
-      return { kind: 'short', accepted: withoutWildcards(typed, note), matchCase: flagOf(question, 'usecase') }
+      const typed = answersOf(question).map(({ text, credit, feedback }) => ({
+        text,
+        credit,
+        feedback,
+      }))
+      return {
+        kind: 'short',
+        accepted: withoutWildcards(typed, note),
+        matchCase: flagOf(question, 'usecase'),
+      }
     }
     case 'numerical':
       return readNumerical(question, note)
@@ -122,12 +133,16 @@ function readKey(question: Element, type: string, format: string | undefined, no
       return { kind: 'match', pairs }
     }
     case 'ordering':
-      if (valueOf(question, 'gradingtype') !== 'RELATIVE_NEXT_EXCLUDE_LAST')
-        note(BY_NEIGHBOURS)
-      return { kind: 'order', items: childrenOf(question, 'answer').map((item) => richOf(item, format)) }
+      if (valueOf(question, 'gradingtype') !== 'RELATIVE_NEXT_EXCLUDE_LAST') note(BY_NEIGHBOURS)
+      return {
+        kind: 'order',
+        items: childrenOf(question, 'answer').map((item) => richOf(item, format)),
+      }
     case 'essay':
-      if (Number(valueOf(question, 'attachments')) !== 0) note(phrase('Students cannot attach files to their answer here.'))
-      if (!isBlank(richOf(childOf(question, 'responsetemplate')))) note(phrase('The text that its answer began with was left out.'))
+      if (Number(valueOf(question, 'attachments')) !== 0)
+        note(phrase('Students cannot attach files to their answer here.'))
+      if (!isBlank(richOf(childOf(question, 'responsetemplate'))))
+        note(phrase('The text that its answer began with was left out.'))
       return { kind: 'essay' }
     case 'description':
       return { kind: 'passage' }
@@ -151,7 +166,8 @@ function withOwnFields(read: ReadQuestion, own: Element): ReadQuestion {
     })
   }
   // For Moodle's sake, the passage stands before the question's own text.
-  const [, passage, prompt = read.prompt] = /^<section>(.*?)<\/section>(.*)$/s.exec(read.prompt) ?? []
+  const [, passage, prompt = read.prompt] =
+    /^<section>(.*?)<\/section>(.*)$/s.exec(read.prompt) ?? []
   return {
     ...read,
     prompt,
@@ -168,12 +184,16 @@ function readQuestion(question: Element, note: Note): ReadQuestion {
   const holder = childOf(question, 'questiontext')
   const format = holder?.attribs.format ?? 'html'
   const files = new Map<string, Uint8Array>(
-    allIn(question, 'file').map((file) => [file.attribs.name ?? '', Buffer.from(textOf(file), 'base64')]),
+    allIn(question, 'file').map((file) => [
+      file.attribs.name ?? '',
+      Buffer.from(textOf(file), 'base64'),
+    ]),
   )
   let text = richOf(holder, format)
   // Moodle 1.9 kept one picture beside the text.
   const oldPicture = valueOf(question, 'image_base64')
-  if (oldPicture || valueOf(question, 'image')) text += `<img src="data:;base64,${encodeURI(oldPicture.replace(/\s/g, ''))}">`
+  if (oldPicture || valueOf(question, 'image'))
+    text += `<img src="data:;base64,${encodeURI(oldPicture.replace(/\s/g, ''))}">`
 
   const asked = /^(cloze|multianswer)$/.test(type)
     ? readEmbedded(text, note)
@@ -181,7 +201,9 @@ function readQuestion(question: Element, note: Note): ReadQuestion {
       ? readMissingWords(question, text)
       : { prompt: text, key: readKey(question, type, format, note) }
   const isSingle = asked.key.kind === 'choice' && !asked.key.several
-  const overall = isSingle ? [] : ['correctfeedback', 'partiallycorrectfeedback', 'incorrectfeedback']
+  const overall = isSingle
+    ? []
+    : ['correctfeedback', 'partiallycorrectfeedback', 'incorrectfeedback']
   if (['hint', ...overall].some((name) => ownFeedback(question, name))) note(FEEDBACK_LOST)
 
   const grade = valueOf(question, 'defaultgrade')
@@ -202,7 +224,12 @@ export function readMoodleXml(quiz: Element): Bank {
   let topic = ''
   for (const question of allIn(quiz, 'question')) {
     if (question.attribs.type === 'category') topic = topicOfCategory(valueOf(question, 'category'))
-    else entries.push({ topic, name: valueOf(question, 'name'), read: (note) => readQuestion(question, note) })
+    else
+      entries.push({
+        topic,
+        name: valueOf(question, 'name'),
+        read: (note) => readQuestion(question, note),
+      })
   }
   const own = childOf(quiz, OWN_ELEMENT)?.attribs
   return {

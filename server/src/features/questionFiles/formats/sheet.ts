@@ -2,16 +2,27 @@ import { fold, IMPORT_LIMITS, phrase } from '@hybrid-school/core'
 import { tidyCell } from '../../../platform/csv/read'
 import { ApiError } from '../../../platform/http/apiError'
 import { readTable } from '../../../platform/sheets/read'
-import { NO_KEY, NO_OPTIONS, skip, unknownKind, type Bank, type Key, type ReadQuestion } from '../shape'
+import {
+  NO_KEY,
+  NO_OPTIONS,
+  skip,
+  unknownKind,
+  type Bank,
+  type Key,
+  type ReadQuestion,
+} from '../shape'
 import { htmlOf, numberOf, trueOrFalse } from '../writing'
 import { keyOfAnswer, placesNamed } from './keyCells'
 
 /** By folded heading, with only its letters and digits. The first that fits names the column. */
 const COLUMNS = {
-  prompt: /^(questions?(text|title|stem)?|prompt|stem|pregunta|pergunta|questao|enunciado|enonce)(max.*|required)?$/,
-  option: /^(?:options?|choices?|answers?(?:option|choice)?|opcion|opcao|alternativa|respuesta|reponse)([a-j]|\d\d?)(?:max.*|required|optional)?$|^([a-j])$/,
+  prompt:
+    /^(questions?(text|title|stem)?|prompt|stem|pregunta|pergunta|questao|enunciado|enonce)(max.*|required)?$/,
+  option:
+    /^(?:options?|choices?|answers?(?:option|choice)?|opcion|opcao|alternativa|respuesta|reponse)([a-j]|\d\d?)(?:max.*|required|optional)?$|^([a-j])$/,
   wrong: /^(wrong|incorrect|distractor|incorrecta)(answer|option)?\d*$/,
-  answer: /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|ans|key|respuesta(correcta)?|correcta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
+  answer:
+    /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|ans|key|respuesta(correcta)?|correcta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
   kind: /^((question)?(type|kind)|tipo)$/,
   points: /^(points?|marks?|score|puntos|pontos)$/,
   topic: /^(topic|category|tema|categoria|theme|chapter)$/,
@@ -35,7 +46,8 @@ function countHeadings(cells: string[]) {
 }
 
 /** Cells that were pasted, or a CSV file under another name. */
-export const looksLikeSheet = (text: string) => countHeadings(text.split('\n', 1)[0]!.split(/[\t,;]/)) > 1
+export const looksLikeSheet = (text: string) =>
+  countHeadings(text.split('\n', 1)[0]!.split(/[\t,;]/)) > 1
 
 interface Row {
   cell(column: Column): string
@@ -48,16 +60,27 @@ function readKey({ cell, options, wrong }: Row, language: string, countsFromZero
   const choices = (texts: string[], right: number[]): Key => ({
     kind: 'choice',
     several: right.length > 1 || /^(multi|checkbox|multiple(answers?|response|select))$/.test(kind),
-    options: texts.map((text, at) => ({ html: htmlOf(text), credit: right.includes(at) ? 1 / right.length : 0 })),
+    options: texts.map((text, at) => ({
+      html: htmlOf(text),
+      credit: right.includes(at) ? 1 / right.length : 0,
+    })),
   })
-  if (/^(essay|open)/.test(kind) || (!kind && !answer && options.length + wrong.length === 0)) return { kind: 'essay' }
+  if (/^(essay|open)/.test(kind) || (!kind && !answer && options.length + wrong.length === 0))
+    return { kind: 'essay' }
   if (/^(match|order|poll|draw)/.test(kind)) unknownKind(cell('kind'))
   if (!answer) skip(NO_KEY)
   if (wrong.length > 0) return choices([answer, ...wrong], [0])
   if (options.length > 0) {
     if (countsFromZero && /^\d$/.test(answer))
-      skip(phrase('Some answers in this sheet are 0, so it is not clear how its options are counted. Use letters.'))
-    return choices(options.map(({ text }) => text), placesNamed(answer, options, true))
+      skip(
+        phrase(
+          'Some answers in this sheet are 0, so it is not clear how its options are counted. Use letters.',
+        ),
+      )
+    return choices(
+      options.map(({ text }) => text),
+      placesNamed(answer, options, true),
+    )
   }
   if (/^(tf|truefalse)$/.test(kind) && /^[tf]$/i.test(answer)) return trueOrFalse(/t/i.test(answer))
   if (/^[A-E]$/.test(answer) && !/^(short|fill)/.test(kind)) skip(NO_OPTIONS)
@@ -68,18 +91,34 @@ function readKey({ cell, options, wrong }: Row, language: string, countsFromZero
 }
 
 export async function readSheet(bytes: Uint8Array, language: string): Promise<Bank> {
-  const { headings, rows, unreadSheets } = await readTable({ bytes }, { countHeadings, mostRows: IMPORT_LIMITS.questions + 1 })
+  const { headings, rows, unreadSheets } = await readTable(
+    { bytes },
+    { countHeadings, mostRows: IMPORT_LIMITS.questions + 1 },
+  )
   if (!headings) {
     throw new ApiError(
       'invalid_request',
-      phrase(/* translators: keep the English headings, which the import looks for */ 'No column is headed “Question”. Use the headings Question, A, B, C, D and Answer.'),
+      phrase(
+        /* translators: keep the English headings, which the import looks for */ 'No column is headed “Question”. Use the headings Question, A, B, C, D and Answer.',
+      ),
     )
   }
   const columns = headings.map(columnOf)
-  const labels = headings.map((heading) => COLUMNS.option.exec(squashed(heading))?.slice(1).find(Boolean) ?? '')
+  const labels = headings.map(
+    (heading) => COLUMNS.option.exec(squashed(heading))?.slice(1).find(Boolean) ?? '',
+  )
   const read = rows.map(({ number, cells }) => {
-    const texts = cells.map((cell) => cell.split(/\r\n?|\n/).map(tidyCell).join('\n').trim())
-    const filled = (column: Column) => texts.flatMap((text, at) => (text && columns[at] === column ? { label: labels[at]!, text } : []))
+    const texts = cells.map((cell) =>
+      cell
+        .split(/\r\n?|\n/)
+        .map(tidyCell)
+        .join('\n')
+        .trim(),
+    )
+    const filled = (column: Column) =>
+      texts.flatMap((text, at) =>
+        text && columns[at] === column ? { label: labels[at]!, text } : [],
+      )
     const row: Row = {
       cell: (column) => texts[columns.indexOf(column)] ?? '',
       options: filled('option'),
@@ -88,7 +127,10 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
     return { number, row, overflows: texts.slice(headings.length).some(Boolean) }
   })
   const countsFromZero = read.some(
-    ({ row }) => row.cell('answer') === '0' && row.options.length > 0 && !row.options.some(({ text }) => text === '0'),
+    ({ row }) =>
+      row.cell('answer') === '0' &&
+      row.options.length > 0 &&
+      !row.options.some(({ text }) => text === '0'),
   )
   const entries = read.map(({ number, row, overflows }) => ({
     position: number,
@@ -111,8 +153,12 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
   }))
   const unknown = headings.filter((_, at) => !columns[at])
   const notes = [
-    ...(unknown.length > 0 ? [phrase('These columns were not read: {names}.', { names: unknown.join(', ') })] : []),
-    ...unreadSheets.map((name) => phrase('The sheet “{name}” was not read. Import it as a file of its own.', { name })),
+    ...(unknown.length > 0
+      ? [phrase('These columns were not read: {names}.', { names: unknown.join(', ') })]
+      : []),
+    ...unreadSheets.map((name) =>
+      phrase('The sheet “{name}” was not read. Import it as a file of its own.', { name }),
+    ),
   ]
   return { entries, notes }
 }

@@ -10,7 +10,8 @@ export const WORD_BODY = 'word/document.xml'
 
 type Parts = Record<string, Uint8Array>
 
-const valueIn = (parent: Element | undefined, name: string) => attribute(childOf(parent, name), 'val')
+const valueIn = (parent: Element | undefined, name: string) =>
+  attribute(childOf(parent, name), 'val')
 
 const run = (text: string) => `<w:r><w:t xml:space="preserve">${text}</w:t></w:r>`
 
@@ -21,23 +22,35 @@ function withTypedLabels(body: string, parts: Parts) {
   )
   const byId = (root: Element | undefined, name: string, id: string) =>
     new Map(childrenOf(root, name).map((each) => [attribute(each, id), each]))
-  const [lists, designs] = [byId(numbering, 'num', 'numid'), byId(numbering, 'abstractnum', 'abstractnumid')]
+  const [lists, designs] = [
+    byId(numbering, 'num', 'numid'),
+    byId(numbering, 'abstractnum', 'abstractnumid'),
+  ]
   const styleWith = byId(styles, 'style', 'styleid')
   const counts = new Map<string, number[]>()
 
   const current = body.replace(/<w:pPrChange[ >].*?<\/w:pPrChange>/gs, '')
   return current.replace(/<w:pPr>.*?<\/w:pPr>/gs, (source) => {
     const properties = parseXml(source)
-    const [numbered] = [...allIn(properties, 'numpr'), ...allIn(styleWith.get(valueIn(properties, 'pstyle')), 'numpr')]
+    const [numbered] = [
+      ...allIn(properties, 'numpr'),
+      ...allIn(styleWith.get(valueIn(properties, 'pstyle')), 'numpr'),
+    ]
     const [id = '', level = '0'] = [valueIn(numbered, 'numid'), valueIn(numbered, 'ilvl')]
-    const design = byId(designs.get(valueIn(lists.get(id), 'abstractnumid')), 'lvl', 'ilvl').get(level)
+    const design = byId(designs.get(valueIn(lists.get(id), 'abstractnumid')), 'lvl', 'ilvl').get(
+      level,
+    )
     const format = valueIn(design, 'numfmt') ?? ''
     if (!/^decimal|Letter$/.test(format) || !/^\d$/.test(level)) return source
     const count = (counts.get(id) ?? []).slice(0, Number(level) + 1)
     const number = (count[Number(level)] ?? Number(valueIn(design, 'start') ?? 1) - 1) + 1
     count[Number(level)] = number
     counts.set(id, count)
-    return run(format.endsWith('Letter') ? `${String.fromCharCode(97 + ((number - 1) % 26))}) ` : `${number}. `)
+    return run(
+      format.endsWith('Letter')
+        ? `${String.fromCharCode(97 + ((number - 1) % 26))}) `
+        : `${number}. `,
+    )
   })
 }
 
@@ -63,8 +76,16 @@ export async function readWord(parts: Parts, { labelled = false } = {}) {
   const count = sum(['wsp', 'chart', 'relids'].map((name) => allIn(root, name).length))
   const notes: Phrase[] = []
   if (count > 0)
-    notes.push(phrase('{count, plural, one {A shape or chart that was drawn in Word was} other {# shapes or charts that were drawn in Word were}} left out.', { count }))
-  return { html: value.replace(/\ue000(\d+)\ue001/g, (_, at: string) => formulae[Number(at)] ?? ''), notes }
+    notes.push(
+      phrase(
+        '{count, plural, one {A shape or chart that was drawn in Word was} other {# shapes or charts that were drawn in Word were}} left out.',
+        { count },
+      ),
+    )
+  return {
+    html: value.replace(/\ue000(\d+)\ue001/g, (_, at: string) => formulae[Number(at)] ?? ''),
+    notes,
+  }
 }
 
 /** A stretch of words inside the same tags, or one thing that cannot be cut. */
@@ -103,7 +124,10 @@ function lineOf(pieces: Piece[], startsParagraph: boolean): Line {
       const written = within(from, to).map(({ text, tags, whole }) =>
         tags
           .filter(({ name }) => !(dropsBold && name === 'strong'))
-          .reduceRight((inner, { name, attribs }) => `${openTag(name, attribs)}${inner}</${name}>`, whole ?? escaped(text)),
+          .reduceRight(
+            (inner, { name, attribs }) => `${openTag(name, attribs)}${inner}</${name}>`,
+            whole ?? escaped(text),
+          ),
       )
       return `<div>${written.join('')}</div>`
     },
@@ -112,7 +136,9 @@ function lineOf(pieces: Piece[], startsParagraph: boolean): Line {
 
 /** A table that only lays out questions or options is read cell by cell. */
 const isLayout = (table: Element) =>
-  allIn(table, 'p').filter((cell) => /^\s*\*?\(?(?:[a-e]|\d+)[.)]\s+\S/i.test(DomUtils.textContent(cell))).length > 1
+  allIn(table, 'p').filter((cell) =>
+    /^\s*\*?\(?(?:[a-e]|\d+)[.)]\s+\S/i.test(DomUtils.textContent(cell)),
+  ).length > 1
 
 export function linesOfWord(html: string) {
   const lines: Line[] = []
