@@ -17,7 +17,7 @@ export const audit: Migration = async (schema) => {
     after: text,
   })
   await schema.index('auditEntries', ['networkId', 'at', 'id'])
-  await schema.index('auditEntries', ['userId', 'networkId', 'at', 'id'])
+  await schema.index('auditEntries', ['userId', 'attemptId'])
   await schema.addColumn('testChanges', 'changedBy', named)
   await schema.addColumn('yearEnds', 'plannedBy', named)
 
