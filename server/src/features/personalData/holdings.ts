@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings -- these are the names of columns */
 import { sql, type SqlBool } from 'kysely'
 import { nameColumns } from '../../platform/db/search'
 import type { Tables } from '../../platform/db/tables'
@@ -54,7 +55,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     columns: 'studentId testId networkId extendedTo overridesClosedAt extraTimeMin',
   },
   allowances: { rows: [deleted('studentId')], columns: 'studentId networkId extraTimePercent' },
-  excusals: { rows: [deleted('studentId')], columns: 'studentId itemId networkId' },
+  excusals: { rows: [kept('studentId')], columns: 'studentId itemId networkId' },
   termComments: {
     rows: [deleted('studentId')],
     columns: 'groupId termId subjectKey studentId networkId text',
@@ -222,6 +223,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   earlierParts: { columns: 'classId untilRevision networkId questions blocks' },
   formulae: { columns: 'id networkId drawn' },
   groups: { columns: 'id networkId schoolId name gradeLevel search sortKey archivedAt previousId' },
+  imports: { columns: 'itemId networkId source digest fingerprints' },
   itemTopics: { columns: 'itemId topicId networkId' },
   jobs: { columns: 'id kind payload runAt waitingSince tries claim' },
   liveStreams: {
