@@ -2,6 +2,7 @@ import { phrase } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import type { ItemRow } from '../items/tables'
+import { assertNotErased } from '../personalData/erased'
 import { isAssigned } from '../policy/assigned'
 import { mayChange } from '../policy/items'
 import { mayMark } from '../policy/work'
@@ -14,6 +15,7 @@ export async function assertRecords(scope: Scope, item: ItemRow, studentId: stri
     await student.where('role', '=', 'student').executeTakeFirst(),
     phrase('There is no such student.'),
   )
+  await assertNotErased(scope, studentId)
   if (item.status === 'draft') throw new ApiError('conflict', phrase('Publish this first.'))
   if (await mayMark(scope, item.id, studentId)) return name
   await assertSeesStudents(scope, [studentId])

@@ -69,6 +69,7 @@ export async function repeatErasures(services: Services) {
     }
     await erasePerson(new NetworkScope(services, user.networkId), id).catch((error: unknown) => {
       if (!(error instanceof ApiError)) throw error
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- for the operator, like the logs
       print(`The erased user ${id} could not be erased again yet: ${error.message}`)
     })
   }
