@@ -6,12 +6,19 @@ import type { ApiClient } from './client'
 /** A whole network's report takes longer than an ordinary request. */
 const TIMEOUT_MS = 120_000
 
-async function readFile(api: ApiClient, path: string, params?: object) {
+export async function readFile(api: ApiClient, path: string, params?: object) {
   const config = { responseType: 'arraybuffer', timeout: TIMEOUT_MS } as const
   return new Uint8Array(await api.get<ArrayBuffer>(path, params, config))
 }
 
-/** Makes a report anew each time that it is opened, so that it agrees with the screen. */
+/** A report is made anew each time that it is opened, so that it agrees with the screen. */
+export const MADE_ANEW = {
+  staleTime: 'static',
+  gcTime: 0,
+  retry: false,
+  meta: { persist: false },
+} as const
+
 export const reportQuery = (api: ApiClient, selection: Selection) =>
   queryOptions({
     queryKey: ['report', selection],
@@ -22,10 +29,7 @@ export const reportQuery = (api: ApiClient, selection: Selection) =>
       const bytes = await readFile(api, `/reports/${id}/pdf`)
       return { title, file: { bytes, filename: fileName, contentType: 'application/pdf' } }
     },
-    staleTime: 'static',
-    gcTime: 0,
-    retry: false,
-    meta: { persist: false },
+    ...MADE_ANEW,
   })
 
 /** As bytes, since reading it as text would drop the mark by which Excel knows UTF-8. */

@@ -4,6 +4,7 @@ import { consoleRoutes } from '../screens/console/routes'
 import { dashboardRoutes } from '../screens/dashboard/routes'
 import { downloadsRoutes } from '../screens/downloads/routes'
 import { editorsRoutes } from '../screens/editors/routes'
+import { gradebookRoutes } from '../screens/gradebook/routes'
 import { homeRoutes } from '../screens/home/routes'
 import { libraryRoutes } from '../screens/library/routes'
 import { liveRoutes } from '../screens/live/routes'
@@ -25,6 +26,7 @@ export const domains: DomainRoutes[] = [
   dashboardRoutes,
   downloadsRoutes,
   editorsRoutes,
+  gradebookRoutes,
   homeRoutes,
   libraryRoutes,
   liveRoutes,

@@ -19,6 +19,7 @@ import {
 import type { TabProps } from '../../navigation/types'
 import { useAccount, useApi } from '../../stores/session'
 import { WeakestTopics } from '../analytics/WeakestTopics'
+import { GradebookRow } from '../gradebook/GradebookRow'
 import { TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 import { UpcomingSessions } from '../live/UpcomingSessions'
@@ -76,6 +77,7 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
             />
           </FocusCard>
           <UnsavedWork />
+          <GradebookRow />
           <RecoveredWorkRow />
           <SealedTests />
           <NeedsReview />

@@ -44,6 +44,7 @@ const ICONS: Record<NotificationKind, IconName> = {
   work_accepted: 'checkmark-circle-outline',
   work_declined: 'alert-circle-outline',
   work_entered: 'create-outline',
+  work_entry_removed: 'create-outline',
   work_excused: 'shield-checkmark-outline',
   work_expected: 'alert-circle-outline',
   work_set_aside: 'alert-circle-outline',

@@ -15,7 +15,8 @@ const DONE: Record<Decision, Phrase> = {
   'set-aside': phrase('Set aside. It is outside all figures.'),
 }
 
-function arrivalOf({ decision, syncedLate }: AttemptReview) {
+function arrivalOf({ decision, syncedLate, onPaper }: AttemptReview) {
+  if (onPaper) return t('Marked on paper')
   if (decision === 'declined') return t('Late answers declined')
   return syncedLate ? t('Synced late') : undefined
 }

@@ -1,0 +1,118 @@
+import { screen } from '@testing-library/react-native'
+import { launchApp, navigate, renderApp, startStandIn } from '../../testing'
+import { expectText, press, typeInto } from '../../testing/user'
+import { drawnRange, HEADING, placeAfter, placeIn } from './gridModel'
+import { readPaste } from './paperMarksModel'
+
+async function publish() {
+  const server = await startStandIn()
+  const questions = [2, 3].map((points) => server.singleChoice('Which?', ['a', 'b'], 1, { points }))
+  const { id: testId } = await server.publishTest(server.teacher, [server.group], { title: 'Quiz', questions })
+  const row = async () => (await server.teacher.get(`/groups/${server.group.id}/gradebook`)).rows[0]
+  return { server, testId, row }
+}
+
+test('a teacher excuses a student, takes that back, and writes their comment', async () => {
+  const { server, row } = await publish()
+  await renderApp(server.teacher)
+  await press(/^Gradebook/)
+  await press(/, Quiz: Not yet due/)
+  await press(/^Excuse/)
+  await press(/, Quiz: Excused/)
+  await press(/^Stop excusing/)
+  await screen.findByRole('button', { name: /, Quiz: Not yet due/ })
+
+  await press(`${server.student.displayName}: No marks`)
+  await typeInto('Comment for the take-home page', 'Well done.')
+  await press('Save comment')
+  await expectText('Comment saved.')
+  expect((await row()).comment).toBe('Well done.')
+})
+
+test('paper marks need every score in range, and ask before they replace an attempt', async () => {
+  const { server, testId, row } = await publish()
+  const { id } = await server.student.post('/attempts', { testId })
+  await server.student.post(`/attempts/${id}/submit`, { answers: [] })
+  await renderApp(server.teacher)
+  await navigate('Gradebook')
+  await press(/, Quiz: 0.0%/)
+  await press('Enter a mark')
+  await typeInto('Q1, of 2', '1,5')
+  await typeInto('Q2, of 3', '4')
+  await press('Save 1')
+  await expectText(/needs a score for each question/)
+  await typeInto('Q2, of 3', '3')
+  await press('Save 1')
+  await expectText('Replace 1 attempt with paper marks?')
+  expect((await row()).averagePercent).toBe(0)
+  await press('Replace')
+  await expectText('Saved for 1 student.')
+  expect((await row()).cells).toMatchObject([{ percent: 90, onPaper: true }])
+})
+
+test('a clash shows on the Dashboard, opens offline with its age, and is settled from its cell', async () => {
+  const { server, testId, row } = await publish()
+  const marks = [{ studentId: server.student.id, scorePerQuestion: [2, 3] }]
+  await server.teacher.post(`/tests/${testId}/paper-marks`, { marks })
+  const entries = [{ id: 'one', kind: 'attempt.submit', body: { testId, answers: [] } }]
+  await server.student.post('/sync', { deviceId: 'phone', entries })
+  await renderApp(server.teacher)
+  await expectText('1 paper mark clashes with work that arrived later.')
+
+  await server.goOffline()
+  await launchApp()
+  await press(/^Gradebook/)
+  await expectText(/^Offline. This copy is from today, \d\d:\d\d/)
+  await press(/, Quiz: 100.0% · on paper · own answers arrived later/)
+  await expectText('Answers and changes need a connection.')
+
+  await server.goOnline()
+  await press('Use their own attempt: 0.0%')
+  await press('Remove marks')
+  await screen.findByRole('button', { name: /, Quiz: 0.0%/ })
+  expect((await row()).averagePercent).toBe(0)
+})
+
+describe('pasted marks', () => {
+  const names = ['Amara Okafor', 'Zoë Lee', 'Sam Roy', 'Sam Roy']
+  const sheet = {
+    questions: [{ id: 'a' }, { id: 'b' }],
+    students: names.map((displayName, at) => ({ studentId: `s${at}`, displayName })),
+  }
+  function paste(text: string) {
+    const { typed, problems } = readPaste(text, sheet)
+    return { ...Object.fromEntries(typed), problems }
+  }
+
+  test('find their students by name, however it is written', () => {
+    expect(paste('Name\tQ1\tQ2\r\nzoe lee\t\t2\r\nOkafor, Amara 1,5 0\r\nSam Roy\t\t\r\n')).toEqual({
+      s0: { a: '1,5', b: '0' },
+      s1: { a: '', b: '2' },
+      problems: [],
+    })
+  })
+
+  test('go by order only when there is a line for everyone', () => {
+    expect(paste('1\t2\n\t\n\t\n0\t1\n')).toEqual({ s0: { a: '1', b: '2' }, s3: { a: '0', b: '1' }, problems: [] })
+    expect(paste('1\t2\n0\t1')).toEqual({ problems: [expect.stringContaining('4 students, not 2')] })
+  })
+
+  test('name each line that cannot be used', () => {
+    expect(paste('Ben;1;1\nSam Roy;1;1\nZoë Lee;1;1;2\nAmara Okafor;1;1\nAmara Okafor;2;2').problems).toEqual([
+      'Line 1: nobody in this group is called “Ben”.',
+      'Line 2: two students are called “Sam Roy”. Type their marks in.',
+      'Line 3: there are 3 scores, but the test has 2 questions.',
+      'Line 5: “Amara Okafor” is there twice.',
+    ])
+  })
+})
+
+test('the grid draws what is in view and the focused cell, and keys keep inside it', () => {
+  expect(drawnRange(100, 3, 400, 0)).toEqual([0, 98, 99, 100, 101, 102, 103, 104])
+  expect(drawnRange(0, 3, 2, HEADING)).toEqual([0, 1])
+  const after = (key: string, withControl = false) =>
+    placeIn({ row: 400, column: 200 }, placeAfter({ row: 5, column: 199 }, key, withControl, 10))
+  expect(after('ArrowRight')).toEqual({ row: 5, column: 199 })
+  expect(after('PageUp')).toEqual({ row: HEADING, column: 199 })
+  expect(after('ArrowDown', true)).toEqual({ row: 399, column: 199 })
+})

@@ -1,0 +1,3 @@
+export { GradebookScreen } from './GradebookScreen'
+export { PaperMarksScreen } from './PaperMarksScreen'
+export { TakeHomeScreen } from './TakeHomeScreen'
