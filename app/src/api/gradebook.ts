@@ -43,7 +43,10 @@ export async function readGradebookFile(
   title: string,
 ) {
   const query = { ...filterOf(choice), format, studentId: choice.studentId }
-  const name = title.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-').slice(0, 60)
+  const name = title
+    .match(/[\p{L}\p{M}\p{N}]+/gu)
+    ?.join('-')
+    .slice(0, 60)
   return {
     bytes: await readFile(api, pathOf(choice), query),
     filename: `${name}.${format}`,

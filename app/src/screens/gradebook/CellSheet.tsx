@@ -13,8 +13,24 @@ import { useState } from 'react'
 import { arrangementsQuery } from '../../api/arrangements'
 import { useOnline } from '../../api/connectivity'
 import { failureMessage } from '../../api/failure'
-import { keepPaperMarks, removePaperMarks, setExcusal, type GradebookChoice } from '../../api/gradebook'
-import { Banner, Button, confirm, QueryView, Row, RowList, Sheet, Stack, Text, toast } from '../../components/ui'
+import {
+  keepPaperMarks,
+  removePaperMarks,
+  setExcusal,
+  type GradebookChoice,
+} from '../../api/gradebook'
+import {
+  Banner,
+  Button,
+  confirm,
+  QueryView,
+  Row,
+  RowList,
+  Sheet,
+  Stack,
+  Text,
+  toast,
+} from '../../components/ui'
 import { dateWords } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
 import { ArrangementsSheet } from '../arrangements/ArrangementsSheet'
@@ -34,7 +50,13 @@ interface CellSheetProps {
 /** A sheet that takes this one's place. */
 type Next = { historyOf: string } | 'arrangements'
 
-const EXCUSABLE: GradebookCell['status'][] = ['missed', 'onPhone', 'notYetDue', 'setAside', 'excused']
+const EXCUSABLE: GradebookCell['status'][] = [
+  'missed',
+  'onPhone',
+  'notYetDue',
+  'setAside',
+  'excused',
+]
 
 /** Runs a change, and closes the sheet once it is made. */
 function useChange({ student, onClose }: CellSheetProps) {
@@ -66,11 +88,18 @@ export function CellSheet(props: CellSheetProps) {
   if (next === 'arrangements') {
     return <ArrangementsSheet testId={item.itemId} {...{ studentId, displayName, onClose }} />
   }
-  if (next) return <MarkHistorySheet attemptId={next.historyOf} onClose={() => setNext(undefined)} />
+  if (next)
+    return <MarkHistorySheet attemptId={next.historyOf} onClose={() => setNext(undefined)} />
 
   function actions() {
     if (item.private) return <PrivateNote />
-    if (!online) return <Banner icon="cloud-offline-outline" message={t('Answers and changes need a connection.')} />
+    if (!online)
+      return (
+        <Banner
+          icon="cloud-offline-outline"
+          message={t('Answers and changes need a connection.')}
+        />
+      )
     if (item.itemType === 'class') return <ClassActions {...props} run={run} />
     return <TestActions {...props} run={run} onNext={setNext} />
   }
@@ -138,7 +167,9 @@ function TestActions({ onNext, ...props }: Actions & { onNext: (next: Next) => v
   async function remove(attemptId: string) {
     const sure = await confirm({
       title: t('Remove the paper marks of {name}?', { name }),
-      message: t('They leave all figures, and an earlier attempt counts in their place. The student is told.'),
+      message: t(
+        'They leave all figures, and an earlier attempt counts in their place. The student is told.',
+      ),
       confirmLabel: t('Remove marks'),
       destructive: true,
     })
@@ -154,14 +185,19 @@ function TestActions({ onNext, ...props }: Actions & { onNext: (next: Next) => v
       <>
         {paper && cell.clash && (
           <>
-            <Button label={t('Keep the paper marks')} onPress={() => run(() => keepPaperMarks(api, paper.id))} />
+            <Button
+              label={t('Keep the paper marks')}
+              onPress={() => run(() => keepPaperMarks(api, paper.id))}
+            />
             {own && (
               <Button
                 variant="secondary"
                 label={
                   own.totalPercent === null
                     ? t('Use their own attempt')
-                    : t('Use their own attempt: {percent}', { percent: formatPercent(own.totalPercent) })
+                    : t('Use their own attempt: {percent}', {
+                        percent: formatPercent(own.totalPercent),
+                      })
                 }
                 onPress={() => void remove(paper.id)}
               />
@@ -170,12 +206,24 @@ function TestActions({ onNext, ...props }: Actions & { onNext: (next: Next) => v
         )}
         <RowList>
           {answered && (!paper || own || cell.clash) && (
-            <Row icon="list-outline" title={t('Answers')} onPress={() => openAnswers(answered.id)} />
+            <Row
+              icon="list-outline"
+              title={t('Answers')}
+              onPress={() => openAnswers(answered.id)}
+            />
           )}
           {standing && (
-            <Row icon="time-outline" title={t('History of this mark')} onPress={() => onNext({ historyOf: standing.id })} />
+            <Row
+              icon="time-outline"
+              title={t('History of this mark')}
+              onPress={() => onNext({ historyOf: standing.id })}
+            />
           )}
-          <Row icon="create-outline" title={paper ? t('Change the paper marks') : t('Enter a mark')} onPress={enterMarks} />
+          <Row
+            icon="create-outline"
+            title={paper ? t('Change the paper marks') : t('Enter a mark')}
+            onPress={enterMarks}
+          />
           {cell.status !== 'notGiven' && (
             <Row
               icon="refresh-outline"
@@ -185,7 +233,12 @@ function TestActions({ onNext, ...props }: Actions & { onNext: (next: Next) => v
           )}
           {EXCUSABLE.includes(cell.status) && <ExcuseRow {...props} />}
           {paper && !cell.clash && (
-            <Row icon="trash-outline" tone="bad" title={t('Remove the paper marks')} onPress={() => void remove(paper.id)} />
+            <Row
+              icon="trash-outline"
+              tone="bad"
+              title={t('Remove the paper marks')}
+              onPress={() => void remove(paper.id)}
+            />
           )}
         </RowList>
       </>

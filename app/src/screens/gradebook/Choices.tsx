@@ -58,11 +58,21 @@ export function Choices({ choice, groups, gradebook, onChange }: ChoicesProps) {
 
   const labelOf = (options: Choice<string>[], chosen: string) =>
     options.find(({ value }) => value === chosen)?.label
-  const chosen = joinFacts(labelOf(groups, groupId), labelOf(terms, termId), labelOf(subjects, subject))
+  const chosen = joinFacts(
+    labelOf(groups, groupId),
+    labelOf(terms, termId),
+    labelOf(subjects, subject),
+  )
   const close = () => setOpen(false)
   return (
     <>
-      <Button compact variant="secondary" iconAfter="chevron-down" label={chosen} onPress={() => setOpen(true)} />
+      <Button
+        compact
+        variant="secondary"
+        iconAfter="chevron-down"
+        label={chosen}
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         visible={open}
         title={t('Group, term and subject')}

@@ -13,7 +13,11 @@ interface ExportSheetProps {
   onClose: () => void
 }
 
-export function ExportSheet({ gradebook: { name, term, rows }, choice, onClose }: ExportSheetProps) {
+export function ExportSheet({
+  gradebook: { name, term, rows },
+  choice,
+  onClose,
+}: ExportSheetProps) {
   const api = useApi()
   const navigation = useNavigation()
   const title = joinFacts(t('Gradebook'), name, term?.name, choice.subject)
@@ -43,7 +47,13 @@ export function ExportSheet({ gradebook: { name, term, rows }, choice, onClose }
         />
       </RowList>
       <Inline>
-        <Button grow variant="secondary" icon="grid-outline" label={t('Excel (.xlsx)')} {...saves('xlsx')} />
+        <Button
+          grow
+          variant="secondary"
+          icon="grid-outline"
+          label={t('Excel (.xlsx)')}
+          {...saves('xlsx')}
+        />
         <Button grow variant="secondary" label={t('CSV')} {...saves('csv')} />
       </Inline>
       {saving.error && <Banner tone="bad" message={failureMessage(saving.error)} />}

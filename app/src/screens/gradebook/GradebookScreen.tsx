@@ -26,7 +26,10 @@ export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>)
   const api = useApi()
   const groupsQuery = useQuery(taughtGroupsQuery(api))
   const archived = useQuery(taughtGroupsQuery(api, true)).data ?? []
-  const groups = [...(groupsQuery.data ?? []), ...archived].map(({ id, label }) => ({ value: id, label }))
+  const groups = [...(groupsQuery.data ?? []), ...archived].map(({ id, label }) => ({
+    value: id,
+    label,
+  }))
   const { groupId = groupsQuery.data && groups[0]?.value, termId, subject } = route.params ?? {}
   const choice = { groupId: groupId ?? '', termId, subject }
   const query = useQuery({
@@ -39,7 +42,13 @@ export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>)
   const [opened, setOpened] = useState<Opened>()
 
   const exportButton = !!query.data?.rows.length && (
-    <Button compact variant="secondary" icon="download-outline" label={t('Export')} onPress={() => setOpened({})} />
+    <Button
+      compact
+      variant="secondary"
+      icon="download-outline"
+      label={t('Export')}
+      onPress={() => setOpened({})}
+    />
   )
   if (!groupId) {
     return (
@@ -70,7 +79,10 @@ export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>)
             {!online && <SavedCopy savedAt={query.dataUpdatedAt} />}
             <Marks key={JSON.stringify(choice)} gradebook={gradebook} onOpen={setOpened} />
             {opened && (
-              <OpenedSheet {...{ opened, gradebook, choice }} onClose={() => setOpened(undefined)} />
+              <OpenedSheet
+                {...{ opened, gradebook, choice }}
+                onClose={() => setOpened(undefined)}
+              />
             )}
           </>
         )}
@@ -131,7 +143,8 @@ function OpenedSheet({ opened: { studentId, itemId }, gradebook, ...rest }: Open
   const student = gradebook.rows.find((row) => row.studentId === studentId)
   const item = gradebook.columns.find((column) => column.itemId === itemId)
   const cell = student?.cells.find((each) => each.itemId === itemId)
-  if (studentId && itemId) return student && item && cell && <CellSheet {...{ student, item, cell }} {...rest} />
+  if (studentId && itemId)
+    return student && item && cell && <CellSheet {...{ student, item, cell }} {...rest} />
   if (studentId) return student && <StudentSheet student={student} {...rest} />
   if (itemId) return item && <ItemSheet item={item} {...rest} />
   return <ExportSheet gradebook={gradebook} {...rest} />

@@ -1,4 +1,12 @@
-import { formatPercent, joinFacts, percentOf, sum, t, type MarkSheet, type PaperMarks } from '@hybrid-school/core'
+import {
+  formatPercent,
+  joinFacts,
+  percentOf,
+  sum,
+  t,
+  type MarkSheet,
+  type PaperMarks,
+} from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -27,7 +35,13 @@ import { useLeaveGuard } from '../../navigation/useLeaveGuard'
 import { UNFINISHED_DATE } from '../../platform/DateTimeInput.types'
 import { useApi } from '../../stores/session'
 import { useArranging } from '../arrangements/useArranging'
-import { isChanged, readScores, storedScores, type Student, type TypedScores } from './paperMarksModel'
+import {
+  isChanged,
+  readScores,
+  storedScores,
+  type Student,
+  type TypedScores,
+} from './paperMarksModel'
 import { PasteSheet } from './PasteSheet'
 import { ScoreFields } from './ScoreFields'
 
@@ -84,15 +98,22 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
     for (const request of requests) await savePaperMarks(api, testId, request)
   })
 
-  const place = Math.max(0, students.findIndex(({ studentId }) => studentId === currentId))
+  const place = Math.max(
+    0,
+    students.findIndex(({ studentId }) => studentId === currentId),
+  )
   const [current, next] = [students[place]!, students[place + 1]]
-  const typedBy = (student: Student) => typed.get(student.studentId) ?? storedScores(questions, student)
+  const typedBy = (student: Student) =>
+    typed.get(student.studentId) ?? storedScores(questions, student)
   const scoresOf = (student: Student) => readScores(questions, typedBy(student))
   const redated = satAt !== usualSitting
-  const changed = students.filter((student) => isChanged(questions, student, typed.get(student.studentId)))
+  const changed = students.filter((student) =>
+    isChanged(questions, student, typed.get(student.studentId)),
+  )
   useLeaveGuard(changed.length > 0, t('The scores that you typed are not saved.'))
 
-  const fill = (scores: Iterable<[string, TypedScores]>) => setTyped((before) => new Map([...before, ...scores]))
+  const fill = (scores: Iterable<[string, TypedScores]>) =>
+    setTyped((before) => new Map([...before, ...scores]))
   const goOn = () => next && setCurrentId(next.studentId)
 
   function totalOf(student: Student) {
@@ -105,7 +126,10 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
     const unfinished = changed.find((student) => !scoresOf(student))
     if (unfinished) {
       setCurrentId(unfinished.studentId)
-      return toast(t('{name} needs a score for each question.', { name: unfinished.displayName }), 'bad')
+      return toast(
+        t('{name} needs a score for each question.', { name: unfinished.displayName }),
+        'bad',
+      )
     }
     if (!satAt || satAt === UNFINISHED_DATE) return
     const displaced = changed.filter(({ hasOwnAttempt }) => hasOwnAttempt)
@@ -121,7 +145,10 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
     })
     // A correction keeps its own date, unless the teacher has chosen another.
     const requests = [
-      requestFor(changed.filter(({ paper }) => redated || !paper), satAt),
+      requestFor(
+        changed.filter(({ paper }) => redated || !paper),
+        satAt,
+      ),
       requestFor(changed.filter(({ paper }) => !redated && paper)),
     ]
     saving.mutate(
@@ -130,7 +157,11 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
         onSuccess() {
           setTyped((now) => new Map([...now].filter(([id, scores]) => scores !== typed.get(id))))
           setTried(false)
-          toast(t('Saved for {count, plural, one {# student} other {# students}}.', { count: changed.length }))
+          toast(
+            t('Saved for {count, plural, one {# student} other {# students}}.', {
+              count: changed.length,
+            }),
+          )
         },
       },
     )
@@ -142,10 +173,25 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
       back
       eyebrow={sheet.title}
       title={t('Paper marks')}
-      action={<Button compact variant="secondary" icon="clipboard-outline" label={t('Paste')} onPress={() => setPasting(true)} />}
+      action={
+        <Button
+          compact
+          variant="secondary"
+          icon="clipboard-outline"
+          label={t('Paste')}
+          onPress={() => setPasting(true)}
+        />
+      }
       footer={
         <>
-          <Button grow repeatable variant="secondary" label={t('Next student')} disabled={!next} onPress={goOn} />
+          <Button
+            grow
+            repeatable
+            variant="secondary"
+            label={t('Next student')}
+            disabled={!next}
+            onPress={goOn}
+          />
           <Button
             grow
             label={t('{count, plural, =0 {Save} other {Save #}}', { count: changed.length })}
@@ -162,12 +208,19 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
         <Card>
           <PickerField
             label={t('Student {number} of {count}', { number: place + 1, count: students.length })}
-            options={students.map(({ studentId, displayName }) => ({ value: studentId, label: displayName }))}
+            options={students.map(({ studentId, displayName }) => ({
+              value: studentId,
+              label: displayName,
+            }))}
             value={current.studentId}
             onChange={setCurrentId}
           />
           {current.hasOwnAttempt && (
-            <Banner message={t('This student has an attempt of their own. Leave the scores empty to keep it.')} />
+            <Banner
+              message={t(
+                'This student has an attempt of their own. Leave the scores empty to keep it.',
+              )}
+            />
           )}
           <ScoreFields
             questions={questions}
@@ -181,7 +234,11 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
             <Button
               variant="link"
               label={t('Give 0 for all')}
-              onPress={() => fill([[current.studentId, Object.fromEntries(questions.map(({ id }) => [id, '0']))]])}
+              onPress={() =>
+                fill([
+                  [current.studentId, Object.fromEntries(questions.map(({ id }) => [id, '0']))],
+                ])
+              }
             />
           </Inline>
         </Card>

@@ -21,7 +21,10 @@ export function PasteSheet({ sheet, onPaste, onClose }: PasteSheetProps) {
         <Button
           grow
           disabled={count === 0}
-          label={t('{count, plural, =0 {Fill in} one {Fill in # student} other {Fill in # students}}', { count })}
+          label={t(
+            '{count, plural, =0 {Fill in} one {Fill in # student} other {Fill in # students}}',
+            { count },
+          )}
           onPress={() => read && onPaste(read.typed)}
         />
       }
@@ -31,7 +34,9 @@ export function PasteSheet({ sheet, onPaste, onClose }: PasteSheetProps) {
         autoFocus
         autoCorrect={false}
         label={t('Marks from a spreadsheet')}
-        hint={t('A line for each student: their name, then a score for each question. Nothing is saved yet.')}
+        hint={t(
+          'A line for each student: their name, then a score for each question. Nothing is saved yet.',
+        )}
         value={text}
         onChangeText={setText}
       />

@@ -86,4 +86,3 @@ export const cellInWords = (cell: GradebookCell, column: GradebookColumn) =>
     cell.onPaper && t('on paper'),
     cell.clash && t('own answers arrived later'),
   )
-

@@ -7,7 +7,10 @@ import { readPaste } from './paperMarksModel'
 async function publish() {
   const server = await startStandIn()
   const questions = [2, 3].map((points) => server.singleChoice('Which?', ['a', 'b'], 1, { points }))
-  const { id: testId } = await server.publishTest(server.teacher, [server.group], { title: 'Quiz', questions })
+  const { id: testId } = await server.publishTest(server.teacher, [server.group], {
+    title: 'Quiz',
+    questions,
+  })
   const row = async () => (await server.teacher.get(`/groups/${server.group.id}/gradebook`)).rows[0]
   return { server, testId, row }
 }
@@ -85,20 +88,30 @@ describe('pasted marks', () => {
   }
 
   test('find their students by name, however it is written', () => {
-    expect(paste('Name\tQ1\tQ2\r\nzoe lee\t\t2\r\nOkafor, Amara 1,5 0\r\nSam Roy\t\t\r\n')).toEqual({
-      s0: { a: '1,5', b: '0' },
-      s1: { a: '', b: '2' },
-      problems: [],
-    })
+    expect(paste('Name\tQ1\tQ2\r\nzoe lee\t\t2\r\nOkafor, Amara 1,5 0\r\nSam Roy\t\t\r\n')).toEqual(
+      {
+        s0: { a: '1,5', b: '0' },
+        s1: { a: '', b: '2' },
+        problems: [],
+      },
+    )
   })
 
   test('go by order only when there is a line for everyone', () => {
-    expect(paste('1\t2\n\t\n\t\n0\t1\n')).toEqual({ s0: { a: '1', b: '2' }, s3: { a: '0', b: '1' }, problems: [] })
-    expect(paste('1\t2\n0\t1')).toEqual({ problems: [expect.stringContaining('4 students, not 2')] })
+    expect(paste('1\t2\n\t\n\t\n0\t1\n')).toEqual({
+      s0: { a: '1', b: '2' },
+      s3: { a: '0', b: '1' },
+      problems: [],
+    })
+    expect(paste('1\t2\n0\t1')).toEqual({
+      problems: [expect.stringContaining('4 students, not 2')],
+    })
   })
 
   test('name each line that cannot be used', () => {
-    expect(paste('Ben;1;1\nSam Roy;1;1\nZoë Lee;1;1;2\nAmara Okafor;1;1\nAmara Okafor;2;2').problems).toEqual([
+    expect(
+      paste('Ben;1;1\nSam Roy;1;1\nZoë Lee;1;1;2\nAmara Okafor;1;1\nAmara Okafor;2;2').problems,
+    ).toEqual([
       'Line 1: nobody in this group is called “Ben”.',
       'Line 2: two students are called “Sam Roy”. Type their marks in.',
       'Line 3: there are 3 scores, but the test has 2 questions.',

@@ -67,7 +67,11 @@ const averageInWords = (percent: number | null) =>
 export function Corner({ gradebook, ...placed }: Placed & { gradebook: Gradebook }) {
   const average = averageInWords(gradebook.averagePercent)
   return (
-    <Box {...placed} label={t('{name}: {figure}', { name: gradebook.name, figure: average })} style={styles.corner}>
+    <Box
+      {...placed}
+      label={t('{name}: {figure}', { name: gradebook.name, figure: average })}
+      style={styles.corner}
+    >
       <Line variant="label" color="onNavyAccent">
         {t('Group average')}
       </Line>
@@ -87,7 +91,11 @@ export const ColumnHeading = memo(function ColumnHeading({
   const spoken = itemType === 'class' ? done : averageInWords(averagePercent)
   const shown = averagePercent === null ? '–' : formatPercent(averagePercent)
   return (
-    <Box {...placed} label={t('{name}: {figure}', { name: title, figure: spoken })} style={styles.heading}>
+    <Box
+      {...placed}
+      label={t('{name}: {figure}', { name: title, figure: spoken })}
+      style={styles.heading}
+    >
       <Line variant="caption" color="onNavy" numberOfLines={3} centered style={styles.small}>
         {title}
       </Line>
@@ -132,7 +140,11 @@ export const Cell = memo(function Cell({ cell, item, name, ...placed }: CellProp
   const { word, icon, tone, below } = lookOf(cell, item)
   const { percent, status } = cell
   const ink = tone ? tones[tone].text : colors.muted
-  const label = t('{name}, {title}: {state}', { name, title: item.title, state: cellInWords(cell, item) })
+  const label = t('{name}, {title}: {state}', {
+    name,
+    title: item.title,
+    state: cellInWords(cell, item),
+  })
   return (
     <Box {...placed} label={label} style={[styles.cell, tone && fills[tone]]}>
       {percent !== null && status !== 'done' ? (
@@ -151,8 +163,12 @@ export const Cell = memo(function Cell({ cell, item, name, ...placed }: CellProp
   )
 })
 
-const toneSheet = <Style extends object>(styleOf: (tone: (typeof tones)[keyof typeof tones]) => Style) =>
-  StyleSheet.create(Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, styleOf(tone)])))
+const toneSheet = <Style extends object>(
+  styleOf: (tone: (typeof tones)[keyof typeof tones]) => Style,
+) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, styleOf(tone)])),
+  )
 
 const fills = toneSheet(({ fill }) => ({ backgroundColor: fill }))
 const inks = toneSheet(({ text }) => ({ color: text }))
@@ -167,7 +183,11 @@ const styles = StyleSheet.create({
     outlineColor: colors.accent,
     outlineOffset: -2,
   },
-  corner: { paddingHorizontal: space.md, backgroundColor: colors.navy, borderColor: colors.navyRaised },
+  corner: {
+    paddingHorizontal: space.md,
+    backgroundColor: colors.navy,
+    borderColor: colors.navyRaised,
+  },
   heading: {
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -27,7 +27,12 @@ export const placeIn = (size: Place, { row, column }: Place): Place => ({
 })
 
 /** Where a key takes the focus, as in a spreadsheet; undefined for a key that does not move it. */
-export function placeAfter({ row, column }: Place, key: string, withControl: boolean, page: number) {
+export function placeAfter(
+  { row, column }: Place,
+  key: string,
+  withControl: boolean,
+  page: number,
+) {
   const step = withControl ? Infinity : 1
   const moves: Record<string, Place | undefined> = {
     ArrowUp: { row: row - step, column },

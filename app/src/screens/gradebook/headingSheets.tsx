@@ -26,7 +26,9 @@ interface SheetProps {
 
 export const PrivateNote = () => (
   <Text color="muted">
-    {t('A colleague has not shared this test. Its marks count in the averages, but it cannot be opened.')}
+    {t(
+      'A colleague has not shared this test. Its marks count in the averages, but it cannot be opened.',
+    )}
   </Text>
 )
 
@@ -70,7 +72,9 @@ export function ItemSheet({ item, choice, onClose }: SheetProps & { item: Gradeb
               icon="create-outline"
               title={t('Enter paper marks')}
               detail={t('Type or paste them, question by question')}
-              onPress={closingFor(() => navigation.navigate('PaperMarks', { ...choice, testId: itemId }))}
+              onPress={closingFor(() =>
+                navigation.navigate('PaperMarks', { ...choice, testId: itemId }),
+              )}
             />
           )}
         </RowList>
@@ -103,7 +107,11 @@ export function StudentSheet({ student, choice, onClose }: SheetProps & { studen
   }
 
   async function close() {
-    const discard = { title: t('Discard this comment?'), confirmLabel: t('Discard'), destructive: true }
+    const discard = {
+      title: t('Discard this comment?'),
+      confirmLabel: t('Discard'),
+      destructive: true,
+    }
     if (!unsaved || (await confirm(discard))) onClose()
   }
 
@@ -144,7 +152,12 @@ export function StudentSheet({ student, choice, onClose }: SheetProps & { studen
           title={t('Results by topic')}
           onPress={() =>
             leave(() =>
-              navigation.navigate('Insight', { scope: 'student', scopeId: studentId, subject, period }),
+              navigation.navigate('Insight', {
+                scope: 'student',
+                scopeId: studentId,
+                subject,
+                period,
+              }),
             )
           }
         />

@@ -7,7 +7,9 @@ type Questions = MarkSheet['questions']
 export type TypedScores = Record<string, string | undefined>
 
 export const storedScores = (questions: Questions, { paper }: Student): TypedScores =>
-  Object.fromEntries(questions.map(({ id }, at) => [id, paper ? String(paper.scorePerQuestion[at]) : '']))
+  Object.fromEntries(
+    questions.map(({ id }, at) => [id, paper ? String(paper.scorePerQuestion[at]) : '']),
+  )
 
 /** Null unless it is a number from 0 to the question's points. */
 export function readScore(text: string | undefined, points: number) {
@@ -27,7 +29,12 @@ export function isChanged(questions: Questions, student: Student, typed: TypedSc
 }
 
 /** "Okafor, Amara" is "amara okafor". */
-const nameKey = (name: string) => fold(name).split(/[\s,]+/).filter(Boolean).sort().join(' ')
+const nameKey = (name: string) =>
+  fold(name)
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .sort()
+    .join(' ')
 
 const isScore = (cell: string) => parseDecimal(cell) !== null
 
@@ -36,7 +43,9 @@ function splitLine(line: string, questionCount: number) {
   if (/[\t;]/.test(line)) {
     const [first = '', ...rest] = line.split(/[\t;]/).map((cell) => cell.trim())
     while (rest.at(-1) === '') rest.pop()
-    return first && !isScore(first) ? { name: first, cells: rest } : { name: '', cells: [first, ...rest] }
+    return first && !isScore(first)
+      ? { name: first, cells: rest }
+      : { name: '', cells: [first, ...rest] }
   }
   const words = line.trim().split(/\s+/)
   const afterName = words.map(isScore).lastIndexOf(false) + 1
@@ -52,12 +61,18 @@ function splitLine(line: string, questionCount: number) {
 export function readPaste(text: string, { questions, students }: MarkSheet) {
   const typed = new Map<string, TypedScores>()
   const problems: string[] = []
-  const lines = text.replace(/\r?\n$/, '').split(/\r?\n/).map((line) => splitLine(line, questions.length))
+  const lines = text
+    .replace(/\r?\n$/, '')
+    .split(/\r?\n/)
+    .map((line) => splitLine(line, questions.length))
   const inOrder = lines.every(({ name }) => !name)
   if (inOrder && lines.length !== students.length) {
     const values = { lines: lines.length, students: students.length }
     problems.push(
-      t('Without names, paste one line for each of the {students} students, not {lines}. Leave a line empty for someone who did not sit it.', values),
+      t(
+        'Without names, paste one line for each of the {students} students, not {lines}. Leave a line empty for someone who did not sit it.',
+        values,
+      ),
     )
     return { typed, problems }
   }
@@ -66,25 +81,35 @@ export function readPaste(text: string, { questions, students }: MarkSheet) {
   lines.forEach(({ name, cells }, at) => {
     if (cells.every((cell) => !cell)) return
     const [line, key] = [at + 1, nameKey(name)]
-    const [student, namesake] = inOrder ? [students[at]] : students.filter((_, place) => keys[place] === key)
+    const [student, namesake] = inOrder
+      ? [students[at]]
+      : students.filter((_, place) => keys[place] === key)
     const isHeadings = at === 0 && !student && !cells.some(isScore)
     if (isHeadings) return
     if (!student) {
       problems.push(t('Line {line}: nobody in this group is called “{name}”.', { line, name }))
     } else if (namesake) {
-      problems.push(t('Line {line}: two students are called “{name}”. Type their marks in.', { line, name }))
+      problems.push(
+        t('Line {line}: two students are called “{name}”. Type their marks in.', { line, name }),
+      )
     } else if (typed.has(student.studentId)) {
       problems.push(t('Line {line}: “{name}” is there twice.', { line, name }))
     } else if (cells.length > questions.length) {
       problems.push(
-        t('Line {line}: there are {found} scores, but the test has {count, plural, one {# question} other {# questions}}.', {
-          line,
-          found: cells.length,
-          count: questions.length,
-        }),
+        t(
+          'Line {line}: there are {found} scores, but the test has {count, plural, one {# question} other {# questions}}.',
+          {
+            line,
+            found: cells.length,
+            count: questions.length,
+          },
+        ),
       )
     } else {
-      typed.set(student.studentId, Object.fromEntries(questions.map(({ id }, place) => [id, cells[place] ?? ''])))
+      typed.set(
+        student.studentId,
+        Object.fromEntries(questions.map(({ id }, place) => [id, cells[place] ?? ''])),
+      )
     }
   })
   return { typed, problems }

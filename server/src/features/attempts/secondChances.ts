@@ -93,7 +93,9 @@ export const allowRetake = (outer: Scope, id: string) =>
 export const removeAttempt = (outer: Scope, id: string) =>
   outer.write(async (scope) => {
     const { attempt, test } = await loadAttempt(scope, id)
-    await notifyOfDecision(scope, test, attempt.paper ? 'work_entry_removed' : 'work_removed', [attempt.studentId])
+    await notifyOfDecision(scope, test, attempt.paper ? 'work_entry_removed' : 'work_removed', [
+      attempt.studentId,
+    ])
     await recordMarkChange(scope, 'attemptRemoved', test, attempt, undefined)
     await forgetAttempts(scope, [attempt])
     await scope.deleteFrom('attempts').where('id', '=', attempt.id).execute()
