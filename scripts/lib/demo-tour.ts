@@ -94,6 +94,7 @@ export function staffStops(ids: DemoIds) {
     itemMenu: asTeacher(testEditor, 'Make a copy', 'More actions'),
     release: asTeacher(testEditor, 'Close test and release', 'More actions', 'Release answers'),
     reviewList: asTeacher('needs-review/essays', /essay/i),
+    marking: asTeacher(`review/${ids.essay}`, 'Add a reusable comment', /^Mark question/),
     review: asTeacher(`review/${ids.essay}`, /question 1/i),
     importQuestions: asTeacher('bring-questions', 'Choose files'),
     library: asTeacher('library', 'Commas that change the meaning'),

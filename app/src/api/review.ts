@@ -28,12 +28,9 @@ export const attemptReviewQuery = (api: ApiClient, attemptId: string) =>
     queryKey: ['attempt-review', attemptId],
     queryFn: () => api.get<AttemptReview>(`/attempts/${attemptId}/review`),
     staleTime: 0,
-    // A term's essays would swell the saved cache, and marking needs the server anyway.
+    // A term's essays would swell the saved cache, and deciding needs the server anyway.
     meta: { persist: false },
   })
-
-export const saveEssayScores = (api: ApiClient, id: string, scores: Record<string, number>) =>
-  api.post<AttemptReview>(`/attempts/${id}/review`, { scores })
 
 export type Decision = 'accept' | 'decline' | 'undo-decline' | 'set-aside'
 

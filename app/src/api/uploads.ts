@@ -21,8 +21,8 @@ const toBase64 = (text: string) => btoa(String.fromCharCode(...utf8ToBytes(text)
 
 const offsetOf = ({ headers }: AxiosResponse) => Number(headers['upload-offset'])
 
-export async function beginUpload(api: ApiClient, kind: MediaKind, file: PickedFile) {
-  const metadata = Object.entries({ filename: file.name, filetype: file.type, kind })
+export async function beginUpload(api: ApiClient, kind: MediaKind, file: PickedFile, more?: Record<string, string>) {
+  const metadata = Object.entries({ filename: file.name, filetype: file.type, kind, ...more })
     .filter(([, value]) => value)
     .map(([key, value]) => `${key} ${toBase64(value)}`)
   const { data, headers } = await api.exchange<UploadReply>('POST', '/uploads', {

@@ -23,6 +23,7 @@ const KINDS: Record<string, Phrase> = {
   Report: phrase('Report'),
   RecoveredWork: phrase('Recovered work'),
   Review: phrase('Answers'),
+  Marking: phrase('Mark essays'),
   ReviewList: phrase('Needs review'),
   RosterGroup: phrase('Group'),
   ImportQuestions: phrase('Import questions'),

@@ -5,6 +5,7 @@ import {
   t,
   type ReviewedAnswer,
 } from '@hybrid-school/core'
+import { useLayoutEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import {
   directionOf,
@@ -15,7 +16,8 @@ import {
 } from '../components/richText'
 import { Badge, Card, Columns, Inline, Stack, Text } from '../components/ui'
 import { colors, fonts, radius, space, tones, type ColorName } from '../theme'
-import type { ViewsOf } from './kind'
+import type { AnswerProps, ViewsOf } from './kind'
+import { PhotoField, Photos } from './Photos'
 
 const Label = ({ color = 'muted', children }: { color?: ColorName; children: string }) => (
   <Text variant="label" color={color}>
@@ -79,26 +81,45 @@ function Written({ answer }: { answer: ReviewedAnswer }) {
   )
 }
 
+function EssayField({ question, given, onChange }: AnswerProps<{ acceptsPhotos?: boolean }>) {
+  // A photo takes a moment to shrink, and typing goes on meanwhile.
+  const newest = useRef(given)
+  useLayoutEffect(() => void (newest.current = given), [given])
+  const { text = '', photos = [] } = given
+  return (
+    <>
+      <RichTextField
+        essay
+        label={t('Your answer')}
+        value={text}
+        maxCharacters={MAX_ESSAY_CHARACTERS}
+        onChange={(text) => onChange({ ...newest.current, text })}
+      />
+      {(question.acceptsPhotos || photos.length > 0) && (
+        <PhotoField
+          photos={photos}
+          onChange={(change) => onChange({ ...newest.current, photos: change(newest.current.photos ?? []) })}
+        />
+      )}
+    </>
+  )
+}
+
 export const essay: ViewsOf<'essay'> = {
   name: phrase('Essay'),
   instruction: phrase('Written answer'),
   icon: 'create-outline',
 
   answeredBy: 'typing',
-  AnswerField: ({ given, onChange }) => (
-    <RichTextField
-      essay
-      label={t('Your answer')}
-      value={given.text ?? ''}
-      maxCharacters={MAX_ESSAY_CHARACTERS}
-      onChange={(text) => onChange({ text })}
-    />
-  ),
+  AnswerField: EssayField,
   GivenAnswer: ({ question: { modelAnswer }, given }) => (
     <>
       <Card>
         <Label>{t('Your answer')}</Label>
-        <OwnWriting label={t('Your answer')} html={given.text || t('Not answered.')} />
+        {(!!given.text || !given.photos?.length) && (
+          <OwnWriting label={t('Your answer')} html={given.text || t('Not answered.')} />
+        )}
+        <Photos photos={given.photos} />
       </Card>
       {!!modelAnswer && (
         <Card tone="good">
@@ -137,6 +158,7 @@ export const essay: ViewsOf<'essay'> = {
           ) : (
             <Text color="muted">{t('Not answered.')}</Text>
           )}
+          <Photos photos={answer.photos} />
         </Stack>
         {!!question.modelAnswer && (
           <Stack gap="xs" style={[styles.panel, styles.model]}>

@@ -1,3 +1,4 @@
+import * as z from 'zod'
 import { sum } from '../common'
 import { phrase } from '../messages'
 import {
@@ -18,9 +19,16 @@ const weightOf = (keywords: Keyword[]) => sum(keywords.map(({ weight }) => weigh
 
 const plainText = ({ text = '' }: Given) => essayPlainText(text)
 
+const { Whole, Shown, Input } = schemasOf('essay')
+const own = { acceptsPhotos: z.boolean().optional() }
+const schemas = { Whole: Whole.extend(own), Shown: Shown.extend(own), Input: Input.extend(own) }
+
+const hasPhotos = ({ photos = [] }: Given) => photos.length > 0
+
 /** A written answer. Its keywords give a first score, and a teacher has the last word. */
-export const essay = defineKind(schemasOf('essay'), {
-  tidy: ({ keywords }) => ({
+export const essay = defineKind(schemas, {
+  tidy: ({ keywords, acceptsPhotos }) => ({
+    ...(acceptsPhotos && { acceptsPhotos }),
     keywords: keywords.map(({ term, weight, alternatives = [] }) => ({
       term,
       weight,
@@ -38,7 +46,7 @@ export const essay = defineKind(schemasOf('essay'), {
   unfinished: ({ keywords }) =>
     keywords.flatMap(({ term }, index) => needText(term, 'keywords', index, 'term')),
 
-  shown: () => ({}),
+  shown: ({ acceptsPhotos }) => (acceptsPhotos ? { acceptsPhotos } : {}),
   key: ({ keywords }) => keywords,
 
   excess({ text = '' }) {
@@ -50,12 +58,12 @@ export const essay = defineKind(schemasOf('essay'), {
       limit,
     })
   },
-  isAnswered: (_question, given) => plainText(given).trim() !== '',
-  essence: ({ text = '' }) => text,
+  isAnswered: (_question, given) => hasPhotos(given) || plainText(given).trim() !== '',
+  essence: ({ text = '', photos = [] }) => [text, ...photos],
 
   share({ keywords }, given, language) {
     const allWeight = weightOf(keywords)
-    if (allWeight <= 0) return null
+    if (allWeight <= 0 || hasPhotos(given)) return null
     const matches = matchKeywords(plainText(given), keywords, language)
     return Math.min(1, weightOf(matches.filter(({ spans }) => spans.length)) / allWeight)
   },

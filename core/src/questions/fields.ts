@@ -26,6 +26,8 @@ export const GapAnswer = z.object({
 })
 export type GapAnswer = z.infer<typeof GapAnswer>
 
+export const MAX_PHOTOS = 6
+
 /** What a student gave. Each kind reads the fields that it needs. */
 export const Answer = z.object({
   questionId: Id,
@@ -34,6 +36,8 @@ export const Answer = z.object({
   /** As HTML or plain text. The limit that students meet counts visible characters. */
   text: GapAnswer.shape.text,
   gaps: z.array(GapAnswer).max(CONTENT_LIMITS.gaps).optional(),
+  /** Of an essay's handwritten pages: the ids of the student's own uploads. */
+  photos: z.array(Id).max(MAX_PHOTOS).optional(),
 })
 export type Answer = z.infer<typeof Answer>
 

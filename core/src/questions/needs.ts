@@ -3,7 +3,7 @@ import { QuestionKind, type ShownQuestion } from './registry'
 /** In which an app lists what it can show of a question, so that it is never given more. */
 export const SHOWS_HEADER = 'x-shows-questions'
 
-export const ALL_NEEDS = [...QuestionKind.options, 'html', 'passage', 'notes']
+export const ALL_NEEDS = [...QuestionKind.options, 'html', 'passage', 'notes', 'photos']
 
 const hasNotes = ({ explanation, optionFeedback, keywords }: ShownQuestion) =>
   !!(explanation ?? optionFeedback ?? keywords?.some(({ alternatives }) => alternatives))
@@ -13,5 +13,6 @@ export const needsOf = (question: ShownQuestion, toEdit: boolean) => [
   question.kind,
   ...(question.format === 'html' ? ['html'] : []),
   ...(question.passageId ? ['passage'] : []),
+  ...('acceptsPhotos' in question ? ['photos'] : []),
   ...(toEdit && hasNotes(question) ? ['notes'] : []),
 ]

@@ -1,6 +1,7 @@
 export * from './answers'
 export * from './deadlines'
 export * from './extensions'
+export * from './marking'
 export * from './practice'
 export * from './progress'
 export * from './review'

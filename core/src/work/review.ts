@@ -34,6 +34,7 @@ export const ReviewedAnswer = z.object({
   questionId: Id,
   choice: z.array(z.int()),
   gaps: Answer.shape.gaps,
+  photos: Answer.shape.photos,
   /** The answer in plain words, unless it is a plain choice. The spans of `keywords` point into it. */
   text: z.string(),
   /** An essay as it was written, if it has a formula or a table, which plain words show badly. */

@@ -20,6 +20,7 @@ const GivenAnswer = Answer.extend({
   choice: absentIfNull(Answer.shape.choice.unwrap()),
   text: absentIfNull(Answer.shape.text.unwrap()),
   gaps: absentIfNull(z.array(GivenGap).max(CONTENT_LIMITS.gaps)),
+  photos: absentIfNull(Answer.shape.photos.unwrap()),
 })
 
 const Answers = z.array(GivenAnswer).max(500)

@@ -10,7 +10,7 @@ const PUBLIC =
 const ADMINS_ONLY =
   /^GET \/(history|users\/:id\/data)|\/backups|\/roster\/|sign-in-codes|year-end|duties|unattended|^(POST|PATCH|DELETE) \/(schools|users|groups(?!.*(copies|gradebook))|network|terms)/
 const STUDENTS_ONLY =
-  /^(GET \/home(\/done)?|POST \/(sync|recovered-work|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
+  /^(GET \/home(\/done)?|GET \/comments|POST \/(sync|recovered-work|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [
   /^GET \/recovered-work/,
   /\/auth\/|\/reports|\/media\/|\/analytics\/:scope/,

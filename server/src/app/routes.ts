@@ -9,6 +9,7 @@ import { homeRoutes } from '../features/home/routes'
 import { itemRoutes } from '../features/items/routes'
 import { liveRoutes } from '../features/live/routes'
 import { liveStreamRoutes } from '../features/live/stream/routes'
+import { markingRoutes } from '../features/marking/routes'
 import { mediaRoutes } from '../features/media/routes'
 import { notificationRoutes } from '../features/notifications/routes'
 import { personalDataRoutes } from '../features/personalData/routes'
@@ -34,6 +35,7 @@ export const ROUTES = [
   itemRoutes,
   liveRoutes,
   liveStreamRoutes,
+  markingRoutes,
   mediaRoutes,
   notificationRoutes,
   personalDataRoutes,

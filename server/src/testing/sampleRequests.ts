@@ -80,6 +80,7 @@ export async function sampleRequests<Person extends Member>(
   })
   const attempt = await student.post('/attempts', { testId })
   await student.post(`/attempts/${attempt.id}/submit`, { answers })
+  const comment = { itemId: testId, questionId: written.id, text: 'Say why.' }
   const groupView = { scope: 'group', scopeId: group.id }
   const progress = { classId, completedBlockIds: [lesson.blocks[0]!.id], answers }
   const liveClass = { groupId: group.id, startAt: new Date().toISOString(), durationMin: 180 }
@@ -95,6 +96,8 @@ export async function sampleRequests<Person extends Member>(
     sealed: sealed.id,
     assignments: (await teacher.get(`/assignments?itemId=${classId}`)).items[0].id,
     attempts: attempt.id,
+    marking: testId,
+    'stock-comments': (await teacher.post('/stock-comments', comment)).id,
     progress: (await student.post('/progress', progress)).id,
     reports: (await teacher.post('/reports', groupView)).id,
     'live-sessions': (await teacher.post('/live-sessions', liveClass)).id,
@@ -144,6 +147,8 @@ export async function sampleRequests<Person extends Member>(
     'PATCH /attempts/:id': { answers },
     'POST /attempts/:id/submit': { answers },
     'POST /attempts/:id/review': { scores: { [written.id]: 1 } },
+    'POST /marking/:id': { marks: [] },
+    'POST /stock-comments': comment,
     'POST /attempts/accept': { attemptIds: [attempt.id] },
     'POST /progress': progress,
     'PATCH /progress/:id': { completedBlockIds: progress.completedBlockIds, answers },

@@ -11,6 +11,7 @@ import { startSession, type AccountSession } from '../../stores/accountSession'
 import { endSignIns } from '../../stores/endedSignIns'
 import { Clock } from '../clock'
 import type { Connection } from '../downloads/status'
+import { MarkQueue } from '../markQueue'
 import { unsentItemIds } from '../queue'
 import { wipeErased, wipeErasedLeavers } from './erasure'
 import { returnLeaversReceipts } from './leaversReceipts'
@@ -28,6 +29,7 @@ const JUST_FETCHED_MS = 2_000
 interface AccountParts {
   session: AccountSession
   student?: StudentEngine
+  marks?: MarkQueue
 }
 
 interface Running extends AccountParts {
@@ -66,8 +68,8 @@ const every = (ms: number, task: () => void) => {
 }
 
 /**
- * Sends and fetches for every student on the device, whichever account is open, or none. Staff have
- * nothing to send, so theirs runs only while it is open.
+ * Sends and fetches for every student on the device, whichever account is open, or none. Staff's
+ * part, which sends their marks, runs only while it is open.
  */
 class DeviceEngine {
   readonly status = createStore<DeviceStatus>(() => ({ unsent: {}, downloading: false }))
@@ -101,6 +103,7 @@ class DeviceEngine {
   async catchUp(freshForMs = JUST_FETCHED_MS) {
     await Promise.all([
       ...this.students.map((student) => student.catchUp(freshFor(freshForMs))),
+      ...[...this.running.values()].map(({ marks }) => marks?.send()),
       tendLeavers(),
     ])
   }
@@ -183,8 +186,10 @@ class DeviceEngine {
       account.membership.role === 'student'
         ? new StudentEngine(session, this.clock, () => this.makeRoom())
         : undefined
+    const marks = student ? undefined : new MarkQueue(session)
     const stops = [
       session.end,
+      () => marks?.stop(),
       ...(student
         ? [
             () => student.stop(),
@@ -195,10 +200,11 @@ class DeviceEngine {
         : []),
     ]
     const { needsSignIn } = account
-    const running = { session, student, needsSignIn, stop: () => stops.forEach((stop) => stop()) }
+    const running = { session, student, marks, needsSignIn, stop: () => stops.forEach((stop) => stop()) }
     this.running.set(runningId(account), running)
     student?.setConnection(connectionOf(running))
     void student?.catchUp(freshFor(0))
+    void marks?.send()
     return running
   }
 

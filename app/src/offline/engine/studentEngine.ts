@@ -5,8 +5,9 @@ import { AppState } from 'react-native'
 import { ANALYTICS_KEY } from '../../api/analytics'
 import { isRefusal } from '../../api/failure'
 import { fetchHome, HOME_KEY, itemsOn } from '../../api/home'
+import { ownCommentsQuery } from '../../api/marking'
 import { createDownloadServer } from '../../api/media'
-import { noteUnreadCount } from '../../api/notifications'
+import { inboxQuery, noteUnreadCount } from '../../api/notifications'
 import { createWorkServer } from '../../api/sync'
 import { newId } from '../../platform/ids'
 import { keyValues } from '../../platform/keyValues'
@@ -18,6 +19,7 @@ import type { Clock } from '../clock'
 import { deviceStorage } from '../downloads/device'
 import { Downloader } from '../downloads/downloader'
 import type { Connection } from '../downloads/status'
+import { PhotoSender } from '../photos'
 import type { Schedule } from '../ports'
 import { StudentWork } from '../studentWork'
 import { AutomaticDownloads } from './automaticDownloads'
@@ -43,6 +45,7 @@ export class StudentEngine {
   readonly downloader: Downloader
   /** Rejects if the student's records cannot be read. */
   readonly loaded: Promise<unknown>
+  private readonly photos: PhotoSender
   private readonly automatic: AutomaticDownloads
   private readonly stops: (() => void)[]
   private readonly inTurn = pLimit(1)
@@ -56,11 +59,19 @@ export class StudentEngine {
     makeRoom: () => Promise<boolean>,
   ) {
     const { key, api, queries } = session
+    const server = createWorkServer(api, readDeviceId, (unread) => noteUnreadCount(queries, unread))
+    const photos = (this.photos = new PhotoSender(key, api, () => clock.now()))
     this.work = new StudentWork({
       accountId: key,
       storage: keyValues,
-      server: createWorkServer(api, readDeviceId, (unread) => noteUnreadCount(queries, unread)),
-      onReturned: () => void queries.invalidateQueries(),
+      server: {
+        ...server,
+        sync: (entries, restoreId) => photos.sendFor(entries).then(() => server.sync(entries, restoreId)),
+      },
+      onReturned() {
+        void inBackground(photos.doubtAll().then(() => photos.tend()))
+        void queries.invalidateQueries()
+      },
       clock,
       exclusive: otherTabs.exclusive,
       schedule,
@@ -90,6 +101,7 @@ export class StudentEngine {
       queries.getQueryCache().subscribe((event) => {
         const arrived = event.type === 'updated' && event.action.type === 'success'
         if (arrived && event.query.queryHash === hashKey(HOME_KEY)) this.followHome()
+        if (arrived && event.query.queryHash === hashKey(inboxQuery(api).queryKey)) this.followInbox()
       }),
     ]
   }
@@ -109,7 +121,7 @@ export class StudentEngine {
       this.loaded.then(async () => {
         if (this.stopped) return
         const sending = this.work.catchUp({ onlySending: isOutOfSight() })
-        await Promise.all([this.downloader.start(), sending].map(inBackground))
+        await Promise.all([this.downloader.start(), sending.then(() => this.photos.tend())].map(inBackground))
         // In turn, so that reasons which come together cost one request.
         await this.inTurn(() => this.fetch(freshForMs))
       }),
@@ -171,6 +183,14 @@ export class StudentEngine {
       // Only students have a Home.
       if (isRefusal(error, 'forbidden')) await refreshIdentity(api, key)
     }
+  }
+
+  /** Comments are fetched with their notice, so that they can be read where there is no connection. */
+  private followInbox() {
+    const { api, queries } = this.session
+    const inbox = queries.getQueryData(inboxQuery(api).queryKey)
+    const newest = inbox?.find(({ kind, read }) => kind === 'work_commented' && !read)
+    if (newest) void queries.prefetchQuery(ownCommentsQuery(api))
   }
 
   private followHome() {

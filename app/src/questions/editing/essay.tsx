@@ -1,15 +1,16 @@
 import { phrase, t } from '@hybrid-school/core'
 import * as z from 'zod'
-import { TextField } from '../../components/ui'
+import { CheckRow, TextField } from '../../components/ui'
 import { KeywordsField, TypedKeywords } from './KeywordsField'
 import { problemAt, toNumber, type KindEditor } from './kind'
 
-const Typed = TypedKeywords.extend({ modelAnswer: z.string().catch('') })
+const Typed = TypedKeywords.extend({ modelAnswer: z.string().catch(''), acceptsPhotos: z.boolean().catch(false) })
 
 export const essay: KindEditor<'essay', z.infer<typeof Typed>> = {
   addLabel: phrase('Add essay'),
   Typed,
-  toTyped: ({ keywords = [], modelAnswer }) => ({
+  toTyped: ({ keywords = [], modelAnswer, acceptsPhotos = false }) => ({
+    acceptsPhotos,
     keywords: keywords.map(({ term, weight, alternatives = [] }) => ({
       term,
       weight: String(weight),
@@ -17,7 +18,8 @@ export const essay: KindEditor<'essay', z.infer<typeof Typed>> = {
     })),
     modelAnswer: modelAnswer ?? '',
   }),
-  fromTyped: ({ keywords, modelAnswer }) => ({
+  fromTyped: ({ keywords, modelAnswer, acceptsPhotos }) => ({
+    ...(acceptsPhotos && { acceptsPhotos }),
     keywords: keywords.map(({ term, weight, alternatives }) => ({
       term,
       weight: toNumber(weight),
@@ -34,6 +36,12 @@ export const essay: KindEditor<'essay', z.infer<typeof Typed>> = {
         value={props.typed.modelAnswer}
         onChangeText={(modelAnswer) => props.onChange({ modelAnswer })}
         error={problemAt(props.errors, 'modelAnswer')}
+      />
+      <CheckRow
+        label={t('Accept photos of handwritten work')}
+        detail={t('An answer with a photo always waits for your mark.')}
+        checked={props.typed.acceptsPhotos}
+        onChange={(acceptsPhotos) => props.onChange({ acceptsPhotos })}
       />
     </>
   ),

@@ -5,6 +5,7 @@ import { fetchMediaInfo } from '../../api/media'
 import { useUpload } from '../../components/media/useUpload'
 import { isWaiting, type FieldMedia } from '../../components/richText/editing/media'
 import { Banner } from '../../components/ui'
+import { toPickedFile } from '../../platform/dataUrls'
 import { pickFile, takePhoto } from '../../platform/pickFile'
 import type { PickedFile } from '../../platform/pickFile.types'
 import { useAccount, useApi } from '../../stores/session'
@@ -13,7 +14,6 @@ import {
   kindOf,
   refuseIfTooLarge,
   toMediaBytes,
-  toPickedFile,
   waitingIn,
   waitingMediaOf,
 } from './waitingMedia'

@@ -28,16 +28,6 @@ export async function toMediaBytes({ name, type, bytes, read }: PickedFile): Pro
   return { name, dataUrl: `data:${type};base64,${base64}` }
 }
 
-export function toPickedFile({ name, dataUrl }: MediaBytes): PickedFile {
-  const comma = dataUrl.indexOf(',')
-  const [type = '', ...parameters] = dataUrl.slice('data:'.length, comma).split(';')
-  const data = dataUrl.slice(comma + 1)
-  const binary = parameters.includes('base64') ? atob(data) : unescape(data)
-  const read = async (offset: number, length: number) =>
-    new Uint8Array(length).map((_, index) => binary.charCodeAt(offset + index))
-  return { name, type, bytes: binary.length, read }
-}
-
 export const kindOf = ({ type }: { type: string }) =>
   type.startsWith('audio/') ? 'sound' : 'picture'
 

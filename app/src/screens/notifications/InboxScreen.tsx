@@ -33,6 +33,7 @@ const ICONS: Record<NotificationKind, IconName> = {
   live_cancelled: 'videocam-off-outline',
   new_work: 'book-outline',
   remedial_work: 'bulb-outline',
+  work_commented: 'chatbubble-outline',
   essay_marked: 'checkmark-done-outline',
   test_stopped: 'lock-closed-outline',
   test_resumed: 'create-outline',

@@ -1,4 +1,5 @@
-import { mergeAnswers, t, type Answer, type Block, type Class } from '@hybrid-school/core'
+import { mergeAnswers, rulesOf, t, type Answer, type Block, type Class } from '@hybrid-school/core'
+import { TeacherComments } from '../../components/question'
 import { Banner } from '../../components/ui'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
 import type { useSaving } from '../../offline/useSaving'
@@ -53,6 +54,7 @@ export function RecordedQuestion({ lesson, block, save }: RecordedProps) {
             save(`block:${block.id}`, () => work.completeBlock(lesson, block.id, answer)),
         }}
       />
+      {given && rulesOf(shown).teacherMarks && <TeacherComments on={lesson.id} questionId={shown.id} />}
     </>
   )
 }

@@ -5,6 +5,7 @@ import { useLive } from '../analytics/useLive'
 import { AcceptAll } from './AcceptAll'
 import { useReviewList } from './hooks'
 import { ReviewRow } from './ReviewRow'
+import { UnsentMarks } from './UnsentMarks'
 
 const ROWS_SHOWN = 3
 
@@ -40,6 +41,7 @@ export function NeedsReview() {
           onPress: open(essays.data?.total === 0 && held.data?.total ? 'held' : 'essays'),
         }}
       />
+      <UnsentMarks />
       <QueryView query={leastReady}>
         {() => (
           <>

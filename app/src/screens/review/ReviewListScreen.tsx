@@ -17,7 +17,7 @@ import { ReviewRow } from './ReviewRow'
 const LISTS: Record<ReviewKind, { label: Phrase; about: Phrase; none: Phrase }> = {
   essays: {
     label: phrase('Essays'),
-    about: phrase('Essays with no keywords wait here for your mark.'),
+    about: phrase('Essays with no keywords, or with photos, wait here for your mark.'),
     none: phrase('No essays to mark.'),
   },
   held: {

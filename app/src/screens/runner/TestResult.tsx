@@ -1,13 +1,14 @@
 import {
   formatPercent,
   roundHalfUp,
+  rulesOf,
   t,
   type Answer,
   type Attempt,
   type Test,
 } from '@hybrid-school/core'
 import { StyleSheet } from 'react-native'
-import { answerTo, GivenAnswer, Mark, Prompt } from '../../components/question'
+import { answerTo, GivenAnswer, Mark, Prompt, TeacherComments } from '../../components/question'
 import { Banner, FocusCard, Inline, SectionTitle, Stack, Text } from '../../components/ui'
 import type { TestWork } from '../../offline/overlay'
 import { useNow, useSenderStatus, useStudentWork } from '../../offline/StudentWorkProvider'
@@ -41,7 +42,7 @@ export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) 
           message={t('Open this with a connection to see each question’s mark.')}
         />
       )}
-      <Answers test={test} answers={attempt.answers} marks={marksOf(attempt)} />
+      <Answers test={test} answers={attempt.answers} marks={marksOf(attempt)} attemptId={attempt.id} />
       <DeclinedAnswers test={test} attempt={attempt} />
     </>
   )
@@ -131,9 +132,11 @@ interface AnswersProps {
   test: Test
   answers: Answer[]
   marks?: ReturnType<typeof marksOf>
+  /** Given, the comments on its essays are shown. */
+  attemptId?: string
 }
 
-export function Answers({ test, answers, marks }: AnswersProps) {
+export function Answers({ test, answers, marks, attemptId }: AnswersProps) {
   const questions = useOwnQuestions(test)
   if (questions.length === 0) return null
   return (
@@ -155,6 +158,7 @@ export function Answers({ test, answers, marks }: AnswersProps) {
             </Inline>
             <Prompt question={question} passages={test.passages} />
             <GivenAnswer question={question} answer={answerTo(question.id, answers)} />
+{!!attemptId && rulesOf(question).teacherMarks && <TeacherComments on={attemptId} questionId={question.id} />}
           </Stack>
         )
       })}

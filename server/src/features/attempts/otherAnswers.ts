@@ -1,4 +1,4 @@
-import { mergeAnswers, sameAnswers, type Question } from '@hybrid-school/core'
+import { mergeAnswers, rulesOf, sameAnswers, type Question } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
 import type { AttemptRow, KeptAnswers } from './tables'
 
@@ -69,7 +69,7 @@ export function handedInBy(deviceId: string | null, attempt: AttemptRow): Attemp
 export function withAnswers(attempt: AttemptRow, answers: KeptAnswers['answers']): AttemptRow {
   const before = fromJson(attempt.answers)
   const essayIn = (list: typeof answers, id: string) =>
-    list.find(({ questionId }) => questionId === id)?.text ?? ''
+    toJson(rulesOf({ kind: 'essay' }).essence(list.find(({ questionId }) => questionId === id) ?? {}))
   const overrides = Object.entries(fromJson(attempt.overrides)).filter(
     ([id]) => essayIn(before, id) === essayIn(answers, id),
   )

@@ -50,6 +50,16 @@ export const scoreEssays =
     return reviewed
   }
 
+/** One essay's score, while others may still wait. Null hands it back to its keywords. */
+export const scoreEssay =
+  (questionId: string, score: number | null): Decision =>
+  (attempt, test, language) => {
+    const overrides = { ...fromJson(attempt.overrides) }
+    if (score === null) delete overrides[questionId]
+    else overrides[questionId] = score
+    return marked({ ...attempt, overrides: toJson(overrides) }, test, language, [questionId])
+  }
+
 /** A PATCH from staff, which may hold all that GET returned: only what differs is an override. */
 export const changeScores =
   ({ answers, scorePerQuestion }: AttemptChange): Decision =>

@@ -72,6 +72,30 @@ export async function listForReview(scope: Scope, query: ReviewQuery): Promise<R
   return { items, nextCursor: page.nextCursor, total }
 }
 
+export function reviewAnswer(
+  question: Question,
+  answer: Answer | undefined,
+  language: string,
+  teacherScore: number | null = null,
+  stored: number | null = null,
+): ReviewedAnswer {
+  const text = plainTextOf(question, answer)
+  const isLaidOut = rulesOf(question).teacherMarks && hasFormulaOrTable(answer?.text ?? '')
+  // A stored score stands until its question is regraded, even if the rules have changed since.
+  const standing = teacherScore === null ? stored : null
+  return {
+    questionId: question.id,
+    choice: answer?.choice ?? [],
+    gaps: answer?.gaps,
+    photos: answer?.photos,
+    text,
+    html: isLaidOut ? answer?.text : undefined,
+    keywords: rulesOf(question).matches?.(question, text, language) ?? [],
+    automaticScore: standing ?? scoreAnswer(question, answer, language),
+    teacherScore,
+  }
+}
+
 async function reviewAnswers(
   questions: Question[],
   answers: Answer[],
@@ -82,21 +106,8 @@ async function reviewAnswers(
   const answerTo = new Map(answers.map((answer) => [answer.questionId, answer]))
   const reviewed: ReviewedAnswer[] = []
   for await (const question of paced(questions)) {
-    const answer = answerTo.get(question.id)
-    const text = plainTextOf(question, answer)
-    const isLaidOut = rulesOf(question).teacherMarks && hasFormulaOrTable(answer?.text ?? '')
-    // A stored score stands until its question is regraded, even if the rules have changed since.
-    const standing = overrides.has(question.id) ? undefined : stored.get(question.id)
-    reviewed.push({
-      questionId: question.id,
-      choice: answer?.choice ?? [],
-      gaps: answer?.gaps,
-      text,
-      html: isLaidOut ? answer?.text : undefined,
-      keywords: rulesOf(question).matches?.(question, text, language) ?? [],
-      automaticScore: standing ?? scoreAnswer(question, answer, language),
-      teacherScore: overrides.get(question.id) ?? null,
-    })
+    const { id } = question
+    reviewed.push(reviewAnswer(question, answerTo.get(id), language, overrides.get(id), stored.get(id)))
   }
   return reviewed
 }

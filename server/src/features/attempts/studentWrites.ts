@@ -17,6 +17,7 @@ import { findItem } from '../items/access'
 import { questionsOf } from '../items/parsedQuestions'
 import { findReceipt } from '../items/receipts'
 import { unassignedAt } from '../items/unassigning'
+import { assertPhotosArrived } from '../media/photos'
 import { attemptNumberAfter } from '../policy/work'
 import { languageOf } from '../roster/readNetwork'
 import {
@@ -212,6 +213,7 @@ export async function submitAttempt(
     return refuseKeeping(scope, opened, target, submission.answers)
   }
 
+  await assertPhotosArrived(scope, test.id, submission.answers)
   const times = await timesOf(scope, opened, submission)
   const handedIn = handedInBy(
     deviceOf(target),

@@ -26,7 +26,7 @@ function misfit({ kind }: MediaUse, media: MediaRow) {
 async function checkUse(scope: Scope, item: ItemRow, use: MediaUse, isLinked: boolean) {
   const { kind, field, mediaUrl } = use
   const media = await findMedia(scope, mediaIdOf(mediaUrl) ?? '')
-  if (!media || !(isLinked || (await mayUseMedia(scope, media)))) {
+  if (!media || media.workItemId || !(isLinked || (await mayUseMedia(scope, media)))) {
     throw new ApiError(
       'invalid_request',
       phrase(

@@ -25,6 +25,7 @@ async function discardAbandoned(services: Services, loadUploads: LoadUploads) {
 async function removeUnused(services: Services) {
   const unused = allMedia(services)
     .where('touchedAt', '<', services.now() - UNUSED_KEPT_MS)
+    .where('workItemId', 'is', null)
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('mediaLinks').select('itemId').whereRef('mediaId', '=', 'media.id'))),
     )

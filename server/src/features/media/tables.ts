@@ -13,6 +13,8 @@ export interface MediaRow {
   bytes: number
   /** When it was last uploaded to or left an item, which is when it may have been abandoned. */
   touchedAt: number
+  /** For a student's photo of their work: the class or test that it answers. */
+  workItemId: string | null
 }
 
 /** One stored version of an upload. */

@@ -13,7 +13,7 @@ import {
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
-import { STAFF, type Routes } from '../../platform/http/routes'
+import type { Routes } from '../../platform/http/routes'
 import { mayResumeUpload } from '../policy/media'
 import { findMedia } from './access'
 import type { MediaRow } from './tables'
@@ -74,7 +74,6 @@ const sendFinished = (reply: FastifyReply, { id, bytes }: MediaRow) =>
 export const uploadRoutes =
   (loadUploads: LoadUploads): Routes =>
   async (app) => {
-    const config = { access: STAFF }
     app.removeAllContentTypeParsers()
     app.addContentTypeParser('*', (_request, _body, done) => done(null))
     app.addHook(
@@ -116,7 +115,6 @@ export const uploadRoutes =
     app.post(
       '/uploads',
       {
-        config,
         schema: {
           summary: 'Begin a tus upload. Its metadata are filename, filetype and, optionally, kind',
           response: { 201: UploadReply },
@@ -133,7 +131,6 @@ export const uploadRoutes =
     app.route({
       method: ['HEAD', 'PATCH'],
       url: '/uploads/:id',
-      config,
       schema: { summary: 'Ask how far a tus upload is, or add to it', params: IdParams },
       async handler(request, reply) {
         const { scope } = request
@@ -164,7 +161,7 @@ export const uploadRoutes =
 
     app.delete(
       '/uploads/:id',
-      { config, schema: { summary: 'Give up an unfinished upload', params: IdParams } },
+      { schema: { summary: 'Give up an unfinished upload', params: IdParams } },
       async ({ scope, params }, reply) => {
         const media = await loadOwnUpload(scope, params.id)
         if (media.state !== 'uploading') {

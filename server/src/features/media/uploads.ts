@@ -13,11 +13,13 @@ import { fileTypeFromFile } from 'file-type'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import type { Storage } from '../../platform/storage/storage'
+import { isStaff } from '../policy/people'
 import { findMedia } from './access'
 import { moveState, queueConversion } from './convert'
 import { holdsVideo } from './ffmpeg'
 import { describeFile, originalKey } from './files'
 import { recountItemsOf } from './links'
+import { admitPhoto, photoIn } from './photos'
 import { storeShrunk } from './pictures'
 import type { MediaRow } from './tables'
 
@@ -50,7 +52,10 @@ async function register(scope: Scope, { id, size, metadata }: Upload) {
     bytes: size,
     touchedAt: scope.now(),
   } as const
-  await scope.write((scope) => scope.insert('media', media).execute())
+  await scope.write(async (scope) => {
+    const workItemId = isStaff(scope.user) ? null : await admitPhoto(scope, metadata)
+    await scope.insert('media', { ...media, workItemId }).execute()
+  })
 }
 
 /** A video or sound is judged by its content, whatever it is called. */
@@ -92,7 +97,8 @@ export class Uploads {
       datastore: store,
       relativeLocation: true,
       allowedOrigins: [],
-      namingFunction: () => randomUUID(),
+      namingFunction: (request, metadata) =>
+(!isStaff(this.callers.get(request)!.user) && photoIn(metadata)?.photoId) || randomUUID(),
       onUploadCreate: async (request, upload) => {
         await register(this.callers.get(request)!, upload)
         return {}

@@ -47,6 +47,24 @@ const about = ({ id, itemType, title }: Subject) => ({
   sessionId: null,
 })
 
+function withdrawEarlier(
+  scope: NetworkScope,
+  item: Subject,
+  kinds: NotificationKind[],
+  targetIds: string[],
+) {
+  const earlier = scope
+    .from('notifications')
+    .select('id')
+    .where('itemId', '=', item.id)
+    .where('kind', 'in', kinds)
+  return scope
+    .deleteFrom('notificationTargets')
+    .where('notificationId', 'in', earlier)
+    .where('targetId', 'in', listed(scope, toJson(targetIds)))
+    .execute()
+}
+
 /** Says nothing of an item that students cannot work on: a draft, or a test that has closed. */
 export async function notifyOfWork(
   scope: NetworkScope,
@@ -59,16 +77,7 @@ export async function notifyOfWork(
   const given = targetIds.filter((id) => typeof id === 'string')
   if (given.length === 0) return
   // Work that was taken back and is given again would otherwise be listed twice.
-  const earlier = scope
-    .from('notifications')
-    .select('id')
-    .where('itemId', '=', item.id)
-    .where('kind', 'in', WORK_KINDS)
-  await scope
-    .deleteFrom('notificationTargets')
-    .where('notificationId', 'in', earlier)
-    .where('targetId', 'in', listed(scope, toJson(given)))
-    .execute()
+  await withdrawEarlier(scope, item, WORK_KINDS, given)
   await notify(scope, { ...about(item), kind, at: item.dueAt }, given)
 }
 
@@ -80,3 +89,9 @@ export const notifyOfDecision = (
   studentIds: string[],
   dueAt: number | null = null,
 ) => notify(scope, { ...about(item), kind, at: dueAt }, studentIds)
+
+/** A student has one such notice for an item, however many comments they are given. */
+export async function notifyOfComment(scope: NetworkScope, item: Subject, studentIds: string[]) {
+  await withdrawEarlier(scope, item, ['work_commented'], studentIds)
+  await notifyOfDecision(scope, item, 'work_commented', studentIds)
+}

@@ -170,6 +170,11 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     columns: 'email cardHolderId expiresAt',
     withheld: 'hash',
   },
+  feedback: {
+    rows: [deleted('studentId'), kept('markedBy', { exportOnly: 'itemId markedAt' })],
+    columns: 'workId questionId networkId itemId studentId commentIds note markedBy markedAt',
+    json: 'commentIds',
+  },
   signInCards: {
     rows: [deleted('studentId'), kept('issuedBy', { exportOnly: 'issuedAt' })],
     columns: 'studentId networkId issuedBy issuedAt',
@@ -238,6 +243,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   restores: { columns: 'id place backupAt restoredAt' },
   schools: { columns: 'id networkId name search sortKey' },
   secrets: { columns: 'id value' },
+  stockComments: { columns: 'id networkId itemId questionId text score createdAt' },
   tallies: { columns: 'networkId termId schoolId tally' },
   terms: { columns: 'id networkId name from to' },
   topics: { columns: 'id networkId name search sortKey' },

@@ -6,7 +6,7 @@ import type { ItemRow } from '../items/tables'
 import type { MediaRow, ShownIn } from '../media/tables'
 import { readableItems } from './items'
 import { isStaff } from './people'
-import { areQuestionsOpenTo, findOwnAttempt, isKeyOpenTo } from './work'
+import { areQuestionsOpenTo, findOwnAttempt, isKeyOpenTo, mayMark } from './work'
 
 export const mayResumeUpload = ({ user }: Scope, media: MediaRow) => media.ownerId === user.id
 
@@ -22,6 +22,9 @@ export async function partsOpenTo(scope: Scope, item: ItemRow): Promise<ShownIn[
 /** Media is for the staff who uploaded it, and follows the items that show it for everyone else. */
 export async function mayUseMedia(scope: Scope, media: MediaRow) {
   const { user } = scope
+  // A photo of work is for its student, and for those who mark it.
+  if (media.workItemId)
+    return media.ownerId === user.id || mayMark(scope, media.workItemId, media.ownerId ?? '')
   if (user.role === 'admin' || (isStaff(user) && media.ownerId === user.id)) return true
   const readable = readableItems(scope).where('items.id', '=', sql.ref<string>('mediaLinks.itemId'))
   const links = await scope

@@ -144,6 +144,7 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
               {questions.map(({ pin, ...question }) => (
                 <PracticeAnswers
                   key={question.questionId}
+                  onReply={() => navigation.navigate('Marking', { itemId: classId, questionId: question.questionId })}
                   question={question}
                   lead={
                     pin &&

@@ -17,10 +17,11 @@ interface PracticeAnswersProps {
   question: PracticeAnalysis
   /** Where it is asked, or what became of it. */
   lead?: string
+  onReply?(): void
 }
 
 /** One of a class's question blocks, and what was answered. */
-export function PracticeAnswers({ question, lead }: PracticeAnswersProps) {
+export function PracticeAnswers({ question, lead, onReply }: PracticeAnswersProps) {
   const { answered, correctShare, answers } = question
   const prompt = promptInWords(question)
   const [open, setOpen] = useState(false)
@@ -51,6 +52,9 @@ export function PracticeAnswers({ question, lead }: PracticeAnswersProps) {
           accessibilityLabel={t('See answers to {prompt}', { prompt })}
           onPress={() => setOpen(true)}
         />
+      )}
+      {onReply && answered > 0 && rulesOf(question).teacherMarks && (
+        <Button compact label={t('Reply to essays')} onPress={onReply} />
       )}
       <Sheet visible={open} title={t('Answers')} onClose={() => setOpen(false)}>
         <Prompt question={question} variant="strong" />

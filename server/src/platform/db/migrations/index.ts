@@ -27,6 +27,7 @@ import { audit } from './0027-audit'
 import { imports } from './0028-imports'
 import { freeForPractice } from './0032-free-for-practice'
 import { gradebook } from './0029-gradebook'
+import { marking } from './0030-marking'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -56,6 +57,7 @@ export const migrations: Record<string, Migration> = {
   '0026-sign-in-cards': signInCards,
   '0027-audit': audit,
   '0028-imports': imports,
+  '0030-marking': marking,
   '0032-free-for-practice': freeForPractice,
   '0029-gradebook': gradebook,
 }

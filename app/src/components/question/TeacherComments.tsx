@@ -1,0 +1,29 @@
+import { t } from '@hybrid-school/core'
+import { useQuery } from '@tanstack/react-query'
+import { ownCommentsQuery } from '../../api/marking'
+import { useApi } from '../../stores/session'
+import { RichText } from '../richText'
+import { Card, Text } from '../ui'
+
+export function Comments({ label, texts }: { label: string; texts: string[] }) {
+  if (texts.length === 0) return null
+  return (
+    <Card tone="accent">
+      <Text variant="label" color="accentText">
+        {label}
+      </Text>
+      {texts.map((text, place) => (
+        <RichText key={place} text={text} />
+      ))}
+    </Card>
+  )
+}
+
+/** For a student: what was written on their essay. `on` is their attempt, or the class. */
+export function TeacherComments({ on, questionId }: { on: string; questionId: string }) {
+  const { data } = useQuery(ownCommentsQuery(useApi()))
+  const given = data?.items.find(
+    (each) => each.questionId === questionId && (each.workId === on || each.itemId === on),
+  )
+  return <Comments label={t('From your teacher')} texts={given?.texts ?? []} />
+}

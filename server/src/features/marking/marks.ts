@@ -1,0 +1,101 @@
+import {
+  phrase,
+  sameMark,
+  settledMark,
+  type EssayMark,
+  type MarkEntry,
+  type MarkOutcome,
+  type Question,
+} from '@hybrid-school/core'
+import { toJson } from '../../platform/db/columns'
+import type { Scope } from '../../platform/db/scope'
+import { writeInSlices } from '../../platform/db/slices'
+import { ApiError, found } from '../../platform/http/apiError'
+import { decide } from '../attempts/decisions'
+import { scoreEssay } from '../attempts/overrides'
+import type { ItemRow } from '../items/tables'
+import { notifyOfComment } from '../notifications/notify'
+import { localeOf } from '../roster/readerLocale'
+import { findEssay, markOf, readWorks, stockOf, versionOf, type Work } from './works'
+
+export function checkScore(item: ItemRow, { points }: Question, score: number | null) {
+  if (score === null) return
+  const refusal =
+    item.itemType === 'class'
+      ? phrase('An essay in a class is practice, and takes no score.')
+      : score > points && phrase('Give a score from 0 to {points}.', { points })
+  if (refusal) throw new ApiError('invalid_request', refusal, { field: 'score' })
+}
+
+export const feedbackOn = (scope: Scope, workId: string, questionId: string) =>
+  scope
+    .from('feedback')
+    .selectAll()
+    .where('workId', '=', workId)
+    .where('questionId', '=', questionId)
+    .executeTakeFirst()
+
+/** Call inside a write. The student is told, and a change of score goes on record. */
+export async function storeMark(
+  scope: Scope,
+  item: ItemRow,
+  { id: workId, studentId }: Work,
+  questionId: string,
+  [before, after]: [EssayMark, EssayMark],
+) {
+  if (after.score !== before.score) await decide(scope, workId, scoreEssay(questionId, after.score))
+  const written = {
+    commentIds: toJson(after.commentIds),
+    note: after.note,
+    markedBy: scope.user.id,
+    markedAt: scope.now(),
+  }
+  await scope
+    .insert('feedback', { workId, questionId, itemId: item.id, studentId, ...written })
+    .onConflict((same) => same.columns(['workId', 'questionId']).doUpdateSet(written))
+    .execute()
+  const isNews =
+    after.commentIds.some((id) => !before.commentIds.includes(id)) ||
+    (after.note !== '' && after.note !== before.note)
+  if (isNews) await notifyOfComment(scope, item, [studentId])
+}
+
+/** Throws any refusal before it changes a row. */
+async function applyMark(scope: Scope, item: ItemRow, entry: MarkEntry): Promise<MarkOutcome> {
+  const { workId, questionId } = entry
+  const question = findEssay(item, questionId)
+  const [read] = await readWorks(scope, item, { ids: [workId], limit: 1 })
+  const work = found(read, phrase('This work has been reopened or removed, or is not yours to mark.'))
+  if (versionOf(work, question) !== entry.version) return { outcome: 'answerChanged' }
+
+  const stock = await stockOf(scope, item.id).where('questionId', '=', questionId).execute()
+  const feedback = await feedbackOn(scope, workId, questionId)
+  const standing = settledMark(markOf(work, questionId, feedback), stock)
+  const mark = settledMark(entry.mark, stock)
+  checkScore(item, question, mark.score)
+  if (![mark, ...entry.replaces].some((seen) => sameMark(seen, standing, stock))) {
+    const marker = await scope
+      .from('users')
+      .select('displayName')
+      .where('id', '=', feedback?.markedBy ?? '')
+      .executeTakeFirst()
+    return { outcome: 'clash', mark: standing, markedBy: marker?.displayName ?? null }
+  }
+  const stored = markOf(work, questionId, feedback)
+  if (JSON.stringify(stored) !== JSON.stringify(mark))
+    await storeMark(scope, item, work, questionId, [stored, mark])
+  return { outcome: 'saved', mark }
+}
+
+/** Each is safe to repeat, and is answered by itself, so that one refusal holds up no other. */
+export async function applyMarks(scope: Scope, item: ItemRow, entries: MarkEntry[]) {
+  const locale = await localeOf(scope)
+  const results: MarkOutcome[] = []
+  await writeInSlices(scope, [...entries.entries()], async (scope, [place, entry]) => {
+    results[place] = await applyMark(scope, item, entry).catch((error: unknown) => {
+      if (!(error instanceof ApiError) || error.status >= 500) throw error
+      return { outcome: 'refused', message: error.toReply(locale).message } as const
+    })
+  })
+  return results
+}

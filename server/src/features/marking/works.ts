@@ -1,0 +1,119 @@
+import { createHash } from 'node:crypto'
+import {
+  phrase,
+  PracticeReader,
+  rulesOf,
+  type Answer,
+  type EssayMark,
+  type Question,
+} from '@hybrid-school/core'
+import { fromJson } from '../../platform/db/columns'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import { ApiError, found } from '../../platform/http/apiError'
+import type { Scores } from '../attempts/tables'
+import { findItem } from '../items/access'
+import { readHistory } from '../items/classes/history'
+import { questionsOf } from '../items/parsedQuestions'
+import type { ItemRow } from '../items/tables'
+import { visibleAttempts } from '../policy/attempts'
+import { mayRead } from '../policy/items'
+import { visibleProgress } from '../policy/work'
+import type { FeedbackRow } from './tables'
+
+/** An attempt that counts, or a student's progress on a class: marking reads both alike. */
+export interface Work {
+  id: string
+  studentId: string
+  answers: Answer[]
+  scores: Scores
+  overrides: Record<string, number>
+}
+
+export async function loadItemToMark(scope: Scope, id: string) {
+  const item = await findItem(scope, id)
+  if (await mayRead(scope, item)) return item
+  throw new ApiError('forbidden', phrase('This is not yours to mark.'))
+}
+
+export const isEssay = (question: Question) => rulesOf(question).teacherMarks
+
+export const findEssay = (item: ItemRow, questionId: string) =>
+  found(
+    questionsOf(item).find((question) => question.id === questionId && isEssay(question)),
+    phrase('This essay question is no longer there.'),
+  )
+
+export interface WorkFilter {
+  ids?: string[]
+  groupId?: string
+  limit: number
+}
+
+/** The work on an item that the caller sees. What waits for a mark comes first. */
+export async function readWorks(scope: Scope, item: ItemRow, filter: WorkFilter): Promise<Work[]> {
+  const { ids, groupId, limit } = filter
+  if (ids?.length === 0) return []
+  const members = scope
+    .from('groupMembers')
+    .select('userId')
+    .where('groupId', '=', groupId ?? '')
+  if (item.itemType === 'test') {
+    const attempts = await visibleAttempts(scope)
+      .select(['id', 'studentId', 'answers', 'scores', 'overrides'])
+      .where('testId', '=', item.id)
+      .where('state', 'in', ['awaitingReview', 'graded'])
+      .$if(!!ids, (rows) => rows.where('id', 'in', ids!))
+      .$if(!!groupId, (rows) => rows.where('studentId', 'in', members))
+      .orderBy('state')
+      .orderBy('id')
+      .limit(limit)
+      .execute()
+    return attempts.map((row) => ({
+      ...row,
+      answers: fromJson(row.answers),
+      scores: fromJson(row.scores),
+      overrides: fromJson(row.overrides),
+    }))
+  }
+  const progress = await visibleProgress(scope)
+    .select(['id', 'studentId', 'answers'])
+    .where('classId', '=', item.id)
+    .$if(!!ids, (rows) => rows.where('id', 'in', ids!))
+    .$if(!!groupId, (rows) => rows.where('studentId', 'in', members))
+    .orderBy('updatedAt', 'desc')
+    .limit(limit)
+    .execute()
+  const practice = new PracticeReader(await readHistory(scope, item))
+  return progress.map((row) => ({
+    ...row,
+    answers: practice
+      .read(fromJson(row.answers))
+      .flatMap(({ fate, today }) => (fate === 'stands' && today) || []),
+    scores: {},
+    overrides: {},
+  }))
+}
+
+export const digestOf = (value: unknown) =>
+  createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 16)
+
+export const answerIn = (work: Work, { id }: Question) =>
+  work.answers.find(({ questionId }) => questionId === id)
+
+export const versionOf = (work: Work, question: Question) =>
+  digestOf(rulesOf(question).essence(answerIn(work, question) ?? {}))
+
+export const markOf = (work: Work, questionId: string, feedback?: FeedbackRow): EssayMark => ({
+  score: work.overrides[questionId] ?? null,
+  commentIds: feedback ? fromJson(feedback.commentIds) : [],
+  note: feedback?.note ?? '',
+})
+
+/** In the order in which they were written, which gives each its key. */
+export const stockOf = (scope: NetworkScope, itemId: string) =>
+  scope
+    .from('stockComments')
+    .select(['id', 'questionId', 'text', 'score'])
+    .where('itemId', '=', itemId)
+    .orderBy('createdAt')
+    .orderBy('id')
