@@ -71,9 +71,8 @@ test('from an empty network to a reviewed essay, through the screens alone', asy
     await teacher.getByRole('region', { name: 'Needs review' }).getByText('João Conceição').click()
     await expect(teacher.getByText(ESSAY)).toBeVisible()
     await expect(teacher.getByText('Both name the same amount.')).toBeVisible()
-    await teacher.getByRole('textbox', { name: /Score for question 1/ }).fill('3')
-    await press(teacher, 'Save')
-    await expect(teacher.getByText('Score 75.0%')).toBeVisible()
+    await Promise.all([teacher.waitForResponse(/\/marking\//), press(teacher, 'Give 3')])
+ await expect(teacher.getByText('3 of 4 points').filter({ visible: true })).toBeVisible()
 
     await student.reload()
     await expect(student.getByText('Score 75.0%')).toBeVisible()

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { Button } from '../../components/ui'
 import { markKeywords } from '../../questions/essay'
 import { renderApp, renderAs, startStandIn } from '../../testing'
@@ -19,58 +19,87 @@ async function setUp({ students = 1, keywords = [], submitAfter = 0 } = {}) {
   const ids = []
   for (const student of server.students) ids.push((await student.post('/attempts', { testId })).id)
   server.clock.advance(submitAfter)
-  const submit = (place) =>
+  const submit = (place, text = '<p>Light &amp; <b>Water</b></p>') =>
     server.students[place].post(`/attempts/${ids[place]}/submit`, {
-      answers: [{ questionId: question.id, text: '<p>Light &amp; <b>Water</b></p>' }],
+      answers: [{ questionId: question.id, text }],
     })
   await submit(0)
   const stored = (place = 0) => server.teacher.get(`/attempts/${ids[place]}`)
-  return { ...server, attemptId: ids[0], submit, stored }
+  return { ...server, testId, questionId: question.id, attemptId: ids[0], submit, stored }
 }
 
+const openMarking = ({ teacher, testId, attemptId }) =>
+  renderApp(teacher, 'Marking', { itemId: testId, workId: attemptId })
+
+const expectPercent = (stored, percent, place = 0) =>
+  waitFor(async () => expect((await stored(place)).totalPercent).toBe(percent))
+
 test('an essay is marked with a decimal comma, and the next one opens', async () => {
-  const { teacher, attemptId, submit, stored } = await setUp({ students: 2 })
-  await submit(1)
-  await renderApp(teacher, 'Review', { attemptId })
+  const room = await setUp({ students: 2 })
+  await room.submit(1, 'Soil')
+  await openMarking(room)
   await typeInto(SCORE, '10,5')
-  await press('Save and next')
+  await press('Save')
   await screen.findByText('Give a score from 0 to 10.')
   await typeInto(SCORE, '7,5')
-  await press('Save and next')
+  await press('Save')
   await screen.findByRole('heading', { name: 'Student 2' })
   expect(await valueIn(SCORE)).toBe('')
-  expect((await stored()).totalPercent).toBe(75)
+  await expectPercent(room.stored, 75)
+})
+
+test('one tap marks identical answers, or gives a comment with its score', async () => {
+  const room = await setUp({ students: 3 })
+  await room.submit(1)
+  await room.submit(2, 'Soil')
+  const comment = { itemId: room.testId, questionId: room.questionId, text: 'And light?', score: 2 }
+  await room.teacher.post('/stock-comments', comment)
+  await openMarking(room)
+  await screen.findByText('2 students wrote this')
+  await press('Give 8')
+  await screen.findByRole('heading', { name: 'Student 3' })
+  await press(/And light/, 'checkbox')
+  await screen.findByText('3 of 3 marked')
+  for (const [place, percent] of [80, 80, 20].entries())
+    await expectPercent(room.stored, percent, place)
 })
 
 test('a keyword score is confirmed exactly, not as rounded for the screen', async () => {
   const keywords = ['water', 'soil', 'air'].map((term) => ({ term, weight: 1 }))
   const { teacher, attemptId } = await setUp({ keywords })
   await renderApp(teacher, 'Review', { attemptId })
-  expect(await valueIn(SCORE)).toBe('3.33')
-  expect(screen.getByTestId('matched-keyword')).toHaveTextContent('Water')
-  await press(/Confirm this score/, 'checkbox')
-  await press('Save')
-  await screen.findByText('Saved. Student 1 has 33.3%.')
-  const { answers } = await teacher.get(`/attempts/${attemptId}/review`)
-  expect(answers[0].teacherScore).toBeCloseTo(10 / 3, 10)
+  await press('Mark question 1')
+  await press('Confirm the keywords’ 3.33')
+  await waitFor(async () => {
+    const { answers } = await teacher.get(`/attempts/${attemptId}/review`)
+    expect(answers[0].teacherScore).toBeCloseTo(10 / 3, 10)
+  })
 })
 
 test('marking one essay leaves another open to a regrade', async () => {
   const { teacher, student, group, essay, publishTest } = await startStandIn()
   const misspelt = essay('What do we breathe?', [{ term: 'oxigen', weight: 1 }], { points: 4 })
   const open = essay('Why?', [], { points: 4 })
-  const { id: testId } = await publishTest(teacher, [group], { questions: [open, misspelt] })
+  const { id: testId } = await publishTest(teacher, [group], { questions: [misspelt, open] })
   const { id } = await student.post('/attempts', { testId })
   const answers = [{ questionId: misspelt.id, text: 'Oxygen' }]
   await student.post(`/attempts/${id}/submit`, { answers })
-  await renderApp(teacher, 'Review', { attemptId: id })
-  await typeInto(SCORE, '3')
-  await press('Save')
-  await screen.findByText('Score 37.5%')
+  await openMarking({ teacher, testId, attemptId: id })
+  await press('Give 3')
+  await expectPercent(() => teacher.get(`/attempts/${id}`), 37.5)
 
   const fixed = { ...misspelt, keywords: [{ term: 'oxygen', weight: 1 }] }
-  await teacher.patch(`/tests/${testId}`, { questions: [open, fixed] })
-  expect((await teacher.get(`/attempts/${id}`)).scorePerQuestion).toEqual([3, 4])
+  await teacher.patch(`/tests/${testId}`, { questions: [fixed, open] })
+  expect((await teacher.get(`/attempts/${id}`)).scorePerQuestion).toEqual([4, 3])
+})
+
+test('a student reads a comment on their result', async () => {
+  const { teacher, student, testId } = await setUp()
+  const [essay] = (await teacher.get(`/marking/${testId}`)).essays
+  const marks = [{ ...essay, replaces: [essay.mark], mark: { note: 'What about air?' } }]
+  await teacher.post(`/marking/${testId}`, { marks })
+  await renderApp(student, 'TestRunner', { testId })
+  await screen.findByText('What about air?')
 })
 
 test('declining late work can be undone', async () => {
@@ -84,19 +113,24 @@ test('declining late work can be undone', async () => {
   await screen.findByText('Score 100.0%')
 })
 
-test('a typed score survives a failed save and a stray Back', async () => {
-  const { teacher, attemptId, goOffline, goOnline, stored } = await setUp()
-  await renderApp(teacher, 'Review', { attemptId })
-  await typeInto(SCORE, '6')
+test('a mark given offline is sent later, and a clash with a colleague waits for a choice', async () => {
+  const room = await setUp({ students: 2 })
+  const { network, attemptId, questionId, goOffline, goOnline, stored } = room
+  await room.submit(1, 'Soil')
+  await openMarking(room)
+  await screen.findByText('0 of 2 marked')
   await goOffline()
-  await press('Save')
-  await screen.findByText(/^Not saved/)
-  await press('Go back')
-  await press('Stay')
+  await press('Give 6')
+  await screen.findByRole('heading', { name: 'Student 2' })
+  await press('Give 2')
+  await screen.findByText('2 marks are on this device, waiting to be sent.')
+  await network.admin.post(`/attempts/${attemptId}/review`, { scores: { [questionId]: 9 } })
   await goOnline()
-  await press('Save')
-  await screen.findByText('Score 60.0%')
-  expect((await stored()).totalPercent).toBe(60)
+  await screen.findByText('Someone else marked this first: 9')
+  await expectPercent(stored, 20, 1)
+  await expectPercent(stored, 90)
+  await press('Use mine')
+  await expectPercent(stored, 60)
 })
 
 test('"Accept all" takes late work, and leaves what was never handed in', async () => {

@@ -33,8 +33,8 @@ export const pairUp = (
 
 export const teacherMarks = ({ question }: AnsweredQuestion) => rulesOf(question).teacherMarks
 
-export const canBeMarked = ({ state }: AttemptReview) =>
-  state === 'graded' || state === 'awaitingReview'
+export const canBeMarked = ({ state, onPaper }: AttemptReview) =>
+  !onPaper && (state === 'graded' || state === 'awaitingReview')
 
 export const showScore = (score: number | null) =>
   score === null ? '' : String(roundHalfUp(score, 2))

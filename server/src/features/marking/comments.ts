@@ -48,16 +48,15 @@ async function loadInUse(scope: Scope, id: string) {
   const row = await scope.from('stockComments').selectAll().where('id', '=', id).executeTakeFirst()
   const comment = found(row, phrase('There is no such comment.'))
   const item = await loadMarkedItem(scope, comment.itemId)
-  const standing =
-    item.itemType === 'test'
-      ? scope.from('attempts').select('id').where('state', 'in', ['awaitingReview', 'graded'])
-      : scope.from('progress').select('id')
+  // Work that is reopened or set aside has no mark for the comment to change.
+  const counting = scope.from('attempts').select('id').where('testId', '=', item.id).where('paper', 'is', null).where('state', 'in', ['awaitingReview', 'graded'])
+  const played = scope.from('progress').select('id').where('classId', '=', item.id)
   const uses = await scope
     .from('feedback')
     .select('workId')
     .where('itemId', '=', item.id)
     .where('commentIds', 'like', `%"${comment.id}"%`)
-    .where(({ exists, ref }) => exists(standing.where('id', '=', ref('feedback.workId'))))
+    .where('workId', 'in', counting.unionAll(played))
     .execute()
   const ids = uses.map(({ workId }) => workId)
   const works = await readWorks(scope, item, { ids, limit: ids.length })

@@ -12,7 +12,7 @@ import { paced } from '../../platform/pace'
 import { reviewAnswer } from '../attempts/review'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
-import { isVisibleStudent } from '../policy/people'
+import { taughtGroupIds } from '../policy/people'
 import { assertSeesGroups } from '../roster/access'
 import { languageOf } from '../roster/readNetwork'
 import { answerIn, digestOf, isEssay, markOf, readWorks, stockOf, versionOf } from './works'
@@ -27,12 +27,7 @@ function placeOf({ text, html, photos = [], keywords }: ReviewedAnswer) {
 
 function groupsGiven(scope: Scope, item: ItemRow) {
   const given = scope.from('assignments').select('groupId').where('itemId', '=', item.id)
-  const seen = scope
-    .from('groupMembers')
-    .select('groupId')
-    .where('groupId', 'in', given)
-    .where(isVisibleStudent(scope, 'groupMembers.userId'))
-  return scope.from('groups').select(['id', 'name']).where('id', 'in', seen).orderBy('name')
+  return taughtGroupIds(scope).select('name').where('groups.id', 'in', given).orderBy('name').execute()
 }
 
 export async function readSheet(
@@ -74,7 +69,7 @@ export async function readSheet(
     title: item.title,
     questions,
     passages: fromJson(item.passages),
-    groups: await groupsGiven(scope, item).execute(),
+    groups: await groupsGiven(scope, item),
     comments: works.length > 0 ? await stockOf(scope, item.id).execute() : [],
     essays: placed.sort((a, b) => (a.place < b.place ? -1 : 1)).map(({ essay }) => essay),
     more: read.length > works.length,

@@ -137,7 +137,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
       }),
       wiped('ownerId'),
     ],
-    columns: 'id networkId kind state filename contentType bytes',
+    columns: 'id networkId kind state filename contentType bytes workItemId',
     // With no date, the next sweep clears away an upload that is unfinished.
     wiped: { ownerId: null, touchedAt: 0 },
   },

@@ -4,7 +4,7 @@ import {
   formatCoefficient,
   formatPercent,
   joinFacts,
-  t,
+  rulesOf, t,
   type TestAnalysis,
 } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
@@ -165,6 +165,9 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                     label={t('Start code and start times')}
                     onPress={() => navigation.navigate('SealedTest', { testId })}
                   />
+                )}
+                {analysis.questions.some((question) => rulesOf(question).teacherMarks) && (
+                  <Button variant="secondary" icon="create-outline" label={t('Mark essays')} onPress={() => navigation.navigate('Marking', { itemId: testId, groupId: route.params.groupId })} />
                 )}
                 <Questions analysis={analysis} />
               </>

@@ -57,7 +57,7 @@ export const migrations: Record<string, Migration> = {
   '0026-sign-in-cards': signInCards,
   '0027-audit': audit,
   '0028-imports': imports,
+  '0029-gradebook': gradebook,
   '0030-marking': marking,
   '0032-free-for-practice': freeForPractice,
-  '0029-gradebook': gradebook,
 }
