@@ -87,7 +87,7 @@ test('script in an essay and a name stays text in the test, review, analytics an
   await open(teacher, NAME)
   await expectAsText(teacher, NAME, `Because ${SCRIPT}`)
   await Promise.all([teacher.waitForResponse(/\/marking\//), press(teacher, 'Give 1')])
-expect(await school.student.get('/attempts')).toMatchObject({ items: [{ totalPercent: 25 }] })
+  expect(await school.student.get('/attempts')).toMatchObject({ items: [{ totalPercent: 25 }] })
   await teacher.goto(`/app/results/student/${school.student.id}`)
   await expectAsText(teacher, NAME)
   await teacher.goto(`/app/results/group/${school.group.id}`)

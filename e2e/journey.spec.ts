@@ -72,7 +72,7 @@ test('from an empty network to a reviewed essay, through the screens alone', asy
     await expect(teacher.getByText(ESSAY)).toBeVisible()
     await expect(teacher.getByText('Both name the same amount.')).toBeVisible()
     await Promise.all([teacher.waitForResponse(/\/marking\//), press(teacher, 'Give 3')])
- await expect(teacher.getByText('3 of 4 points').filter({ visible: true })).toBeVisible()
+    await expect(teacher.getByText('3 of 4 points').filter({ visible: true })).toBeVisible()
 
     await student.reload()
     await expect(student.getByText('Score 75.0%')).toBeVisible()

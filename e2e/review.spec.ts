@@ -1,15 +1,7 @@
 import type { MarkingSheet } from '@hybrid-school/core'
 import { type Page } from '@playwright/test'
 import sharp from 'sharp'
-import {
-  type ApiUser,
-  essay,
-  expect,
-  expectAccessible,
-  LAPTOP,
-  takeTest,
-  test,
-} from './support'
+import { type ApiUser, essay, expect, expectAccessible, LAPTOP, takeTest, test } from './support'
 import { button } from './support/controls'
 
 const needsReview = (page: Page) => page.getByRole('region', { name: 'Needs review' })
@@ -49,9 +41,16 @@ test('Acceptance 5: essay review', async ({ school, pageFor }) => {
 
 test('thirty essays take one key for each score and each comment', async ({ school, pageFor }) => {
   const keywords = ['sunlight', 'water'].map((term) => ({ term, weight: 1 }))
-  const question = essay('What does a plant need?', keywords, { points: 4, modelAnswer: 'Sunlight, water.' })
-  const students = await Promise.all(Array.from({ length: 30 }, (_, place) => school.addUser('student', `Student ${place + 1}`)))
-  await school.admin.patch(`/groups/${school.group.id}`, { studentIds: students.map(({ id }) => id) })
+  const question = essay('What does a plant need?', keywords, {
+    points: 4,
+    modelAnswer: 'Sunlight, water.',
+  })
+  const students = await Promise.all(
+    Array.from({ length: 30 }, (_, place) => school.addUser('student', `Student ${place + 1}`)),
+  )
+  await school.admin.patch(`/groups/${school.group.id}`, {
+    studentIds: students.map(({ id }) => id),
+  })
   const quiz = await school.publishTest({ questions: [question] })
   for (const [place, student] of students.entries())
     await takeTest(student, quiz, [`<p>${10 + place} drops of <b>WATER</b>.</p>`])
@@ -68,18 +67,27 @@ test('thirty essays take one key for each score and each comment', async ({ scho
   await page.keyboard.press('Escape')
   await expect(page.getByRole('checkbox', { name: 'Hide names' })).toBeHidden()
   await expect(page.getByRole('heading', { name: 'Answer 1' })).toBeVisible()
-  await page.screenshot({ path: '/tmp/mk-laptop.png' }) // SHOT
 
   await page.keyboard.type(`a4b${'0123'.repeat(7)}`, { delay: 30 })
   await expect(page.getByText('30 of 30 marked')).toBeVisible()
   const scores = async () =>
-    (await school.teacher.get<MarkingSheet>(`/marking/${quiz.id}`)).essays.map(({ mark }) => mark.score)
+    (await school.teacher.get<MarkingSheet>(`/marking/${quiz.id}`)).essays.map(
+      ({ mark }) => mark.score,
+    )
   await expect.poll(scores).toEqual([4, 1.5, ...[...'0123'.repeat(7)].map(Number)])
-  expect(await students[0]!.get('/comments')).toMatchObject({ items: [{ texts: ['Clearly written.'] }] })
+  expect(await students[0]!.get('/comments')).toMatchObject({
+    items: [{ texts: ['Clearly written.'] }],
+  })
 })
 
-test('a photo taken offline is shrunk, sent later, and shown to the teacher', async ({ school, pageFor }) => {
-  const question = essay('Show your working.', [{ term: 'half', weight: 1 }], { points: 4, acceptsPhotos: true })
+test('a photo taken offline is shrunk, sent later, and shown to the teacher', async ({
+  school,
+  pageFor,
+}) => {
+  const question = essay('Show your working.', [{ term: 'half', weight: 1 }], {
+    points: 4,
+    acceptsPhotos: true,
+  })
   await school.publishTest({ title: 'On paper', questions: [question] })
   const student = await pageFor(school.student)
   await student.getByText('On paper').first().click()
@@ -94,7 +102,6 @@ test('a photo taken offline is shrunk, sent later, and shown to the teacher', as
   await (await choosing).setFiles({ name: 'page.jpg', mimeType: 'image/jpeg', buffer })
   const photo = (page: Page) => page.getByRole('button', { name: /^Photo 1/ }).locator('img')
   await expect(photo(student)).toHaveJSProperty('naturalWidth', 1600)
-  await student.screenshot({ path: '/tmp/mk-photo.png' }) // SHOT
   await button(student, 'Submit').click()
   await button(student, 'Submit answers').click()
   await expect(student.getByText('On this phone').filter({ visible: true }).first()).toBeVisible()
@@ -104,13 +111,9 @@ test('a photo taken offline is shrunk, sent later, and shown to the teacher', as
   const teacher = await pageFor(school.teacher)
   await needsReview(teacher).getByText('Amara Okafor').click()
   await expect(photo(teacher)).toHaveJSProperty('naturalWidth', 1600)
-  await teacher.screenshot({ path: '/tmp/mk-phone1.png' }) // SHOT
   await teacher.getByRole('textbox', { name: 'Comment on this answer' }).fill('Neat working.')
-  await teacher.screenshot({ path: '/tmp/mk-phone2.png' }) // SHOT
   await button(teacher, 'Give 3').click()
   await expect(student.getByText('Neat working.')).toBeAttached()
-  await student.getByText('Neat working.').scrollIntoViewIfNeeded() // SHOT
-  await student.screenshot({ path: '/tmp/mk-result.png' }) // SHOT
 })
 
 test('late work waits with its times and reason, to be declined or accepted', async ({

@@ -30,7 +30,8 @@ export const addStockComment = (api: ApiClient, comment: NewStockComment) =>
 export const changeStockComment = (api: ApiClient, id: string, change: StockCommentChange) =>
   api.patch<StockComment>(`/stock-comments/${id}`, change)
 
-export const deleteStockComment = (api: ApiClient, id: string) => api.delete(`/stock-comments/${id}`)
+export const deleteStockComment = (api: ApiClient, id: string) =>
+  api.delete(`/stock-comments/${id}`)
 
 export const ownCommentsQuery = (api: ApiClient) =>
   queryOptions({

@@ -21,7 +21,12 @@ const toBase64 = (text: string) => btoa(String.fromCharCode(...utf8ToBytes(text)
 
 const offsetOf = ({ headers }: AxiosResponse) => Number(headers['upload-offset'])
 
-export async function beginUpload(api: ApiClient, kind: MediaKind, file: PickedFile, more?: Record<string, string>) {
+export async function beginUpload(
+  api: ApiClient,
+  kind: MediaKind,
+  file: PickedFile,
+  more?: Record<string, string>,
+) {
   const metadata = Object.entries({ filename: file.name, filetype: file.type, kind, ...more })
     .filter(([, value]) => value)
     .map(([key, value]) => `${key} ${toBase64(value)}`)

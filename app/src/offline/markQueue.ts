@@ -97,7 +97,9 @@ export class MarkQueue {
       const entries = batch.map(({ entry }) => entry)
       const { results } = await sendMarks(api, itemId, entries).catch((error: unknown) => {
         if (!isRefusal(error, 'forbidden', 'not_found', 'invalid_request')) throw error
-        return { results: batch.map(() => ({ outcome: 'refused', message: error.message }) as const) }
+        return {
+          results: batch.map(() => ({ outcome: 'refused', message: error.message }) as const),
+        }
       })
       await this.show(itemId, new Map(entries.map((entry, at) => [essayKey(entry), results[at]!])))
       await this.change((queued) =>
@@ -119,7 +121,10 @@ export class MarkQueue {
   /** Puts the marks that now stand into the saved sheets. A sheet that is on its way may be older. */
   private async show(itemId: string, results: Map<string, MarkOutcome>) {
     const { queries } = this.session
-    const sheets = { queryKey: sheetsKey(itemId), predicate: ({ state }: { state: { data?: unknown } }) => !!state.data }
+    const sheets = {
+      queryKey: sheetsKey(itemId),
+      predicate: ({ state }: { state: { data?: unknown } }) => !!state.data,
+    }
     const wasFetching = queries.isFetching(sheets) > 0
     await queries.cancelQueries(sheets)
     queries.setQueriesData<MarkingSheet>(

@@ -99,7 +99,8 @@ export class PhotoSender {
     try {
       let offset = await askUploadOffset(api, upload)
       if (offset === undefined) await beginUpload(api, 'picture', file, { photoId, itemId })
-      for (offset ??= 0; offset < file.bytes; ) offset = await sendChunk(api, upload, file, offset, {})
+      for (offset ??= 0; offset < file.bytes;)
+        offset = await sendChunk(api, upload, file, offset, {})
       sent[photoId] = { itemId, sentAt: this.now() }
     } catch (error) {
       // The entry goes on, to be refused in words, rather than hold up all the work behind it.

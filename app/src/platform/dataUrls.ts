@@ -9,4 +9,3 @@ export function toPickedFile({ name, dataUrl }: { name: string; dataUrl: string 
     new Uint8Array(length).map((_, index) => binary.charCodeAt(offset + index))
   return { name, type, bytes: binary.length, read }
 }
-

@@ -17,7 +17,11 @@ export async function shrinkPhoto(file: PickedFile) {
     const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height))
     const size = { width: Math.round(width * scale), height: Math.round(height * scale) }
     const small = await context.resize(size).renderAsync()
-    const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY, base64: true })
+    const saved = await small.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: QUALITY,
+      base64: true,
+    })
     small.release()
     return `data:image/jpeg;base64,${saved.base64}`
   } finally {

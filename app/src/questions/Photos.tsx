@@ -59,7 +59,11 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps) {
   }
 
   async function remove(photoId: string) {
-    const question = { title: t('Remove this photo?'), confirmLabel: t('Remove'), destructive: true }
+    const question = {
+      title: t('Remove this photo?'),
+      confirmLabel: t('Remove'),
+      destructive: true,
+    }
     if (!(await confirm(question))) return
     onChange((before) => before.filter((id) => id !== photoId))
     await photoFiles(key).remove(photoId).catch(console.warn)

@@ -98,7 +98,9 @@ function EssayField({ question, given, onChange }: AnswerProps<{ acceptsPhotos?:
       {(question.acceptsPhotos || photos.length > 0) && (
         <PhotoField
           photos={photos}
-          onChange={(change) => onChange({ ...newest.current, photos: change(newest.current.photos ?? []) })}
+          onChange={(change) =>
+            onChange({ ...newest.current, photos: change(newest.current.photos ?? []) })
+          }
         />
       )}
     </>

@@ -200,7 +200,13 @@ class DeviceEngine {
         : []),
     ]
     const { needsSignIn } = account
-    const running = { session, student, marks, needsSignIn, stop: () => stops.forEach((stop) => stop()) }
+    const running = {
+      session,
+      student,
+      marks,
+      needsSignIn,
+      stop: () => stops.forEach((stop) => stop()),
+    }
     this.running.set(runningId(account), running)
     student?.setConnection(connectionOf(running))
     void student?.catchUp(freshFor(0))

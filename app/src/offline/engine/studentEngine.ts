@@ -66,7 +66,8 @@ export class StudentEngine {
       storage: keyValues,
       server: {
         ...server,
-        sync: (entries, restoreId) => photos.sendFor(entries).then(() => server.sync(entries, restoreId)),
+        sync: (entries, restoreId) =>
+          photos.sendFor(entries).then(() => server.sync(entries, restoreId)),
       },
       onReturned() {
         void inBackground(photos.doubtAll().then(() => photos.tend()))
@@ -101,7 +102,8 @@ export class StudentEngine {
       queries.getQueryCache().subscribe((event) => {
         const arrived = event.type === 'updated' && event.action.type === 'success'
         if (arrived && event.query.queryHash === hashKey(HOME_KEY)) this.followHome()
-        if (arrived && event.query.queryHash === hashKey(inboxQuery(api).queryKey)) this.followInbox()
+        if (arrived && event.query.queryHash === hashKey(inboxQuery(api).queryKey))
+          this.followInbox()
       }),
     ]
   }
@@ -121,7 +123,9 @@ export class StudentEngine {
       this.loaded.then(async () => {
         if (this.stopped) return
         const sending = this.work.catchUp({ onlySending: isOutOfSight() })
-        await Promise.all([this.downloader.start(), sending.then(() => this.photos.tend())].map(inBackground))
+        await Promise.all(
+          [this.downloader.start(), sending.then(() => this.photos.tend())].map(inBackground),
+        )
         // In turn, so that reasons which come together cost one request.
         await this.inTurn(() => this.fetch(freshForMs))
       }),

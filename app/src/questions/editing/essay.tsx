@@ -4,7 +4,10 @@ import { CheckRow, TextField } from '../../components/ui'
 import { KeywordsField, TypedKeywords } from './KeywordsField'
 import { problemAt, toNumber, type KindEditor } from './kind'
 
-const Typed = TypedKeywords.extend({ modelAnswer: z.string().catch(''), acceptsPhotos: z.boolean().catch(false) })
+const Typed = TypedKeywords.extend({
+  modelAnswer: z.string().catch(''),
+  acceptsPhotos: z.boolean().catch(false),
+})
 
 export const essay: KindEditor<'essay', z.infer<typeof Typed>> = {
   addLabel: phrase('Add essay'),

@@ -10,13 +10,7 @@ import { pickFile, takePhoto } from '../../platform/pickFile'
 import type { PickedFile } from '../../platform/pickFile.types'
 import { useAccount, useApi } from '../../stores/session'
 import type { ItemForm } from './useItemForm'
-import {
-  kindOf,
-  refuseIfTooLarge,
-  toMediaBytes,
-  waitingIn,
-  waitingMediaOf,
-} from './waitingMedia'
+import { kindOf, refuseIfTooLarge, toMediaBytes, waitingIn, waitingMediaOf } from './waitingMedia'
 
 interface UploadProps {
   file: PickedFile

@@ -54,7 +54,9 @@ export function RecordedQuestion({ lesson, block, save }: RecordedProps) {
             save(`block:${block.id}`, () => work.completeBlock(lesson, block.id, answer)),
         }}
       />
-      {given && rulesOf(shown).teacherMarks && <TeacherComments on={lesson.id} questionId={shown.id} />}
+      {given && rulesOf(shown).teacherMarks && (
+        <TeacherComments on={lesson.id} questionId={shown.id} />
+      )}
     </>
   )
 }

@@ -20,7 +20,14 @@ interface CommentSheetProps {
   onClose(): void
 }
 
-export function CommentSheet({ itemId, question, isPractice, comment, count, onClose }: CommentSheetProps) {
+export function CommentSheet({
+  itemId,
+  question,
+  isPractice,
+  comment,
+  count,
+  onClose,
+}: CommentSheetProps) {
   const api = useApi()
   const queries = useQueryClient()
   const { queue } = useMarkQueue()
@@ -49,7 +56,10 @@ export function CommentSheet({ itemId, question, isPractice, comment, count, onC
   async function remove({ id }: StockComment) {
     const sure = await confirm({
       title: t('Delete this comment?'),
-      message: t('{count, plural, one {# answer here loses it, and keeps its score.} other {# answers here lose it, and keep their scores.}}', { count }),
+      message: t(
+        '{count, plural, one {# answer here loses it, and keeps its score.} other {# answers here lose it, and keep their scores.}}',
+        { count },
+      ),
       confirmLabel: t('Delete'),
       destructive: true,
     })
@@ -58,13 +68,20 @@ export function CommentSheet({ itemId, question, isPractice, comment, count, onC
 
   const footer = (
     <>
-      {comment && <Button variant="danger" label={t('Delete')} onPress={() => void remove(comment)} />}
+      {comment && (
+        <Button variant="danger" label={t('Delete')} onPress={() => void remove(comment)} />
+      )}
       <Button grow label={t('Save comment')} busy={saving.isPending} onPress={save} />
     </>
   )
   return (
     <Sheet title={t('Reusable comment')} onClose={onClose} footer={footer}>
-      {!!saving.error && <Banner tone="bad" message={t('Not saved. {reason}', { reason: failureMessage(saving.error) })} />}
+      {!!saving.error && (
+        <Banner
+          tone="bad"
+          message={t('Not saved. {reason}', { reason: failureMessage(saving.error) })}
+        />
+      )}
       <TextField
         multiline
         autoFocus
@@ -79,12 +96,19 @@ export function CommentSheet({ itemId, question, isPractice, comment, count, onC
           inputMode="decimal"
           value={typedScore}
           onChangeText={setTypedScore}
-          error={tried && score === undefined ? t('Give a score from 0 to {points}.', { points }) : undefined}
+          error={
+            tried && score === undefined
+              ? t('Give a score from 0 to {points}.', { points })
+              : undefined
+          }
         />
       )}
       {count > 0 && (
         <Text color="muted">
-          {t('{count, plural, one {# answer here has this comment, and changes with it.} other {# answers here have this comment, and change with it.}} A score that was changed by hand stays.', { count })}
+          {t(
+            '{count, plural, one {# answer here has this comment, and changes with it.} other {# answers here have this comment, and change with it.}} A score that was changed by hand stays.',
+            { count },
+          )}
         </Text>
       )}
     </Sheet>

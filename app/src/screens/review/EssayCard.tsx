@@ -18,7 +18,14 @@ interface EssayCardProps {
   isPractice: boolean
 }
 
-export function EssayCard({ question, passages, pile, place, showNames, isPractice }: EssayCardProps) {
+export function EssayCard({
+  question,
+  passages,
+  pile,
+  place,
+  showNames,
+  isPractice,
+}: EssayCardProps) {
   const navigation = useNavigation()
   const essay = pile[0]!
   const { score } = essay.mark

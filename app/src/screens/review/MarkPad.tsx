@@ -99,7 +99,10 @@ function Scores({ number, question: { points }, essay, onGive }: MarkPadProps) {
         />
       )}
       <TextField
-        label={t('Score for question {number}, out of {points, plural, one {# point} other {# points}}', { number, points })}
+        label={t(
+          'Score for question {number}, out of {points, plural, one {# point} other {# points}}',
+          { number, points },
+        )}
         inputMode="decimal"
         selectTextOnFocus
         autoFocus={wide && points > MOST_POINTS_BY_KEY}
@@ -138,15 +141,28 @@ export function MarkPad(props: MarkPadProps) {
             <Stack style={styles.grow}>
               <CheckRow
                 label={comment.text}
-                detail={comment.score === null ? undefined : t('Scores {score}', { score: comment.score })}
+                detail={
+                  comment.score === null ? undefined : t('Scores {score}', { score: comment.score })
+                }
                 checked={mark.commentIds.includes(comment.id)}
                 onChange={() => toggle(comment)}
               />
             </Stack>
-            <IconButton plain icon="pencil-outline" label={t('Change “{text}”', { text: comment.text })} onPress={() => setEditing(comment)} />
+            <IconButton
+              plain
+              icon="pencil-outline"
+              label={t('Change “{text}”', { text: comment.text })}
+              onPress={() => setEditing(comment)}
+            />
           </Inline>
         ))}
-        <Button compact variant="secondary" icon="add" label={t('Add a reusable comment')} onPress={() => setEditing('new')} />
+        <Button
+          compact
+          variant="secondary"
+          icon="add"
+          label={t('Add a reusable comment')}
+          onPress={() => setEditing('new')}
+        />
         <TextField
           multiline
           label={t('Comment on this answer')}
@@ -160,15 +176,23 @@ export function MarkPad(props: MarkPadProps) {
       {wide && !isPractice && (
         <Text variant="caption">
           {question.points > MOST_POINTS_BY_KEY
-            ? t('Keys: type a score, then Enter. Outside a box, a letter gives its comment, and ← and → move.')
-            : t('Keys: a digit gives that score, = full marks, K the keywords’ score, and a letter its comment. ← and → move.')}
+            ? t(
+                'Keys: type a score, then Enter. Outside a box, a letter gives its comment, and ← and → move.',
+              )
+            : t(
+                'Keys: a digit gives that score, = full marks, K the keywords’ score, and a letter its comment. ← and → move.',
+              )}
         </Text>
       )}
       {editing && (
         <CommentSheet
           {...{ itemId, question, isPractice }}
           comment={editing === 'new' ? undefined : editing}
-          count={editing === 'new' ? 0 : props.essays.filter(({ mark }) => mark.commentIds.includes(editing.id)).length}
+          count={
+            editing === 'new'
+              ? 0
+              : props.essays.filter(({ mark }) => mark.commentIds.includes(editing.id)).length
+          }
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -1,4 +1,10 @@
-import { pilesOf, t, type EssayMark, type EssayToMark, type MarkingSheet } from '@hybrid-school/core'
+import {
+  pilesOf,
+  t,
+  type EssayMark,
+  type EssayToMark,
+  type MarkingSheet,
+} from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
@@ -40,7 +46,8 @@ export function MarkingScreen(props: Props) {
   const { itemId, groupId, workId } = props.route.params
   const api = useApi()
   const whole = useQuery(markingSheetQuery(api, itemId, { groupId }))
-  const isBeyond = !!workId && !!whole.data?.more && !whole.data.essays.some((it) => it.workId === workId)
+  const isBeyond =
+    !!workId && !!whole.data?.more && !whole.data.essays.some((it) => it.workId === workId)
   const alone = useQuery({ ...markingSheetQuery(api, itemId, { workId }), enabled: isBeyond })
   const query = isBeyond ? alone : whole
   if (query.data) return <Marking key={`${itemId} ${groupId}`} sheet={query.data} {...props} />
@@ -97,7 +104,10 @@ function Marking({ sheet, route, navigation }: Props & { sheet: MarkingSheet }) 
     const asServed = sheet.essays.filter((essay) => keys.includes(essayKey(essay)))
     go(then)
     queue
-      .give({ itemId, title: sheet.title }, asServed.map((essay) => [essay, mark]))
+      .give(
+        { itemId, title: sheet.title },
+        asServed.map((essay) => [essay, mark]),
+      )
       .catch(() => {
         go(open)
         setNote(mark.note)
@@ -114,12 +124,29 @@ function Marking({ sheet, route, navigation }: Props & { sheet: MarkingSheet }) 
 
   const footer = piles.length > 1 && (
     <>
-      <Button grow repeatable variant="secondary" label={t('Previous')} disabled={!previous} onPress={() => move(previous)} />
-      <Button grow repeatable variant="secondary" label={t('Next')} disabled={!next} onPress={() => move(next)} />
+      <Button
+        grow
+        repeatable
+        variant="secondary"
+        label={t('Previous')}
+        disabled={!previous}
+        onPress={() => move(previous)}
+      />
+      <Button
+        grow
+        repeatable
+        variant="secondary"
+        label={t('Next')}
+        disabled={!next}
+        onPress={() => move(next)}
+      />
     </>
   )
   const progress = isPractice
-    ? t('{done} of {count} have a reply', { done: essays.length - left.length, count: essays.length })
+    ? t('{done} of {count} have a reply', {
+        done: essays.length - left.length,
+        count: essays.length,
+      })
     : t('{done} of {count} marked', { done: essays.length - left.length, count: essays.length })
 
   return (
@@ -127,23 +154,39 @@ function Marking({ sheet, route, navigation }: Props & { sheet: MarkingSheet }) 
       back
       eyebrow={sheet.title}
       title={isPractice ? t('Reply to essays') : t('Mark essays')}
-      action={<IconButton icon="options-outline" label={t('Names and groups')} onPress={() => setChoosing(true)} />}
+      action={
+        <IconButton
+          icon="options-outline"
+          label={t('Names and groups')}
+          onPress={() => setChoosing(true)}
+        />
+      }
       footer={footer}
       scrollRef={scroll}
     >
       <OfflineBanner message={t('You are offline. Your marks are kept here, and sent later.')} />
       <MarkProblems {...{ itemId, sheet }} showNames={view.names} onOpen={move} />
       {sheet.more && (
-        <Banner tone="neutral" message={t('There are more answers than fit here. Choose a group, or come back when these are marked.')} />
+        <Banner
+          tone="neutral"
+          message={t(
+            'There are more answers than fit here. Choose a group, or come back when these are marked.',
+          )}
+        />
       )}
       {sheet.questions.length > 1 && open && (
         <Chips
           label={t('Question')}
           options={sheet.questions
             .filter(({ question }) => all.some(({ questionId }) => questionId === question.id))
-            .map(({ number, question }) => ({ value: question.id, label: t('Question {number}', { number }) }))}
+            .map(({ number, question }) => ({
+              value: question.id,
+              label: t('Question {number}', { number }),
+            }))}
           value={open.questionId}
-          onChange={(id: string) => move(firstOf(all.filter(({ questionId }) => questionId === id)))}
+          onChange={(id: string) =>
+            move(firstOf(all.filter(({ questionId }) => questionId === id)))
+          }
         />
       )}
       {open && asked ? (
@@ -155,7 +198,13 @@ function Marking({ sheet, route, navigation }: Props & { sheet: MarkingSheet }) 
             <ProgressBar label={progress} percent={100 - (100 * left.length) / essays.length} />
           </Stack>
           <Columns>
-            <EssayCard {...asked} {...{ pile, isPractice }} passages={sheet.passages} place={place + 1} showNames={view.names} />
+            <EssayCard
+              {...asked}
+              {...{ pile, isPractice }}
+              passages={sheet.passages}
+              place={place + 1}
+              showNames={view.names}
+            />
             <MarkPad
               {...asked}
               {...{ itemId, isPractice, essays }}
@@ -172,10 +221,18 @@ function Marking({ sheet, route, navigation }: Props & { sheet: MarkingSheet }) 
           </Columns>
         </>
       ) : (
-        <EmptyNote icon="create-outline" title={t('No essays yet.')} detail={t('They show here as students hand them in.')} />
+        <EmptyNote
+          icon="create-outline"
+          title={t('No essays yet.')}
+          detail={t('They show here as students hand them in.')}
+        />
       )}
       <Sheet visible={choosing} title={t('Names and groups')} onClose={() => setChoosing(false)}>
-        <CheckRow label={t('Hide names')} checked={!view.names} onChange={(hide) => useMarkingView.setState({ names: !hide })} />
+        <CheckRow
+          label={t('Hide names')}
+          checked={!view.names}
+          onChange={(hide) => useMarkingView.setState({ names: !hide })}
+        />
         <CheckRow
           label={t('Mark identical answers as one')}
           checked={view.together}
@@ -184,7 +241,10 @@ function Marking({ sheet, route, navigation }: Props & { sheet: MarkingSheet }) 
         {sheet.groups.length > 1 && (
           <Chips
             label={t('Group')}
-            options={[{ value: '', label: t('All groups') }, ...sheet.groups.map(({ id, name }) => ({ value: id, label: name }))]}
+            options={[
+              { value: '', label: t('All groups') },
+              ...sheet.groups.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
             value={groupId ?? ''}
             onChange={(id: string) => {
               if (hasDraft) give({})

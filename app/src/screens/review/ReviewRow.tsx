@@ -15,7 +15,11 @@ export function ReviewRow({ entry }: { entry: ReviewEntry }) {
       tone={essay ? 'accent' : badge?.tone}
       title={entry.studentName}
       detail={entry.testTitle}
-      onPress={() => essay && !badge ? navigation.navigate('Marking', { itemId: entry.testId, workId: entry.id }) : navigation.navigate('Review', { attemptId: entry.id })}
+      onPress={() =>
+        essay && !badge
+          ? navigation.navigate('Marking', { itemId: entry.testId, workId: entry.id })
+          : navigation.navigate('Review', { attemptId: entry.id })
+      }
     >
       {badge && (
         <>

@@ -4,7 +4,15 @@ import { useQuery } from '@tanstack/react-query'
 import { markingSheetQuery } from '../../api/marking'
 import { attemptReviewQuery } from '../../api/review'
 import { Comments } from '../../components/question'
-import { Banner, Button, OfflineBanner, Page, QueryView, SectionTitle, useWideLayout } from '../../components/ui'
+import {
+  Banner,
+  Button,
+  OfflineBanner,
+  Page,
+  QueryView,
+  SectionTitle,
+  useWideLayout,
+} from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
 import { AnswerCard } from './AnswerCard'
@@ -30,7 +38,9 @@ function EssayFeedback({ review, item }: { review: AttemptReview; item: Answered
   const sheetQuery = markingSheetQuery(useApi(), itemId, { workId })
   const sheet = useQuery({ ...sheetQuery, meta: { persist: false } }).data
   const mark = sheet?.essays.find((essay) => essay.questionId === questionId)?.mark
-  const texts = mark ? [...commentsIn(mark, sheet!.comments).map(({ text }) => text), mark.note] : []
+  const texts = mark
+    ? [...commentsIn(mark, sheet!.comments).map(({ text }) => text), mark.note]
+    : []
   return (
     <>
       <Comments label={t('Comments')} texts={texts.filter(Boolean)} />

@@ -17,7 +17,10 @@ import { showScore } from './reviewModel'
 function Waiting({ marks }: { marks: QueuedMark[] }) {
   const count = marks.filter(({ problem }) => !problem).length
   if (useOnline() || count === 0) return null
-  const message = t('{count, plural, one {# mark is} other {# marks are}} on this device, waiting to be sent.', { count })
+  const message = t(
+    '{count, plural, one {# mark is} other {# marks are}} on this device, waiting to be sent.',
+    { count },
+  )
   return <Banner tone="waiting" icon="phone-portrait-outline" message={message} />
 }
 
@@ -25,7 +28,9 @@ function Waiting({ marks }: { marks: QueuedMark[] }) {
 export function UnsentMarks() {
   const navigation = useNavigation()
   const marks = Object.values(useMarkQueue().queued)
-  const titles = new Map(marks.flatMap(({ itemId, title, problem }) => (problem ? [[itemId, title]] : [])))
+  const titles = new Map(
+    marks.flatMap(({ itemId, title, problem }) => (problem ? [[itemId, title]] : [])),
+  )
   return (
     <>
       <Waiting marks={marks} />
@@ -34,7 +39,10 @@ export function UnsentMarks() {
           key={itemId}
           tone="bad"
           message={t('Some of your marks on “{title}” were not saved.', { title })}
-          action={{ label: t('See why'), onPress: () => navigation.navigate('Marking', { itemId }) }}
+          action={{
+            label: t('See why'),
+            onPress: () => navigation.navigate('Marking', { itemId }),
+          }}
         />
       ))}
     </>
@@ -63,7 +71,8 @@ export function MarkProblems({ itemId, sheet, showNames, onOpen }: MarkProblemsP
 
   function reasonFor(problem: NonNullable<QueuedMark['problem']>) {
     if (problem.outcome === 'refused') return problem.message
-    if (problem.outcome === 'answerChanged') return t('The student has changed this answer since you read it.')
+    if (problem.outcome === 'answerChanged')
+      return t('The student has changed this answer since you read it.')
     const mark = inWords(problem.mark)
     return problem.markedBy
       ? t('{name} marked this first: {mark}', { name: problem.markedBy, mark })
@@ -80,15 +89,33 @@ export function MarkProblems({ itemId, sheet, showNames, onOpen }: MarkProblemsP
         const overrule = essay && problem.outcome === 'clash' && { ...essay, mark: problem.mark }
         return (
           <Card key={key} tone="waiting" role="alert">
-            <Text variant="strong">{joinFacts(t('Not saved'), showNames && essay?.studentName)}</Text>
+            <Text variant="strong">
+              {joinFacts(t('Not saved'), showNames && essay?.studentName)}
+            </Text>
             <Text>{reasonFor(problem)}</Text>
             <Text>{t('Yours: {mark}', { mark: inWords(entry.mark) })}</Text>
             <Inline>
               {overrule && (
-                <Button compact variant="secondary" label={t('Use mine')} onPress={() => void queue.give({ itemId, title }, [[overrule, entry.mark]])} />
+                <Button
+                  compact
+                  variant="secondary"
+                  label={t('Use mine')}
+                  onPress={() => void queue.give({ itemId, title }, [[overrule, entry.mark]])}
+                />
               )}
-              <Button compact variant="secondary" label={overrule ? t('Keep theirs') : t('Discard mine')} onPress={() => void queue.drop([key])} />
-              {essay && <Button variant="link" label={t('Read the answer')} onPress={() => onOpen?.(essay)} />}
+              <Button
+                compact
+                variant="secondary"
+                label={overrule ? t('Keep theirs') : t('Discard mine')}
+                onPress={() => void queue.drop([key])}
+              />
+              {essay && (
+                <Button
+                  variant="link"
+                  label={t('Read the answer')}
+                  onPress={() => onOpen?.(essay)}
+                />
+              )}
             </Inline>
           </Card>
         )

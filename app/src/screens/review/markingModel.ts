@@ -36,7 +36,10 @@ export function readScore(text: string, points: number) {
 }
 
 /** The sheet's essays with the marks that are still on this device laid over them. */
-export const withQueued = ({ essays, comments }: MarkingSheet, queued: Record<string, QueuedMark>) =>
+export const withQueued = (
+  { essays, comments }: MarkingSheet,
+  queued: Record<string, QueuedMark>,
+) =>
   essays.map((essay): EssayToMark => {
     const own = queued[essayKey(essay)]
     const mark = settledMark(own && !own.problem ? own.entry.mark : essay.mark, comments)

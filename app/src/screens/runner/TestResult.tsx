@@ -42,7 +42,12 @@ export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) 
           message={t('Open this with a connection to see each question’s mark.')}
         />
       )}
-      <Answers test={test} answers={attempt.answers} marks={marksOf(attempt)} attemptId={attempt.id} />
+      <Answers
+        test={test}
+        answers={attempt.answers}
+        marks={marksOf(attempt)}
+        attemptId={attempt.id}
+      />
       <DeclinedAnswers test={test} attempt={attempt} />
     </>
   )
@@ -158,7 +163,9 @@ export function Answers({ test, answers, marks, attemptId }: AnswersProps) {
             </Inline>
             <Prompt question={question} passages={test.passages} />
             <GivenAnswer question={question} answer={answerTo(question.id, answers)} />
-{!!attemptId && rulesOf(question).teacherMarks && <TeacherComments on={attemptId} questionId={question.id} />}
+            {!!attemptId && rulesOf(question).teacherMarks && (
+              <TeacherComments on={attemptId} questionId={question.id} />
+            )}
           </Stack>
         )
       })}

@@ -69,7 +69,9 @@ export function handedInBy(deviceId: string | null, attempt: AttemptRow): Attemp
 export function withAnswers(attempt: AttemptRow, answers: KeptAnswers['answers']): AttemptRow {
   const before = fromJson(attempt.answers)
   const essayIn = (list: typeof answers, id: string) =>
-    toJson(rulesOf({ kind: 'essay' }).essence(list.find(({ questionId }) => questionId === id) ?? {}))
+    toJson(
+      rulesOf({ kind: 'essay' }).essence(list.find(({ questionId }) => questionId === id) ?? {}),
+    )
   const overrides = Object.entries(fromJson(attempt.overrides)).filter(
     ([id]) => essayIn(before, id) === essayIn(answers, id),
   )

@@ -107,7 +107,9 @@ async function reviewAnswers(
   const reviewed: ReviewedAnswer[] = []
   for await (const question of paced(questions)) {
     const { id } = question
-    reviewed.push(reviewAnswer(question, answerTo.get(id), language, overrides.get(id), stored.get(id)))
+    reviewed.push(
+      reviewAnswer(question, answerTo.get(id), language, overrides.get(id), stored.get(id)),
+    )
   }
   return reviewed
 }

@@ -49,7 +49,12 @@ async function loadInUse(scope: Scope, id: string) {
   const comment = found(row, phrase('There is no such comment.'))
   const item = await loadMarkedItem(scope, comment.itemId)
   // Work that is reopened or set aside has no mark for the comment to change.
-  const counting = scope.from('attempts').select('id').where('testId', '=', item.id).where('paper', 'is', null).where('state', 'in', ['awaitingReview', 'graded'])
+  const counting = scope
+    .from('attempts')
+    .select('id')
+    .where('testId', '=', item.id)
+    .where('paper', 'is', null)
+    .where('state', 'in', ['awaitingReview', 'graded'])
   const played = scope.from('progress').select('id').where('classId', '=', item.id)
   const uses = await scope
     .from('feedback')
@@ -113,7 +118,9 @@ export async function readOwnComments(scope: Scope): Promise<OwnComments> {
   const textOf = new Map(stock.map(({ id, text }) => [id, text]))
   const items = (await own.selectAll().execute()).map((row) => ({
     ...row,
-    texts: [...fromJson(row.commentIds).map((id) => textOf.get(id) ?? ''), row.note].filter(Boolean),
+    texts: [...fromJson(row.commentIds).map((id) => textOf.get(id) ?? ''), row.note].filter(
+      Boolean,
+    ),
   }))
   return { items: items.filter(({ texts }) => texts.length > 0) }
 }

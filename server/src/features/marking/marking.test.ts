@@ -120,9 +120,9 @@ test('work with a photo is received once it is there, waits for a teacher, and i
   const metadata = { filename: 'p.jpg', filetype: 'image/jpeg', kind: 'picture', photoId }
   await expect(upload(app, student, jpeg, metadata)).rejects.toThrow('only photos of their own')
   const mediaUrl = await upload(app, student, jpeg, { ...metadata, itemId: testId })
-  await expect(upload(app, room.students[1], jpeg, { ...metadata, itemId: testId })).rejects.toThrow(
-    'already begun',
-  )
+  await expect(
+    upload(app, room.students[1], jpeg, { ...metadata, itemId: testId }),
+  ).rejects.toThrow('already begun')
   expect((await sync(student, [entry]))[0].attempt.state).toBe('awaitingReview')
 
   await room.network.addGroup('7A English', [colleague, student])

@@ -65,7 +65,10 @@ async function applyMark(scope: Scope, item: ItemRow, entry: MarkEntry): Promise
   const { workId, questionId } = entry
   const question = findEssay(item, questionId)
   const [read] = await readWorks(scope, item, { ids: [workId], limit: 1 })
-  const work = found(read, phrase('This work has been reopened or removed, or is not yours to mark.'))
+  const work = found(
+    read,
+    phrase('This work has been reopened or removed, or is not yours to mark.'),
+  )
   if (versionOf(work, question) !== entry.version) return { outcome: 'answerChanged' }
 
   const stock = await stockOf(scope, item.id).where('questionId', '=', questionId).execute()

@@ -27,7 +27,11 @@ function placeOf({ text, html, photos = [], keywords }: ReviewedAnswer) {
 
 function groupsGiven(scope: Scope, item: ItemRow) {
   const given = scope.from('assignments').select('groupId').where('itemId', '=', item.id)
-  return taughtGroupIds(scope).select('name').where('groups.id', 'in', given).orderBy('name').execute()
+  return taughtGroupIds(scope)
+    .select('name')
+    .where('groups.id', 'in', given)
+    .orderBy('name')
+    .execute()
 }
 
 export async function readSheet(
@@ -57,7 +61,13 @@ export async function readSheet(
       if (!answer && item.itemType === 'class') continue
       const feedback = given.find(({ questionId }) => questionId === question.id)
       const mark = markOf(work, question.id, feedback)
-      const reviewed = reviewAnswer(question, answer, language, mark.score, work.scores[question.id])
+      const reviewed = reviewAnswer(
+        question,
+        answer,
+        language,
+        mark.score,
+        work.scores[question.id],
+      )
       const place = placeOf(reviewed)
       const about = { workId: work.id, studentName: displayName, likeness: digestOf(place) }
       const essay = { ...reviewed, ...about, version: versionOf(work, question), mark }

@@ -9,12 +9,20 @@ import { isAssigned } from '../policy/assigned'
 const MOST_PHOTOS_OF_ITEM = 100
 
 /** The device names a photo, so that an answer can hold it before there is a connection. */
-const PhotoMetadata = z.object({ kind: z.literal('picture'), photoId: z.uuid(), itemId: z.string() })
+const PhotoMetadata = z.object({
+  kind: z.literal('picture'),
+  photoId: z.uuid(),
+  itemId: z.string(),
+})
 
 export const photoIn = (metadata: unknown) => PhotoMetadata.safeParse(metadata).data
 
 const ownPhotos = (scope: Scope, itemId: string) =>
-  scope.from('media').select('id').where('ownerId', '=', scope.user.id).where('workItemId', '=', itemId)
+  scope
+    .from('media')
+    .select('id')
+    .where('ownerId', '=', scope.user.id)
+    .where('workItemId', '=', itemId)
 
 /** A student's one kind of upload. Call inside the write that registers it; gives the item's id. */
 export async function admitPhoto(scope: Scope, metadata: unknown) {
@@ -25,12 +33,18 @@ export async function admitPhoto(scope: Scope, metadata: unknown) {
       (await isAssigned(scope, photo.itemId, scope.user.id)))
   if (!wasGiven)
     throw new ApiError('forbidden', phrase('Students can upload only photos of their own work.'))
-  const taken = scope.acrossNetworks.selectFrom('media').select('id').where('id', '=', photo.photoId)
+  const taken = scope.acrossNetworks
+    .selectFrom('media')
+    .select('id')
+    .where('id', '=', photo.photoId)
   if (await taken.executeTakeFirst())
     throw new ApiError('conflict', phrase('This photo’s upload has already begun.'))
   const most = MOST_PHOTOS_OF_ITEM
   if ((await ownPhotos(scope, photo.itemId).execute()).length >= most)
-    throw new ApiError('too_large', phrase('One class or test takes at most {most} photos.', { most }))
+    throw new ApiError(
+      'too_large',
+      phrase('One class or test takes at most {most} photos.', { most }),
+    )
   return photo.itemId
 }
 

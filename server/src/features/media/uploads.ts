@@ -98,7 +98,7 @@ export class Uploads {
       relativeLocation: true,
       allowedOrigins: [],
       namingFunction: (request, metadata) =>
-(!isStaff(this.callers.get(request)!.user) && photoIn(metadata)?.photoId) || randomUUID(),
+        (!isStaff(this.callers.get(request)!.user) && photoIn(metadata)?.photoId) || randomUUID(),
       onUploadCreate: async (request, upload) => {
         await register(this.callers.get(request)!, upload)
         return {}

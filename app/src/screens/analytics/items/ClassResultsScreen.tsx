@@ -144,7 +144,12 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
               {questions.map(({ pin, ...question }) => (
                 <PracticeAnswers
                   key={question.questionId}
-                  onReply={() => navigation.navigate('Marking', { itemId: classId, questionId: question.questionId })}
+                  onReply={() =>
+                    navigation.navigate('Marking', {
+                      itemId: classId,
+                      questionId: question.questionId,
+                    })
+                  }
                   question={question}
                   lead={
                     pin &&

@@ -4,7 +4,8 @@ import {
   formatCoefficient,
   formatPercent,
   joinFacts,
-  rulesOf, t,
+  rulesOf,
+  t,
   type TestAnalysis,
 } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
@@ -167,7 +168,17 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                   />
                 )}
                 {analysis.questions.some((question) => rulesOf(question).teacherMarks) && (
-                  <Button variant="secondary" icon="create-outline" label={t('Mark essays')} onPress={() => navigation.navigate('Marking', { itemId: testId, groupId: route.params.groupId })} />
+                  <Button
+                    variant="secondary"
+                    icon="create-outline"
+                    label={t('Mark essays')}
+                    onPress={() =>
+                      navigation.navigate('Marking', {
+                        itemId: testId,
+                        groupId: route.params.groupId,
+                      })
+                    }
+                  />
                 )}
                 <Questions analysis={analysis} />
               </>
