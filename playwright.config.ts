@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test'
-import { CHROMIUM_LAUNCH, PHONE } from './scripts/lib/chromium'
+import { LIGHT_CHROMIUM_LAUNCH, PHONE } from './scripts/lib/chromium'
 
 export default defineConfig({
   testDir: 'e2e',
@@ -11,7 +11,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: CHROMIUM_LAUNCH,
+    launchOptions: LIGHT_CHROMIUM_LAUNCH,
     viewport: PHONE,
     locale: 'en-GB',
     actionTimeout: 30_000,

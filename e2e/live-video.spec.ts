@@ -1,9 +1,13 @@
 import type { Page } from '@playwright/test'
 import { goLive } from '../server/src/testing/liveVideo'
+import { CHROMIUM_LAUNCH } from '../scripts/lib/chromium'
 import { expect, expectAccessible, LAPTOP, test } from './support'
 import { MINUTE, scheduleLiveClass } from './support/live'
 
 const PATIENTLY = { timeout: 120_000 }
+// The headless shell grants no permissions.
+test.use({ launchOptions: CHROMIUM_LAUNCH })
+
 const CAMERA = { permissions: ['camera', 'microphone'], viewport: LAPTOP }
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })

@@ -1,9 +1,13 @@
 import type { Inbox } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
+import { CHROMIUM_LAUNCH } from '../scripts/lib/chromium'
 import { expect, expectAccessible, test } from './support'
 import { installClock } from './support/device'
 import { button } from './support/controls'
 import { MINUTE, scheduleLiveClass } from './support/live'
+
+// The headless shell grants no permissions.
+test.use({ launchOptions: CHROMIUM_LAUNCH })
 
 const shownByBrowser = (page: Page) =>
   page.evaluate(async () => {
