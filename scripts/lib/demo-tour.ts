@@ -109,6 +109,16 @@ export function staffStops(ids: DemoIds) {
     chooseStudent: asTeacher('analytics', 'Amara Okafor', /^Student$/),
     student: asTeacher(`results/student/${ids.student}`, 'Average score per topic'),
     topic: asTeacher(`results/${group}/topic?topic=Fractions`, 'Assign remedial'),
+    answers: asTeacher(
+      `results/${group}/topic?topic=Fractions`,
+      'Tap one for its students',
+      'All answers',
+    ),
+    showQuestion: asTeacher(
+      `results/${group}/topic?topic=Fractions`,
+      'What did we answer?',
+      'Show to the class',
+    ),
     students: asTeacher(`results/${group}/students?show=assessed`, 'Lowest average first'),
     remedial: asTeacher(`remedial/${group}?topic=Fractions`, 'Fractions, step by step'),
     testResults: asTeacher(testResults, 'Check the key'),

@@ -1,25 +1,33 @@
 import {
   CURRENT_TERM,
+  MAX_PAGE_SIZE,
   MINUTE_MS,
   type Analytics,
   type AnalyticsParams,
   type AssessedPage,
   type AssessedQuery,
   type ClassAnalysis,
+  type CommonMistakes,
+  type Comparison,
+  type CreditRequest,
   type Difficulty,
   type DifficultyPage,
   type FilterChoices,
   type FollowUpPage,
   type HeatMap,
+  type OwnMistakes,
   type Page,
   type Participation,
+  type Practice,
   QuestionInput,
+  type ResponsePage,
   type UnassessedPage,
   type StudentTest,
   type Test,
   type TestAnalysis,
   type TopicFilter,
   type WeakestTopics,
+  type WorthALook,
 } from '@hybrid-school/core'
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import type { ApiClient } from './client'
@@ -31,7 +39,7 @@ export const ANALYTICS_KEY = ['analytics']
 /** Whose results, and which of them. */
 export type Selection = AnalyticsParams & TopicFilter & Pick<AssessedQuery, 'only'>
 
-/** Filters combine without end, so only unfiltered replies are saved for offline use. */
+/** Filters combine without end, so only replies with none but a subject are saved for offline use. */
 const PASSING = { meta: { persist: false }, gcTime: 5 * MINUTE_MS }
 
 /** As a selection's `termId`. */
@@ -50,7 +58,7 @@ export function withPeriod(selection: Selection): Selection {
 function locate(selection: Selection, part: string) {
   const { scope, scopeId, ...chosen } = selection
   const path = `/analytics/${scope}/${scopeId}${part}`
-  const filtered = chosen.subject || chosen.testId || chosen.from || chosen.to || chosen.termId
+  const filtered = chosen.testId || chosen.from || chosen.to || chosen.termId
   const cache = { queryKey: [...ANALYTICS_KEY, path, chosen], ...(filtered && PASSING) }
   return { path, filter: { ...chosen, termId: withPeriod(selection).termId }, cache }
 }
@@ -89,6 +97,10 @@ const everyItemOf =
 export const overviewQuery = replyOf<Analytics>('')
 export const heatMapQuery = replyOf<HeatMap>('/heat-map')
 export const filterChoicesQuery = replyOf<FilterChoices>('/filters')
+export const comparisonQuery = replyOf<Comparison>('/comparison')
+export const commonMistakesQuery = replyOf<CommonMistakes>('/mistakes')
+export const ownMistakesQuery = replyOf<OwnMistakes>('/own-mistakes')
+export const practiceQuery = replyOf<Practice>('/practice')
 export const difficultyPages = pagesOf<DifficultyPage>('/difficulty')
 export const assessedPages = pagesOf<AssessedPage>('/students')
 export const unassessedPages = pagesOf<UnassessedPage>('/silence')
@@ -101,6 +113,31 @@ export const weakestTopicsQuery = (api: ApiClient) =>
     queryKey: [...ANALYTICS_KEY, 'weakest-topics'],
     queryFn: () => api.get<WeakestTopics>('/analytics/weakest-topics', { termId: CURRENT_TERM }),
   })
+
+export const worthALookQuery = (api: ApiClient) =>
+  queryOptions({
+    queryKey: [...ANALYTICS_KEY, 'worth-a-look'],
+    queryFn: () => api.get<WorthALook>('/analytics/worth-a-look'),
+  })
+
+/** The like answers that a view's students gave to one question. */
+export function responsesQuery(
+  api: ApiClient,
+  selection: Selection,
+  testId: string,
+  questionId: string,
+) {
+  const { scope, scopeId, termId, from, to } = withPeriod(selection)
+  const query = { questionId, scope, scopeId, termId, from, to, limit: MAX_PAGE_SIZE }
+  return queryOptions({
+    ...PASSING,
+    queryKey: [...ANALYTICS_KEY, 'tests', testId, 'responses', query],
+    queryFn: () => api.get<ResponsePage>(`/tests/${testId}/responses`, query),
+  })
+}
+
+export const giveCredit = (api: ApiClient, testId: string, request: CreditRequest) =>
+  api.post<Test>(`/tests/${testId}/responses/credit`, request)
 
 const itemReplyOf =
   <Reply>(collection: string, part: string) =>

@@ -1,17 +1,21 @@
 import { roundHalfUp } from '../common'
-import type { Summary } from './schemas'
+import type { Performance, Summary } from './schemas'
 
 /** A period's averages beside an earlier one's: overall, with a null `topic`, then each topic that both have. */
 export function besideEarlier(later: Summary, earlier: Summary) {
-  const pairs = later.topics.flatMap(({ topic, averagePercent: now }) => {
-    const then = earlier.topics.find((other) => other.topic === topic)?.averagePercent
-    return then === undefined ? [] : [{ topic, then, now }]
+  const pairs = later.topics.flatMap((now) => {
+    const then = earlier.topics.find(({ topic }) => topic === now.topic)
+    return then ? [{ topic: now.topic, ...changeBetween(then, now) }] : []
   })
-  const overall = { topic: null, then: earlier.averagePercent, now: later.averagePercent }
-  return [overall, ...pairs].map(({ topic, then, now }) => ({
-    ...{ topic, then, now },
+  return [{ topic: null, ...changeBetween(earlier, later) }, ...pairs]
+}
+
+export function changeBetween(earlier: Performance, later: Performance) {
+  const [then, now] = [earlier.averagePercent, later.averagePercent]
+  return {
+    ...{ then, now, assessedThen: earlier.assessed, assessedNow: later.assessed },
     change: then === null || now === null ? null : roundHalfUp(now - then, 1),
-  }))
+  }
 }
 
 /** In points of a percentage, with its sign. */

@@ -84,8 +84,14 @@ export const ComparisonRow = Performance.extend({
   students: z.int(),
   /** Whether the viewer may open its own view. */
   canOpen: z.boolean(),
+  /** With `compareTermId`, if it had students then. A group that went up has the figures of the one that it was. */
+  earlier: Performance.optional(),
 })
 export type ComparisonRow = z.infer<typeof ComparisonRow>
+
+/** GET /analytics/:scope/:scopeId/comparison?topic= : a view's `comparison`, on one topic. */
+export const Comparison = z.object({ items: z.array(ComparisonRow) })
+export type Comparison = z.infer<typeof Comparison>
 
 /** GET /analytics/:scope/:scopeId */
 export const Analytics = Summary.extend({
@@ -171,6 +177,8 @@ export type HeatMap = z.infer<typeof HeatMap>
 /** GET /analytics/:scope/:scopeId/filters?subject=&from=&to= : the choices that have results, newest test first. */
 export const FilterChoices = z.object({
   subjects: z.array(z.string()),
+  /** For a teacher, where there are several: the one that most of their published work is in. */
+  ownSubject: z.string().optional(),
   tests: z.array(z.object({ testId: Id, title: z.string(), subject: z.string() })),
 })
 export type FilterChoices = z.infer<typeof FilterChoices>

@@ -6,6 +6,7 @@ import {
   isInDifficulty,
   isThin,
   restsOnUnconfirmed,
+  totalsOn,
   type Standing,
 } from './standing'
 
@@ -61,6 +62,18 @@ export function overallSums(standing: Standing): Sums {
   if (standing.possible === 0) return emptySums()
   const inDifficulty = standing.topics.some(isInDifficulty)
   return { assessed: 1, averages: toUnits(exactAverage(standing)), inDifficulty: +inDifficulty }
+}
+
+/** What one student adds to the figures of one topic, or with none to the overall ones. */
+export function sumsOn(standing: Standing, topic?: string): Sums {
+  if (!topic) return overallSums(standing)
+  const totals = totalsOn(standing, topic)
+  if (!totals) return emptySums()
+  return {
+    assessed: 1,
+    averages: toUnits(exactAverage(totals)),
+    inDifficulty: +isInDifficulty(totals),
+  }
 }
 
 export function addSums<Kind extends Sums>(total: Kind, part: Kind, sign = 1) {

@@ -1,8 +1,15 @@
 import { phrase } from '../messages'
-import { readableText } from '../rich'
+import { readableText, type TextFormat } from '../rich'
 import type { SharedQuestion } from './fields'
 import { followPicks } from './following'
-import { needText, type FieldProblem, type Given, type KindRules, type ListedAnswers } from './kind'
+import {
+  needText,
+  type FieldProblem,
+  type Given,
+  type KindRules,
+  type ListedAnswers,
+  type Said,
+} from './kind'
 
 export const optionLetter = (option: number) =>
   option < 26 ? String.fromCharCode(65 + option) : String(option + 1)
@@ -36,6 +43,20 @@ export function needOptions(options: string[]) {
 
 /** For each option, the first that reads the same: a student cannot tell them apart. */
 export const firstAlike = (options: string[]) => options.map((option) => options.indexOf(option))
+
+export const inOneLine = (text: string | undefined, format: TextFormat | undefined) =>
+  readableText(text ?? '', format)
+    .replace(/\s+/g, ' ')
+    .trim()
+
+export const picksSaid = (key: ListedAnswers, given: Given, format?: TextFormat): Said[] =>
+  picksOf(given)
+    .filter((option) => option in key.options)
+    .map((option) => ({
+      likeness: String(option),
+      text: inOneLine(key.options[option], format),
+      credit: Number(key.correct.includes(option)),
+    }))
 
 type Options = Pick<Choice, 'options'>
 type Choice = Omit<SharedQuestion, 'kind'>
@@ -102,4 +123,9 @@ export const choiceRules = {
     const picks = picksOf(given).filter((option) => option in options)
     return picks.length === 1 ? picks[0]! : picks
   },
+  said: (question, given) =>
+    picksSaid(question, given, question.format).map((said) => ({
+      ...said,
+      option: Number(said.likeness),
+    })),
 } satisfies Omit<KindRules<Choice, Options, ChoiceInput>, 'share'>

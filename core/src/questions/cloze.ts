@@ -10,10 +10,12 @@ import {
   GapInput,
   gapNumbers,
   gapShare,
+  gapWithCredit,
   gapWithoutKey,
   givenInGap,
   isGapFilled,
   rightInGap,
+  saidInGap,
   ShownGap,
   tidyGap,
   unfinishedGap,
@@ -120,5 +122,14 @@ export const cloze = defineKind(
     }),
     chosen: ({ gaps }, given, language) =>
       gaps.flatMap((gap, at) => (gapShare(gap, given.gaps?.[at], language) === 1 ? at : [])),
+    said: ({ gaps, format }, given, language) =>
+      gaps.flatMap((gap, at) =>
+        saidInGap(gap, given.gaps?.[at], language, format).map((said) => ({ ...said, gap: at })),
+      ),
+    withCredit({ gaps }, given, language) {
+      const before = gaps[given.gap ?? -1]
+      const after = before && gapWithCredit(before, given, language)
+      return after && { gaps: gaps.map((gap, at) => (at === given.gap ? after : gap)) }
+    },
   },
 )

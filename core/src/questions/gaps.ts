@@ -1,9 +1,9 @@
 import * as z from 'zod'
 import type { TextFormat } from '../rich'
-import { choiceRules } from './choice'
+import { choiceRules, picksSaid } from './choice'
 import { schemasOf } from './fields'
 import { followPicks } from './following'
-import type { FieldProblem, Given } from './kind'
+import type { CreditGiven, FieldProblem, Given, Said } from './kind'
 import { oneOfOptions } from './single'
 import {
   bestMatch,
@@ -15,6 +15,8 @@ import {
   ShortKey,
   shortKey,
   ShortKeyInput,
+  typedSaid,
+  withTypedCredit,
 } from './typedKeys'
 
 // One gap of a text: a numeric, short or single-choice key, marked as that kind of question is.
@@ -77,6 +79,27 @@ export function gapShare(gap: Gap, given: Given = {}, language: string) {
   if (gap.kind === 'single') return oneOfOptions.share(gap, given)
   if (gap.kind === 'short') return bestMatch(shortKey, gap, given, language).credit
   return bestMatch(numericKey, gap, given, language).credit
+}
+
+export function saidInGap(
+  gap: Gap,
+  given: Given = {},
+  language: string,
+  format?: TextFormat,
+): Said[] {
+  if (!isGapFilled(gap, given)) return []
+  if (gap.kind === 'single') return picksSaid(gap, given, format)
+  if (gap.kind === 'short') return [typedSaid(shortKey, gap, given, language)]
+  return [typedSaid(numericKey, gap, given, language)]
+}
+
+export function gapWithCredit(gap: Gap, given: CreditGiven, language: string) {
+  if (gap.kind === 'single') return undefined
+  const key =
+    gap.kind === 'short'
+      ? withTypedCredit(shortKey, gap, given, language)
+      : withTypedCredit(numericKey, gap, given, language)
+  return key && ({ ...gap, ...key } as Gap)
 }
 
 /** What earns the most in a gap. A choice is in the question's format, and the rest are plain. */

@@ -21,6 +21,24 @@ export interface ListedAnswers {
   correct: number[]
 }
 
+/** One thing that an answer says: an option, a typed answer, or what was put in a gap. */
+export interface Said {
+  /** Counted from 0. */
+  gap?: number
+  /** The same for things that the key cannot tell apart. */
+  likeness: string
+  /** In plain words. */
+  text: string
+  credit: number
+  /** The option that was chosen, where the question is a choice among its options. */
+  option?: number
+  /** Whether a teacher can give it a credit of its own. */
+  creditable?: boolean
+}
+
+/** What a teacher has decided that one typed answer is worth. */
+export type CreditGiven = Pick<Said, 'gap' | 'text' | 'credit'>
+
 export interface Feedback {
   verdict: 'right' | 'partly' | 'wrong' | 'unmarked'
   message: Phrase
@@ -84,6 +102,10 @@ export interface KindRules<Whole, Shown, Input> {
   listed?(question: Whole): ListedAnswers
   /** Which of `listed` an answer that is not blank gave. Results store this until `key` changes. */
   chosen?(question: Whole, given: Given, language: string): NonNullable<Chosen>
+  /** What an answer that is not blank says, for counting like answers together. */
+  said?(question: Whole, given: Given, language: string): Said[]
+  /** The fields of the key that give a typed answer this credit. Undefined if no key can. */
+  withCredit?(question: Whole, given: CreditGiven, language: string): Partial<Whole> | undefined
   /** The one right answer among `listed`, for a kind whose statistics can put it in doubt. */
   soleKey?(question: Whole): number | undefined
 }

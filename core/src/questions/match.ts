@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { phrase, t } from '../messages'
-import { choiceRules, firstAlike, keyOutsideOptions, needOptions } from './choice'
+import { choiceRules, firstAlike, inOneLine, keyOutsideOptions, needOptions } from './choice'
 import { OptionsInput, schemasOf } from './fields'
 import { followPicks, originsOf } from './following'
 import { defineKind, markedByKey, needText, type Given, type ListedAnswers } from './kind'
@@ -70,5 +70,15 @@ export const match = defineKind(
       correct: [],
     }),
     chosen: rightStems,
+    said(question, given) {
+      const { stems, options, format } = question
+      const [right, alike] = [rightStems(question, given), firstAlike(options)]
+      return stems.flatMap((stem, at) => {
+        const option = alike[given.choice?.[at] ?? -1]
+        if (option === undefined) return []
+        const text = `${inOneLine(stem, format)} → ${inOneLine(options[option], format)}`
+        return { likeness: `${at} ${option}`, text, credit: Number(right.includes(at)) }
+      })
+    },
   },
 )

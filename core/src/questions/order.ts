@@ -1,6 +1,13 @@
 import * as z from 'zod'
 import { phrase, t } from '../messages'
-import { choiceRules, firstAlike, keyOutsideOptions, needOptions, picksOf } from './choice'
+import {
+  choiceRules,
+  firstAlike,
+  inOneLine,
+  keyOutsideOptions,
+  needOptions,
+  picksOf,
+} from './choice'
 import { schemasOf } from './fields'
 import { originsOf } from './following'
 import { defineKind, markedByKey, type Given, type ListedAnswers } from './kind'
@@ -79,5 +86,12 @@ export const order = defineKind(
       correct: [],
     }),
     chosen: rightNeighbours,
+    said(question, given) {
+      const { options, format } = question
+      const alike = firstAlike(options)
+      const picks = picksOf(given).flatMap((option) => alike[option] ?? [])
+      const text = picks.map((option) => inOneLine(options[option], format)).join(' → ')
+      return [{ likeness: picks.join(), text, credit: orderShare(question, given) }]
+    },
   },
 )

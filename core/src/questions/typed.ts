@@ -5,6 +5,8 @@ import {
   creditOf,
   hasText,
   typedExcess,
+  typedSaid,
+  withTypedCredit,
   type NumericKey,
   type ShortKey,
   type TypedKey,
@@ -34,4 +36,7 @@ export const typedRules = <Key extends NumericKey | ShortKey>(rules: TypedKey<Ke
       const { place } = bestMatch(rules, key, given, language)
       return place < 0 ? key.accepted.length : place
     },
+    said: (key, given, language) => [typedSaid(rules, key, given, language)],
+    withCredit: (key, given, language) =>
+      given.gap === undefined ? withTypedCredit(rules, key, given, language) : undefined,
   }) satisfies Omit<KindRules<Key, unknown, Key>, 'shown'>

@@ -10,7 +10,7 @@ import {
 } from '../common'
 import { phrase, t } from '../messages'
 import { foldAnswer } from '../text'
-import { needText, type FieldProblem, type Given } from './kind'
+import { needText, type FieldProblem, type Given, type Said } from './kind'
 
 // The keys that a typed answer is checked against, in a question of its own or in a gap.
 
@@ -75,12 +75,28 @@ export interface TypedKey<Key extends NumericKey | ShortKey> {
   matches(key: Key, text: string, language: string): boolean[]
   /** Each accepted answer in words. */
   describe(key: Key): string[]
+  /** The form in which the key compares a text. Null for one that it can never accept. */
+  likeness(key: Key, text: string, language: string): string | null
+  /** The key with an accepted answer for just this text, which must have a likeness. */
+  accepting(key: Key, text: string, credit: number, language: string): Key
 }
 
 const needCredit = ({ accepted }: NumericKey | ShortKey): FieldProblem[] =>
   accepted.some((answer) => creditOf(answer) > 0)
     ? []
     : [{ path: ['accepted'], message: phrase('Give an answer that earns points.') }]
+
+/** Gives the answers that are `isSame` a new credit, or else adds `fresh`. With no credit they go. */
+function credited<Accepted extends { credit?: number }>(
+  accepted: Accepted[],
+  isSame: (answer: Accepted) => boolean,
+  fresh: Accepted,
+  credit: number,
+) {
+  if (credit === 0) return accepted.filter((answer) => !isSame(answer))
+  const all = accepted.some(isSame) ? accepted : [...accepted, fresh]
+  return all.map((answer) => (isSame(answer) ? { ...answer, credit } : answer))
+}
 
 export const numericKey: TypedKey<NumericKey> = {
   tidy: ({ accepted, unit }) => ({ accepted, ...(unit && { unit }) }),
@@ -97,6 +113,13 @@ export const numericKey: TypedKey<NumericKey> = {
     accepted.map(({ value, tolerance }) =>
       [String(value), tolerance && `± ${tolerance}`, unit].filter(Boolean).join(' '),
     ),
+  likeness: ({ unit }, text, language) => readQuantity(text, unit, language)?.toString() ?? null,
+  accepting(key, text, credit, language) {
+    const value = readQuantity(text, key.unit, language)!
+    const isSame = (answer: NumericKey['accepted'][number]) =>
+      answer.value === value && !answer.tolerance
+    return { ...key, accepted: credited(key.accepted, isSame, { value }, credit) }
+  },
 }
 
 export const shortKey: TypedKey<ShortKey> = {
@@ -114,6 +137,12 @@ export const shortKey: TypedKey<ShortKey> = {
     return key.accepted.map(({ text }) => given !== '' && foldAnswer(text, key, language) === given)
   },
   describe: ({ accepted }) => accepted.map(({ text }) => text),
+  likeness: (key, text, language) => foldAnswer(text, key, language) || null,
+  accepting(key, text, credit, language) {
+    const given = foldAnswer(text, key, language)
+    const isSame = (answer: { text: string }) => foldAnswer(answer.text, key, language) === given
+    return { ...key, accepted: credited(key.accepted, isSame, { text: text.trim() }, credit) }
+  },
 }
 
 /** The place and credit of the best accepted answer that was given; -1 and 0 for none. */
@@ -129,6 +158,34 @@ export function bestMatch<Key extends NumericKey | ShortKey>(
     if (matches && (best.place < 0 || credit > best.credit)) best = { place, credit }
   })
   return best
+}
+
+export function typedSaid<Key extends NumericKey | ShortKey>(
+  rules: TypedKey<Key>,
+  key: Key,
+  { text = '' }: Given,
+  language: string,
+): Said {
+  const likeness = rules.likeness(key, text, language)
+  return {
+    likeness: likeness ?? `?${fold(text)}`,
+    text: text.trim(),
+    credit: bestMatch(rules, key, { text }, language).credit,
+    creditable: likeness !== null,
+  }
+}
+
+/** Undefined where the text cannot be accepted, or would still earn more within a tolerance. */
+export function withTypedCredit<Key extends NumericKey | ShortKey>(
+  rules: TypedKey<Key>,
+  key: Key,
+  { text, credit }: Pick<Said, 'text' | 'credit'>,
+  language: string,
+) {
+  if (rules.likeness(key, text, language) === null) return undefined
+  if (bestMatch(rules, key, { text }, language).credit === credit) return key
+  const changed = rules.accepting(key, text, credit, language)
+  return bestMatch(rules, changed, { text }, language).credit === credit ? changed : undefined
 }
 
 /** The accepted answers that earn the most, in words. */

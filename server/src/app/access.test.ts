@@ -13,7 +13,7 @@ const STUDENTS_ONLY =
   /^(GET \/home(\/done)?|GET \/comments|POST \/(sync|recovered-work|progress|attempts|attempts\/:id\/submit)|PATCH \/progress\/:id)$/
 const ANY_MEMBER = [
   /^GET \/recovered-work/,
-  /\/auth\/|\/reports|\/media\/|\/analytics\/:scope/,
+  /\/auth\/|\/reports|\/media\/|\/analytics\/:scope(?!.*\/(mistakes|practice))/,
   /^GET \/(classes|tests|assignments|attempts|progress)(\/:id(\/manifest)?)?$/,
   /^PATCH \/attempts\/:id$/,
   /^GET \/attempts\/:id\/history$/,

@@ -1,4 +1,6 @@
+import { mistakeRoutes } from '../features/analytics/mistakes/routes'
 import { analyticsRoutes } from '../features/analytics/routes'
+import { signRoutes } from '../features/analytics/signs/routes'
 import { assignmentRoutes } from '../features/assignments/routes'
 import { attemptRoutes } from '../features/attempts/routes'
 import { auditRoutes } from '../features/audit/routes'
@@ -25,6 +27,8 @@ import { socketRoutes } from './socket/routes'
 /** Every feature's routes. Each plugin also registers its feature's jobs. */
 export const ROUTES = [
   analyticsRoutes,
+  mistakeRoutes,
+  signRoutes,
   assignmentRoutes,
   attemptRoutes,
   auditRoutes,

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto'
 import type { Role } from '@hybrid-school/core'
 import type { FastifyInstance, RouteOptions } from 'fastify'
-import { essay, publishClass, publishTest, questionBlock, singleChoice, textBlock } from './content'
+import {
+  essay,
+  oneOfEachKind,
+  publishClass,
+  publishTest,
+  questionBlock,
+  singleChoice,
+  textBlock,
+} from './content'
 import { AS_PDF, creationHeaders, fileBlock, noise, TUS_BODY, upload, uploadPicture } from './media'
 import type { TestUser } from './people'
 import { paragraph, wordFile } from './word'
@@ -56,6 +64,7 @@ export async function sampleRequests<Person extends Member>(
   const mediaUrl = await upload(server, teacher, noise(100), AS_PDF)
   const choice = singleChoice('Pick.', ['a', 'b'], 1)
   const written = essay('Explain.', [{ term: 'half', weight: 1 }], { modelAnswer: 'A half.' })
+  const typed = oneOfEachKind()[1]!
   const questions = [written, choice]
   const blocks = [textBlock('<p>Read.</p>'), ...questions.map(questionBlock)]
   const lesson = await publishClass(teacher, [group], {
@@ -78,6 +87,7 @@ export async function sampleRequests<Person extends Member>(
     sealed: true,
     questions: [pictured],
   })
+  const withTyped = await publishTest(teacher, [], { questions: [typed] })
   const attempt = await student.post('/attempts', { testId })
   await student.post(`/attempts/${attempt.id}/submit`, { answers })
   const comment = { itemId: testId, questionId: written.id, text: 'Say why.' }
@@ -94,6 +104,7 @@ export async function sampleRequests<Person extends Member>(
     classes: classId,
     tests: testId,
     sealed: sealed.id,
+    withTyped: withTyped.id,
     assignments: (await teacher.get(`/assignments?itemId=${classId}`)).items[0].id,
     attempts: attempt.id,
     marking: testId,
@@ -139,6 +150,7 @@ export async function sampleRequests<Person extends Member>(
     },
     'POST /excusals': { itemId: testId, studentId: student.id, excused: false },
     'POST /groups/:id/gradebook/comments': { studentId: student.id, text: 'Well done.' },
+    'POST /tests/:id/responses/credit': { questionId: typed.id, text: 'piece' },
     'POST /allowances': { studentId: student.id, extraTimePercent: 25 },
     'POST /assignments': { ...item, groupId: group.id },
     'POST /assignments/remedial': { ...item, studentIds: [student.id] },
@@ -185,12 +197,18 @@ export async function sampleRequests<Person extends Member>(
   }
 
   function paramsOf(path: string) {
-    const kind = /\/(starts|sealed-media)/.test(path) ? 'sealed' : path.split('/')[1]!
+    const kind = /\/(starts|sealed-media)/.test(path)
+      ? 'sealed'
+      : path.endsWith('/credit')
+        ? 'withTyped'
+        : path.split('/')[1]!
     const known: Record<string, string | undefined> = {
       id: ids[kind.replace('live-streams', 'live-sessions')],
       mediaId: pictureUrl.split('/').at(-1),
       ...{ studentId: student.id, encoderId: group.id, signature: 'unsigned', file: 'index.m3u8' },
-      ...(path.endsWith('/tests') ? { scope: 'student', scopeId: student.id } : groupView),
+      ...(/\/(tests|own-mistakes)$/.test(path)
+        ? { scope: 'student', scopeId: student.id }
+        : groupView),
     }
     const params: Record<string, string> = {}
     for (const [, name = ''] of path.matchAll(/:(\w+)/g)) {
@@ -205,7 +223,11 @@ export async function sampleRequests<Person extends Member>(
     const params = paramsOf(path)
     const takesJson = (method === 'POST' || method === 'PATCH') && !(route in headers)
     const payload = bodies()[route] ?? (takesJson ? {} : undefined)
-    const query = path.endsWith('/clips') ? `?takeId=${teacher.id}&capturedAt=0` : ''
+    const query = path.endsWith('/clips')
+      ? `?takeId=${teacher.id}&capturedAt=0`
+      : path.endsWith('/responses')
+        ? `?questionId=${choice.id}`
+        : ''
     return {
       method,
       url:

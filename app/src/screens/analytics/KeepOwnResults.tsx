@@ -1,6 +1,6 @@
 import { DAY_MS } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
-import { overviewQuery, studentTestsQuery } from '../../api/analytics'
+import { overviewQuery, ownMistakesQuery, studentTestsQuery } from '../../api/analytics'
 import { termsQuery } from '../../api/terms'
 import { useAccount, useApi } from '../../stores/session'
 
@@ -13,6 +13,7 @@ export function KeepOwnResults() {
   const own = { scope: 'student', scopeId: useAccount().user.id } as const
   useQuery({ ...overviewQuery(api, own), staleTime: FRESH_FOR_MS })
   useQuery({ ...studentTestsQuery(api, own), staleTime: FRESH_FOR_MS })
+  useQuery({ ...ownMistakesQuery(api, own), staleTime: FRESH_FOR_MS })
   useQuery({ ...termsQuery(api), staleTime: FRESH_FOR_MS })
   return null
 }

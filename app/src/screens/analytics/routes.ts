@@ -1,17 +1,21 @@
 import { STAFF_ROLES, type Coverage } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
-import type { FilterParams, ViewParams } from './viewParams'
+import type { FilterParams, Offer, QuestionParams, ViewParams } from './viewParams'
 
 declare module '../../navigation/types' {
   interface TabParams {
-    Analytics: (FilterParams & { scope?: Coverage; scopeId?: string }) | undefined
+    /** With neither `subject` nor `anySubject`, a teacher's opens on their own subject. */
+    Analytics:
+      (FilterParams & { scope?: Coverage; scopeId?: string; anySubject?: 'yes' }) | undefined
   }
   interface ScreenParams {
     Insight: ViewParams
     TopicResults: ViewParams & { topic: string }
     ViewStudents: ViewParams & { topic?: string; show: 'assessed' | 'inDifficulty' | 'coverage' }
-    /** With `classId`, the students offered are those who were given that class. */
-    AssignRemedial: ViewParams & { topic?: string; classId?: string }
+    AssignRemedial: ViewParams & Offer & { topic?: string }
+    /** `answer` is the id of the like answers whose students it opens on. */
+    QuestionAnswers: QuestionParams & { answer?: string }
+    ShowQuestion: QuestionParams
     TestResults: { testId: string; groupId?: string; termId?: string }
     /** `show` is `graded`, `toReview`, a band of the distribution, or nothing for everyone. */
     TestStudents: { testId: string; groupId?: string; termId?: string; show?: string }
@@ -49,6 +53,16 @@ export const analyticsRoutes: DomainRoutes = {
       path: 'remedial/:scope/:scopeId',
       roles: STAFF_ROLES,
       load: async () => (await screens()).AssignRemedialScreen,
+    },
+    QuestionAnswers: {
+      path: 'answers/:scope/:scopeId/:ofTest/:questionId',
+      roles: STAFF_ROLES,
+      load: async () => (await screens()).QuestionAnswersScreen,
+    },
+    ShowQuestion: {
+      path: 'show/:scope/:scopeId/:ofTest/:questionId',
+      roles: STAFF_ROLES,
+      load: async () => (await screens()).ShowQuestionScreen,
     },
     TestResults: {
       path: 'test-results/:testId',

@@ -11,6 +11,9 @@ export const useLive = () => ({
   refetchInterval: REFRESH_EVERY_MS,
 })
 
+/** For what is costly to work out: it is fetched when its screen comes into view, and then left. */
+export const useFreshOnView = () => ({ ...useLive(), refetchInterval: false as const })
+
 export function useRefreshAnalytics() {
   const queries = useQueryClient()
   return () => queries.invalidateQueries({ queryKey: ANALYTICS_KEY })

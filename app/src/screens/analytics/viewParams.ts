@@ -21,6 +21,21 @@ export interface FilterParams {
 /** A view as its web address holds it. */
 export type ViewParams = AnalyticsParams & FilterParams
 
+/** One question of a test, among the students of a view. */
+export type QuestionParams = ViewParams & { ofTest: string; questionId: string }
+
+/** Whom remedial work is offered to, if not a view's own students with those in difficulty ticked. */
+export interface Offer {
+  /** Those who were given this class. */
+  classId?: string
+  /** Those who gave this answer to this question, all ticked. */
+  ofTest?: string
+  questionId?: string
+  answer?: string
+  /** Those who practised the topic, with the struggling ticked. */
+  practice?: 'yes'
+}
+
 export const termPeriod = (termId: string) => `term_${termId}`
 
 export const termIdOf = (period = '') => /^term_(.+)$/.exec(period)?.[1]

@@ -4,6 +4,7 @@ import {
   joinFacts,
   t,
   type Performance,
+  type PracticeCounts,
   type Whereabouts,
 } from '@hybrid-school/core'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
@@ -47,3 +48,6 @@ export const describeUnnamed = (count: number) =>
 /** The detail of a student's row: where they are found, if the list says, above the other lines. */
 export const studentLines = (student: Whereabouts, ...lines: (string | null)[]) =>
   [describeWhereabouts(student), ...lines].filter(Boolean).join('\n')
+
+export const describePractised = ({ right, answered }: PracticeCounts) =>
+  t('{right} of {answered} right', { right, answered })

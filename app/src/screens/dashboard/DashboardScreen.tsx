@@ -18,6 +18,7 @@ import {
 } from '../../components/ui'
 import type { TabProps } from '../../navigation/types'
 import { useAccount, useApi } from '../../stores/session'
+import { WorthALook } from '../analytics/signs/WorthALook'
 import { WeakestTopics } from '../analytics/WeakestTopics'
 import { GradebookRow } from '../gradebook/GradebookRow'
 import { TYPE_LOOKS } from '../library/itemLabels'
@@ -92,6 +93,7 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
           <WeakestTopics />
         </>
         <>
+          <WorthALook />
           <RecentItems type="class" />
           <RecentItems type="test" />
           <RowList>

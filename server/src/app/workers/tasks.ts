@@ -1,9 +1,15 @@
 import { readAssessed } from '../../features/analytics/assessed'
 import { readClassAnalysis } from '../../features/analytics/classAnalysis'
+import { readComparison } from '../../features/analytics/comparison'
 import { readDifficulty, readHeatMap } from '../../features/analytics/difficulty'
 import { readFilterChoices } from '../../features/analytics/filterChoices'
 import { readFollowUps } from '../../features/analytics/followUp'
+import { readCommonMistakes } from '../../features/analytics/mistakes/common'
+import { readOwnMistakes } from '../../features/analytics/mistakes/own'
+import { readResponses } from '../../features/analytics/mistakes/responses'
 import { readOverview } from '../../features/analytics/overview'
+import { readPractice } from '../../features/analytics/signs/practice'
+import { readWorthALook } from '../../features/analytics/signs/worthALook'
 import { readUnassessed, readStudentTests } from '../../features/analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../../features/analytics/testAnalysis'
 import { readWeakestTopics } from '../../features/analytics/weakestTopics'
@@ -37,6 +43,8 @@ export const TASKS: Record<string, ReadTask> = {
   prepareTests,
   readAssessed,
   readClassAnalysis,
+  readCommonMistakes,
+  readComparison,
   readDifficulty,
   readFilterChoices,
   readFollowUps,
@@ -44,12 +52,16 @@ export const TASKS: Record<string, ReadTask> = {
   readHeatMap,
   readHistory,
   readOverview,
+  readOwnMistakes,
   readParticipation,
+  readPractice,
+  readResponses,
   readUnassessed,
   readStudentTests,
   readTestAnalysis,
   readUnattendedWork,
   readWeakestTopics,
+  readWorthALook,
   readYearEnd,
   writeMoodleXml,
 }

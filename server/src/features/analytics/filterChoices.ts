@@ -1,6 +1,7 @@
 import { compareText, fold, type FilterChoices } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { readNameable } from '../policy/items'
+import { maySeeNetworkTotals, maySeeTotals } from '../policy/analytics'
+import { GIVEN_STATUSES, ownedBy, readNameable } from '../policy/items'
 import { keyOf } from './keys'
 import { resultsIn, studentIdsIn, type Period, type View } from './view'
 
@@ -13,6 +14,18 @@ export function testsWithResults(scope: Scope, view: View, period: Period) {
   return view.scope === 'network'
     ? items.where(({ exists, ref }) => exists(results.where('testId', '=', ref('items.id'))))
     : items.where('items.id', 'in', results.where('studentId', 'in', studentIdsIn(scope, view)))
+}
+
+/** The subject of more than half of what a teacher has published, folded. */
+async function readOwnSubject(scope: Scope) {
+  if (maySeeNetworkTotals(scope.user) || !maySeeTotals(scope.user)) return undefined
+  const own = scope.from('items').select('subject').where(ownedBy(scope))
+  const subjects = (await own.where('status', 'in', GIVEN_STATUSES).execute()).map(({ subject }) =>
+    fold(subject),
+  )
+  return [...new Set(subjects)].find(
+    (subject) => subjects.filter((other) => other === subject).length * 2 > subjects.length,
+  )
 }
 
 export async function readFilterChoices(scope: Scope, view: View): Promise<FilterChoices> {
@@ -30,7 +43,9 @@ export async function readFilterChoices(scope: Scope, view: View): Promise<Filte
     scope,
     tests.map(({ testId }) => testId),
   )
+  const ownSubject = spellings.size > 1 ? await readOwnSubject(scope) : undefined
   return {
+    ownSubject: ownSubject ? spellings.get(ownSubject) : undefined,
     subjects: [...spellings.values()].filter(Boolean).sort(compareText),
     tests: tests
       .filter(({ testId }) => nameable.has(testId))

@@ -124,7 +124,7 @@ async function viewOf(
 }
 
 /** The group that this one was at a moment, before it went up. */
-async function groupThen(scope: Scope, id: string, at: number) {
+export async function groupThen(scope: Scope, id: string, at: number) {
   let group = (await groupRow(scope, id))!
   for (;;) {
     const previous = group.previousId ? await groupRow(scope, group.previousId) : undefined
@@ -138,7 +138,8 @@ async function viewInTerm(scope: Scope, view: View, termId: string) {
   const { period } = await findTerm(scope, termId)
   const group = view.scope === 'group' ? await groupThen(scope, view.scopeId, period.to) : undefined
   const params = { scope: view.scope, scopeId: group?.id ?? view.scopeId }
-  const asked = { subject: view.asked.subject, testId: view.asked.testId, termId }
+  const { subject, testId, topic } = view.asked
+  const asked = { subject, testId, topic, termId }
   return viewOf(scope, params, group?.name ?? view.name, asked, await timeOf(scope, params, asked))
 }
 

@@ -32,6 +32,13 @@ function isRight(question: Question, answer: Answer, language: string) {
   return rulesOf(question).teacherMarks ? null : practiceShare(question, answer, language) === 1
 }
 
+/** By today's key where the answer can be put in its terms. Null for an essay. */
+export const verdictOn = (
+  question: Question,
+  { seen, answer, today }: Pick<ReadAnswer, 'seen' | 'answer' | 'today'>,
+  language: string,
+) => (today ? isRight(question, today, language) : isRight(seen, answer, language))
+
 function analyse(
   question: Question,
   given: Answers,
@@ -41,10 +48,7 @@ function analyse(
   const { id, kind, format, prompt } = question
   const { options, correct } = listedAnswers(question)
   const verdicts = new Map(
-    [...given].map(([studentId, { seen, answer, today }]) => [
-      studentId,
-      today ? isRight(question, today, language) : isRight(seen, answer, language),
-    ]),
+    [...given].map(([studentId, read]) => [studentId, verdictOn(question, read, language)]),
   )
   const marked = [...verdicts.values()].filter((right) => right !== null)
   const picks = [...given.values()].map(({ today }) =>

@@ -8,6 +8,10 @@ export interface CountedAttempts {
   first: AttemptRow
 }
 
+/** Of a student's attempts at a test, in the order taken, the one that the questions' figures use. */
+export const firstOf = <Row extends Pick<AttemptRow, 'state' | 'attemptNumber'>>(all: Row[]) =>
+  all.find(({ state }) => state === 'graded') ?? standingAttempt(all)!
+
 /** One entry for each student among these attempts, which must be stored already. */
 export async function withRetakes(scope: NetworkScope, attempts: AttemptRow[]) {
   const counted = new Map<string, CountedAttempts>()
@@ -23,11 +27,7 @@ export async function withRetakes(scope: NetworkScope, attempts: AttemptRow[]) {
           .where('testId', '=', testId)
           .orderBy('attemptNumber')
           .execute()
-    const standing = standingAttempt(all)!
-    counted.set(studentId, {
-      standing,
-      first: all.find(({ state }) => state === 'graded') ?? standing,
-    })
+    counted.set(studentId, { standing: standingAttempt(all)!, first: firstOf(all) })
   }
   return [...counted.values()]
 }

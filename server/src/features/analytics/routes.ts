@@ -5,6 +5,7 @@ import {
   AssessedPage,
   AssessedQuery,
   ClassAnalysis,
+  Comparison,
   DifficultyPage,
   FilterChoices,
   FollowUpPage,
@@ -25,15 +26,17 @@ import { MAX_STUDENTS_IN_PLACE, type ReadTask } from '../../platform/workers/rea
 import { recipients } from '../policy/assigned'
 import { readAssessed } from './assessed'
 import { readClassAnalysis } from './classAnalysis'
+import { readComparison } from './comparison'
 import { readDifficulty, readHeatMap } from './difficulty'
 import { readFilterChoices } from './filterChoices'
 import { readFollowUps } from './followUp'
 import { openItemView, openView } from './openView'
-import { isRolledUp, readOverview } from './overview'
+import { readOverview } from './overview'
 import { rollUpEveryNetwork } from './rollUp'
 import { readUnassessed, readStudentTests } from './studentTests'
 import { readParticipation, readTestAnalysis } from './testAnalysis'
 import { audienceWithin, countStudents, type ItemView } from './view'
+import { isRolledUp } from './viewTallies'
 import { ownStudents, readWeakestTopics } from './weakestTopics'
 
 const ROLL_UP_EVERY_MS = 5000
@@ -89,6 +92,7 @@ export const analyticsRoutes: Routes = async (app) => {
   for (const [path, task, params, reply] of [
     ['difficulty', readDifficulty, AnalyticsParams, DifficultyPage],
     ['students', readAssessed, AnalyticsParams, AssessedPage],
+    ['comparison', readComparison, AnalyticsParams, Comparison],
     ['silence', readUnassessed, AnalyticsParams, UnassessedPage],
     ['remedial', readFollowUps, AnalyticsParams, FollowUpPage],
     ['tests', readStudentTests, OneStudent, StudentTestPage],

@@ -11,6 +11,9 @@ export const NO_SCHOOL = ''
 /** Files the tallies of all time. */
 export const NO_TERM = ''
 
+/** How many students' results weigh as much as one student's answers to many tests or classes. */
+export const MANY_TESTS_EACH = 5
+
 /** Whom a view covers: those who were in its scope at the end of its period, or are while that runs. */
 export interface Cover extends AnalyticsParams {
   at?: Moment

@@ -17,7 +17,7 @@ import { ALL_TIME, isWithin } from './view'
 const TOPICS_SHOWN = 5
 
 /** Not `taughtGroupIds`: an administrator's dashboard is about the groups they really teach. */
-const ownGroupIds = (scope: Scope) =>
+export const ownGroupIds = (scope: Scope) =>
   scope
     .from('groupMembers')
     .select('groupMembers.groupId')

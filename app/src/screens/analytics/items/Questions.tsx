@@ -5,15 +5,18 @@ import {
   formatCoefficient,
   formatShare,
   joinFacts,
+  rulesOf,
   t,
   type QuestionAnalysis,
   type TestAnalysis,
 } from '@hybrid-school/core'
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { Prompt } from '../../../components/question'
 import { Badge, Button, Card, Inline, Row, Sheet, Text } from '../../../components/ui'
 import { viewsOf } from '../../../questions/registry'
 import { Section, ShortList } from '../parts'
+import type { ViewParams } from '../viewParams'
 import { FixKeySheet } from './FixKeySheet'
 import { OptionShares } from './OptionShares'
 
@@ -47,7 +50,8 @@ function QuestionDetail({ question }: { question: QuestionAnalysis }) {
 }
 
 /** Doubtful keys in full, then the other questions from the hardest down. */
-export function Questions({ analysis }: { analysis: TestAnalysis }) {
+export function Questions({ analysis, view }: { analysis: TestAnalysis; view: ViewParams }) {
+  const navigation = useNavigation()
   const { testId, canEdit, passThreshold } = analysis
   const [sheet, setSheet] = useState<{ questionId: string; fixing: boolean }>()
   const close = () => setSheet(undefined)
@@ -65,6 +69,19 @@ export function Questions({ analysis }: { analysis: TestAnalysis }) {
       />
     )
 
+  const answersButton = ({ questionId, kind }: QuestionAnalysis) =>
+    !!rulesOf({ kind }).said && (
+      <Button
+        grow
+        variant="secondary"
+        label={t('Who answered what')}
+        onPress={() => {
+          close()
+          navigation.navigate('QuestionAnswers', { ...view, ofTest: testId, questionId })
+        }}
+      />
+    )
+
   return (
     <Section title={t('Questions')} note={t('Hardest first')}>
       {hardestFirst
@@ -79,6 +96,7 @@ export function Questions({ analysis }: { analysis: TestAnalysis }) {
             {fixButton(question) || (
               <Text variant="caption">{t('Only the test’s owner can fix its key.')}</Text>
             )}
+            {answersButton(question)}
           </Card>
         ))}
       <ShortList
@@ -117,6 +135,7 @@ export function Questions({ analysis }: { analysis: TestAnalysis }) {
           <Sheet title={nameOf(opened)} onClose={close} footer={fixButton(opened)}>
             <Card>
               <QuestionDetail question={opened} />
+              {answersButton(opened)}
             </Card>
           </Sheet>
         ))}

@@ -180,7 +180,7 @@ export function TestResultsScreen({ route, navigation }: ScreenProps<'TestResult
                     }
                   />
                 )}
-                <Questions analysis={analysis} />
+                <Questions analysis={analysis} view={view} />
               </>
               <>
                 {analysis.attempts > 0 && <Distribution analysis={analysis} opens={opens} />}

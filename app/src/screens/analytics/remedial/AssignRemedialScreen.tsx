@@ -25,19 +25,19 @@ import { useCandidates, type Candidate } from './useCandidates'
 import { WorkPicker } from './WorkPicker'
 
 export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignRemedial'>) {
-  const { topic, classId, ...view } = route.params
+  const { topic, ...view } = route.params
   const api = useApi()
   const refresh = useRefreshAnalytics()
   const overview = useQuery(overviewQuery(api, selectionOf(view))).data
-  const query = useCandidates(view, topic, classId)
+  const query = useCandidates(view, topic)
   const candidates = query.data ?? []
 
   const [item, setItem] = useState<LibraryItem>()
   const [ticked, setTicked] = useState<ReadonlySet<string>>()
-  const preselected = candidates.filter(({ difficulty }) => difficulty || view.scope === 'student')
+  const preselected = candidates.filter(({ inNeed }) => inNeed || view.scope === 'student')
   const selected = ticked ?? new Set(preselected.map(({ studentId }) => studentId))
 
-  const sourceTestId = view.scope === 'test' ? view.scopeId : view.testId
+  const sourceTestId = view.ofTest ?? (view.scope === 'test' ? view.scopeId : view.testId)
   const send = useMutation({
     mutationFn: ({ itemType, itemId }: LibraryItem) =>
       assignRemedial(api, {
@@ -64,7 +64,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
   const heading = {
     back: true,
     title: t('Assign remedial'),
-    eyebrow: classId ? undefined : overview?.name,
+    eyebrow: view.classId ? undefined : overview?.name,
   }
   if (send.data) {
     return (

@@ -13,7 +13,7 @@ interface StudentPickerProps {
 }
 
 export function StudentPicker({ candidates, selected, onChange }: StudentPickerProps) {
-  const flagged = candidates.filter(({ difficulty }) => difficulty).length
+  const flagged = candidates.filter(({ inNeed }) => inNeed).length
   const everyone = new Set(candidates.map(({ studentId }) => studentId))
 
   function toggle(studentId: string) {
@@ -36,11 +36,11 @@ export function StudentPicker({ candidates, selected, onChange }: StudentPickerP
         moreLabel={t('Show more students')}
         first={Math.min(MOST_AT_FIRST, flagged + 3)}
       >
-        {({ studentId, displayName, difficulty }) => (
+        {({ studentId, displayName, difficulty, detail }) => (
           <CheckRow
             key={studentId}
             label={displayName}
-            detail={difficulty && studentLines(difficulty, describeEvidence(difficulty))}
+            detail={difficulty ? studentLines(difficulty, describeEvidence(difficulty)) : detail}
             trailing={
               difficulty && (
                 <Score percent={difficulty.averagePercent} threshold={difficulty.threshold} />

@@ -8,15 +8,29 @@ import { useAccount, useApi } from '../../../stores/session'
 import { useTerms } from '../useTerms'
 import { termPeriod } from '../viewParams'
 import { CoverageChooser, useArchivedGroups, useSchoolNames } from './CoverageChooser'
-import { ViewPage } from './ViewPage'
+import { useFilterChoices } from './Filters'
+import { ViewPage, type ViewPageProps } from './ViewPage'
 import { CHOICE_WORDS, COVERAGE_NAMES } from './coverageWords'
 
 const SCOPES = ['student', 'group', 'school', 'network'] as const
 
+/** Until a subject or a test is chosen, a teacher's view is of their own subject. */
+function OnOwnSubject({ anySubject, view, ...page }: ViewPageProps & { anySubject: boolean }) {
+  const choices = useFilterChoices(view)
+  const isChosen = anySubject || !!view.subject || !!view.testId
+  return (
+    <ViewPage
+      {...page}
+      view={isChosen ? view : { ...view, subject: choices.data?.ownSubject }}
+      unsettled={!isChosen && choices.isLoading}
+    />
+  )
+}
+
 export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
   const api = useApi()
   const { role, schoolId, networkId } = useAccount().membership
-  const { scope: asked, scopeId: askedId, ...filter } = route.params ?? {}
+  const { scope: asked, scopeId: askedId, anySubject, ...filter } = route.params ?? {}
   const tabs = SCOPES.filter((value) => value !== 'network' || role === 'admin').map((value) => ({
     value,
     label: t(COVERAGE_NAMES[value]),
@@ -92,10 +106,13 @@ export function AnalyticsScreen({ route, navigation }: TabProps<'Analytics'>) {
 
   const hasOthers = scope !== 'network' && (choices.data?.items.length ?? 0) + archived.length > 1
   return (
-    <ViewPage
+    <OnOwnSubject
       title={t('Analytics')}
       view={{ ...filter, scope, scopeId }}
-      onFilter={(change) => navigation.setParams(change)}
+      anySubject={role === 'admin' || !!anySubject}
+      onFilter={(change) =>
+        navigation.setParams('subject' in change ? { ...change, anySubject: 'yes' } : change)
+      }
       above={segments}
       chooser={(name) =>
         hasOthers && (

@@ -20,7 +20,7 @@ export function EarlierTerm({ analytics }: { analytics: Analytics }) {
         <Remark>{t('There are no results in that term.')}</Remark>
       ) : (
         <ShortList items={besideEarlier(analytics, earlier)} moreLabel={t('Show more topics')}>
-          {({ topic, then, now, change }) => (
+          {({ topic, then, now, change, assessedThen, assessedNow }) => (
             <Row
               key={topic ?? ''}
               title={topic === null ? t('Overall') : topicInWords(topic)}
@@ -36,7 +36,16 @@ export function EarlierTerm({ analytics }: { analytics: Analytics }) {
                   />
                 )
               }
-            />
+            >
+              {analytics.scope !== 'student' && (
+                <Text variant="caption">
+                  {t('{assessedThen} assessed then, {assessedNow} now', {
+                    assessedThen,
+                    assessedNow,
+                  })}
+                </Text>
+              )}
+            </Row>
           )}
         </ShortList>
       )}

@@ -29,11 +29,11 @@ const periodOptions = () => [
 const recentMonths = () =>
   Array.from({ length: MONTHS_OFFERED }, (_, ago) => format(subMonths(Date.now(), ago), 'yyyy-MM'))
 
-const useFilterChoices = ({ scope, scopeId, period }: ViewParams) =>
-  useQuery(filterChoicesQuery(useApi(), selectionOf({ scope, scopeId, period }))).data
+export const useFilterChoices = ({ scope, scopeId, period }: ViewParams) =>
+  useQuery(filterChoicesQuery(useApi(), selectionOf({ scope, scopeId, period })))
 
 export function useFilterWords(view: ViewParams) {
-  const test = useFilterChoices(view)?.tests.find(({ testId }) => testId === view.testId)
+  const test = useFilterChoices(view).data?.tests.find(({ testId }) => testId === view.testId)
   return joinFacts(
     view.subject,
     view.testId && (test?.title ?? t('One test')),
@@ -83,7 +83,7 @@ export function Filters({ view, onFilter }: FiltersProps) {
 }
 
 function FilterFields({ view, onFilter }: FiltersProps) {
-  const { subjects = [], tests = [] } = useFilterChoices(view) ?? {}
+  const { subjects = [], tests = [] } = useFilterChoices(view).data ?? {}
   const { subject = '', testId = '', period = '' } = view
   const shown = usePeriod(view)
   const months = monthsOf(period)

@@ -8,6 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native'
 import { Columns, Figures, FocusCard } from '../../../components/ui'
 import { FollowUps } from '../remedial/FollowUps'
+import { ClassPractice } from '../signs/ClassPractice'
 import {
   isFiltered,
   monthsPeriod,
@@ -54,6 +55,7 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
     </>
   )
   const tests = alone ? <StudentTests view={view} /> : <TestsTaken view={view} />
+  const practice = <ClassPractice view={view} />
   const unassessed = !alone && analytics.notAssessed > 0 && <NotAssessed view={view} />
 
   if (tone === 'empty') {
@@ -61,6 +63,7 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
       <Columns>
         {finding}
         <>
+          {practice}
           {alone ? tests : unassessed}
           <FollowUps view={view} onlyIfAny />
         </>
@@ -85,6 +88,7 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
         </>
         <>
           {tests}
+          {practice}
           <FollowUps view={view} />
         </>
       </Columns>
@@ -126,6 +130,7 @@ export function Overview({ view, analytics, onFilter }: OverviewProps) {
             ]}
           />
           <DifficultyChart view={view} topics={analytics.topics} />
+          {practice}
           {trend}
           <FollowUps view={view} />
           {tests}

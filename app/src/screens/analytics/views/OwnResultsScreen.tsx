@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { overviewQuery } from '../../../api/analytics'
 import { FocusCard, OfflineBanner, Page, PickerField, QueryView } from '../../../components/ui'
 import { useAccount, useApi } from '../../../stores/session'
+import { OwnMistakeTopics } from '../mistakes/OwnMistakes'
 import { useLive, useRefreshAnalytics } from '../useLive'
 import { usePeriod } from '../useTerms'
 import { selectionOf } from '../viewParams'
@@ -73,6 +74,7 @@ export function OwnResultsScreen() {
             <OfflineBanner />
             <OwnFinding analytics={analytics} />
             {analytics.topics.length > 0 && <TopicChart view={view} topics={analytics.topics} />}
+            <OwnMistakeTopics view={view} />
             {analytics.trend.length > 1 && <TrendChart trend={analytics.trend} />}
             <StudentTests view={view} />
           </>

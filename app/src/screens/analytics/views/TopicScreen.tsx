@@ -7,7 +7,7 @@ import {
   type TopicPerformance,
 } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
-import { overviewQuery } from '../../../api/analytics'
+import { comparisonQuery, overviewQuery } from '../../../api/analytics'
 import {
   Button,
   Columns,
@@ -19,11 +19,15 @@ import {
 } from '../../../components/ui'
 import type { ScreenProps } from '../../../navigation/types'
 import { useAccount, useApi } from '../../../stores/session'
+import { CommonMistakes } from '../mistakes/CommonMistakes'
+import { OwnMistakes } from '../mistakes/OwnMistakes'
 import { Remark, WHOLE_PAGE } from '../parts'
 import { FollowUps } from '../remedial/FollowUps'
-import { useLive, useRefreshAnalytics } from '../useLive'
+import { ClassPractice } from '../signs/ClassPractice'
+import { useFreshOnView, useLive, useRefreshAnalytics } from '../useLive'
 import { usePeriod } from '../useTerms'
 import { isFiltered, selectionOf, type ViewParams } from '../viewParams'
+import { Comparison } from './charts'
 import { useFilterWords } from './Filters'
 import { BelowThreshold, NotAssessed } from './studentLists'
 import { StudentTests } from './testLists'
@@ -71,7 +75,19 @@ function TopicFigures({ topic, view }: { topic: TopicPerformance; view: ViewPara
   )
 }
 
-/** What is behind one topic's bar: its students or, for one student, their tests. */
+function TopicComparison({ view, topic }: { view: ViewParams; topic: string }) {
+  const query = useQuery({
+    ...comparisonQuery(useApi(), { ...selectionOf(view), topic }),
+    ...useFreshOnView(),
+  })
+  return (
+    <QueryView query={query}>
+      {({ items }) => items.length > 0 && <Comparison view={view} rows={items} topic={topic} />}
+    </QueryView>
+  )
+}
+
+/** What is behind one topic's bar: its mistakes, then its students or, for one student, their tests. */
 export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) {
   const { topic, ...view } = route.params
   const staff = useAccount().membership.role !== 'student'
@@ -110,6 +126,8 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
               ) : (
                 <Remark>{t('No results on this topic yet.')}</Remark>
               )}
+              {!staff && <OwnMistakes view={view} topic={topic} />}
+              {!alone && figures && <CommonMistakes view={view} topic={topic} />}
               <Columns>
                 {alone ? (
                   <StudentTests view={view} topic={topic} />
@@ -118,6 +136,10 @@ export function TopicScreen({ route, navigation }: ScreenProps<'TopicResults'>) 
                 )}
                 {staff && (
                   <>
+                    {(view.scope === 'school' || view.scope === 'network') && (
+                      <TopicComparison view={view} topic={topic} />
+                    )}
+                    <ClassPractice view={view} topic={topic} />
                     {!alone && <NotAssessed view={view} topic={topic} />}
                     <FollowUps view={view} topic={topic} />
                   </>

@@ -11,8 +11,10 @@ import { ExportButton } from './ExportButton'
 import { Filters, useFilterWords } from './Filters'
 import { Overview } from './Overview'
 
-interface ViewPageProps {
+export interface ViewPageProps {
   view: ViewParams
+  /** Its filter is about to change, so its figures would only flash by. */
+  unsettled?: boolean
   onFilter: (change: FilterParams) => void
   /** A tab's title. Without one, the page is named after its scope and has a way back. */
   title?: string
@@ -20,9 +22,13 @@ interface ViewPageProps {
   chooser?: (name?: string) => ReactNode
 }
 
-export function ViewPage({ view, onFilter, title, above, chooser }: ViewPageProps) {
+export function ViewPage({ view, unsettled, onFilter, title, above, chooser }: ViewPageProps) {
   const wide = useWideLayout()
-  const query = useQuery({ ...overviewQuery(useApi(), selectionOf(view)), ...useLive() })
+  const query = useQuery({
+    ...overviewQuery(useApi(), selectionOf(view)),
+    ...useLive(),
+    enabled: !unsettled,
+  })
   const name = query.data?.name
   return (
     <Page

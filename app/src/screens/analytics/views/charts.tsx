@@ -1,4 +1,6 @@
 import {
+  changeBetween,
+  formatChange,
   formatPercent,
   joinFacts,
   phrase,
@@ -106,8 +108,35 @@ const GROUP_COMPARISON = {
   notYours: phrase('not your group'),
 }
 
-/** A network's schools, or a school's groups. */
-export function Comparison({ view, rows }: { view: ViewParams; rows: ComparisonRow[] }) {
+interface ComparisonProps {
+  view: ViewParams
+  rows: ComparisonRow[]
+  topic?: string
+}
+
+function describeCompared({
+  earlier,
+  ...row
+}: Omit<ComparisonRow, 'scope' | 'scopeId' | 'name' | 'canOpen'>) {
+  const { assessed, students, inDifficulty } = row
+  const now = joinFacts(
+    t('{assessed} of {students} assessed', { assessed, students }),
+    t('{count} in difficulty', { count: inDifficulty }),
+  )
+  if (!earlier?.assessed) return now
+  const { then, assessedThen, change } = changeBetween(earlier, row)
+  const before = joinFacts(
+    t('Earlier term: {average}, {assessed} assessed', {
+      average: formatPercent(then),
+      assessed: assessedThen,
+    }),
+    change !== null && t('{change} points', { change: formatChange(change) }),
+  )
+  return `${now}\n${before}`
+}
+
+/** A network's schools, or a school's groups, overall or on one topic. */
+export function Comparison({ view, rows, topic }: ComparisonProps) {
   const navigation = useNavigation()
   const words = view.scope === 'network' ? SCHOOL_COMPARISON : GROUP_COMPARISON
   const { shown, more } = useFirstFew(rows, { moreLabel: t(words.more), first: 10 })
@@ -116,10 +145,18 @@ export function Comparison({ view, rows }: { view: ViewParams; rows: ComparisonR
     label: name,
     value: row.averagePercent ?? 0,
     shown: formatPercent(row.averagePercent),
-    detail: joinFacts(describeCoverage(row), !canOpen && t(words.notYours)),
+    detail: joinFacts(describeCompared(row), !canOpen && t(words.notYours)),
     // Pushed, since this may be an Insight screen itself, which Back should return to.
     onPress: canOpen
-      ? () => navigation.dispatch(StackActions.push('Insight', { ...view, scope, scopeId }))
+      ? () =>
+          navigation.dispatch(
+            StackActions.push(topic ? 'TopicResults' : 'Insight', {
+              ...view,
+              scope,
+              scopeId,
+              topic,
+            }),
+          )
       : undefined,
   }))
   return (
