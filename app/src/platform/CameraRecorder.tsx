@@ -4,6 +4,8 @@ import { File } from 'expo-file-system'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState, StyleSheet } from 'react-native'
 import type { CameraRecorderProps, Clip } from './CameraRecorder.types'
+import { MicrophoneStream } from './MicrophoneStream'
+import { SoundTrack } from './soundTrack'
 
 const RETRY_MS = 500
 /** A phone call, or a camera that is still opening, fails a recording or two. */
@@ -34,8 +36,19 @@ async function takeFile(uri: string) {
   }
 }
 
+/** The sound follows the video, and sets the clip's time. */
+function withSound(video: Clip, sound: Clip | undefined): Clip {
+  if (!sound) return video
+  const bytes = new Uint8Array(video.bytes.length + sound.bytes.length)
+  bytes.set(video.bytes)
+  bytes.set(sound.bytes, video.bytes.length)
+  return { bytes, capturedAt: sound.capturedAt, soundBytes: sound.bytes.length }
+}
+
+/** The camera misses a moment between clips, so it films in silence beside an unbroken microphone. */
 export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: CameraRecorderProps) {
   const camera = useRef<CameraView>(null)
+  const [track] = useState(() => new SoundTrack())
   const [allowed, setAllowed] = useState(false)
   const [ready, setReady] = useState(false)
   const deliver = useEffectEvent((clip: Clip) => onClip(clip))
@@ -62,9 +75,10 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
         try {
           const { uri, capturedAt } = await record(camera.current)
           failures = 0
-          // Not awaited, since sound is lost until the next recording starts.
+          const sound = track.take()
+          // Not awaited, since the picture stands still until the next recording starts.
           takeFile(uri).then(
-            (bytes) => deliver({ bytes, capturedAt }),
+            (bytes) => deliver(withSound({ bytes, capturedAt }, sound)),
             () => report('failed'),
           )
         } catch {
@@ -77,19 +91,18 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
     return () => {
       stopped = true
     }
-  }, [ready])
-
-  // Android reads `mute` only as a recording starts, so the one in progress is cut short.
-  useEffect(() => camera.current?.stopRecording(), [muted])
+  }, [ready, track])
 
   if (!allowed) return null
   return (
+    <>
+    {ready && !muted && <MicrophoneStream track={track} onFailure={() => onProblem('failed')} />}
     <CameraView
       ref={camera}
       style={StyleSheet.absoluteFill}
       mode="video"
       facing={facing}
-      mute={muted}
+      mute
       videoQuality="480p"
       videoBitrate={CLIP_BITS_PER_SECOND}
       // Stabilising holds frames back.
@@ -99,6 +112,6 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
         onReady({ canFlip: true })
       }}
       onMountError={() => onProblem('failed')}
-    />
+    /></>
   )
 }

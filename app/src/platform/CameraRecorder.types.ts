@@ -1,4 +1,6 @@
-export interface Clip {
+import type { ClipQuery } from '@hybrid-school/core'
+
+export interface Clip extends Pick<ClipQuery, 'source' | 'soundBytes'> {
   bytes: Uint8Array
   /** By `performance.now()`, which nobody can set. */
   capturedAt: number
@@ -11,6 +13,8 @@ export interface CameraRecorderProps {
   /** Read once: give it as the key too. */
   facing: 'front' | 'back'
   muted: boolean
+  /** Sent in place of the camera. Only a browser has one. */
+  screen?: MediaStream
   onReady(camera: { canFlip: boolean }): void
   onClip(clip: Clip): void
   onProblem(problem: CameraProblem): void

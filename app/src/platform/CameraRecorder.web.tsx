@@ -1,34 +1,9 @@
-import { CLIP_BITS_PER_SECOND, CLIP_MS, STREAM_PICTURE, t } from '@hybrid-school/core'
+import { STREAM_PICTURE, t } from '@hybrid-school/core'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import type { CameraProblem, CameraRecorderProps, Clip } from './CameraRecorder.types'
+import type { CameraRecorderProps } from './CameraRecorder.types'
+import { problemOf, recordClips } from './recordClips.web'
 
-const FORMATS = ['video/webm;codecs=vp8,opus', 'video/mp4;codecs=avc1.42E01E,mp4a.40.2']
-/** A recorder drops its last moments of sound, so it runs on into the next clip. */
-const OVERLAP_MS = 120
-const PROBLEMS: Record<string, CameraProblem> = {
-  NotAllowedError: 'denied',
-  NotFoundError: 'missing',
-}
-
-/** Records until the camera's tracks are stopped, which stops a recorder too. */
-function recordClips(stream: MediaStream, onClip: (clip: Clip) => void) {
-  if (!stream.active) return
-  const recorder = new MediaRecorder(stream, {
-    mimeType: FORMATS.find((format) => MediaRecorder.isTypeSupported(format)),
-    videoBitsPerSecond: CLIP_BITS_PER_SECOND,
-  })
-  recorder.start()
-  const capturedAt = performance.now()
-  recorder.ondataavailable = async ({ data }) => {
-    if (data.size > 0) onClip({ bytes: new Uint8Array(await data.arrayBuffer()), capturedAt })
-  }
-  setTimeout(() => {
-    recordClips(stream, onClip)
-    setTimeout(() => recorder.stop(), OVERLAP_MS)
-  }, CLIP_MS)
-}
-
-export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: CameraRecorderProps) {
+export function CameraRecorder({ facing, muted, screen, onReady, onClip, onProblem }: CameraRecorderProps) {
   const preview = useRef<HTMLVideoElement>(null)
   const [stream, setStream] = useState<MediaStream>()
   const deliver = useEffectEvent(onClip)
@@ -39,6 +14,16 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
     for (const track of to?.getAudioTracks() ?? []) track.enabled = !muted
   })
   useEffect(() => applyMute(stream), [stream, muted])
+
+  const toRecord = useEffectEvent((camera: MediaStream) => {
+    if (!camera.active) return undefined
+    if (!screen?.active) return { tracks: camera.getTracks() }
+    const tracks = [...screen.getVideoTracks(), ...camera.getAudioTracks()]
+    return { tracks, source: 'screen' as const }
+  })
+  useEffect(() => {
+    if (preview.current) preview.current.srcObject = screen ?? stream ?? null
+  }, [screen, stream])
 
   useEffect(() => {
     if (!isSecureContext) return report('insecure')
@@ -52,16 +37,15 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
         video: { ...STREAM_PICTURE, facingMode: facing === 'front' ? 'user' : 'environment' },
       })
       tracks = opened.getTracks()
-      if (closed || !preview.current) return release()
+      if (closed) return release()
       for (const track of tracks) track.onended = () => report('failed')
-      preview.current.srcObject = opened
       applyMute(opened)
       setStream(opened)
-      recordClips(opened, (clip) => deliver(clip))
+      recordClips(() => toRecord(opened), (clip) => deliver(clip))
       const devices = await navigator.mediaDevices.enumerateDevices()
       announce({ canFlip: devices.filter(({ kind }) => kind === 'videoinput').length > 1 })
     }
-    open().catch(({ name }: Error) => closed || report(PROBLEMS[name] ?? 'failed'))
+    open().catch((error: Error) => closed || report(problemOf(error)))
     return () => {
       closed = true
       release()
@@ -71,7 +55,7 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
   return (
     <video
       ref={preview}
-      aria-label={t('Your camera')}
+      aria-label={screen ? t('Your screen') : t('Your camera')}
       autoPlay
       muted
       playsInline
@@ -79,7 +63,7 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
         position: 'absolute',
         width: '100%',
         height: '100%',
-        transform: facing === 'front' ? 'scaleX(-1)' : undefined,
+        transform: facing === 'front' && !screen ? 'scaleX(-1)' : undefined,
       }}
     />
   )

@@ -4,6 +4,8 @@ interface HlsPlayback {
   player: VideoPlayer
   view: VideoView
   uri: string
+  /** Names a browser's video element. */
+  label: string
   /** This playback cannot go on. Start another. */
   onBroken(): void
   /** The browser plays only muted until the user taps. */

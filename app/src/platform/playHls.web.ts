@@ -1,8 +1,7 @@
-import { t } from '@hybrid-school/core'
 import type Hls from 'hls.js'
 import type { PlayHls } from './playHls.types'
 
-export const playHls: PlayHls = ({ player, view, uri, onBroken, onSoundBlocked }) => {
+export const playHls: PlayHls = ({ player, view, uri, label, onBroken, onSoundBlocked }) => {
   const video: HTMLVideoElement = view.nativeRef.current
   let hls: Hls | undefined
   let ended = false
@@ -30,7 +29,7 @@ export const playHls: PlayHls = ({ player, view, uri, onBroken, onSoundBlocked }
     }
   }
 
-  video.setAttribute('aria-label', t('The teacher’s video'))
+  video.setAttribute('aria-label', label)
   video.addEventListener('loadedmetadata', () => play().catch(() => ended || onBroken()), {
     once: true,
   })

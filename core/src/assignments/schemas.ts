@@ -103,6 +103,7 @@ export const HomeLiveSession = z.object({
   startAt: Instant,
   durationMin: z.int(),
   state: z.enum(['scheduled', 'live']),
+  classId: Id.nullish(),
 })
 export type HomeLiveSession = z.infer<typeof HomeLiveSession>
 

@@ -1,3 +1,4 @@
+export * from './quickQuestion'
 export * from './schemas'
 export * from './socketEvents'
 export * from './stream'

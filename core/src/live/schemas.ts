@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { GivenInstant, Id, Instant, optionalText, PageQuery } from '../common'
+import { GivenInstant, Id, Instant, optionalText, pageOf, PageQuery } from '../common'
 import { t } from '../messages'
 
 export const MIN_LIVE_MINUTES = 15
@@ -65,3 +65,24 @@ export const ChatMessage = z.object({
   sentAt: Instant,
 })
 export type ChatMessage = z.infer<typeof ChatMessage>
+
+const NamedStudent = z.object({ studentId: Id, displayName: z.string() })
+
+/** Those who came, each with their time in the room while it was live, rounded up. */
+export const Attendance = pageOf(NamedStudent.extend({ minutes: z.int() })).extend({
+  /** The group's students who did not come. */
+  absent: z.array(NamedStudent),
+})
+export type Attendance = z.infer<typeof Attendance>
+
+export const Recording = z.object({
+  /** `preparing` lasts from the first recorded second until the class has been made. */
+  state: z.enum(['none', 'preparing', 'draft', 'published']),
+  classId: Id.nullable(),
+  /** Whether the caller is its owner or an administrator. */
+  mayPublish: z.boolean(),
+})
+export type Recording = z.infer<typeof Recording>
+
+export const RecordingAudience = z.object({ to: z.enum(['group', 'absent']).default('group') })
+export type RecordingAudience = z.infer<typeof RecordingAudience>

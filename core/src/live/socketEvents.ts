@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { ErrorReply, Id, Instant, requiredText } from '../common'
 import { InboxNotification } from '../notifications'
+import { QuickAnswer, QuickQuestion, TypedQuickQuestion } from './quickQuestion'
 import { ChatMessage, LiveSession } from './schemas'
 
 /** One socket carries a user's notifications, and the one room that they have joined on it. */
@@ -26,6 +27,13 @@ export const ClientEvent = z.discriminatedUnion('type', [
   /** Staff may lower another's hand, by `userId`. */
   event('raise_hand', { raised: z.boolean().default(true), userId: Id.optional() }),
   event('mute_all', { muted: z.boolean().default(true) }),
+  /** Staff give the floor to a raised hand. With `null`, staff or the speaker end the turn. */
+  event('floor', { userId: Id.nullable() }),
+  event('record', { on: z.boolean().default(true) }),
+  /** `question` is typed, or the id of one of the linked class's. An `id` is asked only once. */
+  event('ask', { id: Id.optional(), question: z.union([Id, TypedQuickQuestion]) }),
+  event('answer', QuickAnswer.shape),
+  event('end_question', { questionId: Id, showResult: z.boolean().default(false) }),
 ])
 export type ClientEvent = z.input<typeof ClientEvent>
 
@@ -37,8 +45,22 @@ export const Participant = z.object({
 })
 export type Participant = z.infer<typeof Participant>
 
+/** Who may speak. `turnId` is new each time that the floor is given. */
+export const Floor = z.object({ userId: Id, turnId: Id })
+export type Floor = z.infer<typeof Floor>
+
 export const ServerEvent = z.discriminatedUnion('type', [
-  event('state', { session: LiveSession, muted: z.boolean() }),
+  event('state', {
+    session: LiveSession,
+    muted: z.boolean(),
+    floor: Floor.optional(),
+    recording: z.boolean().optional(),
+  }),
+  event('question', QuickQuestion.shape),
+  /** To a student: the answer of theirs that stands. */
+  event('answered', QuickAnswer.shape),
+  /** To a group's members who are not in its room, when a session changes. */
+  event('live_session', { session: LiveSession }),
   /** When `complete`, the whole list. Otherwise those who have come, and the ids of those who left. */
   event('participants', {
     complete: z.boolean(),

@@ -5,6 +5,7 @@ import type { LiveSession, LiveState } from './schemas'
 export const JOIN_EARLY_MS = 10 * MINUTE_MS
 /** How long a session may run past its duration before it ends by itself. */
 const OVERRUN_MS = 15 * MINUTE_MS
+const END_WARNING_MS = 5 * MINUTE_MS
 
 /** The start is as the API gives it, or in epoch milliseconds. */
 type Timed = Pick<LiveSession, 'durationMin' | 'state'> & { startAt: string | number }
@@ -26,3 +27,19 @@ export function canJoin(session: Timed, now: number) {
   const state = liveStateAt(session, now)
   return state === 'live' || (state === 'scheduled' && now >= joinOpensAt(session))
 }
+
+/** Whether to warn the room of its automatic end. */
+export const isAboutToEnd = (session: Timed, now: number) =>
+  automaticEndAt(session) - now <= END_WARNING_MS
+
+type Booked = Timed & Pick<LiveSession, 'groupId' | 'teacherId'>
+
+const plannedEndOf = (session: Timed) => startOf(session) + session.durationMin * MINUTE_MS
+
+/** Two sessions clash when they need one teacher or one group at the same time. */
+export const sessionsClash = (a: Booked, b: Booked) =>
+  (a.groupId === b.groupId || a.teacherId === b.teacherId) &&
+  !isOver(a.state) &&
+  !isOver(b.state) &&
+  startOf(a) < plannedEndOf(b) &&
+  startOf(b) < plannedEndOf(a)

@@ -20,7 +20,7 @@ const ANY_MEMBER = [
   /\/sealed-media\//,
   /^GET \/(network|terms(\/:id)?)$/,
   /^POST \/formulae$/,
-  /\/notifications|^GET \/(ws|live-sessions(\/:id(\/chat|\/stream)?)?)$/,
+  /\/notifications|^GET \/(ws|live-sessions(\/:id(\/chat|\/stream)?)?)$|\/voice$/,
 ]
 const ANSWERED_BY_ENTRY = /^POST \/sync$/
 

@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises'
+import { stringify } from 'node:querystring'
 import { CLIP_CONTENT_TYPE, type ClipQuery, type LiveSession } from '@hybrid-school/core'
 import { ffmpegOutput, withTempFile } from './media'
 
@@ -18,9 +19,9 @@ export async function goLive(teacher: Host, group: { id: string }, startAt = Dat
   return (await teacher.patch(`/live-sessions/${id}`, { state: 'live' })) as LiveSession
 }
 
-export const clipRequest = (host: Host, sessionId: string, { takeId, capturedAt }: ClipQuery) => ({
+export const clipRequest = (host: Host, sessionId: string, query: ClipQuery, kind: 'clips' | 'voice' = 'clips') => ({
   method: 'POST' as const,
-  url: `/live-sessions/${sessionId}/clips?takeId=${takeId}&capturedAt=${capturedAt}`,
+  url: `/live-sessions/${sessionId}/${kind}?${stringify(query)}`,
   headers: { authorization: `Bearer ${host.token}`, 'content-type': CLIP_CONTENT_TYPE },
 })
 
@@ -60,3 +61,18 @@ export const decodeStream = (stream: Uint8Array, options: string[]) =>
     await writeFile(path, stream)
     return ffmpegOutput('decoded', ['-xerror', '-i', path, ...options])
   })
+
+/** A WAV file of one tone, as a phone's microphone is sent. */
+export const toneClip = (hertz: number, seconds: number) =>
+  ffmpegOutput('tone.wav', ['-f', 'lavfi', '-i', `sine=${hertz}:r=16000:d=${seconds}`])
+
+/** Those of the tones that are plainly heard in a video or a stream, at any moment. */
+export async function tonesIn(media: Uint8Array, tones: number[]) {
+  const heard: number[] = []
+  for (const hertz of tones) {
+    const narrow = `bandpass=f=${hertz}:t=h:w=20`
+    const levels = await decodeStream(media, ['-af', `${narrow},${narrow}`, '-f', 's8'])
+    if (new Int8Array(levels).some((level) => level > 3)) heard.push(hertz)
+  }
+  return heard
+}

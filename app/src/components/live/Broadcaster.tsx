@@ -2,15 +2,15 @@ import { NO_ENCODER_MESSAGE, phrase, t, type Phrase } from '@hybrid-school/core'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useState } from 'react'
-import { liveStreamQuery, sendClip } from '../../api/liveStream'
+import { liveStreamQuery } from '../../api/liveStream'
 import { CameraRecorder } from '../../platform/CameraRecorder'
 import type { CameraProblem, CameraRecorderProps } from '../../platform/CameraRecorder.types'
-import { newId } from '../../platform/ids'
 import { useApi } from '../../stores/session'
 import { Banner, IconButton } from '../ui'
-import { createClipSender } from './clipSender'
 import { StageBar, StageFrame, StageNote } from './Stage'
 import { CAPTURE_DENIED_KEY } from './useCaptureDenied'
+import { useClipSender } from './useClipSender'
+import { useSharedScreen } from './useSharedScreen'
 
 const PROBLEMS: Record<CameraProblem, Phrase> = {
   denied: phrase('Allow the camera and microphone in your settings.'),
@@ -23,10 +23,12 @@ interface BroadcasterProps {
   sessionId: string
   /** The teacher has just tapped Start on this device, which stands for both taps below. Read once. */
   startedHere: boolean
+  /** A student has the floor. The microphone rests, so that it sends no echo of them. */
+  listening?: boolean
 }
 
 /** The teacher's side of a live class. The camera and the microphone each wait for their own tap. */
-export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
+export function Broadcaster({ sessionId, startedHere, listening = false }: BroadcasterProps) {
   const api = useApi()
   const queries = useQueryClient()
   const stream = useQuery(liveStreamQuery(api, sessionId, 0)).data
@@ -35,15 +37,8 @@ export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
   const [muted, setMuted] = useState(!startedHere)
   const [camera, setCamera] = useState<{ canFlip: boolean }>()
   const [problem, setProblem] = useState<CameraProblem>()
-  const [trouble, setTrouble] = useState<string | null>(null)
-  const [send] = useState(() => {
-    const takeId = newId()
-    return createClipSender(
-      ({ bytes, capturedAt }) =>
-        sendClip(api, sessionId, { takeId, capturedAt: Math.round(capturedAt) }, bytes),
-      setTrouble,
-    )
-  })
+  const { send, trouble } = useClipSender(sessionId, 'clips')
+  const sharing = useSharedScreen()
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   const readPermission = () => void queries.invalidateQueries({ queryKey: CAPTURE_DENIED_KEY })
 
@@ -67,13 +62,15 @@ export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
       </StageFrame>
     )
   }
-  const notice = trouble ?? (muted && t('Your microphone is off.'))
+  const silence = listening ? t('Your microphone is paused.') : muted && t('Your microphone is off.')
+  const notice = trouble ?? silence
   return (
     <StageFrame>
       <CameraRecorder
         key={facing}
         facing={facing}
-        muted={muted}
+        muted={muted || listening}
+        screen={sharing.screen}
         onClip={send}
         onReady={(opened) => {
           setCamera(opened)
@@ -91,7 +88,14 @@ export function Broadcaster({ sessionId, startedHere }: BroadcasterProps) {
         </StageBar>
       )}
       <StageBar edge="bottom">
-        {camera?.canFlip && (
+        {sharing.toggle && (
+          <IconButton
+            icon={sharing.screen ? 'videocam-outline' : 'desktop-outline'}
+            label={sharing.screen ? t('Stop sharing the screen') : t('Share the screen')}
+            onPress={sharing.toggle}
+          />
+        )}
+        {camera?.canFlip && !sharing.screen && (
           <IconButton
             icon="camera-reverse-outline"
             label={t('Switch camera')}

@@ -12,13 +12,15 @@ const FULLSCREEN = { enable: true }
 
 interface LiveScreenProps {
   uri: string
+  /** A student's voice, with no picture: it shows only a button, if the browser blocks its sound. */
+  voice?: boolean
   onBroken(): void
   /** Asks for a `FullStage`. Left out when it is in one. */
   onExpand?(): void
 }
 
 /** Plays one address. Give it the address as its key. */
-export function LiveScreen({ uri, onBroken, onExpand }: LiveScreenProps) {
+export function LiveScreen({ uri, voice, onBroken, onExpand }: LiveScreenProps) {
   const player = usePlayer(null)
   const view = useRef<VideoView>(null)
   const [started, setStarted] = useState(false)
@@ -31,6 +33,7 @@ export function LiveScreen({ uri, onBroken, onExpand }: LiveScreenProps) {
       player,
       view: view.current,
       uri,
+      label: voice ? t('The student’s voice') : t('The teacher’s video'),
       onBroken: () => giveUp(),
       onSoundBlocked: () => setSoundBlocked(true),
     })
@@ -48,35 +51,40 @@ export function LiveScreen({ uri, onBroken, onExpand }: LiveScreenProps) {
       clearInterval(readings)
       stop()
     }
-  }, [player, uri])
+  }, [player, uri, voice])
 
   function turnOnSound() {
     player.muted = false
     setSoundBlocked(false)
   }
 
+  const picture = (
+    <VideoView
+      ref={view}
+      player={player}
+      style={voice ? styles.unseen : styles.picture}
+      contentFit="contain"
+      nativeControls={false}
+      fullscreenOptions={FULLSCREEN}
+      playsInline
+    />
+  )
+  const soundButton = soundBlocked && (
+    <Button
+      label={t('Turn on sound')}
+      icon="volume-high-outline"
+      variant="accent"
+      compact
+      onPress={turnOnSound}
+    />
+  )
+  if (voice) return <>{picture}{soundButton}</>
   return (
     <>
-      <VideoView
-        ref={view}
-        player={player}
-        style={styles.picture}
-        contentFit="contain"
-        nativeControls={false}
-        fullscreenOptions={FULLSCREEN}
-        playsInline
-      />
+      {picture}
       {!started && <StageNote icon="videocam-outline" message={t('Connecting to the video…')} />}
       <StageBar edge="bottom">
-        {soundBlocked && (
-          <Button
-            label={t('Turn on sound')}
-            icon="volume-high-outline"
-            variant="accent"
-            compact
-            onPress={turnOnSound}
-          />
-        )}
+        {soundButton}
         {started && onExpand && (
           <IconButton
             icon="expand-outline"
@@ -91,4 +99,5 @@ export function LiveScreen({ uri, onBroken, onExpand }: LiveScreenProps) {
 
 const styles = StyleSheet.create({
   picture: { position: 'absolute', width: '100%', height: '100%' },
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 })

@@ -11,19 +11,31 @@ import { StageFrame, StageNote } from './Stage'
 /** A player that breaks at once must not ask the server as fast as it can. */
 const RETRY_MS = 500
 
-/** The teacher's sound and picture. It finds the stream, and finds it again after any break. */
-export function StreamPlayer({ sessionId }: { sessionId: string }) {
+/** Finds a stream, and finds it again after any break. */
+function useStream(sessionId: string, turnId?: string) {
   const api = useApi()
   const [attempt, setAttempt] = useState(0)
-  const [expanded, setExpanded] = useState(false)
-  const { data, failureReason } = useQuery(liveStreamQuery(api, sessionId, attempt))
-
+  const { data, failureReason } = useQuery(liveStreamQuery(api, sessionId, attempt, turnId))
   const tryAgain = () =>
     setTimeout(() => setAttempt((latest) => Math.max(latest, attempt + 1)), RETRY_MS)
-  const picture = data?.url ? (
+  return { data, uri: data?.url && api.url(data.url), failureReason, attempt, tryAgain }
+}
+
+/** The voice of the student who has the floor. */
+export function VoicePlayer({ sessionId, turnId }: { sessionId: string; turnId: string }) {
+  const { uri, attempt, tryAgain } = useStream(sessionId, turnId)
+  return !!uri && <LiveScreen voice key={attempt} uri={uri} onBroken={tryAgain} />
+}
+
+/** The teacher's sound and picture. */
+export function StreamPlayer({ sessionId }: { sessionId: string }) {
+  const { data, uri, failureReason, attempt, tryAgain } = useStream(sessionId)
+  const [expanded, setExpanded] = useState(false)
+
+  const picture = uri ? (
     <LiveScreen
       key={attempt}
-      uri={api.url(data.url)}
+      uri={uri}
       onBroken={tryAgain}
       onExpand={expanded ? undefined : () => setExpanded(true)}
     />

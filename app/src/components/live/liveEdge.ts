@@ -5,8 +5,8 @@ const readingsIn = (seconds: number) => (seconds * 1000) / READING_EVERY_MS
 const WINDOW = readingsIn(4)
 const GIVE_UP = { starting: readingsIn(20), playing: readingsIn(6) }
 
-/** Seconds in hand, at the worst moment of the window. A playlist read just too soon costs one. */
-const SPARE = { wanted: 1.5, hurryOver: 2.1, jumpOver: 5 }
+/** Seconds in hand, at the worst moment of the window. */
+const SPARE = { wanted: 0.7, hurryOver: 1.1, jumpOver: 5 }
 const HURRY_RATE = 1.1
 
 export type Steering = 'stuck' | { moving: boolean; rate: number; skip: number }

@@ -7,8 +7,9 @@ import {
   type HomeLiveSession,
 } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
-import { Button, FocusCard, Row, RowList, Text } from '../../components/ui'
+import { Button, FocusCard, Inline, Row, RowList, Text } from '../../components/ui'
 import { useNow } from '../../offline/StudentWorkProvider'
+import { LinkedClassButton } from '../live/LinkedClassButton'
 import { openingWords, sessionTiming } from '../live/sessionWords'
 import { AlertsOffer } from '../notifications/AlertsOffer'
 
@@ -39,7 +40,13 @@ export function LiveSessions({ sessions }: { sessions: HomeLiveSession[] }) {
         title={first.title}
         detail={joinFacts(t('With {teacher}', { teacher: first.teacherName }), opening)}
         action={{ ...join(first), iconAfter: 'arrow-forward', disabled: !open }}
-      />
+      >
+        {!!first.classId && (
+          <Inline>
+            <Button compact variant="secondary" icon="book-outline" label={t('Open its class')} onPress={() => navigation.navigate('ClassPlayer', { classId: first.classId! })} />
+          </Inline>
+        )}
+      </FocusCard>
       <RowList>
         {later
           .filter((session, index) => index < LATER_SHOWN || canJoin(session, now))
@@ -50,7 +57,7 @@ export function LiveSessions({ sessions }: { sessions: HomeLiveSession[] }) {
               title={session.title}
               detail={sessionTiming(session, now)}
               onPress={enter(session.id)}
-              action={canJoin(session, now) && <Button compact {...join(session)} />}
+              action={canJoin(session, now) ? <Button compact {...join(session)} /> : !!session.classId && <LinkedClassButton session={session} />}
             />
           ))}
       </RowList>

@@ -10,7 +10,7 @@ import {
 import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
-import { Controller, useForm } from 'react-hook-form'
+import { Controller, useForm, useWatch } from 'react-hook-form'
 import * as z from 'zod'
 import { failureMessage, OFFLINE_MESSAGE, problemWith } from '../../api/failure'
 import { taughtGroupsQuery } from '../../api/items'
@@ -36,6 +36,7 @@ import {
 import type { ScreenProps } from '../../navigation/types'
 import { useLeaveGuard } from '../../navigation/useLeaveGuard'
 import { useApi } from '../../stores/session'
+import { ClashWarning } from './ClashWarning'
 
 const { shape } = NewLiveSession
 const isInstant = (value: string | null) => shape.startAt.safeParse(value).success
@@ -112,6 +113,7 @@ function SessionForm({ session }: { session?: LiveSession }) {
     values: before ? toValues(before) : { ...BLANK, groupId: onlyGroup?.id ?? '' },
     resetOptions: { keepDirtyValues: true },
   })
+  const [groupId, startAt, minutes] = useWatch({ control, name: ['groupId', 'startAt', 'durationMin'] })
   const save = useMutation({
     mutationFn: (fields: NewLiveSession) =>
       before ? changeSession(api, before.id, fields) : scheduleSession(api, fields),
@@ -205,13 +207,16 @@ function SessionForm({ session }: { session?: LiveSession }) {
                   />
                 )}
               />
+              {!!startAt && !save.isSuccess && (
+                <ClashWarning {...{ before, groupId, startAt }} durationMin={Number(minutes)} />
+              )}
               <Controller
                 control={control}
                 name="classId"
                 render={({ field }) => (
                   <PickerField
                     label={t('Class')}
-                    hint={t('Optional. The class that you will go through.')}
+                    hint={t('Optional. The class that you will go through. The group is given it.')}
                     options={[{ value: '', label: t('None') }, ...classOptions]}
                     value={field.value}
                     onChange={field.onChange}

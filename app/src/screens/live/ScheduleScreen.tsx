@@ -5,6 +5,7 @@ import { upcomingSessionsQuery } from '../../api/live'
 import { Columns, FocusCard, OfflineBanner, Page } from '../../components/ui'
 import type { TabProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
+import { PastSessions } from './PastSessions'
 import { UpcomingSessions } from './UpcomingSessions'
 
 export function ScheduleScreen({ navigation }: TabProps<'Schedule'>) {
@@ -24,7 +25,7 @@ export function ScheduleScreen({ navigation }: TabProps<'Schedule'>) {
             eyebrow={t('Teach live')}
             title={t('Meet a group, wherever they are')}
             detail={t(
-              'They see and hear you, chat and raise their hands. The room opens 10 minutes before the start.',
+              'They see and hear you, answer questions and speak in turn. The room opens 10 minutes before the start.',
             )}
             action={{
               label: t('Schedule live class'),
@@ -36,6 +37,7 @@ export function ScheduleScreen({ navigation }: TabProps<'Schedule'>) {
         )}
         <UpcomingSessions rows={20} />
       </Columns>
+      <PastSessions />
     </Page>
   )
 }

@@ -14,6 +14,7 @@ import { upcomingSessionsQuery } from '../../api/live'
 import {
   Button,
   IconButton,
+  Inline,
   QueryView,
   Row,
   RowList,
@@ -23,6 +24,7 @@ import {
 } from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { useServerNow, useSessionActions } from './hooks'
+import { LinkedClassButton } from './LinkedClassButton'
 import { sessionTiming } from './sessionWords'
 
 const TITLE = phrase('Upcoming live classes')
@@ -85,9 +87,11 @@ function SessionRow({ session, now }: { session: LiveSession; now: number }) {
       tone={open ? 'good' : 'accent'}
       title={title}
       detail={joinFacts(groupName !== title && groupName, sessionTiming(session, now))}
-      onPress={open ? enter : change}
+      onPress={session.state === 'live' ? enter : change}
       action={
-        open ? (
+        <Inline>
+        <LinkedClassButton session={session} />
+        {open ? (
           <Button
             compact
             label={t(/* translators: a verb: enter a live class */ 'Join')}
@@ -103,7 +107,7 @@ function SessionRow({ session, now }: { session: LiveSession; now: number }) {
             disabled={busy}
             onPress={cancel}
           />
-        )
+        )}</Inline>
       }
     />
   )

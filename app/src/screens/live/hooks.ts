@@ -2,7 +2,7 @@ import { t, type LiveSession } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { failureMessage } from '../../api/failure'
-import { changeSession, noteSession } from '../../api/live'
+import { changeSession, noteSession, takeOverSession } from '../../api/live'
 import { confirm, toast } from '../../components/ui'
 import { useApi } from '../../stores/session'
 
@@ -28,11 +28,12 @@ export function useServerNow(): number {
   return now
 }
 
-export function useSessionActions({ id, title, groupName }: LiveSession) {
+export function useSessionActions({ id, title, groupName, teacherName }: LiveSession) {
   const api = useApi()
   const queries = useQueryClient()
   const { mutate, isPending, isError, variables } = useMutation({
-    mutationFn: (state: LiveSession['state']) => changeSession(api, id, { state }),
+    mutationFn: (state: LiveSession['state'] | 'takenOver') =>
+      state === 'takenOver' ? takeOverSession(api, id) : changeSession(api, id, { state }),
     onSuccess(changed) {
       noteSession(queries, changed)
       if (changed.state === 'cancelled') toast(t('Live class cancelled.'))
@@ -43,6 +44,14 @@ export function useSessionActions({ id, title, groupName }: LiveSession) {
     busy: isPending,
     startedHere: variables === 'live' && !isError,
     start: () => mutate('live'),
+    async takeOver() {
+      const sure = await confirm({
+        title: t('Take over from {teacher}?', { teacher: teacherName }),
+        message: t('Students will see and hear you instead, once you turn your camera on.'),
+        confirmLabel: t('Take over'),
+      })
+      if (sure) mutate('takenOver')
+    },
     async end() {
       const sure = await confirm({
         title: t('End the class for everyone?'),

@@ -7,6 +7,7 @@ import {
   type NotificationKind,
 } from '@hybrid-school/core'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { homeQuery } from '../../api/home'
 import { inboxQuery, markRead, unreadOf } from '../../api/notifications'
 import {
   Badge,
@@ -23,6 +24,7 @@ import {
 import { useNow } from '../../offline/StudentWorkProvider'
 import { dayAndTime } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
+import { LinkedClassButton } from '../live/LinkedClassButton'
 import { AlertsOffer } from './AlertsOffer'
 import { useNoticePermission, useOpenNotification } from './hooks'
 import { describeTime } from './noticeModel'
@@ -70,6 +72,8 @@ function InboxList({ inbox }: { inbox: InboxNotification[] }) {
   const open = useOpenNotification()
   const { permission } = useNoticePermission()
   const now = useNow(MINUTE_MS)
+  const linked = useQuery(homeQuery(api)).data?.live.filter(({ classId }) => classId)
+  const linkOf = ({ sessionId }: InboxNotification) => linked?.find(({ id }) => id === sessionId)
   const unreadIds = unreadOf(inbox).map(({ id }) => id)
   return (
     <LongRowList
@@ -106,6 +110,7 @@ function InboxList({ inbox }: { inbox: InboxNotification[] }) {
             )
           }
           onPress={() => open(entry)}
+          action={linkOf(entry) && <LinkedClassButton session={linkOf(entry)} />}
         >
           <Text variant="caption">
             {t('Sent {when}', { when: dayAndTime(Date.parse(entry.createdAt), now) })}

@@ -8,6 +8,7 @@ import { useStudentWork } from '../../offline/StudentWorkProvider'
 import { noticesOf, type Notices } from '../../stores/notices'
 import { useAccount, useApi } from '../../stores/session'
 import { useSocket } from '../../stores/socket'
+import { useSessionNews } from '../live/useSessionNews'
 import { useNoticePermission, useOpenNotification } from './hooks'
 import { noticeIdOf, noticesFor, remindedSessionId, remindersFor, SUMMARY_ID } from './noticeModel'
 
@@ -26,6 +27,7 @@ export function KeepInformed() {
   useArrivals(inbox, notices, allowed)
   useReminders(inbox, notices, allowed)
   useTaps(inbox, notices)
+  useSessionNews()
   return null
 }
 

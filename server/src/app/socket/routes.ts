@@ -5,6 +5,7 @@ import PQueue from 'p-queue'
 import type { WebSocket } from 'ws'
 import * as z from 'zod'
 import { Connections } from '../../features/auth/connections'
+import { passOnSessionNews } from '../../features/live/news'
 import { Rooms } from '../../features/live/room/rooms'
 import { Delivery } from '../../features/notifications/delivery'
 import { localeOf } from '../../features/roster/readerLocale'
@@ -40,6 +41,7 @@ export const socketRoutes: Routes = async (app) => {
   const connections = new Connections(services, log)
   const rooms = new Rooms(services, log)
   const delivery = new Delivery(services, connections, log)
+  const newsSent = passOnSessionNews(services, connections, rooms, log)
   const inHand = new Set<Promise<unknown>>()
 
   const options = {
@@ -56,7 +58,7 @@ export const socketRoutes: Routes = async (app) => {
       app.websocketServer.close()
       await connections.shutDown()
       await Promise.all(inHand)
-      await Promise.all([rooms.shutDown(), delivery.finished()])
+      await Promise.all([rooms.shutDown(), delivery.finished(), newsSent()])
     },
   })
 

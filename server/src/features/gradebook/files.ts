@@ -2,6 +2,7 @@ import { inLocale, type GradebookFormat } from '@hybrid-school/core'
 import { toCsv } from '../../platform/csv/write'
 import type { Scope } from '../../platform/db/scope'
 import type { View } from '../analytics/view'
+import { readLessonsHeld } from '../live/attendance'
 import { localeOf } from '../roster/readerLocale'
 import { readGradebook } from './read'
 import { spreadsheetRows } from './spreadsheet'
@@ -18,7 +19,10 @@ export async function makeGradebookFile(
     return { type: 'application/pdf', bytes: await drawTakeHome(scope, view, studentId) }
   }
   const gradebook = await readGradebook(scope, view)
-  const rows = inLocale(await localeOf(scope), () => spreadsheetRows(gradebook))
+  const lessons = await readLessonsHeld(scope, view.scopeId, view.filter)
+  const rows = inLocale(await localeOf(scope), () =>
+    spreadsheetRows(gradebook, lessons, view.filter.timeZone),
+  )
   if (format === 'csv') return { type: 'text/csv; charset=utf-8', bytes: Buffer.from(toCsv(rows)) }
   const { toXlsx, XLSX_TYPE } = await import('../../platform/sheets/write')
   return { type: XLSX_TYPE, bytes: await toXlsx(rows) }

@@ -7,6 +7,7 @@ import {
   type GradebookRow,
 } from '@hybrid-school/core'
 import type { CsvRow } from '../../platform/csv/write'
+import type { LessonHeld } from '../live/attendance'
 
 /** What a cell that holds a number has no room to say. */
 function noteOn({ status, percent, onPaper, clash }: GradebookCell) {
@@ -25,19 +26,25 @@ const notesOn = ({ cells }: GradebookRow, columns: GradebookColumn[]) =>
     .join('; ')
 
 /** The grid as rows of a spreadsheet: a percentage is a number, and any other cell is its words. */
-export function spreadsheetRows({ columns, rows, averagePercent }: Gradebook): CsvRow[] {
+export function spreadsheetRows({ columns, rows, averagePercent }: Gradebook, lessons: LessonHeld[], timeZone: string): CsvRow[] {
+  // Swedish writes a day as ISO 8601 does.
+  const days = new Intl.DateTimeFormat('sv', { timeZone })
+  const lessonHeadings = lessons.map(({ title, startAt }) =>
+    t('{title} (live on {day}, minutes)', { title, day: days.format(startAt) }),
+  )
   const headings = columns.map(({ itemType, title }) =>
     itemType === 'class' ? t('{title} (class, % done)', { title }) : title,
   )
   return [
-    [t('Student'), t('Average (%)'), ...headings, t('Notes'), t('Comment')],
+    [t('Student'), t('Average (%)'), ...headings, ...lessonHeadings, t('Notes'), t('Comment')],
     ...rows.map((row) => [
       row.displayName,
       row.averagePercent,
       ...row.cells.map(({ status, percent }) => percent ?? t(CELL_WORDS[status])),
+      ...lessons.map(({ minutes }) => minutes.get(row.studentId) ?? 0),
       notesOn(row, columns) || null,
       row.comment ?? null,
     ]),
-    [t('Group average'), averagePercent, ...columns.map((each) => each.averagePercent), null, null],
+    [t('Group average'), averagePercent, ...columns.map((each) => each.averagePercent), ...lessons.map(() => null), null, null],
   ]
 }

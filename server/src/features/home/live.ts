@@ -10,7 +10,7 @@ const unfinished = prepared((scope, studentId: string, now: number) =>
     .from('liveSessions')
     .innerJoin('users', 'users.id', 'teacherId')
     .select(['liveSessions.id', 'title', 'displayName as teacherName', 'startAt', 'durationMin'])
-    .select('state')
+    .select(['state', 'classId'])
     .where('groupId', 'in', enrolledGroupIds(scope, studentId))
     .where('endsAt', '>', now)
     .where('users.active', '=', 1)

@@ -17,11 +17,14 @@ import { NetworkScope, type Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { enqueueJob, type JobKind } from '../../platform/jobs/queue'
 import type { Services } from '../../platform/services'
+import { insertAssignment } from '../assignments/store'
 import { loadReadableItem } from '../items/access'
 import { notifyOfSession } from '../notifications/notify'
+import { mayReuse } from '../policy/items'
 import { assertTeachesGroups } from '../roster/access'
 import { findSession, loadSession, type NamedSession } from './access'
-import { announceRoomChange } from './changes'
+import { announceSessionChange } from './changes'
+import { planRecordedClass } from './recording/makeClass'
 import { RoomScope } from './room/roomScope'
 import type { LiveSessionRow } from './tables'
 
@@ -46,15 +49,27 @@ function checkedTimes(scope: Scope, startAt: number, durationMin: number) {
   return { startAt, durationMin, endsAt: automaticEndAt({ startAt, durationMin }) }
 }
 
-const classTitle = async (scope: Scope, classId: string | null | undefined) =>
-  classId ? (await loadReadableItem(scope, classId, 'class')).title : undefined
+/** Students can open only what they were given, so a group is given the class that is linked. */
+async function linkClass(scope: Scope, groupId: string, classId: string | null) {
+  if (!classId) return undefined
+  const item = await loadReadableItem(scope, classId, 'class')
+  const given = await scope
+    .from('assignments')
+    .select('id')
+    .where((is) => is.and({ itemId: classId, groupId }))
+    .executeTakeFirst()
+  if (!given && item.status === 'published' && mayReuse(scope, item)) {
+    await insertAssignment(scope, { itemType: 'class', itemId: classId, groupId })
+  }
+  return item
+}
 
 const planEnd = (scope: Scope, id: string, endsAt: number) =>
   enqueueJob(scope, END_SESSION, { networkId: scope.networkId, id }, endsAt)
 
 async function store(scope: NetworkScope, id: string, columns: Updateable<LiveSessionRow>) {
   await scope.update('liveSessions').set(columns).where('id', '=', id).execute()
-  announceRoomChange(scope, id, 'session')
+  announceSessionChange(scope, id)
 }
 
 export const scheduleSession = (outer: Scope, fields: NewLiveSession) =>
@@ -64,7 +79,7 @@ export const scheduleSession = (outer: Scope, fields: NewLiveSession) =>
     const times = checkedTimes(scope, Date.parse(fields.startAt), fields.durationMin)
     const group = scope.from('groups').select('name').where('id', '=', groupId)
     const usualTitle =
-      (await classTitle(scope, classId)) || (await group.executeTakeFirstOrThrow()).name
+      (await linkClass(scope, groupId, classId))?.title || (await group.executeTakeFirstOrThrow()).name
     const title = fields.title || usualTitle
     const wanted = { ...times, groupId, title, teacherId: scope.user.id }
 
@@ -101,7 +116,7 @@ async function edit(scope: Scope, session: NamedSession, change: LiveSessionChan
     throw new ApiError('conflict', phrase('A live class can be changed only until it starts.'))
   }
 
-  if (classId !== session.classId) await classTitle(scope, classId)
+  if (classId !== session.classId) await linkClass(scope, session.groupId, classId)
   const times = moved ? checkedTimes(scope, startAt, durationMin) : undefined
   await store(scope, id, { ...times, title, classId })
   if (times) await planEnd(scope, id, times.endsAt)
@@ -127,7 +142,8 @@ async function moveState(scope: Scope, session: NamedSession, wanted: LiveState)
   if (wanted === 'ended') {
     if (state !== 'live')
       throw refusal(phrase('This live class has not started. Cancel it instead.'))
-    return finish(scope, session, 'ended')
+    await finish(scope, session, 'ended')
+    return planRecordedClass(scope, session.id)
   }
   if (state === 'live') throw refusal(phrase('This live class has started. End it instead.'))
   if (wanted === 'cancelled') {
@@ -152,11 +168,21 @@ export const changeSession = (outer: Scope, id: string, change: LiveSessionChang
     return loadSession(scope, id)
   })
 
+/** Makes the caller the teacher of a class that a colleague started. */
+export const takeOver = (outer: Scope, id: string) =>
+  outer.write(async (scope) => {
+    const { state } = await loadSession(scope, id)
+    if (state !== 'live') throw new ApiError('conflict', phrase('This class is not live.'))
+    await store(scope, id, { teacherId: scope.user.id })
+    return loadSession(scope, id)
+  })
+
 /** Readers go by the clock, so this only records the end. A session that was moved has a later job. */
 export async function endIfDue(services: Services, networkId: string, id: string) {
   const over = await new NetworkScope(services, networkId).write(async (scope) => {
     const session = await findSession(scope, id)
     if (session?.state === 'ended') await finish(scope, session, 'ended')
+    if (!session || session.state === 'ended') await planRecordedClass(scope, id)
     return session && isOver(session.state)
   })
   if (!over) return

@@ -1,4 +1,4 @@
-import type { LiveState, Participant } from '@hybrid-school/core'
+import type { LiveState, Participant, Question, QuickQuestionState } from '@hybrid-school/core'
 import type { Flag, Json } from '../../platform/db/columns'
 
 export interface LiveSessionRow {
@@ -16,6 +16,25 @@ export interface LiveSessionRow {
   muted: Flag
   /** The `seq` of its latest chat message. */
   lastSeq: number
+  /** The student who has the floor, and the id of their turn, which names its stream. */
+  speakerId?: string | null
+  turnId?: string | null
+  recording?: Flag
+  /** The class that was made of its recording. It may have been deleted since. */
+  recordedClassId?: string | null
+}
+
+export interface LiveQuestionRow {
+  id: string
+  networkId: string
+  sessionId: string
+  /** Counts a session's questions. Only the latest is in the room. */
+  number: number
+  /** As it was asked, whatever becomes of the class that it came from. */
+  question: Json<Question>
+  state: QuickQuestionState
+  /** Its moment in the recording, if it was asked during one. */
+  atSeconds: number | null
 }
 
 export type Attendee = Omit<Participant, 'handRaisedAt'>
@@ -41,5 +60,24 @@ declare module '../../platform/db/tables' {
       expiresAt: number
     }
     raisedHands: { sessionId: string; userId: string; networkId: string; raisedAt: number }
+    liveAttendance: {
+      sessionId: string
+      studentId: string
+      networkId: string
+      presentMs: number
+      countedUntil: number
+    }
+    liveQuestions: LiveQuestionRow
+    liveAnswers: {
+      questionId: string
+      studentId: string
+      networkId: string
+      choice: Json<number[]>
+      /** Of the question's points, from 0 to 1. */
+      share: number
+      answeredAt: number
+    }
+    /** A recording that is not yet a class. Each of its seconds is a file in the store. */
+    liveRecordings: { sessionId: string; networkId: string; seconds: number; hasScreen: Flag }
   }
 }

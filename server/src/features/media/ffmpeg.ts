@@ -101,6 +101,24 @@ export async function makeSmallCopy(source: string, target: string, signal: Abor
   await ffmpeg(source, [...picture, ...SMALL_COPY], target, signal)
 }
 
+/** Makes one small video of a live stream's segments, whose clock and size may change along the way. */
+export function joinRecording(
+  source: string,
+  target: string,
+  { width, height }: { width: number; height: number },
+  signal: AbortSignal,
+) {
+  const fit = `scale=${width}:${height}:force_original_aspect_ratio=decrease:force_divisible_by=2`
+  const options = [
+    ...['-dts_delta_threshold', '0.5', '-af', 'aresample=async=1'],
+    ...['-vf', `${fit},pad=${width}:${height}:-1:-1,setsar=1`, '-r', '15', '-pix_fmt', 'yuv420p'],
+    ...['-c:v', 'libx264', '-profile:v', 'main', '-preset', 'veryfast', '-crf', '28'],
+    // With its sound, 3.5 MB a minute at the very most.
+    ...['-maxrate', '400k', '-bufsize', '800k', ...SMALL_MP4],
+  ]
+  return ffmpeg(source, options, target, signal)
+}
+
 export const makeSmallSound = (source: string, target: string, signal: AbortSignal) =>
   ffmpeg(source, ['-map', '0:a:0', ...SMALL_MP4], target, signal)
 

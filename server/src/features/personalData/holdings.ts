@@ -85,7 +85,16 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   liveSessions: {
     rows: [kept('teacherId')],
     columns: 'id networkId groupId teacherId classId title startAt durationMin endsAt state',
-    withheld: 'muted lastSeq',
+    withheld: 'muted lastSeq speakerId turnId recording recordedClassId',
+  },
+  liveAttendance: {
+    rows: [deleted('studentId')],
+    columns: 'sessionId studentId networkId presentMs countedUntil',
+  },
+  liveAnswers: {
+    rows: [deleted('studentId')],
+    columns: 'questionId studentId networkId choice share answeredAt',
+    json: 'choice',
   },
   chatMessages: {
     rows: [deleted('userId')],
@@ -231,6 +240,8 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   imports: { columns: 'itemId networkId source digest fingerprints' },
   itemTopics: { columns: 'itemId topicId networkId' },
   jobs: { columns: 'id kind payload runAt waitingSince tries claim' },
+  liveQuestions: { columns: 'id networkId sessionId number state atSeconds', withheld: 'question' },
+  liveRecordings: { columns: 'sessionId networkId seconds hasScreen' },
   liveStreams: {
     columns: 'sessionId networkId clips lastClipAt nextClip encoderId heldUntil segments',
   },

@@ -24,15 +24,18 @@ const members = prepared((scope, groupId: string) =>
   scope.from('groupMembers').select('userId').where('groupId', '=', groupId),
 )
 
+export const readMemberIds = async (scope: NetworkScope, groupId: string) =>
+  (await members(scope, groupId)).map(({ userId }) => userId)
+
 /** `mayAttend` for a whole room, in one query. */
 export async function readMayAttend(scope: NetworkScope, groupId: string) {
-  const memberIds = new Set((await members(scope, groupId)).map(({ userId }) => userId))
+  const memberIds = new Set(await readMemberIds(scope, groupId))
   return (user: Caller) => user.role === 'admin' || memberIds.has(user.id)
 }
 
 // Among those who attend
 
-/** Mutes the chat, and is neither muted nor slowed in it. */
+/** Mutes, gives the floor, asks questions, and is neither muted nor slowed in the chat. */
 export const mayModerate = (user: Caller) => isStaff(user)
 
 /** Nobody raises another's hand, but staff may lower it. */
@@ -41,3 +44,6 @@ export const maySetHand = (user: Caller, ofUserId: string, raised: boolean) =>
 
 export const maySendVideo = (user: Caller, session: Pick<LiveSessionRow, 'teacherId'>) =>
   session.teacherId === user.id
+
+export const maySpeak = (user: Caller, session: Pick<LiveSessionRow, 'speakerId'>) =>
+  session.speakerId === user.id

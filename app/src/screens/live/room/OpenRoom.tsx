@@ -1,34 +1,48 @@
-import { joinFacts, t, type LiveSession } from '@hybrid-school/core'
+import { automaticEndAt, isAboutToEnd, joinFacts, t, type LiveSession } from '@hybrid-school/core'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useOnline } from '../../../api/connectivity'
 import { Broadcaster } from '../../../components/live/Broadcaster'
+import { Speaker } from '../../../components/live/Speaker'
 import { StageFrame, StageNote } from '../../../components/live/Stage'
 import { StreamPlayer } from '../../../components/live/StreamPlayer'
 import { useCaptureDenied } from '../../../components/live/useCaptureDenied'
-import { Banner, Button, Card, IconButton, Segments } from '../../../components/ui'
+import { Banner, Card, IconButton, Segments } from '../../../components/ui'
+import { dateWords } from '../../../offline/timeWords'
 import { useAccount } from '../../../stores/session'
 import { space } from '../../../theme'
 import { SignInNotice } from '../../auth/SignInAgain'
 import { useSessionActions } from '../hooks'
 import { Chat, Composer } from './Chat'
+import { FloorBanner } from './FloorBanner'
 import { People } from './People'
+import { QuestionPanel } from './QuestionPanel'
 import { RoomLayout } from './RoomLayout'
-import { raisedHands, type Room } from './roomModel'
-import { useRoom, type RoomActions } from './useRoom'
+import { raisedHands } from './roomModel'
+import { StaffControls } from './StaffControls'
+import { useRoom, type RoomProps } from './useRoom'
 
-interface RoomProps {
-  room: Room
-  actions: RoomActions
+type Tab = 'chat' | 'people' | 'question'
+
+/** Turns to each new question, and away from one that has gone. */
+function useTab(questionId: string | undefined) {
+  const [chosen, setChosen] = useState<{ tab: Tab; during?: string }>({ tab: 'chat' })
+  const isNew = questionId && questionId !== chosen.during
+  const tab = isNew ? 'question' : chosen.tab === 'question' && !questionId ? 'chat' : chosen.tab
+  return [tab, (tab: Tab) => setChosen({ tab, during: questionId })] as const
 }
 
-export function OpenRoom({ session }: { session: LiveSession }) {
+export function OpenRoom({ session, now }: { session: LiveSession; now: number }) {
   const { user, membership } = useAccount()
   const isStaff = membership.role !== 'student'
   const hosting = session.teacherId === user.id
   const { room, actions } = useRoom(session.id)
   const running = useSessionActions(session)
-  const [tab, setTab] = useState<'chat' | 'people'>('chat')
+  const [tab, setTab] = useTab(room.asked?.question.id)
+  const [spokenTurnId, setSpokenTurnId] = useState<string>()
+  const { floor, asked } = room
+  const hasFloor = floor?.userId === user.id
+  const speaking = hasFloor && floor.turnId === spokenTurnId
   const hands = raisedHands(room.participants).length
   const people = t('People ({count})', { count: room.participants.size })
 
@@ -36,20 +50,45 @@ export function OpenRoom({ session }: { session: LiveSession }) {
     <>
       <SignInNotice />
       <LinkBanner room={room} actions={actions} />
+      {isAboutToEnd(session, now) && (
+        <Banner
+          icon="time-outline"
+          message={t('This class ends by itself at {time}.', {
+            time: dateWords(automaticEndAt(session), 'time'),
+          })}
+        />
+      )}
+      {room.recording && (
+        <Banner icon="radio-button-on" message={t('Recording. Students and chat are left out.')} />
+      )}
+      {floor && !hasFloor && <FloorBanner sessionId={session.id} {...{ floor, room, actions }} />}
+      {hasFloor && !speaking && (
+        <Banner
+          icon="mic-outline"
+          message={t('It is your turn to speak.')}
+          action={{ label: t('Turn microphone on'), onPress: () => setSpokenTurnId(floor.turnId) }}
+        />
+      )}
       <RoomLayout
         notice={<ListenOnlyBanner />}
-        picture={<Picture session={session} hosting={hosting} startedHere={running.startedHere} />}
-        controls={
-          isStaff && (
-            <StaffControls session={session} running={running} room={room} actions={actions} />
+        picture={
+          speaking ? (
+            <Speaker sessionId={session.id} onDone={() => {
+              actions.setFloor(null)
+              setSpokenTurnId(undefined)
+            }} />
+          ) : (
+            <Picture {...{ session, hosting }} startedHere={running.startedHere} listening={!!floor} />
           )
         }
+        controls={isStaff && <StaffControls {...{ session, hosting, running, room, actions }} />}
         tabs={
           <Segments
             label={t('In the room')}
             value={tab}
             onChange={setTab}
             options={[
+              ...(asked ? [{ value: 'question' as const, label: t('Question') }] : []),
               { value: 'chat', label: room.muted ? t('Chat (muted)') : t('Chat') },
               {
                 value: 'people',
@@ -66,13 +105,16 @@ export function OpenRoom({ session }: { session: LiveSession }) {
         }
       >
         <Card style={styles.panel}>
-          {tab === 'chat' ? (
+          {tab === 'question' && asked ? (
+            <QuestionPanel key={asked.question.id} {...{ asked, isStaff, room, actions }} />
+          ) : tab === 'chat' ? (
             <Chat messages={room.messages} unsent={room.unsent} actions={actions} />
           ) : (
             <People
               participants={room.participants}
               ownId={user.id}
               setHand={isStaff ? actions.setHand : undefined}
+              giveFloor={isStaff && session.state === 'live' ? actions.setFloor : undefined}
             />
           )}
         </Card>
@@ -125,12 +167,13 @@ interface PictureProps {
   session: LiveSession
   hosting: boolean
   startedHere: boolean
+  listening: boolean
 }
 
-function Picture({ session, hosting, startedHere }: PictureProps) {
+function Picture({ session, hosting, startedHere, listening }: PictureProps) {
   if (session.state === 'live') {
     return hosting ? (
-      <Broadcaster sessionId={session.id} startedHere={startedHere} />
+      <Broadcaster sessionId={session.id} startedHere={startedHere} listening={listening} />
     ) : (
       <StreamPlayer sessionId={session.id} />
     )
@@ -155,39 +198,6 @@ function HandButton({ room, actions }: RoomProps) {
       disabled={room.link !== 'joined'}
       onPress={() => actions.setHand(!raised)}
     />
-  )
-}
-
-interface StaffControlsProps extends RoomProps {
-  session: LiveSession
-  running: ReturnType<typeof useSessionActions>
-}
-
-function StaffControls({ session, running, room, actions }: StaffControlsProps) {
-  const { start, end, busy } = running
-  return (
-    <>
-      <Button
-        grow
-        compact
-        variant="secondary"
-        label={room.muted ? t('Unmute all') : t('Mute all')}
-        disabled={room.link !== 'joined'}
-        onPress={() => actions.setMuted(!room.muted)}
-      />
-      {session.state === 'live' ? (
-        <Button grow compact variant="danger" label={t('End class')} busy={busy} onPress={end} />
-      ) : (
-        <Button
-          grow
-          compact
-          variant="accent"
-          label={t('Start class')}
-          busy={busy}
-          onPress={start}
-        />
-      )}
-    </>
   )
 }
 

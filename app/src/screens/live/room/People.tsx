@@ -1,7 +1,7 @@
 import { t } from '@hybrid-school/core'
 import { memo, useMemo } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
-import { Badge, Button, LONG_LIST, Row } from '../../../components/ui'
+import { Badge, Button, IconButton, Inline, LONG_LIST, Row } from '../../../components/ui'
 import { space } from '../../../theme'
 import { listParticipants, type Room } from './roomModel'
 
@@ -10,9 +10,11 @@ interface PeopleProps {
   ownId: string
   /** Given to staff, who may lower anyone's hand. */
   setHand?: (raised: boolean, userId: string) => void
+  /** Given to staff while the class is live. */
+  giveFloor?: (userId: string) => void
 }
 
-export const People = memo(function People({ participants, ownId, setHand }: PeopleProps) {
+export const People = memo(function People({ participants, ownId, setHand, giveFloor }: PeopleProps) {
   const people = useMemo(() => listParticipants(participants), [participants])
   return (
     <FlatList
@@ -35,12 +37,21 @@ export const People = memo(function People({ participants, ownId, setHand }: Peo
           action={
             !!handRaisedAt &&
             setHand && (
-              <Button
-                variant="link"
-                label={t(/* translators: a verb: lower a raised hand */ 'Lower')}
-                accessibilityLabel={t('Lower the hand of {name}', { name: displayName })}
+              <Inline>
+              {giveFloor && (
+                <Button
+                  compact
+                  label={t(/* translators: give a student the floor */ 'Let speak')}
+                  accessibilityLabel={t('Let {name} speak', { name: displayName })}
+                  onPress={() => giveFloor(userId)}
+                />
+              )}
+              <IconButton
+                plain
+                icon="close"
+                label={t('Lower the hand of {name}', { name: displayName })}
                 onPress={() => setHand(false, userId)}
-              />
+              /></Inline>
             )
           }
         />

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   wider: { flex: 5 },
   folded: { height: 0, overflow: 'hidden' },
   picture: { width: '100%', alignSelf: 'center' },
-  controls: { flexDirection: 'row', gap: space.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   talk: { flex: 1, gap: space.sm },
   narrower: { flex: 3, minWidth: 280 },
 })

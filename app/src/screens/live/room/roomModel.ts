@@ -1,4 +1,4 @@
-import { compareText, type ChatMessage, type Participant } from '@hybrid-school/core'
+import { compareText, type ChatMessage, type Floor, type Participant, type QuickAnswer, type QuickQuestion } from '@hybrid-school/core'
 import type { SocketEvent } from '../../../api/socket'
 
 /** A message of ours that the server has not echoed. */
@@ -14,6 +14,11 @@ export interface Room {
   /** Why we may not be in the room. */
   refusal?: string
   muted: boolean
+  floor?: Floor
+  recording?: boolean
+  asked?: QuickQuestion
+  /** Our latest answer that the server holds. */
+  answer?: QuickAnswer
   participants: ReadonlyMap<string, Participant>
   /** Newest first. */
   messages: ChatMessage[]
@@ -42,15 +47,22 @@ export function applyEvent(room: Room, event: SocketEvent): Room {
   switch (event.type) {
     case 'disconnected':
       return { ...room, link: 'reconnecting' }
-    case 'state':
-      return { ...room, link: 'joined', refusal: undefined, muted: event.muted }
+    case 'state': {
+      const { muted, floor, recording } = event
+      return { ...room, link: 'joined', refusal: undefined, muted, floor, recording }
+    }
+    case 'question':
+      return { ...room, asked: event.state === 'closed' ? undefined : event }
+    case 'answered':
+      return { ...room, answer: event }
     case 'chat':
       return withMessages(room, event.messages)
     case 'participants': {
       const participants = new Map(event.complete ? [] : room.participants)
       for (const userId of event.left) participants.delete(userId)
       for (const person of event.participants) participants.set(person.userId, person)
-      return { ...room, participants }
+      // On joining, a question that is still in the room is sent next.
+      return { ...room, participants, asked: event.complete ? undefined : room.asked }
     }
     case 'hand': {
       const person = room.participants.get(event.userId)

@@ -1,9 +1,9 @@
-import type { ClientEvent, LiveSession } from '@hybrid-school/core'
+import type { ClientEvent, LiveSession, QuickAnswer, TypedQuickQuestion } from '@hybrid-school/core'
 import { useQueryClient } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 import { createStore } from 'zustand/vanilla'
-import { liveSessionQuery } from '../../../api/live'
+import { liveSessionQuery, noteSession } from '../../../api/live'
 import type { ServerSocket, SocketEvent } from '../../../api/socket'
 import { toast } from '../../../components/ui'
 import { newId } from '../../../platform/ids'
@@ -15,6 +15,11 @@ import { applyEvent, EMPTY_ROOM, type Room } from './roomModel'
 const GATHER_MS = 50
 
 export type RoomActions = ReturnType<typeof createRoom>['actions']
+
+export interface RoomProps {
+  room: Room
+  actions: RoomActions
+}
 
 function createRoom(socket: ServerSocket, sessionId: string) {
   const store = createStore<Room>(() => EMPTY_ROOM)
@@ -46,6 +51,12 @@ function createRoom(socket: ServerSocket, sessionId: string) {
     setHand: (raised: boolean, userId?: string) =>
       sendIfJoined({ type: 'raise_hand', raised, userId }),
     setMuted: (muted: boolean) => sendIfJoined({ type: 'mute_all', muted }),
+    setFloor: (userId: string | null) => sendIfJoined({ type: 'floor', userId }),
+    setRecording: (on: boolean) => sendIfJoined({ type: 'record', on }),
+    ask: (question: string | TypedQuickQuestion) => sendIfJoined({ type: 'ask', question }),
+    answer: (answer: QuickAnswer) => sendIfJoined({ type: 'answer', ...answer }),
+    endQuestion: (questionId: string, showResult: boolean) =>
+      sendIfJoined({ type: 'end_question', questionId, showResult }),
   }
 
   function receive(event: SocketEvent) {
@@ -71,13 +82,15 @@ export function useRoom(sessionId: string) {
 
   useEffect(() => {
     const { queryKey } = liveSessionQuery(api, sessionId)
-    const showState = (state: LiveSession['state']) =>
-      queries.setQueryData(queryKey, (session) => session && { ...session, state })
+    const showState = (state: LiveSession['state']) => {
+      const session = queries.getQueryData(queryKey)
+      if (session) noteSession(queries, { ...session, state })
+    }
 
     const stopListening = socket.listen((event) => {
       receive(event)
       if (event.type === 'state' && event.session.id === sessionId) {
-        queries.setQueryData(queryKey, event.session)
+        noteSession(queries, event.session)
       } else if (event.type === 'ended' && event.sessionId === sessionId) {
         // For someone who was removed, the server's refusal says why.
         if (event.reason === 'removed') void queries.invalidateQueries({ queryKey })

@@ -11,11 +11,13 @@ import { toLiveSession } from '../read'
 import type { Attendee } from '../tables'
 import { readChatAfter } from './chat'
 import { Presence } from './presence'
+import { readQuestion } from './questions'
+import { Register } from './register'
 import type { RoomScope } from './roomScope'
 
 /** The most chat that someone is sent on joining. */
 export const CHAT_HISTORY = 300
-/** Comings, goings and hands are gathered for this long, so that a crowd makes only a few events. */
+/** Comings, goings, hands and answers are gathered for this long, so that a crowd makes only a few events. */
 const GATHER_MS = 150
 /** How often a room looks for what no event told it: a lost event, a dead process, its own end. */
 const LOOK_EVERY_MS = 5000
@@ -27,6 +29,8 @@ interface Seat extends Attendee {
   afterSeq?: number
 }
 
+const viewOf = ({ isStaff }: Seat) => (isStaff ? 'forStaff' : 'forStudents')
+
 /**
  * This process's part of one live class. The database holds the room, and every process passes on
  * what changes there to its own sockets, so all of them show the same things in the same order.
@@ -34,22 +38,26 @@ interface Seat extends Attendee {
 export class Room {
   private readonly seats = new Map<Connection, Seat>()
   private readonly stale = new Set<RoomPart | 'members'>()
+  private readonly gathered = new Set<RoomPart>()
   private readonly presence: Presence
   private readonly looking = setInterval(() => void this.look(), LOOK_EVERY_MS).unref()
+  private readonly register: Register
   private gathering?: NodeJS.Timeout
+  private question?: Awaited<ReturnType<typeof readQuestion>>
   private lastSeq: number
   private state?: ServerEvent
   private isClosed = false
 
   constructor(
     readonly scope: RoomScope,
-    private readonly session: NamedSession,
+    private session: NamedSession,
     private readonly log: FastifyBaseLogger,
     private readonly onClose: () => void,
   ) {
     this.presence = new Presence(scope)
+    this.register = new Register(scope)
     this.lastSeq = session.lastSeq
-    this.stale.add('chat')
+    this.stale.add('chat').add('question')
   }
 
   has = (connection: Connection) => this.seats.has(connection)
@@ -67,15 +75,17 @@ export class Room {
   }
 
   changed(part: RoomPart) {
-    if (part !== 'people') return void this.look([part])
+    if (part === 'chat' || part === 'session') return void this.look([part])
+    this.gathered.add(part)
     this.gathering ??= setTimeout(() => {
       this.gathering = undefined
-      void this.look([part])
+      void this.look([...this.gathered])
+      this.gathered.clear()
     }, GATHER_MS).unref()
   }
 
   /** Resolves once those parts have been read again, and what changed has been sent. */
-  look(parts: (RoomPart | 'members')[] = ['session', 'members', 'chat', 'people']) {
+  look(parts: (RoomPart | 'members')[] = ['session', 'members', 'chat', 'question', 'people']) {
     for (const part of parts) this.stale.add(part)
     return this.catchUp()
   }
@@ -96,6 +106,8 @@ export class Room {
       if (parts.has('chat')) await this.passOnChat()
       if (parts.has('session')) await this.passOnState()
       if (parts.has('members')) await this.dropOutsiders()
+      if (parts.has('question')) await this.passOnQuestion()
+      await this.takeRegister()
       if (parts.has('people')) await this.passOnPeople()
     } catch (err) {
       for (const part of parts) this.stale.add(part)
@@ -103,10 +115,10 @@ export class Room {
     }
   })
 
-  private tell(event: ServerEvent) {
+  private tell(event: ServerEvent, isFor = (_seat: Seat) => true) {
     const bytes = encode(event)
     for (const [connection, seat] of this.seats) {
-      if (seat.afterSeq === undefined) connection.send(bytes)
+      if (seat.afterSeq === undefined && isFor(seat)) connection.send(bytes)
     }
   }
 
@@ -127,14 +139,46 @@ export class Room {
     const now = this.scope.now()
     const session = await findSession(this.scope, this.session.id)
     if (session) {
-      const muted = session.muted === 1
-      const event: ServerEvent = { type: 'state', session: toLiveSession(session, now), muted }
+      this.session = session
+      const { speakerId, turnId } = session
+      const event: ServerEvent = {
+        type: 'state',
+        session: toLiveSession(session, now),
+        muted: session.muted === 1,
+        ...(speakerId && turnId && { floor: { userId: speakerId, turnId } }),
+        ...(session.recording === 1 && { recording: true }),
+      }
       if (!isDeepStrictEqual(event, this.state)) this.tell(event)
       this.state = event
     }
     // A session goes with its group. One that was moved to a later time keeps those who are waiting.
     const state = session?.state ?? 'cancelled'
     if (state === 'ended' || state === 'cancelled') this.dismiss([...this.seats.keys()], state)
+  }
+
+  private async passOnQuestion() {
+    const before = this.question
+    const question = (this.question = await readQuestion(this.scope))
+    if (!question) return
+    for (const view of ['forStaff', 'forStudents'] as const) {
+      if (isDeepStrictEqual(question[view], before?.[view])) continue
+      this.tell({ type: 'question', ...question[view] }, (seat) => viewOf(seat) === view)
+    }
+  }
+
+  private showQuestionTo(connection: Connection, seat: Seat) {
+    const asked = this.question?.[viewOf(seat)]
+    if (!asked || asked.state === 'closed') return
+    connection.send({ type: 'question', ...asked })
+    const choice = this.question?.choices.get(seat.userId)
+    if (choice) connection.send({ type: 'answered', questionId: asked.question.id, choice })
+  }
+
+  private takeRegister() {
+    const { state, endsAt } = this.session
+    const seats = state === 'live' ? [...this.seats.values()] : []
+    const studentIds = seats.filter(({ isStaff }) => !isStaff).map(({ userId }) => userId)
+    return this.register.note(studentIds, endsAt)
   }
 
   private async dropOutsiders() {
@@ -168,6 +212,7 @@ export class Room {
     for (const [connection, seat] of newcomers) {
       const { afterSeq = 0 } = seat
       connection.send({ type: 'chat', messages: history.filter(({ seq }) => seq > afterSeq) })
+      this.showQuestionTo(connection, seat)
       delete seat.afterSeq
     }
   }

@@ -7,11 +7,13 @@ import { ApiError } from '../../../platform/http/apiError'
 import type { Services } from '../../../platform/services'
 import type { Connection } from '../../../platform/socket/connection'
 import { ACCESS_CHANGED } from '../../auth/accessEvents'
+import { isStaff } from '../../policy/people'
 import { findUser } from '../../roster/users'
 import { loadSession, type NamedSession } from '../access'
 import { ROOM_CHANGED } from '../changes'
 import { storeChat } from './chat'
-import { setHand, setMuted } from './controls'
+import { endTurn, giveFloor, setHand, setMuted, setRecording } from './controls'
+import { answer, ask, endQuestion } from './questions'
 import { Room } from './room'
 import { RoomScope } from './roomScope'
 
@@ -53,11 +55,25 @@ export class Rooms {
         return setHand(room.scope, user, event.raised, event.userId)
       case 'mute_all':
         return setMuted(room.scope, user, event.muted)
+      case 'floor':
+        return event.userId ? giveFloor(room.scope, user, event.userId) : endTurn(room.scope, user)
+      case 'record':
+        return setRecording(room.scope, user, event.on)
+      case 'ask':
+        return ask(room.scope, connection.scope, event.question, event.id)
+      case 'answer':
+        return connection.send({ type: 'answered', ...(await answer(room.scope, user, event)) })
+      case 'end_question':
+        return endQuestion(room.scope, user, event.questionId, event.showResult)
       case 'leave':
         this.drop(connection)
+        if (!isStaff(user)) await endTurn(room.scope, user)
         return setHand(room.scope, user, false)
     }
   }
+
+  isSeated = (connection: Connection, sessionId: string) =>
+    !!this.open.get(sessionId)?.has(connection)
 
   /** A raised hand stays up, for someone who has only lost their connection. */
   drop(connection: Connection) {

@@ -35,8 +35,18 @@ describe.runIf(onPostgres())('two processes', PATIENCE, () => {
 
     phone.send({ type: 'raise_hand' })
     expect((await host.next('hand')).userId).toBe(school.student.id)
+    host.send({ type: 'floor', userId: school.student.id })
+    expect((await phone.next('state')).floor.userId).toBe(school.student.id)
     host.send({ type: 'mute_all' })
     expect((await phone.next('state')).muted).toBe(true)
+
+    host.send({ type: 'ask', question: { prompt: 'Which?', options: ['a', 'b'], correct: 0 } })
+    const questionId = (await phone.next('question')).question.id
+    phone.send({ type: 'answer', questionId, choice: [1] })
+    await host.until(() => host.all('question').at(-1)?.result.counts[1] === 1)
+    expect((await school.teacher.get(`${path}/attendance`)).items).toMatchObject([
+      { studentId: school.student.id, minutes: 1 },
+    ])
 
     const other = await TestSocket.open(second.url, school.students[1])
     await other.join(id)

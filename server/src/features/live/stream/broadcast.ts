@@ -5,8 +5,11 @@ import { isWithin } from '../../../platform/clock'
 import { fromJson } from '../../../platform/db/columns'
 import type { NetworkScope } from '../../../platform/db/scope'
 import { findSession } from '../access'
+import { keepPart } from '../recording/parts'
 import { decodeClip } from './decode'
 import { Encoder } from './encoder'
+import { PICTURES, type Source } from './formats'
+import { MIN_LISTED, SEGMENT_STORED } from './playlist'
 import { changeStream, CLAIM_MS, clipKey, encodingFolder, findStream, segmentKey } from './store'
 import type { StoredClip } from './tables'
 import { Timeline } from './timeline'
@@ -22,6 +25,12 @@ export interface Claim {
   encoderId: string
 }
 
+/** What an encoder carries, and for which session. A voice's stream is stored under its turn's id. */
+export interface Programme {
+  sessionId: string
+  source: Source
+}
+
 /** One run of a room's encoder, in the process that has claimed it. */
 export class Broadcast {
   private readonly stopping = new AbortController()
@@ -33,6 +42,7 @@ export class Broadcast {
   constructor(
     private readonly scope: NetworkScope,
     readonly claim: Claim,
+    private readonly programme: Programme,
     private nextClip: number,
     private readonly log: FastifyBaseLogger,
   ) {
@@ -44,12 +54,12 @@ export class Broadcast {
     this.wake()
   }
 
-  /** Ends when the class does, when clips stop, or on a failure, after which a clip starts another. */
+  /** Ends with the class or the turn, when clips stop or change source, or on a failure. A clip then starts another. */
   async run() {
     const { signal } = this.stopping
     try {
       await mkdir(this.folder, { recursive: true, mode: 0o700 })
-      const encoder = new Encoder(this.folder, signal)
+      const encoder = new Encoder(this.folder, PICTURES[this.programme.source], signal)
       const died = encoder.ended.then((said) => {
         throw new Error(`ffmpeg ended: ${said}`)
       })
@@ -66,14 +76,18 @@ export class Broadcast {
 
   private async feed(encoder: Encoder) {
     const { scope, claim } = this
+    const { sessionId, source } = this.programme
     const hung = setTimeout(() => this.stop(), HUNG_MS)
     try {
+      // Players start some seconds back, and must not miss a student's first words.
+      if (source === 'voice') await encoder.fill(MIN_LISTED * 1000)
       while (!this.stopping.signal.aborted) {
         hung.refresh()
         const woken = new Promise<void>((resolve) => (this.wake = resolve))
         const stream = await findStream(scope, claim.sessionId)
-        const session = await findSession(scope, claim.sessionId)
+        const session = await findSession(scope, sessionId)
         if (stream?.encoderId !== claim.encoderId || session?.state !== 'live') return
+        if (source === 'voice' && session.turnId !== claim.sessionId) return
 
         const recent = fromJson(stream.clips).filter(({ receivedAt }) =>
           isWithin(IDLE_MS, receivedAt, scope.now()),
@@ -81,6 +95,7 @@ export class Broadcast {
         if (recent.length === 0) return
         const clip = recent.find(({ number }) => number >= this.nextClip)
         if (clip) {
+          if (source !== 'voice' && source !== (clip.source ?? 'camera')) return
           await this.play(encoder, clip)
           continue
         }
@@ -101,7 +116,13 @@ export class Broadcast {
     this.nextClip = clip.number + 1
     const decoded = await this.scope.services.storage.withFile(
       clipKey(sessionId, clip.number),
-      (path) => decodeClip(path, this.folder, this.stopping.signal),
+      (path) =>
+        decodeClip(path, {
+          picture: PICTURES[this.programme.source],
+          soundBytes: clip.soundBytes,
+          folder: this.folder,
+          signal: this.stopping.signal,
+        }),
     )
     if (!decoded) return this.log.warn({ sessionId }, 'left out a clip that could not be decoded')
     const { fillMs, skipMs } = this.timeline.place(clip, decoded.lengthMs, clip.receivedAt)
@@ -116,6 +137,9 @@ export class Broadcast {
       await scope.services.storage.put(segmentKey(claim.sessionId, segments++), segment)
       const renewal = { segments, nextClip: this.nextClip, heldUntil: scope.now() + CLAIM_MS }
       if (!(await changeStream(scope, claim, renewal))) return this.stop()
+      scope.services.events.publish(SEGMENT_STORED, { encoderId: claim.encoderId, segments })
+      const { sessionId, source } = this.programme
+      if (source !== 'voice') await keepPart(scope, sessionId, segment, source === 'screen')
     }
   }
 }

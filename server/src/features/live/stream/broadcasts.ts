@@ -5,7 +5,7 @@ import type { FastifyBaseLogger } from 'fastify'
 import { NetworkScope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import type { Services } from '../../../platform/services'
-import { Broadcast } from './broadcast'
+import { Broadcast, type Programme } from './broadcast'
 import { changeStream, CLAIM_MS, isHeld } from './store'
 import type { StreamRow } from './tables'
 
@@ -23,13 +23,14 @@ export class Broadcasts {
   ) {}
 
   /** Call when a clip has been stored. Starts an encoder, unless some process holds one. */
-  async attend(stream: StreamRow) {
+  async attend(stream: StreamRow, programme: Programme) {
     const { sessionId, networkId, heldUntil, nextClip } = stream
     const scope = new NetworkScope(this.services, networkId)
     const ours = [...this.running.keys()].filter(({ claim }) => claim.sessionId === sessionId)
     if (isHeld(stream, scope.now())) return ours.forEach((broadcast) => broadcast.wake())
 
-    if (this.running.size - ours.length >= MAX_BROADCASTS) {
+    // A voice costs next to nothing.
+    if (programme.source !== 'voice' && this.running.size - ours.length >= MAX_BROADCASTS) {
       throw new ApiError(
         'unavailable',
         phrase(
@@ -42,7 +43,7 @@ export class Broadcasts {
     if (this.closed || !(await changeStream(scope, { sessionId, heldUntil }, held))) return
     for (const lapsed of ours) lapsed.stop()
 
-    const broadcast = new Broadcast(scope, { sessionId, encoderId }, nextClip, this.log)
+    const broadcast = new Broadcast(scope, { sessionId, encoderId }, programme, nextClip, this.log)
     if (this.closed) broadcast.stop()
     const ended = broadcast
       .run()

@@ -14,13 +14,20 @@ export async function assertVideo(bytes: Uint8Array) {
   throw new ApiError('unsupported_type', phrase('A clip must be an MP4, QuickTime or WebM video.'))
 }
 
+export async function assertSound(bytes: Uint8Array) {
+  const { fileTypeFromBuffer } = await import('file-type')
+  if (/^(audio|video)\//.test((await fileTypeFromBuffer(bytes))?.mime ?? '')) return
+  throw new ApiError('unsupported_type', phrase('A voice must be a WAV, MP4 or WebM file.'))
+}
+
 /** Stores a clip where any process can play it, and gives its stream. A repeated or overtaken one is dropped. */
 export async function storeClip(
   scope: NetworkScope,
   sessionId: string,
-  { takeId, capturedAt }: ClipQuery,
+  query: ClipQuery,
   bytes: Uint8Array,
 ) {
+  const { takeId, capturedAt } = query
   const stream = await openStream(scope, sessionId)
   const clips = fromJson(stream.clips)
   const last = clips.at(-1)
@@ -32,7 +39,7 @@ export async function storeClip(
   const number = last ? last.number + 1 : 0
   await scope.services.storage.put(clipKey(sessionId, number), bytes)
   const receivedAt = scope.now()
-  const latest = [...clips, { number, takeId, capturedAt, receivedAt }].slice(-MAX_WAITING_CLIPS)
+  const latest = [...clips, { ...query, number, receivedAt }].slice(-MAX_WAITING_CLIPS)
   const changes = { clips: toJson(latest), lastClipAt: receivedAt }
   await changeStream(scope, { sessionId, clips: stream.clips }, changes)
   return stream

@@ -3,28 +3,34 @@ import { open, readFile, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import type { Writable } from 'node:stream'
-import { STREAM_PICTURE } from '@hybrid-school/core'
-import { RAW, SAMPLES_PER_FRAME, samplesIn, type DecodedClip } from './decode'
+import type { DecodedClip } from './decode'
+import { RAW, samplesIn, type Picture } from './formats'
 
-const { width, height } = STREAM_PICTURE
-const FPS = String(RAW.framesPerSecond)
 const MAX_COMPLAINT_CHARACTERS = 1000
 
 /** Without these, ffmpeg would study each input for seconds before it began. */
 const NO_PROBING = ['-probesize', '32', '-analyzeduration', '0', '-fpsprobesize', '0']
 
-/** One-second segments that every phone decodes, of at most 650 kbit/s. */
-const ARGUMENTS = [
-  ...['-nostdin', '-v', 'error', '-filter_threads', '1'],
+const pictureInput = ({ width, height, framesPerSecond }: Picture) => [
   ...[...NO_PROBING, '-f', 'rawvideo', '-pixel_format', 'yuv420p'],
-  ...['-video_size', `${width}x${height}`, '-framerate', FPS, '-i', 'pipe:0'],
-  ...[...NO_PROBING, '-f', 's16le', '-ar', String(RAW.samplesPerSecond), '-i', 'pipe:3'],
+  ...['-video_size', `${width}x${height}`, '-framerate', String(framesPerSecond), '-i', 'pipe:0'],
+]
+
+const pictureOutput = ({ framesPerSecond }: Picture) => [
   ...['-c:v', 'libx264', '-profile:v', 'baseline', '-preset', 'veryfast', '-tune', 'zerolatency'],
   ...['-threads', '1', '-crf', '26', '-maxrate', '600k', '-bufsize', '600k'],
   // Left unsaid, browsers take the colours for high-definition ones, and shift them.
   ...['-colorspace', 'smpte170m', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
-  ...['-g', FPS, '-sc_threshold', '0', '-c:a', 'aac', '-b:a', '48k'],
-  ...['-f', 'segment', '-segment_time', '1', '-segment_time_delta', '0.1'],
+  ...['-g', String(framesPerSecond), '-sc_threshold', '0', '-segment_time_delta', '0.1'],
+]
+
+/** One-second segments that every phone decodes, of at most 650 kbit/s. */
+const argumentsFor = (picture: Picture | undefined) => [
+  ...['-nostdin', '-v', 'error', '-filter_threads', '1'],
+  ...(picture ? pictureInput(picture) : []),
+  ...[...NO_PROBING, '-f', 's16le', '-ar', String(RAW.samplesPerSecond), '-i', 'pipe:3'],
+  ...(picture ? pictureOutput(picture) : []),
+  ...['-c:a', 'aac', '-b:a', '48k', '-f', 'segment', '-segment_time', '1'],
   // Each segment is whole on disk by the time that its name is written to the list.
   ...['-segment_format', 'mpegts', '-segment_format_options', 'flush_packets=1'],
   ...['-individual_header_trailer', '0', '-segment_list', 'pipe:1', '%d.ts'],
@@ -36,15 +42,17 @@ export class Encoder {
   readonly ended: Promise<string>
   private readonly child
   /** The latest picture. The one buffer serves the whole class. */
-  private readonly frame = Buffer.alloc(RAW.frameBytes)
+  private readonly frame: Buffer
   private samples = 0
   private frames = 0
 
   constructor(
     private readonly folder: string,
+    private readonly picture: Picture | undefined,
     signal: AbortSignal,
   ) {
-    const child = spawn('ffmpeg', ARGUMENTS, {
+    this.frame = Buffer.alloc(picture?.frameBytes ?? 0)
+    const child = spawn('ffmpeg', argumentsFor(picture), {
       cwd: folder,
       stdio: ['pipe', 'pipe', 'pipe', 'pipe'],
       signal,
@@ -72,22 +80,26 @@ export class Encoder {
     return this.append(Buffer.alloc(samplesIn(ms) * RAW.sampleBytes))
   }
 
-  async play({ picturePath, frames, sound }: DecodedClip, skipMs: number) {
+  async play({ picturePath, frames, lateFrames, sound }: DecodedClip, skipMs: number) {
     const skipped = samplesIn(skipMs)
-    const startsAt = this.samples - skipped
-    const picture = await open(picturePath)
-    await this.append(sound.subarray(skipped * RAW.sampleBytes), () => {
-      const wanted = Math.round(this.frames - startsAt / SAMPLES_PER_FRAME)
-      const position = Math.max(0, Math.min(wanted, frames - 1)) * RAW.frameBytes
-      return picture.read(this.frame, { position })
-    }).finally(() => picture.close())
+    const rest = sound.subarray(skipped * RAW.sampleBytes)
+    if (!this.picture || frames === 0) return this.append(rest)
+    const { samplesPerFrame, frameBytes } = this.picture
+    const firstFrame = (this.samples - skipped) / samplesPerFrame + lateFrames
+    const file = await open(picturePath)
+    await this.append(rest, () => {
+      const wanted = Math.round(this.frames - firstFrame)
+      const position = Math.max(0, Math.min(wanted, frames - 1)) * frameBytes
+      return file.read(this.frame, { position })
+    }).finally(() => file.close())
   }
 
   private async append(sound: Buffer, loadFrame?: () => Promise<unknown>) {
     // Not awaited: ffmpeg takes sound only in step with the pictures that follow.
     ;(this.child.stdio[3] as Writable).write(sound)
     this.samples += sound.length / RAW.sampleBytes
-    for (; (this.frames + 1) * SAMPLES_PER_FRAME <= this.samples; this.frames++) {
+    if (!this.picture) return
+    for (; this.frames * this.picture.samplesPerFrame < this.samples; this.frames++) {
       await loadFrame?.()
       await new Promise((resolve, reject) =>
         this.child.stdin.write(this.frame, (error) => (error ? reject(error) : resolve(null))),

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events'
 import { buffer } from 'node:stream/consumers'
 import {
   CLIP_CONTENT_TYPE,
@@ -10,19 +11,21 @@ import {
   NO_ENCODER_MESSAGE,
   NO_MEMBERSHIP_MESSAGE,
   phrase,
+  VoiceClipQuery,
 } from '@hybrid-school/core'
 import { LRUCache } from 'lru-cache'
 import * as z from 'zod'
 import { isWithin } from '../../../platform/clock'
+import type { Scope } from '../../../platform/db/scope'
 import { ApiError, found } from '../../../platform/http/apiError'
 import { STAFF, type Routes } from '../../../platform/http/routes'
 import { scopeForUser } from '../../auth/guard'
 import { isFfmpegInstalled } from '../../media/ffmpeg'
-import { maySendVideo } from '../../policy/live'
+import { maySendVideo, maySpeak } from '../../policy/live'
 import { loadSession } from '../access'
 import { Broadcasts } from './broadcasts'
-import { assertVideo, storeClip } from './clips'
-import { isPlayable, isServed, playlistOf } from './playlist'
+import { assertSound, assertVideo, storeClip } from './clips'
+import { isPlayable, isServed, nextSegment, playlistOf } from './playlist'
 import { findStream, FILES_KEPT_MS, segmentKey, sweepStreams } from './store'
 
 /** Outlasts the longest class. Membership is checked on every request all the same. */
@@ -41,12 +44,17 @@ const StreamFileParams = IdParams.extend({
     .regex(/^(index\.m3u8|\d+\.ts)$/),
 })
 
+const PlaylistQuery = z.object({ _HLS_msn: z.coerce.number().int().min(0).optional() })
+
 const streamPath = (sessionId: string, encoderId: string | null) =>
   `/live-streams/${sessionId}/${encoderId}`
 
 export const liveStreamRoutes: Routes = async (app) => {
   const { services } = app
   const broadcasts = new Broadcasts(services, app.log)
+  const closing = new AbortController()
+  setMaxListeners(0, closing.signal)
+  app.addHook('preClose', async () => closing.abort())
   app.addHook('onClose', () => broadcasts.close())
   app.jobs.every('streams.sweep', FILES_KEPT_MS, () => sweepStreams(services))
 
@@ -80,7 +88,7 @@ export const liveStreamRoutes: Routes = async (app) => {
       config: { access: STAFF },
       bodyLimit: MAX_CLIP_BYTES,
       schema: {
-        summary: 'The next two seconds of the teacher’s video, as a file of its own',
+        summary: 'The next second or two of the teacher’s video, as a file of its own',
         consumes: [CLIP_CONTENT_TYPE],
         params: IdParams,
         querystring: ClipQuery,
@@ -99,24 +107,54 @@ export const liveStreamRoutes: Routes = async (app) => {
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
       await assertVideo(bytes)
       if (!(await canEncode())) throw new ApiError('unavailable', NO_ENCODER_MESSAGE)
-      await broadcasts.attend(await storeClip(scope, id, query, bytes))
+      const source = query.source ?? 'camera'
+      await broadcasts.attend(await storeClip(scope, id, query, bytes), { sessionId: id, source })
       return reply.status(204).send()
     },
   )
 
-  app.get(
-    '/live-sessions/:id/stream',
-    { schema: { params: IdParams, response: { 200: LiveStream } } },
-    async ({ scope, params }): Promise<LiveStream> => {
-      const { id, state } = await loadSession(scope, params.id)
-      const stream = await findStream(scope, id)
-      if (state !== 'live' || !isPlayable(stream, scope.now())) {
-        return { state: (await canEncode()) ? 'waiting' : 'noEncoder', url: null }
-      }
-      const path = streamPath(id, stream.encoderId)
-      const signature = app.signer.sign(path, scope.user.id, STREAM_LINK_MS)
-      return { state: 'playing', url: `${path}/${signature}/${PLAYLIST}` }
+  app.post(
+    '/live-sessions/:id/voice',
+    {
+      bodyLimit: MAX_CLIP_BYTES,
+      schema: {
+        summary: 'The next second of the voice of the student who has the floor',
+        consumes: [CLIP_CONTENT_TYPE],
+        params: IdParams,
+        querystring: VoiceClipQuery,
+      },
     },
+    async ({ scope, params, query, body }, reply) => {
+      const session = await loadSession(scope, params.id)
+      const { id, state, turnId } = session
+      if (state !== 'live' || !turnId || !maySpeak(scope.user, session)) {
+        throw new ApiError('conflict', phrase('You do not have the floor.'))
+      }
+      const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
+      await assertSound(bytes)
+      if (!(await canEncode())) throw new ApiError('unavailable', NO_ENCODER_MESSAGE)
+      const stream = await storeClip(scope, turnId, query, bytes)
+      await broadcasts.attend(stream, { sessionId: id, source: 'voice' })
+      return reply.status(204).send()
+    },
+  )
+
+  async function linkTo(scope: Scope, sessionId: string, part: 'id' | 'turnId') {
+    const { id, state, [part]: streamId } = await loadSession(scope, sessionId)
+    const stream = streamId ? await findStream(scope, streamId) : undefined
+    if (state !== 'live' || !isPlayable(stream, scope.now())) {
+      return { state: (await canEncode()) ? 'waiting' : 'noEncoder', url: null } as const
+    }
+    const path = streamPath(id, stream.encoderId)
+    const signature = app.signer.sign(path, scope.user.id, STREAM_LINK_MS)
+    return { state: 'playing', url: `${path}/${signature}/${PLAYLIST}` } as const
+  }
+  const schema = { params: IdParams, response: { 200: LiveStream } }
+  app.get('/live-sessions/:id/stream', { schema }, ({ scope, params }) =>
+    linkTo(scope, params.id, 'id'),
+  )
+  app.get('/live-sessions/:id/voice', { schema }, ({ scope, params }) =>
+    linkTo(scope, params.id, 'turnId'),
   )
 
   // A whole class asks for each segment within a second or two, and the store is read once.
@@ -133,23 +171,27 @@ export const liveStreamRoutes: Routes = async (app) => {
     '/live-streams/:id/:encoderId/:signature/:file',
     {
       config: { access: 'public' },
-      schema: { summary: 'A live class’s HLS playlist, or a segment', params: StreamFileParams },
+      schema: { summary: 'A live class’s HLS playlist, or a segment', params: StreamFileParams, querystring: PlaylistQuery },
     },
-    async ({ params: { id, encoderId, signature, file } }, reply) => {
+    async ({ params: { id, encoderId, signature, file }, query }, reply) => {
       const userId = app.signer.verify(streamPath(id, encoderId), signature)
       const scope = await scopeForUser(services, userId)
       if (!scope) throw new ApiError('no_membership', NO_MEMBERSHIP_MESSAGE)
-      const { state } = await loadSession(scope, id)
-      const stream = await findStream(scope, id)
+      const { state, turnId } = await loadSession(scope, id)
+      let stream = await findStream(scope, id)
+      if (turnId && stream?.encoderId !== encoderId) stream = await findStream(scope, turnId)
       if (state !== 'live' || !isPlayable(stream, scope.now()) || stream.encoderId !== encoderId) {
         throw new ApiError('not_found', phrase('This stream has ended.'))
       }
       if (file === PLAYLIST) {
-        return reply.type('application/vnd.apple.mpegurl').send(playlistOf(stream))
+        const isEarly = (query._HLS_msn ?? 0) >= stream.segments
+        const stored = isEarly && (await nextSegment(services.events, encoderId, closing.signal))
+        const playlist = playlistOf(stored || stream.segments)
+        return reply.type('application/vnd.apple.mpegurl').send(playlist)
       }
       const number = parseInt(file)
       const segment = isServed(stream, number)
-        ? await segments.fetch(`${encoderId} ${number}`, { context: segmentKey(id, number) })
+        ? await segments.fetch(`${encoderId} ${number}`, { context: segmentKey(stream.sessionId, number) })
         : undefined
       return reply.type('video/mp2t').send(found(segment, phrase('There is no such segment.')))
     },

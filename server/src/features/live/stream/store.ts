@@ -34,7 +34,7 @@ export const findStream = async (scope: NetworkScope, sessionId: string) =>
 export const isHeld = (stream: StreamRow, now: number) => isRunning(CLAIM_MS, stream.heldUntil, now)
 
 /** A stream writes every second, so it takes a lock of its own and not its network's. */
-const write = <Result>(
+export const writeStream = <Result>(
   { database }: Services,
   sessionId: string,
   work: (queries: Queries) => Promise<Result>,
@@ -45,7 +45,7 @@ export async function openStream(scope: NetworkScope, sessionId: string): Promis
   const existing = await findStream(scope, sessionId)
   if (existing) return existing
   const counts = { nextClip: 0, heldUntil: 0, segments: 0 }
-  return write(scope.services, sessionId, (queries) =>
+  return writeStream(scope.services, sessionId, (queries) =>
     queries
       .insertInto('liveStreams')
       .values({
@@ -67,7 +67,7 @@ export async function changeStream(
   expected: Pick<StreamRow, 'sessionId'> & Partial<StreamRow>,
   changes: Updateable<StreamRow>,
 ) {
-  const { numUpdatedRows } = await write(services, expected.sessionId, (queries) =>
+  const { numUpdatedRows } = await writeStream(services, expected.sessionId, (queries) =>
     queries
       .updateTable('liveStreams')
       .set(changes)
@@ -95,7 +95,7 @@ export async function sweepStreams(services: Services) {
     for (let slot = 0; slot < SEGMENT_SLOTS; slot++) {
       await storage.remove(segmentKey(sessionId, slot))
     }
-    await write(services, sessionId, (queries) =>
+    await writeStream(services, sessionId, (queries) =>
       queries
         .deleteFrom('liveStreams')
         .where((row) => row.and({ sessionId, lastClipAt }))

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { MAX_CLIP_BYTES, NO_ENCODER_MESSAGE, t } from '@hybrid-school/core'
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest'
-import { clipRequest, decodeStream, phoneClip, goLive } from '../../../testing/liveVideo'
+import { clipRequest, decodeStream, phoneClip, goLive, toneClip } from '../../../testing/liveVideo'
 import { addClassroom } from '../../../testing/people'
 import { PATIENCE } from '../../../testing/processes'
 import { startTestServer } from '../../../testing/testServer'
@@ -28,9 +28,9 @@ async function setUp() {
   const phone = randomUUID()
   const startedAt = clock.now()
 
-  async function post(capturedAt, payload = clip, { takeId = phone, by = teacher } = {}) {
+  async function post(capturedAt, payload = clip, { takeId = phone, by = teacher, ...more } = {}) {
     clock.set(Math.max(clock.now(), startedAt + capturedAt))
-    return app.inject({ ...clipRequest(by, id, { takeId, capturedAt }), payload })
+    return app.inject({ ...clipRequest(by, id, { takeId, capturedAt, ...more }), payload })
   }
   const stream = () => student.get(`/live-sessions/${id}/stream`)
   const encoded = (seconds) =>
@@ -121,6 +121,21 @@ describe('a live stream', PATIENCE, () => {
     expect(playlist.body.match(/^\d+\.ts$/gm).join()).toBe(
       '1.ts,2.ts,3.ts,4.ts,5.ts,6.ts,7.ts,8.ts',
     )
+  })
+
+  test('has unbroken sound when that comes beside silent clips, and holds a playlist until it grows', async () => {
+    const { app, post, stream, encoded, watch } = await setUp()
+    const sound = await toneClip(440, 2.3)
+    const both = Buffer.concat([await phoneClip({ sound: false }), sound])
+    const send = (at) => post(at, both, { soundBytes: sound.length })
+    await send(0)
+    await encoded(2)
+    await send(2300)
+    await encoded(4)
+    const held = app.inject(`${(await stream()).url}?_HLS_msn=4`).then(({ body }) => body)
+    await send(4600)
+    expect(await held).toContain('\n4.ts\n')
+    expect((await soundOf(await watch(6))).slice(0, 59)).toBe(heard(5.9))
   })
 
   test('goes on through a stall, and through bad, repeated, overtaken and silent clips', async () => {

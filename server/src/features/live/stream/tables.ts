@@ -8,6 +8,7 @@ export interface StoredClip extends ClipQuery {
 }
 
 export interface StreamRow {
+  /** For a student's voice, the id of their turn. */
   sessionId: string
   networkId: string
   /** The latest few, oldest first. */

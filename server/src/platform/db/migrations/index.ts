@@ -26,6 +26,7 @@ import { signInCards } from './0026-sign-in-cards'
 import { audit } from './0027-audit'
 import { imports } from './0028-imports'
 import { freeForPractice } from './0032-free-for-practice'
+import { takingPart } from './0033-taking-part'
 import { gradebook } from './0029-gradebook'
 import { marking } from './0030-marking'
 
@@ -60,4 +61,5 @@ export const migrations: Record<string, Migration> = {
   '0029-gradebook': gradebook,
   '0030-marking': marking,
   '0032-free-for-practice': freeForPractice,
+  '0033-taking-part': takingPart,
 }

@@ -1,0 +1,3 @@
+import type { ShareScreen } from './shareScreen.types'
+
+export const shareScreen = undefined as ShareScreen

@@ -1,0 +1,56 @@
+import { compareText, MINUTE_MS, type Attendance } from '@hybrid-school/core'
+import type { NetworkScope } from '../../platform/db/scope'
+import type { Period } from '../analytics/view'
+import type { LiveSessionRow } from './tables'
+
+export interface LessonHeld extends Pick<LiveSessionRow, 'title' | 'startAt'> {
+  /** By student. One who did not come has no entry. */
+  minutes: Map<string, number>
+}
+
+const minutesOf = (presentMs: number) => Math.max(1, Math.ceil(presentMs / MINUTE_MS))
+
+const byName = (a: { displayName: string }, b: { displayName: string }) =>
+  compareText(a.displayName, b.displayName)
+
+/** A group's worth of names, so it is always one page. */
+export async function readAttendance(
+  scope: NetworkScope,
+  { id, groupId }: Pick<LiveSessionRow, 'id' | 'groupId'>,
+): Promise<Attendance> {
+  const present = scope.from('liveAttendance').where('sessionId', '=', id)
+  const came = await present
+    .innerJoin('users', 'users.id', 'studentId')
+    .select(['studentId', 'displayName', 'presentMs'])
+    .execute()
+  const absent = await scope
+    .from('groupMembers')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId as studentId', 'displayName'])
+    .where('groupId', '=', groupId)
+    .where('groupMembers.role', '=', 'student')
+    .where('users.active', '=', 1)
+    .where('userId', 'not in', present.select('studentId'))
+    .execute()
+  const items = came.map(({ presentMs, ...named }) => ({ ...named, minutes: minutesOf(presentMs) }))
+  return { items: items.sort(byName), nextCursor: null, absent: absent.sort(byName) }
+}
+
+/** The lessons that a group was given in a period, oldest first, each with its students' minutes. */
+export async function readLessonsHeld(scope: NetworkScope, groupId: string, period: Period) {
+  const rows = await scope
+    .from('liveSessions')
+    .innerJoin('liveAttendance', 'sessionId', 'liveSessions.id')
+    .select(['sessionId', 'title', 'startAt', 'studentId', 'presentMs'])
+    .where('groupId', '=', groupId)
+    .orderBy('startAt')
+    .execute()
+  const lessons = new Map<string, LessonHeld>()
+  for (const { sessionId, title, startAt, studentId, presentMs } of rows) {
+    if (startAt < period.from || startAt > period.to) continue
+    const lesson = lessons.get(sessionId) ?? { title, startAt, minutes: new Map() }
+    lessons.set(sessionId, lesson)
+    lesson.minutes.set(studentId, minutesOf(presentMs))
+  }
+  return [...lessons.values()]
+}

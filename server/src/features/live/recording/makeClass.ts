@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto'
+import { createReadStream } from 'node:fs'
+import { appendFile, mkdir, rm } from 'node:fs/promises'
+import { join } from 'node:path'
+import { buffer } from 'node:stream/consumers'
+import {
+  inPlainWords,
+  SCREEN_PICTURE,
+  STREAM_PICTURE,
+  type BlockInput,
+  type Question,
+} from '@hybrid-school/core'
+import { fromJson } from '../../../platform/db/columns'
+import { NetworkScope, Scope } from '../../../platform/db/scope'
+import { enqueueJob, type JobKind } from '../../../platform/jobs/queue'
+import type { JobHandler } from '../../../platform/jobs/runner'
+import type { Services } from '../../../platform/services'
+import type { CleanBlocks } from '../../items/richText/clean'
+import { createItem } from '../../items/save'
+import { joinRecording } from '../../media/ffmpeg'
+import { describeFile, originalKey } from '../../media/files'
+import { mayReuse } from '../../policy/items'
+import { findSession, type NamedSession } from '../access'
+import { discardParts, findRecording, partKey } from './parts'
+
+interface Ended {
+  networkId: string
+  sessionId: string
+}
+
+export const MAKE_RECORDED_CLASS: JobKind<Ended> = 'live.recording'
+
+/** Call once a session has ended, or is gone. */
+export async function planRecordedClass(scope: NetworkScope, sessionId: string) {
+  if (!(await findRecording(scope, sessionId))) return
+  await enqueueJob(scope, MAKE_RECORDED_CLASS, { networkId: scope.networkId, sessionId })
+}
+
+type Parts = NonNullable<Awaited<ReturnType<typeof findRecording>>>
+
+/** Joins the parts into one stored video. Undefined if none is left, as after a restore. */
+async function storeVideo({ storage, settings }: Services, parts: Parts, signal: AbortSignal) {
+  const folder = join(settings.dataDir, 'converting', parts.sessionId)
+  const [joined, video] = [join(folder, 'joined'), join(folder, 'video')]
+  await rm(folder, { recursive: true, force: true })
+  await mkdir(folder, { recursive: true, mode: 0o700 })
+  try {
+    let seconds = 0
+    for (let second = 0; second < parts.seconds; second++) {
+      signal.throwIfAborted()
+      const part = await storage.read(partKey(parts.sessionId, second))
+      if (!part) continue
+      await appendFile(joined, await buffer(part))
+      seconds++
+    }
+    if (seconds === 0) return undefined
+    await joinRecording(joined, video, parts.hasScreen ? SCREEN_PICTURE : STREAM_PICTURE, signal)
+    const mediaId = randomUUID()
+    const storageKey = originalKey(mediaId)
+    await storage.put(storageKey, createReadStream(video))
+    const description = await describeFile(video, 'mp4')
+    return { seconds, file: { mediaId, storageKey, contentType: 'video/mp4', ...description } }
+  } finally {
+    await rm(folder, { recursive: true, force: true })
+  }
+}
+
+type Video = NonNullable<Awaited<ReturnType<typeof storeVideo>>>
+
+async function createDraft(scope: Scope, session: NamedSession, { file, seconds }: Video) {
+  const { mediaId, contentType, bytes } = file
+  const media = { id: mediaId, ownerId: scope.user.id, kind: 'video', state: 'ready' } as const
+  const described = { filename: 'recording.mp4', contentType, bytes, touchedAt: scope.now() }
+  await scope.insert('media', { ...media, ...described }).execute()
+  await scope.insert('mediaFiles', { ...file, version: 'original' }).execute()
+
+  const { gradeLevel } = await scope
+    .from('groups')
+    .select('gradeLevel')
+    .where('id', '=', session.groupId)
+    .executeTakeFirstOrThrow()
+  const linked = await scope
+    .from('items')
+    .selectAll()
+    .where('id', '=', session.classId ?? '')
+    .executeTakeFirst()
+  const asked = await scope
+    .from('liveQuestions')
+    .select(['id', 'question', 'atSeconds'])
+    .where('sessionId', '=', session.id)
+    .where('atSeconds', 'is not', null)
+    .orderBy('number')
+    .execute()
+  // A question's pictures are the linked class's, and go only where that class could be copied.
+  const usable = (question: Question) =>
+    linked && mayReuse(scope, linked) ? question : inPlainWords(question)
+  const questions = asked.map(({ question }) => usable(fromJson(question)))
+
+  const blockId = randomUUID()
+  const blocks: BlockInput[] = [
+    { id: blockId, type: 'video', mediaUrl: `/media/${mediaId}` },
+    ...asked.map(({ id, atSeconds }) => ({
+      type: 'question' as const,
+      questionId: id,
+      pin: { blockId, atSeconds: Math.min(atSeconds ?? 0, seconds - 1) },
+    })),
+  ]
+  const { id } = await createItem(scope, 'class', {
+    title: session.title,
+    subject: linked?.subject,
+    gradeLevel,
+    topics: questions.map(({ topic }) => topic).filter(Boolean),
+    questions,
+    blocks: blocks as CleanBlocks,
+  })
+  await scope
+    .update('liveSessions')
+    .set({ recordedClassId: id })
+    .where('id', '=', session.id)
+    .execute()
+}
+
+async function makeClass(scope: NetworkScope, parts: Parts, signal: AbortSignal) {
+  const { services } = scope
+  const session = await findSession(scope, parts.sessionId)
+  if (!session || session.recordedClassId) return
+  const video = await storeVideo(services, parts, signal)
+  if (!video) return
+  const teacher = await scope
+    .from('users')
+    .select(['id', 'networkId', 'schoolId', 'role'])
+    .where('id', '=', session.teacherId)
+    .executeTakeFirstOrThrow()
+  let isUsed = false
+  try {
+    isUsed = await new Scope(services, teacher).write(async (scope) => {
+      const latest = await findSession(scope, session.id)
+      if (!latest || latest.recordedClassId) return false
+      await createDraft(scope, latest, video)
+      return true
+    })
+  } finally {
+    if (!isUsed) await services.storage.remove(video.file.storageKey)
+  }
+}
+
+/** Makes a recording into its teacher's draft class, with the quick questions at their moments. */
+export const recordedClassMaker = (services: Services): JobHandler<Ended> => ({
+  async run({ networkId, sessionId }, signal) {
+    const scope = new NetworkScope(services, networkId)
+    const parts = await findRecording(scope, sessionId)
+    if (!parts) return
+    await makeClass(scope, parts, signal)
+    await discardParts(scope, sessionId, parts.seconds)
+  },
+})

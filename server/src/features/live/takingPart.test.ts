@@ -1,0 +1,223 @@
+import { randomUUID } from 'node:crypto'
+import { parse } from 'csv-parse/sync'
+import { describe, expect, test, vi } from 'vitest'
+import { publishClass, singleChoice } from '../../testing/content'
+import { clipRequest, decodeStream, phoneClip, toneClip, tonesIn } from '../../testing/liveVideo'
+import { PATIENCE } from '../../testing/processes'
+import { findRecording } from './recording/parts'
+import { findStream } from './stream/store'
+import { MINUTE, startLiveClass } from './testing/liveClass'
+
+const until = (check) => vi.waitFor(check, { timeout: 60_000, interval: 50 })
+const TYPED = { prompt: 'Half of 8?', options: ['2', '4', '6'], correct: 1, topic: 'Halves' }
+
+/** A class that is on, with its teacher and the first two of three students in the room. */
+async function startLesson() {
+  const live = await startLiveClass(3)
+  await live.teacher.patch(live.path, { state: 'live' })
+  const host = await live.enter(live.teacher)
+  const [first, second] = [await live.enter(live.students[0]), await live.enter(live.students[1])]
+  return { ...live, host, first, second }
+}
+
+const stateOf = (socket) => socket.all('state').at(-1)
+const questionOf = (socket) => socket.all('question').at(-1)
+
+describe('a session', () => {
+  test('is followed from outside its room, and can be taken over from a colleague', async () => {
+    const { network, teacher, students, group, path, connect } = await startLiveClass()
+    const waiting = await connect(students[0])
+    await waiting.next('inbox')
+    expect((await teacher.send('POST', `${path}/take-over`)).status).toBe(409)
+    await network.admin.patch(path, { state: 'live' })
+    expect((await waiting.next('live_session')).session).toMatchObject({
+      state: 'live',
+      groupId: group.id,
+      teacherId: network.admin.id,
+    })
+    expect((await teacher.post(`${path}/take-over`)).teacherId).toBe(teacher.id)
+    await teacher.patch(path, { state: 'ended' })
+    await waiting.until(() => waiting.all('live_session').at(-1).session.state === 'ended')
+  })
+
+  test('gives its group the class that it links to, once', async () => {
+    const { teacher, students, schedule } = await startLiveClass()
+    const { id: classId } = await publishClass(teacher, [])
+    await schedule(60, { classId })
+    await schedule(120, { classId })
+    expect((await students[0].get(`/classes/${classId}`)).id).toBe(classId)
+    expect((await students[0].get('/home')).live.at(-1).classId).toBe(classId)
+    expect((await teacher.get(`/assignments?itemId=${classId}`)).items).toHaveLength(1)
+  })
+})
+
+test('attendance counts time in the lesson once, and reaches the gradebook’s export', async () => {
+  const { app, clock, teacher, students, group, path, enter, host, first } = await startLesson()
+  const secondDevice = await enter(students[1])
+  clock.advance(4 * MINUTE)
+  await first.close()
+  await host.until(() => host.names.length === 2)
+  clock.advance(6 * MINUTE)
+  await enter(students[0])
+  clock.advance(2 * MINUTE)
+  await teacher.patch(path, { state: 'ended' })
+  await secondDevice.next('ended')
+  clock.advance(30 * MINUTE)
+
+  await until(async () =>
+    expect(await teacher.get(`${path}/attendance`)).toMatchObject({
+      items: [
+        { studentId: students[0].id, minutes: 6 },
+        { studentId: students[1].id, minutes: 12 },
+      ],
+      absent: [{ studentId: students[2].id }],
+    }),
+  )
+  const url = `/groups/${group.id}/gradebook?format=csv`
+  const csv = parse((await app.inject({ url, headers: teacher.headers })).body, { bom: true })
+  expect(csv[0][2]).toMatch(/\(live on \d{4}-\d\d-\d\d, minutes\)$/)
+  expect(csv.slice(1, 4).map((row) => row[2])).toEqual(['6', '12', '0'])
+})
+
+describe('a quick question', () => {
+  test('takes one answer from each, and keeps its key until the result is shown', async () => {
+    const { students, enter, host, first, second } = await startLesson()
+    first.send({ type: 'ask', question: TYPED })
+    expect((await first.next('error')).code).toBe('forbidden')
+    for (const _twice of [1, 2]) host.send({ type: 'ask', id: 'q1', question: TYPED })
+    expect((await first.next('question')).question.prompt).toBe(TYPED.prompt)
+
+    for (const choice of [[3], [0, 1]]) {
+      first.send({ type: 'answer', questionId: 'q1', choice })
+      expect((await first.next('error')).code).toBe('invalid_request')
+    }
+    for (const pick of [1, 0]) {
+      first.send({ type: 'answer', questionId: 'q1', choice: [pick] })
+      expect((await first.next('answered')).choice).toEqual([1])
+    }
+    await host.until(() => questionOf(host)?.result.answered === 1)
+    const back = await enter(students[0])
+    expect((await back.next('answered')).choice).toEqual([1])
+    expect(JSON.stringify([first.events, back.events])).not.toMatch(/correct|counts/)
+
+    host.send({ type: 'end_question', questionId: 'q1', showResult: true })
+    await second.until(() => questionOf(second)?.state === 'shown')
+    expect(questionOf(second).result).toEqual({ answered: 1, counts: [0, 1, 0], correct: [1] })
+    second.send({ type: 'answer', questionId: 'q1', choice: [1] })
+    expect((await second.next('error')).code).toBe('closed')
+  })
+
+  test('can come from the linked class', async () => {
+    const { teacher, path, enter } = await startLiveClass()
+    const question = { ...singleChoice('Which?', ['a', 'b'], 1), id: randomUUID() }
+    const blocks = [{ type: 'question', questionId: question.id }]
+    const { id: classId } = await publishClass(teacher, [], { questions: [question], blocks })
+    await teacher.patch(path, { classId, state: 'live' })
+    const host = await enter(teacher)
+    host.send({ type: 'ask', question: 'unknown' })
+    expect((await host.next('error')).code).toBe('not_found')
+    host.send({ type: 'ask', question: question.id })
+    expect((await host.next('question')).question.options).toEqual(['a', 'b'])
+  })
+})
+
+test('the floor goes to one raised hand at a time, whose voice alone is taken', PATIENCE, async () => {
+  const { app, students, session, path, host, first, second } = await startLesson()
+  const tone = await toneClip(880, 1)
+  let capturedAt = 0
+  async function speak(student) {
+    const query = { takeId: student.id, capturedAt: (capturedAt += 1000) }
+    const request = clipRequest(student, session.id, query, 'voice')
+    return (await app.inject({ ...request, payload: tone })).statusCode
+  }
+  async function giveFloor(socket, { id: userId }) {
+    socket.send({ type: 'raise_hand' })
+    await host.until(() => host.all('hand').findLast((it) => it.userId === userId)?.raised)
+    host.send({ type: 'floor', userId })
+    await host.until(() => stateOf(host).floor?.userId === userId)
+    await host.until(() => !host.all('hand').findLast((it) => it.userId === userId).raised)
+  }
+
+  host.send({ type: 'floor', userId: students[0].id })
+  expect((await host.next('error')).code).toBe('conflict')
+  first.send({ type: 'floor', userId: students[0].id })
+  expect((await first.next('error')).code).toBe('forbidden')
+  expect(await speak(students[0])).toBe(409)
+
+  await giveFloor(first, students[0])
+  second.send({ type: 'floor', userId: null })
+  expect(await speak(students[1])).toBe(409)
+  for (const _second of [1, 2]) expect(await speak(students[0])).toBe(204)
+  await until(async () => {
+    const { url } = await students[1].get(`${path}/voice`)
+    const segment = await app.inject(url.replace('index.m3u8', '3.ts'))
+    expect(segment.statusCode).toBe(200)
+    expect(await tonesIn(segment.rawPayload, [440, 880])).toEqual([880])
+  })
+
+  const endings = [
+    () => second.send({ type: 'floor', userId: null }),
+    () => host.send({ type: 'floor', userId: null }),
+    () => host.send({ type: 'mute_all' }),
+    () => second.send({ type: 'leave' }),
+  ]
+  for (const end of endings) {
+    await giveFloor(second, students[1])
+    expect(await speak(students[0])).toBe(409)
+    end()
+    await host.until(() => !stateOf(host).floor)
+    expect(await speak(students[1])).toBe(409)
+  }
+})
+
+test('a recording of camera and screen becomes a class for the absent', PATIENCE, async () => {
+  const { app, clock, network, teacher, students, session, path, host, first } = await startLesson()
+  const clip = await phoneClip()
+  let capturedAt = -2000
+  const send = (source) => {
+    const query = { takeId: 'laptop', capturedAt: (capturedAt += 2000), source }
+    return app.inject({ ...clipRequest(teacher, session.id, query), payload: clip })
+  }
+  const seconds = async () => (await findRecording(network.scope, session.id))?.seconds ?? 0
+  const recorded = (count) => until(async () => expect(await seconds()).toBe(count))
+
+  first.send({ type: 'record' })
+  expect((await first.next('error')).code).toBe('forbidden')
+  host.send({ type: 'ask', question: { ...TYPED, prompt: 'Before the recording' } })
+  host.send({ type: 'record' })
+  await first.until(() => stateOf(first).recording)
+  await send('camera')
+  await recorded(1)
+  host.send({ type: 'ask', id: 'q1', question: TYPED })
+  await first.until(() => questionOf(first)?.question.id === 'q1')
+  await send('camera')
+  await recorded(3)
+  await send('screen')
+  await until(async () => expect((await findStream(network.scope, session.id)).heldUntil).toBe(0))
+  await send('screen')
+  await recorded(6)
+  expect((await teacher.get(`${path}/recording`)).state).toBe('preparing')
+
+  // Nobody ends it, as when its teacher never comes back after a crash.
+  clock.advance(60 * MINUTE)
+  for (const _job of ['end', 'class']) await app.jobs.runDue()
+  const { state, classId } = await teacher.get(`${path}/recording`)
+  expect(state).toBe('draft')
+  expect(await findRecording(network.scope, session.id)).toBeUndefined()
+  const { blocks, questions, topics } = await teacher.get(`/classes/${classId}`)
+  expect(topics).toEqual(['Halves'])
+  expect(questions).toMatchObject([{ prompt: TYPED.prompt, correct: [1] }])
+  expect(blocks[1].pin).toEqual({ blockId: blocks[0].id, atSeconds: 3 })
+
+  const video = (await app.inject({ url: blocks[0].mediaUrl, headers: teacher.headers })).rawPayload
+  const listing = String(await decodeStream(video, ['-map', '0:v', '-c', 'copy', '-f', 'framecrc']))
+  expect(listing).toContain('1280x720')
+  expect(listing.match(/^0,/gm).length / 15).toBeCloseTo(6, 0)
+
+  const whoHasIt = () =>
+    Promise.all(students.map(async (it) => (await it.get('/home')).todo.length))
+  for (const _twice of [1, 2]) await teacher.post(`${path}/recording/publish`, { to: 'absent' })
+  expect(await whoHasIt()).toEqual([0, 0, 1])
+  await teacher.post(`${path}/recording/publish`, { to: 'group' })
+  expect(await whoHasIt()).toEqual([1, 1, 1])
+})
