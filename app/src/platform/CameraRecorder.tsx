@@ -6,6 +6,7 @@ import { AppState, StyleSheet } from 'react-native'
 import type { CameraRecorderProps, Clip } from './CameraRecorder.types'
 import { MicrophoneStream } from './MicrophoneStream'
 import { SoundTrack } from './soundTrack'
+import { withSound } from './withSound'
 
 const RETRY_MS = 500
 /** A phone call, or a camera that is still opening, fails a recording or two. */
@@ -34,15 +35,6 @@ async function takeFile(uri: string) {
   } finally {
     file.delete()
   }
-}
-
-/** The sound follows the video, and sets the clip's time. */
-function withSound(video: Clip, sound: Clip | undefined): Clip {
-  if (!sound) return video
-  const bytes = new Uint8Array(video.bytes.length + sound.bytes.length)
-  bytes.set(video.bytes)
-  bytes.set(sound.bytes, video.bytes.length)
-  return { bytes, capturedAt: sound.capturedAt, soundBytes: sound.bytes.length }
 }
 
 /** The camera misses a moment between clips, so it films in silence beside an unbroken microphone. */
@@ -78,7 +70,7 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
           const sound = track.take()
           // Not awaited, since the picture stands still until the next recording starts.
           takeFile(uri).then(
-            (bytes) => deliver(withSound({ bytes, capturedAt }, sound)),
+            (bytes) => deliver(sound ? withSound(bytes, sound) : { bytes, capturedAt }),
             () => report('failed'),
           )
         } catch {

@@ -3,6 +3,18 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { CameraRecorderProps } from './CameraRecorder.types'
 import { problemOf, recordClips } from './recordClips.web'
 
+const SLIDE_QUALITY = 0.7
+
+/** A screen goes as JPEG pictures: a recorder gives nothing, not even sound, while one stands still. */
+function stillOf(video: HTMLVideoElement) {
+  const size = { width: video.videoWidth, height: video.videoHeight }
+  const canvas = Object.assign(document.createElement('canvas'), size)
+  canvas.getContext('2d', { willReadFrequently: true })?.drawImage(video, 0, 0)
+  // Not `toBlob`, which waits for idle time, of which a tab behind the slides gets little.
+  const [, base64 = ''] = canvas.toDataURL('image/jpeg', SLIDE_QUALITY).split(',')
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))
+}
+
 export function CameraRecorder({ facing, muted, screen, onReady, onClip, onProblem }: CameraRecorderProps) {
   const preview = useRef<HTMLVideoElement>(null)
   const [stream, setStream] = useState<MediaStream>()
@@ -17,9 +29,8 @@ export function CameraRecorder({ facing, muted, screen, onReady, onClip, onProbl
 
   const toRecord = useEffectEvent((camera: MediaStream) => {
     if (!camera.active) return undefined
-    if (!screen?.active) return { tracks: camera.getTracks() }
-    const tracks = [...screen.getVideoTracks(), ...camera.getAudioTracks()]
-    return { tracks, source: 'screen' as const }
+    if (!screen || !preview.current?.videoWidth) return { tracks: camera.getTracks() }
+    return { tracks: camera.getAudioTracks(), slide: stillOf(preview.current) }
   })
   useEffect(() => {
     if (preview.current) preview.current.srcObject = screen ?? stream ?? null

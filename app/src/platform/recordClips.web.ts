@@ -1,5 +1,6 @@
 import { CLIP_BITS_PER_SECOND, SHORT_CLIP_MS } from '@hybrid-school/core'
 import type { CameraProblem, Clip } from './CameraRecorder.types'
+import { withSound } from './withSound'
 
 const FORMATS = {
   video: ['video/webm;codecs=vp8,opus', 'video/mp4;codecs=avc1.42E01E,mp4a.40.2'],
@@ -17,13 +18,13 @@ const PROBLEMS: Record<string, CameraProblem> = {
 
 export const problemOf = ({ name }: Error) => PROBLEMS[name] ?? 'failed'
 
-/** Records standalone clips of the tracks that `next` gives, until it gives none. */
+/** Records standalone clips of the tracks that `next` gives, each under its slide if it has one, until it gives none. */
 export function recordClips(
-  next: () => { tracks: MediaStreamTrack[]; source?: Clip['source'] } | undefined,
+  next: () => { tracks: MediaStreamTrack[]; slide?: Uint8Array } | undefined,
   onClip: (clip: Clip) => void,
   dueAt = performance.now(),
 ) {
-  const { tracks, source } = next() ?? {}
+  const { tracks, slide } = next() ?? {}
   if (!tracks) return
   const formats = FORMATS[tracks.some(({ kind }) => kind === 'video') ? 'video' : 'sound']
   const recorder = new MediaRecorder(new MediaStream(tracks), {
@@ -34,7 +35,8 @@ export function recordClips(
   const capturedAt = performance.now()
   recorder.ondataavailable = async ({ data }) => {
     if (data.size === 0) return
-    onClip({ bytes: new Uint8Array(await data.arrayBuffer()), capturedAt, source })
+    const clip = { bytes: new Uint8Array(await data.arrayBuffer()), capturedAt }
+    onClip(slide ? { ...withSound(slide, clip), source: 'screen' } : clip)
   }
   // Clips keep to one beat, since late timers would drift them out of step with the segments.
   const beats = 1 + Math.round((capturedAt - dueAt) / SHORT_CLIP_MS)

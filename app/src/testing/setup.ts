@@ -20,6 +20,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 )
+jest.mock('expo-audio/build/AudioModule', () => ({
+  AudioStream: require('./nativeMicrophone').NativeMicrophone,
+}))
+jest.mock('expo-audio', () => require('expo-audio/build/AudioStream'))
 jest.mock('expo-background-task', () => require('./backgroundTasks').backgroundTaskStandIn)
 jest.mock('expo-task-manager', () => require('./backgroundTasks').taskManagerStandIn)
 jest.mock('expo-crypto', () => ({

@@ -32,7 +32,7 @@ export const VoiceClipQuery = z.object({
 export const ClipQuery = VoiceClipQuery.extend({
   /** Left out, it is the camera. A screen is sent on larger, at fewer frames a second. */
   source: z.enum(['camera', 'screen']).optional(),
-  /** The body ends with a WAV file of this size: all the sound since the clip before. */
+  /** The body ends with a sound file of this size. Before that comes a silent video, or a JPEG. */
   soundBytes: z.coerce.number().int().positive().max(MAX_CLIP_BYTES).optional(),
 })
 export type ClipQuery = z.infer<typeof ClipQuery>

@@ -96,6 +96,22 @@ describe('scheduling', () => {
     expect((await server.student.get('/notifications')).items[0].kind).toBe('live_moved')
   })
 
+  test('a class that is running late can be moved, with a warning where it would clash', async () => {
+    const { server } = await planClass(-5 * MINUTE)
+    const later = { groupId: server.group.id, durationMin: 30, title: 'Angles' }
+    await server.teacher.post('/live-sessions', { ...later, startAt: server.clock.in(60 * MINUTE) })
+    await renderApp(server.teacher)
+    await press('Join Ratios')
+    await press('Move this class')
+    await screen.findByDisplayValue('30')
+    await chooseDate('Start time', server.clock.in(40 * MINUTE))
+    await expectText(/^This overlaps “Angles”/)
+    await chooseDate('Start time', server.clock.in(20 * MINUTE))
+    await waitFor(() => expect(screen.queryByText(/^This overlaps/)).toBeNull())
+    await press('Save changes')
+    await expectText(/^The room opens/)
+  })
+
   test('a class is cancelled from the Dashboard, after a question', async () => {
     const { server, sessionId } = await planClass(120 * MINUTE)
     await renderApp(server.teacher)
@@ -131,8 +147,40 @@ describe('the room', () => {
     await expectText('Live now · 30 min')
     await setState('ended')
     await expectText('This class has ended.')
-    await press('Back to Home')
     await expectText('No live classes are planned.')
+  })
+
+  test('a page that waits for the room follows a move, and Home follows the end', async () => {
+    const { server, sessionId, setState } = await planClass(120 * MINUTE)
+    await renderApp(server.student, 'LiveRoom', { sessionId })
+    await expectText(/^The room opens/)
+    await server.teacher.patch(`/live-sessions/${sessionId}`, { startAt: server.clock.in(MINUTE) })
+    await screen.findByText('People (1)')
+    await setState('live')
+    await press('Go back')
+    await expectText('Live now · 30 min')
+    await setState('ended')
+    await expectText('No live classes are planned.')
+  })
+
+  test('the room warns of the automatic end, and opens the linked class', async () => {
+    const { server, sessionId } = await planClass(0)
+    const { id: classId } = await server.publishClass(server.teacher, [])
+    await server.teacher.patch(`/live-sessions/${sessionId}`, { classId, state: 'live' })
+    server.clock.advance(41 * MINUTE)
+    await renderApp(server.student, 'LiveRoom', { sessionId })
+    await expectText(/^This class ends by itself at/)
+    await press('Open the class that goes with Ratios')
+    await expectText(/^Block 1 of/)
+  })
+
+  test('a teacher takes over from a colleague', async () => {
+    const { server, sessionId } = await planClass()
+    await server.network.admin.patch(`/live-sessions/${sessionId}`, { state: 'live' })
+    await renderApp(server.teacher, 'LiveRoom', { sessionId })
+    await press('Take over this class')
+    await press('Take over')
+    await expectText('Your camera and microphone are off.')
   })
 
   test('those who are waiting are told of a cancellation', async () => {

@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync'
 import { describe, expect, test, vi } from 'vitest'
 import { publishClass, singleChoice } from '../../testing/content'
 import { clipRequest, decodeStream, phoneClip, toneClip, tonesIn } from '../../testing/liveVideo'
+import { ffmpegOutput } from '../../testing/media'
 import { PATIENCE } from '../../testing/processes'
 import { findRecording } from './recording/parts'
 import { findStream } from './stream/store'
@@ -81,7 +82,7 @@ test('attendance counts time in the lesson once, and reaches the gradebook’s e
 
 describe('a quick question', () => {
   test('takes one answer from each, and keeps its key until the result is shown', async () => {
-    const { students, enter, host, first, second } = await startLesson()
+    const { teacher, group, students, enter, host, first, second } = await startLesson()
     first.send({ type: 'ask', question: TYPED })
     expect((await first.next('error')).code).toBe('forbidden')
     for (const _twice of [1, 2]) host.send({ type: 'ask', id: 'q1', question: TYPED })
@@ -105,6 +106,9 @@ describe('a quick question', () => {
     expect(questionOf(second).result).toEqual({ answered: 1, counts: [0, 1, 0], correct: [1] })
     second.send({ type: 'answer', questionId: 'q1', choice: [1] })
     expect((await second.next('error')).code).toBe('closed')
+    expect((await teacher.get(`/analytics/group/${group.id}/practice`)).topics).toMatchObject([
+      { topic: 'Halves', students: [{ studentId: students[0].id, right: 1, answered: 1 }] },
+    ])
   })
 
   test('can come from the linked class', async () => {
@@ -173,10 +177,14 @@ test('the floor goes to one raised hand at a time, whose voice alone is taken', 
 test('a recording of camera and screen becomes a class for the absent', PATIENCE, async () => {
   const { app, clock, network, teacher, students, session, path, host, first } = await startLesson()
   const clip = await phoneClip()
+  const slide = await ffmpegOutput('slide.jpg', ['-f', 'lavfi', '-i', 'color=white', '-frames', '1'])
+  const sound = await toneClip(440, 2)
+  const shown = { payload: Buffer.concat([slide, sound]), soundBytes: sound.length }
   let capturedAt = -2000
   const send = (source) => {
-    const query = { takeId: 'laptop', capturedAt: (capturedAt += 2000), source }
-    return app.inject({ ...clipRequest(teacher, session.id, query), payload: clip })
+    const { payload, ...parts } = source === 'screen' ? shown : { payload: clip }
+    const query = { takeId: 'laptop', capturedAt: (capturedAt += 2000), source, ...parts }
+    return app.inject({ ...clipRequest(teacher, session.id, query), payload })
   }
   const seconds = async () => (await findRecording(network.scope, session.id))?.seconds ?? 0
   const recorded = (count) => until(async () => expect(await seconds()).toBe(count))
@@ -213,6 +221,8 @@ test('a recording of camera and screen becomes a class for the absent', PATIENCE
   const listing = String(await decodeStream(video, ['-map', '0:v', '-c', 'copy', '-f', 'framecrc']))
   expect(listing).toContain('1280x720')
   expect(listing.match(/^0,/gm).length / 15).toBeCloseTo(6, 0)
+  const middles = await decodeStream(video, ['-vf', 'crop=2:2', '-pix_fmt', 'gray', '-f', 'rawvideo'])
+  expect(middles.at(-1)).toBeGreaterThan(240)
 
   const whoHasIt = () =>
     Promise.all(students.map(async (it) => (await it.get('/home')).todo.length))

@@ -189,7 +189,11 @@ function Picture({ session, hosting, startedHere, listening }: PictureProps) {
 }
 
 function HandButton({ room, actions }: RoomProps) {
-  const raised = !!room.participants.get(useAccount().user.id)?.handRaisedAt
+  const { id } = useAccount().user
+  const raised = !!room.participants.get(id)?.handRaisedAt
+  if (room.floor?.userId === id) {
+    return <IconButton icon="mic-off-outline" label={t('Give the floor back')} onPress={() => actions.setFloor(null)} />
+  }
   return (
     <IconButton
       color={raised ? 'accentText' : 'text'}

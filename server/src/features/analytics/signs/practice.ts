@@ -28,10 +28,11 @@ import {
   type StudentIds,
   type View,
 } from '../view'
+import { readQuickAnswers } from './quickAnswers'
 
-type Answered = PracticeAnswer & { classId: string; title: string }
+type Answered = PracticeAnswer & { inClass?: { classId: string; title: string } }
 
-/** By student, the answers that stand to the questions that classes ask today. Essays have no verdict, and are left out. */
+/** By student, the answers that stand to the questions that classes ask today, and to quick questions. Essays have no verdict, and are left out. */
 export async function readPracticeAnswers(
   scope: Scope,
   studentIds: StudentIds,
@@ -73,9 +74,14 @@ export async function readPracticeAnswers(
         const right = verdictOn(question, read, language)
         if (right === null || !isAnswered(read.seen, read.answer)) continue
         const topic = topicName(topicKeyOf(question.topic || soleTopic))
-        own.push({ topic, right, givenAt, classId: item.id, title: item.title })
+        own.push({ topic, right, givenAt, inClass: { classId: item.id, title: item.title } })
       }
     }
+  }
+  for (const { studentId, topic, ...given } of await readQuickAnswers(scope, studentIds, filter)) {
+    const own = answersOf.get(studentId) ?? []
+    answersOf.set(studentId, own)
+    own.push({ ...given, topic: topicName(topicKeyOf(topic)) })
   }
   return answersOf
 }
@@ -85,7 +91,9 @@ const percentRight = ({ right, answered }: PracticeCounts) => (right / answered)
 export async function readPractice(scope: Scope, view: View): Promise<Practice> {
   const names = await readNames(scope, studentsIn(scope, view), view)
   const answersOf = await readPracticeAnswers(scope, studentIdsIn(scope, view), view.filter)
-  const all = [...answersOf.values()].flat()
+  const all = [...answersOf.values()]
+    .flat()
+    .flatMap(({ topic, inClass }) => (inClass ? { topic, ...inClass } : []))
   const nameable = await readNameable(scope, [...new Set(all.map(({ classId }) => classId))])
   const counted = names.map((name) => ({
     name,

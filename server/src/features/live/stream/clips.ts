@@ -8,9 +8,10 @@ import { changeStream, clipKey, openStream } from './store'
 /** Another device may take over once the one that was sending has been quiet for this long. */
 export const HAND_OVER_MS = 2 * CLIP_MS
 
-export async function assertVideo(bytes: Uint8Array) {
+export async function assertVideo(bytes: Uint8Array, { soundBytes }: ClipQuery) {
   const { fileTypeFromBuffer } = await import('file-type')
-  if ((await fileTypeFromBuffer(bytes))?.mime.startsWith('video/')) return
+  const { mime = '' } = (await fileTypeFromBuffer(bytes)) ?? {}
+  if (mime.startsWith('video/') || (soundBytes && mime === 'image/jpeg')) return
   throw new ApiError('unsupported_type', phrase('A clip must be an MP4, QuickTime or WebM video.'))
 }
 

@@ -6,14 +6,14 @@ import { RAW, type Picture } from './formats'
 
 const TIMEOUT_MS = 20_000
 const LONGEST = ['-t', String(LONGEST_CLIP_MS / 1000)]
-const CLIP_CODECS = 'h264,hevc,vp8,vp9,aac,opus,pcm_s16le'
+const CLIP_CODECS = 'h264,hevc,vp8,vp9,aac,mjpeg,opus,pcm_s16le'
 const ONE_THREAD = ['-threads', '1']
 const FIT_SOUND = `aresample=${RAW.samplesPerSecond}:async=1:first_pts=0`
 
 // ffmpeg has turned the picture upright before these filters see it.
 const fitPicture = ({ width, height, framesPerSecond }: Picture) =>
   [
-    // A still screen may give a clip just one frame.
+    // A slide is a clip of just one frame.
     `fps=${framesPerSecond}:start_time=0:eof_action=pass`,
     `scale=${width}:${height}:force_original_aspect_ratio=decrease:force_divisible_by=2` +
       ':out_color_matrix=bt601:out_range=tv',
@@ -31,10 +31,10 @@ export interface DecodedClip {
   lengthMs: number
 }
 
-/** The paths of a clip's video and of the WAV file that follows it. */
+/** The paths of a clip's picture and of the sound file that follows it. */
 async function separate(path: string, soundBytes: number, folder: string) {
   const bytes = await readFile(path)
-  const paths = [join(folder, 'video'), join(folder, 'wav')] as const
+  const paths = [join(folder, 'video'), join(folder, 'audio')] as const
   await writeFile(paths[0], bytes.subarray(0, -soundBytes))
   await writeFile(paths[1], bytes.subarray(-soundBytes))
   return paths
@@ -55,7 +55,7 @@ export async function decodeClip(path: string, { picture, soundBytes, folder, si
   const files = soundBytes ? await separate(path, soundBytes, folder) : [path]
   const sources = files.flatMap((file) => [
     ...[...ONE_THREAD, '-codec_whitelist', CLIP_CODECS],
-    ...input(file, 'mov,matroska,wav'),
+    ...input(file, 'mov,matroska,wav,jpeg_pipe'),
   ])
   const toPicture = picture && [
     ...['-map', '0:V:0', '-vf', fitPicture(picture), '-pix_fmt', 'yuv420p', '-f', 'rawvideo'],

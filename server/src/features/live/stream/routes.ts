@@ -105,7 +105,7 @@ export const liveStreamRoutes: Routes = async (app) => {
       }
       if (state !== 'live') throw new ApiError('conflict', phrase('This class is not live.'))
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0)
-      await assertVideo(bytes)
+      await assertVideo(bytes, query)
       if (!(await canEncode())) throw new ApiError('unavailable', NO_ENCODER_MESSAGE)
       const source = query.source ?? 'camera'
       await broadcasts.attend(await storeClip(scope, id, query, bytes), { sessionId: id, source })

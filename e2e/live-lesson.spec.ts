@@ -1,0 +1,149 @@
+import type { Class, Recording } from '@hybrid-school/core'
+import type { Page } from '@playwright/test'
+import { clipRequest, goLive, postClip, toneClip, tonesIn } from '../server/src/testing/liveVideo'
+import { createSampleSchool, expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support'
+import { openItem, press } from './support/student'
+
+const TONES = { teacher: 440, speaker: 1000, heckler: 1700 }
+const PATIENTLY = { timeout: 90_000 }
+const shot = (page: Page, name: string) => page.screenshot({ path: `/tmp/live-shots/${name}.png` }) // SHOT
+
+/** Gives a page's microphone a tone of its own, and its screen a slide. */
+const equip = (page: Page, frequency: number) =>
+  page.evaluate((frequency) => {
+    const devices = navigator.mediaDevices
+    const open = devices.getUserMedia.bind(devices)
+    devices.getUserMedia = async (wanted) => {
+      const audio = new AudioContext()
+      const [tone, microphone] = [new OscillatorNode(audio, { frequency }), audio.createMediaStreamDestination()]
+      tone.connect(new GainNode(audio, { gain: 0.2 })).connect(microphone)
+      tone.start()
+      const camera = wanted?.video ? (await open({ video: { width: 160 } })).getTracks() : []
+      return new MediaStream([...camera, ...microphone.stream.getTracks()])
+    }
+    devices.getDisplayMedia = async () => {
+      const slide = Object.assign(document.createElement('canvas'), { width: 1280, height: 720 })
+      const pen = Object.assign(slide.getContext('2d')!, { font: '32px sans-serif' })
+      setInterval(() => {
+        Object.assign(pen, { fillStyle: 'white' }).fillRect(0, 0, 1280, 720)
+        Object.assign(pen, { fillStyle: 'black' }).fillText('A ratio compares two amounts.', 80, 200)
+      }, 200)
+      return slide.captureStream()
+    }
+  }, frequency)
+
+/** Whose tones come out of a page's players over a second. */
+const heardOn = (page: Page) =>
+  page.evaluate(async (tones) => {
+    const audio = new AudioContext()
+    const meter = new AnalyserNode(audio, { fftSize: 4096 })
+    for (const player of document.querySelectorAll('video')) {
+      if (player.muted || player.paused || player.readyState < 2) continue
+      const output = (player as unknown as { captureStream(): MediaStream }).captureStream()
+      audio.createMediaStreamSource(output).connect(meter)
+    }
+    const levels = new Float32Array(meter.frequencyBinCount)
+    const heard = new Set<string>()
+    for (let reading = 0; reading < 10; reading++) {
+      await new Promise((resolve) => setTimeout(resolve, 100))
+      meter.getFloatFrequencyData(levels)
+      for (const [name, hertz] of Object.entries(tones)) {
+        if (levels[Math.round((hertz * meter.fftSize) / audio.sampleRate)]! > -45) heard.add(name)
+      }
+    }
+    await audio.close()
+    return [...heard]
+  }, TONES)
+
+const expectToHear = (page: Page, ...names: string[]) =>
+  expect.poll(() => heardOn(page), PATIENTLY).toEqual(names)
+
+test('a student speaks and answers, and one who was absent gets the lesson offline', async ({ server, pageFor }) => {
+  test.setTimeout(400_000)
+  const school = await createSampleSchool(server, { students: ['Amara', 'Ben', 'Chidi'] })
+  const { id, title } = await goLive(school.teacher, school.group)
+  const teacher = await pageFor(school.teacher, { permissions: ['camera'], viewport: LAPTOP })
+  const speaker = await pageFor(school.students[0]!, { viewport: SMALL_PHONE })
+  const listener = await pageFor(school.students[1]!)
+  await Promise.all([equip(teacher, TONES.teacher), equip(speaker, TONES.speaker)])
+  for (const page of [teacher, speaker, listener]) await press(page, /^Join/)
+  for (const name of ['Record this class', 'Turn camera on', 'Turn microphone on']) await press(teacher, name)
+  await expect(listener.getByText('Recording. Students and chat are left out.')).toBeVisible()
+  await expectToHear(listener, 'teacher')
+
+  await press(teacher, 'Ask a quick question')
+  await teacher.getByRole('textbox', { name: 'Question' }).fill('Half of 8?')
+  await teacher.getByRole('textbox', { name: 'Option A' }).fill('Four')
+  await teacher.getByRole('textbox', { name: 'Option B' }).fill('Six')
+  await shot(teacher, 'ask') // SHOT
+  await press(teacher, 'Ask the class')
+  await listener.getByRole('radio', { name: 'Six' }).click()
+  await shot(speaker, 'question320') // SHOT
+  await shot(listener, 'question') // SHOT
+  await press(listener, 'Send answer')
+  await expect(teacher.getByText('1 answer', { exact: true })).toBeVisible()
+  await press(teacher, 'Show result')
+  await expect(listener.getByText('Right answer')).toBeVisible()
+  await expectAccessible(listener)
+  await shot(teacher, 'bars') // SHOT
+
+  await press(speaker, 'Raise hand')
+  await teacher.getByRole('tab', { name: /^People.*1 raised/ }).click()
+  await teacher.setViewportSize(SMALL_PHONE) // SHOT
+  await shot(teacher, 'hand320') // SHOT
+  await teacher.setViewportSize(LAPTOP) // SHOT
+  await press(teacher, 'Let Amara speak')
+  await expect(speaker.getByText('It is your turn')).toBeVisible() // SHOT
+  await shot(speaker, 'turn320') // SHOT
+  await press(speaker, 'Turn microphone on')
+  const heckle = await toneClip(TONES.heckler, 2)
+  for (const [kind, refusal] of [['voice', 409], ['clips', 403]] as const) {
+    const request = clipRequest(school.students[1]!, id, { takeId: 'ben', capturedAt: 0 }, kind)
+    expect(await postClip(server.url, request, heckle)).toBe(refusal)
+  }
+  await Promise.all([expectToHear(teacher, 'speaker'), expectToHear(listener, 'speaker')])
+  expect(await heardOn(speaker)).toEqual([])
+  await shot(teacher, 'floor') // SHOT
+  await press(speaker, 'I have finished')
+  await expect(teacher.getByText('Amara has the floor.')).toBeHidden()
+  await speaker.close()
+
+  await press(teacher, 'Share the screen')
+  await expect(listener.getByLabel('The teacher’s video')).toHaveJSProperty('videoWidth', 1280, PATIENTLY)
+  await expectToHear(listener, 'teacher')
+  await shot(listener, 'slide') // SHOT
+  await listener.close()
+
+  // All that was recorded came before the kill.
+  await teacher.goto('about:blank')
+  await server.stop('SIGKILL')
+  await server.start()
+  await school.teacher.patch(`/live-sessions/${id}`, { state: 'ended' })
+  await teacher.goto(`${server.url}/app/schedule`)
+  await expect(teacher.getByText('Past live classes')).toBeVisible() // SHOT
+  await shot(teacher, 'schedule') // SHOT
+  await teacher.getByRole('region', { name: 'Past live classes' }).getByRole('button').click()
+  await expect(teacher.getByText('Attendance: 2 of 3')).toBeVisible()
+  await teacher.getByRole('button', { name: 'Publish to the absent (1)' }).click(PATIENTLY)
+  await expect(teacher.getByText('It is published.')).toBeVisible()
+  await expectAccessible(teacher)
+  await shot(teacher, 'record') // SHOT
+
+  const { classId } = await school.teacher.get<Recording>(`/live-sessions/${id}/recording`)
+  const { blocks } = await school.teacher.get<Class>(`/classes/${classId}`)
+  const headers = { authorization: `Bearer ${school.teacher.token}` }
+  const video = await (await fetch(server.url + blocks[0]!.mediaUrl, { headers })).arrayBuffer()
+  expect(await tonesIn(new Uint8Array(video), Object.values(TONES))).toEqual([TONES.teacher])
+
+  const absentee = await pageFor(school.students[2]!)
+  await expect(absentee.getByText('Downloaded').filter({ visible: true }).first()).toBeVisible()
+  await absentee.evaluate(() => navigator.serviceWorker.ready)
+  await server.stop()
+  await openItem(absentee, title)
+  await press(absentee, 'Play video')
+  await absentee.locator('video').evaluate((player: HTMLVideoElement, seconds) => {
+    player.currentTime = seconds
+  }, blocks[1]!.pin!.atSeconds - 1)
+  await absentee.getByRole('radio', { name: 'Four' }).click()
+  await expect(absentee.getByText("That's right.")).toBeVisible()
+})
