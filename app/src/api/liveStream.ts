@@ -10,10 +10,16 @@ const ASK_AGAIN_MS = { waiting: 1000, noEncoder: 15_000, playing: false } as con
  * Asks until there is a stream: the teacher's, or the voice of a turn on the floor. A new address
  * restarts the player, so only a new attempt gets one.
  */
-export const liveStreamQuery = (api: ApiClient, sessionId: string, attempt: number, turnId?: string) =>
+export const liveStreamQuery = (
+  api: ApiClient,
+  sessionId: string,
+  attempt: number,
+  turnId?: string,
+) =>
   queryOptions({
     queryKey: ['liveStream', sessionId, attempt, turnId],
-    queryFn: () => api.get<LiveStream>(`/live-sessions/${sessionId}/${turnId ? 'voice' : 'stream'}`),
+    queryFn: () =>
+      api.get<LiveStream>(`/live-sessions/${sessionId}/${turnId ? 'voice' : 'stream'}`),
     refetchInterval: ({ state }) => ASK_AGAIN_MS[state.data?.state ?? 'waiting'],
     refetchIntervalInBackground: true,
     staleTime: 'static',
@@ -21,7 +27,13 @@ export const liveStreamQuery = (api: ApiClient, sessionId: string, attempt: numb
     meta: { persist: false },
   })
 
-export const sendClip = (api: ApiClient, sessionId: string, kind: 'clips' | 'voice', params: ClipQuery, bytes: Uint8Array) =>
+export const sendClip = (
+  api: ApiClient,
+  sessionId: string,
+  kind: 'clips' | 'voice',
+  params: ClipQuery,
+  bytes: Uint8Array,
+) =>
   api.post<void>(`/live-sessions/${sessionId}/${kind}`, bytes, {
     params,
     timeout: CLIP_TIMEOUT_MS,

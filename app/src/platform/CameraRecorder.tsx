@@ -88,22 +88,23 @@ export function CameraRecorder({ facing, muted, onReady, onClip, onProblem }: Ca
   if (!allowed) return null
   return (
     <>
-    {ready && !muted && <MicrophoneStream track={track} onFailure={() => onProblem('failed')} />}
-    <CameraView
-      ref={camera}
-      style={StyleSheet.absoluteFill}
-      mode="video"
-      facing={facing}
-      mute
-      videoQuality="480p"
-      videoBitrate={CLIP_BITS_PER_SECOND}
-      // Stabilising holds frames back.
-      videoStabilizationMode="off"
-      onCameraReady={() => {
-        setReady(true)
-        onReady({ canFlip: true })
-      }}
-      onMountError={() => onProblem('failed')}
-    /></>
+      {ready && !muted && <MicrophoneStream track={track} onFailure={() => onProblem('failed')} />}
+      <CameraView
+        ref={camera}
+        style={StyleSheet.absoluteFill}
+        mode="video"
+        facing={facing}
+        mute
+        videoQuality="480p"
+        videoBitrate={CLIP_BITS_PER_SECOND}
+        // Stabilising holds frames back.
+        videoStabilizationMode="off"
+        onCameraReady={() => {
+          setReady(true)
+          onReady({ canFlip: true })
+        }}
+        onMountError={() => onProblem('failed')}
+      />
+    </>
   )
 }

@@ -15,7 +15,14 @@ function stillOf(video: HTMLVideoElement) {
   return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))
 }
 
-export function CameraRecorder({ facing, muted, screen, onReady, onClip, onProblem }: CameraRecorderProps) {
+export function CameraRecorder({
+  facing,
+  muted,
+  screen,
+  onReady,
+  onClip,
+  onProblem,
+}: CameraRecorderProps) {
   const preview = useRef<HTMLVideoElement>(null)
   const [stream, setStream] = useState<MediaStream>()
   const deliver = useEffectEvent(onClip)
@@ -52,7 +59,10 @@ export function CameraRecorder({ facing, muted, screen, onReady, onClip, onProbl
       for (const track of tracks) track.onended = () => report('failed')
       applyMute(opened)
       setStream(opened)
-      recordClips(() => toRecord(opened), (clip) => deliver(clip))
+      recordClips(
+        () => toRecord(opened),
+        (clip) => deliver(clip),
+      )
       const devices = await navigator.mediaDevices.enumerateDevices()
       announce({ canFlip: devices.filter(({ kind }) => kind === 'videoinput').length > 1 })
     }

@@ -9,4 +9,5 @@ const share = () =>
   })
 
 // Phones' browsers, and pages without HTTPS, have no such call.
-export const shareScreen: ShareScreen = 'getDisplayMedia' in (navigator.mediaDevices ?? {}) ? share : undefined
+export const shareScreen: ShareScreen =
+  'getDisplayMedia' in (navigator.mediaDevices ?? {}) ? share : undefined

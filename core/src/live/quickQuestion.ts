@@ -10,10 +10,10 @@ export const TypedQuickQuestion = z
   .object({
     prompt: requiredText(500),
     options: z.array(requiredText(200)).min(QUICK_OPTIONS.least).max(QUICK_OPTIONS.most),
-    correct: z.int().min(0),
+    correct: z.int(),
     topic: TopicName.optional(),
   })
-  .refine(({ options, correct }) => correct < options.length, {
+  .refine(({ options, correct }) => correct in options, {
     path: ['correct'],
     error: () => t('Mark the right option.'),
   })

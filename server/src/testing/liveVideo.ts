@@ -19,7 +19,12 @@ export async function goLive(teacher: Host, group: { id: string }, startAt = Dat
   return (await teacher.patch(`/live-sessions/${id}`, { state: 'live' })) as LiveSession
 }
 
-export const clipRequest = (host: Host, sessionId: string, query: ClipQuery, kind: 'clips' | 'voice' = 'clips') => ({
+export const clipRequest = (
+  host: Host,
+  sessionId: string,
+  query: ClipQuery,
+  kind: 'clips' | 'voice' = 'clips',
+) => ({
   method: 'POST' as const,
   url: `/live-sessions/${sessionId}/${kind}?${stringify(query)}`,
   headers: { authorization: `Bearer ${host.token}`, 'content-type': CLIP_CONTENT_TYPE },

@@ -62,7 +62,9 @@ export function Broadcaster({ sessionId, startedHere, listening = false }: Broad
       </StageFrame>
     )
   }
-  const silence = listening ? t('Your microphone is paused.') : muted && t('Your microphone is off.')
+  const silence = listening
+    ? t('Your microphone is paused.')
+    : muted && t('Your microphone is off.')
   const notice = trouble ?? silence
   return (
     <StageFrame>

@@ -78,7 +78,13 @@ export function LiveScreen({ uri, voice, onBroken, onExpand }: LiveScreenProps) 
       onPress={turnOnSound}
     />
   )
-  if (voice) return <>{picture}{soundButton}</>
+  if (voice)
+    return (
+      <>
+        {picture}
+        {soundButton}
+      </>
+    )
   return (
     <>
       {picture}

@@ -20,7 +20,10 @@ import { StreamPlayer } from './StreamPlayer'
 
 const mockCamera = { granted: true, props: undefined, recordings: [], asked: [] }
 jest.mock('expo-camera', () => {
-  const read = async () => ({ granted: mockCamera.granted, status: mockCamera.granted ? 'granted' : 'denied' })
+  const read = async () => ({
+    granted: mockCamera.granted,
+    status: mockCamera.granted ? 'granted' : 'denied',
+  })
   const ask = (what) => () => (mockCamera.asked.push(what), read())
   class CameraView extends require('react').Component {
     recordAsync = (options) =>
@@ -30,7 +33,10 @@ jest.mock('expo-camera', () => {
   }
   const Camera = {
     ...{ getCameraPermissionsAsync: read, getMicrophonePermissionsAsync: read },
-    ...{ requestCameraPermissionsAsync: ask('camera'), requestMicrophonePermissionsAsync: ask('microphone') },
+    ...{
+      requestCameraPermissionsAsync: ask('camera'),
+      requestMicrophonePermissionsAsync: ask('microphone'),
+    },
   }
   return { ...jest.requireActual('expo-camera'), Camera, CameraView }
 })
@@ -339,7 +345,11 @@ test('sound is timed by its samples, however unevenly they arrive', () => {
     for (const now of arrivals) track.add(samples(0.1), 16_000, now)
     return track.take()?.capturedAt
   }
-  expect([startOf([1100, 1290]), startOf([1295, 1700]), startOf([])]).toEqual([1000, 1200, undefined])
+  expect([startOf([1100, 1290]), startOf([1295, 1700]), startOf([])]).toEqual([
+    1000,
+    1200,
+    undefined,
+  ])
   track.restart()
   expect(startOf([5100])).toBe(5000)
 })

@@ -43,7 +43,13 @@ export function LiveSessions({ sessions }: { sessions: HomeLiveSession[] }) {
       >
         {!!first.classId && (
           <Inline>
-            <Button compact variant="secondary" icon="book-outline" label={t('Open its class')} onPress={() => navigation.navigate('ClassPlayer', { classId: first.classId! })} />
+            <Button
+              compact
+              variant="secondary"
+              icon="book-outline"
+              label={t('Open its class')}
+              onPress={() => navigation.navigate('ClassPlayer', { classId: first.classId! })}
+            />
           </Inline>
         )}
       </FocusCard>
@@ -57,7 +63,13 @@ export function LiveSessions({ sessions }: { sessions: HomeLiveSession[] }) {
               title={session.title}
               detail={sessionTiming(session, now)}
               onPress={enter(session.id)}
-              action={canJoin(session, now) ? <Button compact {...join(session)} /> : !!session.classId && <LinkedClassButton session={session} />}
+              action={
+                canJoin(session, now) ? (
+                  <Button compact {...join(session)} />
+                ) : (
+                  !!session.classId && <LinkedClassButton session={session} />
+                )
+              }
             />
           ))}
       </RowList>

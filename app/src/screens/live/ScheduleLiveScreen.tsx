@@ -113,7 +113,10 @@ function SessionForm({ session }: { session?: LiveSession }) {
     values: before ? toValues(before) : { ...BLANK, groupId: onlyGroup?.id ?? '' },
     resetOptions: { keepDirtyValues: true },
   })
-  const [groupId, startAt, minutes] = useWatch({ control, name: ['groupId', 'startAt', 'durationMin'] })
+  const [groupId, startAt, minutes] = useWatch({
+    control,
+    name: ['groupId', 'startAt', 'durationMin'],
+  })
   const save = useMutation({
     mutationFn: (fields: NewLiveSession) =>
       before ? changeSession(api, before.id, fields) : scheduleSession(api, fields),

@@ -90,24 +90,25 @@ function SessionRow({ session, now }: { session: LiveSession; now: number }) {
       onPress={session.state === 'live' ? enter : change}
       action={
         <Inline>
-        <LinkedClassButton session={session} />
-        {open ? (
-          <Button
-            compact
-            label={t(/* translators: a verb: enter a live class */ 'Join')}
-            accessibilityLabel={t('Join {title}', { title })}
-            onPress={enter}
-          />
-        ) : (
-          <IconButton
-            plain
-            icon="trash-outline"
-            color="muted"
-            label={t('Cancel {title}', { title })}
-            disabled={busy}
-            onPress={cancel}
-          />
-        )}</Inline>
+          <LinkedClassButton session={session} />
+          {open ? (
+            <Button
+              compact
+              label={t(/* translators: a verb: enter a live class */ 'Join')}
+              accessibilityLabel={t('Join {title}', { title })}
+              onPress={enter}
+            />
+          ) : (
+            <IconButton
+              plain
+              icon="trash-outline"
+              color="muted"
+              label={t('Cancel {title}', { title })}
+              disabled={busy}
+              onPress={cancel}
+            />
+          )}
+        </Inline>
       }
     />
   )

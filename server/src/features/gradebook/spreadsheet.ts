@@ -26,7 +26,11 @@ const notesOn = ({ cells }: GradebookRow, columns: GradebookColumn[]) =>
     .join('; ')
 
 /** The grid as rows of a spreadsheet: a percentage is a number, and any other cell is its words. */
-export function spreadsheetRows({ columns, rows, averagePercent }: Gradebook, lessons: LessonHeld[], timeZone: string): CsvRow[] {
+export function spreadsheetRows(
+  { columns, rows, averagePercent }: Gradebook,
+  lessons: LessonHeld[],
+  timeZone: string,
+): CsvRow[] {
   // Swedish writes a day as ISO 8601 does.
   const days = new Intl.DateTimeFormat('sv', { timeZone })
   const lessonHeadings = lessons.map(({ title, startAt }) =>
@@ -45,6 +49,13 @@ export function spreadsheetRows({ columns, rows, averagePercent }: Gradebook, le
       notesOn(row, columns) || null,
       row.comment ?? null,
     ]),
-    [t('Group average'), averagePercent, ...columns.map((each) => each.averagePercent), ...lessons.map(() => null), null, null],
+    [
+      t('Group average'),
+      averagePercent,
+      ...columns.map((each) => each.averagePercent),
+      ...lessons.map(() => null),
+      null,
+      null,
+    ],
   ]
 }

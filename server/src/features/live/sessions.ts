@@ -79,7 +79,8 @@ export const scheduleSession = (outer: Scope, fields: NewLiveSession) =>
     const times = checkedTimes(scope, Date.parse(fields.startAt), fields.durationMin)
     const group = scope.from('groups').select('name').where('id', '=', groupId)
     const usualTitle =
-      (await linkClass(scope, groupId, classId))?.title || (await group.executeTakeFirstOrThrow()).name
+      (await linkClass(scope, groupId, classId))?.title ||
+      (await group.executeTakeFirstOrThrow()).name
     const title = fields.title || usualTitle
     const wanted = { ...times, groupId, title, teacherId: scope.user.id }
 

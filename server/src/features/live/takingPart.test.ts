@@ -125,59 +125,70 @@ describe('a quick question', () => {
   })
 })
 
-test('the floor goes to one raised hand at a time, whose voice alone is taken', PATIENCE, async () => {
-  const { app, students, session, path, host, first, second } = await startLesson()
-  const tone = await toneClip(880, 1)
-  let capturedAt = 0
-  async function speak(student) {
-    const query = { takeId: student.id, capturedAt: (capturedAt += 1000) }
-    const request = clipRequest(student, session.id, query, 'voice')
-    return (await app.inject({ ...request, payload: tone })).statusCode
-  }
-  async function giveFloor(socket, { id: userId }) {
-    socket.send({ type: 'raise_hand' })
-    await host.until(() => host.all('hand').findLast((it) => it.userId === userId)?.raised)
-    host.send({ type: 'floor', userId })
-    await host.until(() => stateOf(host).floor?.userId === userId)
-    await host.until(() => !host.all('hand').findLast((it) => it.userId === userId).raised)
-  }
+test(
+  'the floor goes to one raised hand at a time, whose voice alone is taken',
+  PATIENCE,
+  async () => {
+    const { app, students, session, path, host, first, second } = await startLesson()
+    const tone = await toneClip(880, 1)
+    let capturedAt = 0
+    async function speak(student) {
+      const query = { takeId: student.id, capturedAt: (capturedAt += 1000) }
+      const request = clipRequest(student, session.id, query, 'voice')
+      return (await app.inject({ ...request, payload: tone })).statusCode
+    }
+    async function giveFloor(socket, { id: userId }) {
+      socket.send({ type: 'raise_hand' })
+      await host.until(() => host.all('hand').findLast((it) => it.userId === userId)?.raised)
+      host.send({ type: 'floor', userId })
+      await host.until(() => stateOf(host).floor?.userId === userId)
+      await host.until(() => !host.all('hand').findLast((it) => it.userId === userId).raised)
+    }
 
-  host.send({ type: 'floor', userId: students[0].id })
-  expect((await host.next('error')).code).toBe('conflict')
-  first.send({ type: 'floor', userId: students[0].id })
-  expect((await first.next('error')).code).toBe('forbidden')
-  expect(await speak(students[0])).toBe(409)
-
-  await giveFloor(first, students[0])
-  second.send({ type: 'floor', userId: null })
-  expect(await speak(students[1])).toBe(409)
-  for (const _second of [1, 2]) expect(await speak(students[0])).toBe(204)
-  await until(async () => {
-    const { url } = await students[1].get(`${path}/voice`)
-    const segment = await app.inject(url.replace('index.m3u8', '3.ts'))
-    expect(segment.statusCode).toBe(200)
-    expect(await tonesIn(segment.rawPayload, [440, 880])).toEqual([880])
-  })
-
-  const endings = [
-    () => second.send({ type: 'floor', userId: null }),
-    () => host.send({ type: 'floor', userId: null }),
-    () => host.send({ type: 'mute_all' }),
-    () => second.send({ type: 'leave' }),
-  ]
-  for (const end of endings) {
-    await giveFloor(second, students[1])
+    host.send({ type: 'floor', userId: students[0].id })
+    expect((await host.next('error')).code).toBe('conflict')
+    first.send({ type: 'floor', userId: students[0].id })
+    expect((await first.next('error')).code).toBe('forbidden')
     expect(await speak(students[0])).toBe(409)
-    end()
-    await host.until(() => !stateOf(host).floor)
+
+    await giveFloor(first, students[0])
+    second.send({ type: 'floor', userId: null })
     expect(await speak(students[1])).toBe(409)
-  }
-})
+    for (const _second of [1, 2]) expect(await speak(students[0])).toBe(204)
+    await until(async () => {
+      const { url } = await students[1].get(`${path}/voice`)
+      const segment = await app.inject(url.replace('index.m3u8', '3.ts'))
+      expect(segment.statusCode).toBe(200)
+      expect(await tonesIn(segment.rawPayload, [440, 880])).toEqual([880])
+    })
+
+    const endings = [
+      () => second.send({ type: 'floor', userId: null }),
+      () => host.send({ type: 'floor', userId: null }),
+      () => host.send({ type: 'mute_all' }),
+      () => second.send({ type: 'leave' }),
+    ]
+    for (const end of endings) {
+      await giveFloor(second, students[1])
+      expect(await speak(students[0])).toBe(409)
+      end()
+      await host.until(() => !stateOf(host).floor)
+      expect(await speak(students[1])).toBe(409)
+    }
+  },
+)
 
 test('a recording of camera and screen becomes a class for the absent', PATIENCE, async () => {
   const { app, clock, network, teacher, students, session, path, host, first } = await startLesson()
   const clip = await phoneClip()
-  const slide = await ffmpegOutput('slide.jpg', ['-f', 'lavfi', '-i', 'color=white', '-frames', '1'])
+  const slide = await ffmpegOutput('slide.jpg', [
+    '-f',
+    'lavfi',
+    '-i',
+    'color=white',
+    '-frames',
+    '1',
+  ])
   const sound = await toneClip(440, 2)
   const shown = { payload: Buffer.concat([slide, sound]), soundBytes: sound.length }
   let capturedAt = -2000
@@ -221,7 +232,14 @@ test('a recording of camera and screen becomes a class for the absent', PATIENCE
   const listing = String(await decodeStream(video, ['-map', '0:v', '-c', 'copy', '-f', 'framecrc']))
   expect(listing).toContain('1280x720')
   expect(listing.match(/^0,/gm).length / 15).toBeCloseTo(6, 0)
-  const middles = await decodeStream(video, ['-vf', 'crop=2:2', '-pix_fmt', 'gray', '-f', 'rawvideo'])
+  const middles = await decodeStream(video, [
+    '-vf',
+    'crop=2:2',
+    '-pix_fmt',
+    'gray',
+    '-f',
+    'rawvideo',
+  ])
   expect(middles.at(-1)).toBeGreaterThan(240)
 
   const whoHasIt = () =>

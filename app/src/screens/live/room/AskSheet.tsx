@@ -11,7 +11,16 @@ import { useQuery } from '@tanstack/react-query'
 import { Controller, useForm, useWatch } from 'react-hook-form'
 import { itemQuery } from '../../../api/items'
 import { promptInWords } from '../../../components/question'
-import { Button, PickerField, QueryView, Row, RowList, SectionTitle, Sheet, TextField } from '../../../components/ui'
+import {
+  Button,
+  PickerField,
+  QueryView,
+  Row,
+  RowList,
+  SectionTitle,
+  Sheet,
+  TextField,
+} from '../../../components/ui'
 import { useApi } from '../../../stores/session'
 
 interface AskSheetProps {
@@ -23,7 +32,7 @@ interface AskSheetProps {
   onClose(): void
 }
 
-const BLANK = { prompt: '', options: ['', ''], correct: 0, topic: '' }
+const BLANK = { prompt: '', options: ['', ''], correct: -1, topic: '' }
 
 export function AskSheet({ visible, classId, disabled, onAsk, onClose }: AskSheetProps) {
   const { control, handleSubmit, setValue, reset } = useForm({
@@ -37,7 +46,11 @@ export function AskSheet({ visible, classId, disabled, onAsk, onClose }: AskShee
     reset({ ...BLANK, topic: question.topic })
   })
 
-  const textField = (name: 'prompt' | 'topic' | `options.${number}`, label: string, hint?: string) => (
+  const textField = (
+    name: 'prompt' | 'topic' | `options.${number}`,
+    label: string,
+    hint?: string,
+  ) => (
     <Controller
       key={name}
       control={control}
@@ -64,7 +77,11 @@ export function AskSheet({ visible, classId, disabled, onAsk, onClose }: AskShee
       {textField('prompt', t('Question'))}
       {options.map((_, at) => textField(`options.${at}`, optionName(at)))}
       {options.length < QUICK_OPTIONS.most && (
-        <Button variant="link" label={t('Add an option')} onPress={() => setValue('options', [...options, ''])} />
+        <Button
+          variant="link"
+          label={t('Add an option')}
+          onPress={() => setValue('options', [...options, ''])}
+        />
       )}
       {options.length > QUICK_OPTIONS.least && (
         <Button
@@ -79,7 +96,10 @@ export function AskSheet({ visible, classId, disabled, onAsk, onClose }: AskShee
         render={({ field, fieldState }) => (
           <PickerField
             label={t('Right answer')}
-            options={options.map((_, at) => ({ value: String(at), label: optionName(at) }))}
+            options={[
+              { value: '-1', label: t('Choose an option') },
+              ...options.map((_, at) => ({ value: String(at), label: optionName(at) })),
+            ]}
             value={String(field.value)}
             onChange={(value) => field.onChange(Number(value))}
             error={fieldState.error?.message}
@@ -103,7 +123,11 @@ function ClassQuestions({ classId, onAsk }: { classId: string; onAsk(id: string)
             <SectionTitle title={t('From “{title}”', { title: item.title })} />
             <RowList>
               {questions.map((question) => (
-                <Row key={question.id} title={promptInWords(question)} onPress={() => onAsk(question.id)} />
+                <Row
+                  key={question.id}
+                  title={promptInWords(question)}
+                  onPress={() => onAsk(question.id)}
+                />
               ))}
             </RowList>
             <SectionTitle title={t('Or type one')} />

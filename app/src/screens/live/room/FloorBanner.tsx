@@ -18,7 +18,11 @@ export function FloorBanner({ sessionId, floor, room, actions }: FloorBannerProp
     <>
       <Banner
         icon="mic-outline"
-        message={name ? t('{name} has the floor.', { name }) : t('The student who has the floor has lost their connection.')}
+        message={
+          name
+            ? t('{name} has the floor.', { name })
+            : t('The student who has the floor has lost their connection.')
+        }
         action={isStaff ? takeBack : undefined}
       />
       <VoicePlayer key={floor.turnId} sessionId={sessionId} turnId={floor.turnId} />

@@ -7,7 +7,7 @@ import { Speaker } from '../../../components/live/Speaker'
 import { StageFrame, StageNote } from '../../../components/live/Stage'
 import { StreamPlayer } from '../../../components/live/StreamPlayer'
 import { useCaptureDenied } from '../../../components/live/useCaptureDenied'
-import { Banner, Card, IconButton, Segments } from '../../../components/ui'
+import { Badge, Banner, Card, IconButton, Segments } from '../../../components/ui'
 import { dateWords } from '../../../offline/timeWords'
 import { useAccount } from '../../../stores/session'
 import { space } from '../../../theme'
@@ -43,6 +43,9 @@ export function OpenRoom({ session, now }: { session: LiveSession; now: number }
   const { floor, asked } = room
   const hasFloor = floor?.userId === user.id
   const speaking = hasFloor && floor.turnId === spokenTurnId
+  // A small phone needs the room of the message field for a question's options.
+  const isAnswering =
+    tab === 'question' && !asked?.result && room.answer?.questionId !== asked?.question.id
   const hands = raisedHands(room.participants).length
   const people = t('People ({count})', { count: room.participants.size })
 
@@ -58,9 +61,6 @@ export function OpenRoom({ session, now }: { session: LiveSession; now: number }
           })}
         />
       )}
-      {room.recording && (
-        <Banner icon="radio-button-on" message={t('Recording. Students and chat are left out.')} />
-      )}
       {floor && !hasFloor && <FloorBanner sessionId={session.id} {...{ floor, room, actions }} />}
       {hasFloor && !speaking && (
         <Banner
@@ -73,14 +73,22 @@ export function OpenRoom({ session, now }: { session: LiveSession; now: number }
         notice={<ListenOnlyBanner />}
         picture={
           speaking ? (
-            <Speaker sessionId={session.id} onDone={() => {
-              actions.setFloor(null)
-              setSpokenTurnId(undefined)
-            }} />
+            <Speaker
+              sessionId={session.id}
+              onDone={() => {
+                actions.setFloor(null)
+                setSpokenTurnId(undefined)
+              }}
+            />
           ) : (
-            <Picture {...{ session, hosting }} startedHere={running.startedHere} listening={!!floor} />
+            <Picture
+              {...{ session, hosting }}
+              startedHere={running.startedHere}
+              listening={!!floor}
+            />
           )
         }
+        badge={room.recording && <Badge label={t('Recording')} tone="bad" />}
         controls={isStaff && <StaffControls {...{ session, hosting, running, room, actions }} />}
         tabs={
           <Segments
@@ -118,16 +126,18 @@ export function OpenRoom({ session, now }: { session: LiveSession; now: number }
             />
           )}
         </Card>
-        <Composer
-          extra={!isStaff && <HandButton room={room} actions={actions} />}
-          silenced={room.muted && !isStaff}
-          hasUnsent={room.unsent.length > 0}
-          onAir={hosting && session.state === 'live'}
-          onSend={(text) => {
-            actions.say(text)
-            setTab('chat')
-          }}
-        />
+        <View style={isAnswering && styles.hidden}>
+          <Composer
+            extra={!isStaff && <HandButton room={room} actions={actions} />}
+            silenced={room.muted && !isStaff}
+            hasUnsent={room.unsent.length > 0}
+            onAir={hosting && session.state === 'live'}
+            onSend={(text) => {
+              actions.say(text)
+              setTab('chat')
+            }}
+          />
+        </View>
       </RoomLayout>
     </>
   )
@@ -192,7 +202,13 @@ function HandButton({ room, actions }: RoomProps) {
   const { id } = useAccount().user
   const raised = !!room.participants.get(id)?.handRaisedAt
   if (room.floor?.userId === id) {
-    return <IconButton icon="mic-off-outline" label={t('Give the floor back')} onPress={() => actions.setFloor(null)} />
+    return (
+      <IconButton
+        icon="mic-off-outline"
+        label={t('Give the floor back')}
+        onPress={() => actions.setFloor(null)}
+      />
+    )
   }
   return (
     <IconButton
@@ -206,6 +222,7 @@ function HandButton({ room, actions }: RoomProps) {
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   notice: { marginBottom: space.sm },
   panel: { flex: 1, padding: 0, overflow: 'hidden' },
 })

@@ -14,7 +14,12 @@ interface PeopleProps {
   giveFloor?: (userId: string) => void
 }
 
-export const People = memo(function People({ participants, ownId, setHand, giveFloor }: PeopleProps) {
+export const People = memo(function People({
+  participants,
+  ownId,
+  setHand,
+  giveFloor,
+}: PeopleProps) {
   const people = useMemo(() => listParticipants(participants), [participants])
   return (
     <FlatList
@@ -38,20 +43,21 @@ export const People = memo(function People({ participants, ownId, setHand, giveF
             !!handRaisedAt &&
             setHand && (
               <Inline>
-              {giveFloor && (
-                <Button
-                  compact
-                  label={t(/* translators: give a student the floor */ 'Let speak')}
-                  accessibilityLabel={t('Let {name} speak', { name: displayName })}
-                  onPress={() => giveFloor(userId)}
+                {giveFloor && (
+                  <Button
+                    compact
+                    label={t(/* translators: give a student the floor */ 'Let speak')}
+                    accessibilityLabel={t('Let {name} speak', { name: displayName })}
+                    onPress={() => giveFloor(userId)}
+                  />
+                )}
+                <IconButton
+                  plain
+                  icon="close"
+                  label={t('Lower the hand of {name}', { name: displayName })}
+                  onPress={() => setHand(false, userId)}
                 />
-              )}
-              <IconButton
-                plain
-                icon="close"
-                label={t('Lower the hand of {name}', { name: displayName })}
-                onPress={() => setHand(false, userId)}
-              /></Inline>
+              </Inline>
             )
           }
         />

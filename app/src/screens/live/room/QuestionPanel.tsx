@@ -14,7 +14,12 @@ export function QuestionPanel({ isStaff, ...props }: PanelProps & { isStaff: boo
   const { asked, room } = props
   const own = room.answer?.questionId === asked.question.id ? room.answer.choice : undefined
   return (
-    <ScrollView role="region" aria-label={t('Quick question')} tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView
+      role="region"
+      aria-label={t('Quick question')}
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+    >
       <Prompt question={asked.question} />
       {asked.result ? (
         <Bars question={asked.question} result={asked.result} own={own} />
@@ -33,7 +38,11 @@ function Answering({ asked: { question }, room, actions }: PanelProps) {
   const answer = { questionId: question.id, choice }
   return (
     <>
-      <AnswerField question={question} answer={answer} onChange={(it) => setChoice(it.choice ?? [])} />
+      <AnswerField
+        question={question}
+        answer={answer}
+        onChange={(it) => setChoice(it.choice ?? [])}
+      />
       <Button
         label={t('Send answer')}
         disabled={choice.length === 0 || room.link !== 'joined'}
@@ -49,7 +58,9 @@ function Bars({ question: { options, format }, result, own }: BarsProps) {
   const { answered, counts, correct } = result
   return (
     <>
-      <Text variant="caption">{t('{answered, plural, one {# answer} other {# answers}}', { answered })}</Text>
+      <Text variant="caption">
+        {t('{answered, plural, one {# answer} other {# answers}}', { answered })}
+      </Text>
       {options.map((option, at) => (
         <Stack key={at} gap="xs">
           <Inline>

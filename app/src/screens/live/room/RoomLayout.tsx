@@ -13,13 +13,15 @@ interface RoomLayoutProps {
   /** What can wait while there is no room for it. */
   notice: ReactNode
   picture: ReactNode
+  /** Shown over a corner of the picture. */
+  badge: ReactNode
   controls: ReactNode
   tabs: ReactNode
   children: ReactNode
 }
 
 /** Every part keeps its place in the tree, so that turning the phone restarts no video or camera. */
-export function RoomLayout({ notice, picture, controls, tabs, children }: RoomLayoutProps) {
+export function RoomLayout({ notice, picture, badge, controls, tabs, children }: RoomLayoutProps) {
   const [whole, setWhole] = useState({ width: 0, height: Infinity })
   const [height, setHeight] = useState<number>()
   const beside = whole.width >= SIDE_BY_SIDE_FROM && whole.width > whole.height
@@ -37,7 +39,12 @@ export function RoomLayout({ notice, picture, controls, tabs, children }: RoomLa
       >
         {/* Folded away rather than removed: the sound goes on while a student types. */}
         <View style={[styles.front, beside && styles.wider, cramped && styles.folded]}>
-          <View style={[styles.picture, { maxWidth }]}>{picture}</View>
+          <View style={[styles.picture, { maxWidth }]}>
+            {picture}
+            <View role="status" style={styles.badge}>
+              {badge}
+            </View>
+          </View>
           {!!controls && <View style={styles.controls}>{controls}</View>}
         </View>
         <View style={[styles.talk, beside && styles.narrower]}>
@@ -57,6 +64,7 @@ const styles = StyleSheet.create({
   wider: { flex: 5 },
   folded: { height: 0, overflow: 'hidden' },
   picture: { width: '100%', alignSelf: 'center' },
+  badge: { position: 'absolute', left: space.sm, bottom: space.sm, maxWidth: '45%' },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   talk: { flex: 1, gap: space.sm },
   narrower: { flex: 3, minWidth: 280 },

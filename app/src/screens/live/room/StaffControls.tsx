@@ -36,7 +36,12 @@ export function StaffControls({ session, hosting, running, room, actions }: Staf
         />
       )}
       {isLive && !hosting && (
-        <IconButton icon="swap-horizontal-outline" label={t('Take over this class')} disabled={busy} onPress={takeOver} />
+        <IconButton
+          icon="swap-horizontal-outline"
+          label={t('Take over this class')}
+          disabled={busy}
+          onPress={takeOver}
+        />
       )}
       <Button
         grow
@@ -49,7 +54,14 @@ export function StaffControls({ session, hosting, running, room, actions }: Staf
       {isLive ? (
         <Button grow compact variant="danger" label={t('End class')} busy={busy} onPress={end} />
       ) : (
-        <Button grow compact variant="accent" label={t('Start class')} busy={busy} onPress={start} />
+        <Button
+          grow
+          compact
+          variant="accent"
+          label={t('Start class')}
+          busy={busy}
+          onPress={start}
+        />
       )}
       <AskSheet
         visible={asking}

@@ -1,4 +1,11 @@
-import { compareText, type ChatMessage, type Floor, type Participant, type QuickAnswer, type QuickQuestion } from '@hybrid-school/core'
+import {
+  compareText,
+  type ChatMessage,
+  type Floor,
+  type Participant,
+  type QuickAnswer,
+  type QuickQuestion,
+} from '@hybrid-school/core'
 import type { SocketEvent } from '../../../api/socket'
 
 /** A message of ours that the server has not echoed. */

@@ -22,7 +22,9 @@ export async function readQuickAnswers(
     .execute()
   const topics = new Map(
     questions
-      .filter(({ subject }) => !subject || !filter.subjectKey || keyOf(subject) === filter.subjectKey)
+      .filter(
+        ({ subject }) => !subject || !filter.subjectKey || keyOf(subject) === filter.subjectKey,
+      )
       .map(({ id, question }) => [id, fromJson(question).topic]),
   )
   const rows = await answers.select(['questionId', 'studentId', 'share', 'answeredAt']).execute()

@@ -171,7 +171,11 @@ export const liveStreamRoutes: Routes = async (app) => {
     '/live-streams/:id/:encoderId/:signature/:file',
     {
       config: { access: 'public' },
-      schema: { summary: 'A live class’s HLS playlist, or a segment', params: StreamFileParams, querystring: PlaylistQuery },
+      schema: {
+        summary: 'A live class’s HLS playlist, or a segment',
+        params: StreamFileParams,
+        querystring: PlaylistQuery,
+      },
     },
     async ({ params: { id, encoderId, signature, file }, query }, reply) => {
       const userId = app.signer.verify(streamPath(id, encoderId), signature)
@@ -191,7 +195,9 @@ export const liveStreamRoutes: Routes = async (app) => {
       }
       const number = parseInt(file)
       const segment = isServed(stream, number)
-        ? await segments.fetch(`${encoderId} ${number}`, { context: segmentKey(stream.sessionId, number) })
+        ? await segments.fetch(`${encoderId} ${number}`, {
+            context: segmentKey(stream.sessionId, number),
+          })
         : undefined
       return reply.type('video/mp2t').send(found(segment, phrase('There is no such segment.')))
     },
