@@ -23,7 +23,7 @@ test('a teacher reaches a cell and enters a pile of papers with the keyboard alo
   await page.keyboard.press('Enter')
   await cell('Enter a mark').press('Enter')
 
-  await page.getByLabel('Q1, of 2').focus()
+  await page.getByLabel('Q1 (max 2)').focus()
   await page.keyboard.type('2\n1.5\n0\n3\n')
   await cell('Save 2').press('Enter')
   await expect(page.getByText('Saved for 2 students.')).toBeVisible()

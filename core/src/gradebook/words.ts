@@ -22,12 +22,12 @@ export const CELL_WORDS: Record<CellStatus, Phrase> = {
   done: phrase('Done'),
 }
 
+export const describeProgress = (percent: number) =>
+  t('{percent}% done', { percent: roundHalfUp(percent, 0) })
+
 /** A cell in one line, such as "75.0% · Late". */
 export function describeCell({ status, percent }: GradebookCell, itemType: ItemType) {
   if (percent === null || status === 'done') return t(CELL_WORDS[status])
-  const figure =
-    itemType === 'test'
-      ? formatPercent(percent)
-      : t('{percent}% done', { percent: roundHalfUp(percent, 0) })
+  const figure = itemType === 'test' ? formatPercent(percent) : describeProgress(percent)
   return joinFacts(figure, status !== 'marked' && status !== 'inProgress' && t(CELL_WORDS[status]))
 }

@@ -1,5 +1,5 @@
 import { t, type Gradebook } from '@hybrid-school/core'
-import { useCallback, useMemo, useState } from 'react'
+import { startTransition, useCallback, useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useWideLayout } from '../../components/ui'
 import { TwoWayScroll } from '../../platform/TwoWayScroll'
@@ -14,7 +14,7 @@ function useMetrics(): Metrics {
     const grown = (size: number) => Math.round(size * Math.max(scale, 1))
     return {
       nameWidth: grown(wide ? 200 : 116),
-      cellWidth: grown(wide ? 92 : 74),
+      cellWidth: grown(wide ? 92 : 70),
       headingHeight: grown(80),
       rowHeight: grown(wide ? 50 : 56),
     }
@@ -71,10 +71,13 @@ export function Grid({ gradebook, onOpen }: GridProps) {
         content={content}
         frozen={{ width: nameWidth, height: headingHeight }}
         onKey={onKey}
-        onScroll={({ x, y }) => {
-          setFirstColumn(Math.floor(x / cellWidth))
-          setFirstRow(Math.floor(y / rowHeight))
-        }}
+        // New cells are drawn in slices between frames, so that drawing never holds up a scroll.
+        onScroll={({ x, y }) =>
+          startTransition(() => {
+            setFirstColumn(Math.floor(x / cellWidth))
+            setFirstRow(Math.floor(y / rowHeight))
+          })
+        }
         corner={<Corner gradebook={gradebook} {...at(HEADING, HEADING)} />}
         top={
           <View style={styles.top}>

@@ -231,6 +231,13 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
           />
           <Inline spread>
             <Text variant="section">{totalOf(current) ?? '–'}</Text>
+            {changed.includes(current) && (
+              <Button
+                variant="link"
+                label={t('Undo')}
+                onPress={() => fill([[current.studentId, storedScores(questions, current)]])}
+              />
+            )}
             <Button
               variant="link"
               label={t('Give 0 for all')}

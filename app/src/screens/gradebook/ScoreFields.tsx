@@ -30,7 +30,7 @@ export function ScoreFields({ questions, typed, strict, onChange, onFinish }: Sc
           <TextField
             key={id}
             ref={(input) => void (inputs.current[at] = input)}
-            label={t(/* translators: a question, and its points */ 'Q{number}, of {points}', {
+            label={t(/* translators: a question, and its points */ 'Q{number} (max {points})', {
               number: at + 1,
               points,
             })}

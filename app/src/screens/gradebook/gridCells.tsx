@@ -1,6 +1,6 @@
 import {
+  describeProgress,
   formatPercent,
-  roundHalfUp,
   t,
   type Gradebook,
   type GradebookCell,
@@ -148,8 +148,8 @@ export const Cell = memo(function Cell({ cell, item, name, ...placed }: CellProp
   return (
     <Box {...placed} label={label} style={[styles.cell, tone && fills[tone]]}>
       {percent !== null && status !== 'done' ? (
-        <Line variant="strong" color={below ? 'bad' : 'text'}>
-          {item.itemType === 'test' ? formatPercent(percent) : `${roundHalfUp(percent, 0)}%`}
+        <Line variant={item.itemType === 'test' ? 'strong' : 'label'} color={below ? 'bad' : 'text'}>
+          {item.itemType === 'test' ? formatPercent(percent) : describeProgress(percent)}
         </Line>
       ) : (
         icon && <Icon name={icon} size={16} color={ink} />

@@ -5,6 +5,7 @@ import {
   inLocale,
   isRealTopic,
   joinFacts,
+  meanPercent,
   standingOf,
   summarize,
   t,
@@ -15,19 +16,20 @@ import {
   type TopicPerformance,
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { monthsIn } from '../analytics/calendar'
+import { dateIn, monthsIn } from '../analytics/calendar'
 import { readTopicNames } from '../analytics/keys'
 import type { View } from '../analytics/view'
 import { readSchoolOf } from '../analytics/whereabouts'
 import { writeMonth } from '../reports/contents'
 import { INK, TYPE } from '../reports/pdf/look'
 import { columns, finding, gap, line, type Part } from '../reports/pdf/parts'
-import { heightOf, Sheets } from '../reports/pdf/sheets'
+import { Sheets } from '../reports/pdf/sheets'
+import { LINE_HEIGHT } from '../reports/pdf/typesetter'
 import { localeOf } from '../roster/readerLocale'
 import { readGrid } from './read'
 
 // Each part has a most that it shows, so that a student's page is never more than one.
-const MARKS = { across: 2, down: 12 }
+const MARKS = { across: 2, down: 11 }
 const MANY_MARKS = { across: 3, down: 14 }
 const MOST_TOPICS = 3
 const MOST_MONTHS = 12
@@ -43,7 +45,7 @@ const entries =
   (lists: Entry[][], across: number): Part =>
   async (sheets) => {
     const width = (sheets.width - GUTTER * (across - 1)) / across
-    const rowHeight = 14
+    const rowHeight = across === MANY_MARKS.across ? 14 : 17
     for (const [at, list] of lists.entries()) {
       const x = sheets.left + at * (width + GUTTER)
       for (const [row, [name, value]] of list.entries()) {
@@ -57,7 +59,7 @@ const entries =
         const named = await sheets.paragraph(name, TYPE.body, { width: room, maxLines: 1 })
         named.draw(x, y)
         shown.draw(x, y)
-        sheets.rule(y + rowHeight - 0.5, x, width)
+        sheets.rule(y + rowHeight / 2 + 6.5, x, width)
       }
     }
     sheets.y += Math.max(...lists.map(({ length }) => length)) * rowHeight + 3
@@ -71,13 +73,11 @@ const headingPair =
   async (sheets) => {
     const width = (sheets.width - GUTTER) / 2
     sheets.y += 12
-    let height = 0
     for (const [at, text] of texts.entries()) {
       const paragraph = await sheets.paragraph(text, TYPE.heading, { width, maxLines: 1 })
       paragraph.draw(sheets.left + at * (width + GUTTER), sheets.y)
-      height = heightOf([paragraph])
     }
-    sheets.y += height + 3
+    sheets.y += TYPE.heading.size * LINE_HEIGHT + 3
   }
 
 function marksParts({ cells }: GradebookRow, items: GradebookColumn[]): Part[] {
@@ -148,16 +148,17 @@ function topicsParts({ topics }: Summary): Part[] {
   ]
 }
 
+/** The latest month against all those before it, since one month alone may be a single test. */
 function describeTrend({ trend }: Summary) {
-  const [before, last] = trend.slice(-2)
-  if (!before || !last) return t('It is too early to see a trend.')
-  const months = { earlier: writeMonth(before.month), later: writeMonth(last.month) }
-  const change = last.averagePercent - before.averagePercent
-  if (Math.abs(change) < STEADY_WITHIN)
-    return t('Marks held steady from {earlier} to {later}.', months)
+  const last = trend.at(-1)
+  const before = meanPercent(trend.slice(0, -1).map(({ averagePercent }) => averagePercent))
+  if (!last || before === null) return t('It is too early to see a trend.')
+  const month = writeMonth(last.month)
+  const change = last.averagePercent - before
+  if (Math.abs(change) < STEADY_WITHIN) return t('Marks in {month} were about the same as before.', { month })
   return change > 0
-    ? t('Marks rose from {earlier} to {later}.', months)
-    : t('Marks fell from {earlier} to {later}.', months)
+    ? t('Marks in {month} were higher than before.', { month })
+    : t('Marks in {month} were lower than before.', { month })
 }
 
 function trendParts({ trend }: Summary): Part[] {
@@ -180,7 +181,7 @@ function pageOf(row: GradebookRow, items: GradebookColumn[], summary: Summary, a
     finding({
       tone: 'good',
       topic: null,
-      eyebrow: t('So far'),
+      eyebrow: t('Overall'),
       headline:
         averagePercent === null
           ? t('No marks yet')
@@ -218,5 +219,5 @@ export async function drawTakeHome(scope: Scope, view: View, studentId?: string)
     if (at > 0) sheets.turn()
     for (const draw of parts) await draw(sheets)
   }
-  return sheets.finish(covers)
+  return sheets.finish(joinFacts(covers, dateIn(view.filter.timeZone, scope.now())), { numbered: false })
 }

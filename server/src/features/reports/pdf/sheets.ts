@@ -117,8 +117,8 @@ export class Sheets {
     this.pdf.rect(x, y - 0.25, width, 0.5).fill(INK.border)
   }
 
-  /** Numbers the pages and gives the file. */
-  async finish(footer: string) {
+  /** Gives the file. Pages that are handed out one by one are not `numbered`. */
+  async finish(footer: string, { numbered = true } = {}) {
     const { count } = this.pdf.bufferedPageRange()
     const y = this.pdf.page.height - MARGIN - 4
     const label = await this.paragraph(`${this.title} · ${footer}`, TYPE.note, {
@@ -127,11 +127,12 @@ export class Sheets {
     })
     for (let page = 0; page < count; page++) {
       this.pdf.switchToPage(page)
+      label.draw(this.left, y)
+      if (!numbered) continue
       const number = wordIn(
         this.locale,
         phrase('Page {page} of {count}', { page: page + 1, count }),
       )
-      label.draw(this.left, y)
       ;(await this.paragraph(number, TYPE.note, { align: 'right' })).draw(this.left, y)
     }
     this.pdf.end()
