@@ -160,6 +160,7 @@ export default defineConfig(
   {
     files: [
       'server/src/platform/http/apiError.ts',
+      'server/src/features/gradebook/{spreadsheet,takeHomeSections}.ts',
       'server/src/features/reports/{contents,csv}.ts',
       'server/src/features/reports/pdf/{*Sections,definitions}.ts',
     ],

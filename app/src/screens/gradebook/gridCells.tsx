@@ -148,7 +148,10 @@ export const Cell = memo(function Cell({ cell, item, name, ...placed }: CellProp
   return (
     <Box {...placed} label={label} style={[styles.cell, tone && fills[tone]]}>
       {percent !== null && status !== 'done' ? (
-        <Line variant={item.itemType === 'test' ? 'strong' : 'label'} color={below ? 'bad' : 'text'}>
+        <Line
+          variant={item.itemType === 'test' ? 'strong' : 'label'}
+          color={below ? 'bad' : 'text'}
+        >
           {item.itemType === 'test' ? formatPercent(percent) : describeProgress(percent)}
         </Line>
       ) : (

@@ -62,7 +62,9 @@ export async function readStandings(scope: Scope, view: View, columns: Column[],
   const work = await readTestWork(scope, listed(scope, toJson(studentIds)), pairs)
   const wasGiven = await readGiven(scope, view, columns)
   const percentOf = new Map<string, number>()
-  const classIds = new Set(columns.filter(({ itemType }) => itemType === 'class').map(({ id }) => id))
+  const classIds = new Set(
+    columns.filter(({ itemType }) => itemType === 'class').map(({ id }) => id),
+  )
   for (const row of await progressOn(scope, toJson(pairs.filter(([, id]) => classIds.has(id))))) {
     const done = completedIn(row, fromJson(row.renewals))
     percentOf.set(pair(row.studentId, row.classId), progressPercent(fromJson(row.partIds), done))

@@ -62,6 +62,7 @@ export async function readLikeAnswers(scope: Scope, { itemId, within, period, at
     .select(['id', 'studentId', 'state', 'attemptNumber', 'answers'])
     .where('testId', '=', itemId)
     .where('studentId', 'in', withResult)
+    .where('paper', 'is', null)
     .where(({ exists }) => exists(counted))
     .orderBy('attemptNumber')
     .execute()
