@@ -8,7 +8,7 @@ import {
 } from '../scripts/lib/demo-tour'
 import { expect, LAPTOP, test } from './support'
 import { inEitherLocale, StrayWords } from './support/pseudo-locale'
-import { expectEveryRoute } from './support/screens'
+import { expectEveryRoute, visit } from './support/screens'
 
 test.use({ serverOptions: { command: 'demo' }, viewport: LAPTOP, locale: 'en-XA' })
 
@@ -35,7 +35,7 @@ test('in the pseudo-locale no screen has a plain English word, but for users’ 
     const strays = new StrayWords(page)
     await enterDemo(page, server, role)
     for (const [name, stop] of stops.filter(([, { as }]) => as === role)) {
-      await test.step(name, async () => {
+      await visit(name, async () => {
         await goTo(page, server, translated(stop))
         await expect(
           page.getByRole('progressbar', { name: inEitherLocale('Loading') }),

@@ -1,6 +1,6 @@
 import { demoIds, enterDemo, goTo, staffStops } from '../scripts/lib/demo-tour'
 import { expect, LAPTOP, SMALL_PHONE, test } from './support'
-import { ScreenTour } from './support/screens'
+import { ScreenTour, visit } from './support/screens'
 
 test.use({ serverOptions: { command: 'demo' }, viewport: LAPTOP })
 
@@ -17,7 +17,7 @@ test('every staff screen is accessible, fits a small phone and logs no error', a
     const page = await context.newPage()
     await enterDemo(page, server, role)
     for (const [name, stop] of stops.filter(([, { as }]) => as === role)) {
-      await test.step(name, async () => {
+      await visit(name, async () => {
         await goTo(page, server, stop)
         await tour.check(page)
       })

@@ -64,8 +64,10 @@ export class StrayWords {
 
   private allow(...texts: string[]) {
     for (const text of texts) {
-      // A file's name has hyphens for spaces.
-      if (PLAIN_WORD.test(text)) this.typed.add(text.trim()).add(text.replaceAll(' ', '-'))
+      if (!PLAIN_WORD.test(text)) continue
+      const asFileName = text.replaceAll(' ', '-')
+      const asNextYearsGroup = text.replace(/\d+/, (number) => String(Number(number) + 1))
+      this.typed.add(text.trim()).add(asFileName).add(asNextYearsGroup)
     }
   }
 

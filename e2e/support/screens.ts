@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url'
 import type { Role } from '@hybrid-school/core'
-import { expect, type Page } from '@playwright/test'
+import { expect, test, type Page } from '@playwright/test'
 import { build } from 'esbuild'
 import { SMALL_PHONE } from '../../scripts/lib/chromium'
 import { expectAccessible } from './accessibility'
@@ -47,6 +47,10 @@ export async function expectEveryRoute(
   })
   expect(missed, 'screens that were never checked').toEqual([])
 }
+
+/** A stop that fails lets the tour go on, so that one run shows every screen at fault. */
+export const visit = (stop: string, look: () => Promise<void>) =>
+  expect.soft(test.step(stop, look), stop).resolves.toBeUndefined()
 
 /** Chromium's own line about a request made while a test has cut the connection. */
 const NO_CONNECTION = /net::ERR_INTERNET_DISCONNECTED/
