@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { renderApp, startStandIn } from '../../../testing'
 import { expectText, press } from '../../../testing/user'
 
@@ -78,5 +78,5 @@ test('a teacher’s view opens on their own subject, until they clear it', async
   await press('Filters (1)')
   await press('Clear')
   await press('Done')
-  expect(await screen.findAllByText('colours')).not.toEqual([])
+  await waitFor(() => expect(screen.getAllByText('colours')).not.toEqual([]))
 })
