@@ -1,4 +1,4 @@
-import { fold, IMPORT_LIMITS, phrase } from '@hybrid-school/core'
+import { fold, IMPORT_LIMITS, optionLetter, phrase } from '@hybrid-school/core'
 import { tidyCell } from '../../../platform/csv/read'
 import { ApiError } from '../../../platform/http/apiError'
 import { readTable } from '../../../platform/sheets/read'
@@ -20,6 +20,8 @@ const COLUMNS = {
     /^(questions?(text|title|stem)?|prompt|stem|pregunta|pergunta|questao|enunciado|enonce)(max.*|required)?$/,
   option:
     /^(?:options?|choices?|answers?(?:option|choice)?|opcion|opcao|alternativa|respuesta|reponse)([a-j]|\d\d?)(?:max.*|required|optional)?$|^([a-j])$/,
+  /** All in one cell, between bars or on lines of their own. */
+  options: /^(options|choices|opciones|alternativas)$/,
   wrong: /^(wrong|incorrect|distractor|incorrecta)(answer|option)?\d*$/,
   answer:
     /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|ans|key|respuesta(correcta)?|correcta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
@@ -48,6 +50,9 @@ function countHeadings(cells: string[]) {
 /** Cells that were pasted, or a CSV file under another name. */
 export const looksLikeSheet = (text: string) =>
   countHeadings(text.split('\n', 1)[0]!.split(/[\t,;]/)) > 1
+
+const lettered = (cell: string) =>
+  cell.split(/[|\n]/).map((text, at) => ({ label: optionLetter(at).toLowerCase(), text: text.trim() }))
 
 interface Row {
   cell(column: Column): string
@@ -121,7 +126,7 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
       )
     const row: Row = {
       cell: (column) => texts[columns.indexOf(column)] ?? '',
-      options: filled('option'),
+      options: [...filled('option'), ...filled('options').flatMap(({ text }) => lettered(text))],
       wrong: filled('wrong').map(({ text }) => text),
     }
     return { number, row, overflows: texts.slice(headings.length).some(Boolean) }
