@@ -27,7 +27,7 @@ export async function readChosenFiles(): Promise<SentFile | undefined> {
       [isRepeat(filename, at) ? `${at}/${filename}` : filename, bytes] as const,
   )
   return {
-    filename: `${t('Imported questions')}.zip`,
+    filename: t('{count} files', { count: read.length }),
     bytes: zipSync(Object.fromEntries(byPath), { level: 0 }),
   }
 }

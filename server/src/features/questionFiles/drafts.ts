@@ -13,7 +13,7 @@ import type { Source } from './files'
 import { toQuestion, withOptionsScrambled } from './question'
 import { alreadyIn, skip, Unreadable, type Entry, type ReadQuestion } from './shape'
 import { TextConverter, type Pictures } from './texts'
-import { plainOf } from './writing'
+import { isBlank, plainOf } from './writing'
 
 export interface Place {
   position: number
@@ -59,6 +59,8 @@ const DRAFT_ROOM = {
   pictures: 100,
 }
 
+const TOO_LONG = phrase('It is too long.')
+
 const digestOf = (text: string) => hash('sha256', text, 'base64url').slice(0, 22)
 
 function named({ name = '' }: Entry, cause: Phrase) {
@@ -88,9 +90,14 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
     )
     const notes = [...shared]
     if (read.key.kind === 'passage') {
+      // Canvas ends a passage with an empty one.
+      if (isBlank(read.prompt)) {
+        endPassage()
+        return []
+      }
       const before = standing?.isUsed ? '' : (standing?.html ?? '')
       standing = {
-        html: before + (texts.convert(read.prompt) || skip(phrase('It has no text.'))),
+        html: before + texts.convert(read.prompt),
         topic,
         place,
       }
@@ -105,7 +112,7 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
     const question = toQuestion(read, topic, texts.convert, (words) => notes.push(words))
     const passage = texts.convert(read.passage) || (standing?.html ?? '')
     if (JSON.stringify([question, passage]).length > CONTENT_LIMITS.textCharacters)
-      skip(phrase('It is too long.'))
+      skip(TOO_LONG)
     if (standing) standing.isUsed = true
     // The prompt as converted names its pictures by their content.
     const fingerprint = digestOf(JSON.stringify([question.prompt, read.key, passage]))
@@ -129,8 +136,10 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
       const reads = [entry.read((words) => notes.push(words))].flat()
       made.push(...reads.flatMap((read) => make(read, entry, place, notes)))
     } catch (error) {
-      if (!(error instanceof Unreadable)) throw error
-      problems.push({ ...place, words: named(entry, error.words), skipped: true })
+      // One with many thousands of options overflows the stack before it can be counted.
+      if (!(error instanceof Unreadable || error instanceof RangeError)) throw error
+      const cause = error instanceof Unreadable ? error.words : TOO_LONG
+      problems.push({ ...place, words: named(entry, cause), skipped: true })
     }
   })
   endPassage()

@@ -164,7 +164,7 @@ function readKey(type: string, responses: Element[], rules: Rules, note: Note): 
   const [first] = responses
   if (/^(calculated|file_upload|hot_spot|categorization)/.test(type)) return unknownKind(type)
   if (/essay/.test(type)) return { kind: 'essay' }
-  if (!first) return { kind: 'passage' }
+  if (!first || /^(text_only|stimulus)/i.test(type)) return { kind: 'passage' }
   if (/ordered/i.test(first.attribs.rcardinality ?? '')) {
     const labels = allIn(first, 'response_label')
     const { tests } = rules.rules.find(({ credit }) => credit === 1) ?? skip(NO_KEY)
@@ -176,7 +176,8 @@ function readKey(type: string, responses: Element[], rules: Rules, note: Note): 
       ),
     }
   }
-  if (type === 'matching_question') {
+  const hasStems = responses.length > 1 && responses.every((each) => allIn(each, 'render_choice').length > 0 && materialOf(each))
+  if (type === 'matching_question' || hasStems) {
     const pairs = responses.flatMap((response) => {
       const { options } = choiceOf(response, rules, false)
       const right = options.find(({ credit }) => credit > 0) ?? skip(NO_KEY)

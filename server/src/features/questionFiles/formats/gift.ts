@@ -116,7 +116,9 @@ function readKey(source: string, texts: Texts, note: Note): Key {
       )
       .filter((pair) => pair.trim())
       .map((pair) => {
-        const [stem, option] = splitAt(pair, '->')
+        const [stem, rest] = splitAt(pair, '->')
+        const [option, feedback] = rest === undefined ? [] : rest.split(/#(?=\s*\S)/)
+        if (feedback) note(phrase('The feedback on its pairs was left out.'))
         return {
           stem: rich(stem),
           option: rich(option ?? skip(phrase('One of its pairs has no arrow (->).'))),
@@ -129,6 +131,8 @@ function readKey(source: string, texts: Texts, note: Note): Key {
     const isTrue = /^t/i.test(word)
     return trueOrFalse(isTrue, rich(isTrue ? onRight : onWrong), rich(isTrue ? onWrong : onRight))
   }
+  // Lines with no sign are options that were never marked, not one answer.
+  if (!source.startsWith('=') && word.trim().includes('\n')) skip(NO_KEY)
   const typed = answersIn(source, /(?==)/, texts)
   const accepted = typed.map(({ text, credit, feedback }) => ({
     text: plain(text),

@@ -15,7 +15,7 @@ import {
   type Note,
   type ReadQuestion,
 } from '../shape'
-import { isBlank, numberOf, plainOf } from '../writing'
+import { fromPlain, isBlank, numberOf, plainOf } from '../writing'
 import {
   allIn,
   assertWhole,
@@ -287,7 +287,7 @@ class ItemReader {
       const guide = allIn(body, 'rubricblock').filter((rubric) => !isForStudents(rubric))
       return {
         key: keys[at]!,
-        ...(isBlank(prompt) ? { prompt: shared ?? '' } : { prompt, passage: shared }),
+        ...(isBlank(prompt) ? { prompt: shared ?? fromPlain(attribute(item, 'title') ?? '') } : { prompt, passage: shared }),
         shuffle: attribute(each, 'shuffle') === 'true',
         modelAnswer: guide.map((rubric) => plainOf(innerHtml(rubric))).join('\n'),
       }

@@ -4,11 +4,11 @@ import { ApiError } from '../../../platform/http/apiError'
 import { readTable } from '../../../platform/sheets/read'
 import {
   NO_KEY,
-  NO_OPTIONS,
+  NO_OPTIONS, TAKEN_AS_ESSAY,
   skip,
   unknownKind,
   type Bank,
-  type Key,
+  type Key, type Note,
   type ReadQuestion,
 } from '../shape'
 import { htmlOf, numberOf, trueOrFalse } from '../writing'
@@ -24,7 +24,7 @@ const COLUMNS = {
   options: /^(options|choices|opciones|alternativas)$/,
   wrong: /^(wrong|incorrect|distractor|incorrecta)(answer|option)?\d*$/,
   answer:
-    /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|ans|key|respuesta(correcta)?|correcta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
+    /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|(cor)?ans|key|respuesta(correcta)?|correcta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
   kind: /^((question)?(type|kind)|tipo)$/,
   points: /^(points?|marks?|score|puntos|pontos)$/,
   topic: /^(topic|category|tema|categoria|theme|chapter)$/,
@@ -141,9 +141,10 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
     position: number,
     name: row.cell('prompt'),
     topic: row.cell('topic'),
-    read(): ReadQuestion {
+    read(note: Note): ReadQuestion {
       if (overflows) skip(phrase('Its row has more cells than there are headings.'))
       const key = readKey(row, language, countsFromZero)
+      if (key.kind === 'essay' && !row.cell('kind')) note(TAKEN_AS_ESSAY)
       const picture = row.cell('picture') && `<img src="${encodeURI(row.cell('picture'))}">`
       return {
         key,

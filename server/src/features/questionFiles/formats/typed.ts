@@ -1,7 +1,7 @@
 import { phrase, type Phrase } from '@hybrid-school/core'
 import {
   NO_KEY,
-  NO_OPTIONS,
+  NO_OPTIONS, TAKEN_AS_ESSAY,
   skip,
   type Bank,
   type Entry,
@@ -48,7 +48,7 @@ const OPTION = /^(?:[-•] )?(\*\s*|\[x\]\s*)?[([]?([a-z])(?:\.-|[)\]]|\.(?![a-z
 const STAR = /^\*(?!.*\*)\s*(?=\S)|(?<=[^\s*])\s?(?:\*|✓|✔|\((?:correct|correcta|correta)\))$/i
 const FIELDS = {
   answer:
-    /^(?:(?:correct|right) (?:answers?|option)|answers?|ans|key|correct|respuestas?(?: correctas?)?|respostas?(?: corretas?)?|gabarito|(?:bonne )?r[ée]ponses?) ?(?:[:=]|[.–-]+ )\s*/i,
+    /^(?:(?:correct|right) (?:answers?|option)|answers?|ans|key|correct|respuestas?(?: correctas?)?|respostas?(?: corretas?)?|gabarito|antwort|risposta|jawaban|ответ|(?:bonne )?r[ée]ponses?) ?(?:[:=]|[.–-]+ )\s*/i,
   explanation:
     /^(?:explanation|feedback|rationale|solution|explicaci[oó]n|explica[cç][aã]o|explication) ?:\s*/i,
   points: /^(?:points?|marks?|puntos?|pontos?) ?:\s*(?=[\d.,]+$)/i,
@@ -81,10 +81,8 @@ function optionsOn(line: Line, start: number, isAlone: boolean): Option[] {
   const [label, star, letter] = OPTION.exec(line.text.slice(start))!
   let from = start + label.length
   const sign = label.trim().at(-1)!
-  const follower = new RegExp(
-    `\\s(?=\\*?\\(?${nextLetter(letter!).replace(/\W/, 'z')}\\${sign}\\s)`,
-  )
-  const next = isAlone ? -1 : line.text.slice(from).search(follower)
+  const follower = `\\s(?=\\*?\\(?${nextLetter(letter!)}\\${sign}\\s)`
+  const next = isAlone || /z/i.test(letter!) ? -1 : line.text.slice(from).search(follower)
   let to = next < 0 ? line.text.length : from + next
   to = from + line.text.slice(from, to).trimEnd().length
   const mark = star ? null : STAR.exec(line.text.slice(from, to))
@@ -181,7 +179,7 @@ function readQuestion(
     if (answer && /^[A-E]$/.test(answer)) skip(NO_OPTIONS)
     const key = answer ? keyOfAnswer(answer, language) : ({ kind: 'essay' } as const)
     if (key.kind === 'essay')
-      note(phrase('It has no options and no short answer, so it is an essay for you to mark.'))
+      note(TAKEN_AS_ESSAY)
     return { ...asked, key, modelAnswer: key.kind === 'essay' ? answer : undefined }
   }
   if (new Set(options.map(({ label }) => label)).size < options.length)
