@@ -69,11 +69,11 @@ export const wordRules = {
           '^(use dom|Bearer)',
           // CSS functions, HTML and date-fns patterns.
           String.raw`^(calc|clamp)\(`,
-          '^<(!doctype|img) ',
+          String.raw`^<(!doctype|img|\?xml) `,
           '^[EdMyHm:, ]+$',
         ],
         ignoreNames: [
-          pattern('^(screen|initialRouteName|fontFamily|boxShadow|d|viewBox|allow)$'),
+          pattern('^(screen|initialRouteName|fontFamily|boxShadow|d|viewBox|allow|styleMap)$'),
           pattern('^(cssText|rootMargin)$'),
           pattern('(CSS|SQL|_KEY)$'),
         ],

@@ -1,4 +1,4 @@
-import { inLocale, phrase, t } from '@hybrid-school/core'
+import { inLocale, phrase, wordIn } from '@hybrid-school/core'
 import { splitIntoSections } from '@hybrid-school/core/foreign'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
@@ -43,12 +43,13 @@ export async function prepareClass(scope: Scope, { name, bytes }: SentFile) {
     throw new ApiError('invalid_request', phrase('Only a .docx file can become a class.'))
   const { html, notes } = await readWord(parts)
   const pictures = new Pictures(scope.user.id)
-  return inLocale(await localeOf(scope), () => {
+  const locale = await localeOf(scope)
+  return inLocale(locale, () => {
     const texts = new TextConverter(pictures, () => undefined)
     const converted = texts.convert(html)
     if (!converted) throw new ApiError('invalid_request', phrase('This file is empty.'))
     return {
-      title: titleOf(name).slice(0, 200) || t('Imported class'),
+      title: titleOf(name).slice(0, 200) || wordIn(locale, phrase('Imported class')),
       blocks: splitIntoSections(converted).map((html) => ({ type: 'text' as const, html })),
       notes: [...notes, ...texts.notes()],
       pictures: pictures.byUrl,

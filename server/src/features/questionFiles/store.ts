@@ -2,14 +2,15 @@ import type { ItemType } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { findItem } from '../items/access'
 import { createItem, type ItemChange } from '../items/save'
+import { ownedBy } from '../policy/items'
 import type { ImportRow } from './tables'
 
 /** What the caller imported and still has. */
 export const ownImports = (scope: Scope) =>
   scope
-    .from('imports')
-    .innerJoin('items', 'items.id', 'imports.itemId')
-    .where('items.ownerId', '=', scope.user.id)
+    .from('items')
+    .where(ownedBy(scope))
+    .innerJoin('imports', 'imports.itemId', 'items.id')
     .where('items.status', '!=', 'archived')
 
 /** A request that is sent twice at once, or again after a lost reply, finds the first one's untouched draft. */

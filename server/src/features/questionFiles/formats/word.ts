@@ -1,5 +1,5 @@
 import { phrase, sum, type Phrase } from '@hybrid-school/core'
-import { escaped, openTag, type Node } from '@hybrid-school/core/foreign'
+import { escaped, openTag, tag, type Node } from '@hybrid-school/core/foreign'
 import { strFromU8, strToU8, zipSync } from 'fflate'
 import { DomUtils, parseDocument } from 'htmlparser2'
 import { damagedFile } from '../../../platform/zip'
@@ -13,7 +13,7 @@ type Parts = Record<string, Uint8Array>
 const valueIn = (parent: Element | undefined, name: string) =>
   attribute(childOf(parent, name), 'val')
 
-const run = (text: string) => `<w:r><w:t xml:space="preserve">${text}</w:t></w:r>`
+const run = (text: string) => tag('w:r', tag('w:t', text, { 'xml:space': 'preserve' }))
 
 /** Word counts "1." and "a)" by itself, and mammoth makes both the same list. This types them out. */
 function withTypedLabels(body: string, parts: Parts) {
@@ -46,11 +46,8 @@ function withTypedLabels(body: string, parts: Parts) {
     const number = (count[Number(level)] ?? Number(valueIn(design, 'start') ?? 1) - 1) + 1
     count[Number(level)] = number
     counts.set(id, count)
-    return run(
-      format.endsWith('Letter')
-        ? `${String.fromCharCode(97 + ((number - 1) % 26))}) `
-        : `${number}. `,
-    )
+    const letter = String.fromCharCode('a'.charCodeAt(0) + ((number - 1) % 26))
+    return run(`${format.endsWith('Letter') ? letter : number}) `)
   })
 }
 
