@@ -21,8 +21,10 @@ import type { PictureBytes } from '../media/fromBytes'
 /** The file that an address names, among those that were sent. Nothing else is ever opened. */
 export type FindFile = (path: string) => Uint8Array | undefined
 
-/** Paragraphs of bare words, which have nothing to convert. */
-const ALREADY_OURS = /^(?:<p>(?:[^<>&$\\\s]+ )*[^<>&$\\\s]+<\/p>)*$/
+/** Bare words, alone or in paragraphs, have nothing to convert. Most of a bank is these. */
+const WORDS = String.raw`(?:[^<>&$\\\s]+ )*[^<>&$\\\s]+`
+const BARE_WORDS = new RegExp(`^${WORDS}$`)
+const ALREADY_OURS = new RegExp(`^(?:<p>${WORDS}</p>)*$`)
 const SOUND = /\.(mp3|m4a|wav|og[ag]|aac|flac|webm)$|^data:audio/i
 const MISSING = /<img src="missing:(\d+)" alt="[^"]*">|<audio src="missing:(\d+)"[^<>]*><\/audio>/g
 
@@ -79,6 +81,7 @@ export class TextConverter {
 
   readonly convert = (source = '') => {
     if (ALREADY_OURS.test(source)) return source
+    if (BARE_WORDS.test(source)) return tag('p', source)
     const { html, losses } = convertForeignHtml(source, { mediaFor: this.mediaFor })
     this.losses.push(...losses)
     return html.replace(MISSING, (_, picture?: string, sound?: string) =>

@@ -33,10 +33,10 @@ export function htmlOf(text: string, format = '') {
   return text.trim().replace(/(?<!>)\n/g, '<br>')
 }
 
-export const plainOf = (html: string) => htmlToPlainText(html).trim()
+export const plainOf = (html: string) => html && htmlToPlainText(html).trim()
 
 export const isBlank = (html = '') =>
-  !/<(?:img|span|math|object)/i.test(html) && !(html && plainOf(html))
+  !/<(?:img|span|math|object)/i.test(html) && !plainOf(html)
 
 export const labelled = (label: string, html: string) =>
   `<p><strong>${escaped(label)}</strong></p><div>${html}</div>`

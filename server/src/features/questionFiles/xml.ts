@@ -39,7 +39,7 @@ export function assertWhole(question: Element) {
 
 /** One spelling for `qti-simple-choice`, `simpleChoice` and `imsqti:simpleChoice`. */
 const plainName = (name: string) =>
-  /^[a-z_]+$/.test(name) ? name : name.replace(/^.*:|^qti-|-/g, '').toLowerCase()
+  /[A-Z:-]/.test(name) ? name.replace(/^.*:|^qti-|-/g, '').toLowerCase() : name
 
 export const nameOf = (element: Element) => plainName(element.name)
 
