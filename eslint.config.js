@@ -158,7 +158,8 @@ export default defineConfig(
     rules: carryPhrases,
   },
   {
-    files: ['server/src/features/questionFiles/{drafts,texts,writing}.ts', 
+    files: [
+      'server/src/features/questionFiles/{drafts,texts,writing}.ts',
       'server/src/platform/http/apiError.ts',
       'server/src/features/gradebook/{spreadsheet,takeHomeSections}.ts',
       'server/src/features/reports/{contents,csv}.ts',

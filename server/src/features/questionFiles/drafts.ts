@@ -111,8 +111,7 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
     }
     const question = toQuestion(read, topic, texts.convert, (words) => notes.push(words))
     const passage = texts.convert(read.passage) || (standing?.html ?? '')
-    if (JSON.stringify([question, passage]).length > CONTENT_LIMITS.textCharacters)
-      skip(TOO_LONG)
+    if (JSON.stringify([question, passage]).length > CONTENT_LIMITS.textCharacters) skip(TOO_LONG)
     if (standing) standing.isUsed = true
     // The prompt as converted names its pictures by their content.
     const fingerprint = digestOf(JSON.stringify([question.prompt, read.key, passage]))

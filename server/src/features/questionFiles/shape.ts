@@ -88,7 +88,9 @@ export function skip(words: Phrase): never {
 
 export const NO_KEY = phrase('No right answer is marked, and a key is never guessed.')
 export const NO_OPTIONS = phrase('Its answer is a letter, but no options were found.')
-export const TAKEN_AS_ESSAY = phrase('It has no options and no short answer, so it is an essay for you to mark.')
+export const TAKEN_AS_ESSAY = phrase(
+  'It has no options and no short answer, so it is an essay for you to mark.',
+)
 export const BY_NEIGHBOURS = phrase(
   'Here an ordering earns points for each two neighbours that are in the right order.',
 )

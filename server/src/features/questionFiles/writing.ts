@@ -35,8 +35,7 @@ export function htmlOf(text: string, format = '') {
 
 export const plainOf = (html: string) => html && htmlToPlainText(html).trim()
 
-export const isBlank = (html = '') =>
-  !/<(?:img|span|math|object)/i.test(html) && !plainOf(html)
+export const isBlank = (html = '') => !/<(?:img|span|math|object)/i.test(html) && !plainOf(html)
 
 export const labelled = (label: string, html: string) =>
   `<p><strong>${escaped(label)}</strong></p><div>${html}</div>`

@@ -176,7 +176,9 @@ function readKey(type: string, responses: Element[], rules: Rules, note: Note): 
       ),
     }
   }
-  const hasStems = responses.length > 1 && responses.every((each) => allIn(each, 'render_choice').length > 0 && materialOf(each))
+  const hasStems =
+    responses.length > 1 &&
+    responses.every((each) => allIn(each, 'render_choice').length > 0 && materialOf(each))
   if (type === 'matching_question' || hasStems) {
     const pairs = responses.flatMap((response) => {
       const { options } = choiceOf(response, rules, false)

@@ -287,7 +287,9 @@ class ItemReader {
       const guide = allIn(body, 'rubricblock').filter((rubric) => !isForStudents(rubric))
       return {
         key: keys[at]!,
-        ...(isBlank(prompt) ? { prompt: shared ?? fromPlain(attribute(item, 'title') ?? '') } : { prompt, passage: shared }),
+        ...(isBlank(prompt)
+          ? { prompt: shared ?? fromPlain(attribute(item, 'title') ?? '') }
+          : { prompt, passage: shared }),
         shuffle: attribute(each, 'shuffle') === 'true',
         modelAnswer: guide.map((rubric) => plainOf(innerHtml(rubric))).join('\n'),
       }

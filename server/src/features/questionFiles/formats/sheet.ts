@@ -4,11 +4,13 @@ import { ApiError } from '../../../platform/http/apiError'
 import { readTable } from '../../../platform/sheets/read'
 import {
   NO_KEY,
-  NO_OPTIONS, TAKEN_AS_ESSAY,
+  NO_OPTIONS,
+  TAKEN_AS_ESSAY,
   skip,
   unknownKind,
   type Bank,
-  type Key, type Note,
+  type Key,
+  type Note,
   type ReadQuestion,
 } from '../shape'
 import { htmlOf, numberOf, trueOrFalse } from '../writing'
@@ -52,7 +54,9 @@ export const looksLikeSheet = (text: string) =>
   countHeadings(text.split('\n', 1)[0]!.split(/[\t,;]/)) > 1
 
 const lettered = (cell: string) =>
-  cell.split(/[|\n]/).map((text, at) => ({ label: optionLetter(at).toLowerCase(), text: text.trim() }))
+  cell
+    .split(/[|\n]/)
+    .map((text, at) => ({ label: optionLetter(at).toLowerCase(), text: text.trim() }))
 
 interface Row {
   cell(column: Column): string

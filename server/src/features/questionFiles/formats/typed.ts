@@ -1,7 +1,8 @@
 import { phrase, type Phrase } from '@hybrid-school/core'
 import {
   NO_KEY,
-  NO_OPTIONS, TAKEN_AS_ESSAY,
+  NO_OPTIONS,
+  TAKEN_AS_ESSAY,
   skip,
   type Bank,
   type Entry,
@@ -178,8 +179,7 @@ function readQuestion(
     const [answer] = answers
     if (answer && /^[A-E]$/.test(answer)) skip(NO_OPTIONS)
     const key = answer ? keyOfAnswer(answer, language) : ({ kind: 'essay' } as const)
-    if (key.kind === 'essay')
-      note(TAKEN_AS_ESSAY)
+    if (key.kind === 'essay') note(TAKEN_AS_ESSAY)
     return { ...asked, key, modelAnswer: key.kind === 'essay' ? answer : undefined }
   }
   if (new Set(options.map(({ label }) => label)).size < options.length)
