@@ -3,7 +3,7 @@ import type { ListenToKeys } from './keys.types'
 export const listenToKeys: ListenToKeys = (take) => {
   function hear(event: KeyboardEvent) {
     if (event.repeat || event.ctrlKey || event.metaKey || event.altKey) return
-    const isTyping = (event.target as Element).closest?.('input, textarea, select')
+    const isTyping = ['input', 'textarea', 'select'].includes((event.target as Element).localName)
     if (isTyping || document.querySelector('[aria-modal="true"]')) return
     if (take(event.key)) event.preventDefault()
   }

@@ -3,13 +3,14 @@ import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-nativ
 import { Directory, Paths } from 'expo-file-system'
 import { background } from '../../platform/background'
 import { lockAccount, setPin, unlockAccount, useDevice } from '../../stores/accounts'
-import { launchApp, navigate, startStandIn, storeSignIn, tray } from '../../testing'
+import { launchApp, navigate, noConnection, startStandIn, storeSignIn, tray } from '../../testing'
 import { controlAppState } from '../../testing/appState'
 import { runBackgroundTasks } from '../../testing/backgroundTasks'
 import { setNetInfo } from '../../testing/netInfo'
 import { readPhoneStorage } from '../../testing/phoneStorage'
 import { expectText, press, pressTopmost, typeInto } from '../../testing/user'
 import * as plan from '../downloads/plan'
+import { photoFiles } from '../photos'
 import { runInBackground } from './backgroundRun'
 import { deviceEngine } from './deviceEngine'
 
@@ -339,4 +340,35 @@ test('a leaver is removed offline with a warning: their work stays, and their to
   expect((await sibling.send('GET', '/auth/me')).status).toBe(200)
   const { asyncStorage } = await readPhoneStorage()
   expect(JSON.stringify(asyncStorage)).toContain('attempt.submit')
+})
+
+test('a photo whose upload is cut holds its work back, and goes on from there on a locked phone', async () => {
+  const phone = await sharedPhone()
+  const question = phone.essay('Draw it.', [], { acceptsPhotos: true })
+  const exam = await phone.publishTest(phone.teacher, [phone.group], { questions: [question] })
+  await launchApp()
+  await phone.settle()
+  const { work, downloader, session } = phone.engineOf(0)
+  const picture = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"></svg>'
+  const photoId = await photoFiles(session.key).add(`data:image/svg+xml;base64,${btoa(picture)}`)
+  phone.meddle(async (request, forward) => {
+    if (request.method !== 'patch') return forward()
+    request.data = request.data.slice(0, request.headers['Upload-Offset'] > 0 ? 0 : 20)
+    await forward()
+    return noConnection(request, forward)
+  })
+  await work.startDownloadedTest(await downloader.shelf.readContent(exam.id, exam.revision))
+  await work.submitTest(exam.id, [{ questionId: question.id, photos: [photoId] }])
+  await work.sender.sendNow()
+  const waiting = async () => (await phone.teacher.get('/needs-review')).total
+  expect(await waiting()).toBe(0)
+
+  await killApp()
+  phone.meddle()
+  await phone.goOnline()
+  await launchApp()
+  await phone.settle()
+  expect(await waiting()).toBe(1)
+  const last = phone.requests.findLast(({ method }) => method === 'patch')
+  expect(last.data.byteLength).toBe(picture.length - 20)
 })

@@ -94,7 +94,7 @@ function Scores({ number, question: { points }, essay, onGive }: MarkPadProps) {
         <Button
           compact
           variant="secondary"
-          label={t('Confirm the keywords’ {score}', { score: showScore(suggested) })}
+          label={t('Confirm {score}, from the keywords', { score: showScore(suggested) })}
           onPress={() => give(suggested)}
         />
       )}
@@ -133,6 +133,17 @@ export function MarkPad(props: MarkPadProps) {
 
   return (
     <>
+      {wide && !isPractice && (
+        <Text variant="caption">
+          {question.points > MOST_POINTS_BY_KEY
+            ? t(
+                'Keys: type a score, then Enter. Outside a box, a letter gives its comment, and ← and → move.',
+              )
+            : t(
+                'Keys: a digit gives that score, = full marks, K the keywords’ score, and a letter its comment. ← and → move.',
+              )}
+        </Text>
+      )}
       {!isPractice && <Scores {...props} />}
       <Card>
         {stock.map((comment, at) => (
@@ -173,17 +184,6 @@ export function MarkPad(props: MarkPadProps) {
         />
         {hasDraft && <Button compact label={t('Send comment')} onPress={() => onGive({}, false)} />}
       </Card>
-      {wide && !isPractice && (
-        <Text variant="caption">
-          {question.points > MOST_POINTS_BY_KEY
-            ? t(
-                'Keys: type a score, then Enter. Outside a box, a letter gives its comment, and ← and → move.',
-              )
-            : t(
-                'Keys: a digit gives that score, = full marks, K the keywords’ score, and a letter its comment. ← and → move.',
-              )}
-        </Text>
-      )}
       {editing && (
         <CommentSheet
           {...{ itemId, question, isPractice }}

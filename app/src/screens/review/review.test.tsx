@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { cleanupAsync, screen, waitFor } from '@testing-library/react-native'
 import { Button } from '../../components/ui'
 import { markKeywords } from '../../questions/essay'
 import { renderApp, renderAs, startStandIn } from '../../testing'
@@ -69,7 +69,7 @@ test('a keyword score is confirmed exactly, not as rounded for the screen', asyn
   const { teacher, attemptId } = await setUp({ keywords })
   await renderApp(teacher, 'Review', { attemptId })
   await press('Mark question 1')
-  await press('Confirm the keywords’ 3.33')
+  await press('Confirm 3.33, from the keywords')
   await waitFor(async () => {
     const { answers } = await teacher.get(`/attempts/${attemptId}/review`)
     expect(answers[0].teacherScore).toBeCloseTo(10 / 3, 10)
@@ -100,6 +100,23 @@ test('a student reads a comment on their result', async () => {
   await teacher.post(`/marking/${testId}`, { marks })
   await renderApp(student, 'TestRunner', { testId })
   await screen.findByText('What about air?')
+})
+
+test('an essay in a class gets a reply, which its student reads in the class', async () => {
+  const { teacher, student, group, essay, publishClass, questionBlock } = await startStandIn()
+  const question = essay('What is a half?')
+  const fields = { blocks: [questionBlock(question)], questions: [question] }
+  const { id: classId } = await publishClass(teacher, [group], fields)
+  const answers = [{ questionId: question.id, text: 'I do not understand' }]
+  await student.post('/progress', { classId, completedBlockIds: [], answers })
+  await renderApp(teacher, 'ClassResults', { classId })
+  await press('Reply to essays')
+  await typeInto('Comment on this answer', 'Cut it in two.')
+  await press('Send comment')
+  await waitFor(async () => expect((await student.get('/comments')).items).toHaveLength(1))
+  await cleanupAsync()
+  await renderApp(student, 'ClassPlayer', { classId })
+  await screen.findByText('Cut it in two.')
 })
 
 test('declining late work can be undone', async () => {

@@ -15,6 +15,7 @@ import { findItem } from '../items/access'
 import { readHistory } from '../items/classes/history'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
+import { erasedAmong } from '../personalData/erased'
 import { visibleAttempts } from '../policy/attempts'
 import { mayRead } from '../policy/items'
 import { visibleProgress } from '../policy/work'
@@ -69,7 +70,9 @@ export async function readWorks(scope: Scope, item: ItemRow, filter: WorkFilter)
       .orderBy('id')
       .limit(limit)
       .execute()
-    return attempts.map((row) => ({
+    // An erased student's marks stand, and their answers are gone.
+    const erased = await erasedAmong(scope.acrossNetworks, attempts.map(({ studentId }) => studentId))
+    return attempts.filter(({ studentId }) => !erased.includes(studentId)).map((row) => ({
       ...row,
       answers: fromJson(row.answers),
       scores: fromJson(row.scores),

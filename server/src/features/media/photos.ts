@@ -4,6 +4,7 @@ import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { findReceipt } from '../items/receipts'
 import { isAssigned } from '../policy/assigned'
+import { ownPhotos } from '../policy/media'
 
 /** Of one student on one item, with those that they took again. */
 const MOST_PHOTOS_OF_ITEM = 100
@@ -16,13 +17,6 @@ const PhotoMetadata = z.object({
 })
 
 export const photoIn = (metadata: unknown) => PhotoMetadata.safeParse(metadata).data
-
-const ownPhotos = (scope: Scope, itemId: string) =>
-  scope
-    .from('media')
-    .select('id')
-    .where('ownerId', '=', scope.user.id)
-    .where('workItemId', '=', itemId)
 
 /** A student's one kind of upload. Call inside the write that registers it; gives the item's id. */
 export async function admitPhoto(scope: Scope, metadata: unknown) {

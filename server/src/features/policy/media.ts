@@ -10,6 +10,14 @@ import { areQuestionsOpenTo, findOwnAttempt, isKeyOpenTo, mayMark } from './work
 
 export const mayResumeUpload = ({ user }: Scope, media: MediaRow) => media.ownerId === user.id
 
+/** The caller's photos of their own work on an item. */
+export const ownPhotos = (scope: Scope, itemId: string) =>
+  scope
+    .from('media')
+    .select('id')
+    .where('ownerId', '=', scope.user.id)
+    .where('workItemId', '=', itemId)
+
 /** Of an item that the caller may read. A test's media are as secret as the texts that show them. */
 export async function partsOpenTo(scope: Scope, item: ItemRow): Promise<ShownIn[]> {
   if (isStaff(scope.user) || item.itemType === 'class') return ['content', 'key', 'earlier']
