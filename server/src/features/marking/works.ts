@@ -71,13 +71,18 @@ export async function readWorks(scope: Scope, item: ItemRow, filter: WorkFilter)
       .limit(limit)
       .execute()
     // An erased student's marks stand, and their answers are gone.
-    const erased = await erasedAmong(scope.acrossNetworks, attempts.map(({ studentId }) => studentId))
-    return attempts.filter(({ studentId }) => !erased.includes(studentId)).map((row) => ({
-      ...row,
-      answers: fromJson(row.answers),
-      scores: fromJson(row.scores),
-      overrides: fromJson(row.overrides),
-    }))
+    const erased = await erasedAmong(
+      scope.acrossNetworks,
+      attempts.map(({ studentId }) => studentId),
+    )
+    return attempts
+      .filter(({ studentId }) => !erased.includes(studentId))
+      .map((row) => ({
+        ...row,
+        answers: fromJson(row.answers),
+        scores: fromJson(row.scores),
+        overrides: fromJson(row.overrides),
+      }))
   }
   const progress = await visibleProgress(scope)
     .select(['id', 'studentId', 'answers'])
