@@ -24,6 +24,18 @@ export const listOf = <Item extends z.ZodType>(
   tooMany: (most: number) => Phrase,
 ) => z.array(item).max(most, { error: () => t(tooMany(most)) })
 
+/** A map from ids, with a limit that `/openapi.json` states too. */
+export const mapOf = <Key extends z.ZodType<string>, Value extends z.ZodType>(
+  key: Key,
+  value: Value,
+  most: number,
+  tooMany: (most: number) => Phrase,
+) =>
+  z
+    .record(key, value)
+    .refine((map) => Object.keys(map).length <= most, { error: () => t(tooMany(most)) })
+    .meta({ maxProperties: most })
+
 export function numberFrom(least: number, most: number) {
   const outside = phrase('Enter a number from {least} to {most}.', { least, most })
   const error = () => t(outside)

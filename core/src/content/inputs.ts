@@ -4,6 +4,7 @@ import {
   GivenInstant,
   Id,
   listOf,
+  mapOf,
   numberFrom,
   optionalText,
   requiredText,
@@ -80,7 +81,9 @@ export const ClassChange = z
       phrase('Two blocks have this id.'),
     ),
     /** By block id, what this change to its question or video is. Unsaid, new words or a new video are `new`. */
-    edits: z.record(Id, EditMeaning),
+    edits: mapOf(Id, EditMeaning, CONTENT_LIMITS.parts, (most) =>
+      phrase('Use at most {most} blocks.', { most }),
+    ),
   })
   .partial()
 export type ClassChange = z.infer<typeof ClassChange>

@@ -10,6 +10,9 @@ export const RECEIPTS_KEPT_MS = 60 * DAY_MS
 
 export const MAX_RETURNED_AT_ONCE = 20
 
+/** No request can hold more, so the limit turns away no work that could have come back. */
+const MAX_RECEIPT_LENGTH = 2 * 1024 * 1024
+
 export const RestoreNews = z.object({
   restoreId: RestoreId,
   /** Work acknowledged from then on may be missing. Null if there has been no restore. */
@@ -20,7 +23,7 @@ export type RestoreNews = z.infer<typeof RestoreNews>
 const Wordings = z.array(Wording).max(1000)
 
 export const ReturnedWork = z.object({
-  works: z.array(z.object({ receipt: Receipt, wordings: Wordings })).max(MAX_RETURNED_AT_ONCE),
+  works: z.array(z.object({ receipt: Receipt.max(MAX_RECEIPT_LENGTH), wordings: Wordings })).max(MAX_RETURNED_AT_ONCE),
 })
 export type ReturnedWork = z.infer<typeof ReturnedWork>
 

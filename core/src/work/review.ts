@@ -1,7 +1,7 @@
 import * as z from 'zod'
-import { CONTENT_LIMITS, Id, Instant, MAX_PAGE_SIZE, pageOf, PageQuery } from '../common'
+import { CONTENT_LIMITS, Id, Instant, mapOf, MAX_PAGE_SIZE, pageOf, PageQuery } from '../common'
 import { Passage } from '../content'
-import { t } from '../messages'
+import { phrase } from '../messages'
 import { Answer, Question } from '../questions'
 import { Keyword } from '../text'
 import { Attempt } from './schemas'
@@ -67,12 +67,9 @@ export type AttemptReview = z.infer<typeof AttemptReview>
 
 /** Essay scores by question id. */
 export const EssayScores = z.object({
-  scores: z
-    .record(Id, z.number())
-    .refine((scores) => Object.keys(scores).length <= CONTENT_LIMITS.parts, {
-      error: () => t('Give at most {most} scores.', { most: CONTENT_LIMITS.parts }),
-    })
-    .meta({ maxProperties: CONTENT_LIMITS.parts }),
+  scores: mapOf(Id, z.number(), CONTENT_LIMITS.parts, (most) =>
+    phrase('Give at most {most} scores.', { most }),
+  ),
 })
 
 export const AcceptRequest = z.object({ attemptIds: z.array(Id).min(1).max(MAX_PAGE_SIZE) })
