@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { Id, Instant } from '../common'
-import { BlockType, Pin } from '../content'
+import { BlockType, Passage, Pin } from '../content'
 import { QuestionKind } from '../questions'
 import { TextFormat } from '../rich'
 import { ListedStudent, StudentName, TestStatus, TestWork } from './schemas'
@@ -124,7 +124,7 @@ export const ClassAnalysis = z.object({
   questions: z.array(PracticeAnalysis.extend({ pin: Pin.optional() })),
   /** Wordings that were answered, and then replaced or removed. A stored reply may lack this, and `videos`. */
   earlierQuestions: z
-    .array(PracticeAnalysis.extend({ fate: z.enum(['replaced', 'removed']) }))
+    .array(PracticeAnalysis.extend({ fate: z.enum(['replaced', 'removed']), passage: Passage.optional() }))
     .optional(),
   videos: z.array(VideoAnalysis).optional(),
   /** The students that the viewer may see, by name. */

@@ -1,4 +1,4 @@
-import { stillCounts, type Class } from '../content'
+import { stillCounts, type Class, type Passage } from '../content'
 import { asCompared, isAnswered, rulesOf, type Answer, type Question } from '../questions'
 import type { AnswerFate } from './schemas'
 
@@ -12,7 +12,10 @@ export interface RecordedAnswer extends Answer {
   givenAt?: number
 }
 
-export type ClassHistory = Pick<Class, 'questions' | 'renewals' | 'earlierQuestions'>
+export type ClassHistory = Pick<Class, 'questions' | 'renewals' | 'earlierQuestions'> & {
+  /** Oldest first. Only the server has them. */
+  earlierPassages?: { untilRevision: number; passage: Passage }[]
+}
 
 export interface ReadAnswer {
   recorded: RecordedAnswer
@@ -20,6 +23,8 @@ export interface ReadAnswer {
   answer: Answer
   /** The question as the student saw it. */
   seen: Question
+  /** Its passage as the student saw it, if that has since been changed or removed. */
+  passage?: Passage
   fate: AnswerFate
   /** The same answer to today's wording. Absent if the question, or an option that was chosen, is gone. */
   today?: Answer
@@ -111,15 +116,17 @@ export class PracticeReader {
     const wordings = this.wordingsSince(answer.questionId, revision)
     const seen = wordings[0]?.question
     if (!seen) return undefined
-    if (!stillCounts(this.history.renewals, seen.id, revision))
-      return { recorded, answer, seen, fate: 'replaced' }
-    if (wordings.at(-1)!.untilRevision !== Infinity)
-      return { recorded, answer, seen, fate: 'removed' }
+    const passage = this.history.earlierPassages?.find(
+      (each) => each.passage.id === seen.passageId && each.untilRevision >= revision,
+    )?.passage
+    const read = { recorded, answer, seen, passage }
+    if (!stillCounts(this.history.renewals, seen.id, revision)) return { ...read, fate: 'replaced' }
+    if (wordings.at(-1)!.untilRevision !== Infinity) return { ...read, fate: 'removed' }
     const today = wordings.reduce<Answer | undefined>(
       (given, { question }, step) =>
         given && followEdit(wordings[step - 1]?.question ?? seen, question, given),
       answer,
     )
-    return { recorded, answer, seen, fate: 'stands', today }
+    return { ...read, fate: 'stands', today }
   }
 }

@@ -8,6 +8,7 @@ import {
   Instant,
   PageQuery,
 } from '../common'
+import { Passage } from '../content'
 import { Answer, GapAnswer, Question } from '../questions'
 import { VIDEO_STRETCHES } from './watched'
 
@@ -138,6 +139,8 @@ export type AnswerFate = z.infer<typeof AnswerFate>
 export const AnswerAsGiven = z.object({
   revision: z.int(),
   question: Question,
+  /** The question's passage as it was, if that has since been changed or removed. */
+  passage: Passage.optional(),
   answer: Answer,
   fate: AnswerFate,
 })

@@ -15,9 +15,9 @@ export function EarlierAnswers({ answers }: { answers: AnswerAsGiven[] }) {
   return (
     <>
       <SectionTitle title={t('Your earlier answers')} />
-      {answers.map(({ question, answer, fate }, place) => (
+      {answers.map(({ question, passage, answer, fate }, place) => (
         <Stack key={place}>
-          <QuestionPrompt question={question} lead={t(FATES[fate])} />
+          <QuestionPrompt question={question} passages={passage && [passage]} lead={t(FATES[fate])} />
           <GivenAnswer question={question} answer={answer} />
         </Stack>
       ))}

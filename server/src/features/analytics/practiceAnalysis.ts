@@ -9,6 +9,7 @@ import {
   practiceShare,
   rulesOf,
   type Answer,
+  type Passage,
   type PracticeAnalysis,
   type Question,
   type ReadAnswer,
@@ -86,26 +87,27 @@ export function analysePractice(
   language: string,
 ) {
   const standing = new Map<string, Answers>()
-  const earlier = new Map<Question, { fate: 'replaced' | 'removed'; given: Answers }>()
+  const earlier = new Map<Question, { fate: 'replaced' | 'removed'; given: Answers; passage?: Passage }>()
   for (const [studentId, all] of readOf) {
     for (const { fate, ...read } of all) {
-      const { seen, answer } = read
+      const { seen, answer, passage } = read
       if (fate === 'second' || !isAnswered(seen, answer)) continue
       if (fate === 'stands' && askedIds.has(seen.id)) {
         standing.set(seen.id, (standing.get(seen.id) ?? new Map()).set(studentId, read))
       } else {
         const given: Answers = earlier.get(seen)?.given ?? new Map()
         given.set(studentId, { ...read, today: answer })
-        earlier.set(seen, { fate: fate === 'replaced' ? fate : 'removed', given })
+        earlier.set(seen, { fate: fate === 'replaced' ? fate : 'removed', given, passage })
       }
     }
   }
   return {
     of: (question: Question) =>
       analyse(question, standing.get(question.id) ?? new Map(), names, language),
-    earlier: [...earlier].map(([seen, { fate, given }]) => ({
+    earlier: [...earlier].map(([seen, { fate, given, passage }]) => ({
       ...analyse(seen, given, names, language),
       fate,
+      passage,
     })),
   }
 }

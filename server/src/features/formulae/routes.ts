@@ -1,9 +1,12 @@
-import { FormulaeReply, FormulaeRequest, wordIn } from '@hybrid-school/core'
+import { DAY_MS, FormulaeReply, FormulaeRequest, wordIn } from '@hybrid-school/core'
 import type { Routes } from '../../platform/http/routes'
 import { localeOf } from '../roster/readerLocale'
 import { findOrDraw, gather } from './store'
+import { sweepFormulae } from './sweep'
 
 export const formulaRoutes: Routes = async (app) => {
+  app.jobs.every('formulae.sweep', DAY_MS, (signal) => sweepFormulae(app.services, signal))
+
   app.post(
     '/formulae',
     {

@@ -24,15 +24,15 @@ const recent = new LRUCache<string, DrawnFormula>({ maxSize: CACHED_CHARACTERS }
 
 const idOf = (key: string) => createHash('sha256').update(key).digest('base64url')
 
-const rowsOf = (scope: NetworkScope, keys: string[]) =>
-  scope.from('formulae').where('id', 'in', listed(scope, toJson(keys.map(idOf))))
+const idsOf = (scope: NetworkScope, keys: string[]) => listed(scope, toJson(keys.map(idOf)))
 
 /** Those of these formulae that have been drawn, by their keys. */
 export async function readDrawn(scope: NetworkScope, formulae: Formula[]) {
   const found = new Map(formulae.map(formulaKey).map((key) => [key, recent.get(key)]))
   for await (const keys of scope.inParts([...found.keys()].filter((key) => !found.get(key)))) {
     const keyOf = new Map(keys.map((key) => [idOf(key), key]))
-    for (const { id, drawn } of await rowsOf(scope, keys).select(['id', 'drawn']).execute()) {
+    const rows = scope.from('formulae').where('id', 'in', idsOf(scope, keys))
+    for (const { id, drawn } of await rows.select(['id', 'drawn']).execute()) {
       const [key, formula] = [keyOf.get(id)!, fromJson(drawn)]
       found.set(key, formula)
       recent.set(key, formula, { size: drawn.length })
@@ -56,19 +56,26 @@ export async function findOrDraw(readers: Readers, scope: Scope, formulae: Formu
   return all
 }
 
+/** Keeps these drawings from the sweep, and gives the ids of those that are stored. Call it in a write. */
+export async function noteUsed(scope: NetworkScope, keys: string[]) {
+  const rows = await scope
+    .update('formulae')
+    .set({ usedAt: scope.now() })
+    .where('id', 'in', idsOf(scope, keys))
+    .returning('id')
+    .execute()
+  return new Set(rows.map(({ id }) => id))
+}
+
 export async function keepDrawn(outer: Scope, drawn: Map<string, DrawnFormula>) {
   for await (const keys of outer.inParts([...drawn.keys()])) {
-    const kept = new Set((await rowsOf(outer, keys).select('id').execute()).map(({ id }) => id))
-    const rows = keys
-      .filter((key) => !kept.has(idOf(key)))
-      .map((key) => ({ id: idOf(key), drawn: toJson(drawn.get(key)!) }))
-    if (rows.length === 0) continue
-    await outer.write((scope) =>
-      scope
-        .insert('formulae', ...rows)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute(),
-    )
+    await outer.write(async (scope) => {
+      const kept = await noteUsed(scope, keys)
+      const rows = keys
+        .filter((key) => !kept.has(idOf(key)))
+        .map((key) => ({ id: idOf(key), drawn: toJson(drawn.get(key)!), usedAt: scope.now() }))
+      await scope.insertAll('formulae', rows)
+    })
   }
 }
 

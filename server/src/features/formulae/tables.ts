@@ -10,6 +10,6 @@ export interface DrawnFormula {
 declare module '../../platform/db/tables' {
   interface Tables {
     /** `id` is a hash of the formula's key, so every item that has the formula shares the row. */
-    formulae: { id: string; networkId: string; drawn: Json<DrawnFormula> }
+    formulae: { id: string; networkId: string; drawn: Json<DrawnFormula>; usedAt: number }
   }
 }

@@ -55,7 +55,7 @@ export interface ItemRow {
   passages: Json<Passage[]>
 }
 
-/** What one edit took from a class that students may have: the questions as they were, and the blocks removed. */
+/** What one edit took from a class that students may have: the questions and passages as they were, and the blocks removed. */
 interface EarlierPartsRow {
   classId: string
   /** The last revision that had them. */
@@ -63,6 +63,7 @@ interface EarlierPartsRow {
   networkId: string
   questions: Json<StoredQuestion[]>
   blocks: Json<ClassParts['blocks']>
+  passages: Json<Passage[]>
 }
 
 /** An item reached a student's device, so work on it may be waiting there. */

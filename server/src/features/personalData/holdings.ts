@@ -234,8 +234,8 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   // Nothing of anyone
   backupFolders: { columns: 'path' },
   backupRuns: { columns: 'outcome at bytes encrypted warnings' },
-  earlierParts: { columns: 'classId untilRevision networkId questions blocks' },
-  formulae: { columns: 'id networkId drawn' },
+  earlierParts: { columns: 'classId untilRevision networkId questions blocks passages' },
+  formulae: { columns: 'id networkId drawn usedAt' },
   groups: { columns: 'id networkId schoolId name gradeLevel search sortKey archivedAt previousId' },
   imports: { columns: 'itemId networkId source digest fingerprints' },
   itemTopics: { columns: 'itemId topicId networkId' },

@@ -72,6 +72,24 @@ describe.each(['before', 'after'])('an answer that arrives %s the edit', (when) 
     ])
   })
 
+  test('is kept beside the passage that the student read', async () => {
+    const { teacher, path, answer, edit, analysis, progress } = await setUp(spain())
+    const id = randomUUID()
+    const rewrite = (html) => teacher.patch(path, { passages: [{ id, html }] })
+    await rewrite('Spain in 1500')
+    const { revision } = await edit({ passageId: id })
+    await inTurn(
+      () => answer({ choice: [1] }, { revision }),
+      async () => {
+        await rewrite('Spain in 1800')
+        await rewrite('Spain today')
+      },
+    )
+    const asGiven = [{ fate: 'replaced', passage: { id, html: 'Spain in 1500' } }]
+    expect((await progress()).answersAsGiven).toMatchObject(asGiven)
+    expect((await analysis()).earlierQuestions).toMatchObject(asGiven)
+  })
+
   test('stands as it was given when its own option is taken away', async () => {
     const { answer, edit, analysis, progress } = await setUp(france())
     await inTurn(

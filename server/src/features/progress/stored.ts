@@ -71,9 +71,10 @@ export function presentProgress(
     ],
     answersAsGiven: read
       .filter(({ fate, seen }) => fate !== 'stands' || practice.hasBeenEdited(seen.id))
-      .map(({ recorded, answer, seen, fate }) => ({
+      .map(({ recorded, answer, seen, passage, fate }) => ({
         revision: recorded.revision ?? 0,
         question: seen,
+        passage,
         answer,
         fate,
       })),

@@ -33,8 +33,8 @@ const progressWork = (progress: Progress): Work => ({
     sum(progress.answers.map(({ text }) => text?.length ?? 0)) +
     sum(
       (progress.answersAsGiven ?? []).map(
-        ({ question, answer }) =>
-          questionTexts(question).join('').length + (answer.text?.length ?? 0),
+        ({ question, passage, answer }) =>
+          questionTexts(question).join('').length + (passage?.html.length ?? 0) + (answer.text?.length ?? 0),
       ),
     ) +
     (progress.answers.length + progress.completedBlockIds.length) * CHARACTERS_PER_PART,

@@ -5,6 +5,7 @@ import {
   joinFacts,
   rulesOf,
   t,
+  type Passage,
   type PracticeAnalysis,
 } from '@hybrid-school/core'
 import { useState } from 'react'
@@ -14,7 +15,7 @@ import { ShortList } from '../parts'
 import { OptionShares } from './OptionShares'
 
 interface PracticeAnswersProps {
-  question: PracticeAnalysis
+  question: PracticeAnalysis & { passage?: Passage }
   /** Where it is asked, or what became of it. */
   lead?: string
   onReply?(): void
@@ -22,7 +23,7 @@ interface PracticeAnswersProps {
 
 /** One of a class's question blocks, and what was answered. */
 export function PracticeAnswers({ question, lead, onReply }: PracticeAnswersProps) {
-  const { answered, correctShare, answers } = question
+  const { answered, correctShare, answers, passage } = question
   const prompt = promptInWords(question)
   const [open, setOpen] = useState(false)
   const describeAnswer = (answer: (typeof answers)[number]) =>
@@ -32,7 +33,7 @@ export function PracticeAnswers({ question, lead, onReply }: PracticeAnswersProp
   return (
     <Card>
       {!!lead && <Text variant="eyebrow">{lead}</Text>}
-      <Prompt question={question} />
+      <Prompt question={{ ...question, passageId: passage?.id }} passages={passage && [passage]} />
       <OptionShares {...question} />
       <Text variant="caption">
         {joinFacts(

@@ -12,7 +12,7 @@ import type { ItemRow } from '../tables'
 const earlierPartsOf = prepared((scope, classId: string, revision: number) =>
   scope
     .from('earlierParts')
-    .select(['untilRevision', 'questions', 'blocks'])
+    .select(['untilRevision', 'questions', 'blocks', 'passages'])
     .where('classId', '=', classId)
     // Outside a write, the class may have been edited again since it was read.
     .where('untilRevision', '<', revision)
@@ -32,6 +32,9 @@ export async function readHistory(
     renewals: fromJson(item.renewals),
     earlierQuestions: rows.flatMap(({ untilRevision, questions }) =>
       fromJson(questions).map((question) => ({ untilRevision, question })),
+    ),
+    earlierPassages: rows.flatMap(({ untilRevision, passages }) =>
+      fromJson(passages).map((passage) => ({ untilRevision, passage })),
     ),
     removedBlocks: rows.flatMap(({ blocks }) => fromJson(blocks)),
   }
@@ -61,14 +64,20 @@ export async function recordClassEdit(
 
   const keptQuestions = new Set(edited.questions.map((question) => toJson(question)))
   const keptBlocks = new Set(edited.blocks.map(({ id }) => id))
+  const keptPassages = new Map(edited.passages.map(({ id, html }) => [id, html]))
+  const passages = fromJson(before.passages).filter(({ id, html }) => keptPassages.get(id) !== html)
   const lost = {
-    questions: fromJson(before.questions).filter((each) => !keptQuestions.has(toJson(each))),
+    // A question whose passage changes is another wording of it.
+    questions: fromJson(before.questions).filter(
+      (each) =>
+        !keptQuestions.has(toJson(each)) || passages.some(({ id }) => id === each.passageId),
+    ),
     blocks: blocks
       .filter(({ id }) => !keptBlocks.has(id))
       .map(({ id, type, mediaUrl, questionId }) => ({ id, type, mediaUrl, questionId })),
   }
-  if (lost.questions.length + lost.blocks.length > 0) {
-    const parts = { questions: toJson(lost.questions), blocks: toJson(lost.blocks) }
+  if (lost.questions.length + lost.blocks.length + passages.length > 0) {
+    const parts = { questions: toJson(lost.questions), blocks: toJson(lost.blocks), passages: toJson(passages) }
     const row = { classId: before.id, untilRevision: before.revision, ...parts }
     await scope.insert('earlierParts', row).execute()
   }

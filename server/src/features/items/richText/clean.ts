@@ -50,11 +50,11 @@ async function drawFormulaeOf(readers: Readers, scope: Scope, texts: RichField[]
     throw new ApiError('too_large', phrase('Use at most {most} formulae.', { most }))
   }
   const { drawn, problems } = await findOrDraw(readers, scope, formulae)
-  await keepDrawn(scope, drawn)
   for (const [key, problem] of problems) {
     const holder = texts.find(({ html }) => formulaeIn([html]).map(formulaKey).includes(key))
     throw new ApiError('invalid_request', problem, { field: holder?.field })
   }
+  await keepDrawn(scope, drawn)
 }
 
 /**

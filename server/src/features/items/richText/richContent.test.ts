@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest'
 import { startClassroom } from '../../../testing/classroom'
 import { publishClass, publishTest, singleChoice, textBlock } from '../../../testing/content'
 import { ffmpegOutput, fileBlock, upload } from '../../../testing/media'
+import { UNUSED_KEPT_MS } from '../../formulae/sweep'
 
 const formula = (latex) => `<span data-latex="${latex}"></span>`
 const keyOf = (latex) => formulaKey({ latex, display: false })
@@ -67,6 +68,25 @@ describe('formulae', () => {
       })
     }
     expect(await teacher.get(`/tests/${quiz.id}`)).toEqual(quiz)
+  })
+
+  test('are stored only for an item, and are swept once none has them', async () => {
+    const { app, clock, services, teacher, student } = await startClassroom()
+    const stored = async () =>
+      (await services.database.queries.selectFrom('formulae').select('drawn').execute())
+        .map(({ drawn }) => JSON.parse(drawn).drawing.spoken)
+        .sort()
+    const { id } = await teacher.post('/classes', lesson(formula('1')))
+    await teacher.patch(`/classes/${id}`, lesson(formula('2')))
+    await teacher.post('/tests', { title: 'Quiz', questions: [question(formula('3'))] })
+    await teacher.send('POST', '/classes', lesson(formula('4') + formula('{')))
+    await student.post('/formulae', { formulae: [{ latex: '5' }] })
+    await app.jobs.runDue()
+    expect(await stored()).toEqual(['1', '2', '3'])
+
+    clock.advance(UNUSED_KEPT_MS + 1)
+    await app.jobs.runDue()
+    expect(await stored()).toEqual(['2', '3'])
   })
 
   test("of an essay are drawn when asked for, and one's declarations do not reach the next", async () => {

@@ -29,6 +29,7 @@ import { freeForPractice } from './0032-free-for-practice'
 import { takingPart } from './0033-taking-part'
 import { gradebook } from './0029-gradebook'
 import { marking } from './0030-marking'
+import { keptTexts } from './0034-kept-texts'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -62,4 +63,5 @@ export const migrations: Record<string, Migration> = {
   '0030-marking': marking,
   '0032-free-for-practice': freeForPractice,
   '0033-taking-part': takingPart,
+  '0034-kept-texts': keptTexts,
 }
