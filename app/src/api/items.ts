@@ -8,6 +8,7 @@ import {
   type ItemSummary,
   type ItemType,
   joinFacts,
+  MINUTE_MS,
   type Page,
   type Removal,
   type School,
@@ -105,11 +106,14 @@ export const unsyncedQuery = (api: ApiClient, testId: string) =>
 export const readAffected = (api: ApiClient, type: ItemType, id: string, groupIds?: string[]) =>
   api.post<AffectedStudents>(`${pathOf(type, id)}/affected`, { groupIds })
 
+/** The server draws every new formula before it answers, and an item can have thousands. */
+const SAVING = { timeout: 5 * MINUTE_MS }
+
 export const createItem = (api: ApiClient, type: ItemType, fields: ItemChange & { id: string }) =>
-  api.post<Item>(ITEM_PATHS[type], fields)
+  api.post<Item>(ITEM_PATHS[type], fields, SAVING)
 
 export const changeItem = (api: ApiClient, type: ItemType, id: string, change: ItemChange) =>
-  api.patch<Item>(pathOf(type, id), change)
+  api.patch<Item>(pathOf(type, id), change, SAVING)
 
 export const copyItem = (api: ApiClient, type: ItemType, id: string) =>
   api.post<Item>(`${pathOf(type, id)}/copy`)

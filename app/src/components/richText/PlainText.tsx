@@ -1,5 +1,4 @@
 import { hasRightToLeft, runsRightToLeft } from '@hybrid-school/core'
-import { Fragment, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { ColorName, TextVariant } from '../../theme'
 import { Text } from '../ui'
@@ -11,15 +10,6 @@ export interface RichTextLook {
   level?: 1 | 2 | 3
   /** Inside a control, such as an option, which takes the taps: pictures and links do not. */
   inControl?: boolean
-  /** What stands in the line in place of `[[1]]`, `[[2]]` and so on. */
-  renderGap?(number: number): ReactNode
-}
-
-export function withGaps(text: string, renderGap: RichTextLook['renderGap']): ReactNode {
-  if (!renderGap || !text.includes('[[')) return text
-  return text
-    .split(/\[\[(\d+)\]\]/)
-    .map((part, at) => (at % 2 ? <Fragment key={at}>{renderGap(Number(part))}</Fragment> : part))
 }
 
 export const directionOf = (paragraph: string) => runsRightToLeft(paragraph) && styles.rightToLeft
@@ -29,7 +19,7 @@ export const paragraphsOf = (text: string) => (hasRightToLeft(text) ? text.split
 
 /** Text as it was typed. Each of its paragraphs runs in its own direction. */
 export function PlainText({ text, ...look }: RichTextLook & { text: string }) {
-  const { variant = 'reading', color, level, renderGap } = look
+  const { variant = 'reading', color, level } = look
   const paragraphs = paragraphsOf(text).map((paragraph, at) => (
     <Text
       key={at}
@@ -37,7 +27,7 @@ export function PlainText({ text, ...look }: RichTextLook & { text: string }) {
       level={at ? undefined : level}
       style={directionOf(paragraph)}
     >
-      {withGaps(paragraph || (at ? ' ' : ''), renderGap)}
+      {paragraph || (at ? ' ' : '')}
     </Text>
   ))
   return paragraphs.length > 1 ? <View style={styles.lines}>{paragraphs}</View> : paragraphs[0]

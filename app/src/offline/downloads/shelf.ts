@@ -1,4 +1,4 @@
-import { Class, sum, Test, type MediaFile } from '@hybrid-school/core'
+import { Class, sum, Test, type Formulae, type MediaFile } from '@hybrid-school/core'
 import pLimit from 'p-limit'
 import * as z from 'zod'
 import { createStore } from 'zustand/vanilla'
@@ -15,7 +15,9 @@ import {
 } from './records'
 
 const INDEX = 'downloads'
-const Content = z.union([Class, Test])
+/** Checking the place of each letter of each formula would be a large part of opening a lesson. */
+const unchecked = { formulae: z.custom<Formulae>().optional() }
+const Content = z.union([Class.extend(unchecked), Test.extend(unchecked)])
 
 export interface ShelfState extends DownloadIndex {
   loaded: boolean

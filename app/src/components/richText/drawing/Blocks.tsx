@@ -34,7 +34,7 @@ function List({ block }: { block: Extract<RichBlock, { type: 'list' }> }) {
             {start === undefined ? '•' : `${start + at}.`}
           </Text>
           <View style={styles.fill}>
-            <Blocks blocks={blocks} />
+            <Contents blocks={blocks} />
           </View>
         </View>
       ))}
@@ -69,19 +69,20 @@ const Block = memo(function Block({ block, level }: Level & { block: RichBlock }
     case 'list':
       return <List block={block} />
     case 'table':
-      return <Table rows={block.rows} reversed={isRightToLeft(block)} Content={Blocks} />
+      return <Table rows={block.rows} reversed={isRightToLeft(block)} Content={Contents} />
   }
 })
 
-export function Blocks({ blocks, level }: Level & { blocks: RichBlock[] }) {
-  return (
-    <View style={styles.blocks}>
-      {blocks.map((block, at) => (
-        <Block key={at} block={block} level={at ? undefined : level} />
-      ))}
-    </View>
-  )
+/** In the view of a cell or an item, which spaces them: a view more for each is slow. */
+function Contents({ blocks, level }: Level & { blocks: RichBlock[] }) {
+  return blocks.map((block, at) => <Block key={at} block={block} level={at ? undefined : level} />)
 }
+
+export const Blocks = (props: Level & { blocks: RichBlock[] }) => (
+  <View style={styles.blocks}>
+    <Contents {...props} />
+  </View>
+)
 
 const styles = StyleSheet.create({
   blocks: { flexShrink: 1, gap: space.md },
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
   reversed: { flexDirection: 'row-reverse' },
   marker: { flexShrink: 0, textAlign: 'center' },
   markerOnRight: { writingDirection: 'rtl' },
-  fill: { flex: 1 },
+  fill: { flex: 1, gap: space.md },
   code: {
     flexGrow: 1,
     flexShrink: 0,

@@ -1,9 +1,9 @@
 import {
-  formulaeIn,
   leavesOf,
   parseRichText,
   type Formula,
   type RichBlock,
+  type RichInline,
 } from '@hybrid-school/core'
 import { memo, startTransition, useEffect, useMemo, useReducer, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
@@ -19,6 +19,14 @@ import { SettingContext, type Setting } from './setting'
 const MARGINS = 112
 /** About as many as fill a phone's screen. */
 const PARAGRAPHS_AT_ONCE = 16
+
+// The parser's first run is by far its slowest. Home loads this file ahead, so no tap waits for it.
+parseRichText('<h2>A</h2><p>a &lt; <em>b</em> <span data-latex="c"></span></p>')
+
+const formulaeOf = (blocks: RichBlock[]) =>
+  leavesOf(blocks)
+    .flatMap<RichBlock | RichInline>((leaf) => (leaf.type === 'paragraph' ? leaf.inlines : leaf))
+    .flatMap((part) => ('formula' in part ? part.formula : []))
 
 /** A long text is drawn a screenful at a time, so that its start shows at once. */
 function useDrawnSoFar(blocks: RichBlock[]) {
@@ -52,9 +60,9 @@ function FetchUnknown({ formulae, onFetched }: { formulae: Formula[]; onFetched(
 export const HtmlView = memo(function HtmlView(
   props: RichTextLook & { html: string; isEssay?: boolean },
 ) {
-  const { html, isEssay, variant = 'reading', color = 'text', level, inControl, renderGap } = props
+  const { html, isEssay, variant = 'reading', color = 'text', level, inControl } = props
   const blocks = useMemo(() => parseRichText(html, { isEssay }), [html, isEssay])
-  const formulae = useMemo(() => formulaeIn([html]), [html])
+  const formulae = useMemo(() => formulaeOf(blocks), [blocks])
   const [, redraw] = useReducer((count: number) => count + 1, 0)
   const unknown = formulae.filter(isUnknownFormula).length
 
@@ -62,8 +70,8 @@ export const HtmlView = memo(function HtmlView(
   const size = typeScale[variant].fontSize * fontScale
   const room = Math.min(width, sizes.column) - MARGINS
   const setting = useMemo<Setting>(
-    () => ({ variant, color, inControl, renderGap, size, room, unknown }),
-    [variant, color, inControl, renderGap, size, room, unknown],
+    () => ({ variant, color, inControl, size, room, unknown }),
+    [variant, color, inControl, size, room, unknown],
   )
   return (
     <SettingContext value={setting}>

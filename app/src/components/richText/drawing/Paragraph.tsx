@@ -12,7 +12,7 @@ import { heldFormula } from '../../../api/formulae'
 import { FormulaPicture, LINES_GROW, OffTheLine } from '../../../platform/typeset'
 import { colors, fonts, space, typeScale, type TextVariant } from '../../../theme'
 import { Text } from '../../ui'
-import { directionOf, withGaps, type RichTextLook } from '../PlainText'
+import { directionOf, type RichTextLook } from '../PlainText'
 import { FORMULA_SCALE, lineHeightFor, sidesOf } from './measure'
 import { CODE_FONT, useSetting, type Setting } from './setting'
 import { Sideways } from './Sideways'
@@ -78,14 +78,13 @@ function drawInline(inline: RichInline, key: number, setting: Setting) {
       )
     )
   }
-  const { marks } = inline
-  const words = withGaps(inline.text, setting.renderGap)
-  if (Object.keys(marks).length === 0 && typeof words === 'string') return words
+  const { marks, text } = inline
+  if (Object.keys(marks).length === 0) return text
   const link = !!marks.href &&
     !setting.inControl && { role: 'link' as const, ...linkTo(marks.href) }
   const span = (
     <Span key={key} style={styleOf(marks)} {...link}>
-      {words}
+      {text}
     </Span>
   )
   if (!marks.script) return span
@@ -120,7 +119,7 @@ function partsOf(inlines: RichInline[], { size, room }: Setting) {
 }
 
 /** What a phone's text must be told when it holds views: the room that they need, and what they say. */
-function forViewsIn(inlines: RichInline[], { variant, size, renderGap }: Setting) {
+function forViewsIn(inlines: RichInline[], { variant, size }: Setting) {
   const holdsViews = inlines.some((inline) => 'formula' in inline || inline.marks.script)
   if (LINES_GROW || !holdsViews) return {}
   const { fontSize, lineHeight } = typeScale[variant]
@@ -134,8 +133,7 @@ function forViewsIn(inlines: RichInline[], { variant, size, renderGap }: Setting
   })
   return {
     height: { lineHeight: Math.ceil(Math.max(lineHeight, ...needed)) },
-    // A label would hide the gaps' own controls.
-    label: renderGap ? undefined : spoken.join(''),
+    label: spoken.join(''),
   }
 }
 

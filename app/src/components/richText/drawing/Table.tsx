@@ -1,7 +1,7 @@
 import { sum, type RichBlock, type RichCell } from '@hybrid-school/core'
 import { useMemo, type ComponentType } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors } from '../../../theme'
+import { colors, space } from '../../../theme'
 import { CELL_PADDING, columnWidths } from './measure'
 import { SettingContext, useSetting } from './setting'
 import { Sideways } from './Sideways'
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   reversedRow: { flexDirection: 'row-reverse' },
   cell: {
+    gap: space.md,
     padding: CELL_PADDING,
     borderTopWidth: 1,
     borderLeftWidth: 1,
