@@ -4,10 +4,17 @@ import { Stack } from '../components/ui'
 import type { AnswerProps, ViewsOf } from './kind'
 import { markedViews } from './marked'
 import { OptionChips, OptionLegend } from './OptionChips'
+import type { Optioned } from './ownOrder'
 
 type Match = Extract<ShownQuestion, { kind: 'match' }>
 
-function Pairs({ question, given: { choice = [] }, onChange }: AnswerProps<Match>) {
+function Pairs({
+  question: asked,
+  given: { choice = [] },
+  onChange,
+}: AnswerProps<Match & Optioned>) {
+  // Shuffled even where the test is not: a program may have stored them in the order of the key.
+  const question = { ...asked, optionSeed: asked.optionSeed ?? asked.id }
   const { stems, format } = question
   const pair = (paired: number, option: number) =>
     onChange({ choice: stems.map((_, at) => (at === paired ? option : (choice[at] ?? -1))) })

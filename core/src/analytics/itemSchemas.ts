@@ -124,7 +124,12 @@ export const ClassAnalysis = z.object({
   questions: z.array(PracticeAnalysis.extend({ pin: Pin.optional() })),
   /** Wordings that were answered, and then replaced or removed. A stored reply may lack this, and `videos`. */
   earlierQuestions: z
-    .array(PracticeAnalysis.extend({ fate: z.enum(['replaced', 'removed']), passage: Passage.optional() }))
+    .array(
+      PracticeAnalysis.extend({
+        fate: z.enum(['replaced', 'removed']),
+        passage: Passage.optional(),
+      }),
+    )
     .optional(),
   videos: z.array(VideoAnalysis).optional(),
   /** The students that the viewer may see, by name. */

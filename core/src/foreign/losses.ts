@@ -35,6 +35,11 @@ const WORDS = {
       '{count, plural, one {A formula could not be read in full. Check it.} other {# formulae could not be read in full. Check them.}}',
       { count },
     ),
+  googleEquation: (count: number) =>
+    phrase(
+      'Google Docs left out {count, plural, one {an equation} other {# equations}}. Download the document for Word, and copy from there.',
+      { count },
+    ),
   link: (count: number) =>
     phrase('{count, plural, one {A link is} other {# links are}} now ordinary text.', { count }),
   lettering: () => phrase('Lists with letters or Roman numerals now have numbers.'),

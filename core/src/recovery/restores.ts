@@ -23,7 +23,9 @@ export type RestoreNews = z.infer<typeof RestoreNews>
 const Wordings = z.array(Wording).max(1000)
 
 export const ReturnedWork = z.object({
-  works: z.array(z.object({ receipt: Receipt.max(MAX_RECEIPT_LENGTH), wordings: Wordings })).max(MAX_RETURNED_AT_ONCE),
+  works: z
+    .array(z.object({ receipt: Receipt.max(MAX_RECEIPT_LENGTH), wordings: Wordings }))
+    .max(MAX_RETURNED_AT_ONCE),
 })
 export type ReturnedWork = z.infer<typeof ReturnedWork>
 

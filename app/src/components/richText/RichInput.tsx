@@ -13,7 +13,7 @@ import { create } from 'zustand'
 import { sizes, space } from '../../theme'
 import { Tappable, Text, TextField } from '../ui'
 import { Field, fieldStyles, type FieldProps } from '../ui/Field'
-import { isRichPaste, readClipboard } from './editing/clipboard'
+import { isRichPaste, looksPasted, readClipboard } from './editing/clipboard'
 import type { Opening } from './editing/types'
 import { EditorBox } from './EditorBox'
 import { RichText } from './RichText'
@@ -47,11 +47,13 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
   const input = useRef<TextInput>(null)
   const selection = useRef<Opening['selection']>(undefined)
   const [hasOpened, setHasOpened] = useState(false)
+  const [pastedPlain, setPastedPlain] = useState(false)
   const text = own?.inEditor ? undefined : plainTextIfUnformatted(value)
   const isPlain = text !== undefined
 
   function enterEditor(opening?: Opening) {
     setHasOpened(true)
+    setPastedPlain(false)
     setCurrent({ fieldId, inEditor: true, opening })
   }
   function open(then: Omit<Opening, 'id'> = {}) {
@@ -91,11 +93,19 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
       <TextField
         {...props}
         ref={input}
+        hint={
+          own && pastedPlain
+            ? t(
+                'Pasted as plain text. To keep powers, formulae and pictures, press √x and paste there.',
+              )
+            : hint
+        }
         // It is plain again because the teacher has gone on to another field.
         autoFocus={autoFocus && !hasOpened}
         value={text}
         onChangeText={(typed) => {
           selection.current = undefined
+          if (Platform.OS !== 'web' && looksPasted(text, typed)) setPastedPlain(true)
           onChange(htmlOfPlainText(typed))
         }}
         onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}

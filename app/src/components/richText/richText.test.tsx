@@ -2,10 +2,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { expectText, press } from '../../testing/user'
 import { useFormulaeOf } from '../../api/formulae'
 import { createRef, useState } from 'react'
-import { DeviceEventEmitter, Platform, Text, View, type ScrollView } from 'react-native'
+import { DeviceEventEmitter, Platform, View, type ScrollView } from 'react-native'
 import { space } from '../../theme'
+import { AnswerField, Prompt } from '../question'
 import { focusedWebField, FormScroll } from '../ui/FormScroll'
 import { RichInput, RichText, RichTextField } from '.'
+import { isRichPaste, readClipboard } from './editing/clipboard'
+import { convertPasted } from './editing/pasting'
 import { editorProps, findWebView, sendFromEditor, typeInEditor } from './testing/editor'
 
 function Essay() {
@@ -101,12 +104,12 @@ test.each([
   ['text', 'Water is [[1]].\nالماء سائل'],
   ['html', '<p>Water is [[1]].</p><p>الماء سائل</p>'],
 ])(
-  'in %s, a gap is filled by its caller, and each paragraph runs its own way',
+  'in %s, a gap is marked in its place, and each paragraph runs its own way',
   async (format, text) => {
-    render(<RichText {...{ text, format }} renderGap={(number) => <Text>gap {number}</Text>} />)
+    render(<Prompt question={{ kind: 'cloze', prompt: text, format }} />)
 
-    await expectText('Water is gap 1.')
-    expect(screen.getByText('Water is gap 1.')).not.toHaveStyle({ textAlign: 'right' })
+    await expectText('Water is (1) ____.')
+    expect(screen.getByText('Water is (1) ____.')).not.toHaveStyle({ textAlign: 'right' })
     expect(screen.getByText('الماء سائل')).toHaveStyle({
       writingDirection: 'rtl',
       textAlign: 'right',
@@ -143,4 +146,50 @@ test('options have no web view until one is opened, and then only that one', asy
   await press(/^10/)
   expect(await editorProps()).toMatchObject({ label: 'Option 1', value: '<p>10<sup>8</sup></p>' })
   expect(screen.getByDisplayValue('1 < 3')).toBeVisible()
+})
+
+test('a plain box says what a paste may have lost, and says nothing of typing', () => {
+  render(
+    <View>
+      <Options />
+    </View>,
+  )
+  const box = screen.getByLabelText('Option 0')
+  fireEvent(box, 'focus')
+  for (const typed of ['1 < 22', '1 < 22 metres ', '1 < 2 metres '])
+    fireEvent.changeText(box, typed)
+  expect(screen.queryByText(/Pasted as plain text/)).toBeNull()
+
+  fireEvent.changeText(box, '1 < 3 × 108 metres ')
+  expect(screen.getByText(/Pasted as plain text/)).toBeVisible()
+})
+
+test('the equations that Google Docs leaves out of a paste are counted', async () => {
+  const copied = { resolved: { dsl_spacers: 'Solve \u001ax=1\u001e and \u001ay=2\u001e' } }
+  const forms = {
+    'text/html': '<p>Solve and</p>',
+    'application/x-vnd.google-docs-document-slice-clip+wrapped': JSON.stringify({
+      data: JSON.stringify(copied),
+    }),
+  }
+  const pasted = readClipboard({ getData: (type) => forms[type] ?? '', files: [] })
+
+  expect(isRichPaste(pasted)).toBe(true)
+  expect(await convertPasted(pasted, false, {})).toEqual({
+    html: '<p>Solve and</p>',
+    notices: [expect.stringContaining('Google Docs left out 2 equations.')],
+  })
+})
+
+test('options to match are not shown as stored, which may be the order of the key', () => {
+  const options = ['Fe', 'Sn', 'Au', 'Ag', 'Cu']
+  const question = { id: 'q', kind: 'match', prompt: 'Match.', stems: ['Iron'], options }
+  const onChange = jest.fn()
+  render(<AnswerField question={question} onChange={onChange} />)
+
+  const shown = screen.getAllByText(/^(Fe|Sn|Au|Ag|Cu)$/).map(({ props }) => props.children)
+  expect(shown).not.toEqual(options)
+  expect([...shown].sort()).toEqual([...options].sort())
+  fireEvent.press(screen.getByText('Fe'))
+  expect(onChange).toHaveBeenCalledWith({ questionId: 'q', choice: [0] })
 })

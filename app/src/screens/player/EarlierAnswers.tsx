@@ -17,7 +17,11 @@ export function EarlierAnswers({ answers }: { answers: AnswerAsGiven[] }) {
       <SectionTitle title={t('Your earlier answers')} />
       {answers.map(({ question, passage, answer, fate }, place) => (
         <Stack key={place}>
-          <QuestionPrompt question={question} passages={passage && [passage]} lead={t(FATES[fate])} />
+          <QuestionPrompt
+            question={question}
+            passages={passage && [passage]}
+            lead={t(FATES[fate])}
+          />
           <GivenAnswer question={question} answer={answer} />
         </Stack>
       ))}

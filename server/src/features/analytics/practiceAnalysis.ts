@@ -87,7 +87,10 @@ export function analysePractice(
   language: string,
 ) {
   const standing = new Map<string, Answers>()
-  const earlier = new Map<Question, { fate: 'replaced' | 'removed'; given: Answers; passage?: Passage }>()
+  const earlier = new Map<
+    Question,
+    { fate: 'replaced' | 'removed'; given: Answers; passage?: Passage }
+  >()
   for (const [studentId, all] of readOf) {
     for (const { fate, ...read } of all) {
       const { seen, answer, passage } = read

@@ -34,7 +34,9 @@ const progressWork = (progress: Progress): Work => ({
     sum(
       (progress.answersAsGiven ?? []).map(
         ({ question, passage, answer }) =>
-          questionTexts(question).join('').length + (passage?.html.length ?? 0) + (answer.text?.length ?? 0),
+          questionTexts(question).join('').length +
+          (passage?.html.length ?? 0) +
+          (answer.text?.length ?? 0),
       ),
     ) +
     (progress.answers.length + progress.completedBlockIds.length) * CHARACTERS_PER_PART,

@@ -6,6 +6,7 @@ import {
   mediaHtml,
   picturesInRtf,
   pictureSourcesIn,
+  type Loss,
 } from '@hybrid-school/core/foreign'
 import { hexToBytes } from '@noble/hashes/utils.js'
 import type { Pasted } from './clipboard'
@@ -71,7 +72,7 @@ async function picturesAtHand({ html, rtf, files, text }: Pasted) {
 /** A paste or a drop in our vocabulary, with a sentence for each thing that could not be kept. */
 export async function convertPasted(pasted: Pasted, essay: boolean, destination: Destination) {
   const { addMedia } = destination
-  if (!pasted.html) {
+  if (!pasted.html && !pasted.googleEquations) {
     return pasted.files.length > 0
       ? convertFiles(pasted.files, destination)
       : { html: convertPlainText(pasted.text), notices: [] }
@@ -84,5 +85,6 @@ export async function convertPasted(pasted: Pasted, essay: boolean, destination:
     essay,
     mediaFor: (src) => (mediaIdOf(src) || isWaiting(src) ? src : added.get(src)),
   })
+  losses.push(...Array<Loss>(pasted.googleEquations).fill({ kind: 'googleEquation' }))
   return { html, notices: describeLosses(losses).map((loss) => t(loss)) }
 }

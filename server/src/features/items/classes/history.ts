@@ -77,7 +77,11 @@ export async function recordClassEdit(
       .map(({ id, type, mediaUrl, questionId }) => ({ id, type, mediaUrl, questionId })),
   }
   if (lost.questions.length + lost.blocks.length + passages.length > 0) {
-    const parts = { questions: toJson(lost.questions), blocks: toJson(lost.blocks), passages: toJson(passages) }
+    const parts = {
+      questions: toJson(lost.questions),
+      blocks: toJson(lost.blocks),
+      passages: toJson(passages),
+    }
     const row = { classId: before.id, untilRevision: before.revision, ...parts }
     await scope.insert('earlierParts', row).execute()
   }
