@@ -1,1 +1,2 @@
+export * from './practice'
 export * from './schemas'

@@ -59,6 +59,8 @@ const SharedQuestion = z.object({
   /** In the order of the options: what a student who chose each is told. */
   optionFeedback: z.array(z.string()).optional(),
   passageId: Id.optional(),
+  /** For a copy, names the question with which its chain of copies began. */
+  origin: z.string().optional(),
 })
 export type SharedQuestion = z.infer<typeof SharedQuestion>
 
@@ -101,6 +103,7 @@ const SharedInput = z.object({
   explanation: optionalText(50_000).nullish(),
   optionFeedback: OptionsInput.unwrap().nullish(),
   passageId: Id.nullish(),
+  origin: optionalText(200).nullish(),
 })
 
 /** A kind's three schemas, with the shared fields. One that has more fields extends each of them. */

@@ -15,8 +15,10 @@ import { markingRoutes } from '../features/marking/routes'
 import { mediaRoutes } from '../features/media/routes'
 import { notificationRoutes } from '../features/notifications/routes'
 import { personalDataRoutes } from '../features/personalData/routes'
+import { practiceRoutes } from '../features/practice/routes'
 import { progressRoutes } from '../features/progress/routes'
 import { questionFileRoutes } from '../features/questionFiles/routes'
+import { questionSearchRoutes } from '../features/questionSearch/routes'
 import { recoveryRoutes } from '../features/recovery/routes'
 import { reportRoutes } from '../features/reports/routes'
 import { rosterRoutes } from '../features/roster/routes'
@@ -43,8 +45,10 @@ export const ROUTES = [
   mediaRoutes,
   notificationRoutes,
   personalDataRoutes,
+  practiceRoutes,
   progressRoutes,
   questionFileRoutes,
+  questionSearchRoutes,
   recoveryRoutes,
   reportRoutes,
   rosterRoutes,

@@ -88,6 +88,9 @@ export async function sampleRequests<Person extends Member>(
     questions: [pictured],
   })
   const withTyped = await publishTest(teacher, [], { questions: [typed] })
+  const spare = singleChoice('Practise.', ['a', 'b'], 1)
+  const bank = await teacher.post('/tests', { title: 'Spare', freeForPractice: true, questions: [spare] })
+  const practice = { topic: spare.topic, studentIds: [student.id] }
   const attempt = await student.post('/attempts', { testId })
   await student.post(`/attempts/${attempt.id}/submit`, { answers })
   const comment = { itemId: testId, questionId: written.id, text: 'Say why.' }
@@ -155,6 +158,9 @@ export async function sampleRequests<Person extends Member>(
     'POST /assignments': { ...item, groupId: group.id },
     'POST /assignments/remedial': { ...item, studentIds: [student.id] },
     'POST /assignments/remedial/choices': { studentIds: [student.id] },
+    'POST /questions/practised': { questions },
+    'POST /practice/preview': practice,
+    'POST /practice': { ...practice, title: 'New', questions: [{ itemId: bank.id, id: spare.id }] },
     'POST /attempts': { testId },
     'PATCH /attempts/:id': { answers },
     'POST /attempts/:id/submit': { answers },

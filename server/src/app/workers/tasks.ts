@@ -21,6 +21,7 @@ import { readGradebook } from '../../features/gradebook/read'
 import { cleanTexts } from '../../features/items/richText/html'
 import { exportPerson } from '../../features/personalData/export'
 import { prepareClass, prepareTests, writeMoodleXml } from '../../features/questionFiles/tasks'
+import { planPractice } from '../../features/practice/plan'
 import { makeCsv, makePdf } from '../../features/reports/make'
 import { readUnattendedWork } from '../../features/roster/duties'
 import { exportRoster, prepareImport } from '../../features/roster/transfer/tasks'
@@ -39,6 +40,7 @@ export const TASKS: Record<string, ReadTask> = {
   makeGradebookFile,
   makePdf,
   prepareClass,
+  planPractice,
   prepareImport,
   prepareTests,
   readAssessed,

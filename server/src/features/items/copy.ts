@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { phrase, type BlockInput } from '@hybrid-school/core'
+import { originOf, phrase, type BlockInput } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { mayManage, mayReuse } from '../policy/items'
+import { mayCopy, mayReuse } from '../policy/items'
 import type { CleanBlocks } from './richText/clean'
 import { createItem } from './save'
 import type { ItemRow } from './tables'
@@ -26,7 +26,7 @@ export async function copyItem(
   source: ItemRow,
   status: 'draft' | 'published' = 'draft',
 ) {
-  if (!(await mayManage(scope, source))) assertReusable(scope, source)
+  if (!(await mayCopy(scope, source))) assertReusable(scope, source)
   const { title, subject, gradeLevel, timeLimitMin, passThreshold } = source
   const questions = fromJson(source.questions)
   const newIds = new Map<string | null, string>(questions.map(({ id }) => [id, randomUUID()]))
@@ -44,7 +44,7 @@ export async function copyItem(
     status,
     passages: fromJson(source.passages),
     topics: fromJson(source.topics),
-    questions: questions.map((question) => ({ ...question, id: newIds.get(question.id) })),
+    questions: questions.map((question) => ({ ...question, id: newIds.get(question.id), origin: originOf(source.id, question) })),
     blocks: blocks.map((block) => ({
       ...block,
       id: newBlockIds.get(block.id),

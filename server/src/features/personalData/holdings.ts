@@ -239,6 +239,11 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   groups: { columns: 'id networkId schoolId name gradeLevel search sortKey archivedAt previousId' },
   imports: { columns: 'itemId networkId source digest fingerprints' },
   itemTopics: { columns: 'itemId topicId networkId' },
+  questionIndex: {
+    columns: `id itemId networkId questionId savedAt kind topicId origin promptHash wholeHash
+      explained suitsPractice characters search`,
+  },
+  unindexedItems: { columns: 'itemId networkId revision' },
   jobs: { columns: 'id kind payload runAt waitingSince tries claim' },
   liveQuestions: { columns: 'id networkId sessionId number state atSeconds', withheld: 'question' },
   liveRecordings: { columns: 'sessionId networkId seconds hasScreen' },

@@ -66,6 +66,24 @@ export async function mayManage(scope: Scope, item: ItemRow) {
   return (await given.limit(1).executeTakeFirst()) !== undefined
 }
 
+export const mayCopy = async (scope: Scope, item: ItemRow) =>
+  mayReuse(scope, item) || mayManage(scope, item)
+
+export function copyableItems(scope: Scope) {
+  if (scope.user.role !== 'teacher') return changeableItems(scope)
+  const given = scope
+    .from('assignments')
+    .innerJoin('items', 'items.id', 'assignments.itemId')
+    .select('items.id')
+    .where('groupId', 'in', taughtGroupIds(scope))
+    .where('items.status', '!=', 'draft')
+  // Three lists, each by its own index, where one `or` would read all the network's items.
+  const ids = given
+    .unionAll(changeableItems(scope).select('items.id'))
+    .unionAll(libraryItems(scope).select('items.id'))
+  return scope.from('items').where('items.id', 'in', ids)
+}
+
 // Working on: a student, while it is assigned to them and neither a draft nor archived.
 
 export const GIVEN_STATUSES: ItemStatus[] = ['published', 'closed']

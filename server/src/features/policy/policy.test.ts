@@ -20,6 +20,7 @@ import * as items from './items'
 import { attendedGroupIds, mayAttend, readMayAttend } from './live'
 import { mayUseMedia } from './media'
 import * as people from './people'
+import { itemsToDrawOn, mayDrawOn } from './practice'
 import { startVariedNetwork } from './testing/variedNetwork'
 import { attemptsToReview, attemptsWithNoMarker, maySeeProgress, visibleProgress } from './work'
 
@@ -151,6 +152,8 @@ test.each([1, 2])('each predicate agrees with its filter in network %i', async (
       )
       .map(({ id }) => id),
   )
+  await agree('copying', rows.items, items.mayCopy, items.copyableItems)
+  await agree('drawing on for practice', rows.items, mayDrawOn, itemsToDrawOn)
   await agree('working on', rows.items, items.mayWorkOn, items.itemsToWorkOn)
   await agree('reading items', rows.items, items.mayRead, items.readableItems)
   const itemIds = rows.items.map(({ id }) => id)

@@ -25,10 +25,11 @@ import { terms } from './0024-terms'
 import { signInCards } from './0026-sign-in-cards'
 import { audit } from './0027-audit'
 import { imports } from './0028-imports'
-import { freeForPractice } from './0032-free-for-practice'
-import { takingPart } from './0033-taking-part'
 import { gradebook } from './0029-gradebook'
 import { marking } from './0030-marking'
+import { freeForPractice } from './0032-free-for-practice'
+import { questionIndex } from './0032-question-index'
+import { takingPart } from './0033-taking-part'
 import { keptTexts } from './0034-kept-texts'
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -62,6 +63,7 @@ export const migrations: Record<string, Migration> = {
   '0029-gradebook': gradebook,
   '0030-marking': marking,
   '0032-free-for-practice': freeForPractice,
+  '0032-question-index': questionIndex,
   '0033-taking-part': takingPart,
   '0034-kept-texts': keptTexts,
 }

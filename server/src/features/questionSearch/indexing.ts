@@ -1,0 +1,92 @@
+import { CONTENT_LIMITS, fold, originOf, rulesOf, unfinishedFields } from '@hybrid-school/core'
+import { fromJson, toFlag, toJson } from '../../platform/db/columns'
+import { NetworkScope, type NewRow } from '../../platform/db/scope'
+import type { Services } from '../../platform/services'
+import type { ItemRow } from '../items/tables'
+import { hashesOf, wordsOf } from './twins'
+
+// A save only lists its item, so that an import pays nothing for the index. Whatever reads the index
+// brings it up to date first, and a job sees to it that this finds little to do.
+
+/** Keeps an index entry under PostgreSQL's limit of 2,704 bytes. */
+const MAX_SEARCH_LENGTH = 600
+const ITEMS_PER_WRITE = 10
+const QUESTIONS_PER_TURN = 20
+
+/** Call in the write that saves an item. */
+export async function noteQuestions(scope: NetworkScope, before: ItemRow, saved: ItemRow) {
+  if (saved.questions === before.questions && saved.passages === before.passages) return
+  const { id: itemId, revision } = saved
+  await scope
+    .insert('unindexedItems', { itemId, revision })
+    .onConflict((conflict) => conflict.column('itemId').doUpdateSet({ revision }))
+    .execute()
+}
+
+async function rowsOf(scope: NetworkScope, itemId: string) {
+  const rows: NewRow<'questionIndex'>[] = []
+  const item = await scope
+    .from('items')
+    .select(['questions', 'passages', 'updatedAt'])
+    .where('id', '=', itemId)
+    .executeTakeFirst()
+  if (!item) return rows
+  const passageSizes = new Map(fromJson(item.passages).map(({ id, html }) => [id, html.length]))
+  for await (const some of scope.inParts(fromJson(item.questions), QUESTIONS_PER_TURN)) {
+    for (const question of some) {
+      const words = wordsOf(question)
+      const searched = [words.prompt, ...words.options, question.topic].join(' ')
+      rows.push({
+        id: `${itemId}/${String(CONTENT_LIMITS.parts - rows.length).padStart(3, '0')}`,
+        itemId,
+        questionId: question.id,
+        savedAt: item.updatedAt,
+        kind: question.kind,
+        topicId: question.topicId,
+        origin: originOf(itemId, question),
+        ...hashesOf(words),
+        explained: toFlag(!!(question.explanation ?? question.optionFeedback)),
+        suitsPractice: toFlag(
+          !rulesOf(question).teacherMarks && unfinishedFields(question).length === 0,
+        ),
+        characters: toJson(question).length + (passageSizes.get(question.passageId ?? '') ?? 0),
+        search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
+      })
+    }
+  }
+  return rows
+}
+
+export async function updateIndex(outer: NetworkScope, signal?: AbortSignal) {
+  for (;;) {
+    signal?.throwIfAborted()
+    const waiting = await outer.from('unindexedItems').selectAll().limit(ITEMS_PER_WRITE).execute()
+    if (waiting.length === 0) return
+    const read = new Map<string, NewRow<'questionIndex'>[]>()
+    for (const { itemId } of waiting) {
+      read.set(itemId, await rowsOf(outer, itemId))
+      await outer.giveWay()
+      if ([...read.values()].flat().length >= CONTENT_LIMITS.parts) break
+    }
+    await outer.write(async (scope) => {
+      for (const { itemId, revision } of waiting.slice(0, read.size)) {
+        const { numDeletedRows } = await scope
+          .deleteFrom('unindexedItems')
+          .where('itemId', '=', itemId)
+          .where('revision', '=', revision)
+          .executeTakeFirstOrThrow()
+        // It was edited, deleted or indexed while it was being read.
+        if (numDeletedRows === 0n) continue
+        await scope.deleteFrom('questionIndex').where('itemId', '=', itemId).execute()
+        await scope.insertAll('questionIndex', read.get(itemId)!)
+      }
+    })
+  }
+}
+
+export async function updateEveryIndex(services: Services, signal: AbortSignal) {
+  const waiting = services.database.queries.selectFrom('unindexedItems').select('networkId')
+  for (const { networkId } of await waiting.distinct().execute()) {
+    await updateIndex(new NetworkScope(services, networkId), signal)
+  }
+}

@@ -1,0 +1,46 @@
+import { fold, type QuestionInput, type QuestionQuery } from '@hybrid-school/core'
+import { sql } from 'kysely'
+import { readPage } from '../../platform/db/paging'
+import type { Scope } from '../../platform/db/scope'
+import { containsWords } from '../../platform/db/search'
+import type { Items } from '../items/library/search'
+import { copyableItems } from '../policy/items'
+import { presentQuestions } from './present'
+import type { Likeness } from './tables'
+import { findTwins, hashesOf, wordsOf } from './twins'
+
+/** As an expression, so that the database walks the questions newest first, and stops at a page's end. */
+const ITEM_ID = sql<string>`(${sql.ref('questionIndex.itemId')} || '')`
+
+/** The indexed questions of these items. */
+export function questionsIn(scope: Scope, items: Items, topic?: string) {
+  const topicId = scope
+    .from('topics')
+    .select('id')
+    .where('topics.search', '=', fold(topic ?? ''))
+  return scope
+    .from('questionIndex')
+    .selectAll()
+    .$if(!!topic, (query) => query.where('topicId', '=', topicId))
+    .where(ITEM_ID, 'in', items.select('items.id'))
+}
+
+export async function searchQuestions(scope: Scope, { q, topic, kind, ...paging }: QuestionQuery) {
+  let rows = questionsIn(scope, copyableItems(scope), topic)
+  if (kind) rows = rows.where('kind', '=', kind)
+  if (q) rows = rows.where(containsWords('questionIndex.search', q))
+  const newestFirst = { by: 'savedAt', holds: 'number', id: 'id', direction: 'desc' } as const
+  const page = await readPage(rows, paging, newestFirst, ({ characters }) => characters)
+  return { ...page, items: await presentQuestions(scope, page.items) }
+}
+
+/** The places of those among these questions that students have as practice. */
+export async function practisedAmong(scope: Scope, questions: QuestionInput[]) {
+  const likenesses: Likeness[] = []
+  for await (const some of scope.inParts(questions, 20)) {
+    for (const question of some)
+      likenesses.push({ origin: question.origin ?? '', ...hashesOf(wordsOf(question)) })
+  }
+  const standingOf = await findTwins(scope, likenesses)
+  return likenesses.flatMap((likeness, place) => (standingOf(likeness).practised ? place : []))
+}

@@ -1,0 +1,36 @@
+import type { QuestionKind } from '@hybrid-school/core'
+import type { Flag } from '../../platform/db/columns'
+
+/** By these a question is known again in another item. */
+export interface Likeness {
+  origin: string
+  promptHash: string
+  /** Of its prompt and its options, in any order. */
+  wholeHash: string
+}
+
+export interface IndexedQuestion extends Likeness {
+  /** Sorts an item's questions from last to first. */
+  id: string
+  networkId: string
+  itemId: string
+  questionId: string
+  savedAt: number
+  kind: QuestionKind
+  topicId: string | null
+  explained: Flag
+  /** It is finished, and is marked without a teacher. */
+  suitsPractice: Flag
+  /** Its size as JSON, with its passage. */
+  characters: number
+  search: string
+}
+
+/** Both can be rebuilt from `items`. */
+declare module '../../platform/db/tables' {
+  interface Tables {
+    questionIndex: IndexedQuestion
+    /** Items whose questions changed at `revision`, and have not been indexed since. */
+    unindexedItems: { itemId: string; networkId: string; revision: number }
+  }
+}
