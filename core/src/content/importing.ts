@@ -39,5 +39,9 @@ export type TestImport = z.infer<typeof TestImport>
 export const ClassImport = z.object({ class: Class, problems: z.array(ImportProblem) })
 export type ClassImport = z.infer<typeof ClassImport>
 
-export const ExportQuery = z.object({ format: z.enum(['moodle']).default('moodle') })
+export const ExportQuery = z.object({
+  format: z.enum(['moodle', 'pdf']).default('moodle'),
+  /** Of a PDF. Left out, the key follows the questions, on pages of its own. */
+  part: z.enum(['questions', 'key']).optional(),
+})
 export type ExportQuery = z.infer<typeof ExportQuery>

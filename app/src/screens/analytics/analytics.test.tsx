@@ -60,6 +60,23 @@ test('for questions with no topic, work on any topic is offered', async () => {
   await expectText('Sent to 1 student')
 })
 
+test('practice is made from free questions, read through and sent, without the test’s own', async () => {
+  const { teacher, student, check } = await startWithWrongAnswer()
+  const questions = ['A half of 4?', 'A half of 6?'].map((prompt, at) => ({
+    ...{ kind: 'numeric', prompt, topic: 'fractions' },
+    accepted: [{ value: at + 2 }],
+  }))
+  await teacher.post('/tests', { title: 'Spare', freeForPractice: true, questions })
+  await renderApp(teacher, 'AssignRemedial', { scope: 'test', scopeId: check.id, topic: 'fractions' })
+  await press(/^Make practice/)
+  await expectText(/1 question is left out, to keep a test’s answers secret/)
+  await press(/^Question 1/, 'checkbox')
+  await press('Send practice to 1 student')
+  await expectText('Sent to 1 student')
+  const [{ itemId }] = (await student.get('/home')).recommended
+  expect((await student.get(`/classes/${itemId}`)).questions).toMatchObject([{ prompt: 'A half of 6?' }])
+})
+
 test('a test is not offered as remedial work on itself', async () => {
   const { teacher, check, publishClass } = await startWithWrongAnswer()
   await publishClass(teacher, [], { title: 'Step by step', topics: ['fractions'] })

@@ -233,7 +233,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
             <Columns>
               <>
                 <DetailsCard type={type} />
-                {wide && <PublishingCard type={type} />}
+                {wide && <PublishingCard type={type} isDraft={status === 'draft'} />}
               </>
               <>
                 <PartList
@@ -242,7 +242,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
                   states={partStates}
                   scrollRef={scrollRef}
                 />
-                {!wide && <PublishingCard type={type} />}
+                {!wide && <PublishingCard type={type} isDraft={status === 'draft'} />}
               </>
             </Columns>
           </FieldMediaContext>

@@ -1,4 +1,4 @@
-import { t, type ExportQuery, type ItemStatus, type ItemType } from '@hybrid-school/core'
+import { phrase, t, type ExportQuery, type ItemStatus, type ItemType } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -11,6 +11,12 @@ import { useApi } from '../../stores/session'
 import { useCopyItem } from '../library/useCopyItem'
 import { ReleaseAnswersSheet } from './ReleaseAnswersSheet'
 import { confirmRemoval } from './warnings'
+
+const EXPORTS = [
+  { icon: 'print-outline', title: phrase('Questions to print'), detail: phrase('A PDF with room for the answers.'), query: { format: 'pdf', part: 'questions' } },
+  { icon: 'checkmark-done-outline', title: phrase('Key to print'), detail: phrase('A PDF of the right answers, for you.'), query: { format: 'pdf', part: 'key' } },
+  { icon: 'download-outline', title: phrase('Export as Moodle XML'), detail: phrase('One file, with its keys and pictures.'), query: { format: 'moodle' } },
+] as const
 
 interface ItemMenuProps {
   type: ItemType
@@ -44,7 +50,10 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
     },
   })
   const exporting = useMutation({
-    mutationFn: async (query: ExportQuery) => saveFile(await exportTest(api, item, query)),
+    mutationFn: async (query: ExportQuery) => {
+const title = query.part === 'key' ? t('Key to {title}', { title: item.title }) : item.title
+return saveFile(await exportTest(api, { id: item.id, title }, query))
+},
     onSuccess: (isSaved) => isSaved && onClose(),
   })
   if (releasing) return <ReleaseAnswersSheet testId={item.id} onClose={onClose} />
@@ -93,16 +102,15 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
             () => !copying.isPending && copying.mutate(),
           )}
         />
-        {type === 'test' && (
-          <Row
-            icon="download-outline"
-            title={t('Export as Moodle XML')}
-            {...onceSaved(
-              t('One file, with its keys and pictures.'),
-              () => !exporting.isPending && exporting.mutate({ format: 'moodle' }),
-            )}
-          />
-        )}
+        {type === 'test' &&
+          EXPORTS.map(({ icon, title, detail, query }) => (
+            <Row
+              key={icon}
+              icon={icon}
+              title={t(title)}
+              {...onceSaved(t(detail), () => !exporting.isPending && exporting.mutate(query))}
+            />
+          ))}
         {status !== 'archived' && (
           <Row
             icon="trash-outline"

@@ -19,6 +19,7 @@ import { trueOrFalse } from '../../questions/editing/choice'
 import { editorOf } from '../../questions/editing/registry'
 import { viewsOf } from '../../questions/registry'
 import { space } from '../../theme'
+import { AddFromMine } from './AddFromMine'
 import {
   BLOCK_WORDS,
   moved,
@@ -257,6 +258,7 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
         </ListingContext>
       )}
       {!locked && parts.length < CONTENT_LIMITS.parts && (
+        <>
         <Inline>
           {ADDABLE[type].map((addable) => (
             <Button
@@ -272,6 +274,8 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
             />
           ))}
         </Inline>
+        <AddFromMine type={type} />
+        </>
       )}
     </>
   )

@@ -30,7 +30,7 @@ const DUE_HINTS = {
   test: phrase('Optional. The test closes at this time.'),
 }
 
-export function PublishingCard({ type }: { type: ItemType }) {
+export function PublishingCard({ type, isDraft }: { type: ItemType; isDraft: boolean }) {
   const { field: dueAt, fieldState: due } = useController<ItemValues, 'dueAt'>({ name: 'dueAt' })
   const { field: visibility } = useController<ItemValues, 'visibility'>({ name: 'visibility' })
   return (
@@ -64,6 +64,7 @@ export function PublishingCard({ type }: { type: ItemType }) {
             />
             <Sealing />
             <Shuffling />
+            {isDraft && <FreeForPractice />}
           </>
         )}
         <Chips
@@ -96,6 +97,18 @@ function Sealing() {
       />
       {fieldState.error?.message && <Banner tone="bad" message={fieldState.error.message} />}
     </>
+  )
+}
+
+function FreeForPractice() {
+  const { field } = useController<ItemValues, 'freeForPractice'>({ name: 'freeForPractice' })
+  return (
+    <CheckRow
+      label={t('Free for practice')}
+      detail={t('While it is a draft, its questions can be sent as practice, with their answers.')}
+      checked={field.value}
+      onChange={field.onChange}
+    />
   )
 }
 

@@ -337,3 +337,34 @@ test('plain typing that an earlier release kept is opened and saved as it was ty
   await screen.findByText('Saved.')
   expect((await teacher.get(`/tests/${id}`)).questions).toMatchObject([typed])
 })
+
+test('a question is added from another item with its passage, and practice in a test is pointed out', async () => {
+  const { teacher, group, publishClass } = await startStandIn()
+  const question = { id: 'melts', kind: 'short', prompt: 'What melts?', passageId: 'ice' }
+  await publishClass(teacher, [], {
+    passages: [{ id: 'ice', html: '<p>Ice was left out.</p>' }],
+    questions: [{ ...question, accepted: [{ text: 'ice' }] }],
+    blocks: [{ type: 'question', questionId: 'melts' }],
+  })
+  await renderApp(teacher, 'TestEditor')
+  await typeInto('Title', 'Matter')
+  await press('Add from my questions')
+  await screen.findByText('It is in a class, so students may know its answer.')
+  await press(/^What melts/, 'checkbox')
+  await press('Add 1 question')
+  await press(/^Question 1/i)
+  await typeInto('Question', 'What turns to water?')
+  await press('7A', 'checkbox')
+  await press('Publish')
+  await screen.findByText(/^Question 1 is also practice in a published class/)
+  await press('Publish with them')
+  await screen.findByText('Published.')
+
+  const [{ id }] = (await teacher.get('/tests')).items
+  const { questions, passages, groupIds } = await teacher.get(`/tests/${id}`)
+  expect(groupIds).toEqual([group.id])
+  expect(passages).toMatchObject([{ html: '<p>Ice was left out.</p>' }])
+  expect(questions).toMatchObject([
+    { prompt: 'What turns to water?', accepted: [{ text: 'ice' }], passageId: passages[0].id },
+  ])
+})

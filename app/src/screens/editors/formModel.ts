@@ -47,22 +47,19 @@ function toQuestionValues(stored: ShownQuestion): QuestionValues {
   const question = asHtml(stored)
   const { id, kind, format, prompt, points, topic, explanation, passageId } = question
   const shared = { id, kind, format, prompt, points: String(points), topic, explanation, passageId }
-  return { ...shared, ...editorOf(question).toTyped(question) }
+  return { ...shared, origin: question.origin, ...editorOf(question).toTyped(question) }
 }
 
+export const toQuestionPart = (question: ShownQuestion): PartValues => ({
+  ...newBlock(question.id, 'question'),
+  question: toQuestionValues(question),
+})
+
 function toParts(item: Item): PartValues[] {
+  if (!('blocks' in item)) return item.questions.map(toQuestionPart)
   const questions = new Map(
     item.questions.map((question) => [question.id, toQuestionValues(question)]),
   )
-  if (!('blocks' in item)) {
-    return [...questions].map(([id, question]) => ({
-      id,
-      type: 'question',
-      html: '',
-      mediaUrl: null,
-      question,
-    }))
-  }
   return item.blocks.map(({ id, type, html, mediaUrl, questionId, pin }) => ({
     pin: pin && { blockId: pin.blockId, moment: formatMoment(pin.atSeconds) },
     id,
@@ -87,6 +84,7 @@ export function toValues(item: Item | undefined): ItemValues {
     timeLimitMin: String(test?.timeLimitMin ?? ''),
     passThreshold: String(test?.passThreshold ?? DEFAULT_PASS_THRESHOLD),
     sealed: test?.sealed ?? false,
+    freeForPractice: test?.freeForPractice ?? false,
     shuffleQuestions: test?.shuffleQuestions ?? false,
     shuffleOptions: item ? (test?.shuffleOptions ?? false) : true,
     parts: item ? toParts(item) : [],
@@ -125,7 +123,7 @@ function toQuestion(values: QuestionValues) {
   const { id, kind, prompt, points, topic, explanation, passageId } = values
   const shared = { id, kind, prompt, points: toNumber(points), topic, explanation, passageId }
   const own = editorOf(values).fromTyped(typedFor(kind, values))
-  return inSimplestFormat({ ...emptyFields(), ...shared, ...own } as Question)
+  return inSimplestFormat({ ...emptyFields(), ...shared, origin: values.origin, ...own } as Question)
 }
 
 /** So that one bad number does not hide the question's other problems. */
@@ -204,6 +202,7 @@ export function toRequest(type: ItemType, checked: CheckedItem): ItemChange {
     shuffleQuestions,
     shuffleOptions,
     sealed,
+    freeForPractice,
     ...fields
   } = checked
   const questions = parts.flatMap(({ question }) => question ?? [])
@@ -218,6 +217,7 @@ export function toRequest(type: ItemType, checked: CheckedItem): ItemChange {
       shuffleQuestions,
       shuffleOptions,
       sealed,
+      freeForPractice,
     }
   const blocks = parts.map(({ question, ...block }) => ({ ...block, questionId: question?.id }))
   return { ...shared, questions, blocks, topics: [...topics, newTopic].filter(Boolean) }

@@ -22,6 +22,7 @@ export const QuestionValues = z.looseObject({
   format: z.literal('html').optional(),
   explanation: z.string().optional(),
   passageId: z.string().optional(),
+  origin: z.string().optional(),
 })
 export type QuestionValues = z.infer<typeof QuestionValues>
 
@@ -53,6 +54,7 @@ export const ItemValues = z.object({
   shuffleQuestions: z.boolean().catch(false),
   shuffleOptions: z.boolean().catch(false),
   sealed: z.boolean().catch(false),
+  freeForPractice: z.boolean().catch(false),
   parts: z.array(PartValues),
   passages: z.array(Passage).catch([]),
 })

@@ -2,6 +2,7 @@ import { phrase, t, type AffectedStudents, type ItemType } from '@hybrid-school/
 import type { ApiClient } from '../../api/client'
 import { isRefusal } from '../../api/failure'
 import { readAffected, type Item, type ItemChange } from '../../api/items'
+import { readPractised } from '../../api/questions'
 import { confirm } from '../../components/ui'
 import { dayAndTime } from '../../offline/timeWords'
 
@@ -87,7 +88,7 @@ export async function confirmSave(
   api: ApiClient,
   type: ItemType,
   stored: Item | undefined,
-  { status, dueAt, groupIds = [] }: ItemChange,
+  { status, dueAt, groupIds = [], questions: asked = [] }: ItemChange,
 ) {
   const isLive = stored !== undefined && stored.status !== 'draft'
   if (!isLive && status !== 'published') return true
@@ -97,6 +98,17 @@ export async function confirmSave(
   const due = dueAt ? Date.parse(dueAt) : Infinity
   const questions: Parameters<typeof confirm>[0][] = []
 
+  const practised = type === 'test' && !isLive ? (await readPractised(api, asked)).places : []
+  if (practised.length > 0) {
+    questions.push({
+      title: t('Students may know these answers'),
+      message: t(
+        '{count, plural, one {Question {numbers} is} other {Questions {numbers} are}} also practice in a published class, which puts the answers on students’ phones.',
+        { count: practised.length, numbers: practised.map((place) => place + 1).join(', ') },
+      ),
+      confirmLabel: t('Publish with them'),
+    })
+  }
   if (status === 'closed') {
     questions.push({
       title: t('Close this test now?'),

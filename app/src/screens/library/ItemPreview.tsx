@@ -29,7 +29,7 @@ export function ItemPreview({ item }: { item: Previewed }) {
 
 interface KeyedQuestionProps extends Pick<Class, 'passages'> {
   question: ShownQuestion
-  number: number
+  number?: number
 }
 
 export function KeyedQuestion({ question, passages, number }: KeyedQuestionProps) {
@@ -41,7 +41,7 @@ export function KeyedQuestion({ question, passages, number }: KeyedQuestionProps
         question={question}
         passages={passages}
         lead={joinFacts(
-          t('Question {number}', { number }),
+          number !== undefined && t('Question {number}', { number }),
           points > 0 && t('{points, plural, one {# point} other {# points}}', { points }),
         )}
       />

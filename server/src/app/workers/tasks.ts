@@ -20,8 +20,9 @@ import { makeGradebookFile } from '../../features/gradebook/files'
 import { readGradebook } from '../../features/gradebook/read'
 import { cleanTexts } from '../../features/items/richText/html'
 import { exportPerson } from '../../features/personalData/export'
-import { prepareClass, prepareTests, writeMoodleXml } from '../../features/questionFiles/tasks'
 import { planPractice } from '../../features/practice/plan'
+import { drawTest } from '../../features/printing/print'
+import { prepareClass, prepareTests, writeMoodleXml } from '../../features/questionFiles/tasks'
 import { makeCsv, makePdf } from '../../features/reports/make'
 import { readUnattendedWork } from '../../features/roster/duties'
 import { exportRoster, prepareImport } from '../../features/roster/transfer/tasks'
@@ -33,14 +34,15 @@ import type { ReaderWorker, ReadTask } from '../../platform/workers/readers'
 export const TASKS: Record<string, ReadTask> = {
   cleanTexts,
   drawFormulae,
+  drawTest,
   exportPerson,
   exportRoster,
   makeCardSheet,
   makeCsv,
   makeGradebookFile,
   makePdf,
-  prepareClass,
   planPractice,
+  prepareClass,
   prepareImport,
   prepareTests,
   readAssessed,

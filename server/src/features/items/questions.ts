@@ -20,6 +20,12 @@ export function toStoredQuestion(question: QuestionInput, findTopic: TopicFinder
   return { ...tidied, topicId: topic?.id ?? null }
 }
 
+/** A copy keeps its `origin` even if an edit leaves that out, since it keeps tests' keys out of practice. */
+export const withOrigin = (edited: QuestionInput, stored: StoredQuestion[]): QuestionInput => ({
+  ...edited,
+  origin: stored.find(({ id }) => id === edited.id)?.origin ?? edited.origin,
+})
+
 /** Only a draft may hold an unfinished question. */
 export function checkFinished(questions: StoredQuestion[]) {
   for (const [index, question] of questions.entries()) {

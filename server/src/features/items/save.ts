@@ -18,13 +18,14 @@ import { linkMedia } from '../media/links'
 import { notifyOfWork } from '../notifications/notify'
 import { isOwner, mayManage } from '../policy/items'
 import { reconsiderFinished } from '../progress/finishing'
+import { noteQuestions } from '../questionSearch/indexing'
 import { startCodeAfter } from '../sealing/seal'
 import { findItem, loadOwnItem } from './access'
 import { checkBlocks, toStoredBlocks } from './classes/blocks'
 import { recordClassEdit } from './classes/history'
 import { applyGroups, planGroups, readGroupIds } from './groups'
 import { savingFor } from './handOver'
-import { checkFinished, checkPassages, checkPicturesSettled, toStoredQuestion } from './questions'
+import { checkFinished, checkPassages, checkPicturesSettled, toStoredQuestion, withOrigin } from './questions'
 import type { CleanBlocks } from './richText/clean'
 import { checkSize } from './size'
 import { moveStatus } from './status'
@@ -96,9 +97,9 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
   const questionTopics = change.questions?.map(({ topic }) => topic) ?? []
   const findTopic = await registerTopics(scope, [...names, ...questionTopics])
   const topics = [...new Set(names.flatMap((name) => findTopic(name) ?? []))]
+  const stored = fromJson(item.questions)
   const questions =
-    change.questions?.map((question) => toStoredQuestion(question, findTopic)) ??
-    fromJson(item.questions)
+    change.questions?.map((question) => toStoredQuestion(withOrigin(question, stored), findTopic)) ?? stored
   const storedBlocks = fromJson(item.blocks)
   const blocks = change.blocks ? toStoredBlocks(change.blocks, storedBlocks) : storedBlocks
   const parts = item.itemType === 'class' ? blocks : questions
@@ -174,6 +175,7 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
     : scope.update('items').set(columns).where('id', '=', id).execute())
   await recordItemEdit(scope, item, saved)
   await linkMedia(scope, saved)
+  await noteQuestions(scope, item, saved)
   if (item.itemType === 'test') await noteTestChange(scope, item, saved)
   // What follows can reach thousands of students, and so may commit as it goes.
   if (saved.topics !== item.topics) await setItemTopics(scope, id, topics)

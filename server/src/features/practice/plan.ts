@@ -21,10 +21,17 @@ export const questionsToDrawOn = (scope: Scope, topic: string) =>
 
 /** The items that have reached at least half of these students. */
 async function itemsSeenBy(scope: Scope, studentIds: string[]) {
-  const rows = await scope
+  const students = listed(scope, toJson(studentIds))
+  const reached = scope
     .from('receipts')
+    .select(['itemId', 'studentId'])
+    .where('studentId', 'in', students)
+    .union(
+      scope.from('attempts').select(['testId as itemId', 'studentId']).where('studentId', 'in', students),
+    )
+  const rows = await scope.acrossNetworks
+    .selectFrom(reached.as('reached'))
     .select('itemId')
-    .where('studentId', 'in', listed(scope, toJson(studentIds)))
     .groupBy('itemId')
     .having(({ fn }) => fn.countAll(), '>=', Math.ceil(new Set(studentIds).size / 2))
     .execute()

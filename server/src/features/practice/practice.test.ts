@@ -65,7 +65,7 @@ test('a search holds only what the caller may copy, with how hard each proved', 
   await colleague.post('/tests', { title: 'S', visibility: 'shared', questions: [ask('Shared')] })
   const questions = [ask('Easy', { points: 3 }), ask('Hard')]
   const sat = await publishTest(teacher, [group], { questions })
-  await sit(students, sat, ['00', '01'].map((row) => [...row].map(Number)))
+  await sit(students, sat, [[0, 0], [0, 1]])
 
   expect(prompts(await search('')).sort()).toEqual(['Easy', 'Hard', 'Shared'])
   expect(prompts(await search('', colleague)).sort()).toEqual(['Private', 'Shared'])
@@ -118,7 +118,7 @@ test('practice prefers what is unseen and explained, has no doubles, and starts 
   expect(prompts((await preview()).questions)).toEqual(['Explained', ...prompts(plain)])
   const absent = await teacher.post('/practice/preview', { ...to, studentIds: [students[2].id] })
   expect(prompts(absent.questions)).toEqual([
-    ...['Easy', 'Explained', ...prompts(plain.slice(0, 5)), 'Hard'],
+'Easy', 'Explained', ...prompts(plain.slice(0, 5)), 'Hard',
   ])
 })
 

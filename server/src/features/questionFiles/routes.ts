@@ -12,6 +12,7 @@ import * as z from 'zod'
 import { bytesOf, takeFileBodies } from '../../platform/http/fileBodies'
 import { STAFF, type Routes } from '../../platform/http/routes'
 import { loadReadableItem } from '../items/access'
+import { printTest } from '../printing/print'
 import { exportToMoodle } from './export'
 
 const importing = () => import('./import')
@@ -25,16 +26,14 @@ export const questionFileRoutes: Routes = async (app) => {
   app.get(
     '/tests/:id/export',
     { config: options.config, schema: { params: IdParams, querystring: ExportQuery } },
-    async ({ scope, params }, reply) => {
+    async ({ scope, params, query }, reply) => {
       const test = await loadReadableItem(scope, params.id, 'test')
-      const file = await exportToMoodle(app.readers, scope, test)
-      return reply
-        .type('application/xml; charset=utf-8')
-        .header(
-          'content-disposition',
-          contentDisposition(`${test.title.replace(/[/\\]/g, '-')}.xml`),
-        )
-        .send(file)
+      const [file, type, extension] =
+        query.format === 'pdf'
+          ? [await printTest(app.readers, scope, test, query.part), 'application/pdf', 'pdf']
+          : [await exportToMoodle(app.readers, scope, test), 'application/xml; charset=utf-8', 'xml']
+      const filename = `${test.title.replace(/[/\\]/g, '-')}.${extension}`
+      return reply.type(type).header('content-disposition', contentDisposition(filename)).send(file)
     },
   )
 

@@ -1,4 +1,4 @@
-import { CONTENT_LIMITS, fold, originOf, rulesOf, unfinishedFields } from '@hybrid-school/core'
+import { CONTENT_LIMITS, fold, lacksPicture, originOf, rulesOf, unfinishedFields } from '@hybrid-school/core'
 import { fromJson, toFlag, toJson } from '../../platform/db/columns'
 import { NetworkScope, type NewRow } from '../../platform/db/scope'
 import type { Services } from '../../platform/services'
@@ -31,9 +31,11 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
     .where('id', '=', itemId)
     .executeTakeFirst()
   if (!item) return rows
-  const passageSizes = new Map(fromJson(item.passages).map(({ id, html }) => [id, html.length]))
+  const passages = new Map(fromJson(item.passages).map(({ id, html }) => [id, html]))
   for await (const some of scope.inParts(fromJson(item.questions), QUESTIONS_PER_TURN)) {
     for (const question of some) {
+      const passage = passages.get(question.passageId ?? '') ?? ''
+      const isFinished = unfinishedFields(question).length === 0 && !lacksPicture(passage)
       const words = wordsOf(question)
       const searched = [words.prompt, ...words.options, question.topic].join(' ')
       rows.push({
@@ -47,9 +49,9 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
         ...hashesOf(words),
         explained: toFlag(!!(question.explanation ?? question.optionFeedback)),
         suitsPractice: toFlag(
-          !rulesOf(question).teacherMarks && unfinishedFields(question).length === 0,
+          !rulesOf(question).teacherMarks && isFinished,
         ),
-        characters: toJson(question).length + (passageSizes.get(question.passageId ?? '') ?? 0),
+        characters: toJson(question).length + passage.length,
         search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
       })
     }

@@ -1,4 +1,4 @@
-import { t, topicInWords, type LibraryItem, type RemedialReply } from '@hybrid-school/core'
+import { isRealTopic, t, topicInWords, type LibraryItem, type RemedialReply } from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { overviewQuery } from '../../../api/analytics'
@@ -13,6 +13,7 @@ import {
   PickerField,
   QueryView,
   Row,
+  RowList,
   Stack,
 } from '../../../components/ui'
 import type { ScreenProps } from '../../../navigation/types'
@@ -20,6 +21,7 @@ import { useApi } from '../../../stores/session'
 import { Section, ShortList } from '../parts'
 import { useRefreshAnalytics } from '../useLive'
 import { selectionOf } from '../viewParams'
+import { PracticeSheet } from './PracticeSheet'
 import { StudentPicker } from './StudentPicker'
 import { useCandidates, type Candidate } from './useCandidates'
 import { WorkPicker } from './WorkPicker'
@@ -38,6 +40,13 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
   const selected = ticked ?? new Set(preselected.map(({ studentId }) => studentId))
 
   const sourceTestId = view.ofTest ?? (view.scope === 'test' ? view.scopeId : view.testId)
+  const [makingPractice, setMakingPractice] = useState(false)
+  const [sent, setSent] = useState<Sent>()
+  function showSent(outcome: Sent) {
+    setSent(outcome)
+    setMakingPractice(false)
+    void refresh()
+  }
   const send = useMutation({
     mutationFn: ({ itemType, itemId }: LibraryItem) =>
       assignRemedial(api, {
@@ -47,7 +56,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
         studentIds: [...selected],
         sourceTestId,
       }),
-    onSuccess: () => void refresh(),
+    onSuccess: (reply, { title }) => showSent({ reply, title }),
   })
 
   function changeTopic(next: string) {
@@ -58,7 +67,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
 
   function sendAnother() {
     setItem(undefined)
-    send.reset()
+    setSent(undefined)
   }
 
   const heading = {
@@ -66,7 +75,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
     title: t('Assign remedial'),
     eyebrow: view.classId ? undefined : overview?.name,
   }
-  if (send.data) {
+  if (sent) {
     return (
       <Page
         {...heading}
@@ -78,7 +87,7 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
           </>
         }
       >
-        <Outcome reply={send.data} title={send.variables.title} candidates={candidates} />
+        <Outcome {...sent} candidates={candidates} />
       </Page>
     )
   }
@@ -118,6 +127,20 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
               onChange={changeTopic}
             />
           )}
+          {isRealTopic(topic) && (
+            <RowList>
+              <Row
+                icon="create-outline"
+                title={t('Make practice')}
+                detail={
+                  selected.size > 0
+                    ? t('A short class on this topic, from questions that you have. You see it first.')
+                    : t('Tick the students first.')
+                }
+                onPress={selected.size > 0 ? () => setMakingPractice(true) : undefined}
+              />
+            </RowList>
+          )}
           <WorkPicker
             key={topic}
             topic={topic}
@@ -137,17 +160,24 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
           )}
         </QueryView>
       </Columns>
+      {makingPractice && !!topic && (
+        <PracticeSheet
+          {...{ topic, sourceTestId }}
+          studentIds={[...selected]}
+          onSent={showSent}
+          onClose={() => setMakingPractice(false)}
+        />
+      )}
     </Page>
   )
 }
 
-interface OutcomeProps {
+interface Sent {
   reply: RemedialReply
   title: string
-  candidates: Candidate[]
 }
 
-function Outcome({ reply: { assigned, skipped }, title, candidates }: OutcomeProps) {
+function Outcome({ reply: { assigned, skipped }, title, candidates }: Sent & { candidates: Candidate[] }) {
   return (
     <>
       <Stack role="status">

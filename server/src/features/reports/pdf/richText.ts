@@ -118,8 +118,9 @@ class RichLayout {
   private picture({ mediaUrl }: RichPicture, room: number): Paragraph[] | undefined {
     const picture = this.artwork.pictures.get(mediaUrl)
     if (!picture) return undefined
+    const { pictureHeight = PICTURE_HEIGHT } = this.artwork
     const height =
-      picture.height * Math.min(0.75, room / picture.width, PICTURE_HEIGHT / picture.height)
+      picture.height * Math.min(0.75, room / picture.width, pictureHeight / picture.height)
     const draw = (x: number, y: number) =>
       void this.sheets.pdf.image(Buffer.from(picture.jpeg), x, y + 2, { height })
     return [{ height: height + 4, draw }]
