@@ -21,7 +21,10 @@ export const importTests = (
 export const importClass = (api: ApiClient, { filename, bytes }: SentFile) =>
   api.post<ClassImport>('/classes/import', bytes, { ...AS_FILE, params: { filename } })
 
-const EXPORTS = { moodle: { extension: 'xml', contentType: 'application/xml' }, pdf: { extension: 'pdf', contentType: 'application/pdf' } }
+const EXPORTS = {
+  moodle: { extension: 'xml', contentType: 'application/xml' },
+  pdf: { extension: 'pdf', contentType: 'application/pdf' },
+}
 
 export async function exportTest(
   api: ApiClient,

@@ -27,9 +27,12 @@ function gapLabels({ prompt, format, gaps }: Cloze) {
     const [before = '', after = ''] = text
       .split(`[[${number}]]`)
       .map((side) => replaceGapMarks({ prompt: side }, () => '…').split(' '))
-      .map((words, side) =>
-        (side === 0 ? words.slice(-WORDS_AROUND - 1) : words.slice(0, WORDS_AROUND + 1)).join(' '),
-      )
+      .map((words, side) => {
+        if (words.length <= WORDS_AROUND + 1) return words.join(' ')
+        return side === 0
+          ? `…${words.slice(-WORDS_AROUND - 1).join(' ')}`
+          : `${words.slice(0, WORDS_AROUND + 1).join(' ')}…`
+      })
     return t('Gap {number}: {words}', { number, words: `${before}${BLANK}${after}`.trim() })
   })
 }

@@ -89,7 +89,11 @@ export async function sampleRequests<Person extends Member>(
   })
   const withTyped = await publishTest(teacher, [], { questions: [typed] })
   const spare = singleChoice('Practise.', ['a', 'b'], 1)
-  const bank = await teacher.post('/tests', { title: 'Spare', freeForPractice: true, questions: [spare] })
+  const bank = await teacher.post('/tests', {
+    title: 'Spare',
+    freeForPractice: true,
+    questions: [spare],
+  })
   const practice = { topic: spare.topic, studentIds: [student.id] }
   const attempt = await student.post('/attempts', { testId })
   await student.post(`/attempts/${attempt.id}/submit`, { answers })

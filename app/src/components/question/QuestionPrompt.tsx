@@ -60,14 +60,19 @@ export function Prompt({
   )
 }
 
-/** A question as it is asked. `lead` goes before its kind, such as "4 points". */
-export function QuestionPrompt({ question, passages, lead }: PromptProps & { lead: string }) {
+/** A question as it is asked. `lead` goes before its kind, such as "4 points". A passage that was read starts folded, so that the question is in sight. */
+export function QuestionPrompt({
+  question,
+  passages,
+  lead,
+  passageRead,
+}: PromptProps & { lead: string; passageRead?: boolean }) {
   const isLong = promptInWords(question).length > LONG_PROMPT
   return (
     <Stack gap="sm">
       <Text variant="eyebrow">{joinFacts(lead, t(viewsOf(question).instruction))}</Text>
       <Prompt
-        unfolded
+        unfolded={!passageRead}
         {...{ question, passages }}
         variant={isLong ? 'reading' : 'heading'}
         level={2}

@@ -67,14 +67,20 @@ test('practice is made from free questions, read through and sent, without the t
     accepted: [{ value: at + 2 }],
   }))
   await teacher.post('/tests', { title: 'Spare', freeForPractice: true, questions })
-  await renderApp(teacher, 'AssignRemedial', { scope: 'test', scopeId: check.id, topic: 'fractions' })
+  await renderApp(teacher, 'AssignRemedial', {
+    scope: 'test',
+    scopeId: check.id,
+    topic: 'fractions',
+  })
   await press(/^Make practice/)
   await expectText(/1 question is left out, to keep a test’s answers secret/)
   await press(/^Question 1/, 'checkbox')
   await press('Send practice to 1 student')
   await expectText('Sent to 1 student')
   const [{ itemId }] = (await student.get('/home')).recommended
-  expect((await student.get(`/classes/${itemId}`)).questions).toMatchObject([{ prompt: 'A half of 6?' }])
+  expect((await student.get(`/classes/${itemId}`)).questions).toMatchObject([
+    { prompt: 'A half of 6?' },
+  ])
 })
 
 test('a test is not offered as remedial work on itself', async () => {

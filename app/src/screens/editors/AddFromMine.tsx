@@ -23,7 +23,9 @@ export function AddFromMine({ type }: { type: ItemType }) {
     passages.onChange(copies.passages)
     parts.onChange([...parts.value, ...copies.questions.map(toQuestionPart)])
     setPicking(false)
-    toast(t('{count, plural, one {# question} other {# questions}} added.', { count: found.length }))
+    toast(
+      t('{count, plural, one {# question} other {# questions}} added.', { count: found.length }),
+    )
   }
 
   return (

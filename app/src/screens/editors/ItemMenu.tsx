@@ -13,9 +13,24 @@ import { ReleaseAnswersSheet } from './ReleaseAnswersSheet'
 import { confirmRemoval } from './warnings'
 
 const EXPORTS = [
-  { icon: 'print-outline', title: phrase('Questions to print'), detail: phrase('A PDF with room for the answers.'), query: { format: 'pdf', part: 'questions' } },
-  { icon: 'checkmark-done-outline', title: phrase('Key to print'), detail: phrase('A PDF of the right answers, for you.'), query: { format: 'pdf', part: 'key' } },
-  { icon: 'download-outline', title: phrase('Export as Moodle XML'), detail: phrase('One file, with its keys and pictures.'), query: { format: 'moodle' } },
+  {
+    icon: 'print-outline',
+    title: phrase('Questions to print'),
+    detail: phrase('A PDF with room for the answers.'),
+    query: { format: 'pdf', part: 'questions' },
+  },
+  {
+    icon: 'checkmark-done-outline',
+    title: phrase('Key to print'),
+    detail: phrase('A PDF of the right answers, for you.'),
+    query: { format: 'pdf', part: 'key' },
+  },
+  {
+    icon: 'download-outline',
+    title: phrase('Export as Moodle XML'),
+    detail: phrase('One file, with its keys and pictures.'),
+    query: { format: 'moodle' },
+  },
 ] as const
 
 interface ItemMenuProps {
@@ -51,9 +66,9 @@ export function ItemMenu({ type, item, unsaved, onStatus, onRemoved, onClose }: 
   })
   const exporting = useMutation({
     mutationFn: async (query: ExportQuery) => {
-const title = query.part === 'key' ? t('Key to {title}', { title: item.title }) : item.title
-return saveFile(await exportTest(api, { id: item.id, title }, query))
-},
+      const title = query.part === 'key' ? t('Key to {title}', { title: item.title }) : item.title
+      return saveFile(await exportTest(api, { id: item.id, title }, query))
+    },
     onSuccess: (isSaved) => isSaved && onClose(),
   })
   if (releasing) return <ReleaseAnswersSheet testId={item.id} onClose={onClose} />

@@ -259,22 +259,22 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
       )}
       {!locked && parts.length < CONTENT_LIMITS.parts && (
         <>
-        <Inline>
-          {ADDABLE[type].map((addable) => (
-            <Button
-              key={addable.name.text}
-              compact
-              grow
-              style={type === 'class' && styles.half}
-              variant="secondary"
-              icon="add"
-              label={t(addable.name)}
-              accessibilityLabel={t(addable.addLabel)}
-              onPress={() => add(addable.create)}
-            />
-          ))}
-        </Inline>
-        <AddFromMine type={type} />
+          <Inline>
+            {ADDABLE[type].map((addable) => (
+              <Button
+                key={addable.name.text}
+                compact
+                grow
+                style={type === 'class' && styles.half}
+                variant="secondary"
+                icon="add"
+                label={t(addable.name)}
+                accessibilityLabel={t(addable.addLabel)}
+                onPress={() => add(addable.create)}
+              />
+            ))}
+          </Inline>
+          <AddFromMine type={type} />
         </>
       )}
     </>

@@ -1,10 +1,4 @@
-import {
-  joinFacts,
-  QuestionKind,
-  t,
-  type FoundQuestion,
-  type ItemType,
-} from '@hybrid-school/core'
+import { joinFacts, QuestionKind, t, type FoundQuestion, type ItemType } from '@hybrid-school/core'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -30,7 +24,7 @@ import { viewsOf } from '../../questions/registry'
 import { useApi } from '../../stores/session'
 import { space } from '../../theme'
 import { howHard, keyOfFound } from '../library/foundQuestions'
-import { KeyedQuestion } from '../library/ItemPreview'
+import { KeyedQuestion } from '../library/KeyedQuestion'
 
 const PROMPT_CHARACTERS = 200
 
@@ -121,7 +115,10 @@ export function QuestionPicker({ type, room, onAdd, onClose }: QuestionPickerPro
       footer={
         <Button
           grow
-          label={t('{count, plural, =0 {Tick the questions to add} one {Add # question} other {Add # questions}}', { count: chosen.length })}
+          label={t(
+            '{count, plural, =0 {Tick the questions to add} one {Add # question} other {Add # questions}}',
+            { count: chosen.length },
+          )}
           disabled={chosen.length === 0}
           onPress={() => onAdd(chosen)}
         />
@@ -145,7 +142,10 @@ export function QuestionPicker({ type, room, onAdd, onClose }: QuestionPickerPro
             label={t('Kind')}
             options={[
               { value: '', label: t('Any kind') },
-              ...QuestionKind.options.map((kind) => ({ value: kind, label: t(viewsOf({ kind }).name) })),
+              ...QuestionKind.options.map((kind) => ({
+                value: kind,
+                label: t(viewsOf({ kind }).name),
+              })),
             ]}
             value={kind}
             onChange={setKind}

@@ -1,5 +1,6 @@
 import { defaultScheduler, notifyManager } from '@tanstack/react-query'
 import { act, screen, waitFor } from '@testing-library/react-native'
+import '../../components/richText/testing/editor'
 import { launchApp, navigate, noConnection, renderApp, startStandIn } from '../../testing'
 import { afterThisTest } from '../../testing/cleanup'
 import { chooseDate } from '../../testing/chooseDate'

@@ -123,7 +123,12 @@ function toQuestion(values: QuestionValues) {
   const { id, kind, prompt, points, topic, explanation, passageId } = values
   const shared = { id, kind, prompt, points: toNumber(points), topic, explanation, passageId }
   const own = editorOf(values).fromTyped(typedFor(kind, values))
-  return inSimplestFormat({ ...emptyFields(), ...shared, origin: values.origin, ...own } as Question)
+  return inSimplestFormat({
+    ...emptyFields(),
+    ...shared,
+    origin: values.origin,
+    ...own,
+  } as Question)
 }
 
 /** So that one bad number does not hide the question's other problems. */

@@ -2,7 +2,7 @@ import { t, type ImportProblem, type Test } from '@hybrid-school/core'
 import { useState } from 'react'
 import { useFormulaeOf } from '../../api/formulae'
 import { Button, SectionTitle, Stack, Text } from '../../components/ui'
-import { KeyedQuestion } from '../library/ItemPreview'
+import { KeyedQuestion } from '../library/KeyedQuestion'
 
 /** A draft can have 500, which a phone cannot draw at once. */
 const QUESTIONS_AT_ONCE = 20

@@ -1,8 +1,7 @@
-import { joinFacts, t, type Class, type ShownQuestion } from '@hybrid-school/core'
-import { Explanation, QuestionPrompt } from '../../components/question'
+import { t, type Class, type ShownQuestion } from '@hybrid-school/core'
 import { Stack, Text } from '../../components/ui'
-import { viewsOf } from '../../questions/registry'
 import { BlockView } from '../player/BlockView'
+import { KeyedQuestion } from './KeyedQuestion'
 
 type Previewed = Pick<Class, 'passages'> &
   (Pick<Class, 'blocks' | 'questions'> | { questions: ShownQuestion[] })
@@ -23,30 +22,6 @@ export function ItemPreview({ item }: { item: Previewed }) {
   return (
     <Stack gap="xl">
       {parts.length > 0 ? parts : <Text color="muted">{t('There is nothing in it yet.')}</Text>}
-    </Stack>
-  )
-}
-
-interface KeyedQuestionProps extends Pick<Class, 'passages'> {
-  question: ShownQuestion
-  number?: number
-}
-
-export function KeyedQuestion({ question, passages, number }: KeyedQuestionProps) {
-  const { points } = question
-  const views = viewsOf(question)
-  return (
-    <Stack>
-      <QuestionPrompt
-        question={question}
-        passages={passages}
-        lead={joinFacts(
-          number !== undefined && t('Question {number}', { number }),
-          points > 0 && t('{points, plural, one {# point} other {# points}}', { points }),
-        )}
-      />
-      <views.Key question={question} />
-      <Explanation question={question} choice={[...question.options.keys()]} />
     </Stack>
   )
 }

@@ -6,7 +6,7 @@ import { Card } from '../../components/ui'
 import { PracticeQuestion, type PracticeProps } from './PracticeQuestion'
 
 interface BlockViewProps {
-  item: Pick<Class, 'questions' | 'passages'>
+  item: Pick<Class, 'blocks' | 'questions' | 'passages'>
   block: Block
   practice?: PracticeProps
   onFileOpened?: () => void
@@ -27,12 +27,17 @@ export function BlockView({ item, block, practice, onFileOpened }: BlockViewProp
       )
     case 'question': {
       const question = item.questions.find(({ id }) => id === block.questionId)
+      const sharing = item.questions.filter(({ passageId }) => passageId === question?.passageId)
+      const first = item.blocks.find(({ questionId }) =>
+        sharing.some(({ id }) => id === questionId),
+      )
       return (
         question && (
           <PracticeQuestion
             key={block.id}
             question={question}
             passages={item.passages}
+            passageRead={first?.id !== block.id}
             {...practice}
           />
         )

@@ -9,7 +9,7 @@ import {
   type Question,
 } from '@hybrid-school/core'
 import { useState } from 'react'
-import { AnswerField, GivenAnswer, QuestionPrompt } from '../../components/question'
+import { AnswerField, Explanation, QuestionPrompt } from '../../components/question'
 import { Button, Stack, Text } from '../../components/ui'
 import { numberLanguage } from '../../questions/language'
 import { viewsOf } from '../../questions/registry'
@@ -33,13 +33,21 @@ export interface PracticeProps {
 interface PracticeQuestionProps extends PracticeProps {
   question: Question
   passages?: Passage[]
+  /** An earlier block has shown its passage. */
+  passageRead?: boolean
 }
 
-export function PracticeQuestion({ question, passages, ...props }: PracticeQuestionProps) {
+export function PracticeQuestion({
+  question,
+  passages,
+  passageRead,
+  ...props
+}: PracticeQuestionProps) {
   const [draft, setDraft] = useState(props.draft)
   const [checked, setChecked] = useState<Answer>()
   const answer = props.answer ?? checked
-  const checksAtOnce = viewsOf(question).answeredBy === 'oneTap'
+  const views = viewsOf(question)
+  const checksAtOnce = views.answeredBy === 'oneTap'
 
   function check(given: Answer) {
     setChecked(given)
@@ -57,9 +65,9 @@ export function PracticeQuestion({ question, passages, ...props }: PracticeQuest
     rulesOf(question).feedback(question, practiceShare(question, answer, numberLanguage()))
   return (
     <Stack>
-      <QuestionPrompt question={question} passages={passages} lead={t('Question')} />
+      <QuestionPrompt {...{ question, passages, passageRead }} lead={t('Question')} />
       {answer ? (
-        <GivenAnswer question={question} answer={answer} />
+        <views.GivenAnswer question={question} given={answer} />
       ) : (
         <AnswerField question={question} answer={draft} onChange={change} />
       )}
@@ -79,6 +87,7 @@ export function PracticeQuestion({ question, passages, ...props }: PracticeQuest
       >
         {feedback && t(feedback.message)}
       </Text>
+      {answer && <Explanation question={question} choice={answer.choice} />}
     </Stack>
   )
 }

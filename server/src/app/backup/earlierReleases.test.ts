@@ -53,7 +53,9 @@ describe.each(STORED_RELEASES)('what %s stored', (version) => {
     expect(await accept(people.fay)).toMatchObject({ totalPercent: 70 })
     expect(await accept(people.dee)).toMatchObject({ totalPercent: 30 })
     const { questions } = await teacher.get(`/classes/${ids.lesson}`)
-    const { items: found } = await teacher.get(`/questions?q=${encodeURIComponent(questions[0].prompt)}`)
+    const { items: found } = await teacher.get(
+      `/questions?q=${encodeURIComponent(questions[0].prompt)}`,
+    )
     expect(found).toContainEqual(expect.objectContaining({ ...questions[0], itemId: ids.lesson }))
     const again = await teacher.post(`/classes/${ids.lesson}/copy`)
     expect(again.blocks.map(({ mediaUrl }) => mediaUrl).filter(Boolean)).toEqual([

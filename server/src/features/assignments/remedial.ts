@@ -53,13 +53,18 @@ async function repeatsAmong(scope: Scope, items: Items) {
   return repeats
 }
 
-/** What can be sent as remedial work: the caller's own and shared items that are published and open. */
+/**
+ * What can be sent as remedial work: the caller's own and shared items that are published and open.
+ * A sealed test is an exam, and opens only in the room.
+ */
 export async function remedialChoices(
   scope: Scope,
   { topic, studentIds = [], ...query }: RemedialChoicesRequest,
 ) {
   await assertSeesStudents(scope, studentIds)
-  let items = itemsOnOffer(scope).where(statusColumn(scope.now()), '=', 'published')
+  let items = itemsOnOffer(scope)
+    .where(statusColumn(scope.now()), '=', 'published')
+    .where('items.startCode', 'is', null)
   if (topic) {
     const onTopic = scope
       .from('topics')

@@ -44,7 +44,11 @@ export async function copyItem(
     status,
     passages: fromJson(source.passages),
     topics: fromJson(source.topics),
-    questions: questions.map((question) => ({ ...question, id: newIds.get(question.id), origin: originOf(source.id, question) })),
+    questions: questions.map((question) => ({
+      ...question,
+      id: newIds.get(question.id),
+      origin: originOf(source.id, question),
+    })),
     blocks: blocks.map((block) => ({
       ...block,
       id: newBlockIds.get(block.id),

@@ -25,7 +25,13 @@ import { checkBlocks, toStoredBlocks } from './classes/blocks'
 import { recordClassEdit } from './classes/history'
 import { applyGroups, planGroups, readGroupIds } from './groups'
 import { savingFor } from './handOver'
-import { checkFinished, checkPassages, checkPicturesSettled, toStoredQuestion, withOrigin } from './questions'
+import {
+  checkFinished,
+  checkPassages,
+  checkPicturesSettled,
+  toStoredQuestion,
+  withOrigin,
+} from './questions'
 import type { CleanBlocks } from './richText/clean'
 import { checkSize } from './size'
 import { moveStatus } from './status'
@@ -99,7 +105,9 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
   const topics = [...new Set(names.flatMap((name) => findTopic(name) ?? []))]
   const stored = fromJson(item.questions)
   const questions =
-    change.questions?.map((question) => toStoredQuestion(withOrigin(question, stored), findTopic)) ?? stored
+    change.questions?.map((question) =>
+      toStoredQuestion(withOrigin(question, stored), findTopic),
+    ) ?? stored
   const storedBlocks = fromJson(item.blocks)
   const blocks = change.blocks ? toStoredBlocks(change.blocks, storedBlocks) : storedBlocks
   const parts = item.itemType === 'class' ? blocks : questions

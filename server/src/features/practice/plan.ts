@@ -27,7 +27,10 @@ async function itemsSeenBy(scope: Scope, studentIds: string[]) {
     .select(['itemId', 'studentId'])
     .where('studentId', 'in', students)
     .union(
-      scope.from('attempts').select(['testId as itemId', 'studentId']).where('studentId', 'in', students),
+      scope
+        .from('attempts')
+        .select(['testId as itemId', 'studentId'])
+        .where('studentId', 'in', students),
     )
   const rows = await scope.acrossNetworks
     .selectFrom(reached.as('reached'))

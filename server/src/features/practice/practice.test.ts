@@ -65,7 +65,10 @@ test('a search holds only what the caller may copy, with how hard each proved', 
   await colleague.post('/tests', { title: 'S', visibility: 'shared', questions: [ask('Shared')] })
   const questions = [ask('Easy', { points: 3 }), ask('Hard')]
   const sat = await publishTest(teacher, [group], { questions })
-  await sit(students, sat, [[0, 0], [0, 1]])
+  await sit(students, sat, [
+    [0, 0],
+    [0, 1],
+  ])
 
   expect(prompts(await search('')).sort()).toEqual(['Easy', 'Hard', 'Shared'])
   expect(prompts(await search('', colleague)).sort()).toEqual(['Private', 'Shared'])
@@ -118,7 +121,10 @@ test('practice prefers what is unseen and explained, has no doubles, and starts 
   expect(prompts((await preview()).questions)).toEqual(['Explained', ...prompts(plain)])
   const absent = await teacher.post('/practice/preview', { ...to, studentIds: [students[2].id] })
   expect(prompts(absent.questions)).toEqual([
-'Easy', 'Explained', ...prompts(plain.slice(0, 5)), 'Hard',
+    'Easy',
+    'Explained',
+    ...prompts(plain.slice(0, 5)),
+    'Hard',
   ])
 })
 
@@ -170,4 +176,12 @@ test('a teacher can learn which of a test’s questions students have as practic
   const questions = [ask('Fresh'), singleChoice('practised.', ['No', 'Yes'], 1)]
   expect(await teacher.post('/questions/practised', { questions })).toEqual({ places: [1] })
   expect(await search('', colleague)).toMatchObject([{ practised: true, secret: false }])
+})
+
+test('a sealed exam is not offered as remedial work', async () => {
+  const { teacher } = await start()
+  await publishTest(teacher, [], { title: 'Exam', sealed: true })
+  await publishTest(teacher, [], { title: 'Exercise' })
+  const { items } = await teacher.get('/assignments/remedial/choices')
+  expect(items).toMatchObject([{ title: 'Exercise' }])
 })

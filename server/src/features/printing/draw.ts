@@ -20,8 +20,8 @@ import { heightOf, Sheets, type Paragraph } from '../reports/pdf/sheets'
 import { localeOf } from '../roster/readerLocale'
 import { wordForPaper, type Line } from './wording'
 
-const BODY = { ...TYPE.body, size: 11 }
-const MARKER = { ...TYPE.strong, size: 11 }
+const BODY = { ...TYPE.body, size: 12 }
+const MARKER = { ...TYPE.strong, size: 12 }
 const HEADING = { ...TYPE.strong, size: 10, color: INK.muted }
 const NOTE = { ...TYPE.note, size: 9 }
 
@@ -49,12 +49,17 @@ async function layOut(sheets: Sheets, line: Line, artwork: Artwork): Promise<Par
   const { html, marker, box } = line
   const label = await sheets.paragraph(marker ?? '', MARKER)
   const markerAt = box ? BOX + 8 : 0
-  const indent = markerAt + (marker ? Math.max(MARKER_WIDTH, sheets.typesetter.widthOf(marker, MARKER) + 8) : 0)
+  const indent =
+    markerAt + (marker ? Math.max(MARKER_WIDTH, sheets.typesetter.widthOf(marker, MARKER) + 8) : 0)
   const rows = await richText(html, BODY, artwork)(sheets, sheets.width - indent, Infinity)
   const indented = rows.map(({ height, draw }, at): Paragraph => ({
     height,
     draw(x, y) {
-      if (at === 0 && box) sheets.pdf.rect(x, y + 1, BOX, BOX).lineWidth(0.75).stroke(INK.text)
+      if (at === 0 && box)
+        sheets.pdf
+          .rect(x, y + 1, BOX, BOX)
+          .lineWidth(0.75)
+          .stroke(INK.text)
       if (at === 0) label.draw(x + markerAt, y)
       draw(x + indent, y)
     },
@@ -91,9 +96,15 @@ function wordBooklets(test: ItemRow) {
     }
     const heading = joinFacts(t('Question {number}', { number: at + 1 }), inPoints(points))
     const printed = wordForPaper(question, test.shuffleOptions === 1)
-    asked.push({ heading: joinFacts(heading, passage && passageNames.get(passage.id)), lines: printed.asked })
+    asked.push({
+      heading: joinFacts(heading, passage && passageNames.get(passage.id)),
+      lines: printed.asked,
+    })
     const why = explanation
-      ? [{ note: t('Explanation') }, { html: format === 'html' ? explanation : htmlOfPlainText(explanation) }]
+      ? [
+          { note: t('Explanation') },
+          { html: format === 'html' ? explanation : htmlOfPlainText(explanation) },
+        ]
       : []
     keys.push({ heading, lines: [...printed.key, ...why] })
   })
@@ -104,7 +115,7 @@ function wordBooklets(test: ItemRow) {
     test.timeLimitMin !== null &&
       t('{minutes, plural, one {# minute} other {# minutes}}', { minutes: test.timeLimitMin }),
   )
-  const blanks = { long: '_'.repeat(38), short: '_'.repeat(14) }
+  const blanks = { long: '_'.repeat(26), short: '_'.repeat(10) }
   const lead = t('Name {long} Group {short} Date {short}', blanks)
   return {
     facts,

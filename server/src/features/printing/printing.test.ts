@@ -11,7 +11,10 @@ async function printer(fields) {
     const reply = await app.inject({ url, headers: teacher.headers })
     expect(reply.headers['content-type']).toBe('application/pdf')
     const text = execFileSync('pdftotext', ['-layout', '-', '-'], { input: reply.rawPayload })
-    return String(text).split('\f').slice(0, -1).map((page) => page.replace(/\s+/g, ' '))
+    return String(text)
+      .split('\f')
+      .slice(0, -1)
+      .map((page) => page.replace(/\s+/g, ' '))
   }
 }
 
@@ -27,7 +30,14 @@ test('a printed test asks every kind, and keeps its key on pages of its own', as
 
   for (const asked of ['1.2 kg?', 'Water boils at (1)_', 'Iron', 'Organ', 'Ice was', '1 <b> 2'])
     expect(paper.join()).toContain(asked)
-  for (const secret of ['1200 g', '50% 1000 ± 100 g', 'slice', 'thousand grams', 'particle (2)', 'Heat moves']) {
+  for (const secret of [
+    '1200 g',
+    '50% 1000 ± 100 g',
+    'slice',
+    'thousand grams',
+    'particle (2)',
+    'Heat moves',
+  ]) {
     expect(key.join()).toContain(secret)
     expect(paper.join()).not.toContain(secret)
   }
@@ -43,7 +53,8 @@ test('shuffled options are printed shuffled, and the key’s letters follow them
     singleChoice('Pick.', [`right${n}`, 'one', 'two', 'three'], 0, { id: `q${n}` }),
   )
   const print = await printer({ questions, shuffleOptions: true })
-  const lettersIn = async (part) => (await print(`&part=${part}`)).join().match(/[A-D](?= right\d)/g)
+  const lettersIn = async (part) =>
+    (await print(`&part=${part}`)).join().match(/[A-D](?= right\d)/g)
   const letters = await lettersIn('key')
   expect(letters).toHaveLength(numbers.length)
   expect(new Set(letters).size).toBeGreaterThan(1)

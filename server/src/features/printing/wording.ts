@@ -75,12 +75,18 @@ export function wordForPaper(stored: Question, shuffles: boolean): Printed {
       const { gaps } = question
       const choices = gaps.flatMap((gap, at) =>
         gap.kind === 'single'
-          ? [{ note: t('For gap {number}, choose from:', { number: at + 1 }) }, ...lettered(gap.options)]
+          ? [
+              { note: t('For gap {number}, choose from:', { number: at + 1 }) },
+              ...lettered(gap.options),
+            ]
           : [],
       )
       function blank(number: number) {
         const gap = gaps[number - 1]
-        const unit = gap?.kind === 'numeric' && gap.unit ? ` ${htmlOfPlainText(gap.unit).replace(/<\/?p>/g, '')}` : ''
+        const unit =
+          gap?.kind === 'numeric' && gap.unit
+            ? ` ${htmlOfPlainText(gap.unit).replace(/<\/?p>/g, '')}`
+            : ''
         return `(${number})${BLANK}${unit}`
       }
       return {
@@ -94,9 +100,18 @@ export function wordForPaper(stored: Question, shuffles: boolean): Printed {
     }
     case 'match': {
       const { options, correct } = scrambled(question, question.id)
-      const stems = question.stems.map((html, at): Line => ({ html, marker: `${at + 1}`, box: true }))
+      const stems = question.stems.map((html, at): Line => ({
+        html,
+        marker: `${at + 1}`,
+        box: true,
+      }))
       return {
-        asked: [prompt, ...stems, { note: t('Write one of these letters in each box.') }, ...lettered(options)],
+        asked: [
+          prompt,
+          ...stems,
+          { note: t('Write one of these letters in each box.') },
+          ...lettered(options),
+        ],
         key: correct.map((option, at) => ({
           html: options[option] ?? '',
           marker: `${at + 1} ${optionLetter(option)}`,
@@ -110,10 +125,14 @@ export function wordForPaper(stored: Question, shuffles: boolean): Printed {
     }
     case 'essay': {
       const { keywords, modelAnswer } = question
-      const terms = keywords.map(({ term, alternatives = [], weight }) =>
-        `${[term, ...alternatives].join(' / ')} (${weight})`,
+      const terms = keywords.map(
+        ({ term, alternatives = [], weight }) =>
+          `${[term, ...alternatives].join(' / ')} (${weight})`,
       )
-      const note = terms.length > 0 ? t('Keywords and weights: {terms}', { terms: joinFacts(...terms) }) : t('Mark it by your own judgement.')
+      const note =
+        terms.length > 0
+          ? t('Keywords and weights: {terms}', { terms: joinFacts(...terms) })
+          : t('Mark it by your own judgement.')
       return {
         asked: [prompt, { ruled: ESSAY_LINES }],
         key: [...(modelAnswer ? [plain(modelAnswer)] : []), { note }],

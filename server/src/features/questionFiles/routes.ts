@@ -31,7 +31,11 @@ export const questionFileRoutes: Routes = async (app) => {
       const [file, type, extension] =
         query.format === 'pdf'
           ? [await printTest(app.readers, scope, test, query.part), 'application/pdf', 'pdf']
-          : [await exportToMoodle(app.readers, scope, test), 'application/xml; charset=utf-8', 'xml']
+          : [
+              await exportToMoodle(app.readers, scope, test),
+              'application/xml; charset=utf-8',
+              'xml',
+            ]
       const filename = `${test.title.replace(/[/\\]/g, '-')}.${extension}`
       return reply.type(type).header('content-disposition', contentDisposition(filename)).send(file)
     },

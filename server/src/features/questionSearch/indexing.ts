@@ -1,4 +1,11 @@
-import { CONTENT_LIMITS, fold, lacksPicture, originOf, rulesOf, unfinishedFields } from '@hybrid-school/core'
+import {
+  CONTENT_LIMITS,
+  fold,
+  lacksPicture,
+  originOf,
+  rulesOf,
+  unfinishedFields,
+} from '@hybrid-school/core'
 import { fromJson, toFlag, toJson } from '../../platform/db/columns'
 import { NetworkScope, type NewRow } from '../../platform/db/scope'
 import type { Services } from '../../platform/services'
@@ -48,9 +55,7 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
         origin: originOf(itemId, question),
         ...hashesOf(words),
         explained: toFlag(!!(question.explanation ?? question.optionFeedback)),
-        suitsPractice: toFlag(
-          !rulesOf(question).teacherMarks && isFinished,
-        ),
+        suitsPractice: toFlag(!rulesOf(question).teacherMarks && isFinished),
         characters: toJson(question).length + passage.length,
         search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
       })

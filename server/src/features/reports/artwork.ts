@@ -16,8 +16,13 @@ export interface Artwork {
 }
 
 /** Those of the test that a report is about. */
-export const readPictures = async (scope: Scope, { filter, scope: covers }: View): Promise<Artwork['pictures']> =>
-  filter.testId && covers !== 'student' ? readItemPictures(scope, filter.testId, ['content']) : new Map()
+export const readPictures = async (
+  scope: Scope,
+  { filter, scope: covers }: View,
+): Promise<Artwork['pictures']> =>
+  filter.testId && covers !== 'student'
+    ? readItemPictures(scope, filter.testId, ['content'])
+    : new Map()
 
 /** The threads that draw cannot reach the store. */
 export async function readItemPictures(scope: Scope, itemId: string, shownIn: ShownIn[]) {

@@ -1,4 +1,10 @@
-import { isRealTopic, t, topicInWords, type LibraryItem, type RemedialReply } from '@hybrid-school/core'
+import {
+  isRealTopic,
+  t,
+  topicInWords,
+  type LibraryItem,
+  type RemedialReply,
+} from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { overviewQuery } from '../../../api/analytics'
@@ -134,7 +140,9 @@ export function AssignRemedialScreen({ route, navigation }: ScreenProps<'AssignR
                 title={t('Make practice')}
                 detail={
                   selected.size > 0
-                    ? t('A short class on this topic, from questions that you have. You see it first.')
+                    ? t(
+                        'A short class on this topic, from questions that you have. You see it first.',
+                      )
                     : t('Tick the students first.')
                 }
                 onPress={selected.size > 0 ? () => setMakingPractice(true) : undefined}
@@ -177,7 +185,11 @@ interface Sent {
   title: string
 }
 
-function Outcome({ reply: { assigned, skipped }, title, candidates }: Sent & { candidates: Candidate[] }) {
+function Outcome({
+  reply: { assigned, skipped },
+  title,
+  candidates,
+}: Sent & { candidates: Candidate[] }) {
   return (
     <>
       <Stack role="status">

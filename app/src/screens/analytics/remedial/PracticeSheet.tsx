@@ -9,11 +9,20 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage, isRefusal } from '../../../api/failure'
 import { practicePlanQuery, sendPractice } from '../../../api/questions'
-import { Banner, Button, Card, CheckRow, QueryView, Sheet, Stack, Text } from '../../../components/ui'
+import {
+  Banner,
+  Button,
+  Card,
+  CheckRow,
+  QueryView,
+  Sheet,
+  Stack,
+  Text,
+} from '../../../components/ui'
 import { newId } from '../../../platform/ids'
 import { useApi } from '../../../stores/session'
 import { howHard, keyOfFound } from '../../library/foundQuestions'
-import { KeyedQuestion } from '../../library/ItemPreview'
+import { KeyedQuestion } from '../../library/KeyedQuestion'
 
 interface PracticeSheetProps extends Pick<NewPractice, 'topic' | 'studentIds' | 'sourceTestId'> {
   onSent: (sent: { reply: RemedialReply; title: string }) => void
@@ -94,10 +103,15 @@ export function PracticeSheet({ onSent, onClose, ...request }: PracticeSheetProp
                     detail={joinFacts(howHard(question), question.itemTitle)}
                     checked={!leftOut.includes(key)}
                     onChange={(keep) =>
-                      setLeftOut(keep ? leftOut.filter((other) => other !== key) : [...leftOut, key])
+                      setLeftOut(
+                        keep ? leftOut.filter((other) => other !== key) : [...leftOut, key],
+                      )
                     }
                   />
-                  <KeyedQuestion question={question} passages={question.passage && [question.passage]} />
+                  <KeyedQuestion
+                    question={question}
+                    passages={question.passage && [question.passage]}
+                  />
                 </Card>
               )
             })}
