@@ -1,5 +1,6 @@
 import type { Class, Recording } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
+import { CHROMIUM_LAUNCH } from '../scripts/lib/chromium'
 import { clipRequest, goLive, postClip, toneClip, tonesIn } from '../server/src/testing/liveVideo'
 import { createSampleSchool, expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support'
 import { openItem, press } from './support/student'
@@ -63,6 +64,9 @@ const heardOn = (page: Page) =>
 
 const expectToHear = (page: Page, ...names: string[]) =>
   expect.poll(() => heardOn(page), PATIENTLY).toEqual(names)
+
+// The headless shell grants no permissions.
+test.use({ launchOptions: CHROMIUM_LAUNCH })
 
 test('a student speaks and answers, and one who was absent gets the lesson offline', async ({
   server,

@@ -129,6 +129,12 @@ async function edit(scope: Scope, session: NamedSession, change: LiveSessionChan
 const finish = (scope: NetworkScope, { id, endsAt }: NamedSession, state: LiveState) =>
   store(scope, id, { state, endsAt: Math.min(endsAt, scope.now()) })
 
+/** A colleague who stands in becomes its teacher, and is recorded only by their own choice. */
+const taughtByCaller = ({ user }: Scope, { teacherId }: NamedSession) => ({
+  teacherId: user.id,
+  ...(teacherId !== user.id && { recording: 0 as const }),
+})
+
 async function moveState(scope: Scope, session: NamedSession, wanted: LiveState) {
   const refusal = (message: Phrase) => new ApiError('conflict', message)
   const { state } = session
@@ -158,8 +164,7 @@ async function moveState(scope: Scope, session: NamedSession, wanted: LiveState)
       }),
     )
   }
-  // A colleague who stands in becomes its teacher.
-  await store(scope, session.id, { state: 'live', teacherId: scope.user.id })
+  await store(scope, session.id, { state: 'live', ...taughtByCaller(scope, session) })
 }
 
 export const changeSession = (outer: Scope, id: string, change: LiveSessionChange) =>
@@ -172,9 +177,9 @@ export const changeSession = (outer: Scope, id: string, change: LiveSessionChang
 /** Makes the caller the teacher of a class that a colleague started. */
 export const takeOver = (outer: Scope, id: string) =>
   outer.write(async (scope) => {
-    const { state } = await loadSession(scope, id)
-    if (state !== 'live') throw new ApiError('conflict', phrase('This class is not live.'))
-    await store(scope, id, { teacherId: scope.user.id })
+    const session = await loadSession(scope, id)
+    if (session.state !== 'live') throw new ApiError('conflict', phrase('This class is not live.'))
+    await store(scope, id, taughtByCaller(scope, session))
     return loadSession(scope, id)
   })
 

@@ -85,7 +85,7 @@ describe('a quick question', () => {
     const { teacher, group, students, enter, host, first, second } = await startLesson()
     first.send({ type: 'ask', question: TYPED })
     expect((await first.next('error')).code).toBe('forbidden')
-    for (const _twice of [1, 2]) host.send({ type: 'ask', id: 'q1', question: TYPED })
+    for (let time = 0; time < 2; time++) host.send({ type: 'ask', id: 'q1', question: TYPED })
     expect((await first.next('question')).question.prompt).toBe(TYPED.prompt)
 
     for (const choice of [[3], [0, 1]]) {
@@ -154,7 +154,7 @@ test(
     await giveFloor(first, students[0])
     second.send({ type: 'floor', userId: null })
     expect(await speak(students[1])).toBe(409)
-    for (const _second of [1, 2]) expect(await speak(students[0])).toBe(204)
+    for (let time = 0; time < 2; time++) expect(await speak(students[0])).toBe(204)
     await until(async () => {
       const { url } = await students[1].get(`${path}/voice`)
       const segment = await app.inject(url.replace('index.m3u8', '3.ts'))
@@ -219,7 +219,9 @@ test('a recording of camera and screen becomes a class for the absent', PATIENCE
 
   // Nobody ends it, as when its teacher never comes back after a crash.
   clock.advance(60 * MINUTE)
-  for (const _job of ['end', 'class']) await app.jobs.runDue()
+  // One job ends it, and sets off the one that makes the class.
+  await app.jobs.runDue()
+  await app.jobs.runDue()
   const { state, classId } = await teacher.get(`${path}/recording`)
   expect(state).toBe('draft')
   expect(await findRecording(network.scope, session.id)).toBeUndefined()
@@ -244,7 +246,7 @@ test('a recording of camera and screen becomes a class for the absent', PATIENCE
 
   const whoHasIt = () =>
     Promise.all(students.map(async (it) => (await it.get('/home')).todo.length))
-  for (const _twice of [1, 2]) await teacher.post(`${path}/recording/publish`, { to: 'absent' })
+  for (let time = 0; time < 2; time++) await teacher.post(`${path}/recording/publish`, { to: 'absent' })
   expect(await whoHasIt()).toEqual([0, 0, 1])
   await teacher.post(`${path}/recording/publish`, { to: 'group' })
   expect(await whoHasIt()).toEqual([1, 1, 1])
