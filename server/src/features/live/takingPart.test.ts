@@ -246,7 +246,8 @@ test('a recording of camera and screen becomes a class for the absent', PATIENCE
 
   const whoHasIt = () =>
     Promise.all(students.map(async (it) => (await it.get('/home')).todo.length))
-  for (let time = 0; time < 2; time++) await teacher.post(`${path}/recording/publish`, { to: 'absent' })
+  for (let time = 0; time < 2; time++)
+    await teacher.post(`${path}/recording/publish`, { to: 'absent' })
   expect(await whoHasIt()).toEqual([0, 0, 1])
   await teacher.post(`${path}/recording/publish`, { to: 'group' })
   expect(await whoHasIt()).toEqual([1, 1, 1])

@@ -1,7 +1,7 @@
 import { t } from '@hybrid-school/core'
 import { memo, useMemo } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
-import { Badge, Button, IconButton, Inline, LONG_LIST, Row } from '../../../components/ui'
+import { Badge, IconButton, Inline, LONG_LIST, Row } from '../../../components/ui'
 import { space } from '../../../theme'
 import { listParticipants, type Room } from './roomModel'
 
@@ -42,12 +42,12 @@ export const People = memo(function People({
           action={
             !!handRaisedAt &&
             setHand && (
-              <Inline>
+              <Inline gap="xs">
                 {giveFloor && (
-                  <Button
-                    compact
-                    label={t(/* translators: give a student the floor */ 'Let speak')}
-                    accessibilityLabel={t('Let {name} speak', { name: displayName })}
+                  <IconButton
+                    icon="mic-outline"
+                    color="accentText"
+                    label={t('Let {name} speak', { name: displayName })}
                     onPress={() => giveFloor(userId)}
                   />
                 )}
