@@ -21,6 +21,7 @@ const MARGINS = 112
 const PARAGRAPHS_AT_ONCE = 16
 
 // The parser's first run is by far its slowest. Home loads this file ahead, so no tap waits for it.
+// eslint-disable-next-line lingui/no-unlocalized-strings -- never shown
 parseRichText('<h2>A</h2><p>a &lt; <em>b</em> <span data-latex="c"></span></p>')
 
 const formulaeOf = (blocks: RichBlock[]) =>
