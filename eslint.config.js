@@ -162,6 +162,7 @@ export default defineConfig(
       'server/src/features/questionFiles/{drafts,texts,writing}.ts',
       'server/src/platform/http/apiError.ts',
       'server/src/features/gradebook/{spreadsheet,takeHomeSections}.ts',
+      'server/src/features/printing/{draw,wording}.ts',
       'server/src/features/reports/{contents,csv}.ts',
       'server/src/features/reports/pdf/{*Sections,definitions}.ts',
     ],
