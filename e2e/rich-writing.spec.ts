@@ -1,5 +1,6 @@
 import type { Class, ItemSummary, Page as List } from '@hybrid-school/core'
 import sharp from 'sharp'
+import { ffmpegOutput } from '../server/src/testing/media'
 import { type ApiUser, expect, expectAccessible, LAPTOP, test } from './support'
 import { paste } from './support/clipboard'
 import { chooseFile, field } from './support/staff'
@@ -101,6 +102,41 @@ test('formulae and a picture written with the server stopped are kept, and publi
   ).toBe(
     '<p>3 × 10<sup>8</sup> costs $5 or $6<span data-latex="\\sqrt{x}"></span> and ' +
       '<span data-latex="\\ce{2H2 + O2 -&gt; 2H2O}" data-display="block"></span><img alt="A prism"></p>',
+  )
+})
+
+test('a sound clip is added, and a formula that the server refuses loses nothing', async ({
+  school,
+  pageFor,
+}) => {
+  const page = await pageFor(school.teacher)
+  await press(page, 'Create class')
+  await field(page, 'Title').fill('Pitch')
+  await press(page, 'Add text')
+  await paste(field(page, 'Text'), '<p>Listen: <span data-latex="\\nonsense"></span></p>')
+  await expect(page.locator('.formula')).toBeVisible()
+  const tone = await ffmpegOutput('a.wav', ['-f', 'lavfi', '-i', 'sine=duration=1'])
+  await chooseFile(page, 'Sound clip', 'a.wav', tone, 'audio/wav')
+  await page.getByRole('textbox', { name: 'Name of the sound clip' }).fill('A tone')
+  await page.keyboard.press('Enter')
+  await expect(page.locator('audio')).toBeVisible()
+  await expect(page.getByText(/^Uploading/)).toBeHidden()
+
+  await press(page, 'Save draft')
+  await expect(page.getByText('Not saved. Block 1: The formula “\\nonsense”')).toBeVisible({
+    timeout: 60_000,
+  })
+  await page.reload()
+  await page.getByRole('button', { name: /Listen:/ }).click()
+  await page.locator('.formula').click()
+  await press(page, 'LaTeX')
+  await expect(field(page, 'LaTeX')).toHaveValue('\\nonsense')
+  await field(page, 'LaTeX').fill('f')
+  await page.keyboard.press('Enter')
+  await press(page, 'Save draft')
+  await expect(page.getByText('Saved.', { exact: true })).toBeVisible({ timeout: 60_000 })
+  expect((await onlyClass(school.teacher)).blocks[0]?.html).toMatch(
+    /Listen: <span data-latex="f"><\/span><audio src="\/media\/[^"]+" title="A tone">/,
   )
 })
 
