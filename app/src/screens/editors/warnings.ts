@@ -1,4 +1,4 @@
-import { phrase, t, type AffectedStudents, type ItemType } from '@hybrid-school/core'
+import { originOf, phrase, t, type AffectedStudents, type ItemType } from '@hybrid-school/core'
 import type { ApiClient } from '../../api/client'
 import { isRefusal } from '../../api/failure'
 import { readAffected, type Item, type ItemChange } from '../../api/items'
@@ -98,7 +98,12 @@ export async function confirmSave(
   const due = dueAt ? Date.parse(dueAt) : Infinity
   const questions: Parameters<typeof confirm>[0][] = []
 
-  const practised = type === 'test' && !isLive ? (await readPractised(api, asked)).places : []
+  // Practice may have been made from this very draft, before a question was reworded.
+  const traced = asked.map(({ id, ...question }) => ({
+    ...question,
+    origin: stored && id ? originOf(stored.id, { id, origin: question.origin ?? undefined }) : question.origin,
+  }))
+  const practised = type === 'test' && !isLive ? (await readPractised(api, traced)).places : []
   if (practised.length > 0) {
     questions.push({
       title: t('Students may know these answers'),

@@ -240,7 +240,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   imports: { columns: 'itemId networkId source digest fingerprints' },
   itemTopics: { columns: 'itemId topicId networkId' },
   questionIndex: {
-    columns: `id itemId networkId questionId savedAt kind topicId origin promptHash wholeHash
+    columns: `id itemId networkId questionId savedAt kind topicId origin promptHash wholeHash keyHash passageHash wording
       explained suitsPractice characters search`,
   },
   unindexedItems: { columns: 'itemId networkId revision' },

@@ -4,7 +4,7 @@ import { copyableItems, mayCopy } from './items'
 
 // A class sends its keys to students' devices, so practice must be made only from what is no secret.
 
-type Standing = Pick<ItemRow, 'itemType' | 'status' | 'answersReleasedAt'>
+export type Standing = Pick<ItemRow, 'itemType' | 'status' | 'answersReleasedAt'>
 
 /** Closed and archived ones too: they can be reopened, and retaken. */
 export const keepsKeySecret = (item: Standing) =>

@@ -7,7 +7,8 @@ import {
 import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
-import { itemsToDrawOn } from '../policy/practice'
+import { itemsToDrawOn, keepsKeySecret } from '../policy/practice'
+import { withLookalikes } from '../questionSearch/lookalikes'
 import { presentQuestions } from '../questionSearch/present'
 import { questionsIn } from '../questionSearch/search'
 import { findTwins } from '../questionSearch/twins'
@@ -51,11 +52,12 @@ export async function planPractice(
     .limit(NEWEST_CONSIDERED)
     .execute()
   const standingOf = await findTwins(scope, rows)
+  const revealing = await withLookalikes(scope, rows, keepsKeySecret)
   const seenItems = await itemsSeenBy(scope, studentIds)
   const all = rows.map((row) => {
     const { secret, itemIds } = standingOf(row)
     const seen = itemIds.some((itemId) => seenItems.has(itemId))
-    return { row, secret, seen, explained: row.explained === 1 }
+    return { row, secret: secret || revealing.has(row), seen, explained: row.explained === 1 }
   })
 
   // Of twins, the one with an explanation is taken, and then the oldest: it is likeliest to have results.

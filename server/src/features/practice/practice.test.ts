@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { missingPictureFlag } from '@hybrid-school/core'
 import { expect, test } from 'vitest'
 import { startClassroom } from '../../testing/classroom'
 import {
@@ -106,6 +107,40 @@ test('practice never holds a secret test’s question, its reworded copy or its 
   expect(prompts((await preview()).questions)).toEqual(['Is 1/2 more than a third?', 'Safe'])
 })
 
+test('practice never holds a rewording of a secret question, its passage, or a missing picture', async () => {
+  const { teacher, colleague, bank, preview, to } = await start()
+  const typed = (prompt, text) => ({ kind: 'short', prompt, topic: 'Fractions', accepted: [{ text }] })
+  const story = (id, html) => ({ passages: [{ id, html }] })
+  const revealing = await bank(
+    [
+      singleChoice('What do we call the number under the line?', ['Top', 'Denominator'], 1),
+      singleChoice('What is 1/4 + 1/4?', ['1/2', '2/8'], 0),
+      ask('Did Ana eat most?', { passageId: 'p' }),
+    ],
+    story('p', '<p>Ana cuts a <b>cake</b>.</p>'),
+  )
+  await bank([singleChoice('What is 1/3 + 1/6?', ['1/2', '2/9'], 0)])
+  const flag = missingPictureFlag('cake.png')
+  await bank([ask(`Shaded? ${flag}`), ask('Whole?', { passageId: 'p' })], story('p', `<p>${flag}</p>`))
+  expect((await preview()).questions).toHaveLength(4)
+
+  await publishTest(colleague, [], {
+    questions: [
+      typed('What is the number under the line called?', 'denominator'),
+      singleChoice('7. Work out: what is 1/4 + 1/4? (2 marks)', ['1/8', '1/16', '1/2'], 2),
+      { ...typed('Who cuts it?', 'Ana'), passageId: 'q' },
+    ],
+    ...story('q', '<p>Ana cuts a cake.</p>'),
+  })
+  const { questions, withheld } = await preview()
+  expect([prompts(questions), withheld]).toEqual([['What is 1/3 + 1/6?'], 3])
+  for (const { id } of revealing.questions) {
+    await expect(
+      teacher.post('/practice', { ...to, title: 'P', questions: [{ itemId: revealing.id, id }] }),
+    ).rejects.toThrow(/not free for practice/)
+  }
+})
+
 test('practice prefers what is unseen and explained, has no doubles, and starts with the easiest', async () => {
   const { teacher, students, group, bank, preview, to } = await start(3)
   const explained = (prompt) => ask(prompt, { explanation: 'Because.' })
@@ -173,8 +208,8 @@ test('a teacher can learn which of a test’s questions students have as practic
   const { teacher, colleague, search } = await start()
   const practised = ask('Practised')
   await publishClass(colleague, [], { questions: [practised], blocks: [questionBlock(practised)] })
-  const questions = [ask('Fresh'), singleChoice('practised.', ['No', 'Yes'], 1)]
-  expect(await teacher.post('/questions/practised', { questions })).toEqual({ places: [1] })
+  const questions = [ask('Fresh'), singleChoice('practised.', ['No', 'Yes'], 1), ask('Is it practised?')]
+  expect(await teacher.post('/questions/practised', { questions })).toEqual({ places: [1, 2] })
   expect(await search('', colleague)).toMatchObject([{ practised: true, secret: false }])
 })
 

@@ -7,7 +7,9 @@ import { findItem } from '../items/access'
 import type { CleanBlocks } from '../items/richText/clean'
 import { createItem } from '../items/save'
 import { ownedBy } from '../policy/items'
+import { keepsKeySecret } from '../policy/practice'
 import { updateIndex } from '../questionSearch/indexing'
+import { withLookalikes } from '../questionSearch/lookalikes'
 import { presentQuestions } from '../questionSearch/present'
 import { assertSeesStudents } from '../roster/access'
 import { questionsToDrawOn } from './plan'
@@ -18,7 +20,11 @@ async function readChosen(scope: Scope, { topic, questions: chosen }: NewPractic
   const rows = await questionsToDrawOn(scope, topic)
     .where((is) => is.or(chosen.map(({ itemId, id }) => is.and({ itemId, questionId: id }))))
     .execute()
-  const found = await presentQuestions(scope, rows)
+  const revealing = await withLookalikes(scope, rows, keepsKeySecret)
+  const found = await presentQuestions(
+    scope,
+    rows.filter((row) => !revealing.has(row)),
+  )
   return chosen.map((wanted, place) => {
     const question = found.find(({ itemId, id }) => itemId === wanted.itemId && id === wanted.id)
     if (question && !question.secret) return question

@@ -10,7 +10,8 @@ import { fromJson, toFlag, toJson } from '../../platform/db/columns'
 import { NetworkScope, type NewRow } from '../../platform/db/scope'
 import type { Services } from '../../platform/services'
 import type { ItemRow } from '../items/tables'
-import { hashesOf, wordsOf } from './twins'
+import { hashOfPassage, looksOf } from './lookalikes'
+import { hashesOf, inWords, offeredIn } from './twins'
 
 // A save only lists its item, so that an import pays nothing for the index. Whatever reads the index
 // brings it up to date first, and a job sees to it that this finds little to do.
@@ -39,12 +40,15 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
     .executeTakeFirst()
   if (!item) return rows
   const passages = new Map(fromJson(item.passages).map(({ id, html }) => [id, html]))
+  const passageHashes = new Map<string, string>()
+  for await (const [html] of scope.inParts([...passages.values()], 1))
+    passageHashes.set(html!, hashOfPassage(html!))
   for await (const some of scope.inParts(fromJson(item.questions), QUESTIONS_PER_TURN)) {
     for (const question of some) {
       const passage = passages.get(question.passageId ?? '') ?? ''
       const isFinished = unfinishedFields(question).length === 0 && !lacksPicture(passage)
-      const words = wordsOf(question)
-      const searched = [words.prompt, ...words.options, question.topic].join(' ')
+      const words = inWords(question)
+      const searched = [words.prompt, ...offeredIn(words), question.topic].join(' ')
       rows.push({
         id: `${itemId}/${String(CONTENT_LIMITS.parts - rows.length).padStart(3, '0')}`,
         itemId,
@@ -54,6 +58,7 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
         topicId: question.topicId,
         origin: originOf(itemId, question),
         ...hashesOf(words),
+        ...looksOf(words, passageHashes.get(passage)),
         explained: toFlag(!!(question.explanation ?? question.optionFeedback)),
         suitsPractice: toFlag(!rulesOf(question).teacherMarks && isFinished),
         characters: toJson(question).length + passage.length,

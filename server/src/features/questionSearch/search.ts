@@ -5,9 +5,11 @@ import type { Scope } from '../../platform/db/scope'
 import { containsWords } from '../../platform/db/search'
 import type { Items } from '../items/library/search'
 import { copyableItems } from '../policy/items'
+import { givesKeysAway } from '../policy/practice'
+import { looksOf, withLookalikes } from './lookalikes'
 import { presentQuestions } from './present'
-import type { Likeness } from './tables'
-import { findTwins, hashesOf, wordsOf } from './twins'
+import type { Likeness, Looks } from './tables'
+import { findTwins, hashesOf, inWords } from './twins'
 
 /** As an expression, so that the database walks the questions newest first, and stops at a page's end. */
 const ITEM_ID = sql<string>`(${sql.ref('questionIndex.itemId')} || '')`
@@ -36,11 +38,14 @@ export async function searchQuestions(scope: Scope, { q, topic, kind, ...paging 
 
 /** The places of those among these questions that students have as practice. */
 export async function practisedAmong(scope: Scope, questions: QuestionInput[]) {
-  const likenesses: Likeness[] = []
+  const asked: (Likeness & Looks)[] = []
   for await (const some of scope.inParts(questions, 20)) {
-    for (const question of some)
-      likenesses.push({ origin: question.origin ?? '', ...hashesOf(wordsOf(question)) })
+    for (const words of some.map(inWords))
+      asked.push({ origin: words.origin ?? '', ...hashesOf(words), ...looksOf(words) })
   }
-  const standingOf = await findTwins(scope, likenesses)
-  return likenesses.flatMap((likeness, place) => (standingOf(likeness).practised ? place : []))
+  const standingOf = await findTwins(scope, asked)
+  const reworded = await withLookalikes(scope, asked, givesKeysAway)
+  return asked.flatMap((question, place) =>
+    standingOf(question).practised || reworded.has(question) ? place : [],
+  )
 }

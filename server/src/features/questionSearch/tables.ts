@@ -9,7 +9,15 @@ export interface Likeness {
   wholeHash: string
 }
 
-export interface IndexedQuestion extends Likeness {
+/** By these it is known after a rewording. A hash is empty where there is no key, or no passage. */
+export interface Looks {
+  keyHash: string
+  passageHash: string
+  /** Its prompt and right answers, folded. */
+  wording: string
+}
+
+export interface IndexedQuestion extends Likeness, Looks {
   /** Sorts an item's questions from last to first. */
   id: string
   networkId: string

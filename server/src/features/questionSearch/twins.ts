@@ -6,24 +6,31 @@ import type { NetworkScope } from '../../platform/db/scope'
 import { givesKeysAway, keepsKeySecret } from '../policy/practice'
 import type { Likeness } from './tables'
 
-type Written = Parameters<typeof mapQuestionTexts>[0] & Pick<QuestionInput, 'format'>
+export const bare = (text: string) => fold(text).replace(/ |[.?!:]+$/g, '')
 
-const bare = (text: string) => fold(text).replace(/ |[.?!:]+$/g, '')
+export const hashOf = (texts: string[]) =>
+  hash('sha256', texts.join('\n'), 'base64url').slice(0, 16)
 
-const hashOf = (texts: string[]) => hash('sha256', texts.join('\n'), 'base64url').slice(0, 16)
+/** An import may describe the same picture otherwise. */
+export const unillustrated = (html: string) => html.replace(/<img\b[^<>]*>/g, '')
 
-/** Its texts as they read. An import may describe the same picture otherwise, so pictures are left out. */
-export function wordsOf(question: Written) {
-  const format = question.format ?? undefined
-  const unillustrated = mapQuestionTexts(question, (text) => text.replace(/<img\b[^<>]*>/g, ''))
-  const { prompt, options, stems = [] } = inPlainWords({ ...unillustrated, format })
-  return { prompt, options: [...stems, ...options] }
-}
+/** A question as it reads, without its pictures. */
+export const inWords = (question: QuestionInput) =>
+  inPlainWords({
+    ...mapQuestionTexts(question, unillustrated),
+    format: question.format ?? undefined,
+  })
 
-/** Neither format, case, spacing nor the order of options makes a difference. */
-export function hashesOf({ prompt, options }: ReturnType<typeof wordsOf>) {
-  const asked = bare(prompt)
-  return { promptHash: hashOf([asked]), wholeHash: hashOf([asked, ...options.map(bare).sort()]) }
+export const offeredIn = (question: QuestionInput) => [
+  ...(question.kind === 'match' ? question.stems : []),
+  ...question.options,
+]
+
+/** Of a question in plain words. Neither case, spacing nor the order of options makes a difference. */
+export function hashesOf(question: QuestionInput) {
+  const asked = bare(question.prompt)
+  const offered = offeredIn(question).map(bare).sort()
+  return { promptHash: hashOf([asked]), wholeHash: hashOf([asked, ...offered]) }
 }
 
 /**
