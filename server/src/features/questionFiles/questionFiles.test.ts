@@ -90,6 +90,31 @@ describe('each format', () => {
     }
   })
 
+  test('answers that count the options, unless one could also be an option’s text', async () => {
+    const { bring } = await startImporting()
+    const rows = [
+      ['Capital of Peru?', 'Quito', 'Lima', 'Cusco', '2'],
+      ['2 + 2?', '3', '4', '5', '2'],
+      ['1 + 2?', '2', '3', '4', '2'],
+    ]
+    const typed = rows.map(([q, a, b, c, key]) => `${q}\nA) ${a}\nB) ${b}\nC) ${c}\nAnswer: ${key}\n`)
+    for (const file of [['Question,A,B,C,Answer', ...rows].join('\n'), typed.join('\n')]) {
+      const { keys, skipped } = await bring(file, 'dryRun=1')
+      expect(keys).toEqual([['Lima'], ['4']])
+      expect(skipped).toMatchObject([{ message: expect.stringContaining('text of another') }])
+    }
+    expect((await bring(typed[1], 'dryRun=1')).keys).toEqual([])
+    expect((await bring('Question,A,B,Answer\nHalf of 5?,2,3,2.5', 'dryRun=1')).keys).toEqual([])
+  })
+
+  test('a sheet with a title beside each text, and a fraction after each option', async () => {
+    const { bring } = await startImporting()
+    const { questions, keys } = await bring(
+      'Question title,Question text,Answer 1,Fraction,Answer 2,Fraction\nQ1,Red?,Milk,0,Blood,100',
+    )
+    expect([questions[0].prompt, keys]).toEqual(['Red?', [['Blood']]])
+  })
+
   test('Moodle XML, naming what is marked differently', async () => {
     const { bring } = await startImporting()
     const { tests, questions, keys, problems } = await bring(MOODLE)

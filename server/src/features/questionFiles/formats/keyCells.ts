@@ -22,7 +22,7 @@ function placesByLabel(answer: string, options: Offered[]) {
       : place
   }
   const bare = answer.replace(/^(?:option|choice|answer|opci[oó]n)[ _]?/i, '')
-  const [, first, words] = /^(\(?\w[.)]|\w(?= [-–:(]))\s*(.+)$/s.exec(bare) ?? []
+  const [, first, words] = /^(?!\d\.\d)(\(?\w[.)]|\w(?= [-–:(]))\s*(.+)$/s.exec(bare) ?? []
   const lists = [
     bare.split(BETWEEN_LABELS),
     bare.split(/\s*,\s*|\s+e\s+/),
@@ -48,15 +48,30 @@ function placesByText(answer: string, options: Offered[]) {
     .find((places) => !places.includes(-1))
 }
 
-/** The options that an answer names, by their labels or their words. `byNumber` also lets 2 mean B. */
-export function placesNamed(answer: string, options: Offered[], byNumber = false) {
-  const numbered = options.map(({ text }, at) => ({ text, label: String(at + 1) }))
+const numbered = (options: Offered[]) =>
+  options.map(({ text }, at) => ({ text, label: String(at + 1) }))
+
+/** It is the place of an option, as 2 is B's, and can be read in no other way. */
+export const namesByPlace = (answer: string, options: Offered[]) =>
+  options.length > 0 &&
+  !placesByText(answer, options) &&
+  !placesByLabel(answer, options) &&
+  !!placesByLabel(answer, numbered(options))
+
+interface Naming {
+  /** Its file counts options, so that 2 may mean B. */
+  byPlace: boolean
+  /** A lone letter on an "Answer:" line is a label even if it is also an option's text. */
+  labelWins: boolean
+}
+
+/** The options that an answer names, by their labels, their places or their words. */
+export function placesNamed(answer: string, options: Offered[], { byPlace, labelWins }: Naming) {
   const byText = placesByText(answer, options)
   const byLabel =
     placesByLabel(answer, options) ??
-    (byNumber && !byText ? placesByLabel(answer, numbered) : undefined)
-  // A lone letter on an "Answer:" line is always a label.
-  if (byLabel && byText && byNumber && byLabel.join() !== byText.join())
+    (byPlace ? placesByLabel(answer, numbered(options)) : undefined)
+  if (byLabel && byText && !labelWins && byLabel.join() !== byText.join())
     skip(
       phrase('Its answer, “{answer}”, is the label of one option and the text of another.', {
         answer,

@@ -14,7 +14,7 @@ import {
   type ReadQuestion,
 } from '../shape'
 import { htmlOf, numberOf, trueOrFalse } from '../writing'
-import { keyOfAnswer, placesNamed } from './keyCells'
+import { keyOfAnswer, namesByPlace, placesNamed } from './keyCells'
 
 /** By folded heading, with only its letters and digits. The first that fits names the column. */
 const COLUMNS = {
@@ -24,6 +24,8 @@ const COLUMNS = {
     /^(?:options?|choices?|answers?(?:option|choice)?|opcion|opcao|alternativa|respuesta|reponse)([a-j]|\d\d?)(?:max.*|required|optional)?$|^([a-j])$/,
   /** All in one cell, between bars or on lines of their own. */
   options: /^(options|choices|opciones|alternativas)$/,
+  /** In percent, after its option, as in Moodle. */
+  credit: /^fraction\d*$/,
   wrong: /^(wrong|incorrect|distractor|incorrecta)(answer|option)?\d*$/,
   answer:
     /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|(cor)?ans|key|respuesta(correcta)?|correcta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
@@ -60,11 +62,27 @@ const lettered = (cell: string) =>
 
 interface Row {
   cell(column: Column): string
-  options: { label: string; text: string }[]
+  options: { label: string; text: string; credit?: string }[]
   wrong: string[]
 }
 
-function readKey({ cell, options, wrong }: Row, language: string, countsFromZero: boolean): Key {
+/** What a sheet's answers show of how it counts options, if it does. */
+interface Counting {
+  byPlace: boolean
+  fromZero: boolean
+}
+
+function keyOfCredits(options: Row['options']): Key {
+  const credited = options.map(({ text, credit }) => ({
+    html: htmlOf(text),
+    credit: numberOf(credit || '0') / 100,
+  }))
+  const earning = credited.filter(({ credit }) => credit > 0)
+  const several = earning.length > 1 && earning.every(({ credit }) => credit < 1)
+  return { kind: 'choice', several, options: credited }
+}
+
+function readKey({ cell, options, wrong }: Row, language: string, counting: Counting): Key {
   const [answer, kind] = [cell('answer'), squashed(cell('kind'))]
   const choices = (texts: string[], right: number[]): Key => ({
     kind: 'choice',
@@ -77,10 +95,14 @@ function readKey({ cell, options, wrong }: Row, language: string, countsFromZero
   if (/^(essay|open)/.test(kind) || (!kind && !answer && options.length + wrong.length === 0))
     return { kind: 'essay' }
   if (/^(match|order|poll|draw)/.test(kind)) unknownKind(cell('kind'))
+  if (!answer && options.some(({ credit }) => credit)) {
+    if (/^(short|numer|cloze)/.test(kind)) unknownKind(cell('kind'))
+    return keyOfCredits(options)
+  }
   if (!answer) skip(NO_KEY)
   if (wrong.length > 0) return choices([answer, ...wrong], [0])
   if (options.length > 0) {
-    if (countsFromZero && /^\d$/.test(answer))
+    if (counting.fromZero && /^\d$/.test(answer))
       skip(
         phrase(
           'Some answers in this sheet are 0, so it is not clear how its options are counted. Use letters.',
@@ -88,7 +110,7 @@ function readKey({ cell, options, wrong }: Row, language: string, countsFromZero
       )
     return choices(
       options.map(({ text }) => text),
-      placesNamed(answer, options, true),
+      placesNamed(answer, options, { byPlace: counting.byPlace, labelWins: false }),
     )
   }
   if (/^(tf|truefalse)$/.test(kind) && /^[tf]$/i.test(answer)) return trueOrFalse(/t/i.test(answer))
@@ -112,7 +134,12 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
       ),
     )
   }
-  const columns = headings.map(columnOf)
+  const named = headings.map(columnOf)
+  // Beside a question's text, its title is only a name.
+  const hasTwoPrompts = named.filter((column) => column === 'prompt').length > 1
+  const columns = named.map((column, at) =>
+    hasTwoPrompts && squashed(headings[at]!).endsWith('title') ? undefined : column,
+  )
   const labels = headings.map(
     (heading) => COLUMNS.option.exec(squashed(heading))?.slice(1).find(Boolean) ?? '',
   )
@@ -126,7 +153,7 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
     )
     const filled = (column: Column) =>
       texts.flatMap((text, at) =>
-        text && columns[at] === column ? { label: labels[at]!, text } : [],
+        text && columns[at] === column ? { label: labels[at]!, text, credit: columns[at + 1] === 'credit' ? texts[at + 1] : '' } : [],
       )
     const row: Row = {
       cell: (column) => texts[columns.indexOf(column)] ?? '',
@@ -135,19 +162,20 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
     }
     return { number, row, overflows: texts.slice(headings.length).some(Boolean) }
   })
-  const countsFromZero = read.some(
+  const fromZero = read.some(
     ({ row }) =>
       row.cell('answer') === '0' &&
       row.options.length > 0 &&
       !row.options.some(({ text }) => text === '0'),
   )
+  const byPlace = read.some(({ row }) => namesByPlace(row.cell('answer'), row.options))
   const entries = read.map(({ number, row, overflows }) => ({
     position: number,
     name: row.cell('prompt'),
     topic: row.cell('topic'),
     read(note: Note): ReadQuestion {
       if (overflows) skip(phrase('Its row has more cells than there are headings.'))
-      const key = readKey(row, language, countsFromZero)
+      const key = readKey(row, language, { byPlace, fromZero })
       if (key.kind === 'essay' && !row.cell('kind')) note(TAKEN_AS_ESSAY)
       const picture = row.cell('picture') && `<img src="${encodeURI(row.cell('picture'))}">`
       return {

@@ -10,7 +10,7 @@ import {
   type ReadQuestion,
 } from '../shape'
 import { fromPlain, numberOf } from '../writing'
-import { keyOfAnswer, placesNamed } from './keyCells'
+import { keyOfAnswer, namesByPlace, placesNamed } from './keyCells'
 
 // Questions as teachers type them. Aiken is the strictest case of this.
 
@@ -166,6 +166,7 @@ function readQuestion(
   typed: Typed,
   listed: string | undefined,
   language: string,
+  byPlace: boolean,
   note: Note,
 ): ReadQuestion {
   const { options, explanation } = typed
@@ -187,7 +188,8 @@ function readQuestion(
 
   const marked = (mark: 'starred' | 'bold') =>
     options.flatMap((option, at) => (option[mark] ? at : []))
-  const stated = [...answers.map((answer) => placesNamed(answer, options)), marked('starred')]
+  const naming = { byPlace, labelWins: !byPlace }
+  const stated = [...answers.map((answer) => placesNamed(answer, options, naming)), marked('starred')]
   const [first, ...others] = stated.filter((places) => places.length > 0)
   if (first && others.some((places) => [...places].sort().join() !== [...first].sort().join()))
     skip(phrase('Its key is given twice, and the two differ.'))
@@ -224,6 +226,12 @@ export function readTyped(lines: Line[], language: string): Bank {
   const numbers = all.flatMap(({ number }) => number ?? [])
   const keys = new Map(new Set(numbers).size === numbers.length ? keyList : [])
 
+  // One "Answer: 2" that is none of its options may be a slip. Where all are like it, they count options.
+  const keyed = all.filter(({ answer, options }) => answer && options.length > 0)
+  const byPlace =
+    keyed.every(({ answer, options }) => /^[1-9]$/.test(answer!) && Number(answer) <= options.length) &&
+    keyed.filter(({ answer, options }) => namesByPlace(answer!, options)).length > 1
+
   const entries: Entry[] = []
   const notes: Phrase[] = []
   let loose: Typed[] = []
@@ -252,7 +260,7 @@ export function readTyped(lines: Line[], language: string): Bank {
     entries.push({
       topic: typed.topic,
       name: typed.words,
-      read: (note) => readQuestion(typed, listed, language, note),
+      read: (note) => readQuestion(typed, listed, language, byPlace, note),
     })
   }
   placeLoose(undefined, true)
