@@ -101,7 +101,10 @@ export async function confirmSave(
   // Practice may have been made from this very draft, before a question was reworded.
   const traced = asked.map(({ id, ...question }) => ({
     ...question,
-    origin: stored && id ? originOf(stored.id, { id, origin: question.origin ?? undefined }) : question.origin,
+    origin:
+      stored && id
+        ? originOf(stored.id, { id, origin: question.origin ?? undefined })
+        : question.origin,
   }))
   const practised = type === 'test' && !isLive ? (await readPractised(api, traced)).places : []
   if (practised.length > 0) {

@@ -109,7 +109,12 @@ test('practice never holds a secret test’s question, its reworded copy or its 
 
 test('practice never holds a rewording of a secret question, its passage, or a missing picture', async () => {
   const { teacher, colleague, bank, preview, to } = await start()
-  const typed = (prompt, text) => ({ kind: 'short', prompt, topic: 'Fractions', accepted: [{ text }] })
+  const typed = (prompt, text) => ({
+    kind: 'short',
+    prompt,
+    topic: 'Fractions',
+    accepted: [{ text }],
+  })
   const story = (id, html) => ({ passages: [{ id, html }] })
   const revealing = await bank(
     [
@@ -121,7 +126,10 @@ test('practice never holds a rewording of a secret question, its passage, or a m
   )
   await bank([singleChoice('What is 1/3 + 1/6?', ['1/2', '2/9'], 0)])
   const flag = missingPictureFlag('cake.png')
-  await bank([ask(`Shaded? ${flag}`), ask('Whole?', { passageId: 'p' })], story('p', `<p>${flag}</p>`))
+  await bank(
+    [ask(`Shaded? ${flag}`), ask('Whole?', { passageId: 'p' })],
+    story('p', `<p>${flag}</p>`),
+  )
   expect((await preview()).questions).toHaveLength(4)
 
   await publishTest(colleague, [], {
@@ -208,7 +216,11 @@ test('a teacher can learn which of a test’s questions students have as practic
   const { teacher, colleague, search } = await start()
   const practised = ask('Practised')
   await publishClass(colleague, [], { questions: [practised], blocks: [questionBlock(practised)] })
-  const questions = [ask('Fresh'), singleChoice('practised.', ['No', 'Yes'], 1), ask('Is it practised?')]
+  const questions = [
+    ask('Fresh'),
+    singleChoice('practised.', ['No', 'Yes'], 1),
+    ask('Is it practised?'),
+  ]
   expect(await teacher.post('/questions/practised', { questions })).toEqual({ places: [1, 2] })
   expect(await search('', colleague)).toMatchObject([{ practised: true, secret: false }])
 })

@@ -35,8 +35,8 @@ export interface Draft {
     shuffleOptions: boolean
     shuffleQuestions: boolean
   }
-  /** By question id. */
-  origins: Record<string, Place & { fingerprint: string }>
+  /** In the order of its questions. */
+  origins: (Place & { fingerprint: string })[]
 }
 
 /** By fingerprint, the teacher's tests that hold a question which was imported before. */
@@ -47,6 +47,8 @@ interface Made {
   place: Place
   fingerprint: string
   passage: string
+  /** The question as JSON, to measure it by. */
+  json: string
   shuffle?: boolean
   notes: Phrase[]
 }
@@ -86,7 +88,7 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
   function make(read: ReadQuestion, { topic = '' }: Entry, place: Place, shared: Phrase[]): Made[] {
     const texts = new TextConverter(
       pictures,
-      (path) => read.files?.get(posix.basename(path)) ?? findFile(path),
+      (path) => read.findFile?.(posix.basename(path)) ?? findFile(path),
     )
     const notes = [...shared]
     if (read.key.kind === 'passage') {
@@ -111,7 +113,8 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
     }
     const question = toQuestion(read, topic, texts.convert, (words) => notes.push(words))
     const passage = texts.convert(read.passage) || (standing?.html ?? '')
-    if (JSON.stringify([question, passage]).length > CONTENT_LIMITS.textCharacters) skip(TOO_LONG)
+    const json = JSON.stringify(question)
+    if (json.length + passage.length > CONTENT_LIMITS.textCharacters) skip(TOO_LONG)
     if (standing) standing.isUsed = true
     // The prompt as converted names its pictures by their content.
     const fingerprint = digestOf(JSON.stringify([question.prompt, read.key, passage]))
@@ -121,6 +124,7 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
         place,
         fingerprint,
         passage,
+        json,
         shuffle: read.exported ? false : read.shuffle,
         notes: [...notes, ...texts.notes()],
       },
@@ -191,8 +195,7 @@ function splitIntoDrafts(made: Made[]) {
   const parts: Made[][] = []
   let room = { ...DRAFT_ROOM, questions: 0 }
   made.forEach((each, at) => {
-    const json =
-      JSON.stringify(each.question) + (each.passage === made[at - 1]?.passage ? '' : each.passage)
+    const json = each.json + (each.passage === made[at - 1]?.passage ? '' : each.passage)
     const take = (from: typeof room) => ({
       questions: from.questions - 1,
       bytes: from.bytes - Buffer.byteLength(json),
@@ -244,17 +247,18 @@ export function makeDrafts(sources: Source[], pictures: Pictures, earlier: Earli
             count > 1
               ? t('{title} ({number} of {count})', { title: source, number: at + 1, count })
               : source,
-          questions: part.map(({ question, passage }) => ({
-            ...question,
-            passageId: ids.get(passage),
-          })),
+          questions: part.map(({ question, passage }) =>
+            passage ? { ...question, passageId: ids.get(passage) } : question,
+          ),
           passages: [...ids].map(([html, id]) => ({ id, html })),
           shuffleOptions,
           shuffleQuestions: bank.shuffleQuestions ?? false,
         },
-        origins: Object.fromEntries(
-          part.map(({ question, place, fingerprint }) => [question.id, { ...place, fingerprint }]),
-        ),
+        origins: part.map(({ place: { position, file }, fingerprint }) => ({
+          position,
+          file,
+          fingerprint,
+        })),
       }
     })
   })

@@ -47,15 +47,13 @@ function unsavedRow(scope: Scope, fields: Fields): ItemRow {
 }
 
 function saveDraft(scope: Scope, { source, origins }: Draft, fields: Fields) {
-  const byId = Object.entries(origins).map(([id, { fingerprint }]) => [id, fingerprint] as const)
-  const digest = hash(
-    'sha256',
-    [fields.title, ...byId.map(([, fingerprint]) => fingerprint)].join(),
-  )
+  const fingerprints = origins.map(({ fingerprint }) => fingerprint)
+  const digest = hash('sha256', [fields.title, ...fingerprints].join())
+  const ids = fields.questions.map(({ id }) => id!)
   return createOnce(scope, 'test', fields, {
     source,
     digest,
-    fingerprints: toJson(Object.fromEntries(byId)),
+    fingerprints: toJson({ ids, fingerprints }),
   })
 }
 
@@ -83,10 +81,10 @@ export async function importTests(
     await setTimeout(REST_MS)
     const draft = JSON.parse(json) as Draft
     const { questions, passages } = draft.fields
-    const placeOf = (id = questions[0]!.id!) => ({
-      position: draft.origins[id]!.position,
-      file: draft.origins[id]!.file,
-    })
+    const placeOf = (question = questions[0]!) => {
+      const { position, file } = draft.origins[questions.indexOf(question)]!
+      return { position, file }
+    }
     try {
       const { content, notes } = await mended(readers, scope, draft.fields, pictures)
       const fields = { ...content, freeForPractice }
@@ -100,7 +98,7 @@ export async function importTests(
           list === 'questions'
             ? questions[Number(at)]
             : questions.find(({ passageId }) => passageId === passages[Number(at)]!.id)
-        problems.push({ ...placeOf(question?.id), questionId: question?.id, words, skipped: false })
+        problems.push({ ...placeOf(question), questionId: question?.id, words, skipped: false })
       }
       await setTimeout(REST_MS)
       tests.push(JSON.stringify(Test.parse(await presentTest(scope, item))))
@@ -133,7 +131,7 @@ export async function importClass(
   const record = {
     source: title,
     digest: hash('sha256', JSON.stringify(blocks)),
-    fingerprints: toJson({}),
+    fingerprints: toJson({ ids: [], fingerprints: [] }),
   }
   const { item, isNew } = await createOnce(scope, 'class', clean.content, record)
   const said = isNew

@@ -15,10 +15,13 @@ import { Pictures, TextConverter } from './texts'
 async function readEarlier(scope: Scope) {
   const earlier: Earlier = new Map()
   const rows = ownImports(scope).select(['source', 'fingerprints', 'title', 'partIds'])
-  for (const { source, fingerprints, title, partIds } of await rows.execute()) {
-    const byId = fromJson(fingerprints)
-    for (const fingerprint of fromJson(partIds).flatMap((id) => byId[id] ?? []))
-      earlier.set(fingerprint, [...(earlier.get(fingerprint) ?? []), { source, title }])
+  for (const { source, title, ...row } of await rows.execute()) {
+    const { ids, fingerprints } = fromJson(row.fingerprints)
+    const [kept, holder] = [new Set(fromJson(row.partIds)), [{ source, title }]]
+    fingerprints.forEach((fingerprint, at) => {
+      if (kept.has(ids[at]!))
+        earlier.set(fingerprint, earlier.get(fingerprint)?.concat(holder) ?? holder)
+    })
   }
   return earlier
 }

@@ -97,7 +97,9 @@ describe('each format', () => {
       ['2 + 2?', '3', '4', '5', '2'],
       ['1 + 2?', '2', '3', '4', '2'],
     ]
-    const typed = rows.map(([q, a, b, c, key]) => `${q}\nA) ${a}\nB) ${b}\nC) ${c}\nAnswer: ${key}\n`)
+    const typed = rows.map(
+      ([q, a, b, c, key]) => `${q}\nA) ${a}\nB) ${b}\nC) ${c}\nAnswer: ${key}\n`,
+    )
     for (const file of [['Question,A,B,C,Answer', ...rows].join('\n'), typed.join('\n')]) {
       const { keys, skipped } = await bring(file, 'dryRun=1')
       expect(keys).toEqual([['Lima'], ['4']])

@@ -50,8 +50,8 @@ export interface ReadQuestion {
   shuffle?: boolean
   /** From our own export: its options stay in their order, and a plain question's words as they are. */
   exported?: 'text' | 'html'
-  /** The pictures that it carries itself, by name. */
-  files?: Map<string, Uint8Array>
+  /** A picture that it carries itself, by name. */
+  findFile?(name: string): Uint8Array | undefined
 }
 
 /** Says what a question loses, or how it is marked differently here. */

@@ -8,8 +8,8 @@ export interface ImportRow {
   source: string
   /** Of all that it held. */
   digest: string
-  /** By question id. Each follows from a key, so it never leaves the server. */
-  fingerprints: Json<Record<string, string>>
+  /** Those of the questions with these ids. Each follows from a key, so it never leaves the server. */
+  fingerprints: Json<{ ids: string[]; fingerprints: string[] }>
 }
 
 declare module '../../platform/db/tables' {

@@ -41,7 +41,9 @@ export function assertWhole(question: Element) {
 const plainName = (name: string) =>
   /[A-Z:-]/.test(name) ? name.replace(/^.*:|^qti-|-/g, '').toLowerCase() : name
 
-export const nameOf = (element: Element) => plainName(element.name)
+/** Kept on the element, as each is asked its name many times. */
+export const nameOf = (element: Element & { plainName?: string }) =>
+  (element.plainName ??= plainName(element.name))
 
 export function attribute(element: Element | undefined, name: string) {
   for (const key in element?.attribs) if (plainName(key) === name) return element.attribs[key]

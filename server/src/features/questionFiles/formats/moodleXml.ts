@@ -178,17 +178,16 @@ function withOwnFields(read: ReadQuestion, own: Element): ReadQuestion {
   }
 }
 
+function fileIn(question: Element, name: string) {
+  const file = allIn(question, 'file').findLast(({ attribs }) => attribs.name === name)
+  return file && Buffer.from(textOf(file), 'base64')
+}
+
 function readQuestion(question: Element, note: Note): ReadQuestion {
   assertWhole(question)
   const { type = '' } = question.attribs
   const holder = childOf(question, 'questiontext')
   const format = holder?.attribs.format ?? 'html'
-  const files = new Map<string, Uint8Array>(
-    allIn(question, 'file').map((file) => [
-      file.attribs.name ?? '',
-      Buffer.from(textOf(file), 'base64'),
-    ]),
-  )
   let text = richOf(holder, format)
   // Moodle 1.9 kept one picture beside the text.
   const oldPicture = valueOf(question, 'image_base64')
@@ -213,7 +212,7 @@ function readQuestion(question: Element, note: Note): ReadQuestion {
     explanation: richOf(childOf(question, 'generalfeedback'), format),
     modelAnswer: plainOf(richOf(childOf(question, 'graderinfo'))),
     shuffle: type === 'multichoice' ? (flagOf(question, 'shuffleanswers') ?? true) : undefined,
-    files,
+    findFile: (name) => fileIn(question, name),
   }
   const own = childOf(question, OWN_ELEMENT)
   return own ? withOwnFields(read, own) : read

@@ -153,7 +153,9 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
     )
     const filled = (column: Column) =>
       texts.flatMap((text, at) =>
-        text && columns[at] === column ? { label: labels[at]!, text, credit: columns[at + 1] === 'credit' ? texts[at + 1] : '' } : [],
+        text && columns[at] === column
+          ? { label: labels[at]!, text, credit: columns[at + 1] === 'credit' ? texts[at + 1] : '' }
+          : [],
       )
     const row: Row = {
       cell: (column) => texts[columns.indexOf(column)] ?? '',

@@ -189,7 +189,10 @@ function readQuestion(
   const marked = (mark: 'starred' | 'bold') =>
     options.flatMap((option, at) => (option[mark] ? at : []))
   const naming = { byPlace, labelWins: !byPlace }
-  const stated = [...answers.map((answer) => placesNamed(answer, options, naming)), marked('starred')]
+  const stated = [
+    ...answers.map((answer) => placesNamed(answer, options, naming)),
+    marked('starred'),
+  ]
   const [first, ...others] = stated.filter((places) => places.length > 0)
   if (first && others.some((places) => [...places].sort().join() !== [...first].sort().join()))
     skip(phrase('Its key is given twice, and the two differ.'))
@@ -229,8 +232,9 @@ export function readTyped(lines: Line[], language: string): Bank {
   // One "Answer: 2" that is none of its options may be a slip. Where all are like it, they count options.
   const keyed = all.filter(({ answer, options }) => answer && options.length > 0)
   const byPlace =
-    keyed.every(({ answer, options }) => /^[1-9]$/.test(answer!) && Number(answer) <= options.length) &&
-    keyed.filter(({ answer, options }) => namesByPlace(answer!, options)).length > 1
+    keyed.every(
+      ({ answer, options }) => /^[1-9]$/.test(answer!) && Number(answer) <= options.length,
+    ) && keyed.filter(({ answer, options }) => namesByPlace(answer!, options)).length > 1
 
   const entries: Entry[] = []
   const notes: Phrase[] = []
