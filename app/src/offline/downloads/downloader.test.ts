@@ -216,9 +216,14 @@ test('an update fetches only what changed, and the old copy stays until it is wh
 })
 
 test('our refusal removes a class, which returns with its progress when assigned again', async () => {
-  const { launch, listed, teacher, student, group, lesson, files } = await setUp({ pieces: 1 })
+  const server = await setUp({ pieces: 1 })
+  const { launch, listed, teacher, student, group, lesson, files } = server
+  // A student keeps a class that they have finished, so this one has a block to go.
+  const blocks = [...lesson.blocks, server.textBlock('<p>Last</p>')]
+  await teacher.patch(`/classes/${lesson.id}`, { blocks })
   const phone = await launch()
-  await phone.fetch()
+  await phone.fetch(await listed())
+  expect(files()).toHaveLength(1)
   const completedBlockIds = [lesson.blocks[0]!.id]
   await student.post('/progress', { classId: lesson.id, completedBlockIds })
   await teacher.patch(`/classes/${lesson.id}`, { groupIds: [] })
@@ -226,10 +231,10 @@ test('our refusal removes a class, which returns with its progress when assigned
   expect([phone.status().phase, files(), await listed()]).toEqual(['absent', [], []])
 
   await teacher.patch(`/classes/${lesson.id}`, { groupIds: [group.id] })
-  const { done } = await student.get('/home')
-  expect(done).toMatchObject([{ completedBlockIds }])
-  await phone.fetch(done)
-  expect(phone.status(done[0]).phase).toBe('downloaded')
+  const again = await listed()
+  expect(again).toMatchObject([{ completedBlockIds }])
+  await phone.fetch(again)
+  expect(phone.status(again[0]).phase).toBe('downloaded')
 })
 
 test('group work, a test and remedial work all download, earliest due first', async () => {

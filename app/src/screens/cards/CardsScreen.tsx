@@ -24,12 +24,15 @@ import { NewCards } from './NewCards'
 async function mayIssue(students: CardHolder[]) {
   const holders = students.filter(({ issuedAt }) => issuedAt)
   if (!holders[0]) return true
-  const values = { count: holders.length, name: holders[0].displayName }
+  const [count, name] = [holders.length, holders[0].displayName]
   return confirm({
-    title: t('{count, plural, one {Replace the card of {name}?} other {Replace # cards?}}', values),
+    title: t('{count, plural, one {Replace the card of {name}?} other {Replace # cards?}}', {
+      count,
+      name,
+    }),
     message: t(
       '{count, plural, one {The old card stops} other {The old cards stop}} working at once, on every device. No work is lost, but none is sent until the new card is used.',
-      values,
+      { count },
     ),
     confirmLabel: t('Replace and print'),
     destructive: true,

@@ -67,11 +67,10 @@ export function readPaste(text: string, { questions, students }: MarkSheet) {
     .map((line) => splitLine(line, questions.length))
   const inOrder = lines.every(({ name }) => !name)
   if (inOrder && lines.length !== students.length) {
-    const values = { lines: lines.length, students: students.length }
     problems.push(
       t(
         'Without names, paste one line for each of the {students} students, not {lines}. Leave a line empty for someone who did not sit it.',
-        values,
+        { lines: lines.length, students: students.length },
       ),
     )
     return { typed, problems }

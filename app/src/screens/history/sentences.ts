@@ -108,12 +108,16 @@ function valueOf(entry: AuditEntry, facts: AuditFacts) {
 const NOT_COMPARED: AuditAction[] = ['enrolled', 'unenrolled', 'personAdded', 'retakeAllowed']
 const MOST_SCORES_SHOWN = 5
 
+type Value = string | number | null | undefined
+
+const questionChange = (number: number, from: Value, to: Value) =>
+  t('Question {number}: from {from} to {to}', { number, from: from ?? NONE, to: to ?? NONE })
+
 function scoreChanges({ action, before, after }: AuditEntry) {
   if (!['marked', 'paperMarked', 'regraded'].includes(action)) return []
   const changes = (after.scorePerQuestion ?? []).flatMap((to, place) => {
     const from = before.scorePerQuestion?.[place] ?? null
-    const values = { number: place + 1, from: from ?? t(NONE), to: to ?? t(NONE) }
-    return from === to ? [] : t('Question {number}: from {from} to {to}', values)
+    return from === to ? [] : questionChange(place + 1, from, to)
   })
   if (changes.length <= MOST_SCORES_SHOWN) return changes
   return [t('{count, plural, one {# score} other {# scores}} changed', { count: changes.length })]
@@ -124,11 +128,11 @@ export function changeOf(entry: AuditEntry) {
   const { action, before, after } = entry
   const [from, to] = [valueOf(entry, before), valueOf(entry, after)]
   if (NOT_COMPARED.includes(action) || (!from && !to)) return joinFacts(to, ...scoreChanges(entry))
-  const values = { from: from ?? t(NONE), to: to ?? t(NONE) }
   const { questionNumber: number } = after
   if (number && from === to) {
     return t('Question {number}: the same answers, marked another way', { number })
   }
-  if (number) return t('Question {number}: from {from} to {to}', { number, ...values })
-  return joinFacts(t('From {from} to {to}', values), ...scoreChanges(entry))
+  if (number) return questionChange(number, from, to)
+  const change = t('From {from} to {to}', { from: from ?? NONE, to: to ?? NONE })
+  return joinFacts(change, ...scoreChanges(entry))
 }

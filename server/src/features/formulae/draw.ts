@@ -23,8 +23,10 @@ async function draw(formula: Formula): Promise<{ drawn: DrawnFormula } | { probl
     const drawn = await typeset(formula)
     return drawn ? { drawn } : { problem: tooLarge }
   } catch (error) {
-    const values = { latex: quoted, reason: (error as Error).message }
-    return { problem: phrase('The formula “{latex}” cannot be read: {reason}.', values) }
+    const reason = (error as Error).message
+    return {
+      problem: phrase('The formula “{latex}” cannot be read: {reason}.', { latex: quoted, reason }),
+    }
   }
 }
 

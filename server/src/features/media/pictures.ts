@@ -54,7 +54,10 @@ async function shrink(content: Buffer, filename: string) {
     throw new ApiError(
       'too_large',
       phrase('“{filename}” is {width} by {height} pixels, over the limit of {most} megapixels.', {
-        ...{ filename, width, height, most: MAX_MEGAPIXELS },
+        filename,
+        width,
+        height,
+        most: MAX_MEGAPIXELS,
       }),
     )
   }

@@ -115,8 +115,8 @@ function wordBooklets(test: ItemRow) {
     test.timeLimitMin !== null &&
       t('{minutes, plural, one {# minute} other {# minutes}}', { minutes: test.timeLimitMin }),
   )
-  const blanks = { long: '_'.repeat(26), short: '_'.repeat(10) }
-  const lead = t('Name {long} Group {short} Date {short}', blanks)
+  const [long, short] = ['_'.repeat(26), '_'.repeat(10)]
+  const lead = t('Name {long} Group {short} Date {short}', { long, short })
   return {
     facts,
     questions: { title: test.title, lead, sections: asked },
