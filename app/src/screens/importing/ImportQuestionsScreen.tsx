@@ -68,7 +68,11 @@ export function ImportQuestionsScreen({ navigation }: ScreenProps<'ImportQuestio
   const count = sum(report?.tests.map(({ questions }) => questions.length) ?? [])
   const isSaving = importing.isPending || asClass.isPending
   const error = picking.error ?? importing.error ?? asClass.error ?? preview.error
-  const startAgain = () => [preview, importing, asClass].forEach((step) => step.reset())
+  function startAgain() {
+    for (const step of [preview, importing, asClass]) step.reset()
+    // The next file may be an exam.
+    setFreeForPractice(false)
+  }
   const page = { back: true, narrow: true, title: t('Import questions') }
 
   if (asClass.data) {

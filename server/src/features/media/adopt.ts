@@ -8,6 +8,7 @@ import {
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
+import { paced } from '../../platform/pace'
 import { mayUseMedia } from '../policy/media'
 import { findMedia } from './access'
 import { originalKey } from './files'
@@ -42,7 +43,7 @@ export async function adoptPictures(
   texts: RichField[],
   blocks: Pick<BlockInput, 'mediaUrl'>[],
 ) {
-  for (const { html, field } of texts) {
+  for await (const { html, field } of paced(texts)) {
     for (const { kind, mediaUrl } of mediaIn(html)) {
       const media = kind === 'picture' && (await findMedia(scope, mediaIdOf(mediaUrl) ?? ''))
       if (!media || media.kind !== 'file' || media.state !== 'ready') continue

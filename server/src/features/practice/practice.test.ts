@@ -60,6 +60,13 @@ test('a search finds by words, topic and kind, follows edits, and pages in order
   expect(await search('')).toEqual([])
 })
 
+test('searches that meet while a long test is indexed each find all of it, once', async () => {
+  const { bank, search } = await start()
+  await bank(Array.from({ length: 300 }, (_, n) => ask(n % 100 === 99 ? `Rare ${n}` : `Q ${n}`)))
+  for (const found of await Promise.all([search('q=rare'), search('q=rare')]))
+    expect(prompts(found)).toEqual(['Rare 99', 'Rare 199', 'Rare 299'])
+})
+
 test('a search holds only what the caller may copy, with how hard each proved', async () => {
   const { teacher, colleague, students, group, search } = await start()
   await colleague.post('/tests', { title: 'Private', questions: [ask('Private')] })

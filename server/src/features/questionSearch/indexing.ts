@@ -1,4 +1,5 @@
 import {
+  chunks,
   CONTENT_LIMITS,
   fold,
   lacksPicture,
@@ -20,6 +21,7 @@ import { hashesOf, inWords, offeredIn } from './twins'
 const MAX_SEARCH_LENGTH = 600
 const ITEMS_PER_WRITE = 10
 const QUESTIONS_PER_TURN = 20
+const ROWS_PER_INSERT = 50
 
 /** Call in the write that saves an item. */
 export async function noteQuestions(scope: NetworkScope, before: ItemRow, saved: ItemRow) {
@@ -69,6 +71,30 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
   return rows
 }
 
+/** The write may commit as it goes, so the item stays listed until its last row is in. */
+async function replaceRows(
+  scope: NetworkScope,
+  { itemId, revision }: { itemId: string; revision: number },
+  rows: NewRow<'questionIndex'>[],
+) {
+  // Not if it was edited, deleted or indexed meanwhile.
+  const isWaiting = () =>
+    scope
+      .from('unindexedItems')
+      .select('itemId')
+      .where('itemId', '=', itemId)
+      .where('revision', '=', revision)
+      .executeTakeFirst()
+  if (!(await isWaiting())) return
+  await scope.deleteFrom('questionIndex').where('itemId', '=', itemId).execute()
+  for (const some of chunks(rows, ROWS_PER_INSERT)) {
+    await scope.insertAll('questionIndex', some)
+    await scope.giveWay()
+    if (!(await isWaiting())) return
+  }
+  await scope.deleteFrom('unindexedItems').where('itemId', '=', itemId).execute()
+}
+
 export async function updateIndex(outer: NetworkScope, signal?: AbortSignal) {
   for (;;) {
     signal?.throwIfAborted()
@@ -80,18 +106,9 @@ export async function updateIndex(outer: NetworkScope, signal?: AbortSignal) {
       await outer.giveWay()
       if ([...read.values()].flat().length >= CONTENT_LIMITS.parts) break
     }
-    await outer.write(async (scope) => {
-      for (const { itemId, revision } of waiting.slice(0, read.size)) {
-        const { numDeletedRows } = await scope
-          .deleteFrom('unindexedItems')
-          .where('itemId', '=', itemId)
-          .where('revision', '=', revision)
-          .executeTakeFirstOrThrow()
-        // It was edited, deleted or indexed while it was being read.
-        if (numDeletedRows === 0n) continue
-        await scope.deleteFrom('questionIndex').where('itemId', '=', itemId).execute()
-        await scope.insertAll('questionIndex', read.get(itemId)!)
-      }
+    await outer.writeLong(async (scope) => {
+      for (const item of waiting.slice(0, read.size))
+        await replaceRows(scope, item, read.get(item.itemId)!)
     })
   }
 }
