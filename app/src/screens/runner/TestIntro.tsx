@@ -16,11 +16,12 @@ import { startCodeProblem, useStartTest } from './useStartTest'
 interface TestIntroProps {
   test: Test
   isDownloaded: boolean
+  excused?: boolean
   /** An attempt that the server has under way: begun on another device, or reopened. */
   underWay?: Attempt
 }
 
-export function TestIntro({ test, isDownloaded, underWay }: TestIntroProps) {
+export function TestIntro({ test, isDownloaded, excused, underWay }: TestIntroProps) {
   const now = useNow(5_000)
   const timed = test.timeLimitMin !== null
   const online = useOnline()
@@ -40,7 +41,7 @@ export function TestIntro({ test, isDownloaded, underWay }: TestIntroProps) {
   const download = useRowDownload({ ...testRef(test), revision: test.revision })
 
   if ((isClosed(test, now) && !resuming) || isRefusal(start.error, 'closed')) {
-    return <ClosedNote />
+    return <ClosedNote excused={excused} />
   }
 
   const whyNot = !startsOffline(test)
@@ -57,6 +58,12 @@ export function TestIntro({ test, isDownloaded, underWay }: TestIntroProps) {
           message={
             start.error instanceof ApiFailure ? failureMessage(start.error) : t(STORE_FAILED)
           }
+        />
+      )}
+      {excused && (
+        <Banner
+          icon="shield-checkmark-outline"
+          message={t('Your teacher has excused you from this test. You may still take it.')}
         />
       )}
       {test.extended && (

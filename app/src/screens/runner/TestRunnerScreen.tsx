@@ -50,7 +50,7 @@ function Runner({ route, navigation }: ScreenProps<'TestRunner'>) {
   if (state.stage === 'notStarted' && isRefusal(query.error, 'closed')) {
     return (
       <Page back title={test?.title ?? listed?.title ?? t('Test')}>
-        <ClosedNote />
+        <ClosedNote excused={listed?.excused} />
       </Page>
     )
   }
@@ -80,6 +80,7 @@ function Runner({ route, navigation }: ScreenProps<'TestRunner'>) {
     <TestIntro
       test={listed && isHomeNewer ? withOwnTerms(test, listed) : test}
       isDownloaded={isDownloaded}
+      excused={listed?.excused}
       underWay={state.stage === 'startedElsewhere' ? state.attempt : undefined}
     />
   )
