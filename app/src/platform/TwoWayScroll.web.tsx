@@ -25,6 +25,8 @@ export function TwoWayScroll({ content, frozen, onScroll, onKey, ...parts }: Two
       style={{
         flex: 1,
         overflow: 'auto',
+        // Or a screen of ordinary density paints every cell again for each frame of a scroll.
+        willChange: 'scroll-position',
         scrollPaddingTop: frozen.height,
         scrollPaddingLeft: frozen.width,
       }}

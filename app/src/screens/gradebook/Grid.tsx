@@ -5,7 +5,7 @@ import { useWideLayout } from '../../components/ui'
 import { TwoWayScroll } from '../../platform/TwoWayScroll'
 import { colors, radius, space, TEXT_SCALE } from '../../theme'
 import { Cell, ColumnHeading, Corner, MOST_GROWTH, StudentHeading, type Metrics } from './gridCells'
-import { drawnRange, HEADING, placeAfter, placeIn, type Place } from './gridModel'
+import { drawnRange, HEADING, placeAfter, placeIn, scrolledTo, type Place } from './gridModel'
 
 function useMetrics(): Metrics {
   const wide = useWideLayout()
@@ -74,8 +74,8 @@ export function Grid({ gradebook, onOpen }: GridProps) {
         // New cells are drawn in slices between frames, so that drawing never holds up a scroll.
         onScroll={({ x, y }) =>
           startTransition(() => {
-            setFirstColumn(Math.floor(x / cellWidth))
-            setFirstRow(Math.floor(y / rowHeight))
+            setFirstColumn(scrolledTo(x, cellWidth))
+            setFirstRow(scrolledTo(y, rowHeight))
           })
         }
         corner={<Corner gradebook={gradebook} {...at(HEADING, HEADING)} />}

@@ -9,6 +9,10 @@ export interface Place {
 /** Drawn beyond each edge, so that a quick scroll finds them there. */
 const SPARE = 2
 
+/** The row or column that a scroll has reached, to the nearest `SPARE`: each step draws the grid again. */
+export const scrolledTo = (offset: number, size: number) =>
+  Math.round(offset / size / SPARE) * SPARE
+
 /** The rows or columns to draw: those in view, and the one with the focus, which would lose it. */
 export function drawnRange(first: number, inView: number, count: number, focused: number) {
   const from = Math.max(0, Math.min(first, count - inView) - SPARE)
