@@ -21,23 +21,28 @@ import { tallyFor } from './rollUp'
 import { isFiltered, termIdOf, type View } from './view'
 import { readTallies } from './viewTallies'
 
-async function compareSchools(scope: Scope, { at, filter }: View, tallies: Map<string, Tally>) {
+type Tallies = Map<string, Tally>
+
+/** The rows on one topic, or overall. All is read once, however many topics are asked for. */
+type RowsOn = (topicKey?: string) => ComparisonRow[]
+
+async function compareSchools(scope: Scope, { at }: View, tallies: Tallies): Promise<RowsOn> {
   const schools = await scope.from('schools').select(['id', 'name']).orderBy('sortKey').execute()
   const counts = await rollAt(scope, at)
     .select(({ fn }) => ['schoolId', fn.countAll<number>().as('students')])
     .groupBy('schoolId')
     .execute()
   const sizeOf = new Map(counts.map(({ schoolId, students }) => [schoolId, students]))
-  return schools.map(({ id, name }): ComparisonRow => {
+  return (topicKey) => schools.map(({ id, name }): ComparisonRow => {
     const students = sizeOf.get(id) ?? 0
     const { overall, topics } = tallyFor(tallies, id)
-    const sums = filter.topicKey ? (topics[filter.topicKey] ?? emptySums()) : overall
+    const sums = topicKey ? (topics[topicKey] ?? emptySums()) : overall
     const performance = performanceOf(sums, students)
     return { scope: 'school', scopeId: id, name, students, canOpen: true, ...performance }
   })
 }
 
-async function compareGroups(scope: Scope, view: View) {
+async function compareGroups(scope: Scope, view: View, byTopic: boolean): Promise<RowsOn> {
   const { at } = view
   const inSchool = scope
     .from('groups')
@@ -57,10 +62,10 @@ async function compareGroups(scope: Scope, view: View) {
   const enrolled = await members.select('groupMembers.groupId').execute()
   const memberIds = listed(scope, toJson([...new Set(enrolled.map(({ userId }) => userId))]))
 
-  const sumsOf = new Map<string, Sums>()
-  if (isFiltered(view) || view.filter.topicKey) {
+  const sumsOf = new Map<string, (topicKey?: string) => Sums>()
+  if (isFiltered(view) || byTopic) {
     await eachStandingOf(scope, view, memberIds, (standing, studentId) =>
-      sumsOf.set(studentId, sumsOn(standing, view.filter.topicKey)),
+      sumsOf.set(studentId, (topicKey) => sumsOn(standing, topicKey)),
     )
   } else {
     const tallied = await scope
@@ -69,59 +74,55 @@ async function compareGroups(scope: Scope, view: View) {
       .where('termId', '=', termIdOf(view))
       .where('studentId', 'in', memberIds)
       .execute()
-    for (const { studentId, ...sums } of tallied) sumsOf.set(studentId, sums)
+    for (const { studentId, ...sums } of tallied) sumsOf.set(studentId, () => sums)
   }
 
-  const totals = new Map(groups.map(({ id }) => [id, { students: 0, sums: emptySums() }]))
-  for (const { userId: id, groupId } of enrolled) {
-    const total = totals.get(groupId)
-    if (!total) continue
-    total.students += 1
-    addSums(total.sums, sumsOf.get(id) ?? emptySums())
-  }
+  const membersOf = new Map(groups.map(({ id }) => [id, [] as string[]]))
+  for (const { userId, groupId } of enrolled) membersOf.get(groupId)?.push(userId)
   const taughtIds = new Set(taught.map(({ id }) => id))
-  return groups.map(({ id, name }): ComparisonRow => {
-    const { students, sums } = totals.get(id)!
-    const canOpen = taughtIds.has(id)
-    return {
-      scope: 'group',
-      scopeId: id,
-      name,
-      students,
-      canOpen,
-      ...performanceOf(sums, students),
-    }
-  })
+  return (topicKey) =>
+    groups.map(({ id, name }): ComparisonRow => {
+      const [memberIds, sums] = [membersOf.get(id)!, emptySums()]
+      for (const userId of memberIds) addSums(sums, sumsOf.get(userId)?.(topicKey) ?? emptySums())
+      const [students, canOpen] = [memberIds.length, taughtIds.has(id)]
+      return { scope: 'group', scopeId: id, name, students, canOpen, ...performanceOf(sums, students) }
+    })
 }
 
-type Tallies = Map<string, Tally>
-
-async function rowsOf(scope: Scope, view: View, tallies?: Tallies) {
-  if (view.scope === 'school') return compareGroups(scope, view)
-  if (view.scope !== 'network') return []
+async function rowsOf(scope: Scope, view: View, byTopic: boolean, tallies?: Tallies): Promise<RowsOn> {
+  if (view.scope === 'school') return compareGroups(scope, view, byTopic)
+  if (view.scope !== 'network') return () => []
   return compareSchools(scope, view, tallies ?? (await readTallies(scope, view)))
 }
 
-/** A network's schools or a school's groups, on the view's topic if it has one. Pass any tallies that are read already. */
-export async function compareWithin(scope: Scope, view: View, now?: Tallies, then?: Tallies) {
-  // A school or group that had no students by then may have been made since.
-  const rows = (await rowsOf(scope, view, now))
-    .filter(({ students }) => students > 0 || !view.term || view.at === undefined)
-    .sort(byNeed)
+/** A network's schools or a school's groups. Only with `byTopic` may a topic be asked for. Pass any tallies that are read already. */
+export async function compareWithin(
+  scope: Scope,
+  view: View,
+  { byTopic = false, now, before }: { byTopic?: boolean; now?: Tallies; before?: Tallies },
+): Promise<RowsOn> {
   const { earlier } = view
-  if (!earlier) return rows
-  const before = new Map((await rowsOf(scope, earlier, then)).map((row) => [row.scopeId, row]))
-  for (const row of rows) {
-    const id =
-      row.scope === 'group'
-        ? (await groupThen(scope, row.scopeId, earlier.filter.to)).id
-        : row.scopeId
-    const was = before.get(id)
-    if (was?.students) row.earlier = Performance.parse(was)
+  const rowsOn = await rowsOf(scope, view, byTopic, now)
+  const earlierOn = earlier && (await rowsOf(scope, earlier, byTopic, before))
+  const idThen = new Map<string, string>()
+  for (const { scopeId } of earlier && view.scope === 'school' ? rowsOn() : []) {
+    idThen.set(scopeId, (await groupThen(scope, scopeId, earlier!.filter.to)).id)
   }
-  return rows
+  return (topicKey) => {
+    // A school or group that had no students by then may have been made since.
+    const rows = rowsOn(topicKey)
+      .filter(({ students }) => students > 0 || !view.term || view.at === undefined)
+      .sort(byNeed)
+    const rowThen = new Map(earlierOn?.(topicKey).map((row) => [row.scopeId, row]))
+    for (const row of rows) {
+      const was = rowThen.get(idThen.get(row.scopeId) ?? row.scopeId)
+      if (was?.students) row.earlier = Performance.parse(was)
+    }
+    return rows
+  }
 }
 
-export const readComparison = async (scope: Scope, view: View): Promise<Comparison> => ({
-  items: await compareWithin(scope, view),
-})
+export async function readComparison(scope: Scope, view: View): Promise<Comparison> {
+  const { topicKey } = view.filter
+  return { items: (await compareWithin(scope, view, { byTopic: !!topicKey }))(topicKey) }
+}

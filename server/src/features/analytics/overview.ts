@@ -14,20 +14,22 @@ async function readGraded(scope: Scope, view: View) {
   return { attempts, averagePercent }
 }
 
-export async function readOverview(scope: Scope, view: View): Promise<Analytics> {
+/** With `byTopic`, `compareOn` also compares the view's schools or groups on any of its topics. */
+export async function readFigures(scope: Scope, view: View, byTopic: boolean) {
   const { earlier } = view
   const topicName = await readTopicNames(scope)
   const tallies = await readTallies(scope, view)
   const talliesThen = earlier && (await readTallies(scope, earlier))
   const summary = summarize(mergeTallies(tallies.values()), view.students, topicName)
-  return {
+  const compareOn = await compareWithin(scope, view, { byTopic, now: tallies, before: talliesThen })
+  const overview: Analytics = {
     scope: view.scope,
     scopeId: view.scopeId,
     name: view.name,
     school: await readSchoolOf(scope, view),
     ...summary,
     graded: summary.waitingEssays > 0 ? await readGraded(scope, view) : undefined,
-    comparison: await compareWithin(scope, view, tallies, talliesThen),
+    comparison: compareOn(),
     earlier: earlier?.term &&
       talliesThen && {
         term: earlier.term.name,
@@ -35,4 +37,8 @@ export async function readOverview(scope: Scope, view: View): Promise<Analytics>
         ...summarize(mergeTallies(talliesThen.values()), earlier.students, topicName),
       },
   }
+  return { overview, compareOn }
 }
+
+export const readOverview = async (scope: Scope, view: View) =>
+  (await readFigures(scope, view, false)).overview

@@ -11,7 +11,8 @@ import {
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { readFollowUps } from '../analytics/followUp'
-import { readOverview } from '../analytics/overview'
+import { keyOf } from '../analytics/keys'
+import { readFigures } from '../analytics/overview'
 import { readUnassessed, readStudentTests } from '../analytics/studentTests'
 import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
 import { itemViewOf, type View } from '../analytics/view'
@@ -75,7 +76,7 @@ async function readTest(scope: Scope, view: View) {
 /** What a PDF and a CSV both say, read by the same code that answers the screens. */
 export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone']) {
   const writeDate = dateWriter(timeZone || view.filter.timeZone)
-  const overview = await readOverview(scope, view)
+  const { overview, compareOn } = await readFigures(scope, view, true)
   const { testTitle, analysis, participation } = await readTest(scope, view)
   const alone = view.scope === 'student'
   const listsUnassessed = !alone && !participation && overview.notAssessed > 0
@@ -101,6 +102,11 @@ export async function readContents(scope: Scope, view: View, timeZone: ReportOpt
     writeStatus: ({ status, lastSyncAt }: Pick<Unassessed, 'status' | 'lastSyncAt'>) =>
       describeStatus(status, lastSyncAt && writeDate(lastSyncAt)),
     overview,
+    /** Of the schools or groups that were assessed on each. One alone has the view's own figures. */
+    comparedByTopic: (overview.comparison.length > 1 ? overview.topics : []).map(({ topic }) => ({
+      topic,
+      rows: compareOn(keyOf(topic)).filter(({ assessed }) => assessed > 0),
+    })),
     unassessed: listsUnassessed
       ? await readUnassessed(scope, view, { limit: MAX_UNASSESSED_LISTED })
       : undefined,

@@ -16,6 +16,7 @@ import {
   topicLabel,
   wordIn,
   type AverageChange,
+  type ComparisonRow,
   type Difficulty,
   type FollowUp,
   type ListedStudent,
@@ -161,6 +162,19 @@ function earlierRows({ earlier }: Contents['overview']): Row[] {
   ]
 }
 
+function comparedRows({ scope, earlier }: Contents['overview'], rows: ComparisonRow[], on?: string) {
+  const [overall, onTopic, then] =
+    scope === 'network'
+      ? [t('School'), t('School on a topic'), t('School in the earlier term')]
+      : [t('Group'), t('Group on a topic'), t('Group in the earlier term')]
+  return rows.flatMap((row): Row[] => {
+    const about = { name: row.name, topic: on && topicLabel(on) }
+    const now = { section: on ? onTopic : overall, ...about, ...performance(row) }
+    if (!row.earlier) return [now]
+    return [now, { section: then, ...about, ...performance(row.earlier), note: earlier?.term }]
+  })
+}
+
 function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
   const { overview, unassessed, followUps, analysis, participation } = contents
   const average = leadingAverage(overview)
@@ -194,11 +208,8 @@ function rowsOf(contents: Contents, flags: Difficulty[]): Row[] {
       averagePercent,
       assessed,
     })),
-    ...overview.comparison.map((row) => ({
-      section: row.scope === 'group' ? t('Group') : t('School'),
-      name: row.name,
-      ...performance(row),
-    })),
+    ...comparedRows(overview, overview.comparison),
+    ...contents.comparedByTopic.flatMap(({ topic, rows }) => comparedRows(overview, rows, topic)),
     ...flags.map((flag) => ({
       section: t('Student in difficulty'),
       name: flag.displayName,

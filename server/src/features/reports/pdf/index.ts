@@ -7,6 +7,7 @@ import {
   comparisonParts,
   earlierParts,
   openingParts,
+  topicComparisonParts,
   topicsParts,
   trendParts,
 } from './overviewSections'
@@ -22,6 +23,7 @@ export async function drawReport(contents: Contents, neediest: Neediest, artwork
     ...earlierParts(contents.overview),
     ...trendParts(contents.overview),
     ...comparisonParts(contents.overview),
+    ...topicComparisonParts(contents),
     ...questionsParts(contents, artwork),
     ...testsParts(contents),
     ...followUpsParts(contents),

@@ -17,6 +17,8 @@ import { columns, figures, finding, gap, line, section, table } from './parts'
 import type { Cell, Column } from './table'
 
 const MONTHS_PER_CHART = 12
+/** A few pages. The CSV holds them all. */
+const MOST_COMPARED_ROWS = 150
 
 /** Tables and cards have no room for the words "Not available"; the definitions explain the dash. */
 export const shortPercent = (percent: number | null) =>
@@ -177,5 +179,38 @@ export function* comparisonParts({ scope, comparison }: Analytics) {
       String(row.students),
       ...difficultyCells(row),
     ]),
+  )
+}
+
+export function* topicComparisonParts({ overview, comparedByTopic }: Contents) {
+  const { scope, comparison, earlier } = overview
+  const shown = comparedByTopic.slice(0, Math.ceil(MOST_COMPARED_ROWS / comparison.length))
+  if (shown.length === 0) return
+  const ofSchools = scope === 'network'
+  yield section(
+    ofSchools ? t('Schools compared on each topic') : t('Groups compared on each topic'),
+    shown.length < comparedByTopic.length
+      ? t('The {count, plural, one {topic} other {# topics}} most in need. The CSV has them all.', { count: shown.length })
+      : t('The topic most in need first. Those with nobody assessed on it are left out.'),
+  )
+  yield table(
+    [
+      { heading: t('Topic') },
+      { heading: ofSchools ? t('School') : t('Group') },
+      figureColumn(t('Average'), 48),
+      figureColumn(t('Assessed')),
+      figureColumn(t('In difficulty'), 60),
+      ...(earlier ? [figureColumn(t('Then'), 48), figureColumn(t('Assessed then'), 72)] : []),
+    ],
+    shown.flatMap(({ topic, rows }) =>
+      rows.map(({ name, averagePercent, assessed, inDifficulty, earlier: then }) => [
+        topicLabel(topic),
+        name,
+        { text: shortPercent(averagePercent), style: TYPE.strong },
+        String(assessed),
+        String(inDifficulty),
+        ...(earlier ? [shortPercent(then?.averagePercent ?? null), String(then?.assessed ?? 0)] : []),
+      ]),
+    ),
   )
 }
