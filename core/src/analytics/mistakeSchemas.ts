@@ -15,6 +15,9 @@ export const ResponsesQuery = z.object({
 })
 export type ResponsesQuery = z.infer<typeof ResponsesQuery>
 
+/** How many of a count are in attempts whose essays wait, which the test's analysis leaves out. */
+const awaitingReview = z.int().optional()
+
 /** Answers that the key cannot tell apart. */
 export const LikeAnswers = z.object({
   id: z.string(),
@@ -23,6 +26,7 @@ export const LikeAnswers = z.object({
   /** The commonest spelling, in plain words. */
   text: z.string(),
   count: z.int(),
+  awaitingReview,
   credit: z.number(),
   option: z.int().optional(),
   /** Whether it can be given a credit of its own. */
@@ -46,7 +50,7 @@ export const ResponsePage = pageOf(
     /** Those whom the viewer may see, up to 200. */
     students: z.array(StudentName.extend({ attemptId: Id })),
   }),
-).extend({ ...inTest, question: Question, answered: z.int(), canEdit: z.boolean() })
+).extend({ ...inTest, question: Question, answered: z.int(), awaitingReview, canEdit: z.boolean() })
 export type ResponsePage = z.infer<typeof ResponsePage>
 
 /** POST /tests/:id/responses/credit. A credit of 0 takes the answer out of the key again. */

@@ -8,7 +8,7 @@ const signs = (evidence) =>
   signsOf(
     {
       results: [],
-      closedTests: [],
+      dueWork: [],
       practice: [],
       lastHeardAt: NOW,
       enrolledAt: 0,
@@ -57,12 +57,12 @@ test.each([
 ])('%s is no fall', (_, results) => expect(signs({ results })).toEqual([]))
 
 test('two missed tests are a sign, until two running are handed in', () => {
-  expect(signs({ closedTests: closed(false, true) })).toEqual([])
-  expect(said({ closedTests: closed(true, true, false) })).toEqual([
-    'Did not hand in 2 of 3 tests in the last 30 days.',
+  expect(signs({ dueWork: closed(false, true) })).toEqual([])
+  expect(said({ dueWork: closed(true, true, false) })).toEqual([
+    'Did not hand in 2 of 3 pieces of work in the last 30 days.',
   ])
-  expect(said({ closedTests: closed(true, true, false, false) })).toEqual([
-    'Handed in the last two tests, after missing 2.',
+  expect(said({ dueWork: closed(true, true, false, false) })).toEqual([
+    'Handed in the last two pieces of work, after missing 2.',
   ])
 })
 
@@ -86,7 +86,7 @@ test('nobody is called recovered while another sign stands', () => {
 test('of a student who has not synced, only that is said', () => {
   const weak = {
     results: marks([80, 90, 20, 20]),
-    closedTests: closed(true, true),
+    dueWork: closed(true, true),
     practice: practice(0, 9),
   }
   expect(signs({ ...weak, lastHeardAt: ago(6.9) })).toHaveLength(3)

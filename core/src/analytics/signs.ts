@@ -9,13 +9,13 @@ import { meanPercent } from './tally'
 
 export const SIGN_RULES = {
   silentDays: 7,
-  /** For missed tests, and for the last mark of a fall or a recovery. */
+  /** For missed work, and for the last mark of a fall or a recovery. */
   recentDays: 30,
   /** Older marks are no measure of today's. */
   markDays: 120,
   fallPoints: 15,
   recoveredWithinPoints: 5,
-  missedTests: 2,
+  missedWork: 2,
   practiceDays: 14,
   earlierPracticeDays: 42,
   practiceAnswers: 4,
@@ -37,8 +37,8 @@ export interface PracticeCounts {
 export interface Evidence {
   /** With their subjects by name. */
   results: TestResult[]
-  /** Tests that have closed, and of which it is known whether they were handed in. */
-  closedTests: { closedAt: number; missed: boolean }[]
+  /** Tests that have closed and classes that were due, of which it is known whether they were handed in. */
+  dueWork: { closedAt: number; missed: boolean }[]
   practice: PracticeAnswer[]
   /** When anything last came from any of their devices. */
   lastHeardAt: number | null
@@ -108,13 +108,13 @@ function markSigns(results: TestResult[], since: Since) {
   })
 }
 
-function handingInSigns(closedTests: Evidence['closedTests'], since: Since): Sign[] {
-  const recent = closedTests
+function handingInSigns(dueWork: Evidence['dueWork'], since: Since): Sign[] {
+  const recent = dueWork
     .filter(({ closedAt }) => closedAt >= since(SIGN_RULES.recentDays))
     .sort((a, b) => a.closedAt - b.closedAt)
-  const missed = recent.filter((test) => test.missed).length
-  if (missed < SIGN_RULES.missedTests) return []
-  return recent.slice(-2).some((test) => test.missed)
+  const missed = recent.filter((work) => work.missed).length
+  if (missed < SIGN_RULES.missedWork) return []
+  return recent.slice(-2).some((work) => work.missed)
     ? [{ rule: 'notHandedIn', missed, of: recent.length }]
     : [{ rule: 'handingInAgain', missed }]
 }
@@ -151,7 +151,7 @@ export function signsOf(evidence: Evidence, now: number): Sign[] {
   }
   const signs = [
     ...markSigns(evidence.results, since),
-    ...handingInSigns(evidence.closedTests, since),
+    ...handingInSigns(evidence.dueWork, since),
     ...practiceSigns(evidence.practice, since),
   ]
   return signs.every(isRecovery) ? signs : signs.filter((sign) => !isRecovery(sign))
@@ -172,13 +172,15 @@ export function describeSign(sign: Sign): string {
         : t('Marks in {subject} are back up, from {from} to {to}.', { subject, from, to })
     }
     case 'notHandedIn':
-      return t('Did not hand in {missed} of {count} tests in the last {days} days.', {
+      return t('Did not hand in {missed} of {count} pieces of work in the last {days} days.', {
         missed: sign.missed,
         count: sign.of,
         days: SIGN_RULES.recentDays,
       })
     case 'handingInAgain':
-      return t('Handed in the last two tests, after missing {missed}.', { missed: sign.missed })
+      return t('Handed in the last two pieces of work, after missing {missed}.', {
+        missed: sign.missed,
+      })
     case 'practiceBad':
     case 'practiceRecovered': {
       const { right, answered } = sign

@@ -6,6 +6,7 @@ import {
   type TestResult,
   type TestStatus,
 } from '../analytics'
+import { sum } from '../common'
 import type { CellStatus, GradebookCell } from './schemas'
 
 /** What a result adds to averages. `waiting` essays are in neither of its points. */
@@ -13,14 +14,12 @@ export interface Scored extends Points {
   waiting: number
 }
 
-export function scoredIn([, , , topics]: TestResult): Scored {
-  const scored = { earned: 0, possible: 0, waiting: 0 }
-  for (const marks of topics) {
-    scored.earned += marks[1]
-    scored.possible += marks[2]
-    scored.waiting += marks[5] ?? 0
-  }
-  return scored
+/** A result with its topics added up. */
+export type ResultTotals = [finishedAt: number, earned: number, possible: number, waiting: number]
+
+export function totalsOfResult([finishedAt, , , topics]: TestResult): ResultTotals {
+  const total = (field: 1 | 2 | 5) => sum(topics.map((marks) => marks[field] ?? 0))
+  return [finishedAt, total(1), total(2), total(5)]
 }
 
 export type CellState = Pick<GradebookCell, 'status' | 'percent'>

@@ -70,6 +70,8 @@ export const Gradebook = z.object({
   term: z.object({ id: Id, name: z.string() }).nullable(),
   /** Those of the period, whichever one was asked for. */
   subjects: z.array(z.string()),
+  /** The one of several that the calling teacher mostly teaches. */
+  ownSubject: z.string().optional(),
   averagePercent: z.number().nullable(),
   /** Oldest first. */
   columns: z.array(GradebookColumn),

@@ -1,7 +1,7 @@
 import { MINUTE_MS, sum, t } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useQueries, useQuery } from '@tanstack/react-query'
-import { gradebookQuery } from '../../api/gradebook'
+import { gradebookQuery, type GradebookChoice } from '../../api/gradebook'
 import { taughtGroupsQuery } from '../../api/items'
 import { termsQuery } from '../../api/terms'
 import { Row, RowList } from '../../components/ui'
@@ -18,11 +18,17 @@ export function GradebookRow() {
   const enabled = useAccount().membership.role === 'teacher'
   const groups = useQuery({ ...taughtGroupsQuery(api), enabled }).data ?? []
   useQuery({ ...termsQuery(api), enabled })
+  const keep = (choice: GradebookChoice) => ({
+    ...gradebookQuery(api, choice),
+    staleTime: 5 * MINUTE_MS,
+  })
   const kept = useQueries({
-    queries: (enabled ? groups : []).slice(0, MOST_KEPT).map(({ id }) => ({
-      ...gradebookQuery(api, { groupId: id }),
-      staleTime: 5 * MINUTE_MS,
-    })),
+    queries: (enabled ? groups : []).slice(0, MOST_KEPT).map(({ id }) => keep({ groupId: id })),
+  })
+  useQueries({
+    queries: kept.flatMap(({ data }) =>
+      data?.ownSubject ? keep({ groupId: data.groupId, subject: data.ownSubject }) : [],
+    ),
   })
   const clashes = kept.map(({ data }) => (data ? clashesIn(data).length : 0))
   const groupId = groups[clashes.findIndex((count) => count > 0)]?.id
@@ -33,7 +39,10 @@ export function GradebookRow() {
         title={t('Gradebook')}
         detail={groupId ? describeClashes(sum(clashes)) : t('The term’s marks on one page')}
         detailColor={groupId ? 'accentText' : undefined}
-        onPress={() => navigation.navigate('Gradebook', { groupId })}
+        // A clash can be in any subject.
+        onPress={() =>
+          navigation.navigate('Gradebook', groupId ? { groupId, anySubject: 'yes' } : {})
+        }
       />
     </RowList>
   )

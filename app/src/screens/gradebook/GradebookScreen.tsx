@@ -30,8 +30,11 @@ export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>)
     value: id,
     label,
   }))
-  const { groupId = groupsQuery.data && groups[0]?.value, termId, subject } = route.params ?? {}
-  const choice = { groupId: groupId ?? '', termId, subject }
+  const { groupId = groupsQuery.data && groups[0]?.value, termId, ...asked } = route.params ?? {}
+  const everySubject = { groupId: groupId ?? '', termId }
+  const isChosen = !!asked.subject || !!asked.anySubject
+  const whole = useQuery({ ...gradebookQuery(api, everySubject), enabled: !!groupId && !isChosen })
+  const choice = { ...everySubject, subject: isChosen ? asked.subject : whole.data?.ownSubject }
   const query = useQuery({
     ...gradebookQuery(api, choice),
     ...useLive(),
@@ -71,7 +74,9 @@ export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>)
         choice={choice}
         groups={groups}
         gradebook={query.data}
-        onChange={(change) => navigation.setParams(change)}
+        onChange={(change) =>
+          navigation.setParams('subject' in change ? { ...change, anySubject: 'yes' } : change)
+        }
       />
       <QueryView query={query}>
         {(gradebook) => (

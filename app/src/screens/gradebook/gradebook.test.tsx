@@ -76,6 +76,33 @@ test('a clash shows on the Dashboard, opens offline with its age, and is settled
   expect((await row()).averagePercent).toBe(0)
 })
 
+test('it opens on the teacher’s own subject, offline too, until they choose all', async () => {
+  const { server } = await publish()
+  await server.publishTest(server.teacher, [server.group], { title: 'Sums' })
+  await server.publishTest(server.teacher, [server.group], { title: 'Colours', subject: 'Art' })
+  await renderApp(server.teacher)
+  await press(/^Gradebook/)
+  await screen.findByRole('button', { name: /, Quiz: Not yet due/ })
+  expect(screen.queryByRole('button', { name: /, Colours: / })).toBeNull()
+
+  await server.goOffline()
+  await navigate('Gradebook', { anySubject: 'yes' })
+  await screen.findByRole('button', { name: /, Colours: Not yet due/ })
+})
+
+test('an excused student is told so on the test itself, also once it has closed', async () => {
+  const { server, testId } = await publish()
+  await server.teacher.post('/excusals', { itemId: testId, studentId: server.student.id })
+  await renderApp(server.student, 'TestRunner', { testId })
+  await expectText('Your teacher has excused you from this test. You may still take it.')
+
+  await server.teacher.patch(`/tests/${testId}`, { status: 'closed' })
+  server.clock.advance(600_000)
+  await launchApp()
+  await navigate('TestRunner', { testId })
+  await expectText('Your teacher has excused you from this test. It does not count as missed.')
+})
+
 describe('pasted marks', () => {
   const names = ['Amara Okafor', 'Zoë Lee', 'Sam Roy', 'Sam Roy']
   const sheet = {

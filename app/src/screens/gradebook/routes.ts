@@ -4,7 +4,8 @@ import type { DomainRoutes } from '../../navigation/types'
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    Gradebook: Partial<GradebookChoice> | undefined
+    /** With neither `subject` nor `anySubject`, a teacher's opens on their own subject. */
+    Gradebook: (Partial<GradebookChoice> & { anySubject?: 'yes' }) | undefined
     /** It opens on the paper of `studentId`. */
     PaperMarks: GradebookChoice & { testId: string; studentId?: string }
     /** With `studentId`, only that student's page. */

@@ -17,7 +17,7 @@ import { readHistory } from '../../features/audit/read'
 import { makeCardSheet } from '../../features/auth/cards/tasks'
 import { drawFormulae } from '../../features/formulae/draw'
 import { makeGradebookFile } from '../../features/gradebook/files'
-import { readGradebook } from '../../features/gradebook/read'
+import { readGradebookJson } from '../../features/gradebook/read'
 import { cleanTexts } from '../../features/items/richText/html'
 import { exportPerson } from '../../features/personalData/export'
 import { planPractice } from '../../features/practice/plan'
@@ -52,7 +52,7 @@ export const TASKS: Record<string, ReadTask> = {
   readDifficulty,
   readFilterChoices,
   readFollowUps,
-  readGradebook,
+  readGradebookJson,
   readHeatMap,
   readHistory,
   readOverview,

@@ -62,7 +62,7 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
   const students = audienceWithin(scope, view)
   const studentIds = students.select('users.id')
   const names = await readNames(scope, students, view)
-  const { lastSyncOf, hasDownloaded } = await readDevices(scope, studentIds, item.id)
+  const { lastSyncOf, hasDownloaded } = await readDevices(scope, { studentIds, itemId: item.id })
   const rows = await scope
     .from('progress')
     .select(['studentId', ...WORK_COLUMNS])

@@ -33,13 +33,14 @@ async function compareSchools(scope: Scope, { at }: View, tallies: Tallies): Pro
     .groupBy('schoolId')
     .execute()
   const sizeOf = new Map(counts.map(({ schoolId, students }) => [schoolId, students]))
-  return (topicKey) => schools.map(({ id, name }): ComparisonRow => {
-    const students = sizeOf.get(id) ?? 0
-    const { overall, topics } = tallyFor(tallies, id)
-    const sums = topicKey ? (topics[topicKey] ?? emptySums()) : overall
-    const performance = performanceOf(sums, students)
-    return { scope: 'school', scopeId: id, name, students, canOpen: true, ...performance }
-  })
+  return (topicKey) =>
+    schools.map(({ id, name }): ComparisonRow => {
+      const students = sizeOf.get(id) ?? 0
+      const { overall, topics } = tallyFor(tallies, id)
+      const sums = topicKey ? (topics[topicKey] ?? emptySums()) : overall
+      const performance = performanceOf(sums, students)
+      return { scope: 'school', scopeId: id, name, students, canOpen: true, ...performance }
+    })
 }
 
 async function compareGroups(scope: Scope, view: View, byTopic: boolean): Promise<RowsOn> {
@@ -85,11 +86,23 @@ async function compareGroups(scope: Scope, view: View, byTopic: boolean): Promis
       const [memberIds, sums] = [membersOf.get(id)!, emptySums()]
       for (const userId of memberIds) addSums(sums, sumsOf.get(userId)?.(topicKey) ?? emptySums())
       const [students, canOpen] = [memberIds.length, taughtIds.has(id)]
-      return { scope: 'group', scopeId: id, name, students, canOpen, ...performanceOf(sums, students) }
+      return {
+        scope: 'group',
+        scopeId: id,
+        name,
+        students,
+        canOpen,
+        ...performanceOf(sums, students),
+      }
     })
 }
 
-async function rowsOf(scope: Scope, view: View, byTopic: boolean, tallies?: Tallies): Promise<RowsOn> {
+async function rowsOf(
+  scope: Scope,
+  view: View,
+  byTopic: boolean,
+  tallies?: Tallies,
+): Promise<RowsOn> {
   if (view.scope === 'school') return compareGroups(scope, view, byTopic)
   if (view.scope !== 'network') return () => []
   return compareSchools(scope, view, tallies ?? (await readTallies(scope, view)))

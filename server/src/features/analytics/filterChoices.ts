@@ -16,16 +16,16 @@ export function testsWithResults(scope: Scope, view: View, period: Period) {
     : items.where('items.id', 'in', results.where('studentId', 'in', studentIdsIn(scope, view)))
 }
 
-/** The subject of more than half of what a teacher has published, folded. */
-async function readOwnSubject(scope: Scope) {
-  if (maySeeNetworkTotals(scope.user) || !maySeeTotals(scope.user)) return undefined
+/** Of several subjects, that of more than half of what a teacher has published. */
+export async function ownSubjectAmong(scope: Scope, offered: string[]) {
+  if (offered.length < 2 || maySeeNetworkTotals(scope.user) || !maySeeTotals(scope.user)) return
   const own = scope.from('items').select('subject').where(ownedBy(scope))
-  const subjects = (await own.where('status', 'in', GIVEN_STATUSES).execute()).map(({ subject }) =>
-    fold(subject),
+  const keys = (await own.where('status', 'in', GIVEN_STATUSES).execute()).map(({ subject }) =>
+    keyOf(subject),
   )
-  return [...new Set(subjects)].find(
-    (subject) => subjects.filter((other) => other === subject).length * 2 > subjects.length,
-  )
+  const isOwn = (subject: string) =>
+    keys.filter((key) => key === keyOf(subject)).length * 2 > keys.length
+  return offered.find(isOwn) || undefined
 }
 
 export async function readFilterChoices(scope: Scope, view: View): Promise<FilterChoices> {
@@ -43,9 +43,8 @@ export async function readFilterChoices(scope: Scope, view: View): Promise<Filte
     scope,
     tests.map(({ testId }) => testId),
   )
-  const ownSubject = spellings.size > 1 ? await readOwnSubject(scope) : undefined
   return {
-    ownSubject: ownSubject ? spellings.get(ownSubject) : undefined,
+    ownSubject: await ownSubjectAmong(scope, [...spellings.values()]),
     subjects: [...spellings.values()].filter(Boolean).sort(compareText),
     tests: tests
       .filter(({ testId }) => nameable.has(testId))

@@ -6,6 +6,7 @@ import {
   type Phrase,
   type TopicFilter,
 } from '@hybrid-school/core'
+import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { maySeeNetworkTotals, maySeeSchoolTotals, maySeeTotals } from '../policy/analytics'
@@ -20,6 +21,12 @@ import { countCovered, isWide, type Cover, type ItemView, type Period, type View
 
 const forbid = (message: Phrase) => new ApiError('forbidden', message)
 
+const groupsWithId = prepared((scope, id: string) =>
+  scope.from('groups').select(['id', 'name', 'archivedAt', 'previousId']).where('id', '=', id),
+)
+
+const groupRow = async (scope: Scope, id: string) => (await groupsWithId(scope, id)).at(0)
+
 /** Refuses a scope that the caller may not open, and otherwise gives its name. */
 export async function checkCoverage(scope: Scope, { scope: kind, scopeId, at }: Cover) {
   const { user: caller } = scope
@@ -33,8 +40,7 @@ export async function checkCoverage(scope: Scope, { scope: kind, scopeId, at }: 
     }
     case 'group': {
       await assertSeesGroups(scope, [scopeId])
-      const group = scope.from('groups').select('name').where('id', '=', scopeId)
-      return found(await group.executeTakeFirst(), phrase('There is no such group.')).name
+      return found(await groupRow(scope, scopeId), phrase('There is no such group.')).name
     }
     case 'school': {
       const school = scope.from('schools').select('name').where('id', '=', scopeId)
@@ -71,13 +77,6 @@ function periodOf({ from, to }: TopicFilter, timeZone: string) {
   }
   return period
 }
-
-const groupRow = (scope: Scope, id: string) =>
-  scope
-    .from('groups')
-    .select(['id', 'name', 'archivedAt', 'previousId'])
-    .where('id', '=', id)
-    .executeTakeFirst()
 
 /** The period of a view, and the moment whose roster it covers: the end of the period, once that is past. */
 async function timeOf(scope: Scope, params: AnalyticsParams, asked: TopicFilter) {

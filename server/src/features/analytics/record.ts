@@ -4,6 +4,7 @@ import {
   marksByTopic,
   rulesOf,
   sum,
+  totalsOfResult,
   type Question,
   type Responses,
   type TestResult,
@@ -45,16 +46,18 @@ function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow, la
       rulesOf({ kind }).teacherMarks && picks[at] !== null && !Object.hasOwn(overrides, id),
   }))
   const finishedAt = attempt.finishedAt ?? attempt.submittedAt ?? attempt.startedAt
+  const result: TestResult = [
+    finishedAt,
+    keyOf(test.subject),
+    test.passThreshold,
+    marksByTopic(marked),
+  ]
   return {
     studentId: attempt.studentId,
     testId: test.id,
     finishedAt,
-    result: toJson<TestResult>([
-      finishedAt,
-      keyOf(test.subject),
-      test.passThreshold,
-      marksByTopic(marked),
-    ]),
+    result: toJson(result),
+    totals: toJson(totalsOfResult(result)),
     responses:
       attempt.state === 'graded'
         ? toJson<Responses>([marked.map(({ score }) => score ?? 0), attempt.paper ? [] : picks])
@@ -78,6 +81,7 @@ const writeResults = writerOf<NewRow<'results'>>((scope, ...rows) =>
     conflict.columns(['studentId', 'testId']).doUpdateSet(({ ref }) => ({
       finishedAt: ref('excluded.finishedAt'),
       result: ref('excluded.result'),
+      totals: ref('excluded.totals'),
       responses: ref('excluded.responses'),
     })),
   ),

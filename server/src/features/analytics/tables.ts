@@ -1,4 +1,12 @@
-import type { Coverage, Responses, Role, Sums, Tally, TestResult } from '@hybrid-school/core'
+import type {
+  Coverage,
+  Responses,
+  ResultTotals,
+  Role,
+  Sums,
+  Tally,
+  TestResult,
+} from '@hybrid-school/core'
 import type { Json } from '../../platform/db/columns'
 import type { PackedResults } from './packedResults'
 
@@ -27,6 +35,8 @@ declare module '../../platform/db/tables' {
       /** As in `result`, for queries by period. */
       finishedAt: number
       result: Json<TestResult>
+      /** All that a gradebook needs of `result`, in a fifth of the size. Null in rows older than the column. */
+      totals: Json<ResultTotals> | null
       /** In the order of the questions' ids. Null until the attempt is graded. */
       responses: Json<Responses> | null
     }

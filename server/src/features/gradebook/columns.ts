@@ -39,7 +39,7 @@ export async function readColumns(scope: Scope, { scopeId, filter }: View, work:
     else if (finishedAt < filter.from) finishedBefore.add(itemId)
   }
   for (const { results, classes } of work) {
-    results.forEach((result, id) => note(id, result[0]))
+    results.forEach((result, id) => note(id, result.finishedAt))
     classes.forEach((finishedAt, id) => given.has(id) && note(id, finishedAt))
   }
 

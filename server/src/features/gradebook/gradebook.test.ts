@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process'
+import { Gradebook } from '@hybrid-school/core'
 import { parse } from 'csv-parse/sync'
 import { readSheet } from 'read-excel-file/node'
 import { expect, test } from 'vitest'
@@ -203,11 +204,26 @@ test('a colleague’s private test counts without being named, and a subject lea
 
   const all = await teacher.get(`/groups/${group.id}/gradebook`)
   expect(JSON.stringify(all)).not.toMatch(new RegExp(`Secret|${secret.id}`))
+  expect(Gradebook.parse(all)).toEqual(all)
+  expect(all.ownSubject).toBe('Maths')
   expect(all.rows[0].averagePercent).toBe(50)
   const hidden = all.columns.findIndex((column) => column.private)
   expect(all.rows[1].cells[hidden].status).toBe('notGiven')
   const maths = await teacher.get(`/groups/${group.id}/gradebook?subject=MATHS`)
   expect(maths).toMatchObject({ averagePercent: 100, subjects: ['Art', 'Maths'] })
+})
+
+test('results that were stored without their totals give the same gradebook', async () => {
+  const { services, teacher, group, student } = await startClassroom()
+  const questions = [choice('Ratio', 3), choice('Area', 1), essay('Why?')]
+  await take(student, await publishTest(teacher, [group], { questions }), 1, 0, 'Because')
+  const read = () => teacher.get(`/groups/${group.id}/gradebook`)
+  const gradebook = await read()
+  expect(gradebook.rows).toMatchObject([
+    { averagePercent: 75, cells: [{ status: 'awaitingReview' }] },
+  ])
+  await services.database.queries.updateTable('results').set({ totals: null }).execute()
+  expect(await read()).toEqual(gradebook)
 })
 
 test('an excusal is told once, shows on Home, can be taken back, and hides no work', async () => {

@@ -2,15 +2,14 @@ import {
   countedCell,
   gridAverages,
   isFinishedCell,
-  scoredIn,
   toInstantOrNull,
   type Gradebook,
   type GradebookCell,
   type GradebookColumn,
-  type TestResult,
 } from '@hybrid-school/core'
 import type { Pair } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
+import { ownSubjectAmong } from '../analytics/filterChoices'
 import { readStandIns } from '../analytics/nameable'
 import { isWithin, readNames, studentsIn, type View } from '../analytics/view'
 import { readNameable } from '../policy/items'
@@ -35,8 +34,8 @@ async function readHeadings(scope: Scope, columns: Column[]) {
   })
 }
 
-/** The gradebook, with the results behind each of its rows. Every form of it is made from this. */
-export async function readGrid(scope: Scope, view: View) {
+/** Every form of the gradebook is made from this. */
+export async function readGradebook(scope: Scope, view: View): Promise<Gradebook> {
   const students = await readNames(scope, studentsIn(scope, view), view)
   const work = await readFinishedWork(
     scope,
@@ -46,19 +45,20 @@ export async function readGrid(scope: Scope, view: View) {
   const headings = await readHeadings(scope, columns)
 
   const inDoubt: Pair[] = []
-  const results = work.map(({ results, classes, noted }, row) =>
-    columns.map(({ id }): TestResult | undefined => {
+  const scores = work.map(({ results, classes, noted }, row) =>
+    columns.map(({ id }) => {
       const result = results.get(id)
-      const counts = result && isWithin(result[0], view.filter)
+      const counts = result && isWithin(result.finishedAt, view.filter)
       if (counts ? noted.has(id) : !classes.has(id)) inDoubt.push([students[row]!.studentId, id])
       return counts ? result : undefined
     }),
   )
   const { attemptOf, unfinishedCell } = await readStandings(scope, view, columns, inDoubt)
-  const scores = results.map((row) => row.map((result) => result && scoredIn(result)))
 
   function cellAt(row: number, at: number): GradebookCell {
-    const [{ studentId }, item, scored] = [students[row]!, columns[at]!, scores[row]![at]]
+    const { studentId } = students[row]!
+    const item = columns[at]!
+    const scored = scores[row]![at]
     const { itemId } = headings[at]!
     if (!scored) {
       return work[row]!.classes.has(item.id)
@@ -82,11 +82,12 @@ export async function readGrid(scope: Scope, view: View) {
     comment: commentOn.get(studentId),
     cells: columns.map((_, at) => cellAt(row, at)),
   }))
-  const gradebook: Gradebook = {
+  return {
     groupId: view.scopeId,
     name: view.name,
     term: view.term ?? null,
     subjects,
+    ownSubject: await ownSubjectAmong(scope, subjects),
     averagePercent: averages.group,
     columns: headings.map((heading, at) => ({
       ...heading,
@@ -95,8 +96,8 @@ export async function readGrid(scope: Scope, view: View) {
     })),
     rows,
   }
-  return { gradebook, results }
 }
 
-export const readGradebook = async (scope: Scope, view: View) =>
-  (await readGrid(scope, view)).gradebook
+/** Text is passed between threads, and sent, far more cheaply than its thousands of cells. */
+export const readGradebookJson = async (scope: Scope, view: View) =>
+  JSON.stringify(await readGradebook(scope, view))

@@ -20,7 +20,7 @@ import { assertInView, saveComment } from './comments'
 import { setExcusal } from './excusals'
 import { makeGradebookFile } from './files'
 import { enterPaperMarks, readMarkSheet } from './paperMarks'
-import { readGradebook } from './read'
+import { readGradebookJson } from './read'
 
 const tags = ['gradebook']
 const config = { access: STAFF }
@@ -36,7 +36,11 @@ export const gradebookRoutes: Routes = async (app) => {
     async ({ scope, params, query }, reply) => {
       const { format, studentId } = query
       const view = await openGroup(scope, params.id, query)
-      if (!format) return app.readers.run(scope, view.students, readGradebook, view)
+      // Text and bytes are sent as they are: the schema only describes the JSON.
+      if (!format) {
+        reply.type('application/json; charset=utf-8')
+        return (await app.readers.run(scope, view.students, readGradebookJson, view)) as never
+      }
 
       if (studentId) await assertInView(scope, view, studentId)
       const size = format === 'pdf' ? Infinity : view.students
@@ -44,7 +48,6 @@ export const gradebookRoutes: Routes = async (app) => {
       const title = joinFacts(view.name, view.term?.name, query.subject)
       const name = await fileNameOf(scope, title, scope.now(), format)
       reply.type(file.type).header('content-disposition', contentDisposition(name))
-      // Bytes are sent as they are: the schema describes only the JSON.
       return Buffer.from(file.bytes) as never
     },
   )

@@ -1,7 +1,6 @@
 import {
   closingTime,
-  isOverdue,
-  isPastGrace,
+  isTestClosed,
   progressPercent,
   toInstant,
   uncountedStatus,
@@ -12,7 +11,7 @@ import { fromJson, toJson, type Json } from '../../platform/db/columns'
 import { isListedPair, listed, type Pair } from '../../platform/db/lists'
 import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
-import { pair, readTestWork } from '../analytics/testWork'
+import { pair, readPairedWork } from '../analytics/testWork'
 import type { View } from '../analytics/view'
 import { recipients } from '../policy/assigned'
 import { completedIn } from '../progress/stored'
@@ -58,8 +57,15 @@ async function readGiven(scope: Scope, view: View, columns: Column[]) {
 
 /** What stands behind the cells that are not a plain mark or a finished class, given as `pairs`. */
 export async function readStandings(scope: Scope, view: View, columns: Column[], pairs: Pair[]) {
-  const studentIds = [...new Set(pairs.map(([studentId]) => studentId))]
-  const work = await readTestWork(scope, listed(scope, toJson(studentIds)), pairs)
+  // Until an item closes, its cell is the same whether or not a phone holds it.
+  const closed = new Set(
+    columns.filter((item) => isTestClosed(item, scope.now())).map(({ id }) => id),
+  )
+  const work = await readPairedWork(
+    scope,
+    pairs,
+    pairs.filter(([, id]) => closed.has(id)),
+  )
   const wasGiven = await readGiven(scope, view, columns)
   const percentOf = new Map<string, number>()
   const classIds = new Set(
@@ -78,11 +84,7 @@ export async function readStandings(scope: Scope, view: View, columns: Column[],
   const classCell = (studentId: string, item: Column) =>
     unfinishedClassCell({
       percent: percentOf.get(pair(studentId, item.id)) ?? 0,
-      excused: work.isExcused(studentId, item.id),
-      overdue: isOverdue(item, scope.now()),
-      unheard:
-        work.hasDownloaded(studentId, item.id) &&
-        !isPastGrace(item.dueAt, work.lastSyncOf(studentId, item.id) ?? 0),
+      ...work.classStandingOf(studentId, item),
     })
 
   function unfinishedCell(studentId: string, item: Column): GradebookCell {

@@ -10,25 +10,27 @@ import {
 import type { Scope } from '../../platform/db/scope'
 import { dateIn, monthsIn } from '../analytics/calendar'
 import { readTopicNames } from '../analytics/keys'
-import type { View } from '../analytics/view'
+import { readStandings } from '../analytics/results'
+import { studentIdsIn, type View } from '../analytics/view'
 import { readSchoolOf } from '../analytics/whereabouts'
 import { Sheets } from '../reports/pdf/sheets'
 import { localeOf } from '../roster/readerLocale'
-import { readGrid } from './read'
+import { readGradebook } from './read'
 import { pageOf } from './takeHomeSections'
 
 /** A page for each student, or for one. No page tells anything of another student. */
 export async function drawTakeHome(scope: Scope, view: View, studentId?: string) {
-  const { gradebook, results } = await readGrid(scope, view)
+  const gradebook = await readGradebook(scope, view)
+  const standings = await readStandings(scope, studentIdsIn(scope, view), view.filter)
   const [locale, topicName] = [await localeOf(scope), await readTopicNames(scope)]
   const covers = joinFacts(view.name, view.term?.name, view.asked.subject)
   const about = joinFacts(await readSchoolOf(scope, view), covers)
 
   const pages = inLocale(locale, () =>
-    gradebook.rows.flatMap((row, at) => {
+    gradebook.rows.flatMap((row) => {
       if (studentId && row.studentId !== studentId) return []
-      const own = results[at]!.filter((result) => result !== undefined)
-      const standing = standingOf(own, monthsIn(view.filter.timeZone))
+      const standing =
+        standings.get(row.studentId) ?? standingOf([], monthsIn(view.filter.timeZone))
       return [pageOf(row, gradebook.columns, summarize(tallyOf([standing]), 1, topicName), about)]
     }),
   )

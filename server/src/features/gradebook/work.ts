@@ -1,4 +1,9 @@
-import type { TestResult } from '@hybrid-school/core'
+import {
+  totalsOfResult,
+  type ResultTotals,
+  type Scored,
+  type TestResult,
+} from '@hybrid-school/core'
 import { sql, type SqlBool } from 'kysely'
 import { fromJson, toJson, type Json } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
@@ -14,9 +19,10 @@ const packedResults = prepared((scope, studentIds: Ids) =>
   scope
     .from('results')
     .select('studentId')
+    .select(sql<string>`string_agg("testId", ',')`.as('testIds'))
     .select(
-      sql<Json<[string, TestResult][]>>`
-        '[' || string_agg('["' || "testId" || '",' || result || ']', ',') || ']'`.as('packed'),
+      sql<Json<(ResultTotals | TestResult)[]>>`
+        '[' || string_agg(coalesce(totals, result), ',') || ']'`.as('packed'),
     )
     .where('studentId', 'in', listed(scope, studentIds))
     .groupBy('studentId'),
@@ -47,9 +53,12 @@ const notedAttempts = prepared((scope, studentIds: Ids) =>
     .where(sql<SqlBool>`("syncedLate" = 1 or paper is not null)`),
 )
 
+const isTotals = (stored: ResultTotals | TestResult): stored is ResultTotals =>
+  typeof stored[1] === 'number'
+
 export interface FinishedWork {
   /** By test id, in any period. */
-  results: Map<string, TestResult>
+  results: Map<string, Scored & { finishedAt: number }>
   /** When each class was finished, by its id. */
   classes: Map<string, number>
   /** The tests on which there is more to say than a mark. */
@@ -62,8 +71,14 @@ export async function readFinishedWork(scope: NetworkScope, studentIds: string[]
   const workOf = new Map<string, FinishedWork>(
     studentIds.map((id) => [id, { results: new Map(), classes: new Map(), noted: new Set() }]),
   )
-  for (const { studentId, packed } of await packedResults(scope, ids)) {
-    workOf.get(studentId)!.results = new Map(fromJson(packed))
+  for (const { studentId, testIds, packed } of await packedResults(scope, ids)) {
+    const [{ results }, tests] = [workOf.get(studentId)!, testIds.split(',')]
+    fromJson(packed).forEach((stored, at) => {
+      const [finishedAt, earned, possible, waiting] = isTotals(stored)
+        ? stored
+        : totalsOfResult(stored)
+      results.set(tests[at]!, { finishedAt, earned, possible, waiting })
+    })
   }
   for (const { studentId, packed } of await packedFinishes(scope, ids)) {
     workOf.get(studentId)!.classes = new Map(fromJson(packed))

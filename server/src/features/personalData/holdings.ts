@@ -48,7 +48,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   results: {
     rows: [kept('studentId')],
     columns: 'studentId testId networkId finishedAt',
-    withheld: 'result responses',
+    withheld: 'result totals responses',
   },
   extensions: {
     rows: [deleted('studentId')],

@@ -162,7 +162,11 @@ function earlierRows({ earlier }: Contents['overview']): Row[] {
   ]
 }
 
-function comparedRows({ scope, earlier }: Contents['overview'], rows: ComparisonRow[], on?: string) {
+function comparedRows(
+  { scope, earlier }: Contents['overview'],
+  rows: ComparisonRow[],
+  on?: string,
+) {
   const [overall, onTopic, then] =
     scope === 'network'
       ? [t('School'), t('School on a topic'), t('School in the earlier term')]

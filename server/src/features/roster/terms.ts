@@ -8,6 +8,7 @@ import {
   type NewTerm,
   type Term,
 } from '@hybrid-school/core'
+import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
 import { dateIn, startOfDay } from '../analytics/calendar'
@@ -17,15 +18,15 @@ import { readNetwork } from './readNetwork'
 /** A term with its first and last millisecond. */
 export type DatedTerm = Term & { period: { from: number; to: number } }
 
+const termRows = prepared((scope) =>
+  scope.from('terms').select(['id', 'name', 'from', 'to']).orderBy('from'),
+)
+
 /** In order of date. */
 export async function readTerms(scope: NetworkScope): Promise<DatedTerm[]> {
   const { timeZone } = await readNetwork(scope)
   const today = dateIn(timeZone, scope.now())
-  const rows = await scope
-    .from('terms')
-    .select(['id', 'name', 'from', 'to'])
-    .orderBy('from')
-    .execute()
+  const rows = await termRows(scope)
   return rows.map((term) => ({
     ...term,
     state: termStateOn(today, term),

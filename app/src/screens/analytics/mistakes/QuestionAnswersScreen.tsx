@@ -1,4 +1,4 @@
-import { t, type LikeAnswers } from '@hybrid-school/core'
+import { joinFacts, t, type LikeAnswers } from '@hybrid-school/core'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Prompt } from '../../../components/question'
@@ -22,7 +22,14 @@ import { useRefreshAnalytics } from '../useLive'
 import { AnswerSheet } from './AnswerSheet'
 import { ShowButton } from './ShowButton'
 import { useCredit, useResponses, type Crediting } from './useResponses'
-import { byGap, describeAlike, describeAnswered, describeCredit, gapName } from './words'
+import {
+  byGap,
+  describeAlike,
+  describeAnswered,
+  describeCredit,
+  describeWaiting,
+  gapName,
+} from './words'
 
 const HALF = 0.5
 
@@ -54,6 +61,7 @@ function AnswerRow({ answers, crediting, onOpen }: AnswerRowProps) {
     <View>
       <Row
         title={describeAlike(answers)}
+        detail={describeWaiting(answers.awaitingReview)}
         trailing={
           <Badge
             tone={credit === 1 ? 'good' : credit > 0 ? 'waiting' : 'bad'}
@@ -88,7 +96,7 @@ export function QuestionAnswersScreen({ route }: ScreenProps<'QuestionAnswers'>)
       footer={!!page?.answered && <ShowButton grow params={params} />}
     >
       <QueryView query={query}>
-        {({ question, passages, items, answered, nextCursor, canEdit }) => {
+        {({ question, passages, items, answered, awaitingReview, nextCursor, canEdit }) => {
           const { Key } = viewsOf(question)
           const crediting = canEdit ? credit : undefined
           const opened = items.find(({ id }) => id === openId)
@@ -99,7 +107,9 @@ export function QuestionAnswersScreen({ route }: ScreenProps<'QuestionAnswers'>)
                 <Card>
                   <Prompt {...{ question, passages }} />
                   <Key question={question} />
-                  <Text variant="caption">{describeAnswered(answered)}</Text>
+                  <Text variant="caption">
+                    {joinFacts(describeAnswered(answered), describeWaiting(awaitingReview))}
+                  </Text>
                 </Card>
                 <>
                   {items.length === 0 && <Remark>{t('Nobody has answered this yet.')}</Remark>}

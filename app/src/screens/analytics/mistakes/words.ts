@@ -22,6 +22,12 @@ export const describeCredit = (credit: number) =>
 export const describeAnswered = (count: number) =>
   t('{count, plural, one {# student} other {# students}} answered', { count })
 
+/** The test's results are of graded attempts alone, so this is the difference between the two counts. */
+export const describeWaiting = (count: number | undefined) =>
+  count
+    ? t('Includes {count} awaiting review, not yet in the test’s results', { count })
+    : undefined
+
 /** Each gap's answers in turn, or all of them for a question with no gaps. */
 export const byGap = <Answers extends LikeAnswers>(items: Answers[]) =>
   [...new Set(items.map(({ gap }) => gap))]

@@ -9,6 +9,7 @@ import {
   singleChoice,
 } from '../../../testing/content'
 import { HOUR, startSitting, sync } from '../../attempts/testing/sitting'
+import { csvRows, pdfText } from '../../reports/testing/read'
 
 const sum = () => ({
   kind: 'numeric',
@@ -148,6 +149,39 @@ test('a retake leaves the first answer in the count', async () => {
   ).toEqual([])
 })
 
+test('paper marks are no answer, and neither is the unfinished or later attempt beside them', async () => {
+  const room = await startAnswered(['2/5'], sum(), 3)
+  const { teacher, students, testId } = room
+  const [, , unfinished, retaking] = students
+  const { id } = await unfinished.post('/attempts', { testId })
+  await unfinished.patch(`/attempts/${id}`, { answers: room.answers('2/5') })
+  const { items } = await teacher.post(`/tests/${testId}/paper-marks`, {
+    marks: students
+      .slice(1)
+      .map(({ id }) => ({ studentId: id, scorePerQuestion: [0], replace: true })),
+  })
+  await teacher.post(`/attempts/${items[2].attemptId}/retake`)
+  await room.take(room.answers('2/5'), retaking)
+  expect(await room.counts()).toEqual([['2/5', 1, 0]])
+})
+
+test('like answers say how many await review, and the rest are the analysis’s', async () => {
+  const questions = [singleChoice('?', ['no', 'yes'], 1), essay('Why?')]
+  const { teacher, students, testId, test, take, answers } = await startSitting({
+    students: 3,
+    questions,
+  })
+  const attempts = []
+  for (const student of students) attempts.push(await take(answers([0], 'Because'), student))
+  const [{ id: questionId }, { id: essayId }] = test.questions
+  await teacher.post(`/attempts/${attempts[0].id}/review`, { scores: { [essayId]: 1 } })
+  const counts = { count: 3, awaitingReview: 2 }
+  expect(await teacher.get(`/tests/${testId}/responses?questionId=${questionId}`)).toMatchObject({
+    ...{ answered: 3, awaitingReview: 2, items: [counts] },
+  })
+  expect((await teacher.get(`/tests/${testId}/analysis`)).attempts).toBe(1)
+})
+
 test('a topic’s mistakes are those that students share, and a colleague gets no private test or name', async () => {
   const { teacher, colleague, group, testId, responses } = await startAnswered([
     '2/5',
@@ -269,8 +303,29 @@ test('falling marks, missed tests and a silent phone are told apart, and a newco
   ])
 })
 
+test('an overdue class is not handed in, unless it is excused or may be done on a phone', async () => {
+  const { teacher, group, students, clock } = await startClassroom(4)
+  const [absent, excused, offline, done] = students
+  for (let lessons = 0; lessons < 2; lessons++) {
+    const { id: itemId, blocks } = await publishClass(teacher, [group], { dueAt: clock.in(DAY) })
+    await teacher.post('/excusals', { itemId, studentId: excused.id })
+    await sync(offline, [['download', { itemId, downloaded: true }]])
+    await done.post('/progress', { classId: itemId, completedBlockIds: blocks.map(({ id }) => id) })
+  }
+  clock.advance(2 * DAY)
+  for (const student of [absent, excused, done]) await sync(student, [])
+  const signed = async () =>
+    (await teacher.get('/analytics/worth-a-look')).items.map(({ studentId, signs }) => [
+      studentId,
+      signs,
+    ])
+  expect(await signed()).toEqual([[absent.id, [{ rule: 'notHandedIn', missed: 2, of: 2 }]]])
+  clock.advance(8 * DAY)
+  expect((await signed()).map(([id]) => id)).toEqual([absent.id, offline.id])
+})
+
 test('schools and groups are compared on one topic, term against term', async () => {
-  const { teacher, network, group, students, clock } = await startClassroom(2)
+  const { app, teacher, network, group, students, clock } = await startClassroom(2)
   const day = (days: number) => clock.in(days * DAY).slice(0, 10)
   const first = await network.admin.post('/terms', { name: 'One', from: day(-1), to: day(1) })
   const second = await network.admin.post('/terms', { name: 'Two', from: day(2), to: day(9) })
@@ -291,6 +346,26 @@ test('schools and groups are compared on one topic, term against term', async ()
     const { comparison } = await network.admin.get(path + query)
     expect(comparison).toMatchObject([{ averagePercent: 62.5, assessed: 2, earlier }])
   }
+
+  await network.addGroup('Second set', [students[1]])
+  const rows = await csvRows(network.admin, `/analytics/school/${group.schoolId}`, query)
+  expect(
+    rows
+      .filter((row) => row.Topic === 'Ratio' && row.Section.startsWith('Group'))
+      .map((row) => [row.Section, row.Name, row['Average %'], row.Assessed]),
+  ).toEqual([
+    ['Group on a topic', 'Second set', '50', '1'],
+    ['Group on a topic', group.name, '75', '2'],
+    ['Group in the earlier term', group.name, '25', '1'],
+  ])
+  const report = {
+    scope: 'school',
+    scopeId: group.schoolId,
+    termId: second.id,
+    compareTermId: first.id,
+  }
+  expect(await pdfText(app, network.admin, report)).toContain(`${group.name} 75.0% 2 1 25.0% 1`)
+
   const filters = `/analytics/group/${group.id}/filters`
   expect((await teacher.get(filters)).ownSubject).toBe('Maths')
   expect((await network.admin.get(filters)).ownSubject).toBeUndefined()

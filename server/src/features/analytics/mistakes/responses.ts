@@ -59,20 +59,23 @@ export async function readLikeAnswers(scope: Scope, { itemId, within, period, at
     .where('users.id', '=', sql.ref<string>('attempts.studentId'))
   const rows = await scope
     .from('attempts')
-    .select(['id', 'studentId', 'state', 'attemptNumber', 'answers'])
+    .select(['id', 'studentId', 'state', 'holdReason', 'attemptNumber', 'answers', 'paper'])
     .where('testId', '=', itemId)
     .where('studentId', 'in', withResult)
-    .where('paper', 'is', null)
     .where(({ exists }) => exists(counted))
     .orderBy('attemptNumber')
     .execute()
   const attemptsOf = new Map<string, typeof rows>()
   for (const row of rows)
     attemptsOf.set(row.studentId, [...(attemptsOf.get(row.studentId) ?? []), row])
-  const given = [...attemptsOf.values()].map(firstOf).map(({ id, studentId, answers }) => ({
-    who: { studentId, attemptId: id },
-    answerTo: answersById(fromJson(answers)),
-  }))
+  // Paper marks go only now, so that no other attempt is taken for the first in their place.
+  const given = [...attemptsOf.values()]
+    .map(firstOf)
+    .filter(({ paper }) => !paper)
+    .map(({ id, studentId, state, answers }) => ({
+      who: { studentId, attemptId: id, waits: state === 'awaitingReview' },
+      answerTo: answersById(fromJson(answers)),
+    }))
   const language = await languageOf(scope)
   return (question: Question) =>
     groupLikeAnswers(
@@ -82,9 +85,13 @@ export async function readLikeAnswers(scope: Scope, { itemId, within, period, at
     )
 }
 
-export const withoutNames = ({ who, ...group }: Alike<unknown>): LikeAnswers => ({
+const countWaiting = (all: { waits: boolean }[]) =>
+  all.filter(({ waits }) => waits).length || undefined
+
+export const withoutNames = ({ who, ...group }: Alike<{ waits: boolean }>): LikeAnswers => ({
   ...group,
   count: who.length,
+  awaitingReview: countWaiting(who),
 })
 
 export async function readResponses(
@@ -101,6 +108,7 @@ export async function readResponses(
   return {
     ...placeOf(test, question),
     ...{ question, answered, nextCursor, canEdit: mayChange(scope, test) },
+    awaitingReview: countWaiting([...new Set(alike.flatMap(({ who }) => who))]),
     items: items.map((group) => ({
       ...withoutNames(group),
       students: group.who

@@ -15,7 +15,7 @@ import { recipients } from '../../policy/assigned'
 import { GIVEN_STATUSES } from '../../policy/items'
 import { keyOf } from '../keys'
 import { readResults } from '../results'
-import { readTestWork } from '../testWork'
+import { pair, readTestWork } from '../testWork'
 import { readNames, type StudentIds } from '../view'
 import { ownGroupIds, ownStudents } from '../weakestTopics'
 import { readPracticeAnswers } from './practice'
@@ -121,34 +121,37 @@ export async function readWorthALook(scope: Scope): Promise<WorthALook> {
     to: Infinity,
   })
   const arrivals = await readLastArrivals(scope, studentIds)
-  const { workOf, lastSyncOf } = await readTestWork(scope, studentIds)
+  const { statusOf, classStandingOf, lastSyncOf } = await readTestWork(scope, studentIds)
   const finishedRows = await scope
     .from('progress')
     .select(['studentId', 'classId'])
     .where('studentId', 'in', studentIds)
     .where('finishedAt', 'is not', null)
     .execute()
-  const finished = new Set(finishedRows.map(({ studentId, classId }) => `${studentId} ${classId}`))
+  const finished = new Set(finishedRows.map(({ studentId, classId }) => pair(studentId, classId)))
 
   function evidenceOf(studentId: string, enrolledAt: number): Evidence {
     const lastHeardAt = Math.max(lastSyncOf(studentId) ?? 0, arrivals.get(studentId) ?? 0) || null
-    const closedTests: Evidence['closedTests'] = []
+    const dueWork: Evidence['dueWork'] = []
     let waiting = 0
     for (const item of givenTo.get(studentId) ?? []) {
+      const closedAt = closingTime(item) ?? Infinity
       if (item.itemType === 'class') {
-        waiting += Number(!finished.has(`${studentId} ${item.id}`))
+        const done = finished.has(pair(studentId, item.id))
+        const { excused, overdue, unheard } = classStandingOf(studentId, item)
+        if (!done && !excused) waiting += 1
+        if (overdue && (done || !(excused || unheard))) dueWork.push({ closedAt, missed: !done })
         continue
       }
-      const { status } = workOf(studentId, item)
-      const closedAt = closingTime(item) ?? Infinity
+      const status = statusOf(studentId, item)
       const missed = status === 'missed'
       // One that closed before the phone's last word is known to be missed, and is not waiting.
       if (NOT_IN.includes(status) && !(missed && closedAt < (lastHeardAt ?? 0))) waiting += 1
       if (closedAt <= now && (missed || HANDED_IN.includes(status)))
-        closedTests.push({ closedAt, missed })
+        dueWork.push({ closedAt, missed })
     }
     const [results, practice] = [resultsOf(studentId), practiceOf.get(studentId) ?? []]
-    return { results, closedTests, practice, lastHeardAt, enrolledAt, waiting }
+    return { results, dueWork, practice, lastHeardAt, enrolledAt, waiting }
   }
 
   const signed = names

@@ -190,7 +190,9 @@ export function* topicComparisonParts({ overview, comparedByTopic }: Contents) {
   yield section(
     ofSchools ? t('Schools compared on each topic') : t('Groups compared on each topic'),
     shown.length < comparedByTopic.length
-      ? t('The {count, plural, one {topic} other {# topics}} most in need. The CSV has them all.', { count: shown.length })
+      ? t('The {count, plural, one {topic} other {# topics}} most in need. The CSV has them all.', {
+          count: shown.length,
+        })
       : t('The topic most in need first. Those with nobody assessed on it are left out.'),
   )
   yield table(
@@ -209,7 +211,9 @@ export function* topicComparisonParts({ overview, comparedByTopic }: Contents) {
         { text: shortPercent(averagePercent), style: TYPE.strong },
         String(assessed),
         String(inDifficulty),
-        ...(earlier ? [shortPercent(then?.averagePercent ?? null), String(then?.assessed ?? 0)] : []),
+        ...(earlier
+          ? [shortPercent(then?.averagePercent ?? null), String(then?.assessed ?? 0)]
+          : []),
       ]),
     ),
   )
