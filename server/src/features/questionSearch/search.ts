@@ -14,8 +14,8 @@ import { findTwins, hashesOf, inWords } from './twins'
 /** As an expression, so that the database walks the questions newest first, and stops at a page's end. */
 const ITEM_ID = sql<string>`(${sql.ref('questionIndex.itemId')} || '')`
 
-/** The indexed questions of these items. */
-export function questionsIn(scope: Scope, items: Items, topic?: string) {
+/** The indexed questions of these items. SQLite tests in the order written, and the item is dearest. */
+export function questionsIn(scope: Scope, items: Items, topic?: string, words?: string) {
   const topicId = scope
     .from('topics')
     .select('id')
@@ -24,13 +24,13 @@ export function questionsIn(scope: Scope, items: Items, topic?: string) {
     .from('questionIndex')
     .selectAll()
     .$if(!!topic, (query) => query.where('topicId', '=', topicId))
+    .$if(!!words, (query) => query.where(containsWords('questionIndex.search', words!)))
     .where(ITEM_ID, 'in', items.select('items.id'))
 }
 
 export async function searchQuestions(scope: Scope, { q, topic, kind, ...paging }: QuestionQuery) {
-  let rows = questionsIn(scope, copyableItems(scope), topic)
+  let rows = questionsIn(scope, copyableItems(scope), topic, q)
   if (kind) rows = rows.where('kind', '=', kind)
-  if (q) rows = rows.where(containsWords('questionIndex.search', q))
   const newestFirst = { by: 'savedAt', holds: 'number', id: 'id', direction: 'desc' } as const
   const page = await readPage(rows, paging, newestFirst, ({ characters }) => characters)
   return { ...page, items: await presentQuestions(scope, page.items) }

@@ -47,7 +47,7 @@ function withTypedLabels(body: string, parts: Parts) {
     count[Number(level)] = number
     counts.set(id, count)
     const letter = String.fromCharCode('a'.charCodeAt(0) + ((number - 1) % 26))
-    return run(`${format.endsWith('Letter') ? letter : number})`) + run(' ')
+    return run(`${/Letter$/.test(format) ? letter : number})`) + run(' ')
   })
 }
 
