@@ -52,7 +52,7 @@ export function PublishingCard({ type, isDraft }: { type: ItemType; isDraft: boo
               name="timeLimitMin"
               label={t('Time limit (minutes)')}
               hint={t(
-                'Optional. Students need a connection to start a timed test, unless it is sealed.',
+                'Optional, and fixed once the test is on a phone. Students need a connection to start a timed test, unless it is sealed.',
               )}
               inputMode="numeric"
             />

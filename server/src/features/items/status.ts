@@ -57,7 +57,7 @@ export async function moveStatus(
   if (wanted === 'draft' && (await hasReachedStudents(scope, item.id))) {
     throw refusal(
       phrase(
-        '{itemType, select, class {This class has reached students’ devices, so it cannot become a draft again.} other {This test has reached students’ devices, so it cannot become a draft again.}}',
+        '{itemType, select, class {This class has reached students’ devices, so it cannot become a draft again. To take it back, remove its groups.} other {This test has reached students’ devices, so it cannot become a draft again. To take it back, remove its groups. To change it, make a copy.}}',
         { itemType },
       ),
     )

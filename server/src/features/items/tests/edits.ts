@@ -13,7 +13,9 @@ export async function checkTestEdit(scope: Scope, before: ItemRow, after: ItemRo
   if (after.timeLimitMin !== before.timeLimitMin && (await hasReachedStudents(scope, before.id))) {
     throw new ApiError(
       'conflict',
-      phrase('This test has reached students’ devices, so it keeps its time limit.'),
+      phrase(
+        'This test has reached students’ devices, so it keeps its time limit. Make a copy with the time that you want, publish that, and delete this one.',
+      ),
       { field: 'timeLimitMin' },
     )
   }
