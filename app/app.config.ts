@@ -49,6 +49,7 @@ const config: ExpoConfig = {
   plugins: [
     // First, since the first plugin has the last word.
     './plugins/withPrivateIos',
+    './plugins/withRoomForWork',
     'expo-background-task',
     'expo-font',
     'expo-video',

@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises'
 import type { Attempt } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { expect, expectAccessible, signIn, test } from './support'
@@ -111,7 +112,7 @@ test('a browser that is killed keeps a new account, and both stay locked', async
   await expect(page.getByText('Nothing pending.')).toBeVisible()
 })
 
-test('with the app closed, the browser sends waiting work when it is woken', async ({
+test('with the app closed, the browser sends waiting work when it is woken, but not to a restored server', async ({
   page,
   context,
   server,
@@ -140,13 +141,26 @@ test('with the app closed, the browser sends waiting work when it is woken', asy
   await context.setOffline(false)
   const attempts = async () => (await school.student.get<{ items: Attempt[] }>('/attempts')).items
   expect(await attempts()).toEqual([])
-  await devTools.send('ServiceWorker.dispatchSyncEvent', {
-    origin: server.url,
-    registrationId: await registered,
-    tag: 'send-work',
-    lastChance: false,
-  })
+  const wake = async () =>
+    devTools.send('ServiceWorker.dispatchSyncEvent', {
+      origin: server.url,
+      registrationId: await registered,
+      tag: 'send-work',
+      lastChance: false,
+    })
+  await server.cli('backup', 'backup')
+  await wake()
   await expect.poll(attempts).toMatchObject([{ totalPercent: 100 }])
+
+  // Only the app can return receipts, and they must come first.
+  await server.stop()
+  await rm(server.dataDir, { recursive: true })
+  await server.cli('restore', 'backup')
+  await server.start()
+  const sent = context.waitForEvent('response', (response) => response.url().endsWith('/sync'))
+  await wake()
+  expect((await sent).request().postDataJSON()).toMatchObject({ restoreId: '' })
+  expect(await attempts()).toEqual([])
 
   const reopened = await context.newPage()
   await reopened.goto(`${server.url}/app/offline`)

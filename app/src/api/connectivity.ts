@@ -5,6 +5,8 @@ import { create } from 'zustand'
 import { probeServer } from './healthProbe'
 
 let watching = false
+/** The network on which the server is being asked after. NetInfo tells of each several times. */
+let probedOn: string | undefined
 
 /** Whether the device is on mobile data. NetInfo allows us only the one subscription below. */
 export const useMobileData = create(() => false)
@@ -29,12 +31,15 @@ export function watchServer(serverUrl: string) {
     let stopProbing: (() => void) | undefined
     const unsubscribe = NetInfo.addEventListener(({ type, isConnected }) => {
       useMobileData.setState(type === 'cellular', true)
+      if (isConnected && probedOn === type) return
+      probedOn = isConnected ? type : undefined
       stopProbing?.()
       if (isConnected) stopProbing = probeServer(serverUrl, setOnline)
       else setOnline(false)
     })
     return () => {
       unsubscribe()
+      probedOn = undefined
       stopProbing?.()
     }
   })
@@ -42,6 +47,7 @@ export function watchServer(serverUrl: string) {
 
 /** Probes the server now, not at the next interval. */
 export function checkConnection() {
+  probedOn = undefined
   if (watching) void NetInfo.refresh()
 }
 

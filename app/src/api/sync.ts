@@ -44,6 +44,10 @@ export function createWorkServer(
       const params = { deviceId: await deviceId() }
       return api.post<StartedAttempt>('/attempts', { testId, startCode }, { params })
     },
+    async fetchReceipt(testId) {
+      const query = { testId, limit: 1, deviceId: await deviceId() }
+      return (await api.get<{ receipt?: string }>('/attempts', query)).receipt
+    },
     fetchRestores: () => api.get<RestoreNews>('/restores'),
     async returnWork(works) {
       const give = (works: unknown[]) => offer('/restores/receipts', { works })

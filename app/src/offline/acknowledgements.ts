@@ -4,7 +4,7 @@ import { queuedFor, removing } from './queue'
 import type { Changes, Queued, Acknowledgement, WorkRecords } from './records'
 import { sittingAfter } from './sittings'
 
-/** Android gives AsyncStorage 6 MB for all accounts, and old results must not crowd out answers. */
+/** These are read again before each sending, and old results must not crowd out answers. */
 const MAX_ACKNOWLEDGED_CHARACTERS = 200_000
 
 /** A fault of the moment or of the sign-in, which says nothing about the work itself. */

@@ -5,7 +5,7 @@ import { MemoryStorage } from './testing/memoryStorage'
 const MINUTE = 60_000
 const DAY = 24 * 60 * MINUTE
 
-async function device(skew = 0) {
+async function device(skew = 0, kind = {}) {
   const storage = new MemoryStorage()
   const time = { real: Date.UTC(2027, 0, 6, 9), skew, monotonic: 0 }
   async function launch() {
@@ -13,6 +13,7 @@ async function device(skew = 0) {
     const clock = new Clock(storage, {
       wall: () => time.real + time.skew,
       monotonic: () => time.monotonic,
+      ...kind,
     })
     await clock.load()
     return clock
@@ -146,4 +147,16 @@ test('in front, a clock put forward and then right again moves no time, and rais
   const restarted = await launch()
   restarted.setInFront(true)
   expect(restarted.now()).toBe(time.real)
+})
+
+test('a computer that sleeps with the page showing counts the time, or in a test says that it may not have', async () => {
+  let racing = false
+  const { clock, time } = await device(0, { sleepsInFront: true, isRacing: () => racing })
+  clock.setInFront(true)
+  time.real += DAY
+  expect([clock.now(), clock.isVerified()]).toEqual([time.real, true])
+
+  racing = true
+  time.real += 30 * MINUTE
+  expect([clock.now(), clock.isVerified()]).toEqual([time.real - 30 * MINUTE, false])
 })

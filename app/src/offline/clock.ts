@@ -17,6 +17,10 @@ export interface TimeSources {
   wall(): number
   /** Never runs backwards, but stops while the device sleeps and starts anew with the app. */
   monotonic(): number
+  /** A computer can sleep with the page showing, which looks just like a clock put forward. */
+  sleepsInFront?: boolean
+  /** Whether a leap to this time would cost a student time in a test. */
+  isRacing?(until: number): boolean
 }
 
 /** The server's time, as well as a device that may be offline can know it. */
@@ -28,7 +32,7 @@ export class Clock {
   /** How much of the offset makes up for the device's clock being wound back or, below 0, forward. */
   private woundBackBy = 0
   private inFront = false
-  /** The app has been in front since the last reading, so the device cannot have slept. */
+  /** The app has been in front since the last reading, so a phone cannot have slept. */
   private awakeSinceReading = false
   private loading: Promise<void> | undefined
   private heardServer = false
@@ -60,7 +64,10 @@ export class Clock {
     const earliest = this.lastReading + (monotonic - this.lastMonotonic)
     const shortfall = earliest - (this.time.wall() + this.record.offset)
     const woundBack = shortfall > TOLERANCE_MS
-    const putForward = this.awakeSinceReading && shortfall < -TOLERANCE_MS
+    const leapt = this.awakeSinceReading && shortfall < -TOLERANCE_MS
+    // Where it may be sleep, a leap is ignored only to save a test, and never gives free time unseen.
+    const doubtful = leapt && !!this.time.sleepsInFront
+    const putForward = doubtful ? !!this.time.isRacing?.(earliest - shortfall) : leapt
     // Taken for time asleep, the jump that puts such a clock right again would end a test.
     const putRight =
       this.woundBackBy !== 0 && Math.abs(this.woundBackBy + shortfall) <= TOLERANCE_MS
@@ -68,7 +75,7 @@ export class Clock {
     const jumped = woundBack || putForward || putRight
     if (jumped) {
       this.woundBackBy = putRight ? 0 : this.woundBackBy + shortfall
-      const verified = this.record.verified && (putRight || !woundBack)
+      const verified = this.record.verified && (putRight || !(woundBack || doubtful))
       this.record = { ...this.record, offset: this.record.offset + shortfall, verified }
     }
     this.lastReading = Math.round(this.time.wall() + this.record.offset)
@@ -85,7 +92,7 @@ export class Clock {
     if (this.loaded) this.now()
   }
 
-  /** False from the moment the device's clock is seen to jump back until the server is heard. */
+  /** False from the moment the device's clock is seen to jump back, or time may have gone uncounted, until the server is heard. */
   isVerified(): boolean {
     this.now()
     return this.record.verified

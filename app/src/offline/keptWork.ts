@@ -5,8 +5,10 @@ import { readStored, toStored } from './storedFormat'
 
 const PREFIX = 'kept/'
 
-/** For all accounts together. Android gives AsyncStorage 6 MB, and unsent answers come first. */
-export const MAX_KEPT_BYTES = 2_000_000
+/** For all accounts together: under half of what `withRoomForWork` asks of Android. */
+const MAX_KEPT_BYTES = 30_000_000
+/** Unsent answers come first. */
+export const KEPT_ON_FULL_DISK_BYTES = 1_000_000
 const TIDY_EVERY_CHARACTERS = 100_000
 
 const Dated = z.object({ at: z.number() })
@@ -112,7 +114,7 @@ export class KeptWork {
       this.untidied = 0
       await tidyKeptWork(this.storage, this.now())
     } catch {
-      await tidyKeptWork(this.storage, this.now(), MAX_KEPT_BYTES / 2).catch(() => undefined)
+      await tidyKeptWork(this.storage, this.now(), KEPT_ON_FULL_DISK_BYTES).catch(() => undefined)
     }
   }
 }

@@ -30,6 +30,7 @@ export interface WorkServer {
 
 /** The calls by which work outlives a restore of the server. */
 export interface RecoveryServer {
+  fetchReceipt(testId: string): Promise<string | undefined>
   fetchRestores(): Promise<RestoreNews>
   returnWork(works: ReturnedWork['works']): Promise<void>
   /** Gives the questions whose answers were kept aside, or null if the work was not kept. */

@@ -1,7 +1,8 @@
-import { DAY_MS, t, wordingOf } from '@hybrid-school/core'
-import type { ErrorCode, SyncEntry, SyncResult } from '@hybrid-school/core'
+import { compareTurns, DAY_MS, t, wordingOf } from '@hybrid-school/core'
+import type { ErrorCode, RestoreNews, SyncEntry, SyncResult } from '@hybrid-school/core'
 import pLimit from 'p-limit'
 import type { KeptWork } from './keptWork'
+import { turnAfter } from './overlay'
 import type { RecoveryServer, WorkServer } from './ports'
 import type { WorkRecords } from './records'
 import { returnReceipts } from './returnReceipts'
@@ -38,14 +39,14 @@ export class RestoreWatch {
         if (receipt) await kept.keepReceipts({ [testId]: receipt })
         return attempt
       },
-      fetchAttempt: (testId) => this.fetchWork(testId, 'attempt', direct.fetchAttempt),
+      fetchAttempt: (testId) => this.fetchAttempt(testId),
       fetchProgress: (classId) => this.fetchWork(classId, 'progress', direct.fetchProgress),
     }
   }
 
-  /** For a device with nothing to send, which no reply would tell. */
-  async look(): Promise<void> {
-    if ((await this.kept.itemsWithReceipts()).length > 0) await this.returnWork()
+  /** Takes what the device has heard for all its accounts. */
+  async heed({ restoreId }: RestoreNews): Promise<void> {
+    if (restoreId !== (await this.kept.lastRestore()).id) await this.returnWork()
   }
 
   /** Does nothing unless the server has gone back. */
@@ -54,6 +55,19 @@ export class RestoreWatch {
       const news = await this.direct.fetchRestores()
       if (await returnReceipts(this.direct, this.kept, news)) this.onReturned?.()
     })
+  }
+
+  /** A retake or a reopening may be sat offline, and then only a receipt shows that it was given. */
+  private async fetchAttempt(testId: string) {
+    const attempt = await this.fetchWork(testId, 'attempt', this.direct.fetchAttempt)
+    const known = this.records().acknowledged[testId]?.attempt
+    if (!attempt || compareTurns(turnAfter(attempt), turnAfter(known)) <= 0) return attempt
+    const held = async () => (await this.kept.receiptFor(testId))?.receipt
+    const before = await held()
+    const receipt = await this.direct.fetchReceipt(testId)
+    // One that a sync has brought in the meantime may cover more.
+    if (receipt && before === (await held())) await this.kept.keepReceipts({ [testId]: receipt })
+    return attempt
   }
 
   /** What differs from the acknowledged work may be the backup's older copy of it. */

@@ -66,7 +66,7 @@ export class StudentWork {
   readonly sender: Sender
   readonly clock: Clock
   private readonly kept: KeptWork
-  private readonly watch: RestoreWatch
+  readonly watch: RestoreWatch
   readonly server: WorkServer
   private readonly triedClosedAt = new Map<string, number>()
   private draftsPlanned = false
@@ -94,10 +94,7 @@ export class StudentWork {
       await this.submitOverdueTests()
     } finally {
       await this.sender.sendNow()
-      if (!onlySending) {
-        await this.watch.look().catch(() => undefined)
-        await this.lookForReopenedTests()
-      }
+      if (!onlySending) await this.lookForReopenedTests()
     }
   }
 
@@ -109,6 +106,14 @@ export class StudentWork {
       await this.learnDeadline(test).catch(() => undefined)
       if (this.isOutOfTime(test.id)) await this.submitTest(test.id)
     }
+  }
+
+  /** Whether a timed test is under way, or any that would be over by `until`. */
+  isRacing(until: number): boolean {
+    return Object.values(this.records.state.getState().sitting).some(
+      ({ test, deadlineAt }) =>
+        deadlineAt !== null && (test.timeLimitMin !== null || deadlineAt <= until),
+    )
   }
 
   /** `lesson` is the copy that the student saw. */

@@ -11,10 +11,14 @@ const LONGEST_TAKE_OVER_MS = 5_000
 
 const FIRST_TITLE = document.title
 
+/** A browser looks for a new release by itself when it loads a page with a connection. */
+let justChecked = navigator.onLine
+
 export const browser: Browser = {
   async storeApp() {
     const registration = await workers?.register('/sw.js')
-    await registration?.update()
+    if (justChecked) justChecked = false
+    else await registration?.update()
   },
 
   whenAppStored: async () => !!(await workers?.ready),

@@ -1,4 +1,5 @@
-import { phrase, startsOffline, t, type DownloadManifest } from '@hybrid-school/core'
+import { mediaUrlOf, phrase, startsOffline, t } from '@hybrid-school/core'
+import type { Class, DownloadManifest, Test } from '@hybrid-school/core'
 import { createStore } from 'zustand/vanilla'
 import { ApiFailure, isRefusal } from '../../api/failure'
 import {
@@ -34,6 +35,10 @@ const dueTime = ({ target }: Download) =>
 
 /** A test or a text takes seconds, and must not miss a few minutes of Wi-Fi behind a video. */
 const isLarge = ({ target }: Download) => (target.mediaBytes ?? 0) > LARGE_BYTES
+
+/** Most items name no upload, and their manifest would double the requests for a week's work. */
+const mayHaveFiles = (item: Class | Test) =>
+  ('sealed' in item && item.sealed) || JSON.stringify(item).includes(mediaUrlOf(''))
 
 /** No verdict on the item: the network, the server or the sign-in is at fault, and may recover. */
 const mayPass = (error: unknown) =>
@@ -228,24 +233,26 @@ export class Downloader {
 
   private async fetchItem({ itemType, itemId }: DownloadTarget, signal: AbortSignal) {
     const { server } = this.ports
-    const [item, manifest] = await Promise.all([
-      server.fetchItem(itemType, itemId, signal),
-      server.fetchManifest(itemType, itemId, signal),
-    ])
+    const item = await server.fetchItem(itemType, itemId, signal)
     if ('timeLimitMin' in item && !startsOffline(item)) throw new DownloadProblem(t(PROBLEMS.timed))
+    const manifest = mayHaveFiles(item)
+      ? await server.fetchManifest(itemType, itemId, signal)
+      : { revision: item.revision, media: [] }
     if (manifest.revision !== item.revision) throw new FileMismatch()
 
     const media = HeldMedia.array().parse(manifest.media)
-    await this.claimFiles(itemId, media)
-    this.advance()
-    await this.fetchFiles(manifest, signal)
+    if (media.length > 0) {
+      await this.claimFiles(itemId, media)
+      this.advance()
+      await this.fetchFiles(manifest, signal)
+    }
 
     await this.shelf
       .change(async ({ downloads }) => {
         const download = downloads[itemId]
         if (signal.aborted || !download?.transfer) return
         const files = filesOf(media)
-        const sizes = await this.ports.storage.files.sizes()
+        const sizes = files.length > 0 ? await this.ports.storage.files.sizes() : {}
         if (storedBytes(files, sizes) < totalBytes(files)) throw new FileMismatch()
         await this.shelf.writeContent(item)
         const held = { ...download.target, title: item.title }

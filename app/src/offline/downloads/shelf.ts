@@ -67,6 +67,7 @@ export const emptyShelf = (): ShelfState => ({
 export class Shelf {
   readonly state = createStore(emptyShelf)
   private readonly inTurn = pLimit(1)
+  private adopted = false
 
   constructor(private readonly storage: DownloadStorage) {}
 
@@ -91,6 +92,10 @@ export class Shelf {
     return this.inTurn(() =>
       this.storage
         .exclusive(INDEX, () => this.applyChange(edit))
+        // A browser is slow to say, and the other accounts need not wait for it.
+        .finally(async () =>
+          this.state.setState({ freeBytes: await this.storage.files.freeBytes() }),
+        )
         // Storage that cannot even be read must not keep a class from opening online.
         .finally(() => this.state.setState({ loaded: true })),
     )
@@ -132,8 +137,9 @@ export class Shelf {
   }
 
   private async applyChange(edit: (index: DownloadIndex) => void | Promise<void>) {
-    const { files, readText, writeText, removeText } = this.storage
-    await this.storage.adoptFiles()
+    const { readText, writeText, removeText } = this.storage
+    if (!this.adopted) await this.storage.adoptFiles()
+    this.adopted = true
     const stored = readStored(DownloadIndex, await readText(INDEX))
     const index = stored ?? emptyIndex()
     const before = { text: toStored(index), contents: contentNames(index), files: fileNames(index) }
@@ -150,8 +156,7 @@ export class Shelf {
     try {
       if (text !== before.text) await writeText(INDEX, text)
     } finally {
-      const freeBytes = await files.freeBytes()
-      this.state.setState({ ...index, sizes, freeBytes })
+      this.state.setState({ ...index, sizes })
     }
     const kept = new Set(contentNames(index))
     for (const name of before.contents) if (!kept.has(name)) await removeText(name)

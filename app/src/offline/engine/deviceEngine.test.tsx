@@ -122,7 +122,37 @@ test('the list of names says who must sign in again, and the others go on', asyn
   await waitFor(() => expect(phone.held(1)).toContain('Angles'))
 })
 
+test("one question to the server brings back everyone's work after a restore", async () => {
+  const phone = await withWorkWaiting()
+  const restore = await phone.backUpInMemory(phone.services)
+  await phone.goOnline()
+  await phone.settle()
+  phone.requests.length = 0
+  await phone.settle()
+  expect(phone.requests.filter(({ url }) => url === '/restores')).toHaveLength(1)
+
+  await restore()
+  expect(await phone.scoresOf(0)).toEqual([])
+  await phone.settle()
+  expect(await phone.scoresOf(0)).toEqual([100])
+})
+
 describe('downloads', () => {
+  test('take in a sealed test, and ask for no manifest where there are no files', async () => {
+    const phone = await sharedPhone()
+    const publish = (fields) => phone.publishTest(phone.teacher, [phone.group], fields)
+    const sealed = await publish({ title: 'Sealed', timeLimitMin: 20, sealed: true })
+    await publish({ title: 'Timed', timeLimitMin: 20 })
+    await publish({ title: 'Untimed' })
+    await launchApp()
+    await phone.settle()
+    expect([phone.held(0), phone.held(1)]).toEqual(Array(2).fill(['Sealed', 'Untimed']))
+    const manifests = phone.requests.filter(({ url }) => url.endsWith('/manifest'))
+    expect(manifests.map(({ url }) => url)).toEqual(Array(2).fill(`/tests/${sealed.id}/manifest`))
+    const { students } = await phone.teacher.get(`/tests/${sealed.id}/starts`)
+    expect(students).toMatchObject(Array(2).fill({ onDevice: true, startedAt: null }))
+  })
+
   test('come by themselves for everyone, and a file is fetched and stored once', async () => {
     const phone = await sharedPhone()
     await phone.publishFile('Angles', 1000, { dueAt: phone.clock.in(DAY_MS) })

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@hybrid-school/core'
 import { onlineManager } from '@tanstack/react-query'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { createStore } from 'zustand/vanilla'
 import { useMobileData } from '../../api/connectivity'
 import { background } from '../../platform/background'
@@ -14,8 +14,8 @@ import type { Connection } from '../downloads/status'
 import { MarkQueue } from '../markQueue'
 import { unsentItemIds } from '../queue'
 import { wipeErased, wipeErasedLeavers } from './erasure'
-import { returnLeaversReceipts } from './leaversReceipts'
 import { closeAccount } from './leaving'
+import { lookForRestore } from './lookForRestore'
 import { inBackground, isOutOfSight, StudentEngine } from './studentEngine'
 import { WaitingWork } from './waitingWork'
 
@@ -53,14 +53,6 @@ function connectionOf({ needsSignIn }: Running): Connection {
 }
 
 const freshFor = (inFrontMs: number) => (isOutOfSight() ? BACKGROUND_FETCH_EVERY_MS : inFrontMs)
-
-/** What is left to do for accounts that have signed out. Offline, it waits for the next occasion. */
-const tendLeavers = () =>
-  Promise.all([
-    inBackground(endSignIns()),
-    wipeErasedLeavers().catch(() => undefined),
-    returnLeaversReceipts().catch(() => undefined),
-  ])
 
 const every = (ms: number, task: () => void) => {
   const timer = setInterval(task, ms)
@@ -104,12 +96,21 @@ class DeviceEngine {
     await Promise.all([
       ...this.students.map((student) => student.catchUp(freshFor(freshForMs))),
       ...[...this.running.values()].map(({ marks }) => marks?.send()),
-      tendLeavers(),
+      this.tendDevice(),
     ])
   }
 
   reviewWaitingWork() {
     return inBackground(this.waitingWork.review(this.students))
+  }
+
+  /** What is asked under nobody's token. Offline, it waits for the next occasion. */
+  private tendDevice() {
+    return Promise.all([
+      inBackground(endSignIns()),
+      wipeErasedLeavers().catch(() => undefined),
+      lookForRestore(isOutOfSight() ? [] : this.students).catch(() => undefined),
+    ])
   }
 
   private start() {
@@ -139,7 +140,7 @@ class DeviceEngine {
       every(FETCH_EVERY_MS, () => void this.catchUp(MINUTE_MS)),
     ]
     this.followAccounts()
-    void tendLeavers()
+    void this.tendDevice()
   }
 
   private stop() {
@@ -180,6 +181,8 @@ class DeviceEngine {
     this.clock ??= new Clock(keyValues, {
       wall: () => Date.now(),
       monotonic: () => performance.now(),
+      sleepsInFront: Platform.OS === 'web',
+      isRacing: (until) => this.students.some(({ work }) => work.isRacing(until)),
     })
     this.clock.setInFront(AppState.currentState === 'active')
     const student =

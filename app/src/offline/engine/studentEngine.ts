@@ -69,9 +69,10 @@ export class StudentEngine {
         sync: (entries, restoreId) =>
           photos.sendFor(entries).then(() => server.sync(entries, restoreId)),
       },
-      onReturned() {
+      onReturned: () => {
         void inBackground(photos.doubtAll().then(() => photos.tend()))
         void queries.invalidateQueries()
+        void inBackground(this.inTurn(() => this.fetch(Infinity)))
       },
       clock,
       exclusive: otherTabs.exclusive,
@@ -119,6 +120,7 @@ export class StudentEngine {
 
   /** Sends what is waiting, then fetches Home unless it is newer than `freshForMs`. Never rejects. */
   catchUp(freshForMs: number) {
+    const freshAfter = Date.now() - freshForMs
     return inBackground(
       this.loaded.then(async () => {
         if (this.stopped) return
@@ -127,7 +129,7 @@ export class StudentEngine {
           [this.downloader.start(), sending.then(() => this.photos.tend())].map(inBackground),
         )
         // In turn, so that reasons which come together cost one request.
-        await this.inTurn(() => this.fetch(freshForMs))
+        await this.inTurn(() => this.fetch(freshAfter))
       }),
     )
   }
@@ -171,17 +173,18 @@ export class StudentEngine {
     ])
   }
 
-  private async fetch(freshForMs: number) {
+  private async fetch(freshAfter: number) {
     const { key, api, queries } = this.session
     const fetchedAt = () => queries.getQueryState(HOME_KEY)?.dataUpdatedAt ?? 0
     const before = fetchedAt()
     const { connection } = this.downloader.conditions()
     if (this.stopped || connection === 'offline' || connection === 'signInExpired') return
-    if (Math.abs(Date.now() - before) < freshForMs) return this.followHome()
     try {
-      const home = await fetchHome(api, queries)
+      const isFresh = freshAfter < before && before <= Date.now()
+      const home = (isFresh && this.home) || (await fetchHome(api, queries))
+      if (isFresh) this.followHome()
       // A screen's own request may have overtaken this one.
-      if (fetchedAt() === before) queries.setQueryData(HOME_KEY, home)
+      else if (fetchedAt() === before) queries.setQueryData(HOME_KEY, home)
       await this.checkIn(home)
     } catch (error) {
       // Only students have a Home.

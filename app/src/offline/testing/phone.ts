@@ -4,6 +4,7 @@ import { createApiClient } from '../../api/client'
 import { createWorkServer } from '../../api/sync'
 import { SERVER_URL, type StandIn } from '../../testing/standIn'
 import { Clock } from '../clock'
+import { accountsWithReceipts } from '../keptWork'
 import { inOrder } from '../queue'
 import type { KeyValueStorage } from '../ports'
 import { StudentWork } from '../studentWork'
@@ -33,6 +34,7 @@ class Handset {
 /** One account's real queue and clock, on a phone whose network, clock and life a test controls. */
 export class Phone {
   work!: StudentWork
+  private line!: ReturnType<typeof createWorkServer>
 
   constructor(
     private readonly server: Pick<StandIn, 'clock'>,
@@ -109,14 +111,15 @@ export class Phone {
   private async start(storage: KeyValueStorage, clock: Clock, life: { alive: boolean }) {
     const api = createApiClient(SERVER_URL, () => this.user.token)
     api.onServerTime((time) => clock.observeServerTime(time))
+    this.line = this.overNetwork(
+      createWorkServer(api, async () => this.handset.id),
+      life,
+    )
     this.work = new StudentWork({
       accountId: this.user.id,
       storage,
       clock,
-      server: this.overNetwork(
-        createWorkServer(api, async () => this.handset.id),
-        life,
-      ),
+      server: this.line,
       newId: randomUUID,
       random: this.random,
       exclusive: (_name, task) => {
@@ -135,9 +138,16 @@ export class Phone {
 
   /** As the engine does whenever the app is opened: for every account at once, whoever holds the phone. */
   async catchUp() {
-    const runs = this.handset.accounts.map(({ work }) => work.catchUp())
+    const runs = [...this.handset.accounts.map(({ work }) => work.catchUp()), this.lookForRestore()]
     await Promise.allSettled(runs)
     await Promise.all(runs)
+  }
+
+  private async lookForRestore() {
+    const holders = await accountsWithReceipts(this.storage)
+    const accounts = this.handset.accounts.filter(({ user }) => holders.includes(user.id))
+    const news = await accounts[0]?.line.fetchRestores().catch(() => undefined)
+    for (const { work } of news ? accounts : []) await work.watch.heed(news!).catch(() => undefined)
   }
 
   goOffline() {

@@ -51,6 +51,7 @@ const ICONS: Record<NotificationKind, IconName> = {
   work_excused: 'shield-checkmark-outline',
   work_expected: 'alert-circle-outline',
   work_set_aside: 'alert-circle-outline',
+  work_recovered: 'archive-outline',
   work_regraded: 'checkmark-done-outline',
   work_removed: 'alert-circle-outline',
   work_waiting: 'time-outline',

@@ -27,6 +27,7 @@ export function useOpenNotification() {
   return ({ id, kind, read, sessionId, itemType, itemId }: InboxNotification) => {
     if (!read) markRead(api, queries, [id])
     if (sessionId) navigation.navigate('LiveRoom', { sessionId }, { pop: true })
+    else if (kind === 'work_recovered') navigation.navigate('RecoveredWork')
     else if (itemType && itemId && kind !== 'work_withdrawn') openItem({ itemType, itemId })
   }
 }

@@ -5,6 +5,7 @@ import {
   AttemptStart,
   IdParams,
   pageOf,
+  Receipt,
   ReceiptQuery,
   StartedAttempt,
   Submission,
@@ -38,10 +39,27 @@ export const attemptRoutes: Routes = async (app) => {
     applyLeftTestChanges(app.services, signal),
   )
 
+  async function receiptFor(scope: Scope, testId?: string, deviceId?: string) {
+    if (!testId || !deviceId) return undefined
+    return (await issueReceipts(scope, app.signer, [testId], { deviceId }))[testId]
+  }
+
   app.get(
     '/attempts',
-    { schema: { querystring: AttemptQuery, response: { 200: pageOf(Attempt) } } },
-    ({ scope, query }) => listAttempts(scope, query),
+    {
+      schema: {
+        querystring: AttemptQuery.extend(ReceiptQuery.shape),
+        response: { 200: pageOf(Attempt).extend({ receipt: Receipt.optional() }) },
+      },
+    },
+    async ({ scope, query: { deviceId, ...query } }) => {
+      const page = await listAttempts(scope, query)
+      const hasOwn = !isStaff(scope.user) && page.items.length > 0
+      return {
+        ...page,
+        receipt: hasOwn ? await receiptFor(scope, query.testId, deviceId) : undefined,
+      }
+    },
   )
 
   app.get('/attempts/:id', { schema: { params: IdParams, response } }, async ({ scope, params }) =>
@@ -56,10 +74,8 @@ export const attemptRoutes: Routes = async (app) => {
     },
     async ({ scope, body, query: { deviceId } }) => {
       const started = await scope.write((scope) => startAttempt(scope, body))
-      const receipts = deviceId
-        ? await issueReceipts(scope, app.signer, [body.testId], { deviceId })
-        : {}
-      return { ...(await presentAttempt(scope, started)), receipt: receipts[body.testId] }
+      const receipt = await receiptFor(scope, body.testId, deviceId)
+      return { ...(await presentAttempt(scope, started)), receipt }
     },
   )
 

@@ -1,4 +1,6 @@
+import { gunzipSync } from 'node:zlib'
 import { expect, test } from 'vitest'
+import { textBlock } from '../../testing/parts'
 import { DAY, startClassroom } from '../../testing/classroom'
 import { publishClass, publishTest } from '../../testing/content'
 
@@ -117,4 +119,19 @@ test.each(['/home', '/notifications'])('%s travels again only once it has change
 
   await publishTest(teacher, [group], { title: 'New today' })
   expect((await ask(etag)).body).toContain('New today')
+})
+
+test('Home and its items travel compressed, and an unchanged Home still does not travel', async () => {
+  const { app, teacher, student, group } = await startClassroom()
+  const blocks = [textBlock('<p>Two halves make a whole.</p>'.repeat(100))]
+  const { id } = await publishClass(teacher, [group], { blocks })
+  for (const title of ['Two', 'Three', 'Four']) await publishClass(teacher, [group], { title })
+  const headers = { authorization: `Bearer ${student.token}`, 'accept-encoding': 'gzip' }
+  for (const url of ['/home', `/classes/${id}`]) {
+    const { rawPayload } = await app.inject({ url, headers })
+    expect(JSON.parse(String(gunzipSync(rawPayload)))).toEqual(await student.get(url))
+  }
+  const { etag } = (await app.inject({ url: '/home', headers })).headers
+  const again = await app.inject({ url: '/home', headers: { ...headers, 'if-none-match': etag } })
+  expect(again).toMatchObject({ statusCode: 304, body: '' })
 })

@@ -20,6 +20,7 @@ import {
 import type * as z from 'zod'
 import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
+import { compressReplies } from '../../platform/http/compression'
 import { STAFF, type Routes } from '../../platform/http/routes'
 import { applyTestChange } from '../attempts/testChanges'
 import { findItem, loadOwnItem } from './access'
@@ -71,6 +72,7 @@ const KINDS: ItemKind[] = [
 
 export const itemRoutes: Routes = async (app) => {
   const config = { access: STAFF }
+  await compressReplies(app)
 
   /** `id` is that of the item which is changed, if it is not a new one. */
   async function cleaned(

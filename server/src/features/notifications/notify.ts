@@ -95,3 +95,9 @@ export async function notifyOfComment(scope: NetworkScope, item: Subject, studen
   await withdrawEarlier(scope, item, ['work_commented'], studentIds)
   await notifyOfDecision(scope, item, 'work_commented', studentIds)
 }
+
+/** It names no item, since the database may not have it. */
+export function notifyOfRecovery(scope: NetworkScope, title: string, studentId: string) {
+  const about = { title, itemId: null, itemType: null, sessionId: null, at: null }
+  return notify(scope, { ...about, kind: 'work_recovered' }, [studentId])
+}

@@ -4,6 +4,7 @@ import type { PageQuery, RecordedAnswer, RecoveredWork, Wording } from '@hybrid-
 import { fromJson, toFlag, toJson } from '../../platform/db/columns'
 import { readPage } from '../../platform/db/paging'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
+import { notifyOfRecovery } from '../notifications/notify'
 import { visibleRecoveredWork } from '../policy/recovered'
 import type { Acknowledged } from './receipts'
 import type { RecoveredRow } from './tables'
@@ -75,6 +76,7 @@ export async function keepAside(scope: NetworkScope, piece: Piece) {
       ? scope.update('recoveredWork').set(changes).where('id', '=', kept.id)
       : scope.insert('recoveredWork', { id: randomUUID(), ...key, ...names, ...changes })
   ).execute()
+  if (!kept) await notifyOfRecovery(scope, item.title, student.id)
   return true
 }
 

@@ -183,6 +183,8 @@ test('work on a lost test, or by a lost student, is kept aside for those who may
       ],
     },
   ])
+  const { items: inbox } = await room.student.get('/notifications')
+  expect(inbox.filter(({ kind }) => kind === 'work_recovered')).toMatchObject([{ title: 'Lost' }])
   const names = async (user) => (await seenBy(user)).map(({ studentName }) => studentName).sort()
   expect(await Promise.all([network.admin, ...students, colleague].map(names))).toEqual([
     ['Nia Newcomer', 'Student 1'],

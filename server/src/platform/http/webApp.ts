@@ -9,6 +9,9 @@ import { ApiError } from './apiError'
 /** The bundler puts a hash of the content in these files' names, so they never change. */
 const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/
 
+/** A browser would otherwise ask for the tab's icon again at each screen. */
+const ICON = /^(favicon\.ico|icon-[\w-]+\.png|manifest\.webmanifest)$/
+
 const SELF = "'self'"
 
 /** Serves the web build in `root`: its page at `/` and under `/app`, and its files by their paths. */
@@ -52,9 +55,11 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }) {
     })
   }
   app.get<{ Params: { '*': string } }>('/*', options, ({ params: { '*': file } }, reply) => {
-    const lasting = HASHED_FILE.test(file) && existsSync(join(root, file))
+    const rule = HASHED_FILE.test(file)
+      ? 'public, max-age=31536000, immutable'
+      : ICON.test(file) && 'public, max-age=2592000'
     return reply
-      .headers(caching(lasting ? 'public, max-age=31536000, immutable' : 'no-cache'))
+      .headers(caching(rule && existsSync(join(root, file)) ? rule : 'no-cache'))
       .sendFile(file)
   })
 }
