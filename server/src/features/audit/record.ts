@@ -12,7 +12,7 @@ const ROWS_PER_STATEMENT = 200
 // Ids rise, so entries of one millisecond keep their order, and are added at the end of an index.
 const PROCESS = randomBytes(8).toString('hex')
 let made = 0
-const nextId = () => PROCESS + (made++).toString(36).padStart(8, '0')
+export const nextEntryId = () => PROCESS + (made++).toString(36).padStart(8, '0')
 
 /**
  * Puts changes on record, as made by the scope's actor. Call it in the write that makes them. It
@@ -20,7 +20,7 @@ const nextId = () => PROCESS + (made++).toString(36).padStart(8, '0')
  */
 export async function recordChanges(scope: NetworkScope, changes: Change[]) {
   const rows = changes.map((change) => ({
-    id: nextId(),
+    id: nextEntryId(),
     at: scope.now(),
     action: change.action,
     actorId: scope.actorId,

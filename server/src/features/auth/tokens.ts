@@ -1,11 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto'
-import { DAY_MS } from '@hybrid-school/core'
+import { chunks, DAY_MS } from '@hybrid-school/core'
 import { sql } from 'kysely'
 import type { Queries } from '../../platform/db/database'
 import type { Tables } from '../../platform/db/tables'
 import type { Services } from '../../platform/services'
 
 const TOKEN_LIFETIME_MS = 180 * DAY_MS
+const TOKENS_PER_STATEMENT = 200
 
 export const hashSecret = (secret: string) =>
   createHash('sha256').update(secret).digest('base64url')
@@ -29,39 +30,45 @@ export async function storeToken(queries: Queries, proof: Proof, now: number) {
 export const issueToken = ({ database, now }: Services, email: string) =>
   database.write({ realm: email }, (queries) => storeToken(queries, { email }, now()))
 
-async function endTokens(queries: Queries, userId: string, by: keyof Proof, value: string) {
+/** `holders` gives, for each address or card holder, the user whose sign-ins they are. */
+async function endTokens(queries: Queries, by: keyof Proof, holders: Map<string, string>) {
   const ended = await queries
     .deleteFrom('tokens')
-    .where(by, '=', value)
-    .returning(['hash', 'expiresAt'])
+    .where(by, 'in', [...holders.keys()])
+    .returningAll()
     .execute()
-  for (const token of ended) {
-    await queries
-      .insertInto('endedTokens')
-      .values({ ...token, userId })
-      .execute()
+  for (const some of chunks(ended, TOKENS_PER_STATEMENT)) {
+    const rows = some.map(({ hash, expiresAt, ...proof }) => ({
+      ...{ hash, expiresAt },
+      userId: holders.get(proof[by]!)!,
+    }))
+    await queries.insertInto('endedTokens').values(rows).execute()
   }
 }
 
+const endCardSignIns = (queries: Queries, userIds: string[]) =>
+  endTokens(queries, 'cardHolderId', new Map(userIds.map((id) => [id, id])))
+
 type Holder = Pick<Tables['users'], 'id' | 'email'>
 
-/** Ends the sign-ins and the codes of an address that a user had. */
-export async function endAddressSignIns(queries: Queries, { id, email }: Holder) {
-  if (!email) return
-  await queries.deleteFrom('signInCodes').where('email', '=', email).execute()
-  await endTokens(queries, id, 'email', email)
+/** Ends the sign-ins and the codes of addresses that users had. */
+export async function endAddressSignIns(queries: Queries, ...users: Holder[]) {
+  const holders = new Map(users.flatMap(({ id, email }) => (email ? [[email, id] as const] : [])))
+  if (holders.size === 0) return
+  await queries.deleteFrom('signInCodes').where('email', 'in', [...holders.keys()]).execute()
+  await endTokens(queries, 'email', holders)
 }
 
 /** Ends a student's card, if they have one, and the sign-ins that it gave. */
 export async function endCard(queries: Queries, studentId: string) {
   await queries.deleteFrom('signInCards').where('studentId', '=', studentId).execute()
-  await endTokens(queries, studentId, 'cardHolderId', studentId)
+  await endCardSignIns(queries, [studentId])
 }
 
-/** Signs a user out everywhere. Their card works again if they are reactivated. */
-export async function endSignIns(queries: Queries, user: Holder) {
-  await endAddressSignIns(queries, user)
-  await endTokens(queries, user.id, 'cardHolderId', user.id)
+/** Signs one user or more out everywhere. A card works again if its holder is reactivated. */
+export async function endSignIns(queries: Queries, ...users: Holder[]) {
+  await endAddressSignIns(queries, ...users)
+  await endCardSignIns(queries, users.map(({ id }) => id))
 }
 
 /** What became of the user whose token this was, if they can no longer sign in. */

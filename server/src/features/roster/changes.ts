@@ -1,7 +1,9 @@
-import { sql } from 'kysely'
+import { sql, type Expression } from 'kysely'
+import { toJson } from '../../platform/db/columns'
+import { listedRows } from '../../platform/db/lists'
 import type { NetworkScope, NewRow } from '../../platform/db/scope'
 import { recountUsers } from '../analytics/recount'
-import { recordEnrolments, recordPlacements } from '../audit/roster'
+import { recordEnrolments, recordPlacements, type Member } from '../audit/roster'
 import { itemsOfGroups, studentsOfGroups, unassigning } from '../items/unassigning'
 import { passOnSessions } from './standIns'
 
@@ -14,15 +16,27 @@ const nowColumn = (now: number) => sql<number>`cast(${now} as bigint)`
 
 export type NewMember = Omit<NewRow<'groupMembers'>, 'joinedAt'>
 
-/** Whoever is in their group already keeps their date. `members` fit one query. */
+/** For a query of people who are not in those groups yet. */
+export async function enrolAll(scope: NetworkScope, joining: Expression<Member>) {
+  await recordEnrolments(scope, 'enrolled', joining)
+  await sql`
+    insert into "groupMembers" ("groupId", "userId", role, "networkId", "joinedAt")
+    select "groupId", "userId", role, ${scope.networkId}, ${nowColumn(scope.now())}
+    from ${joining} as joining`.execute(scope.acrossNetworks)
+}
+
+/** Whoever is in their group already keeps their date. */
 export async function beginEnrolments(scope: NetworkScope, members: NewMember[]) {
   if (members.length === 0) return
-  const joined = await scope
-    .insert('groupMembers', ...members.map((member) => ({ ...member, joinedAt: scope.now() })))
-    .onConflict((enrolled) => enrolled.doNothing())
-    .returning(['groupId', 'userId', 'role'])
-    .execute()
-  await recordEnrolments(scope, 'enrolled', joined)
+  const distinct = new Map(members.map(({ groupId, userId, role }) => [groupId + userId, [groupId, userId, role]]))
+  const joining = sql<Member>`(
+    select value ->> 0 as "groupId", value ->> 1 as "userId", value ->> 2 as role
+    from ${listedRows(scope, toJson([...distinct.values()]))}
+    where not exists (
+      select 1 from "groupMembers" where "groupId" = value ->> 0 and "userId" = value ->> 1
+    )
+  )`
+  await enrolAll(scope, joining)
   const taught = members.filter(({ role }) => role === 'teacher').map(({ groupId }) => groupId)
   if (taught.length > 0) await passOnSessions(scope, taught)
 }
@@ -48,7 +62,7 @@ export async function endEnrolments(
     .select(nowColumn(scope.now()).as('leftAt'))
     .where('groupId', 'in', groupIds)
     .where(chosen)
-  await recordEnrolments(scope, 'unenrolled', await ending.execute())
+  await recordEnrolments(scope, 'unenrolled', ending)
   await scope.acrossNetworks
     .insertInto('pastMembers')
     .columns([...columns, 'leftAt'])

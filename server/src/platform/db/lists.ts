@@ -10,14 +10,17 @@ export const listed = ({ services }: NetworkScope, ids: Json<string[]>) =>
 
 export type Pair = [string, string]
 
+/** What follows `from`, for a list of rows sent as one value. A row's fields are `value ->> 0` and so on. */
+export const listedRows = ({ services }: NetworkScope, rows: Json<string[][]>) =>
+  sql`${sql.raw(services.database.engine === 'sqlite' ? 'json_each' : 'json_array_elements')}(${rows})`
+
 /** The condition that two columns hold one of these pairs, which an index on both finds directly. */
 export function isListedPair(
-  { services }: NetworkScope,
+  scope: NetworkScope,
   first: string,
   second: string,
   pairs: Json<Pair[]>,
 ) {
-  const each = sql.raw(services.database.engine === 'sqlite' ? 'json_each' : 'json_array_elements')
   return sql<SqlBool>`(${sql.ref(first)}, ${sql.ref(second)})
-    in (select value ->> 0, value ->> 1 from ${each}(${pairs}))`
+    in (select value ->> 0, value ->> 1 from ${listedRows(scope, pairs)})`
 }

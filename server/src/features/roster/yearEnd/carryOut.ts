@@ -7,7 +7,7 @@ import { recordChanges } from '../../audit/record'
 import { announceAccessChange } from '../../auth/accessEvents'
 import { endSignIns } from '../../auth/tokens'
 import { activeStudents } from '../../policy/people'
-import { beginEnrolments, changePlacements, endEnrolments } from '../changes'
+import { changePlacements, endEnrolments, enrolAll } from '../changes'
 import { newGroupRow } from '../groups'
 import { comingSessions } from '../standIns'
 import { findTerm } from '../terms'
@@ -17,14 +17,14 @@ const LEAVERS_PER_STEP = 40
 const GROUPS_PER_STEP = 8
 
 async function deactivate(scope: NetworkScope, candidateIds: string[]) {
-  const students = await activeStudents(scope).selectAll().where('id', 'in', candidateIds).execute()
+  const students = await activeStudents(scope).select(['users.id', 'email']).where('id', 'in', candidateIds).execute()
   if (students.length === 0) return
   await changePlacements(
     scope,
     students.map(({ id }) => id),
     { active: 0 },
   )
-  for (const student of students) await endSignIns(scope.acrossNetworks, student)
+  await endSignIns(scope.acrossNetworks, ...students)
 }
 
 async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: boolean) {
@@ -45,17 +45,15 @@ async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: 
   })
   await scope.insertAll('groups', successors)
   const nextOf = new Map(successors.map(({ id, previousId }) => [previousId, id]))
-  const members = await scope
-    .from('groupMembers')
+  const goingUp = scope
+    .from('groups')
+    .innerJoin('groupMembers', 'groupMembers.groupId', 'groups.previousId')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['groupId', 'userId', 'groupMembers.role'])
-    .where('groupId', 'in', groupIds)
+    .select(['groups.id as groupId', 'userId', 'groupMembers.role'])
+    .where('groups.id', 'in', [...nextOf.values()])
     .where('active', '=', 1)
-    .execute()
-  const goingUp = members
-    .filter(({ groupId, role }) => nextOf.has(groupId) && (keepTeachers || role === 'student'))
-    .map((member) => ({ ...member, groupId: nextOf.get(member.groupId)! }))
-  for await (const some of scope.inParts(goingUp)) await beginEnrolments(scope, some)
+    .$if(!keepTeachers, (members) => members.where('groupMembers.role', '=', 'student'))
+  if (successors.length > 0) await enrolAll(scope, goingUp)
   // Nobody is told of each class that they left unfinished in a whole year.
   await endEnrolments(scope, groupIds, 'students', openTestsOf(scope, groupIds))
 

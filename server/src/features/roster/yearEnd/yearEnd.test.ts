@@ -52,6 +52,11 @@ test('last year stays readable, the new group starts clean, and old work is give
   expect(await student.get('/home')).toMatchObject({ todo: [], doneCount: 2 })
   const [next] = (await teacher.get('/groups')).items
   expect(next.studentIds.toSorted()).toEqual(group.studentIds.toSorted())
+  const { items: history } = await admin.get(`/history?userId=${student.id}`)
+  expect(history.slice(0, 2)).toMatchObject([
+    { action: 'unenrolled', actorId: admin.id, groupId: group.id, before: { role: 'student' } },
+    { action: 'enrolled', actorId: admin.id, groupId: next.id, after: { role: 'student' } },
+  ])
   const again = { groups: [{ groupId: next.id, action: 'up', name: '9A', gradeLevel: '9' }] }
   expect((await admin.send('POST', path, again)).body.message).toContain('already gone up')
 
