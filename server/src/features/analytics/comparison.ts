@@ -14,7 +14,7 @@ import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
 import { taughtGroupIds } from '../policy/people'
-import { enrolmentsAt, rollAt, studentsAt } from '../roster/history'
+import { enrolmentsAt, groupsAt, rollAt, studentsAt } from '../roster/history'
 import { groupThen } from './openView'
 import { eachStandingOf } from './results'
 import { tallyFor } from './rollUp'
@@ -45,14 +45,9 @@ async function compareSchools(scope: Scope, { at }: View, tallies: Tallies): Pro
 
 async function compareGroups(scope: Scope, view: View, byTopic: boolean): Promise<RowsOn> {
   const { at } = view
-  const inSchool = scope
-    .from('groups')
-    .where('groups.schoolId', '=', view.scopeId)
-    .where((is) =>
-      is('archivedAt', 'is', null).or('archivedAt', '>', at ?? Number.MAX_SAFE_INTEGER),
-    )
+  const inSchool = groupsAt(scope, at, view.scopeId)
   const groups = await inSchool.select(['id', 'name']).orderBy('sortKey').execute()
-  const taught = await taughtGroupIds(scope).where('groups.schoolId', '=', view.scopeId).execute()
+  const taught = await taughtGroupIds(scope).where('groups.id', 'in', inSchool.select('groups.id')).execute()
   const members = enrolmentsAt(scope, at)
     .where('groupMembers.groupId', 'in', inSchool.select('groups.id'))
     .where(({ exists, ref }) =>

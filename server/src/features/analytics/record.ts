@@ -18,22 +18,18 @@ import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { languageOf } from '../roster/readNetwork'
 import { keyOf, topicKeyOf } from './keys'
-import { withRetakes } from './retakes'
+import { counts, withRetakes } from './retakes'
 
 // These run inside students' writes, side by side, so they touch only those students' own rows.
 // Sums over many students are left to rollUp.ts.
 
 const ROWS_PER_STATEMENT = 500
 
-/** Whether an attempt is part of the figures. */
-export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
-  state === 'graded' || state === 'awaitingReview'
-
 /** The order of stored responses, which holds however a test's questions are rearranged. */
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
   questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
 
-function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow, language?: string) {
+function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow, finishedAt: number, language?: string) {
   const scoreOf = fromJson(attempt.scores)
   const overrides = fromJson(attempt.overrides)
   const answerTo = new Map(fromJson(attempt.answers).map((answer) => [answer.questionId, answer]))
@@ -45,7 +41,6 @@ function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow, la
     unconfirmed:
       rulesOf({ kind }).teacherMarks && picks[at] !== null && !Object.hasOwn(overrides, id),
   }))
-  const finishedAt = attempt.finishedAt ?? attempt.submittedAt ?? attempt.startedAt
   const result: TestResult = [
     finishedAt,
     keyOf(test.subject),
@@ -110,10 +105,10 @@ export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempt
   const language = readsNumbers ? await languageOf(scope) : undefined
   const rows = counted
     .filter(({ standing }) => counts(standing))
-    .map(({ standing, first }) => {
-      const row = resultRow(test, questions, standing, language)
+    .map(({ standing, first, datedAt }) => {
+      const row = resultRow(test, questions, standing, datedAt, language)
       if (first === standing) return row
-      const [scores, picks] = fromJson(resultRow(test, questions, first, language).responses!)
+      const [scores, picks] = fromJson(resultRow(test, questions, first, datedAt, language).responses!)
       const retaken = sum(fromJson(row.responses!)[0])
       return { ...row, responses: toJson<Responses>([scores, picks, retaken]) }
     })

@@ -9,7 +9,6 @@ import {
   type UnassessedPage,
   type StudentTestPage,
   type TestStatus,
-  type TestWork,
 } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
@@ -19,7 +18,7 @@ import { keyOf, readTopicNames, topicKeyOf } from './keys'
 import { readStandIns } from './nameable'
 import { eachStanding } from './results'
 import { slicePage } from './slicePage'
-import { readTestWork } from './testWork'
+import { pair, readTestWork } from './testWork'
 import { readNames, studentsIn, type View } from './view'
 import { addWhereabouts } from './whereabouts'
 
@@ -48,9 +47,9 @@ async function readTests(scope: Scope, ids: string[], { filter }: View) {
 
 type TestHeading = Awaited<ReturnType<typeof readTests>>[number]
 
-/** Finished work is dated by its finish; other work is in any period during which it could be done. */
-function isInPeriod(test: TestHeading, { finishedAt }: TestWork, { from, to }: View['filter']) {
-  if (finishedAt) return Date.parse(finishedAt) >= from && Date.parse(finishedAt) <= to
+/** Finished work has a date; other work is in any period during which it could be done. */
+function isInPeriod(test: TestHeading, datedAt: number | undefined, { from, to }: View['filter']) {
+  if (datedAt !== undefined) return datedAt >= from && datedAt <= to
   return test.createdAt <= to && (closingTime(test) ?? Infinity) >= from
 }
 
@@ -75,6 +74,13 @@ async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
   }
   const tests = new Map((await readTests(scope, [...allTestIds], view)).map((t) => [t.id, t]))
 
+  const results = await scope
+    .from('results')
+    .select(['studentId', 'testId', 'finishedAt'])
+    .where('studentId', 'in', studentIds)
+    .execute()
+  const markDates = new Map(results.map((row) => [pair(row.studentId, row.testId), row.finishedAt]))
+
   const itemIds = [...tests.keys()]
   const nameable = await readNameable(scope, itemIds)
   const standIn = await readStandIns(scope, itemIds, nameable)
@@ -86,8 +92,11 @@ async function readTestsGiven(scope: Scope, view: View, studentIds: string[]) {
         if (!test) return []
         const work = workOf(studentId, test)
         const withdrawn = !work.attemptId && !GIVEN_STATUSES.includes(test.status)
-        if (withdrawn || !isInPeriod(test, work, view.filter)) return []
-        const date = work.finishedAt ? Date.parse(work.finishedAt) : test.createdAt
+        const datedAt = work.finishedAt
+          ? (markDates.get(pair(studentId, testId)) ?? Date.parse(work.finishedAt))
+          : undefined
+        if (withdrawn || !isInPeriod(test, datedAt, view.filter)) return []
+        const date = datedAt ?? test.createdAt
         const shown = nameable.has(testId)
           ? { testId, title: test.title, attemptId: work.attemptId }
           : { testId: null, title: standIn('test'), attemptId: null }

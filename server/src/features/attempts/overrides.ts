@@ -1,7 +1,7 @@
 import { phrase, rulesOf, sameAnswers, type AttemptChange, type Phrase } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
 import { ApiError } from '../../platform/http/apiError'
-import { counts } from '../analytics/record'
+import { counts } from '../analytics/retakes'
 import type { Decision } from './decisions'
 import { marked, toAttempt } from './store'
 

@@ -56,6 +56,22 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   },
   allowances: { rows: [deleted('studentId')], columns: 'studentId networkId extraTimePercent' },
   excusals: { rows: [kept('studentId')], columns: 'studentId itemId networkId' },
+  feedback: {
+    rows: [deleted('studentId'), kept('markedBy', { exportOnly: 'itemId markedAt' })],
+    columns: 'workId questionId networkId itemId studentId commentIds note markedBy markedAt',
+    json: 'commentIds',
+  },
+  stockComments: {
+    // They are shared by all who were given them, and `feedback` holds only their ids.
+    rows: [
+      kept('id', {
+        where: ({ id }) => is`"itemId" in (select "itemId" from feedback where "studentId" = ${id})
+          and exists (select 1 from feedback where "studentId" = ${id}
+            and "commentIds" like '%"' || "stockComments".id || '"%')`,
+      }),
+    ],
+    columns: 'id networkId itemId questionId text score createdAt',
+  },
   termComments: {
     rows: [deleted('studentId')],
     columns: 'groupId termId subjectKey studentId networkId text',
@@ -179,11 +195,6 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     columns: 'email cardHolderId expiresAt',
     withheld: 'hash',
   },
-  feedback: {
-    rows: [deleted('studentId'), kept('markedBy', { exportOnly: 'itemId markedAt' })],
-    columns: 'workId questionId networkId itemId studentId commentIds note markedBy markedAt',
-    json: 'commentIds',
-  },
   signInCards: {
     rows: [deleted('studentId'), kept('issuedBy', { exportOnly: 'issuedAt' })],
     columns: 'studentId networkId issuedBy issuedAt',
@@ -255,11 +266,11 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     columns: 'mediaId version networkId storageKey name contentType bytes pieceHashes',
   },
   mediaLinks: { columns: 'itemId mediaId networkId shownIn' },
+  pastGroupSchools: { columns: 'groupId networkId schoolId endedAt' },
   networks: { columns: 'id name createdAt timeZone language' },
   restores: { columns: 'id place backupAt restoredAt' },
   schools: { columns: 'id networkId name search sortKey' },
   secrets: { columns: 'id value' },
-  stockComments: { columns: 'id networkId itemId questionId text score createdAt' },
   tallies: { columns: 'networkId termId schoolId tally' },
   terms: { columns: 'id networkId name from to' },
   topics: { columns: 'id networkId name search sortKey' },

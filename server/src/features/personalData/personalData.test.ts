@@ -90,6 +90,29 @@ test("an export has all of a person's own data, and no secret or other student's
   expect(staffs).not.toMatch(/secret |totalPercent/)
 })
 
+test('an export has the words of the stock comments that the student was given, and no others', async () => {
+  const { admin, teacher, zelda, marked, network } = await startWithZelda()
+  const about = { itemId: marked.test.id, questionId: marked.question.id }
+  const stock = ['Say where it goes.', 'For someone else.'].map((text, at) => ({
+    ...{ id: `comment-${at}`, ...about, text, score: null, createdAt: 1 },
+  }))
+  await network.scope.insertAll('stockComments', stock)
+  await network.scope.deleteFrom('feedback').execute()
+  await network.scope
+    .insert('feedback', {
+      ...{ workId: marked.id, ...about, studentId: zelda.id, markedBy: teacher.id, markedAt: 1 },
+      ...{ commentIds: '["comment-0"]', note: 'Better.' },
+    })
+    .execute()
+  const { records } = await admin.get(`/users/${zelda.id}/data`)
+  expect(records.feedback).toMatchObject([{ commentIds: ['comment-0'], note: 'Better.' }])
+  expect(records.stockComments).toMatchObject([{ id: 'comment-0', text: 'Say where it goes.' }])
+
+  await erase(admin, zelda)
+  expect(await network.scope.from('feedback').selectAll().execute()).toEqual([])
+  expect(await network.scope.from('stockComments').selectAll().execute()).toHaveLength(2)
+})
+
 test('an erasure leaves no name, address, answer or report, and a finished term as it was', async () => {
   const year = await startWithZelda()
   const { admin, teacher, zelda, services, group, network, first, traces, reports, marked } = year

@@ -1,7 +1,7 @@
 import { compareTurns, mergeAnswers } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
-import { counts } from '../analytics/record'
+import { counts } from '../analytics/retakes'
 import { behindPaper, canMakeWay, makeWay } from '../attempts/besidePaper'
 import { checkAnswers } from '../attempts/checkAnswers'
 import { judgedAgain } from '../attempts/judging'

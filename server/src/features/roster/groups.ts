@@ -126,6 +126,12 @@ export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChang
       await assertGroupNameFree(scope, group)
     }
     const members = await planMembers(scope, before, changes)
+    if (group.schoolId !== before.schoolId) {
+      await scope
+        .insert('pastGroupSchools', { groupId: id, schoolId: before.schoolId, endedAt: scope.now() })
+        .onConflict((sameMoment) => sameMoment.doNothing())
+        .execute()
+    }
     await scope.update('groups').set(editableColumns(group)).where('id', '=', id).execute()
     await changeMembers(scope, id, members)
     announceAccessChange(scope)

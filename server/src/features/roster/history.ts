@@ -76,3 +76,23 @@ export const enrolmentsAt = (scope: NetworkScope, at: Moment) =>
     .selectFrom(membersAt(scope, at))
     .select('groupMembers.userId')
     .where('groupMembers.role', '=', 'student')
+
+/** The groups that a school had at a moment, as a query of `groups` to narrow further. */
+export function groupsAt(scope: NetworkScope, at: Moment, schoolId: string) {
+  const groups = scope.from('groups')
+  if (at === undefined) {
+    return groups.where('groups.schoolId', '=', schoolId).where('archivedAt', 'is', null)
+  }
+  return groups
+    .where((is) => is('archivedAt', 'is', null).or('archivedAt', '>', at))
+    .where((is) => {
+      const leftSince = scope
+        .from('pastGroupSchools')
+        .select('pastGroupSchools.schoolId')
+        .where('pastGroupSchools.groupId', '=', is.ref('groups.id'))
+        .where('endedAt', '>', at)
+        .orderBy('endedAt')
+        .limit(1)
+      return is(is.fn.coalesce(leftSince, 'groups.schoolId'), '=', schoolId)
+    })
+}

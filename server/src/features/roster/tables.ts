@@ -56,6 +56,8 @@ declare module '../../platform/db/tables' {
       /** The group that went up to become this one. */
       previousId: string | null
     }
+    /** A school that a group was in, up to but not at `endedAt`. */
+    pastGroupSchools: { groupId: string; networkId: string; schoolId: string; endedAt: number }
     groupMembers: {
       groupId: string
       userId: string

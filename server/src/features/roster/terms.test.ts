@@ -76,6 +76,49 @@ test("a finished term's figures stand when people move, leave and arrive", async
   )
 })
 
+test('a retake in a later term replaces the mark in the term of the first attempt', async () => {
+  const { admin, teacher, student, group, network, first, second, ...year } =
+    await startSchoolYear()
+  const { id: testId, questions } = await year.examine(teacher, group, [[student, 0]])
+  year.goTo('08T09:00')
+  const [earlier] = (await teacher.get(`/attempts?testId=${testId}`)).items
+  await teacher.post(`/attempts/${earlier.id}/retake`)
+  const { id } = await student.post('/attempts', { testId })
+  const answers = [{ questionId: questions[0].id, choice: [1] }]
+  await student.post(`/attempts/${id}/submit`, { answers })
+
+  for (const view of [`group/${group.id}`, `network/${network.id}`]) {
+    const inTerm = (term) => admin.get(`/analytics/${view}?termId=${term.id}`)
+    expect(await inTerm(first)).toMatchObject({ assessed: 1, averagePercent: 100 })
+    expect(await inTerm(second)).toMatchObject({ assessed: 0 })
+  }
+  expect(await teacher.get(`/tests/${testId}/analysis?termId=${first.id}`)).toMatchObject({
+    attempts: 1,
+    questions: [{ facility: 0 }],
+  })
+  const listed = async (term) =>
+    (await teacher.get(`/analytics/student/${student.id}/tests?termId=${term.id}`)).items
+  expect(await listed(first)).toMatchObject([{ testId, totalPercent: 100 }])
+  expect(await listed(second)).toEqual([])
+})
+
+test('a group that changes school stays in the finished terms of the one that it was in', async () => {
+  const { admin, teacher, student, group, network, first, second, ...year } =
+    await startSchoolYear()
+  await year.examine(teacher, group, [[student, 100]])
+  const valley = await network.addSchool('Valley School')
+  const groupsOf = async (school, term) =>
+    (await admin.get(`/analytics/school/${school.id}/comparison?termId=${term.id}`)).items
+  year.goTo('08T09:00')
+  const before = await groupsOf(network.school, first)
+  expect(before).toMatchObject([{ name: '7A', averagePercent: 100, canOpen: true }])
+
+  await admin.patch(`/groups/${group.id}`, { schoolId: valley.id })
+  expect(await groupsOf(network.school, first)).toEqual(before)
+  expect(await groupsOf(valley, first)).toEqual([])
+  expect(await groupsOf(valley, second)).toMatchObject([{ name: '7A' }])
+})
+
 test('a term that is entered, moved or re-zoned afterwards is counted again', async () => {
   const year = await startSchoolYear()
   const { admin, network, teacher, group, student, first } = year

@@ -31,6 +31,7 @@ import { freeForPractice } from './0032-free-for-practice'
 import { questionIndex } from './0032-question-index'
 import { takingPart } from './0033-taking-part'
 import { keptTexts } from './0034-kept-texts'
+import { groupMoves } from './0036-group-moves'
 import { resultTotals } from './0037-result-totals'
 import { lookalikes } from './0038-lookalikes'
 
@@ -68,6 +69,7 @@ export const migrations: Record<string, Migration> = {
   '0032-question-index': questionIndex,
   '0033-taking-part': takingPart,
   '0034-kept-texts': keptTexts,
+  '0036-group-moves': groupMoves,
   '0037-result-totals': resultTotals,
   '0038-lookalikes': lookalikes,
 }
