@@ -18,6 +18,14 @@ function settle(accountKey: string, name: string) {
 }
 
 export const documents: Documents = {
+  async accounts() {
+    const root = new Directory(Paths.document, 'documents')
+    const folders = root.exists ? root.list() : []
+    return folders
+      .filter((folder) => folder instanceof Directory && folder.list().length > 0)
+      .map(({ name }) => name)
+  },
+
   async names(accountKey) {
     const folder = new Directory(Paths.document, 'documents', accountKey)
     const files = folder.exists ? folder.list() : []

@@ -6,6 +6,7 @@ import type { Documents } from './documents.types'
 const store = createStore('hybrid-school-documents', 'documents')
 
 export const documents: Documents = {
+  accounts: async () => [...new Set((await keys<[string, string]>(store)).map(([owner]) => owner))],
   names: async (accountKey) =>
     (await keys<[string, string]>(store))
       .filter(([owner]) => owner === accountKey)

@@ -15,7 +15,6 @@ export async function wipeErased(key: string) {
   const wasOpen = useDevice.getState().activeKey === key
   if (findAccount(key)) await leaveDevice(key)
   for (const name of await documents.names(key)) await documents.remove(key, name)
-  // Last, as it is by these that a wipe which was cut short is found and done again.
   const records = await keyValues.getAllKeys()
   await keyValues.multiRemove(records.filter((record) => accountOf(record) === key))
   if (wasOpen) toast(t('Your school has erased this account, here too.'), 'bad')
@@ -26,7 +25,11 @@ export async function wipeErasedLeavers() {
   const { serverUrl, accounts } = useDevice.getState()
   if (!serverUrl) return
   const prefix = accountKeyOf(serverUrl, '')
-  const held = [...(await keyValues.getAllKeys()).map(accountOf), ...accounts.map(({ key }) => key)]
+  const held = [
+    ...(await keyValues.getAllKeys()).map(accountOf),
+    ...(await documents.accounts()),
+    ...accounts.map(({ key }) => key),
+  ]
   const userIds = [...new Set(held)]
     .filter((key) => key.startsWith(prefix) && findAccount(key)?.needsSignIn !== false)
     .map((key) => key.slice(prefix.length))

@@ -101,6 +101,21 @@ test('work left by an account that was closed earlier is wiped once the student 
   await waitFor(async () => expect(await held()).toEqual([]))
 })
 
+test("a teacher's unsaved edits, left on a device, are wiped once the teacher is erased", async () => {
+  const { server, key } = await teacherAtWork()
+  await chooseServer(SERVER_URL)
+  await documents.write(key, 'edits-class-new', '{}')
+  await change(server, server.teacher, { active: false })
+  await expectText(/Your school has closed this account/)
+  expect(await documents.names(key)).toContain('edits-class-new')
+  // Their documents may be all that the device still has of them.
+  await keyValues.multiRemove((await keyValues.getAllKeys()).filter((name) => name.includes(key)))
+  const { id, displayName: confirm } = server.teacher
+  await act(() => server.admin.post(`/users/${id}/erase`, { confirm }))
+  await launchApp()
+  await waitFor(async () => expect(await documents.names(key)).toEqual([]))
+})
+
 test('someone whose address was corrected signs in again with the new one', async () => {
   const server = await startStandIn()
   const { key } = await renderApp(server.student)
