@@ -13,7 +13,7 @@ import { readSettings } from '../../server/src/platform/settings'
 import { createHarness } from '../../server/src/testing/harness'
 import { startPostgresCluster } from '../../server/src/testing/postgresCluster'
 import { recordBrowser } from './browser'
-import { readReplies } from './replies'
+import { readFigures, readReplies } from './replies'
 import { playSchool } from './school'
 
 const { version } = JSON.parse(readFileSync(packagePath('package.json'), 'utf8'))
@@ -59,6 +59,7 @@ save('browser.json', JSON.stringify(await recordBrowser(dataDir, school.people.b
 const cast = { storedAt: Date.now(), ...school }
 saveCast(cast)
 const present = await createHarness({ settings: { dataDir }, startAt: cast.storedAt })
+save('figures.json', JSON.stringify(await readFigures(present.app, cast)))
 save('replies.json', JSON.stringify(await readReplies(present.app, cast).finally(present.close)))
 
 await takeBackup(readSettings({ DATA_DIR: dataDir }), join(folder, 'backup'))

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify'
 import { sha256Of, type Cast, type Reply } from '../../server/src/testing/storedReleases'
+import { figureRequests } from './figures'
 
-/** Asks the release for all that a later one must still answer alike. */
-export async function readReplies(app: FastifyInstance, { people, ids }: Cast) {
+function readerOf(app: FastifyInstance, people: Cast['people']) {
   const replies: Reply[] = []
   async function read(as: string, path: string) {
     const headers = { authorization: `Bearer ${people[as]!.token}` }
@@ -13,7 +13,18 @@ export async function readReplies(app: FastifyInstance, { people, ids }: Cast) {
     replies.push({ as, path, body })
     return body
   }
+  return { replies, read }
+}
 
+export async function readFigures(app: FastifyInstance, cast: Cast) {
+  const { replies, read } = readerOf(app, cast.people)
+  for (const { as, path } of figureRequests(cast)) await read(as, path)
+  return replies
+}
+
+/** Asks the release for all else that a later one must still answer alike. */
+export async function readReplies(app: FastifyInstance, { people, ids }: Cast) {
+  const { replies, read } = readerOf(app, people)
   for (const path of ['/schools', '/users', '/groups', `/analytics/network/${ids.network}`]) {
     await read('admin', path)
   }

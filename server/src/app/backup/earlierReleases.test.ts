@@ -13,10 +13,19 @@ import { restoreBackup } from './restore'
 /** Made afresh for each reply, and so never stored: signed links, and where keywords are highlighted. */
 const NEVER_STORED = ['url', 'posterUrl', 'pdfUrl', 'spans']
 
-function asExpected(key: string, value: unknown) {
+function asExpected(key: string, value) {
   if (NEVER_STORED.includes(key)) return undefined
   // In an essay's plain text, 0.1.0 wrote 3<sup>2</sup> as 32 and not as 3².
   if (key === 'text' && value === '32') return '3²'
+  // Remedial work is credited only to those who finished it, and the others' figures stand beside.
+  if (value?.assignmentId && value.sent > 0 && value.finished === 0) {
+    const { beforePercent, afterPercent, reassessed, ...rest } = value
+    return { ...rest, unfinished: { beforePercent, afterPercent, reassessed } }
+  }
+  // Two groups of one name come in the order in which a database gives them.
+  if (key === 'comparison' && new Set(value.map(({ name }) => name)).size < value.length) {
+    return expect.arrayContaining(value.map((row) => expect.objectContaining(row)))
+  }
   // The last bits of a statistic depend on the order in which a database gives its rows.
   return typeof value === 'number' && !Number.isInteger(value) ? expect.closeTo(value, 10) : value
 }
@@ -30,7 +39,8 @@ async function emptyPlaces() {
 describe.each(STORED_RELEASES)('what %s stored', (version) => {
   const release = storedRelease(version)
   const { people, ids } = release
-  const replies: Reply[] = JSON.parse(release.text('replies.json'), asExpected)
+  const recorded = (name: string): Reply[] => JSON.parse(release.text(name), asExpected)
+  const replies = [...recorded('replies.json'), ...recorded('figures.json')]
 
   async function expectWhole(settings) {
     const { app, clock, close } = await createHarness({ settings, startAt: release.storedAt })

@@ -47,7 +47,9 @@ async function compareGroups(scope: Scope, view: View, byTopic: boolean): Promis
   const { at } = view
   const inSchool = groupsAt(scope, at, view.scopeId)
   const groups = await inSchool.select(['id', 'name']).orderBy('sortKey').execute()
-  const taught = await taughtGroupIds(scope).where('groups.id', 'in', inSchool.select('groups.id')).execute()
+  const taught = await taughtGroupIds(scope)
+    .where('groups.id', 'in', inSchool.select('groups.id'))
+    .execute()
   const members = enrolmentsAt(scope, at)
     .where('groupMembers.groupId', 'in', inSchool.select('groups.id'))
     .where(({ exists, ref }) =>

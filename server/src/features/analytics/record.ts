@@ -29,7 +29,13 @@ const ROWS_PER_STATEMENT = 500
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
   questions.toSorted((a, b) => (a.id < b.id ? -1 : 1))
 
-function resultRow(test: ItemRow, questions: Question[], attempt: AttemptRow, finishedAt: number, language?: string) {
+function resultRow(
+  test: ItemRow,
+  questions: Question[],
+  attempt: AttemptRow,
+  finishedAt: number,
+  language?: string,
+) {
   const scoreOf = fromJson(attempt.scores)
   const overrides = fromJson(attempt.overrides)
   const answerTo = new Map(fromJson(attempt.answers).map((answer) => [answer.questionId, answer]))
@@ -108,7 +114,9 @@ export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempt
     .map(({ standing, first, datedAt }) => {
       const row = resultRow(test, questions, standing, datedAt, language)
       if (first === standing) return row
-      const [scores, picks] = fromJson(resultRow(test, questions, first, datedAt, language).responses!)
+      const [scores, picks] = fromJson(
+        resultRow(test, questions, first, datedAt, language).responses!,
+      )
       const retaken = sum(fromJson(row.responses!)[0])
       return { ...row, responses: toJson<Responses>([scores, picks, retaken]) }
     })

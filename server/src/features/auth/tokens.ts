@@ -55,7 +55,10 @@ type Holder = Pick<Tables['users'], 'id' | 'email'>
 export async function endAddressSignIns(queries: Queries, ...users: Holder[]) {
   const holders = new Map(users.flatMap(({ id, email }) => (email ? [[email, id] as const] : [])))
   if (holders.size === 0) return
-  await queries.deleteFrom('signInCodes').where('email', 'in', [...holders.keys()]).execute()
+  await queries
+    .deleteFrom('signInCodes')
+    .where('email', 'in', [...holders.keys()])
+    .execute()
   await endTokens(queries, 'email', holders)
 }
 
@@ -68,7 +71,10 @@ export async function endCard(queries: Queries, studentId: string) {
 /** Signs one user or more out everywhere. A card works again if its holder is reactivated. */
 export async function endSignIns(queries: Queries, ...users: Holder[]) {
   await endAddressSignIns(queries, ...users)
-  await endCardSignIns(queries, users.map(({ id }) => id))
+  await endCardSignIns(
+    queries,
+    users.map(({ id }) => id),
+  )
 }
 
 /** What became of the user whose token this was, if they can no longer sign in. */

@@ -28,7 +28,9 @@ export async function enrolAll(scope: NetworkScope, joining: Expression<Member>)
 /** Whoever is in their group already keeps their date. */
 export async function beginEnrolments(scope: NetworkScope, members: NewMember[]) {
   if (members.length === 0) return
-  const distinct = new Map(members.map(({ groupId, userId, role }) => [groupId + userId, [groupId, userId, role]]))
+  const distinct = new Map(
+    members.map(({ groupId, userId, role }) => [groupId + userId, [groupId, userId, role]]),
+  )
   const joining = sql<Member>`(
     select value ->> 0 as "groupId", value ->> 1 as "userId", value ->> 2 as role
     from ${listedRows(scope, toJson([...distinct.values()]))}

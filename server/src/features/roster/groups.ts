@@ -128,7 +128,11 @@ export const changeGroup = (scope: NetworkScope, id: string, changes: GroupChang
     const members = await planMembers(scope, before, changes)
     if (group.schoolId !== before.schoolId) {
       await scope
-        .insert('pastGroupSchools', { groupId: id, schoolId: before.schoolId, endedAt: scope.now() })
+        .insert('pastGroupSchools', {
+          groupId: id,
+          schoolId: before.schoolId,
+          endedAt: scope.now(),
+        })
         .onConflict((sameMoment) => sameMoment.doNothing())
         .execute()
     }

@@ -17,7 +17,10 @@ const LEAVERS_PER_STEP = 40
 const GROUPS_PER_STEP = 8
 
 async function deactivate(scope: NetworkScope, candidateIds: string[]) {
-  const students = await activeStudents(scope).select(['users.id', 'email']).where('id', 'in', candidateIds).execute()
+  const students = await activeStudents(scope)
+    .select(['users.id', 'email'])
+    .where('id', 'in', candidateIds)
+    .execute()
   if (students.length === 0) return
   await changePlacements(
     scope,
