@@ -29,7 +29,7 @@ function pictures(ids: DemoIds): Record<string, [Stop, ViewportSize]> {
   return {
     'student-home': [asStudent('home', 'Recommended for you'), PHONE],
     'student-results': [asStudent('results', 'Average score per topic'), PHONE],
-    'class-player': [asStudent(`play/${ids.lesson}`, 'Downloaded', /^Download/), PHONE],
+    'class-player': [asStudent(`play/${ids.lesson}`, 'Downloaded'), PHONE],
     'student-offline': [asStudent('offline', 'Adding fractions'), PHONE],
     'test-runner': [asStudent(`take/${ids.openTest}`, 'Next', 'Start test'), PHONE],
     dashboard: [staff.dashboard, LAPTOP],
