@@ -1,4 +1,4 @@
-import { WRITERS } from '@hybrid-school/core'
+import { readableText, WRITERS } from '@hybrid-school/core'
 import { expect, type Page } from '@playwright/test'
 
 const accented = WRITERS['en-XA']
@@ -22,12 +22,21 @@ const TYPED_FIELDS = new Set([
   ...['title', 'description', 'subject', 'subjects', 'topic', 'topics', 'remedialTopic'],
   ...['stems', 'unit', 'explanation', 'optionFeedback', 'alternatives'],
   ...['html', 'text', 'excerpt', 'prompt', 'options', 'modelAnswer', 'term', 'filename'],
+  // A typed formula, read aloud. That is in English alone.
+  'spoken',
 ])
 
+/** Rich text is shown in runs between its tags and gaps, and in lists as its plain words. */
+const runsOf = (text: string) =>
+  [text, readableText(text, 'html')].flatMap((form) => form.split(/<[^>]+>|\n|\[\[\d+\]\]/))
+
 function typedIn(value: unknown, field = ''): string[] {
-  if (typeof value === 'string') return TYPED_FIELDS.has(field) ? value.split(/<[^>]+>|\n/) : []
+  if (typeof value === 'string') return TYPED_FIELDS.has(field) ? runsOf(value) : []
   if (Array.isArray(value)) return value.flatMap((item) => typedIn(item, field))
-  return Object.entries(value ?? {}).flatMap(([name, inner]) => typedIn(inner, name))
+  // The record of changes lists names by id.
+  return Object.entries(value ?? {}).flatMap(([name, inner]) =>
+    typedIn(inner, field === 'names' ? field : name),
+  )
 }
 
 /** Runs in the page: everything on it that can be read or heard. */
@@ -47,6 +56,9 @@ function textsOnPage() {
 
 /** One letter alone names an option or a button of the editor, in any language. */
 const PLAIN_WORD = /[a-z]{2}/i
+
+/** The words beside a gap, where its label has an ellipsis for the rest. */
+const CUT_SHORT = /(?<=____)[^…_]+(?=…)|(?<=…)[^…_]+(?=____)/g
 
 /** Reads pages in the pseudo-locale, where any plain word that no user typed has missed the catalogue. */
 export class StrayWords {
@@ -73,8 +85,13 @@ export class StrayWords {
 
   private async find() {
     const longestFirst = [...this.typed].sort((a, b) => b.length - a.length)
+    const unlessTyped = (part: string) =>
+      longestFirst.some((typed) => typed.includes(part.trim())) ? ' ' : part
     const withoutTyped = (text: string) =>
-      longestFirst.reduce((rest, typed) => rest.replaceAll(typed, ' '), text)
+      longestFirst.reduce(
+        (rest, typed) => rest.replaceAll(typed, ' '),
+        text.replace(CUT_SHORT, unlessTyped),
+      )
     const texts = await this.page.evaluate(textsOnPage)
     return texts.filter((text) => PLAIN_WORD.test(withoutTyped(text)))
   }
