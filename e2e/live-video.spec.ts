@@ -82,6 +82,9 @@ test('two students see and hear the teacher, until the class ends', async ({ sch
   const camera = await teacher
     .getByLabel('Your camera')
     .evaluateHandle((video: HTMLVideoElement) => video.srcObject as MediaStream)
+  // At this size or more, a busy Chromium records empty clips.
+  const filmed = await camera.evaluate((stream) => stream.getVideoTracks()[0]!.getSettings())
+  expect(filmed.width! * filmed.height!).toBeLessThan(640 * 480)
   await button(teacher, 'End class').click()
   await button(teacher, 'End for everyone').click()
   await expect(student.getByText('This class has ended.')).toBeVisible()

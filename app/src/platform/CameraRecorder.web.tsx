@@ -1,8 +1,13 @@
-import { STREAM_PICTURE, t } from '@hybrid-school/core'
+import { t } from '@hybrid-school/core'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { CameraRecorderProps } from './CameraRecorder.types'
 import { problemOf, recordClips } from './recordClips.web'
 
+/**
+ * Just under the stream's 640×480. From that size up Chromium encodes on two threads that wait for
+ * each other, and on a busy laptop whole clips end before their first frame is done.
+ */
+const FILMED = { width: 624, height: 468, frameRate: 15 }
 const SLIDE_QUALITY = 0.7
 
 /** A screen goes as JPEG pictures: a recorder gives nothing, not even sound, while one stands still. */
@@ -52,7 +57,7 @@ export function CameraRecorder({
     async function open() {
       const opened = await navigator.mediaDevices.getUserMedia({
         audio: true,
-        video: { ...STREAM_PICTURE, facingMode: facing === 'front' ? 'user' : 'environment' },
+        video: { ...FILMED, facingMode: facing === 'front' ? 'user' : 'environment' },
       })
       tracks = opened.getTracks()
       if (closed) return release()
