@@ -12,6 +12,14 @@ test('a gap is filled, an overlap is skipped, and a few milliseconds are left al
   expect(timeline.place(clip(56_410), 2000, 6400)).toEqual({ fillMs: 0, skipMs: 0 })
 })
 
+test('nothing is heard twice when a busy or hidden tab stops its clips a second late', () => {
+  const timeline = new Timeline()
+  timeline.place(clip(0), 2000, 2000)
+  expect(timeline.place(clip(1000), 2000, 3000)).toEqual({ fillMs: 0, skipMs: 1000 })
+  expect(timeline.place(clip(2000), 900, 3100)).toEqual({ fillMs: 0, skipMs: 900 })
+  expect(timeline.place(clip(3000), 1250, 4250)).toEqual({ fillMs: 0, skipMs: 0 })
+})
+
 test('a clip that comes late is played whole, after the filling that stood in for it', () => {
   const timeline = new Timeline()
   timeline.place(clip(0), 2000, 0)
