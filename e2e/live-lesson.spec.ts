@@ -63,7 +63,7 @@ const heardOn = (page: Page) =>
   }, TONES)
 
 const expectToHear = (page: Page, ...names: string[]) =>
-  expect.poll(() => heardOn(page), PATIENTLY).toEqual(names)
+  expect.poll(() => heardOn(page), { ...PATIENTLY, intervals: [100] }).toEqual(names)
 
 // The headless shell grants no permissions.
 test.use({ launchOptions: CHROMIUM_LAUNCH })
@@ -75,19 +75,18 @@ test('a student speaks and answers, and one who was absent gets the lesson offli
   test.setTimeout(400_000)
   const school = await createSampleSchool(server, { students: ['Amara', 'Ben', 'Chidi'] })
   const { id, title } = await goLive(school.teacher, school.group)
-  const teacher = await pageFor(school.teacher, {
-    permissions: ['camera', 'microphone'],
-    viewport: LAPTOP,
-  })
-  const speaker = await pageFor(school.students[0]!, { viewport: SMALL_PHONE })
-  const listener = await pageFor(school.students[1]!)
+  const [teacher, speaker, listener, heckle] = await Promise.all([
+    pageFor(school.teacher, { permissions: ['camera', 'microphone'], viewport: LAPTOP }),
+    pageFor(school.students[0]!, { viewport: SMALL_PHONE }),
+    pageFor(school.students[1]!),
+    toneClip(TONES.heckler, 2),
+  ])
   await Promise.all([equip(teacher, TONES.teacher), equip(speaker, TONES.speaker)])
-  for (const page of [teacher, speaker, listener]) await press(page, /^Join/)
-  for (const name of ['Record this class', 'Turn camera on', 'Turn microphone on'])
-    await press(teacher, name)
+  await Promise.all([teacher, speaker, listener].map((page) => press(page, /^Join/)))
+  await press(teacher, 'Record this class')
   await expect(listener.getByText('Recording', { exact: true })).toBeVisible()
-  await expectToHear(listener, 'teacher')
 
+  // The camera comes on late: each second of video slows three pages, and is encoded again at the end.
   await press(teacher, 'Ask a quick question')
   await teacher.getByRole('textbox', { name: 'Question' }).fill('Half of 8?')
   await teacher.getByRole('textbox', { name: 'Option A' }).fill('Four')
@@ -103,9 +102,11 @@ test('a student speaks and answers, and one who was absent gets the lesson offli
 
   await press(speaker, 'Raise hand')
   await teacher.getByRole('tab', { name: /^People.*1 raised/ }).click()
+  await press(teacher, 'Turn camera on')
+  await press(teacher, 'Turn microphone on')
+  await expectToHear(listener, 'teacher')
   await press(teacher, 'Let Amara speak')
   await press(speaker, 'Turn microphone on')
-  const heckle = await toneClip(TONES.heckler, 2)
   for (const [kind, refusal] of [
     ['voice', 409],
     ['clips', 403],
