@@ -5,7 +5,7 @@ import { publishClass, singleChoice } from '../../testing/content'
 import { clipRequest, decodeStream, phoneClip, toneClip, tonesIn } from '../../testing/liveVideo'
 import { ffmpegOutput } from '../../testing/media'
 import { PATIENCE } from '../../testing/processes'
-import { findRecording } from './recording/parts'
+import { findRecording, keepPart } from './recording/parts'
 import { findStream } from './stream/store'
 import { MINUTE, startLiveClass } from './testing/liveClass'
 
@@ -252,3 +252,27 @@ test('a recording of camera and screen becomes a class for the absent', PATIENCE
   await teacher.post(`${path}/recording/publish`, { to: 'group' })
   expect(await whoHasIt()).toEqual([1, 1, 1])
 })
+
+test(
+  'a recording outlasts a store that is away for longer than a job tries',
+  PATIENCE,
+  async () => {
+    const { app, clock, network, teacher, session, path, host } = await startLesson()
+    host.send({ type: 'record' })
+    await host.until(() => stateOf(host).recording)
+    const second = ['-f', 'lavfi', '-i', 'color=d=1:s=64x48', '-f', 'lavfi', '-i', 'sine=d=1']
+    await keepPart(network.scope, session.id, await ffmpegOutput('part.ts', second), false)
+    await teacher.patch(path, { state: 'ended' })
+
+    const away = vi.spyOn(app.services.storage, 'read').mockRejectedValue(new Error('It is away.'))
+    for (let time = 0; time < 9; time++) {
+      await app.jobs.runDue()
+      clock.advance(60 * MINUTE)
+    }
+    away.mockRestore()
+    expect((await teacher.get(`${path}/recording`)).state).toBe('preparing')
+    clock.advance(6 * 60 * MINUTE)
+    await app.jobs.runDue()
+    expect((await teacher.get(`${path}/recording`)).state).toBe('draft')
+  },
+)

@@ -4,6 +4,7 @@ import { appendFile, mkdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import {
+  HOUR_MS,
   inPlainWords,
   SCREEN_PICTURE,
   STREAM_PICTURE,
@@ -29,6 +30,7 @@ interface Ended {
 }
 
 export const MAKE_RECORDED_CLASS: JobKind<Ended> = 'live.recording'
+const TRY_AFRESH_MS = 6 * HOUR_MS
 
 /** Call once a session has ended, or is gone. */
 export async function planRecordedClass(scope: NetworkScope, sessionId: string) {
@@ -152,5 +154,10 @@ export const recordedClassMaker = (services: Services): JobHandler<Ended> => ({
     if (!parts) return
     await makeClass(scope, parts, signal)
     await discardParts(scope, sessionId, parts.seconds)
+  },
+  // The parts are the lesson's only copy, and a full disk or a missing store can be put right.
+  giveUp(ended) {
+    const scope = new NetworkScope(services, ended.networkId)
+    return enqueueJob(scope, MAKE_RECORDED_CLASS, ended, scope.now() + TRY_AFRESH_MS)
   },
 })
