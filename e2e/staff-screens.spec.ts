@@ -29,9 +29,10 @@ test('every staff screen is accessible, fits a small phone and logs no error', a
 
 test('going back returns the keyboard to the row that was opened', async ({ server, page }) => {
   await enterDemo(page, server, 'teacher')
-  const results = page.getByRole('button', { name: 'Results of Money and measures' })
+  const results = page.getByRole('button', { name: 'Results of The parachute experiment' })
   await results.press('Enter')
-  await expect(page.getByText('Check the key')).toBeVisible()
+  await expect(page).toHaveURL(/test-results/)
+  await expect(page.getByRole('heading', { name: 'The parachute experiment' })).toBeVisible()
   await page.getByRole('button', { name: 'Go back' }).press('Enter')
   await expect(results).toBeFocused()
 })

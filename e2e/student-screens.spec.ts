@@ -140,6 +140,8 @@ test('every screen of a student is accessible, quiet and fits a small phone', as
     await see(page.locator('canvas'))
     await page.goto(`/app/results/student/${student.id}/topic?topic=fractions`)
     await see('Week 12')
+    await page.goto('/app/recovered')
+    await see('They count in no result')
     await page.goto('/app/home')
   })
 

@@ -25,8 +25,14 @@ export async function typeInto(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text)
 }
 
-export const valueIn = (label: string | RegExp) =>
-  waitFor(() => screen.getByLabelText(label).props.value)
+// A `getBy…` that fails writes out the whole screen, which is too slow to do at every poll.
 
-export const expectText = (...query: Parameters<typeof screen.getByText>) =>
-  waitFor(() => expect(screen.getByText(...query)).toBeVisible())
+export async function valueIn(label: string | RegExp) {
+  await screen.findByLabelText(label)
+  return waitFor(() => screen.getByLabelText(label).props.value)
+}
+
+export async function expectText(...query: Parameters<typeof screen.getByText>) {
+  await screen.findByText(...query)
+  await waitFor(() => expect(screen.getByText(...query)).toBeVisible())
+}

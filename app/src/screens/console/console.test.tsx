@@ -28,7 +28,7 @@ test('a new person is kept through a refusal and a lost connection, then enrolle
     request.method === 'post' ? noConnection(request, forward) : forward(),
   )
   await press('Save')
-  await waitFor(() => expect(screen.queryByText(/already has an account/)).toBeNull())
+  await waitFor(() => expect(screen.queryByText(/already has an account/)).not.toBeOnTheScreen())
   await screen.findAllByText('You are offline.')
   meddle()
   await press('Close')

@@ -50,7 +50,7 @@ test('unsaved work is listed until it is saved, after a restart too', async () =
   await press('Go back')
 
   await expectText('Angles')
-  await waitFor(() => expect(screen.queryByText('Changes to a test')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('Changes to a test')).not.toBeOnTheScreen())
 })
 
 test("an administrator's lists say whose each item is", async () => {

@@ -128,7 +128,7 @@ test.each([
   await screen.findByText('Changed elsewhere')
   expect((await teacher.get(`/classes/${id}`)).title).toBe('Theirs')
   await press(choice)
-  await waitFor(() => expect(screen.queryByText(/Not saved/)).toBeNull())
+  await waitFor(() => expect(screen.queryByText(/Not saved/)).not.toBeOnTheScreen())
 
   expect(await valueIn('Title')).toBe(title)
   expect((await teacher.get(`/classes/${id}`)).title).toBe(title)
@@ -206,7 +206,7 @@ test('an unfinished question is saved in a draft, and publishing says what it la
   expect((await teacher.get(`/tests/${id}`)).status).toBe('draft')
 
   await press('Save draft')
-  await waitFor(() => expect(screen.queryByText('Fill this in.')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('Fill this in.')).not.toBeOnTheScreen())
 })
 
 test("the server's refusal names the question in words, and stands beside its field", async () => {

@@ -107,7 +107,7 @@ describe('scheduling', () => {
     await chooseDate('Start time', server.clock.in(40 * MINUTE))
     await expectText(/^This overlaps “Angles”/)
     await chooseDate('Start time', server.clock.in(20 * MINUTE))
-    await waitFor(() => expect(screen.queryByText(/^This overlaps/)).toBeNull())
+    await waitFor(() => expect(screen.queryByText(/^This overlaps/)).not.toBeOnTheScreen())
     await press('Save changes')
     await expectText(/^The room opens/)
   })
@@ -199,7 +199,7 @@ describe('the room', () => {
     await enterAsStudent()
     await expectText(/^Listen-only/)
     await press('Got it')
-    await waitFor(() => expect(screen.queryByText(/^Listen-only/)).toBeNull())
+    await waitFor(() => expect(screen.queryByText(/^Listen-only/)).not.toBeOnTheScreen())
   })
 
   test('a drop loses nothing that was typed, sent or said meanwhile, and repeats nothing', async () => {
@@ -219,7 +219,7 @@ describe('the room', () => {
 
     await server.goOnline()
     await expectText('Missed')
-    await waitFor(() => expect(screen.queryByText(/Sending…|Reconnecting/)).toBeNull())
+    await waitFor(() => expect(screen.queryByText(/Sending…|Reconnecting/)).not.toBeOnTheScreen())
     expect(screen.getAllByText(/^(Before|Missed|Is 2 < 3 & 4\?)$/)).toHaveLength(3)
     await waitFor(() => expect(teacher.heard()).toEqual(['Before', 'Missed', 'Is 2 < 3 & 4?']))
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thou')
