@@ -122,7 +122,13 @@ test("a phone's clips become a stream, through a failed recording and a lost con
   await finishRecording(clip)
   await screen.findByText(/Students are missing parts/)
   meddle()
-  for (let count = 0; count < 4; count++) await finishRecording(clip)
+  for (let count = 0; count < 4; count++) {
+    // Filming takes its time. The server skips what a clip repeats of the one before.
+    await act(() => new Promise((resolve) => setTimeout(resolve, 2000)))
+    await expectMicrophone(true)
+    microphoneOn().hear(samples(2))
+    await finishRecording(clip)
+  }
   await waitFor(async () =>
     expect((await student.get(`/live-sessions/${id}/stream`)).state).toBe('playing'),
   )
