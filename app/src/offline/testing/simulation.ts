@@ -76,6 +76,9 @@ async function followClass(learner: Learner, lesson: Class, roll: Dice) {
   const done = completed.get(lesson.id) ?? new Set()
   const block = roll.pick(lesson.blocks)
   if (done.has(block.id) || (block.questionId && !learner.takesTests)) return
+  // Passed on the student's other device, so that one has the receipt, and this one saves nothing.
+  const isShownDone = classWork(phone.records, lesson.id).completedBlockIds.includes(block.id)
+  if (isShownDone && !block.questionId) return
   const answer = block.questionId
     ? { questionId: block.questionId, choice: [roll.below(3)] }
     : undefined
