@@ -1,2 +1,2 @@
 /** Thousands of requests or a score of restarts, on a machine that may be busy. */
-export const PATIENCE = { timeout: 900_000 }
+export const PATIENCE = { timeout: 1_800_000 }
