@@ -30,11 +30,12 @@ const MOVES = [
   ['PostgreSQL and S3', 'SQLite', onPostgres() && hasS3()],
 ] as const
 
+const WRITTEN_BY_RESTORE = ['restores', 'backupRuns', 'backupFolders']
+
 function contentOf(folder) {
   const { tables, files } = JSON.parse(readFileSync(join(folder, 'backup.json'), 'utf8'))
   const rowsOf = ({ name }) => String(gunzipSync(readFileSync(tablePath(folder, {}, name))))
-  // A restore writes these two itself.
-  const copied = tables.filter(({ name }) => name !== 'restores' && name !== 'backupRuns')
+  const copied = tables.filter(({ name }) => !WRITTEN_BY_RESTORE.includes(name))
   return { files, tables: copied.map(rowsOf) }
 }
 
