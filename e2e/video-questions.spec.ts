@@ -23,6 +23,8 @@ test('a question pinned in the editor stops the video, even in full screen, and 
 
   const page = await pageFor(school.student)
   await openItem(page, 'Adding fractions')
+  // The player starts again when the download takes the stream's place.
+  await expect(page.getByText('Downloaded').filter({ visible: true })).toBeVisible()
   await press(page, 'Play video')
   const video = page.locator('video')
   await video.evaluate(async (element: HTMLVideoElement) => {

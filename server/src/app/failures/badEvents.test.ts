@@ -16,6 +16,10 @@ test(
     const sessionId = ids['live-sessions']
     await teacher.patch(`/live-sessions/${sessionId}`, { state: 'live' })
     const url = await addressOf(app)
+    const fields = {
+      ...{ sessionId, text: 'Hello', userId: student.id },
+      ...{ question: 'unknown', questionId: 'unknown', choice: [0] },
+    }
     let refused = 0
 
     /** Events are answered in order, so the refusal of a marker shows that the one before is done. */
@@ -30,7 +34,7 @@ test(
     for (const user of [student, teacher]) {
       let socket = await TestSocket.open(url, user)
       for (const shape of branchesOf(shapeOf(ClientEvent))) {
-        const sample = { type: shape.properties.type.const, sessionId, text: 'Hello' }
+        const sample = { type: shape.properties.type.const, ...fields }
         expect(ClientEvent.safeParse(sample).error).toBeUndefined()
         for (const broken of breakages(shape, sample)) {
           // Time for the limits on rate to be earned back.
