@@ -21,9 +21,15 @@ test('a question pinned in the editor stops the video, even in full screen, and 
   await press(staff, 'Save changes')
   await expect(staff.getByText('Saved.')).toBeVisible()
 
+  // The player is replaced when a download, or the small copy, takes the place of what it plays.
+  const headers = { authorization: `Bearer ${school.teacher.token}` }
+  await expect
+    .poll(async () => (await fetch(`${server.url}${mediaUrl}?version=small`, { headers })).status, {
+      timeout: 120_000,
+    })
+    .toBe(200)
   const page = await pageFor(school.student)
   await openItem(page, 'Adding fractions')
-  // The player starts again when the download takes the stream's place.
   await expect(page.getByText('Downloaded').filter({ visible: true })).toBeVisible()
   await press(page, 'Play video')
   const video = page.locator('video')

@@ -1,5 +1,5 @@
 import { readableText, WRITERS } from '@hybrid-school/core'
-import { expect, type Page } from '@playwright/test'
+import { expect, type Page, type Response } from '@playwright/test'
 
 const accented = WRITERS['en-XA']
 
@@ -57,20 +57,29 @@ function textsOnPage() {
 /** One letter alone names an option or a button of the editor, in any language. */
 const PLAIN_WORD = /[a-z]{2}/i
 
-/** The words beside a gap, where its label has an ellipsis for the rest. */
-const CUT_SHORT = /(?<=____)[^…_]+(?=…)|(?<=…)[^…_]+(?=____)/g
+/** The words beside a gap, where its label has an ellipsis for the rest, and an excerpt's last line. */
+const CUT_SHORT = /(?<=____)[^…_]+(?=…)|(?<=…)[^…_]+(?=____)|(?<=\n).+$/g
+
+/** The browser forgets a reply when the page moves on, but the app may have kept it. */
+const bodyOf = (response: Response): Promise<unknown> =>
+  response.json().catch(async () => {
+    const request = response.request()
+    const onlyReads = request.method() === 'GET' || request.url().endsWith('/formulae')
+    if (!onlyReads) return null
+    return (await request.frame().page().request.fetch(request)).json()
+  })
 
 /** Reads pages in the pseudo-locale, where any plain word that no user typed has missed the catalogue. */
 export class StrayWords {
   private readonly typed = new Set(['.pdf'])
+  private readonly learning: Promise<void>[] = []
 
   /** Learns users' text from what the server sends to this page. */
   constructor(private readonly page: Page) {
-    page.on('response', async (response) => {
+    page.on('response', (response) => {
       if (!response.headers()['content-type']?.includes('application/json')) return
-      // A reply is lost if the page moves on first, and then nothing of it is shown.
-      const reply: unknown = await response.json().catch(() => null)
-      this.allow(...typedIn(reply))
+      const reply = bodyOf(response).catch(() => null)
+      this.learning.push(reply.then((body) => this.allow(...typedIn(body))))
     })
   }
 
@@ -84,6 +93,9 @@ export class StrayWords {
   }
 
   private async find() {
+    // The page first: all that it shows has been sent by then.
+    const texts = await this.page.evaluate(textsOnPage)
+    await Promise.all(this.learning.splice(0))
     const longestFirst = [...this.typed].sort((a, b) => b.length - a.length)
     const unlessTyped = (part: string) =>
       longestFirst.some((typed) => typed.includes(part.trim())) ? ' ' : part
@@ -92,7 +104,6 @@ export class StrayWords {
         (rest, typed) => rest.replaceAll(typed, ' '),
         text.replace(CUT_SHORT, unlessTyped),
       )
-    const texts = await this.page.evaluate(textsOnPage)
     return texts.filter((text) => PLAIN_WORD.test(withoutTyped(text)))
   }
 

@@ -22,6 +22,8 @@ const FULLSCREEN = { enable: true }
 export interface Place {
   position: number
   playing: boolean
+  /** A stop paused it, so it goes on when that is lifted. */
+  interrupted?: boolean
 }
 
 /** A moment that the viewer may not pass, by playing or by seeking, until it is taken away. */
@@ -59,7 +61,6 @@ export function VideoScreen({
   const report = useEffectEvent(onPlayback)
   const fail = useEffectEvent(onError)
   const view = useRef<VideoView>(null)
-  const interrupted = useRef(false)
   const holding = !!stop?.holding
 
   /** Gives where the viewer is, once any stop has been obeyed. */
@@ -69,7 +70,7 @@ export function VideoScreen({
     const at = Math.min(stop.atSeconds, player.duration || Infinity)
     const before = place.current.position
     if (position < at || !(playing || position > before)) return position
-    interrupted.current ||= playing && at < player.duration
+    place.current.interrupted ||= playing && at < player.duration
     player.pause()
     // From within the player's own event, which is all that runs in Android's full screen.
     // A browser rejects this if it is not in full screen.
@@ -82,10 +83,10 @@ export function VideoScreen({
   })
 
   useEffect(() => {
-    if (holding || !interrupted.current) return
-    interrupted.current = false
+    if (holding || !place.current.interrupted) return
+    place.current.interrupted = false
     player.play()
-  }, [holding, player])
+  }, [holding, player, place])
 
   // A layout effect ends before the player is released, after which it throws when touched.
   useLayoutEffect(() => {
@@ -97,7 +98,7 @@ export function VideoScreen({
     function read(reached = player.currentTime) {
       if (!placed || failed) return
       const position = obeyStop(reached, playing)
-      place.current = { position, playing }
+      place.current = { ...place.current, position, playing }
       const { duration, playbackRate: rate } = player
       meter.note({ at: performance.now(), position, duration, rate, playing })
     }

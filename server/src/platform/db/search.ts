@@ -19,8 +19,8 @@ export const nameColumns = (name: string, ...alsoFoundBy: string[]): NameColumns
 
 /** Matches rows whose folded `column` holds every word of `phrase`, in any order. */
 export function containsWords(column: string, phrase: string) {
-  const matches = fold(phrase)
-    .split(' ')
+  // Folding can make hundreds of words of one repeated ligature, more than SQLite lets a condition have.
+  const matches = [...new Set(fold(phrase).split(' '))]
     .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
     .map((pattern) => sql`${sql.ref(column)} like ${pattern} escape '\\'`)
   return sql<SqlBool>`(${sql.join(matches, sql` and `)})`

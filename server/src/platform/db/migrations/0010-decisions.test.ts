@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest'
 import { FULL_MARKS, HOUR, startSitting } from '../../../features/attempts/testing/sitting'
+import { apiCaller } from '../../../testing/apiCaller'
+import { startTestServer } from '../../../testing/testServer'
 import { SchemaEditor } from '../migration'
 import { decisions } from './0010-decisions'
 
@@ -32,7 +34,10 @@ test('decisions that were taken before the upgrade are read from what they left'
   }
   await decisions(new SchemaEditor(queries, engine))
 
-  expect(await Promise.all(paths.map((path) => teacher.get(path)))).toMatchObject([
+  // As after a real upgrade: the first server's prepared statements know the old order of columns.
+  const { app } = await startTestServer({ settings: room.services.settings, startAt: clock.now() })
+  const upgraded = apiCaller(app, teacher.token)
+  expect(await Promise.all(paths.map((path) => upgraded.get(path)))).toMatchObject([
     { decision: 'declined', totalPercent: 30, declinedAnswers: late.answers },
     { decision: 'setAside', totalPercent: null },
     { decision: null, totalPercent: 100 },
