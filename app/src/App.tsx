@@ -70,7 +70,7 @@ function useStartUp() {
       followOtherTabs(),
       watchReducedMotion(),
       watchAbsence(lockInPlace),
-      browser.onOnline(checkConnection),
+      browser.onConnectionChange(checkConnection),
       () => appState.remove(),
     ]
     return () => stops.forEach((stop) => stop())

@@ -4,7 +4,7 @@ export const browser: Browser = {
   storeApp: async () => undefined,
   whenAppStored: async () => true,
   takeUpdate: async () => undefined,
-  onOnline: () => () => undefined,
+  onConnectionChange: () => () => undefined,
   resetAddress: () => undefined,
   takeCardCode: () => undefined,
   onCardLink: () => () => undefined,

@@ -6,8 +6,8 @@ export interface Browser {
   whenAppStored(): Promise<boolean>
   /** Moves to a release that was stored earlier. It reloads the page: call it at start-up, with no request under way. */
   takeUpdate(): Promise<void>
-  /** NetInfo does not listen for this in Chromium, where it is the first sign of a connection. */
-  onOnline(listener: () => void): () => void
+  /** NetInfo does not listen for these events in Chromium, where they are the first sign of a change. */
+  onConnectionChange(listener: () => void): () => void
   /** So that the next person does not land on the last one's screen. */
   resetAddress(): void
   /** The code of a sign-in card in the page's address, from which it is then removed. */

@@ -40,9 +40,10 @@ export const browser: Browser = {
     })
   },
 
-  onOnline(listener) {
-    window.addEventListener('online', listener)
-    return () => window.removeEventListener('online', listener)
+  onConnectionChange(listener) {
+    const events = ['online', 'offline']
+    events.forEach((event) => window.addEventListener(event, listener))
+    return () => events.forEach((event) => window.removeEventListener(event, listener))
   },
 
   resetAddress() {
