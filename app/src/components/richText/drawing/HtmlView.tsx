@@ -29,23 +29,23 @@ const formulaeOf = (blocks: RichBlock[]) =>
     .flatMap<RichBlock | RichInline>((leaf) => (leaf.type === 'paragraph' ? leaf.inlines : leaf))
     .flatMap((part) => ('formula' in part ? part.formula : []))
 
-/** A long text is drawn a screenful at a time, so that its start shows at once. */
+/** A long text starts with one screenful, so that it shows at once, and grows in ever larger steps. */
 function useDrawnSoFar(blocks: RichBlock[]) {
-  const [steps, setSteps] = useState(1)
+  const [screenfuls, setScreenfuls] = useState(1)
   const shown = useMemo(() => {
     let before = 0
     return blocks.filter((block) => {
-      if (before >= steps * PARAGRAPHS_AT_ONCE) return false
+      if (before >= screenfuls * PARAGRAPHS_AT_ONCE) return false
       before += leavesOf([block]).length
       return true
     })
-  }, [blocks, steps])
+  }, [blocks, screenfuls])
   const isWhole = shown.length === blocks.length
   useEffect(() => {
     if (isWhole) return
-    const frame = requestAnimationFrame(() => startTransition(() => setSteps(steps + 1)))
+    const frame = requestAnimationFrame(() => startTransition(() => setScreenfuls(screenfuls * 4)))
     return () => cancelAnimationFrame(frame)
-  }, [isWhole, steps])
+  }, [isWhole, screenfuls])
   return shown
 }
 
