@@ -258,7 +258,7 @@ test('a class shows where students stop and what they answered', async ({
   const page = await pageFor(school.teacher)
   await page.goto(`${server.url}/app/class-results/${lesson.id}`)
   await button(page, /^2\. Text.*1 stopped here/).click()
-  await expect(rowsIn(page, 'Stopped at block 2')).toHaveText([/Amara Okafor/])
+  await expect(rowsIn(page, 'Stopped at part 2')).toHaveText([/Amara Okafor/])
   await expectAccessible(page)
   await page.goBack()
   await button(page, '1 Not started').click()

@@ -160,7 +160,7 @@ for (const pointer of ['mouse', 'finger']) {
     })
     const hasTouch = pointer === 'finger'
     const page = await pageFor(school.teacher, { viewport: hasTouch ? PHONE : LAPTOP, hasTouch })
-    const block = (number: number) => page.getByRole('group', { name: `block ${number}` })
+    const block = (number: number) => page.getByRole('group', { name: `part ${number}` })
     await press(page, /^Adding fractions/)
     await page.getByRole('button', { name: 'Add text' }).scrollIntoViewIfNeeded()
     // The list takes a drag once it has measured its rows and placed them itself.
@@ -179,8 +179,8 @@ for (const pointer of ['mouse', 'finger']) {
     await drag.release()
     await expect(block(3)).toContainText('One')
 
-    await press(page, /^block 2.*Three/i)
-    await press(page, 'Move block 2 up')
+    await press(page, /^part 2.*Three/i)
+    await press(page, 'Move part 2 up')
     await press(page, 'Save changes')
     await expect(toast(page, 'Saved.')).toBeVisible()
     const saved = await onlyItem<Class>(school.teacher, '/classes')
@@ -293,12 +293,12 @@ test('an upload holds back publishing, and goes on while its block is moved and 
   ).setFiles({ name: 'Worksheet.txt', mimeType: 'text/plain', buffer: Buffer.from('1/2 + 1/4') })
   await expect(page.getByText('Upload not finished')).toBeVisible()
 
-  await press(page, 'Move block 2 up')
+  await press(page, 'Move part 2 up')
   await press(page, 'Save changes')
-  await expect(toast(page, 'Block 1 has not finished uploading.')).toBeVisible()
-  await press(page, /^block 2.*Add the numerators/i)
+  await expect(toast(page, 'Part 1 has not finished uploading.')).toBeVisible()
+  await press(page, /^part 2.*Add the numerators/i)
   letThrough()
-  await expect(page.getByRole('button', { name: /^block 1.*Worksheet\.txt/i })).toBeVisible()
+  await expect(page.getByRole('button', { name: /^part 1.*Worksheet\.txt/i })).toBeVisible()
   await press(page, 'Save changes')
   await expect(toast(page, 'Saved.')).toBeVisible()
 

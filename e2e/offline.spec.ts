@@ -140,7 +140,7 @@ test('two tabs share one queue, and send it once', async ({ server, school, page
   await second.goto(server.url)
   await openTab(second, 'Offline')
   await openItem(first, 'Adding fractions')
-  await expect(first.getByText('Block 1 of 1')).toBeVisible()
+  await expect(first.getByText('Part 1 of 1')).toBeVisible()
   await server.stop()
   await press(first, 'Finish')
   await expect(second.getByText('1 thing waiting to send')).toBeVisible()

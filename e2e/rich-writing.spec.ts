@@ -123,7 +123,7 @@ test('a sound clip is added, and a formula that the server refuses loses nothing
   await expect(page.getByText(/^Uploading/)).toBeHidden()
 
   await press(page, 'Save draft')
-  await expect(page.getByText('Not saved. Block 1: The formula “\\nonsense”')).toBeVisible({
+  await expect(page.getByText('Not saved. Part 1: The formula “\\nonsense”')).toBeVisible({
     timeout: 60_000,
   })
   await page.reload()
@@ -179,7 +179,7 @@ test('a section of a textbook is pasted, downloaded, and read with the server st
   await openItem(student, 'Quadratics')
   for (const [index, html] of texts.entries()) {
     if (index > 0) await press(student, 'Next')
-    await expect(student.getByText(`Block ${index + 1} of ${texts.length}`)).toBeVisible()
+    await expect(student.getByText(`Part ${index + 1} of ${texts.length}`)).toBeVisible()
     await expect(student.locator('svg[role=img]')).toHaveCount(formulaeOf(html).length)
   }
 })

@@ -16,7 +16,7 @@ test('a question pinned in the editor stops the video, even in full screen, and 
   const staff = await pageFor(school.teacher)
   await staff.goto(`/app/edit/class/${id}`)
   await staff.getByRole('button', { name: /Capital of Spain/ }).click()
-  await staff.getByLabel('Where it is asked').selectOption('Inside the video of block 1')
+  await staff.getByLabel('Where it is asked').selectOption('Inside the video of part 1')
   await staff.getByLabel('Pause the video at').fill('0:08')
   await press(staff, 'Save changes')
   await expect(staff.getByText('Saved.')).toBeVisible()
@@ -51,6 +51,6 @@ test('a question pinned in the editor stops the video, even in full screen, and 
   await expect(page.getByText('Your teacher has your progress.')).toBeVisible()
 
   await staff.goto(`/app/class-results/${id}`)
-  await expect(staff.getByText('In the video of block 1, at 0:08')).toBeVisible()
-  await expect(staff.getByRole('group', { name: 'Who watched the video of block 1' })).toBeVisible()
+  await expect(staff.getByText('In the video of part 1, at 0:08')).toBeVisible()
+  await expect(staff.getByRole('group', { name: 'Who watched the video of part 1' })).toBeVisible()
 })

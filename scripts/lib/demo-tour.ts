@@ -89,7 +89,7 @@ export function staffStops(ids: DemoIds) {
     takeHome: asTeacher(`take-home/${ids.group}?studentId=${ids.student}`, 'Amara Okafor'),
     allTests: asTeacher('all/test', 'Money and measures'),
     newClass: asTeacher('edit/class', 'Save draft'),
-    classEditor: asTeacher(classEditor, 'Remove', /block 1/i),
+    classEditor: asTeacher(classEditor, 'Remove', /part 1/i),
     testEditor: asTeacher(testEditor, 'mark the correct one', /question 1/i),
     myQuestions: asTeacher('edit/test', 'of the points', 'Add from my questions'),
     itemMenu: asTeacher(testEditor, 'Make a copy', 'More actions'),
@@ -128,7 +128,7 @@ export function staffStops(ids: DemoIds) {
     sealedTest: asTeacher('dashboard', 'On a device', /^End-of-term paper/),
     fixKey: asTeacher(testResults, 'Save and regrade', 'Fix key and regrade'),
     testStudents: asTeacher(`${testResults}/students`, 'Amara Okafor'),
-    classResults: asTeacher(`class-results/${ids.lesson}`, 'Students who finished each block'),
+    classResults: asTeacher(`class-results/${ids.lesson}`, 'Students who finished each part'),
     classStudents: asTeacher(`class-results/${ids.lesson}/students?show=finished`, 'students'),
     // A PDF's pages are drawn as they near the window, so wait for something on the first.
     report: asTeacher(`report/${group}`, 'Punctuation'),

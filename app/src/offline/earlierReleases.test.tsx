@@ -43,7 +43,7 @@ test.each(RELEASES)(
     await act(() => unlockAccount(key, '2468'))
     await waitFor(() => expect(screen.getAllByText('Downloaded')).toHaveLength(2))
     await navigate('ClassPlayer', { classId: release.ids.lesson })
-    await expectText('Block 3 of 4')
+    await expectText('Part 3 of 4')
     await expectText("That's right.")
     await press('Back')
     await expectText(/Multiply/)

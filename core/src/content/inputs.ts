@@ -77,12 +77,12 @@ export const ClassChange = z
     status: ItemStatus.exclude(['closed']),
     blocks: partsOf(
       BlockInput,
-      (most) => phrase('Use at most {most} blocks.', { most }),
+      (most) => phrase('Use at most {most} parts.', { most }),
       phrase('Two blocks have this id.'),
     ),
     /** By block id, what this change to its question or video is. Unsaid, new words or a new video are `new`. */
     edits: mapOf(Id, EditMeaning, CONTENT_LIMITS.parts, (most) =>
-      phrase('Use at most {most} blocks.', { most }),
+      phrase('Use at most {most} parts.', { most }),
     ),
   })
   .partial()

@@ -34,7 +34,7 @@ export interface PartActions {
 interface PartCardProps {
   ref?: Ref<View>
   part: PartValues
-  /** Such as "block 2". */
+  /** Such as "part 2". */
   name: string
   errors: FieldErrors<PartValues> | undefined
   actions: PartActions

@@ -67,8 +67,8 @@ const ADDABLE: Record<ItemType, Addable[]> = {
 
 const WORDS = {
   class: {
-    title: phrase('Blocks'),
-    empty: phrase('Students play the blocks in order. Add the first one.'),
+    title: phrase('Parts'),
+    empty: phrase('Students play the parts in order. Add the first one.'),
   },
   test: {
     title: phrase('Questions'),
@@ -105,7 +105,7 @@ function ListedPart({ id }: { id: string }) {
       name={
         type === 'test'
           ? t('question {number}', { number: index + 1 })
-          : t('block {number}', { number: index + 1 })
+          : t('part {number}', { number: index + 1 })
       }
       inTest={type === 'test'}
       first={index === 0}

@@ -17,7 +17,7 @@ export function PinFields({ pin, error, onChange }: PinFieldsProps) {
   const [watching, setWatching] = useState(false)
   const videos = parts.flatMap(({ id, type }, index) =>
     type === 'video'
-      ? { value: id, label: t('Inside the video of block {number}', { number: index + 1 }) }
+      ? { value: id, label: t('Inside the video of part {number}', { number: index + 1 }) }
       : [],
   )
   if (videos.length === 0) return null

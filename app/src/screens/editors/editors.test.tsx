@@ -254,7 +254,7 @@ test('a class with an empty video block can be saved, but not published', async 
   await typeInto('Title', 'Film')
   await press('Add video')
   await press('Publish')
-  await screen.findByText('Block 1 has no video yet. Add it, or remove the block.')
+  await screen.findByText('Part 1 has no video yet. Add it, or remove the part.')
   await press('Save draft')
   await screen.findByText('Saved.')
   expect((await teacher.get('/classes')).items).toMatchObject([{ status: 'draft', partCount: 1 }])

@@ -25,19 +25,17 @@ export function publishingProblem(
   if (parts.length === 0)
     return {
       message:
-        type === 'test'
-          ? t('Add at least one question first.')
-          : t('Add at least one block first.'),
+        type === 'test' ? t('Add at least one question first.') : t('Add at least one part first.'),
     }
   for (const [index, part] of parts.entries()) {
     const number = index + 1
     const about = (message: string) => ({ partId: part.id, message })
     if (uploading.includes(part.id))
-      return about(t('Block {number} has not finished uploading.', { number }))
+      return about(t('Part {number} has not finished uploading.', { number }))
     if (!partSummary(part).trim())
       return about(
         t(
-          'Block {number} has no {type, select, text {text} video {video} file {file} other {question}} yet. Add it, or remove the block.',
+          'Part {number} has no {type, select, text {text} video {video} file {file} other {question}} yet. Add it, or remove the part.',
           { number, type: part.type },
         ),
       )

@@ -33,7 +33,7 @@ export function saveFailure(
     sentence:
       type === 'test'
         ? t('Question {number}: {problem}', { number: index + 1, problem: message })
-        : t('Block {number}: {problem}', { number: index + 1, problem: message }),
+        : t('Part {number}: {problem}', { number: index + 1, problem: message }),
     message,
     field: field as FieldPath<ItemValues>,
     partId: part.id,

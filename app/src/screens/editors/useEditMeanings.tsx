@@ -98,7 +98,7 @@ function DoubtSheet({ number, students, before, after, settle }: Doubt) {
   return (
     <Sheet
       title={t(
-        'Block {number}: a small fix, or a new {part, select, video {video} other {question}}?',
+        'Part {number}: a small fix, or a new {part, select, video {video} other {question}}?',
         { number, part },
       )}
       onClose={() => settle()}

@@ -17,4 +17,4 @@ export const TYPE_LOOKS: Record<ItemType, { name: Phrase; icon: IconName }> = {
 export const countParts = (type: ItemType, count: number) =>
   type === 'test'
     ? t('{count, plural, one {# question} other {# questions}}', { count })
-    : t('{count, plural, one {# block} other {# blocks}}', { count })
+    : t('{count, plural, one {# part} other {# parts}}', { count })

@@ -33,7 +33,7 @@ function detailOf(item: ItemRef, records: WorkRecords, listed: HomeItem[], now: 
       listed.find(({ itemId }) => itemId === item.itemId) ?? {}
     const completed = classWork(records, item.itemId, renewals).completedBlockIds
     if (!blockIds)
-      return t('{count, plural, one {# block} other {# blocks}} done', { count: completed.length })
+      return t('{count, plural, one {# part} other {# parts}} done', { count: completed.length })
     const done = blockIds.filter((id) => completed.includes(id)).length
     return t('{done} of {total} done', { done, total: blockIds.length })
   }

@@ -121,10 +121,10 @@ function Player({ lesson, listed, leave }: PlayerProps) {
       <Steps
         done={done}
         current={index}
-        label={t('Blocks completed')}
+        label={t('Parts completed')}
         caption={
           block
-            ? t('Block {number} of {count}', { number: index + 1, count: blocks.length })
+            ? t('Part {number} of {count}', { number: index + 1, count: blocks.length })
             : t('End of the class')
         }
       >
@@ -133,7 +133,7 @@ function Player({ lesson, listed, leave }: PlayerProps) {
       {block && standing.isOutdated(block.id) && (
         <Banner
           message={t(
-            'Your teacher has replaced or removed this block. Connect to get the class as it is now.',
+            'Your teacher has replaced or removed this part. Connect to get the class as it is now.',
           )}
         />
       )}

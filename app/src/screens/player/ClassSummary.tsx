@@ -49,7 +49,7 @@ export function ClassSummary({ lesson, standing, onOpen }: ClassSummaryProps) {
       {toFetch > 0 && (
         <Banner
           message={t(
-            'Your teacher has changed this class. Connect to get {count, plural, one {# new block} other {# new blocks}}.',
+            'Your teacher has changed this class. Connect to get {count, plural, one {# new part} other {# new parts}}.',
             { count: toFetch },
           )}
         />
@@ -62,7 +62,7 @@ export function ClassSummary({ lesson, standing, onOpen }: ClassSummaryProps) {
               <Row
                 key={block.id}
                 title={t(KINDS[block.type].task)}
-                detail={t('Block {number}', { number: index + 1 })}
+                detail={t('Part {number}', { number: index + 1 })}
                 icon={KINDS[block.type].icon}
                 onPress={() => onOpen(block)}
               />

@@ -8,8 +8,8 @@ import { RecordedQuestion, type RecordedProps } from './RecordedQuestion'
 import { RecordedVideo } from './RecordedVideo'
 
 const TO_COMPLETE = {
-  video: phrase('Watch the video to complete this block.'),
-  file: phrase('Open the file to complete this block.'),
+  video: phrase('Watch the video to complete this part.'),
+  file: phrase('Open the file to complete this part.'),
 }
 
 /** A block that saves what the student does with it. Give it the block's id as its key. */

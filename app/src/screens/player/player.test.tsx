@@ -38,7 +38,7 @@ test('video, text, question and file blocks finished offline all arrive: 100%', 
   const { server, open, progress } = await setUp({ media: true })
   await renderApp(server.student)
   await open()
-  await screen.findByText('Block 1 of 4')
+  await screen.findByText('Part 1 of 4')
   await server.goOffline()
 
   await play(0, 90)
@@ -61,16 +61,16 @@ test('watching the first half twice, or jumping to the end, does not complete a 
   const { server, open } = await setUp({ media: true })
   await renderApp(server.student)
   await open()
-  await screen.findByText('Block 1 of 4')
+  await screen.findByText('Part 1 of 4')
   await play(0, 50)
   await play(0, 50)
   await play(98, 100)
   await play(50, 60)
-  expect(screen.getByText('Watch the video to complete this block.')).toBeVisible()
+  expect(screen.getByText('Watch the video to complete this part.')).toBeVisible()
 
   await launchApp()
   await open()
-  await screen.findByText('Block 1 of 4')
+  await screen.findByText('Part 1 of 4')
   expect(mockVideo.mock.lastCall[0].startAt).toBe(60)
   await play(60, 88)
   await expectText('Completed.')
@@ -81,13 +81,13 @@ test('a class reopens where the student stopped, and its summary leads to what i
   await renderApp(server.student)
   await open()
   await press('Next')
-  await screen.findByLabelText('Blocks completed')
+  await screen.findByLabelText('Parts completed')
   await waitFor(() =>
-    expect(screen.getByLabelText('Blocks completed')).toHaveProp('aria-valuenow', 1),
+    expect(screen.getByLabelText('Parts completed')).toHaveProp('aria-valuenow', 1),
   )
   await launchApp()
   await open()
-  await screen.findByText('Block 2 of 2')
+  await screen.findByText('Part 2 of 2')
 
   await press('Finish')
   await screen.findByText('50% done')
@@ -104,7 +104,7 @@ test('a fresh install shows the progress made elsewhere, and opens at the first 
   })
   await renderApp(server.student)
   await press(/1 of 2 done/)
-  await expectText('Block 2 of 2')
+  await expectText('Part 2 of 2')
   expect((await progress()).percent).toBe(50)
 })
 
@@ -117,7 +117,7 @@ test("a Wi-Fi sign-in page's 403 hides nothing; our own hides the class until it
 
   server.meddle(foreignPage(403))
   await open()
-  await screen.findByText('Block 2 of 2')
+  await screen.findByText('Part 2 of 2')
   await press('Go back')
   await expectText('Class · 1 of 2 done')
 
@@ -149,14 +149,14 @@ test('a finished class to which the teacher adds a block opens at that block', a
   await teacher.patch(`/classes/${id}`, { blocks: [...blocks, { ...first, html: '<p>New</p>' }] })
 
   await navigate('ClassPlayer', { classId: id })
-  await expectText('Block 2 of 2')
+  await expectText('Part 2 of 2')
 })
 
 test('a student returns to the block that they were working on, after it is moved', async () => {
   const { server, lesson, open } = await setUp({ media: true })
   const { key } = await renderApp(server.student)
   await open()
-  await screen.findByText('Block 1 of 4')
+  await screen.findByText('Part 1 of 4')
   await play(0, 30)
   const [video, text, ...others] = lesson.blocks
   await server.teacher.patch(`/classes/${lesson.id}`, { blocks: [text, video, ...others] })
@@ -165,8 +165,8 @@ test('a student returns to the block that they were working on, after it is move
 
   await launchApp()
   await open()
-  await screen.findByText(/^Block . of 4/)
-  expect(screen.getByText('Block 2 of 4')).toBeVisible()
+  await screen.findByText(/^Part . of 4/)
+  expect(screen.getByText('Part 2 of 4')).toBeVisible()
 })
 
 describe('when the teacher edits the class', () => {
@@ -228,7 +228,7 @@ describe('when the teacher edits the class', () => {
     await open()
     await press('Finish')
     await expectText('66.7% done')
-    await expectText('Your teacher has changed this class. Connect to get 1 new block.')
+    await expectText('Your teacher has changed this class. Connect to get 1 new part.')
   })
 })
 

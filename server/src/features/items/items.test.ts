@@ -250,7 +250,7 @@ describe('blocks', () => {
 
     expect((await teacher.send('PATCH', `/classes/${id}`, { status: 'published' })).body).toEqual({
       code: 'upload_pending',
-      message: 'Block 1 is still waiting for its video.',
+      message: 'Part 1 is still waiting for its video.',
       params: { kind: 'video', number: 1 },
     })
   })

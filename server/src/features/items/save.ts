@@ -117,7 +117,7 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
     throw new ApiError(
       'invalid_request',
       phrase(
-        '{itemType, select, class {A published class needs at least one block.} other {A published test needs at least one question.}}',
+        '{itemType, select, class {A published class needs at least one part.} other {A published test needs at least one question.}}',
         { itemType: item.itemType },
       ),
       { field: item.itemType === 'class' ? 'blocks' : 'questions' },

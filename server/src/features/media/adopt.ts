@@ -52,7 +52,7 @@ export async function adoptPictures(
         blocks.some((block) => block.mediaUrl === mediaUrl) ||
         (await isLinked(scope, media.id))
       ) {
-        const words = phrase('“{filename}” is the file of a block. Upload it again as a picture.', {
+        const words = phrase('“{filename}” is the file of a part. Upload it again as a picture.', {
           filename: media.filename,
         })
         throw new ApiError('invalid_request', words, { field })

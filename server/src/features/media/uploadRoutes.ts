@@ -167,7 +167,7 @@ export const uploadRoutes =
         if (media.state !== 'uploading') {
           throw new ApiError(
             'conflict',
-            phrase('This upload has finished. Remove its block instead.'),
+            phrase('This upload has finished. Remove its part instead.'),
           )
         }
         await (await loadUploads()).discard(scope, media.id)

@@ -125,7 +125,7 @@ export async function importClass(
   if (blocks.length > CONTENT_LIMITS.parts)
     throw new ApiError(
       'too_large',
-      phrase('Use at most {most} blocks.', { most: CONTENT_LIMITS.parts }),
+      phrase('Use at most {most} parts.', { most: CONTENT_LIMITS.parts }),
     )
   const clean = await mended(readers, scope, { title, blocks }, pictures)
   const record = {

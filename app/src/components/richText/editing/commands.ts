@@ -63,7 +63,7 @@ export async function insertPasted(
       editor.chain().setMeta('addToHistory', false).setContent(first).focus('start').run()
       field.onOverflow?.(rest)
       notices.unshift(
-        t('This long text is now {count, plural, other {# blocks}}, so that each opens quickly.', {
+        t('This long text is now {count, plural, other {# parts}}, so that each opens quickly.', {
           count: rest.length + 1,
         }),
       )

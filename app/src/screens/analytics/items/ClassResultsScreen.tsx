@@ -42,7 +42,7 @@ function describeStop({ blocks }: ClassAnalysis) {
   return (
     most > 0 &&
     t(
-      'The commonest place to stop is block {number} ({count, plural, one {{count} student} other {{count} students}})',
+      'The commonest place to stop is part {number} ({count, plural, one {{count} student} other {{count} students}})',
       { number: place + 1, count: most },
     )
   )
@@ -54,7 +54,7 @@ interface BlockChartProps {
 }
 
 function BlockChart({ analysis: { blocks, students }, opens }: BlockChartProps) {
-  const { shown, more } = useFirstFew(blocks, { moreLabel: t('Show more blocks'), first: 12 })
+  const { shown, more } = useFirstFew(blocks, { moreLabel: t('Show more parts'), first: 12 })
   const bars = shown.map(({ blockId, type, excerpt, completed, stoppedHere }, index) => ({
     key: blockId,
     label: joinFacts(`${index + 1}. ${t(BLOCK_NAMES[type])}`, excerpt),
@@ -64,7 +64,7 @@ function BlockChart({ analysis: { blocks, students }, opens }: BlockChartProps) 
     onPress: stoppedHere > 0 ? opens(blockId) : undefined,
   }))
   return (
-    <ChartCard title={t('Students who finished each block')} layout="rows" bars={bars}>
+    <ChartCard title={t('Students who finished each part')} layout="rows" bars={bars}>
       {more}
     </ChartCard>
   )
@@ -153,7 +153,7 @@ export function ClassResultsScreen({ route, navigation }: ScreenProps<'ClassResu
                   question={question}
                   lead={
                     pin &&
-                    t('In the video of block {number}, at {moment}', {
+                    t('In the video of part {number}, at {moment}', {
                       number: numberOf(pin.blockId),
                       moment: formatMoment(pin.atSeconds),
                     })

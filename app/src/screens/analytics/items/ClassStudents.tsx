@@ -48,8 +48,8 @@ function partOf(show: string, { counts, blocks, items }: ClassAnalysis) {
   return {
     title:
       place < 0
-        ? t('Stopped at a removed block')
-        : t('Stopped at block {number}', { number: place + 1 }),
+        ? t('Stopped at a removed part')
+        : t('Stopped at part {number}', { number: place + 1 }),
     count: blocks[place]?.stoppedHere ?? 0,
     students: items.filter(({ stoppedAt }) => stoppedAt === show),
   }

@@ -16,7 +16,7 @@ export function VideoChart({ video, number }: { video: VideoAnalysis; number: nu
   }))
   return (
     <ChartCard
-      title={t('Who watched the video of block {number}', { number })}
+      title={t('Who watched the video of part {number}', { number })}
       layout="rows"
       bars={bars}
     >

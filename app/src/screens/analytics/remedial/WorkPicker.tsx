@@ -34,10 +34,10 @@ export function WorkPicker({ topic, studentIds, chosen, onChoose }: WorkPickerPr
 
   const describe = ({ itemType, partCount, ownerId, ownerName }: LibraryItem) =>
     joinFacts(
-      itemType === 'class' ? t('Class') : t(/* translators: a test for practice */ 'Exercise'),
+      itemType === 'class' ? t('Class') : t('Test'),
       countParts(itemType, partCount),
       ownerId === user.id
-        ? t(/* translators: a class or exercise of one's own */ 'yours')
+        ? t(/* translators: a class or test of one's own */ 'yours')
         : t('shared by {owner}', { owner: ownerName }),
     )
 
@@ -54,7 +54,7 @@ export function WorkPicker({ topic, studentIds, chosen, onChoose }: WorkPickerPr
       }
     >
       {searchable && (
-        <TextField label={t('Search classes and exercises')} placeholder={t('Search')} {...field} />
+        <TextField label={t('Search classes and tests')} placeholder={t('Search')} {...field} />
       )}
       <QueryView query={query} needsConnection>
         {({ items, nextCursor }) => {
@@ -69,18 +69,18 @@ export function WorkPicker({ topic, studentIds, chosen, onChoose }: WorkPickerPr
                 ? t('Nothing matches that.')
                 : only
                   ? t(
-                      'No published class or open exercise on {topic} is new to these students. Publish one to no group to keep it for remedial work.',
+                      'No published class or open test on {topic} is new to these students. Publish one to no group to keep it for remedial work.',
                       { topic: only },
                     )
                   : t(
-                      'No published class or open exercise is new to these students. Publish one to no group to keep it for remedial work.',
+                      'No published class or open test is new to these students. Publish one to no group to keep it for remedial work.',
                     )}
             </Remark>
           ) : (
             <View role="radiogroup" aria-label={t('What to send')}>
               <ShortList
                 items={listed}
-                moreLabel={t('Show more classes and exercises')}
+                moreLabel={t('Show more classes and tests')}
                 first={SHORT_ENOUGH_TO_SCAN}
               >
                 {(item) => (

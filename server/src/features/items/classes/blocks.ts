@@ -50,7 +50,7 @@ export function checkBlocks(blocks: Block[], questions: { id: string }[], publis
       throw new ApiError(
         'upload_pending',
         phrase(
-          '{kind, select, video {Block {number} is still waiting for its video.} other {Block {number} is still waiting for its file.}}',
+          '{kind, select, video {Part {number} is still waiting for its video.} other {Part {number} is still waiting for its file.}}',
           { kind: block.type, number: index + 1 },
         ),
       )

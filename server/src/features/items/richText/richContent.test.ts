@@ -176,7 +176,7 @@ describe('pictures', () => {
     await teacher.post('/classes', { title: 'Scan', blocks: [fileBlock(mediaUrl)] })
 
     const { body } = await teacher.send('POST', '/classes', lesson(picture(mediaUrl)))
-    expect(body.message).toContain('“scan.png” is the file of a block.')
+    expect(body.message).toContain('“scan.png” is the file of a part.')
     expect((await fetchAs(teacher, mediaUrl)).rawPayload.equals(scan)).toBe(true)
   })
 
