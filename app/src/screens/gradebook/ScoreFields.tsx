@@ -1,7 +1,7 @@
 import { t, type MarkSheet } from '@hybrid-school/core'
 import { useRef } from 'react'
 import { StyleSheet, type TextInput } from 'react-native'
-import { Inline, TextField } from '../../components/ui'
+import { Inline, ScoreField } from '../../components/ui'
 import { readScore, type TypedScores } from './paperMarksModel'
 
 interface ScoreFieldsProps {
@@ -27,19 +27,17 @@ export function ScoreFields({ questions, typed, strict, onChange, onFinish }: Sc
         const text = typed[id] ?? ''
         const wrong = (strict || text.trim() !== '') && readScore(text, points) === null
         return (
-          <TextField
+          <ScoreField
             key={id}
             ref={(input) => void (inputs.current[at] = input)}
             label={t(/* translators: a question, and its points */ 'Q{number} (max {points})', {
               number: at + 1,
               points,
             })}
-            inputMode="decimal"
             enterKeyHint="next"
             submitBehavior="submit"
             // react-native-web knows only this older name for it.
             blurOnSubmit={false}
-            selectTextOnFocus
             value={text}
             onChangeText={(score) => onChange({ ...typed, [id]: score })}
             onSubmitEditing={() => goOn(at)}

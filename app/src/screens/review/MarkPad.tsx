@@ -19,6 +19,7 @@ import {
   Stack,
   Text,
   TextField,
+  ScoreField,
   useWideLayout,
 } from '../../components/ui'
 import { essayKey } from '../../offline/markQueue'
@@ -98,13 +99,11 @@ function Scores({ number, question: { points }, essay, onGive }: MarkPadProps) {
           onPress={() => give(suggested)}
         />
       )}
-      <TextField
+      <ScoreField
         label={t(
           'Score for question {number}, out of {points, plural, one {# point} other {# points}}',
           { number, points },
         )}
-        inputMode="decimal"
-        selectTextOnFocus
         autoFocus={wide && points > MOST_POINTS_BY_KEY}
         // Enter gives the keys back to the shortcuts, where there are any for scores.
         submitBehavior={points > MOST_POINTS_BY_KEY ? 'submit' : 'blurAndSubmit'}
