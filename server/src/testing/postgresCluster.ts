@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process'
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
+import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
 import { freePort } from '../../../scripts/lib/free-port'
@@ -43,6 +43,7 @@ export async function startPostgresCluster({ durable = false } = {}) {
   start()
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    processId: () => parseInt(readFileSync(join(folder, 'data/postmaster.pid'), 'utf8')),
     start,
     stop,
     remove() {
