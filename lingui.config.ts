@@ -1,10 +1,11 @@
 import { defineConfig } from '@lingui/conf'
 import { formatter } from '@lingui/format-po'
+import { CHOSEN_LOCALES } from './core/src/messages/languages'
 import { findMessages } from './scripts/lib/find-messages'
 
 export default defineConfig({
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: CHOSEN_LOCALES,
   catalogs: [
     {
       path: '<rootDir>/core/locales/{locale}',

@@ -1,11 +1,9 @@
-import { catalogueSchemaIssues, chooseLocale, setLocale } from '@hybrid-school/core'
+import { catalogueSchemaIssues } from '@hybrid-school/core'
 import { registerRootComponent } from 'expo'
 import { App } from './src/App'
 import { runInBackground } from './src/offline/engine/backgroundRun'
 import { background } from './src/platform/background'
-import { deviceLanguages } from './src/platform/locale'
 
-setLocale(chooseLocale(deviceLanguages()))
 catalogueSchemaIssues()
 background.runNowAndThen(runInBackground).catch(console.warn)
 registerRootComponent(App)

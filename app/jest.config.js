@@ -11,6 +11,7 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transform: { ...preset.transform, '\\.po$': '<rootDir>/scripts/catalogue-module.js' },
     transformIgnorePatterns: [
       packages.replace('(?!(', `(?!(${UNTRANSPILED.join('|')}|`),
       ...neverTransformed,

@@ -26,7 +26,12 @@ module.exports = {
   resolver: {
     ...config.resolver,
     assetExts: [...config.resolver.assetExts, 'woff2'],
+    sourceExts: [...config.resolver.sourceExts, 'po'],
     resolveRequest,
+  },
+  transformer: {
+    ...config.transformer,
+    babelTransformerPath: require.resolve('./scripts/metro-transformer'),
   },
   // Every checkout on a machine shares one Metro cache, keyed by relative path, but Expo writes a DOM
   // component's absolute path into what is cached. So each checkout is given entries of its own.

@@ -21,6 +21,7 @@ import { RequiredPin } from './screens/auth/NewPin'
 import { SignInNotice } from './screens/auth/SignInAgain'
 import { followOtherTabs, loadDevice, lockAccount, useDevice } from './stores/accounts'
 import { watchAbsence } from './stores/autoLock'
+import { applyLanguage, followLanguage, useLanguage } from './stores/language'
 import { withdrawOthersNotices } from './stores/notices'
 import { fontFiles } from './theme/fontFiles'
 
@@ -56,7 +57,7 @@ function lockInPlace(accountKey: string) {
 function useStartUp() {
   const [ready, setReady] = useState(false)
   useEffect(() => {
-    void Promise.allSettled([loadDevice(), loadAsync(fontFiles).finally(browser.takeUpdate)]).then(
+    void Promise.allSettled([loadDevice().finally(applyLanguage), loadAsync(fontFiles).finally(browser.takeUpdate)]).then(
       () => {
         setReady(true)
         SplashScreen.hide()
@@ -64,10 +65,14 @@ function useStartUp() {
     )
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active')
-      if (state === 'active') checkConnection()
+      if (state !== 'active') return
+      checkConnection()
+      // The device's own language may have been changed meanwhile.
+      void applyLanguage()
     })
     const stops = [
       followOtherTabs(),
+      followLanguage(),
       watchReducedMotion(),
       watchAbsence(lockInPlace),
       browser.onConnectionChange(checkConnection),
@@ -81,6 +86,7 @@ function useStartUp() {
 function OpenAccountOrEntrance() {
   const { accounts, activeKey, serverUrl: chosenServer } = useDevice()
   const [signedOutQueries] = useState(createQueryClient)
+  const { isAwaited } = useLanguage()
   const [cardCode, forgetCard] = useLinkedCard()
   const account = accounts.find(({ key }) => key === activeKey)
 
@@ -91,6 +97,7 @@ function OpenAccountOrEntrance() {
 
   useEffect(() => withdrawOthersNotices(activeKey), [activeKey])
 
+  if (isAwaited) return null
   if (!account || cardCode) {
     return (
       <QueryClientProvider client={signedOutQueries}>

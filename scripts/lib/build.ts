@@ -49,7 +49,7 @@ export const buildServer = () =>
 
 export const buildWebApp = () =>
   buildIfChanged(ROOT, {
-    sources: [...COMMON_SOURCES, 'app/**', '!app/{android,ios,dist}/**'],
+    sources: [...COMMON_SOURCES, 'core/locales/*', 'app/**', '!app/{android,ios,dist}/**'],
     output: 'dist/web/index.html',
     stamp: '.cache/built/web',
     build: () =>

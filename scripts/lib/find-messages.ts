@@ -1,23 +1,13 @@
 import type { ExtractedMessage } from '@lingui/conf'
-import { compileMessageOrThrow, type CompiledMessage } from '@lingui/message-utils/compileMessage'
 import ts from 'typescript'
+import { placeholdersOf } from './message-shape'
 
 const MARKERS = ['t', 'phrase']
 const NOTE = /^\/\* translators: (.+) \*\//s
 
-const placeholdersOf = (message: CompiledMessage | number): string[] =>
-  Array.isArray(message)
-    ? message.flatMap((token) => {
-        if (typeof token === 'string') return []
-        const [name, , cases] = token
-        const inner = cases && typeof cases === 'object' ? Object.values(cases) : []
-        return [name, ...inner.flatMap((tokens) => placeholdersOf(tokens as CompiledMessage))]
-      })
-    : []
-
 /** Types cannot see inside a message, and Lingui leaves a blank where a value is missing. */
 function checkValues(text: string, values?: ts.Expression) {
-  const needed = placeholdersOf(compileMessageOrThrow(text))
+  const needed = placeholdersOf(text)
   if (values && !ts.isObjectLiteralExpression(values)) throw new Error('Write its values out.')
   const given = values?.properties.map(({ name }) => name?.getText()) ?? []
   const missing = needed.find((name) => !given.includes(name))

@@ -70,7 +70,7 @@ export const wordRules = {
           // CSS functions, HTML and date-fns patterns.
           String.raw`^(calc|clamp)\(`,
           String.raw`^<(!doctype|img|\?xml) `,
-          '^[EdMyHm:, ]+$',
+          "^([EdMyHm:, ]|'de')+$",
         ],
         ignoreNames: [
           pattern('^(screen|initialRouteName|fontFamily|boxShadow|d|viewBox|allow|styleMap)$'),

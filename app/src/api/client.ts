@@ -27,6 +27,7 @@ interface ApiEvents {
 export function createApiClient(
   serverUrl: string,
   readToken: () => string | undefined = () => undefined,
+  readLocale = currentLocale,
 ) {
   const events = createNanoEvents<ApiEvents>()
 
@@ -42,7 +43,7 @@ export function createApiClient(
         // The token never follows an address in a reply to another host.
         allowAbsoluteUrls: false,
         headers: {
-          'Accept-Language': currentLocale(),
+          'Accept-Language': readLocale(),
           [SHOWS_HEADER]: ALL_NEEDS.join(),
           ...config?.headers,
           ...bearer(token),

@@ -6,11 +6,12 @@ import {
   type NavigationState,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useContext, useEffect, useMemo, useState, type ReactNode } from 'react'
+import { useContext, useEffect, useMemo, useRef, type ReactNode } from 'react'
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
 import { ChromeContext } from '../components/ui'
 import { useReducedMotion } from '../components/ui/reducedMotion'
 import { restoreFocus } from '../platform/focus'
+import { useLanguage } from '../stores/language'
 import { useAccount } from '../stores/session'
 import { colors, sizes } from '../theme'
 import { browserTitle } from './browserTitle'
@@ -36,7 +37,9 @@ export function keepScreens(accountKey: string) {
 /** The open account's tabs, under a stack of the screens that hide the tab bar. */
 export function RoleNavigator({ notice }: { notice: ReactNode }) {
   const { key, membership, sampleData } = useAccount()
-  const [initialState] = useState(() => keptScreens.get(key))
+  const screens = useRef(keptScreens.get(key))
+  // A change of language draws every screen afresh, in the same place.
+  const locale = useLanguage(({ locale }) => locale)
   useEffect(() => void keptScreens.delete(key), [key])
   const routes = useMemo(() => routeTableOf(membership.role), [membership.role])
   const isStudent = membership.role === 'student'
@@ -48,12 +51,16 @@ export function RoleNavigator({ notice }: { notice: ReactNode }) {
   return (
     <ChromeContext value={chrome}>
       <NavigationContainer
+        key={locale}
         ref={navigationRef}
         theme={theme}
-        initialState={initialState}
+        initialState={screens.current}
         linking={routes.linking}
         documentTitle={documentTitle}
-        onStateChange={restoreFocus}
+        onStateChange={(state) => {
+ screens.current = state
+ restoreFocus()
+ }}
       >
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}

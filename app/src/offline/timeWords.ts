@@ -2,24 +2,15 @@ import { libraryWords, t } from '@hybrid-school/core'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { format } from 'date-fns/format'
 import { isSameYear } from 'date-fns/isSameYear'
-
-const PATTERNS = {
-  time: 'HH:mm',
-  weekday: 'EEEE',
-  day: 'd MMM',
-  dayOfYear: 'd MMM yyyy',
-  fullDay: 'EEEE d MMMM',
-  month: 'MMMM yyyy',
-  shortMonth: 'MMM yyyy',
-  dayAndTime: 'EEE d MMM, HH:mm',
-  dayOfYearAndTime: 'EEE d MMM yyyy, HH:mm',
-}
-
-export type DateStyle = keyof typeof PATTERNS
+import { currentPack } from '../languages'
+import { ENGLISH_DATES, type DateStyle } from '../languages/pack'
 
 /** A date or time for people to read. `format` itself is only for those that programs read. */
-export const dateWords = (moment: Date | number | string, style: DateStyle) =>
-  libraryWords(format(moment, PATTERNS[style]))
+export function dateWords(moment: Date | number | string, style: DateStyle) {
+  const pack = currentPack()
+  const pattern = pack?.dates[style] ?? ENGLISH_DATES[style]
+  return libraryWords(format(moment, pattern, { locale: pack?.dateLocale }))
+}
 
 /** "today", "tomorrow", "Friday" for the coming week, and a date beyond it. */
 export function dayName(moment: number, now: number): string {

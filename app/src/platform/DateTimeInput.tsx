@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native'
 import DatePicker from 'react-native-date-picker'
 import { Icon, Tappable, Text } from '../components/ui'
 import { fieldStyles } from '../components/ui/Field'
+import { currentPack } from '../languages'
 import { dateWords } from '../offline/timeWords'
 import { colors, space } from '../theme'
 import type { DateTimeInputProps } from './DateTimeInput.types'
@@ -37,6 +38,7 @@ export function DateTimeInput({ label, value, onChange, invalid, dayOnly }: Date
           open
           mode={dayOnly ? 'date' : 'datetime'}
           title={label}
+          locale={currentPack()?.dateLocale.code}
           confirmText={t('Confirm')}
           cancelText={t('Cancel')}
           date={openedAt}

@@ -8,6 +8,8 @@ export interface Browser {
   takeUpdate(): Promise<void>
   /** NetInfo does not listen for these events in Chromium, where they are the first sign of a change. */
   onConnectionChange(listener: () => void): () => void
+  /** For screen readers and spelling checkers. */
+  declareLanguage(tag: string): void
   /** So that the next person does not land on the last one's screen. */
   resetAddress(): void
   /** The code of a sign-in card in the page's address, from which it is then removed. */

@@ -46,6 +46,10 @@ export const browser: Browser = {
     return () => events.forEach((event) => window.removeEventListener(event, listener))
   },
 
+  declareLanguage(tag) {
+    document.documentElement.lang = tag
+  },
+
   resetAddress() {
     history.replaceState(null, '', '/')
     document.title = FIRST_TITLE

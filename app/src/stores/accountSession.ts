@@ -7,6 +7,7 @@ import { fetchIdentity } from '../api/auth'
 import { createApiClient, type ApiClient } from '../api/client'
 import { createQueryClient, forgetSavedQueries, savedQueries } from '../api/queryCache'
 import { findAccount, tokenOf, updateAccount, type Account } from './accounts'
+import { localeOf } from './language'
 
 /** A name, a school or a role may have changed since the sign-in. Failing to ask changes nothing. */
 export async function refreshIdentity(api: ApiClient, accountKey: string) {
@@ -33,7 +34,7 @@ export function startSession(
   { key, serverUrl, membership }: Account,
   { onClosed, onErased }: Endings,
 ) {
-  const api = createApiClient(serverUrl, () => tokenOf(key))
+  const api = createApiClient(serverUrl, () => tokenOf(key), () => localeOf(findAccount(key)))
   api.onRefusal(({ code, details }, { token }) => {
     // A slow refusal of an old token says nothing about the one that has replaced it.
     if (token !== tokenOf(key)) return

@@ -1,4 +1,4 @@
-import type { Identity, Membership } from '@hybrid-school/core'
+import type { ChosenLocale, Identity, Membership } from '@hybrid-school/core'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import { create } from 'zustand'
@@ -21,6 +21,8 @@ export interface Account extends Identity {
   /** The server refused the token. Offline study goes on, and work waits to be sent. */
   needsSignIn: boolean
   hasPin: boolean
+  /** With none, the account follows the device. */
+  language?: ChosenLocale | null
 }
 
 interface Device {
@@ -29,10 +31,12 @@ interface Device {
   accounts: Account[]
   /** The account in use; null on the sign-in and account screens. */
   activeKey: string | null
+  /** Of those screens. */
+  language?: ChosenLocale | null
 }
 
 const STORAGE_KEY = 'device.v1'
-const NEW_DEVICE: Device = { serverUrl: defaultServerUrl, accounts: [], activeKey: null }
+const NEW_DEVICE: Device = { serverUrl: defaultServerUrl, accounts: [], activeKey: null, language: null }
 
 export const useDevice = create<Device>(() => NEW_DEVICE)
 
@@ -88,9 +92,32 @@ export const followOtherTabs = () =>
 
 export const chooseServer = (serverUrl: string) => change(() => ({ serverUrl }))
 
+/** A language that is chosen with no account open goes to the next one to open, and no other. */
+let languageJustChosen = false
+
+function languageOnOpening(key: string) {
+  const chooser = (!languageJustChosen && findAccount(key)) || useDevice.getState()
+  languageJustChosen = false
+  return chooser.language
+}
+
+export function storeLanguage(language: ChosenLocale | null) {
+  const { activeKey } = useDevice.getState()
+  languageJustChosen = !activeKey
+  return activeKey ? updateAccount(activeKey, { language }) : change(() => ({ language }))
+}
+
+const withFields = (accounts: Account[], key: string, fields: Partial<Account>) =>
+  accounts.map((account) => (account.key === key ? { ...account, ...fields } : account))
+
 export async function unlockAccount(key: string, pin: string) {
   const verdict = await checkPin(key, pin)
-  if (verdict.opens) await change(() => ({ activeKey: key }))
+  if (!verdict.opens) return verdict
+  const language = languageOnOpening(key)
+  await change(({ accounts }) => ({
+    accounts: withFields(accounts, key, { language }),
+    activeKey: key,
+  }))
   return verdict
 }
 
@@ -101,11 +128,7 @@ export async function lockAccount() {
 }
 
 export const updateAccount = (key: string, fields: Partial<Account>) =>
-  change(({ accounts }) => ({
-    accounts: accounts.map((account) =>
-      account.key === key ? { ...account, ...fields } : account,
-    ),
-  }))
+  change(({ accounts }) => ({ accounts: withFields(accounts, key, fields) }))
 
 export async function setPin(key: string, pin: string) {
   await savePin(key, pin)
@@ -123,7 +146,7 @@ export async function addAccount(details: NewAccount, token: string) {
   await secrets.write(tokenName(key), token)
   tokens.set(key, token)
   const hasPin = useDevice.getState().activeKey === key && !!findAccount(key)?.hasPin
-  const account = { ...details, key, needsSignIn: false, hasPin }
+  const account = { ...details, key, needsSignIn: false, hasPin, language: languageOnOpening(key) }
   await change(({ accounts }) => ({
     accounts: [...accounts.filter((other) => other.key !== key), account],
     activeKey: key,

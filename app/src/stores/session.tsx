@@ -10,8 +10,9 @@ import {
 } from 'react'
 import type { ApiClient } from '../api/client'
 import { useOnline } from '../api/connectivity'
-import type { Account } from './accounts'
+import { useDevice, type Account } from './accounts'
 import { refreshIdentity, type AccountSession } from './accountSession'
+import { useLanguage } from './language'
 
 const SessionContext = createContext<{ account: Account; api: ApiClient } | null>(null)
 
@@ -52,6 +53,16 @@ export function SessionProvider({ account, session, children }: SessionProps) {
     if (wasSignedOut.current && !needsSignIn) void queries.invalidateQueries()
     wasSignedOut.current = needsSignIn
   }, [queries, needsSignIn])
+
+  // Some saved replies hold the server's words.
+  useEffect(
+    () =>
+      useLanguage.subscribe((now, before) => {
+        if (now.locale !== before.locale && useDevice.getState().activeKey === key)
+          void queries.invalidateQueries()
+      }),
+    [queries, key],
+  )
 
   return (
     <SessionContext value={value}>

@@ -1,11 +1,7 @@
+import { decimalMarkOf } from '../messages'
 import { fold } from './fold'
-import { remembering } from './remembering'
 
 export const DEFAULT_LANGUAGE = 'en'
-
-const decimalMarkOf = remembering((language) =>
-  new Intl.NumberFormat(language).format(0.5).includes(',') ? ',' : '.',
-)
 
 const UNGROUPED = /^(?=.?\d)(\d*)(?:[.,٫](\d*))?$/
 /** In threes or, as in India, in twos before the last three. The decimal mark is another one. */

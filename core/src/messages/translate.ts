@@ -1,6 +1,8 @@
 import { setupI18n, type I18n } from '@lingui/core'
-import { compileMessage, type CompiledMessage } from '@lingui/message-utils/compileMessage'
-import { WRITERS, type Locale } from './languages'
+import type { CompiledMessage } from '@lingui/message-utils/compileMessage'
+import { remembering } from '../common/remembering'
+import { asText, compile } from './compile'
+import { accented, isTranslated, LANGUAGE_NAMES, type Locale, type TranslatedLocale } from './languages'
 
 export type PhraseValues = Record<string, string | number | Phrase>
 
@@ -23,10 +25,21 @@ const VERBATIM = '{text}'
 /** Text that is no message of ours, such as a name that a user typed, where a phrase is wanted. */
 export const verbatim = (text: string): Phrase => ({ text: VERBATIM, values: { text } })
 
+/** Translations by their English. A message that has none is shown in English. */
+export type Catalogue = Record<string, string>
+
+let catalogueOf = (_locale: TranslatedLocale): Catalogue => ({})
+
+/** Call once in each thread. `read` is called once for a language, when it is first needed. */
+export function readCataloguesWith(read: typeof catalogueOf) {
+  catalogueOf = read
+}
+
 function translatorFor(locale: Locale) {
   const compiled = new Map<string, CompiledMessage>()
-  return setupI18n({ locale, messages: { [locale]: {} } }).setMessagesCompiler((text) => {
-    if (!compiled.has(text)) compiled.set(text, compileMessage(text, WRITERS[locale]))
+  const messages = { [locale]: isTranslated(locale) ? catalogueOf(locale) : {} }
+  return setupI18n({ locale, messages }).setMessagesCompiler((text) => {
+    if (!compiled.has(text)) compiled.set(text, compile(text, libraryWords))
     return compiled.get(text)!
   })
 }
@@ -35,6 +48,10 @@ const translators: Partial<Record<Locale, I18n>> = {}
 let current: Locale = 'en'
 
 export const currentLocale = () => current
+
+/** What the language in use calls itself. */
+export const currentLanguageName = () =>
+  libraryWords(LANGUAGE_NAMES[isTranslated(current) ? current : 'en'])
 
 /** For the app, which has one reader. */
 export function setLocale(locale: Locale) {
@@ -55,8 +72,18 @@ export function inLocale<Result>(locale: Locale, write: () => Result): Result {
 /** Lingui decodes escapes such as `\x41` after filling in the values, which would change users' text. */
 const keptAsTyped = (text: string) => text.replaceAll('\\', '\\x5c')
 
+export const decimalMarkOf = remembering((language) =>
+  new Intl.NumberFormat(language).format(0.5).includes(',') ? ',' : '.',
+)
+
+/** A number with the reader's decimal mark, and to `places` if they are given. */
+export function formatNumber(value: number, places?: number) {
+  const digits = places === undefined ? String(value) : value.toFixed(places)
+  return digits.replace('.', () => decimalMarkOf(current))
+}
+
 function written(value: PhraseValues[string]) {
-  if (typeof value === 'number') return value
+  if (typeof value === 'number') return formatNumber(value)
   return keptAsTyped(typeof value === 'string' ? value : t(value))
 }
 
@@ -66,8 +93,9 @@ export function t<Text extends string>(text: Literal<Text>, values?: PhraseValue
 export function t(message: string | Phrase, given?: PhraseValues) {
   const { text, values = {} } =
     typeof message === 'string' ? { text: message, values: given } : message
-  const entries = Object.entries(values).map(([name, value]) => [name, written(value)])
-  return (translators[current] ??= translatorFor(current))._(text, Object.fromEntries(entries))
+  const filling = { ...values }
+  for (const [name, value] of Object.entries(values)) filling[asText(name)] = written(value)
+  return (translators[current] ??= translatorFor(current))._(text, filling)
 }
 
 /** For the server, whose reader is never the current one. */
@@ -80,5 +108,5 @@ export function paramsOf({ text, values }: Phrase) {
   return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, plain(value)]))
 }
 
-/** For words that a library supplies in English, such as the names of days and months. */
-export const libraryWords = (text: string) => WRITERS[current](text)
+/** For words that a library supplies, such as the names of days, which the pseudo-locale accents too. */
+export const libraryWords = (text: string) => (current === 'en-XA' ? accented(text) : text)

@@ -1,5 +1,5 @@
 import cors from '@fastify/cors'
-import { catalogueSchemaIssues, Health, phrase } from '@hybrid-school/core'
+import { Health, phrase } from '@hybrid-school/core'
 import fastify, { LogController, type FastifyServerOptions } from 'fastify'
 import { guardRoutes } from '../features/auth/guard'
 import { takeMethodOverride } from '../features/media/uploadRoutes'
@@ -15,6 +15,7 @@ import { describeApi } from '../platform/http/openApi'
 import { limitWrites } from '../platform/http/rateLimit'
 import { replyStamper } from '../platform/http/replyHeaders'
 import { compileSerializer, compileValidator } from '../platform/http/schemaCompilers'
+import { setUpMessages } from '../platform/messages'
 import { addJobs } from '../platform/jobs/plugin'
 import type { Services } from '../platform/services'
 import { codeDeliveryOf } from '../platform/settings'
@@ -35,7 +36,7 @@ export function buildApp(
   services: Services,
   { logger, demo = false, certificate }: AppOptions = {},
 ) {
-  catalogueSchemaIssues()
+  setUpMessages()
   const handleError = errorHandler(localeOf)
   const stampReply = replyStamper(services)
   const http = { IncomingMessage: UpgradableRequest }

@@ -1,4 +1,4 @@
-import { t } from '@hybrid-school/core'
+import { currentLanguageName, joinFacts, t } from '@hybrid-school/core'
 import { useEffect, useState, type ReactNode } from 'react'
 import {
   Keyboard,
@@ -10,7 +10,8 @@ import {
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { BrandMark } from '../../components/BrandMark'
-import { Stack, Text } from '../../components/ui'
+import { LanguageSheet } from '../../components/LanguageSheet'
+import { Button, Stack, Text } from '../../components/ui'
 import { FormScroll } from '../../components/ui/FormScroll'
 import { colors, sizes, space } from '../../theme'
 
@@ -43,6 +44,7 @@ export function AuthFrame({ title, detail, children }: AuthFrameProps) {
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const roomy = height - useKeyboardHeight() >= ROOM_FOR_LOGO
+  const [choosingLanguage, setChoosingLanguage] = useState(false)
   return (
     <KeyboardAvoidingView
       role="main"
@@ -70,8 +72,16 @@ export function AuthFrame({ title, detail, children }: AuthFrameProps) {
             {!!detail && <Text color="onNavyMuted">{detail}</Text>}
           </Stack>
           {children}
+          <Button
+            variant="linkOnNavy"
+            icon="language-outline"
+            label={currentLanguageName()}
+            accessibilityLabel={joinFacts(t('Language'), currentLanguageName())}
+            onPress={() => setChoosingLanguage(true)}
+          />
         </Stack>
       </FormScroll>
+      {choosingLanguage && <LanguageSheet onClose={() => setChoosingLanguage(false)} />}
     </KeyboardAvoidingView>
   )
 }

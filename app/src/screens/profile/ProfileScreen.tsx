@@ -1,8 +1,9 @@
-import { handleOf, t } from '@hybrid-school/core'
+import { currentLanguageName, handleOf, t } from '@hybrid-school/core'
 import Constants from 'expo-constants'
 import { useState } from 'react'
 import { Platform } from 'react-native'
 import { useOnline } from '../../api/connectivity'
+import { LanguageSheet } from '../../components/LanguageSheet'
 import {
   Badge,
   FocusCard,
@@ -29,6 +30,7 @@ export function ProfileScreen() {
   const online = useOnline()
   const [pinFor, setPinFor] = useState<'switching' | 'itself'>()
   const [mustProve, setMustProve] = useState(false)
+  const [choosingLanguage, setChoosingLanguage] = useState(false)
 
   function changePin() {
     setMustProve(hasPin)
@@ -76,6 +78,12 @@ export function ProfileScreen() {
       <RowList>
         {Platform.OS === 'web' && <OfflineStartRow />}
         <Row
+          icon="language-outline"
+          title={t('Language')}
+          detail={currentLanguageName()}
+          onPress={() => setChoosingLanguage(true)}
+        />
+        <Row
           icon="people-outline"
           title={t('Switch account')}
           detail={t('Share this device. Switching works offline.')}
@@ -98,6 +106,7 @@ export function ProfileScreen() {
         {t('Hybrid School {version}', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
 
+      {choosingLanguage && <LanguageSheet onClose={() => setChoosingLanguage(false)} />}
       <Sheet
         visible={!!pinFor}
         title={hasPin ? t('Change PIN') : t('Choose a PIN')}

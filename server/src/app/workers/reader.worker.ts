@@ -1,15 +1,15 @@
-import { catalogueSchemaIssues } from '@hybrid-school/core'
 import { workerData } from 'piscina'
 import { openDatabase } from '../../platform/db/open'
 import { Scope } from '../../platform/db/scope'
 import { inSnapshot } from '../../platform/db/snapshot'
 import { ApiError } from '../../platform/http/apiError'
 import { asOutage } from '../../platform/http/outages'
+import { setUpMessages } from '../../platform/messages'
 import type { Services } from '../../platform/services'
 import type { TaskOutcome, TaskRequest } from '../../platform/workers/pool'
 import { TASKS } from './tasks'
 
-catalogueSchemaIssues()
+setUpMessages()
 const ownDatabase = await openDatabase(workerData)
 
 export async function read({
