@@ -1,11 +1,11 @@
 import type { ExpoConfig } from 'expo/config'
+import prompts from './assets/permission-prompts.json'
 
 const CANVAS = '#FBF6EC'
 const NAVY = '#07152D'
-const CAMERA =
-  'Hybrid School uses the camera to read a QR code, take a picture for a lesson, and show a teacher in a live class.'
-const MICROPHONE =
-  'Hybrid School uses the microphone so that students hear a teacher in a live class.'
+
+/** The system's own prompts, which are built into the app and so are outside the catalogues. */
+const { en: PROMPTS } = prompts
 
 /** Apple gives an id to one developer only, so each school that builds the app names its own. */
 const APP_ID = process.env.APP_ID || 'org.hybridschool.app'
@@ -17,14 +17,14 @@ const config: ExpoConfig = {
   version: '0.1.0',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(Object.entries(prompts).map(([tag, ios]) => [tag, { ios }])),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
       // A school's own server often has no certificate, and its address is not known at build time.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
-      NSLocalNetworkUsageDescription:
-        "Hybrid School connects to your school's server on this Wi-Fi.",
+      NSLocalNetworkUsageDescription: PROMPTS.NSLocalNetworkUsageDescription,
     },
   },
   android: {
@@ -53,20 +53,20 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-font',
     'expo-video',
+    ['expo-localization', { supportedLocales: Object.keys(prompts) }],
     // Android 12 copies an app to a new phone despite `allowBackup`. These rules leave our data out.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     // The ready-built camera module has Google's ML Kit in it, so package.json asks for its source.
     [
       'expo-camera',
-      { cameraPermission: CAMERA, microphonePermission: MICROPHONE, barcodeScannerEnabled: false },
+      { cameraPermission: PROMPTS.NSCameraUsageDescription, microphonePermission: PROMPTS.NSMicrophoneUsageDescription, barcodeScannerEnabled: false },
     ],
     [
       'expo-image-picker',
       {
-        photosPermission:
-          'Hybrid School opens your videos and pictures so that you can add one to a class.',
-        cameraPermission: CAMERA,
-        microphonePermission: MICROPHONE,
+        photosPermission: PROMPTS.NSPhotoLibraryUsageDescription,
+        cameraPermission: PROMPTS.NSCameraUsageDescription,
+        microphonePermission: PROMPTS.NSMicrophoneUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],

@@ -11,7 +11,7 @@ const partsOf = (message: CompiledMessage | number): Placeholder[] =>
     ? message.flatMap((token) => {
         if (typeof token === 'string') return []
         const [name, type, format] = token
-        const cases = typeof format === 'object' ? format : {}
+        const cases = (typeof format === 'object' && format) || {}
         const inner = Object.values(cases).flatMap((tokens) => partsOf(tokens as CompiledMessage))
         return [{ name, type, branches: Object.keys(cases) }, ...inner]
       })

@@ -23,11 +23,10 @@ export type SocketEvent = ServerEvent | { type: 'connected' } | { type: 'disconn
 type PhoneWebSocket = new (url: string, protocols: null, options: { headers: object }) => WebSocket
 
 function openWebSocket(api: ApiClient) {
-  const url = api.url(SOCKET_PATH).replace(/^http/, 'ws')
   // A browser cannot put a header on the handshake.
+  const url = api.url(`${SOCKET_PATH}?language=${currentLocale()}`).replace(/^http/, 'ws')
   if (Platform.OS === 'web') return new WebSocket(url, ['bearer', api.token() ?? ''])
-  const headers = { ...api.authHeaders(), 'Accept-Language': currentLocale() }
-  return new (WebSocket as unknown as PhoneWebSocket)(url, null, { headers })
+  return new (WebSocket as unknown as PhoneWebSocket)(url, null, { headers: api.authHeaders() })
 }
 
 /** One account's connection to the server. It is kept open while it is enabled and listened to. */

@@ -1,4 +1,5 @@
 import { inLocale, t } from '@hybrid-school/core'
+import { loadLanguage } from '../languages'
 
 const ON_HERMES = ['Collator', 'NumberFormat', 'DateTimeFormat']
 const whole = Intl
@@ -8,7 +9,7 @@ beforeAll(() => {
 })
 afterAll(() => void (globalThis.Intl = whole))
 
-test('with only the parts of Intl that Hermes has, a count is worded in each locale', () => {
+test('with only the parts of Intl that Hermes has, a count is worded in each locale', async () => {
   const saved = (count) => t('{count, plural, one {# answer} other {# answers}}', { count })
   expect(() => saved(1)).toThrow('PluralRules')
 
@@ -20,4 +21,9 @@ test('with only the parts of Intl that Hermes has, a count is worded in each loc
     '1,200 answers',
   ])
   expect(inLocale('en-XA', () => [1, 2].map(saved))).toEqual(['1 àñšŵéŕ', '2 àñšŵéŕš'])
+
+  const questions = (count) => t('{count, plural, one {# question} other {# questions}}', { count })
+  await Promise.all([loadLanguage('es'), loadLanguage('pt-BR')])
+  expect(inLocale('es', () => [1, 2].map(questions))).toEqual(['1 pregunta', '2 preguntas'])
+  expect(inLocale('pt-BR', () => [0, 1].map(questions))).toEqual(['0 questões', '1 questão'])
 })

@@ -1,10 +1,4 @@
-import {
-  isAnswered,
-  MAX_ESSAY_CHARACTERS,
-  phrase,
-  t,
-  type ReviewedAnswer,
-} from '@hybrid-school/core'
+import { formatNumber, isAnswered, MAX_ESSAY_CHARACTERS, phrase, t, type ReviewedAnswer } from '@hybrid-school/core'
 import { useLayoutEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import {
@@ -138,7 +132,7 @@ export const essay: ViewsOf<'essay'> = {
         {keywords
           .map(
             ({ term, weight, alternatives = [] }) =>
-              `${[term, ...alternatives].join(' / ')} (${weight})`,
+              `${[term, ...alternatives].join(' / ')} (${formatNumber(weight)})`,
           )
           .join(', ') || t('None: the teacher marks it.')}
       </Text>

@@ -1,4 +1,5 @@
 import { roundHalfUp } from '../common'
+import { formatNumber } from '../messages'
 import type { Performance, Summary } from './schemas'
 
 /** A period's averages beside an earlier one's: overall, with a null `topic`, then each topic that both have. */
@@ -19,5 +20,7 @@ export function changeBetween(earlier: Performance, later: Performance) {
 }
 
 /** In points of a percentage, with its sign. */
-export const formatChange = (change: number | null) =>
-  change === null ? '–' : change < 0 ? `−${-change}` : change > 0 ? `+${change}` : '0'
+export function formatChange(change: number | null) {
+  if (change === null) return '–'
+  return (change < 0 ? '−' : change > 0 ? '+' : '') + formatNumber(Math.abs(change))
+}

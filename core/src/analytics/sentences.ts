@@ -1,5 +1,5 @@
 import { joinFacts, roundHalfUp } from '../common'
-import { phrase, t, type Phrase } from '../messages'
+import { formatNumber, phrase, t, type Phrase } from '../messages'
 import { optionLetter, rulesOf } from '../questions'
 import { readableText } from '../rich'
 import type { ClassStatus, QuestionAnalysis } from './itemSchemas'
@@ -11,18 +11,14 @@ import { isRealTopic, NO_TOPIC } from './standing'
 const NOT_AVAILABLE = phrase('Not available')
 
 export const formatPercent = (percent: number | null) =>
-  percent === null ? t(NOT_AVAILABLE) : `${roundHalfUp(percent, 1).toFixed(1)}%`
+  percent === null ? t(NOT_AVAILABLE) : `${formatNumber(roundHalfUp(percent, 1), 1)}%`
 
 /** A fraction as a whole percentage. */
 export const formatShare = (share: number | null) =>
   share === null ? t(NOT_AVAILABLE) : `${roundHalfUp(share * 100, 0)}%`
 
 export const formatCoefficient = (value: number | null) =>
-  value === null ? t(NOT_AVAILABLE) : roundHalfUp(value, 2).toFixed(2)
-
-/** "1 test", "2 tests". */
-export const counted = (count: number, noun: string, plural = `${noun}s`) =>
-  `${count} ${count === 1 ? noun : plural}`
+  value === null ? t(NOT_AVAILABLE) : formatNumber(roundHalfUp(value, 2), 2)
 
 /** A topic as a list or a table names it. */
 export const topicLabel = (topic: string) => (topic === NO_TOPIC ? t('No topic') : topic)

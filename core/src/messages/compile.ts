@@ -12,7 +12,7 @@ function adapted(message: CompiledMessage): CompiledMessage {
     if (typeof token === 'string') return token
     const [name, type, format] = token
     if (!type) return [asText(name)]
-    if (typeof format !== 'object') return token
+    if (!format || typeof format !== 'object') return token
     const cases = Object.fromEntries(
       Object.entries(format).map(([key, inner]) => [key, adapted(inner as CompiledMessage)]),
     )

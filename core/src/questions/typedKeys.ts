@@ -8,7 +8,7 @@ import {
   readNumber,
   absentIfNull,
 } from '../common'
-import { phrase, t } from '../messages'
+import { formatNumber, phrase, t } from '../messages'
 import { foldAnswer } from '../text'
 import { needText, type FieldProblem, type Given, type Said } from './kind'
 
@@ -111,7 +111,7 @@ export const numericKey: TypedKey<NumericKey> = {
   },
   describe: ({ accepted, unit }) =>
     accepted.map(({ value, tolerance }) =>
-      [String(value), tolerance && `± ${tolerance}`, unit].filter(Boolean).join(' '),
+      [formatNumber(value), tolerance && `± ${formatNumber(tolerance)}`, unit].filter(Boolean).join(' '),
     ),
   likeness: ({ unit }, text, language) => readQuantity(text, unit, language)?.toString() ?? null,
   accepting(key, text, credit, language) {

@@ -88,7 +88,7 @@ test("readers at one time each get their own language, or else their network's",
       const reader = reading(app, teacher, languages)
       const said = await Promise.all([
         reader.send('GET', '/tests/unknown').then(({ body }) => body.message),
-        reader.get(`/analytics/group/${group.id}/csv`),
+        pdfText(app, reader, { scope: 'group', scopeId: group.id }),
       ])
       return said.map((text) => /no such test|Group report/.test(text))
     }),

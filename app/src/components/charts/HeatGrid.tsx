@@ -1,10 +1,4 @@
-import {
-  describeEvidence,
-  formatPercent,
-  t,
-  type HeatMap,
-  type TopicStanding,
-} from '@hybrid-school/core'
+import { describeEvidence, formatNumber, formatPercent, t, type HeatMap, type TopicStanding } from '@hybrid-school/core'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, radius, sizes, space, TEXT_SCALE, textSize, tones } from '../../theme'
 import { Icon, Tappable, Text, useWideLayout } from '../ui'
@@ -71,7 +65,7 @@ export function HeatGrid({ topics, rows, onOpen }: HeatGridProps) {
                   >
                     {cell?.inDifficulty && <Icon name="arrow-down" size={11} color={colors.navy} />}
                     <Text variant="label" color={cell ? 'navy' : 'muted'}>
-                      {cell ? cell.averagePercent.toFixed(1) : '–'}
+                      {cell ? formatNumber(cell.averagePercent, 1) : '–'}
                       {cell && (cell.thinEvidence || cell.unconfirmed) && '*'}
                     </Text>
                   </Tappable>

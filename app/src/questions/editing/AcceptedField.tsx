@@ -1,11 +1,4 @@
-import {
-  CONTENT_LIMITS,
-  creditOf,
-  readQuantity,
-  t,
-  writeNumber,
-  type ShownGap,
-} from '@hybrid-school/core'
+import { CONTENT_LIMITS, creditOf, formatNumber, readQuantity, t, writeNumber, type ShownGap } from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
 import * as z from 'zod'
 import { CheckRow, Inline, TextField } from '../../components/ui'
@@ -41,7 +34,7 @@ export const toTypedKey = (key: Exclude<ShownGap, { kind: 'single' }>) =>
     answers: key.accepted?.map((answer) => ({
       text: 'text' in answer ? answer.text : written(answer.value),
       tolerance: 'text' in answer ? '' : written(answer.tolerance),
-      percent: String(tidied(100 * creditOf(answer))),
+      percent: formatNumber(tidied(100 * creditOf(answer))),
     })),
   })
 

@@ -1,4 +1,4 @@
-import { phrase, t } from '@hybrid-school/core'
+import { formatNumber, phrase, t } from '@hybrid-school/core'
 import * as z from 'zod'
 import { CheckRow, TextField } from '../../components/ui'
 import { KeywordsField, TypedKeywords } from './KeywordsField'
@@ -16,7 +16,7 @@ export const essay: KindEditor<'essay', z.infer<typeof Typed>> = {
     acceptsPhotos,
     keywords: keywords.map(({ term, weight, alternatives = [] }) => ({
       term,
-      weight: String(weight),
+      weight: formatNumber(weight),
       alternatives: alternatives.join('; '),
     })),
     modelAnswer: modelAnswer ?? '',

@@ -1,30 +1,4 @@
-import {
-  BlockInput,
-  type BlockType,
-  DEFAULT_PASS_THRESHOLD,
-  emptyFields,
-  essayPlainText,
-  formatMoment,
-  mapQuestionTexts,
-  NewTest,
-  parseMoment,
-  phrase,
-  plainTextIfUnformatted,
-  questionTexts,
-  readableText,
-  QuestionInput,
-  type QuestionKind,
-  refusing,
-  rulesOf,
-  t,
-  TopicName,
-  unfinishedFields,
-  type ItemStatus,
-  type ItemType,
-  type Phrase,
-  type Question,
-  type ShownQuestion,
-} from '@hybrid-school/core'
+import { BlockInput, DEFAULT_PASS_THRESHOLD, emptyFields, essayPlainText, formatMoment, formatNumber, mapQuestionTexts, NewTest, parseMoment, phrase, plainTextIfUnformatted, QuestionInput, questionTexts, readableText, refusing, rulesOf, t, TopicName, unfinishedFields, type BlockType, type ItemStatus, type ItemType, type Phrase, type Question, type QuestionKind, type ShownQuestion } from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Item, ItemChange } from '../../api/items'
 import { toNumber } from '../../questions/editing/kind'
@@ -46,7 +20,7 @@ function inSimplestFormat(question: Question): Question {
 function toQuestionValues(stored: ShownQuestion): QuestionValues {
   const question = asHtml(stored)
   const { id, kind, format, prompt, points, topic, explanation, passageId } = question
-  const shared = { id, kind, format, prompt, points: String(points), topic, explanation, passageId }
+  const shared = { id, kind, format, prompt, points: formatNumber(points), topic, explanation, passageId }
   return { ...shared, origin: question.origin, ...editorOf(question).toTyped(question) }
 }
 
@@ -82,7 +56,7 @@ export function toValues(item: Item | undefined): ItemValues {
     dueAt: item?.dueAt ?? null,
     groupIds: item?.groupIds ?? [],
     timeLimitMin: String(test?.timeLimitMin ?? ''),
-    passThreshold: String(test?.passThreshold ?? DEFAULT_PASS_THRESHOLD),
+    passThreshold: formatNumber(test?.passThreshold ?? DEFAULT_PASS_THRESHOLD),
     sealed: test?.sealed ?? false,
     freeForPractice: test?.freeForPractice ?? false,
     shuffleQuestions: test?.shuffleQuestions ?? false,

@@ -1,4 +1,4 @@
-import { fold, parseDecimal, t, type MarkSheet } from '@hybrid-school/core'
+import { fold, formatNumber, parseDecimal, t, type MarkSheet } from '@hybrid-school/core'
 
 export type Student = MarkSheet['students'][number]
 type Questions = MarkSheet['questions']
@@ -8,7 +8,7 @@ export type TypedScores = Record<string, string | undefined>
 
 export const storedScores = (questions: Questions, { paper }: Student): TypedScores =>
   Object.fromEntries(
-    questions.map(({ id }, at) => [id, paper ? String(paper.scorePerQuestion[at]) : '']),
+    questions.map(({ id }, at) => [id, paper ? formatNumber(paper.scorePerQuestion[at] ?? 0) : '']),
   )
 
 /** Null unless it is a number from 0 to the question's points. */

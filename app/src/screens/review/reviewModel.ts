@@ -1,10 +1,4 @@
-import {
-  roundHalfUp,
-  rulesOf,
-  type AttemptReview,
-  type Question,
-  type ReviewedAnswer,
-} from '@hybrid-school/core'
+import { formatNumber, roundHalfUp, rulesOf, type AttemptReview, type Question, type ReviewedAnswer } from '@hybrid-school/core'
 
 export interface AnsweredQuestion {
   /** From 1, as the student saw it. */
@@ -37,4 +31,4 @@ export const canBeMarked = ({ state, onPaper }: AttemptReview) =>
   !onPaper && (state === 'graded' || state === 'awaitingReview')
 
 export const showScore = (score: number | null) =>
-  score === null ? '' : String(roundHalfUp(score, 2))
+  score === null ? '' : formatNumber(roundHalfUp(score, 2))

@@ -1,6 +1,7 @@
 import { Email, NetworkLocale, RosterName } from '@hybrid-school/core'
 import { createNetwork } from '../../features/roster/networks'
 import { ApiError } from '../../platform/http/apiError'
+import { setUpMessages } from '../../platform/messages'
 import { openServices } from '../../platform/services'
 import { loadSettings, SetupError } from '../../platform/settings'
 
@@ -18,6 +19,7 @@ export async function init(options: unknown) {
     const problems = error.issues.map(({ path, message }) => `${flagOf(path[0])}: ${message}`)
     throw new SetupError(problems.join('\n'))
   }
+  setUpMessages()
   const services = await openServices(loadSettings())
   try {
     await createNetwork(services, {

@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket'
-import { ClientEvent, Id, MAX_SOCKET_MESSAGE_BYTES, phrase, SOCKET_PATH } from '@hybrid-school/core'
+import { ClientEvent, Id, MAX_SOCKET_MESSAGE_BYTES, phrase, SOCKET_PATH, spokenLocale } from '@hybrid-school/core'
 import type { FastifyRequest } from 'fastify'
 import PQueue from 'p-queue'
 import type { WebSocket } from 'ws'
@@ -71,7 +71,9 @@ export const socketRoutes: Routes = async (app) => {
       const error = toApiError(err)
       if (error.status >= 500) log.error({ err }, 'socket event failed')
       const { type: event, id } = Envelope.parse(message)
-      const refusal = await wordRefusal(error, request, localeOf)
+      // A browser's own Accept-Language may not be the one that its user chose.
+      const chosen = spokenLocale([String((request.query as { language?: unknown }).language)])
+      const refusal = chosen ? error.toReply(chosen) : await wordRefusal(error, request, localeOf)
       connection.send({ type: 'error', ...refusal, event, id })
     }
   }

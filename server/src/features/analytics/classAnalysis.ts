@@ -1,20 +1,10 @@
-import {
-  ClassStatus,
-  essayPlainText,
-  isRichText,
-  PracticeReader,
-  progressPercent,
-  stretchStoppedAt,
-  toInstantOrNull,
-  VIDEO_STRETCHES,
-  type ClassAnalysis,
-  type VideoAnalysis,
-} from '@hybrid-school/core'
+import { ClassStatus, essayPlainText, inLocale, isRichText, PracticeReader, progressPercent, stretchStoppedAt, toInstantOrNull, VIDEO_STRETCHES, type ClassAnalysis, type VideoAnalysis } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { findItem } from '../items/access'
 import { readHistory } from '../items/classes/history'
 import { heldWork, WORK_COLUMNS, type HeldWork } from '../progress/stored'
+import { localeOf } from '../roster/readerLocale'
 import { languageOf } from '../roster/readNetwork'
 import { analysePractice } from './practiceAnalysis'
 import { readDevices } from './testWork'
@@ -72,12 +62,13 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
   const workOf = new Map(rows.map((row) => [row.studentId, heldWork(row, history.renewals)]))
   const works = [...workOf.values()]
   const reader = new PracticeReader(history)
-  const practice = analysePractice(
+  const language = await languageOf(scope)
+  const practice = inLocale(await localeOf(scope), () => analysePractice(
     new Map([...workOf].map(([studentId, { answers }]) => [studentId, reader.read(answers)])),
     new Set(blocks.map(({ questionId }) => questionId)),
     names,
-    await languageOf(scope),
-  )
+    language,
+  ))
 
   function stopOf(studentId: string) {
     const { completedBlockIds, viewings = [] } = workOf.get(studentId) ?? {}

@@ -1,19 +1,11 @@
-import {
-  analyseQuestions,
-  describeTotals,
-  listedAnswers,
-  NO_TOPIC,
-  sum,
-  TestStatus,
-  type Participation,
-  type TestAnalysis,
-} from '@hybrid-school/core'
+import { analyseQuestions, describeTotals, inLocale, listedAnswers, NO_TOPIC, sum, TestStatus, type Participation, type TestAnalysis } from '@hybrid-school/core'
 import { sql } from 'kysely'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { findItem } from '../items/access'
 import { countableStudents } from '../policy/analytics'
 import { mayChange } from '../policy/items'
+import { localeOf } from '../roster/readerLocale'
 import { inIdOrder } from './record'
 import { readTestWork } from './testWork'
 import {
@@ -55,6 +47,7 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
     possible > 0
       ? attempts.map(([scores, , retaken]) => ((retaken ?? sum(scores)) / possible) * 100)
       : []
+  const locale = await localeOf(scope)
   return {
     testId: test.id,
     title: test.title,
@@ -69,7 +62,7 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
         const { id, number, kind, format, prompt, topic, points } = question
         return {
           ...{ questionId: id, number, kind, format, prompt, points },
-          ...listedAnswers(question),
+          ...inLocale(locale, () => listedAnswers(question)),
           topic: topic || NO_TOPIC,
           ...statistics[at]!,
         }

@@ -3,7 +3,7 @@ import { toCsv } from '../../platform/csv/write'
 import type { Scope } from '../../platform/db/scope'
 import type { View } from '../analytics/view'
 import { readLessonsHeld } from '../live/attendance'
-import { localeOf } from '../roster/readerLocale'
+import { csvLocaleOf, localeOf } from '../roster/readerLocale'
 import { readGradebook } from './read'
 import { spreadsheetRows } from './spreadsheet'
 
@@ -20,10 +20,11 @@ export async function makeGradebookFile(
   }
   const gradebook = await readGradebook(scope, view)
   const lessons = await readLessonsHeld(scope, view.scopeId, view.filter)
-  const rows = inLocale(await localeOf(scope), () =>
+  const locale = format === 'csv' ? csvLocaleOf(scope) : await localeOf(scope)
+  const rows = inLocale(locale, () =>
     spreadsheetRows(gradebook, lessons, view.filter.timeZone),
   )
-  if (format === 'csv') return { type: 'text/csv; charset=utf-8', bytes: Buffer.from(toCsv(rows)) }
+  if (format === 'csv') return { type: 'text/csv; charset=utf-8', bytes: Buffer.from(toCsv(rows, locale)) }
   const { toXlsx, XLSX_TYPE } = await import('../../platform/sheets/write')
   return { type: XLSX_TYPE, bytes: await toXlsx(rows) }
 }

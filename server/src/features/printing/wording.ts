@@ -1,19 +1,4 @@
-import {
-  creditOf,
-  formatShare,
-  htmlOfPlainText,
-  inPlainWords,
-  joinFacts,
-  listedAnswers,
-  mapQuestionTexts,
-  optionLetter,
-  replaceGapMarks,
-  rightInGap,
-  scrambled,
-  shuffledOptions,
-  t,
-  type Question,
-} from '@hybrid-school/core'
+import { creditOf, formatNumber, formatShare, htmlOfPlainText, inPlainWords, joinFacts, listedAnswers, mapQuestionTexts, optionLetter, replaceGapMarks, rightInGap, scrambled, shuffledOptions, t, type Question } from '@hybrid-school/core'
 
 /** A piece of a printed question: some HTML after a marker, or lines to write on. */
 export type Line =
@@ -127,7 +112,7 @@ export function wordForPaper(stored: Question, shuffles: boolean): Printed {
       const { keywords, modelAnswer } = question
       const terms = keywords.map(
         ({ term, alternatives = [], weight }) =>
-          `${[term, ...alternatives].join(' / ')} (${weight})`,
+          `${[term, ...alternatives].join(' / ')} (${formatNumber(weight)})`,
       )
       const note =
         terms.length > 0

@@ -1,13 +1,4 @@
-import {
-  describeStatus,
-  inLocale,
-  joinFacts,
-  libraryWords,
-  phrase,
-  t,
-  type ReportOptions,
-  type Unassessed,
-} from '@hybrid-school/core'
+import { currentLocale, describeStatus, inLocale, isTranslated, joinFacts, libraryWords, phrase, t, type Locale, type ReportOptions, type Unassessed } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { readFollowUps } from '../analytics/followUp'
@@ -18,7 +9,6 @@ import { readParticipation, readTestAnalysis } from '../analytics/testAnalysis'
 import { itemViewOf, type View } from '../analytics/view'
 import { findItem } from '../items/access'
 import { mayRead } from '../policy/items'
-import { localeOf } from '../roster/readerLocale'
 
 export const EVERYTHING = { limit: Infinity }
 /** A longer list is no use on paper. The CSV holds them all. */
@@ -38,11 +28,14 @@ const KINDS = {
   test: phrase('Test report'),
 }
 
-function dateWriter(timeZone: string) {
+/** English dates are day first, as in the app. */
+const dateLocale = (locale: Locale) => (isTranslated(locale) ? locale : 'en-GB')
+
+function dateWriter(locale: Locale, timeZone: string) {
   try {
     const style = { day: 'numeric', month: 'short', year: 'numeric' } as const
-    const local = new Intl.DateTimeFormat('en-GB', { ...style, timeZone })
-    const plain = new Intl.DateTimeFormat('en-GB', { ...style, timeZone: 'UTC' })
+    const local = new Intl.DateTimeFormat(dateLocale(locale), { ...style, timeZone })
+    const plain = new Intl.DateTimeFormat(dateLocale(locale), { ...style, timeZone: 'UTC' })
     // A date with no time belongs to no zone.
     return (date: string) =>
       libraryWords((date.includes('T') ? local : plain).format(new Date(date)))
@@ -74,13 +67,12 @@ async function readTest(scope: Scope, view: View) {
 }
 
 /** What a PDF and a CSV both say, read by the same code that answers the screens. */
-export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone']) {
-  const writeDate = dateWriter(timeZone || view.filter.timeZone)
+export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone'], locale: Locale) {
+  const writeDate = dateWriter(locale, timeZone || view.filter.timeZone)
   const { overview, compareOn } = await readFigures(scope, view, true)
   const { testTitle, analysis, participation } = await readTest(scope, view)
   const alone = view.scope === 'student'
   const listsUnassessed = !alone && !participation && overview.notAssessed > 0
-  const locale = await localeOf(scope)
   const headings = inLocale(locale, () => ({
     kind: t(KINDS[view.scope]),
     title: t('{kind}: {name}', {
@@ -121,7 +113,7 @@ export type Contents = Awaited<ReturnType<typeof readContents>>
 
 export const writeMonth = (month: string) =>
   libraryWords(
-    new Date(month).toLocaleDateString('en-GB', {
+    new Date(month).toLocaleDateString(dateLocale(currentLocale()), {
       month: 'short',
       year: 'numeric',
       timeZone: 'UTC',

@@ -10,6 +10,9 @@ import { languageOf } from './readNetwork'
 export const localeOf = async (scope: Scope): Promise<Locale> =>
   askedLocale(scope.acceptLanguage) ?? chooseLocale([await languageOf(scope)])
 
+/** A program may read a CSV by its English headings, so only a request for a language changes them. */
+export const csvLocaleOf = (scope: Scope): Locale => askedLocale(scope.acceptLanguage) ?? 'en'
+
 /** For mail. A reply to someone who has not signed in must not give their network's language away. */
 export async function localeOfAddress(queries: Queries, email: string, acceptLanguage?: string) {
   const asked = askedLocale(acceptLanguage)

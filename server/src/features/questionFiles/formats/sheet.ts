@@ -21,25 +21,28 @@ const COLUMNS = {
   prompt:
     /^(questions?(text|title|stem)?|prompt|stem|pregunta|pergunta|questao|enunciado|enonce)(max.*|required)?$/,
   option:
-    /^(?:options?|choices?|answers?(?:option|choice)?|opcion|opcao|alternativa|respuesta|reponse)([a-j]|\d\d?)(?:max.*|required|optional)?$|^([a-j])$/,
+    /^(?:options?|choices?|answers?(?:option|choice)?|opcion|opcao|alternativa|respuesta|resposta|reponse)([a-j]|\d\d?)(?:max.*|required|optional)?$|^([a-j])$/,
   /** All in one cell, between bars or on lines of their own. */
-  options: /^(options|choices|opciones|alternativas)$/,
+  options: /^(options|choices|opciones|opcoes|alternativas)$/,
   /** In percent, after its option, as in Moodle. */
   credit: /^fraction\d*$/,
-  wrong: /^(wrong|incorrect|distractor|incorrecta)(answer|option)?\d*$/,
+  wrong: /^(wrong|incorrect|distractor|incorrec?ta|errada)(answer|option)?\d*$/,
   answer:
-    /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|(cor)?ans|key|respuesta(correcta)?|correcta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
+    /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|(cor)?ans|key|respuesta(correcta)?|correc?ta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
   kind: /^((question)?(type|kind)|tipo)$/,
-  points: /^(points?|marks?|score|puntos|pontos)$/,
-  topic: /^(topic|category|tema|categoria|theme|chapter)$/,
+  points: /^(points?|marks?|score|puntos|puntaje|pontos|pontuacao)$/,
+  topic: /^(topic|category|tema|topico|assunto|categoria|theme|chapter)$/,
   explanation: /^((answer)?explanation|feedback|rationale|explicacion|explicacao|explication)$/,
-  tolerance: /^tolerance$/,
-  unit: /^units?$/,
-  passage: /^passage$/,
-  picture: /^(picture|image)(link|url|file)?$/,
-  number: /^(id|no|n|nr|sno|(question)?(number|no|id)|)$/,
+  tolerance: /^toleranc(e|ia)$/,
+  unit: /^(units?|unidade?)$/,
+  passage: /^(passage|textodeapoio|textobase|lectura)$/,
+  picture: /^(picture|image[mn]?)(link|url|file)?$/,
+  number: /^(id|no|n|nr|numero|sno|(question)?(number|no|id)|)$/,
 }
 type Column = keyof typeof COLUMNS
+
+/** The kinds whose answer is words, even if it looks like a number or a letter. */
+const IN_WORDS = /^(short|fill|(resposta)?curta|(respuesta)?corta)/
 
 const squashed = (heading: string) => fold(heading).replace(/[^\p{L}\d]/gu, '')
 
@@ -92,9 +95,9 @@ function readKey({ cell, options, wrong }: Row, language: string, counting: Coun
       credit: right.includes(at) ? 1 / right.length : 0,
     })),
   })
-  if (/^(essay|open)/.test(kind) || (!kind && !answer && options.length + wrong.length === 0))
+  if (/^(essay|open|dissert|discurs|redac|abi?erta|ensayo|desarrollo)/.test(kind) || (!kind && !answer && options.length + wrong.length === 0))
     return { kind: 'essay' }
-  if (/^(match|order|poll|draw)/.test(kind)) unknownKind(cell('kind'))
+  if (/^(match|order|poll|draw|asso?cia|empareja|relaciona|ordena)/.test(kind)) unknownKind(cell('kind'))
   if (!answer && options.some(({ credit }) => credit)) {
     if (/^(short|numer|cloze)/.test(kind)) unknownKind(cell('kind'))
     return keyOfCredits(options)
@@ -113,9 +116,9 @@ function readKey({ cell, options, wrong }: Row, language: string, counting: Coun
       placesNamed(answer, options, { byPlace: counting.byPlace, labelWins: false }),
     )
   }
-  if (/^(tf|truefalse)$/.test(kind) && /^[tf]$/i.test(answer)) return trueOrFalse(/t/i.test(answer))
-  if (/^[A-E]$/.test(answer) && !/^(short|fill)/.test(kind)) skip(NO_OPTIONS)
-  const key = keyOfAnswer(answer, language, /^(short|fill)/.test(kind))
+  if (/^(tf|truefalse|vf|verdadei?ro(ou?)?falso)$/.test(kind) && /^[tvf]$/i.test(answer)) return trueOrFalse(!/f/i.test(answer))
+  if (/^[A-E]$/.test(answer) && !IN_WORDS.test(kind)) skip(NO_OPTIONS)
+  const key = keyOfAnswer(answer, language, IN_WORDS.test(kind))
   if (key.kind !== 'numeric') return key
   if (cell('tolerance')) key.accepted[0]!.tolerance = numberOf(cell('tolerance'))
   return { ...key, unit: cell('unit') }

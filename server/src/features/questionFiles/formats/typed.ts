@@ -53,7 +53,7 @@ const FIELDS = {
   explanation:
     /^(?:explanation|feedback|rationale|solution|explicaci[oó]n|explica[cç][aã]o|explication) ?:\s*/i,
   points: /^(?:points?|marks?|puntos?|pontos?) ?:\s*(?=[\d.,]+$)/i,
-  topic: /^(?:topic|category|tema|th[eè]me) ?:\s*/i,
+  topic: /^(?:topic|category|tema|t[oó]pico|assunto|th[eè]me) ?:\s*/i,
 }
 const POINTS = /\s?[([](\d+(?:[.,]\d+)?) ?(?:points?|marks?|pts?|puntos?|pontos?)[)\]]$/i
 const KEY_HEADING =

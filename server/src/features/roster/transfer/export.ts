@@ -1,7 +1,7 @@
-import { compareText, wordIn } from '@hybrid-school/core'
+import { compareText, isTranslated, phrase, remembering, wordIn } from '@hybrid-school/core'
 import { toCsv } from '../../../platform/csv/write'
 import type { Scope } from '../../../platform/db/scope'
-import { localeOf } from '../readerLocale'
+import { csvLocaleOf } from '../readerLocale'
 import { findSchool } from '../schools'
 import { joinGroups } from './entries'
 import { readSnapshot } from './snapshot'
@@ -12,6 +12,10 @@ export async function exportRoster(scope: Scope, schoolId?: string) {
   if (schoolId) await findSchool(scope, schoolId)
   const { schools, users, groupsOfUser } = await readSnapshot(scope)
   const schoolNames = new Map<string | null, string>(schools.map(({ id, name }) => [id, name]))
+  const locale = csvLocaleOf(scope)
+  const cellFor = remembering((value) =>
+    isTranslated(locale) ? wordIn(locale, phrase(/* translators: a roster's cell, which the import must know again */ '{value, select, student {student} teacher {teacher} admin {admin} yes {yes} other {no}}', { value })) : value,
+  )
   const rows = users
     .filter((user) => !schoolId || user.schoolId === schoolId)
     .map((user) => {
@@ -20,15 +24,14 @@ export async function exportRoster(scope: Scope, schoolId?: string) {
       return [
         user.email,
         user.displayName,
-        user.role,
+        cellFor(user.role),
         schoolNames.get(user.schoolId) ?? '',
         joinGroups(groups.map(({ name }) => name).sort(compareText)),
         otherLevel === undefined ? gradeLevel : '',
-        user.active ? 'yes' : 'no',
+        cellFor(user.active ? 'yes' : 'no'),
         user.username,
       ]
     })
-  const locale = await localeOf(scope)
   const headings = EXPORTED.map(([, heading]) => wordIn(locale, heading))
-  return new TextEncoder().encode(toCsv([headings, ...rows]))
+  return new TextEncoder().encode(toCsv([headings, ...rows], locale))
 }

@@ -19,14 +19,14 @@ export type Field =
 const keyOf = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '')
 
 /** Whose details these are adds nothing to a heading: "Student e-mail" is "E-mail", but "Parent e-mail" is not. */
-const OWNER = /^(student|pupil|learner|user|staff)s?/
+const OWNER = /^(student|pupil|learner|user|staff)s?|(d[oa]|del?)(alun[oa]|alumn[oa]|estudi?ante)$/
 
 /** The best heading comes first: a file with both "Full name" and "Name" is read by its "Full name". */
 const HEADINGS: Record<Field, RegExp[]> = {
   email: [
     /^(primary|school)?e?mail(address(es)?|id)?$|^(correo(electronico)?|courriel|adresse(e?mail)|emailadresse)$/,
   ],
-  username: [/^(username|userprincipalname|upn|login(id)?)$/],
+  username: [/^(username|userprincipalname|upn|login(id)?|(nomede|nombrede)?usuario)$/],
   admissionNumber: [
     /^(admissions?|adm|registration|reg|enroll?ment)(no|nr|num|number|id)$|^(numerode)?matricul[ae]$/,
     /^(student|pupil|learner)(no|nr|number|id)$/,
@@ -34,19 +34,19 @@ const HEADINGS: Record<Field, RegExp[]> = {
   name: [
     /^(full|display)name$|^nomecompleto$|^nombrecompleto$|^nomcomplet$/,
     /^(name|nome|nombre|nom)$/,
-    /^(student|pupil|learner)$/,
+    /^(student|pupil|learner|alun[oa]|alumn[oa]|estudi?ante)$/,
   ],
-  firstName: [/^(first|given|fore)names?$|^(first|prenom|vorname)$/],
+  firstName: [/^(first|given|fore)names?$|^(first|primeironome|nombres|prenom|vorname)$/],
   lastName: [/^(last|family|sur)names?$|^(last|sobrenome|apellidos?|nachname)$/],
   role: [/^(role(name)?\d*|usertype|accounttype|papel|funcao|perfil|rol|rolle)$/, /^type$/],
-  school: [/^(school(name)?|escola|escuela|ecole|schule)$/, /^(campus|institution)$/],
+  school: [/^(school(name)?|escola|escuela|colegio|ecole|schule)$/, /^(campus|institution)$/],
   schoolId: [/^schoolid$/],
   groups: [
     /^(groups?|class(es)?|cohorts?|sections?|homeroom|turmas?|grupos?|groupes?|klassen?)(names?)?\d*$|^(learnerenroll?ment|enrolledin)$/,
   ],
   gradeLevel: [/^(grades?|gradelevels?|year(group|level)?|serie|ano|grado)$/, /^level$/],
   active: [
-    /^(is|account|enroll?ment)?(active|enabled(user)?|status)$|^(ativo|activo|actif|aktiv|situacao|statut)$/,
+    /^(is|account|enroll?ment)?(active|enabled(user)?|status)$|^(ativo|activo|actif|aktiv|situacao|estado|statut)$/,
   ],
   suspended: [
     /^(is|account)?(suspended|inactive|disabled|deactivated|blocked|archived|deleted)$|^(blockcredential|signinblocked)$/,
@@ -65,12 +65,15 @@ export const EXPORTED: [Field, Phrase][] = [
   ['admissionNumber', phrase('Admission number')],
 ]
 
-/** An export can be imported again, whatever language it was made in. */
-const EXPORTED_FIELDS = new Map(
-  LOCALES.flatMap((locale) =>
-    EXPORTED.map(([field, heading]) => [keyOf(wordIn(locale, heading)), field]),
-  ),
-)
+let exportedFields: Map<string, Field> | undefined
+
+/** An export can be imported again, whatever language it was made in. This reads every catalogue. */
+const exportedAs = (key: string) =>
+  (exportedFields ??= new Map(
+    LOCALES.flatMap((locale) =>
+      EXPORTED.map(([field, heading]) => [keyOf(wordIn(locale, heading)), field]),
+    ),
+  )).get(key)
 
 /** What a heading stands for. The lower its rank, the surer. */
 export function meaningOf(heading: string) {
@@ -82,7 +85,7 @@ export function meaningOf(heading: string) {
       if (rank >= 0) return { field: field as Field, rank }
     }
   }
-  const field = EXPORTED_FIELDS.get(key)
+  const field = exportedAs(key)
   return field && { field, rank: 0 }
 }
 
@@ -93,7 +96,7 @@ const ROLES: [Role, RegExp][] = [
     'teacher',
     /^(teacher|instructor|lecturer|profess?ora?|professeur|faculty|editingteacher|(class|facility)coach|docente|enseignante?)s?$/,
   ],
-  ['admin', /^(network)?admin(istrator)?s?$/],
+  ['admin', /^(network)?admin(istrator|istradora?)?s?$/],
 ]
 
 export function roleOf(text: string) {
