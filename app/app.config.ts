@@ -59,7 +59,11 @@ const config: ExpoConfig = {
     // The ready-built camera module has Google's ML Kit in it, so package.json asks for its source.
     [
       'expo-camera',
-      { cameraPermission: PROMPTS.NSCameraUsageDescription, microphonePermission: PROMPTS.NSMicrophoneUsageDescription, barcodeScannerEnabled: false },
+      {
+        cameraPermission: PROMPTS.NSCameraUsageDescription,
+        microphonePermission: PROMPTS.NSMicrophoneUsageDescription,
+        barcodeScannerEnabled: false,
+      },
     ],
     [
       'expo-image-picker',

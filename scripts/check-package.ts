@@ -65,6 +65,10 @@ async function checkTeachingLoop(server: ServerProcess) {
 
   // Reports need the worker thread and the fonts, which a bundle most easily leaves behind.
   await teacher.post('/reports', { scope: 'group', scopeId: group.id })
+
+  // So do the catalogues.
+  const refusal = await fetch(`${server.url}/home`, { headers: { 'accept-language': 'es' } })
+  assert.match(await refusal.text(), /sesión/)
 }
 
 main(async () => {

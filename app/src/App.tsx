@@ -57,12 +57,13 @@ function lockInPlace(accountKey: string) {
 function useStartUp() {
   const [ready, setReady] = useState(false)
   useEffect(() => {
-    void Promise.allSettled([loadDevice().finally(applyLanguage), loadAsync(fontFiles).finally(browser.takeUpdate)]).then(
-      () => {
-        setReady(true)
-        SplashScreen.hide()
-      },
-    )
+    void Promise.allSettled([
+      loadDevice().finally(applyLanguage),
+      loadAsync(fontFiles).finally(browser.takeUpdate),
+    ]).then(() => {
+      setReady(true)
+      SplashScreen.hide()
+    })
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active')
       if (state !== 'active') return

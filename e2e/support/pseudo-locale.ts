@@ -1,7 +1,6 @@
 import { readableText, accented } from '@hybrid-school/core'
 import { expect, type Page, type Response } from '@playwright/test'
 
-
 /** Finds these English words whether they come from the catalogue, and so are accented, or not. */
 export function inEitherLocale(words: string | RegExp) {
   const { source, ignoreCase } =

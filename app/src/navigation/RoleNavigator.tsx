@@ -58,9 +58,9 @@ export function RoleNavigator({ notice }: { notice: ReactNode }) {
         linking={routes.linking}
         documentTitle={documentTitle}
         onStateChange={(state) => {
- screens.current = state
- restoreFocus()
- }}
+          screens.current = state
+          restoreFocus()
+        }}
       >
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}

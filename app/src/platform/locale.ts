@@ -4,4 +4,5 @@ import 'intl-pluralrules'
 import { getLocales } from 'expo-localization'
 import type { DeviceLanguages } from './locale.types'
 
-export const deviceLanguages: DeviceLanguages = () => getLocales().map(({ languageTag }) => languageTag)
+export const deviceLanguages: DeviceLanguages = () =>
+  getLocales().map(({ languageTag }) => languageTag)

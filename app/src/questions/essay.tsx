@@ -1,4 +1,11 @@
-import { formatNumber, isAnswered, MAX_ESSAY_CHARACTERS, phrase, t, type ReviewedAnswer } from '@hybrid-school/core'
+import {
+  formatNumber,
+  isAnswered,
+  MAX_ESSAY_CHARACTERS,
+  phrase,
+  t,
+  type ReviewedAnswer,
+} from '@hybrid-school/core'
 import { useLayoutEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import {

@@ -34,7 +34,11 @@ export function startSession(
   { key, serverUrl, membership }: Account,
   { onClosed, onErased }: Endings,
 ) {
-  const api = createApiClient(serverUrl, () => tokenOf(key), () => localeOf(findAccount(key)))
+  const api = createApiClient(
+    serverUrl,
+    () => tokenOf(key),
+    () => localeOf(findAccount(key)),
+  )
   api.onRefusal(({ code, details }, { token }) => {
     // A slow refusal of an old token says nothing about the one that has replaced it.
     if (token !== tokenOf(key)) return

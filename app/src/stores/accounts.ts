@@ -36,7 +36,12 @@ interface Device {
 }
 
 const STORAGE_KEY = 'device.v1'
-const NEW_DEVICE: Device = { serverUrl: defaultServerUrl, accounts: [], activeKey: null, language: null }
+const NEW_DEVICE: Device = {
+  serverUrl: defaultServerUrl,
+  accounts: [],
+  activeKey: null,
+  language: null,
+}
 
 export const useDevice = create<Device>(() => NEW_DEVICE)
 

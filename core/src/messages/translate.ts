@@ -2,7 +2,13 @@ import { setupI18n, type I18n } from '@lingui/core'
 import type { CompiledMessage } from '@lingui/message-utils/compileMessage'
 import { remembering } from '../common/remembering'
 import { asText, compile } from './compile'
-import { accented, isTranslated, LANGUAGE_NAMES, type Locale, type TranslatedLocale } from './languages'
+import {
+  accented,
+  isTranslated,
+  LANGUAGE_NAMES,
+  type Locale,
+  type TranslatedLocale,
+} from './languages'
 
 export type PhraseValues = Record<string, string | number | Phrase>
 

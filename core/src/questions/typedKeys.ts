@@ -111,7 +111,9 @@ export const numericKey: TypedKey<NumericKey> = {
   },
   describe: ({ accepted, unit }) =>
     accepted.map(({ value, tolerance }) =>
-      [formatNumber(value), tolerance && `± ${formatNumber(tolerance)}`, unit].filter(Boolean).join(' '),
+      [formatNumber(value), tolerance && `± ${formatNumber(tolerance)}`, unit]
+        .filter(Boolean)
+        .join(' '),
     ),
   likeness: ({ unit }, text, language) => readQuantity(text, unit, language)?.toString() ?? null,
   accepting(key, text, credit, language) {

@@ -16,8 +16,15 @@ export class TestSocket {
   readonly closed: Promise<number>
   private readonly taken = new Set<ServerEvent>()
 
-  static async open(url: string, { token }: { token: string }, options?: ClientOptions) {
-    const socket = new TestSocket(new WebSocket(url + SOCKET_PATH, ['bearer', token], options))
+  static async open(
+    url: string,
+    { token }: { token: string },
+    options?: ClientOptions,
+    query = '',
+  ) {
+    const socket = new TestSocket(
+      new WebSocket(url + SOCKET_PATH + query, ['bearer', token], options),
+    )
     await once(socket.raw, 'open')
     return socket
   }

@@ -1,4 +1,11 @@
-import { describeEvidence, formatNumber, formatPercent, t, type HeatMap, type TopicStanding } from '@hybrid-school/core'
+import {
+  describeEvidence,
+  formatNumber,
+  formatPercent,
+  t,
+  type HeatMap,
+  type TopicStanding,
+} from '@hybrid-school/core'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, radius, sizes, space, TEXT_SCALE, textSize, tones } from '../../theme'
 import { Icon, Tappable, Text, useWideLayout } from '../ui'

@@ -1,4 +1,12 @@
-import { CONTENT_LIMITS, creditOf, formatNumber, readQuantity, t, writeNumber, type ShownGap } from '@hybrid-school/core'
+import {
+  CONTENT_LIMITS,
+  creditOf,
+  formatNumber,
+  readQuantity,
+  t,
+  writeNumber,
+  type ShownGap,
+} from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
 import * as z from 'zod'
 import { CheckRow, Inline, TextField } from '../../components/ui'

@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Text } from 'react-native'
+import { dateWords } from '../../offline/timeWords'
 import { documents } from '../../platform/documents'
 import { chooseServer, lockAccount, removeAccount, setPin, useDevice } from '../../stores/accounts'
 import { useApi } from '../../stores/session'
 import { launchApp, navigate, renderAs, SERVER_URL, startStandIn, storeSignIn } from '../../testing'
-import { typeInto } from '../../testing/user'
+import { press as pressRole, typeInto } from '../../testing/user'
 import { press, signInThroughScreens } from './testing/steps'
 
 async function choosePin(pin: string) {
@@ -57,6 +58,37 @@ test('a second student must choose a PIN; each then opens offline with their own
   await press(/Student 2/)
   await typeInto('PIN', '2222')
   await screen.findByText('Only for the second')
+})
+
+test('each person on a phone keeps their own language, and changes it offline', async () => {
+  const { server } = await handedOn()
+  await launchApp()
+  await press('Add an account')
+  await typeInto('E-mail address', 'half@typed')
+  await press(/^Language/)
+  await pressRole('Español', 'radio')
+  await screen.findByText('Enviar código')
+  expect(screen.getByLabelText('Correo electrónico').props.value).toBe('half@typed')
+  await setPin((await storeSignIn(server.students[1])).key, '2222')
+  await screen.findByText('Nada pendiente.')
+
+  await server.goOffline()
+  await launchApp()
+  await screen.findByText('¿Quién eres?')
+  await press(/Student 1/)
+  await typeInto('PIN', '1111')
+  await screen.findByText('Nothing pending.')
+  await navigate('Tabs', { screen: 'Profile' })
+  await press(/^Language/)
+  await pressRole('Português', 'radio')
+  await screen.findByRole('tab', { name: 'Início' })
+  expect(dateWords(new Date(2027, 1, 1, 9, 5), 'dayAndTime')).toBe('seg, 1 de fev, 09:05')
+
+  await press(/^Trocar de conta/)
+  await press(/Student 2/)
+  await typeInto('PIN', '2222')
+  await screen.findByText('Nada pendiente.')
+  expect(dateWords(new Date(2027, 1, 1), 'month')).toBe('febrero de 2027')
 })
 
 test('a forgotten PIN is cleared by signing in, to the same stored account', async () => {

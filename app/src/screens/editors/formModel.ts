@@ -1,4 +1,31 @@
-import { BlockInput, DEFAULT_PASS_THRESHOLD, emptyFields, essayPlainText, formatMoment, formatNumber, mapQuestionTexts, NewTest, parseMoment, phrase, plainTextIfUnformatted, QuestionInput, questionTexts, readableText, refusing, rulesOf, t, TopicName, unfinishedFields, type BlockType, type ItemStatus, type ItemType, type Phrase, type Question, type QuestionKind, type ShownQuestion } from '@hybrid-school/core'
+import {
+  BlockInput,
+  DEFAULT_PASS_THRESHOLD,
+  emptyFields,
+  essayPlainText,
+  formatMoment,
+  formatNumber,
+  mapQuestionTexts,
+  NewTest,
+  parseMoment,
+  phrase,
+  plainTextIfUnformatted,
+  QuestionInput,
+  questionTexts,
+  readableText,
+  refusing,
+  rulesOf,
+  t,
+  TopicName,
+  unfinishedFields,
+  type BlockType,
+  type ItemStatus,
+  type ItemType,
+  type Phrase,
+  type Question,
+  type QuestionKind,
+  type ShownQuestion,
+} from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Item, ItemChange } from '../../api/items'
 import { toNumber } from '../../questions/editing/kind'
@@ -20,7 +47,16 @@ function inSimplestFormat(question: Question): Question {
 function toQuestionValues(stored: ShownQuestion): QuestionValues {
   const question = asHtml(stored)
   const { id, kind, format, prompt, points, topic, explanation, passageId } = question
-  const shared = { id, kind, format, prompt, points: formatNumber(points), topic, explanation, passageId }
+  const shared = {
+    id,
+    kind,
+    format,
+    prompt,
+    points: formatNumber(points),
+    topic,
+    explanation,
+    passageId,
+  }
   return { ...shared, origin: question.origin, ...editorOf(question).toTyped(question) }
 }
 

@@ -1,4 +1,11 @@
-import { formatNumber, roundHalfUp, rulesOf, type AttemptReview, type Question, type ReviewedAnswer } from '@hybrid-school/core'
+import {
+  formatNumber,
+  roundHalfUp,
+  rulesOf,
+  type AttemptReview,
+  type Question,
+  type ReviewedAnswer,
+} from '@hybrid-school/core'
 
 export interface AnsweredQuestion {
   /** From 1, as the student saw it. */

@@ -1,5 +1,12 @@
 import websocket from '@fastify/websocket'
-import { ClientEvent, Id, MAX_SOCKET_MESSAGE_BYTES, phrase, SOCKET_PATH, spokenLocale } from '@hybrid-school/core'
+import {
+  ClientEvent,
+  Id,
+  MAX_SOCKET_MESSAGE_BYTES,
+  phrase,
+  SOCKET_PATH,
+  spokenLocale,
+} from '@hybrid-school/core'
 import type { FastifyRequest } from 'fastify'
 import PQueue from 'p-queue'
 import type { WebSocket } from 'ws'

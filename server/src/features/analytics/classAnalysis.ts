@@ -1,4 +1,16 @@
-import { ClassStatus, essayPlainText, inLocale, isRichText, PracticeReader, progressPercent, stretchStoppedAt, toInstantOrNull, VIDEO_STRETCHES, type ClassAnalysis, type VideoAnalysis } from '@hybrid-school/core'
+import {
+  ClassStatus,
+  essayPlainText,
+  inLocale,
+  isRichText,
+  PracticeReader,
+  progressPercent,
+  stretchStoppedAt,
+  toInstantOrNull,
+  VIDEO_STRETCHES,
+  type ClassAnalysis,
+  type VideoAnalysis,
+} from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { findItem } from '../items/access'
@@ -63,12 +75,14 @@ export async function readClassAnalysis(scope: Scope, view: ItemView): Promise<C
   const works = [...workOf.values()]
   const reader = new PracticeReader(history)
   const language = await languageOf(scope)
-  const practice = inLocale(await localeOf(scope), () => analysePractice(
-    new Map([...workOf].map(([studentId, { answers }]) => [studentId, reader.read(answers)])),
-    new Set(blocks.map(({ questionId }) => questionId)),
-    names,
-    language,
-  ))
+  const practice = inLocale(await localeOf(scope), () =>
+    analysePractice(
+      new Map([...workOf].map(([studentId, { answers }]) => [studentId, reader.read(answers)])),
+      new Set(blocks.map(({ questionId }) => questionId)),
+      names,
+      language,
+    ),
+  )
 
   function stopOf(studentId: string) {
     const { completedBlockIds, viewings = [] } = workOf.get(studentId) ?? {}

@@ -1,4 +1,14 @@
-import { analyseQuestions, describeTotals, inLocale, listedAnswers, NO_TOPIC, sum, TestStatus, type Participation, type TestAnalysis } from '@hybrid-school/core'
+import {
+  analyseQuestions,
+  describeTotals,
+  inLocale,
+  listedAnswers,
+  NO_TOPIC,
+  sum,
+  TestStatus,
+  type Participation,
+  type TestAnalysis,
+} from '@hybrid-school/core'
 import { sql } from 'kysely'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'

@@ -21,10 +21,9 @@ export async function makeGradebookFile(
   const gradebook = await readGradebook(scope, view)
   const lessons = await readLessonsHeld(scope, view.scopeId, view.filter)
   const locale = format === 'csv' ? csvLocaleOf(scope) : await localeOf(scope)
-  const rows = inLocale(locale, () =>
-    spreadsheetRows(gradebook, lessons, view.filter.timeZone),
-  )
-  if (format === 'csv') return { type: 'text/csv; charset=utf-8', bytes: Buffer.from(toCsv(rows, locale)) }
+  const rows = inLocale(locale, () => spreadsheetRows(gradebook, lessons, view.filter.timeZone))
+  if (format === 'csv')
+    return { type: 'text/csv; charset=utf-8', bytes: Buffer.from(toCsv(rows, locale)) }
   const { toXlsx, XLSX_TYPE } = await import('../../platform/sheets/write')
   return { type: XLSX_TYPE, bytes: await toXlsx(rows) }
 }

@@ -1,4 +1,20 @@
-import { creditOf, formatNumber, formatShare, htmlOfPlainText, inPlainWords, joinFacts, listedAnswers, mapQuestionTexts, optionLetter, replaceGapMarks, rightInGap, scrambled, shuffledOptions, t, type Question } from '@hybrid-school/core'
+import {
+  creditOf,
+  formatNumber,
+  formatShare,
+  htmlOfPlainText,
+  inPlainWords,
+  joinFacts,
+  listedAnswers,
+  mapQuestionTexts,
+  optionLetter,
+  replaceGapMarks,
+  rightInGap,
+  scrambled,
+  shuffledOptions,
+  t,
+  type Question,
+} from '@hybrid-school/core'
 
 /** A piece of a printed question: some HTML after a marker, or lines to write on. */
 export type Line =

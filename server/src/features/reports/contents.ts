@@ -1,4 +1,16 @@
-import { currentLocale, describeStatus, inLocale, isTranslated, joinFacts, libraryWords, phrase, t, type Locale, type ReportOptions, type Unassessed } from '@hybrid-school/core'
+import {
+  currentLocale,
+  describeStatus,
+  inLocale,
+  isTranslated,
+  joinFacts,
+  libraryWords,
+  phrase,
+  t,
+  type Locale,
+  type ReportOptions,
+  type Unassessed,
+} from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { readFollowUps } from '../analytics/followUp'
@@ -67,7 +79,12 @@ async function readTest(scope: Scope, view: View) {
 }
 
 /** What a PDF and a CSV both say, read by the same code that answers the screens. */
-export async function readContents(scope: Scope, view: View, timeZone: ReportOptions['timeZone'], locale: Locale) {
+export async function readContents(
+  scope: Scope,
+  view: View,
+  timeZone: ReportOptions['timeZone'],
+  locale: Locale,
+) {
   const writeDate = dateWriter(locale, timeZone || view.filter.timeZone)
   const { overview, compareOn } = await readFigures(scope, view, true)
   const { testTitle, analysis, participation } = await readTest(scope, view)

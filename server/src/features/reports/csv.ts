@@ -265,5 +265,8 @@ export function writeCsv(contents: Contents, flags: Difficulty[]) {
     (column, at) => at < FIXED_COLUMNS || rows.some((row) => column in row),
   )
   const headings = columns.map((column) => wordIn(contents.locale, HEADINGS[column]))
-  return toCsv([headings, ...rows.map((row) => columns.map((column) => row[column] ?? null))], contents.locale)
+  return toCsv(
+    [headings, ...rows.map((row) => columns.map((column) => row[column] ?? null))],
+    contents.locale,
+  )
 }

@@ -1,6 +1,11 @@
 'use dom'
 
-import { readCataloguesWith, setLocale, type Catalogue, type TranslatedLocale } from '@hybrid-school/core'
+import {
+  readCataloguesWith,
+  setLocale,
+  type Catalogue,
+  type TranslatedLocale,
+} from '@hybrid-school/core'
 import { Editor } from './Editor'
 import type { HeavyParts } from './parts'
 import type { EditorProps } from './types'

@@ -95,9 +95,13 @@ function readKey({ cell, options, wrong }: Row, language: string, counting: Coun
       credit: right.includes(at) ? 1 / right.length : 0,
     })),
   })
-  if (/^(essay|open|dissert|discurs|redac|abi?erta|ensayo|desarrollo)/.test(kind) || (!kind && !answer && options.length + wrong.length === 0))
+  if (
+    /^(essay|open|dissert|discurs|redac|abi?erta|ensayo|desarrollo)/.test(kind) ||
+    (!kind && !answer && options.length + wrong.length === 0)
+  )
     return { kind: 'essay' }
-  if (/^(match|order|poll|draw|asso?cia|empareja|relaciona|ordena)/.test(kind)) unknownKind(cell('kind'))
+  if (/^(match|order|poll|draw|asso?cia|empareja|relaciona|ordena)/.test(kind))
+    unknownKind(cell('kind'))
   if (!answer && options.some(({ credit }) => credit)) {
     if (/^(short|numer|cloze)/.test(kind)) unknownKind(cell('kind'))
     return keyOfCredits(options)
@@ -116,7 +120,8 @@ function readKey({ cell, options, wrong }: Row, language: string, counting: Coun
       placesNamed(answer, options, { byPlace: counting.byPlace, labelWins: false }),
     )
   }
-  if (/^(tf|truefalse|vf|verdadei?ro(ou?)?falso)$/.test(kind) && /^[tvf]$/i.test(answer)) return trueOrFalse(!/f/i.test(answer))
+  if (/^(tf|truefalse|vf|verdadei?ro(ou?)?falso)$/.test(kind) && /^[tvf]$/i.test(answer))
+    return trueOrFalse(!/f/i.test(answer))
   if (/^[A-E]$/.test(answer) && !IN_WORDS.test(kind)) skip(NO_OPTIONS)
   const key = keyOfAnswer(answer, language, IN_WORDS.test(kind))
   if (key.kind !== 'numeric') return key

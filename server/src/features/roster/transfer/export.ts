@@ -14,7 +14,15 @@ export async function exportRoster(scope: Scope, schoolId?: string) {
   const schoolNames = new Map<string | null, string>(schools.map(({ id, name }) => [id, name]))
   const locale = csvLocaleOf(scope)
   const cellFor = remembering((value) =>
-    isTranslated(locale) ? wordIn(locale, phrase(/* translators: a roster's cell, which the import must know again */ '{value, select, student {student} teacher {teacher} admin {admin} yes {yes} other {no}}', { value })) : value,
+    isTranslated(locale)
+      ? wordIn(
+          locale,
+          phrase(
+            /* translators: a roster's cell, which the import must know again */ '{value, select, student {student} teacher {teacher} admin {admin} yes {yes} other {no}}',
+            { value },
+          ),
+        )
+      : value,
   )
   const rows = users
     .filter((user) => !schoolId || user.schoolId === schoolId)
