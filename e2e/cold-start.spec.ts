@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 import { createServer, request } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import type { Page } from '@playwright/test'
-import { essay, expect, signIn, test } from './support'
+import { essay, expect, signIn, STORING_APP, test } from './support'
 
 const FIRST_LOAD_LIMIT_BYTES = 800_000
 
@@ -10,6 +10,8 @@ async function waitUntilStored(page: Page) {
   await page.getByRole('tab', { name: 'Profile' }).click()
   await expect(page.getByText('Ready', { exact: true })).toBeVisible()
 }
+
+test.use(STORING_APP)
 
 test('the app starts with the server stopped, and an essay can be written in it', async ({
   device,

@@ -8,6 +8,7 @@ import {
   PHONE,
   singleChoice,
   takeTest,
+  STORING_APP,
   test,
   textBlock,
 } from './support'
@@ -197,7 +198,7 @@ test('typing outlives Back, a reload and a lost connection', async ({
   server,
   pageFor,
 }) => {
-  const page = await pageFor(school.teacher)
+  const page = await pageFor(school.teacher, STORING_APP)
   await press(page, 'Create class')
   await field(page, 'Title').fill('Angles')
   await page.goBack()
@@ -280,7 +281,7 @@ test('an upload holds back publishing, and goes on while its block is moved and 
   pageFor,
 }) => {
   await school.publishClass()
-  const page = await pageFor(school.teacher, { serviceWorkers: 'block' })
+  const page = await pageFor(school.teacher)
   let letThrough = () => {}
   const held = new Promise<void>((resolve) => (letThrough = resolve))
   await page.route('**/uploads', (route) => held.then(() => route.continue()))

@@ -1,7 +1,7 @@
 import type { MediaInfo } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { fileBlock, upload } from '../server/src/testing/media'
-import { essay, expect, LAPTOP, takeTest, test, textBlock } from './support'
+import { essay, expect, LAPTOP, takeTest, STORING_APP, test, textBlock } from './support'
 import { scheduleLiveClass } from './support/live'
 import { chooseFile, field } from './support/staff'
 import { downloadOnlyWhenAsked, press, submitTest } from './support/student'
@@ -147,7 +147,7 @@ test('an uploaded HTML or SVG file is saved, and never runs as our page', async 
   school,
   pageFor,
 }) => {
-  const page = await pageFor(school.student)
+  const page = await pageFor(school.student, STORING_APP)
   await downloadOnlyWhenAsked(page)
   async function expectSaved(filename: string, opening: () => Promise<unknown>) {
     const downloading = page.waitForEvent('download')

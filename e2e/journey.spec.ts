@@ -9,6 +9,8 @@ joao@riverside.org,João Conceição,student,Hillside,6A,6
 `
 const ESSAY = 'Two quarters cover the same part as one half.'
 
+test.use({ serverOptions: {} })
+
 test('from an empty network to a reviewed essay, through the screens alone', async ({
   server,
   pageFor,

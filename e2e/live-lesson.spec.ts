@@ -2,7 +2,15 @@ import type { Class, Recording } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { CHROMIUM_LAUNCH } from '../scripts/lib/chromium'
 import { clipRequest, goLive, postClip, toneClip, tonesIn } from '../server/src/testing/liveVideo'
-import { createSampleSchool, expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support'
+import {
+  createSampleSchool,
+  expect,
+  expectAccessible,
+  LAPTOP,
+  SMALL_PHONE,
+  STORING_APP,
+  test,
+} from './support'
 import { openItem, press } from './support/student'
 
 const TONES = { teacher: 440, speaker: 1000, heckler: 1700 }
@@ -145,7 +153,7 @@ test('a student speaks and answers, and one who was absent gets the lesson offli
   const video = await (await fetch(server.url + blocks[0]!.mediaUrl, { headers })).arrayBuffer()
   expect(await tonesIn(new Uint8Array(video), Object.values(TONES))).toEqual([TONES.teacher])
 
-  const absentee = await pageFor(school.students[2]!)
+  const absentee = await pageFor(school.students[2]!, STORING_APP)
   await expect(absentee.getByText('Downloaded').filter({ visible: true }).first()).toBeVisible()
   await absentee.evaluate(() => navigator.serviceWorker.ready)
   await server.stop()

@@ -1,6 +1,6 @@
 import type { LiveSession, ServerEvent } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
-import { expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support'
+import { expect, expectAccessible, LAPTOP, SMALL_PHONE, STORING_APP, test } from './support'
 import { button } from './support/controls'
 import { crowdOf, localTime, MINUTE, scheduleLiveClass } from './support/live'
 
@@ -93,7 +93,7 @@ test('the room comes back by itself after a restart of the server, with what was
   pageFor,
 }) => {
   await scheduleLiveClass(school, 5 * MINUTE)
-  const student = await pageFor(school.student)
+  const student = await pageFor(school.student, STORING_APP)
   const teacher = await pageFor(school.teacher)
   for (const page of [student, teacher]) await button(page, 'Join Ratios').click()
   await expect(student.getByRole('tab', { name: 'People (2)' })).toBeVisible()

@@ -7,9 +7,6 @@ import { downloadOnlyWhenAsked, press } from './support/student'
 
 const AS_ZIP = { filename: 'pictures.zip', filetype: 'application/zip' }
 
-// A service worker would hide requests from `page.route`.
-const ROUTABLE = { serviceWorkers: 'block' } as const
-
 async function chooseVideo(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser')
   await press(page, 'Choose a video')
@@ -17,7 +14,7 @@ async function chooseVideo(page: Page, buffer: Buffer) {
 }
 
 test('a teacher uploads a video, after a refusal and a drop', async ({ school, pageFor }) => {
-  const page = await pageFor(school.teacher, ROUTABLE)
+  const page = await pageFor(school.teacher)
   await press(page, 'Create class')
   await press(page, 'Add video')
   await chooseVideo(page, Buffer.from('only words'))
@@ -44,7 +41,7 @@ test('a download survives a drop and a reload, and Update fetches only what is n
     fileBlock(await upload(server.url, school.teacher, bytes, AS_ZIP))
   const content = noise(10 * PIECE_BYTES)
   const first = await add(content)
-  const page = await pageFor(school.student, ROUTABLE)
+  const page = await pageFor(school.student)
   await downloadOnlyWhenAsked(page)
   const lesson = await school.publishClass({ blocks: [first] })
   const asked: { url: string; start: number }[] = []
@@ -92,7 +89,7 @@ test('a streamed video asks for a new link when its own has expired', async ({
   pageFor,
 }) => {
   const blocks = [videoBlock(await upload(server.url, school.teacher, await makeVideo()))]
-  const page = await pageFor(school.student, ROUTABLE)
+  const page = await pageFor(school.student)
   await downloadOnlyWhenAsked(page)
   await school.publishClass({ blocks })
   let expired: string | undefined

@@ -1,7 +1,7 @@
 import type { Inbox } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { CHROMIUM_LAUNCH } from '../scripts/lib/chromium'
-import { expect, expectAccessible, test } from './support'
+import { expect, expectAccessible, STORING_APP, test } from './support'
 import { installClock } from './support/device'
 import { button } from './support/controls'
 import { MINUTE, scheduleLiveClass } from './support/live'
@@ -19,7 +19,7 @@ test('with no permission, the bell counts, Home follows, and the inbox opens ite
   school,
   pageFor,
 }) => {
-  const page = await pageFor(school.student)
+  const page = await pageFor(school.student, STORING_APP)
   await expect(page.getByText('Nothing pending.')).toBeVisible()
   const session = await scheduleLiveClass(school, 120 * MINUTE)
   await school.publishClass({ title: 'Angles' })
@@ -56,7 +56,7 @@ test('with permission, the browser shows news and the reminder, until the studen
   school,
   pageFor,
 }) => {
-  const page = await pageFor(school.student, { permissions: ['notifications'] })
+  const page = await pageFor(school.student, { ...STORING_APP, permissions: ['notifications'] })
   await installClock(page)
   await expect(page.getByText('Nothing pending.')).toBeVisible()
   expect(await shownByBrowser(page)).toEqual([])

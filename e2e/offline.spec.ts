@@ -15,6 +15,7 @@ import {
   questionBlock,
   signIn,
   singleChoice,
+  STORING_APP,
   test,
   textBlock,
 } from './support'
@@ -135,7 +136,7 @@ test('from a cold start offline, an essay is written, and its result is read off
 
 test('two tabs share one queue, and send it once', async ({ server, school, pageFor }) => {
   await school.publishClass()
-  const first = await pageFor(school.student)
+  const first = await pageFor(school.student, STORING_APP)
   const second = await first.context().newPage()
   await second.goto(server.url)
   await openTab(second, 'Offline')

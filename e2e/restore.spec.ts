@@ -1,6 +1,8 @@
 import { rm } from 'node:fs/promises'
-import { expect, expectAccessible, singleChoice, test } from './support'
+import { expect, expectAccessible, singleChoice, STORING_APP, test } from './support'
 import { openItem, press, submitTest } from './support/student'
+
+test.use({ serverOptions: {} })
 
 test('work handed in after a backup comes back once the restored server is reached', async ({
   server,
@@ -16,7 +18,7 @@ test('work handed in after a backup comes back once the restored server is reach
   await server.cli('backup', 'backup')
   await publish('Surprise quiz')
 
-  const page = await pageFor(school.student)
+  const page = await pageFor(school.student, STORING_APP)
   for (const title of ['Fractions check', 'Surprise quiz']) {
     await openItem(page, title)
     await press(page, 'Start test')

@@ -1,7 +1,16 @@
 import type { MarkingSheet } from '@hybrid-school/core'
 import { type Page } from '@playwright/test'
 import sharp from 'sharp'
-import { type ApiUser, essay, expect, expectAccessible, LAPTOP, takeTest, test } from './support'
+import {
+  type ApiUser,
+  essay,
+  expect,
+  expectAccessible,
+  LAPTOP,
+  takeTest,
+  STORING_APP,
+  test,
+} from './support'
 import { button } from './support/controls'
 
 const needsReview = (page: Page) => page.getByRole('region', { name: 'Needs review' })
@@ -89,7 +98,7 @@ test('a photo taken offline is shrunk, sent later, and shown to the teacher', as
     acceptsPhotos: true,
   })
   await school.publishTest({ title: 'On paper', questions: [question] })
-  const student = await pageFor(school.student)
+  const student = await pageFor(school.student, STORING_APP)
   await student.getByText('On paper').first().click()
   await button(student, 'Start test').click()
   await student.getByRole('textbox', { name: 'Your answer' }).fill('A half.')

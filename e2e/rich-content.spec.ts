@@ -1,6 +1,15 @@
 import sharp from 'sharp'
 import { ffmpegOutput, upload } from '../server/src/testing/media'
-import { essay, expect, expectAccessible, SMALL_PHONE, takeTest, test, textBlock } from './support'
+import {
+  essay,
+  expect,
+  expectAccessible,
+  SMALL_PHONE,
+  takeTest,
+  STORING_APP,
+  test,
+  textBlock,
+} from './support'
 import { button } from './support/controls'
 import { openItem, press } from './support/student'
 
@@ -30,7 +39,7 @@ test('a lesson with formulae, a table, a picture and a sound is read with the se
     <img src="${picture}" alt="A teal field"><audio src="${sound}" title="A tone"></audio>`
   await school.publishClass({ title: 'Powers', blocks: [textBlock(html)] })
 
-  const page = await pageFor(school.student, { viewport: SMALL_PHONE })
+  const page = await pageFor(school.student, { ...STORING_APP, viewport: SMALL_PHONE })
   await expect(page.getByRole('status').getByText('Ready for offline')).toBeVisible()
   await page.evaluate('navigator.serviceWorker.ready')
   await server.stop()
@@ -69,7 +78,7 @@ test("a timed test keeps its pictures when the server goes, and a teacher sees a
     .click()
   await expect(teacher.getByRole('img', { name: 'x squared' })).toBeVisible()
 
-  const page = await pageFor(school.student)
+  const page = await pageFor(school.student, STORING_APP)
   await openItem(page, 'Fields')
   const fetched = page.waitForEvent('requestfinished', (request) => request.url().endsWith(picture))
   await press(page, 'Start test')

@@ -1,7 +1,7 @@
 import type { Class, ItemSummary, Page as List } from '@hybrid-school/core'
 import sharp from 'sharp'
 import { ffmpegOutput } from '../server/src/testing/media'
-import { type ApiUser, expect, expectAccessible, LAPTOP, test } from './support'
+import { type ApiUser, expect, expectAccessible, LAPTOP, STORING_APP, test } from './support'
 import { paste } from './support/clipboard'
 import { chooseFile, field } from './support/staff'
 import { openItem, press } from './support/student'
@@ -17,7 +17,7 @@ test('formulae and a picture written with the server stopped are kept, and publi
   school,
   pageFor,
 }) => {
-  const page = await pageFor(school.teacher)
+  const page = await pageFor(school.teacher, STORING_APP)
   await press(page, 'Create class')
   await field(page, 'Title').fill('Light')
   await press(page, 'Add text')
@@ -171,7 +171,7 @@ test('a section of a textbook is pasted, downloaded, and read with the server st
     source.match(/<math.*?<\/math>/gs)!.map(figures),
   )
 
-  const student = await pageFor(school.student)
+  const student = await pageFor(school.student, STORING_APP)
   await expect(student.getByRole('status').getByText('Ready for offline')).toBeVisible()
   await student.evaluate('navigator.serviceWorker.ready')
   await server.stop()

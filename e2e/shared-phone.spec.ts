@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises'
 import type { Attempt } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
-import { expect, expectAccessible, signIn, test } from './support'
+import { expect, expectAccessible, signIn, STORING_APP, test } from './support'
 import { crash } from './support/device'
 import { submitTest } from './support/student'
 
@@ -22,6 +22,8 @@ async function unlock(page: Page, name: string, pin: string) {
   await tap(page, name)
   await page.getByLabel('PIN', { exact: true }).fill(pin)
 }
+
+test.use({ ...STORING_APP, serverOptions: {} })
 
 test('two students share a phone with the server stopped, and opening one account sends the other’s work', async ({
   device,

@@ -17,6 +17,7 @@ import {
   signIn,
   singleChoice,
   takeTest,
+  STORING_APP,
   test,
   textBlock,
 } from './support'
@@ -35,12 +36,14 @@ const questions = () => [
 ]
 
 test('every screen of a student is accessible, quiet and fits a small phone', async ({
-  page,
-  context,
+  browser,
+  watch,
   server,
   school,
 }) => {
   test.setTimeout(600_000)
+  const context = watch(await browser.newContext(STORING_APP))
+  const page = await context.newPage()
   const { teacher } = school
   const student = await school.addUser('student', NAME)
   const group = await school.addGroup('6B', [teacher], [student])
@@ -195,6 +198,7 @@ test('every screen of a student is accessible, quiet and fits a small phone', as
   })
 
   await tour.expectComplete('student')
+  await context.close()
 })
 
 test('a whole test is taken with the keyboard alone', async ({ school, pageFor }) => {

@@ -1,5 +1,13 @@
 import type { Attempt, Page as List } from '@hybrid-school/core'
-import { essay, expect, expectAccessible, multiChoice, singleChoice, test } from './support'
+import {
+  essay,
+  expect,
+  expectAccessible,
+  multiChoice,
+  singleChoice,
+  STORING_APP,
+  test,
+} from './support'
 import { button, doubleTap } from './support/controls'
 import { installClock } from './support/device'
 import { openItem, press, submitTest } from './support/student'
@@ -125,7 +133,7 @@ test('when the timer ends offline, the last letters typed are submitted', async 
 }) => {
   const questions = [essay('What do plants need?', [{ term: 'light', weight: 1 }])]
   await school.publishTest({ questions, timeLimitMin: 20 })
-  const page = await pageFor(school.student)
+  const page = await pageFor(school.student, STORING_APP)
   await installClock(page)
   await openItem(page, 'Fractions check')
   await expect(page.getByText('You have 20 minutes')).toBeVisible()

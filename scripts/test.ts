@@ -11,6 +11,7 @@ import {
   phoneBuilds,
   runChecks,
   SET_UP,
+  tours,
   types,
   unitTests,
 } from './lib/checks'
@@ -27,7 +28,8 @@ main(async () => {
     ...appTests('iOS', 1),
     ...appTests('Android', 1),
     ...apiTests('postgres', 3),
-    ...browserTests(8),
+    ...tours(2),
+    ...browserTests(6),
     ...(all ? [installFrom('git'), installFrom('tarball')] : []),
     ...apiTests('sqlite', 4),
   ])

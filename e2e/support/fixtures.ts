@@ -11,11 +11,23 @@ import { type ServerOptions, ServerProcess } from '../../scripts/lib/server-proc
 import { Device } from './device'
 import { openSignedIn, signIn } from './sign-in'
 
+/**
+ * For a browser that goes offline or shows notifications. Others have no service worker, since
+ * Chromium compiles every script as the worker stores it, which costs more than most tests do.
+ */
+export const STORING_APP = { serviceWorkers: 'allow' } as const
+
+interface WorkerFixtures {
+  /** The server that this worker's last test left running. */
+  spare: { server?: ServerProcess }
+}
+
 interface Fixtures {
-  /** For `test.use({ serverOptions: { command: 'demo' } })`. */
-  serverOptions: ServerOptions
-  /** This test's own server, running. */
+  /** Any options give the test a new server: `test.use({ serverOptions: { command: 'demo' } })`. */
+  serverOptions: ServerOptions | undefined
+  /** Running, and this test's to stop. It may hold the networks of earlier tests. */
   server: ServerProcess
+  /** In a network of its own. */
   school: SampleSchool
   /** A browser of the user's own, signed in. A bare `{ email }` signs in through the screens. */
   pageFor: (user: { email: string }, options?: BrowserContextOptions) => Promise<Page>
@@ -24,30 +36,49 @@ interface Fixtures {
   watch: (context: BrowserContext) => BrowserContext
 }
 
+/** An address belongs to one person on a whole server. */
+let schoolsMade = 0
+
 function leavesThisMachine(address: string) {
   const { protocol, hostname } = new URL(address)
   return /^(http|ws)s?:$/.test(protocol) && hostname !== '127.0.0.1'
 }
 
-export const test = base.extend<Fixtures>({
-  serverOptions: [{}, { option: true }],
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  serverOptions: [undefined, { option: true }],
 
-  server: async ({ serverOptions }, use, testInfo) => {
-    const server = await ServerProcess.create(serverOptions)
+  spare: [
+    async ({ playwright: _needsNoOtherFixture }, use) => {
+      const spare: WorkerFixtures['spare'] = {}
+      await use(spare)
+      await spare.server?.dispose()
+    },
+    { scope: 'worker' },
+  ],
+
+  // Playwright replaces a worker after a failure, so no test inherits what a failed one left.
+  server: async ({ serverOptions, spare }, use, testInfo) => {
+    const server = serverOptions
+      ? await ServerProcess.create(serverOptions)
+      : (spare.server ??= await ServerProcess.create())
+    const linesBefore = server.output.length
     try {
-      await server.start()
+      if (!server.running) await server.start()
       await use(server)
       if (testInfo.status !== testInfo.expectedStatus) {
-        await testInfo.attach('server output', { body: server.output.join('\n') })
+        await testInfo.attach('server output', {
+          body: server.output.slice(linesBefore).join('\n'),
+        })
       }
     } finally {
-      await server.dispose()
+      if (serverOptions) await server.dispose()
     }
   },
 
   baseURL: ({ server }, use) => use(server.url),
 
-  school: async ({ server }, use) => use(await createSampleSchool(server)),
+  school: async ({ server }, use) =>
+    use(await createSampleSchool(server, { domain: `riverside${++schoolsMade}.example` })),
 
   watch: async ({ server: _stoppedLast }, use) => {
     const faults: string[] = []
@@ -82,6 +113,7 @@ export const test = base.extend<Fixtures>({
       watch(
         await playwright.chromium.launchPersistentContext(profile, {
           ...launchOptions,
+          ...STORING_APP,
           ...options,
         }),
       ),

@@ -55,6 +55,17 @@ export const visit = (stop: string, look: () => Promise<void>) =>
 /** Chromium's own line about a request made while a test has cut the connection. */
 const NO_CONNECTION = /net::ERR_INTERNET_DISCONNECTED/
 
+/** Since the last call. `refusals` are statuses that the test provoked. */
+export async function expectNoErrorsLogged(page: Page, refusals: number[] = []) {
+  const errors = (await page.consoleMessages())
+    .filter((message) => message.type() === 'error')
+    .map((message) => `${message.text()} ${message.location().url}`)
+    .filter((text) => !NO_CONNECTION.test(text))
+    .filter((text) => !refusals.some((status) => text.includes(`status of ${status}`)))
+  expect(errors, `console errors at ${new URL(page.url()).pathname}`).toEqual([])
+  await page.clearConsoleMessages()
+}
+
 /** The text that pokes out of the window, unless it is in a strip made to scroll sideways. */
 function textOutsideWindow() {
   const scrolls = (element: Element | null): boolean =>
@@ -80,7 +91,7 @@ export class ScreenTour {
   private readonly seen = new Set<string>()
   private readonly tabs = new Set<string>()
 
-  /** Call it once the screen has its content. `refusals` are statuses that the test provoked. */
+  /** Call it once the screen has its content. */
   async check(page: Page, { refusals = [] as number[] } = {}) {
     const { pathname } = new URL(page.url())
     const size = page.viewportSize() ?? SMALL_PHONE
@@ -91,13 +102,7 @@ export class ScreenTour {
       .toEqual([])
     await page.setViewportSize(size)
 
-    const errors = (await page.consoleMessages())
-      .filter((message) => message.type() === 'error')
-      .map((message) => `${message.text()} ${message.location().url}`)
-      .filter((text) => !NO_CONNECTION.test(text))
-      .filter((text) => !refusals.some((status) => text.includes(`status of ${status}`)))
-    expect(errors, `console errors at ${pathname}`).toEqual([])
-    await page.clearConsoleMessages()
+    await expectNoErrorsLogged(page, refusals)
 
     this.seen.add(pathname)
     for (const tab of await page.getByRole('navigation').getByRole('tab').all()) {

@@ -40,14 +40,11 @@ export async function openSignedIn(page: Page, server: ServerProcess, user: { em
     [`secret.token.${key}`, token],
   ]
 
-  // In a tab of its own, so that the page's history and console start with the app.
-  const other = await page.context().newPage()
-  await other.goto(`${serverUrl}/health`)
-  await writeBrowserStorage(other, [
+  await page.goto(`${serverUrl}/health`)
+  await writeBrowserStorage(page, [
     { name: 'hybrid-school-values', version: 1, stores: { values } },
   ])
-  await other.close()
-
-  await page.goto(serverUrl)
+  // So that the page's history starts with the app.
+  await page.evaluate(() => location.replace('/'))
   await expect(page.getByRole('navigation')).toBeVisible()
 }

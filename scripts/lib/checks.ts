@@ -37,7 +37,7 @@ export const phoneBuilds = scriptStage('check:app')
 export const installFrom = (source: 'tarball' | 'git'): Stage => ({
   name: `install from ${source}`,
   command: script('check:package', source),
-  after: [programs, server, web],
+  after: SET_UP,
 })
 
 /** A suite cut into equal parts of one worker each, so that any slot that comes free has work. */
@@ -69,16 +69,22 @@ export const appTests = (preset: 'iOS' | 'Android', parts: number) =>
     after: [sqlite, programs],
   })
 
-export const browserTests = (parts: number, ...files: string[]) =>
+const playwright = (name: string, parts: number, ...args: string[]) =>
   inParts(parts, {
-    name: 'browser',
-    command: script('test:browser', '--workers=1', ...files),
+    name,
+    command: script('test:browser', '--workers=1', ...args),
     after: SET_UP,
   }).map((stage, index) => ({
     ...stage,
     // Playwright empties its folder when it starts.
-    command: [...stage.command, `--output=test-results/browser-${index + 1}`],
+    command: [...stage.command, `--output=test-results/${name}-${index + 1}`],
   }))
+
+export const browserTests = (parts: number, ...files: string[]) =>
+  playwright('browser', parts, '--project=flows', ...files)
+
+/** A part for each language. They are the longest tests. */
+export const tours = (parts: number) => playwright('tour', parts, '--project=tour')
 
 export async function runChecks(stages: Stage[]) {
   await runStages(stages, {

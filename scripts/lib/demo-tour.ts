@@ -23,16 +23,36 @@ export interface Stop {
   path: string
   press?: (string | RegExp)[]
   shows: string | RegExp
+  /** The name of what stands in for content on its way, if not in English. */
+  loading?: string | RegExp
 }
 
-export async function goTo(page: Page, server: ServerProcess, { path, press = [], shows }: Stop) {
-  await page.goto(`${server.url}/app/${path}`)
+export async function goTo(page: Page, server: ServerProcess, stop: Stop) {
+  await page.goto(`${server.url}/app/${stop.path}`)
+  await arriveAt(page, stop)
+}
+
+/** As `goTo`, in an app that is already running. Its screens are drawn afresh, as by Back. */
+export async function moveTo(page: Page, stop: Stop) {
+  // Told of the address that it is at, the app would keep its screens and their open sheets.
+  const isThere = page.url().endsWith(`/app/${stop.path}`)
+  for (const path of isThere ? ['sign-in', stop.path] : [stop.path]) {
+    await page.evaluate(
+      `history.replaceState(null, '', ${JSON.stringify(`/app/${path}`)}); dispatchEvent(new PopStateEvent('popstate'))`,
+    )
+    // The app marks the entry as its own once it has drawn it.
+    await page.waitForFunction('history.state')
+  }
+  await arriveAt(page, stop)
+}
+
+async function arriveAt(page: Page, { press = [], shows, loading = 'Loading' }: Stop) {
   for (const name of press) {
     const controls = page.getByRole('button', { name }).or(page.getByRole('tab', { name }))
     await controls.first().click()
   }
   await page.getByText(shows).filter({ visible: true }).first().waitFor()
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0, {
+  await expect(page.getByRole('progressbar', { name: loading })).toHaveCount(0, {
     timeout: 60_000,
   })
 }

@@ -33,6 +33,8 @@ export async function takeTest(student: ApiUser, test: Test, replies: Reply[]) {
 export interface SampleSchoolOptions {
   /** Another name gives another network on the same server. */
   network?: string
+  /** Of its people's addresses, if not the network's name. */
+  domain?: string
   /** Names, or how many. */
   students?: string[] | number
 }
@@ -41,7 +43,8 @@ export interface SampleSchoolOptions {
 export async function createSampleSchool(server: ServerProcess, options: SampleSchoolOptions = {}) {
   const { network = 'Riverside', students: wanted = ['Amara Okafor', 'Ben Carter'] } = options
   const slug = (name: string) => fold(name).replace(/[^a-z0-9]+/g, '-')
-  const emailOf = (name: string) => `${slug(name)}@${slug(network)}.example`
+  const { domain = `${slug(network)}.example` } = options
+  const emailOf = (name: string) => `${slug(name)}@${domain}`
 
   await server.cli('init', '--network', network, '--admin', emailOf('admin'))
   const admin = await ApiUser.signIn(server, emailOf('admin'))

@@ -111,7 +111,7 @@ export class ServerProcess {
     return this.waitFor(`print a code for ${address}`, () => this.codes.get(address))
   }
 
-  private get running() {
+  get running() {
     return this.child?.exitCode === null && this.child.signalCode === null
   }
 
