@@ -1,6 +1,5 @@
 import {
   chosenIn,
-  chunks,
   marksByTopic,
   rulesOf,
   sum,
@@ -9,7 +8,6 @@ import {
   type Responses,
   type TestResult,
 } from '@hybrid-school/core'
-import type { Compilable } from 'kysely'
 import { fromJson, toJson } from '../../platform/db/columns'
 import { preparedWrite } from '../../platform/db/prepared'
 import type { NetworkScope, NewRow } from '../../platform/db/scope'
@@ -22,8 +20,6 @@ import { counts, withRetakes } from './retakes'
 
 // These run inside students' writes, side by side, so they touch only those students' own rows.
 // Sums over many students are left to rollUp.ts.
-
-const ROWS_PER_STATEMENT = 500
 
 /** The order of stored responses, which holds however a test's questions are rearranged. */
 export const inIdOrder = <Item extends { id: string }>(questions: Item[]) =>
@@ -66,18 +62,7 @@ function resultRow(
   }
 }
 
-type Insert<Row> = (scope: NetworkScope, ...rows: Row[]) => Compilable & { execute(): unknown }
-
-/** A submission writes one row, by a statement that is built once; a regrade writes thousands. */
-function writerOf<Row extends object>(insert: Insert<Row>) {
-  const writeOne = preparedWrite<Row>(insert)
-  return async (scope: NetworkScope, rows: Row[]) => {
-    if (rows.length === 1) return writeOne(scope, rows[0]!)
-    for (const some of chunks(rows, ROWS_PER_STATEMENT)) await insert(scope, ...some).execute()
-  }
-}
-
-const writeResults = writerOf<NewRow<'results'>>((scope, ...rows) =>
+const writeResults = preparedWrite((scope, ...rows: NewRow<'results'>[]) =>
   scope.insert('results', ...rows).onConflict((conflict) =>
     conflict.columns(['studentId', 'testId']).doUpdateSet(({ ref }) => ({
       finishedAt: ref('excluded.finishedAt'),
@@ -88,14 +73,14 @@ const writeResults = writerOf<NewRow<'results'>>((scope, ...rows) =>
   ),
 )
 
-const writeStale = writerOf<NewRow<'staleStudents'>>((scope, ...rows) =>
+const writeStale = preparedWrite((scope, ...rows: NewRow<'staleStudents'>[]) =>
   scope.insert('staleStudents', ...rows).onConflict((conflict) => conflict.doNothing()),
 )
 
 const markStale = (scope: NetworkScope, studentIds: string[]) =>
   writeStale(
     scope,
-    studentIds.map((studentId) => ({ studentId })),
+    ...studentIds.map((studentId) => ({ studentId })),
   )
 
 /** Call in the write that changed these attempts' state or scores, or their test's topics, subject or threshold. */
@@ -120,7 +105,7 @@ export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempt
       const retaken = sum(fromJson(row.responses!)[0])
       return { ...row, responses: toJson<Responses>([scores, picks, retaken]) }
     })
-  await writeResults(scope, rows)
+  await writeResults(scope, ...rows)
   await markStale(
     scope,
     rows.map(({ studentId }) => studentId),

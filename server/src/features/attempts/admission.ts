@@ -3,28 +3,15 @@ import { closingTime, isPastGrace, isTestClosed, phrase, startsOffline } from '@
 import { toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { findReceipt } from '../items/receipts'
-import type { ItemRow, ReceiptRow } from '../items/tables'
-import { mayWorkOn } from '../policy/items'
+import { assertAssigned } from '../items/access'
+import type { ItemRow } from '../items/tables'
 import { assertStartCode, isSealed } from '../sealing/seal'
+import type { OwnTest } from './ownTest'
 import { asOf } from './provisional'
 import type { AttemptRow } from './tables'
 
 export const clamp = (moment: number, earliest: number, latest: number) =>
   Math.min(Math.max(moment, earliest), latest)
-
-/** Answers 403 unless the item is the caller's to work on today. */
-export async function assertAssigned(scope: Scope, item: ItemRow) {
-  if (!(await mayWorkOn(scope, item))) {
-    throw new ApiError(
-      'forbidden',
-      phrase(
-        '{itemType, select, class {This class is not assigned to you.} other {This test is not assigned to you.}}',
-        { itemType: item.itemType },
-      ),
-    )
-  }
-}
 
 export const mayStartOffline = (test: ItemRow) => startsOffline({ ...test, sealed: isSealed(test) })
 
@@ -36,7 +23,7 @@ export interface Beginning {
 }
 
 /** Whether the server saw the student download a test before it closed. */
-export function wasDownloadedInTime(test: ItemRow, receipt: ReceiptRow | undefined) {
+export function wasDownloadedInTime({ test, receipt }: OwnTest) {
   const downloadedAt = receipt?.firstDownloadedAt ?? null
   return downloadedAt !== null && !isPastGrace(closingTime(test), downloadedAt)
 }
@@ -44,12 +31,11 @@ export function wasDownloadedInTime(test: ItemRow, receipt: ReceiptRow | undefin
 const closed = () => new ApiError('closed', phrase('Closed. This test takes no new attempts.'))
 
 /** When the attempt began, as far as the server can believe it. */
-async function admittedStart(scope: Scope, test: ItemRow, { earlier }: Beginning) {
-  const now = scope.now()
+function admittedStart(now: number, own: OwnTest, { earlier }: Beginning) {
+  const { test, receipt, isAssigned } = own
   // Any other test's questions are sent only once it has started, so its clock is the server's.
-  const receipt = earlier && mayStartOffline(test) ? await findReceipt(scope, test.id) : undefined
-  if (!earlier || !receipt) {
-    await assertAssigned(scope, test)
+  if (!earlier || !receipt || !mayStartOffline(test)) {
+    assertAssigned(test, isAssigned)
     if (isTestClosed(test, now)) throw closed()
     return now
   }
@@ -57,7 +43,7 @@ async function admittedStart(scope: Scope, test: ItemRow, { earlier }: Beginning
   const startedAt = clamp(claimed ?? now, receipt.firstFetchedAt, now)
   const closesAt = closingTime(test)
   if (closesAt === null || !isTestClosed(test, now) || startedAt <= closesAt) return startedAt
-  if (!wasDownloadedInTime(test, receipt)) throw closed()
+  if (!wasDownloadedInTime(own)) throw closed()
   return startedAt
 }
 
@@ -105,11 +91,12 @@ export const newAttempt = (
 /** The caller's new attempt, not yet stored, or the reason why they may not have one. */
 export async function admitAttempt(
   scope: Scope,
-  test: ItemRow,
+  own: OwnTest,
   attemptNumber: number,
   beginning: Beginning,
 ) {
-  const startedAt = await admittedStart(scope, test, beginning)
+  const { test } = own
+  const startedAt = admittedStart(scope.now(), own, beginning)
   assertStartCode(test, beginning.startCode)
   if (beginning.id) await assertUnusedId(scope, beginning.id)
   const blank = newAttempt(scope, test, scope.user.id, attemptNumber)

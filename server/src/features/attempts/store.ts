@@ -31,6 +31,8 @@ export interface AttemptOnTest {
   attempt: AttemptRow
   /** As it stands for the attempt's student: see `testFor`. */
   test: ItemRow
+  /** Whether the test is still the student's, where that has been read already. */
+  isAssigned?: boolean
 }
 
 /** Whether the student can still change an attempt's answers by saving. */
@@ -73,9 +75,12 @@ export const testOfAttempt = async (scope: NetworkScope, { testId, studentId }: 
 export const privateTest = () =>
   new ApiError('forbidden', phrase('This work is on a test that a colleague has not shared.'))
 
+/** The network's attempt with this id, whoever may see it. */
+export const findAttempt = async (scope: Scope, id: string) =>
+  found((await attemptWithId(scope, id))[0], phrase('There is no such attempt.'))
+
 export async function loadAttempt(scope: Scope, id: string): Promise<AttemptOnTest> {
-  const [row] = await attemptWithId(scope, id)
-  const attempt = found(row, phrase('There is no such attempt.'))
+  const attempt = await findAttempt(scope, id)
   const test = await testOfAttempt(scope, attempt)
   if (await maySeeAttempt(scope, attempt, test)) return { attempt, test }
   await assertSeesWorkOf(scope, attempt.studentId)
@@ -210,6 +215,6 @@ export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
 /** As `toAttempt`, and tells a student in mid-test if the test is no longer theirs. */
 export async function presentAttempt(scope: Scope, work: AttemptOnTest): Promise<Attempt> {
   const isSitting = !isStaff(scope.user) && isUnfinished(work.attempt)
-  const unassigned = isSitting && !(await isAssigned(scope, work.test.id, scope.user.id))
+  const unassigned = isSitting && !(work.isAssigned ?? (await isAssigned(scope, work.test.id, scope.user.id)))
   return { ...toAttempt(work), ...(unassigned && { unassigned }) }
 }

@@ -13,13 +13,10 @@ import {
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { findItem } from '../items/access'
 import { questionsOf } from '../items/parsedQuestions'
-import { findReceipt } from '../items/receipts'
 import { unassignedAt } from '../items/unassigning'
 import { assertPhotosArrived } from '../media/photos'
 import { attemptNumberAfter } from '../policy/work'
-import { languageOf } from '../roster/readNetwork'
 import {
   admitAttempt,
   clamp,
@@ -31,15 +28,16 @@ import { behindPaper, canMakeWay, makeWay } from './besidePaper'
 import { checkAnswers } from './checkAnswers'
 import { judge, type Times } from './judging'
 import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
+import { readOwnTest, type OwnTest } from './ownTest'
 import { asOf } from './provisional'
 import {
+  assertSeesWorkOf,
   attemptsOfStudent,
+  findAttempt,
   isUnfinished,
-  loadAttempt,
   storeAttempt,
   type AttemptOnTest,
 } from './store'
-import { testFor } from './studentTest'
 import type { AttemptRow } from './tables'
 
 // A student's writes, the same whether they come alone or from a device's queue. Each runs inside
@@ -53,7 +51,8 @@ export interface Outcome extends AttemptOnTest {
   refusal?: ApiError
 }
 
-interface Opened extends AttemptOnTest {
+interface Opened extends OwnTest {
+  attempt: AttemptRow
   stored: AttemptRow | undefined
   /** The write was made for another attempt or reopening than this, and must not change it. */
   outOfTurn?: boolean
@@ -70,29 +69,32 @@ async function open(
   how: Beginning,
 ): Promise<Opened> {
   if ('id' in target) {
-    const { attempt, test } = await loadAttempt(scope, target.id)
-    return { test, stored: attempt, attempt: asOf(scope.now(), attempt, test) }
+    const stored = await findAttempt(scope, target.id)
+    await assertSeesWorkOf(scope, stored.studentId)
+    const own = await readOwnTest(scope, stored.testId)
+    return { ...own, stored, attempt: asOf(scope.now(), stored, own.test) }
   }
-  const test = await testFor(scope, await findItem(scope, target.testId, 'test'), scope.user.id)
-  const attempts = await attemptsOfStudent(scope, scope.user.id, test.id)
+  const own = await readOwnTest(scope, target.testId)
+  const { test } = own
+  const attempts = own.hasAttempts ? await attemptsOfStudent(scope, scope.user.id, test.id) : []
   const latest = attempts.at(-1)
   const { attemptNumber } = target.turn ?? { attemptNumber: attemptNumberAfter(latest) }
   const stored = attempts.find((attempt) => attempt.attemptNumber === attemptNumber) ?? latest
   const mayStart = !latest || (latest.retakeAllowedAt && attemptNumber > latest.attemptNumber)
   if (!stored || mayStart) {
-    return { test, stored: undefined, attempt: await admitAttempt(scope, test, attemptNumber, how) }
+    return { ...own, stored: undefined, attempt: await admitAttempt(scope, own, attemptNumber, how) }
   }
   if (target.turn && attemptNumber === stored.attemptNumber && canMakeWay(stored)) {
-    const own = await admitAttempt(scope, test, attemptNumber, how)
-    return { test, stored: undefined, attempt: behindPaper(own, stored, test), paper: stored }
+    const admitted = await admitAttempt(scope, own, attemptNumber, how)
+    return { ...own, stored: undefined, attempt: behindPaper(admitted, stored, test), paper: stored }
   }
   const outOfTurn = target.turn && compareTurns(target.turn, stored) !== 0
-  return { test, stored, attempt: asOf(scope.now(), stored, test), outOfTurn }
+  return { ...own, stored, attempt: asOf(scope.now(), stored, test), outOfTurn }
 }
 
-async function store(scope: Scope, { test, stored, paper }: Opened, attempt: AttemptRow) {
+async function store(scope: Scope, { test, stored, paper, isAssigned }: Opened, attempt: AttemptRow) {
   if (paper) await makeWay(scope, paper)
-  return storeAttempt(scope, test, stored, attempt)
+  return { ...(await storeAttempt(scope, test, stored, attempt)), isAssigned }
 }
 
 function withAnswersSetAside(
@@ -175,11 +177,11 @@ export async function saveAnswers(
 /** A submission's times, as far as the server can believe them. */
 async function timesOf(
   scope: Scope,
-  { attempt, test }: AttemptOnTest,
+  opened: Opened,
   submission: Submission,
 ): Promise<Times> {
+  const { attempt, test, receipt } = opened
   const receivedAt = scope.now()
-  const receipt = await findReceipt(scope, test.id)
   // A finish cannot be in the future, nor before the questions reached the student.
   const claimed = toEpochOrNull(submission.finishedAt) ?? receivedAt
   const fetchedAt = mayStartOffline(test) ? receipt?.firstFetchedAt : undefined
@@ -187,7 +189,7 @@ async function timesOf(
     claimed < attempt.startedAt ? (fetchedAt ?? attempt.startedAt) : attempt.startedAt
   // With neither a start nor a download on record by the deadline, there is only the phone's word.
   const startedInTime = attempt.state === 'inProgress' || attempt.answersAtDeadline !== null
-  const unwitnessed = !startedInTime && !wasDownloadedInTime(test, receipt)
+  const unwitnessed = !startedInTime && !wasDownloadedInTime(opened)
   return {
     receivedAt,
     finishedAt: clamp(claimed, earliest, receivedAt),
@@ -219,5 +221,5 @@ export async function submitAttempt(
     deviceOf(target),
     withAnswersMerged(scope, opened, target, submission.answers),
   )
-  return store(scope, opened, judge(test, handedIn, times, await languageOf(scope)))
+  return store(scope, opened, judge(test, handedIn, times, opened.language))
 }

@@ -2,7 +2,7 @@ import { phrase, type ItemType } from '@hybrid-school/core'
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
-import { mayChange, mayRead } from '../policy/items'
+import { isOpenToWork, mayChange, mayRead } from '../policy/items'
 import { isStaff } from '../policy/people'
 import type { ItemRow } from './tables'
 
@@ -16,24 +16,33 @@ const itemWithId = prepared((scope, id: string) =>
   scope.from('items').selectAll().where('id', '=', id),
 )
 
+/** Answers 404 unless there is an item, and of this type. */
+export const foundItem = <Item extends Pick<ItemRow, 'itemType'>>(item?: Item, type?: ItemType) =>
+  found(type && item?.itemType !== type ? undefined : item, NO_SUCH_ITEM[type ?? 'either'])
+
 /** The network's item with this id, whoever may see it. */
-export async function findItem(scope: NetworkScope, id: string, type?: ItemType): Promise<ItemRow> {
-  const [item] = await itemWithId(scope, id)
-  return found(type && item?.itemType !== type ? undefined : item, NO_SUCH_ITEM[type ?? 'either'])
+export const findItem = async (scope: NetworkScope, id: string, type?: ItemType): Promise<ItemRow> =>
+  foundItem((await itemWithId(scope, id))[0], type)
+
+const notAssigned = (itemType: ItemType) =>
+  new ApiError(
+    'forbidden',
+    phrase(
+      '{itemType, select, class {This class is not assigned to you.} other {This test is not assigned to you.}}',
+      { itemType },
+    ),
+  )
+
+/** Answers 403 unless the item is the calling student's to work on today. */
+export function assertAssigned(item: Pick<ItemRow, 'itemType' | 'status'>, isAssigned: boolean) {
+  if (!isOpenToWork(item, isAssigned)) throw notAssigned(item.itemType)
 }
 
 /** Answers 404 for an item of another network, and 403 for one that is not the caller's to see. */
 export async function loadReadableItem(scope: Scope, id: string, type?: ItemType) {
   const item = await findItem(scope, id, type)
   if (await mayRead(scope, item)) return item
-  if (!isStaff(scope.user))
-    throw new ApiError(
-      'forbidden',
-      phrase(
-        '{itemType, select, class {This class is not assigned to you.} other {This test is not assigned to you.}}',
-        { itemType: item.itemType },
-      ),
-    )
+  if (!isStaff(scope.user)) throw notAssigned(item.itemType)
   throw new ApiError(
     'forbidden',
     phrase(

@@ -1,5 +1,7 @@
+import type { SelectQueryBuilder } from 'kysely'
 import { prepared, preparedWrite } from '../../platform/db/prepared'
 import type { NetworkScope, NewRow, Scope } from '../../platform/db/scope'
+import type { Tables } from '../../platform/db/tables'
 
 export const receiptOf = prepared((scope, studentId: string, itemId: string) =>
   scope
@@ -12,13 +14,22 @@ export const receiptOf = prepared((scope, studentId: string, itemId: string) =>
 export const findReceipt = async (scope: Scope, itemId: string) =>
   (await receiptOf(scope, scope.user.id, itemId))[0]
 
-const insertReceipt = preparedWrite((scope, receipt: NewRow<'receipts'>) =>
-  scope.insert('receipts', receipt).onConflict((conflict) => conflict.doNothing()),
+/** For a query that has `items`: joins the student's receipt for each. */
+export const withReceipts = <Row>(items: SelectQueryBuilder<Tables, 'items', Row>, studentId: string) =>
+  items.leftJoin('receipts', (on) =>
+    on.on('receipts.studentId', '=', studentId).onRef('receipts.itemId', '=', 'items.id'),
+  )
+
+const insertReceipts = preparedWrite((scope, ...receipts: NewRow<'receipts'>[]) =>
+  scope.insert('receipts', ...receipts).onConflict((conflict) => conflict.doNothing()),
 )
 
-/** Notes that the item reached the calling student. The first time stands. Call inside a write. */
-export const recordReceipt = (scope: Scope, itemId: string) =>
-  insertReceipt(scope, { studentId: scope.user.id, itemId, firstFetchedAt: scope.now() })
+/** Notes that the items reached the calling student. The first time stands. Call inside a write. */
+export const recordReceipt = (scope: Scope, ...itemIds: string[]) =>
+  insertReceipts(
+    scope,
+    ...itemIds.map((itemId) => ({ studentId: scope.user.id, itemId, firstFetchedAt: scope.now() })),
+  )
 
 /** Work that names no revision is read against this one. */
 export const recordFetchedRevision = (scope: Scope, itemId: string, fetchedRevision: number) =>

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely'
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely'
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
@@ -54,11 +54,16 @@ export function assignedStudents(scope: NetworkScope, ...itemIds: string[]) {
   return activeStudents(scope).where('users.id', 'in', studentIds)
 }
 
-const reachingStudent = prepared((scope, itemId: string, studentId: string) =>
-  selectAssigned(scope, studentId, (reaching) =>
-    reaching.select('assignments.id').where('assignments.itemId', '=', itemId),
-  ),
-)
+const reaching = (scope: NetworkScope, itemId: string | Expression<string>, studentId: string) =>
+  selectAssigned(scope, studentId, (assignments) =>
+    assignments.select('assignments.id').where('assignments.itemId', '=', itemId),
+  )
+
+const reachingStudent = prepared(reaching)
+
+/** As `isAssigned`, for a query that has `items`. */
+export const isItemAssigned = (scope: NetworkScope, studentId: string) =>
+  sql<SqlBool>`exists ${reaching(scope, sql.ref('items.id'), studentId)}`
 
 export const isAssigned = async (scope: NetworkScope, itemId: string, studentId: string) =>
   (await reachingStudent(scope, itemId, studentId)).length > 0

@@ -88,8 +88,11 @@ export function copyableItems(scope: Scope) {
 
 export const GIVEN_STATUSES: ItemStatus[] = ['published', 'closed']
 
+export const isOpenToWork = ({ status }: Pick<ItemRow, 'status'>, isAssigned: boolean) =>
+  isAssigned && GIVEN_STATUSES.includes(status)
+
 export const mayWorkOn = async (scope: Scope, item: ItemRow) =>
-  GIVEN_STATUSES.includes(item.status) && isAssigned(scope, item.id, scope.user.id)
+  isOpenToWork(item, await isAssigned(scope, item.id, scope.user.id))
 
 const givenTo = (scope: Scope) => (is: ItemFilter) =>
   is('items.id', 'in', assignmentsOf(scope).select('itemId')).and(

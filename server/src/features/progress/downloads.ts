@@ -1,44 +1,40 @@
-import type { Scope } from '../../platform/db/scope'
-import { assertAssigned } from '../attempts/admission'
-import { findReceipt, recordReceipt } from '../items/receipts'
-import type { ItemRow } from '../items/tables'
+import { prepared, preparedWrite } from '../../platform/db/prepared'
+import type { NetworkScope, NewRow, Scope } from '../../platform/db/scope'
 
-/**
- * Lets a student report on an item that is theirs, or that reached them while it was, since the
- * report may have waited in a queue. Tells what of it they hold.
- */
-export async function admitReport(scope: Scope, item: ItemRow) {
-  const receipt = await findReceipt(scope, item.id)
-  if (receipt)
-    return { downloaded: receipt.downloadedAt !== null, fetchedRevision: receipt.fetchedRevision }
-  await assertAssigned(scope, item)
-  await recordReceipt(scope, item.id)
-  return { downloaded: false, fetchedRevision: null }
-}
+const receiptToChange = (scope: NetworkScope, studentId: string, itemId: string, now: number) =>
+  scope
+    .update('receipts')
+    .set(({ fn, val }) => ({ firstDownloadedAt: fn.coalesce('firstDownloadedAt', val(now)) }))
+    .where('studentId', '=', studentId)
+    .where('itemId', '=', itemId)
+
+const noteDownloaded = prepared((scope, studentId: string, itemId: string, now: number) =>
+  receiptToChange(scope, studentId, itemId, now)
+    .set({ downloadedAt: now })
+    .where('downloadedAt', 'is', null),
+)
+
+const noteRemoved = prepared((scope, studentId: string, itemId: string, now: number) =>
+  receiptToChange(scope, studentId, itemId, now)
+    .set({ downloadedAt: null })
+    .where('downloadedAt', 'is not', null),
+)
 
 /** Records that the student has finished or removed a download. A repeat keeps the first time. */
-export async function recordDownload(scope: Scope, itemId: string, downloaded: boolean) {
-  await scope
-    .update('receipts')
-    .set(({ fn, val }) => ({
-      downloadedAt: downloaded ? scope.now() : null,
-      firstDownloadedAt: fn.coalesce('firstDownloadedAt', val(scope.now())),
-    }))
-    .where('studentId', '=', scope.user.id)
-    .where('itemId', '=', itemId)
-    .where('downloadedAt', downloaded ? 'is' : 'is not', null)
-    .execute()
-}
+export const recordDownload = (scope: Scope, itemId: string, downloaded: boolean) =>
+  (downloaded ? noteDownloaded : noteRemoved)(scope, scope.user.id, itemId, scope.now())
+
+const addToDevice = preparedWrite((scope, row: NewRow<'deviceDownloads'>) =>
+  scope.insert('deviceDownloads', row).onConflict((conflict) => conflict.doNothing()),
+)
+
+const removeFromDevice = preparedWrite((scope, row: NewRow<'deviceDownloads'>) =>
+  scope.deleteFrom('deviceDownloads').where((where) => where.and(row)),
+)
 
 /** Records it for one device, so that another's sync is not taken for news of this one. */
-export async function recordDeviceDownload(
+export const recordDeviceDownload = (
   scope: Scope,
   download: { itemId: string; deviceId: string },
   downloaded: boolean,
-) {
-  const row = { ...download, studentId: scope.user.id }
-  const change = downloaded
-    ? scope.insert('deviceDownloads', row).onConflict((conflict) => conflict.doNothing())
-    : scope.deleteFrom('deviceDownloads').where((where) => where.and(row))
-  await change.execute()
-}
+) => (downloaded ? addToDevice : removeFromDevice)(scope, { ...download, studentId: scope.user.id })

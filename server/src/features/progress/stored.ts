@@ -29,8 +29,10 @@ export const completedIn = (
 
 export const WORK_COLUMNS = ['completedBlockIds', 'answers', 'viewings', 'classRevision'] as const
 
+export type StoredWork = Pick<ProgressRow, (typeof WORK_COLUMNS)[number]>
+
 export const heldWork = (
-  row: Pick<ProgressRow, (typeof WORK_COLUMNS)[number]>,
+  row: StoredWork,
   renewals: Renewals,
 ): HeldWork => ({
   completedBlockIds: completedIn(row, renewals),

@@ -10,20 +10,20 @@ import {
   type Renewals,
 } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
-import { prepared, preparedWrite } from '../../platform/db/prepared'
+import { preparedWrite } from '../../platform/db/prepared'
 import type { NewRow, Scope } from '../../platform/db/scope'
 import { checkAnswers, sizeOnly } from '../attempts/checkAnswers'
-import { findItem } from '../items/access'
 import { readHistory } from '../items/classes/history'
-import { admitReport, recordDeviceDownload, recordDownload } from './downloads'
+import { recordDeviceDownload, recordDownload } from './downloads'
 import { completesAll } from './finishing'
+import { ReportedItems } from './reportedItems'
 import {
   heldWork,
   presentProgress,
   withoutQuestion,
-  WORK_COLUMNS,
   type ClassToday,
   type HeldWork,
+  type StoredWork,
 } from './stored'
 
 interface OpenClass extends ClassToday {
@@ -37,16 +37,8 @@ interface OpenClass extends ClassToday {
   changed: boolean
 }
 
-const progressOfStudent = prepared((scope, studentId: string, classId: string) =>
-  scope
-    .from('progress')
-    .select(['id', 'finishedAt', ...WORK_COLUMNS])
-    .where('studentId', '=', studentId)
-    .where('classId', '=', classId),
-)
-
-const storeProgress = preparedWrite((scope, row: NewRow<'progress'>) =>
-  scope.insert('progress', row).onConflict((conflict) =>
+const storeProgress = preparedWrite((scope, ...rows: NewRow<'progress'>[]) =>
+  scope.insert('progress', ...rows).onConflict((conflict) =>
     conflict.columns(['studentId', 'classId']).doUpdateSet(({ ref }) => ({
       updatedAt: ref('excluded.updatedAt'),
       finishedAt: ref('excluded.finishedAt'),
@@ -59,18 +51,26 @@ const storeProgress = preparedWrite((scope, row: NewRow<'progress'>) =>
 )
 
 /**
- * Applies a student's progress writes, one or hundreds, reading and storing each class once.
+ * Applies a student's progress writes, one or hundreds, reading and storing all the classes together.
  * Use it inside a write, and end with `flush`.
  */
 export class ProgressWriter {
   private readonly classes = new Map<string, OpenClass>()
   /** What this batch has already said of each item's download. */
   private readonly downloads = new Map<string, boolean>()
+  private readonly items: ReportedItems
 
   constructor(
     private readonly scope: Scope,
     private readonly deviceId?: string,
-  ) {}
+  ) {
+    this.items = new ReportedItems(scope)
+  }
+
+  /** Call first, with the items that the writes and downloads will name. */
+  readAhead(itemIds: string[]) {
+    return this.items.readAhead(itemIds)
+  }
 
   async add(write: ProgressWrite): Promise<Progress> {
     const open = this.classes.get(write.classId) ?? (await this.open(write.classId))
@@ -93,16 +93,14 @@ export class ProgressWriter {
 
   /** For a class or a test. */
   async addDownload(itemId: string, downloaded: boolean) {
-    if (!this.downloads.has(itemId))
-      await admitReport(this.scope, await findItem(this.scope, itemId))
+    if (!this.downloads.has(itemId)) await this.items.admit(itemId)
     await this.setDownloaded(itemId, downloaded)
   }
 
   async flush() {
-    for (const { changed, finishedAt, about, work, revision } of this.classes.values()) {
-      if (!changed) continue
-      const { id, classId, studentId } = about
-      await storeProgress(this.scope, {
+    const rows = [...this.classes.values()]
+      .filter(({ changed }) => changed)
+      .map(({ finishedAt, about: { id, classId, studentId }, work, revision }) => ({
         id,
         classId,
         studentId,
@@ -112,8 +110,9 @@ export class ProgressWriter {
         completedBlockIds: toJson(work.completedBlockIds),
         answers: toJson(work.answers),
         viewings: toJson(work.viewings),
-      })
-    }
+      }))
+    await this.items.storeReceipts()
+    await storeProgress(this.scope, ...rows)
   }
 
   /** All the student's answers, with these among them. One to a question that the class never had is passed over. */
@@ -140,6 +139,8 @@ export class ProgressWriter {
     const { scope, deviceId } = this
     if (this.downloads.get(itemId) === downloaded) return
     this.downloads.set(itemId, downloaded)
+    // At once, since a later entry's attempt is judged by it.
+    await this.items.storeReceipts()
     await recordDownload(scope, itemId, downloaded)
     if (deviceId) await recordDeviceDownload(scope, { itemId, deviceId }, downloaded)
     const open = this.classes.get(itemId)
@@ -148,9 +149,8 @@ export class ProgressWriter {
 
   private async open(classId: string) {
     const { scope } = this
-    const item = await findItem(scope, classId, 'class')
-    const { downloaded, fetchedRevision } = await admitReport(scope, item)
-    const [row] = await progressOfStudent(scope, scope.user.id, classId)
+    const item = await this.items.admit(classId, 'class')
+    const downloaded = this.downloads.get(classId) ?? item.downloadedAt !== null
     const history = await readHistory(scope, item)
     const blockIds = fromJson(item.partIds)
     const open: OpenClass = {
@@ -159,12 +159,12 @@ export class ProgressWriter {
       practice: new PracticeReader(history),
       renewals: history.renewals,
       knownBlockIds: new Set([...blockIds, ...history.removedBlocks.map(({ id }) => id)]),
-      fetchedRevision,
-      about: { id: row?.id ?? randomUUID(), classId, studentId: scope.user.id, downloaded },
-      work: row
-        ? heldWork(row, history.renewals)
+      fetchedRevision: item.fetchedRevision,
+      about: { id: item.progressId ?? randomUUID(), classId, studentId: scope.user.id, downloaded },
+      work: item.progressId
+        ? heldWork(item as StoredWork, history.renewals)
         : { completedBlockIds: [], answers: [], viewings: [] },
-      finishedAt: row?.finishedAt ?? null,
+      finishedAt: item.finishedAt,
       changed: false,
     }
     this.classes.set(classId, open)

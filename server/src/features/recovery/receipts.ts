@@ -1,14 +1,13 @@
 import { progressPercent, type ItemType, type SyncRequest } from '@hybrid-school/core'
 import type { Selectable } from 'kysely'
-import { fromJson } from '../../platform/db/columns'
+import { fromJson, toJson, type Json } from '../../platform/db/columns'
+import { isListed } from '../../platform/db/lists'
 import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { paced } from '../../platform/pace'
 import type { Signer } from '../../platform/storage/signer'
-import { attemptsOfStudent } from '../attempts/store'
 import type { AttemptRow, ProgressRow } from '../attempts/tables'
-import { receiptOf } from '../items/receipts'
 import type { ReceiptRow } from '../items/tables'
 import { eraOf, readRestores } from './restores'
 
@@ -37,42 +36,66 @@ export const nameOf = prepared((scope, id: string) =>
   scope.from('users').select(['id', 'displayName']).where('id', '=', id),
 )
 
-const headingOf = prepared((scope, id: string) =>
-  scope.from('items').select(['id', 'itemType', 'title', 'partIds']).where('id', '=', id),
-)
+/** Long work is read a part at a time. */
+const ITEMS_AT_A_TIME = 50
 
-const extensionOf = prepared((scope, studentId: string, testId: string) =>
+const headingsOf = prepared((scope, itemIds: Json<string[]>) =>
   scope
-    .from('extensions')
-    .selectAll()
-    .where('studentId', '=', studentId)
-    .where('testId', '=', testId),
+    .from('items')
+    .select(['id', 'itemType', 'title', 'partIds'])
+    .where(isListed(scope, 'id', itemIds)),
 )
 
-const progressOf = prepared((scope, studentId: string, classId: string) =>
-  scope
-    .from('progress')
-    .selectAll()
-    .where('studentId', '=', studentId)
-    .where('classId', '=', classId),
-)
+const ITEM_COLUMN = {
+  receipts: 'itemId',
+  progress: 'classId',
+  extensions: 'testId',
+  attempts: 'testId',
+} as const
 
-async function workOn(scope: Scope, itemId: string) {
-  const studentId = scope.user.id
-  const [heading] = await headingOf(scope, itemId)
-  if (!heading) return undefined
-  const { partIds, ...item } = heading
-  const [reached] = await receiptOf(scope, studentId, itemId)
-  if (item.itemType === 'test') {
-    const [extension] = await extensionOf(scope, studentId, itemId)
-    return { item, reached, extension, attempts: await attemptsOfStudent(scope, studentId, itemId) }
+/** Gives the way to read the caller's rows of a table for some items, and then to pick out each item's. */
+function ownRowsOf<Table extends keyof typeof ITEM_COLUMN>(table: Table) {
+  const column = ITEM_COLUMN[table]
+  const read = prepared((scope, studentId: string, itemIds: Json<string[]>) =>
+    scope
+      .from(table as 'receipts')
+      .selectAll()
+      .where('studentId', '=', studentId)
+      .where(isListed(scope, column, itemIds)),
+  )
+  return async (scope: Scope, items: { id: string }[]) => {
+    const ids = toJson(items.map(({ id }) => id))
+    const rows = items.length > 0 ? await read(scope, scope.user.id, ids) : []
+    return (itemId: string) =>
+      rows.filter((row) => row[column as 'itemId'] === itemId) as Selectable<Tables[Table]>[]
   }
-  const [row] = await progressOf(scope, studentId, itemId)
-  const progress = row && {
-    ...row,
-    percent: progressPercent(fromJson(partIds), fromJson(row.completedBlockIds)),
-  }
-  return { item, reached, progress, attempts: [] }
+}
+
+const ownReceipts = ownRowsOf('receipts')
+const ownProgress = ownRowsOf('progress')
+const ownExtensions = ownRowsOf('extensions')
+const ownAttempts = ownRowsOf('attempts')
+
+async function workOn(scope: Scope, itemIds: string[]) {
+  const headings = await headingsOf(scope, toJson(itemIds))
+  const ofType = (type: ItemType) => headings.filter(({ itemType }) => itemType === type)
+  const receiptsOf = await ownReceipts(scope, headings)
+  const progressOf = await ownProgress(scope, ofType('class'))
+  const extensionsOf = await ownExtensions(scope, ofType('test'))
+  const attemptsOf = await ownAttempts(scope, ofType('test'))
+  return headings.map(({ id, itemType, title, partIds }) => {
+    const [row] = progressOf(id)
+    return {
+      item: { id, itemType, title },
+      reached: receiptsOf(id)[0],
+      extension: extensionsOf(id)[0],
+      attempts: attemptsOf(id).sort((a, b) => a.attemptNumber - b.attemptNumber),
+      progress: row && {
+        ...row,
+        percent: progressPercent(fromJson(partIds), fromJson(row.completedBlockIds)),
+      },
+    }
+  })
 }
 
 /** By item id, a receipt for the calling student's work. Call it once that work is on disk. */
@@ -86,19 +109,12 @@ export async function issueReceipts(
   const [student] = itemIds.length > 0 ? await nameOf(scope, scope.user.id) : []
   if (!student) return receipts
   era ??= eraOf(await readRestores(scope.services.database))
-  for await (const itemId of paced(new Set(itemIds))) {
-    const work = await workOn(scope, itemId)
-    if (!work) continue
-    const { networkId } = scope
-    const acknowledged: Acknowledged = {
-      at: scope.now(),
-      era,
-      deviceId,
-      networkId,
-      student,
-      ...work,
+  const { networkId } = scope
+  for await (const some of scope.inParts([...new Set(itemIds)], ITEMS_AT_A_TIME)) {
+    for await (const work of paced(await workOn(scope, some))) {
+      const acknowledged: Acknowledged = { at: scope.now(), era, deviceId, networkId, student, ...work }
+      receipts[work.item.id] = signer.seal(PURPOSE, acknowledged)
     }
-    receipts[itemId] = signer.seal(PURPOSE, acknowledged)
   }
   return receipts
 }

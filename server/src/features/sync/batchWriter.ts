@@ -43,6 +43,9 @@ const progressWork = (progress: Progress): Work => ({
   progress,
 })
 
+const itemIdOf = ({ body }: SyncEntry) =>
+  'testId' in body ? body.testId : 'classId' in body ? body.classId : body.itemId
+
 /** An entry's result, before any refusal is put into words. */
 export type EntryOutcome = Omit<SyncResult, 'error'> & { error?: ApiError }
 
@@ -59,6 +62,7 @@ export class BatchWriter {
   private readonly answered: { result: EntryOutcome; work?: Work }[] = []
   /** The newest of each item's work. */
   private readonly latest = new Map<string, Work>()
+  private sizeOfLatest = 0
 
   constructor(
     private readonly scope: Scope,
@@ -68,11 +72,15 @@ export class BatchWriter {
     this.attempts = new AttemptWriter(scope, deviceId)
   }
 
+  /** Call first, with all the entries that will be added. */
+  readAhead(entries: SyncEntry[]) {
+    const reports = entries.filter(({ kind }) => kind === 'progress' || kind === 'download')
+    return this.progress.readAhead([...new Set(reports.map(itemIdOf))])
+  }
+
   /** Whether an entry would bring in one more item, when the batch has no room for it. */
-  isTooFullFor({ body }: SyncEntry) {
-    const itemId = 'testId' in body ? body.testId : 'classId' in body ? body.classId : body.itemId
-    if (this.latest.has(itemId)) return false
-    return sum([...this.latest.values()].map(({ size }) => size)) > MAX_CHARACTERS
+  isTooFullFor(entry: SyncEntry) {
+    return this.sizeOfLatest > MAX_CHARACTERS && !this.latest.has(itemIdOf(entry))
   }
 
   async add(entry: SyncEntry) {
@@ -90,7 +98,9 @@ export class BatchWriter {
 
   answer(result: EntryOutcome, work?: Work) {
     this.answered.push({ result, work })
-    if (work) this.latest.set(work.itemId, work)
+    if (!work) return
+    this.sizeOfLatest += work.size - (this.latest.get(work.itemId)?.size ?? 0)
+    this.latest.set(work.itemId, work)
   }
 
   /** Stores what was gathered, and gives each entry's result. */

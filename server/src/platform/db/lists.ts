@@ -8,6 +8,15 @@ export const listed = ({ services }: NetworkScope, ids: Json<string[]>) =>
     ? sql<string>`(select value from json_each(${ids}))`
     : sql<string>`(select json_array_elements_text(${ids}))`
 
+/**
+ * The condition that a column holds one of a few ids. PostgreSQL takes a `listed` for a hundred, and
+ * would read a table of thousands whole to find them; it takes an array for ten.
+ */
+export const isListed = (scope: NetworkScope, column: string, ids: Json<string[]>) =>
+  scope.services.database.engine === 'sqlite'
+    ? sql<SqlBool>`${sql.ref(column)} in ${listed(scope, ids)}`
+    : sql<SqlBool>`${sql.ref(column)} = any(array${listed(scope, ids)})`
+
 export type Pair = [string, string]
 
 /** What follows `from`, for a list of rows sent as one value. A row's fields are `value ->> 0` and so on. */

@@ -1,3 +1,4 @@
+import { chunks } from '@hybrid-school/core'
 import type { Compilable, CompiledQuery } from 'kysely'
 import type { Database, Queries } from './database'
 import { nameStatement } from './namedStatements'
@@ -60,21 +61,40 @@ export function preparedAcrossNetworks<Values extends unknown[], Row>(
     run(database, values, (slots) => build(database.queries, ...(slots as Values)))
 }
 
-/** As `prepared`, for a write of one row. It is compiled once for each set of columns given. */
-export function preparedWrite<Columns extends object>(
-  build: (scope: NetworkScope, columns: Columns) => Compilable,
+/** Rows are written in parts of these sizes, so that a few statements serve for any number. */
+const ROWS_AT_ONCE = [64, 16, 4, 1]
+
+/**
+ * As `prepared`, for a write of one row, or an insert of any number that have the same columns. It
+ * is compiled once for each set of columns given.
+ */
+export function preparedWrite<Rows extends object[]>(
+  build: (scope: NetworkScope, ...rows: Rows) => Compilable,
 ) {
-  const byNames = new Map<string, (scope: NetworkScope, ...values: unknown[]) => Promise<unknown>>()
-  return async (scope: NetworkScope, columns: Columns) => {
-    const names = Object.keys(columns)
-    const key = names.join()
-    let write = byNames.get(key)
+  type Row = Record<string, unknown>
+  const byShape = new Map<string, (scope: NetworkScope, ...values: unknown[]) => Promise<unknown>>()
+
+  function writePart(scope: NetworkScope, rows: Row[]) {
+    const names = Object.keys(rows[0]!)
+    const shape = `${rows.length} ${names}`
+    let write = byShape.get(shape)
     if (!write) {
-      write = prepared((blank, ...slots: unknown[]) =>
-        build(blank, Object.fromEntries(names.map((name, at) => [name, slots[at]])) as Columns),
-      )
-      byNames.set(key, write)
+      write = prepared((blank, ...slots: unknown[]) => {
+        const blankRows = chunks(slots, names.length).map((ofRow) =>
+          Object.fromEntries(names.map((name, at) => [name, ofRow[at]])),
+        )
+        return build(blank, ...(blankRows as Rows))
+      })
+      byShape.set(shape, write)
     }
-    await write(scope, ...Object.values(columns))
+    const values: unknown[] = []
+    for (const row of rows) for (const name of names) values.push(row[name])
+    return write(scope, ...values)
+  }
+
+  return async (scope: NetworkScope, ...rows: Rows) => {
+    for (const size of ROWS_AT_ONCE) {
+      while (rows.length >= size) await writePart(scope, rows.splice(0, size) as Row[])
+    }
   }
 }

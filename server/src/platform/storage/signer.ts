@@ -2,6 +2,8 @@ import {
   createCipheriv,
   createDecipheriv,
   createHmac,
+  createSecretKey,
+  type KeyObject,
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto'
@@ -17,7 +19,7 @@ const CIPHER = 'aes-256-gcm'
 const NONCE_BYTES = 12
 const TAG_BYTES = 16
 /** Each save is sealed, so this is set for speed and little memory. */
-const PACKING = { level: 1, windowBits: 12, memLevel: 5 }
+const PACKING = { level: 1, windowBits: 12, memLevel: 5, chunkSize: 1024 }
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -28,6 +30,7 @@ declare module 'fastify' {
 /** Signs links for players and viewers that cannot send a Bearer header, and seals receipts. */
 export class Signer {
   private secret = randomBytes(32).toString('base64url')
+  private readonly keys = new Map<string, KeyObject>()
 
   constructor(private readonly services: Services) {}
 
@@ -42,6 +45,7 @@ export class Signer {
         .executeTakeFirstOrThrow(),
     )
     this.secret = value
+    this.keys.clear()
   }
 
   /** Lets one user reach `resource` for a while. Fits a query or one segment of a path. */
@@ -89,7 +93,11 @@ export class Signer {
   }
 
   private keyFor(purpose: string) {
-    return createHmac('sha256', this.secret).update(`key for ${purpose}`).digest()
+    if (!this.keys.has(purpose)) {
+      const bytes = createHmac('sha256', this.secret).update(`key for ${purpose}`).digest()
+      this.keys.set(purpose, createSecretKey(bytes))
+    }
+    return this.keys.get(purpose)!
   }
 
   private signatureOf(resource: string, userId: string, expiresAt: string) {

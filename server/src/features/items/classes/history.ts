@@ -4,6 +4,7 @@ import {
   type ClassParts,
   type EditMeaning,
 } from '@hybrid-school/core'
+import { sql, type SqlBool } from 'kysely'
 import { fromJson, toJson } from '../../../platform/db/columns'
 import { prepared } from '../../../platform/db/prepared'
 import type { NetworkScope } from '../../../platform/db/scope'
@@ -21,12 +22,16 @@ const earlierPartsOf = prepared((scope, classId: string, revision: number) =>
 
 type ClassRow = Pick<ItemRow, 'id' | 'revision' | 'questions' | 'renewals'>
 
+/** For a query that has `items`. With it, the history of a class that has lost nothing costs no query. */
+export const hasEarlierParts = sql<SqlBool>`exists (
+  select 1 from "earlierParts" where "earlierParts"."classId" = items.id)`.as('hasEarlierParts')
+
 /** A class's questions, with every wording that students may have seen and the blocks that it has lost. */
 export async function readHistory(
   scope: NetworkScope,
-  item: ClassRow,
+  item: ClassRow & { hasEarlierParts?: SqlBool },
 ): Promise<Required<ClassHistory> & { removedBlocks: ClassParts['blocks'] }> {
-  const rows = await earlierPartsOf(scope, item.id, item.revision)
+  const rows = (item.hasEarlierParts ?? true) ? await earlierPartsOf(scope, item.id, item.revision) : []
   return {
     questions: fromJson(item.questions),
     renewals: fromJson(item.renewals),

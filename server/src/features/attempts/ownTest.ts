@@ -1,0 +1,59 @@
+import { DEFAULT_LANGUAGE, extended } from '@hybrid-school/core'
+import { prepared } from '../../platform/db/prepared'
+import type { Scope } from '../../platform/db/scope'
+import { foundItem } from '../items/access'
+import { withReceipts } from '../items/receipts'
+import type { ItemRow, ReceiptRow } from '../items/tables'
+import { isItemAssigned } from '../policy/assigned'
+import { EXTENSION_COLUMNS } from '../policy/deadlines'
+
+/** All that a student's write on a test is admitted and judged by, but for their attempts. */
+export interface OwnTest {
+  /** As `testFor` gives it. */
+  test: ItemRow
+  receipt: Omit<ReceiptRow, 'networkId' | 'fetchedRevision' | 'downloadedAt'> | undefined
+  isAssigned: boolean
+  hasAttempts: boolean
+  /** The network's, in which numbers are read. */
+  language: string
+}
+
+const testWithTerms = prepared((scope, studentId: string, testId: string) =>
+  withReceipts(scope.from('items'), studentId)
+    .innerJoin('networks', 'networks.id', 'items.networkId')
+    .leftJoin('extensions', (on) =>
+      on.on('extensions.studentId', '=', studentId).onRef('extensions.testId', '=', 'items.id'),
+    )
+    .leftJoin('allowances', (on) => on.on('allowances.studentId', '=', studentId))
+    .selectAll('items')
+    .select(['firstFetchedAt', 'firstDownloadedAt', 'lastAssignedAt', ...EXTENSION_COLUMNS])
+    .select(({ exists }) => [
+      'language',
+      isItemAssigned(scope, studentId).as('isAssigned'),
+      exists(
+        scope
+          .from('attempts')
+          .select('attempts.id')
+          .where('attempts.studentId', '=', studentId)
+          .where('attempts.testId', '=', testId),
+      ).as('hasAttempts'),
+    ])
+    .where('items.id', '=', testId),
+)
+
+/** In one query, since a whole school starts and submits at once. */
+export async function readOwnTest(scope: Scope, testId: string): Promise<OwnTest> {
+  const studentId = scope.user.id
+  const row = foundItem((await testWithTerms(scope, studentId, testId))[0], 'test')
+  const { firstFetchedAt, firstDownloadedAt, lastAssignedAt } = row
+  return {
+    test: extended(row, row),
+    receipt:
+      firstFetchedAt === null
+        ? undefined
+        : { studentId, itemId: testId, firstFetchedAt, firstDownloadedAt, lastAssignedAt },
+    isAssigned: Boolean(row.isAssigned),
+    hasAttempts: Boolean(row.hasAttempts),
+    language: row.language ?? DEFAULT_LANGUAGE,
+  }
+}
