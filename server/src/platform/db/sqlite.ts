@@ -8,9 +8,9 @@ import {
   type DatabaseConnection,
   type SqliteDialectConfig,
 } from 'kysely'
-import { LRUCache } from 'lru-cache'
 import type { Database } from './database'
 import { shareCommits } from './sharedCommits'
+import { keptStatements } from './sqliteStatements'
 import type { Tables } from './tables'
 
 const PAGE_CACHE_KIB = 4096
@@ -59,13 +59,9 @@ export function openSqlite(file: string): Database {
   // The system keeps the file's pages too, once for all threads, so a large cache here only doubles them.
   connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`)
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (text) => connection.prepare(text),
-  })
   const queries = new Kysely<Tables>({
     dialect: new DurableDialect({
-      database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
+      database: { prepare: keptStatements(connection), close: () => connection.close() },
       inTransaction: () => connection.inTransaction,
     }),
   })
