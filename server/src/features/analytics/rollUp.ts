@@ -8,6 +8,7 @@ import {
   type TestResult,
 } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
+import { preparedWrite } from '../../platform/db/prepared'
 import { NetworkScope, type NewRow } from '../../platform/db/scope'
 import type { Services } from '../../platform/services'
 import { rollAt } from '../roster/history'
@@ -64,6 +65,10 @@ export function tallyFor(tallies: Map<string, Tally>, id: string) {
 }
 
 type StudentTally = NewRow<'studentTallies'>
+
+const insertStudentTallies = preparedWrite((scope, ...rows: StudentTally[]) =>
+  scope.insert('studentTallies', ...rows),
+)
 
 /** What these students add to all time, where they are now, and to each term, where they were at its end. */
 async function tallyStudents(scope: NetworkScope, ids: string[]) {
@@ -125,7 +130,7 @@ async function replaceInTerm(
       changed.map(({ studentId }) => studentId),
     )
     .execute()
-  await scope.insertAll('studentTallies', fresh)
+  await insertStudentTallies(scope, ...fresh)
   await scope
     .deleteFrom('tallies')
     .where('termId', '=', termId)

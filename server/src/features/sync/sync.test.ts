@@ -77,6 +77,29 @@ test('when the server fails on an entry, those before are kept and those behind 
   expect(await percent()).toBe(100)
 })
 
+test('a batch of many classes, opened or not, stores each and refuses those not assigned', async () => {
+  const { student, teacher, group, network } = await startSitting()
+  const lessons = []
+  for (let made = 0; made < 7; made++) {
+    lessons.push(await publishClass(teacher, made === 2 ? [] : [group]))
+  }
+  await student.get(`/classes/${lessons[0].id}`)
+  const results = await sync(student, [
+    ['download', { itemId: lessons[1].id, downloaded: true }],
+    ...lessons.map(({ id, blocks }, place) => [
+      'progress',
+      { classId: id, completedBlockIds: blocks.slice(place % 2).map((block) => block.id) },
+    ]),
+  ])
+  expect(results.map(({ status }) => status)).toEqual([200, 200, 200, 403, 200, 200, 200, 200])
+  const { items } = await student.get('/progress')
+  const storedOn = ({ id }) => items.find(({ classId }) => classId === id)
+  expect(lessons.map(storedOn)).toEqual(results.slice(1).map(({ progress }) => progress))
+  expect(lessons.map((lesson) => storedOn(lesson)?.percent)).toEqual([100, 50, undefined, 50, 100, 50, 100])
+  expect(storedOn(lessons[1]).downloaded).toBe(true)
+  expect(await network.scope.from('receipts').select('itemId').execute()).toHaveLength(6)
+})
+
 test("each device's last sync and the first time of a download are recorded", async () => {
   const { student, clock, network, testId } = await setUp()
   const first = clock.now()

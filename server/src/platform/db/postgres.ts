@@ -2,6 +2,7 @@ import { CompiledQuery, Kysely, PostgresDialect } from 'kysely'
 import pg from 'pg'
 import type { Database, WriteLock } from './database'
 import { withNamedStatements } from './namedStatements'
+import { NO_REPLY_NEEDED, sendingAhead } from './sendingAhead'
 import type { Tables } from './tables'
 
 // Epoch milliseconds, counts and sums all fit a double; pg would hand them over as strings.
@@ -22,7 +23,7 @@ function beginAndLock({ realm, studentId }: WriteLock, abandonedAfterMs: number)
     ? `pg_advisory_xact_lock_shared(${key(realm)}), pg_advisory_xact_lock(${key(studentId)})`
     : `pg_advisory_xact_lock(${key(realm)})`
   const patience = `set local idle_in_transaction_session_timeout = ${abandonedAfterMs}`
-  return CompiledQuery.raw(`begin; ${patience}; select ${locks}`)
+  return CompiledQuery.raw(`begin; ${patience}; select ${locks}${NO_REPLY_NEEDED}`)
 }
 
 /** Leaves the start of a transaction to `beginAndLock`. */
@@ -37,6 +38,7 @@ export function openPostgres(
   const pool = new pg.Pool({
     connectionString,
     types,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     // Without probes, a query would wait for ever on a database whose machine has died.
     keepAlive: true,
@@ -48,12 +50,14 @@ export function openPostgres(
   const config = { pool: withNamedStatements(pool) }
   const queries = new Kysely<Tables>({ dialect: new PostgresDialect(config) })
   const writes = new Kysely<Tables>({ dialect: new WritingDialect(config) })
+  // Other writes can be long, and must see the time that each statement takes in order to give way.
+  const studentWrites = new Kysely<Tables>({ dialect: new WritingDialect({ pool: sendingAhead(pool) }) })
 
   return {
     engine: 'postgres',
     queries,
     write: (lock, work) =>
-      writes.transaction().execute(async (transaction) => {
+      (lock.studentId ? studentWrites : writes).transaction().execute(async (transaction) => {
         await transaction.executeQuery(beginAndLock(lock, abandonedAfterMs))
         return work(transaction)
       }),

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { startTestServer } from '../../testing/testServer'
 import { prepared, preparedWrite } from './prepared'
+import { Scope } from './scope'
 
 const adminById = prepared((scope, id: string) =>
   scope.from('users').select('id').where('role', '=', 'admin').where('id', '=', id),
@@ -28,4 +29,46 @@ test('a prepared write sets just the columns of each call, in any order', async 
   expect(await scope.from('users').select(['displayName', 'search']).execute()).toEqual([
     { displayName: 'Second', search: 'third' },
   ])
+})
+
+const addDevices = preparedWrite((scope, ...rows) => scope.insert('devices', ...rows))
+
+async function withStudent() {
+  const { scope: network, admin } = await (await startTestServer()).addNetwork()
+  const { services, networkId } = network
+  const scope = new Scope(services, { id: admin.id, networkId, schoolId: null, role: 'student' })
+  const device = (number: number) => ({
+    studentId: admin.id,
+    deviceId: `device-${number}`,
+    lastSyncAt: number,
+  })
+  const stored = () =>
+    scope.from('devices').select(['studentId', 'deviceId', 'lastSyncAt']).orderBy('lastSyncAt')
+  return { scope, device, stored }
+}
+
+test('a prepared insert stores any number of rows, which the same write then reads', async () => {
+  const { scope, device, stored } = await withStudent()
+  const devices = Array.from({ length: 155 }, (_, number) => device(number))
+  const seen = await scope.write(async (scope) => {
+    await addDevices(scope)
+    await addDevices(scope, ...devices)
+    return scope.from('devices').select('deviceId').execute()
+  })
+  expect(seen).toHaveLength(155)
+  expect(await stored().execute()).toEqual(devices)
+})
+
+test("a failed statement fails a student's whole write with its own error, and spoils no later one", async () => {
+  const { scope, device, stored } = await withStudent()
+  const failing = scope.write(async (scope) => {
+    await addDevices(scope, device(1))
+    await addDevices(scope, device(1))
+    await addDevices(scope, ...[2, 3, 4, 5].map(device))
+  })
+  await expect(failing).rejects.toThrow(/unique/i)
+  expect(await stored().execute()).toEqual([])
+
+  await scope.write((scope) => addDevices(scope, ...[2, 3, 4, 5].map(device)))
+  expect(await stored().execute()).toEqual([2, 3, 4, 5].map(device))
 })

@@ -3,6 +3,7 @@ import type { Compilable, CompiledQuery } from 'kysely'
 import type { Database, Queries } from './database'
 import { nameStatement } from './namedStatements'
 import type { NetworkScope } from './scope'
+import { NO_REPLY_NEEDED } from './sendingAhead'
 
 /** Stands for the value at `place` while a query is compiled. */
 class Slot {
@@ -66,7 +67,8 @@ const ROWS_AT_ONCE = [64, 16, 4, 1]
 
 /**
  * As `prepared`, for a write of one row, or an insert of any number that have the same columns. It
- * is compiled once for each set of columns given.
+ * is compiled once for each set of columns given. In a student's write, its failure may be thrown by a
+ * later statement: see sendingAhead.ts.
  */
 export function preparedWrite<Rows extends object[]>(
   build: (scope: NetworkScope, ...rows: Rows) => Compilable,
@@ -83,7 +85,8 @@ export function preparedWrite<Rows extends object[]>(
         const blankRows = chunks(slots, names.length).map((ofRow) =>
           Object.fromEntries(names.map((name, at) => [name, ofRow[at]])),
         )
-        return build(blank, ...(blankRows as Rows))
+        const query = build(blank, ...(blankRows as Rows)).compile()
+        return { compile: () => ({ ...query, sql: query.sql + NO_REPLY_NEEDED }) }
       })
       byShape.set(shape, write)
     }
