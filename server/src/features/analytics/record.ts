@@ -78,10 +78,7 @@ const writeStale = preparedWrite((scope, ...rows: NewRow<'staleStudents'>[]) =>
 )
 
 const markStale = (scope: NetworkScope, studentIds: string[]) =>
-  writeStale(
-    scope,
-    ...studentIds.map((studentId) => ({ studentId })),
-  )
+  writeStale(scope, ...studentIds.map((studentId) => ({ studentId })))
 
 /** Call in the write that changed these attempts' state or scores, or their test's topics, subject or threshold. */
 export async function recordAttempts(scope: NetworkScope, test: ItemRow, attempts: AttemptRow[]) {

@@ -215,6 +215,7 @@ export function toAttempt({ attempt, test }: AttemptOnTest): Attempt {
 /** As `toAttempt`, and tells a student in mid-test if the test is no longer theirs. */
 export async function presentAttempt(scope: Scope, work: AttemptOnTest): Promise<Attempt> {
   const isSitting = !isStaff(scope.user) && isUnfinished(work.attempt)
-  const unassigned = isSitting && !(work.isAssigned ?? (await isAssigned(scope, work.test.id, scope.user.id)))
+  const unassigned =
+    isSitting && !(work.isAssigned ?? (await isAssigned(scope, work.test.id, scope.user.id)))
   return { ...toAttempt(work), ...(unassigned && { unassigned }) }
 }

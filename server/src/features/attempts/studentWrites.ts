@@ -82,17 +82,30 @@ async function open(
   const stored = attempts.find((attempt) => attempt.attemptNumber === attemptNumber) ?? latest
   const mayStart = !latest || (latest.retakeAllowedAt && attemptNumber > latest.attemptNumber)
   if (!stored || mayStart) {
-    return { ...own, stored: undefined, attempt: await admitAttempt(scope, own, attemptNumber, how) }
+    return {
+      ...own,
+      stored: undefined,
+      attempt: await admitAttempt(scope, own, attemptNumber, how),
+    }
   }
   if (target.turn && attemptNumber === stored.attemptNumber && canMakeWay(stored)) {
     const admitted = await admitAttempt(scope, own, attemptNumber, how)
-    return { ...own, stored: undefined, attempt: behindPaper(admitted, stored, test), paper: stored }
+    return {
+      ...own,
+      stored: undefined,
+      attempt: behindPaper(admitted, stored, test),
+      paper: stored,
+    }
   }
   const outOfTurn = target.turn && compareTurns(target.turn, stored) !== 0
   return { ...own, stored, attempt: asOf(scope.now(), stored, test), outOfTurn }
 }
 
-async function store(scope: Scope, { test, stored, paper, isAssigned }: Opened, attempt: AttemptRow) {
+async function store(
+  scope: Scope,
+  { test, stored, paper, isAssigned }: Opened,
+  attempt: AttemptRow,
+) {
   if (paper) await makeWay(scope, paper)
   return { ...(await storeAttempt(scope, test, stored, attempt)), isAssigned }
 }
@@ -175,11 +188,7 @@ export async function saveAnswers(
 }
 
 /** A submission's times, as far as the server can believe them. */
-async function timesOf(
-  scope: Scope,
-  opened: Opened,
-  submission: Submission,
-): Promise<Times> {
+async function timesOf(scope: Scope, opened: Opened, submission: Submission): Promise<Times> {
   const { attempt, test, receipt } = opened
   const receivedAt = scope.now()
   // A finish cannot be in the future, nor before the questions reached the student.

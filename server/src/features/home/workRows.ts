@@ -9,7 +9,11 @@ import { EXTENSION_COLUMNS, staysOpenToStudentUntil } from '../policy/deadlines'
 import { GIVEN_STATUSES } from '../policy/items'
 import { isLatestAttempt } from '../policy/work'
 
-const GIVEN_COLUMNS = ['assignments.reason', 'assignments.topicId', 'assignments.createdAt'] as const
+const GIVEN_COLUMNS = [
+  'assignments.reason',
+  'assignments.topicId',
+  'assignments.createdAt',
+] as const
 
 /** An item, and an assignment that gives it to the student, if there still is one. */
 interface Given {
@@ -76,20 +80,22 @@ const withDetails = (
     .orderBy('items.search')
 
 /** What is assigned and unfinished, unless it is a test that closed before `missedSince`; and open retakes. */
-export const pendingRows = prepared((scope, studentId: string, now: number, missedSince: number) => {
-  const given = selectAssigned(scope, studentId, (assignments) =>
-    assignments.select(['assignments.itemId', ...GIVEN_COLUMNS]),
-  )
-  return withDetails(scope, studentId, given.as('given'))
-    .where('progress.finishedAt', 'is', null)
-    .where((is) => is('submittedAt', 'is', null).or('retakeAllowedAt', 'is not', null))
-    .where('status', 'in', GIVEN_STATUSES)
-    .where(
-      sql<boolean>`case when "itemType" = 'class' then true
+export const pendingRows = prepared(
+  (scope, studentId: string, now: number, missedSince: number) => {
+    const given = selectAssigned(scope, studentId, (assignments) =>
+      assignments.select(['assignments.itemId', ...GIVEN_COLUMNS]),
+    )
+    return withDetails(scope, studentId, given.as('given'))
+      .where('progress.finishedAt', 'is', null)
+      .where((is) => is('submittedAt', 'is', null).or('retakeAllowedAt', 'is not', null))
+      .where('status', 'in', GIVEN_STATUSES)
+      .where(
+        sql<boolean>`case when "itemType" = 'class' then true
         when "submittedAt" is null then ${staysOpenToStudentUntil(missedSince)}
         else ${staysOpenToStudentUntil(now)} end`,
-    )
-})
+      )
+  },
+)
 
 export type WorkRow = Awaited<ReturnType<typeof pendingRows>>[number]
 
@@ -123,4 +129,3 @@ export const finishedWork = prepared((scope, studentId: string) =>
         .where('finishedAt', 'is not', null),
     ),
 )
-

@@ -21,8 +21,11 @@ export const foundItem = <Item extends Pick<ItemRow, 'itemType'>>(item?: Item, t
   found(type && item?.itemType !== type ? undefined : item, NO_SUCH_ITEM[type ?? 'either'])
 
 /** The network's item with this id, whoever may see it. */
-export const findItem = async (scope: NetworkScope, id: string, type?: ItemType): Promise<ItemRow> =>
-  foundItem((await itemWithId(scope, id))[0], type)
+export const findItem = async (
+  scope: NetworkScope,
+  id: string,
+  type?: ItemType,
+): Promise<ItemRow> => foundItem((await itemWithId(scope, id))[0], type)
 
 const notAssigned = (itemType: ItemType) =>
   new ApiError(

@@ -15,7 +15,10 @@ export const findReceipt = async (scope: Scope, itemId: string) =>
   (await receiptOf(scope, scope.user.id, itemId))[0]
 
 /** For a query that has `items`: joins the student's receipt for each. */
-export const withReceipts = <Row>(items: SelectQueryBuilder<Tables, 'items', Row>, studentId: string) =>
+export const withReceipts = <Row>(
+  items: SelectQueryBuilder<Tables, 'items', Row>,
+  studentId: string,
+) =>
   items.leftJoin('receipts', (on) =>
     on.on('receipts.studentId', '=', studentId).onRef('receipts.itemId', '=', 'items.id'),
   )

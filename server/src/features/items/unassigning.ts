@@ -128,7 +128,10 @@ export async function tellOfArchiving(scope: NetworkScope, item: ItemRow) {
 }
 
 /** When a student lost an item that had reached them; null while it is theirs. */
-export async function unassignedAt(scope: NetworkScope, receipt: Pick<ReceiptRow, 'itemId' | 'studentId' | 'lastAssignedAt'>) {
+export async function unassignedAt(
+  scope: NetworkScope,
+  receipt: Pick<ReceiptRow, 'itemId' | 'studentId' | 'lastAssignedAt'>,
+) {
   const { itemId, studentId, lastAssignedAt } = receipt
   if (lastAssignedAt === null) return null
   return (await isAssigned(scope, itemId, studentId)) ? null : lastAssignedAt

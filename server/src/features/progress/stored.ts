@@ -31,10 +31,7 @@ export const WORK_COLUMNS = ['completedBlockIds', 'answers', 'viewings', 'classR
 
 export type StoredWork = Pick<ProgressRow, (typeof WORK_COLUMNS)[number]>
 
-export const heldWork = (
-  row: StoredWork,
-  renewals: Renewals,
-): HeldWork => ({
+export const heldWork = (row: StoredWork, renewals: Renewals): HeldWork => ({
   completedBlockIds: completedIn(row, renewals),
   answers: fromJson(row.answers),
   viewings: fromJson(row.viewings).filter(({ blockId }) =>

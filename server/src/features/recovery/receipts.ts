@@ -112,7 +112,14 @@ export async function issueReceipts(
   const { networkId } = scope
   for await (const some of scope.inParts([...new Set(itemIds)], ITEMS_AT_A_TIME)) {
     for await (const work of paced(await workOn(scope, some))) {
-      const acknowledged: Acknowledged = { at: scope.now(), era, deviceId, networkId, student, ...work }
+      const acknowledged: Acknowledged = {
+        at: scope.now(),
+        era,
+        deviceId,
+        networkId,
+        student,
+        ...work,
+      }
       receipts[work.item.id] = signer.seal(PURPOSE, acknowledged)
     }
   }

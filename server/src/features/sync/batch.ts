@@ -30,7 +30,9 @@ let compiledEntry: z.ZodType<SyncEntry> | undefined
 
 async function applyEntries(scope: Scope, { deviceId, entries }: SyncRequest) {
   const writer = new BatchWriter(scope, deviceId)
-  const checked = entries.map((given) => checkInput((compiledEntry ??= z.compile(SyncEntry)), given))
+  const checked = entries.map((given) =>
+    checkInput((compiledEntry ??= z.compile(SyncEntry)), given),
+  )
   await writer.readAhead(checked.flatMap(({ value }) => value ?? []))
   let full = false
   for (const [place, given] of entries.entries()) {

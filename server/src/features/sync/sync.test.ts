@@ -95,7 +95,15 @@ test('a batch of many classes, opened or not, stores each and refuses those not 
   const { items } = await student.get('/progress')
   const storedOn = ({ id }) => items.find(({ classId }) => classId === id)
   expect(lessons.map(storedOn)).toEqual(results.slice(1).map(({ progress }) => progress))
-  expect(lessons.map((lesson) => storedOn(lesson)?.percent)).toEqual([100, 50, undefined, 50, 100, 50, 100])
+  expect(lessons.map((lesson) => storedOn(lesson)?.percent)).toEqual([
+    100,
+    50,
+    undefined,
+    50,
+    100,
+    50,
+    100,
+  ])
   expect(storedOn(lessons[1]).downloaded).toBe(true)
   expect(await network.scope.from('receipts').select('itemId').execute()).toHaveLength(6)
 })

@@ -51,7 +51,9 @@ export function openPostgres(
   const queries = new Kysely<Tables>({ dialect: new PostgresDialect(config) })
   const writes = new Kysely<Tables>({ dialect: new WritingDialect(config) })
   // Other writes can be long, and must see the time that each statement takes in order to give way.
-  const studentWrites = new Kysely<Tables>({ dialect: new WritingDialect({ pool: sendingAhead(pool) }) })
+  const studentWrites = new Kysely<Tables>({
+    dialect: new WritingDialect({ pool: sendingAhead(pool) }),
+  })
 
   return {
     engine: 'postgres',

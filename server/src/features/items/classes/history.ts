@@ -31,7 +31,8 @@ export async function readHistory(
   scope: NetworkScope,
   item: ClassRow & { hasEarlierParts?: SqlBool },
 ): Promise<Required<ClassHistory> & { removedBlocks: ClassParts['blocks'] }> {
-  const rows = (item.hasEarlierParts ?? true) ? await earlierPartsOf(scope, item.id, item.revision) : []
+  const rows =
+    (item.hasEarlierParts ?? true) ? await earlierPartsOf(scope, item.id, item.revision) : []
   return {
     questions: fromJson(item.questions),
     renewals: fromJson(item.renewals),
