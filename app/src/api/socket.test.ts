@@ -23,8 +23,8 @@ test('the token goes in a header, never in the address', () => {
   const { made } = listenToFakeSockets()
   expect(made).toMatchObject([
     {
-      url: 'wss://school.test/ws',
-      headers: { Authorization: 'Bearer secret', 'Accept-Language': 'en' },
+      url: 'wss://school.test/ws?language=en',
+      headers: { Authorization: 'Bearer secret' },
     },
   ])
 })
