@@ -2,6 +2,7 @@ import { t, type Block } from '@hybrid-school/core'
 import { useQuery } from '@tanstack/react-query'
 import { useRef, useState } from 'react'
 import { ActivityIndicator } from 'react-native'
+import { useOnline } from '../../api/connectivity'
 import { mediaInfoQuery } from '../../api/media'
 import { useLocalMedia } from '../../offline/downloads/hooks'
 import { useApi } from '../../stores/session'
@@ -34,6 +35,7 @@ function Video({
   onPlayback,
 }: Omit<VideoBlockProps, 'block'> & { mediaUrl: string }) {
   const api = useApi()
+  const online = useOnline()
   const place = useRef<Place>({ position: startAt, playing: false })
   const errors = useRef(0)
   const [attempt, setAttempt] = useState({ number: 0, failed: false })
@@ -52,8 +54,10 @@ function Video({
     setAttempt(({ number }) => ({ number: number + 1, failed: errorsSoFar >= MAX_ERRORS }))
   }
 
+  // Changing source restarts the player, so a stream gives way to a new download only when it must.
+  if (remote.data && local && !online) setAttempt({ number: attempt.number + 1, failed: false })
   const source =
-    local === null && remote.data
+    remote.data
       ? {
           uri: api.url(remote.data.url),
           posterUri: remote.data.posterUrl && api.url(remote.data.posterUrl),

@@ -183,6 +183,33 @@ describe('a video', () => {
     expect(uri).toMatch(/^file:.*\.mp4$/)
     expect(new File(uri).size).toBeGreaterThan(0)
   })
+
+  test('plays on when its download finishes, and goes on from the file once the connection is lost', async () => {
+    const { server, block, item } = await setUp('video')
+    await renderAs(
+      server.student,
+      <>
+        <VideoBlock block={block} />
+        <OnceDownloaded item={item}>
+          <Button label="Downloaded" onPress={jest.fn()} />
+        </OnceDownloaded>
+      </>,
+    )
+    const stream = await playerNumber(0)
+    await stream.become('readyToPlay')
+    await press('Play video')
+    await press('Download')
+    await screen.findByText('Downloaded')
+    await stream.playTo(4)
+    expect(mockPlayers).toHaveLength(1)
+
+    await server.goOffline()
+    const copy = await playerNumber(1)
+    await copy.become('readyToPlay')
+    expect(copy.uri).toMatch(/^file:/)
+    expect(copy.currentTime).toBe(4)
+    expect(copy.play).toHaveBeenCalled()
+  })
 })
 
 describe('a file', () => {
