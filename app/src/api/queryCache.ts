@@ -1,6 +1,6 @@
 import { DAY_MS } from '@hybrid-school/core'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { QueryCache, QueryClient, type Query } from '@tanstack/react-query'
+import { QueryCache, QueryClient, type Query, type QueryCacheNotifyEvent } from '@tanstack/react-query'
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -43,6 +43,12 @@ export function createQueryClient() {
 /** By default TanStack drops a query whose last refetch failed, which offline is every query. */
 const worthKeeping = ({ state, meta }: Pick<Query, 'state' | 'meta'>) =>
   state.data !== undefined && meta?.persist !== false && Date.now() - state.dataUpdatedAt < KEEP_MS
+
+/** TanStack's own subscription writes the whole file again whenever any request starts or fails. */
+export const changesWhatIsSaved = (event: QueryCacheNotifyEvent) =>
+  event.query.meta?.persist !== false &&
+  (event.type === 'removed' ||
+    (event.type === 'updated' && ['success', 'invalidate', 'setState'].includes(event.action.type)))
 
 /** An error does not survive JSON, and says nothing about the next start. */
 function withoutErrors(saved: PersistedClient): PersistedClient {

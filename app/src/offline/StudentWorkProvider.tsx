@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native'
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react'
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
@@ -17,21 +18,24 @@ export const useWorkRecords = () => useStore(useStudentWork().records.state)
 
 export const useSenderStatus = () => useStore(useStudentWork().sender.status)
 
-/** The server's time, read again every `everyMs` and whenever the app comes to the front. */
+/** The server's time, read again every `everyMs` while its screen is in view, and whenever it returns. */
 export function useNow(everyMs: number): number {
   const { clock } = useStudentWork()
+  const screen = useContext(NavigationContext)
   const [now, setNow] = useState(() => clock.now())
   useEffect(() => {
     const read = () => setNow(clock.now())
-    const timer = setInterval(read, everyMs)
+    const timer = setInterval(() => screen?.isFocused() !== false && read(), everyMs)
+    const stopFollowing = screen?.addListener('focus', read)
     const appState = AppState.addEventListener('change', read)
     const stopWatching = clock.onCorrected(read)
     return () => {
       clearInterval(timer)
       appState.remove()
       stopWatching()
+      stopFollowing?.()
     }
-  }, [clock, everyMs])
+  }, [clock, screen, everyMs])
   return now
 }
 

@@ -1,11 +1,10 @@
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client'
 import { fetchIdentity } from '../api/auth'
 import { createApiClient, type ApiClient } from '../api/client'
-import { createQueryClient, forgetSavedQueries, savedQueries } from '../api/queryCache'
+import { changesWhatIsSaved, createQueryClient, forgetSavedQueries, savedQueries } from '../api/queryCache'
 import { findAccount, tokenOf, updateAccount, type Account } from './accounts'
 import { localeOf } from './language'
 
@@ -54,7 +53,12 @@ export function startSession(
   const saving = () => ({ queryClient: queries, ...savedQueries(key, isCurrent) })
   // Saved replies that cannot be read are fetched again.
   const restored = persistQueryClientRestore(saving()).catch(() => undefined)
-  const stopSaving = restored.then(() => persistQueryClientSubscribe(saving()))
+  const stopSaving = restored.then(() => {
+    const options = saving()
+    return queries.getQueryCache().subscribe((event) => {
+      if (changesWhatIsSaved(event)) void persistQueryClientSave(options)
+    })
+  })
   return {
     key,
     api,

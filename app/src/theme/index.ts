@@ -1,4 +1,5 @@
 export * from './colors'
 export * from './metrics'
+export * from './sheetOf'
 export * from './textScale'
 export * from './typography'

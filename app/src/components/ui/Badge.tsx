@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { radius, space, tones, type Tone } from '../../theme'
+import { radius, sheetOf, space, tones, type Tone } from '../../theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 
@@ -10,17 +10,18 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
-  const { text, fill, border } = tones[tone]
   return (
-    <View style={[styles.badge, { backgroundColor: fill, borderColor: border }]}>
-      {icon && <Icon name={icon} size={13} color={text} />}
-      <Text variant="label" style={{ color: text }}>
+    <View style={[styles.badge, grounds[tone]]}>
+      {icon && <Icon name={icon} size={13} color={tones[tone].text} />}
+      <Text variant="label" style={inks[tone]}>
         {label}
       </Text>
     </View>
   )
 }
 
+const grounds = sheetOf(tones, ({ fill, border }) => ({ backgroundColor: fill, borderColor: border }))
+const inks = sheetOf(tones, ({ text }) => ({ color: text }))
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',

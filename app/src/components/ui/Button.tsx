@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
-import { colors, radius, sizes, space, tones } from '../../theme'
+import { colors, radius, sheetOf, sizes, space, tones } from '../../theme'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -15,6 +15,8 @@ const VARIANTS = {
 
 /** Faded, a strong fill turns muddy on navy and hides its label. */
 const GREYED = { fill: colors.onNavyMuted, border: colors.onNavyMuted, text: 'navy' } as const
+
+const LOOKS = { ...VARIANTS, greyed: GREYED }
 
 export interface ButtonProps {
   label: string
@@ -42,7 +44,8 @@ export function Button({
   ...props
 }: ButtonProps) {
   const greyed = disabled && (variant === 'primary' || variant === 'accent')
-  const look = greyed ? GREYED : VARIANTS[variant]
+  const name = greyed ? 'greyed' : variant
+  const look = LOOKS[name]
   const isLink = look.fill === 'transparent'
   const small = props.compact || isLink
   const glyph = { size: small ? 16 : 18, color: colors[look.text] }
@@ -55,7 +58,7 @@ export function Button({
       onPress={props.onPress}
       style={[
         styles.button,
-        { backgroundColor: look.fill, borderColor: look.border },
+        grounds[name],
         small && styles.compact,
         isLink && styles.link,
         props.grow && styles.grow,
@@ -73,6 +76,7 @@ export function Button({
   )
 }
 
+const grounds = sheetOf(LOOKS, ({ fill, border }) => ({ backgroundColor: fill, borderColor: border }))
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors, radius, space, tones, type ColorName, type Tone } from '../../theme'
+import { colors, radius, sheetOf, space, tones, type ColorName, type Tone } from '../../theme'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -34,22 +34,25 @@ export function Row({
   ...props
 }: RowProps) {
   const { cramped, fitsIcon } = useRowRoom()
+  const heading = <Text variant="strong">{title}</Text>
   const content = (
     <>
       {icon && fitsIcon && (
-        <View style={[styles.tile, { backgroundColor: tones[tone].fill }]}>
+        <View style={[styles.tile, fills[tone]]}>
           <Icon name={icon} color={tones[tone].text} />
         </View>
       )}
       <View style={styles.words}>
-        <View style={styles.titles}>
-          <Text variant="strong">{title}</Text>
-          {!!props.eyebrow && (
+        {props.eyebrow ? (
+          <View style={styles.titles}>
+            {heading}
             <Text variant="label" color="accentText">
               {props.eyebrow}
             </Text>
-          )}
-        </View>
+          </View>
+        ) : (
+          heading
+        )}
         {!!detail && (
           <Text variant={props.detailColor ? 'label' : 'caption'} color={props.detailColor}>
             {detail}
@@ -78,6 +81,7 @@ export function Row({
   )
 }
 
+const fills = sheetOf(tones, ({ fill }) => ({ backgroundColor: fill }))
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   main: {

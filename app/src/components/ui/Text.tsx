@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { colors, TEXT_SCALE, typeScale, type ColorName, type TextVariant } from '../../theme'
+import { colors, sheetOf, TEXT_SCALE, typeScale, type ColorName, type TextVariant } from '../../theme'
 
 const DEFAULT_COLOR: Partial<Record<TextVariant, ColorName>> = {
   caption: 'muted',
@@ -43,9 +43,6 @@ export function Text({ variant = 'body', color, centered, level, style, ...rest 
   )
 }
 
-// In a browser, a style that is not in a sheet is worked out again for every text that has it.
 const variants = StyleSheet.create(typeScale)
-const inks = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-)
+const inks = sheetOf(colors, (color) => ({ color }))
 const styles = StyleSheet.create({ text: { flexShrink: 1 }, centered: { textAlign: 'center' } })

@@ -1,6 +1,6 @@
 import { Children, createContext, useContext, type ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
-import { space } from '../../theme'
+import { sheetOf, space } from '../../theme'
 
 interface Chrome {
   /** Staff on a laptop: a side rail, and room for two columns. */
@@ -20,13 +20,13 @@ export const useWideLayout = () => useContext(ChromeContext).wide
 type GapProps = ViewProps & { gap?: keyof typeof space }
 
 export function Stack({ gap = 'md', style, ...rest }: GapProps) {
-  return <View {...rest} style={[{ gap: space[gap] }, style]} />
+  return <View {...rest} style={[gaps[gap], style]} />
 }
 
 /** Side by side, wrapping when they do not fit. `spread` pushes them to the two ends. */
 export function Inline({ gap = 'sm', spread, style, ...rest }: GapProps & { spread?: boolean }) {
   return (
-    <View {...rest} style={[styles.inline, { gap: space[gap] }, spread && styles.spread, style]} />
+    <View {...rest} style={[styles.inline, gaps[gap], spread && styles.spread, style]} />
   )
 }
 
@@ -43,6 +43,7 @@ export function Columns({ children }: { children: ReactNode }) {
   )
 }
 
+const gaps = sheetOf(space, (gap) => ({ gap }))
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   spread: { justifyContent: 'space-between' },

@@ -34,11 +34,15 @@ export function useDownloadStatuses() {
     downloadStatus(item, shelf.downloads[item.itemId], { ...shelf, ...activity })
 }
 
+/** Renders again only when this item's own status changes. */
 export function useDownloadStatus(item: DownloadTarget) {
-  const activity = useStore(useDownloader().activity)
-  return useShelf((shelf) =>
-    downloadStatus(item, shelf.downloads[item.itemId], { ...shelf, ...activity }),
-  )
+  const { shelf, activity } = useDownloader()
+  const read = useShallow(() => {
+    const held = shelf.state.getState()
+    return downloadStatus(item, held.downloads[item.itemId], { ...held, ...activity.getState() })
+  })
+  useStore(activity, read)
+  return useStore(shelf.state, read)
 }
 
 export function useDownloadedItem(itemId: string): { item?: Class | Test; loading: boolean } {

@@ -1,5 +1,7 @@
 import { startsOffline, t, type HomeItem } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
+import { shallow } from 'zustand/shallow'
 import { ProgressBar, Row, type IconName } from '../../components/ui'
 import { useRowDownload } from '../downloads/DownloadControl'
 import type { HomeEntry } from './homeModel'
@@ -24,7 +26,7 @@ function iconOf({ item, finished }: HomeEntry): IconName {
   return item.reason === 'remedial' ? 'bulb-outline' : ITEM_ICONS[item.itemType]
 }
 
-export function ItemRow({ entry }: { entry: HomeEntry }) {
+function PlainItemRow({ entry }: { entry: HomeEntry }) {
   const open = useOpenItem()
   const { item, finished, late, percent } = entry
   const download = useRowDownload(item)
@@ -43,3 +45,6 @@ export function ItemRow({ entry }: { entry: HomeEntry }) {
     </Row>
   )
 }
+
+/** Entries are made anew at each tick of the clock and each save, also behind an open class or test. */
+export const ItemRow = memo(PlainItemRow, (before, now) => shallow(before.entry, now.entry))
