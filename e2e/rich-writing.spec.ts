@@ -180,6 +180,6 @@ test('a section of a textbook is pasted, downloaded, and read with the server st
   for (const [index, html] of texts.entries()) {
     if (index > 0) await press(student, 'Next')
     await expect(student.getByText(`Part ${index + 1} of ${texts.length}`)).toBeVisible()
-    await expect(student.locator('svg[role=img]')).toHaveCount(formulaeOf(html).length)
+    await expect(student.locator('svg[role=img]:visible')).toHaveCount(formulaeOf(html).length)
   }
 })

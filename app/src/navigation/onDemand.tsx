@@ -16,31 +16,36 @@ export function guarded(Screen: FunctionComponent) {
   }
 }
 
+const loaded = new Map<Loader<never>, FunctionComponent>()
+
+/** Fetches a screen's code. From then on it opens with no page of "Loading" before it. */
+export async function loadScreen(load: Loader<never>) {
+  const Screen = (await load()) as FunctionComponent
+  loaded.set(load, Screen)
+  return Screen
+}
+
 /**
  * A screen whose code is fetched when it is first shown. Unlike `React.lazy`, it tries again after
  * a failed fetch, and does not hold a loaded screen back behind Suspense's 300 ms throttle.
  */
 export function onDemand(load: Loader<never>, { unseen = false } = {}) {
-  let loaded: FunctionComponent | undefined
-
   return function OnDemand(props: object) {
-    const [Screen, setScreen] = useState(() => loaded)
+    const [Screen, setScreen] = useState(() => loaded.get(load))
     const [failed, setFailed] = useState(false)
     const [tries, setTries] = useState(0)
     const online = useOnline()
 
     useEffect(() => {
-      load().then(
-        (component) => {
-          loaded = component as FunctionComponent
-          setScreen(() => loaded)
-        },
+      if (Screen) return
+      loadScreen(load).then(
+        (component) => setScreen(() => component),
         (error: unknown) => {
           console.warn(error)
           setFailed(true)
         },
       )
-    }, [online, tries])
+    }, [Screen, online, tries])
 
     if (unseen) return Screen ? <Screen /> : null
     if (Screen) {

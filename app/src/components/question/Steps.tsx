@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react'
+import { memo, useEffect, useRef, type ReactNode } from 'react'
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 import { colors, radius, sizes, space } from '../../theme'
 import { Inline, Text } from '../ui'
@@ -15,6 +15,10 @@ interface StepsProps {
   /** Goes beside the caption. */
   children: ReactNode
 }
+
+const Step = memo(function Step({ isDone, isCurrent }: { isDone: boolean; isCurrent: boolean }) {
+  return <View style={[styles.step, isDone && styles.done, isCurrent && styles.current]} />
+})
 
 /** One segment for each block or question: dark when done, orange where the student is. */
 export function Steps({ done, current, label, caption, children }: StepsProps) {
@@ -46,10 +50,7 @@ export function Steps({ done, current, label, caption, children }: StepsProps) {
         style={[styles.line, done.length <= MAX_SEPARATED && styles.separated]}
       >
         {done.map((isDone, index) => (
-          <View
-            key={index}
-            style={[styles.step, isDone && styles.done, index === current && styles.current]}
-          />
+          <Step key={index} isDone={isDone} isCurrent={index === current} />
         ))}
       </View>
     </View>

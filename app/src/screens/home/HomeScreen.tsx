@@ -1,10 +1,9 @@
 import { joinFacts, t, type Home } from '@hybrid-school/core'
 import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { useCallback, useDeferredValue, useEffect } from 'react'
+import { useCallback, useDeferredValue } from 'react'
 import { StyleSheet } from 'react-native'
 import { homeQuery } from '../../api/home'
-import { preloadRichText } from '../../components/richText'
 import {
   EmptyNote,
   Inline,
@@ -22,18 +21,13 @@ import { dateWords } from '../../offline/timeWords'
 import { useAccount, useApi } from '../../stores/session'
 import { sizes, space } from '../../theme'
 import { DownloadAll } from '../downloads/DownloadAll'
+import { ClassesAhead } from './ClassesAhead'
 import { DoneList } from './DoneList'
 import { InboxBell } from '../notifications/InboxBell'
 import { greeting, homeSections, type HomeEntry } from './homeModel'
 import { canDownload, ItemRow } from './ItemRow'
 import { LiveSessions } from './LiveSessions'
 import { Readiness } from './Readiness'
-
-/** Has the player's code ready by the time that a class is tapped. Opening it tries again. */
-function preloadPlayer() {
-  import('../player/ClassPlayerScreen').catch(() => undefined)
-  preloadRichText()
-}
 
 export function HomeScreen() {
   const now = useNow(15_000)
@@ -42,7 +36,6 @@ export function HomeScreen() {
   const { data, refetch } = home
 
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
-  useEffect(preloadPlayer, [])
 
   return (
     <Page
@@ -69,6 +62,7 @@ function Sections({ home, now }: { home: Home; now: number }) {
   const downloadable = [...todo, ...recommended].filter(canDownload).map(({ item }) => item)
   return (
     <>
+      {drawn > ROWS_IN_VIEW && <ClassesAhead items={downloadable} />}
       <Readiness home={home} now={now} />
       <Stack role="region" aria-label={t('Live now / next')}>
         <SectionTitle title={t('Live now / next')} />

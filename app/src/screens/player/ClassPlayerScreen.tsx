@@ -1,5 +1,5 @@
 import { joinFacts, t, type Block, type Class, type HomeItem } from '@hybrid-school/core'
-import { useRef, useState } from 'react'
+import { Activity, useRef, useState } from 'react'
 import type { ScrollView } from 'react-native'
 import { isGone } from '../../api/failure'
 import { Steps } from '../../components/question'
@@ -29,6 +29,9 @@ export function ClassPlayerScreen({ route, navigation }: ScreenProps<'ClassPlaye
     </Page>
   )
 }
+
+/** In characters. A text this long is slow to draw, so it is drawn out of sight before its turn. */
+const LONG_TEXT = 1000
 
 const eyebrowOf = ({ subject, gradeLevel }: Class) =>
   joinFacts(subject, /^\d/.test(gradeLevel) ? t('Grade {gradeLevel}', { gradeLevel }) : gradeLevel)
@@ -61,10 +64,14 @@ function Player({ lesson, listed, leave }: PlayerProps) {
   }
   const block = blocks.find(({ id }) => id === blockId)
   const index = block ? blocks.indexOf(block) : blocks.length
+  const ahead = blocks.slice(index + 1, index + 2).filter(({ html }) => html && html.length > LONG_TEXT)
+  // In each block's key, so that one which is left ends for good, and its sound with it.
+  const [turns, setTurns] = useState(0)
 
   function open(target: Block | undefined) {
     setIdle(false)
     setBlockId(target?.id)
+    setTurns(turns + 1)
     scroll.current?.scrollTo({ y: 0, animated: false })
     save('place', () => work.keepPlace(lesson.id, () => ({ partId: target?.id })))
   }
@@ -138,13 +145,19 @@ function Player({ lesson, listed, leave }: PlayerProps) {
         />
       )}
       {block ? (
-        <RecordedBlock
-          key={`${block.id} ${block.mediaUrl} ${lesson.renewals?.[block.id]}`}
-          lesson={lesson}
-          block={block}
-          completed={completedIds.includes(block.id)}
-          save={save}
-        />
+        [block, ...ahead].map((each, at) => (
+          <Activity
+            key={`${turns + at} ${each.id} ${each.mediaUrl} ${lesson.renewals?.[each.id]}`}
+            mode={each === block ? 'visible' : 'hidden'}
+          >
+            <RecordedBlock
+              lesson={lesson}
+              block={each}
+              completed={completedIds.includes(each.id)}
+              save={save}
+            />
+          </Activity>
+        ))
       ) : (
         <ClassSummary lesson={lesson} standing={standing} onOpen={open} />
       )}

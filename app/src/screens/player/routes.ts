@@ -6,12 +6,14 @@ declare module '../../navigation/types' {
   }
 }
 
+export const loadClassPlayer = async () => (await import('./ClassPlayerScreen')).ClassPlayerScreen
+
 export const playerRoutes: DomainRoutes = {
   screens: {
     ClassPlayer: {
       path: 'play/:classId',
       roles: ['student'],
-      load: async () => (await import('./ClassPlayerScreen')).ClassPlayerScreen,
+      load: loadClassPlayer,
     },
   },
 }

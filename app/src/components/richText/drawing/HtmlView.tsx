@@ -17,8 +17,8 @@ import { SettingContext, type Setting } from './setting'
 
 /** What the sides of a page, a card and an option's letter take from a phone's width. */
 const MARGINS = 112
-/** About as many as fill a phone's screen. */
-const PARAGRAPHS_AT_ONCE = 16
+/** Enough for a lesson's usual part: each further step costs a frame of its own. */
+const PARAGRAPHS_AT_ONCE = 32
 
 // The parser's first run is by far its slowest. Home loads this file ahead, so no tap waits for it.
 // eslint-disable-next-line lingui/no-unlocalized-strings -- never shown
@@ -29,23 +29,23 @@ const formulaeOf = (blocks: RichBlock[]) =>
     .flatMap<RichBlock | RichInline>((leaf) => (leaf.type === 'paragraph' ? leaf.inlines : leaf))
     .flatMap((part) => ('formula' in part ? part.formula : []))
 
-/** A long text starts with one screenful, so that it shows at once, and grows in ever larger steps. */
+/** A long text starts with its top, so that it shows at once, and grows in ever larger steps. */
 function useDrawnSoFar(blocks: RichBlock[]) {
-  const [screenfuls, setScreenfuls] = useState(1)
+  const [batches, setBatches] = useState(1)
   const shown = useMemo(() => {
     let before = 0
     return blocks.filter((block) => {
-      if (before >= screenfuls * PARAGRAPHS_AT_ONCE) return false
+      if (before >= batches * PARAGRAPHS_AT_ONCE) return false
       before += leavesOf([block]).length
       return true
     })
-  }, [blocks, screenfuls])
+  }, [blocks, batches])
   const isWhole = shown.length === blocks.length
   useEffect(() => {
     if (isWhole) return
-    const frame = requestAnimationFrame(() => startTransition(() => setScreenfuls(screenfuls * 4)))
+    const frame = requestAnimationFrame(() => startTransition(() => setBatches(batches * 4)))
     return () => cancelAnimationFrame(frame)
-  }, [isWhole, screenfuls])
+  }, [isWhole, batches])
   return shown
 }
 
