@@ -1,6 +1,11 @@
 import { DAY_MS } from '@hybrid-school/core'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { QueryCache, QueryClient, type Query, type QueryCacheNotifyEvent } from '@tanstack/react-query'
+import {
+  QueryCache,
+  QueryClient,
+  type Query,
+  type QueryCacheNotifyEvent,
+} from '@tanstack/react-query'
 import type {
   PersistedClient,
   PersistQueryClientOptions,

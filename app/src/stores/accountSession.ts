@@ -4,7 +4,12 @@ import {
 } from '@tanstack/react-query-persist-client'
 import { fetchIdentity } from '../api/auth'
 import { createApiClient, type ApiClient } from '../api/client'
-import { changesWhatIsSaved, createQueryClient, forgetSavedQueries, savedQueries } from '../api/queryCache'
+import {
+  changesWhatIsSaved,
+  createQueryClient,
+  forgetSavedQueries,
+  savedQueries,
+} from '../api/queryCache'
 import { findAccount, tokenOf, updateAccount, type Account } from './accounts'
 import { localeOf } from './language'
 

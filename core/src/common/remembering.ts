@@ -1,8 +1,8 @@
 const MOST_REMEMBERED = 10_000
 
 /** `work`, done once for each of a few thousand short texts. A phone is slow to do it again. */
-export function remembering(work: (text: string) => string) {
-  const results = new Map<string, string>()
+export function remembering<Result>(work: (text: string) => Result) {
+  const results = new Map<string, Result>()
   return (text: string) => {
     let result = results.get(text)
     if (result === undefined) {

@@ -54,7 +54,8 @@ const SYMBOL = String.raw`[-\p{Sm}\p{Sc}%#°^]`
 const NO_BREAK = String.raw`\u00a0\u2007\u2009\u202f`
 
 // A number keeps all its parts, so that 3 is not found in 0.3, 3/4, 3² or 3×10^8.
-function wordPattern(groupSpaces: string) {
+// It is built when first needed, as that takes long enough to delay the app's start.
+const wordPattern = remembering((groupSpaces) => {
   const whole = String.raw`[1-9]\d{0,2}(?:[${groupSpaces}']\d{3}(?!\d))+|\d+[ ${NO_BREAK}]\d+(?=/\d)|\d+`
   const number = String.raw`(?:${whole})(?:[.,٫٬:/_]\d+|\^-?\d+|${TIMES_TEN_TO}[-+]?\d+)*`
   return new RegExp(
@@ -62,12 +63,12 @@ function wordPattern(groupSpaces: string) {
       String.raw`|(?:${LETTER})(?:${LETTER}|\d|(?<=\d)[.,:/]\d)*|\p{L}\p{M}*|${SYMBOL}`,
     'gu',
   )
-}
+})
 
-const WORD = { apart: wordPattern(NO_BREAK), joined: wordPattern(`${NO_BREAK} `) }
+const GROUP_SPACES = { apart: NO_BREAK, joined: `${NO_BREAK} ` }
 
 /** With a plain space, "100 200" may be two numbers or one. */
-export type SpacedDigits = keyof typeof WORD
+export type SpacedDigits = keyof typeof GROUP_SPACES
 
 export function wordsOf(folded: string, language: string, spacedDigits: SpacedDigits): Word[] {
   const words: Word[] = []
@@ -75,7 +76,7 @@ export function wordsOf(folded: string, language: string, spacedDigits: SpacedDi
     words.push({ key, isSign, start, end: start + length })
   const spell = (digits: string) => readNumeral(digits.replace(/\s/g, ' '), language)?.spelling
 
-  for (const match of folded.matchAll(WORD[spacedDigits])) {
+  for (const match of folded.matchAll(wordPattern(GROUP_SPACES[spacedDigits]))) {
     const { 0: word, 1: sign, 2: number, 3: unit = '' } = match
     const spelling = number ? spell(number) : word
     if (spelling) {

@@ -56,13 +56,12 @@ function Video({
 
   // Changing source restarts the player, so a stream gives way to a new download only when it must.
   if (remote.data && local && !online) setAttempt({ number: attempt.number + 1, failed: false })
-  const source =
-    remote.data
-      ? {
-          uri: api.url(remote.data.url),
-          posterUri: remote.data.posterUrl && api.url(remote.data.posterUrl),
-        }
-      : local
+  const source = remote.data
+    ? {
+        uri: api.url(remote.data.url),
+        posterUri: remote.data.posterUrl && api.url(remote.data.posterUrl),
+      }
+    : local
   const error = source ? null : remote.failureReason
   if (error || attempt.failed) {
     return <MediaUnavailable kind="video" error={error} onRetry={() => tryAgain(0)} />

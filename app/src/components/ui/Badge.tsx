@@ -20,7 +20,10 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   )
 }
 
-const grounds = sheetOf(tones, ({ fill, border }) => ({ backgroundColor: fill, borderColor: border }))
+const grounds = sheetOf(tones, ({ fill, border }) => ({
+  backgroundColor: fill,
+  borderColor: border,
+}))
 const inks = sheetOf(tones, ({ text }) => ({ color: text }))
 const styles = StyleSheet.create({
   badge: {

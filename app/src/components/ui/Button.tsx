@@ -76,7 +76,10 @@ export function Button({
   )
 }
 
-const grounds = sheetOf(LOOKS, ({ fill, border }) => ({ backgroundColor: fill, borderColor: border }))
+const grounds = sheetOf(LOOKS, ({ fill, border }) => ({
+  backgroundColor: fill,
+  borderColor: border,
+}))
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,

@@ -1,5 +1,12 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { colors, sheetOf, TEXT_SCALE, typeScale, type ColorName, type TextVariant } from '../../theme'
+import {
+  colors,
+  sheetOf,
+  TEXT_SCALE,
+  typeScale,
+  type ColorName,
+  type TextVariant,
+} from '../../theme'
 
 const DEFAULT_COLOR: Partial<Record<TextVariant, ColorName>> = {
   caption: 'muted',

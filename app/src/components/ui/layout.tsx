@@ -25,9 +25,7 @@ export function Stack({ gap = 'md', style, ...rest }: GapProps) {
 
 /** Side by side, wrapping when they do not fit. `spread` pushes them to the two ends. */
 export function Inline({ gap = 'sm', spread, style, ...rest }: GapProps & { spread?: boolean }) {
-  return (
-    <View {...rest} style={[styles.inline, gaps[gap], spread && styles.spread, style]} />
-  )
+  return <View {...rest} style={[styles.inline, gaps[gap], spread && styles.spread, style]} />
 }
 
 /** Each child is a column on a laptop; on a phone they follow one another. */

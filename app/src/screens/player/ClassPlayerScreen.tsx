@@ -64,7 +64,9 @@ function Player({ lesson, listed, leave }: PlayerProps) {
   }
   const block = blocks.find(({ id }) => id === blockId)
   const index = block ? blocks.indexOf(block) : blocks.length
-  const ahead = blocks.slice(index + 1, index + 2).filter(({ html }) => html && html.length > LONG_TEXT)
+  const ahead = blocks
+    .slice(index + 1, index + 2)
+    .filter(({ html }) => html && html.length > LONG_TEXT)
   // In each block's key, so that one which is left ends for good, and its sound with it.
   const [turns, setTurns] = useState(0)
 
