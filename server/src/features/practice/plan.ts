@@ -18,7 +18,7 @@ const NEWEST_CONSIDERED = 2000
 const SHORTLIST = 60
 
 export const questionsToDrawOn = (scope: Scope, topic: string) =>
-  questionsIn(scope, itemsToDrawOn(scope), topic).where('suitsPractice', '=', 1)
+  questionsIn(scope, itemsToDrawOn(scope), { topic }).where('suitsPractice', '=', 1)
 
 /** The items that have reached at least half of these students. */
 async function itemsSeenBy(scope: Scope, studentIds: string[]) {

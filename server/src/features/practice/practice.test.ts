@@ -56,8 +56,27 @@ test('a search finds by words, topic and kind, follows edits, and pages in order
 
   await teacher.patch(`/tests/${id}`, { questions: [ask('Rewritten')] })
   expect(prompts(await search(''))).toEqual(['Rewritten'])
+  expect(prompts(await search('q=written'))).toEqual(['Rewritten'])
   await teacher.delete(`/tests/${id}`)
   expect(await search('')).toEqual([])
+})
+
+test('a search by words pages through many tests in the order of the whole list', async () => {
+  const { teacher, bank, search } = await start()
+  for (let n = 0; n < 9; n++) {
+    // Some hold both words, but in different questions.
+    const asked = [`Red ${n}`, `Blueberry ${n}`, `Blue and red ${n}`, `Reddish blue ${n}`]
+    await bank(asked.slice(0, 2 + (n % 3)).map((prompt) => ask(prompt)))
+  }
+  const wanted = prompts(await search('')).filter((text) => /red/i.test(text) && /lue/.test(text))
+  expect(wanted).toHaveLength(9)
+  for (const limit of [1, 3, 100]) {
+    const pages = [await teacher.get(`/questions?q=lue+red&limit=${limit}`)]
+    for (let cursor; (cursor = pages.at(-1).nextCursor); )
+      pages.push(await teacher.get(`/questions?q=lue+red&limit=${limit}&cursor=${cursor}`))
+    expect(prompts(pages.flatMap(({ items }) => items))).toEqual(wanted)
+    expect(pages).toHaveLength(Math.ceil(wanted.length / limit))
+  }
 })
 
 test('searches that meet while a long test is indexed each find all of it, once', async () => {

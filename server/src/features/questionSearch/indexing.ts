@@ -71,6 +71,13 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
   return rows
 }
 
+async function replaceWords(scope: NetworkScope, itemId: string, rows: NewRow<'questionIndex'>[]) {
+  await scope.deleteFrom('itemWords').where('itemId', '=', itemId).execute()
+  if (!rows[0]) return
+  const words = [...new Set(rows.flatMap(({ search }) => search.split(' ')))].join(' ')
+  await scope.insert('itemWords', { itemId, savedAt: rows[0].savedAt, words }).execute()
+}
+
 /** The write may commit as it goes, so the item stays listed until its last row is in. */
 async function replaceRows(
   scope: NetworkScope,
@@ -92,6 +99,7 @@ async function replaceRows(
     await scope.giveWay()
     if (!(await isWaiting())) return
   }
+  await replaceWords(scope, itemId, rows)
   await scope.deleteFrom('unindexedItems').where('itemId', '=', itemId).execute()
 }
 

@@ -1,5 +1,7 @@
-import { fold, type QuestionInput, type QuestionQuery } from '@hybrid-school/core'
+import { fold, type QuestionInput, type QuestionKind, type QuestionQuery } from '@hybrid-school/core'
 import { sql } from 'kysely'
+import { toJson } from '../../platform/db/columns'
+import { listed } from '../../platform/db/lists'
 import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import { containsWords } from '../../platform/db/search'
@@ -14,25 +16,58 @@ import { findTwins, hashesOf, inWords } from './twins'
 /** As an expression, so that the database walks the questions newest first, and stops at a page's end. */
 const ITEM_ID = sql<string>`(${sql.ref('questionIndex.itemId')} || '')`
 
-/** The indexed questions of these items. SQLite tests in the order written, and the item is dearest. */
-export function questionsIn(scope: Scope, items: Items, topic?: string, words?: string) {
+const NEWEST_FIRST = { by: 'savedAt', holds: 'number', id: 'id', direction: 'desc' } as const
+
+/** A common word fills its page from the first few items, and a rare one needs many. */
+const ITEMS_PER_READ = { first: 2, most: 256 }
+
+function indexed(scope: Scope, { topic, kind }: Pick<QuestionQuery, 'topic' | 'kind'>) {
   const topicId = scope
     .from('topics')
     .select('id')
     .where('topics.search', '=', fold(topic ?? ''))
   return scope
     .from('questionIndex')
-    .selectAll()
     .$if(!!topic, (query) => query.where('topicId', '=', topicId))
-    .$if(!!words, (query) => query.where(containsWords('questionIndex.search', words!)))
-    .where(ITEM_ID, 'in', items.select('items.id'))
+    .$if(!!kind, (query) => query.where('kind', '=', kind as QuestionKind))
 }
 
-export async function searchQuestions(scope: Scope, { q, topic, kind, ...paging }: QuestionQuery) {
-  let rows = questionsIn(scope, copyableItems(scope), topic, q)
-  if (kind) rows = rows.where('kind', '=', kind)
-  const newestFirst = { by: 'savedAt', holds: 'number', id: 'id', direction: 'desc' } as const
-  const page = await readPage(rows, paging, newestFirst, ({ characters }) => characters)
+/** The indexed questions of these items. SQLite tests in the order written, and the item is dearest. */
+export const questionsIn = (scope: Scope, items: Items, filter: Parameters<typeof indexed>[1]) =>
+  indexed(scope, filter).selectAll().where(ITEM_ID, 'in', items.select('items.id'))
+
+/** Enough of the questions with these words to fill a page and tell if there is another. */
+async function questionsWith(scope: Scope, words: string, query: QuestionQuery) {
+  const holders = await scope
+    .from('itemWords')
+    .select('itemId')
+    .where(containsWords('itemWords.words', words))
+    .where('itemId', 'in', copyableItems(scope).select('items.id'))
+    .orderBy('savedAt', 'desc')
+    .orderBy('itemId', 'desc')
+    .execute()
+  const unread = holders.map(({ itemId }) => itemId)
+  const matching = indexed(scope, query)
+    .select('id')
+    .where(containsWords('questionIndex.search', words))
+  const ids: string[] = []
+  for (let size = ITEMS_PER_READ.first; unread.length > 0 && ids.length <= query.limit; size *= 2) {
+    const some = matching.where('itemId', 'in', unread.splice(0, Math.min(size, ITEMS_PER_READ.most)))
+    const wanted = { cursor: query.cursor, limit: query.limit + 1 - ids.length }
+    for (const { id } of (await readPage(some, wanted, NEWEST_FIRST)).items) ids.push(id)
+    await scope.giveWay()
+  }
+  return scope
+    .from('questionIndex')
+    .selectAll()
+    .where('id', 'in', listed(scope, toJson(ids)))
+}
+
+export async function searchQuestions(scope: Scope, query: QuestionQuery) {
+  const rows = query.q
+    ? await questionsWith(scope, query.q, query)
+    : questionsIn(scope, copyableItems(scope), query)
+  const page = await readPage(rows, query, NEWEST_FIRST, ({ characters }) => characters)
   return { ...page, items: await presentQuestions(scope, page.items) }
 }
 

@@ -34,10 +34,12 @@ export interface IndexedQuestion extends Likeness, Looks {
   search: string
 }
 
-/** Both can be rebuilt from `items`. */
+/** All can be rebuilt from `items`. */
 declare module '../../platform/db/tables' {
   interface Tables {
     questionIndex: IndexedQuestion
+    /** Each word of an item's `search` columns, once, which is far less to read through than they are. */
+    itemWords: { itemId: string; networkId: string; savedAt: number; words: string }
     /** Items whose questions changed at `revision`, and have not been indexed since. */
     unindexedItems: { itemId: string; networkId: string; revision: number }
   }

@@ -34,6 +34,7 @@ import { keptTexts } from './0034-kept-texts'
 import { groupMoves } from './0036-group-moves'
 import { resultTotals } from './0037-result-totals'
 import { lookalikes } from './0038-lookalikes'
+import { itemWords } from './0040-item-words'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -72,4 +73,5 @@ export const migrations: Record<string, Migration> = {
   '0036-group-moves': groupMoves,
   '0037-result-totals': resultTotals,
   '0038-lookalikes': lookalikes,
+  '0040-item-words': itemWords,
 }
