@@ -30,17 +30,14 @@ export type Column = Awaited<ReturnType<typeof headingsOf>>[number] & {
  * What the group was given in the period, and every other test on which one of its students has a
  * result in it, such as remedial work: without those, its averages would not be the analytics'.
  */
-export async function readColumns(scope: Scope, { scopeId, filter }: View, work: FinishedWork[]) {
+export async function readColumns(scope: Scope, { scopeId, filter }: View, work: Map<string, FinishedWork>) {
   const given = new Map((await givenTo(scope, scopeId)).map((row) => [row.itemId, row.createdAt]))
   const finishedWithin = new Set<string>()
   const finishedBefore = new Set<string>()
-  function note(itemId: string, finishedAt: number) {
-    if (isWithin(finishedAt, filter)) finishedWithin.add(itemId)
-    else if (finishedAt < filter.from) finishedBefore.add(itemId)
-  }
-  for (const { results, classes } of work) {
-    results.forEach((result, id) => note(id, result.finishedAt))
-    classes.forEach((finishedAt, id) => given.has(id) && note(id, finishedAt))
+  for (const [id, { finishedAt, scores }] of work) {
+    if (scores.length === 0 && !given.has(id)) continue
+    if (finishedAt.some((at) => isWithin(at!, filter))) finishedWithin.add(id)
+    else if (finishedAt.some((at) => at! < filter.from)) finishedBefore.add(id)
   }
 
   function belongs({ id, status, givenAt, ...dates }: Column) {
@@ -54,7 +51,7 @@ export async function readColumns(scope: Scope, { scopeId, filter }: View, work:
   }
   const dateOf = ({ dueAt, givenAt, createdAt }: Column) => dueAt ?? givenAt ?? createdAt
 
-  const headings = await headingsOf(scope, toJson([...given.keys(), ...finishedWithin]))
+  const headings = await headingsOf(scope, toJson([...new Set([...given.keys(), ...finishedWithin])]))
   const all = headings
     .map((heading): Column => ({ ...heading, givenAt: given.get(heading.id) }))
     .filter(belongs)

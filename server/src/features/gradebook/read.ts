@@ -16,7 +16,7 @@ import { readNameable } from '../policy/items'
 import { readColumns, type Column } from './columns'
 import { readComments } from './comments'
 import { readStandings } from './standings'
-import { readFinishedWork } from './work'
+import { noWork, readFinishedWork } from './work'
 
 type Heading = Omit<GradebookColumn, 'averagePercent' | 'finished'>
 
@@ -44,13 +44,16 @@ export async function readGradebook(scope: Scope, view: View): Promise<Gradebook
   const { columns, subjects } = await readColumns(scope, view, work)
   const headings = await readHeadings(scope, columns)
 
+  const workOn = columns.map(({ id }) => work.get(id) ?? noWork())
+  const isClassDone = (row: number, at: number) =>
+    columns[at]!.itemType === 'class' && workOn[at]!.finishedAt[row] !== undefined
+
   const inDoubt: Pair[] = []
-  const scores = work.map(({ results, classes, noted }, row) =>
-    columns.map(({ id }) => {
-      const result = results.get(id)
-      const counts = result && isWithin(result.finishedAt, view.filter)
-      if (counts ? noted.has(id) : !classes.has(id)) inDoubt.push([students[row]!.studentId, id])
-      return counts ? result : undefined
+  const scores = students.map(({ studentId }, row) =>
+    workOn.map(({ scores, finishedAt, noted }, at) => {
+      const counts = scores[row] && isWithin(finishedAt[row]!, view.filter)
+      if (counts ? noted[row] : !isClassDone(row, at)) inDoubt.push([studentId, columns[at]!.id])
+      return counts ? scores[row] : undefined
     }),
   )
   const { attemptOf, unfinishedCell } = await readStandings(scope, view, columns, inDoubt)
@@ -61,11 +64,11 @@ export async function readGradebook(scope: Scope, view: View): Promise<Gradebook
     const scored = scores[row]![at]
     const { itemId } = headings[at]!
     if (!scored) {
-      return work[row]!.classes.has(item.id)
+      return isClassDone(row, at)
         ? { itemId, status: 'done', percent: 100 }
         : { ...unfinishedCell(studentId, item), itemId }
     }
-    const attempt = work[row]!.noted.has(item.id) ? attemptOf(studentId, item.id) : undefined
+    const attempt = workOn[at]!.noted[row] ? attemptOf(studentId, item.id) : undefined
     const { status, percent } = countedCell(scored, attempt?.syncedLate === 1)
     const cell: GradebookCell = { itemId, status, percent }
     if (attempt?.paper) cell.onPaper = true

@@ -19,7 +19,7 @@ const packedResults = prepared((scope, studentIds: Ids) =>
   scope
     .from('results')
     .select('studentId')
-    .select(sql<string>`string_agg("testId", ',')`.as('testIds'))
+    .select(sql<Json<string[]>>`'["' || string_agg("testId", '","') || '"]'`.as('testIds'))
     .select(
       sql<Json<(ResultTotals | TestResult)[]>>`
         '[' || string_agg(coalesce(totals, result), ',') || ']'`.as('packed'),
@@ -56,35 +56,42 @@ const notedAttempts = prepared((scope, studentIds: Ids) =>
 const isTotals = (stored: ResultTotals | TestResult): stored is ResultTotals =>
   typeof stored[1] === 'number'
 
+/** What was finished of one item. Each list goes by the place of the student, and has holes. */
 export interface FinishedWork {
-  /** By test id, in any period. */
-  results: Map<string, Scored & { finishedAt: number }>
-  /** When each class was finished, by its id. */
-  classes: Map<string, number>
-  /** The tests on which there is more to say than a mark. */
-  noted: Set<string>
+  /** In any period. */
+  finishedAt: (number | undefined)[]
+  /** None, if it is a class. */
+  scores: (Scored | undefined)[]
+  /** Whether there is more to say than a mark. */
+  noted: (true | undefined)[]
 }
 
-/** In the order of the students. */
+export const noWork = (): FinishedWork => ({ finishedAt: [], scores: [], noted: [] })
+
+/** By item, so that an id is looked up once for each cell. */
 export async function readFinishedWork(scope: NetworkScope, studentIds: string[]) {
   const ids = toJson(studentIds)
-  const workOf = new Map<string, FinishedWork>(
-    studentIds.map((id) => [id, { results: new Map(), classes: new Map(), noted: new Set() }]),
-  )
+  const placeOf = new Map(studentIds.map((id, place) => [id, place]))
+  const byItem = new Map<string, FinishedWork>()
+  const workOn = (id: string) => byItem.get(id) ?? byItem.set(id, noWork()).get(id)!
+
   for (const { studentId, testIds, packed } of await packedResults(scope, ids)) {
-    const [{ results }, tests] = [workOf.get(studentId)!, testIds.split(',')]
+    const [place, tests] = [placeOf.get(studentId)!, fromJson(testIds)]
     fromJson(packed).forEach((stored, at) => {
       const [finishedAt, earned, possible, waiting] = isTotals(stored)
         ? stored
         : totalsOfResult(stored)
-      results.set(tests[at]!, { finishedAt, earned, possible, waiting })
+      const work = workOn(tests[at]!)
+      work.finishedAt[place] = finishedAt
+      work.scores[place] = { earned, possible, waiting }
     })
   }
   for (const { studentId, packed } of await packedFinishes(scope, ids)) {
-    workOf.get(studentId)!.classes = new Map(fromJson(packed))
+    const place = placeOf.get(studentId)!
+    for (const [id, finishedAt] of fromJson(packed)) workOn(id).finishedAt[place] = finishedAt
   }
   for (const { studentId, testId } of await notedAttempts(scope, ids)) {
-    workOf.get(studentId)!.noted.add(testId)
+    workOn(testId).noted[placeOf.get(studentId)!] = true
   }
-  return [...workOf.values()]
+  return byItem
 }
