@@ -22,7 +22,7 @@ import {
 import * as z from 'zod'
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, type Routes } from '../../platform/http/routes'
-import { MAX_STUDENTS_IN_PLACE, type ReadTask } from '../../platform/workers/readers'
+import type { ReadTask } from '../../platform/workers/readers'
 import { recipients } from '../policy/assigned'
 import { readAssessed } from './assessed'
 import { readClassAnalysis } from './classAnalysis'
@@ -34,7 +34,7 @@ import { openItemView, openView } from './openView'
 import { readOverview } from './overview'
 import { rollUpEveryNetwork } from './rollUp'
 import { readUnassessed, readStudentTests } from './studentTests'
-import { readParticipation, readTestAnalysis } from './testAnalysis'
+import { isQuickToAnalyse, readParticipation, readTestAnalysis } from './testAnalysis'
 import { audienceWithin, countStudents, type ItemView } from './view'
 import { isRolledUp } from './viewTallies'
 import { ownStudents, readWeakestTopics } from './weakestTopics'
@@ -54,13 +54,13 @@ async function reachesThousands(scope: Scope, itemId: string) {
 
 /** How many students' work a task will read, as far as that decides where it runs. */
 async function sizeOf(scope: Scope, task: ReadTask, view: ItemView) {
-  if (task !== readTestAnalysis || view.within) {
-    return (await reachesThousands(scope, view.itemId))
-      ? Infinity
-      : countStudents(audienceWithin(scope, view))
+  if (task === readTestAnalysis) {
+    if (await isQuickToAnalyse(scope, view.itemId)) return 0
+    if (!view.within) return Infinity
   }
-  const results = scope.from('results').select('testId').where('testId', '=', view.itemId)
-  return (await results.limit(MAX_STUDENTS_IN_PLACE + 1).execute()).length
+  return (await reachesThousands(scope, view.itemId))
+    ? Infinity
+    : countStudents(audienceWithin(scope, view))
 }
 
 export const analyticsRoutes: Routes = async (app) => {

@@ -10,7 +10,7 @@ import {
   type TestAnalysis,
 } from '@hybrid-school/core'
 import { sql } from 'kysely'
-import { fromJson } from '../../platform/db/columns'
+import { fromJson, toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { findItem } from '../items/access'
 import { countableStudents } from '../policy/analytics'
@@ -28,6 +28,17 @@ import {
   type ItemView,
 } from './view'
 import { addWhereabouts } from './whereabouts'
+
+/** These take some 20 ms, where a thread that has yet to start takes most of a second. */
+const MOST_IN_PLACE = { attempts: 1500, answers: 50_000 }
+
+export async function isQuickToAnalyse(scope: Scope, testId: string) {
+  const test = scope.from('items').select('partIds').where('id', '=', testId)
+  const questions = fromJson((await test.executeTakeFirst())?.partIds ?? toJson([])).length
+  const most = Math.min(MOST_IN_PLACE.attempts, Math.floor(MOST_IN_PLACE.answers / questions))
+  const results = scope.from('results').select('testId').where('testId', '=', testId)
+  return !(await results.limit(1).offset(most).executeTakeFirst())
+}
 
 export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<TestAnalysis> {
   const test = await findItem(scope, view.itemId, 'test')
@@ -47,6 +58,7 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
     )
     .execute()
   const attempts = rows.flatMap(({ responses }) => (responses ? [fromJson(responses)] : []))
+  await scope.giveWay()
 
   const questions = inIdOrder(
     fromJson(test.questions).map((question, at) => ({ ...question, number: at + 1 })),

@@ -20,8 +20,16 @@ import type { AttemptRow } from './tables'
 // The write that edits a test only notes what its attempts need. They are then brought in line a few
 // at a time, each by the test as it is at that moment, so a kill or a further edit loses nothing.
 
-/** Essays are what takes time. With none, this many attempts make a step. */
-const ESSAYS_PER_STEP = 10
+/** A step ends at the first of these. Essays take far longer to mark than other answers. */
+const STEP = { attempts: 32, answers: 1000, essays: 10 }
+
+function attemptsPerStep(test: ItemRow) {
+  const questions = questionsOf(test)
+  const essays = questions.filter((question) => rulesOf(question).teacherMarks)
+  return Math.ceil(
+    Math.min(STEP.attempts, STEP.answers / questions.length, STEP.essays / essays.length),
+  )
+}
 
 const changeOf = prepared((scope, testId: string) =>
   scope.from('testChanges').selectAll().where('testId', '=', testId),
@@ -74,14 +82,13 @@ async function step(scope: NetworkScope, testId: string) {
   const [change] = await changeOf(scope, testId)
   if (!change) return false
   const test = await findItem(scope, testId)
-  const essays = questionsOf(test).filter((question) => rulesOf(question).teacherMarks).length
   const attempts = await scope
     .from('attempts')
     .selectAll()
     .where('testId', '=', testId)
     .where('id', '>', change.doneUpTo)
     .orderBy('id')
-    .limit(Math.ceil(ESSAYS_PER_STEP / Math.max(essays, 1)))
+    .limit(attemptsPerStep(test))
     .execute()
   const last = attempts.at(-1)
   if (!last) {
