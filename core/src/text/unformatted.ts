@@ -12,6 +12,7 @@ export function htmlOfPlainText(text: string) {
 
 /** The reverse of `htmlOfPlainText`. Undefined if plain text would lose anything. */
 export function plainTextIfUnformatted(html: string) {
+  if (!/[<&]/.test(html)) return html
   const text = html.includes('<') ? html.replace(PARAGRAPH, '\n$1').replace(/^\n/, '') : html
   if (/<|&(?!(?:amp|lt|gt|nbsp);)/.test(text)) return undefined
   return text.replace(/&\w+;/g, (name) => CHARACTERS[name] ?? name)

@@ -1,9 +1,10 @@
 import { mediaIdOf, phrase, sum, uploadSizeProblem } from '@hybrid-school/core'
+import { toJson } from '../../platform/db/columns'
+import { listed } from '../../platform/db/lists'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import type { ItemRow } from '../items/tables'
 import { mayUseMedia } from '../policy/media'
-import { findMedia } from './access'
 import { servedVersions } from './files'
 import type { MediaRow, ShownIn } from './tables'
 import { mediaUsesOf, type MediaUse } from './uses'
@@ -23,9 +24,14 @@ function misfit({ kind }: MediaUse, media: MediaRow) {
   )
 }
 
-async function checkUse(scope: Scope, item: ItemRow, use: MediaUse, isLinked: boolean) {
-  const { kind, field, mediaUrl } = use
-  const media = await findMedia(scope, mediaIdOf(mediaUrl) ?? '')
+async function readMedia(scope: NetworkScope, ids: string[]) {
+  const query = scope.from('media').selectAll().where('id', 'in', listed(scope, toJson(ids)))
+  const rows = ids.length > 0 ? await query.execute() : []
+  return new Map(rows.map((media) => [media.id, media]))
+}
+
+async function checkUse(scope: Scope, item: ItemRow, use: MediaUse, media: MediaRow | undefined, isLinked: boolean) {
+  const { kind, field } = use
   if (!media || media.workItemId || !(isLinked || (await mayUseMedia(scope, media)))) {
     throw new ApiError(
       'invalid_request',
@@ -66,9 +72,12 @@ export async function linkMedia(scope: Scope, item: ItemRow) {
   const wanted = new Map<string, ShownIn>()
   for (const { mediaId } of await keptForEarlierWordings(scope, item))
     wanted.set(mediaId, 'earlier')
-  for (const use of mediaUsesOf(item)) {
-    const mediaId = mediaIdOf(use.mediaUrl) ?? ''
-    await checkUse(scope, item, use, linked.has(mediaId))
+  const uses = mediaUsesOf(item)
+  const ids = uses.map(({ mediaUrl }) => mediaIdOf(mediaUrl) ?? '')
+  const media = await readMedia(scope, ids)
+  for (const [at, use] of uses.entries()) {
+    const mediaId = ids[at]!
+    await checkUse(scope, item, use, media.get(mediaId), linked.has(mediaId))
     wanted.set(mediaId, use.shownIn)
   }
 

@@ -66,7 +66,7 @@ class KeyWriter {
     const { note } = this
     // Moodle's form has more places for options than most questions fill.
     const options = all
-      .map((each) => ({ ...each, html: this.convert(each.html) }))
+      .map(({ html, credit, feedback }) => ({ html: this.convert(html), credit, feedback }))
       .filter(({ html, credit }) => html || credit > 0)
     const credits = options.map(({ credit }) => credit)
     const best = Math.max(0, ...credits) || skip(NO_KEY)
@@ -105,8 +105,10 @@ class KeyWriter {
       options: options.map(({ html }) => html),
       correct,
     }
-    if (!inGap)
-      return { ...listed, optionFeedback: options.map(({ feedback }) => this.convert(feedback)) }
+    if (!inGap) {
+      const optionFeedback = options.map(({ feedback }) => this.convert(feedback))
+      return optionFeedback.some(Boolean) ? { ...listed, optionFeedback } : listed
+    }
     for (const { html, feedback } of options) this.remark(plainOf(html), feedback)
     return this.keepsOrder ? listed : withOptionsScrambled(listed)
   }

@@ -80,7 +80,7 @@ export class TextConverter {
   }
 
   readonly convert = (source = '') => {
-    if (ALREADY_OURS.test(source)) return source
+    if (!source || ALREADY_OURS.test(source)) return source
     if (BARE_WORDS.test(source)) return tag('p', source)
     const { html, losses } = convertForeignHtml(source, { mediaFor: this.mediaFor })
     this.losses.push(...losses)

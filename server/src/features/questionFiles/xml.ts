@@ -58,11 +58,14 @@ export const childrenOf = (element: Element | undefined, name?: string) =>
 export const childOf = (element: Element | undefined, name: string) =>
   element?.children.find((node): node is Element => DomUtils.isTag(node) && nameOf(node) === name)
 
-export const allIn = (element: Element | undefined, name: string | RegExp) =>
-  DomUtils.findAll(
-    (each) => (typeof name === 'string' ? nameOf(each) === name : name.test(nameOf(each))),
-    element?.children ?? [],
-  )
+export function allIn(element: Element | undefined, name: string | RegExp, found: Element[] = []) {
+  for (const node of element?.children ?? []) {
+    if (!DomUtils.isTag(node)) continue
+    if (typeof name === 'string' ? nameOf(node) === name : name.test(nameOf(node))) found.push(node)
+    allIn(node, name, found)
+  }
+  return found
+}
 
 export const textOf = (element: Element | undefined) =>
   element ? DomUtils.textContent(element).trim() : ''

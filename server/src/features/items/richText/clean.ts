@@ -13,6 +13,8 @@ import {
   type RichContent,
   type RichField,
 } from '@hybrid-school/core'
+// On the main thread, loading it at the first save would hold up students.
+import 'sanitize-html'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import type { Readers } from '../../../platform/workers/readers'

@@ -11,7 +11,7 @@ import {
   type Attributes,
   type RichField,
 } from '@hybrid-school/core'
-import sanitizeHtml from 'sanitize-html'
+import type sanitizeHtml from 'sanitize-html'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 
@@ -55,14 +55,14 @@ function problemWith(tag: string, { src = '' }: Attributes) {
 }
 
 /** Keeps text and its formatting, drops whatever could run, and refuses what would be lost. */
-function cleanHtml({ html, field }: RichField) {
+function cleanHtml({ html, field }: RichField, sanitize: typeof sanitizeHtml) {
   scanHtml(html, {
     open(tag, attributes) {
       const problem = problemWith(tag, attributes)
       if (problem) throw new ApiError('invalid_request', problem, { field })
     },
   })
-  const clean = sanitizeHtml(html, RULES)
+  const clean = sanitize(html, RULES)
   // A block with no tags is shown as typed, so its escapes would show too.
   const needsTags = field.startsWith('blocks.') && /[&<]/.test(clean) && !isRichText(clean)
   return needsTags ? `<p>${clean}</p>` : clean
@@ -73,9 +73,11 @@ const textLength = (clean: string) => clean.replace(/<[^>]*>/g, '').replace(/&\w
 
 /** These texts as they are to be stored. It can run on a worker thread. */
 export async function cleanTexts(_scope: Scope, texts: RichField[]) {
+  // It would be a sixth of each thread's start, and few tasks need it.
+  const { default: sanitize } = await import('sanitize-html')
   const most = CONTENT_LIMITS.textCharacters
   return texts.map((text): RichField => {
-    const html = cleanHtml(text)
+    const html = cleanHtml(text, sanitize)
     if (textLength(html) <= most) return { ...text, html }
     throw new ApiError('invalid_request', phrase('Use at most {most} characters.', { most }), {
       field: text.field,
