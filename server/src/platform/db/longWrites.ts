@@ -1,8 +1,8 @@
 import { setTimeout } from 'node:timers/promises'
 import { phrase } from '@hybrid-school/core'
-import PQueue from 'p-queue'
 import { ApiError } from '../http/apiError'
 import { REST_MS, SLICE_MS } from '../pace'
+import { takingTurns } from '../turns'
 import type { Database, Queries, WriteLock } from './database'
 
 const BROKEN_CONSTRAINT = /^(SQLITE_CONSTRAINT_(FOREIGNKEY|UNIQUE|PRIMARYKEY)|2350[35])$/
@@ -39,7 +39,7 @@ const beginSlice = (database: Database, lock: WriteLock) =>
   })
 
 /** A realm's long writes take turns, so that a request that is sent twice finds the first whole. */
-const turns = new Map<string, PQueue>()
+const inTurn = takingTurns()
 
 /** Once a slice has passed, commits and lets others through. Gives the queries to go on with. */
 export type GiveWay = () => Promise<Queries>
@@ -50,10 +50,7 @@ export function writeGivingWay<Result>(
   work: (queries: Queries, giveWay: GiveWay) => Promise<Result>,
   afterEachCommit: () => void,
 ) {
-  const turn = turns.get(lock.realm) ?? new PQueue({ concurrency: 1 })
-  turns.set(lock.realm, turn)
-
-  return turn.add(async () => {
+  return inTurn(lock.realm, async () => {
     const first = await beginSlice(database, lock)
     let slice = first
     const commit = () => slice.commit().then(afterEachCommit)
@@ -78,5 +75,5 @@ export function writeGivingWay<Result>(
         ),
       )
     }
-  }) as Promise<Result>
+  })
 }

@@ -10,6 +10,7 @@ import type {
   UpdateQueryBuilder,
   UpdateResult,
 } from 'kysely'
+import { noteStudentWrite } from '../pace'
 import type { Services } from '../services'
 import type { Queries, WriteLock } from './database'
 import { type GiveWay, writeGivingWay } from './longWrites'
@@ -167,6 +168,11 @@ export class Scope extends NetworkScope {
     readonly appShows?: string[],
   ) {
     super(services, user.networkId, user.id)
+  }
+
+  override write<Result>(work: (scope: this) => Promise<Result>) {
+    if (this.user.role === 'student') noteStudentWrite()
+    return super.write(work)
   }
 
   protected override lock(): WriteLock {

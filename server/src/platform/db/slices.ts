@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises'
-import { REST_MS, SLICE_MS } from '../pace'
+import { REST_MS, sliceMs } from '../pace'
 import type { NetworkScope } from './scope'
 
 /**
@@ -17,10 +17,10 @@ export async function writeUntilDone<Writer extends NetworkScope>(
   for (;;) {
     signal?.throwIfAborted()
     const { more, taken } = await scope.write(async (scope) => {
-      const until = performance.now() + SLICE_MS
+      const begunAt = performance.now()
       for (let taken = 1; ; taken++) {
         const more = await step(scope, committed + taken - 1)
-        if (!more || performance.now() >= until) return { more, taken }
+        if (!more || performance.now() - begunAt >= sliceMs()) return { more, taken }
       }
     })
     if (!more) return

@@ -1,7 +1,7 @@
 import type { RosterImportQuery } from '@hybrid-school/core'
-import PQueue from 'p-queue'
 import type { Scope } from '../../../platform/db/scope'
 import type { SheetFile } from '../../../platform/sheets/read'
+import { takingTurns } from '../../../platform/turns'
 import { MAX_STUDENTS_IN_PLACE, type Readers } from '../../../platform/workers/readers'
 import { isZip } from '../../../platform/zip'
 import { carryOut } from './steps'
@@ -19,7 +19,7 @@ export async function rosterSize(scope: Scope) {
 }
 
 /** A network's imports run in turn, so a file that is sent twice goes in once. */
-const queues = new Map<string, PQueue>()
+const inTurn = takingTurns()
 
 /** Gives the report as JSON. A dry run reports the same and writes nothing. */
 export function importRoster(
@@ -35,8 +35,5 @@ export function importRoster(
     if (steps) await carryOut(scope, steps)
     return report
   }
-  if (query.dryRun) return run()
-  const queue = queues.get(scope.networkId) ?? new PQueue({ concurrency: 1 })
-  queues.set(scope.networkId, queue)
-  return queue.add(run)
+  return query.dryRun ? run() : inTurn(scope.networkId, run)
 }

@@ -3,6 +3,7 @@ import { fromJson } from '../../../platform/db/columns'
 import { NetworkScope } from '../../../platform/db/scope'
 import { writeInSlices } from '../../../platform/db/slices'
 import type { Services } from '../../../platform/services'
+import { takingTurns } from '../../../platform/turns'
 import { recordChanges } from '../../audit/record'
 import { announceAccessChange } from '../../auth/accessEvents'
 import { endSignIns } from '../../auth/tokens'
@@ -78,18 +79,17 @@ async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: 
 async function carryOut(scope: NetworkScope, plan: YearEndPlan, signal?: AbortSignal) {
   const leaverIds = [...(await readLeavers(scope, plan.groups)).keys()]
   await writeInSlices(scope, chunks(leaverIds, LEAVERS_PER_STEP), deactivate, signal)
-  const inTurn = plan.groups.toSorted((a, b) => +(a.action === 'up') - +(b.action === 'up'))
+  const inOrder = plan.groups.toSorted((a, b) => +(a.action === 'up') - +(b.action === 'up'))
   await writeInSlices(
     scope,
-    chunks(inTurn, GROUPS_PER_STEP),
+    chunks(inOrder, GROUPS_PER_STEP),
     (scope, fates) => meetFates(scope, fates, plan.keepTeachers),
     signal,
   )
   announceAccessChange(scope)
 }
 
-/** Carries out the network's stored plan once its term is over. */
-export async function endYearIfDue(scope: NetworkScope, signal?: AbortSignal) {
+async function carryOutStored(scope: NetworkScope, signal?: AbortSignal) {
   const stored = await scope.from('yearEnds').selectAll().executeTakeFirst()
   if (!stored || (await findTerm(scope, stored.termId)).state !== 'finished') return
   const asPlanner = new NetworkScope(scope.services, scope.networkId, stored.plannedBy)
@@ -99,6 +99,13 @@ export async function endYearIfDue(scope: NetworkScope, signal?: AbortSignal) {
     if (await done.executeTakeFirst()) await recordChanges(scope, [{ action: 'yearEnded' }])
   })
 }
+
+/** The job would otherwise join a request that is at work, and students would wait for both. */
+const inTurn = takingTurns()
+
+/** Carries out the network's stored plan once its term is over. */
+export const endYearIfDue = (scope: NetworkScope, signal?: AbortSignal) =>
+  inTurn(scope.networkId, () => carryOutStored(scope, signal))
 
 export async function endDueYears(services: Services, signal?: AbortSignal) {
   const planned = services.database.queries.selectFrom('yearEnds').select('networkId')
