@@ -254,6 +254,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     columns: `id itemId networkId questionId savedAt kind topicId origin promptHash wholeHash keyHash passageHash wording
       explained suitsPractice characters search`,
   },
+  questionCopies: { columns: 'id networkId question' },
   itemWords: { columns: 'itemId networkId savedAt words' },
   unindexedItems: { columns: 'itemId networkId revision' },
   jobs: { columns: 'id kind payload runAt waitingSince tries claim' },

@@ -33,8 +33,10 @@ export async function noteQuestions(scope: NetworkScope, before: ItemRow, saved:
     .execute()
 }
 
+type Entry = NewRow<'questionIndex'> & NewRow<'questionCopies'>
+
 async function rowsOf(scope: NetworkScope, itemId: string) {
-  const rows: NewRow<'questionIndex'>[] = []
+  const rows: Entry[] = []
   const item = await scope
     .from('items')
     .select(['questions', 'passages', 'updatedAt'])
@@ -51,6 +53,7 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
       const isFinished = unfinishedFields(question).length === 0 && !lacksPicture(passage)
       const words = inWords(question)
       const searched = [words.prompt, ...offeredIn(words), question.topic].join(' ')
+      const copy = toJson(question)
       rows.push({
         id: `${itemId}/${String(CONTENT_LIMITS.parts - rows.length).padStart(3, '0')}`,
         itemId,
@@ -63,7 +66,8 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
         ...looksOf(words, passageHashes.get(passage)),
         explained: toFlag(!!(question.explanation ?? question.optionFeedback)),
         suitsPractice: toFlag(!rulesOf(question).teacherMarks && isFinished),
-        characters: toJson(question).length + passage.length,
+        question: copy,
+        characters: copy.length + passage.length,
         search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
       })
     }
@@ -71,7 +75,7 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
   return rows
 }
 
-async function replaceWords(scope: NetworkScope, itemId: string, rows: NewRow<'questionIndex'>[]) {
+async function replaceWords(scope: NetworkScope, itemId: string, rows: Entry[]) {
   await scope.deleteFrom('itemWords').where('itemId', '=', itemId).execute()
   if (!rows[0]) return
   const words = [...new Set(rows.flatMap(({ search }) => search.split(' ')))].join(' ')
@@ -82,7 +86,7 @@ async function replaceWords(scope: NetworkScope, itemId: string, rows: NewRow<'q
 async function replaceRows(
   scope: NetworkScope,
   { itemId, revision }: { itemId: string; revision: number },
-  rows: NewRow<'questionIndex'>[],
+  rows: Entry[],
 ) {
   // Not if it was edited, deleted or indexed meanwhile.
   const isWaiting = () =>
@@ -95,7 +99,8 @@ async function replaceRows(
   if (!(await isWaiting())) return
   await scope.deleteFrom('questionIndex').where('itemId', '=', itemId).execute()
   for (const some of chunks(rows, ROWS_PER_INSERT)) {
-    await scope.insertAll('questionIndex', some)
+    await scope.insertAll('questionIndex', some.map(({ question: _, ...row }) => row))
+    await scope.insertAll('questionCopies', some.map(({ id, question }) => ({ id, question })))
     await scope.giveWay()
     if (!(await isWaiting())) return
   }
@@ -108,7 +113,7 @@ export async function updateIndex(outer: NetworkScope, signal?: AbortSignal) {
     signal?.throwIfAborted()
     const waiting = await outer.from('unindexedItems').selectAll().limit(ITEMS_PER_WRITE).execute()
     if (waiting.length === 0) return
-    const read = new Map<string, NewRow<'questionIndex'>[]>()
+    const read = new Map<string, Entry[]>()
     for (const { itemId } of waiting) {
       read.set(itemId, await rowsOf(outer, itemId))
       await outer.giveWay()

@@ -1,7 +1,8 @@
 import { sum, type FoundQuestion } from '@hybrid-school/core'
 import { sql } from 'kysely'
-import { fromJson, toJson } from '../../platform/db/columns'
+import { fromJson, toJson, type Json } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
+import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import { inIdOrder } from '../analytics/record'
 import type { StoredQuestion } from '../items/tables'
@@ -12,7 +13,7 @@ import { findTwins } from './twins'
 const LATEST_ATTEMPTS = 500
 
 /** How each of a test's questions went, among the students whose totals the caller may see. */
-async function readFacility(scope: Scope, testId: string, questions: StoredQuestion[]) {
+async function readFacility(scope: Scope, testId: string, partIds: string[]) {
   const counted = countableStudents(scope, undefined, testId)
     .select('users.id')
     .where('users.id', '=', sql.ref<string>('results.studentId'))
@@ -25,7 +26,7 @@ async function readFacility(scope: Scope, testId: string, questions: StoredQuest
     .limit(LATEST_ATTEMPTS)
     .execute()
   const scores = rows.flatMap(({ responses }) => (responses ? [fromJson(responses)[0]] : []))
-  const places = new Map(inIdOrder(questions).map(({ id }, place) => [id, place]))
+  const places = new Map(inIdOrder(partIds.map((id) => ({ id }))).map(({ id }, place) => [id, place]))
   return ({ id, points }: StoredQuestion) => {
     const earned = sum(scores.map((attempt) => attempt[places.get(id)!] ?? 0))
     const possible = points * scores.length
@@ -33,24 +34,38 @@ async function readFacility(scope: Scope, testId: string, questions: StoredQuest
   }
 }
 
+const copiesOf = prepared((scope, ids: Json<string[]>) =>
+  scope.from('questionCopies').select(['id', 'question']).where('id', 'in', listed(scope, ids)),
+)
+
+/** `satParts` is null for an item that has no results. */
+const holdersOf = prepared((scope, ids: Json<string[]>) => {
+  const results = scope.from('results').where('testId', '=', sql.ref<string>('items.id'))
+  return scope
+    .from('items')
+    .select(['id', 'itemType', 'title', 'passages'])
+    .select((is) =>
+      is.case().when(is.exists(results.select('testId'))).then(is.ref('partIds')).end().as('satParts'),
+    )
+    .where('id', 'in', listed(scope, ids))
+})
+
 /** The questions that these rows stand for, in their order, less any that has just been removed. */
 export async function presentQuestions(scope: Scope, rows: IndexedQuestion[]) {
   const standingOf = await findTwins(scope, rows)
   const found = new Map<IndexedQuestion, FoundQuestion>()
-  for await (const itemIds of scope.inParts([...new Set(rows.map(({ itemId }) => itemId))], 10)) {
-    const results = scope.from('results').where('testId', '=', sql.ref<string>('items.id'))
-    const items = await scope
-      .from('items')
-      .select(['id', 'itemType', 'title', 'questions', 'passages'])
-      .select(({ exists }) => exists(results.select('testId')).as('wasSat'))
-      .where('id', 'in', listed(scope, toJson(itemIds)))
-      .execute()
-    for (const { id: itemId, itemType, title: itemTitle, wasSat, ...content } of items) {
-      const [questions, passages] = [fromJson(content.questions), fromJson(content.passages)]
-      const facilityOf = wasSat ? await readFacility(scope, itemId, questions) : undefined
-      for (const row of rows.filter((row) => row.itemId === itemId)) {
-        const question = questions.find(({ id }) => id === row.questionId)
-        if (!question) continue
+  const allItemIds = [...new Set(rows.map(({ itemId }) => itemId))]
+  for await (const itemIds of scope.inParts(allItemIds, 10)) {
+    const wanted = rows.filter(({ itemId }) => itemIds.includes(itemId))
+    const copies = await copiesOf(scope, toJson(wanted.map(({ id }) => id)))
+    const questionAt = new Map(copies.map(({ id, question }) => [id, fromJson(question)]))
+    const items = await holdersOf(scope, toJson(itemIds))
+    for (const { id: itemId, itemType, title: itemTitle, satParts, ...content } of items) {
+      const passages = fromJson(content.passages)
+      const facilityOf = satParts ? await readFacility(scope, itemId, fromJson(satParts)) : undefined
+      for (const row of wanted.filter((row) => row.itemId === itemId)) {
+        const question = questionAt.get(row.id)
+        if (question?.id !== row.questionId) continue
         const { secret, practised } = standingOf(row)
         found.set(row, {
           ...question,

@@ -1,5 +1,5 @@
 import { fold, type QuestionInput, type QuestionKind, type QuestionQuery } from '@hybrid-school/core'
-import { sql } from 'kysely'
+import { sql, type SqlBool } from 'kysely'
 import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import { readPage } from '../../platform/db/paging'
@@ -41,8 +41,9 @@ async function questionsWith(scope: Scope, words: string, query: QuestionQuery) 
   const holders = await scope
     .from('itemWords')
     .select('itemId')
+    // `is true` has PostgreSQL list the items once, and not again for each holder of a common word.
+    .where(sql<SqlBool>`("itemId" in ${copyableItems(scope).select('items.id')}) is true`)
     .where(containsWords('itemWords.words', words))
-    .where('itemId', 'in', copyableItems(scope).select('items.id'))
     .orderBy('savedAt', 'desc')
     .orderBy('itemId', 'desc')
     .execute()

@@ -1,5 +1,6 @@
 import type { QuestionKind } from '@hybrid-school/core'
-import type { Flag } from '../../platform/db/columns'
+import type { Flag, Json } from '../../platform/db/columns'
+import type { StoredQuestion } from '../items/tables'
 
 /** By these a question is known again in another item. */
 export interface Likeness {
@@ -38,6 +39,8 @@ export interface IndexedQuestion extends Likeness, Looks {
 declare module '../../platform/db/tables' {
   interface Tables {
     questionIndex: IndexedQuestion
+    /** By the index's `id`, so that a page of finds need not read a hundred whole tests. */
+    questionCopies: { id: string; networkId: string; question: Json<StoredQuestion> }
     /** Each word of an item's `search` columns, once, which is far less to read through than they are. */
     itemWords: { itemId: string; networkId: string; savedAt: number; words: string }
     /** Items whose questions changed at `revision`, and have not been indexed since. */

@@ -68,6 +68,12 @@ export class SchemaEditor {
       .execute()
   }
 
+  /** For long texts that are searched, which PostgreSQL would unpack at each reading. */
+  async leaveUncompressed(table: string, column: string) {
+    if (this.engine === 'sqlite') return
+    await sql`alter table ${sql.id(table)} alter ${sql.id(column)} set storage external`.execute(this.queries)
+  }
+
   async index(table: string, columns: string[], { unique = false } = {}) {
     const name = [table, ...columns].join('_')
     const index = this.queries.schema.createIndex(name).on(table).columns(columns)
