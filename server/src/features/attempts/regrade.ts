@@ -1,5 +1,8 @@
 import { rulesOf } from '@hybrid-school/core'
-import { fromJson } from '../../platform/db/columns'
+import { sql } from 'kysely'
+import { fromJson, toJson, type Json } from '../../platform/db/columns'
+import { listedRows } from '../../platform/db/lists'
+import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope } from '../../platform/db/scope'
 import { recordAttempts } from '../analytics/record'
 import { counts } from '../analytics/retakes'
@@ -10,12 +13,31 @@ import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
 import { erasedAmong } from '../personalData/erased'
 import { languageOf } from '../roster/readNetwork'
-import { marked, writeChanges } from './store'
+import { marked } from './store'
 import type { AttemptRow, TestChangeRow } from './tables'
 
 function scoresDiffer(before: AttemptRow, after: AttemptRow, questionIds: string[]) {
   const [old, fresh] = [fromJson(before.scores), fromJson(after.scores)]
   return questionIds.some((id) => old[id] !== fresh[id])
+}
+
+const updateMarks = prepared((scope, rows: Json<unknown[][]>, regradedAt: number) =>
+  scope
+    .update('attempts')
+    .from(listedRows(scope, rows).as('marks'))
+    .set({
+      state: sql`value ->> 1`,
+      scores: sql`value ->> 2`,
+      totalPercent: sql`cast(value ->> 3 as double precision)`,
+      regradedAt,
+    })
+    .where('attempts.id', '=', sql<string>`value ->> 0`),
+)
+
+/** In one statement: on PostgreSQL, one for each attempt is half the cost of a regrade. */
+async function storeMarks(scope: NetworkScope, attempts: AttemptRow[], regradedAt: number) {
+  const rows = attempts.map(({ id, state, scores, totalPercent }) => [id, state, scores, totalPercent])
+  if (rows.length > 0) await updateMarks(scope, toJson(rows), regradedAt)
 }
 
 /** Marks the changed questions of these attempts again, and keeps the figures in step. */
@@ -32,7 +54,8 @@ export async function regrade(
     (question) =>
       questionIds.includes(question.id) && (rulesOf(question).tally ?? 'options') !== 'options',
   )
-  const moved: AttemptRow[] = []
+  const rescored: AttemptRow[] = []
+  const regrouped: AttemptRow[] = []
   const regraded: Change[] = []
   // An erased student's marks stand, as the answers that earned them are gone.
   const unanswered = attempts.filter(({ answers }) => answers === '[]')
@@ -44,13 +67,13 @@ export async function regrade(
     if (erased.includes(attempt.studentId)) continue
     const after = marked(attempt, test, language, questionIds)
     if (scoresDiffer(attempt, after, questionIds)) {
-      await writeChanges(scope, attempt, { ...after, regradedAt: change.changedAt })
-      moved.push(after)
+      rescored.push(after)
       regraded.push(markChange('regraded', test, attempt, after))
-    } else if (change.regroups || talliesMove) moved.push(attempt)
+    } else if (change.regroups || talliesMove) regrouped.push(attempt)
   }
+  await storeMarks(scope, rescored, change.changedAt)
   await recordChanges(scope, regraded)
-  await recordAttempts(scope, test, moved)
+  await recordAttempts(scope, test, [...rescored, ...regrouped])
 }
 
 /** One notice, once the regrade is done, for all whose scores it changed. */

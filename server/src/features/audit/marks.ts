@@ -12,11 +12,12 @@ export function markChange(
   before: AttemptRow | undefined,
   after: AttemptRow | undefined,
 ): Change {
+  const questionIds = fromJson(test.partIds)
   function marksOf(attempt?: AttemptRow) {
     const scores = new Map(Object.entries(attempt ? fromJson(attempt.scores) : {}))
     return {
       totalPercent: attempt?.totalPercent ?? null,
-      scorePerQuestion: fromJson(test.partIds).map((id) => scores.get(id) ?? null),
+      scorePerQuestion: questionIds.map((id) => scores.get(id) ?? null),
     }
   }
   const { id, studentId } = (after ?? before)!

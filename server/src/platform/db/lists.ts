@@ -20,7 +20,7 @@ export const isListed = (scope: NetworkScope, column: string, ids: Json<string[]
 export type Pair = [string, string]
 
 /** What follows `from`, for a list of rows sent as one value. A row's fields are `value ->> 0` and so on. */
-export const listedRows = ({ services }: NetworkScope, rows: Json<string[][]>) =>
+export const listedRows = ({ services }: NetworkScope, rows: Json<unknown[][]>) =>
   sql`${sql.raw(services.database.engine === 'sqlite' ? 'json_each' : 'json_array_elements')}(${rows})`
 
 /** The condition that two columns hold one of these pairs, which an index on both finds directly. */
