@@ -27,6 +27,8 @@ export type CleanBlocks = BlockInput[] & { readonly clean: true }
 
 /** This much HTML, however dense its tags, is dealt with in a few milliseconds. */
 const SHORT_HTML = 16_000
+/** Setting out to clean a text costs as much as this many characters of it. */
+const COST_OF_TEXT = 50
 
 /** Reads the texts a piece at a time, so that students' requests are served in between. */
 async function checkNesting(texts: RichField[]) {
@@ -72,7 +74,7 @@ export async function cleanContent<Content extends RichContent>(
   const known = new Set(richTextsOf(stored).map(({ html }) => html))
   const texts = richTextsOf(content).filter(({ html }) => !known.has(html))
   await checkNesting(texts)
-  const isLong = sum(texts.map(({ html }) => html.length)) > SHORT_HTML
+  const isLong = sum(texts.map(({ html }) => html.length + COST_OF_TEXT)) > SHORT_HTML
   const cleaned = await readers.run(scope, isLong ? Infinity : 0, cleanTexts, texts)
   await drawFormulaeOf(readers, scope, cleaned)
   await adoptPictures(scope, cleaned, content.blocks ?? [])
