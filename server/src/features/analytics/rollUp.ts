@@ -10,6 +10,7 @@ import {
 import { fromJson, toJson } from '../../platform/db/columns'
 import { preparedWrite } from '../../platform/db/prepared'
 import { NetworkScope, type NewRow } from '../../platform/db/scope'
+import { writeInSlices } from '../../platform/db/slices'
 import type { Services } from '../../platform/services'
 import { rollAt } from '../roster/history'
 import { readNetwork } from '../roster/readNetwork'
@@ -19,8 +20,8 @@ import { packResults, unpackResults } from './packedResults'
 import { readResults } from './results'
 import { ALL_TIME, isWithin, NO_SCHOOL, NO_TERM } from './view'
 
-/** Few enough that a submission queued behind one of these writes waits only milliseconds. */
-const STUDENTS_PER_WRITE = 40
+/** Few enough that a submission queued behind one of these waits only milliseconds. */
+const STUDENTS_PER_STEP = 40
 
 /**
  * Brings the schools' tallies up to date with every write committed before the call, at a cost
@@ -34,10 +35,7 @@ export async function rollUp(
   const scope = new NetworkScope(services, networkId)
   const stale = await scope.from('staleStudents').select('studentId').execute()
   const studentIds = stale.map(({ studentId }) => studentId)
-  for (const ids of chunks(studentIds, STUDENTS_PER_WRITE)) {
-    if (signal?.aborted) return
-    await scope.write((scope) => retally(scope, ids))
-  }
+  await writeInSlices(scope, chunks(studentIds, STUDENTS_PER_STEP), retally, signal)
 }
 
 /** Run now and then, so that the first view after a busy day has little to catch up on. */

@@ -7,7 +7,7 @@ import { statusColumn } from './status'
 import type { ItemRow, ReceiptRow } from './tables'
 
 /** A list of ids, or a query for them. */
-type Ids = string[] | SelectQueryBuilder<Tables, never, { id: string }>
+export type Ids = string[] | SelectQueryBuilder<Tables, never, { id: string }>
 
 export const studentsOfGroups = (scope: NetworkScope, groupIds: string[]) =>
   scope
@@ -93,6 +93,7 @@ export async function unassigning(
   studentIds: Ids,
   change: { execute(): Promise<unknown> },
 ) {
+  if (Array.isArray(itemIds) && itemIds.length === 0) return void (await change.execute())
   await scope
     .update('receipts')
     .set({ lastAssignedAt: scope.now() })

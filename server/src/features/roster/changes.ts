@@ -4,7 +4,7 @@ import { listedRows } from '../../platform/db/lists'
 import type { NetworkScope, NewRow } from '../../platform/db/scope'
 import { recountUsers } from '../analytics/recount'
 import { recordEnrolments, recordPlacements, type Member } from '../audit/roster'
-import { itemsOfGroups, studentsOfGroups, unassigning } from '../items/unassigning'
+import { itemsOfGroups, studentsOfGroups, unassigning, type Ids } from '../items/unassigning'
 import { passOnSessions } from './standIns'
 
 // Every change of who is in a group, and of a person's school, role or being active, passes through
@@ -51,7 +51,7 @@ export async function endEnrolments(
   scope: NetworkScope,
   groupIds: string[],
   who: string[] | 'students',
-  itemIds = itemsOfGroups(scope, groupIds),
+  itemIds: Ids = itemsOfGroups(scope, groupIds),
 ) {
   const chosen =
     who === 'students'

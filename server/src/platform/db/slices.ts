@@ -1,6 +1,10 @@
 import { setTimeout } from 'node:timers/promises'
 import { REST_MS, sliceMs } from '../pace'
+import { takingTurns } from '../turns'
 import type { NetworkScope } from './scope'
+
+/** However much long work a network has in hand, a student waits behind one slice of it. */
+const inTurn = takingTurns()
 
 /**
  * Does long work as a series of short writes, so that others' writes get through between them.
@@ -14,7 +18,7 @@ export async function writeUntilDone<Writer extends NetworkScope>(
 ) {
   if (scope.isWriting) throw new Error('Slices cannot be part of one write. Start them after it.')
   let committed = 0
-  for (;;) {
+  async function writeSlice() {
     signal?.throwIfAborted()
     const { more, taken } = await scope.write(async (scope) => {
       const begunAt = performance.now()
@@ -23,10 +27,11 @@ export async function writeUntilDone<Writer extends NetworkScope>(
         if (!more || performance.now() - begunAt >= sliceMs()) return { more, taken }
       }
     })
-    if (!more) return
     committed += taken
-    await setTimeout(REST_MS)
+    if (more) await setTimeout(REST_MS)
+    return more
   }
+  while (await inTurn(scope.networkId, writeSlice));
 }
 
 /** As `writeUntilDone`, with one step for each of `parts`: rows, or `chunks` of them. */

@@ -15,7 +15,7 @@ import { findTerm } from '../terms'
 import { openTestsOf, readLeavers } from './plan'
 
 const LEAVERS_PER_STEP = 40
-const GROUPS_PER_STEP = 8
+const GROUPS_PER_STEP = 4
 
 async function deactivate(scope: NetworkScope, candidateIds: string[]) {
   const students = await activeStudents(scope)
@@ -59,7 +59,8 @@ async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: 
     .$if(!keepTeachers, (members) => members.where('groupMembers.role', '=', 'student'))
   if (successors.length > 0) await enrolAll(scope, goingUp)
   // Nobody is told of each class that they left unfinished in a whole year.
-  await endEnrolments(scope, groupIds, 'students', openTestsOf(scope, groupIds))
+  const openTests = await openTestsOf(scope, groupIds).execute()
+  await endEnrolments(scope, groupIds, 'students', openTests.map(({ id }) => id))
 
   const sessions = await comingSessions(scope)
     .select(['id', 'groupId'])
@@ -100,7 +101,7 @@ async function carryOutStored(scope: NetworkScope, signal?: AbortSignal) {
   })
 }
 
-/** The job would otherwise join a request that is at work, and students would wait for both. */
+/** The job would otherwise join a request that is at work, and go over the same ground. */
 const inTurn = takingTurns()
 
 /** Carries out the network's stored plan once its term is over. */
