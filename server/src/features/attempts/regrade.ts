@@ -36,7 +36,12 @@ const updateMarks = prepared((scope, rows: Json<unknown[][]>, regradedAt: number
 
 /** In one statement: on PostgreSQL, one for each attempt is half the cost of a regrade. */
 async function storeMarks(scope: NetworkScope, attempts: AttemptRow[], regradedAt: number) {
-  const rows = attempts.map(({ id, state, scores, totalPercent }) => [id, state, scores, totalPercent])
+  const rows = attempts.map(({ id, state, scores, totalPercent }) => [
+    id,
+    state,
+    scores,
+    totalPercent,
+  ])
   if (rows.length > 0) await updateMarks(scope, toJson(rows), regradedAt)
 }
 

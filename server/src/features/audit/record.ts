@@ -1,13 +1,16 @@
 import { randomBytes } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
-import { chunks, type AuditEntry } from '@hybrid-school/core'
+import type { AuditEntry } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
-import type { NetworkScope } from '../../platform/db/scope'
+import { preparedWrite } from '../../platform/db/prepared'
+import type { NetworkScope, NewRow } from '../../platform/db/scope'
 
 export type Change = Pick<AuditEntry, 'action'> &
   Partial<Pick<AuditEntry, 'userId' | 'itemId' | 'groupId' | 'attemptId' | 'before' | 'after'>>
 
-const ROWS_PER_STATEMENT = 200
+const insertEntries = preparedWrite((scope, ...rows: NewRow<'auditEntries'>[]) =>
+  scope.insert('auditEntries', ...rows),
+)
 
 // Ids rise, so entries of one millisecond keep their order, and are added at the end of an index.
 const PROCESS = randomBytes(8).toString('hex')
@@ -31,9 +34,7 @@ export async function recordChanges(scope: NetworkScope, changes: Change[]) {
     before: toJson(change.before ?? {}),
     after: toJson(change.after ?? {}),
   }))
-  for (const some of chunks(rows, ROWS_PER_STATEMENT)) {
-    await scope.insert('auditEntries', ...some).execute()
-  }
+  await insertEntries(scope, ...rows)
 }
 
 /** As `recordChanges`, leaving out those that are the same after as before. */

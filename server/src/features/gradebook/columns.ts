@@ -30,7 +30,11 @@ export type Column = Awaited<ReturnType<typeof headingsOf>>[number] & {
  * What the group was given in the period, and every other test on which one of its students has a
  * result in it, such as remedial work: without those, its averages would not be the analytics'.
  */
-export async function readColumns(scope: Scope, { scopeId, filter }: View, work: Map<string, FinishedWork>) {
+export async function readColumns(
+  scope: Scope,
+  { scopeId, filter }: View,
+  work: Map<string, FinishedWork>,
+) {
   const given = new Map((await givenTo(scope, scopeId)).map((row) => [row.itemId, row.createdAt]))
   const finishedWithin = new Set<string>()
   const finishedBefore = new Set<string>()
@@ -51,7 +55,10 @@ export async function readColumns(scope: Scope, { scopeId, filter }: View, work:
   }
   const dateOf = ({ dueAt, givenAt, createdAt }: Column) => dueAt ?? givenAt ?? createdAt
 
-  const headings = await headingsOf(scope, toJson([...new Set([...given.keys(), ...finishedWithin])]))
+  const headings = await headingsOf(
+    scope,
+    toJson([...new Set([...given.keys(), ...finishedWithin])]),
+  )
   const all = headings
     .map((heading): Column => ({ ...heading, givenAt: given.get(heading.id) }))
     .filter(belongs)

@@ -25,12 +25,21 @@ function misfit({ kind }: MediaUse, media: MediaRow) {
 }
 
 async function readMedia(scope: NetworkScope, ids: string[]) {
-  const query = scope.from('media').selectAll().where('id', 'in', listed(scope, toJson(ids)))
+  const query = scope
+    .from('media')
+    .selectAll()
+    .where('id', 'in', listed(scope, toJson(ids)))
   const rows = ids.length > 0 ? await query.execute() : []
   return new Map(rows.map((media) => [media.id, media]))
 }
 
-async function checkUse(scope: Scope, item: ItemRow, use: MediaUse, media: MediaRow | undefined, isLinked: boolean) {
+async function checkUse(
+  scope: Scope,
+  item: ItemRow,
+  use: MediaUse,
+  media: MediaRow | undefined,
+  isLinked: boolean,
+) {
   const { kind, field } = use
   if (!media || media.workItemId || !(isLinked || (await mayUseMedia(scope, media)))) {
     throw new ApiError(

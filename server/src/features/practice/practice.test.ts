@@ -72,7 +72,7 @@ test('a search by words pages through many tests in the order of the whole list'
   expect(wanted).toHaveLength(9)
   for (const limit of [1, 3, 100]) {
     const pages = [await teacher.get(`/questions?q=lue+red&limit=${limit}`)]
-    for (let cursor; (cursor = pages.at(-1).nextCursor); )
+    for (let cursor; (cursor = pages.at(-1).nextCursor);)
       pages.push(await teacher.get(`/questions?q=lue+red&limit=${limit}&cursor=${cursor}`))
     expect(prompts(pages.flatMap(({ items }) => items))).toEqual(wanted)
     expect(pages).toHaveLength(Math.ceil(wanted.length / limit))

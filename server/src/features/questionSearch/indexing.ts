@@ -99,8 +99,14 @@ async function replaceRows(
   if (!(await isWaiting())) return
   await scope.deleteFrom('questionIndex').where('itemId', '=', itemId).execute()
   for (const some of chunks(rows, ROWS_PER_INSERT)) {
-    await scope.insertAll('questionIndex', some.map(({ question: _, ...row }) => row))
-    await scope.insertAll('questionCopies', some.map(({ id, question }) => ({ id, question })))
+    await scope.insertAll(
+      'questionIndex',
+      some.map(({ question: _, ...row }) => row),
+    )
+    await scope.insertAll(
+      'questionCopies',
+      some.map(({ id, question }) => ({ id, question })),
+    )
     await scope.giveWay()
     if (!(await isWaiting())) return
   }

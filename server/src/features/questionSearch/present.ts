@@ -26,7 +26,9 @@ async function readFacility(scope: Scope, testId: string, partIds: string[]) {
     .limit(LATEST_ATTEMPTS)
     .execute()
   const scores = rows.flatMap(({ responses }) => (responses ? [fromJson(responses)[0]] : []))
-  const places = new Map(inIdOrder(partIds.map((id) => ({ id }))).map(({ id }, place) => [id, place]))
+  const places = new Map(
+    inIdOrder(partIds.map((id) => ({ id }))).map(({ id }, place) => [id, place]),
+  )
   return ({ id, points }: StoredQuestion) => {
     const earned = sum(scores.map((attempt) => attempt[places.get(id)!] ?? 0))
     const possible = points * scores.length
@@ -45,7 +47,12 @@ const holdersOf = prepared((scope, ids: Json<string[]>) => {
     .from('items')
     .select(['id', 'itemType', 'title', 'passages'])
     .select((is) =>
-      is.case().when(is.exists(results.select('testId'))).then(is.ref('partIds')).end().as('satParts'),
+      is
+        .case()
+        .when(is.exists(results.select('testId')))
+        .then(is.ref('partIds'))
+        .end()
+        .as('satParts'),
     )
     .where('id', 'in', listed(scope, ids))
 })
@@ -62,7 +69,9 @@ export async function presentQuestions(scope: Scope, rows: IndexedQuestion[]) {
     const items = await holdersOf(scope, toJson(itemIds))
     for (const { id: itemId, itemType, title: itemTitle, satParts, ...content } of items) {
       const passages = fromJson(content.passages)
-      const facilityOf = satParts ? await readFacility(scope, itemId, fromJson(satParts)) : undefined
+      const facilityOf = satParts
+        ? await readFacility(scope, itemId, fromJson(satParts))
+        : undefined
       for (const row of wanted.filter((row) => row.itemId === itemId)) {
         const question = questionAt.get(row.id)
         if (question?.id !== row.questionId) continue

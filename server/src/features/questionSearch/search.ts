@@ -1,4 +1,9 @@
-import { fold, type QuestionInput, type QuestionKind, type QuestionQuery } from '@hybrid-school/core'
+import {
+  fold,
+  type QuestionInput,
+  type QuestionKind,
+  type QuestionQuery,
+} from '@hybrid-school/core'
 import { sql, type SqlBool } from 'kysely'
 import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
@@ -53,7 +58,11 @@ async function questionsWith(scope: Scope, words: string, query: QuestionQuery) 
     .where(containsWords('questionIndex.search', words))
   const ids: string[] = []
   for (let size = ITEMS_PER_READ.first; unread.length > 0 && ids.length <= query.limit; size *= 2) {
-    const some = matching.where('itemId', 'in', unread.splice(0, Math.min(size, ITEMS_PER_READ.most)))
+    const some = matching.where(
+      'itemId',
+      'in',
+      unread.splice(0, Math.min(size, ITEMS_PER_READ.most)),
+    )
     const wanted = { cursor: query.cursor, limit: query.limit + 1 - ids.length }
     for (const { id } of (await readPage(some, wanted, NEWEST_FIRST)).items) ids.push(id)
     await scope.giveWay()

@@ -71,7 +71,9 @@ export class SchemaEditor {
   /** For long texts that are searched, which PostgreSQL would unpack at each reading. */
   async leaveUncompressed(table: string, column: string) {
     if (this.engine === 'sqlite') return
-    await sql`alter table ${sql.id(table)} alter ${sql.id(column)} set storage external`.execute(this.queries)
+    await sql`alter table ${sql.id(table)} alter ${sql.id(column)} set storage external`.execute(
+      this.queries,
+    )
   }
 
   async index(table: string, columns: string[], { unique = false } = {}) {

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import { phrase } from '@hybrid-school/core'
+import { preparedWrite } from '../../../platform/db/prepared'
 import type { NewRow, Scope } from '../../../platform/db/scope'
 import { writeUntilDone } from '../../../platform/db/slices'
 import { ApiError } from '../../../platform/http/apiError'
@@ -69,6 +70,10 @@ const overtaken = () =>
     ),
   )
 
+const insertUsers = preparedWrite((scope, ...users: NewRow<'users'>[]) =>
+  scope.insert('users', ...users),
+)
+
 async function usersById(scope: Scope, ids: string[]) {
   const users = scope
     .from('users')
@@ -93,7 +98,7 @@ async function takeStep(scope: Scope, { schools, groups, users, changes, members
     throw overtaken()
   }
   await storeUsers(scope, changes)
-  await scope.insertAll('users', users)
+  await insertUsers(scope, ...users)
   await recordNewPeople(scope, users)
 
   const roles = new Map(users.map(({ id, role }) => [id, role]))

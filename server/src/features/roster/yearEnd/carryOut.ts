@@ -60,7 +60,12 @@ async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: 
   if (successors.length > 0) await enrolAll(scope, goingUp)
   // Nobody is told of each class that they left unfinished in a whole year.
   const openTests = await openTestsOf(scope, groupIds).execute()
-  await endEnrolments(scope, groupIds, 'students', openTests.map(({ id }) => id))
+  await endEnrolments(
+    scope,
+    groupIds,
+    'students',
+    openTests.map(({ id }) => id),
+  )
 
   const sessions = await comingSessions(scope)
     .select(['id', 'groupId'])
