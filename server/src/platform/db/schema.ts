@@ -29,11 +29,8 @@ export async function appliedMigrations({ queries, engine }: Database) {
   return rows.map(({ name }) => name).sort()
 }
 
-/**
- * Our tables as they stand after the migration `version`. They are read from a scratch database,
- * which serves both engines and leaves out any tables of other programs.
- */
-export async function tablesAt(version: string): Promise<TableShape[]> {
+/** From a scratch database, which serves both engines and leaves out any tables of other programs. */
+async function readTablesAt(version: string): Promise<TableShape[]> {
   const scratch = (await import('./sqlite')).openSqlite(':memory:')
   try {
     await migrate(scratch, version)
@@ -53,4 +50,12 @@ export async function tablesAt(version: string): Promise<TableShape[]> {
   } finally {
     await scratch.close()
   }
+}
+
+const shapes = new Map<string, TableShape[]>()
+
+/** Our tables as they stand after the migration `version`. */
+export async function tablesAt(version: string) {
+  if (!shapes.has(version)) shapes.set(version, await readTablesAt(version))
+  return shapes.get(version)!
 }

@@ -49,7 +49,8 @@ class DurableDialect extends SqliteDialect {
   override createAdapter = () => new TransactionalDdlAdapter()
 }
 
-export function openSqlite(file: string): Database {
+/** Given a file's bytes in place of its name, opens a copy of them in memory. */
+export function openSqlite(file: string | Buffer): Database {
   const connection = new Sqlite(file, { timeout: 10_000 })
   connection.pragma('journal_mode = WAL')
   connection.pragma('synchronous = FULL')

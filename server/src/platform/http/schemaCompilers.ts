@@ -3,13 +3,19 @@ import { ResponseSerializationError } from 'fastify-type-provider-zod'
 import * as z from 'zod'
 import { checkInput } from './invalidInput'
 
-// zod can turn a schema into plain code that runs several times faster. Each is compiled when it is
-// first used, so that routes nobody calls cost no memory.
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>()
 
-export const compileValidator: FastifySchemaCompiler<z.ZodType> = (route) => {
-  let compiled: z.ZodType | undefined
-  return (input) => checkInput((compiled ??= z.compile(route.schema)), input)
+/**
+ * zod can turn a schema into plain code that runs several times faster. Each is compiled when it is
+ * first used, so that routes nobody calls cost no memory, and once for all the routes that share it.
+ */
+function compiled(schema: z.ZodType) {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema))
+  return compiledSchemas.get(schema)!
 }
+
+export const compileValidator: FastifySchemaCompiler<z.ZodType> = (route) => (input) =>
+  checkInput(compiled(route.schema), input)
 
 /** A reply is checked against its schema, and loses any field that the schema does not name. */
 export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({
@@ -17,9 +23,8 @@ export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({
   method,
   url,
 }) => {
-  let compiled: z.ZodType | undefined
   return (reply) => {
-    const { data, error } = (compiled ??= z.compile(schema)).safeParse(reply)
+    const { data, error } = compiled(schema).safeParse(reply)
     if (error) throw new ResponseSerializationError(method, url, { cause: error })
     return JSON.stringify(data)
   }
