@@ -1,10 +1,7 @@
-import { pathToFileURL } from 'node:url'
-import { afterAll, vi } from 'vitest'
-import { READER_WORKER } from '../app/workers/tasks'
-import { packagePath } from '../platform/paths'
+import { afterAll, beforeEach, vi } from 'vitest'
+import { shareThreads } from './sharedThreads'
 
-// Threads run the built worker, as they do in a school. From source, each takes seconds to start.
-READER_WORKER.file = pathToFileURL(packagePath('dist/server/reader.worker.js'))
+beforeEach(() => void shareThreads())
 
 // The server's test files share a process, so none may leave the next one a changed world.
 afterAll(() => {

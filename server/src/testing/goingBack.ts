@@ -6,14 +6,12 @@ import { migrations } from '../platform/db/migrations'
 import { tablesAt, type TableShape } from '../platform/db/schema'
 import type { Services } from '../platform/services'
 
-let shapes: Promise<TableShape[]> | undefined
-
 /**
  * Backs up every table, into memory, and gives what restores them under the running app. It reads,
  * loads and notes the restore as the commands do, without their files.
  */
 export async function backUpInMemory({ database, now }: Services) {
-  const tables = await (shapes ??= tablesAt(Object.keys(migrations).at(-1)!))
+  const tables = await tablesAt(Object.keys(migrations).at(-1)!)
   const backupAt = now()
   const rows = new Map<TableShape, Values[]>(tables.map((table) => [table, []]))
   for (const [table, values] of rows) {

@@ -11,24 +11,35 @@ import type { Services } from '../platform/services'
 import { readSettings, type Settings } from '../platform/settings'
 import { openStorage } from '../platform/storage/open'
 import { apiCaller } from './apiCaller'
+import { emptySqlite, openThrowAway } from './emptySqlite'
+import { namePlugins } from './namePlugins'
 import { addNetwork } from './people'
 
 export interface HarnessOptions {
   settings?: Partial<Settings>
   /** Keeps SQLite in memory, where worker threads cannot reach it. */
   inMemory?: boolean
+  /** The PostgreSQL database that the settings name has every table already. */
+  migrated?: boolean
   /** Where the clock starts, in epoch milliseconds. */
   startAt?: number
   /** Runs before the app is ready, while hooks and routes can still be added. */
   prepare?(app: FastifyInstance): void
 }
 
+async function openMigrated(settings: Settings, options: HarnessOptions) {
+  if (options.inMemory) return openSqlite(await emptySqlite())
+  if (!settings.databaseUrl && !options.settings?.dataDir) return openThrowAway(settings.dataDir)
+  const database = await openDatabase(settings)
+  if (!options.migrated) await migrate(database)
+  return database
+}
+
 /** The real app on an empty database, with a clock that tests can move. Needs no test runner. */
 export async function createHarness(options: HarnessOptions = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'hybrid-school-test-'))
   const settings: Settings = { ...readSettings({ DATA_DIR: dataDir }), ...options.settings }
-  const database = options.inMemory ? openSqlite(':memory:') : await openDatabase(settings)
-  await migrate(database)
+  const database = await openMigrated(settings, options)
 
   let time = options.startAt ?? Date.now()
   const clock = {
@@ -48,6 +59,7 @@ export async function createHarness(options: HarnessOptions = {}) {
     print: (line) => printed.push(line),
   }
   const app = buildApp(services, { logger: { level: 'error' } })
+  namePlugins(app)
   options.prepare?.(app)
   await app.ready()
 

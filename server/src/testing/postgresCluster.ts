@@ -36,6 +36,8 @@ export async function startPostgresCluster({ durable = false } = {}) {
   const options = [
     `-h 127.0.0.1 -p ${port} -k '' -c max_connections=200`,
     `-c fsync=${durable} -c full_page_writes=${durable}`,
+    // Or each test's database would be written a second time, to the log.
+    durable ? '' : '-c wal_level=minimal -c max_wal_senders=0',
   ].join(' ')
   const start = () => run('pg_ctl', '-l', 'log', '-o', options, '-w', 'start')
   const stop = () => run('pg_ctl', '-m', 'immediate', '-w', 'stop')

@@ -234,7 +234,7 @@ export async function sampleRequests<Person extends Member>(
     const [method, path] = route.split(' ') as [SampleRequest['method'], string]
     const params = paramsOf(path)
     const takesJson = (method === 'POST' || method === 'PATCH') && !(route in headers)
-    const payload = bodies()[route] ?? (takesJson ? {} : undefined)
+    const payload = method === 'GET' ? undefined : (bodies()[route] ?? (takesJson ? {} : undefined))
     const query = /\/(clips|voice)$/.test(path)
       ? `?takeId=${teacher.id}&capturedAt=0`
       : path.endsWith('/responses')

@@ -54,9 +54,10 @@ async function migratedDatabaseUrl() {
 
 /** The real app on this run's database engine, closed when the calling test ends. */
 export async function startTestServer(options: HarnessOptions = {}) {
-  const databaseUrl = await migratedDatabaseUrl()
+  const databaseUrl = options.settings?.databaseUrl ? undefined : await migratedDatabaseUrl()
   const harness = await createHarness({
     ...options,
+    migrated: databaseUrl !== undefined,
     settings: { databaseUrl, ...options.settings },
   })
   onTestFinished(harness.close)
