@@ -1,5 +1,5 @@
 import axios, { AxiosError } from 'axios'
-import { foreignPage, noConnection, startStandIn } from '../testing'
+import { foreignPage, noConnection, startStandIn } from '../testing/standIn'
 import { createApiClient } from './client'
 import { isGone } from './failure'
 

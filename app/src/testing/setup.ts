@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { onlineManager, timeoutManager } from '@tanstack/react-query'
+import { onlineManager } from '@tanstack/react-query'
 import { cleanupAsync, configure } from '@testing-library/react-native'
 import { usePrompts } from '../components/ui/prompts'
 import { cleanUpTest } from './cleanup'
@@ -51,14 +51,6 @@ jest.mock('expo-secure-store', () => {
 // The first screen of a file is compiled while the test waits for it. Once that is cached, less
 // patience shows a failure sooner.
 configure({ asyncUtilTimeout: Number(process.env.JEST_PATIENCE_MS ?? 60_000) })
-
-// TanStack forgets finished work minutes later, which must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (task, ms) => setTimeout(task, ms).unref(),
-  clearTimeout: (id) => clearTimeout(id),
-  setInterval: (task, ms) => setInterval(task, ms).unref(),
-  clearInterval: (id) => clearInterval(id),
-})
 
 // Replies come from a real server in their own time, so tests wait for what is on the screen.
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }))
