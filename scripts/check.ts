@@ -1,11 +1,11 @@
 // The quick checks, for use between commits.
 import {
-  apiTests,
   appTests,
   browserTests,
   formatting,
   lint,
   messages,
+  quickApiTests,
   runChecks,
   SET_UP,
   types,
@@ -16,11 +16,11 @@ import { main } from './lib/shell.js'
 main(() =>
   runChecks([
     ...SET_UP,
-    ...appTests('iOS', 2),
-    types,
-    lint,
+    ...appTests('iOS', 3),
+    ...quickApiTests('sqlite', 2),
     ...browserTests(1, 'e2e/journey.spec.ts'),
-    ...apiTests('sqlite', 4),
+    lint,
+    types,
     unitTests,
     formatting,
     messages,

@@ -1,6 +1,7 @@
 // What `npm run check`, `npm test` and CI are made of.
 import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
+import { globSync } from 'tinyglobby'
 import { findSeaweed, NO_S3_SERVER } from '../../server/src/testing/seaweed'
 import { npm, ROOT, say } from './shell.js'
 import { runStages, type Stage } from './stages'
@@ -41,12 +42,12 @@ export const installFrom = (source: 'tarball' | 'git'): Stage => ({
 })
 
 /** A suite cut into equal parts of one worker each, so that any slot that comes free has work. */
-function inParts(parts: number, { name, command, after }: Stage): Stage[] {
-  if (parts === 1) return [{ name, command, after }]
+function inParts(parts: number, stage: Stage): Stage[] {
+  if (parts === 1) return [stage]
   return Array.from({ length: parts }, (_, index) => `${index + 1}/${parts}`).map((part) => ({
-    name: `${name} ${part}`,
-    command: [...command, `--shard=${part}`],
-    after,
+    ...stage,
+    name: `${stage.name} ${part}`,
+    command: [...stage.command, `--shard=${part}`],
   }))
 }
 
@@ -54,18 +55,42 @@ const vitest = (project: string) => script('test:node', `--project=${project}`, 
 
 export const unitTests: Stage = { name: 'core', command: vitest('core') }
 
-export const apiTests = (engine: 'sqlite' | 'postgres', parts: number) =>
-  inParts(parts, {
-    name: `API on ${engine}`,
-    command: vitest(engine),
-    after: [sqlite, programs, server],
-  })
+type Engine = 'sqlite' | 'postgres'
+
+const serverTests = (pattern: string) => globSync(`server/src/${pattern}.test.ts`, { cwd: ROOT })
+
+/** The server's tests that take minutes, in groups of about one length. */
+const LONG_TESTS = Object.entries({
+  'bad bodies': 'app/failures/badBodies',
+  'failures and load': 'app/{failures/{kills,badAddresses,oddText,databaseRestart},backup/underLoad}',
+  'video and processes': '**/{stream,convert,storage,processes,severalProcesses}',
+}).map(([name, pattern]) => ({ name, files: serverTests(pattern) }))
+
+const onEngine = (engine: Engine, name: string, files: string[]): Stage => ({
+  name: `${name} on ${engine}`,
+  command: [...vitest(engine), ...files],
+  after: [sqlite, programs, server],
+})
+
+/** All of the server's tests but the long ones. */
+export function quickApiTests(engine: Engine, parts: number) {
+  const long = LONG_TESTS.flatMap(({ files }) => files)
+  const others = serverTests('**/*').filter((file) => !long.includes(file))
+  return inParts(parts, onEngine(engine, 'API', others))
+}
+
+export const apiTests = (engine: Engine, parts: number) => [
+  ...LONG_TESTS.map(({ name, files }) => onEngine(engine, name, files)),
+  ...quickApiTests(engine, parts),
+]
 
 /** With no cache, parts that start together would each compile the whole app. */
 export const appTests = (preset: 'iOS' | 'Android', parts: number) =>
   inParts(parts, {
     name: `app on ${preset}`,
     command: script('test:app', `--selectProjects=${preset}`, '--maxWorkers=1'),
+    // With more room for what is soon thrown away, far less time goes on collecting it.
+    env: { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64` },
     after: [sqlite, programs],
   })
 
