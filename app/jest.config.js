@@ -4,7 +4,10 @@ const UNTRANSPILED = ['@noble', 'htmlparser2', 'dom', 'entities', 'nanoevents', 
 /** React's renderer is 700 KB of plain JavaScript. */
 const TRANSPILED = '/react-native/Libraries/Renderer/implementations/'
 
-/** Reading a global of Jest's sandbox is slow, so each module is handed those that are read most. */
+/**
+ * Reading a global of Jest's sandbox is slow, so each module is handed those that are read most.
+ * Not `Symbol`, since react-native-svg declares a class of that name.
+ */
 const BUILT_INS = 'Array Error JSON Map Math Number Object Reflect Set String WeakMap process'
 
 /** The sync engine's own tests reach nothing of a platform, so each runs under one preset. */
