@@ -28,7 +28,10 @@ function project(platform) {
       ...preset.transform,
       '\\.po$': '<rootDir>/scripts/catalogue-module.js',
       // Told the engine, as it is by Metro, Babel leaves classes and async functions as they are.
-      [scripts]: ['<rootDir>/src/testing/transformer.cjs', { caller: { ...caller, engine: 'hermes' } }],
+      [scripts]: [
+        '<rootDir>/src/testing/transformer.cjs',
+        { caller: { ...caller, engine: 'hermes' } },
+      ],
     },
     sandboxInjectedGlobals: BUILT_INS.split(' '),
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],

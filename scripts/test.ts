@@ -26,11 +26,12 @@ main(async () => {
     ...(all ? [phoneBuilds, types, lint, formatting, messages] : []),
     unitTests,
     ...appTests('iOS', 1),
-    ...appTests('Android', 1),
     ...apiTests('postgres', 3),
+    // By now the other preset has compiled most of what this one needs.
+    ...appTests('Android', 1),
     ...tours(2),
     ...browserTests(6),
     ...(all ? [installFrom('git'), installFrom('tarball')] : []),
-    ...apiTests('sqlite', 4),
+    ...apiTests('sqlite', 3),
   ])
 })

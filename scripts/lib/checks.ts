@@ -62,7 +62,8 @@ const serverTests = (pattern: string) => globSync(`server/src/${pattern}.test.ts
 /** The server's tests that take minutes, in groups of about one length. */
 const LONG_TESTS = Object.entries({
   'bad bodies': 'app/failures/badBodies',
-  'failures and load': 'app/*/{kills,badAddresses,oddText,databaseRestart,fullDisk,underLoad,nightly}',
+  'failures and load':
+    'app/*/{kills,badAddresses,oddText,databaseRestart,fullDisk,underLoad,nightly}',
   'video and processes': '**/{stream,convert,storage,processes,severalProcesses}',
 }).map(([name, pattern]) => ({ name, files: serverTests(pattern) }))
 
