@@ -135,7 +135,7 @@ test('a room of 500 with a long chat draws only what is in view', async ({ schoo
   const session = await scheduleLiveClass(school, 5 * MINUTE)
   const page = await pageFor(school.teacher, { viewport: LAPTOP })
   const { participants, messages } = crowdOf(session, 500, 5000)
-  await page.routeWebSocket('**/ws', (socket) =>
+  await page.routeWebSocket('**/ws*', (socket) =>
     socket.onMessage(() => {
       const events: ServerEvent[] = [
         { type: 'state', session, muted: false },
