@@ -6,7 +6,6 @@ import {
   type SyncResult,
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { confirmWritten } from '../../platform/db/sendingAhead'
 import type { ApiError } from '../../platform/http/apiError'
 import { presentAttempt, type AttemptOnTest } from '../attempts/store'
 import { ProgressWriter } from '../progress/writer'
@@ -88,13 +87,13 @@ export class BatchWriter {
     const accepted = { id: entry.id, status: 200 }
     if (entry.kind === 'download') {
       await this.progress.addDownload(entry.body.itemId, entry.body.downloaded)
-      await confirmWritten(this.scope)
+      await this.scope.confirmWritten()
       this.answer(accepted)
     } else if (entry.kind === 'progress') {
       this.answer(accepted, progressWork(await this.progress.add(entry.body)))
     } else {
       const { refusal, ...outcome } = await this.attempts.add(entry)
-      await confirmWritten(this.scope)
+      await this.scope.confirmWritten()
       this.answer(refusal ? refused(entry.id, refusal) : accepted, attemptWork(outcome))
     }
   }

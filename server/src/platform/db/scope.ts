@@ -15,6 +15,7 @@ import type { Services } from '../services'
 import type { Queries, WriteLock } from './database'
 import { type GiveWay, writeGivingWay } from './longWrites'
 import { onceReady } from './notReady'
+import { WAIT_FOR_SENT } from './sendingAhead'
 import type { NetworkTable, Tables } from './tables'
 
 export type NewRow<Table extends NetworkTable> = Omit<Insertable<Tables[Table]>, 'networkId'>
@@ -133,6 +134,11 @@ export class NetworkScope {
       (queries, nextSlice) => work(this.copyWith({ queries, whenCommitted, nextSlice })),
       takeSteps,
     )
+  }
+
+  /** Throws if any statement of this write has failed, for a caller that must know which step did. */
+  async confirmWritten() {
+    if (this.services.database.engine === 'postgres') await this.queries.executeQuery(WAIT_FOR_SENT)
   }
 
   /** Puts off a side effect until the write in progress is on disk, and drops it if that fails. */

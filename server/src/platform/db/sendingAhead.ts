@@ -1,7 +1,6 @@
 import { CompiledQuery, type PostgresPool } from 'kysely'
 import type pg from 'pg'
 import { asKyselyClient, runStatement } from './namedStatements'
-import type { NetworkScope } from './scope'
 
 // Round trips are most of what a student's write costs on PostgreSQL. So a statement whose reply
 // nobody reads travels with the next one that needs a reply, which is the commit at the latest. If
@@ -10,13 +9,9 @@ import type { NetworkScope } from './scope'
 /** Ends the text of such a statement. */
 export const NO_REPLY_NEEDED = ' -- no reply needed'
 
-const WAIT = CompiledQuery.raw('-- wait for all that was sent ahead')
+/** Is not sent: it only waits for those that were. */
+export const WAIT_FOR_SENT = CompiledQuery.raw('-- wait for all that was sent ahead')
 const NO_ROWS = { rows: [] }
-
-/** Throws if any statement of this write has failed, for a caller that must know which step did. */
-export async function confirmWritten({ services, acrossNetworks }: NetworkScope) {
-  if (services.database.engine === 'postgres') await acrossNetworks.executeQuery(WAIT)
-}
 
 /** For transactions only, on a pool with `pipeline` set. */
 export const sendingAhead = (pool: pg.Pool): PostgresPool => ({
@@ -34,7 +29,7 @@ export const sendingAhead = (pool: pg.Pool): PostgresPool => ({
         ahead.push(sent)
         return NO_ROWS
       }
-      const last = text === WAIT.sql ? NO_ROWS : runStatement(client, text, values)
+      const last = text === WAIT_FOR_SENT.sql ? NO_ROWS : runStatement(client, text, values)
       if (ahead.length === 0) return last
       const together = Promise.all([last, ...ahead])
       ahead = []
