@@ -1,14 +1,15 @@
 // npm test [-- --all-checks]
 import { parseArgs } from 'node:util'
 import {
-  apiTests,
   appTests,
   browserTests,
   formatting,
   installFrom,
   lint,
+  longApiTests,
   messages,
   phoneBuilds,
+  quickApiTests,
   runChecks,
   SET_UP,
   tours,
@@ -20,18 +21,22 @@ import { main } from './lib/shell.js'
 main(async () => {
   const { values } = parseArgs({ options: { 'all-checks': { type: 'boolean' } } })
   const all = values['all-checks']
-  // First what can run while SQLite compiles, then the longest, and short stages to fill the end.
+  // The longest first, and short ones to fill the end. What needs no SQLite runs while that compiles.
   await runChecks([
     ...SET_UP,
-    ...(all ? [phoneBuilds, types, lint, formatting, messages] : []),
-    unitTests,
+    ...(all ? [phoneBuilds] : []),
     ...appTests('iOS', 1),
-    ...apiTests('postgres', 3),
+    ...(all ? [lint, formatting] : []),
+    ...longApiTests('postgres'),
+    ...(all ? [installFrom('git')] : []),
     // By now the other preset has compiled most of what this one needs.
     ...appTests('Android', 1),
     ...tours(2),
-    ...browserTests(6),
-    ...(all ? [installFrom('git'), installFrom('tarball')] : []),
-    ...apiTests('sqlite', 3),
+    ...browserTests(8),
+    ...longApiTests('sqlite'),
+    ...quickApiTests('postgres', 3),
+    ...quickApiTests('sqlite', 3),
+    ...(all ? [installFrom('tarball'), types, messages] : []),
+    unitTests,
   ])
 })

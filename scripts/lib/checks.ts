@@ -80,10 +80,8 @@ export function quickApiTests(engine: Engine, parts: number) {
   return inParts(parts, onEngine(engine, 'API', others))
 }
 
-export const apiTests = (engine: Engine, parts: number) => [
-  ...LONG_TESTS.map(({ name, files }) => onEngine(engine, name, files)),
-  ...quickApiTests(engine, parts),
-]
+export const longApiTests = (engine: Engine) =>
+  LONG_TESTS.map(({ name, files }) => onEngine(engine, name, files))
 
 /** With no cache, parts that start together would each compile the whole app. */
 export const appTests = (preset: 'iOS' | 'Android', parts: number) =>
