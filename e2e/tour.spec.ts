@@ -12,6 +12,7 @@ import {
 import { test as base, LAPTOP, STORING_APP } from './support'
 import { inEitherLocale, StrayWords } from './support/pseudo-locale'
 import { expectEveryRoute, expectNoErrorsLogged, ScreenTour, visit } from './support/screens'
+import { inLanguage } from './support/translations'
 
 const ROLES = ['student', 'teacher', 'admin'] as const
 
@@ -20,9 +21,17 @@ interface Language {
   locale: string
   /** What to look for in place of a stop's English words. */
   say: (english: string | RegExp) => string | RegExp
+  /** The browser's setting, in pixels. */
+  fontSize?: number
 }
 
-const LANGUAGES: Language[] = [{ locale: 'en-GB', say: (english) => english }]
+const ENGLISH: Language = { locale: 'en-GB', say: (english) => english }
+// Their words are the longer, so they take the harder case: text at 200%.
+const TRANSLATIONS = ['pt-BR', 'es'].map((locale) => ({
+  locale,
+  say: inLanguage(locale),
+  fontSize: 32,
+}))
 const PSEUDO_LOCALE: Language = { locale: 'en-XA', say: inEitherLocale }
 
 /** Given each role's page before the app opens in it. Gives what to do at each of that role's stops. */
@@ -30,7 +39,7 @@ type Guide = (page: Page) => (stop: Stop, name: string) => Promise<void>
 
 const test = base.extend<{ takeTour: (language: Language, guide: Guide) => Promise<void> }>({
   takeTour: ({ server, browser, watch }, use) =>
-    use(async ({ locale, say }, guide) => {
+    use(async ({ locale, say, fontSize = 16 }, guide) => {
       const ids = await demoIds(server)
       const stops = Object.entries({ ...staffStops(ids), ...studentStops(ids) })
       for (const role of ROLES) {
@@ -38,6 +47,8 @@ const test = base.extend<{ takeTour: (language: Language, guide: Guide) => Promi
           await browser.newContext({ locale, ...(role === 'student' && STORING_APP) }),
         )
         const page = await context.newPage()
+        const devTools = await context.newCDPSession(page)
+        await devTools.send('Page.setFontSizes', { fontSizes: { standard: fontSize } })
         const look = guide(page)
         await enterDemo(page, server, role)
         for (const [name, stop] of stops.filter(([, { as }]) => as === role)) {
@@ -56,7 +67,7 @@ const test = base.extend<{ takeTour: (language: Language, guide: Guide) => Promi
 test.use({ serverOptions: { command: 'demo' }, viewport: LAPTOP })
 test.describe.configure({ timeout: 900_000 })
 
-for (const language of LANGUAGES) {
+for (const language of [ENGLISH, ...TRANSLATIONS]) {
   test(`in ${language.locale} every screen is accessible, fits a small phone and logs no error`, async ({
     takeTour,
   }) => {
@@ -65,7 +76,8 @@ for (const language of LANGUAGES) {
       await moveTo(page, stop)
       await tour.check(page)
     })
-    await tour.expectComplete(...ROLES)
+    // It knows the tabs by their English names. The stops are the same in every language.
+    if (language === ENGLISH) await tour.expectComplete(...ROLES)
   })
 }
 

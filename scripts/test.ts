@@ -31,7 +31,7 @@ main(async () => {
     ...(all ? [installFrom('git')] : []),
     // By now the other preset has compiled most of what this one needs.
     ...appTests('Android', 1),
-    ...tours(2),
+    ...tours(4),
     ...browserTests(8),
     ...longApiTests('sqlite'),
     ...quickApiTests('postgres', 3),

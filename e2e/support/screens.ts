@@ -83,6 +83,21 @@ function textOutsideWindow() {
   return document.documentElement.scrollWidth > innerWidth ? ['the page', ...found] : found
 }
 
+/** What invites a click, yet is in no control that the Tab key or a group's arrow keys reach. */
+function outOfKeyboardReach() {
+  const isTabStop = (element: Element) => element instanceof HTMLElement && element.tabIndex >= 0
+  const isReached = (element: Element | null): boolean =>
+    element !== null &&
+    (isTabStop(element) ||
+      element.matches('label, :disabled, [aria-disabled=true], [aria-hidden=true]') ||
+      element.matches('[role=group]:has([tabindex="0"]) button') ||
+      isReached(element.parentElement))
+  return [...document.body.querySelectorAll('*')]
+    .filter((element) => getComputedStyle(element).cursor === 'pointer')
+    .filter((element) => element.checkVisibility() && !isReached(element))
+    .map((element) => element.outerHTML.slice(0, 200))
+}
+
 /**
  * Checks screens one by one, and knows which of the app's routes have not been seen yet.
  * Requests to other hosts and uncaught errors are the `watch` fixture's business.
@@ -96,6 +111,7 @@ export class ScreenTour {
     const { pathname } = new URL(page.url())
     const size = page.viewportSize() ?? SMALL_PHONE
     await expectAccessible(page)
+    expect(await page.evaluate(outOfKeyboardReach), `mouse only: ${pathname}`).toEqual([])
     await page.setViewportSize(SMALL_PHONE)
     await expect
       .poll(() => page.evaluate(textOutsideWindow), { message: `too wide at 320: ${pathname}` })

@@ -104,7 +104,7 @@ export function staffStops(ids: DemoIds) {
     groupWork: asTeacher('group-work', 'Move the due date', /Money and measures/),
     signInCards: asTeacher('cards', 'Print cards'),
     gradebook: asTeacher('gradebook', 'Group average'),
-    gradebookCell: asTeacher('gradebook', 'History of this mark', /, .*: \d+\.\d%/),
+    gradebookCell: asTeacher('gradebook', 'History of this mark', /, .*: \d+[.,]\d\s?%/),
     paperMarks: asTeacher(`paper-marks/${ids.group}/${ids.gradedTest}`, 'Give 0 for all'),
     takeHome: asTeacher(`take-home/${ids.group}?studentId=${ids.student}`, 'Amara Okafor'),
     allTests: asTeacher('all/test', 'Money and measures'),
