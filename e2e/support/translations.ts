@@ -35,7 +35,9 @@ export function inLanguage(locale: string) {
     const number = /(?<= )\d+$/.exec(source)?.[0]
     const matching = (pattern: string) =>
       messages.filter(({ english }) =>
-        english.some((text) => new RegExp(pattern, flags).test(text.replaceAll(VALUE, number ?? '1'))),
+        english.some((text) =>
+          new RegExp(pattern, flags).test(text.replaceAll(VALUE, number ?? '1')),
+        ),
       )
     const whole = matching(`^(?:${source})$`)
     const translations = (whole.length > 0 ? whole : matching(source))

@@ -114,7 +114,7 @@ export function staffStops(ids: DemoIds) {
     myQuestions: asTeacher('edit/test', 'of the points', 'Add from my questions'),
     itemMenu: asTeacher(testEditor, 'Make a copy', 'More actions'),
     release: asTeacher(testEditor, 'Close test and release', 'More actions', 'Release answers'),
-    reviewList: asTeacher('needs-review/essays', /essay/i),
+    reviewList: asTeacher('needs-review/essays', 'wait here for your mark'),
     marking: asTeacher(`review/${ids.essay}`, 'Add a reusable comment', /^Mark question/),
     review: asTeacher(`review/${ids.essay}`, /question 1/i),
     importQuestions: asTeacher('bring-questions', 'Choose files'),

@@ -73,7 +73,9 @@ export function SheetFrame({
           </View>
           <ChromeContext value={ONE_COLUMN}>
             {scroll ? (
-              <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+              <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
+                {children}
+              </FormScroll>
             ) : (
               <View style={[styles.content, styles.fill]}>{children}</View>
             )}

@@ -5,6 +5,7 @@ import { taughtGroupsQuery } from '../../api/items'
 import { cardHoldersQuery, issueCards } from '../../api/roster'
 import {
   Button,
+  SideButton,
   confirm,
   EmptyNote,
   FocusCard,
@@ -104,9 +105,8 @@ export function CardsScreen({ route, navigation }: ScreenProps<'SignInCards'>) {
                 day ? t('Card made {day}', { day }) : t('No card'),
               )}
               action={
-                <Button
-                  compact
-                  variant="secondary"
+                <SideButton
+                  icon="print-outline"
                   label={issuedAt ? t('Replace') : t(/* translators: a verb */ 'Print')}
                   accessibilityLabel={
                     issuedAt

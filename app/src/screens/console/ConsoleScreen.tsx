@@ -12,6 +12,7 @@ import {
   Inline,
   Page,
   Row,
+  RowList,
   Segments,
   toast,
 } from '../../components/ui'
@@ -93,14 +94,16 @@ export function ConsoleScreen({ navigation }: TabProps<'Console'>) {
       <>
         <UnattendedWork />
         {schools.query.data && (schools.query.data.length === 0 ? start : transfers)}
-        <NetworkRow />
-        <BackupRow />
-        <TermsRow />
-        <Row
-          icon="time-outline"
-          title={t('Who did what')}
-          onPress={() => navigation.navigate('History')}
-        />
+        <RowList>
+          <NetworkRow />
+          <BackupRow />
+          <TermsRow />
+          <Row
+            icon="time-outline"
+            title={t('Who did what')}
+            onPress={() => navigation.navigate('History')}
+          />
+        </RowList>
         <Segments label={t('Roster')} options={kindOptions()} value={kind} onChange={setKind} />
       </>
     ),

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { useOnline } from '../../api/connectivity'
 import { gradebookQuery, type GradebookChoice } from '../../api/gradebook'
 import { taughtGroupsQuery } from '../../api/items'
-import { Banner, Button, EmptyNote, Page, QueryView } from '../../components/ui'
+import { Banner, SideButton, EmptyNote, Page, QueryView } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { dayAndTime } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
@@ -45,13 +45,7 @@ export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>)
   const [opened, setOpened] = useState<Opened>()
 
   const exportButton = !!query.data?.rows.length && (
-    <Button
-      compact
-      variant="secondary"
-      icon="download-outline"
-      label={t('Export')}
-      onPress={() => setOpened({})}
-    />
+    <SideButton icon="download-outline" label={t('Export')} onPress={() => setOpened({})} />
   )
   if (!groupId) {
     return (

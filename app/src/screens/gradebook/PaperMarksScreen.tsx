@@ -15,6 +15,7 @@ import { DateTimeField } from '../../components/DateTimeField'
 import {
   Banner,
   Button,
+  SideButton,
   Card,
   Columns,
   confirm,
@@ -174,13 +175,7 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
       eyebrow={sheet.title}
       title={t('Paper marks')}
       action={
-        <Button
-          compact
-          variant="secondary"
-          icon="clipboard-outline"
-          label={t('Paste')}
-          onPress={() => setPasting(true)}
-        />
+        <SideButton icon="clipboard-outline" label={t('Paste')} onPress={() => setPasting(true)} />
       }
       footer={
         <>

@@ -10,12 +10,13 @@ import {
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon, Tappable, Text, type TextProps } from '../../components/ui'
-import { colors, space, textSize, tones } from '../../theme'
+import { colors, space, TEXT_SCALE, textSize, tones } from '../../theme'
 import { CELL_LOOKS, cellInWords, isBelowPass } from './cellLooks'
 import { HEADING, type Place } from './gridModel'
 
 /** Cells have a fixed size, which grows with the user's text size up to this. */
 export const MOST_GROWTH = 1.4
+const HELD_BACK = Math.min(1, MOST_GROWTH / TEXT_SCALE)
 
 export interface Metrics {
   nameWidth: number
@@ -205,5 +206,5 @@ const styles = StyleSheet.create({
     borderRightColor: colors.border,
   },
   cell: { alignItems: 'center' },
-  small: textSize(11, 14),
+  small: textSize(11 * HELD_BACK, 14 * HELD_BACK),
 })

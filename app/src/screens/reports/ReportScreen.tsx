@@ -1,7 +1,7 @@
 import { t } from '@hybrid-school/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { readCsv, reportQuery } from '../../api/reports'
-import { Button, toast } from '../../components/ui'
+import { SideButton, toast } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { saveFile } from '../../platform/saveFile'
 import { useApi } from '../../stores/session'
@@ -30,9 +30,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
       query={query}
       queryKey={options.queryKey}
       action={
-        <Button
-          compact
-          variant="secondary"
+        <SideButton
           label={t('CSV')}
           accessibilityLabel={t('Export CSV')}
           icon="grid-outline"

@@ -8,11 +8,12 @@ import {
   wordIn,
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { dateIn, monthsIn } from '../analytics/calendar'
+import { monthsIn } from '../analytics/calendar'
 import { readTopicNames } from '../analytics/keys'
 import { readStandings } from '../analytics/results'
 import { studentIdsIn, type View } from '../analytics/view'
 import { readSchoolOf } from '../analytics/whereabouts'
+import { dateWriter } from '../reports/contents'
 import { Sheets } from '../reports/pdf/sheets'
 import { localeOf } from '../roster/readerLocale'
 import { readGradebook } from './read'
@@ -39,7 +40,8 @@ export async function drawTakeHome(scope: Scope, view: View, studentId?: string)
     if (at > 0) sheets.turn()
     for (const draw of parts) await draw(sheets)
   }
-  return sheets.finish(joinFacts(covers, dateIn(view.filter.timeZone, scope.now())), {
+  const today = dateWriter(locale, view.filter.timeZone)(new Date(scope.now()).toISOString())
+  return sheets.finish(joinFacts(covers, today), {
     numbered: false,
   })
 }

@@ -43,7 +43,7 @@ const KINDS = {
 /** English dates are day first, as in the app. */
 const dateLocale = (locale: Locale) => (isTranslated(locale) ? locale : 'en-GB')
 
-function dateWriter(locale: Locale, timeZone: string) {
+export function dateWriter(locale: Locale, timeZone: string) {
   try {
     const style = { day: 'numeric', month: 'short', year: 'numeric' } as const
     const local = new Intl.DateTimeFormat(dateLocale(locale), { ...style, timeZone })

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { STREAM_PICTURE } from '@hybrid-school/core'
+import { useRowRoom } from '../../../components/ui'
 import { sizes, space } from '../../../theme'
 
 const SIDE_BY_SIDE_FROM = 600
@@ -26,6 +27,7 @@ export function RoomLayout({ notice, picture, badge, controls, tabs, children }:
   const [height, setHeight] = useState<number>()
   const beside = whole.width >= SIDE_BY_SIDE_FROM && whole.width > whole.height
   const cramped = !beside && whole.height < CRAMPED_BELOW
+  const { fitsIcon } = useRowRoom()
   const underPicture = controls ? sizes.touch + space.sm : 0
   const pictureHeight = height && (beside ? height - underPicture : height * PICTURE_SHARE)
   const maxWidth = pictureHeight && (pictureHeight * STREAM_PICTURE.width) / STREAM_PICTURE.height
@@ -45,7 +47,9 @@ export function RoomLayout({ notice, picture, badge, controls, tabs, children }:
               {badge}
             </View>
           </View>
-          {!!controls && <View style={styles.controls}>{controls}</View>}
+          {!!controls && (
+            <View style={[styles.controls, !fitsIcon && styles.wrapped]}>{controls}</View>
+          )}
         </View>
         <View style={[styles.talk, beside && styles.narrower]}>
           {!cramped && tabs}
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
   folded: { height: 0, overflow: 'hidden' },
   picture: { width: '100%', alignSelf: 'center' },
   badge: { position: 'absolute', left: space.sm, bottom: space.sm, maxWidth: '45%' },
+  wrapped: { flexWrap: 'wrap' },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   talk: { flex: 1, gap: space.sm },
   narrower: { flex: 3, minWidth: 280 },

@@ -66,7 +66,7 @@ export function* definitionsParts({ overview, analysis }: Contents) {
   ]
   yield section(t('How the figures are made'), undefined, 24 * definitions.length + 30)
   yield table(
-    [{ heading: t('Term'), width: 130 }, { heading: t('Meaning') }],
+    [{ heading: t('Name'), width: 130 }, { heading: t('Meaning') }],
     definitions.map(([term, meaning]) => [
       { text: t(term), style: { ...TYPE.strong, size: TYPE.note.size } },
       { text: t(meaning), style: TYPE.note },

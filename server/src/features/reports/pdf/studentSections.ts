@@ -111,7 +111,7 @@ export function* testsParts({ tests, writeDate, writeStatus }: Contents) {
   yield table(
     [
       { heading: t('Test') },
-      { heading: t('Finished'), width: 74 },
+      { heading: t('Finished'), width: 92 },
       { heading: t('Status'), width: 120 },
       figureColumn(t('Score'), 48),
       figureColumn(t('Threshold')),

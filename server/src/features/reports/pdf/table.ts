@@ -67,8 +67,18 @@ async function layOutCell(sheets: Sheets, cell: Cell, width: number, align: Colu
   return paragraphs
 }
 
+/** A heading's words are longer in some languages, and none may be broken. */
+async function fittedToHeading({ typesetter }: Sheets, column: Column): Promise<Column> {
+  if (!column.width) return column
+  const [line = ''] = await typesetter.wrap(column.heading, TYPE.label, Infinity)
+  const words = line.split(/(?<= )/).map((word) => typesetter.widthOf(word, TYPE.label))
+  return { ...column, width: Math.max(column.width, Math.ceil(Math.max(...words)) + 2 * PADDING.x) }
+}
+
 /** A row is never split, and the headings come again on each page. */
-export async function drawTable(sheets: Sheets, columns: Column[], rows: Cell[][]) {
+export async function drawTable(sheets: Sheets, asked: Column[], rows: Cell[][]) {
+  const columns: Column[] = []
+  for (const column of asked) columns.push(await fittedToHeading(sheets, column))
   const fixed = sum(columns.map(({ width = 0 }) => width))
   const share = (sheets.width - fixed) / columns.filter(({ width }) => !width).length
   const widths = columns.map(({ width = share }) => width)

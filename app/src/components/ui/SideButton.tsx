@@ -1,0 +1,14 @@
+import { Button, type ButtonProps } from './Button'
+import type { IconName } from './Icon'
+import { IconButton } from './IconButton'
+import { useRowRoom } from './useRowRoom'
+
+/** A button beside a title. With large text on a phone it is only its icon, and leaves the title room. */
+export function SideButton(props: ButtonProps & { icon: IconName }) {
+  const { label, accessibilityLabel = label, icon, onPress, disabled, busy } = props
+  return useRowRoom().fitsIcon ? (
+    <Button compact variant="secondary" {...props} />
+  ) : (
+    <IconButton label={accessibilityLabel} disabled={disabled || busy} {...{ icon, onPress }} />
+  )
+}
