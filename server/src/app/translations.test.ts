@@ -67,6 +67,8 @@ describe.each([
     expect(pdf).toMatch(words.report)
     expect(pdf).toContain('66,7%')
     expect(pdf).not.toContain('66.7')
+    // The longest word of any heading, which a column sized for English would break.
+    expect(pdf).not.toMatch(/Dificuldad(?!e)|Dificult(?!ad)/)
 
     const url = `/groups/${group.id}/gradebook?format=xlsx`
     const rows = await readSheet((await app.inject({ url, headers: teacher.headers })).rawPayload)
