@@ -3,6 +3,11 @@ const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
 
+// Expo minifies a DOM component even when told not to. This leaves the minifier little to do.
+if (process.argv.includes('--no-minify')) {
+  config.transformer.minifierConfig = { compress: false, mangle: false, sourceMap: false }
+}
+
 function resolveRequest(context, name, platform) {
   // zod's messages in some sixty other languages. It imports the English ones by another path.
   if (name === '../locales/index.js' && /[\\/]zod[\\/]/.test(context.originModulePath)) {

@@ -2,7 +2,7 @@
 // npm run check:package [-- tarball|git]. The git URL installs the last commit.
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
@@ -12,8 +12,28 @@ import { createSampleSchool, takeTest } from './lib/sample-school'
 import { type ServerOptions, ServerProcess } from './lib/server-process'
 import { main, npm, ROOT, runSlowStep, say } from './lib/shell.js'
 
+/**
+ * Where it cannot download SQLite ready-built, npm compiles it for each install, and for a git URL
+ * twice. This offers the checkout's own copy to SQLite's install script, as such a download.
+ */
+function offerBuiltSqlite(folder: string) {
+  const sqlite = join(ROOT, 'node_modules/better-sqlite3')
+  const { version } = JSON.parse(readFileSync(join(sqlite, 'package.json'), 'utf8'))
+  const { platform, arch, versions } = process
+  const name = `better-sqlite3-v${version}-node-v${versions.modules}-${platform}-${arch}.tar.gz`
+  const prebuilds = join(folder, 'prebuilds')
+  mkdirSync(prebuilds)
+  execFileSync('tar', ['-czf', join(prebuilds, name), 'build/Release/better_sqlite3.node'], {
+    cwd: sqlite,
+  })
+  return { npm_config_better_sqlite3_local_prebuilds: prebuilds }
+}
+
+/** They also reach the install that npm runs in its clone of a git URL. */
 const QUICK_INSTALL = {
-  // npm compiles SQLite for each install, and for a git URL twice. Optimising is most of that time.
+  npm_config_audit: 'false',
+  npm_config_fund: 'false',
+  // A newer SQLite than the checkout's is compiled after all. Optimising is most of that time.
   CFLAGS: '-O0',
   CXXFLAGS: '-O0',
   // npm's clone builds the web app again, from the modules that this checkout's build compiled.
@@ -80,7 +100,8 @@ main(async () => {
     try {
       writeFileSync(join(folder, 'package.json'), '{}')
       const install = npm('install', '--loglevel=error', '--prefix', folder, await source(folder))
-      await runSlowStep(`Installing from ${name}.`, install, { cwd: folder, env: QUICK_INSTALL })
+      const env = { ...QUICK_INSTALL, ...offerBuiltSqlite(folder) }
+      await runSlowStep(`Installing from ${name}.`, install, { cwd: folder, env })
       const cli = join(folder, 'node_modules/.bin/hybrid-school')
       await withServer({ cli, command: 'demo' }, checkDemo)
       await withServer({ cli }, checkTeachingLoop)
