@@ -108,11 +108,10 @@ export class StudentWork {
     }
   }
 
-  /** Whether a timed test is under way, or any that would be over by `until`. */
-  isRacing(until: number): boolean {
+  /** Whether a test that is under way would be over by `until`. */
+  wouldEndTest(until: number): boolean {
     return Object.values(this.records.state.getState().sitting).some(
-      ({ test, deadlineAt }) =>
-        deadlineAt !== null && (test.timeLimitMin !== null || deadlineAt <= until),
+      ({ deadlineAt }) => deadlineAt !== null && deadlineAt <= until,
     )
   }
 
