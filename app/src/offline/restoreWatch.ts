@@ -1,5 +1,5 @@
 import { compareTurns, DAY_MS, t, wordingOf } from '@hybrid-school/core'
-import type { ErrorCode, RestoreNews, SyncEntry, SyncResult } from '@hybrid-school/core'
+import type { ErrorCode, HomeItem, RestoreNews, SyncEntry, SyncResult } from '@hybrid-school/core'
 import pLimit from 'p-limit'
 import type { KeptWork } from './keptWork'
 import { turnAfter } from './overlay'
@@ -23,6 +23,8 @@ export class RestoreWatch {
   readonly server: WorkServer
   private readonly inTurn = pLimit(1)
   private readonly worded = new WeakSet<object>()
+  /** By test, the extended dates that a receipt has been fetched for. */
+  private readonly vouched = new Map<string, string>()
 
   constructor(
     private readonly direct: WorkServer & RecoveryServer,
@@ -49,6 +51,15 @@ export class RestoreWatch {
     if (restoreId !== (await this.kept.lastRestore()).id) await this.returnWork()
   }
 
+  /** A test may be sat offline in extra time, and then only a receipt shows that it was given. */
+  async keepExtension({ itemId, extended, dueAt, timeLimitMin }: HomeItem): Promise<void> {
+    const dates = `${dueAt} ${timeLimitMin}`
+    if (!extended || this.vouched.get(itemId) === dates) return
+    if (await this.kept.receiptFor(itemId)) await this.returnWork()
+    await this.renewReceipt(itemId)
+    this.vouched.set(itemId, dates)
+  }
+
   /** Does nothing unless the server has gone back. */
   private returnWork(): Promise<void> {
     return this.inTurn(async () => {
@@ -61,13 +72,17 @@ export class RestoreWatch {
   private async fetchAttempt(testId: string) {
     const attempt = await this.fetchWork(testId, 'attempt', this.direct.fetchAttempt)
     const known = this.records().acknowledged[testId]?.attempt
-    if (!attempt || compareTurns(turnAfter(attempt), turnAfter(known)) <= 0) return attempt
+    if (attempt && compareTurns(turnAfter(attempt), turnAfter(known)) > 0)
+      await this.renewReceipt(testId)
+    return attempt
+  }
+
+  private async renewReceipt(testId: string) {
     const held = async () => (await this.kept.receiptFor(testId))?.receipt
     const before = await held()
     const receipt = await this.direct.fetchReceipt(testId)
     // One that a sync has brought in the meantime may cover more.
     if (receipt && before === (await held())) await this.kept.keepReceipts({ [testId]: receipt })
-    return attempt
   }
 
   /** What differs from the acknowledged work may be the backup's older copy of it. */

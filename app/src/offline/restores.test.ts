@@ -4,6 +4,7 @@ import { SERVER_URL, startStandIn } from '../testing/standIn'
 import { lookForRestore } from './engine/lookForRestore'
 import { KEPT_ON_FULL_DISK_BYTES, KeptWork, tidyKeptWork } from './keptWork'
 import { testWork } from './overlay'
+import { withOwnTerms } from './ownTerms'
 import { testRef } from './records'
 import { MemoryStorage } from './testing/memoryStorage'
 import { DAY, HOUR, MINUTE, Phone } from './testing/phone'
@@ -101,6 +102,29 @@ test.each([
   await restore()
   await phone.goOnline()
   expect((await attempts()).map(({ totalPercent }) => totalPercent).sort()).toEqual(marks)
+})
+
+test('an extension that the backup lacks counts when the test was sat offline', async () => {
+  const { server, quiz, phone, pick, backUp, attempts } = await setUp()
+  const { teacher, student, clock } = server
+  await teacher.patch(`/tests/${quiz.id}`, { dueAt: clock.in(HOUR) })
+  const copy = await student.get(`/tests/${quiz.id}`)
+  await phone.work.recordDownload(testRef(quiz), true)
+  await phone.idle()
+  const restore = await backUp()
+  clock.advance(2 * HOUR)
+  const extension = { studentId: student.id, dueAt: clock.in(DAY) }
+  await teacher.post(`/tests/${quiz.id}/extensions`, extension)
+  const [listed] = (await student.get('/home')).todo
+  await phone.work.watch.keepExtension(listed)
+  phone.goOffline()
+  await phone.work.startDownloadedTest(withOwnTerms(copy, listed))
+  await phone.work.submitTest(quiz.id, [...pick(0, 1), ...pick(1, 1)])
+  await phone.idle()
+
+  await restore()
+  await phone.goOnline()
+  expect(await attempts()).toMatchObject([{ totalPercent: 100, syncedLate: false }])
 })
 
 test('a restore gives a timed test no new timer', async () => {

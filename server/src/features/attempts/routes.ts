@@ -12,6 +12,7 @@ import {
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, STUDENTS, type Routes } from '../../platform/http/routes'
+import { findReceipt } from '../items/receipts'
 import { isStaff } from '../policy/people'
 import { issueReceipts } from '../recovery/receipts'
 import { decide } from './decisions'
@@ -54,7 +55,9 @@ export const attemptRoutes: Routes = async (app) => {
     },
     async ({ scope, query: { deviceId, ...query } }) => {
       const page = await listAttempts(scope, query)
-      const hasOwn = !isStaff(scope.user) && page.items.length > 0
+      const hasOwn =
+        !isStaff(scope.user) &&
+        (page.items.length > 0 || (deviceId && (await findReceipt(scope, query.testId ?? ''))))
       return {
         ...page,
         receipt: hasOwn ? await receiptFor(scope, query.testId, deviceId) : undefined,

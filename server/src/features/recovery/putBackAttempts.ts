@@ -10,9 +10,11 @@ import { asOf } from '../attempts/provisional'
 import { attemptsOfStudent, isUnfinished, marked, storeAttempt } from '../attempts/store'
 import { testFor } from '../attempts/studentTest'
 import type { AttemptRow } from '../attempts/tables'
+import { followDeadline } from '../attempts/testChanges'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
 import { languageOf } from '../roster/readNetwork'
+import { putBackTime } from './putBackTime'
 import type { Acknowledged } from './receipts'
 
 /** The later reopening stands. Within one, the first submission does, as if nothing had been lost. */
@@ -51,14 +53,11 @@ function combined(test: ItemRow, stored: AttemptRow, returned: AttemptRow, now: 
 /** Throws, before it changes a row, if the answers do not fit the test that the backup has. */
 export async function putBackAttempts(scope: Scope, item: ItemRow, work: Acknowledged) {
   for (const { answers } of work.attempts) checkAnswers(questionsOf(item), fromJson(answers))
-  if (work.extension) {
-    await scope
-      .insert('extensions', work.extension)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute()
-  }
+  let changed = await putBackTime(scope, work)
   const test = await testFor(scope, item, scope.user.id)
-  let changed = false
+  // Another of their devices may have handed in first, and been judged without that time.
+  for (const attempt of changed ? await attemptsOfStudent(scope, scope.user.id, test.id) : [])
+    await followDeadline(scope, test, attempt)
   for (let returned of work.attempts) {
     const held = await attemptsOfStudent(scope, scope.user.id, test.id)
     let stored = held.find(({ attemptNumber }) => attemptNumber === returned.attemptNumber)

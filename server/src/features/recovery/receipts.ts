@@ -23,7 +23,7 @@ export interface Acknowledged {
   era: string
   deviceId: string
   networkId: string
-  student: { id: string; displayName: string }
+  student: { id: string; displayName: string; extraTimePercent?: number | null }
   item: { id: string; itemType: ItemType; title: string }
   /** When the item reached the student, and was downloaded. */
   reached?: ReceiptRow
@@ -33,7 +33,11 @@ export interface Acknowledged {
 }
 
 export const nameOf = prepared((scope, id: string) =>
-  scope.from('users').select(['id', 'displayName']).where('id', '=', id),
+  scope
+    .from('users')
+    .leftJoin('allowances', 'allowances.studentId', 'users.id')
+    .select(['id', 'displayName', 'extraTimePercent'])
+    .where('id', '=', id),
 )
 
 /** Long work is read a part at a time. */

@@ -142,6 +142,45 @@ test('a retake and an extension that the backup lacks come back with the work do
   ])
 })
 
+test('a longer extension than the backup has comes back, though nothing was begun', async () => {
+  const room = await setUp({ dueIn: HOUR })
+  const { clock, teacher, student, testId } = room
+  const extend = (hours) =>
+    teacher.post(`/tests/${testId}/extensions`, {
+      studentId: student.id,
+      dueAt: clock.in(hours * HOUR),
+    })
+  await student.get(`/tests/${testId}`)
+  const startedAt = clock.in(0)
+  await extend(2)
+  const restore = await backUpInMemory(room.services)
+  clock.advance(HOUR)
+  const { dueAt } = await extend(24)
+  const { receipt } = await student.get(`/attempts?testId=${testId}&deviceId=phone`)
+  clock.advance(5 * HOUR)
+  await restore()
+  // Their other device is the first to connect.
+  const work = { testId, startedAt, answers: room.answers(...FULL_MARKS) }
+  await room.send('attempt.submit', work, { deviceId: 'laptop' })
+  expect(await room.attempts()).toMatchObject([{ state: 'submitted' }])
+
+  expect(await room.giveBack(receipt)).toBe('restored')
+  expect((await student.get(`/tests/${testId}`)).dueAt).toBe(dueAt)
+  expect(await room.attempts()).toMatchObject([{ state: 'graded', syncedLate: false }])
+})
+
+test('a test that was begun under an allowance which the backup lacks keeps its time', async () => {
+  const room = await setUp({ timeLimitMin: 20 })
+  const { clock, teacher, student, testId } = room
+  await teacher.post('/allowances', { studentId: student.id, extraTimePercent: 100 })
+  const { receipt } = await student.post('/attempts?deviceId=phone', { testId })
+  await room.restore()
+  clock.advance(35 * MINUTE)
+  await room.giveBack(receipt)
+  await room.handIn(FULL_MARKS)
+  expect(await room.attempts()).toMatchObject([{ state: 'graded', syncedLate: false }])
+})
+
 test('a download that the backup lacks still vouches for work finished offline in time', async () => {
   const room = await setUp({ dueIn: HOUR })
   await room.student.get(`/tests/${room.testId}`)
