@@ -19,13 +19,17 @@ export const counts = ({ state }: Pick<AttemptRow, 'state'>) =>
 const finishOf = (attempt: AttemptRow) =>
   attempt.finishedAt ?? attempt.submittedAt ?? attempt.startedAt
 
-/** A retake after a term has ended replaces the mark in that term, which would otherwise lose the student. */
+/** When an attempt first earned a mark, even one that a reopening has taken away; null if it never has. */
+export const firstMarkDate = (attempt: AttemptRow) =>
+  attempt.firstFinishedAt ?? (counts(attempt) ? finishOf(attempt) : null)
+
+/** A mark that replaces one of a finished term goes in that term, which would otherwise lose the student. */
 async function dateOfMark(scope: NetworkScope, standing: AttemptRow, all: AttemptRow[]) {
-  const replaced = all.find(counts) ?? standing
-  // Paper marks are dated by their sitting, which the teacher gives.
-  if (replaced === standing || standing.paper) return finishOf(standing)
-  const term = (await readTerms(scope)).find(({ period }) => isWithin(finishOf(replaced), period))
-  return finishOf(term && finishOf(standing) > term.period.to ? replaced : standing)
+  const finishedAt = finishOf(standing)
+  const firstAt = all.map(firstMarkDate).find((date) => date !== null) ?? finishedAt
+  if (firstAt >= finishedAt) return finishedAt
+  const term = (await readTerms(scope)).find(({ period }) => isWithin(firstAt, period))
+  return term && finishedAt > term.period.to ? firstAt : finishedAt
 }
 
 /** Of a student's attempts at a test, in the order taken, the one that the questions' figures use. */

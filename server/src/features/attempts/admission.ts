@@ -67,6 +67,7 @@ export const newAttempt = (
   attemptNumber,
   reopenings: 0,
   reopenedAt: null,
+  firstFinishedAt: null,
   retakeAllowedAt: null,
   state: 'inProgress',
   holdReason: null,

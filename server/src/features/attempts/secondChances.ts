@@ -3,6 +3,7 @@ import { toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { forgetAttempts, recordAttempts } from '../analytics/record'
+import { firstMarkDate } from '../analytics/retakes'
 import { recordMarkChange } from '../audit/marks'
 import { findItem } from '../items/access'
 import { notifyOfDecision } from '../notifications/notify'
@@ -56,6 +57,7 @@ export const reopen = (outer: Scope, id: string) =>
       // Until the student's own submission has come, it may be on its way, and is no repeat.
       reopenings: attempt.reopenings + (attempt.finishedAt === null ? 0 : 1),
       reopenedAt: scope.now(),
+      firstFinishedAt: firstMarkDate(attempt),
       state: 'inProgress',
       holdReason: null,
       decision: null,

@@ -167,6 +167,7 @@ type Summarised = Omit<
   | 'otherAnswers'
   | 'deviceId'
   | 'timeUnverified'
+  | 'firstFinishedAt'
   | 'networkId'
   | 'paper'
 >

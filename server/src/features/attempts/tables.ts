@@ -32,6 +32,8 @@ export interface AttemptRow {
   reopenings: number
   /** When its timer last started again. */
   reopenedAt: number | null
+  /** The `finishedAt` of the first mark that a reopening took away. */
+  firstFinishedAt: number | null
   /** Null for the one attempt, at most, that a student can be working on. */
   retakeAllowedAt: number | null
   /** Only `graded` and `awaitingReview` count in any figure. */

@@ -78,6 +78,13 @@ declare module '../../platform/db/tables' {
       answeredAt: number
     }
     /** A recording that is not yet a class. Each of its seconds is a file in the store. */
-    liveRecordings: { sessionId: string; networkId: string; seconds: number; hasScreen: Flag }
+    liveRecordings: {
+      sessionId: string
+      networkId: string
+      /** Who was recorded last, and gets the draft. */
+      teacherId: string | null
+      seconds: number
+      hasScreen: Flag
+    }
   }
 }

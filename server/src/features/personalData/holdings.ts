@@ -35,7 +35,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
     ],
     columns: `id networkId testId studentId attemptNumber reopenings reopenedAt retakeAllowedAt state
       holdReason totalPercent startedAt deadlineAt finishedAt submittedAt syncedLate timeUnverified
-      decision regradedAt paper scores overrides`,
+      firstFinishedAt decision regradedAt paper scores overrides`,
     wiped: { answers: '[]', answersAtDeadline: null, otherAnswers: null, deviceId: null },
     json: 'scores overrides answers answersAtDeadline otherAnswers',
   },
@@ -259,7 +259,10 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   unindexedItems: { columns: 'itemId networkId revision' },
   jobs: { columns: 'id kind payload runAt waitingSince tries claim' },
   liveQuestions: { columns: 'id networkId sessionId number state atSeconds', withheld: 'question' },
-  liveRecordings: { columns: 'sessionId networkId seconds hasScreen' },
+  liveRecordings: {
+    rows: [kept('teacherId')],
+    columns: 'sessionId networkId teacherId seconds hasScreen',
+  },
   liveStreams: {
     columns: 'sessionId networkId clips lastClipAt nextClip encoderId heldUntil segments',
   },

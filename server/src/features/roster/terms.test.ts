@@ -102,6 +102,29 @@ test('a retake in a later term replaces the mark in the term of the first attemp
   expect(await listed(second)).toEqual([])
 })
 
+test.each([
+  ['reopen', 'app'],
+  ['reopen', 'paper'],
+  ['retake', 'paper'],
+])('after a %s in a later term, the mark by %s stays in its first term', async (chance, way) => {
+  const { admin, teacher, student, group, first, second, ...year } = await startSchoolYear()
+  const { id: testId, questions } = await year.examine(teacher, group, [[student, 0]])
+  year.goTo('08T09:00')
+  const [{ id }] = (await teacher.get(`/attempts?testId=${testId}`)).items
+  await teacher.post(`/attempts/${id}/${chance}`)
+  const answers = [{ questionId: questions[0].id, choice: [1] }]
+  const scorePerQuestion = questions.map(({ points }) => points)
+  const marks = [{ studentId: student.id, scorePerQuestion, replace: true }]
+  if (way === 'app') await student.post(`/attempts/${id}/submit`, { answers })
+  else await teacher.post(`/tests/${testId}/paper-marks`, { marks })
+
+  const inTerm = (term) => admin.get(`/analytics/group/${group.id}?termId=${term.id}`)
+  expect(await inTerm(first)).toMatchObject({ assessed: 1, averagePercent: 100 })
+  expect(await inTerm(second)).toMatchObject({ assessed: 0 })
+  const { rows } = await teacher.get(`/groups/${group.id}/gradebook?termId=${first.id}`)
+  expect(rows.find(({ studentId }) => studentId === student.id).cells[0].percent).toBe(100)
+})
+
 test('a group that changes school stays in the finished terms of the one that it was in', async () => {
   const { admin, teacher, student, group, network, first, second, ...year } =
     await startSchoolYear()

@@ -22,6 +22,7 @@ import { joinRecording } from '../../media/ffmpeg'
 import { describeFile, originalKey } from '../../media/files'
 import { mayReuse } from '../../policy/items'
 import { findSession, type NamedSession } from '../access'
+import { findStream, isHeld } from '../stream/store'
 import { discardParts, findRecording, partKey } from './parts'
 
 interface Ended {
@@ -31,10 +32,12 @@ interface Ended {
 
 export const MAKE_RECORDED_CLASS: JobKind<Ended> = 'live.recording'
 const TRY_AFRESH_MS = 6 * HOUR_MS
+const WAIT_FOR_ENCODER_MS = 1000
 
 /** Call once a session has ended, or is gone. */
 export async function planRecordedClass(scope: NetworkScope, sessionId: string) {
-  if (!(await findRecording(scope, sessionId))) return
+  const isRecording = (await findSession(scope, sessionId))?.recording
+  if (!isRecording && !(await findRecording(scope, sessionId))) return
   await enqueueJob(scope, MAKE_RECORDED_CLASS, { networkId: scope.networkId, sessionId })
 }
 
@@ -128,11 +131,11 @@ async function makeClass(scope: NetworkScope, parts: Parts, signal: AbortSignal)
   if (!session || session.recordedClassId) return
   const video = await storeVideo(services, parts, signal)
   if (!video) return
-  const teacher = await scope
-    .from('users')
-    .select(['id', 'networkId', 'schoolId', 'role'])
-    .where('id', '=', session.teacherId)
-    .executeTakeFirstOrThrow()
+  const users = scope.from('users').select(['id', 'networkId', 'schoolId', 'role'])
+  const staff = users.where('active', '=', 1).where('role', '!=', 'student')
+  const teacher =
+    (await staff.where('id', '=', parts.teacherId).executeTakeFirst()) ??
+    (await users.where('id', '=', session.teacherId).executeTakeFirstOrThrow())
   let isUsed = false
   try {
     isUsed = await new Scope(services, teacher).write(async (scope) => {
@@ -146,10 +149,16 @@ async function makeClass(scope: NetworkScope, parts: Parts, signal: AbortSignal)
   }
 }
 
-/** Makes a recording into its teacher's draft class, with the quick questions at their moments. */
+/** Makes a recording into a draft class of whoever made it, with the quick questions at their moments. */
 export const recordedClassMaker = (services: Services): JobHandler<Ended> => ({
   async run({ networkId, sessionId }, signal) {
     const scope = new NetworkScope(services, networkId)
+    const stream = await findStream(scope, sessionId)
+    // The encoder is still storing the last seconds.
+    if (stream && isHeld(stream, scope.now())) {
+      const later = scope.now() + WAIT_FOR_ENCODER_MS
+      return enqueueJob(scope, MAKE_RECORDED_CLASS, { networkId, sessionId }, later)
+    }
     const parts = await findRecording(scope, sessionId)
     if (!parts) return
     await makeClass(scope, parts, signal)

@@ -8,18 +8,18 @@ export const partKey = (sessionId: string, second: number) => `live/${sessionId}
 export const findRecording = (scope: NetworkScope, sessionId: string) =>
   scope.from('liveRecordings').selectAll().where('sessionId', '=', sessionId).executeTakeFirst()
 
-/** While a class is being recorded, each second of its stream is stored at once, so a kill loses none. */
+/** Each recorded second of a stream is stored at once, so a kill loses none. */
 export async function keepPart(
   scope: NetworkScope,
   sessionId: string,
   segment: Uint8Array,
-  isScreen: boolean,
+  { teacherId, isScreen }: { teacherId: string; isScreen: boolean },
 ) {
   const session = await findSession(scope, sessionId)
-  if (session?.state !== 'live' || !session.recording) return
+  if (!session || session.recordedClassId) return
   const { seconds = 0, hasScreen } = (await findRecording(scope, sessionId)) ?? {}
   await scope.services.storage.put(partKey(sessionId, seconds), segment)
-  const grown = { seconds: seconds + 1, hasScreen: toFlag(isScreen || hasScreen === 1) }
+  const grown = { teacherId, seconds: seconds + 1, hasScreen: toFlag(isScreen || hasScreen === 1) }
   await writeStream(scope.services, sessionId, (queries) =>
     queries
       .insertInto('liveRecordings')

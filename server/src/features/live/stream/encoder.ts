@@ -75,6 +75,18 @@ export class Encoder {
     }
   }
 
+  /** How much it has been fed. Each whole second is a segment. */
+  get seconds() {
+    return this.samples / RAW.samplesPerSecond
+  }
+
+  /** Has the last segment written, which otherwise waits for the next to begin, and ends the process. */
+  finish() {
+    this.child.stdin.end()
+    ;(this.child.stdio[3] as Writable).end()
+    return this.ended
+  }
+
   /** Holds the latest picture, in silence. */
   fill(ms: number) {
     return this.append(Buffer.alloc(samplesIn(ms) * RAW.sampleBytes))

@@ -35,6 +35,7 @@ import { groupMoves } from './0036-group-moves'
 import { resultTotals } from './0037-result-totals'
 import { lookalikes } from './0038-lookalikes'
 import { itemWords } from './0040-item-words'
+import { reopeningsAndRecordings } from './0043-reopenings-and-recordings'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -74,4 +75,5 @@ export const migrations: Record<string, Migration> = {
   '0037-result-totals': resultTotals,
   '0038-lookalikes': lookalikes,
   '0040-item-words': itemWords,
+  '0043-reopenings-and-recordings': reopeningsAndRecordings,
 }
