@@ -1,8 +1,10 @@
 import { phrase } from '@hybrid-school/core'
-import { openTag } from '@hybrid-school/core/foreign'
+import { openTag, tag } from '@hybrid-school/core/foreign'
 import {
   BY_NEIGHBOURS,
+  FEEDBACK_LOST,
   NO_KEY,
+  OWN_RULES,
   skip,
   unknownKind,
   type Bank,
@@ -40,6 +42,9 @@ function materialOf(element: Element | undefined): string {
   const parts = childrenOf(element).map((child) => {
     const name = nameOf(child)
     if (name === 'matimage') return openTag('img', { src: child.attribs.uri ?? '' })
+    // These cannot be kept, and the converter says so.
+    if (/^mat(audio|video)$/.test(name)) return tag(name.slice('mat'.length), '', { src: 'data:audio' })
+    if (name === 'matbreak') return '<br>'
     if (!/^mat(em)?text$|^mat_formattedtext$/.test(name))
       return /^response_/.test(name) ? '' : materialOf(child)
     if (childrenOf(child).length > 0) return innerHtml(child)
@@ -63,7 +68,10 @@ function rulesOf(item: Element) {
     allIn(item, 'itemfeedback').map((each) => [identOf(each), materialOf(each)]),
   )
   const rules = allIn(item, 'respcondition').map((rule) => {
-    const setting = childOf(rule, 'setvar')
+    // Brightspace and Respondus also add to a count of wrong answers.
+    const setting = childrenOf(rule, 'setvar').find(
+      ({ attribs }) => !/incorrect/i.test(attribs.varname ?? ''),
+    )
     const sign = /subtract/i.test(setting?.attribs.action ?? '') ? -1 : 1
     return {
       tests: testsIn(childOf(rule, 'conditionvar')),
@@ -92,9 +100,10 @@ function choiceOf(response: Element, { rules, feedbackWith }: Rules, isOnly: boo
       ),
     )
     const links = naming.filter(({ tests }) => tests.length === 1).flatMap(({ links }) => links)
+    const credits = naming.map(({ credit }) => credit)
     return {
       html: materialOf(label),
-      credit: Math.max(0, ...naming.map(({ credit }) => credit)),
+      credit: Math.max(0, ...credits) || Math.min(0, ...credits),
       feedback: [...new Set(links)]
         .map((link) => (OVERALL.test(link) ? '' : (feedbackWith.get(link) ?? '')))
         .join(''),
@@ -107,11 +116,14 @@ function choiceOf(response: Element, { rules, feedbackWith }: Rules, isOnly: boo
   } as const
 }
 
-function typedOf({ rules }: Rules, isNumeric: boolean): GapKey {
+function typedOf({ rules }: Rules, isNumeric: boolean, note: Note): GapKey {
   const earning = rules.filter(({ credit }) => credit > 0)
+  const checks = earning.flatMap(({ tests }) => tests)
+  if (checks.some((test) => nameOf(test) === 'varsubstring')) note(OWN_RULES)
   if (!isNumeric)
     return {
       kind: 'short',
+      matchCase: checks.some(({ attribs }) => /yes/i.test(attribs.case ?? '')),
       accepted: earning.flatMap(({ tests, credit }) =>
         tests.map((test) => ({ text: textOf(test), credit })),
       ),
@@ -182,7 +194,8 @@ function readKey(type: string, responses: Element[], rules: Rules, note: Note): 
   if (type === 'matching_question' || hasStems) {
     const pairs = responses.flatMap((response) => {
       const { options } = choiceOf(response, rules, false)
-      const right = options.find(({ credit }) => credit > 0) ?? skip(NO_KEY)
+      const best = Math.max(0, ...options.map(({ credit }) => credit)) || skip(NO_KEY)
+      const right = options.find(({ credit }) => credit === best)
       return options.map((option) => ({
         stem: option === right ? materialOf(response) : '',
         option: option.html,
@@ -196,7 +209,7 @@ function readKey(type: string, responses: Element[], rules: Rules, note: Note): 
   const isNumeric =
     nameOf(first) === 'response_num' ||
     /decimal|integer/i.test(allIn(first, 'render_fib')[0]?.attribs.fibtype ?? '')
-  const key = typedOf(rules, isNumeric || type === 'numerical_question')
+  const key = typedOf(rules, isNumeric || type === 'numerical_question', note)
   return !type && 'accepted' in key && key.accepted.length === 0 ? { kind: 'essay' } : key
 }
 
@@ -206,7 +219,9 @@ function readItem(item: Element, note: Note): ReadQuestion {
   const presentation = childOf(item, 'presentation')
   const responses = allIn(presentation, /^response_(lid|str|num|xy|grp)$/)
   const rules = rulesOf(item)
-  const text = materialOf(presentation) || materialOf(responses[0])
+  const isAskedInside = responses.length === 1 && !/^(matching|fill_in|multiple_drop)/.test(type)
+  const around = materialOf(presentation)
+  const text = around + (isAskedInside || !around ? materialOf(responses[0]) : '')
   const asked = /^(fill_in_multiple_blanks|multiple_dropdowns)/.test(type)
     ? readBlanks(text, responses, rules, type.startsWith('fill'))
     : { prompt: text, key: readKey(type, responses, rules, note) }
@@ -222,6 +237,9 @@ function readItem(item: Element, note: Note): ReadQuestion {
   const overall = isSingle
     ? []
     : [onRight && labelled('✓', onRight), onWrong && labelled('✗', onWrong)]
+  const keepsFeedback = key.kind === 'choice' || key.kind === 'cloze'
+  if (!keepsFeedback && [...rules.feedbackWith].some(([id, html]) => html && !OVERALL.test(id)))
+    note(FEEDBACK_LOST)
   const points = fieldOf(item, 'points_possible') || fieldOf(item, 'cc_weighting')
   const shuffle = allIn(presentation, 'render_choice')[0]?.attribs.shuffle
   return {

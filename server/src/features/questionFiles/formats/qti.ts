@@ -5,6 +5,7 @@ import {
   FEEDBACK_LOST,
   BY_NEIGHBOURS,
   NO_KEY,
+  OWN_RULES,
   SHARED_EQUALLY,
   skip,
   unknownKind,
@@ -15,7 +16,7 @@ import {
   type Note,
   type ReadQuestion,
 } from '../shape'
-import { fromPlain, isBlank, numberOf, plainOf } from '../writing'
+import { between, fromPlain, isBlank, numberOf, plainOf } from '../writing'
 import {
   allIn,
   assertWhole,
@@ -24,6 +25,7 @@ import {
   childrenOf,
   innerHtml,
   nameOf,
+  parseXml,
   textOf,
   type Element,
 } from '../xml'
@@ -31,6 +33,7 @@ import {
 // QTI 2 and 3, which differ only in how they spell their names.
 
 const FEEDBACK = /^(feedbackinline|feedbackblock|modalfeedback)$/
+const COMPARISON = /^([gl]te?|equalrounded|patternmatch|substring|stringmatch)$/
 const IN_TEXT = /^(textentry|inlinechoice|gapmatch)interaction$/
 
 /** The text of a file that an item shows, if it came with it. */
@@ -107,6 +110,27 @@ class ItemReader {
     )
   }
 
+  /** The texts that it shares with other items. One that did not come is flagged, as a picture is. */
+  private stimuli() {
+    const texts = childrenOf(this.item, 'assessmentstimulusref').map(({ attribs }) => {
+      const { href = '' } = attribs
+      const body = childOf(parseXml(this.beside(href) ?? ''), 'stimulusbody')
+      return body ? this.html(body) : openTag('img', { src: href })
+    })
+    return texts.map((html) => `<div>${html}</div>`).join('')
+  }
+
+  /** Whether its answers are judged by more than the key that it states. */
+  private hasOwnRules(interactions: Element[]) {
+    const processing = childOf(this.item, 'responseprocessing')
+    const ids = interactions.map((each) => attribute(each, 'responseidentifier'))
+    const compared = allIn(processing, COMPARISON).flatMap((each) => childrenOf(each, 'variable'))
+    return (
+      compared.some((each) => ids.includes(idOf(each))) ||
+      allIn(processing, /^response(else)?if$/).length > interactions.length + 1
+    )
+  }
+
   private choice(
     interaction: Element,
     choices: Element[],
@@ -143,15 +167,17 @@ class ItemReader {
     const test = allIn(this.item, 'equal').find((each) =>
       allIn(each, 'variable').some((name) => idOf(name) === id),
     )
-    const margin = numberOf(attribute(test, 'tolerance')?.trim().split(/\s+/)[0] ?? '0')
+    const [below = 0, above = below] =
+      attribute(test, 'tolerance')?.match(/\S+/g)?.map(numberOf) ?? []
     const isRelative = attribute(test, 'tolerancemode') === 'relative'
     const accepted = answers.map((text) => {
       const value = numberOf(text)
-      return {
-        value,
-        tolerance: isRelative ? Math.abs(value * margin) / 100 : margin,
-        credit: creditOf(text),
-      }
+      const unit = isRelative ? Math.abs(value) / 100 : 1
+      const range =
+        below === above
+          ? { value, tolerance: below * unit }
+          : between(value - below * unit, value + above * unit)
+      return { ...range, credit: creditOf(text) }
     })
     return { kind: 'numeric', accepted }
   }
@@ -285,13 +311,14 @@ class ItemReader {
     const questions = apart.map((each, at): ReadQuestion => {
       const prompt = isOne ? text : this.promptOf(each)
       const guide = allIn(body, 'rubricblock').filter((rubric) => !isForStudents(rubric))
+      const stated = keys[at]!.kind === 'essay' ? responseOf(item, each).right : []
       return {
         key: keys[at]!,
         ...(isBlank(prompt)
           ? { prompt: shared ?? fromPlain(attribute(item, 'title') ?? '') }
           : { prompt, passage: shared }),
         shuffle: attribute(each, 'shuffle') === 'true',
-        modelAnswer: guide.map((rubric) => plainOf(innerHtml(rubric))).join('\n'),
+        modelAnswer: [...stated, ...guide.map((rubric) => plainOf(innerHtml(rubric)))].join('\n'),
       }
     })
     if (hasGaps) questions.push({ prompt: text, key: { kind: 'cloze', gaps: this.gaps } })
@@ -307,14 +334,12 @@ class ItemReader {
     )
     const solution = general.filter((each) => /solution|general|explanation/i.test(idOf(each)))
     if (solution.length < general.length) note(FEEDBACK_LOST)
-    if (
-      allIn(childOf(item, 'responseprocessing'), /^response(else)?if$/).length >
-      interactions.length + 1
-    )
-      note(phrase('It had marking rules of its own. Here only its stated key counts.'))
+    if (this.hasOwnRules(interactions)) note(OWN_RULES)
+    const stimuli = this.stimuli()
     const points = this.pointsOf(interactions)
     return questions.map((question) => ({
       ...question,
+      passage: stimuli + (question.passage ?? '') || undefined,
       points: points && points / questions.length,
       explanation: solution.map((each) => `<div>${this.html(each)}</div>`).join(''),
     }))
