@@ -168,7 +168,9 @@ export class StudentEngine {
     await Promise.allSettled([
       copies.length > 0 && this.downloader.download(copies),
       ...items
-        .filter(({ closed, attemptState }) => !closed && (attemptState ?? 'inProgress') === 'inProgress')
+        .filter(
+          ({ closed, attemptState }) => !closed && (attemptState ?? 'inProgress') === 'inProgress',
+        )
         .map((item) => this.work.watch.keepExtension(item)),
       ...attempts.map(({ itemType, itemId, title }) =>
         this.work.refresh({ itemType, itemId, title }),

@@ -43,7 +43,8 @@ function materialOf(element: Element | undefined): string {
     const name = nameOf(child)
     if (name === 'matimage') return openTag('img', { src: child.attribs.uri ?? '' })
     // These cannot be kept, and the converter says so.
-    if (/^mat(audio|video)$/.test(name)) return tag(name.slice('mat'.length), '', { src: 'data:audio' })
+    if (/^mat(audio|video)$/.test(name))
+      return tag(name.slice('mat'.length), '', { src: 'data:audio' })
     if (name === 'matbreak') return '<br>'
     if (!/^mat(em)?text$|^mat_formattedtext$/.test(name))
       return /^response_/.test(name) ? '' : materialOf(child)

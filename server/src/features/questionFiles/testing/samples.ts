@@ -106,7 +106,8 @@ export const QTI_3 = `<qti-assessment-item identifier="tides" title="Tides">
 export const material = (text: string) => `<material><mattext>${text}</mattext></material>`
 export const response = (id: string, label: string, options: string[]) =>
   `<response_lid ident="${id}">${label && material(label)}<render_choice>${options.map((option, at) => `<response_label ident="${at}">${material(option)}</response_label>`).join('')}</render_choice></response_lid>`
-export const is = (id: string, value: string | number) => `<varequal respident="${id}">${value}</varequal>`
+export const is = (id: string, value: string | number) =>
+  `<varequal respident="${id}">${value}</varequal>`
 const item = (type: string, shown: string, ...conditions: string[]) =>
   `<item><itemmetadata><qtimetadatafield><fieldlabel>question_type</fieldlabel><fieldentry>${type}_question</fieldentry></qtimetadatafield></itemmetadata><presentation>${shown}</presentation><resprocessing>${conditions.map((each) => `<respcondition><conditionvar>${each}</conditionvar><setvar>${100 / conditions.length}</setvar></respcondition>`).join('')}</resprocessing></item>`
 

@@ -14,18 +14,9 @@ import {
 } from '@hybrid-school/core'
 import type { Artwork } from '../artwork'
 import { INK } from './look'
+import { fromLeftToRight, inLines, withMarks, type Piece } from './pieces'
 import { heightOf, type Paragraph, type Sheets } from './sheets'
 import { LINE_HEIGHT, type TextStyle } from './typesetter'
-
-/** Something that stands in a line. It is drawn from its left edge, on the baseline. */
-interface Piece {
-  width: number
-  ascent: number
-  depth: number
-  /** A line may end after it. */
-  breaks?: boolean
-  draw(x: number, baseline: number): void
-}
 
 // As shares of the text's size.
 const ASCENT = 1.05
@@ -36,6 +27,20 @@ const SCRIPT = { scale: 0.7, sup: -0.4, sub: 0.2 }
 const PICTURE_HEIGHT = 100
 const INDENT = 12
 const CELL_PADDING = 2
+/** A table's row that is taller is drawn in several, so that it can cross pages. */
+const TALLEST_ROW = 400
+
+function spaceOf(text: string, size: number): Piece {
+  const width = text === '\n' ? 0 : (text === '\t' ? 4 : 1) * SPACE * size
+  return { text, width, ascent: 0, depth: 0, breaks: text === '\n' ? 'must' : 'may', draw() {} }
+}
+
+/** Takes the first of a cell's rows off it: as many as fit in one row of a table, and at least one. */
+function takeFitting(rows: Paragraph[]) {
+  let height = 0
+  const fitting = rows.filter((row) => (height += row.height) <= TALLEST_ROW)
+  return rows.splice(0, Math.max(1, fitting.length))
+}
 
 /** Lays rich text out as rows, which are drawn one under another. */
 class RichLayout {
@@ -83,12 +88,13 @@ class RichLayout {
 
   private async indented(blocks: RichBlock[], width: number, marker: string) {
     const label = await this.sheets.paragraph(marker, this.style)
-    const rows = await this.rows(blocks, Math.max(width - INDENT, INDENT))
+    const indent = Math.max(INDENT, this.sheets.typesetter.widthOf(marker, this.style) + 3)
+    const rows = await this.rows(blocks, Math.max(width - indent, INDENT))
     return rows.map(({ height, draw }, at): Paragraph => ({
       height,
       draw(x, y) {
         if (at === 0) label.draw(x, y)
-        draw(x + INDENT, y)
+        draw(x + indent, y)
       },
     }))
   }
@@ -97,20 +103,23 @@ class RichLayout {
     const column = width / Math.max(...rows.map((cells) => sum(cells.map(({ span }) => span))))
     const laid: Paragraph[] = []
     for (const cells of rows) {
-      const insides: Paragraph[][] = []
+      const left: Paragraph[][] = []
       for (const { blocks, span } of cells)
-        insides.push(await this.rows(blocks, Math.max(column * span - 2 * CELL_PADDING, INDENT)))
-      const height = Math.max(0, ...insides.map(heightOf)) + 2 * CELL_PADDING
-      const draw = (x: number, y: number) =>
-        cells.forEach(({ span }, at) => {
-          this.sheets.pdf
-            .rect(x, y, column * span, height)
-            .lineWidth(0.5)
-            .stroke(INK.border)
-          this.sheets.stack(insides[at]!, x + CELL_PADDING, y + CELL_PADDING)
-          x += column * span
-        })
-      laid.push({ height, draw })
+        left.push(await this.rows(blocks, Math.max(column * span - 2 * CELL_PADDING, INDENT)))
+      do {
+        const insides = left.map(takeFitting)
+        const height = Math.max(0, ...insides.map(heightOf)) + 2 * CELL_PADDING
+        const draw = (x: number, y: number) =>
+          cells.forEach(({ span }, at) => {
+            this.sheets.pdf
+              .rect(x, y, column * span, height)
+              .lineWidth(0.5)
+              .stroke(INK.border)
+            this.sheets.stack(insides[at]!, x + CELL_PADDING, y + CELL_PADDING)
+            x += column * span
+          })
+        laid.push({ height, draw })
+      } while (left.some(({ length }) => length > 0))
     }
     return laid
   }
@@ -131,27 +140,14 @@ class RichLayout {
     const pieces: Piece[] = []
     for (const inline of paragraph.inlines) pieces.push(...(await this.piecesOf(inline, width)))
 
-    const lines: Piece[][] = [[]]
-    const widthOf = (some: Piece[]) => sum(some.map((piece) => piece.width))
-    let word: Piece[] = []
-    pieces.forEach((piece, at) => {
-      word.push(piece)
-      const next = pieces[at + 1]
-      if (next && !piece.breaks && widthOf([...word, next]) <= width) return
-      const line = lines.at(-1)!
-      if (line.length > 0 && widthOf([...line, ...word]) > width) lines.push(word)
-      else line.push(...word)
-      word = []
-    })
-
-    const reversed = runsRightToLeft(typedWordsOf(paragraph))
-    return lines.map((line): Paragraph => {
+    const rightToLeft = runsRightToLeft(typedWordsOf(paragraph))
+    return inLines(pieces, width).map((line): Paragraph => {
       const ascent = Math.max(ASCENT * size, ...line.map((piece) => piece.ascent))
       const depth = Math.max((LINE_HEIGHT - ASCENT) * size, ...line.map((piece) => piece.depth))
       return {
         height: ascent + depth,
         draw(x, y) {
-          for (const piece of reversed ? line.toReversed() : line) {
+          for (const piece of fromLeftToRight(line, rightToLeft)) {
             piece.draw(x, y + ascent)
             x += piece.width
           }
@@ -175,19 +171,20 @@ class RichLayout {
     } as const
     const drop = script ? SCRIPT[script] * size : 0
     const pieces: Piece[] = []
-    for (const [at, word] of inline.text.split(/\s+/).entries()) {
-      if (at > 0) pieces.push({ width: SPACE * size, ascent: 0, depth: 0, breaks: true, draw() {} })
-      for (const part of word ? await this.sheets.typesetter.wrap(word, style, room) : [])
-        pieces.push(this.word(part, style, drop))
+    for (const word of inline.text.split(/(\s)/).filter(Boolean)) {
+      if (/\s/.test(word)) pieces.push(spaceOf(word, size))
+      else
+        for (const part of await this.sheets.typesetter.wrap(word, style, room))
+          pieces.push(this.word(part, style, drop))
     }
-    return pieces
+    return pieces.map((piece) => withMarks(this.sheets.pdf, piece, inline.marks, this.style))
   }
 
   /** Of a text that `wrap` gave. */
   private word(text: string, style: TextStyle, drop: number): Piece {
     const { typesetter } = this.sheets
     return {
-      ...{ width: typesetter.widthOf(text, style), ascent: 0, depth: 0 },
+      ...{ text, width: typesetter.widthOf(text, style), ascent: 0, depth: 0 },
       draw: (x, baseline) => typesetter.draw(text, style, x, baseline + drop - ASCENT * style.size),
     }
   }
@@ -214,7 +211,8 @@ class RichLayout {
         this.word(word.text, style, word.y * scale).draw(x + word.x * scale, baseline)
       }
     }
-    return { width: width * scale, ascent: ascent * scale + 1, depth: depth * scale + 1, draw }
+    const box = { width: width * scale, ascent: ascent * scale + 1, depth: depth * scale + 1 }
+    return { ...box, text: '\ufffc', draw }
   }
 }
 

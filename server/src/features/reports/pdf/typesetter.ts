@@ -143,3 +143,12 @@ function breakPoints(text: string) {
   }
   return pieces
 }
+
+/** The places of some texts that follow one another in a line, from left to right. */
+export function inVisualOrder(texts: string[], rightToLeft: boolean) {
+  // One character stands for each: its first letter, or else its first digit.
+  const signs = texts.map((text) => (/\p{L}/u.exec(text) ?? /\p{N}/u.exec(text) ?? [text])[0][0])
+  const line = signs.map((sign) => sign ?? ' ').join('')
+  if (!rightToLeft && !RIGHT_TO_LEFT.test(line)) return [...texts.keys()]
+  return bidi.getReorderedIndices(line, bidi.getEmbeddingLevels(line, rightToLeft ? 'rtl' : 'ltr'))
+}
