@@ -9,7 +9,7 @@ import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
-import { containsWords } from '../../platform/db/search'
+import { containsWords, longTextContainsWords } from '../../platform/db/search'
 import type { Items } from '../items/library/search'
 import { copyableItems } from '../policy/items'
 import { givesKeysAway } from '../policy/practice'
@@ -48,7 +48,7 @@ async function questionsWith(scope: Scope, words: string, query: QuestionQuery) 
     .select('itemId')
     // `is true` has PostgreSQL list the items once, and not again for each holder of a common word.
     .where(sql<SqlBool>`("itemId" in ${copyableItems(scope).select('items.id')}) is true`)
-    .where(containsWords('itemWords.words', words))
+    .where(longTextContainsWords(scope.services.database, 'itemWords.words', words))
     .orderBy('savedAt', 'desc')
     .orderBy('itemId', 'desc')
     .execute()
