@@ -21,7 +21,8 @@ export const nameColumns = (name: string, ...alsoFoundBy: string[]): NameColumns
 // Folding can make hundreds of words of one repeated ligature, more than SQLite lets a condition have.
 const wordsOf = (phrase: string) => [...new Set(fold(phrase).split(' '))]
 
-const allOf = (conditions: RawBuilder<unknown>[]) => sql<SqlBool>`(${sql.join(conditions, sql` and `)})`
+const allOf = (conditions: RawBuilder<unknown>[]) =>
+  sql<SqlBool>`(${sql.join(conditions, sql` and `)})`
 
 /** Matches rows whose folded `column` holds every word of `phrase`, in any order. */
 export const containsWords = (column: string, phrase: string) =>
