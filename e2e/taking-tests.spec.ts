@@ -142,7 +142,7 @@ test('when the timer ends offline, the last letters typed are submitted', async 
   await box.pressSequentially('They need ')
   await server.stop()
 
-  // Setting the clock past the end takes nothing off the timer; time passing does.
+  // Setting the clock forward takes nothing off the timer; time passing does.
   await page.clock.setSystemTime(Date.now() + 60 * MINUTE)
   await page.clock.fastForward(10 * MINUTE)
   await expect(page.getByRole('timer')).toHaveText(/\b(9:\d\d|10:00)/)

@@ -149,15 +149,14 @@ test('in front, a clock put forward and then right again moves no time, and rais
   expect(restarted.now()).toBe(time.real)
 })
 
-test('a computer that sleeps with the page showing counts the time, unless that ends a test unseen', async () => {
-  const test = { endsAt: Infinity }
-  const endsTest = (until: number) => until >= test.endsAt
-  const { clock, time } = await device(0, { sleepsInFront: true, endsTest })
+test('a computer that sleeps with the page showing counts the time, or in a test says that it may not have', async () => {
+  let racing = false
+  const { clock, time } = await device(0, { sleepsInFront: true, isRacing: () => racing })
   clock.setInFront(true)
-  test.endsAt = time.real + 30 * MINUTE
-  time.real += 10 * MINUTE
+  time.real += DAY
   expect([clock.now(), clock.isVerified()]).toEqual([time.real, true])
 
+  racing = true
   time.real += 30 * MINUTE
   expect([clock.now(), clock.isVerified()]).toEqual([time.real - 30 * MINUTE, false])
 })

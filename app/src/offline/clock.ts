@@ -19,8 +19,8 @@ export interface TimeSources {
   monotonic(): number
   /** A computer can sleep with the page showing, which looks just like a clock put forward. */
   sleepsInFront?: boolean
-  /** Whether a leap to this time would end a test that is under way. */
-  endsTest?(until: number): boolean
+  /** Whether a leap to this time would cost a student time in a test. */
+  isRacing?(until: number): boolean
 }
 
 /** The server's time, as well as a device that may be offline can know it. */
@@ -65,9 +65,9 @@ export class Clock {
     const shortfall = earliest - (this.time.wall() + this.record.offset)
     const woundBack = shortfall > TOLERANCE_MS
     const leapt = this.awakeSinceReading && shortfall < -TOLERANCE_MS
-    // Where it may be sleep, a leap counts unless it would end a test, and never gives free time unseen.
+    // Where it may be sleep, a leap is ignored only to save a test, and never gives free time unseen.
     const doubtful = leapt && !!this.time.sleepsInFront
-    const putForward = doubtful ? !!this.time.endsTest?.(earliest - shortfall) : leapt
+    const putForward = doubtful ? !!this.time.isRacing?.(earliest - shortfall) : leapt
     // Taken for time asleep, the jump that puts such a clock right again would end a test.
     const putRight =
       this.woundBackBy !== 0 && Math.abs(this.woundBackBy + shortfall) <= TOLERANCE_MS

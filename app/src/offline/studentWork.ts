@@ -108,10 +108,11 @@ export class StudentWork {
     }
   }
 
-  /** Whether a test that is under way would be over by `until`. */
-  wouldEndTest(until: number): boolean {
+  /** Whether a timed test is under way, or any that would be over by `until`. */
+  isRacing(until: number): boolean {
     return Object.values(this.records.state.getState().sitting).some(
-      ({ deadlineAt }) => deadlineAt !== null && deadlineAt <= until,
+      ({ test, deadlineAt }) =>
+        deadlineAt !== null && (test.timeLimitMin !== null || deadlineAt <= until),
     )
   }
 

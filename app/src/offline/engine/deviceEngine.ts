@@ -182,7 +182,7 @@ class DeviceEngine {
       wall: () => Date.now(),
       monotonic: () => performance.now(),
       sleepsInFront: Platform.OS === 'web',
-      endsTest: (until) => this.students.some(({ work }) => work.wouldEndTest(until)),
+      isRacing: (until) => this.students.some(({ work }) => work.isRacing(until)),
     })
     this.clock.setInFront(AppState.currentState === 'active')
     const student =
