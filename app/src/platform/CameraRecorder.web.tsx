@@ -1,7 +1,7 @@
 import { t } from '@hybrid-school/core'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useRef } from 'react'
 import type { CameraRecorderProps } from './CameraRecorder.types'
-import { problemOf, recordClips } from './recordClips.web'
+import { useRecording } from './useRecording.web'
 
 /**
  * Just under the stream's 640×480. From that size up Chromium encodes on two threads that wait for
@@ -29,54 +29,23 @@ export function CameraRecorder({
   onProblem,
 }: CameraRecorderProps) {
   const preview = useRef<HTMLVideoElement>(null)
-  const [stream, setStream] = useState<MediaStream>()
-  const deliver = useEffectEvent(onClip)
-  const report = useEffectEvent(onProblem)
-  const announce = useEffectEvent(onReady)
-
-  const applyMute = useEffectEvent((to?: MediaStream) => {
-    for (const track of to?.getAudioTracks() ?? []) track.enabled = !muted
-  })
-  useEffect(() => applyMute(stream), [stream, muted])
-
-  const toRecord = useEffectEvent((camera: MediaStream) => {
-    if (!camera.active) return undefined
-    if (!screen || !preview.current?.videoWidth) return { tracks: camera.getTracks() }
-    return { tracks: camera.getAudioTracks(), slide: stillOf(preview.current) }
+  const stream = useRecording({
+    video: { ...FILMED, facingMode: facing === 'front' ? 'user' : 'environment' },
+    muted,
+    toRecord(camera) {
+      if (!screen || !preview.current?.videoWidth) return { tracks: camera.getTracks() }
+      return { tracks: camera.getAudioTracks(), slide: stillOf(preview.current) }
+    },
+    async onOpen() {
+      const devices = await navigator.mediaDevices.enumerateDevices()
+      onReady({ canFlip: devices.filter(({ kind }) => kind === 'videoinput').length > 1 })
+    },
+    onClip: (clip) => onClip(clip),
+    onProblem,
   })
   useEffect(() => {
     if (preview.current) preview.current.srcObject = screen ?? stream ?? null
   }, [screen, stream])
-
-  useEffect(() => {
-    if (!isSecureContext) return report('insecure')
-    let closed = false
-    let tracks: MediaStreamTrack[] = []
-    const release = () => tracks.forEach((track) => track.stop())
-
-    async function open() {
-      const opened = await navigator.mediaDevices.getUserMedia({
-        audio: true,
-        video: { ...FILMED, facingMode: facing === 'front' ? 'user' : 'environment' },
-      })
-      tracks = opened.getTracks()
-      if (closed) return release()
-      for (const track of tracks) track.onended = () => report('failed')
-      applyMute(opened)
-      setStream(opened)
-      recordClips(
-        () => toRecord(opened),
-        (clip) => deliver(clip),
-      )
-      const devices = await navigator.mediaDevices.enumerateDevices()
-      announce({ canFlip: devices.filter(({ kind }) => kind === 'videoinput').length > 1 })
-    }
-    open().catch((error: Error) => closed || report(problemOf(error)))
-    return () => {
-      closed = true
-      release()
-    }
-  }, [facing])
 
   return (
     <video

@@ -1,5 +1,5 @@
 import { CLIP_BITS_PER_SECOND, SHORT_CLIP_MS } from '@hybrid-school/core'
-import type { CameraProblem, Clip } from './CameraRecorder.types'
+import type { Clip } from './CameraRecorder.types'
 import { withSound } from './withSound'
 
 const FORMATS = {
@@ -11,16 +11,15 @@ const FORMATS = {
  * enough into the next second for the server to finish a segment without waiting for more.
  */
 const OVERLAP_MS = 250
-const PROBLEMS: Record<string, CameraProblem> = {
-  NotAllowedError: 'denied',
-  NotFoundError: 'missing',
-}
 
-export const problemOf = ({ name }: Error) => PROBLEMS[name] ?? 'failed'
+export interface Recorded {
+  tracks: MediaStreamTrack[]
+  slide?: Uint8Array
+}
 
 /** Records standalone clips of the tracks that `next` gives, each under its slide if it has one, until it gives none. */
 export function recordClips(
-  next: () => { tracks: MediaStreamTrack[]; slide?: Uint8Array } | undefined,
+  next: () => Recorded | undefined,
   onClip: (clip: Clip) => void,
   dueAt = performance.now(),
 ) {
