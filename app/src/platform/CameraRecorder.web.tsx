@@ -40,7 +40,7 @@ export function CameraRecorder({
       const devices = await navigator.mediaDevices.enumerateDevices()
       onReady({ canFlip: devices.filter(({ kind }) => kind === 'videoinput').length > 1 })
     },
-    onClip: (clip) => onClip(clip),
+    onClip,
     onProblem,
   })
   useEffect(() => {

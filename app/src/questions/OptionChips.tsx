@@ -8,7 +8,7 @@ import { useOptions, type Optioned } from './ownOrder'
 /** Longer options would fill a small screen each time that they were offered. */
 const MOST_CHARACTERS_IN_CHIPS = 90
 
-export const fitsInChips = ({ options, format }: Optioned) =>
+const fitsInChips = ({ options, format }: Optioned) =>
   !(format === 'html' && options.some((option) => /<(?!\/?p\b)/.test(option))) &&
   sum(options.map((option) => option.length)) <= MOST_CHARACTERS_IN_CHIPS
 

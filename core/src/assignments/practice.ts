@@ -3,7 +3,7 @@ import { Id, requiredText } from '../common'
 import { FoundQuestion } from '../content'
 import { RemedialRequest } from './schemas'
 
-export const PRACTICE_LENGTH = 8
+const PRACTICE_LENGTH = 8
 
 /** POST /practice/preview */
 export const PracticeQuery = z.object({

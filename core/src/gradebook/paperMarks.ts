@@ -2,7 +2,7 @@ import * as z from 'zod'
 import { StudentName } from '../analytics'
 import { absentIfNull, CONTENT_LIMITS, GivenInstant, Id, Instant } from '../common'
 
-export const MAX_PAPER_MARKS = 500
+const MAX_PAPER_MARKS = 500
 
 export const PaperMark = z.object({
   studentId: Id,

@@ -79,7 +79,7 @@ const KeywordInput = z.object({
 })
 
 /** An option, a stem or an option's feedback. In HTML, its formulae and pictures count too. */
-export const OptionText = optionalText(5000)
+const OptionText = optionalText(5000)
 
 export const OptionsInput = listOf(OptionText, CONTENT_LIMITS.options, (most) =>
   phrase('Use at most {most} options.', { most }),

@@ -25,7 +25,7 @@ export const windowOf = ({ dueAt, closedAt, timeLimitMin }: GivenDates): TestWin
   timeLimitMin,
 })
 
-function earliest(...moments: (number | null | undefined)[]) {
+export function earliest(...moments: (number | null | undefined)[]) {
   const known = moments.filter((moment) => typeof moment === 'number')
   return known.length > 0 ? Math.min(...known) : null
 }

@@ -9,7 +9,7 @@ import { Attempt, type AttemptState } from './schemas'
 /** How long a closed test opens for one student, if their teacher reopens it and gives no date. */
 export const REOPENED_FOR_MS = 7 * DAY_MS
 
-export const MAX_EXTRA_TIME_PERCENT = 200
+const MAX_EXTRA_TIME_PERCENT = 200
 
 /** All that one student was given on one test. Moments are in epoch milliseconds. */
 export interface Extension {

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { Id, numberFrom, optionalText, requiredText, CONTENT_LIMITS } from '../common'
+import { Id, numberFrom, optionalText, parseDecimal, requiredText, CONTENT_LIMITS } from '../common'
 import { ItemType, Passage } from '../content'
 import { Question } from '../questions'
 import { ReviewedAnswer } from './review'
@@ -106,6 +106,12 @@ export const OwnComments = z.object({
   items: z.array(z.object({ workId: Id, itemId: Id, questionId: Id, texts: z.array(z.string()) })),
 })
 export type OwnComments = z.infer<typeof OwnComments>
+
+/** A score as a teacher typed it. Undefined unless it is a number from 0 to the question's points. */
+export function readScore(text: string, points: number) {
+  const score = parseDecimal(text)
+  return score !== null && score >= 0 && score <= points ? score : undefined
+}
 
 export const commentsIn = ({ commentIds }: EssayMark, stock: StockComment[]) =>
   stock.filter(({ id }) => commentIds.includes(id))

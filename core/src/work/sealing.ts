@@ -24,7 +24,7 @@ export const isSealedFile = ({ name }: { name: string }) => name.endsWith(`.${SE
 export const startsOffline = (test: { timeLimitMin: number | null; sealed?: boolean }) =>
   test.timeLimitMin === null || test.sealed === true
 
-export const STARTED_APART_MS = 10 * MINUTE_MS
+const STARTED_APART_MS = 10 * MINUTE_MS
 
 /** How long after the middle start of their room a student began, if that is well apart from it. */
 export function startedApartBy(startedAt: number, roomStartsInOrder: number[]) {

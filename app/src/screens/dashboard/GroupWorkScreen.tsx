@@ -1,7 +1,7 @@
 import { joinFacts, t, type ItemSummary, type ItemType } from '@hybrid-school/core'
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState } from 'react'
-import { itemListQuery, taughtGroupsQuery } from '../../api/items'
+import { itemListQuery } from '../../api/items'
 import {
   EmptyNote,
   LongRowList,
@@ -17,16 +17,12 @@ import { dayName } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
 import { TYPE_LOOKS } from '../library/itemLabels'
 import { GivenItemSheet } from './GivenItemSheet'
+import { NoGroups, useTaughtGroups } from './taughtGroups'
 
 /** What each of a teacher's groups was given, by anyone, this year or an earlier one. */
 export function GroupWorkScreen({ route, navigation }: ScreenProps<'GroupWork'>) {
   const api = useApi()
-  const groups = useQuery(taughtGroupsQuery(api))
-  const archived = useQuery(taughtGroupsQuery(api, true)).data ?? []
-  const options = [...(groups.data ?? []), ...archived].map(({ id, label }) => ({
-    value: id,
-    label,
-  }))
+  const { query: groups, options } = useTaughtGroups()
   const groupId = route.params?.groupId ?? options[0]?.value
   const [type, setType] = useState<ItemType>('test')
   const [open, setOpen] = useState<ItemSummary>()
@@ -64,24 +60,13 @@ export function GroupWorkScreen({ route, navigation }: ScreenProps<'GroupWork'>)
       </QueryView>
     </>
   )
-  const noGroups = (
-    <QueryView query={groups}>
-      {() => (
-        <EmptyNote
-          icon="people-outline"
-          title={t('No groups yet')}
-          detail={t('Ask your administrator to add you to a group that has students.')}
-        />
-      )}
-    </QueryView>
-  )
   return (
     <Page back narrow scroll={false} title={t('Work by group')}>
       <LongRowList
         items={query.data?.filter(({ status }) => status !== 'draft') ?? []}
         keyOf={({ id }) => id}
         pages={query}
-        header={header || noGroups}
+        header={header || <NoGroups query={groups} />}
         renderRow={(item) => (
           <Row
             icon={TYPE_LOOKS[item.itemType].icon}

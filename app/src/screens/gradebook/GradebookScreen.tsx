@@ -3,12 +3,12 @@ import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useOnline } from '../../api/connectivity'
 import { gradebookQuery, type GradebookChoice } from '../../api/gradebook'
-import { taughtGroupsQuery } from '../../api/items'
-import { Banner, SideButton, EmptyNote, Page, QueryView } from '../../components/ui'
+import { Banner, EmptyNote, Page, QueryView, SideButton } from '../../components/ui'
 import type { ScreenProps } from '../../navigation/types'
 import { dayAndTime } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
 import { useLive } from '../analytics/useLive'
+import { NoGroups, useTaughtGroups } from '../dashboard/taughtGroups'
 import { CellSheet } from './CellSheet'
 import { Choices } from './Choices'
 import { clashesIn, describeClashes } from './clashes'
@@ -24,12 +24,7 @@ interface Opened {
 
 export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>) {
   const api = useApi()
-  const groupsQuery = useQuery(taughtGroupsQuery(api))
-  const archived = useQuery(taughtGroupsQuery(api, true)).data ?? []
-  const groups = [...(groupsQuery.data ?? []), ...archived].map(({ id, label }) => ({
-    value: id,
-    label,
-  }))
+  const { query: groupsQuery, options: groups } = useTaughtGroups()
   const { groupId = groupsQuery.data && groups[0]?.value, termId, ...asked } = route.params ?? {}
   const everySubject = { groupId: groupId ?? '', termId }
   const isChosen = !!asked.subject || !!asked.anySubject
@@ -50,15 +45,7 @@ export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>)
   if (!groupId) {
     return (
       <Page back title={t('Gradebook')}>
-        <QueryView query={groupsQuery}>
-          {() => (
-            <EmptyNote
-              icon="people-outline"
-              title={t('No groups yet')}
-              detail={t('Ask your administrator to add you to a group that has students.')}
-            />
-          )}
-        </QueryView>
+        <NoGroups query={groupsQuery} />
       </Page>
     )
   }

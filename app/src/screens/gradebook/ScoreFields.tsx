@@ -1,8 +1,8 @@
-import { t, type MarkSheet } from '@hybrid-school/core'
+import { readScore, t, type MarkSheet } from '@hybrid-school/core'
 import { useRef } from 'react'
 import { StyleSheet, type TextInput } from 'react-native'
 import { Inline, ScoreField } from '../../components/ui'
-import { readScore, type TypedScores } from './paperMarksModel'
+import type { TypedScores } from './paperMarksModel'
 
 interface ScoreFieldsProps {
   questions: MarkSheet['questions']
@@ -25,7 +25,7 @@ export function ScoreFields({ questions, typed, strict, onChange, onFinish }: Sc
     <Inline style={styles.fields}>
       {questions.map(({ id, points }, at) => {
         const text = typed[id] ?? ''
-        const wrong = (strict || text.trim() !== '') && readScore(text, points) === null
+        const wrong = (strict || text.trim() !== '') && readScore(text, points) === undefined
         return (
           <ScoreField
             key={id}

@@ -1,4 +1,4 @@
-import { fold, formatNumber, parseDecimal, t, type MarkSheet } from '@hybrid-school/core'
+import { fold, formatNumber, parseDecimal, readScore, t, type MarkSheet } from '@hybrid-school/core'
 
 export type Student = MarkSheet['students'][number]
 type Questions = MarkSheet['questions']
@@ -11,16 +11,10 @@ export const storedScores = (questions: Questions, { paper }: Student): TypedSco
     questions.map(({ id }, at) => [id, paper ? formatNumber(paper.scorePerQuestion[at] ?? 0) : '']),
   )
 
-/** Null unless it is a number from 0 to the question's points. */
-export function readScore(text: string | undefined, points: number) {
-  const score = parseDecimal(text ?? '')
-  return score !== null && score >= 0 && score <= points ? score : null
-}
-
 /** Undefined until every question has a score: a blank is never taken for a zero. */
 export function readScores(questions: Questions, typed: TypedScores) {
-  const scores = questions.map(({ id, points }) => readScore(typed[id], points))
-  return scores.every((score) => score !== null) ? scores : undefined
+  const scores = questions.map(({ id, points }) => readScore(typed[id] ?? '', points))
+  return scores.every((score) => score !== undefined) ? scores : undefined
 }
 
 export function isChanged(questions: Questions, student: Student, typed: TypedScores | undefined) {

@@ -1,4 +1,4 @@
-import { t, type Question, type StockComment } from '@hybrid-school/core'
+import { readScore, t, type Question, type StockComment } from '@hybrid-school/core'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage, problemWith } from '../../api/failure'
@@ -6,7 +6,6 @@ import { addStockComment, changeStockComment, deleteStockComment } from '../../a
 import { Banner, Button, confirm, Sheet, Text, TextField } from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { useMarkQueue } from './hooks'
-import { readScore } from './markingModel'
 import { showScore } from './reviewModel'
 
 interface CommentSheetProps {

@@ -1,12 +1,4 @@
-import {
-  t,
-  toggleComment,
-  MARKING_LIMITS,
-  type EssayMark,
-  type EssayToMark,
-  type Question,
-  type StockComment,
-} from '@hybrid-school/core'
+import { MARKING_LIMITS, readScore, t, toggleComment, type EssayMark, type EssayToMark, type Question, type StockComment } from '@hybrid-school/core'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import {
@@ -30,7 +22,6 @@ import {
   CONFIRM_KEY,
   FULL_MARKS_KEY,
   MOST_POINTS_BY_KEY,
-  readScore,
   scoreOfKey,
   scoreSteps,
 } from './markingModel'

@@ -1,5 +1,4 @@
 import {
-  parseDecimal,
   roundHalfUp,
   settledMark,
   type EssayToMark,
@@ -28,11 +27,6 @@ export function scoreOfKey(key: string, points: number) {
   if (key === FULL_MARKS_KEY) return points
   const isScore = /^\d$/.test(key) && points <= MOST_POINTS_BY_KEY && Number(key) <= points
   return isScore ? Number(key) : undefined
-}
-
-export function readScore(text: string, points: number) {
-  const score = parseDecimal(text)
-  return score !== null && score >= 0 && score <= points ? score : undefined
 }
 
 /** The sheet's essays with the marks that are still on this device laid over them. */

@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs'
-import { mkdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { MediaState } from '@hybrid-school/core'
 import { NetworkScope } from '../../platform/db/scope'
@@ -11,6 +10,7 @@ import { isNotInstalled, makePoster, makeSmallCopy, makeSmallSound } from './ffm
 import { describeFile, originalKey } from './files'
 import { recountItemsOf } from './links'
 import type { MediaRow } from './tables'
+import { inWorkFolder } from './workFolder'
 
 interface Conversion {
   networkId: string
@@ -74,17 +74,11 @@ export const videoConverter = (services: Services): JobHandler<Conversion> => ({
     const scope = new NetworkScope(services, networkId)
     const media = await findMedia(scope, mediaId)
     if (media?.state !== 'converting') return
-    const folder = join(services.settings.dataDir, 'converting', mediaId)
-    // The ffmpeg of a server that was killed may still be writing to the files left here.
-    await rm(folder, { recursive: true, force: true })
-    await mkdir(folder, { recursive: true, mode: 0o700 })
     try {
-      await convert(scope, media, folder, signal)
+      await inWorkFolder(services, mediaId, (folder) => convert(scope, media, folder, signal))
     } catch (error) {
       if (!isNotInstalled(error)) throw error
       await moveState(scope, mediaId, 'converting', 'noConverter')
-    } finally {
-      await rm(folder, { recursive: true, force: true })
     }
   },
 

@@ -21,7 +21,7 @@ const present = ({ mediaId, version, name, contentType, bytes, pieceHashes }: Me
 })
 
 /** The files that an item shows in these of its parts. The caller decides who may have them. */
-export async function manifestOf(
+async function manifestOf(
   scope: Scope,
   item: ItemRow,
   parts: ShownIn[],

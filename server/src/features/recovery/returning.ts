@@ -1,4 +1,5 @@
 import type { ReturnedWork, ReturnOutcome, Wording } from '@hybrid-school/core'
+import { earliest } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
@@ -18,9 +19,6 @@ interface Returning {
   work: Acknowledged
   wordings: Wording[]
 }
-
-const earliest = (one: number | null, other: number | null) =>
-  one === null || other === null ? (one ?? other) : Math.min(one, other)
 
 /** Work that is still on the device is admitted and judged by these times. */
 async function putBackReaching(scope: Scope, returned: ReceiptRow) {

@@ -4,12 +4,11 @@ import { useState } from 'react'
 import { followUpPages } from '../../../api/analytics'
 import { QueryView, Row } from '../../../components/ui'
 import { useApi } from '../../../stores/session'
+import { TYPE_LOOKS } from '../../library/itemLabels'
 import { Remark, Section, ShortList } from '../parts'
 import { useLive } from '../useLive'
 import { selectionOf, type ViewParams } from '../viewParams'
 import { describeSending, Effect, FollowUpSheet } from './FollowUpSheet'
-
-const ITEM_ICONS = { class: 'book-outline', test: 'clipboard-outline' } as const
 
 interface FollowUpsProps {
   view: ViewParams
@@ -48,7 +47,7 @@ export function FollowUps({ view, topic, onlyIfAny }: FollowUpsProps) {
               {(work) => (
                 <Row
                   key={work.assignmentId}
-                  icon={ITEM_ICONS[work.itemType]}
+                  icon={TYPE_LOOKS[work.itemType].icon}
                   title={work.title}
                   detail={describeSending(work)}
                   onPress={() => setOpenId(work.assignmentId)}

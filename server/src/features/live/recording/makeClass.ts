@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { createReadStream } from 'node:fs'
-import { appendFile, mkdir, rm } from 'node:fs/promises'
+import { appendFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import {
@@ -20,6 +20,7 @@ import type { CleanBlocks } from '../../items/richText/clean'
 import { createItem } from '../../items/save'
 import { joinRecording } from '../../media/ffmpeg'
 import { describeFile, originalKey } from '../../media/files'
+import { inWorkFolder } from '../../media/workFolder'
 import { mayReuse } from '../../policy/items'
 import { findSession, type NamedSession } from '../access'
 import { findStream, isHeld } from '../stream/store'
@@ -44,12 +45,8 @@ export async function planRecordedClass(scope: NetworkScope, sessionId: string) 
 type Parts = NonNullable<Awaited<ReturnType<typeof findRecording>>>
 
 /** Joins the parts into one stored video. Undefined if none is left, as after a restore. */
-async function storeVideo({ storage, settings }: Services, parts: Parts, signal: AbortSignal) {
-  const folder = join(settings.dataDir, 'converting', parts.sessionId)
+async function storeVideo({ storage }: Services, parts: Parts, folder: string, signal: AbortSignal) {
   const [joined, video] = [join(folder, 'joined'), join(folder, 'video')]
-  await rm(folder, { recursive: true, force: true })
-  await mkdir(folder, { recursive: true, mode: 0o700 })
-  try {
     let seconds = 0
     for (let second = 0; second < parts.seconds; second++) {
       signal.throwIfAborted()
@@ -65,9 +62,6 @@ async function storeVideo({ storage, settings }: Services, parts: Parts, signal:
     await storage.put(storageKey, createReadStream(video))
     const description = await describeFile(video, 'mp4')
     return { seconds, file: { mediaId, storageKey, contentType: 'video/mp4', ...description } }
-  } finally {
-    await rm(folder, { recursive: true, force: true })
-  }
 }
 
 type Video = NonNullable<Awaited<ReturnType<typeof storeVideo>>>
@@ -129,7 +123,7 @@ async function makeClass(scope: NetworkScope, parts: Parts, signal: AbortSignal)
   const { services } = scope
   const session = await findSession(scope, parts.sessionId)
   if (!session || session.recordedClassId) return
-  const video = await storeVideo(services, parts, signal)
+  const video = await inWorkFolder(services, parts.sessionId, (folder) => storeVideo(services, parts, folder, signal))
   if (!video) return
   const users = scope.from('users').select(['id', 'networkId', 'schoolId', 'role'])
   const staff = users.where('active', '=', 1).where('role', '!=', 'student')
