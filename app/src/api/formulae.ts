@@ -6,6 +6,7 @@ import {
   type Formulae,
   type FormulaeReply,
 } from '@hybrid-school/core'
+import pLimit from 'p-limit'
 import { useMemo } from 'react'
 import type { ApiClient } from './client'
 
@@ -17,7 +18,7 @@ export interface HeldFormula {
 /** A drawing follows from its LaTeX alone, so all accounts can share these. Null if it cannot be drawn. */
 const held = new Map<string, HeldFormula | null>()
 const waiting = new Map<string, Formula>()
-let lastRequest: Promise<unknown> = Promise.resolve()
+const inTurn = pLimit(1)
 
 export const heldFormula = (formula: Formula) => held.get(formulaKey(formula))
 
@@ -52,5 +53,5 @@ async function sendWaiting(api: ApiClient) {
 export function fetchFormulae(api: ApiClient, formulae: Formula[]) {
   for (const formula of formulae) waiting.set(formulaKey(formula), formula)
   // What could not be fetched shows as text, and is asked for again when the connection returns.
-  return (lastRequest = lastRequest.then(() => sendWaiting(api)).catch(() => undefined))
+  return inTurn(() => sendWaiting(api)).catch(() => undefined)
 }

@@ -49,7 +49,7 @@ export class StudentEngine {
   private readonly automatic: AutomaticDownloads
   private readonly stops: (() => void)[]
   private readonly inTurn = pLimit(1)
-  private following: Promise<unknown> = Promise.resolve()
+  private readonly following = pLimit(1)
   private stopped = false
   private finishedWork: Home['done'] | undefined
 
@@ -145,7 +145,7 @@ export class StudentEngine {
 
   /** Resolves when all that can be fetched or sent has been, and the app may be suspended. */
   async finish() {
-    await this.following
+    await this.following(() => undefined)
     await this.downloader.idle()
     await this.work.sender.sendNow()
     await this.session.saveNow()
@@ -206,8 +206,8 @@ export class StudentEngine {
   }
 
   private followHome() {
-    this.following = inBackground(
-      this.following.then(async () => {
+    void inBackground(
+      this.following(async () => {
         await Promise.all([this.loaded, this.downloader.shelf.whenLoaded()])
         const { home } = this
         if (!home || this.stopped) return
