@@ -1,7 +1,7 @@
 import * as z from 'zod'
 import { Id, requiredText } from '../common'
 import { t } from '../messages'
-import { ShownQuestion, TopicName, type Question } from '../questions'
+import { isChoice, ShownQuestion, TopicName, type Question } from '../questions'
 
 export const QUICK_OPTIONS = { least: 2, most: 6 }
 
@@ -40,5 +40,5 @@ export const QuickAnswer = z.object({
 export type QuickAnswer = z.infer<typeof QuickAnswer>
 
 /** A class's question can be asked in a room if bars can show its answers, and it stands alone. */
-export const suitsQuickQuestion = ({ kind, passageId, correct }: Question) =>
-  (kind === 'single' || kind === 'multi') && !passageId && correct.length > 0
+export const suitsQuickQuestion = (question: Question) =>
+  isChoice(question) && !question.passageId && question.correct.length > 0

@@ -1,6 +1,7 @@
 import { DEFAULT_LANGUAGE } from '../common'
 import { lacksPicture, LACKS_PICTURE, readableText } from '../rich'
 import { htmlOfPlainText } from '../text'
+import { rightOptions } from './choice'
 import { emptyFields } from './fields'
 import { needText, type Chosen, type FieldProblem, type Given, type ListedAnswers } from './kind'
 import { rulesOf, type Question, type QuestionInput, type ShownQuestion } from './registry'
@@ -69,6 +70,13 @@ export function inPlainWords<Written extends Parameters<typeof mapQuestionTexts>
 
 export const plainTextOf = (question: Question, given: Given | undefined) =>
   rulesOf(question).plainText?.(given ?? {}, inPlainWords(question)) ?? ''
+
+/** The same for a choice as for the answer typed. */
+export const rightAnswersOf = (question: QuestionInput) =>
+  rulesOf(question).rightAnswers?.(question) ?? rightOptions(question)
+
+/** Whether it is answered by picking among its options, in any order. */
+export const isChoice = (question: Pick<Question, 'kind'>) => rulesOf(question).tally === 'options'
 
 /** What a question's statistics count, written in its format. */
 export function listedAnswers(question: Question): ListedAnswers {

@@ -41,6 +41,9 @@ export function needOptions(options: string[]) {
   return missing
 }
 
+export const rightOptions = ({ options, correct }: ListedAnswers) =>
+  correct.map((option) => options[option] ?? '')
+
 /** For each option, the first that reads the same: a student cannot tell them apart. */
 export const firstAlike = (options: string[]) => options.map((option) => options.indexOf(option))
 

@@ -126,6 +126,7 @@ export const cloze = defineKind(
       gaps.flatMap((gap, at) =>
         saidInGap(gap, given.gaps?.[at], language, format).map((said) => ({ ...said, gap: at })),
       ),
+    rightAnswers: ({ gaps }) => gaps.map((gap) => rightInGap(gap)[0] ?? ''),
     withCredit({ gaps }, given, language) {
       const before = gaps[given.gap ?? -1]
       const after = before && gapWithCredit(before, given, language)

@@ -106,6 +106,11 @@ export interface KindRules<Whole, Shown, Input> {
   said?(question: Whole, given: Given, language: string): Said[]
   /** The fields of the key that give a typed answer this credit. Undefined if no key can. */
   withCredit?(question: Whole, given: CreditGiven, language: string): Partial<Whole> | undefined
+  /**
+   * Its right answers in plain words, by which a rewording of it is known. Left out, they are its
+   * correct options. The search index holds their hash, so a change needs that built again.
+   */
+  rightAnswers?(input: Input): string[]
   /** The one right answer among `listed`, for a kind whose statistics can put it in doubt. */
   soleKey?(question: Whole): number | undefined
 }

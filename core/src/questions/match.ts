@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { phrase, t } from '../messages'
-import { choiceRules, firstAlike, inOneLine, keyOutsideOptions, needOptions } from './choice'
+import { choiceRules, firstAlike, inOneLine, keyOutsideOptions, needOptions, rightOptions } from './choice'
 import { OptionsInput, schemasOf } from './fields'
 import { followPicks, originsOf } from './following'
 import { defineKind, markedByKey, needText, type Given, type ListedAnswers } from './kind'
@@ -70,6 +70,7 @@ export const match = defineKind(
       correct: [],
     }),
     chosen: rightStems,
+    rightAnswers: (input) => input.stems.map((stem, at) => stem + rightOptions(input)[at]),
     said(question, given) {
       const { stems, options, format } = question
       const [right, alike] = [rightStems(question, given), firstAlike(options)]

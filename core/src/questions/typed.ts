@@ -37,6 +37,10 @@ export const typedRules = <Key extends NumericKey | ShortKey>(rules: TypedKey<Ke
       return place < 0 ? key.accepted.length : place
     },
     said: (key, given, language) => [typedSaid(rules, key, given, language)],
+    rightAnswers({ accepted }) {
+      const best = [...accepted].find((answer) => creditOf(answer) === 1)
+      return best ? ['text' in best ? best.text : String(best.value)] : []
+    },
     withCredit: (key, given, language) =>
       given.gap === undefined ? withTypedCredit(rules, key, given, language) : undefined,
   }) satisfies Omit<KindRules<Key, unknown, Key>, 'shown'>

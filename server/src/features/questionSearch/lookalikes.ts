@@ -1,4 +1,4 @@
-import { creditOf, fold, readableText, rightInGap, type QuestionInput } from '@hybrid-school/core'
+import { fold, readableText, rightAnswersOf, type QuestionInput } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import type { NetworkScope } from '../../platform/db/scope'
@@ -13,17 +13,6 @@ import { bare, hashOf, unillustrated } from './twins'
 const MAX_WORDING_LENGTH = 300
 /** Low, since to withhold a question wrongly costs little. */
 const LEAST_SHARED = 0.5
-
-/** The same for a choice as for the answer typed, and whatever the order of the options. */
-function rightAnswersOf(question: QuestionInput): string[] {
-  if (question.kind === 'cloze') return question.gaps.map((gap) => rightInGap(gap)[0] ?? '')
-  if (question.kind === 'short' || question.kind === 'numeric') {
-    const best = [...question.accepted].find((answer) => creditOf(answer) === 1)
-    return best ? ['text' in best ? best.text : String(best.value)] : []
-  }
-  const right = question.correct.map((option) => question.options[option] ?? '')
-  return question.kind === 'match' ? question.stems.map((stem, at) => stem + right[at]) : right
-}
 
 /** Of a question in plain words. */
 export function looksOf(question: QuestionInput, passageHash = ''): Looks {

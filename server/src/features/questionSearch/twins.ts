@@ -22,7 +22,7 @@ export const inWords = (question: QuestionInput) =>
   })
 
 export const offeredIn = (question: QuestionInput) => [
-  ...(question.kind === 'match' ? question.stems : []),
+  ...('stems' in question ? question.stems : []),
   ...question.options,
 ]
 

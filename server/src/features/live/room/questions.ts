@@ -1,16 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import {
-  phrase,
-  QuestionInput,
-  practiceShare,
-  suitsQuickQuestion,
-  tidyQuestion,
-  withoutKey,
-  type Question,
-  type QuickAnswer,
-  type QuickQuestion,
-  type TypedQuickQuestion,
-} from '@hybrid-school/core'
+import { phrase, practiceShare, QuestionInput, rulesOf, suitsQuickQuestion, tidyQuestion, withoutKey, type Question, type QuickAnswer, type QuickQuestion, type TypedQuickQuestion } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../../platform/db/columns'
 import { prepared, preparedWrite } from '../../../platform/db/prepared'
 import type { Caller, NewRow, Scope } from '../../../platform/db/scope'
@@ -111,7 +100,7 @@ export const answer = (outer: RoomScope, by: Caller, { questionId, choice }: Qui
     }
     const question = fromJson(latest.question)
     const picks = [...new Set(choice)]
-    const fits = question.kind === 'multi' || picks.length === 1
+    const fits = picks.length === 1 || !rulesOf(question).soleKey
     if (!fits || picks.some((pick) => pick >= question.options.length)) {
       throw new ApiError('invalid_request', phrase('This is not one of the question’s answers.'))
     }
