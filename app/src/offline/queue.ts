@@ -5,6 +5,7 @@ import {
   type AttemptEntry,
   type SyncEntry,
 } from '@hybrid-school/core'
+import type { Clock } from './clock'
 import type { Changes, ItemRef, Queued, WorkRecords } from './records'
 
 /** Small enough for a weak connection's time-out, and for a proxy's usual 1 MB limit. */
@@ -78,6 +79,17 @@ export function enqueue(
   }
   return { ...removing(replaced), [entry.id]: queued }
 }
+
+/** What gives a new entry its time and its id. */
+export interface Stamps {
+  clock: Clock
+  newId(): string
+}
+
+type WithoutId<Entry> = Entry extends SyncEntry ? Omit<Entry, 'id'> : never
+
+export const enqueueNew = (stamps: Stamps, records: WorkRecords, item: ItemRef, write: WithoutId<SyncEntry>) =>
+  enqueue(records, item, { ...write, id: stamps.newId() }, stamps.clock.now())
 
 /** The longest run from the front that fits one request. An oversized entry goes alone. */
 export function takeBatch(waiting: Queued[], maxEntries = MAX_SYNC_ENTRIES): Queued[] {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit'
 import { createStore } from 'zustand/vanilla'
 import type { KeyValueStorage } from './ports'
-import { SHELVES, type Changes, type Shelf, type WorkRecords } from './records'
+import { SHELVES, type Plan, type Shelf, type WorkRecords } from './records'
 import { readStored, toStored } from './storedFormat'
 
 const SHELF_NAMES = Object.keys(SHELVES) as Shelf[]
@@ -66,7 +66,7 @@ export class RecordStore {
    * Plans changes against the newest records and stores them. Additions are stored before
    * removals, so a kill in between leaves something twice and never leaves nothing.
    */
-  change(plan: (records: WorkRecords) => Changes): Promise<void> {
+  change(plan: Plan): Promise<void> {
     return this.inTurn(async () => {
       const changes = plan(this.state.getState())
       const writes = SHELF_NAMES.flatMap((shelf) =>

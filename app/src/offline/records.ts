@@ -97,3 +97,6 @@ export const classRef = (lesson: { id: string; title: string }): ItemRef => ({
   itemId: lesson.id,
   title: lesson.title,
 })
+
+/** Works out changes from the newest records, when its turn comes. */
+export type Plan = (records: WorkRecords) => Changes

@@ -2,59 +2,31 @@ import {
   attemptDeadline,
   compareTurns,
   DAY_MS,
-  mergeAnswers,
-  toInstant,
   windowOf,
   wordingOf,
   type Answer,
-  type Class,
-  type SyncEntry,
   type Test,
   type Viewing,
 } from '@hybrid-school/core'
-import type { Clock } from './clock'
-import { classWork, testWork, turnAfter } from './overlay'
-import { KeptWork } from './keptWork'
-import type { KeyValueStorage, RecoveryServer, WorkServer } from './ports'
-import { enqueue, queuedFor, removing, unsentItemIds } from './queue'
 import { withOwnAnswers, withRoomFor } from './acknowledgements'
-import {
-  classRef,
-  testRef,
-  type Changes,
-  type ItemRef,
-  type Place,
-  type Acknowledgement,
-  type WorkRecords,
-} from './records'
+import { planBlock, planViewing, type SeenClass } from './classPlans'
+import type { Clock } from './clock'
+import { KeptWork } from './keptWork'
+import { testWork } from './overlay'
+import type { KeyValueStorage, RecoveryServer, WorkServer } from './ports'
+import { enqueueNew, queuedFor, removing, unsentItemIds, type Stamps } from './queue'
+import { testRef, type Acknowledgement, type ItemRef, type Place, type Plan, type WorkRecords } from './records'
 import { RecordStore } from './recordStore'
 import { RestoreWatch } from './restoreWatch'
 import { GATHER_MS, Sender, type SenderParts } from './sender'
-import { beginning, entryFields, sittingAfter, sittingOf, turnFields } from './sittings'
+import { beginning, sittingAfter, sittingOf } from './sittings'
+import { planDraft, planOfflineStart, planSave, planSaveOfDrafts, planSubmission } from './testPlans'
 
-export interface StudentWorkParts extends SenderParts {
+export interface StudentWorkParts extends SenderParts, Stamps {
   server: WorkServer & RecoveryServer
   /** The server had gone back, and now has this student's work again. */
   onReturned?(): void
   storage: KeyValueStorage
-  clock: Clock
-  newId(): string
-}
-
-type Write = SyncEntry extends infer Entry
-  ? Entry extends SyncEntry
-    ? Omit<Entry, 'id'>
-    : never
-  : never
-
-type SeenClass = Pick<Class, 'id' | 'title' | 'revision' | 'renewals'> &
-  Partial<Pick<Class, 'questions'>>
-
-const progressOn = ({ id, revision }: SeenClass) => ({ classId: id, revision })
-
-function withoutDrafts(records: WorkRecords, testId: string): Changes['place'] {
-  const { drafts, ...place } = records.place[testId] ?? {}
-  return drafts && { [testId]: place }
 }
 
 /**
@@ -116,37 +88,21 @@ export class StudentWork {
     )
   }
 
-  /** `lesson` is the copy that the student saw. */
   async completeBlock(lesson: SeenClass, blockId: string, answer?: Answer) {
-    const answeredAt = toInstant(this.clock.now())
-    await this.write((records) => {
-      const { completedBlockIds } = classWork(records, lesson.id, lesson.renewals)
-      if (!answer && completedBlockIds.includes(blockId)) return {}
-      const answers = answer ? [{ ...answer, answeredAt }] : []
-      const body = { ...progressOn(lesson), completedBlockIds: [blockId], answers }
-      const place = records.place[lesson.id]
-      const drafts = place?.drafts?.filter(({ questionId }) => questionId !== answer?.questionId)
-      return {
-        queue: this.queued(records, classRef(lesson), { kind: 'progress', body }),
-        place: answer && drafts ? { [lesson.id]: { ...place, drafts } } : {},
-      }
-    })
+    await this.write(planBlock(this.parts, lesson, blockId, answer))
     const question = lesson.questions?.find(({ id }) => id === answer?.questionId)
     if (question) await this.kept.keepWordings(lesson.id, [wordingOf(question, lesson.revision)])
   }
 
   recordViewing(lesson: SeenClass, viewing: Viewing): Promise<void> {
-    const body = { ...progressOn(lesson), completedBlockIds: [], viewings: [viewing] }
-    return this.write((records) => ({
-      queue: this.queued(records, classRef(lesson), { kind: 'progress', body }),
-    }))
+    return this.write(planViewing(this.parts, lesson, viewing))
   }
 
   recordDownload(item: ItemRef, downloaded: boolean, { gather = false } = {}): Promise<void> {
     const { itemType, itemId, title } = item
-    const write: Write = { kind: 'download', body: { itemId, downloaded } }
-    const plan = (records: WorkRecords) => ({
-      queue: this.queued(records, { itemType, itemId, title }, write),
+    const write = { kind: 'download', body: { itemId, downloaded } } as const
+    const plan: Plan = (records) => ({
+      queue: enqueueNew(this.parts, records, { itemType, itemId, title }, write),
     })
     return gather ? this.write(plan) : this.writeAndSend(plan)
   }
@@ -174,36 +130,11 @@ export class StudentWork {
 
   /** Starts a downloaded test that is untimed or unsealed, or goes on with a reopened one. Needs no connection. */
   startDownloadedTest(test: Test, startCode?: string): Promise<void> {
-    const startedAt = this.clock.now()
-    const timeUnverified = !this.clock.isVerified()
-    return this.write((records) => {
-      const work = testWork(records, test.id)
-      if (work.stage === 'startedElsewhere') {
-        return beginning(records, { ...sittingOf(test, work.attempt, startedAt), startCode })
-      }
-      if (work.stage !== 'notStarted') return {}
-      const next = turnAfter(records.acknowledged[test.id]?.attempt)
-      const sitting = {
-        test,
-        startedAt,
-        deadlineAt: attemptDeadline(windowOf(test), startedAt),
-        timeUnverified,
-        startCode,
-        ...turnFields(compareTurns(test, next) > 0 ? test : next),
-      }
-      const body = entryFields(sitting)
-      return {
-        queue: this.queued(records, testRef(test), { kind: 'attempt.start', body }),
-        ...beginning(records, sitting),
-      }
-    })
+    return this.write(planOfflineStart(this.parts, test, startCode))
   }
 
   saveAnswers(testId: string, changed: Answer[]): Promise<void> {
-    return this.write((records) => ({
-      ...this.answered(records, testId, undefined),
-      queue: this.queuedSave(records, testId, changed),
-    }))
+    return this.write(planSave(this.parts, testId, changed))
   }
 
   /**
@@ -211,9 +142,7 @@ export class StudentWork {
    * leaves the save for a moment later.
    */
   async draftAnswer(testId: string, answer: Answer): Promise<void> {
-    await this.records.change((records) =>
-      this.answered(records, testId, mergeAnswers(records.place[testId]?.drafts ?? [], [answer])),
-    )
+    await this.records.change(planDraft(this.parts, testId, answer))
     if (this.draftsPlanned) return
     this.draftsPlanned = true
     this.parts.schedule(async () => {
@@ -229,28 +158,7 @@ export class StudentWork {
 
   /** `unsaved` are answers on the screen whose own store failed. */
   submitTest(testId: string, unsaved: Answer[] = []): Promise<void> {
-    return this.writeAndSend((records) => {
-      const work = testWork(records, testId)
-      const sitting = records.sitting[testId]
-      if (!sitting || work.stage !== 'sitting') return {}
-      // Work ends at the deadline, however much later the app is next opened. But the test may have
-      // been closed early while the student went on offline, and then the last answer tells.
-      const workEnded = Math.max(
-        work.deadlineAt ?? Infinity,
-        records.place[testId]?.answeredAt ?? sitting.startedAt,
-      )
-      const body = {
-        ...entryFields(sitting),
-        answers: mergeAnswers(work.answers, unsaved),
-        finishedAt: toInstant(Math.min(this.clock.now(), workEnded)),
-        timeUnverified: sitting.timeUnverified || !this.clock.isVerified(),
-      }
-      const write: Write = { kind: 'attempt.submit', body }
-      return {
-        queue: this.queued(records, testRef(sitting.test), write),
-        place: withoutDrafts(records, testId),
-      }
-    })
+    return this.writeAndSend(planSubmission(this.parts, testId, unsaved))
   }
 
   /** Asks the server for the student's work on an item, which another device may have added to. */
@@ -315,32 +223,8 @@ export class StudentWork {
 
   private async queueDrafts(): Promise<void> {
     for (const testId of Object.keys(this.records.state.getState().sitting)) {
-      await this.records.change((records) =>
-        records.place[testId]?.drafts
-          ? { queue: this.queuedSave(records, testId, []), place: withoutDrafts(records, testId) }
-          : {},
-      )
+      await this.records.change(planSaveOfDrafts(this.parts, testId))
     }
-  }
-
-  /** Notes that the answers to a test under way have just changed. */
-  private answered(records: WorkRecords, testId: string, drafts: Answer[] | undefined): Changes {
-    const sitting = records.sitting[testId]
-    if (!sitting || testWork(records, testId).stage !== 'sitting') return {}
-    const newlyDoubtful = !sitting.timeUnverified && !this.clock.isVerified()
-    return {
-      place: { [testId]: { ...records.place[testId], drafts, answeredAt: this.clock.now() } },
-      sitting: newlyDoubtful ? { [testId]: { ...sitting, timeUnverified: true } } : {},
-    }
-  }
-
-  private queuedSave(records: WorkRecords, testId: string, changed: Answer[]) {
-    const work = testWork(records, testId)
-    const sitting = records.sitting[testId]
-    if (!sitting || work.stage !== 'sitting') return {}
-    const answers = mergeAnswers(work.answers, changed)
-    const body = { ...entryFields(sitting), answers }
-    return this.queued(records, testRef(sitting.test), { kind: 'attempt.save', body })
   }
 
   private async learnDeadline(test: Test): Promise<void> {
@@ -379,16 +263,12 @@ export class StudentWork {
     return withRoomFor(records, { [item.itemId]: acknowledgement })
   }
 
-  private queued(records: WorkRecords, item: ItemRef, write: Write) {
-    return enqueue(records, item, { ...write, id: this.parts.newId() }, this.clock.now())
-  }
-
-  private async write(plan: (records: WorkRecords) => Changes): Promise<void> {
+  private async write(plan: Plan): Promise<void> {
     await this.records.change(plan)
     this.sender.sendSoon()
   }
 
-  private async writeAndSend(plan: (records: WorkRecords) => Changes): Promise<void> {
+  private async writeAndSend(plan: Plan): Promise<void> {
     await this.records.change(plan)
     void this.sender.sendNow()
   }

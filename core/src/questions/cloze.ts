@@ -73,8 +73,8 @@ export const cloze = defineKind(
       return inGaps(after, (gap, index) => {
         const old = before[index]!
         if (gap.kind !== old.kind) return [{ path: ['kind'], message: KEEPS_GAPS }]
-        const isChoice = gap.kind === 'single' && old.kind === 'single'
-        const problem = isChoice && choiceRules.forbiddenEdit(old, gap)
+        const areChoices = gap.kind === 'single' && old.kind === 'single'
+        const problem = areChoices && choiceRules.forbiddenEdit(old, gap)
         return problem ? [problem] : []
       })[0]
     },
