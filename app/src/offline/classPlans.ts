@@ -1,6 +1,6 @@
 import { toInstant, type Answer, type Class, type Viewing } from '@hybrid-school/core'
 import { classWork } from './overlay'
-import { enqueueNew, type Stamps } from './queue'
+import { enqueue, type Stamps } from './queue'
 import { classRef, type Plan } from './records'
 
 // What each thing that a student does in a class changes in their records.
@@ -21,7 +21,7 @@ export function planBlock(stamps: Stamps, lesson: SeenClass, blockId: string, an
     const place = records.place[lesson.id]
     const drafts = place?.drafts?.filter(({ questionId }) => questionId !== answer?.questionId)
     return {
-      queue: enqueueNew(stamps, records, classRef(lesson), { kind: 'progress', body }),
+      queue: enqueue(stamps, records, classRef(lesson), { kind: 'progress', body }),
       place: answer && drafts ? { [lesson.id]: { ...place, drafts } } : {},
     }
   }
@@ -30,6 +30,6 @@ export function planBlock(stamps: Stamps, lesson: SeenClass, blockId: string, an
 export function planViewing(stamps: Stamps, lesson: SeenClass, viewing: Viewing): Plan {
   const body = { ...progressOn(lesson), completedBlockIds: [], viewings: [viewing] }
   return (records) => ({
-    queue: enqueueNew(stamps, records, classRef(lesson), { kind: 'progress', body }),
+    queue: enqueue(stamps, records, classRef(lesson), { kind: 'progress', body }),
   })
 }

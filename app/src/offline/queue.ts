@@ -54,16 +54,25 @@ function absorb(entry: SyncEntry, earlier: SyncEntry): SyncEntry {
   return { ...entry, body: { ...entry.body, ...mergeProgress(earlier.body, entry.body) } }
 }
 
+/** What gives a new entry its time and its id. */
+export interface Stamps {
+  clock: Clock
+  newId(): string
+}
+
+type WithoutId<Entry> = Entry extends SyncEntry ? Omit<Entry, 'id'> : never
+
 /**
  * Puts an entry at the end of the queue in place of those that it covers. It has an id of its own,
  * so the reply to one of them that is already on its way cannot remove the newer work.
  */
 export function enqueue(
+  stamps: Stamps,
   records: WorkRecords,
   item: ItemRef,
-  entry: SyncEntry,
-  now: number,
+  write: WithoutId<SyncEntry>,
 ): NonNullable<Changes['queue']> {
+  const entry: SyncEntry = { ...write, id: stamps.newId() }
   const all = inOrder(records)
   const replaced = all.filter(
     (queued) =>
@@ -75,21 +84,10 @@ export function enqueue(
     entry: replaced.reduceRight((merged, earlier) => absorb(merged, earlier.entry), entry),
     item,
     order: (all.at(-1)?.order ?? 0) + 1,
-    queuedAt: now,
+    queuedAt: stamps.clock.now(),
   }
   return { ...removing(replaced), [entry.id]: queued }
 }
-
-/** What gives a new entry its time and its id. */
-export interface Stamps {
-  clock: Clock
-  newId(): string
-}
-
-type WithoutId<Entry> = Entry extends SyncEntry ? Omit<Entry, 'id'> : never
-
-export const enqueueNew = (stamps: Stamps, records: WorkRecords, item: ItemRef, write: WithoutId<SyncEntry>) =>
-  enqueue(records, item, { ...write, id: stamps.newId() }, stamps.clock.now())
 
 /** The longest run from the front that fits one request. An oversized entry goes alone. */
 export function takeBatch(waiting: Queued[], maxEntries = MAX_SYNC_ENTRIES): Queued[] {

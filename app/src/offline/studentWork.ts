@@ -14,7 +14,7 @@ import type { Clock } from './clock'
 import { KeptWork } from './keptWork'
 import { testWork } from './overlay'
 import type { KeyValueStorage, RecoveryServer, WorkServer } from './ports'
-import { enqueueNew, queuedFor, removing, unsentItemIds, type Stamps } from './queue'
+import { enqueue, queuedFor, removing, unsentItemIds, type Stamps } from './queue'
 import { testRef, type Acknowledgement, type ItemRef, type Place, type Plan, type WorkRecords } from './records'
 import { RecordStore } from './recordStore'
 import { RestoreWatch } from './restoreWatch'
@@ -102,7 +102,7 @@ export class StudentWork {
     const { itemType, itemId, title } = item
     const write = { kind: 'download', body: { itemId, downloaded } } as const
     const plan: Plan = (records) => ({
-      queue: enqueueNew(this.parts, records, { itemType, itemId, title }, write),
+      queue: enqueue(this.parts, records, { itemType, itemId, title }, write),
     })
     return gather ? this.write(plan) : this.writeAndSend(plan)
   }

@@ -8,7 +8,7 @@ import {
   type Test,
 } from '@hybrid-school/core'
 import { testWork, turnAfter } from './overlay'
-import { enqueueNew, type Stamps } from './queue'
+import { enqueue, type Stamps } from './queue'
 import { testRef, type Changes, type Plan, type WorkRecords } from './records'
 import { beginning, entryFields, sittingOf, turnFields } from './sittings'
 
@@ -35,7 +35,7 @@ function queuedSave(stamps: Stamps, records: WorkRecords, testId: string, change
   const sitting = records.sitting[testId]
   if (!sitting || work.stage !== 'sitting') return {}
   const body = { ...entryFields(sitting), answers: mergeAnswers(work.answers, changed) }
-  return enqueueNew(stamps, records, testRef(sitting.test), { kind: 'attempt.save', body })
+  return enqueue(stamps, records, testRef(sitting.test), { kind: 'attempt.save', body })
 }
 
 export function planOfflineStart(stamps: Stamps, test: Test, startCode?: string): Plan {
@@ -58,7 +58,7 @@ export function planOfflineStart(stamps: Stamps, test: Test, startCode?: string)
     }
     const body = entryFields(sitting)
     return {
-      queue: enqueueNew(stamps, records, testRef(test), { kind: 'attempt.start', body }),
+      queue: enqueue(stamps, records, testRef(test), { kind: 'attempt.start', body }),
       ...beginning(records, sitting),
     }
   }
@@ -101,7 +101,7 @@ export function planSubmission(stamps: Stamps, testId: string, unsaved: Answer[]
       timeUnverified: sitting.timeUnverified || !stamps.clock.isVerified(),
     }
     return {
-      queue: enqueueNew(stamps, records, testRef(sitting.test), { kind: 'attempt.submit', body }),
+      queue: enqueue(stamps, records, testRef(sitting.test), { kind: 'attempt.submit', body }),
       place: withoutDrafts(records, testId),
     }
   }

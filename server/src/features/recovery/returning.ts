@@ -1,5 +1,4 @@
-import type { ReturnedWork, ReturnOutcome, Wording } from '@hybrid-school/core'
-import { earliest } from '@hybrid-school/core'
+import { earliest, type ReturnedWork, type ReturnOutcome, type Wording } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'

@@ -4,7 +4,7 @@ export async function setUp() {
   const server = await startTestServer()
   const network = await server.addNetwork()
   const { admin } = network
-  async function upload(file, query = {}, type = 'text/csv') {
+  async function upload(file: string | Uint8Array, query = {}, type = 'text/csv') {
     const headers = { ...admin.headers, 'content-type': type }
     const reply = await server.app.inject({
       method: 'POST',
@@ -15,7 +15,7 @@ export async function setUp() {
     })
     return { status: reply.statusCode, ...reply.json() }
   }
-  const person = async (q) => (await admin.get(`/users?q=${encodeURIComponent(q)}`)).items[0]
+  const person = async (q: string) => (await admin.get(`/users?q=${encodeURIComponent(q)}`)).items[0]
   return { server, network, admin, upload, person, download: () => admin.get('/roster/export') }
 }
 
@@ -24,7 +24,7 @@ export const ROWS = [
   ['sarka@x.org', 'Šárka O’Neil', 'Teacher', 'École Nord', '6A|6B', ''],
   ['joao@x.org', 'João Conceição', 'student', 'École Nord', '6A', '6'],
 ]
-export const sheet = (rows, separator = ',', end = '\r\n') =>
+export const sheet = (rows: string[][], separator = ',', end = '\r\n') =>
   rows.map((row) => row.join(separator)).join(end)
 export const CLEAN = sheet(ROWS)
 
