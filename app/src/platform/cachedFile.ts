@@ -1,14 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import type { MadeFile } from './saveFile.types'
 
-/** The last two are where Expo's pickers copy what was chosen, such as a roster or a long video. */
 export const CACHE_FOLDERS = [
   'viewed',
   'handed-over',
   'opened',
   'lent',
+  // Where Expo leaves what was chosen, shrunk or filmed, such as a roster or a photo of work.
   'DocumentPicker',
   'ImagePicker',
+  'ImageManipulator',
+  'Camera',
 ] as const
 type FolderName = (typeof CACHE_FOLDERS)[number]
 

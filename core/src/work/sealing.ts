@@ -8,6 +8,7 @@ import type { Test } from '../content'
 export const START_CODE_LENGTH = 12
 
 export const SEAL_NONCE_BYTES = 12
+export const SEAL_TAG_BYTES = 16
 
 /** The key is the SHA-256 of this. With the test's id in it, no guess serves two tests. */
 export const sealKeySource = (testId: string, startCode: string) =>
