@@ -11,7 +11,12 @@ export type SeenClass = Pick<Class, 'id' | 'title' | 'revision' | 'renewals'> &
 
 const progressOn = ({ id, revision }: SeenClass) => ({ classId: id, revision })
 
-export function planBlock(stamps: Stamps, lesson: SeenClass, blockId: string, answer?: Answer): Plan {
+export function planBlock(
+  stamps: Stamps,
+  lesson: SeenClass,
+  blockId: string,
+  answer?: Answer,
+): Plan {
   const answeredAt = toInstant(stamps.clock.now())
   return (records) => {
     const { completedBlockIds } = classWork(records, lesson.id, lesson.renewals)

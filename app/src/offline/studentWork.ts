@@ -15,12 +15,25 @@ import { KeptWork } from './keptWork'
 import { testWork } from './overlay'
 import type { KeyValueStorage, RecoveryServer, WorkServer } from './ports'
 import { enqueue, queuedFor, removing, unsentItemIds, type Stamps } from './queue'
-import { testRef, type Acknowledgement, type ItemRef, type Place, type Plan, type WorkRecords } from './records'
+import {
+  testRef,
+  type Acknowledgement,
+  type ItemRef,
+  type Place,
+  type Plan,
+  type WorkRecords,
+} from './records'
 import { RecordStore } from './recordStore'
 import { RestoreWatch } from './restoreWatch'
 import { GATHER_MS, Sender, type SenderParts } from './sender'
 import { beginning, sittingAfter, sittingOf } from './sittings'
-import { planDraft, planOfflineStart, planSave, planSaveOfDrafts, planSubmission } from './testPlans'
+import {
+  planDraft,
+  planOfflineStart,
+  planSave,
+  planSaveOfDrafts,
+  planSubmission,
+} from './testPlans'
 
 export interface StudentWorkParts extends SenderParts, Stamps {
   server: WorkServer & RecoveryServer

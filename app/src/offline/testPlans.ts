@@ -20,7 +20,12 @@ function withoutDrafts(records: WorkRecords, testId: string): Changes['place'] {
 }
 
 /** Notes that the answers to a test under way have just changed. */
-function answered({ clock }: Stamps, records: WorkRecords, testId: string, drafts?: Answer[]): Changes {
+function answered(
+  { clock }: Stamps,
+  records: WorkRecords,
+  testId: string,
+  drafts?: Answer[],
+): Changes {
   const sitting = records.sitting[testId]
   if (!sitting || testWork(records, testId).stage !== 'sitting') return {}
   const newlyDoubtful = !sitting.timeUnverified && !clock.isVerified()

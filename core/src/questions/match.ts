@@ -1,6 +1,13 @@
 import * as z from 'zod'
 import { phrase, t } from '../messages'
-import { choiceRules, firstAlike, inOneLine, keyOutsideOptions, needOptions, rightOptions } from './choice'
+import {
+  choiceRules,
+  firstAlike,
+  inOneLine,
+  keyOutsideOptions,
+  needOptions,
+  rightOptions,
+} from './choice'
 import { OptionsInput, schemasOf } from './fields'
 import { followPicks, originsOf } from './following'
 import { defineKind, markedByKey, needText, type Given, type ListedAnswers } from './kind'

@@ -1,4 +1,13 @@
-import { MARKING_LIMITS, readScore, t, toggleComment, type EssayMark, type EssayToMark, type Question, type StockComment } from '@hybrid-school/core'
+import {
+  MARKING_LIMITS,
+  readScore,
+  t,
+  toggleComment,
+  type EssayMark,
+  type EssayToMark,
+  type Question,
+  type StockComment,
+} from '@hybrid-school/core'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import {

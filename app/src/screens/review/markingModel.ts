@@ -1,9 +1,4 @@
-import {
-  roundHalfUp,
-  settledMark,
-  type EssayToMark,
-  type MarkingSheet,
-} from '@hybrid-school/core'
+import { roundHalfUp, settledMark, type EssayToMark, type MarkingSheet } from '@hybrid-school/core'
 import { essayKey, type QueuedMark } from '../../offline/markQueue'
 
 /** Up to this many points, each whole score has a button. Beyond it, each tenth of the points. */

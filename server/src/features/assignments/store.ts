@@ -210,7 +210,7 @@ export const changeAssignment = (outer: Scope, id: string, change: AssignmentCha
     return readAssignment(scope, id)
   })
 
-/** Students keep their work and receipts, so an item that is assigned again returns as they left it. */
+/** Students keep their work and handouts, so an item that is assigned again returns as they left it. */
 export const deleteAssignment = (outer: Scope, id: string) =>
   outer.writeLong(async (scope) => {
     const assignment = await readAssignment(scope, id)

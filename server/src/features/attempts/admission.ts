@@ -23,8 +23,8 @@ export interface Beginning {
 }
 
 /** Whether the server saw the student download a test before it closed. */
-export function wasDownloadedInTime({ test, receipt }: OwnTest) {
-  const downloadedAt = receipt?.firstDownloadedAt ?? null
+export function wasDownloadedInTime({ test, handout }: OwnTest) {
+  const downloadedAt = handout?.firstDownloadedAt ?? null
   return downloadedAt !== null && !isPastGrace(closingTime(test), downloadedAt)
 }
 
@@ -32,15 +32,15 @@ const closed = () => new ApiError('closed', phrase('Closed. This test takes no n
 
 /** When the attempt began, as far as the server can believe it. */
 function admittedStart(now: number, own: OwnTest, { earlier }: Beginning) {
-  const { test, receipt, isAssigned } = own
+  const { test, handout, isAssigned } = own
   // Any other test's questions are sent only once it has started, so its clock is the server's.
-  if (!earlier || !receipt || !mayStartOffline(test)) {
+  if (!earlier || !handout || !mayStartOffline(test)) {
     assertAssigned(test, isAssigned)
     if (isTestClosed(test, now)) throw closed()
     return now
   }
   const claimed = earlier.startedAt
-  const startedAt = clamp(claimed ?? now, receipt.firstFetchedAt, now)
+  const startedAt = clamp(claimed ?? now, handout.firstFetchedAt, now)
   const closesAt = closingTime(test)
   if (closesAt === null || !isTestClosed(test, now) || startedAt <= closesAt) return startedAt
   if (!wasDownloadedInTime(own)) throw closed()

@@ -1,7 +1,7 @@
 import { judgeArrival, type Arrival } from '@hybrid-school/core'
 import { toFlag } from '../../platform/db/columns'
 import type { NetworkScope } from '../../platform/db/scope'
-import { receiptOf } from '../items/receipts'
+import { handoutOf } from '../items/handouts'
 import type { ItemRow } from '../items/tables'
 import { unassignedAt } from '../items/unassigning'
 import { languageOf } from '../roster/readNetwork'
@@ -46,12 +46,12 @@ export function judge(
 
 /** The verdict that handed-in work gets under the test as it now is. */
 async function verdictNow(scope: NetworkScope, test: ItemRow, attempt: AttemptRow) {
-  const [receipt] = await receiptOf(scope, attempt.studentId, test.id)
+  const [handout] = await handoutOf(scope, attempt.studentId, test.id)
   return verdictOn(test, attempt, {
     finishedAt: attempt.finishedAt!,
     receivedAt: attempt.submittedAt!,
     timeUnverified: attempt.timeUnverified !== 0,
-    unassignedAt: receipt ? await unassignedAt(scope, receipt) : null,
+    unassignedAt: handout ? await unassignedAt(scope, handout) : null,
   })
 }
 

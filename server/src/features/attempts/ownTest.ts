@@ -2,8 +2,8 @@ import { DEFAULT_LANGUAGE, extended } from '@hybrid-school/core'
 import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import { foundItem } from '../items/access'
-import { withReceipts } from '../items/receipts'
-import type { ItemRow, ReceiptRow } from '../items/tables'
+import { withHandouts } from '../items/handouts'
+import type { ItemRow, HandoutRow } from '../items/tables'
 import { isItemAssigned } from '../policy/assigned'
 import { EXTENSION_COLUMNS } from '../policy/deadlines'
 
@@ -11,7 +11,7 @@ import { EXTENSION_COLUMNS } from '../policy/deadlines'
 export interface OwnTest {
   /** As `testFor` gives it. */
   test: ItemRow
-  receipt: Omit<ReceiptRow, 'networkId' | 'fetchedRevision' | 'downloadedAt'> | undefined
+  handout: Omit<HandoutRow, 'networkId' | 'fetchedRevision' | 'downloadedAt'> | undefined
   isAssigned: boolean
   hasAttempts: boolean
   /** The network's, in which numbers are read. */
@@ -19,7 +19,7 @@ export interface OwnTest {
 }
 
 const testWithTerms = prepared((scope, studentId: string, testId: string) =>
-  withReceipts(scope.from('items'), studentId)
+  withHandouts(scope.from('items'), studentId)
     .innerJoin('networks', 'networks.id', 'items.networkId')
     .leftJoin('extensions', (on) =>
       on.on('extensions.studentId', '=', studentId).onRef('extensions.testId', '=', 'items.id'),
@@ -48,7 +48,7 @@ export async function readOwnTest(scope: Scope, testId: string): Promise<OwnTest
   const { firstFetchedAt, firstDownloadedAt, lastAssignedAt } = row
   return {
     test: extended(row, row),
-    receipt:
+    handout:
       firstFetchedAt === null
         ? undefined
         : { studentId, itemId: testId, firstFetchedAt, firstDownloadedAt, lastAssignedAt },

@@ -189,11 +189,11 @@ export async function saveAnswers(
 
 /** A submission's times, as far as the server can believe them. */
 async function timesOf(scope: Scope, opened: Opened, submission: Submission): Promise<Times> {
-  const { attempt, test, receipt } = opened
+  const { attempt, test, handout } = opened
   const receivedAt = scope.now()
   // A finish cannot be in the future, nor before the questions reached the student.
   const claimed = toEpochOrNull(submission.finishedAt) ?? receivedAt
-  const fetchedAt = mayStartOffline(test) ? receipt?.firstFetchedAt : undefined
+  const fetchedAt = mayStartOffline(test) ? handout?.firstFetchedAt : undefined
   const earliest =
     claimed < attempt.startedAt ? (fetchedAt ?? attempt.startedAt) : attempt.startedAt
   // With neither a start nor a download on record by the deadline, there is only the phone's word.
@@ -203,7 +203,7 @@ async function timesOf(scope: Scope, opened: Opened, submission: Submission): Pr
     receivedAt,
     finishedAt: clamp(claimed, earliest, receivedAt),
     timeUnverified: unwitnessed || claimed < earliest - GRACE_MS || !!submission.timeUnverified,
-    unassignedAt: receipt ? await unassignedAt(scope, receipt) : null,
+    unassignedAt: handout ? await unassignedAt(scope, handout) : null,
   }
 }
 

@@ -3,7 +3,7 @@ import type { Scope } from '../../platform/db/scope'
 import { itemForCaller } from '../attempts/studentTest'
 import { isStaff } from '../policy/people'
 import { loadReadableItem } from './access'
-import { findReceipt, recordFetchedRevision, recordReceipt } from './receipts'
+import { findHandout, recordFetchedRevision, recordHandout } from './handouts'
 import { assertShowable } from './showable'
 import { statusAt } from './status'
 
@@ -14,12 +14,12 @@ export async function openItem(outer: Scope, type: ItemType, id: string) {
   const isOpenToStudent =
     !isStaff(outer.user) && statusAt(await itemForCaller(outer, item), outer.now()) === 'published'
   if (!isOpenToStudent) return item
-  const receipt = await findReceipt(outer, id)
-  if (receipt && (type === 'test' || receipt.fetchedRevision === item.revision)) return item
+  const handout = await findHandout(outer, id)
+  if (handout && (type === 'test' || handout.fetchedRevision === item.revision)) return item
   return outer.write(async (scope) => {
-    // Read again: until the receipt is written, its teacher can still delete the item.
+    // Read again: until the handout is written, its teacher can still delete the item.
     const current = await loadReadableItem(scope, id, type)
-    await recordReceipt(scope, id)
+    await recordHandout(scope, id)
     if (type === 'class') await recordFetchedRevision(scope, id, current.revision)
     return current
   })

@@ -1,7 +1,7 @@
 import type { ItemType, Removal } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { loadOwnItem } from './access'
-import { hasReachedStudents } from './receipts'
+import { hasReachedStudents } from './handouts'
 import { changeItem } from './save'
 
 /** Archives an item that reached a student, since work on it may be waiting on a phone. */

@@ -33,6 +33,7 @@ import {
   withOrigin,
 } from './questions'
 import type { CleanBlocks } from './richText/clean'
+import { searchText } from './searchText'
 import { checkSize } from './size'
 import { moveStatus } from './status'
 import type { ItemRow } from './tables'
@@ -41,9 +42,6 @@ import { registerTopics, setItemTopics } from './topics'
 import { tellOfArchiving } from './unassigning'
 
 export type ItemChange = TestChange & Pick<ClassChange, 'edits'> & { blocks?: CleanBlocks }
-
-/** Keeps the Library's index entry under PostgreSQL's limit of 2,704 bytes. */
-const MAX_SEARCH_LENGTH = 600
 
 export function emptyDraft(
   scope: Scope,
@@ -145,7 +143,7 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
     shuffleOptions: toFlag(change.shuffleOptions ?? item.shuffleOptions === 1),
     freeForPractice: toFlag(change.freeForPractice ?? item.freeForPractice === 1),
     dueAt: change.dueAt === undefined ? item.dueAt : toEpochOrNull(change.dueAt),
-    search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
+    search: searchText(searched),
     topics: toJson(topics.map(({ name }) => name)),
     partIds: toJson(parts.map(({ id }) => id)),
     questions: toJson(questions),

@@ -4,7 +4,7 @@ import type { Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { ApiError } from '../../platform/http/apiError'
 import { staysOpenUntil } from '../policy/deadlines'
-import { hasReachedStudents } from './receipts'
+import { hasReachedStudents } from './handouts'
 import type { ItemRow } from './tables'
 
 type Dated = Pick<ItemRow, 'itemType' | 'status' | 'dueAt' | 'closedAt'>

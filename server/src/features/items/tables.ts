@@ -67,7 +67,7 @@ interface EarlierPartsRow {
 }
 
 /** An item reached a student's device, so work on it may be waiting there. */
-export interface ReceiptRow {
+export interface HandoutRow {
   studentId: string
   itemId: string
   networkId: string
@@ -99,7 +99,7 @@ declare module '../../platform/db/tables' {
       createdAt: number
     }
     assignmentStudents: { assignmentId: string; studentId: string; networkId: string }
-    receipts: ReceiptRow
+    receipts: HandoutRow
     earlierParts: EarlierPartsRow
   }
 }

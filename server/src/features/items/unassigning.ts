@@ -4,7 +4,7 @@ import type { Tables } from '../../platform/db/tables'
 import { notifyOfDecision } from '../notifications/notify'
 import { assignedStudents, isAssigned, recipients } from '../policy/assigned'
 import { statusColumn } from './status'
-import type { ItemRow, ReceiptRow } from './tables'
+import type { ItemRow, HandoutRow } from './tables'
 
 /** A list of ids, or a query for them. */
 export type Ids = string[] | SelectQueryBuilder<Tables, never, { id: string }>
@@ -83,7 +83,7 @@ async function tellOfLoss(scope: NetworkScope, itemId: string, studentIds: strin
 }
 
 /**
- * Runs a change that may take these items, which they have now, from these students. Their receipts
+ * Runs a change that may take these items, which they have now, from these students. Their handouts
  * first note that the items were still theirs, so for one who loses an item the last note is the
  * moment of the loss. Those who lose work that was under way are told.
  */
@@ -131,9 +131,9 @@ export async function tellOfArchiving(scope: NetworkScope, item: ItemRow) {
 /** When a student lost an item that had reached them; null while it is theirs. */
 export async function unassignedAt(
   scope: NetworkScope,
-  receipt: Pick<ReceiptRow, 'itemId' | 'studentId' | 'lastAssignedAt'>,
+  handout: Pick<HandoutRow, 'itemId' | 'studentId' | 'lastAssignedAt'>,
 ) {
-  const { itemId, studentId, lastAssignedAt } = receipt
+  const { itemId, studentId, lastAssignedAt } = handout
   if (lastAssignedAt === null) return null
   return (await isAssigned(scope, itemId, studentId)) ? null : lastAssignedAt
 }

@@ -2,7 +2,7 @@ import { phrase, type Answer } from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { findReceipt } from '../items/receipts'
+import { findHandout } from '../items/handouts'
 import { isAssigned } from '../policy/assigned'
 import { ownPhotos } from '../policy/media'
 
@@ -23,7 +23,7 @@ export async function admitPhoto(scope: Scope, metadata: unknown) {
   const photo = photoIn(metadata)
   const wasGiven =
     photo &&
-    ((await findReceipt(scope, photo.itemId)) ||
+    ((await findHandout(scope, photo.itemId)) ||
       (await isAssigned(scope, photo.itemId, scope.user.id)))
   if (!wasGiven)
     throw new ApiError('forbidden', phrase('Students can upload only photos of their own work.'))

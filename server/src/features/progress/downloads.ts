@@ -1,7 +1,7 @@
 import { prepared, preparedWrite } from '../../platform/db/prepared'
 import type { NetworkScope, NewRow, Scope } from '../../platform/db/scope'
 
-const receiptToChange = (scope: NetworkScope, studentId: string, itemId: string, now: number) =>
+const handoutToChange = (scope: NetworkScope, studentId: string, itemId: string, now: number) =>
   scope
     .update('receipts')
     .set(({ fn, val }) => ({ firstDownloadedAt: fn.coalesce('firstDownloadedAt', val(now)) }))
@@ -9,13 +9,13 @@ const receiptToChange = (scope: NetworkScope, studentId: string, itemId: string,
     .where('itemId', '=', itemId)
 
 const noteDownloaded = prepared((scope, studentId: string, itemId: string, now: number) =>
-  receiptToChange(scope, studentId, itemId, now)
+  handoutToChange(scope, studentId, itemId, now)
     .set({ downloadedAt: now })
     .where('downloadedAt', 'is', null),
 )
 
 const noteRemoved = prepared((scope, studentId: string, itemId: string, now: number) =>
-  receiptToChange(scope, studentId, itemId, now)
+  handoutToChange(scope, studentId, itemId, now)
     .set({ downloadedAt: null })
     .where('downloadedAt', 'is not', null),
 )

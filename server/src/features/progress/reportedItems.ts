@@ -7,7 +7,7 @@ import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import { assertAssigned, foundItem } from '../items/access'
 import { hasEarlierParts } from '../items/classes/history'
-import { recordReceipt, withReceipts } from '../items/receipts'
+import { recordHandout, withHandouts } from '../items/handouts'
 import { isItemAssigned } from '../policy/assigned'
 import { WORK_COLUMNS } from './stored'
 
@@ -17,7 +17,7 @@ const ANY_SIZE = 2 ** 31 - 1
 
 const withOwnWork = prepared(
   (scope, studentId: string, itemIds: Json<string[]>, mostBytes: number) =>
-    withReceipts(scope.from('items'), studentId)
+    withHandouts(scope.from('items'), studentId)
       .leftJoin('progress', (on) =>
         on.on('progress.studentId', '=', studentId).onRef('progress.classId', '=', 'items.id'),
       )
@@ -42,7 +42,7 @@ type ReportedItem = Awaited<ReturnType<typeof withOwnWork>>[number]
 export class ReportedItems {
   private readonly read = new Map<string, ReportedItem>()
   /** Admitted, and never fetched. */
-  private readonly lackingReceipts = new Set<string>()
+  private readonly lackingHandouts = new Set<string>()
 
   constructor(private readonly scope: Scope) {}
 
@@ -64,14 +64,14 @@ export class ReportedItems {
     const item = foundItem(this.read.get(itemId), type)
     if (item.firstFetchedAt === null) {
       assertAssigned(item, Boolean(item.isAssigned))
-      this.lackingReceipts.add(itemId)
+      this.lackingHandouts.add(itemId)
     }
     return item
   }
 
   /** Notes that all those admitted have reached the student. */
-  async storeReceipts() {
-    await recordReceipt(this.scope, ...this.lackingReceipts)
-    this.lackingReceipts.clear()
+  async storeHandouts() {
+    await recordHandout(this.scope, ...this.lackingHandouts)
+    this.lackingHandouts.clear()
   }
 }

@@ -111,7 +111,7 @@ export class ProgressWriter {
         answers: toJson(work.answers),
         viewings: toJson(work.viewings),
       }))
-    await this.items.storeReceipts()
+    await this.items.storeHandouts()
     await storeProgress(this.scope, ...rows)
   }
 
@@ -140,7 +140,7 @@ export class ProgressWriter {
     if (this.downloads.get(itemId) === downloaded) return
     this.downloads.set(itemId, downloaded)
     // At once, since a later entry's attempt is judged by it.
-    await this.items.storeReceipts()
+    await this.items.storeHandouts()
     await recordDownload(scope, itemId, downloaded)
     if (deviceId) await recordDeviceDownload(scope, { itemId, deviceId }, downloaded)
     const open = this.classes.get(itemId)

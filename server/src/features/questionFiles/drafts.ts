@@ -1,6 +1,15 @@
 import { hash, randomUUID } from 'node:crypto'
 import { posix } from 'node:path'
-import { CONTENT_LIMITS, FORMULA_LIMITS, isChoice, phrase, t, type Passage, type Phrase, type QuestionInput } from '@hybrid-school/core'
+import {
+  CONTENT_LIMITS,
+  FORMULA_LIMITS,
+  isChoice,
+  phrase,
+  t,
+  type Passage,
+  type Phrase,
+  type QuestionInput,
+} from '@hybrid-school/core'
 import type { Source } from './files'
 import { toQuestion, withOptionsScrambled } from './question'
 import { alreadyIn, skip, Unreadable, type Entry, type ReadQuestion } from './shape'
@@ -160,9 +169,7 @@ function withoutDoubles(made: Made[], source: string, earlier: Earlier, problems
 
 /** Settles whether the test shuffles, and hides keys that the file's order would give away. */
 function arrangeOptions(made: Made[], stated: boolean | undefined) {
-  const choices = made.filter(
-    ({ question }) => isChoice(question),
-  )
+  const choices = made.filter(({ question }) => isChoice(question))
   const leading = choices.filter(({ question }) => question.correct.includes(0))
   const keysLead = leading.length >= 4 && leading.length > choices.length * 0.8
   const shuffles =

@@ -1,7 +1,6 @@
 import {
   chunks,
   CONTENT_LIMITS,
-  fold,
   lacksPicture,
   originOf,
   rulesOf,
@@ -10,6 +9,7 @@ import {
 import { fromJson, toFlag, toJson } from '../../platform/db/columns'
 import { NetworkScope, type NewRow } from '../../platform/db/scope'
 import type { Services } from '../../platform/services'
+import { searchText } from '../items/searchText'
 import type { ItemRow } from '../items/tables'
 import { hashOfPassage, looksOf } from './lookalikes'
 import { hashesOf, inWords, offeredIn } from './twins'
@@ -17,8 +17,6 @@ import { hashesOf, inWords, offeredIn } from './twins'
 // A save only lists its item, so that an import pays nothing for the index. Whatever reads the index
 // brings it up to date first, and a job sees to it that this finds little to do.
 
-/** Keeps an index entry under PostgreSQL's limit of 2,704 bytes. */
-const MAX_SEARCH_LENGTH = 600
 const ITEMS_PER_WRITE = 10
 const QUESTIONS_PER_TURN = 20
 const ROWS_PER_INSERT = 50
@@ -68,7 +66,7 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
         suitsPractice: toFlag(!rulesOf(question).teacherMarks && isFinished),
         question: copy,
         characters: copy.length + passage.length,
-        search: fold(searched.slice(0, 4 * MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_LENGTH),
+        search: searchText(searched),
       })
     }
   }

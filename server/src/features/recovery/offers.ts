@@ -1,6 +1,6 @@
 import { RECEIPTS_KEPT_MS, toEpochOrNull, type OfferedWork } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { findReceipt } from '../items/receipts'
+import { findHandout } from '../items/handouts'
 import { itemToWorkOn, keepAside } from './keptAside'
 import { withoutPlace } from './putBackProgress'
 import { nameOf } from './receipts'
@@ -14,7 +14,7 @@ async function orphanedAnswers(scope: Scope, offered: OfferedWork, restoredAt: n
   const item = await itemToWorkOn(scope, offered.itemId)
   const answers = offered.answers.map((answer) => ({ ...answer, revision: offered.revision }))
   if (offered.refused) {
-    const hadReached = item && (await findReceipt(scope, item.id))
+    const hadReached = item && (await findHandout(scope, item.id))
     const begunBefore = (toEpochOrNull(offered.startedAt) ?? Infinity) < restoredAt
     return !hadReached || begunBefore ? answers : undefined
   }

@@ -8,7 +8,7 @@ import type { Tables } from '../../platform/db/tables'
 import { paced } from '../../platform/pace'
 import type { Signer } from '../../platform/storage/signer'
 import type { AttemptRow, ProgressRow } from '../attempts/tables'
-import type { ReceiptRow } from '../items/tables'
+import type { HandoutRow } from '../items/tables'
 import { eraOf, readRestores } from './restores'
 
 const PURPOSE = 'receipts'
@@ -26,7 +26,7 @@ export interface Acknowledged {
   student: { id: string; displayName: string; extraTimePercent?: number | null }
   item: { id: string; itemType: ItemType; title: string }
   /** When the item reached the student, and was downloaded. */
-  reached?: ReceiptRow
+  reached?: HandoutRow
   attempts: AttemptRow[]
   extension?: Selectable<Tables['extensions']>
   progress?: ProgressRow & { percent: number }

@@ -5,8 +5,8 @@ import { ApiError } from '../../platform/http/apiError'
 import type { Services } from '../../platform/services'
 import type { Signer } from '../../platform/storage/signer'
 import { keptAnswersOf } from '../attempts/otherAnswers'
-import { findReceipt } from '../items/receipts'
-import type { ReceiptRow } from '../items/tables'
+import { findHandout } from '../items/handouts'
+import type { HandoutRow } from '../items/tables'
 import { erasureOf } from '../personalData/erased'
 import { itemToWorkOn, keepAside } from './keptAside'
 import { putBackAttempts } from './putBackAttempts'
@@ -20,8 +20,8 @@ interface Returning {
 }
 
 /** Work that is still on the device is admitted and judged by these times. */
-async function putBackReaching(scope: Scope, returned: ReceiptRow) {
-  const stored = await findReceipt(scope, returned.itemId)
+async function putBackReaching(scope: Scope, returned: HandoutRow) {
+  const stored = await findHandout(scope, returned.itemId)
   if (!stored) return void (await scope.insert('receipts', returned).execute())
   await scope
     .update('receipts')

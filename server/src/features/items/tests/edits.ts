@@ -2,7 +2,7 @@ import { closingTime, forbiddenTestEdit, phrase, rulesOf } from '@hybrid-school/
 import { fromJson, toJson } from '../../../platform/db/columns'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
-import { hasReachedStudents } from '../receipts'
+import { hasReachedStudents } from '../handouts'
 import type { ItemRow, StoredQuestion } from '../tables'
 
 /** Refuses edits that would change what students were asked, or how long they were given. */

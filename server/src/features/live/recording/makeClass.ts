@@ -45,23 +45,28 @@ export async function planRecordedClass(scope: NetworkScope, sessionId: string) 
 type Parts = NonNullable<Awaited<ReturnType<typeof findRecording>>>
 
 /** Joins the parts into one stored video. Undefined if none is left, as after a restore. */
-async function storeVideo({ storage }: Services, parts: Parts, folder: string, signal: AbortSignal) {
+async function storeVideo(
+  { storage }: Services,
+  parts: Parts,
+  folder: string,
+  signal: AbortSignal,
+) {
   const [joined, video] = [join(folder, 'joined'), join(folder, 'video')]
-    let seconds = 0
-    for (let second = 0; second < parts.seconds; second++) {
-      signal.throwIfAborted()
-      const part = await storage.read(partKey(parts.sessionId, second))
-      if (!part) continue
-      await appendFile(joined, await buffer(part))
-      seconds++
-    }
-    if (seconds === 0) return undefined
-    await joinRecording(joined, video, parts.hasScreen ? SCREEN_PICTURE : STREAM_PICTURE, signal)
-    const mediaId = randomUUID()
-    const storageKey = originalKey(mediaId)
-    await storage.put(storageKey, createReadStream(video))
-    const description = await describeFile(video, 'mp4')
-    return { seconds, file: { mediaId, storageKey, contentType: 'video/mp4', ...description } }
+  let seconds = 0
+  for (let second = 0; second < parts.seconds; second++) {
+    signal.throwIfAborted()
+    const part = await storage.read(partKey(parts.sessionId, second))
+    if (!part) continue
+    await appendFile(joined, await buffer(part))
+    seconds++
+  }
+  if (seconds === 0) return undefined
+  await joinRecording(joined, video, parts.hasScreen ? SCREEN_PICTURE : STREAM_PICTURE, signal)
+  const mediaId = randomUUID()
+  const storageKey = originalKey(mediaId)
+  await storage.put(storageKey, createReadStream(video))
+  const description = await describeFile(video, 'mp4')
+  return { seconds, file: { mediaId, storageKey, contentType: 'video/mp4', ...description } }
 }
 
 type Video = NonNullable<Awaited<ReturnType<typeof storeVideo>>>
@@ -123,7 +128,9 @@ async function makeClass(scope: NetworkScope, parts: Parts, signal: AbortSignal)
   const { services } = scope
   const session = await findSession(scope, parts.sessionId)
   if (!session || session.recordedClassId) return
-  const video = await inWorkFolder(services, parts.sessionId, (folder) => storeVideo(services, parts, folder, signal))
+  const video = await inWorkFolder(services, parts.sessionId, (folder) =>
+    storeVideo(services, parts, folder, signal),
+  )
   if (!video) return
   const users = scope.from('users').select(['id', 'networkId', 'schoolId', 'role'])
   const staff = users.where('active', '=', 1).where('role', '!=', 'student')

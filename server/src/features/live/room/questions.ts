@@ -1,5 +1,17 @@
 import { randomUUID } from 'node:crypto'
-import { phrase, practiceShare, QuestionInput, rulesOf, suitsQuickQuestion, tidyQuestion, withoutKey, type Question, type QuickAnswer, type QuickQuestion, type TypedQuickQuestion } from '@hybrid-school/core'
+import {
+  phrase,
+  practiceShare,
+  QuestionInput,
+  rulesOf,
+  suitsQuickQuestion,
+  tidyQuestion,
+  withoutKey,
+  type Question,
+  type QuickAnswer,
+  type QuickQuestion,
+  type TypedQuickQuestion,
+} from '@hybrid-school/core'
 import { fromJson, toJson } from '../../../platform/db/columns'
 import { prepared, preparedWrite } from '../../../platform/db/prepared'
 import type { Caller, NewRow, Scope } from '../../../platform/db/scope'

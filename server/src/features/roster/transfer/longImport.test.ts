@@ -64,4 +64,3 @@ describe('a long import', () => {
     expect(await rowsIn(network.scope, 'groups')).toBe(40)
   })
 })
-

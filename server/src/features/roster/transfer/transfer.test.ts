@@ -224,4 +224,3 @@ describe("an office's list", () => {
     expect(await network.scope.from('pastMembers').selectAll().execute()).toHaveLength(2)
   })
 })
-

@@ -15,7 +15,8 @@ export async function setUp() {
     })
     return { status: reply.statusCode, ...reply.json() }
   }
-  const person = async (q: string) => (await admin.get(`/users?q=${encodeURIComponent(q)}`)).items[0]
+  const person = async (q: string) =>
+    (await admin.get(`/users?q=${encodeURIComponent(q)}`)).items[0]
   return { server, network, admin, upload, person, download: () => admin.get('/roster/export') }
 }
 
@@ -27,4 +28,3 @@ export const ROWS = [
 export const sheet = (rows: string[][], separator = ',', end = '\r\n') =>
   rows.map((row) => row.join(separator)).join(end)
 export const CLEAN = sheet(ROWS)
-

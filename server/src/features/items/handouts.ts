@@ -3,7 +3,7 @@ import { prepared, preparedWrite } from '../../platform/db/prepared'
 import type { NetworkScope, NewRow, Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 
-export const receiptOf = prepared((scope, studentId: string, itemId: string) =>
+export const handoutOf = prepared((scope, studentId: string, itemId: string) =>
   scope
     .from('receipts')
     .selectAll()
@@ -11,11 +11,11 @@ export const receiptOf = prepared((scope, studentId: string, itemId: string) =>
     .where('itemId', '=', itemId),
 )
 
-export const findReceipt = async (scope: Scope, itemId: string) =>
-  (await receiptOf(scope, scope.user.id, itemId))[0]
+export const findHandout = async (scope: Scope, itemId: string) =>
+  (await handoutOf(scope, scope.user.id, itemId))[0]
 
-/** For a query that has `items`: joins the student's receipt for each. */
-export const withReceipts = <Row>(
+/** For a query that has `items`: joins the student's handout for each. */
+export const withHandouts = <Row>(
   items: SelectQueryBuilder<Tables, 'items', Row>,
   studentId: string,
 ) =>
@@ -23,13 +23,13 @@ export const withReceipts = <Row>(
     on.on('receipts.studentId', '=', studentId).onRef('receipts.itemId', '=', 'items.id'),
   )
 
-const insertReceipts = preparedWrite((scope, ...receipts: NewRow<'receipts'>[]) =>
-  scope.insert('receipts', ...receipts).onConflict((conflict) => conflict.doNothing()),
+const insertHandouts = preparedWrite((scope, ...handouts: NewRow<'receipts'>[]) =>
+  scope.insert('receipts', ...handouts).onConflict((conflict) => conflict.doNothing()),
 )
 
 /** Notes that the items reached the calling student. The first time stands. Call inside a write. */
-export const recordReceipt = (scope: Scope, ...itemIds: string[]) =>
-  insertReceipts(
+export const recordHandout = (scope: Scope, ...itemIds: string[]) =>
+  insertHandouts(
     scope,
     ...itemIds.map((itemId) => ({ studentId: scope.user.id, itemId, firstFetchedAt: scope.now() })),
   )
