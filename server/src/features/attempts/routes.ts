@@ -12,7 +12,7 @@ import {
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, STUDENTS, type Routes } from '../../platform/http/routes'
-import { findReceipt } from '../items/receipts'
+import { findHandout } from '../items/handouts'
 import { isStaff } from '../policy/people'
 import { issueReceipts } from '../recovery/receipts'
 import { decide } from './decisions'
@@ -57,7 +57,7 @@ export const attemptRoutes: Routes = async (app) => {
       const page = await listAttempts(scope, query)
       const hasOwn =
         !isStaff(scope.user) &&
-        (page.items.length > 0 || (deviceId && (await findReceipt(scope, query.testId ?? ''))))
+        (page.items.length > 0 || (deviceId && (await findHandout(scope, query.testId ?? ''))))
       return {
         ...page,
         receipt: hasOwn ? await receiptFor(scope, query.testId, deviceId) : undefined,
