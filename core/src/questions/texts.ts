@@ -49,6 +49,17 @@ export function questionTexts(question: WithTexts) {
   return texts
 }
 
+/** One written in HTML with no formatting becomes text, which every program reads and is quicker to draw. */
+export function inSimplestFormat<Written extends WithTexts>(question: Written): Written {
+  let isPlain = true
+  const plain = mapQuestionTexts(question, (html) => {
+    const text = plainTextIfUnformatted(html)
+    isPlain &&= text !== undefined
+    return text ?? html
+  })
+  return isPlain ? plain : { ...question, format: 'html' }
+}
+
 /** For comparing two wordings: a text reads the same whether or not another field made the question HTML. */
 export const asCompared = <Written extends WithTexts & { format?: string }>(question: Written) =>
   question.format === 'html'

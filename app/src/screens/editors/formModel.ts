@@ -5,13 +5,11 @@ import {
   essayPlainText,
   formatMoment,
   formatNumber,
-  mapQuestionTexts,
+  inSimplestFormat,
   NewTest,
   parseMoment,
   phrase,
-  plainTextIfUnformatted,
   QuestionInput,
-  questionTexts,
   readableText,
   refusing,
   rulesOf,
@@ -36,13 +34,6 @@ export { ItemValues, PartValues, QuestionValues }
 
 /** The fields that this kind finds among `values`, with blanks for the rest. */
 export const typedFor = (kind: QuestionKind, values = {}) => editorOf({ kind }).Typed.parse(values)
-
-/** One with no formatting is saved as text, which every app and program can read. */
-function inSimplestFormat(question: Question): Question {
-  if (questionTexts(question).some((html) => plainTextIfUnformatted(html) === undefined))
-    return { ...question, format: 'html' }
-  return mapQuestionTexts(question, (html) => plainTextIfUnformatted(html)!)
-}
 
 function toQuestionValues(stored: ShownQuestion): QuestionValues {
   const question = asHtml(stored)

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto'
 import {
   CONTENT_LIMITS,
   htmlOfPlainText,
+  inSimplestFormat,
   LACKS_PICTURE,
-  mapQuestionTexts,
   phrase,
   plainTextIfUnformatted,
   QuestionInput,
-  questionTexts,
   scrambled,
   shuffledOptions,
   unfinishedFields,
@@ -166,17 +165,6 @@ function pointsOf({ points = 1 }: ReadQuestion, note: Note) {
   if (kept !== points)
     note(phrase('It was worth {points} points, and is now worth {kept}.', { points, kept }))
   return Number(kept.toFixed(7))
-}
-
-/** Plain questions are stored as text, which is quicker to save and to draw. */
-function inSimplestFormat<Written extends Parameters<typeof questionTexts>[0]>(question: Written) {
-  let isPlain = true
-  const plain = mapQuestionTexts(question, (html) => {
-    const text = plainTextIfUnformatted(html)
-    isPlain &&= text !== undefined
-    return text ?? html
-  })
-  return isPlain ? plain : { ...question, format: 'html' }
 }
 
 /** Skips one that could not be published, unless all that it lacks is a picture. */
