@@ -1,7 +1,7 @@
 import { simulateSchoolYears } from './testing/schoolYears'
 import { simulateMonth } from './testing/simulation'
 
-// For a long run: SIMULATION_SEEDS=1000 npx jest simulation --selectProjects iOS
+// For a long run: SIMULATION_SEEDS=1000 npm run test:app -- src/offline/simulation
 const FIRST = Number(process.env.SIMULATION_FIRST_SEED ?? 1)
 const seeds = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, n) => FIRST + n)
 
