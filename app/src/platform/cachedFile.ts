@@ -10,6 +10,7 @@ export const CACHE_FOLDERS = [
   'DocumentPicker',
   'ImagePicker',
   'ImageManipulator',
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- the name of a folder
   'Camera',
 ] as const
 type FolderName = (typeof CACHE_FOLDERS)[number]
