@@ -30,6 +30,11 @@ test('a teacher reaches a cell and enters a pile of papers with the keyboard alo
     Object.assign(window, { setTimeout: (run, ms) => setTimeout(run, ms || 75) })
   })
   await page.keyboard.type('2\n1.5\n0\n3\n', { delay: 50 })
+  // A reload would lose the scores, so the browser asks first.
+  const asked = page.waitForEvent('dialog')
+  await page.evaluate('setTimeout(() => location.reload())')
+  expect((await asked).type()).toBe('beforeunload')
+  await (await asked).dismiss()
   await cell('Save 2').press('Enter')
   await expect(page.getByText('Saved for 2 students.')).toBeVisible()
   await cell('Go back').press('Enter')

@@ -5,6 +5,7 @@ export const browser: Browser = {
   whenAppStored: async () => true,
   takeUpdate: async () => undefined,
   onConnectionChange: () => () => undefined,
+  askBeforeUnload: () => () => undefined,
   declareLanguage: () => undefined,
   resetAddress: () => undefined,
   takeCardCode: () => undefined,

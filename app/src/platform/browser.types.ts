@@ -8,6 +8,8 @@ export interface Browser {
   takeUpdate(): Promise<void>
   /** NetInfo does not listen for these events in Chromium, where they are the first sign of a change. */
   onConnectionChange(listener: () => void): () => void
+  /** Has the browser ask, in its own words, before the page is reloaded or closed. Gives a way to stop. */
+  askBeforeUnload(): () => void
   /** For screen readers and spelling checkers. */
   declareLanguage(tag: string): void
   /** So that the next person does not land on the last one's screen. */

@@ -46,6 +46,12 @@ export const browser: Browser = {
     return () => events.forEach((event) => window.removeEventListener(event, listener))
   },
 
+  askBeforeUnload() {
+    const ask = (event: Event) => event.preventDefault()
+    addEventListener('beforeunload', ask)
+    return () => removeEventListener('beforeunload', ask)
+  },
+
   declareLanguage(tag) {
     document.documentElement.lang = tag
   },
