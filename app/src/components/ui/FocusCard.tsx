@@ -39,6 +39,8 @@ export function FocusCard({ eyebrow, title, detail, icon, action, children }: Fo
   )
 }
 
+const GLOW_RADIUS = 85
+
 const styles = StyleSheet.create({
   card: {
     padding: space.xl,
@@ -47,13 +49,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.navy,
     overflow: 'hidden',
   },
+  // A quarter circle. A browser can scroll the card sideways to anything that reaches past its edge.
   glow: {
     position: 'absolute',
-    top: -85,
-    right: -85,
-    width: 170,
-    height: 170,
-    borderRadius: radius.pill,
+    top: 0,
+    right: 0,
+    width: GLOW_RADIUS,
+    height: GLOW_RADIUS,
+    borderBottomLeftRadius: GLOW_RADIUS,
     backgroundColor: colors.glow,
   },
   top: { flexDirection: 'row', gap: space.md },
