@@ -1,4 +1,4 @@
-import { readableText, accented } from '@hybrid-school/core'
+import { accented, LANGUAGE_NAMES, readableText } from '@hybrid-school/core'
 import { expect, type Page, type Response } from '@playwright/test'
 
 /** Finds these English words whether they come from the catalogue, and so are accented, or not. */
@@ -69,7 +69,7 @@ const bodyOf = (response: Response): Promise<unknown> =>
 
 /** Reads pages in the pseudo-locale, where any plain word that no user typed has missed the catalogue. */
 export class StrayWords {
-  private readonly typed = new Set(['.pdf'])
+  private readonly typed = new Set(['.pdf', ...Object.values(LANGUAGE_NAMES)])
   private readonly learning: Promise<void>[] = []
 
   /** Learns users' text from what the server sends to this page. */

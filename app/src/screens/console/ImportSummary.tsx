@@ -25,7 +25,7 @@ export function ImportSummary({ report, done, children }: ImportSummaryProps) {
     <>
       <Figures
         items={[
-          { label: t(/* translators: people whom an import adds */ 'New'), value: String(created) },
+          { label: t('New people'), value: String(created) },
           {
             label: t(/* translators: people whom an import changes */ 'Updated'),
             value: String(updated),

@@ -1,8 +1,11 @@
 import {
+  CHOSEN_LOCALES,
   joinFacts,
   Language,
+  LANGUAGE_NAMES,
   NetworkSettings,
   readNumber,
+  spokenLocale,
   t,
   type Network,
 } from '@hybrid-school/core'
@@ -13,6 +16,12 @@ import { Row } from '../../components/ui'
 import { useApi } from '../../stores/session'
 import { BoundText } from './forms'
 import { FormSheet } from './RecordSheet'
+
+/** Phones have no names for other languages than the app's own, so those keep their tag. */
+function languageName(tag: string) {
+  const locale = CHOSEN_LOCALES.find((each) => each === spokenLocale([tag]))
+  return locale ? LANGUAGE_NAMES[locale] : tag
+}
 
 function languageHint(typed: string) {
   const language = Language.safeParse(typed).data
@@ -66,7 +75,9 @@ export function NetworkRow() {
         icon="globe-outline"
         title={t('Network settings')}
         detail={
-          network ? joinFacts(network.language, network.timeZone) : t('Language and time zone')
+          network
+            ? joinFacts(languageName(network.language), network.timeZone)
+            : t('Language and time zone')
         }
         onPress={network && (() => setEditing(true))}
       />

@@ -20,7 +20,7 @@ test("the network takes the first administrator's language and time zone, which 
   const { admin } = await startStandIn()
   onDevice({ locale: 'pt-BR', timeZone: 'America/Recife' })
   await renderApp(admin)
-  await press(/pt-BR · America\/Recife/)
+  await press(/Português · America\/Recife/)
   await screen.findByText(/1\.200 is read as 1200/)
   await typeInto('Time zone', 'Recife')
   await press('Save')
@@ -29,7 +29,7 @@ test("the network takes the first administrator's language and time zone, which 
   await typeInto('Name', 'Rede Norte')
   await press('Save')
 
-  await screen.findByRole('button', { name: /pt-BR · America\/Manaus/ })
+  await screen.findByRole('button', { name: /Português · America\/Manaus/ })
   expect(await admin.get('/network')).toMatchObject({
     name: 'Rede Norte',
     language: 'pt-BR',

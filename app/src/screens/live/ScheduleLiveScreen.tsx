@@ -220,7 +220,7 @@ function SessionForm({ session }: { session?: LiveSession }) {
                   <PickerField
                     label={t('Class')}
                     hint={t('Optional. The class that you will go through. The group is given it.')}
-                    options={[{ value: '', label: t('None') }, ...classOptions]}
+                    options={[{ value: '', label: t('No class') }, ...classOptions]}
                     value={field.value}
                     onChange={field.onChange}
                   />

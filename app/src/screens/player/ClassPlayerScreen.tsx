@@ -33,8 +33,12 @@ export function ClassPlayerScreen({ route, navigation }: ScreenProps<'ClassPlaye
 /** In characters. A text this long is slow to draw, so it is drawn out of sight before its turn. */
 const LONG_TEXT = 1000
 
+/** A bare number needs the word. "6º ano" and "6th grade" have their own. */
 const eyebrowOf = ({ subject, gradeLevel }: Class) =>
-  joinFacts(subject, /^\d/.test(gradeLevel) ? t('Grade {gradeLevel}', { gradeLevel }) : gradeLevel)
+  joinFacts(
+    subject,
+    /^\d+$/.test(gradeLevel) ? t('Grade {gradeLevel}', { gradeLevel }) : gradeLevel,
+  )
 
 interface PlayerProps {
   lesson: Class

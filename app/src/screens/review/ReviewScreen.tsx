@@ -70,7 +70,7 @@ function WholeAttempt({ review }: { review: AttemptReview }) {
           message={t('A second device sent other answers. They are at the end.')}
         />
       )}
-      {essays.length > 0 && <SectionTitle title={t('Written answers')} />}
+      {essays.length > 0 && <SectionTitle title={t('Essays')} />}
       {essays.map((item) => (
         <AnswerCard key={item.question.id} item={item}>
           {canBeMarked(review) && <EssayFeedback review={review} item={item} />}

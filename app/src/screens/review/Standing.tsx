@@ -97,7 +97,12 @@ export function Standing({ review }: { review: AttemptReview }) {
               <Button variant="secondary" compact grow {...button('decline', t('Decline'))} />
             )}
             {holdReason !== 'setAside' && (
-              <Button variant="secondary" compact grow {...button('set-aside', t('Set aside'))} />
+              <Button
+                variant="secondary"
+                compact
+                grow
+                {...button('set-aside', t('Set it aside'))}
+              />
             )}
           </Inline>
         )}

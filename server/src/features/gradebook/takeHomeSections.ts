@@ -52,7 +52,7 @@ function marksParts({ cells }: GradebookRow, items: GradebookColumn[]): Part[] {
     tests.some(({ cell }) => cell.percent === null) &&
       t('Work with no mark is not counted as a zero.'),
     classes.length > 0 &&
-      t('Lessons finished in the app: {done} of {count}.', {
+      t('Classes finished in the app: {done} of {count}.', {
         done: classes.filter(({ cell }) => cell.status === 'done').length,
         count: classes.length,
       }),
