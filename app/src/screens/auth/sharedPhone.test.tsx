@@ -24,6 +24,14 @@ async function handedOn() {
   return { server, key }
 }
 
+/** Replies are written a moment after they come, and a restart before that would find none. */
+const everyHomeSaved = () =>
+  waitFor(async () => {
+    for (const { key } of useDevice.getState().accounts) {
+      expect(await documents.read(key, 'queries')).toContain('"recommended"')
+    }
+  })
+
 test('a second student must choose a PIN; each then opens offline with their own saved screens', async () => {
   const { server } = await handedOn()
   const second = server.students[1]
@@ -42,6 +50,7 @@ test('a second student must choose a PIN; each then opens offline with their own
       'Only for the second',
     ),
   )
+  await everyHomeSaved()
 
   await server.goOffline()
   await launchApp()
@@ -71,6 +80,7 @@ test('each person on a phone keeps their own language, and changes it offline', 
   expect(screen.getByLabelText('Correo electrónico').props.value).toBe('half@typed')
   await setPin((await storeSignIn(server.students[1])).key, '2222')
   await screen.findByText('Nada pendiente.')
+  await everyHomeSaved()
 
   await server.goOffline()
   await launchApp()
