@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
+import { documents } from '../../platform/documents'
 import { launchApp, navigate, renderApp, startStandIn } from '../../testing'
 import { expectText, press, typeInto } from '../../testing/user'
 import { drawnRange, HEADING, placeAfter, placeIn } from './gridModel'
@@ -59,8 +60,9 @@ test('a clash shows on the Dashboard, opens offline with its age, and is settled
   await server.teacher.post(`/tests/${testId}/paper-marks`, { marks })
   const entries = [{ id: 'one', kind: 'attempt.submit', body: { testId, answers: [] } }]
   await server.student.post('/sync', { deviceId: 'phone', entries })
-  await renderApp(server.teacher)
+  const { key } = await renderApp(server.teacher)
   await expectText('1 paper mark clashes with work that arrived later.')
+  await waitFor(async () => expect(await documents.read(key, 'queries')).toContain('"clash":true'))
 
   await server.goOffline()
   await launchApp()
