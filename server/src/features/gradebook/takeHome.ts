@@ -40,7 +40,8 @@ export async function drawTakeHome(scope: Scope, view: View, studentId?: string)
     if (at > 0) sheets.turn()
     for (const draw of parts) await draw(sheets)
   }
-  const today = dateWriter(locale, view.filter.timeZone)(new Date(scope.now()).toISOString())
+  const writeDate = dateWriter(locale, view.filter.timeZone)
+  const today = inLocale(locale, () => writeDate(new Date(scope.now()).toISOString()))
   return sheets.finish(joinFacts(covers, today), {
     numbered: false,
   })
