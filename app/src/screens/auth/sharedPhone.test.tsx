@@ -6,6 +6,7 @@ import { documents } from '../../platform/documents'
 import { chooseServer, lockAccount, removeAccount, setPin, useDevice } from '../../stores/accounts'
 import { useApi } from '../../stores/session'
 import { launchApp, navigate, renderAs, SERVER_URL, startStandIn, storeSignIn } from '../../testing'
+import { untilSaved } from '../../testing/savedReplies'
 import { press as pressRole, typeInto } from '../../testing/user'
 import { press, signInThroughScreens } from './testing/steps'
 
@@ -24,13 +25,9 @@ async function handedOn() {
   return { server, key }
 }
 
-/** Replies are written a moment after they come, and a restart before that would find none. */
-const everyHomeSaved = () =>
-  waitFor(async () => {
-    for (const { key } of useDevice.getState().accounts) {
-      expect(await documents.read(key, 'queries')).toContain('"recommended"')
-    }
-  })
+async function everyHomeSaved() {
+  for (const { key } of useDevice.getState().accounts) await untilSaved(key, 'home')
+}
 
 test('a second student must choose a PIN; each then opens offline with their own saved screens', async () => {
   const { server } = await handedOn()

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
-import { documents } from '../../platform/documents'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 import { launchApp, renderApp, startStandIn } from '../../testing'
+import { untilSaved } from '../../testing/savedReplies'
 import { expectText } from '../../testing/user'
 import { colors } from '../../theme'
 
@@ -24,7 +24,7 @@ test('work is listed by due date, late work in red and remedial work apart, also
   server.clock.advance(3 * DAY)
 
   const { key } = await renderApp(student)
-  await waitFor(async () => expect(await documents.read(key, 'queries')).toContain('Undated'))
+  await untilSaved(key, 'home', 'Undated')
   await server.goOffline()
   await launchApp()
 

@@ -1,9 +1,9 @@
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native'
 import { format } from 'date-fns/format'
 import { Platform } from 'react-native'
-import { documents } from '../../platform/documents'
 import { lockAccount } from '../../stores/accounts'
 import { launchApp, noConnection, renderApp, startStandIn, storeSignIn, tray } from '../../testing'
+import { untilSaved } from '../../testing/savedReplies'
 import { expectText, press, pressTopmost } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import '../live/room/LiveRoomScreen'
@@ -23,7 +23,7 @@ async function openAsStudent(permission) {
   tray.permission = permission
   const server = await startStandIn({ students: 2 })
   const { key } = await renderApp(server.student)
-  await saved(key, '"inbox"')
+  await untilSaved(key, 'inbox')
   const planClass = (startsIn) =>
     server.teacher.post('/live-sessions', {
       groupId: server.group.id,
@@ -34,9 +34,6 @@ async function openAsStudent(permission) {
   const publish = (title) => server.publishClass(server.teacher, [server.group], { title })
   return { server, key, planClass, publish }
 }
-
-const saved = (key, text) =>
-  waitFor(async () => expect(await documents.read(key, 'queries')).toContain(text))
 
 test('with permission denied, the bell counts, Home refreshes and a row opens its item', async () => {
   const { server, publish } = await openAsStudent('denied')
@@ -61,12 +58,12 @@ test('each notice says when it came', async () => {
 test('the inbox opens offline, and what is read there reaches the server later', async () => {
   const { server, key, publish } = await openAsStudent('denied')
   await publish('Angles')
-  await saved(key, 'new_work')
+  await untilSaved(key, 'inbox', 'new_work')
   await server.goOffline()
   await launchApp()
   await press('Notifications, 1 new')
   await press('Mark all read')
-  await saved(key, '"read":true')
+  await untilSaved(key, 'inbox', '"read":true')
   await launchApp()
   await bell('Notifications')
 
