@@ -1,5 +1,5 @@
 import {
-  formatNumber,
+  describeKeyword,
   isAnswered,
   MAX_ESSAY_CHARACTERS,
   phrase,
@@ -135,14 +135,7 @@ export const essay: ViewsOf<'essay'> = {
   Key: ({ question: { keywords = [], modelAnswer } }) => (
     <Card>
       <Label>{t('Keywords and their weights')}</Label>
-      <Text>
-        {keywords
-          .map(
-            ({ term, weight, alternatives = [] }) =>
-              `${[term, ...alternatives].join(' / ')} (${formatNumber(weight)})`,
-          )
-          .join(', ') || t('None: the teacher marks it.')}
-      </Text>
+      <Text>{keywords.map(describeKeyword).join(', ') || t('None: the teacher marks it.')}</Text>
       {!!modelAnswer && (
         <>
           <Label>{t('Model answer')}</Label>

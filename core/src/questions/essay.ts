@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { sum } from '../common'
-import { phrase } from '../messages'
+import { formatNumber, phrase } from '../messages'
 import {
   canMatch,
   countVisibleCharacters,
@@ -26,6 +26,14 @@ const schemas = { Whole: Whole.extend(own), Shown: Shown.extend(own), Input: Inp
 const hasPhotos = ({ photos = [] }: Given) => photos.length > 0
 
 /** A written answer. Its keywords give a first score, and a teacher has the last word. */
+/** As teachers read it, with its alternatives and its weight. */
+export const describeKeyword = (keyword: {
+  term: string
+  alternatives?: string[]
+  weight: number
+}) =>
+  `${[keyword.term, ...(keyword.alternatives ?? [])].join(' / ')} (${formatNumber(keyword.weight)})`
+
 export const essay = defineKind(schemas, {
   tidy: ({ keywords, acceptsPhotos }) => ({
     ...(acceptsPhotos && { acceptsPhotos }),

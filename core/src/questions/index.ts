@@ -1,6 +1,6 @@
 export * from './anyKind'
 export { optionLetter } from './choice'
-export { MAX_ESSAY_CHARACTERS } from './essay'
+export { describeKeyword, MAX_ESSAY_CHARACTERS } from './essay'
 export * from './fields'
 export * from './kind'
 export * from './registry'

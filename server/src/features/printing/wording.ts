@@ -1,6 +1,6 @@
 import {
   creditOf,
-  formatNumber,
+  describeKeyword,
   formatShare,
   htmlOfPlainText,
   inPlainWords,
@@ -126,10 +126,7 @@ export function wordForPaper(stored: Question, shuffles: boolean): Printed {
     }
     case 'essay': {
       const { keywords, modelAnswer } = question
-      const terms = keywords.map(
-        ({ term, alternatives = [], weight }) =>
-          `${[term, ...alternatives].join(' / ')} (${formatNumber(weight)})`,
-      )
+      const terms = keywords.map(describeKeyword)
       const note =
         terms.length > 0
           ? t('Keywords and weights: {terms}', { terms: joinFacts(...terms) })

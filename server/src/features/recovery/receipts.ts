@@ -75,7 +75,7 @@ function ownRowsOf<Table extends keyof typeof ITEM_COLUMN>(table: Table) {
   }
 }
 
-const ownReceipts = ownRowsOf('receipts')
+const ownHandouts = ownRowsOf('receipts')
 const ownProgress = ownRowsOf('progress')
 const ownExtensions = ownRowsOf('extensions')
 const ownAttempts = ownRowsOf('attempts')
@@ -83,7 +83,7 @@ const ownAttempts = ownRowsOf('attempts')
 async function workOn(scope: Scope, itemIds: string[]) {
   const headings = await headingsOf(scope, toJson(itemIds))
   const ofType = (type: ItemType) => headings.filter(({ itemType }) => itemType === type)
-  const receiptsOf = await ownReceipts(scope, headings)
+  const handoutsOf = await ownHandouts(scope, headings)
   const progressOf = await ownProgress(scope, ofType('class'))
   const extensionsOf = await ownExtensions(scope, ofType('test'))
   const attemptsOf = await ownAttempts(scope, ofType('test'))
@@ -91,7 +91,7 @@ async function workOn(scope: Scope, itemIds: string[]) {
     const [row] = progressOf(id)
     return {
       item: { id, itemType, title },
-      reached: receiptsOf(id)[0],
+      reached: handoutsOf(id)[0],
       extension: extensionsOf(id)[0],
       attempts: attemptsOf(id).sort((a, b) => a.attemptNumber - b.attemptNumber),
       progress: row && {

@@ -1,11 +1,11 @@
 import { phrase, SyncEntry, type SyncRequest, type SyncResult } from '@hybrid-school/core'
 import type { FastifyBaseLogger } from 'fastify'
-import * as z from 'zod'
 import { NotReady } from '../../platform/db/notReady'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import { toApiError } from '../../platform/http/errorHandler'
 import { checkInput } from '../../platform/http/invalidInput'
+import { compiled } from '../../platform/http/schemaCompilers'
 import { localeOf } from '../roster/readerLocale'
 import { BatchWriter, refused, type EntryOutcome } from './batchWriter'
 import { recordSync } from './devices'
@@ -26,13 +26,9 @@ const noRoom = new ApiError(
   phrase('This batch holds too much work. Send this entry again.'),
 )
 
-let compiledEntry: z.ZodType<SyncEntry> | undefined
-
 async function applyEntries(scope: Scope, { deviceId, entries }: SyncRequest) {
   const writer = new BatchWriter(scope, deviceId)
-  const checked = entries.map((given) =>
-    checkInput((compiledEntry ??= z.compile(SyncEntry)), given),
-  )
+  const checked = entries.map((given) => checkInput(compiled(SyncEntry), given))
   await writer.readAhead(checked.flatMap(({ value }) => value ?? []))
   let full = false
   for (const [place, given] of entries.entries()) {
