@@ -34,6 +34,11 @@ export const single: ChoiceViews = {
   name: phrase('Single choice'),
   instruction: phrase('Single choice'),
   answeredBy: 'oneTap',
+  editor: ({ choiceEditor }) =>
+    choiceEditor('radio', {
+      label: phrase('Options: mark the correct one'),
+      addLabel: phrase('Add single choice'),
+    }),
 }
 
 export const multi: ChoiceViews = {
@@ -41,4 +46,9 @@ export const multi: ChoiceViews = {
   name: phrase('Multiple choice'),
   instruction: phrase('Choose all that apply'),
   answeredBy: 'taps',
+  editor: ({ choiceEditor }) =>
+    choiceEditor('checkbox', {
+      label: phrase('Options: mark all that are correct'),
+      addLabel: phrase('Add multiple choice'),
+    }),
 }

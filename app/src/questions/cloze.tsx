@@ -74,6 +74,7 @@ export const cloze: ViewsOf<'cloze'> = {
   name: phrase('Gaps in a text'),
   instruction: phrase('Fill in the gaps'),
   icon: 'reader-outline',
+  editor: ({ clozeEditor }) => clozeEditor,
   drawnPrompt: (question) => replaceGapMarks(question, (number) => `(${number})\u00a0${BLANK}`),
 
   answeredBy: 'typing',

@@ -112,6 +112,7 @@ export const essay: ViewsOf<'essay'> = {
   name: phrase('Essay'),
   instruction: phrase('Written answer'),
   icon: 'create-outline',
+  editor: ({ essayEditor }) => essayEditor,
 
   answeredBy: 'typing',
   AnswerField: EssayField,

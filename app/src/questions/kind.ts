@@ -8,6 +8,8 @@ import type {
 } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
 import type { IconName } from '../components/ui'
+import type { KindEditor } from './editing/kind'
+import type * as formParts from './editing/parts'
 
 export interface AnswerProps<Shown> {
   question: Shown
@@ -15,8 +17,8 @@ export interface AnswerProps<Shown> {
   onChange(given: Given): void
 }
 
-/** All that the app shows of one kind of question. Its rules are in core, and its form in `editing`. */
-export interface KindViews<Whole, Shown> {
+/** All that the app shows of one kind of question. Its rules are in core. */
+export interface KindViews<Whole, Shown, Editor> {
   /** What teachers call it. */
   name: Phrase
   /** What students read above its prompt. */
@@ -26,6 +28,8 @@ export interface KindViews<Whole, Shown> {
   drawnPrompt?(question: Pick<ShownQuestion, 'prompt' | 'format'>): string
   /** How a key that names options can be fixed from a test's results. */
   keyPicker?: 'radio' | 'checkbox'
+  /** Its form. It is handed the parts, as importing them would put them in the first load. */
+  editor(parts: typeof formParts): Editor
 
   /** In practice, `oneTap` is checked at once. In a test, `typing` is sent after a pause. */
   answeredBy: 'oneTap' | 'taps' | 'typing'
@@ -38,7 +42,9 @@ export interface KindViews<Whole, Shown> {
   Review(props: { question: Whole; answer: ReviewedAnswer }): ReactNode
 }
 
-export type ViewsOf<Kind extends QuestionKind> = KindViews<
+/** `Typed` is what its form holds. */
+export type ViewsOf<Kind extends QuestionKind, Typed = unknown> = KindViews<
   Extract<Question, { kind: Kind }>,
-  Extract<ShownQuestion, { kind: Kind }>
+  Extract<ShownQuestion, { kind: Kind }>,
+  KindEditor<Kind, Typed>
 >

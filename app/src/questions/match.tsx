@@ -41,6 +41,7 @@ export const match: ViewsOf<'match'> = {
   name: phrase('Matching'),
   instruction: phrase('Match each one'),
   icon: 'git-compare-outline',
+  editor: ({ matchEditor }) => matchEditor,
 
   answeredBy: 'taps',
   AnswerField: Pairs,

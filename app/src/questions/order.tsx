@@ -61,6 +61,7 @@ export const order: ViewsOf<'order'> = {
   name: phrase('Ordering'),
   instruction: phrase('Tap them in order'),
   icon: 'swap-vertical-outline',
+  editor: ({ orderEditor }) => orderEditor,
 
   answeredBy: 'taps',
   AnswerField: Numbering,

@@ -11,4 +11,5 @@ import { numeric, short } from './typed'
 const KINDS = { single, multi, numeric, short, cloze, match, order, essay }
 
 /** The cast holds as long as a kind's views are given only questions of that kind. */
-export const viewsOf = ({ kind }: { kind: QuestionKind }) => KINDS[kind] as ViewsOf<QuestionKind>
+export const viewsOf = ({ kind }: { kind: QuestionKind }) =>
+  KINDS[kind] as ViewsOf<QuestionKind, Record<string, unknown>>

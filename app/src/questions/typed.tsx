@@ -1,9 +1,10 @@
 import { phrase, t, type ShownQuestion } from '@hybrid-school/core'
+import type { TypedKey } from './editing/AcceptedField'
 import type { ViewsOf } from './kind'
 import { gapPart, markedViews } from './marked'
 import { TypedBox } from './TypedBox'
 
-type TypedViews = ViewsOf<'numeric' | 'short'>
+type TypedViews = ViewsOf<'numeric' | 'short', TypedKey>
 type Typed = Extract<ShownQuestion, { kind: 'numeric' | 'short' }>
 
 const typedViews = {
@@ -24,6 +25,13 @@ export const numeric: TypedViews = {
   name: phrase('Number'),
   instruction: phrase('Type a number'),
   icon: 'calculator-outline',
+  editor: ({ AcceptedField, toNumericKey, toTypedKey, TypedKey }) => ({
+    addLabel: phrase('Add number'),
+    Typed: TypedKey,
+    toTyped: toTypedKey,
+    fromTyped: toNumericKey,
+    Editor: (props) => <AcceptedField {...props} numeric />,
+  }),
 }
 
 export const short: TypedViews = {
@@ -31,4 +39,11 @@ export const short: TypedViews = {
   name: phrase('Short answer'),
   instruction: phrase('Short answer'),
   icon: 'text-outline',
+  editor: ({ AcceptedField, toShortKey, toTypedKey, TypedKey }) => ({
+    addLabel: phrase('Add short answer'),
+    Typed: TypedKey,
+    toTyped: toTypedKey,
+    fromTyped: toShortKey,
+    Editor: (props) => <AcceptedField {...props} numeric={false} />,
+  }),
 }

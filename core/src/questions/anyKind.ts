@@ -78,6 +78,14 @@ export const rightAnswersOf = (question: QuestionInput) =>
 /** Whether it is answered by picking among its options, in any order. */
 export const isChoice = (question: Pick<Question, 'kind'>) => rulesOf(question).tally === 'options'
 
+/** Whether it is a choice of which only one option is right. */
+export const isSingleChoice = (question: Pick<Question, 'kind'>) =>
+  isChoice(question) && rulesOf(question).soleKey !== undefined
+
+/** What a person needs in order to mark it by hand, in plain words. */
+export const keyInWords = (question: Question) =>
+  [...rightAnswersOf(inPlainWords(question)), question.modelAnswer ?? ''].filter(Boolean)
+
 /** What a question's statistics count, written in its format. */
 export function listedAnswers(question: Question): ListedAnswers {
   const { listed, tally } = rulesOf(question)

@@ -1,4 +1,4 @@
-import { htmlOfPlainText, phrase, t, type Phrase } from '@hybrid-school/core'
+import { htmlOfPlainText, t, type Phrase } from '@hybrid-school/core'
 import { useState } from 'react'
 import * as z from 'zod'
 import type { EditorProps, KindEditor } from './kind'
@@ -7,7 +7,7 @@ import { AddRow } from './rows'
 
 export const trueOrFalse = () => [t('True'), t('False')].map(htmlOfPlainText)
 
-function choiceEditor(
+export function choiceEditor(
   control: 'radio' | 'checkbox',
   words: { label: Phrase; addLabel: Phrase },
 ): KindEditor<'single' | 'multi', Required<TypedOptions>> {
@@ -44,13 +44,3 @@ function choiceEditor(
     },
   }
 }
-
-export const single = choiceEditor('radio', {
-  label: phrase('Options: mark the correct one'),
-  addLabel: phrase('Add single choice'),
-})
-
-export const multi = choiceEditor('checkbox', {
-  label: phrase('Options: mark all that are correct'),
-  addLabel: phrase('Add multiple choice'),
-})

@@ -90,7 +90,7 @@ function GapsEditor({ typed, errors, locked, onChange }: EditorProps<Typed>) {
   )
 }
 
-export const cloze: KindEditor<'cloze', Typed> = {
+export const clozeEditor: KindEditor<'cloze', Typed> = {
   addLabel: phrase('Add gaps in a text'),
   Typed,
   toTyped: ({ prompt, gaps }) => ({

@@ -9,7 +9,7 @@ const Typed = TypedKeywords.extend({
   acceptsPhotos: z.boolean().catch(false),
 })
 
-export const essay: KindEditor<'essay', z.infer<typeof Typed>> = {
+export const essayEditor: KindEditor<'essay', z.infer<typeof Typed>> = {
   addLabel: phrase('Add essay'),
   Typed,
   toTyped: ({ keywords = [], modelAnswer, acceptsPhotos = false }) => ({

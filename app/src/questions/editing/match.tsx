@@ -151,7 +151,7 @@ function PairsEditor({ typed, errors, locked, onChange, onDone }: EditorProps<Ty
   )
 }
 
-export const match: KindEditor<'match', Typed> = {
+export const matchEditor: KindEditor<'match', Typed> = {
   addLabel: phrase('Add matching'),
   Typed,
   toTyped({ stems, options, correct = [] }) {

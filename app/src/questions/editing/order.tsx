@@ -86,7 +86,7 @@ function OrderEditor({
   )
 }
 
-export const order: KindEditor<'order', Typed> = {
+export const orderEditor: KindEditor<'order', Typed> = {
   addLabel: phrase('Add ordering'),
   Typed,
   toTyped: ({ options, correct = [] }) => ({

@@ -26,8 +26,8 @@ import {
 } from '@hybrid-school/core'
 import * as z from 'zod'
 import type { Item, ItemChange } from '../../api/items'
+import { editorOf } from '../../questions/editing/editorOf'
 import { toNumber } from '../../questions/editing/kind'
-import { editorOf } from '../../questions/editing/registry'
 import { asHtml, ItemValues, PartValues, QuestionValues } from './itemValues'
 
 export { ItemValues, PartValues, QuestionValues }

@@ -4,15 +4,20 @@ import {
   formatShare,
   htmlOfPlainText,
   inPlainWords,
+  isChoice,
+  isSingleChoice,
   joinFacts,
+  keyInWords,
   listedAnswers,
   mapQuestionTexts,
   optionLetter,
   replaceGapMarks,
   rightInGap,
+  rulesOf,
   scrambled,
   shuffledOptions,
   t,
+  withoutKey,
   type Question,
 } from '@hybrid-school/core'
 
@@ -48,18 +53,38 @@ function inPrintedOrder(question: Question, shuffles: boolean) {
   }
 }
 
-/** What a question asks on paper, and what its key says. Call it inside `inLocale`. */
+function toTick(question: Question, shuffles: boolean): Printed {
+  const { options, correct } = inPrintedOrder(question, shuffles)
+  const note = isSingleChoice(question) ? t('Tick one.') : t('Tick all that apply.')
+  return {
+    asked: [{ html: question.prompt }, { note }, ...lettered(options, true)],
+    key: keyed(options, correct),
+  }
+}
+
+function toWriteOut(question: Question): Printed {
+  const { prompt, options } = withoutKey(question)
+  const { teacherMarks } = rulesOf(question)
+  const terms = question.keywords.map(describeKeyword)
+  const note =
+    terms.length > 0
+      ? t('Keywords and weights: {terms}', { terms: joinFacts(...terms) })
+      : t('Mark it by your own judgement.')
+  return {
+    asked: [{ html: prompt }, ...lettered(options), { ruled: teacherMarks ? ESSAY_LINES : 1 }],
+    key: [...keyInWords(question).map((text) => plain(text)), ...(teacherMarks ? [{ note }] : [])],
+  }
+}
+
+/**
+ * What a question asks on paper, and what its key says. A kind with no layout of its own here is
+ * laid out from its rules. Call it inside `inLocale`.
+ */
 export function wordForPaper(stored: Question, shuffles: boolean): Printed {
   const inHtml = stored.format === 'html' ? stored : mapQuestionTexts(stored, htmlOfPlainText)
   const question = { ...inHtml, format: 'html' as const }
   const prompt = { html: question.prompt }
   switch (question.kind) {
-    case 'single':
-    case 'multi': {
-      const { options, correct } = inPrintedOrder(question, shuffles)
-      const note = question.kind === 'multi' ? t('Tick all that apply.') : t('Tick one.')
-      return { asked: [prompt, { note }, ...lettered(options, true)], key: keyed(options, correct) }
-    }
     case 'numeric':
     case 'short': {
       const unit = (question.kind === 'numeric' && question.unit) || ''
@@ -124,17 +149,7 @@ export function wordForPaper(stored: Question, shuffles: boolean): Printed {
       const note = t('Number the boxes in the right order, from 1.')
       return { asked: [prompt, { note }, ...lettered(options, true)], key: keyed(options, correct) }
     }
-    case 'essay': {
-      const { keywords, modelAnswer } = question
-      const terms = keywords.map(describeKeyword)
-      const note =
-        terms.length > 0
-          ? t('Keywords and weights: {terms}', { terms: joinFacts(...terms) })
-          : t('Mark it by your own judgement.')
-      return {
-        asked: [prompt, { ruled: ESSAY_LINES }],
-        key: [...(modelAnswer ? [plain(modelAnswer)] : []), { note }],
-      }
-    }
+    default:
+      return isChoice(question) ? toTick(question, shuffles) : toWriteOut(question)
   }
 }

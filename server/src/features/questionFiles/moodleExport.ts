@@ -2,11 +2,16 @@ import {
   creditOf,
   formulaeIn,
   htmlOfPlainText,
+  isChoice,
+  isSingleChoice,
+  keyInWords,
   mapQuestionTexts,
   replaceGapMarks,
+  withoutKey,
   type Gap,
   type Passage,
   type Question,
+  type QuestionKind,
 } from '@hybrid-school/core'
 import { escaped, tag } from '@hybrid-school/core/foreign'
 import { OWN_ELEMENT } from './formats/moodleXml'
@@ -22,9 +27,7 @@ export interface ExportedTest {
   files: Map<string, { name: string; bytes: Uint8Array }>
 }
 
-const TYPES = {
-  single: 'multichoice',
-  multi: 'multichoice',
+const TYPES: Partial<Record<QuestionKind, string>> = {
   numeric: 'numerical',
   short: 'shortanswer',
   cloze: 'cloze',
@@ -32,6 +35,9 @@ const TYPES = {
   order: 'ordering',
   essay: 'essay',
 }
+
+/** Undefined for a kind that Moodle cannot mark, which goes as an essay with the kind in its name. */
+const typeOf = (question: Question) => (isChoice(question) ? 'multichoice' : TYPES[question.kind])
 
 const text = (words: string) => tag('text', escaped(words))
 const value = (name: string, content: string | number) => tag(name, escaped(String(content)))
@@ -116,21 +122,21 @@ function questionXml(stored: Question, { passages, files, shuffleOptions }: Expo
 
   function keyXml(): string[] {
     const { options, correct } = question
+    if (isChoice(question)) {
+      const isSingle = isSingleChoice(question)
+      const share = 1 / (correct.length || 1)
+      const wrong = isSingle ? 0 : -share
+      return [
+        value('single', String(isSingle)),
+        value('shuffleanswers', flag(shuffleOptions)),
+        ...options.map((option, at) =>
+          rich('answer', option, rich('feedback', question.optionFeedback?.[at]), {
+            fraction: percent(correct.includes(at) ? share : wrong),
+          }),
+        ),
+      ]
+    }
     switch (question.kind) {
-      case 'single':
-      case 'multi': {
-        const share = 1 / (correct.length || 1)
-        const wrong = question.kind === 'multi' ? -share : 0
-        return [
-          value('single', String(question.kind === 'single')),
-          value('shuffleanswers', flag(shuffleOptions)),
-          ...options.map((option, at) =>
-            rich('answer', option, rich('feedback', question.optionFeedback?.[at]), {
-              fraction: percent(correct.includes(at) ? share : wrong),
-            }),
-          ),
-        ]
-      }
       case 'numeric':
         return [
           ...question.accepted.map((each) =>
@@ -164,13 +170,13 @@ function questionXml(stored: Question, { passages, files, shuffleOptions }: Expo
             rich('answer', options[option], '', { fraction: String(at + 1) }),
           ),
         ]
-      case 'essay':
-        return [
-          value('responseformat', 'editor'),
-          rich('graderinfo', htmlOfPlainText(question.modelAnswer ?? '')),
-        ]
       case 'cloze':
         return []
+      default:
+        return [
+          value('responseformat', 'editor'),
+          rich('graderinfo', htmlOfPlainText(keyInWords(question).join('\n'))),
+        ]
     }
   }
 
@@ -180,15 +186,18 @@ function questionXml(stored: Question, { passages, files, shuffleOptions }: Expo
     gaps[number - 1] ? embedded(gaps[number - 1]!, weight) : `[[${number}]]`,
   )
   const passage = passages.find(({ id }) => id === question.passageId)
+  const type = typeOf(question)
+  const name = [...plainOf(question.prompt).replace(/\s+/g, ' ')].slice(0, 60).join('')
+  const offered = type ? '' : withoutKey(question).options.join('')
   const lines = [
-    tag('name', text([...plainOf(question.prompt).replace(/\s+/g, ' ')].slice(0, 60).join(''))),
-    rich('questiontext', (passage ? tag('section', passage.html) : '') + prompt),
+    tag('name', text(type ? name : `[${question.kind}] ${name}`)),
+    rich('questiontext', (passage ? tag('section', passage.html) : '') + prompt + offered),
     rich('generalfeedback', question.explanation),
     value('defaultgrade', question.points),
     ...keyXml(),
     ownFields(stored),
   ]
-  return tag('question', `\n${lines.join('\n')}\n`, { type: TYPES[question.kind] })
+  return tag('question', `\n${lines.join('\n')}\n`, { type: type ?? 'essay' })
 }
 
 function categoryXml(topic: string) {
