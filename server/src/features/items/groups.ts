@@ -26,7 +26,7 @@ export async function readGroupIds(scope: NetworkScope, itemIds: string[]) {
 
 /**
  * What it takes for an item to go to these groups. Groups that the caller does not teach are left
- * as they are, since a colleague gave the item to them.
+ * as they are, since a colleague gave the item to them. So are archived ones, whose record stands.
  */
 export async function planGroups(scope: Scope, itemId: string, wanted: string[] | undefined) {
   if (!wanted) return { added: [], removed: [] }
@@ -37,7 +37,7 @@ export async function planGroups(scope: Scope, itemId: string, wanted: string[] 
   const dropped = [...current].filter((id) => !staying.has(id))
   const removed =
     dropped.length > 0
-      ? await taughtGroupIds(scope).where('groups.id', 'in', dropped).execute()
+      ? await taughtGroupIds(scope).where('groups.id', 'in', dropped).where('archivedAt', 'is', null).execute()
       : []
   return { added, removed: removed.map(({ id }) => id) }
 }

@@ -83,6 +83,22 @@ test('last year stays readable, the new group starts clean, and old work is give
   })
 })
 
+test('saving last year’s test from the editor leaves it in the archived group’s gradebook', async () => {
+  const { admin, teacher, group, first, check, path, plan, goTo } = await startEnding()
+  goTo('07T09:00')
+  await admin.post(path, plan)
+  const statuses = async () => {
+    const { rows } = await teacher.get(`/groups/${group.id}/gradebook?termId=${first.id}`)
+    return rows.map(({ cells }) => cells.find(({ itemId }) => itemId === check.id).status)
+  }
+  const before = await statuses()
+
+  // The editor offers, and so sends, only this year's groups.
+  const saved = await teacher.patch(`/tests/${check.id}`, { title: 'Check', groupIds: [] })
+  expect(await statuses()).toEqual(before)
+  expect(saved.groupIds).toEqual([group.id])
+})
+
 test('a plan made during the last term waits for the day after it, and can be called off', async () => {
   const { admin, app, goTo, path, plan, names, leaver } = await startEnding()
   await admin.post(path, plan)
