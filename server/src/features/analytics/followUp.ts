@@ -155,6 +155,16 @@ function changeOf(students: { before: number[]; after: number[] }[]): AverageCha
   }
 }
 
+/**
+ * Up to when each student's work counts. A finished term's report stands, whatever is done after it.
+ * Past the end of other dates, only students whom the caller still sees are followed.
+ */
+async function readFollowedUntil(scope: Scope, { term, at, filter }: View, students: Students) {
+  const stillSeen = term || at === undefined ? [] : await readNames(scope, students, {})
+  const followed = new Set(stillSeen.map(({ studentId }) => studentId))
+  return (studentId: string) => (followed.has(studentId) ? Infinity : filter.to)
+}
+
 export async function readFollowUps(
   scope: Scope,
   view: View,
@@ -164,20 +174,20 @@ export async function readFollowUps(
   const { items, nextCursor } = slicePage(await readAssignments(scope, students, view), page)
   if (items.length === 0) return { items: [], nextCursor }
   const assignmentIds = items.map(({ id }) => id)
-  const everyone = sentTo(scope, view, students, assignmentIds).select('users.id')
-  const resultsOf = await readResults(scope, everyone)
+  const everyone = sentTo(scope, view, students, assignmentIds)
+  const resultsOf = await readResults(scope, everyone.select('users.id'))
   const itemIds = items.map(({ itemId }) => itemId)
   const nameable = await readNameable(scope, itemIds)
   const standIn = await readStandIns(scope, itemIds, nameable)
   const mayWithdraw = await readWithdrawable(scope, assignmentIds)
   const { subjectKey } = view.filter
-  // A finished term's report stands, whatever is done after it.
-  const until = view.term ? view.filter.to : Infinity
+  const followedUntil = await readFollowedUntil(scope, view, everyone)
 
   async function follow(work: Remedial): Promise<FollowUp> {
     const sent = sentTo(scope, view, students, [work.id])
     const finishTimes = await readFinishTimes(scope, work, sent)
     const rows = (await readNames(scope, sent, view)).map((student) => {
+      const until = followedUntil(student.studentId)
       const results = (resultsOf.get(student.studentId) ?? []).filter(
         ([at, subject]) => at <= until && (!subjectKey || subject === subjectKey),
       )

@@ -132,14 +132,17 @@ export async function groupThen(scope: Scope, id: string, at: number) {
   }
 }
 
-/** Only its totals are shown, so it needs no access of its own. */
 async function viewInTerm(scope: Scope, view: View, termId: string) {
   const { period } = await findTerm(scope, termId)
   const group = view.scope === 'group' ? await groupThen(scope, view.scopeId, period.to) : undefined
   const params = { scope: view.scope, scopeId: group?.id ?? view.scopeId }
   const { subject, testId, topic } = view.asked
   const asked = { subject, testId, topic, termId }
-  return viewOf(scope, params, group?.name ?? view.name, asked, await timeOf(scope, params, asked))
+  const time = await timeOf(scope, params, asked)
+  // Totals need no access of their own. A student may have left the caller's groups by a later term.
+  if (view.scope === 'student' && period.to > view.filter.to)
+    await checkCoverage(scope, { ...params, at: time.at })
+  return viewOf(scope, params, group?.name ?? view.name, asked, time)
 }
 
 /** Checks access and the filter, and makes sure that the view will hold every result so far. */

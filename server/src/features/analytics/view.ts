@@ -66,14 +66,32 @@ export const isFiltered = ({ filter, term }: View) =>
 
 export const termIdOf = ({ term }: View) => term?.id ?? NO_TERM
 
+/** Who had begun work on an item by a moment. Later work is none of that period's teachers' business. */
+function begunBy(scope: Scope, itemId: string, at: Moment) {
+  const attempts = scope.from('attempts').select('attempts.studentId').where('testId', '=', itemId)
+  const progress = scope.from('progress').select('progress.studentId').where('classId', '=', itemId)
+  if (at === undefined) return attempts.union(progress)
+  const hadFetched = scope
+    .from('receipts')
+    .select('receipts.studentId')
+    .where('receipts.itemId', '=', itemId)
+    .where('firstFetchedAt', '<=', at)
+  return attempts
+    .where((is) => is('startedAt', '<=', at).or('attempts.finishedAt', '<=', at))
+    .union(
+      progress.where((is) =>
+        is('progress.updatedAt', '<=', at).or('progress.studentId', 'in', hadFetched),
+      ),
+    )
+}
+
 /** Whoever was given an item or worked on it, of those whom the caller may count. */
 function audienceOf(scope: Scope, itemId: string, at: Moment) {
   const [inGroups, byName] = recipients(scope, at)
   const everyone = inGroups
     .where('assignments.itemId', '=', itemId)
     .union(byName.where('assignments.itemId', '=', itemId))
-    .union(scope.from('attempts').select('attempts.studentId').where('testId', '=', itemId))
-    .union(scope.from('progress').select('progress.studentId').where('classId', '=', itemId))
+    .union(begunBy(scope, itemId, at))
   return countableStudents(scope, at, itemId).where('users.id', 'in', everyone)
 }
 

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
+import { publishClass } from '../../testing/content'
 import { csvRows, pdfText } from '../reports/testing/read'
 import { startSchoolYear } from './testing/schoolYear'
 
@@ -157,4 +158,45 @@ test('a term that is entered, moved or re-zoned afterwards is counted again', as
   expect([await assessedIn(first), await assessedIn(holiday)]).toEqual([1, 0])
   await admin.patch(`/terms/${first.id}`, { to: '2027-03-04' })
   expect(await assessedIn(first)).toBe(0)
+})
+
+describe('a teacher whose student has moved on', () => {
+  async function startMovedOn() {
+    const year = await startSchoolYear()
+    const { teacher, colleague, student, group, otherGroup } = year
+    await year.examine(teacher, group, [[student, 0]])
+    const help = await publishClass(teacher, [])
+    const sending = { itemType: 'class', itemId: help.id, topic: 'fractions' }
+    await teacher.post('/assignments/remedial', { ...sending, studentIds: [student.id] })
+    year.goTo('08T09:00')
+    await year.move(student)
+    const later = await year.examine(colleague, otherGroup, [[student, 100]])
+    return { ...year, later }
+  }
+
+  test('cannot compare their term with a later one', async () => {
+    const { teacher, colleague, student, first, second } = await startMovedOn()
+    const path = `/analytics/student/${student.id}`
+    expect((await teacher.get(`${path}?termId=${first.id}`)).averagePercent).toBe(0)
+    const forwards = `${path}?termId=${first.id}&compareTermId=${second.id}`
+    expect((await teacher.send('GET', forwards)).status).toBe(403)
+    expect((await colleague.get(`${path}?termId=current&compareTermId=${first.id}`)).earlier).toMatchObject({ averagePercent: 0 })
+  })
+
+  test('does not find them on a colleague’s later work by naming the old term', async () => {
+    const { teacher, colleague, student, otherGroup, first, later } = await startMovedOn()
+    await colleague.patch(`/tests/${later.id}`, { visibility: 'shared' })
+    const lesson = await publishClass(colleague, [otherGroup], { visibility: 'shared' })
+    await student.post('/progress', { classId: lesson.id, completedBlockIds: [lesson.blocks[0].id] })
+    for (const path of [`/tests/${later.id}/participation`, `/classes/${lesson.id}/analysis`])
+      expect(await teacher.get(`${path}?termId=${first.id}`)).toMatchObject({ students: 0, items: [] })
+  })
+
+  test('does not follow their marks since, as an administrator does', async () => {
+    const { teacher, admin, group } = await startMovedOn()
+    const followedBy = async (user) =>
+      (await user.get(`/analytics/group/${group.id}/remedial?to=2027-03-05`)).items[0].students
+    expect(await followedBy(teacher)).toMatchObject([{ beforePercent: 0, afterPercent: null }])
+    expect(await followedBy(admin)).toMatchObject([{ beforePercent: 0, afterPercent: 100 }])
+  })
 })
