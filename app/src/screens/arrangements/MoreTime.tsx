@@ -19,16 +19,18 @@ function useWholeNumber(initial: number, schema: z.ZodType) {
 
 export function MoreTime({ given, name, onDone }: ArrangingProps) {
   const { testId, studentId, test } = given
+  // Only what is edited here is sent, so that a colleague's change to the rest stands.
+  const [opened] = useState(given)
   const api = useApi()
-  const [dueAt, setDueAt] = useState(given.dueAt)
-  const minutes = useWholeNumber(given.extraTimeMin, ExtensionChange.shape.extraTimeMin)
-  const percent = useWholeNumber(given.extraTimePercent, Allowance.shape.extraTimePercent)
+  const [dueAt, setDueAt] = useState(opened.dueAt)
+  const minutes = useWholeNumber(opened.extraTimeMin, ExtensionChange.shape.extraTimeMin)
+  const percent = useWholeNumber(opened.extraTimePercent, Allowance.shape.extraTimePercent)
   const change = {
-    ...(dueAt !== given.dueAt && { dueAt }),
-    ...(minutes.number !== given.extraTimeMin && { extraTimeMin: minutes.number }),
+    ...(dueAt !== opened.dueAt && { dueAt }),
+    ...(minutes.number !== opened.extraTimeMin && { extraTimeMin: minutes.number }),
   }
   const changesTest = Object.keys(change).length > 0
-  const changesAllowance = percent.number !== given.extraTimePercent
+  const changesAllowance = percent.number !== opened.extraTimePercent
   const isUnfinished = dueAt === UNFINISHED_DATE || !!minutes.field.error || !!percent.field.error
   const saving = useArranging<void>(async () => {
     if (changesTest) await extendTest(api, testId, { studentId, ...change })

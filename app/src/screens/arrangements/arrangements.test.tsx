@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { focusManager } from '@tanstack/react-query'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { deviceEngine } from '../../offline/engine/deviceEngine'
 import { launchApp, navigate, renderApp, startStandIn } from '../../testing'
 import { expectText, press, typeInto } from '../../testing/user'
@@ -83,4 +84,25 @@ test('a teacher gives extra time and a retake from the results of a test', async
   expect((await server.student.get('/home')).todo).toMatchObject([
     { timeLimitMin: 30, attemptNumber: 2 },
   ])
+})
+
+test('giving extra minutes does not undo an allowance that a colleague set meanwhile', async () => {
+  const { server, testId } = await publish({ timeLimitMin: 20 })
+  const studentId = server.student.id
+  await renderApp(server.teacher, 'TestResults', { testId })
+  await press(/^More time, reopen or retake for/)
+  await typeInto('Extra minutes on this test', '5')
+  await server.teacher.post('/allowances', { studentId, extraTimePercent: 25 })
+  await server.teacher.patch(`/tests/${testId}`, { title: 'Renamed' })
+  // Coming back to the app fetches the sheet again, which then has the new title.
+  await act(async () => focusManager.setFocused(false))
+  await act(async () => focusManager.setFocused(true))
+  await waitFor(() => expect(screen.getAllByText('Renamed', { includeHiddenElements: true })).toHaveLength(2))
+
+  await press('Save')
+  await expectText(/is told at their next connection/)
+  expect(await server.teacher.get(`/tests/${testId}/extensions/${studentId}`)).toMatchObject({
+    extraTimeMin: 5,
+    extraTimePercent: 25,
+  })
 })

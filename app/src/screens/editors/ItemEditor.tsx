@@ -97,7 +97,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
     })
   }
 
-  function save(wanted?: ItemStatus) {
+  function save(wanted?: ItemStatus, overwrite = false) {
     setSheet(undefined)
     if (waitingIn(form.getValues()).length > 0) {
       const holder = form.getValues('parts').find((part) => waitingIn(part).length > 0)
@@ -118,7 +118,7 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
           if (problem.field) form.setError(problem.field, { message: problem.message })
           return toast(problem.message, 'bad')
         }
-        send({ checked, status: wanted })
+        send({ checked, status: wanted, overwrite })
       },
       pointOut,
     )
@@ -269,7 +269,11 @@ export function ItemEditor({ type, itemId, kept, onSaved }: ItemEditorProps) {
         <ConflictSheet
           type={type}
           onClose={saving.reset}
-          onKeepMine={() => send({ ...conflict, overwrite: true })}
+          onKeepMine={() => {
+            // From the form as it is now, since typing went on during the save that was refused.
+            saving.reset()
+            save(conflict.status, true)
+          }}
           onUseTheirs={async () => {
             const latest = await fetchLatest()
             show(latest)

@@ -112,6 +112,27 @@ test('what is typed while a save is under way is not replaced by its reply', asy
   expect((await teacher.get('/classes')).items).toMatchObject([{ title: 'Angles and lines' }])
 })
 
+test('"Replace it with mine" takes what was typed while the refused save was under way', async () => {
+  const { teacher, publishClass, meddle } = await startStandIn()
+  const { id } = await publishClass(teacher, [])
+  await renderApp(teacher, 'ClassEditor', { classId: id })
+  await typeInto('Title', 'Mine')
+  await teacher.patch(`/classes/${id}`, { title: 'Theirs' })
+  let answer
+  meddle(async (request, forward) => {
+    if (request.method === 'patch' && !answer) await new Promise((resolve) => (answer = resolve))
+    return forward()
+  })
+  await press('Save changes')
+  await waitFor(() => expect(answer).toBeDefined())
+  await typeInto('Title', 'Mine, and more')
+  answer()
+  await press('Replace it with mine')
+  await screen.findByText('Saved.')
+
+  expect((await teacher.get(`/classes/${id}`)).title).toBe('Mine, and more')
+})
+
 test.each([
   ['Replace it with mine', 'Mine'],
   ['Discard mine and load theirs', 'Theirs'],

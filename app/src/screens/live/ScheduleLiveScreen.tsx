@@ -6,6 +6,7 @@ import {
   phrase,
   t,
   type LiveSession,
+  type LiveSessionChange,
 } from '@hybrid-school/core'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
@@ -81,8 +82,14 @@ const WORDS = {
   },
 }
 
-function describeSaved({ startAt, groupName }: LiveSession, before?: LiveSession) {
-  if (startAt === before?.startAt) return t('Saved.')
+/** Only what was edited is sent, so that someone else's change to the rest stands. */
+const editsOf = (fields: NewLiveSession, before: LiveSession): LiveSessionChange =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== before[name as keyof NewLiveSession]),
+  )
+
+function describeSaved(sent: NewLiveSession, { groupName }: LiveSession, before?: LiveSession) {
+  if (sent.startAt === before?.startAt) return t('Saved.')
   return before
     ? t('Moved. The students of {group} are told.', { group: groupName })
     : t('Scheduled. The students of {group} are told.', { group: groupName })
@@ -119,10 +126,10 @@ function SessionForm({ session }: { session?: LiveSession }) {
   })
   const save = useMutation({
     mutationFn: (fields: NewLiveSession) =>
-      before ? changeSession(api, before.id, fields) : scheduleSession(api, fields),
-    onSuccess(saved) {
+      before ? changeSession(api, before.id, editsOf(fields, before)) : scheduleSession(api, fields),
+    onSuccess(saved, fields) {
       noteSession(queries, saved)
-      toast(describeSaved(saved, before))
+      toast(describeSaved(fields, saved, before))
     },
     onError(error) {
       // Only the server's clock can say whether a time has passed.

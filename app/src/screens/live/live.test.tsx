@@ -96,6 +96,18 @@ describe('scheduling', () => {
     expect((await server.student.get('/notifications')).items[0].kind).toBe('live_moved')
   })
 
+  test('renaming a class does not undo a move that was made meanwhile', async () => {
+    const { server, sessionId } = await planClass(120 * MINUTE)
+    await renderApp(server.teacher, 'ScheduleLive', { sessionId })
+    await typeInto('Title', 'Rates')
+    const startAt = server.clock.in(240 * MINUTE)
+    await act(() => server.teacher.patch(`/live-sessions/${sessionId}`, { startAt }))
+    await press('Save changes')
+    await expectText(/^(Saved|Moved)\./)
+    expect(await server.teacher.get(`/live-sessions/${sessionId}`)).toMatchObject({ title: 'Rates', startAt })
+    expect(screen.getByText('Saved.')).toBeOnTheScreen()
+  })
+
   test('a class that is running late can be moved, with a warning where it would clash', async () => {
     const { server } = await planClass(-5 * MINUTE)
     const later = { groupId: server.group.id, durationMin: 30, title: 'Angles' }
