@@ -2,7 +2,6 @@ import { analyticsRoutes } from '../screens/analytics/routes'
 import { cardsRoutes } from '../screens/cards/routes'
 import { consoleRoutes } from '../screens/console/routes'
 import { dashboardRoutes } from '../screens/dashboard/routes'
-import { downloadsRoutes } from '../screens/downloads/routes'
 import { editorsRoutes } from '../screens/editors/routes'
 import { gradebookRoutes } from '../screens/gradebook/routes'
 import { homeRoutes } from '../screens/home/routes'
@@ -24,7 +23,6 @@ export const domains: DomainRoutes[] = [
   cardsRoutes,
   consoleRoutes,
   dashboardRoutes,
-  downloadsRoutes,
   editorsRoutes,
   gradebookRoutes,
   homeRoutes,

@@ -1,5 +1,4 @@
 import { t, type ItemSummary } from '@hybrid-school/core'
-import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { failureMessage } from '../../api/failure'
@@ -9,6 +8,7 @@ import { TeacherChoice } from '../../components/TeacherChoice'
 import { Banner, Button, PickerField, Row, RowList, Sheet, Text, toast } from '../../components/ui'
 import { UNFINISHED_DATE } from '../../platform/DateTimeInput.types'
 import { useAccount, useApi } from '../../stores/session'
+import { useOpenResults } from '../analytics/useOpenResults'
 import { useCopyItem } from '../library/useCopyItem'
 
 type Step = 'again' | 'date' | 'owner'
@@ -21,23 +21,21 @@ interface GivenItemSheetProps {
 
 /** What any teacher of a group may do with an item that the group was given. */
 export function GivenItemSheet({ item, groupId, onClose }: GivenItemSheetProps) {
-  const navigation = useNavigation()
+  const openResults = useOpenResults()
   const { user, membership } = useAccount()
   const [step, setStep] = useState<Step>()
   const copying = useCopyItem(item.itemType, item.id, onClose)
   if (step) return <StepSheet item={item} groupId={groupId} step={step} onClose={onClose} />
 
-  function openResults() {
+  function showResults() {
     onClose()
-    if (item.itemType === 'class')
-      navigation.navigate('ClassResults', { classId: item.id, groupId })
-    else navigation.navigate('TestResults', { testId: item.id, groupId })
+    openResults(item.itemType, item.id, { groupId })
   }
   return (
     <Sheet title={item.title} onClose={onClose}>
       {copying.error && <Banner tone="bad" message={failureMessage(copying.error)} />}
       <RowList>
-        <Row icon="bar-chart-outline" title={t('Results')} onPress={openResults} />
+        <Row icon="bar-chart-outline" title={t('Results')} onPress={showResults} />
         <Row
           icon="repeat-outline"
           title={t('Give again')}

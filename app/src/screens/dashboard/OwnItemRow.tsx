@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { Badge, IconButton, Inline, Row } from '../../components/ui'
 import { dayName } from '../../offline/timeWords'
 import { useAccount } from '../../stores/session'
+import { useOpenResults } from '../analytics/useOpenResults'
 import { countParts, STATUS_LOOKS, TYPE_LOOKS } from '../library/itemLabels'
 import { openEditor } from '../library/useCopyItem'
 
@@ -20,10 +21,7 @@ export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
         : t('no group')),
     status === 'published' && dueAt && t('due {day}', { day: dayName(Date.parse(dueAt), now) }),
   )
-  const openResults = () =>
-    itemType === 'class'
-      ? navigation.navigate('ClassResults', { classId: id })
-      : navigation.navigate('TestResults', { testId: id })
+  const openResults = useOpenResults()
   return (
     <Row
       icon={TYPE_LOOKS[itemType].icon}
@@ -34,7 +32,7 @@ export function OwnItemRow({ item, now }: { item: ItemSummary; now: number }) {
           <IconButton
             icon="bar-chart-outline"
             label={t('Results of {title}', { title: item.title })}
-            onPress={openResults}
+            onPress={() => openResults(itemType, id)}
           />
         )
       }

@@ -1,5 +1,4 @@
 import { formatBytes, joinFacts, sum, t } from '@hybrid-school/core'
-import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { homeQuery, itemsOn } from '../../api/home'
 import {
@@ -14,6 +13,7 @@ import {
 import { useDownloadStatus, useShelf } from '../../offline/downloads/hooks'
 import type { DownloadTarget } from '../../offline/downloads/records'
 import { useApi } from '../../stores/session'
+import { ITEM_ICONS, useOpenItem } from '../home/ItemRow'
 import { DownloadControl } from './DownloadControl'
 import { describeDownload, isInTransfer } from './downloadWords'
 import { RowButtons } from './RowButtons'
@@ -76,18 +76,10 @@ export function DownloadsSection() {
 }
 
 function DownloadRow({ item }: { item: DownloadTarget }) {
-  const navigation = useNavigation()
+  const open = useOpenItem()
   const status = useDownloadStatus(item)
   const actions = useDownloadActions()
-  const isClass = item.itemType === 'class'
-  const row = {
-    title: item.title,
-    icon: isClass ? 'play-outline' : 'create-outline',
-    onPress: () =>
-      isClass
-        ? navigation.navigate('ClassPlayer', { classId: item.itemId })
-        : navigation.navigate('TestRunner', { testId: item.itemId }),
-  } as const
+  const row = { title: item.title, icon: ITEM_ICONS[item.itemType], onPress: () => open(item) }
   if (isInTransfer(status)) return <TransferRow {...row} item={item} status={status} />
   return (
     <Row

@@ -16,6 +16,7 @@ import { Button, confirm, Row, RowList, Sheet, Text, TextField, toast } from '..
 import { dateWords } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
 import { useRefreshAnalytics } from '../analytics/useLive'
+import { useOpenResults } from '../analytics/useOpenResults'
 import { useTerms } from '../analytics/useTerms'
 import { termPeriod } from '../analytics/viewParams'
 
@@ -34,6 +35,7 @@ export const PrivateNote = () => (
 
 export function ItemSheet({ item, choice, onClose }: SheetProps & { item: GradebookColumn }) {
   const navigation = useNavigation()
+  const openResults = useOpenResults()
   const { itemId, itemType, dueAt, finished } = item
   const { groupId } = choice
   const currentTerm = useTerms()[0]
@@ -62,9 +64,7 @@ export function ItemSheet({ item, choice, onClose }: SheetProps & { item: Gradeb
             icon="bar-chart-outline"
             title={t('Results')}
             onPress={closingFor(() =>
-              itemType === 'class'
-                ? navigation.navigate('ClassResults', { classId: itemId, groupId })
-                : navigation.navigate('TestResults', { testId: itemId, groupId, termId }),
+              openResults(itemType, itemId, { groupId, termId }),
             )}
           />
           {itemType === 'test' && (

@@ -1,7 +1,6 @@
 import { phrase, wordIn, type ItemType, type Phrase } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { ApiError } from '../../platform/http/apiError'
-import { findItem, loadReadableItem } from '../items/access'
+import { findItem, loadReadableItem, notShared } from '../items/access'
 import { mayName } from '../policy/items'
 import { localeOf } from '../roster/readerLocale'
 
@@ -20,14 +19,7 @@ export async function readStandIns(scope: Scope, itemIds: string[], nameable: Se
 
 export async function assertNameable(scope: Scope, id: string, type: ItemType) {
   await findItem(scope, id, type)
-  if (await mayName(scope, id)) return
-  throw new ApiError(
-    'forbidden',
-    phrase(
-      '{itemType, select, class {This class is not shared with you.} other {This test is not shared with you.}}',
-      { itemType: type },
-    ),
-  )
+  if (!(await mayName(scope, id))) throw notShared(type)
 }
 
 /** An item whose own results, with its questions and keys, the caller may open. */

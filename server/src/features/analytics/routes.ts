@@ -20,6 +20,7 @@ import {
   WeakestTopics,
 } from '@hybrid-school/core'
 import * as z from 'zod'
+import { countRows } from '../../platform/db/count'
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, type Routes } from '../../platform/http/routes'
 import type { ReadTask } from '../../platform/workers/readers'
@@ -35,7 +36,7 @@ import { readOverview } from './overview'
 import { rollUpEveryNetwork } from './rollUp'
 import { readUnassessed, readStudentTests } from './studentTests'
 import { isQuickToAnalyse, readParticipation, readTestAnalysis } from './testAnalysis'
-import { audienceWithin, countStudents, type ItemView } from './view'
+import { audienceWithin, type ItemView } from './view'
 import { isRolledUp } from './viewTallies'
 import { ownStudents, readWeakestTopics } from './weakestTopics'
 
@@ -60,7 +61,7 @@ async function sizeOf(scope: Scope, task: ReadTask, view: ItemView) {
   }
   return (await reachesThousands(scope, view.itemId))
     ? Infinity
-    : countStudents(audienceWithin(scope, view))
+    : countRows(audienceWithin(scope, view))
 }
 
 export const analyticsRoutes: Routes = async (app) => {
@@ -120,7 +121,7 @@ export const analyticsRoutes: Routes = async (app) => {
     async ({ scope, query }) =>
       app.readers.run(
         scope,
-        await countStudents(ownStudents(scope)),
+        await countRows(ownStudents(scope)),
         readWeakestTopics,
         query.termId,
       ),

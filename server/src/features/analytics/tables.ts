@@ -1,8 +1,6 @@
 import type {
-  Coverage,
   Responses,
   ResultTotals,
-  Role,
   Sums,
   Tally,
   TestResult,
@@ -10,21 +8,7 @@ import type {
 import type { Json } from '../../platform/db/columns'
 import type { PackedResults } from './packedResults'
 
-export interface ReportRow {
-  id: string
-  networkId: string
-  createdBy: string
-  creatorRole: Role
-  scope: Coverage
-  scopeId: string
-  testId: string | null
-  title: string
-  /** The moment whose roster it covers, if that was past when it was made. */
-  at: number | null
-  createdAt: number
-}
-
-/** Topics and subjects are stored as their `keyOf`. All but the last two can be rebuilt from attempts. */
+/** Topics and subjects are stored as their `keyOf`. All but the last can be rebuilt from attempts. */
 declare module '../../platform/db/tables' {
   interface Tables {
     /** A row for each attempt that counts, written with the attempt. */
@@ -55,6 +39,5 @@ declare module '../../platform/db/tables' {
     tallies: { networkId: string; termId: string; schoolId: string; tally: Json<Tally> }
     /** Which of a student's devices hold an item, and so may hold work on it. */
     deviceDownloads: { studentId: string; itemId: string; deviceId: string; networkId: string }
-    reports: ReportRow
   }
 }

@@ -1,5 +1,6 @@
 import type { AnalyticsParams, TopicFilter } from '@hybrid-school/core'
 import type { RawBuilder } from 'kysely'
+import { countRows } from '../../platform/db/count'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { countableStudents, onlyNamed } from '../policy/analytics'
 import { recipients } from '../policy/assigned'
@@ -141,18 +142,11 @@ export async function readRankedNames(scope: Scope, view: Cover) {
   return { names, rankOf }
 }
 
-export async function countStudents(students: Students) {
-  const counting = students.select(({ fn }) => fn.countAll<number>().as('count'))
-  return (await counting.executeTakeFirstOrThrow()).count
-}
-
 /** A school or network is counted on its roll, which an index holds, and not row by row. */
-export async function countCovered(scope: Scope, cover: Cover) {
-  if (!isWide(cover)) return countStudents(studentsIn(scope, cover))
-  const counting = rollAt(scope, cover.at)
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .$if(cover.scope === 'school', (roll) => roll.where('schoolId', '=', cover.scopeId))
-  return (await counting.executeTakeFirstOrThrow()).count
+export function countCovered(scope: Scope, cover: Cover) {
+  if (!isWide(cover)) return countRows(studentsIn(scope, cover))
+  const roll = rollAt(scope, cover.at)
+  return countRows(cover.scope === 'school' ? roll.where('schoolId', '=', cover.scopeId) : roll)
 }
 
 export function countEach<Status extends string>(kinds: readonly Status[], statuses: Status[]) {

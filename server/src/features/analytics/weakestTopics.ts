@@ -7,7 +7,7 @@ import {
   type WeakestTopics,
 } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
-import { activeStudents } from '../policy/people'
+import { activeStudents, ownGroupIds } from '../policy/people'
 import { enrolmentsAt } from '../roster/history'
 import { termAsked } from '../roster/terms'
 import { keyOf, readTopicNames } from './keys'
@@ -16,14 +16,7 @@ import { ALL_TIME, isWithin } from './view'
 
 const TOPICS_SHOWN = 5
 
-/** Not `taughtGroupIds`: an administrator's dashboard is about the groups they really teach. */
-export const ownGroupIds = (scope: Scope) =>
-  scope
-    .from('groupMembers')
-    .select('groupMembers.groupId')
-    .where('groupMembers.userId', '=', scope.user.id)
-    .where('groupMembers.role', '=', 'teacher')
-
+/** Not by `taughtGroupIds`: an administrator's dashboard is about the groups they really teach. */
 export const ownStudents = (scope: Scope) =>
   activeStudents(scope).where(
     'users.id',

@@ -5,7 +5,7 @@ import { foundItem } from '../items/access'
 import { withHandouts } from '../items/handouts'
 import type { ItemRow, HandoutRow } from '../items/tables'
 import { isItemAssigned } from '../policy/assigned'
-import { EXTENSION_COLUMNS } from '../policy/deadlines'
+import { EXTENSION_COLUMNS, joinExtensions } from '../policy/deadlines'
 
 /** All that a student's write on a test is admitted and judged by, but for their attempts. */
 export interface OwnTest {
@@ -21,10 +21,7 @@ export interface OwnTest {
 const testWithTerms = prepared((scope, studentId: string, testId: string) =>
   withHandouts(scope.from('items'), studentId)
     .innerJoin('networks', 'networks.id', 'items.networkId')
-    .leftJoin('extensions', (on) =>
-      on.on('extensions.studentId', '=', studentId).onRef('extensions.testId', '=', 'items.id'),
-    )
-    .leftJoin('allowances', (on) => on.on('allowances.studentId', '=', studentId))
+    .$call(joinExtensions(studentId, testId))
     .selectAll('items')
     .select(['firstFetchedAt', 'firstDownloadedAt', 'lastAssignedAt', ...EXTENSION_COLUMNS])
     .select(({ exists }) => [

@@ -15,6 +15,7 @@ import {
 } from '@hybrid-school/core'
 import type { ExpressionBuilder } from 'kysely'
 import { fromJson } from '../../platform/db/columns'
+import { countRows } from '../../platform/db/count'
 import { readPage } from '../../platform/db/paging'
 import type { Scope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
@@ -61,9 +62,7 @@ export async function listForReview(scope: Scope, query: ReviewQuery): Promise<R
     id: 'attempts.id',
     direction: query.kind === 'decided' ? 'desc' : 'asc',
   })
-  const { total } = await attempts
-    .select((eb) => eb.fn.countAll<number>().as('total'))
-    .executeTakeFirstOrThrow()
+  const total = await countRows(attempts)
   const items = page.items.map((row) => ({
     ...summarise(row, row),
     studentName: row.displayName,

@@ -2,7 +2,7 @@ import { closingTime, extended, type Extension, type TestWindow } from '@hybrid-
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import type { ItemRow } from '../items/tables'
-import { EXTENSION_COLUMNS } from '../policy/deadlines'
+import { EXTENSION_COLUMNS, joinExtensions } from '../policy/deadlines'
 import { isStaff } from '../policy/people'
 
 const NO_EXTENSION: Extension = {
@@ -15,10 +15,7 @@ const NO_EXTENSION: Extension = {
 const givenTo = prepared((scope, studentId: string, testId: string) =>
   scope
     .from('users')
-    .leftJoin('extensions', (on) =>
-      on.onRef('extensions.studentId', '=', 'users.id').on('extensions.testId', '=', testId),
-    )
-    .leftJoin('allowances', 'allowances.studentId', 'users.id')
+    .$call(joinExtensions(studentId, testId))
     .select(EXTENSION_COLUMNS)
     .where('users.id', '=', studentId),
 )

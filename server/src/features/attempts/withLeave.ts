@@ -1,8 +1,9 @@
 import { extended, isTestClosed, type UnsyncedStudents } from '@hybrid-school/core'
+import { sql } from 'kysely'
 import type { Scope } from '../../platform/db/scope'
 import type { ItemRow } from '../items/tables'
 import { assignedStudents } from '../policy/assigned'
-import { EXTENSION_COLUMNS } from '../policy/deadlines'
+import { EXTENSION_COLUMNS, joinExtensions } from '../policy/deadlines'
 import { visibleStudentIds } from '../policy/people'
 import { isLatestAttempt } from '../policy/work'
 
@@ -18,10 +19,7 @@ export async function studentsWithLeave(
         .on('attempts.testId', '=', test.id)
         .on(isLatestAttempt),
     )
-    .leftJoin('extensions', (on) =>
-      on.onRef('extensions.studentId', '=', 'users.id').on('extensions.testId', '=', test.id),
-    )
-    .leftJoin('allowances', 'allowances.studentId', 'users.id')
+    .$call(joinExtensions(sql.ref('users.id'), test.id))
     .select(['users.id', 'users.displayName', ...EXTENSION_COLUMNS])
     .select(['attempts.submittedAt', 'attemptNumber', 'reopenedAt', 'retakeAllowedAt'])
     .select((is) => is('users.id', 'in', visibleStudentIds(scope)).as('visible'))

@@ -5,7 +5,7 @@ import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { selectAssigned } from '../policy/assigned'
-import { EXTENSION_COLUMNS, staysOpenToStudentUntil } from '../policy/deadlines'
+import { EXTENSION_COLUMNS, joinExtensions, staysOpenToStudentUntil } from '../policy/deadlines'
 import { GIVEN_STATUSES } from '../policy/items'
 import { isLatestAttempt } from '../policy/work'
 
@@ -43,10 +43,7 @@ const withDetails = (
     // SQLite keeps a cross join in its place, so the rest is not read for a year's finished work.
     .crossJoin('items')
     .whereRef('items.id', '=', 'given.itemId')
-    .leftJoin('extensions', (on) =>
-      on.on('extensions.studentId', '=', studentId).onRef('extensions.testId', '=', 'items.id'),
-    )
-    .leftJoin('allowances', (on) => on.on('allowances.studentId', '=', studentId))
+    .$call(joinExtensions(studentId, sql.ref('items.id')))
     .leftJoin('excusals', (on) =>
       on.on('excusals.studentId', '=', studentId).onRef('excusals.itemId', '=', 'items.id'),
     )

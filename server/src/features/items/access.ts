@@ -41,18 +41,21 @@ export function assertAssigned(item: Pick<ItemRow, 'itemType' | 'status'>, isAss
   if (!isOpenToWork(item, isAssigned)) throw notAssigned(item.itemType)
 }
 
+export const notShared = (itemType: ItemType) =>
+  new ApiError(
+    'forbidden',
+    phrase(
+      '{itemType, select, class {This class is not shared with you.} other {This test is not shared with you.}}',
+      { itemType },
+    ),
+  )
+
 /** Answers 404 for an item of another network, and 403 for one that is not the caller's to see. */
 export async function loadReadableItem(scope: Scope, id: string, type?: ItemType) {
   const item = await findItem(scope, id, type)
   if (await mayRead(scope, item)) return item
   if (!isStaff(scope.user)) throw notAssigned(item.itemType)
-  throw new ApiError(
-    'forbidden',
-    phrase(
-      '{itemType, select, class {This class is not shared with you.} other {This test is not shared with you.}}',
-      { itemType: item.itemType },
-    ),
-  )
+  throw notShared(item.itemType)
 }
 
 /** As `loadReadableItem`, for what only the item's owner or an administrator may do. */

@@ -1,5 +1,6 @@
 import type { AffectedStudents } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
+import { countRows } from '../../platform/db/count'
 import type { Scope } from '../../platform/db/scope'
 import { assignedStudents, recipients } from '../policy/assigned'
 import { visibleStudentIds } from '../policy/people'
@@ -71,10 +72,6 @@ export async function affectedStudents(
     .where('users.id', 'in', received)
     .where('users.id', 'not in', work.working)
     .where('users.id', 'not in', work.finished)
-  const count = async (some: typeof students) => {
-    const counting = some.select((sql) => sql.fn.countAll().as('total'))
-    return Number((await counting.executeTakeFirstOrThrow()).total)
-  }
   const named = await working
     .select('users.displayName')
     .where('users.id', 'in', visibleStudentIds(scope))
@@ -82,9 +79,9 @@ export async function affectedStudents(
     .limit(MAX_NAMES)
     .execute()
   return {
-    working: await count(working),
-    opened: await count(opened),
-    finished: await count(finished),
+    working: await countRows(working),
+    opened: await countRows(opened),
+    finished: await countRows(finished),
     names: named.map(({ displayName }) => displayName),
   }
 }

@@ -1,23 +1,16 @@
 import { randomUUID } from 'node:crypto'
-import { originOf, phrase, type BlockInput } from '@hybrid-school/core'
+import { originOf, type BlockInput } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
-import { ApiError } from '../../platform/http/apiError'
 import { mayCopy, mayReuse } from '../policy/items'
+import { notShared } from './access'
 import type { CleanBlocks } from './richText/clean'
 import { createItem } from './save'
 import type { ItemRow } from './tables'
 
 /** A teacher can read a colleague's private item that their students have, but not assign it. */
 export function assertReusable(scope: Scope, item: ItemRow) {
-  if (mayReuse(scope, item)) return
-  throw new ApiError(
-    'forbidden',
-    phrase(
-      '{itemType, select, class {This class is not shared with you.} other {This test is not shared with you.}}',
-      { itemType: item.itemType },
-    ),
-  )
+  if (!mayReuse(scope, item)) throw notShared(item.itemType)
 }
 
 /** The caller's own private copy, with no groups and no dates. */

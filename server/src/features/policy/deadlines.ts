@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hybrid-school/core'
-import { expressionBuilder, sql, type SelectQueryBuilder, type SqlBool } from 'kysely'
+import { expressionBuilder, sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely'
 import type { Tables } from '../../platform/db/tables'
 
 // The deadlines of core/src/work, for queries. No condition here is ever null.
@@ -14,7 +14,27 @@ export const staysOpenUntil = (moment: number) =>
     ),
   )
 
-// The rest need a student's `extensions` and `allowances` left-joined, and follow `extended`.
+type Extended = 'extensions' | 'allowances'
+type WithExtensions<Known> = {
+  [Name in keyof Known]: Name extends Extended ? Nullable<Known[Name]> : Known[Name]
+}
+
+/** For `$call`: joins all the more time that a student has on a test. */
+export const joinExtensions =
+  (studentId: string | Expression<string>, testId: string | Expression<string>) =>
+  <Known extends Record<Extended, unknown>, From extends keyof Known, Row>(
+    query: SelectQueryBuilder<Known, From, Row>,
+  ) =>
+    // Kysely cannot type a join to tables that are a type parameter.
+    (query as unknown as SelectQueryBuilder<Tables, never, Row>)
+      .leftJoin('extensions', (on) =>
+        on.on('extensions.studentId', '=', studentId).on('extensions.testId', '=', testId),
+      )
+      .leftJoin('allowances', (on) =>
+        on.on('allowances.studentId', '=', studentId),
+      ) as unknown as SelectQueryBuilder<WithExtensions<Known>, From | Extended, Row>
+
+// The rest need `joinExtensions`, and follow `extended`.
 
 export const EXTENSION_COLUMNS = [
   'extensions.extendedTo',
@@ -27,12 +47,7 @@ export const EXTENSION_COLUMNS = [
 export const withDeadlines = (attempts: SelectQueryBuilder<Tables, 'attempts', object>) =>
   attempts
     .innerJoin('items', 'items.id', 'attempts.testId')
-    .leftJoin('extensions', (on) =>
-      on
-        .onRef('extensions.studentId', '=', 'attempts.studentId')
-        .onRef('extensions.testId', '=', 'attempts.testId'),
-    )
-    .leftJoin('allowances', 'allowances.studentId', 'attempts.studentId')
+    .$call(joinExtensions(sql.ref('attempts.studentId'), sql.ref('attempts.testId')))
 
 const closingOverridden = sql`(items."closedAt" = extensions."overridesClosedAt" and items.status <> 'archived')`
 

@@ -12,16 +12,18 @@ export async function holdsAll(query: { execute(): Promise<unknown[]> }, ids: st
   return (await query.execute()).length === new Set(ids).size
 }
 
+/** The groups in which someone is enrolled as a teacher, whatever their role. */
+export const ownGroupIds = (scope: Scope, userId = scope.user.id) =>
+  scope
+    .from('groupMembers')
+    .select('groupMembers.groupId')
+    .where('groupMembers.userId', '=', userId)
+    .where('groupMembers.role', '=', 'teacher')
+
 /** The groups that the caller teaches. An administrator counts as teaching them all. */
 export function taughtGroupIds(scope: Scope) {
   const groups = scope.from('groups').select('groups.id')
-  if (scope.user.role === 'admin') return groups
-  const taught = scope
-    .from('groupMembers')
-    .select('groupMembers.groupId')
-    .where('groupMembers.userId', '=', scope.user.id)
-    .where('groupMembers.role', '=', 'teacher')
-  return groups.where('groups.id', 'in', taught)
+  return scope.user.role === 'admin' ? groups : groups.where('groups.id', 'in', ownGroupIds(scope))
 }
 
 export const teachesGroups = async (scope: Scope, ids: string[]) =>

@@ -20,7 +20,6 @@ import { toApiError } from '../../platform/http/errorHandler'
 import type { Routes } from '../../platform/http/routes'
 import { dateIn } from '../analytics/calendar'
 import { openView } from '../analytics/openView'
-import type { ReportRow } from '../analytics/tables'
 import { readNetwork } from '../roster/readNetwork'
 import { localeOf } from '../roster/readerLocale'
 import { readPictures } from './artwork'
@@ -36,6 +35,7 @@ import {
   REPORT_LIFETIME_MS,
   saveReport,
 } from './store'
+import type { ReportRow } from './tables'
 
 const LINK_LIFETIME_MS = 15 * MINUTE_MS
 const MAX_FILE_NAME_LETTERS = 50

@@ -7,7 +7,6 @@ import { countOne, isUsedUp, LIMITS } from '../../platform/http/countedLimits'
 import { enqueueJob, type JobKind } from '../../platform/jobs/queue'
 import type { Services } from '../../platform/services'
 import { checkCoverage } from '../analytics/openView'
-import type { ReportRow } from '../analytics/tables'
 import { studentIdsIn, type View } from '../analytics/view'
 import {
   mayChangeReport,
@@ -15,6 +14,7 @@ import {
   mayReadReport,
   reportsMade,
 } from '../policy/analytics'
+import type { ReportRow } from './tables'
 
 export const REPORT_LIFETIME_MS = 30 * DAY_MS
 

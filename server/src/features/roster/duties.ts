@@ -1,11 +1,11 @@
 import { phrase, type Duties, type UnattendedWork } from '@hybrid-school/core'
-import type { SelectQueryBuilder } from 'kysely'
+import { countRows } from '../../platform/db/count'
 import { Scope } from '../../platform/db/scope'
-import type { Tables } from '../../platform/db/tables'
 import { ApiError } from '../../platform/http/apiError'
 import { isWaiting } from '../attempts/review'
 import { announceAccessChange } from '../auth/accessEvents'
 import { assertMayOwn, handOverItems } from '../items/handOver'
+import { ownGroupIds } from '../policy/people'
 import { attemptsToReview, attemptsWithNoMarker } from '../policy/work'
 import { beginEnrolments } from './changes'
 import { comingSessions, untaughtSessions } from './standIns'
@@ -14,29 +14,17 @@ import { findUser } from './users'
 /** Storing an item again costs what it weighs. */
 const ITEMS_PER_PART = 10
 
-async function countOf(rows: SelectQueryBuilder<Tables, never, object>) {
-  const counting = rows.clearSelect().select(({ fn }) => fn.countAll<number>().as('count'))
-  return (await counting.executeTakeFirstOrThrow()).count
-}
-
 const itemsOwned = (scope: Scope, userId: string) =>
   scope.from('items').select('id').where('ownerId', '=', userId)
-
-const groupsTaught = (scope: Scope, userId: string) =>
-  scope
-    .from('groupMembers')
-    .select('groupId')
-    .where('userId', '=', userId)
-    .where('role', '=', 'teacher')
 
 export async function readDuties(scope: Scope, userId: string): Promise<Duties> {
   // As a teacher, since everything is on an administrator's list.
   const theirs = new Scope(scope.services, { ...(await findUser(scope, userId)), role: 'teacher' })
   return {
-    items: await countOf(itemsOwned(scope, userId)),
-    waiting: await countOf(attemptsToReview(theirs).where(isWaiting)),
-    liveClasses: await countOf(comingSessions(scope).where('teacherId', '=', userId)),
-    groups: await countOf(groupsTaught(scope, userId)),
+    items: await countRows(itemsOwned(scope, userId)),
+    waiting: await countRows(attemptsToReview(theirs).where(isWaiting)),
+    liveClasses: await countRows(comingSessions(scope).where('teacherId', '=', userId)),
+    groups: await countRows(ownGroupIds(scope, userId)),
   }
 }
 
@@ -53,7 +41,7 @@ export const handOverDuties = (outer: Scope, fromId: string, toId: string) =>
       .set({ teacherId: toId })
       .where('id', 'in', comingSessions(scope).select('id').where('teacherId', '=', fromId))
       .execute()
-    for await (const some of scope.inParts(await groupsTaught(scope, fromId).execute())) {
+    for await (const some of scope.inParts(await ownGroupIds(scope, fromId).execute())) {
       await beginEnrolments(
         scope,
         some.map(({ groupId }) => ({ groupId, userId: toId, role: 'teacher' })),

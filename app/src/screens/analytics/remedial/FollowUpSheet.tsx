@@ -7,7 +7,6 @@ import {
   type FollowUp,
   type StudentName,
 } from '@hybrid-school/core'
-import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { withdrawFromStudent } from '../../../api/assignments'
 import { failureMessage, isRefusal } from '../../../api/failure'
@@ -17,6 +16,7 @@ import { ShortList } from '../parts'
 import { useOpenStudent } from '../views/useOpenStudent'
 import { STATUS_LOOKS } from '../statusLooks'
 import { useRefreshAnalytics } from '../useLive'
+import { useOpenResults } from '../useOpenResults'
 import { pastDay } from '../words'
 
 export const describeSending = ({ topic, sentAt, sent, finished }: FollowUp) =>
@@ -104,14 +104,13 @@ function WithdrawButton({ work, student }: { work: FollowUp; student: StudentNam
 
 /** Who was sent one piece of remedial work, and how each has done since. */
 export function FollowUpSheet({ work, onClose }: { work: FollowUp; onClose: () => void }) {
-  const navigation = useNavigation()
+  const openResults = useOpenResults()
   const openStudent = useOpenStudent()
   const { itemId } = work
 
   function openItem(id: string) {
     onClose()
-    if (work.itemType === 'test') navigation.navigate('TestResults', { testId: id })
-    else navigation.navigate('ClassResults', { classId: id })
+    openResults(work.itemType, id)
   }
 
   return (

@@ -1,8 +1,9 @@
 import { AnalyticsFilter, AnalyticsParams, Practice, WorthALook } from '@hybrid-school/core'
 import * as z from 'zod'
+import { countRows } from '../../../platform/db/count'
 import { STAFF, type Routes } from '../../../platform/http/routes'
 import { openView } from '../openView'
-import { countStudents, MANY_TESTS_EACH } from '../view'
+import { MANY_TESTS_EACH } from '../view'
 import { ownStudents } from '../weakestTopics'
 import { readPractice } from './practice'
 import { readWorthALook } from './worthALook'
@@ -26,7 +27,7 @@ export const signRoutes: Routes = async (app) => {
     '/analytics/worth-a-look',
     { config, schema: { tags, response: { 200: WorthALook } } },
     async ({ scope }) => {
-      const students = await countStudents(ownStudents(scope))
+      const students = await countRows(ownStudents(scope))
       return app.readers.run(scope, students * MANY_TESTS_EACH, readWorthALook)
     },
   )

@@ -13,11 +13,12 @@ import {
 import type { Scope } from '../../../platform/db/scope'
 import { recipients } from '../../policy/assigned'
 import { GIVEN_STATUSES } from '../../policy/items'
+import { ownGroupIds } from '../../policy/people'
 import { keyOf } from '../keys'
 import { readResults } from '../results'
 import { pair, readTestWork } from '../testWork'
 import { readNames, type StudentIds } from '../view'
-import { ownGroupIds, ownStudents } from '../weakestTopics'
+import { ownStudents } from '../weakestTopics'
 import { readPracticeAnswers } from './practice'
 
 const HANDED_IN: TestStatus[] = ['graded', 'awaitingReview', 'held']

@@ -1,3 +1,0 @@
-import type { DomainRoutes } from '../../navigation/types'
-
-export const downloadsRoutes: DomainRoutes = {}
