@@ -3,6 +3,7 @@ import {
   formatNumber,
   formatPercent,
   t,
+  topicLabel,
   type HeatMap,
   type TopicStanding,
 } from '@hybrid-school/core'
@@ -58,7 +59,7 @@ export function HeatGrid({ topics, rows, onOpen }: HeatGridProps) {
             <View key={topic} style={[styles.topic, { width: CELL_WIDTH * scale }]}>
               <View style={[styles.head, head]}>
                 <Text variant="caption" centered numberOfLines={3} style={styles.topicName}>
-                  {topic}
+                  {topicLabel(topic)}
                 </Text>
               </View>
               {rows.map(({ studentId, displayName, cells }) => {
@@ -66,7 +67,7 @@ export function HeatGrid({ topics, rows, onOpen }: HeatGridProps) {
                 return (
                   <Tappable
                     key={studentId}
-                    aria-label={`${displayName}, ${topic}: ${describeCell(cell)}`}
+                    aria-label={`${displayName}, ${topicLabel(topic)}: ${describeCell(cell)}`}
                     onPress={() => onOpen(studentId, topic)}
                     style={[styles.cell, line, cell && { backgroundColor: shadeOf(cell) }]}
                   >

@@ -1,5 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { setLocale } from '@hybrid-school/core'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { chooseLanguage } from '../../stores/language'
 import { navigate, renderApp, startStandIn } from '../../testing'
+import { afterThisTest } from '../../testing/cleanup'
 import { expectText, press } from '../../testing/user'
 import { selectionOf } from './viewParams'
 import { describeWork } from './words'
@@ -207,4 +210,16 @@ test('a download says since when its phone has been silent', () => {
   expect(describeWork({ status: 'downloaded', lastSyncAt }, wednesday)).toBe(
     'Downloaded, not synced since Friday',
   )
+})
+
+test('questions with no topic are called so in the reader’s language, in every chart', async () => {
+  const { teacher, group } = await startWithWrongAnswer({ topic: '' })
+  await renderApp(teacher, 'Insight', { scope: 'group', scopeId: group.id })
+  afterThisTest(() => setLocale('en'))
+  await act(() => chooseLanguage('es'))
+  await navigate('Insight', { scope: 'group', scopeId: group.id })
+
+  await screen.findByLabelText(/^Student 1, Sin tema:/)
+  expect(screen.queryAllByText(/No topic/, { includeHiddenElements: true })).toHaveLength(0)
+  expect(screen.queryAllByLabelText(/No topic/)).toHaveLength(0)
 })

@@ -97,7 +97,9 @@ test('giving extra minutes does not undo an allowance that a colleague set meanw
   // Coming back to the app fetches the sheet again, which then has the new title.
   await act(async () => focusManager.setFocused(false))
   await act(async () => focusManager.setFocused(true))
-  await waitFor(() => expect(screen.getAllByText('Renamed', { includeHiddenElements: true })).toHaveLength(2))
+  await waitFor(() =>
+    expect(screen.getAllByText('Renamed', { includeHiddenElements: true })).toHaveLength(2),
+  )
 
   await press('Save')
   await expectText(/is told at their next connection/)

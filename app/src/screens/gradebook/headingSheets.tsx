@@ -63,9 +63,7 @@ export function ItemSheet({ item, choice, onClose }: SheetProps & { item: Gradeb
           <Row
             icon="bar-chart-outline"
             title={t('Results')}
-            onPress={closingFor(() =>
-              openResults(itemType, itemId, { groupId, termId }),
-            )}
+            onPress={closingFor(() => openResults(itemType, itemId, { groupId, termId }))}
           />
           {itemType === 'test' && (
             <Row

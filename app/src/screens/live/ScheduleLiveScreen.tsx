@@ -85,7 +85,9 @@ const WORDS = {
 /** Only what was edited is sent, so that someone else's change to the rest stands. */
 const editsOf = (fields: NewLiveSession, before: LiveSession): LiveSessionChange =>
   Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== before[name as keyof NewLiveSession]),
+    Object.entries(fields).filter(
+      ([name, value]) => value !== before[name as keyof NewLiveSession],
+    ),
   )
 
 function describeSaved(sent: NewLiveSession, { groupName }: LiveSession, before?: LiveSession) {
@@ -126,7 +128,9 @@ function SessionForm({ session }: { session?: LiveSession }) {
   })
   const save = useMutation({
     mutationFn: (fields: NewLiveSession) =>
-      before ? changeSession(api, before.id, editsOf(fields, before)) : scheduleSession(api, fields),
+      before
+        ? changeSession(api, before.id, editsOf(fields, before))
+        : scheduleSession(api, fields),
     onSuccess(saved, fields) {
       noteSession(queries, saved)
       toast(describeSaved(fields, saved, before))

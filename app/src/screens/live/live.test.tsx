@@ -104,7 +104,10 @@ describe('scheduling', () => {
     await act(() => server.teacher.patch(`/live-sessions/${sessionId}`, { startAt }))
     await press('Save changes')
     await expectText(/^(Saved|Moved)\./)
-    expect(await server.teacher.get(`/live-sessions/${sessionId}`)).toMatchObject({ title: 'Rates', startAt })
+    expect(await server.teacher.get(`/live-sessions/${sessionId}`)).toMatchObject({
+      title: 'Rates',
+      startAt,
+    })
     expect(screen.getByText('Saved.')).toBeOnTheScreen()
   })
 

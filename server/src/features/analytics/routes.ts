@@ -119,12 +119,7 @@ export const analyticsRoutes: Routes = async (app) => {
       },
     },
     async ({ scope, query }) =>
-      app.readers.run(
-        scope,
-        await countRows(ownStudents(scope)),
-        readWeakestTopics,
-        query.termId,
-      ),
+      app.readers.run(scope, await countRows(ownStudents(scope)), readWeakestTopics, query.termId),
   )
 
   for (const [path, type, task, reply] of [

@@ -1,10 +1,4 @@
-import type {
-  Responses,
-  ResultTotals,
-  Sums,
-  Tally,
-  TestResult,
-} from '@hybrid-school/core'
+import type { Responses, ResultTotals, Sums, Tally, TestResult } from '@hybrid-school/core'
 import type { Json } from '../../platform/db/columns'
 import type { PackedResults } from './packedResults'
 

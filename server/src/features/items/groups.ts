@@ -37,7 +37,10 @@ export async function planGroups(scope: Scope, itemId: string, wanted: string[] 
   const dropped = [...current].filter((id) => !staying.has(id))
   const removed =
     dropped.length > 0
-      ? await taughtGroupIds(scope).where('groups.id', 'in', dropped).where('archivedAt', 'is', null).execute()
+      ? await taughtGroupIds(scope)
+          .where('groups.id', 'in', dropped)
+          .where('archivedAt', 'is', null)
+          .execute()
       : []
   return { added, removed: removed.map(({ id }) => id) }
 }

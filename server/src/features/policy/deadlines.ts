@@ -1,5 +1,12 @@
 import { MINUTE_MS } from '@hybrid-school/core'
-import { expressionBuilder, sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely'
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type Nullable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely'
 import type { Tables } from '../../platform/db/tables'
 
 // The deadlines of core/src/work, for queries. No condition here is ever null.

@@ -180,16 +180,24 @@ describe('a teacher whose student has moved on', () => {
     expect((await teacher.get(`${path}?termId=${first.id}`)).averagePercent).toBe(0)
     const forwards = `${path}?termId=${first.id}&compareTermId=${second.id}`
     expect((await teacher.send('GET', forwards)).status).toBe(403)
-    expect((await colleague.get(`${path}?termId=current&compareTermId=${first.id}`)).earlier).toMatchObject({ averagePercent: 0 })
+    expect(
+      (await colleague.get(`${path}?termId=current&compareTermId=${first.id}`)).earlier,
+    ).toMatchObject({ averagePercent: 0 })
   })
 
   test('does not find them on a colleague’s later work by naming the old term', async () => {
     const { teacher, colleague, student, otherGroup, first, later } = await startMovedOn()
     await colleague.patch(`/tests/${later.id}`, { visibility: 'shared' })
     const lesson = await publishClass(colleague, [otherGroup], { visibility: 'shared' })
-    await student.post('/progress', { classId: lesson.id, completedBlockIds: [lesson.blocks[0].id] })
+    await student.post('/progress', {
+      classId: lesson.id,
+      completedBlockIds: [lesson.blocks[0].id],
+    })
     for (const path of [`/tests/${later.id}/participation`, `/classes/${lesson.id}/analysis`])
-      expect(await teacher.get(`${path}?termId=${first.id}`)).toMatchObject({ students: 0, items: [] })
+      expect(await teacher.get(`${path}?termId=${first.id}`)).toMatchObject({
+        students: 0,
+        items: [],
+      })
   })
 
   test('does not follow their marks since, as an administrator does', async () => {

@@ -7,6 +7,7 @@ import {
   joinFacts,
   rulesOf,
   t,
+  topicLabel,
   type QuestionAnalysis,
   type TestAnalysis,
 } from '@hybrid-school/core'
@@ -21,7 +22,7 @@ import { FixKeySheet } from './FixKeySheet'
 import { OptionShares } from './OptionShares'
 
 const nameOf = ({ number, topic }: QuestionAnalysis) =>
-  joinFacts(t('Question {number}', { number }), topic)
+  joinFacts(t('Question {number}', { number }), topicLabel(topic))
 
 function QuestionDetail({ question }: { question: QuestionAnalysis }) {
   const { facility, discrimination, blankShare } = question

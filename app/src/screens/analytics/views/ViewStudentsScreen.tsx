@@ -1,4 +1,4 @@
-import { joinFacts, t } from '@hybrid-school/core'
+import { joinFacts, t, topicLabel } from '@hybrid-school/core'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -95,7 +95,7 @@ export function ViewStudentsScreen({ route }: ScreenProps<'ViewStudents'>) {
   return (
     <Page
       back
-      title={topic ?? t('Students')}
+      title={topic ? topicLabel(topic) : t('Students')}
       eyebrow={joinFacts(name, (isFiltered(view) || term) && filterWords)}
       scroll={false}
     >

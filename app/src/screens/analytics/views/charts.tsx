@@ -5,6 +5,7 @@ import {
   joinFacts,
   phrase,
   t,
+  topicLabel,
   type ComparisonRow,
   type TopicPerformance,
   type TrendPoint,
@@ -39,7 +40,7 @@ export function TopicChart({ view, topics }: TopicsProps) {
     first: 10,
   })
   const bars = shown.map(({ topic, averagePercent, threshold, thinEvidence }) => ({
-    ...percentBar(topic, averagePercent),
+    ...percentBar(topicLabel(topic), averagePercent),
     threshold,
     low: averagePercent < threshold,
     detail: view.scope === 'student' && thinEvidence > 0 ? t('Based on few questions') : undefined,
@@ -56,7 +57,7 @@ export function DifficultyChart({ view, topics }: TopicsProps) {
   const open = useOpenTopic(view)
   const { shown, more } = useFirstFew(topics, { moreLabel: t('Show more topics'), first: 5 })
   const bars = shown.map((topic) => ({
-    ...percentBar(topic.topic, topic.difficultyPercent),
+    ...percentBar(topicLabel(topic.topic), topic.difficultyPercent),
     detail: joinFacts(
       describeCoverage(topic),
       topic.thinEvidence > 0 && t('thin evidence for {count}', { count: topic.thinEvidence }),

@@ -1,5 +1,16 @@
 import { phrase } from '@hybrid-school/core'
-import { areAlike, BY_NEIGHBOURS, NO_KEY, SHARED_EQUALLY, skip, unknownKind, type ChoiceKey, type GapKey, type Key, type Note } from '../../shape'
+import {
+  areAlike,
+  BY_NEIGHBOURS,
+  NO_KEY,
+  SHARED_EQUALLY,
+  skip,
+  unknownKind,
+  type ChoiceKey,
+  type GapKey,
+  type Key,
+  type Note,
+} from '../../shape'
 import { between, numberOf } from '../../writing'
 import { allIn, attribute, childrenOf, nameOf, type Element } from '../../xml'
 import { idOf, responseOf } from './response'

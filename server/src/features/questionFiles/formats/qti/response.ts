@@ -34,4 +34,3 @@ export function responseOf(item: Element, interaction: Element) {
   const matchCase = entries.some((entry) => attribute(entry, 'casesensitive') === 'true')
   return { id, right, mapped, values, most, isSingle, isNumeric, matchCase, creditOf }
 }
-

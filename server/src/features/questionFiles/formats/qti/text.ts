@@ -1,5 +1,15 @@
 import { openTag } from '@hybrid-school/core/foreign'
-import { allIn, attribute, childOf, childrenOf, innerHtml, nameOf, parseXml, textOf, type Element } from '../../xml'
+import {
+  allIn,
+  attribute,
+  childOf,
+  childrenOf,
+  innerHtml,
+  nameOf,
+  parseXml,
+  textOf,
+  type Element,
+} from '../../xml'
 
 export const FEEDBACK = /^(feedbackinline|feedbackblock|modalfeedback)$/
 
@@ -13,10 +23,7 @@ export const isForStudents = (rubric: Element) =>
 export class TextReader {
   constructor(private readonly beside: ReadBeside) {}
 
-  html(
-    element: Element | undefined,
-    replace?: (element: Element) => string | undefined,
-  ): string {
+  html(element: Element | undefined, replace?: (element: Element) => string | undefined): string {
     return innerHtml(element, (each) => {
       const name = nameOf(each)
       if (FEEDBACK.test(name) || (name === 'rubricblock' && !isForStudents(each))) return ''
