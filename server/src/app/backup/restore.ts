@@ -3,14 +3,10 @@ import { pipeline, type Readable } from 'node:stream'
 import { isDeepStrictEqual } from 'node:util'
 import { createGunzip } from 'node:zlib'
 import { sql } from 'kysely'
-import {
-  addToErasedList,
-  noteBackupFolder,
-  readErasedLists,
-  repeatErasures,
-} from '../../features/personalData/erasedLists'
 import { recordBackupRun } from '../../features/recovery/backupRuns'
 import { noteRestore } from '../../features/recovery/restores'
+import { revokeAgain } from '../../features/recovery/revokeAgain'
+import { completeList, noteBackupFolder, readLists } from '../../features/recovery/revokedLists'
 import { dropTables, insertRows, loadAtomically, type Values } from '../../platform/db/bulk'
 import type { Database, Queries } from '../../platform/db/database'
 import { migrate } from '../../platform/db/migrate'
@@ -114,8 +110,8 @@ export async function restoreBackup(settings: Settings, folder: string) {
     const version = await databaseVersion(database)
     if (version) await assertNoNetwork(database.queries)
     await copyFiles(source, storage)
-    // Before the rows, so that the server erases these people again even if this process is killed.
-    await addToErasedList(settings.dataDir, [...(await readErasedLists([folder, dirname(folder)]))])
+    // Before the rows, so that the server revokes these again even if this process is killed.
+    await completeList(settings.dataDir, [...(await readLists([folder, dirname(folder)]))])
 
     // An older backup is loaded into the tables of its own day, and then upgraded like any database.
     if (version && version > contents.database) {
@@ -128,7 +124,7 @@ export async function restoreBackup(settings: Settings, folder: string) {
     await loadTables(source, database, tables, hasPlace ? note : undefined)
     await migrate(database)
     if (!hasPlace) await note(database.queries)
-    await repeatErasures(servicesOf(settings, database, storage))
+    await revokeAgain(servicesOf(settings, database, storage))
     await noteBackupFolder(database, folder)
     // No backup can hold the record of its own making.
     const made = { at: backupAt, bytes: sizeOf(contents), encrypted: !!secret }

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path'
 import { formatBytes, sum } from '@hybrid-school/core'
-import { noteBackupFolder } from '../../features/personalData/erasedLists'
 import { recordBackupRun, type BackupRun } from '../../features/recovery/backupRuns'
 import { reportOnRestore } from '../../features/recovery/restores'
+import { noteBackupFolder } from '../../features/recovery/revokedLists'
 import { NetworkScope } from '../../platform/db/scope'
 import { explainFullDisk } from '../../platform/http/outages'
 import { isUpToDate, openConfiguredDatabase, openServices } from '../../platform/services'
@@ -63,8 +63,9 @@ Students' work since ${createdAt} comes back by itself, as each device next conn
   "hybrid-school restore --status" and the Console count it, and the devices that sent it.
   Work on a class or test that the backup lacks is kept for staff, under Recovered work.
 What staff changed since then cannot come back: people, groups, classes, tests, uploads, dates
-  and marks. Deactivate again anyone who has left. Whoever signed in since must sign in again.
-People who were erased since stay erased, if erased-people.txt is in or beside this backup.`
+  and marks. Whoever signed in since must sign in again. Cards printed since do not work.
+People who were erased or deactivated since stay so, and replaced cards stay ended, if
+  revoked.txt is in or beside this backup.`
 
 async function printRestoreStatus() {
   const services = await openServices(loadSettings())

@@ -14,6 +14,12 @@ declare module '../../platform/db/tables' {
     }
     /** Tokens that an administrator's change ended, so that their devices can be told why. */
     endedTokens: { hash: string; userId: string; expiresAt: number }
+    /**
+     * Access that was taken away, which a restore must not give back. A `card` is marked by its hash.
+     * A `deactivated` has a random mark, and is lifted by a `reactivated` that has the same.
+     * After a restore it can name people whom the database never had.
+     */
+    revocations: { userId: string; kind: 'card' | 'deactivated' | 'reactivated'; mark: string }
     /** One live code from each source, so that asking for mail cannot cancel an administrator's code. */
     signInCodes: {
       email: string

@@ -2,8 +2,10 @@ import { createHash, randomBytes } from 'node:crypto'
 import { chunks, DAY_MS } from '@hybrid-school/core'
 import { sql } from 'kysely'
 import type { Queries } from '../../platform/db/database'
+import type { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import type { Services } from '../../platform/services'
+import { revoke } from './revocations'
 
 const TOKEN_LIFETIME_MS = 180 * DAY_MS
 const TOKENS_PER_STATEMENT = 200
@@ -62,10 +64,15 @@ export async function endAddressSignIns(queries: Queries, ...users: Holder[]) {
   await endTokens(queries, 'email', holders)
 }
 
-/** Ends a student's card, if they have one, and the sign-ins that it gave. */
-export async function endCard(queries: Queries, studentId: string) {
-  await queries.deleteFrom('signInCards').where('studentId', '=', studentId).execute()
-  await endCardSignIns(queries, [studentId])
+/** Ends the cards of those of these students who have one, and the sign-ins that they gave. */
+export async function endCards(scope: NetworkScope, studentIds: string[]) {
+  const cards = scope.deleteFrom('signInCards').where('studentId', 'in', studentIds)
+  const ended = await cards.returning(['studentId', 'hash']).execute()
+  await endCardSignIns(scope.acrossNetworks, studentIds)
+  await revoke(
+    scope,
+    ended.map(({ studentId, hash }) => ({ userId: studentId, kind: 'card', mark: hash })),
+  )
 }
 
 /** Signs one user or more out everywhere. A card works again if its holder is reactivated. */

@@ -202,6 +202,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   },
   // These are how their devices are told.
   endedTokens: { rows: [kept('userId')], columns: 'userId expiresAt', withheld: 'hash' },
+  revocations: { rows: [kept('userId')], columns: 'userId kind', withheld: 'mark' },
   signInCodes: {
     rows: [byAddress('email')],
     columns: 'email source wrongTries expiresAt',

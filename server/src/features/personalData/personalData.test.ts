@@ -12,9 +12,9 @@ import { backUpInMemory } from '../../testing/goingBack'
 import { AS_PDF, fileBlock, noise, upload } from '../../testing/media'
 import { emptyDatabaseUrl } from '../../testing/testServer'
 import { FULL_MARKS, startSitting } from '../attempts/testing/sitting'
+import { noteBackupFolder } from '../recovery/revokedLists'
 import { pdfKey } from '../reports/store'
 import { startSchoolYear } from '../roster/testing/schoolYear'
-import { noteBackupFolder } from './erasedLists'
 import { HOLDINGS } from './holdings'
 
 const erase = (admin, { id, displayName }) =>

@@ -1,9 +1,9 @@
-import { Erasure, ErasureRequest, HOUR_MS, IdParams, toInstant, UserIds } from '@hybrid-school/core'
+import { Erasure, ErasureRequest, IdParams, toInstant, UserIds } from '@hybrid-school/core'
 import { ADMINS, type Routes } from '../../platform/http/routes'
+import { addToLists } from '../recovery/revokedLists'
 import { rosterSize } from '../roster/transfer/import'
 import { erasePerson, REMOVE_FILES } from './erase'
 import { erasedAmong } from './erased'
-import { repeatErasures, spreadErasures } from './erasedLists'
 import { exportPerson } from './export'
 
 export const personalDataRoutes: Routes = async (app) => {
@@ -16,11 +16,6 @@ export const personalDataRoutes: Routes = async (app) => {
       for (const key of keys) await services.storage.remove(key)
     },
   })
-  // For a backup disk that was away, and a database that was put back by other means than ours.
-  app.jobs.every('erasures.lists', HOUR_MS, async () => {
-    await repeatErasures(services)
-    await spreadErasures(services)
-  })
 
   app.get('/users/:id/data', { config, schema: { params } }, async ({ scope, params }, reply) => {
     const json = await app.readers.run(scope, await rosterSize(scope), exportPerson, params.id)
@@ -32,7 +27,7 @@ export const personalDataRoutes: Routes = async (app) => {
     { config, schema: { params, body: ErasureRequest, response: { 200: Erasure } } },
     async ({ scope, params: { id }, body, log }) => {
       const erasedAt = await erasePerson(scope, id, body.confirm)
-      await spreadErasures(services).catch((err: unknown) =>
+      await addToLists(services, [{ kind: 'erased', userId: id }]).catch((err: unknown) =>
         log.error({ err }, 'could not list an erasure beside every backup; trying again hourly'),
       )
       return { id, erasedAt: toInstant(erasedAt) }

@@ -1,5 +1,6 @@
 import {
   BackupReport,
+  HOUR_MS,
   OfferedWork,
   OfferReply,
   pageOf,
@@ -10,16 +11,26 @@ import {
   ReturnReply,
 } from '@hybrid-school/core'
 import { ADMINS, STUDENTS, type Routes } from '../../platform/http/routes'
+import { LIST_REVOCATIONS } from '../auth/revocations'
 import { backupStatus } from './backupRuns'
 import { listRecovered } from './keptAside'
 import { keepOffered } from './offers'
 import { newsOf, readRestores, reportOnRestore } from './restores'
 import { takeBackAll } from './returning'
+import { revokeAgain } from './revokeAgain'
+import { addToLists, completeLists } from './revokedLists'
 
 const FOR_ANYONE = { access: 'public' } as const
 
 export const recoveryRoutes: Routes = async (app) => {
   const { services } = app
+
+  app.jobs.handle(LIST_REVOCATIONS, { run: (revoked) => addToLists(services, revoked) })
+  // For a backup disk that was away, and a database that was put back by other means than ours.
+  app.jobs.every('revocations.compare', HOUR_MS, async () => {
+    await revokeAgain(services)
+    await completeLists(services)
+  })
 
   app.get(
     '/backups',

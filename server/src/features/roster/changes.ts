@@ -4,6 +4,7 @@ import { listedRows } from '../../platform/db/lists'
 import type { NetworkScope, NewRow } from '../../platform/db/scope'
 import { recountUsers } from '../analytics/recount'
 import { recordEnrolments, recordPlacements, type Member } from '../audit/roster'
+import { noteDeactivated, noteReactivated } from '../auth/revocations'
 import { itemsOfGroups, studentsOfGroups, unassigning, type Ids } from '../items/unassigning'
 import { passOnSessions } from './standIns'
 
@@ -90,7 +91,16 @@ export async function changePlacements(
     .select(['id', ...columns])
     .select(nowColumn(now).as('endedAt'))
     .where('id', 'in', userIds)
-  await recordPlacements(scope, await ending.execute(), placement)
+  const before = await ending.execute()
+  await recordPlacements(scope, before, placement)
+  const turned = before.filter(({ active }) => active !== (placement.active ?? active))
+  if (turned.length > 0) {
+    const note = placement.active ? noteReactivated : noteDeactivated
+    await note(
+      scope,
+      turned.map(({ id }) => id),
+    )
+  }
   await scope.acrossNetworks
     .insertInto('pastPlacements')
     .columns(['userId', ...columns, 'endedAt'])

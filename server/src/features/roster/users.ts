@@ -16,7 +16,7 @@ import type { Tables } from '../../platform/db/tables'
 import { ApiError, found } from '../../platform/http/apiError'
 import { recordNewPeople } from '../audit/roster'
 import { announceAccessChange } from '../auth/accessEvents'
-import { endAddressSignIns, endCard, endSignIns } from '../auth/tokens'
+import { endAddressSignIns, endCards, endSignIns } from '../auth/tokens'
 import { assertNotErased, isNotErased } from '../personalData/erased'
 import { visibleUsers } from '../policy/people'
 import { pageByName } from './lists'
@@ -192,8 +192,7 @@ export async function storeUsers(scope: NetworkScope, changes: UserChange[]) {
     const [closed, readdressed] = [before.active && !after.active, after.email !== before.email]
     if (closed) await endSignIns(scope.acrossNetworks, before)
     else if (readdressed) await endAddressSignIns(scope.acrossNetworks, before)
-    if (before.role === 'student' && after.role !== 'student')
-      await endCard(scope.acrossNetworks, before.id)
+    if (before.role === 'student' && after.role !== 'student') await endCards(scope, [before.id])
     accessChanged ||= closed || readdressed || moved
   }
   if (accessChanged) announceAccessChange(scope)

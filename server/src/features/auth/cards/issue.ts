@@ -14,7 +14,7 @@ import { visibleUsers } from '../../policy/people'
 import { assertSeesGroups, assertSeesStudents } from '../../roster/access'
 import { pageByName } from '../../roster/lists'
 import { announceAccessChange } from '../accessEvents'
-import { endCard } from '../tokens'
+import { endCards } from '../tokens'
 import { hashCard } from './redeem'
 import { makeCardSheet } from './tasks'
 
@@ -75,7 +75,10 @@ export async function issueCards(
   await scope.writeLong(async (scope) => {
     await assertMayIssue(scope, studentIds)
     for await (const some of scope.inParts(items, 50)) {
-      for (const { studentId } of some) await endCard(scope.acrossNetworks, studentId)
+      await endCards(
+        scope,
+        some.map(({ studentId }) => studentId),
+      )
       const issue = { issuedBy: scope.user.id, issuedAt: scope.now() }
       await scope.insertAll(
         'signInCards',

@@ -36,6 +36,7 @@ import { resultTotals } from './0037-result-totals'
 import { lookalikes } from './0038-lookalikes'
 import { itemWords } from './0040-item-words'
 import { reopeningsAndRecordings } from './0043-reopenings-and-recordings'
+import { revocations } from './0044-revocations'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -76,4 +77,5 @@ export const migrations: Record<string, Migration> = {
   '0038-lookalikes': lookalikes,
   '0040-item-words': itemWords,
   '0043-reopenings-and-recordings': reopeningsAndRecordings,
+  '0044-revocations': revocations,
 }
