@@ -2,7 +2,7 @@ import { posix } from 'node:path'
 import { IMPORT_LIMITS, phrase, sum, type Phrase } from '@hybrid-school/core'
 import { decodeSheet } from '../../platform/csv/read'
 import { ApiError } from '../../platform/http/apiError'
-import { isZip, MAX_UNPACKED_BYTES, unpackedTooLarge, unpackZip } from '../../platform/zip'
+import { isZip, Unpacker } from '../../platform/zip'
 import { readCanvas } from './formats/canvas'
 import { looksLikeGift, readGift } from './formats/gift'
 import { readMoodleXml } from './formats/moodleXml'
@@ -64,27 +64,16 @@ function decode(bytes: Uint8Array) {
 export class FileReader {
   private files = new Map<string, Uint8Array>()
   private readonly pathsByName = new Map<string, string[]>()
-  private unpackedBytes = 0
+  private readonly unpacker = new Unpacker()
   /** The items that a package's tests list, in their order, with the title of each one's test. */
   private readonly listed = new Map<string, string>()
 
   constructor(private readonly language: string) {}
 
-  /** The limit is on all that one import unpacks, so it holds for a zip of Word files too. */
-  unpack(bytes: Uint8Array) {
-    let count = 0
-    const parts = unpackZip(bytes, (path) => {
-      if (++count <= IMPORT_LIMITS.files) return !CLUTTER.test(path) || path.endsWith('.rels')
-      throw new ApiError(
-        'too_large',
-        phrase('A zip can hold {most, number} files. Split this one.', {
-          most: IMPORT_LIMITS.files,
-        }),
-      )
-    })
-    this.unpackedBytes += sum(Object.values(parts).map(({ length }) => length))
-    if (this.unpackedBytes > MAX_UNPACKED_BYTES) throw unpackedTooLarge()
-    return parts
+  /** Undefined for a file that is no zip. */
+  async unpack(bytes: Uint8Array) {
+    const isWanted = (path: string) => !CLUTTER.test(path) || path.endsWith('.rels')
+    return isZip(bytes) ? this.unpacker.unpack(bytes, isWanted) : undefined
   }
 
   /** By its path from the file that names it, or else by its name if only one file has that. */
@@ -134,7 +123,7 @@ export class FileReader {
   /** Undefined for a file that only describes the others. */
   private async readFile(
     { name, bytes }: SentFile,
-    parts = isZip(bytes) ? this.unpack(bytes) : undefined,
+    parts: Record<string, Uint8Array> | undefined,
   ): Promise<Partial<Source> | undefined> {
     const { language } = this
     if (parts?.[WORD_BODY]) {
@@ -174,9 +163,7 @@ export class FileReader {
   }
 
   private async readArchive(name: string, parts: Record<string, Uint8Array>) {
-    this.files = new Map(
-      Object.entries(parts).map(([path, bytes]) => [path.replaceAll('\\', '/'), bytes]),
-    )
+    this.files = new Map(Object.entries(parts))
     const paths = [...this.files.keys()].sort(new Intl.Collator('en', { numeric: true }).compare)
     for (const path of paths) {
       const key = posix.basename(path).normalize().toLowerCase()
@@ -188,11 +175,12 @@ export class FileReader {
     const sources: Source[] = []
     for (const path of paths.filter((each) => !NEVER_QUESTIONS.test(each) && !hasWholeCopy(each))) {
       try {
-        const read = await this.readFile({ name: path, bytes: this.files.get(path)! })
+        const bytes = this.files.get(path)!
+        const read = await this.readFile({ name: path, bytes }, await this.unpack(bytes))
         if (read?.bank?.entries.length === 0) throw unknownFormat()
         if (read) sources.push({ ...this.sourceOf(path, read), file: path })
       } catch (error) {
-        if (!(error instanceof ApiError) || this.unpackedBytes > MAX_UNPACKED_BYTES) throw error
+        if (!(error instanceof ApiError) || this.unpacker.isPastLimits) throw error
         sources.push({ ...this.sourceOf(path, { refusal: error.words }), file: path })
       }
     }
@@ -208,7 +196,7 @@ export class FileReader {
   }
 
   async read(file: SentFile): Promise<Source[]> {
-    const parts = isZip(file.bytes) ? this.unpack(file.bytes) : undefined
+    const parts = await this.unpack(file.bytes)
     const isArchive = parts && !parts[WORD_BODY] && !parts['xl/workbook.xml']
     const sources = isArchive
       ? await this.readArchive(file.name, parts)

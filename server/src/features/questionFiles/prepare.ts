@@ -3,7 +3,6 @@ import { splitIntoSections } from '@hybrid-school/core/foreign'
 import { fromJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
-import { isZip } from '../../platform/zip'
 import { localeOf } from '../roster/readerLocale'
 import { languageOf } from '../roster/readNetwork'
 import { makeDrafts, type Earlier } from './drafts'
@@ -41,8 +40,8 @@ export async function prepareTests(scope: Scope, file: SentFile) {
 }
 
 export async function prepareClass(scope: Scope, { name, bytes }: SentFile) {
-  const parts = isZip(bytes) ? new FileReader(await languageOf(scope)).unpack(bytes) : {}
-  if (!parts[WORD_BODY])
+  const parts = await new FileReader(await languageOf(scope)).unpack(bytes)
+  if (!parts?.[WORD_BODY])
     throw new ApiError('invalid_request', phrase('Only a .docx file can become a class.'))
   const { html, notes } = await readWord(parts)
   const pictures = new Pictures(scope.user.id)

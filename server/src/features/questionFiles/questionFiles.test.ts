@@ -2,9 +2,11 @@ import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { mediaIn } from '@hybrid-school/core'
 import fc from 'fast-check'
+import { strToU8, unzipSync } from 'fflate'
 import { describe, expect, test } from 'vitest'
 import { toXlsx } from '../../platform/sheets/write'
 import { paragraph, wordFile, words } from '../../testing/word'
+import { readWord } from './formats/word'
 import { startImporting, zipOf } from './testing/importing'
 import {
   CANVAS,
@@ -296,6 +298,19 @@ test('entities stay as written, a cut file loses only its last question, and lim
   expect(await refusal('Dear parents,')).toMatch(/No questions/)
   expect(await refusal('')).toMatch(/No questions/)
   expect(await refusal(zipOf({ 'a.txt': 'A?{T}' }).slice(0, 40))).toMatch(/damaged/)
+})
+
+test('a Word file is refused if its one picture, counted wherever it is shown, passes the limit', async () => {
+  const office = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships'
+  const shown = `<w:r><w:pict><v:imagedata xmlns:v="urn:schemas-microsoft-com:vml" xmlns:r="${office}" r:id="one"/></w:pict></w:r>`
+  const parts = {
+    ...unzipSync(wordFile(paragraph(shown.repeat(12)))),
+    'word/_rels/document.xml.rels': strToU8(
+      `<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships"><Relationship Id="one" Type="${office}/image" Target="one.png"/></Relationships>`,
+    ),
+    'word/one.png': new Uint8Array(10 * 2 ** 20),
+  }
+  await expect(readWord(parts).then(() => 'read')).rejects.toThrow('100 MB')
 })
 
 test('whatever is done to a file, it is read or refused in words', async () => {

@@ -1,9 +1,9 @@
-import { phrase } from '@hybrid-school/core'
+import { phrase, sum } from '@hybrid-school/core'
 import { zipSync } from 'fflate'
 import readXlsxFile from 'read-excel-file/universal'
 import type { ParsedRow } from '../csv/read'
 import { ApiError } from '../http/apiError'
-import { damagedFile, unpackZip } from '../zip'
+import { damagedFile, MAX_UNPACKED_BYTES, unpackedTooLarge, Unpacker } from '../zip'
 
 const MAX_CELLS = 5_000_000
 const LAST_ROW_IN_EXCEL = 2 ** 20
@@ -30,7 +30,7 @@ const textOf = (cell: unknown) =>
 
 /** The sheets of an .xlsx file, each with its rows that are not blank. Every cell is given as text. */
 export async function readWorkbook(bytes: Uint8Array) {
-  const parts = unpackZip(bytes, (path) => /^xl\/.*\.(xml|rels)$/.test(path))
+  const parts = await new Unpacker().unpack(bytes, (path) => /^xl\/.*\.(xml|rels)$/.test(path))
   if (!parts['xl/workbook.xml']) return undefined
   if (Object.values(parts).reduce((cells, xml) => cells + cellsSpanned(xml), 0) > MAX_CELLS) {
     throw new ApiError(
@@ -45,6 +45,12 @@ export async function readWorkbook(bytes: Uint8Array) {
   const sheets = await readXlsxFile(measured.buffer as ArrayBuffer, { trim: false }).catch(() => {
     throw damagedFile()
   })
+  // Sheets that share one part would have it counted once, and read many times.
+  if (new Set(sheets.map(({ data }) => data)).size < sheets.length) throw damagedFile()
+  // A text is stored once, however many cells show it.
+  const lengthOf = (cells: unknown[]) => sum(cells.map((c) => (typeof c === 'string' ? c.length : 0)))
+  if (sum(sheets.flatMap(({ data }) => data.map(lengthOf))) > MAX_UNPACKED_BYTES)
+    throw unpackedTooLarge()
   return sheets.map(({ sheet: name, data }) => ({
     name,
     rows: data

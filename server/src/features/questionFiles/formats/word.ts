@@ -2,7 +2,7 @@ import { phrase, sum, type Phrase } from '@hybrid-school/core'
 import { escaped, openTag, tag, type Node } from '@hybrid-school/core/foreign'
 import { strFromU8, strToU8, zipSync } from 'fflate'
 import { DomUtils, parseDocument } from 'htmlparser2'
-import { damagedFile } from '../../../platform/zip'
+import { damagedFile, MAX_UNPACKED_BYTES, unpackedTooLarge } from '../../../platform/zip'
 import { allIn, attribute, childOf, childrenOf, parseXml, type Element } from '../xml'
 import type { Line } from './typed'
 
@@ -63,12 +63,20 @@ export async function readWord(parts: Parts, { labelled = false } = {}) {
   )
   const edited = { ...parts, [WORD_BODY]: strToU8(labelled ? withTypedLabels(body, parts) : body) }
   const { default: mammoth } = await import('mammoth')
+  // A picture is stored once, but written out wherever it is shown.
+  let written = 0
+  const convertImage = mammoth.images.imgElement(async (picture) => {
+    const data = written > MAX_UNPACKED_BYTES ? '' : await picture.readAsBase64String()
+    written += Buffer.byteLength(data, 'base64')
+    return { src: `data:${picture.contentType};base64,${data}` }
+  })
   const { value } = await mammoth
     .convertToHtml(
       { buffer: Buffer.from(zipSync(edited, { level: 0 })) },
-      { styleMap: ['u => u'], includeEmbeddedStyleMap: false, externalFileAccess: false },
+      { convertImage, styleMap: ['u => u'], includeEmbeddedStyleMap: false, externalFileAccess: false },
     )
     .catch(() => Promise.reject(damagedFile()))
+  if (written > MAX_UNPACKED_BYTES) throw unpackedTooLarge()
 
   const count = sum(['wsp', 'chart', 'relids'].map((name) => allIn(root, name).length))
   const notes: Phrase[] = []
