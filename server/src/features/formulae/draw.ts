@@ -1,5 +1,6 @@
-import { FORMULA_LIMITS, formulaKey, phrase, type Formula, type Phrase } from '@hybrid-school/core'
+import { chooseLocale, FORMULA_LIMITS, formulaKey, phrase, type Formula, type Locale, type Phrase } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
+import { languageOf } from '../roster/readNetwork'
 import type { DrawnFormula } from './tables'
 
 export interface Drawings {
@@ -9,7 +10,7 @@ export interface Drawings {
 
 const QUOTED_CHARACTERS = 60
 
-async function draw(formula: Formula): Promise<{ drawn: DrawnFormula } | { problem: Phrase }> {
+async function draw(formula: Formula, locale: Locale): Promise<{ drawn: DrawnFormula } | { problem: Phrase }> {
   const { latex } = formula
   const quoted = latex.length > QUOTED_CHARACTERS ? `${latex.slice(0, QUOTED_CHARACTERS)}…` : latex
   const tooLarge = phrase('The formula “{latex}” is too large to draw. Split it in two.', {
@@ -20,7 +21,7 @@ async function draw(formula: Formula): Promise<{ drawn: DrawnFormula } | { probl
   // A server that meets no formula never loads MathJax.
   const { typeset } = await import('./mathjax')
   try {
-    const drawn = await typeset(formula)
+    const drawn = await typeset(formula, locale)
     return drawn ? { drawn } : { problem: tooLarge }
   } catch (error) {
     const reason = (error as Error).message
@@ -30,11 +31,12 @@ async function draw(formula: Formula): Promise<{ drawn: DrawnFormula } | { probl
   }
 }
 
-/** Each formula's drawing or its problem, by its key. It runs on a worker thread. */
-export async function drawFormulae(_scope: Scope, formulae: Formula[]): Promise<Drawings> {
+/** Each formula's drawing or its problem, by its key, spoken in the network's language. It runs on a worker thread. */
+export async function drawFormulae(scope: Scope, formulae: Formula[]): Promise<Drawings> {
   const { drawn, problems }: Drawings = { drawn: new Map(), problems: new Map() }
+  const locale = chooseLocale([await languageOf(scope)])
   for (const formula of formulae) {
-    const result = await draw(formula)
+    const result = await draw(formula, locale)
     if ('drawn' in result) drawn.set(formulaKey(formula), result.drawn)
     else problems.set(formulaKey(formula), result.problem)
   }

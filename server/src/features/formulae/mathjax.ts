@@ -1,4 +1,4 @@
-import { latexToText, type Formula } from '@hybrid-school/core'
+import { latexToText, type Formula, type Locale } from '@hybrid-school/core'
 import { MathJaxMhchemFontExtension } from '@mathjax/mathjax-mhchem-font-extension/js/svg.js'
 import { MathJaxNewcmFont } from '@mathjax/mathjax-newcm-font/js/svg.js'
 import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js'
@@ -54,8 +54,24 @@ const output = new SVG({
 })
 output.addExtension(MathJaxMhchemFontExtension)
 const toMathMl = new SerializedMmlVisitor()
-await speech.setupEngine({ locale: 'en', domain: 'clearspeak', modality: 'speech' })
-await speech.engineReady()
+
+/** The engine's rules for each language. It has none for Portuguese, and only these for Spanish. */
+const SPEECH_RULES: Partial<Record<Locale, string>> = { en: 'clearspeak', es: 'mathspeak' }
+
+let engineLocale: Locale | undefined
+
+async function speak(mathMl: string, locale: Locale) {
+  if (engineLocale !== locale) {
+    await speech.setupEngine({ locale, domain: SPEECH_RULES[locale]!, modality: 'speech' })
+    await speech.engineReady()
+    engineLocale = locale
+  }
+  // In English it says "empty" for each space.
+  return speech
+    .toSpeech(mathMl)
+    .replace(/ ?\bempty\b(?! set)/g, '')
+    .trim()
+}
 
 /** The formula's SVG and MathML. Each has a reader of its own, so that what one declares cannot change the next. */
 function convert({ latex, display }: Formula) {
@@ -71,26 +87,21 @@ function convert({ latex, display }: Formula) {
   return { svg: adaptor.tags(container, 'svg')[0], tree: input.parseOptions.root }
 }
 
-function spokenForm(latex: string, tree: MmlNode) {
+/** Where the engine cannot serve, it is the formula as typed text, which a screen reader says in its own language. */
+async function spokenForm(latex: string, tree: MmlNode, locale: Locale) {
   const mathMl = toMathMl.visitTree(tree).replace(/ data-latex(-item)?="[^"]*"/g, '')
   // The arrows of chemistry are characters of MathJax's own, which have no names.
   const isSpeakable = mathMl.length <= MAX_SPOKEN_MATHML && !/\\(ce|pu)\b/.test(latex)
-  // The engine says "empty" for each space.
-  const spoken =
-    isSpeakable &&
-    speech
-      .toSpeech(mathMl)
-      .replace(/ ?\bempty\b(?! set)/g, '')
-      .trim()
+  const spoken = isSpeakable && locale in SPEECH_RULES && (await speak(mathMl, locale))
   return spoken || latexToText(latex)
 }
 
 /** Throws what MathJax has to say of bad LaTeX. Undefined if it is too large, or has no size. */
-export async function typeset(formula: Formula) {
+export async function typeset(formula: Formula, locale: Locale) {
   const { svg, tree }: ReturnType<typeof convert> = await mathjax.handleRetriesFor(() =>
     convert(formula),
   )
-  const drawn = svg && flatten(svg, spokenForm(formula.latex, tree))
+  const drawn = svg && flatten(svg, await spokenForm(formula.latex, tree, locale))
   if (!drawn) return undefined
   const { width, ascent, depth } = drawn.drawing
   return Math.max(width, ascent + depth) <= MAX_SIDE ? drawn : undefined

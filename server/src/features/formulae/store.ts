@@ -19,8 +19,10 @@ import type { DrawnFormula } from './tables'
 
 const CACHED_CHARACTERS = 16_000_000
 
-/** A whole group opens one lesson at once. A drawing never changes, and follows from its key alone. */
+/** A whole group opens one lesson at once. A drawing never changes, and is its network's own. */
 const recent = new LRUCache<string, DrawnFormula>({ maxSize: CACHED_CHARACTERS })
+
+const inNetwork = ({ networkId }: NetworkScope, key: string) => `${networkId} ${key}`
 
 const idOf = (key: string) => createHash('sha256').update(key).digest('base64url')
 
@@ -28,14 +30,14 @@ const idsOf = (scope: NetworkScope, keys: string[]) => listed(scope, toJson(keys
 
 /** Those of these formulae that have been drawn, by their keys. */
 export async function readDrawn(scope: NetworkScope, formulae: Formula[]) {
-  const found = new Map(formulae.map(formulaKey).map((key) => [key, recent.get(key)]))
+  const found = new Map(formulae.map(formulaKey).map((key) => [key, recent.get(inNetwork(scope, key))]))
   for await (const keys of scope.inParts([...found.keys()].filter((key) => !found.get(key)))) {
     const keyOf = new Map(keys.map((key) => [idOf(key), key]))
     const rows = scope.from('formulae').where('id', 'in', idsOf(scope, keys))
     for (const { id, drawn } of await rows.select(['id', 'drawn']).execute()) {
       const [key, formula] = [keyOf.get(id)!, fromJson(drawn)]
       found.set(key, formula)
-      recent.set(key, formula, { size: drawn.length })
+      recent.set(inNetwork(scope, key), formula, { size: drawn.length })
     }
   }
   return new Map([...found].filter((entry): entry is [string, DrawnFormula] => !!entry[1]))
@@ -50,7 +52,7 @@ export async function findOrDraw(readers: Readers, scope: Scope, formulae: Formu
     problems.forEach((problem, key) => all.problems.set(key, problem))
     drawn.forEach((formula, key) => {
       all.drawn.set(key, formula)
-      recent.set(key, formula, { size: toJson(formula).length })
+      recent.set(inNetwork(scope, key), formula, { size: toJson(formula).length })
     })
   }
   return all

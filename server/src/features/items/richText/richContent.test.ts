@@ -51,6 +51,18 @@ describe('formulae', () => {
     expect((await teacher.post(`/classes/${item.id}/copy`)).formulae).toEqual(item.formulae)
   })
 
+  test('are spoken in each network’s language, or as typed where the engine lacks it', async () => {
+    const { addNetwork } = await startClassroom()
+    const spoken = []
+    for (const language of ['es-MX', 'pt-BR', 'en']) {
+      const { admin } = await addNetwork(language)
+      await admin.patch('/network', { language })
+      const { formulae } = await admin.post('/classes', lesson(formula('x^2')))
+      spoken.push(formulae.drawings[keyOf('x^2')].spoken)
+    }
+    expect(spoken).toEqual(['x al cuadrado', 'x²', 'x squared'])
+  })
+
   test('that cannot be drawn are refused by name, and the test stays as it was', async () => {
     const { teacher } = await startClassroom()
     const quiz = await teacher.post('/tests', { title: 'Quiz', questions: [question('Fine')] })
