@@ -105,12 +105,21 @@ test('a photo taken offline is shrunk, sent later, and shown to the teacher', as
   await student.evaluate(() => navigator.serviceWorker.ready.then(() => undefined))
   await student.context().setOffline(true)
   const create = { width: 3200, height: 2400, channels: 3, background: 'wheat' } as const
-  const buffer = await sharp({ create }).jpeg().toBuffer()
+  const buffer = await sharp({ create }).withMetadata({ orientation: 6 }).jpeg().toBuffer()
+  const held = await student.evaluateHandle(() => {
+    const [urls, { createObjectURL, revokeObjectURL }] = [new Set(), URL]
+    URL.createObjectURL = (blob) => [...urls.add(createObjectURL(blob))].at(-1)
+    URL.revokeObjectURL = (url) => void (urls.delete(url), revokeObjectURL(url))
+    return urls
+  })
   const choosing = student.waitForEvent('filechooser')
   await button(student, 'Choose a photo').click()
   await (await choosing).setFiles({ name: 'page.jpg', mimeType: 'image/jpeg', buffer })
   const photo = (page: Page) => page.getByRole('button', { name: /^Photo 1/ }).locator('img')
-  await expect(photo(student)).toHaveJSProperty('naturalWidth', 1600)
+  // It was taken with the phone upright.
+  await expect(photo(student)).toHaveJSProperty('naturalHeight', 1600)
+  const shown = await photo(student).getAttribute('src')
+  expect((await held.evaluate((urls) => [...urls])).filter((url) => url !== shown)).toEqual([])
   await button(student, 'Submit').click()
   await button(student, 'Submit answers').click()
   await expect(student.getByText('On this phone').filter({ visible: true }).first()).toBeVisible()
@@ -119,7 +128,7 @@ test('a photo taken offline is shrunk, sent later, and shown to the teacher', as
 
   const teacher = await pageFor(school.teacher)
   await needsReview(teacher).getByText('Amara Okafor').click()
-  await expect(photo(teacher)).toHaveJSProperty('naturalWidth', 1600)
+  await expect(photo(teacher)).toHaveJSProperty('naturalHeight', 1600)
   await teacher.getByRole('textbox', { name: 'Comment on this answer' }).fill('Neat working.')
   await button(teacher, 'Give 3').click()
   await expect(student.getByText('Neat working.')).toBeAttached()
