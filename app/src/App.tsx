@@ -16,7 +16,6 @@ import { AwakeWhileDownloading } from './offline/AwakeWhileDownloading'
 import { deviceEngine } from './offline/engine/deviceEngine'
 import { browser } from './platform/browser'
 import { Entrance } from './screens/auth/Entrance'
-import { LinkedCard, useLinkedCard } from './screens/auth/LinkedCard'
 import { RequiredPin } from './screens/auth/NewPin'
 import { SignInNotice } from './screens/auth/SignInAgain'
 import { followOtherTabs, loadDevice, lockAccount, useDevice } from './stores/accounts'
@@ -88,7 +87,6 @@ function OpenAccountOrEntrance() {
   const { accounts, activeKey, serverUrl: chosenServer } = useDevice()
   const [signedOutQueries] = useState(createQueryClient)
   const { isAwaited } = useLanguage()
-  const [cardCode, forgetCard] = useLinkedCard()
   const account = accounts.find(({ key }) => key === activeKey)
 
   const serverUrl = account?.serverUrl ?? chosenServer
@@ -99,10 +97,10 @@ function OpenAccountOrEntrance() {
   useEffect(() => withdrawOthersNotices(activeKey), [activeKey])
 
   if (isAwaited) return null
-  if (!account || cardCode) {
+  if (!account) {
     return (
       <QueryClientProvider client={signedOutQueries}>
-        {cardCode ? <LinkedCard code={cardCode} onDone={forgetCard} /> : <Entrance />}
+        <Entrance />
       </QueryClientProvider>
     )
   }

@@ -8,6 +8,4 @@ export const browser: Browser = {
   askBeforeUnload: () => () => undefined,
   declareLanguage: () => undefined,
   resetAddress: () => undefined,
-  takeCardCode: () => undefined,
-  onCardLink: () => () => undefined,
 }

@@ -14,8 +14,4 @@ export interface Browser {
   declareLanguage(tag: string): void
   /** So that the next person does not land on the last one's screen. */
   resetAddress(): void
-  /** The code of a sign-in card in the page's address, from which it is then removed. */
-  takeCardCode(): string | undefined
-  /** For a card that is scanned into a page that is already open. Gives a way to stop. */
-  onCardLink(listener: (code: string) => void): () => void
 }

@@ -1,4 +1,3 @@
-import { codeInCardLink } from '@hybrid-school/core'
 import type { Browser } from './browser.types'
 
 // Browsers offer service workers only on HTTPS and localhost.
@@ -59,20 +58,5 @@ export const browser: Browser = {
   resetAddress() {
     history.replaceState(null, '', '/')
     document.title = FIRST_TITLE
-  },
-
-  takeCardCode() {
-    const code = codeInCardLink(location.hash)
-    if (code !== undefined) browser.resetAddress()
-    return code
-  },
-
-  onCardLink(listener) {
-    const look = () => {
-      const code = browser.takeCardCode()
-      if (code) listener(code)
-    }
-    addEventListener('hashchange', look)
-    return () => removeEventListener('hashchange', look)
   },
 }

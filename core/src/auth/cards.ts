@@ -5,13 +5,6 @@ import { Id, Instant, PageQuery } from '../common'
 export const CARD_CODE_LENGTH = 16
 export const MAX_CARDS_AT_ONCE = 500
 
-const LINK_MARK = '#card='
-
-/** What a card's QR code holds. A browser sends nothing after the `#`, so no log can hold the code. */
-export const cardLink = (serverUrl: string, code: string) => `${serverUrl}/${LINK_MARK}${code}`
-
-export const codeInCardLink = (link: string): string | undefined => link.split(LINK_MARK)[1]
-
 export const NewCards = z.object({ studentIds: z.array(Id).min(1).max(MAX_CARDS_AT_ONCE) })
 
 /** The only time that the codes are shown. */

@@ -1,5 +1,5 @@
-import { CARD_CODE_LENGTH, codeInCardLink, foldCode, t, type SignedIn } from '@hybrid-school/core'
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
+import { CARD_CODE_LENGTH, foldCode, t, type SignedIn } from '@hybrid-school/core'
+import { useState, type ReactNode } from 'react'
 import { verifyCard } from '../../api/auth'
 import type { ApiClient } from '../../api/client'
 import { CodeField } from '../../components/codes/CodeField'
@@ -10,14 +10,14 @@ import { usePatientRequest } from './usePatientRequest'
 
 interface CardStepProps {
   api: ApiClient
-  /** From the link that opened the app. It is tried at once. */
-  linkedCode?: string
   onSignedIn: (reply: SignedIn) => Promise<void>
   children: ReactNode
 }
 
-export function CardStep({ api, linkedCode, onSignedIn, children }: CardStepProps) {
-  const [code, setCode] = useState(linkedCode ?? '')
+const isCardCode = (text: string) => foldCode(text).length === CARD_CODE_LENGTH
+
+export function CardStep({ api, onSignedIn, children }: CardStepProps) {
+  const [code, setCode] = useState('')
   const [problem, setProblem] = useState<string>()
   const verify = usePatientRequest(async (code: string) => onSignedIn(await verifyCard(api, code)))
 
@@ -26,20 +26,15 @@ export function CardStep({ api, linkedCode, onSignedIn, children }: CardStepProp
     setProblem(undefined)
     verify.clearError()
   }
-  function submit(text = code) {
-    if (foldCode(text).length === CARD_CODE_LENGTH) return verify.send(text)
+  function submit() {
+    if (isCardCode(code)) return verify.send(code)
     setProblem(t('The code has {count} letters and digits.', { count: CARD_CODE_LENGTH }))
   }
   function takeScan(text: string) {
-    const scanned = codeInCardLink(text)
-    if (!scanned) return setProblem(t('That is not a sign-in card.'))
-    enter(scanned)
-    submit(scanned)
+    if (!isCardCode(text)) return setProblem(t('That is not a sign-in card.'))
+    enter(text)
+    verify.send(text)
   }
-  const tryLink = useEffectEvent(verify.send)
-  useEffect(() => {
-    if (linkedCode) tryLink(linkedCode)
-  }, [linkedCode])
 
   return (
     <AuthFrame title={t('Sign in with your card')} detail={t('Type its code, or scan it.')}>
@@ -49,11 +44,11 @@ export function CardStep({ api, linkedCode, onSignedIn, children }: CardStepProp
         label={t('Card code')}
         value={code}
         onChangeText={enter}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
         onScanned={takeScan}
         error={problem ?? verify.error}
       />
-      <SubmitButton label={t('Sign in')} request={verify} onPress={() => submit()} />
+      <SubmitButton label={t('Sign in')} request={verify} onPress={submit} />
       {children}
     </AuthFrame>
   )

@@ -45,16 +45,14 @@ interface SignInProps {
   serverUrl: string
   /** For an account that is already on this device. The school may have corrected it since; null if they have none. */
   knownEmail?: string | null
-  /** A card's code, from the link that opened the app. */
-  linkedCode?: string
   onDone?: () => void
   /** Ways out, under the first form. */
   children?: ReactNode
 }
 
-export function SignIn({ serverUrl, knownEmail, linkedCode, onDone, children }: SignInProps) {
+export function SignIn({ serverUrl, knownEmail, onDone, children }: SignInProps) {
   const api = useMemo(() => createApiClient(serverUrl), [serverUrl])
-  const [step, setStep] = useState<Step>(linkedCode || knownEmail === null ? 'card' : 'email')
+  const [step, setStep] = useState<Step>(knownEmail === null ? 'card' : 'email')
   const [email, setEmail] = useState(knownEmail ?? '')
   const health = useQuery({
     queryKey: ['health', serverUrl],
@@ -97,7 +95,7 @@ export function SignIn({ serverUrl, knownEmail, linkedCode, onDone, children }: 
   }
   if (step === 'card') {
     return (
-      <CardStep api={api} linkedCode={linkedCode} onSignedIn={finish}>
+      <CardStep api={api} onSignedIn={finish}>
         <Button
           variant="linkOnNavy"
           label={t('Use an e-mail address')}

@@ -76,7 +76,7 @@ test('a card opens its owner’s account however it is typed, and only its hash 
   ])
 })
 
-test('the sheet has the name, the code, and a QR code that holds it after the #', async () => {
+test('the sheet has the name, the code, and a QR code that holds it and no link', async () => {
   const { pupil, issue } = await setUp()
   const { items, pdf } = await issue(pupil)
   const input = Buffer.from(pdf, 'base64')
@@ -88,7 +88,7 @@ test('the sheet has the name, the code, and a QR code that holds it after the #'
     .ensureAlpha()
     .raw()
   const { data, info } = await picture.toBuffer({ resolveWithObject: true })
-  expect(decodeQR({ ...info, data })).toBe(`http://localhost:80/#card=${items[0].code}`)
+  expect(decodeQR({ ...info, data })).toBe(items[0].code)
 })
 
 test('a new card ends the old one and its sign-ins, and no others', async () => {

@@ -1,5 +1,4 @@
 import {
-  cardLink,
   chunks,
   phrase,
   wordIn,
@@ -40,7 +39,8 @@ async function drawCard(sheets: Sheets, card: Card, x: number, serverUrl: string
   const outer = sheets.width / CARD.across
   const [left, top, inner] = [x + CARD.padding, y + CARD.padding, outer - 2 * CARD.padding]
   pdf.rect(x, y, outer, CARD.height).lineWidth(0.5).dash(3, { space: 3 }).stroke(INK.muted)
-  drawQr(sheets, cardLink(serverUrl, card.code), left + inner - CARD.qr, top)
+  // The code alone. A link would stay in the history of a shared phone's browser.
+  drawQr(sheets, card.code, left + inner - CARD.qr, top)
 
   const beside = { width: inner - CARD.qr - CARD.padding }
   const who = [
@@ -50,7 +50,7 @@ async function drawCard(sheets: Sheets, card: Card, x: number, serverUrl: string
   ]
   sheets.stack(who, left, top)
 
-  const advice = phrase('Scan it, or type the code at {address}. Show this card to nobody.', {
+  const advice = phrase('Open {address}, then scan or type this code. Show this card to nobody.', {
     address: serverUrl,
   })
   const how = [
