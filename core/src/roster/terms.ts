@@ -24,6 +24,8 @@ export const Term = z.object({
   from: z.string(),
   to: z.string(),
   state: z.enum(['finished', 'running', 'upcoming']),
+  /** In the list of terms: the year's end is scheduled for the day after this one. */
+  endsYear: z.boolean().optional(),
 })
 export type Term = z.infer<typeof Term>
 

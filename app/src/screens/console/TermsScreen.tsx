@@ -16,13 +16,12 @@ import {
   Row,
   RowList,
 } from '../../components/ui'
-import type { ScreenProps } from '../../navigation/types'
 import { useApi } from '../../stores/session'
 import { BoundText } from './forms'
 import { useRosterChange } from './hooks'
 import { Refusal } from './parts'
 import { FormSheet } from './RecordSheet'
-import { describeTerm } from './words'
+import { dayOfTerm, describeTerm } from './words'
 
 /** The Console's way to the terms. */
 export function TermsRow() {
@@ -39,10 +38,30 @@ export function TermsRow() {
   )
 }
 
-export function TermsScreen({ navigation }: ScreenProps<'Terms'>) {
+function YearEndCard({ term }: { term: Term }) {
+  const navigation = useNavigation()
+  const onPress = () => navigation.navigate('YearEnd', { termId: term.id })
+  return term.endsYear ? (
+    <FocusCard
+      eyebrow={term.name}
+      title={t('The year’s end is scheduled')}
+      detail={t('This plan takes effect on the day after {day}.', { day: dayOfTerm(term.to) })}
+      action={{ label: t('Change or call off'), onPress }}
+    />
+  ) : (
+    <FocusCard
+      eyebrow={t('The year’s end')}
+      title={t('Move groups up, and archive last year')}
+      detail={t('You see what will change before anything does.')}
+      action={{ label: t('End the year'), onPress }}
+    />
+  )
+}
+
+export function TermsScreen() {
   const query = useQuery(termsQuery(useApi()))
   const [sheet, setSheet] = useState<{ term?: Term }>()
-  const current = currentTermOf(query.data ?? [])
+  const last = query.data?.find(({ endsYear }) => endsYear) ?? currentTermOf(query.data ?? [])
   return (
     <Page
       back
@@ -60,17 +79,7 @@ export function TermsScreen({ navigation }: ScreenProps<'Terms'>) {
             />
           ) : (
             <>
-              {current && (
-                <FocusCard
-                  eyebrow={t('The year’s end')}
-                  title={t('Move groups up, and archive last year')}
-                  detail={t('You see what will change before anything does.')}
-                  action={{
-                    label: t('End the year'),
-                    onPress: () => navigation.navigate('YearEnd', { termId: current.id }),
-                  }}
-                />
-              )}
+              {last && <YearEndCard term={last} />}
               <RowList>
                 {[...terms].reverse().map((term) => (
                   <Row

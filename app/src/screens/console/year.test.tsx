@@ -41,4 +41,10 @@ test("the year's end names its leavers first, and waits for the term to finish",
   await screen.findByText('The year’s end is scheduled.')
   const { scheduled } = await admin.get(`/terms/${term.id}/year-end`)
   expect(scheduled.groups).toMatchObject([{ action: 'leave' }])
+
+  await screen.findByText(/^This plan takes effect on the day after/)
+  await press('Change or call off')
+  await press('Call off')
+  await press('Go back')
+  await screen.findByRole('button', { name: 'End the year' })
 })

@@ -1,13 +1,13 @@
 import { IdParams, NewTerm, pageOf, Term } from '@hybrid-school/core'
 import { ADMINS, type Routes } from '../../platform/http/routes'
-import { changeTerm, createTerm, deleteTerm, findTerm, readTerms } from './terms'
+import { changeTerm, createTerm, deleteTerm, findTerm, listTerms } from './terms'
 
 export const termRoutes: Routes = async (app) => {
   const config = { access: ADMINS }
   const params = IdParams
   const response = { 200: Term }
   app.get('/terms', { schema: { response: { 200: pageOf(Term) } } }, async ({ scope }) => ({
-    items: await readTerms(scope),
+    items: await listTerms(scope),
     nextCursor: null,
   }))
   app.get('/terms/:id', { schema: { params, response } }, ({ scope, params }) =>

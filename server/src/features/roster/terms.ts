@@ -34,6 +34,12 @@ export async function readTerms(scope: NetworkScope): Promise<DatedTerm[]> {
   }))
 }
 
+export async function listTerms(scope: NetworkScope) {
+  const yearEnd = await scope.from('yearEnds').select('termId').executeTakeFirst()
+  const terms = await readTerms(scope)
+  return terms.map((term) => (term.id === yearEnd?.termId ? { ...term, endsYear: true } : term))
+}
+
 export const findTerm = async (scope: NetworkScope, id: string) =>
   found(
     (await readTerms(scope)).find((term) => term.id === id),
