@@ -76,8 +76,11 @@ export function ColumnChart({ bars, width, most }: ColumnChartProps) {
         {bars.map((bar) => {
           const inside = !counting && heightOf(bar.value) >= VALUE_HEIGHT
           return (
-            <BarTarget key={bar.key} bar={bar} style={styles.column}>
-              <View style={[styles.plot, !inside && { paddingBottom: heightOf(bar.value) }]}>
+            <View key={bar.key} style={styles.column}>
+              <BarTarget
+                bar={bar}
+                style={[styles.plot, !inside && { paddingBottom: heightOf(bar.value) }]}
+              >
                 <Text
                   variant="label"
                   centered
@@ -86,11 +89,14 @@ export function ColumnChart({ bars, width, most }: ColumnChartProps) {
                 >
                   {bar.shown}
                 </Text>
+              </BarTarget>
+              {/* Part of the axis. The bar's own name has it in full. */}
+              <View aria-hidden>
+                <Text variant="caption" centered allowFontScaling={!counting} style={styles.label}>
+                  {bar.tick ?? bar.label}
+                </Text>
               </View>
-              <Text variant="caption" centered allowFontScaling={!counting} style={styles.label}>
-                {bar.tick ?? bar.label}
-              </Text>
-            </BarTarget>
+            </View>
           )
         })}
       </View>

@@ -32,5 +32,6 @@ export const fillOf = (bar: Bar) => (bar.low ? colors.accent : colors.navy)
 
 export const thresholdStroke = { stroke: colors.accentText, strokeWidth: 1.5 }
 
+/** It begins with the words that a level bar shows, in their order. */
 export const describeBar = ({ label, shown, low, detail }: Bar) =>
-  [`${label}: ${shown}`, low && t('below the threshold'), detail].filter(Boolean).join(', ')
+  [`${label}: ${shown}`, detail, low && t('below the threshold')].filter(Boolean).join(', ')

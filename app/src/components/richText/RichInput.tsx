@@ -11,7 +11,7 @@ import {
 import { Platform, StyleSheet, type TextInput } from 'react-native'
 import { create } from 'zustand'
 import { sizes, space } from '../../theme'
-import { Tappable, Text, TextField } from '../ui'
+import { controlName, Tappable, Text, TextField } from '../ui'
 import { Field, fieldStyles, type FieldProps } from '../ui/Field'
 import { isRichPaste, looksPasted, readClipboard } from './editing/clipboard'
 import type { Opening } from './editing/types'
@@ -114,7 +114,7 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
           (!!own || multiline) && (
             <Tappable
               tabIndex={-1}
-              aria-label={t('Add a formula, picture or formatting to {label}', { label })}
+              aria-label={controlName('√x', t('Add a formula, picture or formatting to {label}', { label }))}
               onPress={() => open()}
               style={styles.more}
             >

@@ -140,7 +140,7 @@ test('options have no web view until one is opened, and then only that one', asy
   fireEvent.changeText(screen.getByLabelText('Option 0'), '1 < 3')
   expect(pages()).toHaveLength(0)
 
-  await press('Add a formula, picture or formatting to Option 0')
+  await press('√x, Add a formula, picture or formatting to Option 0')
   expect(await editorProps()).toMatchObject({ label: 'Option 0', value: '<p>1 &lt; 3</p>' })
 
   await press(/^10/)

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { colors, radius, sheetOf, sizes, space, tones } from '../../theme'
+import { controlName } from './controlName'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -51,7 +52,7 @@ export function Button({
   const glyph = { size: small ? 16 : 18, color: colors[look.text] }
   return (
     <Tappable
-      aria-label={props.accessibilityLabel ?? label}
+      aria-label={controlName(label, props.accessibilityLabel)}
       aria-busy={busy}
       disabled={disabled || busy}
       repeatable={props.repeatable}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, sizes, space } from '../../theme'
 import type { Choice } from './choice'
+import { controlName } from './controlName'
 import { Field, type FieldProps } from './Field'
 import { Icon } from './Icon'
 import { Tappable } from './Tappable'
@@ -26,13 +27,13 @@ export function Chips<Value extends string>(props: ChipsProps<Value>) {
   return (
     <Field {...props}>
       <View role={several ? 'group' : 'radiogroup'} aria-label={props.label} style={styles.chips}>
-        {props.options.map(({ value, label, spoken = label }) => {
+        {props.options.map(({ value, label, spoken }) => {
           const on = picked.includes(value)
           return (
             <Tappable
               key={value}
               role={several ? 'checkbox' : 'radio'}
-              aria-label={spoken}
+              aria-label={controlName(label, spoken)}
               aria-checked={on}
               onPress={() => toggle(value)}
               style={[styles.chip, on && styles.on]}

@@ -1,6 +1,7 @@
 import { t } from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, sizes, space, type ColorName } from '../../theme'
+import { controlName } from './controlName'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -28,19 +29,21 @@ export function IconButton({
   disabled,
   repeatable,
 }: IconButtonProps) {
+  const badge = count && (count > 99 ? '99+' : String(count))
+  const counted = () => t('{label}, {count, plural, other {# new}}', { label, count: count! })
   return (
     <Tappable
-      aria-label={count ? t('{label}, {count, plural, other {# new}}', { label, count }) : label}
+      aria-label={badge ? controlName(badge, counted()) : label}
       disabled={disabled}
       repeatable={repeatable}
       onPress={onPress}
       style={[styles.target, !plain && styles.disc, disabled && styles.disabled]}
     >
       <Icon name={icon} size={22} color={colors[color]} />
-      {!!count && (
+      {!!badge && (
         <View style={styles.count}>
           <Text variant="label" color="navy" maxFontSizeMultiplier={1.3}>
-            {count > 99 ? '99+' : count}
+            {badge}
           </Text>
         </View>
       )}

@@ -1,6 +1,8 @@
 import {
+  describeCell,
   describeProgress,
   formatPercent,
+  joinFacts,
   t,
   type Gradebook,
   type GradebookCell,
@@ -11,7 +13,7 @@ import { memo, type ReactNode } from 'react'
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon, Tappable, Text, type TextProps } from '../../components/ui'
 import { colors, space, TEXT_SCALE, textSize, tones } from '../../theme'
-import { CELL_LOOKS, cellInWords, isBelowPass } from './cellLooks'
+import { CELL_LOOKS, isBelowPass } from './cellLooks'
 import { HEADING, type Place } from './gridModel'
 
 /** Cells have a fixed size, which grows with the user's text size up to this. */
@@ -62,22 +64,17 @@ function Box({ row, column, metrics, active, onOpen, label, style, children }: B
   )
 }
 
-const averageInWords = (percent: number | null) =>
-  percent === null ? t('No marks') : t('Average {percent}', { percent: formatPercent(percent) })
-
 export function Corner({ gradebook, ...placed }: Placed & { gradebook: Gradebook }) {
-  const average = averageInWords(gradebook.averagePercent)
+  const { name, averagePercent } = gradebook
+  const shown = averagePercent === null ? '–' : formatPercent(averagePercent)
+  const figure = joinFacts(t('Group average'), averagePercent === null ? t('No marks') : shown)
   return (
-    <Box
-      {...placed}
-      label={t('{name}: {figure}', { name: gradebook.name, figure: average })}
-      style={styles.corner}
-    >
+    <Box {...placed} label={t('{name}: {figure}', { name, figure })} style={styles.corner}>
       <Line variant="label" color="onNavyAccent">
         {t('Group average')}
       </Line>
       <Line variant="heading" color="onNavy">
-        {gradebook.averagePercent === null ? '–' : formatPercent(gradebook.averagePercent)}
+        {shown}
       </Line>
     </Box>
   )
@@ -89,8 +86,10 @@ export const ColumnHeading = memo(function ColumnHeading({
 }: Placed & { item: GradebookColumn }) {
   const { title, itemType, averagePercent, finished } = item
   const done = t('{count} done', { count: finished })
-  const spoken = itemType === 'class' ? done : averageInWords(averagePercent)
   const shown = averagePercent === null ? '–' : formatPercent(averagePercent)
+  const average =
+    averagePercent === null ? t('No marks') : t('{percent} on average', { percent: shown })
+  const spoken = itemType === 'class' ? done : average
   return (
     <Box
       {...placed}
@@ -112,7 +111,8 @@ export const StudentHeading = memo(function StudentHeading({
   ...placed
 }: Placed & { student: GradebookRow }) {
   const { displayName: name, averagePercent } = student
-  const figure = averageInWords(averagePercent)
+  const figure =
+    averagePercent === null ? t('No marks') : t('Average {percent}', { percent: formatPercent(averagePercent) })
   return (
     <Box {...placed} label={t('{name}: {figure}', { name, figure })} style={styles.name}>
       <Line variant="label" numberOfLines={2}>
@@ -141,19 +141,23 @@ export const Cell = memo(function Cell({ cell, item, name, ...placed }: CellProp
   const { word, icon, tone, below } = lookOf(cell, item)
   const { percent, status } = cell
   const ink = tone ? tones[tone].text : colors.muted
-  const label = t('{name}, {title}: {state}', {
-    name,
-    title: item.title,
-    state: cellInWords(cell, item),
-  })
+  const describe = item.itemType === 'test' ? formatPercent : describeProgress
+  const figure = percent !== null && status !== 'done' && describe(percent)
+  // What the cell shows, and then what it leaves to a colour or to its sheet.
+  const state = joinFacts(
+    joinFacts(figure, word) || describeCell(cell, item.itemType),
+    below && word !== t('Below') && t('below the pass mark'),
+    cell.clash && t('own answers arrived later'),
+  )
+  const label = t('{name}, {title}: {state}', { name, title: item.title, state })
   return (
     <Box {...placed} label={label} style={[styles.cell, tone && fills[tone]]}>
-      {percent !== null && status !== 'done' ? (
+      {figure ? (
         <Line
           variant={item.itemType === 'test' ? 'strong' : 'label'}
           color={below ? 'bad' : 'text'}
         >
-          {item.itemType === 'test' ? formatPercent(percent) : describeProgress(percent)}
+          {figure}
         </Line>
       ) : (
         icon && <Icon name={icon} size={16} color={ink} />

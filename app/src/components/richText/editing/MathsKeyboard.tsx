@@ -1,5 +1,6 @@
 import { phrase, t } from '@hybrid-school/core'
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react'
+import { controlName } from '../../ui/controlName'
 import { MathfieldElement } from './mathLive'
 import { KEY_PAGES } from './mathsKeys'
 
@@ -55,7 +56,7 @@ export function MathsKeyboard({ latex, onChange, ref }: MathsKeyboardProps) {
       type="button"
       // A real keyboard types in the field itself.
       tabIndex={-1}
-      aria-label={name}
+      aria-label={controlName(sign, name)}
       aria-pressed={pressed}
       onClick={press}
     >

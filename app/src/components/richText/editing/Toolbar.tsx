@@ -26,10 +26,10 @@ const TOOLS = {
     label: phrase('Formula'),
     sign: <Sign d="M2 13l2.5-1.5L8 19l4-14h10M14 11l6 7M20 11l-6 7" />,
   },
-  superscript: { label: phrase('Power'), sign: 'x²', apply: (chain) => chain.toggleSuperscript() },
+  superscript: { label: phrase('Power'), sign: <Sign d="M4 9l9 11M13 9l-9 11M16 6a2 2 0 114 0c0 1.5-4 2.5-4 5h4" />, apply: (chain) => chain.toggleSuperscript() },
   subscript: {
     label: phrase(/* translators: low text, as in H₂O */ 'Index'),
-    sign: 'x₂',
+    sign: <Sign d="M4 6l9 11M13 6l-9 11M16 16a2 2 0 114 0c0 1.5-4 2.5-4 5h4" />,
     apply: (chain) => chain.toggleSubscript(),
   },
   picture: {
@@ -55,7 +55,7 @@ const TOOLS = {
   bulletList: { label: phrase('Bullets'), sign: '•', apply: (chain) => chain.toggleBulletList() },
   orderedList: {
     label: phrase('Numbered list'),
-    sign: '1.',
+    sign: <Sign d="M4 5.5L6 4v6M4 15a1.7 1.7 0 113.4 0c0 1.5-3.4 2.5-3.4 5h3.6M11 7h9M11 17h9" />,
     apply: (chain) => chain.toggleOrderedList(),
   },
   link: {
