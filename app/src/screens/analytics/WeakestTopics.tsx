@@ -23,6 +23,8 @@ export function WeakestTopics() {
     setChoosingFor(undefined)
     navigation.navigate('TopicResults', { scope: 'group', scopeId, topic })
   }
+  // A new teacher meets it with their first results.
+  if (query.isPending || query.data?.assessed === 0) return null
   return (
     <Section
       title={t('Weakest topics')}
@@ -37,12 +39,8 @@ export function WeakestTopics() {
           topics.length === 0 ? (
             <EmptyNote
               icon="bar-chart-outline"
-              title={assessed > 0 ? t('No assessed student is in difficulty') : t('No results yet')}
-              detail={
-                assessed > 0
-                  ? t('{assessed} of {students} assessed.', { assessed, students })
-                  : t('Weak topics appear as soon as a test is marked.')
-              }
+              title={t('No assessed student is in difficulty')}
+              detail={t('{assessed} of {students} assessed.', { assessed, students })}
             />
           ) : (
             <RowList>

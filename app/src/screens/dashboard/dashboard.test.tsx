@@ -9,6 +9,22 @@ jest.mock('expo-intent-launcher', () => ({}))
 
 afterEach(() => jest.restoreAllMocks())
 
+test('a new teacher meets the figures only once there are results', async () => {
+  const { teacher, student, group, publishTest, essay } = await startStandIn()
+  await renderApp(teacher)
+  await screen.findByRole('button', { name: 'Create class' })
+  for (const empty of ['No classes yet', 'No tests yet', 'Nothing to review.'])
+    await expectText(empty)
+  expect(screen.queryByText(/Weakest topics|Worth a look/)).toBeNull()
+
+  const questions = [essay('Why?', [{ term: 'light', weight: 1 }])]
+  const { id: testId } = await publishTest(teacher, [group], { questions })
+  const { id } = await student.post('/attempts', { testId })
+  await student.post(`/attempts/${id}/submit`, { answers: [] })
+  await renderApp(teacher)
+  await expectText('Weakest topics')
+})
+
 test('an essay that is handed in while the Dashboard is open appears on it', async () => {
   const { teacher, student, group, publishTest, essay } = await startStandIn()
   const question = essay('Why?', [])

@@ -20,7 +20,7 @@ const lookOf = ({ signs }: SignedStudent): Pick<RowProps, 'icon' | 'tone'> =>
     ? { icon: 'cloud-offline-outline', tone: 'neutral' }
     : { icon: 'eye-outline', tone: 'waiting' }
 
-/** The Dashboard's early signs, over all the groups that one teaches. */
+/** The Dashboard's early signs, over all the groups that one teaches. It waits until there is one. */
 export function WorthALook() {
   const openStudent = useOpenStudent()
   const query = useQuery({
@@ -29,7 +29,8 @@ export function WorthALook() {
     staleTime: FRESH_FOR_MS,
     refetchInterval: 5 * FRESH_FOR_MS,
   })
-  if (query.data?.students === 0) return null
+  const count = query.data?.items.length
+  if (query.isPending || (count === 0 && query.data?.recovered.length === 0)) return null
 
   const row = (student: SignedStudent, look = lookOf(student)) => (
     <Row
@@ -40,7 +41,6 @@ export function WorthALook() {
       onPress={() => openStudent(student.studentId)}
     />
   )
-  const count = query.data?.items.length
   return (
     <Section
       title={t('Worth a look')}
