@@ -229,10 +229,10 @@ test('a fixed key regrades the test, and the open screen takes in later work', a
   await expectAccessible(page)
 
   await button(page, 'Question 1').click()
-  await button(page, 'Fix key and regrade').click()
+  await button(page, 'Fix key and mark again').click()
   await page.getByRole('radio', { name: '5/6' }).click()
   await expectAccessible(page)
-  await button(page, 'Save and regrade').click()
+  await button(page, 'Save and mark again').click()
   await expect(region(page, 'Submitted')).toContainText(/Amara Okafor.*100\.0%/s)
   expect((await school.teacher.get<Test>(`/tests/${check.id}`)).questions[0]?.correct).toEqual([1])
 

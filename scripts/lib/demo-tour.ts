@@ -146,7 +146,7 @@ export function staffStops(ids: DemoIds) {
     testResults: asTeacher(testResults, 'Check the key'),
     moreTime: asTeacher(testResults, 'Later due date', /^More time, reopen/),
     sealedTest: asTeacher('dashboard', 'On a device', /^End-of-term paper/),
-    fixKey: asTeacher(testResults, 'Save and regrade', 'Fix key and regrade'),
+    fixKey: asTeacher(testResults, 'Save and mark again', 'Fix key and mark again'),
     testStudents: asTeacher(`${testResults}/students`, 'Amara Okafor'),
     classResults: asTeacher(`class-results/${ids.lesson}`, 'Students who finished each part'),
     classStudents: asTeacher(`class-results/${ids.lesson}/students?show=finished`, 'students'),

@@ -110,7 +110,7 @@ function EssayField({ question, given, onChange }: AnswerProps<{ acceptsPhotos?:
 
 export const essay: ViewsOf<'essay'> = {
   name: phrase('Essay'),
-  instruction: phrase('Written answer'),
+  instruction: phrase('Essay'),
   icon: 'create-outline',
   editor: ({ essayEditor }) => essayEditor,
 

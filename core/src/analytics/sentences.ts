@@ -32,7 +32,7 @@ export const leadingAverage = ({ averagePercent, graded }: Analytics) =>
   graded
     ? {
         percent: graded.averagePercent,
-        label: t('Average of {count} graded', { count: graded.attempts }),
+        label: t('Average of {count} marked', { count: graded.attempts }),
       }
     : { percent: averagePercent, label: t('Average') }
 
@@ -141,7 +141,7 @@ export const describeWhereabouts = ({ school, groups }: Whereabouts) =>
   joinFacts(school, groups?.join(', '))
 
 const STATUS_LABELS: Record<Unassessed['status'] | ClassStatus, Phrase> = {
-  graded: phrase('Graded'),
+  graded: phrase('Marked'),
   finished: phrase('Finished'),
   awaitingReview: phrase('Awaiting review'),
   held: phrase('Waiting for a teacher to accept it'),

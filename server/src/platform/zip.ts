@@ -30,7 +30,8 @@ function overlap(entries: Entry[]) {
   const startOf = (entry: Entry) => entry.relativeOffsetOfLocalHeader
   const inOrder = entries.toSorted((a, b) => startOf(a) - startOf(b))
   return inOrder.some(
-    (entry, at) => at > 0 && startOf(entry) <= startOf(inOrder[at - 1]!) + inOrder[at - 1]!.compressedSize,
+    (entry, at) =>
+      at > 0 && startOf(entry) <= startOf(inOrder[at - 1]!) + inOrder[at - 1]!.compressedSize,
   )
 }
 
@@ -78,7 +79,9 @@ export class Unpacker {
       const { generalPurposeBitFlag: flags, fileNameRaw, extraFields } = entry
       const path = yauzl.getFileNameLowLevel(flags, fileNameRaw, extraFields, false)
       if (!isWanted(path)) continue
-      const { fileDataStart: start } = await zip.readLocalFileHeaderPromise(entry, { minimal: true })
+      const { fileDataStart: start } = await zip.readLocalFileHeaderPromise(entry, {
+        minimal: true,
+      })
       files.set(path, inflate(archive.subarray(start, start + entry.compressedSize), entry))
     }
     return Object.fromEntries(files)

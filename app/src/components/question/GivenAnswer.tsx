@@ -26,6 +26,25 @@ export function Explanation({ question, choice }: { question: ShownQuestion; cho
   )
 }
 
+/** Stands for an answer whose score a teacher entered from paper. */
+export function PaperAnswer({ question, withKey }: { question: ShownQuestion; withKey: boolean }) {
+  const views = viewsOf(question)
+  return (
+    <>
+      <Text color="muted">{t('Answered on paper.')}</Text>
+      {withKey && (
+        <>
+          <Text variant="label" color="good">
+            {t('Key')}
+          </Text>
+          <views.Key question={question} />
+          <Explanation question={question} />
+        </>
+      )}
+    </>
+  )
+}
+
 /** An answer that can no longer be changed, beside the key if the question came with one. */
 export function GivenAnswer({ question, answer }: GivenAnswerProps) {
   const views = viewsOf(question)

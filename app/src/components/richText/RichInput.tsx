@@ -114,7 +114,10 @@ export function RichInput({ value, onChange, ref, ...props }: RichInputProps) {
           (!!own || multiline) && (
             <Tappable
               tabIndex={-1}
-              aria-label={controlName('√x', t('Add a formula, picture or formatting to {label}', { label }))}
+              aria-label={controlName(
+                '√x',
+                t('Add a formula, picture or formatting to {label}', { label }),
+              )}
               onPress={() => open()}
               style={styles.more}
             >

@@ -141,7 +141,7 @@ test('a group’s view of one test leads with the average of the graded while es
   }
   await teacher.post(`/attempts/${attempt.id}/review`, { scores: { [questions[1].id]: 0 } })
   await renderApp(teacher, 'Insight', { scope: 'group', scopeId: group.id, testId })
-  await expectText('Average of 1 graded')
+  await expectText('Average of 1 marked')
 })
 
 test('a student is not told to practise “No topic”', async () => {
@@ -177,10 +177,10 @@ test('a key is fixed from the test’s results', async () => {
   const { teacher, student, check } = await startWithWrongAnswer()
   await renderApp(teacher, 'TestResults', { testId: check.id })
   await press(/Question 1/)
-  await press('Fix key and regrade')
+  await press('Fix key and mark again')
   await press(/2\/5/, 'radio')
-  await press('Save and regrade')
-  await screen.findByText('Key fixed. Every attempt is regraded.')
+  await press('Save and mark again')
+  await screen.findByText('Key fixed. Every attempt is marked again.')
   expect((await student.get('/attempts')).items).toMatchObject([{ totalPercent: 100 }])
 })
 

@@ -1,6 +1,15 @@
 import { formatBytes, t } from '@hybrid-school/core'
 import { StyleSheet, View } from 'react-native'
-import { Badge, Button, controlName, Icon, RowList, Tappable, Text, type IconName } from '../../components/ui'
+import {
+  Badge,
+  Button,
+  controlName,
+  Icon,
+  RowList,
+  Tappable,
+  Text,
+  type IconName,
+} from '../../components/ui'
 import { useDownloadStatus, useShelf } from '../../offline/downloads/hooks'
 import type { DownloadTarget } from '../../offline/downloads/records'
 import type { DownloadStatus } from '../../offline/downloads/status'
@@ -34,7 +43,10 @@ export function DownloadControl({ item, compact }: DownloadControlProps) {
     const color = status.phase === 'failed' || status.phase === 'damaged' ? 'bad' : 'accentText'
     return (
       <Tappable
-        aria-label={controlName(caption, t('{action}. {status}', { action, status: describeDownload(status) }))}
+        aria-label={controlName(
+          caption,
+          t('{action}. {status}', { action, status: describeDownload(status) }),
+        )}
         onPress={() => (isUnderWay(status) ? actions.pause(item) : actions.download([item]))}
         style={styles.compact}
       >

@@ -240,7 +240,7 @@ export function PartList({ type, locked, states, scrollRef }: PartListProps) {
         <Banner
           tone="neutral"
           message={t(
-            'A published test keeps its questions, options and points. You can fix wording, keys and keywords; a fixed key regrades every attempt.',
+            'A published test keeps its questions, options and points. You can fix wording, keys and keywords; a fixed key marks every attempt again.',
           )}
         />
       )}

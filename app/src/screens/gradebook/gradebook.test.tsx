@@ -20,11 +20,11 @@ test('a teacher excuses a student, takes that back, and writes their comment', a
   const { server, row } = await publish()
   await renderApp(server.teacher)
   await press(/^Gradebook/)
-  await press(/, Quiz: Not yet due/)
+  await press(/, Quiz: Not due/)
   await press(/^Excuse/)
   await press(/, Quiz: Excused/)
   await press(/^Stop excusing/)
-  await screen.findByRole('button', { name: /, Quiz: Not yet due/ })
+  await screen.findByRole('button', { name: /, Quiz: Not due/ })
 
   await press(`${server.student.displayName}: No marks`)
   await typeInto('Comment for the take-home page', 'Well done.')
@@ -54,6 +54,21 @@ test('paper marks need every score in range, and ask before they replace an atte
   expect((await row()).cells).toMatchObject([{ percent: 90, onPaper: true }])
 })
 
+test.each(['teacher', 'student'])(
+  'the %s is told that work was answered on paper',
+  async (role) => {
+    const { teacher, student, group, publishTest, essay } = await startStandIn()
+    const { id: testId } = await publishTest(teacher, [group], { questions: [essay('Why?', [])] })
+    const marks = [{ studentId: student.id, scorePerQuestion: [1] }]
+    await teacher.post(`/tests/${testId}/paper-marks`, { marks })
+    const [{ id: attemptId }] = (await teacher.get(`/attempts?testId=${testId}`)).items
+    if (role === 'teacher') await renderApp(teacher, 'Review', { attemptId })
+    else await renderApp(student, 'TestRunner', { testId })
+    await expectText('Answered on paper.')
+    expect(screen.queryByText('Not answered.')).toBeNull()
+  },
+)
+
 test('a clash shows on the Dashboard, opens offline with its age, and is settled from its cell', async () => {
   const { server, testId, row } = await publish()
   const marks = [{ studentId: server.student.id, scorePerQuestion: [2, 3] }]
@@ -68,7 +83,7 @@ test('a clash shows on the Dashboard, opens offline with its age, and is settled
   await launchApp()
   await press(/^Gradebook/)
   await expectText(/^Offline. This copy is from today, \d\d:\d\d/)
-  await press(/, Quiz: 100.0% · on paper · own answers arrived later/)
+  await press(/, Quiz: 100.0% · Clash · own answers arrived later/)
   await expectText('Answers and changes need a connection.')
 
   await server.goOnline()
@@ -84,12 +99,12 @@ test('it opens on the teacher’s own subject, offline too, until they choose al
   await server.publishTest(server.teacher, [server.group], { title: 'Colours', subject: 'Art' })
   await renderApp(server.teacher)
   await press(/^Gradebook/)
-  await screen.findByRole('button', { name: /, Quiz: Not yet due/ })
+  await screen.findByRole('button', { name: /, Quiz: Not due/ })
   expect(screen.queryByRole('button', { name: /, Colours: / })).toBeNull()
 
   await server.goOffline()
   await navigate('Gradebook', { anySubject: 'yes' })
-  await screen.findByRole('button', { name: /, Colours: Not yet due/ })
+  await screen.findByRole('button', { name: /, Colours: Not due/ })
 })
 
 test('an excused student is told so on the test itself, also once it has closed', async () => {

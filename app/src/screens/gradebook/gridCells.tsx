@@ -112,7 +112,9 @@ export const StudentHeading = memo(function StudentHeading({
 }: Placed & { student: GradebookRow }) {
   const { displayName: name, averagePercent } = student
   const figure =
-    averagePercent === null ? t('No marks') : t('Average {percent}', { percent: formatPercent(averagePercent) })
+    averagePercent === null
+      ? t('No marks')
+      : t('Average {percent}', { percent: formatPercent(averagePercent) })
   return (
     <Box {...placed} label={t('{name}: {figure}', { name, figure })} style={styles.name}>
       <Line variant="label" numberOfLines={2}>

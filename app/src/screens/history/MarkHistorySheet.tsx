@@ -20,7 +20,7 @@ export function MarkHistorySheet({ attemptId, onClose }: OfAttempt & { onClose: 
             <EmptyNote
               icon="time-outline"
               title={t('No change is on record.')}
-              detail={t('Marking, regrades and decisions on late work are listed here.')}
+              detail={t('Marks, fixed keys and decisions on late work are listed here.')}
             />
           ) : (
             <RowList>

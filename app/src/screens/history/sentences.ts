@@ -17,7 +17,7 @@ const SENTENCES: Record<AuditAction, (names: Names) => string> = {
   marked: ({ actor, person, item }) =>
     t('{actor} marked {person} on {item}.', { actor, person, item }),
   regraded: ({ actor, person, item }) =>
-    t('{actor} fixed the key of {item}, which regraded {person}.', { actor, person, item }),
+    t('{actor} fixed the key of {item}, so {person} was marked again.', { actor, person, item }),
   accepted: ({ actor, person, item }) =>
     t('{actor} accepted late work by {person} on {item}.', { actor, person, item }),
   declined: ({ actor, person, item }) =>

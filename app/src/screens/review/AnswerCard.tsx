@@ -1,12 +1,20 @@
 import { joinFacts, t } from '@hybrid-school/core'
 import type { ReactNode } from 'react'
-import { Mark, Prompt } from '../../components/question'
+import { Mark, PaperAnswer, Prompt } from '../../components/question'
 import { Card, Inline, Text } from '../../components/ui'
 import { viewsOf } from '../../questions/registry'
 import type { AnsweredQuestion } from './reviewModel'
 
-/** One answer with its marks. `children` go at its foot. */
-export function AnswerCard({ item, children }: { item: AnsweredQuestion; children?: ReactNode }) {
+interface AnswerCardProps {
+  item: AnsweredQuestion
+  /** Its score was entered from paper, so the answer is not here. */
+  onPaper?: boolean
+  /** They go at its foot. */
+  children?: ReactNode
+}
+
+/** One answer with its marks. */
+export function AnswerCard({ item, onPaper, children }: AnswerCardProps) {
   const { number, question, answer, score } = item
   const views = viewsOf(question)
   const heading = joinFacts(t('Question {number}', { number }), question.topic)
@@ -17,7 +25,11 @@ export function AnswerCard({ item, children }: { item: AnsweredQuestion; childre
         <Mark score={score} points={question.points} />
       </Inline>
       <Prompt question={question} passages={item.passages} />
-      <views.Review question={question} answer={answer} />
+      {onPaper ? (
+        <PaperAnswer question={question} withKey />
+      ) : (
+        <views.Review question={question} answer={answer} />
+      )}
       {children}
     </Card>
   )

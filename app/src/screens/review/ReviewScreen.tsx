@@ -72,13 +72,15 @@ function WholeAttempt({ review }: { review: AttemptReview }) {
       )}
       {essays.length > 0 && <SectionTitle title={t('Essays')} />}
       {essays.map((item) => (
-        <AnswerCard key={item.question.id} item={item}>
+        <AnswerCard key={item.question.id} item={item} onPaper={review.onPaper}>
           {canBeMarked(review) && <EssayFeedback review={review} item={item} />}
         </AnswerCard>
       ))}
-      {choices.length > 0 && <SectionTitle title={t('Marked by the key')} />}
+      {choices.length > 0 && (
+        <SectionTitle title={review.onPaper ? t('Questions') : t('Marked by the key')} />
+      )}
       {choices.map((item) => (
-        <AnswerCard key={item.question.id} item={item} />
+        <AnswerCard key={item.question.id} item={item} onPaper={review.onPaper} />
       ))}
       {review.otherAnswers.map((kept, place) => (
         <KeptAnswers key={place} review={review} kept={kept} />

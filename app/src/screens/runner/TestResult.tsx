@@ -8,7 +8,14 @@ import {
   type Test,
 } from '@hybrid-school/core'
 import { StyleSheet } from 'react-native'
-import { answerTo, GivenAnswer, Mark, Prompt, TeacherComments } from '../../components/question'
+import {
+  answerTo,
+  GivenAnswer,
+  Mark,
+  PaperAnswer,
+  Prompt,
+  TeacherComments,
+} from '../../components/question'
 import { Banner, FocusCard, Inline, SectionTitle, Stack, Text } from '../../components/ui'
 import type { TestWork } from '../../offline/overlay'
 import { useNow, useSenderStatus, useStudentWork } from '../../offline/StudentWorkProvider'
@@ -47,6 +54,7 @@ export function TestResult({ test, attempt }: { test: Test; attempt: Attempt }) 
         answers={attempt.answers}
         marks={marksOf(attempt)}
         attemptId={attempt.id}
+        onPaper={attempt.onPaper}
       />
       <DeclinedAnswers test={test} attempt={attempt} />
     </>
@@ -66,7 +74,7 @@ function Outcome({ test, attempt }: { test: Test; attempt: Attempt }) {
         eyebrow={t('Received')}
         icon="time-outline"
         title={t('Awaiting review')}
-        detail={t('Your teacher will read your written answer. Your score shows here afterwards.')}
+        detail={t('Your teacher will read your essay. Your score shows here afterwards.')}
       />
     )
   }
@@ -139,9 +147,10 @@ interface AnswersProps {
   marks?: ReturnType<typeof marksOf>
   /** Given, the comments on its essays are shown. */
   attemptId?: string
+  onPaper?: boolean
 }
 
-export function Answers({ test, answers, marks, attemptId }: AnswersProps) {
+export function Answers({ test, answers, marks, attemptId, onPaper }: AnswersProps) {
   const questions = useOwnQuestions(test)
   if (questions.length === 0) return null
   return (
@@ -162,7 +171,11 @@ export function Answers({ test, answers, marks, attemptId }: AnswersProps) {
               {mark && <Mark {...mark} />}
             </Inline>
             <Prompt question={question} passages={test.passages} />
-            <GivenAnswer question={question} answer={answerTo(question.id, answers)} />
+            {onPaper ? (
+              <PaperAnswer question={question} withKey={!!test.answersReleasedAt} />
+            ) : (
+              <GivenAnswer question={question} answer={answerTo(question.id, answers)} />
+            )}
             {!!attemptId && rulesOf(question).teacherMarks && (
               <TeacherComments on={attemptId} questionId={question.id} />
             )}

@@ -1,4 +1,12 @@
-import { chooseLocale, FORMULA_LIMITS, formulaKey, phrase, type Formula, type Locale, type Phrase } from '@hybrid-school/core'
+import {
+  chooseLocale,
+  FORMULA_LIMITS,
+  formulaKey,
+  phrase,
+  type Formula,
+  type Locale,
+  type Phrase,
+} from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
 import { languageOf } from '../roster/readNetwork'
 import type { DrawnFormula } from './tables'
@@ -10,7 +18,10 @@ export interface Drawings {
 
 const QUOTED_CHARACTERS = 60
 
-async function draw(formula: Formula, locale: Locale): Promise<{ drawn: DrawnFormula } | { problem: Phrase }> {
+async function draw(
+  formula: Formula,
+  locale: Locale,
+): Promise<{ drawn: DrawnFormula } | { problem: Phrase }> {
   const { latex } = formula
   const quoted = latex.length > QUOTED_CHARACTERS ? `${latex.slice(0, QUOTED_CHARACTERS)}…` : latex
   const tooLarge = phrase('The formula “{latex}” is too large to draw. Split it in two.', {

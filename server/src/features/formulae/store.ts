@@ -30,7 +30,9 @@ const idsOf = (scope: NetworkScope, keys: string[]) => listed(scope, toJson(keys
 
 /** Those of these formulae that have been drawn, by their keys. */
 export async function readDrawn(scope: NetworkScope, formulae: Formula[]) {
-  const found = new Map(formulae.map(formulaKey).map((key) => [key, recent.get(inNetwork(scope, key))]))
+  const found = new Map(
+    formulae.map(formulaKey).map((key) => [key, recent.get(inNetwork(scope, key))]),
+  )
   for await (const keys of scope.inParts([...found.keys()].filter((key) => !found.get(key)))) {
     const keyOf = new Map(keys.map((key) => [idOf(key), key]))
     const rows = scope.from('formulae').where('id', 'in', idsOf(scope, keys))

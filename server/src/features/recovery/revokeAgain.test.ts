@@ -23,7 +23,10 @@ test('a restore revives no replaced card, no deactivated person and none of thei
   const network = await addNetwork()
   const { admin } = network
   const { teacher: leaver, student: loser } = await addClassroom(network)
-  const [keeper, returner] = [await network.addUser('student', 'Kim'), await network.addUser('teacher', 'Rita')]
+  const [keeper, returner] = [
+    await network.addUser('student', 'Kim'),
+    await network.addUser('teacher', 'Rita'),
+  ]
   const cardOf = async ({ id }) =>
     (await admin.post('/sign-in-cards', { studentIds: [id] })).items[0].code
   const setActive = ({ id }, active) => admin.patch(`/users/${id}`, { active })

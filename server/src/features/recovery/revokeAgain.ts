@@ -43,7 +43,9 @@ export async function revokeAgain(services: Services) {
     const user = await users.where('id', '=', revoked.userId).executeTakeFirst()
     if (!user) {
       // They joined after the backup. If erased, their devices must be told, and their work refused.
-      await database.write<unknown>({ realm: 'revoked' }, (queries) => note(queries, revoked, now()))
+      await database.write<unknown>({ realm: 'revoked' }, (queries) =>
+        note(queries, revoked, now()),
+      )
       continue
     }
     await repeat(new NetworkScope(services, user.networkId), revoked, listed).catch(

@@ -61,7 +61,9 @@ export const noteBackupFolder = (database: Database, path: string) =>
 export async function knownLines({ queries }: Database) {
   const erased = await queries.selectFrom('erasures').select('userId').execute()
   const others = await queries.selectFrom('revocations').selectAll().execute()
-  return [...erased.map(({ userId }) => ({ kind: 'erased' as const, userId })), ...others].map(toLine)
+  return [...erased.map(({ userId }) => ({ kind: 'erased' as const, userId })), ...others].map(
+    toLine,
+  )
 }
 
 /** A folder that cannot be written to keeps none of the others from their list. */

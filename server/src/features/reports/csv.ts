@@ -104,7 +104,7 @@ function questionRows(question: QuestionAnalysis): Row[] {
 
 const analysisRows = (analysis: TestAnalysis): Row[] => [
   {
-    section: t('Graded attempts'),
+    section: t('Marked attempts'),
     name: analysis.title,
     averagePercent: analysis.averagePercent,
     thresholdPercent: analysis.passThreshold,

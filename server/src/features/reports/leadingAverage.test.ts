@@ -21,10 +21,10 @@ test('while essays wait, every view of a test leads with the average of the grad
     const query = `?testId=${testId}`
     const pdf = await pdfText(app, teacher, { ...view, testId })
     expect(/(\S+) Average/.exec(pdf)?.[1]).toBe('30.0%')
-    expect(pdf).toContain('30.0% Average of 1 graded')
+    expect(pdf).toContain('30.0% Average of 1 marked')
     expect((await csvRows(teacher, path, query))[0]).toMatchObject({
       'Average %': '30',
-      Note: expect.stringContaining('Average of 1 graded'),
+      Note: expect.stringContaining('Average of 1 marked'),
     })
     expect((await teacher.get(path + query)).graded).toEqual({ attempts: 1, averagePercent: 30 })
   }

@@ -48,7 +48,8 @@ export async function readWorkbook(bytes: Uint8Array) {
   // Sheets that share one part would have it counted once, and read many times.
   if (new Set(sheets.map(({ data }) => data)).size < sheets.length) throw damagedFile()
   // A text is stored once, however many cells show it.
-  const lengthOf = (cells: unknown[]) => sum(cells.map((c) => (typeof c === 'string' ? c.length : 0)))
+  const lengthOf = (cells: unknown[]) =>
+    sum(cells.map((c) => (typeof c === 'string' ? c.length : 0)))
   if (sum(sheets.flatMap(({ data }) => data.map(lengthOf))) > MAX_UNPACKED_BYTES)
     throw unpackedTooLarge()
   return sheets.map(({ sheet: name, data }) => ({

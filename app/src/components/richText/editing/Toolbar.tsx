@@ -26,7 +26,11 @@ const TOOLS = {
     label: phrase('Formula'),
     sign: <Sign d="M2 13l2.5-1.5L8 19l4-14h10M14 11l6 7M20 11l-6 7" />,
   },
-  superscript: { label: phrase('Power'), sign: <Sign d="M4 9l9 11M13 9l-9 11M16 6a2 2 0 114 0c0 1.5-4 2.5-4 5h4" />, apply: (chain) => chain.toggleSuperscript() },
+  superscript: {
+    label: phrase('Power'),
+    sign: <Sign d="M4 9l9 11M13 9l-9 11M16 6a2 2 0 114 0c0 1.5-4 2.5-4 5h4" />,
+    apply: (chain) => chain.toggleSuperscript(),
+  },
   subscript: {
     label: phrase(/* translators: low text, as in H₂O */ 'Index'),
     sign: <Sign d="M4 6l9 11M13 6l-9 11M16 16a2 2 0 114 0c0 1.5-4 2.5-4 5h4" />,

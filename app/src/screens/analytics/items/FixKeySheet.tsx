@@ -29,7 +29,7 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
     async onSuccess(saved) {
       await noteItemSaved(queries, 'test', saved)
       onClose()
-      toast(t('Key fixed. Every attempt is regraded.'))
+      toast(t('Key fixed. Every attempt is marked again.'))
     },
   })
 
@@ -46,7 +46,7 @@ export function FixKeySheet({ testId, question, onClose }: FixKeySheetProps) {
       footer={
         <Button
           grow
-          label={t('Save and regrade')}
+          label={t('Save and mark again')}
           disabled={!changed || key.length === 0}
           busy={regrade.isPending}
           onPress={regrade.mutate}

@@ -65,7 +65,7 @@ export function Questions({ analysis, view }: { analysis: TestAnalysis; view: Vi
       <Button
         grow
         variant="secondary"
-        label={t('Fix key and regrade')}
+        label={t('Fix key and mark again')}
         onPress={() => setSheet({ questionId, fixing: true })}
       />
     )
@@ -112,7 +112,7 @@ export function Questions({ analysis, view }: { analysis: TestAnalysis; view: Vi
             title={nameOf(question)}
             detail={
               question.facility === null
-                ? t('No graded answers yet')
+                ? t('No marked answers yet')
                 : joinFacts(describeFacility(question.facility), describeChoices(question))
             }
             trailing={

@@ -58,7 +58,7 @@ function Distribution({ analysis, opens }: DistributionProps) {
         {joinFacts(
           t('Median {median}', { median: formatPercent(medianPercent) }),
           t(
-            '{belowThreshold} of {count, plural, one {{count} graded attempt} other {{count} graded attempts}} below {threshold}%',
+            '{belowThreshold} of {count, plural, one {{count} marked attempt} other {{count} marked attempts}} below {threshold}%',
             { belowThreshold, count: attempts, threshold: passThreshold },
           ),
         )}

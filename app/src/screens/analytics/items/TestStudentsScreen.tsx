@@ -26,7 +26,7 @@ interface Part {
 function partOf(show = '', { distribution }: TestAnalysis, taken: Participation): Part | undefined {
   if (show === 'graded') {
     return {
-      title: t('Graded'),
+      title: t('Marked'),
       count: taken.counts.graded,
       holds: ({ status }) => status === 'graded',
     }

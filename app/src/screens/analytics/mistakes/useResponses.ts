@@ -24,7 +24,7 @@ export function useCredit({ ofTest, questionId }: QuestionParams) {
     async onSuccess(saved) {
       await noteItemSaved(queries, 'test', saved)
       await refresh()
-      toast(t('Everyone is regraded. Work that syncs later is marked alike.'))
+      toast(t('Everyone is marked again, and so is work that syncs later.'))
     },
     onError: (error) => toast(failureMessage(error), 'bad'),
   })

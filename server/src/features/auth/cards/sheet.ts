@@ -1,10 +1,4 @@
-import {
-  chunks,
-  phrase,
-  wordIn,
-  type IssuedCards,
-  type Locale,
-} from '@hybrid-school/core'
+import { chunks, phrase, wordIn, type IssuedCards, type Locale } from '@hybrid-school/core'
 import encodeQR from 'qr'
 import type { Scope } from '../../../platform/db/scope'
 import { INK, TYPE } from '../../reports/pdf/look'

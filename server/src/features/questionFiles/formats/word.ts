@@ -73,7 +73,12 @@ export async function readWord(parts: Parts, { labelled = false } = {}) {
   const { value } = await mammoth
     .convertToHtml(
       { buffer: Buffer.from(zipSync(edited, { level: 0 })) },
-      { convertImage, styleMap: ['u => u'], includeEmbeddedStyleMap: false, externalFileAccess: false },
+      {
+        convertImage,
+        styleMap: ['u => u'],
+        includeEmbeddedStyleMap: false,
+        externalFileAccess: false,
+      },
     )
     .catch(() => Promise.reject(damagedFile()))
   if (written > MAX_UNPACKED_BYTES) throw unpackedTooLarge()

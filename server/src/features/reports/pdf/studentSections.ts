@@ -80,7 +80,7 @@ export function* unassessedParts(contents: Contents) {
     ? participation.students - participation.counts.graded
     : overview.notAssessed
   yield section(
-    participation ? t('Students with no grade on this test') : t('Students not assessed'),
+    participation ? t('Students with no mark on this test') : t('Students not assessed'),
     students.length < total
       ? t(
           '{total, plural, one {# student} other {# students}}, of whom {listed} are listed. A missing result is never counted as 0.',

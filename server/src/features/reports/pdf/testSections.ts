@@ -63,7 +63,7 @@ export function* scoresParts({ analysis, participation }: Contents) {
   yield section(
     t('Scores on the test'),
     t(
-      '{below} of {attempts} graded attempts are below the threshold of {passThreshold}%. Reliability: {reliability}.',
+      '{below} of {attempts} marked attempts are below the threshold of {passThreshold}%. Reliability: {reliability}.',
       {
         below: analysis.belowThreshold,
         attempts: analysis.attempts,
@@ -78,7 +78,7 @@ export function* scoresParts({ analysis, participation }: Contents) {
       t('{count} of {total}', { count: participation.submitted, total: participation.students }),
       t('Submitted'),
     ],
-    [shortPercent(analysis.averagePercent), t('Average of the graded')],
+    [shortPercent(analysis.averagePercent), t('Average of the marked')],
     [shortPercent(analysis.medianPercent), t('Median')],
     [alpha === null ? '–' : formatCoefficient(alpha), t('Reliability')],
   ])
@@ -101,7 +101,7 @@ export function* questionsParts({ analysis }: Contents, artwork: Artwork) {
     suspects.length > 0 ? [t('Check the key of question {numbers}.', { numbers })] : []
   yield section(
     t('Questions'),
-    [...warnings, t('Each option shows the share of graded attempts that chose it.')].join(' '),
+    [...warnings, t('Each option shows the share of marked attempts that chose it.')].join(' '),
   )
   yield table(
     [
