@@ -1,3 +1,6 @@
+const { readFileSync } = require('node:fs')
+const { globSync } = require('tinyglobby')
+
 /** Packages that ship only ES modules or untranspiled source, beyond those that jest-expo knows. */
 const UNTRANSPILED = ['@noble', 'htmlparser2', 'dom', 'entities', 'nanoevents', 'qr']
 
@@ -12,8 +15,27 @@ const BUILT_INS = 'Array Error JSON Map Math Number Object Reflect Set String We
 
 /** The sync engine's own tests reach nothing of a platform, so each runs under one preset. */
 const LEFT_TO_THE_OTHER = {
-  ios: 'src/offline/simulation\\.test\\.ts$',
-  android: 'src/offline/(?!simulation)\\w+\\.test\\.ts$',
+  ios: 'src/offline/simulation.test.ts',
+  android: 'src/offline/!(simulation).test.ts',
+}
+
+const choosesItsModules = (file) => /\b(jest\.mock|require)\(/.test(readFileSync(file, 'utf8'))
+
+/**
+ * Each file has a sandbox of its own, in which the app is loaded and warms up again. That is a third of
+ * a whole run. So with `APP_TESTS=2/3`, the second third of the files is run, and in one sandbox as
+ * far as they allow.
+ */
+function filesToRun(platform) {
+  const ignore = LEFT_TO_THE_OTHER[platform]
+  const all = globSync('src/**/*.test.{ts,tsx}', { cwd: __dirname, ignore, absolute: true }).sort()
+  if (!process.env.APP_TESTS) return { testMatch: all }
+  const [part, parts] = process.env.APP_TESTS.split('/').map(Number)
+  const files = all.filter((_, index) => index % parts === part - 1)
+  return {
+    testMatch: ['<rootDir>/src/testing/together.ts', ...files.filter(choosesItsModules)],
+    globals: { filesTogether: files.filter((file) => !choosesItsModules(file)) },
+  }
 }
 
 function project(platform) {
@@ -34,8 +56,7 @@ function project(platform) {
       ],
     },
     sandboxInjectedGlobals: BUILT_INS.split(' '),
-    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
-    testPathIgnorePatterns: [...preset.testPathIgnorePatterns, LEFT_TO_THE_OTHER[platform]],
+    ...filesToRun(platform),
     testEnvironment: '<rootDir>/src/testing/environment.mjs',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],

@@ -41,10 +41,13 @@ export const installFrom = (source: 'tarball' | 'git'): Stage => ({
   after: SET_UP,
 })
 
+const partsOf = (parts: number) =>
+  Array.from({ length: parts }, (_, index) => `${index + 1}/${parts}`)
+
 /** A suite cut into equal parts of one worker each, so that any slot that comes free has work. */
 function inParts(parts: number, stage: Stage): Stage[] {
   if (parts === 1) return [stage]
-  return Array.from({ length: parts }, (_, index) => `${index + 1}/${parts}`).map((part) => ({
+  return partsOf(parts).map((part) => ({
     ...stage,
     name: `${stage.name} ${part}`,
     command: [...stage.command, `--shard=${part}`],
@@ -85,13 +88,16 @@ export const longApiTests = (engine: Engine) =>
 
 /** With no cache, parts that start together would each compile the whole app. */
 export const appTests = (preset: 'iOS' | 'Android', parts: number) =>
-  inParts(parts, {
-    name: `app on ${preset}`,
+  partsOf(parts).map((part): Stage => ({
+    name: `app on ${preset} ${part}`,
     command: script('test:app', `--selectProjects=${preset}`, '--maxWorkers=1'),
-    // With more room for what is soon thrown away, far less time goes on collecting it.
-    env: { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64` },
+    env: {
+      APP_TESTS: part,
+      // With more room for what is soon thrown away, far less time goes on collecting it.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
+    },
     after: [sqlite, programs],
-  })
+  }))
 
 const playwright = (name: string, parts: number, ...args: string[]) =>
   inParts(parts, {

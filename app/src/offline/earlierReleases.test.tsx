@@ -16,8 +16,6 @@ jest.mock('../components/media/VideoScreen', () => ({
   VideoScreen: (props: object) => mockVideo(props),
 }))
 
-jest.mock('../components/media/FileBlock', () => ({}))
-
 const RELEASES = readdirSync(join(__dirname, '../../../stored')).filter((name) => /^\d/.test(name))
 
 afterEach(() => jest.restoreAllMocks())

@@ -33,6 +33,20 @@ jest.mock('expo-crypto', () => ({
   digest: async (_algorithm: string, bytes: Uint8Array) =>
     new Uint8Array(require('node:crypto').createHash('sha256').update(bytes).digest()).buffer,
 }))
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+}))
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }))
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }))
+// A player that never loads. The tests of playback bring their own.
+jest.mock('expo-video', () => ({
+  VideoView: () => null,
+  useVideoPlayer: () => require('react').useState({ addListener: () => ({ remove() {} }) })[0],
+}))
 jest.mock('expo-notifications', () => require('./notificationTray').notificationsStandIn)
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>()

@@ -9,9 +9,6 @@ import { foreignPage, noConnection, renderAs, startStandIn } from '../../testing
 import { press } from '../../testing/user'
 import { UploadField } from './UploadField'
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
-
 function offerFile(picker: unknown, name: string, content: Uint8Array) {
   const file = new File(Paths.cache, 'picked')
   file.create({ overwrite: true })

@@ -12,8 +12,6 @@ import { Button } from '../ui'
 import { FileBlock } from './FileBlock'
 import { VideoBlock } from './VideoBlock'
 
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }))
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }))
 
 const mockPlayers = []

@@ -14,9 +14,6 @@ import { photoFiles } from '../photos'
 import { runInBackground } from './backgroundRun'
 import { deviceEngine } from './deviceEngine'
 
-jest.mock('../../components/media/VideoBlock', () => ({}))
-jest.mock('../../components/media/FileBlock', () => ({}))
-
 afterEach(() => jest.restoreAllMocks())
 
 const PIN = '1111'

@@ -7,9 +7,6 @@ import { launchApp, renderApp, SERVER_URL, startStandIn } from '../../testing'
 import { expectText, press, typeInto } from '../../testing/user'
 import { enterCode, signInThroughScreens } from './testing/steps'
 
-jest.mock('../../components/media/VideoBlock', () => ({ VideoBlock: () => null }))
-jest.mock('../../components/media/FileBlock', () => ({ FileBlock: () => null }))
-
 const change = (server, user, changes) =>
   act(() => server.admin.patch(`/users/${user.id}`, changes))
 const savedReplies = async (key) => (await documents.read(key, 'queries')) ?? ''

@@ -9,11 +9,6 @@ import { press, typeInto } from '../../testing/user'
 import './screens'
 import { nameSome } from './words'
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
-jest.mock('expo-image-picker', () => ({}))
-jest.mock('expo-print', () => ({}))
-jest.mock('expo-sharing', () => ({}))
-
 test('a new person is kept through a refusal and a lost connection, then enrolled', async () => {
   const { admin, teacher, group, meddle } = await startStandIn()
   await renderApp(admin)

@@ -6,11 +6,6 @@ import { press, typeInto } from '../../testing/user'
 import '../recovery/RecoveredWorkScreen'
 import './screens'
 
-jest.mock('expo-document-picker', () => ({}))
-jest.mock('expo-image-picker', () => ({}))
-jest.mock('expo-print', () => ({}))
-jest.mock('expo-sharing', () => ({}))
-
 const onDevice = (options) =>
   jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue(options)
 

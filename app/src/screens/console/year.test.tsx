@@ -5,11 +5,6 @@ import { press } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import './screens'
 
-jest.mock('expo-document-picker', () => ({}))
-jest.mock('expo-image-picker', () => ({}))
-jest.mock('expo-print', () => ({}))
-jest.mock('expo-sharing', () => ({}))
-
 test('deactivating a teacher asks who takes over', async () => {
   const { admin, teacher, group, network, publishTest } = await startStandIn()
   const { id } = await publishTest(teacher, [group])

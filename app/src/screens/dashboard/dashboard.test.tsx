@@ -4,9 +4,6 @@ import { expectText, press, typeInto, valueIn } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import '../editors/EditorScreens'
 
-jest.mock('expo-video', () => ({}))
-jest.mock('expo-intent-launcher', () => ({}))
-
 afterEach(() => jest.restoreAllMocks())
 
 test('a new teacher meets the figures only once there are results', async () => {

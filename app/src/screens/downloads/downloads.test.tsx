@@ -8,9 +8,6 @@ import {
 } from '../../testing'
 import { expectText, press } from '../../testing/user'
 
-jest.mock('../../components/media/VideoBlock', () => ({}))
-jest.mock('../../components/media/FileBlock', () => ({}))
-
 test('a download that meets an expired sign-in says so, and goes on after the next', async () => {
   const server = await startStandIn()
   await server.publishClass(server.teacher, [server.group])

@@ -11,8 +11,6 @@ import { toValues } from './formModel'
 import { keptEditsOf } from './keptEdits'
 
 // The preview can hold videos and files, but none is opened here.
-jest.mock('expo-video', () => ({}))
-jest.mock('expo-intent-launcher', () => ({}))
 
 test('a test is built and published, with its key following a removed option', async () => {
   const { teacher, group } = await startStandIn()

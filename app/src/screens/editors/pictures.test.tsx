@@ -7,13 +7,6 @@ import { renderApp, startStandIn } from '../../testing'
 import { expectText, press, typeInto } from '../../testing/user'
 import './EditorScreens'
 
-jest.mock('expo-video', () => ({}))
-jest.mock('expo-intent-launcher', () => ({}))
-jest.mock('expo-image-picker', () => ({
-  launchCameraAsync: jest.fn(),
-  requestCameraPermissionsAsync: async () => ({ granted: true }),
-}))
-
 const DRAWING =
   '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="40"><circle r="9"/></svg>'
 

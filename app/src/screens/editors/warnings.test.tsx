@@ -5,9 +5,6 @@ import { expectText, press, typeInto } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
 import './EditorScreens'
 
-jest.mock('expo-video', () => ({}))
-jest.mock('expo-intent-launcher', () => ({}))
-
 const LAST_YEAR = '2020-03-01T09:30:00.000Z'
 
 /** The students start only once the editor is open, so an old figure would be "nobody". */

@@ -5,8 +5,6 @@ import { press, valueIn } from '../../testing/user'
 import '../editors/EditorScreens'
 
 // The preview can hold videos and files, but none is opened here.
-jest.mock('expo-video', () => ({}))
-jest.mock('expo-intent-launcher', () => ({}))
 
 test("a colleague's test is previewed with its key, and its copy opens in the editor", async () => {
   const { network, teacher, publishTest } = await startStandIn()

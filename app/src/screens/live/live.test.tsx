@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { Camera } from 'expo-camera'
 import { navigationRef } from '../../navigation/RoleNavigator'
 import { renderApp, startStandIn } from '../../testing'
 import { chooseDate } from '../../testing/chooseDate'
@@ -10,21 +11,14 @@ import './ScheduleLiveScreen'
 
 const MINUTE = 60_000
 
-let mockCamera = 'undetermined'
-jest.mock('expo-camera', () => {
-  const read = async () => ({ status: mockCamera, granted: false, canAskAgain: true })
-  return {
-    ...jest.requireActual('expo-camera'),
-    Camera: {
-      getCameraPermissionsAsync: read,
-      getMicrophonePermissionsAsync: read,
-      requestCameraPermissionsAsync: read,
-      requestMicrophonePermissionsAsync: read,
-    },
+let permission
+beforeEach(() => {
+  permission = 'undetermined'
+  const read = async () => ({ status: permission, granted: false, canAskAgain: true })
+  for (const asking of Object.keys(Camera).filter((name) => name.endsWith('PermissionsAsync'))) {
+    jest.spyOn(Camera, asking).mockImplementation(read)
   }
 })
-jest.mock('../../components/live/LiveScreen', () => ({ LiveScreen: () => null }))
-beforeEach(() => void (mockCamera = 'undetermined'))
 
 async function planClass(startsIn = 5 * MINUTE) {
   const server = await startStandIn({ students: 2 })
@@ -210,7 +204,7 @@ describe('the room', () => {
   })
 
   test('with the camera denied, a student is in the room listen-only', async () => {
-    mockCamera = 'denied'
+    permission = 'denied'
     await enterAsStudent()
     await expectText(/^Listen-only/)
     await press('Got it')
@@ -280,7 +274,7 @@ describe('the room', () => {
   })
 
   test('a teacher with no camera starts listen-only, lowers a hand, mutes all and ends', async () => {
-    mockCamera = 'denied'
+    permission = 'denied'
     const { server, sessionId } = await planClass()
     const student = await server.sockets.join(server.student, sessionId)
     await renderApp(server.teacher)

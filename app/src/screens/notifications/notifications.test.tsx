@@ -9,11 +9,6 @@ import { expectText, press, pressTopmost } from '../../testing/user'
 import '../live/room/LiveRoomScreen'
 import '../player/ClassPlayerScreen'
 
-jest.mock('../../components/live/LiveScreen', () => ({ LiveScreen: () => null }))
-
-jest.mock('../../components/media/VideoBlock', () => ({ VideoBlock: () => null }))
-jest.mock('../../components/media/FileBlock', () => ({ FileBlock: () => null }))
-
 const MINUTE = 60_000
 
 const titles = (requests) => [...requests.values()].map(({ content }) => content.title)

@@ -2,9 +2,6 @@ import { screen } from '@testing-library/react-native'
 import { foreignPage, launchApp, navigate, renderApp, startStandIn } from '../../testing'
 import { expectText, press } from '../../testing/user'
 
-jest.mock('../../components/media/VideoBlock', () => ({}))
-jest.mock('../../components/media/FileBlock', () => ({}))
-
 const openOfflineTab = () => navigate('Tabs', { screen: 'Offline' })
 
 test('a downloaded test taken offline is "On this phone", then "Marked"', async () => {

@@ -9,8 +9,6 @@ import { loadDevice, lockAccount, removeAccount } from '../../stores/accounts'
 import { renderApp, startStandIn } from '../../testing'
 import { press } from '../../testing/user'
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }))
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }))
 jest.mock('../../api/reports', () => ({
   __esModule: true,
   ...jest.requireActual('../../api/reports'),
