@@ -15,6 +15,7 @@ import {
 } from '@hybrid-school/core'
 import { LRUCache } from 'lru-cache'
 import * as z from 'zod'
+import which from 'which'
 import { isWithin } from '../../../platform/clock'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError, found } from '../../../platform/http/apiError'
@@ -72,7 +73,8 @@ export const liveStreamRoutes: Routes = async (app) => {
     return ffmpeg.installed
   }
   app.addHook('onListen', async () => {
-    if (await canEncode()) return
+    // Running it, to be sure, would add a fifth of a second to every start.
+    if (await which('ffmpeg', { nothrow: true })) return
     services.print(
       'ffmpeg is not installed, so live classes have chat but no sound or picture, and uploaded ' +
         'videos are not made smaller. Install ffmpeg; no restart is needed.',
