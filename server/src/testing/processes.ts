@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest'
 import { createSampleSchool, type SampleSchoolOptions } from '../../../scripts/lib/sample-school'
 import { type ServerOptions, ServerProcess } from '../../../scripts/lib/server-process'
-import { emptyDatabaseUrl } from './testServer'
+import { emptyDatabaseUrl } from './postgresDatabases'
 
 export { ApiUser } from '../../../scripts/lib/api-user'
 export { takeTest } from '../../../scripts/lib/sample-school'

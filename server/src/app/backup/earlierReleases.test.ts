@@ -7,7 +7,7 @@ import { readSettings } from '../../platform/settings'
 import { apiCaller } from '../../testing/apiCaller'
 import { createHarness } from '../../testing/harness'
 import { sha256Of, STORED_RELEASES, storedRelease, type Reply } from '../../testing/storedReleases'
-import { emptyDatabaseUrl, runSql } from '../../testing/testServer'
+import { emptyDatabaseUrl, runSql } from '../../testing/postgresDatabases'
 import { restoreBackup } from './restore'
 
 /** Made afresh for each reply, and so never stored: signed links, and where keywords are highlighted. */

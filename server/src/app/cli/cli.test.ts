@@ -9,7 +9,7 @@ import { CLI } from '../../../../scripts/lib/build'
 import { openServices } from '../../platform/services'
 import { readSettings } from '../../platform/settings'
 import { PATIENCE } from '../../testing/processes'
-import { emptyDatabaseUrl } from '../../testing/testServer'
+import { emptyDatabaseUrl } from '../../testing/postgresDatabases'
 import { startServer } from './startServer'
 
 async function setUp() {

@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers'
 import { expect, test, vi } from 'vitest'
 import { createProcess, onPostgres, PATIENCE, startProcess } from '../../testing/processes'
 import { TestSocket } from '../../testing/socket'
-import { runSql } from '../../testing/testServer'
+import { runSql } from '../../testing/postgresDatabases'
 
 test('on SIGTERM a request in progress is finished and saved', PATIENCE, async () => {
   const { server, school } = await startProcess()

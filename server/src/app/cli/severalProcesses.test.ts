@@ -11,7 +11,7 @@ import {
 } from '../../testing/media'
 import { onPostgres, PATIENCE, startTwoProcesses, takeTest } from '../../testing/processes'
 import { emptyBucket, hasS3 } from '../../testing/s3'
-import { runSql } from '../../testing/testServer'
+import { runSql } from '../../testing/postgresDatabases'
 
 const MIB = 1024 * 1024
 const SLOWLY = { ...PATIENCE, interval: 100 }

@@ -11,7 +11,7 @@ import { apiCaller } from '../../testing/apiCaller'
 import { publishTest } from '../../testing/content'
 import { backUpInMemory } from '../../testing/goingBack'
 import { createHarness } from '../../testing/harness'
-import { emptyDatabaseUrl } from '../../testing/testServer'
+import { emptyDatabaseUrl } from '../../testing/postgresDatabases'
 import { FULL_MARKS, HOUR, MINUTE, mixedQuestions, startSitting } from '../attempts/testing/sitting'
 
 async function setUp(options = {}) {

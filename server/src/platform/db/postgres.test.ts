@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 import { expect, onTestFinished, test } from 'vitest'
-import { emptyDatabaseUrl, onPostgres } from '../../testing/testServer'
+import { emptyDatabaseUrl } from '../../testing/postgresDatabases'
+import { onPostgres } from '../../testing/testServer'
 import { toApiError } from '../http/errorHandler'
 import { openPostgres } from './postgres'
 

@@ -1,6 +1,7 @@
 import pg from 'pg'
 import { describe, expect, onTestFinished, test } from 'vitest'
-import { emptyDatabaseUrl, onPostgres } from '../../testing/testServer'
+import { emptyDatabaseUrl } from '../../testing/postgresDatabases'
+import { onPostgres } from '../../testing/testServer'
 import { MISSED_EVENTS } from './events'
 import { openEvents } from './open'
 
