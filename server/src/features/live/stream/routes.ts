@@ -14,8 +14,8 @@ import {
   VoiceClipQuery,
 } from '@hybrid-school/core'
 import { LRUCache } from 'lru-cache'
-import * as z from 'zod'
 import which from 'which'
+import * as z from 'zod'
 import { isWithin } from '../../../platform/clock'
 import type { Scope } from '../../../platform/db/scope'
 import { ApiError, found } from '../../../platform/http/apiError'
