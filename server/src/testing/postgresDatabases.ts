@@ -46,9 +46,11 @@ const SHAPE = `select
 const END_OTHER_CONNECTIONS = `select pg_terminate_backend(pid) from pg_stat_activity
   where datname = current_database() and pid <> pg_backend_pid()`
 
-const WRITTEN_TABLES = `select string_agg(oid::regclass::text, ',') as names from pg_class
-  where relnamespace = 'public'::regnamespace and relkind = 'r' and relname not like 'kysely%'
-    and pg_relation_size(oid) > 0`
+const TABLES = `select oid::regclass::text as name, pg_relation_size(oid) as bytes from pg_class
+  where relnamespace = 'public'::regnamespace and relkind = 'r' and relname not like 'kysely%'`
+
+/** Deleted rows keep their room, and past this would slow later tests. */
+const MOST_BYTES_IN_TABLE = 500_000
 
 let template: Promise<string> | undefined
 
@@ -60,15 +62,17 @@ async function createReusable(clusterUrl: string) {
   const keeper = new pg.Pool({ connectionString: url, max: 1, allowExitOnIdle: true })
   keeper.on('error', () => {})
   const readShape = async () => JSON.stringify((await keeper.query(SHAPE)).rows)
-  let shape = await readShape()
+  const shape = await readShape()
 
-  /** Leaves it as it was made, unless its test changed more than its rows. */
+  /** False if its test changed more than rows, or wrote many. */
   async function empty() {
     await keeper.query(END_OTHER_CONNECTIONS)
-    if ((await readShape()) !== shape) return false
-    const [{ names }] = (await keeper.query(WRITTEN_TABLES)).rows
-    if (names) await keeper.query(`truncate ${names} cascade`)
-    shape = await readShape()
+    const written = (await keeper.query(TABLES)).rows.filter(({ bytes }) => bytes > 0)
+    const isWorn = written.some(({ bytes }) => bytes > MOST_BYTES_IN_TABLE)
+    if (isWorn || (await readShape()) !== shape) return false
+    // A replica checks no foreign keys, so the order does not matter.
+    const deletions = written.map(({ name }) => `delete from ${name};`).join('')
+    await keeper.query(`set session_replication_role = replica; ${deletions}`)
     return true
   }
   return { url, empty, drop: () => keeper.end().then(drop) }
