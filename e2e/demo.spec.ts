@@ -1,6 +1,6 @@
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { ApiUser, expect, expectAccessible, ServerProcess, test } from './support'
+import { ApiUser, DEMO, expect, expectAccessible, ServerProcess, test } from './support'
 
 const STUDENT = 'amara.okafor@tworivers.example'
 const TEACHER = 'grace.mensah@tworivers.example'
@@ -16,7 +16,7 @@ test('the real server has no one-tap sign-in', async ({ school, page, request })
   await expect(page.getByRole('button', { name: /^Teacher:/ })).toHaveCount(0)
 })
 
-test.describe('the demo', () => {
+test.describe('the demo, on its first start', () => {
   // Nothing listens on these, so the demo would fail if it used either.
   const env = { DATABASE_URL: 'postgres://127.0.0.1:1/real', SMTP_URL: 'smtp://127.0.0.1:1' }
   test.use({ serverOptions: { command: 'demo', env } })
@@ -39,6 +39,10 @@ test.describe('the demo', () => {
     expect(titles((await student.get('/home')).done)).toContain(lesson.title)
     expect(readdirSync(server.dataDir)).toEqual(['demo'])
   })
+})
+
+test.describe('the demo', () => {
+  test.use({ serverOptions: DEMO })
 
   test('has something for every screen to show', async ({ server }) => {
     const home = await (await ApiUser.signIn(server, STUDENT)).get('/home')

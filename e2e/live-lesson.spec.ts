@@ -1,6 +1,5 @@
 import type { Class, Recording } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
-import { CHROMIUM_LAUNCH } from '../scripts/lib/chromium'
 import { clipRequest, goLive, postClip, toneClip, tonesIn } from '../server/src/testing/liveVideo'
 import {
   createSampleSchool,
@@ -10,6 +9,7 @@ import {
   SMALL_PHONE,
   STORING_APP,
   test,
+  WITH_CAMERA,
 } from './support'
 import { openItem, press } from './support/student'
 
@@ -73,8 +73,7 @@ const heardOn = (page: Page) =>
 const expectToHear = (page: Page, ...names: string[]) =>
   expect.poll(() => heardOn(page), { ...PATIENTLY, intervals: [100] }).toEqual(names)
 
-// The headless shell grants no permissions.
-test.use({ launchOptions: CHROMIUM_LAUNCH })
+test.use(WITH_CAMERA)
 
 test('a student speaks and answers, and one who was absent gets the lesson offline', async ({
   server,
@@ -84,7 +83,7 @@ test('a student speaks and answers, and one who was absent gets the lesson offli
   const school = await createSampleSchool(server, { students: ['Amara', 'Ben', 'Chidi'] })
   const { id, title } = await goLive(school.teacher, school.group)
   const [teacher, speaker, listener, heckle] = await Promise.all([
-    pageFor(school.teacher, { permissions: ['camera', 'microphone'], viewport: LAPTOP }),
+    pageFor(school.teacher, { viewport: LAPTOP }),
     pageFor(school.students[0]!, { viewport: SMALL_PHONE }),
     pageFor(school.students[1]!),
     toneClip(TONES.heckler, 2),

@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test'
 import { goLive } from '../server/src/testing/liveVideo'
-import { CHROMIUM_LAUNCH } from '../scripts/lib/chromium'
-import { expect, expectAccessible, LAPTOP, test } from './support'
+import { expect, expectAccessible, LAPTOP, test, WITH_CAMERA } from './support'
 import { MINUTE, scheduleLiveClass } from './support/live'
 
 const PATIENTLY = { timeout: 120_000 }
-// The headless shell grants no permissions.
-test.use({ launchOptions: CHROMIUM_LAUNCH })
-
-const CAMERA = { permissions: ['camera', 'microphone'], viewport: LAPTOP }
+test.use(WITH_CAMERA)
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 const teacherVideo = (page: Page) => page.getByLabel('The teacher’s video')
@@ -57,7 +53,7 @@ test.describe.configure({ timeout: 600_000 })
 
 test('two students see and hear the teacher, until the class ends', async ({ school, pageFor }) => {
   await scheduleLiveClass(school, MINUTE)
-  const teacher = await pageFor(school.teacher, CAMERA)
+  const teacher = await pageFor(school.teacher, { viewport: LAPTOP })
   const students = [await pageFor(school.students[0]!), await pageFor(school.students[1]!)]
   for (const page of [teacher, ...students]) await button(page, /^Join/).first().click()
   await button(teacher, 'Start class').click()
@@ -98,7 +94,7 @@ test('blocked sound takes one tap, and the video comes back after the server is 
   pageFor,
 }) => {
   await goLive(school.teacher, school.group)
-  const teacher = await pageFor(school.teacher, CAMERA)
+  const teacher = await pageFor(school.teacher, { viewport: LAPTOP })
   const student = await pageFor(school.student)
   // A test browser counts every script as a tap, so its refusal is acted here, once.
   await student.evaluate(() => {

@@ -1,13 +1,11 @@
 import type { Inbox } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
-import { CHROMIUM_LAUNCH } from '../scripts/lib/chromium'
-import { expect, expectAccessible, STORING_APP, test } from './support'
+import { expect, expectAccessible, STORING_APP, test, WHOLE_BROWSER } from './support'
 import { installClock } from './support/device'
 import { button } from './support/controls'
 import { MINUTE, scheduleLiveClass } from './support/live'
 
-// The headless shell grants no permissions.
-test.use({ launchOptions: CHROMIUM_LAUNCH })
+test.use(WHOLE_BROWSER)
 
 const shownByBrowser = (page: Page) =>
   page.evaluate(async () => {

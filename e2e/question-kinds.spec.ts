@@ -8,8 +8,10 @@ import { openItem, press, submitTest } from './support/student'
 const MOST_TABS = 120
 
 async function tabTo(page: Page, control: Locator) {
+  // Looked for once: finding a role and a name on this page is slow.
+  const target = await control.elementHandle()
   for (let tabs = 0; tabs < MOST_TABS; tabs++) {
-    if (await control.evaluate((element) => element === document.activeElement)) return
+    if (await target!.evaluate((element) => element === document.activeElement)) return
     await page.keyboard.press('Tab')
   }
   throw new Error(`The keyboard does not reach ${control}`)

@@ -1,4 +1,13 @@
-import { expect, expectAccessible, LAPTOP, requestCode, signIn, SMALL_PHONE, test } from './support'
+import {
+  DEMO,
+  expect,
+  expectAccessible,
+  LAPTOP,
+  requestCode,
+  signIn,
+  SMALL_PHONE,
+  test,
+} from './support'
 
 test('a wrong code is refused in place, and the right one then signs in', async ({
   page,
@@ -82,7 +91,7 @@ test('signing out in one tab signs out the others', async ({ pageFor, school }) 
 })
 
 test.describe('the demo', () => {
-  test.use({ serverOptions: { command: 'demo' } })
+  test.use({ serverOptions: DEMO })
 
   test('signs in with one tap, and says that its data is a sample', async ({ page }) => {
     await page.goto('/')

@@ -1,7 +1,7 @@
 import { demoIds, enterDemo, goTo, staffStops } from '../scripts/lib/demo-tour'
-import { expect, LAPTOP, SMALL_PHONE, test } from './support'
+import { DEMO, expect, LAPTOP, SMALL_PHONE, test } from './support'
 
-test.use({ serverOptions: { command: 'demo' }, viewport: LAPTOP })
+test.use({ serverOptions: DEMO, viewport: LAPTOP })
 
 test('going back returns the keyboard to the row that was opened', async ({ server, page }) => {
   await enterDemo(page, server, 'teacher')

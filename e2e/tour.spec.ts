@@ -9,7 +9,7 @@ import {
   studentStops,
   type Stop,
 } from '../scripts/lib/demo-tour'
-import { test as base, LAPTOP, STORING_APP } from './support'
+import { test as base, DEMO, LAPTOP, STORING_APP } from './support'
 import { inEitherLocale, StrayWords } from './support/pseudo-locale'
 import { expectEveryRoute, expectNoErrorsLogged, ScreenTour, visit } from './support/screens'
 import { inLanguage } from './support/translations'
@@ -42,6 +42,7 @@ const test = base.extend<{ takeTour: (language: Language, guide: Guide) => Promi
     use(async ({ locale, say, fontSize = 16 }, guide) => {
       const ids = await demoIds(server)
       const stops = Object.entries({ ...staffStops(ids), ...studentStops(ids) })
+      const loading = say('Loading')
       for (const role of ROLES) {
         const context = watch(
           await browser.newContext({ locale, ...(role === 'student' && STORING_APP) }),
@@ -55,7 +56,7 @@ const test = base.extend<{ takeTour: (language: Language, guide: Guide) => Promi
           const words = {
             press: stop.press?.map(say),
             shows: say(stop.shows),
-            loading: say('Loading'),
+            loading,
           }
           await visit(name, () => look({ ...stop, ...words }, name))
         }
@@ -64,7 +65,7 @@ const test = base.extend<{ takeTour: (language: Language, guide: Guide) => Promi
     }),
 })
 
-test.use({ serverOptions: { command: 'demo' }, viewport: LAPTOP })
+test.use({ serverOptions: DEMO, viewport: LAPTOP })
 test.describe.configure({ timeout: 900_000 })
 
 for (const language of [ENGLISH, ...TRANSLATIONS]) {

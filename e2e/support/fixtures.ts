@@ -8,13 +8,15 @@ import {
 import { ApiUser } from '../../scripts/lib/api-user'
 import { createSampleSchool, type SampleSchool } from '../../scripts/lib/sample-school'
 import { type ServerOptions, ServerProcess } from '../../scripts/lib/server-process'
+import { giveSampleNetwork } from './demo-data'
 import { Device } from './device'
+import { addNetwork } from './network'
 import { openSignedIn, signIn } from './sign-in'
 
-/**
- * For a browser that goes offline or shows notifications. Others have no service worker, since
- * Chromium compiles every script as the worker stores it, which costs more than most tests do.
- */
+/** The demo, on a copy of a sample network that is already seeded. */
+export const DEMO = { command: 'demo', seeded: true } as const
+
+/** For a browser that goes offline or shows notifications. Others are spared storing the whole app. */
 export const STORING_APP = { serviceWorkers: 'allow' } as const
 
 interface WorkerFixtures {
@@ -23,8 +25,8 @@ interface WorkerFixtures {
 }
 
 interface Fixtures {
-  /** Any options give the test a new server: `test.use({ serverOptions: { command: 'demo' } })`. */
-  serverOptions: ServerOptions | undefined
+  /** Any options give the test a new server: `test.use({ serverOptions: DEMO })`. */
+  serverOptions: (ServerOptions & { seeded?: boolean }) | undefined
   /** Running, and this test's to stop. It may hold the networks of earlier tests. */
   server: ServerProcess
   /** In a network of its own. */
@@ -38,6 +40,13 @@ interface Fixtures {
 
 /** An address belongs to one person on a whole server. */
 let schoolsMade = 0
+
+/** A test's server answers too few requests for optimising, or a small heap, to be worth the work. */
+const createServer = (options?: ServerOptions) =>
+  ServerProcess.create({
+    nodeArgs: ['--no-opt', '--single-threaded-gc', '--min-semi-space-size=16'],
+    ...options,
+  })
 
 function leavesThisMachine(address: string) {
   const { protocol, hostname } = new URL(address)
@@ -59,10 +68,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   // Playwright replaces a worker after a failure, so no test inherits what a failed one left.
   server: async ({ serverOptions, spare }, use, testInfo) => {
     const server = serverOptions
-      ? await ServerProcess.create(serverOptions)
-      : (spare.server ??= await ServerProcess.create())
+      ? await createServer(serverOptions)
+      : (spare.server ??= await createServer())
     const linesBefore = server.output.length
     try {
+      if (serverOptions?.seeded) await giveSampleNetwork(server)
       if (!server.running) await server.start()
       await use(server)
       if (testInfo.status !== testInfo.expectedStatus) {
@@ -77,8 +87,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
 
   baseURL: ({ server }, use) => use(server.url),
 
-  school: async ({ server }, use) =>
-    use(await createSampleSchool(server, { domain: `riverside${++schoolsMade}.example` })),
+  school: async ({ server }, use) => {
+    const domain = `riverside${++schoolsMade}.example`
+    await use(await createSampleSchool(server, { domain, addNetwork }))
+  },
 
   watch: async ({ server: _stoppedLast }, use) => {
     const faults: string[] = []

@@ -33,14 +33,12 @@ export function inLanguage(locale: string) {
   return (words: string | RegExp) => {
     const { source, flags } = typeof words === 'string' ? new RegExp(escaped(words), 'i') : words
     const number = /(?<= )\d+$/.exec(source)?.[0]
-    const matching = (pattern: string) =>
+    const matching = (pattern: RegExp) =>
       messages.filter(({ english }) =>
-        english.some((text) =>
-          new RegExp(pattern, flags).test(text.replaceAll(VALUE, number ?? '1')),
-        ),
+        english.some((text) => pattern.test(text.replaceAll(VALUE, number ?? '1'))),
       )
-    const whole = matching(`^(?:${source})$`)
-    const translations = (whole.length > 0 ? whole : matching(source))
+    const whole = matching(new RegExp(`^(?:${source})$`, flags))
+    const translations = (whole.length > 0 ? whole : matching(new RegExp(source, flags)))
       .flatMap(({ translated }) => translated)
       .filter((text) => /\p{L}{3}/u.test(text))
       .map((text) => escaped(text).replaceAll(VALUE, number ?? '.+'))

@@ -8,6 +8,8 @@ import { npm, ROOT, runSlowStep, say } from './shell.js'
 /** The built `hybrid-school` command. */
 export const CLI = join(ROOT, 'dist/server/main.js')
 export const CLI_SOURCE = 'server/src/app/cli/main.ts'
+/** Holds a fingerprint of the sources that it was built from. */
+export const SERVER_STAMP = '.cache/built/server'
 
 export const APP = join(ROOT, 'app')
 export const EXPO = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli')
@@ -43,7 +45,7 @@ export const buildServer = () =>
   buildIfChanged(ROOT, {
     sources: [...COMMON_SOURCES, 'server/src/**', 'scripts/lib/build.ts'],
     output: 'dist/server/main.js',
-    stamp: '.cache/built/server',
+    stamp: SERVER_STAMP,
     build: bundleServer,
   })
 

@@ -1,4 +1,4 @@
-import { findChromium, findHeadlessShell } from './programs'
+import { findChromium } from './programs'
 
 /** The system's own browser, kept from calling its maker's services. */
 export const CHROMIUM_LAUNCH = {
@@ -18,14 +18,6 @@ export const CHROMIUM_LAUNCH = {
     // Tests serve everything from 127.0.0.1, so no name ever needs looking up.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],
-}
-
-/** A third less work for each test, as it draws no window. It shows no notifications. */
-export const LIGHT_CHROMIUM_LAUNCH = {
-  get executablePath() {
-    return process.env.CHROMIUM_PATH || (findHeadlessShell() ?? findChromium())
-  },
-  args: CHROMIUM_LAUNCH.args,
 }
 
 export const PHONE = { width: 390, height: 844 }

@@ -37,16 +37,22 @@ export interface SampleSchoolOptions {
   domain?: string
   /** Names, or how many. */
   students?: string[] | number
+  /** In place of the command `init`. */
+  addNetwork?: typeof runInit
+}
+
+async function runInit(server: ServerProcess, name: string, adminEmail: string) {
+  await server.cli('init', '--network', name, '--admin', adminEmail)
 }
 
 /** A network of one school, one teacher and one group, built through the CLI and the API. */
 export async function createSampleSchool(server: ServerProcess, options: SampleSchoolOptions = {}) {
   const { network = 'Riverside', students: wanted = ['Amara Okafor', 'Ben Carter'] } = options
   const slug = (name: string) => fold(name).replace(/[^a-z0-9]+/g, '-')
-  const { domain = `${slug(network)}.example` } = options
+  const { domain = `${slug(network)}.example`, addNetwork = runInit } = options
   const emailOf = (name: string) => `${slug(name)}@${domain}`
 
-  await server.cli('init', '--network', network, '--admin', emailOf('admin'))
+  await addNetwork(server, network, emailOf('admin'))
   const admin = await ApiUser.signIn(server, emailOf('admin'))
   const school = await admin.post<School>('/schools', { name: `${network} School` })
 
