@@ -9,7 +9,8 @@ import { readSettings } from '../../platform/settings'
 import { apiCaller } from '../../testing/apiCaller'
 import { backUpInMemory } from '../../testing/goingBack'
 import { addClassroom } from '../../testing/people'
-import { emptyDatabaseUrl, startTestServer } from '../../testing/testServer'
+import { emptyDatabaseUrl } from '../../testing/postgresDatabases'
+import { startTestServer } from '../../testing/testServer'
 import { noteBackupFolder } from './revokedLists'
 
 const tryCard = (app, code) => app.inject({ method: 'POST', url: '/auth/card', payload: { code } })
