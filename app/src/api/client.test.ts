@@ -2,6 +2,7 @@ import axios, { AxiosError } from 'axios'
 import { foreignPage, noConnection, startStandIn } from '../testing/standIn'
 import { createApiClient } from './client'
 import { isGone } from './failure'
+import { exportRoster } from './roster'
 
 const failureOf = (request: Promise<unknown>) =>
   request.then(
@@ -19,6 +20,12 @@ test("our API's refusal carries its code, and reaches listeners", async () => {
   expect(failure).toMatchObject({ kind: 'refused', status: 403, code: 'forbidden' })
   expect(isGone(failure)).toBe(true)
   expect(heard).toHaveBeenCalledTimes(1)
+})
+
+test('the refusal of a file says why, as any other does', async () => {
+  const server = await startStandIn()
+  const failure = await failureOf(exportRoster(server.clientFor(server.teacher)))
+  expect(failure).toMatchObject({ kind: 'refused', status: 403, code: 'forbidden' })
 })
 
 const lookalike = async (config) => ({

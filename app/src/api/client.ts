@@ -6,12 +6,30 @@ import {
   SHOWS_HEADER,
   t,
 } from '@hybrid-school/core'
-import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios'
+import axios, {
+  isAxiosError,
+  isCancel,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  type AxiosResponseTransformer,
+} from 'axios'
 import { createNanoEvents } from 'nanoevents'
 import { noteContact } from './connectivity'
 import { ApiFailure, OFFLINE_MESSAGE } from './failure'
 
 const TIMEOUT_MS = 30_000
+
+/** A refusal is JSON even when bytes were asked for. */
+const decodeRefusal: AxiosResponseTransformer = (data: ArrayBuffer, _headers, status = 0) => {
+  if (status < 400) return data
+  try {
+    return JSON.parse(new TextDecoder().decode(data))
+  } catch {
+    return undefined
+  }
+}
+
+export const AS_BYTES = { responseType: 'arraybuffer', transformResponse: decodeRefusal } as const
 
 export type ApiClient = ReturnType<typeof createApiClient>
 
@@ -77,6 +95,8 @@ export function createApiClient(
     exchange,
     get: <Reply>(path: string, params?: object, config?: AxiosRequestConfig) =>
       send<Reply>('GET', path, { ...config, params }),
+    getBytes: async (path: string, params?: object, config?: AxiosRequestConfig) =>
+      new Uint8Array(await send<ArrayBuffer>('GET', path, { ...config, ...AS_BYTES, params })),
     post: <Reply>(path: string, data: unknown = {}, config?: AxiosRequestConfig) =>
       send<Reply>('POST', path, { ...config, data }),
     patch: <Reply>(path: string, data: unknown, config?: AxiosRequestConfig) =>

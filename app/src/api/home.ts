@@ -1,7 +1,7 @@
 import type { Class, Home, HomeItem, ItemType, Page, Test } from '@hybrid-school/core'
 import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query'
 import type { ApiClient } from './client'
-import { ITEM_PATHS } from './items'
+import { pathOf } from './items'
 import { getUnlessSame } from './unlessSame'
 
 export const HOME_KEY = ['home']
@@ -33,6 +33,6 @@ export interface ItemOf {
 export const assignedItemQuery = <Type extends ItemType>(api: ApiClient, type: Type, id: string) =>
   queryOptions({
     queryKey: ['assigned', type, id],
-    queryFn: () => api.get<ItemOf[Type]>(`${ITEM_PATHS[type]}/${id}`),
+    queryFn: () => api.get<ItemOf[Type]>(pathOf(type, id)),
     staleTime: 0,
   })

@@ -30,9 +30,9 @@ import { readAllPages } from './paging'
 export type Item = Class | Test
 export type ItemChange = TestChange & Pick<ClassChange, 'blocks' | 'edits'>
 
-export const ITEM_PATHS = { class: '/classes', test: '/tests' }
+const ITEM_PATHS = { class: '/classes', test: '/tests' }
 
-const pathOf = (type: ItemType, id: string) => `${ITEM_PATHS[type]}/${id}`
+export const pathOf = (type: ItemType, id: string) => `${ITEM_PATHS[type]}/${id}`
 
 /** A class or a test as staff see it, with its keys. */
 export const readItem = (api: ApiClient, type: ItemType, id: string) =>

@@ -1,8 +1,8 @@
-import type { DownloadManifest, ItemType, MediaInfo } from '@hybrid-school/core'
+import type { DownloadManifest, MediaInfo } from '@hybrid-school/core'
 import { queryOptions } from '@tanstack/react-query'
-import type { AxiosResponseTransformer } from 'axios'
 import type { DownloadServer } from '../offline/downloads/ports'
-import type { ApiClient } from './client'
+import { AS_BYTES, type ApiClient } from './client'
+import { pathOf } from './items'
 
 /** Lets the smallest request, one piece, arrive over a line of about 20 kbit/s. */
 const BYTES_TIMEOUT_MS = 120_000
@@ -21,22 +21,6 @@ export const mediaInfoQuery = (api: ApiClient, mediaUrl: string) =>
     meta: { persist: false },
   })
 
-/** A refusal is JSON even when bytes were asked for. */
-const decodeRefusal: AxiosResponseTransformer = (data: ArrayBuffer, _headers, status = 0) => {
-  if (status < 400) return data
-  try {
-    return JSON.parse(new TextDecoder().decode(data))
-  } catch {
-    return undefined
-  }
-}
-
-const AS_BYTES = {
-  timeout: BYTES_TIMEOUT_MS,
-  responseType: 'arraybuffer',
-  transformResponse: decodeRefusal,
-} as const
-
 function toDataUri(contentType: string, content: ArrayBuffer) {
   const bytes = new Uint8Array(content)
   let text = ''
@@ -50,7 +34,10 @@ export const pictureQuery = (api: ApiClient, mediaUrl: string) =>
   queryOptions({
     queryKey: ['picture', mediaUrl],
     async queryFn() {
-      const { data, headers } = await api.exchange<ArrayBuffer>('GET', mediaUrl, AS_BYTES)
+      const { data, headers } = await api.exchange<ArrayBuffer>('GET', mediaUrl, {
+        ...AS_BYTES,
+        timeout: BYTES_TIMEOUT_MS,
+      })
       return toDataUri(String(headers['content-type']), data)
     },
     staleTime: Infinity,
@@ -58,21 +45,16 @@ export const pictureQuery = (api: ApiClient, mediaUrl: string) =>
     meta: { persist: false },
   })
 
-const pathOf = (itemType: ItemType, itemId: string) =>
-  `${itemType === 'class' ? '/classes' : '/tests'}/${itemId}`
-
 export const createDownloadServer = (api: ApiClient): DownloadServer => ({
   fetchItem: (itemType, itemId, signal) => api.get(pathOf(itemType, itemId), undefined, { signal }),
 
   fetchManifest: (itemType, itemId, signal) =>
     api.get<DownloadManifest>(`${pathOf(itemType, itemId)}/manifest`, undefined, { signal }),
 
-  async fetchBytes(url, offset, length, signal) {
-    const body = await api.get<ArrayBuffer>(url, undefined, {
-      ...AS_BYTES,
+  fetchBytes: (url, offset, length, signal) =>
+    api.getBytes(url, undefined, {
+      timeout: BYTES_TIMEOUT_MS,
       signal,
       headers: { Range: `bytes=${offset}-${offset + length - 1}` },
-    })
-    return new Uint8Array(body)
-  },
+    }),
 })

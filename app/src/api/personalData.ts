@@ -2,8 +2,7 @@ import type { Erasure, UserIds } from '@hybrid-school/core'
 import type { ApiClient } from './client'
 
 export async function exportPerson(api: ApiClient, userId: string) {
-  const config = { responseType: 'arraybuffer' } as const
-  const bytes = new Uint8Array(await api.get<ArrayBuffer>(`/users/${userId}/data`, {}, config))
+  const bytes = await api.getBytes(`/users/${userId}/data`)
   return { bytes, filename: 'personal-data.json', contentType: 'application/json' }
 }
 

@@ -31,8 +31,7 @@ export async function exportTest(
   { id, title }: { id: string; title: string },
   query: ExportQuery,
 ) {
-  const config = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const
-  const bytes = new Uint8Array(await api.get<ArrayBuffer>(`/tests/${id}/export`, query, config))
+  const bytes = await api.getBytes(`/tests/${id}/export`, query, { timeout: TRANSFER_TIMEOUT_MS })
   const { extension, contentType } = EXPORTS[query.format]
   return {
     bytes,

@@ -6,10 +6,8 @@ import type { ApiClient } from './client'
 /** A whole network's report takes longer than an ordinary request. */
 const TIMEOUT_MS = 120_000
 
-export async function readFile(api: ApiClient, path: string, params?: object) {
-  const config = { responseType: 'arraybuffer', timeout: TIMEOUT_MS } as const
-  return new Uint8Array(await api.get<ArrayBuffer>(path, params, config))
-}
+export const readFile = (api: ApiClient, path: string, params?: object) =>
+  api.getBytes(path, params, { timeout: TIMEOUT_MS })
 
 /** A report is made anew each time that it is opened, so that it agrees with the screen. */
 export const MADE_ANEW = {

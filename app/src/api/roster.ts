@@ -155,7 +155,6 @@ export const importRoster = (api: ApiClient, bytes: Uint8Array, params: RosterIm
   })
 
 export async function exportRoster(api: ApiClient) {
-  const config = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const
-  const bytes = new Uint8Array(await api.get<ArrayBuffer>('/roster/export', undefined, config))
+  const bytes = await api.getBytes('/roster/export', undefined, { timeout: TRANSFER_TIMEOUT_MS })
   return { bytes, filename: 'roster.csv', contentType: 'text/csv' }
 }
