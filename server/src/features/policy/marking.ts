@@ -62,6 +62,20 @@ const workOn = (scope: NetworkScope, itemId: Id, studentId: Id) =>
     )
 /* eslint-enable lingui/no-unlocalized-strings */
 
+const everIn = (scope: NetworkScope, groupIds: Ids, studentId: Id) =>
+  scope
+    .from('groupMembers')
+    .select('userId')
+    .where('groupMembers.userId', '=', studentId)
+    .where('groupMembers.groupId', 'in', groupIds)
+    .unionAll(
+      scope
+        .from('pastMembers')
+        .select('userId')
+        .where('pastMembers.userId', '=', studentId)
+        .where('pastMembers.groupId', 'in', groupIds),
+    )
+
 interface Markers {
   staffIds: string[] | Ids
   /** The groups that they teach. */
@@ -86,7 +100,9 @@ function isMarkedBy(
     .where(is.or([is.exists(reaching), is.exists(workOn(scope, itemId, studentId))]))
     .where((is) => {
       const byColleague = reaching.where('assignments.createdBy', '!=', is.ref('items.ownerId'))
-      return is('items.itemType', '=', 'test').or(is.not(is.exists(byColleague)))
+      // Once a class is taken back, only the student's groups tell whose it was.
+      const isOwn = is.or([is.exists(reaching), is.exists(everIn(scope, groupIds, studentId))])
+      return is('items.itemType', '=', 'test').or(is.and([is.not(is.exists(byColleague)), isOwn]))
     })
   return is.or([is.exists(owned), is.exists(given)])
 }

@@ -128,7 +128,7 @@ test('a class that a colleague gives from the Library shows its owner no strange
   const { id: classId, blocks } = await publishClass(teacher, [group], { visibility: 'shared' })
   const stranger = await network.addUser('student', 'Stranger')
   await admin.post(`/groups/${otherGroup.id}/members`, { add: [stranger.id] })
-  await colleague.post('/assignments', {
+  const given = await colleague.post('/assignments', {
     itemType: 'class',
     itemId: classId,
     groupId: otherGroup.id,
@@ -142,4 +142,19 @@ test('a class that a colleague gives from the Library shows its owner no strange
   )
   const moving = await colleague.send('PATCH', `/classes/${classId}`, { dueAt: clock.in(DAY_MS) })
   expect(moving.status).toBe(403)
+
+  await colleague.delete(`/assignments/${given.id}`)
+  expect((await teacher.get('/progress')).items).toEqual([])
+  expect(JSON.stringify(await teacher.get(`/classes/${classId}/analysis`))).not.toContain(
+    'Stranger',
+  )
+})
+
+test('the owner of a class that was taken back still reads the work of a student who has left', async () => {
+  const { teacher, student, group, move } = await startSchoolYear()
+  const { id: classId, blocks } = await publishClass(teacher, [group])
+  await student.post('/progress', { classId, completedBlockIds: [blocks[0].id] })
+  await teacher.patch(`/classes/${classId}`, { groupIds: [] })
+  await move(student)
+  expect((await teacher.get('/progress')).items).toMatchObject([{ studentId: student.id }])
 })
