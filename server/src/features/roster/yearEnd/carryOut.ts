@@ -1,4 +1,4 @@
-import { chunks, type GroupFate, type YearEndPlan } from '@hybrid-school/core'
+import { chunks, fold, type GroupFate, type YearEndPlan } from '@hybrid-school/core'
 import { fromJson } from '../../../platform/db/columns'
 import { NetworkScope } from '../../../platform/db/scope'
 import { writeInSlices } from '../../../platform/db/slices'
@@ -31,7 +31,28 @@ async function deactivate(scope: NetworkScope, candidateIds: string[]) {
   await endSignIns(scope.acrossNetworks, ...students)
 }
 
-async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: boolean) {
+/** Gives a way to take a name in a school. One that has been taken since the plan was checked gets a number. */
+async function readNameTaker(scope: NetworkScope, schoolIds: string[], plan: YearEndPlan) {
+  const ending = new Set(plan.groups.map(({ groupId }) => groupId))
+  const groups = await scope
+    .from('groups')
+    .select(['id', 'schoolId', 'search'])
+    .where('schoolId', 'in', schoolIds)
+    .where('archivedAt', 'is', null)
+    .execute()
+  const taken = new Set(
+    groups.filter(({ id }) => !ending.has(id)).map((group) => `${group.schoolId} ${group.search}`),
+  )
+  return (schoolId: string, wanted: string) => {
+    let name = wanted
+    for (let number = 2; taken.has(`${schoolId} ${fold(name)}`); number++)
+      name = `${wanted} (${number})`
+    taken.add(`${schoolId} ${fold(name)}`)
+    return name
+  }
+}
+
+async function meetFates(scope: NetworkScope, fates: GroupFate[], plan: YearEndPlan) {
   const fateOf = new Map(fates.map((fate) => [fate.groupId, fate]))
   const groups = await scope
     .update('groups')
@@ -43,9 +64,13 @@ async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: 
   if (groups.length === 0) return
   const groupIds = groups.map(({ id }) => id)
 
+  const schoolIds = groups.map(({ schoolId }) => schoolId)
+  const takeName = await readNameTaker(scope, schoolIds, plan)
   const successors = groups.flatMap(({ id, schoolId }) => {
     const fate = fateOf.get(id)!
-    return fate.action === 'up' ? { ...newGroupRow({ ...fate, schoolId }), previousId: id } : []
+    if (fate.action !== 'up') return []
+    const name = takeName(schoolId, fate.name)
+    return { ...newGroupRow({ ...fate, name, schoolId }), previousId: id }
   })
   await scope.insertAll('groups', successors)
   const nextOf = new Map(successors.map(({ id, previousId }) => [previousId, id]))
@@ -56,7 +81,7 @@ async function meetFates(scope: NetworkScope, fates: GroupFate[], keepTeachers: 
     .select(['groups.id as groupId', 'userId', 'groupMembers.role'])
     .where('groups.id', 'in', [...nextOf.values()])
     .where('active', '=', 1)
-    .$if(!keepTeachers, (members) => members.where('groupMembers.role', '=', 'student'))
+    .$if(!plan.keepTeachers, (members) => members.where('groupMembers.role', '=', 'student'))
   if (successors.length > 0) await enrolAll(scope, goingUp)
   // Nobody is told of each class that they left unfinished in a whole year.
   const openTests = await openTestsOf(scope, groupIds).execute()
@@ -89,7 +114,7 @@ async function carryOut(scope: NetworkScope, plan: YearEndPlan, signal?: AbortSi
   await writeInSlices(
     scope,
     chunks(inOrder, GROUPS_PER_STEP),
-    (scope, fates) => meetFates(scope, fates, plan.keepTeachers),
+    (scope, fates) => meetFates(scope, fates, plan),
     signal,
   )
   announceAccessChange(scope)

@@ -118,6 +118,16 @@ test('a plan made during the last term waits for the day after it, and can be ca
   expect(await admin.get(path)).toEqual({ groups: [], scheduled: null })
 })
 
+test('a group that goes up does not take a name that was given away after the plan was made', async () => {
+  const { admin, app, network, goTo, path, plan, names } = await startEnding()
+  await admin.post(path, { groups: [{ ...plan.groups[0], name: '8C' }, plan.groups[1]] })
+  await network.addGroup('8c', [])
+  await network.addGroup('8C (2)', [])
+  goTo('06T00:00')
+  await app.jobs.runDue()
+  expect((await names()).toSorted()).toEqual(['7B', '8C (2)', '8C (3)', '8c'])
+})
+
 test('deleting a group that has had work archives it with its figures, and frees its name', async () => {
   const { admin, network, teacher, group, otherGroup, goTo } = await startEnding()
   goTo('02T09:00')
