@@ -196,3 +196,27 @@ test('the release names who has something open, and then nothing more can be giv
   await expect(teacher.post(`/attempts/${retaken.id}/retake`)).rejects.toThrow(': 409 ')
   await expect(teacher.post(`/attempts/${reopened.id}/reopen`)).rejects.toThrow(': 409 ')
 })
+
+test('a student in mid-test is told that the release of the answers has closed it', async () => {
+  const room = await startExtending()
+  await room.start()
+  await room.teacher.post(`/tests/${room.testId}/release-answers`)
+  expect(await room.notices()).toEqual(['test_stopped'])
+})
+
+test('archiving an overdue test stops an extension in words, and restoring it frees the work', async () => {
+  const room = await startExtending({ dueIn: HOUR })
+  const { teacher, student, testId } = room
+  await room.wait(2 * HOUR)
+  await room.extend({ dueAt: room.clock.in(DAY) })
+  const { id } = await room.start()
+  await room.wait(MINUTE)
+  await teacher.delete(`/tests/${testId}`)
+  expect.soft(await room.notices()).toEqual(['test_stopped', 'test_extended'])
+
+  await room.wait(HOUR)
+  const [{ attempt }] = await sync(student, [room.finishOffline(room.answers(...FULL_MARKS))])
+  expect(attempt.holdReason).toBe('finishedLate')
+  await teacher.patch(`/tests/${testId}`, { status: 'published' })
+  expect(await room.attempt(id)).toMatchObject({ totalPercent: 100, decision: 'deadlineMoved' })
+})

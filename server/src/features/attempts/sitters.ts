@@ -1,4 +1,4 @@
-import { closingTime, extended } from '@hybrid-school/core'
+import { extended } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { ItemRow } from '../items/tables'
 import { notifyOfDecision } from '../notifications/notify'
@@ -12,11 +12,14 @@ const unfinishedAt = (scope: NetworkScope, test: ItemRow) =>
     .where('attempts.testId', '=', test.id)
     .where((is) => is('state', '=', 'inProgress').or('holdReason', '=', 'provisional'))
 
+/** Each can move one student's closing time, by way of an extension, while everyone's stays. */
+const CLOSED_BY = ['dueAt', 'closedAt', 'status', 'answersReleasedAt'] as const
+
 const idsOf = (rows: { studentId: string }[]) => rows.map(({ studentId }) => studentId)
 
 /** Tells those in mid-test whom a new closing time has stopped, or has let go on. */
 export async function tellOfClosingTime(scope: NetworkScope, before: ItemRow, after: ItemRow) {
-  if (closingTime(before) === closingTime(after)) return
+  if (CLOSED_BY.every((column) => before[column] === after[column])) return
   const sitters = await unfinishedAt(scope, after).execute()
   const hasTime = (test: ItemRow, sitter: (typeof sitters)[number]) =>
     (deadlineOf(sitter, extended(test, sitter)) ?? Infinity) > scope.now()

@@ -50,6 +50,14 @@ test('those who began work are told when it is archived', async () => {
   expect(await told()).toEqual([['test_stopped'], ['work_withdrawn'], [], []])
 })
 
+test('a student who is sitting a retake is told too', async () => {
+  const { teacher, student, testId, take, answers, start, notices } = await startSitting()
+  await teacher.post(`/attempts/${(await take(answers([1]))).id}/retake`)
+  await start()
+  await teacher.patch(`/tests/${testId}`, { groupIds: [] })
+  expect(await notices(student)).toContain('test_withdrawn')
+})
+
 test('nobody is told who keeps the work by name, or whose test had closed', async () => {
   const { teacher, assignmentPath, ids, told, clock } = await startWithWorkBegun()
   await teacher.patch(assignmentPath, { groupId: null, studentIds: ids })

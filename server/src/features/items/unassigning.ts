@@ -43,7 +43,7 @@ function workUnderWay(scope: NetworkScope, itemIds: Ids, studentIds: Ids) {
     .where('studentId', 'in', studentIds)
     .union(named.where('itemId', 'in', open).where('studentId', 'in', studentIds))
     .union(attempts)
-    .except(attempts.where('submittedAt', 'is not', null))
+    .except(attempts.where('submittedAt', 'is not', null).where('retakeAllowedAt', 'is', null))
     .except(progress.where('finishedAt', 'is not', null))
     .orderBy('itemId')
     .execute()

@@ -48,6 +48,9 @@ export function effectsOfEdit(before: ItemRow, after: ItemRow) {
       after.subject !== before.subject ||
       after.passThreshold !== before.passThreshold ||
       changedIn(({ topicId }) => topicId).length > 0,
-    closesLater: (closingTime(after) ?? Infinity) > (closingTime(before) ?? Infinity),
+    closesLater:
+      (closingTime(after) ?? Infinity) > (closingTime(before) ?? Infinity) ||
+      // Even an overdue test then opens again to those who have an extension.
+      (before.closedAt !== null && after.status !== before.status && after.status !== 'archived'),
   }
 }

@@ -3,6 +3,7 @@ import type { Scope } from '../../../platform/db/scope'
 import { ApiError } from '../../../platform/http/apiError'
 import { STAFF, type Routes } from '../../../platform/http/routes'
 import { readTestWork } from '../../analytics/testWork'
+import { tellOfClosingTime } from '../../attempts/sitters'
 import { studentsWithLeave } from '../../attempts/withLeave'
 import { recordChanges } from '../../audit/record'
 import { assignedStudents } from '../../policy/assigned'
@@ -69,7 +70,7 @@ const releaseAnswers = (outer: Scope, id: string) =>
     if (test.status === 'draft')
       throw new ApiError('conflict', phrase('A draft has no answers to release.'))
     await recordChanges(scope, [{ action: 'answersReleased', itemId: id }])
-    return scope
+    const released = await scope
       .update('items')
       .set({
         status: test.status === 'archived' ? test.status : 'closed',
@@ -80,6 +81,8 @@ const releaseAnswers = (outer: Scope, id: string) =>
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow()
+    await tellOfClosingTime(scope, test, released)
+    return released
   })
 
 export const releaseRoutes: Routes = async (app) => {
