@@ -82,7 +82,8 @@ export async function changeComment(scope: Scope, id: string, change: StockComme
   if (score !== null && score !== comment.score) {
     await writeInSlices(scope, works, async (scope, { id: workId }) => {
       const [work] = await readWorks(scope, item, { ids: [workId], limit: 1 })
-      const mark = work && markOf(work, questionId, await feedbackOn(scope, workId, questionId))
+      const mark =
+        work && markOf(work, questionId, await feedbackOn(scope, workId, questionId), [comment])
       if (work && mark?.commentIds.includes(id) && mark.score === comment.score)
         await storeMark(scope, item, work, questionId, [mark, { ...mark, score }])
     })

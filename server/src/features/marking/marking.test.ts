@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import { essay, publishClass, questionBlock } from '../../testing/content'
-import { upload } from '../../testing/media'
+import { creationHeaders, tusHeaders, upload } from '../../testing/media'
 import { startSitting, sync } from '../attempts/testing/sitting'
 
 async function setUp(texts: string[]) {
@@ -85,6 +85,20 @@ test('a mark is safe to repeat, and overwrites neither a colleague nor a new ans
   expect(await room.scores()).toEqual([null])
 })
 
+test('an essay that is written again does not take its score from an earlier comment', async () => {
+  const room = await setUp(['a'])
+  const [scored, hint] = [await room.stock('Too short.', 1), await room.stock('Say why.', null)]
+  await room.give(await room.essayOf(0), { commentIds: [scored.id, hint.id] })
+  const path = `/attempts/${room.attempts[0].id}`
+  await room.teacher.post(`${path}/reopen`, {})
+  await room.student.post(`${path}/submit`, { answers: room.answers('far better', 'So.') })
+
+  const seen = await room.essayOf(0)
+  expect(seen.mark).toEqual({ score: null, commentIds: [hint.id], note: '' })
+  expect((await room.give(seen, { score: 4 })).outcome).toBe('saved')
+  expect(await room.scores()).toEqual([4])
+})
+
 test('an essay in a class gets a reply, and no score', async () => {
   const { teacher, student, group, notices } = await startSitting()
   const question = essay('What is a half?')
@@ -129,4 +143,19 @@ test('work with a photo is received once it is there, waits for a teacher, and i
   const readers = [student, teacher, room.students[1], colleague]
   const replies = await Promise.all(readers.map((user) => user.send('GET', `${mediaUrl}/info`)))
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 403, 403])
+})
+
+test('a photo whose first bytes the server lost can be sent again under its id', async () => {
+  const { app, services, student, testId } = await startSitting()
+  const photoId = randomUUID()
+  const metadata = { filename: 'p.jpg', kind: 'picture', photoId, itemId: testId }
+  const headers = { ...tusHeaders(student), ...creationHeaders(100, metadata) }
+  const begin = async () =>
+    (await app.inject({ method: 'POST', url: '/uploads', headers })).statusCode
+  expect(await begin()).toBe(201)
+  await (await services.storage.openUploads()).remove(photoId)
+
+  const url = `/uploads/${photoId}`
+  const asked = await app.inject({ method: 'HEAD', url, headers: tusHeaders(student) })
+  expect([asked.statusCode, await begin()]).toEqual([404, 201])
 })

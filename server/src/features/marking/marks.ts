@@ -73,7 +73,8 @@ async function applyMark(scope: Scope, item: ItemRow, entry: MarkEntry): Promise
 
   const stock = await stockOf(scope, item.id).where('questionId', '=', questionId).execute()
   const feedback = await feedbackOn(scope, workId, questionId)
-  const standing = settledMark(markOf(work, questionId, feedback), stock)
+  const stored = markOf(work, questionId, feedback, stock)
+  const standing = settledMark(stored, stock)
   const mark = settledMark(entry.mark, stock)
   checkScore(item, question, mark.score)
   if (![mark, ...entry.replaces].some((seen) => sameMark(seen, standing, stock))) {
@@ -84,7 +85,6 @@ async function applyMark(scope: Scope, item: ItemRow, entry: MarkEntry): Promise
       .executeTakeFirst()
     return { outcome: 'clash', mark: standing, markedBy: marker?.displayName ?? null }
   }
-  const stored = markOf(work, questionId, feedback)
   if (JSON.stringify(stored) !== JSON.stringify(mark))
     await storeMark(scope, item, work, questionId, [stored, mark])
   return { outcome: 'saved', mark }

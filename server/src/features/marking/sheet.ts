@@ -47,6 +47,7 @@ export async function readSheet(
     .map((question, place) => ({ number: place + 1, question }))
     .filter(({ question }) => isEssay(question))
   const language = await languageOf(scope)
+  const comments = works.length > 0 ? await stockOf(scope, item.id).execute() : []
 
   const placed: { place: string; essay: EssayToMark }[] = []
   for await (const work of paced(works)) {
@@ -60,7 +61,7 @@ export async function readSheet(
       const answer = answerIn(work, question)
       if (!answer && item.itemType === 'class') continue
       const feedback = given.find(({ questionId }) => questionId === question.id)
-      const mark = markOf(work, question.id, feedback)
+      const mark = markOf(work, question.id, feedback, comments)
       const reviewed = reviewAnswer(
         question,
         answer,
@@ -80,7 +81,7 @@ export async function readSheet(
     questions,
     passages: fromJson(item.passages),
     groups: await groupsGiven(scope, item),
-    comments: works.length > 0 ? await stockOf(scope, item.id).execute() : [],
+    comments,
     essays: placed.sort((a, b) => (a.place < b.place ? -1 : 1)).map(({ essay }) => essay),
     more: read.length > works.length,
   }

@@ -6,6 +6,7 @@ import {
   type Answer,
   type EssayMark,
   type Question,
+  type StockComment,
 } from '@hybrid-school/core'
 import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
@@ -112,11 +113,19 @@ export const answerIn = (work: Work, { id }: Question) =>
 export const versionOf = (work: Work, question: Question) =>
   digestOf(rulesOf(question).essence(answerIn(work, question) ?? {}))
 
-export const markOf = (work: Work, questionId: string, feedback?: FeedbackRow): EssayMark => ({
-  score: work.overrides[questionId] ?? null,
-  commentIds: feedback ? fromJson(feedback.commentIds) : [],
-  note: feedback?.note ?? '',
-})
+/** A teacher's score goes when its essay is written again, and so does the comment that gave it. */
+export function markOf(
+  work: Work,
+  questionId: string,
+  feedback: FeedbackRow | undefined,
+  stock: StockComment[],
+): EssayMark {
+  const score = work.overrides[questionId] ?? null
+  const stands = (id: string) =>
+    score !== null || !stock.some((comment) => comment.id === id && comment.score !== null)
+  const commentIds = feedback ? fromJson(feedback.commentIds).filter(stands) : []
+  return { score, commentIds, note: feedback?.note ?? '' }
+}
 
 /** In the order in which they were written, which gives each its key. */
 export const stockOf = (scope: NetworkScope, itemId: string) =>

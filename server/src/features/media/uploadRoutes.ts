@@ -152,6 +152,9 @@ export const uploadRoutes =
             // Another process may have finished it, and cleared its parts, under this request.
             if (((await findMedia(scope, media.id))?.state ?? 'uploading') !== 'uploading')
               return true
+            // A photo keeps its id, so one whose parts are lost could never be begun again.
+            if (media.workItemId && error instanceof ApiError && error.code === 'not_found')
+              await (await loadUploads()).discard(scope, media.id)
             throw error
           })
         if (finished) return sendFinished(reply, media)
