@@ -1,6 +1,7 @@
 import { compareText, MINUTE_MS, type Attendance } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { Period } from '../analytics/view'
+import { enrolmentsAt } from '../roster/history'
 import type { LiveSessionRow } from './tables'
 
 export interface LessonHeld extends Pick<LiveSessionRow, 'title' | 'startAt'> {
@@ -16,7 +17,7 @@ const byName = (a: { displayName: string }, b: { displayName: string }) =>
 /** A group's worth of names, so it is always one page. */
 export async function readAttendance(
   scope: NetworkScope,
-  { id, groupId }: Pick<LiveSessionRow, 'id' | 'groupId'>,
+  { id, groupId, endsAt }: Pick<LiveSessionRow, 'id' | 'groupId' | 'endsAt'>,
 ): Promise<Attendance> {
   const present = scope.from('liveAttendance').where('sessionId', '=', id)
   const came = await present
@@ -30,6 +31,7 @@ export async function readAttendance(
     .where('groupId', '=', groupId)
     .where('groupMembers.role', '=', 'student')
     .where('users.active', '=', 1)
+    .where('userId', 'in', enrolmentsAt(scope, endsAt).where('groupId', '=', groupId))
     .where('userId', 'not in', present.select('studentId'))
     .execute()
   const items = came.map(({ presentMs, ...named }) => ({ ...named, minutes: minutesOf(presentMs) }))

@@ -80,6 +80,17 @@ test('attendance counts time in the lesson once, and reaches the gradebook’s e
   expect(csv.slice(1, 4).map((row) => row[2])).toEqual(['6', '12', '0'])
 })
 
+test('a student who joins the group afterwards was not absent', async () => {
+  const { network, clock, teacher, students, group, path } = await startLiveClass(1)
+  await teacher.patch(path, { state: 'live' })
+  await teacher.patch(path, { state: 'ended' })
+  clock.advance(MINUTE)
+  const newcomer = await network.addUser('student', 'New Comer')
+  await network.admin.post(`/groups/${group.id}/members`, { add: [newcomer.id] })
+  const { absent } = await teacher.get(`${path}/attendance`)
+  expect(absent).toMatchObject([{ studentId: students[0].id }])
+})
+
 describe('a quick question', () => {
   test('takes one answer from each, and keeps its key until the result is shown', async () => {
     const { teacher, group, students, enter, host, first, second } = await startLesson()

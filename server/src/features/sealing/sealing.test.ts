@@ -161,6 +161,8 @@ test('the teacher sees who holds it, and who started well apart from their own g
     await student.post('/attempts', { testId, startCode })
     await room.wait(wait * MINUTE)
   }
+  const onPaper = { studentId: students[4].id, scorePerQuestion: room.test.questions.map(() => 0) }
+  await teacher.post(`/tests/${testId}/paper-marks`, { marks: [onPaper] })
   const listed = (await teacher.get(`/tests/${testId}/starts`)).students
   const rows = [...students, other].map(({ id }) =>
     listed.find(({ studentId }) => studentId === id),

@@ -57,7 +57,8 @@ export async function readStarts(scope: Scope, test: SealedTest): Promise<Sealed
       on
         .onRef('attempts.studentId', '=', 'users.id')
         .on('attempts.testId', '=', test.id)
-        .on('attemptNumber', '=', 1),
+        .on('attemptNumber', '=', 1)
+        .on('paper', 'is', null),
     )
     .select(['users.id', 'displayName', 'downloadedAt', 'startedAt'])
     .select((is) =>
