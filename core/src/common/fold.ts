@@ -57,19 +57,14 @@ const withNumbersApart = (text: string) =>
 /** `fold` for a piece of a longer text: its spaces stay, and its letters are left decomposed. */
 export function foldCharacters(text: string): string {
   if (ASCII.test(text)) return text.toLowerCase().replace(/`/g, "'")
-  return (
-    withNumbersApart(text.replace(INVISIBLE, ''))
-      // Typed for an apostrophe, and about to become a space.
-      .replace(/[\u00b4\u1ffd]/g, "'")
-      .normalize('NFKD')
-      // By way of capitals, ß meets ss and ı meets i.
-      .toLowerCase()
-      .toUpperCase()
-      .toLowerCase()
-      .replace(OPTIONAL_MARK, '')
-      .replace(OTHER_FORM, (form) => PLAIN_FORM.get(form)!)
-      .replace(/(?![0-9])\p{Nd}/gu, asciiDigit)
-  )
+  // These accents are typed for an apostrophe, and are about to become a space.
+  const typed = withNumbersApart(text.replace(INVISIBLE, '')).replace(/[\u00b4\u1ffd]/g, "'")
+  // By way of capitals, ß meets ss and ı meets i.
+  const small = typed.normalize('NFKD').toLowerCase().toUpperCase().toLowerCase()
+  return small
+    .replace(OPTIONAL_MARK, '')
+    .replace(OTHER_FORM, (form) => PLAIN_FORM.get(form)!)
+    .replace(/(?![0-9])\p{Nd}/gu, asciiDigit)
 }
 
 /**

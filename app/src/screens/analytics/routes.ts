@@ -2,11 +2,12 @@ import { STAFF_ROLES, type Coverage } from '@hybrid-school/core'
 import type { DomainRoutes } from '../../navigation/types'
 import type { FilterParams, Offer, QuestionParams, ViewParams } from './viewParams'
 
+/** With neither `subject` nor `anySubject`, a teacher's opens on their own subject. */
+type AnalyticsParams = FilterParams & { scope?: Coverage; scopeId?: string; anySubject?: 'yes' }
+
 declare module '../../navigation/types' {
   interface TabParams {
-    /** With neither `subject` nor `anySubject`, a teacher's opens on their own subject. */
-    Analytics:
-      (FilterParams & { scope?: Coverage; scopeId?: string; anySubject?: 'yes' }) | undefined
+    Analytics: AnalyticsParams | undefined
   }
   interface ScreenParams {
     Insight: ViewParams

@@ -5,9 +5,11 @@ import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { StudentIds } from './view'
 
-/** Students with one item or with every item, or else with the items that they are paired with. */
 export type Whose =
-  { studentIds: StudentIds; itemId?: string } | { listedIds: Json<string[]>; pairs: Json<Pair[]> }
+  /** Students with one item, or with every item. */
+  | { studentIds: StudentIds; itemId?: string }
+  /** Students with the items that they are paired with. */
+  | { listedIds: Json<string[]>; pairs: Json<Pair[]> }
 
 interface Asked {
   studentIds: StudentIds
