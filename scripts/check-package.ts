@@ -33,6 +33,8 @@ function offerBuiltSqlite(folder: string) {
 const QUICK_INSTALL = {
   npm_config_audit: 'false',
   npm_config_fund: 'false',
+  // Installing the checkout has just fetched what npm would ask the registry for again.
+  npm_config_prefer_offline: 'true',
   // A newer SQLite than the checkout's is compiled after all. Optimising is most of that time.
   CFLAGS: '-O0',
   CXXFLAGS: '-O0',

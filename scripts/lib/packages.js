@@ -1,7 +1,11 @@
 import { spawnSync } from 'node:child_process'
-import { existsSync, readFileSync } from 'node:fs'
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { npm, ROOT, runSlowStep } from './shell.js'
+
+const QUIETLY = ['--no-audit', '--no-fund', '--loglevel=error']
+const SQLITE = 'node_modules/better-sqlite3'
 
 /**
  * @param {string} file
@@ -36,18 +40,40 @@ const sqliteLoads = () =>
  */
 export async function installPackages(...extraArgs) {
   if (packagesAreCurrent(ROOT)) return
-  const quietly = ['--no-audit', '--no-fund', '--loglevel=error']
   await runSlowStep(
     'Installing packages.',
-    npm('ci', '--include=dev', '--ignore-scripts', ...quietly, ...extraArgs),
+    npm('ci', '--include=dev', '--ignore-scripts', ...QUIETLY, ...extraArgs),
   )
 }
 
-export async function ensurePackages() {
-  await installPackages()
-  if (sqliteLoads()) return
+/**
+ * Installs SQLite alone, with its install script, at the versions in the lock file.
+ * @param {string} folder
+ */
+async function buildSqliteIn(folder) {
+  const lock = join(ROOT, 'package-lock.json')
+  const dependencies = { 'better-sqlite3': lockedPackages(lock)[SQLITE]?.version }
+  const allowScripts = { 'better-sqlite3': true }
+  writeFileSync(join(folder, 'package.json'), JSON.stringify({ dependencies, allowScripts }))
+  cpSync(lock, join(folder, 'package-lock.json'))
   await runSlowStep(
     `Building SQLite for Node ${process.version}. If it must be compiled, this takes a few minutes.`,
-    npm('rebuild', 'better-sqlite3', '--ignore-scripts=false'),
+    npm('install', '--prefix', folder, '--ignore-scripts=false', ...QUIETLY),
+    { cwd: folder },
   )
+}
+
+/** npm and the compiler each keep one core busy for minutes, so they run side by side. */
+export async function ensurePackages() {
+  if (packagesAreCurrent(ROOT) && sqliteLoads()) return
+  const folder = mkdtempSync(join(tmpdir(), 'hybrid-school-sqlite-'))
+  try {
+    for (const step of await Promise.allSettled([installPackages(), buildSqliteIn(folder)])) {
+      if (step.status === 'rejected') throw step.reason
+    }
+    const driver = join(SQLITE, 'build/Release/better_sqlite3.node')
+    cpSync(join(folder, driver), join(ROOT, driver))
+  } finally {
+    rmSync(folder, { recursive: true, force: true })
+  }
 }
