@@ -1,11 +1,17 @@
+const { readFileSync } = require('node:fs')
 const { dirname, join } = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
+const transformerPath = require.resolve('./scripts/metro-worker')
 
 // Expo minifies a DOM component even when told not to. This leaves the minifier little to do.
 if (process.argv.includes('--no-minify')) {
   config.transformer.minifierConfig = { compress: false, mangle: false, sourceMap: false }
+}
+// The minifier would map every module, also for a web build that writes no maps.
+if (process.argv.includes('web') && !process.argv.includes('--source-maps')) {
+  config.transformer.minifierConfig.sourceMap = false
 }
 
 function resolveRequest(context, name, platform) {
@@ -42,11 +48,14 @@ module.exports = {
     sourceExts: [...config.resolver.sourceExts, 'po'],
     resolveRequest,
   },
+  maxWorkers: Number(process.env.METRO_WORKERS ?? config.maxWorkers),
+  transformerPath,
   transformer: {
     ...config.transformer,
     babelTransformerPath: require.resolve('./scripts/metro-transformer'),
   },
   // Every checkout on a machine shares one Metro cache, keyed by relative path, but Expo writes a DOM
   // component's absolute path into what is cached. So each checkout is given entries of its own.
-  cacheVersion: process.env.METRO_CACHE_NAME ?? __dirname,
+  // Expo leaves our worker out of the key.
+  cacheVersion: (process.env.METRO_CACHE_NAME ?? __dirname) + readFileSync(transformerPath),
 }

@@ -13,9 +13,12 @@ const staging = join(app, 'dist')
 const target = join(app, '../dist/web')
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli')
 
+/** Babel makes much that is short-lived, and with room for it spends less time collecting. */
+const roomForGarbage = '--max-semi-space-size=64'
+
 execFileSync(
   process.execPath,
-  [expo, 'export', '-p', 'web', '--output-dir', staging, ...process.argv.slice(2)],
+  [roomForGarbage, expo, 'export', '-p', 'web', '--output-dir', staging, ...process.argv.slice(2)],
   {
     cwd: app,
     stdio: 'inherit',
