@@ -74,7 +74,7 @@ export const liveStreamRoutes: Routes = async (app) => {
   }
   app.addHook('onListen', async () => {
     // Running it, to be sure, would add a fifth of a second to every start.
-    if (await which('ffmpeg', { nothrow: true })) return
+    if (which.sync('ffmpeg', { nothrow: true })) return
     services.print(
       'ffmpeg is not installed, so live classes have chat but no sound or picture, and uploaded ' +
         'videos are not made smaller. Install ffmpeg; no restart is needed.',
