@@ -34,7 +34,14 @@ export default defineConfig({
     // Removing the PostgreSQL cluster counts toward this, and can be slow on a busy disk.
     teardownTimeout: 120_000,
     projects: [
-      { test: { name: 'core', include: ['{core/src,scripts}/**/*.test.ts'], testTimeout: 60_000 } },
+      {
+        test: {
+          name: 'core',
+          include: ['{core/src,scripts}/**/*.test.ts'],
+          isolate: false,
+          testTimeout: 60_000,
+        },
+      },
       api('sqlite', [BUILD]),
       api('postgres', [BUILD, 'server/src/testing/postgresSetup.ts'], SAME_ON_BOTH),
     ],
