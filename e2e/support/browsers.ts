@@ -19,7 +19,7 @@ export const HEADLESS_SHELL_LAUNCH = {
   args,
 }
 
-/** Every page may film and listen. The camera is a slow one, as each frame is encoded twice. */
+/** Every page may film and listen. The camera is a slow one, so that there is less to encode. */
 export const WITH_CAMERA = {
   launchOptions: {
     ...HEADLESS_SHELL_LAUNCH,

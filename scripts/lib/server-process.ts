@@ -2,6 +2,7 @@ import { type ChildProcess, execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtempSync } from 'node:fs'
 import { rm } from 'node:fs/promises'
+import { connect } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
@@ -44,7 +45,7 @@ export class ServerProcess {
   }
 
   private constructor(
-    port: number,
+    private readonly port: number,
     private readonly options: ServerOptions,
   ) {
     this.url = `http://127.0.0.1:${port}`
@@ -82,6 +83,8 @@ export class ServerProcess {
     for (const input of [child.stdout, child.stderr]) {
       if (input) createInterface({ input }).on('line', (line) => this.record(line))
     }
+    // A refused connection costs far less than a refused request, and there may be thousands.
+    await this.waitFor('answer', () => isListening(this.port))
     await this.waitFor('answer', () => fetch(`${this.url}/health`).then(isOk, () => false))
   }
 
@@ -130,6 +133,16 @@ export class ServerProcess {
     }
     throw new Error(`The server did not ${what}. It printed:\n${this.output.slice(-30).join('\n')}`)
   }
+}
+
+function isListening(port: number) {
+  const socket = connect(port, '127.0.0.1')
+  return once(socket, 'connect')
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => socket.destroy())
 }
 
 const isOk = (response: Response) => response.ok
