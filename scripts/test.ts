@@ -26,17 +26,16 @@ main(async () => {
     ...SET_UP,
     ...(all ? [phoneBuilds] : []),
     ...appTests('iOS', 1),
-    ...(all ? [lint, formatting] : []),
-    ...longApiTests('postgres'),
+    ...quickApiTests('postgres', 2),
     ...(all ? [installFrom('git')] : []),
     // By now the other preset has compiled most of what this one needs.
     ...appTests('Android', 1),
+    ...longApiTests('postgres'),
+    ...browserTests(6),
     ...tours(4),
-    ...browserTests(8),
     ...longApiTests('sqlite'),
-    ...quickApiTests('postgres', 3),
-    ...quickApiTests('sqlite', 3),
-    ...(all ? [installFrom('tarball'), types, messages] : []),
+    ...quickApiTests('sqlite', 2),
+    ...(all ? [lint, installFrom('tarball'), formatting, types, messages] : []),
     unitTests,
   ])
 })

@@ -99,11 +99,18 @@ export const appTests = (preset: 'iOS' | 'Android', parts: number) =>
     after: [sqlite, programs],
   }))
 
+/** Or tests that start together would each seed their own. */
+const demo: Stage = {
+  name: 'seed demo',
+  command: [process.execPath, '--import', 'tsx', 'e2e/support/seed-demo.ts'],
+  after: [sqlite, programs, server],
+}
+
 const playwright = (name: string, parts: number, ...args: string[]) =>
   inParts(parts, {
     name,
     command: script('test:browser', '--workers=1', ...args),
-    after: SET_UP,
+    after: name === 'tour' ? [...SET_UP, demo] : SET_UP,
   }).map((stage, index) => ({
     ...stage,
     // Playwright empties its folder when it starts.
