@@ -5,7 +5,7 @@ import {
   type RichBlock,
   type RichInline,
 } from '@hybrid-school/core'
-import { memo, startTransition, useEffect, useMemo, useReducer, useState } from 'react'
+import { memo, useDeferredValue, useEffect, useMemo, useReducer } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useOnline } from '../../../api/connectivity'
 import { fetchFormulae, isUnknownFormula } from '../../../api/formulae'
@@ -17,7 +17,7 @@ import { SettingContext, type Setting } from './setting'
 
 /** What the sides of a page, a card and an option's letter take from a phone's width. */
 const MARGINS = 112
-/** Enough for a lesson's usual part: each further step costs a frame of its own. */
+/** Enough for a lesson's usual part: the rest costs a frame of its own. */
 const PARAGRAPHS_AT_ONCE = 32
 
 // The parser's first run is by far its slowest. Home loads this file ahead, so no tap waits for it.
@@ -29,24 +29,17 @@ const formulaeOf = (blocks: RichBlock[]) =>
     .flatMap<RichBlock | RichInline>((leaf) => (leaf.type === 'paragraph' ? leaf.inlines : leaf))
     .flatMap((part) => ('formula' in part ? part.formula : []))
 
-/** A long text starts with its top, so that it shows at once, and grows in ever larger steps. */
+/** A long text starts with its top, so that it shows at once. One drawn out of sight is whole by its turn. */
 function useDrawnSoFar(blocks: RichBlock[]) {
-  const [batches, setBatches] = useState(1)
-  const shown = useMemo(() => {
+  const top = useMemo(() => {
     let before = 0
     return blocks.filter((block) => {
-      if (before >= batches * PARAGRAPHS_AT_ONCE) return false
+      if (before >= PARAGRAPHS_AT_ONCE) return false
       before += leavesOf([block]).length
       return true
     })
-  }, [blocks, batches])
-  const isWhole = shown.length === blocks.length
-  useEffect(() => {
-    if (isWhole) return
-    const frame = requestAnimationFrame(() => startTransition(() => setBatches(batches * 4)))
-    return () => cancelAnimationFrame(frame)
-  }, [isWhole, batches])
-  return shown
+  }, [blocks])
+  return useDeferredValue(blocks, top.length < blocks.length ? top : undefined)
 }
 
 function FetchUnknown({ formulae, onFetched }: { formulae: Formula[]; onFetched(): void }) {
