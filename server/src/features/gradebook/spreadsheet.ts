@@ -45,7 +45,7 @@ export function spreadsheetRows(
       row.displayName,
       row.averagePercent,
       ...row.cells.map(({ status, percent }) => percent ?? t(CELL_WORDS[status])),
-      ...lessons.map(({ minutes }) => minutes.get(row.studentId) ?? 0),
+      ...lessons.map(({ minutes }) => minutes.get(row.studentId) ?? null),
       notesOn(row, columns) || null,
       row.comment ?? null,
     ]),

@@ -5,9 +5,12 @@ import { enrolmentsAt } from '../roster/history'
 import type { LiveSessionRow } from './tables'
 
 export interface LessonHeld extends Pick<LiveSessionRow, 'title' | 'startAt'> {
-  /** By student. One who did not come has no entry. */
+  /** By student: 0 for the absent, and no entry for one who was not in the group then. */
   minutes: Map<string, number>
 }
+
+const expectedAt = (scope: NetworkScope, lesson: Pick<LiveSessionRow, 'groupId' | 'endsAt'>) =>
+  enrolmentsAt(scope, lesson.endsAt).where('groupId', '=', lesson.groupId)
 
 const minutesOf = (presentMs: number) => Math.max(1, Math.ceil(presentMs / MINUTE_MS))
 
@@ -31,7 +34,7 @@ export async function readAttendance(
     .where('groupId', '=', groupId)
     .where('groupMembers.role', '=', 'student')
     .where('users.active', '=', 1)
-    .where('userId', 'in', enrolmentsAt(scope, endsAt).where('groupId', '=', groupId))
+    .where('userId', 'in', expectedAt(scope, { groupId, endsAt }))
     .where('userId', 'not in', present.select('studentId'))
     .execute()
   const items = came.map(({ presentMs, ...named }) => ({ ...named, minutes: minutesOf(presentMs) }))
@@ -43,16 +46,20 @@ export async function readLessonsHeld(scope: NetworkScope, groupId: string, peri
   const rows = await scope
     .from('liveSessions')
     .innerJoin('liveAttendance', 'sessionId', 'liveSessions.id')
-    .select(['sessionId', 'title', 'startAt', 'studentId', 'presentMs'])
+    .select(['sessionId', 'title', 'startAt', 'endsAt', 'studentId', 'presentMs'])
     .where('groupId', '=', groupId)
     .orderBy('startAt')
     .execute()
   const lessons = new Map<string, LessonHeld>()
-  for (const { sessionId, title, startAt, studentId, presentMs } of rows) {
+  for (const { sessionId, title, startAt, endsAt, studentId, presentMs } of rows) {
     if (startAt < period.from || startAt > period.to) continue
-    const lesson = lessons.get(sessionId) ?? { title, startAt, minutes: new Map() }
-    lessons.set(sessionId, lesson)
-    lesson.minutes.set(studentId, minutesOf(presentMs))
+    if (!lessons.has(sessionId)) {
+      const expected = await expectedAt(scope, { groupId, endsAt }).execute()
+      const minutes = new Map(expected.map(({ userId }) => [userId, 0]))
+      lessons.set(sessionId, { title, startAt, minutes })
+      await scope.giveWay()
+    }
+    lessons.get(sessionId)!.minutes.set(studentId, minutesOf(presentMs))
   }
   return [...lessons.values()]
 }

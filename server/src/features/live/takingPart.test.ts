@@ -53,7 +53,7 @@ describe('a session', () => {
 })
 
 test('attendance counts time in the lesson once, and reaches the gradebook’s export', async () => {
-  const { app, clock, teacher, students, group, path, enter, host, first } = await startLesson()
+  const { app, network, clock, teacher, students, group, path, enter, host, first } = await startLesson()
   const secondDevice = await enter(students[1])
   clock.advance(4 * MINUTE)
   await first.close()
@@ -74,10 +74,12 @@ test('attendance counts time in the lesson once, and reaches the gradebook’s e
       absent: [{ studentId: students[2].id }],
     }),
   )
+  const newcomer = await network.addUser('student', 'Zz Newcomer')
+  await network.admin.post(`/groups/${group.id}/members`, { add: [newcomer.id] })
   const url = `/groups/${group.id}/gradebook?format=csv`
   const csv = parse((await app.inject({ url, headers: teacher.headers })).body, { bom: true })
   expect(csv[0][2]).toMatch(/\(live on \d{4}-\d\d-\d\d, minutes\)$/)
-  expect(csv.slice(1, 4).map((row) => row[2])).toEqual(['6', '12', '0'])
+  expect(csv.slice(1, 5).map((row) => row[2])).toEqual(['6', '12', '0', ''])
 })
 
 test('a student who joins the group afterwards was not absent', async () => {
