@@ -12,15 +12,15 @@ import { mapQuestionTexts } from './texts'
 /** Gives a question every field, and empties those that its kind does not use. */
 export function tidyQuestion(input: QuestionInput, id: string, topic: string) {
   const { kind, prompt, points, modelAnswer, format, explanation, passageId, origin } = input
-  return {
-    ...emptyFields(),
-    ...{ id, kind, prompt, points, topic, modelAnswer: modelAnswer || null },
-    ...(format === 'html' && { format }),
-    ...(explanation && { explanation }),
-    ...(passageId && { passageId }),
-    ...(origin && { origin }),
-    ...rulesOf(input).tidy(input),
-  } as Question
+  return Object.assign(
+    emptyFields(),
+    { id, kind, prompt, points, topic, modelAnswer: modelAnswer || null },
+    format === 'html' && { format },
+    explanation && { explanation },
+    passageId && { passageId },
+    origin && { origin },
+    rulesOf(input).tidy(input),
+  ) as Question
 }
 
 function missingPictures(question: QuestionInput) {

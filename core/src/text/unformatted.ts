@@ -2,6 +2,7 @@ const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '\u00a0': '&nbsp;' }
 const CHARACTERS = Object.fromEntries(Object.entries(ENTITIES).map(([each, name]) => [name, each]))
 
 const PARAGRAPH = /<p(?: dir="auto")?>([^<]*)<\/p>/g
+const ONE_PLAIN_LINE = /^<p>[^<&]*<\/p>$/
 
 /** Plain text as HTML, a paragraph for each line. */
 export function htmlOfPlainText(text: string) {
@@ -13,6 +14,7 @@ export function htmlOfPlainText(text: string) {
 /** The reverse of `htmlOfPlainText`. Undefined if plain text would lose anything. */
 export function plainTextIfUnformatted(html: string) {
   if (!/[<&]/.test(html)) return html
+  if (ONE_PLAIN_LINE.test(html)) return html.slice('<p>'.length, -'</p>'.length)
   const text = html.includes('<') ? html.replace(PARAGRAPH, '\n$1').replace(/^\n/, '') : html
   if (/<|&(?!(?:amp|lt|gt|nbsp);)/.test(text)) return undefined
   return text.replace(/&\w+;/g, (name) => CHARACTERS[name] ?? name)

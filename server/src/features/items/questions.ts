@@ -17,7 +17,7 @@ import type { TopicFinder } from './topics'
 export function toStoredQuestion(question: QuestionInput, findTopic: TopicFinder): StoredQuestion {
   const topic = findTopic(question.topic)
   const tidied = tidyQuestion(question, question.id ?? randomUUID(), topic?.name ?? '')
-  return { ...tidied, topicId: topic?.id ?? null }
+  return Object.assign(tidied, { topicId: topic?.id ?? null })
 }
 
 /** A copy keeps its `origin` even if an edit leaves that out, since it keeps tests' keys out of practice. */

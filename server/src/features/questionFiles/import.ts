@@ -9,6 +9,7 @@ import {
   type ImportProblem,
   type ImportQuery,
 } from '@hybrid-school/core'
+import { compiled } from '../../platform/compiled'
 import { toFlag, toJson } from '../../platform/db/columns'
 import type { Scope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
@@ -101,7 +102,7 @@ export async function importTests(
         problems.push({ ...placeOf(question), questionId: question?.id, words, skipped: false })
       }
       await setTimeout(REST_MS)
-      tests.push(JSON.stringify(Test.parse(await presentTest(scope, item))))
+      tests.push(JSON.stringify(compiled(Test).parse(await presentTest(scope, item))))
     } catch (error) {
       // A busy server is no fault of the file's, and sending it again makes no doubles.
       if (!(error instanceof ApiError) || error.status >= 429) throw error

@@ -12,6 +12,7 @@ import {
   unfinishedFields,
   verbatim,
 } from '@hybrid-school/core'
+import { compiled } from '../../platform/compiled'
 import {
   areAlike,
   NO_KEY,
@@ -184,7 +185,7 @@ export function toQuestion(read: ReadQuestion, topic: string, foreign: Convert, 
     explanation: convert(read.explanation) + writer.remarks.join(''),
     modelAnswer: read.modelAnswer,
   }
-  const { data, error } = QuestionInput.safeParse(inSimplestFormat(written))
+  const { data, error } = compiled(QuestionInput).safeParse(inSimplestFormat(written))
   if (error) skip(verbatim(error.issues[0]!.message))
   const unfinished = unfinishedFields(data).find(({ message }) => message !== LACKS_PICTURE)
   if (unfinished) skip(phrase('It is unfinished: {need}', { need: unfinished.message }))
