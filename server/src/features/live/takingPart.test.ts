@@ -53,7 +53,8 @@ describe('a session', () => {
 })
 
 test('attendance counts time in the lesson once, and reaches the gradebook’s export', async () => {
-  const { app, network, clock, teacher, students, group, path, enter, host, first } = await startLesson()
+  const { app, network, clock, teacher, students, group, path, enter, host, first } =
+    await startLesson()
   const secondDevice = await enter(students[1])
   clock.advance(4 * MINUTE)
   await first.close()

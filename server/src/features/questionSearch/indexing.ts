@@ -76,7 +76,9 @@ async function rowsOf(scope: NetworkScope, itemId: string) {
 async function replaceWords(scope: NetworkScope, itemId: string, rows: Entry[]) {
   await scope.deleteFrom('itemWords').where('itemId', '=', itemId).execute()
   if (!rows[0]) return
-  const words = [...new Set(rows.flatMap(({ search }) => search.split(' ')))].join(' ')
+  const all = [...new Set(rows.flatMap(({ search }) => search.split(' ')))].sort()
+  // Whatever is found in "farm" is found in "farmer" too.
+  const words = all.filter((word, at) => !all[at + 1]?.startsWith(word)).join(' ')
   await scope.insert('itemWords', { itemId, savedAt: rows[0].savedAt, words }).execute()
 }
 

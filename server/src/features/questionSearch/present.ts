@@ -1,9 +1,10 @@
-import { sum, type FoundQuestion } from '@hybrid-school/core'
+import { sum, type FoundQuestion, type Passage } from '@hybrid-school/core'
 import { sql } from 'kysely'
 import { fromJson, toJson, type Json } from '../../platform/db/columns'
 import { listed } from '../../platform/db/lists'
 import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
+import { paced } from '../../platform/pace'
 import { inIdOrder } from '../analytics/record'
 import type { StoredQuestion } from '../items/tables'
 import { countableStudents } from '../policy/analytics'
@@ -36,6 +37,15 @@ async function readFacility(scope: Scope, testId: string, partIds: string[]) {
   }
 }
 
+async function readPassages(scope: Scope, itemId: string) {
+  const item = await scope
+    .from('items')
+    .select('passages')
+    .where('id', '=', itemId)
+    .executeTakeFirst()
+  return item ? fromJson(item.passages) : []
+}
+
 const copiesOf = prepared((scope, ids: Json<string[]>) =>
   scope.from('questionCopies').select(['id', 'question']).where('id', 'in', listed(scope, ids)),
 )
@@ -45,7 +55,7 @@ const holdersOf = prepared((scope, ids: Json<string[]>) => {
   const results = scope.from('results').where('testId', '=', sql.ref<string>('items.id'))
   return scope
     .from('items')
-    .select(['id', 'itemType', 'title', 'passages'])
+    .select(['id', 'itemType', 'title'])
     .select((is) =>
       is
         .case()
@@ -61,28 +71,22 @@ const holdersOf = prepared((scope, ids: Json<string[]>) => {
 export async function presentQuestions(scope: Scope, rows: IndexedQuestion[]) {
   const standingOf = await findTwins(scope, rows)
   const found = new Map<IndexedQuestion, FoundQuestion>()
-  const allItemIds = [...new Set(rows.map(({ itemId }) => itemId))]
-  for await (const itemIds of scope.inParts(allItemIds, 10)) {
-    const wanted = rows.filter(({ itemId }) => itemIds.includes(itemId))
-    const copies = await copiesOf(scope, toJson(wanted.map(({ id }) => id)))
-    const questionAt = new Map(copies.map(({ id, question }) => [id, fromJson(question)]))
-    const items = await holdersOf(scope, toJson(itemIds))
-    for (const { id: itemId, itemType, title: itemTitle, satParts, ...content } of items) {
-      const passages = fromJson(content.passages)
-      const facilityOf = satParts
-        ? await readFacility(scope, itemId, fromJson(satParts))
-        : undefined
-      for (const row of wanted.filter((row) => row.itemId === itemId)) {
-        const question = questionAt.get(row.id)
-        if (question?.id !== row.questionId) continue
-        const { secret, practised } = standingOf(row)
-        found.set(row, {
-          ...question,
-          ...{ itemId, itemType, itemTitle, secret, practised },
-          ...(facilityOf?.(question) ?? { facility: null, attempts: 0 }),
-          passage: passages.find(({ id }) => id === question.passageId),
-        })
-      }
+  const copies = await copiesOf(scope, toJson(rows.map(({ id }) => id)))
+  const questionAt = new Map(copies.map(({ id, question }) => [id, question]))
+  const holders = await holdersOf(scope, toJson([...new Set(rows.map(({ itemId }) => itemId))]))
+  for await (const { id: itemId, itemType, title: itemTitle, satParts } of paced(holders)) {
+    const facilityOf = satParts ? await readFacility(scope, itemId, fromJson(satParts)) : undefined
+    let passages: Passage[] | undefined
+    for (const row of rows.filter((row) => row.itemId === itemId)) {
+      const copy = questionAt.get(row.id)
+      const question = copy && fromJson(copy)
+      if (question?.id !== row.questionId) continue
+      if (question.passageId) passages ??= await readPassages(scope, itemId)
+      const passage = passages?.find(({ id }) => id === question.passageId)
+      const { secret, practised } = standingOf(row)
+      const went = facilityOf?.(question) ?? { facility: null, attempts: 0 }
+      const about = { itemId, itemType, itemTitle, passage, secret, practised }
+      found.set(row, Object.assign(question, about, went))
     }
   }
   return rows.flatMap((row) => found.get(row) ?? [])

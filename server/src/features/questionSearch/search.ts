@@ -57,7 +57,7 @@ async function questionsWith(scope: Scope, words: string, query: QuestionQuery) 
     .select('id')
     .where(containsWords('questionIndex.search', words))
   const ids: string[] = []
-  for (let size = ITEMS_PER_READ.first; unread.length > 0 && ids.length <= query.limit; size *= 2) {
+  for (let size = ITEMS_PER_READ.first; unread.length > 0 && ids.length <= query.limit; size *= 8) {
     const some = matching.where(
       'itemId',
       'in',

@@ -41,7 +41,7 @@ declare module '../../platform/db/tables' {
     questionIndex: IndexedQuestion
     /** By the index's `id`, so that a page of finds need not read a hundred whole tests. */
     questionCopies: { id: string; networkId: string; question: Json<StoredQuestion> }
-    /** Each word of an item's `search` columns, once, which is far less to read through than they are. */
+    /** Holds each word of an item's `search` columns, and is far less to read through than they are. */
     itemWords: { itemId: string; networkId: string; savedAt: number; words: string }
     /** Items whose questions changed at `revision`, and have not been indexed since. */
     unindexedItems: { itemId: string; networkId: string; revision: number }
