@@ -22,3 +22,10 @@ test.runIf(onPostgres())(
     expect(meanwhile).toBe('written')
   },
 )
+
+test.runIf(onPostgres())('no connection compiles its queries, from its first one on', async () => {
+  const { queries, close } = openPostgres(await emptyDatabaseUrl())
+  onTestFinished(close)
+  const replies = await Promise.all([1, 2, 3].map(() => sql`show jit`.execute(queries)))
+  expect(replies.map(({ rows }) => rows[0].jit)).toEqual(['off', 'off', 'off'])
+})

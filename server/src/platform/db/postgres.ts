@@ -47,6 +47,9 @@ export function openPostgres(
   // A dropped connection fails its own query and leaves the pool; unheard, it would end the process.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
+  // PostgreSQL overrates what an access rule's subqueries cost, and would spend a tenth of a second
+  // compiling a query that runs in a hundredth.
+  pool.on('connect', (client) => void client.query('set jit = off').catch(() => {}))
   const config = { pool: withNamedStatements(pool) }
   const queries = new Kysely<Tables>({ dialect: new PostgresDialect(config) })
   const writes = new Kysely<Tables>({ dialect: new WritingDialect(config) })
