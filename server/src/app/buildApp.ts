@@ -14,7 +14,7 @@ import { spreadLargeBodies } from '../platform/http/largeBodies'
 import { describeApi } from '../platform/http/openApi'
 import { limitWrites } from '../platform/http/rateLimit'
 import { replyStamper } from '../platform/http/replyHeaders'
-import { compileSerializer, compileValidator } from '../platform/http/schemaCompilers'
+import { schemaController } from '../platform/http/schemaCompilers'
 import { setUpMessages } from '../platform/messages'
 import { addJobs } from '../platform/jobs/plugin'
 import type { Services } from '../platform/services'
@@ -46,6 +46,7 @@ export function buildApp(
     ...(certificate && ({ https: { ...http, ...certificate } } as object)),
     logController: new LogController({ disableRequestLogging: true }),
     ...CONNECTION_LIMITS,
+    schemaController,
     // The only step that comes before a route is chosen.
     rewriteUrl(request) {
       takeMethodOverride(request)
@@ -56,8 +57,6 @@ export function buildApp(
     return503OnClosing: false,
   })
   app.decorate('services', services)
-  app.setValidatorCompiler(compileValidator)
-  app.setSerializerCompiler(compileSerializer)
   app.setErrorHandler(handleError)
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', phrase('There is no such address on this server.'))
