@@ -21,7 +21,7 @@ import { main } from './lib/shell.js'
 main(async () => {
   const { values } = parseArgs({ options: { 'all-checks': { type: 'boolean' } } })
   const all = values['all-checks']
-  // The longest first, and short ones to fill the end. What needs no SQLite runs while that compiles.
+  // The longest first, and short ones to fill the end.
   await runChecks([
     ...SET_UP,
     ...(all ? [phoneBuilds] : []),

@@ -18,7 +18,6 @@ const scriptStage = (name: string, after: Stage[] = []): Stage => ({
   after,
 })
 
-const sqlite: Stage = { name: 'compile SQLite', command: [process.execPath, 'scripts/install.js'] }
 const programs: Stage = {
   name: 'install programs',
   command: [process.execPath, '--import', 'tsx', 'scripts/install-programs.ts'],
@@ -26,7 +25,7 @@ const programs: Stage = {
 const server: Stage = { name: 'build server', command: script('build', 'server') }
 const web: Stage = { name: 'build web', command: script('build', 'web') }
 
-export const SET_UP = [sqlite, programs, server, web]
+export const SET_UP = [programs, server, web]
 
 export const lint = scriptStage('lint')
 export const formatting = scriptStage('format:check')
@@ -73,7 +72,7 @@ const LONG_TESTS = Object.entries({
 const onEngine = (engine: Engine, name: string, files: string[]): Stage => ({
   name: `${name} on ${engine}`,
   command: [...vitest(engine), ...files],
-  after: [sqlite, programs, server],
+  after: [programs, server],
 })
 
 /** All of the server's tests but the long ones. */
@@ -96,14 +95,14 @@ export const appTests = (preset: 'iOS' | 'Android', parts: number) =>
       // With more room for what is soon thrown away, far less time goes on collecting it.
       NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
     },
-    after: [sqlite, programs],
+    after: [programs],
   }))
 
 /** Or tests that start together would each seed their own. */
 const demo: Stage = {
   name: 'seed demo',
   command: [process.execPath, '--import', 'tsx', 'e2e/support/seed-demo.ts'],
-  after: [sqlite, programs, server],
+  after: [programs, server],
 }
 
 const playwright = (name: string, parts: number, ...args: string[]) =>
