@@ -11,7 +11,7 @@ import {
   type Tally,
 } from '@hybrid-school/core'
 import { toJson } from '../../platform/db/columns'
-import { listed } from '../../platform/db/lists'
+import { isListed, listed } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
 import { taughtGroupIds } from '../policy/people'
 import { enrolmentsAt, groupsAt, rollAt, studentsAt } from '../roster/history'
@@ -50,15 +50,18 @@ async function compareGroups(scope: Scope, view: View, byTopic: boolean): Promis
   const taught = await taughtGroupIds(scope)
     .where('groups.id', 'in', inSchool.select('groups.id'))
     .execute()
-  const members = enrolmentsAt(scope, at)
-    .where('groupMembers.groupId', 'in', inSchool.select('groups.id'))
-    .where(({ exists, ref }) =>
-      exists(
-        studentsAt(scope, at).select('users.id').where('users.id', '=', ref('groupMembers.userId')),
-      ),
-    )
-  const enrolled = await members.select('groupMembers.groupId').execute()
-  const memberIds = listed(scope, toJson([...new Set(enrolled.map(({ userId }) => userId))]))
+  // By lists of ids, or PostgreSQL would read the whole network's people to find one school's.
+  const everyone = await enrolmentsAt(scope, at)
+    .select('groupMembers.groupId')
+    .where(isListed(scope, 'groupMembers.groupId', toJson(groups.map(({ id }) => id))))
+    .execute()
+  const counted = await studentsAt(scope, at)
+    .select('users.id')
+    .where(isListed(scope, 'users.id', toJson(everyone.map(({ userId }) => userId))))
+    .execute()
+  const countedIds = new Set(counted.map(({ id }) => id))
+  const enrolled = everyone.filter(({ userId }) => countedIds.has(userId))
+  const memberIds = listed(scope, toJson([...countedIds]))
 
   const sumsOf = new Map<string, (topicKey?: string) => Sums>()
   if (isFiltered(view) || byTopic) {
