@@ -8,6 +8,7 @@ import {
   type TestResult,
 } from '@hybrid-school/core'
 import { fromJson, toJson } from '../../platform/db/columns'
+import { isListedPair, type Pair } from '../../platform/db/lists'
 import { preparedWrite } from '../../platform/db/prepared'
 import { NetworkScope, type NewRow } from '../../platform/db/scope'
 import { writeInSlices } from '../../platform/db/slices'
@@ -68,6 +69,16 @@ const insertStudentTallies = preparedWrite((scope, ...rows: StudentTally[]) =>
   scope.insert('studentTallies', ...rows),
 )
 
+const putTallies = preparedWrite((scope, ...rows: NewRow<'tallies'>[]) =>
+  scope
+    .insert('tallies', ...rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['networkId', 'termId', 'schoolId'])
+        .doUpdateSet(({ ref }) => ({ tally: ref('excluded.tally') })),
+    ),
+)
+
 /** What these students add to all time, where they are now, and to each term, where they were at its end. */
 async function tallyStudents(scope: NetworkScope, ids: string[]) {
   const { timeZone } = await readNetwork(scope)
@@ -104,39 +115,50 @@ function apartFrom(rows: StudentTally[], others: StudentTally[]) {
   return rows.filter((row) => !known.has(identify(row)))
 }
 
-async function replaceInTerm(
-  scope: NetworkScope,
-  termId: string,
-  ...sides: [StudentTally[], StudentTally[]]
-) {
-  const [old, fresh] = sides.map((rows) =>
-    rows.filter((row) => row.termId === termId),
-  ) as typeof sides
+/** In every term at once, since on PostgreSQL the round trips cost more than the work. */
+async function replaceRows(scope: NetworkScope, old: StudentTally[], fresh: StudentTally[]) {
   const changed = [...old, ...fresh]
-  const schoolIds = [...new Set(changed.map(({ schoolId }) => schoolId))]
-  const tallies = await readSchoolTallies(scope, termId, schoolIds)
-  for (const [place, { schoolId, results, timeZone }] of changed.entries()) {
-    const standing = standingOf(unpackResults(fromJson(results)), monthsIn(timeZone))
-    countStudent(tallyFor(tallies, schoolId), standing, place < old.length ? -1 : 1)
+  const pairs = (pairOf: (row: StudentTally) => Pair) => toJson(changed.map(pairOf))
+  const stored = await scope
+    .from('tallies')
+    .select(['termId', 'schoolId', 'tally'])
+    .where(
+      isListedPair(
+        scope,
+        'termId',
+        'schoolId',
+        pairs((row) => [row.termId, row.schoolId]),
+      ),
+    )
+    .execute()
+  const keyOf = ({ termId, schoolId }: Pick<StudentTally, 'termId' | 'schoolId'>) =>
+    `${termId} ${schoolId}`
+  const tallies = new Map(stored.map((row) => [keyOf(row), fromJson(row.tally)]))
+  for (const [place, row] of changed.entries()) {
+    const standing = standingOf(unpackResults(fromJson(row.results)), monthsIn(row.timeZone))
+    countStudent(tallyFor(tallies, keyOf(row)), standing, place < old.length ? -1 : 1)
   }
+
   await scope
     .deleteFrom('studentTallies')
-    .where('termId', '=', termId)
     .where(
-      'studentId',
-      'in',
-      changed.map(({ studentId }) => studentId),
+      isListedPair(
+        scope,
+        'studentId',
+        'termId',
+        pairs((row) => [row.studentId, row.termId]),
+      ),
     )
     .execute()
   await insertStudentTallies(scope, ...fresh)
-  await scope
-    .deleteFrom('tallies')
-    .where('termId', '=', termId)
-    .where('schoolId', 'in', schoolIds)
-    .execute()
-  await scope.insertAll(
-    'tallies',
-    [...tallies].map(([schoolId, tally]) => ({ termId, schoolId, tally: toJson(tally) })),
+  const places = new Map(changed.map((row) => [keyOf(row), row]))
+  await putTallies(
+    scope,
+    ...[...places].map(([key, { termId, schoolId }]) => ({
+      termId,
+      schoolId,
+      tally: toJson(tallies.get(key)!),
+    })),
   )
 }
 
@@ -158,7 +180,5 @@ async function retally(scope: NetworkScope, candidates: string[]) {
   const after = await tallyStudents(scope, ids)
   // A new result leaves the earlier terms as they are, so the cost does not grow with the years.
   const [old, fresh] = [apartFrom(before, after), apartFrom(after, before)]
-  for (const termId of new Set([...old, ...fresh].map(({ termId }) => termId))) {
-    await replaceInTerm(scope, termId, old, fresh)
-  }
+  if (old.length + fresh.length > 0) await replaceRows(scope, old, fresh)
 }
