@@ -48,11 +48,13 @@ function asciiDigit(digit: string) {
 }
 
 /** Keeps 3², 3₂ and 1½ from becoming 32 and 11/2. */
-const withNumbersApart = (text: string) =>
-  text
+function withNumbersApart(text: string) {
+  if (!/[⁰¹²³⁴-⁹₀-₉¼-¾⅐-⅞]/.test(text)) return text
+  return text
     .replace(/(\p{Nd})(?=⁻?[⁰¹²³⁴-⁹])/gu, '$1^')
     .replace(/(\p{Nd})(?=[₀-₉])/gu, '$1_')
     .replace(/(\p{Nd})(?=[¼-¾⅐-⅞])/gu, '$1 ')
+}
 
 /** `fold` for a piece of a longer text: its spaces stay, and its letters are left decomposed. */
 export function foldCharacters(text: string): string {

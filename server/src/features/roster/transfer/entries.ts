@@ -10,6 +10,7 @@ import {
   type RosterProblem,
 } from '@hybrid-school/core'
 import type * as z from 'zod'
+import { compiled } from '../../../platform/compiled'
 import { parseRows, tidyCell } from '../../../platform/csv/read'
 import type { Cell, SheetRow } from './sheet'
 import { isInUse, roleOf, type Field } from './vocabulary'
@@ -83,7 +84,7 @@ export function readEntry(row: SheetRow): Entry | RowProblem[] {
   const complain = (field: Field, message: Phrase) =>
     void problems.push(problemAt(row, field, message))
   function checked(field: Field, schema: z.ZodType<string>, text = row.get(field)) {
-    const { data, error } = schema.safeParse(text)
+    const { data, error } = compiled(schema).safeParse(text)
     return error ? complain(field, verbatim(error.issues[0]!.message)) : data
   }
   /** What each of the field's cells means. A word that is not known is never guessed at. */
