@@ -61,6 +61,7 @@ export async function startServer(settings: Settings, { demo, prepare }: StartOp
     const advice = LISTEN_ADVICE[(error as NodeJS.ErrnoException).code ?? '']
     throw advice ? new SetupError(`Could not listen on ${host}:${port}: ${advice}.`) : error
   }
+  app.jobs.start()
   const url = `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`
   return { url, app, services, close }
 }
