@@ -107,8 +107,10 @@ export class Room {
       if (parts.has('session')) await this.passOnState()
       if (parts.has('members')) await this.dropOutsiders()
       if (parts.has('question')) await this.passOnQuestion()
-      await this.takeRegister()
-      if (parts.has('people')) await this.passOnPeople()
+      // One list for both, so that nobody is shown to have come or gone before it is registered.
+      const seated = [...this.seats]
+      await this.takeRegister(seated)
+      if (parts.has('people')) await this.passOnPeople(seated)
     } catch (err) {
       for (const part of parts) this.stale.add(part)
       this.log.error({ err }, 'could not read a live room')
@@ -174,9 +176,9 @@ export class Room {
     if (choice) connection.send({ type: 'answered', questionId: asked.question.id, choice })
   }
 
-  private takeRegister() {
+  private takeRegister(seated: [Connection, Seat][]) {
     const { state, endsAt } = this.session
-    const seats = state === 'live' ? [...this.seats.values()] : []
+    const seats = state === 'live' ? seated.map(([, seat]) => seat) : []
     const studentIds = seats.filter(({ isStaff }) => !isStaff).map(({ userId }) => userId)
     return this.register.note(studentIds, endsAt)
   }
@@ -188,8 +190,7 @@ export class Room {
     this.dismiss(outsiders, 'removed')
   }
 
-  private async passOnPeople() {
-    const seated = [...this.seats]
+  private async passOnPeople(seated: [Connection, Seat][]) {
     await this.presence.record(
       seated.map(([, { userId, displayName, isStaff }]) => ({ userId, displayName, isStaff })),
     )
