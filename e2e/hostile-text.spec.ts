@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test'
 import { fileBlock, upload } from '../server/src/testing/media'
 import { essay, expect, LAPTOP, takeTest, STORING_APP, test, textBlock } from './support'
 import { scheduleLiveClass } from './support/live'
-import { chooseFile, field } from './support/staff'
+import { chooseFile, field, giveScore } from './support/staff'
 import { downloadOnlyWhenAsked, press, submitTest } from './support/student'
 
 const SCRIPT = '<img src=x onerror=window.ran=1><script>window.ran=1</script>'
@@ -86,7 +86,7 @@ test('script in an essay and a name stays text in the test, review, analytics an
   await press(teacher, 'Go back')
   await open(teacher, NAME)
   await expectAsText(teacher, NAME, `Because ${SCRIPT}`)
-  await Promise.all([teacher.waitForResponse(/\/marking\//), press(teacher, 'Give 1')])
+  await giveScore(teacher, 1)
   expect(await school.student.get('/attempts')).toMatchObject({ items: [{ totalPercent: 25 }] })
   await teacher.goto(`/app/results/student/${school.student.id}`)
   await expectAsText(teacher, NAME)

@@ -1,6 +1,6 @@
 import { makeVideo } from '../server/src/testing/media'
 import { expect, LAPTOP, test } from './support'
-import { chooseFile, field } from './support/staff'
+import { chooseFile, field, giveScore } from './support/staff'
 import { openItem, press, submitTest } from './support/student'
 
 const ROSTER = `E-mail,Name,Role,School,Groups,Grade level
@@ -73,7 +73,7 @@ test('from an empty network to a reviewed essay, through the screens alone', asy
     await teacher.getByRole('region', { name: 'Needs review' }).getByText('João Conceição').click()
     await expect(teacher.getByText(ESSAY)).toBeVisible()
     await expect(teacher.getByText('Both name the same amount.')).toBeVisible()
-    await Promise.all([teacher.waitForResponse(/\/marking\//), press(teacher, 'Give 3')])
+    await giveScore(teacher, 3)
     await expect(teacher.getByText('3 of 4 points').filter({ visible: true })).toBeVisible()
 
     await student.reload()

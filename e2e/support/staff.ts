@@ -15,3 +15,12 @@ export async function chooseFile(
   await press(page, button)
   await (await chooser).setFiles({ name, mimeType, buffer })
 }
+
+/** Marks the open essay, and waits until the server has it. The sheet is read at the same address. */
+export const giveScore = (page: Page, score: number) =>
+  Promise.all([
+    page.waitForResponse(
+      (reply) => reply.url().includes('/marking/') && reply.request().method() === 'POST',
+    ),
+    press(page, `Give ${score}`),
+  ])

@@ -134,8 +134,13 @@ test('stored roll-ups equal a plain recount after any mix of changes', async () 
         const [objective, written] = [questions[0]!, questions[1]!]
         const attempts = await network.scope
           .from('attempts')
-          .select('id')
+          .innerJoin('users', 'users.id', 'studentId')
+          .innerJoin('items', 'items.id', 'testId')
+          .select('attempts.id')
           .orderBy('startedAt')
+          // The clock stands still, and ties left to random ids would make each run another mix.
+          .orderBy('displayName')
+          .orderBy('subject')
           .execute()
         const attempt = `/attempts/${attempts[which.student % attempts.length]?.id}`
         // A refusal, such as for an attempt that does not exist, is part of the mix.
