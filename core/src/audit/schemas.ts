@@ -15,6 +15,7 @@ export const AUDIT_ACTIONS = {
     'resubmitted',
     'retakeAllowed',
     'attemptRemoved',
+    'progressRemoved',
     'paperMarked',
     'excused',
     'excusalEnded',

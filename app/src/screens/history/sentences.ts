@@ -39,6 +39,8 @@ const SENTENCES: Record<AuditAction, (names: Names) => string> = {
     t('{actor} let {person} retake {item}.', { actor, person, item }),
   attemptRemoved: ({ actor, person, item }) =>
     t('{actor} removed an attempt by {person} at {item}.', { actor, person, item }),
+  progressRemoved: ({ actor, person, item }) =>
+    t('{actor} removed the progress of {person} on {item}.', { actor, person, item }),
   paperMarked: ({ actor, person, item }) =>
     t('{actor} entered paper marks for {person} on {item}.', { actor, person, item }),
   excused: ({ actor, person, item }) =>

@@ -45,6 +45,7 @@ const ICONS: Record<NotificationKind, IconName> = {
   test_retake: 'refresh-outline',
   test_withdrawn: 'information-circle-outline',
   work_accepted: 'checkmark-circle-outline',
+  work_cleared: 'alert-circle-outline',
   work_declined: 'alert-circle-outline',
   work_entered: 'create-outline',
   work_entry_removed: 'create-outline',

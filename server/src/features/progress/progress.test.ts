@@ -48,6 +48,23 @@ test('practice answers are recorded, for the student and their teachers alone', 
   expect((await teacher.get('/progress')).items).toEqual([])
 })
 
+test('a student is told when their progress is removed, and it is on record', async () => {
+  const { complete, ids, lesson, teacher, student, network } = await setUp()
+  await teacher.delete(`/progress/${(await complete(ids.slice(0, 3))).id}`)
+  expect((await student.get('/notifications')).items).toContainEqual(
+    expect.objectContaining({ kind: 'work_cleared', itemId: lesson.id }),
+  )
+  expect((await network.admin.get('/history?kind=marks')).items).toMatchObject([
+    {
+      action: 'progressRemoved',
+      actorId: teacher.id,
+      userId: student.id,
+      itemId: lesson.id,
+      before: { totalPercent: 60 },
+    },
+  ])
+})
+
 test('progress follows the blocks that an edited class has now', async () => {
   const { complete, ids, lesson, teacher, question } = await setUp()
   const { id } = await complete(ids.slice(0, 2))

@@ -9,6 +9,7 @@ import {
 import type { Scope } from '../../platform/db/scope'
 import { STAFF, STUDENTS, type Routes } from '../../platform/http/routes'
 import { listProgress, loadProgress } from './read'
+import { removeProgress } from './remove'
 import { ProgressWriter } from './writer'
 
 const writeProgress = (scope: Scope, write: ProgressWrite) =>
@@ -51,10 +52,7 @@ export const progressRoutes: Routes = async (app) => {
     '/progress/:id',
     { config: { access: STAFF }, schema: { params: IdParams } },
     async ({ scope, params }, reply) => {
-      await scope.write(async (scope) => {
-        const { id } = await loadProgress(scope, params.id)
-        await scope.deleteFrom('progress').where('id', '=', id).execute()
-      })
+      await removeProgress(scope, params.id)
       return reply.status(204).send()
     },
   )

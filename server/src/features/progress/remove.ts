@@ -1,0 +1,19 @@
+import type { Scope } from '../../platform/db/scope'
+import { recordChanges } from '../audit/record'
+import { findItem } from '../items/access'
+import { notifyOfDecision } from '../notifications/notify'
+import { assertNotErased } from '../personalData/erased'
+import { loadProgress } from './read'
+
+/** Lets a student start a class again. */
+export const removeProgress = (outer: Scope, id: string) =>
+  outer.write(async (scope) => {
+    const { classId, studentId, percent } = await loadProgress(scope, id)
+    await assertNotErased(scope, studentId)
+    await scope.deleteFrom('progress').where('id', '=', id).execute()
+    await notifyOfDecision(scope, await findItem(scope, classId), 'work_cleared', [studentId])
+    const about = { userId: studentId, itemId: classId }
+    await recordChanges(scope, [
+      { action: 'progressRemoved', ...about, before: { totalPercent: percent } },
+    ])
+  })
