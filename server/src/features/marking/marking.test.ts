@@ -43,6 +43,23 @@ test('like answers come together, blanks last, and one essay is marked while ano
   expect((await room.give(await room.essayOf(0), { score: 5 })).outcome).toBe('refused')
 })
 
+test('a group’s sheet keeps the work of those who have left it since it was given', async () => {
+  const { teacher, network, group, students, testId, attempts, clock } = await setUp(['a', 'b'])
+  const leaver = students[1]
+  const leave = ({ id }) => network.admin.post(`/groups/${id}/members`, { remove: [leaver.id] })
+  const earlier = await network.addGroup('6A', [teacher, leaver])
+  await leave(earlier)
+  clock.advance(1)
+  await teacher.patch(`/tests/${testId}`, { groupIds: [group.id, earlier.id] })
+  await leave(group)
+  async function worksOf({ id }) {
+    const { essays } = await teacher.get(`/marking/${testId}?groupId=${id}`)
+    return new Set(essays.map(({ workId }) => workId))
+  }
+  expect(await worksOf(group)).toEqual(new Set(attempts.map(({ id }) => id)))
+  expect(await worksOf(earlier)).toEqual(new Set())
+})
+
 test('changing a comment changes every answer that has it, and a student reads only their own', async () => {
   const room = await setUp(['a', 'b', 'c', 'd'])
   const { id } = await room.stock('No reason.', 1)

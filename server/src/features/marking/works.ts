@@ -8,6 +8,7 @@ import {
   type Question,
   type StockComment,
 } from '@hybrid-school/core'
+import { sql, type SqlBool } from 'kysely'
 import { fromJson } from '../../platform/db/columns'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
@@ -16,9 +17,11 @@ import { findItem } from '../items/access'
 import { readHistory } from '../items/classes/history'
 import { questionsOf } from '../items/parsedQuestions'
 import type { ItemRow } from '../items/tables'
+import { studentsOfGroups } from '../items/unassigning'
 import { erasedAmong } from '../personalData/erased'
 import { visibleAttempts } from '../policy/attempts'
 import { mayRead } from '../policy/items'
+import { wasGivenThrough } from '../policy/marking'
 import { visibleProgress } from '../policy/work'
 import type { FeedbackRow } from './tables'
 
@@ -51,14 +54,17 @@ export interface WorkFilter {
   limit: number
 }
 
+/** The condition that work is by one of a group's students, or by one who left after it was given. */
+function isOfGroup(scope: Scope, groupId: string, item: ItemRow, table: 'attempts' | 'progress') {
+  const studentId = sql.ref<string>(`${table}.studentId`)
+  const given = wasGivenThrough(scope, groupId, sql.val(item.id), studentId)
+  return sql<SqlBool>`(${studentId} in ${studentsOfGroups(scope, [groupId])} or ${given})`
+}
+
 /** The work on an item that the caller sees. What waits for a mark comes first. */
 export async function readWorks(scope: Scope, item: ItemRow, filter: WorkFilter): Promise<Work[]> {
   const { ids, groupId, limit } = filter
   if (ids?.length === 0) return []
-  const members = scope
-    .from('groupMembers')
-    .select('userId')
-    .where('groupId', '=', groupId ?? '')
   if (item.itemType === 'test') {
     const attempts = await visibleAttempts(scope)
       .select(['id', 'studentId', 'answers', 'scores', 'overrides'])
@@ -66,7 +72,7 @@ export async function readWorks(scope: Scope, item: ItemRow, filter: WorkFilter)
       .where('paper', 'is', null)
       .where('state', 'in', ['awaitingReview', 'graded'])
       .$if(!!ids, (rows) => rows.where('id', 'in', ids!))
-      .$if(!!groupId, (rows) => rows.where('studentId', 'in', members))
+      .$if(!!groupId, (rows) => rows.where(isOfGroup(scope, groupId!, item, 'attempts')))
       .orderBy('state')
       .orderBy('id')
       .limit(limit)
@@ -89,7 +95,7 @@ export async function readWorks(scope: Scope, item: ItemRow, filter: WorkFilter)
     .select(['id', 'studentId', 'answers'])
     .where('classId', '=', item.id)
     .$if(!!ids, (rows) => rows.where('id', 'in', ids!))
-    .$if(!!groupId, (rows) => rows.where('studentId', 'in', members))
+    .$if(!!groupId, (rows) => rows.where(isOfGroup(scope, groupId!, item, 'progress')))
     .orderBy('updatedAt', 'desc')
     .limit(limit)
     .execute()

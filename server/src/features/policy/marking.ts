@@ -45,6 +45,10 @@ const everReaching = (scope: NetworkScope, itemId: Id, studentId: Id) =>
       ]),
     )
 
+/** The condition that an item reached a student through a group, which they may have left since. */
+export const wasGivenThrough = (scope: NetworkScope, groupId: string, itemId: Id, studentId: Id) =>
+  is.exists(everReaching(scope, itemId, studentId).where('assignments.groupId', '=', groupId))
+
 /* eslint-disable lingui/no-unlocalized-strings -- names of tables */
 /** Aliased, as the ids may come from an outer query of these same tables. */
 const workOn = (scope: NetworkScope, itemId: Id, studentId: Id) =>
