@@ -3,6 +3,7 @@ import type { Json } from '../../platform/db/columns'
 import { isListedPair, listed, type Pair } from '../../platform/db/lists'
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope } from '../../platform/db/scope'
+import { openExtensions } from '../policy/deadlines'
 import type { StudentIds } from './view'
 
 export type Whose =
@@ -79,12 +80,9 @@ export const readAttempts = asking((scope, { isAsked }) =>
 )
 
 export const readOpenExtensions = asking((scope, { studentIds, now }) =>
-  scope
-    .from('extensions')
+  openExtensions(scope, now)
     .select(['studentId', 'testId', 'extendedTo'])
-    .where('studentId', 'in', studentIds)
-    .where('extendedTo', '>', now)
-    .where('testId', 'in', scope.from('items').select('id').where('answersReleasedAt', 'is', null)),
+    .where('studentId', 'in', studentIds),
 )
 
 export const readExcusals = asking((scope, { studentIds }) =>

@@ -3,6 +3,7 @@ import { prepared } from '../../platform/db/prepared'
 import type { Scope } from '../../platform/db/scope'
 import { found } from '../../platform/http/apiError'
 import { studentIdsIn, termIdOf, type View } from '../analytics/view'
+import { assertNotErased } from '../personalData/erased'
 
 // A comment belongs to one group, term and subject, so a student's teachers each write their own.
 
@@ -35,6 +36,7 @@ export const assertInView = async (scope: Scope, view: View, studentId: string) 
 export const saveComment = (outer: Scope, view: View, { studentId, text }: TermComment) =>
   outer.write(async (scope) => {
     await assertInView(scope, view, studentId)
+    await assertNotErased(scope, studentId)
     const key = { ...keyOfView(view), studentId }
     await scope
       .deleteFrom('termComments')

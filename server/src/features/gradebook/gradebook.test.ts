@@ -247,3 +247,22 @@ test('an excusal is told once, shows on Home, can be taken back, and hides no wo
   expect(await cell()).toBe('marked 100')
   await expect(excuse()).rejects.toThrow(': 409 ')
 })
+
+test('a cell follows an extension, for a newcomer too, until the test is closed by hand', async () => {
+  const { teacher, network, student, group, clock } = await startClassroom()
+  const quiz = await publishTest(teacher, [group], { dueAt: clock.in(HOUR) })
+  const extend = ({ id }) =>
+    teacher.post(`/tests/${quiz.id}/extensions`, { studentId: id, dueAt: clock.in(DAY) })
+  const cells = async () => cellsOf(await teacher.get(`/groups/${group.id}/gradebook`)).flat()
+  await extend(student)
+  await teacher.patch(`/tests/${quiz.id}`, { status: 'closed' })
+  clock.advance(2 * HOUR)
+  const newcomer = await network.addUser('student', 'Zoe')
+  await network.admin.post(`/groups/${group.id}/members`, { add: [newcomer.id] })
+  await extend(newcomer)
+
+  expect((await student.send('POST', '/attempts', { testId: quiz.id })).status).toBe(410)
+  expect(await cells()).toEqual(['missed', 'notYetDue'])
+  await take(newcomer, quiz, 1)
+  expect(await cells()).toEqual(['missed', 'marked 100'])
+})

@@ -90,9 +90,9 @@ export async function readStandings(scope: Scope, view: View, columns: Column[],
   function unfinishedCell(studentId: string, item: Column): GradebookCell {
     const { status, percent } = (item.itemType === 'test' ? testCell : classCell)(studentId, item)
     const cell = { itemId: item.id, status, percent }
-    if ((status === 'missed' || status === 'notYetDue') && !wasGiven(studentId, item)) {
-      return { ...cell, status: 'notGiven' }
-    }
+    // What the group was given and is still open to a student is theirs, however late they came.
+    const inDoubt = status === 'missed' || (status === 'notYetDue' && item.givenAt === undefined)
+    if (inDoubt && !wasGiven(studentId, item)) return { ...cell, status: 'notGiven' }
     const lastSyncAt = status === 'onPhone' && work.lastSyncOf(studentId, item.id)
     return lastSyncAt ? { ...cell, lastSyncAt: toInstant(lastSyncAt) } : cell
   }

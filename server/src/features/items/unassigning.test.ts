@@ -67,6 +67,24 @@ test('nobody is told who keeps the work by name, or whose test had closed', asyn
 })
 
 test.each([
+  ['unassigned', LOSSES['its group is unticked']],
+  ['archived', ({ teacher, testId }) => teacher.delete(`/tests/${testId}`)],
+])('only those whose extension still runs are told when an overdue test is %s', async (_, lose) => {
+  const room = await startSitting({ students: 4, dueIn: HOUR })
+  const { teacher, students, testId, clock } = room
+  const [waiting, lapsed, done] = students
+  const extend = ({ id }, ms) =>
+    teacher.post(`/tests/${testId}/extensions`, { studentId: id, dueAt: clock.in(ms) })
+  for (const student of [waiting, done]) await extend(student, 9 * HOUR)
+  await extend(lapsed, 2 * HOUR)
+  await room.take(room.answers([1]), done)
+  clock.advance(3 * HOUR)
+  await lose(room)
+  const isTold = async (student) => (await room.notices(student)).includes('work_withdrawn')
+  expect(await Promise.all(students.map(isTold))).toEqual([true, false, false, false])
+})
+
+test.each([
   ['class', publishClass],
   ['test', publishTest],
 ])(

@@ -3,6 +3,7 @@ import type { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 import { notifyOfDecision } from '../notifications/notify'
 import { assignedStudents, isAssigned, recipients } from '../policy/assigned'
+import { openExtensions } from '../policy/deadlines'
 import { statusColumn } from './status'
 import type { ItemRow, HandoutRow } from './tables'
 
@@ -19,7 +20,7 @@ export const studentsOfGroups = (scope: NetworkScope, groupIds: string[]) =>
 export const itemsOfGroups = (scope: NetworkScope, groupIds: string[]) =>
   scope.from('assignments').select('itemId as id').where('groupId', 'in', groupIds)
 
-/** The open work that these students began or were sent by name, and have not finished. */
+/** The open work that these students began, were sent by name or have longer for, and have not finished. */
 function workUnderWay(scope: NetworkScope, itemIds: Ids, studentIds: Ids) {
   const open = scope
     .from('items')
@@ -28,10 +29,13 @@ function workUnderWay(scope: NetworkScope, itemIds: Ids, studentIds: Ids) {
     .where(statusColumn(scope.now()), '=', 'published')
   const opened = scope.from('receipts').select(['itemId', 'studentId'])
   const named = recipients(scope)[1].clearSelect().select(['itemId', 'studentId'])
+  const extended = openExtensions(scope, scope.now())
+    .where('testId', 'in', itemIds)
+    .where('studentId', 'in', studentIds)
   const attempts = scope
     .from('attempts')
     .select(['testId as itemId', 'studentId'])
-    .where('testId', 'in', open)
+    .where('testId', 'in', open.union(extended.select('testId as id')))
     .where('studentId', 'in', studentIds)
   const progress = scope
     .from('progress')
@@ -42,7 +46,8 @@ function workUnderWay(scope: NetworkScope, itemIds: Ids, studentIds: Ids) {
     .where('itemId', 'in', open)
     .where('studentId', 'in', studentIds)
     .union(named.where('itemId', 'in', open).where('studentId', 'in', studentIds))
-    .union(attempts)
+    .union(attempts.where('testId', 'in', open))
+    .union(extended.select(['testId as itemId', 'studentId']))
     .except(attempts.where('submittedAt', 'is not', null).where('retakeAllowedAt', 'is', null))
     .except(progress.where('finishedAt', 'is not', null))
     .orderBy('itemId')

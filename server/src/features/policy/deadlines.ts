@@ -7,6 +7,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely'
+import type { NetworkScope } from '../../platform/db/scope'
 import type { Tables } from '../../platform/db/tables'
 
 // The deadlines of core/src/work, for queries. No condition here is ever null.
@@ -71,6 +72,16 @@ const ownTimeLimit = sql`(items."timeLimitMin" + coalesce(extensions."extraTimeM
 /** As `staysOpenUntil`, for one student. */
 export const staysOpenToStudentUntil = (moment: number) =>
   sql<SqlBool>`(coalesce(${ownDueAt} >= ${moment}, true) and coalesce(${ownClosedAt} >= ${moment}, true))`
+
+/** The later due dates that still hold: none does once its test is closed again, or released. */
+export const openExtensions = (scope: NetworkScope, now: number) =>
+  scope
+    .from('extensions')
+    .innerJoin('items', 'items.id', 'extensions.testId')
+    .where('extendedTo', '>', now)
+    .where('items.status', 'in', ['published', 'closed'])
+    .where('answersReleasedAt', 'is', null)
+    .where(staysOpenToStudentUntil(now))
 
 /** The `deadlineOf` an attempt, joined to its test, is before `moment`. */
 export const attemptEndsBefore = (moment: number) =>
