@@ -105,11 +105,11 @@ const demo: Stage = {
   after: [programs, server],
 }
 
-const playwright = (name: string, parts: number, ...args: string[]) =>
+const playwright = (name: string, parts: number, after: Stage[], ...args: string[]) =>
   inParts(parts, {
     name,
     command: script('test:browser', '--workers=1', ...args),
-    after: name === 'tour' ? [...SET_UP, demo] : SET_UP,
+    after,
   }).map((stage, index) => ({
     ...stage,
     // Playwright empties its folder when it starts.
@@ -117,10 +117,10 @@ const playwright = (name: string, parts: number, ...args: string[]) =>
   }))
 
 export const browserTests = (parts: number, ...files: string[]) =>
-  playwright('browser', parts, '--project=flows', ...files)
+  playwright('browser', parts, SET_UP, '--project=flows', ...files)
 
 /** A part for each language. They are the longest tests. */
-export const tours = (parts: number) => playwright('tour', parts, '--project=tour')
+export const tours = (parts: number) => playwright('tour', parts, [...SET_UP, demo], '--project=tour')
 
 export async function runChecks(stages: Stage[]) {
   await runStages(stages, {

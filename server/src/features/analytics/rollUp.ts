@@ -19,6 +19,7 @@ import { readTerms } from '../roster/terms'
 import { monthsIn } from './calendar'
 import { packResults, unpackResults } from './packedResults'
 import { readResults } from './results'
+import { pair } from './testWork'
 import { ALL_TIME, isWithin, NO_SCHOOL, NO_TERM } from './view'
 
 /** Few enough that a submission queued behind one of these waits only milliseconds. */
@@ -131,12 +132,10 @@ async function replaceRows(scope: NetworkScope, old: StudentTally[], fresh: Stud
       ),
     )
     .execute()
-  const keyOf = ({ termId, schoolId }: Pick<StudentTally, 'termId' | 'schoolId'>) =>
-    `${termId} ${schoolId}`
-  const tallies = new Map(stored.map((row) => [keyOf(row), fromJson(row.tally)]))
+  const tallies = new Map(stored.map((row) => [pair(row.termId, row.schoolId), fromJson(row.tally)]))
   for (const [place, row] of changed.entries()) {
     const standing = standingOf(unpackResults(fromJson(row.results)), monthsIn(row.timeZone))
-    countStudent(tallyFor(tallies, keyOf(row)), standing, place < old.length ? -1 : 1)
+    countStudent(tallyFor(tallies, pair(row.termId, row.schoolId)), standing, place < old.length ? -1 : 1)
   }
 
   await scope
@@ -151,7 +150,7 @@ async function replaceRows(scope: NetworkScope, old: StudentTally[], fresh: Stud
     )
     .execute()
   await insertStudentTallies(scope, ...fresh)
-  const places = new Map(changed.map((row) => [keyOf(row), row]))
+  const places = new Map(changed.map((row) => [pair(row.termId, row.schoolId), row]))
   await putTallies(
     scope,
     ...[...places].map(([key, { termId, schoolId }]) => ({

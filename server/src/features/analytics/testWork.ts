@@ -28,7 +28,8 @@ import {
 type TestDates = Pick<ItemRow, 'id' | 'dueAt' | 'closedAt' | 'timeLimitMin'>
 type AttemptState = Pick<AttemptRow, 'state' | 'holdReason'>
 
-export const pair = (studentId: string, itemId: string) => `${studentId} ${itemId}`
+/** Two ids as one key of a map. */
+export const pair = (first: string, second: string) => `${first} ${second}`
 
 /** What the server knows of students' devices: when each last synced, and what they downloaded. */
 export async function readDevices(scope: NetworkScope, whose: Whose) {
