@@ -120,7 +120,8 @@ export const browserTests = (parts: number, ...files: string[]) =>
   playwright('browser', parts, SET_UP, '--project=flows', ...files)
 
 /** A part for each language. They are the longest tests. */
-export const tours = (parts: number) => playwright('tour', parts, [...SET_UP, demo], '--project=tour')
+export const tours = (parts: number) =>
+  playwright('tour', parts, [...SET_UP, demo], '--project=tour')
 
 export async function runChecks(stages: Stage[]) {
   await runStages(stages, {

@@ -91,7 +91,11 @@ const layoutOf = (tables: Pick<TableShape, 'name' | 'columns'>[]) =>
  * The rows go in last, in one transaction. A restore that is interrupted leaves a database with no
  * network, so it is never taken for whole and can simply be run again.
  */
-export async function restoreBackup(settings: Settings, folder: string) {
+export async function restoreBackup(
+  settings: Settings,
+  folder: string,
+  { rehearsal = false } = {},
+) {
   const contents = await checkBackup(folder, settings.backupKey)
   const backupAt = Date.parse(contents.createdAt)
   const secret = await keyFor(contents, settings.backupKey)
@@ -118,9 +122,11 @@ export async function restoreBackup(settings: Settings, folder: string) {
       await dropTables(database, await tablesAt(version), assertNoNetwork)
     }
     await migrate(database, contents.database)
-    const note = (queries: Queries) => noteRestore(queries, backupAt, Date.now())
-    // The first release's tables have no place for the note until they are upgraded.
-    const hasPlace = tables.some(({ name }) => name === 'restores')
+    const note = (queries: Queries) => noteRestore(queries, backupAt, Date.now(), rehearsal)
+    // An earlier release's tables have no place for the note until they are upgraded.
+    const hasPlace = tables.some(
+      ({ name, columns }) => name === 'restores' && columns.includes('rehearsal'),
+    )
     await loadTables(source, database, tables, hasPlace ? note : undefined)
     await migrate(database)
     if (!hasPlace) await note(database.queries)

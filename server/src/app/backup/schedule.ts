@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz'
 import { HOUR_MS, MINUTE_MS } from '@hybrid-school/core'
 import type { FastifyInstance } from 'fastify'
 import { lastBackupRuns, recordBackupRun, type BackupRun } from '../../features/recovery/backupRuns'
+import { isRehearsal } from '../../features/recovery/restores'
 import { isWithin, latestStamp } from '../../platform/clock'
 import { runsFromSource } from '../../platform/paths'
 import type { NightlyTask } from './nightly'
@@ -44,7 +45,7 @@ export function backUpEveryNight(app: FastifyInstance) {
       .orderBy('id')
       .limit(1)
       .executeTakeFirst()
-    if (!first) return
+    if (!first || (await isRehearsal(database))) return
     const { good, failed } = await lastBackupRuns(database.queries)
     const night = lastNight(now(), first.timeZone ?? 'UTC')
     if (good && good.at >= night && good.at <= latestStamp(now())) return

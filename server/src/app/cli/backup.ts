@@ -64,8 +64,13 @@ Students' work since ${createdAt} comes back by itself, as each device next conn
   Work on a class or test that the backup lacks is kept for staff, under Recovered work.
 What staff changed since then cannot come back: people, groups, classes, tests, uploads, dates
   and marks. Whoever signed in since must sign in again. Cards printed since do not work.
-People who were erased or deactivated since stay so, and replaced cards stay ended, if
-  revoked.txt is in or beside this backup.`
+If revoked.txt is in or beside this backup, people who were erased, deactivated or demoted since
+  stay so, and replaced cards stay ended. Whoever changed their address since now has none: give
+  it to them again in the Console.`
+
+const AFTER_REHEARSING = `
+This is a rehearsal: it makes no nightly backups, and adds nothing to revoked.txt.
+  Do not serve a school from it. For that, restore again without --rehearsal.`
 
 async function printRestoreStatus() {
   const services = await openServices(loadSettings())
@@ -87,7 +92,7 @@ async function printRestoreStatus() {
 
 export async function restore(
   given: string | undefined,
-  { check, status }: { check?: boolean; status?: boolean },
+  { check, status, rehearsal }: { check?: boolean; status?: boolean; rehearsal?: boolean },
 ) {
   if (status) return printRestoreStatus()
   if (!given) throw new SetupError("Give the backup's folder: hybrid-school restore FOLDER")
@@ -99,9 +104,11 @@ export async function restore(
     return console.log(`The backup is whole.\n${describe(contents)}`)
   }
   console.log(`Restoring ${folder}\n${placesOf(settings)}`)
-  const contents = await restoreBackup(settings, folder).catch(failed('The restore did not finish'))
+  const contents = await restoreBackup(settings, folder, { rehearsal }).catch(
+    failed('The restore did not finish'),
+  )
   console.log(`Restored. Next, run "hybrid-school serve".\n${describe(contents)}`)
-  console.log(afterRestoring(contents))
+  console.log(rehearsal ? AFTER_REHEARSING : afterRestoring(contents))
 }
 
 /** Only the setting goes to standard output, so that it can be added to `.env` as it is. */

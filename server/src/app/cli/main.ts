@@ -75,6 +75,7 @@ program
   .description('load a backup into an empty database, SQLite or PostgreSQL, and its media store')
   .argument('[folder]', 'a folder that "backup" made, or a dated one in BACKUP_DIR')
   .option('--check', 'only check that the backup is whole')
+  .option('--rehearsal', 'make a copy to try out, which leaves the real backups alone')
   .option('--status', 'only say what has come back from devices since the last restore')
   .addHelpText('after', SETTINGS_HELP)
   .action(async (folder, options) => (await import('./backup')).restore(folder, options))

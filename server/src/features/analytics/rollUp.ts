@@ -132,10 +132,16 @@ async function replaceRows(scope: NetworkScope, old: StudentTally[], fresh: Stud
       ),
     )
     .execute()
-  const tallies = new Map(stored.map((row) => [pair(row.termId, row.schoolId), fromJson(row.tally)]))
+  const tallies = new Map(
+    stored.map((row) => [pair(row.termId, row.schoolId), fromJson(row.tally)]),
+  )
   for (const [place, row] of changed.entries()) {
     const standing = standingOf(unpackResults(fromJson(row.results)), monthsIn(row.timeZone))
-    countStudent(tallyFor(tallies, pair(row.termId, row.schoolId)), standing, place < old.length ? -1 : 1)
+    countStudent(
+      tallyFor(tallies, pair(row.termId, row.schoolId)),
+      standing,
+      place < old.length ? -1 : 1,
+    )
   }
 
   await scope

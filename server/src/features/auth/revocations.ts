@@ -31,13 +31,18 @@ export const noteDeactivated = (scope: NetworkScope, userIds: string[]) =>
     userIds.map((userId) => ({ userId, kind: 'deactivated', mark: randomUUID() })),
   )
 
+export async function revocationsOf(
+  scope: NetworkScope,
+  userIds: string[],
+  kind: Revocation['kind'],
+) {
+  if (userIds.length === 0) return []
+  const ofKind = scope.acrossNetworks.selectFrom('revocations').selectAll().where('kind', '=', kind)
+  return ofKind.where('userId', 'in', userIds).execute()
+}
+
 export async function noteReactivated(scope: NetworkScope, userIds: string[]) {
-  const lifted = await scope.acrossNetworks
-    .selectFrom('revocations')
-    .selectAll()
-    .where('userId', 'in', userIds)
-    .where('kind', '=', 'deactivated')
-    .execute()
+  const lifted = await revocationsOf(scope, userIds, 'deactivated')
   await revoke(
     scope,
     lifted.map((deactivation) => ({ ...deactivation, kind: 'reactivated' })),

@@ -17,9 +17,14 @@ declare module '../../platform/db/tables' {
     /**
      * Access that was taken away, which a restore must not give back. A `card` is marked by its hash.
      * A `deactivated` has a random mark, and is lifted by a `reactivated` that has the same.
+     * So is a `lost` by a `regained`, and their mark begins with a grant: see grants.ts.
      * After a restore it can name people whom the database never had.
      */
-    revocations: { userId: string; kind: 'card' | 'deactivated' | 'reactivated'; mark: string }
+    revocations: {
+      userId: string
+      kind: 'card' | 'deactivated' | 'reactivated' | 'lost' | 'regained'
+      mark: string
+    }
     /** One live code from each source, so that asking for mail cannot cancel an administrator's code. */
     signInCodes: {
       email: string

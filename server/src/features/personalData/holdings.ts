@@ -274,7 +274,7 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   mediaLinks: { columns: 'itemId mediaId networkId shownIn' },
   pastGroupSchools: { columns: 'groupId networkId schoolId endedAt' },
   networks: { columns: 'id name createdAt timeZone language' },
-  restores: { columns: 'id place backupAt restoredAt' },
+  restores: { columns: 'id place backupAt restoredAt rehearsal' },
   schools: { columns: 'id networkId name search sortKey' },
   secrets: { columns: 'id value' },
   tallies: { columns: 'networkId termId schoolId tally' },

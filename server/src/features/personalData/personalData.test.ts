@@ -143,6 +143,9 @@ test('an erasure leaves no name, address, answer or report, and a finished term 
   ])
   const revived = { active: true, email: 'back@example.org' }
   await expect(admin.patch(`/users/${zelda.id}`, revived)).rejects.toThrow(': 409')
+  const comment = { termId: first.id, studentId: zelda.id, text: 'Zelda did well.' }
+  const commenting = teacher.post(`/groups/${group.id}/gradebook/comments`, comment)
+  await expect(commenting).rejects.toThrow(': 409')
 
   expect(await zelda.send('GET', '/home')).toMatchObject({ status: 401, body: { code: 'erased' } })
   const userIds = [teacher.id, zelda.id]
@@ -196,20 +199,27 @@ test('restoring an earlier backup, into a new folder, does not bring the person 
   expect(await tablesWith(restored, student.displayName, student.email, 'secret ')).toEqual([])
 })
 
-test('after a restore, the receipt of someone erased since brings nothing back', async () => {
-  const { app, network, group, services, anonymous, testId, answers } = await startSitting()
-  const restore = await backUpInMemory(services)
-  const late = await network.addUser('student', 'Zelda Quill')
-  await network.admin.post(`/groups/${group.id}/members`, { add: [late.id] })
-  await late.get(`/tests/${testId}`)
-  const body = { testId, answers: answers([1], [0], 'secret water') }
-  const entries = [{ id: 'entry', kind: 'attempt.submit', body }]
-  const { receipts } = await late.post('/sync', { deviceId: 'phone', restoreId: '', entries })
-  await erase(network.admin, late)
+test.each([
+  ['before', 'unneeded'],
+  ['after', 'keptAside'],
+])(
+  'a receipt leaves nothing of someone erased, whose list is read %s it',
+  async (when, outcome) => {
+    const { app, network, group, services, anonymous, testId, answers } = await startSitting()
+    const restore = await backUpInMemory(services)
+    const late = await network.addUser('student', 'Zelda Quill')
+    await network.admin.post(`/groups/${group.id}/members`, { add: [late.id] })
+    await late.get(`/tests/${testId}`)
+    const body = { testId, answers: answers([1], [0], 'secret water') }
+    const entries = [{ id: 'entry', kind: 'attempt.submit', body }]
+    const { receipts } = await late.post('/sync', { deviceId: 'phone', restoreId: '', entries })
+    await erase(network.admin, late)
 
-  await restore()
-  await app.jobs.runDue()
-  const works = [{ receipt: receipts[testId], wordings: [] }]
-  expect(await anonymous.post('/restores/receipts', { works })).toEqual({ outcomes: ['unneeded'] })
-  expect(await tablesWith(services.database, 'zelda', 'secret ')).toEqual([])
-})
+    await restore()
+    if (when === 'before') await app.jobs.runDue()
+    const works = [{ receipt: receipts[testId], wordings: [] }]
+    expect(await anonymous.post('/restores/receipts', { works })).toEqual({ outcomes: [outcome] })
+    await app.jobs.runDue()
+    expect(await tablesWith(services.database, 'zelda', 'secret ')).toEqual([])
+  },
+)

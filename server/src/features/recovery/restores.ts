@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { HOUR_MS, MINUTE_MS, toInstant, type RestoreNews } from '@hybrid-school/core'
 import type { RestoreReport } from '@hybrid-school/core'
 import { sql, type Expression } from 'kysely'
+import { toFlag } from '../../platform/db/columns'
 import type { Database, Queries } from '../../platform/db/database'
 import { preparedAcrossNetworks } from '../../platform/db/prepared'
 import type { NetworkScope } from '../../platform/db/scope'
@@ -21,6 +22,10 @@ const allRestores = preparedAcrossNetworks((queries) =>
 /** Oldest first. Never call it inside a write. */
 export const readRestores = (database: Database) => allRestores(database)
 
+/** Whether this database was restored only to try a backup, and so must leave the real ones alone. */
+export const isRehearsal = async (database: Database) =>
+  (await readRestores(database)).at(-1)?.rehearsal === 1
+
 export const eraOf = (restores: RestoreRow[]) => restores.at(-1)?.id ?? ''
 
 /** The earliest moment to which the server has gone back since an era, which may itself be lost. */
@@ -39,11 +44,16 @@ export function newsOf(restores: RestoreRow[]): RestoreNews {
 }
 
 /** Tells devices, from now on, that the server has gone back to a backup. */
-export async function noteRestore(queries: Queries, backupAt: number, restoredAt: number) {
+export async function noteRestore(
+  queries: Queries,
+  backupAt: number,
+  restoredAt: number,
+  rehearsal = false,
+) {
   const { length: place } = await queries.selectFrom('restores').select('id').execute()
   await queries
     .insertInto('restores')
-    .values({ id: randomUUID(), place, backupAt, restoredAt })
+    .values({ id: randomUUID(), place, backupAt, restoredAt, rehearsal: toFlag(rehearsal) })
     .execute()
 }
 

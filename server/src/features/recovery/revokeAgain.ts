@@ -2,16 +2,21 @@ import type { Queries } from '../../platform/db/database'
 import { NetworkScope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import type { Services } from '../../platform/services'
+import { afterLoss, isOfAddress } from '../auth/grants'
 import { noteRevocations } from '../auth/revocations'
-import { endCards, endSignIns } from '../auth/tokens'
+import { endAddressSignIns, endCards, endSignIns } from '../auth/tokens'
 import { erasePerson, noteErasure } from '../personalData/erase'
 import { findUser, storeUsers } from '../roster/users'
 import { fromLine, knownLines, ownFolders, readLists, toLine, type Revoked } from './revokedLists'
 
-const note = (queries: Queries, revoked: Revoked, now: number) =>
-  revoked.kind === 'erased'
-    ? noteErasure(queries, revoked.userId, now)
-    : noteRevocations(queries, [revoked])
+/** For someone who joined after the backup. If erased, their devices must be told, and their work refused. */
+async function noteOfStranger(queries: Queries, revoked: Revoked, now: number) {
+  if (revoked.kind !== 'erased') return noteRevocations(queries, [revoked])
+  // A device may have sent it before the list was here.
+  for (const table of ['recoveredWork', 'returnedWork'] as const)
+    await queries.deleteFrom(table).where('studentId', '=', revoked.userId).execute()
+  await noteErasure(queries, revoked.userId, now)
+}
 
 async function repeat(outer: NetworkScope, revoked: Revoked, listed: Set<string>) {
   if (revoked.kind === 'erased') return erasePerson(outer, revoked.userId)
@@ -28,6 +33,12 @@ async function repeat(outer: NetworkScope, revoked: Revoked, listed: Set<string>
         await endSignIns(scope.acrossNetworks, before)
       else await storeUsers(scope, [{ before, after: { ...before, active: false } }])
     }
+    if (kind === 'lost') {
+      const before = await findUser(scope, userId)
+      if (!listed.has(toLine({ ...revoked, kind: 'regained' })))
+        await storeUsers(scope, [{ before, after: afterLoss(before, revoked) }])
+      else if (isOfAddress(revoked, before)) await endAddressSignIns(scope.acrossNetworks, before)
+    }
     await noteRevocations(scope.acrossNetworks, [revoked])
   })
 }
@@ -42,9 +53,8 @@ export async function revokeAgain(services: Services) {
     const users = database.queries.selectFrom('users').select('networkId')
     const user = await users.where('id', '=', revoked.userId).executeTakeFirst()
     if (!user) {
-      // They joined after the backup. If erased, their devices must be told, and their work refused.
-      await database.write<unknown>({ realm: 'revoked' }, (queries) =>
-        note(queries, revoked, now()),
+      await database.write({ realm: 'revoked' }, (queries) =>
+        noteOfStranger(queries, revoked, now()),
       )
       continue
     }
@@ -52,7 +62,7 @@ export async function revokeAgain(services: Services) {
       (error: unknown) => {
         if (!(error instanceof ApiError)) throw error
         // eslint-disable-next-line lingui/no-unlocalized-strings -- for the operator, like the logs
-        print(`The user ${revoked.userId} could not be ${revoked.kind} again yet: ${error.message}`)
+        print(`The user ${revoked.userId} still has access that was taken away. ${error.message}`)
       },
     )
   }

@@ -5,14 +5,16 @@ import type { Database } from '../../platform/db/database'
 import type { Services } from '../../platform/services'
 import type { Settings } from '../../platform/settings'
 import type { Revocation } from '../auth/revocations'
+import { isRehearsal } from './restores'
 
-// A backup still holds whoever was erased or deactivated after it was made, and any card that was
-// replaced. So these are listed outside the database, beside the backups. A line is only ever added,
-// and their order means nothing, so processes and servers that share a folder lose none.
+// A backup still holds whoever was erased or deactivated after it was made, and any card, role or
+// address that was taken away. So these are listed outside the database, beside the backups. A line is
+// only ever added, and their order means nothing, so processes and servers that share a folder lose none.
 
 const LIST = 'revoked.txt'
 /** One that a crash cut short is passed over, and written again within the hour. */
-const LINE = /^(erased [\w-]+|(card|deactivated|reactivated) [\w-]+ [\w-]+)(?=\r?\n)/gm
+const LINE =
+  /^(erased [\w-]+|(card|deactivated|reactivated|lost|regained) [\w-]+ [\w.-]+)(?=\r?\n)/gm
 
 export type Revoked = Revocation | { kind: 'erased'; userId: string; mark?: undefined }
 
@@ -71,6 +73,7 @@ async function inEveryFolder(
   { database, settings }: Services,
   write: (folder: string) => Promise<void>,
 ) {
+  if (await isRehearsal(database)) return
   const byHand = await database.queries.selectFrom('backupFolders').select('path').execute()
   const folders = [...ownFolders(settings), ...byHand.map(({ path }) => path).filter(existsSync)]
   for (const outcome of await Promise.allSettled(folders.map(write)))

@@ -16,6 +16,7 @@ export interface RestoreRow {
   place: number
   backupAt: number
   restoredAt: number
+  rehearsal: Flag
 }
 
 /** The newest receipt of an era that a device has returned for an item. */

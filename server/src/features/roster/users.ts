@@ -16,6 +16,7 @@ import type { Tables } from '../../platform/db/tables'
 import { ApiError, found } from '../../platform/http/apiError'
 import { recordNewPeople } from '../audit/roster'
 import { announceAccessChange } from '../auth/accessEvents'
+import { noteGrants } from '../auth/grants'
 import { endAddressSignIns, endCards, endSignIns } from '../auth/tokens'
 import { assertNotErased, isNotErased } from '../personalData/erased'
 import { visibleUsers } from '../policy/people'
@@ -122,13 +123,14 @@ async function checkUser(scope: NetworkScope, user: NewUser, ownId = '') {
   if (twin) throw new ApiError('conflict', usernameTaken(twin.displayName), { field: 'username' })
 }
 
-/** Call at the end of a write, which is undone if it left the network with no administrator. */
+/** Call at the end of a write, which is undone if it left no administrator who can sign in. */
 async function assertAdminRemains(scope: NetworkScope) {
   const admins = scope
     .from('users')
     .select('id')
     .where('role', '=', 'admin')
     .where('active', '=', 1)
+    .where('email', 'is not', null)
   if (await admins.limit(1).executeTakeFirst()) return
   throw new ApiError(
     'conflict',
@@ -195,6 +197,7 @@ export async function storeUsers(scope: NetworkScope, changes: UserChange[]) {
     if (before.role === 'student' && after.role !== 'student') await endCards(scope, [before.id])
     accessChanged ||= closed || readdressed || moved
   }
+  await noteGrants(scope, changes)
   if (accessChanged) announceAccessChange(scope)
   if (changes.some(({ before }) => before.role === 'admin')) await assertAdminRemains(scope)
 }

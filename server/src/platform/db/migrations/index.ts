@@ -37,6 +37,7 @@ import { lookalikes } from './0038-lookalikes'
 import { itemWords } from './0040-item-words'
 import { reopeningsAndRecordings } from './0043-reopenings-and-recordings'
 import { revocations } from './0044-revocations'
+import { rehearsals } from './0045-rehearsals'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -78,4 +79,5 @@ export const migrations: Record<string, Migration> = {
   '0040-item-words': itemWords,
   '0043-reopenings-and-recordings': reopeningsAndRecordings,
   '0044-revocations': revocations,
+  '0045-rehearsals': rehearsals,
 }

@@ -1,0 +1,4 @@
+import { integer, type Migration } from '../migration'
+
+export const rehearsals: Migration = (schema) =>
+  schema.addColumn('restores', 'rehearsal', integer, 0)
