@@ -18,6 +18,18 @@ export interface Drawings {
 
 const QUOTED_CHARACTERS = 60
 
+/**
+ * MathJax sets aside room for as many columns as a table asks for, and a billion would end the process.
+ * So the count must be small, and plain to see: not put together by a command of the formula's own.
+ */
+const asksTooManyColumns = (latex: string) =>
+  /\\begin/.test(latex) &&
+  [
+    /(?<!\\end ?\{x{0,2})align(?:ed)?at(?!\*?\}\s*(?:\[\w\]\s*)?(?:\{\d\d?\}|\d))/,
+    /\*[\s}]*\{\d{3,}\}/,
+    /\\(?:newcolumntype|DeclarePairedDelimiters?X)/,
+  ].some((sign) => sign.test(latex))
+
 async function draw(
   formula: Formula,
   locale: Locale,
@@ -28,7 +40,7 @@ async function draw(
     latex: quoted,
   })
   if (!latex.trim()) return { problem: phrase('A formula is empty. Fill it in or remove it.') }
-  if (latex.length > FORMULA_LIMITS.characters) return { problem: tooLarge }
+  if (latex.length > FORMULA_LIMITS.characters || asksTooManyColumns(latex)) return { problem: tooLarge }
   // A server that meets no formula never loads MathJax.
   const { typeset } = await import('./mathjax')
   try {

@@ -63,6 +63,16 @@ describe('formulae', () => {
     expect(spoken).toEqual(['x al cuadrado', 'x²', 'x squared'])
   })
 
+  test('may count their columns', async () => {
+    const { teacher } = await startClassroom()
+    const formulae = [
+      { latex: '\\begin{alignedat}[t]{2} a &= \\frac{1}{1000} \\end{alignedat}' },
+      { latex: '\\begin{array}{*{3}{c}} 2*1000 \\end{array}' },
+    ]
+    const { drawings } = await teacher.post('/formulae', { formulae })
+    expect(Object.keys(drawings)).toHaveLength(2)
+  })
+
   test('that cannot be drawn are refused by name, and the test stays as it was', async () => {
     const { teacher } = await startClassroom()
     const quiz = await teacher.post('/tests', { title: 'Quiz', questions: [question('Fine')] })
@@ -71,6 +81,8 @@ describe('formulae', () => {
       ['\\frac{1}{', 'The formula “\\frac{1}{” cannot be read: Missing close brace.'],
       ['\\href{a}{b}', 'cannot be read: Undefined control sequence \\href.'],
       ['\\rule{900em}{1em}', 'is too large to draw'],
+      ['\\begin{alignat}{500} a \\end{alignat}', 'is too large to draw'],
+      ['\\begin{array}{*{500}{c}} a \\end{array}', 'is too large to draw'],
       [' ', 'A formula is empty.'],
     ]) {
       const questions = [question('Fine', { options: ['a', formula(latex)] })]
