@@ -25,7 +25,6 @@ const schemas = { Whole: Whole.extend(own), Shown: Shown.extend(own), Input: Inp
 
 const hasPhotos = ({ photos = [] }: Given) => photos.length > 0
 
-/** A written answer. Its keywords give a first score, and a teacher has the last word. */
 /** As teachers read it, with its alternatives and its weight. */
 export const describeKeyword = (keyword: {
   term: string
@@ -34,6 +33,7 @@ export const describeKeyword = (keyword: {
 }) =>
   `${[keyword.term, ...(keyword.alternatives ?? [])].join(' / ')} (${formatNumber(keyword.weight)})`
 
+/** A written answer. Its keywords give a first score, and a teacher has the last word. */
 export const essay = defineKind(schemas, {
   tidy: ({ keywords, acceptsPhotos }) => ({
     ...(acceptsPhotos && { acceptsPhotos }),

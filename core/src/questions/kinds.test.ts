@@ -209,6 +209,8 @@ describe('shuffling', () => {
 
   test('moves nothing where options name each other, or are true and false', () => {
     expect(ordersOf(['iron', 'tin', 'A and B']).size).toBe(1)
+    expect(ordersOf(['hierro', 'estaño', 'a y b son correctas']).size).toBe(1)
+    expect(ordersOf(['f(a, b)', 'f(b, a)']).size).toBe(2)
     expect(ordersOf(['True', 'False']).size).toBe(1)
     expect(ordersOf(['All metals rust', 'None rusts', 'Iron rusts']).size).toBe(6)
   })

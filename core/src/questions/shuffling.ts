@@ -38,6 +38,8 @@ const ABOUT_THE_OTHERS = new RegExp(
   ].join('|'),
 )
 const NAMES_LETTERS = /(?:^|[\s(])[A-F]\)?(?:,| and| or| nor| &| y| e| et| ou| o) \(?[A-F]\b/
+/** Not with a comma, as in f(a, b). */
+const NAMES_SMALL_LETTERS = /(?:^|[\s(])[a-f]\)? (?:and|y|et?) \(?[a-f](?:[\s).]|$)/
 const KEEPS_ITS_PLACE = /^(?:true|false|yes|no)$/
 
 /**
@@ -45,7 +47,7 @@ const KEEPS_ITS_PLACE = /^(?:true|false|yes|no)$/
  * place, and no other crosses it. Where one names others, as in "A and B", none moves.
  */
 export function shuffledOptions(options: string[], seed: string) {
-  if (options.some((option) => NAMES_LETTERS.test(option))) return [...options.keys()]
+  if (options.some((option) => NAMES_LETTERS.test(option) || NAMES_SMALL_LETTERS.test(option))) return [...options.keys()]
   const runs: number[][] = [[]]
   options.map(fold).forEach((option, at) => {
     if (ABOUT_THE_OTHERS.test(option) || KEEPS_ITS_PLACE.test(option)) runs.push([at], [])
