@@ -47,7 +47,8 @@ const KEEPS_ITS_PLACE = /^(?:true|false|yes|no)$/
  * place, and no other crosses it. Where one names others, as in "A and B", none moves.
  */
 export function shuffledOptions(options: string[], seed: string) {
-  if (options.some((option) => NAMES_LETTERS.test(option) || NAMES_SMALL_LETTERS.test(option))) return [...options.keys()]
+  if (options.some((option) => NAMES_LETTERS.test(option) || NAMES_SMALL_LETTERS.test(option)))
+    return [...options.keys()]
   const runs: number[][] = [[]]
   options.map(fold).forEach((option, at) => {
     if (ABOUT_THE_OTHERS.test(option) || KEEPS_ITS_PLACE.test(option)) runs.push([at], [])

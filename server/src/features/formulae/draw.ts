@@ -40,7 +40,8 @@ async function draw(
     latex: quoted,
   })
   if (!latex.trim()) return { problem: phrase('A formula is empty. Fill it in or remove it.') }
-  if (latex.length > FORMULA_LIMITS.characters || asksTooManyColumns(latex)) return { problem: tooLarge }
+  if (latex.length > FORMULA_LIMITS.characters || asksTooManyColumns(latex))
+    return { problem: tooLarge }
   // A server that meets no formula never loads MathJax.
   const { typeset } = await import('./mathjax')
   try {

@@ -1,5 +1,4 @@
 import { hash, randomUUID } from 'node:crypto'
-import { posix } from 'node:path'
 import {
   CONTENT_LIMITS,
   FORMULA_LIMITS,
@@ -12,7 +11,7 @@ import {
 } from '@hybrid-school/core'
 import type { Source } from './files'
 import { toQuestion, withOptionsScrambled } from './question'
-import { alreadyIn, skip, Unreadable, type Entry, type ReadQuestion } from './shape'
+import { alreadyIn, inNoQuestion, skip, Unreadable, type Entry, type ReadQuestion } from './shape'
 import { TextConverter, type Pictures } from './texts'
 import { isBlank, plainOf } from './writing'
 
@@ -79,18 +78,14 @@ function readSource({ bank, file, findFile }: Source, pictures: Pictures, proble
   let standing: { html: string; topic?: string; place: Place; isUsed?: true } | undefined
   function endPassage() {
     if (standing && !standing.isUsed) {
-      const text = plainOf(standing.html).slice(0, 80)
-      const words = phrase('“{text}” is part of no question, and was left out.', { text })
+      const words = inNoQuestion(plainOf(standing.html))
       problems.push({ ...standing.place, words, skipped: true })
     }
     standing = undefined
   }
 
   function make(read: ReadQuestion, { topic = '' }: Entry, place: Place, shared: Phrase[]): Made[] {
-    const texts = new TextConverter(
-      pictures,
-      (path) => read.findFile?.(posix.basename(path)) ?? findFile(path),
-    )
+    const texts = new TextConverter(pictures, (path) => read.findFile?.(path) ?? findFile(path))
     const notes = [...shared]
     if (read.key.kind === 'passage') {
       // Canvas ends a passage with an empty one.

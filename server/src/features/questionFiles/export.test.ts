@@ -59,6 +59,7 @@ function questionsIn(format, text) {
     }),
     kind('order', { options, correct: fc.shuffledSubarray([0, 1, 2], { minLength: 3 }) }),
     kind('essay', {
+      acceptsPhotos: fc.boolean(),
       keywords: fc.array(
         fc.record({
           term: plain,

@@ -92,6 +92,7 @@ function ownFields(question: Question) {
   return tag(OWN_ELEMENT, inner, {
     points: String(question.points),
     format: question.format ?? 'text',
+    photos: question.kind === 'essay' ? flag(question.acceptsPhotos) : undefined,
   })
 }
 

@@ -35,7 +35,7 @@ export type Key =
   /** A pair with no stem is an option that matches nothing. */
   | { kind: 'match'; pairs: { stem: string; option: string }[] }
   | { kind: 'order'; items: string[] }
-  | { kind: 'essay'; keywords?: Keyword[] }
+  | { kind: 'essay'; keywords?: Keyword[]; acceptsPhotos?: boolean }
   /** No question: a text for those that follow it. */
   | { kind: 'passage' }
 
@@ -50,8 +50,8 @@ export interface ReadQuestion {
   shuffle?: boolean
   /** From our own export: its options stay in their order, and a plain question's words as they are. */
   exported?: 'text' | 'html'
-  /** A picture that it carries itself, by name. */
-  findFile?(name: string): Uint8Array | undefined
+  /** A picture that it carries itself. */
+  findFile?(path: string): Uint8Array | undefined
 }
 
 /** Says what a question loses, or how it is marked differently here. */
@@ -101,6 +101,9 @@ export const OWN_RULES = phrase('It had marking rules of its own. Here only its 
 export const FEEDBACK_LOST = phrase(
   'Its hints, or its feedback on the answer as a whole, were left out.',
 )
+
+export const inNoQuestion = (words: string) =>
+  phrase('“{text}” is part of no question, and was left out.', { text: words.trim().slice(0, 80) })
 
 export const unknownKind = (kind: string) =>
   skip(phrase('Questions of the kind “{kind}” cannot be asked here.', { kind }))

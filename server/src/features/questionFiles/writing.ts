@@ -1,4 +1,5 @@
 import {
+  fold,
   htmlOfPlainText,
   htmlToPlainText,
   parseDecimal,
@@ -67,6 +68,13 @@ export function rangeOf(text: string) {
     value: numberOf(value!),
     tolerance: tolerance.trim() ? Math.abs(numberOf(tolerance)) : 0,
   }
+}
+
+/** Undefined for any word but true and false. */
+export function truthOf(text: string) {
+  const word = fold(text)
+  if (/^(true|verdadei?ro|vrai)\.?$/.test(word)) return true
+  return /^(fals[eo]|faux)\.?$/.test(word) ? false : undefined
 }
 
 export const trueOrFalse = (isTrue: boolean, onTrue?: string, onFalse?: string): ChoiceKey => ({

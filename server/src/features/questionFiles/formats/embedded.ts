@@ -1,6 +1,7 @@
 import { phrase, sum } from '@hybrid-school/core'
 import {
   areAlike,
+  FEEDBACK_LOST,
   SHARED_EQUALLY,
   skip,
   type GapKey,
@@ -8,7 +9,7 @@ import {
   type ReadQuestion,
   type ShortKey,
 } from '../shape'
-import { numberOf, plainOf, rangeOf } from '../writing'
+import { isBlank, numberOf, plainOf, rangeOf } from '../writing'
 
 // Moodle's answers that are written inside a text, such as {1:SHORTANSWER:=Paris~%50%Lyon#Nearly}.
 
@@ -29,9 +30,22 @@ export function withoutWildcards(accepted: ShortKey['accepted'], note: Note) {
       .replace(/^\*|(?<!\\)\*$/g, '')
       .replaceAll('\\*', '*')
       .trim()
+    if (!text && !isBlank(answer.feedback)) note(FEEDBACK_LOST)
     return text ? { ...answer, text } : []
   })
 }
+
+/** Among numbers, a star or nothing stands for any other. */
+export const withoutAnyOther = <Answer extends ShortKey['accepted'][number]>(
+  answers: Answer[],
+  note: Note,
+) =>
+  answers.filter(({ text, credit, feedback }) => {
+    if (!/^\*?$/.test(text.trim())) return true
+    if (credit > 0) note(phrase('Any other number earned some points. Here it earns none.'))
+    if (!isBlank(feedback)) note(FEEDBACK_LOST)
+    return false
+  })
 
 function gapOf(type: string, source: string, note: Note): GapKey {
   const unescaped = (text = '') =>
@@ -54,7 +68,7 @@ function gapOf(type: string, source: string, note: Note): GapKey {
   const typed = answers.map(({ html, ...rest }) => ({ ...rest, text: plainOf(html) }))
   if (!type.startsWith('N'))
     return { kind: 'short', accepted: withoutWildcards(typed, note), matchCase: type.endsWith('C') }
-  const numbers = typed.filter(({ text }) => text !== '*')
+  const numbers = withoutAnyOther(typed, note)
   return {
     kind: 'numeric',
     accepted: numbers.map(({ text, ...rest }) => ({ ...rest, ...rangeOf(text) })),

@@ -9,7 +9,7 @@ import {
   type ReadQuestion,
 } from '../shape'
 import { htmlOf, numberOf, rangeOf, topicOfCategory, trueOrFalse } from '../writing'
-import { hasEmbeddedAnswers, readEmbedded, withoutWildcards } from './embedded'
+import { hasEmbeddedAnswers, readEmbedded, withoutAnyOther, withoutWildcards } from './embedded'
 
 const FORMULA_OR_ESCAPE =
   /\$\$[^$]{1,4000}\$\$|\\\\?\(.{1,4000}?\\\)|\\\\?\[.{1,4000}?\\\]|(?<![\w$])\$(?![\s$~=#}])[^$\n]{1,1000}(?<![\s~=])\$(?![\w$])|\\[\\:#={}~n]|&#\w{1,7};/gs
@@ -17,8 +17,11 @@ const ESCAPE = /\\([\\:#={}~n])/g
 const FORMAT = /^\s*\[(html|moodle|plain|markdown)\]/
 const HELD = /\ue000(\d+)\ue001/g
 
+/** The braces of LaTeX, as in \frac{F}{m}, are no sign of it. */
 export const looksLikeGift = (text: string) =>
-  /^\s?(?:\$CATEGORY:|::)|\{\s{0,20}(?:[=~#]|(?:T|F|TRUE|FALSE)\s{0,9}[#}])|\s\{ ?\}$/m.test(text)
+  /^\s?(?:\$CATEGORY:|::)|\{(?<!(?:[\\^}]|\\[a-z]{1,20})\{)\s{0,20}(?:[=~#]|(?:T|F|TRUE|FALSE)\s{0,9}[#}])|\s\{ ?\}$/m.test(
+    text,
+  )
 
 const unescaped = (text: string) =>
   text.replace(ESCAPE, (_, sign: string) => (sign === 'n' ? '\n' : sign))
@@ -80,9 +83,9 @@ function readKey(source: string, texts: Texts, note: Note): Key {
   const { plain, rich } = texts
   if (!source) return { kind: 'essay' }
   if (source.startsWith('#')) {
-    const accepted = answersIn(source.slice(1), /(?=[=~])/, texts)
-      .filter(({ text }) => !/^\*?$/.test(text.trim()))
-      .map(({ text, credit, feedback }) => ({ ...rangeOf(plain(text)), credit, feedback }))
+    const accepted = withoutAnyOther(answersIn(source.slice(1), /(?=[=~])/, texts), note).map(
+      ({ text, credit, feedback }) => ({ ...rangeOf(plain(text)), credit, feedback }),
+    )
     return { kind: 'numeric', accepted }
   }
   if (source.includes('~')) {

@@ -1,6 +1,6 @@
-import { fold, phrase, readNumber } from '@hybrid-school/core'
+import { fold, latexToText, phrase, readNumber, splitAtLatex } from '@hybrid-school/core'
 import { NO_KEY, skip, type Key } from '../shape'
-import { trueOrFalse } from '../writing'
+import { trueOrFalse, truthOf } from '../writing'
 
 // A key as a teacher writes it, on an "Answer:" line or in a spreadsheet's cell.
 
@@ -11,30 +11,48 @@ export interface Offered {
 }
 
 const BETWEEN_LABELS = /\s*[,;|&/+]\s*(?:and\s+)?|\s+(?:(?:and|y|et)\s+)?/i
+const BEFORE_A_LABEL = /[,;]?\s(?:(?:and|y|et?)\s)?(?=\(?[a-h][.)]\s)/i
+
+const numberOfLetter = (label: string) =>
+  /^[a-z]$/.test(label) ? label.charCodeAt(0) - 'a'.charCodeAt(0) + 1 : undefined
+
+function placeOfLabel(name: string, options: Offered[]) {
+  const label = name.toLowerCase().replace(/^\(|[.)]$/g, '')
+  const place = options.findIndex((option) => option.label === label)
+  return place < 0
+    ? options.findIndex((option) => Number(option.label) === numberOfLetter(label))
+    : place
+}
+
+const unprefixed = (answer: string) =>
+  answer.replace(/^(?:option|choice|answer|opci[oó]n)[ _]?/i, '')
 
 function placesByLabel(answer: string, options: Offered[]) {
-  const placeOf = (name: string) => {
-    const label = name.toLowerCase().replace(/^\(|[.)]$/g, '')
-    const place = options.findIndex((option) => option.label === label)
-    const isByLetter = place < 0 && /^[a-z]$/.test(label) && /^\d/.test(options[0]!.label)
-    return isByLetter
-      ? options.findIndex((option) => Number(option.label) === label.charCodeAt(0) - 96)
-      : place
-  }
-  const bare = answer.replace(/^(?:option|choice|answer|opci[oó]n)[ _]?/i, '')
-  const [, first, words] = /^(?!\d\.\d)(\(?\w[.)]|\w(?= [-–:(]))\s*(.+)$/s.exec(bare) ?? []
-  const lists = [
+  const bare = unprefixed(answer)
+  return [
     bare.split(BETWEEN_LABELS),
     bare.split(/\s*,\s*|\s+e\s+/),
     /^[A-H]{2,8}$/.test(bare) ? [...bare] : [],
-  ].map((names) => names.map(placeOf))
-  const listed = lists.find((places) => places.length > 0 && !places.includes(-1))
-  if (listed || !first || placeOf(first) < 0) return listed
-  // As in "B) Paris", where the words must not be another option's.
-  const named = options.findIndex(({ text }) => fold(text) === fold(words!))
-  return named < 0 || fold(options[placeOf(first)]!.text) === fold(words!)
-    ? [placeOf(first)]
-    : undefined
+  ]
+    .map((names) => names.map((name) => placeOfLabel(name, options)))
+    .find((places) => places.length > 0 && !places.includes(-1))
+}
+
+/** As in "B) Paris", where the words must not be another option's, or "A) Lima, C) Cusco". */
+function placesByLabelAndWords(answer: string, options: Offered[]) {
+  function read(part: string) {
+    const [, label = '', words = ''] =
+      /^(?!\d\.\d)(\(?\w[.)]|\w(?= [-–:(]))\s*(.+)$/s.exec(part) ?? []
+    const place = label ? placeOfLabel(label, options) : -1
+    const isNamed = ({ text }: Offered) => fold(text) === fold(words)
+    return { place, fits: place >= 0 && isNamed(options[place]!), namesOne: options.some(isNamed) }
+  }
+  const whole = read(unprefixed(answer))
+  if (whole.fits) return [whole.place]
+  const parts = unprefixed(answer).split(BEFORE_A_LABEL).map(read)
+  if (parts.length > 1)
+    return parts.every(({ fits }) => fits) ? parts.map(({ place }) => place) : undefined
+  return whole.place < 0 || whole.namesOne ? undefined : [whole.place]
 }
 
 function placesByText(answer: string, options: Offered[]) {
@@ -49,7 +67,7 @@ function placesByText(answer: string, options: Offered[]) {
 }
 
 const numbered = (options: Offered[]) =>
-  options.map(({ text }, at) => ({ text, label: String(at + 1) }))
+  options.map(({ text, label }, at) => ({ text, label: String(numberOfLetter(label) ?? at + 1) }))
 
 /** It is the place of an option, as 2 is B's, and can be read in no other way. */
 export const namesByPlace = (answer: string, options: Offered[]) =>
@@ -71,7 +89,8 @@ export function placesNamed(answer: string, options: Offered[], { byPlace, label
   const byLabel =
     placesByLabel(answer, options) ??
     (byPlace ? placesByLabel(answer, numbered(options)) : undefined)
-  if (byLabel && byText && !labelWins && byLabel.join() !== byText.join())
+  const isLetter = labelWins && /^\(?\w[.)]?$/.test(answer)
+  if (byLabel && byText && !isLetter && byLabel.join() !== byText.join())
     skip(
       phrase('Its answer, “{answer}”, is the label of one option and the text of another.', {
         answer,
@@ -80,22 +99,30 @@ export function placesNamed(answer: string, options: Offered[], { byPlace, label
   return (
     byLabel ??
     byText ??
+    placesByLabelAndWords(answer, options) ??
     skip(phrase('Its answer, “{answer}”, is none of its options.', { answer: answer.slice(0, 80) }))
   )
 }
 
+/** Nobody types a whole one to the letter. */
+export const isSentence = (text: string) => text.split(/\s+/).length > 6
+
 /** The key of a question that has no options: true or false, a number, or words. */
-export function keyOfAnswer(answer: string, language: string, asWords = false): Key {
-  const word = fold(answer).replace(/\.$/, '')
-  if (!word) skip(NO_KEY)
-  if (!asWords && /^(true|verdadero|verdadeiro|vrai|false|falso|faux)$/.test(word))
-    return trueOrFalse(!word.startsWith('f'))
+export function keyOfAnswer(written: string, language: string, asWords = false): Key {
+  const answer = splitAtLatex(written)
+    .map((piece) => (typeof piece === 'string' ? piece : latexToText(piece.latex)))
+    .join('')
+  if (/^\.?$/.test(fold(answer))) skip(NO_KEY)
+  const truth = asWords ? undefined : truthOf(answer)
+  if (truth !== undefined) return trueOrFalse(truth)
   const [number = '', margin = '0'] = answer.split(/±|\+\/?-/)
   const [value, tolerance] = [readNumber(number, language), readNumber(margin, language)]
   if (!asWords && value !== null && tolerance !== null)
     return { kind: 'numeric', accepted: [{ value, tolerance, credit: 1 }] }
-  // Nobody types a whole sentence to the letter.
-  if (!asWords && !/[|;]/.test(answer) && answer.split(/\s+/).length > 6) return { kind: 'essay' }
-  const texts = answer.split(/[|;]/).map((text) => text.trim())
+  // Neither (2; 3) nor |x| is a list.
+  const texts = (/^\|.*\|/.test(answer) ? [answer] : answer.split(/[|;](?![^([]{0,99}[)\]])/)).map(
+    (text) => text.trim(),
+  )
+  if (!asWords && !answer.includes('|') && texts.some(isSentence)) return { kind: 'essay' }
   return { kind: 'short', accepted: texts.filter(Boolean).map((text) => ({ text, credit: 1 })) }
 }

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto'
+import { posix } from 'node:path'
 import { phrase } from '@hybrid-school/core'
 import {
   FEEDBACK_LOST,
@@ -12,9 +14,17 @@ import {
   type Note,
   type ReadQuestion,
 } from '../shape'
-import { htmlOf, isBlank, numberOf, plainOf, topicOfCategory, trueOrFalse } from '../writing'
+import {
+  htmlOf,
+  isBlank,
+  numberOf,
+  plainOf,
+  topicOfCategory,
+  trueOrFalse,
+  truthOf,
+} from '../writing'
 import { allIn, assertWhole, childOf, childrenOf, innerHtml, textOf, type Element } from '../xml'
-import { readEmbedded, withoutWildcards } from './embedded'
+import { readEmbedded, withoutAnyOther, withoutWildcards } from './embedded'
 
 /** Moodle passes over this element, in which our export keeps what Moodle has no place for. */
 export const OWN_ELEMENT = 'hybridschool'
@@ -30,8 +40,19 @@ function sourceOf(holder: Element | undefined) {
   return childrenOf(text).length > 0 ? innerHtml(text) : textOf(text)
 }
 
-const richOf = (holder: Element | undefined, format?: string) =>
-  htmlOf(sourceOf(holder), holder?.attribs.format ?? format)
+const OWN_FILES = '@@PLUGINFILE@@/'
+
+/** Each text has its own files, and pictures that were pasted all have one name. This tells them apart. */
+const folderOf = (holder: Element | undefined) =>
+  `@@${hash('sha256', childrenOf(holder, 'file').map(textOf).join())}@@/`
+
+function richOf(holder: Element | undefined, format?: string) {
+  const source = sourceOf(holder)
+  const placed = source.includes(OWN_FILES)
+    ? source.replaceAll(OWN_FILES, folderOf(holder))
+    : source
+  return htmlOf(placed, holder?.attribs.format ?? format)
+}
 
 function flagOf(parent: Element, name: string) {
   const value = valueOf(parent, name)
@@ -55,15 +76,12 @@ function readNumerical(question: Element, note: Note): Key {
   const units = allIn(question, 'unit')
   if (units.length > 1 || Number(valueOf(question, 'unitgradingtype')) > 0)
     note(phrase('Only its first unit is kept, and the unit earns no points.'))
-  const answers = answersOf(question)
-  if (answers.some(({ text, credit }) => text === '*' && credit > 0))
-    note(phrase('Any other number earned some points. Here it earns none.'))
-  const accepted = answers
-    .filter(({ text }) => text !== '*')
-    .map(({ answer, text, credit, feedback }) => {
+  const accepted = withoutAnyOther(answersOf(question), note).map(
+    ({ answer, text, credit, feedback }) => {
       const tolerance = Math.abs(numberOf(valueOf(answer, 'tolerance') || '0'))
       return { value: numberOf(text), tolerance, credit, feedback }
-    })
+    },
+  )
   return { kind: 'numeric', accepted, unit: valueOf(units[0], 'unit_name') }
 }
 
@@ -101,12 +119,12 @@ function readKey(question: Element, type: string, format: string | undefined, no
     }
     case 'truefalse': {
       const answers = answersOf(question, format)
-      const [yes, no] = [/^true$/i, /^false$/i].map(
-        (word, place) => answers.find(({ text }) => word.test(text)) ?? answers[place],
+      const [yes, no] = [true, false].map(
+        (truth, place) => answers.find(({ text }) => truthOf(text) === truth) ?? answers[place],
       )
       const isTrue = (yes?.credit ?? 0) > 0
       if (isTrue === (no?.credit ?? 0) > 0 && yes !== no) skip(NO_KEY)
-      if (yes === no) return trueOrFalse(/^true$/i.test(yes?.text ?? skip(NO_KEY)) === isTrue)
+      if (yes === no) return trueOrFalse((truthOf(yes?.text ?? '') ?? skip(NO_KEY)) === isTrue)
       return trueOrFalse(isTrue, yes?.feedback, no?.feedback)
     }
     case 'shortanswer': {
@@ -160,6 +178,7 @@ function withOwnFields(read: ReadQuestion, own: Element): ReadQuestion {
     if (each?.kind === 'numeric') each.unit = attribs.unit
   })
   if (key.kind === 'essay') {
+    key.acceptsPhotos = own.attribs.photos === '1'
     key.keywords = childrenOf(own, 'keyword').map((keyword) => {
       const [term = '', ...alternatives] = childrenOf(keyword, 'term').map(textOf)
       return { term, alternatives, weight: numberOf(keyword.attribs.weight ?? '1') }
@@ -178,8 +197,14 @@ function withOwnFields(read: ReadQuestion, own: Element): ReadQuestion {
   }
 }
 
-function fileIn(question: Element, name: string) {
-  const file = allIn(question, 'file').findLast(({ attribs }) => attribs.name === name)
+function fileIn(question: Element, path: string) {
+  const named = allIn(question, 'file').filter(
+    ({ attribs }) => attribs.name === posix.basename(path),
+  )
+  const file =
+    named.length > 1
+      ? named.findLast(({ parent }) => path.includes(folderOf(parent as Element)))
+      : named[0]
   return file && Buffer.from(textOf(file), 'base64')
 }
 
@@ -212,7 +237,7 @@ function readQuestion(question: Element, note: Note): ReadQuestion {
     explanation: richOf(childOf(question, 'generalfeedback'), format),
     modelAnswer: plainOf(richOf(childOf(question, 'graderinfo'))),
     shuffle: type === 'multichoice' ? (flagOf(question, 'shuffleanswers') ?? true) : undefined,
-    findFile: (name) => fileIn(question, name),
+    findFile: (path) => fileIn(question, path),
   }
   const own = childOf(question, OWN_ELEMENT)
   return own ? withOwnFields(read, own) : read

@@ -13,7 +13,7 @@ import {
   type Note,
   type ReadQuestion,
 } from '../shape'
-import { htmlOf, numberOf, trueOrFalse } from '../writing'
+import { fromPlain, htmlOf, numberOf, trueOrFalse } from '../writing'
 import { keyOfAnswer, namesByPlace, placesNamed } from './keyCells'
 
 /** By folded heading, with only its letters and digits. The first that fits names the column. */
@@ -43,6 +43,14 @@ type Column = keyof typeof COLUMNS
 
 /** The kinds whose answer is words, even if it looks like a number or a letter. */
 const IN_WORDS = /^(short|fill|(resposta)?curta|(respuesta)?corta)/
+
+/** These may head several columns. Of any other, the first is read. */
+const REPEATED: Column[] = ['option', 'options', 'credit', 'wrong', 'number']
+
+/** A tag by itself, as in "Is a<b or c>d?", is part of the words. */
+const MARKUP = /<\/\w+>|<img\s|\S<br ?\/?>|<br ?\/?>[\p{L}\d]|&#?\w{2,8};/iu
+
+const cellHtml = (text: string) => (MARKUP.test(text) ? htmlOf(text) : fromPlain(text))
 
 const squashed = (heading: string) => fold(heading).replace(/[^\p{L}\d]/gu, '')
 
@@ -77,7 +85,7 @@ interface Counting {
 
 function keyOfCredits(options: Row['options']): Key {
   const credited = options.map(({ text, credit }) => ({
-    html: htmlOf(text),
+    html: cellHtml(text),
     credit: numberOf(credit || '0') / 100,
   }))
   const earning = credited.filter(({ credit }) => credit > 0)
@@ -91,7 +99,7 @@ function readKey({ cell, options, wrong }: Row, language: string, counting: Coun
     kind: 'choice',
     several: right.length > 1 || /^(multi|checkbox|multiple(answers?|response|select))$/.test(kind),
     options: texts.map((text, at) => ({
-      html: htmlOf(text),
+      html: cellHtml(text),
       credit: right.includes(at) ? 1 / right.length : 0,
     })),
   })
@@ -190,16 +198,19 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
       const picture = row.cell('picture') && `<img src="${encodeURI(row.cell('picture'))}">`
       return {
         key,
-        prompt: htmlOf(row.cell('prompt')) + picture,
+        prompt: cellHtml(row.cell('prompt')) + picture,
         points: row.cell('points') ? numberOf(row.cell('points')) : undefined,
-        explanation: htmlOf(row.cell('explanation')),
-        passage: htmlOf(row.cell('passage')),
+        explanation: cellHtml(row.cell('explanation')),
+        passage: cellHtml(row.cell('passage')),
         modelAnswer: key.kind === 'essay' ? row.cell('answer') : undefined,
         shuffle: row.wrong.length > 0 || undefined,
       }
     },
   }))
-  const unknown = headings.filter((_, at) => !columns[at])
+  const unknown = headings.filter((_, at) => {
+    const column = columns[at]
+    return !column || (!REPEATED.includes(column) && columns.indexOf(column) < at)
+  })
   const notes = [
     ...(unknown.length > 0
       ? [phrase('These columns were not read: {names}.', { names: unknown.join(', ') })]

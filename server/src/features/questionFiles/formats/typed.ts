@@ -3,32 +3,18 @@ import {
   NO_KEY,
   NO_OPTIONS,
   TAKEN_AS_ESSAY,
+  inNoQuestion,
   skip,
   type Bank,
   type Entry,
   type Note,
   type ReadQuestion,
 } from '../shape'
-import { fromPlain, numberOf } from '../writing'
-import { keyOfAnswer, namesByPlace, placesNamed } from './keyCells'
+import { numberOf } from '../writing'
+import { isSentence, keyOfAnswer, namesByPlace, placesNamed } from './keyCells'
+import { letterOf, nextLetter, OBJECT, optionsOn, type Line, type Option } from './lines'
 
 // Questions as teachers type them. Aiken is the strictest case of this.
-
-/** A line of plain text or of a Word file, whose label can be cut from its formatted words. */
-export interface Line {
-  text: string
-  startsParagraph: boolean
-  html(from: number, to: number): string
-  isBold(from: number, to: number): boolean
-}
-
-interface Option {
-  label: string
-  text: string
-  html: string
-  starred: boolean
-  bold: boolean
-}
 
 interface Typed {
   number?: number
@@ -45,8 +31,11 @@ interface Typed {
 
 const NUMBER =
   /^(?:(?:q|question|pregunta|quest[aã]o)\.? ?(\d{1,5})\b ?[.):–-]*|\(?(\d{1,5}) ?(?:\.-|[.:](?!\d)|\)|[–-] ))\s*/i
-const OPTION = /^(?:[-•] )?(\*\s*|\[x\]\s*)?[([]?([a-z])(?:\.-|[)\]]|\.(?![a-z]\.)|:(?= ))\s*/i
-const STAR = /^\*(?!.*\*)\s*(?=\S)|(?<=[^\s*])\s?(?:\*|✓|✔|\((?:correct|correcta|correta)\))$/i
+const DASHED = /^\d+ [–:-] /
+/** As in "10 - 4 = ?". */
+const SUM = /^\d+ [–:-] (?:[\d($\\\ufffc]|[a-z]\b)/
+/** Where a worksheet leaves room for the student. */
+const BLANK = /^(?:___|\.\.\.|…)/
 const FIELDS = {
   answer:
     /^(?:(?:correct|right) (?:answers?|option)|answers?|ans|key|correct|respuestas?(?: correctas?)?|respostas?(?: corretas?)?|gabarito|antwort|risposta|jawaban|ответ|(?:bonne )?r[ée]ponses?) ?(?:[:=]|[.–-]+ )\s*/i,
@@ -61,51 +50,10 @@ const KEY_HEADING =
 /** Less than this before a question is a title or an instruction. */
 const PASSAGE_CHARACTERS = 200
 
-export function linesOfText(text: string): Line[] {
-  const lines = text.split('\n').map((line) => line.replace(/\u00a0/g, ' ').trim())
-  return lines.flatMap((line, at) =>
-    line
-      ? {
-          text: line,
-          startsParagraph: !lines[at - 1],
-          html: (from: number, to: number) => fromPlain(line.slice(from, to)),
-          isBold: () => false,
-        }
-      : [],
-  )
-}
-
-const nextLetter = (letter: string) => String.fromCharCode(letter.charCodeAt(0) + 1)
-
-/** The options on a line, from `start`: one, or several side by side. */
-function optionsOn(line: Line, start: number, isAlone: boolean): Option[] {
-  const [label, star, letter] = OPTION.exec(line.text.slice(start))!
-  let from = start + label.length
-  const sign = label.trim().at(-1)!
-  const follower = `\\s(?=\\*?\\(?${nextLetter(letter!)}\\${sign}\\s)`
-  const next = isAlone || /z/i.test(letter!) ? -1 : line.text.slice(from).search(follower)
-  let to = next < 0 ? line.text.length : from + next
-  to = from + line.text.slice(from, to).trimEnd().length
-  const mark = star ? null : STAR.exec(line.text.slice(from, to))
-  if (mark?.index === 0) from += mark[0].length
-  else if (mark) to -= mark[0].length
-  const option = {
-    label: letter!.toLowerCase(),
-    text: line.text.slice(from, to),
-    html: line.html(from, to),
-    starred: !!(star ?? mark),
-    bold: line.isBold(from, to),
-  }
-  if (next < 0) return [option]
-  const rest = start + label.length + next + 1
-  return OPTION.test(line.text.slice(rest)) ? [option, ...optionsOn(line, rest, false)] : [option]
-}
-
-const letterOf = (line?: Line) => OPTION.exec(line?.text ?? '')?.[2]?.toLowerCase()
-
 function gather(lines: Line[]) {
   const all: Typed[] = []
   let topic: string | undefined
+  const dashesNumber = lines.some(({ text }) => DASHED.test(text) && !SUM.test(text))
   const begin = (number?: number) =>
     all[all.push({ number, topic, stem: [], words: '', options: [] }) - 1]!
   function addStem(typed: Typed, line: Line, from = 0) {
@@ -126,10 +74,10 @@ function gather(lines: Line[]) {
     if (field === 'topic') return void (topic = text.slice(from))
     if (field && current && current[field] === undefined)
       return void (current[field] =
-        field === 'explanation' ? line.html(from, text.length) : text.slice(from))
+        field === 'explanation' ? line.html(from, text.length) : line.words(from, text.length))
 
     const [label, named, bare] = NUMBER.exec(text) ?? []
-    if (label) {
+    if (label && (dashesNumber || !SUM.test(text))) {
       const number = Number(named ?? bare)
       const isListed =
         isAsking && current.number !== undefined && !named && number === (current.listed ?? 0) + 1
@@ -143,20 +91,32 @@ function gather(lines: Line[]) {
     // "I." before the first option numbers a statement, and "A. Lincoln" before one begins the question.
     const isOption =
       letter && (isAsking ? !/[ivx]/.test(letter) && following !== 'a' : !!current?.options.length)
-    if (current && isOption && (current.answer === undefined || isAsking))
-      return void current.options.push(...optionsOn(line, 0, following === nextLetter(letter)))
+    if (current && isOption && (current.answer === undefined || isAsking)) {
+      // In a column of options, "D. Robert E. Lee" is one.
+      const endsColumn =
+        nextLetter(letterOf(lines[at - 1]) ?? letter) === letter && !/\)|\t| {2}/.test(text)
+      const isAlone = following === nextLetter(letter) || endsColumn
+      return void current.options.push(...optionsOn(line, 0, isAlone))
+    }
     if (current?.options.length === 0 && letter === 'a' && following === 'b')
       return void current.options.push(...optionsOn(line, 0, true))
 
-    if (isAsking && (current.number !== undefined || !line.startsParagraph))
+    const isInStem = isAsking && current.explanation === undefined
+    if (isInStem && (current.number !== undefined || !line.startsParagraph))
       return addStem(current, line)
     const last = current?.options.at(-1)
+    const followsLabel = [FIELDS.answer, FIELDS.explanation].some(
+      (label) => lines[at - 1]?.text.replace(label, '') === '',
+    )
     const goesOn =
       following !== 'a' &&
-      (!line.startsParagraph || (!!last && following === nextLetter(last.label)))
+      (!line.startsParagraph || followsLabel || (!!last && following === nextLetter(last.label)))
+    const modelAnswer = current?.number !== undefined && !last ? current.answer : undefined
     if (goesOn && current?.explanation !== undefined)
       current.explanation += line.html(0, text.length)
     else if (goesOn && last && current!.answer === undefined) last.html += line.html(0, text.length)
+    else if (goesOn && modelAnswer !== undefined && isSentence(modelAnswer || text))
+      current!.answer = `${modelAnswer} ${line.words(0, text.length)}`.trim()
     else addStem(begin(), line)
   })
   return all
@@ -170,7 +130,12 @@ function readQuestion(
   note: Note,
 ): ReadQuestion {
   const { options, explanation } = typed
-  const answers = [typed.answer, listed].filter((answer): answer is string => !!answer)
+  const answers = [typed.answer, listed].filter(
+    (answer): answer is string => !!answer && !BLANK.test(answer),
+  )
+  const isPictured = (answer: string) =>
+    options.length > 0 ? answer === OBJECT : answer.includes(OBJECT)
+  if (answers.some(isPictured)) skip(NO_KEY)
   const asked = {
     prompt: typed.stem.join(''),
     explanation,
@@ -186,17 +151,20 @@ function readQuestion(
   if (new Set(options.map(({ label }) => label)).size < options.length)
     skip(phrase('Two of its options have the same letter.'))
 
-  const marked = (mark: 'starred' | 'bold') =>
-    options.flatMap((option, at) => (option[mark] ? at : []))
+  const marked = (isMarked: (option: Option) => boolean) =>
+    options.flatMap((option, at) => (isMarked(option) ? at : []))
   const naming = { byPlace, labelWins: !byPlace }
   const stated = [
     ...answers.map((answer) => placesNamed(answer, options, naming)),
-    marked('starred'),
+    marked(({ starred }) => starred),
   ]
   const [first, ...others] = stated.filter((places) => places.length > 0)
   if (first && others.some((places) => [...places].sort().join() !== [...first].sort().join()))
     skip(phrase('Its key is given twice, and the two differ.'))
-  const right = first ?? marked('bold')
+  // An option with no words can have only its letter in bold.
+  const labelsTell = !options.every(({ hasBoldLabel }) => hasBoldLabel)
+  const right =
+    first ?? marked((each) => each.bold || (labelsTell && each.isWordless && each.hasBoldLabel))
   if (!first && right.length === options.length) skip(NO_KEY)
   const credited = options.map(({ html }, at) => ({
     html,
@@ -207,14 +175,20 @@ function readQuestion(
 
 /** A key at the end: "1. B" on each line, or "1-B 2-C" side by side. */
 function readKeyList(lines: Line[]) {
-  const pairs = lines.flatMap(({ text }) => {
+  const unread: string[] = []
+  const pairs = lines.flatMap((line) => {
+    const text = line.words(0, line.text.length)
     const short = [
       ...text.matchAll(/(?<![\w.])(\d{1,4}) ?[.):–-]? ?([a-z])\b[.)]?(?=[,;]?\s+\d|[,;]?$)/gi),
     ]
     const whole = /^(\d{1,4}) ?[.):–-]\s*(.+)$/.exec(text)
+    if (!whole && short.length === 0) unread.push(text)
     return short.length > 1 || !whole ? short : [whole]
   })
-  return pairs.map(([, number, answer]) => [Number(number), answer!] as const)
+  return {
+    pairs: pairs.map(([, number, answer]) => [Number(number), answer!] as const),
+    unread,
+  }
 }
 
 export function readTyped(lines: Line[], language: string): Bank {
@@ -223,11 +197,11 @@ export function readTyped(lines: Line[], language: string): Bank {
     ({ text }, at) =>
       at > lastOption && KEY_HEADING.test(text) && /^\d/.test(lines[at + 1]?.text ?? ''),
   )
-  const keyList = heading < 0 ? [] : readKeyList(lines.slice(heading + 1))
+  const keyList = readKeyList(heading < 0 ? [] : lines.slice(heading + 1))
   const all = gather(heading < 0 ? lines : lines.slice(0, heading))
   // Where the numbers begin again, a list cannot say which question it means.
   const numbers = all.flatMap(({ number }) => number ?? [])
-  const keys = new Map(new Set(numbers).size === numbers.length ? keyList : [])
+  const keys = new Map(new Set(numbers).size === numbers.length ? keyList.pairs : [])
 
   // One "Answer: 2" that is none of its options may be a slip. Where all are like it, they count options.
   const keyed = all.filter(({ answer, options }) => answer && options.length > 0)
@@ -246,12 +220,7 @@ export function readTyped(lines: Line[], language: string): Bank {
     ]
     if (!isLast && (words.length >= PASSAGE_CHARACTERS || /<(img|table)/.test(prompt)))
       entries.push({ topic, read: () => ({ prompt, key: { kind: 'passage' } }) })
-    else if (words)
-      notes.push(
-        phrase('“{text}” is part of no question, and was left out.', {
-          text: words.trim().slice(0, 80),
-        }),
-      )
+    else if (words) notes.push(inNoQuestion(words))
     loose = []
   }
   for (const typed of all) {
@@ -268,5 +237,6 @@ export function readTyped(lines: Line[], language: string): Bank {
     })
   }
   placeLoose(undefined, true)
+  if (keyList.unread.length > 0) notes.push(inNoQuestion(keyList.unread.join(' ')))
   return { entries, notes }
 }

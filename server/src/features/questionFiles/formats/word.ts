@@ -1,10 +1,11 @@
 import { phrase, sum, type Phrase } from '@hybrid-school/core'
-import { escaped, openTag, tag, type Node } from '@hybrid-school/core/foreign'
+import { convertForeignHtml, escaped, openTag, tag, type Node } from '@hybrid-school/core/foreign'
 import { strFromU8, strToU8, zipSync } from 'fflate'
 import { DomUtils, parseDocument } from 'htmlparser2'
 import { damagedFile, MAX_UNPACKED_BYTES, unpackedTooLarge } from '../../../platform/zip'
+import { plainOf } from '../writing'
 import { allIn, attribute, childOf, childrenOf, parseXml, type Element } from '../xml'
-import type { Line } from './typed'
+import { OBJECT, type Line } from './lines'
 
 export const WORD_BODY = 'word/document.xml'
 
@@ -105,8 +106,6 @@ interface Piece {
   whole?: string
 }
 
-const OBJECT = '\ufffc'
-
 function lineOf(pieces: Piece[], startsParagraph: boolean): Line {
   const all = pieces.map(({ text }) => text).join('')
   const indent = all.length - all.trimStart().length
@@ -119,29 +118,32 @@ function lineOf(pieces: Piece[], startsParagraph: boolean): Line {
     })
   }
   const isStrong = ({ tags }: Piece) => tags.some(({ name }) => name === 'strong')
-  const isBold = (from: number, to: number) => {
-    const words = within(from, to).filter(({ text }) => /[\p{L}\d]/u.test(text))
-    // An option that is only a formula or a picture can have only its letter in bold.
-    return words.length > 0 ? words.every(isStrong) : within(from - 3, from - 1).some(isStrong)
+  function isBold(from: number, to: number) {
+    const written = within(from, to).filter(({ text, whole }) => !whole && text.trim())
+    const words = written.filter(({ text }) => /[\p{L}\d]/u.test(text))
+    return written.length > 0 && (words.length > 0 ? words : written).every(isStrong)
   }
-  return {
-    text: all.trim().replace(/\u00a0/g, ' '),
-    startsParagraph,
-    isBold,
-    html(from, to) {
-      // Bold on the whole of an option is its key, which students must not see.
-      const dropsBold = from > 0 && isBold(from, to)
-      const written = within(from, to).map(({ text, tags, whole }) =>
-        tags
-          .filter(({ name }) => !(dropsBold && name === 'strong'))
-          .reduceRight(
-            (inner, { name, attribs }) => `${openTag(name, attribs)}${inner}</${name}>`,
-            whole ?? escaped(text),
-          ),
-      )
-      return `<div>${written.join('')}</div>`
-    },
+  function html(from: number, to: number) {
+    // Bold on the whole of an option is its key, which students must not see.
+    const dropsBold = from > 0 && isBold(from, to)
+    const written = within(from, to).map(({ text, tags, whole }) =>
+      tags
+        .filter(({ name }) => !(dropsBold && name === 'strong'))
+        .reduceRight(
+          (inner, { name, attribs }) => `${openTag(name, attribs)}${inner}</${name}>`,
+          whole ?? escaped(text),
+        ),
+    )
+    return `<div>${written.join('')}</div>`
   }
+  const text = all.trim().replace(/\u00a0/g, ' ')
+  function words(from: number, to: number) {
+    const written = html(from, to)
+    return /<(?:m:omath|su[bp]>)/.test(written) && !/<(?:img|table)/.test(written)
+      ? plainOf(convertForeignHtml(written).html).replace(/\s+/g, ' ')
+      : text.slice(from, to)
+  }
+  return { text, startsParagraph, isBold, html, words }
 }
 
 /** A table that only lays out questions or options is read cell by cell. */
