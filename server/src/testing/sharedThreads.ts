@@ -6,8 +6,9 @@ import { packagePath } from '../platform/paths'
 import * as pools from '../platform/workers/pool'
 
 const BUILT_WORKER = pathToFileURL(packagePath('dist/server/reader.worker.js'))
+const SHARED_READER = new URL('./sharedReader.js', import.meta.url)
 
-const threads = pools.openPool({ dataDir: '' }, new URL('./sharedReader.js', import.meta.url))
+const threads = pools.openPool({ dataDir: '' }, SHARED_READER, console.error)
 let servers = 0
 
 function borrowThreads({ dataDir, databaseUrl }: DatabaseLocation) {

@@ -6,8 +6,8 @@ import { startClassroom } from '../../testing/classroom'
 import { READER_WORKER } from './tasks'
 
 test('one account cannot take every place in the queue for long reads', async () => {
-  const { services, teacher, colleague } = await startClassroom()
-  const readers = new Readers(services.settings, READER_WORKER)
+  const { app, services, teacher, colleague } = await startClassroom()
+  const readers = new Readers(services.settings, READER_WORKER, app.log)
   onTestFinished(() => readers.close())
   const read = ({ id, networkId, schoolId, role }) =>
     readers

@@ -21,31 +21,48 @@ export interface TaskOutcome {
 const THREADS = 2
 const IDLE_MS = 10 * MINUTE_MS
 
-const loading = (file: URL) => ({
-  filename: file.href,
-  execArgv: file.pathname.endsWith('.ts')
-    ? ['--import', new URL('./registerTsx.js', import.meta.url).href]
-    : [],
-})
+type PoolOptions = ConstructorParameters<typeof Piscina>[0]
+
+/** Hears why a thread died with no task in hand, as one does that cannot start. */
+type OnFault = (error: Error) => void
+
+/** Threads start when a task needs one. One that dies fails its own task. */
+function threadsFor<Task, Result>(file: URL, onFault: OnFault, options: PoolOptions) {
+  const pool = new Piscina<Task, Result>({
+    filename: file.href,
+    execArgv: file.pathname.endsWith('.ts')
+      ? ['--import', new URL('./registerTsx.js', import.meta.url).href]
+      : [],
+    minThreads: 0,
+    // Otherwise, whenever a task starts, the next in line goes to the back.
+    stricterFIFO: true,
+    ...options,
+  })
+  // Piscina replaces no thread above its minimum, so those who wait for the last would wait for
+  // ever. Destroying the pool fails them, and leaves it fit for use.
+  function failStranded() {
+    if (pool.threads.length === 0 && pool.queueSize > 0) void pool.destroy()
+  }
+  return pool.on('error', onFault).on('workerDestroy', () => queueMicrotask(failStranded))
+}
 
 /** Runs a module's default export on a thread of its own, which ends with it or with `signal`. */
 export async function runOnce<Task, Result>(file: URL, task: Task, signal: AbortSignal) {
-  const pool = new Piscina<Task, Result>({ ...loading(file), minThreads: 0, maxThreads: 1 })
-  pool.on('error', () => {})
-  return pool.run(task, { signal }).finally(() => pool.destroy())
+  let fault: Error | undefined
+  const pool = threadsFor<Task, Result>(file, (error) => (fault = error), { maxThreads: 1 })
+  return pool
+    .run(task, { signal })
+    .catch((error: unknown) => Promise.reject(fault ?? error))
+    .finally(() => pool.destroy())
 }
 
-export function openPool({ dataDir, databaseUrl }: DatabaseLocation, file: URL) {
-  const pool = new Piscina<TaskRequest, TaskOutcome>({
-    ...loading(file),
+export function openPool({ dataDir, databaseUrl }: DatabaseLocation, file: URL, onFault: OnFault) {
+  return threadsFor<TaskRequest, TaskOutcome>(file, onFault, {
     name: 'read',
     workerData: { dataDir, databaseUrl },
-    minThreads: 0,
     maxThreads: THREADS,
     idleTimeout: IDLE_MS,
     // A thread that sleeps between tasks would not notice its database connections closing.
     atomics: 'disabled',
   })
-  // A thread that dies fails its own task and is replaced; unheard, it would end the process.
-  return pool.on('error', () => {})
 }

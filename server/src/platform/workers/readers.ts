@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs'
 import { phrase } from '@hybrid-school/core'
-import type { FastifyInstance } from 'fastify'
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify'
 import { sqliteFile } from '../db/open'
 import type { Caller, Scope } from '../db/scope'
 import { ApiError } from '../http/apiError'
@@ -42,6 +42,7 @@ export class Readers {
   constructor(
     private readonly settings: Settings,
     private readonly worker: ReaderWorker,
+    private readonly log: FastifyBaseLogger,
   ) {
     this.taskNames = new Map(Object.entries(worker.tasks).map(([name, task]) => [task, name]))
   }
@@ -58,7 +59,9 @@ export class Readers {
     if (students <= MAX_STUDENTS_IN_PLACE || this.isInMemory())
       return (await task(scope, ...(rest as never[]))) as ResultOf<Task>
     const pool = await (this.pool ??= import('./pool').then((m) =>
-      m.openPool(this.settings, this.worker.file),
+      m.openPool(this.settings, this.worker.file, (err) =>
+        this.log.error({ err }, 'a thread for long reads failed'),
+      ),
     ))
     if (pool.queueSize >= MAX_WAITING_TASKS) {
       throw new ApiError(
@@ -95,7 +98,7 @@ export class Readers {
 }
 
 export function addReaders(app: FastifyInstance, worker: ReaderWorker) {
-  const readers = new Readers(app.services.settings, worker)
+  const readers = new Readers(app.services.settings, worker, app.log)
   app.decorate('readers', readers)
   app.addHook('onClose', () => readers.close())
 }
