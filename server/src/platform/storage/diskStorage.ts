@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs'
-import { link, mkdir, open, readdir, rm, writeFile } from 'node:fs/promises'
+import { copyFile, link, mkdir, open, readdir, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { Readable } from 'node:stream'
 import { isStorageKey, type Storage } from './storage'
 import { PARTIAL, placeFile } from './syncToDisk'
 
@@ -26,7 +27,15 @@ export function diskStorage(dataDir: string): Storage {
   }
 
   return {
-    put: async (key, content) => placeFile(pathOf(key), (path) => writeFile(path, content)),
+    async put(key, content) {
+      // Its error is thrown once it is read. Unheard until then, it would end the process.
+      const stream = content instanceof Readable ? content.on('error', () => {}) : undefined
+      try {
+        await placeFile(pathOf(key), (path) => writeFile(path, content))
+      } finally {
+        stream?.destroy()
+      }
+    },
 
     async read(key, range) {
       try {
@@ -53,7 +62,10 @@ export function diskStorage(dataDir: string): Storage {
       return new DiskUploads({ directory: uploadsFolder })
     },
 
-    keepUpload: (uploadId, key) =>
-      placeFile(pathOf(key), (path) => link(join(uploadsFolder, uploadId), path)),
+    keepUpload(uploadId, key) {
+      const upload = join(uploadsFolder, uploadId)
+      // A link costs nothing, but cannot reach another disk.
+      return placeFile(pathOf(key), (path) => link(upload, path).catch(() => copyFile(upload, path)))
+    },
   }
 }
