@@ -21,7 +21,14 @@ export function decodeSheet(bytes: Uint8Array, charset = 'utf-8') {
 }
 
 /** Separators, spaces and empty quotation marks, as a spreadsheet saves a row that was once used. */
-const BLANK_LINE = /^(?:[^\S\r\n]|[,;|]|""){1,2000}$/gm
+const BLANK_LINE = /^(?:[^\S\r\n]|[,;|]|""){1,2000}$/
+/** It can hold lines that look blank, and are not. */
+const QUOTED_CELL = /(?=")(?<=(?:^|[,;|\t]) *)(?:"[^"]*"){1,2000}/
+const BLANK_OR_QUOTED = new RegExp(`${BLANK_LINE.source}|(${QUOTED_CELL.source})`, 'gm')
+
+/** The parser passes over an empty line many times faster than over a row of empty cells. */
+const withBlanksEmptied = (text: string) =>
+  text.replace(BLANK_OR_QUOTED, (_line, quoted?: string) => quoted ?? ' ')
 
 export interface ParsedRow {
   /** As a spreadsheet numbers it. */
@@ -35,8 +42,7 @@ const rowsPassed = (info: Partial<Info>) => (info.records ?? 0) + (info.empty_li
 export function parseRows(text: string, delimiter: string | string[], most?: number) {
   const rows: ParsedRow[] = []
   try {
-    // The parser passes over an empty line many times faster than over a row of empty cells.
-    parse(text.replace(BLANK_LINE, ' '), {
+    parse(withBlanksEmptied(text), {
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,

@@ -42,6 +42,16 @@ test('the table is found under a title and behind a cover sheet, and rows keep t
   })
 })
 
+test('a quoted cell keeps a line that looks like a blank row, and blank rows do not count', async () => {
+  const blankRows = ',\n"",""\n'.repeat(10)
+  const file = `Name,Mark\n5" nail,1\n${blankRows}"H\n|\nH-C-H", "say\n""\n;\nend"\n${blankRows}Ana,7`
+  expect((await read(strToU8(file))).rows).toEqual([
+    { number: 2, cells: ['5" nail', '1'] },
+    { number: 23, cells: ['H\n|\nH-C-H', 'say\n"\n;\nend'] },
+    { number: 44, cells: ['Ana', '7'] },
+  ])
+})
+
 test('a workbook that is too large, damaged or of another kind is refused with the cause', async () => {
   const file = await toXlsx([['Name'], ['Ana']])
   const parts = unzipSync(file)
