@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring'
 import type { Transporter } from 'nodemailer'
 import type { Settings } from '../settings'
 
@@ -36,7 +37,7 @@ export type Mailer = ReturnType<typeof openMailer>
 export function openMailer(smtpUrl: string, { mailFrom, publicUrl }: Settings) {
   const url = withDefaults(smtpUrl)
   // Most mail services accept only the account's own address as the sender.
-  const account = url.username.replace('%40', '@')
+  const account = unescape(url.username)
   const { hostname } = new URL(publicUrl ?? smtpUrl)
   const from = mailFrom ?? (account.includes('@') ? account : `no-reply@${hostname}`)
   const verdictTimeoutMs = Number(url.searchParams.get('verdictTimeout'))

@@ -16,17 +16,20 @@ function folderIn(parent: string) {
   return folder
 }
 
-test.runIf(hasOtherDisk)('an upload is kept in a folder that was moved to another disk', async () => {
-  const dataDir = folderIn(tmpdir())
-  symlinkSync(folderIn(OTHER_DISK), join(dataDir, 'storage'))
-  const storage = diskStorage(dataDir)
-  const uploads = await storage.openUploads()
-  await uploads.create(new Upload({ id: 'one', size: 6, offset: 0 }))
-  await uploads.write(Readable.from(['lesson']), 'one', 0)
-  await storage.keepUpload('one', 'media/one')
-  await uploads.remove('one')
-  expect(await text(await storage.read('media/one'))).toBe('lesson')
-})
+test.runIf(hasOtherDisk)(
+  'an upload is kept in a folder that was moved to another disk',
+  async () => {
+    const dataDir = folderIn(tmpdir())
+    symlinkSync(folderIn(OTHER_DISK), join(dataDir, 'storage'))
+    const storage = diskStorage(dataDir)
+    const uploads = await storage.openUploads()
+    await uploads.create(new Upload({ id: 'one', size: 6, offset: 0 }))
+    await uploads.write(Readable.from(['lesson']), 'one', 0)
+    await storage.keepUpload('one', 'media/one')
+    await uploads.remove('one')
+    expect(await text(await storage.read('media/one'))).toBe('lesson')
+  },
+)
 
 test('a stream that fails before it is read fails its own put, and one that is not read is closed', async () => {
   const dataDir = folderIn(tmpdir())

@@ -65,7 +65,9 @@ export function diskStorage(dataDir: string): Storage {
     keepUpload(uploadId, key) {
       const upload = join(uploadsFolder, uploadId)
       // A link costs nothing, but cannot reach another disk.
-      return placeFile(pathOf(key), (path) => link(upload, path).catch(() => copyFile(upload, path)))
+      return placeFile(pathOf(key), (path) =>
+        link(upload, path).catch(() => copyFile(upload, path)),
+      )
     },
   }
 }
