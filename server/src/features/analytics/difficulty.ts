@@ -19,7 +19,7 @@ import { keyOf, readTopicNames } from './keys'
 import { Leaders } from './leaders'
 import { eachStanding, readStandings } from './results'
 import { boundsOf, slicePage } from './slicePage'
-import { readNames, readRankedNames, studentIdsIn, studentsIn, type View } from './view'
+import { readNamesIn, readRankedNames, studentIdsIn, type View } from './view'
 import { addWhereabouts } from './whereabouts'
 
 export const weakTopicsOf = ({ topics }: Standing, onlyTopic?: string) =>
@@ -103,7 +103,7 @@ export async function readNeediest(scope: Scope, view: View, count: number) {
 export type Neediest = Awaited<ReturnType<typeof readNeediest>>
 
 export async function readHeatMap(scope: Scope, view: View): Promise<HeatMap> {
-  const names = await readNames(scope, studentsIn(scope, view), view)
+  const names = await readNamesIn(scope, view)
   const standings = await readStandings(scope, studentIdsIn(scope, view), view.filter)
   const topicName = await readTopicNames(scope)
   const { topics } = summarize(tallyOf(standings.values()), view.students, topicName)

@@ -19,7 +19,7 @@ import { readStandIns } from './nameable'
 import { eachStanding } from './results'
 import { slicePage } from './slicePage'
 import { pair, readTestWork } from './testWork'
-import { readNames, studentsIn, type View } from './view'
+import { readNamesIn, type View } from './view'
 import { addWhereabouts } from './whereabouts'
 
 const TESTS_PER_QUERY = 500
@@ -163,7 +163,7 @@ export async function readUnassessed(
   await eachStanding(scope, view, (standing, studentId) => {
     if (topicKey ? totalsOn(standing, topicKey) : standing.possible > 0) assessed.add(studentId)
   })
-  const names = await readNames(scope, studentsIn(scope, view), view)
+  const names = await readNamesIn(scope, view)
   const unassessed = names.filter(({ studentId }) => !assessed.has(studentId))
   const { items, nextCursor } = slicePage(unassessed, page)
   if (items.length === 0) return { items: [], nextCursor, total: unassessed.length }

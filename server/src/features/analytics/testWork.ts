@@ -31,19 +31,32 @@ type AttemptState = Pick<AttemptRow, 'state' | 'holdReason'>
 /** Two ids as one key of a map. */
 export const pair = (first: string, second: string) => `${first} ${second}`
 
+/**
+ * Gives the way to the rows about one student and item. Most pairs have none, and joining two long
+ * ids into a key would cost more than all the rest of finding that out.
+ */
+function byPair<Row extends { studentId: string }>(rows: Row[], itemOf: (row: Row) => string) {
+  const byStudent = new Map<string, Map<string, Row[]>>()
+  for (const row of rows) {
+    const byItem = byStudent.get(row.studentId) ?? new Map<string, Row[]>()
+    byStudent.set(row.studentId, byItem.set(itemOf(row), [...(byItem.get(itemOf(row)) ?? []), row]))
+  }
+  return (studentId: string, itemId: string) => byStudent.get(studentId)?.get(itemId)
+}
+
 /** What the server knows of students' devices: when each last synced, and what they downloaded. */
 export async function readDevices(scope: NetworkScope, whose: Whose) {
   const syncs = await readSyncs(scope, whose)
   const downloads = await readDownloads(scope, whose)
   const onDevices = await readHolders(scope, whose)
   const lastSyncs = new Map(syncs.map(({ studentId, lastSyncAt }) => [studentId, lastSyncAt]))
-  const holders = new Map(onDevices.map((row) => [pair(row.studentId, row.itemId), row.lastSyncAt]))
-  const held = new Set([...downloads, ...onDevices].map((row) => pair(row.studentId, row.itemId)))
+  const holdersOf = byPair(onDevices, ({ itemId }) => itemId)
+  const downloadsOf = byPair(downloads, ({ itemId }) => itemId)
   return {
     /** Of the longest silent device that holds the item, or else of the student's latest. */
     lastSyncOf: (studentId: string, itemId = '') =>
-      holders.get(pair(studentId, itemId)) ?? lastSyncs.get(studentId) ?? null,
-    hasDownloaded: (studentId: string, itemId: string) => held.has(pair(studentId, itemId)),
+      holdersOf(studentId, itemId)?.[0]!.lastSyncAt ?? lastSyncs.get(studentId) ?? null,
+    hasDownloaded: (studentId: string, itemId: string) => Boolean(downloadsOf(studentId, itemId) ?? holdersOf(studentId, itemId)),
   }
 }
 
@@ -67,24 +80,22 @@ export const readPairedWork = (scope: NetworkScope, pairs: Pair[], onDevices: Pa
 
 async function readWork(scope: NetworkScope, whose: Whose, onDevices = whose) {
   const attempts = await readAttempts(scope, whose)
-  const attemptOf = new Map<string, (typeof attempts)[number]>()
-  for (const row of attempts) {
-    const key = pair(row.studentId, row.testId)
-    const other = attemptOf.get(key)
-    attemptOf.set(key, other ? standingAttempt([other, row])! : row)
-  }
-  const extensions = await readOpenExtensions(scope, whose)
-  const stillHaveTime = new Set(extensions.map((row) => pair(row.studentId, row.testId)))
-  const excusals = await readExcusals(scope, whose)
-  const excused = new Set(excusals.map((row) => pair(row.studentId, row.itemId)))
+  const attemptsOf = byPair(attempts, ({ testId }) => testId)
+  const extensionsOf = byPair(await readOpenExtensions(scope, whose), ({ testId }) => testId)
+  const excusalsOf = byPair(await readExcusals(scope, whose), ({ itemId }) => itemId)
   const { lastSyncOf, hasDownloaded } = await readDevices(scope, onDevices)
 
-  const isExcused = (studentId: string, itemId: string) => excused.has(pair(studentId, itemId))
+  /** The one that the student's mark comes from. */
+  function attemptOf(studentId: string, testId: string) {
+    const all = attemptsOf(studentId, testId)
+    return all && standingAttempt(all)
+  }
+  const isExcused = (studentId: string, itemId: string) => Boolean(excusalsOf(studentId, itemId))
   const isClosedTo = (studentId: string, test: TestDates) =>
-    isTestClosed(test, scope.now()) && !stillHaveTime.has(pair(studentId, test.id))
+    isTestClosed(test, scope.now()) && !extensionsOf(studentId, test.id)
 
   function statusWithoutAttempt(studentId: string, test: TestDates): TestStatus {
-    const isExtended = stillHaveTime.has(pair(studentId, test.id))
+    const isExtended = Boolean(extensionsOf(studentId, test.id))
     // A device that has synced since the test closed would have handed in any work that it held.
     const heardSinceClosing =
       (lastSyncOf(studentId, test.id) ?? 0) > (closingTime(test) ?? Infinity) + GRACE_MS
@@ -93,7 +104,7 @@ async function readWork(scope: NetworkScope, whose: Whose, onDevices = whose) {
   }
 
   function statusOf(studentId: string, test: TestDates): TestStatus {
-    const attempt = attemptOf.get(pair(studentId, test.id))
+    const attempt = attemptOf(studentId, test.id)
     const status = attempt ? attemptStatus(attempt) : statusWithoutAttempt(studentId, test)
     return (!attempt || status === 'setAside') && isExcused(studentId, test.id) ? 'excused' : status
   }
@@ -108,7 +119,7 @@ async function readWork(scope: NetworkScope, whose: Whose, onDevices = whose) {
   })
 
   function workOf(studentId: string, test: TestDates): TestWork {
-    const attempt = attemptOf.get(pair(studentId, test.id))
+    const attempt = attemptOf(studentId, test.id)
     return {
       status: statusOf(studentId, test),
       attemptId: attempt?.id ?? null,
@@ -118,9 +129,5 @@ async function readWork(scope: NetworkScope, whose: Whose, onDevices = whose) {
       lastSyncAt: toInstantOrNull(lastSyncOf(studentId, test.id)),
     }
   }
-  return {
-    ...{ attempts, workOf, statusOf, isClosedTo, classStandingOf, lastSyncOf, hasDownloaded },
-    /** The one that the student's mark comes from. */
-    attemptOf: (studentId: string, testId: string) => attemptOf.get(pair(studentId, testId)),
-  }
+  return { attempts, attemptOf, workOf, statusOf, isClosedTo, classStandingOf, lastSyncOf, hasDownloaded }
 }

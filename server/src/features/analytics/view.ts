@@ -1,6 +1,7 @@
 import type { AnalyticsParams, TopicFilter } from '@hybrid-school/core'
 import type { RawBuilder } from 'kysely'
-import { countRows } from '../../platform/db/count'
+import { counting, countRows } from '../../platform/db/count'
+import { preparedByRole } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { countableStudents, onlyNamed } from '../policy/analytics'
 import { recipients } from '../policy/assigned'
@@ -122,28 +123,45 @@ export const studentIdsIn = (scope: Scope, view: Cover) =>
 /** A list that is not empty, or a subquery. */
 export type StudentIds = string[] | ReturnType<typeof studentIdsIn> | RawBuilder<string>
 
-/** Those of `students` whom the caller may see by name, in the order of their names. */
-export const readNames = (
-  scope: Scope,
-  students: Students,
-  view: Pick<Partial<ItemView>, 'at' | 'itemId'>,
-) =>
-  onlyNamed(scope, students, view.at, view.itemId)
+type Naming = Pick<Partial<ItemView>, 'at' | 'itemId'>
+
+const namesOf = (scope: Scope, students: Students, { at, itemId }: Naming) =>
+  onlyNamed(scope, students, at, itemId)
     .select(['users.id as studentId', 'users.displayName'])
     .orderBy('users.sortKey')
     .orderBy('users.id')
-    .execute()
 
-/** A view's `readNames`, with the way from a student to their place in that order. */
+/** Those of `students` whom the caller may see by name, in the order of their names. */
+export const readNames = (scope: Scope, students: Students, view: Naming) =>
+  namesOf(scope, students, view).execute()
+
+// A group's views are the ones most asked for, and so small that building their queries is much of the work.
+
+const namesInGroup = preparedByRole((scope, scopeId: string, at: Moment) =>
+  namesOf(scope, studentsIn(scope, { scope: 'group', scopeId, at }), { at }),
+)
+
+const countInGroup = preparedByRole((scope, scopeId: string, at: Moment) =>
+  counting(studentsIn(scope, { scope: 'group', scopeId, at })),
+)
+
+/** `readNames` of all whom a view covers. */
+export const readNamesIn = (scope: Scope, view: Cover) =>
+  view.scope === 'group'
+    ? namesInGroup(scope, view.scopeId, view.at)
+    : readNames(scope, studentsIn(scope, view), view)
+
+/** `readNamesIn`, with the way from a student to their place in that order. */
 export async function readRankedNames(scope: Scope, view: Cover) {
-  const names = await readNames(scope, studentsIn(scope, view), view)
+  const names = await readNamesIn(scope, view)
   const rankOf = new Map<string, number>()
   names.forEach(({ studentId }, rank) => rankOf.set(studentId, rank))
   return { names, rankOf }
 }
 
 /** A school or network is counted on its roll, which an index holds, and not row by row. */
-export function countCovered(scope: Scope, cover: Cover) {
+export async function countCovered(scope: Scope, cover: Cover) {
+  if (cover.scope === 'group') return (await countInGroup(scope, cover.scopeId, cover.at))[0]!.count
   if (!isWide(cover)) return countRows(studentsIn(scope, cover))
   const roll = rollAt(scope, cover.at)
   return countRows(cover.scope === 'school' ? roll.where('schoolId', '=', cover.scopeId) : roll)

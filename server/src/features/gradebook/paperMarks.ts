@@ -16,7 +16,7 @@ import type { Scope } from '../../platform/db/scope'
 import { writeInSlices } from '../../platform/db/slices'
 import { ApiError } from '../../platform/http/apiError'
 import { paced } from '../../platform/pace'
-import { readNames, studentIdsIn, studentsIn, type View } from '../analytics/view'
+import { readNamesIn, studentIdsIn, type View } from '../analytics/view'
 import { newAttempt } from '../attempts/admission'
 import { behindPaper } from '../attempts/besidePaper'
 import { attemptsOfStudent, marked, storeAttempt, writeChanges } from '../attempts/store'
@@ -184,7 +184,7 @@ export async function readMarkSheet(scope: Scope, view: View, testId: string): P
     title: test.title,
     dueAt: toInstantOrNull(test.dueAt),
     questions: questions.map(({ id, points, topic }) => ({ id, points, topic })),
-    students: (await readNames(scope, studentsIn(scope, view), view)).map((student) => ({
+    students: (await readNamesIn(scope, view)).map((student) => ({
       ...student,
       hasOwnAttempt: isOwnWork(latestOf.get(student.studentId)),
       paper: paperIn(latestOf.get(student.studentId)),

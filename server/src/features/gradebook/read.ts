@@ -11,7 +11,7 @@ import type { Pair } from '../../platform/db/lists'
 import type { Scope } from '../../platform/db/scope'
 import { ownSubjectAmong } from '../analytics/filterChoices'
 import { readStandIns } from '../analytics/nameable'
-import { isWithin, readNames, studentsIn, type View } from '../analytics/view'
+import { isWithin, readNamesIn, type View } from '../analytics/view'
 import { readNameable } from '../policy/items'
 import { readColumns, type Column } from './columns'
 import { readComments } from './comments'
@@ -36,7 +36,7 @@ async function readHeadings(scope: Scope, columns: Column[]) {
 
 /** Every form of the gradebook is made from this. */
 export async function readGradebook(scope: Scope, view: View): Promise<Gradebook> {
-  const students = await readNames(scope, studentsIn(scope, view), view)
+  const students = await readNamesIn(scope, view)
   const work = await readFinishedWork(
     scope,
     students.map(({ studentId }) => studentId),

@@ -1,5 +1,8 @@
 import { STAFF_ROLES } from '@hybrid-school/core'
 import { sql, type SqlBool } from 'kysely'
+import { toJson, type Json } from '../../platform/db/columns'
+import { isListed } from '../../platform/db/lists'
+import { preparedByRole } from '../../platform/db/prepared'
 import type { Caller, NetworkScope, Scope } from '../../platform/db/scope'
 import { enrolmentsAt, studentsAt, type Moment } from '../roster/history'
 
@@ -26,8 +29,12 @@ export function taughtGroupIds(scope: Scope) {
   return scope.user.role === 'admin' ? groups : groups.where('groups.id', 'in', ownGroupIds(scope))
 }
 
+const taughtAmong = preparedByRole((scope, ids: Json<string[]>) =>
+  taughtGroupIds(scope).where(isListed(scope, 'groups.id', ids)),
+)
+
 export const teachesGroups = async (scope: Scope, ids: string[]) =>
-  ids.length === 0 || holdsAll(taughtGroupIds(scope).where('groups.id', 'in', ids), ids)
+  ids.length === 0 || holdsAll({ execute: () => taughtAmong(scope, toJson(ids)) }, ids)
 
 /** The groups in which a student is enrolled. */
 export const enrolledGroupIds = (scope: NetworkScope, studentId: string) =>

@@ -1,9 +1,14 @@
 import type { SelectQueryBuilder } from 'kysely'
 
-/** How many rows a query has, whatever it selects. */
-export async function countRows<Known, From extends keyof Known>(
+/** The query for how many rows a query has, whatever it selects. */
+export const counting = <Known, From extends keyof Known>(
   rows: SelectQueryBuilder<Known, From, object>,
-) {
-  const counting = rows.clearSelect().select(({ fn }) => fn.countAll<number>().as('count'))
-  return ((await counting.executeTakeFirstOrThrow()) as { count: number }).count
-}
+) =>
+  rows
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .$castTo<{ count: number }>()
+
+export const countRows = async <Known, From extends keyof Known>(
+  rows: SelectQueryBuilder<Known, From, object>,
+) => (await counting(rows).executeTakeFirstOrThrow()).count

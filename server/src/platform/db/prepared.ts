@@ -2,7 +2,7 @@ import { chunks } from '@hybrid-school/core'
 import type { Compilable, CompiledQuery } from 'kysely'
 import type { Database, Queries } from './database'
 import { nameStatement } from './namedStatements'
-import type { NetworkScope } from './scope'
+import type { NetworkScope, Scope } from './scope'
 import { NO_REPLY_NEEDED } from './sendingAhead'
 
 /** Stands for the value at `place` while a query is compiled. */
@@ -51,6 +51,30 @@ export function prepared<Values extends unknown[], Row>(
           ...(slots as Values),
         ),
     )
+}
+
+/**
+ * As `prepared`, for a query that depends on who asks. It is built once for each role, and for each
+ * way of leaving values undefined, so `build` may branch on those. It gets a stand-in for the caller's id.
+ */
+export function preparedByRole<Values extends unknown[], Row>(
+  build: (scope: Scope, ...values: Values) => Compilable<Row>,
+) {
+  const byShape = new Map<string, (scope: NetworkScope, ...values: unknown[]) => Promise<Row[]>>()
+  return (scope: Scope, ...values: Values) => {
+    const { id, role } = scope.user
+    const isGiven = values.map((value) => value !== undefined)
+    const shape = `${role} ${isGiven}`
+    let run = byShape.get(shape)
+    if (!run) {
+      run = prepared((blank, id: unknown, ...slots: unknown[]) => {
+        const given = slots.map((slot, at) => (isGiven[at] ? slot : undefined))
+        return build(Object.assign(blank, { user: { id, role } }) as Scope, ...(given as Values))
+      })
+      byShape.set(shape, run)
+    }
+    return run(scope, id, ...values)
+  }
 }
 
 /** As `prepared`, for a query that is asked before any network is known. */

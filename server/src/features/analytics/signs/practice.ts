@@ -20,9 +20,8 @@ import { keyOf, readTopicNames, topicKeyOf } from '../keys'
 import { verdictOn } from '../practiceAnalysis'
 import {
   isWithin,
-  readNames,
+  readNamesIn,
   studentIdsIn,
-  studentsIn,
   type Period,
   type ResultFilter,
   type StudentIds,
@@ -89,7 +88,7 @@ export async function readPracticeAnswers(
 const percentRight = ({ right, answered }: PracticeCounts) => (right / answered) * 100
 
 export async function readPractice(scope: Scope, view: View): Promise<Practice> {
-  const names = await readNames(scope, studentsIn(scope, view), view)
+  const names = await readNamesIn(scope, view)
   const answersOf = await readPracticeAnswers(scope, studentIdsIn(scope, view), view.filter)
   const all = [...answersOf.values()]
     .flat()
