@@ -56,7 +56,8 @@ export async function readDevices(scope: NetworkScope, whose: Whose) {
     /** Of the longest silent device that holds the item, or else of the student's latest. */
     lastSyncOf: (studentId: string, itemId = '') =>
       holdersOf(studentId, itemId)?.[0]!.lastSyncAt ?? lastSyncs.get(studentId) ?? null,
-    hasDownloaded: (studentId: string, itemId: string) => Boolean(downloadsOf(studentId, itemId) ?? holdersOf(studentId, itemId)),
+    hasDownloaded: (studentId: string, itemId: string) =>
+      Boolean(downloadsOf(studentId, itemId) ?? holdersOf(studentId, itemId)),
   }
 }
 
@@ -129,5 +130,14 @@ async function readWork(scope: NetworkScope, whose: Whose, onDevices = whose) {
       lastSyncAt: toInstantOrNull(lastSyncOf(studentId, test.id)),
     }
   }
-  return { attempts, attemptOf, workOf, statusOf, isClosedTo, classStandingOf, lastSyncOf, hasDownloaded }
+  return {
+    attempts,
+    attemptOf,
+    workOf,
+    statusOf,
+    isClosedTo,
+    classStandingOf,
+    lastSyncOf,
+    hasDownloaded,
+  }
 }

@@ -38,19 +38,20 @@ export async function readColumns(
   const given = new Map((await givenTo(scope, scopeId)).map((row) => [row.itemId, row.createdAt]))
   const finishedWithin = new Set<string>()
   const finishedBefore = new Set<string>()
-  for (const [id, { finishedAt, scores }] of work) {
-    if (scores.length === 0 && !given.has(id)) continue
-    if (finishedAt.some((at) => isWithin(at!, filter))) finishedWithin.add(id)
-    else if (finishedAt.some((at) => at! < filter.from)) finishedBefore.add(id)
+  for (const [id, { itemType, finishes }] of work) {
+    if (itemType === 'class' && !given.has(id)) continue
+    if (finishes.some((it) => it && isWithin(it.finishedAt, filter))) finishedWithin.add(id)
+    else if (finishes.some((it) => it && it.finishedAt < filter.from)) finishedBefore.add(id)
   }
 
-  function belongs({ id, status, givenAt, ...dates }: Column) {
+  function belongs(column: Column) {
+    const { id, status, givenAt } = column
     if (finishedWithin.has(id)) return true
     if (givenAt === undefined || givenAt > filter.to || !GIVEN_STATUSES.includes(status))
       return false
     if (givenAt >= filter.from) return true
     // Undated work stays on the page only until a term in which somebody did it.
-    const closesAt = closingTime(dates)
+    const closesAt = closingTime(column)
     return closesAt === null ? !finishedBefore.has(id) : closesAt >= filter.from
   }
   const dateOf = ({ dueAt, givenAt, createdAt }: Column) => dueAt ?? givenAt ?? createdAt

@@ -16,7 +16,7 @@ import { readNameable } from '../policy/items'
 import { readColumns, type Column } from './columns'
 import { readComments } from './comments'
 import { readStandings } from './standings'
-import { noWork, readFinishedWork } from './work'
+import { readFinishedWork } from './work'
 
 type Heading = Omit<GradebookColumn, 'averagePercent' | 'finished'>
 
@@ -25,9 +25,8 @@ async function readHeadings(scope: Scope, columns: Column[]) {
   const otherIds = columns.filter(({ givenAt }) => givenAt === undefined).map(({ id }) => id)
   const nameable = otherIds.length > 0 ? await readNameable(scope, otherIds) : new Set<string>()
   const standIn = await readStandIns(scope, otherIds, nameable)
-  return columns.map(({ id, itemType, title, dueAt, givenAt, ...item }, at): Heading => {
-    const passThreshold = itemType === 'test' ? item.passThreshold : null
-    const kind = { itemType, passThreshold }
+  return columns.map(({ id, itemType, title, dueAt, givenAt, passThreshold }, at): Heading => {
+    const kind = { itemType, passThreshold: itemType === 'test' ? passThreshold : null }
     return givenAt !== undefined || nameable.has(id)
       ? { itemId: id, title, ...kind, dueAt: toInstantOrNull(dueAt) }
       : { itemId: `private-${at}`, title: standIn(itemType), ...kind, dueAt: null, private: true }
@@ -44,16 +43,17 @@ export async function readGradebook(scope: Scope, view: View): Promise<Gradebook
   const { columns, subjects } = await readColumns(scope, view, work)
   const headings = await readHeadings(scope, columns)
 
-  const workOn = columns.map(({ id }) => work.get(id) ?? noWork())
+  const finishesOf = columns.map(({ id }) => work.get(id)?.finishes)
   const isClassDone = (row: number, at: number) =>
-    columns[at]!.itemType === 'class' && workOn[at]!.finishedAt[row] !== undefined
+    columns[at]!.itemType === 'class' && finishesOf[at]?.[row] !== undefined
 
   const inDoubt: Pair[] = []
   const scores = students.map(({ studentId }, row) =>
-    workOn.map(({ scores, finishedAt, noted }, at) => {
-      const counts = scores[row] && isWithin(finishedAt[row]!, view.filter)
-      if (counts ? noted[row] : !isClassDone(row, at)) inDoubt.push([studentId, columns[at]!.id])
-      return counts ? scores[row] : undefined
+    columns.map(({ id, itemType }, at) => {
+      const finished = finishesOf[at]?.[row]
+      const counts = finished && itemType === 'test' && isWithin(finished.finishedAt, view.filter)
+      if (counts ? finished.isNoted : !isClassDone(row, at)) inDoubt.push([studentId, id])
+      return counts ? finished : undefined
     }),
   )
   const { attemptOf, unfinishedCell } = await readStandings(scope, view, columns, inDoubt)
@@ -68,7 +68,7 @@ export async function readGradebook(scope: Scope, view: View): Promise<Gradebook
         ? { itemId, status: 'done', percent: 100 }
         : { ...unfinishedCell(studentId, item), itemId }
     }
-    const attempt = workOn[at]!.noted[row] ? attemptOf(studentId, item.id) : undefined
+    const attempt = scored.isNoted ? attemptOf(studentId, item.id) : undefined
     const { status, percent } = countedCell(scored, attempt?.syncedLate === 1)
     const cell: GradebookCell = { itemId, status, percent }
     if (attempt?.paper) cell.onPaper = true

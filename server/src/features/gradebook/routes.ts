@@ -39,7 +39,9 @@ export const gradebookRoutes: Routes = async (app) => {
       // Text and bytes are sent as they are: the schema only describes the JSON.
       if (!format) {
         reply.type('application/json; charset=utf-8')
-        return Buffer.from(await app.readers.run(scope, view.students, readGradebookJson, view)) as never
+        return Buffer.from(
+          await app.readers.run(scope, view.students, readGradebookJson, view),
+        ) as never
       }
 
       if (studentId) await assertInView(scope, view, studentId)

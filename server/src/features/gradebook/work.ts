@@ -1,5 +1,6 @@
 import {
   totalsOfResult,
+  type ItemType,
   type ResultTotals,
   type Scored,
   type TestResult,
@@ -56,42 +57,59 @@ const notedAttempts = prepared((scope, studentIds: Ids) =>
 const isTotals = (stored: ResultTotals | TestResult): stored is ResultTotals =>
   typeof stored[1] === 'number'
 
-/** What was finished of one item. Each list goes by the place of the student, and has holes. */
-export interface FinishedWork {
-  /** In any period. */
-  finishedAt: (number | undefined)[]
-  /** None, if it is a class. */
-  scores: (Scored | undefined)[]
+/** One student's finished work on one item, in any period. A class has no points. */
+export interface Finished extends Scored {
+  finishedAt: number
   /** Whether there is more to say than a mark. */
-  noted: (true | undefined)[]
+  isNoted: boolean
 }
 
-export const noWork = (): FinishedWork => ({ finishedAt: [], scores: [], noted: [] })
+/** Who has finished one item. */
+export interface FinishedWork {
+  itemType: ItemType
+  /** By the place of the student. */
+  finishes: (Finished | undefined)[]
+}
+
+const toFinished = (totals: ResultTotals): Finished => ({
+  finishedAt: totals[0],
+  earned: totals[1],
+  possible: totals[2],
+  waiting: totals[3],
+  isNoted: false,
+})
 
 /** By item, so that an id is looked up once for each cell. */
 export async function readFinishedWork(scope: NetworkScope, studentIds: string[]) {
   const ids = toJson(studentIds)
+  const results = await packedResults(scope, ids)
+  const finishes = await packedFinishes(scope, ids)
+  const noted = await notedAttempts(scope, ids)
+
   const placeOf = new Map(studentIds.map((id, place) => [id, place]))
   const byItem = new Map<string, FinishedWork>()
-  const workOn = (id: string) => byItem.get(id) ?? byItem.set(id, noWork()).get(id)!
+  function finishesOf(id: string, itemType: ItemType) {
+    let work = byItem.get(id)
+    if (!work) byItem.set(id, (work = { itemType, finishes: studentIds.map(() => undefined) }))
+    return work.finishes
+  }
 
-  for (const { studentId, testIds, packed } of await packedResults(scope, ids)) {
+  results.forEach(({ studentId, testIds, packed }) => {
     const [place, tests] = [placeOf.get(studentId)!, fromJson(testIds)]
     fromJson(packed).forEach((stored, at) => {
-      const [finishedAt, earned, possible, waiting] = isTotals(stored)
-        ? stored
-        : totalsOfResult(stored)
-      const work = workOn(tests[at]!)
-      work.finishedAt[place] = finishedAt
-      work.scores[place] = { earned, possible, waiting }
+      finishesOf(tests[at]!, 'test')[place] = toFinished(
+        isTotals(stored) ? stored : totalsOfResult(stored),
+      )
     })
-  }
-  for (const { studentId, packed } of await packedFinishes(scope, ids)) {
+  })
+  for (const { studentId, packed } of finishes) {
     const place = placeOf.get(studentId)!
-    for (const [id, finishedAt] of fromJson(packed)) workOn(id).finishedAt[place] = finishedAt
+    for (const [id, finishedAt] of fromJson(packed))
+      finishesOf(id, 'class')[place] = toFinished([finishedAt, 0, 0, 0])
   }
-  for (const { studentId, testId } of await notedAttempts(scope, ids)) {
-    workOn(testId).noted[placeOf.get(studentId)!] = true
+  for (const { studentId, testId } of noted) {
+    const finished = byItem.get(testId)?.finishes[placeOf.get(studentId)!]
+    if (finished) finished.isNoted = true
   }
   return byItem
 }
