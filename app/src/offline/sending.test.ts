@@ -82,6 +82,19 @@ test('a fresh install shows the 60% on the server and only adds to it', async ()
   expect(await percentOnServer(server.student, lesson)).toBe(80)
 })
 
+test('a class whose progress the teacher removed can be started again', async () => {
+  const { server, phone, lesson } = await setUp()
+  await complete(phone, lesson, 0, 3)
+  await phone.goOnline()
+  await server.teacher.delete(`/progress/${(await server.student.get('/progress')).items[0].id}`)
+
+  await phone.work.refresh(classRef(lesson))
+  expect(classWork(phone.records, lesson.id).completedBlockIds).toEqual([])
+  await complete(phone, lesson, 0, 1)
+  await phone.goOnline()
+  expect(await percentOnServer(server.student, lesson)).toBe(20)
+})
+
 test('a slow read cannot hide work that was confirmed after it was answered', async () => {
   const { server, phone, lesson } = await setUp()
   await complete(phone, lesson, 0, 1)

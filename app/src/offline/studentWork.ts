@@ -182,12 +182,12 @@ export class StudentWork {
       item.itemType === 'class'
         ? { progress: (await server.fetchProgress(item.itemId)) ?? undefined }
         : { attempt: (await server.fetchAttempt(item.itemId)) ?? undefined }
-    if (!said.progress && !said.attempt && !before?.attempt) return
+    if (!said.progress && !said.attempt && !before?.attempt && !before?.progress) return
     await this.records.change((records) => {
       // A send that was confirmed in the meantime may be newer than this reply.
       if (records.acknowledged[item.itemId] !== before) return {}
       if (!said.progress && !said.attempt) {
-        // A teacher removed the attempt. Work that is still going on here will make a new one.
+        // A teacher removed the attempt or progress. Work still going on here will make it anew.
         const inUse = records.sitting[item.itemId] || unsentItemIds(records).has(item.itemId)
         return inUse ? {} : { acknowledged: { [item.itemId]: null } }
       }

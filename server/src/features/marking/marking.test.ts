@@ -135,6 +135,10 @@ test('an essay in a class gets a reply, and no score', async () => {
     { itemId: id, questionId: question.id, texts: ['Cut it in two.'] },
   ])
   expect(await notices()).toEqual(['work_commented'])
+
+  // Or it would be shown beside their next answer.
+  await teacher.delete(`/progress/${seen.workId}`)
+  expect((await student.get('/comments')).items).toEqual([])
 })
 
 test('work with a photo is received once it is there, waits for a teacher, and is private', async () => {

@@ -5,12 +5,13 @@ import { notifyOfDecision } from '../notifications/notify'
 import { assertNotErased } from '../personalData/erased'
 import { loadProgress } from './read'
 
-/** Lets a student start a class again. */
+/** Lets a student start a class again. Comments go with the answers that they were about. */
 export const removeProgress = (outer: Scope, id: string) =>
   outer.write(async (scope) => {
     const { classId, studentId, percent } = await loadProgress(scope, id)
     await assertNotErased(scope, studentId)
     await scope.deleteFrom('progress').where('id', '=', id).execute()
+    await scope.deleteFrom('feedback').where('workId', '=', id).execute()
     await notifyOfDecision(scope, await findItem(scope, classId), 'work_cleared', [studentId])
     const about = { userId: studentId, itemId: classId }
     await recordChanges(scope, [
