@@ -8,7 +8,7 @@ const SAME_ON_BOTH = [
   'features/live/stream/timeline',
   'features/personalData/holdings',
   'features/reports/pdf/{sheets,typesetter}',
-  'platform/{mail/mailer,sheets/sheets,storage/diskStorage,workers/pool}',
+  'platform/{mail/mailer,sharp,sheets/sheets,storage/diskStorage,workers/pool}',
 ].map((name) => `server/src/${name}.test.ts`)
 
 const api = (name: string, globalSetup: string[], exclude: string[] = []) => ({

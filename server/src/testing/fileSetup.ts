@@ -1,4 +1,6 @@
 import { afterAll, beforeEach, vi } from 'vitest'
+// Before any test file can load sharp by itself.
+import '../platform/sharp'
 import { shareThreads } from './sharedThreads'
 
 beforeEach(() => void shareThreads())

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { phrase, type Phrase } from '@hybrid-school/core'
 import { ApiError } from '../../platform/http/apiError'
+import { loadSharp } from '../../platform/sharp'
 import type { Storage } from '../../platform/storage/storage'
 import { describeBytes, originalKey } from './files'
 import type { MediaRow } from './tables'
@@ -37,7 +38,7 @@ function checkSvg(source: string, filename: string) {
 
 /** Upright, on white, and with nothing of where or when it was taken. An SVG becomes pixels. */
 async function shrink(content: Buffer, filename: string) {
-  const { default: sharp } = await import('sharp')
+  const sharp = await loadSharp()
   const unreadable = (): never => {
     throw refusal(
       phrase(
@@ -107,7 +108,7 @@ export interface Thumbnail {
 
 /** Of a stored picture, for a few centimetres of paper. */
 export async function thumbnailOf(picture: Buffer): Promise<Thumbnail> {
-  const { default: sharp } = await import('sharp')
+  const sharp = await loadSharp()
   const { data, info } = await sharp(picture)
     .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
     .jpeg()
