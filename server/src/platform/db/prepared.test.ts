@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { startTestServer } from '../../testing/testServer'
-import { prepared, preparedWrite } from './prepared'
+import { prepared, preparedByRole, preparedWrite } from './prepared'
 import { Scope } from './scope'
 
 const adminById = prepared((scope, id: string) =>
@@ -15,6 +15,31 @@ test("a prepared query takes each call's values and network, not those of the fi
   expect(await second.scope.write((scope) => adminById(scope, second.admin.id))).toEqual([
     { id: second.admin.id },
   ])
+})
+
+const usersSeen = preparedByRole((scope, name: string | undefined) =>
+  scope
+    .from('users')
+    .select('id')
+    .$if(scope.user.role !== 'admin', (users) => users.where('id', '=', scope.user.id))
+    .$if(name !== undefined, (users) => users.where('displayName', '=', name!)),
+)
+
+test("a query prepared by role takes each call's role, caller, network and missing values", async () => {
+  const server = await startTestServer()
+  const [first, second] = [await server.addNetwork('First'), await server.addNetwork('Second')]
+  const [ann, bob] = [await first.addUser('teacher', 'Ann'), await first.addUser('teacher', 'Bob')]
+  async function seen({ scope: { services, networkId } }, { id }, role, name?) {
+    const scope = new Scope(services, { id, networkId, schoolId: null, role })
+    return (await usersSeen(scope, name)).map((user) => user.id).sort()
+  }
+  expect(await seen(first, first.admin, 'admin')).toEqual([first.admin.id, ann.id, bob.id].sort())
+  expect(await seen(second, second.admin, 'admin')).toEqual([second.admin.id])
+  expect(await seen(first, first.admin, 'admin', 'Ann')).toEqual([ann.id])
+  expect(await seen(first, first.admin, 'admin', 'Bob')).toEqual([bob.id])
+  expect(await seen(first, ann, 'teacher', 'Bob')).toEqual([])
+  expect(await seen(first, ann, 'teacher')).toEqual([ann.id])
+  expect(await seen(first, bob, 'teacher')).toEqual([bob.id])
 })
 
 const changeUser = preparedWrite((scope, { id, ...changes }: { id: string }) =>
