@@ -80,12 +80,13 @@ export const markSheetQuery = (api: ApiClient, testId: string, choice: Gradebook
 export const savePaperMarks = (api: ApiClient, testId: string, marks: PaperMarks) =>
   api.post<SavedPaperMarks>(`/tests/${testId}/paper-marks`, marks)
 
-/** Entering the same marks again settles a clash in their favour. */
+/** Settles a clash in their favour. */
 export async function keepPaperMarks(api: ApiClient, attemptId: string) {
   const attempt = await api.get<Attempt>(`/attempts/${attemptId}`)
   const { testId, studentId, questionIds } = attempt
   const scorePerQuestion = attempt.scorePerQuestion.map((score) => score ?? 0)
-  return savePaperMarks(api, testId, { questionIds, marks: [{ studentId, scorePerQuestion }] })
+  const marks = [{ studentId, scorePerQuestion, replace: true }]
+  return savePaperMarks(api, testId, { questionIds, marks })
 }
 
 export const removePaperMarks = (api: ApiClient, attemptId: string) =>

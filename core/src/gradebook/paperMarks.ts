@@ -7,7 +7,7 @@ const MAX_PAPER_MARKS = 500
 export const PaperMark = z.object({
   studentId: Id,
   scorePerQuestion: z.array(z.number()).max(CONTENT_LIMITS.parts),
-  /** Needed where the student has an attempt of their own, which then stays on record. */
+  /** Needed where the student has an attempt of their own, which then stays on record. It settles a clash. */
   replace: z.boolean().optional(),
 })
 export type PaperMark = z.infer<typeof PaperMark>

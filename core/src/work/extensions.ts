@@ -111,6 +111,7 @@ export const StudentArrangements = z.object({
       attemptNumber: true,
       reopenings: true,
       retakeAllowedAt: true,
+      onPaper: true,
     }),
   ),
 })

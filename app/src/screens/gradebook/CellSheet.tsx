@@ -178,7 +178,8 @@ function TestActions({ onNext, ...props }: Actions & { onNext: (next: Next) => v
 
   function actions({ attempts }: StudentArrangements) {
     const standing = standingAttempt(attempts)
-    const paper = cell.onPaper ? standing : undefined
+    // Not by the cell, which may be older than the attempts.
+    const paper = standing?.onPaper ? standing : undefined
     const own = paper && attempts[attempts.indexOf(paper) - 1]
     const answered = paper && own ? own : standing
     return (

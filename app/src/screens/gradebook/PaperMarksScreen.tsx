@@ -122,6 +122,18 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
     return scores && points > 0 ? formatPercent(percentOf(sum(scores), points)) : undefined
   }
 
+  const questionIds = questions.map(({ id }) => id)
+  const saySaved = (count: number) =>
+    toast(t('Saved for {count, plural, one {# student} other {# students}}.', { count }))
+
+  const onOtherDates = students.flatMap(({ studentId, paper }) =>
+    paper && paper.satAt !== satAt ? { studentId, scorePerQuestion: paper.scorePerQuestion } : [],
+  )
+  function redate(satAt: string) {
+    const request = { satAt, questionIds, marks: onOtherDates }
+    saving.mutate([request], { onSuccess: () => saySaved(request.marks.length) })
+  }
+
   async function save() {
     setTried(true)
     const unfinished = changed.find((student) => !scoresOf(student))
@@ -137,7 +149,7 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
     if (displaced.length > 0 && !(await confirmReplacing(displaced))) return
     const requestFor = (some: Student[], satAt?: string) => ({
       satAt,
-      questionIds: questions.map(({ id }) => id),
+      questionIds,
       marks: some.map((student) => ({
         studentId: student.studentId,
         scorePerQuestion: scoresOf(student)!,
@@ -158,11 +170,7 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
         onSuccess() {
           setTyped((now) => new Map([...now].filter(([id, scores]) => scores !== typed.get(id))))
           setTried(false)
-          toast(
-            t('Saved for {count, plural, one {# student} other {# students}}.', {
-              count: changed.length,
-            }),
-          )
+          saySaved(changed.length)
         },
       },
     )
@@ -252,6 +260,16 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
             onChange={setSatAt}
             error={tried && (!satAt || satAt === UNFINISHED_DATE) ? t('Fill this in.') : undefined}
           />
+          {redated && !!satAt && satAt !== UNFINISHED_DATE && onOtherDates.length > 0 && (
+            <Button
+              variant="secondary"
+              label={t('Give this date to {count, plural, one {# saved paper} other {# saved papers}}', {
+                count: onOtherDates.length,
+              })}
+              disabled={saving.isPending}
+              onPress={() => redate(satAt)}
+            />
+          )}
           {listed.length > 0 && (
             <>
               <SectionTitle title={t('On paper')} />

@@ -1,8 +1,9 @@
 import { t, type Gradebook } from '@hybrid-school/core'
 
-export const clashesIn = ({ rows }: Gradebook) =>
+/** Those that this teacher can settle. */
+export const clashesIn = ({ rows, columns }: Gradebook) =>
   rows.flatMap(({ studentId, cells }) =>
-    cells.filter(({ clash }) => clash).map(({ itemId }) => ({ studentId, itemId })),
+    cells.filter(({ clash }, at) => clash && !columns[at]!.private).map(({ itemId }) => ({ studentId, itemId })),
   )
 
 export const describeClashes = (count: number) =>

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { documents } from '../../platform/documents'
 import { launchApp, navigate, renderApp, startStandIn } from '../../testing'
+import { chooseDate } from '../../testing/chooseDate'
 import { expectText, press, typeInto } from '../../testing/user'
+import { clashesIn } from './clashes'
 import { drawnRange, HEADING, placeAfter, placeIn } from './gridModel'
 import { readPaste } from './paperMarksModel'
 
@@ -54,6 +56,44 @@ test('paper marks need every score in range, and ask before they replace an atte
   expect((await row()).cells).toMatchObject([{ percent: 90, onPaper: true }])
 })
 
+test('a cell that is out of date never takes the student’s own attempt for paper marks', async () => {
+  const { server, testId } = await publish()
+  const { teacher, student } = server
+  const { id } = await student.post('/attempts', { testId })
+  await student.post(`/attempts/${id}/submit`, { answers: [] })
+  const marks = [{ studentId: student.id, scorePerQuestion: [2, 3], replace: true }]
+  const { items } = await teacher.post(`/tests/${testId}/paper-marks`, { marks })
+  await renderApp(teacher, 'Gradebook')
+  await screen.findByRole('button', { name: /, Quiz: 100.0% · Paper/ })
+
+  await server.network.admin.delete(`/attempts/${items[0].attemptId}`)
+  await press(/, Quiz: /)
+  await screen.findByRole('button', { name: 'History of this mark' })
+  expect(screen.queryByText('Remove the paper marks')).toBeNull()
+})
+
+test('the date of paper marks can be put right without changing a score', async () => {
+  const { server, testId } = await publish()
+  const { teacher, student, group, clock } = server
+  const marks = [{ studentId: student.id, scorePerQuestion: [2, 1] }]
+  const { items } = await teacher.post(`/tests/${testId}/paper-marks`, { marks })
+  await renderApp(teacher, 'PaperMarks', { groupId: group.id, testId })
+  const satAt = clock.in(-86_400_000)
+  await chooseDate('Sat on', satAt)
+  await press('Give this date to 1 saved paper')
+  await expectText('Saved for 1 student.')
+  expect(await teacher.get(`/attempts/${items[0].attemptId}`)).toMatchObject({
+    finishedAt: satAt,
+    scorePerQuestion: [2, 1],
+  })
+})
+
+test('a clash on a colleague’s private test is theirs to settle', () => {
+  const cells = ['private-0', 'own'].map((itemId) => ({ itemId, clash: true }))
+  const gradebook = { columns: [{ private: true }, {}], rows: [{ studentId: 's', cells }] }
+  expect(clashesIn(gradebook)).toEqual([{ studentId: 's', itemId: 'own' }])
+})
+
 test.each(['teacher', 'student'])(
   'the %s is told that work was answered on paper',
   async (role) => {
@@ -91,6 +131,21 @@ test('a clash shows on the Dashboard, opens offline with its age, and is settled
   await press('Remove marks')
   await screen.findByRole('button', { name: /, Quiz: 0.0%/ })
   expect((await row()).averagePercent).toBe(0)
+})
+
+test('keeping the paper marks settles a clash', async () => {
+  const { server, testId, row } = await publish()
+  const marks = [{ studentId: server.student.id, scorePerQuestion: [2, 3] }]
+  await server.teacher.post(`/tests/${testId}/paper-marks`, { marks })
+  const entries = [{ id: 'one', kind: 'attempt.submit', body: { testId, answers: [] } }]
+  await server.student.post('/sync', { deviceId: 'phone', entries })
+  await renderApp(server.teacher, 'Gradebook')
+  await press(/, Quiz: 100.0% · Clash/)
+  await press('Keep the paper marks')
+  await expectText(/^Saved for /)
+  expect((await row()).cells).toEqual([
+    { itemId: testId, status: 'marked', percent: 100, onPaper: true },
+  ])
 })
 
 test('it opens on the teacher’s own subject, offline too, until they choose all', async () => {

@@ -25,6 +25,13 @@ export const behindPaper = (own: AttemptRow, paper: AttemptRow, test: ItemRow): 
 export const makeWay = (scope: NetworkScope, paper: AttemptRow) =>
   writeChanges(scope, paper, { ...paper, attemptNumber: paper.attemptNumber + 1, paper: 'clashes' })
 
+/** Call when an attempt is handed in: a teacher who replaced it with paper marks saw it unfinished. */
+export async function clashWithPaper(scope: NetworkScope, own: AttemptRow) {
+  if (own.retakeAllowedAt === null) return
+  const paper = (await attemptsOfStudent(scope, own.studentId, own.testId)).at(-1)!
+  if (canMakeWay(paper)) await writeChanges(scope, paper, { ...paper, paper: 'clashes' })
+}
+
 /** Call once paper marks are deleted: the attempt that they replaced is the student's latest again. */
 export async function undoBehindPaper(scope: NetworkScope, paper: AttemptRow) {
   const own = (await attemptsOfStudent(scope, paper.studentId, paper.testId)).at(-1)

@@ -70,7 +70,10 @@ export async function arrangementsOf(
       answersReleased: test.answersReleasedAt !== null,
     },
     own: { closed: isTestClosed(own, scope.now()), timeLimitMin: own.timeLimitMin },
-    attempts: attempts.map((attempt) => summarise(attempt, own)),
+    attempts: attempts.map((attempt) => ({
+      ...summarise(attempt, own),
+      ...(attempt.paper && { onPaper: true as const }),
+    })),
   }
 }
 

@@ -85,7 +85,9 @@ export const allowRetake = (outer: Scope, id: string) =>
     }
     const test = await openedFor(scope, work)
     if (attempt.retakeAllowedAt !== null) return { attempt, test }
-    const earlier = { ...attempt, retakeAllowedAt: scope.now() }
+    // Paper marks go on counting meanwhile, which settles any clash.
+    const paper = attempt.paper && ('stands' as const)
+    const earlier = { ...attempt, paper, retakeAllowedAt: scope.now() }
     await writeChanges(scope, attempt, earlier)
     await recordMarkChange(scope, 'retakeAllowed', test, attempt, earlier)
     await notifyOfDecision(scope, test, 'test_retake', [attempt.studentId], test.dueAt)

@@ -24,7 +24,7 @@ import {
   wasDownloadedInTime,
   type Beginning,
 } from './admission'
-import { behindPaper, canMakeWay, makeWay } from './besidePaper'
+import { behindPaper, canMakeWay, clashWithPaper, makeWay } from './besidePaper'
 import { checkAnswers } from './checkAnswers'
 import { judge, type Times } from './judging'
 import { keepOtherAnswers, handedInBy, withAnswers } from './otherAnswers'
@@ -230,5 +230,7 @@ export async function submitAttempt(
     deviceOf(target),
     withAnswersMerged(scope, opened, target, submission.answers),
   )
-  return store(scope, opened, judge(test, handedIn, times, opened.language))
+  const judged = judge(test, handedIn, times, opened.language)
+  await clashWithPaper(scope, attempt)
+  return store(scope, opened, judged)
 }

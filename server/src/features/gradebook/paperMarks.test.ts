@@ -118,12 +118,32 @@ test.each([
     expect(await room.cell()).toMatchObject({ status: 'marked', percent: 50, clash: true })
     expect(await room.average()).toBe(50)
 
-    await (chosen === 'the paper' ? room.enter() : room.teacher.delete(`/attempts/${attemptId}`))
+    // Neither a repeat nor a correction is a choice.
+    await room.enter()
+    await room.enter({ scorePerQuestion: [2, 3, 5] })
+    expect(await room.cell()).toMatchObject({ clash: true })
+
+    if (chosen === 'the paper') await room.enter({ replace: true })
+    else await room.teacher.delete(`/attempts/${attemptId}`)
     await sync(room.student, queue)
     expect(await room.cell()).not.toHaveProperty('clash')
     expect(await room.average()).toBe(percent)
   },
 )
+
+test('work that was begun before the marks and handed in after them is flagged, until a retake is allowed', async () => {
+  const room = await startMarking({ dueIn: HOUR })
+  await room.start()
+  const handIn = room.finishOffline(room.answers(...FULL_MARKS))
+  await room.wait(5 * HOUR)
+  const { attemptId } = await room.enter({ scorePerQuestion: [0, 0, 0], replace: true })
+  expect(await room.cell()).not.toHaveProperty('clash')
+
+  expect(await sync(room.student, [handIn])).toMatchObject([{ attempt: { totalPercent: 100 } }])
+  expect(await room.cell()).toMatchObject({ percent: 0, clash: true })
+  await room.teacher.post(`/attempts/${attemptId}/retake`)
+  expect(await room.cell()).not.toHaveProperty('clash')
+})
 
 test('answers sent straight to the paper attempt are kept and flagged too', async () => {
   const room = await startMarking()

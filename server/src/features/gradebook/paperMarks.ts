@@ -111,8 +111,8 @@ async function enter(
     ...newAttempt(scope, test, studentId, (latest?.attemptNumber ?? 0) + 1),
     submittedAt: now,
   }
-  // The student's own work may have arrived since the request was checked.
-  const unseen = isOwnWork(latest) && !replace
+  // The student's own work may have arrived since the request was checked, or since the first marks.
+  const unseen = (isOwnWork(latest) || before?.paper === 'clashes') && !replace
   const paper = marked(
     {
       ...blank,
@@ -135,7 +135,7 @@ async function enter(
   if (
     paper.scores !== before?.scores ||
     finishedAt !== before.finishedAt ||
-    before.paper === 'clashes'
+    paper.paper !== before.paper
   ) {
     await recordMarkChange(scope, 'paperMarked', test, before, paper)
   }

@@ -102,6 +102,16 @@ test('a mark is safe to repeat, and overwrites neither a colleague nor a new ans
   expect(await room.scores()).toEqual([null])
 })
 
+test('a mark that took its score from a comment is refused once the comment is deleted', async () => {
+  const room = await setUp(['a', 'b'])
+  const [first, second] = [await room.essayOf(0), await room.essayOf(1)]
+  const { id } = await room.stock('No reason.', 1)
+  await room.teacher.delete(`/stock-comments/${id}`)
+  expect((await room.give(first, { commentIds: [id] })).outcome).toBe('refused')
+  expect((await room.give(second, { commentIds: [id], score: 3 })).outcome).toBe('saved')
+  expect(await room.scores()).toEqual([null, 3])
+})
+
 test('an essay that is written again does not take its score from an earlier comment', async () => {
   const room = await setUp(['a'])
   const [scored, hint] = [await room.stock('Too short.', 1), await room.stock('Say why.', null)]
