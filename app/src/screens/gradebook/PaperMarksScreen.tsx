@@ -263,9 +263,12 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
           {redated && !!satAt && satAt !== UNFINISHED_DATE && onOtherDates.length > 0 && (
             <Button
               variant="secondary"
-              label={t('Give this date to {count, plural, one {# saved paper} other {# saved papers}}', {
-                count: onOtherDates.length,
-              })}
+              label={t(
+                'Give this date to {count, plural, one {# saved paper} other {# saved papers}}',
+                {
+                  count: onOtherDates.length,
+                },
+              )}
               disabled={saving.isPending}
               onPress={() => redate(satAt)}
             />

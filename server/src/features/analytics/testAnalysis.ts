@@ -26,6 +26,7 @@ import {
   resultsIn,
   studentIdsIn,
   type ItemView,
+  type Period,
 } from './view'
 import { addWhereabouts } from './whereabouts'
 
@@ -93,9 +94,19 @@ export async function readTestAnalysis(scope: Scope, view: ItemView): Promise<Te
   }
 }
 
+/** As in the analysis, a mark that counts in another period is no part of this one. */
+function participantsOf(scope: Scope, view: ItemView) {
+  const { itemId, period = ALL_TIME } = view
+  const audience = audienceWithin(scope, view)
+  if (period.from === -Infinity && period.to === Infinity) return audience
+  const markedIn = (period: Period) =>
+    resultsIn(scope, period).select('results.studentId').where('results.testId', '=', itemId)
+  return audience.where('users.id', 'not in', markedIn(ALL_TIME).except(markedIn(period)))
+}
+
 export async function readParticipation(scope: Scope, view: ItemView): Promise<Participation> {
   const test = await findItem(scope, view.itemId, 'test')
-  const students = audienceWithin(scope, view)
+  const students = participantsOf(scope, view)
   const studentIds = students.select('users.id')
   const { workOf } = await readTestWork(scope, studentIds, test.id)
   const statuses = (await studentIds.execute()).map(({ id }) => workOf(id, test).status)

@@ -195,6 +195,24 @@ test('a finished term keeps its students and marks, and what closed before a stu
   await expect(ofTerm(colleague, group, first)).rejects.toThrow(': 403 ')
 })
 
+test('a test that is sat in two terms lists, in each, only the marks that count there', async () => {
+  const year = await startSchoolYear()
+  const { teacher, group, students, first, second } = year
+  const quiz = await year.examine(teacher, group, [[students[0], 100]])
+  year.goTo('09T10:00')
+  await take(students[1], quiz, 0)
+  async function marksIn(term?) {
+    const query = `groupId=${group.id}${term ? `&termId=${term.id}` : ''}`
+    const { attempts } = await teacher.get(`/tests/${quiz.id}/analysis?${query}`)
+    const { counts, items } = await teacher.get(`/tests/${quiz.id}/participation?${query}`)
+    expect(counts.graded).toBe(attempts)
+    return items.map(({ totalPercent }) => totalPercent)
+  }
+  expect(await marksIn(first)).toEqual([100, null])
+  expect(await marksIn(second)).toEqual([0, null])
+  expect(await marksIn()).toEqual([100, 0, null])
+})
+
 test('a colleague’s private test counts without being named, and a subject leaves the others out', async () => {
   const { teacher, colleague, network, group, student } = await startClassroom(2)
   const set = await network.addGroup('Set', [colleague, student])

@@ -88,7 +88,10 @@ async function applyMark(scope: Scope, item: ItemRow, entry: MarkEntry): Promise
   const isGone = (id: string) => !mark.commentIds.includes(id) && !stored.commentIds.includes(id)
   // That comment may have been all that gave it a score.
   if (mark.score === null && entry.mark.commentIds.some(isGone)) {
-    throw new ApiError('conflict', phrase('A reusable comment that you gave has since been deleted.'))
+    throw new ApiError(
+      'conflict',
+      phrase('A reusable comment that you gave has since been deleted.'),
+    )
   }
   if (JSON.stringify(stored) !== JSON.stringify(mark))
     await storeMark(scope, item, work, questionId, [stored, mark])
