@@ -42,6 +42,9 @@ export async function noteGrants(scope: NetworkScope, changes: { before: User; a
   await revoke(scope, [...lost, ...regained])
 }
 
+export const takesAnAddress = (revocation: Revocation) =>
+  revocation.kind === 'lost' && !ROLE_GRANTS.admin.includes(grantIn(revocation))
+
 export const isOfAddress = (loss: Revocation, user: User) => grantIn(loss) === addressGrant(user)
 
 /** The user after a loss, which leaves them as they are if they lack that grant already. */

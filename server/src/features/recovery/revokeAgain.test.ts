@@ -13,7 +13,7 @@ import { addClassroom } from '../../testing/people'
 import { emptyDatabaseUrl } from '../../testing/postgresDatabases'
 import { startTestServer } from '../../testing/testServer'
 import { issueToken } from '../auth/tokens'
-import { changeUser } from '../roster/users'
+import { changeUser, findUser } from '../roster/users'
 import { noteBackupFolder } from './revokedLists'
 
 const tryCard = (app, code) => app.inject({ method: 'POST', url: '/auth/card', payload: { code } })
@@ -191,3 +191,22 @@ test('a restore leaves a network an administrator who can sign in', async () => 
   expect(left).toHaveLength(1)
   expect(print).toHaveBeenCalledWith(expect.stringContaining(left[0].id))
 })
+
+test.each([
+  ['demoted', { role: 'teacher' }],
+  ['deactivated', { active: false }],
+])(
+  'the administrator who is left after a restore is one whose address changed, not one %s',
+  async (_how, dismissal) => {
+    const { app, services, scope, admin, addUser, loseChanges, read } = await startWithLostChanges()
+    vi.spyOn(services, 'print').mockImplementation(() => {})
+    const dismissed = await addUser('admin', 'Al')
+    await loseChanges(async () => {
+      await changeUser(scope, admin.id, { email: 'head@example.org' })
+      await app.jobs.runDue()
+      await changeUser(scope, dismissed.id, dismissal)
+    })
+    expect(await findUser(scope, dismissed.id)).toMatchObject(dismissal)
+    expect(await read(admin)).toMatchObject([{ role: 'admin', email: admin.email }])
+  },
+)

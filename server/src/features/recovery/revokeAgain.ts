@@ -2,7 +2,7 @@ import type { Queries } from '../../platform/db/database'
 import { NetworkScope } from '../../platform/db/scope'
 import { ApiError } from '../../platform/http/apiError'
 import type { Services } from '../../platform/services'
-import { afterLoss, isOfAddress } from '../auth/grants'
+import { afterLoss, isOfAddress, takesAnAddress } from '../auth/grants'
 import { noteRevocations } from '../auth/revocations'
 import { endAddressSignIns, endCards, endSignIns } from '../auth/tokens'
 import { erasePerson, noteErasure } from '../personalData/erase'
@@ -43,13 +43,20 @@ async function repeat(outer: NetworkScope, revoked: Revoked, listed: Set<string>
   })
 }
 
+/** If one administrator must be left as they were, let it be one who only changed their address. */
+function addressesLast(lacking: Revoked[]) {
+  const rank = (revoked: Revoked) => +(revoked.kind !== 'erased' && takesAnAddress(revoked))
+  return lacking.toSorted((a, b) => rank(a) - rank(b))
+}
+
 /** Does again what this server's lists have and its database lacks. It never gives anyone access. */
 export async function revokeAgain(services: Services) {
   const { database, settings, now, print } = services
   // In this order, what is revoked meanwhile is not taken for something lost.
   const listed = await readLists(ownFolders(settings))
   const known = new Set(await knownLines(database))
-  for (const revoked of [...listed].filter((line) => !known.has(line)).map(fromLine)) {
+  const lacking = [...listed].filter((line) => !known.has(line)).map(fromLine)
+  for (const revoked of addressesLast(lacking)) {
     const users = database.queries.selectFrom('users').select('networkId')
     const user = await users.where('id', '=', revoked.userId).executeTakeFirst()
     if (!user) {
