@@ -1,5 +1,6 @@
 import type { ItemType, Removal } from '@hybrid-school/core'
 import type { Scope } from '../../platform/db/scope'
+import { touchMediaOf } from '../media/links'
 import { loadOwnItem } from './access'
 import { hasReachedStudents } from './handouts'
 import { changeItem } from './save'
@@ -12,6 +13,7 @@ export const removeItem = (outer: Scope, type: ItemType, id: string) =>
       await changeItem(scope, type, id, { status: 'archived' })
       return { id, status: 'archived' }
     }
+    await touchMediaOf(scope, id)
     await scope.deleteFrom('items').where('id', '=', id).execute()
     return { id, status: 'deleted' }
   })

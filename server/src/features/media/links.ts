@@ -107,6 +107,14 @@ export async function linkMedia(scope: Scope, item: ItemRow) {
   if (added.length + dropped.length > 0) await countMediaBytes(scope, item.id)
 }
 
+/** Call before an item is deleted: the sweep counts from when an upload left one. */
+export const touchMediaOf = (scope: NetworkScope, itemId: string) =>
+  scope
+    .update('media')
+    .set({ touchedAt: scope.now() })
+    .where('id', 'in', linksOf(scope, itemId).select('mediaId'))
+    .execute()
+
 async function countMediaBytes(scope: NetworkScope, itemId: string) {
   const files = await scope
     .from('mediaFiles')

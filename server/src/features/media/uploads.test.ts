@@ -238,6 +238,21 @@ test('an upload expires a week after its last bytes, or when it is given up', as
   expect(await filesIn('uploads')).toHaveLength(2)
 })
 
+test('the media of a deleted class is kept as long, for typing that is saved as a new draft', async () => {
+  const { app, clock, teacher } = await setUp()
+  const url = await upload(app, teacher, noise(10), AS_PDF)
+  const { id } = await teacher.post('/classes', { title: 'Angles', blocks: [fileBlock(url)] })
+  const statusAfter = async (ms: number) => {
+    clock.advance(ms)
+    await app.jobs.runDue()
+    return (await teacher.send('GET', url)).status
+  }
+  clock.advance(UNUSED_KEPT_MS)
+  await teacher.delete(`/classes/${id}`)
+  expect(await statusAfter(UNUSED_KEPT_MS / 2)).toBe(200)
+  expect(await statusAfter(UNUSED_KEPT_MS)).toBe(404)
+})
+
 test('media that no class shows is removed in the end, and the rest never', async () => {
   const { app, clock, teacher, group, filesIn } = await setUp()
   const add = () => upload(app, teacher, noise(10), AS_PDF)
