@@ -9,6 +9,7 @@ import { Banner, Button, PickerField, Row, RowList, Sheet, Text, toast } from '.
 import { UNFINISHED_DATE } from '../../platform/DateTimeInput.types'
 import { useAccount, useApi } from '../../stores/session'
 import { useOpenResults } from '../analytics/useOpenResults'
+import { confirmSave } from '../editors/warnings'
 import { useCopyItem } from '../library/useCopyItem'
 
 type Step = 'again' | 'date' | 'owner'
@@ -93,9 +94,14 @@ function StepSheet({ item, groupId, step, onClose }: GivenItemSheetProps & { ste
       saved: t('Handed over.'),
     },
   }[step]
-  const saving = useMutation<unknown>({
-    mutationFn: save,
-    onSuccess() {
+  const saving = useMutation({
+    async mutationFn() {
+      if (step === 'date' && !(await confirmSave(api, itemType, item, { dueAt }))) return false
+      await save()
+      return true
+    },
+    onSuccess(isSaved) {
+      if (!isSaved) return
       onClose()
       toast(saved)
       void queries.invalidateQueries()

@@ -3,6 +3,7 @@ import { renderApp, startStandIn } from '../../testing'
 import { chooseDate } from '../../testing/chooseDate'
 import { expectText, press, typeInto } from '../../testing/user'
 // Compiled here, and not while a test waits for the screen.
+import '../dashboard/GroupWorkScreen'
 import './EditorScreens'
 
 const LAST_YEAR = '2020-03-01T09:30:00.000Z'
@@ -35,6 +36,28 @@ test('a due date in the past is saved only after a question that says who is sit
   await press('Save this date')
   await screen.findByText('Saved.')
   expect(await stored()).toMatchObject({ dueAt: LAST_YEAR, status: 'closed' })
+})
+
+test('so is one that another teacher of the group gives it in "Work by group"', async () => {
+  const { network, teacher, student, publishTest } = await startStandIn()
+  const colleague = await network.addUser('teacher', 'Colin')
+  const group = await network.addGroup('Both', [teacher, colleague, student])
+  const { id, title } = await publishTest(teacher, [group])
+  await student.post('/attempts', { testId: id })
+  await renderApp(colleague, 'GroupWork', { groupId: group.id })
+  await press(new RegExp(title))
+  await press(/Move the due date/)
+  await chooseDate('Due date', LAST_YEAR)
+
+  await press('Save')
+  await expectText(new RegExp(`1 student is sitting it now: ${student.displayName}`))
+  await press('Cancel')
+  expect(await teacher.get(`/tests/${id}`)).toMatchObject({ dueAt: null })
+
+  await press('Save')
+  await press('Save this date')
+  await screen.findByText('Saved.')
+  expect(await teacher.get(`/tests/${id}`)).toMatchObject({ dueAt: LAST_YEAR })
 })
 
 test('a test that is already overdue is saved without a question', async () => {

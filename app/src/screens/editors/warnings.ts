@@ -87,8 +87,8 @@ export async function confirmRemoval(api: ApiClient, type: ItemType, { id, statu
 export async function confirmSave(
   api: ApiClient,
   type: ItemType,
-  stored: Item | undefined,
-  { status, dueAt, groupIds = [], questions: asked = [] }: ItemChange,
+  stored: Pick<Item, 'id' | 'status' | 'dueAt'> | undefined,
+  { status, dueAt, groupIds, questions: asked = [] }: ItemChange,
 ) {
   const isLive = stored !== undefined && stored.status !== 'draft'
   if (!isLive && status !== 'published') return true
@@ -141,7 +141,7 @@ export async function confirmSave(
       destructive: true,
     })
   }
-  const losing = await who(groupIds)
+  const losing = groupIds && (await who(groupIds))
   if (losing) {
     questions.push({
       title:
@@ -158,7 +158,7 @@ export async function confirmSave(
       destructive: true,
     })
   }
-  if (status === 'published' && groupIds.length === 0) {
+  if (status === 'published' && groupIds?.length === 0) {
     questions.push({
       title: t('Publish to no group?'),
       message:

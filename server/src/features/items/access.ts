@@ -2,7 +2,7 @@ import { phrase, type ItemType } from '@hybrid-school/core'
 import { prepared } from '../../platform/db/prepared'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { ApiError, found } from '../../platform/http/apiError'
-import { isOpenToWork, mayChange, mayRead } from '../policy/items'
+import { isOpenToWork, mayChange, mayManage, mayRead } from '../policy/items'
 import { isStaff } from '../policy/people'
 import type { ItemRow } from './tables'
 
@@ -69,4 +69,10 @@ export async function loadOwnItem(scope: Scope, id: string, type?: ItemType) {
       { itemType: item.itemType },
     ),
   )
+}
+
+/** As `loadOwnItem`, for what the teachers of its groups may do as well. */
+export async function loadManagedItem(scope: Scope, id: string, type?: ItemType) {
+  const item = await findItem(scope, id, type)
+  return (await mayManage(scope, item)) ? item : loadOwnItem(scope, id, type)
 }

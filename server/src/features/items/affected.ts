@@ -11,14 +11,14 @@ import type { ItemRow } from './tables'
 const MAX_NAMES = 5
 
 /** The students who have the item now, and would not if its groups were set to `groupIds`. */
-async function studentsLosing(scope: Scope, itemId: string, groupIds: string[]) {
-  const { added, removed } = await planGroups(scope, itemId, groupIds)
+async function studentsLosing(scope: Scope, item: ItemRow, groupIds: string[]) {
+  const { added, removed } = await planGroups(scope, item, groupIds)
   if (removed.length === 0) return undefined
   const [inGroups, byName] = recipients(scope)
   const staying = scope
     .from('assignments')
     .select('assignments.id')
-    .where('assignments.itemId', '=', itemId)
+    .where('assignments.itemId', '=', item.id)
     .where((is) =>
       is.or([
         is('assignments.reason', '!=', 'regular'),
@@ -27,7 +27,7 @@ async function studentsLosing(scope: Scope, itemId: string, groupIds: string[]) 
       ]),
     )
   const joining = scope.from('groupMembers').select('userId').where('groupId', 'in', added)
-  return assignedStudents(scope, itemId)
+  return assignedStudents(scope, item.id)
     .where('users.id', 'not in', inGroups.where('assignments.id', 'in', staying))
     .where('users.id', 'not in', byName.where('assignments.id', 'in', staying))
     .$if(added.length > 0, (students) => students.where('users.id', 'not in', joining))
@@ -60,7 +60,7 @@ export async function affectedStudents(
   groupIds: string[] | undefined,
 ): Promise<AffectedStudents> {
   const students = groupIds
-    ? await studentsLosing(scope, item.id, groupIds)
+    ? await studentsLosing(scope, item, groupIds)
     : assignedStudents(scope, item.id)
   if (!students) return { working: 0, opened: 0, finished: 0, names: [] }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
 import { taughtGroupIds } from '../policy/people'
 import { assertTeachesGroups } from '../roster/access'
+import type { ItemRow } from './tables'
 import { studentsOfGroups, unassigning } from './unassigning'
 
 /** Some 2,000 students. */
@@ -27,23 +28,33 @@ export async function readGroupIds(scope: NetworkScope, itemIds: string[]) {
 /**
  * What it takes for an item to go to these groups. Groups that the caller does not teach are left
  * as they are, since a colleague gave the item to them. So are archived ones, whose record stands.
+ * But a draft is nobody's work yet, so the caller can take back any group that they chose for it.
  */
-export async function planGroups(scope: Scope, itemId: string, wanted: string[] | undefined) {
+export async function planGroups(scope: Scope, item: ItemRow, wanted: string[] | undefined) {
   if (!wanted) return { added: [], removed: [] }
-  const current = new Set((await readGroupIds(scope, [itemId]))(itemId))
+  const current = new Set((await readGroupIds(scope, [item.id]))(item.id))
   const staying = new Set(wanted)
   const added = [...staying].filter((id) => !current.has(id))
   await assertTeachesGroups(scope, added)
   const dropped = [...current].filter((id) => !staying.has(id))
-  const removed =
-    dropped.length > 0
-      ? await taughtGroupIds(scope)
-          .where('groups.id', 'in', dropped)
-          .where('archivedAt', 'is', null)
-          .execute()
-      : []
+  if (dropped.length === 0) return { added, removed: [] }
+  const taught = taughtGroupIds(scope)
+    .where('groups.id', 'in', dropped)
+    .where('archivedAt', 'is', null)
+  const chosen = scope
+    .from('assignments')
+    .select('groupId as id')
+    .where('itemId', '=', item.id)
+    .where('groupId', 'in', dropped)
+    .where('createdBy', '=', scope.user.id)
+    .$narrowType<{ id: string }>()
+  const removed = await (item.status === 'draft' ? taught.union(chosen) : taught).execute()
   return { added, removed: removed.map(({ id }) => id) }
 }
+
+/** A draft's groups are given it when it is published, which can be a term after they were chosen. */
+export const giveFromNow = (scope: NetworkScope, itemId: string) =>
+  scope.update('assignments').set({ createdAt: scope.now() }).where('itemId', '=', itemId).execute()
 
 export async function applyGroups(
   scope: Scope,

@@ -112,6 +112,21 @@ describe.each([
     expect((await student.send('GET', `${path}/${id}`)).body.code).toBe('forbidden')
   })
 
+  test('are not published to a group that the teacher lost while they were drafts', async () => {
+    const { network, teacher, student, group } = await startClassroom()
+    const { id } = await teacher.post(`${path}/${(await publish(teacher, [])).id}/copy`)
+    await teacher.patch(`${path}/${id}`, { groupIds: [group.id] })
+    const chosenByAdmin = await network.addGroup('8B', [])
+    await network.admin.patch(`${path}/${id}`, { groupIds: [group.id, chosenByAdmin.id] })
+    await network.admin.patch(`/groups/${group.id}`, { teacherIds: [] })
+
+    const published = await teacher.patch(`${path}/${id}`, { status: 'published', groupIds: [] })
+
+    expect(published.groupIds).toEqual([chosenByAdmin.id])
+    expect((await student.send('GET', `${path}/${id}`)).status).toBe(403)
+    expect((await student.get('/notifications')).items).toEqual([])
+  })
+
   test('are deleted until a student opens them, and archived from then on', async () => {
     const { teacher, student, group } = await startClassroom()
     const unopened = await publish(teacher, [group])

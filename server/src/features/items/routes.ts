@@ -23,7 +23,7 @@ import type { Scope } from '../../platform/db/scope'
 import { compressReplies } from '../../platform/http/compression'
 import { STAFF, type Routes } from '../../platform/http/routes'
 import { applyTestChange } from '../attempts/testChanges'
-import { findItem, loadOwnItem } from './access'
+import { findItem, loadManagedItem, loadOwnItem } from './access'
 import { affectedStudents } from './affected'
 import { presentClass } from './classes/present'
 import { contentOf } from './content'
@@ -132,7 +132,7 @@ export const itemRoutes: Routes = async (app) => {
         schema: { params: IdParams, body: AffectedQuery, response: { 200: AffectedStudents } },
       },
       async ({ scope, params, body }) =>
-        affectedStudents(scope, await loadOwnItem(scope, params.id, type), body.groupIds),
+        affectedStudents(scope, await loadManagedItem(scope, params.id, type), body.groupIds),
     )
 
     app.delete(

@@ -16,14 +16,14 @@ import { noteTestChange } from '../attempts/testChanges'
 import { recordItemEdit } from '../audit/items'
 import { linkMedia } from '../media/links'
 import { notifyOfWork } from '../notifications/notify'
-import { isOwner, mayManage } from '../policy/items'
+import { isOwner } from '../policy/items'
 import { reconsiderFinished } from '../progress/finishing'
 import { noteQuestions } from '../questionSearch/indexing'
 import { startCodeAfter } from '../sealing/seal'
-import { findItem, loadOwnItem } from './access'
+import { loadManagedItem, loadOwnItem } from './access'
 import { checkBlocks, toStoredBlocks } from './classes/blocks'
 import { recordClassEdit } from './classes/history'
-import { applyGroups, planGroups, readGroupIds } from './groups'
+import { applyGroups, giveFromNow, planGroups, readGroupIds } from './groups'
 import { savingFor } from './handOver'
 import {
   checkFinished,
@@ -156,7 +156,7 @@ async function withChange(scope: Scope, item: ItemRow, change: ItemChange) {
 
 async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<ItemRow> {
   const { edited, topics } = await withChange(scope, item, change)
-  const groups = await planGroups(scope, item.id, change.groupIds)
+  const groups = await planGroups(scope, item, change.groupIds)
   // A save that is sent again, because its reply was lost, changes nothing and so is no conflict.
   const sameGroups = groups.added.length + groups.removed.length === 0
   if (sameGroups && isDeepStrictEqual(edited, { ...item })) return item
@@ -183,10 +183,11 @@ async function save(scope: Scope, item: ItemRow, change: ItemChange): Promise<It
   await linkMedia(scope, saved)
   await noteQuestions(scope, item, saved)
   if (item.itemType === 'test') await noteTestChange(scope, item, saved)
+  const isFirstPublished = item.status === 'draft' && saved.status === 'published'
+  if (isFirstPublished) await giveFromNow(scope, id)
   // What follows can reach thousands of students, and so may commit as it goes.
   if (saved.topics !== item.topics) await setItemTopics(scope, id, topics)
   await applyGroups(scope, id, groups)
-  const isFirstPublished = item.status === 'draft' && saved.status === 'published'
   const newTo = isFirstPublished ? (await readGroupIds(scope, [id]))(id) : groups.added
   await notifyOfWork(scope, saved, newTo)
   const isOtherWork = saved.partIds !== item.partIds || saved.renewals !== item.renewals
@@ -198,15 +199,11 @@ export const onlyMovesDate = (change: object) =>
   'dueAt' in change &&
   Object.keys(change).every((field) => field === 'dueAt' || field === 'revision')
 
-/** Those who may not edit an item may still move its date, if their group has it. */
-async function loadToChange(scope: Scope, type: ItemType, id: string, change: ItemChange) {
-  const item = onlyMovesDate(change) && (await findItem(scope, id, type))
-  return item && (await mayManage(scope, item)) ? item : loadOwnItem(scope, id, type)
-}
-
 export function changeItem(outer: Scope, type: ItemType, id: string, change: ItemChange) {
+  // Those who may not edit an item may still move its date, if their group has it.
+  const load = onlyMovesDate(change) ? loadManagedItem : loadOwnItem
   async function work(scope: Scope) {
-    const item = await loadToChange(scope, type, id, change)
+    const item = await load(scope, id, type)
     return savingFor(scope, item, change.ownerId, () => save(scope, item, change))
   }
   return change.blocks || change.groupIds ? outer.writeLong(work) : outer.write(work)

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { publishClass } from '../../testing/content'
+import { publishClass, singleChoice } from '../../testing/content'
 import { csvRows, pdfText } from '../reports/testing/read'
 import { startSchoolYear } from './testing/schoolYear'
 
@@ -21,6 +21,21 @@ test("terms are whole days of the network's time zone, and do not overlap", asyn
   expect((await admin.get('/terms')).items).toEqual([renamed])
   const gone = await admin.send('GET', `/analytics/student/${student.id}?termId=${first.id}`)
   expect(gone.status).toBe(404)
+})
+
+test('a draft that had its groups in one term is work of the term in which it is published', async () => {
+  const { teacher, student, group, first, second, goTo } = await startSchoolYear()
+  const questions = [singleChoice('Which?', ['a', 'b'], 1)]
+  const { id } = await teacher.post('/tests', { title: 'Exam', questions, groupIds: [group.id] })
+  goTo('09T10:00')
+  await teacher.patch(`/tests/${id}`, { status: 'published', groupIds: [group.id] })
+
+  const givenIn = async (term) => [
+    (await teacher.get(`/groups/${group.id}/gradebook?termId=${term.id}`)).columns.length,
+    (await teacher.get(`/analytics/student/${student.id}/tests?termId=${term.id}`)).items.length,
+  ]
+  expect(await givenIn(first)).toEqual([0, 0])
+  expect(await givenIn(second)).toEqual([1, 1])
 })
 
 test("a finished term's figures stand when people move, leave and arrive", async () => {
