@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { NetworkScope, Scope } from '../../platform/db/scope'
+import { assignmentsMade } from '../policy/assignments'
 import { taughtGroupIds } from '../policy/people'
 import { assertTeachesGroups } from '../roster/access'
 import type { ItemRow } from './tables'
@@ -41,12 +42,10 @@ export async function planGroups(scope: Scope, item: ItemRow, wanted: string[] |
   const taught = taughtGroupIds(scope)
     .where('groups.id', 'in', dropped)
     .where('archivedAt', 'is', null)
-  const chosen = scope
-    .from('assignments')
+  const chosen = assignmentsMade(scope)
     .select('groupId as id')
     .where('itemId', '=', item.id)
     .where('groupId', 'in', dropped)
-    .where('createdBy', '=', scope.user.id)
     .$narrowType<{ id: string }>()
   const removed = await (item.status === 'draft' ? taught.union(chosen) : taught).execute()
   return { added, removed: removed.map(({ id }) => id) }
