@@ -3,9 +3,9 @@ import { accountKeyOf, useDevice } from '../stores/accounts'
 import { SERVER_URL, startStandIn } from '../testing/standIn'
 import { lookForRestore } from './engine/lookForRestore'
 import { KEPT_ON_FULL_DISK_BYTES, KeptWork, tidyKeptWork } from './keptWork'
-import { testWork } from './overlay'
+import { classWork, testWork } from './overlay'
 import { withOwnTerms } from './ownTerms'
-import { testRef } from './records'
+import { classRef, testRef } from './records'
 import { MemoryStorage } from './testing/memoryStorage'
 import { DAY, HOUR, MINUTE, Phone } from './testing/phone'
 
@@ -171,6 +171,27 @@ test.each(['acknowledged', 'unsent'])(
     ])
   },
 )
+
+test('a phone that comes late after a restore does not bring back progress removed since', async () => {
+  const { server, phone, backUp } = await setUp()
+  const { teacher, student, group, clock } = server
+  const blocks = ['One', 'Two', 'Three'].map((word) => server.textBlock(`<p>${word}</p>`))
+  const lesson = await server.publishClass(teacher, [group], { blocks })
+  const [first, second, third] = lesson.blocks.map(({ id }) => id)
+  await student.post('/progress', { classId: lesson.id, completedBlockIds: [first] })
+  const restore = await backUp()
+  await phone.work.completeBlock(lesson, second)
+  await phone.goOnline()
+  await phone.work.completeBlock(lesson, third)
+  await restore()
+  clock.advance(HOUR)
+  await teacher.delete(`/progress/${(await student.get('/progress')).items[0].id}`)
+
+  await phone.goOnline()
+  expect((await student.get('/progress')).items).toMatchObject([{ completedBlockIds: [third] }])
+  await phone.work.refresh(classRef(lesson))
+  expect(classWork(phone.records, lesson.id).completedBlockIds).toEqual([third])
+})
 
 test('unsent work on a lost test reaches the teacher, and the student is told', async () => {
   const { server, phone, backUp } = await setUp()

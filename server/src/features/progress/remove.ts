@@ -1,4 +1,5 @@
-import type { Scope } from '../../platform/db/scope'
+import type { NetworkScope, Scope } from '../../platform/db/scope'
+import type { ProgressRow } from '../attempts/tables'
 import { recordChanges } from '../audit/record'
 import { findItem } from '../items/access'
 import { notifyOfDecision } from '../notifications/notify'
@@ -18,3 +19,19 @@ export const removeProgress = (outer: Scope, id: string) =>
       { action: 'progressRemoved', ...about, before: { totalPercent: percent } },
     ])
   })
+
+export async function wasRemovedAfter(
+  scope: NetworkScope,
+  { studentId, classId }: Pick<ProgressRow, 'studentId' | 'classId'>,
+  moment: number,
+) {
+  const removal = await scope
+    .from('auditEntries')
+    .select('id')
+    .where('userId', '=', studentId)
+    .where('itemId', '=', classId)
+    .where('action', '=', 'progressRemoved')
+    .where('at', '>', moment)
+    .executeTakeFirst()
+  return removal !== undefined
+}

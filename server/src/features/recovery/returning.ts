@@ -8,6 +8,7 @@ import { keptAnswersOf } from '../attempts/otherAnswers'
 import { findHandout } from '../items/handouts'
 import type { HandoutRow } from '../items/tables'
 import { erasureOf } from '../personalData/erased'
+import { wasRemovedAfter } from '../progress/remove'
 import { itemToWorkOn, keepAside } from './keptAside'
 import { putBackAttempts } from './putBackAttempts'
 import { putBackProgress } from './putBackProgress'
@@ -54,6 +55,8 @@ async function putBack(scope: Scope, returning: Returning): Promise<ReturnOutcom
   if (!item) return keepAllAside(scope, returning)
   if (work.reached) await putBackReaching(scope, work.reached)
   if (work.progress) {
+    // Had nothing been lost, the removal would have taken this too.
+    if (await wasRemovedAfter(scope, work.progress, work.at)) return 'unneeded'
     const answers = await putBackProgress(scope, item, work.progress, wordings)
     const unplaced = { ...work, wordings, answers, signed: true }
     if (answers.length > 0) await keepAside(scope, unplaced)
