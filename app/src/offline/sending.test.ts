@@ -95,6 +95,19 @@ test('a class whose progress the teacher removed can be started again', async ()
   expect(await percentOnServer(server.student, lesson)).toBe(20)
 })
 
+test('work that is waiting when progress is removed is kept, and so is what is done again', async () => {
+  const { server, phone, lesson } = await setUp()
+  await complete(phone, lesson, 0, 3)
+  await phone.goOnline()
+  await complete(phone, lesson, 3, 4)
+  await server.teacher.delete(`/progress/${(await server.student.get('/progress')).items[0].id}`)
+
+  await phone.work.refresh(classRef(lesson))
+  await complete(phone, lesson, 0, 1)
+  await phone.goOnline()
+  expect(await percentOnServer(server.student, lesson)).toBe(40)
+})
+
 test('a slow read cannot hide work that was confirmed after it was answered', async () => {
   const { server, phone, lesson } = await setUp()
   await complete(phone, lesson, 0, 1)

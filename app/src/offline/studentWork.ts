@@ -187,9 +187,10 @@ export class StudentWork {
       // A send that was confirmed in the meantime may be newer than this reply.
       if (records.acknowledged[item.itemId] !== before) return {}
       if (!said.progress && !said.attempt) {
-        // A teacher removed the attempt or progress. Work still going on here will make it anew.
+        // A teacher removed the attempt or progress. A test that is still going on here needs the
+        // attempt's answers, and will make it anew. Unsent progress needs nothing but its entries.
         const inUse = records.sitting[item.itemId] || unsentItemIds(records).has(item.itemId)
-        return inUse ? {} : { acknowledged: { [item.itemId]: null } }
+        return inUse && before?.attempt ? {} : { acknowledged: { [item.itemId]: null } }
       }
       const sitting = sittingAfter(records, said.attempt, this.clock.now())
       return { acknowledged: this.heard(records, item, said), sitting }
