@@ -24,7 +24,7 @@ import type { Schedule } from '../ports'
 import { StudentWork } from '../studentWork'
 import { AutomaticDownloads } from './automaticDownloads'
 import { readDeviceId } from './deviceId'
-import { outdatedAttempts, outdatedTestDownloads } from './staleTests'
+import { outdatedAttempts, outdatedProgress, outdatedTestDownloads } from './outdated'
 
 const CHECKED_IN_KEY = ['checked-in']
 const CHECK_IN_EVERY_MS = 20 * HOUR_MS
@@ -102,7 +102,8 @@ export class StudentEngine {
       // Whoever fetched it, a screen or this engine.
       queries.getQueryCache().subscribe((event) => {
         const arrived = event.type === 'updated' && event.action.type === 'success'
-        if (arrived && event.query.queryHash === hashKey(HOME_KEY)) this.followHome()
+        if (arrived && event.query.queryHash === hashKey(HOME_KEY))
+          this.followHome({ justArrived: true })
         if (arrived && event.query.queryHash === hashKey(inboxQuery(api).queryKey))
           this.followInbox()
       }),
@@ -178,6 +179,15 @@ export class StudentEngine {
     ])
   }
 
+  /** Otherwise a class to be done again would stay under "Done", and not be downloaded. */
+  private freshenProgress(items: HomeItem[]) {
+    return Promise.allSettled(
+      outdatedProgress(items, this.work.records.state.getState()).map(
+        ({ itemType, itemId, title }) => this.work.refresh({ itemType, itemId, title }),
+      ),
+    )
+  }
+
   private async fetch(freshAfter: number) {
     const { key, api, queries } = this.session
     const fetchedAt = () => queries.getQueryState(HOME_KEY)?.dataUpdatedAt ?? 0
@@ -205,7 +215,7 @@ export class StudentEngine {
     if (newest) void queries.prefetchQuery(ownCommentsQuery(api))
   }
 
-  private followHome() {
+  private followHome({ justArrived = false } = {}) {
     void inBackground(
       this.following(async () => {
         await Promise.all([this.loaded, this.downloader.shelf.whenLoaded()])
@@ -215,6 +225,8 @@ export class StudentEngine {
         if (this.finishedWork && this.finishedWork !== home.done)
           void this.session.queries.invalidateQueries({ queryKey: ANALYTICS_KEY })
         this.finishedWork = home.done
+        // An older Home lists less only because it is older.
+        if (justArrived) await this.freshenProgress(itemsOn(home))
         await Promise.all([this.automatic.follow(home), this.freshenTests(itemsOn(home))])
       }),
     )

@@ -11,7 +11,7 @@ import {
 } from '@hybrid-school/core'
 import { itemsOn } from '../../api/home'
 import type { StandIn } from '../../testing/standIn'
-import { outdatedAttempts } from '../engine/staleTests'
+import { outdatedAttempts } from '../engine/outdated'
 import { testWork } from '../overlay'
 import { withOwnTerms } from '../ownTerms'
 import { testRef } from '../records'

@@ -26,10 +26,29 @@ function useViewing({ lesson, block, save }: RecordedProps, completed: boolean) 
   const video = block.mediaUrl ?? block.id
   const [viewing] = useState(useWorkRecords().place[lesson.id]?.videos?.[video])
   const played = useRef(viewing?.played ?? [])
+  const playedThisVisit = useRef<typeof played.current>([])
   const reported = useRef('')
 
   function onPlayback({ from, to, duration }: Playback) {
-    played.current = addWatchedRange(played.current, [from, to])
+    // Watched before this visit and yet not complete: the teacher has removed the progress.
+    const startsAnew = !completed && isVideoWatched(viewing?.played ?? [], duration)
+    playedThisVisit.current = addWatchedRange(playedThisVisit.current, [from, to])
+    played.current = startsAnew
+      ? playedThisVisit.current
+      : addWatchedRange(played.current, [from, to])
+    // The school is told only of each new tenth, so a video costs a dozen writes however long it is.
+    const stretches = playedStretches(played.current, duration)
+    const isWatched = isVideoWatched(played.current, duration)
+    const news = `${stretches.length} ${isWatched} ${startsAnew}`
+    if (news !== reported.current) {
+      reported.current = news
+      save(`viewing:${block.id}`, () =>
+        work.recordViewing(lesson, { blockId: block.id, seconds: duration, stretches }),
+      )
+      if (isWatched && !completed)
+        save(`block:${block.id}`, () => work.completeBlock(lesson, block.id))
+    }
+    // Stored last, or a kill in between would look like a removal.
     const seen = { seconds: duration - to < NEAR_END_SECONDS ? 0 : to, played: played.current }
     save(`video:${block.id}`, () =>
       work.keepPlace(lesson.id, ({ videos }) => ({
@@ -37,17 +56,6 @@ function useViewing({ lesson, block, save }: RecordedProps, completed: boolean) 
         videos: { ...videos, [video]: seen },
       })),
     )
-    // The school is told only of each new tenth, so a video costs a dozen writes however long it is.
-    const stretches = playedStretches(played.current, duration)
-    const isWatched = isVideoWatched(played.current, duration)
-    const news = `${stretches.length} ${isWatched}`
-    if (news === reported.current) return
-    reported.current = news
-    save(`viewing:${block.id}`, () =>
-      work.recordViewing(lesson, { blockId: block.id, seconds: duration, stretches }),
-    )
-    if (isWatched && !completed)
-      save(`block:${block.id}`, () => work.completeBlock(lesson, block.id))
   }
 
   return { startAt: viewing?.seconds, onPlayback }

@@ -1,4 +1,5 @@
 import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native'
+import { deviceEngine } from '../../offline/engine/deviceEngine'
 import { documents } from '../../platform/documents'
 import { foreignPage, launchApp, navigate, renderApp, startStandIn } from '../../testing'
 import { expectText, press } from '../../testing/user'
@@ -73,6 +74,31 @@ test('watching the first half twice, or jumping to the end, does not complete a 
   await screen.findByText('Part 1 of 4')
   expect(mockVideo.mock.lastCall[0].startAt).toBe(60)
   await play(60, 88)
+  await expectText('Completed.')
+})
+
+test('once progress is removed, Home shows it unasked, and a video must be watched again', async () => {
+  const { server, open, progress } = await setUp({ media: true })
+  await renderApp(server.student)
+  await open()
+  await screen.findByText('Part 1 of 4')
+  await play(0, 95)
+  await expectText('Completed.')
+  await press('Go back')
+  await act(() => deviceEngine.catchUp(0))
+  await expectText('Class · 1 of 4 done')
+
+  await server.teacher.delete(`/progress/${(await progress()).id}`)
+  await server.goOffline()
+  await server.goOnline()
+  await waitFor(() => expect(screen.queryByText('Class · 1 of 4 done')).toBeNull())
+
+  await open()
+  await screen.findByText('Part 1 of 4')
+  await play(0, 5)
+  await act(() => deviceEngine.catchUp(0))
+  expect(await progress()).toMatchObject({ percent: 0 })
+  await play(5, 90)
   await expectText('Completed.')
 })
 

@@ -1,5 +1,6 @@
 import {
   attemptDeadline,
+  stillDone,
   toEpochOrNull,
   turnOf,
   windowOf,
@@ -31,6 +32,14 @@ export const outdatedAttempts = (items: HomeItem[], records: WorkRecords) =>
     if (attempt.holdReason) return attempt.holdReason !== 'setAside'
     return attempt.totalPercent !== item.totalPercent
   })
+
+/** The classes of which the server lists less than it acknowledged, as when progress was removed. */
+export const outdatedProgress = (items: HomeItem[], records: WorkRecords) =>
+  items.filter(({ itemId, renewals, partIds, completedBlockIds }) =>
+    stillDone(renewals, records.acknowledged[itemId]?.progress).some(
+      (id) => partIds.includes(id) && !completedBlockIds.includes(id),
+    ),
+  )
 
 /** The downloaded tests that have changed since. They have no files, so updating costs nothing. */
 export const outdatedTestDownloads = (items: HomeItem[], { downloads }: DownloadIndex) =>
