@@ -1,3 +1,4 @@
+import { simulateRemovals } from './testing/removals'
 import { simulateSchoolYears } from './testing/schoolYears'
 import { simulateMonth } from './testing/simulation'
 
@@ -17,4 +18,9 @@ test.each(seeds.filter((_, place) => place % 3 === 0))(
     // Other seeds may happen to leave a check with nothing to check.
     if (seed === 1) expect(Object.entries(seen).filter(([, count]) => count === 0)).toEqual([])
   },
+)
+
+test.each(seeds)(
+  'over two phones and two restores, removed progress stays removed and unsent work still counts (seed %i)',
+  simulateRemovals,
 )
