@@ -6,8 +6,8 @@ const SPACES = `xmlns:w="${OFFICE}/wordprocessingml/2006/main" xmlns:m="${OFFICE
 const level = (depth: number, format: string) =>
   `<w:lvl w:ilvl="${depth}"><w:start w:val="1"/><w:numFmt w:val="${format}"/></w:lvl>`
 
-export const words = (text: string, { bold = false } = {}) =>
-  `<w:r>${bold ? '<w:rPr><w:b/></w:rPr>' : ''}<w:t xml:space="preserve">${text}</w:t></w:r>`
+export const words = (text: string, { bold = false, highlighted = false } = {}) =>
+  `<w:r><w:rPr>${bold ? '<w:b/>' : ''}${highlighted ? '<w:highlight w:val="yellow"/>' : ''}</w:rPr><w:t xml:space="preserve">${text}</w:t></w:r>`
 
 /** Of text, or of runs. At depth 0 Word numbers it, and at depth 1 it letters it. */
 export function paragraph(content: string, depth?: number) {

@@ -86,6 +86,77 @@ describe('typed questions', () => {
     }
   })
 
+  test('later paragraphs join an answer or an explanation, until a passage is announced', async () => {
+    const [more, story] = ['Roots bring up the water. ', 'The fox came back at night. '].map(
+      (sentence) => sentence.repeat(9).trim(),
+    )
+    const next = ['Read this story.', story, '2. Who?', 'a) A fox*', 'b) A hen']
+    for (const first of [
+      ['1. How?', 'Answer: It all begins in the green leaves.', more],
+      ['1. How?', 'Answer: In two steps:', more],
+      ['1. Red?', 'a) Blood*', 'b) Milk', 'Explanation: It has iron.', more],
+    ]) {
+      const lines = [...first, ...next]
+      for (const file of [wordFile(...lines.map((it) => paragraph(it))), lines.join('\n\n')]) {
+        const { tests, questions, said } = await preview(file)
+        expect(tests[0].passages).toMatchObject([
+          { html: `<p>Read this story.</p><p>${story}</p>` },
+        ])
+        expect(questions[0].modelAnswer ?? questions[0].explanation).toContain(more)
+        expect(said).toContain('taken as more of its answer')
+      }
+    }
+  })
+
+  test('an arrow, a tick or a bullet may stand before the answer', async () => {
+    const labels = ['→ Answer:', '✅ Answer:', '- Answer:', 'Correcta:', 'Đáp án:']
+    const { keys, questions } = await preview(
+      labels.map((label, n) => `${n + 1}. Red?\na) Milk\nb) Blood\n${label} b\n`).join('') +
+        '6. Read this list.\n- key: door\nWhat opens?\na) A door ✅\nb) A wall\n7. Wet?\n✅ a) Rain\nb) Sand',
+    )
+    expect(keys).toEqual([...labels.map(() => ['Blood']), ['A door'], ['Rain']])
+    expect(questions[5].prompt).toContain('key: door')
+  })
+
+  test('Markdown’s stars and headings are read as bold, pasted or in Word', async () => {
+    const lines = [
+      ...['### **1. Red?**', '- A) Milk', '- B) Blood', '- **Answer:** B) Blood', '---'],
+      ...['**2.** Which is **not** $x^2$?', 'a) x**2', 'b) **2**', 'c) x ** 2 ** 1'],
+    ]
+    for (const file of [lines.join('\n'), wordFile(...lines.map((it) => paragraph(it)))]) {
+      const { keys, prompts, questions, problems } = await preview(file)
+      expect([keys, prompts[0], problems]).toEqual([[['Blood'], ['<p>2</p>']], 'Red?', []])
+      expect(prompts[1]).toMatch(/^<p>Which is <strong>not<\/strong> <span data-latex="x\^2"/)
+      expect(questions[1].options).toEqual(['<p>x**2</p>', '<p>2</p>', '<p>x ** 2 ** 1</p>'])
+    }
+  })
+
+  test('the next question’s label is no part of the option that it follows', async () => {
+    const { questions, prompts } = await preview(
+      'Question 1: Red?\na) Blood*\nb) Milk Question 2:\nWet?\na) Rain*\nb) As in question 1:',
+    )
+    expect(prompts).toEqual(['Red?', 'Wet?'])
+    expect(questions.map(({ options }) => options[1])).toEqual(['Milk', 'As in question 1:'])
+  })
+
+  test('options and their answer may be on the question’s own line', async () => {
+    const { questions, prompts, keys } = await preview(
+      '1. Red? A. Milk\nB. Blood*\nC. Sky\n2. Wet? (a) Rain (b) Sand\nAnswer: a\n3. Find a) the sum b) the mean\n4. Hot? A. Ice B. Fire Correct answer: B\n5.\nQuestion:\nCold?\nOptions:\nA. Ice\nB. Fire Ans: A',
+    )
+    expect(prompts).toEqual(['Red?', 'Wet?', 'Find a) the sum b) the mean', 'Hot?', 'Cold?'])
+    expect([keys, questions[0].options]).toEqual([
+      [['Blood'], ['Rain'], [], ['Fire'], ['Ice']],
+      ['Milk', 'Blood', 'Sky'],
+    ])
+  })
+
+  test('a page’s button is no part of an option, and letters are no answer without options', async () => {
+    const { keys, said } = await preview(
+      '1. Red?\na) Milk\nb) Blood\nShow answer\nAnswer: b\n2. Tick the wet ones.\nAnswer: A, C',
+    )
+    expect([keys, said]).toEqual([[['Blood']], expect.stringContaining('no options were found')])
+  })
+
   test('what a list of keys says besides them is named', async () => {
     const { keys, said } = await preview('1. Red?\na) Blood\nb) Milk\nAnswers\n1. a\nIt has iron.')
     expect([keys, said]).toEqual([[['Blood']], expect.stringContaining('It has iron.')])
@@ -108,6 +179,20 @@ describe('a Word file', () => {
     expect(keys).toEqual([[{ value: 0.25 }], [{ value: 1000 }], [expect.stringContaining('{4}')]])
   })
 
+  test('a highlight is the key, unless it is on all the options or bold says otherwise', async () => {
+    const lit = (text) => words(text, { highlighted: true })
+    const { keys, questions, skipped } = await previewOf(
+      ...['1. Red?', 'a) Milk', words('b) ') + lit('Blood')],
+      ...['2. Wet?', lit('a) Rain'), lit('b) Sand')],
+      ...['3. Hot?', lit('a) Fire'), bold('b) Ice')],
+    )
+    expect([keys, questions[0].options]).toEqual([[['Blood']], ['Milk', 'Blood']])
+    expect(skipped.map(({ message }) => message)).toEqual([
+      expect.stringContaining('never guessed'),
+      expect.stringContaining('the two differ'),
+    ])
+  })
+
   test('a bold letter marks a formula or a sign only if the other letters are not bold', async () => {
     const { keys } = await previewOf(
       ...['1. Whole?', bold('a) ') + fraction(2), bold('b) 1'), bold('c) ') + words('0.1')],
@@ -123,6 +208,19 @@ describe('a spreadsheet', () => {
     expect((await preview('Question,A,B,C,D,Answer\nRed?,Milk,,Blood,Sky,3')).keys).toEqual([
       ['Blood'],
     ])
+  })
+
+  test('options, or the wrong ones, may share a cell', async () => {
+    const wrong = await preview(
+      'Question,Answer,Wrong answers,Topic name\nAt?,(1; 1),(1; 2);(2; 1),Maps',
+    )
+    expect([wrong.keys, wrong.questions[0].topic]).toEqual([[['(1; 1)']], 'Maps'])
+    expect(wrong.questions[0].options.sort()).toEqual(['(1; 1)', '(1; 2)', '(2; 1)'])
+    for (const file of [
+      'Question,Options,Answer\nRed?,Milk; Blood,B',
+      'Question,Opt1,Opt2,Answer\nRed?,Milk,Blood,2',
+    ])
+      expect((await preview(file)).keys).toEqual([['Blood']])
   })
 
   test('a lone tag is words, and a second column for one thing is named', async () => {

@@ -90,3 +90,57 @@ test('an essay keeps its model answer, and a text that it shares with others', a
   const alone = await (await startImporting()).bring(item)
   expect(alone.problems[0].message).toContain('fox.xml')
 })
+
+const choiceOf = (attributes = '') =>
+  `<choiceInteraction responseIdentifier="R" ${attributes}><simpleChoice identifier="a">Cow</simpleChoice><simpleChoice identifier="b">Ewe</simpleChoice></choiceInteraction>`
+
+test('what a publisher wrote for teachers is named, and not shown to students', async () => {
+  const { bring } = await startImporting()
+  const asides =
+    '<teacherNotes>Say it aloud.</teacherNotes><rationales><rationale>The cow is right.</rationale></rationales>'
+  const { questions, problems } = await bring(
+    qtiItem('identifier', 'a', `<p>Who lows?</p>${choiceOf()}${asides}`),
+  )
+  expect(questions[0].prompt).toBe('Who lows?')
+  expect(problems.map(({ message }) => message)).toEqual([
+    expect.stringContaining('Say it aloud.'),
+    expect.stringContaining('The cow is right.'),
+  ])
+})
+
+test('a choice that allows one pick is a single one, however its answer is declared', async () => {
+  const { bring } = await startImporting()
+  const item = qtiItem('identifier', 'a', `<p>Who lows?</p>${choiceOf('maxChoices="1"')}`)
+  const { questions, keys } = await bring(item.replace('single', 'multiple'))
+  expect([questions[0].kind, keys]).toEqual(['single', [['Cow']]])
+})
+
+test('a matching names its penalty, an operator of its own, and a thing that has no partner', async () => {
+  const { bring } = await startImporting()
+  const set = (...names) =>
+    `<simpleMatchSet>${names.map((it) => `<simpleAssociableChoice identifier="${it}">${it}</simpleAssociableChoice>`).join('')}</simpleMatchSet>`
+  const item = qtiItem(
+    'directedPair',
+    'Cow Moo</value><value>Ewe Baa',
+    `<p>Pair.</p><matchInteraction responseIdentifier="R">${set('Cow', 'Ewe', 'Fish')}${set('Moo', 'Baa')}</matchInteraction>`,
+    markedBy('<customOperator class="lenient"/>'),
+  ).replace(
+    '</correctResponse>',
+    '$&<mapping><mapEntry mapKey="Cow Baa" mappedValue="-1"/></mapping>',
+  )
+  const { questions, problems } = await bring(item)
+  expect(questions[0].stems).toEqual(['Cow', 'Ewe'])
+  expect(problems.map(({ message }) => message).join()).toMatch(
+    /points away.*“Fish”.*rules of its own/,
+  )
+})
+
+test('a gap that takes a word several times is left out', async () => {
+  const { bring } = await startImporting()
+  const body =
+    '<gapMatchInteraction responseIdentifier="R"><gapText identifier="leg">Leg</gapText><gapText identifier="fin">Fin</gapText><p>A hen has <gap identifier="g"/></p></gapMatchInteraction>'
+  const { questions, skipped } = await bring(
+    qtiItem('directedPair', 'leg g</value><value>leg g', body),
+  )
+  expect([questions, skipped[0].message]).toEqual([[], expect.stringContaining('with several')])
+})

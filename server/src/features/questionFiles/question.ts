@@ -16,6 +16,7 @@ import { compiled } from '../../platform/compiled'
 import {
   areAlike,
   NO_KEY,
+  NO_PENALTY,
   skip,
   type ChoiceKey,
   type GapKey,
@@ -97,8 +98,7 @@ class KeyWriter {
             'Some options earned part of the points. Here the best earns all, and the rest none.',
           ),
         )
-      if (credits.some((credit) => credit < 0))
-        note(phrase('A wrong answer took points away. Here it earns 0.'))
+      if (credits.some((credit) => credit < 0)) note(NO_PENALTY)
     }
     const listed = {
       kind: !inGap && (several || correct.length > 1) ? 'multi' : 'single',

@@ -97,6 +97,7 @@ export const BY_NEIGHBOURS = phrase(
 export const SHARED_EQUALLY = phrase(
   'Its parts had different weights. Here they share the points equally.',
 )
+export const NO_PENALTY = phrase('A wrong answer took points away. Here it earns 0.')
 export const OWN_RULES = phrase('It had marking rules of its own. Here only its stated key counts.')
 export const FEEDBACK_LOST = phrase(
   'Its hints, or its feedback on the answer as a whole, were left out.',

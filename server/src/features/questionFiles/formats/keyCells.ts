@@ -104,6 +104,9 @@ export function placesNamed(answer: string, options: Offered[], { byPlace, label
   )
 }
 
+/** It can only be meant to name options. */
+export const isLetters = (answer: string) => /^[A-E](?:, ?[A-E])*$/.test(answer)
+
 /** Nobody types a whole one to the letter. */
 export const isSentence = (text: string) => text.split(/\s+/).length > 6
 

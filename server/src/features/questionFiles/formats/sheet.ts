@@ -14,29 +14,31 @@ import {
   type ReadQuestion,
 } from '../shape'
 import { fromPlain, htmlOf, numberOf, trueOrFalse } from '../writing'
-import { keyOfAnswer, namesByPlace, placesNamed } from './keyCells'
+import { isLetters, keyOfAnswer, namesByPlace, placesNamed } from './keyCells'
 
 /** By folded heading, with only its letters and digits. The first that fits names the column. */
 const COLUMNS = {
   prompt:
     /^(questions?(text|title|stem)?|prompt|stem|pregunta|pergunta|questao|enunciado|enonce)(max.*|required)?$/,
   option:
-    /^(?:options?|choices?|answers?(?:option|choice)?|opcion|opcao|alternativa|respuesta|resposta|reponse)([a-j]|\d\d?)(?:max.*|required|optional)?$|^([a-j])$/,
-  /** All in one cell, between bars or on lines of their own. */
+    /^(?:opt|options?|choices?|answers?(?:option|choice)?|opcion|opcao|alternativa|respuesta|resposta|reponse)([a-j]|\d\d?)(?:max.*|required|optional)?$|^([a-j])$/,
+  /** All in one cell. */
   options: /^(options|choices|opciones|opcoes|alternativas)$/,
   /** In percent, after its option, as in Moodle. */
   credit: /^fraction\d*$/,
   wrong: /^(wrong|incorrect|distractor|incorrec?ta|errada)(answer|option)?\d*$/,
+  /** All in one cell. */
+  wrongs: /^((wrong|incorrect)(answers|options)|distractors|incorrec?tas|erradas)$/,
   answer:
     /^((correct|right)(answers?|options?|choice)?(choose.*|required)?|answers?(key)?|(cor)?ans|key|respuesta(correcta)?|correc?ta|resposta(correta)?|gabarito|(bonne)?reponse)$/,
   kind: /^((question)?(type|kind)|tipo)$/,
   points: /^(points?|marks?|score|puntos|puntaje|pontos|pontuacao)$/,
-  topic: /^(topic|category|tema|topico|assunto|categoria|theme|chapter)$/,
+  topic: /^(topic|category|tema|topico|assunto|categoria|theme|chapter)(name)?$/,
   explanation: /^((answer)?explanation|feedback|rationale|explicacion|explicacao|explication)$/,
   tolerance: /^toleranc(e|ia)$/,
   unit: /^(units?|unidade?)$/,
   passage: /^(passage|textodeapoio|textobase|lectura)$/,
-  picture: /^(picture|image[mn]?)(link|url|file)?$/,
+  picture: /^(picture|photo|image[mn]?)(link|url|file|path)?$/,
   number: /^(id|no|n|nr|numero|sno|(question)?(number|no|id)|)$/,
 }
 type Column = keyof typeof COLUMNS
@@ -45,7 +47,10 @@ type Column = keyof typeof COLUMNS
 const IN_WORDS = /^(short|fill|(resposta)?curta|(respuesta)?corta)/
 
 /** These may head several columns. Of any other, the first is read. */
-const REPEATED: Column[] = ['option', 'options', 'credit', 'wrong', 'number']
+const REPEATED: Column[] = ['option', 'options', 'credit', 'wrong', 'wrongs', 'number']
+
+/** Not that of (2; 3), nor of an entity. */
+const LISTING_SEMICOLON = /(?<!&#?\w{2,8});(?![^([]{0,99}[)\]])/
 
 /** A tag by itself, as in "Is a<b or c>d?", is part of the words. */
 const MARKUP = /<\/\w+>|<img\s|\S<br ?\/?>|<br ?\/?>[\p{L}\d]|&#?\w{2,8};/iu
@@ -66,10 +71,12 @@ function countHeadings(cells: string[]) {
 export const looksLikeSheet = (text: string) =>
   countHeadings(text.split('\n', 1)[0]!.split(/[\t,;]/)) > 1
 
+/** Between bars or on lines of their own; with neither, between semicolons. */
+const listIn = (cell: string) =>
+  cell.split(/[|\n]/.test(cell) ? /[|\n]/ : LISTING_SEMICOLON).map((text) => text.trim())
+
 const lettered = (cell: string) =>
-  cell
-    .split(/[|\n]/)
-    .map((text, at) => ({ label: optionLetter(at).toLowerCase(), text: text.trim() }))
+  listIn(cell).map((text, at) => ({ label: optionLetter(at).toLowerCase(), text }))
 
 interface Row {
   cell(column: Column): string
@@ -130,7 +137,7 @@ function readKey({ cell, options, wrong }: Row, language: string, counting: Coun
   }
   if (/^(tf|truefalse|vf|verdadei?ro(ou?)?falso)$/.test(kind) && /^[tvf]$/i.test(answer))
     return trueOrFalse(!/f/i.test(answer))
-  if (/^[A-E]$/.test(answer) && !IN_WORDS.test(kind)) skip(NO_OPTIONS)
+  if (isLetters(answer) && !IN_WORDS.test(kind)) skip(NO_OPTIONS)
   const key = keyOfAnswer(answer, language, IN_WORDS.test(kind))
   if (key.kind !== 'numeric') return key
   if (cell('tolerance')) key.accepted[0]!.tolerance = numberOf(cell('tolerance'))
@@ -176,7 +183,10 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
     const row: Row = {
       cell: (column) => texts[columns.indexOf(column)] ?? '',
       options: [...filled('option'), ...filled('options').flatMap(({ text }) => lettered(text))],
-      wrong: filled('wrong').map(({ text }) => text),
+      wrong: [
+        ...filled('wrong').map(({ text }) => text),
+        ...filled('wrongs').flatMap(({ text }) => listIn(text)),
+      ],
     }
     return { number, row, overflows: texts.slice(headings.length).some(Boolean) }
   })

@@ -1,11 +1,10 @@
 import { phrase, sum, type Phrase } from '@hybrid-school/core'
-import { convertForeignHtml, escaped, openTag, tag, type Node } from '@hybrid-school/core/foreign'
+import { tag, type Node } from '@hybrid-school/core/foreign'
 import { strFromU8, strToU8, zipSync } from 'fflate'
 import { DomUtils, parseDocument } from 'htmlparser2'
 import { damagedFile, MAX_UNPACKED_BYTES, unpackedTooLarge } from '../../../platform/zip'
-import { plainOf } from '../writing'
 import { allIn, attribute, childOf, childrenOf, parseXml, type Element } from '../xml'
-import { OBJECT, type Line } from './lines'
+import { isEmptyLine, lineOf, OBJECT, piecesOf, type Line, type Piece } from './lines'
 
 export const WORD_BODY = 'word/document.xml'
 
@@ -76,7 +75,7 @@ export async function readWord(parts: Parts, { labelled = false } = {}) {
       { buffer: Buffer.from(zipSync(edited, { level: 0 })) },
       {
         convertImage,
-        styleMap: ['u => u'],
+        styleMap: labelled ? ['u => u', 'highlight => mark'] : ['u => u'],
         includeEmbeddedStyleMap: false,
         externalFileAccess: false,
       },
@@ -99,53 +98,6 @@ export async function readWord(parts: Parts, { labelled = false } = {}) {
   }
 }
 
-/** A stretch of words inside the same tags, or one thing that cannot be cut. */
-interface Piece {
-  text: string
-  tags: Element[]
-  whole?: string
-}
-
-function lineOf(pieces: Piece[], startsParagraph: boolean): Line {
-  const all = pieces.map(({ text }) => text).join('')
-  const indent = all.length - all.trimStart().length
-  function within(from: number, to: number) {
-    let start = -indent
-    return pieces.flatMap((piece) => {
-      const text = piece.text.slice(Math.max(0, from - start), Math.max(0, to - start))
-      start += piece.text.length
-      return text ? { ...piece, text } : []
-    })
-  }
-  const isStrong = ({ tags }: Piece) => tags.some(({ name }) => name === 'strong')
-  function isBold(from: number, to: number) {
-    const written = within(from, to).filter(({ text, whole }) => !whole && text.trim())
-    const words = written.filter(({ text }) => /[\p{L}\d]/u.test(text))
-    return written.length > 0 && (words.length > 0 ? words : written).every(isStrong)
-  }
-  function html(from: number, to: number) {
-    // Bold on the whole of an option is its key, which students must not see.
-    const dropsBold = from > 0 && isBold(from, to)
-    const written = within(from, to).map(({ text, tags, whole }) =>
-      tags
-        .filter(({ name }) => !(dropsBold && name === 'strong'))
-        .reduceRight(
-          (inner, { name, attribs }) => `${openTag(name, attribs)}${inner}</${name}>`,
-          whole ?? escaped(text),
-        ),
-    )
-    return `<div>${written.join('')}</div>`
-  }
-  const text = all.trim().replace(/\u00a0/g, ' ')
-  function words(from: number, to: number) {
-    const written = html(from, to)
-    return /<(?:m:omath|su[bp]>)/.test(written) && !/<(?:img|table)/.test(written)
-      ? plainOf(convertForeignHtml(written).html).replace(/\s+/g, ' ')
-      : text.slice(from, to)
-  }
-  return { text, startsParagraph, isBold, html, words }
-}
-
 /** A table that only lays out questions or options is read cell by cell. */
 const isLayout = (table: Element) =>
   allIn(table, 'p').filter((cell) =>
@@ -157,17 +109,18 @@ export function linesOfWord(html: string) {
   let pieces: Piece[] = []
   let startsParagraph = true
   function endLine(endsParagraph: boolean) {
-    if (pieces.some(({ text }) => text.trim())) lines.push(lineOf(pieces, startsParagraph))
+    if (!isEmptyLine(pieces.map(({ text }) => text).join('')))
+      lines.push(lineOf(pieces, startsParagraph))
     pieces = []
     startsParagraph = endsParagraph
   }
   function visit(node: Node, tags: Element[]): unknown {
-    if (DomUtils.isText(node)) return pieces.push({ text: node.data, tags })
+    if (DomUtils.isText(node)) return pieces.push(...piecesOf(node.data, tags))
     if (!DomUtils.isTag(node)) return
     if (node.name === 'br') return endLine(false)
     if (/^(img|m:omath(para)?)$/.test(node.name) || (node.name === 'table' && !isLayout(node)))
       return pieces.push({ text: OBJECT, tags: [], whole: DomUtils.getOuterHTML(node) })
-    const isInline = /^(strong|em|u|s|su[bp]|a)$/.test(node.name)
+    const isInline = /^(strong|mark|em|u|s|su[bp]|a)$/.test(node.name)
     if (!isInline) endLine(true)
     for (const child of node.children) visit(child, isInline ? [...tags, node] : tags)
     if (!isInline) endLine(true)

@@ -1,6 +1,7 @@
 import { phrase, sum } from '@hybrid-school/core'
 import {
   FEEDBACK_LOST,
+  inNoQuestion,
   OWN_RULES,
   skip,
   type Entry,
@@ -21,11 +22,13 @@ import {
 } from '../../xml'
 import { KeyReader } from './keys'
 import { idOf, responseOf } from './response'
-import { FEEDBACK, isForStudents, TextReader, type ReadBeside } from './text'
+import { FEEDBACK, FOR_TEACHERS, isForStudents, TextReader, type ReadBeside } from './text'
 
 // QTI 2 and 3, which differ only in how they spell their names.
 
 const COMPARISON = /^([gl]te?|equalrounded|patternmatch|substring|stringmatch)$/
+/** Such as the one with which OPAL forgives misspellings. */
+const OWN_OPERATOR = /^(customoperator|maptolresponse)$/
 const IN_TEXT = /^(textentry|inlinechoice|gapmatch)interaction$/
 
 /** Whether its answers are judged by more than the key that it states. */
@@ -35,6 +38,7 @@ function hasOwnRules(item: Element, interactions: Element[]) {
   const compared = allIn(processing, COMPARISON).flatMap((each) => childrenOf(each, 'variable'))
   return (
     compared.some((each) => ids.includes(idOf(each))) ||
+    allIn(processing, OWN_OPERATOR).length > 0 ||
     allIn(processing, /^response(else)?if$/).length > interactions.length + 1
   )
 }
@@ -63,6 +67,10 @@ function readItem(item: Element, beside: ReadBeside, note: Note): ReadQuestion[]
     if (IN_TEXT.test(nameOf(each))) return keyReader.gapsOf(each)
     return isOne ? texts.promptOf(each) : ''
   })
+  const asides = new Set<unknown>(allIn(body, FOR_TEACHERS))
+  for (const aside of allIn(body, FOR_TEACHERS))
+    if (textOf(aside) && !asides.has(aside.parent))
+      note(inNoQuestion(plainOf(innerHtml(aside)).replace(/\s+/g, ' ')))
   if (interactions.length === 0) return [{ prompt: text, key: { kind: 'passage' } }]
 
   const shared = isOne || isBlank(text) ? undefined : text.replace(/\[\[\d+\]\]/g, '_____')

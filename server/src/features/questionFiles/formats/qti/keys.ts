@@ -2,7 +2,9 @@ import { phrase } from '@hybrid-school/core'
 import {
   areAlike,
   BY_NEIGHBOURS,
+  inNoQuestion,
   NO_KEY,
+  NO_PENALTY,
   SHARED_EQUALLY,
   skip,
   unknownKind,
@@ -12,9 +14,13 @@ import {
   type Note,
 } from '../../shape'
 import { between, numberOf } from '../../writing'
-import { allIn, attribute, childrenOf, nameOf, type Element } from '../../xml'
+import { allIn, attribute, childrenOf, nameOf, textOf, type Element } from '../../xml'
 import { idOf, responseOf } from './response'
 import { FEEDBACK, type TextReader } from './text'
+
+const SEVERAL_PARTNERS = phrase(
+  'Here each thing is matched with one other, and it matches some with several.',
+)
 
 /** Reads the keys of one item's interactions. */
 export class KeyReader {
@@ -48,7 +54,9 @@ export class KeyReader {
       }
     })
     const several =
-      nameOf(interaction) !== 'gapmatchinteraction' && !responseOf(this.item, interaction).isSingle
+      nameOf(interaction) !== 'gapmatchinteraction' &&
+      attribute(interaction, 'maxchoices') !== '1' &&
+      !responseOf(this.item, interaction).isSingle
     return { kind: 'choice', several, options }
   }
 
@@ -88,6 +96,8 @@ export class KeyReader {
     if (nameOf(interaction) === 'inlinechoiceinteraction')
       return mark(this.choice(interaction, childrenOf(interaction, 'inlinechoice'), creditOf))
     if (!areAlike(values)) this.note(SHARED_EQUALLY)
+    // The same word, dropped in a gap several times, is how some items ask for a count.
+    if (new Set(right).size < right.length) skip(SEVERAL_PARTNERS)
     const words = allIn(interaction, /^gap(text|img)$/)
     return this.texts.html(interaction, (each) => {
       if (words.includes(each)) return ''
@@ -99,17 +109,16 @@ export class KeyReader {
   }
 
   private pairs(interaction: Element): Key {
-    const { right, values } = responseOf(this.item, interaction)
+    const { right, values, mapped } = responseOf(this.item, interaction)
     if (right.length === 0) skip(NO_KEY)
+    if ([...mapped.values()].some((value) => value < 0)) this.note(NO_PENALTY)
     if (!areAlike(values)) this.note(SHARED_EQUALLY)
     const choices = allIn(interaction, 'simpleassociablechoice')
     const htmlOf = (id?: string) =>
       this.texts.html(choices.find((choice) => idOf(choice) === id) ?? skip(NO_KEY))
     const named = right.map((pair) => pair.split(' '))
     const isOnce = (side: number) => new Set(named.map((pair) => pair[side])).size === named.length
-    const side =
-      [0, 1].find(isOnce) ??
-      skip(phrase('Here each thing is matched with one other, and it matches some with several.'))
+    const side = [0, 1].find(isOnce) ?? skip(SEVERAL_PARTNERS)
     const sets = childrenOf(interaction, 'simplematchset')
     if (sets.length === 0)
       this.note(
@@ -120,9 +129,9 @@ export class KeyReader {
     const offered = sets.find((set) =>
       childrenOf(set).some((choice) => idOf(choice) === named[0]![1 - side]),
     )
-    const spare = childrenOf(offered ?? interaction, 'simpleassociablechoice').filter(
-      (choice) => !named.flat().includes(idOf(choice)),
-    )
+    const unpaired = choices.filter((choice) => !named.flat().includes(idOf(choice)))
+    const spare = unpaired.filter(({ parent }) => parent === (offered ?? interaction))
+    for (const stem of unpaired) if (!spare.includes(stem)) this.note(inNoQuestion(textOf(stem)))
     const pairs = named.map((pair) => ({
       stem: htmlOf(pair[side]),
       option: htmlOf(pair[1 - side]),

@@ -13,6 +13,9 @@ import {
 
 export const FEEDBACK = /^(feedbackinline|feedbackblock|modalfeedback)$/
 
+/** Publishers add elements of their own to an item's body, and these can tell its key. */
+export const FOR_TEACHERS = /rationale|teacher|solution|scoring/
+
 /** The text of a file that an item shows, if it came with it. */
 export type ReadBeside = (path: string) => string | undefined
 
@@ -26,7 +29,8 @@ export class TextReader {
   html(element: Element | undefined, replace?: (element: Element) => string | undefined): string {
     return innerHtml(element, (each) => {
       const name = nameOf(each)
-      if (FEEDBACK.test(name) || (name === 'rubricblock' && !isForStudents(each))) return ''
+      if (FEEDBACK.test(name) || FOR_TEACHERS.test(name)) return ''
+      if (name === 'rubricblock' && !isForStudents(each)) return ''
       if (/^(rubricblock|prompt|contentbody)$/.test(name))
         return `<div>${this.html(each, replace)}</div>`
       if (name === 'object' || name === 'include') return this.embedded(each)
