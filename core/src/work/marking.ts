@@ -103,7 +103,16 @@ export type MarksReply = z.infer<typeof MarksReply>
 
 /** What teachers wrote on the caller's own essays, newest first. */
 export const OwnComments = z.object({
-  items: z.array(z.object({ workId: Id, itemId: Id, questionId: Id, texts: z.array(z.string()) })),
+  items: z.array(
+    z.object({
+      workId: Id,
+      itemId: Id,
+      questionId: Id,
+      /** That of the class when it was answered. 0 in a test. */
+      revision: z.int(),
+      texts: z.array(z.string()),
+    }),
+  ),
 })
 export type OwnComments = z.infer<typeof OwnComments>
 

@@ -19,11 +19,22 @@ export function Comments({ label, texts }: { label: string; texts: string[] }) {
   )
 }
 
-/** For a student: what was written on their essay. `on` is their attempt, or the class. */
-export function TeacherComments({ on, questionId }: { on: string; questionId: string }) {
+interface TeacherCommentsProps {
+  /** The student's attempt, or the class. */
+  on: string
+  questionId: string
+  /** In a class, whose questions can be asked anew: tells this answer by the revision that it was given to. */
+  isToIt?: (revision: number) => boolean
+}
+
+/** For a student: what was written on their essay. */
+export function TeacherComments({ on, questionId, isToIt = () => true }: TeacherCommentsProps) {
   const { data } = useQuery(ownCommentsQuery(useApi()))
   const given = data?.items.find(
-    (each) => each.questionId === questionId && (each.workId === on || each.itemId === on),
+    (each) =>
+      each.questionId === questionId &&
+      (each.workId === on || each.itemId === on) &&
+      isToIt(each.revision),
   )
   return <Comments label={t('From your teacher')} texts={given?.texts ?? []} />
 }

@@ -69,7 +69,7 @@ export function ClassSummary({ lesson, standing, onOpen }: ClassSummaryProps) {
             ),
         )}
       </RowList>
-      <EarlierAnswers answers={earlierAnswers(lesson, records)} />
+      <EarlierAnswers classId={lesson.id} answers={earlierAnswers(lesson, records)} />
     </>
   )
 }

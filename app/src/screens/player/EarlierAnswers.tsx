@@ -1,5 +1,12 @@
-import { phrase, t, type AnswerAsGiven, type AnswerFate, type Phrase } from '@hybrid-school/core'
-import { GivenAnswer, QuestionPrompt } from '../../components/question'
+import {
+  phrase,
+  rulesOf,
+  t,
+  type AnswerAsGiven,
+  type AnswerFate,
+  type Phrase,
+} from '@hybrid-school/core'
+import { GivenAnswer, QuestionPrompt, TeacherComments } from '../../components/question'
 import { SectionTitle, Stack } from '../../components/ui'
 
 const FATES: Record<AnswerFate, Phrase> = {
@@ -10,12 +17,18 @@ const FATES: Record<AnswerFate, Phrase> = {
 }
 
 /** Answers that are kept but no longer count, each beside the wording that the student saw. */
-export function EarlierAnswers({ answers }: { answers: AnswerAsGiven[] }) {
+export function EarlierAnswers({
+  classId,
+  answers,
+}: {
+  classId: string
+  answers: AnswerAsGiven[]
+}) {
   if (answers.length === 0) return null
   return (
     <>
       <SectionTitle title={t('Your earlier answers')} />
-      {answers.map(({ question, passage, answer, fate }, place) => (
+      {answers.map(({ question, passage, answer, fate, revision }, place) => (
         <Stack key={place}>
           <QuestionPrompt
             question={question}
@@ -23,6 +36,13 @@ export function EarlierAnswers({ answers }: { answers: AnswerAsGiven[] }) {
             lead={t(FATES[fate])}
           />
           <GivenAnswer question={question} answer={answer} />
+          {fate !== 'second' && rulesOf(question).teacherMarks && (
+            <TeacherComments
+              on={classId}
+              questionId={question.id}
+              isToIt={(to) => to === revision}
+            />
+          )}
         </Stack>
       ))}
     </>

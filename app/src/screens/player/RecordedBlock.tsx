@@ -24,6 +24,7 @@ export function RecordedBlock({ completed, ...props }: RecordedProps & { complet
       <>
         <RecordedQuestion {...props} />
         <EarlierAnswers
+          classId={lesson.id}
           answers={earlier.filter(({ question }) => question.id === block.questionId)}
         />
       </>

@@ -1,4 +1,12 @@
-import { mergeAnswers, rulesOf, t, type Answer, type Block, type Class } from '@hybrid-school/core'
+import {
+  mergeAnswers,
+  rulesOf,
+  stillCounts,
+  t,
+  type Answer,
+  type Block,
+  type Class,
+} from '@hybrid-school/core'
 import { TeacherComments } from '../../components/question'
 import { Banner } from '../../components/ui'
 import { useStudentWork, useWorkRecords } from '../../offline/StudentWorkProvider'
@@ -55,7 +63,11 @@ export function RecordedQuestion({ lesson, block, save }: RecordedProps) {
         }}
       />
       {given && rulesOf(shown).teacherMarks && (
-        <TeacherComments on={lesson.id} questionId={shown.id} />
+        <TeacherComments
+          on={lesson.id}
+          questionId={shown.id}
+          isToIt={(revision) => stillCounts(lesson.renewals, shown.id, revision)}
+        />
       )}
     </>
   )

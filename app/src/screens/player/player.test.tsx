@@ -236,6 +236,34 @@ describe('when the teacher edits the class', () => {
     await expectText('100% done')
   })
 
+  test('a reply stays beside the earlier essay, and not the new one', async () => {
+    const server = await startStandIn()
+    const { teacher, student } = server
+    const question = server.essay('What is a half?', [])
+    const { id: classId, revision } = await server.publishClass(teacher, [server.group], {
+      blocks: [server.questionBlock(question)],
+      questions: [question],
+    })
+    const answer = (revision: number, text: string) => {
+      const answers = [{ questionId: question.id, text }]
+      return student.post('/progress', { classId, revision, completedBlockIds: [], answers })
+    }
+    await answer(revision, 'I do not understand')
+    const [seen] = (await teacher.get(`/marking/${classId}`)).essays
+    const marks = [{ ...seen, replaces: [seen.mark], mark: { note: 'Cut it in two.' } }]
+    await teacher.post(`/marking/${classId}`, { marks })
+    const questions = [{ ...question, prompt: 'What is a third?' }]
+    await answer((await teacher.patch(`/classes/${classId}`, { questions })).revision, 'One part')
+
+    await renderApp(student, 'ClassPlayer', { classId })
+    await expectText('Your earlier answers')
+    await expectText('One part')
+    await screen.findAllByText('Cut it in two.')
+    const inOrder = screen.getAllByText(/^(Your earlier answers|Cut it in two.)$/)
+    expect(inOrder).toHaveLength(2)
+    expect(inOrder[1]).toHaveTextContent('Cut it in two.')
+  })
+
   test('a copy that is behind counts as Home does', async () => {
     const { server, lesson, open } = await setUp()
     await renderApp(server.student)

@@ -59,6 +59,7 @@ async function loadInUse(scope: Scope, id: string) {
   const uses = await scope
     .from('feedback')
     .select('workId')
+    .distinct()
     .where('itemId', '=', item.id)
     .where('commentIds', 'like', `%"${comment.id}"%`)
     .where('workId', 'in', counting.unionAll(played))
@@ -83,7 +84,7 @@ export async function changeComment(scope: Scope, id: string, change: StockComme
     await writeInSlices(scope, works, async (scope, { id: workId }) => {
       const [work] = await readWorks(scope, item, { ids: [workId], limit: 1 })
       const mark =
-        work && markOf(work, questionId, await feedbackOn(scope, workId, questionId), [comment])
+        work && markOf(work, questionId, await feedbackOn(scope, work, questionId), [comment])
       if (work && mark?.commentIds.includes(id) && mark.score === comment.score)
         await storeMark(scope, item, work, questionId, [mark, { ...mark, score }])
     })

@@ -151,6 +151,47 @@ test('an essay in a class gets a reply, and no score', async () => {
   expect((await student.get('/comments')).items).toEqual([])
 })
 
+test('a reply stays with the answer that it was to when the question is asked anew', async () => {
+  const { teacher, student, group } = await startSitting()
+  const question = essay('What is a half?')
+  const blocks = [questionBlock(question)]
+  const first = await publishClass(teacher, [group], { blocks, questions: [question] })
+  const { id } = first
+  const stock = { itemId: id, questionId: question.id, text: 'Draw it.', score: null }
+  const shown = async () => (await teacher.get(`/marking/${id}`)).essays[0]
+  const answer = ({ revision }, text: string) => {
+    const answers = [{ questionId: question.id, text }]
+    return student.post('/progress', { classId: id, revision, completedBlockIds: [], answers })
+  }
+  async function reply(note: string) {
+    const seen = await shown()
+    const mark = { note, commentIds: [(await teacher.post('/stock-comments', stock)).id] }
+    await teacher.post(`/marking/${id}`, { marks: [{ ...seen, replaces: [seen.mark], mark }] })
+  }
+  const reword = (prompt: string, meaning: string) =>
+    teacher.patch(`/classes/${id}`, {
+      questions: [{ ...first.questions[0], prompt }],
+      edits: { [first.blocks[0].id]: meaning },
+    })
+
+  await answer(first, 'I do not understand')
+  await reply('Cut it in two.')
+  await reword('What is one half?', 'fix')
+  expect((await shown()).mark.note).toBe('Cut it in two.')
+
+  const anew = await reword('What is a third?', 'new')
+  await answer(anew, 'One of three')
+  expect((await shown()).mark).toEqual({ score: null, commentIds: [], note: '' })
+  await reply('Just so.')
+  const [comment] = (await teacher.get(`/marking/${id}`)).comments
+  await teacher.patch(`/stock-comments/${comment.id}`, { text: 'Sketch it.' })
+  const { items } = await student.get('/comments')
+  expect(Object.fromEntries(items.map(({ revision, texts }) => [revision, texts]))).toEqual({
+    [first.revision]: ['Sketch it.', 'Cut it in two.'],
+    [anew.revision]: ['Sketch it.', 'Just so.'],
+  })
+})
+
 test('work with a photo is received once it is there, waits for a teacher, and is private', async () => {
   const question = essay('Draw it.', [{ term: 'half', weight: 1 }], { acceptsPhotos: true })
   const room = await startSitting({ students: 2, questions: [question] })

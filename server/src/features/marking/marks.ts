@@ -16,7 +16,7 @@ import { scoreEssay } from '../attempts/overrides'
 import type { ItemRow } from '../items/tables'
 import { notifyOfComment } from '../notifications/notify'
 import { localeOf } from '../roster/readerLocale'
-import { findEssay, markOf, readWorks, stockOf, versionOf, type Work } from './works'
+import { feedbackKey, findEssay, markOf, readWorks, stockOf, versionOf, type Work } from './works'
 
 export function checkScore(item: ItemRow, { points }: Question, score: number | null) {
   if (score === null) return
@@ -27,22 +27,22 @@ export function checkScore(item: ItemRow, { points }: Question, score: number | 
   if (refusal) throw new ApiError('invalid_request', refusal, { field: 'score' })
 }
 
-export const feedbackOn = (scope: Scope, workId: string, questionId: string) =>
+export const feedbackOn = (scope: Scope, work: Work, questionId: string) =>
   scope
     .from('feedback')
     .selectAll()
-    .where('workId', '=', workId)
-    .where('questionId', '=', questionId)
+    .where((is) => is.and(feedbackKey(work, questionId)))
     .executeTakeFirst()
 
 /** Call inside a write. The student is told, and a change of score goes on record. */
 export async function storeMark(
   scope: Scope,
   item: ItemRow,
-  { id: workId, studentId }: Work,
+  work: Work,
   questionId: string,
   [before, after]: [EssayMark, EssayMark],
 ) {
+  const { id: workId, studentId } = work
   if (after.score !== before.score) await decide(scope, workId, scoreEssay(questionId, after.score))
   const written = {
     commentIds: toJson(after.commentIds),
@@ -51,8 +51,13 @@ export async function storeMark(
     markedAt: scope.now(),
   }
   await scope
-    .insert('feedback', { workId, questionId, itemId: item.id, studentId, ...written })
-    .onConflict((same) => same.columns(['workId', 'questionId']).doUpdateSet(written))
+    .insert('feedback', {
+      ...feedbackKey(work, questionId),
+      itemId: item.id,
+      studentId,
+      ...written,
+    })
+    .onConflict((same) => same.columns(['workId', 'questionId', 'revision']).doUpdateSet(written))
     .execute()
   const isNews =
     after.commentIds.some((id) => !before.commentIds.includes(id)) ||
@@ -72,7 +77,7 @@ async function applyMark(scope: Scope, item: ItemRow, entry: MarkEntry): Promise
   if (versionOf(work, question) !== entry.version) return { outcome: 'answerChanged' }
 
   const stock = await stockOf(scope, item.id).where('questionId', '=', questionId).execute()
-  const feedback = await feedbackOn(scope, workId, questionId)
+  const feedback = await feedbackOn(scope, work, questionId)
   const stored = markOf(work, questionId, feedback, stock)
   const standing = settledMark(stored, stock)
   const mark = settledMark(entry.mark, stock)

@@ -15,7 +15,16 @@ import type { ItemRow } from '../items/tables'
 import { taughtGroupIds } from '../policy/people'
 import { assertSeesGroups } from '../roster/access'
 import { languageOf } from '../roster/readNetwork'
-import { answerIn, digestOf, isEssay, markOf, readWorks, stockOf, versionOf } from './works'
+import {
+  answerIn,
+  digestOf,
+  feedbackKey,
+  isEssay,
+  markOf,
+  readWorks,
+  stockOf,
+  versionOf,
+} from './works'
 
 /** Sorts by the keywords that were found, then by the words. Photos, and then blanks, come last. */
 function placeOf({ text, html, photos = [], keywords }: ReviewedAnswer) {
@@ -60,7 +69,8 @@ export async function readSheet(
     for await (const { question } of paced(questions)) {
       const answer = answerIn(work, question)
       if (!answer && item.itemType === 'class') continue
-      const feedback = given.find(({ questionId }) => questionId === question.id)
+      const { revision } = feedbackKey(work, question.id)
+      const feedback = given.find((it) => it.questionId === question.id && it.revision === revision)
       const mark = markOf(work, question.id, feedback, comments)
       const reviewed = reviewAnswer(
         question,

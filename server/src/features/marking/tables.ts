@@ -12,6 +12,8 @@ export interface FeedbackRow {
   /** The attempt, or the progress on a class. */
   workId: string
   questionId: string
+  /** That of the class when it was answered, since a question can be asked anew. 0 in a test. */
+  revision: number
   networkId: string
   itemId: string
   studentId: string

@@ -30,6 +30,8 @@ export interface Work {
   id: string
   studentId: string
   answers: Answer[]
+  /** In a class, by question id: the revision that each answer was given to. */
+  revisions?: Map<string, number | undefined>
   scores: Scores
   overrides: Record<string, number>
 }
@@ -100,15 +102,24 @@ export async function readWorks(scope: Scope, item: ItemRow, filter: WorkFilter)
     .limit(limit)
     .execute()
   const practice = new PracticeReader(await readHistory(scope, item))
-  return progress.map((row) => ({
-    ...row,
-    answers: practice
-      .read(fromJson(row.answers))
-      .flatMap(({ fate, today }) => (fate === 'stands' && today) || []),
-    scores: {},
-    overrides: {},
-  }))
+  return progress.map((row) => {
+    const standing = practice.read(fromJson(row.answers)).filter(({ fate }) => fate === 'stands')
+    return {
+      ...row,
+      answers: standing.flatMap(({ today }) => today ?? []),
+      revisions: new Map(standing.map(({ recorded }) => [recorded.questionId, recorded.revision])),
+      scores: {},
+      overrides: {},
+    }
+  })
 }
+
+/** Names the answer that stands. What was written on an earlier one stays with that. */
+export const feedbackKey = ({ id, revisions }: Work, questionId: string) => ({
+  workId: id,
+  questionId,
+  revision: revisions?.get(questionId) ?? 0,
+})
 
 export const digestOf = (value: unknown) =>
   createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 16)

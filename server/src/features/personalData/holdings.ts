@@ -58,7 +58,8 @@ export const HOLDINGS: { [Table in keyof Tables]?: Holding<Tables[Table]> } = {
   excusals: { rows: [kept('studentId')], columns: 'studentId itemId networkId' },
   feedback: {
     rows: [deleted('studentId'), kept('markedBy', { exportOnly: 'itemId markedAt' })],
-    columns: 'workId questionId networkId itemId studentId commentIds note markedBy markedAt',
+    columns: `workId questionId revision networkId itemId studentId commentIds note markedBy
+      markedAt`,
     json: 'commentIds',
   },
   stockComments: {

@@ -101,7 +101,7 @@ test('an export has the words of the stock comments that the student was given, 
   await network.scope
     .insert('feedback', {
       ...{ workId: marked.id, ...about, studentId: zelda.id, markedBy: teacher.id, markedAt: 1 },
-      ...{ commentIds: '["comment-0"]', note: 'Better.' },
+      ...{ revision: 0, commentIds: '["comment-0"]', note: 'Better.' },
     })
     .execute()
   const { records } = await admin.get(`/users/${zelda.id}/data`)

@@ -38,6 +38,7 @@ import { itemWords } from './0040-item-words'
 import { reopeningsAndRecordings } from './0043-reopenings-and-recordings'
 import { revocations } from './0044-revocations'
 import { rehearsals } from './0045-rehearsals'
+import { replies } from './0046-replies'
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -80,4 +81,5 @@ export const migrations: Record<string, Migration> = {
   '0043-reopenings-and-recordings': reopeningsAndRecordings,
   '0044-revocations': revocations,
   '0045-rehearsals': rehearsals,
+  '0046-replies': replies,
 }
