@@ -8,6 +8,7 @@ import {
   type MarkSheet,
   type PaperMarks,
   type SavedPaperMarks,
+  type TermComment,
 } from '@hybrid-school/core'
 import { queryOptions } from '@tanstack/react-query'
 import { ALL_TIME, ANALYTICS_KEY } from './analytics'
@@ -57,9 +58,8 @@ export async function readGradebookFile(
 export const saveTermComment = (
   api: ApiClient,
   choice: GradebookChoice,
-  studentId: string,
-  text: string,
-) => api.post(`${pathOf(choice)}/comments`, { ...filterOf(choice), studentId, text })
+  comment: Pick<TermComment, 'studentId' | 'text' | 'seen'>,
+) => api.post(`${pathOf(choice)}/comments`, { ...filterOf(choice), ...comment })
 
 export const setExcusal = (api: ApiClient, excusal: Excusal) => api.post('/excusals', excusal)
 

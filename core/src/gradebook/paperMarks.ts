@@ -9,8 +9,13 @@ export const PaperMark = z.object({
   scorePerQuestion: z.array(z.number()).max(CONTENT_LIMITS.parts),
   /** Needed where the student has an attempt of their own, which then stays on record. It settles a clash. */
   replace: z.boolean().optional(),
+  /** The paper marks that the teacher saw, [] for none. If others have been saved since, these are refused. */
+  seen: absentIfNull(z.array(z.number()).max(CONTENT_LIMITS.parts)),
 })
 export type PaperMark = z.infer<typeof PaperMark>
+
+export const sameScores = (one: number[], other: number[]) =>
+  one.length === other.length && one.every((score, at) => score === other[at])
 
 /** POST /tests/:id/paper-marks */
 export const PaperMarks = z.object({

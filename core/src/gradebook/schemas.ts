@@ -98,6 +98,8 @@ export const MAX_TERM_COMMENT = 600
 export const TermComment = GradebookFilter.extend({
   studentId: Id,
   text: optionalText(MAX_TERM_COMMENT),
+  /** The text that the writer saw, '' for none. If another has been saved since, this one is refused. */
+  seen: optionalText(MAX_TERM_COMMENT).optional(),
 })
 export type TermComment = z.infer<typeof TermComment>
 

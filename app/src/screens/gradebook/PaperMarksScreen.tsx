@@ -1,4 +1,5 @@
 import {
+  formatNumber,
   formatPercent,
   joinFacts,
   percentOf,
@@ -36,15 +37,10 @@ import { useLeaveGuard } from '../../navigation/useLeaveGuard'
 import { UNFINISHED_DATE } from '../../platform/DateTimeInput.types'
 import { useApi } from '../../stores/session'
 import { useArranging } from '../arrangements/useArranging'
-import {
-  isChanged,
-  readScores,
-  storedScores,
-  type Student,
-  type TypedScores,
-} from './paperMarksModel'
+import { savedScores, type Student, type TypedScores } from './paperMarksModel'
 import { PasteSheet } from './PasteSheet'
 import { ScoreFields } from './ScoreFields'
+import { useTypedPapers } from './useTypedPapers'
 
 export function PaperMarksScreen({ route: { params } }: ScreenProps<'PaperMarks'>) {
   const query = useQuery(markSheetQuery(useApi(), params.testId, params))
@@ -79,6 +75,15 @@ const confirmReplacing = (students: Student[]) =>
     destructive: true,
   })
 
+const describeSaved = (student: Student) =>
+  student.paper
+    ? t('Other marks have been saved meanwhile: {scores}', {
+        scores: savedScores(student)
+          .map((score) => formatNumber(score))
+          .join('; '),
+      })
+    : t('These marks have been removed meanwhile.')
+
 interface PapersProps {
   sheet: MarkSheet
   testId: string
@@ -89,9 +94,10 @@ interface PapersProps {
 function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
   const api = useApi()
   const { questions, students } = sheet
-  const [typed, setTyped] = useState(new Map<string, TypedScores>())
+  const papers = useTypedPapers(sheet)
+  const { changed, scoresOf, isOvertaken } = papers
   const [currentId, setCurrentId] = useState(firstId)
-  const [usualSitting] = useState(() => likelySitting(sheet, firstId))
+  const [usualSitting, setUsualSitting] = useState(() => likelySitting(sheet, firstId))
   const [satAt, setSatAt] = useState<string | null>(usualSitting)
   const [tried, setTried] = useState(false)
   const [pasting, setPasting] = useState(false)
@@ -104,17 +110,14 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
     students.findIndex(({ studentId }) => studentId === currentId),
   )
   const [current, next] = [students[place]!, students[place + 1]]
-  const typedBy = (student: Student) =>
-    typed.get(student.studentId) ?? storedScores(questions, student)
-  const scoresOf = (student: Student) => readScores(questions, typedBy(student))
   const redated = satAt !== usualSitting
-  const changed = students.filter((student) =>
-    isChanged(questions, student, typed.get(student.studentId)),
-  )
   useLeaveGuard(changed.length > 0, t('The scores that you typed are not saved.'))
 
-  const fill = (scores: Iterable<[string, TypedScores]>) =>
-    setTyped((before) => new Map([...before, ...scores]))
+  const fill = (scores: TypedScores) => papers.fill(new Map([[current.studentId, scores]]))
+  function settle(choose: (student: Student) => void) {
+    choose(current)
+    if (saving.error) saving.reset()
+  }
   const goOn = () => next && setCurrentId(next.studentId)
 
   function totalOf(student: Student) {
@@ -127,11 +130,18 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
     toast(t('Saved for {count, plural, one {# student} other {# students}}.', { count }))
 
   const onOtherDates = students.flatMap(({ studentId, paper }) =>
-    paper && paper.satAt !== satAt ? { studentId, scorePerQuestion: paper.scorePerQuestion } : [],
+    paper && paper.satAt !== satAt
+      ? { studentId, scorePerQuestion: paper.scorePerQuestion, seen: paper.scorePerQuestion }
+      : [],
   )
   function redate(satAt: string) {
     const request = { satAt, questionIds, marks: onOtherDates }
-    saving.mutate([request], { onSuccess: () => saySaved(request.marks.length) })
+    saving.mutate([request], {
+      onSuccess() {
+        setUsualSitting(satAt)
+        saySaved(request.marks.length)
+      },
+    })
   }
 
   async function save() {
@@ -144,6 +154,12 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
         'bad',
       )
     }
+    const overtaken = changed.find(isOvertaken)
+    if (overtaken) {
+      setCurrentId(overtaken.studentId)
+      const name = overtaken.displayName
+      return toast(t('{name}: These marks have been changed meanwhile.', { name }), 'bad')
+    }
     if (!satAt || satAt === UNFINISHED_DATE) return
     const displaced = changed.filter(({ hasOwnAttempt }) => hasOwnAttempt)
     if (displaced.length > 0 && !(await confirmReplacing(displaced))) return
@@ -154,6 +170,7 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
         studentId: student.studentId,
         scorePerQuestion: scoresOf(student)!,
         replace: student.hasOwnAttempt,
+        seen: papers.seenOf(student),
       })),
     })
     // A correction keeps its own date, unless the teacher has chosen another.
@@ -168,7 +185,7 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
       requests.filter(({ marks }) => marks.length > 0),
       {
         onSuccess() {
-          setTyped((now) => new Map([...now].filter(([id, scores]) => scores !== typed.get(id))))
+          papers.forgetSaved()
           setTried(false)
           saySaved(changed.length)
         },
@@ -225,11 +242,19 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
               )}
             />
           )}
+          {isOvertaken(current) && (
+            <Banner
+              tone="accent"
+              icon="git-compare-outline"
+              message={describeSaved(current)}
+              action={{ label: t('Use mine'), onPress: () => settle(papers.insist) }}
+            />
+          )}
           <ScoreFields
             questions={questions}
-            typed={typedBy(current)}
+            typed={papers.typedBy(current)}
             strict={tried && changed.includes(current)}
-            onChange={(scores) => fill([[current.studentId, scores]])}
+            onChange={fill}
             onFinish={goOn}
           />
           <Inline spread>
@@ -237,18 +262,14 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
             {changed.includes(current) && (
               <Button
                 variant="link"
-                label={t('Undo')}
-                onPress={() => fill([[current.studentId, storedScores(questions, current)]])}
+                label={isOvertaken(current) ? t('Keep theirs') : t('Undo')}
+                onPress={() => settle(papers.undo)}
               />
             )}
             <Button
               variant="link"
               label={t('Give 0 for all')}
-              onPress={() =>
-                fill([
-                  [current.studentId, Object.fromEntries(questions.map(({ id }) => [id, '0']))],
-                ])
-              }
+              onPress={() => fill(Object.fromEntries(questions.map(({ id }) => [id, '0'])))}
             />
           </Inline>
         </Card>
@@ -284,8 +305,9 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
                     detail={joinFacts(
                       totalOf(student) ?? t('Scores missing or out of range'),
                       changed.includes(student) ? t('not saved yet') : t('saved'),
+                      isOvertaken(student) && t('changed meanwhile'),
                     )}
-                    detailColor={scoresOf(student) ? undefined : 'bad'}
+                    detailColor={scoresOf(student) && !isOvertaken(student) ? undefined : 'bad'}
                     onPress={() => setCurrentId(student.studentId)}
                   />
                 ))}
@@ -299,7 +321,7 @@ function Papers({ sheet, testId, studentId: firstId }: PapersProps) {
           sheet={sheet}
           onClose={() => setPasting(false)}
           onPaste={(pasted) => {
-            fill(pasted)
+            papers.fill(pasted)
             setCurrentId([...pasted.keys()][0])
             setPasting(false)
           }}

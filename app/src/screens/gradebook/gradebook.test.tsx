@@ -88,6 +88,43 @@ test('the date of paper marks can be put right without changing a score', async 
   })
 })
 
+test('a comment that somebody else has saved meanwhile is shown before it is replaced', async () => {
+  const { server, row } = await publish()
+  const { teacher, student, group, network } = server
+  await renderApp(teacher, 'Gradebook')
+  await press(`${student.displayName}: No marks`)
+  await typeInto('Comment for the take-home page', 'Mine.')
+  const theirs = { studentId: student.id, text: 'Theirs.' }
+  await network.admin.post(`/groups/${group.id}/gradebook/comments`, theirs)
+  await press('Save comment')
+  await expectText('Theirs.')
+  expect((await row()).comment).toBe('Theirs.')
+  await press('Replace it with my comment')
+  await expectText('Comment saved.')
+  expect((await row()).comment).toBe('Mine.')
+})
+
+test.each([
+  ['Use mine', 100],
+  ['Keep theirs', 20],
+])('paper marks that somebody else has saved meanwhile are shown: %s', async (chosen, percent) => {
+  const { server, testId, row } = await publish()
+  const { teacher, student, group, network } = server
+  await renderApp(teacher, 'PaperMarks', { groupId: group.id, testId })
+  await typeInto('Q1 (max 2)', '2')
+  await typeInto('Q2 (max 3)', '3')
+  const marks = [{ studentId: student.id, scorePerQuestion: [1, 0] }]
+  await network.admin.post(`/tests/${testId}/paper-marks`, { marks })
+  await press('Save 1')
+  await expectText('Other marks have been saved meanwhile: 1; 0')
+  expect((await row()).averagePercent).toBe(20)
+
+  await press(chosen)
+  if (chosen === 'Use mine') await press('Save 1')
+  await expectText(`${percent}.0% · saved`)
+  expect((await row()).averagePercent).toBe(percent)
+})
+
 test('a clash on a colleague’s private test is theirs to settle', () => {
   const cells = ['private-0', 'own'].map((itemId) => ({ itemId, clash: true }))
   const gradebook = { columns: [{ private: true }, {}], rows: [{ studentId: 's', cells }] }

@@ -10,9 +10,19 @@ import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { ALL_TIME } from '../../api/analytics'
-import { failureMessage } from '../../api/failure'
+import { failureMessage, isRefusal } from '../../api/failure'
 import { saveTermComment, type GradebookChoice } from '../../api/gradebook'
-import { Button, confirm, Row, RowList, Sheet, Text, TextField, toast } from '../../components/ui'
+import {
+  Button,
+  Card,
+  confirm,
+  Row,
+  RowList,
+  Sheet,
+  Text,
+  TextField,
+  toast,
+} from '../../components/ui'
 import { dateWords } from '../../offline/timeWords'
 import { useApi } from '../../stores/session'
 import { useRefreshAnalytics } from '../analytics/useLive'
@@ -86,21 +96,26 @@ export function StudentSheet({ student, choice, onClose }: SheetProps & { studen
   const navigation = useNavigation()
   const { studentId, comment = '' } = student
   const { termId, subject } = choice
-  const [typed, setTyped] = useState<string>()
-  const text = typed ?? comment
+  // `seen` is the comment as it stood when typing began: the gradebook is refreshed under the sheet.
+  const [draft, setDraft] = useState<{ text: string; seen: string }>()
+  const text = draft?.text ?? comment
   const unsaved = text.trim() !== comment
+  const seen = draft && unsaved ? draft.seen : comment
+  const overtaken = seen !== comment
+  const refresh = useRefreshAnalytics()
   const saving = useMutation({
-    mutationFn: () => saveTermComment(api, choice, studentId, text),
-    onSuccess: useRefreshAnalytics(),
+    mutationFn: (seen: string) => saveTermComment(api, choice, { studentId, text, seen }),
+    onSuccess: refresh,
+    onError: (error) => (isRefusal(error, 'conflict') ? refresh() : undefined),
   })
 
   /** Leaving by any of its buttons saves the comment first. */
-  function leave(then?: () => void) {
+  function leave(then?: () => void, replaced = seen) {
     const go = () => {
       onClose()
       then?.()
     }
-    if (unsaved) saving.mutate(undefined, { onSuccess: go })
+    if (unsaved) saving.mutate(replaced, { onSuccess: go })
     else go()
   }
 
@@ -113,6 +128,7 @@ export function StudentSheet({ student, choice, onClose }: SheetProps & { studen
     if (!unsaved || (await confirm(discard))) onClose()
   }
 
+  const saySaved = () => toast(t('Comment saved.'))
   const period = termId && termId !== ALL_TIME ? termPeriod(termId) : termId
   return (
     <Sheet
@@ -122,9 +138,9 @@ export function StudentSheet({ student, choice, onClose }: SheetProps & { studen
         <Button
           grow
           label={t('Save comment')}
-          disabled={!unsaved}
+          disabled={!unsaved || overtaken}
           busy={saving.isPending}
-          onPress={() => leave(() => toast(t('Comment saved.')))}
+          onPress={() => leave(saySaved)}
         />
       }
     >
@@ -136,9 +152,23 @@ export function StudentSheet({ student, choice, onClose }: SheetProps & { studen
           most: MAX_TERM_COMMENT,
         })}
         value={text}
-        onChangeText={setTyped}
+        onChangeText={(text) => setDraft({ text, seen })}
         error={saving.error ? failureMessage(saving.error) : undefined}
       />
+      {overtaken && (
+        <Card tone="accent">
+          <Text variant="label" color="accentText">
+            {t('Saved meanwhile')}
+          </Text>
+          <Text selectable>{comment || t('The comment was removed.')}</Text>
+          <Button
+            variant="secondary"
+            label={t('Replace it with my comment')}
+            disabled={saving.isPending}
+            onPress={() => leave(saySaved, comment)}
+          />
+        </Card>
+      )}
       <RowList>
         <Row
           icon="document-text-outline"

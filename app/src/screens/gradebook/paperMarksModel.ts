@@ -6,6 +6,8 @@ type Questions = MarkSheet['questions']
 /** One student's scores as they were typed, by question id. */
 export type TypedScores = Record<string, string | undefined>
 
+export const savedScores = ({ paper }: Student) => paper?.scorePerQuestion ?? []
+
 export const storedScores = (questions: Questions, { paper }: Student): TypedScores =>
   Object.fromEntries(
     questions.map(({ id }, at) => [id, paper ? formatNumber(paper.scorePerQuestion[at] ?? 0) : '']),

@@ -17,7 +17,7 @@ import { readHistory } from '../../features/audit/read'
 import { makeCardSheet } from '../../features/auth/cards/tasks'
 import { drawFormulae } from '../../features/formulae/draw'
 import { makeGradebookFile } from '../../features/gradebook/files'
-import { readGradebookJson } from '../../features/gradebook/read'
+import { readGradebookJson, readSubjects } from '../../features/gradebook/read'
 import { cleanTexts } from '../../features/items/richText/html'
 import { exportPerson } from '../../features/personalData/export'
 import { planPractice } from '../../features/practice/plan'
@@ -60,6 +60,7 @@ export const TASKS: Record<string, ReadTask> = {
   readParticipation,
   readPractice,
   readResponses,
+  readSubjects,
   readUnassessed,
   readStudentTests,
   readTestAnalysis,

@@ -173,6 +173,46 @@ test('a take-home page stays one page, however much there is to say', async () =
   expect(pages[0]).toContain('2 earlier tests are not listed')
 })
 
+test('a comment replaces only the text that its writer saw, and is safe to send again', async () => {
+  const { teacher, student, group } = await startClassroom()
+  const path = `/groups/${group.id}/gradebook`
+  const write = async (text: string, seen?: string) => {
+    const body = { studentId: student.id, text, seen }
+    const { status } = await teacher.send('POST', `${path}/comments`, body)
+    return [status, (await teacher.get(path)).rows[0].comment]
+  }
+  expect(await write('First.', '')).toEqual([200, 'First.'])
+  expect(await write('First.', '')).toEqual([200, 'First.'])
+  expect(await write('Second.', '')).toEqual([409, 'First.'])
+  expect(await write('', 'Older.')).toEqual([409, 'First.'])
+  expect(await write('Second.', 'First.')).toEqual([200, 'Second.'])
+  expect(await write('Third.')).toEqual([200, 'Third.'])
+})
+
+test('comments written while a group had one subject stay with it when another comes', async () => {
+  const { app, teacher, students, group } = await startClassroom(3)
+  const path = `/groups/${group.id}/gradebook`
+  const write = (at: number, text: string, subject?: string) =>
+    teacher.post(`${path}/comments`, { studentId: students[at].id, text, subject })
+  const commentsIn = async (query: string) =>
+    (await teacher.get(`${path}?${query}`)).rows.map(({ comment }) => comment ?? '')
+  await publishTest(teacher, [group])
+  await write(0, 'Good.')
+  await write(0, 'Very good.')
+  await write(1, 'A slip.')
+  await write(1, '')
+  await write(2, 'For Maths.', 'Maths')
+  await write(2, 'For all.')
+
+  await publishTest(teacher, [group], { subject: 'Art' })
+  await write(1, 'Works hard.')
+  expect(await commentsIn('subject=Maths')).toEqual(['Very good.', '', 'For Maths.'])
+  expect(await commentsIn('subject=Art')).toEqual(['', '', ''])
+  expect(await commentsIn('')).toEqual(['Very good.', 'Works hard.', 'For all.'])
+  const pages = pagesOf(await fileOf(app, teacher, `${path}?subject=Maths&format=pdf`))
+  expect(pages[0]).toContain('Very good.')
+})
+
 test('a finished term keeps its students and marks, and what closed before a student came is not missed', async () => {
   const year = await startSchoolYear()
   const { teacher, colleague, group, otherGroup, students, first, second } = year

@@ -68,6 +68,34 @@ test('one bad mark is named, and saves nobody’s', async () => {
   expect(await room.average()).toBeNull()
 })
 
+test('marks replace only those that the teacher saw, and are safe to send again', async () => {
+  const room = await startMarking({ students: 2 })
+  const { attemptId } = await room.enter({ seen: [] })
+  await room.enter({ seen: [] })
+  const marks = room.students
+    .map(({ id }) => ({ studentId: id, scorePerQuestion: [0, 0, 0], seen: [] }))
+    .reverse()
+  await expect(room.teacher.post(room.path, { marks })).rejects.toThrow(/: 409 .*Student 1/)
+  expect(await room.average()).toBe(50)
+
+  await room.enter({ scorePerQuestion: [0, 0, 0], seen: [3, 2, 5] })
+  expect(await room.average()).toBe(0)
+  await room.teacher.delete(`/attempts/${attemptId}`)
+  await expect(room.enter({ seen: [0, 0, 0] })).rejects.toThrow(': 409 ')
+})
+
+test('of two sheets that are saved at once, one is refused', async () => {
+  const { teacher, student, path } = await startMarking()
+  const replies = await Promise.all(
+    [1, 2].map((score) =>
+      teacher.send('POST', path, {
+        marks: [{ studentId: student.id, scorePerQuestion: [score, 0, 0], seen: [] }],
+      }),
+    ),
+  )
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409])
+})
+
 test('scores follow their questions, in the order that the teacher had', async () => {
   const room = await startMarking()
   const questionIds = room.test.questions.map(({ id }) => id).reverse()

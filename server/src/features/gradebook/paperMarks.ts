@@ -1,6 +1,7 @@
 import {
   GRACE_MS,
   phrase,
+  sameScores,
   toEpochOrNull,
   toInstant,
   toInstantOrNull,
@@ -69,21 +70,46 @@ function checkScores(questions: Question[], scores: number[], name: string, fiel
 const isOwnWork = (latest?: Pick<AttemptRow, 'paper' | 'retakeAllowedAt'>) =>
   latest !== undefined && latest.paper === null && latest.retakeAllowedAt === null
 
-/** Refuses the whole request, before any of it is stored. */
+/** Paper marks that can be corrected: after a retake is allowed, new ones are another attempt. */
+const paperIn = <Row extends Pick<AttemptRow, 'paper' | 'retakeAllowedAt'>>(latest?: Row) =>
+  latest?.paper && latest.retakeAllowedAt === null ? latest : undefined
+
+function scoresOn(paper: Pick<AttemptRow, 'scores'>, questions: Question[]) {
+  const scores = fromJson(paper.scores)
+  return questions.map(({ id }) => scores[id] ?? 0)
+}
+
+function assertSeen(
+  { seen, scorePerQuestion }: PaperMark,
+  paper: AttemptRow | undefined,
+  questions: Question[],
+  name: string,
+) {
+  const stored = paper ? scoresOn(paper, questions) : []
+  if (!seen || sameScores(stored, seen) || sameScores(stored, scorePerQuestion)) return
+  throw new ApiError(
+    'conflict',
+    phrase('{name}: These marks have been changed meanwhile.', { name }),
+  )
+}
+
+/** Refuses the whole request, before any of it is stored. Otherwise gives the students' names, by id. */
 async function checkMarks(scope: Scope, test: ItemRow, questions: Question[], marks: PaperMark[]) {
-  const seen = new Set<string>()
+  const names = new Map<string, string>()
   const displaced: string[] = []
-  for await (const [at, { studentId, scorePerQuestion, replace }] of paced(marks.entries())) {
+  for await (const [at, mark] of paced(marks.entries())) {
+    const { studentId, scorePerQuestion, replace } = mark
     const name = await assertRecords(scope, test, studentId)
-    if (seen.has(studentId)) {
+    if (names.has(studentId)) {
       throw invalid(`marks.${at}.studentId`, phrase('{name} is listed twice.', { name }))
     }
-    seen.add(studentId)
+    names.set(studentId, name)
     checkScores(questions, scorePerQuestion, name, `marks.${at}.scorePerQuestion`)
     const latest = (await attemptsOfStudent(scope, studentId, test.id)).at(-1)
+    assertSeen(mark, paperIn(latest), questions, name)
     if (isOwnWork(latest) && !replace) displaced.push(name)
   }
-  if (displaced.length === 0) return
+  if (displaced.length === 0) return names
   throw new ApiError(
     'conflict',
     phrase(
@@ -99,13 +125,17 @@ async function checkMarks(scope: Scope, test: ItemRow, questions: Question[], ma
 async function enter(
   scope: Scope,
   test: ItemRow,
-  { studentId, replace }: PaperMark,
-  scores: Record<string, number>,
+  questions: Question[],
+  mark: PaperMark & { name: string },
   satAt: number | null,
 ) {
+  const { studentId, scorePerQuestion, replace } = mark
+  const scores = Object.fromEntries(questions.map(({ id }, at) => [id, scorePerQuestion[at]!]))
   const now = scope.now()
   const latest = (await attemptsOfStudent(scope, studentId, test.id)).at(-1)
-  const before = latest?.paper && latest.retakeAllowedAt === null ? latest : undefined
+  const before = paperIn(latest)
+  // Two sheets that are saved at once both pass the first check.
+  assertSeen(mark, before, questions, mark.name)
   const finishedAt = satAt ?? before?.finishedAt ?? now
   const blank = before ?? {
     ...newAttempt(scope, test, studentId, (latest?.attemptNumber ?? 0) + 1),
@@ -151,13 +181,13 @@ export async function enterPaperMarks(scope: Scope, testId: string, request: Pap
     throw invalid('satAt', phrase('The day of the sitting cannot be in the future.'))
   }
   const questions = inOrderGiven(questionsOf(test), request.questionIds)
-  await checkMarks(scope, test, questions, request.marks)
+  const names = await checkMarks(scope, test, questions, request.marks)
 
   const saved = new Map<string, SavedPaperMarks['items'][number]>()
   await writeInSlices(scope, request.marks, async (scope, mark) => {
-    const scores = questions.map(({ id }, at) => [id, mark.scorePerQuestion[at]!] as const)
+    const named = { ...mark, name: names.get(mark.studentId)! }
     const today = await findItem(scope, testId)
-    saved.set(mark.studentId, await enter(scope, today, mark, Object.fromEntries(scores), satAt))
+    saved.set(mark.studentId, await enter(scope, today, questions, named, satAt))
   })
   return { items: [...saved.values()] }
 }
@@ -174,11 +204,10 @@ export async function readMarkSheet(scope: Scope, view: View, testId: string): P
     .execute()
   const latestOf = new Map(attempts.map((attempt) => [attempt.studentId, attempt]))
 
-  function paperIn(attempt: (typeof attempts)[number] | undefined) {
-    if (!attempt?.paper || attempt.retakeAllowedAt !== null) return null
-    const scores = fromJson(attempt.scores)
-    const scorePerQuestion = questions.map(({ id }) => scores[id] ?? 0)
-    return { scorePerQuestion, satAt: toInstant(attempt.startedAt) }
+  function paperOf(studentId: string) {
+    const paper = paperIn(latestOf.get(studentId))
+    if (!paper) return null
+    return { scorePerQuestion: scoresOn(paper, questions), satAt: toInstant(paper.startedAt) }
   }
   return {
     title: test.title,
@@ -187,7 +216,7 @@ export async function readMarkSheet(scope: Scope, view: View, testId: string): P
     students: (await readNamesIn(scope, view)).map((student) => ({
       ...student,
       hasOwnAttempt: isOwnWork(latestOf.get(student.studentId)),
-      paper: paperIn(latestOf.get(student.studentId)),
+      paper: paperOf(student.studentId),
     })),
   }
 }

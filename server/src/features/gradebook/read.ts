@@ -33,14 +33,21 @@ async function readHeadings(scope: Scope, columns: Column[]) {
   })
 }
 
-/** Every form of the gradebook is made from this. */
-export async function readGradebook(scope: Scope, view: View): Promise<Gradebook> {
+async function readOutline(scope: Scope, view: View) {
   const students = await readNamesIn(scope, view)
   const work = await readFinishedWork(
     scope,
     students.map(({ studentId }) => studentId),
   )
-  const { columns, subjects } = await readColumns(scope, view, work)
+  return { students, work, ...(await readColumns(scope, view, work)) }
+}
+
+export const readSubjects = async (scope: Scope, view: View) =>
+  (await readOutline(scope, view)).subjects
+
+/** Every form of the gradebook is made from this. */
+export async function readGradebook(scope: Scope, view: View): Promise<Gradebook> {
+  const { students, work, columns, subjects } = await readOutline(scope, view)
   const headings = await readHeadings(scope, columns)
 
   const finishesOf = columns.map(({ id }) => work.get(id)?.finishes)

@@ -20,7 +20,7 @@ import { assertInView, saveComment } from './comments'
 import { setExcusal } from './excusals'
 import { makeGradebookFile } from './files'
 import { enterPaperMarks, readMarkSheet } from './paperMarks'
-import { readGradebookJson } from './read'
+import { readGradebookJson, readSubjects } from './read'
 
 const tags = ['gradebook']
 const config = { access: STAFF }
@@ -58,7 +58,9 @@ export const gradebookRoutes: Routes = async (app) => {
     '/groups/:id/gradebook/comments',
     { config, schema: { tags, params, body: TermComment, response: { 200: TermComment } } },
     async ({ scope, params, body }) => {
-      await saveComment(scope, await openGroup(scope, params.id, body), body)
+      const view = await openGroup(scope, params.id, body)
+      const subjects = await app.readers.run(scope, view.students, readSubjects, view)
+      await saveComment(scope, view, subjects, body)
       return body
     },
   )
