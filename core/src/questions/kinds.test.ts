@@ -69,6 +69,9 @@ describe('a short answer', () => {
     [{}, "l'été", ['L’ete', '¡l´été!'], ['lete']],
     [{}, '2.5 kg', ['2,5  kg', '2.50 KG'], ['25 kg', '-2.5 kg']],
     [{}, '?', ['?'], ['!', ' ']],
+    [{}, '3x²', ['3x^2'], ['3x^3', '3^x2']],
+    [{}, 'x^-1', ['x⁻¹'], ['x^1']],
+    [{}, '3²', ['3^2'], ['32']],
     [{}, 'किताब', ['किताब।'], ['कताब']],
     [{ matchCase: true }, 'Łódź', ['Lodz', 'Łódź.'], ['łódź', 'LODZ']],
     [{ matchAccents: true }, "l'été", ['LʼÉTÉ', "l'e\u0301te\u0301"], ["l'ete", "l'èté"]],
@@ -77,6 +80,12 @@ describe('a short answer', () => {
     const question = make('short', { accepted: [{ text }], ...strictness })
     for (const text of right) expect(scoreAnswer(question, { text }), text).toBe(1)
     for (const text of wrong) expect(scoreAnswer(question, { text }), text).toBe(0)
+  })
+
+  test.each(['m/s²', 'm/s^2'])('the power in the unit %s may be typed either way', (unit) => {
+    const question = make('numeric', { accepted: [{ value: 100 }], unit })
+    const texts = ['100 m/s²', '100 m/s^2', '10^2 m/s^2', '100 m/s^3']
+    expect(texts.map((text) => scoreAnswer(question, { text }))).toEqual([1, 1, 1, 0])
   })
 
   test('any accepted answer earns its credit, and listing them all earns nothing', () => {

@@ -9,6 +9,9 @@ const OUTER_PUNCTUATION = /^[¿¡"«„ ]+|[.,;:!?"»。।؟، ]+$/g
 const DECIMAL = /\d+(?:[.,٫٬]\d+)+/g
 const LETTER = /(?![\p{Lm}\p{Variation_Selector}])[\p{L}\p{M}]/gu
 
+/** Drops the caret of x^2, so that it meets x² as it does in a keyword. That of 3^2 stays. */
+export const foldWithPowers = (text: string) => fold(text).replace(/(?<!\d)\^(?=-?\d)/g, '')
+
 const withItsCase = (letter: string) =>
   letter === letter.toLowerCase() ? fold(letter) : fold(letter).toUpperCase()
 
@@ -17,7 +20,7 @@ const withItsCase = (letter: string) =>
  * punctuation of a sentence around it. Empty for a blank.
  */
 export function foldAnswer(text: string, strictness: Strictness, language: string) {
-  const folded = fold(text)
+  const folded = foldWithPowers(text)
   const words = (folded.replace(OUTER_PUNCTUATION, '') || folded).replace(
     DECIMAL,
     (digits) => readNumeral(digits, language)?.spelling ?? digits,
