@@ -118,6 +118,17 @@ describe('typed questions', () => {
     expect(questions[5].prompt).toContain('key: door')
   })
 
+  test('crosses on the wrong options do not show students the key', async () => {
+    const { keys, questions } = await preview(
+      '1. Peru?\nA. Lima ✅\nB. Quito ❌\nC. Cali ✗\n2. Chile?\nA. Lima (incorrect)\nB. Arica (correct)\nC. ✗',
+    )
+    expect(keys).toEqual([['Lima'], ['Arica']])
+    expect(questions.map(({ options }) => options.sort())).toEqual([
+      ['Cali', 'Lima', 'Quito'],
+      ['Arica', 'Lima', '✗'],
+    ])
+  })
+
   test('Markdown’s stars and headings are read as bold, pasted or in Word', async () => {
     const lines = [
       ...['### **1. Red?**', '- A) Milk', '- B) Blood', '- **Answer:** B) Blood', '---'],

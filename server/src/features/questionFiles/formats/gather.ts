@@ -12,6 +12,8 @@ export interface Typed {
   words: string
   options: Option[]
   answer?: string
+  /** Its answer has run on to a second line, so it need not be measured again. */
+  runsOn?: boolean
   explanation?: string
   points?: string
   /** Paragraphs that might have been a passage joined its answer or explanation. */
@@ -131,8 +133,12 @@ export function gather(written: Line[]) {
     if (goesOn && current?.explanation !== undefined)
       current.explanation += line.html(0, text.length)
     else if (goesOn && last && current!.answer === undefined) last.html += line.html(0, text.length)
-    else if (goesOn && modelAnswer !== undefined && isSentence(modelAnswer || text))
-      current!.answer = `${modelAnswer} ${line.words(0, text.length)}`.trim()
+    else if (
+      goesOn &&
+      modelAnswer !== undefined &&
+      (current!.runsOn ||= isSentence(modelAnswer || text))
+    )
+      current!.answer += (modelAnswer && ' ') + line.words(0, text.length)
     else addStem(begin(), line)
   })
   return all

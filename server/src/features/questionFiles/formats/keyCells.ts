@@ -28,7 +28,8 @@ const unprefixed = (answer: string) =>
   answer.replace(/^(?:option|choice|answer|opci[oó]n)[ _]?/i, '')
 
 function placesByLabel(answer: string, options: Offered[]) {
-  const bare = unprefixed(answer)
+  // A long run of spaces would take the patterns below quadratic time.
+  const bare = unprefixed(answer).replace(/\s+/g, ' ')
   return [
     bare.split(BETWEEN_LABELS),
     bare.split(/\s*,\s*|\s+e\s+/),

@@ -33,6 +33,8 @@ const OPTION =
   /^(?:[-•] )?((?:[*✓✅]|✔\ufe0f?|\[x\])\s*)?[([]?([a-z])(?:\.-|[)\]]|\.(?![a-z]\.)|:(?= ))\s*/i
 const STAR =
   /^\*(?!.*\*)\s*(?=\S)|(?<=[^\s*])\s{0,9}(?:[*✓✅]|✔\ufe0f?|\((?:correct(?: answer)?|correc?ta)\))$/i
+/** Left on the wrong options, it would give the key away. */
+const CROSS = /(?<=\S)\s{0,9}(?:[✗✘❌]\ufe0f?|\((?:wrong|incorrect|incorrec?ta|errada)\))$/i
 
 /** A stretch of words inside the same tags, or one thing that cannot be cut. */
 export interface Piece {
@@ -147,7 +149,7 @@ export function optionsOn(line: Line, start: number, isAlone: boolean): Option[]
   const written = line.text.slice(from, to)
   const mark = star || endsStressed(written) ? null : STAR.exec(written)
   if (mark?.index === 0) from += mark[0].length
-  else if (mark) to -= mark[0].length
+  else to -= (mark ?? CROSS.exec(written))?.[0].length ?? 0
   const option = {
     label: letter!.toLowerCase(),
     text: line.words(from, to),
