@@ -9,7 +9,7 @@ import {
   absentIfNull,
 } from '../common'
 import { formatNumber, phrase, t } from '../messages'
-import { foldAnswer, foldWithPowers } from '../text'
+import { foldAnswer, foldMaths } from '../text'
 import { needText, type FieldProblem, type Given, type Said } from './kind'
 
 // The keys that a typed answer is checked against, in a question of its own or in a gap.
@@ -58,7 +58,7 @@ export const creditOf = ({ credit = 1 }: { credit?: number }) => credit
 
 /** The number in an answer, which may end in the question's own unit. Null if it is not one number. */
 export function readQuantity(text: string, unit: string | undefined, language: string) {
-  const [answer, ending] = [foldWithPowers(text), foldWithPowers(unit ?? '')]
+  const [answer, ending] = [foldMaths(text), foldMaths(unit ?? '')]
   const hasUnit = ending !== '' && answer.endsWith(ending)
   return readNumber(hasUnit ? answer.slice(0, -ending.length) : text, language)
 }
