@@ -180,6 +180,14 @@ test('after a restore, an address that was taken from someone signs nobody in', 
   expect(await change(moved, { email: 'mo@example.org' })).toMatchObject({ active: true })
 })
 
+test('someone whom a restore left with no address can be deactivated', async () => {
+  const { addUser, change, loseChanges, read } = await startWithLostChanges()
+  const leaver = await addUser('teacher', 'Mo')
+  await loseChanges(() => change(leaver, { email: 'mo@example.org' }))
+  await change(leaver, { active: false })
+  expect(await read(leaver)).toMatchObject([{ email: null, active: false }])
+})
+
 test('a restore leaves a network an administrator who can sign in', async () => {
   const { services, scope, admin, addUser, loseChanges } = await startWithLostChanges()
   const print = vi.spyOn(services, 'print').mockImplementation(() => {})

@@ -92,10 +92,12 @@ export async function readUser(scope: Scope, id: string) {
   throw new ApiError('forbidden', phrase('This person is not in a group that you teach.'))
 }
 
-async function checkUser(scope: NetworkScope, user: NewUser, ownId = '') {
+async function checkUser(scope: NetworkScope, user: NewUser, before?: User) {
   const { email, username, role, schoolId } = user
   const missing = missingHandle(user)
-  if (missing) throw new ApiError('invalid_request', missing, { field: 'email' })
+  // A restore can leave someone with no address, and they may still need to be deactivated.
+  if (missing && !(before && missingHandle(before)))
+    throw new ApiError('invalid_request', missing, { field: 'email' })
   if (username && role !== 'student') {
     throw new ApiError('invalid_request', phrase('Only a student has an admission number.'), {
       field: 'username',
@@ -116,7 +118,7 @@ async function checkUser(scope: NetworkScope, user: NewUser, ownId = '') {
       .selectFrom('users')
       .select('displayName')
       .where((row) => row.and(is))
-      .where('id', '!=', ownId)
+      .where('id', '!=', before?.id ?? '')
       .executeTakeFirst()
   if (email && (await holder({ email }))) throw new ApiError('conflict', ADDRESS_TAKEN)
   const twin = username && (await holder({ schoolId, usernameKey: usernameKey(username) }))
@@ -209,7 +211,7 @@ export const changeUser = (scope: NetworkScope, id: string, changes: UserChanges
     const after = { ...before, ...changes }
     // A student who joins the staff leaves their number behind.
     if (after.role !== 'student' && after.username === before.username) after.username = null
-    await checkUser(scope, after, id)
+    await checkUser(scope, after, before)
     await storeUsers(scope, [{ before, after }])
     return after
   })
