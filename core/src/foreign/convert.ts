@@ -20,7 +20,7 @@ import {
   type Element,
   type Node,
 } from './tree'
-import { fromSymbolFont, withWordFormulae } from './word'
+import { fromSignFont, withWordFormulae } from './word'
 
 export interface Converted {
   html: string
@@ -162,7 +162,7 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
     function visit(node: Node, around: Look): unknown {
       if (isText(node)) {
         if (node.data.trim() && !around.href && !around.code) colours.add(around.colour)
-        const text = around.symbolFont ? fromSymbolFont(node.data) : node.data
+        const text = around.signFont ? fromSignFont(node.data, around.signFont, noteLoss) : node.data
         return runs.push({ text, look: around })
       }
       if (!isTag(node)) return

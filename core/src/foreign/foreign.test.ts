@@ -36,6 +36,17 @@ test.each([
   expect(convertForeignHtml(source)).toEqual({ html: '<p>3 × 10<sup>8</sup></p>', losses: [] })
 })
 
+test("Word's arrows, ticks and signs stay signs, and one that cannot is named", () => {
+  const inFont = (font, text) => `<span style='font-family:${font}'><span>${text}</span></span>`
+  expect(
+    convertForeignHtml(`C ${inFont('Wingdings', 'à ü\uf0fb')} ${inFont('Symbol', 'Þ ^ ò')} 2`),
+  ).toEqual({ html: '<p>C → ✓✗ ⇒ ⊥ ∫ 2</p>', losses: [] })
+  expect(convertForeignHtml(`Ring${inFont('Wingdings', '(')}`)).toEqual({
+    html: '<p>Ring</p>',
+    losses: [{ kind: 'embedded', name: 'Wingdings' }],
+  })
+})
+
 test('structure is kept, and wrappers are not', () => {
   expect(
     htmlOf(`<div><h1>Water</h1> loose <i>words</i>

@@ -1,12 +1,14 @@
 import { TAG_SYNONYMS } from '../rich'
 import { classesOf, findAll, textContent, type Element, type Node } from './tree'
+import { signFontIn, type SignFont } from './word'
 
 export type Style = Record<string, string | undefined>
 
 /** In the order that they nest. */
 export const MARKS = ['strong', 'em', 'u', 's', 'sup', 'sub', 'code'] as const
 
-export type Look = Partial<Record<(typeof MARKS)[number] | 'symbolFont', boolean>> & {
+export type Look = Partial<Record<(typeof MARKS)[number], boolean>> & {
+  signFont?: SignFont
   href?: string
   colour?: string
 }
@@ -48,7 +50,7 @@ export function lookOf({ name }: Element, style: Style, around: Look): Look {
   const { 'font-weight': weight, 'font-style': slant, 'font-family': family } = style
   if (weight) look.strong = /^(bold|[6-9]00)/.test(weight)
   if (slant) look.em = /^(italic|oblique)/.test(slant)
-  if (family) look.symbolFont = /^["']?symbol\b/.test(family)
+  if (family) look.signFont = signFontIn(family)
   const lines = style['text-decoration-line'] ?? style['text-decoration'] ?? ''
   if (lines.includes('underline')) look.u = true
   if (lines.includes('line-through')) look.s = true

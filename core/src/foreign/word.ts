@@ -1,3 +1,4 @@
+import type { NoteLoss } from './losses'
 import { openTag } from './tree'
 
 /**
@@ -40,12 +41,27 @@ export function picturesInRtf(rtf: string) {
   return pictures
 }
 
-// Text in the Symbol font is stored as the Latin letters in the same places.
-const AS_STORED = 'abcdefghijklmnopqrstuvwxyzDFGLPQSWXY´¸£³¹»¥®¬«Ö×¼ÐÎÇÈºµ¢'
-const AS_SHOWN = 'αβχδεφγηιϕκλμνοπθρστυϖωξψζΔΦΓΛΠΘΣΩΞΨ×÷≤≥≠≈∞→←↔√⋅…∠∈∩∪≡∝′'
+// Text in these fonts is stored as the Latin letters in the same places. Word turns "-->" into Wingdings.
+const SIGN_FONTS = {
+  Symbol: {
+    stored: 'abcdefghijklmnopqrstuvwxyzDFGLPQSWXY´¸£³¹»¥®¬«Ö×¼ÐÎÇÈºµ¢ÞÜÛ^@\\òå¶ÏÌÍÉÊÆ\u00ad¯·"$Ñ²ÙÚØ',
+    shown: 'αβχδεφγηιϕκλμνοπθρστυϖωξψζΔΦΓΛΠΘΣΩΞΨ×÷≤≥≠≈∞→←↔√⋅…∠∈∩∪≡∝′⇒⇐⇔⊥≅∴∫∑∂∉⊂⊆⊃⊇∅↑↓•∀∃∇″∧∨¬',
+  },
+  Wingdings: { stored: 'àßáâèçðïóüûþý¨oq§lnJL\u00a0', shown: '→←↑↓⇒⇐⇒⇐⇔✓✗☑☒☐☐☐▪●■☺☹\u00a0' },
+}
+export type SignFont = keyof typeof SIGN_FONTS
 
-export const fromSymbolFont = (text: string) =>
+export function signFontIn(family: string): SignFont | undefined {
+  if (/^["']?symbol\b/.test(family)) return 'Symbol'
+  return /^["']?wingdings["']?(,|$)/.test(family) ? 'Wingdings' : undefined
+}
+
+/** Symbol's digits and punctuation are the usual ones, but all of Wingdings is drawings. */
+export const fromSignFont = (text: string, font: SignFont, noteLoss: NoteLoss) =>
   text.replace(/[!-ÿ\uf021-\uf0ff]/g, (each) => {
-    const stored = String.fromCharCode(each.charCodeAt(0) & 0xff)
-    return AS_SHOWN[AS_STORED.indexOf(stored)] ?? stored
+    const { stored, shown } = SIGN_FONTS[font]
+    const letter = String.fromCharCode(each.charCodeAt(0) & 0xff)
+    const sign = shown[stored.indexOf(letter)] ?? (font === 'Symbol' ? letter : '')
+    if (!sign) noteLoss({ kind: 'embedded', name: font })
+    return sign
   })

@@ -22,7 +22,7 @@ export const readClipboard = (data: DataTransfer): Pasted => ({
 })
 
 const FORMATTING =
-  /<(su[bp]|(\w+:)?o?math|mjx-container|img|audio|table|[ou]l|a|strong|em|i|u|s|code)[\s>]|<b>|data-latex|vertical-align: ?su|mso-text-raise|font-weight: ?(700|bold)|font-style: ?italic|font-family: ?Symbol/i
+  /<(su[bp]|(\w+:)?o?math|mjx-container|img|audio|table|[ou]l|a|strong|em|i|u|s|code)[\s>]|<b>|data-latex|vertical-align: ?su|mso-text-raise|font-weight: ?(700|bold)|font-style: ?italic|font-family: ?(Symbol|Wingdings)/i
 
 /** Whether a plain input would lose some of it. */
 export const isRichPaste = ({ html, text, files, googleEquations }: Pasted) =>
