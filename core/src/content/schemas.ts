@@ -145,6 +145,8 @@ export const AffectedStudents = z.object({
   finished: z.int(),
   /** The first few of those who are working, among the students whom the caller may see by name. */
   names: z.array(z.string()),
+  /** How many of this year's groups would keep it though `groupIds` leaves them out, if any would. */
+  otherGroups: z.int().optional(),
 })
 export type AffectedStudents = z.infer<typeof AffectedStudents>
 

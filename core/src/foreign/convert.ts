@@ -162,7 +162,9 @@ export function convertForeignHtml(source: string, options: ConvertOptions = {})
     function visit(node: Node, around: Look): unknown {
       if (isText(node)) {
         if (node.data.trim() && !around.href && !around.code) colours.add(around.colour)
-        const text = around.signFont ? fromSignFont(node.data, around.signFont, noteLoss) : node.data
+        const text = around.signFont
+          ? fromSignFont(node.data, around.signFont, noteLoss)
+          : node.data
         return runs.push({ text, look: around })
       }
       if (!isTag(node)) return

@@ -44,7 +44,8 @@ export function picturesInRtf(rtf: string) {
 // Text in these fonts is stored as the Latin letters in the same places. Word turns "-->" into Wingdings.
 const SIGN_FONTS = {
   Symbol: {
-    stored: 'abcdefghijklmnopqrstuvwxyzDFGLPQSWXY´¸£³¹»¥®¬«Ö×¼ÐÎÇÈºµ¢ÞÜÛ^@\\òå¶ÏÌÍÉÊÆ\u00ad¯·"$Ñ²ÙÚØ',
+    stored:
+      'abcdefghijklmnopqrstuvwxyzDFGLPQSWXY´¸£³¹»¥®¬«Ö×¼ÐÎÇÈºµ¢ÞÜÛ^@\\òå¶ÏÌÍÉÊÆ\u00ad¯·"$Ñ²ÙÚØ',
     shown: 'αβχδεφγηιϕκλμνοπθρστυϖωξψζΔΦΓΛΠΘΣΩΞΨ×÷≤≥≠≈∞→←↔√⋅…∠∈∩∪≡∝′⇒⇐⇔⊥≅∴∫∑∂∉⊂⊆⊃⊇∅↑↓•∀∃∇″∧∨¬',
   },
   Wingdings: { stored: 'àßáâèçðïóüûþý¨oq§lnJL\u00a0', shown: '→←↑↓⇒⇐⇒⇐⇔✓✗☑☒☐☐☐▪●■☺☹\u00a0' },

@@ -112,6 +112,34 @@ test('unticking a group first says who is sitting the test', async () => {
   expect((await stored()).groupIds).toEqual([])
 })
 
+test.each([
+  ['an administrator', 'Publish to other groups too?', 1],
+  ['its owner', 'Publish to no group?', 0],
+])(
+  'publishing a draft tells the truth of an unseen group that %s chose',
+  async (chooser, title, groups) => {
+    const { network, admin, teacher, textBlock } = await startStandIn()
+    const club = await network.addGroup('Club', [teacher])
+    const { id } = await teacher.post('/classes', {
+      title: 'Angles',
+      blocks: [textBlock('<p>Look.</p>')],
+    })
+    await (chooser === 'its owner' ? teacher : admin).patch(`/classes/${id}`, {
+      groupIds: [club.id],
+    })
+    await admin.patch(`/groups/${club.id}`, { teacherIds: [] })
+    await renderApp(teacher, 'ClassEditor', { classId: id })
+
+    await press('Publish')
+    await expectText(title)
+    expect((await teacher.get(`/classes/${id}`)).status).toBe('draft')
+
+    await press('Publish anyway')
+    await screen.findByText(/^Published\./)
+    expect((await teacher.get(`/classes/${id}`)).groupIds).toHaveLength(groups)
+  },
+)
+
 test('deleting a class, or unticking its group, first says who is part-way through', async () => {
   const { teacher, student, group, publishClass } = await startStandIn()
   const { id, blocks } = await publishClass(teacher, [group])

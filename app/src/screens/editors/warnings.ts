@@ -55,14 +55,19 @@ function inWords(type: ItemType, affected: AffectedStudents) {
   return sentences.filter(Boolean).join(' ')
 }
 
-async function whoIsAffected(api: ApiClient, type: ItemType, id: string, groupIds?: string[]) {
+async function affectedUnlessDeleted(...request: Parameters<typeof readAffected>) {
   try {
-    return inWords(type, await readAffected(api, type, id, groupIds))
+    return await readAffected(...request)
   } catch (error) {
     // Only an item that has reached no student can have been deleted.
-    if (isRefusal(error, 'not_found')) return ''
+    if (isRefusal(error, 'not_found')) return undefined
     throw error
   }
+}
+
+async function whoIsAffected(api: ApiClient, type: ItemType, id: string, groupIds?: string[]) {
+  const affected = await affectedUnlessDeleted(api, type, id, groupIds)
+  return affected ? inWords(type, affected) : ''
 }
 
 const paragraphs = (...texts: string[]) => texts.filter(Boolean).join('\n\n')
@@ -158,7 +163,22 @@ export async function confirmSave(
       destructive: true,
     })
   }
-  if (status === 'published' && groupIds?.length === 0) {
+  const otherGroups =
+    status === 'published' &&
+    stored &&
+    groupIds &&
+    (await affectedUnlessDeleted(api, type, stored.id, groupIds))?.otherGroups
+  if (otherGroups && !isLive) {
+    questions.push({
+      title: t('Publish to other groups too?'),
+      message: t(
+        'A colleague or an administrator chose {count, plural, one {# group} other {# groups}} that you do not teach. Those students get it too.',
+        { count: otherGroups },
+      ),
+      confirmLabel: t('Publish anyway'),
+    })
+  }
+  if (status === 'published' && groupIds?.length === 0 && !otherGroups) {
     questions.push({
       title: t('Publish to no group?'),
       message:

@@ -70,5 +70,8 @@ test("students of a colleague's group are counted, and not named", async () => {
   await theirs.post('/attempts', { testId: id })
 
   expect(await teacher.post(`/tests/${id}/affected`, {})).toEqual({ ...NOBODY, working: 1 })
-  expect(await teacher.post(`/tests/${id}/affected`, { groupIds: [] })).toEqual(NOBODY)
+  expect(await teacher.post(`/tests/${id}/affected`, { groupIds: [] })).toEqual({
+    ...NOBODY,
+    otherGroups: 1,
+  })
 })

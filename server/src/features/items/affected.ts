@@ -5,7 +5,7 @@ import type { Scope } from '../../platform/db/scope'
 import { assignedStudents, recipients } from '../policy/assigned'
 import { visibleStudentIds } from '../policy/people'
 import { isLatestAttempt } from '../policy/work'
-import { planGroups } from './groups'
+import { planGroups, readGroupIds } from './groups'
 import type { ItemRow } from './tables'
 
 const MAX_NAMES = 5
@@ -31,6 +31,17 @@ async function studentsLosing(scope: Scope, item: ItemRow, groupIds: string[]) {
     .where('users.id', 'not in', inGroups.where('assignments.id', 'in', staying))
     .where('users.id', 'not in', byName.where('assignments.id', 'in', staying))
     .$if(added.length > 0, (students) => students.where('users.id', 'not in', joining))
+}
+
+/** The caller does not see the groups that others chose, and cannot take the item from them. */
+async function otherGroupsKeeping(scope: Scope, item: ItemRow, groupIds: string[]) {
+  const { removed } = await planGroups(scope, item, groupIds)
+  const known = new Set([...groupIds, ...removed])
+  const others = (await readGroupIds(scope, [item.id]))(item.id).filter((id) => !known.has(id))
+  if (others.length === 0) return 0
+  return countRows(
+    scope.from('groups').select('id').where('id', 'in', others).where('archivedAt', 'is', null),
+  )
 }
 
 /** Two subqueries of student ids. */
@@ -62,7 +73,8 @@ export async function affectedStudents(
   const students = groupIds
     ? await studentsLosing(scope, item, groupIds)
     : assignedStudents(scope, item.id)
-  if (!students) return { working: 0, opened: 0, finished: 0, names: [] }
+  const otherGroups = (groupIds && (await otherGroupsKeeping(scope, item, groupIds))) || undefined
+  if (!students) return { working: 0, opened: 0, finished: 0, names: [], otherGroups }
 
   const work = workOn(scope, item)
   const received = scope.from('receipts').select('studentId').where('itemId', '=', item.id)
@@ -83,5 +95,6 @@ export async function affectedStudents(
     opened: await countRows(opened),
     finished: await countRows(finished),
     names: named.map(({ displayName }) => displayName),
+    otherGroups,
   }
 }
