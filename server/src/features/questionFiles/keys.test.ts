@@ -227,6 +227,8 @@ describe('a spreadsheet', () => {
     )
     expect([wrong.keys, wrong.questions[0].topic]).toEqual([[['(1; 1)']], 'Maps'])
     expect(wrong.questions[0].options.sort()).toEqual(['(1; 1)', '(1; 2)', '(2; 1)'])
+    const commas = await preview('Question,Answer,Wrong answers\nRed?,Blood,"Milk, Sap"')
+    expect(JSON.stringify(commas.said)).toContain('Its wrong answers were read as one.')
     for (const file of [
       'Question,Options,Answer\nRed?,Milk; Blood,B',
       'Question,Opt1,Opt2,Answer\nRed?,Milk,Blood,2',

@@ -205,6 +205,8 @@ export async function readSheet(bytes: Uint8Array, language: string): Promise<Ba
       if (overflows) skip(phrase('Its row has more cells than there are headings.'))
       const key = readKey(row, language, { byPlace, fromZero })
       if (key.kind === 'essay' && !row.cell('kind')) note(TAKEN_AS_ESSAY)
+      if (listIn(row.cell('wrongs')).length === 1 && row.cell('wrongs').includes(','))
+        note(phrase('Its wrong answers were read as one. Put | between them, not commas.'))
       const picture = row.cell('picture') && `<img src="${encodeURI(row.cell('picture'))}">`
       return {
         key,
