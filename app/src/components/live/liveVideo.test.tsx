@@ -263,6 +263,23 @@ test('a class started on one device does not turn on the camera of another', asy
   expect(mockCamera.props).toBeUndefined()
 })
 
+test('nor does a class that is taken back elsewhere turn on the camera that started it', async () => {
+  const { admin, teacher, group, clock } = await startStandIn()
+  const times = { startAt: clock.in(60_000), durationMin: 30 }
+  const { id: sessionId } = await teacher.post('/live-sessions', { groupId: group.id, ...times })
+  await renderApp(teacher as never, 'LiveRoom', { sessionId })
+  await screen.findByText('People (1)')
+  await press('Start class')
+  await waitFor(() => expect(screen.getByRole('button', { name: 'End class' })).not.toBeBusy())
+  await nextRecording()
+  await admin.post(`/live-sessions/${sessionId}/take-over`)
+  await screen.findByRole('button', { name: 'Take over this class' })
+  mockCamera.props = undefined
+  await teacher.post(`/live-sessions/${sessionId}/take-over`)
+  await expectText('Your camera and microphone are off.')
+  expect([mockCamera.props, microphoneOn()]).toEqual([undefined, undefined])
+})
+
 test('a teacher who refused the camera is told, and can try again', async () => {
   const { teacher, id } = await setUp()
   mockCamera.granted = false

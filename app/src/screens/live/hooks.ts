@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react'
 import { failureMessage } from '../../api/failure'
 import { changeSession, noteSession, takeOverSession } from '../../api/live'
 import { confirm, toast } from '../../components/ui'
-import { useApi } from '../../stores/session'
+import { useAccount, useApi } from '../../stores/session'
 
 const TICK_MS = 5_000
 
@@ -28,10 +28,11 @@ export function useServerNow(): number {
   return now
 }
 
-export function useSessionActions({ id, title, groupName, teacherName }: LiveSession) {
+export function useSessionActions(session: LiveSession) {
+  const { id, title, groupName, teacherId, teacherName } = session
   const api = useApi()
   const queries = useQueryClient()
-  const { mutate, isPending, isError, variables } = useMutation({
+  const { mutate, reset, isPending, isError, variables } = useMutation({
     mutationFn: (state: LiveSession['state'] | 'takenOver') =>
       state === 'takenOver' ? takeOverSession(api, id) : changeSession(api, id, { state }),
     onSuccess(changed) {
@@ -40,6 +41,11 @@ export function useSessionActions({ id, title, groupName, teacherName }: LiveSes
     },
     onError: (error) => toast(failureMessage(error), 'bad'),
   })
+  // A tap on Start does not stand for the camera when the class comes back from a colleague.
+  const isOthers = useAccount().user.id !== teacherId && session.state === 'live'
+  useEffect(() => {
+    if (isOthers) reset()
+  }, [isOthers, reset])
   return {
     busy: isPending,
     startedHere: variables === 'live' && !isError,
