@@ -30,7 +30,8 @@ export function noticesFor(arrived: InboxNotification[]): Notice[] {
     })
     return [{ id: SUMMARY_ID, title, body: t('Open your inbox to read them.') }]
   }
-  return arrived.map((entry) => ({
+  // Oldest first, so that a cancellation ends up above the notice that it outdates.
+  return [...arrived].reverse().map((entry) => ({
     id: noticeIdOf(entry),
     title: t(NOTIFICATION_HEADINGS[entry.kind]),
     body: joinFacts(entry.title, describeTime(entry)),

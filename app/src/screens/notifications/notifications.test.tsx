@@ -84,6 +84,17 @@ test('much that was missed comes as one notification', async () => {
   await waitFor(() => expect(titles(tray.shown)).toEqual(['4 new notifications']))
 })
 
+test('of what was missed, the latest news is shown last, and so on top', async () => {
+  const { server, planClass } = await openAsStudent('granted')
+  await server.goOffline()
+  const { id } = await planClass(120 * MINUTE)
+  server.clock.advance(1000)
+  await server.teacher.delete(`/live-sessions/${id}`)
+  await server.goOnline()
+  await waitFor(() => expect(tray.shown.size).toBe(2))
+  expect(titles(tray.shown).at(-1)).toBe('Live class cancelled')
+})
+
 test('permission is asked for only on request; a reminder then follows the class until cancelled', async () => {
   const { server, planClass } = await openAsStudent('undetermined')
   const session = await planClass(120 * MINUTE)
