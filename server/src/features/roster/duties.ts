@@ -38,7 +38,7 @@ export const handOverDuties = (outer: Scope, fromId: string, toId: string) =>
     }
     await scope
       .update('liveSessions')
-      .set({ teacherId: toId })
+      .set({ teacherId: toId, recording: 0 })
       .where('id', 'in', comingSessions(scope).select('id').where('teacherId', '=', fromId))
       .execute()
     for await (const some of scope.inParts(await ownGroupIds(scope, fromId).execute())) {
