@@ -70,8 +70,8 @@ const NamedStudent = z.object({ studentId: Id, displayName: z.string() })
 
 /** Those who came, each with their time in the room while it was live, rounded up. */
 export const Attendance = pageOf(NamedStudent.extend({ minutes: z.int() })).extend({
-  /** The group's students who did not come. */
-  absent: z.array(NamedStudent),
+  /** The group's students of that day who did not come. Some may have left it since. */
+  absent: z.array(NamedStudent.extend({ hasLeft: z.boolean() })),
 })
 export type Attendance = z.infer<typeof Attendance>
 

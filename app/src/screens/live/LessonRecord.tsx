@@ -24,7 +24,10 @@ export function LessonRecord({ sessionId }: { sessionId: string }) {
     <QueryView query={query} needsConnection>
       {({ items, absent }) => (
         <>
-          <RecordingCard sessionId={sessionId} absent={absent.length} />
+          <RecordingCard
+            sessionId={sessionId}
+            absent={absent.filter(({ hasLeft }) => !hasLeft).length}
+          />
           <SectionTitle
             title={t('Attendance: {came} of {all}', {
               came: items.length,

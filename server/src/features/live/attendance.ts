@@ -1,7 +1,7 @@
 import { compareText, MINUTE_MS, type Attendance } from '@hybrid-school/core'
 import type { NetworkScope } from '../../platform/db/scope'
 import type { Period } from '../analytics/view'
-import { enrolmentsAt } from '../roster/history'
+import { enrolmentsAt, studentsAt } from '../roster/history'
 import type { LiveSessionRow } from './tables'
 
 export interface LessonHeld extends Pick<LiveSessionRow, 'title' | 'startAt'> {
@@ -27,16 +27,17 @@ export async function readAttendance(
     .innerJoin('users', 'users.id', 'studentId')
     .select(['studentId', 'displayName', 'presentMs'])
     .execute()
-  const absent = await scope
-    .from('groupMembers')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['userId as studentId', 'displayName'])
-    .where('groupId', '=', groupId)
-    .where('groupMembers.role', '=', 'student')
-    .where('users.active', '=', 1)
-    .where('userId', 'in', expectedAt(scope, { groupId, endsAt }))
-    .where('userId', 'not in', present.select('studentId'))
+  const missing = await studentsAt(scope, endsAt)
+    .select(['users.id as studentId', 'displayName', 'active'])
+    .where('users.id', 'in', expectedAt(scope, { groupId, endsAt }))
+    .where('users.id', 'not in', present.select('studentId'))
     .execute()
+  const enrolled = await enrolmentsAt(scope, undefined).where('groupId', '=', groupId).execute()
+  const stayed = new Set(enrolled.map(({ userId }) => userId))
+  const absent = missing.map(({ active, ...named }) => ({
+    ...named,
+    hasLeft: !active || !stayed.has(named.studentId),
+  }))
   const items = came.map(({ presentMs, ...named }) => ({ ...named, minutes: minutesOf(presentMs) }))
   return { items: items.sort(byName), nextCursor: null, absent: absent.sort(byName) }
 }

@@ -94,6 +94,49 @@ test('a student who joins the group afterwards was not absent', async () => {
   expect(absent).toMatchObject([{ studentId: students[0].id }])
 })
 
+test('one who leaves afterwards was still absent, and is not given the recording', async () => {
+  const { network, clock, teacher, students, group, session, path } = await startLiveClass(3)
+  const [stays, moves, leaves] = students
+  await teacher.patch(path, { state: 'live' })
+  await teacher.patch(path, { state: 'ended' })
+  const { id: recordedClassId } = await publishClass(teacher, [])
+  await network.scope.write((scope) =>
+    scope.update('liveSessions').set({ recordedClassId }).where('id', '=', session.id).execute(),
+  )
+  clock.advance(MINUTE)
+  await network.admin.post(`/groups/${group.id}/members`, { remove: [moves.id] })
+  await network.admin.patch(`/users/${leaves.id}`, { active: false })
+
+  expect((await teacher.get(`${path}/attendance`)).absent).toMatchObject([
+    { studentId: stays.id, hasLeft: false },
+    { studentId: moves.id, hasLeft: true },
+    { studentId: leaves.id, hasLeft: true },
+  ])
+  await teacher.post(`${path}/recording/publish`, { to: 'absent' })
+  const { items } = await network.admin.get(`/assignments?itemId=${recordedClassId}`)
+  expect(items).toMatchObject([{ studentIds: [stays.id] }])
+})
+
+test.each(['a hand-over', 'a deactivation'])(
+  'a colleague who gets a class through %s is not recorded by its first teacher’s choice',
+  async (way) => {
+    const { network, teacher, group, path, enter } = await startLiveClass()
+    const { admin } = network
+    const colleague = await network.addUser('teacher', 'Cy Cover')
+    await admin.post(`/groups/${group.id}/members`, { add: [colleague.id] })
+    const host = await enter(teacher)
+    host.send({ type: 'record' })
+    await host.until(() => stateOf(host).recording)
+    if (way === 'a deactivation') await admin.patch(`/users/${teacher.id}`, { active: false })
+    else await admin.post(`/users/${teacher.id}/hand-over`, { toId: colleague.id })
+
+    await colleague.patch(path, { state: 'live' })
+    const cover = await enter(colleague)
+    await cover.until(() => stateOf(cover).session.state === 'live')
+    expect(stateOf(cover).recording).toBeUndefined()
+  },
+)
+
 describe('a quick question', () => {
   test('takes one answer from each, and keeps its key until the result is shown', async () => {
     const { teacher, group, students, enter, host, first, second } = await startLesson()

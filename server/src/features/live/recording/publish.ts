@@ -40,7 +40,7 @@ export const publishRecording = (outer: Scope, sessionId: string, { to }: Record
       return readRecording(scope, sessionId)
     }
 
-    const { absent } = await readAttendance(scope, session)
+    const absent = (await readAttendance(scope, session)).absent.filter((it) => !it.hasLeft)
     if (absent.length === 0) throw new ApiError('conflict', phrase('Nobody was absent.'))
     const item = await changeItem(scope, 'class', classId, { status: 'published' })
     const absentIds = absent.map(({ studentId }) => studentId)
