@@ -250,6 +250,31 @@ test('a draft that was deleted elsewhere waits on the Dashboard, and is saved as
     .toMatchObject({ title: 'Lines', subject: 'Geometry' })
 })
 
+test('a text that holds the caret takes an edit made elsewhere, and does not undo it', async ({
+  school: { teacher },
+  pageFor,
+}) => {
+  const block = { ...textBlock('<p>Old</p>'), id: 'text' }
+  const { id } = await teacher.post<Class>('/classes', { title: 'Angles', blocks: [block] })
+  const page = await pageFor(teacher)
+  await page.getByRole('button', { name: /^Angles/ }).click()
+  await page.getByRole('button', { name: /Old$/ }).click()
+  const text = field(page, 'Text')
+  await text.fill('Mine')
+  await press(page, 'Save draft')
+  await expect(toast(page, 'Saved.')).toBeVisible()
+  await text.focus()
+
+  const blocks = [{ ...block, html: '<p>Theirs</p>' }]
+  await teacher.patch(`/classes/${id}`, { subject: 'Geometry', blocks })
+  await expect(async () => {
+    await page.evaluate('window.dispatchEvent(new Event("visibilitychange"))')
+    await expect(field(page, 'Subject')).toHaveValue('Geometry', { timeout: 5000 })
+  }).toPass()
+
+  await expect(text).toHaveText('Theirs')
+})
+
 test('a teacher sees who has not synced before releasing the answers', async ({
   school,
   pageFor,

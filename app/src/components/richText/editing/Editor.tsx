@@ -26,6 +26,8 @@ export function Editor({ parts, ...field }: EditorProps & { parts: HeavyParts })
   const { label, value, invalid, use, opening } = field
   const root = useRef<HTMLDivElement>(null)
   const shown = useRef(value)
+  /** Since the caret last came here from another control. */
+  const hasTyped = useRef(false)
   const [extensions] = useState(() => extensionsFor(field, parts))
   const [panel, setPanel] = useState<Panel>()
   const [maths, setMaths] = useState<Awaited<ReturnType<HeavyParts['maths']>>>()
@@ -62,6 +64,7 @@ export function Editor({ parts, ...field }: EditorProps & { parts: HeavyParts })
       },
     },
     onUpdate({ editor }) {
+      hasTyped.current = true
       shown.current = htmlOf(editor)
       field.onChange(shown.current)
     },
@@ -150,9 +153,10 @@ export function Editor({ parts, ...field }: EditorProps & { parts: HeavyParts })
   useEffect(() => open(), [opening?.id])
 
   // While someone writes here, a different value is only the echo of an earlier letter.
+  // But a resting caret must not hide an edit made elsewhere, or the next letter would undo it.
   useEffect(() => {
-    const writing = document.hasFocus() && root.current?.contains(document.activeElement)
-    if (writing || value === shown.current) return
+    const hasCaret = document.hasFocus() && root.current?.contains(document.activeElement)
+    if ((hasCaret && hasTyped.current) || value === shown.current) return
     shown.current = value
     editor.commands.setContent(contentOf(value, use), {
       emitUpdate: false,
@@ -171,7 +175,14 @@ export function Editor({ parts, ...field }: EditorProps & { parts: HeavyParts })
   const toolbar = hasTools && <Toolbar editor={editor} field={field} onAsk={ask} />
   const opened = panel === 'node' ? node : undefined
   return (
-    <div ref={root} className={`rich-text ${use}`} onFocus={() => field.onFocus()}>
+    <div
+      ref={root}
+      className={`rich-text ${use}`}
+      onFocus={() => field.onFocus()}
+      onBlur={({ currentTarget, relatedTarget }) => {
+        if (relatedTarget && !currentTarget.contains(relatedTarget)) hasTyped.current = false
+      }}
+    >
       <style href="rich-text" precedence="default">
         {EDITOR_CSS}
       </style>
