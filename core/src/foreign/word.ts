@@ -52,9 +52,10 @@ const SIGN_FONTS = {
 }
 export type SignFont = keyof typeof SIGN_FONTS
 
-export function signFontIn(family: string): SignFont | undefined {
-  if (/^["']?symbol\b/.test(family)) return 'Symbol'
-  return /^["']?wingdings["']?(,|$)/.test(family) ? 'Wingdings' : undefined
+/** From a `font-family`, in small letters. */
+export function signFontIn(family: string) {
+  const first = family.split(',')[0]!.replace(/["']/g, '').trim()
+  return (Object.keys(SIGN_FONTS) as SignFont[]).find((font) => font.toLowerCase() === first)
 }
 
 /** Symbol's digits and punctuation are the usual ones, but all of Wingdings is drawings. */
