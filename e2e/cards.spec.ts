@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process'
 import { toXlsx } from '../server/src/platform/sheets/write'
 import { expect, LAPTOP, test } from './support'
-import { chooseFile, field } from './support/staff'
+import { addPart, chooseFile, field } from './support/staff'
 import { openItem, press, submitTest } from './support/student'
 
 const ROSTER = [
@@ -29,7 +29,7 @@ test('with no mail server, 30 pupils with no addresses go from a spreadsheet to 
   const teacher = await pageFor({ email: 'grace@riverside.org' }, { viewport: LAPTOP })
   await press(teacher, 'Create test')
   await field(teacher, 'Title').fill('Halves')
-  await press(teacher, 'Add single choice')
+  await addPart(teacher, 'Add single choice')
   await field(teacher, 'Question').fill('Which is one half?')
   await field(teacher, 'Option A').fill('2/4')
   await field(teacher, 'Option B').fill('2/3')

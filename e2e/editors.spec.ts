@@ -12,7 +12,7 @@ import {
   test,
   textBlock,
 } from './support'
-import { field } from './support/staff'
+import { addPart, field } from './support/staff'
 import { press } from './support/student'
 
 const toast = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text })
@@ -60,9 +60,9 @@ test('a class built in the editor reaches its group', async ({ school, pageFor }
   await field(page, 'Subject').fill('Maths')
   await press(page, 'Use Grade 6')
   await field(page, 'Add a topic').fill('Fractions')
-  await press(page, 'Add text')
+  await addPart(page, 'Add text')
   await field(page, 'Text').pressSequentially('Two quarters make a half.')
-  await press(page, 'Add question')
+  await addPart(page, 'Add question')
   await field(page, 'Question').fill('What is 2/4?')
   await field(page, 'Option A').fill('A third')
   await field(page, 'Option B').fill('A half')
@@ -112,7 +112,7 @@ test('the test editor names problems beside their fields, and takes decimal comm
 }) => {
   const page = await pageFor(school.teacher, { timezoneId: 'America/Sao_Paulo' })
   await press(page, 'Create test')
-  await press(page, 'Add essay')
+  await addPart(page, 'Add essay')
   await field(page, 'Points').fill('lots')
   await page.getByLabel('Due date', { exact: true }).pressSequentially('0301')
   await field(page, 'Time limit (minutes)').fill('7,5')
@@ -311,7 +311,7 @@ test('an upload holds back publishing, and goes on while its block is moved and 
   const held = new Promise<void>((resolve) => (letThrough = resolve))
   await page.route('**/uploads', (route) => held.then(() => route.continue()))
   await press(page, /^Adding fractions/)
-  await press(page, 'Add file')
+  await addPart(page, 'Add file')
   const choosing = page.waitForEvent('filechooser')
   await press(page, 'Choose a file')
   await (

@@ -1,6 +1,6 @@
 import { makeVideo } from '../server/src/testing/media'
 import { expect, LAPTOP, test } from './support'
-import { chooseFile, field, giveScore } from './support/staff'
+import { addPart, chooseFile, field, giveScore } from './support/staff'
 import { openItem, press, submitTest } from './support/student'
 
 const ROSTER = `E-mail,Name,Role,School,Groups,Grade level
@@ -38,14 +38,14 @@ test('from an empty network to a reviewed essay, through the screens alone', asy
   await test.step('the teacher publishes a class with a video, and a test', async () => {
     await press(teacher, 'Create class')
     await field(teacher, 'Title').fill('Halves and quarters')
-    await press(teacher, 'Add video')
+    await addPart(teacher, 'Add video')
     await chooseFile(teacher, 'Choose a video', 'Halves.mp4', await makeVideo(), 'video/mp4')
     await expect(teacher.getByText(/Uploaded · Students download/)).toBeVisible({ timeout: 60_000 })
     await publish()
 
     await press(teacher, 'Create test')
     await field(teacher, 'Title').fill('Fractions in words')
-    await press(teacher, 'Add essay')
+    await addPart(teacher, 'Add essay')
     await field(teacher, 'Question').fill('Why is 2/4 the same as 1/2?')
     await field(teacher, 'Points').fill('4')
     await field(teacher, 'Topic').fill('Fractions')

@@ -7,6 +7,7 @@ import {
   test,
   textBlock,
 } from './support'
+import { addPart } from './support/staff'
 
 test('Acceptance 7: copying from the Library', async ({ school, pageFor }) => {
   const colleague = await school.addUser('teacher', 'Tomás Ruiz')
@@ -80,7 +81,7 @@ test('script in a text block, a title or a name stays text', async ({ school, pa
   await expect(page.getByText(`by Eve ${script}`)).toBeVisible()
   await page.getByText(`Title ${script}`).click()
   await page.getByRole('button', { name: 'Copy to my classes' }).click()
-  await page.getByRole('button', { name: 'Add text' }).click()
+  await addPart(page, 'Add text')
   await page.getByRole('textbox', { name: 'Text', exact: true }).fill(`Typed ${script}`)
   await page.getByRole('button', { name: 'Save draft' }).click()
   await expect(page.getByText('Saved.', { exact: true })).toBeVisible()

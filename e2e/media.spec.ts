@@ -3,6 +3,7 @@ import { NOT_A_VIDEO, PIECE_BYTES, t } from '@hybrid-school/core'
 import type { Page } from '@playwright/test'
 import { fileBlock, makeVideo, noise, upload, videoBlock } from '../server/src/testing/media'
 import { expect, expectAccessible, test } from './support'
+import { addPart } from './support/staff'
 import { downloadOnlyWhenAsked, press } from './support/student'
 
 const AS_ZIP = { filename: 'pictures.zip', filetype: 'application/zip' }
@@ -16,7 +17,7 @@ async function chooseVideo(page: Page, buffer: Buffer) {
 test('a teacher uploads a video, after a refusal and a drop', async ({ school, pageFor }) => {
   const page = await pageFor(school.teacher)
   await press(page, 'Create class')
-  await press(page, 'Add video')
+  await addPart(page, 'Add video')
   await chooseVideo(page, Buffer.from('only words'))
   await expect(page.getByText(t(NOT_A_VIDEO))).toBeVisible()
 

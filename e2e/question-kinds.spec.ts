@@ -2,7 +2,7 @@ import type { ItemSummary, Page as List, Test } from '@hybrid-school/core'
 import type { Locator, Page } from '@playwright/test'
 import { oneOfEachKind } from '../server/src/testing/parts'
 import { expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support'
-import { field } from './support/staff'
+import { addPart, field } from './support/staff'
 import { openItem, press, submitTest } from './support/student'
 
 const MOST_TABS = 120
@@ -45,7 +45,8 @@ test('ten questions are written in under 40 taps, and with the keyboard alone', 
     await write('Title', byKeyboard ? 'By keyboard' : 'By taps')
     await use(control('checkbox', '6A'))
     for (let number = 1; number <= 10; number++) {
-      if (number === 1 || !byKeyboard) await use(control('button', 'Add single choice'))
+      if (!byKeyboard) await addPart(page, 'Add single choice').then(() => taps++)
+      else if (number === 1) await use(control('button', 'Add single choice'))
       await expect(page.getByRole('group', { name: `question ${number}` })).toBeVisible()
       await write('Question', `Twice ${number}?`)
       await use(control('radio', 'Option A is correct'))

@@ -3,7 +3,7 @@ import sharp from 'sharp'
 import { ffmpegOutput } from '../server/src/testing/media'
 import { type ApiUser, expect, expectAccessible, LAPTOP, STORING_APP, test } from './support'
 import { paste } from './support/clipboard'
-import { chooseFile, field } from './support/staff'
+import { addPart, chooseFile, field } from './support/staff'
 import { openItem, press } from './support/student'
 import { hasTextbook, textbookPage } from './support/textbook'
 
@@ -20,7 +20,7 @@ test('formulae and a picture written with the server stopped are kept, and publi
   const page = await pageFor(school.teacher, STORING_APP)
   await press(page, 'Create class')
   await field(page, 'Title').fill('Light')
-  await press(page, 'Add text')
+  await addPart(page, 'Add text')
   await page.evaluate('navigator.serviceWorker.ready')
   await page.waitForFunction('navigator.serviceWorker.controller')
   await server.stop()
@@ -76,7 +76,7 @@ test('formulae and a picture written with the server stopped are kept, and publi
   await press(page, 'Use Grade 6')
   await page.getByRole('checkbox', { name: '6A' }).click()
 
-  await press(page, 'Add question')
+  await addPart(page, 'Add question')
   await field(page, 'Question').fill('How fast is  in m/s?')
   for (let left = 0; left < ' in m/s?'.length; left++) await page.keyboard.press('ArrowLeft')
   await page.keyboard.press('Control+m')
@@ -112,7 +112,7 @@ test('a sound clip is added, and a formula that the server refuses loses nothing
   const page = await pageFor(school.teacher)
   await press(page, 'Create class')
   await field(page, 'Title').fill('Pitch')
-  await press(page, 'Add text')
+  await addPart(page, 'Add text')
   await paste(field(page, 'Text'), '<p>Listen: <span data-latex="\\nonsense"></span></p>')
   await expect(page.locator('.formula')).toBeVisible()
   const tone = await ffmpegOutput('a.wav', ['-f', 'lavfi', '-i', 'sine=duration=1'])
@@ -153,7 +153,7 @@ test('a section of a textbook is pasted, downloaded, and read with the server st
   await field(teacher, 'Subject').fill('Maths')
   await press(teacher, 'Use Grade 6')
   await teacher.getByRole('checkbox', { name: '6A' }).click()
-  await press(teacher, 'Add text')
+  await addPart(teacher, 'Add text')
   await paste(field(teacher, 'Text'), source)
   await expect(teacher.getByText('91 pictures are on other sites (pictures.example)')).toBeVisible()
   await press(teacher, 'Publish')
