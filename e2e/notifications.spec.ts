@@ -7,9 +7,23 @@ import { MINUTE, scheduleLiveClass } from './support/live'
 
 test.use(WHOLE_BROWSER)
 
+/** Chromium can forget a notification if asked for its list while that one is on its way to the screen. */
+const followShowing = (page: Page) =>
+  page.addInitScript(() => {
+    const { prototype } = ServiceWorkerRegistration
+    const { showNotification } = prototype
+    prototype.showNotification = function (...notice) {
+      const shown = showNotification.apply(this, notice)
+      Object.assign(window, { showing: Promise.all([Reflect.get(window, 'showing'), shown]) })
+      return shown
+    }
+  })
+
 const shownByBrowser = (page: Page) =>
   page.evaluate(async () => {
-    const shown = await (await navigator.serviceWorker.ready).getNotifications()
+    const registration = await navigator.serviceWorker.ready
+    await Reflect.get(window, 'showing')
+    const shown = await registration.getNotifications()
     return shown.map(({ title }) => title).sort()
   })
 
@@ -55,17 +69,25 @@ test('with permission, the browser shows news and the reminder, until the studen
   pageFor,
 }) => {
   const page = await pageFor(school.student, { ...STORING_APP, permissions: ['notifications'] })
+  await followShowing(page)
   await installClock(page)
   await expect(page.getByText('Nothing pending.')).toBeVisible()
   expect(await shownByBrowser(page)).toEqual([])
   await scheduleLiveClass(school, 12 * MINUTE)
   await expect(button(page, 'Join Ratios')).toBeDisabled()
   await expect.poll(() => shownByBrowser(page)).toEqual(['Live class scheduled'])
+  // Notices are posted in turn, so once a later one shows, the reminder's timer has been set.
+  await school.publishClass({ title: 'Angles' })
+  await expect.poll(() => shownByBrowser(page)).toEqual(['Live class scheduled', 'New work'])
 
   await page.clock.fastForward(3 * MINUTE)
   await expect
     .poll(() => shownByBrowser(page))
-    .toEqual([expect.stringMatching(/^Live class at \d\d:\d\d$/), 'Live class scheduled'])
+    .toEqual([
+      expect.stringMatching(/^Live class at \d\d:\d\d$/),
+      'Live class scheduled',
+      'New work',
+    ])
 
   await page.getByRole('tab', { name: 'Profile' }).click()
   await page.getByRole('button', { name: 'Sign out' }).click()
