@@ -1,5 +1,11 @@
 import { memo, type ReactElement } from 'react'
-import { Platform, View, type CellRendererProps, type FlatListProps } from 'react-native'
+import {
+  Platform,
+  View,
+  type CellRendererProps,
+  type FlatListProps,
+  type LayoutChangeEvent,
+} from 'react-native'
 import { shallow } from 'zustand/shallow'
 
 type CellProps = CellRendererProps<unknown>
@@ -10,7 +16,12 @@ const rowIn = ({ children }: CellProps) => (children as [ReactElement])[0]
 /** A browser's list renders every cell again whenever one comes or goes. A phone's does not. */
 const Cell = memo(
   function Cell({ style, onLayout, onFocusCapture, children }: CellProps) {
-    return <View {...{ style, onLayout, onFocusCapture, children }} />
+    // Under another screen, a row measures nothing. Remembered, that would upset the list's search
+    // for the rows in view, and it could stop drawing new ones.
+    const measure = (event: LayoutChangeEvent) => {
+      if (event.nativeEvent.layout.width > 0) onLayout?.(event)
+    }
+    return <View onLayout={measure} {...{ style, onFocusCapture, children }} />
   },
   (before, now) =>
     rowIn(before).type === rowIn(now).type && shallow(rowIn(before).props, rowIn(now).props),
