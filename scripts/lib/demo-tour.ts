@@ -1,4 +1,4 @@
-import type { DemoAccount, Page as ListPage, Role } from '@hybrid-school/core'
+import type { Class, DemoAccount, MediaInfo, Page as ListPage, Role } from '@hybrid-school/core'
 import { expect, type Page } from '@playwright/test'
 import { ApiUser } from './api-user'
 import type { ServerProcess } from './server-process'
@@ -67,10 +67,17 @@ export async function demoIds(server: ServerProcess) {
     if (!items[0]) throw new Error(`The demo has nothing at ${list}.`)
     return items[0].id
   }
+  const lesson = await first('/classes?q=Adding fractions')
+  // A new demo is still making its video's small copy, which would change a download under way.
+  for (const { type, mediaUrl } of (await teacher.get<Class>(`/classes/${lesson}`)).blocks) {
+    if (type !== 'video') continue
+    const state = async () => (await teacher.get<MediaInfo>(`${mediaUrl}/info`)).state
+    await expect.poll(state, { timeout: 120_000 }).not.toBe('converting')
+  }
   return {
     student: (await signIn('student')).id,
     group: await first('/groups?q=6A'),
-    lesson: await first('/classes?q=Adding fractions'),
+    lesson,
     openTest: await first('/tests?q=Fractions in everyday life'),
     /** The one with a wrong key. */
     gradedTest: await first('/tests?q=Money and measures'),
