@@ -10,10 +10,8 @@ import { enrolmentsAt, studentsAt, type Moment } from '../roster/history'
 
 export const isStaff = ({ role }: Pick<Caller, 'role'>) => role !== 'student'
 
-/** Whether a query for these ids finds a row for each. */
-export async function holdsAll(query: { execute(): Promise<unknown[]> }, ids: string[]) {
-  return (await query.execute()).length === new Set(ids).size
-}
+/** Whether a query for these ids found a row for each. */
+export const holdsAll = (rows: unknown[], ids: string[]) => rows.length === new Set(ids).size
 
 /** The groups in which someone is enrolled as a teacher, whatever their role. */
 export const ownGroupIds = (scope: Scope, userId = scope.user.id) =>
@@ -34,7 +32,7 @@ const taughtAmong = preparedByRole((scope, ids: Json<string[]>) =>
 )
 
 export const teachesGroups = async (scope: Scope, ids: string[]) =>
-  ids.length === 0 || holdsAll({ execute: () => taughtAmong(scope, toJson(ids)) }, ids)
+  ids.length === 0 || holdsAll(await taughtAmong(scope, toJson(ids)), ids)
 
 /** The groups in which a student is enrolled. */
 export const enrolledGroupIds = (scope: NetworkScope, studentId: string) =>
@@ -80,8 +78,8 @@ export function visibleStudentIds(scope: Scope, at?: Moment) {
 }
 
 /** `ids` is not empty, and fits one query. */
-export const seesStudents = (scope: Scope, ids: string[], at?: Moment) =>
-  holdsAll(visibleStudentIds(scope, at).where('users.id', 'in', ids), ids)
+export const seesStudents = async (scope: Scope, ids: string[], at?: Moment) =>
+  holdsAll(await visibleStudentIds(scope, at).where('users.id', 'in', ids).execute(), ids)
 
 /**
  * The condition that `column` holds one of `visibleStudentIds`. For an administrator it looks up

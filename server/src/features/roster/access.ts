@@ -6,7 +6,7 @@ import { holdsAll, seesStudents, teachesGroups } from '../policy/people'
 /** Answers 404 for a group that is not in this network, and 403 for one that the caller does not teach. */
 export async function assertSeesGroups(scope: Scope, ids: string[]) {
   if (await teachesGroups(scope, ids)) return
-  throw (await holdsAll(scope.from('groups').select('id').where('id', 'in', ids), ids))
+  throw holdsAll(await scope.from('groups').select('id').where('id', 'in', ids).execute(), ids)
     ? new ApiError('forbidden', phrase('You do not teach this group.'))
     : new ApiError('not_found', phrase('There is no such group.'))
 }
@@ -37,7 +37,7 @@ export async function assertSeesStudents(scope: Scope, ids: string[], at?: numbe
   for await (const some of scope.inParts(ids)) {
     if (await seesStudents(scope, some, at)) continue
     const students = scope.from('users').select('id').where('role', '=', 'student')
-    throw (await holdsAll(students.where('id', 'in', some), some))
+    throw holdsAll(await students.where('id', 'in', some).execute(), some)
       ? new ApiError('forbidden', phrase('This student is not in a group that you teach.'))
       : new ApiError('not_found', phrase('There is no such student.'))
   }
